@@ -1,0 +1,23 @@
+import type { AuthoredExercise } from '../src/domain/catalogue/exercise';
+import type { Language } from '../src/domain/language';
+import type { Movement } from './movement/movement';
+import type { Music } from './music';
+
+export type Words = Record<Language, string>;
+
+/** All of one exercise. Its length, cue times and media ids follow from this. */
+export interface ExerciseEntry extends Pick<
+  AuthoredExercise,
+  'id' | 'level' | 'phase' | 'position' | 'bodyParts' | 'cautions'
+> {
+  isFree?: true;
+  title: Words;
+  aliases?: string[];
+  /** Spoken after the title, while the dancer waits in the starting position. */
+  setup: Words;
+  /** Spoken in order, spread over the movement and shared out between the sides. */
+  cues: Words[];
+  easier: Words;
+  music: Music;
+  movement: Movement;
+}

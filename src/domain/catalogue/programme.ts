@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+import { localizedText } from '../language';
+import { IdSchema, wholeNumber } from '../values';
+import { LEVELS, SPLITS } from './vocabulary';
+
+export const MAX_PROGRAMME_DAYS = 90;
+export const MAX_CLASS_EXERCISES = 360;
+
+export const DayIndexSchema = wholeNumber(1, MAX_PROGRAMME_DAYS);
+export const ExerciseIdsSchema = v.pipe(
+  v.array(IdSchema),
+  v.maxLength(MAX_CLASS_EXERCISES, `A class holds at most ${MAX_CLASS_EXERCISES} exercises`),
+);
+
+/** What a newcomer may say they came for. */
+export const INTERESTS = ['splits', 'posture', 'flexibility', 'ballet', 'strength'] as const;
+export type Interest = (typeof INTERESTS)[number];
+
+export const TIMES_OF_DAY = ['morning', 'daytime', 'evening'] as const;
+export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
+
+function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
+  return {
+    id: IdSchema,
+    kind: v.picklist(['goal', 'special']),
+    title: localizedText(80),
+    description: longText,
+    coverId: IdSchema,
+    level: v.picklist(LEVELS),
+    days: DayIndexSchema,
+    minutesPerDay: wholeNumber(1, 180),
+    /** Lists show lower ranks first. */
+    rank: wholeNumber(0, 9999),
+    /** The interest that this goal answers. */
+    interest: v.nullable(v.picklist(INTERESTS)),
+    /** The split that this goal works towards, which the learner is invited to measure. */
+    split: v.nullable(v.picklist(SPLITS)),
+    /** When this special is worth suggesting. */
+    timeOfDay: v.nullable(v.picklist(TIMES_OF_DAY)),
+    isFree: v.boolean(),
+    published: v.boolean(),
+  };
+}
+
+/** A programme as editors publish it. `plan` holds each day's exercises, day 1 first. */
+export const AuthoredProgrammeSchema = v.object({
+  ...programmeEntries(localizedText(800)),
+  plan: v.pipe(v.array(ExerciseIdsSchema), v.maxLength(MAX_PROGRAMME_DAYS)),
+});
+export type AuthoredProgramme = v.InferOutput<typeof AuthoredProgrammeSchema>;
+
+export const ProgrammeSchema = v.object(programmeEntries(v.string()));
+export type Programme = v.InferOutput<typeof ProgrammeSchema>;
+
+export const ProgrammeDaySchema = v.object({
+  programmeId: IdSchema,
+  dayIndex: DayIndexSchema,
+  exerciseIds: ExerciseIdsSchema,
+});
+export type ProgrammeDay = v.InferOutput<typeof ProgrammeDaySchema>;

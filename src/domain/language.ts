@@ -1,0 +1,24 @@
+import * as v from 'valibot';
+
+export const LANGUAGES = ['en', 'nl', 'ru'] as const;
+export const LanguageSchema = v.picklist(LANGUAGES);
+export type Language = v.InferOutput<typeof LanguageSchema>;
+
+/** A value per language. A missing or empty translation falls back to English. */
+export interface LocalizedText {
+  en: string;
+  nl?: string;
+  ru?: string;
+}
+
+export function perLanguage<Schema extends v.GenericSchema<string>>(schema: Schema) {
+  return v.object({ en: schema, nl: v.optional(schema), ru: v.optional(schema) });
+}
+
+export function localizedText(maxLength: number) {
+  return perLanguage(v.pipe(v.string(), v.trim(), v.maxLength(maxLength, `Use at most ${maxLength} characters`)));
+}
+
+export function localize(text: LocalizedText, language: Language): string {
+  return text[language] || text.en;
+}

@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    setupFiles: ['test/support/seed.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['test/{domain,state,services,content,media,dev}/**/*.test.ts'] },
+      },
+      { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false } },
+    ],
+  },
+});
