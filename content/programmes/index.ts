@@ -1,0 +1,3 @@
+import type { ProgrammeEntry } from './entry';
+
+export const PROGRAMME_ENTRIES: ProgrammeEntry[] = [];
