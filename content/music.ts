@@ -2,12 +2,12 @@ import type { Metre } from '../src/domain/catalogue/vocabulary';
 
 /** The kinds of piano music, each with its metre and the number of pieces written in it. */
 export const MUSIC_STYLES = {
-  adagio: { metre: '4/4', pieces: 6 },
-  waltz: { metre: '3/4', pieces: 5 },
-  march: { metre: '4/4', pieces: 4 },
+  adagio: { metre: '4/4', pieces: 8 },
+  waltz: { metre: '3/4', pieces: 6 },
+  march: { metre: '4/4', pieces: 5 },
   polka: { metre: '2/4', pieces: 4 },
   tango: { metre: '2/4', pieces: 3 },
-  lullaby: { metre: '3/4', pieces: 3 },
+  lullaby: { metre: '3/4', pieces: 4 },
 } as const satisfies Record<string, { metre: Metre; pieces: number }>;
 export type MusicStyle = keyof typeof MUSIC_STYLES;
 
