@@ -1,0 +1,67 @@
+import type { Language } from '../domain/language';
+import type { LocalDate } from '../domain/values';
+import { translatorFor } from './translator';
+
+const SECONDS_PER_MINUTE = 60;
+const MINUTES_PER_HOUR = 60;
+
+const LOCALES: Record<Language, string> = { en: 'en-GB', nl: 'nl-NL', ru: 'ru-RU' };
+
+const DATE_STYLES = {
+  /** 7 Jan */
+  short: { day: 'numeric', month: 'short' },
+  /** 7 January 2027 */
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** Thursday 7 January */
+  full: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** Thu */
+  weekday: { weekday: 'short' },
+  /** January */
+  month: { month: 'long' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+type DateStyle = keyof typeof DATE_STYLES;
+
+function createFormats(language: Language) {
+  const t = translatorFor(language);
+  const locale = LOCALES[language];
+  const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+
+  return {
+    /** A calendar date parses as midnight UTC, so it is printed in UTC to stay the same day in every zone. */
+    date: (date: LocalDate, style: DateStyle = 'long'): string => {
+      dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+      return dateFormats[style].format(new Date(date));
+    },
+
+    /** The time of day on this device: 08:05. */
+    time: (instant: string | number | Date): string =>
+      new Date(instant).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
+
+    /** A countdown or an exact length: 1:05. */
+    clock: (seconds: number): string => {
+      const whole = Math.max(0, Math.ceil(seconds));
+      return `${Math.floor(whole / SECONDS_PER_MINUTE)}:${String(whole % SECONDS_PER_MINUTE).padStart(2, '0')}`;
+    },
+
+    /** A rounded length: 45 s, 5 min, 1 h 20 min. */
+    duration: (seconds: number): string => {
+      if (Math.round(seconds) < SECONDS_PER_MINUTE) return t('common.units.sec', { count: Math.round(seconds) });
+      const total = Math.round(seconds / SECONDS_PER_MINUTE);
+      if (total <= MINUTES_PER_HOUR) return t('common.units.min', { count: total });
+      const hours = t('common.units.hour', { count: Math.floor(total / MINUTES_PER_HOUR) });
+      const minutes = total % MINUTES_PER_HOUR;
+      return minutes === 0 ? hours : `${hours} ${t('common.units.min', { count: minutes })}`;
+    },
+
+    /** 1,250.5 in English, 1.250,5 in Dutch. */
+    number: (value: number): string => value.toLocaleString(locale, { maximumFractionDigits: 2 }),
+  };
+}
+
+export type Formats = ReturnType<typeof createFormats>;
+
+const formats: Partial<Record<Language, Formats>> = {};
+
+export function formatsFor(language: Language): Formats {
+  return (formats[language] ??= createFormats(language));
+}

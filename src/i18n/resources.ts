@@ -1,0 +1,57 @@
+import type { Language } from '../domain/language';
+import { account } from './strings/account';
+import { builder } from './strings/builder';
+import { classes } from './strings/classes';
+import { common } from './strings/common';
+import { downloads } from './strings/downloads';
+import { glossary } from './strings/glossary';
+import { goals } from './strings/goals';
+import { goEasy } from './strings/goEasy';
+import { home } from './strings/home';
+import { library } from './strings/library';
+import { paywall } from './strings/paywall';
+import { player } from './strings/player';
+import { progress } from './strings/progress';
+import { reminders } from './strings/reminders';
+import { safety } from './strings/safety';
+import { settings } from './strings/settings';
+import { sound } from './strings/sound';
+import { specials } from './strings/specials';
+import { summary } from './strings/summary';
+import { tracker } from './strings/tracker';
+import { welcome } from './strings/welcome';
+
+const areas = {
+  account,
+  builder,
+  classes,
+  common,
+  downloads,
+  glossary,
+  goals,
+  goEasy,
+  home,
+  library,
+  paywall,
+  player,
+  progress,
+  reminders,
+  safety,
+  settings,
+  sound,
+  specials,
+  summary,
+  tracker,
+  welcome,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] } };
+  }
+}
+
+/** Every text of one language, by area. */
+export function stringsIn(language: Language) {
+  return Object.fromEntries(Object.entries(areas).map(([area, strings]) => [area, strings[language]]));
+}

@@ -1,0 +1,3 @@
+import { defineStrings } from '../defineStrings';
+
+export const goEasy = defineStrings({ en: {}, nl: {}, ru: {} });

@@ -1,0 +1,3 @@
+import { defineStrings } from '../defineStrings';
+
+export const player = defineStrings({ en: {}, nl: {}, ru: {} });
