@@ -1,0 +1,95 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, useTheme } from '../../context/ThemeContext';
+import { LargeTitle, TopBar, type LargeTitleProps, type TopBarProps } from './ScreenHeader';
+
+interface ScrollingProps {
+  /** Turns on pull to refresh, which spins until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+interface ScreenProps extends Partial<TopBarProps>, LargeTitleProps, ScrollingProps {
+  /** Stays in view under the content: the screen's main action. */
+  footer?: ReactNode;
+  /** Turn off for a screen with a list of its own, which then also pads itself. */
+  scroll?: boolean;
+}
+
+/** A page in a centred column, clear of the system bars and the keyboard. With `exit` its title sits in a top bar. */
+export function Screen({ exit, onExit, footer, scroll = true, onRefresh, children, ...heading }: ScreenProps) {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: aboveTabBar ? 0 : bottom, paddingLeft: left };
+  const largeTitle = !exit && heading.title ? <LargeTitle {...heading} /> : null;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.fill, safeArea]}>
+        {exit && (
+          <View style={styles.column}>
+            <TopBar exit={exit} onExit={onExit} {...heading} />
+          </View>
+        )}
+        {scroll ? (
+          <Scrolling onRefresh={onRefresh}>
+            <View style={[styles.column, styles.content, exit && styles.underTopBar]}>
+              {largeTitle}
+              {children}
+            </View>
+          </Scrolling>
+        ) : (
+          <View style={[styles.column, styles.fill]}>
+            {largeTitle && <View style={styles.fixedTitle}>{largeTitle}</View>}
+            {children}
+          </View>
+        )}
+        {footer ? (
+          <View style={styles.footerEdge}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function Scrolling({ onRefresh, children }: ScrollingProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [refreshing, setRefreshing] = useState(false);
+
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={() => {
+        setRefreshing(true);
+        void onRefresh().finally(() => setRefreshing(false));
+      }}
+      tintColor={colors.accent}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={styles.grow}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, size }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  underTopBar: { paddingTop: space.xs },
+  fixedTitle: { padding: space.lg, paddingBottom: space.sm },
+  footerEdge: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+  footer: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { size, space } from '../../theme/tokens';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
+
+interface TitleProps {
+  title?: string;
+  /** Icon buttons at the far end. */
+  actions?: ReactNode;
+}
+
+export interface TopBarProps extends TitleProps {
+  exit: keyof typeof EXIT_ICONS;
+  /** Goes back unless told otherwise. */
+  onExit?: () => void;
+}
+
+/** The fixed bar of a screen that can be left. */
+export function TopBar({ title, actions, exit, onExit }: TopBarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.bar}>
+      <IconButton
+        icon={EXIT_ICONS[exit]}
+        label={t(`common.actions.${exit}`)}
+        onPress={onExit ?? (() => navigation.goBack())}
+      />
+      <Column fill>
+        {title ? (
+          <Text preset="heading" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        ) : null}
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+export interface LargeTitleProps extends TitleProps {
+  overline?: string;
+}
+
+/** The title of a tab, which scrolls away with its content. */
+export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
+  return (
+    <Row gap="sm" style={styles.large}>
+      <Column gap="xxs" fill>
+        {overline ? (
+          <Text preset="overline" color="muted">
+            {overline}
+          </Text>
+        ) : null}
+        <Text preset="display" role="heading">
+          {title}
+        </Text>
+      </Column>
+      {actions}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.xs },
+  large: { minHeight: size.touch },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast, ToastProvider as ToastHost } from 'react-native-toast-notifications';
+import { makeStyles } from '../../context/ThemeContext';
+import { Text } from './Text';
+
+const VISIBLE_MS = 4000;
+/** Clears a tab bar or a screen's footer. */
+const BOTTOM_CLEARANCE = 84;
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ToastHost
+      duration={VISIBLE_MS}
+      offsetBottom={bottom + BOTTOM_CLEARANCE}
+      renderToast={({ message }) => (
+        <View role="alert" style={styles.toast}>
+          <Text preset="label" color="page" centered>
+            {message}
+          </Text>
+        </View>
+      )}
+    >
+      {children}
+    </ToastHost>
+  );
+}
+
+/** Confirms in passing that something happened. Whatever needs an answer belongs in a Notice. */
+export function showToast(message: string): void {
+  Toast.show(message);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
+  toast: {
+    maxWidth: size.column,
+    marginTop: space.sm,
+    marginHorizontal: space.lg,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    boxShadow: shadow,
+  },
+}));
