@@ -42,3 +42,12 @@ export type Metre = (typeof METRES)[number];
 
 export const SPLITS = ['front', 'side'] as const;
 export type Split = (typeof SPLITS)[number];
+
+/** What a learner can ask to go easy on: any caution, or getting down to the floor. */
+export const CONCERNS = [...CAUTIONS, 'floor'] as const;
+export type Concern = (typeof CONCERNS)[number];
+
+export const FOCUSES = ['fullBody', 'legsAndHips', 'backAndPosture', 'arms', 'core', 'feet'] as const;
+export type Focus = (typeof FOCUSES)[number];
+
+export const CLASS_MINUTES = [5, 10, 20, 30, 60] as const;

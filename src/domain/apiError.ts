@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+export const API_ERROR_CODES = [
+  'unauthenticated',
+  'account-deleted',
+  'forbidden',
+  'not-found',
+  'invalid',
+  'too-large',
+  'conflict',
+  'receipt-invalid',
+  'receipt-claimed',
+  'unavailable',
+  'internal',
+] as const;
+export type ApiErrorCode = (typeof API_ERROR_CODES)[number];
+
+/** The body of every refusal. `field` is the path of the value at fault. */
+export const ApiErrorSchema = v.object({
+  error: v.object({ code: v.picklist(API_ERROR_CODES), message: v.string(), field: v.optional(v.string()) }),
+});

@@ -1,0 +1,42 @@
+import moment from 'moment';
+import type { LocalDate } from './values';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Days since 1970. Dates are compared in UTC, where no day is 23 or 25 hours long. */
+export function dayNumber(date: LocalDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return dayNumber(to) - dayNumber(from);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return moment.utc(date).add(days, 'days').format(moment.HTML5_FMT.DATE);
+}
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatters.set(timeZone, formatter);
+  return formatter;
+}
+
+/** The date and the HH:mm that a clock in the named zone shows. Hermes' own zone goes stale when a phone travels. */
+export function wallClock(atMs: number, timeZone: string): { date: LocalDate; time: string } {
+  const shown = moment.utc(formatterFor(timeZone).format(atMs), 'DD/MM/YYYY HH:mm');
+  return { date: shown.format(moment.HTML5_FMT.DATE), time: shown.format(moment.HTML5_FMT.TIME) };
+}

@@ -1,0 +1,64 @@
+import { canPlayDay } from '../access';
+import type { Catalogue } from '../catalogue/catalogue';
+import type { Programme } from '../catalogue/programme';
+import { daysBetween } from '../days';
+import type { ActiveGoal } from '../records/goalRecords';
+import type { LocalDate } from '../values';
+import { enrollmentIn, type Enrollment } from './enrollment';
+
+const MISSED_DAYS_BEFORE_PROMPT = 3;
+
+interface Run {
+  programme: Programme;
+  enrollment: Enrollment;
+}
+
+export interface GoalUnderWay extends Run {
+  status: 'underWay';
+  /** Today's day is done, so the current day waits for tomorrow. */
+  doneToday: boolean;
+  /** The current day needs a subscription. */
+  locked: boolean;
+  /** Enough days were missed to ask whether to resume or restart. Nothing is ever reset unasked. */
+  lapsed: boolean;
+}
+
+export type GoalToday =
+  | { status: 'none' }
+  /** An editor has unpublished the goal. Its history stays. */
+  | { status: 'withdrawn'; enrollment: Enrollment }
+  | (Run & { status: 'completed' })
+  | GoalUnderWay;
+
+interface Circumstances {
+  activeGoal: ActiveGoal | undefined;
+  enrollments: readonly Enrollment[];
+  catalogue: Pick<Catalogue, 'programme'>;
+  premium: boolean;
+  today: LocalDate;
+}
+
+/** Where the learner stands with their chosen goal. Home and the reminders both follow this. */
+export function goalToday({ activeGoal, enrollments, catalogue, premium, today }: Circumstances): GoalToday {
+  const enrollment = activeGoal?.programmeId ? enrollmentIn(enrollments, activeGoal.programmeId) : undefined;
+  if (!activeGoal || !enrollment) return { status: 'none' };
+
+  const programme = catalogue.programme(enrollment.programmeId);
+  if (enrollment.state === 'completed')
+    return programme ? { status: 'completed', programme, enrollment } : { status: 'none' };
+  if (!programme) return { status: 'withdrawn', enrollment };
+
+  const locked = !canPlayDay(programme, enrollment.currentDay, premium);
+  const missedSinceLastClass = enrollment.lastCompletedOn
+    ? daysBetween(enrollment.lastCompletedOn, today) - 1
+    : Infinity;
+  const missedDays = Math.min(missedSinceLastClass, daysBetween(activeGoal.since, today));
+  return {
+    status: 'underWay',
+    programme,
+    enrollment,
+    doneToday: enrollment.completedOn.includes(today),
+    locked,
+    lapsed: !locked && missedDays >= MISSED_DAYS_BEFORE_PROMPT,
+  };
+}

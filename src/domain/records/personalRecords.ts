@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+import { ExerciseIdsSchema } from '../catalogue/programme';
+import { LocalDateSchema } from '../values';
+import { CHANGING } from './changing';
+
+export const MAX_GAP_MM = 1000;
+export const MAX_CLASS_NAME_LENGTH = 60;
+
+const GapSchema = v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_GAP_MM)));
+
+/** A splits check: the gap to the floor with either leg in front, and in the side split. Its id is its date. */
+export const MeasurementSchema = v.object({
+  ...CHANGING,
+  id: LocalDateSchema,
+  leftMm: GapSchema,
+  rightMm: GapSchema,
+  sideMm: GapSchema,
+});
+export type Measurement = v.InferOutput<typeof MeasurementSchema>;
+
+/** A heart on, or the hiding of, the catalogue item with the same id. */
+export const MarkSchema = v.object(CHANGING);
+
+export const ClassNameSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_CLASS_NAME_LENGTH));
+
+export const SavedClassSchema = v.object({ ...CHANGING, name: ClassNameSchema, exerciseIds: ExerciseIdsSchema });
+export type SavedClass = v.InferOutput<typeof SavedClassSchema>;

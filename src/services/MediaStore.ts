@@ -1,0 +1,30 @@
+export interface DownloadedFile {
+  mediaId: string;
+  localPath: string;
+  bytes: number;
+}
+
+export interface DownloadOptions {
+  mediaIds: string[];
+  signal: AbortSignal;
+  /** From 0 to 1. */
+  onProgress: (fraction: number) => void;
+}
+
+export type DownloadFailure = 'cancelled' | 'connection' | 'diskFull';
+export type DownloadResult = { ok: true; files: DownloadedFile[] } | { ok: false; failure: DownloadFailure };
+
+/** Video, voice, piano and pictures, each by its media id. */
+export interface MediaStore {
+  /** An address that answers HTTP range requests, which iOS needs. */
+  getStreamUrl(mediaId: string): Promise<string>;
+  /** A download that fails leaves no file of its own behind, whole or half. */
+  download(exerciseId: string, options: DownloadOptions): Promise<DownloadResult>;
+  /** An address that plays with no network, or null if the file is not on the device. */
+  localPath(mediaId: string): Promise<string | null>;
+  remove(mediaId: string): Promise<void>;
+}
+
+export async function playableUri(media: MediaStore, mediaId: string): Promise<string> {
+  return (await media.localPath(mediaId)) ?? media.getStreamUrl(mediaId);
+}
