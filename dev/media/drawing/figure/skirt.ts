@@ -1,0 +1,127 @@
+import { Line3, MathUtils, Quaternion, Vector3 } from 'three';
+import { type Bone, PROPORTIONS, type Skeleton } from '../../dancer/skeleton';
+import { type Brush, fabricOf, type Spot } from './fabric';
+import { anglesRound, type Section } from './loft';
+import { PALETTE } from './palette';
+import { Surface, Vertex } from './surface';
+import { ringOfTrunk, WAIST } from './torso';
+
+const HEM = -0.17;
+/** Above this the skirt is wrapped tight and follows the trunk; below, it hangs and follows the thighs. */
+const HIPS = 0.085;
+const PANELS = 36;
+const FOLDS = 9;
+
+/** As it hangs when she stands, from the hem up. */
+const SKIRT: Section[] = [
+  [HEM, 0.192, 0.132, -0.01],
+  [-0.125, 0.184, 0.126, -0.011],
+  [-0.08, 0.176, 0.119, -0.012],
+  [-0.04, 0.168, 0.112, -0.013],
+  [0, 0.16, 0.105, -0.013],
+  [0.04, 0.151, 0.098, -0.01],
+  [HIPS, 0.136, 0.087, -0.004],
+  [0.125, 0.119, 0.076, 0.001],
+  [WAIST, 0.105, 0.069, 0.005],
+];
+
+const THIGH_CLEARANCE = { atHip: 0.09, atKnee: 0.066 };
+const FLOOR_CLEARANCE = 0.003;
+/** The share of its length by which level cloth sinks: little where a leg is under it, much where none is. */
+const SAG = { supported: 0.22, hanging: 0.4 };
+const SHEERNESS = 'a8';
+const DOWN = new Vector3(0, -1, 0);
+const NO_TURN = new Quaternion();
+
+// prettier-ignore
+function paintChiffon(brush: Brush) {
+  for (let fold = 0; fold < FOLDS; fold++) {
+    const degrees = ((fold + 0.25) / FOLDS) * 360 - 180;
+    const wedge = (centre: number, top: number): Spot[][] => [[[centre, top], [centre - 5, HEM]], [[centre + 5, HEM], [centre, top]]];
+    brush.fill(wedge(degrees, WAIST), { colour: PALETTE.chiffonFold, opacity: 0.3, blur: 0.004 });
+    brush.fill(wedge(degrees + 17, 0.12), { colour: PALETTE.ribbon, opacity: 0.2, blur: 0.004 });
+  }
+  const wrapEdge: Spot[] = [[48, WAIST], [30, 0.04], [-2, -0.09], [-44, HEM]];
+  brush.fill([wrapEdge, [[-60, HEM], [-60, WAIST]]], { colour: PALETTE.chiffon, opacity: 0.25 });
+  brush.line(wrapEdge, 0.004, { colour: PALETTE.ribbon, opacity: 0.5 });
+  brush.line([[-180, HEM], [180, HEM]], 0.008, { colour: PALETTE.chiffonFold, opacity: 0.55 });
+}
+
+/** The cloth at rest: longer behind and on one side, as a wrap skirt is, and rippling towards the hem. */
+function cut([along, halfWidth, halfDepth, forward]: Section, degrees: number) {
+  const angle = MathUtils.degToRad(degrees);
+  const outward = new Vector3(Math.sin(angle), 0, Math.cos(angle));
+  const looseness = Math.max(0, along / HEM);
+  const ripple = 0.007 * looseness * Math.sin(angle * FOLDS);
+  const height = along + looseness * (0.022 * outward.z - 0.02 * outward.x) - ripple / 2;
+  const leftShare = MathUtils.smoothstep(outward.x, -0.55, 0.55);
+  const pivot = new Vector3(PROPORTIONS.hipOffset * (2 * leftShare - 1), 0, 0);
+  return {
+    outward,
+    leftShare,
+    pivot,
+    fromPivot: new Vector3((halfWidth + ripple) * outward.x, height, forward + (halfDepth + ripple) * outward.z).sub(
+      pivot,
+    ),
+    freeLength: Math.max(0, HIPS / 2 - height),
+  };
+}
+
+/** Where a thigh points, seen from the pelvis, without its turnout: cloth doesn't twist with the leg. */
+function swingOf(pelvis: Bone, thigh: Bone) {
+  const direction = DOWN.clone().applyQuaternion(thigh.rotation).applyQuaternion(pelvis.rotation.clone().invert());
+  return new Quaternion().setFromUnitVectors(DOWN, direction);
+}
+
+const swing = new Quaternion();
+const probe = new Vector3();
+
+function keepOutside(thigh: Line3, place: Vector3) {
+  const share = thigh.closestPointToPointParameter(place, true);
+  const clearance = MathUtils.lerp(THIGH_CLEARANCE.atHip, THIGH_CLEARANCE.atKnee, share);
+  thigh.at(share, probe);
+  if (place.distanceTo(probe) < clearance) place.sub(probe).setLength(clearance).add(probe);
+}
+
+/** A chiffon wrap skirt. Its drape follows from the pose alone, so a repeated passage joins up. */
+export function createSkirt() {
+  const pattern = { from: HEM, to: WAIST, girth: 0.9, texelsPerMetre: 450 };
+  const chiffon = fabricOf(pattern, PALETTE.chiffon + SHEERNESS, paintChiffon, { lopsided: true });
+  const rings = SKIRT.map((section) => ({
+    along: section[0],
+    points: anglesRound(PANELS).map((degrees) => ({
+      cloth: cut(section, degrees),
+      vertex: new Vertex(chiffon, [degrees, section[0]]),
+    })),
+  }));
+  const surface = new Surface(
+    rings.map(({ points }) => points.map(({ vertex }) => vertex)),
+    chiffon,
+  );
+
+  return (skeleton: Skeleton) => {
+    const { pelvis, legs } = skeleton;
+    const leftSwing = swingOf(pelvis, legs.left.thigh);
+    const rightSwing = swingOf(pelvis, legs.right.thigh);
+    const thighs = [legs.left, legs.right].map(({ thigh, shin }) => new Line3(thigh.position, shin.position));
+    for (const { along, points } of rings) {
+      const height = Math.max(0, along);
+      const trunk = ringOfTrunk(skeleton, height);
+      const tightness = MathUtils.smoothstep(along, -0.1, HIPS + 0.02);
+      for (const { cloth, vertex } of points) {
+        const { position } = vertex;
+        swing.slerpQuaternions(rightSwing, leftSwing, cloth.leftShare).slerp(NO_TURN, tightness);
+        position.copy(cloth.fromPivot).applyQuaternion(swing).add(cloth.pivot);
+        position.addScaledVector(DOWN, height).applyQuaternion(trunk.rotation).add(trunk.position);
+
+        swing.premultiply(trunk.rotation);
+        const raised = Math.min(1, 1 + probe.copy(DOWN).applyQuaternion(swing).y);
+        const underside = MathUtils.smoothstep(-probe.copy(cloth.outward).applyQuaternion(swing).y, -0.6, 0.6);
+        position.y -= cloth.freeLength * raised * MathUtils.lerp(SAG.supported, SAG.hanging, underside);
+        for (const thigh of thighs) keepOutside(thigh, position);
+        position.y = Math.max(FLOOR_CLEARANCE, position.y);
+      }
+    }
+    return surface;
+  };
+}

@@ -1,0 +1,34 @@
+import { createCanvas } from '@napi-rs/canvas';
+import { Vector3 } from 'three';
+import type { Scenery } from '../../dancer/performance';
+import type { Framing, Stage } from '../framing';
+import { pixelsOf } from '../raster/pixels';
+import { bedFor, matFor } from './furniture';
+import { EVENING, type Light } from './light';
+import { paintRoom } from './room';
+import { paintGlow } from './shapes';
+import { paintSlab, type Slab, sliceOf } from './slab';
+
+const FURNITURE: Record<Scenery, (stage: Stage) => Slab[]> = { studio: () => [], mat: matFor, bed: bedFor };
+/** How far above the far edge of her floor space the wall begins, as the camera sees it. A bed stands higher. */
+const WALL_RISE_METRES: Record<Scenery, number> = { studio: 0.2, mat: 0.17, bed: -0.34 };
+
+function horizonOf(stage: Stage, scenery: Scenery) {
+  const edge = matFor(stage).flatMap((space) => sliceOf(space, 0, stage.camera));
+  return Math.round(Math.min(...edge.map(({ y }) => y)) - WALL_RISE_METRES[scenery] * stage.camera.pixelsPerMetre);
+}
+
+/** Everything behind and under the dancer. A bedroom is always in evening light. */
+export function backdropOf(stage: Stage, framing: Framing, daylight: Light) {
+  const { camera, resting } = stage;
+  const { width, height, scenery } = framing;
+  const canvas = createCanvas(width, height);
+  const context = canvas.getContext('2d');
+  paintRoom(context, framing, horizonOf(stage, scenery), camera.pixelsPerMetre, scenery === 'bed' ? EVENING : daylight);
+  if (scenery === 'bed') {
+    const lamp = new Vector3(resting.head.x, 0.55, resting.head.z).applyMatrix4(camera.projection);
+    paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.5);
+  }
+  for (const slab of FURNITURE[scenery](stage)) paintSlab(context, slab, camera);
+  return pixelsOf(canvas);
+}
