@@ -1,5 +1,6 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+import type { ClassChoice } from '../domain/builder/choice';
 import type { ClassAttempt } from '../domain/classes/attempt';
 import type { ClassPlan, ClassRequest } from '../domain/classes/request';
 
@@ -16,9 +17,18 @@ export type Routes = {
   GoalDetail: { programmeId: string };
   Specials: undefined;
   Builder: undefined;
+  BuiltClass: { choice: ClassChoice };
   ClassPreview: { request: ClassRequest };
-  /** With a plan, the note stands before that class. */
-  SafetyNote: { plan: ClassPlan } | undefined;
+  /** Says how a class was fitted to the learner before it plays. */
+  ClassChanges: { request: ClassRequest };
+  /** The learner's own classes and favourites. */
+  Saved: undefined;
+  SavedClass: { classId: string };
+  /** Edits a saved class, or names a new one that begins with these exercises. */
+  ClassEditor: { classId: string } | { exerciseIds: string[] };
+  HiddenExercises: undefined;
+  /** With a request, the note stands before that class. */
+  SafetyNote: { request: ClassRequest } | undefined;
   /** With an attempt, the class goes on from where that stopped. */
   Player: { plan: ClassPlan; attempt?: ClassAttempt };
   Summary: { plan: ClassPlan; attempt: ClassAttempt };

@@ -1,16 +1,31 @@
+import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
 import type { SessionLog } from '../records/sessionLog';
 
+/** The learner's own swaps: the id of what to play, by the id of the exercise that it stands in for. */
+export type Swaps = Readonly<Record<string, string>>;
+
 /** A class as the learner asks for it. */
-export type ClassRequest =
+export type ClassRequest = { swaps?: Swaps } & (
   | { source: 'goal'; programmeId: string; dayIndex: number }
   | { source: 'special'; programmeId: string }
   | { source: 'custom'; exerciseIds: string[]; name?: string }
-  | { source: 'single'; exerciseId: string };
+  | { source: 'single'; exerciseId: string }
+);
 
 /** A class ready to play. It holds its own exercises, so no edit or expiry can interrupt it once it has begun. */
 export interface ClassPlan extends Pick<SessionLog, 'source' | 'programmeId' | 'dayIndex' | 'enrollmentId'> {
   /** The name of a saved class. */
   name: string | null;
   exercises: Exercise[];
+}
+
+/** Asks for a past class again: as its programme's day while that is published, so that a free day stays free. */
+export function requestToRepeat(log: SessionLog, catalogue: Catalogue): ClassRequest {
+  const { source, programmeId, exerciseIds } = log;
+  const dayIndex = log.dayIndex ?? 1;
+  if (programmeId && catalogue.day(programmeId, dayIndex).length > 0)
+    return source === 'goal' ? { source, programmeId, dayIndex } : { source: 'special', programmeId };
+  const [exerciseId] = exerciseIds;
+  return source === 'single' && exerciseId ? { source, exerciseId } : { source: 'custom', exerciseIds };
 }

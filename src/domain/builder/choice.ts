@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+import { CLASS_MINUTES, FOCUSES, LEVELS } from '../catalogue/vocabulary';
+
+/** What the learner asks of the builder. */
+export const ClassChoiceSchema = v.object({
+  focus: v.picklist(FOCUSES),
+  minutes: v.picklist(CLASS_MINUTES),
+  level: v.picklist(LEVELS),
+});
+export type ClassChoice = v.InferOutput<typeof ClassChoiceSchema>;
