@@ -1,5 +1,8 @@
+import * as v from 'valibot';
+import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC } from '../src/domain/catalogue/exercise';
 import type { Language } from '../src/domain/language';
-import type { MusicStyle } from './music';
+import { wholeNumber } from '../src/domain/values';
+import { isMusicStyle, MUSIC_STYLES, type MusicStyle } from './music';
 import type { Timeline } from './timeline';
 
 // These depend on the item's id alone, so filmed and recorded media can replace the samples id by id.
@@ -23,4 +26,28 @@ export interface Accompaniment extends Pick<
 export function pianoIdOf(accompaniment: Accompaniment): string {
   const { style, piece, bpm, preparationCounts, sideCounts, changeCounts, durationSec } = accompaniment;
   return `piano-${style}${piece}-${bpm}bpm-${preparationCounts}-${sideCounts}-${changeCounts}-${durationSec}s`;
+}
+
+const PIANO_ID =
+  /^piano-(?<style>[a-z]+)(?<piece>\d+)-(?<bpm>\d+)bpm-(?<preparationCounts>\d+)-(?<sideCounts>\d+)-(?<changeCounts>\d+)-(?<durationSec>\d+)s$/;
+const MAX_COUNTS = 2400;
+
+const digits = (min: number, max: number) => v.pipe(v.string(), v.transform(Number), wholeNumber(min, max));
+const AccompanimentSchema = v.pipe(
+  v.object({
+    style: v.custom<MusicStyle>(isMusicStyle),
+    piece: digits(1, Infinity),
+    bpm: digits(30, 240),
+    preparationCounts: digits(0, MAX_COUNTS),
+    sideCounts: digits(1, MAX_COUNTS),
+    changeCounts: digits(0, MAX_COUNTS),
+    durationSec: digits(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
+  }),
+  v.check(({ style, piece }) => piece <= MUSIC_STYLES[style].pieces),
+);
+
+/** Reads a piano id back, so that a catalogue published from older content keeps its music. */
+export function accompanimentOf(id: string): Accompaniment | undefined {
+  const result = v.safeParse(AccompanimentSchema, PIANO_ID.exec(id)?.groups);
+  return result.success ? result.output : undefined;
 }

@@ -2,7 +2,7 @@ import type { Metre } from '../src/domain/catalogue/vocabulary';
 
 /** The kinds of piano music, each with its metre and the number of pieces written in it. */
 export const MUSIC_STYLES = {
-  adagio: { metre: '4/4', pieces: 8 },
+  adagio: { metre: '4/4', pieces: 10 },
   waltz: { metre: '3/4', pieces: 6 },
   march: { metre: '4/4', pieces: 5 },
   polka: { metre: '2/4', pieces: 4 },
@@ -10,6 +10,10 @@ export const MUSIC_STYLES = {
   lullaby: { metre: '3/4', pieces: 4 },
 } as const satisfies Record<string, { metre: Metre; pieces: number }>;
 export type MusicStyle = keyof typeof MUSIC_STYLES;
+
+export function isMusicStyle(name: unknown): name is MusicStyle {
+  return typeof name === 'string' && Object.hasOwn(MUSIC_STYLES, name);
+}
 
 /** Beats a minute. At these tempi a beat is a whole number of video frames. */
 export type Tempo = 60 | 72 | 80 | 90 | 96 | 120;

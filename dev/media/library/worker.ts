@@ -1,0 +1,17 @@
+import type { Recipe } from './recipes';
+
+/** Each renderer is imported when first needed, so that a thread holds only the engines that it uses. */
+export default async function render(recipe: Recipe): Promise<Uint8Array> {
+  switch (recipe.kind) {
+    case 'video':
+      return (await import('../film/video')).renderVideo(recipe.entry);
+    case 'picture': {
+      const { renderCover, renderPoster } = await import('../film/pictures');
+      return recipe.coverOf ? renderCover(recipe.entry, recipe.coverOf) : renderPoster(recipe.entry);
+    }
+    case 'voice':
+      return (await import('../voice/track')).renderVoice(recipe.script);
+    case 'piano':
+      return (await import('../piano/track')).renderPiano(recipe.accompaniment);
+  }
+}

@@ -1,0 +1,53 @@
+import type { Piece } from './piece';
+
+/** An opening, its answer, two phrases of trio and the close, of four bars each. */
+export const POLKAS: Piece[] = [
+  {
+    title: 'Quick Feet',
+    key: 'G',
+    leftHand: 'BC FC',
+    phrases: [
+      '[G] b4:16 c5 d5:8 g5 d5 | b5:8 g5 d5:4 | [D7] c5:16 d5 e5:8 f#5 a5 | [G] g5:8 d5 b4:4',
+      '[C] e5:16 f#5 g5:8 e5 c5 | [G] d5:8 g5 b4:4 | [A7] c#5:16 d5 e5:8 a5 g5 | [D] f#5:8 e5 d5 r',
+      '[Em] b4:8 e5 g5:16 f#5 e5:8 | [B7] f#5:8 b4 b4:4 | f#5:8 f#5 a5:16 g5 f#5:8 | [Em] g5:8 e5 e5:4',
+      '[Am/C] a5:8 e5 c5:16 d5 e5:8 | [G] d5:8 g5 b5:4 | [A7] a5:16 g5 e5:8 c#5 e5 | [D7] d5:8 f#5 a5 c5',
+      '[C] e5:16 f#5 g5:8 c6 a5 | [G/D] b5:8 g5 d5:4 | [D7] c5:16 d5 e5:8 d5 f#5 | [G] g5:8 g5 [G] g5 r',
+    ],
+  },
+  {
+    title: 'Sparrows',
+    key: 'D',
+    leftHand: 'BC FC BC C.',
+    phrases: [
+      '[D] a5:8 f#5:16 g5 a5:8 d5 | [G] b4:8 d5 g5:4 | [A7] g5:8 e5:16 f#5 g5:8 c#5 | [D] d5:8 a4 f#5:4',
+      '[Bm] f#5:8 d5:16 e5 f#5:8 b5 | [F#m] a5:8 f#5 c#5:4 | [E7] d5:8 b4:16 d5 e5:8 g#5 | [A] a5:8 e5 a4 r',
+      '[G] b4:4 d5:8. g5:16 | b5:8 a5 g5:4 | [D] f#5:4 d5:8. f#5:16 | a5:8 g5 f#5:4',
+      '[Em] g5:16 f#5 e5:8 b4 e5 | [Bm] f#5:16 e5 d5:8 b4 d5 | [E7] e5:8 g#5 b5 d5 | [A7] c#5:16 d5 e5 f#5 g5:4',
+      '[G] b5:8 g5:16 a5 b5:8 e5 | [D/A] f#5:8 a5 d5:4 | [A7] e5:16 f#5 g5:8 a4 c#5 | [D] d5:8 f#5 [D] d5 r',
+    ],
+  },
+  {
+    title: 'Market Day',
+    key: 'F',
+    leftHand: 'BC FC',
+    phrases: [
+      '[F] c5:8 f5 f5:16 e5 f5:8 | a5:4 f5:8 a4 | [Gm] d5:8 g5 g5:16 f#5 g5:8 | [C7] bb5:4 g5:8 e5',
+      '[F] f5:8 a5 [Dm] d5:16 e5 f5:8 | [Am] e5:8 c5 a4:4 | [G7] b4:8 d5 g5:16 f5 d5:8 | [C] e5:8 c5 c5 r',
+      '[Bb] d5:8. f5:16 bb5:8 f5 | d5:16 eb5 f5:8 d5 bb4 | [F] c5:8. f5:16 a5:8 f5 | c5:16 d5 c5:8 a4:4',
+      '[D7] a4:8 d5 f#5:16 g5 a5:8 | [Gm] bb5:8 g5 d5:4 | [G7] f5:8 d5 b4 d5 | [C7] e5:16 f5 g5:8 bb4:4',
+      '[F] f5:8 a5 c5:16 d5 c5:8 | [Bb] d5:8 f5 bb5:4 | [C7] g5:16 a5 g5:8 c5 e5 | [F] f5:8 a5 [F] f5 r',
+    ],
+  },
+  {
+    title: 'Hopscotch',
+    key: 'Am',
+    leftHand: 'BC FC BC C.',
+    phrases: [
+      '[Am] a4:8 e5 e5 d5:16 c5 | [E7] b4:8 e5 e5:4 | [Am] c5:16 d5 e5:8 a5 e5 | [Dm] f5:8 d5 [E] b4:4',
+      '[F] a4:8 f5 f5 e5:16 d5 | [C] e5:8 g5 e5:4 | [B7] b4:16 c#5 d#5:8 f#5 a5 | [E] g#5:8 e5 b4 r',
+      '[C] g5:8 e5:16 f5 g5:8 c6 | [G7] b5:8 g5 d5:4 | f5:8 d5:16 e5 f5:8 b4 | [C] c5:8 e5 g5:4',
+      '[F] a5:8 f5:16 g5 a5:8 c5 | [Dm] d5:8 f5 a5:4 | [E] g#5:16 a5 b5:8 g#5 e5 | [E7] d5:8 c5 b4:4',
+      '[Am] c5:16 d5 e5:8 a5 g5 | [Dm] f5:8 a5 f5:4 | [E7] e5:16 f5 e5 d5 b4:8 g#4 | [Am] a4:8 e5 [Am] a5 r',
+    ],
+  },
+];
