@@ -1,0 +1,119 @@
+import type { Arm, Leg, Pose } from '../movement/pose';
+import { arm, arms } from './arms';
+import { leg, legs } from './legs';
+import { spine } from './trunk';
+
+type Vocabulary = Record<string, Pose | ((amount: number) => Pose)>;
+
+const seated = (rightLeg: Leg, leftLeg: Leg, hands: Arm): Pose => ({
+  on: ['hips'],
+  ...legs(rightLeg, leftLeg),
+  ...arms(hands),
+});
+const feetFlat: Leg = { lift: 128, toward: 2, knee: 82, floor: 'sole' };
+
+export const sit = {
+  long: seated(leg.along(), leg.along(), arm.fingertipsBeside),
+  kneesBent: { ...seated(feetFlat, feetFlat, arm.on('knee')), tuck: 14 },
+  butterfly: seated(leg.folded, leg.folded, arm.on('knee')),
+  crossLegged: seated(
+    { ...leg.folded, lift: 102, toward: 40, turnout: 112, knee: 132 },
+    { ...leg.folded, lift: 104, toward: 42, turnout: 108, knee: 148 },
+    arm.on('knee'),
+  ),
+  /** The right leg long and the left folded in. */
+  oneLegFolded: seated(leg.along(12), leg.folded, arm.fingertipsBeside),
+  /** With this angle between the legs. */
+  straddle: (angle: number) => seated(leg.along(angle / 2), leg.along(angle / 2), arm.on('thigh')),
+  onHands: { ...seated(leg.along(), leg.along(), arm.palmBehind), pelvis: { forward: -22 }, head: { forward: 14 } },
+  onForearms: {
+    ...seated(leg.along(), leg.along(), arm.forearmDown),
+    pelvis: { forward: -72 },
+    ...spine({ forward: 32 }),
+    head: { forward: 22 },
+  },
+} satisfies Vocabulary;
+
+const allFours: Pose = { lying: 'front', ...legs(leg.underHip), ...arms(arm.palmDown) };
+const backLeg = (lift: number): Leg => ({ ...leg.kneeling, lift, toward: 180, knee: 92 - lift });
+
+/** In the lunges and splits the right leg is in front. */
+export const kneel = {
+  tall: { ...legs(leg.kneeling), ...arms(arm.hanging) },
+  onHeels: { ...legs({ ...leg.kneeling, lift: 68, knee: 157 }), ...arms(arm.on('thigh')) },
+  /** On the left knee, with both knees square. */
+  half: { ...legs({ lift: 88, knee: 88, floor: 'sole' }, leg.kneeling), ...arms(arm.onHip) },
+  /** `half` with the hips sunk forward until the back thigh slopes by this much. */
+  lunge: (slope: number): Pose => ({
+    ...legs({ lift: 90 + slope / 4, knee: 88 + slope, floor: 'sole' }, backLeg(slope)),
+    ...arms(arm.on('knee', 'right')),
+    tuck: -slope / 4,
+  }),
+  halfSplit: {
+    ...legs({ lift: 60, point: -0.8, floor: 'foot' }, leg.kneeling),
+    ...arms(arm.fingertipsDown),
+    pelvis: { forward: 52 },
+    ...spine({ forward: 30 }),
+    head: { forward: -12 },
+  },
+  /** A front split on the fingertips, with this angle between the thighs. */
+  split: (angle: number): Pose => {
+    const gap = 180 - angle;
+    return {
+      ...legs({ lift: 87 - gap * 0.31, point: 0.8, floor: 'foot' }, backLeg(Math.min(83, 93 - gap * 0.69))),
+      ...arms(arm.propped('fingertips', [Math.max(0.16, 0.7 - gap / 60), -1, 0.05])),
+      pelvis: { forward: 32 + gap * 0.4 },
+      ...spine({ forward: Math.min(10, gap - 36) }),
+      head: { forward: -gap / 3 },
+    };
+  },
+  allFours,
+  childsPose: {
+    lying: 'front',
+    ...legs({ ...leg.underHip, lift: 154, toward: 4, knee: 156 }),
+    ...arms({ ...arm.propped('palm', [0.08, -0.45, 1]), elbow: [1, -0.5, 0] }),
+    pelvis: { forward: -22 },
+    lowerBack: { forward: 32 },
+    upperBack: { forward: 20 },
+    head: { forward: 5 },
+  },
+} satisfies Vocabulary;
+
+const sideways: Pose = {
+  lying: 'leftSide',
+  ...legs({ lift: 5, toward: -90 }, { lift: 0, floor: 'foot' }),
+  ...arms(arm.straight([1, 0, 0], [0, 0, 1]), { ...arm.propped('palm', [0, -1, -0.1], 150), elbow: [-0.5, 0, 1] }),
+};
+const sideForearm: Arm = {
+  ...arm.bent([0, -1, 0], [1, -0.04, -0.2], [0, -1, 0]),
+  floor: 'forearm',
+  inRoom: true,
+  fingers: 0,
+};
+
+export const plank = {
+  onHands: { ...allFours, ...legs(leg.onToes) },
+  onForearms: { ...allFours, ...legs(leg.onToes), ...arms(arm.forearmDown) },
+  onKnees: { ...allFours, ...legs({ ...leg.underHip, lift: 4, knee: 38 }) },
+  downwardDog: {
+    lying: 'front',
+    ...legs({ lift: 48, floor: 'sole', heel: 18 }),
+    ...arms({ ...arm.propped('palm', [0.06, -0.72, 0.7]), elbow: [1, -0.5, -0.5] }),
+    pelvis: { forward: 45 },
+  },
+  /** These three are on the left arm. */
+  side: sideways,
+  sideOnForearm: { ...sideways, leftArm: sideForearm },
+  sideOnKnee: {
+    ...sideways,
+    ...legs({ lift: 6, toward: -70, knee: 85, point: 0.8 }, { lift: 4, knee: 85, point: 0.8, floor: 'knee' }),
+    leftArm: sideForearm,
+  },
+  /** Face up on hands and feet, with the knees square. */
+  reverseTable: {
+    lying: 'back',
+    ...legs({ lift: 4, knee: 90, floor: 'sole' }),
+    ...arms(arm.palmDown),
+    head: { forward: 20 },
+  },
+} satisfies Vocabulary;

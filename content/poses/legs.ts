@@ -1,0 +1,68 @@
+import type { Leg, Pose } from '../movement/pose';
+
+/** Both legs, to spread into a pose. One shape serves for both. */
+export function legs(rightLeg: Leg, leftLeg: Leg = rightLeg): Pick<Pose, 'rightLeg' | 'leftLeg'> {
+  return { rightLeg, leftLeg };
+}
+
+/** Front and back are in line with the standing heel, and side is where a turned-out foot points. */
+const WAYS = { front: -6, side: 76, back: 184 };
+type Place = keyof typeof WAYS;
+type Way = Place | number;
+
+function extended(way: Way, lift: number): Leg {
+  return { lift, toward: typeof way === 'number' ? way : WAYS[way], turnout: 'ballet', point: 1 };
+}
+
+function toeAt(height: number, place: Place): Leg {
+  return {
+    toeAt: { height, place },
+    lift: 30 + 45 * height,
+    toward: 55,
+    knee: 65 + 65 * height,
+    turnout: 'ballet',
+    point: 1,
+  };
+}
+
+export const leg = {
+  /** Standing, turned out, with the heel this far from the middle of the stance. */
+  standing: (out: number, forward = 0): Leg => ({ floor: 'sole', stance: { out, forward }, turnout: 'ballet' }),
+  standingParallel: (out: number, forward = 0): Leg => ({ floor: 'sole', stance: { out, forward }, turnout: 3 }),
+
+  /** Straight, turned out and pointed, at any height. */
+  extended,
+  tendu: (way: Way): Leg => ({ ...extended(way, 28), floor: 'foot' }),
+  /** Halfway to a tendu, with the ball of the foot still on the floor. */
+  demiTendu: (way: Way): Leg => ({ ...extended(way, 22), floor: 'foot', point: 0.85, toes: -0.7 }),
+  /** The heel on the floor and the foot flexed. */
+  heelDig: (way: Way): Leg => ({ ...extended(way, 22), floor: 'foot', point: -1 }),
+  degage: (way: Way): Leg => extended(way, 36),
+  attitude: (way: Way, lift: number): Leg =>
+    way === 'back'
+      ? { ...extended(160, lift), knee: 80, turnout: 45 }
+      : { ...extended(way === 'front' ? 15 : way, lift), knee: 65 },
+  couDePied: (place: Place = 'front'): Leg => toeAt(0.06, place),
+  lowRetire: (place: Place = 'front'): Leg => toeAt(0.5, place),
+  retire: (place: Place = 'front'): Leg => toeAt(0.95, place),
+  parallelRetire: { ...toeAt(0.7, 'side'), toward: 0, turnout: 0 },
+  /** Parallel, with the shin hanging from the raised knee. */
+  kneeUp: (lift: number): Leg => ({ lift, knee: lift + 15, point: 0.7 }),
+
+  /** Lying on the floor in line with the body. */
+  long: { lift: 0, point: 0.6, floor: 'foot' },
+  /** On her back: the knee bent and the sole on the floor. */
+  hooked: { lift: 52, toward: 2, knee: 108, floor: 'sole' },
+  /** On her back: the knee over the hip and the shin level. */
+  tabletop: { lift: 90, knee: 90, point: 0.8 },
+  /** Seated: straight along the floor with the kneecap up, this far round from the front. */
+  along: (toward = 0): Leg => ({ lift: 86, toward, turnout: toward, point: 0.8, floor: 'foot' }),
+  /** Seated: the knee dropped outwards and the foot drawn in. */
+  folded: { lift: 104, toward: 52, turnout: 122, knee: 142, point: 0.4, floor: 'foot' },
+  /** Upright on the knee, with the shin behind. */
+  kneeling: { lift: 0, knee: 92, point: 1, floor: 'shin' },
+  /** On all fours: the knee under the hip. */
+  underHip: { lift: 88, knee: 90, point: 1, floor: 'shin' },
+  /** In a plank: straight, on tucked toes. */
+  onToes: { lift: 0, floor: 'sole', heel: 68 },
+} satisfies Record<string, Leg | ((...parts: never[]) => Leg)>;

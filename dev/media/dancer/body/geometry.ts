@@ -1,0 +1,68 @@
+import { MathUtils, Quaternion, Vector3 } from 'three';
+import type { Side } from '../../../../content/movement/pose';
+import type { Bone } from '../skeleton';
+
+export const X = new Vector3(1, 0, 0);
+export const Y = new Vector3(0, 1, 0);
+export const Z = new Vector3(0, 0, 1);
+export const FULL_TURN = 2 * Math.PI;
+
+/** The solver names sides as the voice does, and the voice's right lies along +x. */
+export const SIDES = ['right', 'left'] as const;
+export const SIGN = { right: 1, left: -1 } as const;
+export const OTHER = { right: 'left', left: 'right' } as const;
+
+export function perSide<Value>(valueOf: (side: Side) => Value): Record<Side, Value> {
+  return { right: valueOf('right'), left: valueOf('left') };
+}
+
+export function radians(degrees = 0): number {
+  return MathUtils.degToRad(degrees);
+}
+
+export function about(axis: Vector3, angle: number): Quaternion {
+  return new Quaternion().setFromAxisAngle(axis, angle);
+}
+
+/** The same direction as `angle`, within half a turn of `centre`. */
+export function angleNear(angle: number, centre: number): number {
+  return angle - FULL_TURN * Math.round((angle - centre) / FULL_TURN);
+}
+
+export function pointOn(bone: Bone, x: number, y: number, z: number): Vector3 {
+  return new Vector3(x, y, z).applyQuaternion(bone.rotation).add(bone.position);
+}
+
+export function axisOf(bone: Bone, axis: Vector3): Vector3 {
+  return axis.clone().applyQuaternion(bone.rotation);
+}
+
+/** A direction in the room, as the bone sees it. */
+export function seenFrom(bone: Bone, direction: Vector3): Vector3 {
+  return direction.clone().applyQuaternion(bone.rotation.clone().invert());
+}
+
+export function relativeTo(parent: Quaternion, rotation: Quaternion): Quaternion {
+  return parent.clone().invert().multiply(rotation);
+}
+
+/** A ball joint: the limb swings from -y by the shortest way, then twists about its own length. */
+export interface BallAngles {
+  forward: number;
+  out: number;
+  twist: number;
+}
+
+export function swingOf(forward: number, out: number, side: Side): Quaternion {
+  return about(new Vector3(-forward, 0, SIGN[side] * out).normalize(), Math.hypot(forward, out));
+}
+
+/** The angles that lay a limb along a direction, with its +z turned towards `front`. */
+export function ballAnglesOf(along: Vector3, front: Vector3 | undefined, side: Side): BallAngles {
+  const swing = Math.PI - along.angleTo(Y);
+  const bearing = Math.atan2(SIGN[side] * along.x, along.z);
+  const forward = swing * Math.cos(bearing);
+  const out = swing * Math.sin(bearing);
+  const unswung = front?.clone().applyQuaternion(swingOf(forward, out, side).invert()) ?? Z;
+  return { forward, out, twist: SIGN[side] * Math.atan2(unswung.x, unswung.z) };
+}

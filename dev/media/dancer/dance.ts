@@ -1,0 +1,47 @@
+import type { ExerciseEntry } from '../../../content/entry';
+import { timelineOf, type Timeline } from '../../../content/timeline';
+import { motionThrough, type Motion } from './motion/motion';
+import { scoreOf, waitingBeside, type Score } from './motion/score';
+import type { Scenery, View } from './performance';
+import type { Posture } from './solver/posture';
+import { viewOf } from './views';
+
+/** The first side of an exercise, solved. */
+export interface Dance {
+  entry: ExerciseEntry;
+  timeline: Timeline;
+  score: Score;
+  view: View;
+  scenery: Scenery;
+  phrase: Motion;
+  /** From the pose that she waits in to the phrase and back, each timed from 0 to 1. Absent without such a pose. */
+  approach?: { entering: Motion; leaving: Motion; waiting: Posture };
+}
+
+export function danceOf(entry: ExerciseEntry): Dance {
+  const { movement, level, position, phase } = entry;
+  const timeline = timelineOf(entry);
+  const score = scoreOf(movement, level, timeline.countSec);
+  const floor = position === 'standing' ? 'studio' : 'mat';
+  const dance: Dance = {
+    entry,
+    timeline,
+    score,
+    view: viewOf(movement.view, position === 'standing'),
+    scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
+    phrase: motionThrough(score.marks),
+  };
+  if (!movement.start) return dance;
+
+  const waiting = waitingBeside(movement.start, level, score.first);
+  const entering = moveBetween(waiting, score.first);
+  const leaving = moveBetween(score.last, waitingBeside(movement.start, level, score.last));
+  return { ...dance, approach: { entering, leaving, waiting } };
+}
+
+function moveBetween(from: Posture, to: Posture): Motion {
+  return motionThrough([
+    { sec: 0, posture: from, kind: 'arrival' },
+    { sec: 1, posture: { ...to, key: { count: 0, pose: to.key.pose } }, kind: 'arrival' },
+  ]);
+}

@@ -1,0 +1,83 @@
+import { MathUtils, Vector2, type Vector3 } from 'three';
+import { FULL_TURN, radians, SIDES, type BallAngles } from '../body/geometry';
+import { add, JOINTS, read, type Angles } from '../body/joints';
+import { sameContact } from '../solver/contacts';
+import { placeOf } from '../solver/posture';
+import type { Stretch } from './easing';
+import { isAirborne, type Mark } from './score';
+import { steppingContacts } from './supports';
+
+const GRAVITY = 9.81;
+const STEP = { hip: radians(20), knee: radians(42), ankle: radians(10), elbow: radians(55) };
+const SLOWEST_SPOTTED_TURN_PER_SEC = radians(170);
+/** The share of a turn for which the eyes stay behind on their spot. */
+const SPOT_SHARE = 0.2;
+
+/** A limb that goes from front to side keeps its height and draws an arc. One that swings right across does not. */
+export function roundThePath(angles: Angles, joint: BallAngles, { from, to, progress }: Stretch): void {
+  const swingIn = (source: Angles) => new Vector2(read(source, joint.forward), read(source, joint.out));
+  const [start, end, swing] = [swingIn(from.posture.angles), swingIn(to.posture.angles), swingIn(angles)];
+  const roundness = 1 - MathUtils.smoothstep(start.angleTo(end), radians(115), radians(140));
+  const onArc = MathUtils.lerp(start.length(), end.length(), progress);
+  swing.setLength(MathUtils.lerp(swing.length(), onArc, roundness));
+  angles[joint.forward] = swing.x;
+  angles[joint.out] = swing.y;
+}
+
+/** A foot points only as it leaves the floor, instep first and toes last, and comes back the other way round. */
+export function workThroughFeet(angles: Angles, { from, to, progress }: Stretch): void {
+  for (const side of SIDES) {
+    const [wasFlat, willBeFlat] = [from, to].map(
+      ({ posture }) => sameContact(posture.contacts, { part: `${side}Foot` })?.print?.raise === 0,
+    );
+    if (wasFlat === willBeFlat) continue;
+    const [flat, free, away] = wasFlat
+      ? [from.posture, to.posture, progress]
+      : [to.posture, from.posture, 1 - progress];
+    const { forward, out, knee, ankle, toes } = JOINTS.legs[side];
+    const change = (joint: number) => read(free.angles, joint) - read(flat.angles, joint);
+    const brush = Math.min(1, radians(32) / Math.hypot(change(forward), change(out), change(knee) / 4));
+    const peeled = Math.min(1, away / brush);
+    angles[ankle] = read(flat.angles, ankle) + change(ankle) * peeled ** 2;
+    angles[toes] = read(flat.angles, toes) + change(toes) * peeled ** 6;
+  }
+}
+
+/** Picks up a foot or hand that is on its way to a new place. */
+export function liftSteps(angles: Angles, { from, to, progress }: Stretch): void {
+  const lift = Math.sin(Math.PI * progress);
+  for (const { print } of steppingContacts(from.posture, to.posture)) {
+    if (print?.of === 'palm') add(angles, JOINTS.arms[print.side].elbow, STEP.elbow * lift);
+    if (print?.of !== 'sole') continue;
+    const leg = JOINTS.legs[print.side];
+    const turnout = read(angles, leg.twist);
+    add(angles, leg.forward, STEP.hip * lift * Math.cos(turnout));
+    add(angles, leg.out, STEP.hip * lift * Math.sin(turnout));
+    add(angles, leg.knee, print.standing ? STEP.knee * lift : 0);
+    add(angles, leg.ankle, STEP.ankle * lift);
+  }
+}
+
+/** In a quick turn the head is last to leave and first to arrive. */
+export function spot(angles: Angles, { from, to, progress }: Stretch): void {
+  const turn = to.posture.facing - from.posture.facing;
+  const size = Math.abs(turn);
+  if (size < radians(170) || size / (to.sec - from.sec) < SLOWEST_SPOTTED_TURN_PER_SEC) return;
+  const turns = Math.max(1, Math.round(size / FULL_TURN));
+  const phase = progress * turns - Math.round(progress * turns);
+  const lag = Math.min(Math.abs(phase), (SPOT_SHARE * (0.5 - Math.abs(phase))) / (0.5 - SPOT_SHARE));
+  add(angles, JOINTS.head.turn, (-Math.sign(phase) * lag * turn) / turns);
+}
+
+/** Where gravity has her pelvis, while she is in the air. */
+export function flightAt(marks: Mark[], { from, to }: Stretch, sec: number): Vector3 | undefined {
+  if (!isAirborne(from.posture) && !isAirborne(to.posture)) return undefined;
+  const takeOff = marks.findLast((mark) => mark.kind === 'spring' && mark.sec <= from.sec);
+  const landing = marks.find((mark) => mark.kind === 'spring' && mark.sec >= to.sec);
+  if (!takeOff || !landing) return undefined;
+  const place = placeOf(takeOff.posture).lerp(
+    placeOf(landing.posture),
+    MathUtils.inverseLerp(takeOff.sec, landing.sec, sec),
+  );
+  return place.setY(place.y + (GRAVITY / 2) * (sec - takeOff.sec) * (landing.sec - sec));
+}
