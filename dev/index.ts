@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { getLocales } from 'expo-localization';
+import { createElement } from 'react';
+import * as v from 'valibot';
+import { App } from '../App';
+import { createServices } from '../src/services/createServices';
+import { addressesAt, LOOPBACK } from './addresses';
+import { createBilling } from './app/billing';
+import { openShelf } from './app/media/deviceShelf';
+import { createMediaStore } from './app/media/mediaStore';
+import { createStandInClient } from './app/standInClient';
+
+const EXAMPLE_LINKS = {
+  contactEmail: 'hello@example.com',
+  website: 'https://example.com',
+  terms: 'https://example.com/terms',
+  privacy: 'https://example.com/privacy',
+};
+
+// `npm run dev -- --lan` sets this to the computer's address in the network.
+const addresses = addressesAt(v.parse(v.optional(v.string(), LOOPBACK), process.env.EXPO_PUBLIC_DEV_HOST));
+const standIns = createStandInClient(addresses.standIns, AsyncStorage);
+
+const services = createServices(
+  {
+    apiUrl: addresses.api,
+    signIn: addresses.signIn,
+    links: { ...EXAMPLE_LINKS, manageSubscription: addresses.standIns },
+  },
+  {
+    billing: createBilling(standIns, AsyncStorage, getLocales()[0].languageCode),
+    media: createMediaStore(standIns, openShelf()),
+  },
+);
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import { fileURLToPath } from 'node:url';
+import cors from 'cors';
+import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
+import * as v from 'valibot';
+import { LOOPBACK } from '../addresses';
+import { controlRouter } from './control';
+import { CONTROL_PAGE } from './controlPage';
+import { mailRouter } from './mail';
+import { openIdRouter } from './openId';
+import { openSandboxes, type Sandboxes } from './sandboxes';
+import { storeRouter } from './store';
+
+interface Options {
+  port: number;
+  /** Where the store keeps its subscriptions. */
+  storeFile: string;
+  /** Answers `GET /:id`. */
+  media: RequestHandler;
+}
+
+const folder = (path: string) => express.static(fileURLToPath(new URL(path, import.meta.url)));
+
+function breakStreams(sandboxes: Sandboxes): RequestHandler {
+  return (request, response, next) => {
+    const { brokenVideo, brokenVoice } = sandboxes.of(request).switches();
+    const asksFor = (kind: string) => request.path.startsWith(`/${kind}-`);
+    if ((brokenVideo && asksFor('video')) || (brokenVoice && asksFor('voice'))) response.sendStatus(503);
+    else next();
+  };
+}
+
+const refuseBadInput: ErrorRequestHandler = (error, _request, response, next) => {
+  if (!v.isValiError(error)) return next(error);
+  const [issue] = error.issues;
+  response.status(400).json({ error: `${v.getDotPath(issue) ?? 'request'}: ${issue.message}` });
+};
+
+/** One server in place of Google's sign-in, the app store, the media host and the mail service. */
+export async function startStandInServer({ port, storeFile, media }: Options): Promise<Server> {
+  const sandboxes = openSandboxes(storeFile);
+  const app = express()
+    .use(cors(), express.json(), express.urlencoded())
+    .get('/', (_request, response) => response.send(CONTROL_PAGE))
+    .use('/control', controlRouter(sandboxes))
+    .use('/openid', openIdRouter())
+    .use('/store', storeRouter(sandboxes))
+    .use('/media', breakStreams(sandboxes), media)
+    .use('/mail', mailRouter())
+    .use('/pages', folder('pages'))
+    .use('/assets', folder('../../assets'))
+    .use(refuseBadInput);
+  const server = createServer(app).listen(port, LOOPBACK);
+  await once(server, 'listening');
+  return server;
+}
