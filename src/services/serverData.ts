@@ -42,6 +42,7 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
     },
   });
 
+  let lastSave = Promise.resolve();
   const heldCatalogue = () => queryClient.getQueryData<HeldCatalogue>(CATALOGUE_KEY);
   const hold = (tagged: TaggedEdition): HeldCatalogue => ({ ...tagged, catalogue: indexEdition(tagged.edition) });
 
@@ -62,7 +63,7 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
           const held = heldCatalogue();
           const current = valueOf(await api.catalogue(language, held));
           if (held && current === held) return held;
-          saveEdition(storage, current).catch(ignoreFailure);
+          lastSave = lastSave.then(() => saveEdition(storage, current)).catch(ignoreFailure);
           return hold(current);
         },
       }),

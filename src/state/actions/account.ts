@@ -1,0 +1,121 @@
+import type { ApiFailure } from '../../services/api';
+import type { SignInResult } from '../../services/auth/AuthService';
+import { selectAttempt, selectQueue, selectRefused, selectUid } from '../selectors/learner';
+import { healthChanged } from '../slices/health';
+import { guestCopied, learnerForgotten, learnerLoaded } from '../slices/learners';
+import { deviceReset, GUEST, guestClaimSettled, signedIn, signedOut } from '../slices/session';
+import type { AppThunk } from '../types';
+import { endInterruptedAttempt } from './attempts';
+
+export function loadLearner(owner: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { archive, serverData }) => {
+    if (getState().learners[owner]) return;
+    const [{ learner, damaged }] = await Promise.all([
+      archive.loadLearner(owner),
+      serverData.restoreEntitlement(owner),
+    ]);
+    dispatch(learnerLoaded({ owner, learner }));
+    if (damaged) dispatch(healthChanged({ damageFound: true }));
+  };
+}
+
+function eraseLearner(owner: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { archive, save }) => {
+    dispatch(learnerForgotten({ owner }));
+    // A save that is under way still holds the learner, and would write them back.
+    await save();
+    await archive.erase(owner);
+  };
+}
+
+/** Call this straight from a tap: browsers open the sign-in window only then. */
+export function signIn(): AppThunk<Promise<SignInResult>> {
+  return async (dispatch, getState, { auth }) => {
+    if (!getState().surroundings.connected) return { ok: false, failure: 'failed' };
+    const result = await auth.signIn();
+    if (result.ok) {
+      await dispatch(loadLearner(result.account.uid));
+      dispatch(endInterruptedAttempt());
+      dispatch(signedIn(result.account));
+      await dispatch(moveGuestData());
+    }
+    return result;
+  };
+}
+
+/** Finishes moving the guest's data to the account that claimed it. The guest's copy goes only once that is saved. */
+export function moveGuestData(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { save }) => {
+    const owner = getState().session.guestClaimedBy;
+    if (owner === null) return;
+    await dispatch(loadLearner(owner));
+    dispatch(guestCopied({ owner }));
+    if (!(await save())) return;
+    await dispatch(eraseLearner(GUEST));
+    dispatch(guestClaimSettled());
+  };
+}
+
+/**
+ * The account's data stays on the device, unseen, so what is not yet synced goes up at its next sign-in. Gives false,
+ * and stays signed in, if the device cannot save it.
+ */
+export function signOut(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { auth, save }) => {
+    await dispatch(moveGuestData());
+    if (!(await save()) || getState().session.guestClaimedBy !== null) return false;
+    await auth.signOut();
+    dispatch(signedOut());
+    await save();
+    return true;
+  };
+}
+
+/** Gives false, and changes nothing, unless the server confirms that the account is gone. */
+export function deleteAccount(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { api, save }) => {
+    const uid = selectUid(getState());
+    if (uid === null) return false;
+    const result = await api.deleteAccount(uid);
+    if (!result.ok && !saysDeleted(result.failure)) return false;
+    await dispatch(leaveDeletedAccount(uid));
+    dispatch(deviceReset());
+    await save();
+    return true;
+  };
+}
+
+/** Signs the device out if a failed call shows that the account's sign-in has ended. */
+export function heedFailure(uid: string, failure: ApiFailure): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    // A class that has begun plays to its end, and its log belongs to this account. The next sync comes back here.
+    if (selectUid(state) !== uid || selectAttempt(state)) return;
+    if (saysDeleted(failure)) {
+      await dispatch(leaveDeletedAccount(uid));
+    } else if (failure.kind === 'signedOut' && (await dispatch(signOut()))) {
+      // Firebase tells a deleted account and a revoked sign-in alike, so the copy stays only if it holds something new.
+      const untouched = getState().learners[uid] === state.learners[uid];
+      if (untouched && selectQueue(state).length + selectRefused(state).length === 0) await dispatch(eraseLearner(uid));
+    } else {
+      return;
+    }
+    dispatch(healthChanged({ signInEnded: true }));
+  };
+}
+
+function saysDeleted(failure: ApiFailure): boolean {
+  return failure.kind === 'refused' && failure.code === 'account-deleted';
+}
+
+function leaveDeletedAccount(uid: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { auth }) => {
+    await auth.signOut();
+    if (getState().session.guestClaimedBy === uid) {
+      await dispatch(eraseLearner(GUEST));
+      dispatch(guestClaimSettled());
+    }
+    dispatch(signedOut());
+    await dispatch(eraseLearner(uid));
+  };
+}

@@ -1,0 +1,82 @@
+import { logOf, type ClassAttempt } from '../../domain/classes/attempt';
+import type { ClassPlan } from '../../domain/classes/request';
+import type { SessionLog } from '../../domain/records/sessionLog';
+import { selectEnrollments } from '../selectors/goals';
+import { selectAttempt, selectLogs, selectOwner } from '../selectors/learner';
+import { attemptChanged, recordsWritten } from '../slices/learners';
+import type { AppThunk } from '../types';
+import { closeGoal } from './goals';
+import { readClock } from './surroundings';
+
+/** A class opened and closed again is no part of anyone's history. */
+const MIN_LOGGED_SEC = 5;
+
+/** Starts a class. The minutes of one that was cut short earlier are logged first. */
+export function beginAttempt({
+  source,
+  programmeId,
+  dayIndex,
+  enrollmentId,
+  name,
+  exercises,
+}: ClassPlan): AppThunk<ClassAttempt> {
+  return (dispatch, _, { clock, device }) => {
+    dispatch(endInterruptedAttempt());
+    const attempt = {
+      id: device.newId(),
+      source,
+      programmeId,
+      dayIndex,
+      enrollmentId,
+      name,
+      startedAt: new Date(clock.now()).toISOString(),
+      localDate: dispatch(readClock()),
+      steps: exercises.map(({ id, durationSec }) => ({
+        exerciseId: id,
+        durationSec,
+        playedSec: 0,
+        spentSec: 0,
+        failed: false,
+      })),
+      stepIndex: 0,
+      positionSec: 0,
+      savedAt: clock.now(),
+    };
+    dispatch(saveAttempt(attempt));
+    return attempt;
+  };
+}
+
+export function saveAttempt(attempt: ClassAttempt): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    dispatch(attemptChanged({ owner: selectOwner(getState()), attempt: { ...attempt, savedAt: clock.now() } }));
+  };
+}
+
+/** Logs the class, however far it got and however often this is called. Gives null if next to nothing was played. */
+export function endAttempt(attempt: ClassAttempt): AppThunk<SessionLog | null> {
+  return (dispatch, getState) => {
+    const log = selectLogs(getState()).find(({ id }) => id === attempt.id) ?? dispatch(writeLog(attempt));
+    dispatch(attemptChanged({ owner: selectOwner(getState()), attempt: null }));
+    return log;
+  };
+}
+
+export function endInterruptedAttempt(): AppThunk {
+  return (dispatch, getState) => {
+    const attempt = selectAttempt(getState());
+    if (attempt) dispatch(endAttempt(attempt));
+  };
+}
+
+function writeLog(attempt: ClassAttempt): AppThunk<SessionLog | null> {
+  return (dispatch, getState, { serverData }) => {
+    const catalogue = serverData.catalogue();
+    const enrollment = selectEnrollments(getState(), catalogue).find(({ id }) => id === attempt.enrollmentId);
+    const log = logOf(attempt, enrollment && { enrollment, days: catalogue.programme(enrollment.programmeId)?.days });
+    if (!log.completed && log.durationSec < MIN_LOGGED_SEC) return null;
+    dispatch(recordsWritten({ owner: selectOwner(getState()), records: [{ kind: 'logs', record: log }] }));
+    if (enrollment && log.finished) dispatch(closeGoal(enrollment.programmeId));
+    return log;
+  };
+}

@@ -1,0 +1,34 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import { ClassChoiceSchema } from '../../domain/builder/choice';
+import { LanguageSchema } from '../../domain/language';
+import { deviceReset } from './session';
+
+const VolumeSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
+
+/** What suits this device rather than the learner, and so is not synced. */
+export const SettingsSchema = v.object({
+  welcomed: v.optional(v.boolean(), false),
+  /** The last language chosen here, which outlasts a sign-out. */
+  language: v.nullish(LanguageSchema, null),
+  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  musicVolume: v.optional(VolumeSchema, 0.7),
+  voiceVolume: v.optional(VolumeSchema, 1),
+  ownMusic: v.optional(v.boolean(), false),
+  phoneVoice: v.optional(v.boolean(), false),
+  builderChoice: v.nullish(ClassChoiceSchema, null),
+});
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+const initialState = v.parse(SettingsSchema, {});
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged: (settings, { payload }: PayloadAction<Partial<Settings>>) => ({ ...settings, ...payload }),
+  },
+  extraReducers: (builder) => builder.addCase(deviceReset, () => initialState),
+});
+
+export const { settingsChanged } = settingsSlice.actions;

@@ -1,0 +1,104 @@
+import { indexEdition } from '../../src/domain/catalogue/catalogue';
+import { editionOf } from '../../src/domain/catalogue/edition';
+
+let serial = 0;
+
+const words = (text) => ({ en: text, nl: `${text} (nl)`, ru: `${text} (ru)` });
+
+/** An exercise as an editor publishes it. */
+export function anAuthoredExercise({ id = `exercise-${++serial}`, ...overrides } = {}) {
+  return {
+    id,
+    title: words(`Title of ${id}`),
+    aliases: [],
+    setup: words(`Set-up of ${id}`),
+    easier: words(`Easier ${id}`),
+    cues: [{ atSec: 8, text: words(`Cue of ${id}`) }],
+    bodyParts: ['legs'],
+    level: 'beginner',
+    phase: 'warmUp',
+    position: 'standing',
+    cautions: [],
+    durationSec: 60,
+    twoSided: false,
+    sides: [],
+    metre: '4/4',
+    tempoBpm: 60,
+    videoId: `video-${id}`,
+    posterId: `poster-${id}`,
+    voiceTrackIds: { en: `voice-${id}-en`, nl: `voice-${id}-nl`, ru: `voice-${id}-ru` },
+    musicTrackId: `piano-${id}`,
+    isFree: false,
+    ...overrides,
+  };
+}
+
+/** An exercise as the app receives it. */
+export function anExercise({ id = undefined, ...overrides } = {}) {
+  const [exercise] = editionOf({ exercises: [anAuthoredExercise({ id })], programmes: [] }, 'en').exercises;
+  return { ...exercise, ...overrides };
+}
+
+export function anAuthoredProgramme({ id = `programme-${++serial}`, plan = [[]], ...overrides } = {}) {
+  return {
+    id,
+    kind: 'goal',
+    title: words(`Title of ${id}`),
+    description: words(`Description of ${id}`),
+    coverId: `cover-${id}`,
+    level: 'beginner',
+    days: plan.length,
+    minutesPerDay: 5,
+    rank: 0,
+    interest: null,
+    split: null,
+    timeOfDay: null,
+    isFree: false,
+    published: true,
+    plan,
+    ...overrides,
+  };
+}
+
+/** Five one-minute exercises, the first of them free, in two goals of 14 days, a free special and a premium one. */
+export function aSmallSchool() {
+  const exercises = [1, 2, 3, 4, 5].map((n) => anAuthoredExercise({ id: `step-${n}`, isFree: n === 1 }));
+  const day = exercises.map(({ id }) => id);
+  const fortnight = Array.from({ length: 14 }, () => day);
+  return {
+    exercises,
+    programmes: [
+      anAuthoredProgramme({ id: 'splits', plan: fortnight, interest: 'splits', split: 'front' }),
+      anAuthoredProgramme({ id: 'posture', plan: fortnight, interest: 'posture' }),
+      anAuthoredProgramme({ id: 'morning', kind: 'special', plan: [day], timeOfDay: 'morning', isFree: true }),
+      anAuthoredProgramme({ id: 'bedtime', kind: 'special', plan: [day], timeOfDay: 'evening' }),
+    ],
+  };
+}
+
+export function aCatalogue(authored = aSmallSchool(), language = 'en') {
+  return indexEdition(editionOf(authored, language));
+}
+
+export function aLog({ localDate = '2027-03-01', ...overrides } = {}) {
+  return {
+    id: `log-${++serial}`,
+    source: 'custom',
+    programmeId: null,
+    dayIndex: null,
+    enrollmentId: null,
+    startedAt: `${localDate}T08:00:00.000Z`,
+    localDate,
+    durationSec: 300,
+    exerciseIds: ['step-1', 'step-2', 'step-3', 'step-4', 'step-5'],
+    exercisesDone: 5,
+    completed: true,
+    advanced: false,
+    finished: false,
+    ...overrides,
+  };
+}
+
+export function aSubscription(overrides = {}) {
+  return { status: 'active', planId: 'y1', expiresAt: '2099-01-01T00:00:00.000Z', introUsed: true, ...overrides };
+}
