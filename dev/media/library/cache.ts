@@ -55,6 +55,11 @@ export async function writeAtomically(file: string, bytes: Uint8Array) {
   await rename(partial, file);
 }
 
+/** Whether this is what an interrupted `writeAtomically` left behind. */
+export function isPartial(name: string): boolean {
+  return /\.[\da-f-]{36}\.partial$/.test(name);
+}
+
 function sourceFilesUnder(folder: string): string[] {
   return readdirSync(path.join(ROOT, folder), { recursive: true, encoding: 'utf8' })
     .filter((name) => name.endsWith('.ts'))

@@ -8,7 +8,7 @@ import { inRoom } from './room';
 import { recordingNear, type Recording } from './samples';
 
 const SAMPLE_RATE = 32_000;
-const LOUDNESS_LUFS = -21;
+const LOUDNESS_LUFS = -20;
 /** The very first note waits until the part that encoding drops has passed. */
 const EARLIEST_SEC = 0.05;
 /** A damped string falls by 60 dB in this time. */

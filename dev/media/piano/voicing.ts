@@ -27,7 +27,9 @@ export function voice({ harmony, melody }: Phrase): Voicing[] {
       distance(inner, previous) +
       distance(inner, HOME) / 2 +
       inner.filter((pitch) => pitch < bass + 3 || pitch >= Math.min(...tune)).length * COLLISION_COST;
-    previous = closePositions(chord).reduce((best, inner) => (cost(inner) < cost(best) ? inner : best));
+    previous = closePositions(innerTones(chord, tune[0])).reduce((best, inner) =>
+      cost(inner) < cost(best) ? inner : best,
+    );
     const otherBass = inBassRange(chord.bass === chord.root ? chord.fifth : chord.root);
     return { ...span, bass, otherBass, inner: previous };
   });
@@ -38,12 +40,17 @@ export function chordToneNear(pitch: number, chord: Chord, distances: number[]):
   return distances.map((semitones) => pitch + semitones).find((other) => isChordTone(other, chord));
 }
 
-/** A chord of four notes leaves one of them to the bass. */
-function closePositions({ tones, bass }: Chord): number[][] {
-  const used = tones.length > VOICES ? tones.filter((tone) => tone !== bass) : tones;
+/** A melody that leans on a chord tone from a semitone above is left to arrive there alone. */
+function innerTones(chord: Chord, firstPitch?: number): number[] {
+  const awaited = firstPitch && !isChordTone(firstPitch, chord) ? pitchClass(firstPitch - 1) : undefined;
+  const tones = chord.tones.filter((tone) => tone !== awaited);
+  return tones.length > VOICES ? tones.filter((tone) => tone !== chord.bass) : tones;
+}
+
+function closePositions(tones: number[]): number[][] {
   const keys = Array.from({ length: 2 * OCTAVE }, (_, step) => LOWEST_INNER_VOICE + step);
-  const ladder = keys.filter((pitch) => used.includes(pitchClass(pitch)));
-  return used.map((_, rung) => ladder.slice(rung, rung + VOICES));
+  const ladder = keys.filter((pitch) => tones.includes(pitchClass(pitch)));
+  return tones.map((_, rung) => ladder.slice(rung, rung + VOICES));
 }
 
 function inBassRange(tone: number): number {
