@@ -22,14 +22,14 @@ export interface Framing extends Size {
 }
 
 /** Shares of the picture's width and height that the dancer keeps out of. */
-export interface Margins {
+interface Margins {
   left: number;
   right: number;
   top: number;
   bottom: number;
 }
 
-interface Composition extends Size {
+export interface Composition extends Size {
   scenery: Scenery;
   margins: Margins;
   /** The least height of the room that shows, which limits the zoom on a compact pose. */

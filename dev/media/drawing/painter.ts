@@ -3,31 +3,29 @@ import { envelopeOf, envelopeOfFeet } from './figure/envelope';
 import { drawFigure, drawLegs } from './figure/figure';
 import { type Framing, type Stage, stageFor } from './framing';
 import { createPorthole } from './inset';
-import { DepthLayer } from './raster/depthLayer';
+import { blankDepthPicture, resetTo } from './raster/depthPicture';
 import { blankPixels, canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
 import { backdropOf } from './scenery/backdrop';
 import { type Light, LIGHTS } from './scenery/light';
 import { castShadows } from './shadows';
 
 /** The pixels that it returns are overwritten by its next call. */
-export type Painter = (frame: Frame) => Pixels;
+type Painter = (frame: Frame) => Pixels;
 
 const WHOLE_DANCER = { draw: drawFigure, shadowed: envelopeOf };
 const FEET = { draw: drawLegs, shadowed: envelopeOfFeet };
 
 function scenePainter(framing: Framing, light: Light, subject: typeof WHOLE_DANCER) {
-  const layer = new DepthLayer(framing);
-  const picture = blankPixels(framing);
+  const picture = blankDepthPicture(framing);
   const backdrops = new Map<Stage, Pixels>();
   return ({ skeleton, view }: Shot) => {
     const stage = stageFor(view, framing);
     const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
     backdrops.set(stage, backdrop);
-    picture.data.set(backdrop.data);
-    castShadows(picture, subject.shadowed(skeleton), stage.camera);
-    subject.draw(layer, skeleton, stage.camera);
-    layer.flattenOnto(picture);
-    return picture;
+    resetTo(backdrop, picture);
+    castShadows(picture.pixels, subject.shadowed(skeleton), stage.camera);
+    subject.draw(picture, skeleton, stage.camera);
+    return picture.pixels;
   };
 }
 

@@ -1,3 +1,4 @@
+import { MathUtils } from 'three';
 import { type ArmBones, PROPORTIONS } from '../../dancer/skeleton';
 import { plainFabric } from './fabric';
 import { attached, roundJoint, tilt } from './joints';
@@ -7,9 +8,13 @@ import { PALETTE } from './palette';
 const ELBOW = -PROPORTIONS.upperArm;
 const WRIST = ELBOW - PROPORTIONS.forearm;
 
+/** Fingers are too slim for full shading, which would only make them look knotted. */
+const FINGER_BLEND = 0.6;
+
 /** From the knuckles to the shoulder. */
 const ARM: Shape = {
-  sides: 10,
+  sides: 12,
+  blendAt: ({ y }) => MathUtils.smoothstep(y, -0.11, -0.01) + FINGER_BLEND * MathUtils.smoothstep(WRIST - y, 0, 0.07),
   steps: 2,
   sections: [
     [WRIST - 0.074, 0.029, 0.01, 0.001],
@@ -41,12 +46,13 @@ const FINGERTIP_CURL_DEGREES = 16;
 /** Past a dancer's soft hand, the fingers that were lifted close with the rest. */
 const GRIP_CURL_DEGREES = 18;
 /** How far a softly bent arm bows outwards, so that it reads as one curve. */
-const BOW_METRES = 0.009;
+const BOW_METRES = 0.012;
 const BOWED_UNTIL = (Math.PI * 5) / 9;
 
 function fingerShape(length: number, radius: number): Shape {
   return {
     sides: 6,
+    blendAt: ({ y }) => FINGER_BLEND * MathUtils.smoothstep(y, -length, 0),
     steps: 2,
     sections: [
       [-length, 0.005, 0.0048, 0],

@@ -14,11 +14,10 @@ export interface Pattern {
   texelsPerMetre: number;
 }
 
-/** The colours that cover a body part, and the darker ones of its outline. */
+/** The colours that cover a body part. */
 export interface Fabric {
   pattern: Pattern;
   colours: Pixels;
-  ink: Pixels;
 }
 
 interface Paint {
@@ -28,8 +27,10 @@ interface Paint {
   blur?: number;
 }
 
-const INK_TINT = [0.8, 0.7, 0.7];
-const NO_TINT = [1, 1, 1];
+const INK_TINT = [0.82, 0.73, 0.74];
+const SHEER_INK_TINT = [0.98, 0.98, 0.98];
+/** About a third of a pixel in a clip. A pixel takes one texel, so a hard edge would shimmer as she moves. */
+const LEAST_BLUR_METRES = 0.0008;
 const CURVE_STEPS = 8;
 
 export function texelAt({ from, to, girth, texelsPerMetre }: Pattern, [degrees, along]: Spot) {
@@ -61,11 +62,11 @@ export class Brush {
     this.context.stroke();
   }
 
-  private trace(curves: Spot[][], { colour, opacity = 1, blur }: Paint) {
+  private trace(curves: Spot[][], { colour, opacity = 1, blur = LEAST_BLUR_METRES }: Paint) {
     const { context, pattern } = this;
     context.fillStyle = context.strokeStyle = colour;
     context.globalAlpha = opacity;
-    context.filter = blur ? `blur(${blur * pattern.texelsPerMetre}px)` : 'none';
+    context.filter = `blur(${blur * pattern.texelsPerMetre}px)`;
     context.lineCap = context.lineJoin = 'round';
     context.beginPath();
     for (const side of this.isSymmetric ? [curves, curves.map(mirrored)] : [curves]) {
@@ -78,18 +79,24 @@ export class Brush {
   }
 }
 
-/** Multiplies by alpha and the tint, and keeps opaque colours light enough for shade to be subtracted from them. */
-function dyed(pixels: Pixels, tint: number[]): Pixels {
-  const data = pixels.data.map((colour) => {
-    const alpha = colour >>> 24;
-    let result = alpha << 24;
-    for (let channel = 0; channel < 3; channel++) {
-      const value = Math.max(((colour >> (8 * channel)) & 255) * (tint[channel] ?? 1), DEEPEST_SHADE[channel] ?? 0);
-      result |= ((value * alpha) / 255) << (8 * channel);
-    }
-    return result;
-  });
-  return { width: pixels.width, height: pixels.height, data };
+function recoloured(colour: number, change: (value: number, channel: number) => number) {
+  return change(colour & 255, 0) | (change((colour >> 8) & 255, 1) << 8) | (change((colour >> 16) & 255, 2) << 16);
+}
+
+/** Multiplied by its alpha, and light enough for shade to be subtracted from it. */
+function readyToFill(colour: number) {
+  const alpha = colour >>> 24;
+  return (
+    (alpha << 24) | recoloured(colour, (value, channel) => (Math.max(value, DEEPEST_SHADE[channel] ?? 0) * alpha) / 255)
+  );
+}
+
+/** An outline is a deeper tone of the colour that it borders. */
+export function inkAt({ colours }: Fabric, texel: Vector2) {
+  const colour = colours.data[Math.floor(texel.y) * colours.width + Math.floor(texel.x)] ?? 0;
+  const alpha = colour >>> 24;
+  const tint = alpha === 255 ? INK_TINT : SHEER_INK_TINT;
+  return (255 << 24) | recoloured(colour, (value, channel) => ((value * 255) / alpha) * (tint[channel] ?? 1));
 }
 
 /** Whatever `decorate` paints on one side of the body appears on the other too, unless it is `lopsided`. */
@@ -105,8 +112,9 @@ export function fabricOf(
   context.fillStyle = ground;
   context.fillRect(0, 0, size.x, size.y);
   decorate?.(new Brush(context, pattern, !lopsided));
-  const painted = pixelsOf(canvas);
-  return { pattern, colours: dyed(painted, NO_TINT), ink: dyed(painted, INK_TINT) };
+  const colours = pixelsOf(canvas);
+  colours.data.set(colours.data.map(readyToFill));
+  return { pattern, colours };
 }
 
 export function plainFabric(colour: string) {

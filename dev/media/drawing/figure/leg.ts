@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 import { type LegBones, PROPORTIONS } from '../../dancer/skeleton';
-import { type Brush, fabricOf, plainFabric, type Spot } from './fabric';
+import { type Brush, fabricOf, type Spot } from './fabric';
 import { attached, placeOn, roundJoint, tilt } from './joints';
 import { Loft, type Shape } from './loft';
 import { PALETTE } from './palette';
@@ -65,6 +65,12 @@ function paintSlipper(brush: Brush) {
   brush.fill([SOLE_EDGE], { colour: PALETTE.sole });
 }
 
+/** The leotard covers the top of the thigh, wherever the leg goes. Its edge is soft, as it is seen through chiffon. */
+// prettier-ignore
+function paintLegLine(brush: Brush) {
+  brush.line([[0, 0.02], [200, 0.02]], 0.2, { colour: PALETTE.leotard, blur: 0.014 });
+}
+
 function pointOf({ shin, foot }: LegBones) {
   const toes = new Vector3(0, 0, 1).applyQuaternion(foot.rotation);
   return MathUtils.smoothstep(toes.dot(new Vector3(0, -1, 0).applyQuaternion(shin.rotation)), 0.2, 0.9);
@@ -72,7 +78,10 @@ function pointOf({ shin, foot }: LegBones) {
 
 /** A leg in tights and a ballet slipper. */
 export function createLeg() {
-  const leg = new Loft(LEG, plainFabric(PALETTE.tights));
+  const leg = new Loft(
+    LEG,
+    fabricOf({ from: -0.16, to: 0.04, girth: 0.45, texelsPerMetre: 300 }, PALETTE.tights, paintLegLine),
+  );
   const slipper = fabricOf(
     { from: -0.165, to: 0.065, girth: 0.18, texelsPerMetre: 1000 },
     PALETTE.tights,

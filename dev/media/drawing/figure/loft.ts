@@ -13,6 +13,8 @@ export interface Shape {
   steps: number;
   /** Facets round each ring. */
   sides: number;
+  /** How far a point blends into the part that it joins. */
+  blendAt?: (point: Vector3) => number;
 }
 
 /** Where a ring's centre lies and how it is turned. */
@@ -79,7 +81,7 @@ export class Loft {
         return {
           rest: pointOn(section, degrees).setY(0),
           restNormal: round.cross(up).normalize(),
-          vertex: new Vertex(fabric, [degrees, section[0]]),
+          vertex: new Vertex(fabric, [degrees, section[0]], shape.blendAt?.(pointOn(section, degrees))),
         };
       }),
     }));

@@ -6,16 +6,16 @@ import { PALETTE } from './palette';
 import { Surface, Vertex } from './surface';
 import { ringOfTrunk, WAIST } from './torso';
 
-const HEM = -0.17;
+const HEM = -0.19;
 /** Above this the skirt is wrapped tight and follows the trunk; below, it hangs and follows the thighs. */
 const HIPS = 0.085;
-const PANELS = 36;
+const PANELS = 45;
 const FOLDS = 9;
 
 /** As it hangs when she stands, from the hem up. */
 const SKIRT: Section[] = [
   [HEM, 0.192, 0.132, -0.01],
-  [-0.125, 0.184, 0.126, -0.011],
+  [-0.135, 0.184, 0.126, -0.011],
   [-0.08, 0.176, 0.119, -0.012],
   [-0.04, 0.168, 0.112, -0.013],
   [0, 0.16, 0.105, -0.013],
@@ -27,8 +27,10 @@ const SKIRT: Section[] = [
 
 const THIGH_CLEARANCE = { atHip: 0.09, atKnee: 0.066 };
 const FLOOR_CLEARANCE = 0.003;
-/** The share of its length by which level cloth sinks: little where a leg is under it, much where none is. */
-const SAG = { supported: 0.22, hanging: 0.4 };
+/** The share of its length by which level cloth sinks. */
+const SAG = 0.13;
+/** The share of its length by which the skirt draws in round a raised thigh, where it no longer flares. */
+const CLING = 0.2;
 const SHEERNESS = 'a8';
 const DOWN = new Vector3(0, -1, 0);
 const NO_TURN = new Quaternion();
@@ -43,8 +45,12 @@ function paintChiffon(brush: Brush) {
   }
   const wrapEdge: Spot[] = [[48, WAIST], [30, 0.04], [-2, -0.09], [-44, HEM]];
   brush.fill([wrapEdge, [[-60, HEM], [-60, WAIST]]], { colour: PALETTE.chiffon, opacity: 0.25 });
-  brush.line(wrapEdge, 0.004, { colour: PALETTE.ribbon, opacity: 0.5 });
-  brush.line([[-180, HEM], [180, HEM]], 0.008, { colour: PALETTE.chiffonFold, opacity: 0.55 });
+  brush.line(wrapEdge, 0.004, { colour: PALETTE.ribbon, opacity: 0.4, blur: 0.0015 });
+}
+
+/** How far a panel follows the left thigh and not the right. A leg that leads takes more of the front with it. */
+function leftShareOf(outward: Vector3, leftLead: number) {
+  return MathUtils.smoothstep(outward.x + 0.5 * leftLead * outward.z, -0.55, 0.55);
 }
 
 /** The cloth at rest: longer behind and on one side, as a wrap skirt is, and rippling towards the hem. */
@@ -53,12 +59,10 @@ function cut([along, halfWidth, halfDepth, forward]: Section, degrees: number) {
   const outward = new Vector3(Math.sin(angle), 0, Math.cos(angle));
   const looseness = Math.max(0, along / HEM);
   const ripple = 0.007 * looseness * Math.sin(angle * FOLDS);
-  const height = along + looseness * (0.022 * outward.z - 0.02 * outward.x) - ripple / 2;
-  const leftShare = MathUtils.smoothstep(outward.x, -0.55, 0.55);
-  const pivot = new Vector3(PROPORTIONS.hipOffset * (2 * leftShare - 1), 0, 0);
+  const height = along + looseness * (0.012 * outward.z - 0.02 * outward.x) - ripple / 2;
+  const pivot = new Vector3(PROPORTIONS.hipOffset * (2 * leftShareOf(outward, 0) - 1), 0, 0);
   return {
     outward,
-    leftShare,
     pivot,
     fromPivot: new Vector3((halfWidth + ripple) * outward.x, height, forward + (halfDepth + ripple) * outward.z).sub(
       pivot,
@@ -103,21 +107,26 @@ export function createSkirt() {
     const { pelvis, legs } = skeleton;
     const leftSwing = swingOf(pelvis, legs.left.thigh);
     const rightSwing = swingOf(pelvis, legs.right.thigh);
+    const leftLead = MathUtils.clamp(
+      DOWN.clone().applyQuaternion(leftSwing).z - DOWN.clone().applyQuaternion(rightSwing).z,
+      -1,
+      1,
+    );
     const thighs = [legs.left, legs.right].map(({ thigh, shin }) => new Line3(thigh.position, shin.position));
     for (const { along, points } of rings) {
       const height = Math.max(0, along);
       const trunk = ringOfTrunk(skeleton, height);
-      const tightness = MathUtils.smoothstep(along, -0.1, HIPS + 0.02);
+      const tightness = MathUtils.smoothstep(along, -0.06, HIPS + 0.04);
       for (const { cloth, vertex } of points) {
         const { position } = vertex;
-        swing.slerpQuaternions(rightSwing, leftSwing, cloth.leftShare).slerp(NO_TURN, tightness);
+        swing.slerpQuaternions(rightSwing, leftSwing, leftShareOf(cloth.outward, leftLead)).slerp(NO_TURN, tightness);
         position.copy(cloth.fromPivot).applyQuaternion(swing).add(cloth.pivot);
         position.addScaledVector(DOWN, height).applyQuaternion(trunk.rotation).add(trunk.position);
 
         swing.premultiply(trunk.rotation);
         const raised = Math.min(1, 1 + probe.copy(DOWN).applyQuaternion(swing).y);
-        const underside = MathUtils.smoothstep(-probe.copy(cloth.outward).applyQuaternion(swing).y, -0.6, 0.6);
-        position.y -= cloth.freeLength * raised * MathUtils.lerp(SAG.supported, SAG.hanging, underside);
+        position.addScaledVector(probe.copy(cloth.outward).applyQuaternion(swing), -cloth.freeLength * raised * CLING);
+        position.y -= cloth.freeLength * raised * SAG;
         for (const thigh of thighs) keepOutside(thigh, position);
         position.y = Math.max(FLOOR_CLEARANCE, position.y);
       }

@@ -1,30 +1,36 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import type { Camera } from '../camera';
-import { Corner, type DepthLayer } from '../raster/depthLayer';
+import { Corner, type DepthPicture } from '../raster/depthPicture';
+import { strokeEdge } from '../raster/outline';
 import { LIGHT_LEVELS } from '../raster/shading';
-import { type Fabric, type Spot, texelAt } from './fabric';
+import { fillTriangle } from '../raster/triangle';
+import { type Fabric, inkAt, type Spot, texelAt } from './fabric';
 
-/** Towards the lamp, as the camera sees it: above and to the left, where the studio's window is. */
+/** Towards the lamp, as the camera sees it: above and to the left. */
 const LAMP = new Vector3(-0.52, 0.46, 0.72).normalize();
-const OUTLINE_METRES = 0.0028;
-const THINNEST_OUTLINE_PIXELS = 0.7;
-/** An outline slopes away from the camera, so it tapers to nothing where one part grows out of another. */
-const OUTLINE_SLOPE_METRES = 0.035;
+const EVEN_LIGHT = 0.84;
+const OUTLINE = { metres: 0.0028, leastPixels: 1.1, fadeDepth: 0.012, fadeDepthAtJoin: 0.22 };
 
 export class Vertex {
   readonly position = new Vector3();
   readonly normal = new Vector3();
   readonly corner = new Corner();
-  /** The outer edge of the outline, where this vertex lies on one. */
-  readonly rim = new Corner();
+  readonly ink: number;
 
-  constructor(fabric: Fabric, spot: Spot) {
-    const { x, y } = texelAt(fabric.pattern, spot);
-    this.corner.u = this.rim.u = x;
-    this.corner.v = this.rim.v = y;
+  /** Where two parts join, a `blend` near 1 evens out their light and fades the line between them. */
+  constructor(
+    fabric: Fabric,
+    spot: Spot,
+    readonly blend = 0,
+  ) {
+    const texel = texelAt(fabric.pattern, spot);
+    this.corner.u = texel.x;
+    this.corner.v = texel.y;
+    this.ink = inkAt(fabric, texel);
   }
 }
 
+/** Anticlockwise from the lower left, seen from outside. */
 interface Facet {
   a: Corner;
   b: Corner;
@@ -33,11 +39,12 @@ interface Facet {
   facesCamera: boolean;
 }
 
+/** Runs the way of its facet. A hem has no neighbour. */
 interface Edge {
   from: Vertex;
   to: Vertex;
   facet: Facet;
-  neighbour: Facet;
+  neighbour: Facet | undefined;
 }
 
 const seen = new Vector3();
@@ -50,64 +57,44 @@ function pairsOf<Item>(items: Item[]) {
   });
 }
 
+function bandBetween([lower, upper]: readonly [Vertex[], Vertex[]]) {
+  return pairsOf(lower).flatMap(([a, b], column) => {
+    const [d, c] = upper.slice(column);
+    if (!c || !d) return [];
+    return [{ a, b, c, facet: { a: a.corner, b: b.corner, c: c.corner, d: d.corner, facesCamera: false } }];
+  });
+}
+
 /** A tube of rings from the bottom up. Each ring runs from -180° to 180°, so it ends where it began. */
 export class Surface {
   private readonly vertices: Vertex[];
-  private readonly facets: Facet[] = [];
-  private readonly edges: Edge[] = [];
+  private readonly facets: Facet[];
+  private readonly edges: Edge[];
 
   constructor(
     rings: Vertex[][],
     private readonly fabric: Fabric,
   ) {
+    const bands = pairsOf(rings).map(bandBetween);
     this.vertices = rings.flat();
-    const bands = pairsOf(rings).map(([lower, upper]) =>
-      pairsOf(lower).flatMap(([a, b], column) => {
-        const [d, c] = upper.slice(column);
-        return c && d
-          ? [{ a, b, c, facet: { a: a.corner, b: b.corner, c: c.corner, d: d.corner, facesCamera: false } }]
-          : [];
-      }),
-    );
-    bands.forEach((band, row) =>
-      band.forEach(({ a, b, c, facet }, column) => {
-        const beside = band[(column + 1) % band.length];
-        const below = bands[row - 1]?.[column];
-        this.facets.push(facet);
-        if (beside) this.edges.push({ from: b, to: c, facet, neighbour: beside.facet });
-        if (below) this.edges.push({ from: a, to: b, facet, neighbour: below.facet });
-      }),
+    this.facets = bands.flat().map(({ facet }) => facet);
+    this.edges = bands.flatMap((band, row) =>
+      band.flatMap(({ a, b, c, facet }, column) => [
+        { from: a, to: b, facet, neighbour: bands[row - 1]?.[column]?.facet },
+        { from: b, to: c, facet, neighbour: band[(column + 1) % band.length]?.facet },
+      ]),
     );
   }
 
-  /** Fills the side that faces the camera, and outlines it where it turns away. */
-  drawSolid(layer: DepthLayer, camera: Camera) {
-    this.project(camera, 0);
-    this.fillSide(layer, true);
-    for (const { from, to, facet, neighbour } of this.edges) {
-      if (facet.facesCamera === neighbour.facesCamera) continue;
-      placeRim(from, camera);
-      placeRim(to, camera);
-      layer.fill(from.corner, to.corner, to.rim, this.fabric.ink);
-      layer.fill(from.corner, to.rim, from.rim, this.fabric.ink);
-    }
-  }
-
-  /** Fills both sides, `lift` metres nearer than they are, so that what the cloth rests on doesn't break through. */
-  drawSheer(layer: DepthLayer, camera: Camera, lift: number) {
-    this.project(camera, lift);
-    this.fillSide(layer, false);
-    this.fillSide(layer, true);
-  }
-
-  private project({ projection, rotation }: Camera, lift: number) {
+  /** Comes before filling and outlining. `lift` brings the surface that many metres nearer than it is. */
+  project({ projection, rotation }: Camera, lift = 0) {
     lamp.copy(LAMP).applyMatrix3(rotation.clone().transpose());
-    for (const { position, normal, corner } of this.vertices) {
+    for (const { position, normal, corner, blend } of this.vertices) {
       seen.copy(position).applyMatrix4(projection);
       corner.x = seen.x;
       corner.y = seen.y;
       corner.nearness = seen.z + lift;
-      corner.light = ((normal.dot(lamp) + 1) / 2) * (LIGHT_LEVELS - 1);
+      corner.light = MathUtils.lerp((normal.dot(lamp) + 1) / 2, EVEN_LIGHT, blend) * (LIGHT_LEVELS - 1);
     }
     for (const facet of this.facets) {
       const { a, b, c, d } = facet;
@@ -115,20 +102,28 @@ export class Surface {
     }
   }
 
-  private fillSide(layer: DepthLayer, facingCamera: boolean) {
+  fill(picture: DepthPicture, side: 'outside' | 'inside') {
+    const { colours } = this.fabric;
+    const isOutside = side === 'outside';
     for (const { a, b, c, d, facesCamera } of this.facets) {
-      if (facesCamera !== facingCamera) continue;
-      layer.fill(a, b, c, this.fabric.colours);
-      layer.fill(a, c, d, this.fabric.colours);
+      if (facesCamera !== isOutside) continue;
+      fillTriangle(picture, a, b, c, colours);
+      fillTriangle(picture, a, c, d, colours);
     }
   }
-}
 
-function placeRim({ normal, corner, rim }: Vertex, { rotation, pixelsPerMetre }: Camera) {
-  const thickness = Math.max(THINNEST_OUTLINE_PIXELS, OUTLINE_METRES * pixelsPerMetre);
-  seen.copy(normal).applyMatrix3(rotation).setZ(0).setLength(thickness);
-  rim.x = corner.x + seen.x;
-  rim.y = corner.y - seen.y;
-  rim.nearness = corner.nearness - OUTLINE_SLOPE_METRES;
-  rim.light = corner.light;
+  /** Draws a line wherever the surface ends or turns away. Whatever may hide the line is filled first. */
+  outline(picture: DepthPicture, { pixelsPerMetre }: Camera) {
+    const width = Math.max(OUTLINE.leastPixels, OUTLINE.metres * pixelsPerMetre);
+    for (const { from, to, facet, neighbour } of this.edges) {
+      if (facet.facesCamera === neighbour?.facesCamera) continue;
+      const pen = {
+        colour: from.ink,
+        width,
+        fadeDepth: MathUtils.lerp(OUTLINE.fadeDepth, OUTLINE.fadeDepthAtJoin, from.blend ** 3),
+      };
+      if (facet.facesCamera) strokeEdge(picture, from.corner, to.corner, pen);
+      else strokeEdge(picture, to.corner, from.corner, pen);
+    }
+  }
 }

@@ -10,7 +10,8 @@ export const WAIST = 0.165;
 
 /** From the seat to the top of the neck. */
 const TORSO: Shape = {
-  sides: 24,
+  sides: 28,
+  blendAt: ({ x, y }) => MathUtils.smoothstep(Math.abs(x), 0.04, 0.12) * MathUtils.smoothstep(y, 0.34, 0.39),
   steps: 2,
   sections: [
     [-0.08, 0.03, 0.012, -0.014],
@@ -47,7 +48,9 @@ function paintLeotard(brush: Brush) {
   brush.line([[180, 0.3], [180, 0.42]], 0.006, { colour: PALETTE.skinShadow, opacity: 0.5, blur: 0.003 });
   brush.fill([NECKLINE, [[182, -1], [0, -1]]], { colour: PALETTE.leotard });
   brush.line(NECKLINE, 0.005, { colour: PALETTE.leotardTrim });
-  brush.line([[40, 0.396], [39, 0.425], [42, 0.446], [56, 0.459], [90, 0.464], [124, 0.459], [138, 0.446], [141, 0.42], [136, 0.38], [134, 0.335]], 0.009, { colour: PALETTE.leotard });
+  brush.line([[40, 0.396], [38, 0.425], [41, 0.446], [48, 0.454]], 0.007, { colour: PALETTE.leotard });
+  brush.line([[46, 0.453], [60, 0.461], [90, 0.465], [120, 0.461], [134, 0.453]], 0.0038, { colour: PALETTE.leotard });
+  brush.line([[132, 0.454], [139, 0.446], [142, 0.42], [138, 0.38], [136, 0.33]], 0.007, { colour: PALETTE.leotard });
   brush.line([[0, WAIST + 0.004], [180, WAIST + 0.004]], 0.018, { colour: PALETTE.ribbon });
 }
 
@@ -90,7 +93,7 @@ function shoulderSkin(torso: Loft, outward: number) {
 }
 
 export function createTorso() {
-  const leotard = fabricOf({ from: -0.1, to: 0.63, girth: 0.66, texelsPerMetre: 600 }, PALETTE.skin, paintLeotard);
+  const leotard = fabricOf({ from: -0.1, to: 0.63, girth: 0.66, texelsPerMetre: 800 }, PALETTE.skin, paintLeotard);
   const torso = new Loft(TORSO, leotard);
   const shoulders = SIDES.map(({ side, outward }) => ({ side, outward, skin: shoulderSkin(torso, outward) }));
 

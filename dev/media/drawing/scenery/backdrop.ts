@@ -1,5 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import type { Scenery } from '../../dancer/performance';
 import type { Framing, Stage } from '../framing';
 import { pixelsOf } from '../raster/pixels';
@@ -12,6 +12,9 @@ import { paintSlab, type Slab, sliceOf } from './slab';
 const FURNITURE: Record<Scenery, (stage: Stage) => Slab[]> = { studio: () => [], mat: matFor, bed: bedFor };
 /** How far above the far edge of her floor space the wall begins, as the camera sees it. A bed stands higher. */
 const WALL_RISE_METRES: Record<Scenery, number> = { studio: 0.2, mat: 0.17, bed: -0.34 };
+/** The wall is set further back, down to this scale, until its windows fit in the picture. */
+const FARTHEST_WALL_SCALE = 0.4;
+const ROOM_METRES_HIGH = 2.05;
 
 function horizonOf(stage: Stage, scenery: Scenery) {
   const edge = matFor(stage).flatMap((space) => sliceOf(space, 0, stage.camera));
@@ -24,7 +27,13 @@ export function backdropOf(stage: Stage, framing: Framing, daylight: Light) {
   const { width, height, scenery } = framing;
   const canvas = createCanvas(width, height);
   const context = canvas.getContext('2d');
-  paintRoom(context, framing, horizonOf(stage, scenery), camera.pixelsPerMetre, scenery === 'bed' ? EVENING : daylight);
+  const horizon = horizonOf(stage, scenery);
+  const roomScale = MathUtils.clamp(
+    horizon / ROOM_METRES_HIGH,
+    camera.pixelsPerMetre * FARTHEST_WALL_SCALE,
+    camera.pixelsPerMetre,
+  );
+  paintRoom(context, framing, horizon, roomScale, scenery === 'bed' ? EVENING : daylight);
   if (scenery === 'bed') {
     const lamp = new Vector3(resting.head.x, 0.55, resting.head.z).applyMatrix4(camera.projection);
     paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.5);

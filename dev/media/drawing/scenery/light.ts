@@ -12,10 +12,10 @@ export interface Light {
 
 export const LIGHTS = {
   day: {
-    wall: ['#faf1ea', '#ecdcd8'],
+    wall: ['#f7ebe4', '#e4cfcd'],
     panelling: ['#cfa9ab', '#b8909a'],
     floor: ['#c9a283', '#b48a70'],
-    woodwork: '#f3e6e0',
+    woodwork: '#f0e0da',
     sky: ['#fffdf8', '#fff6e8'],
     glow: '#fff3dd',
   },

@@ -10,8 +10,8 @@ interface Extent {
   bottom: number;
 }
 
-const PANELLING = { height: 0.74, width: 0.62, inset: 0.07, skirting: 0.055, rail: 0.022 };
-const WINDOW = { width: 0.56, sill: 0.86, height: 1.02, frame: 0.022, bar: 0.011, nearest: 0.66 };
+const PANELLING = { height: 1, width: 0.62, inset: 0.07, skirting: 0.055, rail: 0.022 };
+const WINDOW = { width: 0.5, sill: 1.1, height: 0.84, frame: 0.022, bar: 0.011, nearest: 0.66 };
 const BOARD_WIDTH = 0.15;
 /** How fast floorboards spread as they come towards the camera. */
 const BOARD_SPREAD = 1.5;

@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { VideoEncoder, VideoFrame } from '@napi-rs/webcodecs';
+import { EncodedPacket } from 'mediabunny';
+import { FRAMES_PER_SECOND } from '../dancer/performance';
+import type { Pixels, Size } from '../drawing/raster/pixels';
+import { COLOUR_SPACE, YuvPicture } from './yuv';
+
+/** H.264, high profile, level 3.1. */
+const CODEC = 'avc1.64001f';
+const MICROSECONDS_PER_FRAME = 1e6 / FRAMES_PER_SECOND;
+/** Enough to keep the encoder's thread busy while the next frame is drawn. */
+const MOST_FRAMES_WAITING = 6;
+
+export interface Exposure {
+  picture: Pixels;
+  keyFrame: boolean;
+}
+
+/** Gives one packet for each exposure, in order. No frame refers to a later one, so the run can be cut at any key frame. */
+export async function encode(exposures: Iterable<Exposure>, { width, height }: Size) {
+  const layout = { codedWidth: width, codedHeight: height, colorSpace: COLOUR_SPACE };
+  const decoderConfig: VideoDecoderConfig = { codec: CODEC, ...layout };
+  const packets: EncodedPacket[] = [];
+  const failure = new AbortController();
+  const encoder = new VideoEncoder({
+    output: (chunk, metadata) => {
+      const bytes = new Uint8Array(chunk.byteLength);
+      chunk.copyTo(bytes);
+      packets.push(new EncodedPacket(bytes, chunk.type, packets.length / FRAMES_PER_SECOND, 1 / FRAMES_PER_SECOND));
+      decoderConfig.description ??= metadata?.decoderConfig?.description;
+    },
+    error: (error) => failure.abort(error),
+  });
+  // The encoder's callbacks don't keep Node running, so waiting for one of them alone would end the process.
+  const untilEncoded = async (count: number) => {
+    while (packets.length < count) await sleep(1, undefined, { signal: failure.signal });
+  };
+
+  try {
+    encoder.configure({
+      codec: CODEC,
+      width,
+      height,
+      framerate: FRAMES_PER_SECOND,
+      bitrateMode: 'quantizer',
+      hardwareAcceleration: 'prefer-software',
+      avc: { format: 'avc' },
+    });
+    const yuv = new YuvPicture({ width, height });
+    let sent = 0;
+    for (const { picture, keyFrame } of exposures) {
+      yuv.update(picture);
+      const frame = new VideoFrame(yuv.planes, {
+        ...layout,
+        format: 'I420',
+        timestamp: Math.round(sent * MICROSECONDS_PER_FRAME),
+      });
+      encoder.encode(frame, { keyFrame });
+      frame.close();
+      sent++;
+      await untilEncoded(sent - MOST_FRAMES_WAITING);
+    }
+    // Not flush(), which can deliver the last packets ahead of earlier ones that are still on their way.
+    await untilEncoded(sent);
+  } finally {
+    if (encoder.state !== 'closed') encoder.close();
+  }
+  return { packets, decoderConfig };
+}
