@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { useMediaUri } from '../../hooks/useMediaUri';
+import { useAppSelector } from '../../state/hooks';
+import { selectOnline } from '../../state/selectors/surroundings';
+
+const FADE_MS = 150;
+
+export interface PictureFrameProps {
+  style?: StyleProp<ViewStyle>;
+  /** Badges, laid along the top edge. */
+  children?: ReactNode;
+}
+
+interface PictureProps extends PictureFrameProps {
+  mediaId: string;
+  /** Bundled art, shown when the picture cannot be had. */
+  fallback: number;
+}
+
+/** A decorative picture from the media store, cropped to fill its frame. */
+export function Picture({ mediaId, fallback, style, children }: PictureProps) {
+  const styles = useStyles();
+  const uri = useMediaUri(mediaId);
+  const online = useAppSelector(selectOnline);
+  // A failure holds only for this address on this connection, so the picture returns with the network.
+  const attempt = `${online} ${uri}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+  return (
+    <View style={[styles.frame, style]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Image
+          source={uri === null || failedAttempt === attempt ? fallback : uri}
+          placeholder={online ? undefined : fallback}
+          placeholderContentFit="cover"
+          onError={() => setFailedAttempt(attempt)}
+          recyclingKey={mediaId}
+          transition={FADE_MS}
+          style={styles.image}
+        />
+      </View>
+      {children ? <View style={styles.badges}>{children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.tint },
+  image: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, padding: space.sm },
+}));
