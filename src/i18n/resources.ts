@@ -14,6 +14,7 @@ import { player } from './strings/player';
 import { progress } from './strings/progress';
 import { reminders } from './strings/reminders';
 import { safety } from './strings/safety';
+import { saved } from './strings/saved';
 import { settings } from './strings/settings';
 import { sound } from './strings/sound';
 import { specials } from './strings/specials';
@@ -37,6 +38,7 @@ const areas = {
   progress,
   reminders,
   safety,
+  saved,
   settings,
   sound,
   specials,
