@@ -1,0 +1,185 @@
+import { expect, test } from 'vitest';
+import { addDays, DAY_MS } from '../../src/domain/days';
+import { deleteAccount, signIn, signOut } from '../../src/state/actions/account';
+import { startGoal } from '../../src/state/actions/goals';
+import { chooseLanguage, removeRecord, saveRecords, setPreferences } from '../../src/state/actions/records';
+import { refresh } from '../../src/state/actions/refresh';
+import * as select from '../../src/state/selectors/learner';
+import { recordsWritten } from '../../src/state/slices/learners';
+import { aLog } from '../support/builders';
+import { aPhone, settled } from '../support/fakePhone';
+import { aServer } from '../support/fakeServer';
+import { goalOf, train } from '../support/training';
+
+async function asGuest(server = aServer()) {
+  const phone = aPhone({ server });
+  const app = await phone.launch();
+  await settled();
+  return { ...app, phone, server, read: (selector) => selector(app.getState()) };
+}
+
+async function signedIn(server = aServer()) {
+  const app = await asGuest(server);
+  await app.dispatch(signIn());
+  await settled();
+  return app;
+}
+
+const reminderAt = (localTime) =>
+  saveRecords('reminders', { id: 'daily', enrollmentId: null, localTime, enabled: true, pushToken: null });
+const logsWritten = (logs) =>
+  recordsWritten({ owner: 'learner', records: logs.map((record) => ({ kind: 'logs', record })) });
+
+test('a guest’s class joins the account and shows on a second device', async () => {
+  const first = await asGuest();
+  first.dispatch(startGoal('splits'));
+  const log = train(first);
+  await first.dispatch(signIn());
+  await settled();
+
+  const second = await signedIn(first.server);
+  expect(second.read(select.selectLogs)).toEqual([log]);
+  expect(goalOf(second).enrollment.currentDay).toBe(2);
+});
+
+test('a log sent at sign-in and again on reconnecting, with one reply lost, counts once', async () => {
+  const app = await asGuest();
+  app.dispatch(startGoal('splits'));
+  train(app);
+  app.phone.network = async (send) => void (await send());
+  await app.dispatch(signIn());
+  await settled();
+  app.phone.network = (send) => send();
+  app.phone.setOnline(false);
+  app.phone.setOnline(true);
+  await settled();
+
+  expect(app.read(select.selectQueue)).toEqual([]);
+  const other = await signedIn(app.server);
+  expect(other.read(select.selectLogs)).toMatchObject([{ durationSec: 300 }]);
+  expect(goalOf(other).enrollment.currentDay).toBe(2);
+});
+
+test('day 1 done as a guest after a reinstall hides neither the account’s day 9 nor its choices', async () => {
+  const old = await signedIn();
+  old.dispatch(startGoal('splits'));
+  old.dispatch(reminderAt('07:15'));
+  old.dispatch(chooseLanguage('nl'));
+  for (let day = 0; day < 8; day++) {
+    train(old);
+    old.phone.clock.set(old.phone.clock.now() + DAY_MS);
+  }
+  await settled();
+
+  const fresh = await asGuest(old.server);
+  fresh.phone.clock.set((old.server.now = old.phone.clock.now()));
+  fresh.dispatch(startGoal('splits'));
+  fresh.dispatch(reminderAt('09:00'));
+  fresh.dispatch(chooseLanguage('ru'));
+  fresh.dispatch(setPreferences({ level: 'advanced' }));
+  train(fresh);
+  await fresh.dispatch(signIn());
+  await settled();
+
+  expect(goalOf(fresh).enrollment.currentDay).toBe(9);
+  expect(fresh.read(select.selectLogs)).toHaveLength(9);
+  expect(fresh.read(select.selectReminder).localTime).toBe('07:15');
+  expect(fresh.read(select.selectPreferences)).toMatchObject({ language: 'nl', level: 'advanced' });
+  expect(fresh.services.serverData.catalogue().language).toBe('nl');
+});
+
+test('a queue that met Wi-Fi with no internet goes up by itself once the server answers', async () => {
+  const app = await signedIn();
+  app.phone.network = async () => undefined;
+  train(app);
+  await settled();
+  expect(app.read(select.selectQueue)).toHaveLength(1);
+  app.phone.network = (send) => send();
+  app.phone.clock.advance(30_000);
+  await settled();
+  expect(app.read(select.selectQueue)).toEqual([]);
+});
+
+test('signing out shows nothing to the next person, and keeps what was not yet synced', async () => {
+  const app = await signedIn();
+  app.phone.setOnline(false);
+  const log = train(app);
+  await app.dispatch(signOut());
+  expect(app.read(select.selectLogs)).toEqual([]);
+
+  app.phone.setOnline(true);
+  app.phone.googleAccount = 'housemate';
+  await app.dispatch(signIn());
+  await settled();
+  expect(app.read(select.selectLogs)).toEqual([]);
+
+  await app.dispatch(signOut());
+  app.phone.googleAccount = 'learner';
+  await app.dispatch(signIn());
+  await settled();
+  expect((await signedIn(app.server)).read(select.selectLogs)).toEqual([log]);
+});
+
+test('a removal stays removed on the other device, even from a clock that runs a year behind', async () => {
+  const first = await signedIn();
+  first.dispatch(saveRecords('favouriteExercises', { id: 'step-1' }));
+  await settled();
+  const second = await signedIn(first.server);
+  second.phone.clock.set('2026-03-01T08:00:00Z');
+  second.dispatch(removeRecord('favouriteExercises', 'step-1'));
+  await settled();
+  await first.dispatch(refresh());
+  expect(first.read(select.selectFavouriteExerciseIds).size).toBe(0);
+});
+
+test('a refused record is kept and shown, and holds up nothing behind it', async () => {
+  const app = await signedIn();
+  const [bad, good] = [aLog({ durationSec: -1 }), aLog()];
+  app.dispatch(logsWritten([bad, good]));
+  await settled();
+  expect(app.read(select.selectRefused)).toEqual([{ kind: 'logs', record: bad }]);
+  expect((await signedIn(app.server)).read(select.selectLogs)).toEqual([good]);
+});
+
+test('ten years of daily half-hour classes sync in pages and fit the storage that Android allows', async () => {
+  const first = await signedIn();
+  const exerciseIds = Array.from({ length: 30 }, (_, index) => `battement-tendu-side-${index}`);
+  const aDay = (_, day) => aLog({ id: crypto.randomUUID(), localDate: addDays('2017-03-01', day), exerciseIds });
+  first.dispatch(logsWritten(Array.from({ length: 3653 }, aDay)));
+  await settled();
+
+  const second = await signedIn(first.server);
+  expect(second.read(select.selectLogs)).toHaveLength(3653);
+  const sizes = [...second.phone.storage.values.values()].map((text) => Buffer.byteLength(text));
+  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(5_000_000);
+});
+
+test('deleting the account clears this device, and another that syncs afterwards is signed out', async () => {
+  const first = await signedIn();
+  train(first);
+  const second = await signedIn(first.server);
+  second.phone.setOnline(false);
+  train(second);
+
+  expect(await first.dispatch(deleteAccount())).toBe(true);
+  second.phone.setOnline(true);
+  await settled();
+
+  for (const app of [first, second]) {
+    expect(app.read(select.selectAccount)).toBeNull();
+    expect([...app.phone.storage.values.keys()].filter((key) => key.includes('/learners/learner/'))).toEqual([]);
+  }
+  expect(second.getState().health.signInEnded).toBe(true);
+  await second.dispatch(signIn());
+  await settled();
+  expect(second.read(select.selectLogs)).toEqual([]);
+});
+
+test('a deletion that never reached the server changes nothing', async () => {
+  const app = await signedIn();
+  train(app);
+  app.phone.setOnline(false);
+  expect(await app.dispatch(deleteAccount())).toBe(false);
+  expect(app.read(select.selectLogs)).toHaveLength(1);
+});

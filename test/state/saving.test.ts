@@ -1,0 +1,150 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { signIn, signOut } from '../../src/state/actions/account';
+import { beginAttempt, endInterruptedAttempt, saveAttempt } from '../../src/state/actions/attempts';
+import { startGoal } from '../../src/state/actions/goals';
+import { chooseLanguage } from '../../src/state/actions/records';
+import * as select from '../../src/state/selectors/learner';
+import { aSubscription } from '../support/builders';
+import { aPhone, aStorage, settled } from '../support/fakePhone';
+import { danced, goalOf, todaysPlan, train } from '../support/training';
+
+async function launch(phone) {
+  const app = await phone.launch();
+  await settled();
+  return app;
+}
+
+async function relaunch(phone, app) {
+  await settled();
+  app.close();
+  return launch(phone);
+}
+
+function fillDisk(phone) {
+  phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
+}
+
+test('a class cut short by a kill is offered again, and declining logs its minutes once', async () => {
+  const phone = aPhone();
+  const killed = await launch(phone);
+  const attempt = killed.dispatch(beginAttempt(todaysPlan(killed)));
+  killed.dispatch(saveAttempt({ ...danced(attempt, 3), stepIndex: 3 }));
+
+  const app = await relaunch(phone, killed);
+  expect(select.selectAttempt(app.getState())).toMatchObject({ id: attempt.id, stepIndex: 3 });
+  app.dispatch(endInterruptedAttempt());
+  app.dispatch(endInterruptedAttempt());
+  expect(select.selectLogs(app.getState())).toMatchObject([{ id: attempt.id, durationSec: 180, completed: false }]);
+});
+
+test('offline, the catalogue and the entitlement are there after a relaunch, in the language last fetched', async () => {
+  const phone = aPhone();
+  phone.server.entitlements.set('learner', aSubscription());
+  const online = await launch(phone);
+  await online.dispatch(signIn());
+  await settled();
+  phone.setOnline(false);
+  online.dispatch(chooseLanguage('ru'));
+
+  const { serverData } = (await relaunch(phone, online)).services;
+  expect(serverData.catalogue().exercise('step-1').setup).toBe('Set-up of step-1');
+  expect(serverData.entitlement('learner')).toEqual(aSubscription());
+});
+
+test('a new log rewrites its own month and nothing else of the history', async () => {
+  const phone = aPhone();
+  const app = await launch(phone);
+  train(app);
+  await settled();
+  const written = [];
+  phone.storage.beforeWrite = (key) => void written.push(key);
+  phone.clock.set('2027-04-01T08:00:00Z');
+  train(app);
+  await settled();
+  expect(written).toEqual(['aplomb/1/learners/guest/logs/2027-04']);
+});
+
+test('a full device tells the learner, refuses to sign out, and saves once there is room', async () => {
+  const phone = aPhone();
+  const app = await launch(phone);
+  await app.dispatch(signIn());
+  await settled();
+  phone.setOnline(false);
+  fillDisk(phone);
+  const log = train(app);
+  expect(await app.dispatch(signOut())).toBe(false);
+  expect(app.getState().health.saveFailed).toBe(true);
+
+  phone.storage.beforeWrite = () => {};
+  phone.clock.advance(30_000);
+  await settled();
+  expect(app.getState().health.saveFailed).toBe(false);
+  expect(select.selectLogs((await relaunch(phone, app)).getState())).toEqual([log]);
+});
+
+test('a damaged record is set aside, the rest of its month opens, and the learner is told once', async () => {
+  const phone = aPhone();
+  const before = await launch(phone);
+  before.dispatch(startGoal('splits'));
+  const kept = train(before);
+  train(before, 2);
+  await settled();
+  const key = 'aplomb/1/learners/guest/logs/2027-03';
+  const damaged = phone.storage.values.get(key).replace('"durationSec":120', '"durationSec":"?"');
+  phone.storage.values.set(key, damaged);
+
+  const app = await relaunch(phone, before);
+  expect(select.selectLogs(app.getState())).toEqual([kept]);
+  expect(app.getState().health.damageFound).toBe(true);
+  expect([...phone.storage.values.values()]).toContain(JSON.stringify({ key, text: damaged }));
+  expect((await relaunch(phone, app)).getState().health.damageFound).toBe(false);
+});
+
+test('whichever stored value is cut in half, the app opens and the account’s progress comes back', async () => {
+  const phone = aPhone();
+  const before = await launch(phone);
+  await before.dispatch(signIn());
+  before.dispatch(startGoal('splits'));
+  const log = train(before);
+  await settled();
+  before.close();
+
+  const whole = phone.storage.values;
+  for (const [key, text] of whole) {
+    phone.storage = aStorage(new Map(whole).set(key, text.slice(0, text.length / 2)));
+    const app = await launch(phone);
+    if (key.endsWith('/session')) await app.dispatch(signIn()).then(settled);
+    expect(select.selectLogs(app.getState()), key).toEqual([log]);
+    expect(goalOf(app).enrollment.currentDay, key).toBe(2);
+    app.close();
+  }
+});
+
+// The fixture is what a released version wrote. It is never regenerated: a change that fails here needs a migration.
+test('stored format 1 opens whole', async () => {
+  const phone = aPhone({ now: '2027-03-02T09:00:00Z' });
+  const stored = Object.entries(JSON.parse(readFileSync('test/fixtures/device-format-1.json', 'utf8')));
+  phone.storage = aStorage(new Map(stored.map(([key, value]) => [key, JSON.stringify(value)])));
+  phone.online = false;
+  const app = await launch(phone);
+  const state = app.getState();
+
+  expect(state.health.damageFound).toBe(false);
+  expect(select.selectAccount(state).uid).toBe('learner');
+  expect(select.selectLogs(state)).toHaveLength(2);
+  expect(select.selectQueue(state)).toHaveLength(1);
+  expect(goalOf(app).enrollment).toMatchObject({ programmeId: 'splits', currentDay: 3 });
+  expect(select.selectAttempt(state).stepIndex).toBe(1);
+  expect(select.selectReminder(state).localTime).toBe('07:15');
+  expect(select.selectPreferences(state)).toMatchObject({ language: 'nl', goEasyOn: ['knees'], restSec: 5 });
+  expect(select.selectMeasurements(state)).toMatchObject([{ leftMm: 125 }]);
+  expect(select.selectSavedClasses(state)).toMatchObject([{ name: 'Zondag' }]);
+  expect([...select.selectFavouriteExerciseIds(state), ...select.selectFavouriteSpecialIds(state)]).toEqual([
+    'step-1',
+    'morning',
+  ]);
+  expect([...select.selectHiddenExerciseIds(state)]).toEqual(['step-2']);
+  expect(state.settings).toMatchObject({ theme: 'dark', musicVolume: 0.4 });
+  expect(app.services.serverData.entitlement('learner').status).toBe('active');
+});
