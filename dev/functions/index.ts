@@ -1,0 +1,9 @@
+import { createFunctions } from '../../functions/src/createFunctions';
+import { LOCAL } from '../addresses';
+import { createFakeMailSender } from './fakeMailSender';
+import { createStandInVerifier } from './standInVerifier';
+
+export const { api, sweepDeletions } = createFunctions({
+  verifier: createStandInVerifier(LOCAL.standIns),
+  mail: createFakeMailSender(LOCAL.standIns),
+});

@@ -1,0 +1,31 @@
+import cors from 'cors';
+import express from 'express';
+import type { Backend } from './backend';
+import { answerFailure } from './http/failures';
+import { Refusal } from './refusal';
+import { adminRoutes } from './routes/admin';
+import { catalogueRoutes } from './routes/catalogue';
+import { learnerRoutes } from './routes/learner';
+
+const PREFLIGHT_CACHE_SEC = 24 * 60 * 60;
+
+/** Cloud Functions has read and parsed the body by the time a request arrives here. */
+export function createApi(backend: Backend) {
+  return (
+    express()
+      .disable('x-powered-by')
+      .disable('etag')
+      // Any origin may call, since a request is trusted for its token and never for a cookie.
+      .use(cors({ exposedHeaders: 'ETag', maxAge: PREFLIGHT_CACHE_SEC }))
+      .use((_request, response, next) => {
+        response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+        next();
+      })
+      .use(catalogueRoutes(backend), learnerRoutes(backend))
+      .use('/admin', adminRoutes(backend))
+      .use(() => {
+        throw new Refusal('not-found', 'There is no such route.');
+      })
+      .use(answerFailure)
+  );
+}

@@ -1,0 +1,18 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Adapters } from './ports';
+
+/** Everything outside the server's own code. */
+export interface Backend extends Adapters {
+  db: Firestore;
+  auth: Pick<Auth, 'verifyIdToken' | 'deleteUser'>;
+  now: () => number;
+}
+
+/** Who is calling, by their verified token alone. */
+export interface Caller {
+  uid: string;
+  authProviderId: string;
+  email: string | null;
+  displayName: string | null;
+}

@@ -1,0 +1,22 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { sweepDeletions } from './accounts/deletion';
+import { createApi } from './api';
+import type { Backend } from './backend';
+import type { Adapters } from './ports';
+
+const region = 'europe-west1';
+
+export function createFunctions(adapters: Adapters, app = initializeApp()) {
+  const backend: Backend = { ...adapters, db: getFirestore(app), auth: getAuth(app), now: Date.now };
+  return {
+    // The API answers CORS itself. Unless that is said here, the emulator answers for it and production does not.
+    api: onRequest({ region, memory: '1GiB', cors: false }, createApi(backend)),
+    sweepDeletions: onSchedule({ region, schedule: 'every 60 minutes', timeoutSeconds: 540 }, () =>
+      sweepDeletions(backend),
+    ),
+  };
+}

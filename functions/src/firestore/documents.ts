@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { PublicationNumberSchema, PublicationSchema } from '../../../src/domain/admin/protocol';
+import { LEVELS } from '../../../src/domain/catalogue/vocabulary';
+import { LanguageSchema } from '../../../src/domain/language';
+import { RECORD_KINDS } from '../../../src/domain/records/kinds';
+import { SubscriptionSchema } from '../ports';
+
+// Stored format 1. A field that is added later needs a default, so that these documents still open.
+// Records and items are stored as JSON text, since Firestore holds no list of lists and would index every field.
+
+const MIRRORED = { language: LanguageSchema, level: v.picklist(LEVELS) };
+
+export const UserSchema = v.object({
+  authProviderId: v.string(),
+  email: v.nullable(v.string()),
+  displayName: v.nullable(v.string()),
+  ...MIRRORED,
+  createdAt: v.string(),
+  /** The revision of the record that was written last. */
+  revision: v.number(),
+  /** Language and level as the preference records have them. They differ from the above after a direct write. */
+  synced: v.object(MIRRORED),
+});
+export type User = v.InferOutput<typeof UserSchema>;
+
+export const StoredRecordSchema = v.object({ kind: v.picklist(RECORD_KINDS), revision: v.number(), json: v.string() });
+export type StoredRecord = v.InferOutput<typeof StoredRecordSchema>;
+
+const PurchaseSchema = v.object({ ...SubscriptionSchema.entries, receipt: v.string() });
+export type Purchase = v.InferOutput<typeof PurchaseSchema>;
+
+export const HoldingsSchema = v.object({ purchases: v.array(PurchaseSchema), introUsed: v.boolean() });
+export type Holdings = v.InferOutput<typeof HoldingsSchema>;
+
+export const ClaimSchema = v.object({ uid: v.string() });
+
+export const RoleSchema = v.object({ editor: v.boolean() });
+
+export const DeletionSchema = v.object({
+  requestedAt: v.number(),
+  finished: v.boolean(),
+  /** Where to confirm it. Null once that is done. */
+  email: v.nullable(v.string()),
+  language: LanguageSchema,
+});
+export type Deletion = v.InferOutput<typeof DeletionSchema>;
+
+export const StoredDraftSchema = v.object({
+  json: v.string(),
+  version: v.string(),
+  updatedAt: v.string(),
+  updatedBy: v.string(),
+});
+export type StoredDraft = v.InferOutput<typeof StoredDraftSchema>;
+
+export const StoredPublicationSchema = v.object({
+  ...PublicationSchema.entries,
+  /** The publication whose chunks hold the content: its own, unless it is a rollback. */
+  snapshot: PublicationNumberSchema,
+  /** Enough to tell a finished goal without opening the snapshot. */
+  goals: v.array(v.object({ id: v.string(), days: v.number() })),
+});
+export type StoredPublication = v.InferOutput<typeof StoredPublicationSchema>;
+
+export const ChunkSchema = v.object({ index: v.number(), bytes: v.instance(Buffer) });
+
+export const LastImportSchema = v.object({ json: v.string() });
+
+export function parseStored<Value>(schema: v.GenericSchema<unknown, Value>, json: string): Value {
+  return v.parse(schema, JSON.parse(json));
+}

@@ -1,0 +1,41 @@
+import type { DocumentData, Firestore, FirestoreDataConverter } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import type { ItemKind } from '../../../src/domain/admin/draft';
+import * as documents from './documents';
+
+function checkedBy<Value extends DocumentData>(schema: v.GenericSchema<unknown, Value>): FirestoreDataConverter<Value> {
+  return { toFirestore: (value: DocumentData) => value, fromFirestore: (stored) => v.parse(schema, stored.data()) };
+}
+
+const DRAFT_COLLECTIONS: Record<ItemKind, string> = { exercises: 'draftExercises', programmes: 'draftProgrammes' };
+
+export const users = (db: Firestore) => db.collection('users').withConverter(checkedBy(documents.UserSchema));
+
+export const records = (db: Firestore, uid: string) =>
+  users(db).doc(uid).collection('records').withConverter(checkedBy(documents.StoredRecordSchema));
+
+export const entitlements = (db: Firestore) =>
+  db.collection('entitlements').withConverter(checkedBy(documents.HoldingsSchema));
+
+export const subscriptionClaims = (db: Firestore) =>
+  db.collection('subscriptionClaims').withConverter(checkedBy(documents.ClaimSchema));
+
+export const roles = (db: Firestore) => db.collection('roles').withConverter(checkedBy(documents.RoleSchema));
+
+export const deletions = (db: Firestore) =>
+  db.collection('deletions').withConverter(checkedBy(documents.DeletionSchema));
+
+export const drafts = (db: Firestore, kind: ItemKind) =>
+  db.collection(DRAFT_COLLECTIONS[kind]).withConverter(checkedBy(documents.StoredDraftSchema));
+
+export const publications = (db: Firestore) =>
+  db.collection('publications').withConverter(checkedBy(documents.StoredPublicationSchema));
+
+export const chunks = (db: Firestore, publication: number) =>
+  publications(db).doc(String(publication)).collection('chunks').withConverter(checkedBy(documents.ChunkSchema));
+
+export const livePointer = (db: Firestore) =>
+  db.doc('catalogue/live').withConverter(checkedBy(documents.StoredPublicationSchema));
+
+export const lastImport = (db: Firestore) =>
+  db.doc('catalogue/lastImport').withConverter(checkedBy(documents.LastImportSchema));

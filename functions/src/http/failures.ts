@@ -1,0 +1,43 @@
+import type { ErrorRequestHandler } from 'express';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import * as v from 'valibot';
+import type { ApiErrorCode } from '../../../src/domain/apiError';
+import { Refusal } from '../refusal';
+
+const STATUSES: Record<ApiErrorCode, number> = {
+  invalid: 400,
+  unauthenticated: 401,
+  'account-deleted': 401,
+  forbidden: 403,
+  'not-found': 404,
+  conflict: 409,
+  'receipt-claimed': 409,
+  'too-large': 413,
+  'receipt-invalid': 422,
+  internal: 500,
+  unavailable: 503,
+};
+
+const BusyDatabaseSchema = v.object({
+  code: v.picklist([
+    GrpcStatus.ABORTED,
+    GrpcStatus.DEADLINE_EXCEEDED,
+    GrpcStatus.RESOURCE_EXHAUSTED,
+    GrpcStatus.UNAVAILABLE,
+  ]),
+});
+
+function refusalFor(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof URIError) return new Refusal('invalid', 'The address is malformed.');
+  logger.error('A request failed', error);
+  return v.is(BusyDatabaseSchema, error)
+    ? new Refusal('unavailable', 'The server is busy. Try again in a moment.')
+    : new Refusal('internal', 'Something went wrong on the server.');
+}
+
+export const answerFailure: ErrorRequestHandler = (error, _request, response, _next) => {
+  const { code, message, details } = refusalFor(error);
+  response.status(STATUSES[code]).json({ error: { code, message, ...details } });
+};

@@ -1,0 +1,3 @@
+import { createFunctions } from './createFunctions';
+
+export const { api, sweepDeletions } = createFunctions({ verifier: null, mail: null });

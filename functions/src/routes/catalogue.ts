@@ -1,0 +1,16 @@
+import { Router } from 'express';
+import * as v from 'valibot';
+import { LanguageSchema } from '../../../src/domain/language';
+import type { Backend } from '../backend';
+import { createEditionCache } from '../catalogue/editions';
+import { readInput } from '../http/input';
+import { sendPacked } from '../http/packed';
+
+const QuerySchema = v.object({ language: v.optional(LanguageSchema, 'en') });
+
+export function catalogueRoutes({ db }: Backend) {
+  const liveEdition = createEditionCache(db);
+  return Router().get('/catalogue', async (request, response) => {
+    sendPacked(request, response, await liveEdition(readInput(QuerySchema, request.query).language));
+  });
+}

@@ -1,0 +1,57 @@
+import { Router } from 'express';
+import * as v from 'valibot';
+import { LEVELS } from '../../../src/domain/catalogue/vocabulary';
+import { LanguageSchema } from '../../../src/domain/language';
+import { MAX_SYNC_BYTES, SyncRequestSchema } from '../../../src/domain/sync/protocol';
+import { deleteAccount } from '../accounts/deletion';
+import { changeProfile, describeLearner } from '../accounts/profile';
+import type { Backend } from '../backend';
+import { presentEntitlement, redeemReceipt } from '../entitlements/entitlements';
+import { authenticate } from '../http/authenticate';
+import { readBody, readInput } from '../http/input';
+import { syncRecords } from '../sync/firestoreLedger';
+
+const MAX_RECEIPT_BYTES = 100_000;
+/** firestore.rules has the same limit. */
+const MAX_NAME_LENGTH = 100;
+
+/** Firestore cannot store half of a surrogate pair. */
+const TextSchema = v.pipe(v.string(), v.regex(/^\P{Surrogate}*$/u, 'Use well-formed Unicode'));
+
+const ReceiptSchema = v.object({ receipt: v.pipe(TextSchema, v.nonEmpty()) });
+
+const ProfileChangeSchema = v.object({
+  displayName: v.exactOptional(v.nullable(v.pipe(TextSchema, v.trim(), v.nonEmpty(), v.maxLength(MAX_NAME_LENGTH)))),
+  language: v.exactOptional(LanguageSchema),
+  level: v.exactOptional(v.picklist(LEVELS)),
+});
+
+const FarewellSchema = v.object({ language: v.optional(LanguageSchema) });
+
+export function learnerRoutes(backend: Backend) {
+  return Router()
+    .post('/sync', async (request, response) => {
+      const caller = await authenticate(backend, request);
+      response.json(await syncRecords(backend, caller, readBody(request, SyncRequestSchema, MAX_SYNC_BYTES)));
+    })
+    .get('/entitlement', async (request, response) => {
+      response.json(await presentEntitlement(backend, await authenticate(backend, request)));
+    })
+    .post('/entitlement/verify', async (request, response) => {
+      const caller = await authenticate(backend, request);
+      response.json(await redeemReceipt(backend, caller, readBody(request, ReceiptSchema, MAX_RECEIPT_BYTES).receipt));
+    })
+    .get('/me', async (request, response) => {
+      response.json(await describeLearner(backend, await authenticate(backend, request)));
+    })
+    .patch('/me', async (request, response) => {
+      const caller = await authenticate(backend, request);
+      await changeProfile(backend, caller, readBody(request, ProfileChangeSchema));
+      response.json(await describeLearner(backend, caller));
+    })
+    .delete('/me', async (request, response) => {
+      const caller = await authenticate(backend, request);
+      await deleteAccount(backend, caller, readInput(FarewellSchema, request.query).language);
+      response.status(204).end();
+    });
+}
