@@ -1,7 +1,9 @@
-import { Box2, Box3, type Sphere, Vector2, Vector3 } from 'three';
+import { Box2, Box3, Sphere, Vector2, Vector3 } from 'three';
 import type { Performance, Scenery, Shot, View } from '../dancer/performance';
+import type { Skeleton } from '../dancer/skeleton';
 import { type Camera, cameraAt, rotationOf } from './camera';
-import { envelopeOf, envelopeOfFeet } from './figure/envelope';
+import { envelopeOf } from './figure/envelope';
+import { type Disc, placeInset } from './inset';
 import type { Size } from './raster/pixels';
 
 /** What one view of an exercise sees. */
@@ -10,15 +12,15 @@ export interface Stage {
   /** The part of the floor that she touches or passes close over. */
   footprint: Box3;
   /** Her head and pelvis at the moment when her head is lowest, which place a pillow. */
-  resting: { head: Vector3; pelvis: Vector3 };
+  resting: Pick<Skeleton, 'head' | 'pelvis'>;
 }
 
 export interface Framing extends Size {
   scenery: Scenery;
   /** One for each view, all at one scale. */
   stages: Stage[];
-  /** A square close-up of the feet, and the pixel of its top left corner. */
-  inset?: { framing: Framing; corner: Vector2 };
+  /** Where the close-up of the feet goes. */
+  inset?: Disc;
 }
 
 /** Shares of the picture's width and height that the dancer keeps out of. */
@@ -34,21 +36,20 @@ export interface Composition extends Size {
   margins: Margins;
   /** The least height of the room that shows, which limits the zoom on a compact pose. */
   metresHigh: number;
-  subject?: (shot: Shot) => Sphere[];
 }
 
 const CLIP_MARGINS: Margins = { left: 0.035, right: 0.035, top: 0.06, bottom: 0.075 };
 const CLIP_METRES_HIGH = 1.45;
 /** The share of the spare height that goes above her: a low pose sits a little under the middle. */
-const HEADROOM_SHARE = 0.6;
-const SAMPLE_EVERY_FRAMES = 4;
-const NEAR_FLOOR_METRES = 0.06;
-
-const INSET = { widthShare: 0.36, gapShare: 0.025, metresHigh: 0.34, feetBelowMetres: 0.22 };
-const INSET_MARGINS: Margins = { left: 0.1, right: 0.1, top: 0.3, bottom: 0.22 };
+const HEADROOM_SHARE = 0.66;
+const SAMPLE_EVERY_FRAMES = 3;
+const NEAR_FLOOR_METRES = 0.2;
+const INSET_ROOM_STEP = 0.04;
+/** In bed the picture leaves this much round her head, for the pillow and the headboard. */
+const BEDHEAD_METRES = 0.27;
 
 function shotsOf({ passages, poster }: Performance) {
-  const frames = passages.flatMap(({ frames: count, frameAt }) =>
+  const frames = [...new Set(passages)].flatMap(({ frames: count, frameAt }) =>
     Array.from({ length: Math.ceil(count / SAMPLE_EVERY_FRAMES) }, (_, sample) =>
       frameAt(sample * SAMPLE_EVERY_FRAMES),
     ),
@@ -58,10 +59,6 @@ function shotsOf({ passages, poster }: Performance) {
 
 function isSameView(a: View, b: View) {
   return a.yaw === b.yaw && a.pitch === b.pitch;
-}
-
-function wholeBody({ skeleton }: Shot) {
-  return envelopeOf(skeleton);
 }
 
 /** In metres as the camera sees them, with y up. */
@@ -78,23 +75,23 @@ function boundsOf(spheres: Sphere[], view: View) {
   return bounds;
 }
 
-function survey(view: View, shots: Shot[], subject: (shot: Shot) => Sphere[]) {
-  const spheres = shots.flatMap(subject);
+function survey(view: View, shots: Shot[], scenery: Scenery) {
+  const spheres = shots.flatMap(({ skeleton }) => envelopeOf(skeleton));
   const low = spheres.filter(({ center, radius }) => center.y - radius < NEAR_FLOOR_METRES);
   const { head, pelvis } = shots
     .map(({ skeleton }) => skeleton)
     .reduce((lowest, next) => (next.head.position.y < lowest.head.position.y ? next : lowest));
   return {
     view,
-    bounds: boundsOf(spheres, view),
+    bounds: boundsOf(scenery === 'bed' ? [...spheres, new Sphere(head.position, BEDHEAD_METRES)] : spheres, view),
     footprint: new Box3().setFromPoints(low.map(({ center }) => center)).expandByPoint(pelvis.position),
-    resting: { head: head.position, pelvis: pelvis.position },
+    resting: { head, pelvis },
   };
 }
 
 /** The largest framing that keeps all the shots within the margins. */
 export function framingOfShots(shots: Shot[], composition: Composition): Framing {
-  const { width, height, scenery, margins, metresHigh, subject = wholeBody } = composition;
+  const { width, height, scenery, margins, metresHigh } = composition;
   const room = new Vector2(width * (1 - margins.left - margins.right), height * (1 - margins.top - margins.bottom));
   const views = shots
     .map(({ view }) => view)
@@ -103,7 +100,7 @@ export function framingOfShots(shots: Shot[], composition: Composition): Framing
     survey(
       view,
       shots.filter((shot) => isSameView(shot.view, view)),
-      subject,
+      scenery,
     ),
   );
   const largest = surveys.reduce((size, { bounds }) => size.max(bounds.getSize(new Vector2())), new Vector2());
@@ -119,37 +116,35 @@ export function framingOfShots(shots: Shot[], composition: Composition): Framing
   return { width, height, scenery, stages };
 }
 
-/** The close-up stays with the floor, and lets a foot that is lifted high leave it. */
-function lowestFeet({ skeleton }: Shot) {
-  const feet = envelopeOfFeet(skeleton);
-  const lowest = Math.min(...feet.map(({ center }) => center.y));
-  return feet.filter(({ center }) => center.y < lowest + INSET.feetBelowMetres);
+function discsOf({ skeleton, view }: Shot, framing: Framing): Disc[] {
+  const { projection, pixelsPerMetre } = stageFor(view, framing).camera;
+  return envelopeOf(skeleton).map(({ center, radius }) => ({
+    centre: new Vector2().copy(center.applyMatrix4(projection)),
+    radius: radius * pixelsPerMetre,
+  }));
+}
+
+/** Where the dancer leaves no room for the inset beside her, she is set further back until it fits below. */
+function framingWithInset(shots: Shot[], composition: Composition): Framing {
+  const framing = framingOfShots(shots, composition);
+  const inset = placeInset(
+    shots.flatMap((shot) => discsOf(shot, framing)),
+    framing,
+  );
+  const margins = { ...composition.margins, bottom: composition.margins.bottom + INSET_ROOM_STEP };
+  return inset ? { ...framing, inset } : framingWithInset(shots, { ...composition, margins });
 }
 
 /** One framing for a whole clip, so that the camera never moves. */
 export function framingOf(performance: Performance, { width, height }: Size): Framing {
-  const shots = shotsOf(performance);
-  const { scenery, feetInset } = performance;
-  const composition = { width, height, scenery, margins: CLIP_MARGINS, metresHigh: CLIP_METRES_HIGH };
-  if (!feetInset) return framingOfShots(shots, composition);
-
-  const side = Math.round(width * INSET.widthShare);
-  const gap = Math.round(width * INSET.gapShare);
-  const closeUp = {
-    width: side,
-    height: side,
-    scenery,
-    margins: INSET_MARGINS,
-    metresHigh: INSET.metresHigh,
-    subject: lowestFeet,
+  const composition = {
+    width,
+    height,
+    scenery: performance.scenery,
+    margins: CLIP_MARGINS,
+    metresHigh: CLIP_METRES_HIGH,
   };
-  return {
-    ...framingOfShots(shots, composition),
-    inset: {
-      framing: framingOfShots(shots, closeUp),
-      corner: new Vector2(width - side - gap, Math.round(height * 0.5)),
-    },
-  };
+  return (performance.feetInset ? framingWithInset : framingOfShots)(shotsOf(performance), composition);
 }
 
 export function stageFor(view: View, { stages }: Framing) {
@@ -158,10 +153,9 @@ export function stageFor(view: View, { stages }: Framing) {
   return stage;
 }
 
-export function isInFrame({ skeleton, view }: Shot, framing: Framing) {
-  const { projection, pixelsPerMetre } = stageFor(view, framing).camera;
-  return envelopeOf(skeleton).every(({ center, radius }) => {
-    const { x, y } = center.applyMatrix4(projection);
-    return Math.min(x, y, framing.width - x, framing.height - y) >= radius * pixelsPerMetre;
-  });
+export function isInFrame(shot: Shot, framing: Framing) {
+  const { width, height } = framing;
+  return discsOf(shot, framing).every(
+    ({ centre: { x, y }, radius }) => Math.min(x, y, width - x, height - y) >= radius,
+  );
 }

@@ -1,66 +1,68 @@
+import { Vector3 } from 'three';
 import type { Frame, Shot } from '../dancer/performance';
-import { envelopeOf, envelopeOfFeet } from './figure/envelope';
-import { drawFigure, drawLegs } from './figure/figure';
+import { poseFigure } from './figure/figure';
 import { type Framing, type Stage, stageFor } from './framing';
-import { createPorthole } from './inset';
-import { blankDepthPicture, resetTo } from './raster/depthPicture';
-import { blankPixels, canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
+import { closeUpCamera, createPorthole, type Disc } from './inset';
+import { blankPicture, type Picture, resetTo, touch } from './raster/picture';
+import { canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
 import { backdropOf } from './scenery/backdrop';
 import { type Light, LIGHTS } from './scenery/light';
-import { castShadows } from './shadows';
 
-/** The pixels that it returns are overwritten by its next call. */
-type Painter = (frame: Frame) => Pixels;
+function colourUnderDancer({ footprint, camera }: Stage, { data, width }: Pixels) {
+  const { x, y } = footprint.getCenter(new Vector3()).setY(0).applyMatrix4(camera.projection).round();
+  return data[y * width + x] ?? 0;
+}
 
-const WHOLE_DANCER = { draw: drawFigure, shadowed: envelopeOf };
-const FEET = { draw: drawLegs, shadowed: envelopeOfFeet };
-
-function scenePainter(framing: Framing, light: Light, subject: typeof WHOLE_DANCER) {
-  const picture = blankDepthPicture(framing);
-  const backdrops = new Map<Stage, Pixels>();
-  return ({ skeleton, view }: Shot) => {
-    const stage = stageFor(view, framing);
-    const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
-    backdrops.set(stage, backdrop);
-    resetTo(backdrop, picture);
-    castShadows(picture.pixels, subject.shadowed(skeleton), stage.camera);
-    subject.draw(picture, skeleton, stage.camera);
-    return picture.pixels;
+function insetPainter(inset: Disc) {
+  const closeUp = blankPicture({ width: 2 * inset.radius, height: 2 * inset.radius });
+  const ground = new Int32Array(closeUp.data.length);
+  const setPorthole = createPorthole(inset);
+  return (picture: Picture, shot: Shot, drawFigure: ReturnType<typeof poseFigure>, groundColour: number) => {
+    resetTo(ground.fill(groundColour), closeUp);
+    drawFigure(closeUp, closeUpCamera(shot, inset.radius));
+    setPorthole(picture, closeUp.data);
   };
 }
 
-function shotPainter(framing: Framing, light: Light) {
-  const paintScene = scenePainter(framing, light, WHOLE_DANCER);
-  if (!framing.inset) return paintScene;
-  const paintFeet = scenePainter(framing.inset.framing, light, FEET);
-  const setPorthole = createPorthole(framing.inset.framing.width, framing.inset.corner);
-  return (shot: Shot) => {
-    const picture = paintScene(shot);
-    setPorthole(picture, paintFeet(shot));
-    return picture;
-  };
-}
-
-function fadeFrom(leaving: Pixels, { data }: Pixels, share: number) {
-  for (let pixel = 0; pixel < data.length; pixel++) {
-    const [from, to] = [leaving.data[pixel] ?? 0, data[pixel] ?? 0];
+function fadeFrom(leaving: Int32Array, picture: Picture, share: number) {
+  const { data, width, height } = picture;
+  touch(picture, 0, width, 0, height);
+  for (let pixel = 0; pixel < width * height; pixel++) {
+    const from = leaving[pixel] ?? 0;
+    const to = data[pixel] ?? 0;
     if (from !== to) data[pixel] = mixed(from, to, share);
   }
 }
 
-export function createPainter(framing: Framing, light: Light = LIGHTS.day): Painter {
-  const paintShot = shotPainter(framing, light);
-  const leaving = blankPixels(framing);
-  return (frame) => {
-    if (!frame.dissolve) return paintShot(frame);
-    leaving.data.set(paintShot(frame).data);
-    const picture = paintShot(frame.dissolve.into);
-    fadeFrom(leaving, picture, Math.round(frame.dissolve.amount * WHOLE));
+/** Returns a function that paints a frame. Each call overwrites the picture that the last one gave. */
+export function createPainter(framing: Framing, light: Light = LIGHTS.day) {
+  const picture = blankPicture(framing);
+  const leaving = new Int32Array(picture.data.length);
+  const backdrops = new Map<Stage, Pixels>();
+  const paintInset = framing.inset && insetPainter(framing.inset);
+
+  function paintShot(shot: Shot) {
+    const stage = stageFor(shot.view, framing);
+    const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
+    backdrops.set(stage, backdrop);
+    resetTo(backdrop.data, picture);
+    const drawFigure = poseFigure(shot.skeleton);
+    drawFigure(picture, stage.camera);
+    paintInset?.(picture, shot, drawFigure, colourUnderDancer(stage, backdrop));
+  }
+
+  return (frame: Frame) => {
+    paintShot(frame);
+    if (frame.dissolve) {
+      leaving.set(picture.data);
+      paintShot(frame.dissolve.into);
+      fadeFrom(leaving, picture, Math.round(frame.dissolve.amount * WHOLE));
+    }
     return picture;
   };
 }
 
-const painters = new WeakMap<Framing, Painter>();
+const painters = new WeakMap<Framing, ReturnType<typeof createPainter>>();
 
 /** One frame as the clip shows it, on a canvas of its own. */
 export function drawShot(frame: Frame, framing: Framing) {

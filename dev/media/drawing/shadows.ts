@@ -1,23 +1,19 @@
 import { MathUtils, type Sphere } from 'three';
 import type { Camera } from './camera';
-import { mixed, type Pixels, WHOLE } from './raster/pixels';
+import { type Picture, touch } from './raster/picture';
+import { mixed, WHOLE } from './raster/pixels';
 
 /** Opaque #3C2230. */
 const SHADOW = 0xff30223c | 0;
 const CONTACT_DARKNESS = 0.24;
 /** A part higher than this above the floor casts nothing that shows. */
-const REACH_METRES = 0.55;
+const REACH_METRES = 0.35;
 /** Seen from low down a true shadow would be a hairline, and she would seem to float. */
 const LEAST_ROUNDNESS = 0.2;
 
-function darkenEllipse(
-  { data, width, height }: Pixels,
-  x: number,
-  y: number,
-  across: number,
-  down: number,
-  darkness: number,
-) {
+function darkenEllipse(picture: Picture, x: number, y: number, across: number, down: number, darkness: number) {
+  const { data, width, height } = picture;
+  touch(picture, x - across, x + across, y - down, y + down);
   const peak = darkness * WHOLE;
   const perAcross = 1 / across;
   for (let row = Math.max(0, Math.ceil(y - down)); row < Math.min(height, y + down); row++) {
@@ -34,7 +30,7 @@ function darkenEllipse(
 }
 
 /** Soft pools under the body: small and dark where it touches the floor, wide and faint as it leaves. */
-export function castShadows(picture: Pixels, body: Sphere[], { view, projection, pixelsPerMetre }: Camera) {
+export function castShadows(picture: Picture, body: Sphere[], { view, projection, pixelsPerMetre }: Camera) {
   const roundness = Math.max(LEAST_ROUNDNESS, Math.sin(MathUtils.degToRad(view.pitch)));
   for (const { center, radius } of body) {
     const gap = Math.max(0, center.y - radius);

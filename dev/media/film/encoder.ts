@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { VideoEncoder, VideoFrame } from '@napi-rs/webcodecs';
 import { EncodedPacket } from 'mediabunny';
 import { FRAMES_PER_SECOND } from '../dancer/performance';
-import type { Pixels, Size } from '../drawing/raster/pixels';
-import { COLOUR_SPACE, YuvPicture } from './yuv';
+import type { Picture } from '../drawing/raster/picture';
+import type { Size } from '../drawing/raster/pixels';
+import { COLOUR_SPACE, updatePlanes } from './yuv';
 
 /** H.264, high profile, level 3.1. */
 const CODEC = 'avc1.64001f';
@@ -12,7 +13,7 @@ const MICROSECONDS_PER_FRAME = 1e6 / FRAMES_PER_SECOND;
 const MOST_FRAMES_WAITING = 6;
 
 export interface Exposure {
-  picture: Pixels;
+  picture: Picture;
   keyFrame: boolean;
 }
 
@@ -46,11 +47,11 @@ export async function encode(exposures: Iterable<Exposure>, { width, height }: S
       hardwareAcceleration: 'prefer-software',
       avc: { format: 'avc' },
     });
-    const yuv = new YuvPicture({ width, height });
+    const planes = new Uint8Array((width * height * 3) / 2);
     let sent = 0;
     for (const { picture, keyFrame } of exposures) {
-      yuv.update(picture);
-      const frame = new VideoFrame(yuv.planes, {
+      updatePlanes(planes, picture);
+      const frame = new VideoFrame(planes, {
         ...layout,
         format: 'I420',
         timestamp: Math.round(sent * MICROSECONDS_PER_FRAME),

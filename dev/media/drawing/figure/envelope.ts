@@ -19,10 +19,6 @@ function roundArm({ upperArm, forearm, hand }: ArmBones) {
   return [ball(upperArm, 0.04), ball(forearm, 0.03), ball(hand, 0.025), ball(hand, 0.04, [0, -0.125, 0.015])];
 }
 
-export function envelopeOfFeet({ legs }: Skeleton) {
-  return [legs.left, legs.right].flatMap(roundFoot);
-}
-
 /** A few spheres that stand in for the dancer where her exact outline doesn't matter: framing and shadows. */
 export function envelopeOf(skeleton: Skeleton) {
   const { pelvis, chest, head, legs, arms } = skeleton;
@@ -33,6 +29,6 @@ export function envelopeOf(skeleton: Skeleton) {
     ball(head, 0.05, BUN_CENTRE),
     ...[legs.left, legs.right].flatMap(roundLeg),
     ...[arms.left, arms.right].flatMap(roundArm),
-    ...envelopeOfFeet(skeleton),
+    ...[legs.left, legs.right].flatMap(roundFoot),
   ];
 }

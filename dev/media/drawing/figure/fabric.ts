@@ -30,7 +30,7 @@ interface Paint {
 const INK_TINT = [0.82, 0.73, 0.74];
 const SHEER_INK_TINT = [0.98, 0.98, 0.98];
 /** About a third of a pixel in a clip. A pixel takes one texel, so a hard edge would shimmer as she moves. */
-const LEAST_BLUR_METRES = 0.0008;
+const LEAST_BLUR_METRES = 0.001;
 const CURVE_STEPS = 8;
 
 export function texelAt({ from, to, girth, texelsPerMetre }: Pattern, [degrees, along]: Spot) {

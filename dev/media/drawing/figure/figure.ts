@@ -1,12 +1,13 @@
 import type { Skeleton } from '../../dancer/skeleton';
 import type { Camera } from '../camera';
-import type { DepthPicture } from '../raster/depthPicture';
+import type { Picture } from '../raster/picture';
+import { castShadows } from '../shadows';
 import { createArm } from './arm';
+import { envelopeOf } from './envelope';
 import { createHead } from './head';
 import { SIDES } from './joints';
 import { createLeg } from './leg';
 import { createSkirt } from './skirt';
-import type { Surface } from './surface';
 import { createTorso } from './torso';
 
 /** Keeps what the skirt rests on from breaking through it. */
@@ -18,29 +19,27 @@ const poseHead = createHead();
 const poseSkirt = createSkirt();
 const limbs = SIDES.map(({ side, outward }) => ({ side, poseArm: createArm(outward), poseLeg: createLeg() }));
 
-function posedLegs({ legs }: Skeleton) {
-  return limbs.flatMap(({ side, poseLeg }) => poseLeg(legs[side]));
-}
-
-function drawSolids(picture: DepthPicture, surfaces: Surface[], camera: Camera) {
-  for (const surface of surfaces) {
-    surface.project(camera);
-    surface.fill(picture, 'outside');
-  }
-  for (const surface of surfaces) surface.outline(picture, camera);
-}
-
-export function drawLegs(picture: DepthPicture, skeleton: Skeleton, camera: Camera) {
-  drawSolids(picture, posedLegs(skeleton), camera);
-}
-
-export function drawFigure(picture: DepthPicture, skeleton: Skeleton, camera: Camera) {
-  const arms = limbs.flatMap(({ side, poseArm }) => poseArm(skeleton.arms[side]));
-  drawSolids(picture, [...arms, ...poseHead(skeleton.head), poseTorso(skeleton), ...posedLegs(skeleton)], camera);
-
+/** Returns a function that draws her, with her shadow, until the next skeleton is posed. */
+export function poseFigure(skeleton: Skeleton) {
+  const solids = [
+    ...limbs.flatMap(({ side, poseArm }) => poseArm(skeleton.arms[side])),
+    ...poseHead(skeleton.head),
+    poseTorso(skeleton),
+    ...limbs.flatMap(({ side, poseLeg }) => poseLeg(skeleton.legs[side])),
+  ];
   const skirt = poseSkirt(skeleton);
-  skirt.project(camera, SKIRT_LIFT_METRES);
-  skirt.fill(picture, 'inside');
-  skirt.fill(picture, 'outside');
-  skirt.outline(picture, camera);
+
+  return (picture: Picture, camera: Camera) => {
+    castShadows(picture, envelopeOf(skeleton), camera);
+    for (const solid of solids) {
+      solid.project(camera);
+      solid.fill(picture, 'outside');
+    }
+    for (const solid of solids) solid.outline(picture, camera);
+
+    skirt.project(camera, SKIRT_LIFT_METRES);
+    skirt.fill(picture, 'inside');
+    skirt.fill(picture, 'outside');
+    skirt.outline(picture, camera);
+  };
 }

@@ -15,11 +15,13 @@ const FOLDS = 9;
 /** As it hangs when she stands, from the hem up. */
 const SKIRT: Section[] = [
   [HEM, 0.192, 0.132, -0.01],
-  [-0.135, 0.184, 0.126, -0.011],
-  [-0.08, 0.176, 0.119, -0.012],
-  [-0.04, 0.168, 0.112, -0.013],
-  [0, 0.16, 0.105, -0.013],
-  [0.04, 0.151, 0.098, -0.01],
+  [-0.13, 0.182, 0.124, -0.011],
+  [-0.075, 0.172, 0.114, -0.012],
+  [-0.035, 0.165, 0.108, -0.013],
+  [-0.005, 0.159, 0.104, -0.013],
+  [0.018, 0.155, 0.101, -0.012],
+  [0.04, 0.15, 0.097, -0.01],
+  [0.062, 0.144, 0.092, -0.007],
   [HIPS, 0.136, 0.087, -0.004],
   [0.125, 0.119, 0.076, 0.001],
   [WAIST, 0.105, 0.069, 0.005],
@@ -89,7 +91,7 @@ function keepOutside(thigh: Line3, place: Vector3) {
 
 /** A chiffon wrap skirt. Its drape follows from the pose alone, so a repeated passage joins up. */
 export function createSkirt() {
-  const pattern = { from: HEM, to: WAIST, girth: 0.9, texelsPerMetre: 450 };
+  const pattern = { from: HEM, to: WAIST, girth: 0.9, texelsPerMetre: 400 };
   const chiffon = fabricOf(pattern, PALETTE.chiffon + SHEERNESS, paintChiffon, { lopsided: true });
   const rings = SKIRT.map((section) => ({
     along: section[0],

@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Camera } from '../camera';
-import { Corner, type DepthPicture } from '../raster/depthPicture';
+import { Corner, type Picture } from '../raster/picture';
 import { strokeEdge } from '../raster/outline';
 import { LIGHT_LEVELS } from '../raster/shading';
 import { fillTriangle } from '../raster/triangle';
@@ -102,7 +102,7 @@ export class Surface {
     }
   }
 
-  fill(picture: DepthPicture, side: 'outside' | 'inside') {
+  fill(picture: Picture, side: 'outside' | 'inside') {
     const { colours } = this.fabric;
     const isOutside = side === 'outside';
     for (const { a, b, c, d, facesCamera } of this.facets) {
@@ -113,7 +113,7 @@ export class Surface {
   }
 
   /** Draws a line wherever the surface ends or turns away. Whatever may hide the line is filled first. */
-  outline(picture: DepthPicture, { pixelsPerMetre }: Camera) {
+  outline(picture: Picture, { pixelsPerMetre }: Camera) {
     const width = Math.max(OUTLINE.leastPixels, OUTLINE.metres * pixelsPerMetre);
     for (const { from, to, facet, neighbour } of this.edges) {
       if (facet.facesCamera === neighbour?.facesCamera) continue;

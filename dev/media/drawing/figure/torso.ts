@@ -93,7 +93,7 @@ function shoulderSkin(torso: Loft, outward: number) {
 }
 
 export function createTorso() {
-  const leotard = fabricOf({ from: -0.1, to: 0.63, girth: 0.66, texelsPerMetre: 800 }, PALETTE.skin, paintLeotard);
+  const leotard = fabricOf({ from: -0.1, to: 0.63, girth: 0.66, texelsPerMetre: 700 }, PALETTE.skin, paintLeotard);
   const torso = new Loft(TORSO, leotard);
   const shoulders = SIDES.map(({ side, outward }) => ({ side, outward, skin: shoulderSkin(torso, outward) }));
 

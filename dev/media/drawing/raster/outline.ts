@@ -1,7 +1,7 @@
-import type { Corner, DepthPicture } from './depthPicture';
+import { type Corner, type Picture, touch } from './picture';
 import { mixed, WHOLE } from './pixels';
 
-export interface Pen {
+interface Pen {
   colour: number;
   /** Pixels. */
   width: number;
@@ -16,8 +16,8 @@ const BULGE_METRES = 0.04;
  * Strokes the edge of a surface that lies to the left of the way `from` → `to`. Triangles are filled with hard edges,
  * which is quick, and this soft line covers their steps.
  */
-export function strokeEdge({ pixels, nearness }: DepthPicture, from: Corner, to: Corner, pen: Pen) {
-  const { data, width, height } = pixels;
+export function strokeEdge(picture: Picture, from: Corner, to: Corner, pen: Pen) {
+  const { data, nearness, width, height } = picture;
   const isSteep = Math.abs(to.y - from.y) > Math.abs(to.x - from.x);
   const start = isSteep ? from.y : from.x;
   const run = (isSteep ? to.y : to.x) - start;
@@ -33,6 +33,9 @@ export function strokeEdge({ pixels, nearness }: DepthPicture, from: Corner, to:
   const stepStride = isSteep ? width : 1;
   const crossStride = isSteep ? 1 : width;
   const lastCross = (isSteep ? width : height) - 1;
+  const left = Math.min(from.x, to.x) - reach;
+  const top = Math.min(from.y, to.y) - reach;
+  touch(picture, left, Math.max(from.x, to.x) + reach, top, Math.max(from.y, to.y) + reach);
 
   for (let step = firstStep; step < endStep; step++) {
     const centre = offset + slope * (step - start);

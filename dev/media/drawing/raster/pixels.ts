@@ -31,10 +31,6 @@ export function mixed(from: number, to: number, share: number) {
   return (from - scaled(from, share) + scaled(to, share)) | 0;
 }
 
-export function blankPixels({ width, height }: Size): Pixels {
-  return { width, height, data: new Int32Array(width * height) };
-}
-
 export function pixelsOf(canvas: Canvas): Pixels {
   const { width, height, data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
   return { width, height, data: new Int32Array(data.slice().buffer) };

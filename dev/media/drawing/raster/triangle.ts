@@ -1,11 +1,11 @@
-import type { Corner, DepthPicture } from './depthPicture';
+import { type Corner, type Picture, touch } from './picture';
 import { over, type Pixels } from './pixels';
 import { SHADES } from './shading';
 
 const OPAQUE = 255;
 
 /** Sheer texels tint what is already there and hide nothing, so sheer cloth is filled last. */
-export function fillTriangle(picture: DepthPicture, a: Corner, b: Corner, c: Corner, texture: Pixels) {
+export function fillTriangle(picture: Picture, a: Corner, b: Corner, c: Corner, texture: Pixels) {
   const upper = a.y < b.y ? a : b;
   const lower = a.y < b.y ? b : a;
   if (c.y < upper.y) scan(picture, c, upper, lower, texture);
@@ -19,14 +19,21 @@ function pixelAfter(place: number, limit: number) {
 }
 
 /** The renderer's inner loop, which is why it is one function on plain numbers. */
-function scan({ pixels, nearness }: DepthPicture, top: Corner, middle: Corner, bottom: Corner, texture: Pixels) {
-  const { data, width, height } = pixels;
+function scan(picture: Picture, top: Corner, middle: Corner, bottom: Corner, texture: Pixels) {
+  const { data, nearness, width, height } = picture;
   const firstRow = pixelAfter(top.y, height);
   const endRow = pixelAfter(bottom.y, height);
   if (firstRow === endRow) return;
 
   const { x: topX, y: topY, nearness: topNear, light: topLight, u: topU, v: topV } = top;
   const middleX = middle.x;
+  touch(
+    picture,
+    Math.min(topX | 0, middleX | 0, bottom.x | 0),
+    Math.max(topX | 0, middleX | 0, bottom.x | 0),
+    firstRow,
+    endRow - 1,
+  );
   const upperHeight = middle.y - topY;
   const perHeight = 1 / (bottom.y - topY);
   const longSlope = (bottom.x - topX) * perHeight;

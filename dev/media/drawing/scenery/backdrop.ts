@@ -1,5 +1,5 @@
 import { createCanvas } from '@napi-rs/canvas';
-import { MathUtils, Vector3 } from 'three';
+import { MathUtils } from 'three';
 import type { Scenery } from '../../dancer/performance';
 import type { Framing, Stage } from '../framing';
 import { pixelsOf } from '../raster/pixels';
@@ -15,9 +15,10 @@ const WALL_RISE_METRES: Record<Scenery, number> = { studio: 0.2, mat: 0.17, bed:
 /** The wall is set further back, down to this scale, until its windows fit in the picture. */
 const FARTHEST_WALL_SCALE = 0.4;
 const ROOM_METRES_HIGH = 2.05;
+const LAMP_HEIGHT_METRES = 0.55;
 
 function horizonOf(stage: Stage, scenery: Scenery) {
-  const edge = matFor(stage).flatMap((space) => sliceOf(space, 0, stage.camera));
+  const edge = matFor(stage).flatMap((space) => sliceOf(space, 0, stage));
   return Math.round(Math.min(...edge.map(({ y }) => y)) - WALL_RISE_METRES[scenery] * stage.camera.pixelsPerMetre);
 }
 
@@ -35,9 +36,9 @@ export function backdropOf(stage: Stage, framing: Framing, daylight: Light) {
   );
   paintRoom(context, framing, horizon, roomScale, scenery === 'bed' ? EVENING : daylight);
   if (scenery === 'bed') {
-    const lamp = new Vector3(resting.head.x, 0.55, resting.head.z).applyMatrix4(camera.projection);
-    paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.5);
+    const lamp = resting.head.position.clone().setY(LAMP_HEIGHT_METRES).applyMatrix4(camera.projection);
+    paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.4);
   }
-  for (const slab of FURNITURE[scenery](stage)) paintSlab(context, slab, camera);
+  for (const slab of FURNITURE[scenery](stage)) paintSlab(context, slab, stage);
   return pixelsOf(canvas);
 }

@@ -5,7 +5,8 @@ import type { Slab } from './slab';
 const MAT = { border: 0.17, width: 0.68, length: 1.3, thickness: 0.012 };
 const BED = { border: 0.2, width: 1.1, length: 1.95, mattress: 0.2, base: 0.16, legs: 0.1, headboard: 0.46 };
 const PILLOW = { width: 0.62, length: 0.4, height: 0.06 };
-const LYING_HEAD_METRES = 0.25;
+/** The cosine of the pelvis's tilt below which she is lying, and not sitting. */
+const LYING_UPRIGHTNESS = 0.55;
 
 type Range = readonly [number, number];
 
@@ -18,14 +19,15 @@ export function matFor({ footprint }: Stage): Slab[] {
 }
 
 /** Measures boxes from the head of the bed: `along` it towards the foot, `across` from its middle, and `up`. */
-function bedPlan({ footprint, resting: { head, pelvis } }: Stage) {
-  const isLying = head.y < LYING_HEAD_METRES;
-  const headward = isLying ? head.clone().sub(pelvis) : new Vector3(0, 0, -1);
+function bedPlan({ footprint, resting }: Stage) {
+  const head = resting.head.position;
+  const isLying = new Vector3(0, 1, 0).applyQuaternion(resting.pelvis.rotation).y < LYING_UPRIGHTNESS;
+  const headward = isLying ? head.clone().sub(resting.pelvis.position) : new Vector3(0, 0, -1);
   const [long, short] = Math.abs(headward.x) > Math.abs(headward.z) ? (['x', 'z'] as const) : (['z', 'x'] as const);
   const sign = Math.sign(headward[long]);
   const used = footprint.getSize(new Vector3()).addScalar(2 * BED.border);
   const centre = footprint.getCenter(new Vector3());
-  const spare = isLying ? 0.06 : PILLOW.length;
+  const spare = isLying ? -0.07 : PILLOW.length;
   const headEnd = centre[long] + sign * (used[long] / 2 + spare);
   const place = (along: number, across: number, up: number) => {
     const point = new Vector3(0, up, 0);
@@ -37,7 +39,10 @@ function bedPlan({ footprint, resting: { head, pelvis } }: Stage) {
     length: Math.max(BED.length, used[long] + spare),
     half: Math.max(BED.width, used[short]) / 2,
     pillow: isLying
-      ? { along: sign * (headEnd - head[long]) - 0.04, across: head[short] - centre[short] }
+      ? {
+          along: Math.max(PILLOW.length / 2, sign * (headEnd - head[long]) - 0.04),
+          across: head[short] - centre[short],
+        }
       : { along: PILLOW.length / 2 + 0.03, across: 0 },
     boxOf: (along: Range, across: Range, up: Range) =>
       new Box3().setFromPoints([place(along[0], across[0], up[0]), place(along[1], across[1], up[1])]),
@@ -57,8 +62,8 @@ export function bedFor(stage: Stage): Slab[] {
     box: boxOf([-0.08, 0], around(0, 2 * half + 0.06), [underside, BED.headboard]),
     cornerRadius: 0.035,
     softness: 0.03,
-    top: '#d9aab2',
-    side: ['#8a5a6e', '#c995a2'],
+    top: '#b98a98',
+    side: ['#6d4659', '#a9788a'],
   };
   const mattress: Slab = {
     box: boxOf([0, length], [-half, half], [-BED.mattress, 0]),

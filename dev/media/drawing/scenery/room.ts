@@ -12,6 +12,7 @@ interface Extent {
 
 const PANELLING = { height: 1, width: 0.62, inset: 0.07, skirting: 0.055, rail: 0.022 };
 const WINDOW = { width: 0.5, sill: 1.1, height: 0.84, frame: 0.022, bar: 0.011, nearest: 0.66 };
+const FOUR_WINDOWS_FROM = 1.6;
 const BOARD_WIDTH = 0.15;
 /** How fast floorboards spread as they come towards the camera. */
 const BOARD_SPREAD = 1.5;
@@ -91,7 +92,10 @@ export function paintRoom(
   context.transform(pixelsPerMetre, 0, 0, -pixelsPerMetre, width / 2, horizon);
   paintFloor(context, extent, light);
   paintWall(context, extent, light);
-  const offset = Math.max(WINDOW.nearest, extent.half * 0.62);
-  for (const centre of [-offset, offset]) paintWindow(context, centre, light);
+  const offsets =
+    extent.half < FOUR_WINDOWS_FROM
+      ? [Math.max(WINDOW.nearest, extent.half * 0.6)]
+      : [extent.half * 0.26, extent.half * 0.76];
+  for (const centre of offsets.flatMap((offset) => [-offset, offset])) paintWindow(context, centre, light);
   context.restore();
 }

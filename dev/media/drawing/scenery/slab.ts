@@ -1,6 +1,6 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { type Box3, Color, Vector3 } from 'three';
-import type { Camera } from '../camera';
+import type { Stage } from '../framing';
 import { fillPolygon } from './shapes';
 
 /** A level block with rounded corners: a mat, a mattress, a pillow. */
@@ -39,11 +39,11 @@ function outlineOf({ box, cornerRadius }: Slab, y: number, inset: number) {
 }
 
 /** The slab's outline in pixels, cut `depth` metres below its top. */
-export function sliceOf(slab: Slab, depth: number, { projection }: Camera) {
+export function sliceOf(slab: Slab, depth: number, { footprint, camera: { projection } }: Stage) {
   const { box, softness = 0 } = slab;
   const y = box.max.y - depth;
   const inset = softness - Math.sqrt(softness ** 2 - Math.max(0, softness - depth) ** 2);
-  const centre = box.getCenter(new Vector3()).setY(y).applyMatrix4(projection);
+  const centre = footprint.getCenter(new Vector3()).setY(y).applyMatrix4(projection);
   return outlineOf(slab, y, inset).map((corner) => {
     corner.applyMatrix4(projection);
     return corner.setX(centre.x + (corner.x - centre.x) * (1 + (corner.z - centre.z) / VIEWING_DISTANCE));
@@ -51,12 +51,12 @@ export function sliceOf(slab: Slab, depth: number, { projection }: Camera) {
 }
 
 /** Stacks a slice for every pixel of height, from the bottom up. */
-export function paintSlab(context: SKRSContext2D, slab: Slab, camera: Camera) {
+export function paintSlab(context: SKRSContext2D, slab: Slab, stage: Stage) {
   const thickness = slab.box.max.y - slab.box.min.y;
-  const slices = Math.ceil(thickness * camera.pixelsPerMetre);
+  const slices = Math.ceil(thickness * stage.camera.pixelsPerMetre);
   const [foot, edge] = slab.side;
   for (let slice = slices; slice >= 0; slice--) {
     context.fillStyle = slice === 0 ? slab.top : new Color(edge).lerp(new Color(foot), slice / slices).getStyle();
-    fillPolygon(context, sliceOf(slab, (thickness * slice) / slices, camera));
+    fillPolygon(context, sliceOf(slab, (thickness * slice) / slices, stage));
   }
 }
