@@ -1,3 +1,4 @@
+import { addScaled, degreesBetween, unit } from '../movement/directions';
 import type { Arm, Direction, Hold, Pose, Side } from '../movement/pose';
 
 /** Both arms, to spread into a pose. One shape serves for both. */
@@ -19,14 +20,14 @@ function straight(reach: Direction, palm?: Direction): Arm {
 
 /** An arm given by where its upper arm and its forearm point. */
 function bent(upperArm: Direction, forearm: Direction, palm?: Direction): Arm {
-  const [upper, fore] = [Math.hypot(...upperArm), Math.hypot(...forearm)];
-  const plusForearm = (times: number): Direction => {
-    const along = (axis: 0 | 1 | 2) => upperArm[axis] / upper + (times * forearm[axis]) / fore;
-    return [along(0), along(1), along(2)];
+  const [upper, fore] = [unit(upperArm), unit(forearm)];
+  return {
+    reach: addScaled(upper, fore, FOREARM),
+    elbow: addScaled(upper, fore, -1),
+    bend: degreesBetween(upper, fore),
+    palm,
+    fingers: 0.5,
   };
-  const elbow = plusForearm(-1);
-  const bend = (2 * Math.asin(Math.hypot(...elbow) / 2) * 180) / Math.PI;
-  return { reach: plusForearm(FOREARM), elbow, bend, palm, fingers: 0.5 };
 }
 
 /** A hand on her own body: on the arm's own side, unless another is named. */
@@ -82,7 +83,7 @@ export const arm = {
   },
   allongeLow: { reach: [0.9, -1, 0.15], bend: 10, elbow: BACK, palm: DOWN, wrist: -14, fingers: 0.5 },
 
-  hanging: { reach: [0.14, -1, 0.04], bend: 10, palm: IN },
+  hanging: { reach: [0.2, -1, 0.04], bend: 10, palm: IN },
   /** Hangs towards the floor however she bends. */
   dangling: { reach: [0.06, -1, 0.08], bend: 14, elbow: [0.6, 0, -1], palm: [-1, 0, -0.5], inRoom: true },
   forward: straight([0.03, 0, 1], IN),
@@ -90,7 +91,7 @@ export const arm = {
   wide: straight([1, 0, 0.05], DOWN),
   behind: straight([0.15, -1, -0.6], IN),
   cactus: bent([1, 0, 0.05], UP, FORWARD),
-  prayer: { ...bent([0.25, -1, 0.35], [-1, 0.45, 0.55], IN), wrist: -60, fingers: 0 },
+  prayer: { ...bent([0.3, -1, 0.4], [-1, 0.3, 0.5], IN), wrist: -60, fingers: 0 },
   claspedBehind: { reach: [-0.26, -1, -0.5], bend: 12, elbow: [1, 0, -0.5], palm: IN, fingers: 2 },
   fingertipsOnShoulder: { ...bent([1, -0.1, 0.2], [-0.75, 0.66, 0], [-0.5, -1, 0]), wrist: 70, fingers: 1.5 },
   onHip: on('hip'),

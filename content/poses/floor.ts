@@ -17,8 +17,8 @@ export const sit = {
   kneesBent: { ...seated(feetFlat, feetFlat, arm.on('knee')), tuck: 14 },
   butterfly: seated(leg.folded, leg.folded, arm.on('knee')),
   crossLegged: seated(
-    { ...leg.folded, lift: 102, toward: 40, turnout: 112, knee: 132 },
-    { ...leg.folded, lift: 104, toward: 42, turnout: 108, knee: 148 },
+    { ...leg.bent([0.58, 0.2, 0.78], [-0.96, -0.3, -0.02]), floor: 'foot' },
+    { ...leg.bent([0.6, 0.2, 0.76], [-0.93, -0.3, -0.24]), floor: 'foot' },
     arm.on('knee'),
   ),
   /** The right leg long and the left folded in. */
@@ -42,11 +42,11 @@ export const kneel = {
   tall: { ...legs(leg.kneeling), ...arms(arm.hanging) },
   onHeels: { ...legs({ ...leg.kneeling, lift: 68, knee: 157 }), ...arms(arm.on('thigh')) },
   /** On the left knee, with both knees square. */
-  half: { ...legs({ lift: 88, knee: 88, floor: 'sole' }, leg.kneeling), ...arms(arm.onHip) },
+  half: { ...legs({ lift: 92, knee: 92, floor: 'sole' }, leg.kneeling), ...arms(arm.onHip) },
   /** `half` with the hips sunk forward until the back thigh slopes by this much. */
   lunge: (slope: number): Pose => ({
-    ...legs({ lift: 90 + slope / 4, knee: 88 + slope, floor: 'sole' }, backLeg(slope)),
-    ...arms(arm.on('knee', 'right')),
+    ...legs({ lift: 90 + slope / 3, knee: 92 + slope / 2, floor: 'sole' }, backLeg(slope)),
+    ...arms(arm.on('thigh', 'right')),
     tuck: -slope / 4,
   }),
   halfSplit: {
@@ -82,7 +82,10 @@ export const kneel = {
 const sideways: Pose = {
   lying: 'leftSide',
   ...legs({ lift: 5, toward: -90 }, { lift: 0, floor: 'foot' }),
-  ...arms(arm.straight([1, 0, 0], [0, 0, 1]), { ...arm.propped('palm', [0, -1, -0.1], 150), elbow: [-0.5, 0, 1] }),
+  ...arms(
+    { ...arm.straight([0, 1, 0], [-1, 0, 0]), inRoom: true },
+    { ...arm.propped('palm', [0, -1, -0.1], 150), elbow: [-0.5, 0, 1] },
+  ),
 };
 const sideForearm: Arm = {
   ...arm.bent([0, -1, 0], [1, -0.04, -0.2], [0, -1, 0]),
@@ -106,7 +109,10 @@ export const plank = {
   sideOnForearm: { ...sideways, leftArm: sideForearm },
   sideOnKnee: {
     ...sideways,
-    ...legs({ lift: 6, toward: -70, knee: 85, point: 0.8 }, { lift: 4, knee: 85, point: 0.8, floor: 'knee' }),
+    ...legs(
+      { lift: 22, toward: -85, knee: 85, point: 0.8 },
+      { lift: 15, toward: 85, knee: 85, point: 0.8, floor: 'knee' },
+    ),
     leftArm: sideForearm,
   },
   /** Face up on hands and feet, with the knees square. */

@@ -1,4 +1,5 @@
-import type { Leg, Pose } from '../movement/pose';
+import { addScaled, degreesBetween, dot, toDegrees, unit } from '../movement/directions';
+import type { Direction, Leg, Pose } from '../movement/pose';
 
 /** Both legs, to spread into a pose. One shape serves for both. */
 export function legs(rightLeg: Leg, leftLeg: Leg = rightLeg): Pick<Pose, 'rightLeg' | 'leftLeg'> {
@@ -22,6 +23,22 @@ function toeAt(height: number, place: Place): Leg {
     knee: 65 + 65 * height,
     turnout: 'ballet',
     point: 1,
+  };
+}
+
+/** A leg given by where its thigh and its shin point, with up towards her head. */
+function bent(thighDirection: Direction, shinDirection: Direction): Leg {
+  const down: Direction = [0, -1, 0];
+  const thigh = unit(thighDirection);
+  // Reflecting in the plane halfway between the thigh and straight down carries the shin to a hanging thigh.
+  const halfway = unit(addScaled(thigh, down, 1));
+  const [shinOut, , shinForward] = addScaled(shinDirection, halfway, -2 * dot(shinDirection, halfway));
+  return {
+    lift: degreesBetween(thigh, down),
+    toward: toDegrees(Math.atan2(thigh[0], thigh[2])),
+    turnout: toDegrees(Math.atan2(-shinOut, -shinForward)),
+    knee: degreesBetween(thigh, shinDirection),
+    point: 0.5,
   };
 }
 
@@ -58,11 +75,12 @@ export const leg = {
   /** Seated: straight along the floor with the kneecap up, this far round from the front. */
   along: (toward = 0): Leg => ({ lift: 86, toward, turnout: toward, point: 0.8, floor: 'foot' }),
   /** Seated: the knee dropped outwards and the foot drawn in. */
-  folded: { lift: 104, toward: 52, turnout: 122, knee: 142, point: 0.4, floor: 'foot' },
+  folded: { ...bent([0.7, 0.2, 0.62], [-0.8, -0.33, 0.15]), point: 0.55, wing: 20, floor: 'foot' },
   /** Upright on the knee, with the shin behind. */
   kneeling: { lift: 0, knee: 92, point: 1, floor: 'shin' },
   /** On all fours: the knee under the hip. */
   underHip: { lift: 88, knee: 90, point: 1, floor: 'shin' },
   /** In a plank: straight, on tucked toes. */
   onToes: { lift: 0, floor: 'sole', heel: 68 },
+  bent,
 } satisfies Record<string, Leg | ((...parts: never[]) => Leg)>;

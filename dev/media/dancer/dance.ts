@@ -18,6 +18,8 @@ export interface Dance {
   approach?: { entering: Motion; leaving: Motion; waiting: Posture };
 }
 
+export const APPROACH_SEC = 2.25;
+
 export function danceOf(entry: ExerciseEntry): Dance {
   const { movement, level, position, phase } = entry;
   const timeline = timelineOf(entry);

@@ -4,7 +4,7 @@ import type { Movement } from '../../../content/movement/movement';
 import type { Pose } from '../../../content/movement/pose';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { bodyOf, skeletonOf } from './body/body';
-import { danceOf, type Dance } from './dance';
+import { APPROACH_SEC, danceOf, type Dance } from './dance';
 import { mirrored } from './mirror';
 import type { Instant, Motion } from './motion/motion';
 import { FRAMES_PER_SECOND, type Passage, type Performance, type Shot } from './performance';
@@ -12,7 +12,7 @@ import type { Skeleton } from './skeleton';
 import { postureOf } from './solver/posture';
 import { viewOf } from './views';
 
-const SECONDS = { waitingBreath: 2.5, heldBreath: 4, approach: 2.25, dissolve: 0.75 };
+const SECONDS = { waitingBreath: 2.5, heldBreath: 4, dissolve: 0.75 };
 /** Two skeletons whose joints are all this close can be cut together unseen. */
 const SAME_PLACE = 0.012;
 
@@ -96,7 +96,7 @@ function leave(dance: Dance, camera: Camera, frames: number): Passage[] {
 }
 
 function move(motion: Motion | undefined, camera: Camera, mostFrames: number): Passage[] {
-  const frames = Math.min(mostFrames, framesIn(SECONDS.approach));
+  const frames = Math.min(mostFrames, framesIn(APPROACH_SEC));
   return motion ? [{ frames, repeats: 1, frameAt: (index) => camera(motion(index / frames)) }] : [];
 }
 

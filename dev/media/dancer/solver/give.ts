@@ -49,6 +49,5 @@ function tiltGive(pose: Pose): number {
 function kneeGive(pose: Pose, side: Side): number {
   const { stance, toeAt, floor, knee = 0 } = pose[`${side}Leg`];
   if (toeAt || floor === 'shin') return GIVE.free;
-  if (stance || knee < STRAIGHT_DEGREES) return GIVE.firm;
-  return floor === 'sole' ? GIVE.free : GIVE.easy;
+  return stance || knee < STRAIGHT_DEGREES ? GIVE.firm : GIVE.easy;
 }

@@ -1,0 +1,5 @@
+import type { ExerciseEntry } from '../../entry';
+import { CURLS } from './curls';
+import { PLANKS } from './planks';
+
+export const CORE: ExerciseEntry[] = [...CURLS, ...PLANKS];

@@ -1,0 +1,112 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, spine, stand, through, type Pose } from '../../poses';
+
+const open: Pose = { ...stand.second, ...arms(arm.side) };
+
+export const ROUNDED_ARMS: ExerciseEntry[] = [
+  {
+    id: 'full-circle-port-de-bras',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Port de bras in a full circle', nl: 'Port de bras in een hele cirkel', ru: 'Пор де бра по кругу' },
+    aliases: ['port de bras', 'first port de bras', 'первое пор де бра'],
+    setup: {
+      en: 'Heels together. Round your arms low in front of you.',
+      nl: 'Hielen tegen elkaar. Houd je armen laag en rond voor je.',
+      ru: 'Пятки вместе. Округлите руки внизу перед собой.',
+    },
+    cues: [
+      {
+        en: 'Lift the arms in front, carry them overhead, open wide and float down.',
+        nl: 'Til je armen naar voren, breng ze boven je hoofd, open wijd en laat ze zakken.',
+        ru: 'Поднимите руки перед собой, затем над головой, раскройте и плавно опустите.',
+      },
+      {
+        en: 'As the hands rise, the shoulders stay down.',
+        nl: 'Je handen gaan omhoog, je schouders blijven laag.',
+        ru: 'Кисти поднимаются, а плечи остаются внизу.',
+      },
+      {
+        en: 'Let your eyes follow the right hand. Now you are dancing.',
+        nl: 'Volg je rechterhand met je ogen. Nu dans je.',
+        ru: 'Провожайте взглядом правую кисть. Вы уже танцуете.',
+      },
+    ],
+    easier: {
+      en: 'Open the arms from chest height without going overhead.',
+      nl: 'Open je armen op borsthoogte, zonder boven je hoofd te gaan.',
+      ru: 'Раскрывайте руки на уровне груди, не поднимая над головой.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      view: 'front',
+      poster: 4,
+      keys: [
+        at(0, stand.first, { hold: 0.5 }),
+        through(2, { ...stand.first, ...arms(arm.front), head: { forward: 6, right: -6 } }),
+        at(4, { ...stand.first, ...arms(arm.overhead), head: { forward: -8 } }),
+        through(6, { ...stand.first, ...arms(arm.side), head: { turn: 35 } }),
+        through(7, { ...stand.first, ...arms(arm.allongeLow), head: { turn: 25, forward: 6 } }),
+      ],
+    },
+  },
+  {
+    id: 'side-bend-port-de-bras',
+    level: 'intermediate',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['back', 'arms'],
+    cautions: ['back'],
+    title: {
+      en: 'Port de bras with a side bend',
+      nl: 'Port de bras met zijbuiging',
+      ru: 'Пор де бра с наклоном в сторону',
+    },
+    aliases: ['cambré de côté', 'камбре', 'перегиб в сторону'],
+    setup: {
+      en: 'Feet wide and turned out, arms open to the sides.',
+      nl: 'Voeten wijd en uitgedraaid, armen opzij.',
+      ru: 'Стопы широко и выворотно, руки раскрыты.',
+    },
+    cues: [
+      {
+        en: 'Right arm overhead, and arch to the left. Come up, and change arms.',
+        nl: 'Rechterarm omhoog en buig naar links. Kom terug en wissel van arm.',
+        ru: 'Правая рука вверх, наклон влево. Вернитесь и смените руку.',
+      },
+      {
+        en: 'Grow before you bend, and keep your hips in the middle.',
+        nl: 'Maak je eerst lang en houd je heupen in het midden.',
+        ru: 'Сначала вытянитесь вверх, таз остаётся по центру.',
+      },
+      {
+        en: 'Breathe into the open ribs and enjoy the length.',
+        nl: 'Adem naar je open ribben en geniet van de lengte.',
+        ru: 'Вдохните в раскрытые рёбра и почувствуйте длину.',
+      },
+    ],
+    easier: {
+      en: 'Put the lower hand on your hip and bend only a little.',
+      nl: 'Zet je onderste hand in je zij en buig maar een beetje.',
+      ru: 'Поставьте нижнюю руку на пояс и наклоняйтесь совсем немного.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 3,
+      view: 'front',
+      poster: 4,
+      keys: alternating(8, [
+        at(0, open),
+        through(2, { ...open, rightArm: arm.overhead }),
+        at(4, { ...open, ...arms(arm.overhead, arm.low), ...spine({ right: -40 }) }, { hold: 1 }),
+      ]),
+    },
+  },
+];

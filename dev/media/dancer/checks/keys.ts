@@ -1,0 +1,96 @@
+import type { Key, Movement } from '../../../../content/movement/movement';
+import { bodyOf } from '../body/body';
+import { angleNear, SIDES } from '../body/geometry';
+import { JOINTS, read } from '../body/joints';
+import type { Dance } from '../dance';
+import { GIVE } from '../solver/give';
+import { palmOf } from '../solver/holds';
+import { placeOf, type Posture } from '../solver/posture';
+import { atCount, centimetres, degrees, excesses, type Measure } from './samples';
+
+const MOST = { missCm: 4, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
+
+/** Faults in how the keys are laid out, which leave nothing to solve. */
+export function layoutProblems({ keys, counts, repeats, poster }: Movement): string[] {
+  const problems = keys.flatMap(({ count, hold = 0 }, index) => {
+    const next = keys[index + 1];
+    if (next)
+      return count + hold < next.count
+        ? []
+        : `${atCount(count)}: the key and its hold leave no time to reach the next key`;
+    return count + hold <= counts
+      ? []
+      : `${atCount(count)}: the key or its hold runs past the phrase's ${counts} counts`;
+  });
+  if (keys[0].count !== 0) problems.push('the first key must be at count 0');
+  if (!Number.isInteger(counts) || !Number.isInteger(repeats) || Math.min(counts, repeats) < 1) {
+    problems.push('counts and repeats must be whole numbers from 1');
+  }
+  if (poster < 0 || poster > counts) problems.push('the poster must be a count of the phrase');
+  if (keys.some((key) => isOffFloor(key) && (key.hold || key.count === 0 || key.count === counts))) {
+    problems.push('a pose with nothing on the floor is a jump: it cannot be held, or begin or end the phrase');
+  }
+  return problems;
+}
+
+function isOffFloor({ pose }: Key): boolean {
+  return !pose.on?.length && SIDES.every((side) => !pose[`${side}Leg`].floor && !pose[`${side}Arm`].floor);
+}
+
+/** Where the solved keys are not what was written. */
+export function keyProblems(dance: Dance): string[] {
+  const keys = dance.score.marks
+    .filter(({ kind }) => kind !== 'spring')
+    .map(({ posture }) => ({ posture, where: atCount(posture.key.count) }));
+  const start = dance.approach ? [{ posture: dance.approach.waiting, where: 'start' }] : [];
+  return [
+    ...excesses([...start, ...keys], ({ posture }) => [...missMeasures(posture), ...forcedMeasures(posture)]),
+    ...excesses([{ where: 'the end of the phrase' }], () => joinMeasures(dance)),
+  ];
+}
+
+function missMeasures({ angles, grips }: Posture): Measure[] {
+  const body = bodyOf(angles);
+  return SIDES.map((side) =>
+    centimetres(
+      `the ${side} hand misses its hold by`,
+      grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0,
+      MOST.missCm,
+    ),
+  );
+}
+
+const FORCIBLE_JOINTS = [
+  { name: 'the pelvis', joints: [JOINTS.root.pitch, ...Object.values(JOINTS.pelvis)] },
+  { name: 'the back', joints: [...Object.values(JOINTS.lowerBack), ...Object.values(JOINTS.upperBack)] },
+  ...SIDES.flatMap((side) => [
+    { name: `the ${side} knee`, joints: [JOINTS.legs[side].knee] },
+    { name: `the ${side} elbow`, joints: [JOINTS.arms[side].elbow] },
+  ]),
+];
+
+/** A firm joint only yields when the supports cannot be reached in any other way. */
+function forcedMeasures({ angles, wanted, give }: Posture): Measure[] {
+  return FORCIBLE_JOINTS.map(({ name, joints }) => {
+    const strays = joints
+      .filter((joint) => give[joint] === GIVE.firm)
+      .map((joint) => read(angles, joint) - read(wanted, joint));
+    return degrees(
+      `to reach her supports, ${name} is forced from what is written by`,
+      Math.hypot(...strays),
+      MOST.forcedDegrees,
+    );
+  });
+}
+
+function joinMeasures({ entry, score: { first, unjoined } }: Dance): Measure[] {
+  if (entry.movement.repeats === 1) return [];
+  const jointGaps = first.angles
+    .map((angle, joint) => Math.abs(angle - read(unjoined.angles, joint)))
+    .slice(JOINTS.root.pitch);
+  return [
+    centimetres('she has travelled from where it began by', placeOf(first).distanceTo(placeOf(unjoined)), MOST.driftCm),
+    degrees('she faces away from how it began by', Math.abs(angleNear(unjoined.facing - first.facing, 0)), 0),
+    degrees('her pose differs from the first by', Math.max(...jointGaps), MOST.unjoinedDegrees),
+  ];
+}

@@ -1,0 +1,102 @@
+import type { Side } from '../../../../content/movement/pose';
+import type { Level } from '../../../../src/domain/catalogue/vocabulary';
+import { axisOf, radians, seenFrom, SIDES, SIGN, Y } from '../body/geometry';
+import { JOINTS, read, type BendJoint } from '../body/joints';
+import { TURNOUT } from '../solver/intent';
+import { degrees, excesses, type Measure, type Sample } from './samples';
+
+/** In degrees: the most that a learner of each level is shown. */
+const LEVEL_RANGES = {
+  beginner: {
+    legHeight: 60,
+    hamstring: 120,
+    hipBack: 38,
+    split: 128,
+    straddle: 100,
+    arch: 45,
+    curl: 75,
+    lean: 35,
+    twist: 50,
+  },
+  intermediate: {
+    legHeight: 92,
+    hamstring: 140,
+    hipBack: 85,
+    split: 155,
+    straddle: 135,
+    arch: 65,
+    curl: 85,
+    lean: 45,
+    twist: 60,
+  },
+  advanced: {
+    legHeight: 125,
+    hamstring: 165,
+    hipBack: 95,
+    split: 180,
+    straddle: 180,
+    arch: 90,
+    curl: 95,
+    lean: 55,
+    twist: 75,
+  },
+} satisfies Record<Level, Record<string, number>>;
+
+/** In degrees: the most that anyone's joints do. */
+const HUMAN_RANGES = { knee: 162, ankle: 52, ankleRoll: 38, wrist: 112, neck: 65, neckLean: 45, neckTurn: 85 };
+const STRAIGHT_KNEE = radians(30);
+
+export function rangeProblems(samples: Sample[], level: Level): string[] {
+  return excesses(samples, (sample) => [
+    ...trunkMeasures(sample, level),
+    spreadMeasure(sample, level),
+    ...SIDES.flatMap((side) => limbMeasures(sample, side, level)),
+  ]);
+}
+
+function trunkMeasures({ angles }: Sample, level: Level): Measure[] {
+  const most = LEVEL_RANGES[level];
+  const back = (way: keyof BendJoint) => read(angles, JOINTS.lowerBack[way]) + read(angles, JOINTS.upperBack[way]);
+  const neck = (way: keyof BendJoint) => Math.abs(read(angles, JOINTS.head[way]));
+  return [
+    degrees('the back arches', -back('forward'), most.arch),
+    degrees('the back curls', back('forward'), most.curl),
+    degrees('the back bends sideways', Math.abs(back('right')), most.lean),
+    degrees('the back twists', Math.abs(back('turn')), most.twist),
+    degrees('the neck bends', neck('forward'), HUMAN_RANGES.neck),
+    degrees('the neck leans', neck('right'), HUMAN_RANGES.neckLean),
+    degrees('the neck turns', neck('turn'), HUMAN_RANGES.neckTurn),
+  ];
+}
+
+function spreadMeasure({ body, angles }: Sample, level: Level): Measure {
+  const [right, left] = [axisOf(body.legs.right.thigh, Y), axisOf(body.legs.left.thigh, Y)];
+  const apart = seenFrom(body.pelvis, right.clone().sub(left)).normalize();
+  const hasStraightLegs = SIDES.every((side) => read(angles, JOINTS.legs[side].knee) < STRAIGHT_KNEE);
+  const kind = hasStraightLegs && Math.abs(apart.x) > Math.SQRT1_2 ? 'straddle' : 'split';
+  return degrees(`the thighs open in a ${kind} of`, right.angleTo(left), LEVEL_RANGES[level][kind]);
+}
+
+function limbMeasures({ angles, body, contacts }: Sample, side: Side, level: Level): Measure[] {
+  const most = LEVEL_RANGES[level];
+  const leg = JOINTS.legs[side];
+  const knee = read(angles, leg.knee);
+  const measures = [
+    degrees(`the ${side} hip bends, less its knee's bend,`, read(angles, leg.forward) - knee, most.hamstring),
+    degrees(`the ${side} thigh is behind the line of the pelvis by`, -read(angles, leg.forward), most.hipBack),
+    degrees(`the ${side} knee bends`, knee, HUMAN_RANGES.knee),
+    degrees(`the ${side} ankle flexes`, -read(angles, leg.ankle), HUMAN_RANGES.ankle),
+    degrees(`the ${side} ankle rolls`, Math.abs(read(angles, leg.ankleRoll)), HUMAN_RANGES.ankleRoll),
+    degrees(`the ${side} wrist bends`, Math.abs(read(angles, JOINTS.arms[side].wrist)), HUMAN_RANGES.wrist),
+  ];
+  const [support, ...others] = contacts;
+  if (support?.print?.standing && others.length === 0 && knee < STRAIGHT_KNEE) {
+    measures.push(degrees(`the ${side} leg is raised`, axisOf(body.legs[side].thigh, Y).angleTo(Y), most.legHeight));
+  }
+  const print = contacts.find((contact) => contact.print?.standing && contact.print.side === side)?.print;
+  if (print) {
+    const turnout = SIGN[side] * (print.heading - read(angles, JOINTS.root.facing));
+    measures.push(degrees(`the ${side} foot turns out`, turnout, TURNOUT[level]));
+  }
+  return measures;
+}
