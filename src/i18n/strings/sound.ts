@@ -1,3 +1,55 @@
 import { defineStrings } from '../defineStrings';
 
-export const sound = defineStrings({ en: {}, nl: {}, ru: {} });
+export const sound = defineStrings({
+  en: {
+    title: 'Sound and pace',
+    musicVolume: 'Music volume',
+    voiceVolume: 'Voice volume',
+    ownMusic: 'Use my own music',
+    ownMusicHint: 'No piano, and your music app plays on',
+    phoneVoice: 'Use the phone’s voice',
+    phoneVoiceHint: 'Your phone reads the cues aloud',
+    rest: 'Rest between exercises',
+    noRest: 'None',
+    offer: {
+      title: 'The teacher’s voice',
+      hint: 'It may sound more natural than the recorded voice',
+      listen: 'Hear the phone’s voice',
+      sample: 'Stand tall, soften your shoulders and breathe.',
+    },
+  },
+  nl: {
+    title: 'Geluid en tempo',
+    musicVolume: 'Muziekvolume',
+    voiceVolume: 'Stemvolume',
+    ownMusic: 'Mijn eigen muziek',
+    ownMusicHint: 'Geen piano, en je muziekapp speelt door',
+    phoneVoice: 'Stem van de telefoon',
+    phoneVoiceHint: 'Je telefoon leest de aanwijzingen voor',
+    rest: 'Rust tussen oefeningen',
+    noRest: 'Geen',
+    offer: {
+      title: 'De stem van de docent',
+      hint: 'Die klinkt vaak natuurlijker dan de opgenomen stem',
+      listen: 'Beluister de telefoonstem',
+      sample: 'Maak je lang, ontspan je schouders en adem rustig door.',
+    },
+  },
+  ru: {
+    title: 'Звук и темп',
+    musicVolume: 'Громкость музыки',
+    voiceVolume: 'Громкость голоса',
+    ownMusic: 'Своя музыка',
+    ownMusicHint: 'Вместо фортепиано играет ваш плеер',
+    phoneVoice: 'Голос телефона',
+    phoneVoiceHint: 'Подсказки читает ваш телефон',
+    rest: 'Отдых между упражнениями',
+    noRest: 'Нет',
+    offer: {
+      title: 'Голос педагога',
+      hint: 'Он может звучать естественнее, чем запись',
+      listen: 'Послушать голос телефона',
+      sample: 'Вытянитесь вверх, опустите плечи и дышите спокойно.',
+    },
+  },
+});
