@@ -7,6 +7,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('expo-audio', () => require('./expoPlayers').expoAudio);
+jest.mock('expo-speech', () => require('./expoPlayers').expoSpeech);
+jest.mock('expo-video', () => require('./expoPlayers').expoVideo);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 setUpTests();

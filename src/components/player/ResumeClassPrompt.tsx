@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/routes';
+import { useClassTitle } from '../../hooks/useClassTitle';
+import { useInterruptedClass } from '../../hooks/useInterruptedClass';
+import { endAttempt } from '../../state/actions/attempts';
+import { useAppDispatch } from '../../state/hooks';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+
+const PICTURE_SIZE = 64;
+
+/** Offers to go on with a class that was cut off. Under another screen the attempt is a class in progress, and is left alone. */
+export function ResumeClassPrompt() {
+  return useIsFocused() && <Offer />;
+}
+
+function Offer() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
+  const titleOf = useClassTitle();
+  const interrupted = useInterruptedClass();
+  if (!interrupted) return null;
+
+  const { plan, attempt } = interrupted;
+  const exercise = plan.exercises[attempt.stepIndex];
+  return (
+    <Card>
+      <Row>
+        {exercise && <ExercisePicture exercise={exercise} size={PICTURE_SIZE} />}
+        <Column gap="xxs" fill>
+          <Text preset="strong" role="heading">
+            {t('player.interrupted.title')}
+          </Text>
+          <Text preset="caption" color="muted">
+            {titleOf(plan)}
+          </Text>
+          <Text preset="caption" color="muted">
+            {t('player.place', { number: attempt.stepIndex + 1, total: attempt.steps.length })}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="sm" wrap>
+        <Button
+          label={t('player.interrupted.resume')}
+          icon="play"
+          compact
+          style={styles.action}
+          onPress={() => navigation.navigate('Player', interrupted)}
+        />
+        <Button
+          label={t('player.interrupted.end')}
+          variant="secondary"
+          compact
+          style={styles.action}
+          onPress={() => dispatch(endAttempt(attempt))}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

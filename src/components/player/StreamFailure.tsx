@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { usePlayback } from '../../context/PlaybackContext';
+import { makeStyles } from '../../context/ThemeContext';
+import { useAppSelector } from '../../state/hooks';
+import { selectOnline } from '../../state/selectors/surroundings';
+import { Button } from '../common/Button';
+import { IconChip } from '../common/IconChip';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Announced } from './Announced';
+
+/** Takes the dancer's place when her video cannot be had. */
+export function StreamFailure({ roomy }: { roomy: boolean }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const playback = usePlayback();
+  const online = useAppSelector(selectOnline);
+  const title = t(online ? 'player.failure.title' : 'player.failure.offlineTitle');
+  const message = t(online ? 'player.failure.message' : 'player.failure.offlineMessage');
+  return (
+    <ScrollView style={[StyleSheet.absoluteFill, styles.panel]} contentContainerStyle={styles.content}>
+      {roomy && <IconChip icon={online ? 'videocam-off-outline' : 'cloud-offline-outline'} size="xl" />}
+      <Announced role="alert" message={`${title}. ${message}`} style={styles.block}>
+        <Text preset="heading" centered>
+          {title}
+        </Text>
+        <Text preset={roomy ? 'body' : 'caption'} color="muted" centered>
+          {message}
+        </Text>
+      </Announced>
+      <Column style={styles.block}>
+        <Button label={t('player.failure.retry')} variant="secondary" onPress={() => playback.retry()} />
+        <Button label={t('player.failure.skip')} variant="text" onPress={() => playback.send({ type: 'skip' })} />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  panel: { borderRadius: radius.sheet, backgroundColor: colors.card },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, padding: space.lg },
+  block: { width: '100%', maxWidth: 320, gap: space.xs },
+}));

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { isDone, outcomeOf } from '../../domain/classes/attempt';
+import { localize } from '../../domain/language';
+import type { Routes } from '../../hooks/routes';
+import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { Card } from '../common/Card';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { ProgressBar } from '../common/ProgressBar';
+import { Text } from '../common/Text';
+import { CardHeading } from './CardHeading';
+
+const MOST_LISTED = 5;
+const PICTURE_SIZE = 44;
+
+/** Why a class does not count yet, and what is left of it. */
+export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formats = useFormats();
+  const { exercisesDone, exercisesNeeded } = outcomeOf(steps);
+  const title = plan.dayIndex ? t('summary.short.goalTitle', { day: plan.dayIndex }) : t('summary.short.title');
+  const left = steps.flatMap((step, index) => (isDone(step) ? [] : (plan.exercises[index] ?? [])));
+  const unlisted = left.length - MOST_LISTED;
+  return (
+    <>
+      <Card>
+        <CardHeading icon="hourglass-outline" title={title}>
+          {t('summary.short.progress', { done: exercisesDone, total: steps.length })}
+        </CardHeading>
+        <ProgressBar value={exercisesDone / steps.length} label={t('player.progress')} />
+        <Text preset="caption">{t('summary.short.reason', { count: exercisesNeeded - exercisesDone })}</Text>
+      </Card>
+      <ListGroup
+        title={t('summary.short.left')}
+        footnote={unlisted > 0 ? t('summary.short.more', { unlisted }) : undefined}
+      >
+        {left.slice(0, MOST_LISTED).map((exercise, index) => (
+          <ListRow
+            key={index}
+            leading={<ExercisePicture exercise={exercise} size={PICTURE_SIZE} />}
+            title={localize(exercise.title, language)}
+            value={formats.clock(exercise.durationSec)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import arabesque from '../../../assets/covers/ballet.webp';
+import { makeStyles } from '../../context/ThemeContext';
+import type { ClassPlan } from '../../domain/classes/request';
+import { useClassTitle } from '../../hooks/useClassTitle';
+import { Icon } from '../common/Icon';
+import { COVER_ASPECT_RATIO } from '../common/ProgrammeCover';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Petals } from './Petals';
+
+const MAX_SHARE_OF_HEIGHT = 0.33;
+const MEDAL_SIZE = 56;
+
+export type Verdict = 'finished' | 'completed' | 'short' | 'undone';
+
+export function SummaryHero({ plan, verdict }: { plan: ClassPlan; verdict: Verdict }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const titleOf = useClassTitle();
+  const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_HEIGHT;
+  const celebrated = verdict === 'finished' || verdict === 'completed';
+  return (
+    <Column gap="xs" style={[styles.hero, !celebrated && styles.plain]}>
+      {celebrated && (
+        <>
+          <View aria-hidden style={[styles.picture, { maxWidth: maxHeight * COVER_ASPECT_RATIO }]}>
+            <Image source={arabesque} style={styles.image} />
+            <Petals fall={maxHeight} />
+          </View>
+          <View style={styles.medal}>
+            <Icon name={verdict === 'finished' ? 'ribbon' : 'checkmark'} size="lg" color="onAccent" />
+          </View>
+        </>
+      )}
+      <Text preset="display" role="heading" centered>
+        {t(`summary.headline.${verdict}`)}
+      </Text>
+      <Text color="muted" centered>
+        {titleOf(plan)}
+      </Text>
+    </Column>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  hero: { alignItems: 'center' },
+  plain: { paddingTop: space.xl },
+  picture: { width: '100%', aspectRatio: COVER_ASPECT_RATIO, borderRadius: radius.sheet, overflow: 'hidden' },
+  image: { flex: 1 },
+  medal: {
+    width: MEDAL_SIZE,
+    height: MEDAL_SIZE,
+    marginTop: -space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: space.xs,
+    borderColor: colors.page,
+    backgroundColor: colors.accent,
+  },
+}));

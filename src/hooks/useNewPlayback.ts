@@ -1,0 +1,38 @@
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import type { Exercise } from '../domain/catalogue/exercise';
+import type { ClassProgress } from '../domain/player/classRun';
+import { useLanguage } from '../i18n/I18nProvider';
+import { expoOutputs } from '../services/playback/expo/outputs';
+import { Playback } from '../services/playback/Playback';
+import type { PlaybackSettings } from '../services/playback/ports';
+import { useAppSelector } from '../state/hooks';
+import { selectPreferences, selectSettings } from '../state/selectors/learner';
+import { selectOnline } from '../state/selectors/surroundings';
+import { useCatalogue } from './useCatalogue';
+
+function usePlaybackSettings(spoken: boolean): PlaybackSettings {
+  const language = useLanguage();
+  const textLanguage = useCatalogue().language;
+  const { musicVolume, ownMusic, phoneVoice, ...settings } = useAppSelector(selectSettings);
+  const { restSec } = useAppSelector(selectPreferences);
+  const offline = !useAppSelector(selectOnline);
+  const voiceVolume = spoken ? settings.voiceVolume : 0;
+  return useMemo(
+    () => ({ language, textLanguage, musicVolume, voiceVolume, ownMusic, phoneVoice, restSec, offline }),
+    [language, textLanguage, musicVolume, voiceVolume, ownMusic, phoneVoice, restSec, offline],
+  );
+}
+
+/** Plays the exercises it is first given, with the learner's settings, for as long as the component is mounted. */
+export function useNewPlayback(exercises: Exercise[], from: ClassProgress, { spoken = true } = {}): Playback {
+  const { clock, device, media } = useServices();
+  const settings = usePlaybackSettings(spoken);
+  const [playback] = useState(
+    () => new Playback(exercises, from, settings, { clock, device, media, outputs: expoOutputs }),
+  );
+  // The tracks begin to load before the screen is first painted.
+  useLayoutEffect(() => playback.start(), [playback]);
+  useEffect(() => playback.configure(settings), [playback, settings]);
+  return playback;
+}

@@ -1,0 +1,78 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { haptics } from '../components/common/haptics';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { FiguresCard } from '../components/summary/FiguresCard';
+import { GoalDayCard } from '../components/summary/GoalDayCard';
+import { ShortfallCard } from '../components/summary/ShortfallCard';
+import { SummaryHero, type Verdict } from '../components/summary/SummaryHero';
+import { WhatNextCard } from '../components/summary/WhatNextCard';
+import { isDone, outcomeOf, type Outcome } from '../domain/classes/attempt';
+import { remainderOf } from '../domain/player/resuming';
+import type { SessionLog } from '../domain/records/sessionLog';
+import type { ScreenProps } from '../hooks/routes';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useMayResume } from '../hooks/useInterruptedClass';
+import { endAttempt } from '../state/actions/attempts';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { selectLogs } from '../state/selectors/learner';
+
+function verdictOf({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
+  if (completed) return log?.finished ? 'finished' : 'completed';
+  return exercisesDone > 0 ? 'short' : 'undone';
+}
+
+export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
+  const { plan, attempt } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const goal = useCatalogue().goals.find(({ id }) => id === plan.programmeId);
+  const log = useAppSelector(selectLogs).find(({ id }) => id === attempt.id);
+  const outcome = outcomeOf(attempt.steps);
+  const { completed } = outcome;
+  const canFinish = useMayResume(attempt) && !completed && !log;
+  const unplayed = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
+
+  useEffect(() => {
+    if (completed) haptics.success();
+  }, [completed]);
+
+  // A class that fell short is logged when the learner leaves by any way but the player, which replaces this screen.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type !== 'REPLACE') dispatch(endAttempt(attempt));
+      }),
+    [navigation, dispatch, attempt],
+  );
+
+  const footer = (
+    <>
+      {canFinish && (
+        <Button
+          label={t('summary.short.finish')}
+          icon="play"
+          onPress={() => navigation.replace('Player', { plan, attempt: remainderOf(attempt) })}
+        />
+      )}
+      <Button
+        label={t('common.actions.done')}
+        variant={canFinish ? 'text' : 'primary'}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <SummaryHero plan={plan} verdict={verdictOf(outcome, log)} />
+      {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
+      {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
+      {!completed && <ShortfallCard plan={plan} attempt={attempt} />}
+      {goal && log?.completed && plan.dayIndex !== null && <GoalDayCard goal={goal} day={plan.dayIndex} log={log} />}
+      {goal && log?.finished && <WhatNextCard finished={goal} />}
+    </Screen>
+  );
+}
