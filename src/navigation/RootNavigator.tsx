@@ -1,0 +1,69 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import { StatusBar } from 'expo-status-bar';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '../context/ThemeContext';
+import type { Routes } from '../hooks/routes';
+import { BuilderScreen } from '../screens/BuilderScreen';
+import { BuiltClassScreen } from '../screens/BuiltClassScreen';
+import { ClassChangesScreen } from '../screens/ClassChangesScreen';
+import { ClassEditorScreen } from '../screens/ClassEditorScreen';
+import { ClassPreviewScreen } from '../screens/ClassPreviewScreen';
+import { GoalDetailScreen } from '../screens/GoalDetailScreen';
+import { HiddenExercisesScreen } from '../screens/HiddenExercisesScreen';
+import { PlayerScreen } from '../screens/PlayerScreen';
+import { SafetyNoteScreen } from '../screens/SafetyNoteScreen';
+import { SavedScreen } from '../screens/SavedScreen';
+import { SavedClassScreen } from '../screens/SavedClassScreen';
+import { SpecialsScreen } from '../screens/SpecialsScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { useAppSelector } from '../state/hooks';
+import { navigationThemes } from './navigationTheme';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<Routes>();
+
+// Screens draw their own headers. Without `flex`, a card in a browser grows with its content and never scrolls.
+const OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
+const STILL_OPTIONS: StackNavigationOptions = { ...OPTIONS, animation: 'none' };
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const { scheme } = useTheme();
+  const reducedMotion = useReducedMotion();
+  const fadeIn: StackNavigationOptions = { animation: reducedMotion ? 'none' : 'fade' };
+  const welcomed = useAppSelector((state) => state.settings.welcomed);
+  return (
+    <NavigationContainer theme={navigationThemes[scheme]} documentTitle={{ formatter: () => t('common.appName') }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={reducedMotion ? STILL_OPTIONS : OPTIONS}>
+        {welcomed ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
+            <Stack.Screen name="Specials" component={SpecialsScreen} />
+            <Stack.Screen name="SafetyNote" component={SafetyNoteScreen} />
+            <Stack.Group screenOptions={reducedMotion ? undefined : { animation: 'fade' }}>
+              <Stack.Screen name="Player" component={PlayerScreen} />
+              <Stack.Screen name="Summary" component={SummaryScreen} options={{ gestureEnabled: false }} />
+            </Stack.Group>
+            <Stack.Screen name="Builder" component={BuilderScreen} />
+            <Stack.Screen name="BuiltClass" component={BuiltClassScreen} />
+            <Stack.Screen name="ClassPreview" component={ClassPreviewScreen} />
+            <Stack.Screen name="ClassChanges" component={ClassChangesScreen} />
+            <Stack.Screen name="Saved" component={SavedScreen} />
+            <Stack.Screen name="SavedClass" component={SavedClassScreen} />
+            <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
+            <Stack.Screen name="HiddenExercises" component={HiddenExercisesScreen} />
+            <Stack.Screen name="Player" component={PlayerScreen} options={fadeIn} />
+            <Stack.Screen name="Summary" component={SummaryScreen} options={{ ...fadeIn, gestureEnabled: false }} />
+          </>
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
