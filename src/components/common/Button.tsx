@@ -25,9 +25,21 @@ interface ButtonProps extends Action, Omit<TouchableProps, 'children'> {
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
   compact?: boolean;
+  /** Shares a row's spare room with its neighbours. */
+  grow?: boolean;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, busy, compact, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  busy,
+  compact,
+  grow,
+  style,
+  ...props
+}: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
@@ -42,7 +54,7 @@ export function Button({ label, onPress, variant = 'primary', icon, busy, compac
     <Touchable
       aria-busy={busy}
       onPress={press}
-      style={[styles.button, styles[variant], compact && styles.compact, style]}
+      style={[styles.button, styles[variant], compact && styles.compact, grow && styles.grow, style]}
       {...props}
     >
       {busy ? (
@@ -70,6 +82,7 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     outlineOffset: space.xxs,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md, borderRadius: radius.md },
+  grow: { flexGrow: 1, maxWidth: '100%' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.tint },
   text: { minHeight: size.touch },

@@ -22,16 +22,16 @@ interface CardProps {
   onPress?: () => void;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Card({ header, picture, padded = true, onPress, style, children, ...props }: CardProps) {
   const styles = useStyles();
   const content = (
     <View style={styles.clip}>
-      {header && <GradientHeader {...header} />}
+      {header && <GradientHeader {...header} leadsOn={onPress !== undefined} />}
       {picture}
-      <View style={padded && styles.body}>{children}</View>
+      {children ? <View style={padded && styles.body}>{children}</View> : null}
     </View>
   );
   return onPress ? (
@@ -45,7 +45,7 @@ export function Card({ header, picture, padded = true, onPress, style, children,
   );
 }
 
-function GradientHeader({ title, subtitle, icon }: CardHeader) {
+function GradientHeader({ title, subtitle, icon, leadsOn }: CardHeader & { leadsOn: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -66,6 +66,7 @@ function GradientHeader({ title, subtitle, icon }: CardHeader) {
           </Text>
         ) : null}
       </Column>
+      {leadsOn && <Icon name="chevron-forward" color="onGradient" />}
     </LinearGradient>
   );
 }

@@ -12,6 +12,10 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   subtitle?: string;
   /** The current setting. It moves under the title when both do not fit. */
   value?: string;
+  /** Sits where the value does. */
+  badge?: ReactNode;
+  /** Sits under the subtitle. */
+  note?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Takes the icon's place: a picture, say. */
@@ -26,6 +30,8 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
+  note,
   icon,
   tone,
   leading,
@@ -48,12 +54,14 @@ export function ListRow({
               {value}
             </Text>
           ) : null}
+          {badge}
         </View>
         {subtitle ? (
           <Text preset="caption" color="muted">
             {subtitle}
           </Text>
         ) : null}
+        {note}
       </Column>
       {trailing === undefined ? chevron : trailing}
     </>

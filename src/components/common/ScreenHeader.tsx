@@ -46,10 +46,11 @@ export function TopBar({ title, actions, exit, onExit }: TopBarProps) {
 
 export interface LargeTitleProps extends TitleProps {
   overline?: string;
+  subtitle?: string;
 }
 
 /** The title of a tab, which scrolls away with its content. */
-export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
+export function LargeTitle({ title, overline, subtitle, actions }: LargeTitleProps) {
   return (
     <Row gap="sm" style={styles.large}>
       <Column gap="xxs" fill>
@@ -61,6 +62,7 @@ export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
         <Text preset="display" role="heading">
           {title}
         </Text>
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
       </Column>
       {actions}
     </Row>

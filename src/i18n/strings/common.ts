@@ -2,6 +2,7 @@ import { defineStrings } from '../defineStrings';
 
 export const common = defineStrings({
   en: {
+    appName: 'Aplomb',
     actions: {
       back: 'Back',
       cancel: 'Cancel',
@@ -53,6 +54,7 @@ export const common = defineStrings({
     error: { title: 'Something went wrong', message: 'Please try again in a moment.' },
   },
   nl: {
+    appName: 'Aplomb',
     actions: {
       back: 'Terug',
       cancel: 'Annuleren',
@@ -104,6 +106,7 @@ export const common = defineStrings({
     error: { title: 'Er ging iets mis', message: 'Probeer het zo nog eens.' },
   },
   ru: {
+    appName: 'Aplomb',
     actions: {
       back: 'Назад',
       cancel: 'Отмена',

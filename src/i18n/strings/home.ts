@@ -1,3 +1,156 @@
 import { defineStrings } from '../defineStrings';
 
-export const home = defineStrings({ en: {}, nl: {}, ru: {} });
+export const home = defineStrings({
+  en: {
+    settings: 'Settings',
+    chooseGoal: 'Choose a goal',
+    seePlan: 'See the plan',
+    allGoals: 'All goals',
+    done: { badge: 'Done for today', message: 'Well danced. Day {{day}} is waiting for you tomorrow.' },
+    lapsed: {
+      title: 'Welcome back',
+      message: 'It’s been a few days. Pick up where you left off, or ease back in from the start.',
+    },
+    finished: {
+      title: 'Goal completed',
+      message: 'You danced every day of it. Bravo! What would you like to work on next?',
+      next: 'Choose your next goal',
+    },
+    withdrawn: 'Your goal is no longer offered. Every class you took still counts.',
+    locked: {
+      lead: 'Today’s free class',
+      title: 'Day {{day}} is part of Premium',
+      reconnect: 'Reconnect to open day {{day}}',
+    },
+    streak: {
+      days_one: '{{count}} day in a row',
+      days_other: '{{count}} days in a row',
+      none: 'Finish a class to start a streak.',
+      atRisk: 'One class today keeps it going.',
+      safe: 'Today counts. See you tomorrow.',
+    },
+    build: { title: 'Build a session', subtitle: 'Choose what to work on and for how long.' },
+    notices: {
+      offline: 'You’re offline. Downloaded classes still play, and your progress is kept.',
+      saveFailed: {
+        title: 'Your progress isn’t saved yet',
+        message: 'This device may be full. Free up some space and keep Aplomb open: it will try again.',
+      },
+      damageFound: {
+        title: 'Some saved data couldn’t be read',
+        message: 'Everything else is intact. Whatever had synced to your account will come back.',
+      },
+      signInEnded: {
+        title: 'You’ve been signed out',
+        message: 'Your sign-in ended or the account was deleted. You can sign in again in Settings.',
+      },
+      refused: {
+        title_one: '{{count}} change couldn’t be synced',
+        title_other: '{{count}} changes couldn’t be synced',
+        message: 'Nothing is lost: it is all still on this device.',
+      },
+    },
+  },
+  nl: {
+    settings: 'Instellingen',
+    chooseGoal: 'Kies een doel',
+    seePlan: 'Bekijk het plan',
+    allGoals: 'Alle doelen',
+    done: { badge: 'Klaar voor vandaag', message: 'Mooi gedanst. Morgen staat dag {{day}} voor je klaar.' },
+    lapsed: { title: 'Welkom terug', message: 'Het is even geleden. Ga verder waar je was, of begin rustig opnieuw.' },
+    finished: {
+      title: 'Doel voltooid',
+      message: 'Je hebt alle dagen gedanst. Bravo! Waar wil je nu aan werken?',
+      next: 'Kies je volgende doel',
+    },
+    withdrawn: 'Je doel wordt niet meer aangeboden. Al je lessen blijven meetellen.',
+    locked: {
+      lead: 'Gratis les voor vandaag',
+      title: 'Dag {{day}} hoort bij Premium',
+      reconnect: 'Maak verbinding om dag {{day}} te openen',
+    },
+    streak: {
+      days_one: '{{count}} dag op rij',
+      days_other: '{{count}} dagen op rij',
+      none: 'Rond een les af om een reeks te beginnen.',
+      atRisk: 'Met één les vandaag houd je je reeks vast.',
+      safe: 'Vandaag telt mee. Tot morgen.',
+    },
+    build: { title: 'Stel een les samen', subtitle: 'Kies waar je aan werkt en hoe lang.' },
+    notices: {
+      offline: 'Je bent offline. Gedownloade lessen spelen gewoon af en je voortgang blijft bewaard.',
+      saveFailed: {
+        title: 'Je voortgang is nog niet opgeslagen',
+        message: 'Misschien is dit apparaat vol. Maak ruimte vrij en laat Aplomb open: de app probeert het opnieuw.',
+      },
+      damageFound: {
+        title: 'Een deel van je gegevens was onleesbaar',
+        message: 'De rest is in orde. Wat al in je account stond, komt vanzelf terug.',
+      },
+      signInEnded: {
+        title: 'Je bent uitgelogd',
+        message: 'Je sessie is verlopen of het account is verwijderd. Bij Instellingen kun je opnieuw inloggen.',
+      },
+      refused: {
+        title_one: '{{count}} wijziging is niet gesynchroniseerd',
+        title_other: '{{count}} wijzigingen zijn niet gesynchroniseerd',
+        message: 'Er is niets verloren: alles staat nog op dit apparaat.',
+      },
+    },
+  },
+  ru: {
+    settings: 'Настройки',
+    chooseGoal: 'Выберите цель',
+    seePlan: 'Посмотреть план',
+    allGoals: 'Все цели',
+    done: { badge: 'На сегодня всё', message: 'Отличная работа. Завтра вас ждёт день {{day}}.' },
+    lapsed: {
+      title: 'С возвращением',
+      message: 'У вас был перерыв. Продолжите с того же места или спокойно начните сначала.',
+    },
+    finished: {
+      title: 'Программа пройдена',
+      message: 'Вы прошли её от первого до последнего дня. Браво! Чем займёмся дальше?',
+      next: 'Выбрать новую цель',
+    },
+    withdrawn: 'Вашей программы больше нет в каталоге. Все пройденные занятия сохранены.',
+    locked: {
+      lead: 'Бесплатный урок на сегодня',
+      title: 'День {{day}} доступен по подписке',
+      reconnect: 'Подключитесь к сети, чтобы открыть день {{day}}',
+    },
+    streak: {
+      days_one: '{{count}} день подряд',
+      days_few: '{{count}} дня подряд',
+      days_many: '{{count}} дней подряд',
+      days_other: '{{count}} дня подряд',
+      none: 'Завершите занятие, чтобы начать серию.',
+      atRisk: 'Одно занятие сегодня, и серия продолжится.',
+      safe: 'Этот день засчитан. До завтра!',
+    },
+    build: { title: 'Собрать занятие', subtitle: 'Выберите, над чем работать и как долго.' },
+    notices: {
+      offline: 'Нет подключения. Скачанные занятия доступны, а прогресс сохраняется.',
+      saveFailed: {
+        title: 'Прогресс пока не сохранён',
+        message:
+          'Возможно, на устройстве нет места. Освободите его и не закрывайте Aplomb: приложение попробует снова.',
+      },
+      damageFound: {
+        title: 'Часть данных не удалось прочитать',
+        message: 'Остальное в порядке. Всё, что успело попасть в аккаунт, вернётся.',
+      },
+      signInEnded: {
+        title: 'Вы вышли из аккаунта',
+        message: 'Сеанс завершился или аккаунт удалён. Войти снова можно в настройках.',
+      },
+      refused: {
+        title_one: '{{count}} изменение не попало в аккаунт',
+        title_few: '{{count}} изменения не попали в аккаунт',
+        title_many: '{{count}} изменений не попали в аккаунт',
+        title_other: '{{count}} изменения не попали в аккаунт',
+        message: 'Ничего не потеряно: всё осталось на этом устройстве.',
+      },
+    },
+  },
+});

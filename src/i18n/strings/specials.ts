@@ -1,3 +1,25 @@
 import { defineStrings } from '../defineStrings';
 
-export const specials = defineStrings({ en: {}, nl: {}, ru: {} });
+export const specials = defineStrings({
+  en: {
+    title: 'Specials',
+    intro: 'Complete classes for any day. Tap one to begin.',
+    details: 'Details: {{title}}',
+    empty: 'No specials yet',
+    emptyMessage: 'Until there are, you can build a class of your own.',
+  },
+  nl: {
+    title: 'Specials',
+    intro: 'Complete lessen voor elke dag. Tik op een les om te beginnen.',
+    details: 'Details: {{title}}',
+    empty: 'Nog geen specials',
+    emptyMessage: 'Tot die tijd kun je zelf een les samenstellen.',
+  },
+  ru: {
+    title: 'Готовые уроки',
+    intro: 'Занятия на любой день. Нажмите, чтобы начать.',
+    details: 'Подробнее: {{title}}',
+    empty: 'Готовых уроков пока нет',
+    emptyMessage: 'А пока можно собрать своё занятие.',
+  },
+});

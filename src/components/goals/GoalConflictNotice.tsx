@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goalConflict } from '../../domain/adaptation/goalFit';
+import { localize } from '../../domain/language';
+import { useAppNavigation } from '../../hooks/routes';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectConcerns } from '../../state/selectors/classes';
+import { Notice } from '../common/Notice';
+
+/** Shows only where the goal itself is at odds with what the learner goes easy on, and suggests another. */
+export function GoalConflictNotice({ goalId }: { goalId: string }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const catalogue = useCatalogue();
+  const concerns = useAppSelector(selectConcerns);
+  const conflict = useMemo(() => {
+    const goal = catalogue.programme(goalId);
+    return goal && goalConflict(goal, concerns, catalogue);
+  }, [goalId, concerns, catalogue]);
+  if (!conflict) return null;
+
+  const { instead } = conflict;
+  const names = conflict.concerns.map((concern) => t(`common.cautions.${concern}`).toLowerCase());
+  return (
+    <Notice
+      tone="danger"
+      icon="hand-left"
+      title={t('goals.conflict.title')}
+      message={t('goals.conflict.message', { concerns: names.join(', ') })}
+      action={
+        instead && {
+          label: t('goals.conflict.instead', { title: localize(instead.title, language) }),
+          onPress: () => navigation.replace('GoalDetail', { programmeId: instead.id }),
+        }
+      }
+    />
+  );
+}

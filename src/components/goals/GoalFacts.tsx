@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { Programme } from '../../domain/catalogue/programme';
+import { Facts } from '../common/Facts';
+
+export function GoalFacts({ goal }: { goal: Programme }) {
+  const { t } = useTranslation();
+  return (
+    <Facts
+      of={[
+        t('common.days', { count: goal.days }),
+        t('goals.perDay', { minutes: goal.minutesPerDay }),
+        t(`common.levels.${goal.level}`),
+      ]}
+    />
+  );
+}

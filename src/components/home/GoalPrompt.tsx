@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { enrollmentIn } from '../../domain/goals/enrollment';
+import { proposedGoal } from '../../domain/goals/proposals';
+import { useAppNavigation } from '../../hooks/routes';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useEnrollments } from '../../hooks/useGoals';
+import { useAppSelector } from '../../state/hooks';
+import { selectPreferences } from '../../state/selectors/learner';
+import { Button } from '../common/Button';
+import { Row } from '../common/Stack';
+import { GoalBadges } from '../goals/GoalBadges';
+import { GoalFacts } from '../goals/GoalFacts';
+import { HeroCard } from './HeroCard';
+
+export function GoalPrompt() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const enrollments = useEnrollments();
+  const goal = proposedGoal(useCatalogue().goals, useAppSelector(selectPreferences), enrollments);
+  if (!goal) return null;
+  return (
+    <HeroCard
+      programme={goal}
+      badges={<GoalBadges goal={goal} enrollment={enrollmentIn(enrollments, goal.id)} />}
+      overline={t('home.chooseGoal')}
+      summary={<GoalFacts goal={goal} />}
+    >
+      <Row gap="sm" wrap>
+        <Button
+          label={t('home.seePlan')}
+          grow
+          onPress={() => navigation.navigate('GoalDetail', { programmeId: goal.id })}
+        />
+        <Button
+          label={t('home.allGoals')}
+          variant="secondary"
+          grow
+          onPress={() => navigation.navigate('Tabs', { screen: 'Goals' })}
+        />
+      </Row>
+    </HeroCard>
+  );
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import type { GoalUnderWay } from '../../domain/goals/goalToday';
+import { localize } from '../../domain/language';
+import { usePremiumAccess } from '../../hooks/useEntitlement';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useUnlockGoal } from '../../hooks/useUnlockGoal';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconChip } from '../common/IconChip';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { GoalProgress } from '../goals/GoalProgress';
+
+/** A subscriber who has been offline too long is asked to reconnect, not to buy. */
+export function LockedDayOffer({ today }: { today: GoalUnderWay }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const refresh = useRefresh();
+  const unlock = useUnlockGoal(today);
+  const unverified = usePremiumAccess() === 'unverified';
+  const { programme, enrollment } = today;
+  const day = enrollment.currentDay;
+  const action = unverified
+    ? { label: t('common.actions.retry'), onPress: () => void refresh() }
+    : { label: t('goals.unlock', { day }), onPress: unlock };
+  return (
+    <Card>
+      <Row>
+        <IconChip icon={unverified ? 'cloud-offline' : 'lock-closed'} tone="premium" size="lg" />
+        <Column gap="xxs" fill>
+          <Text preset="strong" role="heading">
+            {localize(programme.title, language)}
+          </Text>
+          <Text preset="caption" color="muted">
+            {t(unverified ? 'home.locked.reconnect' : 'home.locked.title', { day })}
+          </Text>
+        </Column>
+      </Row>
+      <GoalProgress goal={programme} enrollment={enrollment} />
+      <Button {...action} variant="secondary" compact />
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useGoalToday } from '../../hooks/useGoals';
+import { Notice } from '../common/Notice';
+import { FinishedGoalCard } from './FinishedGoalCard';
+import { FreeClassCard } from './FreeClassCard';
+import { GoalDayCard } from './GoalDayCard';
+import { GoalPrompt } from './GoalPrompt';
+import { LockedDayOffer } from './LockedDayOffer';
+
+/** What Home opens on, by where the learner stands with their goal. */
+export function Today() {
+  const { t } = useTranslation();
+  const today = useGoalToday();
+  switch (today.status) {
+    case 'none':
+      return <GoalPrompt />;
+    case 'withdrawn':
+      return (
+        <>
+          <Notice message={t('home.withdrawn')} />
+          <GoalPrompt />
+        </>
+      );
+    case 'completed':
+      return <FinishedGoalCard goal={today.programme} enrollment={today.enrollment} />;
+    case 'underWay':
+      return today.locked ? (
+        <>
+          <FreeClassCard goal={today.programme} />
+          <LockedDayOffer today={today} />
+        </>
+      ) : (
+        <GoalDayCard today={today} />
+      );
+  }
+}

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { haptics } from '../components/common/haptics';
+import { Icon } from '../components/common/Icon';
+import { Text } from '../components/common/Text';
+import type { TabRoutes } from '../hooks/routes';
+import { GoalsScreen } from '../screens/GoalsScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { LibraryScreen } from '../screens/LibraryScreen';
+import { size } from '../theme/tokens';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Home: 'home', Goals: 'flag', Library: 'albums', Progress: 'stats-chart' } as const;
+const BAR_HEIGHT = 58;
+
+const tintOf = (focused: boolean) => (focused ? 'accent' : 'muted');
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const tabBarStyle = {
+    height: BAR_HEIGHT + insets.bottom,
+    paddingHorizontal: Math.max(insets.left, insets.right, (width - size.column) / 2),
+  };
+  return (
+    <Tab.Navigator
+      screenListeners={{ tabPress: haptics.select }}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${name}`),
+        tabBarAccessibilityLabel: t(`common.tabs.${name}`),
+        tabBarStyle,
+        tabBarLabelPosition: 'below-icon',
+        tabBarIcon: ({ focused }) => (
+          <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} color={tintOf(focused)} />
+        ),
+        // As in the systems' own tab bars, the labels keep their size: four must share the narrowest phone.
+        tabBarLabel: ({ focused, children }) => (
+          <Text preset="small" color={tintOf(focused)} allowFontScaling={false} numberOfLines={1}>
+            {children}
+          </Text>
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Goals" component={GoalsScreen} />
+      <Tab.Screen name="Library" component={LibraryScreen} />
+    </Tab.Navigator>
+  );
+}

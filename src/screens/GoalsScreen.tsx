@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { CardGrid } from '../components/common/CardGrid';
+import { CatalogueGate } from '../components/common/CatalogueGate';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { GoalCard } from '../components/goals/GoalCard';
+import { enrollmentIn } from '../domain/goals/enrollment';
+import { goalsInOrder } from '../domain/goals/proposals';
+import { useAppNavigation } from '../hooks/routes';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useEnrollments } from '../hooks/useGoals';
+import { useRefresh } from '../hooks/useRefresh';
+import { useAppSelector } from '../state/hooks';
+import { selectPreferences } from '../state/selectors/learner';
+
+export function GoalsScreen() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const goals = goalsInOrder(useCatalogue().goals, useAppSelector(selectPreferences));
+  const enrollments = useEnrollments();
+  const refresh = useRefresh();
+  return (
+    <Screen title={t('common.tabs.Goals')} subtitle={t('goals.intro')} onRefresh={refresh}>
+      <CatalogueGate>
+        {goals.length === 0 ? (
+          <EmptyState
+            icon="flag-outline"
+            title={t('goals.empty')}
+            message={t('goals.emptyMessage')}
+            action={{ label: t('specials.title'), onPress: () => navigation.navigate('Specials') }}
+          />
+        ) : (
+          <CardGrid>
+            {goals.map((goal) => (
+              <GoalCard key={goal.id} goal={goal} enrollment={enrollmentIn(enrollments, goal.id)} />
+            ))}
+          </CardGrid>
+        )}
+      </CatalogueGate>
+    </Screen>
+  );
+}

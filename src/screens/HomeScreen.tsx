@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { CatalogueGate } from '../components/common/CatalogueGate';
+import { IconButton } from '../components/common/IconButton';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { BuildCard } from '../components/home/BuildCard';
+import { HealthNotices } from '../components/home/HealthNotices';
+import { SpecialsRow } from '../components/home/SpecialsRow';
+import { StreakCard } from '../components/home/StreakCard';
+import { Today } from '../components/home/Today';
+import { ResumeClassPrompt } from '../components/player/ResumeClassPrompt';
+import { useAppNavigation } from '../hooks/routes';
+import { useRefresh } from '../hooks/useRefresh';
+import { useFormats } from '../i18n/I18nProvider';
+import { useAppSelector } from '../state/hooks';
+import { selectOnline, selectToday } from '../state/selectors/surroundings';
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useAppNavigation();
+  const refresh = useRefresh();
+  const today = useAppSelector(selectToday);
+  const online = useAppSelector(selectOnline);
+  const gear = (
+    <IconButton
+      icon="settings-outline"
+      label={t('home.settings')}
+      variant="card"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  return (
+    <Screen overline={formats.date(today, 'full')} title={t('common.appName')} actions={gear} onRefresh={refresh}>
+      <HealthNotices />
+      <ResumeClassPrompt />
+      <CatalogueGate>
+        <Today />
+        {!online && <Notice tone="muted" icon="cloud-offline" message={t('home.notices.offline')} />}
+        <StreakCard />
+        <SpecialsRow />
+        <BuildCard />
+      </CatalogueGate>
+    </Screen>
+  );
+}
