@@ -44,6 +44,7 @@ const CLIP_METRES_HIGH = 1.45;
 const HEADROOM_SHARE = 0.66;
 const SAMPLE_EVERY_FRAMES = 3;
 const NEAR_FLOOR_METRES = 0.2;
+const INSET_CLEARANCE_METRES = 0.045;
 const INSET_ROOM_STEP = 0.04;
 /** In bed the picture leaves this much round her head, for the pillow and the headboard. */
 const BEDHEAD_METRES = 0.27;
@@ -116,11 +117,11 @@ export function framingOfShots(shots: Shot[], composition: Composition): Framing
   return { width, height, scenery, stages };
 }
 
-function discsOf({ skeleton, view }: Shot, framing: Framing): Disc[] {
+function discsOf({ skeleton, view }: Shot, framing: Framing, clearance = 0): Disc[] {
   const { projection, pixelsPerMetre } = stageFor(view, framing).camera;
   return envelopeOf(skeleton).map(({ center, radius }) => ({
     centre: new Vector2().copy(center.applyMatrix4(projection)),
-    radius: radius * pixelsPerMetre,
+    radius: (radius + clearance) * pixelsPerMetre,
   }));
 }
 
@@ -128,7 +129,7 @@ function discsOf({ skeleton, view }: Shot, framing: Framing): Disc[] {
 function framingWithInset(shots: Shot[], composition: Composition): Framing {
   const framing = framingOfShots(shots, composition);
   const inset = placeInset(
-    shots.flatMap((shot) => discsOf(shot, framing)),
+    shots.flatMap((shot) => discsOf(shot, framing, INSET_CLEARANCE_METRES)),
     framing,
   );
   const margins = { ...composition.margins, bottom: composition.margins.bottom + INSET_ROOM_STEP };

@@ -1,5 +1,7 @@
 import { Vector3 } from 'three';
 import type { Frame, Shot } from '../dancer/performance';
+import type { Camera } from './camera';
+import { envelopeOf } from './figure/envelope';
 import { poseFigure } from './figure/figure';
 import { type Framing, type Stage, stageFor } from './framing';
 import { closeUpCamera, createPorthole, type Disc } from './inset';
@@ -7,6 +9,18 @@ import { blankPicture, type Picture, resetTo, touch } from './raster/picture';
 import { canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
 import { backdropOf } from './scenery/backdrop';
 import { type Light, LIGHTS } from './scenery/light';
+import { castShadows } from './shadows';
+
+type Draw = (picture: Picture, camera: Camera) => void;
+
+function dancerWithShadow({ skeleton }: Shot): Draw {
+  const body = envelopeOf(skeleton);
+  const drawFigure = poseFigure(skeleton);
+  return (picture, camera) => {
+    castShadows(picture, body, camera);
+    drawFigure(picture, camera);
+  };
+}
 
 function colourUnderDancer({ footprint, camera }: Stage, { data, width }: Pixels) {
   const { x, y } = footprint.getCenter(new Vector3()).setY(0).applyMatrix4(camera.projection).round();
@@ -15,11 +29,12 @@ function colourUnderDancer({ footprint, camera }: Stage, { data, width }: Pixels
 
 function insetPainter(inset: Disc) {
   const closeUp = blankPicture({ width: 2 * inset.radius, height: 2 * inset.radius });
-  const ground = new Int32Array(closeUp.data.length);
+  let ground = new Int32Array();
   const setPorthole = createPorthole(inset);
-  return (picture: Picture, shot: Shot, drawFigure: ReturnType<typeof poseFigure>, groundColour: number) => {
-    resetTo(ground.fill(groundColour), closeUp);
-    drawFigure(closeUp, closeUpCamera(shot, inset.radius));
+  return (picture: Picture, shot: Shot, draw: Draw, groundColour: number) => {
+    if (ground[0] !== groundColour) ground = new Int32Array(closeUp.data.length).fill(groundColour);
+    resetTo(ground, closeUp);
+    draw(closeUp, closeUpCamera(shot, inset.radius));
     setPorthole(picture, closeUp.data);
   };
 }
@@ -46,9 +61,9 @@ export function createPainter(framing: Framing, light: Light = LIGHTS.day) {
     const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
     backdrops.set(stage, backdrop);
     resetTo(backdrop.data, picture);
-    const drawFigure = poseFigure(shot.skeleton);
-    drawFigure(picture, stage.camera);
-    paintInset?.(picture, shot, drawFigure, colourUnderDancer(stage, backdrop));
+    const draw = dancerWithShadow(shot);
+    draw(picture, stage.camera);
+    paintInset?.(picture, shot, draw, colourUnderDancer(stage, backdrop));
   }
 
   return (frame: Frame) => {

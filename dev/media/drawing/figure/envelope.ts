@@ -16,7 +16,14 @@ function roundLeg({ thigh, shin }: LegBones) {
 }
 
 function roundArm({ upperArm, forearm, hand }: ArmBones) {
-  return [ball(upperArm, 0.04), ball(forearm, 0.03), ball(hand, 0.025), ball(hand, 0.04, [0, -0.125, 0.015])];
+  return [
+    ball(upperArm, 0.04),
+    ball(upperArm, 0.035, [0, -0.135, 0]),
+    ball(forearm, 0.025, [0, -0.115, 0]),
+    ball(forearm, 0.03),
+    ball(hand, 0.025),
+    ball(hand, 0.04, [0, -0.125, 0.015]),
+  ];
 }
 
 /** A few spheres that stand in for the dancer where her exact outline doesn't matter: framing and shadows. */

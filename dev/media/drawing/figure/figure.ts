@@ -1,9 +1,7 @@
 import type { Skeleton } from '../../dancer/skeleton';
 import type { Camera } from '../camera';
 import type { Picture } from '../raster/picture';
-import { castShadows } from '../shadows';
 import { createArm } from './arm';
-import { envelopeOf } from './envelope';
 import { createHead } from './head';
 import { SIDES } from './joints';
 import { createLeg } from './leg';
@@ -19,7 +17,7 @@ const poseHead = createHead();
 const poseSkirt = createSkirt();
 const limbs = SIDES.map(({ side, outward }) => ({ side, poseArm: createArm(outward), poseLeg: createLeg() }));
 
-/** Returns a function that draws her, with her shadow, until the next skeleton is posed. */
+/** Returns a function that draws her, which holds until the next skeleton is posed. */
 export function poseFigure(skeleton: Skeleton) {
   const solids = [
     ...limbs.flatMap(({ side, poseArm }) => poseArm(skeleton.arms[side])),
@@ -30,7 +28,6 @@ export function poseFigure(skeleton: Skeleton) {
   const skirt = poseSkirt(skeleton);
 
   return (picture: Picture, camera: Camera) => {
-    castShadows(picture, envelopeOf(skeleton), camera);
     for (const solid of solids) {
       solid.project(camera);
       solid.fill(picture, 'outside');

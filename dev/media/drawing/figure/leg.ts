@@ -9,6 +9,7 @@ const KNEE = -PROPORTIONS.thigh;
 const ANKLE = KNEE - PROPORTIONS.shin;
 
 const LEG: Shape = {
+  blendAt: ({ y }) => MathUtils.smoothstep(y, -0.2, -0.06),
   sides: 14,
   steps: 2,
   sections: [
@@ -68,7 +69,7 @@ function paintSlipper(brush: Brush) {
 /** The leotard covers the top of the thigh, wherever the leg goes. Its edge is soft, as it is seen through chiffon. */
 // prettier-ignore
 function paintLegLine(brush: Brush) {
-  brush.line([[0, 0.02], [200, 0.02]], 0.2, { colour: PALETTE.leotard, blur: 0.014 });
+  brush.line([[0, 0.02], [200, 0.02]], 0.24, { colour: PALETTE.underSkirt, blur: 0.018 });
 }
 
 function pointOf({ shin, foot }: LegBones) {
@@ -80,7 +81,7 @@ function pointOf({ shin, foot }: LegBones) {
 export function createLeg() {
   const leg = new Loft(
     LEG,
-    fabricOf({ from: -0.16, to: 0.04, girth: 0.45, texelsPerMetre: 300 }, PALETTE.tights, paintLegLine),
+    fabricOf({ from: -0.21, to: 0.04, girth: 0.45, texelsPerMetre: 300 }, PALETTE.tights, paintLegLine),
   );
   const slipper = fabricOf(
     { from: -0.165, to: 0.065, girth: 0.18, texelsPerMetre: 1000 },

@@ -1,5 +1,5 @@
 export const PALETTE = {
-  skin: '#f4cdb5',
+  skin: '#f1c6ac',
   skinShadow: '#dea78f',
   blush: '#e4837e',
   lips: '#c25f68',
@@ -11,11 +11,13 @@ export const PALETTE = {
   hairShadow: '#432a25',
   leotard: '#7f3a5d',
   leotardTrim: '#682646',
+  /** The leotard as it looks through the skirt, so that it doesn't stand out where the skirt parts. */
+  underSkirt: '#96506f',
   ribbon: '#eeb4c4',
-  chiffon: '#a1557a',
+  chiffon: '#9a4f73',
   chiffonFold: '#742c50',
   tights: '#fde8e2',
   slipper: '#f8bcb8',
   slipperTrim: '#d6858c',
-  sole: '#d6a48c',
+  sole: '#dba3a0',
 } as const;

@@ -11,7 +11,9 @@ export const WAIST = 0.165;
 /** From the seat to the top of the neck. */
 const TORSO: Shape = {
   sides: 28,
-  blendAt: ({ x, y }) => MathUtils.smoothstep(Math.abs(x), 0.04, 0.12) * MathUtils.smoothstep(y, 0.34, 0.39),
+  blendAt: ({ x, y }) =>
+    MathUtils.smoothstep(Math.abs(x), 0.04, 0.12) * MathUtils.smoothstep(y, 0.34, 0.39) +
+    MathUtils.smoothstep(-y, -WAIST, -0.08),
   steps: 2,
   sections: [
     [-0.08, 0.03, 0.012, -0.014],
@@ -51,6 +53,7 @@ function paintLeotard(brush: Brush) {
   brush.line([[40, 0.396], [38, 0.425], [41, 0.446], [48, 0.454]], 0.007, { colour: PALETTE.leotard });
   brush.line([[46, 0.453], [60, 0.461], [90, 0.465], [120, 0.461], [134, 0.453]], 0.0038, { colour: PALETTE.leotard });
   brush.line([[132, 0.454], [139, 0.446], [142, 0.42], [138, 0.38], [136, 0.33]], 0.007, { colour: PALETTE.leotard });
+  brush.fill([[[0, WAIST], [182, WAIST]], [[182, -1], [0, -1]]], { colour: PALETTE.underSkirt });
   brush.line([[0, WAIST + 0.004], [180, WAIST + 0.004]], 0.018, { colour: PALETTE.ribbon });
 }
 

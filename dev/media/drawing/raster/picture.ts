@@ -42,14 +42,25 @@ export function blankPicture({ width, height }: Size): Picture {
   };
 }
 
+function wipe({ data, nearness }: Picture, backdrop: Int32Array, from: number, to: number) {
+  data.set(backdrop.subarray(from, to), from);
+  nearness.fill(0, from, to);
+}
+
 export function resetTo(backdrop: Int32Array, picture: Picture) {
-  const { data, nearness, changedTiles } = picture;
-  const isNew = picture.backdrop !== backdrop;
+  const { width, height, changedTiles } = picture;
+  if (picture.backdrop !== backdrop) changedTiles.fill(DRAWN_ON);
   picture.backdrop = backdrop;
-  data.set(backdrop);
-  nearness.fill(0);
-  for (let tile = 0; tile < changedTiles.length; tile++)
-    changedTiles[tile] = isNew || changedTiles[tile] === DRAWN_ON ? WIPED : 0;
+  for (let band = 0; band < tilesIn(height); band++) {
+    const tiles = changedTiles.subarray(band * tilesIn(width), (band + 1) * tilesIn(width));
+    const left = tiles.indexOf(DRAWN_ON) * TILE;
+    const right = Math.min(width, (tiles.lastIndexOf(DRAWN_ON) + 1) * TILE);
+    for (let tile = 0; tile < tiles.length; tile++) tiles[tile] = tiles[tile] === DRAWN_ON ? WIPED : 0;
+    if (left < 0) continue;
+    for (let row = band * TILE; row < Math.min(height, (band + 1) * TILE); row++) {
+      wipe(picture, backdrop, row * width + left, row * width + right);
+    }
+  }
 }
 
 /** Whatever draws on a picture says where. */

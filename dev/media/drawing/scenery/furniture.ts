@@ -3,7 +3,7 @@ import type { Stage } from '../framing';
 import type { Slab } from './slab';
 
 const MAT = { border: 0.17, width: 0.68, length: 1.3, thickness: 0.012 };
-const BED = { border: 0.2, width: 1.1, length: 1.95, mattress: 0.2, base: 0.16, legs: 0.1, headboard: 0.46 };
+const BED = { border: 0.2, width: 1.1, length: 1.95, mattress: 0.2, base: 0.16, legs: 0.1, headboard: 0.4 };
 const PILLOW = { width: 0.62, length: 0.4, height: 0.06 };
 /** The cosine of the pelvis's tilt below which she is lying, and not sitting. */
 const LYING_UPRIGHTNESS = 0.55;

@@ -24,7 +24,7 @@ export const LIGHTS = {
     panelling: ['#dba6a6', '#c58b96'],
     floor: ['#cfa088', '#b8856f'],
     woodwork: '#fae8e2',
-    sky: ['#fdf0f2', '#ffe2cc'],
+    sky: ['#fffaf8', '#fff0e2'],
     glow: '#ffe4d4',
   },
   golden: {

@@ -1,0 +1,80 @@
+import { loadImage } from '@napi-rs/canvas';
+import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { timelineOf } from '../../content/timeline';
+import { blankPicture, resetTo } from '../../dev/media/drawing/raster/picture';
+import { renderCover, renderPoster } from '../../dev/media/film/pictures';
+import { renderVideo } from '../../dev/media/film/video';
+import { updatePlanes } from '../../dev/media/film/yuv';
+import { tenduEntry } from '../support/dancing';
+
+const entry = tenduEntry({ repeats: 3 });
+
+describe('a clip', () => {
+  const packets = [];
+  let bytes, track;
+
+  beforeAll(async () => {
+    bytes = Buffer.from(await renderVideo(entry));
+    track = await new Input({ source: new BufferSource(bytes), formats: [MP4] }).getPrimaryVideoTrack();
+    for await (const packet of new EncodedPacketSink(track).packets()) packets.push(packet);
+  });
+
+  it('is limited-range H.264 with its index ahead of its frames', async () => {
+    expect(await track.getDecoderConfig()).toMatchObject({
+      codec: expect.stringMatching(/^avc1/),
+      codedWidth: 704,
+      codedHeight: 880,
+      colorSpace: { matrix: 'bt709', fullRange: false },
+    });
+    expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
+  });
+
+  it('lasts as long as its exercise, at 24 frames a second', async () => {
+    const { durationSec } = timelineOf(entry);
+    expect(await track.computeDuration()).toBeCloseTo(durationSec);
+    expect(packets).toHaveLength(durationSec * 24);
+  });
+
+  it('has a key frame at least every two seconds', () => {
+    expect(packets.map(({ type }) => type[0]).join('')).toMatch(/^(kd{0,47})+$/);
+  });
+
+  it('plays the same frames for each repeat of the phrase', () => {
+    const start = timelineOf(entry).sides[0].fromSec * 24;
+    const phrase = (repeat) =>
+      Buffer.concat(packets.slice(start + 96 * repeat, start + 96 * (repeat + 1)).map(({ data }) => data));
+    expect(phrase(2).equals(phrase(0))).toBe(true);
+  });
+
+  it.each([
+    ['black', 0xff000000, [16, 128, 128]],
+    ['white', 0xffffffff, [235, 128, 128]],
+    ['red', 0xff0000ff, [63, 102, 240]],
+    ['green', 0xff00ff00, [173, 42, 26]],
+    ['blue', 0xffff0000, [32, 240, 118]],
+  ])('holds %s as BT.709 does', (_, colour, expected) => {
+    const picture = blankPicture({ width: 2, height: 2 });
+    const planes = new Uint8Array(6);
+    resetTo(new Int32Array(4).fill(colour), picture);
+    updatePlanes(planes, picture);
+    expect([...planes.slice(3)]).toEqual(expected);
+  });
+});
+
+describe('a picture', () => {
+  async function formatOf(bytes) {
+    const { width, height } = await loadImage(bytes);
+    return [Buffer.from(bytes).toString('ascii', 8, 12), width, height];
+  }
+
+  it('is a square WebP for an exercise', async () => {
+    expect(await formatOf(await renderPoster(entry))).toEqual(['WEBP', 480, 480]);
+  });
+
+  it('is a 3:2 WebP for a programme, in a light of its own', async () => {
+    const [splits, posture] = await Promise.all(['splits', 'posture'].map((id) => renderCover(entry, id)));
+    expect(await formatOf(splits)).toEqual(['WEBP', 1080, 720]);
+    expect(Buffer.compare(splits, posture)).not.toBe(0);
+  });
+});
