@@ -3,9 +3,9 @@ import * as v from 'valibot';
 import { PLAN_IDS } from '../../src/domain/entitlement';
 import { SwitchesSchema } from '../sandbox';
 import type { Sandboxes } from './sandboxes';
-import { beginTerm, renew, SUBSCRIPTION_STATUSES } from './subscription';
+import { beginTerm, renew, SubscriptionSchema } from './subscription';
 
-const TermSchema = v.object({ status: v.picklist(SUBSCRIPTION_STATUSES), planId: v.optional(v.picklist(PLAN_IDS)) });
+const TermSchema = v.object({ status: SubscriptionSchema.entries.status, planId: v.optional(v.picklist(PLAN_IDS)) });
 
 /** The JSON API behind the control page. */
 export function controlRouter(sandboxes: Sandboxes): Router {

@@ -1,29 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import moment from 'moment';
 import * as v from 'valibot';
-import { PLAN_IDS, type PlanId } from '../../src/domain/entitlement';
-import { InstantSchema } from '../../src/domain/values';
+import { SubscriptionSchema as VerifiedSchema } from '../../functions/src/ports';
+import type { PlanId } from '../../src/domain/entitlement';
 
 export const TRIAL_DAYS = 7;
 const GRACE_DAYS = 6;
 export const PLAN_MONTHS: Record<PlanId, number> = { m1: 1, m3: 3, y1: 12 };
 
-export const SUBSCRIPTION_STATUSES = ['trial', 'intro', 'active', 'grace', 'expired', 'refunded'] as const;
-export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
-
 /** A store account's one subscription. Its id and receipt outlast renewals and later purchases. */
-export const SubscriptionSchema = v.object({
-  subscriptionId: v.string(),
-  receipt: v.string(),
-  status: v.picklist(SUBSCRIPTION_STATUSES),
-  planId: v.picklist(PLAN_IDS),
-  expiresAt: InstantSchema,
-  /** The welcome offer is for a first paid term, so any paid term uses it up. */
-  introUsed: v.boolean(),
-});
+export const SubscriptionSchema = v.object({ ...VerifiedSchema.entries, receipt: v.string() });
 export type Subscription = v.InferOutput<typeof SubscriptionSchema>;
+export type SubscriptionStatus = Subscription['status'];
 
-export function isRunning({ status }: Subscription): boolean {
+function isRunning({ status }: Subscription): boolean {
   return status !== 'expired' && status !== 'refunded';
 }
 
@@ -53,6 +43,7 @@ export function beginTerm(
     status,
     planId,
     expiresAt: moment.utc(from).add(lengths[status]).toISOString(),
+    // The welcome offer is for a first paid term, so any paid term uses it up.
     introUsed: (held?.introUsed ?? false) || status === 'intro' || status === 'active',
   };
 }
