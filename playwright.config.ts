@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { LOCAL } from './dev/addresses';
+import { LAUNCH_OPTIONS, PHONE } from './test/browser/support/chromium';
+
+const REPUBLISHING = 'console*.spec.ts';
+const RELEASE = 'release*.spec.ts';
+
+// `npm test` starts the servers and chooses the projects.
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    baseURL: LOCAL.app,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testIgnore: REPUBLISHING },
+    { name: 'republishing', testMatch: REPUBLISHING, fullyParallel: false, workers: 1 },
+    { name: 'attached', testIgnore: [REPUBLISHING, RELEASE], use: { attached: true } },
+  ],
+});

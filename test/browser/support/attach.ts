@@ -1,0 +1,17 @@
+import type { BrowserContext } from '@playwright/test';
+import { LOCAL } from '../../../dev/addresses';
+import { editionOf } from '../../../src/domain/catalogue/edition';
+import { FIXTURE } from './catalogue';
+import { LENT_FILM_AND_VOICE, withLentMedia } from './media';
+
+/** Shows a browser the fixture on top of `npm run dev`, whose own catalogue stays as it is. */
+export async function attachToDevStack(context: BrowserContext) {
+  await context.route(`${LOCAL.api}/catalogue*`, (route, request) =>
+    route.fulfill({ json: editionOf(FIXTURE, new URL(request.url()).searchParams.get('language')) }),
+  );
+  await context.route(`${LOCAL.standIns}/media/*`, (route, request) =>
+    route.continue({ url: withLentMedia(request.url(), LENT_FILM_AND_VOICE) }),
+  );
+  // Metro would reload the page whenever a file is saved.
+  await context.routeWebSocket('**', () => {});
+}
