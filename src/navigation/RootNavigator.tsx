@@ -45,10 +45,6 @@ export function RootNavigator() {
             <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
             <Stack.Screen name="Specials" component={SpecialsScreen} />
             <Stack.Screen name="SafetyNote" component={SafetyNoteScreen} />
-            <Stack.Group screenOptions={reducedMotion ? undefined : { animation: 'fade' }}>
-              <Stack.Screen name="Player" component={PlayerScreen} />
-              <Stack.Screen name="Summary" component={SummaryScreen} options={{ gestureEnabled: false }} />
-            </Stack.Group>
             <Stack.Screen name="Builder" component={BuilderScreen} />
             <Stack.Screen name="BuiltClass" component={BuiltClassScreen} />
             <Stack.Screen name="ClassPreview" component={ClassPreviewScreen} />
