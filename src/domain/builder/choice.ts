@@ -8,3 +8,8 @@ export const ClassChoiceSchema = v.object({
   level: v.picklist(LEVELS),
 });
 export type ClassChoice = v.InferOutput<typeof ClassChoiceSchema>;
+
+/** Where the builder stands before the learner has chosen anything. */
+export function firstChoiceAt(level: ClassChoice['level']): ClassChoice {
+  return { focus: 'fullBody', minutes: 10, level };
+}

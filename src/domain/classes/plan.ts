@@ -30,10 +30,7 @@ export function planClass(request: ClassRequest, circumstances: Circumstances): 
   const originals = exercisesAskedFor(request, catalogue);
   if (originals.length === 0) return { status: 'gone' };
 
-  const slots =
-    request.source === 'single'
-      ? originals.map((exercise) => asItIs(exercise, circumstances))
-      : adaptClass(originals, request.swaps ?? {}, catalogue, circumstances);
+  const slots = slotsFor(request, originals, circumstances);
   const exercises = slots.map((slot) => slot.exercise);
   const programme = 'programmeId' in request ? catalogue.programme(request.programmeId) : undefined;
   const open = programme
@@ -54,6 +51,13 @@ function exercisesAskedFor(request: ClassRequest, catalogue: Catalogue): Exercis
   if (request.source === 'custom') return catalogue.exercisesOf(request.exerciseIds);
   if (request.source === 'single') return catalogue.exercisesOf([request.exerciseId]);
   return catalogue.day(request.programmeId, dayOf(request));
+}
+
+function slotsFor(request: ClassRequest, originals: Exercise[], circumstances: Circumstances): Slot[] {
+  if (request.source === 'single') return originals.map((exercise) => asItIs(exercise, circumstances));
+  const slots = adaptClass(originals, request.swaps ?? {}, circumstances.catalogue, circumstances);
+  const suited = slots.filter(({ change }) => change !== 'unsuited');
+  return request.withoutUnsuited && suited.length > 0 ? suited : slots;
 }
 
 /** Whoever picks one exercise wants that one, so it is never swapped. */

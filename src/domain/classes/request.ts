@@ -5,13 +5,20 @@ import type { SessionLog } from '../records/sessionLog';
 /** The learner's own swaps: the id of what to play, by the id of the exercise that it stands in for. */
 export type Swaps = Readonly<Record<string, string>>;
 
+interface Adjustments {
+  swaps?: Swaps;
+  /** Leaves out the exercises that do not suit the learner and have no substitute, as long as any others remain. */
+  withoutUnsuited?: boolean;
+}
+
 /** A class as the learner asks for it. */
-export type ClassRequest = { swaps?: Swaps } & (
-  | { source: 'goal'; programmeId: string; dayIndex: number }
-  | { source: 'special'; programmeId: string }
-  | { source: 'custom'; exerciseIds: string[]; name?: string }
-  | { source: 'single'; exerciseId: string }
-);
+export type ClassRequest = Adjustments &
+  (
+    | { source: 'goal'; programmeId: string; dayIndex: number }
+    | { source: 'special'; programmeId: string }
+    | { source: 'custom'; exerciseIds: string[]; name?: string }
+    | { source: 'single'; exerciseId: string }
+  );
 
 /** A class ready to play. It holds its own exercises, so no edit or expiry can interrupt it once it has begun. */
 export interface ClassPlan extends Pick<SessionLog, 'source' | 'programmeId' | 'dayIndex' | 'enrollmentId'> {
