@@ -1,0 +1,77 @@
+import type { Exercise } from '../catalogue/exercise';
+import { BODY_PARTS, type BodyPart } from '../catalogue/vocabulary';
+import { LANGUAGES } from '../language';
+import { fold, readingsOf, wordsOf, type Readings } from './words';
+
+export const MAX_QUERY_LENGTH = 80;
+
+/** What sets a match back, on the scale of a word's own distance from what was typed. */
+const COST = { title: 0, alias: 0.25, bodyPart: 2, perWordElsewhere: 1, perWordBefore: 0.02, perExtraWord: 0.01 };
+
+interface Name {
+  words: string[];
+  cost: number;
+}
+
+/** "Demi-plié" is also found as "demiplie". */
+function nameOf(text: string, cost: number): Name {
+  const folded = fold(text);
+  const words = wordsOf(folded);
+  if (folded.includes('-')) words.push(...wordsOf(folded.replaceAll('-', '')).filter((word) => !words.includes(word)));
+  return { words, cost };
+}
+
+function nearest(words: readonly string[], readings: Readings): number {
+  let least = Infinity;
+  for (const word of words) least = Math.min(least, readings.get(word) ?? Infinity);
+  return least;
+}
+
+function distance({ words, cost }: Name, query: readonly Readings[]): number {
+  const elsewhere = COST.bodyPart + COST.perWordElsewhere;
+  const typedCost = query.reduce((sum, readings) => sum + Math.min(nearest(words, readings), elsewhere), 0);
+  const wordsBefore = words.findIndex((word) => query.some((readings) => readings.has(word)));
+  return cost + typedCost + wordsBefore * COST.perWordBefore + words.length * COST.perExtraWord;
+}
+
+function indexOf(exercises: readonly Exercise[], nameOfPart: (part: BodyPart) => string) {
+  const partNames = new Map(BODY_PARTS.map((part) => [part, nameOf(nameOfPart(part), COST.bodyPart)]));
+  const entries = exercises.map((exercise) => {
+    const names = [
+      ...LANGUAGES.map((language) => nameOf(exercise.title[language] ?? '', COST.title)),
+      ...exercise.aliases.map((alias) => nameOf(alias, COST.alias)),
+      ...exercise.bodyParts.flatMap((part) => partNames.get(part) ?? []),
+    ];
+    return { exercise, names };
+  });
+  const vocabulary = new Set<string>();
+  for (const { names } of entries) for (const { words } of names) for (const word of words) vocabulary.add(word);
+  return { entries, vocabulary: [...vocabulary] };
+}
+
+/**
+ * A search gives the exercises that match every typed word, in any order, best first: by their names in any language,
+ * and last by the parts of the body that they work. Nothing is indexed until something is typed.
+ */
+export function createSearch(exercises: readonly Exercise[], nameOfPart: (part: BodyPart) => string) {
+  let index: ReturnType<typeof indexOf> | undefined;
+
+  return function search(text: string): readonly Exercise[] {
+    const query = new Set(wordsOf(fold(text.slice(0, MAX_QUERY_LENGTH))));
+    if (query.size === 0) return exercises;
+
+    index ??= indexOf(exercises, nameOfPart);
+    let found = index.entries;
+    const readings: Readings[] = [];
+    for (const typed of query) {
+      const meant = readingsOf(typed, index.vocabulary);
+      found = found.filter(({ names }) => names.some(({ words }) => words.some((word) => meant.has(word))));
+      if (found.length === 0) return [];
+      readings.push(meant);
+    }
+    return found
+      .map(({ exercise, names }) => ({ exercise, away: Math.min(...names.map((name) => distance(name, readings))) }))
+      .sort((a, b) => a.away - b.away)
+      .map(({ exercise }) => exercise);
+  };
+}
