@@ -1,3 +1,4 @@
+import type { Exercise } from '../domain/catalogue/exercise';
 import { removeRecord, saveRecords } from '../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import {
@@ -5,6 +6,7 @@ import {
   selectFavouriteSpecialIds,
   selectHiddenExerciseIds,
 } from '../state/selectors/learner';
+import { useCatalogue } from './useCatalogue';
 
 const SELECTORS = {
   favouriteExercises: selectFavouriteExerciseIds,
@@ -19,4 +21,10 @@ export function useMark(kind: keyof typeof SELECTORS, id: string): [boolean, (ma
     useAppSelector((state) => SELECTORS[kind](state).has(id)),
     (marked) => dispatch(marked ? saveRecords(kind, { id }) : removeRecord(kind, id)),
   ];
+}
+
+/** The hearted or hidden exercises that are still published, in the catalogue's order. */
+export function useMarkedExercises(kind: 'favouriteExercises' | 'hiddenExercises'): Exercise[] {
+  const ids = useAppSelector(SELECTORS[kind]);
+  return useCatalogue().exercises.filter(({ id }) => ids.has(id));
 }

@@ -24,7 +24,7 @@ export const library = defineStrings({
       cues: 'As you move',
       easier: 'Make it easier',
       bothSides: 'Both sides',
-      marked: 'You chose to go easy here. Try the easier version below.',
+      marked: 'You chose to go easy here, so keep the movement small.',
     },
   },
   nl: {
@@ -50,7 +50,7 @@ export const library = defineStrings({
       cues: 'Tijdens het bewegen',
       easier: 'Maak het makkelijker',
       bothSides: 'Beide kanten',
-      marked: 'Hier wilde je rustig aan doen. Probeer de makkelijkere versie hieronder.',
+      marked: 'Hier wilde je rustig aan doen, dus houd de beweging klein.',
     },
   },
   ru: {
@@ -78,7 +78,7 @@ export const library = defineStrings({
       cues: 'Во время движения',
       easier: 'Вариант полегче',
       bothSides: 'На обе стороны',
-      marked: 'Здесь вы просили быть осторожнее. Ниже есть вариант полегче.',
+      marked: 'Вы хотели поберечь себя, поэтому двигайтесь с небольшой амплитудой.',
     },
   },
 });

@@ -11,7 +11,11 @@ export const saved = defineStrings({
     myClass: 'My class',
     favourites: 'Favourites',
     noFavourites: 'Tap the heart on an exercise or a special to keep it here.',
-    full: 'You can keep {{limit}} classes. Delete one to make room for another.',
+    problems: {
+      noName: 'Give the class a name.',
+      noExercises: 'Add at least one exercise.',
+      noRoom: 'You can keep {{limit}} classes. Delete one to make room for another.',
+    },
     goneTitle: 'This class was deleted',
     remove: {
       action: 'Delete class',
@@ -22,8 +26,6 @@ export const saved = defineStrings({
     editor: {
       title: 'Edit class',
       name: 'Name',
-      noName: 'Give the class a name.',
-      noExercises: 'Add at least one exercise.',
       tooMany: 'A class holds at most {{limit}} exercises.',
       hint: 'Tap an exercise to move or remove it.',
       add: 'Add exercises',
@@ -50,7 +52,11 @@ export const saved = defineStrings({
     myClass: 'Mijn les',
     favourites: 'Favorieten',
     noFavourites: 'Tik op het hartje bij een oefening of special om die hier te bewaren.',
-    full: 'Je kunt {{limit}} lessen bewaren. Verwijder er een om plaats te maken.',
+    problems: {
+      noName: 'Geef de les een naam.',
+      noExercises: 'Voeg minstens één oefening toe.',
+      noRoom: 'Je kunt {{limit}} lessen bewaren. Verwijder er een om plaats te maken.',
+    },
     goneTitle: 'Deze les is verwijderd',
     remove: {
       action: 'Les verwijderen',
@@ -61,8 +67,6 @@ export const saved = defineStrings({
     editor: {
       title: 'Les bewerken',
       name: 'Naam',
-      noName: 'Geef de les een naam.',
-      noExercises: 'Voeg minstens één oefening toe.',
       tooMany: 'In een les passen hoogstens {{limit}} oefeningen.',
       hint: 'Tik op een oefening om die te verplaatsen of te verwijderen.',
       add: 'Oefeningen toevoegen',
@@ -89,7 +93,11 @@ export const saved = defineStrings({
     myClass: 'Моё занятие',
     favourites: 'Избранное',
     noFavourites: 'Нажмите на сердечко у упражнения или готового занятия, и оно появится здесь.',
-    full: 'Можно хранить до {{limit}} занятий. Удалите одно, чтобы освободить место.',
+    problems: {
+      noName: 'Дайте занятию название.',
+      noExercises: 'Добавьте хотя бы одно упражнение.',
+      noRoom: 'Можно хранить до {{limit}} занятий. Удалите одно, чтобы освободить место.',
+    },
     goneTitle: 'Это занятие удалено',
     remove: {
       action: 'Удалить занятие',
@@ -100,8 +108,6 @@ export const saved = defineStrings({
     editor: {
       title: 'Изменить занятие',
       name: 'Название',
-      noName: 'Дайте занятию название.',
-      noExercises: 'Добавьте хотя бы одно упражнение.',
       tooMany: 'В занятии может быть до {{limit}} упражнений.',
       hint: 'Нажмите на упражнение, чтобы переставить или убрать его.',
       add: 'Добавить упражнения',

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '../../hooks/routes';
+import { useMarkedExercises } from '../../hooks/useMark';
+import { ListRow } from '../common/ListRow';
+
+export function HiddenLink() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const count = useMarkedExercises('hiddenExercises').length;
+  return (
+    <ListRow
+      icon="eye-off-outline"
+      title={t('classes.hidden.title')}
+      subtitle={count > 0 ? t('common.exercises', { count }) : undefined}
+      onPress={() => navigation.navigate('HiddenExercises')}
+    />
+  );
+}

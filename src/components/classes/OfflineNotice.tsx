@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { isAtHand } from '../../domain/adaptation/concerns';
+import type { ClassPlan } from '../../domain/classes/request';
+import { useCircumstances } from '../../hooks/useClassPlan';
+import { Notice } from '../common/Notice';
+
+export function OfflineNotice({ plan }: { plan: ClassPlan }) {
+  const { t } = useTranslation();
+  const circumstances = useCircumstances();
+  const count = plan.exercises.filter((exercise) => !isAtHand(exercise, circumstances)).length;
+  return (
+    count > 0 && <Notice tone="muted" icon="cloud-offline-outline" message={t('classes.notDownloaded', { count })} />
+  );
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import type { Slot } from '../../domain/adaptation/adapt';
+import { alternativesTo } from '../../domain/adaptation/substitutes';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import { localize } from '../../domain/language';
+import { useCircumstances } from '../../hooks/useClassPlan';
+import { useMark } from '../../hooks/useMark';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { showToast } from '../common/Toast';
+import { ExerciseRow } from '../library/ExerciseRow';
+
+const ALTERNATIVES_OFFERED = 4;
+
+interface SwapSheetProps {
+  slot: Slot;
+  /** The whole class, none of which is offered again. */
+  slots: readonly Slot[];
+  onSwap: (replacement: Exercise) => void;
+  onClose: () => void;
+}
+
+export function SwapSheet({ slot: { original, exercise, concerns }, slots, onSwap, onClose }: SwapSheetProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const needs = useCircumstances();
+  const [hidden, setHidden] = useMark('hiddenExercises', exercise.id);
+  const [originalHidden, setOriginalHidden] = useMark('hiddenExercises', original.id);
+  const name = localize(exercise.title, language);
+  const inClass = slots.flatMap((other) => [other.original, other.exercise]);
+  const alternatives = alternativesTo(
+    original,
+    { among: needs.catalogue.exercises, inClass, needs },
+    ALTERNATIVES_OFFERED,
+  );
+  const canUndo = concerns.length === 0 && (originalHidden || exercise !== original);
+
+  function swapFor(replacement: Exercise) {
+    onSwap(replacement);
+    onClose();
+  }
+
+  function undo() {
+    if (originalHidden) setOriginalHidden(false);
+    swapFor(original);
+  }
+
+  function hide() {
+    setHidden(true);
+    onClose();
+    showToast(t('classes.swap.hidden', { name }));
+  }
+
+  return (
+    <Sheet visible title={name} onClose={onClose}>
+      {(canUndo || !hidden) && (
+        <ListGroup>
+          {canUndo && (
+            <ListRow
+              icon="arrow-undo-outline"
+              title={t('classes.swap.undo', { name: localize(original.title, language) })}
+              trailing={null}
+              onPress={undo}
+            />
+          )}
+          {!hidden && (
+            <ListRow
+              icon="eye-off-outline"
+              title={t('classes.swap.hide')}
+              subtitle={t('classes.swap.hideHint')}
+              trailing={null}
+              onPress={hide}
+            />
+          )}
+        </ListGroup>
+      )}
+      {alternatives.length > 0 ? (
+        <ListGroup title={t('classes.swap.choose')}>
+          {alternatives.map((alternative) => (
+            <ExerciseRow
+              key={alternative.id}
+              exercise={alternative}
+              trailing={null}
+              onPress={() => swapFor(alternative)}
+            />
+          ))}
+        </ListGroup>
+      ) : (
+        <Notice tone="muted" message={t('classes.swap.none')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import { localize } from '../../domain/language';
+import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { space } from '../../theme/tokens';
+import { LockBadge } from '../common/Badge';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { ListRow, type ListRowProps } from '../common/ListRow';
+
+export const THUMBNAIL_SIZE = 64;
+
+interface ExerciseRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
+  exercise: Exercise;
+  locked?: boolean;
+}
+
+export function ExerciseRow({ exercise, locked, subtitle, ...row }: ExerciseRowProps) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <ListRow
+      title={localize(exercise.title, useLanguage())}
+      subtitle={`${formats.clock(exercise.durationSec)} · ${subtitle ?? t(`common.levels.${exercise.level}`)}`}
+      leading={
+        <View>
+          <ExercisePicture exercise={exercise} size={THUMBNAIL_SIZE} />
+          {locked && (
+            <View style={styles.lock}>
+              <LockBadge iconOnly />
+            </View>
+          )}
+        </View>
+      }
+      {...row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ lock: { position: 'absolute', right: -space.sm, bottom: -space.sm } });

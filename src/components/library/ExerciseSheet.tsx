@@ -1,0 +1,60 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import { localize } from '../../domain/language';
+import { useStartClass } from '../../hooks/useStartClass';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { FavouriteButton } from '../classes/FavouriteButton';
+import { StartButton } from '../classes/StartButton';
+import { LockBadge } from '../common/Badge';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { Sheet } from '../common/Sheet';
+import { Column, Row } from '../common/Stack';
+import { ExerciseDemo } from '../player/ExerciseDemo';
+import { ExerciseFacts } from './ExerciseFacts';
+import { ExerciseInstructions } from './ExerciseInstructions';
+import { ExerciseNotices } from './ExerciseNotices';
+
+/** Leaves the button in view under the picture on a small phone. */
+const MAX_PICTURE_SHARE_OF_HEIGHT = 0.42;
+
+interface ExerciseSheetProps {
+  exercise: Exercise;
+  locked: boolean;
+  /** Opened from a class, which has a Start of its own. */
+  inClass?: boolean;
+  onClose: () => void;
+}
+
+export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSheetProps) {
+  const startClass = useStartClass();
+  const { height } = useWindowDimensions();
+  const title = localize(exercise.title, useLanguage());
+
+  function start() {
+    onClose();
+    startClass({ source: 'single', exerciseId: exercise.id }, { announced: true });
+  }
+
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      {locked ? (
+        <ExercisePicture exercise={exercise} style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}>
+          <LockBadge />
+        </ExercisePicture>
+      ) : (
+        <ExerciseDemo exercise={exercise} />
+      )}
+      <Row>
+        <Column fill>
+          <ExerciseFacts exercise={exercise} />
+        </Column>
+        <FavouriteButton kind="favouriteExercises" id={exercise.id} name={title} variant="card" />
+      </Row>
+      <ExerciseNotices exercise={exercise} />
+      {!inClass && <StartButton locked={locked} onPress={start} />}
+      {!locked && <ExerciseInstructions exercise={exercise} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ still: { alignSelf: 'center' } });

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import { space } from '../../theme/tokens';
+import { IconButton } from '../common/IconButton';
+import { TextField } from '../common/TextField';
+
+export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('library.search')}
+      labelHidden
+      placeholder={t('library.searchHint')}
+      role="searchbox"
+      icon="search"
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        value !== '' && (
+          <IconButton
+            icon="close-circle"
+            color="muted"
+            label={t('library.clearSearch')}
+            onPress={() => onChange('')}
+            style={styles.clear}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ clear: { marginRight: -space.md } });

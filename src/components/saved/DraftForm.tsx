@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_SAVED_CLASSES, moveTo, type ClassDraft, type DraftProblem } from '../../domain/classes/saved';
+import { MAX_CLASS_NAME_LENGTH } from '../../domain/records/personalRecords';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useClassLength } from '../../hooks/useClassLength';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { SectionHeader } from '../common/SectionHeader';
+import { TextField } from '../common/TextField';
+import { RowList } from '../library/RowList';
+import { DraftRow } from './DraftRow';
+
+interface DraftFormProps {
+  draft: ClassDraft;
+  problems: DraftProblem[];
+  onChange: (change: Partial<ClassDraft>) => void;
+  onAdd: () => void;
+}
+
+export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, onAdd }: DraftFormProps) {
+  const { t } = useTranslation();
+  const lengthOf = useClassLength();
+  const exercises = useCatalogue().exercisesOf(exerciseIds);
+  const [openId, setOpenId] = useState<string | null>(null);
+
+  const header = (
+    <>
+      <TextField
+        label={t('saved.editor.name')}
+        value={name}
+        onChangeText={(text) => onChange({ name: text })}
+        maxLength={MAX_CLASS_NAME_LENGTH}
+        enterKeyHint="done"
+        error={problems.includes('noName') ? t('saved.problems.noName') : undefined}
+      />
+      <Button label={t('saved.editor.add')} icon="add" variant="secondary" compact onPress={onAdd} />
+      {problems
+        .filter((problem) => problem !== 'noName')
+        .map((problem) => (
+          <Notice key={problem} tone="danger" message={t(`saved.problems.${problem}`, { limit: MAX_SAVED_CLASSES })} />
+        ))}
+      {exercises.length > 0 && <SectionHeader title={lengthOf(exercises)} subtitle={t('saved.editor.hint')} />}
+    </>
+  );
+
+  return (
+    <RowList
+      header={header}
+      data={exerciseIds}
+      keyExtractor={(id) => id}
+      renderItem={({ item: id, index }) => (
+        <DraftRow
+          exerciseId={id}
+          index={index}
+          total={exerciseIds.length}
+          open={id === openId}
+          onToggle={() => setOpenId(id === openId ? null : id)}
+          onMove={(to) => onChange({ exerciseIds: moveTo(exerciseIds, id, to) })}
+          onRemove={() => onChange({ exerciseIds: exerciseIds.filter((other) => other !== id) })}
+        />
+      )}
+    />
+  );
+}

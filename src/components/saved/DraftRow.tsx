@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { makeStyles } from '../../context/ThemeContext';
+import { canPlayExercise } from '../../domain/access';
+import { localize } from '../../domain/language';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useHasPremium } from '../../hooks/useEntitlement';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { haptics } from '../common/haptics';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { ListRow } from '../common/ListRow';
+import { Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { ExerciseRow } from '../library/ExerciseRow';
+
+interface DraftRowProps {
+  exerciseId: string;
+  index: number;
+  total: number;
+  /** Shows the controls that move and remove it. */
+  open: boolean;
+  onToggle: () => void;
+  onMove: (index: number) => void;
+  onRemove: () => void;
+}
+
+/** Buttons move an exercise, so a finger, a keyboard and a screen reader all do it the same way. */
+export function DraftRow({ exerciseId, index, total, open, onToggle, onMove, onRemove }: DraftRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const premium = useHasPremium();
+  const exercise = useCatalogue().exercise(exerciseId);
+  const name = exercise ? localize(exercise.title, language) : t('saved.editor.goneTitle');
+  const placeAt = (at: number) => t('saved.editor.place', { place: at + 1, total });
+  const remove = (
+    <IconButton icon="trash-outline" color="danger" label={t('saved.editor.remove', { name })} onPress={onRemove} />
+  );
+
+  function move(to: number) {
+    haptics.select();
+    onMove(to);
+    AccessibilityInfo.announceForAccessibility(placeAt(to));
+  }
+
+  if (!exercise)
+    return (
+      <ListRow icon="help" tone="muted" title={name} subtitle={t('saved.editor.goneMessage')} accessory={remove} />
+    );
+
+  return (
+    <View style={open && styles.open}>
+      <ExerciseRow
+        exercise={exercise}
+        locked={!canPlayExercise(exercise, premium)}
+        aria-expanded={open}
+        onPress={onToggle}
+        trailing={<Icon name="swap-vertical" color={open ? 'accent' : 'muted'} />}
+      />
+      {open && (
+        <Row gap="sm" style={styles.controls}>
+          <Text preset="label" color="muted" role="status" style={styles.place}>
+            {placeAt(index)}
+          </Text>
+          <IconButton
+            icon="arrow-up"
+            variant="tinted"
+            label={t('saved.editor.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => move(index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            variant="tinted"
+            label={t('saved.editor.moveDown', { name })}
+            disabled={index === total - 1}
+            onPress={() => move(index + 1)}
+          />
+          {remove}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space, shadow }) => ({
+  open: { backgroundColor: colors.card, boxShadow: shadow },
+  controls: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.md },
+  place: { flex: 1 },
+}));

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { canPlayExercise } from '../../domain/access';
+import { MAX_CLASS_EXERCISES } from '../../domain/catalogue/programme';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useClassLength } from '../../hooks/useClassLength';
+import { useHasPremium } from '../../hooks/useEntitlement';
+import { Button } from '../common/Button';
+import { haptics } from '../common/haptics';
+import { Icon } from '../common/Icon';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { showToast } from '../common/Toast';
+import { ExerciseBrowser } from '../library/ExerciseBrowser';
+import { ExerciseRow } from '../library/ExerciseRow';
+
+interface ExercisePickerProps {
+  exerciseIds: string[];
+  onChange: (exerciseIds: string[]) => void;
+  onDone: () => void;
+}
+
+/** The library with a tick for each exercise in a class. New ones go at its end. */
+export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePickerProps) {
+  const { t } = useTranslation();
+  const premium = useHasPremium();
+  const lengthOf = useClassLength();
+  const chosen = useCatalogue().exercisesOf(exerciseIds);
+
+  function toggle(id: string) {
+    haptics.select();
+    if (exerciseIds.includes(id)) onChange(exerciseIds.filter((other) => other !== id));
+    else if (exerciseIds.length < MAX_CLASS_EXERCISES) onChange([...exerciseIds, id]);
+    else showToast(t('saved.editor.tooMany', { limit: MAX_CLASS_EXERCISES }));
+  }
+
+  const footer = (
+    <>
+      {chosen.length > 0 && (
+        <Text preset="caption" color="muted" centered>
+          {lengthOf(chosen)}
+        </Text>
+      )}
+      <Button label={t('common.actions.done')} onPress={onDone} />
+    </>
+  );
+
+  return (
+    <Screen exit="back" onExit={onDone} title={t('saved.editor.add')} scroll={false} footer={footer}>
+      <ExerciseBrowser
+        renderRow={(exercise) => {
+          const checked = exerciseIds.includes(exercise.id);
+          return (
+            <ExerciseRow
+              exercise={exercise}
+              locked={!canPlayExercise(exercise, premium)}
+              role="checkbox"
+              aria-checked={checked}
+              onPress={() => toggle(exercise.id)}
+              trailing={
+                <Icon
+                  name={checked ? 'checkmark-circle' : 'add-circle-outline'}
+                  color={checked ? 'accent' : 'muted'}
+                  size="lg"
+                />
+              }
+            />
+          );
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_SAVED_CLASSES } from '../../domain/classes/saved';
+import type { SavedClass } from '../../domain/records/personalRecords';
+import { useAppNavigation } from '../../hooks/routes';
+import { useCatalogue } from '../../hooks/useCatalogue';
+import { useClassLength } from '../../hooks/useClassLength';
+import { useNewClass } from '../../hooks/useNewClass';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectSavedClasses } from '../../state/selectors/learner';
+import { Button } from '../common/Button';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { SectionHeader } from '../common/SectionHeader';
+import { THUMBNAIL_SIZE } from '../library/ExerciseRow';
+
+export function MyClasses() {
+  const { t } = useTranslation();
+  const newClass = useNewClass();
+  const collator = new Intl.Collator(useLanguage(), { numeric: true });
+  const classes = [...useAppSelector(selectSavedClasses)].sort((a, b) => collator.compare(a.name, b.name));
+  return (
+    <>
+      <SectionHeader
+        title={t('saved.myClasses')}
+        subtitle={
+          classes.length > 0
+            ? t('saved.count', { saved: classes.length, limit: MAX_SAVED_CLASSES })
+            : t('saved.noClasses')
+        }
+      />
+      {classes.length > 0 && (
+        <ListGroup>
+          {classes.map((saved) => (
+            <MyClassRow key={saved.id} saved={saved} />
+          ))}
+        </ListGroup>
+      )}
+      <Button label={t('saved.newClass')} icon="add" variant="secondary" compact onPress={() => newClass([])} />
+    </>
+  );
+}
+
+function MyClassRow({ saved }: { saved: SavedClass }) {
+  const navigation = useAppNavigation();
+  const lengthOf = useClassLength();
+  const exercises = useCatalogue().exercisesOf(saved.exerciseIds);
+  // Most classes open alike, so the middle tells them apart best.
+  const pictured = exercises[Math.floor(exercises.length / 2)];
+  return (
+    <ListRow
+      title={saved.name}
+      subtitle={lengthOf(exercises)}
+      icon="albums-outline"
+      leading={pictured && <ExercisePicture exercise={pictured} size={THUMBNAIL_SIZE} />}
+      onPress={() => navigation.navigate('SavedClass', { classId: saved.id })}
+    />
+  );
+}

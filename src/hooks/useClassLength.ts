@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import type { Exercise } from '../domain/catalogue/exercise';
+import { classSeconds } from '../domain/classes/plan';
+import { useFormats } from '../i18n/I18nProvider';
+import { useAppSelector } from '../state/hooks';
+import { selectRestSec } from '../state/selectors/classes';
+
+/** Words a class's length, the learner's rests included: "10 min · 9 exercises". */
+export function useClassLength(): (exercises: readonly Exercise[]) => string {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const restSec = useAppSelector(selectRestSec);
+  return (exercises) =>
+    `${formats.duration(classSeconds(exercises, restSec))} · ${t('common.exercises', { count: exercises.length })}`;
+}

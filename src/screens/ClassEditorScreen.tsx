@@ -1,0 +1,62 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { Screen } from '../components/common/Screen';
+import { DraftForm } from '../components/saved/DraftForm';
+import { ExercisePicker } from '../components/saved/ExercisePicker';
+import type { ScreenProps } from '../hooks/routes';
+import { useClassDraft } from '../hooks/useClassDraft';
+
+export function ClassEditorScreen({ route, navigation }: ScreenProps<'ClassEditor'>) {
+  const { t } = useTranslation();
+  const isNew = !('classId' in route.params);
+  const { draft, change, unsaved, problems, refusals, save, saved } = useClassDraft(route.params);
+  const [picking, setPicking] = useState(false);
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(picking || unsaved, ({ data }) => (picking ? setPicking(false) : setHeldExit(data.action)));
+
+  // Leaving waits for the render after the save, in which there is no longer anything to guard.
+  useEffect(() => {
+    if (!saved) return;
+    if (isNew) navigation.replace('SavedClass', { classId: draft.id });
+    else navigation.goBack();
+  }, [saved, isNew, draft.id, navigation]);
+
+  if (picking) {
+    return (
+      <ExercisePicker
+        exerciseIds={draft.exerciseIds}
+        onChange={(exerciseIds) => change({ exerciseIds })}
+        onDone={() => setPicking(false)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      exit="close"
+      title={t(isNew ? 'saved.newClass' : 'saved.editor.title')}
+      scroll={false}
+      footer={<Button label={t('common.actions.save')} onPress={save} />}
+    >
+      {/* Each refusal starts the form from its top, where the reasons are. */}
+      <DraftForm key={refusals} draft={draft} problems={problems} onChange={change} onAdd={() => setPicking(true)} />
+      <ConfirmSheet
+        visible={heldExit !== null}
+        title={t('saved.editor.discardTitle')}
+        message={t('saved.editor.discardMessage')}
+        confirmLabel={t('saved.editor.discard')}
+        cancelLabel={t('saved.editor.keepEditing')}
+        destructive
+        onClose={() => setHeldExit(null)}
+        onConfirm={() => {
+          setHeldExit(null);
+          if (heldExit) navigation.dispatch(heldExit);
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../components/common/Button';
+import { CatalogueGate } from '../components/common/CatalogueGate';
+import { EmptyState } from '../components/common/EmptyState';
+import { Screen } from '../components/common/Screen';
+import { Text } from '../components/common/Text';
+import { showToast } from '../components/common/Toast';
+import { ExerciseRow } from '../components/library/ExerciseRow';
+import { RowList } from '../components/library/RowList';
+import type { Exercise } from '../domain/catalogue/exercise';
+import { localize } from '../domain/language';
+import { useMark, useMarkedExercises } from '../hooks/useMark';
+import { useLanguage } from '../i18n/I18nProvider';
+
+export function HiddenExercisesScreen() {
+  const { t } = useTranslation();
+  const hidden = useMarkedExercises('hiddenExercises');
+  return (
+    <Screen exit="back" title={t('classes.hidden.title')} scroll={hidden.length === 0}>
+      <CatalogueGate>
+        {hidden.length === 0 ? (
+          <EmptyState
+            icon="eye-outline"
+            title={t('classes.hidden.emptyTitle')}
+            message={t('classes.hidden.emptyMessage')}
+          />
+        ) : (
+          <RowList
+            header={<Text color="muted">{t('classes.hidden.explanation')}</Text>}
+            data={hidden}
+            renderItem={({ item }) => <ExerciseRow exercise={item} accessory={<RestoreButton exercise={item} />} />}
+          />
+        )}
+      </CatalogueGate>
+    </Screen>
+  );
+}
+
+function RestoreButton({ exercise }: { exercise: Exercise }) {
+  const { t } = useTranslation();
+  const [, setHidden] = useMark('hiddenExercises', exercise.id);
+  const name = localize(exercise.title, useLanguage());
+
+  function restore() {
+    setHidden(false);
+    showToast(t('classes.hidden.restored', { name }));
+  }
+
+  return (
+    <Button
+      label={t('classes.hidden.restore')}
+      aria-label={t('classes.hidden.restoreNamed', { name })}
+      variant="text"
+      compact
+      onPress={restore}
+    />
+  );
+}

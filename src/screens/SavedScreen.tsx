@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FavouriteButton } from '../components/classes/FavouriteButton';
+import { CatalogueGate } from '../components/common/CatalogueGate';
+import { Screen } from '../components/common/Screen';
+import { SectionHeader } from '../components/common/SectionHeader';
+import { ExerciseRow } from '../components/library/ExerciseRow';
+import { ExerciseSheet } from '../components/library/ExerciseSheet';
+import { RowList } from '../components/library/RowList';
+import { FavouriteSpecialRow } from '../components/saved/FavouriteSpecialRow';
+import { MyClasses } from '../components/saved/MyClasses';
+import { canPlayExercise } from '../domain/access';
+import type { Exercise } from '../domain/catalogue/exercise';
+import { localize } from '../domain/language';
+import { useCatalogue } from '../hooks/useCatalogue';
+import { useHasPremium } from '../hooks/useEntitlement';
+import { useMarkedExercises } from '../hooks/useMark';
+import { useLanguage } from '../i18n/I18nProvider';
+import { useAppSelector } from '../state/hooks';
+import { selectFavouriteSpecialIds } from '../state/selectors/learner';
+
+export function SavedScreen() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const premium = useHasPremium();
+  const { specials, exercises } = useCatalogue();
+  const specialIds = useAppSelector(selectFavouriteSpecialIds);
+  const favourites = [...specials.filter(({ id }) => specialIds.has(id)), ...useMarkedExercises('favouriteExercises')];
+  const [viewing, setViewing] = useState<Exercise | null>(null);
+
+  const header = (
+    <>
+      <MyClasses />
+      <SectionHeader
+        title={t('saved.favourites')}
+        subtitle={favourites.length === 0 ? t('saved.noFavourites') : undefined}
+      />
+    </>
+  );
+
+  return (
+    <Screen exit="back" title={t('saved.title')} scroll={exercises.length === 0}>
+      <CatalogueGate>
+        <RowList
+          header={header}
+          data={favourites}
+          keyExtractor={(item) => ('kind' in item ? `special ${item.id}` : item.id)}
+          renderItem={({ item }) =>
+            'kind' in item ? (
+              <FavouriteSpecialRow special={item} />
+            ) : (
+              <ExerciseRow
+                exercise={item}
+                locked={!canPlayExercise(item, premium)}
+                onPress={() => setViewing(item)}
+                accessory={
+                  <FavouriteButton kind="favouriteExercises" id={item.id} name={localize(item.title, language)} />
+                }
+              />
+            )
+          }
+        />
+      </CatalogueGate>
+      {viewing && (
+        <ExerciseSheet
+          exercise={viewing}
+          locked={!canPlayExercise(viewing, premium)}
+          onClose={() => setViewing(null)}
+        />
+      )}
+    </Screen>
+  );
+}
