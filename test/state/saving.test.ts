@@ -52,6 +52,25 @@ test('offline, the catalogue and the entitlement are there after a relaunch, in 
   expect(serverData.entitlement('learner')).toEqual(aSubscription());
 });
 
+test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
+  'a kill after write %i of a sign-in hides no guest progress',
+  async (writes) => {
+    const phone = aPhone();
+    const killed = await launch(phone);
+    killed.dispatch(startGoal('splits'));
+    const log = train(killed);
+    await settled();
+    phone.storage.beforeWrite = () => writes-- > 0 || new Promise(() => {});
+    void killed.dispatch(signIn());
+    await settled();
+    phone.storage = aStorage(phone.storage.values);
+
+    const app = await relaunch(phone, killed);
+    expect(select.selectLogs(app.getState())).toEqual([log]);
+    expect(goalOf(app).enrollment.currentDay).toBe(2);
+  },
+);
+
 test('a new log rewrites its own month and nothing else of the history', async () => {
   const phone = aPhone();
   const app = await launch(phone);
