@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../components/common/Facts';
 import type { Exercise } from '../domain/catalogue/exercise';
 import { classSeconds } from '../domain/classes/plan';
 import { useFormats } from '../i18n/I18nProvider';
@@ -11,5 +12,5 @@ export function useClassLength(): (exercises: readonly Exercise[]) => string {
   const formats = useFormats();
   const restSec = useAppSelector(selectRestSec);
   return (exercises) =>
-    `${formats.duration(classSeconds(exercises, restSec))} · ${t('common.exercises', { count: exercises.length })}`;
+    joinFacts([formats.duration(classSeconds(exercises, restSec)), t('common.exercises', { count: exercises.length })]);
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../state/hooks';
 import { selectConcerns } from '../../state/selectors/classes';
 import { Button } from '../common/Button';
+import { joinFacts } from '../common/Facts';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { GoEasyPicker } from './GoEasyPicker';
@@ -18,7 +19,7 @@ export function GoEasyRow() {
       <ListRow
         icon="hand-left-outline"
         title={t('goEasy.title')}
-        subtitle={concerns.map((concern) => t(`goEasy.choices.${concern}`)).join(' · ') || t('goEasy.nothing')}
+        subtitle={joinFacts(concerns.map((concern) => t(`goEasy.choices.${concern}`))) || t('goEasy.nothing')}
         onPress={() => setOpen(true)}
       />
       <Sheet visible={open} onClose={close} title={t('goEasy.title')}>

@@ -6,22 +6,27 @@ import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { space } from '../../theme/tokens';
 import { LockBadge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
+import { joinFacts } from '../common/Facts';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 
 export const THUMBNAIL_SIZE = 64;
 
-interface ExerciseRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
+interface ExerciseRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'leading'> {
   exercise: Exercise;
   locked?: boolean;
 }
 
-export function ExerciseRow({ exercise, locked, subtitle, ...row }: ExerciseRowProps) {
+export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
     <ListRow
       title={localize(exercise.title, useLanguage())}
-      subtitle={`${formats.clock(exercise.durationSec)} · ${subtitle ?? t(`common.levels.${exercise.level}`)}`}
+      subtitle={joinFacts([
+        formats.clock(exercise.durationSec),
+        t(`common.levels.${exercise.level}`),
+        ...exercise.bodyParts.slice(0, 1).map((part) => t(`common.bodyParts.${part}`)),
+      ])}
       leading={
         <View>
           <ExercisePicture exercise={exercise} size={THUMBNAIL_SIZE} />

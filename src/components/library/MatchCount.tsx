@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Filters } from '../../domain/search/filters';
 import { space } from '../../theme/tokens';
 import { Button } from '../common/Button';
+import { joinFacts } from '../common/Facts';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
@@ -23,7 +24,7 @@ export function MatchCount({ count, filters, onClear }: MatchCountProps) {
   return (
     <Row>
       <Text preset="caption" color="muted" aria-live="polite" style={styles.words}>
-        {[t('common.exercises', { count }), ...active].join(' · ')}
+        {joinFacts([t('common.exercises', { count }), ...active])}
       </Text>
       {active.length > 0 && count > 0 && (
         <Button label={t('library.filters.clear')} onPress={onClear} variant="text" compact style={styles.clear} />

@@ -1,0 +1,174 @@
+import { describe, expect, it } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { MAX_SAVED_CLASSES } from '../../src/domain/classes/saved';
+import { saveRecords, setPreferences } from '../../src/state/actions/records';
+import { selectSavedClasses } from '../../src/state/selectors/learner';
+import { anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
+import { aServer } from '../support/fakeServer';
+import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+
+const step = (id, title, traits = {}) => anAuthoredExercise({ id, title: { en: title }, isFree: true, ...traits });
+const published = {
+  exercises: [
+    step('march', 'March'),
+    step('grand', 'Grand plié', { phase: 'plie', cautions: ['knees'] }),
+    step('demi', 'Demi-plié', { phase: 'plie' }),
+    step('plank', 'Plank', { phase: 'floor', position: 'kneeling', bodyParts: ['core'], cautions: ['wrists'] }),
+    ...Array.from({ length: 60 }, (_, n) => step(`tendu-${n}`, `Tendu ${n}`, { phase: 'tendu', isFree: false })),
+  ],
+  programmes: [anAuthoredProgramme({ plan: [['march']] })],
+};
+
+async function open({ preferences = {}, classes = [], subscribed = false } = {}) {
+  function prepare(store) {
+    store.dispatch(setPreferences(preferences));
+    store.dispatch(saveRecords('savedClasses', ...classes));
+  }
+  return openApp(await aReturningPhone({ server: aServer({ published }), subscribed, prepare }));
+}
+
+async function openSaved(options) {
+  const phone = await open(options);
+  fireEvent.press(await screen.findByLabelText('Library'));
+  await tap(/My classes and favourites/);
+  return phone;
+}
+
+async function openMyClass(exerciseIds, preferences = {}) {
+  const phone = await openSaved({ preferences, classes: [{ id: 'mine', name: 'Mondays', exerciseIds }] });
+  await tap(/Mondays/);
+  return phone;
+}
+
+const expectThePlayer = async () => expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+
+describe('the library', () => {
+  it('mounts only its first rows, explains an empty result, and keeps a hearted exercise', async () => {
+    await open();
+    fireEvent.press(await screen.findByLabelText('Library'));
+    expect(await screen.findByText('64 exercises')).toBeOnTheScreen();
+    expect(screen.queryByText('Tendu 59')).toBeNull();
+
+    fireEvent.changeText(screen.getByLabelText('Search exercises'), 'PLIE');
+    await tap('Filters');
+    await tap('Arms', 'checkbox');
+    await tap('Close');
+    expect(screen.getByText('Without the filters there are 2 matches.')).toBeOnTheScreen();
+
+    await tap('Clear filters');
+    await tap(/Demi-plié/);
+    expect(screen.getByText('Easier demi')).toBeOnTheScreen();
+    await tap('Add Demi-plié to favourites');
+    await tap('Close');
+    await tap('Clear search');
+    await tap(/My classes and favourites/);
+    expect(screen.getByRole('button', { name: 'Remove Demi-plié from favourites' })).toBeOnTheScreen();
+  });
+});
+
+describe('the builder', () => {
+  it('marks what a guest cannot play, and offers the longest free class', async () => {
+    await open();
+    await tap(/Build a session/);
+    await tap('Build my class');
+    expect(screen.getByText('10 min · 10 exercises')).toBeOnTheScreen();
+    expect(screen.getAllByRole('img', { name: 'Premium' }).length).toBeGreaterThanOrEqual(6);
+
+    await tap('Show the free class');
+    expect(screen.getByText('4 min · 4 exercises')).toBeOnTheScreen();
+    await tap('Start');
+    await expectThePlayer();
+  });
+
+  it('says why it cannot build offline with nothing downloaded', async () => {
+    const phone = await open();
+    await tap(/Build a session/);
+    act(() => phone.setOnline(false));
+    await tap('Build my class');
+    expect(screen.getByText(/No downloaded exercise fits/)).toBeOnTheScreen();
+  });
+});
+
+describe('starting a class', () => {
+  it('applies a concern chosen on the safety note to that very class, and says so', async () => {
+    await openMyClass(['grand'], { safetyNoteRead: false });
+    await tap('Start');
+    await tap('Knees', 'checkbox');
+    await tap('Begin the class');
+    expect(screen.getByText('Instead of Grand plié (knees)')).toBeOnTheScreen();
+    await tap('Start');
+    await expectThePlayer();
+    expect(screen.getByText('Demi-plié')).toBeOnTheScreen();
+  });
+
+  it('offers to leave out a marked exercise that nothing can replace', async () => {
+    await openMyClass(['plank', 'demi'], { goEasyOn: ['wrists'] });
+    await tap('Start');
+    expect(screen.getByText('Take care: wrists')).toBeOnTheScreen();
+    await tap('Start without it');
+    await expectThePlayer();
+    expect(screen.queryByText(/Plank/)).toBeNull();
+  });
+
+  it('asks a subscriber who has been offline too long to reconnect, not to buy', async () => {
+    const phone = await aReturningPhone({ server: aServer({ published }), subscribed: true });
+    phone.setOnline(false);
+    phone.clock.set('2099-01-05T00:00:00Z');
+    await openApp(phone);
+    fireEvent.press(await screen.findByLabelText('Library'));
+    await tap(/Tendu 0/);
+    expect(screen.getByText(/so that we can check your subscription/)).toBeOnTheScreen();
+    expect(screen.queryByText('Unlock with Premium')).toBeNull();
+  });
+});
+
+describe('my classes', () => {
+  it('swaps a hidden exercise until it is brought back', async () => {
+    await openMyClass(['grand']);
+    await tap('Swap or hide Grand plié');
+    await tap(/Hide this exercise/);
+    expect(screen.getByText('Instead of Grand plié')).toBeOnTheScreen();
+
+    await tap('Swap or hide Demi-plié');
+    await tap(/Bring back Grand plié/);
+    expect(screen.queryByText('Demi-plié')).toBeNull();
+  });
+
+  it('explains a withdrawn exercise, asks before dropping an edit, and saves a new name and order', async () => {
+    const phone = await openMyClass(['march', 'withdrawn', 'demi']);
+    expect(screen.getByText(/1 exercise has left the catalogue/)).toBeOnTheScreen();
+    await tap('Edit');
+    await tap('Remove No longer available');
+    await tap(/Demi-plié/);
+    await tap('Move Demi-plié up');
+
+    fireEvent.changeText(screen.getByLabelText('Name'), '  ');
+    await tap('Save');
+    expect(screen.getByText('Give the class a name.')).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByLabelText('Name'), ' Tuesdays ');
+    await tap('Add exercises');
+    await tap(/Plank/, 'checkbox');
+    await tap('Done');
+    await tap('Close');
+    await tap('Keep editing');
+    await tap('Save');
+
+    expect(screen.getByRole('heading', { name: 'Tuesdays' })).toBeOnTheScreen();
+    screen.unmount();
+    expect(await withStore(phone, (store) => selectSavedClasses(store.getState()))).toMatchObject([
+      { name: 'Tuesdays', exerciseIds: ['demi', 'march', 'plank'] },
+    ]);
+  });
+
+  it('states its limit before any work is put into one class too many', async () => {
+    const classes = Array.from({ length: MAX_SAVED_CLASSES }, (_, n) => ({
+      id: `c${n}`,
+      name: `C${n}`,
+      exerciseIds: ['demi'],
+    }));
+    await openSaved({ classes });
+    fireEvent.press(screen.getByText('New class'));
+    expect(await screen.findByText(/You can keep 50 classes/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Name')).toBeNull();
+  });
+});
