@@ -21,6 +21,12 @@ export const sit = {
     { ...leg.bent([0.6, 0.2, 0.76], [-0.93, -0.3, -0.24]), floor: 'foot' },
     arm.on('knee'),
   ),
+  /** The right shin in front and the left folded behind. */
+  mermaid: seated(
+    { ...leg.bent([0.6, -0.06, 0.8], [-1, -0.05, -0.15]), floor: 'foot' },
+    { ...leg.bent([0.4, -0.08, 0.9], [0.35, -0.03, -0.94]), point: 0.9, floor: 'foot' },
+    arm.on('thigh'),
+  ),
   /** The right leg long and the left folded in. */
   oneLegFolded: seated(leg.along(12), leg.folded, arm.fingertipsBeside),
   /** With this angle between the legs. */
@@ -66,6 +72,13 @@ export const kneel = {
       ...spine({ forward: Math.min(10, gap - 36) }),
       head: { forward: -gap / 3 },
     };
+  },
+  /** The right shin folded in front and the left leg long behind. */
+  pigeon: {
+    ...legs({ ...leg.bent([0.35, -0.3, 0.9], [-0.8, -0.03, -0.6]), floor: 'shin' }, backLeg(73)),
+    ...arms(arm.propped('fingertips', [0.3, -1, 0.3])),
+    pelvis: { forward: 42 },
+    ...spine({ forward: -22 }),
   },
   allFours,
   childsPose: {

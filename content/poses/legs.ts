@@ -15,6 +15,11 @@ function extended(way: Way, lift: number): Leg {
   return { lift, toward: typeof way === 'number' ? way : WAYS[way], turnout: 'ballet', point: 1 };
 }
 
+function attitude(way: Way, lift: number): Leg {
+  if (way === 'front') return { ...extended(22, lift), knee: 68, turnout: 85 };
+  return way === 'back' ? { ...extended(160, lift), knee: 80, turnout: 50 } : { ...extended(way, lift), knee: 65 };
+}
+
 function toeAt(height: number, place: Place): Leg {
   return {
     toeAt: { height, place },
@@ -55,10 +60,7 @@ export const leg = {
   /** The heel on the floor and the foot flexed. */
   heelDig: (way: Way): Leg => ({ ...extended(way, 22), floor: 'foot', point: -1 }),
   degage: (way: Way): Leg => extended(way, 36),
-  attitude: (way: Way, lift: number): Leg =>
-    way === 'back'
-      ? { ...extended(160, lift), knee: 80, turnout: 45 }
-      : { ...extended(way === 'front' ? 15 : way, lift), knee: 65 },
+  attitude,
   couDePied: (place: Place = 'front'): Leg => toeAt(0.06, place),
   lowRetire: (place: Place = 'front'): Leg => toeAt(0.5, place),
   retire: (place: Place = 'front'): Leg => toeAt(0.95, place),
@@ -75,7 +77,7 @@ export const leg = {
   /** Seated: straight along the floor with the kneecap up, this far round from the front. */
   along: (toward = 0): Leg => ({ lift: 86, toward, turnout: toward, point: 0.8, floor: 'foot' }),
   /** Seated: the knee dropped outwards and the foot drawn in. */
-  folded: { ...bent([0.7, 0.2, 0.62], [-0.8, -0.33, 0.15]), point: 0.55, wing: 20, floor: 'foot' },
+  folded: { ...bent([0.8, 0.27, 0.53], [-0.82, -0.39, 0.42]), point: 0.4, floor: 'foot' },
   /** Upright on the knee, with the shin behind. */
   kneeling: { lift: 0, knee: 92, point: 1, floor: 'shin' },
   /** On all fours: the knee under the hip. */

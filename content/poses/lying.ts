@@ -1,6 +1,7 @@
 import type { Arm, Leg, Pose } from '../movement/pose';
 import { arm, arms } from './arms';
 import { leg, legs } from './legs';
+import { spine } from './trunk';
 
 const onBack: Pose = {
   lying: 'back',
@@ -66,7 +67,25 @@ export const lie = {
     upperBack: { forward: 12 },
     head: { forward: 35 },
   },
+  /** The right ankle crossed over the left thigh. */
+  figureFour: { ...kneesBent, rightLeg: { ...leg.bent([0.5, -0.45, 0.74], [-0.9, 0.2, 0.08]), point: -0.3 } },
+  /** Both knees dropped to the left, with the shoulders flat. */
+  twisted: {
+    ...onBack,
+    ...legs(leg.bent([-1, -0.3, -0.05], [0.3, -1, -0.1]), {
+      ...leg.bent([1, -0.3, -0.05], [-0.3, -1, -0.05]),
+      floor: 'foot',
+    }),
+    ...arms(arm.restingWide),
+    pelvis: { turn: -48 },
+    ...spine({ turn: 48 }),
+  },
   onFront,
+  /** On her front with the palms beside the shoulders, ready to press up. */
+  onFrontPalmsDown: {
+    ...onFront,
+    ...arms({ ...arm.propped('palm', [0.9, -1, -0.2]), bend: 148, elbow: [0.3, 0.7, -1] }),
+  },
   /** On her front, with the chest raised this far by the back alone. */
   chestLifted: (angle: number): Pose => ({
     ...arched(angle / 2, angle / 2),
@@ -80,6 +99,11 @@ export const lie = {
   },
   onSide,
   onSideKneesBent: { ...onSide, ...legs({ ...drawnUp, toward: -16 }, { ...drawnUp, toward: 5, floor: 'foot' }) },
+  /** `onSideKneesBent` with the top knee opened and the feet together. */
+  clam: {
+    ...onSide,
+    ...legs(leg.bent([0.45, -0.66, 0.6], [-0.68, -0.62, -0.5]), { ...drawnUp, toward: 5, floor: 'foot' }),
+  },
   /** On her side, propped on the left forearm. */
   onElbow: {
     ...onSide,

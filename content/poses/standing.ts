@@ -1,6 +1,7 @@
 import type { Leg, Pose } from '../movement/pose';
 import { arm, arms } from './arms';
 import { leg, legs } from './legs';
+import { spine } from './trunk';
 
 const turnedOut = (out: number, forward = 0): Pose => ({
   ...legs(leg.standing(out, forward), leg.standing(out, -forward)),
@@ -25,6 +26,8 @@ export const stand = {
   third: turnedOut(-0.005, 0.05),
   fourth: turnedOut(-0.02, 0.15),
   fifth: turnedOut(-0.045, 0.052),
+  /** Fifth on demi-pointe, with the feet drawn together. */
+  sousSus: { ...turnedOut(-0.085, 0.04), rise: 1 },
   /** The front knee bent and the back leg long, with both heels down. */
   lunge: {
     ...legs({ ...leg.standingParallel(0.09, 0.32), knee: 48 }, { ...leg.standingParallel(0.09, -0.32), knee: 0 }),
@@ -35,6 +38,15 @@ export const stand = {
     ...legs({ ...leg.standing(0.42), turnout: 25, knee: 68 }, { ...leg.standing(0.42), turnout: 25, knee: 0 }),
     ...arms(arm.onHip),
     pelvis: { forward: 20 },
+  },
+  flatBack: { ...parallel(0.09), plie: 10, pelvis: { forward: 75 }, ...arms(arm.on('thigh')) },
+  /** Rolled down over soft knees. */
+  hangingOver: {
+    ...parallel(0.09),
+    plie: 22,
+    pelvis: { forward: 72 },
+    ...spine({ forward: 58 }),
+    ...arms(arm.dangling),
   },
   /** On the left leg, with the right raised this far behind. */
   arabesque: (lift: number): Pose => ({
@@ -48,7 +60,7 @@ export const stand = {
 /** The top of a jump. */
 export const air = {
   parallel: inAir({ lift: 0, point: 1 }),
-  first: inAir(leg.extended(90, 1)),
+  first: inAir(leg.extended(-90, 1)),
   second: inAir(leg.extended(90, 15)),
   /** The right foot is in front. */
   fifth: inAir(leg.extended(-55, 6), leg.extended(235, 6)),

@@ -52,7 +52,7 @@ export const TENDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 25, pitch: 8 },
+      view: { yaw: -30, pitch: 8 },
       poster: 6,
       keys: [
         at(0, ready, { hold: 0.5 }),

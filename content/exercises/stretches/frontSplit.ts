@@ -54,8 +54,8 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       view: 'side',
       poster: 10,
       keys: [
-        at(0, { ...kneel.half, rightLeg: { lift: 84, knee: 56, floor: 'sole' } }),
-        at(4, kneel.lunge(28), { hold: 17 }),
+        at(0, { ...kneel.half, rightLeg: { lift: 85, knee: 62, floor: 'sole' } }),
+        at(4, kneel.lunge(25), { hold: 17 }),
       ],
     },
   },

@@ -65,7 +65,7 @@ export function skeletonOf(body: Body, breath: number): Skeleton {
 function legOf(pelvis: Link, angles: Angles, side: Side) {
   const joint = JOINTS.legs[side];
   const { hipOffset, ball } = PROPORTIONS;
-  const thigh = ballJoint(shift(pelvis, SIGN[side] * hipOffset, 0, 0), angles, joint, side);
+  const thigh = ballJoint(shift(pelvis, SIGN[side] * hipOffset, read(angles, joint.hitch), 0), angles, joint, side);
   const shin = hinge(shift(thigh, 0, -PROPORTIONS.thigh, 0), angles, joint.knee, X);
   const ankle = hinge(shift(shin, 0, -PROPORTIONS.shin, 0), angles, joint.ankle, X);
   const foot = hinge(hinge(ankle, angles, joint.ankleRoll, Z, SIGN[side]), angles, joint.wing, Y, SIGN[side]);

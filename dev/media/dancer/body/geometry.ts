@@ -66,3 +66,11 @@ export function ballAnglesOf(along: Vector3, front: Vector3 | undefined, side: S
   const unswung = front?.clone().applyQuaternion(swingOf(forward, out, side).invert()) ?? Z;
   return { forward, out, twist: SIGN[side] * Math.atan2(unswung.x, unswung.z) };
 }
+
+const MID_HIP_TWIST = Math.PI / 3;
+
+/** The angles of a thigh, given its rotation within the pelvis. */
+export function hipAnglesOf(thigh: Quaternion, side: Side): BallAngles {
+  const angles = ballAnglesOf(Y.clone().negate().applyQuaternion(thigh), Z.clone().applyQuaternion(thigh), side);
+  return { ...angles, twist: angleNear(angles.twist, MID_HIP_TWIST) };
+}

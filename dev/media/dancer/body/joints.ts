@@ -1,6 +1,6 @@
 import { perSide, type BallAngles } from './geometry';
 
-/** One number for each of `JOINTS`: metres for the pelvis's place, radians for the joints. */
+/** One number for each of `JOINTS`: metres for the pelvis's place and a hip's hitch, radians for the joints. */
 export type Angles = number[];
 
 let slotCount = 0;
@@ -17,7 +17,15 @@ export const JOINTS = {
   lowerBack: bend(),
   upperBack: bend(),
   head: bend(),
-  legs: perSide(() => ({ ...ball(), knee: slot(), ankle: slot(), ankleRoll: slot(), wing: slot(), toes: slot() })),
+  legs: perSide(() => ({
+    ...ball(),
+    knee: slot(),
+    ankle: slot(),
+    ankleRoll: slot(),
+    wing: slot(),
+    toes: slot(),
+    hitch: slot(),
+  })),
   arms: perSide(() => ({
     ...ball(),
     shrug: slot(),

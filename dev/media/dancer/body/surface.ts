@@ -52,8 +52,8 @@ const PADS = [
   ...padsOfSide('left', -1),
 ];
 
-export function undersidesOf(body: Body): Underside[] {
-  return PADS.map(({ part, linkOf, centre, radius }) => {
+export function undersidesOf(body: Body, pads = PADS): Underside[] {
+  return pads.map(({ part, linkOf, centre, radius }) => {
     const link = linkOf(body);
     const point = pointOn(link, centre[0], centre[1], centre[2]);
     point.y -= radius;
@@ -65,4 +65,13 @@ export function lowestOf(undersides: Underside[], part?: Part): Underside {
   return undersides
     .filter((underside) => part === undefined || underside.part === part)
     .reduce((lowest, underside) => (underside.point.y < lowest.point.y ? underside : lowest));
+}
+
+export function heightOf(body: Body, part: Part): number {
+  const pads = PADS.filter((candidate) => candidate.part === part);
+  return lowestOf(undersidesOf(body, pads)).point.y;
+}
+
+export function nameOf(part: Part): string {
+  return `the ${part.replace(/[A-Z]/, (capital) => ` ${capital.toLowerCase()}`)}`;
 }

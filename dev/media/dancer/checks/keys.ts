@@ -1,14 +1,16 @@
 import type { Key, Movement } from '../../../../content/movement/movement';
+import type { Side } from '../../../../content/movement/pose';
 import { bodyOf } from '../body/body';
 import { angleNear, SIDES } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
+import { heightOf, nameOf } from '../body/surface';
 import type { Dance } from '../dance';
 import { GIVE } from '../solver/give';
 import { palmOf } from '../solver/holds';
 import { placeOf, type Posture } from '../solver/posture';
 import { atCount, centimetres, degrees, excesses, type Measure } from './samples';
 
-const MOST = { missCm: 4, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
+const MOST = { missCm: 4, hoverCm: 1, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
 
 /** Faults in how the keys are laid out, which leave nothing to solve. */
 export function layoutProblems({ keys, counts, repeats, poster }: Movement): string[] {
@@ -49,15 +51,15 @@ export function keyProblems(dance: Dance): string[] {
   ];
 }
 
-function missMeasures({ angles, grips }: Posture): Measure[] {
+function missMeasures({ angles, grips, contacts }: Posture): Measure[] {
   const body = bodyOf(angles);
-  return SIDES.map((side) =>
-    centimetres(
-      `the ${side} hand misses its hold by`,
-      grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0,
-      MOST.missCm,
+  const missed = (side: Side) => grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0;
+  return [
+    ...SIDES.map((side) => centimetres(`the ${side} hand misses its hold by`, missed(side), MOST.missCm)),
+    ...contacts.map(({ part }) =>
+      centimetres(`${nameOf(part)}: short of the floor by`, heightOf(body, part), MOST.hoverCm),
     ),
-  );
+  ];
 }
 
 const FORCIBLE_JOINTS = [

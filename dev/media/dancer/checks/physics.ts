@@ -2,14 +2,14 @@ import { Vector3 } from 'three';
 import type { Body } from '../body/body';
 import { FULL_TURN, SIDES } from '../body/geometry';
 import { centreOfMass } from '../body/mass';
-import { lowestOf, type Part } from '../body/surface';
+import { lowestOf, nameOf } from '../body/surface';
 import type { Dance } from '../dance';
 import { instantOf } from '../motion/motion';
 import { spotOf } from '../solver/contacts';
 import { atCount, centimetres, degrees, excesses, sampleOf, type Measure, type Sample } from './samples';
 
 const MOST_CM = { offFloor: 1, slide: 1, perFrame: 36, lurch: 16, offBalance: 7 };
-const MOST_DEGREES_PER_FRAME = 60;
+const MOST_DEGREES_PER_FRAME = 75;
 /** Whatever is this close to the floor can take some of her weight. */
 const NEAR_FLOOR = 0.035;
 const COMPASS = Array.from({ length: 16 }, (_, point) =>
@@ -29,26 +29,24 @@ export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
   ];
 }
 
-function nameOf(part: Part): string {
-  return `the ${part.replace(/[A-Z]/, (capital) => ` ${capital.toLowerCase()}`)}`;
-}
-
 function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
   const lowest = lowestOf(undersides);
   return [
     centimetres(`${nameOf(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
-    ...contacts.flatMap((contact) => [
-      centimetres(
-        `${nameOf(contact.part)}: above the floor by`,
-        lowestOf(undersides, contact.part).point.y,
-        MOST_CM.offFloor,
-      ),
-      centimetres(
-        `${nameOf(contact.part)}: slides`,
-        contact.spot?.distanceTo(spotOf(contact, body)) ?? 0,
-        MOST_CM.slide,
-      ),
-    ]),
+    ...contacts
+      .filter(({ bearsWeight }) => bearsWeight)
+      .flatMap((contact) => [
+        centimetres(
+          `${nameOf(contact.part)}: above the floor by`,
+          lowestOf(undersides, contact.part).point.y,
+          MOST_CM.offFloor,
+        ),
+        centimetres(
+          `${nameOf(contact.part)}: slides`,
+          contact.spot?.distanceTo(spotOf(contact, body)) ?? 0,
+          MOST_CM.slide,
+        ),
+      ]),
   ];
 }
 

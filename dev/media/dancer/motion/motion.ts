@@ -1,22 +1,23 @@
 import { MathUtils } from 'three';
+import type { Side } from '../../../../content/movement/pose';
 import { bodyOf, type Body } from '../body/body';
-import { axisOf, SIDES, Z, type BallAngles } from '../body/geometry';
+import { perSide, SIDES, type BallAngles } from '../body/geometry';
 import { JOINTS, perJoint, read, type Angles } from '../body/joints';
-import { sameContact, type Contact } from '../solver/contacts';
-import { constrain } from '../solver/demands';
-import { GIVE } from '../solver/give';
+import { sameContact } from '../solver/contacts';
+import { elbowDirection } from '../solver/extremities';
 import { blendGrips, keepHold } from '../solver/holds';
 import { placeOf, type Posture } from '../solver/posture';
 import { easingOf, type Stretch } from './easing';
+import { freeLegs, ground } from './grounding';
 import type { Mark } from './score';
 import { carry, contactsBetween } from './supports';
-import { flightAt, liftSteps, roundThePath, spot, workThroughFeet } from './technique';
+import { flightAt, liftSteps, roundThePath, spot } from './technique';
+
+type Solution = Pick<Posture, 'angles' | 'contacts'>;
 
 /** The dancer at one instant. */
-export interface Instant {
-  angles: Angles;
+export interface Instant extends Solution {
   body: Body;
-  contacts: Contact[];
 }
 
 export type Motion = (sec: number) => Instant;
@@ -28,10 +29,9 @@ interface Track {
   stretchAt: (sec: number) => Stretch;
 }
 
-const ROUNDS = 12;
 const LEG_HOLDS = ['thigh', 'knee', 'shin', 'ankle', 'foot', 'leg'];
 
-export function instantOf({ angles, contacts }: Pick<Posture, 'angles' | 'contacts'>): Instant {
+export function instantOf({ angles, contacts }: Solution): Instant {
   return { angles, contacts, body: bodyOf(angles) };
 }
 
@@ -40,42 +40,45 @@ export function motionThrough(marks: Mark[]): Motion {
   const { root, pelvis, lowerBack, upperBack, head, legs, arms } = JOINTS;
   const written = marks.filter(({ kind }) => kind !== 'spring');
   const carriage = trackOf(marks, [root, pelvis, lowerBack, upperBack, legs.right, legs.left], [legs.right, legs.left]);
-  const tracks = [
-    carriage,
-    trackOf(written, [head], []),
-    ...SIDES.map((side) => trackOf(written, [arms[side]], [arms[side]])),
-  ];
-  const jumpingLegs = SIDES.map((side) => {
+  const armTracks = perSide((side) => trackOf(written, [arms[side]], [arms[side]]));
+  const tracks = [carriage, trackOf(written, [head], []), armTracks.right, armTracks.left];
+  const jumpingLegs = perSide((side) => {
     const pushing = marks.filter(
       ({ kind, posture }) => kind !== 'spring' || sameContact(posture.contacts, { part: `${side}Foot` }),
     );
     return trackOf(pushing, [legs[side]], [legs[side]]);
   });
 
-  return (sec) => {
+  const solveAt = (sec: number): Solution => {
     const stretch = carriage.stretchAt(sec);
     const { progress } = stretch;
     const [from, to] = [stretch.from.posture, stretch.to.posture];
-    if (from === to) return instantOf(from);
+    if (from === to) return from;
 
     const blended = perJoint(0);
     const contacts = contactsBetween(from, to, progress);
     for (const track of tracks) blend(blended, track, sec);
     if (stretch.from.kind === 'spring' || stretch.to.kind === 'spring') {
       // A leg that does not push off has the whole jump for its own path.
-      jumpingLegs
-        .filter((_, index) => !contacts.some(({ print }) => print?.side === SIDES[index]))
-        .forEach((track) => blend(blended, track, sec));
+      for (const side of freeLegs(contacts)) blend(blended, jumpingLegs[side], sec);
     }
     const flight = flightAt(marks, stretch, sec);
     (flight ?? carry(placeOf(from), placeOf(to), from, to, progress)).toArray(blended, root.x);
-    workThroughFeet(blended, stretch);
     liftSteps(blended, stretch);
     spot(blended, stretch);
 
-    const angles = constrain(blended, giveBetween(stretch, flight !== undefined), { contacts }, ROUNDS);
-    keepHolds(angles, stretch);
-    return instantOf({ angles, contacts });
+    const angles = ground(blended, contacts, stretch);
+    for (const side of SIDES) keepLastingHold(angles, side, armTracks[side].stretchAt(sec));
+    return { angles, contacts };
+  };
+
+  // Framing, both sides and the checks all ask for the same frames.
+  const solutions = new Map<string, Solution>();
+  return (sec) => {
+    const moment = sec.toFixed(4);
+    const solution = solutions.get(moment) ?? solveAt(sec);
+    solutions.set(moment, solution);
+    return instantOf(solution);
   };
 }
 
@@ -93,32 +96,13 @@ function blend(angles: Angles, { joints, balls, stretchAt }: Track, sec: number)
   for (const ball of balls) roundThePath(angles, ball, stretch);
 }
 
-/** Between keys the pelvis keeps close to its path, and feet and hands yield to the floor before anything else. */
-function giveBetween({ from, to }: Stretch, isFlying: boolean): number[] {
-  const give = from.posture.give.map((amount, joint) =>
-    Math.min(GIVE.easy, Math.max(amount, read(to.posture.give, joint))),
-  );
-  const { x, y, z } = JOINTS.root;
-  give[x] = give[z] = isFlying ? 0 : GIVE.slight;
-  give[y] = isFlying ? 0 : GIVE.easy;
-  for (const side of SIDES) {
-    const { ankle, toes } = JOINTS.legs[side];
-    give[ankle] = give[JOINTS.arms[side].wrist] = 3 * GIVE.easy;
-    give[toes] = GIVE.free;
-  }
-  return give;
-}
-
 /** A hand stays on what it holds at both ends of the way, and slides along a leg from one hold to another. */
-function keepHolds(angles: Angles, { from, to, progress }: Stretch): void {
-  for (const side of SIDES) {
-    const [before, after] = [from, to].map(({ posture }) => {
-      const { hold } = posture.key.pose[`${side}Arm`];
-      return hold && `${hold.side ?? side} ${LEG_HOLDS.includes(hold.part) ? 'leg' : hold.part}`;
-    });
-    const [start, end] = [from.posture.grips[side], to.posture.grips[side]];
-    if (!start || !end || before !== after) continue;
-    const { upperArm, forearm } = bodyOf(angles).arms[side];
-    keepHold(angles, side, blendGrips(start, end, progress), axisOf(upperArm, Z).add(axisOf(forearm, Z)).negate());
-  }
+function keepLastingHold(angles: Angles, side: Side, { from, to, progress }: Stretch): void {
+  const [before, after] = [from, to].map(({ posture }) => {
+    const { hold } = posture.key.pose[`${side}Arm`];
+    return hold && `${hold.side ?? side} ${LEG_HOLDS.includes(hold.part) ? 'leg' : hold.part}`;
+  });
+  const [start, end] = [from.posture.grips[side], to.posture.grips[side]];
+  if (!start || !end || before !== after) return;
+  keepHold(angles, side, blendGrips(start, end, progress), elbowDirection(bodyOf(angles), side));
 }

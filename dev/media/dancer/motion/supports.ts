@@ -40,6 +40,7 @@ export function contactsBetween(from: Posture, to: Posture, progress: number): C
     .filter(([, after]) => !stepping.includes(after))
     .map(([before, after]) => ({
       ...after,
+      bearsWeight: before.bearsWeight && after.bearsWeight,
       spot: before.spot && after.spot && carry(before.spot, after.spot, from, to, progress),
       print: before.print &&
         after.print && {

@@ -1,14 +1,13 @@
 import { MathUtils, Vector2, type Vector3 } from 'three';
-import { FULL_TURN, radians, SIDES, type BallAngles } from '../body/geometry';
+import { FULL_TURN, radians, type BallAngles } from '../body/geometry';
 import { add, JOINTS, read, type Angles } from '../body/joints';
-import { sameContact } from '../solver/contacts';
 import { placeOf } from '../solver/posture';
 import type { Stretch } from './easing';
 import { isAirborne, type Mark } from './score';
 import { steppingContacts } from './supports';
 
 const GRAVITY = 9.81;
-const STEP = { hip: radians(20), knee: radians(42), ankle: radians(10), elbow: radians(55) };
+const STEP = { hip: radians(20), hipOnFloor: radians(7), knee: radians(42), ankle: radians(10), elbow: radians(55) };
 const SLOWEST_SPOTTED_TURN_PER_SEC = radians(170);
 /** The share of a turn for which the eyes stay behind on their spot. */
 const SPOT_SHARE = 0.2;
@@ -24,25 +23,6 @@ export function roundThePath(angles: Angles, joint: BallAngles, { from, to, prog
   angles[joint.out] = swing.y;
 }
 
-/** A foot points only as it leaves the floor, instep first and toes last, and comes back the other way round. */
-export function workThroughFeet(angles: Angles, { from, to, progress }: Stretch): void {
-  for (const side of SIDES) {
-    const [wasFlat, willBeFlat] = [from, to].map(
-      ({ posture }) => sameContact(posture.contacts, { part: `${side}Foot` })?.print?.raise === 0,
-    );
-    if (wasFlat === willBeFlat) continue;
-    const [flat, free, away] = wasFlat
-      ? [from.posture, to.posture, progress]
-      : [to.posture, from.posture, 1 - progress];
-    const { forward, out, knee, ankle, toes } = JOINTS.legs[side];
-    const change = (joint: number) => read(free.angles, joint) - read(flat.angles, joint);
-    const brush = Math.min(1, radians(32) / Math.hypot(change(forward), change(out), change(knee) / 4));
-    const peeled = Math.min(1, away / brush);
-    angles[ankle] = read(flat.angles, ankle) + change(ankle) * peeled ** 2;
-    angles[toes] = read(flat.angles, toes) + change(toes) * peeled ** 6;
-  }
-}
-
 /** Picks up a foot or hand that is on its way to a new place. */
 export function liftSteps(angles: Angles, { from, to, progress }: Stretch): void {
   const lift = Math.sin(Math.PI * progress);
@@ -51,8 +31,9 @@ export function liftSteps(angles: Angles, { from, to, progress }: Stretch): void
     if (print?.of !== 'sole') continue;
     const leg = JOINTS.legs[print.side];
     const turnout = read(angles, leg.twist);
-    add(angles, leg.forward, STEP.hip * lift * Math.cos(turnout));
-    add(angles, leg.out, STEP.hip * lift * Math.sin(turnout));
+    const hip = print.standing ? STEP.hip : STEP.hipOnFloor;
+    add(angles, leg.forward, hip * lift * Math.cos(turnout));
+    add(angles, leg.out, hip * lift * Math.sin(turnout));
     add(angles, leg.knee, print.standing ? STEP.knee * lift : 0);
     add(angles, leg.ankle, STEP.ankle * lift);
   }

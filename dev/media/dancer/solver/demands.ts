@@ -4,7 +4,7 @@ import { bodyOf, type Body, type Link } from '../body/body';
 import { axisOf, OTHER, pointOn, radians, SIDES, SIGN, X, Y, Z } from '../body/geometry';
 import { add, JOINTS, perJoint, read, type Angles } from '../body/joints';
 import { centreOfMass } from '../body/mass';
-import { lowestOf, undersidesOf } from '../body/surface';
+import { lowestOf, undersidesOf, type Part } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
 import { jointOffsetOf, rotationOf, sameContact, type Contact } from './contacts';
 import { layFoot, layHand } from './extremities';
@@ -26,9 +26,11 @@ export interface Constraints {
   toeTouches?: ToeTouch[];
   /** The point on the floor to balance over. */
   balance?: Vector3;
+  /** Parts that the caller will take out of the floor itself. */
+  exempt?: Part[];
 }
 
-const TOLERANCE = { contact: 0.0004, floor: 0.001, kneeLine: 0.01, range: 0.001, balance: 0.06 };
+const TOLERANCE = { contact: 0.0004, resting: 0.001, grazing: 0.004, kneeLine: 0.01, range: 0.001, balance: 0.06 };
 /** Her feet stay behind when the pelvis moves, so her centre of mass moves less than it does. */
 const MASS_CARRIED_BY_PELVIS = 0.85;
 
@@ -52,10 +54,10 @@ export function constrain(wanted: Angles, give: number[], constraints: Constrain
   return angles;
 }
 
-function demandsOf(angles: Angles, { contacts, toeTouches = [], balance }: Constraints): Demand[] {
+function demandsOf(angles: Angles, { contacts, toeTouches = [], balance, exempt = [] }: Constraints): Demand[] {
   const body = bodyOf(angles);
   return [
-    ...floorDemands(body, contacts),
+    ...floorDemands(body, contacts, exempt),
     ...contacts.flatMap((contact) => pinDemands(body, contact)),
     ...toeTouches.flatMap((touch) => toeDemands(body, touch)),
     ...(balance ? balanceDemands(body, balance) : []),
@@ -64,14 +66,17 @@ function demandsOf(angles: Angles, { contacts, toeTouches = [], balance }: Const
 }
 
 /** What rests on the floor is drawn down to it, and whatever has sunk in is pushed out. */
-function floorDemands(body: Body, contacts: Contact[]): Demand[] {
+function floorDemands(body: Body, contacts: Contact[], exempt: Part[]): Demand[] {
   const undersides = undersidesOf(body);
   const resting = contacts.filter(({ print }) => !print).map(({ part }) => lowestOf(undersides, part));
-  return undersides
-    .filter(
-      (underside) => resting.includes(underside) || (underside.point.y < 0 && !sameContact(contacts, underside)?.print),
-    )
-    .map(({ link, point }) => ({ error: point.y, tolerance: TOLERANCE.floor, slopes: slopesOf(link, point, Y) }));
+  const sunk = undersides.filter(
+    ({ part, point }) => point.y < 0 && !exempt.includes(part) && !sameContact(contacts, { part })?.print,
+  );
+  return [...new Set([...resting, ...sunk])].map(({ part, link, point }) => ({
+    error: point.y,
+    tolerance: sameContact(contacts, { part }) ? TOLERANCE.resting : TOLERANCE.grazing,
+    slopes: slopesOf(link, point, Y),
+  }));
 }
 
 function pinDemands(body: Body, { linkOf, print, spot }: Contact): Demand[] {

@@ -1,7 +1,7 @@
 import { Euler, type Quaternion, type Vector3 } from 'three';
 import type { Side } from '../../../../content/movement/pose';
 import { ARM_AT_REST, type Body } from '../body/body';
-import { angleNear, ballAnglesOf, relativeTo, seenFrom, SIGN } from '../body/geometry';
+import { angleNear, axisOf, ballAnglesOf, relativeTo, seenFrom, SIGN, Z } from '../body/geometry';
 import { JOINTS, setBall, type Angles } from '../body/joints';
 
 /** The middles of the joints' ranges, so that a blend between two poses never goes the impossible way round. */
@@ -13,6 +13,10 @@ export function aimArm(angles: Angles, { chest }: Body, side: Side, reach: Vecto
   const toArm = chest.rotation.clone().multiply(ARM_AT_REST).invert();
   const aim = ballAnglesOf(reach.clone().applyQuaternion(toArm), elbow?.clone().negate().applyQuaternion(toArm), side);
   setBall(angles, JOINTS.arms[side], { ...aim, twist: angleNear(aim.twist, MID_SHOULDER_TWIST) });
+}
+
+export function elbowDirection({ arms }: Body, side: Side): Vector3 {
+  return axisOf(arms[side].upperArm, Z).add(axisOf(arms[side].forearm, Z)).negate();
 }
 
 export function turnPalm(angles: Angles, body: Body, side: Side, facing: Vector3): void {

@@ -14,7 +14,7 @@ export interface Footing {
 }
 
 /** On a flat foot her weight falls this far behind the ball. */
-const ARCH_BEHIND_BALL = 0.07;
+const ARCH_BEHIND_BALL = 0.09;
 const HEEL_CLEAR_RADIANS = 0.35;
 
 /**

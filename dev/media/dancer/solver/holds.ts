@@ -1,7 +1,7 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Arm, Hold, LegHold, Side } from '../../../../content/movement/pose';
 import { bodyOf, type Body } from '../body/body';
-import { axisOf, OTHER, pointOn, SIGN } from '../body/geometry';
+import { axisOf, OTHER, pointOn, SIGN, Y } from '../body/geometry';
 import { JOINTS, type Angles } from '../body/joints';
 import { PROPORTIONS, type Bone } from '../skeleton';
 import { aimArm, turnPalm } from './extremities';
@@ -20,6 +20,7 @@ const TIGHTEST_ELBOW_COSINE = -0.92;
 const LONGEST_ELBOW_COSINE = 0.98;
 const PLACES_ALONG_LEG = 40;
 const REACH_ROUNDS = 3;
+const ABOVE_FLOOR = new Vector3(-Infinity, 0.03, -Infinity);
 
 const PLACES: Record<Exclude<Hold, 'leg'>, (body: Body, side: Side) => Place> = {
   hip: ({ sacrum }) => [sacrum, [0.135, 0.035, 0.015], [-1, -0.3, 0]],
@@ -95,11 +96,29 @@ export function keepHold(angles: Angles, side: Side, grip: Grip, elbow: Vector3 
   for (let round = 0; round < REACH_ROUNDS; round++) {
     const body = bodyOf(angles);
     const arm = body.arms[side];
-    const reach = grip(body).point.sub(palmOf(body, side)).add(arm.hand.position).sub(arm.upperArm.position);
+    const target = grip(body).point.max(ABOVE_FLOOR);
+    const reach = target.sub(palmOf(body, side)).add(arm.hand.position).sub(arm.upperArm.position);
     const cosine = (reach.lengthSq() - upperArm ** 2 - forearm ** 2) / (2 * upperArm * forearm);
-    angles[JOINTS.arms[side].elbow] = Math.acos(MathUtils.clamp(cosine, TIGHTEST_ELBOW_COSINE, LONGEST_ELBOW_COSINE));
-    aimArm(angles, body, side, reach, elbow);
+    const bend = Math.acos(MathUtils.clamp(cosine, TIGHTEST_ELBOW_COSINE, LONGEST_ELBOW_COSINE));
+    angles[JOINTS.arms[side].elbow] = bend;
+    aimArm(angles, body, side, reach, elbow && clearOfFloor(elbow, reach, bend, arm.upperArm.position.y));
   }
+}
+
+/** Swings an elbow's direction about the reach, just far enough up to keep the elbow out of the floor. */
+function clearOfFloor(elbow: Vector3, reach: Vector3, bend: number, shoulderHeight: number): Vector3 {
+  const { upperArm, forearm } = PROPORTIONS;
+  const along = reach.clone().normalize();
+  const bow = Math.atan2(forearm * Math.sin(bend), upperArm + forearm * Math.cos(bend));
+  const pointing = elbow.clone().projectOnPlane(along).normalize();
+  const leastRise = ((ABOVE_FLOOR.y - shoulderHeight) / upperArm - along.y * Math.cos(bow)) / Math.sin(bow);
+  if (pointing.y >= leastRise) return elbow;
+  const up = Y.clone().projectOnPlane(along).normalize();
+  const share = Math.min(1, leastRise / up.y);
+  return pointing
+    .projectOnPlane(up)
+    .setLength(Math.sqrt(1 - share ** 2))
+    .addScaledVector(up, share);
 }
 
 /** Reaches for the grip and moulds the hand to what it holds. */

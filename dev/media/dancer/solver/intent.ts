@@ -2,7 +2,7 @@ import { MathUtils, Vector3 } from 'three';
 import type { Bend, Direction, Leg, Pose, Side } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import { bodyOf, type Body } from '../body/body';
-import { about, ballAnglesOf, radians, relativeTo, seenFrom, SIDES, SIGN, swingOf, X, Y, Z } from '../body/geometry';
+import { about, hipAnglesOf, radians, relativeTo, seenFrom, SIDES, SIGN, swingOf, X, Y } from '../body/geometry';
 import { add, JOINTS, perJoint, read, setBall, type Angles, type BendJoint } from '../body/joints';
 import { aimArm, turnPalm } from './extremities';
 
@@ -14,6 +14,8 @@ const ANKLE = { pointed: 62, flexed: 22 };
 const TOES = { pointed: 26, flexed: 55 };
 /** The shoulder blade rides up with an arm that is raised overhead. */
 const OVERHEAD_SHRUG = 0.45;
+/** On one leg she carries her trunk over it, in place of sinking into the hip. */
+const LEAN_OVER_ONE_LEG = 2;
 
 const LYING = {
   back: { pitch: -90, roll: 0 },
@@ -37,6 +39,7 @@ export function anglesOf(pose: Pose, level: Level, facing: number, tilt: number)
   for (const name of ['pelvis', 'lowerBack', 'upperBack', 'head'] as const) setBend(angles, JOINTS[name], pose[name]);
   add(angles, JOINTS.pelvis.forward, -radians(pose.tuck));
   add(angles, JOINTS.lowerBack.forward, radians(pose.tuck));
+  add(angles, JOINTS.pelvis.right, radians(LEAN_OVER_ONE_LEG) * standingSide(pose));
 
   const trunk = bodyOf(angles);
   for (const side of SIDES) {
@@ -63,6 +66,11 @@ export function armDirection(
   return new Vector3(SIGN[side] * out, up, forward).normalize().applyQuaternion(frame);
 }
 
+/** 1 on the right leg alone, -1 on the left alone, and otherwise 0. */
+function standingSide({ rightLeg, leftLeg }: Pose): number {
+  return Number(rightLeg.stance !== undefined) - Number(leftLeg.stance !== undefined);
+}
+
 function setBend(angles: Angles, joint: BendJoint, { forward, right, turn }: Bend = {}): void {
   angles[joint.forward] = radians(forward);
   angles[joint.right] = radians(right);
@@ -83,11 +91,7 @@ function setLeg(angles: Angles, { pelvis }: Body, pose: Pose, side: Side, level:
     .multiply(swingOf(lift * Math.cos(toward), lift * Math.sin(toward), side))
     .multiply(about(Y, SIGN[side] * turnout));
   const joint = legs[side];
-  setBall(
-    angles,
-    joint,
-    ballAnglesOf(Y.clone().negate().applyQuaternion(thigh), Z.clone().applyQuaternion(thigh), side),
-  );
+  setBall(angles, joint, hipAnglesOf(thigh, side));
 
   const { point = 0, toes = Math.max(point, point / 4) } = leg;
   angles[joint.knee] = knee;

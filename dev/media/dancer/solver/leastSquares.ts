@@ -8,7 +8,9 @@ export interface Demand {
 }
 
 const LONGEST_STEP = 0.35;
-const SETTLED_STEP = 0.001;
+const SETTLED_STEP = 0.002;
+/** A good step along a curved constraint first leaves it a little, and the next one comes back. */
+const TOLERATED_SETBACK = 4;
 
 /**
  * The angles nearest to `wanted` that meet the demands, where a joint with more `give` strays more readily.
@@ -20,22 +22,32 @@ export function settle(
   demandsAt: (angles: Angles) => Demand[],
   rounds: number,
 ): Angles {
-  let angles = wanted;
-  let lastStep: number[] = [];
-  let stride = 1;
-  for (let round = 0; round < rounds; round++) {
+  const trialAt = (angles: Angles) => {
+    const demands = demandsAt(angles);
     const strayed = angles.map((angle, joint) => angle - read(wanted, joint));
-    const step = stepFor(demandsAt(angles), strayed, give);
+    const strains = [
+      ...demands.map(({ error, tolerance }) => error / tolerance),
+      ...strayed.map((amount, joint) => amount && amount / read(give, joint)),
+    ];
+    return { angles, demands, strayed, cost: dot(strains, strains) };
+  };
+
+  let best = trialAt(wanted);
+  let step = stepFor(best.demands, best.strayed, give);
+  let stride = LONGEST_STEP;
+  for (let round = 0; round < rounds; round++) {
     const size = Math.max(...step.map(Math.abs));
-    // A straight limb makes the steps swing to and fro, which shorter strides calm.
-    const swungBack = dot(step, lastStep) < -0.5 * dot(lastStep, lastStep);
-    stride = swungBack ? stride / 2 : Math.min(1, stride * 1.25);
-    const scale = stride * Math.min(1, LONGEST_STEP / size);
-    angles = angles.map((angle, joint) => angle + scale * read(step, joint));
-    if (size < SETTLED_STEP) break;
-    lastStep = step;
+    const scale = Math.min(1, stride / size);
+    const angles = best.angles.map((angle, joint) => angle + scale * read(step, joint));
+    if (size * scale < SETTLED_STEP) return angles;
+    const trial = trialAt(angles);
+    const isBetter = trial.cost < best.cost * TOLERATED_SETBACK;
+    stride = trial.cost < best.cost ? Math.min(LONGEST_STEP, stride * 1.5) : (size * scale) / 2;
+    if (!isBetter) continue;
+    best = trial;
+    step = stepFor(best.demands, best.strayed, give);
   }
-  return angles;
+  return best.angles;
 }
 
 function stepFor(demands: Demand[], strayed: number[], give: number[]): number[] {

@@ -1,0 +1,45 @@
+import type { Side } from '../../../../content/movement/pose';
+import { SIDES } from '../body/geometry';
+import { JOINTS, read, type Angles } from '../body/joints';
+import type { Contact } from '../solver/contacts';
+import { constrain } from '../solver/demands';
+import { GIVE } from '../solver/give';
+import { brushFloor, liftLimbs } from './clearance';
+import type { Stretch } from './easing';
+
+const ROUNDS = 16;
+
+export function freeLegs(contacts: Contact[]): Side[] {
+  return freeSides(contacts, 'Leg');
+}
+
+/** Puts a blend of two postures back on its supports, then takes the free limbs out of the floor. */
+export function ground(blended: Angles, contacts: Contact[], stretch: Stretch): Angles {
+  const [legs, arms] = [freeLegs(contacts), freeSides(contacts, 'Arm')];
+  const supports = contacts.filter((contact) =>
+    contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === contact.limb),
+  );
+  const exempt = [...legs.map((side) => `${side}Foot` as const), ...arms.map((side) => `${side}Hand` as const)];
+  const angles = constrain(blended, giveBetween(stretch), { contacts: supports, exempt }, ROUNDS);
+  if (isOnFeet(stretch)) {
+    for (const side of legs) brushFloor(angles, side);
+  }
+  liftLimbs(angles, [...legs.map((side) => `${side}Leg` as const), ...arms.map((side) => `${side}Arm` as const)]);
+  return angles;
+}
+
+function freeSides(contacts: Contact[], kind: 'Leg' | 'Arm'): Side[] {
+  return SIDES.filter((side) => !contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === `${side}${kind}`));
+}
+
+function isOnFeet({ from, to }: Stretch): boolean {
+  return [from, to].every(({ posture }) => posture.contacts.every(({ part }) => part.endsWith('Foot')));
+}
+
+/** Between keys every joint keeps close to its path, and the pelvis closest. */
+function giveBetween({ from, to }: Stretch): number[] {
+  const give = from.posture.give.map((amount, joint) =>
+    Math.min(GIVE.easy, Math.max(amount, read(to.posture.give, joint))),
+  );
+  return give.with(JOINTS.root.x, GIVE.slight).with(JOINTS.root.z, GIVE.slight);
+}
