@@ -1,5 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
+import { HIPS_AND_KNEES } from './hipsAndKnees';
+import { LUNGES } from './lunges';
 import { MARCHES } from './marches';
-import { SHOULDERS } from './shoulders';
+import { SWINGS } from './swings';
+import { UPPER_BODY } from './upperBody';
 
-export const WARM_UP: ExerciseEntry[] = [...MARCHES, ...SHOULDERS];
+export const WARM_UP: ExerciseEntry[] = [...MARCHES, ...HIPS_AND_KNEES, ...UPPER_BODY, ...SWINGS, ...LUNGES];

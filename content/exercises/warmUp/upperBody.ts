@@ -1,0 +1,241 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, legs, spine, stand, through, type Pose } from '../../poses';
+
+const createShoulderPose = (shrug: number, shoulderForward: number): Pose => ({
+  ...stand.parallel,
+  ...arms({ ...arm.hanging, shrug, shoulderForward }),
+  upperBack: { forward: 5 * shoulderForward },
+});
+
+const rightArmReach: Pose = {
+  ...stand.wide,
+  ...arms(
+    { ...arm.straight([0.05, 1, 0.08], [0, 0, 1]), shrug: 0.4 },
+    arm.bent([0.8, -0.6, 0.2], [-0.1, 1, 0.1], [0, 0, 1]),
+  ),
+  weightOnRight: 0.58,
+  ...spine({ right: -16 }),
+  head: { forward: -12 },
+};
+
+const looseTwist: Pose = {
+  ...legs(stand.wide.rightLeg, { ...stand.wide.leftLeg, heel: 24, knee: 36 }),
+  ...arms(arm.bent([0.45, -1, -0.45], [-0.7, -0.6, -0.5]), arm.bent([0.05, -1, 0.6], [-1, -0.1, 0.4])),
+  plie: 16,
+  weightOnRight: 0.62,
+  pelvis: { turn: 20 },
+  ...spine({ turn: 34 }),
+};
+
+export const UPPER_BODY: ExerciseEntry[] = [
+  {
+    id: 'backward-shoulder-rolls',
+    level: 'beginner',
+    phase: 'warmUp',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Shoulder rolls', nl: 'Schouders rollen', ru: 'Круги плечами' },
+    aliases: ['shoulder circles', 'вращение плечами'],
+    setup: {
+      en: 'Stand easily and let your arms hang heavy.',
+      nl: 'Sta ontspannen en laat je armen zwaar hangen.',
+      ru: 'Встаньте удобно, руки расслаблены и опущены.',
+    },
+    cues: [
+      {
+        en: 'Bring the shoulders forward, up to your ears, back and down.',
+        nl: 'Breng je schouders naar voren, naar je oren, naar achteren en omlaag.',
+        ru: 'Ведите плечи вперёд, вверх к ушам, назад и вниз.',
+      },
+      {
+        en: 'Your head stays still, with the chin level.',
+        nl: 'Je hoofd blijft stil, je kin recht.',
+        ru: 'Голова неподвижна, подбородок не тянется вперёд.',
+      },
+      {
+        en: 'Each circle leaves your neck a little longer.',
+        nl: 'Na elke cirkel is je nek een beetje langer.',
+        ru: 'С каждым кругом шея становится чуть длиннее.',
+      },
+    ],
+    easier: {
+      en: 'Sit on a chair and make the circles smaller.',
+      nl: 'Ga op een stoel zitten en maak de cirkels kleiner.',
+      ru: 'Сядьте на стул и уменьшите круги.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 8,
+      view: 'diagonal',
+      poster: 2,
+      keys: [
+        through(0, createShoulderPose(-0.3, 0)),
+        through(1, createShoulderPose(0.4, 1)),
+        through(2, createShoulderPose(1, 0)),
+        through(3, createShoulderPose(0.4, -1)),
+      ],
+    },
+  },
+  {
+    id: 'big-arm-sweeps',
+    level: 'beginner',
+    phase: 'warmUp',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Big arm sweeps', nl: 'Grote armzwaaien', ru: 'Широкие взмахи руками' },
+    aliases: ['arm circles', 'armen zwaaien', 'круги руками'],
+    setup: {
+      en: 'Check that you can spread your arms without touching anything.',
+      nl: 'Kijk even of je je armen vrij kunt spreiden.',
+      ru: 'Проверьте, что разведённые руки ничего не заденут.',
+    },
+    cues: [
+      {
+        en: 'Swing both arms forward and up, open them wide, and bend your knees as they fall.',
+        nl: 'Zwaai je armen voorlangs omhoog, open ze wijd en veer door je knieën als ze vallen.',
+        ru: 'Взмахните руками вперёд и вверх, раскройте их и, опуская, слегка присядьте.',
+      },
+      {
+        en: 'Breathe in on the way up and out on the way down.',
+        nl: 'Omhoog adem je in, omlaag adem je uit.',
+        ru: 'Руки вверх на вдохе, вниз на выдохе.',
+      },
+      {
+        en: 'If a shoulder pinches, keep the circle further in front of you.',
+        nl: 'Knelt er iets in je schouder? Houd de cirkel dan meer voor je.',
+        ru: 'Если плечу тесно, ведите круг больше перед собой.',
+      },
+      {
+        en: 'Take up all the room you have.',
+        nl: 'Neem gerust alle ruimte.',
+        ru: 'Не стесняйтесь занять всё пространство.',
+      },
+    ],
+    easier: {
+      en: 'Bend the elbows and go no higher than your shoulders.',
+      nl: 'Buig je ellebogen en ga niet hoger dan je schouders.',
+      ru: 'Согните локти и не поднимайте руки выше плеч.',
+    },
+    music: { style: 'march', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 10,
+      view: { yaw: 25, pitch: 5 },
+      poster: 2.5,
+      start: stand.parallel,
+      keys: [
+        through(0, { ...stand.parallel, plie: 34 }),
+        through(1, { ...stand.parallel, plie: 12, ...arms(arm.forward) }),
+        through(2, { ...stand.parallel, ...arms(arm.up), head: { forward: -10 } }),
+        through(3, { ...stand.parallel, ...arms(arm.wide) }),
+      ],
+    },
+  },
+  {
+    id: 'climb-the-ladder',
+    level: 'beginner',
+    phase: 'warmUp',
+    position: 'standing',
+    bodyParts: ['back', 'arms', 'core'],
+    cautions: [],
+    title: { en: 'Climb the ladder', nl: 'Appels plukken', ru: 'Потягивания к потолку' },
+    aliases: ['overhead reaches', 'apple picking', 'uitrekken', 'потягивание'],
+    setup: {
+      en: 'Feet wide, hands up beside your head.',
+      nl: 'Voeten wijd, handen omhoog naast je hoofd.',
+      ru: 'Ноги шире плеч, кисти подняты на уровень головы.',
+    },
+    cues: [
+      {
+        en: 'Stretch the right hand to a high rung. Draw it down and reach with the left.',
+        nl: 'Pluk met rechts een appel hoog boven je. Haal hem omlaag en reik met links.',
+        ru: 'Потянитесь правой рукой к потолку. Согните её и потянитесь левой.',
+      },
+      {
+        en: 'Make space between your ribs and your hip.',
+        nl: 'Maak ruimte tussen je ribben en je heup.',
+        ru: 'Удлиняйте весь бок, от таза до подмышки.',
+      },
+      {
+        en: 'Go up rather than over, with both heels on the floor.',
+        nl: 'Ga vooral omhoog, niet opzij, en laat je hielen staan.',
+        ru: 'Тянитесь вверх, а не вбок, пятки на полу.',
+      },
+      {
+        en: 'One rung higher. You have more length than you think.',
+        nl: 'De mooiste hangt nog iets hoger. Je bent langer dan je denkt.',
+        ru: 'Ещё чуть-чуть. Вы выше, чем вам кажется.',
+      },
+    ],
+    easier: {
+      en: 'Sit down and reach diagonally forward.',
+      nl: 'Ga zitten en reik schuin naar voren.',
+      ru: 'Сядьте и тянитесь вперёд и вверх по диагонали.',
+    },
+    music: { style: 'march', bpm: 80 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: 'front',
+      poster: 2,
+      keys: alternating(4, [
+        through(0, { ...stand.wide, ...arms(arm.cactus) }),
+        at(1.75, rightArmReach, { hold: 0.5 }),
+      ]),
+    },
+  },
+  {
+    id: 'loose-waist-twists',
+    level: 'beginner',
+    phase: 'warmUp',
+    position: 'standing',
+    bodyParts: ['core', 'back'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Loose twists', nl: 'Losjes draaien', ru: 'Свободные повороты корпуса' },
+    aliases: ['trunk rotations', 'arm swings', 'romp draaien', 'повороты туловища'],
+    setup: {
+      en: 'Stand wide with soft knees and floppy arms.',
+      nl: 'Sta wijd, met zachte knieën en slappe armen.',
+      ru: 'Ноги шире плеч, колени мягкие, руки расслаблены.',
+    },
+    cues: [
+      {
+        en: 'Turn to the right, then to the left, and let the arms wrap around you.',
+        nl: 'Draai naar rechts, dan naar links, en laat je armen om je heen slingeren.',
+        ru: 'Повернитесь вправо, затем влево. Руки сами обвивают корпус.',
+      },
+      {
+        en: 'Let the heel behind you lift, so that the knee is not twisted.',
+        nl: 'Laat je achterste hiel loskomen, dan verdraait je knie niet.',
+        ru: 'Отпускайте пятку дальней ноги, чтобы не скручивать колено.',
+      },
+      {
+        en: 'Your arms are empty sleeves. Enjoy doing less.',
+        nl: 'Je armen zijn lege mouwen. Lekker, even niets vasthouden.',
+        ru: 'Руки как пустые рукава. Чем меньше стараний, тем лучше.',
+      },
+    ],
+    easier: {
+      en: 'Turn half as far and keep looking ahead.',
+      nl: 'Draai half zo ver en blijf vooruit kijken.',
+      ru: 'Поворачивайтесь вполовину и смотрите прямо.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 2,
+      repeats: 12,
+      view: 'front',
+      poster: 0.5,
+      keys: alternating(1, [
+        through(0, { ...stand.wide, plie: 20, ...arms(arm.straight([0.7, -1, 0.05])) }),
+        at(0.5, looseTwist),
+      ]),
+    },
+  },
+];
