@@ -1,0 +1,93 @@
+import { arm, arms, demiPlie, leg, mirror, releve, stand, type Arm, type Pose } from '../../poses';
+
+type LegDirection = 'front' | 'side' | 'back';
+
+/** The `lift`, in degrees, whose trunk inclination a tendu to the back uses. */
+const TENDU_LIFT = 24;
+/** Above this `lift`, in degrees, a leg raised to the side tilts the pelvis. */
+const LEVEL_PELVIS_MAX_LIFT = 60;
+
+export function applyArms(pose: Pose, rightArm: Arm, leftArm?: Arm): Pose {
+  return { ...pose, ...arms(rightArm, leftArm) };
+}
+
+export function applyPlie(pose: Pose): Pose {
+  return { ...pose, ...demiPlie };
+}
+
+export function applyRise(pose: Pose): Pose {
+  return { ...pose, ...releve };
+}
+
+/** Head positions, to spread into a pose. */
+export const headRight = { head: { turn: 30, right: -6, forward: -4 } };
+export const headLeft = { head: { turn: -30, right: 6, forward: -4 } };
+export const headToHands = { head: { forward: 10, right: -8 } };
+
+export const firstHandsOnHips = applyArms(stand.first, arm.onHip);
+export const firstArmsLowSide = applyArms(stand.first, arm.lowSide);
+export const firstArmsFront = applyArms(stand.first, arm.front);
+export const firstArmsSide = applyArms(stand.first, arm.side);
+export const secondArmsSide = applyArms(stand.second, arm.side);
+export const fifthArmsFront = applyArms(stand.fifth, arm.front);
+export const fifthArmsLowSide = applyArms(stand.fifth, arm.lowSide);
+export const fifthArmsSide = applyArms(stand.fifth, arm.side);
+/** The arms and head that accompany the right leg to the front. */
+export const fifthLeftArmOverhead: Pose = { ...applyArms(stand.fifth, arm.side, arm.overhead), ...headLeft };
+/** The arms that accompany the right leg to the back. */
+export const fifthArabesqueArms = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
+
+/** In these the right foot is behind. */
+export const fifthBehind = mirror(stand.fifth);
+export const fifthBehindArmsLowSide = mirror(fifthArmsLowSide);
+export const fifthBehindArmsSide = mirror(fifthArmsSide);
+
+/** The pelvis and spine angles that let the right leg reach `lift` degrees in `direction`. */
+function getTrunkAngles(direction: LegDirection, lift: number): Pick<Pose, 'pelvis' | 'lowerBack' | 'upperBack'> {
+  if (direction === 'front') return {};
+  if (direction === 'side') {
+    const tilt = Math.max(0, lift - LEVEL_PELVIS_MAX_LIFT) * 0.25;
+    return { pelvis: { right: -tilt }, lowerBack: { right: 0.8 * tilt } };
+  }
+  const { pelvis, lowerBack, upperBack } = stand.arabesque(lift);
+  return { pelvis, lowerBack, upperBack };
+}
+
+/* Each function below moves the right leg, and keeps the supporting leg, arms and head of `base`. */
+
+export function createTendu(base: Pose, direction: LegDirection): Pose {
+  return { ...base, ...getTrunkAngles(direction, TENDU_LIFT), rightLeg: leg.tendu(direction) };
+}
+
+export function createDemiTendu(base: Pose, direction: LegDirection): Pose {
+  return { ...base, rightLeg: leg.demiTendu(direction) };
+}
+
+export function createExtension(base: Pose, direction: LegDirection, lift: number): Pose {
+  return { ...base, ...getTrunkAngles(direction, lift), rightLeg: leg.extended(direction, lift) };
+}
+
+export function createDegage(base: Pose, direction: LegDirection): Pose {
+  return createExtension(base, direction, 38);
+}
+
+export function createAttitude(base: Pose, direction: LegDirection, lift: number): Pose {
+  return { ...base, ...getTrunkAngles(direction, lift), rightLeg: leg.attitude(direction, lift) };
+}
+
+export function createCouDePied(base: Pose, direction: LegDirection): Pose {
+  return { ...base, rightLeg: leg.couDePied(direction) };
+}
+
+export function createLowRetire(base: Pose, direction: LegDirection): Pose {
+  return { ...base, rightLeg: leg.lowRetire(direction) };
+}
+
+export function createRetire(base: Pose, direction: LegDirection): Pose {
+  return { ...base, rightLeg: leg.retire(direction) };
+}
+
+/** Cou-de-pied with the supporting leg in demi-plié. */
+export function createFondu(base: Pose, direction: LegDirection): Pose {
+  return applyPlie(createCouDePied(base, direction));
+}
