@@ -1,4 +1,20 @@
 import type { ExerciseEntry } from '../../entry';
+import { ARM_POSITIONS } from './armPositions';
+import { ARM_STRENGTH } from './armStrength';
+import { CLASSICAL_PORTS_DE_BRAS } from './classical';
+import { EPAULEMENT } from './epaulement';
+import { FLOOR_ARMS } from './floorArms';
+import { HANDS } from './hands';
 import { ROUNDED_ARMS } from './roundedArms';
+import { SWAN_ARMS } from './swanArms';
 
-export const PORT_DE_BRAS: ExerciseEntry[] = [...ROUNDED_ARMS];
+export const PORT_DE_BRAS: ExerciseEntry[] = [
+  ...ARM_POSITIONS,
+  ...ROUNDED_ARMS,
+  ...HANDS,
+  ...ARM_STRENGTH,
+  ...EPAULEMENT,
+  ...SWAN_ARMS,
+  ...FLOOR_ARMS,
+  ...CLASSICAL_PORTS_DE_BRAS,
+];

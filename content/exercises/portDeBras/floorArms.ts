@@ -1,0 +1,308 @@
+import type { ExerciseEntry } from '../../entry';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  kneel,
+  leg,
+  legs,
+  plank,
+  sit,
+  spine,
+  through,
+  type Arm,
+  type Pose,
+} from '../../poses';
+import { gaze } from '../../poses/epaulement';
+import { createFallingSwanArm, createRisingSwanArm, swanArm } from './poses';
+
+const seatedArmsFront: Pose = { ...sit.crossLegged, ...arms(arm.front) };
+const supportBehind: Arm = { ...arm.propped('palm', [0.12, -1, -0.25]), elbow: [0.15, 0, -1] };
+const seatedOnHands: Pose = {
+  ...sit.kneesBent,
+  ...arms(supportBehind),
+  tuck: 0,
+  pelvis: { forward: -26 },
+  head: { forward: 14 },
+};
+const pushUpArm: Arm = { ...arm.palmDown, bend: 85, elbow: [0.7, 0, -1] };
+const swanKneel: Pose = {
+  ...legs({ ...leg.tendu(4), lift: 62, turnout: 25 }, leg.kneeling),
+  ...arms(swanArm.low),
+};
+const swanFold: Pose = {
+  ...legs({ ...leg.tendu(4), lift: 76, turnout: 25 }, kneel.onHeels.leftLeg),
+  ...arms(swanArm.crossedAbove, swanArm.crossedBelow),
+  pelvis: { forward: 42 },
+  ...spine({ forward: 42 }),
+};
+
+export const FLOOR_ARMS: ExerciseEntry[] = [
+  {
+    id: 'seated-arm-carriage',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    title: { en: 'Ballet arms, cross-legged', nl: 'Balletarmen in kleermakerszit', ru: 'Позиции рук сидя по-турецки' },
+    aliases: ['port de bras assis', 'seated port de bras', 'пор де бра сидя'],
+    setup: {
+      en: 'Sit cross-legged and round your arms in front of you.',
+      nl: 'Ga in kleermakerszit zitten, je armen rond voor je.',
+      ru: 'Сядьте по-турецки и округлите руки перед собой.',
+    },
+    cues: [
+      {
+        en: 'Right arm overhead. The left joins it. Open the right, open the left, and gather in front.',
+        nl: 'Rechterarm omhoog. De linker komt erbij. Open rechts, open links en sluit voor je.',
+        ru: 'Правая рука наверх. К ней левая. Раскройте правую, затем левую, и соберите перед собой.',
+      },
+      {
+        en: 'Stay on top of your sitting bones, without sinking at the waist.',
+        nl: 'Blijf boven op je zitbotten en zak niet in.',
+        ru: 'Сидите на седалищных костях, не оседайте в пояснице.',
+      },
+      {
+        en: 'With the legs at rest, you can feel your back carry the arms.',
+        nl: 'Nu je benen rusten, voel je hoe je rug je armen draagt.',
+        ru: 'Ноги отдыхают, и хорошо чувствуется, как руки держит спина.',
+      },
+    ],
+    easier: {
+      en: 'Sit on a cushion or a chair.',
+      nl: 'Ga op een kussen of een stoel zitten.',
+      ru: 'Сядьте на подушку или на стул.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 12,
+      repeats: 4,
+      view: 'front',
+      poster: 6,
+      keys: [
+        at(0, seatedArmsFront),
+        at(2, { ...seatedArmsFront, rightArm: arm.overhead, head: { right: -6 } }),
+        at(4, { ...seatedArmsFront, ...arms(arm.overhead), head: gaze.up }),
+        at(6, { ...seatedArmsFront, ...arms(arm.side, arm.overhead), head: gaze.right }),
+        at(8, { ...seatedArmsFront, ...arms(arm.side), head: gaze.left }, { hold: 1 }),
+      ],
+    },
+  },
+  {
+    id: 'seated-arm-plies',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['arms', 'back'],
+    cautions: ['wrists'],
+    title: { en: 'Pliés for the arms', nl: 'Pliés voor je armen', ru: 'Плие для рук' },
+    aliases: ['triceps dips', 'dips', 'обратные отжимания', 'трицепс'],
+    setup: {
+      en: 'Sit with bent knees. Hands on the floor behind you, fingers forward.',
+      nl: 'Zit met gebogen knieën. Handen achter je op de vloer, vingers naar voren.',
+      ru: 'Сядьте, согнув колени. Ладони на полу за спиной, пальцы вперёд.',
+    },
+    cues: [
+      {
+        en: 'Bend the elbows and lean back into your hands. Press the floor away and grow tall.',
+        nl: 'Buig je ellebogen en leun in je handen. Duw de vloer weg en word lang.',
+        ru: 'Согните локти, перенося вес на руки. Оттолкнитесь от пола и вырастите.',
+      },
+      {
+        en: 'The elbows point straight back, and the chest stays open.',
+        nl: 'Je ellebogen wijzen recht naar achteren en je borst blijft open.',
+        ru: 'Локти смотрят строго назад, грудь раскрыта.',
+      },
+      {
+        en: 'As smooth as a plié, down and up. Well done.',
+        nl: 'Zo vloeiend als een plié, omlaag en omhoog. Goed zo.',
+        ru: 'Вниз и вверх слитно, как в настоящем плие. Хорошо.',
+      },
+    ],
+    easier: {
+      en: 'Bend only a little and turn the fingers outwards.',
+      nl: 'Buig maar een beetje en draai je vingers naar buiten.',
+      ru: 'Сгибайте локти слегка, а пальцы разверните в стороны.',
+    },
+    music: { style: 'tango', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 12,
+      view: 'side',
+      poster: 2,
+      keys: [
+        at(0, seatedOnHands, { hold: 0.5 }),
+        at(2, {
+          ...seatedOnHands,
+          ...arms({ ...supportBehind, bend: 75, reach: [0.12, -1, 0.1] }),
+          pelvis: { forward: -48 },
+          head: { forward: 24 },
+        }),
+      ],
+    },
+  },
+  {
+    id: 'kneeling-push-up-with-port-de-bras',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['arms', 'core'],
+    cautions: ['wrists', 'knees'],
+    title: { en: 'Push-up and open', nl: 'Opdrukken en openen', ru: 'Отжимание с раскрытием руки' },
+    aliases: ['pompes', 'press-up', 'push up', 'отжимания с колен'],
+    setup: {
+      en: 'On hands and knees, walk the knees back until your body slopes in one line.',
+      nl: 'Op handen en knieën. Zet je knieën naar achteren tot je één schuine lijn bent.',
+      ru: 'Упор на ладони и колени, тело от колен до макушки в одну линию.',
+    },
+    cues: [
+      {
+        en: 'Lower, press up, and open the right arm to the side. Lower, press, and open the left.',
+        nl: 'Zak, duw op en open je rechterarm opzij. Zak, duw op en open je linker.',
+        ru: 'Опуститесь, выжмите себя и раскройте правую руку в сторону. Ещё раз, и левую.',
+      },
+      {
+        en: 'Hips travel with the chest, and stay level when the hand lifts.',
+        nl: 'Je heupen gaan met je borst mee en blijven recht als je hand loskomt.',
+        ru: 'Таз движется вместе с грудью и не заваливается, когда рука поднята.',
+      },
+      {
+        en: 'One arm is strong so that the other can be light.',
+        nl: 'De ene arm is sterk, zodat de andere licht kan zijn.',
+        ru: 'Одна рука сильная, чтобы другая была лёгкой.',
+      },
+    ],
+    easier: {
+      en: 'Keep the knees under your hips.',
+      nl: 'Houd je knieën onder je heupen.',
+      ru: 'Поставьте колени прямо под тазом.',
+    },
+    music: { style: 'march', bpm: 90 },
+    movement: {
+      counts: 16,
+      repeats: 4,
+      view: 'diagonal',
+      poster: 6,
+      keys: alternating(8, [
+        at(0, plank.onKnees),
+        at(2, { ...plank.onKnees, ...legs({ ...plank.onKnees.rightLeg, knee: 26 }), ...arms(pushUpArm) }),
+        at(4, plank.onKnees),
+        at(5.75, { ...plank.onKnees, rightArm: { ...arm.allongeSide, inRoom: true }, head: gaze.right }, { hold: 0.5 }),
+      ]),
+    },
+  },
+  {
+    id: 'reverse-table-with-port-de-bras',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['arms', 'core', 'hips'],
+    cautions: ['wrists'],
+    title: { en: 'Table lift with one arm', nl: 'Tafelstand op één arm', ru: '«Стол» с опорой на одну руку' },
+    aliases: ['reverse tabletop', 'crab reach', 'port de bras', 'обратная планка'],
+    setup: {
+      en: 'Sit with your feet flat and your hands behind your hips.',
+      nl: 'Zit met je voeten plat en je handen achter je heupen.',
+      ru: 'Сядьте, стопы на полу, ладони позади таза.',
+    },
+    cues: [
+      {
+        en: 'Lift the hips and carry the right arm up to the ceiling. Lower with control, then take the left.',
+        nl: 'Til je heupen op en breng je rechterarm naar het plafond. Zak beheerst, en dan je linker.',
+        ru: 'Поднимите таз и проведите правую руку к потолку. Плавно сядьте, затем с левой рукой.',
+      },
+      {
+        en: 'Push out of the supporting shoulder, and keep that elbow unlocked.',
+        nl: 'Duw jezelf uit je steunschouder en overstrek je elleboog niet.',
+        ru: 'Не провисайте в опорном плече и не переразгибайте локоть.',
+      },
+      {
+        en: 'However hard the work, the top hand stays soft.',
+        nl: 'Hoe zwaar het ook is, je bovenste hand blijft zacht.',
+        ru: 'Как бы ни было трудно, верхняя кисть остаётся мягкой.',
+      },
+    ],
+    easier: {
+      en: 'Lift the hips with both hands on the floor.',
+      nl: 'Til je heupen op met beide handen op de vloer.',
+      ru: 'Поднимайте таз с опорой на обе руки.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 3,
+      view: 'side',
+      poster: 4,
+      keys: alternating(8, [
+        at(0, seatedOnHands),
+        through(1.5, { ...seatedOnHands, rightArm: arm.front }),
+        at(
+          3.5,
+          { ...plank.reverseTable, rightArm: { ...arm.front, reach: [0.04, 0.5, 1], bend: 35 }, head: { forward: 8 } },
+          { hold: 1 },
+        ),
+        through(6.5, { ...seatedOnHands, rightArm: arm.front }),
+      ]),
+    },
+  },
+  {
+    id: 'kneeling-swan',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['arms', 'back', 'legs'],
+    cautions: ['knees', 'back'],
+    title: { en: 'The swan folds her wings', nl: 'De zwaan vouwt haar vleugels', ru: 'Лебедь складывает крылья' },
+    aliases: ['la mort du cygne', 'dying swan', 'stervende zwaan', 'умирающий лебедь'],
+    setup: {
+      en: 'Kneel on the left knee and stretch the right leg in front.',
+      nl: 'Kniel op je linkerknie en strek je rechterbeen naar voren.',
+      ru: 'Встаньте на левое колено, правую ногу вытяните вперёд.',
+    },
+    cues: [
+      {
+        en: 'Lift the wings high. Sit back on your heel and fold, wrists crossed over the leg. Rise, and let the wings fall.',
+        nl: 'Til je vleugels hoog. Zak naar je hiel en vouw voorover, polsen gekruist. Kom op en laat je vleugels dalen.',
+        ru: 'Поднимите крылья. Сядьте на пятку и склонитесь, скрестив запястья. Поднимитесь и опустите крылья.',
+      },
+      {
+        en: 'Brake with the thigh, so you never drop onto the heel.',
+        nl: 'Rem met je bovenbeen, zodat je niet op je hiel ploft.',
+        ru: 'Сдерживайте спуск бедром, не падайте на пятку.',
+      },
+      {
+        en: 'Wings up, and fold over the left leg. The head bows last.',
+        nl: 'Vleugels omhoog en vouw over je linkerbeen. Je hoofd buigt als laatste.',
+        ru: 'Взмах, и наклон к левой ноге. Голова опускается последней.',
+      },
+      {
+        en: 'Let the last movement fade out through your fingers.',
+        nl: 'Laat de laatste beweging wegsterven in je vingers.',
+        ru: 'Пусть движение затихнет в самых кончиках пальцев.',
+      },
+    ],
+    easier: {
+      en: 'Sit on the floor with both legs in front and dance the arms.',
+      nl: 'Ga zitten met beide benen naar voren en dans de armen.',
+      ru: 'Сядьте на пол, вытянув обе ноги, и танцуйте руками.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: { yaw: 55, pitch: 10 },
+      poster: 7,
+      keys: [
+        at(0, swanKneel),
+        through(1.5, { ...swanKneel, ...arms(createRisingSwanArm(0)) }),
+        at(3, { ...swanKneel, ...arms(swanArm.high), upperBack: { forward: -14 }, head: gaze.up }),
+        at(7, swanFold, { hold: 1.5 }),
+        through(12, { ...swanKneel, ...arms(swanArm.high) }),
+        through(14, { ...swanKneel, ...arms(createFallingSwanArm(0.1)), head: gaze.left }),
+      ],
+    },
+  },
+];

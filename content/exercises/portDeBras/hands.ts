@@ -1,0 +1,236 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, stand, through, type Arm, type Pose } from '../../poses';
+import { gaze } from '../../poses/epaulement';
+import { firstArmsSide, firstDemiSeconde } from './poses';
+
+const forearmRaised: Arm = arm.bent([0.45, -1, 0.2], [0.7, 0.8, 0.4], [-1, 0.6, 0.3]);
+const wristFlexedFront: Arm = { reach: [0.15, -0.2, 1], bend: 28, elbow: [1, -0.4, 0], palm: [0, -1, 0], wrist: 55 };
+const wristExtendedFront: Arm = { ...wristFlexedFront, bend: 40, elbow: [0.6, -1, 0], wrist: -55, fingers: 0.4 };
+const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 62 };
+const mimeHandLow: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.42], bend: 90 };
+const mimeDance: Pose = { ...stand.third, ...arms(mimeHandHigh, mimeHandLow), head: gaze.up };
+
+export const HANDS: ExerciseEntry[] = [
+  {
+    id: 'shaping-the-ballet-hand',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms'],
+    cautions: [],
+    title: { en: 'The ballet hand', nl: 'De ballethand', ru: 'Постановка кисти' },
+    aliases: ['les mains', 'fingers', 'vingers', 'пальцы', 'кисти'],
+    setup: {
+      en: 'Bend your elbows and hold your hands up beside your shoulders.',
+      nl: 'Buig je ellebogen en houd je handen naast je schouders.',
+      ru: 'Согните локти и поднимите кисти на уровень плеч.',
+    },
+    cues: [
+      {
+        en: 'Make fists. Stretch the fingers long. Now soften them, and carry them out to the sides.',
+        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en breng je handen opzij.',
+        ru: 'Сожмите кулаки. Вытяните пальцы. Смягчите их и раскройте руки в стороны.',
+      },
+      {
+        en: 'The thumb rests towards the middle finger instead of sticking out.',
+        nl: 'Je duim steekt niet uit, maar wijst naar je middelvinger.',
+        ru: 'Большой палец не торчит, а тянется к среднему.',
+      },
+      {
+        en: 'Neither stiff nor limp. Keep this hand for the whole class.',
+        nl: 'Niet stijf en niet slap. Deze hand houd je de hele les.',
+        ru: 'Кисть не жёсткая и не вялая. Сохраните её такой на весь урок.',
+      },
+    ],
+    easier: {
+      en: 'If your fingers are stiff, close them only halfway.',
+      nl: 'Heb je stijve vingers, sluit ze dan maar half.',
+      ru: 'Если пальцы гнутся плохо, сжимайте их наполовину.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      view: 'front',
+      poster: 2.5,
+      keys: [
+        at(0, { ...stand.first, ...arms(forearmRaised) }),
+        at(1, { ...stand.first, ...arms({ ...forearmRaised, fingers: 3, wrist: 25 }) }, { hold: 0.5 }),
+        at(2, { ...stand.first, ...arms({ ...forearmRaised, palm: [0, 0, 1], fingers: 0, wrist: -15 }) }, { hold: 1 }),
+        at(4, { ...stand.first, ...arms({ ...forearmRaised, fingers: 1, wrist: 15 }), head: gaze.downRight }),
+        at(6, { ...firstArmsSide, head: gaze.right }, { hold: 0.5 }),
+      ],
+    },
+  },
+  {
+    id: 'wrist-brushstrokes',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms'],
+    cautions: [],
+    title: { en: 'Brushstrokes for the wrists', nl: 'Penseelstreken met je polsen', ru: 'Мягкие запястья' },
+    aliases: ['poignets', 'soft wrists', 'soepele polsen', 'кисти'],
+    setup: {
+      en: 'Hold both hands out in front, as if to paint a wall.',
+      nl: 'Houd je handen voor je, alsof je een muur gaat schilderen.',
+      ru: 'Вытяните руки вперёд, будто собираетесь красить стену.',
+    },
+    cues: [
+      {
+        en: 'The right wrist strokes up while the left strokes down. Then change.',
+        nl: 'Je rechterpols strijkt omhoog, je linker omlaag. En wissel.',
+        ru: 'Правое запястье плывёт вверх, левое вниз. Затем наоборот.',
+      },
+      {
+        en: 'The wrist goes first, and the fingers trail behind like bristles.',
+        nl: 'Je pols gaat voorop, je vingers slepen erachteraan.',
+        ru: 'Ведёт запястье, а пальцы чуть запаздывают.',
+      },
+      {
+        en: 'Long, quiet strokes. Your hands are getting softer.',
+        nl: 'Lange, stille streken. Je handen worden al zachter.',
+        ru: 'Мазки длинные и спокойные. Руки уже мягче.',
+      },
+    ],
+    easier: {
+      en: 'Keep your elbows by your waist and make short strokes.',
+      nl: 'Houd je ellebogen bij je middel en maak korte streken.',
+      ru: 'Держите локти у талии и делайте короткие мазки.',
+    },
+    music: { style: 'lullaby', bpm: 120 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      view: { yaw: 62, pitch: 5 },
+      poster: 1,
+      keys: alternating(2, [
+        through(0, { ...stand.first, ...arms(wristFlexedFront, wristExtendedFront) }),
+        at(1, {
+          ...stand.first,
+          ...arms(
+            { ...wristFlexedFront, reach: [0.15, 0.65, 1] },
+            { ...wristExtendedFront, reach: [0.2, -1.2, 1], bend: 20 },
+          ),
+          head: gaze.up,
+        }),
+      ]),
+    },
+  },
+  {
+    id: 'arrondi-and-allonge',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    title: { en: 'Allongé at three heights', nl: 'Allongé op drie hoogtes', ru: 'Аллонже на трёх уровнях' },
+    aliases: ['allongé', 'arrondi', 'алонже', 'арронди'],
+    setup: {
+      en: 'Heels together. Round the arms a little way from your sides.',
+      nl: 'Hielen tegen elkaar. Houd je armen rond, een stukje van je lichaam.',
+      ru: 'Пятки вместе. Округлые руки чуть отведены в стороны.',
+    },
+    cues: [
+      {
+        en: 'Turn the palms down and lengthen. Round the arms at shoulder height, and lengthen. Round them high, and lengthen.',
+        nl: 'Draai je handpalmen omlaag en verleng. Rond op schouderhoogte, en verleng. Rond boven je hoofd, en verleng.',
+        ru: 'Поверните ладони вниз и удлините руки. Округлите на уровне плеч и удлините. Округлите наверху и удлините.',
+      },
+      {
+        en: 'Reach from the fingertips, without locking the elbows.',
+        nl: 'Reik vanuit je vingertoppen en zet je ellebogen niet op slot.',
+        ru: 'Тянитесь кончиками пальцев, локти остаются мягкими.',
+      },
+      {
+        en: 'Each allongé is a small breath in. Let it show.',
+        nl: 'Elke allongé is een kleine inademing. Laat het maar zien.',
+        ru: 'Каждое аллонже похоже на лёгкий вздох.',
+      },
+    ],
+    easier: {
+      en: 'Use only the two lower heights.',
+      nl: 'Doe alleen de twee laagste hoogtes.',
+      ru: 'Ограничьтесь двумя нижними уровнями.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      view: 'front',
+      poster: 5,
+      keys: [
+        at(0, firstDemiSeconde),
+        at(1, { ...stand.first, ...arms(arm.allongeLow), head: gaze.downRight }),
+        at(2, firstArmsSide),
+        at(3, { ...stand.first, ...arms(arm.allongeSide), head: gaze.left }),
+        at(4.25, { ...stand.first, ...arms(arm.overhead) }),
+        at(5, { ...stand.first, ...arms(arm.allongeHigh), head: gaze.upRight }, { hold: 0.75 }),
+        through(7, { ...stand.first, ...arms(arm.allongeSide), head: gaze.right }),
+      ],
+    },
+  },
+  {
+    id: 'mime-invitation-to-dance',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms'],
+    cautions: [],
+    title: { en: 'Ballet mime: dance with me', nl: 'Balletmime: dans met mij', ru: 'Пантомима: приглашение к танцу' },
+    aliases: ['pantomime', 'mime', 'gebaren', 'балетные жесты'],
+    setup: {
+      en: 'Right foot in front. Your hands will say three words.',
+      nl: 'Rechtervoet voor. Je handen gaan drie woorden zeggen.',
+      ru: 'Правая нога впереди. Сейчас руки скажут три слова.',
+    },
+    cues: [
+      {
+        en: 'Right hand to your chest: I. Offer it forward: you. Circle the hands overhead: dance. And open.',
+        nl: 'Rechterhand op je borst: ik. Reik hem aan: jij. Draai je handen boven je hoofd om elkaar: dansen. En open.',
+        ru: 'Правая рука к груди: я. Протяните её: вы. Покружите кистями над головой: танцуем. И раскройте руки.',
+      },
+      {
+        en: 'Finish each gesture before you start the next.',
+        nl: 'Maak elk gebaar af voor je aan het volgende begint.',
+        ru: 'Договаривайте каждый жест, прежде чем начать новый.',
+      },
+      {
+        en: 'Say it so that the back row understands.',
+        nl: 'Vertel het zo dat de achterste rij het begrijpt.',
+        ru: 'Смелее! Пусть вас поймут и на галёрке.',
+      },
+    ],
+    easier: {
+      en: 'Circle the hands in front of your chest.',
+      nl: 'Draai je handen voor je borst om elkaar.',
+      ru: 'Кружите кистями перед грудью.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      view: 'front',
+      poster: 1,
+      keys: [
+        at(0, stand.third),
+        at(1, { ...stand.third, ...arms(arm.on('chest'), arm.lowSide), head: gaze.hands }, { hold: 0.25 }),
+        at(
+          2,
+          {
+            ...stand.third,
+            ...arms({ ...arm.offered, reach: [0.9, -0.3, 1] }, arm.lowSide),
+            head: { turn: 25, right: 6 },
+          },
+          { hold: 0.5 },
+        ),
+        through(3, { ...stand.third, ...arms(arm.front) }),
+        through(3.75, mimeDance),
+        through(4.25, { ...mimeDance, ...arms(mimeHandLow, mimeHandHigh) }),
+        through(4.75, mimeDance),
+        through(5.25, { ...mimeDance, ...arms(mimeHandLow, mimeHandHigh) }),
+        at(6.5, { ...stand.third, ...arms(arm.side) }, { hold: 0.5 }),
+      ],
+    },
+  },
+];

@@ -1,0 +1,26 @@
+import { arm, arms, stand, type Arm, type Pose } from '../../poses';
+import { gaze } from '../../poses/epaulement';
+
+export const firstArmsFront: Pose = { ...stand.first, ...arms(arm.front), head: gaze.hands };
+export const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
+export const firstDemiSeconde: Pose = { ...stand.first, ...arms(arm.lowSide) };
+export const secondArmsSide: Pose = { ...stand.second, ...arms(arm.side) };
+
+/** The elbow leads upwards and the hand trails. `slope` is the wrist's height per unit of sideways reach. */
+export function createRisingSwanArm(slope: number): Arm {
+  return { reach: [1, slope, 0.12], bend: 34, elbow: [-slope, 1, -1], palm: [slope, -1, 0], wrist: 45, fingers: 0.8 };
+}
+
+/** The elbow leads downwards and the hand trails. `slope` is the wrist's height per unit of sideways reach. */
+export function createFallingSwanArm(slope: number): Arm {
+  return { ...createRisingSwanArm(slope), bend: 40, elbow: [slope, -1, -1], wrist: -38, fingers: 0.4 };
+}
+
+export const swanArm = {
+  low: { reach: [0.4, -1, 0.1], bend: 14, elbow: [0.3, 0, -1], palm: [-1, -0.4, 0], wrist: -28, fingers: 0.6 },
+  /** Overhead, with the backs of the wrists facing each other. */
+  high: { reach: [-0.04, 1, 0.08], bend: 22, elbow: [0.5, 0, -1], palm: [1, 0, 0], wrist: 50, fingers: 0.7 },
+  back: { reach: [0.9, 0.05, -0.8], bend: 16, elbow: [-0.3, 0.3, -1], palm: [0, -1, 0], wrist: 25, fingers: 0.6 },
+  crossedAbove: { reach: [-0.3, -0.6, 1], bend: 14, elbow: [1, 0, 0], palm: [0, -1, 0], wrist: 25, inRoom: true },
+  crossedBelow: { reach: [-0.32, -0.78, 1], bend: 14, elbow: [1, 0, 0], palm: [0, -1, 0], wrist: 25, inRoom: true },
+} satisfies Record<string, Arm>;

@@ -1,0 +1,290 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, demiPlie, leg, legs, spine, stand, through, type Pose } from '../../poses';
+import { gaze } from '../../poses/epaulement';
+import { createFallingSwanArm, createRisingSwanArm, swanArm } from './poses';
+
+const thirdHandOnShoulder: Pose = { ...stand.third, ...arms(swanArm.low, arm.on('shoulder', 'right')) };
+const swanLunge: Pose = {
+  ...legs(leg.tendu('back'), { ...leg.standing(0), knee: 60 }),
+  ...arms(swanArm.crossedAbove, swanArm.crossedBelow),
+  pelvis: { forward: 32 },
+  ...spine({ forward: 22 }),
+};
+const tenduBack: Pose = { ...stand.arabesque(25), rightLeg: leg.tendu('back'), ...arms(swanArm.low) };
+
+export const SWAN_ARMS: ExerciseEntry[] = [
+  {
+    id: 'low-swan-arms',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'First swan arms', nl: 'Je eerste zwanenarmen', ru: 'Лебединые руки: первые взмахи' },
+    aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'крылья'],
+    setup: {
+      en: 'Stand tall with your heels together and your arms by your sides.',
+      nl: 'Sta rechtop, hielen tegen elkaar, armen langs je lichaam.',
+      ru: 'Встаньте прямо, пятки вместе, руки вдоль тела.',
+    },
+    cues: [
+      {
+        en: 'The elbows lift your arms to shoulder height. Soften them, and press the air down.',
+        nl: 'Je ellebogen tillen je armen tot schouderhoogte. Laat ze zakken en duw de lucht omlaag.',
+        ru: 'Локти поднимают руки до уровня плеч. Смягчите их и надавите ладонями на воздух.',
+      },
+      {
+        en: 'Elbow, wrist, fingers, in that order. The neck stays long.',
+        nl: 'Elleboog, pols, vingers, in die volgorde. Je nek blijft lang.',
+        ru: 'Сначала локоть, потом запястье, потом пальцы. Шея длинная.',
+      },
+      {
+        en: 'Feel the wings grow from your shoulder blades.',
+        nl: 'Voel hoe je vleugels bij je schouderbladen beginnen.',
+        ru: 'Почувствуйте: крылья растут от самых лопаток.',
+      },
+    ],
+    easier: {
+      en: 'Lift only as high as your waist.',
+      nl: 'Til je armen maar tot je middel.',
+      ru: 'Поднимайте руки только до талии.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 4,
+      repeats: 10,
+      view: 'front',
+      poster: 1.75,
+      keys: [
+        at(0, { ...stand.first, ...arms(swanArm.low) }),
+        through(1, { ...stand.first, ...arms(createRisingSwanArm(-0.7)) }),
+        through(2, { ...stand.first, ...arms(createRisingSwanArm(0.1)), head: { forward: -6 } }),
+        through(3, { ...stand.first, ...arms(createFallingSwanArm(-0.35)) }),
+      ],
+    },
+  },
+  {
+    id: 'one-swan-wing',
+    level: 'beginner',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    title: { en: 'One wing', nl: 'Eén vleugel', ru: 'Одно крыло' },
+    aliases: ['bras de cygne', 'swan arm', 'zwanenarm', 'лебединая рука'],
+    setup: {
+      en: 'Right foot in front. Lay your left hand on your right shoulder.',
+      nl: 'Rechtervoet voor. Leg je linkerhand op je rechterschouder.',
+      ru: 'Правая нога впереди. Левую ладонь положите на правое плечо.',
+    },
+    cues: [
+      {
+        en: 'Float the right arm up sideways, above your head. Let the elbow draw it down.',
+        nl: 'Laat je rechterarm zijwaarts opstijgen tot boven je hoofd. Je elleboog trekt hem weer omlaag.',
+        ru: 'Правая рука взлетает через сторону выше головы. Вниз её ведёт локоть.',
+      },
+      {
+        en: 'Under your hand, the shoulder stays quiet.',
+        nl: 'Voel onder je hand dat je schouder rustig blijft.',
+        ru: 'Проверяйте ладонью: плечо не тянется к уху.',
+      },
+      {
+        en: 'The left wing rises, and your eyes go with it.',
+        nl: 'Je linkervleugel stijgt en je ogen gaan mee.',
+        ru: 'Поднимается левое крыло, взгляд следует за ним.',
+      },
+      {
+        en: 'Come down as slowly as a feather.',
+        nl: 'Daal zo langzaam als een veertje.',
+        ru: 'Опускайте руку медленно, как падает пёрышко.',
+      },
+    ],
+    easier: {
+      en: 'Stop wherever the shoulder still feels free.',
+      nl: 'Ga zo hoog als je schouder prettig vindt.',
+      ru: 'Поднимайте руку, пока плечу удобно.',
+    },
+    music: { style: 'lullaby', bpm: 120 },
+    movement: {
+      counts: 4,
+      repeats: 3,
+      twoSided: true,
+      view: 'front',
+      poster: 2,
+      keys: [
+        at(0, thirdHandOnShoulder),
+        through(1, { ...thirdHandOnShoulder, rightArm: createRisingSwanArm(-0.1), head: gaze.right }),
+        through(2, {
+          ...thirdHandOnShoulder,
+          rightArm: createRisingSwanArm(1.8),
+          upperBack: { right: -9 },
+          head: gaze.upRight,
+        }),
+        through(3, { ...thirdHandOnShoulder, rightArm: createFallingSwanArm(0), head: gaze.right }),
+      ],
+    },
+  },
+  {
+    id: 'full-swan-wings',
+    level: 'intermediate',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back', 'feet'],
+    cautions: [],
+    title: { en: 'Swan in flight', nl: 'Zwaan in de vlucht', ru: 'Полёт лебедя' },
+    aliases: ['bras de cygne', 'swan arms', 'zwanenarmen', 'лебединые руки'],
+    setup: {
+      en: 'First position, with room to spread your arms.',
+      nl: 'Eerste positie, met ruimte om je armen te spreiden.',
+      ru: 'Первая позиция. Проверьте, хватает ли места рукам.',
+    },
+    cues: [
+      {
+        en: 'Rise as the wings sweep up, wrists back to back. Sink into plié as they press down.',
+        nl: 'Kom op halve teen, vleugels omhoog, polsen naar elkaar. Duw ze omlaag en zak in plié.',
+        ru: 'На полупальцы, крылья вверх, запястья друг к другу. Крылья вниз, и в плие.',
+      },
+      {
+        en: 'Arms and legs arrive together. Do not let the hands rush ahead.',
+        nl: 'Armen en benen komen tegelijk aan. Je handen lopen niet voor.',
+        ru: 'Руки и ноги приходят одновременно, кисти не торопятся.',
+      },
+      {
+        en: 'Lean on the air. It will carry you.',
+        nl: 'Leun op de lucht. Die draagt je.',
+        ru: 'Обопритесь на воздух, он вас удержит.',
+      },
+    ],
+    easier: {
+      en: 'Leave the heels down as the arms go up.',
+      nl: 'Laat je hielen staan als je armen omhooggaan.',
+      ru: 'Поднимайте руки, не отрывая пяток от пола.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 4,
+      repeats: 7,
+      view: 'front',
+      poster: 2,
+      start: { ...stand.first, ...arms(swanArm.low) },
+      keys: [
+        at(0, { ...stand.first, ...demiPlie, ...arms(swanArm.low), head: { forward: 12 } }),
+        through(1, { ...stand.first, ...arms(createRisingSwanArm(0)) }),
+        at(2, { ...stand.first, rise: 1, ...arms(swanArm.high), head: gaze.up }),
+        through(3, { ...stand.first, ...arms(createFallingSwanArm(0.15)) }),
+      ],
+    },
+  },
+  {
+    id: 'rippling-arms',
+    level: 'intermediate',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    title: { en: 'Rippling arms', nl: 'Golvende armen', ru: 'Волна руками' },
+    aliases: ['ondulation des bras', 'arm wave', 'swan arms', 'лебединые руки'],
+    setup: {
+      en: 'Feet in second, arms long to the sides, palms down.',
+      nl: 'Voeten in de tweede positie, armen lang opzij, handpalmen omlaag.',
+      ru: 'Ноги во второй позиции, руки в стороны ладонями вниз.',
+    },
+    cues: [
+      {
+        en: 'The right arm swells as the left one sinks. Pass the wave across your back.',
+        nl: 'Je rechterarm golft op, je linker zakt. Geef de golf door over je rug.',
+        ru: 'Правая рука поднимается, левая опадает. Передавайте волну через спину.',
+      },
+      {
+        en: 'Roll the elbow up, then down, so it is more than a flap of the hand.',
+        nl: 'Rol je elleboog omhoog en omlaag. Alleen wapperen is niet genoeg.',
+        ru: 'Поворачивайте локоть то вверх, то вниз, не машите одной кистью.',
+      },
+      {
+        en: 'The shoulders are warm by now. Keep the water moving.',
+        nl: 'Je schouders zijn nu warm. Houd het water in beweging.',
+        ru: 'Плечам уже горячо, но волна не останавливается.',
+      },
+    ],
+    easier: {
+      en: 'Ripple with the arms sloping down, and rest when you need to.',
+      nl: 'Golf met je armen schuin omlaag en rust wanneer het nodig is.',
+      ru: 'Держите руки ниже и отдыхайте, когда нужно.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 4,
+      repeats: 8,
+      view: 'front',
+      poster: 0.5,
+      start: { ...stand.second, ...arms(arm.allongeSide) },
+      keys: alternating(2, [
+        through(0, { ...stand.second, ...arms(createRisingSwanArm(-0.25), createFallingSwanArm(0)) }),
+        through(1, {
+          ...stand.second,
+          ...arms({ ...createRisingSwanArm(0.3), bend: 16 }, { ...createFallingSwanArm(-0.45), bend: 16 }),
+          upperBack: { right: -7 },
+          head: { turn: 22, right: -5 },
+        }),
+      ]),
+    },
+  },
+  {
+    id: 'swan-arabesque',
+    level: 'advanced',
+    phase: 'portDeBras',
+    position: 'standing',
+    bodyParts: ['back', 'arms', 'legs'],
+    cautions: ['balance', 'back'],
+    title: { en: 'Odette takes wing', nl: 'Odette slaat haar vleugels uit', ru: 'Взлёт Одетты' },
+    aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'arabesque'],
+    setup: {
+      en: 'Stand on the left leg with the right foot pointed behind.',
+      nl: 'Sta op je linkerbeen, rechtervoet in tendu achter.',
+      ru: 'Встаньте на левую ногу, правая сзади на носке.',
+    },
+    cues: [
+      {
+        en: 'Bend and bow over crossed wrists. Grow, wings overhead. Sweep them back into arabesque, and lower.',
+        nl: 'Plié, buig over je gekruiste polsen. Kom op, vleugels hoog. Sla ze naar achteren in arabesque, en daal.',
+        ru: 'Плие, склонитесь, скрестив запястья. Вырастайте, крылья вверх. Отведите их назад в арабеске и опустите.',
+      },
+      {
+        en: 'The breastbone leads, so the lower back stays long.',
+        nl: 'Je borstbeen leidt, zo blijft je onderrug lang.',
+        ru: 'Стремитесь грудью вверх, не проваливайтесь в пояснице.',
+      },
+      {
+        en: 'Fold over the right leg now. Rise, and fly with the left leg behind you.',
+        nl: 'Vouw nu over je rechterbeen. Kom op en vlieg, met je linkerbeen achter.',
+        ru: 'Теперь склонитесь над правой ногой. Поднимитесь и летите, левая нога назад.',
+      },
+      {
+        en: 'First hide, then break free. Tell the story.',
+        nl: 'Eerst verberg je je, dan breek je los. Vertel het verhaal.',
+        ru: 'Сначала спрячьтесь, потом вырвитесь на волю.',
+      },
+    ],
+    easier: {
+      en: 'Keep the back toes on the floor as the wings open.',
+      nl: 'Laat je achterste tenen op de vloer als je vleugels opengaan.',
+      ru: 'Раскрывая крылья, оставляйте носок на полу.',
+    },
+    music: { style: 'lullaby', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 2,
+      twoSided: true,
+      view: { yaw: -62, pitch: 5 },
+      poster: 5.5,
+      keys: [
+        at(0, tenduBack),
+        at(1.5, swanLunge, { hold: 0.5 }),
+        through(3.5, { ...tenduBack, ...arms(swanArm.high), head: gaze.up }),
+        through(4.25, { ...stand.arabesque(50), ...arms(createFallingSwanArm(0.6)), head: gaze.up }),
+        at(5, { ...stand.arabesque(75), ...arms(swanArm.back), head: { forward: -18 } }, { hold: 1.5 }),
+      ],
+    },
+  },
+];
