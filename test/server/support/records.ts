@@ -1,0 +1,18 @@
+import { aLog } from '../../support/builders';
+
+export function createRecordOfEachKind(updatedAt = 1000) {
+  return {
+    logs: [
+      aLog({ id: 'day-1', source: 'goal', programmeId: 'splits', dayIndex: 1, enrollmentId: 'run', advanced: true }),
+    ],
+    enrollments: [{ id: 'run', updatedAt, programmeId: 'splits', startedAt: '2027-03-01', closed: false }],
+    activeGoals: [{ id: 'active', updatedAt, programmeId: 'splits', since: '2027-03-01' }],
+    reminders: [{ id: 'daily', updatedAt, enrollmentId: 'run', localTime: '08:00', enabled: true, pushToken: null }],
+    preferences: [{ id: 'language', updatedAt, value: 'nl' }],
+    measurements: [{ id: '2027-03-01', updatedAt, leftMm: 250, rightMm: 225.5, sideMm: null }],
+    favouriteExercises: [{ id: 'step-1', updatedAt }],
+    favouriteSpecials: [{ id: 'morning', updatedAt }],
+    hiddenExercises: [{ id: 'step-2', updatedAt, deletedAt: updatedAt }],
+    savedClasses: [{ id: 'mine', updatedAt, name: 'Вечер 🩰', exerciseIds: ['step-1', 'step-3'] }],
+  };
+}

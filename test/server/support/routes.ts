@@ -1,0 +1,12 @@
+import { adminRoutes } from '../../../functions/src/routes/admin';
+import { learnerRoutes } from '../../../functions/src/routes/learner';
+
+/** Read from the routers, so that a new route is tested without being listed. */
+function listRoutes(router, prefix = '') {
+  return router.stack.flatMap(({ route }) =>
+    Object.keys(route?.methods ?? {}).map((method) => ({ method, url: prefix + route.path.replace(':id', 'step-1') })),
+  );
+}
+
+export const LEARNER_ROUTES = listRoutes(learnerRoutes({}));
+export const ADMIN_ROUTES = listRoutes(adminRoutes({}), '/admin');
