@@ -17,7 +17,7 @@ import type { AuthoredCatalogue } from '../src/domain/catalogue/edition';
 const TIMEOUT_MS = 60_000;
 
 /** The server's refusal, or `unavailable` when no answer of the API's came. */
-export class AdminError extends Error {
+class AdminError extends Error {
   readonly code;
 
   constructor({ code, message, problems = [] }: AdminErrorBody) {
@@ -26,6 +26,10 @@ export class AdminError extends Error {
     );
     this.code = code;
   }
+}
+
+export function hasErrorCode(error: unknown, ...codes: AdminError['code'][]): boolean {
+  return error instanceof AdminError && codes.includes(error.code);
 }
 
 const NO_ANSWER: AdminErrorBody = {

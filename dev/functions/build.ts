@@ -1,9 +1,11 @@
 import { join } from 'node:path';
+import { buildPage } from '../../admin/commands/buildPage';
 import { bundleFunctions } from '../../functions/commands/bundle';
 
-export function buildDevFunctions(): Promise<void> {
-  return bundleFunctions({
+export async function buildDevFunctions(): Promise<void> {
+  await bundleFunctions({
     entry: join(import.meta.dirname, 'index.ts'),
+    consolePage: await buildPage(join(import.meta.dirname, '../console/index.ts')),
     outdir: join(import.meta.dirname, 'lib'),
     // The CLI loads the bundle with an environment of its own, in which the Admin SDK would look for a cloud around it.
     banner: { js: "'use strict'; process.env.METADATA_SERVER_DETECTION = 'none';" },

@@ -1,13 +1,18 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
+import { CONSOLE_FILE } from '../src/console';
 
-interface Bundle extends Pick<BuildOptions, 'define' | 'banner'> {
+interface Bundle extends Pick<BuildOptions, 'banner'> {
   entry: string;
+  consolePage: string;
   outdir: string;
 }
 
-/** Only the Firebase packages stay outside the bundle, so its folder deploys without the rest of the repository. */
-export async function bundleFunctions({ entry, outdir, define, banner }: Bundle): Promise<void> {
+/** Only the Firebase packages are external, so `outdir` deploys without the rest of the repository. */
+export async function bundleFunctions({ entry, consolePage, outdir, banner }: Bundle): Promise<void> {
+  await mkdir(outdir, { recursive: true });
+  await writeFile(join(outdir, CONSOLE_FILE), consolePage);
   await build({
     entryPoints: [entry],
     outfile: join(outdir, 'index.cjs'),
@@ -15,7 +20,6 @@ export async function bundleFunctions({ entry, outdir, define, banner }: Bundle)
     platform: 'node',
     target: 'node20',
     external: ['firebase-admin', 'firebase-functions'],
-    define,
     banner,
   });
 }

@@ -6,6 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { sweepDeletions } from './accounts/deletion';
 import { createApi } from './api';
 import type { Backend } from './backend';
+import { createConsole } from './console';
 import type { Adapters } from './ports';
 
 const region = 'europe-west1';
@@ -15,6 +16,7 @@ export function createFunctions(adapters: Adapters, app = initializeApp()) {
   return {
     // The API answers CORS itself. Unless that is said here, the emulator answers for it and production does not.
     api: onRequest({ region, memory: '1GiB', cors: false }, createApi(backend)),
+    editors: onRequest({ region, cors: false }, createConsole()),
     sweepDeletions: onSchedule({ region, schedule: 'every 60 minutes', timeoutSeconds: 540 }, () =>
       sweepDeletions(backend),
     ),

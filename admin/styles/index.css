@@ -1,0 +1,6 @@
+@import './base.css';
+@import './layout.css';
+@import './sidebar.css';
+@import './controls.css';
+@import './forms.css';
+@import './lists.css';

@@ -1,0 +1,85 @@
+.item {
+  display: flex;
+  align-items: center;
+  gap: var(--space-md);
+  > div:first-of-type {
+    flex: 1;
+  }
+}
+
+.list {
+  list-style: none;
+  > li {
+    padding-block: var(--space-sm);
+  }
+  > li + li {
+    border-top: 1px solid var(--border);
+  }
+  &:empty {
+    display: none;
+  }
+}
+
+.thumbnail {
+  flex: none;
+  width: var(--touch);
+  height: var(--touch);
+  overflow: hidden;
+  border-radius: var(--radius-md);
+  background: var(--tint);
+  img {
+    width: 100%;
+    height: 100%;
+    object-fit: cover;
+  }
+}
+
+.card.table {
+  padding: 0;
+  overflow-x: auto;
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  a:not(:hover) {
+    text-decoration: none;
+  }
+}
+
+th,
+td {
+  padding: var(--space-md) var(--space-lg);
+  font: var(--font-caption);
+  text-align: left;
+}
+td {
+  white-space: nowrap;
+}
+
+thead th {
+  padding-top: var(--space-lg);
+  color: var(--muted);
+  font: var(--font-label);
+}
+
+tbody {
+  th {
+    min-width: 15rem;
+  }
+  tr {
+    border-top: 1px solid var(--border);
+  }
+}
+
+.language-badges {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-xs);
+}
+
+.complete {
+  display: flex;
+  gap: var(--space-xs);
+  color: var(--success);
+}

@@ -1,0 +1,10 @@
+import { startConsole } from '../../admin/startConsole';
+import { addressesAt } from '../addresses';
+
+const { api, signIn, standIns } = addressesAt(location.hostname);
+
+void startConsole({
+  apiUrl: api,
+  signIn,
+  getMediaUrl: (mediaId, draftVersion) => `${standIns}/media/${mediaId}${draftVersion ? `?draft=${draftVersion}` : ''}`,
+});
