@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { LOCAL } from './dev/addresses';
 import { LAUNCH_OPTIONS, PHONE } from './test/browser/support/chromium';
 
-const REPUBLISHING = 'console*.spec.ts';
+const CONSOLE = 'console*.spec.ts';
 const RELEASE = 'release*.spec.ts';
 
 // `npm test` starts the servers and chooses the projects.
@@ -22,8 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testIgnore: REPUBLISHING },
-    { name: 'republishing', testMatch: REPUBLISHING, fullyParallel: false, workers: 1 },
-    { name: 'attached', testIgnore: [REPUBLISHING, RELEASE], use: { attached: true } },
+    { name: 'app', testIgnore: CONSOLE },
+    { name: 'console', testMatch: CONSOLE, fullyParallel: false, workers: 1 },
+    { name: 'attached', testIgnore: [CONSOLE, RELEASE], use: { attached: true } },
   ],
 });

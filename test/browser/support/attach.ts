@@ -2,7 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 import { LOCAL } from '../../../dev/addresses';
 import { editionOf } from '../../../src/domain/catalogue/edition';
 import { FIXTURE } from './catalogue';
-import { LENT_FILM_AND_VOICE, withLentMedia } from './media';
+import { SHARED_VISUAL_AND_VOICE_IDS, replaceMediaId } from './media';
 
 /** Shows a browser the fixture on top of `npm run dev`, whose own catalogue stays as it is. */
 export async function attachToDevStack(context: BrowserContext) {
@@ -10,7 +10,7 @@ export async function attachToDevStack(context: BrowserContext) {
     route.fulfill({ json: editionOf(FIXTURE, new URL(request.url()).searchParams.get('language')) }),
   );
   await context.route(`${LOCAL.standIns}/media/*`, (route, request) =>
-    route.continue({ url: withLentMedia(request.url(), LENT_FILM_AND_VOICE) }),
+    route.continue({ url: replaceMediaId(request.url(), SHARED_VISUAL_AND_VOICE_IDS) }),
   );
   // Metro would reload the page whenever a file is saved.
   await context.routeWebSocket('**', () => {});

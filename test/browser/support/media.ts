@@ -1,14 +1,17 @@
-import { EXERCISE_ENTRIES } from '../../../content/exercises';
 import { posterIdOf, videoIdOf, voiceIdOf } from '../../../content/mediaIds';
 
-const [{ id }] = EXERCISE_ENTRIES;
+const EXERCISE_ID = 'demi-plie-in-first';
 
-/** Drawing is slow, so one starter exercise lends its film to the whole fixture. By the first word of a media id. */
-export const LENT_FILM = { video: videoIdOf(id), poster: posterIdOf(id), cover: posterIdOf(id) };
+/** Rendering is slow, so all fixture exercises use the media of one starter exercise. Keyed by media id prefix. */
+export const SHARED_VISUAL_IDS = {
+  video: videoIdOf(EXERCISE_ID),
+  poster: posterIdOf(EXERCISE_ID),
+  cover: posterIdOf(EXERCISE_ID),
+};
 
-/** For a stack that does not hold the fixture, and so cannot speak its words. */
-export const LENT_FILM_AND_VOICE = { ...LENT_FILM, voice: voiceIdOf(id, 'en') };
+/** For a backend that lacks the fixture catalogue, and so cannot synthesize its voice tracks. */
+export const SHARED_VISUAL_AND_VOICE_IDS = { ...SHARED_VISUAL_IDS, voice: voiceIdOf(EXERCISE_ID, 'en') };
 
-export function withLentMedia(url: string, lent: Record<string, string>) {
-  return url.replace(/(?<=\/)([a-z]+)-[\w-]+(?=\?|$)/, (own, kind) => lent[kind] ?? own);
+export function replaceMediaId(url: string, idsByPrefix: Record<string, string>) {
+  return url.replace(/(?<=\/)([a-z]+)-[\w-]+(?=\?|$)/, (mediaId, prefix) => idsByPrefix[prefix] ?? mediaId);
 }
