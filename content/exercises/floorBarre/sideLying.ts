@@ -1,10 +1,15 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, lie, type Pose } from '../../poses';
+import { arm, at, leg, lie, through, type Pose } from '../../poses';
+import { createLeg } from '../../poses/floorWork';
+import { createSideLyingPose } from './poses';
 
-const topLeg = (lift: number, point: number): Pose => ({
-  ...lie.onSide,
-  rightLeg: { lift, toward: 85, turnout: 40, point },
-});
+function createLiftPose(lift: number, point: number): Pose {
+  return createSideLyingPose({ lift, toward: 85, turnout: 40, point });
+}
+
+function createBattementPose(lift: number): Pose {
+  return { ...lie.onElbow, rightArm: arm.overhead, rightLeg: { lift, toward: 78, turnout: 70, point: 1 } };
+}
 
 export const SIDE_LYING: ExerciseEntry[] = [
   {
@@ -56,7 +61,184 @@ export const SIDE_LYING: ExerciseEntry[] = [
       twoSided: true,
       view: 'side',
       poster: 1.5,
-      keys: [at(0, topLeg(-6, 1)), at(1.5, topLeg(42, 1)), at(2, topLeg(42, -1)), at(3.5, topLeg(-6, -1))],
+      keys: [
+        at(0, createLiftPose(-6, 1)),
+        at(1.5, createLiftPose(42, 1)),
+        at(2, createLiftPose(42, -1)),
+        at(3.5, createLiftPose(-6, -1)),
+      ],
+    },
+  },
+  {
+    id: 'side-lying-cloche',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: [],
+    title: { en: 'Side-lying pendulum', nl: 'Slinger in zijlig', ru: 'Маятник лёжа на боку' },
+    aliases: ['battement en cloche', 'balançoire', 'side kick', 'балансуар'],
+    setup: {
+      en: 'Lie on your left side and raise the top leg to hip height.',
+      nl: 'Lig op je linkerzij en til je bovenste been tot heuphoogte.',
+      ru: 'Лягте на левый бок и поднимите верхнюю ногу на высоту таза.',
+    },
+    cues: [
+      {
+        en: 'Swing the leg forward with a flexed foot. Point, and sweep it back.',
+        nl: 'Zwaai je been naar voren met je voet in flex. Strek je voet en ga naar achter.',
+        ru: 'Ведите ногу вперёд, стопа на себя. Натяните носок и уведите назад.',
+      },
+      {
+        en: 'Go only a little way behind, so that your back does not arch.',
+        nl: 'Ga maar een klein stukje naar achter, zodat je rug niet hol trekt.',
+        ru: 'Назад совсем немного, чтобы не прогнуться в пояснице.',
+      },
+      {
+        en: 'Forward and back at one height, as if along a table.',
+        nl: 'Heen en weer op één hoogte, alsof je over een tafel veegt.',
+        ru: 'Вперёд и назад на одной высоте, словно по столу.',
+      },
+      {
+        en: 'Each swing prepares both halves of your split.',
+        nl: 'Elke zwaai bereidt beide helften van je spagaat voor.',
+        ru: 'Каждый мах готовит к шпагату и заднюю, и переднюю сторону бедра.',
+      },
+    ],
+    easier: {
+      en: 'Bend both knees and make the swing smaller.',
+      nl: 'Buig beide knieën en maak de zwaai kleiner.',
+      ru: 'Согните обе ноги и уменьшите размах.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 2,
+      repeats: 4,
+      twoSided: true,
+      view: { yaw: 50, pitch: 42 },
+      poster: 0.6,
+      keys: [
+        through(0, createSideLyingPose(createLeg({ flexion: 8, abduction: 4, turnout: 5, point: 0.3 }))),
+        at(0.6, createSideLyingPose(createLeg({ flexion: 62, abduction: 4, turnout: 5, point: -1 }))),
+        at(1.6, createSideLyingPose(createLeg({ flexion: -20, abduction: 4, turnout: 5 }))),
+      ],
+    },
+  },
+  {
+    id: 'side-lying-developpe',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['hips'],
+    title: { en: 'Side-lying développé', nl: 'Développé in zijlig', ru: 'Девлоппе лёжа на боку' },
+    aliases: ['développé à la seconde', 'barre au sol', 'девелопе в сторону'],
+    setup: {
+      en: 'Lie on your left side, legs long, the top one turned out.',
+      nl: 'Lig op je linkerzij, benen lang, het bovenste uitgedraaid.',
+      ru: 'Лягте на левый бок. Ноги прямые, верхняя развёрнута.',
+    },
+    cues: [
+      {
+        en: 'Draw the toes up to the knee. Unfold to the ceiling, and lower a long leg.',
+        nl: 'Trek je tenen op tot je knie. Vouw uit naar het plafond en zak met een lang been.',
+        ru: 'Проведите носок до колена. Раскройте ногу к потолку и опустите прямой.',
+      },
+      {
+        en: 'Lift the knee first, and leave it there while the leg opens.',
+        nl: 'Til eerst je knie op en laat hem daar terwijl je been opent.',
+        ru: 'Сначала поднимите колено и не роняйте его, раскрывая ногу.',
+      },
+      {
+        en: 'Retiré, and unfold. Keep the top hip away from your ribs.',
+        nl: 'Retiré, en vouw uit. Houd je bovenste heup weg van je ribben.',
+        ru: 'Ретире, и раскройте. Не подтягивайте таз к рёбрам.',
+      },
+      {
+        en: 'Enjoy the height. The floor does the balancing for you.',
+        nl: 'Geniet van de hoogte. De vloer houdt je wel in balans.',
+        ru: 'Наслаждайтесь высотой: о равновесии заботится пол.',
+      },
+    ],
+    easier: {
+      en: 'Unfold on a low diagonal, with the bottom knee bent.',
+      nl: 'Vouw laag en schuin uit, met je onderste knie gebogen.',
+      ru: 'Согните нижнюю ногу, а верхнюю раскрывайте невысоко.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      twoSided: true,
+      view: 'side',
+      poster: 3.25,
+      keys: [
+        at(0, createLiftPose(-6, 1)),
+        at(2, createSideLyingPose(leg.retire('side'))),
+        through(3.25, createSideLyingPose({ lift: 92, toward: 72, turnout: 72, knee: 75, point: 1 })),
+        at(4.5, createSideLyingPose(leg.extended('side', 86)), { hold: 0.5 }),
+      ],
+    },
+  },
+  {
+    id: 'side-lying-grand-battement',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['hips'],
+    title: {
+      en: 'Grand battement on the elbow',
+      nl: 'Grand battement op je elleboog',
+      ru: 'Гран батман с опорой на локоть',
+    },
+    aliases: ['grand battement à la seconde', 'side kicks', 'махи в сторону'],
+    setup: {
+      en: 'Lie on your left side, up on the forearm, right arm overhead.',
+      nl: 'Lig op je linkerzij, steun op je onderarm, rechterarm boven je hoofd.',
+      ru: 'Лягте на левый бок, опора на предплечье, правая рука над головой.',
+    },
+    cues: [
+      {
+        en: 'One small kick, and close. One high kick, and lower with control.',
+        nl: 'Eén kleine zwaai, en sluit. Eén hoge zwaai, en beheerst omlaag.',
+        ru: 'Маленький бросок, закрыть. Большой бросок, и сдержанно вниз.',
+      },
+      {
+        en: 'Press the forearm down and keep your lower ribs off the floor.',
+        nl: 'Duw je onderarm in de vloer en houd je onderste ribben opgetild.',
+        ru: 'Давите предплечьем в пол, нижний бок не провисает.',
+      },
+      {
+        en: 'Low, then high. Aim the kneecap at your shoulder.',
+        nl: 'Laag, dan hoog. Richt je knieschijf op je schouder.',
+        ru: 'Низко, потом высоко. Направляйте колено к плечу.',
+      },
+      {
+        en: 'Quick on the way up, proud on the way down.',
+        nl: 'Fel omhoog, trots omlaag.',
+        ru: 'Вверх стремительно, вниз с достоинством.',
+      },
+    ],
+    easier: {
+      en: 'Lie all the way down and keep both kicks low.',
+      nl: 'Ga helemaal liggen en houd beide zwaaien laag.',
+      ru: 'Лягте на бок полностью и делайте оба броска невысоко.',
+    },
+    music: { style: 'march', bpm: 96 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      twoSided: true,
+      view: 'side',
+      poster: 5,
+      keys: [
+        at(0, createBattementPose(-5)),
+        at(1, createBattementPose(35)),
+        at(2, createBattementPose(-5), { hold: 2 }),
+        at(5, createBattementPose(98)),
+        at(7, createBattementPose(-5), { hold: 1 }),
+      ],
     },
   },
 ];

@@ -1,0 +1,289 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, kneel, leg, legs, lie, through, type Pose } from '../../poses';
+import { createLeg } from '../../poses/floorWork';
+
+const proneFirst: Pose = { ...lie.onFront, ...legs(createLeg({ abduction: 1, turnout: 35, floor: 'foot' })) };
+const proneArabesque: Pose = { ...proneFirst, rightLeg: createLeg({ flexion: -22, abduction: 1, turnout: 40 }) };
+const kneelingTendu: Pose = {
+  ...kneel.allFours,
+  rightLeg: createLeg({ flexion: 24, abduction: 0, turnout: 35, floor: 'foot' }),
+};
+const kneelingArabesque: Pose = { ...kneel.allFours, rightLeg: createLeg({ flexion: -10, abduction: 0, turnout: 45 }) };
+const onForearms: Pose = {
+  ...kneel.allFours,
+  ...arms(arm.forearmDown),
+  pelvis: { forward: 24 },
+  head: { forward: -14 },
+};
+const kneeTucked: Pose = { ...onForearms, rightLeg: { lift: 112, toward: 6, knee: 135, point: 1 } };
+const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ flexion: -62, abduction: 4 }) };
+
+function createHeelBeatPose(abduction: number): Pose {
+  return { ...lie.onFront, ...legs(createLeg({ flexion: -11, abduction, point: -0.6 })) };
+}
+
+/** `thighRise` is the vertical component of the thigh's direction: 0 is level with the hip. */
+function createAttitudePose(thighRise: number): Pose {
+  return {
+    ...kneel.allFours,
+    rightLeg: { ...leg.bent([0.35, -0.9, -thighRise], [-0.6, -0.25 + thighRise * 0.7, -0.75]), point: 1 },
+  };
+}
+
+export const ARABESQUES: ExerciseEntry[] = [
+  {
+    id: 'face-down-arabesque-lifts',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'back'],
+    cautions: [],
+    title: { en: 'Arabesque legs, face down', nl: 'Arabesquebenen in buiklig', ru: 'Подъёмы ноги назад на животе' },
+    aliases: ['dégagé derrière', 'prone leg lifts', 'арабеск лёжа'],
+    setup: {
+      en: 'Lie on your front, forehead on your hands, legs a little turned out.',
+      nl: 'Lig op je buik, voorhoofd op je handen, benen licht uitgedraaid.',
+      ru: 'Лягте на живот, лоб на ладонях, ноги слегка развёрнуты.',
+    },
+    cues: [
+      {
+        en: 'Lengthen the right leg until it lifts. Lower it, and take the left.',
+        nl: 'Maak je rechterbeen zo lang dat het loskomt. Leg het neer, en dan links.',
+        ru: 'Вытяните правую ногу так, чтобы она поднялась. Опустите, теперь левую.',
+      },
+      {
+        en: 'Both hip bones stay on the floor, and the knee stays straight.',
+        nl: 'Beide heupbotten blijven op de vloer en je knie blijft gestrekt.',
+        ru: 'Обе косточки таза на полу, колено не сгибается.',
+      },
+      {
+        en: 'Draw the belly in, so the buttock works and the lower back is spared.',
+        nl: 'Trek je buik in, dan werkt je bil en spaar je je onderrug.',
+        ru: 'Подтяните живот: пусть работает ягодица, а не поясница.',
+      },
+      {
+        en: 'Low and long. Every arabesque grows from this.',
+        nl: 'Laag en lang. Hier groeit elke arabesque uit.',
+        ru: 'Невысоко, но далеко. Из этого вырастает любой арабеск.',
+      },
+    ],
+    easier: {
+      en: 'Put a folded towel under your hips and lift less.',
+      nl: 'Leg een opgevouwen handdoek onder je heupen en til minder hoog.',
+      ru: 'Подложите под таз сложенное полотенце и поднимайте ногу ниже.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: 'side',
+      poster: 6,
+      keys: alternating(4, [at(0, proneFirst), at(1.5, proneArabesque, { hold: 1 })]),
+    },
+  },
+  {
+    id: 'arabesque-on-all-fours',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['hips', 'legs', 'back'],
+    cautions: ['knees', 'wrists'],
+    title: { en: 'Arabesque on all fours', nl: 'Arabesque op handen en knieën', ru: 'Арабеск на четвереньках' },
+    aliases: ['kneeling leg lifts', 'tendu derrière', 'махи назад'],
+    setup: {
+      en: 'On hands and knees, stretch the right leg back, toes on the floor.',
+      nl: 'Kom op handen en knieën en strek rechts naar achter, tenen op de vloer.',
+      ru: 'Встаньте на четвереньки, правую ногу вытяните назад на носок.',
+    },
+    cues: [
+      {
+        en: 'Lift the straight leg to hip height. Lower until the toes just touch.',
+        nl: 'Til je gestrekte been tot heuphoogte. Zak tot je tenen net de vloer raken.',
+        ru: 'Поднимите прямую ногу до уровня таза. Опустите, едва коснувшись носком пола.',
+      },
+      {
+        en: 'Keep your belly lifted, so the back does not sag.',
+        nl: 'Houd je buik opgetild, zodat je rug niet doorzakt.',
+        ru: 'Живот подтянут, поясница не провисает.',
+      },
+      {
+        en: 'Up with the left leg. Your weight stays even on both hands.',
+        nl: 'Omhoog met links. Je gewicht blijft gelijk over beide handen.',
+        ru: 'Левая нога вверх. Вес поровну на обеих ладонях.',
+      },
+      {
+        en: 'Reach from your crown to your toes. There is your line.',
+        nl: 'Reik van je kruin tot je tenen. Daar is je lijn.',
+        ru: 'Тянитесь от макушки до носка. Вот она, ваша линия.',
+      },
+    ],
+    easier: {
+      en: 'Come down onto your forearms and pad the knee with a towel.',
+      nl: 'Steun op je onderarmen en leg een handdoek onder je knie.',
+      ru: 'Опуститесь на предплечья и подложите под колено полотенце.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 2,
+      repeats: 6,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 1,
+      keys: [at(0, kneelingTendu), at(0.8, kneelingArabesque, { hold: 0.3 })],
+    },
+  },
+  {
+    id: 'face-down-heel-beats',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips', 'back'],
+    cautions: ['back'],
+    title: { en: 'Heel beats, face down', nl: 'Hielen tikken in buiklig', ru: 'Удары пятками на животе' },
+    aliases: ['batterie', 'prone heel beats', 'заноски'],
+    setup: {
+      en: 'Lie on your front, head on your hands, heels together, toes apart.',
+      nl: 'Lig op je buik, hoofd op je handen, hielen samen, tenen uit elkaar.',
+      ru: 'Лягте на живот, голова на ладонях, пятки вместе, носки врозь.',
+    },
+    cues: [
+      {
+        en: 'Hover both legs with flexed feet. Open, and beat the heels together.',
+        nl: 'Laat beide benen zweven, voeten in flex. Open, en tik je hielen tegen elkaar.',
+        ru: 'Держите ноги над полом, стопы на себя. Разведите и ударьте пяткой о пятку.',
+      },
+      {
+        en: 'Press the pubic bone down. If your back pinches, go lower.',
+        nl: 'Duw je schaambeen in de vloer. Knelt je rug, ga dan lager.',
+        ru: 'Прижмите таз к полу. Если давит в пояснице, опустите ноги ниже.',
+      },
+      {
+        en: 'Shoulders soft, knees long. Keep that bright rhythm to the end.',
+        nl: 'Schouders zacht, knieën lang. Houd dat vrolijke ritme tot het eind.',
+        ru: 'Плечи мягкие, колени прямые. Держите этот бодрый ритм до конца.',
+      },
+    ],
+    easier: {
+      en: 'Slide the legs open and closed along the floor.',
+      nl: 'Schuif je benen over de vloer open en dicht.',
+      ru: 'Разводите и сводите ноги, скользя по полу.',
+    },
+    music: { style: 'polka', bpm: 96 },
+    movement: {
+      counts: 2,
+      repeats: 20,
+      view: { yaw: 118, pitch: 34 },
+      poster: 1,
+      start: proneFirst,
+      keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(16))],
+    },
+  },
+  {
+    id: 'attitude-on-all-fours',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['hips', 'legs', 'back'],
+    cautions: ['knees', 'wrists'],
+    title: { en: 'Attitude on all fours', nl: 'Attitude op handen en knieën', ru: 'Аттитюд на четвереньках' },
+    aliases: ['attitude derrière', 'donkey kick', 'аттитюд назад'],
+    setup: {
+      en: 'Come onto all fours, hands under your shoulders.',
+      nl: 'Kom op handen en knieën, je handen onder je schouders.',
+      ru: 'Встаньте на четвереньки, ладони под плечами.',
+    },
+    cues: [
+      {
+        en: 'Right leg behind you, bent and turned out. Lift the knee high, and lower halfway.',
+        nl: 'Rechterbeen achter je, gebogen en uitgedraaid. Til je knie hoog en zak half.',
+        ru: 'Правая нога сзади, согнута и развёрнута. Колено вверх, и наполовину вниз.',
+      },
+      {
+        en: 'The bend in the knee never changes. The whole shape rises.',
+        nl: 'De hoek van je knie verandert niet. De hele vorm gaat omhoog.',
+        ru: 'Угол в колене не меняется: поднимается вся нога целиком.',
+      },
+      {
+        en: 'Lift the left thigh, with straight elbows and level shoulders.',
+        nl: 'Til je linkerdij op, met gestrekte armen en je schouders recht.',
+        ru: 'Поднимайте левое бедро. Локти прямые, плечи на одном уровне.',
+      },
+      {
+        en: 'Think of the knee, and the foot will follow. That is a true attitude.',
+        nl: 'Denk aan je knie, dan volgt je voet vanzelf. Zo hoort een attitude.',
+        ru: 'Думайте о колене, стопа пойдёт следом. Вот это настоящий аттитюд.',
+      },
+    ],
+    easier: {
+      en: 'Work on your forearms and keep the knee below the hip.',
+      nl: 'Werk op je onderarmen en houd je knie lager dan je heup.',
+      ru: 'Опирайтесь на предплечья и не поднимайте колено выше таза.',
+    },
+    music: { style: 'tango', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 2,
+      start: kneel.allFours,
+      keys: [at(0, createAttitudePose(-0.5)), at(1.5, { ...createAttitudePose(0.45), tuck: -12 }, { hold: 1 })],
+    },
+  },
+  {
+    id: 'penche-on-the-forearms',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['hips', 'legs', 'back'],
+    cautions: ['knees', 'hips', 'back'],
+    title: { en: 'Penché on the forearms', nl: 'Penché op je onderarmen', ru: 'Панше на предплечьях' },
+    aliases: ['arabesque penchée', 'développé derrière', 'махи назад'],
+    setup: {
+      en: 'Kneel with your forearms on the floor and your hips over your knees.',
+      nl: 'Kniel met je onderarmen op de vloer en je heupen boven je knieën.',
+      ru: 'Встаньте на колени и предплечья, таз над коленями.',
+    },
+    cues: [
+      {
+        en: 'Draw the right knee in. Unfold the leg back and high. Stay, and return.',
+        nl: 'Trek je rechterknie in. Strek je been hoog naar achter. Blijf, en kom terug.',
+        ru: 'Подтяните правое колено. Раскройте ногу назад и вверх. Задержите и верните.',
+      },
+      {
+        en: 'Lift it, never fling it, and keep pushing the floor away.',
+        nl: 'Til je been, gooi het niet, en blijf de vloer wegduwen.',
+        ru: 'Поднимайте ногу без рывка и всё время отталкивайте пол.',
+      },
+      {
+        en: 'Left knee in, and away. The supporting hip stays over its knee.',
+        nl: 'Linkerknie in, en strek uit. Je steunheup blijft boven de knie.',
+        ru: 'Левое колено к себе, и вверх. Опорное бедро стоит вертикально.',
+      },
+      {
+        en: 'Grow one more inch at the top. This is the back leg of your split.',
+        nl: 'Groei bovenin nog een centimeter. Dit is het achterste been van je spagaat.',
+        ru: 'Наверху дотянитесь ещё чуть-чуть. Так крепнет задняя нога вашего шпагата.',
+      },
+    ],
+    easier: {
+      en: 'Stop when the leg is in line with your back.',
+      nl: 'Stop als je been in het verlengde van je rug is.',
+      ru: 'Поднимайте ногу только до линии спины.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 4,
+      repeats: 4,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 2,
+      keys: [
+        at(0, onForearms),
+        at(0.7, kneeTucked),
+        through(1.4, { ...onForearms, rightLeg: { lift: 15, toward: 150, turnout: 25, knee: 70, point: 1 } }),
+        at(2, kneelingPenche, { hold: 0.7 }),
+      ],
+    },
+  },
+];

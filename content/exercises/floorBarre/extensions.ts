@@ -1,0 +1,172 @@
+import type { ExerciseEntry } from '../../entry';
+import { at, leg, through, type Pose } from '../../poses';
+import { createLeg, createSupinePose } from '../../poses/floorWork';
+import { createWorkingLegPose, supineFirst, supineRetire } from './poses';
+
+const legLong = createSupinePose(createLeg({ abduction: 2, floor: 'foot' }), leg.hooked);
+const kneeDrawnIn = createSupinePose(createLeg({ flexion: 42, abduction: 4, knee: 115, turnout: 28 }), leg.hooked);
+const lowDevant = createSupinePose(createLeg({ flexion: 62, abduction: 2 }), leg.hooked);
+
+function createDevantPose(flexion: number): Pose {
+  return createWorkingLegPose(createLeg({ flexion }));
+}
+
+export const EXTENSIONS: ExerciseEntry[] = [
+  {
+    id: 'developpe-on-the-back',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: [],
+    title: { en: 'Développé lying down', nl: 'Développé op je rug', ru: 'Девлоппе лёжа на спине' },
+    aliases: ['développé devant', 'barre au sol', 'девелопе', 'партер'],
+    setup: {
+      en: 'Lie on your back, left foot flat, right leg long and turned out.',
+      nl: 'Lig op je rug, linkervoet plat, rechterbeen lang en uitgedraaid.',
+      ru: 'Лягте на спину. Левая стопа на полу, правая нога вытянута выворотно.',
+    },
+    cues: [
+      {
+        en: 'Draw the right knee in. Unfold the leg upwards, and lower it straight.',
+        nl: 'Trek je rechterknie in. Vouw je been schuin omhoog uit en laat het lang zakken.',
+        ru: 'Подтяните правое колено. Раскройте ногу вверх и опустите прямой.',
+      },
+      {
+        en: 'Choose a height at which the knee can really straighten.',
+        nl: 'Kies een hoogte waarop je knie echt kan strekken.',
+        ru: 'Выберите высоту, на которой колено выпрямляется полностью.',
+      },
+      {
+        en: 'Fold the left, and unfold. Your back stays quiet as the leg goes down.',
+        nl: 'Vouw links in, en uit. Je rug blijft stil terwijl je been zakt.',
+        ru: 'Согните левую и раскройте. Нога опускается, а поясница спокойна.',
+      },
+      {
+        en: 'One smooth line, with no corners. That is adagio.',
+        nl: 'Eén vloeiende lijn, zonder hoeken. Dat is adagio.',
+        ru: 'Одна плавная линия, без углов. Это и есть адажио.',
+      },
+    ],
+    easier: {
+      en: 'Unfold lower, and bend the knee again on the way down.',
+      nl: 'Strek lager uit en buig je knie weer bij het zakken.',
+      ru: 'Раскрывайте ногу ниже, а опускайте согнутой.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 4,
+      keys: [at(0, legLong), at(2, kneeDrawnIn), at(4, lowDevant, { hold: 1 })],
+    },
+  },
+  {
+    id: 'enveloppe-on-the-back',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: [],
+    title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвелоппе лёжа на спине' },
+    aliases: ['raccourci', 'reverse développé', 'barre au sol'],
+    setup: {
+      en: 'Lie on your back in first position, with long, pointed feet.',
+      nl: 'Lig op je rug in de eerste positie, met lange, gestrekte voeten.',
+      ru: 'Лягте на спину, ноги в первой позиции, стопы натянуты.',
+    },
+    cues: [
+      {
+        en: 'Raise the right leg straight. Fold the toes to the left knee, and slide down.',
+        nl: 'Hef je rechterbeen gestrekt. Vouw je tenen naar je linkerknie en glijd omlaag.',
+        ru: 'Поднимите прямую правую ногу. Приведите носок к левому колену и скользите вниз.',
+      },
+      {
+        en: 'The knee opens sideways as it folds. Do not let it drop in.',
+        nl: 'Je knie opent opzij terwijl je buigt. Laat hem niet naar binnen vallen.',
+        ru: 'Сгибая ногу, уводите колено в сторону, не заворачивайте его внутрь.',
+      },
+      {
+        en: 'The left leg rises heel first, then wraps in to the knee.',
+        nl: 'Je linkerbeen komt op met de hiel voorop en vouwt dan naar de knie.',
+        ru: 'Левая поднимается пяткой вперёд и собирается к колену.',
+      },
+      {
+        en: 'Gather it in slowly, as if it were a length of silk.',
+        nl: 'Haal het langzaam binnen, als een lange zijden sjaal.',
+        ru: 'Собирайте ногу не спеша, как шёлковую ленту.',
+      },
+    ],
+    easier: {
+      en: 'Bend the resting leg and lift only halfway.',
+      nl: 'Buig je rustende been en hef maar tot halverwege.',
+      ru: 'Согните свободную от работы ногу и поднимайте другую наполовину.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 3,
+      twoSided: true,
+      view: { yaw: -55, pitch: 28 },
+      poster: 2.1,
+      keys: [
+        at(0, supineFirst),
+        at(1.25, createDevantPose(85), { hold: 0.25 }),
+        at(2.75, supineRetire, { hold: 0.25 }),
+      ],
+    },
+  },
+  {
+    id: 'grand-battement-on-the-back',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: [],
+    title: { en: 'Grand battement lying down', nl: 'Grand battement op je rug', ru: 'Гран батман лёжа на спине' },
+    aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'махи ногой'],
+    setup: {
+      en: 'Lie on your back, legs turned out, palms pressing the floor.',
+      nl: 'Lig op je rug, benen uitgedraaid, handpalmen stevig op de vloer.',
+      ru: 'Лягте на спину, ноги выворотны, ладони прижаты к полу.',
+    },
+    cues: [
+      {
+        en: 'Throw the right leg up, and lower it slowly. Up, and slowly down.',
+        nl: 'Gooi je rechterbeen op en laat het rustig zakken. Op, en rustig neer.',
+        ru: 'Бросок правой ногой вверх, и медленно вниз. Вверх, и медленно вниз.',
+      },
+      {
+        en: 'Both knees stay straight, and the hip stays on the floor.',
+        nl: 'Beide knieën blijven gestrekt en je heup blijft op de vloer.',
+        ru: 'Оба колена натянуты, таз не отрывается от пола.',
+      },
+      {
+        en: 'Now the left flies up. Land the heel without a sound.',
+        nl: 'Nu vliegt links omhoog. Leg je hiel geluidloos neer.',
+        ru: 'Теперь взлетает левая. Кладите пятку беззвучно.',
+      },
+      {
+        en: 'Light and free. Height comes by itself.',
+        nl: 'Licht en vrij. De hoogte komt vanzelf.',
+        ru: 'Легко и свободно. Высота придёт сама.',
+      },
+    ],
+    easier: {
+      en: 'Stand the other foot on the floor and kick lower.',
+      nl: 'Zet je andere voet op de vloer en zwaai lager.',
+      ru: 'Поставьте вторую стопу на пол и делайте бросок ниже.',
+    },
+    music: { style: 'march', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 1,
+      keys: [at(0, supineFirst), at(1, createDevantPose(102)), at(3, supineFirst, { hold: 1 })],
+    },
+  },
+];

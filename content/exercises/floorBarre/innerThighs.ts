@@ -1,0 +1,269 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, at, leg, legs, lie, through, type Pose } from '../../poses';
+import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+
+const topKneeForward = { ...leg.bent([-0.36, -0.15, 0.92], [-0.05, -1, -0.15]), floor: 'foot' } as const;
+const bottomLegDown: Pose = { ...lie.onSide, ...legs(topKneeForward, { ...leg.long, point: -0.6 }) };
+const bottomLegLifted: Pose = { ...bottomLegDown, leftLeg: { lift: 22, toward: -90, point: -0.6 } };
+const kneesApart = createSupinePose({ ...leg.bent([0.72, 0.05, 0.7], [0.05, -1, 0.05]), point: 0.8 });
+const verticalFifth = createSupinePose(
+  createLeg({ flexion: 90, abduction: -8 }),
+  createLeg({ flexion: 80, abduction: -8 }),
+);
+
+function createStraddlePose(abduction: number, point = 1): Pose {
+  return createSupinePose(createLeg({ flexion: 86, abduction, turnout: 40, point }));
+}
+
+export const INNER_THIGHS: ExerciseEntry[] = [
+  {
+    id: 'inner-thigh-lifts',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: ['hips'],
+    title: { en: 'Inner thigh lifts', nl: 'Onderste been heffen', ru: 'Подъёмы нижней ноги' },
+    aliases: ['adductor lifts', 'binnenkant dijen', 'приведение бедра'],
+    setup: {
+      en: 'Lie on your left side and rest the right knee on the floor in front.',
+      nl: 'Lig op je linkerzij en leg je rechterknie voor je op de vloer.',
+      ru: 'Лягте на левый бок, правое колено положите на пол перед собой.',
+    },
+    cues: [
+      {
+        en: 'Lift the straight bottom leg, pause, and lower it softly.',
+        nl: 'Til je gestrekte onderste been op, wacht even en leg het zacht neer.',
+        ru: 'Поднимите прямую нижнюю ногу, задержите и мягко опустите.',
+      },
+      {
+        en: 'Lead with the inside of the heel, and keep your neck loose.',
+        nl: 'Leid met de binnenkant van je hiel en houd je nek los.',
+        ru: 'Ведите движение внутренней стороной пятки, шея свободна.',
+      },
+      {
+        en: 'The bottom leg again. Push the heel away so the knee stays straight.',
+        nl: 'Weer het onderste been. Duw je hiel weg, dan blijft je knie gestrekt.',
+        ru: 'Снова нижняя нога. Тянитесь пяткой вдаль, чтобы колено не сгибалось.',
+      },
+      {
+        en: 'A small lift is plenty. This muscle closes every tendu.',
+        nl: 'Een klein stukje is genoeg. Deze spier sluit elke tendu.',
+        ru: 'Высоко не нужно. Эта мышца закрывает каждый тандю.',
+      },
+    ],
+    easier: {
+      en: 'Lift just clear of the floor and rest between lifts.',
+      nl: 'Kom net los van de vloer en rust tussendoor.',
+      ru: 'Едва отрывайте ногу от пола и отдыхайте между подъёмами.',
+    },
+    music: { style: 'tango', bpm: 80 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      twoSided: true,
+      view: 'side',
+      poster: 2,
+      keys: [at(0, bottomLegDown), at(1.5, bottomLegLifted, { hold: 1 })],
+    },
+  },
+  {
+    id: 'bent-knee-straddle-on-the-back',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: [],
+    title: { en: 'Knees open and close', nl: 'Knieën open en dicht', ru: 'Разведение согнутых ног' },
+    aliases: ['bent-knee straddle', 'side split preparation', 'подготовка к поперечному шпагату'],
+    setup: {
+      en: 'Lie on your back, knees above your hips, shins level.',
+      nl: 'Lig op je rug, knieën boven je heupen, onderbenen horizontaal.',
+      ru: 'Лягте на спину, колени над тазом, голени параллельны полу.',
+    },
+    cues: [
+      {
+        en: 'Let both legs open slowly, feet as wide as the knees. Now draw them together.',
+        nl: 'Open langzaam beide benen, je voeten even wijd als je knieën. Breng ze weer samen.',
+        ru: 'Медленно разведите ноги, стопы на ширине колен. Теперь соедините.',
+      },
+      {
+        en: 'Carry their weight all the way. Never let them fall open.',
+        nl: 'Draag het gewicht de hele weg. Laat je benen niet openvallen.',
+        ru: 'Всё время держите вес ног, не роняйте их в стороны.',
+      },
+      {
+        en: 'Close as if squeezing a big, soft ball.',
+        nl: 'Sluit alsof je een grote, zachte bal samenknijpt.',
+        ru: 'Сводите ноги, будто сжимаете большой мягкий мяч.',
+      },
+      {
+        en: 'Strong inner thighs let go more easily. A side split starts here.',
+        nl: 'Sterke binnendijen laten makkelijker los. Hier begint je zijwaartse split.',
+        ru: 'Сильные мышцы легче тянутся. Отсюда начинается поперечный шпагат.',
+      },
+    ],
+    easier: {
+      en: 'Support the outside of each thigh with a hand.',
+      nl: 'Steun je bovenbenen aan de buitenkant met je handen.',
+      ru: 'Поддерживайте бёдра ладонями снаружи.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: VIEW_FROM_FEET,
+      poster: 4,
+      keys: [at(0, createSupinePose(leg.tabletop)), at(4, kneesApart, { hold: 1 })],
+    },
+  },
+  {
+    id: 'straddle-openings-on-the-back',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['hips'],
+    title: { en: 'The fan', nl: 'De waaier', ru: 'Веер' },
+    aliases: ['straddle openings', 'écart', 'side split', 'разведение ног', 'поперечный шпагат'],
+    setup: {
+      en: 'Lie on your back with both legs straight up and turned out.',
+      nl: 'Lig op je rug met beide benen recht omhoog en uitgedraaid.',
+      ru: 'Лягте на спину, поднимите прямые выворотные ноги вверх.',
+    },
+    cues: [
+      {
+        en: 'Open the legs wide with pointed feet. Flex, and press the heels together.',
+        nl: 'Open je benen wijd met gestrekte voeten. Flex, en duw je hielen naar elkaar.',
+        ru: 'Раскройте ноги широко, стопы натянуты. Стопы на себя, и сведите пятки.',
+      },
+      {
+        en: 'Keep your feet in line with your hips, or the back will arch.',
+        nl: 'Houd je voeten op één lijn met je heupen, anders trekt je rug hol.',
+        ru: 'Держите стопы на линии таза, иначе прогнётся поясница.',
+      },
+      {
+        en: 'Stop at the first pull, with no bounce. The fan widens week by week.',
+        nl: 'Stop bij de eerste rek, zonder te veren. De waaier wordt elke week wijder.',
+        ru: 'Остановитесь на первом натяжении, не пружиньте. Со временем веер станет шире.',
+      },
+    ],
+    easier: {
+      en: 'Soften the knees and open less widely.',
+      nl: 'Buig je knieën licht en open minder wijd.',
+      ru: 'Слегка согните колени и раскрывайте ноги не так широко.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      view: { yaw: 18, pitch: 30 },
+      poster: 1.75,
+      keys: [
+        at(0, createStraddlePose(-2)),
+        at(1.75, createStraddlePose(58)),
+        at(2.25, createStraddlePose(58, -1)),
+        at(3.6, createStraddlePose(-2, -1)),
+      ],
+    },
+  },
+  {
+    id: 'changements-on-the-ceiling',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: ['hips'],
+    title: { en: 'Changements on the ceiling', nl: 'Changements tegen het plafond', ru: 'Заноски лёжа на спине' },
+    aliases: ['batterie', 'entrechat', 'beats', 'шанжман', 'антраша'],
+    setup: {
+      en: 'Lie on your back, legs up and crossed, the right nearer to you.',
+      nl: 'Lig op je rug, benen omhoog en gekruist, rechts het dichtst bij je.',
+      ru: 'Лягте на спину, поднимите ноги и скрестите, правая ближе к вам.',
+    },
+    cues: [
+      {
+        en: 'Open a little and cross the left in front. Open, and cross the right.',
+        nl: 'Open een stukje en kruis links voor. Open, en kruis rechts voor.',
+        ru: 'Приоткройте ноги и скрестите: левая впереди. Откройте, и правая впереди.',
+      },
+      {
+        en: 'Cross from the tops of the thighs, with the knees pulled straight.',
+        nl: 'Kruis vanuit je bovenbenen, met strak gestrekte knieën.',
+        ru: 'Скрещивайте ноги от самых бёдер, колени натянуты.',
+      },
+      {
+        en: 'Crisp and even. These are jumps with no landing.',
+        nl: 'Scherp en gelijkmatig. Dit is springen zonder landing.',
+        ru: 'Чётко и ровно. Это прыжки, только без приземления.',
+      },
+    ],
+    easier: {
+      en: 'Put your hands under your hips and cross at half the speed.',
+      nl: 'Leg je handen onder je billen en kruis half zo snel.',
+      ru: 'Подложите ладони под таз и меняйте ноги вдвое медленнее.',
+    },
+    music: { style: 'polka', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 12,
+      view: { yaw: 30, pitch: 20 },
+      poster: 0,
+      keys: alternating(2, [at(0, verticalFifth, { hold: 0.4 }), at(1.2, createStraddlePose(16))]),
+    },
+  },
+  {
+    id: 'double-developpe-to-straddle',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: ['hips'],
+    title: { en: 'Frog into side split', nl: 'Van kikker naar split', ru: 'Из лягушки в поперечный шпагат' },
+    aliases: ['double développé', 'grand écart', 'straddle', 'middle split'],
+    setup: {
+      en: 'Lie on your back and stretch both legs to the ceiling in first.',
+      nl: 'Lig op je rug en strek beide benen naar het plafond, in de eerste positie.',
+      ru: 'Лягте на спину и вытяните ноги к потолку в первой позиции.',
+    },
+    cues: [
+      {
+        en: 'Bend into a frog. Unfold both legs wide. Stay, and bring them up straight.',
+        nl: 'Buig tot een kikker. Vouw beide benen wijd uit. Blijf, en sluit gestrekt omhoog.',
+        ru: 'Согните ноги в лягушку. Раскройте в стороны. Задержите и соберите прямыми наверх.',
+      },
+      {
+        en: 'The thighs wait where they are while the shins open out.',
+        nl: 'Je bovenbenen wachten op hun plek terwijl je onderbenen openen.',
+        ru: 'Бёдра остаются на месте, раскрываются голени.',
+      },
+      {
+        en: 'Hold the width with your muscles. Do not hang in the joints.',
+        nl: 'Houd de wijdte vast met je spieren. Ga niet in je gewrichten hangen.',
+        ru: 'Держите ширину мышцами, не висите на связках.',
+      },
+      {
+        en: 'A split that you can close by yourself is one you own.',
+        nl: 'Een split die je zelf kunt sluiten, is echt van jou.',
+        ru: 'Шпагат, который вы можете собрать сами, по-настоящему ваш.',
+      },
+    ],
+    easier: {
+      en: 'Unfold into a narrow V, with your hands under your thighs.',
+      nl: 'Vouw uit tot een smalle V, met je handen onder je dijen.',
+      ru: 'Раскрывайте ноги нешироко, поддерживая бёдра руками.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 7,
+      view: { yaw: 18, pitch: 30 },
+      poster: 4,
+      keys: [
+        at(0, createStraddlePose(-2)),
+        at(2, createSupinePose(createLeg({ flexion: 62, abduction: -2, knee: 122, turnout: 62 }))),
+        at(4, createStraddlePose(76), { hold: 1 }),
+      ],
+    },
+  },
+];

@@ -1,0 +1,171 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, at, leg, through } from '../../poses';
+import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+import { createWorkingLegPose, supineFirst, supineRetire } from './poses';
+
+const flexedFirst = createSupinePose(createLeg({ point: -0.8, floor: 'foot' }));
+const flexedPlie = createSupinePose(createLeg({ abduction: -4, knee: 95, point: -0.8, floor: 'foot' }));
+const verticalFirst = createSupinePose(createLeg({ flexion: 85, point: -0.8 }));
+const verticalPlie = createSupinePose(createLeg({ flexion: 80, abduction: -4, knee: 100, turnout: 58, point: -1 }));
+const verticalReleve = createSupinePose(createLeg({ flexion: 85 }));
+
+export const PLIES: ExerciseEntry[] = [
+  {
+    id: 'plie-on-the-back',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Plié lying down', nl: 'Plié op je rug', ru: 'Плие лёжа на спине' },
+    aliases: ['barre au sol', 'frog slide', 'kikker', 'лягушка', 'партер'],
+    setup: {
+      en: 'Lie on your back, legs long, heels together, feet flexed in a V.',
+      nl: 'Lig op je rug, benen lang, hielen tegen elkaar, voeten geflext in een V.',
+      ru: 'Лягте на спину. Ноги прямые, пятки вместе, носки врозь и на себя.',
+    },
+    cues: [
+      {
+        en: 'Slide your heels towards you as the knees open. Now push them away.',
+        nl: 'Schuif je hielen naar je toe en open je knieën. Duw ze nu weer weg.',
+        ru: 'Скользите пятками к себе, раскрывая колени. Теперь вытяните ноги.',
+      },
+      {
+        en: 'The heels stay together, and the lower back does not arch.',
+        nl: 'Je hielen blijven bij elkaar en je onderrug trekt niet hol.',
+        ru: 'Пятки не расходятся, поясница не прогибается.',
+      },
+      {
+        en: 'As you straighten, zip the inner thighs closed.',
+        nl: 'Rits bij het strekken je binnendijen dicht.',
+        ru: 'Выпрямляя ноги, соединяйте бёдра, будто застёгиваете молнию.',
+      },
+      {
+        en: 'Remember this long back. You will want it when you stand.',
+        nl: 'Onthoud deze lange rug. Die neem je straks mee als je staat.',
+        ru: 'Запомните эту ровную спину: стоя она должна быть такой же.',
+      },
+    ],
+    easier: {
+      en: 'Bend half as far and let the knees point more upwards.',
+      nl: 'Buig half zo ver en laat je knieën meer omhoog wijzen.',
+      ru: 'Сгибайте ноги наполовину и не разводите колени широко.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      view: VIEW_FROM_FEET,
+      poster: 2,
+      keys: [at(0, flexedFirst), at(1.75, flexedPlie, { hold: 0.25 }), at(3.75, flexedFirst, { hold: 0.25 })],
+    },
+  },
+  {
+    id: 'retire-on-the-back',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Retiré lying down', nl: 'Retiré op je rug', ru: 'Ретире лёжа на спине' },
+    aliases: ['passé', 'barre au sol', 'пассе', 'партер'],
+    setup: {
+      en: 'Lie on your back, legs long and turned out, toes pointed.',
+      nl: 'Lig op je rug, benen lang en uitgedraaid, voeten gestrekt.',
+      ru: 'Лягте на спину. Ноги прямые и выворотные, стопы натянуты.',
+    },
+    cues: [
+      {
+        en: 'Draw the right toes up to the left knee, and slide them down. Change legs.',
+        nl: 'Trek je rechtertenen op tot je linkerknie en glijd terug. Wissel van been.',
+        ru: 'Проведите правым носком до левого колена и обратно. Смените ногу.',
+      },
+      {
+        en: 'Let the knee open only as far as both hips stay on the floor.',
+        nl: 'Open je knie zo ver als lukt met beide heupen op de vloer.',
+        ru: 'Раскрывайте колено, лишь пока обе ягодицы лежат на полу.',
+      },
+      {
+        en: 'Stretch the long leg as if you were standing on it.',
+        nl: 'Strek je lange been alsof je erop staat.',
+        ru: 'Прямую ногу тяните так, будто стоите на ней.',
+      },
+      {
+        en: 'This is the shape of a pirouette, and you already have it.',
+        nl: 'Dit is de houding van een pirouette, en die heb je nu al.',
+        ru: 'Это положение для пируэта, и оно у вас уже есть.',
+      },
+    ],
+    easier: {
+      en: 'Draw the toes only to the middle of the shin.',
+      nl: 'Trek je tenen maar tot halverwege je scheenbeen.',
+      ru: 'Доводите носок только до середины голени.',
+    },
+    music: { style: 'adagio', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 4,
+      view: VIEW_FROM_FEET,
+      poster: 4,
+      keys: alternating(8, [
+        at(0, supineFirst),
+        through(1.5, createWorkingLegPose(leg.couDePied('side'))),
+        at(3.5, supineRetire, { hold: 1 }),
+        through(6.5, createWorkingLegPose(leg.couDePied('side'))),
+      ]),
+    },
+  },
+  {
+    id: 'plie-and-releve-on-the-ceiling',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: [],
+    title: { en: 'Plié on the ceiling', nl: 'Plié tegen het plafond', ru: 'Плие с ногами вверх' },
+    aliases: ['plié relevé', 'frog press', 'kikker', 'лягушка'],
+    setup: {
+      en: 'Lie on your back, legs straight up, heels together, feet flexed.',
+      nl: 'Lig op je rug, benen recht omhoog, hielen tegen elkaar, voeten in flex.',
+      ru: 'Лягте на спину, поднимите ноги. Пятки вместе, стопы на себя.',
+    },
+    cues: [
+      {
+        en: 'Bend the knees wide. Press up to straight. Point the feet, and flex.',
+        nl: 'Buig je knieën naar buiten. Duw omhoog. Strek je voeten, en flex.',
+        ru: 'Согните колени в стороны. Выжмите ноги вверх. Натяните стопы и сократите.',
+      },
+      {
+        en: 'Your tailbone stays heavy, even at the deepest point.',
+        nl: 'Je stuitje blijft zwaar, ook op het diepste punt.',
+        ru: 'Копчик не отрывается от пола даже в самом глубоком плие.',
+      },
+      {
+        en: 'Finish the knees before you point. You are lifting the whole ceiling.',
+        nl: 'Strek eerst je knieën helemaal, dan je voeten. Je tilt het hele plafond op.',
+        ru: 'Сначала дотяните колени, потом стопы. Вы поднимаете целый потолок.',
+      },
+    ],
+    easier: {
+      en: 'Slide your hands under your hips and keep the knees soft.',
+      nl: 'Leg je handen onder je billen en houd je knieën iets gebogen.',
+      ru: 'Подложите ладони под таз и не выпрямляйте колени до конца.',
+    },
+    music: { style: 'tango', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: { yaw: 42, pitch: 18 },
+      poster: 2,
+      keys: [
+        at(0, verticalFirst),
+        at(2, verticalPlie),
+        at(4, verticalFirst),
+        at(5, verticalReleve, { hold: 1.5 }),
+        at(7.5, verticalFirst, { hold: 0.5 }),
+      ],
+    },
+  },
+];

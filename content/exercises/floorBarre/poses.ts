@@ -1,0 +1,17 @@
+import { leg, lie, type Leg, type Pose } from '../../poses';
+import { createLeg, createSupinePose } from '../../poses/floorWork';
+
+const restingInFirst = createLeg({ floor: 'foot' });
+
+/** On her back, with the left leg turned out along the floor. */
+export function createWorkingLegPose(rightLeg: Leg): Pose {
+  return createSupinePose(rightLeg, restingInFirst);
+}
+
+/** On her left side, with the right leg on top. */
+export function createSideLyingPose(rightLeg: Leg): Pose {
+  return { ...lie.onSide, rightLeg };
+}
+
+export const supineFirst = createSupinePose(restingInFirst);
+export const supineRetire = createWorkingLegPose({ ...leg.retire('side'), turnout: 56 });

@@ -1,0 +1,185 @@
+import type { ExerciseEntry } from '../../entry';
+import { arm, arms, at, leg, lie, through, type Pose } from '../../poses';
+import { createLeg, createSupinePose } from '../../poses/floorWork';
+import { createSideLyingPose, createWorkingLegPose, supineFirst, supineRetire } from './poses';
+
+function createCirclePose(flexion: number, abduction: number): Pose {
+  return createSupinePose(createLeg({ flexion, abduction, turnout: 40 }), leg.hooked);
+}
+
+function spreadArms(pose: Pose): Pose {
+  return { ...pose, ...arms(arm.restingWide) };
+}
+
+export const RONDS: ExerciseEntry[] = [
+  {
+    id: 'leg-circles-on-the-back',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: [],
+    title: { en: 'Circles on the ceiling', nl: 'Cirkels op het plafond', ru: 'Круги ногой лёжа' },
+    aliases: ['rond de jambe', 'single leg circles', 'beencirkels', 'рон де жамб'],
+    setup: {
+      en: 'Lie on your back, left knee bent, right leg up towards the ceiling.',
+      nl: 'Lig op je rug, linkerknie gebogen, rechterbeen naar het plafond.',
+      ru: 'Лягте на спину, левую ногу согните, правую поднимите к потолку.',
+    },
+    cues: [
+      {
+        en: 'Circle the right leg out to the side, down, in, and back to the top.',
+        nl: 'Cirkel je rechterbeen naar buiten, omlaag, naar binnen en weer omhoog.',
+        ru: 'Ведите правую ногу по кругу: в сторону, вниз, к центру и наверх.',
+      },
+      {
+        en: 'Make the circle no bigger than your pelvis can keep still for.',
+        nl: 'Maak de cirkel zo groot dat je bekken nog net stil blijft.',
+        ru: 'Круг ровно такой, чтобы таз не раскачивался.',
+      },
+      {
+        en: 'The left toes draw now: outwards, down, and round.',
+        nl: 'Nu tekenen je linkertenen: naar buiten, omlaag en rond.',
+        ru: 'Теперь рисует левый носок: наружу, вниз и по кругу.',
+      },
+      {
+        en: 'Each circle is a little rounder than the last.',
+        nl: 'Elke cirkel wordt iets ronder dan de vorige.',
+        ru: 'С каждым разом круг выходит всё ровнее.',
+      },
+    ],
+    easier: {
+      en: 'Bend the leg and draw the circles with your knee.',
+      nl: 'Buig je been en teken de cirkels met je knie.',
+      ru: 'Согните ногу и рисуйте круги коленом.',
+    },
+    music: { style: 'waltz', bpm: 90 },
+    movement: {
+      counts: 2,
+      repeats: 4,
+      twoSided: true,
+      view: { yaw: -36, pitch: 24 },
+      poster: 0.5,
+      keys: [
+        through(0, createCirclePose(78, 10)),
+        through(0.5, createCirclePose(58, 30)),
+        through(1, createCirclePose(36, 14)),
+        through(1.5, createCirclePose(56, 0)),
+      ],
+    },
+  },
+  {
+    id: 'grand-rond-de-jambe-on-the-back',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: ['hips'],
+    title: { en: 'Grand rond lying down', nl: 'Grand rond op je rug', ru: 'Гран рон лёжа на спине' },
+    aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран рон де жамб'],
+    setup: {
+      en: 'Lie on your back in first position, arms wide on the floor.',
+      nl: 'Lig op je rug in de eerste positie, armen wijd op de vloer.',
+      ru: 'Лягте на спину, ноги в первой позиции, руки в стороны.',
+    },
+    cues: [
+      {
+        en: 'Right toes to the knee. Unfold to the ceiling. Open to the side, and sweep round to close.',
+        nl: 'Rechtertenen naar de knie. Vouw uit naar het plafond. Open opzij en cirkel terug.',
+        ru: 'Правый носок к колену. Раскройте ногу вверх. Отведите в сторону и по дуге закройте.',
+      },
+      {
+        en: 'Anchor the left hip as the leg opens. It must not lift.',
+        nl: 'Veranker je linkerheup terwijl je been opent. Die komt niet los.',
+        ru: 'Нога уходит в сторону, а левая половина таза прижата к полу.',
+      },
+      {
+        en: 'Unfold the left, and carry it out. Skim the floor without touching it.',
+        nl: 'Vouw links uit en breng het opzij. Scheer over de vloer zonder die te raken.',
+        ru: 'Раскройте левую и ведите в сторону, над самым полом, не касаясь его.',
+      },
+      {
+        en: 'Take up all the room you have. This is your whole range, under control.',
+        nl: 'Neem alle ruimte. Dit is je hele bereik, en jij houdt de controle.',
+        ru: 'Занимайте всё пространство. Это ваша полная амплитуда, и вы ею владеете.',
+      },
+    ],
+    easier: {
+      en: 'Bend the other knee and open only halfway to the floor.',
+      nl: 'Buig je andere knie en open maar tot halverwege de vloer.',
+      ru: 'Согните вторую ногу и отводите рабочую лишь на полпути к полу.',
+    },
+    music: { style: 'lullaby', bpm: 80 },
+    movement: {
+      counts: 4,
+      repeats: 3,
+      twoSided: true,
+      view: { yaw: -22, pitch: 36 },
+      poster: 2.75,
+      keys: [
+        at(0, spreadArms(supineFirst)),
+        through(0.8, spreadArms(supineRetire)),
+        at(1.6, spreadArms(createWorkingLegPose(createLeg({ flexion: 105 }))), { hold: 0.2 }),
+        through(2.75, spreadArms(createWorkingLegPose({ lift: 92, toward: 70, turnout: 95, point: 1 }))),
+        through(3.35, spreadArms(createWorkingLegPose({ lift: 45, toward: 76, turnout: 72, point: 1 }))),
+      ],
+    },
+  },
+  {
+    id: 'side-lying-grand-rond',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: ['hips'],
+    title: { en: 'Side-lying grand rond', nl: 'Grand rond in zijlig', ru: 'Гран рон лёжа на боку' },
+    aliases: ["grand rond de jambe en l'air", 'big leg circles', 'гран рон де жамб'],
+    setup: {
+      en: 'Lie long on your left side, right hand on the floor in front.',
+      nl: 'Lig lang op je linkerzij, rechterhand voor je op de vloer.',
+      ru: 'Вытянитесь на левом боку, правая ладонь на полу перед собой.',
+    },
+    cues: [
+      {
+        en: 'Carry the top leg forward, up to the ceiling, round to the back, and close.',
+        nl: 'Breng je bovenste been naar voren, naar het plafond, rond naar achter, en sluit.',
+        ru: 'Ведите верхнюю ногу вперёд, к потолку, по дуге назад, и закройте.',
+      },
+      {
+        en: 'As the leg goes behind, lengthen your waist and keep the ribs in.',
+        nl: 'Gaat je been naar achter, maak dan je taille lang en houd je ribben in.',
+        ru: 'Когда нога уходит назад, вытяните талию и не раскрывайте рёбра.',
+      },
+      {
+        en: 'Front, side, arabesque. Let the thigh turn over in the hip.',
+        nl: 'Voor, opzij, arabesque. Laat je bovenbeen omdraaien in de heup.',
+        ru: 'Вперёд, в сторону, в арабеск. Дайте бедру провернуться в суставе.',
+      },
+      {
+        en: 'Your shoulders know nothing about it. Beautifully steady.',
+        nl: 'Je schouders merken er niets van. Blijf zo mooi rustig.',
+        ru: 'Плечи об этом даже не знают. Сохраняйте это спокойствие.',
+      },
+    ],
+    easier: {
+      en: 'Bend the bottom leg and halve the circle.',
+      nl: 'Buig je onderste been en maak de cirkel half zo groot.',
+      ru: 'Согните нижнюю ногу и уменьшите круг вдвое.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      twoSided: true,
+      view: { yaw: 52, pitch: 26 },
+      poster: 5,
+      keys: [
+        at(0, lie.onSide),
+        through(2, createSideLyingPose(createLeg({ flexion: 78, abduction: 6 }))),
+        through(3.75, createSideLyingPose({ lift: 92, toward: 76, turnout: 80, point: 1 })),
+        through(5, createSideLyingPose({ lift: 62, toward: 125, turnout: 55, point: 1 })),
+        through(6.25, createSideLyingPose(createLeg({ flexion: -36, abduction: 6, turnout: 35 }))),
+      ],
+    },
+  },
+];

@@ -1,0 +1,286 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, kneel, leg, legs, lie, sit, type Pose } from '../../poses';
+
+const seatedFirst: Pose = {
+  ...sit.long,
+  ...legs({ ...leg.along(), turnout: 40, point: 1 }),
+  pelvis: { forward: -6 },
+  lowerBack: { forward: 4 },
+};
+const seatedStraddle: Pose = { ...sit.straddle(100), ...arms(arm.side) };
+const lungeKneeDown: Pose = {
+  ...legs({ lift: 98, knee: 108, floor: 'sole' }, { lift: 44, toward: 180, knee: 62, floor: 'sole', heel: 78 }),
+  ...arms(arm.fingertipsDown),
+  pelvis: { forward: 52 },
+  upperBack: { forward: 8 },
+  head: { forward: -18 },
+};
+const lungeKneeStraight: Pose = {
+  ...lungeKneeDown,
+  ...legs({ lift: 88, knee: 92, floor: 'sole' }, { lift: 68, toward: 180, knee: 0, floor: 'sole', heel: 62 }),
+  pelvis: { forward: 64 },
+};
+const halfSplitPointed: Pose = { ...kneel.halfSplit, rightLeg: { ...kneel.halfSplit.rightLeg, turnout: 20, point: 1 } };
+
+function createHeldThighPose(knee: number, point: number): Pose {
+  return { ...lie.kneesBent, ...arms(arm.on('backOfThigh', 'right')), rightLeg: { lift: 94, knee, point } };
+}
+
+export const SPLITS_STRENGTH: ExerciseEntry[] = [
+  {
+    id: 'heel-press-to-the-ceiling',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['legs'],
+    cautions: [],
+    title: { en: 'Heel to the ceiling', nl: 'Hiel naar het plafond', ru: 'Пяткой в потолок' },
+    aliases: ['active hamstring stretch', 'front split', 'spagaat', 'подготовка к шпагату'],
+    setup: {
+      en: 'Lie on your back, knees bent, and hold behind the right thigh.',
+      nl: 'Lig op je rug, knieën gebogen, en pak je rechterdij van achteren vast.',
+      ru: 'Лягте на спину, согните ноги и обхватите правое бедро сзади.',
+    },
+    cues: [
+      {
+        en: 'Press the right heel up until you feel a pull. Then let the knee bend.',
+        nl: 'Duw je rechterhiel omhoog tot je rek voelt. Laat je knie dan weer buigen.',
+        ru: 'Толкайте правую пятку вверх до натяжения. Затем согните колено.',
+      },
+      {
+        en: 'The thigh stays where it is, and your head stays down.',
+        nl: 'Je bovenbeen blijft waar het is en je hoofd blijft liggen.',
+        ru: 'Бедро остаётся на месте, голова лежит на полу.',
+      },
+      {
+        en: 'Left heel up. Tighten the front of the thigh, and the back will give.',
+        nl: 'Linkerhiel omhoog. Span de voorkant van je dij, dan geeft de achterkant mee.',
+        ru: 'Левая пятка вверх. Напрягите бедро спереди, и сзади оно отпустит.',
+      },
+      {
+        en: 'It need not be straight today. A little further is enough.',
+        nl: 'Het hoeft vandaag niet recht. Een beetje verder is genoeg.',
+        ru: 'Сегодня не обязательно выпрямлять до конца. Достаточно чуть дальше.',
+      },
+    ],
+    easier: {
+      en: 'Let the thigh lean away from you, held in a towel.',
+      nl: 'Laat je dij verder van je af hellen, in een handdoek.',
+      ru: 'Отпустите бедро дальше от себя, придерживая его полотенцем.',
+    },
+    music: { style: 'lullaby', bpm: 80 },
+    movement: {
+      counts: 2,
+      repeats: 4,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 1,
+      keys: [at(0, createHeldThighPose(110, 0.6)), at(0.9, createHeldThighPose(14, -1), { hold: 0.35 })],
+    },
+  },
+  {
+    id: 'seated-turned-out-leg-lifts',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: [],
+    title: { en: 'Seated leg lifts', nl: 'Been heffen in langzit', ru: 'Подъёмы ноги сидя' },
+    aliases: ['relevé lent', 'pike leg lifts', 'релеве лян'],
+    setup: {
+      en: 'Sit tall, legs long and turned out, fingertips on the floor.',
+      nl: 'Zit rechtop, benen lang en uitgedraaid, vingertoppen op de vloer.',
+      ru: 'Сядьте прямо. Ноги вытянуты и развёрнуты, пальцы рук на полу.',
+    },
+    cues: [
+      {
+        en: 'Float the right leg off the floor and set it down. Now the left.',
+        nl: 'Laat je rechterbeen van de vloer zweven en leg het neer. Nu het linker.',
+        ru: 'Приподнимите правую ногу над полом и положите. Теперь левую.',
+      },
+      {
+        en: 'Grow taller as it lifts. Do not slump to get it higher.',
+        nl: 'Word langer terwijl je heft. Zak niet in om hoger te komen.',
+        ru: 'Нога вверх, и макушка вверх. Не сутультесь ради высоты.',
+      },
+      {
+        en: 'Harder than it looks, and every inch counts towards a higher leg.',
+        nl: 'Zwaarder dan het lijkt, en elke centimeter telt voor een hoger been.',
+        ru: 'Это труднее, чем кажется, и каждый сантиметр работает на ваш шаг.',
+      },
+    ],
+    easier: {
+      en: 'Lean back on your forearms and bend the resting knee.',
+      nl: 'Leun op je onderarmen en buig je rustende knie.',
+      ru: 'Обопритесь сзади на предплечья и согните вторую ногу.',
+    },
+    music: { style: 'tango', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      view: { yaw: 66, pitch: 12 },
+      poster: 2,
+      keys: alternating(4, [
+        at(0, seatedFirst),
+        at(1.5, { ...seatedFirst, rightLeg: { lift: 108, turnout: 45, point: 1 } }, { hold: 1 }),
+      ]),
+    },
+  },
+  {
+    id: 'straddle-leg-lifts',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: ['hips'],
+    title: { en: 'Leg lifts in straddle', nl: 'Been heffen in spreidzit', ru: 'Подъёмы ноги сидя врозь' },
+    aliases: ['à la seconde', 'side split', 'straddle lifts', 'поперечный шпагат'],
+    setup: {
+      en: 'Sit with your legs wide, kneecaps up, arms out to the sides.',
+      nl: 'Zit met je benen wijd, knieschijven omhoog, armen opzij.',
+      ru: 'Сядьте, ноги широко, колени смотрят вверх, руки в стороны.',
+    },
+    cues: [
+      {
+        en: 'Lift the right leg, hold it, and lay it down. Over to the left.',
+        nl: 'Til je rechterbeen op, houd vast en leg het neer. Door naar links.',
+        ru: 'Поднимите правую ногу, задержите и положите. То же левой.',
+      },
+      {
+        en: 'Stay on both sitting bones, without leaning away from the leg.',
+        nl: 'Blijf op beide zitbotten en leun niet van je been weg.',
+        ru: 'Сидите на обеих седалищных костях, не отклоняйтесь от ноги.',
+      },
+      {
+        en: 'If the thigh cramps, shake it out and join in again. It does get easier.',
+        nl: 'Kramp in je dij? Schud los en doe weer mee. Het wordt echt makkelijker.',
+        ru: 'Если сводит бедро, встряхните ногу и продолжайте. Дальше будет легче.',
+      },
+    ],
+    easier: {
+      en: 'Narrow the legs and put your hands on the floor behind you.',
+      nl: 'Zet je benen minder wijd en je handen achter je op de vloer.',
+      ru: 'Сведите ноги поуже и поставьте ладони на пол за спиной.',
+    },
+    music: { style: 'march', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: 'front',
+      poster: 2,
+      keys: alternating(4, [
+        at(0, seatedStraddle),
+        at(1.25, { ...seatedStraddle, rightLeg: { lift: 108, toward: 50, turnout: 65, point: 1 } }, { hold: 1.25 }),
+      ]),
+    },
+  },
+  {
+    id: 'lunge-with-back-knee-lifts',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['knees', 'hips'],
+    title: {
+      en: 'Back knee lifts in a lunge',
+      nl: 'Achterste knie strekken in uitval',
+      ru: 'Выпрямление колена в выпаде',
+    },
+    aliases: ['active hip flexor stretch', 'front split', 'spagaat', 'продольный шпагат'],
+    setup: {
+      en: 'Lunge low, right foot in front, fingertips down, back toes tucked.',
+      nl: 'Kom in een lage uitval, rechts voor, vingers op de vloer, achter op je tenen.',
+      ru: 'Низкий выпад, правая впереди. Пальцы рук на полу, левая стопа на полупальцах.',
+    },
+    cues: [
+      {
+        en: 'Push the left heel back until the knee is straight. Then bend it softly.',
+        nl: 'Duw je linkerhiel naar achter tot je knie gestrekt is. Buig dan zacht.',
+        ru: 'Тянитесь левой пяткой назад, пока колено не выпрямится. Мягко согните.',
+      },
+      {
+        en: 'The knee rises, but your hips stay low.',
+        nl: 'Je knie komt omhoog, maar je heupen blijven laag.',
+        ru: 'Колено поднимается, а таз остаётся внизу.',
+      },
+      {
+        en: 'Straighten the right knee and squeeze that buttock. The front heel stays down.',
+        nl: 'Strek je rechterknie en span die bil aan. Je voorste hiel blijft staan.',
+        ru: 'Выпрямляйте правое колено, напрягая ягодицу. Передняя пятка на полу.',
+      },
+      {
+        en: 'This is how the back knee of a split learns to be straight.',
+        nl: 'Zo leert de achterste knie van je spagaat zich strekken.',
+        ru: 'Так заднее колено привыкает быть прямым в шпагате.',
+      },
+    ],
+    easier: {
+      en: 'Shorten the lunge and rest the knee on a cushion each time.',
+      nl: 'Maak de uitval korter en laat je knie steeds op een kussen rusten.',
+      ru: 'Сделайте выпад короче и каждый раз опускайте колено на подушку.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 4,
+      repeats: 4,
+      twoSided: true,
+      view: 'side',
+      poster: 2,
+      keys: [at(0, lungeKneeDown), at(1.5, lungeKneeStraight, { hold: 1 })],
+    },
+  },
+  {
+    id: 'half-split-leg-lifts',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: ['knees', 'hips'],
+    title: { en: 'Leg lifts in half split', nl: 'Been heffen in halve spagaat', ru: 'Подъёмы ноги в полушпагате' },
+    aliases: ['active split', 'front split', 'lift-offs', 'активная растяжка'],
+    setup: {
+      en: 'Kneel on the left knee, right leg straight in front, fingertips down.',
+      nl: 'Kniel op links, rechterbeen gestrekt voor je, vingertoppen op de vloer.',
+      ru: 'Встаньте на левое колено, правая нога прямая впереди, пальцы рук на полу.',
+    },
+    cues: [
+      {
+        en: 'Pull the belly in and lift the right heel off the floor. Hold, and lower.',
+        nl: 'Trek je buik in en til je rechterhiel van de vloer. Houd vast, en zak.',
+        ru: 'Втяните живот и оторвите правую пятку от пола. Задержите и опустите.',
+      },
+      {
+        en: 'Keep your chest over the leg. Do not rock back to lift it.',
+        nl: 'Houd je borst boven je been. Schommel niet naar achter om te heffen.',
+        ru: 'Грудь остаётся над ногой. Не откидывайтесь назад ради подъёма.',
+      },
+      {
+        en: 'Now the left heel hovers, with the kneecap pulled up tight.',
+        nl: 'Nu zweeft je linkerhiel, met je knieschijf strak opgetrokken.',
+        ru: 'Теперь над полом левая пятка. Колено туго натянуто.',
+      },
+      {
+        en: 'Even a finger of daylight under the heel is a win.',
+        nl: 'Al past er maar een vinger onder je hiel, het is winst.',
+        ru: 'Даже просвет в палец под пяткой уже победа.',
+      },
+    ],
+    easier: {
+      en: 'Bring your chest higher, with one hand on a chair.',
+      nl: 'Kom hoger met je borst, met één hand op een stoel.',
+      ru: 'Поднимите корпус выше и обопритесь рукой о стул.',
+    },
+    music: { style: 'tango', bpm: 60 },
+    movement: {
+      counts: 4,
+      repeats: 4,
+      twoSided: true,
+      view: 'side',
+      poster: 2,
+      keys: [
+        at(0, halfSplitPointed, { hold: 0.5 }),
+        at(1.5, { ...halfSplitPointed, rightLeg: { lift: 80, turnout: 25, point: 1 } }, { hold: 1.25 }),
+      ],
+    },
+  },
+];

@@ -1,0 +1,227 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, at, leg, lie, type Pose } from '../../poses';
+import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+
+const kneesUp = createSupinePose(leg.hooked);
+const kneeOpen = createSupinePose(
+  createLeg({ abduction: 0, knee: 108, turnout: 52, point: 0.7, floor: 'foot' }),
+  leg.hooked,
+);
+const clamExtended: Pose = { ...lie.clam, rightLeg: createLeg({ flexion: 38, abduction: 42, turnout: 45 }) };
+
+function createFlexedLiftPose(flexion: number, turnout: number): Pose {
+  return createSupinePose(createLeg({ flexion, abduction: 2, turnout, point: -1 }), leg.hooked);
+}
+
+export const TURNOUT: ExerciseEntry[] = [
+  {
+    id: 'bent-knee-openings',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'core'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Single knee openings', nl: 'Knie voor knie openen', ru: 'Раскрытие колена лёжа' },
+    aliases: ['bent-knee fallout', 'en dehors', 'uitdraai', 'выворотность'],
+    setup: {
+      en: 'Lie on your back with your knees bent and your feet flat.',
+      nl: 'Ga op je rug liggen en zet je voeten plat op de vloer.',
+      ru: 'Лягте на спину, согните ноги и поставьте стопы на пол.',
+    },
+    cues: [
+      {
+        en: 'Open the right knee to the side and draw it back up. Then the left.',
+        nl: 'Open je rechterknie opzij en haal hem weer terug. Dan de linker.',
+        ru: 'Отведите правое колено в сторону и верните. Теперь левое.',
+      },
+      {
+        en: 'The other knee keeps pointing at the ceiling.',
+        nl: 'Je andere knie blijft naar het plafond wijzen.',
+        ru: 'Второе колено всё время смотрит в потолок.',
+      },
+      {
+        en: 'Stop before the pelvis starts to roll along.',
+        nl: 'Stop voordat je bekken mee gaat rollen.',
+        ru: 'Остановитесь раньше, чем за коленом потянется таз.',
+      },
+      {
+        en: 'Feel the thigh turn in its socket. That is where turnout begins.',
+        nl: 'Voel je bovenbeen draaien in de heupkom. Daar begint je uitdraai.',
+        ru: 'Почувствуйте, как бедро вращается в суставе. Так и начинается выворотность.',
+      },
+    ],
+    easier: {
+      en: 'Open halfway, with your hands on your hip bones.',
+      nl: 'Open tot halverwege, met je handen op je heupbotten.',
+      ru: 'Отводите колено наполовину, положив ладони на таз.',
+    },
+    music: { style: 'lullaby', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      view: VIEW_FROM_FEET,
+      poster: 1,
+      keys: alternating(2, [at(0, kneesUp), at(1, kneeOpen)]),
+    },
+  },
+  {
+    id: 'side-lying-clam',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'The clam', nl: 'De schelp', ru: 'Ракушка' },
+    aliases: ['clamshell', 'turnout', 'oester', 'выворотность'],
+    setup: {
+      en: 'Lie on your left side, head on your arm, knees bent.',
+      nl: 'Lig op je linkerzij, hoofd op je arm, knieën gebogen.',
+      ru: 'Лягте на левый бок, голова на руке, колени согнуты.',
+    },
+    cues: [
+      {
+        en: 'Keep your feet together and open the top knee. Close it slowly.',
+        nl: 'Houd je voeten op elkaar en open je bovenste knie. Sluit langzaam.',
+        ru: 'Стопы вместе. Раскройте верхнее колено и медленно закройте.',
+      },
+      {
+        en: 'Imagine a wall behind you, so the top hip cannot roll back.',
+        nl: 'Denk een muur achter je: je bovenste heup kan niet wegrollen.',
+        ru: 'Представьте за спиной стену: таз не может откатиться назад.',
+      },
+      {
+        en: 'Open from deep under the buttock, and let the foot stay soft.',
+        nl: 'Open vanuit de spieren diep onder je bil en laat je voet los.',
+        ru: 'Раскрывайте колено мышцами под ягодицей, стопу не напрягайте.',
+      },
+      {
+        en: 'These small muscles will hold your first position for you.',
+        nl: 'Deze kleine spieren houden straks je eerste positie vast.',
+        ru: 'Именно эти мышцы будут держать вашу первую позицию.',
+      },
+    ],
+    easier: {
+      en: 'Put a pillow under your head and open just a little.',
+      nl: 'Leg een kussen onder je hoofd en open maar een klein stukje.',
+      ru: 'Подложите под голову подушку и раскрывайте колено совсем немного.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 2,
+      repeats: 6,
+      twoSided: true,
+      view: { yaw: 62, pitch: 14 },
+      poster: 0.8,
+      keys: [at(0, lie.onSideKneesBent), at(0.8, lie.clam, { hold: 0.2 })],
+    },
+  },
+  {
+    id: 'lift-and-turn-out',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: [],
+    title: { en: 'Lift and turn out', nl: 'Heffen en uitdraaien', ru: 'Подъём ноги с разворотом' },
+    aliases: ['en dehors', 'straight leg raise', 'uitdraai', 'выворотность'],
+    setup: {
+      en: 'Lie on your back, left knee bent, right leg long with the foot flexed.',
+      nl: 'Lig op je rug, linkerknie gebogen, rechterbeen lang met de voet in flex.',
+      ru: 'Лягте на спину. Левая нога согнута, правая прямая, стопа на себя.',
+    },
+    cues: [
+      {
+        en: 'Lift the right leg. Turn it out. Lower it like that, and turn it back.',
+        nl: 'Til je rechterbeen op. Draai het uit. Laat het zo zakken en draai terug.',
+        ru: 'Поднимите правую ногу. Разверните наружу. Так и опустите, и верните носок вверх.',
+      },
+      {
+        en: 'The whole leg turns like a key: thigh, knee and toes together.',
+        nl: 'Je hele been draait als een sleutel: dij, knie en tenen tegelijk.',
+        ru: 'Нога поворачивается целиком, как ключ: бедро, колено и носок вместе.',
+      },
+      {
+        en: 'Left leg up, and turn. The inner thigh faces you on the way down.',
+        nl: 'Linkerbeen omhoog, en draai. Je binnendij blijft boven terwijl je zakt.',
+        ru: 'Левая вверх, и разворот. Опускайте внутренней стороной бедра к потолку.',
+      },
+      {
+        en: 'Whatever you turn with a still pelvis is truly your own turnout.',
+        nl: 'Wat je draait met een stil bekken, is echt je eigen uitdraai.',
+        ru: 'Всё, что получается при неподвижном тазе, и есть ваша честная выворотность.',
+      },
+    ],
+    easier: {
+      en: 'Leave the heel on the floor and only turn the leg.',
+      nl: 'Laat je hiel op de vloer en draai alleen je been.',
+      ru: 'Оставьте пятку на полу и только поворачивайте ногу.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      twoSided: true,
+      view: { yaw: -48, pitch: 22 },
+      poster: 4,
+      keys: [
+        at(0, createFlexedLiftPose(4, 0)),
+        at(2, createFlexedLiftPose(48, 0)),
+        at(3.5, createFlexedLiftPose(48, 57), { hold: 0.5 }),
+        at(6.5, createFlexedLiftPose(4, 57)),
+      ],
+    },
+  },
+  {
+    id: 'clam-with-extension',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: [],
+    title: { en: 'Clam and unfold', nl: 'Schelp met uitstrekken', ru: 'Ракушка с выпрямлением ноги' },
+    aliases: ['clam kick', 'clamshell', 'développé'],
+    setup: {
+      en: 'Lie on your left side with your knees drawn up in front of you.',
+      nl: 'Ga op je linkerzij liggen en trek je knieën wat op.',
+      ru: 'Лягте на левый бок и подтяните согнутые ноги вперёд.',
+    },
+    cues: [
+      {
+        en: 'Open the top knee. Stretch the leg. Bend it, foot to foot, and close.',
+        nl: 'Open je bovenste knie. Strek je been. Buig, voet op voet, en sluit.',
+        ru: 'Раскройте колено. Выпрямите ногу. Согните, стопа к стопе, и закройте.',
+      },
+      {
+        en: 'The thigh stays up there while the shin unfolds.',
+        nl: 'Je bovenbeen blijft hoog terwijl je onderbeen uitvouwt.',
+        ru: 'Бедро не опускается, пока раскрывается голень.',
+      },
+      {
+        en: 'Knee first, then the toes. Keep the kneecap turned to the ceiling.',
+        nl: 'Eerst de knie, dan de tenen. Houd je knieschijf naar het plafond.',
+        ru: 'Сначала колено, потом носок. Колено развёрнуто к потолку.',
+      },
+      {
+        en: 'It burns a little at the back of the hip. You have found the right place.',
+        nl: 'Het brandt een beetje achter in je heup. Dan zit je precies goed.',
+        ru: 'Под ягодицей слегка жжёт? Значит, работает то, что нужно.',
+      },
+    ],
+    easier: {
+      en: 'Straighten the knee only halfway.',
+      nl: 'Strek je knie maar half.',
+      ru: 'Разгибайте колено только наполовину.',
+    },
+    music: { style: 'tango', bpm: 80 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      twoSided: true,
+      view: { yaw: 70, pitch: 14 },
+      poster: 4,
+      keys: [at(0, lie.onSideKneesBent), at(2, lie.clam), at(3.5, clamExtended, { hold: 1 }), at(6, lie.clam)],
+    },
+  },
+];
