@@ -16,6 +16,11 @@ export function addDays(date: LocalDate, days: number): LocalDate {
   return moment.utc(date).add(days, 'days').format(moment.HTML5_FMT.DATE);
 }
 
+/** The first day of the month that is `monthOffset` months after the month of `date`. */
+export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
+  return moment.utc(date).startOf('month').add(monthOffset, 'months').format(moment.HTML5_FMT.DATE);
+}
+
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

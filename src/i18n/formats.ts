@@ -1,4 +1,5 @@
 import type { Language } from '../domain/language';
+import { convertLength, type LengthUnit } from '../domain/splits/lengths';
 import type { LocalDate } from '../domain/values';
 import { translatorFor } from './translator';
 
@@ -10,6 +11,8 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', nl: 'nl-NL', ru: 'ru-RU
 const DATE_STYLES = {
   /** 7 Jan */
   short: { day: 'numeric', month: 'short' },
+  /** 7 Jan 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 7 January 2027 */
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Thursday 7 January */
@@ -26,11 +29,21 @@ function createFormats(language: Language) {
   const locale = LOCALES[language];
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+
+  /** A calendar date parses as midnight UTC, so it is printed in UTC to stay the same day in every zone. */
+  function formatDate(date: LocalDate, style: DateStyle = 'long'): string {
+    dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    return dateFormats[style].format(new Date(date));
+  }
+
   return {
-    /** A calendar date parses as midnight UTC, so it is printed in UTC to stay the same day in every zone. */
-    date: (date: LocalDate, style: DateStyle = 'long'): string => {
-      dateFormats[style] ??= new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
-      return dateFormats[style].format(new Date(date));
+    date: formatDate,
+
+    /** A month as a title: Maart 2027. `Intl` alone gives "maart 2027" and "март 2027 г.". */
+    month: (date: LocalDate): string => {
+      const name = formatDate(date, 'month');
+      return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${new Date(date).getUTCFullYear()}`;
     },
 
     /** The time of day on this device: 08:05. */
@@ -53,8 +66,18 @@ function createFormats(language: Language) {
       return minutes === 0 ? hours : `${hours} ${t('common.units.min', { count: minutes })}`;
     },
 
+    /** Whole minutes without a unit. A positive duration is never shown as 0: 1,250 or <1. */
+    minutes: (seconds: number): string => {
+      const minutes = Math.round(seconds / SECONDS_PER_MINUTE);
+      return minutes === 0 && seconds > 0 ? '<1' : numberFormat.format(minutes);
+    },
+
     /** 1,250.5 in English, 1.250,5 in Dutch. */
-    number: (value: number): string => value.toLocaleString(locale, { maximumFractionDigits: 2 }),
+    number: (value: number): string => numberFormat.format(value),
+
+    /** 12.5 cm or 4.25 in. */
+    length: (lengthMm: number, unit: LengthUnit): string =>
+      `${numberFormat.format(convertLength(lengthMm, unit))}\u00A0${t(`tracker.unitSymbols.${unit}`)}`,
   };
 }
 

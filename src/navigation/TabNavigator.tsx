@@ -9,6 +9,7 @@ import type { TabRoutes } from '../hooks/routes';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
+import { ProgressScreen } from '../screens/ProgressScreen';
 import { size } from '../theme/tokens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -49,6 +50,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Goals" component={GoalsScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
     </Tab.Navigator>
   );
 }

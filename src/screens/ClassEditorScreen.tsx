@@ -2,7 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
-import { ConfirmSheet } from '../components/common/ConfirmSheet';
+import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { Screen } from '../components/common/Screen';
 import { DraftForm } from '../components/saved/DraftForm';
 import { ExercisePicker } from '../components/saved/ExercisePicker';
@@ -14,9 +14,9 @@ export function ClassEditorScreen({ route, navigation }: ScreenProps<'ClassEdito
   const isNew = !('classId' in route.params);
   const { draft, change, unsaved, problems, refusals, save, saved } = useClassDraft(route.params);
   const [picking, setPicking] = useState(false);
-  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(picking || unsaved, ({ data }) => (picking ? setPicking(false) : setHeldExit(data.action)));
+  usePreventRemove(picking || unsaved, ({ data }) => (picking ? setPicking(false) : setBlockedAction(data.action)));
 
   // Leaving waits for the render after the save, in which there is no longer anything to guard.
   useEffect(() => {
@@ -44,19 +44,7 @@ export function ClassEditorScreen({ route, navigation }: ScreenProps<'ClassEdito
     >
       {/* Each refusal starts the form from its top, where the reasons are. */}
       <DraftForm key={refusals} draft={draft} problems={problems} onChange={change} onAdd={() => setPicking(true)} />
-      <ConfirmSheet
-        visible={heldExit !== null}
-        title={t('saved.editor.discardTitle')}
-        message={t('saved.editor.discardMessage')}
-        confirmLabel={t('saved.editor.discard')}
-        cancelLabel={t('saved.editor.keepEditing')}
-        destructive
-        onClose={() => setHeldExit(null)}
-        onConfirm={() => {
-          setHeldExit(null);
-          if (heldExit) navigation.dispatch(heldExit);
-        }}
-      />
+      <DiscardChangesSheet blockedAction={blockedAction} onClose={() => setBlockedAction(null)} />
     </Screen>
   );
 }

@@ -6,12 +6,15 @@ import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { FiguresCard } from '../components/summary/FiguresCard';
 import { GoalDayCard } from '../components/summary/GoalDayCard';
+import { NewMilestones } from '../components/summary/NewMilestones';
 import { ShortfallCard } from '../components/summary/ShortfallCard';
+import { SplitsCheckCard } from '../components/summary/SplitsCheckCard';
 import { SummaryHero, type Verdict } from '../components/summary/SummaryHero';
 import { WhatNextCard } from '../components/summary/WhatNextCard';
 import { isDone, outcomeOf, type Outcome } from '../domain/classes/attempt';
 import { remainderOf } from '../domain/player/resuming';
 import type { SessionLog } from '../domain/records/sessionLog';
+import { isCheckDue } from '../domain/splits/gaps';
 import type { ScreenProps } from '../hooks/routes';
 import { useCatalogue } from '../hooks/useCatalogue';
 import { useMayResume } from '../hooks/useInterruptedClass';
@@ -72,6 +75,8 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}
       {goal && log?.completed && plan.dayIndex !== null && <GoalDayCard goal={goal} day={plan.dayIndex} log={log} />}
+      {goal?.split && log && isCheckDue(log) && <SplitsCheckCard split={goal.split} log={log} />}
+      {log && <NewMilestones logId={log.id} />}
       {goal && log?.finished && <WhatNextCard finished={goal} />}
     </Screen>
   );

@@ -13,10 +13,12 @@ import {
   spine,
   stand,
 } from '../../../content/poses';
+import { SPLITS } from '../../../src/domain/catalogue/vocabulary';
 import { stillOf } from '../dancer/perform';
 import type { Scenery, Shot } from '../dancer/performance';
 import { type Light, LIGHTS } from '../drawing/scenery/light';
 import { drawMark, type MarkStyle } from '../film/mark';
+import { drawSplitGuide } from '../film/splitGuide';
 import { COVER, type Format, photograph, POSTER } from '../film/still';
 
 const PLUM = ['#83335A', '#71294B'] as const;
@@ -98,3 +100,4 @@ for (const [name, style] of Object.entries(ICONS)) await save(`assets/icons/${na
 for (const [name, [format, scenery, light, poster]] of Object.entries(PICTURES)) {
   await save(`assets/covers/${name}.webp`, await photograph({ poster, scenery }, format, light));
 }
+for (const split of SPLITS) await save(`assets/guides/${split}-split.webp`, await drawSplitGuide(split));

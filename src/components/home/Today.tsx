@@ -6,6 +6,7 @@ import { FreeClassCard } from './FreeClassCard';
 import { GoalDayCard } from './GoalDayCard';
 import { GoalPrompt } from './GoalPrompt';
 import { LockedDayOffer } from './LockedDayOffer';
+import { SuggestionCard } from './SuggestionCard';
 
 /** What Home opens on, by where the learner stands with their goal. */
 export function Today() {
@@ -22,15 +23,24 @@ export function Today() {
         </>
       );
     case 'completed':
-      return <FinishedGoalCard goal={today.programme} enrollment={today.enrollment} />;
+      return (
+        <>
+          <FinishedGoalCard goal={today.programme} enrollment={today.enrollment} />
+          <SuggestionCard />
+        </>
+      );
     case 'underWay':
+      // While the next day is locked, the free class is Home's one suggestion.
       return today.locked ? (
         <>
           <FreeClassCard goal={today.programme} />
           <LockedDayOffer today={today} />
         </>
       ) : (
-        <GoalDayCard today={today} />
+        <>
+          <GoalDayCard today={today} />
+          <SuggestionCard />
+        </>
       );
   }
 }

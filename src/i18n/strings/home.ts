@@ -29,6 +29,19 @@ export const home = defineStrings({
       atRisk: 'One class today keeps it going.',
       safe: 'Today counts. See you tomorrow.',
     },
+    suggestion: {
+      morning: 'This morning',
+      daytime: 'If you have time',
+      evening: 'This evening',
+      reason: {
+        legs: 'Your legs have had less attention lately.',
+        hips: 'Your hips have had less attention lately.',
+        back: 'Your back has had less attention lately.',
+        arms: 'Your arms have had less attention lately.',
+        core: 'Your core has had less attention lately.',
+        feet: 'Your feet have had less attention lately.',
+      },
+    },
     build: { title: 'Build a session', subtitle: 'Choose what to work on and for how long.' },
     notices: {
       offline: 'You’re offline. Downloaded classes still play, and your progress is kept.',
@@ -75,6 +88,19 @@ export const home = defineStrings({
       none: 'Rond een les af om een reeks te beginnen.',
       atRisk: 'Met één les vandaag houd je je reeks vast.',
       safe: 'Vandaag telt mee. Tot morgen.',
+    },
+    suggestion: {
+      morning: 'Voor vanochtend',
+      daytime: 'Als je tijd hebt',
+      evening: 'Voor vanavond',
+      reason: {
+        legs: 'Je benen kregen de laatste tijd minder aandacht.',
+        hips: 'Je heupen kregen de laatste tijd minder aandacht.',
+        back: 'Je rug kreeg de laatste tijd minder aandacht.',
+        arms: 'Je armen kregen de laatste tijd minder aandacht.',
+        core: 'Je core kreeg de laatste tijd minder aandacht.',
+        feet: 'Je voeten kregen de laatste tijd minder aandacht.',
+      },
     },
     build: { title: 'Stel een les samen', subtitle: 'Kies waar je aan werkt en hoe lang.' },
     notices: {
@@ -127,6 +153,19 @@ export const home = defineStrings({
       none: 'Завершите занятие, чтобы начать серию.',
       atRisk: 'Одно занятие сегодня, и серия продолжится.',
       safe: 'Этот день засчитан. До завтра!',
+    },
+    suggestion: {
+      morning: 'На это утро',
+      daytime: 'Если есть время',
+      evening: 'На этот вечер',
+      reason: {
+        legs: 'В последнее время ногам доставалось меньше внимания.',
+        hips: 'В последнее время бёдрам доставалось меньше внимания.',
+        back: 'В последнее время спине доставалось меньше внимания.',
+        arms: 'В последнее время рукам доставалось меньше внимания.',
+        core: 'В последнее время прессу доставалось меньше внимания.',
+        feet: 'В последнее время стопам доставалось меньше внимания.',
+      },
     },
     build: { title: 'Собрать занятие', subtitle: 'Выберите, над чем работать и как долго.' },
     notices: {

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { localize } from '../../domain/language';
+import { resolvePastClass, type PastClass } from '../../domain/progress/pastClass';
+import type { SessionLog } from '../../domain/records/sessionLog';
+import { useCatalogue, useCatalogueQuery } from '../../hooks/useCatalogue';
+import { useStartClass } from '../../hooks/useStartClass';
+import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { Badge } from '../common/Badge';
+import { ExercisePicture } from '../common/ExercisePicture';
+import { joinFacts } from '../common/Facts';
+import { IconButton } from '../common/IconButton';
+import { IconChip } from '../common/IconChip';
+import { ListRow } from '../common/ListRow';
+import { Text } from '../common/Text';
+
+const PICTURE_SIZE = 52;
+
+export function PastClassRow({ log }: { log: SessionLog }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formats = useFormats();
+  const startClass = useStartClass();
+  const catalogue = useCatalogue();
+  // Before the first catalogue arrives every id is unknown, which does not mean that it was unpublished.
+  const isCatalogueLoaded = useCatalogueQuery().data !== undefined;
+
+  const pastClass = resolvePastClass(log, catalogue);
+  const { exercises, repeatRequest } = pastClass;
+  const [firstExercise] = exercises;
+  const programme = log.programmeId === null ? undefined : catalogue.programme(log.programmeId);
+  const titles = (log.source === 'single' ? firstExercise : programme)?.title;
+  const title = titles ? localize(titles, language) : t(`progress.pastClass.sources.${log.source}`);
+  const goalDay = log.dayIndex === null ? [] : [t('common.day', { day: log.dayIndex })];
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinFacts([...goalDay, formats.time(log.startedAt), formats.duration(log.durationSec)])}
+      leading={
+        firstExercise ? (
+          <ExercisePicture exercise={firstExercise} size={PICTURE_SIZE} />
+        ) : (
+          <IconChip icon="musical-notes-outline" tone="muted" size="lg" />
+        )
+      }
+      note={
+        <>
+          {!log.completed && <Badge label={t('progress.pastClass.incomplete')} tone="muted" />}
+          {isCatalogueLoaded && <RemovalNote pastClass={pastClass} />}
+        </>
+      }
+      accessory={
+        repeatRequest && (
+          <IconButton
+            icon="repeat"
+            variant="tinted"
+            label={t('progress.pastClass.repeat', { title })}
+            onPress={() => startClass(repeatRequest)}
+          />
+        )
+      }
+    />
+  );
+}
+
+function RemovalNote({
+  pastClass: { repeatRequest, isProgrammeRemoved, removedExerciseCount },
+}: {
+  pastClass: PastClass;
+}) {
+  const { t } = useTranslation();
+  const removals = [
+    isProgrammeRemoved && t('progress.pastClass.programmeRemoved'),
+    removedExerciseCount > 0 && t('progress.pastClass.exercisesRemoved', { count: removedExerciseCount }),
+  ].filter(Boolean);
+  if (removals.length === 0) return null;
+  return (
+    <Text preset="caption" color="muted">
+      {repeatRequest ? removals.join(' ') : t('progress.pastClass.gone')}
+    </Text>
+  );
+}

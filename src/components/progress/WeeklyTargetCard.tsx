@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DAYS_PER_WEEK } from '../../domain/progress/weeks';
+import { setPreferences } from '../../state/actions/records';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectWeeklyTarget } from '../../state/selectors/progress';
+import { space } from '../../theme/tokens';
+import { Badge } from '../common/Badge';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ChoiceChips } from '../common/Chips';
+import { IconButton } from '../common/IconButton';
+import { Sheet } from '../common/Sheet';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { TargetRing } from './TargetRing';
+
+const TARGET_OPTIONS = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index + 1);
+
+export function WeeklyTargetCard() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const target = useAppSelector(selectWeeklyTarget);
+  const [isEditing, setIsEditing] = useState(false);
+  const { targetDays, completedDays, status, weekStreak } = target;
+  return (
+    <Card>
+      <Row gap="lg">
+        <TargetRing target={target} />
+        <Column gap="xs" fill>
+          <Column gap="xxs" style={styles.heading}>
+            <Text preset="overline" color="muted" role="heading">
+              {t('progress.target.title')}
+            </Text>
+            <Text preset="heading">{t('progress.target.days', { done: completedDays, count: targetDays })}</Text>
+          </Column>
+          <Text preset="caption" color="muted">
+            {status === 'reachable'
+              ? t('progress.target.reachable', { count: targetDays - completedDays })
+              : t(`progress.target.${status}`)}
+          </Text>
+          {weekStreak > 1 && <Badge label={t('progress.target.weekStreak', { count: weekStreak })} tone="success" />}
+        </Column>
+      </Row>
+      <IconButton
+        icon="create-outline"
+        color="accent"
+        label={t('progress.target.change')}
+        onPress={() => setIsEditing(true)}
+        style={styles.editButton}
+      />
+      <Sheet visible={isEditing} title={t('progress.target.title')} onClose={() => setIsEditing(false)}>
+        <Text color="muted">{t('progress.target.explanation')}</Text>
+        <ChoiceChips
+          label={t('progress.target.daysPerWeek')}
+          options={TARGET_OPTIONS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
+          value={targetDays}
+          onChange={(weeklyTargetDays) => dispatch(setPreferences({ weeklyTargetDays }))}
+        />
+        <Button label={t('common.actions.done')} onPress={() => setIsEditing(false)} />
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginRight: space.xxl },
+  editButton: { position: 'absolute', top: space.xs, right: space.xs },
+});

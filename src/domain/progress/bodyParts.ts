@@ -1,0 +1,35 @@
+import type { Catalogue } from '../catalogue/catalogue';
+import { totalSeconds, type Exercise } from '../catalogue/exercise';
+import { BODY_PARTS, type BodyPart } from '../catalogue/vocabulary';
+import type { SessionLog } from '../records/sessionLog';
+
+/** The number of days, ending today, over which time per body part is added up. */
+export const BODY_PART_PERIOD_DAYS = 30;
+
+export type SecondsByBodyPart = Record<BodyPart, number>;
+
+/** Divides each exercise's duration evenly among its body parts. */
+export function sumExercisesByBodyPart(exercises: readonly Exercise[]): SecondsByBodyPart {
+  const seconds = { legs: 0, hips: 0, back: 0, arms: 0, core: 0, feet: 0 };
+  for (const { bodyParts, durationSec } of exercises) {
+    for (const bodyPart of bodyParts) seconds[bodyPart] += durationSec / bodyParts.length;
+  }
+  return seconds;
+}
+
+/**
+ * An estimate, since a log has the planned exercises and the total time but no time per exercise. An incomplete class
+ * is assumed to have been played from its start, and an unpublished exercise counts for no body part.
+ */
+export function sumLogsByBodyPart(logs: readonly SessionLog[], catalogue: Catalogue): SecondsByBodyPart {
+  const seconds = sumExercisesByBodyPart([]);
+  for (const log of logs) {
+    const playedIds = log.completed ? log.exerciseIds : log.exerciseIds.slice(0, log.exercisesDone + 1);
+    const exercises = catalogue.exercisesOf(playedIds);
+    if (exercises.length === 0) continue;
+    const playedRatio = Math.min(1, log.durationSec / totalSeconds(exercises));
+    const plannedSeconds = sumExercisesByBodyPart(exercises);
+    for (const bodyPart of BODY_PARTS) seconds[bodyPart] += plannedSeconds[bodyPart] * playedRatio;
+  }
+  return seconds;
+}

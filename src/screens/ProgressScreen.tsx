@@ -1,0 +1,38 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../components/common/Screen';
+import { BodyPartsSection } from '../components/progress/BodyPartsSection';
+import { CalendarCard } from '../components/progress/CalendarCard';
+import { FirstClassCard } from '../components/progress/FirstClassCard';
+import { MilestonesSection } from '../components/progress/MilestonesSection';
+import { TotalsCard } from '../components/progress/TotalsCard';
+import { WeeklyMinutesSection } from '../components/progress/WeeklyMinutesSection';
+import { WeeklyTargetCard } from '../components/progress/WeeklyTargetCard';
+import { SplitsSection } from '../components/splits/SplitsSection';
+import { useRefresh } from '../hooks/useRefresh';
+import { useAppSelector } from '../state/hooks';
+import { selectLogs } from '../state/selectors/learner';
+import { selectToday } from '../state/selectors/surroundings';
+
+export function ProgressScreen() {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const today = useAppSelector(selectToday);
+  const hasLogs = useAppSelector((state) => selectLogs(state).length > 0);
+  return (
+    <Screen title={t('common.tabs.Progress')} onRefresh={refresh}>
+      {hasLogs ? <TotalsCard /> : <FirstClassCard />}
+      <WeeklyTargetCard />
+      {hasLogs && (
+        // The key resets the selected day, month and week when the date changes.
+        <Fragment key={today}>
+          <CalendarCard />
+          <WeeklyMinutesSection />
+        </Fragment>
+      )}
+      <BodyPartsSection />
+      <SplitsSection />
+      <MilestonesSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Catalogue } from '../../domain/catalogue/catalogue';
+import { totalSeconds } from '../../domain/catalogue/exercise';
+import { addDays, dayNumber } from '../../domain/days';
+import { BODY_PART_PERIOD_DAYS, sumLogsByBodyPart } from '../../domain/progress/bodyParts';
+import { getMilestones } from '../../domain/progress/milestones';
+import { suggestClass } from '../../domain/progress/suggestion';
+import { getDaysInRange, groupLogsByDay } from '../../domain/progress/trainingDays';
+import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
+import { liveRecords, type Shelf } from '../../domain/sync/replica';
+import { timeOfDayAt } from '../../domain/timeOfDay';
+import type { RootState } from '../rootReducer';
+import { selectCircumstances, selectRecentExerciseIds } from './classes';
+import { selectLearner, selectLogs, selectMeasurements, selectPreferences } from './learner';
+import { selectToday, selectWallClock } from './surroundings';
+
+// A stored month keeps its identity until one of its logs changes, so a new log regroups only its own month.
+const groupMonthByDay = weakMapMemoize((month: Shelf) => groupLogsByDay(liveRecords<'logs'>({ month })));
+
+/** Oldest first. */
+export const selectTrainingDays = createSelector([(state: RootState) => selectLearner(state).shelves.logs], (months) =>
+  Object.entries(months ?? {})
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .flatMap(([, month]) => groupMonthByDay(month)),
+);
+
+export const selectTotalSeconds = createSelector([selectTrainingDays], totalSeconds);
+export const selectMilestones = createSelector([selectTrainingDays], getMilestones);
+
+export const selectWeeklyTarget = createSelector(
+  [selectTrainingDays, (state: RootState) => selectPreferences(state).weeklyTargetDays, selectToday],
+  getWeeklyTarget,
+);
+
+export const selectSecondsByBodyPart = createSelector(
+  [selectTrainingDays, selectToday, (_: RootState, catalogue: Catalogue) => catalogue],
+  (days, today, catalogue) => {
+    const recentDays = getDaysInRange(days, addDays(today, 1 - BODY_PART_PERIOD_DAYS), addDays(today, 1));
+    const recentLogs = recentDays.flatMap((day) => day.logs);
+    return sumLogsByBodyPart(recentLogs, catalogue);
+  },
+);
+
+// Reads `selectLogs` rather than `selectTrainingDays`, so that Home does not group the whole history at launch.
+const selectLogsCompletedToday = createSelector([selectLogs, selectToday], (logs, today) =>
+  groupLogsByDay(logs.filter((log) => log.localDate === today && log.completed)).flatMap((day) => day.logs),
+);
+
+/** True from the completion of today's goal day until the learner completes another class. */
+export const selectIsSuggestionDue = (state: RootState) => selectLogsCompletedToday(state).at(-1)?.advanced ?? false;
+
+export const selectSuggestion = createSelector(
+  [
+    selectCircumstances,
+    selectSecondsByBodyPart,
+    selectPreferences,
+    selectRecentExerciseIds,
+    selectLogsCompletedToday,
+    selectToday,
+    (state: RootState) => timeOfDayAt(selectWallClock(state).time),
+  ],
+  (circumstances, recentSeconds, { level, restSec }, recentIds, todayLogs, today, timeOfDay) =>
+    suggestClass({
+      ...circumstances,
+      recentSeconds,
+      timeOfDay,
+      level,
+      restSec,
+      recentIds,
+      excludedProgrammeIds: todayLogs.flatMap((log) => log.programmeId ?? []),
+      seed: dayNumber(today),
+    }),
+);
+
+/** Oldest first. */
+export const selectSortedMeasurements = createSelector([selectMeasurements], (measurements) =>
+  [...measurements].sort((a, b) => (a.id < b.id ? -1 : 1)),
+);
+
+export const selectLengthUnit = (state: RootState) => selectPreferences(state).lengthUnit;
