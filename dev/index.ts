@@ -9,6 +9,7 @@ import { addressesAt, LOOPBACK } from './addresses';
 import { createBilling } from './app/billing';
 import { openShelf } from './app/media/deviceShelf';
 import { createMediaStore } from './app/media/mediaStore';
+import { createPushService } from './app/push/pushService';
 import { createStandInClient } from './app/standInClient';
 
 const EXAMPLE_LINKS = {
@@ -31,6 +32,7 @@ const services = createServices(
   {
     billing: createBilling(standIns, AsyncStorage, getLocales()[0].languageCode),
     media: createMediaStore(standIns, openShelf()),
+    push: createPushService(standIns),
   },
 );
 

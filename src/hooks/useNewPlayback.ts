@@ -1,12 +1,14 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { Exercise } from '../domain/catalogue/exercise';
+import { applyDownloadedMedia } from '../domain/downloads/exerciseMedia';
 import type { ClassProgress } from '../domain/player/classRun';
 import { useLanguage } from '../i18n/I18nProvider';
 import { expoOutputs } from '../services/playback/expo/outputs';
 import { Playback } from '../services/playback/Playback';
 import type { PlaybackSettings } from '../services/playback/ports';
-import { useAppSelector } from '../state/hooks';
+import { useAppSelector, useAppStore } from '../state/hooks';
+import { selectOfflineMedia } from '../state/selectors/downloads';
 import { selectPreferences, selectSettings } from '../state/selectors/learner';
 import { selectOnline } from '../state/selectors/surroundings';
 import { useCatalogue } from './useCatalogue';
@@ -28,9 +30,14 @@ function usePlaybackSettings(spoken: boolean): PlaybackSettings {
 export function useNewPlayback(exercises: Exercise[], from: ClassProgress, { spoken = true } = {}): Playback {
   const { clock, device, media } = useServices();
   const settings = usePlaybackSettings(spoken);
-  const [playback] = useState(
-    () => new Playback(exercises, from, settings, { clock, device, media, outputs: expoOutputs }),
-  );
+  const store = useAppStore();
+  const [playback] = useState(() => {
+    const offlineMedia = selectOfflineMedia(store.getState());
+    const playable = settings.offline
+      ? exercises.map((exercise) => applyDownloadedMedia(exercise, offlineMedia.get(exercise.id)))
+      : exercises;
+    return new Playback(playable, from, settings, { clock, device, media, outputs: expoOutputs });
+  });
   // The tracks begin to load before the screen is first painted.
   useLayoutEffect(() => playback.start(), [playback]);
   useEffect(() => playback.configure(settings), [playback, settings]);

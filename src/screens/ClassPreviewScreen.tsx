@@ -1,6 +1,12 @@
 import { ClassOverview } from '../components/classes/ClassOverview';
+import { DownloadCard } from '../components/downloads/DownloadCard';
 import type { ScreenProps } from '../hooks/routes';
 
 export function ClassPreviewScreen({ route }: ScreenProps<'ClassPreview'>) {
-  return <ClassOverview request={route.params.request} />;
+  const { request } = route.params;
+  return (
+    <ClassOverview request={request}>
+      {request.source === 'special' && <DownloadCard target={{ kind: 'special', id: request.programmeId }} />}
+    </ClassOverview>
+  );
 }

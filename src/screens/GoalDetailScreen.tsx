@@ -5,6 +5,7 @@ import { Screen } from '../components/common/Screen';
 import { SectionHeader } from '../components/common/SectionHeader';
 import { Column } from '../components/common/Stack';
 import { Text } from '../components/common/Text';
+import { DownloadCard } from '../components/downloads/DownloadCard';
 import { GoalConflictNotice } from '../components/goals/GoalConflictNotice';
 import { GoalControls } from '../components/goals/GoalControls';
 import { GoalOverview } from '../components/goals/GoalOverview';
@@ -47,6 +48,7 @@ export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'
         <SectionHeader title={t('goals.expect')} />
         <Text>{goal.description}</Text>
       </Column>
+      <DownloadCard target={{ kind: 'goal', id: goal.id }} />
       <GoalPlan goal={goal} enrollment={enrollment} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { ClassOverview } from '../components/classes/ClassOverview';
 import type { SwapHandler } from '../components/classes/SlotList';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { DownloadCard } from '../components/downloads/DownloadCard';
 import { SavedClassActions } from '../components/saved/SavedClassActions';
 import type { ClassRequest } from '../domain/classes/request';
 import type { SavedClass } from '../domain/records/personalRecords';
@@ -40,6 +41,8 @@ function SavedClassOverview({ saved }: { saved: SavedClass }) {
       overline={t('saved.myClass')}
       actions={<SavedClassActions saved={saved} />}
       onSwap={swapForGood}
-    />
+    >
+      <DownloadCard target={{ kind: 'savedClass', id }} />
+    </ClassOverview>
   );
 }

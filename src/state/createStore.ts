@@ -3,8 +3,11 @@ import type { Services } from '../services/Services';
 import { loadLearner, moveGuestData } from './actions/account';
 import { retryRefused } from './actions/records';
 import { refresh } from './actions/refresh';
+import { reconcileReminders } from './actions/reminderSchedule';
 import { exchangeRecords } from './actions/sync';
+import { startDownloadQueue } from './listeners/downloads';
 import { keepFresh } from './listeners/freshness';
+import { startReminderScheduler } from './listeners/reminders';
 import { keepSaved } from './listeners/saving';
 import { watchSurroundings } from './listeners/surroundings';
 import { oneAtATime } from './oneAtATime';
@@ -29,6 +32,10 @@ export async function createStore(services: Services) {
       store.dispatch(healthChanged({ saveFailed: status === 'rejected' }));
       return status === 'fulfilled';
     }),
+    scheduleReminders: oneAtATime(async () => {
+      const [{ status }] = await Promise.allSettled([store.dispatch(reconcileReminders())]);
+      return status === 'fulfilled';
+    }),
   };
 
   const listeners = createListenerMiddleware<RootState, AppDispatch, Tools>({ extra: tools });
@@ -51,6 +58,8 @@ export async function createStore(services: Services) {
   const stoppers = store.dispatch(watchSurroundings());
   keepSaved(listeners.startListening);
   keepFresh(listeners.startListening);
+  store.dispatch(startDownloadQueue(listeners.startListening));
+  stoppers.push(store.dispatch(startReminderScheduler(listeners.startListening)));
   void tools.save();
   void store.dispatch(refresh());
 

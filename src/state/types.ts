@@ -8,6 +8,8 @@ export interface Tools extends Services {
   archive: Archive;
   /** Writes every unsaved change to the device, and tells whether it could. */
   save: () => Promise<boolean>;
+  /** Updates the device's notification schedule. Resolves to false if the PushService rejected a call. */
+  scheduleReminders: () => Promise<boolean>;
   /** Sends the account's queue and fetches what changed elsewhere. */
   sync: () => Promise<void>;
 }

@@ -4,6 +4,7 @@ import { signIn, signOut } from '../../src/state/actions/account';
 import { beginAttempt, endInterruptedAttempt, saveAttempt } from '../../src/state/actions/attempts';
 import { startGoal } from '../../src/state/actions/goals';
 import { chooseLanguage } from '../../src/state/actions/records';
+import { selectDownloadTargets, selectOfflineMedia } from '../../src/state/selectors/downloads';
 import * as select from '../../src/state/selectors/learner';
 import { aSubscription } from '../support/builders';
 import { aPhone, aStorage, settled } from '../support/fakePhone';
@@ -164,6 +165,8 @@ test('stored format 1 opens whole', async () => {
     'morning',
   ]);
   expect([...select.selectHiddenExerciseIds(state)]).toEqual(['step-2']);
+  expect(selectDownloadTargets(state).map(({ kind }) => kind)).toEqual(['goal', 'special', 'savedClass', 'exercise']);
+  expect(selectOfflineMedia(state).get('step-5')).toMatchObject({ voiceTrackId: 'voice-step-5-nl' });
   expect(state.settings).toMatchObject({ theme: 'dark', musicVolume: 0.4 });
   expect(app.services.serverData.entitlement('learner').status).toBe('active');
 });

@@ -6,6 +6,7 @@ import { Card } from '../common/Card';
 import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { DownloadBadge } from '../downloads/DownloadBadge';
 import { GoalBadges, type GoalProps } from './GoalBadges';
 import { GoalFacts } from './GoalFacts';
 import { GoalProgress } from './GoalProgress';
@@ -16,6 +17,7 @@ export function GoalCard({ goal, enrollment }: GoalProps) {
   const cover = (
     <ProgrammeCover programme={goal}>
       <GoalBadges goal={goal} enrollment={enrollment} />
+      <DownloadBadge target={{ kind: 'goal', id: goal.id }} />
     </ProgrammeCover>
   );
   return (

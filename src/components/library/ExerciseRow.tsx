@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
 import { space } from '../../theme/tokens';
 import { LockBadge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { joinFacts } from '../common/Facts';
 import { ListRow, type ListRowProps } from '../common/ListRow';
+import { ReadyOfflineBadge } from '../downloads/DownloadBadge';
 
 export const THUMBNAIL_SIZE = 64;
 
@@ -19,6 +22,7 @@ interface ExerciseRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'le
 export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
   const { t } = useTranslation();
   const formats = useFormats();
+  const isDownloaded = useAppSelector((state) => selectOfflineExerciseIds(state).has(exercise.id));
   return (
     <ListRow
       title={localize(exercise.title, useLanguage())}
@@ -30,10 +34,8 @@ export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
       leading={
         <View>
           <ExercisePicture exercise={exercise} size={THUMBNAIL_SIZE} />
-          {locked && (
-            <View style={styles.lock}>
-              <LockBadge iconOnly />
-            </View>
+          {(locked || isDownloaded) && (
+            <View style={styles.badge}>{locked ? <LockBadge iconOnly /> : <ReadyOfflineBadge iconOnly />}</View>
           )}
         </View>
       }
@@ -42,4 +44,4 @@ export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ lock: { position: 'absolute', right: -space.sm, bottom: -space.sm } });
+const styles = StyleSheet.create({ badge: { position: 'absolute', right: -space.sm, bottom: -space.sm } });

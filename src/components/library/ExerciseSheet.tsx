@@ -9,6 +9,7 @@ import { LockBadge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { Sheet } from '../common/Sheet';
 import { Column, Row } from '../common/Stack';
+import { DownloadCard } from '../downloads/DownloadCard';
 import { ExerciseDemo } from '../player/ExerciseDemo';
 import { ExerciseFacts } from './ExerciseFacts';
 import { ExerciseInstructions } from './ExerciseInstructions';
@@ -52,6 +53,7 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
       </Row>
       <ExerciseNotices exercise={exercise} />
       {!inClass && <StartButton locked={locked} onPress={start} />}
+      {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
       {!locked && <ExerciseInstructions exercise={exercise} />}
     </Sheet>
   );

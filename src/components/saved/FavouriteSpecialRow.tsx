@@ -9,6 +9,7 @@ import { radius } from '../../theme/tokens';
 import { FavouriteButton } from '../classes/FavouriteButton';
 import { ListRow } from '../common/ListRow';
 import { ProgrammeCover } from '../common/ProgrammeCover';
+import { DownloadBadge } from '../downloads/DownloadBadge';
 import { THUMBNAIL_SIZE } from '../library/ExerciseRow';
 
 export function FavouriteSpecialRow({ special }: { special: Programme }) {
@@ -20,6 +21,7 @@ export function FavouriteSpecialRow({ special }: { special: Programme }) {
     <ListRow
       title={title}
       subtitle={lengthOf(catalogue.day(special.id, 1))}
+      note={<DownloadBadge target={{ kind: 'special', id: special.id }} />}
       leading={<ProgrammeCover programme={special} style={styles.thumbnail} />}
       onPress={() => navigation.navigate('ClassPreview', { request: { source: 'special', programmeId: special.id } })}
       accessory={<FavouriteButton kind="favouriteSpecials" id={special.id} name={title} />}

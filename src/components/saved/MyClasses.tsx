@@ -13,6 +13,7 @@ import { ExercisePicture } from '../common/ExercisePicture';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { DownloadBadge } from '../downloads/DownloadBadge';
 import { THUMBNAIL_SIZE } from '../library/ExerciseRow';
 
 export function MyClasses() {
@@ -52,6 +53,7 @@ function MyClassRow({ saved }: { saved: SavedClass }) {
     <ListRow
       title={saved.name}
       subtitle={lengthOf(exercises)}
+      note={<DownloadBadge target={{ kind: 'savedClass', id: saved.id }} />}
       icon="albums-outline"
       leading={pictured && <ExercisePicture exercise={pictured} size={THUMBNAIL_SIZE} />}
       onPress={() => navigation.navigate('SavedClass', { classId: saved.id })}

@@ -4,6 +4,7 @@ import type { SavedClass } from '../../domain/records/personalRecords';
 import { useAppNavigation } from '../../hooks/routes';
 import { removeRecord } from '../../state/actions/records';
 import { useAppDispatch } from '../../state/hooks';
+import { downloadRemoved } from '../../state/slices/downloads';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
@@ -15,9 +16,10 @@ export function SavedClassActions({ saved: { id, name } }: { saved: SavedClass }
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
 
-  function remove() {
+  function deleteClass() {
     navigation.goBack();
     dispatch(removeRecord('savedClasses', id));
+    dispatch(downloadRemoved({ target: { kind: 'savedClass', id } }));
     showToast(t('saved.remove.done'));
   }
 
@@ -42,7 +44,7 @@ export function SavedClassActions({ saved: { id, name } }: { saved: SavedClass }
         message={t('saved.remove.message')}
         confirmLabel={t('common.actions.delete')}
         destructive
-        onConfirm={remove}
+        onConfirm={deleteClass}
         onClose={() => setAsking(false)}
       />
     </>

@@ -17,6 +17,7 @@ import { IconButton } from '../common/IconButton';
 import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { DownloadBadge } from '../downloads/DownloadBadge';
 import { space } from '../../theme/tokens';
 
 interface SpecialCardProps {
@@ -48,6 +49,7 @@ export function SpecialCard({ special, compact }: SpecialCardProps) {
         <Column gap="xs">
           <Text preset={compact ? 'strong' : 'heading'}>{title}</Text>
           <Facts of={compact ? facts : [...facts, t(`common.levels.${special.level}`)]} />
+          <DownloadBadge target={{ kind: 'special', id: special.id }} />
         </Column>
       </Card>
       {!compact && (

@@ -1,8 +1,8 @@
 import type * as v from 'valibot';
+import { DownloadIndexSchema } from '../../domain/downloads/downloadIndex';
 import type { Services } from '../../services/Services';
 import { deviceKey, learnerKey, parseStored } from '../../services/storage';
 import type { RootState } from '../rootReducer';
-import { DownloadsSchema } from '../slices/downloads';
 import { SessionSchema } from '../slices/session';
 import { SettingsSchema } from '../slices/settings';
 import { cursorKey, storedValuesOf } from './layout';
@@ -31,7 +31,7 @@ export function createArchive({ storage, device }: Pick<Services, 'storage' | 'd
       const [session, settings, downloads] = await Promise.all([
         load('session', SessionSchema),
         load('settings', SettingsSchema),
-        load('downloads', DownloadsSchema),
+        load('downloads', DownloadIndexSchema),
       ]);
       return { state: { session, settings, downloads }, damaged };
     },

@@ -1,16 +1,36 @@
-import { createSlice } from '@reduxjs/toolkit';
-import * as v from 'valibot';
-import { IdSchema } from '../../domain/values';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  addExercise,
+  completeDownload,
+  createDownloadIndex,
+  removeDownload,
+  type DownloadTarget,
+  type StoredExercise,
+} from '../../domain/downloads/downloadIndex';
 import { deviceReset } from './session';
 
-/** The media ids that each downloaded exercise keeps on the device. */
-export const DownloadsSchema = v.object({ exercises: v.record(IdSchema, v.array(IdSchema)) });
-
-const initialState: v.InferOutput<typeof DownloadsSchema> = { exercises: {} };
-
+/** The index of downloaded media. It is saved on the device and never synced. */
 export const downloadsSlice = createSlice({
   name: 'downloads',
-  initialState,
-  reducers: {},
-  extraReducers: (builder) => builder.addCase(deviceReset, () => initialState),
+  initialState: createDownloadIndex(),
+  reducers: {
+    /** The files with these media ids may be absent or incomplete. */
+    filesInvalidated(index, { payload: mediaIds }: PayloadAction<string[]>) {
+      for (const mediaId of mediaIds) index.fileSizes[mediaId] = null;
+    },
+    filesDeleted(index, { payload: mediaIds }: PayloadAction<string[]>) {
+      for (const mediaId of mediaIds) delete index.fileSizes[mediaId];
+    },
+    exerciseStored: (index, { payload }: PayloadAction<StoredExercise>) => addExercise(index, payload),
+    downloadCompleted: (index, { payload }: PayloadAction<{ target: DownloadTarget; exerciseIds: string[] }>) =>
+      completeDownload(index, payload.target, payload.exerciseIds),
+    downloadRemoved: (index, { payload }: PayloadAction<{ target: DownloadTarget }>) =>
+      removeDownload(index, payload.target),
+  },
+  // `fileSizes` outlives the reset until each file has been deleted.
+  extraReducers: (builder) =>
+    builder.addCase(deviceReset, ({ fileSizes }) => ({ ...createDownloadIndex(), fileSizes })),
 });
+
+export const { filesInvalidated, filesDeleted, exerciseStored, downloadCompleted, downloadRemoved } =
+  downloadsSlice.actions;

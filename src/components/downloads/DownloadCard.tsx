@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
+import type { AvailableDownload } from '../../domain/downloads/plan';
+import { isPlayableOffline } from '../../domain/downloads/status';
+import { useDownload, type DownloadState } from '../../hooks/useDownload';
+import { useFormatBytes } from '../../hooks/useFormatBytes';
+import { requestDownload } from '../../state/actions/downloads';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { DownloadAccessory } from './DownloadAccessory';
+import { DownloadNotice } from './DownloadNotice';
+import { DownloadProgress } from './DownloadProgress';
+
+/** Downloads `target` from its own page. Renders nothing if the target is locked or there is no MediaStore. */
+export function DownloadCard({ target }: { target: DownloadTarget }) {
+  const { media } = useServices();
+  const download = useDownload(target);
+  const { plan, status, percent } = download;
+  if (!media || plan.status !== 'available') return null;
+
+  const isStarted = status !== null || percent !== null;
+  return (
+    <>
+      <Card padded={false}>
+        {isStarted ? <StatusRow download={download} /> : <StartRow target={target} plan={plan} />}
+      </Card>
+      <DownloadNotice download={download} />
+    </>
+  );
+}
+
+function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDownload }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isInOtherDownload = useAppSelector(
+    (state) => target.kind === 'exercise' && selectOfflineExerciseIds(state).has(target.id),
+  );
+  if (isInOtherDownload) {
+    return (
+      <ListRow
+        icon="arrow-down-circle"
+        tone="success"
+        title={t('downloads.ready')}
+        subtitle={t('downloads.included')}
+      />
+    );
+  }
+
+  const exercises = t('common.exercises', { count: plan.exercises.length });
+  return (
+    <ListRow
+      icon="arrow-down-circle-outline"
+      title={t('downloads.start')}
+      subtitle={plan.hasLockedDays ? t('downloads.freeDayOnly') : t('downloads.forOffline', { exercises })}
+      trailing={null}
+      onPress={() => dispatch(requestDownload(target))}
+    />
+  );
+}
+
+function StatusRow({ download }: { download: DownloadState }) {
+  const { t } = useTranslation();
+  const formatBytes = useFormatBytes();
+  const { status, percent, bytes } = download;
+  const accessory = <DownloadAccessory download={download} />;
+
+  if (percent !== null) {
+    return (
+      <ListRow
+        icon="arrow-down-circle-outline"
+        title={t('downloads.running')}
+        note={<DownloadProgress percent={percent} />}
+        accessory={accessory}
+      />
+    );
+  }
+  const isReady = status !== null && isPlayableOffline(status);
+  return (
+    <ListRow
+      icon={isReady ? 'arrow-down-circle' : 'alert-circle-outline'}
+      tone={isReady ? 'success' : 'muted'}
+      title={t(isReady ? 'downloads.ready' : 'downloads.unfinished')}
+      subtitle={formatBytes(bytes)}
+      accessory={accessory}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getCurrentDayMinutes } from '../../domain/reminders/currentDay';
+import { planReminders, type ReminderSettings } from '../../domain/reminders/plan';
+import { useCircumstances } from '../../hooks/useClassPlan';
+import { useGoalToday } from '../../hooks/useGoals';
+import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { formatReminder } from '../../i18n/reminderText';
+import { useAppSelector } from '../../state/hooks';
+import { selectRestSec } from '../../state/selectors/classes';
+import { selectNow, selectTimeZone } from '../../state/selectors/surroundings';
+import { joinFacts } from '../common/Facts';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+
+/** Previews the first notification that `reminder` would send, or explains why there is none. */
+export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const language = useLanguage();
+  const goal = useGoalToday();
+  const circumstances = useCircumstances();
+  const restSec = useAppSelector(selectRestSec);
+  const now = useAppSelector(selectNow);
+  const timeZone = useAppSelector(selectTimeZone);
+  const [next] = useMemo(() => planReminders({ goal, reminder, now, timeZone }), [goal, reminder, now, timeZone]);
+
+  if (goal.status !== 'underWay') return <Notice tone="muted" message={t('reminders.noGoal')} />;
+  if (goal.locked)
+    return <Notice tone="premium" message={t('reminders.locked', { day: goal.enrollment.currentDay })} />;
+  if (!next) return null;
+
+  const minutes = getCurrentDayMinutes(goal, circumstances, restSec);
+  return (
+    <ListGroup title={t('reminders.next')}>
+      <ListRow
+        icon="calendar-outline"
+        title={joinFacts([formats.date(next.date, 'short'), next.time])}
+        subtitle={formatReminder(next, { goal, minutes, language }).body}
+      />
+    </ListGroup>
+  );
+}

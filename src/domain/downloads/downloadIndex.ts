@@ -1,0 +1,104 @@
+import * as v from 'valibot';
+import { perLanguage } from '../language';
+import { IdSchema, InstantSchema, wholeNumber } from '../values';
+import { ExerciseMediaSchema, type ExerciseMedia } from './exerciseMedia';
+
+const DownloadTargetSchema = v.object({
+  kind: v.picklist(['goal', 'special', 'savedClass', 'exercise']),
+  id: IdSchema,
+});
+export type DownloadTarget = v.InferOutput<typeof DownloadTargetSchema>;
+
+const DownloadSchema = v.object({
+  target: DownloadTargetSchema,
+  /** Names the download after its target is unpublished. Null for a saved class, whose name is private to its account. */
+  title: v.nullable(perLanguage(v.string())),
+  coverId: v.nullable(IdSchema),
+  exerciseIds: v.array(IdSchema),
+  savedAt: InstantSchema,
+});
+export type Download = v.InferOutput<typeof DownloadSchema>;
+
+/**
+ * Downloads reference exercises and exercises reference files, so a shared file is stored once. Local paths are not
+ * stored, because iOS moves the document directory on an app update.
+ */
+export const DownloadIndexSchema = v.object({
+  /** By `getTargetKey`. */
+  items: v.record(v.string(), DownloadSchema),
+  exercises: v.record(IdSchema, ExerciseMediaSchema),
+  /** Bytes by media id, for every file that may exist. Null until the file is known to be complete. */
+  fileSizes: v.record(IdSchema, v.nullable(wholeNumber(0, Number.MAX_SAFE_INTEGER))),
+});
+export type DownloadIndex = v.InferOutput<typeof DownloadIndexSchema>;
+
+export function createDownloadIndex(): DownloadIndex {
+  return { items: {}, exercises: {}, fileSizes: {} };
+}
+
+export function getTargetKey({ kind, id }: DownloadTarget): string {
+  return `${kind}/${id}`;
+}
+
+export function hasFile(index: DownloadIndex, mediaId: string): boolean {
+  return typeof index.fileSizes[mediaId] === 'number';
+}
+
+/** The media of each exercise whose files are all on the device, by exercise id. */
+export function getOfflineMedia(index: DownloadIndex): ReadonlyMap<string, ExerciseMedia> {
+  const isComplete = (media: ExerciseMedia) => Object.values(media).every((mediaId) => hasFile(index, mediaId));
+  return new Map(Object.entries(index.exercises).filter(([, media]) => isComplete(media)));
+}
+
+function getReferencedMediaIds(index: DownloadIndex, downloads: readonly Download[]): Set<string> {
+  const coverIds = downloads.flatMap(({ coverId }) => coverId ?? []);
+  const exerciseMedia = downloads.flatMap(({ exerciseIds }) => exerciseIds).flatMap((id) => index.exercises[id] ?? []);
+  return new Set([...coverIds, ...exerciseMedia.flatMap((media) => Object.values(media))]);
+}
+
+export function getUnreferencedMediaIds(index: DownloadIndex): string[] {
+  const referencedIds = getReferencedMediaIds(index, Object.values(index.items));
+  return Object.keys(index.fileSizes).filter((mediaId) => !referencedIds.has(mediaId));
+}
+
+/** Counts a file once, however many of `downloads` share it. */
+export function getTotalBytes(index: DownloadIndex, downloads: readonly Download[]): number {
+  return [...getReferencedMediaIds(index, downloads)].reduce((sum, id) => sum + (index.fileSizes[id] ?? 0), 0);
+}
+
+// The functions below mutate `index`: the store passes them an Immer draft.
+
+export interface StoredExercise {
+  download: Omit<Download, 'exerciseIds'>;
+  exerciseId: string;
+  media: ExerciseMedia;
+  /** The files that were not on the device before. */
+  files: readonly { mediaId: string; bytes: number }[];
+}
+
+export function addExercise(index: DownloadIndex, { download, exerciseId, media, files }: StoredExercise): void {
+  const key = getTargetKey(download.target);
+  const exerciseIds = new Set(index.items[key]?.exerciseIds).add(exerciseId);
+  index.items[key] = { ...download, exerciseIds: [...exerciseIds] };
+  index.exercises[exerciseId] = media;
+  for (const { mediaId, bytes } of files) index.fileSizes[mediaId] = bytes;
+}
+
+/** Drops the exercises of an earlier version of the download that are not in `exerciseIds`. */
+export function completeDownload(index: DownloadIndex, target: DownloadTarget, exerciseIds: string[]): void {
+  const download = index.items[getTargetKey(target)];
+  if (download) download.exerciseIds = exerciseIds;
+  removeUnreferencedExercises(index);
+}
+
+export function removeDownload(index: DownloadIndex, target: DownloadTarget): void {
+  delete index.items[getTargetKey(target)];
+  removeUnreferencedExercises(index);
+}
+
+function removeUnreferencedExercises(index: DownloadIndex): void {
+  const referencedIds = new Set(Object.values(index.items).flatMap(({ exerciseIds }) => exerciseIds));
+  for (const exerciseId of Object.keys(index.exercises)) {
+    if (!referencedIds.has(exerciseId)) delete index.exercises[exerciseId];
+  }
+}

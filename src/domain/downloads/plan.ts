@@ -1,0 +1,65 @@
+import type { Exercise } from '../catalogue/exercise';
+import { planClass, type Circumstances } from '../classes/plan';
+import type { ClassRequest } from '../classes/request';
+import type { SavedClass } from '../records/personalRecords';
+import type { Download, DownloadTarget } from './downloadIndex';
+
+export interface AvailableDownload extends Pick<Download, 'title' | 'coverId'> {
+  status: 'available';
+  /** In playing order, without duplicates. */
+  exercises: Exercise[];
+  /** Some days of the goal need a subscription and are left out. */
+  hasLockedDays: boolean;
+}
+
+/** `withdrawn` means that the target has been unpublished or deleted. */
+export type DownloadPlan = AvailableDownload | { status: 'locked' | 'withdrawn' };
+
+interface ResolvedTarget extends Pick<Download, 'title' | 'coverId'> {
+  requests: ClassRequest[];
+}
+
+/** What a download of `target` holds: each class of it that the learner may play, as adapted to them. */
+export function planDownload(
+  target: DownloadTarget,
+  circumstances: Circumstances,
+  savedClasses: readonly SavedClass[],
+): DownloadPlan {
+  const resolved = resolveTarget(target, circumstances, savedClasses);
+  if (!resolved) return { status: 'withdrawn' };
+
+  // With `offlineIds` set, the choice of substitutes would depend on what is already downloaded.
+  const classes = resolved.requests.map((request) => planClass(request, { ...circumstances, offlineIds: null }));
+  const exercises = classes.flatMap((planned) => (planned.status === 'ready' ? planned.plan.exercises : []));
+  const hasLockedDays = classes.some(({ status }) => status === 'locked');
+  if (exercises.length === 0) return { status: hasLockedDays ? 'locked' : 'withdrawn' };
+
+  const { title, coverId } = resolved;
+  return { status: 'available', title, coverId, exercises: [...new Set(exercises)], hasLockedDays };
+}
+
+function resolveTarget(
+  { kind, id }: DownloadTarget,
+  { catalogue }: Circumstances,
+  savedClasses: readonly SavedClass[],
+): ResolvedTarget | undefined {
+  if (kind === 'exercise') {
+    const exercise = catalogue.exercise(id);
+    return exercise && { title: exercise.title, coverId: null, requests: [{ source: 'single', exerciseId: id }] };
+  }
+  if (kind === 'savedClass') {
+    const exerciseIds = savedClasses.find((savedClass) => savedClass.id === id)?.exerciseIds;
+    return exerciseIds && { title: null, coverId: null, requests: [{ source: 'custom', exerciseIds }] };
+  }
+  const programme = catalogue.programme(id);
+  if (!programme) return undefined;
+  const requests: ClassRequest[] =
+    kind === 'special'
+      ? [{ source: 'special', programmeId: id }]
+      : Array.from({ length: programme.days }, (_, index) => ({
+          source: 'goal',
+          programmeId: id,
+          dayIndex: index + 1,
+        }));
+  return { title: programme.title, coverId: programme.coverId, requests };
+}

@@ -1,0 +1,14 @@
+import { classSeconds, planClass, type Circumstances } from '../classes/plan';
+import type { ClassRequest } from '../classes/request';
+import type { GoalUnderWay } from '../goals/goalToday';
+
+export function getCurrentDayRequest({ programme, enrollment }: GoalUnderWay): ClassRequest {
+  return { source: 'goal', programmeId: programme.id, dayIndex: enrollment.currentDay };
+}
+
+/** The length of the goal's current day as adapted to the learner, rounded to whole minutes and at least 1. */
+export function getCurrentDayMinutes(goal: GoalUnderWay, circumstances: Circumstances, restSec: number): number {
+  const planned = planClass(getCurrentDayRequest(goal), circumstances);
+  if (planned.status === 'gone') return goal.programme.minutesPerDay;
+  return Math.max(1, Math.round(classSeconds(planned.plan.exercises, restSec) / 60));
+}

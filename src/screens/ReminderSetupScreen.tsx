@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { Badge } from '../components/common/Badge';
+import { Button } from '../components/common/Button';
+import { EmptyState } from '../components/common/EmptyState';
+import { ListGroup } from '../components/common/ListGroup';
+import { Notice } from '../components/common/Notice';
+import { Screen } from '../components/common/Screen';
+import { Column } from '../components/common/Stack';
+import { SwitchRow } from '../components/common/SwitchRow';
+import { Text } from '../components/common/Text';
+import { showToast } from '../components/common/Toast';
+import { NextReminder } from '../components/reminders/NextReminder';
+import { PermissionNotice } from '../components/reminders/PermissionNotice';
+import { TimePicker } from '../components/reminders/TimePicker';
+import { useServices } from '../context/ServicesContext';
+import { ReminderSchema } from '../domain/records/goalRecords';
+import { DEFAULT_REMINDER, hasNudge, NUDGE_TIME, type ReminderSettings } from '../domain/reminders/plan';
+import { useAppNavigation, type ScreenProps } from '../hooks/routes';
+import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { saveReminder } from '../state/actions/reminders';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
+import { selectReminder } from '../state/selectors/learner';
+
+export function ReminderSetupScreen({ route, navigation }: ScreenProps<'ReminderSetup'>) {
+  const { t } = useTranslation();
+  const { push } = useServices();
+  if (push) return <ReminderForm afterEnrolling={route.params?.afterEnrolling ?? false} />;
+  return (
+    <Screen exit="back" title={t('reminders.title')}>
+      <EmptyState
+        icon="notifications-off-outline"
+        title={t('reminders.unavailable.title')}
+        message={t('reminders.unavailable.message')}
+        action={{ label: t('common.actions.continue'), onPress: () => navigation.goBack() }}
+      />
+    </Screen>
+  );
+}
+
+function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const savedReminder = useAppSelector(selectReminder);
+  const [draft, setDraft] = useState<ReminderSettings>(savedReminder ?? DEFAULT_REMINDER);
+  /** What the picker shows. Unlike `draft.localTime`, it can be incomplete. */
+  const [timeInput, setTimeInput] = useState(draft.localTime);
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const { isDenied, requestPermission } = useNotificationPermission(draft.enabled);
+  const isTimeInvalid = draft.enabled && timeInput !== draft.localTime;
+
+  function changeTime(localTime: string) {
+    setTimeInput(localTime);
+    if (v.is(ReminderSchema.entries.localTime, localTime)) setDraft({ ...draft, localTime });
+  }
+
+  async function saveDraft() {
+    setSaveStatus('saving');
+    const isScheduled = await dispatch(saveReminder(draft));
+    if (!isScheduled) return setSaveStatus('failed');
+    if (!isDenied) showToast(draft.enabled ? t('reminders.saved', { time: draft.localTime }) : t('reminders.savedOff'));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      {saveStatus === 'failed' && <Notice tone="danger" message={t('reminders.scheduleFailed')} />}
+      <Button
+        label={t('common.actions.save')}
+        busy={saveStatus === 'saving'}
+        disabled={isTimeInvalid}
+        onPress={() => void saveDraft()}
+      />
+    </>
+  );
+
+  return (
+    <Screen exit={afterEnrolling ? 'close' : 'back'} title={t('reminders.title')} footer={footer}>
+      <Column gap="sm">
+        {afterEnrolling && <Badge label={t('reminders.enrolled')} icon="checkmark-circle" tone="success" />}
+        <Text preset="title" role="heading">
+          {t('reminders.heading')}
+        </Text>
+        <Text color="muted">{t('reminders.intro')}</Text>
+      </Column>
+      {isDenied && <PermissionNotice onRecheck={requestPermission} />}
+      <ListGroup
+        footnote={draft.enabled && hasNudge(draft.localTime) ? t('reminders.nudge', { time: NUDGE_TIME }) : undefined}
+      >
+        <SwitchRow
+          icon="notifications-outline"
+          title={t('reminders.switch')}
+          value={draft.enabled}
+          onChange={(enabled) => setDraft({ ...draft, enabled })}
+        />
+        {draft.enabled && <TimePicker value={timeInput} onChange={changeTime} />}
+      </ListGroup>
+      {isTimeInvalid && <Notice tone="danger" message={t('reminders.invalidTime')} />}
+      {draft.enabled && !isTimeInvalid && !isDenied && <NextReminder reminder={draft} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
+import { deleteUnreferencedFiles, invalidateMissingFiles, invalidateUnindexedFiles } from '../actions/downloadedFiles';
+import { runDownloadJob } from '../actions/downloads';
+import { oneAtATime } from '../oneAtATime';
+import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../selectors/downloads';
+import { selectOnline } from '../selectors/surroundings';
+import { jobFailed, jobQueued } from '../slices/downloadJobs';
+import type { AppThunk, StartListening } from '../types';
+import { changed } from './changed';
+
+/** Runs download jobs and file deletions in series, because they share files. */
+export function startDownloadQueue(startListening: StartListening): AppThunk {
+  return (dispatch, getState, { media }) => {
+    if (!media) return;
+
+    const runJob = async (target: DownloadTarget) => {
+      const controller = new AbortController();
+      const stopListening = startListening({
+        predicate: (_, state) => selectDownloadJob(state, target)?.failure !== null,
+        effect: () => controller.abort(),
+      });
+      await dispatch(runDownloadJob(media, target, controller.signal));
+      stopListening();
+    };
+
+    const launchCheck = dispatch(invalidateMissingFiles(media));
+    if (getState().health.damageFound) dispatch(invalidateUnindexedFiles());
+
+    const processQueue = oneAtATime(async () => {
+      await launchCheck;
+      for (;;) {
+        await dispatch(deleteUnreferencedFiles(media));
+        const [job] = selectPendingJobs(getState());
+        if (!job) return;
+        await runJob(job.target);
+      }
+    });
+
+    startListening({ actionCreator: jobQueued, effect: processQueue });
+    startListening({ predicate: changed(selectDownloads), effect: processQueue });
+
+    // Offline, a job fails at once instead of waiting for the transfer's timeout.
+    startListening({
+      predicate: (action, state, before) => !selectOnline(state) && (selectOnline(before) || jobQueued.match(action)),
+      effect() {
+        for (const { target } of selectPendingJobs(getState())) dispatch(jobFailed({ target, failure: 'connection' }));
+      },
+    });
+
+    void processQueue();
+  };
+}

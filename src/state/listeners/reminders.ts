@@ -1,0 +1,53 @@
+import { getCircumstances } from '../actions/circumstances';
+import { readNotificationPermission } from '../actions/reminders';
+import {
+  selectActiveGoal,
+  selectEnrollmentRecords,
+  selectHiddenExerciseIds,
+  selectLanguage,
+  selectLogs,
+  selectPreferences,
+  selectReminder,
+} from '../selectors/learner';
+import { selectNotificationPermission } from '../selectors/notifications';
+import { selectInForeground, selectTimeZone, selectToday } from '../selectors/surroundings';
+import type { AppThunk, StartListening } from '../types';
+import { changed } from './changed';
+
+/** Reschedules the reminders whenever one of their inputs changes. Returns the unsubscribe function for the query cache. */
+export function startReminderScheduler(startListening: StartListening): AppThunk<() => void> {
+  return (dispatch, _, { serverData, scheduleReminders }) => {
+    startListening({
+      predicate: changed(
+        selectReminder,
+        selectActiveGoal,
+        selectEnrollmentRecords,
+        selectLogs,
+        selectPreferences,
+        selectHiddenExerciseIds,
+        selectLanguage,
+        selectToday,
+        selectTimeZone,
+        selectInForeground,
+        selectNotificationPermission,
+      ),
+      effect: () => void scheduleReminders(),
+    });
+
+    startListening({
+      predicate: (_action, state, before) => selectInForeground(state) && !selectInForeground(before),
+      effect: () => dispatch(readNotificationPermission()),
+    });
+    // The permission starts as null, so this first read also triggers the first scheduling.
+    void dispatch(readNotificationPermission());
+
+    // The catalogue and the entitlement change in the query cache, which dispatches no action.
+    let previous = dispatch(getCircumstances());
+    return serverData.queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type !== 'updated') return;
+      const current = dispatch(getCircumstances());
+      if (current !== previous) void scheduleReminders();
+      previous = current;
+    });
+  };
+}
