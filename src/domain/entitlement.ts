@@ -22,13 +22,18 @@ export function isSubscribed({ status }: Pick<Entitlement, 'status'>): boolean {
   return status !== 'none' && status !== 'expired';
 }
 
-function hasRunOut({ expiresAt }: Entitlement, now: number): boolean {
+function hasExpired({ expiresAt }: Entitlement, now: number): boolean {
   return expiresAt === null || now > Date.parse(expiresAt);
 }
 
 /** The entitlement as the server reports it at a given time. */
 export function entitlementAt(entitlement: Entitlement, now: number): Entitlement {
-  return isSubscribed(entitlement) && hasRunOut(entitlement, now) ? { ...entitlement, status: 'expired' } : entitlement;
+  return isRenewalDue(entitlement, now) ? { ...entitlement, status: 'expired' } : entitlement;
+}
+
+/** True when the cached term has ended, so that only the server can tell whether it has renewed. */
+export function isRenewalDue(entitlement: Entitlement, now: number): boolean {
+  return isSubscribed(entitlement) && hasExpired(entitlement, now);
 }
 
 /** `unverified` means that the subscription may well have renewed: the learner is asked to reconnect, not to buy. */
@@ -40,5 +45,5 @@ export type PremiumAccess = 'open' | 'locked' | 'unverified';
  */
 export function premiumAccess(lastAnswer: Entitlement, now: number): PremiumAccess {
   if (!isSubscribed(lastAnswer)) return 'locked';
-  return hasRunOut(lastAnswer, now - OFFLINE_ALLOWANCE_MS) ? 'unverified' : 'open';
+  return hasExpired(lastAnswer, now - OFFLINE_ALLOWANCE_MS) ? 'unverified' : 'open';
 }

@@ -32,10 +32,17 @@ export type Routes = {
   /** With an attempt, the class goes on from where that stopped. */
   Player: { plan: ClassPlan; attempt?: ClassAttempt };
   Summary: { plan: ClassPlan; attempt: ClassAttempt };
-  /** `wanted` starts once the learner has subscribed. */
-  Paywall: { wanted: ClassRequest } | undefined;
+  /** `request` starts once the learner has subscribed. */
+  Paywall: { request: ClassRequest } | undefined;
   ReminderSetup: { afterEnrolling: true } | undefined;
+  Downloads: undefined;
+  /** With `date`, edits the measurement of that day. */
+  SplitsCheck: { date: string } | undefined;
+  Milestones: undefined;
   Settings: undefined;
+  Sound: undefined;
+  Method: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Route extends keyof Routes> = StackScreenProps<Routes, Route>;

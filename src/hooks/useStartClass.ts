@@ -37,7 +37,7 @@ export function useStartClass(): (request: ClassRequest, options?: StartOptions)
 
     if (planned.status === 'gone') showToast(t('classes.gone.title'));
     else if (planned.status === 'locked' && access === 'unverified') showToast(t('classes.reconnect'));
-    else if (planned.status === 'locked') go('Paywall', { wanted: request });
+    else if (planned.status === 'locked') go('Paywall', { request });
     else if (!selectPreferences(state).safetyNoteRead) go('SafetyNote', { request });
     else if (needsAnnouncing(planned) && !announced) go('ClassChanges', { request });
     else go('Player', { plan: planned.plan });

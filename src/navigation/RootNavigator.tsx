@@ -5,18 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
 import type { Routes } from '../hooks/routes';
+import { AboutScreen } from '../screens/AboutScreen';
 import { BuilderScreen } from '../screens/BuilderScreen';
 import { BuiltClassScreen } from '../screens/BuiltClassScreen';
 import { ClassChangesScreen } from '../screens/ClassChangesScreen';
 import { ClassEditorScreen } from '../screens/ClassEditorScreen';
 import { ClassPreviewScreen } from '../screens/ClassPreviewScreen';
+import { DownloadsScreen } from '../screens/DownloadsScreen';
 import { GoalDetailScreen } from '../screens/GoalDetailScreen';
 import { HiddenExercisesScreen } from '../screens/HiddenExercisesScreen';
+import { MethodScreen } from '../screens/MethodScreen';
+import { MilestonesScreen } from '../screens/MilestonesScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
+import { ReminderSetupScreen } from '../screens/ReminderSetupScreen';
 import { SafetyNoteScreen } from '../screens/SafetyNoteScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SavedClassScreen } from '../screens/SavedClassScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SoundScreen } from '../screens/SoundScreen';
 import { SpecialsScreen } from '../screens/SpecialsScreen';
+import { SplitsCheckScreen } from '../screens/SplitsCheckScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../state/hooks';
@@ -53,6 +62,15 @@ export function RootNavigator() {
             <Stack.Screen name="SavedClass" component={SavedClassScreen} />
             <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
             <Stack.Screen name="HiddenExercises" component={HiddenExercisesScreen} />
+            <Stack.Screen name="ReminderSetup" component={ReminderSetupScreen} />
+            <Stack.Screen name="Downloads" component={DownloadsScreen} />
+            <Stack.Screen name="SplitsCheck" component={SplitsCheckScreen} />
+            <Stack.Screen name="Milestones" component={MilestonesScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Sound" component={SoundScreen} />
+            <Stack.Screen name="Method" component={MethodScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Player" component={PlayerScreen} options={fadeIn} />
             <Stack.Screen name="Summary" component={SummaryScreen} options={{ ...fadeIn, gestureEnabled: false }} />
           </>

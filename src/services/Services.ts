@@ -2,6 +2,7 @@ import type { Api } from './api';
 import type { AuthService } from './auth/AuthService';
 import type { BillingService } from './BillingService';
 import type { Clock } from './clock';
+import type { CrashReporter } from './crashReports/CrashReporter';
 import type { Device } from './device';
 import type { MediaStore } from './MediaStore';
 import type { PushService } from './PushService';
@@ -29,6 +30,8 @@ export interface Services extends Adapters {
   api: Api;
   auth: AuthService;
   clock: Clock;
+  /** Absent when no Sentry DSN is set. */
+  crashReporter?: CrashReporter;
   device: Device;
   links: Links;
   serverData: ServerData;

@@ -16,6 +16,11 @@ export type ApiFailure =
   | { kind: 'signedOut' }
   | { kind: 'refused'; code: ApiErrorCode };
 
+export function isTransientFailure(failure: ApiFailure): boolean {
+  if (failure.kind === 'refused') return failure.code === 'unavailable' || failure.code === 'internal';
+  return failure.kind === 'offline';
+}
+
 export type ApiResult<Value> = { ok: true; value: Value } | { ok: false; failure: ApiFailure };
 
 export interface TaggedEdition {
@@ -30,10 +35,24 @@ export interface Api {
   sync(uid: string, request: SyncRequest): Promise<ApiResult<SyncReply>>;
   entitlement(uid: string): Promise<ApiResult<Entitlement>>;
   verifyReceipt(uid: string, receipt: string): Promise<ApiResult<Entitlement>>;
-  deleteAccount(uid: string): Promise<ApiResult<unknown>>;
+  /** `language` is that of the confirmation mail. */
+  deleteAccount(uid: string, language: Language): Promise<ApiResult<unknown>>;
   /** Tells after each call whether the server answered. Returns a function that stops listening. */
   onReachability(listener: (reachable: boolean) => void): () => void;
 }
+
+const refuseAsUnavailable = (): Promise<ApiResult<never>> =>
+  Promise.resolve({ ok: false, failure: { kind: 'refused', code: 'unavailable' } });
+
+/** For a build without an API URL, which must not report the device as offline. */
+export const NO_API: Api = {
+  catalogue: refuseAsUnavailable,
+  sync: refuseAsUnavailable,
+  entitlement: refuseAsUnavailable,
+  verifyReceipt: refuseAsUnavailable,
+  deleteAccount: refuseAsUnavailable,
+  onReachability: () => () => {},
+};
 
 export function createApi(baseURL: string, auth: Pick<AuthService, 'idToken'>): Api {
   const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
@@ -81,8 +100,10 @@ export function createApi(baseURL: string, auth: Pick<AuthService, 'idToken'>): 
     entitlement: (uid) => call(uid, { url: '/entitlement' }, body(EntitlementSchema)),
     verifyReceipt: (uid, receipt) =>
       call(uid, { method: 'POST', url: '/entitlement/verify', data: { receipt } }, body(EntitlementSchema)),
-    deleteAccount: (uid) =>
-      call(uid, { method: 'DELETE', url: '/me' }, ({ status }) => v.parse(v.literal(204), status)),
+    deleteAccount: (uid, language) =>
+      call(uid, { method: 'DELETE', url: '/me', params: { language } }, ({ status }) =>
+        v.parse(v.literal(204), status),
+      ),
     onReachability(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

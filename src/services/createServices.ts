@@ -1,26 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createApi } from './api';
+import { createApi, NO_API } from './api';
 import { NO_SIGN_IN } from './auth/AuthService';
 import { createFirebaseAuth, type SignInSettings } from './auth/firebaseAuth';
 import { systemClock } from './clock';
+import { createCrashReporter } from './crashReports/CrashReporter';
 import { createDevice } from './device';
 import { createServerData } from './serverData';
 import type { Adapters, Links, Services } from './Services';
 
 export interface Configuration {
-  apiUrl: string;
+  apiUrl?: string;
   signIn?: SignInSettings;
+  sentryDsn?: string;
   links: Links;
 }
 
-export function createServices({ apiUrl, signIn, links }: Configuration, adapters: Adapters = {}): Services {
+export function createServices({ apiUrl, signIn, sentryDsn, links }: Configuration, adapters: Adapters = {}): Services {
   const auth = signIn ? createFirebaseAuth(signIn) : NO_SIGN_IN;
-  const api = createApi(apiUrl, auth);
+  const api = apiUrl ? createApi(apiUrl, auth) : NO_API;
   return {
     ...adapters,
     api,
     auth,
     clock: systemClock,
+    crashReporter: sentryDsn ? createCrashReporter(sentryDsn) : undefined,
     device: createDevice(),
     links,
     serverData: createServerData(api, AsyncStorage),

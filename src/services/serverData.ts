@@ -2,7 +2,7 @@ import { QueryClient, queryOptions } from '@tanstack/react-query';
 import { EMPTY_CATALOGUE, indexEdition, type Catalogue } from '../domain/catalogue/catalogue';
 import { EntitlementSchema, NO_ENTITLEMENT, type Entitlement } from '../domain/entitlement';
 import type { Language } from '../domain/language';
-import type { Api, ApiResult, TaggedEdition } from './api';
+import { isTransientFailure, type Api, type ApiResult, type TaggedEdition } from './api';
 import { loadEdition, saveEdition } from './editionCache';
 import { learnerKey, parseStored, type KeyValueStorage } from './storage';
 
@@ -39,6 +39,7 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
         retryOnMount: false,
         refetchOnWindowFocus: false,
       },
+      mutations: { gcTime: Infinity, networkMode: 'always' },
     },
   });
 
@@ -46,9 +47,33 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
   const heldCatalogue = () => queryClient.getQueryData<HeldCatalogue>(CATALOGUE_KEY);
   const hold = (tagged: TaggedEdition): HeldCatalogue => ({ ...tagged, catalogue: indexEdition(tagged.edition) });
 
-  async function keepEntitlement(uid: string, entitlement: Entitlement): Promise<Entitlement> {
-    await storage.setItem(learnerKey(uid, 'entitlement'), JSON.stringify(entitlement)).catch(ignoreFailure);
-    return entitlement;
+  let lastEntitlementRequest: Promise<unknown> = Promise.resolve();
+  const uidsWithUnverifiedReceipt = new Set<string>();
+
+  async function fetchEntitlement(uid: string, receipt?: string): Promise<ApiResult<Entitlement>> {
+    const result = await (receipt === undefined ? api.entitlement(uid) : verifyReceipt(uid, receipt));
+    if (result.ok) {
+      queryClient.setQueryData(entitlementKey(uid), result.value);
+      await storage.setItem(learnerKey(uid, 'entitlement'), JSON.stringify(result.value)).catch(ignoreFailure);
+    }
+    return result;
+  }
+
+  async function verifyReceipt(uid: string, receipt: string): Promise<ApiResult<Entitlement>> {
+    const result = await api.verifyReceipt(uid, receipt);
+    if (!result.ok && isTransientFailure(result.failure)) uidsWithUnverifiedReceipt.add(uid);
+    else uidsWithUnverifiedReceipt.delete(uid);
+    return result;
+  }
+
+  /**
+   * Reads and caches the entitlement, after verifying `receipt` if one is given. Requests run in sequence, so that a
+   * slow response from before a purchase cannot overwrite the one that confirms it.
+   */
+  function requestEntitlement(uid: string, receipt?: string): Promise<ApiResult<Entitlement>> {
+    const request = lastEntitlementRequest.then(() => fetchEntitlement(uid, receipt));
+    lastEntitlementRequest = Promise.allSettled([request]);
+    return request;
   }
 
   return {
@@ -71,8 +96,13 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
     entitlementQuery: (uid: string | null) =>
       queryOptions({
         queryKey: entitlementKey(uid),
-        queryFn: async () => (uid ? keepEntitlement(uid, valueOf(await api.entitlement(uid))) : NO_ENTITLEMENT),
+        queryFn: async () => (uid ? valueOf(await requestEntitlement(uid)) : NO_ENTITLEMENT),
       }),
+
+    requestEntitlement,
+
+    /** True when the last receipt sent for `uid` got no verdict, and should be sent again. */
+    hasUnverifiedReceipt: (uid: string | null) => uid !== null && uidsWithUnverifiedReceipt.has(uid),
 
     catalogue: () => heldCatalogue()?.catalogue ?? EMPTY_CATALOGUE,
 

@@ -1,9 +1,10 @@
 import type { ApiFailure } from '../../services/api';
 import type { SignInResult } from '../../services/auth/AuthService';
-import { selectAttempt, selectQueue, selectRefused, selectUid } from '../selectors/learner';
+import { selectAttempt, selectLanguage, selectQueue, selectRefused, selectUid } from '../selectors/learner';
 import { healthChanged } from '../slices/health';
 import { guestCopied, learnerForgotten, learnerLoaded } from '../slices/learners';
 import { deviceReset, GUEST, guestClaimSettled, signedIn, signedOut } from '../slices/session';
+import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
 import { endInterruptedAttempt } from './attempts';
 
@@ -76,10 +77,13 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { api, save }) => {
     const uid = selectUid(getState());
     if (uid === null) return false;
-    const result = await api.deleteAccount(uid);
+    const language = selectLanguage(getState());
+    const result = await api.deleteAccount(uid, language);
     if (!result.ok && !saysDeleted(result.failure)) return false;
     await dispatch(leaveDeletedAccount(uid));
     dispatch(deviceReset());
+    // `language` outlasts the reset so that the learner can read the notice about their subscription.
+    dispatch(settingsChanged({ accountDeleted: true, language }));
     await save();
     return true;
   };

@@ -1,4 +1,4 @@
-import { entitlementAt } from '../../domain/entitlement';
+import { isRenewalDue } from '../../domain/entitlement';
 import { refresh } from '../actions/refresh';
 import { selectLanguage, selectQueue, selectUid } from '../selectors/learner';
 import { selectInForeground, selectNow } from '../selectors/surroundings';
@@ -40,9 +40,10 @@ export function keepFresh(startListening: StartListening): void {
       const state = getState();
       const { connected, inForeground, serverReachable, now } = state.surroundings;
       if (!connected || !inForeground) return;
-      const entitlement = serverData.entitlement(selectUid(state));
-      const renewalIsDue = entitlementAt(entitlement, now).status !== entitlement.status;
-      if (!serverReachable || renewalIsDue) await dispatch(refresh());
+      const uid = selectUid(state);
+      const entitlementOutdated =
+        isRenewalDue(serverData.entitlement(uid), now) || serverData.hasUnverifiedReceipt(uid);
+      if (!serverReachable || entitlementOutdated) await dispatch(refresh());
       else if (selectQueue(state).length > 0) await sync();
     },
   });

@@ -4,14 +4,18 @@ import { ClassChoiceSchema } from '../../domain/builder/choice';
 import { LanguageSchema } from '../../domain/language';
 import { deviceReset } from './session';
 
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+
 const VolumeSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
 /** What suits this device rather than the learner, and so is not synced. */
 export const SettingsSchema = v.object({
   welcomed: v.optional(v.boolean(), false),
+  /** Makes Welcome confirm the deletion that reset this device. */
+  accountDeleted: v.optional(v.boolean(), false),
   /** The last language chosen here, which outlasts a sign-out. */
   language: v.nullish(LanguageSchema, null),
-  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
+  theme: v.optional(v.picklist(THEME_PREFERENCES), 'system'),
   musicVolume: v.optional(VolumeSchema, 0.7),
   voiceVolume: v.optional(VolumeSchema, 1),
   ownMusic: v.optional(v.boolean(), false),

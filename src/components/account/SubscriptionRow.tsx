@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../context/ServicesContext';
+import { wallClock } from '../../domain/days';
+import { isRenewalDue } from '../../domain/entitlement';
+import { useAppNavigation } from '../../hooks/routes';
+import { useEntitlement, usePremiumAccess } from '../../hooks/useEntitlement';
+import { useFormats } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectNow, selectTimeZone } from '../../state/selectors/surroundings';
+import { ListRow } from '../common/ListRow';
+
+export function SubscriptionRow() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { planId } = useEntitlement();
+  const hasPremium = usePremiumAccess() === 'open';
+  const statusText = useStatusText();
+  return (
+    <ListRow
+      icon={hasPremium ? 'sparkles' : 'sparkles-outline'}
+      tone="premium"
+      title={t('account.subscription.title')}
+      value={hasPremium && planId ? t(`paywall.plans.${planId}`) : undefined}
+      subtitle={statusText}
+      onPress={hasPremium ? undefined : () => navigation.navigate('Paywall')}
+    />
+  );
+}
+
+function useStatusText(): string {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { billing } = useServices();
+  const entitlement = useEntitlement();
+  const access = usePremiumAccess();
+  const timeZone = useAppSelector(selectTimeZone);
+  const renewalDue = useAppSelector((state) => isRenewalDue(entitlement, selectNow(state)));
+
+  if (renewalDue) return t('account.subscription.status.unverified');
+  if (access === 'locked' && !billing) return t('account.subscription.status.unavailable');
+  const { status, expiresAt } = entitlement;
+  const date = expiresAt ? formats.date(wallClock(Date.parse(expiresAt), timeZone).date) : '';
+  return t(`account.subscription.status.${status}`, { date });
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import type { Checkout } from '../../hooks/useCheckout';
+import type { Plan } from '../../services/BillingService';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Text } from '../common/Text';
+import { formatPaymentSchedule } from './checkoutText';
+
+interface CheckoutFooterProps {
+  checkout: Checkout;
+  plan: Plan | undefined;
+  failureMessage: string | null;
+}
+
+/** The footer does not scroll, so `failureMessage` replaces the payment schedule instead of adding to its height. */
+export function CheckoutFooter({ checkout, plan, failureMessage }: CheckoutFooterProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {failureMessage !== null && (
+        <Notice
+          tone={checkout.outcome === 'unconfirmed' ? 'accent' : 'danger'}
+          message={failureMessage}
+          onDismiss={checkout.clearOutcome}
+        />
+      )}
+      {plan && failureMessage === null && (
+        <Text preset="caption" color="muted" centered aria-live="polite">
+          {formatPaymentSchedule(plan, t)}
+        </Text>
+      )}
+      {plan && (
+        <Button
+          label={t(plan.trialDays > 0 ? 'paywall.startTrial' : 'paywall.subscribe')}
+          busy={checkout.pendingKind === 'purchase'}
+          disabled={checkout.pendingKind === 'restore'}
+          onPress={() => checkout.submitRequest({ kind: 'purchase', planId: plan.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { PLAN_IDS } from '../../domain/entitlement';
+import type { PlansState } from '../../hooks/usePlans';
+import { EmptyState, ErrorState, OfflineState } from '../common/EmptyState';
+import { Skeleton, SkeletonGroup } from '../common/Skeleton';
+
+const PLAN_CARD_HEIGHT = 78;
+
+/** Says why there are no plans to choose from. */
+export function PlansPlaceholder({ state }: { state: Exclude<PlansState, { status: 'ready' }> }) {
+  const { t } = useTranslation();
+  switch (state.status) {
+    case 'loading':
+      return (
+        <SkeletonGroup>
+          {PLAN_IDS.map((id) => (
+            <Skeleton key={id} height={PLAN_CARD_HEIGHT} />
+          ))}
+        </SkeletonGroup>
+      );
+    case 'unavailable':
+      return (
+        <EmptyState
+          icon="storefront-outline"
+          title={t('paywall.unavailable.title')}
+          message={t('paywall.unavailable.message')}
+        />
+      );
+    case 'unverified':
+      return (
+        <EmptyState
+          icon="cloud-offline-outline"
+          title={t('paywall.reconnect.title')}
+          message={t('paywall.reconnect.message')}
+          action={{ label: t('common.actions.retry'), onPress: state.retry }}
+        />
+      );
+    case 'offline':
+      return <OfflineState message={t('paywall.offline')} onRetry={state.retry} />;
+    case 'failed':
+      return <ErrorState message={t('paywall.plansFailed')} onRetry={state.retry} />;
+  }
+}

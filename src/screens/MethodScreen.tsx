@@ -1,0 +1,49 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import dancer from '../../assets/covers/ballet.webp';
+import { Card } from '../components/common/Card';
+import { ListGroup } from '../components/common/ListGroup';
+import { ListRow } from '../components/common/ListRow';
+import { COVER_ASPECT_RATIO } from '../components/common/ProgrammeCover';
+import { Screen } from '../components/common/Screen';
+import { Text } from '../components/common/Text';
+
+const PRINCIPLES = [
+  { topic: 'order', icon: 'list-outline' },
+  { topic: 'habit', icon: 'calendar-outline' },
+  { topic: 'alignment', icon: 'body-outline' },
+  { topic: 'music', icon: 'musical-notes-outline' },
+  { topic: 'range', icon: 'leaf-outline' },
+] as const;
+
+export function MethodScreen() {
+  const { t } = useTranslation();
+  const picture = (
+    <View aria-hidden style={styles.picture}>
+      <Image source={dancer} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+  return (
+    <Screen exit="back" title={t('settings.method.title')}>
+      <Card picture={picture}>
+        <Text preset="title" role="heading">
+          {t('settings.method.headline')}
+        </Text>
+        <Text color="muted">{t('settings.method.introduction')}</Text>
+      </Card>
+      <ListGroup>
+        {PRINCIPLES.map(({ topic, icon }) => (
+          <ListRow
+            key={topic}
+            icon={icon}
+            title={t(`settings.method.${topic}.title`)}
+            subtitle={t(`settings.method.${topic}.body`)}
+          />
+        ))}
+      </ListGroup>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { aspectRatio: COVER_ASPECT_RATIO } });
