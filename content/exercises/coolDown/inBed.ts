@@ -1,10 +1,39 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, lie, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
 
 const hugged: Pose = {
   ...lie.kneesBent,
   rightLeg: { lift: 128, knee: 128, point: 0.5 },
   ...arms(arm.on('shin', 'right')),
+};
+
+const feetApart: Pose = {
+  ...lie.onBack,
+  ...legs({ ...leg.bent([0.1, -0.62, 0.78], [0.06, -0.58, -0.81]), point: 0.55, floor: 'foot' }),
+  ...arms(arm.resting([0.8, -1, -0.1], [0, 0, 1])),
+};
+const kneesRight: Pose = {
+  ...feetApart,
+  ...legs(
+    { ...leg.bent([0.56, -0.6, 0.57], [-0.4, -0.62, -0.62]), floor: 'foot' },
+    { ...leg.bent([-0.38, -0.66, 0.64], [0.5, -0.54, -0.68]), floor: 'foot' },
+  ),
+  pelvis: { turn: 12 },
+  ...spine({ turn: -12 }),
+};
+
+const thighHeld: Pose = {
+  ...lie.kneesBent,
+  rightLeg: { lift: 104, knee: 115, point: 0.4 },
+  ...arms(arm.on('backOfThigh', 'right')),
+};
+const raisedLegFlexed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 38, point: -0.8 } };
+const raisedLegRelaxed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 42, point: 0.7 } };
+
+const handsOnBelly: Pose = { ...lie.kneesBent, ...arms(arm.on('belly')) };
+const supineButterfly: Pose = {
+  ...handsOnBelly,
+  ...legs({ ...leg.bent([0.68, -0.66, 0.3], [-0.72, -0.6, -0.34]), point: 0.4, floor: 'foot' }),
 };
 
 export const IN_BED: ExerciseEntry[] = [
@@ -57,6 +86,161 @@ export const IN_BED: ExerciseEntry[] = [
       view: 'side',
       poster: 5,
       keys: [at(0, lie.kneesBent), at(2, hugged, { hold: 8 })],
+    },
+  },
+  {
+    id: 'knee-sways-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['hips', 'back'],
+    cautions: [],
+    title: { en: 'Reeds in the wind', nl: 'Riet in de wind', ru: 'Камыш на ветру' },
+    aliases: ['knee sways', 'knieën wiegen', 'покачивание коленями'],
+    setup: {
+      en: 'Stand your feet on the bed, a little apart.',
+      nl: 'Zet je voeten een stukje uit elkaar op het bed.',
+      ru: 'Лёжа на спине, поставьте стопы на постель чуть врозь.',
+    },
+    cues: [
+      {
+        en: 'Sway your knees slowly to the right, and back across to the left.',
+        nl: 'Wieg je knieën langzaam naar rechts en weer terug naar links.',
+        ru: 'Медленно качните колени вправо и обратно, влево.',
+      },
+      {
+        en: 'Halfway down is far enough. The feet just roll onto their edges.',
+        nl: 'Halverwege is ver genoeg. Je voeten rollen alleen op hun rand.',
+        ru: 'Хватит и половины пути. Стопы лишь перекатываются на ребро.',
+      },
+      {
+        en: 'Let the music do the rocking.',
+        nl: 'Laat de muziek het wiegen overnemen.',
+        ru: 'Пусть музыка сама вас укачивает.',
+      },
+    ],
+    easier: {
+      en: 'Move only a hand’s width each way.',
+      nl: 'Beweeg maar een handbreedte naar elke kant.',
+      ru: 'Отклоняйте колени всего на ширину ладони.',
+    },
+    music: { style: 'lullaby', bpm: 80 },
+    movement: {
+      counts: 4,
+      repeats: 5,
+      view: { yaw: 22, pitch: 44 },
+      poster: 1,
+      keys: alternating(2, [through(0, feetApart), at(1, kneesRight)]),
+    },
+  },
+  {
+    id: 'tired-legs-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['legs', 'feet'],
+    cautions: [],
+    title: { en: 'For tired legs', nl: 'Voor vermoeide benen', ru: 'Для уставших ног' },
+    aliases: ['ankle pumps', 'leg stretch in bed', 'been omhoog in bed', 'нога вверх в постели'],
+    setup: {
+      en: 'Knees bent. Clasp your hands behind the right thigh.',
+      nl: 'Knieën gebogen. Vouw je handen achter je rechterbovenbeen.',
+      ru: 'Колени согнуты. Сцепите руки под правым бедром.',
+    },
+    cues: [
+      {
+        en: 'Float the foot up. Slowly draw the toes towards you and let them go.',
+        nl: 'Laat je voet omhoog zweven. Trek traag je tenen op en laat ze weer los.',
+        ru: 'Поднимите стопу. Медленно тяните носок на себя и отпускайте.',
+      },
+      {
+        en: 'Leave the knee soft. Tonight is not for pulling.',
+        nl: 'Laat je knie zacht. Vanavond trekken we nergens aan.',
+        ru: 'Колено мягкое. Вечером усилия ни к чему.',
+      },
+      {
+        en: 'The left foot drifts up, and waves just as slowly.',
+        nl: 'Je linkervoet gaat omhoog en wuift net zo traag.',
+        ru: 'Теперь поднимается левая стопа и так же неспешно кивает.',
+      },
+      {
+        en: 'All of today’s steps are behind you.',
+        nl: 'Alle stappen van vandaag zijn gezet.',
+        ru: 'Все сегодняшние шаги уже позади.',
+      },
+    ],
+    easier: {
+      en: 'Rest your calves on a pillow and move only the feet.',
+      nl: 'Leg je kuiten op een kussen en beweeg alleen je voeten.',
+      ru: 'Положите голени на подушку и двигайте только стопами.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 24,
+      repeats: 1,
+      twoSided: true,
+      view: 'side',
+      poster: 6,
+      keys: [
+        at(0, thighHeld),
+        at(3, raisedLegRelaxed),
+        at(6, raisedLegFlexed),
+        at(9, raisedLegRelaxed),
+        at(12, raisedLegFlexed),
+        at(15, raisedLegRelaxed),
+        at(18, raisedLegFlexed),
+        at(21, raisedLegRelaxed),
+      ],
+    },
+  },
+  {
+    id: 'butterfly-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['hips'],
+    title: { en: 'Sleeping butterfly', nl: 'Slapende vlinder', ru: 'Спящая бабочка' },
+    aliases: ['reclined butterfly', 'liggende vlinder', 'бабочка лёжа'],
+    setup: {
+      en: 'Knees bent, feet together, hands on your belly.',
+      nl: 'Knieën gebogen, voeten bij elkaar, handen op je buik.',
+      ru: 'Колени согнуты, стопы вместе, ладони на животе.',
+    },
+    cues: [
+      {
+        en: 'Let your knees sink apart until the soles meet.',
+        nl: 'Laat je knieën uit elkaar zakken tot je voetzolen elkaar raken.',
+        ru: 'Дайте коленям разойтись, чтобы подошвы соединились.',
+      },
+      {
+        en: 'If it pulls, move the feet further from you.',
+        nl: 'Trekt het, schuif je voeten dan verder van je af.',
+        ru: 'Если тянет, отодвиньте стопы от себя.',
+      },
+      {
+        en: 'Your legs grow heavy and warm.',
+        nl: 'Je benen worden zwaar en warm.',
+        ru: 'Ноги становятся тяжёлыми и тёплыми.',
+      },
+      {
+        en: 'Very slowly, fold your wings together again.',
+        nl: 'Vouw heel langzaam je vleugels weer dicht.',
+        ru: 'Очень медленно сложите крылья: сведите колени.',
+      },
+    ],
+    easier: {
+      en: 'Tuck a pillow under each thigh.',
+      nl: 'Stop onder elk bovenbeen een kussen.',
+      ru: 'Подложите по подушке под каждое бедро.',
+    },
+    music: { style: 'lullaby', bpm: 80 },
+    movement: {
+      counts: 20,
+      repeats: 1,
+      view: { yaw: 66, pitch: 40 },
+      poster: 8,
+      keys: [at(0, handsOnBelly), at(3, supineButterfly, { hold: 13 }), at(19, handsOnBelly, { hold: 1 })],
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
 
 const open: Pose = { ...stand.first, ...arms(arm.side) };
 const footBehind: Pose = { ...open, leftLeg: leg.tendu(205) };
@@ -10,6 +10,35 @@ const curtsy: Pose = {
   ...arms(arm.allongeLow),
   pelvis: { forward: 10 },
   head: { forward: 22 },
+};
+
+const rightArmFirst: Pose = { ...stand.first, rightArm: arm.front };
+const rightArmSecond: Pose = { ...stand.first, rightArm: arm.side, head: { turn: 32 } };
+const handOnHeart: Pose = { ...stand.first, ...arms(arm.on('chest'), arm.lowSide) };
+const bow: Pose = { ...handOnHeart, pelvis: { forward: 16 }, ...spine({ forward: 14 }), head: { forward: 20 } };
+
+const tenduFrontArmsFirst: Pose = { ...stand.first, rightLeg: leg.tendu('front'), ...arms(arm.front) };
+const tenduSideArmHigh: Pose = {
+  ...stand.first,
+  rightLeg: leg.tendu('side'),
+  ...arms(arm.overhead, arm.side),
+  head: { turn: 14, forward: -6 },
+};
+const tenduBackAllonge: Pose = {
+  ...stand.first,
+  rightLeg: leg.tendu('back'),
+  ...arms(arm.allongeHigh, arm.allongeSide),
+  upperBack: { forward: -8 },
+  head: { turn: 22, forward: -12 },
+};
+const deepCurtsy: Pose = {
+  ...stand.first,
+  plie: 78,
+  rightLeg: { ...leg.tendu(200), lift: 26, knee: 58, turnout: 30 },
+  ...arms(arm.allongeBack),
+  pelvis: { forward: 26 },
+  ...spine({ forward: 10 }),
+  head: { forward: 16 },
 };
 
 export const REVERENCES: ExerciseEntry[] = [
@@ -63,6 +92,117 @@ export const REVERENCES: ExerciseEntry[] = [
         at(3, footBehind),
         at(4.5, curtsy, { hold: 0.5 }),
         at(6.5, footBehind),
+      ]),
+    },
+  },
+  {
+    id: 'hand-on-heart-bow',
+    level: 'beginner',
+    phase: 'reverence',
+    position: 'standing',
+    bodyParts: ['arms', 'back'],
+    cautions: [],
+    title: { en: 'Révérence from the heart', nl: 'Révérence met de hand op het hart', ru: 'Поклон от сердца' },
+    aliases: ['révérence', 'bow', 'buiging', 'реверанс'],
+    setup: {
+      en: 'First position, arms low. Picture a full theatre.',
+      nl: 'Eerste positie, armen laag. Stel je een volle zaal voor.',
+      ru: 'Первая позиция, руки внизу. Представьте полный зал.',
+    },
+    cues: [
+      {
+        en: 'Open the right arm, then the left. Right hand to your heart, and bow.',
+        nl: 'Open je rechterarm, dan je linker. Rechterhand op je hart, en buig.',
+        ru: 'Откройте правую руку, затем левую. Правую ладонь к сердцу, и поклон.',
+      },
+      {
+        en: 'Take your time coming up. Then begin again with the left arm.',
+        nl: 'Kom zonder haast omhoog. Begin dan opnieuw met je linkerarm.',
+        ru: 'Выпрямляйтесь не спеша. Затем всё сначала, с левой руки.',
+      },
+      {
+        en: 'Left hand to your heart. This applause is yours.',
+        nl: 'Linkerhand op je hart. Dit applaus is voor jou.',
+        ru: 'Левую ладонь к сердцу. Эти аплодисменты для вас.',
+      },
+    ],
+    easier: {
+      en: 'Do it seated, with a nod for the bow.',
+      nl: 'Doe het zittend, met een knikje als buiging.',
+      ru: 'Выполняйте сидя, а вместо поклона кивните.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 16,
+      repeats: 1,
+      view: { yaw: 16, pitch: 5 },
+      poster: 5.5,
+      keys: alternating(8, [
+        at(0, stand.first),
+        through(0.75, rightArmFirst),
+        at(1.5, rightArmSecond),
+        through(2.25, { ...open, leftArm: arm.front }),
+        at(3, { ...open, head: { turn: -32 } }),
+        at(4.25, handOnHeart),
+        at(5.5, bow, { hold: 0.5 }),
+        at(7.25, handOnHeart),
+      ]),
+    },
+  },
+  {
+    id: 'grande-reverence',
+    level: 'intermediate',
+    phase: 'reverence',
+    position: 'standing',
+    bodyParts: ['legs', 'arms', 'back'],
+    cautions: ['knees', 'balance'],
+    title: { en: 'Grande révérence', nl: 'Grande révérence', ru: 'Большой реверанс' },
+    aliases: ['stage curtsy', 'bow', 'diepe buiging', 'сценический поклон'],
+    setup: {
+      en: 'Stand in first position for your curtain call.',
+      nl: 'Sta in de eerste positie, klaar voor het slotapplaus.',
+      ru: 'Встаньте в первую позицию. Ваш выход на поклон.',
+    },
+    cues: [
+      {
+        en: 'Circle the right foot from front to back as that arm rises.',
+        nl: 'Cirkel je rechtervoet van voor naar achter en hef die arm.',
+        ru: 'Правым носком круг спереди назад, правая рука поднимается.',
+      },
+      {
+        en: 'Sink and bow, arms back, weight on the front leg. Rise and close.',
+        nl: 'Zak en buig, armen naar achteren, gewicht voor. Kom op en sluit.',
+        ru: 'Присядьте в поклоне, руки назад, вес впереди. И вернитесь в позицию.',
+      },
+      {
+        en: 'The left foot draws its circle. Look up to the balcony.',
+        nl: 'Nu tekent je linkervoet de cirkel. Kijk op naar het balkon.',
+        ru: 'Теперь круг рисует левая нога. Взгляд на галёрку.',
+      },
+      {
+        en: 'And down, one last time. Beautifully danced.',
+        nl: 'En nog één keer omlaag. Prachtig gedanst.',
+        ru: 'И последний поклон. Вы прекрасно танцевали.',
+      },
+    ],
+    easier: {
+      en: 'Keep the bend shallow and put the ball of the back foot down.',
+      nl: 'Buig minder diep en zet de bal van je achterste voet neer.',
+      ru: 'Приседайте неглубоко и опирайтесь на подушечку задней стопы.',
+    },
+    music: { style: 'waltz', bpm: 90 },
+    movement: {
+      counts: 16,
+      repeats: 1,
+      view: { yaw: 24, pitch: 5 },
+      poster: 5.25,
+      keys: alternating(8, [
+        at(0, stand.first),
+        at(1, tenduFrontArmsFirst),
+        through(2, tenduSideArmHigh),
+        at(3, tenduBackAllonge, { hold: 0.75 }),
+        at(5.25, deepCurtsy, { hold: 0.5 }),
+        at(7, { ...open, rightLeg: leg.tendu('back') }),
       ]),
     },
   },

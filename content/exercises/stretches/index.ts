@@ -1,5 +1,26 @@
+import { LEVELS } from '../../../src/domain/catalogue/vocabulary';
 import type { ExerciseEntry } from '../../entry';
 import { FRONT_SPLIT } from './frontSplit';
+import { LUNGES } from './lunges';
+import { LYING_LEGS } from './lyingLegs';
+import { SEATED_FOLDS } from './seatedFolds';
 import { SEATED_HIPS } from './seatedHips';
+import { SIDE_SPLIT } from './sideSplit';
+import { STANDING_FOLDS } from './standingFolds';
+import { STANDING_LEGS } from './standingLegs';
+import { STRADDLES } from './straddles';
+import { UPPER_BODY } from './upperBody';
 
-export const STRETCHES: ExerciseEntry[] = [...FRONT_SPLIT, ...SEATED_HIPS];
+/** Each theme spans several levels, so the list is sorted by level. */
+export const STRETCHES: ExerciseEntry[] = [
+  ...UPPER_BODY,
+  ...STANDING_LEGS,
+  ...STANDING_FOLDS,
+  ...LYING_LEGS,
+  ...SEATED_FOLDS,
+  ...SEATED_HIPS,
+  ...STRADDLES,
+  ...LUNGES,
+  ...FRONT_SPLIT,
+  ...SIDE_SPLIT,
+].sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level));

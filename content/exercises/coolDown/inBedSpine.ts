@@ -1,0 +1,287 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
+
+const armsVertical: Pose = { ...lie.onBack, ...arms(arm.forward) };
+const armsOverhead: Pose = { ...lie.onBack, ...arms(arm.restingOverhead) };
+const fullExtension: Pose = {
+  ...lie.onBack,
+  ...legs({ ...leg.long, point: -0.7 }),
+  ...arms({ ...arm.restingOverhead, shrug: 0.5 }),
+};
+
+const handsOnBelly: Pose = { ...lie.kneesBent, ...arms(arm.on('belly')) };
+const handsOnRibs: Pose = { ...lie.kneesBent, ...arms(arm.on('ribs')) };
+const handOnChest: Pose = { ...lie.kneesBent, ...arms(arm.on('chest'), arm.on('belly')) };
+
+const lateralFlexion: Pose = {
+  ...armsOverhead,
+  ...legs({ ...leg.long, lift: 14, toward: 90 }, { ...leg.long, lift: 17, toward: -90 }),
+  ...spine({ right: 26 }),
+};
+
+const armsWide: Pose = { ...lie.kneesBent, ...arms(arm.restingWide) };
+const kneesLifted: Pose = { ...armsWide, ...legs({ lift: 80, knee: 105, point: 0.5 }) };
+
+export const IN_BED_SPINE: ExerciseEntry[] = [
+  {
+    id: 'long-yawn-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['back', 'arms', 'legs'],
+    cautions: [],
+    title: { en: 'The long yawn', nl: 'Lekker uitrekken', ru: 'Потягивание в постели' },
+    aliases: ['full-body stretch', 'uitrekken in bed', 'потягушки'],
+    setup: {
+      en: 'Lie on your back, with some room above your head.',
+      nl: 'Ga languit op je rug liggen, met wat ruimte boven je hoofd.',
+      ru: 'Вытянитесь на спине, оставив место за головой.',
+    },
+    cues: [
+      {
+        en: 'Take your arms over your head, push the heels away, then let it all go.',
+        nl: 'Breng je armen boven je hoofd, duw je hielen weg en laat dan alles los.',
+        ru: 'Уведите руки за голову, потянитесь пятками, а потом всё отпустите.',
+      },
+      {
+        en: 'Once more, at half strength. Your back stays on the mattress.',
+        nl: 'Nog eens, op halve kracht. Je rug blijft op het matras.',
+        ru: 'Ещё раз, вполсилы. Спина остаётся на матрасе.',
+      },
+      {
+        en: 'A last long reach. If a yawn comes, it is welcome.',
+        nl: 'Nog één keer lang. Komt er een gaap, dan is die welkom.',
+        ru: 'Потянитесь напоследок. Захочется зевнуть, зевайте.',
+      },
+    ],
+    easier: {
+      en: 'Reach towards the ceiling instead of overhead.',
+      nl: 'Reik naar het plafond in plaats van boven je hoofd.',
+      ru: 'Тянитесь руками не за голову, а к потолку.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 3,
+      view: { yaw: 72, pitch: 22 },
+      poster: 6,
+      keys: [
+        at(0, lie.onBack),
+        through(2, armsVertical),
+        at(4, fullExtension, { hold: 4 }),
+        at(10, armsOverhead, { hold: 1 }),
+        through(13, armsVertical),
+        at(15, lie.onBack, { hold: 1 }),
+      ],
+    },
+  },
+  {
+    id: 'head-rolls-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['back'],
+    cautions: [],
+    title: { en: 'Neck release in bed', nl: 'Nek ontspannen in bed', ru: 'Перекаты головы в постели' },
+    aliases: ['head rolls', 'hoofd rollen', 'расслабление шеи'],
+    setup: {
+      en: 'Bend your knees and rest your hands on your belly.',
+      nl: 'Zet je voeten op het bed en leg je handen op je buik.',
+      ru: 'Согните колени и положите ладони на живот.',
+    },
+    cues: [
+      {
+        en: 'Let your head roll to the right, linger, and roll across to the left.',
+        nl: 'Laat je hoofd naar rechts rollen, blijf even, en rol door naar links.',
+        ru: 'Перекатите голову вправо, задержитесь и перекатите влево.',
+      },
+      {
+        en: 'Do not lift it. The bed carries all its weight.',
+        nl: 'Til het niet op. Het bed draagt het hele gewicht.',
+        ru: 'Не приподнимайте её, весь вес отдан постели.',
+      },
+      {
+        en: 'Your forehead smooths out, and your jaw comes loose.',
+        nl: 'Je voorhoofd wordt glad en je kaken komen los.',
+        ru: 'Лоб разглаживается, челюсть разжимается.',
+      },
+    ],
+    easier: {
+      en: 'Turn only half as far.',
+      nl: 'Draai maar half zo ver.',
+      ru: 'Поворачивайте голову совсем немного.',
+    },
+    music: { style: 'lullaby', bpm: 90 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      view: { yaw: 84, pitch: 36 },
+      poster: 6,
+      keys: alternating(4, [
+        through(0, handsOnBelly),
+        at(1.25, { ...handsOnBelly, head: { turn: 55 } }, { hold: 1.5 }),
+      ]),
+    },
+  },
+  {
+    id: 'crescent-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['back', 'core', 'arms'],
+    cautions: [],
+    title: { en: 'New moon', nl: 'Maansikkel in bed', ru: 'Молодой месяц' },
+    aliases: ['banana stretch', 'lying side stretch', 'banaan', 'банан'],
+    setup: {
+      en: 'Lie long, with your arms resting above your head.',
+      nl: 'Lig languit, met je armen boven je hoofd op het bed.',
+      ru: 'Вытяните ноги и положите руки за голову.',
+    },
+    cues: [
+      {
+        en: 'Slide your feet and your shoulders to the right, into one soft curve.',
+        nl: 'Schuif je voeten en je schouders naar rechts, tot je in een boogje ligt.',
+        ru: 'Сдвиньте стопы и плечи вправо, чтобы получилась мягкая дуга.',
+      },
+      {
+        en: 'Both hips stay where they were, sunk into the bed.',
+        nl: 'Je heupen blijven waar ze lagen, diep in het bed.',
+        ru: 'Таз остаётся на месте и не перекатывается.',
+      },
+      {
+        en: 'Now curve to the left, and let the right side open.',
+        nl: 'Buig nu naar links en laat je rechterzij opengaan.',
+        ru: 'Теперь изогнитесь влево, раскрывая правый бок.',
+      },
+      {
+        en: 'The hurry of the day is slowly draining away.',
+        nl: 'De drukte van de dag trekt langzaam weg.',
+        ru: 'Дневная суета понемногу отступает.',
+      },
+    ],
+    easier: {
+      en: 'Leave your hands on your belly.',
+      nl: 'Laat je handen op je buik liggen.',
+      ru: 'Оставьте ладони на животе.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 24,
+      repeats: 1,
+      twoSided: true,
+      view: { yaw: 16, pitch: 46 },
+      poster: 12,
+      keys: [at(0, armsOverhead), at(5, lateralFlexion, { hold: 15 })],
+    },
+  },
+  {
+    id: 'sleepy-twist-in-bed',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['back', 'hips'],
+    cautions: ['back'],
+    title: { en: 'Sleepy twist', nl: 'Slaperige draai', ru: 'Сонная скрутка' },
+    aliases: ['supine twist', 'liggende draai', 'скручивание лёжа'],
+    setup: {
+      en: 'Knees bent and together, arms spread out on the bed.',
+      nl: 'Knieën gebogen en tegen elkaar, armen wijd op het bed.',
+      ru: 'Колени согнуты и сведены, руки раскинуты в стороны.',
+    },
+    cues: [
+      {
+        en: 'Draw the knees up and lay them down on your left. Look to the right.',
+        nl: 'Trek je knieën op en leg ze links van je neer. Kijk naar rechts.',
+        ru: 'Подтяните колени и уложите их слева. Голову поверните вправо.',
+      },
+      {
+        en: 'Keep both shoulders down, even if the knees do not land.',
+        nl: 'Beide schouders blijven liggen, ook als je knieën het bed niet halen.',
+        ru: 'Оба плеча лежат, даже если колени не достают до постели.',
+      },
+      {
+        en: 'Carry the knees over to the right, and turn your face away from them.',
+        nl: 'Breng je knieën naar rechts en draai je gezicht de andere kant op.',
+        ru: 'Переложите колени вправо и отвернитесь от них.',
+      },
+      {
+        en: 'Your back has held you up all day. Now it can rest.',
+        nl: 'Je rug heeft je de hele dag gedragen. Nu mag hij rusten.',
+        ru: 'Спина держала вас весь день. Теперь ей можно отдохнуть.',
+      },
+    ],
+    easier: {
+      en: 'Let the knees land on a pillow.',
+      nl: 'Laat je knieën op een kussen landen.',
+      ru: 'Опускайте колени на подушку.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 32,
+      repeats: 1,
+      twoSided: true,
+      view: 'above',
+      poster: 14,
+      keys: [
+        at(0, armsWide),
+        through(2, kneesLifted),
+        at(6, { ...lie.twisted, head: { turn: 40 } }, { hold: 21 }),
+        through(30, kneesLifted),
+      ],
+    },
+  },
+  {
+    id: 'breathing-into-sleep',
+    level: 'beginner',
+    phase: 'inBed',
+    position: 'lying',
+    bodyParts: ['core', 'back'],
+    cautions: [],
+    title: { en: 'Breathing into sleep', nl: 'Ademen naar de slaap', ru: 'Дыхание перед сном' },
+    aliases: ['belly breathing', 'buikademhaling', 'дыхание животом'],
+    setup: {
+      en: 'Get comfortable. Knees bent, hands on your ribs.',
+      nl: 'Ga lekker liggen. Knieën gebogen, handen op je ribben.',
+      ru: 'Устройтесь поудобнее. Колени согнуты, ладони на рёбрах.',
+    },
+    cues: [
+      {
+        en: 'Breathe in through your nose and feel the ribs widen under your hands.',
+        nl: 'Adem in door je neus en voel je ribben breed worden onder je handen.',
+        ru: 'Вдохните носом и почувствуйте, как рёбра расходятся под ладонями.',
+      },
+      {
+        en: 'Right hand to your chest, left to your belly. Only the lower one rises.',
+        nl: 'Rechterhand op je borst, linker op je buik. Alleen de onderste beweegt.',
+        ru: 'Правую ладонь на грудь, левую на живот. Поднимается только нижняя.',
+      },
+      {
+        en: 'No need to breathe deeply. Just let each breath leave slowly.',
+        nl: 'Diep ademen hoeft niet. Laat de lucht gewoon langzaam gaan.',
+        ru: 'Глубоко дышать не нужно. Просто не торопите выдох.',
+      },
+      {
+        en: 'Let your legs slide down and your arms settle. Good night.',
+        nl: 'Laat je benen wegglijden en je armen zakken. Welterusten.',
+        ru: 'Вытяните ноги и опустите руки. Спокойной ночи.',
+      },
+    ],
+    easier: {
+      en: 'Lie however you like to fall asleep.',
+      nl: 'Ga liggen zoals je het liefst in slaap valt.',
+      ru: 'Лягте так, как вам удобнее засыпать.',
+    },
+    music: { style: 'lullaby', bpm: 80 },
+    movement: {
+      counts: 32,
+      repeats: 1,
+      view: { yaw: 76, pitch: 26 },
+      poster: 14,
+      keys: [
+        at(0, handsOnRibs, { hold: 8.25 }),
+        at(9.75, handOnChest, { hold: 14.75 }),
+        at(27, lie.onBack, { hold: 5 }),
+      ],
+    },
+  },
+];

@@ -1,0 +1,304 @@
+import type { ExerciseEntry } from '../../entry';
+import { arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
+
+const thighHeld: Pose = {
+  ...lie.kneesBent,
+  rightLeg: { lift: 104, knee: 105, point: 0.3 },
+  ...arms(arm.on('backOfThigh', 'right')),
+};
+const kneeExtended: Pose = { ...thighHeld, rightLeg: { lift: 98, knee: 22, point: -0.4 } };
+
+const figureFourLifted: Pose = {
+  ...lie.kneesBent,
+  ...legs({ ...leg.bent([0.58, 0.36, 0.72], [-1, 0.05, 0.02]), point: -0.3 }, { lift: 104, knee: 100, point: 0.4 }),
+  ...arms(arm.on('backOfThigh', 'left')),
+};
+
+const proneKneeBent: Pose = {
+  ...lie.onFront,
+  rightLeg: { lift: 0, knee: 90, point: 0.8 },
+  rightArm: arm.straight([0.9, -0.7, -0.15]),
+};
+const proneHeelToSeat: Pose = {
+  ...lie.onFront,
+  rightLeg: { lift: 0, knee: 148, point: 0.8 },
+  rightArm: { ...arm.on('ankle'), elbow: [0.6, 0, -1] },
+};
+
+const tabletopHeld: Pose = {
+  ...lie.tabletop,
+  ...legs({ ...leg.tabletop, lift: 100, knee: 110 }),
+  ...arms(arm.on('backOfThigh')),
+};
+const legsVertical: Pose = { ...tabletopHeld, ...legs({ lift: 96, point: 1 }) };
+const supineStraddle: Pose = { ...tabletopHeld, ...legs({ lift: 98, toward: 60, turnout: 60, point: 1 }) };
+
+const kneeToChest: Pose = {
+  ...lie.onBack,
+  rightLeg: { lift: 132, knee: 125, point: 1 },
+  ...arms(arm.on('shin', 'right')),
+};
+const supineSplit: Pose = { ...kneeToChest, rightLeg: { lift: 146, toward: 4, point: 1 } };
+
+export const LYING_LEGS: ExerciseEntry[] = [
+  {
+    id: 'lying-hamstring-stretch',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Lying hamstring stretch', nl: 'Hamstringrek op de rug', ru: 'Нога к потолку лёжа' },
+    aliases: ['supine leg stretch', 'hamstrings rekken', 'задняя поверхность бедра'],
+    setup: {
+      en: 'On your back, knees bent. Hold behind the right thigh.',
+      nl: 'Op je rug, knieën gebogen. Pak je rechterbovenbeen van achteren vast.',
+      ru: 'Лягте на спину, согните ноги и обхватите правое бедро сзади.',
+    },
+    cues: [
+      {
+        en: 'Push the heel towards the ceiling until you feel the back of the leg.',
+        nl: 'Duw je hiel naar het plafond tot je de achterkant van je been voelt.',
+        ru: 'Тяните пятку к потолку, пока не почувствуете заднюю сторону ноги.',
+      },
+      {
+        en: 'The knee may stay bent. Your hips stay on the floor.',
+        nl: 'Je knie mag gebogen blijven, als je bekken maar blijft liggen.',
+        ru: 'Колено можно не выпрямлять до конца, главное не отрывать таз.',
+      },
+      {
+        en: 'Hands behind the left thigh, and slowly unfold that leg.',
+        nl: 'Handen achter je linkerbovenbeen, en vouw dat been langzaam open.',
+        ru: 'Обхватите левое бедро и медленно разогните ногу.',
+      },
+      {
+        en: 'One side is often tighter. Give it the same kindness.',
+        nl: 'Eén kant is vaak stijver. Wees daar net zo mild voor.',
+        ru: 'Одна нога часто тянется хуже другой, это нормально.',
+      },
+    ],
+    easier: {
+      en: 'Loop a towel behind the thigh and hold its ends.',
+      nl: 'Sla een handdoek om je bovenbeen en houd de uiteinden vast.',
+      ru: 'Перекиньте через бедро полотенце и держитесь за его концы.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 24,
+      repeats: 1,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 10,
+      keys: [at(0, thighHeld), at(4, kneeExtended, { hold: 17 })],
+    },
+  },
+  {
+    id: 'lying-figure-four',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'lying',
+    bodyParts: ['hips', 'back'],
+    cautions: ['hips'],
+    title: { en: 'Figure four', nl: 'Het viertje', ru: 'Четвёрка лёжа' },
+    aliases: ['glute stretch', 'piriformis', 'bilspier rekken', 'растяжка ягодиц'],
+    setup: {
+      en: 'On your back, knees bent. Cross the right ankle over the left thigh.',
+      nl: 'Op je rug, knieën gebogen. Leg je rechterenkel op je linkerbovenbeen.',
+      ru: 'Лёжа на спине, согните ноги и положите правую щиколотку на левое бедро.',
+    },
+    cues: [
+      {
+        en: 'Lift the left foot, hold behind that thigh and draw it in.',
+        nl: 'Til je linkervoet op, pak dat bovenbeen en haal het naar je toe.',
+        ru: 'Оторвите левую стопу от пола и руками подтяните бедро к себе.',
+      },
+      {
+        en: 'Keep the crossed foot flexed, to look after the knee.',
+        nl: 'Houd je gekruiste voet geflext, dat spaart je knie.',
+        ru: 'Верхнюю стопу держите на себя, так спокойнее колену.',
+      },
+      {
+        en: 'Left ankle on top. Bring the right thigh towards your chest.',
+        nl: 'Linkerenkel boven. Breng je rechterbovenbeen naar je borst.',
+        ru: 'Сверху левая щиколотка. Притяните правое бедро к груди.',
+      },
+      {
+        en: 'Deep in the buttock is just where you should feel it.',
+        nl: 'Diep in je bil: precies daar hoor je het te voelen.',
+        ru: 'Тянет глубоко в ягодице? Именно там и должно.',
+      },
+    ],
+    easier: {
+      en: 'Leave the lower foot on the floor.',
+      nl: 'Laat je onderste voet op de vloer staan.',
+      ru: 'Оставьте нижнюю стопу на полу.',
+    },
+    music: { style: 'lullaby', bpm: 96 },
+    movement: {
+      counts: 12,
+      repeats: 1,
+      twoSided: true,
+      view: { yaw: -48, pitch: 24 },
+      poster: 6,
+      keys: [at(0, lie.figureFour), at(2, figureFourLifted, { hold: 8.5 })],
+    },
+  },
+  {
+    id: 'prone-quad-stretch',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: ['knees'],
+    title: { en: 'Face-down thigh stretch', nl: 'Bovenbeenrek op de buik', ru: 'Растяжка бедра на животе' },
+    aliases: ['quad stretch', 'quadriceps', 'квадрицепс'],
+    setup: {
+      en: 'Lie on your front, with your forehead on your hands.',
+      nl: 'Lig op je buik, met je voorhoofd op je handen.',
+      ru: 'Лягте на живот и опустите лоб на ладони.',
+    },
+    cues: [
+      {
+        en: 'Bend the right knee, reach back for the ankle and ease the heel in.',
+        nl: 'Buig je rechterknie, pak je enkel en breng je hiel rustig naar je bil.',
+        ru: 'Согните правую ногу, возьмитесь за щиколотку и подведите пятку к ягодице.',
+      },
+      {
+        en: 'Press both hip bones into the floor.',
+        nl: 'Druk beide heupbotten in de vloer.',
+        ru: 'Прижмите обе тазовые косточки к полу.',
+      },
+      {
+        en: 'Now the left hand takes the left ankle. Keep the knees close.',
+        nl: 'Nu pakt je linkerhand je linkerenkel. Houd je knieën bij elkaar.',
+        ru: 'Теперь левая рука берёт левую щиколотку. Колени не разводите.',
+      },
+      {
+        en: 'Nothing to balance here, so let the thigh go.',
+        nl: 'Je hoeft niet te balanceren, dus laat je been maar los.',
+        ru: 'Равновесие держать не нужно, просто отпустите бедро.',
+      },
+    ],
+    easier: {
+      en: 'Hook a towel round the ankle, or lie on your side.',
+      nl: 'Haak een handdoek om je enkel, of ga op je zij liggen.',
+      ru: 'Зацепите щиколотку полотенцем или лягте на бок.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 24,
+      repeats: 1,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 10,
+      keys: [
+        at(0, lie.onFront),
+        through(2, proneKneeBent),
+        at(4, proneHeelToSeat, { hold: 16 }),
+        through(22, proneKneeBent),
+      ],
+    },
+  },
+  {
+    id: 'lying-straddle',
+    level: 'intermediate',
+    phase: 'stretch',
+    position: 'lying',
+    bodyParts: ['hips', 'legs'],
+    cautions: ['hips'],
+    title: { en: 'Straddle on your back', nl: 'Spreidrek op de rug', ru: 'Ноги врозь лёжа на спине' },
+    aliases: ['supine straddle', 'side split', 'V stretch', 'поперечный шпагат лёжа'],
+    setup: {
+      en: 'Lie with your knees over your hips and hold the outer thighs.',
+      nl: 'Lig met je knieën boven je heupen, handen tegen je buitenbenen.',
+      ru: 'Лягте, колени над тазом, ладони на бёдрах снаружи.',
+    },
+    cues: [
+      {
+        en: 'Straighten both legs upwards, then let them open into your hands.',
+        nl: 'Strek beide benen omhoog en laat ze in je handen openzakken.',
+        ru: 'Выпрямите ноги вверх и разведите их, поддерживая руками.',
+      },
+      {
+        en: 'If your back arches, bring the feet a little towards your head.',
+        nl: 'Trekt je rug hol, breng je voeten dan iets richting je hoofd.',
+        ru: 'Если поясница отрывается, сместите стопы чуть ближе к голове.',
+      },
+      {
+        en: 'The weight of your legs is all the help you need.',
+        nl: 'Meer dan het gewicht van je benen heb je niet nodig.',
+        ru: 'Собственного веса ног вполне достаточно.',
+      },
+      {
+        en: 'Use your hands to close the legs, and bend the knees.',
+        nl: 'Sluit je benen met je handen en buig je knieën.',
+        ru: 'Руками сведите ноги и согните колени.',
+      },
+    ],
+    easier: {
+      en: 'Lie with your seat by a wall and let the heels slide down it.',
+      nl: 'Lig met je billen bij een muur en laat je hielen erlangs zakken.',
+      ru: 'Лягте тазом к стене, и пусть пятки скользят по ней.',
+    },
+    music: { style: 'lullaby', bpm: 90 },
+    movement: {
+      counts: 20,
+      repeats: 1,
+      view: { yaw: 162, pitch: 22 },
+      poster: 8,
+      keys: [at(0, tabletopHeld), at(1.5, legsVertical), at(4, supineStraddle, { hold: 12 }), at(18.5, legsVertical)],
+    },
+  },
+  {
+    id: 'lying-split',
+    level: 'advanced',
+    phase: 'deepStretch',
+    position: 'lying',
+    bodyParts: ['legs', 'hips'],
+    cautions: ['hips'],
+    title: { en: 'Split on your back', nl: 'Spagaat op de rug', ru: 'Шпагат лёжа на спине' },
+    aliases: ['supine split', 'leg to shoulder', 'splits', 'затяжка лёжа'],
+    setup: {
+      en: 'Lie with the left leg long and hug the right knee.',
+      nl: 'Lig met je linkerbeen lang en omarm je rechterknie.',
+      ru: 'Лягте, вытяните левую ногу и обнимите правое колено.',
+    },
+    cues: [
+      {
+        en: 'Keep hold below the knee and slowly straighten the leg over your shoulder.',
+        nl: 'Houd je onderbeen vast en strek het langzaam boven je schouder uit.',
+        ru: 'Держась за голень, медленно выпрямите ногу в сторону плеча.',
+      },
+      {
+        en: 'The bottom leg presses down. If it lifts, you have gone too far.',
+        nl: 'Je onderste been drukt in de vloer. Komt het los, dan ga je te ver.',
+        ru: 'Нижняя нога прижата. Если она поднимается, ослабьте натяжение.',
+      },
+      {
+        en: 'Unfold the left leg, and guide it closer only as you breathe out.',
+        nl: 'Strek je linkerbeen en haal het alleen op een uitademing dichterbij.',
+        ru: 'Выпрямите левую ногу и приближайте её только на выдохе.',
+      },
+      {
+        en: 'Here is the room for a high développé.',
+        nl: 'Hier ontstaat de ruimte voor een hoge développé.',
+        ru: 'Так появляется запас для высокого девлоппе.',
+      },
+    ],
+    easier: {
+      en: 'Bend the bottom knee and hold behind the thigh.',
+      nl: 'Buig je onderste knie en houd je bovenbeen vast.',
+      ru: 'Согните нижнюю ногу и держитесь под бедром.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 32,
+      repeats: 1,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 14,
+      keys: [at(0, kneeToChest), at(7, supineSplit, { hold: 21 })],
+    },
+  },
+];

@@ -1,0 +1,193 @@
+import type { ExerciseEntry } from '../../entry';
+import { arm, arms, at, leg, legs, sit, spine, through, type Pose } from '../../poses';
+
+const softKnees: Pose = {
+  ...sit.long,
+  ...legs({ lift: 100, knee: 26, point: -0.3, floor: 'foot' }),
+  ...arms(arm.on('thigh')),
+};
+const softKneesHinge: Pose = {
+  ...softKnees,
+  ...arms(arm.on('leg')),
+  pelvis: { forward: 20 },
+  ...spine({ forward: 18 }),
+};
+
+const oneLegLong: Pose = { ...sit.oneLegFolded, ...arms(arm.on('thigh', 'right')) };
+const oneLegHinge: Pose = {
+  ...sit.oneLegFolded,
+  rightLeg: { ...leg.along(12), point: -0.5 },
+  ...arms(arm.on('leg', 'right')),
+  pelvis: { forward: 24 },
+  ...spine({ forward: 24, right: 8, turn: 10 }),
+};
+
+const armsOverhead: Pose = { ...sit.long, ...arms(arm.overhead) };
+const armsFirst: Pose = { ...sit.long, ...arms(arm.front) };
+const pike: Pose = {
+  ...sit.long,
+  ...arms(arm.on('ankle')),
+  pelvis: { forward: 56 },
+  ...spine({ forward: 34 }),
+};
+
+export const SEATED_FOLDS: ExerciseEntry[] = [
+  {
+    id: 'soft-knee-seated-fold',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'seated',
+    bodyParts: ['legs', 'back'],
+    cautions: [],
+    title: { en: 'Gentle seated fold', nl: 'Zachte buiging in langzit', ru: 'Мягкая складка' },
+    aliases: ['seated forward bend', 'toe touch', 'vooroverbuigen', 'складка'],
+    setup: {
+      en: 'Sit with both legs in front and the knees slightly bent.',
+      nl: 'Zit met je benen voor je, knieën een beetje gebogen.',
+      ru: 'Сядьте, вытяните ноги вперёд и чуть согните колени.',
+    },
+    cues: [
+      {
+        en: 'Lean from the hips and slide your hands along your shins.',
+        nl: 'Leun vanuit je heupen naar voren en schuif je handen over je schenen.',
+        ru: 'Наклонитесь от таза, скользя ладонями по голеням.',
+      },
+      {
+        en: 'Think belly to thighs, rather than nose to knees.',
+        nl: 'Denk aan buik naar je benen, niet aan neus naar je knieën.',
+        ru: 'Тянитесь животом к бёдрам, а не носом к коленям.',
+      },
+      {
+        en: 'From sitting tall, go forward a second time.',
+        nl: 'Maak je lang en ga voor de tweede keer naar voren.',
+        ru: 'Выпрямитесь и наклонитесь во второй раз.',
+      },
+      {
+        en: 'Touching your toes is not the point. This is plenty.',
+        nl: 'Je tenen hoef je niet te halen. Dit is ruim genoeg.',
+        ru: 'Доставать до стоп не обязательно, этого уже хватает.',
+      },
+    ],
+    easier: {
+      en: 'Sit on a folded blanket with a cushion under your knees.',
+      nl: 'Zit op een gevouwen deken, met een kussen onder je knieën.',
+      ru: 'Сядьте на сложенное одеяло и положите под колени подушку.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      view: 'side',
+      poster: 8,
+      keys: [at(0, softKnees), at(3, softKneesHinge, { hold: 11 })],
+    },
+  },
+  {
+    id: 'seated-single-leg-fold',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'seated',
+    bodyParts: ['legs', 'back', 'hips'],
+    cautions: [],
+    title: { en: 'Fold over one leg', nl: 'Buigen over één been', ru: 'Наклон к одной ноге сидя' },
+    aliases: ['head to knee', 'janu sirsasana', 'hamstring stretch'],
+    setup: {
+      en: 'Sit with the right leg long and the left foot resting against it.',
+      nl: 'Zit met je rechterbeen lang en je linkervoet ertegenaan.',
+      ru: 'Сядьте: правая нога прямая, левая стопа у её бедра.',
+    },
+    cues: [
+      {
+        en: 'Pull the right toes up and walk both hands down that leg.',
+        nl: 'Trek je rechtertenen op en wandel met beide handen over dat been.',
+        ru: 'Правый носок на себя, и пройдите ладонями вниз по ноге.',
+      },
+      {
+        en: 'The hands only rest. Do not haul yourself down.',
+        nl: 'Je handen rusten alleen, trek jezelf niet omlaag.',
+        ru: 'Руки просто лежат, не притягивайте себя силой.',
+      },
+      {
+        en: 'Turn your chest to the left leg and lean out along it.',
+        nl: 'Draai je borst naar je linkerbeen en leun erlangs naar voren.',
+        ru: 'Разверните грудь к левой ноге и потянитесь вдоль неё.',
+      },
+      {
+        en: 'Wait a little, and the muscle lets go by itself.',
+        nl: 'Wacht even, dan geeft de spier vanzelf mee.',
+        ru: 'Немного подождите, и мышца отпустит сама.',
+      },
+    ],
+    easier: {
+      en: 'Roll a towel under the long knee and support the other with a cushion.',
+      nl: 'Leg een opgerolde handdoek onder je lange been en een kussen onder je andere knie.',
+      ru: 'Под прямое колено положите валик, под согнутое подушку.',
+    },
+    music: { style: 'lullaby', bpm: 90 },
+    movement: {
+      counts: 8,
+      repeats: 1,
+      twoSided: true,
+      view: { yaw: 55, pitch: 18 },
+      poster: 4,
+      keys: [at(0, oneLegLong), at(1.5, oneLegHinge, { hold: 5.5 })],
+    },
+  },
+  {
+    id: 'full-pike-fold',
+    level: 'advanced',
+    phase: 'deepStretch',
+    position: 'seated',
+    bodyParts: ['legs', 'back'],
+    cautions: ['back'],
+    title: { en: 'Full pike', nl: 'Diepe buiging in langzit', ru: 'Полная складка' },
+    aliases: ['pike stretch', 'paschimottanasana', 'складка'],
+    setup: {
+      en: 'Sit with the legs together, knees straight and feet pointed.',
+      nl: 'Zit met gesloten benen, knieën en voeten gestrekt.',
+      ru: 'Сядьте, ноги вместе, колени и стопы вытянуты.',
+    },
+    cues: [
+      {
+        en: 'Carry the arms overhead, then lay yourself along your legs and hold the ankles.',
+        nl: 'Breng je armen omhoog, leg je romp op je benen en pak je enkels.',
+        ru: 'Поднимите руки над головой, лягте на ноги и возьмитесь за щиколотки.',
+      },
+      {
+        en: 'Ease off if it pulls right under the sitting bones.',
+        nl: 'Ga iets terug als het vlak onder je zitbotten trekt.',
+        ru: 'Если тянет прямо под седалищными костями, приподнимитесь.',
+      },
+      {
+        en: 'It is quiet down here. Let your back ribs do the breathing.',
+        nl: 'Het is stil hier beneden. Adem naar de achterkant van je ribben.',
+        ru: 'Здесь тихо и спокойно. Дышите в спину.',
+      },
+      {
+        en: 'Reach forward, rise with a long back and lower the arms.',
+        nl: 'Reik naar voren, kom met een lange rug op en laat je armen zakken.',
+        ru: 'Потянитесь вперёд, поднимитесь с длинной спиной и опустите руки.',
+      },
+    ],
+    easier: {
+      en: 'Bend the knees until your ribs can rest on your thighs.',
+      nl: 'Buig je knieën tot je ribben op je bovenbenen kunnen rusten.',
+      ru: 'Согните колени настолько, чтобы рёбра легли на бёдра.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 40,
+      repeats: 1,
+      view: 'side',
+      poster: 16,
+      keys: [
+        at(0, sit.long),
+        through(1.5, armsFirst),
+        at(3, armsOverhead),
+        at(8, pike, { hold: 24 }),
+        at(36, armsOverhead),
+        through(38, { ...sit.long, ...arms(arm.side) }),
+      ],
+    },
+  },
+];
