@@ -1,9 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, grandPlie, grandPlieInSecond, stand, through } from '../../poses';
+import { arm, at, grandPlie, grandPlieInSecond, leg, legs, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
   applyPlie,
-  applyRise,
   fifthArmsFront,
   fifthArmsSide,
   firstArmsFront,
@@ -14,6 +13,7 @@ import {
   secondArmsSide,
 } from './poses';
 
+const wideSecond: Pose = { ...secondArmsSide, ...legs(leg.standing(0.29)) };
 const fourthArmsSide = applyArms(stand.fourth, arm.side);
 const fourthRightArmOverhead = applyArms(stand.fourth, arm.overhead, arm.side);
 
@@ -66,11 +66,11 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       view: 'front',
       poster: 3.4,
       keys: [
-        at(0, secondArmsSide),
-        through(2, { ...applyPlie(applyArms(stand.second, arm.allongeLow)), ...headRight }),
-        at(4, { ...stand.second, ...grandPlieInSecond }),
-        through(5.5, { ...applyPlie(applyArms(stand.second, arm.front)), ...headToHands }),
-        through(6.75, { ...applyArms(stand.second, arm.overhead), plie: 18 }),
+        at(0, wideSecond),
+        through(2, { ...applyPlie(applyArms(wideSecond, arm.allongeLow)), ...headRight }),
+        at(4, { ...applyArms(wideSecond, arm.low), ...grandPlieInSecond }),
+        through(5.5, { ...applyPlie(applyArms(wideSecond, arm.front)), ...headToHands }),
+        through(6.75, { ...applyArms(wideSecond, arm.overhead), plie: 18 }),
       ],
     },
   },
@@ -184,12 +184,12 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       view: 'front',
       poster: 9.5,
       keys: [
-        at(0, fifthArmsSide),
+        at(0, fifthArmsSide, { slides: ['rightLeg'] }),
         through(1.75, { ...applyPlie(applyArms(stand.fifth, arm.allongeLow)), ...headRight }),
         at(3.5, { ...stand.fifth, ...grandPlie, ...headToHands }),
         through(5.5, applyPlie(fifthArmsFront)),
         through(7, fifthArmsFront),
-        at(8, applyRise(applyArms(stand.fifth, arm.overhead)), { hold: 2.5 }),
+        at(8, applyArms(stand.sousSus, arm.overhead), { hold: 2.5, slides: ['rightLeg'] }),
       ],
     },
   },
@@ -243,7 +243,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       twoSided: true,
-      view: 'diagonal',
+      view: { yaw: 58, pitch: 6 },
       poster: 12,
       keys: [
         at(0, fourthArmsSide),

@@ -1,7 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
+import { DEGAGES } from './degages';
+import { DEGAGES_FROM_FIFTH } from './degagesFromFifth';
+import { DEVELOPPES } from './developpes';
+import { FONDUS } from './fondus';
+import { FONDUS_EN_L_AIR } from './fondusEnLAir';
+import { FRAPPES } from './frappes';
+import { GRAND_BATTEMENT_COMBINATIONS } from './grandBattementCombinations';
 import { GRAND_PLIES } from './grandPlies';
+import { GRANDS_BATTEMENTS } from './grandsBattements';
+import { PETITS_BATTEMENTS } from './petitsBattements';
 import { PLIES } from './plies';
 import { POSITIONS_OF_THE_FEET } from './positions';
+import { RETIRES_AND_LIFTS } from './retiresAndLifts';
+import { RONDS_EN_L_AIR } from './rondsEnLAir';
+import { RONDS_PAR_TERRE } from './rondsParTerre';
 import { TENDUS } from './tendus';
 import { TENDUS_FROM_FIFTH } from './tendusFromFifth';
 
@@ -12,4 +24,16 @@ export const BARRE: ExerciseEntry[] = [
   ...GRAND_PLIES,
   ...TENDUS,
   ...TENDUS_FROM_FIFTH,
+  ...DEGAGES,
+  ...DEGAGES_FROM_FIFTH,
+  ...RONDS_PAR_TERRE,
+  ...RONDS_EN_L_AIR,
+  ...FONDUS,
+  ...FONDUS_EN_L_AIR,
+  ...FRAPPES,
+  ...PETITS_BATTEMENTS,
+  ...RETIRES_AND_LIFTS,
+  ...DEVELOPPES,
+  ...GRANDS_BATTEMENTS,
+  ...GRAND_BATTEMENT_COMBINATIONS,
 ];

@@ -283,7 +283,7 @@ export const PLIES: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 20, pitch: 6 },
+      view: { yaw: -22, pitch: 8 },
       poster: 6,
       keys: [
         at(0, fourthArmsSide),

@@ -4,6 +4,8 @@ type LegDirection = 'front' | 'side' | 'back';
 
 /** The `lift`, in degrees, whose trunk inclination a tendu to the back uses. */
 const TENDU_LIFT = 24;
+/** In degrees. Each puts the toes about 10 cm above the floor. */
+const DEGAGE_LIFT = { front: 39, side: 38, back: 34 };
 /** Above this `lift`, in degrees, a leg raised to the side tilts the pelvis. */
 const LEVEL_PELVIS_MAX_LIFT = 60;
 
@@ -32,10 +34,13 @@ export const secondArmsSide = applyArms(stand.second, arm.side);
 export const fifthArmsFront = applyArms(stand.fifth, arm.front);
 export const fifthArmsLowSide = applyArms(stand.fifth, arm.lowSide);
 export const fifthArmsSide = applyArms(stand.fifth, arm.side);
+export const fifthArmsOverhead = applyArms(stand.fifth, arm.overhead);
 /** The arms and head that accompany the right leg to the front. */
 export const fifthLeftArmOverhead: Pose = { ...applyArms(stand.fifth, arm.side, arm.overhead), ...headLeft };
-/** The arms that accompany the right leg to the back. */
-export const fifthArabesqueArms = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
+export const fifthRightArmOverhead = applyArms(stand.fifth, arm.overhead, arm.side);
+/** Arabesque arms, which accompany a leg to the back. */
+export const fifthLeftArmForward = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
+export const fifthRightArmForward = applyArms(stand.fifth, arm.allongeFront, arm.allongeSide);
 
 /** In these the right foot is behind. */
 export const fifthBehind = mirror(stand.fifth);
@@ -68,7 +73,7 @@ export function createExtension(base: Pose, direction: LegDirection, lift: numbe
 }
 
 export function createDegage(base: Pose, direction: LegDirection): Pose {
-  return createExtension(base, direction, 38);
+  return createExtension(base, direction, DEGAGE_LIFT[direction]);
 }
 
 export function createAttitude(base: Pose, direction: LegDirection, lift: number): Pose {
@@ -77,6 +82,11 @@ export function createAttitude(base: Pose, direction: LegDirection, lift: number
 
 export function createCouDePied(base: Pose, direction: LegDirection): Pose {
   return { ...base, rightLeg: leg.couDePied(direction) };
+}
+
+/** The thigh stays as in cou-de-pied, and the knee opens just enough for the foot to pass the supporting ankle. */
+export function createBeatOpening(base: Pose): Pose {
+  return { ...base, rightLeg: { ...leg.extended(64, 41), knee: 54 } };
 }
 
 export function createLowRetire(base: Pose, direction: LegDirection): Pose {

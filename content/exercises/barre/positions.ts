@@ -118,7 +118,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 18, pitch: 12 },
+      view: { yaw: -24, pitch: 14 },
       poster: 19,
       feetInset: true,
       keys: [
