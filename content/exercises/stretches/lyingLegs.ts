@@ -10,7 +10,7 @@ const kneeExtended: Pose = { ...thighHeld, rightLeg: { lift: 98, knee: 22, point
 
 const figureFourLifted: Pose = {
   ...lie.kneesBent,
-  ...legs({ ...leg.bent([0.58, 0.36, 0.72], [-1, 0.05, 0.02]), point: -0.3 }, { lift: 104, knee: 100, point: 0.4 }),
+  ...legs({ ...leg.bent([0.58, 0.36, 0.72], [-1, -0.04, 0]), point: -0.3 }, { lift: 104, knee: 100, point: 0.4 }),
   ...arms(arm.on('backOfThigh', 'left')),
 };
 
