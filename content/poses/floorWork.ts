@@ -1,5 +1,5 @@
 import { addScaled } from '../movement/directions';
-import type { Direction, Leg, Pose } from '../movement/pose';
+import type { Arm, Direction, Leg, Pose } from '../movement/pose';
 import { arm, arms } from './arms';
 import { leg, legs } from './legs';
 import { lie } from './lying';
@@ -48,17 +48,20 @@ export function createSupinePose(rightLeg: Leg, leftLeg?: Leg): Pose {
   return { ...lie.onBack, ...legs(rightLeg, leftLeg), ...arms(arm.resting([0.6, -1, -0.1], [0, 0, -1])) };
 }
 
-/** On her back, with the head and shoulder blades lifted. */
+/** On her back, with the head and shoulder blades lifted. Flattening the waist raises the legs about 12° more. */
 export function createCurlPose(rightLeg: Leg, leftLeg?: Leg): Pose {
   return { ...lie.curledUp, ...legs(rightLeg, leftLeg) };
 }
+
+/** `arm.front` raised to clear bent knees when the back is rounded. */
+const armFrontAtChestHeight: Arm = { ...arm.front, reach: [0.04, -0.12, 1] };
 
 /** Seated with the soles down, the pelvis rolled back by `recline` degrees and the back rounded. */
 export function createRollBackPose(recline: number): Pose {
   return {
     on: ['hips'],
     ...legs({ lift: 124, toward: 2, knee: 74, floor: 'sole' }),
-    ...arms(arm.front),
+    ...arms(armFrontAtChestHeight),
     pelvis: { forward: -recline },
     lowerBack: { forward: recline * 0.36 },
     upperBack: { forward: recline * 0.26 },

@@ -1,5 +1,18 @@
 import type { ExerciseEntry } from '../../entry';
 import { CURLS } from './curls';
+import { DEEP_ABDOMINALS } from './deepAbdominals';
+import { LEG_LOWERING } from './legLowering';
+import { OBLIQUES } from './obliques';
 import { PLANKS } from './planks';
+import { ROLL_BACKS } from './rollBacks';
+import { STANDING } from './standing';
 
-export const CORE: ExerciseEntry[] = [...CURLS, ...PLANKS];
+export const CORE: ExerciseEntry[] = [
+  ...STANDING,
+  ...DEEP_ABDOMINALS,
+  ...OBLIQUES,
+  ...CURLS,
+  ...ROLL_BACKS,
+  ...PLANKS,
+  ...LEG_LOWERING,
+];

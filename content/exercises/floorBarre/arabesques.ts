@@ -8,7 +8,16 @@ const kneelingTendu: Pose = {
   ...kneel.allFours,
   rightLeg: createLeg({ flexion: 24, abduction: 0, turnout: 35, floor: 'foot' }),
 };
-const kneelingArabesque: Pose = { ...kneel.allFours, rightLeg: createLeg({ flexion: -10, abduction: 0, turnout: 45 }) };
+const kneelingArabesque: Pose = { ...kneel.allFours, rightLeg: createLeg({ flexion: -4, abduction: 0, turnout: 45 }) };
+const lowAttitude: Pose = {
+  ...kneel.allFours,
+  rightLeg: createLeg({ flexion: 12, abduction: -8, knee: 68, turnout: 52 }),
+};
+const highAttitude: Pose = {
+  ...kneel.allFours,
+  tuck: -12,
+  rightLeg: createLeg({ flexion: -42, abduction: -8, knee: 68, turnout: 56 }),
+};
 const onForearms: Pose = {
   ...kneel.allFours,
   ...arms(arm.forearmDown),
@@ -20,14 +29,6 @@ const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ f
 
 function createHeelBeatPose(abduction: number): Pose {
   return { ...lie.onFront, ...legs(createLeg({ flexion: -11, abduction, point: -0.6 })) };
-}
-
-/** `thighRise` is the vertical component of the thigh's direction: 0 is level with the hip. */
-function createAttitudePose(thighRise: number): Pose {
-  return {
-    ...kneel.allFours,
-    rightLeg: { ...leg.bent([0.35, -0.9, -thighRise], [-0.6, -0.25 + thighRise * 0.7, -0.75]), point: 1 },
-  };
 }
 
 export const ARABESQUES: ExerciseEntry[] = [
@@ -154,7 +155,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Press the pubic bone down. If your back pinches, go lower.',
-        nl: 'Duw je schaambeen in de vloer. Knelt je rug, ga dan lager.',
+        nl: 'Duw je schaambeen in de vloer. Voel je het in je onderrug, ga dan lager.',
         ru: 'Прижмите таз к полу. Если давит в пояснице, опустите ноги ниже.',
       },
       {
@@ -171,7 +172,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 2,
-      repeats: 20,
+      repeats: 24,
       view: { yaw: 118, pitch: 34 },
       poster: 1,
       start: proneFirst,
@@ -224,10 +225,10 @@ export const ARABESQUES: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: 'otherSide',
+      view: { yaw: -86, pitch: 22 },
       poster: 2,
       start: kneel.allFours,
-      keys: [at(0, createAttitudePose(-0.5)), at(1.5, { ...createAttitudePose(0.45), tuck: -12 }, { hold: 1 })],
+      keys: [at(0, lowAttitude), at(1.5, highAttitude, { hold: 1 })],
     },
   },
   {

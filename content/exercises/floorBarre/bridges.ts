@@ -1,8 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, leg, lie, mirror, through, type Pose } from '../../poses';
+import { at, leg, legs, lie, mirror, through, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
-const bridgeOnDemiPointe: Pose = { ...lie.bridge, rise: 0.75 };
+const heelsNearSeat: Pose = { ...lie.kneesBent, ...legs({ ...leg.hooked, lift: 62, knee: 130 }) };
+const highBridge: Pose = { ...lie.bridge, ...legs({ ...leg.hooked, lift: 0, knee: 115 }) };
+const bridgeOnDemiPointe: Pose = { ...highBridge, rise: 1 };
 const bridgeKneeUp: Pose = { ...lie.bridge, rightLeg: { ...leg.tabletop, lift: 72, point: 1 } };
 
 export const BRIDGES: ExerciseEntry[] = [
@@ -67,9 +69,9 @@ export const BRIDGES: ExerciseEntry[] = [
     title: { en: 'Bridge with relevé', nl: 'Brug met relevé', ru: 'Мост с релеве' },
     aliases: ['bridge heel raises', 'demi-pointe', 'мостик на полупальцах'],
     setup: {
-      en: 'Lie on your back with your feet flat and parallel, arms by your sides.',
-      nl: 'Lig op je rug, voeten plat en parallel, armen langs je lichaam.',
-      ru: 'Лягте на спину, стопы стоят параллельно, руки вдоль тела.',
+      en: 'Lie on your back, knees bent, with your heels close to your seat.',
+      nl: 'Lig op je rug, knieën gebogen, hielen dicht bij je billen.',
+      ru: 'Лягте на спину, согните ноги и поставьте пятки поближе к тазу.',
     },
     cues: [
       {
@@ -106,13 +108,13 @@ export const BRIDGES: ExerciseEntry[] = [
       poster: 5,
       feetInset: true,
       keys: [
-        at(0, lie.kneesBent),
-        at(3, lie.bridge, { hold: 0.5 }),
+        at(0, heelsNearSeat),
+        at(3, highBridge, { hold: 0.5 }),
         at(5, bridgeOnDemiPointe, { hold: 0.5 }),
-        at(7, lie.bridge, { hold: 0.5 }),
+        at(7, highBridge, { hold: 0.5 }),
         at(9, bridgeOnDemiPointe, { hold: 0.5 }),
-        at(11, lie.bridge, { hold: 1 }),
-        at(15, lie.kneesBent, { hold: 1 }),
+        at(11, highBridge, { hold: 1 }),
+        at(15, heelsNearSeat, { hold: 1 }),
       ],
     },
   },

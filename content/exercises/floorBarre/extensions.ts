@@ -1,9 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
 import { at, leg, through, type Pose } from '../../poses';
 import { createLeg, createSupinePose } from '../../poses/floorWork';
-import { createWorkingLegPose, supineFirst, supineRetire } from './poses';
+import { createWorkingLegPose, supineCouDePied, supineFirst, supineRetire } from './poses';
 
 const legLong = createSupinePose(createLeg({ abduction: 2, floor: 'foot' }), leg.hooked);
+const toesDrawnIn = createSupinePose(
+  createLeg({ flexion: 8, abduction: 2, knee: 85, turnout: 32, floor: 'foot' }),
+  leg.hooked,
+);
 const kneeDrawnIn = createSupinePose(createLeg({ flexion: 42, abduction: 4, knee: 115, turnout: 28 }), leg.hooked);
 const lowDevant = createSupinePose(createLeg({ flexion: 62, abduction: 2 }), leg.hooked);
 
@@ -60,7 +64,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 4,
-      keys: [at(0, legLong), at(2, kneeDrawnIn), at(4, lowDevant, { hold: 1 })],
+      keys: [at(0, legLong), through(1.25, toesDrawnIn), through(2.25, kneeDrawnIn), at(4, lowDevant, { hold: 1 })],
     },
   },
   {
@@ -102,19 +106,20 @@ export const EXTENSIONS: ExerciseEntry[] = [
     easier: {
       en: 'Bend the resting leg and lift only halfway.',
       nl: 'Buig je rustende been en hef maar tot halverwege.',
-      ru: 'Согните свободную от работы ногу и поднимайте другую наполовину.',
+      ru: 'Вторую ногу согните, а рабочую поднимайте наполовину.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -55, pitch: 28 },
-      poster: 2.1,
+      view: { yaw: 28, pitch: 32 },
+      poster: 1.75,
       keys: [
         at(0, supineFirst),
         at(1.25, createDevantPose(85), { hold: 0.25 }),
-        at(2.75, supineRetire, { hold: 0.25 }),
+        at(2.6, supineRetire, { hold: 0.2 }),
+        through(3.45, supineCouDePied),
       ],
     },
   },

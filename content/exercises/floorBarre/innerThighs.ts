@@ -1,14 +1,14 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, at, leg, legs, lie, through, type Pose } from '../../poses';
-import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+import { createLeg, createSupinePose } from '../../poses/floorWork';
 
 const topKneeForward = { ...leg.bent([-0.36, -0.15, 0.92], [-0.05, -1, -0.15]), floor: 'foot' } as const;
 const bottomLegDown: Pose = { ...lie.onSide, ...legs(topKneeForward, { ...leg.long, point: -0.6 }) };
 const bottomLegLifted: Pose = { ...bottomLegDown, leftLeg: { lift: 22, toward: -90, point: -0.6 } };
 const kneesApart = createSupinePose({ ...leg.bent([0.72, 0.05, 0.7], [0.05, -1, 0.05]), point: 0.8 });
 const verticalFifth = createSupinePose(
-  createLeg({ flexion: 90, abduction: -8 }),
-  createLeg({ flexion: 80, abduction: -8 }),
+  createLeg({ flexion: 89, abduction: -8 }),
+  createLeg({ flexion: 82, abduction: -8 }),
 );
 
 function createStraddlePose(abduction: number, point = 1): Pose {
@@ -39,7 +39,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       {
         en: 'Lead with the inside of the heel, and keep your neck loose.',
         nl: 'Leid met de binnenkant van je hiel en houd je nek los.',
-        ru: 'Ведите движение внутренней стороной пятки, шея свободна.',
+        ru: 'Тянитесь вверх внутренней стороной пятки, шея свободна.',
       },
       {
         en: 'The bottom leg again. Push the heel away so the knee stays straight.',
@@ -112,7 +112,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: VIEW_FROM_FEET,
+      view: { yaw: 142, pitch: 26 },
       poster: 4,
       keys: [at(0, createSupinePose(leg.tabletop)), at(4, kneesApart, { hold: 1 })],
     },
@@ -207,7 +207,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 12,
-      view: { yaw: 30, pitch: 20 },
+      view: { yaw: 14, pitch: 24 },
       poster: 0,
       keys: alternating(2, [at(0, verticalFifth, { hold: 0.4 }), at(1.2, createStraddlePose(16))]),
     },
@@ -245,7 +245,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       {
         en: 'A split that you can close by yourself is one you own.',
         nl: 'Een split die je zelf kunt sluiten, is echt van jou.',
-        ru: 'Шпагат, который вы можете собрать сами, по-настоящему ваш.',
+        ru: 'Шпагат, из которого вы сами сводите ноги, по-настоящему ваш.',
       },
     ],
     easier: {
@@ -261,7 +261,8 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       poster: 4,
       keys: [
         at(0, createStraddlePose(-2)),
-        at(2, createSupinePose(createLeg({ flexion: 62, abduction: -2, knee: 122, turnout: 62 }))),
+        through(1, createSupinePose(createLeg({ flexion: 76, abduction: 2, knee: 60, turnout: 52 }))),
+        at(2, createSupinePose(createLeg({ flexion: 62, abduction: 10, knee: 116, turnout: 62 }))),
         at(4, createStraddlePose(76), { hold: 1 }),
       ],
     },

@@ -1,12 +1,16 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, at, leg, through } from '../../poses';
+import { alternating, at, through } from '../../poses';
 import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
-import { createWorkingLegPose, supineFirst, supineRetire } from './poses';
+import { supineCouDePied, supineFirst, supineRetire } from './poses';
 
 const flexedFirst = createSupinePose(createLeg({ point: -0.8, floor: 'foot' }));
-const flexedPlie = createSupinePose(createLeg({ abduction: -4, knee: 95, point: -0.8, floor: 'foot' }));
+const flexedHalfPlie = createSupinePose(createLeg({ abduction: -3, knee: 48, point: -0.8, floor: 'foot' }));
+const flexedPlie = createSupinePose(createLeg({ abduction: -3, knee: 95, point: -0.8, floor: 'foot' }));
 const verticalFirst = createSupinePose(createLeg({ flexion: 85, point: -0.8 }));
-const verticalPlie = createSupinePose(createLeg({ flexion: 80, abduction: -4, knee: 100, turnout: 58, point: -1 }));
+const verticalHalfPlie = createSupinePose(
+  createLeg({ flexion: 82, abduction: -2, knee: 50, turnout: 54, point: -0.9 }),
+);
+const verticalPlie = createSupinePose(createLeg({ flexion: 76, abduction: -1, knee: 100, turnout: 58, point: -1 }));
 const verticalReleve = createSupinePose(createLeg({ flexion: 85 }));
 
 export const PLIES: ExerciseEntry[] = [
@@ -58,7 +62,13 @@ export const PLIES: ExerciseEntry[] = [
       repeats: 6,
       view: VIEW_FROM_FEET,
       poster: 2,
-      keys: [at(0, flexedFirst), at(1.75, flexedPlie, { hold: 0.25 }), at(3.75, flexedFirst, { hold: 0.25 })],
+      keys: [
+        at(0, flexedFirst),
+        through(0.875, flexedHalfPlie),
+        at(1.75, flexedPlie, { hold: 0.25 }),
+        through(2.875, flexedHalfPlie),
+        at(3.75, flexedFirst, { hold: 0.25 }),
+      ],
     },
   },
   {
@@ -111,9 +121,9 @@ export const PLIES: ExerciseEntry[] = [
       poster: 4,
       keys: alternating(8, [
         at(0, supineFirst),
-        through(1.5, createWorkingLegPose(leg.couDePied('side'))),
+        through(1.5, supineCouDePied),
         at(3.5, supineRetire, { hold: 1 }),
-        through(6.5, createWorkingLegPose(leg.couDePied('side'))),
+        through(6.5, supineCouDePied),
       ]),
     },
   },
@@ -157,11 +167,13 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 42, pitch: 18 },
+      view: { yaw: 28, pitch: 20 },
       poster: 2,
       keys: [
         at(0, verticalFirst),
+        through(1, verticalHalfPlie),
         at(2, verticalPlie),
+        through(3, verticalHalfPlie),
         at(4, verticalFirst),
         at(5, verticalReleve, { hold: 1.5 }),
         at(7.5, verticalFirst, { hold: 0.5 }),

@@ -14,4 +14,5 @@ export function createSideLyingPose(rightLeg: Leg): Pose {
 }
 
 export const supineFirst = createSupinePose(restingInFirst);
+export const supineCouDePied = createWorkingLegPose(leg.couDePied('side'));
 export const supineRetire = createWorkingLegPose({ ...leg.retire('side'), turnout: 56 });

@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, lie, through, type Pose } from '../../poses';
 import { createLeg, createSupinePose } from '../../poses/floorWork';
-import { createSideLyingPose, createWorkingLegPose, supineFirst, supineRetire } from './poses';
+import { createSideLyingPose, createWorkingLegPose, supineCouDePied, supineFirst, supineRetire } from './poses';
 
 function createCirclePose(flexion: number, abduction: number): Pose {
   return createSupinePose(createLeg({ flexion, abduction, turnout: 40 }), leg.hooked);
@@ -33,7 +33,7 @@ export const RONDS: ExerciseEntry[] = [
         ru: 'Ведите правую ногу по кругу: в сторону, вниз, к центру и наверх.',
       },
       {
-        en: 'Make the circle no bigger than your pelvis can keep still for.',
+        en: 'If your pelvis rocks, make the circle smaller.',
         nl: 'Maak de cirkel zo groot dat je bekken nog net stil blijft.',
         ru: 'Круг ровно такой, чтобы таз не раскачивался.',
       },
@@ -58,7 +58,7 @@ export const RONDS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: -36, pitch: 24 },
+      view: { yaw: 18, pitch: 16 },
       poster: 0.5,
       keys: [
         through(0, createCirclePose(78, 10)),
@@ -114,11 +114,12 @@ export const RONDS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -22, pitch: 36 },
+      view: { yaw: 20, pitch: 36 },
       poster: 2.75,
       keys: [
         at(0, spreadArms(supineFirst)),
-        through(0.8, spreadArms(supineRetire)),
+        through(0.45, spreadArms(supineCouDePied)),
+        through(0.85, spreadArms(supineRetire)),
         at(1.6, spreadArms(createWorkingLegPose(createLeg({ flexion: 105 }))), { hold: 0.2 }),
         through(2.75, spreadArms(createWorkingLegPose({ lift: 92, toward: 70, turnout: 95, point: 1 }))),
         through(3.35, spreadArms(createWorkingLegPose({ lift: 45, toward: 76, turnout: 72, point: 1 }))),
@@ -156,7 +157,7 @@ export const RONDS: ExerciseEntry[] = [
         ru: 'Вперёд, в сторону, в арабеск. Дайте бедру провернуться в суставе.',
       },
       {
-        en: 'Your shoulders know nothing about it. Beautifully steady.',
+        en: 'Your shoulders know nothing about it. Keep them that calm.',
         nl: 'Je schouders merken er niets van. Blijf zo mooi rustig.',
         ru: 'Плечи об этом даже не знают. Сохраняйте это спокойствие.',
       },

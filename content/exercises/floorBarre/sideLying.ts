@@ -174,6 +174,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       poster: 3.25,
       keys: [
         at(0, createLiftPose(-6, 1)),
+        through(1, createSideLyingPose(leg.couDePied('side'))),
         at(2, createSideLyingPose(leg.retire('side'))),
         through(3.25, createSideLyingPose({ lift: 92, toward: 72, turnout: 72, knee: 75, point: 1 })),
         at(4.5, createSideLyingPose(leg.extended('side', 86)), { hold: 0.5 }),
@@ -217,7 +218,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       {
         en: 'Quick on the way up, proud on the way down.',
         nl: 'Fel omhoog, trots omlaag.',
-        ru: 'Вверх стремительно, вниз с достоинством.',
+        ru: 'Вверх — стремительно, вниз — с достоинством.',
       },
     ],
     easier: {

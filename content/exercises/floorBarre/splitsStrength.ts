@@ -9,16 +9,16 @@ const seatedFirst: Pose = {
 };
 const seatedStraddle: Pose = { ...sit.straddle(100), ...arms(arm.side) };
 const lungeKneeDown: Pose = {
-  ...legs({ lift: 98, knee: 108, floor: 'sole' }, { lift: 44, toward: 180, knee: 62, floor: 'sole', heel: 78 }),
+  ...legs({ lift: 98, knee: 108, floor: 'sole' }, { lift: 40, toward: 180, knee: 66, floor: 'sole', heel: 78 }),
   ...arms(arm.fingertipsDown),
-  pelvis: { forward: 52 },
+  pelvis: { forward: 58 },
   upperBack: { forward: 8 },
   head: { forward: -18 },
 };
 const lungeKneeStraight: Pose = {
   ...lungeKneeDown,
-  ...legs({ lift: 88, knee: 92, floor: 'sole' }, { lift: 68, toward: 180, knee: 0, floor: 'sole', heel: 62 }),
-  pelvis: { forward: 64 },
+  ...legs({ lift: 90, knee: 104, floor: 'sole' }, { lift: 64, toward: 180, knee: 0, floor: 'sole', heel: 62 }),
+  pelvis: { forward: 62 },
 };
 const halfSplitPointed: Pose = { ...kneel.halfSplit, rightLeg: { ...kneel.halfSplit.rightLeg, turnout: 20, point: 1 } };
 
@@ -59,8 +59,8 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       },
       {
         en: 'It need not be straight today. A little further is enough.',
-        nl: 'Het hoeft vandaag niet recht. Een beetje verder is genoeg.',
-        ru: 'Сегодня не обязательно выпрямлять до конца. Достаточно чуть дальше.',
+        nl: 'Je been hoeft vandaag niet recht. Een beetje verder is genoeg.',
+        ru: 'Выпрямлять до конца не обязательно. Чуть дальше, чем в прошлый раз, уже хорошо.',
       },
     ],
     easier: {
@@ -106,7 +106,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       {
         en: 'Harder than it looks, and every inch counts towards a higher leg.',
         nl: 'Zwaarder dan het lijkt, en elke centimeter telt voor een hoger been.',
-        ru: 'Это труднее, чем кажется, и каждый сантиметр работает на ваш шаг.',
+        ru: 'Это труднее, чем кажется, и каждый сантиметр потом добавит ноге высоты.',
       },
     ],
     easier: {
@@ -159,7 +159,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Narrow the legs and put your hands on the floor behind you.',
-      nl: 'Zet je benen minder wijd en je handen achter je op de vloer.',
+      nl: 'Spreid minder wijd en zet je handen achter je op de vloer.',
       ru: 'Сведите ноги поуже и поставьте ладони на пол за спиной.',
     },
     music: { style: 'march', bpm: 72 },
@@ -199,9 +199,9 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
         ru: 'Тянитесь левой пяткой назад, пока колено не выпрямится. Мягко согните.',
       },
       {
-        en: 'The knee rises, but your hips stay low.',
-        nl: 'Je knie komt omhoog, maar je heupen blijven laag.',
-        ru: 'Колено поднимается, а таз остаётся внизу.',
+        en: 'The knee rises. Keep your hips as low as you can.',
+        nl: 'Je knie komt omhoog. Houd je heupen zo laag als je kunt.',
+        ru: 'Колено поднимается, а таз держите как можно ниже.',
       },
       {
         en: 'Straighten the right knee and squeeze that buttock. The front heel stays down.',
@@ -262,7 +262,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       {
         en: 'Even a finger of daylight under the heel is a win.',
         nl: 'Al past er maar een vinger onder je hiel, het is winst.',
-        ru: 'Даже просвет в палец под пяткой уже победа.',
+        ru: 'Даже просвет в палец под пяткой — уже победа.',
       },
     ],
     easier: {

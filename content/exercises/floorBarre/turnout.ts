@@ -88,7 +88,7 @@ export const TURNOUT: ExerciseEntry[] = [
       },
       {
         en: 'Imagine a wall behind you, so the top hip cannot roll back.',
-        nl: 'Denk een muur achter je: je bovenste heup kan niet wegrollen.',
+        nl: 'Stel je een muur achter je voor: je bovenste heup kan niet wegrollen.',
         ru: 'Представьте за спиной стену: таз не может откатиться назад.',
       },
       {
@@ -135,7 +135,7 @@ export const TURNOUT: ExerciseEntry[] = [
       {
         en: 'Lift the right leg. Turn it out. Lower it like that, and turn it back.',
         nl: 'Til je rechterbeen op. Draai het uit. Laat het zo zakken en draai terug.',
-        ru: 'Поднимите правую ногу. Разверните наружу. Так и опустите, и верните носок вверх.',
+        ru: 'Поднимите правую ногу. Разверните наружу. Опустите выворотно и поверните обратно.',
       },
       {
         en: 'The whole leg turns like a key: thigh, knee and toes together.',
@@ -143,7 +143,7 @@ export const TURNOUT: ExerciseEntry[] = [
         ru: 'Нога поворачивается целиком, как ключ: бедро, колено и носок вместе.',
       },
       {
-        en: 'Left leg up, and turn. The inner thigh faces you on the way down.',
+        en: 'Left leg up, and turn. The inner thigh stays uppermost on the way down.',
         nl: 'Linkerbeen omhoog, en draai. Je binnendij blijft boven terwijl je zakt.',
         ru: 'Левая вверх, и разворот. Опускайте внутренней стороной бедра к потолку.',
       },
@@ -163,13 +163,13 @@ export const TURNOUT: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -48, pitch: 22 },
+      view: { yaw: 18, pitch: 16 },
       poster: 4,
       keys: [
-        at(0, createFlexedLiftPose(4, 0)),
-        at(2, createFlexedLiftPose(48, 0)),
-        at(3.5, createFlexedLiftPose(48, 57), { hold: 0.5 }),
-        at(6.5, createFlexedLiftPose(4, 57)),
+        at(0, createFlexedLiftPose(0, 0)),
+        at(2, createFlexedLiftPose(56, 0)),
+        at(3.5, createFlexedLiftPose(56, 57), { hold: 0.5 }),
+        at(6.5, createFlexedLiftPose(0, 57)),
       ],
     },
   },
@@ -204,9 +204,9 @@ export const TURNOUT: ExerciseEntry[] = [
         ru: 'Сначала колено, потом носок. Колено развёрнуто к потолку.',
       },
       {
-        en: 'It burns a little at the back of the hip. You have found the right place.',
-        nl: 'Het brandt een beetje achter in je heup. Dan zit je precies goed.',
-        ru: 'Под ягодицей слегка жжёт? Значит, работает то, что нужно.',
+        en: 'Warmth at the back of the hip? Then you have found the right place.',
+        nl: 'Wordt het warm achter in je heup? Dan zit je precies goed.',
+        ru: 'Чувствуете тепло под ягодицей? Значит, работает то, что нужно.',
       },
     ],
     easier: {

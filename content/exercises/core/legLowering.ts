@@ -1,0 +1,243 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, lie, mirror, through, type Pose } from '../../poses';
+import { createCurlPose, createLeg, createSupinePose } from '../../poses/floorWork';
+
+const scissors: Pose = {
+  ...createCurlPose(createLeg({ flexion: 78, abduction: 1 }), createLeg({ flexion: 12, abduction: 1 })),
+  ...arms(arm.behindHead),
+};
+const tucked: Pose = { ...createCurlPose({ lift: 112, knee: 118, point: 1 }), ...arms(arm.on('shin')) };
+const legsExtended = createCurlPose(createLeg({ flexion: 18 }));
+
+function createFifthPose(flexion: number): Pose {
+  return createSupinePose(
+    createLeg({ flexion: flexion + 5, abduction: -7 }),
+    createLeg({ flexion: flexion - 5, abduction: -7 }),
+  );
+}
+
+function createOpenPose(flexion: number): Pose {
+  return createSupinePose(createLeg({ flexion, abduction: 11 }));
+}
+
+/** Both legs together, inclined to the right by `incline` degrees, or to the left when it is negative. */
+function createCorkscrewPose(flexion: number, incline: number): Pose {
+  return {
+    ...createSupinePose(
+      createLeg({ flexion, abduction: incline - 2, turnout: 30 }),
+      createLeg({ flexion, abduction: -incline - 2, turnout: 30 }),
+    ),
+    ...arms(arm.restingWide),
+  };
+}
+
+export const LEG_LOWERING: ExerciseEntry[] = [
+  {
+    id: 'turned-out-scissors',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['core', 'legs'],
+    cautions: ['back'],
+    title: { en: 'Turned-out scissors', nl: 'Scharen met uitdraai', ru: 'Выворотные ножницы' },
+    aliases: ['ciseaux', 'scissor kicks', 'schaar', 'пресс'],
+    setup: {
+      en: 'Lie on your back, legs to the ceiling, hands behind your head.',
+      nl: 'Lig op je rug, benen naar het plafond, handen achter je hoofd.',
+      ru: 'Лягте на спину, ноги к потолку, ладони под затылком.',
+    },
+    cues: [
+      {
+        en: 'Lift your shoulders and lower the left leg. Now switch, and switch.',
+        nl: 'Til je schouders op en laat je linkerbeen zakken. Wissel, en wissel.',
+        ru: 'Поднимите плечи и опустите левую ногу. Теперь смена, и ещё смена.',
+      },
+      {
+        en: 'The low leg stops before your back can leave the floor.',
+        nl: 'Je lage been stopt voordat je rug van de vloer komt.',
+        ru: 'Нижняя нога останавливается раньше, чем оторвётся поясница.',
+      },
+      {
+        en: 'Two long blades, straight at the knee. Keep them cutting cleanly.',
+        nl: 'Twee lange bladen, strak in de knie. Blijf zo scherp knippen.',
+        ru: 'Два длинных лезвия, колени натянуты. Продолжайте так же чисто.',
+      },
+    ],
+    easier: {
+      en: 'Leave your head on the floor and make the scissors smaller.',
+      nl: 'Laat je hoofd op de vloer en maak de schaar kleiner.',
+      ru: 'Не поднимайте голову и уменьшите размах.',
+    },
+    music: { style: 'tango', bpm: 60 },
+    movement: {
+      counts: 4,
+      repeats: 8,
+      view: 'side',
+      poster: 0,
+      start: { ...createSupinePose(createLeg({ flexion: 88 })), ...arms(arm.behindHead) },
+      keys: alternating(2, [at(0, scissors, { hold: 0.5 })]),
+    },
+  },
+  {
+    id: 'double-leg-stretch-with-port-de-bras',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['core', 'arms'],
+    cautions: ['back'],
+    title: { en: 'Bud and blossom', nl: 'Van knop tot bloem', ru: 'Бутон и цветок' },
+    aliases: ['double leg stretch', 'hollow body', 'pilates', 'лодочка на спине'],
+    setup: {
+      en: 'Lie on your back and draw both knees up, ready to curl.',
+      nl: 'Lig op je rug en trek beide knieën op, klaar om op te rollen.',
+      ru: 'Лягте на спину, подтяните колени и приготовьтесь поднять плечи.',
+    },
+    cues: [
+      {
+        en: 'From a tight ball, stretch the legs out and the arms overhead. Arms open, and gather in.',
+        nl: 'Vanuit een balletje: benen lang, armen boven je hoofd. Open je armen en maak je weer klein.',
+        ru: 'Из группировки вытяните ноги, руки за голову. Руки через стороны, и снова соберитесь.',
+      },
+      {
+        en: 'Your head does not go back with the arms. Eyes on your thighs.',
+        nl: 'Je hoofd gaat niet met je armen mee naar achter. Kijk naar je dijen.',
+        ru: 'Голова не уходит назад за руками. Взгляд на бёдра.',
+      },
+      {
+        en: 'However far you open, your waist stays on the floor. You can do this.',
+        nl: 'Je onderrug blijft op de vloer, hoe ver je ook opent. Dat kun je.',
+        ru: 'Как бы вы ни раскрылись, поясница на полу. Вам это по силам.',
+      },
+    ],
+    easier: {
+      en: 'Stretch the legs to the ceiling and keep the arms in front.',
+      nl: 'Strek je benen naar het plafond en houd je armen voor je.',
+      ru: 'Вытягивайте ноги в потолок, а руки оставляйте перед собой.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 4,
+      repeats: 7,
+      view: { yaw: 70, pitch: 14 },
+      poster: 1.25,
+      start: lie.tabletop,
+      keys: [
+        at(0, tucked),
+        at(1.25, { ...legsExtended, ...arms(arm.overhead) }, { hold: 0.75 }),
+        through(2.9, { ...legsExtended, ...arms(arm.side) }),
+      ],
+    },
+  },
+  {
+    id: 'leg-lowering-with-beats',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['core', 'legs'],
+    cautions: ['back', 'hips'],
+    title: { en: 'Staircase of beats', nl: 'Trapje van entrechats', ru: 'Лесенка из заносок' },
+    aliases: ['entrechat', 'double leg lowering', 'антраша', 'нижний пресс'],
+    setup: {
+      en: 'Lie on your back, legs up in fifth position, palms on the floor.',
+      nl: 'Lig op je rug, benen omhoog in de vijfde positie, handen op de vloer.',
+      ru: 'Лягте на спину, ноги вверх в пятой позиции, ладони на полу.',
+    },
+    cues: [
+      {
+        en: 'Cross and recross the legs: four beats going down, and four coming up.',
+        nl: 'Kruis je benen om en om: vier keer omlaag en vier keer omhoog.',
+        ru: 'Меняйте ноги накрест: четыре заноски вниз и четыре наверх.',
+      },
+      {
+        en: 'Your lowest step is wherever the back still lies flat.',
+        nl: 'Je laagste tree is daar waar je rug nog plat ligt.',
+        ru: 'Нижняя ступенька там, где поясница ещё прижата.',
+      },
+      {
+        en: 'Keep breathing, and keep them neat. Your jumps will show it.',
+        nl: 'Blijf ademen en houd ze netjes. Dat zie je terug in je sprongen.',
+        ru: 'Дышите и сохраняйте чёткость. В прыжках это будет заметно.',
+      },
+    ],
+    easier: {
+      en: 'Go down only two steps, with your hands under your hips.',
+      nl: 'Ga maar twee treden omlaag, met je handen onder je billen.',
+      ru: 'Спускайтесь лишь на две ступеньки, подложив ладони под таз.',
+    },
+    music: { style: 'polka', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: { yaw: 50, pitch: 20 },
+      poster: 3,
+      keys: [
+        at(0, createFifthPose(88)),
+        at(0.5, createOpenPose(81)),
+        at(1, mirror(createFifthPose(74))),
+        at(1.5, createOpenPose(67)),
+        at(2, createFifthPose(60)),
+        at(2.5, createOpenPose(53)),
+        at(3, mirror(createFifthPose(46))),
+        at(3.5, createOpenPose(39)),
+        at(4, createFifthPose(32)),
+        at(4.5, createOpenPose(39)),
+        at(5, mirror(createFifthPose(46))),
+        at(5.5, createOpenPose(53)),
+        at(6, createFifthPose(60)),
+        at(6.5, createOpenPose(67)),
+        at(7, mirror(createFifthPose(74))),
+        at(7.5, createOpenPose(81)),
+      ],
+    },
+  },
+  {
+    id: 'corkscrew-leg-circles',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['core', 'hips'],
+    cautions: ['back'],
+    title: { en: 'The corkscrew', nl: 'De kurkentrekker', ru: 'Штопор' },
+    aliases: ['double leg circles', 'rond de jambe', 'круги двумя ногами'],
+    setup: {
+      en: 'Lie on your back, arms wide, legs together and straight up.',
+      nl: 'Lig op je rug, armen wijd, benen tegen elkaar recht omhoog.',
+      ru: 'Лягте на спину, руки в стороны, сомкнутые ноги вертикально.',
+    },
+    cues: [
+      {
+        en: 'Circle both legs to the right, down, round and up. Then start to the left.',
+        nl: 'Cirkel beide benen naar rechts, omlaag, rond en omhoog. Begin dan naar links.',
+        ru: 'Обе ноги по кругу: вправо, вниз, влево и наверх. Затем в другую сторону.',
+      },
+      {
+        en: 'The legs are glued together, and both shoulders stay down.',
+        nl: 'Je benen zitten aan elkaar geplakt en beide schouders blijven liggen.',
+        ru: 'Ноги словно склеены, оба плеча лежат на полу.',
+      },
+      {
+        en: 'Breathe out to bring them home. Your waist is doing the steering.',
+        nl: 'Adem uit om ze terug te halen. Je taille zit aan het stuur.',
+        ru: 'Возвращайте ноги на выдохе. Всем управляет талия.',
+      },
+    ],
+    easier: {
+      en: 'Bend your knees and draw smaller circles.',
+      nl: 'Buig je knieën en teken kleinere cirkels.',
+      ru: 'Согните колени и рисуйте круги поменьше.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 4,
+      view: { yaw: 24, pitch: 26 },
+      poster: 1,
+      keys: alternating(4, [
+        at(0, createCorkscrewPose(90, 0)),
+        through(1.1, createCorkscrewPose(70, 26)),
+        through(2, createCorkscrewPose(44, 0)),
+        through(2.9, createCorkscrewPose(70, -26)),
+      ]),
+    },
+  },
+];
