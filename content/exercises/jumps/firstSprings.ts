@@ -1,0 +1,177 @@
+import type { ExerciseEntry } from '../../entry';
+import { air, arm, arms, at, demiPlie, leg, mirror, stand, type Pose } from '../../poses';
+
+const handsOnHips = arms(arm.onHip);
+const parallelStand: Pose = { ...stand.parallel, ...handsOnHips };
+const parallelPlie: Pose = { ...parallelStand, plie: 45, pelvis: { forward: 8 } };
+const parallelInAir: Pose = { ...air.parallel, ...handsOnHips };
+const secondStand: Pose = { ...stand.second, ...arms(arm.lowSide) };
+const secondPlie: Pose = { ...secondStand, ...demiPlie };
+const secondInAir: Pose = { ...air.second, ...arms(arm.lowSide) };
+const firstStand: Pose = { ...stand.first, ...handsOnHips };
+const firstInAir: Pose = { ...air.first, ...handsOnHips };
+const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(8), head: { right: 8, forward: 5 } };
+
+export const FIRST_SPRINGS: ExerciseEntry[] = [
+  {
+    id: 'first-springs-in-parallel',
+    level: 'beginner',
+    phase: 'jumps',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['jumps', 'knees'],
+    title: { en: 'From a rise to a spring', nl: 'Van veren naar springen', ru: 'От полупальцев к прыжку' },
+    aliases: ['sauté en sixième', 'parallel jumps', 'sprongetjes', 'трамплинные прыжки', 'соте по шестой'],
+    setup: {
+      en: 'Feet parallel under your hips, hands on your waist.',
+      nl: 'Voeten parallel onder je heupen, handen in je zij.',
+      ru: 'Стопы параллельно на ширине таза, руки на поясе.',
+    },
+    cues: [
+      {
+        en: 'Bend and rise. Bend and spring. Land softly, and stand tall.',
+        nl: 'Buig en kom op je tenen. Buig en spring. Land zacht en strek.',
+        ru: 'Плие, на полупальцы. Плие, прыжок. Мягко вниз, и выпрямитесь.',
+      },
+      {
+        en: 'The heels touch down every time, with the knees pointing straight ahead.',
+        nl: 'Je hielen komen elke keer neer en je knieën wijzen recht vooruit.',
+        ru: 'Каждый раз ставьте пятки на пол, колени смотрят вперёд.',
+      },
+      {
+        en: 'A jump is just a rise that keeps going. You have it.',
+        nl: 'Een sprong is gewoon een relevé die doorgaat. Je hebt hem.',
+        ru: 'Прыжок просто продолжает подъём. У вас получается.',
+      },
+    ],
+    easier: {
+      en: 'Make both of them rises, with your hands on a chair.',
+      nl: 'Kom beide keren alleen op je tenen, met je handen op een stoel.',
+      ru: 'Оба раза только поднимайтесь на полупальцы, держась за стул.',
+    },
+    music: { style: 'polka', bpm: 96 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: 'diagonal',
+      poster: 4.5,
+      keys: [
+        at(0, parallelStand),
+        at(1, parallelPlie),
+        at(2, { ...parallelStand, rise: 1 }, { hold: 0.75 }),
+        at(4, parallelPlie),
+        at(4.5, parallelInAir),
+        at(5, parallelPlie),
+        at(6.5, parallelStand, { hold: 1.5 }),
+      ],
+    },
+  },
+  {
+    id: 'sautes-in-second',
+    level: 'beginner',
+    phase: 'jumps',
+    position: 'standing',
+    bodyParts: ['legs', 'feet', 'hips'],
+    cautions: ['jumps', 'knees'],
+    title: { en: 'Two sautés in second', nl: 'Twee sautés in de tweede', ru: 'Соте по второй позиции' },
+    aliases: ['temps levé sauté à la seconde', 'wide jumps', 'сотэ', 'тан леве соте'],
+    setup: {
+      en: 'Feet apart and turned out, arms held low and open.',
+      nl: 'Voeten uit elkaar en uitgedraaid, armen laag opzij.',
+      ru: 'Ноги врозь, носки наружу, руки невысоко в стороны.',
+    },
+    cues: [
+      {
+        en: 'Bend, jump, jump, and stay down. Stretch the knees and breathe.',
+        nl: 'Buig, spring, spring en blijf laag. Strek je knieën en adem door.',
+        ru: 'Плие, прыжок, прыжок, остались внизу. Вытяните колени и передохните.',
+      },
+      {
+        en: 'Land in your own footprints, without letting the feet creep wider.',
+        nl: 'Land in je eigen voetafdrukken en kruip niet verder uit elkaar.',
+        ru: 'Приземляйтесь в свои следы, ноги не разъезжаются.',
+      },
+      {
+        en: 'The first landing throws you into the second jump. Enjoy the bounce.',
+        nl: 'De eerste landing geeft je de tweede sprong cadeau. Veer maar.',
+        ru: 'Первое приземление само даёт толчок. Пружиньте с удовольствием.',
+      },
+    ],
+    easier: {
+      en: 'Jump once, or just lift the heels twice.',
+      nl: 'Spring één keer, of til alleen twee keer je hielen op.',
+      ru: 'Прыгайте один раз или просто дважды поднимайте пятки.',
+    },
+    music: { style: 'polka', bpm: 96 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: 'front',
+      poster: 1.5,
+      keys: [
+        at(0, secondStand),
+        at(1, secondPlie),
+        at(1.5, secondInAir),
+        at(2, secondPlie),
+        at(2.5, secondInAir),
+        at(3, secondPlie, { hold: 1 }),
+        at(6, secondStand, { hold: 2 }),
+      ],
+    },
+  },
+  {
+    id: 'spring-points',
+    level: 'beginner',
+    phase: 'jumps',
+    position: 'standing',
+    bodyParts: ['legs', 'feet'],
+    cautions: ['jumps', 'knees', 'balance'],
+    title: { en: 'Spring points', nl: 'Wisselsprongetjes met tendu', ru: 'Перескоки с ногой на носок' },
+    aliases: ['petits jetés pointés', 'spring points', 'wisselsprong', 'подскоки'],
+    setup: {
+      en: 'Stand in a small first position with your hands on your hips.',
+      nl: 'Sta in een kleine eerste positie, je handen in je zij.',
+      ru: 'Свободная первая позиция, руки на поясе.',
+    },
+    cues: [
+      {
+        en: 'Bend. Spring and point the right, spring and point the left. Spring together, and stretch.',
+        nl: 'Buig. Spring, rechts voor. Spring, links voor. Spring dicht en strek.',
+        ru: 'Плие. Прыжок, правая на носок. Прыжок, левая. Прыжок на обе, и выпрямитесь.',
+      },
+      {
+        en: 'The back knee bends to catch you. The front toes carry nothing.',
+        nl: 'Je standbeen veert en vangt je op. Je voorste tenen dragen niets.',
+        ru: 'Опорное колено пружинит, а носок лишь касается пола.',
+      },
+      {
+        en: 'Tilt your head to the foot, and show off your shoes.',
+        nl: 'Neig je hoofd naar je voet en laat je schoenen zien.',
+        ru: 'Склоните голову к ноге, похвастайтесь туфельками.',
+      },
+    ],
+    easier: {
+      en: 'Step from foot to foot instead of springing.',
+      nl: 'Stap van de ene voet op de andere, zonder sprong.',
+      ru: 'Меняйте ноги шагом, без прыжка.',
+    },
+    music: { style: 'polka', bpm: 90 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: 'diagonal',
+      poster: 2,
+      keys: [
+        at(0, firstStand),
+        at(1, { ...firstStand, ...demiPlie }),
+        at(1.5, firstInAir),
+        at(2, springPoint, { hold: 1 }),
+        at(3.5, firstInAir),
+        at(4, mirror(springPoint), { hold: 1 }),
+        at(5.5, firstInAir),
+        at(6, { ...firstStand, ...demiPlie }),
+        at(7, firstStand, { hold: 1 }),
+      ],
+    },
+  },
+];
