@@ -1,9 +1,79 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, mirror, stand, through } from '../../poses';
+import { arm, arms, at, leg, mirror, stand, through, type Pose } from '../../poses';
+import { croise, gaze } from '../../poses/epaulement';
+import { createRightLegPose, fifthCroise } from './poses';
 
 const rightBehind = mirror(stand.fifth);
+const arabesqueATerre: Pose = { ...stand.arabesque(25), rightLeg: leg.tendu('back') };
+const promenadeArabesque: Pose = { ...stand.arabesque(65), rise: 0.12 };
+const attitudeCroisee: Pose = {
+  ...mirror(stand.arabesque(70)),
+  ...croise,
+  facing: -50,
+  leftLeg: leg.attitude('back', 80),
+  ...arms(arm.side, arm.overhead),
+};
 
 export const ADAGIOS: ExerciseEntry[] = [
+  {
+    id: 'centre-adagio-croise-and-side',
+    level: 'intermediate',
+    phase: 'centre',
+    position: 'standing',
+    bodyParts: ['legs', 'hips', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Little adagio in the centre', nl: 'Klein adagio in het midden', ru: 'Маленькое адажио на середине' },
+    aliases: ['adage', 'développé croisé devant', 'à la seconde', 'demi-rond', 'девлоппе', 'девелопе'],
+    setup: {
+      en: 'Face the left corner in fifth, with the right foot in front.',
+      nl: 'Sta in de vijfde naar de linkerhoek, rechts voor.',
+      ru: 'Пятая позиция, корпус в левый угол, правая нога впереди.',
+    },
+    cues: [
+      {
+        en: 'Draw the right foot up and unfold it in front, left arm high. Face me and carry the leg to the side. Lower, and close.',
+        nl: 'Trek rechts op en ontvouw naar voren, linkerarm hoog. Draai naar mij en breng je been opzij. Laat zakken en sluit.',
+        ru: 'Правый носок к колену, раскройте ногу вперёд, левая рука наверх. Повернитесь анфас, нога в сторону. Опустите и закройте.',
+      },
+      {
+        en: 'Choose a height at which the standing knee stays straight.',
+        nl: 'Kies een hoogte waarbij je standbeen gestrekt blijft.',
+        ru: 'Выберите высоту, на которой опорное колено не сгибается.',
+      },
+      {
+        en: 'Unfold the left leg towards the right corner, then open it like a door.',
+        nl: 'Ontvouw je linkerbeen naar de rechterhoek en open het als een deur.',
+        ru: 'Раскройте левую ногу к правому углу и отведите её в сторону.',
+      },
+      {
+        en: 'The legs work hard, and the face tells nobody.',
+        nl: 'Je benen werken hard, je gezicht verraadt niets.',
+        ru: 'Ногам трудно, но лицо об этом не знает.',
+      },
+    ],
+    easier: {
+      en: 'Unfold to the floor and slide the toes round to the side.',
+      nl: 'Ontvouw tot op de vloer en schuif je tenen naar opzij.',
+      ru: 'Раскрывайте ногу носком в пол и ведите её по полу.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'front',
+      poster: 6,
+      keys: [
+        at(0, fifthCroise),
+        through(1.5, { ...fifthCroise, rightLeg: leg.couDePied() }),
+        through(3, { ...fifthCroise, rightLeg: leg.retire(), ...arms(arm.front), head: gaze.hands }),
+        through(4.5, { ...fifthCroise, rightLeg: leg.attitude('front', 78), ...arms(arm.front) }),
+        at(6, { ...fifthCroise, rightLeg: leg.extended('front', 72), ...arms(arm.side, arm.overhead) }, { hold: 1 }),
+        at(10, createRightLegPose(leg.extended('side', 72)), { hold: 1.5 }),
+        at(14, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
+      ],
+    },
+  },
   {
     id: 'developpe-to-arabesque',
     level: 'intermediate',
@@ -59,6 +129,261 @@ export const ADAGIOS: ExerciseEntry[] = [
         through(6, { ...stand.arabesque(55), rightLeg: leg.attitude('back', 60), ...arms(arm.offered) }),
         at(8, stand.arabesque(70), { hold: 3 }),
         at(14, { ...stand.arabesque(25), rightLeg: leg.tendu('back') }),
+      ],
+    },
+  },
+  {
+    id: 'attitude-croisee',
+    level: 'advanced',
+    phase: 'centre',
+    position: 'standing',
+    bodyParts: ['back', 'hips', 'legs'],
+    cautions: ['balance', 'back'],
+    title: { en: 'Attitude croisée', nl: 'Attitude croisée', ru: 'Аттитюд круазе' },
+    aliases: ['attitude derrière', 'attitude allongée', 'атитюд'],
+    setup: {
+      en: 'Fifth croisé with the right foot in front. The back leg works.',
+      nl: 'Vijfde croisé, rechtervoet voor. Je achterste been werkt.',
+      ru: 'Пятая позиция круазе, правая впереди. Работает нога, стоящая сзади.',
+    },
+    cues: [
+      {
+        en: 'Draw the left foot up and carry the bent leg behind you, left arm high. Hold. Lengthen it in fondu, lower, and close.',
+        nl: 'Trek links op en breng je gebogen been naar achteren, linkerarm hoog. Blijf. Verleng in fondu, daal en sluit.',
+        ru: 'Левый носок к колену, отведите согнутую ногу назад, левая рука наверх. Держите. Вытяните её на плие и закройте.',
+      },
+      {
+        en: 'Lift from the knee, so that it does not hang below the foot.',
+        nl: 'Til op vanuit je knie, laat hem niet onder je voet hangen.',
+        ru: 'Поднимайте колено, оно не должно висеть ниже стопы.',
+      },
+      {
+        en: 'Right leg and right arm now. Keep the thigh well behind you.',
+        nl: 'Nu je rechterbeen en rechterarm. Houd je bovenbeen goed achter je.',
+        ru: 'Теперь правая нога и правая рука. Заведите бедро за спину.',
+      },
+      {
+        en: 'Spiral upwards, like a statue about to fly.',
+        nl: 'Groei omhoog, als een beeld dat gaat vliegen.',
+        ru: 'Стремитесь ввысь, как статуя, готовая взлететь.',
+      },
+    ],
+    easier: {
+      en: 'Keep the attitude low, with the side hand on a chair.',
+      nl: 'Houd de attitude laag en leg je vrije hand op een stoel.',
+      ru: 'Делайте низкий аттитюд, положив свободную руку на стул.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'front',
+      poster: 7,
+      keys: [
+        at(0, { ...fifthCroise, facing: -50 }),
+        through(1.5, { ...fifthCroise, facing: -50, leftLeg: leg.couDePied('back') }),
+        through(3, { ...fifthCroise, facing: -50, leftLeg: leg.retire('back'), ...arms(arm.front), head: gaze.hands }),
+        at(5.5, attitudeCroisee, { hold: 3 }),
+        at(
+          11,
+          {
+            ...attitudeCroisee,
+            leftLeg: leg.extended('back', 78),
+            plie: 42,
+            ...arms(arm.allongeSide, arm.allongeHigh),
+            head: gaze.up,
+          },
+          { hold: 0.5 },
+        ),
+        at(14, { ...mirror(arabesqueATerre), ...croise, facing: -50, ...arms(arm.side) }),
+      ],
+    },
+  },
+  {
+    id: 'promenade-in-arabesque',
+    level: 'advanced',
+    phase: 'centre',
+    position: 'standing',
+    bodyParts: ['legs', 'back', 'core', 'feet'],
+    cautions: ['balance', 'back'],
+    title: { en: 'Promenade in arabesque', nl: 'Promenade in arabesque', ru: 'Тур лан в арабеске' },
+    aliases: ['tour lent', 'tour de promenade', 'турлян', 'медленный поворот'],
+    setup: {
+      en: 'Right foot pointed behind, left arm forward. Check that your leg has room all round.',
+      nl: 'Rechtervoet in tendu achter, linkerarm voor. Kijk of je been rondom ruimte heeft.',
+      ru: 'Правая нога сзади на носке, левая рука вперёд. Вокруг должно быть свободно.',
+    },
+    cues: [
+      {
+        en: 'Lift to arabesque. With tiny shifts of the heel, turn all the way round to the left. Hold, and lower.',
+        nl: 'Til op tot arabesque. Draai met kleine hielbewegingen helemaal linksom. Blijf staan en laat zakken.',
+        ru: 'Поднимите ногу в арабеск. Понемногу переводя пятку, сделайте полный круг влево. Задержитесь и опустите.',
+      },
+      {
+        en: 'Turn in one piece. Do not leave the back leg behind.',
+        nl: 'Draai uit één stuk. Laat je been niet achterblijven.',
+        ru: 'Поворачивается вся поза целиком, нога не отстаёт.',
+      },
+      {
+        en: 'Left leg up, and round to the right. Keep your weight over the ball of the foot.',
+        nl: 'Linkerbeen op en rechtsom. Houd je gewicht boven de bal van je voet.',
+        ru: 'Левая нога вверх, круг вправо. Вес на подушечке стопы.',
+      },
+      {
+        en: 'Calm and even, like the dancer on a music box.',
+        nl: 'Kalm en gelijkmatig, als het danseresje op een speeldoos.',
+        ru: 'Ровно и спокойно, как фигурка на музыкальной шкатулке.',
+      },
+    ],
+    easier: {
+      en: 'Let the back toes touch the floor after every quarter.',
+      nl: 'Tik na elke kwartdraai met je tenen de vloer aan.',
+      ru: 'После каждой четверти круга касайтесь носком пола.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 7,
+      keys: [
+        at(0, arabesqueATerre),
+        at(2, stand.arabesque(65)),
+        through(4.5, promenadeArabesque, { turn: -90 }),
+        through(7, promenadeArabesque, { turn: -90 }),
+        through(9.5, promenadeArabesque, { turn: -90 }),
+        at(12, stand.arabesque(65), { turn: -90, hold: 1 }),
+        at(15, arabesqueATerre, { hold: 1 }),
+      ],
+    },
+  },
+  {
+    id: 'slow-fouette-to-arabesque',
+    level: 'advanced',
+    phase: 'centre',
+    position: 'standing',
+    bodyParts: ['hips', 'legs', 'back', 'core'],
+    cautions: ['balance', 'hips', 'back'],
+    title: { en: 'Adagio with a fouetté', nl: 'Adagio met fouetté', ru: 'Адажио с поворотом фуэте' },
+    aliases: ['fouetté d’adage', 'grand fouetté', 'rotation', 'фуэтте'],
+    setup: {
+      en: 'Face the right wall in fifth, right foot in front.',
+      nl: 'Sta in de vijfde naar de rechtermuur, rechtervoet voor.',
+      ru: 'Пятая позиция лицом к правой стене, правая нога впереди.',
+    },
+    cues: [
+      {
+        en: 'Unfold the right leg in front. Leave it there and pivot left, through the side, into arabesque. Lower, and turn back to close.',
+        nl: 'Ontvouw rechts naar voren. Laat je been daar en draai naar links, via opzij naar arabesque. Daal, draai terug en sluit.',
+        ru: 'Раскройте правую ногу вперёд. Оставьте её и повернитесь влево до арабеска. Опустите, развернитесь обратно и закройте.',
+      },
+      {
+        en: 'The foot stays on one spot in the air while the hip turns over.',
+        nl: 'Je voet blijft op één plek in de lucht terwijl je heup omdraait.',
+        ru: 'Носок висит в одной точке, нога проворачивается в бедре.',
+      },
+      {
+        en: 'Left leg to the left wall, and pivot right. Stay upright for as long as you can.',
+        nl: 'Linkerbeen naar de linkermuur en draai naar rechts. Blijf zo lang mogelijk rechtop.',
+        ru: 'Левая нога к левой стене, поворот вправо. Не наклоняйте корпус раньше времени.',
+      },
+      {
+        en: 'Let the arabesque arrive as a surprise.',
+        nl: 'Laat de arabesque als een verrassing komen.',
+        ru: 'Пусть арабеск появится словно сам собой.',
+      },
+    ],
+    easier: {
+      en: 'Do the whole turn with the toes on the floor.',
+      nl: 'Doe de hele draai met je tenen op de vloer.',
+      ru: 'Выполняйте весь поворот носком в пол.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'front',
+      poster: 7,
+      keys: [
+        at(0, { ...stand.fifth, facing: 80 }),
+        through(2, { ...stand.fifth, facing: 80, rightLeg: leg.retire(), ...arms(arm.front) }),
+        at(4, { ...createRightLegPose(leg.extended('front', 88)), facing: 80, ...arms(arm.overhead) }, { hold: 0.5 }),
+        through(7, { ...createRightLegPose(leg.extended('side', 88)), ...arms(arm.overhead) }),
+        at(9.5, { ...stand.arabesque(82), facing: -85 }, { hold: 1.5 }),
+        at(12.5, { ...arabesqueATerre, facing: -85 }),
+        through(13.75, createRightLegPose(leg.tendu('side'))),
+        at(15, { ...createRightLegPose(leg.tendu('front')), facing: 80, ...arms(arm.lowSide) }),
+      ],
+    },
+  },
+  {
+    id: 'centre-arabesque-penchee',
+    level: 'advanced',
+    phase: 'centre',
+    position: 'standing',
+    bodyParts: ['back', 'legs', 'hips'],
+    cautions: ['balance', 'back', 'hips'],
+    title: { en: 'Penché without the barre', nl: 'Penché zonder barre', ru: 'Арабеск панше на середине' },
+    aliases: ['arabesque penchée', 'penché', 'панше', 'пенше'],
+    setup: {
+      en: 'Stand on the left leg in arabesque, with the right toes on the floor.',
+      nl: 'Sta in arabesque op links, je rechtertenen op de vloer.',
+      ru: 'Первый арабеск на левой ноге, правая носком в пол.',
+    },
+    cues: [
+      {
+        en: 'Lift the right leg, and let it go on rising until it tips you forward. Bring your back up first, then lower the leg.',
+        nl: 'Til je rechterbeen op en laat het stijgen tot het je voorover kantelt. Kom eerst met je rug op en laat dan je been zakken.',
+        ru: 'Поднимайте правую ногу всё выше, пока она не наклонит корпус. Сначала верните спину, затем опустите ногу.',
+      },
+      {
+        en: 'Keep the weight forward, off the heel.',
+        nl: 'Houd je gewicht voor en hang niet op je hiel.',
+        ru: 'Не уходите на пятку, вес ближе к пальцам.',
+      },
+      {
+        en: 'The left leg leads. The chest resists all the way down.',
+        nl: 'Je linkerbeen leidt. Je borst biedt de hele weg weerstand.',
+        ru: 'Ведёт левая нога, а спина до конца сопротивляется наклону.',
+      },
+      {
+        en: 'Go only as far as you can come back from. That is mastery.',
+        nl: 'Ga zo ver als je ook terug kunt. Dat is beheersing.',
+        ru: 'Наклоняйтесь настолько, чтобы уверенно вернуться. В этом мастерство.',
+      },
+    ],
+    easier: {
+      en: 'Rest the front hand on a chair and tip only slightly.',
+      nl: 'Leg je voorste hand op een stoel en kantel maar een beetje.',
+      ru: 'Положите переднюю руку на стул и наклоняйтесь слегка.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 7.5,
+      keys: [
+        at(0, arabesqueATerre),
+        through(3, stand.arabesque(80)),
+        at(
+          7,
+          {
+            ...stand.arabesque(122),
+            pelvis: { forward: 92 },
+            lowerBack: { forward: -22 },
+            upperBack: { forward: -14 },
+            head: { forward: -20 },
+            leftArm: { ...arm.allongeFront, reach: [0.1, -0.4, 1], inRoom: true },
+          },
+          { hold: 1 },
+        ),
+        at(12, stand.arabesque(80), { hold: 0.5 }),
+        at(15, arabesqueATerre, { hold: 1 }),
       ],
     },
   },

@@ -26,7 +26,7 @@ const spanishPose: Pose = {
 
 export const EPAULEMENT: ExerciseEntry[] = [
   {
-    id: 'five-positions-of-the-head',
+    id: 'carriage-of-the-head',
     level: 'beginner',
     phase: 'portDeBras',
     position: 'standing',

@@ -1,0 +1,243 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Pose } from '../../poses';
+import { gaze } from '../../poses/epaulement';
+import { createLeftLegPose, createRightLegPose, fifthDemiPlie, fondu } from './poses';
+
+const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) };
+const firstPlie: Pose = { ...stand.first, plie: 35 };
+const sideStep: Pose = { ...legs({ ...leg.standing(0.16), turnout: 25 }), ...arms(arm.side), rise: 0.3 };
+
+/** Heels together with the fingertips on the shoulders. Both parameters are degrees. */
+function createSpottingPose(turnout: number, headTurn: number): Pose {
+  return { ...legs({ ...leg.standing(0.055), turnout }), ...arms(arm.fingertipsOnShoulder), head: { turn: headTurn } };
+}
+
+export const FIRST_TURNS: ExerciseEntry[] = [
+  {
+    id: 'learning-to-spot',
+    level: 'beginner',
+    phase: 'turns',
+    position: 'standing',
+    bodyParts: ['core', 'back', 'feet'],
+    cautions: ['balance'],
+    title: { en: 'Learning to spot', nl: 'Leren spotten', ru: 'Учимся держать точку' },
+    aliases: ['spotting', 'turns', 'draaien', 'точка', 'вращения'],
+    setup: {
+      en: 'Feet together, fingertips on your shoulders. Fix your eyes on one spot.',
+      nl: 'Voeten bij elkaar, vingertoppen op je schouders. Kijk naar één punt.',
+      ru: 'Стопы вместе, пальцы на плечах. Смотрите в одну точку.',
+    },
+    cues: [
+      {
+        en: 'Step round to the right and leave your eyes behind. Now whip the head round and find the spot.',
+        nl: 'Stap rechtsom en blijf naar je punt kijken. Draai dan vlug je hoofd en vind het terug.',
+        ru: 'Переступайте вправо, не отводя взгляда. Теперь быстро поверните голову и найдите точку.',
+      },
+      {
+        en: 'Keep the chin level, as if it slid along a shelf.',
+        nl: 'Houd je kin op één hoogte, je hoofd kantelt niet.',
+        ru: 'Подбородок на одной высоте, голову не наклоняйте.',
+      },
+      {
+        en: 'Round to the left. Look, look, look, and find it again.',
+        nl: 'Nu linksom. Kijk, kijk, kijk, en daar is het weer.',
+        ru: 'Теперь влево. Смотрим, смотрим, и снова нашли.',
+      },
+      {
+        en: 'If you feel dizzy, wait one out. It eases with practice.',
+        nl: 'Duizelig? Sla er een over. Het went door te oefenen.',
+        ru: 'Закружилась голова? Пропустите круг. Со временем станет легче.',
+      },
+    ],
+    easier: {
+      en: 'Turn only a quarter and back, with your eyes on the spot.',
+      nl: 'Draai een kwart heen en terug, met je ogen op je punt.',
+      ru: 'Поворачивайтесь на четверть и обратно, не теряя точку.',
+    },
+    music: { style: 'march', bpm: 90 },
+    movement: {
+      counts: 12,
+      repeats: 2,
+      twoSided: true,
+      view: 'front',
+      poster: 2,
+      keys: [
+        at(0, createSpottingPose(0, 0)),
+        through(1, createSpottingPose(45, -45), { turn: 45, steps: ['rightLeg'] }),
+        through(2, createSpottingPose(0, -76), { turn: 45, steps: ['leftLeg'] }),
+        through(3, createSpottingPose(45, -76), { turn: 45, steps: ['rightLeg'] }),
+        through(4, createSpottingPose(0, 60), { turn: 45, steps: ['leftLeg'] }),
+        through(5, createSpottingPose(45, 76), { turn: 45, steps: ['rightLeg'] }),
+        through(6, createSpottingPose(0, 76), { turn: 45, steps: ['leftLeg'] }),
+        through(7, createSpottingPose(45, 45), { turn: 45, steps: ['rightLeg'] }),
+        at(8, createSpottingPose(0, 0), { turn: 45, steps: ['leftLeg'], hold: 4 }),
+      ],
+    },
+  },
+  {
+    id: 'quarter-turns-with-tendu',
+    level: 'beginner',
+    phase: 'turns',
+    position: 'standing',
+    bodyParts: ['legs', 'feet', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Quarter turns to four walls', nl: 'Kwartdraaien langs vier muren', ru: 'Повороты на четверть круга' },
+    aliases: ['battement tendu en tournant', 'quart de tour', 'тандю ан турнан'],
+    setup: {
+      en: 'Heels together, arms low. You will face each wall in turn.',
+      nl: 'Hielen tegen elkaar, armen laag. Je gaat alle vier de muren langs.',
+      ru: 'Пятки вместе, руки внизу. Повернёмся по очереди к каждой стене.',
+    },
+    cues: [
+      {
+        en: 'Turn a quarter to the right as the right foot points out. Close, bend and stretch. On to the next wall.',
+        nl: 'Draai een kwart naar rechts en strek je rechtervoet opzij. Sluit, buig en strek. Op naar de volgende muur.',
+        ru: 'Четверть круга вправо, правая нога в сторону на носок. Закройте, плие, выпрямитесь. И к следующей стене.',
+      },
+      {
+        en: 'Lighten the standing heel and swivel on the ball.',
+        nl: 'Maak de hiel van je standbeen licht en draai op de bal.',
+        ru: 'Освободите опорную пятку и поворачивайтесь на подушечке.',
+      },
+      {
+        en: 'To the left, with the left foot. Shoulders and hips turn together.',
+        nl: 'Naar links, met je linkervoet. Schouders en heupen draaien samen.',
+        ru: 'Влево, с левой ноги. Плечи и бёдра поворачиваются вместе.',
+      },
+      {
+        en: 'Greet each wall with your eyes. That is a whole turn done.',
+        nl: 'Groet elke muur met je ogen. Zo ben je helemaal rond.',
+        ru: 'Встречайте каждую стену взглядом. Вот и целый круг.',
+      },
+    ],
+    easier: {
+      en: 'Step round to each wall first, and then point the foot.',
+      nl: 'Stap eerst om naar de muur en strek dan pas je voet.',
+      ru: 'Сначала повернитесь переступая, а потом вытяните ногу.',
+    },
+    music: { style: 'march', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: 'front',
+      poster: 1,
+      keys: [
+        at(0, stand.first),
+        at(1.5, tenduSide, { turn: 90 }),
+        at(3, firstPlie),
+        at(4, stand.first),
+        at(5.5, tenduSide, { turn: 90 }),
+        at(7, firstPlie),
+        at(8, stand.first),
+        at(9.5, tenduSide, { turn: 90 }),
+        at(11, firstPlie),
+        at(12, stand.first),
+        at(13.5, tenduSide, { turn: 90 }),
+        at(15, firstPlie),
+      ],
+    },
+  },
+  {
+    id: 'three-step-turn',
+    level: 'beginner',
+    phase: 'turns',
+    position: 'standing',
+    bodyParts: ['legs', 'core', 'feet'],
+    cautions: ['balance'],
+    title: { en: 'Three-step turn', nl: 'Draai in drie stappen', ru: 'Поворот на трёх шагах' },
+    aliases: ['walking turn', 'chaînés preparation', 'driepasdraai', 'подготовка к шене'],
+    setup: {
+      en: 'Point the right foot to the side. You need three steps of room that way.',
+      nl: 'Strek je rechtervoet opzij. Je hebt aan die kant drie stappen ruimte nodig.',
+      ru: 'Правая нога в стороне на носке. Справа нужно место на три шага.',
+    },
+    cues: [
+      {
+        en: 'Step right, step to face the back, step to face the front, and point. Now go left.',
+        nl: 'Stap rechts, stap met je rug naar mij, stap weer naar voren, en strek. Nu naar links.',
+        ru: 'Шаг вправо, шаг спиной ко мне, шаг лицом, и носок в сторону. Теперь влево.',
+      },
+      {
+        en: 'Arms open, close, open. Look where you are going, not at your feet.',
+        nl: 'Armen open, dicht, open. Kijk waar je heen gaat, niet naar je voeten.',
+        ru: 'Руки открыли, собрали, открыли. Смотрите, куда идёте, а не под ноги.',
+      },
+      {
+        en: 'It is only walking along a line, and you are already turning.',
+        nl: 'Je loopt gewoon over een lijn, en kijk: je draait.',
+        ru: 'Вы просто шагаете по прямой, а получается вращение.',
+      },
+    ],
+    easier: {
+      en: 'Go side, together, side, without the turn.',
+      nl: 'Stap opzij, sluit aan en stap opzij, zonder draai.',
+      ru: 'Делайте приставной шаг без поворота.',
+    },
+    music: { style: 'tango', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 3,
+      view: 'front',
+      poster: 1.75,
+      keys: alternating(8, [
+        at(0, { ...tenduSide, ...arms(arm.front, arm.side), head: gaze.right }),
+        through(1, { ...sideStep, weightOnRight: 0.7, head: { turn: 50 } }),
+        through(2.5, { ...sideStep, ...arms(arm.front), head: { turn: -50 } }, { turn: 180, steps: ['leftLeg'] }),
+        through(4, { ...sideStep, head: gaze.right }, { turn: 180, steps: ['rightLeg'] }),
+        at(5, createLeftLegPose(leg.tendu('side')), { hold: 1.5 }),
+      ]),
+    },
+  },
+  {
+    id: 'soutenu-en-tournant',
+    level: 'intermediate',
+    phase: 'turns',
+    position: 'standing',
+    bodyParts: ['legs', 'feet', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Soutenu turn', nl: 'Soutenu en tournant', ru: 'Сутеню ан турнан' },
+    aliases: ['soutenu en tournant', 'assemblé soutenu', 'détourné', 'сотеню'],
+    setup: {
+      en: 'Fifth position with the right foot in front. This turn stays on the spot.',
+      nl: 'Vijfde positie, rechtervoet voor. Deze draai blijft op de plaats.',
+      ru: 'Пятая позиция, правая впереди. Поворот выполняется на месте.',
+    },
+    cues: [
+      {
+        en: 'Bend and slide the right foot out. Draw it up in front and swivel left, until the left is in front. Then the other way.',
+        nl: 'Plié, schuif rechts opzij. Trek voor aan op halve teen en draai linksom tot links voor staat. Dan andersom.',
+        ru: 'Плие, правая в сторону. Соберите её вперёд на полупальцы и повернитесь влево, меняя ноги. Затем вправо.',
+      },
+      {
+        en: 'Squeeze the legs into one before you start to turn.',
+        nl: 'Maak van je benen één geheel voor je gaat draaien.',
+        ru: 'Сначала плотно соберите ноги, потом поворачивайтесь.',
+      },
+      {
+        en: 'Show the finish for a moment, then melt.',
+        nl: 'Laat het einde even zien en smelt dan omlaag.',
+        ru: 'На миг задержитесь наверху и мягко опуститесь.',
+      },
+    ],
+    easier: {
+      en: 'Keep the arms in front and get round with little steps.',
+      nl: 'Houd je armen voor je en trippel rond.',
+      ru: 'Держите руки перед собой и поворачивайтесь мелкими шагами.',
+    },
+    music: { style: 'waltz', bpm: 120 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      view: 'front',
+      poster: 2.7,
+      keys: alternating(4, [
+        at(0, stand.fifth),
+        at(0.9, { ...createRightLegPose(leg.tendu('side')), ...fondu, head: gaze.right }),
+        through(1.6, { ...stand.sousSus, ...arms(arm.front) }),
+        at(2.6, { ...mirror(stand.sousSus), ...arms(arm.overhead) }, { turn: -360, hold: 0.3 }),
+        at(3.5, { ...mirror(fifthDemiPlie), ...arms(arm.side) }, { slides: ['leftLeg'] }),
+      ]),
+    },
+  },
+];
