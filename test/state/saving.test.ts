@@ -8,19 +8,8 @@ import { selectDownloadTargets, selectOfflineMedia } from '../../src/state/selec
 import * as select from '../../src/state/selectors/learner';
 import { aSubscription } from '../support/builders';
 import { aPhone, aStorage, settled } from '../support/fakePhone';
+import { launchApp, relaunchApp } from '../support/launchApp';
 import { danced, goalOf, todaysPlan, train } from '../support/training';
-
-async function launch(phone) {
-  const app = await phone.launch();
-  await settled();
-  return app;
-}
-
-async function relaunch(phone, app) {
-  await settled();
-  app.close();
-  return launch(phone);
-}
 
 function fillDisk(phone) {
   phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
@@ -28,11 +17,11 @@ function fillDisk(phone) {
 
 test('a class cut short by a kill is offered again, and declining logs its minutes once', async () => {
   const phone = aPhone();
-  const killed = await launch(phone);
+  const killed = await launchApp(phone);
   const attempt = killed.dispatch(beginAttempt(todaysPlan(killed)));
   killed.dispatch(saveAttempt({ ...danced(attempt, 3), stepIndex: 3 }));
 
-  const app = await relaunch(phone, killed);
+  const app = await relaunchApp(phone, killed);
   expect(select.selectAttempt(app.getState())).toMatchObject({ id: attempt.id, stepIndex: 3 });
   app.dispatch(endInterruptedAttempt());
   app.dispatch(endInterruptedAttempt());
@@ -42,13 +31,13 @@ test('a class cut short by a kill is offered again, and declining logs its minut
 test('offline, the catalogue and the entitlement are there after a relaunch, in the language last fetched', async () => {
   const phone = aPhone();
   phone.server.entitlements.set('learner', aSubscription());
-  const online = await launch(phone);
+  const online = await launchApp(phone);
   await online.dispatch(signIn());
   await settled();
   phone.setOnline(false);
   online.dispatch(chooseLanguage('ru'));
 
-  const { serverData } = (await relaunch(phone, online)).services;
+  const { serverData } = (await relaunchApp(phone, online)).services;
   expect(serverData.catalogue().exercise('step-1').setup).toBe('Set-up of step-1');
   expect(serverData.entitlement('learner')).toEqual(aSubscription());
 });
@@ -57,7 +46,7 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
   'a kill after write %i of a sign-in hides no guest progress',
   async (writes) => {
     const phone = aPhone();
-    const killed = await launch(phone);
+    const killed = await launchApp(phone);
     killed.dispatch(startGoal('splits'));
     const log = train(killed);
     await settled();
@@ -66,7 +55,7 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
     await settled();
     phone.storage = aStorage(phone.storage.values);
 
-    const app = await relaunch(phone, killed);
+    const app = await relaunchApp(phone, killed);
     expect(select.selectLogs(app.getState())).toEqual([log]);
     expect(goalOf(app).enrollment.currentDay).toBe(2);
   },
@@ -74,7 +63,7 @@ test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
 
 test('a new log rewrites its own month and nothing else of the history', async () => {
   const phone = aPhone();
-  const app = await launch(phone);
+  const app = await launchApp(phone);
   train(app);
   await settled();
   const written = [];
@@ -87,7 +76,7 @@ test('a new log rewrites its own month and nothing else of the history', async (
 
 test('a full device tells the learner, refuses to sign out, and saves once there is room', async () => {
   const phone = aPhone();
-  const app = await launch(phone);
+  const app = await launchApp(phone);
   await app.dispatch(signIn());
   await settled();
   phone.setOnline(false);
@@ -100,12 +89,12 @@ test('a full device tells the learner, refuses to sign out, and saves once there
   phone.clock.advance(30_000);
   await settled();
   expect(app.getState().health.saveFailed).toBe(false);
-  expect(select.selectLogs((await relaunch(phone, app)).getState())).toEqual([log]);
+  expect(select.selectLogs((await relaunchApp(phone, app)).getState())).toEqual([log]);
 });
 
 test('a damaged record is set aside, the rest of its month opens, and the learner is told once', async () => {
   const phone = aPhone();
-  const before = await launch(phone);
+  const before = await launchApp(phone);
   before.dispatch(startGoal('splits'));
   const kept = train(before);
   train(before, 2);
@@ -114,16 +103,16 @@ test('a damaged record is set aside, the rest of its month opens, and the learne
   const damaged = phone.storage.values.get(key).replace('"durationSec":120', '"durationSec":"?"');
   phone.storage.values.set(key, damaged);
 
-  const app = await relaunch(phone, before);
+  const app = await relaunchApp(phone, before);
   expect(select.selectLogs(app.getState())).toEqual([kept]);
   expect(app.getState().health.damageFound).toBe(true);
   expect([...phone.storage.values.values()]).toContain(JSON.stringify({ key, text: damaged }));
-  expect((await relaunch(phone, app)).getState().health.damageFound).toBe(false);
+  expect((await relaunchApp(phone, app)).getState().health.damageFound).toBe(false);
 });
 
 test('whichever stored value is cut in half, the app opens and the account’s progress comes back', async () => {
   const phone = aPhone();
-  const before = await launch(phone);
+  const before = await launchApp(phone);
   await before.dispatch(signIn());
   before.dispatch(startGoal('splits'));
   const log = train(before);
@@ -133,7 +122,7 @@ test('whichever stored value is cut in half, the app opens and the account’s p
   const whole = phone.storage.values;
   for (const [key, text] of whole) {
     phone.storage = aStorage(new Map(whole).set(key, text.slice(0, text.length / 2)));
-    const app = await launch(phone);
+    const app = await launchApp(phone);
     if (key.endsWith('/session')) await app.dispatch(signIn()).then(settled);
     expect(select.selectLogs(app.getState()), key).toEqual([log]);
     expect(goalOf(app).enrollment.currentDay, key).toBe(2);
@@ -147,7 +136,7 @@ test('stored format 1 opens whole', async () => {
   const stored = Object.entries(JSON.parse(readFileSync('test/fixtures/device-format-1.json', 'utf8')));
   phone.storage = aStorage(new Map(stored.map(([key, value]) => [key, JSON.stringify(value)])));
   phone.online = false;
-  const app = await launch(phone);
+  const app = await launchApp(phone);
   const state = app.getState();
 
   expect(state.health.damageFound).toBe(false);

@@ -1,0 +1,117 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { addDays, DAY_MS, wallClock } from '../../src/domain/days';
+import { planReminders } from '../../src/domain/reminders/plan';
+import { getZonedTimestamp } from '../../src/domain/reminders/zonedTime';
+
+/** Includes a 30-minute DST shift, a shift at midnight, a 45-minute offset and both sides of the date line. */
+const TIME_ZONES = [
+  'Europe/Amsterdam',
+  'America/New_York',
+  'Europe/Moscow',
+  'Australia/Lord_Howe',
+  'America/Santiago',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
+
+const formatTime = (minuteOfDay) => new Date(minuteOfDay * 60_000).toISOString().slice(11, 16);
+
+/** `firstMinute` is the earliest reminder time, in minutes after midnight. */
+function createInputsArbitrary(firstMinute = 0) {
+  return fc
+    .record({
+      now: fc.noBias(fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2029-01-01') })),
+      timeZone: fc.constantFrom(...TIME_ZONES),
+      localTime: fc.integer({ min: firstMinute, max: 24 * 60 - 1 }).map(formatTime),
+      doneDayOffsets: fc.subarray([-1, 0, 1]),
+    })
+    .map(({ now, timeZone, localTime, doneDayOffsets }) => {
+      const completedOn = doneDayOffsets.map((offset) => addDays(wallClock(now, timeZone).date, offset));
+      const goal = { status: 'underWay', locked: false, enrollment: { completedOn } };
+      return { goal, reminder: { localTime, enabled: true }, now, timeZone };
+    });
+}
+
+function assertForAnyInputs(check, inputsArbitrary = createInputsArbitrary()) {
+  fc.assert(fc.property(inputsArbitrary, (inputs) => void check(inputs)));
+}
+
+describe('planReminders', () => {
+  test('plans between 1 and 48 notifications', () => {
+    assertForAnyInputs((inputs) => {
+      const count = planReminders(inputs).length;
+      expect(count).toBeGreaterThan(0);
+      expect(count).toBeLessThanOrEqual(48);
+    });
+  });
+
+  test('gives every notification a unique id', () => {
+    assertForAnyInputs((inputs) => {
+      const ids = planReminders(inputs).map(({ id }) => id);
+      expect(new Set(ids).size).toBe(ids.length);
+    });
+  });
+
+  test('plans only future timestamps, in ascending order', () => {
+    assertForAnyInputs((inputs) => {
+      const timestamps = [inputs.now, ...planReminders(inputs).map(({ at }) => at)];
+      expect(timestamps).toEqual([...new Set(timestamps)].sort((a, b) => a - b));
+    });
+  });
+
+  test('keeps the local time in every zone, across DST transitions', () => {
+    const inputsOutsideDstGaps = createInputsArbitrary(3 * 60);
+    assertForAnyInputs((inputs) => {
+      for (const { at, date, slot } of planReminders(inputs)) {
+        const time = slot === 'daily' ? inputs.reminder.localTime : '20:00';
+        expect(wallClock(at, inputs.timeZone)).toEqual({ date, time });
+      }
+    }, inputsOutsideDstGaps);
+  });
+
+  test('skips every date on which the goal advanced', () => {
+    assertForAnyInputs((inputs) => {
+      const dates = planReminders(inputs).map(({ at }) => wallClock(at, inputs.timeZone).date);
+      for (const doneDate of inputs.goal.enrollment.completedOn) expect(dates).not.toContain(doneDate);
+    });
+  });
+
+  test('adds the nudge only when the daily time is before 20:00', () => {
+    assertForAnyInputs((inputs) => {
+      const hasNudge = planReminders(inputs).some(({ slot }) => slot === 'nudge');
+      expect(hasNudge).toBe(Number(inputs.reminder.localTime.slice(0, 2)) < 20);
+    });
+  });
+
+  test('leaves pending notifications unchanged as time passes', () => {
+    assertForAnyInputs((inputs) => {
+      const now = inputs.now + DAY_MS;
+      const pending = planReminders(inputs).filter(({ at }) => at > now);
+      expect(planReminders({ ...inputs, now }).slice(0, pending.length)).toEqual(pending);
+    });
+  });
+
+  test.each([
+    ['a locked day', ({ goal }) => ({ goal: { ...goal, locked: true } })],
+    ['a completed goal', ({ goal }) => ({ goal: { ...goal, status: 'completed' } })],
+    ['an unpublished goal', ({ goal }) => ({ goal: { ...goal, status: 'withdrawn' } })],
+    ['no active goal', () => ({ goal: { status: 'none' } })],
+    ['a disabled reminder', ({ reminder }) => ({ reminder: { ...reminder, enabled: false } })],
+    ['no saved reminder', () => ({ reminder: undefined })],
+  ])('plans nothing for %s', (_name, getOverrides) => {
+    assertForAnyInputs((inputs) => expect(planReminders({ ...inputs, ...getOverrides(inputs) })).toEqual([]));
+  });
+});
+
+describe('getZonedTimestamp', () => {
+  test.each([
+    ['the morning that DST starts', '2027-03-28', '08:00', 'Europe/Amsterdam', '2027-03-28T06:00Z'],
+    ['the morning that DST ends', '2027-10-31', '08:00', 'Europe/Amsterdam', '2027-10-31T07:00Z'],
+    ['a skipped time to an hour later', '2027-03-28', '02:30', 'Europe/Amsterdam', '2027-03-28T01:30Z'],
+    ['a repeated time to its first occurrence', '2027-11-07', '01:30', 'America/New_York', '2027-11-07T05:30Z'],
+  ])('resolves %s', (_name, date, time, timeZone, expected) => {
+    expect(getZonedTimestamp(date, time, timeZone)).toBe(Date.parse(expected));
+  });
+});

@@ -1,0 +1,150 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { signOut } from '../../src/state/actions/account';
+import { requestDownload } from '../../src/state/actions/downloads';
+import { chooseLanguage, saveRecords } from '../../src/state/actions/records';
+import { refresh } from '../../src/state/actions/refresh';
+import { createFakeMediaStore } from '../support/fakeMediaStore';
+import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+
+const SPECIAL = { kind: 'special', id: 'morning' };
+const SAVED_CLASS = { kind: 'savedClass', id: 'mine' };
+
+async function createPhoneWithDownload(target = SPECIAL) {
+  const media = createFakeMediaStore();
+  function prepare(store) {
+    store.dispatch(saveRecords('savedClasses', { id: SAVED_CLASS.id, name: 'Mondays', exerciseIds: ['step-1'] }));
+    store.dispatch(requestDownload(target));
+  }
+  return { media, phone: await aReturningPhone({ subscribed: true, adapters: { media }, prepare }) };
+}
+
+const dispatchBeforeLaunch = (phone, action) => withStore(phone, (store) => store.dispatch(action));
+
+async function openGoalAsGuest(media) {
+  await openApp(await aReturningPhone({ adapters: { media } }));
+  await tap('See the plan');
+}
+
+async function openDownloads(phone) {
+  await openApp(phone);
+  await tap('Settings');
+  await tap(/^Downloads/);
+}
+
+/** Starts the downloaded special offline, and returns the local paths that the player was given. */
+async function playOffline(phone, media) {
+  phone.setOnline(false);
+  await openApp(phone);
+  const localPathSpy = jest.spyOn(media, 'localPath');
+  await tap(/^Title of morning/);
+  return Promise.all(localPathSpy.mock.results.map(({ value }) => value));
+}
+
+describe('a goal’s page', () => {
+  it('downloads a guest’s free day', async () => {
+    await openGoalAsGuest(createFakeMediaStore());
+    await tap(/The free first day/);
+    expect(screen.getByText('Ready offline')).toBeOnTheScreen();
+  });
+
+  it('shows progress until the download is cancelled', async () => {
+    const media = createFakeMediaStore();
+    media.stallAt('poster-step-3');
+    await openGoalAsGuest(media);
+    await tap(/The free first day/);
+    expect(screen.getByRole('progressbar', { name: 'Downloading' })).toHaveAccessibilityValue({ now: 40 });
+    await tap('Cancel download: Title of splits');
+    expect(screen.getByText('Download')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['connection', /There’s no connection/],
+    ['diskFull', /This device is full/],
+  ])('explains a %s failure and finishes on Retry', async (failure, expectedMessage) => {
+    const media = createFakeMediaStore();
+    media.failAt('video-step-2', failure);
+    await openGoalAsGuest(media);
+    await tap(/The free first day/);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    media.clearFaults();
+    await tap('Retry');
+    expect(screen.getByText('Ready offline')).toBeOnTheScreen();
+  });
+
+  it('offers no download without a MediaStore', async () => {
+    await openGoalAsGuest(undefined);
+    expect(screen.queryByText('Download')).toBeNull();
+  });
+});
+
+describe('the “Ready offline” mark', () => {
+  it('is on the card of the downloaded goal only', async () => {
+    await openApp((await createPhoneWithDownload({ kind: 'goal', id: 'splits' })).phone);
+    await openTab('Goals');
+    expect(screen.getByRole('button', { name: /Ready offline/ })).toHaveTextContent(/Title of splits/);
+  });
+
+  it('is on the library row of a downloaded exercise', async () => {
+    await openApp((await createPhoneWithDownload({ kind: 'exercise', id: 'step-2' })).phone);
+    await openTab('Library');
+    expect(screen.getByRole('button', { name: /Ready offline/ })).toHaveTextContent(/Title of step-2/);
+  });
+});
+
+describe('the Downloads screen', () => {
+  it('lists a download with its size', async () => {
+    await openDownloads((await createPhoneWithDownload()).phone);
+    expect(screen.getByText('Special · 21 MB')).toBeOnTheScreen();
+  });
+
+  it.each(['Remove download: Title of morning', 'Remove all'])('deletes the files after “%s”', async (buttonName) => {
+    const { phone, media } = await createPhoneWithDownload();
+    await openDownloads(phone);
+    await tap(buttonName);
+    await tap('Remove');
+    expect(screen.getByText('Nothing downloaded yet')).toBeOnTheScreen();
+    expect(media.downloaded.size).toBe(0);
+  });
+
+  it.each([
+    ['a re-filmed exercise', ({ exercises }) => (exercises[0].videoId = 'video-new'), /1 exercise has a new recording/],
+    ['a removed exercise', ({ exercises }) => exercises.pop(), /1 exercise has left the library/],
+    ['an unpublished special', ({ programmes }) => (programmes[2].published = false), /This has left the library/],
+  ])('explains %s', async (_name, editCatalogue, expectedMessage) => {
+    const { phone } = await createPhoneWithDownload();
+    editCatalogue(phone.server.published);
+    await openDownloads(phone);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('completes a download that lacks an exercise', async () => {
+    const { phone, media } = await createPhoneWithDownload();
+    media.downloaded.delete('video-step-2');
+    await openDownloads(phone);
+    await tap('Download the rest');
+    expect(media.downloaded).toContain('video-step-2');
+  });
+
+  it('hides the name of a saved class after its owner signs out', async () => {
+    const { phone } = await createPhoneWithDownload(SAVED_CLASS);
+    await dispatchBeforeLaunch(phone, signOut());
+    await openDownloads(phone);
+    expect(screen.getByText('A saved class')).toBeOnTheScreen();
+  });
+});
+
+describe('offline, a downloaded class', () => {
+  it('plays the voice it has after a change of language', async () => {
+    const { phone, media } = await createPhoneWithDownload();
+    await dispatchBeforeLaunch(phone, chooseLanguage('ru'));
+    expect(await playOffline(phone, media)).toContain('file://voice-step-1-en');
+  });
+
+  it('plays the earlier recording of a re-filmed exercise', async () => {
+    const { phone, media } = await createPhoneWithDownload();
+    phone.server.published.exercises[0].videoId = 'video-new';
+    await dispatchBeforeLaunch(phone, refresh());
+    expect(await playOffline(phone, media)).toContain('file://video-step-1');
+  });
+});

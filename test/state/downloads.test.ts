@@ -1,0 +1,250 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { deleteAccount } from '../../src/state/actions/account';
+import { cancelDownload, removeAllDownloads, requestDownload } from '../../src/state/actions/downloads';
+import { chooseLanguage, saveRecords } from '../../src/state/actions/records';
+import { refresh } from '../../src/state/actions/refresh';
+import {
+  selectDownloadedBytes,
+  selectDownloadJob,
+  selectDownloadTargets,
+  selectOfflineMedia,
+} from '../../src/state/selectors/downloads';
+import { downloadRemoved } from '../../src/state/slices/downloads';
+import { aSmallSchool } from '../support/builders';
+import { createFakeMediaStore, FILE_BYTES } from '../support/fakeMediaStore';
+import { aPhone, aStorage } from '../support/fakePhone';
+import { aServer } from '../support/fakeServer';
+import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
+
+const EXERCISE = { kind: 'exercise', id: 'step-1' };
+const OTHER_EXERCISE = { kind: 'exercise', id: 'step-2' };
+const SPECIAL = { kind: 'special', id: 'morning' };
+const GOAL = { kind: 'goal', id: 'splits' };
+const EXERCISE_FILES = ['piano-shared', 'poster-step-1', 'video-step-1', 'voice-step-1-en'];
+const INDEX_KEY = 'aplomb/1/device/downloads';
+
+/** All exercises share one piano track. */
+async function setUpApp(launch = launchAsSubscriber) {
+  const published = aSmallSchool();
+  for (const exercise of published.exercises) exercise.musicTrackId = 'piano-shared';
+  const media = createFakeMediaStore();
+  const phone = aPhone({ server: aServer({ published }), adapters: { media } });
+  return { media, phone, app: await launch(phone) };
+}
+
+const listFiles = (media) => [...media.downloaded].sort();
+const listOfflineIds = (app) => [...selectOfflineMedia(app.getState()).keys()];
+const getJob = (app, target) => selectDownloadJob(app.getState(), target);
+const hangForever = () => new Promise(() => {});
+
+describe('downloading', () => {
+  test('stores an exercise’s video, voice, piano and poster', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(listFiles(media)).toEqual(EXERCISE_FILES);
+  });
+
+  test('stores a programme’s cover', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(GOAL));
+    expect(listFiles(media)).toContain('cover-splits');
+  });
+
+  test('transfers a shared file once, also for simultaneous requests', async () => {
+    const { app, media } = await setUpApp();
+    app.dispatch(requestDownload(GOAL));
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    expect(media.transferredIds.toSorted()).toEqual(listFiles(media));
+  });
+
+  test('reports progress over the whole class', async () => {
+    const { app, media } = await setUpApp();
+    media.stallAt('poster-step-3');
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    expect(getJob(app, SPECIAL).percent).toBe(40);
+  });
+
+  test('refuses a premium special to a guest', async () => {
+    const { app, media } = await setUpApp(launchApp);
+    await dispatchAndWait(app, requestDownload({ kind: 'special', id: 'bedtime' }));
+    expect(listFiles(media)).toEqual([]);
+  });
+
+  test('is not synced to the account’s other devices', async () => {
+    const { app, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, refresh());
+    const otherApp = await launchAsSubscriber(aPhone({ server: phone.server }));
+    expect(selectDownloadTargets(otherApp.getState())).toEqual([]);
+  });
+
+  test('keeps a saved class’s name out of the index that all accounts share', async () => {
+    const { app, phone } = await setUpApp();
+    app.dispatch(saveRecords('savedClasses', { id: 'mine', name: 'After surgery', exerciseIds: ['step-1'] }));
+    await dispatchAndWait(app, requestDownload({ kind: 'savedClass', id: 'mine' }));
+    expect(phone.storage.values.get(INDEX_KEY)).toContain('savedClass/mine');
+    expect(phone.storage.values.get(INDEX_KEY)).not.toContain('surgery');
+  });
+
+  test('replaces only the voice when updating after a change of language', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, chooseLanguage('ru'));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(media.transferredIds.slice(EXERCISE_FILES.length)).toEqual(['voice-step-1-ru']);
+    expect(listFiles(media)).not.toContain('voice-step-1-en');
+  });
+});
+
+describe('a failure', () => {
+  test.each(['connection', 'diskFull'])('of kind %s keeps the finished exercises only', async (failure) => {
+    const { app, media } = await setUpApp();
+    media.failAt('video-step-2', failure);
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    expect(getJob(app, SPECIAL).failure).toBe(failure);
+    expect(listFiles(media)).toEqual(['cover-morning', ...EXERCISE_FILES]);
+  });
+
+  test('to save the index writes no file', async () => {
+    const { app, media, phone } = await setUpApp();
+    phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(getJob(app, EXERCISE).failure).toBe('diskFull');
+    expect(media.transferredIds).toEqual([]);
+  });
+
+  test('is immediate for running and queued jobs when the connection drops', async () => {
+    const { app, media, phone } = await setUpApp();
+    media.stallAt('video-step-1');
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, requestDownload(GOAL));
+    phone.setOnline(false);
+    expect([getJob(app, EXERCISE).failure, getJob(app, GOAL).failure]).toEqual(['connection', 'connection']);
+  });
+
+  test('is immediate on Wi-Fi with no internet', async () => {
+    const { app, phone } = await setUpApp();
+    phone.network = async () => undefined;
+    await dispatchAndWait(app, refresh());
+    app.dispatch(requestDownload(EXERCISE));
+    expect(getJob(app, EXERCISE).failure).toBe('connection');
+  });
+});
+
+describe('cancelling', () => {
+  test('a first download removes its finished exercises too', async () => {
+    const { app, media } = await setUpApp();
+    media.stallAt('video-step-3');
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    await dispatchAndWait(app, cancelDownload(SPECIAL));
+    expect(listFiles(media)).toEqual([]);
+  });
+
+  test('an update keeps the earlier version', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, chooseLanguage('ru'));
+    media.stallAt('voice-step-1-ru');
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, cancelDownload(EXERCISE));
+    expect(listFiles(media)).toEqual(EXERCISE_FILES);
+  });
+
+  test('does not abort a new request for the same target', async () => {
+    const { app, media } = await setUpApp();
+    media.stallAt('video-step-1');
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    media.clearFaults();
+    app.dispatch(cancelDownload(EXERCISE));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(listFiles(media)).toEqual(EXERCISE_FILES);
+  });
+});
+
+describe('removing', () => {
+  test('keeps a shared track while another download needs it', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(OTHER_EXERCISE));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    await dispatchAndWait(app, downloadRemoved({ target: OTHER_EXERCISE }));
+    expect(listFiles(media)).toEqual(EXERCISE_FILES);
+  });
+
+  test('frees space on a disk that is too full to save the index', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
+    await dispatchAndWait(app, removeAllDownloads());
+    expect(listFiles(media)).toEqual([]);
+  });
+
+  test('the account deletes every file, also during a download', async () => {
+    const { app, media } = await setUpApp();
+    media.stallAt('video-step-3');
+    await dispatchAndWait(app, requestDownload(GOAL));
+    await dispatchAndWait(app, deleteAccount());
+    expect(listFiles(media)).toEqual([]);
+  });
+});
+
+describe('a launch', () => {
+  test('deletes the files of an exercise that a kill interrupted', async () => {
+    const { app, media, phone } = await setUpApp();
+    media.stallAt('video-step-2');
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    expect(listFiles(media)).toContain('poster-step-2');
+    await relaunchApp(phone, app);
+    expect(listFiles(media)).toEqual(['cover-morning', ...EXERCISE_FILES]);
+  });
+
+  test('stops counting an exercise as offline when its file has disappeared', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    media.downloaded.delete('video-step-2');
+    expect(listOfflineIds(await relaunchApp(phone, app))).toEqual(['step-1', 'step-3', 'step-4', 'step-5']);
+  });
+
+  test('deletes the files of a damaged index', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    phone.storage.values.set(INDEX_KEY, '{"items":');
+    await relaunchApp(phone, app);
+    expect(listFiles(media)).toEqual([]);
+  });
+});
+
+test('the index matches the files after any sequence of actions and faults, and a kill at any write', async () => {
+  const anyTarget = fc.constantFrom(EXERCISE, OTHER_EXERCISE, SPECIAL, GOAL);
+  const anyStep = fc.record({
+    action: fc.oneof(
+      { arbitrary: anyTarget.map(requestDownload), weight: 4 },
+      anyTarget.map(cancelDownload),
+      anyTarget.map((target) => downloadRemoved({ target })),
+      fc.constantFrom('en', 'nl').map(chooseLanguage),
+    ),
+    faultyMediaId: fc.constantFrom(null, 'video-step-1', 'voice-step-2-nl', 'video-step-4'),
+    fault: fc.constantFrom('connection', 'diskFull', hangForever()),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(anyStep, { minLength: 3, maxLength: 10 }),
+      fc.noBias(fc.nat(30)),
+      async (steps, writesBeforeKill) => {
+        const { app, media, phone } = await setUpApp();
+        phone.storage.beforeWrite = () => (writesBeforeKill-- > 0 ? undefined : hangForever());
+        for (const { action, faultyMediaId, fault } of steps) {
+          media.failAt(faultyMediaId, fault);
+          await dispatchAndWait(app, action);
+        }
+        phone.storage = aStorage(phone.storage.values);
+
+        const state = (await relaunchApp(phone, app)).getState();
+        const offlineMediaIds = [...selectOfflineMedia(state).values()].flatMap(Object.values);
+        expect(listFiles(media)).toEqual(expect.arrayContaining(offlineMediaIds));
+        expect(selectDownloadedBytes(state)).toBe(media.downloaded.size * FILE_BYTES);
+      },
+    ),
+  );
+});
