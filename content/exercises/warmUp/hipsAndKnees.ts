@@ -2,13 +2,15 @@ import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
 import { parallelHandsOnHips } from './poses';
 
+/** The turnout is moderate, so that the bend needs no `knees` caution. */
+const swayCentre: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.low), plie: 40 };
 const swayRight: Pose = {
-  ...stand.second,
+  ...swayCentre,
+  plie: 0,
   leftLeg: leg.tendu('side'),
   ...arms(arm.allongeSide, arm.front),
   ...spine({ right: 8, turn: 16 }),
 };
-const swayCentre: Pose = { ...stand.second, plie: 42 };
 
 /** `right` and `forward` give the direction of the pelvis's shift, each from -1 to 1. */
 const createHipShiftPose = (right: number, forward: number): Pose => ({
@@ -17,9 +19,8 @@ const createHipShiftPose = (right: number, forward: number): Pose => ({
     { ...leg.standingParallel(0.2), knee: 24 + 6 * right },
   ),
   ...arms(arm.onHip),
-  weightOnRight: 0.5 + 0.25 * right,
-  pelvis: { right: -12 * right, forward: 7 - 17 * forward },
-  lowerBack: { right: -4 * right },
+  weightOnRight: 0.5 + 0.34 * right,
+  pelvis: { right: -16 * right, forward: 9 - 21 * forward },
   head: { right: 12 * right, forward: 10 * forward - 4 },
 });
 
@@ -91,13 +92,13 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       nl: 'Laat beide voeten plat staan en wieg maar een klein stukje.',
       ru: 'Не отрывайте пятки и покачивайтесь совсем немного.',
     },
-    music: { style: 'waltz', bpm: 120 },
+    music: { style: 'waltz', bpm: 96 },
     movement: {
-      counts: 4,
-      repeats: 9,
+      counts: 2,
+      repeats: 14,
       view: 'front',
       poster: 0,
-      keys: alternating(2, [at(0, swayRight, { hold: 0.25 }), through(1, swayCentre)]),
+      keys: alternating(1, [at(0, swayRight), through(0.5, swayCentre)]),
     },
   },
   {

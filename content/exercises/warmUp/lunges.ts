@@ -11,7 +11,7 @@ const sideLungeReach: Pose = {
   ...arms(arm.allongeBack, arm.on('knee', 'right')),
 };
 
-const wideParallel: Pose = { ...legs({ ...leg.standing(0.2), turnout: 20 }), ...arms(arm.lowSide), plie: 14 };
+const wideParallel: Pose = { ...legs({ ...leg.standing(0.26), turnout: 32 }), ...arms(arm.lowSide), plie: 14 };
 const crossedBehind: Pose = {
   ...wideParallel,
   plie: 58,
@@ -25,9 +25,9 @@ const armsSide: Pose = { ...stand.parallel, ...arms(arm.allongeSide) };
 const frontKick: Pose = {
   ...stand.parallel,
   rightLeg: { lift: 88, point: -0.6 },
-  ...arms(arm.allongeBack, arm.straight([-0.1, -0.2, 1], [0, -1, 0])),
-  ...spine({ turn: 20 }),
-  head: { turn: -16 },
+  ...arms(arm.allongeBack, arm.straight([0.05, -0.3, 1], [0, -1, 0])),
+  ...spine({ turn: 14 }),
+  head: { turn: -12 },
 };
 
 const reverseLunge: Pose = {

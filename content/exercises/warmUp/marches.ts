@@ -14,8 +14,9 @@ const sideStep: Pose = { ...legs(leg.standingParallel(0.25)), ...arms(arm.side),
 
 const heelForward: Pose = {
   ...stand.parallel,
-  plie: 28,
-  rightLeg: { ...leg.heelDig(0), lift: 32, turnout: 0 },
+  plie: 46,
+  pelvis: { forward: 6 },
+  rightLeg: { ...leg.heelDig(0), lift: 36, turnout: 0 },
   ...arms(arm.forward),
 };
 const elbowsBack: Pose = { ...stand.parallel, ...arms(arm.bent([0.15, -1, -0.4], [0, -0.1, 1], [-1, 0, 0])) };
@@ -29,10 +30,10 @@ const heelToSeat: Pose = {
 
 const toeBehind: Pose = {
   ...stand.parallel,
-  plie: 32,
-  rightLeg: { lift: 26, toward: 180, floor: 'foot', point: 0.4, toes: -0.8 },
+  plie: 44,
+  rightLeg: { lift: 32, toward: 180, floor: 'foot', point: 0.4, toes: -0.8 },
   ...arms(arm.up),
-  pelvis: { forward: 9 },
+  pelvis: { forward: 14 },
 };
 
 const rightHeelLifted: Pose = {
@@ -203,11 +204,11 @@ export const MARCHES: ExerciseEntry[] = [
       nl: 'Houd met één hand een stoel vast en zet je hiel dichtbij.',
       ru: 'Держитесь одной рукой за стул и ставьте пятку ближе.',
     },
-    music: { style: 'polka', bpm: 90 },
+    music: { style: 'polka', bpm: 80 },
     movement: {
       counts: 4,
-      repeats: 20,
-      view: 'diagonal',
+      repeats: 18,
+      view: { yaw: 60, pitch: 5 },
       poster: 1,
       keys: alternating(2, [at(0, elbowsBack), at(1, heelForward)]),
     },

@@ -1,12 +1,11 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
 
-const handsBehindHead: Pose = { ...stand.parallel, ...arms(arm.behindHead) };
-const kneeToElbow: Pose = {
-  ...handsBehindHead,
-  plie: 12,
-  rightLeg: { ...leg.kneeUp(100), toward: -8 },
-  ...spine({ forward: 30, turn: 42 }),
+const kneeHug: Pose = {
+  ...stand.parallel,
+  rightLeg: { lift: 122, toward: 2, knee: 128, point: 0.8 },
+  ...arms(arm.on('knee', 'right')),
+  tuck: 6,
 };
 
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.up) };
@@ -48,53 +47,57 @@ const createLateralSwingPose = (lift: number, toward: number): Pose => ({
 
 export const SWINGS: ExerciseEntry[] = [
   {
-    id: 'knee-to-elbow-march',
+    id: 'knee-hugs-with-a-rise',
     level: 'intermediate',
     phase: 'warmUp',
     position: 'standing',
-    bodyParts: ['core', 'hips', 'legs'],
-    cautions: ['back', 'balance'],
-    title: { en: 'Cross-body march', nl: 'Kruislings marcheren', ru: 'Шаг со скручиванием' },
-    aliases: ['standing crunch', 'knee to elbow', 'knie naar elleboog', 'колено к локтю'],
+    bodyParts: ['hips', 'legs', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Knee hug and rise', nl: 'Knie omarmen en omhoog', ru: 'Колено к груди с подъёмом' },
+    aliases: ['standing knee to chest', 'knie naar de borst', 'подтягивание колена'],
     setup: {
-      en: 'Fingertips behind your head, elbows wide.',
-      nl: 'Vingertoppen achter je hoofd, ellebogen wijd.',
-      ru: 'Пальцы на затылке, локти разведены.',
+      en: 'Feet parallel. Fix your eyes on one spot ahead.',
+      nl: 'Voeten parallel. Kijk naar één punt recht voor je.',
+      ru: 'Стопы параллельно. Выберите взглядом точку перед собой.',
     },
     cues: [
       {
-        en: 'Right knee up, and turn the left elbow towards it. Stand tall, and change.',
-        nl: 'Rechterknie op, en draai je linkerelleboog ernaartoe. Kom rechtop en wissel.',
-        ru: 'Правое колено вверх, левый локоть ему навстречу. Выпрямитесь и поменяйте.',
+        en: 'Catch the right knee in both hands, rise, and step down. Then the left.',
+        nl: 'Pak je rechterknie met twee handen, kom op halve teen en zet neer. Dan links.',
+        ru: 'Обхватите правое колено, поднимитесь на полупальцы и опустите ногу. Теперь левое.',
       },
       {
-        en: 'Turn from the ribs. Your hands never pull on your neck.',
-        nl: 'Draai vanuit je ribben. Je handen trekken niet aan je nek.',
-        ru: 'Поворот идёт от рёбер, руки на шею не давят.',
+        en: 'Draw the knee up to you and leave your chest where it is.',
+        nl: 'Trek je knie naar je toe en laat je borst waar hij is.',
+        ru: 'Подтягивайте колено к себе, не склоняясь ему навстречу.',
       },
       {
-        en: 'Breathe out as they approach. They do not have to meet.',
-        nl: 'Adem uit als ze naar elkaar toe gaan. Raken hoeft niet.',
-        ru: 'Сближайте их на выдохе. Касаться не обязательно.',
+        en: 'Firm your belly before the heel leaves the floor.',
+        nl: 'Span je buik aan voordat je hiel loskomt.',
+        ru: 'Подтяните живот, прежде чем оторвать пятку.',
       },
       {
-        en: 'Your centre is switched on for the whole class.',
-        nl: 'Je centrum staat nu aan voor de hele les.',
-        ru: 'Теперь мышцы корпуса включены на весь урок.',
+        en: 'One second up there is plenty. Well caught.',
+        nl: 'Eén tel daarboven is genoeg. Mooi gevangen.',
+        ru: 'Секунды наверху вполне достаточно. Равновесие поймано.',
       },
     ],
     easier: {
-      en: 'Stay upright and touch the knee with the opposite hand.',
-      nl: 'Blijf rechtop en tik je knie aan met je andere hand.',
-      ru: 'Не наклоняйтесь, просто касайтесь колена противоположной рукой.',
+      en: 'Keep the standing heel down and hold behind the thigh.',
+      nl: 'Laat de hiel van je standbeen staan en pak je been onder de knie.',
+      ru: 'Не отрывайте опорную пятку и держите ногу под бедром.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
-      counts: 4,
-      repeats: 12,
-      view: 'front',
-      poster: 1,
-      keys: alternating(2, [at(0, handsBehindHead), at(1, kneeToElbow)]),
+      counts: 8,
+      repeats: 6,
+      view: { yaw: 60, pitch: 5 },
+      poster: 2,
+      keys: alternating(4, [
+        at(0, stand.parallel),
+        through(1.4, kneeHug),
+        at(2.1, { ...kneeHug, rise: 0.8 }, { hold: 0.5 }),
+      ]),
     },
   },
   {
@@ -194,20 +197,20 @@ export const SWINGS: ExerciseEntry[] = [
       nl: 'Houd je hoofd boven je hart en zwaai alleen je armen.',
       ru: 'Не опускайте голову и делайте мах только руками.',
     },
-    music: { style: 'waltz', bpm: 120 },
+    music: { style: 'waltz', bpm: 80 },
     movement: {
-      counts: 4,
-      repeats: 6,
+      counts: 2,
+      repeats: 8,
       view: { yaw: 68, pitch: 5 },
-      poster: 1.75,
+      poster: 0.9,
       keys: [
-        at(0, armsOverhead, { hold: 0.25 }),
-        through(0.85, swingFront),
-        through(1.3, swingLow),
-        at(1.85, swingBack),
-        through(2.4, swingLow),
-        through(2.9, swingFront),
-        at(3.6, armsOverhead, { hold: 0.4 }),
+        at(0, armsOverhead),
+        through(0.35, swingFront),
+        through(0.6, swingLow),
+        at(0.9, swingBack),
+        through(1.2, swingLow),
+        through(1.45, swingFront),
+        at(1.85, armsOverhead, { hold: 0.15 }),
       ],
     },
   },

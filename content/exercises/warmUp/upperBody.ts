@@ -1,11 +1,26 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, legs, spine, stand, through, type Pose } from '../../poses';
 
+/** The bent elbows follow the shoulders, which makes the circle visible from a distance. */
 const createShoulderPose = (shrug: number, shoulderForward: number): Pose => ({
   ...stand.parallel,
-  ...arms({ ...arm.hanging, shrug, shoulderForward }),
-  upperBack: { forward: 5 * shoulderForward },
+  ...arms({
+    ...arm.bent([0.25 + 0.25 * shrug, -1, 0.3 * shoulderForward - 0.1], [0, -1, 0.6 + 0.6 * shrug], [-1, 0, 0]),
+    shrug,
+    shoulderForward,
+  }),
+  upperBack: { forward: 7 * shoulderForward },
+  head: { forward: -7 * shoulderForward },
 });
+
+const wristsCrossed: Pose = {
+  ...stand.parallel,
+  plie: 30,
+  ...arms(arm.straight([-0.48, -1, 0.55], [0, 0, -1]), arm.straight([-0.48, -1, 0.42], [0, 0, -1])),
+  head: { forward: 10 },
+};
+const armsLevel: Pose = { ...stand.parallel, plie: 12, ...arms(arm.allongeSide) };
+const armsHigh: Pose = { ...stand.parallel, ...arms(arm.allongeHigh), head: { forward: -12 } };
 
 const rightArmReach: Pose = {
   ...stand.wide,
@@ -72,10 +87,10 @@ export const UPPER_BODY: ExerciseEntry[] = [
       view: 'diagonal',
       poster: 2,
       keys: [
-        through(0, createShoulderPose(-0.3, 0)),
-        through(1, createShoulderPose(0.4, 1)),
-        through(2, createShoulderPose(1, 0)),
-        through(3, createShoulderPose(0.4, -1)),
+        through(0, createShoulderPose(-0.5, 0)),
+        through(1, createShoulderPose(0.5, 1.4)),
+        through(2, createShoulderPose(1.4, 0)),
+        through(3, createShoulderPose(0.5, -1.4)),
       ],
     },
   },
@@ -88,7 +103,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
     cautions: [],
     isFree: true,
     title: { en: 'Big arm sweeps', nl: 'Grote armzwaaien', ru: 'Широкие взмахи руками' },
-    aliases: ['arm circles', 'armen zwaaien', 'круги руками'],
+    aliases: ['arm swings', 'armen zwaaien', 'махи руками'],
     setup: {
       en: 'Check that you can spread your arms without touching anything.',
       nl: 'Kijk even of je je armen vrij kunt spreiden.',
@@ -96,9 +111,9 @@ export const UPPER_BODY: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Swing both arms forward and up, open them wide, and bend your knees as they fall.',
-        nl: 'Zwaai je armen voorlangs omhoog, open ze wijd en veer door je knieën als ze vallen.',
-        ru: 'Взмахните руками вперёд и вверх, раскройте их и, опуская, слегка присядьте.',
+        en: 'Cross your wrists low, knees soft. Sweep the arms out and up, and let them fall.',
+        nl: 'Kruis je polsen laag, knieën los. Zwaai je armen opzij omhoog en laat ze vallen.',
+        ru: 'Скрестите руки внизу, колени мягкие. Взмахните через стороны вверх и отпустите.',
       },
       {
         en: 'Breathe in on the way up and out on the way down.',
@@ -106,9 +121,9 @@ export const UPPER_BODY: ExerciseEntry[] = [
         ru: 'Руки вверх на вдохе, вниз на выдохе.',
       },
       {
-        en: 'If a shoulder pinches, keep the circle further in front of you.',
-        nl: 'Knelt er iets in je schouder? Houd de cirkel dan meer voor je.',
-        ru: 'Если плечу тесно, ведите круг больше перед собой.',
+        en: 'If a shoulder pinches, keep the arms further in front of you.',
+        nl: 'Knelt er iets in je schouder? Houd je armen dan meer voor je.',
+        ru: 'Если в плече неприятно, ведите руки чуть впереди себя.',
       },
       {
         en: 'Take up all the room you have.',
@@ -121,19 +136,14 @@ export const UPPER_BODY: ExerciseEntry[] = [
       nl: 'Buig je ellebogen en ga niet hoger dan je schouders.',
       ru: 'Согните локти и не поднимайте руки выше плеч.',
     },
-    music: { style: 'march', bpm: 72 },
+    music: { style: 'waltz', bpm: 96 },
     movement: {
-      counts: 4,
+      counts: 2,
       repeats: 10,
-      view: { yaw: 25, pitch: 5 },
-      poster: 2.5,
+      view: 'front',
+      poster: 1,
       start: stand.parallel,
-      keys: [
-        through(0, { ...stand.parallel, plie: 34 }),
-        through(1, { ...stand.parallel, plie: 12, ...arms(arm.forward) }),
-        through(2, { ...stand.parallel, ...arms(arm.up), head: { forward: -10 } }),
-        through(3, { ...stand.parallel, ...arms(arm.wide) }),
-      ],
+      keys: [at(0, wristsCrossed), through(0.5, armsLevel), at(1, armsHigh), through(1.5, armsLevel)],
     },
   },
   {
