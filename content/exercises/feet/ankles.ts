@@ -1,9 +1,91 @@
 import type { ExerciseEntry } from '../../entry';
-import { sit, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, lie, sit, through, type Leg, type Pose } from '../../poses';
 
-const footAt = (point: number, wing: number): Pose => ({ ...sit.onHands, rightLeg: { lift: 102, point, wing } });
+const createAnklePose = (point: number, wing: number): Pose => ({
+  ...sit.onForearms,
+  rightLeg: { lift: 106, point, wing },
+});
+
+const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.along(), ...foot }) });
+
+const rightFootPointed: Pose = {
+  ...lie.onBack,
+  ...legs({ lift: 94, knee: 62, point: 1 }, { lift: 90, knee: 18, point: -1 }),
+};
+
+const createSeatedHeelPose = (heel: number): Pose => ({
+  ...sit.onHands,
+  ...legs({ ...sit.kneesBent.rightLeg, lift: 142, knee: 110, heel }),
+});
+
+const thighHeld: Pose = {
+  ...lie.kneesBent,
+  ...arms(arm.on('backOfThigh', 'right')),
+  rightLeg: { lift: 104, knee: 100, point: 1 },
+};
+const createHeldLegPose = (knee: number, point: number, toes = point): Pose => ({
+  ...thighHeld,
+  rightLeg: { ...thighHeld.rightLeg, knee, point, toes },
+});
 
 export const ANKLES: ExerciseEntry[] = [
+  {
+    id: 'point-and-flex-through-the-foot',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['feet'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Point and flex', nl: 'Strekken en flexen', ru: 'Стопы от себя и на себя' },
+    aliases: ['foot articulation', 'pointe', 'voeten strekken', 'натянуть и сократить стопу'],
+    setup: {
+      en: 'Sit with your legs long and your toes pulled towards you.',
+      nl: 'Zit met gestrekte benen en trek je tenen naar je toe.',
+      ru: 'Сядьте, вытяните ноги и возьмите стопы на себя.',
+    },
+    cues: [
+      {
+        en: 'Press the balls of the feet away, then point the toes. Toes back, then the whole foot.',
+        nl: 'Duw de bal van je voeten weg en strek dan je tenen. Tenen terug, dan de hele voet.',
+        ru: 'Вытяните сначала подъём, потом пальцы. Пальцы на себя, за ними всю стопу.',
+      },
+      {
+        en: 'Keep the toes long. Curling them invites a cramp.',
+        nl: 'Houd je tenen lang. Van krullen krijg je kramp.',
+        ru: 'Пальцы длинные: если их поджимать, стопу может свести.',
+      },
+      {
+        en: 'Aim each big toe straight along the line of the shin.',
+        nl: 'Je grote teen blijft in één lijn met je scheenbeen.',
+        ru: 'Большой палец продолжает линию голени.',
+      },
+      {
+        en: 'Every beautiful pointed foot began like this.',
+        nl: 'Zo is elke mooie balletvoet begonnen.',
+        ru: 'С этого начинается любая красивая стопа.',
+      },
+    ],
+    easier: {
+      en: 'Lean against a wall with your knees slightly bent.',
+      nl: 'Leun tegen een muur en buig je knieën een beetje.',
+      ru: 'Прислонитесь спиной к стене и чуть согните колени.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: 'side',
+      poster: 4,
+      feetInset: true,
+      keys: [
+        at(0, createLongSitPose({ point: -1 }), { hold: 0.75 }),
+        at(2, createLongSitPose({ point: 0.9, toes: -1 }), { hold: 0.75 }),
+        at(4, createLongSitPose({ point: 1 }), { hold: 0.75 }),
+        at(6, createLongSitPose({ point: 0.9, toes: -1 }), { hold: 0.75 }),
+      ],
+    },
+  },
   {
     id: 'seated-ankle-circles',
     level: 'beginner',
@@ -15,9 +97,9 @@ export const ANKLES: ExerciseEntry[] = [
     title: { en: 'Seated ankle circles', nl: 'Enkelcirkels in zit', ru: 'Круги стопой сидя' },
     aliases: ['ankle rolls', 'вращение стопой'],
     setup: {
-      en: 'Sit leaning on your hands and lift the right leg a little.',
-      nl: 'Zit, steun op je handen en til je rechterbeen iets op.',
-      ru: 'Сядьте с опорой на руки и приподнимите правую ногу.',
+      en: 'Sit back on your forearms and lift the right leg a little.',
+      nl: 'Zit, steun op je onderarmen en til je rechterbeen iets op.',
+      ru: 'Сядьте с опорой на предплечья и приподнимите правую ногу.',
     },
     cues: [
       {
@@ -48,12 +130,230 @@ export const ANKLES: ExerciseEntry[] = [
       twoSided: true,
       view: 'side',
       poster: 2,
-      start: sit.onHands,
+      feetInset: true,
+      start: sit.onForearms,
       keys: [
-        through(0, footAt(1, 0)),
-        through(1, footAt(0.3, 28)),
-        through(2, footAt(-1, 0)),
-        through(3, footAt(0.3, -28)),
+        through(0, createAnklePose(1, 0)),
+        through(1, createAnklePose(0.3, 28)),
+        through(2, createAnklePose(-1, 0)),
+        through(3, createAnklePose(0.3, -28)),
+      ],
+    },
+  },
+  {
+    id: 'pedalling-on-the-ceiling',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['feet', 'legs'],
+    cautions: [],
+    title: { en: 'Walking on the ceiling', nl: 'Lopen op het plafond', ru: 'Шаги по потолку' },
+    aliases: ['ankle pumps', 'enkelpomp', 'работа стоп лёжа'],
+    setup: {
+      en: 'Lie on your back with both legs up and the knees loose.',
+      nl: 'Lig op je rug met je benen omhoog en je knieën los.',
+      ru: 'Лягте на спину и поднимите ноги, колени свободны.',
+    },
+    cues: [
+      {
+        en: 'Point the right foot and flex the left. Swap them, and keep swapping.',
+        nl: 'Strek je rechtervoet en flex je linker. Wissel, en blijf wisselen.',
+        ru: 'Правую стопу вытяните, левую возьмите на себя. Поменяйте и продолжайте.',
+      },
+      {
+        en: 'Keep your knees above your hips, so that your back can rest.',
+        nl: 'Houd je knieën boven je heupen, dan kan je rug rusten.',
+        ru: 'Держите колени над тазом, тогда поясница отдыхает.',
+      },
+      {
+        en: 'Go to the very end of each movement.',
+        nl: 'Maak elke beweging helemaal af.',
+        ru: 'Доводите каждое движение до конца.',
+      },
+      {
+        en: 'Tired feet love being upside down.',
+        nl: 'Moe gelopen voeten vinden dit heerlijk.',
+        ru: 'Для уставших ног это настоящий подарок.',
+      },
+    ],
+    easier: {
+      en: 'Rest your calves on the seat of a chair.',
+      nl: 'Leg je kuiten op de zitting van een stoel.',
+      ru: 'Положите голени на сиденье стула.',
+    },
+    music: { style: 'polka', bpm: 80 },
+    movement: {
+      counts: 4,
+      repeats: 10,
+      view: 'side',
+      poster: 0,
+      feetInset: true,
+      start: lie.tabletop,
+      keys: alternating(2, [at(0, rightFootPointed, { hold: 0.5 })]),
+    },
+  },
+  {
+    id: 'seated-heel-and-toe-rocks',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['wrists'],
+    title: { en: 'Heel and toe see-saw', nl: 'Wipwap met je voeten', ru: 'Качели для стоп' },
+    aliases: ['seated calf raise', 'shin raise', 'hiel-teen', 'с пятки на носок'],
+    setup: {
+      en: 'Sit with bent knees and flat feet, leaning on your hands.',
+      nl: 'Zit met gebogen knieën, voeten plat, en steun op je handen.',
+      ru: 'Сядьте с опорой на руки, колени согнуты, стопы на полу.',
+    },
+    cues: [
+      {
+        en: 'Lift both heels high. Put them down and lift the fronts of the feet.',
+        nl: 'Til beide hielen hoog op. Zet ze neer en til je voorvoeten op.',
+        ru: 'Высоко поднимите пятки. Опустите их и поднимите носки.',
+      },
+      {
+        en: 'Your knees stay the same distance apart.',
+        nl: 'Je knieën blijven even ver uit elkaar.',
+        ru: 'Расстояние между коленями не меняется.',
+      },
+      {
+        en: 'Warm shins? Those muscles keep you from tripping.',
+        nl: 'Warme schenen? Die spieren zorgen dat je niet struikelt.',
+        ru: 'Голени потеплели? Эти мышцы не дают вам спотыкаться.',
+      },
+    ],
+    easier: {
+      en: 'Do the same sitting on a chair.',
+      nl: 'Doe hetzelfde zittend op een stoel.',
+      ru: 'Делайте то же самое, сидя на стуле.',
+    },
+    music: { style: 'tango', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 10,
+      view: 'side',
+      poster: 3,
+      feetInset: true,
+      keys: [
+        through(0, createSeatedHeelPose(0)),
+        at(1, createSeatedHeelPose(34), { hold: 0.25 }),
+        through(2, createSeatedHeelPose(0)),
+        at(3, createSeatedHeelPose(-44), { hold: 0.25 }),
+      ],
+    },
+  },
+  {
+    id: 'flex-open-point-close',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['feet', 'hips'],
+    cautions: [],
+    title: { en: 'Flex, open, point, close', nl: 'Flex, open, strek, sluit', ru: 'Стопы через первую позицию' },
+    aliases: ['seated turnout', 'en dehors', 'uitdraai in zit', 'выворотность сидя'],
+    setup: {
+      en: 'Sit tall with straight legs together and pointed feet.',
+      nl: 'Zit rechtop met gesloten benen en gestrekte voeten.',
+      ru: 'Сядьте прямо. Ноги вместе, колени и стопы вытянуты.',
+    },
+    cues: [
+      {
+        en: 'Flex both feet and open them to first. Point there, and turn back to parallel.',
+        nl: 'Flex je voeten en open ze naar de eerste positie. Strek ze, en draai terug.',
+        ru: 'Сократите стопы и раскройте в первую позицию. Вытяните и соберите вместе.',
+      },
+      {
+        en: 'The whole leg turns, so the kneecaps roll out with the toes.',
+        nl: 'Je hele been draait, dus je knieschijven rollen mee naar buiten.',
+        ru: 'Разворачивается вся нога: колени идут за носками.',
+      },
+      {
+        en: 'Hold the turnout while you point. That is where it slips.',
+        nl: 'Houd je uitdraai vast terwijl je strekt. Juist daar glipt hij weg.',
+        ru: 'Вытягивая стопы, держите выворотность: здесь её обычно теряют.',
+      },
+      {
+        en: 'You will feel this in every tendu.',
+        nl: 'Dit voel je straks terug in elke tendu.',
+        ru: 'Это пригодится в каждом тандю.',
+      },
+    ],
+    easier: {
+      en: 'Open the feet less and let the knees soften.',
+      nl: 'Open je voeten minder ver en laat je knieën iets los.',
+      ru: 'Раскрывайте стопы меньше и не напрягайте колени.',
+    },
+    music: { style: 'march', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: { yaw: 36, pitch: 26 },
+      poster: 4,
+      feetInset: true,
+      keys: [
+        at(0, createLongSitPose({ point: 1 }), { hold: 0.75 }),
+        at(2, createLongSitPose({ point: -1 }), { hold: 0.75 }),
+        at(4, createLongSitPose({ point: -1, turnout: 55 }), { hold: 0.75 }),
+        at(6, createLongSitPose({ point: 1, turnout: 55 }), { hold: 0.75 }),
+      ],
+    },
+  },
+  {
+    id: 'heel-press-and-point',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['feet', 'legs'],
+    cautions: [],
+    title: { en: 'Heel up, toes over', nl: 'Hiel omhoog, tenen erachteraan', ru: 'Пяткой в потолок' },
+    aliases: ['leg extension with flex', 'flex en strek liggend', 'разгибание ноги лёжа'],
+    setup: {
+      en: 'On your back, knees bent. Hold behind the right thigh.',
+      nl: 'Lig op je rug, knieën gebogen. Pak je rechterbovenbeen vast.',
+      ru: 'Лягте на спину, согните ноги и обхватите правое бедро.',
+    },
+    cues: [
+      {
+        en: 'Push the heel to the ceiling, point through the foot, and bend the knee.',
+        nl: 'Duw je hiel naar het plafond, strek je voet helemaal en buig je knie.',
+        ru: 'Толкните пятку в потолок, вытяните стопу и согните колено.',
+      },
+      {
+        en: 'The thigh stays still in your hands.',
+        nl: 'Je bovenbeen ligt stil in je handen.',
+        ru: 'Бедро неподвижно лежит в ладонях.',
+      },
+      {
+        en: 'Left heel up. Then the instep, and the toes last of all.',
+        nl: 'Linkerhiel omhoog. Dan je wreef, en als laatste je tenen.',
+        ru: 'Левая пятка вверх. Затем подъём и в самом конце пальцы.',
+      },
+      {
+        en: 'Do not let the foot curve inwards. What a long line.',
+        nl: 'Laat je voet niet naar binnen krommen. Wat een lange lijn.',
+        ru: 'Не косите стопу внутрь. Какая длинная линия!',
+      },
+    ],
+    easier: {
+      en: 'Stop before the knee is straight.',
+      nl: 'Stop voordat je knie helemaal gestrekt is.',
+      ru: 'Не выпрямляйте колено до конца.',
+    },
+    music: { style: 'adagio', bpm: 80 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 3,
+      feetInset: true,
+      keys: [
+        at(0, thighHeld),
+        through(1, createHeldLegPose(96, -1)),
+        at(3, createHeldLegPose(6, -1), { hold: 0.25 }),
+        through(4.25, createHeldLegPose(6, 0.85, -1)),
+        at(5, createHeldLegPose(6, 1), { hold: 1 }),
       ],
     },
   },

@@ -1,5 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
 import { ANKLES } from './ankles';
+import { BALANCES } from './balances';
+import { CALF_STRETCHES } from './calfStretches';
+import { FOOTWORK } from './footwork';
+import { RELEVES } from './releves';
 import { RISES } from './rises';
 
-export const FEET: ExerciseEntry[] = [...ANKLES, ...RISES];
+export const FEET: ExerciseEntry[] = [...ANKLES, ...RISES, ...BALANCES, ...RELEVES, ...FOOTWORK, ...CALF_STRETCHES];

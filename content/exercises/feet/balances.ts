@@ -1,0 +1,314 @@
+import type { ExerciseEntry } from '../../entry';
+import { arm, arms, at, leg, legs, releve, stand, type Pose } from '../../poses';
+import { parallelFlat } from './poses';
+
+const tandemStance: Pose = {
+  ...legs(leg.standingParallel(0.01, 0.125), leg.standingParallel(0.01, -0.125)),
+  ...arms(arm.side),
+};
+
+const parallelArmsSide: Pose = { ...stand.parallel, ...arms(arm.side) };
+const createRaisedFootPose = (point: number): Pose => ({
+  ...parallelArmsSide,
+  rightLeg: { lift: 68, knee: 58, point },
+});
+
+const oneLegStand: Pose = { ...parallelFlat, rightLeg: leg.kneeUp(52) };
+const createReachPose = (toward: number, pelvisForward: number): Pose => ({
+  ...parallelFlat,
+  plie: 46,
+  rightLeg: { lift: 38, toward, point: 1, floor: 'foot' },
+  pelvis: { forward: pelvisForward },
+});
+
+const rightLegSupport: Pose = { ...stand.parallel, leftLeg: { lift: 8, knee: 80, point: 0.8 }, ...arms(arm.front) };
+
+const twoFootRise: Pose = { ...stand.first, ...releve, ...arms(arm.front) };
+const oneFootRise: Pose = { ...twoFootRise, rightLeg: leg.degage('side'), ...arms(arm.side) };
+
+export const BALANCES: ExerciseEntry[] = [
+  {
+    id: 'tightrope-stand',
+    level: 'beginner',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'core'],
+    cautions: ['balance'],
+    title: { en: 'On the tightrope', nl: 'Koorddansen', ru: 'На канате' },
+    aliases: ['tandem stance', 'heel to toe', 'tandemstand', 'стопы в одну линию'],
+    setup: {
+      en: 'Right foot straight in front of the left, heel to toe.',
+      nl: 'Rechtervoet recht voor je linker, hiel tegen teen.',
+      ru: 'Поставьте правую стопу перед левой, пяткой к носку.',
+    },
+    cues: [
+      {
+        en: 'Carry the arms overhead and open them. Then look right, and left.',
+        nl: 'Breng je armen omhoog en open ze. Kijk dan naar rechts, en naar links.',
+        ru: 'Поднимите руки над головой и раскройте. Посмотрите вправо, затем влево.',
+      },
+      {
+        en: 'Spread your toes instead of gripping.',
+        nl: 'Spreid je tenen, klauw ze niet vast.',
+        ru: 'Расправьте пальцы ног, не цепляйтесь за пол.',
+      },
+      {
+        en: 'With the left foot in front, arms up and open. Look left first, then right.',
+        nl: 'Met links voor: armen op en open. Kijk eerst naar links, dan naar rechts.',
+        ru: 'Впереди левая. Руки вверх и в стороны. Взгляд сначала влево, потом вправо.',
+      },
+      {
+        en: 'Every tiny correction trains your balance.',
+        nl: 'Elke kleine correctie traint je evenwicht.',
+        ru: 'Каждое покачивание тренирует равновесие.',
+      },
+    ],
+    easier: {
+      en: "Leave a hand's width between the feet, beside a wall.",
+      nl: 'Zet je voeten een handbreedte uit elkaar, naast een muur.',
+      ru: 'Встаньте у стены и раздвиньте стопы на ширину ладони.',
+    },
+    music: { style: 'lullaby', bpm: 120 },
+    movement: {
+      counts: 12,
+      repeats: 1,
+      twoSided: true,
+      view: { yaw: 52, pitch: 8 },
+      poster: 2,
+      feetInset: true,
+      keys: [
+        at(0, tandemStance),
+        at(2, { ...tandemStance, ...arms(arm.overhead) }, { hold: 1 }),
+        at(5, tandemStance),
+        at(6.5, { ...tandemStance, head: { turn: 55 } }, { hold: 1 }),
+        at(9.5, { ...tandemStance, head: { turn: -55 } }, { hold: 1 }),
+      ],
+    },
+  },
+  {
+    id: 'flamingo-point-and-flex',
+    level: 'beginner',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'legs', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Flamingo', nl: 'Flamingo', ru: 'Фламинго' },
+    aliases: ['one-leg stand', 'single-leg balance', 'op één been staan', 'стойка на одной ноге'],
+    setup: {
+      en: 'Stand near a wall with parallel feet and open arms.',
+      nl: 'Sta bij een muur, voeten parallel en armen open.',
+      ru: 'Встаньте недалеко от стены: стопы параллельно, руки раскрыты.',
+    },
+    cues: [
+      {
+        en: 'Lift the right foot in front. Flex, point, flex, point, and put it down.',
+        nl: 'Til je rechtervoet voor je op. Flex, strek, flex, strek, en zet neer.',
+        ru: 'Поднимите правую ногу. Стопа на себя, от себя, ещё раз, и поставьте.',
+      },
+      {
+        en: 'Stand on three points: big toe, little toe and heel.',
+        nl: 'Sta op drie punten: grote teen, kleine teen en hiel.',
+        ru: 'Опора на три точки: большой палец, мизинец и пятку.',
+      },
+      {
+        en: 'Up with the left foot. Keep the standing knee long but not locked.',
+        nl: 'Nu je linkervoet. Je standbeen is lang, maar niet op slot.',
+        ru: 'Поднимите левую. Опорное колено прямое, но не зажатое.',
+      },
+      {
+        en: 'Touch down whenever you need to, and simply go on.',
+        nl: 'Tik gerust even de vloer aan en ga gewoon verder.',
+        ru: 'Если нужно, коснитесь пола и спокойно продолжайте.',
+      },
+    ],
+    easier: {
+      en: 'Keep one finger on the wall.',
+      nl: 'Houd één vinger tegen de muur.',
+      ru: 'Касайтесь стены одним пальцем.',
+    },
+    music: { style: 'adagio', bpm: 90 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: { yaw: -56, pitch: 5 },
+      poster: 4,
+      feetInset: true,
+      keys: [
+        at(0, parallelArmsSide),
+        at(2, createRaisedFootPose(1), { hold: 0.5 }),
+        at(4, createRaisedFootPose(-1), { hold: 0.5 }),
+        at(6, createRaisedFootPose(1), { hold: 0.5 }),
+        at(8, createRaisedFootPose(-1), { hold: 0.5 }),
+        at(10, createRaisedFootPose(1), { hold: 2 }),
+        at(14, parallelArmsSide, { hold: 2 }),
+      ],
+    },
+  },
+  {
+    id: 'star-reaches',
+    level: 'intermediate',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'legs', 'hips'],
+    cautions: ['knees', 'balance'],
+    title: { en: 'Star reaches', nl: 'De ster', ru: 'Звезда на одной ноге' },
+    aliases: ['star excursion', 'clock taps', 'sterbalans', 'касания по кругу'],
+    setup: {
+      en: 'Balance on the left leg, hands on your waist.',
+      nl: 'Balanceer op je linkerbeen, handen in je zij.',
+      ru: 'Стойте на левой ноге, руки на поясе.',
+    },
+    cues: [
+      {
+        en: 'Bend and reach the right toes forward. Come up. Then side, back, and side.',
+        nl: 'Buig en tik met rechts ver naar voren. Kom op. Dan opzij, achter en opzij.',
+        ru: 'Присядьте и коснитесь пола правым носком впереди. Встаньте. Затем сбоку, сзади, сбоку.',
+      },
+      {
+        en: 'The standing knee stays above the middle of its foot.',
+        nl: 'De knie van je standbeen blijft midden boven je voet.',
+        ru: 'Опорное колено остаётся над серединой стопы.',
+      },
+      {
+        en: 'The left toes draw the star. Touch as if the floor were thin ice.',
+        nl: 'Nu tekent links de ster. Tik alsof de vloer van dun ijs is.',
+        ru: 'Звезду рисует левая. Касайтесь пола, как тонкого льда.',
+      },
+      {
+        en: 'Feel how busy your arch is. It is doing well.',
+        nl: 'Voel hoe hard je voetboog werkt. Dat gaat goed.',
+        ru: 'Чувствуете, как трудится свод стопы? Он справляется.',
+      },
+    ],
+    easier: {
+      en: 'Reach half as far, with a hand on a chair.',
+      nl: 'Reik half zo ver, met een hand op een stoel.',
+      ru: 'Тянитесь недалеко и придерживайтесь за стул.',
+    },
+    music: { style: 'tango', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: { yaw: -36, pitch: 8 },
+      poster: 6,
+      feetInset: true,
+      start: parallelFlat,
+      keys: [
+        at(0, oneLegStand),
+        at(2, createReachPose(0, 4)),
+        at(4, oneLegStand),
+        at(6, createReachPose(85, 14)),
+        at(8, oneLegStand),
+        at(10, createReachPose(175, 28)),
+        at(12, oneLegStand),
+        at(14, createReachPose(85, 14)),
+      ],
+    },
+  },
+  {
+    id: 'one-leg-rises-in-parallel',
+    level: 'intermediate',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['balance'],
+    title: { en: 'One-leg rises', nl: 'Élevés op één been', ru: 'Подъёмы на одной ноге' },
+    aliases: ['single-leg calf raise', 'élevé', 'kuitheffen', 'релеве на одной ноге'],
+    setup: {
+      en: 'Stand on the right leg and fold the left behind. A wall may help.',
+      nl: 'Sta op rechts en buig je linkerbeen naar achteren. Een muur mag.',
+      ru: 'Встаньте на правую ногу, левую согните назад. Можно у стены.',
+    },
+    cues: [
+      {
+        en: 'Rise on the right foot with a straight knee, and lower without a bump.',
+        nl: 'Kom op rechts omhoog met een gestrekte knie, en zak zonder te ploffen.',
+        ru: 'Поднимитесь на правой, не сгибая колено, и опуститесь без стука.',
+      },
+      {
+        en: 'Aim your weight between the first two toes.',
+        nl: 'Stuur je gewicht tussen je grote en je tweede teen.',
+        ru: 'Направляйте вес между большим и вторым пальцами.',
+      },
+      {
+        en: 'On the left now. No rocking forward to get up.',
+        nl: 'Nu op links. Niet naar voren schommelen om boven te komen.',
+        ru: 'Теперь на левой. Не помогайте себе раскачкой.',
+      },
+      {
+        en: 'One side is often weaker. It will catch up.',
+        nl: 'Eén kant is vaak zwakker. Die haalt het wel in.',
+        ru: 'Одна нога часто слабее. Она догонит.',
+      },
+    ],
+    easier: {
+      en: 'Hold the wall and leave the other toes on the floor.',
+      nl: 'Steun tegen de muur en laat je andere tenen op de vloer.',
+      ru: 'Держитесь за стену, а носок второй ноги оставьте на полу.',
+    },
+    music: { style: 'march', bpm: 72 },
+    movement: {
+      counts: 4,
+      repeats: 6,
+      twoSided: true,
+      view: { yaw: -60, pitch: 5 },
+      poster: 2,
+      feetInset: true,
+      keys: [at(0, rightLegSupport, { hold: 0.25 }), at(1.5, { ...rightLegSupport, ...releve }, { hold: 0.75 })],
+    },
+  },
+  {
+    id: 'up-on-two-down-on-one',
+    level: 'advanced',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'legs', 'core'],
+    cautions: ['balance'],
+    title: { en: 'Up on two, down on one', nl: 'Op met twee, neer op één', ru: 'Вверх на двух, вниз на одной' },
+    aliases: ['eccentric calf raise', 'élevé', 'excentrisch zakken', 'медленное опускание'],
+    setup: {
+      en: 'First position, knees pulled up.',
+      nl: 'Eerste positie, knieën opgetrokken.',
+      ru: 'Первая позиция, колени подтянуты.',
+    },
+    cues: [
+      {
+        en: 'Rise, and float the right leg to the side. Sink slowly on the left, then close.',
+        nl: 'Kom omhoog en til je rechterbeen opzij. Zak traag op links en sluit.',
+        ru: 'Поднимитесь и отведите правую в сторону. Медленно опуститесь на левой и закройте.',
+      },
+      {
+        en: 'Resist all the way, most of all in the last centimetre.',
+        nl: 'Rem de hele weg af, vooral de laatste centimeter.',
+        ru: 'Сопротивляйтесь до конца, особенно у самого пола.',
+      },
+      {
+        en: 'The left leg lifts. Keep the standing heel forward as it lowers.',
+        nl: 'Nu gaat links opzij. Houd de hiel van je standbeen naar voren terwijl je zakt.',
+        ru: 'Открывается левая. Опускаясь, подавайте опорную пятку вперёд.',
+      },
+      {
+        en: 'This control is what makes landings soft.',
+        nl: 'Met deze beheersing worden je landingen zacht.',
+        ru: 'Из такого контроля и рождаются мягкие приземления.',
+      },
+    ],
+    easier: {
+      en: 'Hold a chair and keep the free toes on the floor.',
+      nl: 'Houd een stoel vast en laat je vrije voet de vloer raken.',
+      ru: 'Держитесь за стул, не отрывая свободный носок от пола.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 3,
+      twoSided: true,
+      view: 'front',
+      poster: 3,
+      feetInset: true,
+      keys: [at(0, stand.first), at(1.5, twoFootRise), at(3, oneFootRise), at(6.5, { ...oneFootRise, rise: 0 })],
+    },
+  },
+];

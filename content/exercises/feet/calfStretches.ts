@@ -1,0 +1,305 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, kneel, leg, legs, plank, stand, through, type Pose } from '../../poses';
+import { parallelFlat } from './poses';
+
+const shortLunge: Pose = { ...stand.lunge, rightLeg: { ...stand.lunge.rightLeg, knee: 22 }, pelvis: { forward: 4 } };
+const calfLunge: Pose = {
+  ...stand.lunge,
+  weightOnRight: 0.62,
+  pelvis: { forward: 24 },
+  head: { forward: -12 },
+  ...arms(arm.on('thigh', 'right')),
+};
+
+const splitStance: Pose = {
+  ...parallelFlat,
+  ...legs(leg.standingParallel(0.08, -0.15), leg.standingParallel(0.08, 0.15)),
+};
+
+const instepTucked: Pose = { ...parallelFlat, rightLeg: { lift: 8, toward: 180, knee: 42, point: 1, floor: 'foot' } };
+const instepPressed: Pose = {
+  ...instepTucked,
+  plie: 38,
+  rightLeg: { ...instepTucked.rightLeg, lift: 10, knee: 52, point: 1.1, toes: 1.4 },
+};
+
+const kneelingOnToes: Pose = {
+  ...kneel.tall,
+  ...legs({ ...leg.kneeling, knee: 104, point: -0.5, toes: -1 }),
+  ...arms(arm.onHip),
+};
+const sittingOnToes: Pose = {
+  ...kneelingOnToes,
+  ...legs({ ...kneelingOnToes.rightLeg, lift: 54, knee: 156 }),
+  pelvis: { forward: 8 },
+};
+
+const downwardDog: Pose = { ...plank.downwardDog, ...legs({ ...plank.downwardDog.rightLeg, heel: 30 }) };
+const rightHeelPressed: Pose = {
+  ...downwardDog,
+  ...legs({ ...downwardDog.rightLeg, heel: 4 }, { ...downwardDog.leftLeg, lift: 72, knee: 52, heel: 58 }),
+};
+
+export const CALF_STRETCHES: ExerciseEntry[] = [
+  {
+    id: 'standing-calf-stretch',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Long calf stretch', nl: 'Lange kuitrek', ru: 'Растяжка икры в выпаде' },
+    aliases: ['gastrocnemius stretch', 'kuiten rekken', 'икроножная мышца'],
+    setup: {
+      en: 'Right foot forward, left foot a long step behind.',
+      nl: 'Rechtervoet voor, je linker een flinke stap naar achteren.',
+      ru: 'Правая нога впереди, левая на большой шаг позади.',
+    },
+    cues: [
+      {
+        en: 'Bend the right knee and lean in, with the left heel on the floor.',
+        nl: 'Buig je rechterknie en leun naar voren. Je linkerhiel blijft staan.',
+        ru: 'Согните правое колено и подайтесь вперёд. Левая пятка на полу.',
+      },
+      {
+        en: 'The back toes point straight ahead.',
+        nl: 'Je achterste tenen wijzen recht vooruit.',
+        ru: 'Носок задней ноги смотрит прямо.',
+      },
+      {
+        en: 'Bend the left knee and let the right heel grow heavy.',
+        nl: 'Buig je linkerknie en laat je rechterhiel zwaar worden.',
+        ru: 'Согните левое колено, правая пятка тяжелеет.',
+      },
+      {
+        en: 'A mild pull is enough. Your calves have earned it.',
+        nl: 'Een milde rek is genoeg. Je kuiten hebben het verdiend.',
+        ru: 'Лёгкого натяжения достаточно. Икры это заслужили.',
+      },
+    ],
+    easier: {
+      en: 'Shorten the step and lean on a wall.',
+      nl: 'Maak de stap kleiner en leun tegen een muur.',
+      ru: 'Сделайте шаг короче и обопритесь о стену.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 24,
+      repeats: 1,
+      twoSided: true,
+      view: 'side',
+      poster: 10,
+      keys: [at(0, shortLunge), at(4, calfLunge, { hold: 17 })],
+    },
+  },
+  {
+    id: 'bent-knee-achilles-stretch',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: [],
+    title: { en: 'Low calf stretch', nl: 'Lage kuitrek', ru: 'Растяжка ахиллова сухожилия' },
+    aliases: ['soleus stretch', 'Achilles stretch', 'achillespees', 'камбаловидная мышца'],
+    setup: {
+      en: 'Put the right foot half a step behind the left.',
+      nl: 'Zet je rechtervoet een halve stap naar achteren.',
+      ru: 'Отставьте правую ногу на полшага назад.',
+    },
+    cues: [
+      {
+        en: 'Bend both knees and sit over the back foot. Stay there.',
+        nl: 'Buig beide knieën en zak boven je achterste voet. Blijf daar.',
+        ru: 'Согните оба колена, вес ближе к задней ноге. Останьтесь так.',
+      },
+      {
+        en: 'Stop just before that heel wants to lift.',
+        nl: 'Stop net voordat die hiel wil loskomen.',
+        ru: 'Остановитесь, пока пятка ещё не отрывается.',
+      },
+      {
+        en: 'With the left behind, look for the pull just above the heel.',
+        nl: 'Nu met links achter. Zoek de rek vlak boven je hiel.',
+        ru: 'Теперь сзади левая. Натяжение ищите прямо над пяткой.',
+      },
+      {
+        en: 'This is where a deeper plié comes from.',
+        nl: 'Hier komt een diepere plié vandaan.',
+        ru: 'Именно отсюда берётся глубокое плие.',
+      },
+    ],
+    easier: {
+      en: 'Hold a chair and bend only slightly.',
+      nl: 'Houd een stoel vast en buig maar heel licht.',
+      ru: 'Держитесь за стул и сгибайте колени едва заметно.',
+    },
+    music: { style: 'lullaby', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 1,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 4,
+      feetInset: true,
+      keys: [
+        at(0, splitStance),
+        at(1.5, { ...splitStance, plie: 46, weightOnRight: 0.55, pelvis: { forward: 8 } }, { hold: 5.5 }),
+      ],
+    },
+  },
+  {
+    id: 'standing-instep-stretch',
+    level: 'beginner',
+    phase: 'stretch',
+    position: 'standing',
+    bodyParts: ['feet'],
+    cautions: ['balance'],
+    title: { en: 'Instep stretch', nl: 'Wreef rekken', ru: 'Растяжка подъёма' },
+    aliases: ['top of the foot stretch', 'cou-de-pied', 'wreefrek', 'подъём стопы'],
+    setup: {
+      en: 'Rest the tops of your right toes on the floor behind you.',
+      nl: 'Leg de bovenkant van je rechtertenen achter je op de vloer.',
+      ru: 'Отведите правую стопу назад и положите пальцы ногтями на пол.',
+    },
+    cues: [
+      {
+        en: 'Bend the standing knee until the top of the right foot lengthens.',
+        nl: 'Buig je standbeen tot je rechterwreef lang wordt.',
+        ru: 'Сгибайте опорную ногу, пока не потянется правый подъём.',
+      },
+      {
+        en: 'Hardly any weight goes on those toes.',
+        nl: 'Er komt bijna geen gewicht op die tenen.',
+        ru: 'На пальцах почти нет веса.',
+      },
+      {
+        en: 'Now the left instep. Do not let the heel fall to one side.',
+        nl: 'Nu je linkerwreef. Laat je hiel niet opzij vallen.',
+        ru: 'Теперь левый подъём. Не заваливайте пятку вбок.',
+      },
+      {
+        en: 'Gently does it. An arch opens little by little.',
+        nl: 'Rustig aan. Een wreef opent beetje bij beetje.',
+        ru: 'Бережно. Подъём раскрывается понемногу.',
+      },
+    ],
+    easier: {
+      en: 'Sit on a chair and tuck the foot under it.',
+      nl: 'Ga op een stoel zitten en leg je voet eronder.',
+      ru: 'Сядьте на стул и заведите стопу под сиденье.',
+    },
+    music: { style: 'lullaby', bpm: 90 },
+    movement: {
+      counts: 8,
+      repeats: 1,
+      twoSided: true,
+      view: 'otherSide',
+      poster: 4,
+      feetInset: true,
+      keys: [at(0, instepTucked), at(2, instepPressed, { hold: 4.5 })],
+    },
+  },
+  {
+    id: 'kneeling-toe-stretch',
+    level: 'intermediate',
+    phase: 'stretch',
+    position: 'kneeling',
+    bodyParts: ['feet'],
+    cautions: ['knees'],
+    title: { en: 'Sole and toe stretch', nl: 'Voetzolen en tenen rekken', ru: 'Растяжка подошвы на коленях' },
+    aliases: ['toe sit', 'plantar fascia stretch', 'tenenzit', 'растяжка пальцев ног'],
+    setup: {
+      en: 'Kneel upright and tuck all your toes under.',
+      nl: 'Kom rechtop op je knieën en zet je tenen in de mat.',
+      ru: 'Встаньте на колени и упритесь в пол подушечками пальцев ног.',
+    },
+    cues: [
+      {
+        en: 'Sit slowly back towards your heels and breathe into the soles.',
+        nl: 'Zak langzaam naar je hielen en adem naar je voetzolen.',
+        ru: 'Медленно опустите таз к пяткам и спокойно дышите.',
+      },
+      {
+        en: 'Keep the heels from splaying. Then come up for a rest.',
+        nl: 'Laat je hielen niet uit elkaar vallen. Kom daarna even omhoog.',
+        ru: 'Не разводите пятки. Затем поднимитесь и отдохните.',
+      },
+      {
+        en: 'Once more, only as far as stays free of pain.',
+        nl: 'Nog een keer, zo ver als het zonder pijn gaat.',
+        ru: 'Ещё раз, и только пока нет боли.',
+      },
+      {
+        en: 'Supple toes give you a higher demi-pointe.',
+        nl: 'Met soepele tenen kom je hoger op halve teen.',
+        ru: 'Чем гибче пальцы, тем выше полупальцы.',
+      },
+    ],
+    easier: {
+      en: 'Lean forward with your hands on the floor.',
+      nl: 'Leun naar voren met je handen op de vloer.',
+      ru: 'Наклонитесь вперёд и обопритесь руками о пол.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      view: 'side',
+      poster: 8,
+      feetInset: true,
+      keys: [at(0, kneelingOnToes, { hold: 1 }), at(4, sittingOnToes, { hold: 9.5 })],
+    },
+  },
+  {
+    id: 'downward-dog-heel-presses',
+    level: 'intermediate',
+    phase: 'stretch',
+    position: 'kneeling',
+    bodyParts: ['feet', 'legs', 'back'],
+    cautions: ['wrists', 'back'],
+    title: { en: 'Heel presses in downward dog', nl: 'Hielen duwen in de hond', ru: 'Шаги в «собаке мордой вниз»' },
+    aliases: ['downward-facing dog', 'calf pedals', 'neerwaartse hond', 'горка'],
+    setup: {
+      en: 'On hands and feet, lift your hips into an upside-down V.',
+      nl: 'Kom op handen en voeten en duw je heupen hoog, als een dakje.',
+      ru: 'Обопритесь на ладони и стопы и поднимите таз «горкой».',
+    },
+    cues: [
+      {
+        en: 'Bend the left knee and let the right heel sink. Stay, then change.',
+        nl: 'Buig je linkerknie en laat je rechterhiel zakken. Blijf even, en wissel.',
+        ru: 'Согните левое колено и опустите правую пятку. Задержитесь и поменяйте.',
+      },
+      {
+        en: 'Push the mat away, so that your back stays long.',
+        nl: 'Duw de mat van je af, zodat je rug lang blijft.',
+        ru: 'Отталкивайтесь ладонями, чтобы спина оставалась длинной.',
+      },
+      {
+        en: 'Let the heel go down by its own weight, without bouncing.',
+        nl: 'Laat je hiel vanzelf zakken, zonder te veren.',
+        ru: 'Пятка опускается под своим весом, без рывков.',
+      },
+      {
+        en: 'Touching the floor is a bonus. The stretch is already there.',
+        nl: 'De vloer halen is een extraatje. De rek heb je al.',
+        ru: 'Достать до пола не главное. Икра уже тянется.',
+      },
+    ],
+    easier: {
+      en: 'Put your hands on the seat of a steady chair.',
+      nl: 'Zet je handen op de zitting van een stevige stoel.',
+      ru: 'Поставьте ладони на сиденье устойчивого стула.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      view: 'side',
+      poster: 4,
+      feetInset: true,
+      keys: alternating(8, [through(0, downwardDog), at(1.5, rightHeelPressed, { hold: 5 })]),
+    },
+  },
+];
