@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, kneel, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, spine, through, type Pose } from '../../poses';
 
 const rounded: Pose = { ...kneel.allFours, pelvis: { forward: -26 }, ...spine({ forward: 56 }), head: { forward: 28 } };
 const hollowed: Pose = {
@@ -7,6 +7,38 @@ const hollowed: Pose = {
   pelvis: { forward: 16 },
   ...spine({ forward: -34 }),
   head: { forward: -20 },
+};
+
+const birdDog: Pose = { ...kneel.allFours, rightArm: arm.up, leftLeg: { lift: 0, point: 1 } };
+const birdDogPassing: Pose = {
+  ...kneel.allFours,
+  rightArm: { ...arm.straight([0.1, 0.7, 1], [-1, 0, 0]), bend: 40 },
+  leftLeg: { lift: 48, knee: 62, point: 1 },
+};
+
+const needleRaised: Pose = {
+  ...kneel.allFours,
+  ...spine({ turn: 56 }),
+  rightArm: arm.straight([1, 0, -0.1], [0, 0, 1]),
+};
+const needlePassing: Pose = { ...kneel.allFours, rightArm: arm.bent([1, 0, 0.4], [-0.7, 0, 0.7], [-1, 0, 0]) };
+const needleThreaded: Pose = {
+  ...kneel.allFours,
+  pelvis: { forward: 14 },
+  ...spine({ forward: 10, turn: -54 }),
+  ...arms(
+    { ...arm.straight([-1, -0.3, 0], [0, 1, 0]), inRoom: true },
+    { ...arm.palmDown, bend: 70, elbow: [1, 0, -0.4] },
+  ),
+};
+
+const kneelingArmsLow: Pose = { ...kneel.tall, ...arms(arm.low, arm.on('lowerBack')) };
+const kneelingArmOverhead: Pose = { ...kneelingArmsLow, rightArm: arm.overhead };
+const kneelingCambre: Pose = {
+  ...kneelingArmOverhead,
+  lowerBack: { forward: -20 },
+  upperBack: { forward: -36 },
+  head: { forward: -8, turn: -25 },
 };
 
 export const ALL_FOURS: ExerciseEntry[] = [
@@ -54,6 +86,177 @@ export const ALL_FOURS: ExerciseEntry[] = [
       view: 'side',
       poster: 2,
       keys: [through(0, kneel.allFours), at(2, rounded, { hold: 0.5 }), at(6, hollowed, { hold: 0.5 })],
+    },
+  },
+  {
+    id: 'bird-dog-reach',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['back', 'core', 'hips'],
+    cautions: ['knees', 'wrists'],
+    title: { en: 'Long diagonal', nl: 'Lange diagonaal', ru: 'Диагональ на четвереньках' },
+    aliases: ['bird dog', 'quadruped reach', 'arm en been strekken', 'рука и нога'],
+    setup: {
+      en: 'Come onto hands and knees, with your back level.',
+      nl: 'Kom op handen en knieën, je rug vlak.',
+      ru: 'Встаньте на четвереньки, спина ровная.',
+    },
+    cues: [
+      {
+        en: 'Stretch the right arm and the left leg away. Hold, return, and take the other pair.',
+        nl: 'Strek je rechterarm en je linkerbeen uit. Houd vast, kom terug en wissel.',
+        ru: 'Вытяните правую руку и левую ногу. Задержитесь, вернитесь и поменяйте.',
+      },
+      {
+        en: 'Think longer, not higher, or the lower back will sag.',
+        nl: 'Denk aan langer, niet aan hoger, anders zakt je onderrug door.',
+        ru: 'Тянитесь в длину, а не вверх, иначе провиснет поясница.',
+      },
+      {
+        en: 'A cup of tea could stand on your pelvis.',
+        nl: 'Er kan een kopje thee op je bekken blijven staan.',
+        ru: 'На крестце могла бы стоять чашка чая.',
+      },
+      {
+        en: 'This steadiness will hold up your arabesque.',
+        nl: 'Op deze stabiliteit bouw je straks je arabesque.',
+        ru: 'На этой устойчивости будет держаться ваш арабеск.',
+      },
+    ],
+    easier: {
+      en: 'Keep both hands down and slide one foot along the floor.',
+      nl: 'Laat beide handen staan en schuif één voet over de vloer.',
+      ru: 'Оставьте обе ладони на полу и скользите ногой по коврику.',
+    },
+    music: { style: 'adagio', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 4,
+      view: 'side',
+      poster: 4,
+      keys: alternating(8, [
+        at(0, kneel.allFours, { hold: 0.5 }),
+        through(1.75, birdDogPassing),
+        at(3, birdDog, { hold: 2.5 }),
+        through(6.75, birdDogPassing),
+      ]),
+    },
+  },
+  {
+    id: 'thread-the-needle-and-open',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['back', 'arms'],
+    cautions: ['knees', 'wrists', 'back'],
+    title: { en: 'Thread the needle', nl: 'Draad door de naald', ru: 'Нитка в иголку' },
+    aliases: ['quadruped rotation', 'thoracic twist', 'draaien op handen en knieën', 'скручивание на четвереньках'],
+    setup: {
+      en: 'On all fours, with your weight on the left hand.',
+      nl: 'Op handen en knieën, je gewicht op je linkerhand.',
+      ru: 'На четвереньках перенесите вес на левую ладонь.',
+    },
+    cues: [
+      {
+        en: 'Open the right arm to the ceiling, then thread it under the left.',
+        nl: 'Open je rechterarm naar het plafond en rijg hem dan onder je linker door.',
+        ru: 'Раскройте правую руку к потолку, затем проденьте её под левой.',
+      },
+      {
+        en: 'Your hips stay above your knees.',
+        nl: 'Je heupen blijven boven je knieën.',
+        ru: 'Таз остаётся над коленями.',
+      },
+      {
+        en: 'Left arm up, and through. Let the supporting elbow bend.',
+        nl: 'Linkerarm op, en erdoor. Laat je steunarm buigen.',
+        ru: 'Левая вверх и под правую. Опорный локоть сгибается.',
+      },
+      {
+        en: 'Stitch by stitch, your back comes loose.',
+        nl: 'Steek voor steek komt je rug los.',
+        ru: 'Стежок за стежком спина становится свободнее.',
+      },
+    ],
+    easier: {
+      en: 'Keep the moving hand on your shoulder and turn less.',
+      nl: 'Houd je bewegende hand op je schouder en draai minder ver.',
+      ru: 'Положите рабочую руку на плечо и поворачивайтесь меньше.',
+    },
+    music: { style: 'waltz', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 3,
+      twoSided: true,
+      view: { yaw: 24, pitch: 14 },
+      poster: 1,
+      keys: [
+        at(0, kneel.allFours),
+        through(0.45, needlePassing),
+        at(1.1, needleRaised, { hold: 0.25 }),
+        through(2, needlePassing),
+        at(2.7, needleThreaded, { hold: 0.3 }),
+        through(3.6, needlePassing),
+      ],
+    },
+  },
+  {
+    id: 'kneeling-cambre-back',
+    level: 'advanced',
+    phase: 'floor',
+    position: 'kneeling',
+    bodyParts: ['back', 'core', 'hips'],
+    cautions: ['knees', 'back'],
+    title: { en: 'Kneeling cambré', nl: 'Cambré op de knieën', ru: 'Перегиб назад на коленях' },
+    aliases: ['cambré derrière', 'kneeling backbend', 'achteroverbuiging', 'камбре'],
+    setup: {
+      en: 'Kneel tall, with the left hand on your lower back.',
+      nl: 'Kniel rechtop, je linkerhand op je onderrug.',
+      ru: 'Встаньте на колени, левая ладонь на пояснице.',
+    },
+    cues: [
+      {
+        en: 'Lift the right arm overhead and arch back under it. Come up, and open.',
+        nl: 'Breng je rechterarm boven je hoofd en buig achterover. Kom op, en open.',
+        ru: 'Поднимите правую руку и перегнитесь назад. Вернитесь и раскройте руку.',
+      },
+      {
+        en: 'The thighs stay upright and the belly lifted.',
+        nl: 'Je bovenbenen blijven rechtop, je buik opgetrokken.',
+        ru: 'Бёдра вертикальны, живот подтянут.',
+      },
+      {
+        en: 'Left arm. Go up and over, never down into the waist.',
+        nl: 'Linkerarm. Ga omhoog en eroverheen, zak nooit in je taille.',
+        ru: 'Левая рука. Сначала вверх, потом назад, не садясь в поясницу.',
+      },
+      {
+        en: 'Keep breathing in the arch. It is a glorious line.',
+        nl: 'Adem door in de boog. Wat een prachtige lijn.',
+        ru: 'В перегибе дышите. Великолепная линия.',
+      },
+    ],
+    easier: {
+      en: 'Keep both hands on your back and arch only behind the shoulder blades.',
+      nl: 'Houd beide handen op je rug en buig alleen bij je schouderbladen.',
+      ru: 'Держите обе ладони на пояснице и прогибайтесь только под лопатками.',
+    },
+    music: { style: 'adagio', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 2,
+      twoSided: true,
+      view: { yaw: 60, pitch: 8 },
+      poster: 8,
+      keys: [
+        at(0, kneelingArmsLow),
+        through(1.5, { ...kneelingArmsLow, rightArm: arm.front }),
+        through(3.5, kneelingArmOverhead),
+        at(7, kneelingCambre, { hold: 1.5 }),
+        at(12, kneelingArmOverhead),
+        through(14, { ...kneelingArmsLow, rightArm: arm.side }),
+      ],
     },
   },
 ];

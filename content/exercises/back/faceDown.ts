@@ -1,7 +1,33 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, lie, type Pose } from '../../poses';
+import { alternating, arm, arms, at, lie, type Pose } from '../../poses';
+import { proneArmsBeside, proneArmsOverhead, retractedArm } from './poses';
 
-const faceDown: Pose = { ...lie.onFront, ...arms(arm.resting([0.3, -1, 0.1], [0, 0, 1])) };
+const diagonalLift: Pose = {
+  ...lie.chestLifted(14),
+  ...arms(arm.straight([0.2, 1, 0], [0, 0, 1]), { ...proneArmsOverhead.leftArm, reach: [0.25, 1, 0.45] }),
+  leftLeg: { lift: 8, toward: 180, point: 1 },
+};
+
+const sphinxSunk: Pose = {
+  ...lie.sphinx,
+  ...arms({ ...arm.forearmDown, shrug: 1, shoulderForward: -1 }),
+  pelvis: { forward: -8 },
+  upperBack: { forward: 4 },
+  head: { forward: 38 },
+};
+
+const foreheadOnHands: Pose = { ...lie.chestLifted(30), ...arms(arm.on('forehead')) };
+const proneTwist: Pose = {
+  ...foreheadOnHands,
+  lowerBack: { forward: -20, turn: 10 },
+  upperBack: { forward: -18, turn: 24 },
+};
+
+const hoverArmsOverhead: Pose = {
+  ...lie.chestLifted(22),
+  ...arms({ ...arm.straight([0.35, 1, 0.1], [0, 0, 1]), elbow: [1, -0.4, 0] }),
+};
+const hoverElbowsDrawn: Pose = { ...lie.chestLifted(36), ...arms(retractedArm) };
 
 export const FACE_DOWN: ExerciseEntry[] = [
   {
@@ -46,7 +72,218 @@ export const FACE_DOWN: ExerciseEntry[] = [
       repeats: 5,
       view: 'side',
       poster: 3,
-      keys: [at(0, faceDown, { hold: 1 }), at(3, lie.chestLifted(32), { hold: 2 })],
+      keys: [at(0, proneArmsBeside, { hold: 1 }), at(3, lie.chestLifted(32), { hold: 2 })],
+    },
+  },
+  {
+    id: 'face-down-diagonal-lifts',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'hips'],
+    cautions: [],
+    isFree: true,
+    title: { en: 'Opposite arm and leg', nl: 'Kruislings heffen op je buik', ru: 'Рука и нога лёжа на животе' },
+    aliases: ['alternating superman', 'slow swimming', 'buiklig', 'разноимённые подъёмы'],
+    setup: {
+      en: 'Lie on your front with your arms long past your head.',
+      nl: 'Lig op je buik, je armen lang voorbij je hoofd.',
+      ru: 'Лягте на живот и вытяните руки вперёд.',
+    },
+    cues: [
+      {
+        en: 'Lift the right arm and the left leg a little. Lower them, and lift the other two.',
+        nl: 'Til je rechterarm en linkerbeen een stukje op. Leg ze neer en til de andere twee.',
+        ru: 'Приподнимите правую руку и левую ногу. Опустите и поднимите другую пару.',
+      },
+      {
+        en: 'Your head rises with the arm, still looking down.',
+        nl: 'Je hoofd komt met je arm mee, je blik blijft omlaag.',
+        ru: 'Голова поднимается вместе с рукой, взгляд в пол.',
+      },
+      {
+        en: 'Both hip bones stay on the mat, so you do not roll.',
+        nl: 'Beide heupen blijven op de mat, zodat je niet rolt.',
+        ru: 'Таз прижат к коврику, с боку на бок не перекатывайтесь.',
+      },
+      {
+        en: 'A few centimetres are enough to build a strong back.',
+        nl: 'Een paar centimeter is genoeg voor een sterke rug.',
+        ru: 'Для сильной спины хватит и нескольких сантиметров.',
+      },
+    ],
+    easier: {
+      en: 'Rest your forehead on your hands and lift only the legs.',
+      nl: 'Leg je voorhoofd op je handen en til alleen je benen om de beurt.',
+      ru: 'Положите лоб на ладони и поднимайте по очереди только ноги.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: 'side',
+      poster: 2,
+      keys: alternating(4, [at(0, proneArmsOverhead, { hold: 0.25 }), at(1.5, diagonalLift, { hold: 1.25 })]),
+    },
+  },
+  {
+    id: 'sphinx-sink-and-grow',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'arms'],
+    cautions: ['back'],
+    title: { en: 'The sphinx wakes', nl: 'De sfinx ontwaakt', ru: 'Сфинкс просыпается' },
+    aliases: ['sphinx press', 'scapular push', 'sfinx', 'поза сфинкса'],
+    setup: {
+      en: 'Lie on your front, propped on your forearms.',
+      nl: 'Lig op je buik en steun op je onderarmen.',
+      ru: 'Лягте на живот и обопритесь на предплечья.',
+    },
+    cues: [
+      {
+        en: 'Let your head and chest sink. Then press the forearms down and grow a long neck.',
+        nl: 'Laat je hoofd en borst zakken. Duw dan je onderarmen in de mat en maak je nek lang.',
+        ru: 'Опустите голову и грудь. Затем надавите предплечьями в пол и вытяните шею.',
+      },
+      {
+        en: 'Draw your chest forward between the arms, away from the waist.',
+        nl: 'Trek je borst tussen je armen door naar voren, weg van je taille.',
+        ru: 'Тяните грудь вперёд между рук, подальше от поясницы.',
+      },
+      {
+        en: 'Look straight ahead, with no need to tip the chin up.',
+        nl: 'Kijk recht vooruit, je kin hoeft niet omhoog.',
+        ru: 'Смотрите перед собой, не задирая подбородок.',
+      },
+      {
+        en: "That is a dancer's neckline.",
+        nl: 'Dat is de halslijn van een danser.',
+        ru: 'Вот она, балетная шея.',
+      },
+    ],
+    easier: {
+      en: 'Move the elbows further forward to lessen the arch.',
+      nl: 'Zet je ellebogen verder naar voren, dan is de boog kleiner.',
+      ru: 'Поставьте локти дальше вперёд, чтобы уменьшить прогиб.',
+    },
+    music: { style: 'lullaby', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 5,
+      view: 'side',
+      poster: 3,
+      keys: [at(0, lie.sphinx), at(1.2, sphinxSunk, { hold: 0.2 }), at(2.7, lie.sphinx, { hold: 1.3 })],
+    },
+  },
+  {
+    id: 'face-down-elbow-pulls',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'arms'],
+    cautions: ['back'],
+    title: { en: 'Hover and pull', nl: 'Zweven en trekken', ru: 'Тяга локтями лёжа' },
+    aliases: ['prone W', 'lat pull', 'ellebogen naar je zij', 'сведение лопаток лёжа'],
+    setup: {
+      en: 'Face down, with your arms stretched ahead.',
+      nl: 'Op je buik, je armen naar voren gestrekt.',
+      ru: 'Лёжа на животе, вытяните руки перед собой.',
+    },
+    cues: [
+      {
+        en: 'Lift your arms and chest. Pull the elbows to your ribs, reach out again, and rest.',
+        nl: 'Til je armen en borst op. Trek je ellebogen naar je ribben, strek weer uit en rust.',
+        ru: 'Поднимите руки и грудь. Подтяните локти к рёбрам, снова вытянитесь и лягте.',
+      },
+      {
+        en: 'The hands stay as high as the elbows.',
+        nl: 'Je handen blijven even hoog als je ellebogen.',
+        ru: 'Кисти не опускаются ниже локтей.',
+      },
+      {
+        en: 'Press your feet down and keep the back of the neck smooth.',
+        nl: 'Druk je voeten in de mat en houd je nek lang.',
+        ru: 'Прижмите стопы к полу и не заламывайте шею.',
+      },
+      {
+        en: 'These muscles carry your arms in every port de bras.',
+        nl: 'Deze spieren dragen je armen in elke port de bras.',
+        ru: 'Эти мышцы несут руки в каждом пор де бра.',
+      },
+    ],
+    easier: {
+      en: 'Leave your forehead down and slide the arms along the floor.',
+      nl: 'Laat je voorhoofd liggen en schuif je armen over de vloer.',
+      ru: 'Не поднимайте голову и скользите руками по полу.',
+    },
+    music: { style: 'march', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: { yaw: 30, pitch: 34 },
+      poster: 4,
+      keys: [
+        at(0, proneArmsOverhead, { hold: 1 }),
+        at(2, hoverArmsOverhead),
+        at(4, hoverElbowsDrawn, { hold: 0.75 }),
+        at(6.5, hoverArmsOverhead),
+      ],
+    },
+  },
+  {
+    id: 'face-down-lift-and-turn',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'core'],
+    cautions: ['back'],
+    title: { en: 'Lift and look round', nl: 'Optillen en omkijken', ru: 'Подъём корпуса с поворотом' },
+    aliases: ['back extension with rotation', 'rugstrekken met draai', 'гиперэкстензия с поворотом'],
+    setup: {
+      en: 'Lie face down with your forehead on your hands.',
+      nl: 'Lig op je buik met je voorhoofd op je handen.',
+      ru: 'Лягте на живот, лоб на сложенных ладонях.',
+    },
+    cues: [
+      {
+        en: 'Lift chest and hands together. Turn the right elbow up, level out and lower. Now the left.',
+        nl: 'Til borst en handen samen op. Draai je rechterelleboog omhoog, terug en zak. Nu links.',
+        ru: 'Поднимите грудь вместе с руками. Правый локоть вверх, обратно, и лягте. Теперь левый.',
+      },
+      {
+        en: 'The hands stay on your forehead, so the ribs have to turn.',
+        nl: 'Je handen blijven aan je voorhoofd, dus je ribben moeten draaien.',
+        ru: 'Ладони не отходят ото лба, поворачиваются рёбра.',
+      },
+      {
+        en: 'Your legs lie quiet and heavy.',
+        nl: 'Je benen liggen stil en zwaar.',
+        ru: 'Ноги лежат спокойно и тяжело.',
+      },
+      {
+        en: 'Here is the strength behind épaulement.',
+        nl: 'Dit is de kracht achter je épaulement.',
+        ru: 'Из этой силы вырастает эпольман.',
+      },
+    ],
+    easier: {
+      en: 'Leave the lower forearm on the floor as you turn.',
+      nl: 'Laat je onderste onderarm op de vloer terwijl je draait.',
+      ru: 'В повороте опирайтесь на нижнее предплечье.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 16,
+      repeats: 3,
+      view: { yaw: 28, pitch: 16 },
+      poster: 4,
+      keys: alternating(8, [
+        at(0, lie.onFront, { hold: 0.5 }),
+        at(2, foreheadOnHands),
+        at(3.75, proneTwist, { hold: 0.75 }),
+        at(6.25, foreheadOnHands),
+      ]),
     },
   },
 ];

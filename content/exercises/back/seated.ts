@@ -1,0 +1,246 @@
+import type { ExerciseEntry } from '../../entry';
+import { alternating, arm, arms, at, legs, plank, sit, spine, through, type Pose } from '../../poses';
+
+const softKneeSit: Pose = {
+  ...sit.long,
+  ...legs({ lift: 108, toward: 8, knee: 44, point: -0.3, floor: 'foot' }),
+  ...arms(arm.on('knee')),
+};
+const seatedSlump: Pose = { ...softKneeSit, pelvis: { forward: -26 }, ...spine({ forward: 56 }) };
+
+const seatedArmsOverhead: Pose = { ...sit.long, ...arms(arm.overhead) };
+const seatedArmsWide: Pose = { ...sit.long, ...arms(arm.wide) };
+
+const straddleArmsWide: Pose = { ...sit.straddle(56), ...arms(arm.wide) };
+const sawTwist: Pose = { ...straddleArmsWide, ...spine({ turn: 50 }) };
+const sawReach: Pose = {
+  ...sawTwist,
+  pelvis: { forward: 22 },
+  ...spine({ forward: 30, right: 20, turn: 48 }),
+  ...arms(arm.allongeBack, { ...arm.straight([-0.5, -0.5, 1], [0, -1, 0]), inRoom: true }),
+};
+
+const reverseTable: Pose = { ...plank.reverseTable, ...arms({ ...arm.palmDown, fingersToward: 45 }) };
+const reverseTableSeat: Pose = {
+  ...reverseTable,
+  on: ['hips'],
+  pelvis: { forward: 55 },
+  ...legs({ ...reverseTable.rightLeg, lift: 45, knee: 95 }),
+};
+
+export const SEATED: ExerciseEntry[] = [
+  {
+    id: 'seated-slump-and-grow',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['back', 'core'],
+    cautions: [],
+    title: { en: 'Up onto the sitting bones', nl: 'Boven op je zitbotten', ru: 'Вырасти из седалищных костей' },
+    aliases: ['seated pelvic tilt', 'seated cat', 'bekken kantelen', 'наклон таза сидя'],
+    setup: {
+      en: 'Sit with your knees loosely bent and your hands on them.',
+      nl: 'Zit met licht gebogen knieën en leg je handen erop.',
+      ru: 'Сядьте, слегка согните ноги и положите ладони на колени.',
+    },
+    cues: [
+      {
+        en: 'Roll back behind your sitting bones and curve. Roll up onto them and grow.',
+        nl: 'Rol achter je zitbotten en maak je rond. Rol er weer bovenop en groei.',
+        ru: 'Откатите таз назад и округлитесь. Вернитесь на седалищные кости и вырастите.',
+      },
+      {
+        en: 'The pelvis moves first, and the spine answers.',
+        nl: 'Je bekken begint, je rug geeft antwoord.',
+        ru: 'Начинает таз, а позвоночник откликается.',
+      },
+      {
+        en: 'Use your back to sit up, with no pulling from the arms.',
+        nl: 'Kom op vanuit je rug, zonder aan je armen te trekken.',
+        ru: 'Выпрямляйтесь силой спины, не подтягивайтесь руками.',
+      },
+      {
+        en: 'This is how to sit on any chair.',
+        nl: 'Zo kun je op elke stoel zitten.',
+        ru: 'Вот так и стоит сидеть на любом стуле.',
+      },
+    ],
+    easier: {
+      en: 'Sit on a firm cushion or a chair.',
+      nl: 'Ga op een stevig kussen of een stoel zitten.',
+      ru: 'Сядьте на плотную подушку или на стул.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 6,
+      view: 'side',
+      poster: 3,
+      keys: [
+        at(0, softKneeSit),
+        at(2.5, seatedSlump, { hold: 0.5 }),
+        at(6, { ...softKneeSit, pelvis: { forward: 8 }, ...spine({ forward: -14 }) }, { hold: 1 }),
+      ],
+    },
+  },
+  {
+    id: 'seated-hinge-arms-overhead',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['back', 'core', 'legs'],
+    cautions: ['back'],
+    title: { en: 'Seated flat back', nl: 'Rechte rug in langzit', ru: 'Прямая спина в наклоне сидя' },
+    aliases: ['seated hinge', 'dandasana', 'langzit', 'наклон сидя'],
+    setup: {
+      en: 'Sit with straight legs and round your arms overhead.',
+      nl: 'Zit met gestrekte benen, je armen rond boven je hoofd.',
+      ru: 'Сядьте, вытяните ноги и округлите руки над головой.',
+    },
+    cues: [
+      {
+        en: 'Lean forward in one straight line. Open the arms there, sit up, and lift them again.',
+        nl: 'Hel in één rechte lijn naar voren. Open daar je armen, kom rechtop en til ze weer op.',
+        ru: 'Наклонитесь с ровной спиной. Раскройте руки, выпрямитесь и снова поднимите их.',
+      },
+      {
+        en: 'Stop where the lower back would begin to round.',
+        nl: 'Stop waar je onderrug rond wil worden.',
+        ru: 'Остановитесь там, где поясница хочет округлиться.',
+      },
+      {
+        en: 'Aim your breastbone beyond your toes.',
+        nl: 'Richt je borstbeen voorbij je tenen.',
+        ru: 'Тянитесь грудью дальше носков.',
+      },
+      {
+        en: 'It looks small and it is hard work. Well done.',
+        nl: 'Het lijkt klein, maar het is hard werken. Knap.',
+        ru: 'С виду немного, а работа большая. Молодец.',
+      },
+    ],
+    easier: {
+      en: 'Bend your knees and keep the arms low.',
+      nl: 'Buig je knieën en houd je armen laag.',
+      ru: 'Согните колени и не поднимайте руки.',
+    },
+    music: { style: 'adagio', bpm: 60 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: { yaw: 54, pitch: 10 },
+      poster: 2.5,
+      keys: [
+        at(0, seatedArmsOverhead),
+        at(2, { ...seatedArmsOverhead, pelvis: { forward: 30 } }, { hold: 1 }),
+        at(4.5, { ...seatedArmsWide, pelvis: { forward: 30 } }),
+        through(6.25, seatedArmsWide),
+      ],
+    },
+  },
+  {
+    id: 'seated-saw',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['back', 'core', 'legs'],
+    cautions: ['back'],
+    title: { en: 'The saw', nl: 'De zaag', ru: 'Пила' },
+    aliases: ['Pilates saw', 'twist and reach', 'draaien en reiken', 'наклон с поворотом'],
+    setup: {
+      en: 'Sit with your legs in a narrow V and your arms out.',
+      nl: 'Zit met je benen in een smalle V, armen opzij.',
+      ru: 'Сядьте, нешироко разведите ноги, руки в стороны.',
+    },
+    cues: [
+      {
+        en: 'Turn right and reach the left hand to the right foot. Sit up, and turn left.',
+        nl: 'Draai naar rechts en reik met links naar je rechtervoet. Kom op, en draai naar links.',
+        ru: 'Поворот вправо, левая рука к правой стопе. Выпрямитесь и повернитесь влево.',
+      },
+      {
+        en: 'Turn first, and only then bend.',
+        nl: 'Eerst draaien, dan pas buigen.',
+        ru: 'Сначала поворот и только потом наклон.',
+      },
+      {
+        en: 'The opposite hip stays anchored to the floor.',
+        nl: 'Je andere bil blijft zwaar op de vloer.',
+        ru: 'Противоположная ягодица не отрывается от пола.',
+      },
+      {
+        en: 'Breathe all the way out, and come up fresh.',
+        nl: 'Adem helemaal uit en kom fris weer boven.',
+        ru: 'Выдыхайте до конца и поднимайтесь с новым вдохом.',
+      },
+    ],
+    easier: {
+      en: 'Bend the knees and reach only for the shin.',
+      nl: 'Buig je knieën en reik maar tot je scheenbeen.',
+      ru: 'Согните колени и тянитесь только к голени.',
+    },
+    music: { style: 'tango', bpm: 80 },
+    movement: {
+      counts: 16,
+      repeats: 4,
+      view: { yaw: 0, pitch: 18 },
+      poster: 4,
+      keys: alternating(8, [
+        through(0, straddleArmsWide),
+        at(1.75, sawTwist),
+        at(4, sawReach, { hold: 0.5 }),
+        at(6.5, sawTwist),
+      ]),
+    },
+  },
+  {
+    id: 'reverse-table-lifts',
+    level: 'intermediate',
+    phase: 'floor',
+    position: 'seated',
+    bodyParts: ['back', 'arms', 'hips'],
+    cautions: ['wrists', 'knees'],
+    title: { en: 'Reverse table', nl: 'Omgekeerde tafel', ru: 'Обратный стол' },
+    aliases: ['reverse tabletop', 'crab lift', 'tafeltje', 'поза стола'],
+    setup: {
+      en: 'Sit with bent knees and flat feet, hands on the floor behind you.',
+      nl: 'Zit met gebogen knieën en platte voeten, je handen achter je.',
+      ru: 'Сядьте, согните колени. Стопы на полу, ладони позади.',
+    },
+    cues: [
+      {
+        en: 'Press down and lift your hips until you are level. Stay, and lower softly.',
+        nl: 'Duw af en til je heupen tot je een tafel bent. Blijf, en zak zacht.',
+        ru: 'Оттолкнитесь и поднимите таз до линии плеч. Задержитесь и мягко сядьте.',
+      },
+      {
+        en: 'Push the floor away, so that you do not sink between your shoulders.',
+        nl: 'Duw de vloer weg, zodat je niet tussen je schouders zakt.',
+        ru: 'Отталкивайте пол и не проваливайтесь в плечах.',
+      },
+      {
+        en: 'Look up at the ceiling without dropping your head back.',
+        nl: 'Kijk naar het plafond, maar laat je hoofd niet hangen.',
+        ru: 'Смотрите в потолок, не запрокидывая голову.',
+      },
+      {
+        en: 'This undoes hours at a desk.',
+        nl: 'Dit maakt uren achter een bureau weer goed.',
+        ru: 'Хороший ответ долгим часам за столом.',
+      },
+    ],
+    easier: {
+      en: 'Stay seated and lift only your chest.',
+      nl: 'Blijf zitten en til alleen je borst op.',
+      ru: 'Не отрывайте таз, поднимайте только грудь.',
+    },
+    music: { style: 'adagio', bpm: 72 },
+    movement: {
+      counts: 8,
+      repeats: 5,
+      view: 'side',
+      poster: 4,
+      keys: [at(0, reverseTableSeat, { hold: 1 }), at(3, reverseTable, { hold: 2.5 })],
+    },
+  },
+];
