@@ -1,6 +1,14 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, at, mirror, stand, through } from '../../poses';
-import { applyArms, createDegage, createTendu, firstArmsLowSide, firstArmsSide, firstHandsOnHips } from './poses';
+import {
+  applyArms,
+  createDegage,
+  createTendu,
+  firstArmsLowSide,
+  firstArmsSide,
+  firstHandsOnHips,
+  passingFirst,
+} from './poses';
 
 const firstRightArmFront = applyArms(stand.first, arm.front, arm.side);
 const firstLeftArmFront = mirror(firstRightArmFront);
@@ -107,7 +115,7 @@ export const DEGAGES: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 4,
-      repeats: 8,
+      repeats: 6,
       twoSided: true,
       view: 'front',
       poster: 1.5,
@@ -165,7 +173,7 @@ export const DEGAGES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -62, pitch: 6 },
+      view: { yaw: -50, pitch: 6 },
       poster: 9.5,
       keys: [
         at(0, firstLeftArmFront, { hold: 0.25 }),
@@ -286,21 +294,21 @@ export const DEGAGES: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -68, pitch: 6 },
+      view: { yaw: -54, pitch: 6 },
       poster: 6,
       keys: [
         at(0, createTendu(firstArmsSide, 'back')),
-        through(1, firstArmsSide),
+        through(1, passingFirst),
         at(2, createDegage(firstArmsSide, 'front')),
-        through(3, firstArmsSide),
+        through(3, passingFirst),
         at(4, createDegage(firstArmsSide, 'back')),
-        through(5, firstArmsSide),
+        through(5, passingFirst),
         at(6, createDegage(firstArmsSide, 'front'), { hold: 2 }),
-        through(9, firstArmsSide),
+        through(9, passingFirst),
         at(10, createDegage(firstArmsSide, 'back')),
-        through(11, firstArmsSide),
+        through(11, passingFirst),
         at(12, createDegage(firstArmsSide, 'front')),
-        through(13, firstArmsSide),
+        through(13, passingFirst),
         at(14, createDegage(firstArmsSide, 'back'), { hold: 1 }),
       ],
     },

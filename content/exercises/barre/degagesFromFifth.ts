@@ -63,7 +63,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 120 },
     movement: {
       counts: 16,
-      repeats: 3,
+      repeats: 2,
       twoSided: true,
       view: 'front',
       poster: 4,
@@ -90,7 +90,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     title: { en: 'Dégagé en croix', nl: 'Dégagé en croix', ru: 'Батман жете крестом' },
     aliases: ['battement jeté en croix', 'battement glissé', 'дегаже крестом'],
     setup: {
-      en: 'Right foot in front in fifth. Open the arms and lengthen the neck.',
+      en: 'Fifth, right foot in front. Open the arms and lengthen the neck.',
       nl: 'Rechts voor in de vijfde. Open je armen en maak je nek lang.',
       ru: 'Правая впереди в пятой позиции. Раскройте руки, шея длинная.',
     },
@@ -227,9 +227,9 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Four to the side: back, front, back, front into plié. Spring up with the leg out, hold, and close in front.',
-        nl: 'Vier opzij: achter, voor, achter, voor in plié. Veer op met je been opzij, blijf en sluit voor.',
-        ru: 'Четыре в сторону: назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, стоим, закрываем вперёд.',
+        en: 'Four to the side, closing back, front, back, front into plié. Spring up with the leg out, hold, and close in front.',
+        nl: 'Vier opzij, sluit achter, voor, achter, voor in plié. Veer op met je been opzij, blijf en sluit voor.',
+        ru: 'Четыре в сторону, закрывая назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, стоим, закрываем вперёд.',
       },
       {
         en: 'The faster you go, the lower the leg.',
@@ -255,7 +255,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 120 },
     movement: {
       counts: 16,
-      repeats: 3,
+      repeats: 2,
       twoSided: true,
       view: 'front',
       poster: 11,

@@ -1,17 +1,17 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, stand, through } from '../../poses';
+import { arm, at, leg, stand, through } from '../../poses';
 import {
   applyArms,
   createAttitude,
   createCouDePied,
   createExtension,
   createFondu,
+  createHalfFondu,
   createTendu,
   fifthArmsFront,
   fifthArmsSide,
   fifthRightArmForward,
   firstArmsFront,
-  firstArmsLowSide,
   firstArmsSide,
   firstHandsOnHips,
   headLeft,
@@ -84,7 +84,7 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'hips'],
-    cautions: ['balance'],
+    cautions: ['knees', 'balance'],
     title: { en: 'Fondu to the front', nl: 'Fondu naar voren', ru: 'Батман фондю вперёд в пол' },
     aliases: ['battement fondu devant à terre', 'фондю носком в пол'],
     setup: {
@@ -124,8 +124,8 @@ export const FONDUS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 48, pitch: 6 },
-      poster: 3.7,
+      view: { yaw: -38, pitch: 6 },
+      poster: 3.2,
       keys: [
         at(0, stand.third),
         through(1, { ...createCouDePied(stand.third, 'front'), plie: 20 }),
@@ -141,7 +141,7 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'hips'],
-    cautions: ['balance'],
+    cautions: ['knees', 'balance'],
     title: { en: 'Fondu side and back', nl: 'Fondu opzij en naar achteren', ru: 'Фондю в сторону и назад' },
     aliases: ['battement fondu à la seconde', 'battement fondu derrière', 'батман фондю носком в пол'],
     setup: {
@@ -185,9 +185,13 @@ export const FONDUS: ExerciseEntry[] = [
       poster: 2,
       keys: [
         at(0, createTendu(firstArmsSide, 'side')),
-        at(2, createFondu(firstArmsLowSide, 'front')),
+        through(1, createHalfFondu(firstArmsSide)),
+        at(2, createFondu(firstArmsSide, 'front')),
+        through(3, createHalfFondu(firstArmsSide)),
         at(4, createTendu(firstArmsSide, 'side'), { hold: 2 }),
-        at(8, createFondu(firstArmsLowSide, 'back')),
+        through(7, createHalfFondu(firstArmsSide)),
+        at(8, createFondu(firstArmsSide, 'back')),
+        through(9, { ...firstArmsSide, plie: 30, rightLeg: { ...leg.extended(115, 32), knee: 66 } }),
         at(10, createTendu(firstArmsSide, 'back'), { hold: 2 }),
         at(14.5, createTendu(firstArmsSide, 'side'), { hold: 1.5 }),
       ],
@@ -203,9 +207,9 @@ export const FONDUS: ExerciseEntry[] = [
     title: { en: 'Fondu en croix', nl: 'Fondu en croix', ru: 'Батман фондю крестом' },
     aliases: ["battement fondu en l'air", 'fondu at 45 degrees', 'фондю на 45 градусов'],
     setup: {
-      en: 'Fifth position, right foot in front. The leg will open to knee height.',
-      nl: 'Vijfde positie, rechts voor. Je been opent tot kniehoogte.',
-      ru: 'Пятая позиция, правая впереди. Открываем ногу на высоту колена.',
+      en: 'Fifth position, right foot in front. The leg will open to calf height.',
+      nl: 'Vijfde positie, rechts voor. Je been opent tot kuithoogte.',
+      ru: 'Пятая позиция, правая впереди. Открываем ногу невысоко.',
     },
     cues: [
       {
@@ -239,8 +243,8 @@ export const FONDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 36, pitch: 8 },
-      poster: 3.5,
+      view: { yaw: 32, pitch: 8 },
+      poster: 5.5,
       keys: [
         at(0, stand.fifth),
         at(1.5, { ...createFondu(fifthArmsFront, 'front'), ...headToHands }),

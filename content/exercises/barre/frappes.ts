@@ -59,10 +59,12 @@ export const FRAPPES: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'front',
-      poster: 1.5,
+      poster: 2.72,
       keys: [
         at(0, createTendu(firstHandsOnHips, 'side')),
+        through(0.6, createBeatOpening(firstHandsOnHips)),
         at(1, createCouDePied(firstHandsOnHips, 'front'), { hold: 1.5 }),
+        through(2.72, createBeatOpening(firstHandsOnHips)),
         at(3, createTendu(firstHandsOnHips, 'side'), { hold: 1 }),
       ],
     },
@@ -114,7 +116,7 @@ export const FRAPPES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: 56, pitch: 8 },
-      poster: 3,
+      poster: 1.25,
       keys: [
         at(0, firstArmsLowSide),
         at(1, createCouDePied(firstArmsLowSide, 'front'), { hold: 0.5 }),
@@ -146,7 +148,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Strike front, side, back and side, just off the floor. Return to the ankle each time.',
-        nl: 'Sla uit naar voor, opzij, achter en opzij, net boven de vloer. Kom steeds terug bij je enkel.',
+        nl: 'Sla uit naar voren, opzij, naar achteren en opzij, net boven de vloer. Kom steeds terug bij je enkel.',
         ru: 'Удар вперёд, в сторону, назад и в сторону, чуть выше пола. Всякий раз возвращайтесь к щиколотке.',
       },
       {
@@ -234,7 +236,7 @@ export const FRAPPES: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
-      repeats: 4,
+      repeats: 3,
       twoSided: true,
       view: 'front',
       poster: 1.6,

@@ -1,8 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, through, type Pose } from '../../poses';
+import { arm, at, stand, through, type Pose } from '../../poses';
 import {
+  applyArms,
   createAttitude,
   createExtension,
+  createProfileAttitudeFront,
   createRetire,
   createTendu,
   fifthArmsFront,
@@ -10,8 +12,11 @@ import {
   fifthArmsSide,
   fifthLeftArmOverhead,
   firstArmsSide,
+  firstHandsOnHips,
+  passingFirst,
 } from './poses';
 
+const passingFirstHandsOnHips = applyArms(passingFirst, arm.onHip);
 const balancoireFront: Pose = {
   ...createExtension(firstArmsSide, 'front', 105),
   pelvis: { forward: -10 },
@@ -40,8 +45,8 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Throw to the front and land on the toes. Throw again from there, and once more. Then close.',
-        nl: 'Gooi naar voren en land op je tenen. Gooi van daaruit opnieuw, en nog eens. Sluit dan.',
+        en: 'Throw to the front and lower to a point. Throw again from there, and once more. Then close.',
+        nl: 'Gooi naar voren en zak naar tendu. Gooi van daaruit opnieuw, en nog eens. Sluit dan.',
         ru: 'Бросок вперёд и на носок. Оттуда второй бросок и третий. Затем закройте.',
       },
       {
@@ -50,9 +55,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Касайтесь пола легко, вес остаётся на опорной.',
       },
       {
-        en: 'Three with the left. Without the brush, the lift comes from your middle.',
-        nl: 'Drie met links. Zonder veeg komt de kracht uit je buik.',
-        ru: 'Три броска левой. Разгона по полу нет, поэтому держите живот.',
+        en: 'Three with the left, right arm high. The lift comes from your middle.',
+        nl: 'Drie met links, rechterarm hoog. De kracht komt uit je buik.',
+        ru: 'Три броска левой, правая рука наверху. Живот подтянут.',
       },
       {
         en: 'Make the third as high as the first. You can.',
@@ -65,12 +70,12 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       nl: 'Sluit na elke zwaai en houd hem laag.',
       ru: 'Закрывайте ногу после каждого броска и не бросайте высоко.',
     },
-    music: { style: 'march', bpm: 80 },
+    music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
-      repeats: 3,
+      repeats: 2,
       twoSided: true,
-      view: { yaw: 52, pitch: 6 },
+      view: { yaw: 50, pitch: 6 },
       poster: 3,
       keys: [
         at(0, fifthLeftArmOverhead),
@@ -95,9 +100,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     title: { en: 'Attitude swings', nl: 'Zwaaien in attitude', ru: 'Махи в аттитюд' },
     aliases: ['battement en cloche en attitude', 'balançoire', 'балансуар в аттитюде', 'клош'],
     setup: {
-      en: 'Stand on the left leg, with the right toes behind you and the arms open.',
-      nl: 'Sta op links, je rechtertenen achter je, armen open.',
-      ru: 'Опорная нога левая, правый носок сзади, руки раскрыты.',
+      en: 'Stand on the left leg, with the right toes behind you and hands on your hips.',
+      nl: 'Sta op links, je rechtertenen achter je, handen in je zij.',
+      ru: 'Опорная нога левая, правый носок сзади, руки на поясе.',
     },
     cues: [
       {
@@ -131,17 +136,17 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 60, pitch: 6 },
+      view: { yaw: -74, pitch: 8 },
       poster: 1,
       keys: [
-        at(0, createTendu(firstArmsSide, 'back')),
-        through(0.5, firstArmsSide),
-        at(1, createAttitude(firstArmsSide, 'front', 88)),
-        through(1.5, firstArmsSide),
-        at(2, createAttitude(firstArmsSide, 'back', 64)),
-        through(2.5, firstArmsSide),
-        at(3, createAttitude(firstArmsSide, 'front', 88)),
-        through(3.5, firstArmsSide),
+        at(0, createTendu(firstHandsOnHips, 'back')),
+        through(0.5, passingFirstHandsOnHips),
+        at(1, createProfileAttitudeFront(firstHandsOnHips, 90)),
+        through(1.5, passingFirstHandsOnHips),
+        at(2, createAttitude(firstHandsOnHips, 'back', 64)),
+        through(2.5, passingFirstHandsOnHips),
+        at(3, createProfileAttitudeFront(firstHandsOnHips, 90)),
+        through(3.5, passingFirstHandsOnHips),
       ],
     },
   },
@@ -191,12 +196,12 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 34, pitch: 6 },
+      view: { yaw: 40, pitch: 6 },
       poster: 5.4,
       keys: [
         at(0, fifthArmsFront),
         through(0.6, createRetire(fifthArmsFront, 'front')),
-        at(1.4, createExtension(fifthLeftArmOverhead, 'front', 112)),
+        at(1.4, createExtension(applyArms(stand.fifth, arm.allongeHigh), 'front', 112)),
         through(2.6, createTendu(fifthArmsSide, 'front')),
         at(3.5, fifthArmsFront, { hold: 0.5 }),
         through(4.6, createRetire(fifthArmsFront, 'side')),
@@ -252,17 +257,17 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: -72, pitch: 6 },
+      view: { yaw: -60, pitch: 6 },
       poster: 3,
       keys: [
         at(0, createTendu(firstArmsSide, 'back')),
-        through(0.35, firstArmsSide),
+        through(0.35, passingFirst),
         at(1.1, balancoireFront),
-        through(2.05, firstArmsSide),
+        through(2.05, passingFirst),
         at(3, balancoireBack),
-        through(4, firstArmsSide),
+        through(4, passingFirst),
         at(5, balancoireFront),
-        through(6, firstArmsSide),
+        through(6, passingFirst),
         at(6.75, createTendu(firstArmsSide, 'back'), { hold: 1.25 }),
       ],
     },

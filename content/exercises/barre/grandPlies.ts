@@ -145,7 +145,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     },
     aliases: ['grand plié en cinquième', 'relevé', 'гранд плие'],
     setup: {
-      en: 'Close fifth with the right foot in front, and open the arms.',
+      en: 'Stand in fifth with the right foot in front, and open the arms.',
       nl: 'Sluit in de vijfde, rechts voor, en open je armen.',
       ru: 'Пятая позиция, правая нога впереди, руки раскрыты.',
     },
@@ -166,7 +166,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         ru: 'Левая впереди. Корпус прямой до самого низа, перед подъёмом поставьте пятки.',
       },
       {
-        en: 'At the top, draw the legs together and own the stillness.',
+        en: 'At the top, draw the legs together and enjoy the stillness.',
         nl: 'Trek boven je benen naar elkaar toe en geniet van de stilte.',
         ru: 'Наверху соберите ноги и замрите. Очень хорошо.',
       },

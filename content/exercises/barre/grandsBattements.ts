@@ -31,12 +31,12 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Brush the right foot along the floor and let it fly. Land on the toes, and close.',
-        nl: 'Veeg je rechtervoet over de vloer en laat hem opvliegen. Land op je tenen en sluit.',
+        en: 'Brush the right foot along the floor and let it fly. Lower it to a point, and close.',
+        nl: 'Veeg je rechtervoet over de vloer en laat hem opvliegen. Zet je tenen zacht neer en sluit.',
         ru: 'Скользните правой по полу и бросьте её вперёд. Опустите на носок и закройте.',
       },
       {
-        en: 'Only as high as your back stays straight.',
+        en: 'Go only as high as you can with a straight back.',
         nl: 'Ga niet hoger dan je met een rechte rug kunt.',
         ru: 'Бросайте лишь так высоко, чтобы спина оставалась прямой.',
       },
@@ -177,7 +177,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -70, pitch: 6 },
+      view: { yaw: -58, pitch: 6 },
       poster: 1,
       keys: [
         at(0, firstArmsForward),
@@ -234,7 +234,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 36, pitch: 6 },
+      view: { yaw: 42, pitch: 6 },
       poster: 5,
       keys: [
         at(0, fifthArmsSide),

@@ -1,5 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, stand, through } from '../../poses';
+import { addScaled } from '../../movement/directions';
+import type { Direction } from '../../movement/pose';
+import { arm, at, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
   applyPlie,
@@ -9,17 +11,26 @@ import {
   createDegage,
   createTendu,
   fifthArmsFront,
-  fifthArmsLowSide,
-  fifthArmsOverhead,
   fifthArmsSide,
   firstArmsFront,
   headRight,
 } from './poses';
 
 const demiPointeArmsSide = applyRise(fifthArmsSide);
-/** The arm shapes halfway between low and front, and between front and overhead. */
-const fifthArmsLowFront = applyArms(stand.fifth, { ...arm.front, reach: [0.05, -1, 0.9] });
-const fifthArmsHighFront = applyArms(stand.fifth, { ...arm.front, reach: [0.06, 0.55, 1] });
+
+/** Fifth position with the arms between rounded in front, at `openness` 0, and wide, at `openness` 1. */
+function createOpeningArms(openness: number): Pose {
+  const interpolateAngle = (front: number, side: number) => front + (side - front) * openness;
+  const interpolateDirection = (front: Direction, side: Direction) =>
+    addScaled(front, addScaled(side, front, -1), openness);
+  return applyArms(stand.fifth, {
+    reach: interpolateDirection(arm.front.reach, arm.side.reach),
+    elbow: interpolateDirection(arm.front.elbow, arm.side.elbow),
+    palm: interpolateDirection(arm.front.palm, arm.side.palm),
+    bend: interpolateAngle(arm.front.bend, arm.side.bend),
+    wrist: interpolateAngle(arm.front.wrist, arm.side.wrist),
+  });
+}
 
 export const PETITS_BATTEMENTS: ExerciseEntry[] = [
   {
@@ -92,15 +103,15 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     title: { en: 'Petits battements with arms', nl: 'Petits battements met armen', ru: 'Пти батман с работой рук' },
     aliases: ['petit battement sur le cou-de-pied', 'port de bras', 'пти батман с пор де бра'],
     setup: {
-      en: 'Fifth position, arms low. Lift the right foot to the ankle.',
-      nl: 'Vijfde positie, armen laag. Til je rechtervoet naar je enkel.',
-      ru: 'Пятая позиция, руки внизу. Правую стопу на ку-де-пье.',
+      en: 'Fifth position, arms in front. Lift the right foot to the ankle.',
+      nl: 'Vijfde positie, armen voor. Til je rechtervoet naar je enkel.',
+      ru: 'Пятая позиция, руки перед собой. Правую стопу на ку-де-пье.',
     },
     cues: [
       {
-        en: 'Beat back and front without stopping, while the arms go forward, up, open and down.',
-        nl: 'Tik zonder stoppen achter en voor. Je armen gaan naar voren, omhoog, open en omlaag.',
-        ru: 'Переносите стопу назад и вперёд без остановки. Руки идут вперёд, вверх, в стороны и вниз.',
+        en: 'Beat back and front without stopping, while the arms slowly open and close.',
+        nl: 'Tik zonder stoppen achter en voor. Je armen gaan langzaam open en weer dicht.',
+        ru: 'Переносите стопу назад и вперёд без остановки. Руки медленно раскрываются и собираются.',
       },
       {
         en: 'Do not let the beat of the foot get into the arms.',
@@ -123,24 +134,32 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       nl: 'Houd je armen stil, met één hand op een stoel.',
       ru: 'Оставьте руки в покое, одной держитесь за стул.',
     },
-    music: { style: 'polka', bpm: 120 },
+    music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
-      repeats: 5,
+      repeats: 4,
       twoSided: true,
       view: 'front',
-      poster: 4,
+      poster: 3,
       feetInset: true,
-      start: stand.fifth,
+      start: fifthArmsFront,
       keys: [
-        at(0, createCouDePied(stand.fifth, 'front')),
-        through(1, createBeatOpening(fifthArmsLowFront)),
-        through(2, createCouDePied(fifthArmsFront, 'back')),
-        through(3, createBeatOpening(fifthArmsHighFront)),
-        through(4, createCouDePied(fifthArmsOverhead, 'front')),
-        through(5, createBeatOpening(applyArms(stand.fifth, arm.highSide))),
-        through(6, createCouDePied(fifthArmsSide, 'back')),
-        through(7, createBeatOpening(fifthArmsLowSide)),
+        at(0, createCouDePied(createOpeningArms(0), 'front')),
+        through(0.5, createBeatOpening(createOpeningArms(0.05))),
+        through(1, createCouDePied(createOpeningArms(0.15), 'back')),
+        through(1.5, createBeatOpening(createOpeningArms(0.3))),
+        through(2, createCouDePied(createOpeningArms(0.5), 'front')),
+        through(2.5, createBeatOpening(createOpeningArms(0.7))),
+        through(3, createCouDePied(createOpeningArms(0.85), 'back')),
+        through(3.5, createBeatOpening(createOpeningArms(0.95))),
+        at(4, createCouDePied(createOpeningArms(1), 'front')),
+        through(4.5, createBeatOpening(createOpeningArms(0.95))),
+        through(5, createCouDePied(createOpeningArms(0.85), 'back')),
+        through(5.5, createBeatOpening(createOpeningArms(0.7))),
+        through(6, createCouDePied(createOpeningArms(0.5), 'front')),
+        through(6.5, createBeatOpening(createOpeningArms(0.3))),
+        through(7, createCouDePied(createOpeningArms(0.15), 'back')),
+        through(7.5, createBeatOpening(createOpeningArms(0.05))),
       ],
     },
   },
@@ -161,7 +180,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Strike front, side and back. Then a double, ending in plié with the toes to the side. Rise again.',
-        nl: 'Sla uit naar voor, opzij en achter. Dan een dubbele, die eindigt in plié met je tenen opzij. Weer omhoog.',
+        nl: 'Sla uit: voor, opzij en achter. Dan een dubbele, die eindigt in plié met je tenen opzij. Weer omhoog.',
         ru: 'Удар вперёд, в сторону, назад. Затем двойное, в плие, носком в пол в сторону. И снова наверх.',
       },
       {
@@ -191,7 +210,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: 33, pitch: 8 },
-      poster: 3.3,
+      poster: 2,
       start: fifthArmsSide,
       keys: [
         at(0, createCouDePied(demiPointeArmsSide, 'front')),

@@ -77,7 +77,7 @@ export const PLIES: ExerciseEntry[] = [
     aliases: ['demi-plié à la seconde', 'wide knee bend', 'плие', 'полуприседание'],
     setup: {
       en: 'Feet a little wider than your hips, toes out, arms wide.',
-      nl: 'Voeten iets breder dan je heupen, tenen uit, armen opzij.',
+      nl: 'Voeten iets breder dan je heupen, tenen naar buiten, armen opzij.',
       ru: 'Стопы на ширине плеч, носки врозь, руки в стороны.',
     },
     cues: [
@@ -110,7 +110,7 @@ export const PLIES: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 4,
-      repeats: 6,
+      repeats: 4,
       view: 'front',
       poster: 1.4,
       keys: [
@@ -168,7 +168,7 @@ export const PLIES: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       view: 'front',
-      poster: 2.8,
+      poster: 6,
       keys: [
         at(0, stand.first),
         at(2, { ...applyPlie(firstArmsFront), ...headToHands }),
@@ -283,7 +283,7 @@ export const PLIES: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -22, pitch: 8 },
+      view: { yaw: 4, pitch: 14 },
       poster: 6,
       keys: [
         at(0, fourthArmsSide),

@@ -30,6 +30,8 @@ export const firstHandsOnHips = applyArms(stand.first, arm.onHip);
 export const firstArmsLowSide = applyArms(stand.first, arm.lowSide);
 export const firstArmsFront = applyArms(stand.first, arm.front);
 export const firstArmsSide = applyArms(stand.first, arm.side);
+/** The right foot brushes through first position without taking weight, so the pelvis does not sway. */
+export const passingFirst: Pose = { ...firstArmsSide, rightLeg: { lift: 2, toward: 90, turnout: 'ballet' } };
 export const secondArmsSide = applyArms(stand.second, arm.side);
 export const fifthArmsFront = applyArms(stand.fifth, arm.front);
 export const fifthArmsLowSide = applyArms(stand.fifth, arm.lowSide);
@@ -37,7 +39,8 @@ export const fifthArmsSide = applyArms(stand.fifth, arm.side);
 export const fifthArmsOverhead = applyArms(stand.fifth, arm.overhead);
 /** The arms and head that accompany the right leg to the front. */
 export const fifthLeftArmOverhead: Pose = { ...applyArms(stand.fifth, arm.side, arm.overhead), ...headLeft };
-export const fifthRightArmOverhead = applyArms(stand.fifth, arm.overhead, arm.side);
+/** The same arms, with the head turned for a camera on her right. */
+export const croiseLeftArmOverhead: Pose = { ...fifthLeftArmOverhead, ...headRight };
 /** Arabesque arms, which accompany a leg to the back. */
 export const fifthLeftArmForward = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
 export const fifthRightArmForward = applyArms(stand.fifth, arm.allongeFront, arm.allongeSide);
@@ -80,6 +83,11 @@ export function createAttitude(base: Pose, direction: LegDirection, lift: number
   return { ...base, ...getTrunkAngles(direction, lift), rightLeg: leg.attitude(direction, lift) };
 }
 
+/** A front attitude with less turnout than `leg.attitude`, so that the knee bend is visible in profile. */
+export function createProfileAttitudeFront(base: Pose, lift: number): Pose {
+  return { ...base, rightLeg: { ...leg.extended(12, lift), knee: 66, turnout: 56 } };
+}
+
 export function createCouDePied(base: Pose, direction: LegDirection): Pose {
   return { ...base, rightLeg: leg.couDePied(direction) };
 }
@@ -95,6 +103,11 @@ export function createLowRetire(base: Pose, direction: LegDirection): Pose {
 
 export function createRetire(base: Pose, direction: LegDirection): Pose {
   return { ...base, rightLeg: leg.retire(direction) };
+}
+
+/** Halfway between a fondu and a tendu to the side. Without this key the toes drag along the floor. */
+export function createHalfFondu(base: Pose): Pose {
+  return { ...base, plie: 30, rightLeg: { ...leg.extended(68, 50), knee: 58 } };
 }
 
 /** Cou-de-pied with the supporting leg in demi-plié. */

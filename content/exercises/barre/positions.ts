@@ -22,8 +22,8 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Open the toes: first. Point right, heel down: second. Point, close, and toes together.',
-        nl: 'Tenen uit: eerste. Strek rechts opzij, hiel neer: tweede. Strek, sluit en tenen bij elkaar.',
+        en: 'Open the toes: first. Right foot side, heel down: second. Point, close, and toes together.',
+        nl: 'Tenen open: eerste. Strek rechts opzij, hiel neer: tweede. Strek, sluit en tenen bij elkaar.',
         ru: 'Носки врозь: первая. Правую в сторону, на всю стопу: вторая. На носок, закройте, носки вместе.',
       },
       {
@@ -118,7 +118,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -24, pitch: 14 },
+      view: { yaw: 6, pitch: 22 },
       poster: 19,
       feetInset: true,
       keys: [

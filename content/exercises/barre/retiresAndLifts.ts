@@ -82,8 +82,8 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
     cautions: ['balance'],
-    title: { en: 'Slow leg lifts', nl: 'Relevé lent voor en opzij', ru: 'Релеве лян вперёд и в сторону' },
-    aliases: ['battement relevé lent', 'langzaam been heffen', 'батман релеве лян', 'релевелян'],
+    title: { en: 'Relevé lent front and side', nl: 'Relevé lent voor en opzij', ru: 'Релеве лян вперёд и в сторону' },
+    aliases: ['battement relevé lent', 'slow leg lift', 'langzaam been heffen', 'батман релеве лян', 'релевелян'],
     setup: {
       en: 'Stand tall in first, arms low. Nothing here is hurried.',
       nl: 'Sta lang in de eerste, armen laag. Niets heeft hier haast.',
@@ -91,9 +91,9 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Point the right foot front, float it to knee height, lower and close. Then to the side.',
-        nl: 'Strek rechts voor, laat je voet tot kniehoogte zweven, zak en sluit. Dan opzij.',
-        ru: 'Правая на носок вперёд, плавно до уровня колена, вниз и в позицию. Затем в сторону.',
+        en: 'Point the right foot front, float it to calf height, lower and close. Then to the side.',
+        nl: 'Strek rechts voor, laat je voet tot kuithoogte zweven, zak en sluit. Dan opzij.',
+        ru: 'Правая на носок вперёд, плавно приподнимите, опустите и закройте. Затем в сторону.',
       },
       {
         en: 'Stop lifting before the standing knee wants to bend.',
@@ -122,7 +122,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: 36, pitch: 8 },
-      poster: 4,
+      poster: 12,
       keys: [
         at(0, stand.first),
         through(1.5, createTendu(stand.first, 'front')),

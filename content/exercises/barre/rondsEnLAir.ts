@@ -10,17 +10,18 @@ import {
   firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
+  passingFirst,
 } from './poses';
 
 /** The right thigh stays at the side, and `knee` and `turnout`, in degrees, move the foot round its oval. */
 function createRondEnLAir(knee: number, turnout: number): Pose {
-  const extension = createExtension(fifthArmsSide, 'side', 62);
+  const extension = createExtension(fifthArmsSide, 'side', 68);
   return { ...extension, rightLeg: { ...extension.rightLeg, knee, turnout } };
 }
 
 const rondExtended = createRondEnLAir(0, 78);
 const rondBackArc = createRondEnLAir(60, 64);
-const rondAtCalf = createRondEnLAir(104, 80);
+const rondAtCalf = createRondEnLAir(114, 80);
 const rondFrontArc = createRondEnLAir(60, 98);
 
 export const RONDS_EN_L_AIR: ExerciseEntry[] = [
@@ -40,9 +41,9 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift the right leg in front, knee high. Carry it side, then back. Lower the toes and close.',
-        nl: 'Til rechts voor op tot kniehoogte. Draag je been opzij en naar achteren. Tenen neer en sluit.',
-        ru: 'Поднимите правую вперёд до уровня колена. Ведите в сторону и назад. На носок, и закройте.',
+        en: 'Lift the right leg in front, to calf height. Carry it side, then back. Lower the toes and close.',
+        nl: 'Til rechts voor op tot kuithoogte. Draag je been opzij en naar achteren. Tenen neer en sluit.',
+        ru: 'Поднимите правую вперёд невысоко. Ведите в сторону и назад. На носок, и закройте.',
       },
       {
         en: 'Keep one height, as if the foot slid round a low table.',
@@ -70,8 +71,8 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 36, pitch: 10 },
-      poster: 3.5,
+      view: { yaw: 44, pitch: 8 },
+      poster: 5.3,
       keys: [
         at(0, stand.first),
         through(1, createTendu(firstArmsFront, 'front')),
@@ -128,8 +129,8 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 8, pitch: 10 },
-      poster: 1.5,
+      view: { yaw: 14, pitch: 12 },
+      poster: 1.35,
       keys: [
         at(0, fifthArmsSide),
         at(1, rondExtended),
@@ -170,8 +171,8 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Brush through to a low front attitude. Throw the leg up and round, and land the toes behind.',
-        nl: 'Veeg door naar een lage attitude voor. Gooi je been omhoog en rond, en land achter op je tenen.',
+        en: 'Brush through to a low front attitude. Throw the leg up and round, and lower it to a point behind.',
+        nl: 'Veeg door naar een lage attitude voor. Gooi je been omhoog en rond, en eindig in tendu achter.',
         ru: 'Через первую в невысокий аттитюд вперёд. Бросок вверх и по кругу, опустите на носок сзади.',
       },
       {
@@ -200,11 +201,11 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       counts: 4,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 30, pitch: 6 },
+      view: { yaw: 42, pitch: 6 },
       poster: 1.5,
       keys: [
         at(0, createTendu(firstArmsSide, 'back')),
-        through(0.5, firstArmsSide),
+        through(0.5, passingFirst),
         through(1, createAttitude(firstArmsSide, 'front', 62)),
         through(1.5, createExtension(firstArmsSide, 'side', 102)),
         through(2.1, createExtension(firstArmsSide, 'back', 68)),

@@ -9,10 +9,11 @@ import {
   firstArmsSide,
   firstHandsOnHips,
   headToHands,
+  passingFirst,
 } from './poses';
 
 const plieTenduFront = applyPlie(createTendu(firstArmsFront, 'front'));
-const tenduBackRightArmOverhead = createTendu(applyArms(stand.first, arm.overhead, arm.side), 'back');
+const tenduBackLeftArmOverhead = createTendu(applyArms(stand.first, arm.side, arm.overhead), 'back');
 
 export const RONDS_PAR_TERRE: ExerciseEntry[] = [
   {
@@ -113,7 +114,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       },
       {
         en: 'Smooth as stirring cream. Enjoy the waltz.',
-        nl: 'Zo soepel als roeren in room. Geniet van de wals.',
+        nl: 'Rond en soepel, zonder haperen. Geniet van de wals.',
         ru: 'Ровно, как циркулем. Слушайте вальс, он вас ведёт.',
       },
     ],
@@ -256,14 +257,14 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: 33, pitch: 12 },
-      poster: 2,
+      poster: 1,
       keys: [
         at(0, stand.first),
         at(1, { ...plieTenduFront, ...headToHands }),
         through(2, applyPlie(createTendu(firstArmsSide, 'side'))),
         at(3, applyPlie(createTendu(firstArmsSide, 'back'))),
         at(4, createTendu(firstArmsSide, 'back')),
-        through(4.5, firstArmsSide),
+        through(4.5, passingFirst),
         through(5, createTendu(firstArmsSide, 'front')),
         through(5.75, createTendu(firstArmsSide, 'side')),
         at(6.5, createTendu(firstArmsSide, 'back'), { hold: 0.25 }),
@@ -290,9 +291,9 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Plié, point right to the front and bow. Come up, circle to the back, and arch under the right arm. Close.',
-        nl: 'Plié, strek rechts voor en buig erover. Kom op, cirkel naar achteren en buig terug onder je rechterarm. Sluit.',
-        ru: 'Плие, правая вперёд, наклон к ней. Поднимитесь, круг назад и перегиб с правой рукой наверху. Закройте.',
+        en: 'Plié, point the right foot front and bow. Come up, circle to the back, and arch under the left arm. Close.',
+        nl: 'Plié, strek rechts voor en buig erover. Kom op, cirkel naar achteren en buig achterover, linkerarm hoog. Sluit.',
+        ru: 'Плие, правая вперёд, наклон к ней. Поднимитесь, круг назад и перегиб с левой рукой наверху. Закройте.',
       },
       {
         en: 'Fold from the hips, and keep your weight off the pointed foot.',
@@ -300,9 +301,9 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
         ru: 'Наклоняйтесь длинной спиной и не опирайтесь на вытянутый носок.',
       },
       {
-        en: 'Bow over the left leg, carry it round, and lift the chest under the left arm.',
-        nl: 'Buig over je linkerbeen, breng het rond en til je borst op onder je linkerarm.',
-        ru: 'Наклон к левой ноге, обведите её назад и раскройте грудь под левой рукой.',
+        en: 'Bow over the left leg, carry it round, and lift the chest under the right arm.',
+        nl: 'Buig over je linkerbeen, breng het rond en til je borst op onder je rechterarm.',
+        ru: 'Наклон к левой ноге, обведите её назад и раскройте грудь под правой рукой.',
       },
       {
         en: 'Breathe out going down and in going up. Let it be generous.',
@@ -320,7 +321,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 58, pitch: 8 },
+      view: { yaw: -52, pitch: 8 },
       poster: 2,
       keys: [
         at(0, firstArmsSide),
@@ -332,15 +333,15 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
           ...arms({ ...arm.front, reach: [0.04, 0.35, 1] }),
         }),
         through(3.25, plieTenduFront),
-        through(4, createTendu(applyArms(stand.first, arm.overhead, arm.side), 'side')),
-        through(4.75, tenduBackRightArmOverhead),
+        through(4, createTendu(applyArms(stand.first, arm.side, arm.overhead), 'side')),
+        through(4.75, tenduBackLeftArmOverhead),
         at(6, {
-          ...tenduBackRightArmOverhead,
+          ...tenduBackLeftArmOverhead,
           lowerBack: { forward: -14 },
           upperBack: { forward: -24 },
-          head: { forward: -8, turn: -30 },
+          head: { forward: -8, turn: 30 },
         }),
-        through(7, tenduBackRightArmOverhead),
+        through(7, tenduBackLeftArmOverhead),
       ],
     },
   },

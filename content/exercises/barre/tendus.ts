@@ -326,7 +326,7 @@ export const TENDUS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Point right. Lower the heel and point, lower it and point again, then close.',
+        en: 'Point the right foot side. Lower the heel and point, lower it and point again, then close.',
         nl: 'Tendu rechts opzij. Hiel neer en strek, nog eens neer en strek, en sluit.',
         ru: 'Правая на носок в сторону. Пятку вниз и на носок, ещё раз вниз и на носок, закройте.',
       },

@@ -102,7 +102,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     aliases: ['battement tendu en croix', 'port de bras', 'тандю крестом'],
     setup: {
-      en: 'Right foot in front in fifth, arms rounded before you.',
+      en: 'Fifth position, right foot in front, arms rounded before you.',
       nl: 'Rechts voor in de vijfde, armen rond voor je.',
       ru: 'Пятая позиция, правая впереди, округлые руки перед собой.',
     },
