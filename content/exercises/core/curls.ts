@@ -34,7 +34,7 @@ export const CURLS: ExerciseEntry[] = [
     aliases: ['ballet crunch', 'chest lift', 'buikspieren', 'пресс'],
     setup: {
       en: 'Lie on your back, knees bent, arms rounded beyond your head.',
-      nl: 'Lig op je rug, knieën gebogen, armen rond voorbij je hoofd.',
+      nl: 'Ga op je rug liggen, knieën gebogen, armen rond voorbij je hoofd.',
       ru: 'Лягте на спину, колени согнуты, округлые руки за головой.',
     },
     cues: [
@@ -129,14 +129,14 @@ export const CURLS: ExerciseEntry[] = [
     aliases: ['single leg stretch', 'pilates', 'пилатес', 'пресс'],
     setup: {
       en: 'Lie on your back and bring both bent knees above your hips.',
-      nl: 'Lig op je rug en breng je gebogen knieën boven je heupen.',
+      nl: 'Ga op je rug liggen en breng je gebogen knieën boven je heupen.',
       ru: 'Лягте на спину и поднимите согнутые ноги над тазом.',
     },
     cues: [
       {
         en: 'Curl up, hold the right shin and stretch the left leg. And change.',
         nl: 'Rol op, pak je rechterscheen en strek je linkerbeen. En wissel.',
-        ru: 'Поднимите плечи, возьмитесь за правую голень, левую ногу вытяните. И смена.',
+        ru: 'Оторвите лопатки, возьмитесь за правую голень, левую ногу вытяните. И смена.',
       },
       {
         en: 'Your shoulders stay at one height while the legs pass each other.',
@@ -175,7 +175,7 @@ export const CURLS: ExerciseEntry[] = [
     aliases: ['the hundred', 'pilates', 'пилатес', 'пресс'],
     setup: {
       en: 'Lie on your back, knees up, arms long by your sides.',
-      nl: 'Lig op je rug, knieën in de lucht, armen lang naast je.',
+      nl: 'Ga op je rug liggen, knieën in de lucht, armen lang naast je.',
       ru: 'Лягте на спину, колени подняты, руки вытянуты вдоль тела.',
     },
     cues: [
@@ -203,7 +203,7 @@ export const CURLS: ExerciseEntry[] = [
     easier: {
       en: 'Keep your knees bent, and put your head down when the neck tires.',
       nl: 'Houd je knieën gebogen en leg je hoofd neer als je nek moe wordt.',
-      ru: 'Оставьте колени согнутыми, а устанет шея, положите голову.',
+      ru: 'Оставьте колени согнутыми, а если устанет шея, положите голову.',
     },
     music: { style: 'march', bpm: 96 },
     movement: {

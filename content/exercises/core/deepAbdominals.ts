@@ -34,7 +34,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     aliases: ['core breathing', 'transverse abdominis', 'diepe buikspieren', 'поперечная мышца живота'],
     setup: {
       en: 'Lie on your back, knees bent, arms rounded above your ribs.',
-      nl: 'Lig op je rug, knieën gebogen, armen rond boven je ribben.',
+      nl: 'Ga op je rug liggen, knieën gebogen, armen rond boven je ribben.',
       ru: 'Лягте на спину, согните ноги, руки округлите над рёбрами.',
     },
     cues: [
@@ -85,7 +85,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     aliases: ['leg slides', 'onderbuik', 'нижний пресс'],
     setup: {
       en: 'Lie on your back with both feet flat and your arms beside you.',
-      nl: 'Lig op je rug met beide voeten plat en je armen naast je.',
+      nl: 'Ga op je rug liggen met beide voeten plat en je armen naast je.',
       ru: 'Лягте на спину, обе стопы на полу, руки вдоль тела.',
     },
     cues: [
@@ -102,7 +102,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       {
         en: 'Picture a glass of water on your belly, perfectly still.',
         nl: 'Stel je een glas water voor op je buik, zonder één rimpeling.',
-        ru: 'Представьте на животе стакан воды. Она даже не дрожит.',
+        ru: 'Представьте на животе стакан, и вода в нём даже не дрожит.',
       },
       {
         en: 'Quiet work, and it reaches the deepest muscles.',
@@ -191,7 +191,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     aliases: ['toe taps', 'piqué', 'onderbuik', 'нижний пресс'],
     setup: {
       en: 'On your back, lift one leg at a time until your shins are level.',
-      nl: 'Lig op je rug en til je gebogen benen één voor één op, knieën boven je heupen.',
+      nl: 'Ga op je rug liggen en til je gebogen benen één voor één op, knieën boven je heupen.',
       ru: 'Лёжа на спине, по очереди поднимите согнутые ноги: колени над тазом.',
     },
     cues: [
@@ -242,7 +242,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     aliases: ['dead bug', 'мёртвый жук'],
     setup: {
       en: 'Lie on your back, arms to the ceiling, knees bent above your hips.',
-      nl: 'Lig op je rug, armen naar het plafond, knieën gebogen boven je heupen.',
+      nl: 'Ga op je rug liggen, armen naar het plafond, knieën gebogen boven je heupen.',
       ru: 'Лягте на спину, руки к потолку, согнутые колени над тазом.',
     },
     cues: [

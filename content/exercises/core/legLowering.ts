@@ -43,14 +43,14 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     aliases: ['ciseaux', 'scissor kicks', 'schaar', 'пресс'],
     setup: {
       en: 'Lie on your back, legs to the ceiling, hands behind your head.',
-      nl: 'Lig op je rug, benen naar het plafond, handen achter je hoofd.',
+      nl: 'Ga op je rug liggen, benen naar het plafond, handen achter je hoofd.',
       ru: 'Лягте на спину, ноги к потолку, ладони под затылком.',
     },
     cues: [
       {
-        en: 'Lift your shoulders and lower the left leg. Now switch, and switch.',
-        nl: 'Til je schouders op en laat je linkerbeen zakken. Wissel, en wissel.',
-        ru: 'Поднимите плечи и опустите левую ногу. Теперь смена, и ещё смена.',
+        en: 'Curl up and lower the left leg. Now switch, and switch.',
+        nl: 'Til hoofd en schouders op en laat je linkerbeen zakken. Wissel, en wissel.',
+        ru: 'Оторвите лопатки от пола и опустите левую ногу. Теперь смена, и ещё смена.',
       },
       {
         en: 'The low leg stops before your back can leave the floor.',
@@ -89,8 +89,8 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     aliases: ['double leg stretch', 'hollow body', 'pilates', 'лодочка на спине'],
     setup: {
       en: 'Lie on your back and draw both knees up, ready to curl.',
-      nl: 'Lig op je rug en trek beide knieën op, klaar om op te rollen.',
-      ru: 'Лягте на спину, подтяните колени и приготовьтесь поднять плечи.',
+      nl: 'Ga op je rug liggen en trek beide knieën op, klaar om op te rollen.',
+      ru: 'Лягте на спину, подтяните колени и приготовьтесь оторвать лопатки.',
     },
     cues: [
       {
@@ -139,7 +139,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     aliases: ['entrechat', 'double leg lowering', 'антраша', 'нижний пресс'],
     setup: {
       en: 'Lie on your back, legs up in fifth position, palms on the floor.',
-      nl: 'Lig op je rug, benen omhoog in de vijfde positie, handen op de vloer.',
+      nl: 'Ga op je rug liggen, benen omhoog in de vijfde positie, handen op de vloer.',
       ru: 'Лягте на спину, ноги вверх в пятой позиции, ладони на полу.',
     },
     cues: [
@@ -201,7 +201,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     aliases: ['double leg circles', 'rond de jambe', 'круги двумя ногами'],
     setup: {
       en: 'Lie on your back, arms wide, legs together and straight up.',
-      nl: 'Lig op je rug, armen wijd, benen tegen elkaar recht omhoog.',
+      nl: 'Ga op je rug liggen, armen wijd, benen tegen elkaar recht omhoog.',
       ru: 'Лягте на спину, руки в стороны, сомкнутые ноги вертикально.',
     },
     cues: [

@@ -39,7 +39,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     aliases: ['tabletop twist', 'hip rolls', 'schuine buikspieren', 'косые мышцы'],
     setup: {
       en: 'Lie on your back, arms wide, bent knees together in the air.',
-      nl: 'Lig op je rug, armen wijd, gebogen knieën samen in de lucht.',
+      nl: 'Ga op je rug liggen, armen wijd, gebogen knieën samen in de lucht.',
       ru: 'Лягте на спину, руки в стороны, согнутые ноги подняты и сомкнуты.',
     },
     cues: [
@@ -89,7 +89,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     aliases: ['torpedo', 'obliques', 'taille', 'косые мышцы'],
     setup: {
       en: 'Lie in one line on your left side, top hand on the floor.',
-      nl: 'Lig in één lijn op je linkerzij, bovenste hand op de vloer.',
+      nl: 'Ga in één lijn op je linkerzij liggen, bovenste hand op de vloer.',
       ru: 'Лягте на левый бок в одну линию, верхняя ладонь на полу.',
     },
     cues: [
@@ -111,7 +111,7 @@ export const OBLIQUES: ExerciseEntry[] = [
       {
         en: 'Feel the side of your waist take the weight. It is up to the job.',
         nl: 'Voel hoe de zijkant van je taille het gewicht draagt. Die kan het aan.',
-        ru: 'Почувствуйте, как вес берёт на себя бок. Он справится.',
+        ru: 'Почувствуйте, как ноги поднимает верхний бок. Он справится.',
       },
     ],
     easier: {
@@ -136,11 +136,11 @@ export const OBLIQUES: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['core', 'arms'],
     cautions: ['back'],
-    title: { en: 'Lean back and open', nl: 'Achterover leunen en openen', ru: 'Повороты в отклоне с рукой' },
+    title: { en: 'Lean back and open', nl: 'Achterover leunen en openen', ru: 'Повороты сидя с пор де бра' },
     aliases: ['ballet twist', 'Russian twist', 'schuine buikspieren', 'косые мышцы'],
     setup: {
       en: 'Sit with your knees bent, feet flat, arms rounded in front.',
-      nl: 'Zit met gebogen knieën, voeten plat, armen rond voor je.',
+      nl: 'Ga zitten met gebogen knieën, voeten plat, armen rond voor je.',
       ru: 'Сядьте, согните ноги, стопы на полу, руки округлены перед собой.',
     },
     cues: [

@@ -30,7 +30,7 @@ export const PLANKS: ExerciseEntry[] = [
     aliases: ['half plank', 'forearm plank', 'halve plank', 'планка на локтях'],
     setup: {
       en: 'Lie on your front, propped on your forearms, elbows under shoulders.',
-      nl: 'Lig op je buik en steun op je onderarmen, ellebogen onder je schouders.',
+      nl: 'Ga op je buik liggen en steun op je onderarmen, ellebogen onder je schouders.',
       ru: 'Лягте на живот, обопритесь на предплечья, локти под плечами.',
     },
     cues: [
@@ -80,7 +80,7 @@ export const PLANKS: ExerciseEntry[] = [
     aliases: ['half side plank', 'zijplank', 'косые мышцы'],
     setup: {
       en: 'Lie on your left side, up on the forearm, knees bent, feet behind you.',
-      nl: 'Lig op je linkerzij, steun op je onderarm en buig je knieën, voeten naar achter.',
+      nl: 'Ga op je linkerzij liggen, steun op je onderarm en buig je knieën, voeten naar achter.',
       ru: 'Лягте на левый бок с опорой на предплечье, колени согнуты, стопы сзади.',
     },
     cues: [
@@ -100,9 +100,9 @@ export const PLANKS: ExerciseEntry[] = [
         ru: 'Снова вверх. Таз подаётся вперёд, на линию колен.',
       },
       {
-        en: 'One side is often weaker. It will catch up.',
-        nl: 'Eén kant is vaak zwakker. Die haalt het wel in.',
-        ru: 'Одна сторона часто слабее. Она догонит.',
+        en: 'Feel the underside of your waist carry you. It grows stronger each time.',
+        nl: 'Voel hoe je onderste zij je draagt. Die wordt elke keer sterker.',
+        ru: 'Почувствуйте, как вас держит нижний бок. С каждым разом он крепче.',
       },
     ],
     easier: {

@@ -46,7 +46,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     aliases: ['C-curve', 'roll-down', 'buikspieren', 'пресс'],
     setup: {
       en: 'Sit tall with bent knees and flat feet. Round your arms in front.',
-      nl: 'Zit rechtop, knieën gebogen, voeten plat. Maak je armen rond voor je.',
+      nl: 'Ga rechtop zitten, knieën gebogen, voeten plat. Maak je armen rond voor je.',
       ru: 'Сядьте прямо, колени согнуты, стопы на полу. Округлите руки перед собой.',
     },
     cues: [
@@ -100,7 +100,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     aliases: ['half boat', 'bootje', 'уголок с согнутыми ногами'],
     setup: {
       en: 'Sit with your knees bent, hold behind your thighs and lean back a little.',
-      nl: 'Zit met gebogen knieën, pak je dijen van achteren en leun iets achterover.',
+      nl: 'Ga zitten met gebogen knieën, pak je dijen van achteren en leun iets achterover.',
       ru: 'Сядьте, согните ноги, обхватите бёдра снизу и слегка отклонитесь.',
     },
     cues: [
@@ -154,7 +154,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     aliases: ['roll-up', 'sit-up', 'pilates', 'пресс'],
     setup: {
       en: 'Lie on your back, legs long and together, arms rounded overhead.',
-      nl: 'Lig op je rug, benen lang en gesloten, armen rond boven je hoofd.',
+      nl: 'Ga op je rug liggen, benen lang en gesloten, armen rond boven je hoofd.',
       ru: 'Лягте на спину, ноги вытянуты вместе, округлые руки за головой.',
     },
     cues: [
@@ -212,7 +212,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     aliases: ['boat pose', 'V-sit', 'bootje', 'уголок'],
     setup: {
       en: 'Sit with your knees bent, lean back and open your arms.',
-      nl: 'Zit met gebogen knieën, leun naar achter en open je armen.',
+      nl: 'Ga zitten met gebogen knieën, leun naar achter en open je armen.',
       ru: 'Сядьте, согните ноги, отклонитесь и раскройте руки в стороны.',
     },
     cues: [
@@ -263,18 +263,18 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     aliases: ['teaser', 'V-up', 'V-sit', 'складка на пресс'],
     setup: {
       en: 'Lie on your back, knees lifted, arms rounded overhead.',
-      nl: 'Lig op je rug, knieën opgetild, armen rond boven je hoofd.',
+      nl: 'Ga op je rug liggen, knieën opgetild, armen rond boven je hoofd.',
       ru: 'Лягте на спину, поднимите колени, округлые руки за головой.',
     },
     cues: [
       {
         en: 'Legs long on a diagonal. Roll up to a V and lift your arms. Roll down with the legs still up.',
-        nl: 'Benen schuin omhoog. Rol op tot een V en hef je armen. Rol af, je benen blijven.',
+        nl: 'Benen schuin omhoog. Rol op tot een V en hef je armen. Rol af en houd je benen hoog.',
         ru: 'Ноги по диагонали. Поднимитесь в уголок, руки вверх. Ложитесь, не опуская ног.',
       },
       {
         en: 'Peel up through a round back. A jerk will only tip you over.',
-        nl: 'Kom op met een ronde rug. Van een ruk val je alleen maar om.',
+        nl: 'Kom op met een ronde rug. Met een zwaai verlies je alleen je balans.',
         ru: 'Поднимайтесь через круглую спину. Рывок только собьёт равновесие.',
       },
       {

@@ -87,7 +87,7 @@ export const STANDING: ExerciseEntry[] = [
       {
         en: 'It begins in the belly. The shoulders do not slump.',
         nl: 'Het begint in je buik. Je schouders zakken niet naar voren.',
-        ru: 'Движение начинает живот. Плечи не сутулятся.',
+        ru: 'Движение начинается с живота. Плечи не сутулятся.',
       },
       {
         en: 'Each time you open, you stand a little taller.',
@@ -228,7 +228,7 @@ export const STANDING: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right knee up and the elbow down towards it. Then reach them apart.',
-        nl: 'Trek je rechterknie op en je elleboog ernaartoe. Reik ze dan weer uit elkaar.',
+        nl: 'Trek je rechterknie op en je elleboog ernaartoe. Maak je dan weer lang.',
         ru: 'Правое колено вверх, локоть вниз ему навстречу. И снова вытянитесь.',
       },
       {
@@ -243,7 +243,7 @@ export const STANDING: ExerciseEntry[] = [
       },
       {
         en: 'Short, then long. Make the reach as generous as the squeeze.',
-        nl: 'Kort, en dan lang. Geef het reiken evenveel als het inbuigen.',
+        nl: 'Kort, en dan lang. Het reiken is net zo belangrijk als het inbuigen.',
         ru: 'Собрались и вытянулись. Вытяжение так же важно, как наклон.',
       },
     ],
@@ -269,7 +269,7 @@ export const STANDING: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['core', 'legs', 'back'],
     cautions: ['balance', 'back'],
-    title: { en: 'The see-saw', nl: 'De wip', ru: 'Качели на одной ноге' },
+    title: { en: 'The see-saw', nl: 'De weegschaal', ru: 'Качели на одной ноге' },
     aliases: ['single-leg hinge', 'T-balance', 'zweefstand', 'ласточка'],
     setup: {
       en: 'Stand with your feet together and parallel, arms rounded in front.',

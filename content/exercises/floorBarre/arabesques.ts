@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, leg, legs, lie, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, legs, lie, through, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
 const proneFirst: Pose = { ...lie.onFront, ...legs(createLeg({ abduction: 1, turnout: 35, floor: 'foot' })) };
@@ -39,11 +39,15 @@ export const ARABESQUES: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['hips', 'legs', 'back'],
     cautions: [],
-    title: { en: 'Arabesque legs, face down', nl: 'Arabesquebenen in buiklig', ru: 'Подъёмы ноги назад на животе' },
+    title: {
+      en: 'Arabesque legs, face down',
+      nl: 'Been naar arabesque in buiklig',
+      ru: 'Нога в арабеск лёжа на животе',
+    },
     aliases: ['dégagé derrière', 'prone leg lifts', 'арабеск лёжа'],
     setup: {
       en: 'Lie on your front, forehead on your hands, legs a little turned out.',
-      nl: 'Lig op je buik, voorhoofd op je handen, benen licht uitgedraaid.',
+      nl: 'Ga op je buik liggen, voorhoofd op je handen, benen licht uitgedraaid.',
       ru: 'Лягте на живот, лоб на ладонях, ноги слегка развёрнуты.',
     },
     cues: [
@@ -109,7 +113,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Up with the left leg. Your weight stays even on both hands.',
-        nl: 'Omhoog met links. Je gewicht blijft gelijk over beide handen.',
+        nl: 'Omhoog met links. Verdeel je gewicht over beide handen.',
         ru: 'Левая нога вверх. Вес поровну на обеих ладонях.',
       },
       {
@@ -140,11 +144,11 @@ export const ARABESQUES: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs', 'hips', 'back'],
     cautions: ['back'],
-    title: { en: 'Heel beats, face down', nl: 'Hielen tikken in buiklig', ru: 'Удары пятками на животе' },
+    title: { en: 'Heel beats, face down', nl: 'Hielen tikken in buiklig', ru: 'Пятка о пятку лёжа на животе' },
     aliases: ['batterie', 'prone heel beats', 'заноски'],
     setup: {
       en: 'Lie on your front, head on your hands, heels together, toes apart.',
-      nl: 'Lig op je buik, hoofd op je handen, hielen samen, tenen uit elkaar.',
+      nl: 'Ga op je buik liggen, hoofd op je handen, hielen samen, tenen uit elkaar.',
       ru: 'Лягте на живот, голова на ладонях, пятки вместе, носки врозь.',
     },
     cues: [
@@ -196,7 +200,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Right leg behind you, bent and turned out. Lift the knee high, and lower halfway.',
-        nl: 'Rechterbeen achter je, gebogen en uitgedraaid. Til je knie hoog en zak half.',
+        nl: 'Rechterbeen achter je, gebogen en uitgedraaid. Til je knie hoog op en zak half.',
         ru: 'Правая нога сзади, согнута и развёрнута. Колено вверх, и наполовину вниз.',
       },
       {
@@ -253,7 +257,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Lift it, never fling it, and keep pushing the floor away.',
-        nl: 'Til je been, gooi het niet, en blijf de vloer wegduwen.',
+        nl: 'Til je been op, gooi het niet, en blijf de vloer wegduwen.',
         ru: 'Поднимайте ногу без рывка и всё время отталкивайте пол.',
       },
       {

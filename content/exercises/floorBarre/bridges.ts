@@ -70,7 +70,7 @@ export const BRIDGES: ExerciseEntry[] = [
     aliases: ['bridge heel raises', 'demi-pointe', 'мостик на полупальцах'],
     setup: {
       en: 'Lie on your back, knees bent, with your heels close to your seat.',
-      nl: 'Lig op je rug, knieën gebogen, hielen dicht bij je billen.',
+      nl: 'Ga op je rug liggen, knieën gebogen, hielen dicht bij je billen.',
       ru: 'Лягте на спину, согните ноги и поставьте пятки поближе к тазу.',
     },
     cues: [
@@ -125,11 +125,11 @@ export const BRIDGES: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: [],
-    title: { en: 'Marching bridge', nl: 'Marcheren in de brug', ru: 'Шаги в мосте' },
+    title: { en: 'Marching bridge', nl: 'Marcheren in de brug', ru: 'Мостик с шагами' },
     aliases: ['bridge march', 'bruggetje', 'ягодичный мостик'],
     setup: {
       en: 'Lie on your back, knees bent, arms firm on the floor.',
-      nl: 'Lig op je rug, knieën gebogen, armen stevig op de vloer.',
+      nl: 'Ga op je rug liggen, knieën gebogen, armen stevig op de vloer.',
       ru: 'Лягте на спину, согните колени, руки прижмите к полу.',
     },
     cues: [
@@ -182,7 +182,7 @@ export const BRIDGES: ExerciseEntry[] = [
     aliases: ['single-leg bridge', 'shoulder bridge', 'мостик на одной ноге'],
     setup: {
       en: 'Lie on your back with your knees bent and your feet close together.',
-      nl: 'Lig op je rug, knieën gebogen, voeten dicht bij elkaar.',
+      nl: 'Ga op je rug liggen, knieën gebogen, voeten dicht bij elkaar.',
       ru: 'Лягте на спину, колени согнуты, стопы близко друг к другу.',
     },
     cues: [

@@ -27,7 +27,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     aliases: ['développé devant', 'barre au sol', 'девелопе', 'партер'],
     setup: {
       en: 'Lie on your back, left foot flat, right leg long and turned out.',
-      nl: 'Lig op je rug, linkervoet plat, rechterbeen lang en uitgedraaid.',
+      nl: 'Ga op je rug liggen, linkervoet plat, rechterbeen lang en uitgedraaid.',
       ru: 'Лягте на спину. Левая стопа на полу, правая нога вытянута выворотно.',
     },
     cues: [
@@ -74,11 +74,11 @@ export const EXTENSIONS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs', 'hips'],
     cautions: [],
-    title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвелоппе лёжа на спине' },
-    aliases: ['raccourci', 'reverse développé', 'barre au sol'],
+    title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвлоппе лёжа на спине' },
+    aliases: ['raccourci', 'reverse développé', 'barre au sol', 'анвелопе'],
     setup: {
       en: 'Lie on your back in first position, with long, pointed feet.',
-      nl: 'Lig op je rug in de eerste positie, met lange, gestrekte voeten.',
+      nl: 'Ga op je rug liggen in de eerste positie, met lange, gestrekte voeten.',
       ru: 'Лягте на спину, ноги в первой позиции, стопы натянуты.',
     },
     cues: [
@@ -114,7 +114,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: { yaw: 28, pitch: 32 },
-      poster: 1.75,
+      poster: 1.25,
       keys: [
         at(0, supineFirst),
         at(1.25, createDevantPose(85), { hold: 0.25 }),
@@ -134,7 +134,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'махи ногой'],
     setup: {
       en: 'Lie on your back, legs turned out, palms pressing the floor.',
-      nl: 'Lig op je rug, benen uitgedraaid, handpalmen stevig op de vloer.',
+      nl: 'Ga op je rug liggen, benen uitgedraaid, handpalmen stevig op de vloer.',
       ru: 'Лягте на спину, ноги выворотны, ладони прижаты к полу.',
     },
     cues: [

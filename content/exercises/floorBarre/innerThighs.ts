@@ -27,7 +27,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     aliases: ['adductor lifts', 'binnenkant dijen', 'приведение бедра'],
     setup: {
       en: 'Lie on your left side and rest the right knee on the floor in front.',
-      nl: 'Lig op je linkerzij en leg je rechterknie voor je op de vloer.',
+      nl: 'Ga op je linkerzij liggen en leg je rechterknie voor je op de vloer.',
       ru: 'Лягте на левый бок, правое колено положите на пол перед собой.',
     },
     cues: [
@@ -78,7 +78,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     aliases: ['bent-knee straddle', 'side split preparation', 'подготовка к поперечному шпагату'],
     setup: {
       en: 'Lie on your back, knees above your hips, shins level.',
-      nl: 'Lig op je rug, knieën boven je heupen, onderbenen horizontaal.',
+      nl: 'Ga op je rug liggen, knieën boven je heupen, onderbenen horizontaal.',
       ru: 'Лягте на спину, колени над тазом, голени параллельны полу.',
     },
     cues: [
@@ -98,9 +98,9 @@ export const INNER_THIGHS: ExerciseEntry[] = [
         ru: 'Сводите ноги, будто сжимаете большой мягкий мяч.',
       },
       {
-        en: 'Strong inner thighs let go more easily. A side split starts here.',
-        nl: 'Sterke binnendijen laten makkelijker los. Hier begint je zijwaartse split.',
-        ru: 'Сильные мышцы легче тянутся. Отсюда начинается поперечный шпагат.',
+        en: 'Flexibility needs strength. A side split starts here.',
+        nl: 'Lenigheid vraagt kracht. Hier begint je zijwaartse split.',
+        ru: 'Гибкости нужна сила. Отсюда начинается поперечный шпагат.',
       },
     ],
     easier: {
@@ -128,7 +128,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     aliases: ['straddle openings', 'écart', 'side split', 'разведение ног', 'поперечный шпагат'],
     setup: {
       en: 'Lie on your back with both legs straight up and turned out.',
-      nl: 'Lig op je rug met beide benen recht omhoog en uitgedraaid.',
+      nl: 'Ga op je rug liggen met beide benen recht omhoog en uitgedraaid.',
       ru: 'Лягте на спину, поднимите прямые выворотные ноги вверх.',
     },
     cues: [
@@ -143,8 +143,8 @@ export const INNER_THIGHS: ExerciseEntry[] = [
         ru: 'Держите стопы на линии таза, иначе прогнётся поясница.',
       },
       {
-        en: 'Stop at the first pull, with no bounce. The fan widens week by week.',
-        nl: 'Stop bij de eerste rek, zonder te veren. De waaier wordt elke week wijder.',
+        en: 'Stop at the first pull, with no bounce. The fan widens with time.',
+        nl: 'Stop bij de eerste rek, zonder te veren. De waaier wordt vanzelf wijder.',
         ru: 'Остановитесь на первом натяжении, не пружиньте. Со временем веер станет шире.',
       },
     ],
@@ -174,11 +174,11 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs', 'hips', 'core'],
     cautions: ['hips'],
-    title: { en: 'Changements on the ceiling', nl: 'Changements tegen het plafond', ru: 'Заноски лёжа на спине' },
-    aliases: ['batterie', 'entrechat', 'beats', 'шанжман', 'антраша'],
+    title: { en: 'Changements on the ceiling', nl: 'Changements tegen het plafond', ru: 'Шанжман лёжа на спине' },
+    aliases: ['batterie', 'entrechat', 'beats', 'заноски', 'антраша'],
     setup: {
       en: 'Lie on your back, legs up and crossed, the right nearer to you.',
-      nl: 'Lig op je rug, benen omhoog en gekruist, rechts het dichtst bij je.',
+      nl: 'Ga op je rug liggen, benen omhoog en gekruist, rechts het dichtst bij je.',
       ru: 'Лягте на спину, поднимите ноги и скрестите, правая ближе к вам.',
     },
     cues: [
@@ -223,13 +223,13 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     aliases: ['double développé', 'grand écart', 'straddle', 'middle split'],
     setup: {
       en: 'Lie on your back and stretch both legs to the ceiling in first.',
-      nl: 'Lig op je rug en strek beide benen naar het plafond, in de eerste positie.',
+      nl: 'Ga op je rug liggen en strek beide benen naar het plafond, in de eerste positie.',
       ru: 'Лягте на спину и вытяните ноги к потолку в первой позиции.',
     },
     cues: [
       {
         en: 'Bend into a frog. Unfold both legs wide. Stay, and bring them up straight.',
-        nl: 'Buig tot een kikker. Vouw beide benen wijd uit. Blijf, en sluit gestrekt omhoog.',
+        nl: 'Buig je benen als een kikker. Vouw beide benen wijd uit. Blijf, en sluit gestrekt omhoog.',
         ru: 'Согните ноги в лягушку. Раскройте в стороны. Задержите и соберите прямыми наверх.',
       },
       {

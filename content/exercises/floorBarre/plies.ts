@@ -26,7 +26,7 @@ export const PLIES: ExerciseEntry[] = [
     aliases: ['barre au sol', 'frog slide', 'kikker', 'лягушка', 'партер'],
     setup: {
       en: 'Lie on your back, legs long, heels together, feet flexed in a V.',
-      nl: 'Lig op je rug, benen lang, hielen tegen elkaar, voeten geflext in een V.',
+      nl: 'Ga op je rug liggen, benen lang, hielen tegen elkaar, voeten geflext in een V.',
       ru: 'Лягте на спину. Ноги прямые, пятки вместе, носки врозь и на себя.',
     },
     cues: [
@@ -83,7 +83,7 @@ export const PLIES: ExerciseEntry[] = [
     aliases: ['passé', 'barre au sol', 'пассе', 'партер'],
     setup: {
       en: 'Lie on your back, legs long and turned out, toes pointed.',
-      nl: 'Lig op je rug, benen lang en uitgedraaid, voeten gestrekt.',
+      nl: 'Ga op je rug liggen, benen lang en uitgedraaid, voeten gestrekt.',
       ru: 'Лягте на спину. Ноги прямые и выворотные, стопы натянуты.',
     },
     cues: [
@@ -94,7 +94,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Let the knee open only as far as both hips stay on the floor.',
-        nl: 'Open je knie zo ver als lukt met beide heupen op de vloer.',
+        nl: 'Open je knie alleen zo ver dat beide heupen op de vloer blijven.',
         ru: 'Раскрывайте колено, лишь пока обе ягодицы лежат на полу.',
       },
       {
@@ -138,7 +138,7 @@ export const PLIES: ExerciseEntry[] = [
     aliases: ['plié relevé', 'frog press', 'kikker', 'лягушка'],
     setup: {
       en: 'Lie on your back, legs straight up, heels together, feet flexed.',
-      nl: 'Lig op je rug, benen recht omhoog, hielen tegen elkaar, voeten in flex.',
+      nl: 'Ga op je rug liggen, benen recht omhoog, hielen tegen elkaar, voeten in flex.',
       ru: 'Лягте на спину, поднимите ноги. Пятки вместе, стопы на себя.',
     },
     cues: [

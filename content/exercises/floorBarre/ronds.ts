@@ -23,7 +23,7 @@ export const RONDS: ExerciseEntry[] = [
     aliases: ['rond de jambe', 'single leg circles', 'beencirkels', 'рон де жамб'],
     setup: {
       en: 'Lie on your back, left knee bent, right leg up towards the ceiling.',
-      nl: 'Lig op je rug, linkerknie gebogen, rechterbeen naar het plafond.',
+      nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen naar het plafond.',
       ru: 'Лягте на спину, левую ногу согните, правую поднимите к потолку.',
     },
     cues: [
@@ -79,7 +79,7 @@ export const RONDS: ExerciseEntry[] = [
     aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран рон де жамб'],
     setup: {
       en: 'Lie on your back in first position, arms wide on the floor.',
-      nl: 'Lig op je rug in de eerste positie, armen wijd op de vloer.',
+      nl: 'Ga op je rug liggen in de eerste positie, armen wijd op de vloer.',
       ru: 'Лягте на спину, ноги в первой позиции, руки в стороны.',
     },
     cues: [
@@ -95,7 +95,7 @@ export const RONDS: ExerciseEntry[] = [
       },
       {
         en: 'Unfold the left, and carry it out. Skim the floor without touching it.',
-        nl: 'Vouw links uit en breng het opzij. Scheer over de vloer zonder die te raken.',
+        nl: 'Vouw links uit en breng het opzij. Blijf vlak boven de vloer zweven.',
         ru: 'Раскройте левую и ведите в сторону, над самым полом, не касаясь его.',
       },
       {
@@ -137,7 +137,7 @@ export const RONDS: ExerciseEntry[] = [
     aliases: ["grand rond de jambe en l'air", 'big leg circles', 'гран рон де жамб'],
     setup: {
       en: 'Lie long on your left side, right hand on the floor in front.',
-      nl: 'Lig lang op je linkerzij, rechterhand voor je op de vloer.',
+      nl: 'Ga languit op je linkerzij liggen, rechterhand voor je op de vloer.',
       ru: 'Вытянитесь на левом боку, правая ладонь на полу перед собой.',
     },
     cues: [

@@ -80,7 +80,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     aliases: ['battement en cloche', 'balançoire', 'side kick', 'балансуар'],
     setup: {
       en: 'Lie on your left side and raise the top leg to hip height.',
-      nl: 'Lig op je linkerzij en til je bovenste been tot heuphoogte.',
+      nl: 'Ga op je linkerzij liggen en til je bovenste been tot heuphoogte.',
       ru: 'Лягте на левый бок и поднимите верхнюю ногу на высоту таза.',
     },
     cues: [
@@ -102,7 +102,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       {
         en: 'Each swing prepares both halves of your split.',
         nl: 'Elke zwaai bereidt beide helften van je spagaat voor.',
-        ru: 'Каждый мах готовит к шпагату и заднюю, и переднюю сторону бедра.',
+        ru: 'Каждый мах готовит к шпагату обе стороны бедра: заднюю и переднюю.',
       },
     ],
     easier: {
@@ -135,7 +135,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     aliases: ['développé à la seconde', 'barre au sol', 'девелопе в сторону'],
     setup: {
       en: 'Lie on your left side, legs long, the top one turned out.',
-      nl: 'Lig op je linkerzij, benen lang, het bovenste uitgedraaid.',
+      nl: 'Ga op je linkerzij liggen, benen lang, het bovenste uitgedraaid.',
       ru: 'Лягте на левый бок. Ноги прямые, верхняя развёрнута.',
     },
     cues: [
@@ -183,7 +183,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
   },
   {
     id: 'side-lying-grand-battement',
-    level: 'advanced',
+    level: 'intermediate',
     phase: 'floor',
     position: 'lying',
     bodyParts: ['hips', 'legs'],
@@ -196,7 +196,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     aliases: ['grand battement à la seconde', 'side kicks', 'махи в сторону'],
     setup: {
       en: 'Lie on your left side, up on the forearm, right arm overhead.',
-      nl: 'Lig op je linkerzij, steun op je onderarm, rechterarm boven je hoofd.',
+      nl: 'Ga op je linkerzij liggen, steun op je onderarm, rechterarm boven je hoofd.',
       ru: 'Лягте на левый бок, опора на предплечье, правая рука над головой.',
     },
     cues: [
@@ -237,7 +237,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
         at(0, createBattementPose(-5)),
         at(1, createBattementPose(35)),
         at(2, createBattementPose(-5), { hold: 2 }),
-        at(5, createBattementPose(98)),
+        at(5, createBattementPose(88)),
         at(7, createBattementPose(-5), { hold: 1 }),
       ],
     },

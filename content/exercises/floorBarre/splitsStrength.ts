@@ -9,22 +9,24 @@ const seatedFirst: Pose = {
 };
 const seatedStraddle: Pose = { ...sit.straddle(100), ...arms(arm.side) };
 const lungeKneeDown: Pose = {
-  ...legs({ lift: 98, knee: 108, floor: 'sole' }, { lift: 40, toward: 180, knee: 66, floor: 'sole', heel: 78 }),
+  ...legs({ lift: 106, knee: 102, floor: 'sole' }, { lift: 50, toward: 180, knee: 54, floor: 'sole', heel: 78 }),
   ...arms(arm.fingertipsDown),
-  pelvis: { forward: 58 },
+  pelvis: { forward: 52 },
   upperBack: { forward: 8 },
   head: { forward: -18 },
 };
 const lungeKneeStraight: Pose = {
   ...lungeKneeDown,
-  ...legs({ lift: 90, knee: 104, floor: 'sole' }, { lift: 64, toward: 180, knee: 0, floor: 'sole', heel: 62 }),
-  pelvis: { forward: 62 },
+  ...legs({ lift: 102, knee: 104, floor: 'sole' }, { lift: 74, toward: 180, knee: 0, floor: 'sole', heel: 62 }),
+  pelvis: { forward: 56 },
 };
 const halfSplitPointed: Pose = { ...kneel.halfSplit, rightLeg: { ...kneel.halfSplit.rightLeg, turnout: 20, point: 1 } };
 
 function createHeldThighPose(knee: number, point: number): Pose {
   return { ...lie.kneesBent, ...arms(arm.on('backOfThigh', 'right')), rightLeg: { lift: 94, knee, point } };
 }
+
+const heelRaised = createHeldThighPose(14, -1);
 
 export const SPLITS_STRENGTH: ExerciseEntry[] = [
   {
@@ -34,48 +36,52 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs'],
     cautions: [],
-    title: { en: 'Heel to the ceiling', nl: 'Hiel naar het plafond', ru: 'Пяткой в потолок' },
+    title: { en: 'Heel up, hands off', nl: 'Been omhoog, handen los', ru: 'Удержание ноги без рук' },
     aliases: ['active hamstring stretch', 'front split', 'spagaat', 'подготовка к шпагату'],
     setup: {
       en: 'Lie on your back, knees bent, and hold behind the right thigh.',
-      nl: 'Lig op je rug, knieën gebogen, en pak je rechterdij van achteren vast.',
+      nl: 'Ga op je rug liggen, knieën gebogen, en pak je rechterdij van achteren vast.',
       ru: 'Лягте на спину, согните ноги и обхватите правое бедро сзади.',
     },
     cues: [
       {
-        en: 'Press the right heel up until you feel a pull. Then let the knee bend.',
-        nl: 'Duw je rechterhiel omhoog tot je rek voelt. Laat je knie dan weer buigen.',
-        ru: 'Толкайте правую пятку вверх до натяжения. Затем согните колено.',
+        en: 'Press the right heel up. Let go, arms overhead, and keep it there. Bend, and take hold.',
+        nl: 'Duw je rechterhiel omhoog. Laat los, armen boven je hoofd, en blijf. Buig, en pak vast.',
+        ru: 'Правая пятка вверх. Руки за голову, нога держится сама. Согните и обхватите снова.',
       },
       {
-        en: 'The thigh stays where it is, and your head stays down.',
-        nl: 'Je bovenbeen blijft waar het is en je hoofd blijft liggen.',
-        ru: 'Бедро остаётся на месте, голова лежит на полу.',
+        en: 'Go only to a mild pull, and do not let the thigh drift away.',
+        nl: 'Ga tot een lichte rek en laat je bovenbeen niet wegzakken.',
+        ru: 'Только до лёгкого натяжения. Не давайте бедру опускаться.',
       },
       {
         en: 'Left heel up. Tighten the front of the thigh, and the back will give.',
         nl: 'Linkerhiel omhoog. Span de voorkant van je dij, dan geeft de achterkant mee.',
-        ru: 'Левая пятка вверх. Напрягите бедро спереди, и сзади оно отпустит.',
+        ru: 'Левая пятка вверх. Напрягите бедро спереди, и сзади оно расслабится.',
       },
       {
         en: 'It need not be straight today. A little further is enough.',
-        nl: 'Je been hoeft vandaag niet recht. Een beetje verder is genoeg.',
+        nl: 'Je been hoeft vandaag niet recht te zijn. Een beetje verder is genoeg.',
         ru: 'Выпрямлять до конца не обязательно. Чуть дальше, чем в прошлый раз, уже хорошо.',
       },
     ],
     easier: {
-      en: 'Let the thigh lean away from you, held in a towel.',
-      nl: 'Laat je dij verder van je af hellen, in een handdoek.',
-      ru: 'Отпустите бедро дальше от себя, придерживая его полотенцем.',
+      en: 'Keep holding the thigh, with the knee more bent.',
+      nl: 'Blijf je dij vasthouden en houd je knie meer gebogen.',
+      ru: 'Не отпускайте бедро и оставьте колено согнутым сильнее.',
     },
-    music: { style: 'lullaby', bpm: 80 },
+    music: { style: 'lullaby', bpm: 96 },
     movement: {
-      counts: 2,
-      repeats: 4,
+      counts: 4,
+      repeats: 3,
       twoSided: true,
       view: 'otherSide',
-      poster: 1,
-      keys: [at(0, createHeldThighPose(110, 0.6)), at(0.9, createHeldThighPose(14, -1), { hold: 0.35 })],
+      poster: 2.5,
+      keys: [
+        at(0, createHeldThighPose(110, 0.6)),
+        at(1, heelRaised, { hold: 0.25 }),
+        at(2, { ...heelRaised, ...arms(arm.overhead) }, { hold: 1 }),
+      ],
     },
   },
   {
@@ -89,13 +95,13 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     aliases: ['relevé lent', 'pike leg lifts', 'релеве лян'],
     setup: {
       en: 'Sit tall, legs long and turned out, fingertips on the floor.',
-      nl: 'Zit rechtop, benen lang en uitgedraaid, vingertoppen op de vloer.',
+      nl: 'Ga rechtop zitten, benen lang en uitgedraaid, vingertoppen op de vloer.',
       ru: 'Сядьте прямо. Ноги вытянуты и развёрнуты, пальцы рук на полу.',
     },
     cues: [
       {
         en: 'Float the right leg off the floor and set it down. Now the left.',
-        nl: 'Laat je rechterbeen van de vloer zweven en leg het neer. Nu het linker.',
+        nl: 'Laat je rechterbeen van de vloer zweven en leg het neer. Nu links.',
         ru: 'Приподнимите правую ногу над полом и положите. Теперь левую.',
       },
       {
@@ -133,11 +139,11 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['hips'],
-    title: { en: 'Leg lifts in straddle', nl: 'Been heffen in spreidzit', ru: 'Подъёмы ноги сидя врозь' },
+    title: { en: 'Leg lifts in straddle', nl: 'Been heffen in spreidzit', ru: 'Подъёмы ноги в широком седе' },
     aliases: ['à la seconde', 'side split', 'straddle lifts', 'поперечный шпагат'],
     setup: {
       en: 'Sit with your legs wide, kneecaps up, arms out to the sides.',
-      nl: 'Zit met je benen wijd, knieschijven omhoog, armen opzij.',
+      nl: 'Ga zitten met je benen wijd, knieschijven omhoog, armen opzij.',
       ru: 'Сядьте, ноги широко, колени смотрят вверх, руки в стороны.',
     },
     cues: [
@@ -176,7 +182,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
   },
   {
     id: 'lunge-with-back-knee-lifts',
-    level: 'intermediate',
+    level: 'advanced',
     phase: 'floor',
     position: 'kneeling',
     bodyParts: ['hips', 'legs'],
@@ -235,7 +241,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     phase: 'floor',
     position: 'kneeling',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['knees', 'hips'],
+    cautions: ['knees', 'hips', 'wrists'],
     title: { en: 'Leg lifts in half split', nl: 'Been heffen in halve spagaat', ru: 'Подъёмы ноги в полушпагате' },
     aliases: ['active split', 'front split', 'lift-offs', 'активная растяжка'],
     setup: {

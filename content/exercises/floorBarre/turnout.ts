@@ -22,7 +22,7 @@ export const TURNOUT: ExerciseEntry[] = [
     bodyParts: ['hips', 'core'],
     cautions: [],
     isFree: true,
-    title: { en: 'Single knee openings', nl: 'Knie voor knie openen', ru: 'Раскрытие колена лёжа' },
+    title: { en: 'Single knee openings', nl: 'Knieën om en om openen', ru: 'Раскрытие колена лёжа' },
     aliases: ['bent-knee fallout', 'en dehors', 'uitdraai', 'выворотность'],
     setup: {
       en: 'Lie on your back with your knees bent and your feet flat.',
@@ -77,7 +77,7 @@ export const TURNOUT: ExerciseEntry[] = [
     aliases: ['clamshell', 'turnout', 'oester', 'выворотность'],
     setup: {
       en: 'Lie on your left side, head on your arm, knees bent.',
-      nl: 'Lig op je linkerzij, hoofd op je arm, knieën gebogen.',
+      nl: 'Ga op je linkerzij liggen, hoofd op je arm, knieën gebogen.',
       ru: 'Лягте на левый бок, голова на руке, колени согнуты.',
     },
     cues: [
@@ -93,7 +93,7 @@ export const TURNOUT: ExerciseEntry[] = [
       },
       {
         en: 'Open from deep under the buttock, and let the foot stay soft.',
-        nl: 'Open vanuit de spieren diep onder je bil en laat je voet los.',
+        nl: 'Open vanuit de spieren diep onder je bil en ontspan je voet.',
         ru: 'Раскрывайте колено мышцами под ягодицей, стопу не напрягайте.',
       },
       {
@@ -128,7 +128,7 @@ export const TURNOUT: ExerciseEntry[] = [
     aliases: ['en dehors', 'straight leg raise', 'uitdraai', 'выворотность'],
     setup: {
       en: 'Lie on your back, left knee bent, right leg long with the foot flexed.',
-      nl: 'Lig op je rug, linkerknie gebogen, rechterbeen lang met de voet in flex.',
+      nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen lang met de voet in flex.',
       ru: 'Лягте на спину. Левая нога согнута, правая прямая, стопа на себя.',
     },
     cues: [
