@@ -6,6 +6,7 @@ import { haptics } from '../components/common/haptics';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import type { TabRoutes } from '../hooks/routes';
+import { useReminderTap } from '../hooks/useReminderTap';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -23,6 +24,7 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  useReminderTap();
   const tabBarStyle = {
     height: BAR_HEIGHT + insets.bottom,
     paddingHorizontal: Math.max(insets.left, insets.right, (width - size.column) / 2),
