@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
@@ -8,9 +9,18 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
 jest.mock('expo-audio', () => require('./expoPlayers').expoAudio);
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { APP_NOTIFICATION_SETTINGS: 'android.settings.APP_NOTIFICATION_SETTINGS' },
+  startActivityAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-speech', () => require('./expoPlayers').expoSpeech);
 jest.mock('expo-video', () => require('./expoPlayers').expoVideo);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// On Android, importing the date picker requires all four of its native modules.
+for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
