@@ -58,8 +58,8 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
         ru: 'Тянитесь животом к бёдрам, а не носом к коленям.',
       },
       {
-        en: 'From sitting tall, go forward a second time.',
-        nl: 'Maak je lang en ga voor de tweede keer naar voren.',
+        en: 'Sit up tall, then go forward a second time.',
+        nl: 'Kom rechtop en ga voor de tweede keer naar voren.',
         ru: 'Выпрямитесь и наклонитесь во второй раз.',
       },
       {
@@ -75,11 +75,16 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
-      counts: 16,
-      repeats: 2,
+      counts: 32,
+      repeats: 1,
       view: 'side',
       poster: 8,
-      keys: [at(0, softKnees), at(3, softKneesHinge, { hold: 11 })],
+      keys: [
+        at(0, softKnees),
+        at(3, softKneesHinge, { hold: 13.25 }),
+        at(18.25, softKnees),
+        at(20.25, softKneesHinge, { hold: 10 }),
+      ],
     },
   },
   {

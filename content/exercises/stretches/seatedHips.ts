@@ -54,11 +54,11 @@ export const SEATED_HIPS: ExerciseEntry[] = [
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
-      counts: 10,
-      repeats: 2,
+      counts: 20,
+      repeats: 1,
       view: { yaw: 25, pitch: 14 },
       poster: 4,
-      keys: [at(0, upright), at(2, leaning, { hold: 6.5 })],
+      keys: [at(0, upright), at(2, leaning, { hold: 8 }), at(11.5, upright), at(13, leaning, { hold: 5.75 })],
     },
   },
 ];

@@ -180,11 +180,16 @@ export const STRADDLES: ExerciseEntry[] = [
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
-      counts: 24,
-      repeats: 2,
+      counts: 48,
+      repeats: 1,
       view: { yaw: 40, pitch: 16 },
       poster: 10,
-      keys: [at(0, wideStraddle), at(5, wideStraddleHinge, { hold: 16 })],
+      keys: [
+        at(0, wideStraddle),
+        at(5, wideStraddleHinge, { hold: 20 }),
+        at(28.5, wideStraddle),
+        at(32, wideStraddleHinge, { hold: 13 }),
+      ],
     },
   },
   {

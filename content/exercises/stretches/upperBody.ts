@@ -57,7 +57,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
         ru: 'Поднимается только взгляд, голову не запрокидывайте.',
       },
       {
-        en: 'After that short rest, take the elbows back again.',
+        en: 'Let go for a moment, then take the elbows back again.',
         nl: 'Even los, en dan gaan je ellebogen weer naar achteren.',
         ru: 'Короткая передышка, и снова уведите локти назад.',
       },
@@ -74,11 +74,16 @@ export const UPPER_BODY: ExerciseEntry[] = [
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
-      counts: 8,
-      repeats: 2,
+      counts: 16,
+      repeats: 1,
       view: { yaw: 68, pitch: 5 },
       poster: 4,
-      keys: [at(0, handsOnSacrum), at(1.5, elbowsRetracted, { hold: 5.5 })],
+      keys: [
+        at(0, handsOnSacrum),
+        at(1.5, elbowsRetracted, { hold: 6.75 }),
+        at(9, handsOnSacrum),
+        at(9.75, elbowsRetracted, { hold: 5.5 }),
+      ],
     },
   },
   {

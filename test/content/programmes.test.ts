@@ -1,0 +1,190 @@
+import { describe, expect, test } from 'vitest';
+import { EXERCISE_ENTRIES } from '../../content/exercises';
+import { accompanimentOf } from '../../content/mediaIds';
+import { PROGRAMME_ENTRIES } from '../../content/programmes';
+import { canOpen, inTeachingOrder } from '../../src/domain/builder/teachingOrder';
+import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { INTERESTS } from '../../src/domain/catalogue/programme';
+import { LEVELS } from '../../src/domain/catalogue/vocabulary';
+import { isOnFloor, needsWarmMuscles } from '../../src/domain/classes/sections';
+import { LANGUAGES } from '../../src/domain/language';
+import { allDays, catalogue, findExercises, getDays } from '../support/starterCatalogue';
+
+const DAYS_PER_WEEK = 7;
+
+const getDaysById = (programmeId) => getDays(catalogue.programme(programmeId));
+const getIds = (items) => items.map(({ id }) => id);
+const findDays = (days, predicate) => days.filter(predicate).map(({ label }) => label);
+const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
+
+describe('the programme list', () => {
+  test('has eight goals of the advertised lengths', () => {
+    expect(Object.fromEntries(catalogue.goals.map(({ id, days }) => [id, days]))).toEqual({
+      'splits-14': 14,
+      'posture-14': 14,
+      'legs-and-hips-21': 21,
+      'daily-flexibility-30': 30,
+      'ballet-from-zero-28': 28,
+      'core-14': 14,
+      'feet-and-balance-14': 14,
+      'side-splits-28': 28,
+    });
+  });
+
+  test('has ten specials', () => {
+    expect(new Set(getIds(catalogue.specials)).size).toBe(10);
+  });
+
+  test('offers only the morning class and the desk break for free', () => {
+    expect(getIds(PROGRAMME_ENTRIES.filter(({ isFree }) => isFree))).toEqual(['morning-5', 'desk-break']);
+  });
+
+  test.each(INTERESTS)('ranks a beginner goal first for the interest %s', (interest) => {
+    expect(catalogue.goals.find((goal) => goal.interest === interest)?.level).toBe('beginner');
+  });
+
+  test.each(['title', 'description'])('has a distinct %s for each programme in each language', (field) => {
+    const texts = PROGRAMME_ENTRIES.flatMap((entry) => LANGUAGES.map((language) => entry[field][language]));
+    expect(new Set(texts.filter(Boolean)).size).toBe(PROGRAMME_ENTRIES.length * LANGUAGES.length);
+  });
+
+  test('uses each cover exercise once', () => {
+    expect(findDuplicates(PROGRAMME_ENTRIES.map(({ coverExerciseId }) => coverExerciseId))).toEqual([]);
+  });
+
+  test('takes each cover from an exercise of its programme', () => {
+    const mismatched = PROGRAMME_ENTRIES.filter(({ plan, coverExerciseId }) => !plan.flat().includes(coverExerciseId));
+    expect(getIds(mismatched)).toEqual([]);
+  });
+});
+
+describe('every programme day', () => {
+  test('has at least five exercises', () => {
+    expect(findDays(allDays, ({ exercises }) => exercises.length < 5)).toEqual([]);
+  });
+
+  test('repeats no exercise', () => {
+    expect(findDays(allDays, ({ exercises }) => findDuplicates(exercises).length > 0)).toEqual([]);
+  });
+
+  test('has a set of exercises that no other day has', () => {
+    expect(findDuplicates(allDays.map(({ exercises }) => getIds(exercises).sort().join()))).toEqual([]);
+  });
+
+  test('has a duration that rounds to minutesPerDay', () => {
+    for (const { exercises, programme, label } of allDays) {
+      expect.soft(Math.round(totalSeconds(exercises) / 60), label).toBe(programme.minutesPerDay);
+    }
+  });
+
+  test('opens with a standing warm-up unless it is done in bed', () => {
+    expect(findDays(allDays, ({ exercises: [first] }) => !canOpen(first) && first.phase !== 'inBed')).toEqual([]);
+  });
+
+  test('has its phases in teaching order', () => {
+    const getPhases = (exercises) => exercises.map(({ phase }) => phase);
+    for (const { exercises, label } of allDays) {
+      expect(getPhases(exercises), label).toEqual(getPhases(inTeachingOrder(exercises)));
+    }
+  });
+
+  test('goes down to the floor at most once', () => {
+    for (const { exercises, label } of allDays) {
+      expect(exercises.map((exercise) => (isOnFloor(exercise) ? 'F' : 'S')).join(''), label).toMatch(/^S*F*S*$/);
+    }
+  });
+
+  test('starts no deep stretch, jump or grand battement in its first 180 s', () => {
+    const startsTooEarly = (exercise, index, { exercises }) =>
+      needsWarmMuscles(exercise) && totalSeconds(exercises.slice(0, index)) < 180;
+    expect(findExercises(allDays, startsTooEarly)).toEqual([]);
+  });
+
+  test('stays within one level above its programme', () => {
+    const exceedsLevel = ({ level }, _index, { programme }) =>
+      LEVELS.indexOf(level) > LEVELS.indexOf(programme.level) + 1;
+    expect(findExercises(allDays, exceedsLevel)).toEqual([]);
+  });
+
+  test('never plays one piano piece for two consecutive exercises', () => {
+    const getPiece = ({ musicTrackId }) => {
+      const { style, piece } = accompanimentOf(musicTrackId);
+      return `${style} ${piece}`;
+    };
+    const repeatsPiece = (exercise, index, { exercises }) =>
+      index > 0 && getPiece(exercise) === getPiece(exercises[index - 1]);
+    expect(findExercises(allDays, repeatsPiece)).toEqual([]);
+  });
+});
+
+describe('progression', () => {
+  test('a beginner programme has only beginner exercises in its first week', () => {
+    const days = allDays.filter(
+      ({ programme, dayIndex }) => programme.level === 'beginner' && dayIndex <= DAYS_PER_WEEK,
+    );
+    expect(findExercises(days, ({ level }) => level !== 'beginner')).toEqual([]);
+  });
+
+  test.each(catalogue.goals)('$id has more exercises above beginner level in its last week than its first', (goal) => {
+    const days = getDays(goal);
+    const countAboveBeginner = (week) => findExercises(week, ({ level }) => level !== 'beginner').length;
+    expect(countAboveBeginner(days.slice(-DAYS_PER_WEEK))).toBeGreaterThan(
+      countAboveBeginner(days.slice(0, DAYS_PER_WEEK)),
+    );
+  });
+
+  test('the fourth day of each week is light: beginner level, and nothing that needs warm muscles', () => {
+    const days = allDays.filter(({ dayIndex }) => dayIndex % DAYS_PER_WEEK === 4);
+    expect(findExercises(days, (exercise) => exercise.level !== 'beginner' || needsWarmMuscles(exercise))).toEqual([]);
+  });
+});
+
+describe('the splits goals', () => {
+  const splitGoals = catalogue.goals.filter(({ split }) => split);
+
+  test('cover the front and the side split', () => {
+    expect(splitGoals.map(({ split }) => split)).toEqual(['front', 'side']);
+  });
+
+  test('start with exactly five exercises for the front split', () => {
+    expect(catalogue.day('splits-14', 1)).toHaveLength(5);
+  });
+
+  test('open each day with at least 60 s of warm-up', () => {
+    const days = splitGoals.flatMap(getDays);
+    expect(findDays(days, ({ exercises }) => totalSeconds(exercises.filter(canOpen)) < 60)).toEqual([]);
+  });
+
+  test.each([
+    ['en', /closer.*months/],
+    ['nl', /dichterbij.*maanden/],
+    ['ru', /ближе.*месяцы/],
+  ])('say in %s that they bring the learner closer and that a full split takes months', (language, expected) => {
+    for (const { description } of PROGRAMME_ENTRIES.filter(({ split }) => split)) {
+      expect(description[language]).toMatch(expected);
+    }
+  });
+});
+
+describe('what a description promises', () => {
+  test('the bedtime stretch is wholly in bed', () => {
+    expect(findExercises(getDaysById('bedtime-stretch'), ({ phase }) => phase !== 'inBed')).toEqual([]);
+  });
+
+  test('the morning class never bends the trunk more than 45° forward', () => {
+    const ids = getIds(catalogue.day('morning-5', 1));
+    const keys = EXERCISE_ENTRIES.filter(({ id }) => ids.includes(id)).flatMap(({ movement }) => movement.keys);
+    const flexionAngles = keys.map(({ pose }) =>
+      [pose.pelvis, pose.lowerBack, pose.upperBack].reduce((sum, bend) => sum + (bend?.forward ?? 0), 0),
+    );
+    expect(Math.max(...flexionAngles)).toBeLessThanOrEqual(45);
+  });
+
+  test.each(['morning-5', 'desk-break', 'hotel-room'])('%s stays off the floor', (programmeId) => {
+    expect(findExercises(getDaysById(programmeId), isOnFloor)).toEqual([]);
+  });
+
+  test.each(['hotel-room', 'fitness-20', 'feet-and-balance-14'])('%s has no jumps', (programmeId) => {
+    expect(findExercises(getDaysById(programmeId), ({ cautions }) => cautions.includes('jumps'))).toEqual([]);
+  });
+});

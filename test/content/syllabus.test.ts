@@ -1,0 +1,74 @@
+import * as v from 'valibot';
+import { describe, expect, test } from 'vitest';
+import { FAMILIES } from '../../content/exercises';
+import { timelineOf } from '../../content/timeline';
+import { findProblems } from '../../src/domain/admin/problems';
+import { AuthoredExerciseSchema } from '../../src/domain/catalogue/exercise';
+import { AuthoredProgrammeSchema } from '../../src/domain/catalogue/programme';
+import { authoredCatalogue, catalogue } from '../support/starterCatalogue';
+
+describe('the starter catalogue', () => {
+  test.each([
+    ['warmUp', 24],
+    ['barre', 72],
+    ['portDeBras', 36],
+    ['centre', 30],
+    ['jumps', 14],
+    ['feet', 30],
+    ['floorBarre', 36],
+    ['core', 32],
+    ['back', 34],
+    ['stretches', 40],
+    ['coolDown', 16],
+  ])('has a %s family of at least %i exercises', (family, minimumCount) => {
+    expect(FAMILIES[family].length).toBeGreaterThanOrEqual(minimumCount);
+  });
+
+  test.each([
+    ['beginner', 0.45],
+    ['intermediate', 0.35],
+    ['advanced', 0.2],
+  ])('has a %s share within 0.05 of %f', (level, expectedShare) => {
+    const count = catalogue.exercises.filter((exercise) => exercise.level === level).length;
+    expect(count / catalogue.exercises.length).toBeCloseTo(expectedShare, 1);
+  });
+
+  test('has 45 to 60 free exercises', () => {
+    const freeCount = catalogue.exercises.filter(({ isFree }) => isFree).length;
+    expect(freeCount).toBeGreaterThanOrEqual(45);
+    expect(freeCount).toBeLessThanOrEqual(60);
+  });
+
+  test.each([
+    ['exercises', AuthoredExerciseSchema],
+    ['programmes', AuthoredProgrammeSchema],
+  ])('has %s that match the admin API schema', (collection, schema) => {
+    const invalid = authoredCatalogue[collection].filter((item) => !v.is(schema, item));
+    expect(invalid.map(({ id }) => id)).toEqual([]);
+  });
+
+  test('passes the publishing checks', () => {
+    expect(findProblems(authoredCatalogue)).toEqual([]);
+  });
+});
+
+describe('the stretches', () => {
+  test('hold for 10 to 30 s', () => {
+    for (const entry of FAMILIES.stretches) {
+      const holdSec = Math.max(...entry.movement.keys.map(({ hold = 0 }) => hold)) * timelineOf(entry).countSec;
+      expect(holdSec, entry.id).toBeGreaterThanOrEqual(10);
+      expect(holdSec, entry.id).toBeLessThanOrEqual(30);
+    }
+  });
+
+  test('keep both hands on the floor throughout a weight-bearing split', () => {
+    const splits = FAMILIES.stretches.filter(
+      ({ id, position }) => id.includes('split') && !id.includes('half-split') && position !== 'lying',
+    );
+    expect(splits).not.toEqual([]);
+    for (const { id, movement } of splits) {
+      const unsupportedKeys = movement.keys.filter(({ pose }) => !pose.rightArm.floor || !pose.leftArm.floor);
+      expect(unsupportedKeys, id).toEqual([]);
+    }
+  });
+});
