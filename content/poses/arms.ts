@@ -59,6 +59,8 @@ export const arm = {
   low: { reach: [0.07, -1, 0.33], bend: 42, elbow: [1, 0, -0.1], palm: [-1, 0.4, -0.1], wrist: 22 },
   /** Rounded in front of the lower ribs: first position. */
   front: { reach: [0.04, -0.42, 1], bend: 50, elbow: [1, -0.1, 0], palm: [-1, 0.1, -0.4], wrist: 22 },
+  /** One arm rounded in front on its own, with the hand opposite the breastbone. */
+  frontCentred: { reach: [-0.14, -0.3, 1], bend: 50, elbow: [1, -0.1, 0], palm: [-1, 0.1, -0.5], wrist: 22 },
   /** Second position. */
   side: { reach: [1, -0.27, 0.3], bend: 24, elbow: [0, 0.25, -1], palm: [-0.3, -0.6, 1], wrist: 7 },
   /** Demi-seconde. */

@@ -10,7 +10,7 @@ const attitudeCroisee: Pose = {
   ...mirror(stand.arabesque(70)),
   ...croise,
   facing: -50,
-  leftLeg: leg.attitude('back', 80),
+  leftLeg: { ...leg.attitude('back', 82), toward: 186, turnout: 32 },
   ...arms(arm.side, arm.overhead),
 };
 
@@ -153,9 +153,9 @@ export const ADAGIOS: ExerciseEntry[] = [
         ru: 'Левый носок к колену, отведите согнутую ногу назад, левая рука наверх. Держите. Вытяните её на плие и закройте.',
       },
       {
-        en: 'Lift from the knee, so that it does not hang below the foot.',
-        nl: 'Til op vanuit je knie, laat hem niet onder je voet hangen.',
-        ru: 'Поднимайте колено, оно не должно висеть ниже стопы.',
+        en: 'Lift the whole thigh. Do not just kick up the heel.',
+        nl: 'Til je hele bovenbeen op, niet alleen je hiel.',
+        ru: 'Поднимайте всё бедро, колено не провисает.',
       },
       {
         en: 'Right leg and right arm now. Keep the thigh well behind you.',
@@ -207,8 +207,8 @@ export const ADAGIOS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'back', 'core', 'feet'],
     cautions: ['balance', 'back'],
-    title: { en: 'Promenade in arabesque', nl: 'Promenade in arabesque', ru: 'Тур лан в арабеске' },
-    aliases: ['tour lent', 'tour de promenade', 'турлян', 'медленный поворот'],
+    title: { en: 'Promenade in arabesque', nl: 'Promenade in arabesque', ru: 'Тур лян в арабеске' },
+    aliases: ['tour lent', 'tour de promenade', 'тур лан', 'медленный поворот'],
     setup: {
       en: 'Right foot pointed behind, left arm forward. Check that your leg has room all round.',
       nl: 'Rechtervoet in tendu achter, linkerarm voor. Kijk of je been rondom ruimte heeft.',
@@ -358,7 +358,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     easier: {
       en: 'Rest the front hand on a chair and tip only slightly.',
       nl: 'Leg je voorste hand op een stoel en kantel maar een beetje.',
-      ru: 'Положите переднюю руку на стул и наклоняйтесь слегка.',
+      ru: 'Обопритесь рукой о спинку стула и наклоняйтесь слегка.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {

@@ -232,7 +232,7 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: 'side',
+      view: 'otherSide',
       poster: 2,
       keys: [
         at(0, { ...createRightLegPose(leg.tendu('front')), ...arms(arm.lowSide) }),

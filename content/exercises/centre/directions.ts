@@ -165,13 +165,13 @@ export const DIRECTIONS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'back', 'feet'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Chassé to first arabesque', nl: 'Chassé naar de eerste arabesque', ru: 'Шассе в первый арабеск' },
     aliases: ['chassé', 'première arabesque', 'pas de bourrée', 'enchaînement', 'па шассе'],
     setup: {
-      en: 'Right foot in front in fifth, with a step of room on each side.',
-      nl: 'Vijfde positie, rechts voor, met aan elke kant een stap ruimte.',
-      ru: 'Пятая позиция, правая впереди. По бокам нужно место на шаг.',
+      en: 'Right foot in front in fifth, with a metre of room to your right.',
+      nl: 'Vijfde positie, rechts voor, met rechts van je een meter ruimte.',
+      ru: 'Пятая позиция, правая впереди. Справа оставьте метр свободным.',
     },
     cues: [
       {

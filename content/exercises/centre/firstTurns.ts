@@ -7,9 +7,9 @@ const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.
 const firstPlie: Pose = { ...stand.first, plie: 35 };
 const sideStep: Pose = { ...legs({ ...leg.standing(0.16), turnout: 25 }), ...arms(arm.side), rise: 0.3 };
 
-/** Heels together with the fingertips on the shoulders. Both parameters are degrees. */
+/** Heels together with the hands on the hips. `turnout` and `headTurn` are degrees. */
 function createSpottingPose(turnout: number, headTurn: number): Pose {
-  return { ...legs({ ...leg.standing(0.055), turnout }), ...arms(arm.fingertipsOnShoulder), head: { turn: headTurn } };
+  return { ...legs({ ...leg.standing(0.055), turnout }), ...arms(arm.onHip), head: { turn: headTurn } };
 }
 
 export const FIRST_TURNS: ExerciseEntry[] = [
@@ -23,9 +23,9 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     title: { en: 'Learning to spot', nl: 'Leren spotten', ru: 'Учимся держать точку' },
     aliases: ['spotting', 'turns', 'draaien', 'точка', 'вращения'],
     setup: {
-      en: 'Feet together, fingertips on your shoulders. Fix your eyes on one spot.',
-      nl: 'Voeten bij elkaar, vingertoppen op je schouders. Kijk naar één punt.',
-      ru: 'Стопы вместе, пальцы на плечах. Смотрите в одну точку.',
+      en: 'Feet together, hands on your hips. Fix your eyes on one spot.',
+      nl: 'Voeten bij elkaar, handen in je zij. Kijk naar één punt.',
+      ru: 'Стопы вместе, руки на поясе. Смотрите в одну точку.',
     },
     cues: [
       {
@@ -81,7 +81,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
     cautions: ['balance'],
-    title: { en: 'Quarter turns to four walls', nl: 'Kwartdraaien langs vier muren', ru: 'Повороты на четверть круга' },
+    title: { en: 'Quarter turns with a tendu', nl: 'Kwartdraaien met tendu', ru: 'Повороты на четверть круга' },
     aliases: ['battement tendu en tournant', 'quart de tour', 'тандю ан турнан'],
     setup: {
       en: 'Heels together, arms low. You will face each wall in turn.',
@@ -121,7 +121,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
-      poster: 1,
+      poster: 5.5,
       keys: [
         at(0, stand.first),
         at(1.5, tenduSide, { turn: 90 }),
@@ -155,7 +155,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Step right, step to face the back, step to face the front, and point. Now go left.',
-        nl: 'Stap rechts, stap met je rug naar mij, stap weer naar voren, en strek. Nu naar links.',
+        nl: 'Stap naar rechts, stap half rond, stap weer half rond, en strek. Nu naar links.',
         ru: 'Шаг вправо, шаг спиной ко мне, шаг лицом, и носок в сторону. Теперь влево.',
       },
       {
@@ -179,7 +179,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: 'front',
-      poster: 1.75,
+      poster: 1.35,
       keys: alternating(8, [
         at(0, { ...tenduSide, ...arms(arm.front, arm.side), head: gaze.right }),
         through(1, { ...sideStep, weightOnRight: 0.7, head: { turn: 50 } }),
@@ -195,7 +195,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     phase: 'turns',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Soutenu turn', nl: 'Soutenu en tournant', ru: 'Сутеню ан турнан' },
     aliases: ['soutenu en tournant', 'assemblé soutenu', 'détourné', 'сотеню'],
     setup: {

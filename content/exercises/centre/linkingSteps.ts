@@ -3,12 +3,20 @@ import { alternating, arm, arms, at, leg, legs, mirror, releve, stand, through, 
 import { gaze } from '../../poses/epaulement';
 import { createLeftLegPose, createRightLegPose, fondu, narrowSecondOnDemiPointe } from './poses';
 
-const inclinedRight = { ...arms(arm.side, arm.front), upperBack: { right: 12 }, head: { turn: 28, right: 8 } };
+const inclinedRight = {
+  ...arms(arm.side, arm.frontCentred),
+  upperBack: { right: 12, turn: 14 },
+  head: { turn: 18, right: 6 },
+};
 const inclinedForward = { ...arms(arm.allongeFront, arm.allongeSide), pelvis: { forward: 8 }, head: gaze.up };
 const inclinedBack = { ...arms(arm.front, arm.side), upperBack: { forward: 8 }, head: gaze.hands };
 const rightFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), plie: 38 };
 const leftFondu = mirror(rightFondu);
-const thirdOnDemiPointe: Pose = { ...stand.third, rise: 0.8 };
+const crossedOnDemiPointe: Pose = {
+  ...legs(leg.standing(-0.085, 0.055), leg.standing(-0.085, -0.055)),
+  ...arms(arm.low),
+  rise: 0.8,
+};
 const fourthPlie: Pose = {
   ...legs(leg.standing(0, 0.19), leg.standing(0, -0.19)),
   ...arms(arm.offered, arm.side),
@@ -23,7 +31,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['feet', 'legs'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée, step by step', nl: 'Pas de bourrée, stap voor stap', ru: 'Па де бурре по шагам' },
     aliases: ['pas de bourrée dessous', 'back side front', 'па-де-бурре', 'па де буре'],
     setup: {
@@ -43,7 +51,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         ru: 'Вверх, вверх, вниз. Шаг в сторону совсем небольшой.',
       },
       {
-        en: 'Tangled feet happen to everyone. Join in at the next point.',
+        en: 'Tangled feet happen to everyone. Join in again when the foot points.',
         nl: 'Iedereen raakt weleens in de knoop. Haak gewoon weer aan.',
         ru: 'Ноги путаются у всех. Просто вступайте со следующего раза.',
       },
@@ -59,10 +67,11 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       repeats: 5,
       view: 'front',
       poster: 1,
+      feetInset: true,
       start: { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) },
       keys: alternating(4, [
         at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.downRight }),
-        at(1, { ...mirror(thirdOnDemiPointe), ...arms(arm.lowSide) }),
+        at(1, { ...mirror(crossedOnDemiPointe), ...arms(arm.lowSide) }),
         at(2, { ...narrowSecondOnDemiPointe, ...legs(leg.standing(0.13)), rise: 0.8 }, { steps: ['leftLeg'] }),
         at(3, { ...stand.third, ...fondu }, { steps: ['rightLeg'] }),
       ]),
@@ -74,7 +83,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'arms'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Balancé: the waltz step', nl: 'Balancé: de walspas', ru: 'Балансе из стороны в сторону' },
     aliases: ['balancé de côté', 'pas de valse', 'па балансе', 'балянсе'],
     setup: {
@@ -86,12 +95,12 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       {
         en: 'Right, behind, right. Left, behind, left. Down, up, down, with the waltz.',
         nl: 'Rechts, achter, rechts. Links, achter, links. Laag, hoog, laag, op de wals.',
-        ru: 'Правая, за неё, правая. Левая, за неё, левая. Вниз, вверх, вниз.',
+        ru: 'Шаг вправо, левая сзади, на месте. Шаг влево, правая сзади, на месте.',
       },
       {
         en: 'The foot behind takes your weight only on its ball, and only for a moment.',
         nl: 'Op je achterste voet sta je maar even, en alleen op de bal.',
-        ru: 'На заднюю ногу встаём на полупальцы и лишь на мгновение.',
+        ru: 'Вниз, вверх, вниз. Нога сзади встаёт на полупальцы лишь на миг.',
       },
       {
         en: 'Lean the way you are going, and let the arms swing along.',
@@ -113,7 +122,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       start: createRightLegPose(leg.tendu('side')),
       keys: alternating(1, [
         through(0, { ...stand.second, ...arms(arm.side), plie: 38, weightOnRight: 0.65 }),
-        at(0.36, { ...thirdOnDemiPointe, ...inclinedRight }, { steps: ['leftLeg'] }),
+        at(0.36, { ...crossedOnDemiPointe, ...inclinedRight }, { steps: ['leftLeg'] }),
         at(0.64, { ...rightFondu, ...inclinedRight }),
         through(0.85, { ...rightFondu, leftLeg: leg.extended('side', 32), leftArm: arm.offered }),
       ]),
@@ -125,7 +134,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée piqué', nl: 'Pas de bourrée piqué', ru: 'Па де бурре с переменой ног' },
     aliases: ['picked-up pas de bourrée', 'па-де-бурре', 'па де бурре пике'],
     setup: {
@@ -141,7 +150,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
       {
         en: 'Two straight knees, then one soft one. Do not blur them.',
-        nl: 'Twee keer een strakke knie, dan een zachte. Houd ze uit elkaar.',
+        nl: 'Twee keer een strakke knie, dan een zachte. Laat het verschil zien.',
         ru: 'Два шага на натянутую ногу, третий мягкий. Не смазывайте.',
       },
       {
@@ -179,7 +188,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'back'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Balancé forward and back', nl: 'Balancé voor- en achteruit', ru: 'Балансе вперёд и назад' },
     aliases: ['balancé en avant', 'balancé en arrière', 'waltz', 'па балансе'],
     setup: {
@@ -219,16 +228,16 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 60, pitch: 5 },
+      view: 'diagonal',
       poster: 0.64,
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
       keys: [
         through(0, { ...fourthPlie, weightOnRight: 0.65 }),
-        at(0.36, { ...thirdOnDemiPointe, ...inclinedForward }, { steps: ['leftLeg'] }),
+        at(0.36, { ...crossedOnDemiPointe, ...inclinedForward }, { steps: ['leftLeg'] }),
         at(0.64, { ...rightFondu, ...inclinedForward }),
         through(0.85, { ...rightFondu, ...inclinedForward, leftLeg: leg.extended('back', 30) }),
         through(1, { ...fourthPlie, weightOnRight: 0.35 }),
-        at(1.36, { ...mirror(thirdOnDemiPointe), ...inclinedBack }, { steps: ['rightLeg'] }),
+        at(1.36, { ...mirror(crossedOnDemiPointe), ...inclinedBack }, { steps: ['rightLeg'] }),
         at(1.64, { ...leftFondu, ...inclinedBack }),
         through(1.85, { ...leftFondu, ...inclinedBack, rightLeg: leg.extended('front', 36) }),
       ],

@@ -5,9 +5,14 @@ import { createLeftLegPose, createRightLegPose, fifthDemiPlie } from './poses';
 const prepared: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
 const turning: Pose = { ...stand.fifth, ...releve, rightLeg: leg.retire(), ...arms(arm.front) };
 const fifthArmsFront: Pose = { ...stand.fifth, ...arms(arm.front) };
-const fourthPreparation: Pose = { ...stand.fourth, ...demiPlie, ...arms(arm.front, arm.side) };
+const fourthPreparation: Pose = {
+  ...mirror(stand.fourth),
+  weightOnRight: 0.4,
+  ...demiPlie,
+  ...arms(arm.front, arm.side),
+};
 const lungePreparation: Pose = {
-  ...legs({ ...leg.standing(-0.02, 0.24), knee: 55 }, { ...leg.standing(-0.02, -0.24), knee: 0 }),
+  ...legs({ ...leg.standing(-0.04, 0.28), knee: 55 }, { ...leg.standing(-0.04, -0.28), knee: 0 }),
   ...arms(arm.front, arm.side),
   weightOnRight: 0.75,
   pelvis: { forward: 8 },
@@ -34,7 +39,7 @@ export const PIROUETTES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Point right, place it behind and bend. Up, and half a turn right. Close in front. Once more to come home.',
+        en: 'Right foot side, then behind, and bend. Up, and half a turn right. Close in front. Once more to come home.',
         nl: 'Tendu rechts, zet achter neer, plié. Op, en een halve draai rechtsom. Sluit voor. Nog eens en je bent terug.',
         ru: 'Правая в сторону, назад в четвёртую. Вверх, полповорота вправо. Закройте вперёд. И ещё раз.',
       },
@@ -46,7 +51,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       {
         en: 'Left foot, turning left. In fourth, keep your weight over the front leg.',
         nl: 'Linkervoet, linksom. Houd in de vierde je gewicht op je voorste been.',
-        ru: 'С левой ноги, влево. В четвёртой вес ближе к передней ноге.',
+        ru: 'С левой ноги, влево. В четвёртой вес ближе к опорной ноге.',
       },
       {
         en: 'Two clean halves, and a whole one is not far off.',
@@ -88,7 +93,7 @@ export const PIROUETTES: ExerciseEntry[] = [
     phase: 'turns',
     position: 'standing',
     bodyParts: ['legs', 'core', 'feet'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: {
       en: 'Pirouette en dehors from fifth',
       nl: 'Pirouette en dehors uit de vijfde',
@@ -194,7 +199,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       poster: 2.25,
       keys: [
         at(0, createLeftLegPose(leg.tendu('side'))),
-        at(0.9, { ...lungePreparation, facing: -30, head: { turn: 30 } }, { hold: 0.35 }),
+        at(0.9, { ...lungePreparation, facing: -48, head: { turn: 45 } }, { hold: 0.35 }),
         through(1.55, { ...mirror(turning), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) }, { turn: 30 }),
         at(2.2, { ...mirror(turning), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
         at(2.8, { ...mirror(fifthDemiPlie), ...arms(arm.highSide) }),

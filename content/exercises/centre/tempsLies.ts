@@ -30,7 +30,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'feet'],
-    cautions: [],
+    cautions: ['knees'],
     isFree: true,
     title: { en: 'Temps lié from side to side', nl: 'Temps lié heen en weer', ru: 'Тан лие из стороны в сторону' },
     aliases: ['temps lié de côté', 'weight transfer', 'gewicht verplaatsen', 'тан лие', 'танлие'],
@@ -122,7 +122,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 65, pitch: 5 },
+      view: { yaw: 52, pitch: 5 },
       poster: 4,
       keys: [
         at(0, { ...stand.first, ...walkingArms }),
@@ -161,8 +161,8 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Plié, slide the right foot forward and rise onto it, left arm high. Close. Slide the left back, move onto it, and close.',
-        nl: 'Plié, schuif rechts naar voren en strek erop, linkerarm hoog. Sluit. Schuif links naar achteren, ga mee en sluit.',
+        en: 'Plié, slide the right foot forward and stand up on it, left arm high. Close. Slide the left back, move onto it, and close.',
+        nl: 'Plié, schuif rechts naar voren en kom erop staan, linkerarm hoog. Sluit. Schuif links naar achteren, ga mee en sluit.',
         ru: 'Плие, правая скользит вперёд, перейдите на неё, левая рука наверх. Закройте. Левая назад, переход, и закройте.',
       },
       {
@@ -178,7 +178,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       {
         en: 'Lié means joined. Let no seam show.',
         nl: 'Lié betekent verbonden. Laat geen naad zien.',
-        ru: 'Лие значит слитно. Пусть одно перетекает в другое.',
+        ru: '«Лие» значит «слитно». Пусть одно перетекает в другое.',
       },
     ],
     easier: {
@@ -218,9 +218,9 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     title: { en: 'Gliding pas de basque', nl: 'Glijdende pas de basque', ru: 'Па де баск без прыжка' },
     aliases: ['pas de basque glissé', 'pas de basque par terre', 'па-де-баск'],
     setup: {
-      en: 'Fifth croisé, right foot in front, with two steps of room ahead.',
-      nl: 'Vijfde croisé, rechts voor, met twee stappen ruimte voor je.',
-      ru: 'Круазе, правая нога впереди. Нужно место на два шага вперёд.',
+      en: 'Fifth croisé, right foot in front, with a metre of room all round.',
+      nl: 'Vijfde croisé, rechts voor, met rondom een meter ruimte.',
+      ru: 'Круазе, правая нога впереди. Вокруг нужен метр свободного места.',
     },
     cues: [
       {
@@ -263,7 +263,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
           through(1.55, secondPlie),
           through(2.1, firstPlie, { slides: ['leftLeg'] }),
           through(2.65, mirror(croiseFourthPlie), { steps: ['leftLeg'], slides: ['leftLeg'] }),
-          at(3.2, { ...mirror(croiseTenduBack), ...arms(arm.offered) }),
+          at(3.2, { ...mirror(croiseTenduBack), ...arms(arm.lowSide) }),
         ]),
         ...alternating(4, [
           at(8, fifthCroise),
@@ -272,7 +272,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
           through(9.55, secondPlie),
           through(10.1, firstPlie, { slides: ['rightLeg'] }),
           through(10.65, mirror(croiseFourthPlie), { steps: ['rightLeg'], slides: ['rightLeg'] }),
-          at(11.2, { ...mirror(croiseTenduFront), ...arms(arm.offered) }),
+          at(11.2, { ...mirror(croiseTenduFront), ...arms(arm.lowSide) }),
         ]),
       ],
     },

@@ -5,7 +5,7 @@ import { createLeftLegPose, createRightLegPose, fondu } from './poses';
 
 const tenduPreparation: Pose = { ...createRightLegPose(leg.tendu('side')), rightArm: arm.front, head: gaze.right };
 const chaineFacingFront: Pose = {
-  ...legs({ ...leg.standing(0.03), turnout: 40 }),
+  ...legs({ ...leg.standing(0), turnout: 40 }),
   ...releve,
   ...arms(arm.front),
   head: { turn: 50 },
@@ -20,6 +20,7 @@ const piqueStep: Pose = {
   head: gaze.right,
 };
 const piqueRetire: Pose = { ...createLeftLegPose(leg.retire('back')), ...releve, ...arms(arm.front) };
+const piqueRetireSpotting: Pose = { ...piqueRetire, head: { turn: 34 } };
 const coupe: Pose = { ...stand.sousSus, rise: 0.6, plie: 15, ...arms(arm.front), head: gaze.right };
 
 export const TRAVELLING_TURNS: ExerciseEntry[] = [
@@ -84,7 +85,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
     cautions: ['balance'],
-    title: { en: 'Piqué turns', nl: 'Piqué-draaien', ru: 'Туры пике' },
+    title: { en: 'Piqué turns', nl: 'Tours piqués', ru: 'Туры пике' },
     aliases: ['tours piqués en dedans', 'posé turns', 'тур пике', 'пике ан дедан'],
     setup: {
       en: 'Right foot pointed out, right arm rounded. You need two metres to that side.',
@@ -124,12 +125,12 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
         at(0.8, piquePreparation),
         through(1.2, piqueStep),
         through(1.55, piqueRetire, { turn: 70 }),
-        through(2.4, piqueRetire, { turn: 290 }),
+        through(2.4, piqueRetireSpotting, { turn: 290 }),
         through(2.85, coupe),
         at(3.3, piquePreparation),
         through(3.7, piqueStep),
         through(4.05, piqueRetire, { turn: 70 }),
-        through(4.9, piqueRetire, { turn: 290 }),
+        through(4.9, piqueRetireSpotting, { turn: 290 }),
         through(5.35, coupe),
         through(6.1, secondPlie, { steps: ['rightLeg'] }),
         at(7, createLeftLegPose(leg.tendu('side'))),

@@ -1,9 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, alternating, arm, arms, at, leg, legs, mirror, stand, type Pose } from '../../poses';
+import { air, alternating, arm, arms, at, leg, legs, stand, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 import { fifthRightBehind, plieRightBehind, plieRightFront } from './poses';
 
-const legsPassingInAir: Pose = { ...air.first, ...legs(leg.extended(90, 4)) };
+const legsPassingInAir: Pose = { ...air.first, ...legs(leg.extended(90, 1)) };
+const beatRightBehind: Pose = { ...air.fifth, ...legs(leg.extended(243, 8), leg.extended(-63, 8)) };
 
 export const CHANGEMENTS: ExerciseEntry[] = [
   {
@@ -33,7 +34,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'Busy below, serene above. Just so.',
-        nl: 'Druk vanonder, kalm vanboven. Precies zo.',
+        nl: 'Drukke voeten, een kalm bovenlijf. Precies zo.',
         ru: 'Ноги трудятся, а корпус безмятежен. Именно так.',
       },
     ],
@@ -82,9 +83,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
         ru: 'Плие, прыжок вперёд, не разнимая ног, выпрямитесь. Плие, прыжок назад.',
       },
       {
-        en: 'No daylight between the legs.',
-        nl: 'Geen streepje licht tussen je benen.',
-        ru: 'Между ногами нет просвета.',
+        en: 'No daylight between the ankles.',
+        nl: 'Geen streepje licht tussen je enkels.',
+        ru: 'Стопы сомкнуты плотно, без просвета.',
       },
       {
         en: 'The left foot stays in front now. Both heels land at once.',
@@ -164,11 +165,12 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       repeats: 3,
       view: 'front',
       poster: 1.5,
+      feetInset: true,
       keys: alternating(8, [
         at(0, stand.fifth),
         at(1, plieRightFront),
         at(1.36, legsPassingInAir),
-        at(1.5, mirror(air.fifth)),
+        at(1.5, beatRightBehind),
         at(1.64, legsPassingInAir),
         at(2, plieRightFront),
         at(3, stand.fifth, { hold: 1 }),

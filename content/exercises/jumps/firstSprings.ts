@@ -159,7 +159,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'diagonal',
+      view: { yaw: 72, pitch: 5 },
       poster: 2,
       keys: [
         at(0, firstStand),

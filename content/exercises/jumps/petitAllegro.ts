@@ -6,21 +6,21 @@ import { fifthRightBehind, plieRightBehind, plieRightFront } from './poses';
 const verticalLeg: Leg = leg.extended('side', 0);
 const brushRight: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) };
 const emboiteLanding: Pose = {
-  ...legs(leg.attitude('front', 55), leg.standing(0)),
+  ...legs({ ...leg.attitude('front', 62), turnout: 78 }, leg.standing(0)),
   plie: 42,
   ...arms(arm.onHip),
   head: { turn: 18 },
 };
-const emboiteInAir: Pose = { ...legs({ ...leg.attitude('front', 22), knee: 28, turnout: 60 }), ...arms(arm.onHip) };
+const emboiteInAir: Pose = { ...legs({ ...leg.attitude('front', 22), knee: 28, turnout: 42 }), ...arms(arm.onHip) };
 const jeteLanding: Pose = {
   ...legs(leg.standing(-0.02), leg.couDePied('back')),
   plie: 50,
-  ...arms(arm.front, arm.side),
+  ...arms(arm.frontCentred, arm.side),
   upperBack: { right: 5 },
   head: gaze.right,
 };
 const retireInAir: Leg = { lift: 68, toward: 68, knee: 118, turnout: 'ballet', point: 1 };
-const pasDeChatCarriage = { ...arms(arm.front, arm.side), upperBack: { right: 6 }, head: gaze.right };
+const pasDeChatCarriage = { ...arms(arm.frontCentred, arm.side), upperBack: { right: 6 }, head: gaze.right };
 
 export const PETIT_ALLEGRO: ExerciseEntry[] = [
   {
@@ -51,7 +51,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       {
         en: 'Skim the floor, like a stone over water.',
         nl: 'Scheer over de vloer, als een steentje over het water.',
-        ru: 'Стелитесь над полом, как камешек над водой.',
+        ru: 'Скользите низко, как камешек по воде.',
       },
     ],
     easier: {
@@ -64,14 +64,14 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       counts: 8,
       repeats: 6,
       view: 'front',
-      poster: 1.8,
+      poster: 2.25,
       keys: alternating(4, [
         at(0, fifthRightBehind),
-        at(0.9, plieRightBehind),
-        through(1.4, { ...brushRight, head: gaze.right }),
-        at(1.8, { ...legs(leg.extended(86, 24)), ...arms(arm.allongeLow), head: gaze.right }),
-        through(2.2, { ...mirror(brushRight), head: gaze.right }, { travel: { right: 0.45 } }),
-        at(2.7, { ...plieRightFront, head: gaze.right }),
+        at(1, plieRightBehind),
+        through(1.95, { ...brushRight, head: gaze.right }),
+        at(2.25, { ...legs(leg.extended(86, 24)), ...arms(arm.allongeLow), head: gaze.right }),
+        through(2.55, { ...mirror(brushRight), head: gaze.right }, { travel: { right: 0.45 } }),
+        at(3, { ...plieRightFront, head: gaze.right }),
       ]),
     },
   },
@@ -114,16 +114,16 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 80 },
     movement: {
       counts: 8,
-      repeats: 5,
+      repeats: 6,
       view: 'front',
-      poster: 1.9,
+      poster: 2.4,
       keys: alternating(4, [
         at(0, fifthRightBehind),
-        at(1, plieRightBehind),
-        through(1.5, brushRight),
-        at(1.85, { ...legs(leg.extended('side', 38), verticalLeg), ...arms(arm.allongeLow), head: gaze.right }),
-        at(2.16, { ...air.fifth, ...arms(arm.allongeLow), head: gaze.right }),
-        at(2.45, { ...plieRightFront, ...arms(arm.lowSide), head: gaze.right }, { hold: 0.3 }),
+        at(1.4, plieRightBehind),
+        through(2.05, brushRight),
+        at(2.4, { ...legs(leg.extended('side', 38), verticalLeg), ...arms(arm.allongeLow), head: gaze.right }),
+        at(2.71, { ...air.fifth, ...arms(arm.allongeLow), head: gaze.right }),
+        at(3, { ...plieRightFront, ...arms(arm.lowSide), head: gaze.right }),
       ]),
     },
   },
@@ -167,7 +167,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 20, pitch: 5 },
+      view: 'front',
       poster: 2,
       keys: [
         at(0, { ...stand.fifth, ...arms(arm.onHip) }),
@@ -208,7 +208,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
       {
         en: 'Land under yourself, and put the heel down before the hop.',
-        nl: 'Land recht onder jezelf en zet je hiel neer voor de hup.',
+        nl: 'Land recht onder jezelf en zet je hiel neer voor het hupje.',
         ru: 'Приземляйтесь под себя и ставьте пятку перед подскоком.',
       },
       {
@@ -219,7 +219,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Stay in the fondu instead of hopping.',
-      nl: 'Blijf in fondu en laat de hup weg.',
+      nl: 'Blijf in fondu en laat het hupje weg.',
       ru: 'Вместо подскока оставайтесь в плие.',
     },
     music: { style: 'polka', bpm: 90 },
@@ -356,18 +356,18 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'front',
-      poster: 1.9,
+      poster: 2.05,
       keys: alternating(4, [
         at(0, { ...fifthRightBehind, ...arms(arm.side) }),
         at(1, { ...plieRightBehind, ...pasDeChatCarriage }),
-        through(1.4, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
-        at(1.9, { ...legs(retireInAir), ...pasDeChatCarriage }),
+        through(1.55, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
+        at(2.05, { ...legs(retireInAir), ...pasDeChatCarriage }),
         through(
-          2.4,
+          2.55,
           { ...plieRightFront, leftLeg: leg.retire('side'), ...pasDeChatCarriage },
           { travel: { right: 0.45 } },
         ),
-        at(2.85, { ...plieRightFront, ...pasDeChatCarriage }),
+        at(3, { ...plieRightFront, ...pasDeChatCarriage }),
       ]),
     },
   },

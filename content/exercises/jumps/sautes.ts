@@ -45,7 +45,7 @@ export const SAUTES: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 4,
-      repeats: 10,
+      repeats: 12,
       view: 'front',
       poster: 1.5,
       keys: [

@@ -1,9 +1,11 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, demiPlie, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, demiPlie, leg, legs, stand, through, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsFront, firstArmsSide, firstDemiSeconde, secondArmsSide } from './poses';
+import { firstArmsFront, firstArmsSide, firstDemiSeconde } from './poses';
 
 const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
+
+const swayStance: Pose = { ...legs({ ...leg.standing(0.18), turnout: 25 }), ...arms(arm.side) };
 
 export const ARM_POSITIONS: ExerciseEntry[] = [
   {
@@ -29,7 +31,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       },
       {
         en: 'Open only so far that you can still see both hands.',
-        nl: 'Open niet verder dan waar je beide handen nog ziet.',
+        nl: 'Open zo ver dat je beide handen nog net ziet.',
         ru: 'Не уводите руки за плечи: кисти видны краем глаза.',
       },
       {
@@ -102,11 +104,15 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 20, pitch: 5 },
+      view: 'front',
       poster: 1.5,
       keys: [
         at(0, stand.first),
-        at(1.25, { ...stand.first, ...arms(arm.offered), head: { right: 9, forward: -4 } }, { hold: 0.5 }),
+        at(
+          1.25,
+          { ...stand.first, ...arms({ ...arm.offered, reach: [0.85, -0.45, 1] }), head: { right: 9, forward: -4 } },
+          { hold: 0.5 },
+        ),
         at(2.75, { ...firstDemiSeconde, head: gaze.downLeft }, { hold: 0.25 }),
       ],
     },
@@ -181,9 +187,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     title: { en: 'Waltzing arms', nl: 'Walsende armen', ru: 'Руки в ритме вальса' },
     aliases: ['port de bras', 'third position arms', 'bras en troisième', 'перевод рук'],
     setup: {
-      en: 'Feet apart and turned out, arms wide.',
-      nl: 'Voeten uit elkaar en uitgedraaid, armen wijd.',
-      ru: 'Ноги во второй позиции, руки в стороны.',
+      en: 'Feet comfortably wide, arms open.',
+      nl: 'Voeten ruim uit elkaar, armen wijd.',
+      ru: 'Ноги шире плеч, руки в стороны.',
     },
     cues: [
       {
@@ -213,15 +219,15 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       repeats: 6,
       view: 'front',
       poster: 1,
-      start: secondArmsSide,
+      start: swayStance,
       keys: alternating(2, [
-        through(0, { ...secondArmsSide, plie: 35 }),
+        through(0, { ...swayStance, plie: 30 }),
         at(1, {
-          ...secondArmsSide,
-          leftArm: arm.front,
+          ...swayStance,
+          leftArm: arm.frontCentred,
           weightOnRight: 0.72,
-          upperBack: { right: 8, turn: 8 },
-          head: { turn: 30, right: 6 },
+          upperBack: { right: 8, turn: 16 },
+          head: { turn: 20, right: 6 },
         }),
       ]),
     },

@@ -3,11 +3,12 @@ import { arm, arms, at, demiPlie, stand, through, type Arm, type Pose } from '..
 import { gaze } from '../../poses/epaulement';
 import { firstArmsSide, secondArmsSide } from './poses';
 
-const firstArmsLifted: Pose = { ...stand.first, ...arms({ ...arm.side, reach: [1, 0.04, 0.3] }) };
+const firstArmsLifted: Pose = { ...stand.first, ...arms({ ...arm.side, reach: [1, -0.07, 0.3] }) };
 const hipHinge: Pose = { ...stand.parallel, plie: 30, pelvis: { forward: 32 } };
 const hingeElbowsBent: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0, -0.5, 1], [-1, 0, 0])) };
 const hingeArmsBack: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0.18, -1, -0.55], [-1, 0, 0])) };
 const plieHandsOnShoulders: Pose = { ...stand.second, ...demiPlie, ...arms(arm.fingertipsOnShoulder) };
+const crossedOverhead: Arm = { ...arm.overhead, reach: [-0.3, 1, 0.16], bend: 42, wrist: 0 };
 const rotatedOutwards: Arm = {
   reach: [1, 0, 0.05],
   bend: 18,
@@ -43,7 +44,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     bodyParts: ['arms', 'back'],
     cautions: [],
     isFree: true,
-    title: { en: 'Holding the arms wide', nl: 'Je armen opzij dragen', ru: 'Держим руки в стороны' },
+    title: { en: 'Holding the arms wide', nl: 'Armen opzij houden', ru: 'Держим руки в стороны' },
     aliases: ['bras à la seconde', 'second position arms', 'arm pulses', 'вторая позиция рук'],
     setup: {
       en: 'Open your arms in a long curve, just below the shoulders.',
@@ -98,7 +99,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['arms', 'core'],
     cautions: [],
-    title: { en: 'Beats for the arms', nl: 'Batterie voor je armen', ru: 'Заноски руками' },
+    title: { en: 'Beats for the arms', nl: 'Kruisen en klimmen', ru: 'Скрещивания рук' },
     aliases: ['batterie', 'arm scissors', 'armen scharen', 'ножницы руками'],
     setup: {
       en: 'Heels together. Reach long arms forward and down, palms to the floor.',
@@ -131,15 +132,15 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 20, pitch: 5 },
+      view: 'front',
       poster: 5,
       keys: [
         at(0, createArmBeatPose(-1.4, 0.2)),
         at(1, createArmBeatPose(-1.1, -0.36, 0.14)),
-        at(2, createArmBeatPose(-0.5, 0.3)),
-        at(3, createArmBeatPose(-0.1, -0.36, -0.08)),
-        at(4, createArmBeatPose(0.6, 0.3)),
-        at(5, createArmBeatPose(1.8, -0.36, 0.3)),
+        at(2, createArmBeatPose(-0.5, 0.55)),
+        at(3, createArmBeatPose(-0.22, -0.4, -0.08)),
+        at(4, createArmBeatPose(0.8, 0.55)),
+        at(5, { ...stand.first, ...arms(crossedOverhead, { ...crossedOverhead, reach: [-0.3, 1, 0.34] }) }),
         through(6, { ...stand.first, ...arms(arm.allongeHigh) }),
         through(7, { ...stand.first, ...arms(arm.allongeSide) }),
       ],
@@ -220,9 +221,9 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
         ru: 'Раскройте руки в стороны и согните. Раскройте вверх, вытягивая колени, и снова в плие.',
       },
       {
-        en: 'The elbows never drop below the shoulders.',
-        nl: 'Je ellebogen zakken niet onder je schouders.',
-        ru: 'Локти всё время не ниже плеч.',
+        en: 'Keep the elbows up, level with the shoulders.',
+        nl: 'Laat je ellebogen niet zakken.',
+        ru: 'Держите локти высоко, не роняйте их.',
       },
       {
         en: 'Move as if through honey. The resistance is all your own.',
@@ -259,7 +260,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     phase: 'portDeBras',
     position: 'standing',
     bodyParts: ['arms', 'back', 'feet'],
-    cautions: [],
+    cautions: ['knees'],
     title: { en: 'Arm spirals', nl: 'Armspiralen', ru: 'Спирали руками' },
     aliases: ['rotation des bras', 'rotator cuff', 'armen indraaien', 'вращение рук'],
     setup: {

@@ -40,7 +40,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       },
       {
         en: 'Facing the right corner, the right arm goes up first. Exchange, and gather.',
-        nl: 'Naar de rechterhoek gaat je rechterarm eerst omhoog. Wissel en kom samen.',
+        nl: 'Naar de rechterhoek gaat je rechterarm eerst omhoog. Wissel en breng ze samen.',
         ru: 'Корпус в правый угол, первой поднимается правая рука. Перевод, и соберите.',
       },
       {
@@ -147,7 +147,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Left arm up, right arm out. Open the left and turn that shoulder back. Lengthen: right arm forward, left behind. Gather.',
-        nl: 'Links omhoog, rechts opzij. Open links en draai die schouder weg. Verleng: rechts naar voren, links naar achteren. Kom samen.',
+        nl: 'Links omhoog, rechts opzij. Open links en draai die schouder weg. Verleng: rechts naar voren, links naar achteren. En rond.',
         ru: 'Левая наверх, правая в сторону. Раскройте левую, уводя плечо назад. Аллонже: правая вперёд, левая назад. Соберите.',
       },
       {
@@ -176,7 +176,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: { yaw: -20, pitch: 5 },
       poster: 9,
       keys: [
         at(0, fifthCroise),
@@ -193,7 +193,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
           9,
           {
             ...fifthCroise,
-            ...arms({ ...arm.allongeSide, reach: [1, -0.05, 0.9] }, { ...arm.allongeSide, reach: [1, 0, -0.45] }),
+            ...arms({ ...arm.allongeSide, reach: [1, -0.05, 1.2] }, { ...arm.allongeSide, reach: [1, 0, -0.45] }),
             lowerBack: { turn: -16, forward: -4 },
             upperBack: { turn: -34, forward: -10 },
             head: { turn: 66 },
@@ -310,14 +310,14 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: { yaw: -8, pitch: 5 },
       poster: 3,
       keys: [
         at(0, { ...croiseLeftArmHigh, ...leftTenduBack }),
         at(3, {
           ...croiseLeftArmHigh,
           ...legs(leg.standing(0), { ...leg.tendu('back'), lift: 50 }),
-          plie: 78,
+          plie: 88,
           pelvis: { forward: 52 },
           ...spine({ forward: 14 }),
         }),

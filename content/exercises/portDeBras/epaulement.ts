@@ -6,16 +6,16 @@ import { firstArmsFront, firstDemiSeconde } from './poses';
 const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 const leftTenduBack: Pose = { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), ...arms(arm.front) };
 const allongeAtEyeLevel: Arm = { ...arm.allongeFront, reach: [0.12, 0.55, 1] };
-const roundedBehindWaist: Arm = arm.bent([0.55, -1, -0.5], [-1, -0.25, -0.3], [0, 0, -1]);
-const roundedAcrossWaist: Arm = { ...arm.bent([0.5, -1, 0.5], [-1, -0.05, 0.45], [0, 0, -1]), wrist: 25 };
+const roundedBehindWaist: Arm = arm.bent([0.85, -1, -0.35], [-1, -0.55, -0.45], [0, 0, -1]);
+const roundedAcrossWaist: Arm = { ...arm.bent([0.95, -1, 0.45], [-1, -0.3, 0.55], [0, 0, -1]), wrist: 25 };
 const thirdLegs = legs(stand.third.rightLeg, stand.third.leftLeg);
 const thirdArmsSide: Pose = { ...thirdLegs, ...arms(arm.side) };
 const spanishWrap: Pose = {
   ...thirdLegs,
   ...arms(roundedAcrossWaist, roundedBehindWaist),
   plie: 35,
-  upperBack: { turn: -22 },
-  head: { turn: 50, forward: 10 },
+  upperBack: { turn: -12, right: 6 },
+  head: { turn: 45, forward: 10 },
 };
 const spanishPose: Pose = {
   ...thirdLegs,
@@ -32,7 +32,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['back', 'arms'],
     cautions: [],
-    title: { en: 'Carriage of the head', nl: 'Je hoofd dragen', ru: 'Положения головы' },
+    title: { en: 'Carriage of the head', nl: 'De houding van je hoofd', ru: 'Положения головы' },
     aliases: ['port de tête', 'head positions', 'hoofdposities', 'повороты головы'],
     setup: {
       en: 'Heels together, hands resting on an imaginary tutu.',
@@ -139,9 +139,9 @@ export const EPAULEMENT: ExerciseEntry[] = [
           1.5,
           {
             ...firstHandsOnHips,
-            lowerBack: { turn: -8 },
-            upperBack: { turn: -26, forward: -5 },
-            head: { turn: 58, forward: -6 },
+            lowerBack: { turn: -10 },
+            upperBack: { turn: -32, forward: -5 },
+            head: { turn: 66, forward: -6 },
           },
           { hold: 1.25 },
         ),
@@ -189,7 +189,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       view: 'front',
-      poster: 1.25,
+      poster: 6.75,
       start: firstArmsFront,
       keys: alternating(4, [
         at(0, { ...firstArmsFront, plie: 45, head: { forward: 10 } }),
@@ -257,7 +257,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 65, pitch: 5 },
+      view: { yaw: 80, pitch: 5 },
       poster: 8,
       keys: [
         at(0, leftTenduBack),
@@ -290,7 +290,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     phase: 'portDeBras',
     position: 'standing',
     bodyParts: ['arms', 'back', 'core'],
-    cautions: [],
+    cautions: ['knees'],
     title: { en: 'Spanish arms', nl: 'Spaanse armen', ru: 'Испанские руки' },
     aliases: ['port de bras espagnol', 'Kitri', 'Don Quixote', 'Китри', 'Дон Кихот'],
     setup: {
@@ -325,7 +325,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: 'front',
-      poster: 4,
+      poster: 12,
       keys: [
         at(0, thirdArmsSide),
         at(2, { ...spanishWrap, ...thirdLegs }),

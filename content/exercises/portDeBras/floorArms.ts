@@ -31,6 +31,12 @@ const swanKneel: Pose = {
   ...legs({ ...leg.tendu(4), lift: 62, turnout: 25 }, leg.kneeling),
   ...arms(swanArm.low),
 };
+const swanHalfFold: Pose = {
+  ...legs({ ...swanKneel.rightLeg, lift: 66 }, { ...leg.kneeling, lift: 36, knee: 126 }),
+  ...arms({ ...swanArm.high, reach: [-0.1, 1, 0.6] }),
+  pelvis: { forward: 24 },
+  ...spine({ forward: 14 }),
+};
 const swanFold: Pose = {
   ...legs({ ...leg.tendu(4), lift: 76, turnout: 25 }, kneel.onHeels.leftLeg),
   ...arms(swanArm.crossedAbove, swanArm.crossedBelow),
@@ -161,7 +167,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       {
         en: 'Lower, press up, and open the right arm to the side. Lower, press, and open the left.',
         nl: 'Zak, duw op en open je rechterarm opzij. Zak, duw op en open je linker.',
-        ru: 'Опуститесь, выжмите себя и раскройте правую руку в сторону. Ещё раз, и левую.',
+        ru: 'Отожмитесь и раскройте правую руку в сторону. Ещё раз, и левую.',
       },
       {
         en: 'Hips travel with the chest, and stay level when the hand lifts.',
@@ -183,7 +189,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: 'diagonal',
+      view: { yaw: 26, pitch: 12 },
       poster: 6,
       keys: alternating(8, [
         at(0, plank.onKnees),
@@ -299,7 +305,9 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
         at(0, swanKneel),
         through(1.5, { ...swanKneel, ...arms(createRisingSwanArm(0)) }),
         at(3, { ...swanKneel, ...arms(swanArm.high), upperBack: { forward: -14 }, head: gaze.up }),
+        through(5, swanHalfFold),
         at(7, swanFold, { hold: 1.5 }),
+        through(10.25, swanHalfFold),
         through(12, { ...swanKneel, ...arms(swanArm.high) }),
         through(14, { ...swanKneel, ...arms(createFallingSwanArm(0.1)), head: gaze.left }),
       ],

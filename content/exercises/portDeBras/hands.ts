@@ -8,6 +8,8 @@ const wristFlexedFront: Arm = { reach: [0.15, -0.2, 1], bend: 28, elbow: [1, -0.
 const wristExtendedFront: Arm = { ...wristFlexedFront, bend: 40, elbow: [0.6, -1, 0], wrist: -55, fingers: 0.4 };
 const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 62 };
 const mimeHandLow: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.42], bend: 90 };
+const mimeHandForward: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.52], bend: 66 };
+const mimeHandBack: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.14], bend: 80 };
 const mimeDance: Pose = { ...stand.third, ...arms(mimeHandHigh, mimeHandLow), head: gaze.up };
 
 export const HANDS: ExerciseEntry[] = [
@@ -226,9 +228,10 @@ export const HANDS: ExerciseEntry[] = [
         ),
         through(3, { ...stand.third, ...arms(arm.front) }),
         through(3.75, mimeDance),
-        through(4.25, { ...mimeDance, ...arms(mimeHandLow, mimeHandHigh) }),
-        through(4.75, mimeDance),
-        through(5.25, { ...mimeDance, ...arms(mimeHandLow, mimeHandHigh) }),
+        through(4.15, { ...mimeDance, ...arms(mimeHandForward, mimeHandBack) }),
+        through(4.55, { ...mimeDance, ...arms(mimeHandLow, mimeHandHigh) }),
+        through(4.95, { ...mimeDance, ...arms(mimeHandBack, mimeHandForward) }),
+        through(5.35, mimeDance),
         at(6.5, { ...stand.third, ...arms(arm.side) }, { hold: 0.5 }),
       ],
     },

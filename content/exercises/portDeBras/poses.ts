@@ -19,8 +19,8 @@ export function createFallingSwanArm(slope: number): Arm {
 export const swanArm = {
   low: { reach: [0.4, -1, 0.1], bend: 14, elbow: [0.3, 0, -1], palm: [-1, -0.4, 0], wrist: -28, fingers: 0.6 },
   /** Overhead, with the backs of the wrists facing each other. */
-  high: { reach: [-0.04, 1, 0.08], bend: 22, elbow: [0.5, 0, -1], palm: [1, 0, 0], wrist: 50, fingers: 0.7 },
-  back: { reach: [0.9, 0.05, -0.8], bend: 16, elbow: [-0.3, 0.3, -1], palm: [0, -1, 0], wrist: 25, fingers: 0.6 },
+  high: { reach: [-0.15, 1, 0.08], bend: 30, elbow: [1, 0, -0.7], palm: [1, 0, 0], wrist: 62, fingers: 0.7 },
+  back: { reach: [0.9, 0.3, -0.9], bend: 16, elbow: [-0.3, 0.3, -1], palm: [0, -1, 0], wrist: 25, fingers: 0.6 },
   crossedAbove: { reach: [-0.3, -0.6, 1], bend: 14, elbow: [1, 0, 0], palm: [0, -1, 0], wrist: 25, inRoom: true },
   crossedBelow: { reach: [-0.32, -0.78, 1], bend: 14, elbow: [1, 0, 0], palm: [0, -1, 0], wrist: 25, inRoom: true },
 } satisfies Record<string, Arm>;

@@ -276,7 +276,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -62, pitch: 5 },
+      view: 'otherSide',
       poster: 5.5,
       keys: [
         at(0, tenduBack),
