@@ -47,7 +47,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       {
         en: 'Left leg: push the heel away, then reach past it with the toes.',
         nl: 'Linkerbeen: duw je hiel weg en reik dan nog verder met je tenen.',
-        ru: 'Левая: тянитесь пяткой от себя, а затем носком ещё дальше.',
+        ru: 'Левая: потянитесь пяткой вдаль, а затем носком ещё дальше.',
       },
       {
         en: 'Sharp and clear. Your jumps will thank you.',

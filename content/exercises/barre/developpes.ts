@@ -41,7 +41,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right toes to the knee. Unfold to the side with the arms. Hold, lower slowly, and close.',
-        nl: 'Trek je rechtertenen naar je knie. Ontvouw opzij, samen met je armen. Blijf, zak langzaam en sluit.',
+        nl: 'Trek je rechtertenen naar je knie. Ontvouw opzij, samen met je armen. Blijf, laat rustig zakken en sluit.',
         ru: 'Правый носок к колену. Раскройте ногу в сторону вместе с руками. Задержите, медленно опустите, закройте.',
       },
       {
@@ -161,7 +161,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the right leg bent in front, left arm high. Pass the knee and lift it behind, left arm forward. Lower and close.',
-        nl: 'Til rechts gebogen voor op, linkerarm hoog. Ga langs je knie naar achteren, linkerarm voor. Zak en sluit.',
+        nl: 'Til rechts gebogen voor op, linkerarm hoog. Ga langs je knie naar achteren, linkerarm voor. Been omlaag en sluit.',
         ru: 'Согнутая правая вперёд, левая рука вверх. Через колено назад, левая рука вперёд. Опустите и закройте.',
       },
       {
@@ -223,7 +223,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw up and unfold to the front, left arm high. Lower, and close.',
-        nl: 'Trek op en ontvouw naar voren, linkerarm hoog. Zak en sluit.',
+        nl: 'Trek op en ontvouw naar voren, linkerarm hoog. Been omlaag en sluit.',
         ru: 'Через колено раскройте ногу вперёд, левая рука вверх. Опустите и закройте.',
       },
       {
@@ -233,7 +233,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       },
       {
         en: 'And to arabesque, with the back lifted. Lower, then brush through and close in front.',
-        nl: 'En naar arabesque, met een lange rug. Zak, veeg door naar voren en sluit.',
+        nl: 'En naar arabesque, met een lange rug. Been omlaag, veeg door naar voren en sluit.',
         ru: 'И в арабеск, спина подтянута. Опустите, проведите ногу вперёд и закройте.',
       },
       {
@@ -305,7 +305,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Unfold to the front. Carry the leg to the side, and on to arabesque. Lower, brush through and close.',
-        nl: 'Ontvouw naar voren. Draag je been opzij en door naar arabesque. Zak, veeg door en sluit.',
+        nl: 'Ontvouw naar voren. Draag je been opzij en door naar arabesque. Been omlaag, veeg door en sluit.',
         ru: 'Девлоппе вперёд. Ведите ногу в сторону и дальше в арабеск. Опустите, проведите вперёд и закройте.',
       },
       {

@@ -204,7 +204,7 @@ export const FRAPPES: ExerciseEntry[] = [
     setup: {
       en: 'Right foot pointed to the side, arms low and open.',
       nl: 'Rechtervoet gestrekt opzij, armen laag en open.',
-      ru: 'Правая на носке в стороне, руки невысоко раскрыты.',
+      ru: 'Правая на носке в стороне, руки приоткрыты.',
     },
     cues: [
       {

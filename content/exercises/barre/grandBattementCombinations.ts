@@ -161,13 +161,13 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     aliases: ['grand battement jeté développé', 'soft battement', 'гранд батман девлоппе', 'мягкий батман'],
     setup: {
       en: 'Fifth, right foot in front, arms rounded before you. Leave plenty of room.',
-      nl: 'Vijfde, rechts voor, armen rond voor je. Neem ruim de plaats.',
+      nl: 'Vijfde, rechts voor, armen rond voor je. Zorg voor veel ruimte.',
       ru: 'Пятая, правая впереди, руки перед собой. Нужно много места.',
     },
     cues: [
       {
         en: 'Whip the foot past the knee and shoot it high in front. Come down straight and close. Then to the side.',
-        nl: 'Flits je voet langs je knie en schiet hem hoog naar voren. Zak gestrekt en sluit. Dan opzij.',
+        nl: 'Trek je voet snel langs je knie en schiet hem hoog naar voren. Gestrekt omlaag en sluit. Dan opzij.',
         ru: 'Быстро через колено выбросьте ногу высоко вперёд. Опустите прямой и закройте. Затем в сторону.',
       },
       {

@@ -216,7 +216,7 @@ export const PLIES: ExerciseEntry[] = [
     easier: {
       en: 'Cross the feet less, and keep the bend shallow.',
       nl: 'Kruis je voeten minder en buig maar een beetje.',
-      ru: 'Скрещивайте стопы меньше и приседайте неглубоко.',
+      ru: 'Поставьте стопы свободнее и приседайте неглубоко.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {

@@ -92,7 +92,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Point the right foot front, float it to calf height, lower and close. Then to the side.',
-        nl: 'Strek rechts voor, laat je voet tot kuithoogte zweven, zak en sluit. Dan opzij.',
+        nl: 'Strek rechts voor, laat je voet tot kuithoogte zweven, zet neer en sluit. Dan opzij.',
         ru: 'Правая на носок вперёд, плавно приподнимите, опустите и закройте. Затем в сторону.',
       },
       {
@@ -102,7 +102,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
       {
         en: 'The left leg, front and then side. Come down as slowly as you went up.',
-        nl: 'Je linkerbeen, voor en dan opzij. Zak even langzaam als je omhoogging.',
+        nl: 'Je linkerbeen, voor en dan opzij. Laat het even langzaam zakken als het omhoogging.',
         ru: 'Левая вперёд, потом в сторону. Опускайте так же медленно, как поднимали.',
       },
       {

@@ -43,7 +43,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       {
         en: 'Lift the right leg in front, to calf height. Carry it side, then back. Lower the toes and close.',
         nl: 'Til rechts voor op tot kuithoogte. Draag je been opzij en naar achteren. Tenen neer en sluit.',
-        ru: 'Поднимите правую вперёд невысоко. Ведите в сторону и назад. На носок, и закройте.',
+        ru: 'Невысоко поднимите правую вперёд. Ведите в сторону и назад. На носок, и закройте.',
       },
       {
         en: 'Keep one height, as if the foot slid round a low table.',

@@ -38,7 +38,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       },
       {
         en: 'Your toes are a pencil that never leaves the paper.',
-        nl: 'Je tenen zijn een potlood dat op het papier blijft.',
+        nl: 'Je voet is een potlood dat op het papier blijft.',
         ru: 'Носок как карандаш, который не отрывается от бумаги.',
       },
       {
@@ -237,7 +237,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       },
       {
         en: 'Bend on the right and circle the left. Stay at one level until it is behind you.',
-        nl: 'Buig rechts en cirkel met links. Blijf even laag tot je voet achter is.',
+        nl: 'Buig rechts en cirkel met links. Blijf in plié tot je voet achter is.',
         ru: 'Плие на правой, круг левой. Не поднимайтесь, пока носок не придёт назад.',
       },
       {

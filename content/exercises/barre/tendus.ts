@@ -97,7 +97,7 @@ export const TENDUS: ExerciseEntry[] = [
       },
       {
         en: 'The heel leads the way out, and the toes lead the way home.',
-        nl: 'Je hiel gaat voorop naar buiten, je tenen gaan voorop terug.',
+        nl: 'Heen gaat je hiel voorop, terug je tenen.',
         ru: 'Вперёд ногу ведёт пятка, обратно ведёт носок.',
       },
       {
