@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import dancer from '../../assets/covers/ballet.webp';
+import dancer from '../../assets/covers/posture.webp';
 import { Card } from '../components/common/Card';
 import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';

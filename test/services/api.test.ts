@@ -40,6 +40,16 @@ test('a refusal comes back with its code', async () => {
   expect((await api.sync('learner', { cursor: 0 })).failure).toEqual({ kind: 'refused', code: 'account-deleted' });
 });
 
+test('a deletion sends the language for the confirmation mail', async () => {
+  const urls = [];
+  const { api } = await apiAnswering(({ url }) => {
+    urls.push(url);
+    return [204, ''];
+  });
+  await api.deleteAccount('learner', 'ru');
+  expect(urls).toEqual(['/me?language=ru']);
+});
+
 test('a hotel’s login page counts as offline, and never as a deleted account', async () => {
   const { api } = await apiAnswering(() => [200, '<html>Welcome to our Wi-Fi</html>']);
   const reports = [];

@@ -22,6 +22,9 @@ export function aServer({ published = aSmallSchool() } = {}) {
     entitlements: new Map(),
     /** The entitlement that each genuine receipt grants. */
     receipts: new Map(),
+    /** The uid that has claimed each receipt. */
+    receiptOwners: new Map(),
+    verifierAvailable: true,
 
     newId: () => `id-${++serial}`,
     /** The account's name is its uid, until it is deleted and made anew. */
@@ -34,7 +37,10 @@ export function aServer({ published = aSmallSchool() } = {}) {
     sync: asLearner(async (uid, request) => ok(overTheWire(await exchange(uid, overTheWire(request), ++server.now)))),
     entitlement: asLearner((uid) => ok(entitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now))),
     verifyReceipt: asLearner((uid, receipt) => {
+      if (!server.verifierAvailable) return refused('unavailable');
       if (!server.receipts.has(receipt)) return refused('receipt-invalid');
+      if ((server.receiptOwners.get(receipt) ?? uid) !== uid) return refused('receipt-claimed');
+      server.receiptOwners.set(receipt, uid);
       server.entitlements.set(uid, server.receipts.get(receipt));
       return server.entitlement(uid);
     }),

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import dancer from '../../../assets/covers/standing.webp';
+import dancer from '../../../assets/covers/ballet.webp';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, space } from '../../theme/tokens';
 import { Icon } from '../common/Icon';

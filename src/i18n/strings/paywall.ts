@@ -3,7 +3,7 @@ import { defineStrings } from '../defineStrings';
 export const paywall = defineStrings({
   en: {
     title: 'Aplomb Premium',
-    headline: 'The whole studio, at home',
+    headline: 'The whole studio, at\u00A0home',
     benefits: {
       goals: 'Every day of every goal',
       specials: 'All the specials',
@@ -49,7 +49,7 @@ export const paywall = defineStrings({
   },
   nl: {
     title: 'Aplomb Premium',
-    headline: 'De hele studio, bij je thuis',
+    headline: 'De hele studio, bij\u00A0je\u00A0thuis',
     benefits: {
       goals: 'Elke dag van elk doel',
       specials: 'Alle specials',
@@ -96,7 +96,7 @@ export const paywall = defineStrings({
   },
   ru: {
     title: 'Aplomb Премиум',
-    headline: 'Вся студия у вас дома',
+    headline: 'Вся студия у\u00A0вас дома',
     benefits: {
       goals: 'Все дни каждой цели',
       specials: 'Все готовые уроки',

@@ -12,22 +12,23 @@ export function keepFresh(startListening: StartListening): void {
 
   startListening({
     predicate: changed(selectUid, (state) => state.surroundings.connected),
-    async effect(_, { dispatch, getState }) {
-      if (getState().surroundings.connected) await dispatch(refresh());
+    async effect(_, listenerApi) {
+      if (listenerApi.getState().surroundings.connected) await listenerApi.dispatch(refresh());
     },
   });
 
   startListening({
     predicate: changed(selectInForeground),
-    async effect(_, { dispatch, getState }) {
-      if (selectInForeground(getState())) await dispatch(refresh('ifStale'));
+    async effect(_, listenerApi) {
+      if (selectInForeground(listenerApi.getState())) await listenerApi.dispatch(refresh('ifStale'));
     },
   });
 
   startListening({
     predicate: changed(selectLanguage),
-    async effect(_, { getState, extra: { serverData } }) {
-      const query = () => serverData.catalogueQuery(selectLanguage(getState()));
+    async effect(_, listenerApi) {
+      const { serverData } = listenerApi.extra;
+      const query = () => serverData.catalogueQuery(selectLanguage(listenerApi.getState()));
       await serverData.queryClient.cancelQueries(query());
       await serverData.queryClient.prefetchQuery({ ...query(), staleTime: 0 });
     },
@@ -36,14 +37,15 @@ export function keepFresh(startListening: StartListening): void {
   // Each reading of the clock is an occasion to try again.
   startListening({
     predicate: changed(selectNow),
-    async effect(_, { dispatch, getState, extra: { serverData, sync } }) {
-      const state = getState();
+    async effect(_, listenerApi) {
+      const { serverData, sync } = listenerApi.extra;
+      const state = listenerApi.getState();
       const { connected, inForeground, serverReachable, now } = state.surroundings;
       if (!connected || !inForeground) return;
       const uid = selectUid(state);
       const entitlementOutdated =
         isRenewalDue(serverData.entitlement(uid), now) || serverData.hasUnverifiedReceipt(uid);
-      if (!serverReachable || entitlementOutdated) await dispatch(refresh());
+      if (!serverReachable || entitlementOutdated) await listenerApi.dispatch(refresh());
       else if (selectQueue(state).length > 0) await sync();
     },
   });

@@ -1,0 +1,151 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { signIn } from '../../src/state/actions/account';
+import { aSubscription } from '../support/builders';
+import { createFakeBilling } from '../support/fakeBilling';
+import { aServer } from '../support/fakeServer';
+import { aReturningPhone, openApp, tap } from './support/openApp';
+
+/** With an `entitlement`, the phone is signed in to the account that has it. */
+async function createPhoneWithBilling({ entitlement, ...options } = {}) {
+  const server = aServer();
+  const billing = createFakeBilling(server);
+  if (entitlement) server.entitlements.set('learner', entitlement);
+  const prepare = (store) => entitlement && store.dispatch(signIn());
+  return { billing, phone: await aReturningPhone({ server, adapters: { billing }, prepare, ...options }) };
+}
+
+async function openPaywall(phone) {
+  await openApp(phone);
+  await tap(/Title of bedtime/);
+}
+
+const findPauseButton = () => screen.findByRole('button', { name: 'Pause' });
+
+describe('the plans', () => {
+  it('state every price of the selected plan beside the button', async () => {
+    const { phone } = await createPhoneWithBilling();
+    await openPaywall(phone);
+    expect(
+      await screen.findByText(/^7 days free, then \$4.99 for the first month, then \$12.99 a month/),
+    ).toBeOnTheScreen();
+    await tap(/1 year/, 'radio');
+    expect(screen.getByText(/^7 days free, then \$79.99 a year/)).toBeOnTheScreen();
+  });
+
+  it('omit the welcome price once the account has used it, even if the store offers it', async () => {
+    const { phone } = await createPhoneWithBilling({
+      entitlement: aSubscription({ status: 'expired', introUsed: true }),
+    });
+    await openPaywall(phone);
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
+    expect(screen.queryAllByText(/\$4.99/)).toEqual([]);
+  });
+
+  it('promise no trial that the store does not offer', async () => {
+    const { phone, billing } = await createPhoneWithBilling();
+    billing.plans = billing.plans.map((plan) => ({ ...plan, trialDays: 0 }));
+    await openPaywall(phone);
+    expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+    expect(screen.queryAllByText(/days free/)).toEqual([]);
+  });
+
+  it('link to the configured terms', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const { phone } = await createPhoneWithBilling({ links: { terms: 'https://example.com/terms' } });
+    await openPaywall(phone);
+    await tap('Terms of use', 'link');
+    expect(openURL).toHaveBeenCalledWith('https://example.com/terms');
+  });
+});
+
+describe('the checkout', () => {
+  it('buys the selected plan and starts the class that was tapped', async () => {
+    const { phone, billing } = await createPhoneWithBilling();
+    await openPaywall(phone);
+    await tap(/3 months/, 'radio');
+    await tap('Start my free trial');
+    expect(await findPauseButton()).toBeOnTheScreen();
+    expect(billing.purchasedPlanIds).toEqual(['m3']);
+  });
+
+  it('returns to Settings when it was opened from there', async () => {
+    const { phone } = await createPhoneWithBilling();
+    await openApp(phone);
+    await tap('Settings');
+    await tap(/Subscription/);
+    await tap('Start my free trial');
+    expect(await screen.findByText('Premium, paid until 1 January 2099')).toBeOnTheScreen();
+  });
+
+  it('tells an existing subscriber who signs in that there is no new charge', async () => {
+    const { phone } = await createPhoneWithBilling();
+    phone.server.entitlements.set('learner', aSubscription());
+    await openPaywall(phone);
+    await tap('Start my free trial');
+    expect(await screen.findByText(/You already have Premium/)).toBeOnTheScreen();
+  });
+
+  it('reports a store that rejects', async () => {
+    const { phone, billing } = await createPhoneWithBilling();
+    billing.purchase = () => Promise.reject(new Error('The store is unreachable'));
+    await openPaywall(phone);
+    await tap('Start my free trial');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/The store couldn’t complete this/);
+  });
+
+  it('starts the class once an interrupted purchase is confirmed', async () => {
+    const { phone, billing } = await createPhoneWithBilling();
+    billing.onCharged = () => phone.setOnline(false);
+    await openPaywall(phone);
+    await tap('Start my free trial');
+    expect(await screen.findByText(/Your purchase is safe/)).toBeOnTheScreen();
+    await act(async () => phone.setOnline(true));
+    expect(await findPauseButton()).toBeOnTheScreen();
+  });
+
+  it('reports that there is nothing to restore', async () => {
+    const { phone } = await createPhoneWithBilling();
+    await openPaywall(phone);
+    await tap('Restore purchases');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/no active subscription/);
+  });
+});
+
+describe('without plans', () => {
+  it('shows the offline message until the connection returns', async () => {
+    const { phone } = await createPhoneWithBilling();
+    phone.online = false;
+    await openPaywall(phone);
+    expect(await screen.findByText('Connect to the internet to see the plans.')).toBeOnTheScreen();
+    await act(async () => phone.setOnline(true));
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
+  });
+
+  it('loads the plans again on Retry after the store has failed', async () => {
+    const { phone, billing } = await createPhoneWithBilling();
+    jest.spyOn(billing, 'getPlans').mockRejectedValueOnce(new Error('The store is unreachable'));
+    await openPaywall(phone);
+    await tap('Retry');
+    expect(await screen.findAllByRole('radio')).toHaveLength(3);
+  });
+
+  it('says that a build without billing has no Premium', async () => {
+    await openPaywall(await aReturningPhone());
+    expect(await screen.findByText('Premium isn’t available in this version')).toBeOnTheScreen();
+  });
+
+  it('asks a subscriber to reconnect, not to buy, after the three offline days', async () => {
+    const { phone } = await createPhoneWithBilling({
+      entitlement: aSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }),
+    });
+    phone.online = false;
+    phone.clock.set('2027-03-06T00:00:00Z');
+    await openApp(phone);
+    await tap('Settings');
+    await tap(/Subscription/);
+    expect(await screen.findByText('Let’s check your subscription')).toBeOnTheScreen();
+    expect(screen.queryAllByRole('radio')).toEqual([]);
+  });
+});

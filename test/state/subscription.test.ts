@@ -1,0 +1,264 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { DAY_MS } from '../../src/domain/days';
+import { premiumAccess } from '../../src/domain/entitlement';
+import { signIn, signOut } from '../../src/state/actions/account';
+import { refresh } from '../../src/state/actions/refresh';
+import { purchasePlan, restorePurchases } from '../../src/state/actions/subscription';
+import { selectUid } from '../../src/state/selectors/learner';
+import { aSubscription } from '../support/builders';
+import { createFakeBilling, RECEIPT } from '../support/fakeBilling';
+import { aPhone, settled } from '../support/fakePhone';
+import { aServer } from '../support/fakeServer';
+
+async function launchApp({ signedIn = true } = {}) {
+  const server = aServer();
+  const billing = createFakeBilling(server);
+  const phone = aPhone({ server, adapters: { billing } });
+  let store = await phone.launch();
+
+  const app = {
+    server,
+    billing,
+    phone,
+    async dispatch(action) {
+      const result = await store.dispatch(action);
+      await settled();
+      return result;
+    },
+    async relaunch() {
+      store.close();
+      store = await phone.launch();
+      await settled();
+    },
+    buyPlan: () => app.dispatch(purchasePlan(billing, 'm3')),
+    getUid: () => selectUid(store.getState()),
+    getEntitlement: () => store.services.serverData.entitlement(app.getUid()),
+    getAccess: () => premiumAccess(app.getEntitlement(), phone.clock.now()),
+  };
+  if (signedIn) await app.dispatch(signIn());
+  return app;
+}
+
+/** Gives the device a receipt that the server accepts but has not yet received. */
+function addDeviceReceipt({ server, billing }, entitlement = aSubscription()) {
+  server.receipts.set(RECEIPT, entitlement);
+  billing.devicePurchase = { receipt: RECEIPT };
+}
+
+describe('purchasePlan', () => {
+  test('signs a guest in and completes the purchase', async () => {
+    const app = await launchApp({ signedIn: false });
+    expect(await app.buyPlan()).toBe('subscribed');
+    expect(app.getUid()).toBe('learner');
+    expect(app.getEntitlement()).toMatchObject({ status: 'active', planId: 'm3' });
+  });
+
+  test('does not charge a guest who cancels the sign-in', async () => {
+    const app = await launchApp({ signedIn: false });
+    app.phone.googleAccount = null;
+    expect(await app.buyPlan()).toBe('cancelled');
+    expect(app.billing.purchasedPlanIds).toEqual([]);
+  });
+
+  test('does not charge an existing subscriber who signs in', async () => {
+    const app = await launchApp({ signedIn: false });
+    app.server.entitlements.set('learner', aSubscription());
+    expect(await app.buyPlan()).toBe('alreadySubscribed');
+    expect(app.billing.purchasedPlanIds).toEqual([]);
+  });
+
+  test('does not charge while the server cannot be reached', async () => {
+    const app = await launchApp();
+    app.phone.online = false;
+    expect(await app.buyPlan()).toBe('serverUnreachable');
+    expect(app.billing.purchasedPlanIds).toEqual([]);
+  });
+
+  test('does not charge when the device’s subscription belongs to another account', async () => {
+    const app = await launchApp();
+    addDeviceReceipt(app);
+    app.server.receiptOwners.set(RECEIPT, 'other');
+    expect(await app.buyPlan()).toBe('receiptClaimed');
+    expect(app.billing.purchasedPlanIds).toEqual([]);
+  });
+
+  test('signs out instead of charging an account that was deleted on another device', async () => {
+    const app = await launchApp();
+    await app.server.deleteAccount('learner');
+    await app.buyPlan();
+    expect(app.getUid()).toBeNull();
+    expect(app.billing.purchasedPlanIds).toEqual([]);
+  });
+
+  test('is not blocked by an invalid receipt on the device', async () => {
+    const app = await launchApp();
+    app.billing.devicePurchase = { receipt: 'forged' };
+    expect(await app.buyPlan()).toBe('subscribed');
+  });
+
+  test.each([
+    ['cancelled', 'cancelled'],
+    ['failed', 'storeFailed'],
+  ])('unlocks nothing when the store reports "%s"', async (storeOutcome, expected) => {
+    const app = await launchApp();
+    app.billing.purchaseOutcome = storeOutcome;
+    expect(await app.buyPlan()).toBe(expected);
+    expect(app.getAccess()).toBe('locked');
+  });
+
+  test.each([
+    ['forged', 'receiptInvalid', (server) => server.receipts.clear()],
+    ['claimed', 'receiptClaimed', (server) => server.receiptOwners.set(RECEIPT, 'other')],
+    ['refunded', 'notSubscribed', (server) => server.receipts.set(RECEIPT, aSubscription({ status: 'expired' }))],
+  ])('unlocks nothing with a %s receipt', async (_, expected, invalidateReceipt) => {
+    const app = await launchApp();
+    app.billing.onCharged = () => invalidateReceipt(app.server);
+    expect(await app.buyPlan()).toBe(expected);
+    expect(app.getAccess()).toBe('locked');
+  });
+
+  test('charges at most once, and every charge ends in access, under any sequence of faults', async () => {
+    const steps = {
+      buyPlan: (app) => app.buyPlan(),
+      relaunch: (app) => app.relaunch(),
+      signOut: (app) => app.dispatch(signOut()),
+      toggleNetwork: (app) => app.phone.setOnline(!app.phone.online),
+      toggleVerifier: (app) => (app.server.verifierAvailable = !app.server.verifierAvailable),
+      disconnectOnCharge: (app) => (app.billing.onCharged = () => app.phone.setOnline(false)),
+    };
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.constantFrom(...Object.keys(steps)), { minLength: 6 }), async (stepNames) => {
+        const app = await launchApp({ signedIn: false });
+        for (const name of stepNames) await steps[name](app);
+
+        app.server.verifierAvailable = true;
+        app.phone.setOnline(true);
+        await app.dispatch(signIn());
+        await app.relaunch();
+
+        const chargeCount = app.billing.purchasedPlanIds.length;
+        expect(chargeCount).toBe(app.getAccess() === 'open' ? 1 : 0);
+      }),
+    );
+  });
+});
+
+describe('a purchase that the server could not verify', () => {
+  async function launchWithUnconfirmedPurchase() {
+    const app = await launchApp();
+    app.billing.onCharged = () => (app.server.verifierAvailable = false);
+    expect(await app.buyPlan()).toBe('unconfirmed');
+    expect(app.getAccess()).toBe('locked');
+    app.server.verifierAvailable = true;
+    return app;
+  }
+
+  test('completes at the next launch', async () => {
+    const app = await launchWithUnconfirmedPurchase();
+    await app.relaunch();
+    expect(app.getAccess()).toBe('open');
+  });
+
+  test('completes within a minute while the app stays open', async () => {
+    const app = await launchWithUnconfirmedPurchase();
+    app.phone.clock.advance(60_000);
+    await settled();
+    expect(app.getAccess()).toBe('open');
+  });
+});
+
+describe('restorePurchases', () => {
+  test('unlocks the store account’s subscription on a new device', async () => {
+    const app = await launchApp({ signedIn: false });
+    app.server.receipts.set(RECEIPT, aSubscription());
+    app.billing.storePurchase = { receipt: RECEIPT };
+    expect(await app.dispatch(restorePurchases(app.billing))).toBe('subscribed');
+    expect(app.getAccess()).toBe('open');
+  });
+
+  test('finds a subscription that the account bought in another store', async () => {
+    const app = await launchApp();
+    app.server.entitlements.set('learner', aSubscription());
+    app.billing.storePurchase = { receipt: 'unknown' };
+    expect(await app.dispatch(restorePurchases(app.billing))).toBe('subscribed');
+  });
+
+  test('reports that there is nothing to restore', async () => {
+    const app = await launchApp();
+    expect(await app.dispatch(restorePurchases(app.billing))).toBe('notSubscribed');
+  });
+});
+
+describe('the cached entitlement', () => {
+  const EXPIRES_AT = '2027-04-01T00:00:00.000Z';
+
+  async function launchSubscribed() {
+    const app = await launchApp({ signedIn: false });
+    addDeviceReceipt(app, aSubscription({ expiresAt: EXPIRES_AT }));
+    await app.dispatch(signIn());
+    return app;
+  }
+
+  test('comes from the device’s receipt on sign-in', async () => {
+    expect((await launchSubscribed()).getAccess()).toBe('open');
+  });
+
+  test('takes a renewal when the app returns to the foreground', async () => {
+    const app = await launchSubscribed();
+    const renewed = aSubscription({ expiresAt: '2027-05-01T00:00:00.000Z' });
+    app.phone.setForeground(false);
+    app.server.receipts.set(RECEIPT, renewed);
+    app.phone.setForeground(true);
+    await settled();
+    expect(app.getEntitlement()).toEqual(renewed);
+  });
+
+  test('is kept while the verifier is down', async () => {
+    const app = await launchSubscribed();
+    app.server.verifierAvailable = false;
+    app.server.entitlement = async () => ({ ok: false, failure: { kind: 'refused', code: 'unavailable' } });
+    app.phone.clock.set(Date.parse(EXPIRES_AT) + DAY_MS);
+    await app.relaunch();
+    expect(app.getAccess()).toBe('open');
+  });
+
+  test.each([
+    ['open', 3 * DAY_MS],
+    ['unverified', 3 * DAY_MS + 1],
+  ])('is %s offline %i ms after it expires', async (expected, elapsedMs) => {
+    const app = await launchSubscribed();
+    app.phone.setOnline(false);
+    app.phone.clock.set(Date.parse(EXPIRES_AT) + elapsedMs);
+    await app.relaunch();
+    expect(app.getAccess()).toBe(expected);
+  });
+
+  test('gets no extra days once the server reports it expired', async () => {
+    const app = await launchSubscribed();
+    app.server.now = Date.parse(EXPIRES_AT) + 1;
+    await app.dispatch(refresh());
+    expect(app.getAccess()).toBe('locked');
+  });
+
+  test('does not pass to the next account on the device', async () => {
+    const app = await launchSubscribed();
+    await app.dispatch(signOut());
+    app.phone.googleAccount = 'other';
+    await app.dispatch(signIn());
+    expect(app.getAccess()).toBe('locked');
+  });
+
+  test('is not overwritten by a slow response from before a purchase', async () => {
+    const { phone, server } = await launchApp();
+    const { serverData } = phone.services();
+    server.receipts.set(RECEIPT, aSubscription());
+    phone.network = async (send) => {
+      const response = await send();
+      if (response.value.status === 'none') await settled();
+      return response;
+    };
+    await Promise.all([serverData.requestEntitlement('learner'), serverData.requestEntitlement('learner', RECEIPT)]);
+    expect(serverData.entitlement('learner').status).toBe('active');
+  });
+});
