@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const ICONS = { Home: 'home', Goals: 'flag', Library: 'albums', Progress: 'stats-chart' } as const;
 const BAR_HEIGHT = 58;
 
-const tintOf = (focused: boolean) => (focused ? 'accent' : 'muted');
+const getTintColor = (focused: boolean) => (focused ? 'accent' : 'muted');
 
 export function TabNavigator() {
   const { t } = useTranslation();
@@ -39,11 +39,11 @@ export function TabNavigator() {
         tabBarStyle,
         tabBarLabelPosition: 'below-icon',
         tabBarIcon: ({ focused }) => (
-          <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} color={tintOf(focused)} />
+          <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} color={getTintColor(focused)} />
         ),
         // As in the systems' own tab bars, the labels keep their size: four must share the narrowest phone.
         tabBarLabel: ({ focused, children }) => (
-          <Text preset="small" color={tintOf(focused)} allowFontScaling={false} numberOfLines={1}>
+          <Text preset="small" color={getTintColor(focused)} allowFontScaling={false} numberOfLines={1}>
             {children}
           </Text>
         ),

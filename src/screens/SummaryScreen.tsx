@@ -22,7 +22,7 @@ import { endAttempt } from '../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
 
-function verdictOf({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
+function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
   if (completed) return log?.finished ? 'finished' : 'completed';
   return exercisesDone > 0 ? 'short' : 'undone';
 }
@@ -70,7 +70,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
 
   return (
     <Screen footer={footer}>
-      <SummaryHero plan={plan} verdict={verdictOf(outcome, log)} />
+      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} />
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}

@@ -11,6 +11,7 @@ import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Facts } from '../common/Facts';
 import { Column } from '../common/Stack';
+import { DownloadBadge } from '../downloads/DownloadBadge';
 import { GoalProgress } from '../goals/GoalProgress';
 import { RestartGoalButton } from '../goals/RestartGoalButton';
 import { TodayButton } from '../goals/TodayButton';
@@ -54,7 +55,13 @@ export function GoalDayCard({ today }: { today: GoalUnderWay }) {
   return (
     <HeroCard
       {...card}
-      badges={today.doneToday && <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />}
+      badges={
+        today.doneToday ? (
+          <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />
+        ) : (
+          <DownloadBadge target={{ kind: 'goal', id: programmeId }} />
+        )
+      }
       overline={t('common.dayOf', { day: dayForToday(today), days })}
       summary={<Facts of={today.doneToday ? [t('home.done.message', { day })] : facts} />}
     >

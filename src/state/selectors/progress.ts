@@ -5,7 +5,7 @@ import { addDays, dayNumber } from '../../domain/days';
 import { BODY_PART_PERIOD_DAYS, sumLogsByBodyPart } from '../../domain/progress/bodyParts';
 import { getMilestones } from '../../domain/progress/milestones';
 import { suggestClass } from '../../domain/progress/suggestion';
-import { getDaysInRange, groupLogsByDay } from '../../domain/progress/trainingDays';
+import { groupLogsByDay } from '../../domain/progress/trainingDays';
 import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
 import { liveRecords, type Shelf } from '../../domain/sync/replica';
 import { timeOfDayAt } from '../../domain/timeOfDay';
@@ -32,17 +32,18 @@ export const selectWeeklyTarget = createSelector(
   getWeeklyTarget,
 );
 
+// Home uses this, so it filters `selectLogs`: `selectTrainingDays` would group the whole history at launch.
+const selectRecentLogs = createSelector([selectLogs, selectToday], (logs, today) => {
+  const startDate = addDays(today, 1 - BODY_PART_PERIOD_DAYS);
+  return logs.filter((log) => log.localDate >= startDate);
+});
+
 export const selectSecondsByBodyPart = createSelector(
-  [selectTrainingDays, selectToday, (_: RootState, catalogue: Catalogue) => catalogue],
-  (days, today, catalogue) => {
-    const recentDays = getDaysInRange(days, addDays(today, 1 - BODY_PART_PERIOD_DAYS), addDays(today, 1));
-    const recentLogs = recentDays.flatMap((day) => day.logs);
-    return sumLogsByBodyPart(recentLogs, catalogue);
-  },
+  [selectRecentLogs, (_: RootState, catalogue: Catalogue) => catalogue],
+  sumLogsByBodyPart,
 );
 
-// Reads `selectLogs` rather than `selectTrainingDays`, so that Home does not group the whole history at launch.
-const selectLogsCompletedToday = createSelector([selectLogs, selectToday], (logs, today) =>
+const selectLogsCompletedToday = createSelector([selectRecentLogs, selectToday], (logs, today) =>
   groupLogsByDay(logs.filter((log) => log.localDate === today && log.completed)).flatMap((day) => day.logs),
 );
 

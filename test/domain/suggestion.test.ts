@@ -1,0 +1,99 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { TIMES_OF_DAY } from '../../src/domain/catalogue/programme';
+import { BODY_PARTS, CONCERNS, LEVELS } from '../../src/domain/catalogue/vocabulary';
+import { planClass } from '../../src/domain/classes/plan';
+import { suggestClass } from '../../src/domain/progress/suggestion';
+import { aCatalogue, anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
+import { aFullSchool, someBuildOptions } from '../support/fullSchool';
+
+const exercises = aFullSchool().exercises.map(({ setup, easier, cues, ...fields }) => anAuthoredExercise(fields));
+
+function createSpecial(id, bodyPart, overrides) {
+  const exerciseIds = exercises.filter(({ bodyParts }) => bodyParts[0] === bodyPart).map((exercise) => exercise.id);
+  return anAuthoredProgramme({ id, kind: 'special', plan: [exerciseIds.slice(0, 5)], ...overrides });
+}
+
+const catalogue = aCatalogue({
+  exercises,
+  programmes: [
+    createSpecial('morning-arms', 'arms', { timeOfDay: 'morning', isFree: true }),
+    createSpecial('evening-back', 'back', { timeOfDay: 'evening' }),
+  ],
+});
+
+function createInput({ neglectedPart = 'back', ...overrides }) {
+  return someBuildOptions({
+    catalogue,
+    enrollments: [],
+    level: 'beginner',
+    timeOfDay: 'evening',
+    excludedProgrammeIds: [],
+    recentSeconds: Object.fromEntries(BODY_PARTS.map((part) => [part, part === neglectedPart ? 0 : 600])),
+    ...overrides,
+  });
+}
+
+const inputArbitrary = fc
+  .record({
+    recentSeconds: fc.record(Object.fromEntries(BODY_PARTS.map((part) => [part, fc.nat(3000)]))),
+    timeOfDay: fc.constantFrom(...TIMES_OF_DAY),
+    level: fc.constantFrom(...LEVELS),
+    concerns: fc.subarray([...CONCERNS]),
+    premium: fc.boolean(),
+    offlineIds: fc.constantFrom(null, new Set(exercises.filter((_, index) => index % 2).map(({ id }) => id))),
+    seed: fc.nat(),
+  })
+  .map(createInput);
+
+function checkEverySuggestion(assertSuggestion) {
+  fc.assert(
+    fc.property(inputArbitrary, (input) => {
+      const suggestion = suggestClass(input);
+      fc.pre(suggestion !== undefined);
+      assertSuggestion(suggestion, input);
+    }),
+  );
+}
+
+describe('suggestClass', () => {
+  it('never suggests a locked class', () => {
+    checkEverySuggestion(({ special, exercises }, input) => {
+      const request = special
+        ? { source: 'special', programmeId: special.id }
+        : { source: 'custom', exerciseIds: exercises.map(({ id }) => id) };
+      expect(planClass(request, input).status).toBe('ready');
+    });
+  });
+
+  it('never includes an exercise that is marked for one of the learner’s concerns', () => {
+    checkEverySuggestion(({ exercises }, { concerns }) => {
+      const marks = exercises.flatMap(({ cautions, position }) =>
+        position === 'standing' ? cautions : [...cautions, 'floor'],
+      );
+      expect(marks.filter((mark) => concerns.includes(mark))).toEqual([]);
+    });
+  });
+
+  it('uses only downloaded exercises while offline', () => {
+    checkEverySuggestion(({ exercises }, { offlineIds }) => {
+      expect(exercises.filter(({ id }) => offlineIds && !offlineIds.has(id))).toEqual([]);
+    });
+  });
+
+  it('prefers the special for the time of day when it trains the neglected part', () => {
+    expect(suggestClass(createInput({})).special.id).toBe('evening-back');
+  });
+
+  it.each([
+    ['is for another time of day', { timeOfDay: 'morning' }, 'back'],
+    ['was already completed today', { excludedProgrammeIds: ['evening-back'] }, 'back'],
+    ['trains another body part', { neglectedPart: 'feet' }, 'feet'],
+  ])('builds a class when the special %s', (_, overrides, bodyPart) => {
+    expect(suggestClass(createInput(overrides))).toMatchObject({ special: null, bodyPart });
+  });
+
+  it('does not report a body part that the learner goes easy on as neglected', () => {
+    expect(suggestClass(createInput({ neglectedPart: 'back', concerns: ['back'] }))?.bodyPart).not.toBe('back');
+  });
+});

@@ -1,0 +1,120 @@
+import { describe, expect, it } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { addDays } from '../../src/domain/days';
+import { selectPreferences } from '../../src/state/selectors/learner';
+import { settingsChanged } from '../../src/state/slices/settings';
+import { aLog } from '../support/builders';
+import { aPhone } from '../support/fakePhone';
+import { seedLogs } from '../support/goalHistory';
+import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+
+const WEDNESDAY = '2027-03-03';
+
+const createLog = (overrides = {}) => aLog({ localDate: WEDNESDAY, ...overrides });
+const createLogs = (dayOffsets) => dayOffsets.map((offset) => aLog({ localDate: addDays(WEDNESDAY, offset) }));
+
+async function openProgress(logs) {
+  const phone = await aReturningPhone({ now: `${WEDNESDAY}T12:00:00Z`, prepare: (store) => seedLogs(store, logs) });
+  await openApp(phone);
+  await openTab('Progress');
+  return phone;
+}
+
+describe('Progress', () => {
+  it('leads a learner without classes to Home', async () => {
+    await openProgress([]);
+    await tap('Find a class');
+    expect(screen.getByText('Choose a goal')).toBeOnTheScreen();
+  });
+
+  it('shows the total minutes and both streaks', async () => {
+    await openProgress(createLogs([-9, -8, -7, -1]));
+    for (const label of ['Total minutes: 20', 'Current streak: 1 day', 'Best streak: 3 days']) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+  });
+
+  it('saves a new weekly target', async () => {
+    const phone = await openProgress(createLogs([-2, 0]));
+    await tap('Change weekly target');
+    await tap('2 days', 'radio');
+    await tap('Done');
+    expect(screen.getByText('2 of 2 days')).toBeOnTheScreen();
+    expect(await withStore(phone, (store) => selectPreferences(store.getState()).weeklyTargetDays)).toBe(2);
+  });
+
+  it('dates an earned milestone by the class that earned it', async () => {
+    await openProgress(createLogs([-9, -8, -7]));
+    await tap('See all');
+    expect(screen.getByText('Reached on 22 Feb 2027')).toBeOnTheScreen();
+  });
+});
+
+describe('the calendar', () => {
+  it('lists the classes of a tapped day', async () => {
+    await openProgress([aLog({ localDate: '2027-03-01', source: 'special', programmeId: 'bedtime' })]);
+    await tap(/^Monday,? 1 March, 1 class$/, 'radio');
+    expect(screen.getByText('Title of bedtime')).toBeOnTheScreen();
+  });
+
+  it('pages back as far as the month of the first class', async () => {
+    await openProgress(createLogs([-10]));
+    await tap('Previous month');
+    expect(screen.getByRole('radio', { name: /21 February, 1 class/ })).toBeChecked();
+    expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+  });
+
+  it('moves to the new month when the date changes', async () => {
+    const phone = await openProgress([createLog()]);
+    phone.clock.set('2027-04-01T06:00:00Z');
+    await act(async () => phone.setForeground(true));
+    expect(screen.getByText('April 2027')).toBeOnTheScreen();
+  });
+
+  it('repeats a past class', async () => {
+    await openProgress([createLog({ source: 'special', programmeId: 'morning' })]);
+    await tap('Repeat Title of morning');
+    expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('says what was unpublished from a class', async () => {
+    await openProgress([createLog({ source: 'special', programmeId: 'removed', exerciseIds: ['step-1', 'removed'] })]);
+    expect(
+      screen.getByText('This programme is no longer offered. 1 exercise has left the catalogue.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('lists a fully unpublished class without a repeat button', async () => {
+    await openProgress([createLog({ exerciseIds: ['removed'] })]);
+    expect(screen.getByText(/No longer in the catalogue/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
+  });
+
+  it('does not call a class unpublished before a catalogue has loaded', async () => {
+    const phone = aPhone();
+    phone.online = false;
+    await withStore(phone, (store) => {
+      store.dispatch(settingsChanged({ welcomed: true }));
+      seedLogs(store, [aLog()]);
+    });
+    await openApp(phone);
+    await openTab('Progress');
+    expect(screen.getByText('Your class')).toBeOnTheScreen();
+    expect(screen.queryByText(/No longer in the catalogue/)).toBeNull();
+  });
+});
+
+describe('the weekly chart', () => {
+  it('gives a screen reader the minutes of each day', async () => {
+    await openProgress(createLogs([-2, -2]));
+    expect(screen.getByRole('img', { name: /^Monday,? 1 March: 10\smin$/ })).toBeOnTheScreen();
+    expect(screen.getAllByRole('img', { name: /March: No classes$/ })).toHaveLength(6);
+  });
+
+  it('pages back as far as the week of the first class', async () => {
+    await openProgress(createLogs([-3]));
+    await tap('Previous week');
+    expect(screen.getByRole('img', { name: /^Sunday,? 28 February: 5\smin$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+  });
+});
