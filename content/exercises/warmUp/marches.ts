@@ -1,14 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Pose } from '../../poses';
 import { oppositionArms, parallelHandsOnHips } from './poses';
 
 const marching: Pose = { ...stand.parallel, rightLeg: leg.kneeUp(65), ...oppositionArms };
 
 const rightToeTouch: Pose = {
-  ...legs({ ...leg.standingParallel(0.06), heel: 42, knee: 52 }, leg.standingParallel(0.06)),
+  ...legs({ lift: 30, toward: 6, knee: 54, point: 0.5, toes: -1, floor: 'foot' }, leg.standingParallel(0.25)),
   ...arms(arm.low),
-  plie: 10,
-  weightOnRight: 0.05,
+  plie: 12,
 };
 const sideStep: Pose = { ...legs(leg.standingParallel(0.25)), ...arms(arm.side), plie: 24 };
 
@@ -36,11 +35,17 @@ const toeBehind: Pose = {
   pelvis: { forward: 14 },
 };
 
-const rightHeelLifted: Pose = {
+/** `rightKnee` must give both legs the same height at `leftHeel`, or the pelvis leaves the middle of the stance. */
+const createPedalPose = (rightKnee: number, leftHeel: number): Pose => ({
   ...parallelHandsOnHips,
-  rightLeg: { ...leg.standingParallel(0.09), heel: 52, knee: 52 },
-  weightOnRight: 0.3,
-};
+  ...legs(
+    { ...leg.standingParallel(0.09), heel: 48, knee: rightKnee },
+    { ...leg.standingParallel(0.09), heel: leftHeel },
+  ),
+});
+const rightHeelLifted = createPedalPose(48, 0);
+const heelsPassing = createPedalPose(22, 33);
+const bothHeelsLifted = createPedalPose(0, 48);
 
 export const MARCHES: ExerciseEntry[] = [
   {
@@ -152,10 +157,7 @@ export const MARCHES: ExerciseEntry[] = [
       repeats: 20,
       view: 'front',
       poster: 1,
-      keys: alternating(2, [
-        at(0, rightToeTouch, { steps: ['rightLeg'] }),
-        through(1, sideStep, { steps: ['rightLeg'] }),
-      ]),
+      keys: alternating(2, [at(0, rightToeTouch), through(1, sideStep)]),
     },
   },
   {
@@ -381,7 +383,12 @@ export const MARCHES: ExerciseEntry[] = [
       view: { yaw: 55, pitch: 5 },
       poster: 0,
       feetInset: true,
-      keys: alternating(2, [at(0, rightHeelLifted), through(1, { ...parallelHandsOnHips, rise: 0.85 })]),
+      keys: alternating(2, [
+        at(0, rightHeelLifted),
+        through(0.55, heelsPassing),
+        through(1, bothHeelsLifted),
+        through(1.45, mirror(heelsPassing)),
+      ]),
     },
   },
 ];

@@ -53,7 +53,7 @@ export const SWINGS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['balance'],
-    title: { en: 'Knee hug and rise', nl: 'Knie omarmen en omhoog', ru: 'Колено к груди с подъёмом' },
+    title: { en: 'Knee hug and rise', nl: 'Knie naar de borst met élevé', ru: 'Колено к груди с подъёмом' },
     aliases: ['standing knee to chest', 'knie naar de borst', 'подтягивание колена'],
     setup: {
       en: 'Feet parallel. Fix your eyes on one spot ahead.',
@@ -84,7 +84,7 @@ export const SWINGS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Keep the standing heel down and hold behind the thigh.',
-      nl: 'Laat de hiel van je standbeen staan en pak je been onder de knie.',
+      nl: 'Laat de hiel van je standbeen staan en pak je been in je knieholte.',
       ru: 'Не отрывайте опорную пятку и держите ногу под бедром.',
     },
     music: { style: 'march', bpm: 72 },
@@ -107,12 +107,12 @@ export const SWINGS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'back'],
     cautions: ['back'],
-    title: { en: 'Hamstring scoops', nl: 'Scheppen langs je been', ru: 'Наклон с зачерпыванием' },
+    title: { en: 'Hamstring scoops', nl: 'Scheppen langs je been', ru: 'Зачерпнуть воду' },
     aliases: ['hamstring sweeps', 'dynamic hamstring stretch', 'динамическая растяжка'],
     setup: {
       en: 'Feet parallel. Imagine standing in shallow water.',
       nl: 'Voeten parallel. Stel je voor dat je in ondiep water staat.',
-      ru: 'Стопы параллельно. Представьте, что стоите по колено в воде.',
+      ru: 'Стопы параллельно. Представьте, что стоите на мелководье.',
     },
     cues: [
       {

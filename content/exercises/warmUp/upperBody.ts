@@ -34,7 +34,7 @@ const rightArmReach: Pose = {
 };
 
 const looseTwist: Pose = {
-  ...legs(stand.wide.rightLeg, { ...stand.wide.leftLeg, heel: 24, knee: 36 }),
+  ...legs(stand.wide.rightLeg, { ...stand.wide.leftLeg, heel: 38, knee: 46 }),
   ...arms(arm.bent([0.45, -1, -0.45], [-0.7, -0.6, -0.5]), arm.bent([0.05, -1, 0.6], [-1, -0.1, 0.4])),
   plie: 16,
   weightOnRight: 0.62,
@@ -123,7 +123,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       {
         en: 'If a shoulder pinches, keep the arms further in front of you.',
         nl: 'Knelt er iets in je schouder? Houd je armen dan meer voor je.',
-        ru: 'Если в плече неприятно, ведите руки чуть впереди себя.',
+        ru: 'Если в плече неприятно, ведите руки чуть впереди корпуса.',
       },
       {
         en: 'Take up all the room you have.',
@@ -141,7 +141,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       counts: 2,
       repeats: 10,
       view: 'front',
-      poster: 1,
+      poster: 0.8,
       start: stand.parallel,
       keys: [at(0, wristsCrossed), through(0.5, armsLevel), at(1, armsHigh), through(1.5, armsLevel)],
     },
@@ -211,7 +211,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
     aliases: ['trunk rotations', 'arm swings', 'romp draaien', 'повороты туловища'],
     setup: {
       en: 'Stand wide with soft knees and floppy arms.',
-      nl: 'Sta wijd, met zachte knieën en slappe armen.',
+      nl: 'Voeten wijd, knieën zacht en armen slap.',
       ru: 'Ноги шире плеч, колени мягкие, руки расслаблены.',
     },
     cues: [
@@ -221,9 +221,9 @@ export const UPPER_BODY: ExerciseEntry[] = [
         ru: 'Повернитесь вправо, затем влево. Руки сами обвивают корпус.',
       },
       {
-        en: 'Let the heel behind you lift, so that the knee is not twisted.',
-        nl: 'Laat je achterste hiel loskomen, dan verdraait je knie niet.',
-        ru: 'Отпускайте пятку дальней ноги, чтобы не скручивать колено.',
+        en: 'Let the opposite heel lift, so that the knee is not twisted.',
+        nl: 'Laat de hiel van je andere been loskomen, dan verdraait je knie niet.',
+        ru: 'Отрывайте противоположную пятку, чтобы не скручивать колено.',
       },
       {
         en: 'Your arms are empty sleeves. Enjoy doing less.',
