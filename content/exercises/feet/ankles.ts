@@ -3,7 +3,7 @@ import { alternating, arm, arms, at, leg, legs, lie, sit, through, type Leg, typ
 
 const createAnklePose = (point: number, wing: number): Pose => ({
   ...sit.onForearms,
-  rightLeg: { lift: 106, point, wing },
+  rightLeg: { lift: 98, point, wing },
 });
 
 const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.along(), ...foot }) });
@@ -41,7 +41,7 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['foot articulation', 'pointe', 'voeten strekken', 'натянуть и сократить стопу'],
     setup: {
       en: 'Sit with your legs long and your toes pulled towards you.',
-      nl: 'Zit met gestrekte benen en trek je tenen naar je toe.',
+      nl: 'Ga zitten met gestrekte benen en trek je tenen naar je toe.',
       ru: 'Сядьте, вытяните ноги и возьмите стопы на себя.',
     },
     cues: [
@@ -98,7 +98,7 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['ankle rolls', 'вращение стопой'],
     setup: {
       en: 'Sit back on your forearms and lift the right leg a little.',
-      nl: 'Zit, steun op je onderarmen en til je rechterbeen iets op.',
+      nl: 'Ga zitten, steun op je onderarmen en til je rechterbeen iets op.',
       ru: 'Сядьте с опорой на предплечья и приподнимите правую ногу.',
     },
     cues: [
@@ -128,7 +128,7 @@ export const ANKLES: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: 'side',
+      view: { yaw: -70, pitch: 12 },
       poster: 2,
       feetInset: true,
       start: sit.onForearms,
@@ -151,14 +151,14 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['ankle pumps', 'enkelpomp', 'работа стоп лёжа'],
     setup: {
       en: 'Lie on your back with both legs up and the knees loose.',
-      nl: 'Lig op je rug met je benen omhoog en je knieën los.',
+      nl: 'Ga op je rug liggen, benen omhoog en knieën los.',
       ru: 'Лягте на спину и поднимите ноги, колени свободны.',
     },
     cues: [
       {
-        en: 'Point the right foot and flex the left. Swap them, and keep swapping.',
-        nl: 'Strek je rechtervoet en flex je linker. Wissel, en blijf wisselen.',
-        ru: 'Правую стопу вытяните, левую возьмите на себя. Поменяйте и продолжайте.',
+        en: 'Push the left heel up, while the right knee bends and that foot points. Keep swapping.',
+        nl: 'Duw je linkerhiel omhoog, buig je rechterknie en strek die voet. Blijf wisselen.',
+        ru: 'Левая пятка в потолок, правое колено согнуто, носок вытянут. Меняйте ноги.',
       },
       {
         en: 'Keep your knees above your hips, so that your back can rest.',
@@ -172,7 +172,7 @@ export const ANKLES: ExerciseEntry[] = [
       },
       {
         en: 'Tired feet love being upside down.',
-        nl: 'Moe gelopen voeten vinden dit heerlijk.',
+        nl: 'Vermoeide voeten vinden dit heerlijk.',
         ru: 'Для уставших ног это настоящий подарок.',
       },
     ],
@@ -187,7 +187,6 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 10,
       view: 'side',
       poster: 0,
-      feetInset: true,
       start: lie.tabletop,
       keys: alternating(2, [at(0, rightFootPointed, { hold: 0.5 })]),
     },
@@ -203,7 +202,7 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['seated calf raise', 'shin raise', 'hiel-teen', 'с пятки на носок'],
     setup: {
       en: 'Sit with bent knees and flat feet, leaning on your hands.',
-      nl: 'Zit met gebogen knieën, voeten plat, en steun op je handen.',
+      nl: 'Ga zitten, knieën gebogen, voeten plat, en steun op je handen.',
       ru: 'Сядьте с опорой на руки, колени согнуты, стопы на полу.',
     },
     cues: [
@@ -254,7 +253,7 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['seated turnout', 'en dehors', 'uitdraai in zit', 'выворотность сидя'],
     setup: {
       en: 'Sit tall with straight legs together and pointed feet.',
-      nl: 'Zit rechtop met gesloten benen en gestrekte voeten.',
+      nl: 'Ga rechtop zitten met gesloten benen en gestrekte voeten.',
       ru: 'Сядьте прямо. Ноги вместе, колени и стопы вытянуты.',
     },
     cues: [
@@ -310,7 +309,7 @@ export const ANKLES: ExerciseEntry[] = [
     aliases: ['leg extension with flex', 'flex en strek liggend', 'разгибание ноги лёжа'],
     setup: {
       en: 'On your back, knees bent. Hold behind the right thigh.',
-      nl: 'Lig op je rug, knieën gebogen. Pak je rechterbovenbeen vast.',
+      nl: 'Op je rug, knieën gebogen. Pak je rechterbovenbeen vast.',
       ru: 'Лягте на спину, согните ноги и обхватите правое бедро.',
     },
     cues: [

@@ -21,7 +21,11 @@ const createReachPose = (toward: number, pelvisForward: number): Pose => ({
   pelvis: { forward: pelvisForward },
 });
 
-const rightLegSupport: Pose = { ...stand.parallel, leftLeg: { lift: 8, knee: 80, point: 0.8 }, ...arms(arm.front) };
+const rightLegSupport: Pose = {
+  ...stand.parallel,
+  leftLeg: { lift: 30, toward: 8, knee: 72, point: 0.6 },
+  ...arms(arm.onHip),
+};
 
 const twoFootRise: Pose = { ...stand.first, ...releve, ...arms(arm.front) };
 const oneFootRise: Pose = { ...twoFootRise, rightLeg: leg.degage('side'), ...arms(arm.side) };
@@ -37,9 +41,9 @@ export const BALANCES: ExerciseEntry[] = [
     title: { en: 'On the tightrope', nl: 'Koorddansen', ru: 'На канате' },
     aliases: ['tandem stance', 'heel to toe', 'tandemstand', 'стопы в одну линию'],
     setup: {
-      en: 'Right foot straight in front of the left, heel to toe.',
-      nl: 'Rechtervoet recht voor je linker, hiel tegen teen.',
-      ru: 'Поставьте правую стопу перед левой, пяткой к носку.',
+      en: 'Arms wide, right foot straight in front of the left, heel to toe.',
+      nl: 'Armen opzij, rechtervoet recht voor je linker, hiel tegen teen.',
+      ru: 'Руки в стороны, правая стопа перед левой, пяткой к носку.',
     },
     cues: [
       {
@@ -75,7 +79,6 @@ export const BALANCES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 52, pitch: 8 },
       poster: 2,
-      feetInset: true,
       keys: [
         at(0, tandemStance),
         at(2, { ...tandemStance, ...arms(arm.overhead) }, { hold: 1 }),
@@ -133,7 +136,6 @@ export const BALANCES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -56, pitch: 5 },
       poster: 4,
-      feetInset: true,
       keys: [
         at(0, parallelArmsSide),
         at(2, createRaisedFootPose(1), { hold: 0.5 }),
@@ -193,7 +195,6 @@ export const BALANCES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -36, pitch: 8 },
       poster: 6,
-      feetInset: true,
       start: parallelFlat,
       keys: [
         at(0, oneLegStand),
@@ -217,9 +218,9 @@ export const BALANCES: ExerciseEntry[] = [
     title: { en: 'One-leg rises', nl: 'Élevés op één been', ru: 'Подъёмы на одной ноге' },
     aliases: ['single-leg calf raise', 'élevé', 'kuitheffen', 'релеве на одной ноге'],
     setup: {
-      en: 'Stand on the right leg and fold the left behind. A wall may help.',
-      nl: 'Sta op rechts en buig je linkerbeen naar achteren. Een muur mag.',
-      ru: 'Встаньте на правую ногу, левую согните назад. Можно у стены.',
+      en: 'Stand on the right leg, left foot beside the ankle. A wall may help.',
+      nl: 'Sta op rechts, linkervoet naast je enkel. Steun gerust tegen een muur.',
+      ru: 'Встаньте на правую ногу, левая стопа у щиколотки. Можно у стены.',
     },
     cues: [
       {
@@ -266,11 +267,11 @@ export const BALANCES: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
     cautions: ['balance'],
-    title: { en: 'Up on two, down on one', nl: 'Op met twee, neer op één', ru: 'Вверх на двух, вниз на одной' },
+    title: { en: 'Up on two, down on one', nl: 'Op met twee, neer met één', ru: 'Вверх на двух, вниз на одной' },
     aliases: ['eccentric calf raise', 'élevé', 'excentrisch zakken', 'медленное опускание'],
     setup: {
       en: 'First position, knees pulled up.',
-      nl: 'Eerste positie, knieën opgetrokken.',
+      nl: 'Eerste positie, knieën goed gestrekt.',
       ru: 'Первая позиция, колени подтянуты.',
     },
     cues: [
@@ -307,7 +308,6 @@ export const BALANCES: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 3,
-      feetInset: true,
       keys: [at(0, stand.first), at(1.5, twoFootRise), at(3, oneFootRise), at(6.5, { ...oneFootRise, rise: 0 })],
     },
   },

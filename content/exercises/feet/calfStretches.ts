@@ -141,7 +141,6 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 4,
-      feetInset: true,
       keys: [
         at(0, splitStance),
         at(1.5, { ...splitStance, plie: 46, weightOnRight: 0.55, pelvis: { forward: 8 } }, { hold: 5.5 }),
@@ -159,8 +158,8 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     aliases: ['top of the foot stretch', 'cou-de-pied', 'wreefrek', 'подъём стопы'],
     setup: {
       en: 'Rest the tops of your right toes on the floor behind you.',
-      nl: 'Leg de bovenkant van je rechtertenen achter je op de vloer.',
-      ru: 'Отведите правую стопу назад и положите пальцы ногтями на пол.',
+      nl: 'Zet je rechtervoet achter je, met de bovenkant van je tenen op de vloer.',
+      ru: 'Отведите правую стопу назад и опустите пальцы на пол тыльной стороной.',
     },
     cues: [
       {
@@ -258,7 +257,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     position: 'kneeling',
     bodyParts: ['feet', 'legs', 'back'],
     cautions: ['wrists', 'back'],
-    title: { en: 'Heel presses in downward dog', nl: 'Hielen duwen in de hond', ru: 'Шаги в «собаке мордой вниз»' },
+    title: { en: 'Heel presses in downward dog', nl: 'Trappelen in de hondhouding', ru: 'Шаги в «собаке мордой вниз»' },
     aliases: ['downward-facing dog', 'calf pedals', 'neerwaartse hond', 'горка'],
     setup: {
       en: 'On hands and feet, lift your hips into an upside-down V.',

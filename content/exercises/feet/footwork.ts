@@ -70,9 +70,9 @@ export const FOOTWORK: ExerciseEntry[] = [
         ru: 'Вторая нога сразу догоняет первую, позиция не раскрывается.',
       },
       {
-        en: 'Let the knees be supple, and your head will not bob.',
-        nl: 'Houd je knieën soepel, dan wipt je hoofd niet op en neer.',
-        ru: 'Не зажимайте колени, тогда голова не будет подпрыгивать.',
+        en: 'The high arm shows the way. Supple knees keep your head from bobbing.',
+        nl: 'Je hoge arm wijst de weg. Met soepele knieën wipt je hoofd niet op en neer.',
+        ru: 'Поднятая рука указывает путь. Колени мягкие, голова не подпрыгивает.',
       },
       {
         en: 'Busy feet below, a calm swan above.',
@@ -200,7 +200,6 @@ export const FOOTWORK: ExerciseEntry[] = [
       repeats: 6,
       view: 'front',
       poster: 1.5,
-      feetInset: true,
       start: stand.fifth,
       keys: alternating(4, [
         at(0, fifthPlie, { hold: 0.2 }),
@@ -256,7 +255,6 @@ export const FOOTWORK: ExerciseEntry[] = [
       repeats: 7,
       view: 'front',
       poster: 1,
-      feetInset: true,
       start: tenduSide,
       keys: alternating(2, [
         at(0, piquePreparation),
@@ -284,7 +282,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       {
         en: 'Lift the leg and plié. Press up to demi-pointe, and melt again.',
         nl: 'Til je been op en plié. Duw op naar halve teen, en smelt weer.',
-        ru: 'Поднимите ногу, плие. Вырастите на полупальцы и снова в плие.',
+        ru: 'Поднимите ногу, плие. Встаньте на полупальцы и снова в плие.',
       },
       {
         en: 'The back leg keeps its height as you come down.',
@@ -314,7 +312,6 @@ export const FOOTWORK: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -72, pitch: 5 },
       poster: 1,
-      feetInset: true,
       start: tenduBack,
       keys: [at(0, arabesqueFondu, { hold: 0.1 }), at(0.6, { ...arabesqueFondu, ...releve }, { hold: 0.65 })],
     },

@@ -6,4 +6,4 @@ import { FOOTWORK } from './footwork';
 import { RELEVES } from './releves';
 import { RISES } from './rises';
 
-export const FEET: ExerciseEntry[] = [...ANKLES, ...RISES, ...BALANCES, ...RELEVES, ...FOOTWORK, ...CALF_STRETCHES];
+export const FEET: ExerciseEntry[] = [...ANKLES, ...CALF_STRETCHES, ...RISES, ...BALANCES, ...RELEVES, ...FOOTWORK];

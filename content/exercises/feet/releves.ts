@@ -58,9 +58,9 @@ export const RELEVES: ExerciseEntry[] = [
         ru: 'Пока колени вытягиваются, пятки не опускаются.',
       },
       {
-        en: 'Now join the four parts into one smooth wheel.',
-        nl: 'Maak van de vier delen nu één vloeiend geheel.',
-        ru: 'А теперь слейте четыре части в одно плавное движение.',
+        en: 'Four clear parts, each as smooth as the last.',
+        nl: 'Vier duidelijke delen, allemaal even vloeiend.',
+        ru: 'Четыре ясные части, и все одинаково плавные.',
       },
     ],
     easier: {
@@ -189,7 +189,6 @@ export const RELEVES: ExerciseEntry[] = [
       repeats: 6,
       view: 'front',
       poster: 1,
-      feetInset: true,
       start: stand.fifth,
       keys: alternating(4, [
         at(0, fifthPlie, { hold: 0.25 }),
@@ -224,7 +223,7 @@ export const RELEVES: ExerciseEntry[] = [
         ru: 'Пока работают стопы, голова остаётся на одной высоте.',
       },
       {
-        en: 'Press the knees back over the toes, tailbone down.',
+        en: 'Keep the knees open over the toes, tailbone down.',
         nl: 'Houd je knieën open boven je tenen, stuitje omlaag.',
         ru: 'Колени раскрыты над носками, копчик смотрит вниз.',
       },
@@ -245,7 +244,6 @@ export const RELEVES: ExerciseEntry[] = [
       repeats: 4,
       view: 'front',
       poster: 10,
-      feetInset: true,
       keys: [
         at(0, { ...secondPlie, plie: 0 }),
         at(2, secondPlie),

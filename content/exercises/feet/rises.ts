@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, releve, stand, type Pose } from '../../poses';
-import { liftHeel, parallelFlat } from './poses';
+import { parallelFlat } from './poses';
 
 const toesLifted: Pose = {
   ...parallelFlat,
@@ -8,7 +8,12 @@ const toesLifted: Pose = {
   pelvis: { forward: 6 },
 };
 
-const onBallOfFoot: Pose = { ...parallelFlat, rightLeg: liftHeel(parallelFlat.rightLeg, 46), weightOnRight: 0.1 };
+const weightOnLeft: Pose = { ...parallelFlat, weightOnRight: 0.1 };
+/** The foot bears no weight: pinned as a `sole`, its rising heel would push the pelvis off the standing leg. */
+const onBallOfFoot: Pose = {
+  ...parallelFlat,
+  rightLeg: { lift: 30, toward: 10, knee: 52, point: 0.5, toes: -1, floor: 'foot' },
+};
 const onTipsOfToes: Pose = { ...parallelFlat, rightLeg: { lift: 36, toward: 8, knee: 62, point: 1, floor: 'foot' } };
 
 const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.front) };
@@ -73,7 +78,7 @@ export const RISES: ExerciseEntry[] = [
       poster: 4,
       feetInset: true,
       keys: [
-        at(0, parallelFlat, { hold: 0.75 }),
+        at(0, weightOnLeft, { hold: 0.75 }),
         at(2, onBallOfFoot, { hold: 0.75 }),
         at(4, onTipsOfToes, { hold: 0.75 }),
         at(6, onBallOfFoot, { hold: 0.75 }),
