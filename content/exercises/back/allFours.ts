@@ -223,7 +223,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
       },
       {
         en: 'The thighs stay upright and the belly lifted.',
-        nl: 'Je bovenbenen blijven rechtop, je buik opgetrokken.',
+        nl: 'Je bovenbenen blijven rechtop, je buik blijft stevig.',
         ru: 'Бёдра вертикальны, живот подтянут.',
       },
       {

@@ -41,7 +41,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     aliases: ['back extension', 'dart', 'разгибание спины'],
     setup: {
       en: 'Lie face down with your arms by your sides.',
-      nl: 'Lig op je buik met je armen langs je lichaam.',
+      nl: 'Ga op je buik liggen, armen langs je lichaam.',
       ru: 'Лягте на живот, руки вдоль тела.',
     },
     cues: [
@@ -87,7 +87,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     aliases: ['alternating superman', 'slow swimming', 'buiklig', 'разноимённые подъёмы'],
     setup: {
       en: 'Lie on your front with your arms long past your head.',
-      nl: 'Lig op je buik, je armen lang voorbij je hoofd.',
+      nl: 'Ga op je buik liggen, armen lang voorbij je hoofd.',
       ru: 'Лягте на живот и вытяните руки вперёд.',
     },
     cues: [
@@ -137,7 +137,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     aliases: ['sphinx press', 'scapular push', 'sfinx', 'поза сфинкса'],
     setup: {
       en: 'Lie on your front, propped on your forearms.',
-      nl: 'Lig op je buik en steun op je onderarmen.',
+      nl: 'Ga op je buik liggen en steun op je onderarmen.',
       ru: 'Лягте на живот и обопритесь на предплечья.',
     },
     cues: [
@@ -159,7 +159,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
       {
         en: "That is a dancer's neckline.",
         nl: 'Dat is de halslijn van een danser.',
-        ru: 'Вот она, балетная шея.',
+        ru: 'Вот она, лебединая шея.',
       },
     ],
     easier: {
@@ -221,7 +221,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 30, pitch: 34 },
+      view: { yaw: 112, pitch: 44 },
       poster: 4,
       keys: [
         at(0, proneArmsOverhead, { hold: 1 }),
@@ -242,7 +242,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     aliases: ['back extension with rotation', 'rugstrekken met draai', 'гиперэкстензия с поворотом'],
     setup: {
       en: 'Lie face down with your forehead on your hands.',
-      nl: 'Lig op je buik met je voorhoofd op je handen.',
+      nl: 'Ga op je buik liggen, je voorhoofd op je handen.',
       ru: 'Лягте на живот, лоб на сложенных ладонях.',
     },
     cues: [

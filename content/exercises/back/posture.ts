@@ -56,7 +56,7 @@ export const POSTURE: ExerciseEntry[] = [
     bodyParts: ['back', 'core'],
     cautions: [],
     isFree: true,
-    title: { en: 'Find your plumb line', nl: 'Vind je loodlijn', ru: 'Постановка корпуса' },
+    title: { en: 'Find your plumb line', nl: 'Zoek je loodlijn', ru: 'Постановка корпуса' },
     aliases: ['aplomb', 'alignment', 'posture', 'houding', 'осанка', 'апломб'],
     setup: {
       en: 'Stand as you usually do, feet under your hips.',
@@ -72,7 +72,7 @@ export const POSTURE: ExerciseEntry[] = [
       {
         en: 'Sink and grow again, until your ears are over your shoulders.',
         nl: 'Zak in en groei opnieuw, tot je oren boven je schouders staan.',
-        ru: 'Снова обмякните и вырастите, чтобы уши оказались над плечами.',
+        ru: 'Снова ссутультесь и вытянитесь, чтобы уши оказались над плечами.',
       },
       {
         en: 'Tall is not stiff. Leave the ribs soft and keep breathing.',
@@ -94,7 +94,7 @@ export const POSTURE: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 70, pitch: 5 },
+      view: 'side',
       poster: 10,
       keys: [
         at(0, stand.parallel),

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, stand, type Pose } from '../../poses';
+import { arm, arms, at, kneel, lie, spine, stand, through, type Arm, type Pose } from '../../poses';
 
 const handsClasped: Pose = {
   ...stand.parallel,
@@ -7,14 +7,143 @@ const handsClasped: Pose = {
 };
 const chestStretched: Pose = {
   ...stand.parallel,
-  ...arms({ ...arm.claspedBehind, reach: [-0.28, -1, -0.95], shoulderForward: -1 }),
+  ...arms({ ...arm.claspedBehind, reach: [-0.34, -1, -0.95], shoulderForward: -1 }),
   upperBack: { forward: -12 },
   head: { forward: 2 },
 };
 
-const childsPoseRaised: Pose = { ...kneel.allFours, ...arms({ ...arm.palmDown, reach: [0.08, -1, 0.3] }) };
+const createAngelPose = (out: number, up: number): Pose => ({
+  ...lie.kneesBent,
+  ...arms(arm.resting([out, up, -0.1], [0, 0, 1])),
+});
+
+const lowerArmForward = arm.resting([0, 0, 1], [-1, 0, 0]);
+const bookClosed: Pose = { ...lie.onSideKneesBent, ...arms(arm.straight([-0.5, 0, 1], [-1, 0, 0]), lowerArmForward) };
+/** The chest rolls back by `turn` degrees, while the left arm stays where it lies on the floor. */
+function createOpenBookPose(turn: number, rightArm: Arm): Pose {
+  const turnRadians = (turn * Math.PI) / 180;
+  return {
+    ...bookClosed,
+    ...spine({ turn }),
+    rightArm,
+    leftArm: { ...lowerArmForward, reach: [Math.sin(turnRadians), 0, Math.cos(turnRadians)] },
+  };
+}
+const bookHalfOpen = createOpenBookPose(20, arm.straight([1, 0, 0.4], [0, 0, 1]));
+const bookOpen = createOpenBookPose(48, arm.straight([1, 0, -0.35], [0, 0, 1]));
 
 export const RELEASES: ExerciseEntry[] = [
+  {
+    id: 'floor-angels',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'arms'],
+    cautions: [],
+    title: { en: 'Snow angels', nl: 'Sneeuwengel', ru: 'Снежный ангел' },
+    aliases: ['floor angels', 'arm slides', 'engeltjes', 'скольжение руками лёжа'],
+    setup: {
+      en: 'Lie on your back, knees bent, arms by your sides with the palms up.',
+      nl: 'Ga op je rug liggen, knieën gebogen, armen naast je, handpalmen omhoog.',
+      ru: 'Лягте на спину, согните колени. Руки вдоль тела ладонями вверх.',
+    },
+    cues: [
+      {
+        en: 'Sweep your arms along the floor, out and up past your ears. Sweep them down again.',
+        nl: 'Veeg je armen over de vloer opzij en omhoog, langs je oren. En weer omlaag.',
+        ru: 'Ведите руки по полу через стороны за голову. И обратно вниз.',
+      },
+      {
+        en: 'Turn back where the ribs start to leave the mat.',
+        nl: 'Keer om waar je ribben van de mat willen komen.',
+        ru: 'Как только рёбра отрываются от коврика, возвращайтесь.',
+      },
+      {
+        en: 'Let the backs of your hands brush the floor.',
+        nl: 'Laat de rug van je handen over de vloer strijken.',
+        ru: 'Тыльная сторона кистей гладит пол.',
+      },
+      {
+        en: 'Gravity is opening your chest for you.',
+        nl: 'De zwaartekracht opent je borst, jij hoeft niets te doen.',
+        ru: 'Грудная клетка раскрывается сама, под собственным весом.',
+      },
+    ],
+    easier: {
+      en: 'Put a pillow under your head and stop at shoulder height.',
+      nl: 'Leg een kussen onder je hoofd en stop op schouderhoogte.',
+      ru: 'Подложите подушку под голову и доводите руки до уровня плеч.',
+    },
+    music: { style: 'lullaby', bpm: 90 },
+    movement: {
+      counts: 4,
+      repeats: 5,
+      view: { yaw: 50, pitch: 48 },
+      poster: 2,
+      keys: [
+        at(0, createAngelPose(0.35, -1)),
+        through(1, createAngelPose(1, 0)),
+        at(2, createAngelPose(0.4, 1)),
+        through(3, createAngelPose(1, 0)),
+      ],
+    },
+  },
+  {
+    id: 'side-lying-open-book',
+    level: 'beginner',
+    phase: 'floor',
+    position: 'lying',
+    bodyParts: ['back', 'arms'],
+    cautions: ['back'],
+    title: { en: 'Open book', nl: 'Open boek', ru: 'Раскрытая книга' },
+    aliases: ['thoracic rotation', 'side-lying twist', 'boek openslaan', 'книжка'],
+    setup: {
+      en: 'Lie on your left side, knees bent, both arms in front.',
+      nl: 'Ga op je linkerzij liggen, knieën gebogen, beide armen voor je.',
+      ru: 'Лягте на левый бок, колени согнуты, обе руки перед собой.',
+    },
+    cues: [
+      {
+        en: 'Carry the right arm up and over, and let your chest follow. Close again.',
+        nl: 'Breng je rechterarm in een boog naar achteren, je borst draait mee. Sluit weer.',
+        ru: 'Ведите правую руку по дуге назад, разворачивая грудь. И закройте.',
+      },
+      {
+        en: 'The knees stay stacked, one on the other.',
+        nl: 'Je knieën blijven op elkaar liggen.',
+        ru: 'Колени лежат одно на другом.',
+      },
+      {
+        en: 'Open with the left arm and watch the hand go.',
+        nl: 'Open nu met links en kijk je hand na.',
+        ru: 'Раскрывайте левую руку и смотрите ей вслед.',
+      },
+      {
+        en: 'It need not reach the floor. Every page opens further.',
+        nl: 'De vloer halen hoeft niet. Elke bladzijde valt verder open.',
+        ru: 'До пола доставать не нужно. С каждой страницей будет легче.',
+      },
+    ],
+    easier: {
+      en: 'Rest your head on a pillow and your top hand on your ribs.',
+      nl: 'Leg je hoofd op een kussen en je bovenste hand op je ribben.',
+      ru: 'Положите голову на подушку, а верхнюю ладонь на рёбра.',
+    },
+    music: { style: 'lullaby', bpm: 96 },
+    movement: {
+      counts: 4,
+      repeats: 3,
+      twoSided: true,
+      view: { yaw: 32, pitch: 42 },
+      poster: 2,
+      keys: [
+        at(0, bookClosed),
+        through(0.9, bookHalfOpen),
+        at(1.8, bookOpen, { hold: 0.5 }),
+        through(3.1, bookHalfOpen),
+      ],
+    },
+  },
   {
     id: 'clasped-hands-chest-opener',
     level: 'beginner',
@@ -36,9 +165,9 @@ export const RELEASES: ExerciseEntry[] = [
         ru: 'Разверните плечи и отведите руки назад. Останьтесь так.',
       },
       {
-        en: 'Do not lean forward to get them higher. Now let go slowly.',
-        nl: 'Buig niet voorover om hoger te komen. Laat nu rustig los.',
-        ru: 'Не наклоняйтесь ради высоты. Теперь плавно отпустите.',
+        en: 'Do not lean forward to get them higher. Now ease off slowly.',
+        nl: 'Buig niet voorover om hoger te komen. Laat ze nu rustig zakken.',
+        ru: 'Не наклоняйтесь ради высоты. Теперь плавно опустите руки.',
       },
       {
         en: 'Once more. Breathe into the space under your collarbones.',
@@ -60,7 +189,7 @@ export const RELEASES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 2,
-      view: 'side',
+      view: { yaw: 112, pitch: 5 },
       poster: 8,
       keys: [at(0, handsClasped, { hold: 0.5 }), at(3.5, chestStretched, { hold: 10 })],
     },
@@ -75,15 +204,15 @@ export const RELEASES: ExerciseEntry[] = [
     title: { en: "Child's pose", nl: 'Kindhouding', ru: 'Поза ребёнка' },
     aliases: ['rest position', 'shell stretch', 'balasana', 'rusthouding', 'баласана'],
     setup: {
-      en: 'Start on all fours, with your hands a little ahead of your shoulders.',
-      nl: 'Begin op handen en knieën, je handen iets voor je schouders.',
-      ru: 'Встаньте на четвереньки, ладони немного впереди плеч.',
+      en: 'Start on all fours, with the tops of your feet on the mat.',
+      nl: 'Begin op handen en knieën, je wreven op de mat.',
+      ru: 'Встаньте на четвереньки, стопы лежат подъёмами на коврике.',
     },
     cues: [
       {
-        en: 'Leave your hands there and sink your hips back to your heels.',
-        nl: 'Laat je handen staan en zak met je billen naar je hielen.',
-        ru: 'Оставьте ладони на месте и опустите таз к пяткам.',
+        en: 'Sink your hips back to your heels, with your arms long in front.',
+        nl: 'Zak met je billen naar je hielen, je armen lang voor je.',
+        ru: 'Опустите таз к пяткам, руки остаются вытянутыми вперёд.',
       },
       {
         en: 'Do not hold your head up. Let it grow heavy.',
@@ -112,7 +241,10 @@ export const RELEASES: ExerciseEntry[] = [
       repeats: 1,
       view: 'side',
       poster: 6,
-      keys: [at(0, childsPoseRaised), at(2, kneel.childsPose, { hold: 8.5 })],
+      keys: [
+        at(0, kneel.allFours, { slides: ['rightArm', 'leftArm'] }),
+        at(2, kneel.childsPose, { hold: 8.5, slides: ['rightArm', 'leftArm'] }),
+      ],
     },
   },
 ];

@@ -36,18 +36,18 @@ export const SEATED: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['back', 'core'],
     cautions: [],
-    title: { en: 'Up onto the sitting bones', nl: 'Boven op je zitbotten', ru: 'Вырасти из седалищных костей' },
+    title: { en: 'Up onto the sitting bones', nl: 'Boven op je zitbotten', ru: 'Перекаты таза сидя' },
     aliases: ['seated pelvic tilt', 'seated cat', 'bekken kantelen', 'наклон таза сидя'],
     setup: {
       en: 'Sit with your knees loosely bent and your hands on them.',
-      nl: 'Zit met licht gebogen knieën en leg je handen erop.',
+      nl: 'Ga zitten met licht gebogen knieën en leg je handen erop.',
       ru: 'Сядьте, слегка согните ноги и положите ладони на колени.',
     },
     cues: [
       {
         en: 'Roll back behind your sitting bones and curve. Roll up onto them and grow.',
         nl: 'Rol achter je zitbotten en maak je rond. Rol er weer bovenop en groei.',
-        ru: 'Откатите таз назад и округлитесь. Вернитесь на седалищные кости и вырастите.',
+        ru: 'Откатите таз назад и округлитесь. Вернитесь на седалищные кости и вытянитесь.',
       },
       {
         en: 'The pelvis moves first, and the spine answers.',
@@ -75,7 +75,7 @@ export const SEATED: ExerciseEntry[] = [
       counts: 8,
       repeats: 6,
       view: 'side',
-      poster: 3,
+      poster: 6.5,
       keys: [
         at(0, softKneeSit),
         at(2.5, seatedSlump, { hold: 0.5 }),
@@ -94,7 +94,7 @@ export const SEATED: ExerciseEntry[] = [
     aliases: ['seated hinge', 'dandasana', 'langzit', 'наклон сидя'],
     setup: {
       en: 'Sit with straight legs and round your arms overhead.',
-      nl: 'Zit met gestrekte benen, je armen rond boven je hoofd.',
+      nl: 'Ga zitten met gestrekte benen, armen rond boven je hoofd.',
       ru: 'Сядьте, вытяните ноги и округлите руки над головой.',
     },
     cues: [
@@ -116,7 +116,7 @@ export const SEATED: ExerciseEntry[] = [
       {
         en: 'It looks small and it is hard work. Well done.',
         nl: 'Het lijkt klein, maar het is hard werken. Knap.',
-        ru: 'С виду немного, а работа большая. Молодец.',
+        ru: 'С виду немного, а работа большая. Отлично.',
       },
     ],
     easier: {
@@ -149,7 +149,7 @@ export const SEATED: ExerciseEntry[] = [
     aliases: ['Pilates saw', 'twist and reach', 'draaien en reiken', 'наклон с поворотом'],
     setup: {
       en: 'Sit with your legs in a narrow V and your arms out.',
-      nl: 'Zit met je benen in een smalle V, armen opzij.',
+      nl: 'Ga zitten met je benen in een smalle V, armen opzij.',
       ru: 'Сядьте, нешироко разведите ноги, руки в стороны.',
     },
     cues: [
@@ -204,7 +204,7 @@ export const SEATED: ExerciseEntry[] = [
     aliases: ['reverse tabletop', 'crab lift', 'tafeltje', 'поза стола'],
     setup: {
       en: 'Sit with bent knees and flat feet, hands on the floor behind you.',
-      nl: 'Zit met gebogen knieën en platte voeten, je handen achter je.',
+      nl: 'Ga zitten, knieën gebogen, voeten plat en handen achter je.',
       ru: 'Сядьте, согните колени. Стопы на полу, ладони позади.',
     },
     cues: [
@@ -224,8 +224,8 @@ export const SEATED: ExerciseEntry[] = [
         ru: 'Смотрите в потолок, не запрокидывая голову.',
       },
       {
-        en: 'This undoes hours at a desk.',
-        nl: 'Dit maakt uren achter een bureau weer goed.',
+        en: 'A good answer to hours at a desk.',
+        nl: 'Precies wat je nodig hebt na uren achter een bureau.',
         ru: 'Хороший ответ долгим часам за столом.',
       },
     ],

@@ -72,7 +72,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     aliases: ['standing cat and cow', 'chest opener', 'borst openen', 'кошка стоя'],
     setup: {
       en: 'Stand with easy knees and imagine a big tree in front of you.',
-      nl: 'Sta met losse knieën en denk een dikke boom voor je.',
+      nl: 'Sta met losse knieën en stel je een dikke boom voor.',
       ru: 'Колени свободны. Представьте перед собой большое дерево.',
     },
     cues: [

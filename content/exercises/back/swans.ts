@@ -93,8 +93,8 @@ export const SWANS: ExerciseEntry[] = [
     title: { en: 'Swimming', nl: 'Zwemmen op het droge', ru: 'Плавание на коврике' },
     aliases: ['Pilates swimming', 'flutter', 'borstcrawl', 'пловец'],
     setup: {
-      en: 'Lie on your front, as long as you can make yourself.',
-      nl: 'Lig op je buik en maak je zo lang als je kunt.',
+      en: 'Lie on your front and stretch out to your full length.',
+      nl: 'Ga op je buik liggen en maak je zo lang als je kunt.',
       ru: 'Лягте на живот и вытянитесь во всю длину.',
     },
     cues: [
@@ -203,7 +203,7 @@ export const SWANS: ExerciseEntry[] = [
     aliases: ['poisson', 'superman', 'locust', 'zweefhouding', 'лодочка'],
     setup: {
       en: 'Lie face down, heels together and arms ahead.',
-      nl: 'Lig op je buik, hielen tegen elkaar en armen naar voren.',
+      nl: 'Op je buik, hielen tegen elkaar en armen naar voren.',
       ru: 'Лягте на живот, пятки вместе, руки впереди.',
     },
     cues: [
