@@ -48,7 +48,7 @@ function createLane({ threads, niceIncrement = 0 }: { threads: number; niceIncre
   const pool = new Piscina<Recipe, Uint8Array>({
     filename: new URL('worker.ts', import.meta.url).href,
     // Node warns in every thread that WASI, which the English voice runs on, is experimental.
-    execArgv: ['--import', 'tsx', '--disable-warning=ExperimentalWarning'],
+    execArgv: ['--import', new URL('registerTsx.js', import.meta.url).href, '--disable-warning=ExperimentalWarning'],
     minThreads: 0,
     maxThreads: threads,
     idleTimeout: IDLE_THREAD_MS,

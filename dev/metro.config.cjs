@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The default watches only the npm workspaces, so edits to src/ and App.tsx would not reload.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;
