@@ -52,7 +52,7 @@ export const BALANCES: ExerciseEntry[] = [
       },
       {
         en: 'Wobbles are your ankle learning. Let them happen.',
-        nl: 'Wiebelen mag. Daar leert je enkel van.',
+        nl: 'Wiebelen mag. Zo worden je enkels sterk.',
         ru: 'Покачиваться не страшно: так стопа и учится.',
       },
     ],
@@ -204,12 +204,12 @@ export const BALANCES: ExerciseEntry[] = [
       {
         en: 'Fondu, and step up onto the right leg in arabesque. Stay. Fall softly back onto the left.',
         nl: 'Fondu, en prik op je rechterbeen in arabesque. Blijf. Val zacht terug op links.',
-        ru: 'Фондю, и шаг на правые полупальцы в арабеск. Стоим. Мягко сойдите назад на левую.',
+        ru: 'Фондю, и шаг правой на полупальцы, в арабеск. Стоим. Мягко сойдите назад на левую.',
       },
       {
         en: 'Step onto a knee that is already straight.',
-        nl: 'Stap op een knie die al gestrekt is.',
-        ru: 'Вставайте на уже вытянутую ногу.',
+        nl: 'Je knie is al gestrekt voor je stapt.',
+        ru: 'Колено натянуто ещё до шага.',
       },
       {
         en: 'Onto the left. Push until your hips are right over the foot.',

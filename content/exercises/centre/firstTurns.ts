@@ -31,7 +31,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       {
         en: 'Step round to the right and leave your eyes behind. Now whip the head round and find the spot.',
         nl: 'Stap rechtsom en blijf naar je punt kijken. Draai dan vlug je hoofd en vind het terug.',
-        ru: 'Переступайте вправо, не отводя взгляда. Теперь быстро поверните голову и найдите точку.',
+        ru: 'Переступая, поворачивайтесь вправо, взгляд на точке. Теперь быстро поверните голову и найдите её снова.',
       },
       {
         en: 'Keep the chin level, as if it slid along a shelf.',
@@ -45,7 +45,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       },
       {
         en: 'If you feel dizzy, wait one out. It eases with practice.',
-        nl: 'Duizelig? Sla er een over. Het went door te oefenen.',
+        nl: 'Duizelig? Sla er een over. Met oefenen wordt het minder.',
         ru: 'Закружилась голова? Пропустите круг. Со временем станет легче.',
       },
     ],
@@ -85,13 +85,13 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     aliases: ['battement tendu en tournant', 'quart de tour', 'тандю ан турнан'],
     setup: {
       en: 'Heels together, arms low. You will face each wall in turn.',
-      nl: 'Hielen tegen elkaar, armen laag. Je gaat alle vier de muren langs.',
+      nl: 'Hielen tegen elkaar, armen laag. Je draait steeds naar de volgende muur.',
       ru: 'Пятки вместе, руки внизу. Повернёмся по очереди к каждой стене.',
     },
     cues: [
       {
         en: 'Turn a quarter to the right as the right foot points out. Close, bend and stretch. On to the next wall.',
-        nl: 'Draai een kwart naar rechts en strek je rechtervoet opzij. Sluit, buig en strek. Op naar de volgende muur.',
+        nl: 'Draai een kwart naar rechts en strek je rechtervoet opzij. Sluit, buig en strek. En weer een kwart.',
         ru: 'Четверть круга вправо, правая нога в сторону на носок. Закройте, плие, выпрямитесь. И к следующей стене.',
       },
       {
@@ -206,8 +206,8 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend and slide the right foot out. Draw it up in front and swivel left, until the left is in front. Then the other way.',
-        nl: 'Plié, schuif rechts opzij. Trek voor aan op halve teen en draai linksom tot links voor staat. Dan andersom.',
-        ru: 'Плие, правая в сторону. Соберите её вперёд на полупальцы и повернитесь влево, меняя ноги. Затем вправо.',
+        nl: 'Plié, schuif rechts opzij. Sluit voor op halve teen en draai linksom tot links voor staat. Dan andersom.',
+        ru: 'Плие, правая в сторону. Закройте её вперёд на полупальцах и повернитесь влево, меняя ноги. Затем вправо.',
       },
       {
         en: 'Squeeze the legs into one before you start to turn.',
@@ -216,7 +216,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       },
       {
         en: 'Show the finish for a moment, then melt.',
-        nl: 'Laat het einde even zien en smelt dan omlaag.',
+        nl: 'Blijf boven even staan en zak dan zacht in plié.',
         ru: 'На миг задержитесь наверху и мягко опуститесь.',
       },
     ],

@@ -145,7 +145,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Up on the right, up on the left, melt onto the right. Pick each foot up to the shin. And back.',
-        nl: 'Prik op rechts, prik op links, smelt op rechts. Trek elke voet op tot je scheen. En terug.',
+        nl: 'Prik op rechts, prik op links, zak zacht op rechts. Trek elke voet op tot je scheen. En terug.',
         ru: 'На правую вверх, на левую вверх, на правую в плие. Свободный носок к голени. И обратно.',
       },
       {
@@ -155,7 +155,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
       {
         en: 'As neat as stitches. Your feet are getting clever.',
-        nl: 'Netjes als steekjes. Je voeten worden al handig.',
+        nl: 'Zo precies als borduursteken. Je voeten worden al handig.',
         ru: 'Точно, как стежки иголкой. Стопы становятся ловкими.',
       },
     ],

@@ -177,7 +177,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       },
       {
         en: 'Lié means joined. Let no seam show.',
-        nl: 'Lié betekent verbonden. Laat geen naad zien.',
+        nl: 'Lié betekent verbonden. Laat alles in elkaar overvloeien.',
         ru: '«Лие» значит «слитно». Пусть одно перетекает в другое.',
       },
     ],

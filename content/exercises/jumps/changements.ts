@@ -74,7 +74,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     setup: {
       en: 'A tight fifth, right foot in front, with a little room ahead.',
       nl: 'Een dichte vijfde, rechts voor, met wat ruimte voor je.',
-      ru: 'Плотная пятая позиция, правая впереди. Перед вами немного места.',
+      ru: 'Плотная пятая позиция, правая впереди. Оставьте перед собой немного места.',
     },
     cues: [
       {
@@ -151,7 +151,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       {
         en: 'It needs speed more than height. Make it sparkle.',
         nl: 'Snelheid telt meer dan hoogte. Laat het sprankelen.',
-        ru: 'Здесь важнее быстрота, чем высота. Пусть ноги сверкают.',
+        ru: 'Здесь важнее быстрота, чем высота. Добавьте блеска!',
       },
     ],
     easier: {

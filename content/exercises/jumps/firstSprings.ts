@@ -40,7 +40,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
       {
         en: 'A jump is just a rise that keeps going. You have it.',
-        nl: 'Een sprong is gewoon een relevé die doorgaat. Je hebt hem.',
+        nl: 'Een sprong is gewoon een relevé die doorgaat. Je hebt het door.',
         ru: 'Прыжок просто продолжает подъём. У вас получается.',
       },
     ],
@@ -88,7 +88,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
       {
         en: 'Land in your own footprints, without letting the feet creep wider.',
-        nl: 'Land in je eigen voetafdrukken en kruip niet verder uit elkaar.',
+        nl: 'Land in je eigen voetafdrukken, niet steeds wijder.',
         ru: 'Приземляйтесь в свои следы, ноги не разъезжаются.',
       },
       {

@@ -154,7 +154,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
       {
         en: 'Prance like a circus pony.',
-        nl: 'Dribbel trots als een circuspaardje.',
+        nl: 'Trippel trots als een circuspaardje.',
         ru: 'Гарцуйте весело, как цирковая лошадка.',
       },
     ],
@@ -227,7 +227,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'front',
-      poster: 1.45,
+      poster: 2.5,
       start: { ...mirror(jeteLanding), plie: 0 },
       keys: alternating(4, [
         at(0, mirror(jeteLanding), { hold: 0.3 }),

@@ -255,12 +255,12 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       },
       {
         en: 'Keep the ribs soft at the top, with the hands just ahead of you.',
-        nl: 'Steek bovenin je ribben niet uit. Je handen blijven iets voor je.',
+        nl: 'Duw je ribben niet naar voren. Je handen blijven iets voor je.',
         ru: 'Наверху не выпячивайте рёбра, кисти чуть впереди головы.',
       },
       {
         en: 'Gather the air, and let it settle.',
-        nl: 'Schep de lucht op en laat haar rustig dalen.',
+        nl: 'Schep de lucht omhoog en laat alles rustig dalen.',
         ru: 'Соберите воздух руками и бережно опустите.',
       },
     ],

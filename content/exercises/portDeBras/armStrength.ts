@@ -54,7 +54,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cues: [
       {
         en: 'Three tiny lifts. Then close the arms in front, and open again.',
-        nl: 'Til drie keer een klein stukje op. Sluit je armen voor je en open weer.',
+        nl: 'Til je armen drie keer een stukje op. Sluit ze voor je en open weer.',
         ru: 'Три маленьких подъёма. Соберите руки перед собой и снова раскройте.',
       },
       {
@@ -64,7 +64,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       },
       {
         en: 'That warmth is your arms getting stronger. Stay with it.',
-        nl: 'Van die warmte worden je armen sterker. Hou vol.',
+        nl: 'Voel je het gloeien? Zo worden je armen sterk. Hou vol.',
         ru: 'Чувствуете тепло? Так руки набирают силу. Ещё немного.',
       },
     ],

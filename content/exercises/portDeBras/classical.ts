@@ -40,7 +40,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       },
       {
         en: 'Facing the right corner, the right arm goes up first. Exchange, and gather.',
-        nl: 'Naar de rechterhoek gaat je rechterarm eerst omhoog. Wissel en breng ze samen.',
+        nl: 'Draai naar de rechterhoek, je rechterarm gaat eerst. Wissel en breng ze samen.',
         ru: 'Корпус в правый угол, первой поднимается правая рука. Перевод, и соберите.',
       },
       {
@@ -237,7 +237,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       },
       {
         en: 'Keep breathing at the back. The circle has no corners.',
-        nl: 'Adem achterin door. De cirkel heeft geen hoeken.',
+        nl: 'Adem door als je achterover gaat. De cirkel heeft geen hoeken.',
         ru: 'Не задерживайте дыхание в перегибе. Круг выходит ровным.',
       },
     ],

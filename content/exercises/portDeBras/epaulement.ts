@@ -48,7 +48,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       {
         en: 'Lift the face without dropping the back of the head.',
         nl: 'Til je gezicht op zonder je hoofd in je nek te leggen.',
-        ru: 'Поднимайте лицо, не запрокидывая затылок.',
+        ru: 'Приподнимайте лицо, но не запрокидывайте голову.',
       },
       {
         en: 'To the left: lowered, level, raised.',
@@ -166,7 +166,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       {
         en: 'Open the right arm high and the left low. Look up, then down at the low hand. Gather in plié, and change.',
         nl: 'Open rechts hoog en links laag. Kijk omhoog, dan naar je lage hand. Sluit je armen in plié en wissel.',
-        ru: 'Правая рука вверх, левая вниз. Взгляд на верхнюю кисть, затем на нижнюю. Соберите руки в плие и поменяйте.',
+        ru: 'Правая рука вверх, левая вниз. Взгляд на верхнюю кисть, затем на нижнюю. На плие соберите руки и поменяйте.',
       },
       {
         en: 'Draw one line from hand to hand, with no break at the shoulders.',
@@ -306,7 +306,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       },
       {
         en: 'Lift from under the shoulder blades, and keep the elbows away from you.',
-        nl: 'Til op vanonder je schouderbladen en houd je ellebogen van je af.',
+        nl: 'Til je borstbeen op en houd je ellebogen van je af.',
         ru: 'Прогиб только под лопатками, локти не прижимайте.',
       },
       {

@@ -73,7 +73,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       {
         en: 'With the legs at rest, you can feel your back carry the arms.',
         nl: 'Nu je benen rusten, voel je hoe je rug je armen draagt.',
-        ru: 'Ноги отдыхают, и хорошо чувствуется, как руки держит спина.',
+        ru: 'Ноги отдыхают, и хорошо чувствуется, как спина держит руки.',
       },
     ],
     easier: {
@@ -114,7 +114,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       {
         en: 'Bend the elbows and lean back into your hands. Press the floor away and grow tall.',
         nl: 'Buig je ellebogen en leun in je handen. Duw de vloer weg en word lang.',
-        ru: 'Согните локти, перенося вес на руки. Оттолкнитесь от пола и вырастите.',
+        ru: 'Согните локти, перенося вес на руки. Оттолкнитесь от пола и вытянитесь вверх.',
       },
       {
         en: 'The elbows point straight back, and the chest stays open.',
@@ -270,7 +270,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the wings high. Sit back on your heel and fold, wrists crossed over the leg. Rise, and let the wings fall.',
-        nl: 'Til je vleugels hoog. Zak naar je hiel en vouw voorover, polsen gekruist. Kom op en laat je vleugels dalen.',
+        nl: 'Til je vleugels hoog. Zak naar je hiel en buig voorover, polsen gekruist. Kom op en laat je vleugels dalen.',
         ru: 'Поднимите крылья. Сядьте на пятку и склонитесь, скрестив запястья. Поднимитесь и опустите крылья.',
       },
       {
@@ -280,7 +280,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
       {
         en: 'Wings up, and fold over the left leg. The head bows last.',
-        nl: 'Vleugels omhoog en vouw over je linkerbeen. Je hoofd buigt als laatste.',
+        nl: 'Vleugels omhoog en buig over je linkerbeen. Je hoofd buigt als laatste.',
         ru: 'Взмах, и наклон к левой ноге. Голова опускается последней.',
       },
       {

@@ -31,7 +31,7 @@ export const HANDS: ExerciseEntry[] = [
       {
         en: 'Make fists. Stretch the fingers long. Now soften them, and carry them out to the sides.',
         nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en breng je handen opzij.',
-        ru: 'Сожмите кулаки. Вытяните пальцы. Смягчите их и раскройте руки в стороны.',
+        ru: 'Сожмите кулаки. Вытяните пальцы. Чуть расслабьте их и раскройте руки в стороны.',
       },
       {
         en: 'The thumb rests towards the middle finger instead of sticking out.',

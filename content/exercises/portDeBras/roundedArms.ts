@@ -12,8 +12,8 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
     bodyParts: ['arms', 'back'],
     cautions: [],
     isFree: true,
-    title: { en: 'Port de bras in a full circle', nl: 'Port de bras in een hele cirkel', ru: 'Пор де бра по кругу' },
-    aliases: ['port de bras', 'first port de bras', 'первое пор де бра'],
+    title: { en: 'Port de bras in a full circle', nl: 'Port de bras in een hele cirkel', ru: 'Первое пор де бра' },
+    aliases: ['port de bras', 'first port de bras', 'пор де бра по кругу'],
     setup: {
       en: 'Heels together. Round your arms low in front of you.',
       nl: 'Hielen tegen elkaar. Houd je armen laag en rond voor je.',

@@ -90,9 +90,9 @@ export const SWAN_ARMS: ExerciseEntry[] = [
         ru: 'Проверяйте ладонью: плечо не тянется к уху.',
       },
       {
-        en: 'The left wing rises, and your eyes go with it.',
-        nl: 'Je linkervleugel stijgt en je ogen gaan mee.',
-        ru: 'Поднимается левое крыло, взгляд следует за ним.',
+        en: 'Change hands. The left wing rises, and your eyes go with it.',
+        nl: 'Wissel van hand. Je linkervleugel stijgt en je ogen gaan mee.',
+        ru: 'Смените руки. Поднимается левое крыло, взгляд следует за ним.',
       },
       {
         en: 'Come down as slowly as a feather.',
@@ -132,7 +132,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['arms', 'back', 'feet'],
     cautions: [],
-    title: { en: 'Swan in flight', nl: 'Zwaan in de vlucht', ru: 'Полёт лебедя' },
+    title: { en: 'Swan in flight', nl: 'Vliegende zwaan', ru: 'Полёт лебедя' },
     aliases: ['bras de cygne', 'swan arms', 'zwanenarmen', 'лебединые руки'],
     setup: {
       en: 'First position, with room to spread your arms.',
@@ -142,7 +142,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Rise as the wings sweep up, wrists back to back. Sink into plié as they press down.',
-        nl: 'Kom op halve teen, vleugels omhoog, polsen naar elkaar. Duw ze omlaag en zak in plié.',
+        nl: 'Kom op halve teen, vleugels omhoog, polsen naar elkaar. Duw je vleugels omlaag en zak in plié.',
         ru: 'На полупальцы, крылья вверх, запястья друг к другу. Крылья вниз, и в плие.',
       },
       {
@@ -257,7 +257,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
       {
         en: 'Fold over the right leg now. Rise, and fly with the left leg behind you.',
-        nl: 'Vouw nu over je rechterbeen. Kom op en vlieg, met je linkerbeen achter.',
+        nl: 'Buig nu over je rechterbeen. Kom op en vlieg, met je linkerbeen achter.',
         ru: 'Теперь склонитесь над правой ногой. Поднимитесь и летите, левая нога назад.',
       },
       {
