@@ -9,6 +9,7 @@ import { requestDownload } from '../../state/actions/downloads';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
 import { Card } from '../common/Card';
+import { joinFacts } from '../common/Facts';
 import { ListRow } from '../common/ListRow';
 import { DownloadAccessory } from './DownloadAccessory';
 import { DownloadNotice } from './DownloadNotice';
@@ -64,7 +65,7 @@ function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDow
 function StatusRow({ download }: { download: DownloadState }) {
   const { t } = useTranslation();
   const formatBytes = useFormatBytes();
-  const { status, percent, bytes } = download;
+  const { plan, status, percent, bytes } = download;
   const accessory = <DownloadAccessory download={download} />;
 
   if (percent !== null) {
@@ -78,12 +79,14 @@ function StatusRow({ download }: { download: DownloadState }) {
     );
   }
   const isReady = status !== null && isPlayableOffline(status);
+  const size = formatBytes(bytes);
+  const isFreeDayOnly = plan.status === 'available' && plan.hasLockedDays;
   return (
     <ListRow
       icon={isReady ? 'arrow-down-circle' : 'alert-circle-outline'}
       tone={isReady ? 'success' : 'muted'}
       title={t(isReady ? 'downloads.ready' : 'downloads.unfinished')}
-      subtitle={formatBytes(bytes)}
+      subtitle={isFreeDayOnly ? joinFacts([t('common.day', { day: 1 }), size]) : size}
       accessory={accessory}
     />
   );

@@ -1,0 +1,149 @@
+import { describe, expect, it, jest } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import { NativeModules, Platform } from 'react-native';
+import { selectActiveGoal, selectReminder } from '../../src/state/selectors/learner';
+import { settled } from '../support/fakePhone';
+import { createFakePush } from '../support/fakePush';
+import { seedGoalHistory } from '../support/goalHistory';
+import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+
+jest.mock('expo-application', () => ({ applicationId: 'app.aplomb.ballet' }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
+
+const DENIED_TITLE = 'Notifications are turned off';
+
+/** The phone's time is 09:00 on 1 March in Amsterdam. */
+async function startProgramme(push) {
+  const phone = await openApp(await aReturningPhone({ adapters: { push } }));
+  await tap('See the plan');
+  await tap('Start programme');
+  return phone;
+}
+
+const readState = (phone, select) => withStore(phone, (store) => select(store.getState()));
+
+async function pickTime(time) {
+  const nativeEvent = { timestamp: Date.parse(`2000-01-01T${time}:00Z`), utcOffset: 0 };
+  if (Platform.OS === 'ios') {
+    fireEvent(screen.getByLabelText('Time'), 'change', { nativeEvent });
+  } else {
+    NativeModules.RNCTimePicker.open.mockResolvedValueOnce({ action: 'timeSetAction', ...nativeEvent });
+    await tap(/^Time:/);
+  }
+}
+
+async function actAndWait(callback) {
+  await act(async () => {
+    callback();
+    await settled();
+  });
+}
+
+describe('reminder setup', () => {
+  it('previews the evening nudge when the daily time has passed', async () => {
+    await startProgramme(createFakePush());
+    expect(screen.getByText(/^1 Mar\s· 20:00$/)).toBeOnTheScreen();
+  });
+
+  it('schedules the picked time', async () => {
+    const push = createFakePush();
+    await startProgramme(push);
+    await pickTime('18:45');
+    await tap('Save');
+    expect(push.getScheduled()[0].at).toBe(Date.parse('2027-03-01T18:45+01:00'));
+  });
+
+  it('saves a reminder that is switched off', async () => {
+    const phone = await startProgramme(createFakePush());
+    fireEvent(screen.getByLabelText('Daily reminder'), 'valueChange', false);
+    await tap('Save');
+    expect(await readState(phone, selectReminder)).toMatchObject({ enabled: false, localTime: '08:00' });
+  });
+
+  it('stays open and reports a failure to schedule', async () => {
+    await startProgramme({ ...createFakePush(), schedule: () => Promise.reject(new Error('Scheduling failed')) });
+    await tap('Save');
+    expect(screen.getByText(/this device couldn’t schedule it/)).toBeOnTheScreen();
+  });
+
+  it('says that reminders are unavailable without a PushService', async () => {
+    await startProgramme(undefined);
+    expect(screen.getByText('Reminders aren’t available')).toBeOnTheScreen();
+  });
+});
+
+describe('a denied permission', () => {
+  it('shows the notice and keeps the enrollment', async () => {
+    const phone = await startProgramme(createFakePush({ permission: 'denied' }));
+    expect(screen.getByText(DENIED_TITLE)).toBeOnTheScreen();
+    expect(await readState(phone, selectActiveGoal)).toMatchObject({ programmeId: 'splits' });
+  });
+
+  it('is not announced while the system’s prompt is open', async () => {
+    await startProgramme({
+      ...createFakePush({ permission: 'denied' }),
+      requestPermission: () => new Promise(() => {}),
+    });
+    expect(screen.getByText('When would you like to dance?')).toBeOnTheScreen();
+    expect(screen.queryByText(DENIED_TITLE)).toBeNull();
+  });
+
+  it('offers the app’s page in the system settings', async () => {
+    await startProgramme(createFakePush({ permission: 'denied' }));
+    await tap('Open settings');
+    if (Platform.OS === 'ios') {
+      expect(openSettings).toHaveBeenCalledTimes(1);
+    } else {
+      expect(startActivityAsync).toHaveBeenCalledWith('android.settings.APP_NOTIFICATION_SETTINGS', {
+        extra: { 'android.provider.extra.APP_PACKAGE': 'app.aplomb.ballet' },
+      });
+    }
+  });
+
+  it('clears when the learner returns with it granted', async () => {
+    const push = createFakePush({ permission: 'denied' });
+    const phone = await startProgramme(push);
+    await actAndWait(() => phone.setForeground(false));
+    push.permission = 'granted';
+    await actAndWait(() => phone.setForeground(true));
+    expect(screen.queryByText(DENIED_TITLE)).toBeNull();
+  });
+});
+
+describe('a tap on a reminder', () => {
+  const createPhoneOnDay3 = (push) =>
+    aReturningPhone({
+      subscribed: true,
+      adapters: { push },
+      prepare: (store) => seedGoalHistory(store, { daysDone: 2 }),
+    });
+
+  function expectDay3Preview() {
+    expect(screen.getByText('Day 3 of 14')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  }
+
+  it('opens today’s class', async () => {
+    const push = createFakePush();
+    await openApp(await createPhoneOnDay3(push));
+    await actAndWait(push.emitTap);
+    expectDay3Preview();
+  });
+
+  it('opens today’s class on a cold start', async () => {
+    const push = createFakePush();
+    push.emitTap();
+    await openApp(await createPhoneOnDay3(push));
+    expectDay3Preview();
+  });
+
+  it('does not interrupt a class that is playing', async () => {
+    const push = createFakePush();
+    await openApp(await createPhoneOnDay3(push));
+    await tap('Start today');
+    await actAndWait(push.emitTap);
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+});
