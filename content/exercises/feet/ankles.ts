@@ -3,7 +3,7 @@ import { alternating, arm, arms, at, leg, legs, lie, sit, through, type Leg, typ
 
 const createAnklePose = (point: number, wing: number): Pose => ({
   ...sit.onForearms,
-  rightLeg: { lift: 98, point, wing },
+  rightLeg: { lift: 95, point, wing },
 });
 
 const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.along(), ...foot }) });
