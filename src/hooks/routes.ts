@@ -27,6 +27,7 @@ export type Routes = {
   /** Edits a saved class, or names a new one that begins with these exercises. */
   ClassEditor: { classId: string } | { exerciseIds: string[] };
   HiddenExercises: undefined;
+  Glossary: undefined;
   /** With a request, the note stands before that class. */
   SafetyNote: { request: ClassRequest } | undefined;
   /** With an attempt, the class goes on from where that stopped. */

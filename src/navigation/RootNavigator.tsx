@@ -12,6 +12,7 @@ import { ClassChangesScreen } from '../screens/ClassChangesScreen';
 import { ClassEditorScreen } from '../screens/ClassEditorScreen';
 import { ClassPreviewScreen } from '../screens/ClassPreviewScreen';
 import { DownloadsScreen } from '../screens/DownloadsScreen';
+import { GlossaryScreen } from '../screens/GlossaryScreen';
 import { GoalDetailScreen } from '../screens/GoalDetailScreen';
 import { HiddenExercisesScreen } from '../screens/HiddenExercisesScreen';
 import { MethodScreen } from '../screens/MethodScreen';
@@ -62,6 +63,7 @@ export function RootNavigator() {
             <Stack.Screen name="SavedClass" component={SavedClassScreen} />
             <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
             <Stack.Screen name="HiddenExercises" component={HiddenExercisesScreen} />
+            <Stack.Screen name="Glossary" component={GlossaryScreen} />
             <Stack.Screen name="ReminderSetup" component={ReminderSetupScreen} />
             <Stack.Screen name="Downloads" component={DownloadsScreen} />
             <Stack.Screen name="SplitsCheck" component={SplitsCheckScreen} />

@@ -1,7 +1,7 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
 
 // The SDK starts an interval when it is imported, which would keep Jest from exiting.
-jest.useFakeTimers();
+jest.useFakeTimers({ advanceTimers: true });
 const { addBreadcrumb, getClient, getIsolationScope, setUser } = require('@sentry/react-native');
 const { captureException, initSentry } = require('../../src/services/crashReports/sentry');
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import type { Plan } from '../../services/BillingService';
 import { Badge } from '../common/Badge';
@@ -7,6 +8,9 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+/** At 100% text size. With less room than this, the prices wrap below the plan's name. */
+const MIN_NAME_WIDTH = 88;
 
 interface PlanCardProps {
   plan: Plan;
@@ -19,6 +23,7 @@ interface PlanCardProps {
 export function PlanCard({ plan, selected, disabled, onSelect }: PlanCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function selectPlan() {
     haptics.select();
@@ -34,27 +39,27 @@ export function PlanCard({ plan, selected, disabled, onSelect }: PlanCardProps) 
       style={[styles.card, selected && styles.selected]}
     >
       <Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} color={selected ? 'accent' : 'outline'} />
-      <Column gap="xxs" fill>
-        <Row gap="xs" wrap style={styles.line}>
-          <Text preset="strong">{t(`paywall.plans.${plan.id}`)}</Text>
-          <Text preset="figure" style={styles.price}>
-            {plan.price}
-          </Text>
-        </Row>
-        <Row gap="xs" wrap style={styles.line}>
-          {plan.trialDays > 0 && (
-            <Text preset="label" color="success">
-              {t('paywall.trial', { count: plan.trialDays })}
+      <Column gap="sm" fill>
+        <Row gap="sm" wrap>
+          <Column gap="xs" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
+            <Text preset="strong">{t(`paywall.plans.${plan.id}`)}</Text>
+            {plan.trialDays > 0 && (
+              <Text preset="label" color="success">
+                {t('paywall.trial', { count: plan.trialDays })}
+              </Text>
+            )}
+          </Column>
+          <View style={styles.prices}>
+            <Text preset="figure" style={styles.billedPrice}>
+              {plan.price}
             </Text>
-          )}
-          <Text preset="caption" color="muted">
-            {t('paywall.billing.m1', { price: plan.pricePerMonth })}
-          </Text>
+            <Text preset="caption" color="muted">
+              {t('paywall.billing.m1', { price: plan.pricePerMonth })}
+            </Text>
+          </View>
         </Row>
         {plan.welcomePrice !== null && (
-          <Column style={styles.offer}>
-            <Badge label={t('paywall.welcomeOffer', { price: plan.welcomePrice })} tone="premium" icon="gift" />
-          </Column>
+          <Badge label={t('paywall.welcomeOffer', { price: plan.welcomePrice })} tone="premium" icon="gift" />
         )}
       </Column>
     </Touchable>
@@ -73,7 +78,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent },
-  line: { justifyContent: 'space-between' },
-  price: { fontSize: 22, lineHeight: 28 },
-  offer: { marginTop: space.xs },
+  name: { flexGrow: 1 },
+  prices: { flexShrink: 1, alignItems: 'flex-end' },
+  billedPrice: { fontSize: 22, lineHeight: 28 },
 }));

@@ -5,7 +5,7 @@ export const account = defineStrings({
     signedIn: 'Signed in',
     signIn: {
       title: 'Sign in with Google',
-      hint: 'Keep your progress safe, on every device',
+      hint: 'Your progress on every device',
       failed: 'We couldn’t sign you in. You may be offline. Check your connection and try again.',
       unavailable: 'Signing in isn’t available in this version. Your progress is kept on this device.',
     },
@@ -25,7 +25,7 @@ export const account = defineStrings({
     },
     export: {
       title: 'Export my data',
-      hint: 'Classes, goals and settings in one JSON file',
+      hint: 'Everything in one JSON file',
       failed: 'We couldn’t make the file. Free up some space and try again.',
     },
     signOut: {

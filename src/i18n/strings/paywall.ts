@@ -98,9 +98,9 @@ export const paywall = defineStrings({
     title: 'Aplomb Премиум',
     headline: 'Вся студия у\u00A0вас дома',
     benefits: {
-      goals: 'Все дни каждой цели',
+      goals: 'Все цели целиком',
       specials: 'Все готовые уроки',
-      library: 'Весь каталог для своих занятий',
+      library: 'Весь каталог',
       downloads: 'Любое занятие без интернета',
     },
     choosePlan: 'Выберите тариф',
