@@ -21,15 +21,17 @@ export function ProgressScreen() {
   const hasLogs = useAppSelector((state) => selectLogs(state).length > 0);
   return (
     <Screen title={t('common.tabs.Progress')} onRefresh={refresh}>
-      {hasLogs ? <TotalsCard /> : <FirstClassCard />}
-      <WeeklyTargetCard />
-      {hasLogs && (
+      {hasLogs ? (
         // The key resets the selected day, month and week when the date changes.
         <Fragment key={today}>
+          <TotalsCard />
           <CalendarCard />
           <WeeklyMinutesSection />
         </Fragment>
+      ) : (
+        <FirstClassCard />
       )}
+      <WeeklyTargetCard />
       <BodyPartsSection />
       <SplitsSection />
       <MilestonesSection />

@@ -36,6 +36,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   const outcome = outcomeOf(attempt.steps);
   const { completed } = outcome;
   const canFinish = useMayResume(attempt) && !completed && !log;
+  const splitToCheck = goal && log && isCheckDue(log) ? goal.split : null;
   const unplayed = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
 
   useEffect(() => {
@@ -70,12 +71,12 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
 
   return (
     <Screen footer={footer}>
-      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} />
+      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} compact={splitToCheck !== null} />
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}
       {goal && log?.completed && plan.dayIndex !== null && <GoalDayCard goal={goal} day={plan.dayIndex} log={log} />}
-      {goal?.split && log && isCheckDue(log) && <SplitsCheckCard split={goal.split} log={log} />}
+      {log && splitToCheck && <SplitsCheckCard split={splitToCheck} log={log} />}
       {log && <NewMilestones logId={log.id} />}
       {goal && log?.finished && <WhatNextCard finished={goal} />}
     </Screen>

@@ -94,6 +94,7 @@ describe('suggestClass', () => {
   });
 
   it('does not report a body part that the learner goes easy on as neglected', () => {
-    expect(suggestClass(createInput({ neglectedPart: 'back', concerns: ['back'] }))?.bodyPart).not.toBe('back');
+    const recentSeconds = { back: 0, arms: 60, legs: 600, hips: 600, core: 600, feet: 600 };
+    expect(suggestClass(createInput({ recentSeconds, concerns: ['back'] })).bodyPart).toBe('arms');
   });
 });

@@ -6,7 +6,7 @@ import { selectSortedMeasurements } from '../../src/state/selectors/progress';
 import { aSmallSchool } from '../support/builders';
 import { aServer } from '../support/fakeServer';
 import { seedGoalHistory } from '../support/goalHistory';
-import { dance } from './support/dance';
+import { advancePlayback } from './support/advancePlayback';
 import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
 
 const EXERCISE_SEC = 10;
@@ -43,7 +43,7 @@ async function completeGoalDay({ day, split = 'front', measurements = [] }) {
   });
   await openApp(phone);
   await tap('Start today');
-  await dance(phone, EXERCISE_SEC + 1);
+  await advancePlayback(phone, EXERCISE_SEC + 1);
   await screen.findByText(`Day ${day} of 14 complete`);
   return phone;
 }

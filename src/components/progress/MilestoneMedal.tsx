@@ -12,7 +12,7 @@ const ICONS: Record<MilestoneMetric, IconName> = {
   dayStreak: 'flame',
   weekStreak: 'calendar-clear',
   goals: 'flag',
-  exercises: 'rose',
+  exercises: 'body',
 };
 
 /** Decorative: the text beside it names the milestone and its threshold. */

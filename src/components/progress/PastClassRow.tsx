@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { localize } from '../../domain/language';
 import { resolvePastClass, type PastClass } from '../../domain/progress/pastClass';
 import type { SessionLog } from '../../domain/records/sessionLog';
 import { useCatalogue, useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useStartClass } from '../../hooks/useStartClass';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { space } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { joinFacts } from '../common/Facts';
@@ -33,33 +35,31 @@ export function PastClassRow({ log }: { log: SessionLog }) {
   const goalDay = log.dayIndex === null ? [] : [t('common.day', { day: log.dayIndex })];
 
   return (
-    <ListRow
-      title={title}
-      subtitle={joinFacts([...goalDay, formats.time(log.startedAt), formats.duration(log.durationSec)])}
-      leading={
-        firstExercise ? (
-          <ExercisePicture exercise={firstExercise} size={PICTURE_SIZE} />
-        ) : (
-          <IconChip icon="musical-notes-outline" tone="muted" size="lg" />
-        )
-      }
-      note={
-        <>
-          {!log.completed && <Badge label={t('progress.pastClass.incomplete')} tone="muted" />}
-          {isCatalogueLoaded && <RemovalNote pastClass={pastClass} />}
-        </>
-      }
-      accessory={
-        repeatRequest && (
-          <IconButton
-            icon="repeat"
-            variant="tinted"
-            label={t('progress.pastClass.repeat', { title })}
-            onPress={() => startClass(repeatRequest)}
-          />
-        )
-      }
-    />
+    <>
+      <ListRow
+        title={title}
+        subtitle={joinFacts([...goalDay, formats.time(log.startedAt), formats.duration(log.durationSec)])}
+        leading={
+          firstExercise ? (
+            <ExercisePicture exercise={firstExercise} size={PICTURE_SIZE} />
+          ) : (
+            <IconChip icon="musical-notes-outline" tone="muted" size="lg" />
+          )
+        }
+        note={!log.completed && <Badge label={t('progress.pastClass.incomplete')} tone="muted" />}
+        accessory={
+          repeatRequest && (
+            <IconButton
+              icon="repeat"
+              variant="tinted"
+              label={t('progress.pastClass.repeat', { title })}
+              onPress={() => startClass(repeatRequest)}
+            />
+          )
+        }
+      />
+      {isCatalogueLoaded && <RemovalNote pastClass={pastClass} />}
+    </>
   );
 }
 
@@ -75,8 +75,12 @@ function RemovalNote({
   ].filter(Boolean);
   if (removals.length === 0) return null;
   return (
-    <Text preset="caption" color="muted">
+    <Text preset="caption" color="muted" style={styles.removalNote}>
       {repeatRequest ? removals.join(' ') : t('progress.pastClass.gone')}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  removalNote: { marginTop: -space.xs, marginBottom: space.md, marginHorizontal: space.lg },
+});

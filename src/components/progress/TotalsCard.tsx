@@ -10,7 +10,9 @@ import { IconChip } from '../common/IconChip';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
-const MIN_COLUMN_WIDTH = 76;
+const MIN_COLUMN_WIDTH = 66;
+/** The advance of one tabular digit in the `figure` preset. */
+const DIGIT_WIDTH = 18;
 
 export function TotalsCard() {
   const { t } = useTranslation();
@@ -45,12 +47,19 @@ interface TotalProps {
 }
 
 function Total({ icon, label, value, accessibleValue }: TotalProps) {
-  const labelWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = Math.max(MIN_COLUMN_WIDTH, String(value).length * DIGIT_WIDTH) * fontScale;
   return (
-    <Column gap="xxs" accessible role="group" aria-label={`${label}: ${accessibleValue}`} style={styles.total}>
+    <Column
+      gap="xxs"
+      accessible
+      role="group"
+      aria-label={`${label}: ${accessibleValue}`}
+      style={[styles.total, { flexBasis }]}
+    >
       <IconChip icon={icon} />
       <Text preset="figure">{value}</Text>
-      <Text preset="caption" color="muted" centered style={{ width: labelWidth }}>
+      <Text preset="caption" color="muted" centered>
         {label}
       </Text>
     </Column>

@@ -33,12 +33,16 @@ export function WeeklyTargetCard() {
             <Text preset="overline" color="muted" role="heading">
               {t('progress.target.title')}
             </Text>
-            <Text preset="heading">{t('progress.target.days', { done: completedDays, count: targetDays })}</Text>
+            <Text preset="heading">
+              {completedDays > targetDays
+                ? t('common.days', { count: completedDays })
+                : t('progress.target.days', { done: completedDays, count: targetDays })}
+            </Text>
           </Column>
           <Text preset="caption" color="muted">
             {status === 'reachable'
               ? t('progress.target.reachable', { count: targetDays - completedDays })
-              : t(`progress.target.${status}`)}
+              : t(`progress.target.${status}`, { target: t('common.days', { count: targetDays }) })}
           </Text>
           {weekStreak > 1 && <Badge label={t('progress.target.weekStreak', { count: weekStreak })} tone="success" />}
         </Column>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { Line, Polygon } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { daysBetween } from '../../domain/days';
 import { getAxisMaxMm } from '../../domain/splits/lengths';
@@ -19,6 +19,7 @@ const HEIGHT = 140;
 /** Keeps the markers at the edges inside the view box. */
 const INSET = 5;
 const FLOOR_Y = HEIGHT - INSET;
+const AREA_OPACITY = 0.4;
 
 interface GapChartProps {
   series: readonly GapSeries[];
@@ -45,6 +46,12 @@ export function GapChart({ series, checkCount, firstDate, lastDate }: GapChartPr
     y: FLOOR_Y - (gapMm / axisMaxMm) * (FLOOR_Y - INSET),
   });
 
+  const getAreaPoints = ({ points, first, last }: GapSeries) =>
+    [{ ...first, gapMm: 0 }, ...points, { ...last, gapMm: 0 }]
+      .map(projectPoint)
+      .map(({ x, y }) => `${x},${y}`)
+      .join(' ');
+
   return (
     <View accessible role="img" aria-label={label}>
       <Text preset="small" color="muted">
@@ -52,6 +59,14 @@ export function GapChart({ series, checkCount, firstDate, lastDate }: GapChartPr
       </Text>
       <View style={styles.plot}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+          {series.map((fieldSeries) => (
+            <Polygon
+              key={fieldSeries.field}
+              points={getAreaPoints(fieldSeries)}
+              fill={colors.tint}
+              opacity={AREA_OPACITY}
+            />
+          ))}
           {[INSET, HEIGHT / 2].map((y) => (
             <Line key={y} x2={WIDTH} y1={y} y2={y} stroke={colors.border} strokeDasharray={[2, 4]} />
           ))}

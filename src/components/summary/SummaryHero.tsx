@@ -11,16 +11,25 @@ import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Petals } from './Petals';
 
-const MAX_SHARE_OF_HEIGHT = 0.33;
+/** The picture's maximum height, as a fraction of the window's. */
+const HEIGHT_RATIO = 0.33;
+const COMPACT_HEIGHT_RATIO = 0.18;
 const MEDAL_SIZE = 56;
 
 export type Verdict = 'finished' | 'completed' | 'short' | 'undone';
 
-export function SummaryHero({ plan, verdict }: { plan: ClassPlan; verdict: Verdict }) {
+interface SummaryHeroProps {
+  plan: ClassPlan;
+  verdict: Verdict;
+  /** Shrinks the picture to bring an action below it into view. */
+  compact: boolean;
+}
+
+export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const titleOf = useClassTitle();
-  const maxHeight = useWindowDimensions().height * MAX_SHARE_OF_HEIGHT;
+  const maxHeight = useWindowDimensions().height * (compact ? COMPACT_HEIGHT_RATIO : HEIGHT_RATIO);
   const celebrated = verdict === 'finished' || verdict === 'completed';
   return (
     <Column gap="xs" style={[styles.hero, !celebrated && styles.plain]}>

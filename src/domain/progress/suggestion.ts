@@ -45,11 +45,11 @@ export interface Suggestion {
 
 type Candidate = Pick<Suggestion, 'special' | 'exercises'>;
 
-/** The body parts with no more than the average recent time, least trained first. */
+/** The body parts with less than the average recent time, least trained first. */
 function getNeglectedParts({ concerns, recentSeconds }: SuggestionInput): BodyPart[] {
   const restedParts = concerns.map((concern) => BODY_PART_BY_CONCERN[concern]);
   const averageSec = BODY_PARTS.reduce((sum, bodyPart) => sum + recentSeconds[bodyPart], 0) / BODY_PARTS.length;
-  return BODY_PARTS.filter((bodyPart) => !restedParts.includes(bodyPart) && recentSeconds[bodyPart] <= averageSec).sort(
+  return BODY_PARTS.filter((bodyPart) => !restedParts.includes(bodyPart) && recentSeconds[bodyPart] < averageSec).sort(
     (a, b) => recentSeconds[a] - recentSeconds[b],
   );
 }

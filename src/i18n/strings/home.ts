@@ -42,7 +42,7 @@ export const home = defineStrings({
         feet: 'Your feet have had less attention lately.',
       },
     },
-    build: { title: 'Build a session', subtitle: 'Choose what to work on and for how long.' },
+    build: { title: 'Build a session', subtitle: 'Choose your focus and your time.' },
     notices: {
       offline: 'You’re offline. Downloaded classes still play, and your progress is kept.',
       saveFailed: {
@@ -167,7 +167,7 @@ export const home = defineStrings({
         feet: 'В последнее время стопам доставалось меньше внимания.',
       },
     },
-    build: { title: 'Собрать занятие', subtitle: 'Выберите, над чем работать и как долго.' },
+    build: { title: 'Составить занятие', subtitle: 'Выберите, над чем работать и как долго.' },
     notices: {
       offline: 'Нет подключения. Скачанные занятия доступны, а прогресс сохраняется.',
       saveFailed: {
