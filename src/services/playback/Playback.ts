@@ -68,7 +68,7 @@ export class Playback {
       this.started = false;
       stopTicking();
       stopWatching();
-      this.send({ type: 'tick' });
+      this.arrangeDecks();
     };
   }
 

@@ -3,6 +3,11 @@ import type { Language } from '../../../src/domain/language';
 import { LANGUAGE_NAMES } from '../../../src/i18n/languageNames';
 import { translatorFor } from '../../../src/i18n/translator';
 
+/** A string `name` must match the button's whole accessible name. */
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
 /** Presses a button that opens the sign-in page, and signs in there. */
 export async function signInThrough(button: Locator, email: string) {
   const [chooser] = await Promise.all([button.page().waitForEvent('popup'), button.click()]);

@@ -64,4 +64,5 @@ export const test = base.extend<Fixtures>({
   control: ({ sandbox }, use) => use(createControlClient(LOCAL.standIns, sandbox)),
 });
 
+export { clickButton } from './device';
 export { expect };
