@@ -4,7 +4,7 @@ import { RECORD_KINDS } from '../../src/domain/records/kinds';
 import { MAX_SYNC_RECORDS } from '../../src/domain/sync/protocol';
 import { aLog, aSmallSchool } from '../support/builders';
 import { replaceCatalogue } from '../support/replaceCatalogue';
-import { createRecordOfEachKind } from './support/records';
+import { createRecordOfEachKind, uploadLogs } from './support/records';
 import { measureFirestoreCost } from './support/firestoreCost';
 import { summarizeError, test } from './support/serverTest';
 import { readAllDocuments } from './support/documents';
@@ -69,14 +69,6 @@ test('a request with too many records is refused whole', async ({ server, learne
   expect(summarizeError(response)).toEqual([413, 'too-large']);
   expect(await readAllDocuments(server.db)).toEqual({});
 });
-
-async function uploadLogs(learner, logs) {
-  let cursor = 0;
-  for (let offset = 0; offset < logs.length; offset += MAX_SYNC_RECORDS) {
-    ({ cursor } = await learner.sync({ cursor, logs: logs.slice(offset, offset + MAX_SYNC_RECORDS) }));
-  }
-  return cursor;
-}
 
 test('a long history arrives in pages', async ({ learner }) => {
   const logs = createLogs(PAGE_SIZE + 20);

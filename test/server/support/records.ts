@@ -1,3 +1,4 @@
+import { MAX_SYNC_RECORDS } from '../../../src/domain/sync/protocol';
 import { aLog } from '../../support/builders';
 
 export function createRecordOfEachKind(updatedAt = 1000) {
@@ -15,4 +16,13 @@ export function createRecordOfEachKind(updatedAt = 1000) {
     hiddenExercises: [{ id: 'step-2', updatedAt, deletedAt: updatedAt }],
     savedClasses: [{ id: 'mine', updatedAt, name: 'Вечер 🩰', exerciseIds: ['step-1', 'step-3'] }],
   };
+}
+
+/** Sends `logs` in batches, and returns the last cursor. */
+export async function uploadLogs(learner, logs) {
+  let cursor = 0;
+  for (let offset = 0; offset < logs.length; offset += MAX_SYNC_RECORDS) {
+    ({ cursor } = await learner.sync({ cursor, logs: logs.slice(offset, offset + MAX_SYNC_RECORDS) }));
+  }
+  return cursor;
 }
