@@ -85,6 +85,14 @@ describe('the “Ready offline” mark', () => {
     expect(screen.getByRole('button', { name: /Ready offline/ })).toHaveTextContent(/Title of splits/);
   });
 
+  it('names day 1 when the rest of the goal is locked', async () => {
+    const { phone } = await createPhoneWithDownload({ kind: 'goal', id: 'splits' });
+    await dispatchBeforeLaunch(phone, signOut());
+    await openApp(phone);
+    await openTab('Goals');
+    expect(screen.getByText('Day 1 ready offline')).toBeOnTheScreen();
+  });
+
   it('is on the library row of a downloaded exercise', async () => {
     await openApp((await createPhoneWithDownload({ kind: 'exercise', id: 'step-2' })).phone);
     await openTab('Library');
@@ -124,6 +132,15 @@ describe('the Downloads screen', () => {
     await openDownloads(phone);
     await tap('Download the rest');
     expect(media.downloaded).toContain('video-step-2');
+  });
+
+  it('drops the download of a saved class that is deleted', async () => {
+    const { phone, media } = await createPhoneWithDownload(SAVED_CLASS);
+    await openDownloads(phone);
+    await tap(/^Mondays/);
+    await tap('Delete class');
+    await tap('Delete');
+    expect(media.downloaded.size).toBe(0);
   });
 
   it('hides the name of a saved class after its owner signs out', async () => {

@@ -6,9 +6,16 @@ import { useAppSelector } from '../../state/hooks';
 import { selectDownload, selectDownloadJob } from '../../state/selectors/downloads';
 import { Badge } from '../common/Badge';
 
-export function ReadyOfflineBadge({ iconOnly }: { iconOnly?: boolean }) {
+export function ReadyOfflineBadge({ iconOnly, firstDayOnly }: { iconOnly?: boolean; firstDayOnly?: boolean }) {
   const { t } = useTranslation();
-  return <Badge label={t('downloads.ready')} icon="arrow-down-circle" tone="success" iconOnly={iconOnly} />;
+  return (
+    <Badge
+      label={t(firstDayOnly ? 'downloads.firstDayReady' : 'downloads.ready')}
+      icon="arrow-down-circle"
+      tone="success"
+      iconOnly={iconOnly}
+    />
+  );
 }
 
 /** Marks the card of a target that is downloaded or downloading. Other cards skip the cost of planning a download. */
@@ -24,6 +31,6 @@ function StatusBadge({ target }: { target: DownloadTarget }) {
   const { plan, status, percent } = useDownload(target);
   if (plan.status !== 'available') return null;
   if (percent !== null) return <Badge label={t('downloads.running')} icon="arrow-down-circle-outline" />;
-  if (status && isPlayableOffline(status)) return <ReadyOfflineBadge />;
+  if (status && isPlayableOffline(status)) return <ReadyOfflineBadge firstDayOnly={plan.hasLockedDays} />;
   return <Badge label={t('downloads.unfinished')} icon="alert-circle-outline" tone="muted" />;
 }

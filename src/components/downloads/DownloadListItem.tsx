@@ -22,6 +22,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
   const formatBytes = useFormatBytes();
   const download = useDownload(target);
   const { name, plan, status, bytes, percent, failure } = download;
+  const kindLabel = t(`downloads.kinds.${target.kind}`);
   const hasNotice = percent === null && (failure !== null || status?.kind !== 'upToDate');
 
   function openTarget() {
@@ -36,7 +37,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
     <>
       <ListRow
         title={name}
-        subtitle={joinFacts([t(`downloads.kinds.${target.kind}`), formatBytes(bytes)])}
+        subtitle={bytes > 0 ? joinFacts([kindLabel, formatBytes(bytes)]) : kindLabel}
         leading={<Thumbnail download={download} />}
         note={percent !== null && <DownloadProgress percent={percent} />}
         accessory={<DownloadAccessory download={download} />}

@@ -17,7 +17,6 @@ export function GoalCard({ goal, enrollment }: GoalProps) {
   const cover = (
     <ProgrammeCover programme={goal}>
       <GoalBadges goal={goal} enrollment={enrollment} />
-      <DownloadBadge target={{ kind: 'goal', id: goal.id }} />
     </ProgrammeCover>
   );
   return (
@@ -29,6 +28,7 @@ export function GoalCard({ goal, enrollment }: GoalProps) {
       <Column gap="xs">
         <Text preset="heading">{localize(goal.title, language)}</Text>
         <GoalFacts goal={goal} />
+        <DownloadBadge target={{ kind: 'goal', id: goal.id }} />
       </Column>
       {enrollment && <GoalProgress goal={goal} enrollment={enrollment} />}
     </Card>
