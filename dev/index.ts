@@ -2,11 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { App } from '../App';
 import { createServices } from '../src/services/createServices';
 import { addressesAt, LOOPBACK } from './addresses';
 import { createBilling } from './app/billing';
+import { ignoreInterruptedPlay } from './app/ignoreInterruptedPlay';
 import { openShelf } from './app/media/deviceShelf';
 import { createMediaStore } from './app/media/mediaStore';
 import { createPushService } from './app/push/pushService';
@@ -35,5 +37,7 @@ const services = createServices(
     push: createPushService(standIns),
   },
 );
+
+if (Platform.OS === 'web') ignoreInterruptedPlay();
 
 registerRootComponent(() => createElement(App, { services }));
