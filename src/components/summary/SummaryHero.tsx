@@ -39,7 +39,7 @@ export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
             <Image source={arabesque} style={styles.image} />
             <Petals fall={maxHeight} />
           </View>
-          <View style={styles.medal}>
+          <View style={[styles.medal, compact && styles.compactMedal]}>
             <Icon name={verdict === 'finished' ? 'ribbon' : 'checkmark'} size="lg" color="onAccent" />
           </View>
         </>
@@ -70,4 +70,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.page,
     backgroundColor: colors.accent,
   },
+  // The full overlap would cover the dancer's feet in the smaller picture.
+  compactMedal: { marginTop: -space.md },
 }));
