@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../../App';
 import { signIn } from '../../../src/state/actions/account';
 import { setPreferences } from '../../../src/state/actions/records';
@@ -45,3 +46,6 @@ export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await act(settled);
 }
+
+/** React Navigation gives a tab the role of a button on iOS. */
+export const openTab = (name) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
