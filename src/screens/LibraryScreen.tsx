@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SavedLink } from '../components/classes/SavedLink';
 import { CatalogueGate } from '../components/common/CatalogueGate';
-import { ListGroup } from '../components/common/ListGroup';
 import { Screen } from '../components/common/Screen';
 import { ExerciseBrowser } from '../components/library/ExerciseBrowser';
 import { ExerciseRow } from '../components/library/ExerciseRow';
 import { ExerciseSheet } from '../components/library/ExerciseSheet';
+import { LibraryShortcuts } from '../components/library/LibraryShortcuts';
 import { canPlayExercise } from '../domain/access';
 import type { Exercise } from '../domain/catalogue/exercise';
 import { useCatalogue } from '../hooks/useCatalogue';
@@ -15,17 +14,16 @@ import { useHasPremium } from '../hooks/useEntitlement';
 export function LibraryScreen() {
   const { t } = useTranslation();
   const premium = useHasPremium();
-  const { exercises } = useCatalogue();
+  const { goals, specials } = useCatalogue();
+  const hasCatalogue = goals.length + specials.length > 0;
   const [viewing, setViewing] = useState<Exercise | null>(null);
   return (
-    <Screen title={t('library.title')} scroll={exercises.length === 0}>
+    <Screen title={t('library.title')} scroll={!hasCatalogue}>
+      {/* The glossary is bundled, so it is reachable before any catalogue has loaded. */}
+      {!hasCatalogue && <LibraryShortcuts />}
       <CatalogueGate>
         <ExerciseBrowser
-          intro={
-            <ListGroup>
-              <SavedLink />
-            </ListGroup>
-          }
+          intro={<LibraryShortcuts />}
           renderRow={(exercise) => (
             <ExerciseRow
               exercise={exercise}

@@ -20,6 +20,8 @@ import { type Light, LIGHTS } from '../drawing/scenery/light';
 import { drawMark, type MarkStyle } from '../film/mark';
 import { drawSplitGuide } from '../film/splitGuide';
 import { COVER, type Format, photograph, POSTER } from '../film/still';
+import { drawIllustration } from '../glossary/illustration';
+import { ILLUSTRATIONS } from '../glossary/illustrations';
 
 const PLUM = ['#83335A', '#71294B'] as const;
 const ON_DARK = { disc: ['#FDF1EE', '#F3C3D1'], dancer: '#7A2E52', line: '#B98A35' } as const;
@@ -96,8 +98,31 @@ async function save(path: string, bytes: Uint8Array) {
   console.log(`${path}  ${Math.ceil(bytes.length / 1000)} kB`);
 }
 
-for (const [name, style] of Object.entries(ICONS)) await save(`assets/icons/${name}.png`, await drawMark(style));
-for (const [name, [format, scenery, light, poster]] of Object.entries(PICTURES)) {
-  await save(`assets/covers/${name}.webp`, await photograph({ poster, scenery }, format, light));
+/** One renderer for each directory of assets/. */
+const RENDERERS: Record<string, () => Promise<void>> = {
+  async icons() {
+    for (const [name, style] of Object.entries(ICONS)) await save(`assets/icons/${name}.png`, await drawMark(style));
+  },
+  async covers() {
+    for (const [name, [format, scenery, light, poster]] of Object.entries(PICTURES)) {
+      await save(`assets/covers/${name}.webp`, await photograph({ poster, scenery }, format, light));
+    }
+  },
+  async guides() {
+    for (const split of SPLITS) await save(`assets/guides/${split}-split.webp`, await drawSplitGuide(split));
+  },
+  async glossary() {
+    for (const [termId, illustration] of Object.entries(ILLUSTRATIONS)) {
+      await save(`assets/glossary/${termId}.webp`, await drawIllustration(illustration));
+    }
+  },
+};
+
+// `npm run media:art -- glossary` renders one directory. Without arguments, all are rendered.
+const requestedDirectories = process.argv.slice(2);
+const allDirectories = Object.keys(RENDERERS);
+for (const directory of requestedDirectories.length > 0 ? requestedDirectories : allDirectories) {
+  const render = RENDERERS[directory];
+  if (!render) throw new Error(`Unknown directory "${directory}". Expected one of: ${allDirectories.join(', ')}.`);
+  await render();
 }
-for (const split of SPLITS) await save(`assets/guides/${split}-split.webp`, await drawSplitGuide(split));

@@ -31,7 +31,12 @@ export function ExerciseBrowser({ renderRow, intro }: ExerciseBrowserProps) {
     <>
       <Row gap="sm">
         <Column fill>
-          <SearchField value={text} onChange={setText} />
+          <SearchField
+            label={t('library.search')}
+            placeholder={t('library.searchHint')}
+            value={text}
+            onChange={setText}
+          />
         </Column>
         <IconButton
           icon={isFiltering(filters) ? 'options' : 'options-outline'}

@@ -10,6 +10,7 @@ import { ExercisePicture } from '../common/ExercisePicture';
 import { Sheet } from '../common/Sheet';
 import { Column, Row } from '../common/Stack';
 import { DownloadCard } from '../downloads/DownloadCard';
+import { ExerciseTerms } from '../glossary/ExerciseTerms';
 import { ExerciseDemo } from '../player/ExerciseDemo';
 import { ExerciseFacts } from './ExerciseFacts';
 import { ExerciseInstructions } from './ExerciseInstructions';
@@ -53,8 +54,9 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
       </Row>
       <ExerciseNotices exercise={exercise} />
       {!inClass && <StartButton locked={locked} onPress={start} />}
-      {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
+      <ExerciseTerms exercise={exercise} />
       {!locked && <ExerciseInstructions exercise={exercise} />}
+      {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
     </Sheet>
   );
 }

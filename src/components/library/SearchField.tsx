@@ -5,13 +5,20 @@ import { space } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { TextField } from '../common/TextField';
 
-export function SearchField({ value, onChange }: { value: string; onChange: (text: string) => void }) {
+interface SearchFieldProps {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, placeholder, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
-      label={t('library.search')}
+      label={label}
       labelHidden
-      placeholder={t('library.searchHint')}
+      placeholder={placeholder}
       role="searchbox"
       icon="search"
       value={value}

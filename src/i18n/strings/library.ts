@@ -54,7 +54,7 @@ export const library = defineStrings({
     },
   },
   ru: {
-    title: 'Библиотека',
+    title: 'Каталог',
     search: 'Поиск упражнений',
     searchHint: 'Плие, шпагат…',
     clearSearch: 'Очистить поиск',
