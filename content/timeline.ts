@@ -1,11 +1,9 @@
 import { secondsPerCount, type AuthoredExercise } from '../src/domain/catalogue/exercise';
 import { LANGUAGES } from '../src/domain/language';
+import { BREATH_SEC, SPOKEN_CHARACTERS_PER_SEC } from '../src/domain/player/script';
 import type { ExerciseEntry, Words } from './entry';
 import { MUSIC_STYLES } from './music';
 
-/** An unhurried teacher's pace. Timing follows from the text alone, so every language shares one clip. */
-const SPOKEN_CHARACTERS_PER_SEC = 14;
-const BREATH_SEC = 0.5;
 const MIN_PREPARATION_SEC = 6;
 const MIN_CHANGE_SEC = { standing: 3, floor: 6 };
 const MIN_ENDING_SEC = 1.5;
@@ -20,7 +18,7 @@ export interface Timeline extends Pick<AuthoredExercise, 'durationSec' | 'sides'
   cues: { atSec: number; text: Words }[];
 }
 
-/** How long the longest translation of these sentences takes to say. */
+/** How long the longest translation of these sentences takes to say, so that every language shares one clip. */
 export function speakingSeconds(...sentences: Words[]): number {
   const lengths = LANGUAGES.map((language) => sentences.reduce((sum, words) => sum + words[language].length, 0));
   return Math.max(...lengths) / SPOKEN_CHARACTERS_PER_SEC + BREATH_SEC * sentences.length;

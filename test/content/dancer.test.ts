@@ -4,6 +4,7 @@ import { timelineOf } from '../../content/timeline';
 import { air, at, demiPlie, leg, stand } from '../../content/poses';
 import { perform, stillOf } from '../../dev/media/dancer/perform';
 import { FRAMES_PER_SECOND } from '../../dev/media/dancer/performance';
+import { selectFrames } from '../../dev/media/film/frameSelection';
 import { anEntry } from '../support/entries';
 
 const { first } = stand;
@@ -79,7 +80,7 @@ test('in a jump she falls as gravity has it', () => {
 
 test('a long hold costs only one breath of drawing', () => {
   const { passages } = perform(anEntry({ counts: 64, repeats: 1, keys: [at(0, first), at(2, bent, { hold: 60 })] }));
-  expect(passages.reduce((sum, { frames }) => sum + frames, 0)).toBeLessThan(12 * FRAMES_PER_SECOND);
+  expect(passages.flatMap(selectFrames).length).toBeLessThan(12 * FRAMES_PER_SECOND);
 });
 
 test('a leg given by two directions has its thigh and shin along them', () => {

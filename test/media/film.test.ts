@@ -30,21 +30,29 @@ describe('a clip', () => {
     expect(bytes.indexOf('moov')).toBeLessThan(bytes.indexOf('mdat'));
   });
 
-  it('lasts as long as its exercise, at 24 frames a second', async () => {
-    const { durationSec } = timelineOf(entry);
+  const getPackets = (fromSec, toSec) => packets.filter(({ timestamp }) => timestamp >= fromSec && timestamp < toSec);
+  const { durationSec, sides } = timelineOf(entry);
+  const startSec = sides[0].fromSec;
+
+  it('lasts as long as its exercise', async () => {
     expect(await track.computeDuration()).toBeCloseTo(durationSec);
-    expect(packets).toHaveLength(durationSec * 24);
   });
 
-  it('has a key frame at least every two seconds', () => {
+  it('has 24 frames a second while the dancer moves', () => {
+    expect(getPackets(startSec + 0.25, startSec + 0.75)).toHaveLength(12);
+  });
+
+  it('has 6 frames a second while the dancer only breathes', () => {
+    expect(getPackets(0, 2)).toHaveLength(12);
+  });
+
+  it('has a key frame at least every 48 frames', () => {
     expect(packets.map(({ type }) => type[0]).join('')).toMatch(/^(kd{0,47})+$/);
   });
 
   it('plays the same frames for each repeat of the phrase', () => {
-    const start = timelineOf(entry).sides[0].fromSec * 24;
-    const phrase = (repeat) =>
-      Buffer.concat(packets.slice(start + 96 * repeat, start + 96 * (repeat + 1)).map(({ data }) => data));
-    expect(phrase(2).equals(phrase(0))).toBe(true);
+    const getPhraseBytes = (fromSec) => Buffer.concat(getPackets(fromSec, fromSec + 4).map(({ data }) => data));
+    expect(getPhraseBytes(startSec + 8).equals(getPhraseBytes(startSec))).toBe(true);
   });
 
   it.each([

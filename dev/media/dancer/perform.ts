@@ -87,12 +87,18 @@ function looksSame(a: Shot, b: Shot): boolean {
 
 function arrive(dance: Dance, camera: Camera, frames: number): Passage[] {
   const moving = move(dance.approach?.entering, camera, frames);
-  return [...breathe(camera(beforeSide(dance)), frames - (moving[0]?.frames ?? 0), SECONDS.waitingBreath), ...moving];
+  return [
+    ...fillWithBreaths(camera(beforeSide(dance)), frames - (moving[0]?.frames ?? 0), SECONDS.waitingBreath),
+    ...moving,
+  ];
 }
 
 function leave(dance: Dance, camera: Camera, frames: number): Passage[] {
   const moving = move(dance.approach?.leaving, camera, frames);
-  return [...moving, ...breathe(camera(afterSide(dance)), frames - (moving[0]?.frames ?? 0), SECONDS.waitingBreath)];
+  return [
+    ...moving,
+    ...fillWithBreaths(camera(afterSide(dance)), frames - (moving[0]?.frames ?? 0), SECONDS.waitingBreath),
+  ];
 }
 
 function move(motion: Motion | undefined, camera: Camera, mostFrames: number): Passage[] {
@@ -132,7 +138,7 @@ function side({ entry, timeline, score, phrase }: Dance, camera: Camera): Passag
     const heldFrom = posture.key.count * timeline.countSec;
     if (kind !== 'held' || sec - heldFrom < SECONDS.waitingBreath) continue;
     const [from, to] = [Math.ceil(heldFrom * FRAMES_PER_SECOND), framesIn(sec)];
-    passages.push(run(done, from), ...breathe(shotAt(from), to - from, SECONDS.heldBreath));
+    passages.push(run(done, from), ...fillWithBreaths(shotAt(from), to - from, SECONDS.heldBreath));
     done = to;
   }
   const rest = run(done, framesIn(counts * timeline.countSec));
@@ -142,14 +148,14 @@ function side({ entry, timeline, score, phrase }: Dance, camera: Camera): Passag
 }
 
 /** Fills the frames with whole breaths, and with stillness where none fits. */
-function breathe(shot: Shot, total: number, breathSec: number): Passage[] {
-  const still = (repeats: number): Passage[] => (repeats > 0 ? [{ frames: 1, repeats, frameAt: () => shot }] : []);
-  if (total < framesIn(SECONDS.waitingBreath)) return still(total);
+function fillWithBreaths(shot: Shot, total: number, breathSec: number): Passage[] {
+  const holdShot = (frames: number): Passage[] => (frames > 0 ? [{ frames, repeats: 1, frameAt: () => shot }] : []);
+  if (total < framesIn(SECONDS.waitingBreath)) return holdShot(total);
   const repeats = Math.round(total / framesIn(breathSec));
   const frames = Math.floor(total / repeats);
   const frameAt = (index: number) => ({
     ...shot,
     skeleton: { ...shot.skeleton, breath: Math.sin((Math.PI * index) / frames) ** 2 },
   });
-  return [{ frames, repeats, frameAt }, ...still(total - frames * repeats)];
+  return [{ frames, repeats, frameAt }, ...holdShot(total - frames * repeats)];
 }

@@ -2,38 +2,56 @@ import { BufferTarget, EncodedVideoPacketSource, Mp4OutputFormat, Output, type E
 import { FRAMES_PER_SECOND, type Passage, type Performance } from '../dancer/performance';
 import { framingOf } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
-import { encode, type Exposure } from './encoder';
+import { encodeFrames, type EncoderInput } from './encoder';
+import { selectFrames, type SelectedFrame } from './frameSelection';
 
 export const CLIP_SIZE = { width: 704, height: 880 };
-const KEY_FRAME_EVERY = 2 * FRAMES_PER_SECOND;
+/** The most frames that a player decodes to complete a seek. */
+const KEY_FRAME_INTERVAL = 2 * FRAMES_PER_SECOND;
 
-/** Each passage is drawn once and opens on a key frame, so that it can follow any other. */
-function* exposuresOf(performance: Performance): Generator<Exposure> {
-  const paint = createPainter(framingOf(performance, CLIP_SIZE));
-  for (const { frames, frameAt } of new Set(performance.passages)) {
-    for (let index = 0; index < frames; index++) {
-      yield { picture: paint(frameAt(index)), keyFrame: index % KEY_FRAME_EVERY === 0 };
-    }
-  }
-}
+type FramesByPassage = Map<Passage, SelectedFrame[]>;
 
-function withRepeats(packets: EncodedPacket[], passages: Passage[]) {
-  const remaining = [...packets];
-  const takes = new Map([...new Set(passages)].map((passage) => [passage, remaining.splice(0, passage.frames)]));
-  return passages.flatMap((passage) => Array.from({ length: passage.repeats }, () => takes.get(passage) ?? []).flat());
-}
+/** Renders a silent, variable-frame-rate mp4 with its moov atom first, so that it plays before it is fully loaded. */
+export async function renderClip(performance: Performance): Promise<Uint8Array> {
+  const framesByPassage = new Map(
+    [...new Set(performance.passages)].map((passage) => [passage, selectFrames(passage)]),
+  );
+  const { packets, decoderConfig } = await encodeFrames(drawFrames(performance, framesByPassage), CLIP_SIZE);
 
-/** A silent mp4 that starts to play before it has all arrived. */
-export async function filmClip(performance: Performance): Promise<Uint8Array> {
-  const { packets, decoderConfig } = await encode(exposuresOf(performance), CLIP_SIZE);
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() });
   const track = new EncodedVideoPacketSource('avc');
   output.addVideoTrack(track, { frameRate: FRAMES_PER_SECOND });
   await output.start();
-  for (const [index, packet] of withRepeats(packets, performance.passages).entries()) {
-    await track.add(packet.clone({ timestamp: index / FRAMES_PER_SECOND }), { decoderConfig });
+  for (const packet of sequencePackets(packets, performance.passages, framesByPassage)) {
+    await track.add(packet, { decoderConfig });
   }
   await output.finalize();
-  if (!output.target.buffer) throw new Error('The clip was not written.');
+  if (!output.target.buffer) throw new Error('The mp4 muxer produced no output buffer');
   return new Uint8Array(output.target.buffer);
+}
+
+/** Each passage is drawn once and starts with a key frame, so that it can follow any other. */
+function* drawFrames(performance: Performance, framesByPassage: FramesByPassage): Generator<EncoderInput> {
+  const paint = createPainter(framingOf(performance, CLIP_SIZE));
+  for (const [{ frameAt }, frames] of framesByPassage) {
+    for (const [offset, { index }] of frames.entries()) {
+      yield { picture: paint(frameAt(index)), keyFrame: offset % KEY_FRAME_INTERVAL === 0 };
+    }
+  }
+}
+
+/** Expands `packets`, which are in drawing order, to playback order with repeats and timestamps. */
+function* sequencePackets(packets: EncodedPacket[], passages: Passage[], framesByPassage: FramesByPassage) {
+  const packetByFrame = new Map([...framesByPassage.values()].flat().map((frame, index) => [frame, packets[index]]));
+  const playedPassages = passages.flatMap((passage) => Array.from({ length: passage.repeats }, () => passage));
+  let elapsedIntervals = 0;
+  for (const frame of playedPassages.flatMap((passage) => framesByPassage.get(passage) ?? [])) {
+    const packet = packetByFrame.get(frame);
+    if (!packet) throw new Error(`The encoder produced no packet for frame index ${frame.index}`);
+    yield packet.clone({
+      timestamp: elapsedIntervals / FRAMES_PER_SECOND,
+      duration: frame.intervalCount / FRAMES_PER_SECOND,
+    });
+    elapsedIntervals += frame.intervalCount;
+  }
 }

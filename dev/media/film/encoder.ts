@@ -10,15 +10,16 @@ import { COLOUR_SPACE, updatePlanes } from './yuv';
 const CODEC = 'avc1.64001f';
 const MICROSECONDS_PER_FRAME = 1e6 / FRAMES_PER_SECOND;
 /** Enough to keep the encoder's thread busy while the next frame is drawn. */
-const MOST_FRAMES_WAITING = 6;
+const MAX_QUEUED_FRAMES = 6;
+const POLL_INTERVAL_MS = 4;
 
-export interface Exposure {
+export interface EncoderInput {
   picture: Picture;
   keyFrame: boolean;
 }
 
-/** Gives one packet for each exposure, in order. No frame refers to a later one, so the run can be cut at any key frame. */
-export async function encode(exposures: Iterable<Exposure>, { width, height }: Size) {
+/** Returns one packet for each input, in order. No frame refers to a later one, so the run can be cut at any key frame. */
+export async function encodeFrames(inputs: Iterable<EncoderInput>, { width, height }: Size) {
   const layout = { codedWidth: width, codedHeight: height, colorSpace: COLOUR_SPACE };
   const decoderConfig: VideoDecoderConfig = { codec: CODEC, ...layout };
   const packets: EncodedPacket[] = [];
@@ -33,8 +34,11 @@ export async function encode(exposures: Iterable<Exposure>, { width, height }: S
     error: (error) => failure.abort(error),
   });
   // The encoder's callbacks don't keep Node running, so waiting for one of them alone would end the process.
-  const untilEncoded = async (count: number) => {
-    while (packets.length < count) await sleep(1, undefined, { signal: failure.signal });
+  const waitForPackets = async (count: number) => {
+    while (packets.length < count) {
+      failure.signal.throwIfAborted();
+      await sleep(POLL_INTERVAL_MS);
+    }
   };
 
   try {
@@ -49,7 +53,7 @@ export async function encode(exposures: Iterable<Exposure>, { width, height }: S
     });
     const planes = new Uint8Array((width * height * 3) / 2);
     let sent = 0;
-    for (const { picture, keyFrame } of exposures) {
+    for (const { picture, keyFrame } of inputs) {
       updatePlanes(planes, picture);
       const frame = new VideoFrame(planes, {
         ...layout,
@@ -59,10 +63,10 @@ export async function encode(exposures: Iterable<Exposure>, { width, height }: S
       encoder.encode(frame, { keyFrame });
       frame.close();
       sent++;
-      await untilEncoded(sent - MOST_FRAMES_WAITING);
+      await waitForPackets(sent - MAX_QUEUED_FRAMES);
     }
     // Not flush(), which can deliver the last packets ahead of earlier ones that are still on their way.
-    await untilEncoded(sent);
+    await waitForPackets(sent);
   } finally {
     if (encoder.state !== 'closed') encoder.close();
   }

@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../../content/entry';
 import { perform } from '../dancer/perform';
-import { filmClip } from './clip';
+import { renderClip } from './clip';
 
 export function renderVideo(entry: ExerciseEntry): Promise<Uint8Array> {
-  return filmClip(perform(entry));
+  return renderClip(perform(entry));
 }

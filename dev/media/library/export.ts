@@ -4,31 +4,35 @@ import PQueue from 'p-queue';
 import type { MediaLibrary } from '.';
 import { isPartial, writeAtomically } from './cache';
 
-/** Enough files at once to keep every lane of the renderer busy. */
-const FILES_AT_ONCE = 12;
+/** Enough files at once to keep every render queue busy. */
+const CONCURRENCY = 12;
 
-/** Writes each id that the folder lacks as ID.EXTENSION, and answers with those that failed. */
-export async function exportMedia(
-  { allIds, ready }: Pick<MediaLibrary, 'allIds' | 'ready'>,
-  folder: string,
-  onFile: () => void,
-) {
-  await mkdir(folder, { recursive: true });
-  const names = await readdir(folder);
-  await Promise.all(names.filter(isPartial).map((name) => rm(path.join(folder, name))));
-  const present = new Set(names.map((name) => path.parse(name).name));
+interface ExportOptions {
+  ids: string[];
+  outputDirectory: string;
+  /** Called once for each id, whether it was written, skipped or failed. */
+  onProgress: () => void;
+}
+
+/** Writes each id that `outputDirectory` lacks as ID.EXTENSION, and returns the failures. */
+export async function exportMedia(library: Pick<MediaLibrary, 'ready'>, options: ExportOptions) {
+  const { ids, outputDirectory, onProgress } = options;
+  await mkdir(outputDirectory, { recursive: true });
+  const fileNames = await readdir(outputDirectory);
+  await Promise.all(fileNames.filter(isPartial).map((name) => rm(path.join(outputDirectory, name))));
+  const exportedIds = new Set(fileNames.map((name) => path.parse(name).name));
   const failures: { id: string; error: unknown }[] = [];
 
-  async function copy(id: string) {
-    for (const file of await ready([id])) {
-      await writeAtomically(path.join(folder, id + path.extname(file)), await readFile(file));
+  async function exportFile(id: string) {
+    for (const file of await library.ready([id])) {
+      await writeAtomically(path.join(outputDirectory, id + path.extname(file)), await readFile(file));
     }
   }
 
-  await new PQueue({ concurrency: FILES_AT_ONCE }).addAll(
-    allIds.map((id) => async () => {
-      if (!present.has(id)) await copy(id).catch((error: unknown) => failures.push({ id, error }));
-      onFile();
+  await new PQueue({ concurrency: CONCURRENCY }).addAll(
+    ids.map((id) => async () => {
+      if (!exportedIds.has(id)) await exportFile(id).catch((error: unknown) => failures.push({ id, error }));
+      onProgress();
     }),
   );
   return failures;

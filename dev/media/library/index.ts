@@ -1,71 +1,88 @@
 import { Router } from 'express';
 import { starterCatalogue } from '../../../content/catalogue';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
-import { createCache, DEFAULT_CACHE_DIR } from './cache';
-import { mediaIdsByNeed } from './need';
-import { createRecipeBook } from './recipes';
-import { createWorkshop, type Order } from './workshop';
+import { buildRendererBundle } from './bundle';
+import { DEFAULT_CACHE_DIR, getCachePath, removeStaleFiles } from './cache';
+import { prioritizeMediaIds } from './priority';
+import { createRecipeBook, type Recipe } from './recipes';
+import type { RenderJob } from './renderQueue';
+import { createScheduler } from './scheduler';
+import { createWorkerPool } from './workerPool';
+
+/** An HTTP request runs before the jobs that `ready` queued. */
+const REQUEST_PRIORITY = 1;
 
 interface MediaLibraryOptions {
   cacheDir?: string;
   /** The published or draft exercise that uses a voice id, so that an editor's words are the ones spoken. */
   findExercise?: (voiceId: string, options: { draft: boolean }) => Promise<AuthoredExercise | undefined>;
+  createPool?: typeof createWorkerPool;
 }
 
 export interface MediaLibrary {
   /** Serves `GET /:id`, rendering the file first if need be. `?draft` speaks an exercise's unpublished words. */
   router: Router;
-  /** What a newcomer's first class needs in English. */
+  /** Every cover, and what a newcomer's first class needs in English. */
   firstClassIds: string[];
   /** All of the starter catalogue's media, the soonest needed first. */
   allIds: string[];
-  /** Renders those that are missing, and answers with the path of each. */
+  /** Renders the `ids` that are not cached, and returns the path of each. */
   ready: (ids: string[]) => Promise<string[]>;
-  /** Renders everything else in spare time, until done or closed. Failures are logged, never thrown. */
+  /** Renders everything else in the background, until done or closed. Failures are logged, never thrown. */
   warm: () => Promise<void>;
   close: () => Promise<void>;
 }
 
 export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibrary {
-  const { cacheDir = DEFAULT_CACHE_DIR, findExercise } = options;
+  const { cacheDir = DEFAULT_CACHE_DIR, findExercise, createPool = createWorkerPool } = options;
+  const bundle = buildRendererBundle();
   const catalogue = starterCatalogue();
-  const { firstClassIds, allIds } = mediaIdsByNeed(catalogue);
-  const recipeOf = createRecipeBook(catalogue.exercises);
-  const cache = createCache(cacheDir);
-  const workshop = createWorkshop();
-  let closed = false;
+  const { firstClassIds, allIds } = prioritizeMediaIds(catalogue);
+  const findRecipe = createRecipeBook(catalogue.exercises);
+  const scheduler = createScheduler(createPool);
+  let isClosed = false;
 
-  function orderOf(id: string): Order {
-    const recipe = recipeOf(id);
+  async function createJob(recipe: Recipe): Promise<RenderJob> {
+    const { workerFile, versions } = await bundle;
+    return { recipe, workerFile, outputFile: getCachePath(cacheDir, recipe, versions[recipe.kind]) };
+  }
+
+  async function createStarterJob(id: string): Promise<RenderJob> {
+    const recipe = findRecipe(id);
     if (!recipe) throw new Error(`No sample media has the id ${id}`);
-    return { recipe, file: cache.pathOf(recipe) };
+    return createJob(recipe);
   }
 
-  async function editedRecipeOf(id: string, draft: boolean) {
-    const recipe = recipeOf(id);
-    return recipe && recipe.kind !== 'voice' ? recipe : recipeOf(id, await findExercise?.(id, { draft }));
+  async function findEditedRecipe(id: string, draft: boolean) {
+    const recipe = findRecipe(id);
+    return recipe && recipe.kind !== 'voice' ? recipe : findRecipe(id, await findExercise?.(id, { draft }));
   }
 
-  async function inBackground(what: string, work: () => Promise<void>) {
+  async function pruneCache() {
+    const jobs = await Promise.all(allIds.map(createStarterJob));
+    await removeStaleFiles(cacheDir, new Set(jobs.map(({ outputFile }) => outputFile)));
+  }
+
+  async function runAndLogFailure(description: string, task: () => Promise<void>) {
     try {
-      if (!closed) await work();
+      if (!isClosed) await task();
     } catch (error) {
-      if (!closed) console.error(`Could not ${what}:`, error);
+      if (!isClosed) console.error(`Could not ${description}:`, error);
     }
   }
 
   const router = Router().get('/:id', async (request, response) => {
-    const listener = new AbortController();
-    response.on('close', () => listener.abort());
-    const recipe = await editedRecipeOf(request.params.id, 'draft' in request.query);
+    const connection = new AbortController();
+    response.on('close', () => connection.abort());
+    const recipe = await findEditedRecipe(request.params.id, 'draft' in request.query);
     if (!recipe) return void response.status(404).type('text').send('No sample media has that id');
 
-    const file = cache.pathOf(recipe);
+    const job = await createJob(recipe);
     try {
-      await workshop.makeNow({ recipe, file }, listener.signal);
-      response.sendFile(file, { dotfiles: 'allow' });
+      await scheduler.render(job, { priority: REQUEST_PRIORITY, signal: connection.signal });
+      response.sendFile(job.outputFile, { dotfiles: 'allow' });
     } catch (error) {
-      if (!listener.signal.aborted) throw error;
+      if (!connection.signal.aborted) throw error;
     }
   });
 
@@ -74,17 +91,19 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
     firstClassIds,
     allIds,
     async ready(ids) {
-      const orders = ids.map(orderOf);
-      await Promise.all(orders.map(workshop.makeSoon));
-      return orders.map(({ file }) => file);
+      const jobs = await Promise.all(ids.map(createStarterJob));
+      await Promise.all(jobs.map((job) => scheduler.render(job)));
+      return jobs.map(({ outputFile }) => outputFile);
     },
     async warm() {
-      await inBackground('tidy the cache', () => cache.removeOutdated(new Set(allIds.map((id) => orderOf(id).file))));
-      for (const id of allIds) await inBackground(`render ${id}`, () => workshop.makeWhenIdle(orderOf(id)));
+      await runAndLogFailure('prune the media cache', pruneCache);
+      for (const id of allIds) {
+        await runAndLogFailure(`render ${id}`, async () => scheduler.renderInBackground(await createStarterJob(id)));
+      }
     },
     async close() {
-      closed = true;
-      await workshop.close();
+      isClosed = true;
+      await scheduler.close();
     },
   };
 }

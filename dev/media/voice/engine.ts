@@ -3,8 +3,8 @@ import type { Line } from './script';
 
 export interface SpeechEngine {
   sampleRate: SampleRate;
-  /** A `haste` of 1 is the teacher's own pace, and 1.1 a tenth faster. */
-  say: (line: Omit<Line, 'atSec'>, haste: number) => Promise<Int16Array>;
+  /** A `speed` of 1 is the teacher's own pace, and 1.1 a tenth faster. */
+  say: (line: Omit<Line, 'atSec'>, speed: number) => Promise<Int16Array>;
 }
 
 /** Keeps words, numbers and the punctuation that shapes a sentence, so that nothing is read as an engine's markup. */

@@ -1,57 +1,72 @@
+import type { Language } from '../../../src/domain/language';
 import { setLoudness } from '../sound/loudness';
 import { encodeMp3 } from '../sound/mp3';
 import type { SpeechEngine } from './engine';
 import type { Line, Script } from './script';
 
 const LOUDNESS_LUFS = -17;
-const BREATH_SEC = 0.35;
-/** Faster than this no longer sounds calm, so the next line waits instead. */
-const MAX_HASTE = 1.25;
-/** Neither engine shortens its speech quite in proportion. */
-const HASTE_MARGIN = 1.03;
+/** The shortest silence between two lines. */
+const MIN_GAP_SEC = 0.35;
+/** Faster speech no longer sounds calm, so the next line is delayed instead. */
+const MAX_SPEED = 1.25;
+/** Neither engine shortens its speech quite in proportion to `speed`. */
+const SPEED_MARGIN = 1.03;
 const FULL_SCALE = 2 ** 15;
 const SILENCE = { level: 60, keptSec: 0.02 };
 
+export interface SpokenLine {
+  line: Line;
+  startSec: number;
+  speed: number;
+  samples: Float32Array;
+}
+
 export async function renderVoice(script: Script): Promise<Uint8Array> {
-  const { engine } = await (script.language === 'en' ? import('./flite') : import('./espeak'));
+  const engine = await loadEngine(script.language);
   const track = new Float32Array(script.durationSec * engine.sampleRate);
-  for (const { atSec, sound } of await deliver(script, engine)) {
-    const rest = track.subarray(Math.round(atSec * engine.sampleRate));
-    rest.set(sound.subarray(0, rest.length));
+  for (const { startSec, samples } of await synthesizeScript(script, engine)) {
+    const remainder = track.subarray(Math.round(startSec * engine.sampleRate));
+    remainder.set(samples.subarray(0, remainder.length));
   }
   return encodeMp3([track], engine.sampleRate);
 }
 
-/** Speaks each line at its time or, where the line before it is still going, a breath after that one ends. */
-export async function deliver({ lines, durationSec }: Script, engine: SpeechEngine) {
-  const secondsOf = (sound: Float32Array) => sound.length / engine.sampleRate;
-  const moments = [...new Set(lines.map(({ atSec }) => atSec))];
-  const spoken: { atSec: number; sound: Float32Array }[] = [];
-  let atSec = 0;
-
-  for (const [index, moment] of moments.entries()) {
-    const due = lines.filter((line) => line.atSec === moment);
-    const sayAll = (haste: number) => Promise.all(due.map((line) => say(line, engine, haste)));
-    atSec = Math.max(atSec, moment);
-    const roomSec = (moments[index + 1] ?? durationSec) - atSec - BREATH_SEC * due.length;
-    const unhurried = await sayAll(1);
-    const haste = unhurried.reduce((sum, sound) => sum + secondsOf(sound), 0) / Math.max(roomSec, 0);
-
-    for (const sound of haste > 1 ? await sayAll(Math.min(haste * HASTE_MARGIN, MAX_HASTE)) : unhurried) {
-      spoken.push({ atSec, sound });
-      atSec += secondsOf(sound) + BREATH_SEC;
-    }
-  }
-  return spoken;
+export async function loadEngine(language: Language): Promise<SpeechEngine> {
+  return (await (language === 'en' ? import('./flite') : import('./espeak'))).engine;
 }
 
-async function say(line: Line, engine: SpeechEngine, haste: number): Promise<Float32Array> {
-  const samples = await engine.say(line, haste);
+/** Starts each line at its `atSec` or, if the previous line has not ended by then, `MIN_GAP_SEC` after it ends. */
+export async function synthesizeScript({ lines, durationSec }: Script, engine: SpeechEngine): Promise<SpokenLine[]> {
+  const cueTimes = [...new Set(lines.map(({ atSec }) => atSec))];
+  const spokenLines: SpokenLine[] = [];
+  let startSec = 0;
+
+  for (const [index, cueSec] of cueTimes.entries()) {
+    const group = lines.filter(({ atSec }) => atSec === cueSec);
+    startSec = Math.max(startSec, cueSec);
+    const availableSec = (cueTimes[index + 1] ?? durationSec) - startSec - MIN_GAP_SEC * group.length;
+    for (const synthesized of await synthesizeToFit(group, Math.max(availableSec, 0), engine)) {
+      spokenLines.push({ ...synthesized, startSec });
+      startSec += synthesized.samples.length / engine.sampleRate + MIN_GAP_SEC;
+    }
+  }
+  return spokenLines;
+}
+
+async function synthesizeToFit(lines: Line[], availableSec: number, engine: SpeechEngine) {
+  const synthesizeAll = (speed: number) => Promise.all(lines.map((line) => synthesizeLine(line, speed, engine)));
+  const atNormalSpeed = await synthesizeAll(1);
+  const sampleCount = atNormalSpeed.reduce((sum, { samples }) => sum + samples.length, 0);
+  const requiredSpeed = sampleCount / engine.sampleRate / availableSec;
+  return requiredSpeed > 1 ? synthesizeAll(Math.min(requiredSpeed * SPEED_MARGIN, MAX_SPEED)) : atNormalSpeed;
+}
+
+async function synthesizeLine(line: Line, speed: number, engine: SpeechEngine) {
+  const pcm = await engine.say(line, speed);
   const isAudible = (sample: number) => Math.abs(sample) > SILENCE.level;
   const margin = Math.round(SILENCE.keptSec * engine.sampleRate);
-  const start = Math.max(0, samples.findIndex(isAudible) - margin);
-  const words = samples.subarray(start, samples.findLastIndex(isAudible) + margin);
-  const sound = new Float32Array(words).map((sample) => sample / FULL_SCALE);
-  setLoudness([sound], engine.sampleRate, LOUDNESS_LUFS);
-  return sound;
+  const trimmed = pcm.subarray(Math.max(0, pcm.findIndex(isAudible) - margin), pcm.findLastIndex(isAudible) + margin);
+  const samples = new Float32Array(trimmed).map((sample) => sample / FULL_SCALE);
+  setLoudness([samples], engine.sampleRate, LOUDNESS_LUFS);
+  return { line, speed, samples };
 }

@@ -1,5 +1,5 @@
 import type { Side } from '../../../../content/movement/pose';
-import { SIDES } from '../body/geometry';
+import { radians, SIDES } from '../body/geometry';
 import { JOINTS, read, type Angles } from '../body/joints';
 import type { Contact } from '../solver/contacts';
 import { constrain } from '../solver/demands';
@@ -8,6 +8,7 @@ import { brushFloor, liftLimbs } from './clearance';
 import type { Stretch } from './easing';
 
 const ROUNDS = 16;
+const MIN_KNEE_CHANGE = radians(5);
 
 export function freeLegs(contacts: Contact[]): Side[] {
   return freeSides(contacts, 'Leg');
@@ -20,7 +21,7 @@ export function ground(blended: Angles, contacts: Contact[], stretch: Stretch): 
     contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === contact.limb),
   );
   const exempt = [...legs.map((side) => `${side}Foot` as const), ...arms.map((side) => `${side}Hand` as const)];
-  const angles = constrain(blended, giveBetween(stretch), { contacts: supports, exempt }, ROUNDS);
+  const angles = constrain(blended, getGiveBetweenKeys(stretch), { contacts: supports, exempt }, ROUNDS);
   if (isOnFeet(stretch)) {
     for (const side of legs) brushFloor(angles, side);
   }
@@ -37,9 +38,16 @@ function isOnFeet({ from, to }: Stretch): boolean {
 }
 
 /** Between keys every joint keeps close to its path, and the pelvis closest. */
-function giveBetween({ from, to }: Stretch): number[] {
+function getGiveBetweenKeys(stretch: Stretch): number[] {
+  const { from, to } = stretch;
   const give = from.posture.give.map((amount, joint) =>
     Math.min(GIVE.easy, Math.max(amount, read(to.posture.give, joint))),
   );
+  // A linear blend of knee and heel angles gives two standing legs unequal heights. A knee that is moving anyway
+  // absorbs the difference, which would otherwise push the pelvis sideways.
+  for (const { knee } of SIDES.map((side) => JOINTS.legs[side])) {
+    const kneeChange = Math.abs(read(to.posture.angles, knee) - read(from.posture.angles, knee));
+    if (isOnFeet(stretch) && kneeChange > MIN_KNEE_CHANGE) give[knee] = GIVE.free;
+  }
   return give.with(JOINTS.root.x, GIVE.slight).with(JOINTS.root.z, GIVE.slight);
 }

@@ -14,9 +14,23 @@ const PHONEMES: Record<string, string> = {
   ʒ: 'Z',
 };
 
-export function forDutchVoice(text: string): string {
-  return replaceFrenchTerms(text, (word, isPlural) => {
+/** Loanwords that eSpeak mispronounces in Dutch only, in eSpeak's alphabet. */
+const LOANWORDS = new Map([
+  ['adagio', "a:d'a:dZo:"],
+  ['aplomb', "a:pl'Om"],
+  ['attitude', "Atit'yd@"],
+  ['attitudes', "Atit'yd@s"],
+  ['demi', "d@m'i"],
+  ['odette', "o:d'Et"],
+]);
+
+export function respellDutch(text: string): string {
+  const respelled = replaceFrenchTerms(text, (word, isPlural) => {
     const phonemes = word.map(({ symbol, stressed }) => (stressed ? "'" : '') + (PHONEMES[symbol] ?? symbol));
     return `[[${phonemes.join('')}${isPlural ? 's' : ''}]]`;
+  });
+  return respelled.replace(/\[\[.*?\]\]|\p{L}+/gu, (word) => {
+    const phonemes = LOANWORDS.get(word.toLowerCase());
+    return phonemes ? `[[${phonemes}]]` : word;
   });
 }
