@@ -31,7 +31,7 @@ export const DEGAGES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Point the right foot front. Lift it a little. Touch the floor again. Close.',
-        nl: 'Strek rechts naar voren. Til een klein stukje op. Raak de vloer weer. Sluit.',
+        nl: 'Strek je rechtervoet naar voren. Til hem iets op. Tik de vloer aan. Sluit.',
         ru: 'Правую на носок вперёд. Чуть приподнимите. Снова на носок. Закройте.',
       },
       {
@@ -41,8 +41,8 @@ export const DEGAGES: ExerciseEntry[] = [
       },
       {
         en: 'With the left: point, lift, touch, close. Neither knee bends.',
-        nl: 'Met links: strek, til, tik, sluit. Geen van je knieën buigt.',
-        ru: 'Левой: носок, воздух, носок, позиция. Колени не сгибаются.',
+        nl: 'Met links: strek, til, tik, sluit. Beide knieën blijven gestrekt.',
+        ru: 'Левой: на носок, вверх, на носок, закрыть. Колени не сгибаются.',
       },
       {
         en: 'There you are, standing on one leg. Well done.',
@@ -103,8 +103,8 @@ export const DEGAGES: ExerciseEntry[] = [
       },
       {
         en: 'Crisp foot, level hips. You have got it.',
-        nl: 'Een felle voet, rechte heupen. Je hebt hem door.',
-        ru: 'Стопа острая, таз ровный. У вас получается.',
+        nl: 'Een felle voet, je heupen op één hoogte. Je hebt het door.',
+        ru: 'Носок натянут, таз ровный. У вас получается.',
       },
     ],
     easier: {
@@ -153,8 +153,8 @@ export const DEGAGES: ExerciseEntry[] = [
         ru: 'После каждого броска соединяйте пятки.',
       },
       {
-        en: 'Two front and two back on the left. Your chest does not rock.',
-        nl: 'Twee voor en twee achter met links. Je borst schommelt niet mee.',
+        en: 'Two front and two back on the left. Keep your upper body still.',
+        nl: 'Twee voor en twee achter met links. Je bovenlichaam blijft stil.',
         ru: 'Два вперёд и два назад левой. Корпус не раскачивается.',
       },
       {
@@ -207,7 +207,7 @@ export const DEGAGES: ExerciseEntry[] = [
       {
         en: 'Brush the right leg to the side. Tap the toes down twice, then close.',
         nl: 'Veeg je rechterbeen opzij. Tik twee keer met je tenen en sluit.',
-        ru: 'Бросок правой в сторону. Два лёгких укола носком в пол, и закройте.',
+        ru: 'Бросок правой в сторону. Дважды легко кольните носком пол и закройте.',
       },
       {
         en: 'Tap with the whole leg, so the knee stays straight.',
@@ -260,7 +260,7 @@ export const DEGAGES: ExerciseEntry[] = [
     setup: {
       en: 'Stand on the left leg, right foot pointed behind, arms wide.',
       nl: 'Sta op links, rechtervoet gestrekt achter je, armen opzij.',
-      ru: 'Стойте на левой, правая сзади на носке, руки в стороны.',
+      ru: 'Опора на левой, правая сзади на носке, руки в стороны.',
     },
     cues: [
       {
@@ -270,7 +270,7 @@ export const DEGAGES: ExerciseEntry[] = [
       },
       {
         en: 'Put the whole sole down each time you pass through.',
-        nl: 'Zet bij elke doorgang je hele voetzool op de vloer.',
+        nl: 'Ga steeds met je hele voet door de eerste positie.',
         ru: 'Через первую позицию проходите всей стопой.',
       },
       {
@@ -280,8 +280,8 @@ export const DEGAGES: ExerciseEntry[] = [
       },
       {
         en: 'Catch each stop cleanly. Good control.',
-        nl: 'Vang elke stop precies op. Goed beheerst.',
-        ru: 'Чётко ловите каждую остановку. Хорошо держите.',
+        nl: 'Sta bij elke stop echt even stil. Mooi beheerst.',
+        ru: 'Чётко фиксируйте каждую остановку. Очень хорошо.',
       },
     ],
     easier: {

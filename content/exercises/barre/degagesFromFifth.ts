@@ -7,12 +7,13 @@ import {
   createDegage,
   createExtension,
   createTendu,
+  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsLowSide,
   fifthArmsSide,
   fifthBehindArmsLowSide,
   fifthBehindArmsSide,
-  headLeft,
+  headRight,
 } from './poses';
 
 const fifthHandsOnHips = applyArms(stand.fifth, arm.onHip);
@@ -37,10 +38,10 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       {
         en: 'Brush side, flex, point, and close behind. Again, and close in front.',
         nl: 'Veeg opzij, flex, strek en sluit achter. Nog eens, en sluit voor.',
-        ru: 'Бросок в сторону, стопу на себя, вытяните, закройте назад. Ещё раз, и вперёд.',
+        ru: 'Бросок в сторону, стопу на себя, вытяните, закройте назад. Ещё раз, закройте вперёд.',
       },
       {
-        en: 'Only the ankle moves. The leg hangs at one height.',
+        en: 'Only the ankle moves. The leg stays at one height.',
         nl: 'Alleen je enkel beweegt. Je been blijft op dezelfde hoogte.',
         ru: 'Работает только голеностоп, нога остаётся на одной высоте.',
       },
@@ -52,7 +53,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       {
         en: 'Sharp and clear. Your jumps will thank you.',
         nl: 'Fel en duidelijk. Daar heb je bij het springen plezier van.',
-        ru: 'Остро и ясно. Это пригодится вам в прыжках.',
+        ru: 'Резко и чётко. Это пригодится вам в прыжках.',
       },
     ],
     easier: {
@@ -98,7 +99,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       {
         en: 'Front and close. Side, close behind. Back and close. Side, and close in front in a plié.',
         nl: 'Voor en sluit. Opzij, sluit achter. Achter en sluit. Opzij, en sluit voor in plié.',
-        ru: 'Вперёд, в позицию. В сторону, закройте назад. Назад, в позицию. В сторону, и вперёд в плие.',
+        ru: 'Вперёд, в позицию. В сторону, закройте назад. Назад, в позицию. В сторону, закройте вперёд в плие.',
       },
       {
         en: 'Find the floor with your toes before you close.',
@@ -107,12 +108,12 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
       {
         en: 'The left leg makes the cross. Throw it out, and draw it in with the inner thigh.',
-        nl: 'Links maakt het kruis. Gooi uit, en sluit met de binnenkant van je been.',
+        nl: 'En croix met links. Werp je been uit en sluit vanuit je binnenbeen.',
         ru: 'Крест левой ногой. Бросайте легко, а собирайте внутренней стороной бедра.',
       },
       {
         en: 'Bright and exact, right on the beat.',
-        nl: 'Helder en precies, pal op de tel.',
+        nl: 'Pittig en precies op de tel.',
         ru: 'Звонко, точно и прямо в музыку.',
       },
     ],
@@ -126,16 +127,16 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 33, pitch: 10 },
-      poster: 1.5,
+      view: EN_CROIX_VIEW,
+      poster: 5.5,
       keys: [
         at(0, fifthArmsSide),
-        at(1, createDegage({ ...fifthArmsSide, ...headLeft }, 'front'), { hold: 1 }),
-        at(3, { ...fifthArmsSide, ...headLeft }, { hold: 1 }),
+        at(1, createDegage({ ...fifthArmsSide, ...headRight }, 'front'), { hold: 1 }),
+        at(3, { ...fifthArmsSide, ...headRight }, { hold: 1 }),
         at(5, createDegage(fifthArmsSide, 'side'), { hold: 1 }),
         at(7, fifthBehindArmsSide, { hold: 1 }),
-        at(9, createDegage({ ...fifthArmsSide, ...headLeft }, 'back'), { hold: 1 }),
-        at(11, { ...fifthBehindArmsSide, ...headLeft }, { hold: 1 }),
+        at(9, createDegage({ ...fifthArmsSide, ...headRight }, 'back'), { hold: 1 }),
+        at(11, { ...fifthBehindArmsSide, ...headRight }, { hold: 1 }),
         at(13, createDegage(fifthArmsSide, 'side'), { hold: 0.25 }),
         through(14.1, { ...fifthArmsSide, plie: 15 }),
         at(15, { ...fifthArmsSide, plie: 48 }),
@@ -154,7 +155,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     setup: {
       en: 'Fifth, right foot in front, arms long and low.',
       nl: 'Vijfde, rechts voor, armen lang en laag opzij.',
-      ru: 'Пятая, правая впереди, руки невысоко, аллонже.',
+      ru: 'Пятая, правая впереди, руки в низком аллонже.',
     },
     cues: [
       {
@@ -173,7 +174,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
         ru: 'Левой по кругу и обратно. Таз за ногой не поворачивается.',
       },
       {
-        en: 'Needle toes, and a standing leg like a pillar. Splendid.',
+        en: 'Toes like a needle, and a standing leg like a pillar. Splendid.',
         nl: 'Tenen als een naald, je standbeen als een zuil. Prachtig.',
         ru: 'Носок как игла, опорная нога как колонна. Блестяще.',
       },
@@ -188,8 +189,8 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 33, pitch: 10 },
-      poster: 3,
+      view: EN_CROIX_VIEW,
+      poster: 4.25,
       keys: [
         at(0, fifthAllongeLow),
         at(1, createDegage(fifthAllongeLow, 'front'), { hold: 0.5 }),
@@ -221,15 +222,15 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     title: { en: 'Quick dégagés with relevé', nl: 'Snelle dégagés met relevé', ru: 'Быстрые жете с релеве' },
     aliases: ['battements jetés', 'battements glissés', 'дегаже', 'жете на полупальцах'],
     setup: {
-      en: 'A close fifth, right in front, arms half lowered. Be ready for speed.',
-      nl: 'Een gesloten vijfde, rechts voor, armen half laag. Het gaat snel.',
+      en: 'A tight fifth, right foot in front, arms low and open. This is fast.',
+      nl: 'Een gesloten vijfde, rechts voor, armen laag open. Het gaat snel.',
       ru: 'Плотная пятая, правая впереди, руки приоткрыты. Темп будет быстрый.',
     },
     cues: [
       {
         en: 'Four to the side, closing back, front, back, front into plié. Spring up with the leg out, hold, and close in front.',
         nl: 'Vier opzij, sluit achter, voor, achter, voor in plié. Veer op met je been opzij, blijf en sluit voor.',
-        ru: 'Четыре в сторону, закрывая назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, стоим, закрываем вперёд.',
+        ru: 'Четыре в сторону, закрывая назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, постойте, закройте вперёд.',
       },
       {
         en: 'The faster you go, the lower the leg.',
@@ -249,7 +250,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Make two dégagés, and hold the leg out on a flat foot.',
-      nl: 'Maak twee dégagés en balanceer op een platte voet.',
+      nl: 'Maak twee dégagés en balanceer op de hele voet.',
       ru: 'Делайте два жете и держите ногу, стоя на всей стопе.',
     },
     music: { style: 'polka', bpm: 120 },

@@ -2,9 +2,11 @@ import type { ExerciseEntry } from '../../entry';
 import { arm, at, stand, through } from '../../poses';
 import {
   applyArms,
+  ATTITUDE_VIEW,
   createAttitude,
   createCouDePied,
   createExtension,
+  createProfileAttitudeBack,
   createProfileAttitudeFront,
   createRetire,
   createTendu,
@@ -47,7 +49,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       {
         en: 'Aim a little in front of your shoulder, where the turnout holds.',
         nl: 'Richt iets vóór je schouder, waar je de uitdraai kunt houden.',
-        ru: 'Ведите ногу чуть впереди плеча, где сохраняется выворотность.',
+        ru: 'Ведите ногу чуть впереди линии плеч, чтобы не терять выворотность.',
       },
       {
         en: 'Lift the left knee first, and only then straighten. Both sides of the waist stay long.',
@@ -98,8 +100,8 @@ export const DEVELOPPES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift a straight leg front, fold the toes to the knee, and close behind. Lift it back, fold, and close in front.',
-        nl: 'Til je been gestrekt voor op, vouw naar je knie en sluit achter. Til achter op, vouw in en sluit voor.',
+        en: 'Lift a straight leg front, bring the toes to the knee, and close behind. Lift it back, fold, and close in front.',
+        nl: 'Til je been gestrekt voor op, breng je voet naar je knie en sluit achter. Til achter op, naar je knie en sluit voor.',
         ru: 'Прямая нога вперёд, носок к колену, закройте назад. Поднимите назад, к колену, закройте вперёд.',
       },
       {
@@ -120,7 +122,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Keep the leg low and fold it to the ankle.',
-      nl: 'Houd je been laag en vouw het naar je enkel.',
+      nl: 'Houd je been laag en breng je voet naar je enkel.',
       ru: 'Поднимайте ногу невысоко и приводите стопу к щиколотке.',
     },
     music: { style: 'adagio', bpm: 60 },
@@ -160,23 +162,23 @@ export const DEVELOPPES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift the right leg bent in front, left arm high. Pass the knee and lift it behind, left arm forward. Lower and close.',
+        en: 'Lift the right leg bent in front, left arm high. Pass through retiré and lift it behind, left arm forward. Lower and close.',
         nl: 'Til rechts gebogen voor op, linkerarm hoog. Ga langs je knie naar achteren, linkerarm voor. Been omlaag en sluit.',
-        ru: 'Согнутая правая вперёд, левая рука вверх. Через колено назад, левая рука вперёд. Опустите и закройте.',
+        ru: 'Согнутая правая вперёд, левая рука вверх. Через пассе назад, левая рука вперёд. Опустите и закройте.',
       },
       {
         en: 'Behind you, the knee lifts and the chest lifts with it.',
-        nl: 'Achter gaat je knie omhoog, en je borst gaat mee.',
-        ru: 'Сзади колено стремится вверх, и грудь вместе с ним.',
+        nl: 'Achter gaat je knie omhoog, en je borstbeen gaat mee.',
+        ru: 'Сзади колено стремится вверх, а спина остаётся подтянутой.',
       },
       {
         en: 'Left leg, right arm high. In front, lift the heel as if it carried a teacup. Then take it behind.',
-        nl: 'Linkerbeen, rechterarm hoog. Til voor je hiel op alsof er een kopje op staat. Dan naar achteren.',
+        nl: 'Linkerbeen, rechterarm hoog. Houd je hiel hoog, alsof er een kopje op staat. Dan naar achteren.',
         ru: 'Левая нога, правая рука вверх. Впереди держите пятку так, будто на ней чашка. Затем назад.',
       },
       {
-        en: 'Be the statue on the fountain. It suits you.',
-        nl: 'Wees het beeld op de fontein. Het staat je goed.',
+        en: 'Stand like a statue on a fountain. It suits you.',
+        nl: 'Sta als een beeld op een fontein. Het staat je goed.',
         ru: 'Замрите, как статуя. Вам очень идёт эта поза.',
       },
     ],
@@ -190,14 +192,14 @@ export const DEVELOPPES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -70, pitch: 8 },
+      view: ATTITUDE_VIEW,
       poster: 11,
       keys: [
         at(0, stand.first),
         through(1.5, createCouDePied(firstArmsFront, 'front')),
-        at(3.5, createProfileAttitudeFront(croiseLeftArmOverhead, 86), { hold: 2 }),
+        at(3.5, createProfileAttitudeFront(croiseLeftArmOverhead), { hold: 2 }),
         through(7.5, createRetire(firstArmsFront, 'side')),
-        at(10, createAttitude(fifthLeftArmForward, 'back', 68), { hold: 2.5 }),
+        at(10, createProfileAttitudeBack(fifthLeftArmForward), { hold: 2.5 }),
         through(14.5, createTendu(firstArmsSide, 'back')),
       ],
     },
@@ -223,8 +225,8 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw up and unfold to the front, left arm high. Lower, and close.',
-        nl: 'Trek op en ontvouw naar voren, linkerarm hoog. Been omlaag en sluit.',
-        ru: 'Через колено раскройте ногу вперёд, левая рука вверх. Опустите и закройте.',
+        nl: 'Voet naar je knie en ontvouw naar voren, linkerarm hoog. Been omlaag en sluit.',
+        ru: 'Через пассе раскройте ногу вперёд, левая рука вверх. Опустите и закройте.',
       },
       {
         en: 'To the side, lifting from under the thigh. Close behind.',
@@ -255,7 +257,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     easier: {
       en: 'Work at half the height, with a chair within reach.',
       nl: 'Werk op halve hoogte, met een stoel binnen bereik.',
-      ru: 'Поднимайте ногу вдвое ниже, стул поставьте под рукой.',
+      ru: 'Поднимайте ногу вдвое ниже, стул поставьте рядом.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -305,17 +307,17 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Unfold to the front. Carry the leg to the side, and on to arabesque. Lower, brush through and close.',
-        nl: 'Ontvouw naar voren. Draag je been opzij en door naar arabesque. Been omlaag, veeg door en sluit.',
+        nl: 'Ontvouw naar voren. Breng je been opzij en door naar arabesque. Been omlaag, veeg door en sluit.',
         ru: 'Девлоппе вперёд. Ведите ногу в сторону и дальше в арабеск. Опустите, проведите вперёд и закройте.',
       },
       {
         en: 'From side to back, tip forward only as much as the hip needs.',
-        nl: 'Kantel van opzij naar achter niet verder voorover dan nodig is.',
+        nl: 'Gaat je been naar achteren, kantel dan niet verder voorover dan nodig.',
         ru: 'Переводя ногу назад, подавайте корпус вперёд не больше, чем нужно.',
       },
       {
         en: 'The left leg travels now. Think of it rising a little at every corner.',
-        nl: 'Nu gaat links rond. Denk bij elke bocht een beetje omhoog.',
+        nl: 'Nu gaat links rond. Stel je voor dat je been steeds iets stijgt.',
         ru: 'Теперь круг левой. На каждом переходе думайте: ещё чуть выше.',
       },
       {
@@ -326,7 +328,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Hold a chair and carry the leg round at knee height.',
-      nl: 'Houd een stoel vast en draag je been op kniehoogte rond.',
+      nl: 'Houd een stoel vast en breng je been op kniehoogte rond.',
       ru: 'Держитесь за стул и ведите ногу на уровне колена.',
     },
     music: { style: 'adagio', bpm: 60 },

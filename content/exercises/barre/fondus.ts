@@ -8,13 +8,14 @@ import {
   createFondu,
   createHalfFondu,
   createTendu,
+  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsSide,
-  fifthRightArmForward,
+  fifthLeftArmForward,
   firstArmsFront,
   firstArmsSide,
   firstHandsOnHips,
-  headLeft,
+  headRight,
   headToHands,
 } from './poses';
 
@@ -27,7 +28,7 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'feet'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Your first fondu', nl: 'Je eerste fondu', ru: 'Первое фондю' },
     aliases: ['fondu sur le cou-de-pied', 'coupé', 'one-leg plié', 'сюр ле ку-де-пье', 'плие на одной ноге'],
     setup: {
@@ -47,8 +48,8 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Опорное колено направляйте на средний палец стопы.',
       },
       {
-        en: 'Left toes to the ankle. Melt down, grow up, and put the foot back.',
-        nl: 'Linkertenen naar je enkel. Smelt omlaag, groei omhoog en zet je voet terug.',
+        en: 'Left toes to the ankle. Melt, grow tall, and put the foot down.',
+        nl: 'Linkertenen naar je enkel. Zak zacht door, maak je lang en zet je voet terug.',
         ru: 'Левый носок к щиколотке. Мягко вниз, плавно вверх, и поставьте стопу.',
       },
       {
@@ -94,7 +95,7 @@ export const FONDUS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend, with the right toes at the ankle. Stretch both legs to point in front, and close.',
+        en: 'Bend, with the right toes at the ankle. Stretch both knees as you point in front, and close.',
         nl: 'Buig, met je rechtertenen bij je enkel. Strek beide benen naar tendu voor en sluit.',
         ru: 'Плие, правый носок у щиколотки. Вытяните обе ноги, носок вперёд в пол, и закройте.',
       },
@@ -104,12 +105,12 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Оба колена выпрямляются в один и тот же миг.',
       },
       {
-        en: 'Fold the left foot in and unfold it forward, as the hands open.',
-        nl: 'Vouw je linkervoet in en ontvouw hem naar voren. Je handen openen mee.',
-        ru: 'Соберите левую к щиколотке и раскройте вперёд вместе с руками.',
+        en: 'Bring the left foot to the ankle and unfold it forward, as the hands open.',
+        nl: 'Breng je linkervoet naar je enkel en strek naar voren. Je handen openen mee.',
+        ru: 'Приведите левую к щиколотке и раскройте вперёд вместе с руками.',
       },
       {
-        en: 'Slow and thick, like honey. That is the quality.',
+        en: 'Slow and smooth, like honey. That is how a fondu feels.',
         nl: 'Traag en vloeiend, als honing. Zo moet het voelen.',
         ru: 'Тягуче, как мёд. В этом весь характер фондю.',
       },
@@ -124,7 +125,7 @@ export const FONDUS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -38, pitch: 6 },
+      view: { yaw: 28, pitch: 12 },
       poster: 3.2,
       keys: [
         at(0, stand.third),
@@ -161,14 +162,14 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Колено смотрит в сторону, даже когда стопа сзади.',
       },
       {
-        en: 'The left leg: in, and side. In, and back. Sink straight down, without sitting.',
-        nl: 'Links: in en opzij. In en naar achteren. Zak recht omlaag, ga niet zitten.',
-        ru: 'Левая: к себе и в сторону, к себе и назад. Опускайтесь отвесно, не отводя таз.',
+        en: 'The left leg: in, and side. In, and back. Sink straight down, without sitting back.',
+        nl: 'Links: in en opzij. In en naar achteren. Zak recht omlaag, je billen onder je.',
+        ru: 'Левая: к себе и в сторону, к себе и назад. Опускайтесь строго вниз, не отводя таз.',
       },
       {
         en: 'No corners anywhere. You are getting smoother.',
-        nl: 'Nergens een hoekje. Het wordt steeds vloeiender.',
-        ru: 'Ни одного угла. С каждым разом всё мягче.',
+        nl: 'Niets is hoekig. Het wordt steeds vloeiender.',
+        ru: 'Всё плавно, без рывков. С каждым разом всё мягче.',
       },
     ],
     easier: {
@@ -181,7 +182,7 @@ export const FONDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 30, pitch: 10 },
+      view: EN_CROIX_VIEW,
       poster: 2,
       keys: [
         at(0, createTendu(firstArmsSide, 'side')),
@@ -191,7 +192,7 @@ export const FONDUS: ExerciseEntry[] = [
         at(4, createTendu(firstArmsSide, 'side'), { hold: 2 }),
         through(7, createHalfFondu(firstArmsSide)),
         at(8, createFondu(firstArmsSide, 'back')),
-        through(9, { ...firstArmsSide, plie: 30, rightLeg: { ...leg.extended(115, 32), knee: 66 } }),
+        through(9, { ...firstArmsSide, plie: 30, rightLeg: { ...leg.extended(125, 30), knee: 48 } }),
         at(10, createTendu(firstArmsSide, 'back'), { hold: 2 }),
         at(14.5, createTendu(firstArmsSide, 'side'), { hold: 1.5 }),
       ],
@@ -223,8 +224,8 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Бедро не роняйте, раскрывайте ногу от колена.',
       },
       {
-        en: 'Round the cross with the left. Begin to bend as the foot comes in.',
-        nl: 'Het hele kruis met links. Begin te buigen als je voet terugkomt.',
+        en: 'Now en croix with the left. Begin to bend as the foot comes in.',
+        nl: 'Nu en croix met links. Begin te buigen als je voet terugkomt.',
         ru: 'Весь крест левой. Начинайте плие, когда стопа возвращается к ноге.',
       },
       {
@@ -243,16 +244,16 @@ export const FONDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 32, pitch: 8 },
+      view: EN_CROIX_VIEW,
       poster: 5.5,
       keys: [
         at(0, stand.fifth),
         at(1.5, { ...createFondu(fifthArmsFront, 'front'), ...headToHands }),
-        at(3, createExtension({ ...fifthArmsSide, ...headLeft }, 'front', 48), { hold: 1 }),
+        at(3, createExtension({ ...fifthArmsSide, ...headRight }, 'front', 48), { hold: 1 }),
         at(5.5, createFondu(fifthArmsFront, 'front')),
         at(7, createExtension(fifthArmsSide, 'side', 48), { hold: 1 }),
         at(9.5, { ...createFondu(fifthArmsFront, 'back'), ...headToHands }),
-        at(11, createExtension(fifthRightArmForward, 'back', 45), { hold: 0.75 }),
+        at(11, createExtension(fifthLeftArmForward, 'back', 45), { hold: 0.75 }),
         at(13.25, createFondu(fifthArmsFront, 'back')),
         at(14.5, createExtension(fifthArmsSide, 'side', 48), { hold: 0.25 }),
       ],

@@ -4,12 +4,14 @@ import {
   applyArms,
   applyPlie,
   applyRise,
-  createAttitude,
+  ATTITUDE_VIEW,
   createCouDePied,
   createExtension,
   createFondu,
   createHalfFondu,
   createLowRetire,
+  createProfileAttitudeBack,
+  createProfileAttitudeFront,
   createTendu,
   croiseLeftArmOverhead,
   fifthArmsFront,
@@ -51,7 +53,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       },
       {
         en: 'Come down through the foot before the second bend.',
-        nl: 'Rol eerst je voet af en buig dan pas opnieuw.',
+        nl: 'Zet eerst zacht je hiel neer en buig dan pas opnieuw.',
         ru: 'Перед вторым плие мягко опустите пятку.',
       },
       {
@@ -104,12 +106,12 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Fondu and open front. Fall forward onto a bent right leg. Push back to the leg in the air, and close.',
+        en: 'Fondu and open front. Fall forward onto a bent right leg. Push back, lift the leg again, and close.',
         nl: 'Fondu en open voor. Val naar voren op een gebogen rechterbeen. Zet af, been weer in de lucht, en sluit.',
-        ru: 'Фондю вперёд. Упадите на правую ногу в плие. Оттолкнитесь, нога снова в воздухе, и закройте.',
+        ru: 'Фондю вперёд. Томбе: шагните на правую в плие. Оттолкнитесь, нога снова в воздухе, и закройте.',
       },
       {
-        en: 'Land toes first, with the knee following them.',
+        en: 'Land toes first, with the knee over the foot.',
         nl: 'Land eerst op je tenen, je knie gaat dezelfde kant op.',
         ru: 'Приходите на ногу с носка, колено идёт за ним.',
       },
@@ -119,9 +121,9 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         ru: 'Откройте левую и потянитесь за ней перед томбе. Возвращайтесь одним толчком.',
       },
       {
-        en: 'Dare to give your weight. Your plié will catch you.',
-        nl: 'Durf je gewicht te geven. Je plié vangt je op.',
-        ru: 'Смело отдавайте вес. Плие вас подхватит.',
+        en: 'Dare to let your weight go. Your plié will catch you.',
+        nl: 'Durf je te laten vallen. Je plié vangt je op.',
+        ru: 'Смело переносите вес. Плие вас подхватит.',
       },
     ],
     easier: {
@@ -134,7 +136,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 50, pitch: 6 },
+      view: { yaw: 36, pitch: 10 },
       poster: 8,
       keys: [
         at(0, stand.fifth),
@@ -159,7 +161,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     title: {
       en: 'Fondu with relevé and demi-rond',
       nl: 'Fondu met relevé en demi-rond',
-      ru: 'Фондю на полупальцах с деми рондом',
+      ru: 'Фондю на полупальцах с деми-рондом',
     },
     aliases: ['battement fondu relevé', 'plié-relevé', 'demi-rond de jambe', 'батман фондю', 'плие-релеве'],
     setup: {
@@ -170,8 +172,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     cues: [
       {
         en: 'Fondu, and rise as you open front. Plié with the leg there, and rise as it goes side. Fondu, rise to the side, and close.',
-        nl: 'Fondu en open voor in relevé. Plié met je been daar, en draag het in relevé opzij. Fondu, relevé opzij en sluit.',
-        ru: 'Фондю вперёд на полупальцы. Плие с поднятой ногой, релеве, ведём её в сторону. Ещё фондю в сторону, и закройте.',
+        nl: 'Fondu en open voor in relevé. Plié met je been daar, en breng het in relevé opzij. Fondu, relevé opzij en sluit.',
+        ru: 'Фондю вперёд на полупальцы. Плие с поднятой ногой, на релеве отведите её в сторону. Ещё фондю в сторону, и закройте.',
       },
       {
         en: 'The leg stays up while you go down.',
@@ -179,19 +181,19 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         ru: 'Вы опускаетесь, а нога остаётся на своей высоте.',
       },
       {
-        en: 'Now the left opens. Rise straight up over the first two toes.',
-        nl: 'Nu opent links. Kom recht omhoog boven je eerste twee tenen.',
-        ru: 'Открывается левая. Поднимайтесь отвесно, не заваливаясь на мизинец.',
+        en: 'Now the left leg. Rise straight up over the big and second toes.',
+        nl: 'Nu je linkerbeen. Kom recht omhoog boven je grote en tweede teen.',
+        ru: 'Открывается левая. Поднимайтесь строго вверх, не заваливаясь на мизинец.',
       },
       {
         en: 'Float at the top for as long as the music lets you.',
-        nl: 'Zweef bovenin zolang de muziek het toelaat.',
+        nl: 'Blijf boven zweven zolang de muziek het toelaat.',
         ru: 'Парите наверху, сколько позволяет музыка.',
       },
     ],
     easier: {
       en: 'Stay on a flat foot, or touch a chair for each rise.',
-      nl: 'Blijf op een platte voet, of raak bij elke relevé een stoel aan.',
+      nl: 'Blijf op de hele voet, of raak bij elke relevé een stoel aan.',
       ru: 'Оставайтесь на всей стопе или касайтесь стула при каждом подъёме.',
     },
     music: { style: 'tango', bpm: 60 },
@@ -225,17 +227,17 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     setup: {
       en: 'Fifth, right foot in front, arms low. This fondu passes the knee.',
       nl: 'Rechts voor in de vijfde, armen laag. Deze fondu gaat langs je knie.',
-      ru: 'Правая впереди в пятой, руки внизу. Это фондю идёт через колено.',
+      ru: 'Правая впереди в пятой, руки внизу. Это фондю идёт через пассе.',
     },
     cues: [
       {
-        en: 'Melt, lift the knee and unfold high in front. Melt with the foot behind, and stretch into attitude. Brush through to close.',
-        nl: 'Smelt, til je knie op en ontvouw hoog voor. Smelt met je voet achter en strek naar attitude. Veeg door en sluit.',
+        en: 'Melt, lift the knee and unfold high in front. Melt with the foot behind, and lift into attitude. Brush through to close.',
+        nl: 'Smelt, til je knie op en ontvouw hoog voor. Smelt met je voet achter en til op naar attitude. Veeg door en sluit.',
         ru: 'Плие, колено вверх, раскройте ногу высоко вперёд. Плие, стопа сзади, и в аттитюд. Через первую закройте.',
       },
       {
         en: 'Let the standing knee wait for the working one.',
-        nl: 'Laat je standknie wachten op je werkbeen.',
+        nl: 'Strek je standbeen niet eerder dan je werkbeen.',
         ru: 'Опорное колено не спешит, оно ждёт работающую ногу.',
       },
       {
@@ -245,8 +247,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       },
       {
         en: 'Grow out of the plié into your biggest shape.',
-        nl: 'Groei vanuit je plié naar je grootste vorm.',
-        ru: 'Вырастайте из плие в самую большую свою позу.',
+        nl: 'Groei vanuit je plié naar een grote pose.',
+        ru: 'Вырастайте из плие в большую, широкую позу.',
       },
     ],
     easier: {
@@ -259,17 +261,17 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -68, pitch: 6 },
+      view: ATTITUDE_VIEW,
       poster: 11,
       keys: [
         at(0, stand.fifth),
         at(1.5, { ...createFondu(stand.fifth, 'front'), ...headToHands }),
-        through(2.75, { ...createAttitude(fifthArmsFront, 'front', 85), plie: 42 }),
+        through(2.75, { ...createProfileAttitudeFront(fifthArmsFront), plie: 42 }),
         at(4, createExtension(fifthArmsSide, 'front', 90), { hold: 1.5 }),
         through(7, createLowRetire(fifthArmsSide, 'side')),
         at(8, createFondu(stand.fifth, 'back')),
         through(9, { ...createLowRetire(fifthArmsFront, 'back'), plie: 42 }),
-        at(10.5, createAttitude(croiseLeftArmOverhead, 'back', 80), { hold: 1.5 }),
+        at(10.5, createProfileAttitudeBack(croiseLeftArmOverhead), { hold: 1.5 }),
         through(13.5, createTendu(fifthArmsSide, 'back')),
         through(14.25, passingFirst),
         at(15, createTendu(fifthArmsLowSide, 'front')),

@@ -5,6 +5,7 @@ import {
   createCouDePied,
   createDegage,
   createTendu,
+  EN_CROIX_VIEW,
   fifthArmsLowSide,
   fifthArmsSide,
   firstArmsLowSide,
@@ -29,7 +30,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bring the foot to your ankle and wait. Now strike out, toes to the floor.',
-        nl: 'Breng je voet naar je enkel en wacht. Schiet dan uit, tenen op de vloer.',
+        nl: 'Breng je voet naar je enkel en wacht. Strek dan fel opzij, tenen op de vloer.',
         ru: 'Приведите стопу к щиколотке и подождите. Теперь резко в сторону, носком в пол.',
       },
       {
@@ -40,7 +41,7 @@ export const FRAPPES: ExerciseEntry[] = [
       {
         en: 'Left foot in, and out. Be quick, but do not jolt the knee.',
         nl: 'Linkervoet in, en uit. Snel, maar zonder klap in je knie.',
-        ru: 'Левая к себе и от себя. Быстро, но без рывка в колене.',
+        ru: 'Левая к щиколотке и в сторону. Быстро, но без рывка в колене.',
       },
       {
         en: 'Frappé means struck, and yours has a real spark.',
@@ -86,7 +87,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Right foot to the front of the ankle, and strike forward, twice. Then behind the ankle, and back, twice.',
-        nl: 'Rechtervoet voor je enkel en schiet naar voren, twee keer. Dan achter je enkel en naar achteren, twee keer.',
+        nl: 'Rechtervoet voor je enkel en strek fel naar voren, twee keer. Dan achter je enkel en naar achteren, twee keer.',
         ru: 'Правая перед щиколоткой и удар вперёд, два раза. Затем за щиколоткой и назад, два раза.',
       },
       {
@@ -100,7 +101,7 @@ export const FRAPPES: ExerciseEntry[] = [
         ru: 'Левой два вперёд и два назад. Нога идёт назад, а корпус не клонится.',
       },
       {
-        en: 'Clear in, clear out. Your feet are getting clever.',
+        en: 'Clear in, clear out. Your feet are getting quicker.',
         nl: 'Duidelijk in, duidelijk uit. Je voeten worden steeds handiger.',
         ru: 'Чётко к себе, чётко от себя. Стопы слушаются всё лучше.',
       },
@@ -153,12 +154,12 @@ export const FRAPPES: ExerciseEntry[] = [
       },
       {
         en: 'The accent is out. Freeze there for an instant.',
-        nl: 'Het accent is naar buiten. Bevries daar heel even.',
+        nl: 'Het accent is naar buiten. Houd je been daar heel even stil.',
         ru: 'Акцент от себя. На миг замрите с вытянутой ногой.',
       },
       {
-        en: 'The left foot strikes the cross. Keep the thigh steady and the knee loose.',
-        nl: 'Links slaat het kruis. Houd je bovenbeen rustig en je knie los.',
+        en: 'En croix with the left foot. Keep the thigh steady and the knee loose.',
+        nl: 'En croix met je linkervoet. Houd je bovenbeen rustig en je knie los.',
         ru: 'Крест левой. Бедро спокойно, голень свободна.',
       },
       {
@@ -177,7 +178,7 @@ export const FRAPPES: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 33, pitch: 10 },
+      view: EN_CROIX_VIEW,
       poster: 3.3,
       start: fifthArmsSide,
       keys: [

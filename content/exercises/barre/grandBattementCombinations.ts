@@ -2,8 +2,9 @@ import type { ExerciseEntry } from '../../entry';
 import { arm, at, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
-  createAttitude,
+  ATTITUDE_VIEW,
   createExtension,
+  createProfileAttitudeBack,
   createProfileAttitudeFront,
   createRetire,
   createTendu,
@@ -46,7 +47,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Throw to the front and lower to a point. Throw again from there, and once more. Then close.',
-        nl: 'Gooi naar voren en zak naar tendu. Gooi van daaruit opnieuw, en nog eens. Sluit dan.',
+        nl: 'Gooi je been naar voren en laat het zakken tot tendu. Gooi van daaruit opnieuw, en nog eens. Sluit dan.',
         ru: 'Бросок вперёд и на носок. Оттуда второй бросок и третий. Затем закройте.',
       },
       {
@@ -55,12 +56,12 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Касайтесь пола легко, вес остаётся на опорной.',
       },
       {
-        en: 'Three with the left, right arm high. The lift comes from your middle.',
-        nl: 'Drie met links, rechterarm hoog. De kracht komt uit je buik.',
+        en: 'Three with the left, right arm high. Keep your stomach pulled up.',
+        nl: 'Drie met links, rechterarm hoog. Houd je buik aangespannen.',
         ru: 'Три броска левой, правая рука наверху. Живот подтянут.',
       },
       {
-        en: 'Make the third as high as the first. You can.',
+        en: 'Make the third as high as the first. You can do it.',
         nl: 'Maak de derde even hoog als de eerste. Je kunt het.',
         ru: 'Третий бросок не ниже первого. Вы сможете.',
       },
@@ -96,7 +97,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['hips', 'legs'],
-    cautions: ['hips', 'balance'],
+    cautions: ['hips', 'balance', 'back'],
     title: { en: 'Attitude swings', nl: 'Zwaaien in attitude', ru: 'Махи в аттитюд' },
     aliases: ['battement en cloche en attitude', 'balançoire', 'балансуар в аттитюде', 'клош'],
     setup: {
@@ -106,24 +107,24 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Brush through first and swing a bent leg front, back, front, and back to the toes.',
-        nl: 'Veeg door de eerste en zwaai je gebogen been voor, achter, voor en terug op je tenen.',
-        ru: 'Через первую мах согнутой ногой вперёд, назад, вперёд и назад на носок.',
+        en: 'Brush through first and swing a bent leg front, back, front. Then point behind.',
+        nl: 'Veeg door de eerste en zwaai je gebogen been voor, achter, voor. Dan tendu achter.',
+        ru: 'Через первую мах согнутой ногой вперёд, назад, вперёд. Затем назад на носок.',
       },
       {
-        en: 'Straighten the knee each time the foot passes the floor.',
+        en: 'Straighten the knee each time the foot brushes the floor.',
         nl: 'Strek je knie telkens als je voet over de vloer gaat.',
         ru: 'Проходя по полу, каждый раз выпрямляйте колено.',
       },
       {
         en: 'Let the left leg swing by its own weight, with the knee turned out.',
-        nl: 'Laat je linkerbeen op zijn eigen gewicht zwaaien, je knie uitgedraaid.',
+        nl: 'Laat je linkerbeen losjes zwaaien, je knie uitgedraaid.',
         ru: 'Левая летит под собственным весом, колено развёрнуто наружу.',
       },
       {
         en: 'Loose in the hip and tall above it. It should feel good.',
         nl: 'Los in je heup en lang daarboven. Dit mag lekker voelen.',
-        ru: 'В бедре свободно, корпус высокий. Это должно быть приятно.',
+        ru: 'Нога свободна, корпус подтянут. Это должно быть приятно.',
       },
     ],
     easier: {
@@ -136,16 +137,16 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 4,
       twoSided: true,
-      view: { yaw: -74, pitch: 8 },
+      view: ATTITUDE_VIEW,
       poster: 1,
       keys: [
         at(0, createTendu(firstHandsOnHips, 'back')),
         through(0.5, passingFirstHandsOnHips),
-        at(1, createProfileAttitudeFront(firstHandsOnHips, 90)),
+        at(1, createProfileAttitudeFront(firstHandsOnHips)),
         through(1.5, passingFirstHandsOnHips),
-        at(2, createAttitude(firstHandsOnHips, 'back', 64)),
+        at(2, createProfileAttitudeBack(firstHandsOnHips)),
         through(2.5, passingFirstHandsOnHips),
-        at(3, createProfileAttitudeFront(firstHandsOnHips, 90)),
+        at(3, createProfileAttitudeFront(firstHandsOnHips)),
         through(3.5, passingFirstHandsOnHips),
       ],
     },
@@ -168,7 +169,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       {
         en: 'Whip the foot past the knee and shoot it high in front. Come down straight and close. Then to the side.',
         nl: 'Trek je voet snel langs je knie en schiet hem hoog naar voren. Gestrekt omlaag en sluit. Dan opzij.',
-        ru: 'Быстро через колено выбросьте ногу высоко вперёд. Опустите прямой и закройте. Затем в сторону.',
+        ru: 'Быстро через пассе выбросьте ногу высоко вперёд. Опустите прямой и закройте. Затем в сторону.',
       },
       {
         en: 'Do not stop at the knee. It is all one throw.',
@@ -183,13 +184,13 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       {
         en: 'Unroll it like a ribbon, and let it float down.',
         nl: 'Rol je been uit als een lint en laat het neerzweven.',
-        ru: 'Разверните ногу, как ленту, и дайте ей плавно опуститься.',
+        ru: 'Раскройте ногу, как ленту, и дайте ей плавно опуститься.',
       },
     ],
     easier: {
       en: 'Go through the ankle and unfold at hip height or lower.',
       nl: 'Ga langs je enkel en ontvouw op heuphoogte of lager.',
-      ru: 'Проводите стопу у щиколотки и раскрывайте ногу не выше бедра.',
+      ru: 'Проводите стопу у щиколотки и раскрывайте ногу не выше уровня таза.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
@@ -228,7 +229,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Swing high to the front, back, and front, through first. Then point behind and breathe.',
-        nl: 'Zwaai door de eerste hoog naar voren, naar achteren en naar voren. Strek dan achter en adem.',
+        nl: 'Zwaai door de eerste hoog naar voren, naar achteren en naar voren. Dan tendu achter, en adem door.',
         ru: 'Через первую бросок вперёд, назад и вперёд. Затем на носок назад, и вдох.',
       },
       {
@@ -242,9 +243,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Летит левая. Оба колена натянуты, пятка проходит по полу.',
       },
       {
-        en: 'This is the end of the barre, so give it everything.',
-        nl: 'Dit is het slot van de barre, dus geef alles.',
-        ru: 'Это финал экзерсиса, не жалейте сил.',
+        en: 'Big and free, like a swing. Enjoy it.',
+        nl: 'Groot en vrij, als een schommel. Geniet ervan.',
+        ru: 'Широко и свободно, в своё удовольствие.',
       },
     ],
     easier: {

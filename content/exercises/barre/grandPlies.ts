@@ -35,7 +35,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Sink for four counts, lowering the arms. Come up for four as they pass overhead.',
-        nl: 'Zak in vier tellen, armen omlaag. Kom in vier omhoog en open je armen via boven.',
+        nl: 'Zak in vier tellen, armen omlaag. Kom in vier tellen omhoog en open ze bovenlangs.',
         ru: 'Четыре счёта вниз, руки опускаются. Четыре вверх, руки раскрываются через верх.',
       },
       {
@@ -45,13 +45,13 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Stop with the hips above the knees, and the chest upright.',
-        nl: 'Stop met je heupen hoger dan je knieën, je borst rechtop.',
+        nl: 'Stop met je heupen hoger dan je knieën, je rug rechtop.',
         ru: 'Таз не опускается ниже колен, корпус прямой.',
       },
       {
         en: 'Push the floor away. Feel how strong your legs are.',
         nl: 'Duw de vloer weg. Voel hoe sterk je benen zijn.',
-        ru: 'Отталкивайте пол. Почувствуйте, какие сильные у вас ноги.',
+        ru: 'Отталкивайтесь от пола. Почувствуйте, какие сильные у вас ноги.',
       },
     ],
     easier: {
@@ -91,8 +91,8 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     cues: [
       {
         en: 'A demi-plié, and stretch. Now all the way down, arms low, and up as they come forward and open.',
-        nl: 'Een demi-plié en strek. Nu helemaal omlaag, armen laag, en omhoog terwijl ze via voor openen.',
-        ru: 'Деми-плие, и вырастаем. Теперь до конца вниз, руки опускаются, и наверх: руки вперёд и в стороны.',
+        nl: 'Een demi-plié en strek. Nu helemaal omlaag, armen laag, en omhoog terwijl ze voorlangs openen.',
+        ru: 'Деми-плие, и выпрямитесь. Теперь до конца вниз, руки опускаются, и наверх: руки вперёд и в стороны.',
       },
       {
         en: 'In the deep bend, let the heels lift only when they must.',
@@ -161,13 +161,13 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         ru: 'Держите выворотность обоих бёдер, особенно у ноги сзади.',
       },
       {
-        en: 'Left foot in front. Stay upright all the way down, and find the heels before you rise.',
-        nl: 'Links voor. Blijf tot beneden rechtop en zet je hielen neer vóór de relevé.',
-        ru: 'Левая впереди. Корпус прямой до самого низа, перед подъёмом поставьте пятки.',
+        en: 'Left foot in front. Stay upright all the way down, and put the heels down on the way up.',
+        nl: 'Links voor. Blijf tot beneden rechtop en zet op weg omhoog je hielen neer.',
+        ru: 'Левая впереди. Корпус прямой до самого низа, по пути вверх поставьте пятки.',
       },
       {
         en: 'At the top, draw the legs together and enjoy the stillness.',
-        nl: 'Trek boven je benen naar elkaar toe en geniet van de stilte.',
+        nl: 'Trek boven je benen naar elkaar toe en blijf heel stil staan.',
         ru: 'Наверху соберите ноги и замрите. Очень хорошо.',
       },
     ],
@@ -207,7 +207,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     },
     aliases: ['grand plié en quatrième', 'cambré en arrière', 'backbend', 'гранд плие', 'камбре'],
     setup: {
-      en: 'A well crossed fourth, right foot in front, arms wide.',
+      en: 'A well-crossed fourth, right foot in front, arms wide.',
       nl: 'Een goed gekruiste vierde, rechts voor, armen opzij.',
       ru: 'Четвёртая позиция, правая впереди, руки раскрыты.',
     },
@@ -220,7 +220,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       {
         en: 'Lift the breastbone to arch, and keep the hips over your feet.',
         nl: 'Til je borstbeen op voor de cambré en houd je heupen boven je voeten.',
-        ru: 'Начинайте перегиб с груди, таз остаётся над стопами.',
+        ru: 'Начинайте перегиб с верха спины, таз остаётся над стопами.',
       },
       {
         en: 'Down again, with the weight exactly between the feet. This time the left arm goes up.',
@@ -243,7 +243,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 58, pitch: 6 },
+      view: { yaw: 38, pitch: 8 },
       poster: 12,
       keys: [
         at(0, fourthArmsSide),

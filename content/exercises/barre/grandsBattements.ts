@@ -38,7 +38,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       {
         en: 'Go only as high as you can with a straight back.',
         nl: 'Ga niet hoger dan je met een rechte rug kunt.',
-        ru: 'Бросайте лишь так высоко, чтобы спина оставалась прямой.',
+        ru: 'Выбирайте высоту, при которой спина остаётся прямой.',
       },
       {
         en: 'Throw the left leg: quickly up, and slowly down.',
@@ -47,8 +47,8 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'Let the march carry you. Bold and light.',
-        nl: 'Laat je meenemen door de mars. Stoer en licht.',
-        ru: 'Пусть марш вас несёт. Смело и легко.',
+        nl: 'Laat je meenemen door de mars. Krachtig en licht.',
+        ru: 'Слушайте марш. Смело и легко.',
       },
     ],
     easier: {
@@ -93,9 +93,9 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Бросок правой в сторону, на носок и в позицию. Затем деми-плие.',
       },
       {
-        en: 'Follow the line your toes point along, with the knee facing up.',
+        en: 'Kick the way your toes are pointing, with the knee facing up.',
         nl: 'Volg de lijn waarin je tenen wijzen, met je knie naar boven.',
-        ru: 'Бросайте туда, куда смотрит носок, коленом вверх.',
+        ru: 'Бросайте ногу туда, куда смотрит носок, коленом вверх.',
       },
       {
         en: 'The left leg flies, and the shoulders stay level. Do not lean away.',
@@ -104,7 +104,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'Rest in the plié, then go again with fresh energy.',
-        nl: 'Rust uit in de plié en ga dan weer met frisse kracht.',
+        nl: 'Rust uit in de plié en ga dan weer met nieuwe energie.',
         ru: 'Отдохните в плие, и снова бросок с новой силой.',
       },
     ],
@@ -147,8 +147,8 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Sweep the right leg up behind you. Lower it to the toes, and close.',
-        nl: 'Zwaai je rechterbeen achter je omhoog. Laat het op je tenen zakken en sluit.',
+        en: 'Sweep the right leg up behind you. Lower the toes to the floor, and close.',
+        nl: 'Zwaai je rechterbeen achter je omhoog. Zet je tenen zacht neer en sluit.',
         ru: 'Бросьте правую ногу назад. Опустите её на носок и закройте.',
       },
       {
@@ -194,7 +194,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['hips', 'balance'],
+    cautions: ['hips', 'balance', 'back'],
     title: { en: 'Grand battement en croix', nl: 'Grand battement en croix', ru: 'Гран батман крестом' },
     aliases: ['grand battement jeté', 'high kicks', 'гранд батман жете крестом', 'махи'],
     setup: {
@@ -214,8 +214,8 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Сила броска рождается в скольжении, работайте через пол.',
       },
       {
-        en: 'Four directions with the left. The standing heel stays down, and the arms stay calm.',
-        nl: 'Het kruis met links. De hiel van je standbeen blijft staan, je armen blijven kalm.',
+        en: 'Four kicks with the left. The standing heel stays down, and the arms stay calm.',
+        nl: 'Vier keer met links. De hiel van je standbeen blijft staan, je armen blijven kalm.',
         ru: 'Крестом с левой. Опорная пятка на полу, руки не вздрагивают.',
       },
       {

@@ -10,6 +10,7 @@ import {
   createCouDePied,
   createDegage,
   createTendu,
+  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsSide,
   firstArmsFront,
@@ -64,7 +65,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Левый носок: спереди, сзади, спереди и вниз. Стопа вытянута.',
       },
       {
-        en: 'Exact first, and speed will follow. You are doing well.',
+        en: 'Be precise first, and speed will follow. You are doing well.',
         nl: 'Eerst precies, dan komt de snelheid vanzelf. Het gaat goed.',
         ru: 'Сначала точность, скорость придёт потом. Всё идёт хорошо.',
       },
@@ -120,7 +121,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'The left foot beats now. Hold the thigh open, and free the knee.',
-        nl: 'Nu tikt je linkervoet. Houd je bovenbeen open en je knie vrij.',
+        nl: 'Nu tikt je linkervoet. Houd je bovenbeen open en je knie los.',
         ru: 'Теперь работает левая. Бедро отведено, колено не зажато.',
       },
       {
@@ -132,7 +133,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     easier: {
       en: 'Keep the arms still, with one hand on a chair.',
       nl: 'Houd je armen stil, met één hand op een stoel.',
-      ru: 'Оставьте руки в покое, одной держитесь за стул.',
+      ru: 'Не двигайте руками и одной держитесь за стул.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
@@ -185,13 +186,13 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'The standing heel stays high through all three strikes.',
-        nl: 'De hiel van je standbeen blijft alle drie de slagen hoog.',
+        nl: 'De hiel van je standbeen blijft bij alle drie de frappés hoog.',
         ru: 'На всех трёх ударах опорная пятка остаётся высокой.',
       },
       {
-        en: 'Up on the right, and the left strikes. Firm your middle so that nothing shakes.',
+        en: 'Up on the right, and the left strikes. Hold your centre so that nothing shakes.',
         nl: 'Omhoog op rechts, links slaat uit. Houd je romp stevig, dan schudt er niets.',
-        ru: 'На полупальцах правая, бьёт левая. Соберите корпус, чтобы он не вздрагивал.',
+        ru: 'Опора на правой, работает левая. Соберите корпус, чтобы он не вздрагивал.',
       },
       {
         en: 'Sharp up there, soft in the plié. Enjoy the contrast.',
@@ -209,7 +210,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 33, pitch: 8 },
+      view: EN_CROIX_VIEW,
       poster: 2,
       start: fifthArmsSide,
       keys: [

@@ -38,7 +38,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Send your knees out over your toes, and keep the heels down.',
-        nl: 'Stuur je knieën over je tenen en houd je hielen op de vloer.',
+        nl: 'Houd je knieën boven je tenen en je hielen op de vloer.',
         ru: 'Направляйте колени к носкам, пятки остаются на полу.',
       },
       {
@@ -48,7 +48,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Lovely. Come up a little taller every time.',
-        nl: 'Mooi. Kom elke keer iets langer omhoog.',
+        nl: 'Mooi. Maak je elke keer iets langer.',
         ru: 'Прекрасно. Каждый раз вырастайте чуть выше.',
       },
     ],
@@ -98,7 +98,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Good. Let it flow like one slow breath.',
-        nl: 'Goed zo. Laat het stromen als één rustige ademhaling.',
+        nl: 'Goed zo. Maak het vloeiend, als één rustige ademhaling.',
         ru: 'Хорошо. Всё слитно, как спокойный выдох и вдох.',
       },
     ],
@@ -140,7 +140,7 @@ export const PLIES: ExerciseEntry[] = [
       {
         en: 'Bend, arms forward. Stretch, arms up. Bend, arms open. Stretch, arms down.',
         nl: 'Buig, armen voor. Strek, armen hoog. Buig, armen open. Strek, armen laag.',
-        ru: 'Плие, руки вперёд. Выросли, руки вверх. Плие, руки в стороны. Выросли, руки вниз.',
+        ru: 'Плие, руки вперёд. Выпрямитесь, руки вверх. Плие, руки в стороны. Выпрямитесь, руки вниз.',
       },
       {
         en: 'The shoulders stay low while the hands go up.',
@@ -149,7 +149,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'Let knees and arms arrive together, with the heels heavy.',
-        nl: 'Laat knieën en armen tegelijk aankomen, met zware hielen.',
+        nl: 'Laat knieën en armen tegelijk aankomen. Je hielen blijven staan.',
         ru: 'Ноги и руки заканчивают движение вместе, пятки не отрываются.',
       },
       {
@@ -194,7 +194,7 @@ export const PLIES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend and lower the right arm. Stretch, bringing it forward and out.',
-        nl: 'Buig en laat je rechterarm zakken. Strek en breng hem via voor naar opzij.',
+        nl: 'Buig en laat je rechterarm zakken. Strek en breng hem voorlangs weer opzij.',
         ru: 'Плие, правая рука вниз. Выпрямляясь, ведите её вперёд и в сторону.',
       },
       {
@@ -239,7 +239,7 @@ export const PLIES: ExerciseEntry[] = [
     phase: 'plie',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'back'],
-    cautions: ['knees'],
+    cautions: ['knees', 'back'],
     title: {
       en: 'Plié in fourth with a side bend',
       nl: 'Plié in de vierde met zijbuiging',
@@ -270,7 +270,7 @@ export const PLIES: ExerciseEntry[] = [
       {
         en: 'Go up and over, and enjoy the room between your ribs.',
         nl: 'Ga eerst omhoog, dan opzij, en geniet van de ruimte tussen je ribben.',
-        ru: 'Сначала вверх, потом в сторону. Почувствуйте, как раскрываются рёбра.',
+        ru: 'Сначала вверх, потом в сторону. Почувствуйте, как вытягивается бок.',
       },
     ],
     easier: {

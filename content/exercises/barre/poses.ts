@@ -9,6 +9,11 @@ const DEGAGE_LIFT = { front: 39, side: 38, back: 34 };
 /** Above this `lift`, in degrees, a leg raised to the side tilts the pelvis. */
 const LEVEL_PELVIS_MAX_LIFT = 60;
 
+/** From above the working side, so that the supporting leg hides no direction and the floor shows the depth. */
+export const EN_CROIX_VIEW = { yaw: -28, pitch: 19 };
+/** Close enough to profile to show the knee bend of an attitude, both in front and behind. */
+export const ATTITUDE_VIEW = { yaw: -64, pitch: 6 };
+
 export function applyArms(pose: Pose, rightArm: Arm, leftArm?: Arm): Pose {
   return { ...pose, ...arms(rightArm, leftArm) };
 }
@@ -83,9 +88,14 @@ export function createAttitude(base: Pose, direction: LegDirection, lift: number
   return { ...base, ...getTrunkAngles(direction, lift), rightLeg: leg.attitude(direction, lift) };
 }
 
-/** A front attitude with less turnout than `leg.attitude`, so that the knee bend is visible in profile. */
-export function createProfileAttitudeFront(base: Pose, lift: number): Pose {
-  return { ...base, rightLeg: { ...leg.extended(12, lift), knee: 66, turnout: 56 } };
+/** A front attitude for `ATTITUDE_VIEW`: the thigh is horizontal and the heel is a little below the knee. */
+export function createProfileAttitudeFront(base: Pose): Pose {
+  return { ...base, rightLeg: { ...leg.extended(14, 92), knee: 74, turnout: 68 } };
+}
+
+/** A back attitude for `ATTITUDE_VIEW`: the thigh is nearly horizontal and the foot is a little above the knee. */
+export function createProfileAttitudeBack(base: Pose): Pose {
+  return { ...base, ...getTrunkAngles('back', 76), rightLeg: { ...leg.extended(162, 84), knee: 60, turnout: 46 } };
 }
 
 export function createCouDePied(base: Pose, direction: LegDirection): Pose {

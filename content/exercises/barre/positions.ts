@@ -22,8 +22,8 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Open the toes: first. Right foot side, heel down: second. Point, close, and toes together.',
-        nl: 'Tenen open: eerste. Strek rechts opzij, hiel neer: tweede. Strek, sluit en tenen bij elkaar.',
+        en: 'Turn the toes out: first. Right foot side, heel down: second. Point, close, and toes together.',
+        nl: 'Draai uit: eerste. Strek rechts opzij, hiel neer: tweede. Strek, sluit en tenen bij elkaar.',
         ru: 'Носки врозь: первая. Правую в сторону, на всю стопу: вторая. На носок, закройте, носки вместе.',
       },
       {
@@ -33,7 +33,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       },
       {
         en: 'Open to first, and let the left foot find second. Stand evenly on both.',
-        nl: 'Open naar de eerste en zet nu links in de tweede. Sta op beide voeten.',
+        nl: 'Open naar de eerste en zet nu links in de tweede. Verdeel je gewicht over beide voeten.',
         ru: 'Снова первая, и во вторую идёт левая нога. Вес поровну на обеих стопах.',
       },
       {
@@ -89,7 +89,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
     cues: [
       {
         en: 'Point to the side and lower into second. Point again, and close heel to arch: third.',
-        nl: 'Strek opzij en zet neer in de tweede. Strek weer en sluit je hiel midden voor je voet: derde.',
+        nl: 'Strek opzij en zet neer in de tweede. Strek weer en sluit halverwege je andere voet: derde.',
         ru: 'Носок в сторону, встаньте во вторую. Снова на носок, и пятку к середине стопы: третья.',
       },
       {

@@ -39,7 +39,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
         ru: 'Ведите правый носок до середины голени, руки вперёд. Постойте и скользните вниз.',
       },
       {
-        en: 'Lift the knee, but leave that hip down.',
+        en: 'Lift the knee, but keep that hip down.',
         nl: 'Til je knie op, maar laat je heup laag.',
         ru: 'Колено поднимается, а таз остаётся ровным.',
       },
@@ -51,7 +51,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       {
         en: 'Every second up there builds your balance.',
         nl: 'Elke seconde op één been maakt je evenwicht beter.',
-        ru: 'Каждая секунда на одной ноге укрепляет равновесие.',
+        ru: 'Каждая секунда на одной ноге улучшает равновесие.',
       },
     ],
     easier: {
@@ -86,7 +86,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     aliases: ['battement relevé lent', 'slow leg lift', 'langzaam been heffen', 'батман релеве лян', 'релевелян'],
     setup: {
       en: 'Stand tall in first, arms low. Nothing here is hurried.',
-      nl: 'Sta lang in de eerste, armen laag. Niets heeft hier haast.',
+      nl: 'Sta rechtop in de eerste, armen laag. Neem alle tijd.',
       ru: 'Вытянитесь в первой позиции, руки внизу. Всё делаем медленно.',
     },
     cues: [
@@ -107,8 +107,8 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
       {
         en: 'Keep breathing. This quiet work makes strong legs.',
-        nl: 'Blijf ademen. Van dit stille werk krijg je sterke benen.',
-        ru: 'Дышите ровно. Такая тихая работа и даёт ногам силу.',
+        nl: 'Blijf ademen. Van dit rustige werk krijg je sterke benen.',
+        ru: 'Дышите ровно. Такая неспешная работа и даёт ногам силу.',
       },
     ],
     easier: {
@@ -163,12 +163,12 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       {
         en: 'Left toes up, and unfold with the heel leading. The arms open too.',
         nl: 'Linkertenen omhoog en ontvouw, je hiel voorop. Je armen openen mee.',
-        ru: 'Левый носок вверх, раскрывайте ногу пяткой вперёд. Руки открываются вместе с ней.',
+        ru: 'Левый носок вверх, раскрывайте ногу, подавая пятку вперёд. Руки открываются вместе с ней.',
       },
       {
         en: 'Low and well placed is beautiful. Height comes later.',
         nl: 'Laag en zuiver is mooi. De hoogte komt later.',
-        ru: 'Невысоко и чисто уже красиво. Высота придёт позже.',
+        ru: 'Пусть невысоко, зато чисто. Высота придёт позже.',
       },
     ],
     easier: {
@@ -210,12 +210,12 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Toes up to the knee, arms overhead. Close behind as they open. Go up again, and close in front.',
-        nl: 'Tenen naar je knie, armen hoog. Sluit achter en open ze. Ga weer omhoog en sluit voor.',
+        nl: 'Tenen naar je knie, armen hoog. Sluit achter en open je armen. Ga weer omhoog en sluit voor.',
         ru: 'Носок к колену, руки вверх. Закройте назад, раскрывая руки. Снова к колену, и закройте вперёд.',
       },
       {
         en: 'Press the knee open and the heel forward, so the foot does not sickle.',
-        nl: 'Duw je knie open en je hiel naar voren, dan trekt je voet niet krom.',
+        nl: 'Duw je knie open en je hiel naar voren, dan krijg je geen sikkelvoet.',
         ru: 'Колено в сторону, пятка вперёд, чтобы стопа не косила.',
       },
       {

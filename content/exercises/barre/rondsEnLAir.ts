@@ -20,9 +20,9 @@ function createRondEnLAir(knee: number, turnout: number): Pose {
 }
 
 const rondExtended = createRondEnLAir(0, 78);
-const rondBackArc = createRondEnLAir(60, 64);
+const rondBackArc = createRondEnLAir(64, 54);
 const rondAtCalf = createRondEnLAir(114, 80);
-const rondFrontArc = createRondEnLAir(60, 98);
+const rondFrontArc = createRondEnLAir(64, 106);
 
 export const RONDS_EN_L_AIR: ExerciseEntry[] = [
   {
@@ -42,7 +42,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the right leg in front, to calf height. Carry it side, then back. Lower the toes and close.',
-        nl: 'Til rechts voor op tot kuithoogte. Draag je been opzij en naar achteren. Tenen neer en sluit.',
+        nl: 'Til rechts voor op tot kuithoogte. Breng je been opzij en naar achteren. Tenen neer en sluit.',
         ru: 'Невысоко поднимите правую вперёд. Ведите в сторону и назад. На носок, и закройте.',
       },
       {
@@ -53,10 +53,10 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       {
         en: 'The left leg goes round. Keep its knee facing out as it passes behind.',
         nl: 'Je linkerbeen gaat rond. Houd je knie uitgedraaid op weg naar achteren.',
-        ru: 'Круг левой. Уводя ногу назад, не роняйте колено вниз.',
+        ru: 'Круг левой. Уводя ногу назад, сохраняйте выворотность.',
       },
       {
-        en: 'The standing leg is working just as hard. Stay proud on it.',
+        en: 'The standing leg is working just as hard. Stand tall on it.',
         nl: 'Je standbeen werkt net zo hard. Blijf er trots op staan.',
         ru: 'Опорная нога трудится не меньше. Стойте на ней гордо.',
       },
@@ -99,24 +99,24 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift side. Circle the toes in to the calf and forwards, twice, and close behind. Then two the other way.',
-        nl: 'Til opzij. Cirkel je tenen naar je kuit en voorlangs uit, twee keer. Sluit achter. Dan twee andersom.',
-        ru: 'Нога в сторону. Носок к икре и дугой вперёд, два раза, закройте назад. Затем два круга обратно.',
+        en: 'Right leg side. Circle the toes in to the calf, forward and out, twice, and close behind. Then two the other way.',
+        nl: 'Rechterbeen opzij. Cirkel je tenen naar je kuit en voorlangs uit, twee keer. Sluit achter. Dan twee andersom.',
+        ru: 'Правая в сторону. Носок к икре, дугой вперёд и в сторону, два раза, закройте назад. Затем два круга обратно.',
       },
       {
         en: 'The thigh is still. Only the lower leg draws the oval.',
-        nl: 'Je bovenbeen blijft stil. Alleen je onderbeen tekent de ovaal.',
+        nl: 'Je bovenbeen blijft stil. Alleen je onderbeen tekent het ovaal.',
         ru: 'Бедро неподвижно, овал рисует только голень.',
       },
       {
         en: 'Left leg: two en dehors, close, two en dedans. Stretch fully, without snapping the knee.',
-        nl: 'Links: twee en dehors, sluit, twee en dedans. Strek helemaal, zonder je knie te laten klappen.',
+        nl: 'Links: twee en dehors, sluit, twee en dedans. Strek helemaal, zonder ruk in je knie.',
         ru: 'Левая: два ан деор, закройте, два ан дедан. Дотягивайте колено, но без рывка.',
       },
       {
         en: 'Show the long line after every circle. Strong work.',
         nl: 'Laat na elke cirkel de lange lijn zien. Sterk gedaan.',
-        ru: 'После каждого круга покажите длинную линию. Сильная работа.',
+        ru: 'После каждого круга покажите длинную линию. Отличная работа.',
       },
     ],
     easier: {
@@ -129,10 +129,11 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 14, pitch: 12 },
+      view: { yaw: 12, pitch: 26 },
       poster: 1.35,
       keys: [
         at(0, fifthArmsSide),
+        through(0.5, createTendu(fifthArmsSide, 'side')),
         at(1, rondExtended),
         through(1.3, rondBackArc),
         through(1.5, rondAtCalf),
@@ -142,7 +143,9 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
         through(2.5, rondAtCalf),
         through(2.7, rondFrontArc),
         at(3, rondExtended, { hold: 0.25 }),
+        through(3.65, createTendu(fifthArmsSide, 'side')),
         at(4, fifthBehindArmsSide),
+        through(4.5, createTendu(fifthArmsSide, 'side')),
         at(5, rondExtended),
         through(5.3, rondFrontArc),
         through(5.5, rondAtCalf),
@@ -152,6 +155,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
         through(6.5, rondAtCalf),
         through(6.7, rondBackArc),
         at(7, rondExtended, { hold: 0.25 }),
+        through(7.65, createTendu(fifthArmsSide, 'side')),
       ],
     },
   },
@@ -161,7 +165,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     phase: 'rondDeJambe',
     position: 'standing',
     bodyParts: ['hips', 'legs', 'core'],
-    cautions: ['hips', 'balance'],
+    cautions: ['hips', 'balance', 'back'],
     title: { en: 'Grand rond de jambe jeté', nl: 'Grand rond de jambe jeté', ru: 'Гран ронд де жамб жете' },
     aliases: ['rond de jambe jeté en dehors', 'thrown leg circle', 'гранд рон де жамб жете'],
     setup: {
@@ -181,8 +185,8 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
         ru: 'Колено вытягивается на взлёте. Вершина дуги сбоку.',
       },
       {
-        en: 'Throw the left. Let the hip move freely under a quiet back.',
-        nl: 'Gooi met links. Laat je heup vrij bewegen onder een stille rug.',
+        en: 'Throw the left. The hip moves freely, and the back stays still.',
+        nl: 'Gooi met links. Je heup beweegt vrij, je rug blijft stil.',
         ru: 'Бросок левой. Нога в суставе свободна, спина спокойна.',
       },
       {
@@ -194,7 +198,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     easier: {
       en: 'Use a chair and keep the whole circle below the hip.',
       nl: 'Gebruik een stoel en houd de hele cirkel onder heuphoogte.',
-      ru: 'Держитесь за стул и ведите весь круг ниже бедра.',
+      ru: 'Держитесь за стул и ведите весь круг ниже уровня таза.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {

@@ -5,6 +5,7 @@ import {
   applyPlie,
   createDemiTendu,
   createTendu,
+  EN_CROIX_VIEW,
   firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
@@ -32,8 +33,8 @@ export const TENDUS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Slide the right foot out to the ball, then point. Back to the ball, and close.',
-        nl: 'Schuif rechts opzij tot op de bal en strek je tenen. Terug op de bal en sluit.',
+        en: 'Slide the right foot sideways onto its ball, then point. Back to the ball, and close.',
+        nl: 'Schuif rechts opzij tot op de bal van je voet en strek je tenen. Terug op de bal en sluit.',
         ru: 'Правая стопа скользит в сторону: на полупальцы, на носок. На полупальцы, и закройте.',
       },
       {
@@ -49,7 +50,7 @@ export const TENDUS: ExerciseEntry[] = [
       {
         en: 'Polish the floor with your sole. This is how strong feet are made.',
         nl: 'Poets de vloer met je voetzool. Zo krijg je sterke voeten.',
-        ru: 'Словно натирайте пол подошвой. Так стопы и становятся сильными.',
+        ru: 'Скользите с нажимом, будто натираете пол. Так стопы и становятся сильными.',
       },
     ],
     easier: {
@@ -93,16 +94,16 @@ export const TENDUS: ExerciseEntry[] = [
       {
         en: 'Slide the right foot forward until it points. Wait, and draw it back to first.',
         nl: 'Schuif je rechtervoet naar voren tot hij gestrekt is. Wacht en trek hem terug.',
-        ru: 'Скользите правой стопой вперёд до носка. Задержите и верните в первую позицию.',
+        ru: 'Выведите правую ногу по полу вперёд, на носок. Задержите и верните в первую позицию.',
       },
       {
         en: 'The heel leads the way out, and the toes lead the way home.',
-        nl: 'Heen gaat je hiel voorop, terug je tenen.',
+        nl: 'Op de heenweg gaat je hiel voorop, op de terugweg je tenen.',
         ru: 'Вперёд ногу ведёт пятка, обратно ведёт носок.',
       },
       {
         en: 'Left foot forward. Stay tall, without leaning away from it.',
-        nl: 'Linkervoet naar voren. Blijf lang en leun niet achterover.',
+        nl: 'Linkervoet naar voren. Blijf rechtop en leun niet achterover.',
         ru: 'Левая нога вперёд. Тянитесь вверх и не отклоняйтесь назад.',
       },
       {
@@ -153,11 +154,11 @@ export const TENDUS: ExerciseEntry[] = [
       },
       {
         en: 'Lift your lower belly, so the back does not hollow.',
-        nl: 'Trek je onderbuik op, dan wordt je rug niet hol.',
+        nl: 'Span je onderbuik aan, dan wordt je rug niet hol.',
         ru: 'Подтяните живот, чтобы не прогибаться в пояснице.',
       },
       {
-        en: 'Now the left, behind its own heel, with the knee fully stretched.',
+        en: 'Now the left, straight behind you, with the knee fully stretched.',
         nl: 'Nu links, recht achter je hiel, met een helemaal gestrekte knie.',
         ru: 'Теперь левая, по линии пятки. Колено вытянуто до конца.',
       },
@@ -215,13 +216,13 @@ export const TENDUS: ExerciseEntry[] = [
         ru: 'Носок касается пола, но не опирайтесь на него.',
       },
       {
-        en: 'Draw the same cross with this foot, both knees straight.',
-        nl: 'Teken hetzelfde kruis met deze voet, beide knieën gestrekt.',
-        ru: 'Начертите тот же крест этой ногой, оба колена вытянуты.',
+        en: 'Draw the same cross with the left foot, both knees straight.',
+        nl: 'Teken hetzelfde kruis met je linkervoet, beide knieën gestrekt.',
+        ru: 'Начертите тот же крест левой ногой, оба колена вытянуты.',
       },
       {
         en: 'Quiet hips, long leg. That is a real tendu.',
-        nl: 'Stille heupen, een lang been. Dat is een echte tendu.',
+        nl: 'Rustige heupen, een lang been. Dat is een echte tendu.',
         ru: 'Таз спокоен, нога длинная. Это настоящее тандю.',
       },
     ],
@@ -235,7 +236,7 @@ export const TENDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -30, pitch: 8 },
+      view: EN_CROIX_VIEW,
       poster: 6,
       keys: [
         at(0, firstArmsSide, { hold: 0.5 }),
@@ -282,7 +283,7 @@ export const TENDUS: ExerciseEntry[] = [
       {
         en: 'Tall, then soft. You are joining two steps into one.',
         nl: 'Lang, dan zacht. Je maakt van twee passen één geheel.',
-        ru: 'Вытянулись и смягчились. Вы уже соединяете два движения в одно.',
+        ru: 'Вытянулись и мягко присели. Вы уже соединяете два движения в одно.',
       },
     ],
     easier: {
@@ -321,8 +322,8 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu pour le pied', 'double tendu', 'dubbele tendu', 'пур ле пье', 'двойное тандю'],
     setup: {
       en: 'Stand in first and carry the arms out to the sides.',
-      nl: 'Sta in de eerste en draag je armen opzij.',
-      ru: 'Встаньте в первую позицию и держите руки в стороны.',
+      nl: 'Sta in de eerste en houd je armen opzij.',
+      ru: 'Встаньте в первую позицию и раскройте руки в стороны.',
     },
     cues: [
       {
@@ -337,7 +338,7 @@ export const TENDUS: ExerciseEntry[] = [
       },
       {
         en: 'Out to the left. Roll down through the toes, and spring back to a point.',
-        nl: 'Naar links. Rol via je tenen af en veer terug naar gestrekt.',
+        nl: 'Naar links. Zak via je tenen naar je hiel en veer terug in tendu.',
         ru: 'Теперь влево. Опускайтесь через пальцы и упруго вытягивайте подъём.',
       },
       {

@@ -6,6 +6,8 @@ import {
   applyRise,
   createCouDePied,
   createTendu,
+  croiseLeftArmOverhead,
+  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsLowSide,
   fifthArmsSide,
@@ -13,8 +15,6 @@ import {
   fifthBehindArmsLowSide,
   fifthBehindArmsSide,
   fifthLeftArmForward,
-  fifthLeftArmOverhead,
-  fifthRightArmForward,
   headLeft,
   headRight,
 } from './poses';
@@ -35,7 +35,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     title: {
       en: 'Tendu closing back and front',
       nl: 'Tendu, achter en voor sluiten',
-      ru: 'Тандю в сторону со сменой позиции',
+      ru: 'Тандю в сторону из пятой позиции',
     },
     aliases: ['battement tendu à la seconde', 'tendu from fifth', 'тандю из пятой'],
     setup: {
@@ -51,7 +51,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       },
       {
         en: 'Pull up out of the hips to make room for a straight knee.',
-        nl: 'Trek op uit je heupen, dan is er plaats voor een gestrekte knie.',
+        nl: 'Maak je lang op je standbeen, dan is er plaats voor een gestrekte knie.',
         ru: 'Подтянитесь на опорной ноге, чтобы закрывать с прямым коленом.',
       },
       {
@@ -108,19 +108,19 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Front, left arm high. Side, arms wide, close behind. Back, right arm forward. Side, and close in front.',
-        nl: 'Voor, linkerarm hoog. Opzij, armen open, sluit achter. Achter, rechterarm voor. Opzij en sluit voor.',
-        ru: 'Вперёд, левая рука вверх. В сторону, закройте назад. Назад, правая рука вперёд. В сторону, закройте вперёд.',
+        en: 'Front, left arm high. Side, arms wide, close behind. Back, left arm forward. Side, and close in front.',
+        nl: 'Voor, linkerarm hoog. Opzij, armen open, sluit achter. Achter, linkerarm voor. Opzij en sluit voor.',
+        ru: 'Вперёд, левая рука вверх. В сторону, закройте назад. Назад, левая рука вперёд. В сторону, закройте вперёд.',
       },
       {
-        en: 'Cross the front and back tendus to your centre line.',
-        nl: 'Kruis de tendu voor en achter tot je middellijn.',
+        en: 'In front and behind, place the toes on your centre line.',
+        nl: 'Voor en achter staan je tenen op de middellijn van je lichaam.',
         ru: 'Впереди и сзади носок стоит напротив середины корпуса.',
       },
       {
-        en: 'Left leg front, right arm high. Open for the side. For the back, the left arm reaches forward.',
-        nl: 'Linkerbeen voor, rechterarm hoog. Open bij opzij. Bij achter reikt je linkerarm naar voren.',
-        ru: 'Левая нога вперёд, правая рука вверх. В сторону руки раскрыты. Нога назад, левая рука вперёд.',
+        en: 'Left leg front, right arm high. Open for the side. For the back, the right arm reaches forward.',
+        nl: 'Linkerbeen voor, rechterarm hoog. Been opzij, armen open. Been achter, rechterarm naar voren.',
+        ru: 'Левая нога вперёд, правая рука вверх. Нога в сторону, руки раскрыты. Нога назад, правая рука вперёд.',
       },
       {
         en: 'Hand and foot finish together. Make each one a picture.',
@@ -138,16 +138,16 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 33, pitch: 10 },
+      view: EN_CROIX_VIEW,
       poster: 2,
       keys: [
         at(0, fifthArmsFront, { hold: 0.5 }),
-        at(2, createTendu(fifthLeftArmOverhead, 'front'), { hold: 1 }),
-        at(4, fifthLeftArmOverhead, { hold: 0.5 }),
+        at(2, createTendu(croiseLeftArmOverhead, 'front'), { hold: 1 }),
+        at(4, croiseLeftArmOverhead, { hold: 0.5 }),
         at(6, createTendu(fifthArmsSide, 'side'), { hold: 1 }),
         at(8, fifthBehindArmsSide, { hold: 0.5 }),
-        at(10, createTendu(fifthRightArmForward, 'back'), { hold: 1 }),
-        at(12, applyArms(fifthBehind, arm.front, arm.side), { hold: 0.5 }),
+        at(10, createTendu(fifthLeftArmForward, 'back'), { hold: 1 }),
+        at(12, applyArms(fifthBehind, arm.side, arm.front), { hold: 0.5 }),
         at(14, createTendu(fifthArmsSide, 'side'), { hold: 0.5 }),
       ],
     },
@@ -169,7 +169,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend the left knee as the right foot slides front. Draw up to fifth on demi-pointe. Then the same to the side.',
-        nl: 'Buig links en schuif rechts naar voren. Trek op naar de vijfde op halve teen. Dan hetzelfde opzij.',
+        nl: 'Plié op links en schuif rechts naar voren. Trek op naar de vijfde op halve teen. Dan hetzelfde opzij.',
         ru: 'Плие на левой, правая скользит вперёд. Соберите ноги в пятую на полупальцах. То же в сторону.',
       },
       {
@@ -183,14 +183,14 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
         ru: 'Теперь скользит левая. Закрывайте ногу и поднимайтесь одним движением.',
       },
       {
-        en: 'Low and long, then high and narrow. That is it.',
+        en: 'Low and long, then high and narrow. Very good.',
         nl: 'Laag en lang, dan hoog en smal. Dat is hem.',
         ru: 'Внизу длинная линия, наверху струна. Вот так.',
       },
     ],
     easier: {
       en: 'Hold a chair and close on flat feet.',
-      nl: 'Houd een stoel vast en sluit op platte voeten.',
+      nl: 'Houd een stoel vast en sluit op de hele voet.',
       ru: 'Держитесь за стул и собирайте ноги на всей стопе.',
     },
     music: { style: 'adagio', bpm: 80 },
@@ -198,7 +198,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 38, pitch: 8 },
+      view: { yaw: 26, pitch: 14 },
       poster: 11,
       keys: [
         at(0, stand.fifth, { hold: 0.5, slides: ['rightLeg'] }),
@@ -227,7 +227,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     cues: [
       {
         en: 'Peel the foot up to the ankle, unfold to a tendu front, and close. Then to the side.',
-        nl: 'Rol je voet op naar je enkel, ontvouw naar tendu voor en sluit. Daarna opzij.',
+        nl: 'Breng je voet naar je enkel, ontvouw naar tendu voor en sluit. Daarna opzij.',
         ru: 'Поднимите стопу к щиколотке, раскройте вперёд на носок и закройте. Затем в сторону.',
       },
       {
@@ -285,7 +285,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     aliases: ['battement tendu', 'transfer of weight', 'relevé en quatrième', 'тандю с переходом'],
     setup: {
-      en: 'Fifth, right foot in front, arms wide. Leave a step of room ahead.',
+      en: 'Fifth, right foot in front, arms wide. Leave room to step forward.',
       nl: 'Vijfde, rechts voor, armen opzij. Houd een stap ruimte voor je.',
       ru: 'Пятая, правая впереди, руки в стороны. Оставьте место для шага.',
     },
@@ -352,13 +352,13 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Two front with the right, two back with the left. Two side with the right, behind and in front. Plié.',
+        en: 'Two front with the right, two back with the left. Two side with the right, closing back, then front. Plié.',
         nl: 'Twee voor met rechts, twee achter met links. Twee opzij met rechts, sluit achter en voor. Plié.',
         ru: 'Два вперёд правой, два назад левой. Два в сторону правой, закрывая назад и вперёд. Плие.',
       },
       {
         en: 'The accent is in. Show a complete fifth on every count.',
-        nl: 'Het accent is naar binnen. Laat op elke tel een hele vijfde zien.',
+        nl: 'Het accent is naar binnen. Laat op elke tel een gesloten vijfde zien.',
         ru: 'Акцент в позицию. На каждый счёт покажите точную пятую.',
       },
       {
@@ -368,7 +368,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       },
       {
         en: 'Busy feet and a calm face. You have the speed.',
-        nl: 'Drukke voeten, een kalm gezicht. Je kunt dit tempo aan.',
+        nl: 'Vlugge voeten, een kalm gezicht. Je kunt dit tempo aan.',
         ru: 'Стопы быстрые, лицо спокойное. Этот темп вам по силам.',
       },
     ],

@@ -1,18 +1,37 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Key } from '../../movement/movement';
 import { arm, arms, at, leg, mirror, stand, through, type Pose } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
 import { createRightLegPose, fifthCroise } from './poses';
 
-const rightBehind = mirror(stand.fifth);
+const fifthRightBehind = mirror(stand.fifth);
 const arabesqueATerre: Pose = { ...stand.arabesque(25), rightLeg: leg.tendu('back') };
-const promenadeArabesque: Pose = { ...stand.arabesque(65), rise: 0.12 };
 const attitudeCroisee: Pose = {
   ...mirror(stand.arabesque(70)),
   ...croise,
   facing: -50,
-  leftLeg: { ...leg.attitude('back', 82), toward: 186, turnout: 32 },
+  leftLeg: { ...leg.attitude('back', 88), toward: 188, knee: 66, turnout: 58 },
   ...arms(arm.side, arm.overhead),
 };
+
+const HEEL_SHIFT_COUNT = 10;
+const DEGREES_PER_HEEL_SHIFT = 360 / HEEL_SHIFT_COUNT;
+
+/** An arabesque whose supporting leg has lost `turnoutLoss` degrees of turnout. */
+function createPromenadePose(turnoutLoss: number): Pose {
+  const arabesque = stand.arabesque(72);
+  return { ...arabesque, leftLeg: { ...arabesque.leftLeg, turnout: 62 - turnoutLoss } };
+}
+
+/** One count of a promenade to the left: the body turns over the planted foot, then the heel lifts and catches up. */
+function createHeelShiftKeys(startCount: number): Key[] {
+  const halfShift = DEGREES_PER_HEEL_SHIFT / 2;
+  return [
+    through(startCount + 0.5, createPromenadePose(halfShift), { turn: -halfShift }),
+    through(startCount + 0.75, { ...createPromenadePose(halfShift / 2), rise: 0.2 }, { turn: -halfShift / 2 }),
+    through(startCount + 1, createPromenadePose(0), { turn: -halfShift / 2 }),
+  ];
+}
 
 export const ADAGIOS: ExerciseEntry[] = [
   {
@@ -21,7 +40,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['balance'],
+    cautions: ['balance', 'hips'],
     title: { en: 'Little adagio in the centre', nl: 'Klein adagio in het midden', ru: 'Маленькое адажио на середине' },
     aliases: ['adage', 'développé croisé devant', 'à la seconde', 'demi-rond', 'девлоппе', 'девелопе'],
     setup: {
@@ -32,7 +51,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right foot up and unfold it in front, left arm high. Face me and carry the leg to the side. Lower, and close.',
-        nl: 'Trek rechts op en ontvouw naar voren, linkerarm hoog. Draai naar mij en breng je been opzij. Laat zakken en sluit.',
+        nl: 'Rechtervoet naar je knie en ontvouw naar voren, linkerarm hoog. Draai naar mij en breng je been opzij. Laat zakken en sluit.',
         ru: 'Правый носок к колену, раскройте ногу вперёд, левая рука наверх. Повернитесь анфас, нога в сторону. Опустите и закройте.',
       },
       {
@@ -46,9 +65,9 @@ export const ADAGIOS: ExerciseEntry[] = [
         ru: 'Раскройте левую ногу к правому углу и отведите её в сторону.',
       },
       {
-        en: 'The legs work hard, and the face tells nobody.',
+        en: 'The legs work hard, but your face gives nothing away.',
         nl: 'Je benen werken hard, je gezicht verraadt niets.',
-        ru: 'Ногам трудно, но лицо об этом не знает.',
+        ru: 'Ногам трудно, но по лицу этого не видно.',
       },
     ],
     easier: {
@@ -80,7 +99,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['legs', 'back', 'core'],
-    cautions: ['balance'],
+    cautions: ['balance', 'back'],
     title: { en: 'Développé to arabesque', nl: 'Développé naar arabesque', ru: 'Девлоппе в арабеск' },
     aliases: ['développé derrière', 'arabesque', 'девелопе'],
     setup: {
@@ -90,24 +109,24 @@ export const ADAGIOS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Draw the toes up to the knee, unfold behind you and hold. Lower, and close.',
-        nl: 'Trek je tenen op tot je knie, strek naar achteren en blijf. Laat zakken en sluit.',
-        ru: 'Поднимите носок к колену, раскройте ногу назад и задержите. Опустите и закройте.',
+        en: 'Draw the right toes up to the knee, unfold behind you and hold. Lower, and close.',
+        nl: 'Trek je rechtertenen op tot je knie, strek naar achteren en blijf. Laat zakken en sluit.',
+        ru: 'Поднимите правый носок к колену, раскройте ногу назад и задержите. Опустите и закройте.',
       },
       {
         en: 'Lift your breastbone as the leg rises.',
         nl: 'Til je borstbeen op terwijl je been stijgt.',
-        ru: 'Нога поднимается, а грудь не падает.',
+        ru: 'Нога поднимается, а корпус не падает вперёд.',
       },
       {
-        en: 'Pull up the standing knee and look past your fingertips.',
-        nl: 'Strek je standbeen en kijk over je vingertoppen heen.',
-        ru: 'Подтяните опорное колено, взгляд поверх пальцев.',
+        en: 'Now the left leg. Pull up the standing knee and look past your fingertips.',
+        nl: 'Nu je linkerbeen. Strek je standbeen en kijk over je vingertoppen heen.',
+        ru: 'Теперь левая. Подтяните опорное колено, взгляд поверх пальцев.',
       },
       {
         en: 'A long line is worth more than a high one.',
         nl: 'Een lange lijn is meer waard dan een hoge.',
-        ru: 'Длинная линия дороже высоты.',
+        ru: 'Длинная линия важнее высоты.',
       },
     ],
     easier: {
@@ -120,13 +139,17 @@ export const ADAGIOS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'otherSide',
+      view: { yaw: -48, pitch: 5 },
       poster: 8,
       keys: [
-        at(0, rightBehind, { hold: 1 }),
-        through(2, { ...rightBehind, rightLeg: leg.couDePied('back') }),
-        through(4, { ...rightBehind, rightLeg: leg.retire('back'), ...arms(arm.front) }),
-        through(6, { ...stand.arabesque(55), rightLeg: leg.attitude('back', 60), ...arms(arm.offered) }),
+        at(0, fifthRightBehind, { hold: 1 }),
+        through(2, { ...fifthRightBehind, rightLeg: leg.couDePied('back') }),
+        through(4, { ...fifthRightBehind, rightLeg: leg.retire('back'), ...arms(arm.front) }),
+        through(6, {
+          ...stand.arabesque(65),
+          rightLeg: { ...leg.attitude('back', 72), knee: 55 },
+          ...arms(arm.offered),
+        }),
         at(8, stand.arabesque(70), { hold: 3 }),
         at(14, { ...stand.arabesque(25), rightLeg: leg.tendu('back') }),
       ],
@@ -138,7 +161,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['back', 'hips', 'legs'],
-    cautions: ['balance', 'back'],
+    cautions: ['balance', 'back', 'hips', 'knees'],
     title: { en: 'Attitude croisée', nl: 'Attitude croisée', ru: 'Аттитюд круазе' },
     aliases: ['attitude derrière', 'attitude allongée', 'атитюд'],
     setup: {
@@ -149,7 +172,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the left foot up and carry the bent leg behind you, left arm high. Hold. Lengthen it in fondu, lower, and close.',
-        nl: 'Trek links op en breng je gebogen been naar achteren, linkerarm hoog. Blijf. Verleng in fondu, daal en sluit.',
+        nl: 'Linkervoet naar je knie, breng je gebogen been naar achteren, linkerarm hoog. Blijf. Strek het in fondu en sluit.',
         ru: 'Левый носок к колену, отведите согнутую ногу назад, левая рука наверх. Держите. Вытяните её на плие и закройте.',
       },
       {
@@ -222,7 +245,7 @@ export const ADAGIOS: ExerciseEntry[] = [
       },
       {
         en: 'Turn in one piece. Do not leave the back leg behind.',
-        nl: 'Draai uit één stuk. Laat je been niet achterblijven.',
+        nl: 'Draai als één geheel. Laat je been niet achterblijven.',
         ru: 'Поворачивается вся поза целиком, нога не отстаёт.',
       },
       {
@@ -248,13 +271,12 @@ export const ADAGIOS: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 7,
+      feetInset: true,
       keys: [
         at(0, arabesqueATerre),
-        at(2, stand.arabesque(65)),
-        through(4.5, promenadeArabesque, { turn: -90 }),
-        through(7, promenadeArabesque, { turn: -90 }),
-        through(9.5, promenadeArabesque, { turn: -90 }),
-        at(12, stand.arabesque(65), { turn: -90, hold: 1 }),
+        at(2, createPromenadePose(0)),
+        ...Array.from({ length: HEEL_SHIFT_COUNT }, (_, index) => createHeelShiftKeys(2 + index)).flat(),
+        at(13, createPromenadePose(0)),
         at(15, arabesqueATerre, { hold: 1 }),
       ],
     },
@@ -276,13 +298,13 @@ export const ADAGIOS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Unfold the right leg in front. Leave it there and pivot left, through the side, into arabesque. Lower, and turn back to close.',
-        nl: 'Ontvouw rechts naar voren. Laat je been daar en draai naar links, via opzij naar arabesque. Daal, draai terug en sluit.',
-        ru: 'Раскройте правую ногу вперёд. Оставьте её и повернитесь влево до арабеска. Опустите, развернитесь обратно и закройте.',
+        nl: 'Ontvouw rechts naar voren. Laat je been daar en draai naar links, via opzij naar arabesque. Been omlaag, draai terug en sluit.',
+        ru: 'Раскройте правую ногу вперёд. Оставьте её на месте и повернитесь влево до арабеска. Опустите, развернитесь обратно и закройте.',
       },
       {
-        en: 'The foot stays on one spot in the air while the hip turns over.',
-        nl: 'Je voet blijft op één plek in de lucht terwijl je heup omdraait.',
-        ru: 'Носок висит в одной точке, нога проворачивается в бедре.',
+        en: 'The foot stays on one spot in the air while the leg rotates in the hip.',
+        nl: 'Je voet blijft op één plek in de lucht terwijl je been in je heup draait.',
+        ru: 'Носок висит в одной точке, нога проворачивается в тазобедренном суставе.',
       },
       {
         en: 'Left leg to the left wall, and pivot right. Stay upright for as long as you can.',
@@ -336,7 +358,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the right leg, and let it go on rising until it tips you forward. Bring your back up first, then lower the leg.',
-        nl: 'Til je rechterbeen op en laat het stijgen tot het je voorover kantelt. Kom eerst met je rug op en laat dan je been zakken.',
+        nl: 'Til je rechterbeen op en laat het stijgen tot het je voorover kantelt. Richt eerst je rug op en laat dan je been zakken.',
         ru: 'Поднимайте правую ногу всё выше, пока она не наклонит корпус. Сначала верните спину, затем опустите ногу.',
       },
       {
@@ -346,12 +368,12 @@ export const ADAGIOS: ExerciseEntry[] = [
       },
       {
         en: 'The left leg leads. The chest resists all the way down.',
-        nl: 'Je linkerbeen leidt. Je borst biedt de hele weg weerstand.',
+        nl: 'Je linkerbeen leidt. Houd je bovenlichaam zo lang mogelijk hoog.',
         ru: 'Ведёт левая нога, а спина до конца сопротивляется наклону.',
       },
       {
         en: 'Go only as far as you can come back from. That is mastery.',
-        nl: 'Ga zo ver als je ook terug kunt. Dat is beheersing.',
+        nl: 'Ga alleen zo diep dat je nog terug kunt. Dat is beheersing.',
         ru: 'Наклоняйтесь настолько, чтобы уверенно вернуться. В этом мастерство.',
       },
     ],

@@ -32,7 +32,7 @@ export const BALANCES: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'core', 'legs'],
     cautions: ['balance'],
-    title: { en: 'Finding your aplomb', nl: 'Je aplomb vinden', ru: 'В поисках апломба' },
+    title: { en: 'Finding your aplomb', nl: 'Je aplomb vinden', ru: 'Апломб: устойчивость' },
     aliases: ['aplomb', 'sur le cou-de-pied', 'one-leg balance', 'evenwicht', 'равновесие', 'ку-де-пье'],
     setup: {
       en: 'Heels together. Choose a spot at eye level to look at.',
@@ -41,8 +41,8 @@ export const BALANCES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Peel the right foot up to the ankle. Stay, and open the arms. Put it down, and take the left.',
-        nl: 'Rol je rechtervoet af tot bij je enkel. Blijf staan en open je armen. Zet neer, en nu links.',
+        en: 'Peel the right foot up to the ankle. Stay, and open the arms. Put it down, and change to the left.',
+        nl: 'Breng je rechtervoet naar je enkel. Blijf staan en open je armen. Zet neer, en nu links.',
         ru: 'Поднимите правый носок к щиколотке. Постойте, раскрывая руки. Поставьте ногу, теперь левая.',
       },
       {
@@ -51,7 +51,7 @@ export const BALANCES: ExerciseEntry[] = [
         ru: 'Не цепляйтесь пальцами за пол и не садитесь на опорное бедро.',
       },
       {
-        en: 'Wobbles are your ankle learning. Let them happen.',
+        en: 'Wobbling is fine. That is how ankles get strong.',
         nl: 'Wiebelen mag. Zo worden je enkels sterk.',
         ru: 'Покачиваться не страшно: так стопа и учится.',
       },
@@ -135,7 +135,7 @@ export const BALANCES: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['core', 'legs', 'hips', 'feet'],
     cautions: ['balance'],
-    title: { en: 'Retiré under moving arms', nl: 'Retiré met port de bras', ru: 'Ретире с пор де бра' },
+    title: { en: 'Retiré with port de bras', nl: 'Retiré met port de bras', ru: 'Ретире с пор де бра' },
     aliases: ['retiré', 'passé', 'équilibre', 'balance', 'пассе', 'равновесие'],
     setup: {
       en: 'Stand in fifth with the right foot in front and the arms low.',
@@ -145,7 +145,7 @@ export const BALANCES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right toes to the knee. Keep them there as the arms go overhead and open. Close in front.',
-        nl: 'Trek je rechtertenen op tot je knie. Blijf zo terwijl je armen stijgen en openen. Sluit voor.',
+        nl: 'Trek je rechtertenen op tot je knie. Blijf zo terwijl je armen omhooggaan en openen. Sluit voor.',
         ru: 'Правый носок к колену. Держите его, пока руки идут наверх и раскрываются. Закройте вперёд.',
       },
       {
@@ -156,7 +156,7 @@ export const BALANCES: ExerciseEntry[] = [
       {
         en: 'Left toes up. The knee opens, and the hips stay level.',
         nl: 'Linkertenen omhoog. Je knie opent, je heupen blijven waterpas.',
-        ru: 'Левый носок вверх. Колено в сторону, бёдра ровно.',
+        ru: 'Левый носок вверх. Колено в сторону, таз ровный.',
       },
       {
         en: 'Push the floor away and let the stillness come.',
@@ -192,7 +192,7 @@ export const BALANCES: ExerciseEntry[] = [
     phase: 'centre',
     position: 'standing',
     bodyParts: ['feet', 'legs', 'back'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees', 'back'],
     title: { en: 'Piqué arabesque', nl: 'Piqué arabesque', ru: 'Пике в арабеск' },
     aliases: ['posé arabesque', 'piqué en arabesque', 'пике арабеск'],
     setup: {
@@ -204,27 +204,27 @@ export const BALANCES: ExerciseEntry[] = [
       {
         en: 'Fondu, and step up onto the right leg in arabesque. Stay. Fall softly back onto the left.',
         nl: 'Fondu, en prik op je rechterbeen in arabesque. Blijf. Val zacht terug op links.',
-        ru: 'Фондю, и шаг правой на полупальцы, в арабеск. Стоим. Мягко сойдите назад на левую.',
+        ru: 'Фондю, и шаг правой на полупальцы, в арабеск. Задержитесь. Мягко сойдите назад на левую.',
       },
       {
-        en: 'Step onto a knee that is already straight.',
+        en: 'Straighten the knee before you step.',
         nl: 'Je knie is al gestrekt voor je stapt.',
         ru: 'Колено натянуто ещё до шага.',
       },
       {
-        en: 'Onto the left. Push until your hips are right over the foot.',
+        en: 'Onto the left. Push until your hips are directly over the foot.',
         nl: 'Op links. Zet af tot je heupen boven je voet staan.',
         ru: 'Шаг на левую. Толкнитесь так, чтобы таз оказался над стопой.',
       },
       {
         en: 'Steal one more moment up there.',
-        nl: 'Steel daarboven nog een tel.',
+        nl: 'Blijf nog één tel langer boven.',
         ru: 'Задержитесь наверху ещё на мгновение.',
       },
     ],
     easier: {
       en: 'Step onto a flat foot and keep the back leg low.',
-      nl: 'Stap op een platte voet en houd je achterste been laag.',
+      nl: 'Stap op de hele voet en houd je achterste been laag.',
       ru: 'Шагайте на всю стопу и поднимайте ногу невысоко.',
     },
     music: { style: 'waltz', bpm: 120 },
@@ -232,7 +232,7 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: 'otherSide',
+      view: { yaw: 48, pitch: 5 },
       poster: 2,
       keys: [
         at(0, { ...createRightLegPose(leg.tendu('front')), ...arms(arm.lowSide) }),

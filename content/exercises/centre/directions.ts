@@ -46,7 +46,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Keep your hands on your hips and learn the feet first.',
-      nl: 'Houd je handen in je zij en leer eerst de voeten.',
+      nl: 'Houd je handen in je zij en oefen eerst het voetenwerk.',
       ru: 'Держите руки на поясе и сначала выучите движение ног.',
     },
     music: { style: 'waltz', bpm: 120 },
@@ -99,7 +99,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Face the right corner and point to it, left arm high. Leave the foot, turn to the left corner and change arms. Close.',
+        en: 'Face the right corner and point the foot to it, left arm high. Leave it there, turn to the left corner and change arms. Close.',
         nl: 'Draai naar de rechterhoek, tendu voor, linkerarm hoog. Laat je voet staan, draai naar links en wissel je armen. Sluit.',
         ru: 'Корпус и носок в правый угол, левая рука наверх. Не сдвигая носка, повернитесь влево и смените руки. Закройте.',
       },
@@ -121,7 +121,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Close the feet and step round between the two poses.',
-      nl: 'Sluit je voeten en stap om tussen de twee poses.',
+      nl: 'Sluit tussen de poses je voeten en draai met kleine stapjes.',
       ru: 'Между позами закрывайте ногу и поворачивайтесь переступая.',
     },
     music: { style: 'adagio', bpm: 60 },
@@ -176,7 +176,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Slide to the right and lift into arabesque. Fondu, then step back, side, front. Now slide to the left.',
-        nl: 'Glijd naar rechts en til op in arabesque. Fondu, en stap achter, zij, voor. Glijd nu naar links.',
+        nl: 'Glijd naar rechts en til op in arabesque. Fondu, en stap achter, opzij, voor. Glijd nu naar links.',
         ru: 'Скользните вправо и поднимите ногу в арабеск. Плие, па де бурре: назад, в сторону, вперёд. Теперь влево.',
       },
       {
@@ -192,7 +192,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Keep the arabesque on the floor and step on flat feet.',
-      nl: 'Houd de arabesque op de vloer en stap op platte voeten.',
+      nl: 'Houd de arabesque op de vloer en stap op de hele voet.',
       ru: 'Делайте арабеск носком в пол и переступайте на всей стопе.',
     },
     music: { style: 'waltz', bpm: 96 },

@@ -29,7 +29,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Step round to the right and leave your eyes behind. Now whip the head round and find the spot.',
+        en: 'Step round to the right and keep your eyes on the spot. Now whip the head round and find it again.',
         nl: 'Stap rechtsom en blijf naar je punt kijken. Draai dan vlug je hoofd en vind het terug.',
         ru: 'Переступая, поворачивайтесь вправо, взгляд на точке. Теперь быстро поверните голову и найдите её снова.',
       },
@@ -39,12 +39,12 @@ export const FIRST_TURNS: ExerciseEntry[] = [
         ru: 'Подбородок на одной высоте, голову не наклоняйте.',
       },
       {
-        en: 'Round to the left. Look, look, look, and find it again.',
+        en: 'Round to the left. Look, look, look, and there it is.',
         nl: 'Nu linksom. Kijk, kijk, kijk, en daar is het weer.',
         ru: 'Теперь влево. Смотрим, смотрим, и снова нашли.',
       },
       {
-        en: 'If you feel dizzy, wait one out. It eases with practice.',
+        en: 'If you feel dizzy, sit one out. It eases with practice.',
         nl: 'Duizelig? Sla er een over. Met oefenen wordt het minder.',
         ru: 'Закружилась голова? Пропустите круг. Со временем станет легче.',
       },
@@ -96,8 +96,8 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       },
       {
         en: 'Lighten the standing heel and swivel on the ball.',
-        nl: 'Maak de hiel van je standbeen licht en draai op de bal.',
-        ru: 'Освободите опорную пятку и поворачивайтесь на подушечке.',
+        nl: 'Til de hiel van je standbeen iets op en draai op de bal van je voet.',
+        ru: 'Чуть приподнимите опорную пятку и поворачивайтесь на подушечке.',
       },
       {
         en: 'To the left, with the left foot. Shoulders and hips turn together.',
@@ -112,7 +112,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Step round to each wall first, and then point the foot.',
-      nl: 'Stap eerst om naar de muur en strek dan pas je voet.',
+      nl: 'Draai eerst met stapjes naar de muur en strek dan pas je voet.',
       ru: 'Сначала повернитесь переступая, а потом вытяните ногу.',
     },
     music: { style: 'march', bpm: 80 },
@@ -205,7 +205,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend and slide the right foot out. Draw it up in front and swivel left, until the left is in front. Then the other way.',
+        en: 'Bend and slide the right foot out. Close it in front on demi-pointe and swivel left, until the left is in front. Then the other way.',
         nl: 'Plié, schuif rechts opzij. Sluit voor op halve teen en draai linksom tot links voor staat. Dan andersom.',
         ru: 'Плие, правая в сторону. Закройте её вперёд на полупальцах и повернитесь влево, меняя ноги. Затем вправо.',
       },

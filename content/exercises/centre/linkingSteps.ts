@@ -8,8 +8,13 @@ const inclinedRight = {
   upperBack: { right: 12, turn: 14 },
   head: { turn: 18, right: 6 },
 };
-const inclinedForward = { ...arms(arm.allongeFront, arm.allongeSide), pelvis: { forward: 8 }, head: gaze.up };
-const inclinedBack = { ...arms(arm.front, arm.side), upperBack: { forward: 8 }, head: gaze.hands };
+const inclinedForward = {
+  ...arms({ ...arm.allongeFront, reach: [0.1, 0.6, 1] }, arm.allongeBack),
+  pelvis: { forward: 10 },
+  upperBack: { forward: -8 },
+  head: gaze.up,
+};
+const inclinedBack = { ...arms(arm.frontCentred, arm.allongeBack), upperBack: { forward: 12 }, head: gaze.hands };
 const rightFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), plie: 38 };
 const leftFondu = mirror(rightFondu);
 const crossedOnDemiPointe: Pose = {
@@ -18,8 +23,8 @@ const crossedOnDemiPointe: Pose = {
   rise: 0.8,
 };
 const fourthPlie: Pose = {
-  ...legs(leg.standing(0, 0.19), leg.standing(0, -0.19)),
-  ...arms(arm.offered, arm.side),
+  ...legs(leg.standing(0, 0.25), leg.standing(0, -0.25)),
+  ...arms(arm.offered, arm.allongeBack),
   plie: 38,
 };
 const piqueLeftRetire: Pose = { ...createLeftLegPose(leg.lowRetire()), ...releve, ...arms(arm.front) };
@@ -41,8 +46,8 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Right behind, left side, right in front. Point the left: behind, side, front.',
-        nl: 'Rechts achter, links opzij, rechts voor. Strek links: achter, zij, voor.',
+        en: 'Right foot behind, left to the side, right foot in front. Point the left: behind, side, front.',
+        nl: 'Rechts achter, links opzij, rechts voor. Strek links: achter, opzij, voor.',
         ru: 'Правая назад, левая в сторону, правая вперёд. С левой: назад, в сторону, вперёд.',
       },
       {
@@ -51,14 +56,14 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         ru: 'Вверх, вверх, вниз. Шаг в сторону совсем небольшой.',
       },
       {
-        en: 'Tangled feet happen to everyone. Join in again when the foot points.',
+        en: 'Everyone gets their feet tangled. Join in again when the foot points.',
         nl: 'Iedereen raakt weleens in de knoop. Haak gewoon weer aan.',
         ru: 'Ноги путаются у всех. Просто вступайте со следующего раза.',
       },
     ],
     easier: {
       en: 'Walk the three steps on flat feet.',
-      nl: 'Loop de drie stappen op platte voeten.',
+      nl: 'Loop de drie stappen op de hele voet.',
       ru: 'Делайте все три шага на всей стопе.',
     },
     music: { style: 'tango', bpm: 60 },
@@ -93,19 +98,19 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Right, behind, right. Left, behind, left. Down, up, down, with the waltz.',
+        en: 'Step right, behind, right. Step left, behind, left. Down, up, down, with the waltz.',
         nl: 'Rechts, achter, rechts. Links, achter, links. Laag, hoog, laag, op de wals.',
         ru: 'Шаг вправо, левая сзади, на месте. Шаг влево, правая сзади, на месте.',
       },
       {
-        en: 'The foot behind takes your weight only on its ball, and only for a moment.',
+        en: 'Step onto the ball of the back foot, and only for a moment.',
         nl: 'Op je achterste voet sta je maar even, en alleen op de bal.',
         ru: 'Вниз, вверх, вниз. Нога сзади встаёт на полупальцы лишь на миг.',
       },
       {
         en: 'Lean the way you are going, and let the arms swing along.',
-        nl: 'Neig mee in de richting van je stap en laat je armen meezwieren.',
-        ru: 'Клонитесь в сторону шага, и пусть руки плывут следом.',
+        nl: 'Buig mee in de richting van je stap en laat je armen meezwieren.',
+        ru: 'Наклоняйтесь в сторону шага, и пусть руки плывут следом.',
       },
     ],
     easier: {
@@ -150,7 +155,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
       {
         en: 'Two straight knees, then one soft one. Do not blur them.',
-        nl: 'Twee keer een strakke knie, dan een zachte. Laat het verschil zien.',
+        nl: 'Twee keer een gestrekte knie, dan een zachte. Laat het verschil zien.',
         ru: 'Два шага на натянутую ногу, третий мягкий. Не смазывайте.',
       },
       {
@@ -208,14 +213,14 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         ru: 'Широкий только первый шаг, два других на месте.',
       },
       {
-        en: 'Left foot and left arm go forward. Gather the arm as you step back.',
+        en: 'Left foot and left arm go forward. Round the arm as you step back.',
         nl: 'Linkervoet en linkerarm naar voren. Haal je arm terug als je achteruit stapt.',
         ru: 'Левая нога и левая рука вперёд. На шаге назад руку соберите.',
       },
       {
         en: 'Roll in and draw back, like a wave on the sand.',
-        nl: 'Rol aan en trek terug, als een golf op het strand.',
-        ru: 'Набегайте и отступайте, как волна на берегу.',
+        nl: 'Kom en ga, als een golf op het strand.',
+        ru: 'Вперёд и назад, как волна у берега.',
       },
     ],
     easier: {
@@ -228,7 +233,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: 'diagonal',
+      view: { yaw: 38, pitch: 10 },
       poster: 0.64,
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
       keys: [
@@ -237,8 +242,8 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         at(0.64, { ...rightFondu, ...inclinedForward }),
         through(0.85, { ...rightFondu, ...inclinedForward, leftLeg: leg.extended('back', 30) }),
         through(1, { ...fourthPlie, weightOnRight: 0.35 }),
-        at(1.36, { ...mirror(crossedOnDemiPointe), ...inclinedBack }, { steps: ['rightLeg'] }),
-        at(1.64, { ...leftFondu, ...inclinedBack }),
+        at(1.36, { ...crossedOnDemiPointe, ...inclinedBack }, { steps: ['rightLeg'] }),
+        at(1.64, { ...leftFondu, ...inclinedBack, rightLeg: leg.couDePied('front') }),
         through(1.85, { ...leftFondu, ...inclinedBack, rightLeg: leg.extended('front', 36) }),
       ],
     },

@@ -2,8 +2,8 @@ import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, demiPlie, leg, legs, mirror, releve, stand, through, type Pose } from '../../poses';
 import { createLeftLegPose, createRightLegPose, fifthDemiPlie } from './poses';
 
-const prepared: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
-const turning: Pose = { ...stand.fifth, ...releve, rightLeg: leg.retire(), ...arms(arm.front) };
+const fifthPreparation: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
+const retireOnDemiPointe: Pose = { ...stand.fifth, ...releve, rightLeg: leg.retire(), ...arms(arm.front) };
 const fifthArmsFront: Pose = { ...stand.fifth, ...arms(arm.front) };
 const fourthPreparation: Pose = {
   ...mirror(stand.fourth),
@@ -39,9 +39,9 @@ export const PIROUETTES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Right foot side, then behind, and bend. Up, and half a turn right. Close in front. Once more to come home.',
-        nl: 'Tendu rechts, zet achter neer, plié. Op, en een halve draai rechtsom. Sluit voor. Nog eens en je bent terug.',
-        ru: 'Правая в сторону, назад в четвёртую. Вверх, полповорота вправо. Закройте вперёд. И ещё раз.',
+        en: 'Right foot side, then behind, and bend. Up, and half a turn right. Close in front. Once more to face the front.',
+        nl: 'Tendu rechts, zet achter neer, plié. Omhoog, een halve draai rechtsom. Sluit voor. Nog eens en je bent terug.',
+        ru: 'Правая в сторону, назад в четвёртую, плие. Вверх, полповорота вправо. Закройте вперёд. И ещё раз.',
       },
       {
         en: 'Finish the turn up there before the heel comes down.',
@@ -75,14 +75,14 @@ export const PIROUETTES: ExerciseEntry[] = [
         at(0, fifthArmsFront),
         at(1.25, createRightLegPose(leg.tendu('side'))),
         at(3, fourthPreparation, { hold: 0.5 }),
-        through(4, { ...turning, rightLeg: leg.lowRetire() }, { turn: 40 }),
-        at(5, turning, { turn: 140, hold: 0.5 }),
+        through(4, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
+        at(5, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
         at(6.5, { ...fifthDemiPlie, ...arms(arm.offered) }),
         at(8, fifthArmsFront),
         at(9.25, createRightLegPose(leg.tendu('side'))),
         at(11, fourthPreparation, { hold: 0.5 }),
-        through(12, { ...turning, rightLeg: leg.lowRetire() }, { turn: 40 }),
-        at(13, turning, { turn: 140, hold: 0.5 }),
+        through(12, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
+        at(13, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
         at(14.5, { ...fifthDemiPlie, ...arms(arm.offered) }),
       ],
     },
@@ -113,12 +113,12 @@ export const PIROUETTES: ExerciseEntry[] = [
       },
       {
         en: 'Your eyes leave last and come back first.',
-        nl: 'Je ogen vertrekken als laatste en zijn als eerste terug.',
+        nl: 'Je hoofd vertrekt als laatste en is als eerste terug.',
         ru: 'Взгляд уходит последним и возвращается первым.',
       },
       {
         en: 'Now to the left. Push from both feet, without winding up the arms.',
-        nl: 'Nu linksom. Zet af met beide voeten, zonder je armen op te zwaaien.',
+        nl: 'Nu linksom. Zet af met beide voeten, zonder met je armen uit te halen.',
         ru: 'Теперь влево. Толкайтесь двумя ногами, без замаха руками.',
       },
       {
@@ -140,10 +140,10 @@ export const PIROUETTES: ExerciseEntry[] = [
       view: 'front',
       poster: 3.75,
       keys: [
-        at(0, prepared, { hold: 1 }),
-        at(2, { ...prepared, ...demiPlie }),
-        through(2.5, { ...turning, rightLeg: leg.lowRetire() }, { turn: 40 }),
-        at(3.75, turning, { turn: 320, hold: 0.25 }),
+        at(0, fifthPreparation, { hold: 1 }),
+        at(2, { ...fifthPreparation, ...demiPlie }),
+        through(2.5, { ...retireOnDemiPointe, rightLeg: leg.lowRetire(), head: { turn: -22 } }, { turn: 40 }),
+        at(3.75, retireOnDemiPointe, { turn: 320, hold: 0.25 }),
         at(5, { ...stand.fifth, ...demiPlie, ...arms(arm.offered) }),
         at(6, { ...stand.fifth, ...arms(arm.side) }, { hold: 1 }),
       ],
@@ -176,8 +176,8 @@ export const PIROUETTES: ExerciseEntry[] = [
       },
       {
         en: 'Lunge on the left leg and turn left, with the ribs closed.',
-        nl: 'Uitval op je linkerbeen en draai linksom. Houd je ribben dicht.',
-        ru: 'Плие на левой, поворот влево. Рёбра собраны.',
+        nl: 'Uitval op je linkerbeen en draai linksom. Steek je ribben niet uit.',
+        ru: 'Плие на левой, поворот влево. Не выпячивайте рёбра.',
       },
       {
         en: 'Whatever the turn does, finish like a soloist.',
@@ -200,8 +200,12 @@ export const PIROUETTES: ExerciseEntry[] = [
       keys: [
         at(0, createLeftLegPose(leg.tendu('side'))),
         at(0.9, { ...lungePreparation, facing: -48, head: { turn: 45 } }, { hold: 0.35 }),
-        through(1.55, { ...mirror(turning), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) }, { turn: 30 }),
-        at(2.2, { ...mirror(turning), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
+        through(
+          1.55,
+          { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },
+          { turn: 30 },
+        ),
+        at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
         at(2.8, { ...mirror(fifthDemiPlie), ...arms(arm.highSide) }),
         at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
       ],

@@ -46,9 +46,9 @@ export const TEMPS_LIES: ExerciseEntry[] = [
         ru: 'Правая в сторону на носок. Плие на двух ногах, перейдите на правую и закройте. Теперь влево.',
       },
       {
-        en: 'Take all your weight across, so the pointed foot is empty.',
+        en: 'Take all your weight across, so that none is left on the pointed foot.',
         nl: 'Neem al je gewicht mee. Op je gestrekte voet rust niets.',
-        ru: 'Переносите вес целиком: на вытянутый носок не опираемся.',
+        ru: 'Переносите вес целиком: на вытянутый носок не опирайтесь.',
       },
       {
         en: 'Down, across and up, in one smooth curve. Very good.',
@@ -178,7 +178,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       {
         en: 'Lié means joined. Let no seam show.',
         nl: 'Lié betekent verbonden. Laat alles in elkaar overvloeien.',
-        ru: '«Лие» значит «слитно». Пусть одно перетекает в другое.',
+        ru: '«Лие» значит «связанный». Пусть одно перетекает в другое.',
       },
     ],
     easier: {

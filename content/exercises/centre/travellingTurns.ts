@@ -10,11 +10,17 @@ const chaineFacingFront: Pose = {
   ...arms(arm.front),
   head: { turn: 50 },
 };
+const chaineFirstStep: Pose = {
+  ...chaineFacingFront,
+  ...legs({ ...leg.standing(0.13), turnout: 40 }),
+  ...arms(arm.side),
+  weightOnRight: 0.7,
+};
 const chaineFacingBack: Pose = { ...chaineFacingFront, head: { turn: -50 } };
 const secondPlie: Pose = { ...legs(leg.standing(0.15)), plie: 30, ...arms(arm.side) };
-const piquePreparation: Pose = { ...tenduPreparation, ...fondu, rightLeg: leg.extended(45, 42) };
+const piquePreparation: Pose = { ...tenduPreparation, ...fondu, rightLeg: leg.extended(62, 46) };
 const piqueStep: Pose = {
-  ...legs({ ...leg.standing(0.12, 0.04), knee: 0, heel: 52 }, { ...leg.standing(0.12, -0.04), knee: 25, heel: 30 }),
+  ...legs({ ...leg.standing(0.2, 0.04), knee: 0, heel: 52 }, { ...leg.standing(0.2, -0.04), knee: 25, heel: 30 }),
   ...arms(arm.side),
   weightOnRight: 0.65,
   head: gaze.right,
@@ -30,7 +36,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     phase: 'turns',
     position: 'standing',
     bodyParts: ['feet', 'core', 'legs'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Slow chaînés', nl: 'Langzame chaînés', ru: 'Шене в медленном темпе' },
     aliases: ['tours chaînés déboulés', 'chaines', 'petits tours', 'шэнэ', 'туры шене'],
     setup: {
@@ -40,9 +46,9 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Step up, and turn right: half, half, half, half. Step out and settle. Then come back to the left.',
-        nl: 'Stap op en draai rechtsom: half, half, half, half. Stap uit en kom tot rust. Dan terug naar links.',
-        ru: 'На полупальцы, и вправо по полкруга: раз, два, три, четыре. Шаг, остановка. Затем обратно влево.',
+        en: 'Bend, step up, and turn right: half, half, half, half. Step out and settle. Then come back to the left.',
+        nl: 'Plié, stap op halve teen en draai rechtsom: half, half, half, half. Stap uit en kom tot rust. Dan terug naar links.',
+        ru: 'Плие, шаг на полупальцы, и вправо по полкруга: раз, два, три, четыре. Шаг, остановка. Затем обратно влево.',
       },
       {
         en: 'Keep the heels close. Wide steps throw you off the line.',
@@ -50,8 +56,8 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
         ru: 'Пятки рядом: широкий шаг уводит с линии.',
       },
       {
-        en: 'Find the side wall every time. Even links make the chain.',
-        nl: 'Zoek elke keer de zijmuur. Gelijke schakels maken de ketting.',
+        en: 'Find the side wall every time. Make every link of the chain the same.',
+        nl: 'Zoek elke keer de zijmuur. Maak elke halve draai even groot.',
         ru: 'Ловите взглядом боковую стену. Цепочка выходит ровной.',
       },
     ],
@@ -66,9 +72,10 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       repeats: 3,
       view: 'front',
       poster: 3,
+      start: tenduPreparation,
       keys: alternating(8, [
-        at(0, tenduPreparation),
-        through(1, { ...chaineFacingFront, ...arms(arm.side) }),
+        at(0, { ...tenduPreparation, plie: 30 }),
+        through(1, chaineFirstStep),
         through(2, chaineFacingBack, { turn: 180, steps: ['leftLeg'], slides: ['leftLeg'] }),
         through(3, chaineFacingFront, { turn: 180, steps: ['rightLeg'], slides: ['rightLeg'] }),
         through(4, chaineFacingBack, { turn: 180, steps: ['leftLeg'], slides: ['leftLeg'] }),
@@ -84,11 +91,11 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     phase: 'turns',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
-    cautions: ['balance'],
+    cautions: ['balance', 'knees'],
     title: { en: 'Piqué turns', nl: 'Tours piqués', ru: 'Туры пике' },
     aliases: ['tours piqués en dedans', 'posé turns', 'тур пике', 'пике ан дедан'],
     setup: {
-      en: 'Right foot pointed out, right arm rounded. You need two metres to that side.',
+      en: 'Point the right foot side, right arm rounded. You need two metres that way.',
       nl: 'Rechtervoet in tendu, rechterarm rond. Je hebt opzij twee meter nodig.',
       ru: 'Правая нога на носке, правая рука перед собой. Справа нужно два метра.',
     },
@@ -99,13 +106,13 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
         ru: 'Шаг на правую и поворот, левый носок под коленом сзади. Плие, и ещё раз. Остановка, и два тура влево.',
       },
       {
-        en: 'Reach out onto a straight leg. Do not climb up through a bent knee.',
-        nl: 'Stap ver uit op een gestrekt been. Klim niet op via een gebogen knie.',
-        ru: 'Шагайте на натянутую ногу, не взбирайтесь через согнутое колено.',
+        en: 'Step well out onto a straight leg. Do not climb up through a bent knee.',
+        nl: 'Stap ver uit op een gestrekt been. Je knie buigt daarbij niet.',
+        ru: 'Шагайте широко, сразу на натянутую ногу. Колено не сгибается.',
       },
       {
         en: 'Eyes to the side wall, sharp and bright. You are flying.',
-        nl: 'Ogen naar de zijmuur, scherp en helder. Je vliegt.',
+        nl: 'Zoek met je ogen steeds vlug de zijmuur. Je vliegt.',
         ru: 'Точка на боковой стене, голова быстрая. Блестяще.',
       },
     ],

@@ -17,7 +17,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     title: { en: 'Changements', nl: 'Changements', ru: 'Шанжман де пье' },
     aliases: ['changement de pieds', 'petit changement', 'шажман'],
     setup: {
-      en: 'Close fifth with the right foot in front, and round the arms low.',
+      en: 'Stand in fifth, right foot in front, and round the arms low.',
       nl: 'Sluit in de vijfde met rechts voor, je armen laag en rond.',
       ru: 'Встаньте в пятую, правая впереди. Руки округлены внизу.',
     },
@@ -30,11 +30,11 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       {
         en: 'The feet pass close to each other, and the hips do not swivel.',
         nl: 'Je voeten gaan vlak langs elkaar en je heupen draaien niet mee.',
-        ru: 'Стопы проходят рядом, бёдра не крутятся.',
+        ru: 'Стопы проходят рядом, таз не крутится.',
       },
       {
         en: 'Busy below, serene above. Just so.',
-        nl: 'Drukke voeten, een kalm bovenlijf. Precies zo.',
+        nl: 'Snelle voeten, een kalm bovenlijf. Precies zo.',
         ru: 'Ноги трудятся, а корпус безмятежен. Именно так.',
       },
     ],
@@ -78,7 +78,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend, jump forward with the feet glued, and stretch. Bend, jump back, and stretch.',
+        en: 'Bend, jump forward with the feet glued together, and stretch. Bend, jump back, and stretch.',
         nl: 'Plié, spring vooruit met je voeten tegen elkaar, strek. Plié, spring terug, strek.',
         ru: 'Плие, прыжок вперёд, не разнимая ног, выпрямитесь. Плие, прыжок назад.',
       },
@@ -94,7 +94,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
       {
         en: 'Fly in one piece, like an arrow.',
-        nl: 'Vlieg uit één stuk, als een pijl.',
+        nl: 'Vlieg als één geheel, als een pijl.',
         ru: 'Летите собранно, как стрела.',
       },
     ],
@@ -140,12 +140,12 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Jump, beat the right foot behind, and land with it in front. Then one changement, and the left foot beats.',
-        nl: 'Spring, sla rechts achter en land met rechts voor. Dan één changement, en links slaat.',
+        nl: 'Spring, kruis rechts achter en land met rechts voor. Dan één changement, en nu met links.',
         ru: 'Прыжок, правая заносится назад и возвращается вперёд. Затем шанжман, и заноска левой.',
       },
       {
         en: 'Beat with the thighs, sideways. Both legs work, and the knees stay straight.',
-        nl: 'Sla zijwaarts, met je bovenbenen. Beide benen werken, je knieën blijven gestrekt.',
+        nl: 'Kruis vanuit je bovenbenen. Beide benen werken, je knieën blijven gestrekt.',
         ru: 'Заноска идёт от бёдер, работают обе ноги, колени натянуты.',
       },
       {
@@ -156,7 +156,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Jump in fifth without the beat.',
-      nl: 'Spring in de vijfde zonder te slaan.',
+      nl: 'Spring in de vijfde zonder te kruisen.',
       ru: 'Прыгайте по пятой позиции без заноски.',
     },
     music: { style: 'polka', bpm: 80 },

@@ -10,7 +10,7 @@ const secondPlie: Pose = { ...secondStand, ...demiPlie };
 const secondInAir: Pose = { ...air.second, ...arms(arm.lowSide) };
 const firstStand: Pose = { ...stand.first, ...handsOnHips };
 const firstInAir: Pose = { ...air.first, ...handsOnHips };
-const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(8), head: { right: 8, forward: 5 } };
+const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(16), head: { right: 8, forward: 5 } };
 
 export const FIRST_SPRINGS: ExerciseEntry[] = [
   {
@@ -135,9 +135,9 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend. Spring and point the right, spring and point the left. Spring together, and stretch.',
+        en: 'Bend. Spring and point the right foot in front, then the left. Spring together, and stretch.',
         nl: 'Buig. Spring, rechts voor. Spring, links voor. Spring dicht en strek.',
-        ru: 'Плие. Прыжок, правая на носок. Прыжок, левая. Прыжок на обе, и выпрямитесь.',
+        ru: 'Плие. Прыжок, правая вперёд на носок. Прыжок, левая. Прыжок на обе, и выпрямитесь.',
       },
       {
         en: 'The back knee bends to catch you. The front toes carry nothing.',
@@ -146,8 +146,8 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
       {
         en: 'Tilt your head to the foot, and show off your shoes.',
-        nl: 'Neig je hoofd naar je voet en laat je schoenen zien.',
-        ru: 'Склоните голову к ноге, похвастайтесь туфельками.',
+        nl: 'Kantel je hoofd naar je voet en laat je schoenen zien.',
+        ru: 'Склоните голову к ноге, покажите красивый носок.',
       },
     ],
     easier: {
@@ -159,7 +159,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 72, pitch: 5 },
+      view: { yaw: 0, pitch: 16 },
       poster: 2,
       keys: [
         at(0, firstStand),

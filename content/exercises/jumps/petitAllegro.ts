@@ -6,7 +6,7 @@ import { fifthRightBehind, plieRightBehind, plieRightFront } from './poses';
 const verticalLeg: Leg = leg.extended('side', 0);
 const brushRight: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) };
 const emboiteLanding: Pose = {
-  ...legs({ ...leg.attitude('front', 62), turnout: 78 }, leg.standing(0)),
+  ...legs({ ...leg.extended(36, 74), knee: 80, turnout: 74 }, leg.standing(0)),
   plie: 42,
   ...arms(arm.onHip),
   head: { turn: 18 },
@@ -40,7 +40,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend, slide the right foot out, glide onto it and close the left behind. Stretch, and go left.',
-        nl: 'Plié, schuif rechts uit, zweef erop en sluit links achter. Strek, en naar links.',
+        nl: 'Plié, schuif rechts uit, spring laag opzij en sluit links achter. Strek, en naar links.',
         ru: 'Плие, правая скользит в сторону, перелёт, левая закрывается назад. Выпрямитесь, и влево.',
       },
       {
@@ -92,7 +92,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend, brush the right foot out and jump. Land on both feet, right in front. Stretch. Now the left.',
-        nl: 'Plié, veeg rechts opzij en spring. Land op twee voeten, rechts voor. Strek. Nu links.',
+        nl: 'Plié, veeg je rechtervoet opzij en spring. Land op twee voeten, rechts voor. Strek. Nu links.',
         ru: 'Плие, бросок правой в сторону и прыжок. На две ноги, правая впереди. Выпрямитесь. Теперь левой.',
       },
       {
@@ -202,8 +202,8 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Brush the right out and land on it, left foot behind. Hop. Brush the left, land, and hop.',
-        nl: 'Veeg rechts uit en land erop, links achter je enkel. Hup. Veeg links uit, land, en hup.',
+        en: 'Brush the right foot out and spring onto it, left foot behind. Hop. Brush the left, land, and hop.',
+        nl: 'Veeg rechts uit en spring erop, links achter je enkel. Hup. Veeg links uit, land, en hup.',
         ru: 'Бросок правой, прыжок на неё, левая сзади. Подскок. Бросок левой, прыжок, подскок.',
       },
       {
@@ -336,7 +336,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
         ru: 'Прыжок вправо: правое колено вверх, за ним левое. Закройте левую назад. Теперь влево.',
       },
       {
-        en: 'Draw the feet up under you, with the knees wide and the seat tucked in.',
+        en: 'Draw the feet up under you, with the knees wide and the back upright.',
         nl: 'Trek je voeten onder je op, knieën wijd, billen niet naar achteren.',
         ru: 'Подбирайте стопы под себя, колени в стороны, таз не отставляйте.',
       },

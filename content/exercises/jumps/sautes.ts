@@ -1,9 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, alternating, arm, arms, at, demiPlie, mirror, stand, type Pose } from '../../poses';
+import { air, alternating, arm, arms, at, demiPlie, stand, type Pose } from '../../poses';
+import { plieRightBehind, plieRightFront } from './poses';
 
-const inFirst: Pose = { ...stand.first, ...arms(arm.onHip) };
-const bentInFirst: Pose = { ...inFirst, ...demiPlie };
-const bentInFifth: Pose = { ...stand.fifth, ...demiPlie };
+const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
+const firstPlie: Pose = { ...firstHandsOnHips, ...demiPlie };
 
 export const SAUTES: ExerciseEntry[] = [
   {
@@ -22,7 +22,7 @@ export const SAUTES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend, jump, land in a bend, and stretch.',
+        en: 'Bend, jump, land in plié, and stretch.',
         nl: 'Buig, spring, land in plié en strek.',
         ru: 'Плие, прыжок, снова плие, и выпрямитесь.',
       },
@@ -49,11 +49,11 @@ export const SAUTES: ExerciseEntry[] = [
       view: 'front',
       poster: 1.5,
       keys: [
-        at(0, inFirst),
-        at(1, bentInFirst),
+        at(0, firstHandsOnHips),
+        at(1, firstPlie),
         at(1.5, { ...air.first, ...arms(arm.onHip) }),
-        at(2, bentInFirst),
-        at(3, inFirst),
+        at(2, firstPlie),
+        at(3, firstHandsOnHips),
       ],
     },
   },
@@ -73,7 +73,7 @@ export const SAUTES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend, jump the feet apart, jump them together with the other in front, and stretch.',
+        en: 'Bend, jump the feet apart, jump them together with the other foot in front, and stretch.',
         nl: 'Buig, spring open, spring dicht met de andere voet voor, en strek.',
         ru: 'Плие, прыжок во вторую, прыжок в пятую со сменой ног, и вытяните колени.',
       },
@@ -85,7 +85,7 @@ export const SAUTES: ExerciseEntry[] = [
       {
         en: 'Stay light. The floor gives you the next jump.',
         nl: 'Blijf licht. De vloer geeft je de volgende sprong.',
-        ru: 'Легче! Пол сам подбрасывает вас.',
+        ru: 'Прыгайте легко: пол сам подбрасывает вас.',
       },
     ],
     easier: {
@@ -101,11 +101,11 @@ export const SAUTES: ExerciseEntry[] = [
       poster: 2.5,
       keys: alternating(4, [
         at(0, stand.fifth),
-        at(1, bentInFifth),
+        at(1, plieRightFront),
         at(1.5, { ...air.fifth, ...arms(arm.front) }),
         at(2, { ...stand.second, ...demiPlie, ...arms(arm.side) }),
         at(2.5, { ...air.second, ...arms(arm.allongeSide) }),
-        at(3, mirror(bentInFifth)),
+        at(3, plieRightBehind),
       ]),
     },
   },

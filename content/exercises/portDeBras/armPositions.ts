@@ -20,22 +20,22 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     aliases: ['port de bras', 'bras bas', 'arm positions', 'armposities', 'позиции рук'],
     setup: {
       en: 'Heels together. Make a low oval with your arms.',
-      nl: 'Hielen tegen elkaar. Maak met je armen een lage ovaal.',
+      nl: 'Hielen tegen elkaar. Maak met je armen een laag ovaal.',
       ru: 'Пятки вместе. Руки опущены и образуют овал.',
     },
     cues: [
       {
         en: 'Lift the oval to your lower ribs. Open it wide. Turn the palms down, and lower.',
-        nl: 'Til de ovaal tot maaghoogte. Open wijd. Draai je handpalmen omlaag en laat zakken.',
+        nl: 'Til het ovaal tot maaghoogte. Open wijd. Draai je handpalmen omlaag en laat zakken.',
         ru: 'Поднимите овал до диафрагмы. Раскройте руки. Ладони вниз, и опустите.',
       },
       {
-        en: 'Open only so far that you can still see both hands.',
+        en: 'As you open, keep both hands just in sight.',
         nl: 'Open zo ver dat je beide handen nog net ziet.',
         ru: 'Не уводите руки за плечи: кисти видны краем глаза.',
       },
       {
-        en: 'Take all the music. There is no hurry.',
+        en: 'Use all the music. There is no hurry.',
         nl: 'Gebruik alle muziek. Je hebt de tijd.',
         ru: 'Не спешите, музыки хватит на всё движение.',
       },
@@ -69,7 +69,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     cautions: [],
     title: {
       en: 'Demi-bras: offering the hands',
-      nl: 'Demi-bras: je handen aanbieden',
+      nl: 'Demi-bras: met open handpalmen',
       ru: 'Деми-бра: открытые ладони',
     },
     aliases: ['demi-bras', 'demi-seconde', 'деми бра', 'заниженная вторая позиция'],
@@ -81,7 +81,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Offer both hands forward, palms up. Sweep them low to the sides, and close.',
-        nl: 'Bied je handen aan, palmen omhoog. Strijk ze laag opzij en sluit.',
+        nl: 'Reik naar voren, handpalmen omhoog. Breng je armen laag opzij en sluit.',
         ru: 'Протяните руки ладонями вверх. Разведите их низко в стороны и соберите.',
       },
       {
@@ -140,7 +140,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       },
       {
         en: 'Only the head turns. Your chest stays facing front.',
-        nl: 'Alleen je hoofd draait mee. Je borst blijft naar voren.',
+        nl: 'Alleen je hoofd draait mee. Je bovenlichaam blijft stil.',
         ru: 'Поворачивается только голова, корпус неподвижен.',
       },
       {
@@ -204,7 +204,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       },
       {
         en: 'Let the waltz carry you from side to side.',
-        nl: 'Laat je door de wals heen en weer dragen.',
+        nl: 'Laat je door de wals heen en weer wiegen.',
         ru: 'Пусть вальс сам качает вас из стороны в сторону.',
       },
     ],
@@ -225,9 +225,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
         at(1, {
           ...swayStance,
           leftArm: arm.frontCentred,
-          weightOnRight: 0.72,
-          upperBack: { right: 8, turn: 16 },
-          head: { turn: 20, right: 6 },
+          weightOnRight: 0.88,
+          upperBack: { right: 10, turn: 4 },
+          head: { turn: 30, right: 6 },
         }),
       ]),
     },
@@ -249,7 +249,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Breathe in and lift the arms through the sides until they meet overhead. Bring them down in front as the knees bend.',
+        en: 'Breathe in and lift the arms sideways until they meet overhead. Bring them down in front as the knees bend.',
         nl: 'Adem in en til je armen zijwaarts op tot boven je hoofd. Breng ze voorlangs omlaag en buig je knieën.',
         ru: 'На вдохе поднимите руки через стороны и округлите над головой. Опускайте их перед собой, сгибая колени.',
       },

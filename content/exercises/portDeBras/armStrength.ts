@@ -55,10 +55,10 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       {
         en: 'Three tiny lifts. Then close the arms in front, and open again.',
         nl: 'Til je armen drie keer een stukje op. Sluit ze voor je en open weer.',
-        ru: 'Три маленьких подъёма. Соберите руки перед собой и снова раскройте.',
+        ru: 'Трижды чуть приподнимите руки. Соберите их перед собой и снова раскройте.',
       },
       {
-        en: 'Do not let the elbows hang. A raindrop should run from shoulder to finger.',
+        en: 'Do not let the elbows droop. A raindrop should run from shoulder to finger.',
         nl: 'Laat je ellebogen niet hangen. Een druppel rolt van schouder naar vinger.',
         ru: 'Локти не провисают: капля должна скатиться от плеча к пальцам.',
       },
@@ -102,15 +102,15 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     title: { en: 'Beats for the arms', nl: 'Kruisen en klimmen', ru: 'Скрещивания рук' },
     aliases: ['batterie', 'arm scissors', 'armen scharen', 'ножницы руками'],
     setup: {
-      en: 'Heels together. Reach long arms forward and down, palms to the floor.',
+      en: 'Heels together. Reach both arms forward and down, palms to the floor.',
       nl: 'Hielen tegen elkaar. Strek je armen schuin omlaag naar voren.',
       ru: 'Пятки вместе. Вытяните руки вперёд и вниз, ладонями к полу.',
     },
     cues: [
       {
-        en: 'Cross the wrists low, at the chest, and up high. Open wide and float down.',
-        nl: 'Kruis je polsen laag, op borsthoogte en hoog. Open wijd en zweef omlaag.',
-        ru: 'Скрестите запястья внизу, перед грудью и наверху. Раскройте руки и опустите.',
+        en: 'Cross the wrists low, and open. At the chest, and open. Cross overhead. Open wide and float down.',
+        nl: 'Kruis je polsen laag, en open. Op borsthoogte, en open. Kruis boven je hoofd. Open wijd en laat zakken.',
+        ru: 'Скрестите запястья внизу и разведите. Перед грудью, и разведите. Над головой. Раскройте руки и опустите.',
       },
       {
         en: 'Change the top hand each time, and do not lean back as you climb.',
@@ -118,7 +118,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
         ru: 'Сверху то одна рука, то другая. Не отклоняйтесь назад.',
       },
       {
-        en: 'Crisp on the way up, soft on the way down. That is it.',
+        en: 'Crisp on the way up, soft on the way down. Good.',
         nl: 'Pittig omhoog, zacht omlaag. Zo ja.',
         ru: 'Вверх чётко, вниз мягко. Вот так.',
       },
@@ -222,13 +222,13 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       },
       {
         en: 'Keep the elbows up, level with the shoulders.',
-        nl: 'Laat je ellebogen niet zakken.',
+        nl: 'Houd je ellebogen op schouderhoogte.',
         ru: 'Держите локти высоко, не роняйте их.',
       },
       {
         en: 'Move as if through honey. The resistance is all your own.',
         nl: 'Beweeg als door stroop. De weerstand maak je zelf.',
-        ru: 'Двигайтесь как сквозь мёд: сопротивление вы создаёте сами.',
+        ru: 'Двигайтесь тягуче, словно в воде: сопротивление вы создаёте сами.',
       },
     ],
     easier: {
@@ -272,7 +272,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       {
         en: 'Soften the knees and roll the arms in, palms back. Roll them out, palms up, and rise.',
         nl: 'Buig licht en draai je armen in, palmen naar achteren. Draai ze uit, palmen omhoog, en relevé.',
-        ru: 'Смягчите колени и заверните руки ладонями назад. Разверните ладонями вверх, и на полупальцы.',
+        ru: 'Слегка согните колени и поверните руки ладонями назад. Разверните ладонями вверх, и на полупальцы.',
       },
       {
         en: 'Turn the whole arm from the shoulder, not just the wrist.',
@@ -280,14 +280,14 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
         ru: 'Вращается вся рука от плеча, а не одно запястье.',
       },
       {
-        en: 'Grow wider with each spiral. You are nearly there.',
-        nl: 'Word met elke spiraal breder. Je bent er bijna.',
+        en: 'Reach wider with each spiral. You are nearly there.',
+        nl: 'Reik met elke spiraal verder. Je bent er bijna.',
         ru: 'С каждой спиралью руки всё длиннее. Осталось чуть-чуть.',
       },
     ],
     easier: {
       en: 'Slope the arms down and stay on flat feet.',
-      nl: 'Houd je armen schuin omlaag en blijf op platte voeten.',
+      nl: 'Houd je armen schuin omlaag en blijf op de hele voet.',
       ru: 'Опустите руки пониже и оставайтесь на всей стопе.',
     },
     music: { style: 'waltz', bpm: 120 },

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
+import { arm, arms, at, leg, legs, spine, stand, through, type Leg, type Pose } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
 import { firstArmsSide } from './poses';
 
@@ -8,9 +8,11 @@ const croiseArmsFront: Pose = { ...fifthCroise, ...arms(arm.front), head: gaze.h
 const croiseLeftArmHigh: Pose = { ...fifthCroise, ...arms(arm.side, arm.overhead) };
 const cambreBack = { lowerBack: { forward: -12 }, upperBack: { forward: -30 }, head: { forward: -8, turn: 40 } };
 const forwardBend = { pelvis: { forward: 58 }, ...spine({ forward: 28 }) };
-const leftTenduBack = legs(leg.standing(0), leg.tendu('back'));
+/** With full turnout in croisé the knee would point at the camera, and its bend would not be visible. */
+const lungeSupportingLeg: Leg = { ...leg.standing(0), turnout: 38 };
+const leftTenduBack = legs(lungeSupportingLeg, leg.tendu('back'));
 const rightTenduFront = legs(leg.tendu('front'), leg.standing(0));
-const wideFourth = legs(leg.standing(-0.02, 0.19), leg.standing(-0.02, -0.19));
+const wideFourth = legs({ ...lungeSupportingLeg, stance: { out: -0.02, forward: 0.19 } }, leg.standing(-0.02, -0.19));
 
 export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
   {
@@ -30,7 +32,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Left arm up, right arm out. Open the left as the right rises. Lower the left, and let them meet in front.',
-        nl: 'Links omhoog, rechts opzij. Open links terwijl rechts stijgt. Laat links zakken en breng ze voor je samen.',
+        nl: 'Links omhoog, rechts opzij. Open links terwijl rechts omhooggaat. Laat links zakken en breng ze voor je samen.',
         ru: 'Левая наверх, правая в сторону. Левая открывается, правая поднимается. Левая вниз, и руки встречаются.',
       },
       {
@@ -39,14 +41,14 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         ru: 'Руки не ждут друг друга и приходят вместе.',
       },
       {
-        en: 'Facing the right corner, the right arm goes up first. Exchange, and gather.',
+        en: 'Face the right corner. The right arm goes up first. Change arms, and bring them together.',
         nl: 'Draai naar de rechterhoek, je rechterarm gaat eerst. Wissel en breng ze samen.',
-        ru: 'Корпус в правый угол, первой поднимается правая рука. Перевод, и соберите.',
+        ru: 'Корпус в правый угол, первой поднимается правая рука. Смените руки и соберите их.',
       },
       {
         en: 'Let the head join in, and it all becomes one phrase.',
-        nl: 'Laat je hoofd meedoen, dan wordt het één zin.',
-        ru: 'Добавьте голову, и всё сольётся в одну фразу.',
+        nl: 'Laat je hoofd meedoen, dan wordt het één geheel.',
+        ru: 'Добавьте повороты головы, и всё сольётся в одну фразу.',
       },
     ],
     easier: {
@@ -80,14 +82,14 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     title: { en: 'Third port de bras', nl: 'Derde port de bras', ru: 'Третье пор де бра' },
     aliases: ['troisième port de bras', 'cambré', 'Vaganova', 'перегиб корпуса'],
     setup: {
-      en: 'First position, knees long, arms open wide.',
-      nl: 'Eerste positie, knieën lang, armen wijd open.',
+      en: 'First position, legs straight, arms open wide.',
+      nl: 'Eerste positie, benen recht, armen wijd open.',
       ru: 'Первая позиция, колени вытянуты, руки раскрыты.',
     },
     cues: [
       {
         en: 'Breathe, and bow forward, gathering the arms. Come up with them overhead. Arch the upper back, and open as you return.',
-        nl: 'Adem in, buig voorover en breng je armen samen. Kom op met je armen hoog. Buig je bovenrug achterover, kom terug en open.',
+        nl: 'Adem in, buig voorover en breng je armen samen. Kom overeind met je armen hoog. Buig je bovenrug achterover, kom terug en open.',
         ru: 'Вздох, наклон вперёд, руки собираются. Поднимитесь с руками над головой. Перегнитесь назад и, возвращаясь, раскройте их.',
       },
       {
@@ -96,15 +98,15 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         ru: 'В перегибе таз остаётся над стопами, руки не уходят за голову.',
       },
       {
-        en: 'Make the way up as long as the way down. Beautiful.',
-        nl: 'Maak de weg omhoog even lang als de weg omlaag. Prachtig.',
+        en: 'Reach as far coming up as you did going down. Beautiful.',
+        nl: 'Reik op weg omhoog net zo ver als op weg omlaag. Prachtig.',
         ru: 'Поднимайтесь так же широко, как наклонялись. Прекрасно.',
       },
     ],
     easier: {
       en: 'Bow halfway with soft knees, and only lift the chest instead of arching.',
-      nl: 'Buig half, met zachte knieën, en til daarna alleen je borst op.',
-      ru: 'Наклоняйтесь неглубоко, смягчив колени, а вместо перегиба приподнимайте грудь.',
+      nl: 'Buig half, met zachte knieën, en til daarna alleen je borstbeen op.',
+      ru: 'Наклоняйтесь неглубоко, чуть согнув колени, а вместо перегиба приподнимайте грудь.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -146,24 +148,24 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Left arm up, right arm out. Open the left and turn that shoulder back. Lengthen: right arm forward, left behind. Gather.',
-        nl: 'Links omhoog, rechts opzij. Open links en draai die schouder weg. Verleng: rechts naar voren, links naar achteren. En rond.',
+        en: 'Left arm up, right arm out. Open the left and turn that shoulder back. Lengthen: right arm forward, left behind. Round them in front.',
+        nl: 'Links omhoog, rechts opzij. Open links en draai die schouder weg. Verleng: rechts naar voren, links naar achteren. Sluit rond.',
         ru: 'Левая наверх, правая в сторону. Раскройте левую, уводя плечо назад. Аллонже: правая вперёд, левая назад. Соберите.',
       },
       {
         en: 'The spiral is in the upper back. Hips and knees hold their fifth.',
         nl: 'De spiraal zit in je bovenrug. Heupen en knieën blijven in de vijfde.',
-        ru: 'Разворачивается верх спины, бёдра и колени держат позицию.',
+        ru: 'Разворачивается верх спины, таз и колени держат позицию.',
       },
       {
-        en: 'Now the right arm rises, opens and draws its shoulder back. Look over the left.',
-        nl: 'Nu stijgt je rechterarm, opent en neemt de schouder mee. Kijk over je linker.',
-        ru: 'Теперь правая поднимается, раскрывается и уводит плечо. Взгляд через левое.',
+        en: 'Now the right arm rises, opens and draws its shoulder back. Look over your left shoulder.',
+        nl: 'Nu gaat je rechterarm omhoog en neemt je schouder mee naar achteren. Kijk naar links.',
+        ru: 'Теперь правая поднимается, раскрывается и уводит плечо. Взгляд через левое плечо.',
       },
       {
-        en: 'Keep the shoulders level, and show the audience your back.',
-        nl: 'Houd je schouders op één hoogte en laat het publiek je rug zien.',
-        ru: 'Плечи на одном уровне. Покажите залу красивую спину.',
+        en: 'Keep the shoulders level, and make one long line from hand to hand.',
+        nl: 'Houd je schouders op één hoogte en maak één lange lijn van hand tot hand.',
+        ru: 'Плечи на одном уровне. Руки вытянуты в одну длинную линию.',
       },
     ],
     easier: {
@@ -176,24 +178,18 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -20, pitch: 5 },
+      view: { yaw: -6, pitch: 6 },
       poster: 9,
       keys: [
         at(0, fifthCroise),
         through(1.5, croiseArmsFront),
         at(3, croiseLeftArmHigh, { hold: 0.5 }),
-        through(6, {
-          ...fifthCroise,
-          ...arms(arm.side),
-          lowerBack: { turn: -12 },
-          upperBack: { turn: -24, forward: -6 },
-          head: { turn: -15 },
-        }),
+        through(5.5, { ...fifthCroise, ...arms(arm.side), upperBack: { turn: -10, forward: -4 }, head: { turn: -15 } }),
         at(
           9,
           {
             ...fifthCroise,
-            ...arms({ ...arm.allongeSide, reach: [1, -0.05, 1.2] }, { ...arm.allongeSide, reach: [1, 0, -0.45] }),
+            ...arms({ ...arm.allongeSide, reach: [0.45, -0.25, 1.2] }, { ...arm.allongeSide, reach: [0.9, 0.1, -0.8] }),
             lowerBack: { turn: -16, forward: -4 },
             upperBack: { turn: -34, forward: -10 },
             head: { turn: 66 },
@@ -222,7 +218,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bow forward and join the hands. Circle to the left, right arm rising. Arch back, pass to the right, and come up.',
-        nl: 'Buig voorover, handen samen. Cirkel naar links, je rechterarm stijgt. Ga achterlangs naar rechts en kom op.',
+        nl: 'Buig voorover, handen samen. Cirkel naar links, rechterarm omhoog. Ga achterlangs naar rechts en kom overeind.',
         ru: 'Наклон вперёд, руки встречаются. Корпус влево, правая рука наверх. Перегиб назад, вправо, и выпрямитесь.',
       },
       {
@@ -236,7 +232,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         ru: 'Теперь круг в другую сторону: вперёд, вправо, назад, влево.',
       },
       {
-        en: 'Keep breathing at the back. The circle has no corners.',
+        en: 'Keep breathing as you arch. The circle has no corners.',
         nl: 'Adem door als je achterover gaat. De cirkel heeft geen hoeken.',
         ru: 'Не задерживайте дыхание в перегибе. Круг выходит ровным.',
       },
@@ -280,9 +276,9 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Slide into a deep lunge and bow. Come up onto the back foot. Circle left and back, then step forward into the pose.',
-        nl: 'Glijd in een diepe uitval en buig. Kom op je achterste voet. Cirkel naar links en achter, en stap naar voren in de pose.',
-        ru: 'Растяжка на плие с наклоном. Перейдите на левую ногу. Корпус влево и назад, затем шаг вперёд в позу.',
+        en: 'Slide into a deep lunge and bow. Come up onto the back foot. Circle left, back and right, then step forward into the pose.',
+        nl: 'Glijd in een diepe uitval en buig. Kom op je achterste voet. Cirkel links, achter, rechts, en stap naar voren in de pose.',
+        ru: 'Растяжка на плие с наклоном. Перейдите на левую ногу. Корпус влево, назад и вправо, затем шаг вперёд в позу.',
       },
       {
         en: 'In the lunge, the front knee stays over the toes.',
@@ -290,8 +286,8 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         ru: 'В растяжке опорное колено направлено на носок.',
       },
       {
-        en: 'Lunge on the left. Shift back, circle right and behind, and step through.',
-        nl: 'Uitval op links. Ga naar achteren, cirkel rechts en achterlangs, en stap door.',
+        en: 'Lunge on the left. Shift back, circle right, back and left, and step forward.',
+        nl: 'Uitval op links. Ga naar achteren, cirkel rechts, achter, links, en stap naar voren.',
         ru: 'Растяжка на левой. Переход назад, круг корпусом вправо, и шаг вперёд.',
       },
       {
@@ -310,13 +306,15 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -8, pitch: 5 },
+      view: { yaw: -16, pitch: 6 },
       poster: 3,
       keys: [
         at(0, { ...croiseLeftArmHigh, ...leftTenduBack }),
+        through(1.5, { ...croiseLeftArmHigh, ...leftTenduBack, plie: 62, pelvis: { forward: 28 } }),
         at(3, {
           ...croiseLeftArmHigh,
-          ...legs(leg.standing(0), { ...leg.tendu('back'), lift: 50 }),
+          ...legs(lungeSupportingLeg, { ...leg.tendu('back'), lift: 50 }),
+          rightArm: { ...arm.side, reach: [1, 0.1, 0.15] },
           plie: 88,
           pelvis: { forward: 52 },
           ...spine({ forward: 14 }),
@@ -329,9 +327,15 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
           ...arms(arm.overhead, arm.side),
           ...spine({ right: -30, forward: -8 }),
         }),
-        through(10.5, { ...fifthCroise, ...rightTenduFront, ...arms(arm.overhead, arm.highSide), ...cambreBack }),
-        through(13, { ...croiseLeftArmHigh, ...wideFourth, plie: 40 }),
-        at(14.5, { ...croiseLeftArmHigh, ...leftTenduBack }, { hold: 1.5 }),
+        through(10.25, { ...fifthCroise, ...rightTenduFront, ...arms(arm.overhead, arm.highSide), ...cambreBack }),
+        through(12, {
+          ...croiseLeftArmHigh,
+          ...rightTenduFront,
+          ...spine({ right: 26, forward: -12 }),
+          head: gaze.right,
+        }),
+        through(13.5, { ...croiseLeftArmHigh, ...wideFourth, plie: 40 }),
+        at(15, { ...croiseLeftArmHigh, ...leftTenduBack }, { hold: 1 }),
       ],
     },
   },

@@ -46,7 +46,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
         ru: 'Посмотрите вниз на правую кисть. Рука в сторону, взгляд вдаль. Рука выше, взгляд вверх. И вернитесь.',
       },
       {
-        en: 'Lift the face without dropping the back of the head.',
+        en: 'Lift your face without letting the head fall back.',
         nl: 'Til je gezicht op zonder je hoofd in je nek te leggen.',
         ru: 'Приподнимайте лицо, но не запрокидывайте голову.',
       },
@@ -56,9 +56,9 @@ export const EPAULEMENT: ExerciseEntry[] = [
         ru: 'Теперь влево: вниз, вдаль, вверх.',
       },
       {
-        en: 'Carry your head as if you were showing off earrings.',
-        nl: 'Draag je hoofd alsof je nieuwe oorbellen laat zien.',
-        ru: 'Несите голову так, будто показываете новые серьги.',
+        en: 'Carry your head as if it wore a crown.',
+        nl: 'Houd je hoofd alsof je een kroon draagt.',
+        ru: 'Держите голову так, будто на ней корона.',
       },
     ],
     easier: {
@@ -106,14 +106,14 @@ export const EPAULEMENT: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bring the right shoulder forward and look over it. Dip through the middle, then show the left.',
-        nl: 'Draai je rechterschouder naar voren en kijk eroverheen. Veer door het midden en toon je linker.',
+        en: 'Bring the right shoulder forward and look over it. Dip as you face front, then bring the left forward.',
+        nl: 'Draai je rechterschouder naar voren en kijk eroverheen. Veer even door en wissel van schouder.',
         ru: 'Выведите правое плечо вперёд и посмотрите поверх него. Через лёгкое плие смените плечо.',
       },
       {
         en: 'The turn is above the waist. Both hips keep facing front.',
         nl: 'Je draait boven je middel. Je heupen blijven recht naar voren.',
-        ru: 'Поворот идёт выше талии, бёдра остаются на месте.',
+        ru: 'Поворот идёт выше талии, таз остаётся на месте.',
       },
       {
         en: 'A little pride suits this one.',
@@ -166,7 +166,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       {
         en: 'Open the right arm high and the left low. Look up, then down at the low hand. Gather in plié, and change.',
         nl: 'Open rechts hoog en links laag. Kijk omhoog, dan naar je lage hand. Sluit je armen in plié en wissel.',
-        ru: 'Правая рука вверх, левая вниз. Взгляд на верхнюю кисть, затем на нижнюю. На плие соберите руки и поменяйте.',
+        ru: 'Правая рука вверх, левая вниз. Взгляд на верхнюю кисть, затем на нижнюю. На плие соберите руки и смените их.',
       },
       {
         en: 'Draw one line from hand to hand, with no break at the shoulders.',
@@ -227,12 +227,12 @@ export const EPAULEMENT: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Right arm forward, left arm out. Change them over. Now both forward, the right one higher. Gather.',
-        nl: 'Rechterarm naar voren, linker opzij. Wissel ze om. Nu allebei voor, de rechter hoger. En rond.',
+        en: 'Right arm forward, left arm out. Change them over. Now both forward, the right one higher. Round them again.',
+        nl: 'Rechterarm naar voren, linker opzij. Wissel ze om. Nu allebei voor, de rechter hoger. En weer rond.',
         ru: 'Правая рука вперёд, левая в сторону. Поменяйте их. Теперь обе вперёд, правая выше. Соберите.',
       },
       {
-        en: 'Reach with the fingers, and leave the shoulder at home.',
+        en: 'Reach with the fingers, but keep the shoulder in place.',
         nl: 'Reik met je vingers, maar laat je schouder op zijn plek.',
         ru: 'Тянутся пальцы, а плечо за ними не уходит.',
       },
@@ -302,17 +302,17 @@ export const EPAULEMENT: ExerciseEntry[] = [
       {
         en: 'Dip and wrap: right arm in front, left behind. Sweep the right one overhead. Open, and change.',
         nl: 'Buig je knieën: rechterarm voor je middel, linker erachter. Zwaai rechts omhoog. Open en wissel.',
-        ru: 'Плие: правая рука перед талией, левая за спиной. Взметните правую вверх. Раскройте и поменяйте.',
+        ru: 'Плие: правая рука перед талией, левая за спиной. Взметните правую вверх. Раскройте и смените руки.',
       },
       {
-        en: 'Lift from under the shoulder blades, and keep the elbows away from you.',
+        en: 'Lift from under the shoulder blades, and keep the elbows away from your body.',
         nl: 'Til je borstbeen op en houd je ellebogen van je af.',
         ru: 'Прогиб только под лопатками, локти не прижимайте.',
       },
       {
-        en: 'Look down past your shoulder. You are Kitri, and the square is yours.',
-        nl: 'Kijk langs je schouder omlaag. Je bent Kitri en het plein is van jou.',
-        ru: 'Взгляд свысока, через плечо. Вы Китри, и вся площадь ваша.',
+        en: 'Look down past your shoulder. This is Don Quixote, and the square is yours.',
+        nl: 'Kijk langs je schouder omlaag. Dit is Don Quichot en het plein is van jou.',
+        ru: 'Взгляд свысока, через плечо. Это «Дон Кихот», и вся площадь ваша.',
       },
     ],
     easier: {

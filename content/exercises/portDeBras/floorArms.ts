@@ -113,7 +113,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend the elbows and lean back into your hands. Press the floor away and grow tall.',
-        nl: 'Buig je ellebogen en leun in je handen. Duw de vloer weg en word lang.',
+        nl: 'Buig je ellebogen en leun in je handen. Duw de vloer weg en maak je lang.',
         ru: 'Согните локти, перенося вес на руки. Оттолкнитесь от пола и вытянитесь вверх.',
       },
       {
@@ -166,7 +166,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lower, press up, and open the right arm to the side. Lower, press, and open the left.',
-        nl: 'Zak, duw op en open je rechterarm opzij. Zak, duw op en open je linker.',
+        nl: 'Zak, duw op en open je rechterarm opzij. Zak, duw op en open je linkerarm.',
         ru: 'Отожмитесь и раскройте правую руку в сторону. Ещё раз, и левую.',
       },
       {
@@ -215,13 +215,13 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift the hips and carry the right arm up to the ceiling. Lower with control, then take the left.',
-        nl: 'Til je heupen op en breng je rechterarm naar het plafond. Zak beheerst, en dan je linker.',
-        ru: 'Поднимите таз и проведите правую руку к потолку. Плавно сядьте, затем с левой рукой.',
+        en: 'Lift the hips and carry the right arm up to the ceiling. Lower with control, then the left arm.',
+        nl: 'Til je heupen op en breng je rechterarm naar het plafond. Zak beheerst, en dan je linkerarm.',
+        ru: 'Поднимите таз и вытяните правую руку к потолку. Плавно сядьте, затем с левой рукой.',
       },
       {
         en: 'Push out of the supporting shoulder, and keep that elbow unlocked.',
-        nl: 'Duw jezelf uit je steunschouder en overstrek je elleboog niet.',
+        nl: 'Hang niet in je steunschouder en overstrek je elleboog niet.',
         ru: 'Не провисайте в опорном плече и не переразгибайте локоть.',
       },
       {
@@ -270,7 +270,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the wings high. Sit back on your heel and fold, wrists crossed over the leg. Rise, and let the wings fall.',
-        nl: 'Til je vleugels hoog. Zak naar je hiel en buig voorover, polsen gekruist. Kom op en laat je vleugels dalen.',
+        nl: 'Til je vleugels hoog. Zak naar je hiel en buig voorover, polsen gekruist. Kom omhoog en laat je vleugels dalen.',
         ru: 'Поднимите крылья. Сядьте на пятку и склонитесь, скрестив запястья. Поднимитесь и опустите крылья.',
       },
       {

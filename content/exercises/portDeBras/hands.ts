@@ -3,7 +3,9 @@ import { alternating, arm, arms, at, stand, through, type Arm, type Pose } from 
 import { gaze } from '../../poses/epaulement';
 import { firstArmsSide, firstDemiSeconde } from './poses';
 
-const forearmRaised: Arm = arm.bent([0.45, -1, 0.2], [0.7, 0.8, 0.4], [-1, 0.6, 0.3]);
+/** The hand is drawn against the darker part of the wall, where the fingers are easiest to see. */
+const palmForward: Arm = arm.bent([0.3, -1, 0.1], [1, -0.75, 0.4], [0, 0, 1]);
+const softHand: Arm = { ...palmForward, palm: [0.4, 1, 0.7], wrist: 12, fingers: 1.2 };
 const wristFlexedFront: Arm = { reach: [0.15, -0.2, 1], bend: 28, elbow: [1, -0.4, 0], palm: [0, -1, 0], wrist: 55 };
 const wristExtendedFront: Arm = { ...wristFlexedFront, bend: 40, elbow: [0.6, -1, 0], wrist: -55, fingers: 0.4 };
 const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 62 };
@@ -23,15 +25,15 @@ export const HANDS: ExerciseEntry[] = [
     title: { en: 'The ballet hand', nl: 'De ballethand', ru: 'Постановка кисти' },
     aliases: ['les mains', 'fingers', 'vingers', 'пальцы', 'кисти'],
     setup: {
-      en: 'Bend your elbows and hold your hands up beside your shoulders.',
-      nl: 'Buig je ellebogen en houd je handen naast je schouders.',
-      ru: 'Согните локти и поднимите кисти на уровень плеч.',
+      en: 'Hold your hands low and out to the sides, palms forward.',
+      nl: 'Houd je handen laag opzij, met je handpalmen naar voren.',
+      ru: 'Отведите руки невысоко в стороны, ладонями вперёд.',
     },
     cues: [
       {
-        en: 'Make fists. Stretch the fingers long. Now soften them, and carry them out to the sides.',
-        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en breng je handen opzij.',
-        ru: 'Сожмите кулаки. Вытяните пальцы. Чуть расслабьте их и раскройте руки в стороны.',
+        en: 'Make fists. Stretch the fingers long. Now soften them, and round the arms low.',
+        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en sluit je armen laag.',
+        ru: 'Сожмите кулаки. Вытяните пальцы. Чуть расслабьте их и округлите руки внизу.',
       },
       {
         en: 'The thumb rests towards the middle finger instead of sticking out.',
@@ -39,8 +41,8 @@ export const HANDS: ExerciseEntry[] = [
         ru: 'Большой палец не торчит, а тянется к среднему.',
       },
       {
-        en: 'Neither stiff nor limp. Keep this hand for the whole class.',
-        nl: 'Niet stijf en niet slap. Deze hand houd je de hele les.',
+        en: 'Neither stiff nor limp. Keep this shape for the whole class.',
+        nl: 'Niet stijf en niet slap. Zo houd je je handen de hele les.',
         ru: 'Кисть не жёсткая и не вялая. Сохраните её такой на весь урок.',
       },
     ],
@@ -54,13 +56,13 @@ export const HANDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       view: 'front',
-      poster: 2.5,
+      poster: 4,
       keys: [
-        at(0, { ...stand.first, ...arms(forearmRaised) }),
-        at(1, { ...stand.first, ...arms({ ...forearmRaised, fingers: 3, wrist: 25 }) }, { hold: 0.5 }),
-        at(2, { ...stand.first, ...arms({ ...forearmRaised, palm: [0, 0, 1], fingers: 0, wrist: -15 }) }, { hold: 1 }),
-        at(4, { ...stand.first, ...arms({ ...forearmRaised, fingers: 1, wrist: 15 }), head: gaze.downRight }),
-        at(6, { ...firstArmsSide, head: gaze.right }, { hold: 0.5 }),
+        at(0, { ...stand.first, ...arms(palmForward) }),
+        at(0.75, { ...stand.first, ...arms({ ...palmForward, fingers: 4 }) }, { hold: 0.75 }),
+        at(2, { ...stand.first, ...arms({ ...palmForward, fingers: 0 }) }, { hold: 1 }),
+        at(4, { ...stand.first, ...arms(softHand), head: gaze.downRight }, { hold: 0.5 }),
+        at(6, stand.first, { hold: 0.75 }),
       ],
     },
   },
@@ -91,7 +93,7 @@ export const HANDS: ExerciseEntry[] = [
       },
       {
         en: 'Long, quiet strokes. Your hands are getting softer.',
-        nl: 'Lange, stille streken. Je handen worden al zachter.',
+        nl: 'Lange, rustige streken. Je handen worden al zachter.',
         ru: 'Мазки длинные и спокойные. Руки уже мягче.',
       },
     ],

@@ -1,7 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, spine, stand, through, type Pose } from '../../poses';
-
-const open: Pose = { ...stand.second, ...arms(arm.side) };
+import { alternating, arm, arms, at, spine, stand, through } from '../../poses';
+import { secondArmsSide } from './poses';
 
 export const ROUNDED_ARMS: ExerciseEntry[] = [
   {
@@ -76,7 +75,7 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Right arm overhead, and arch to the left. Come up, and change arms.',
+        en: 'Right arm overhead, and bend to the left. Come up, and change arms.',
         nl: 'Rechterarm omhoog en buig naar links. Kom terug en wissel van arm.',
         ru: 'Правая рука вверх, наклон влево. Вернитесь и смените руку.',
       },
@@ -87,8 +86,8 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
       },
       {
         en: 'Breathe into the open ribs and enjoy the length.',
-        nl: 'Adem naar je open ribben en geniet van de lengte.',
-        ru: 'Вдохните в раскрытые рёбра и почувствуйте длину.',
+        nl: 'Adem naar je flank en voel hoe lang die wordt.',
+        ru: 'Вдохните поглубже и почувствуйте, как вытягивается бок.',
       },
     ],
     easier: {
@@ -103,9 +102,9 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
       view: 'front',
       poster: 4,
       keys: alternating(8, [
-        at(0, open),
-        through(2, { ...open, rightArm: arm.overhead }),
-        at(4, { ...open, ...arms(arm.overhead, arm.low), ...spine({ right: -40 }) }, { hold: 1 }),
+        at(0, secondArmsSide),
+        through(2, { ...secondArmsSide, rightArm: arm.overhead }),
+        at(4, { ...secondArmsSide, ...arms(arm.overhead, arm.low), ...spine({ right: -40 }) }, { hold: 1 }),
       ]),
     },
   },

@@ -32,7 +32,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       {
         en: 'The elbows lift your arms to shoulder height. Soften them, and press the air down.',
         nl: 'Je ellebogen tillen je armen tot schouderhoogte. Laat ze zakken en duw de lucht omlaag.',
-        ru: 'Локти поднимают руки до уровня плеч. Смягчите их и надавите ладонями на воздух.',
+        ru: 'Поднимайте руки до плеч, начиная с локтей. Опускайте, мягко надавливая ладонями на воздух.',
       },
       {
         en: 'Elbow, wrist, fingers, in that order. The neck stays long.',
@@ -91,12 +91,12 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
       {
         en: 'Change hands. The left wing rises, and your eyes go with it.',
-        nl: 'Wissel van hand. Je linkervleugel stijgt en je ogen gaan mee.',
+        nl: 'Wissel van hand. Je linkervleugel gaat omhoog en je blik gaat mee.',
         ru: 'Смените руки. Поднимается левое крыло, взгляд следует за ним.',
       },
       {
         en: 'Come down as slowly as a feather.',
-        nl: 'Daal zo langzaam als een veertje.',
+        nl: 'Laat je arm dalen, zo langzaam als een veertje.',
         ru: 'Опускайте руку медленно, как падает пёрышко.',
       },
     ],
@@ -192,9 +192,9 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'The right arm swells as the left one sinks. Pass the wave across your back.',
+        en: 'The right arm rises as the left one sinks. Pass the wave across your back.',
         nl: 'Je rechterarm golft op, je linker zakt. Geef de golf door over je rug.',
-        ru: 'Правая рука поднимается, левая опадает. Передавайте волну через спину.',
+        ru: 'Правая рука поднимается, левая опускается. Передавайте волну через спину.',
       },
       {
         en: 'Roll the elbow up, then down, so it is more than a flap of the hand.',
@@ -204,7 +204,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       {
         en: 'The shoulders are warm by now. Keep the water moving.',
         nl: 'Je schouders zijn nu warm. Houd het water in beweging.',
-        ru: 'Плечам уже горячо, но волна не останавливается.',
+        ru: 'Плечи уже разогрелись, но волна не останавливается.',
       },
     ],
     easier: {
@@ -236,7 +236,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     phase: 'portDeBras',
     position: 'standing',
     bodyParts: ['back', 'arms', 'legs'],
-    cautions: ['balance', 'back'],
+    cautions: ['balance', 'back', 'knees'],
     title: { en: 'Odette takes wing', nl: 'Odette slaat haar vleugels uit', ru: 'Взлёт Одетты' },
     aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'arabesque'],
     setup: {
@@ -247,7 +247,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend and bow over crossed wrists. Grow, wings overhead. Sweep them back into arabesque, and lower.',
-        nl: 'Plié, buig over je gekruiste polsen. Kom op, vleugels hoog. Sla ze naar achteren in arabesque, en daal.',
+        nl: 'Plié, buig over je gekruiste polsen. Richt je op, vleugels hoog. Sla ze naar achteren in arabesque, en laat zakken.',
         ru: 'Плие, склонитесь, скрестив запястья. Вырастайте, крылья вверх. Отведите их назад в арабеске и опустите.',
       },
       {
@@ -257,7 +257,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
       {
         en: 'Fold over the right leg now. Rise, and fly with the left leg behind you.',
-        nl: 'Buig nu over je rechterbeen. Kom op en vlieg, met je linkerbeen achter.',
+        nl: 'Buig nu over je rechterbeen. Richt je op en vlieg, met je linkerbeen achter.',
         ru: 'Теперь склонитесь над правой ногой. Поднимитесь и летите, левая нога назад.',
       },
       {

@@ -9,8 +9,8 @@ export const BALLET_FROM_ZERO_GOAL: ProgrammeEntry = {
   coverExerciseId: 'croise-front-and-back',
   title: { en: 'Ballet from zero', nl: 'Ballet vanaf nul', ru: 'Балет с нуля' },
   description: {
-    en: 'Never danced? Begin with how to stand, and add a few steps each day: plié and tendu first, then balances, turns and small jumps. After four weeks of twelve minutes you will know the basic steps by name and can follow a short class. A chair will do for a barre.',
-    nl: 'Nog nooit gedanst? Je begint met goed staan en leert er elke dag een paar passen bij: eerst plié en tendu, daarna balansen, draaien en sprongetjes. Na vier weken van twaalf minuten per dag ken je de basispassen bij naam en volg je een korte les. Een stoel is je barre.',
+    en: 'Never danced? Begin with how to stand, and add a few steps each day: plié and tendu first, then balances, turns and small jumps. After four weeks of twelve minutes a day you will know the basic steps by name and be able to follow a short class. A chair will do for a barre.',
+    nl: 'Nog nooit gedanst? Je begint met goed staan en leert er elke dag een paar passen bij: eerst plié en tendu, daarna balanceren, draaien en sprongetjes. Na vier weken van twaalf minuten per dag ken je de basispassen bij naam en volg je een korte les. Een stoel is je barre.',
     ru: 'Никогда не танцевали? Начнём с постановки корпуса и будем понемногу добавлять движения: плие и тандю, затем равновесие, повороты и маленькие прыжки. За четыре недели по двенадцать минут в день вы выучите основные па и сможете пройти короткий урок. Вместо станка подойдёт стул.',
   },
   plan: [

@@ -9,7 +9,7 @@ export const CORE_GOAL: ProgrammeEntry = {
   coverExerciseId: 'seat-balance-with-developpe',
   title: { en: 'A dancer’s core', nl: 'De core van een danser', ru: 'Сильный корпус, как в балете' },
   description: {
-    en: 'Every steady balance starts in the middle. In week one you find the deep muscles of your belly and back. In week two you test them with planks, curls and roll-ups. Eight minutes a day, mostly on the floor, with control ahead of speed.',
+    en: 'Every steady balance starts in your centre. In week one you find the deep muscles of your belly and back. In week two you test them with planks, curls and roll-ups. Eight minutes a day, mostly on the floor, with control before speed.',
     nl: 'Elke stabiele balans begint in je centrum. In de eerste week vind je je diepe buik- en rugspieren, in de tweede zet je ze aan het werk met planken, curls en roll-ups. Acht minuten per dag, vooral op de vloer. Controle gaat voor snelheid.',
     ru: 'Устойчивость начинается с центра. В первую неделю вы найдёте глубокие мышцы живота и спины, во вторую нагрузите их планками и скручиваниями. Восемь минут в день, в основном на полу. Точность важнее скорости.',
   },

@@ -9,9 +9,9 @@ export const DAILY_FLEXIBILITY_GOAL: ProgrammeEntry = {
   coverExerciseId: 'triangle-stretch',
   title: { en: 'Daily flexibility', nl: 'Elke dag soepel', ru: 'Гибкость каждый день' },
   description: {
-    en: 'A seven-minute habit for the whole body. Each week visits your legs, spine, hips and shoulders, and no two of the thirty days are the same. Suppleness lasts as long as you practise, so when you reach the end, begin again.',
+    en: 'A seven-minute habit for the whole body. Each week works your legs, spine, hips and shoulders, and no two of the thirty days are the same. Suppleness lasts as long as you practise, so when you reach the end, begin again.',
     nl: 'Een gewoonte van zeven minuten voor je hele lijf. Elke week komen je benen, rug, heupen en schouders aan bod, en geen van de dertig dagen is hetzelfde. Soepel blijf je zolang je oefent, dus begin na de laatste dag gerust opnieuw.',
-    ru: 'Семиминутная привычка для всего тела. За неделю вы уделите внимание ногам, спине, бёдрам и плечам, и ни один из тридцати дней не повторяется. Гибкость держится, пока вы занимаетесь, так что после финиша начинайте снова.',
+    ru: 'Семь минут в день для всего тела. За неделю вы уделите внимание ногам, спине, тазобедренным суставам и плечам, и ни один из тридцати дней не повторяется. Гибкость держится, пока вы занимаетесь, так что после финиша начинайте снова.',
   },
   plan: [
     // Each week: back of the legs, spine, hip flexors, a light day, shoulders, inner thighs, whole body.

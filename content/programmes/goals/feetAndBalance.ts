@@ -10,8 +10,8 @@ export const FEET_AND_BALANCE_GOAL: ProgrammeEntry = {
   title: { en: 'Strong feet and balance', nl: 'Sterke voeten en balans', ru: 'Сильные стопы и равновесие' },
   description: {
     en: 'Two weeks of the footwork that dancers do every day. In seven minutes you work your toes, arches and ankles, moving from rises on two feet to balances on one. Wobbling is part of learning, so keep a wall within reach. There are no jumps.',
-    nl: 'Twee weken het voetenwerk dat dansers dagelijks doen. In zeven minuten train je tenen, voetbogen en enkels: van relevés op twee voeten tot balanceren op één. Wiebelen hoort erbij, dus blijf in de buurt van een muur. Je hoeft niet te springen.',
-    ru: 'Две недели упражнений, которые танцовщики делают ежедневно. Семь минут для пальцев, сводов и голеностопа: от подъёмов на двух ногах до равновесия на одной. Покачиваться поначалу нормально, поэтому занимайтесь у стены. Прыжков нет.',
+    nl: 'Twee weken lang het voetenwerk dat dansers dagelijks doen. In zeven minuten train je tenen, voetbogen en enkels: van relevés op twee voeten tot balanceren op één. Wiebelen hoort erbij, dus blijf in de buurt van een muur. Je hoeft niet te springen.',
+    ru: 'Две недели упражнений, которые танцовщики делают ежедневно. Семь минут в день для пальцев, свода стопы и голеностопа: от подъёмов на двух ногах до равновесия на одной. Покачиваться поначалу нормально, поэтому занимайтесь у стены. Прыжков нет.',
   },
   plan: [
     // Week 1: articulation, rises on two feet and simple balances.

@@ -13,9 +13,9 @@ export const LEGS_AND_HIPS_GOAL: ProgrammeEntry = {
     ru: 'Гибкие ноги и бёдра за 21 день',
   },
   description: {
-    en: 'For anyone who feels stiff from the waist down. Ten minutes a day go in turn to the back, front and inside of your legs, with strength work so that you can use the range you gain. It starts gently, and every week has a lighter day.',
+    en: 'For anyone who feels stiff from the waist down. For ten minutes a day you stretch the back, front and inside of your legs in turn, with strength work so that you can use the range you gain. It starts gently, and every week has a lighter day.',
     nl: 'Voor wie zich stijf voelt in benen en heupen. Tien minuten per dag werk je om de beurt aan de achterkant, voorkant en binnenkant van je benen, met krachtoefeningen om die nieuwe ruimte ook te gebruiken. Je begint rustig en elke week heeft een lichte dag.',
-    ru: 'Для тех, кто чувствует скованность в ногах. По десять минут в день тянем поочерёдно заднюю, переднюю и внутреннюю сторону бёдер и укрепляем мышцы, чтобы новой гибкостью можно было пользоваться. Начало мягкое, и в каждой неделе есть лёгкий день.',
+    ru: 'Для тех, кто чувствует скованность в ногах. По десять минут в день тянем поочерёдно заднюю, переднюю и внутреннюю поверхность бёдер и укрепляем мышцы, чтобы новой гибкостью можно было пользоваться. Начало мягкое, и в каждой неделе есть лёгкий день.',
   },
   plan: [
     // Week 1: hamstrings, hip flexors and inner thighs in turn.

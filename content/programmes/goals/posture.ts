@@ -11,7 +11,7 @@ export const POSTURE_GOAL: ProgrammeEntry = {
   description: {
     en: 'Eight minutes a day to carry yourself like a dancer. The first week frees your neck, shoulders and chest. The second strengthens the back that holds you up. Expect to notice sooner when you slump, and to find it easier to stand tall.',
     nl: 'Acht minuten per dag voor de houding van een danser. In de eerste week maak je je nek, schouders en borst los, in de tweede maak je je rug sterker. Je gaat eerder merken wanneer je inzakt, en rechtop staan kost minder moeite.',
-    ru: 'Восемь минут в день, чтобы держаться как в балете. В первую неделю освобождаем шею, плечи и грудь, во вторую укрепляем спину. Вы начнёте раньше замечать, что сутулитесь, а стоять прямо станет легче.',
+    ru: 'Восемь минут в день, чтобы держаться как в балете. В первую неделю снимаем зажимы в шее, плечах и грудном отделе, во вторую укрепляем спину. Вы начнёте раньше замечать, что сутулитесь, а стоять прямо станет легче.',
   },
   plan: [
     // Week 1: alignment, shoulder blades and spinal mobility.

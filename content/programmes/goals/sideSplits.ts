@@ -10,9 +10,9 @@ export const SIDE_SPLITS_GOAL: ProgrammeEntry = {
   coverExerciseId: 'straddle-side-bend',
   title: { en: 'Towards the side split', nl: 'Op weg naar de zijwaartse split', ru: 'Путь к поперечному шпагату' },
   description: {
-    en: 'Four weeks for those who already stretch a little. Ten minutes a day open the inner thighs and strengthen the hips, and your arms carry you in every split. You will get closer. A full split usually takes months, and some hips are not built to go flat.',
-    nl: 'Vier weken voor wie al wat vaker rekt. In tien minuten per dag maak je je binnenbenen lang en je heupen sterk, en in elke split steun je op je armen. Je komt dichterbij. Een volledige split kost meestal maanden, en niet elke heup is ervoor gebouwd.',
-    ru: 'Четыре недели для тех, кто уже немного тянется. По десять минут в день растягиваем внутреннюю сторону бёдер и укрепляем мышцы, а в шпагате всегда опираемся на руки. Вы станете ближе к цели. На полный шпагат обычно уходят месяцы, и строение суставов позволяет его не всем.',
+    en: 'Four weeks for those who already stretch a little. Ten minutes a day open the inner thighs and strengthen the hips, and your arms support you in every split. You will get closer. A full split usually takes months, and some hips are not built to go flat.',
+    nl: 'Vier weken voor wie al wat vaker rekt. In tien minuten per dag rek je de binnenkant van je benen en maak je je heupen sterk, en in elke split steun je op je armen. Je komt dichterbij. Een volledige split kost meestal maanden, en niet elke heup is ervoor gebouwd.',
+    ru: 'Четыре недели для тех, кто уже занимается растяжкой. По десять минут в день растягиваем внутреннюю поверхность бёдер и укрепляем мышцы, а в шпагате всегда опираемся на руки. Вы станете ближе к цели. На полный шпагат обычно уходят месяцы, а из-за строения суставов он доступен не всем.',
   },
   plan: [
     // Week 1: turnout strength and the basic inner thigh stretches.

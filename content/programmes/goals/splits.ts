@@ -11,8 +11,8 @@ export const SPLITS_GOAL: ProgrammeEntry = {
   title: { en: 'Splits in 14 days', nl: 'Spagaat in 14 dagen', ru: 'Шпагат за 14 дней' },
   description: {
     en: 'Five minutes a day: a minute of movement, stretches for the front and back leg, and a split with your hands on the floor. Two weeks will bring you closer. A full split usually takes months, so repeat the course as often as you like.',
-    nl: 'Vijf minuten per dag: een minuut bewegen, rekken voor je voorste en achterste been, en een spagaat met je handen op de vloer. In twee weken kom je dichterbij. Een volledige spagaat kost meestal maanden, dus herhaal de reeks zo vaak je wilt.',
-    ru: 'Пять минут в день: минута разминки, растяжка для передней и задней ноги и шпагат с опорой на руки. За две недели вы станете ближе к цели. На полный шпагат обычно уходят месяцы, поэтому повторяйте курс сколько захотите.',
+    nl: 'Vijf minuten per dag: een minuut bewegen, rekken voor je voorste en achterste been, en een spagaat met je handen op de vloer. In twee weken kom je dichterbij. Voor een volledige spagaat heb je meestal maanden nodig, dus herhaal de reeks zo vaak je wilt.',
+    ru: 'Пять минут в день: минута разминки, растяжка передней и задней поверхности бедра и шпагат с опорой на руки. За две недели вы станете ближе к цели. На полный шпагат обычно уходят месяцы, поэтому повторяйте курс сколько захотите.',
   },
   plan: [
     // Week 1: each leg's stretch separately, then the high split.

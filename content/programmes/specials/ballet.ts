@@ -9,7 +9,7 @@ export const BALLET_SPECIALS: ProgrammeEntry[] = [
     coverExerciseId: 'balance-de-cote',
     title: { en: 'Beginners’ ballet class', nl: 'Balletles voor beginners', ru: 'Урок балета для начинающих' },
     description: {
-      en: 'A whole class in the order that studios teach it: warm-up, barre, arms, a little dancing, a few small springs and a curtsy. The legs stay low and the tempo is kind. Keep a chair beside you.',
+      en: 'A whole class in the order that studios teach it: warm-up, barre, arms, a little dancing, a few small springs and a révérence. The legs stay low and the tempo is gentle. Keep a chair beside you.',
       nl: 'Een hele les in de volgorde van de balletschool: opwarmen, barre, armen, een stukje dansen, een paar sprongetjes en een révérence. De benen blijven laag en het tempo is rustig. Zet een stoel naast je.',
       ru: 'Целый урок в том же порядке, что и в студии: разогрев, станок, руки, немного танца, несколько маленьких прыжков и поклон. Ноги невысоко, темп спокойный. Поставьте рядом стул.',
     },
@@ -101,8 +101,8 @@ export const BALLET_SPECIALS: ProgrammeEntry[] = [
     coverExerciseId: 'attitude-croisee',
     title: { en: 'Advanced class', nl: 'Les voor gevorderden', ru: 'Урок для продвинутых' },
     description: {
-      en: 'A full barre with work on demi-pointe, then adagio, pirouettes, petit allegro, floor work and a supported split. For dancers with some years of classes behind them. You need a clear floor that does not slip.',
-      nl: 'Een volledige barre met werk op demi-pointe, daarna adagio, pirouettes, petit allegro, vloerwerk en een spagaat met steun. Voor wie al een paar jaar les heeft. Je hebt een vrije vloer nodig die niet glad is.',
+      en: 'A full barre with work on demi-pointe, then adagio, pirouettes, petit allegro, floor work and a supported split. For dancers with some years of classes behind them. You need a clear floor that is not slippery.',
+      nl: 'Een volledige barre met werk op halve teen, daarna adagio, pirouettes, petit allegro, vloerwerk en een spagaat met steun. Voor wie al een paar jaar les heeft. Je hebt een vrije vloer nodig die niet glad is.',
       ru: 'Полный станок с работой на полупальцах, затем адажио, пируэты, маленькие прыжки, партер и шпагат с опорой. Для тех, у кого за плечами несколько лет занятий. Нужен свободный нескользкий пол.',
     },
     plan: [

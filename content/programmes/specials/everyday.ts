@@ -62,9 +62,9 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     coverExerciseId: 'knee-hug-in-bed',
     title: { en: 'Bedtime stretch', nl: 'Rekken voor het slapen', ru: 'Растяжка перед сном' },
     description: {
-      en: 'Ten slow minutes, all of them lying in bed. Let go of your neck, back and legs to quiet piano, and end with calm breathing. You do not have to get up again.',
-      nl: 'Tien kalme minuten, helemaal in bed. Bij zachte pianomuziek laat je je nek, rug en benen los, en je eindigt met rustig ademen. Opstaan hoeft niet meer.',
-      ru: 'Десять неспешных минут прямо в постели. Под тихое фортепиано вы расслабите шею, спину и ноги и закончите спокойным дыханием. Вставать уже не придётся.',
+      en: 'Ten slow minutes, all of them lying in bed. Relax your neck, back and legs to quiet piano, and end with calm breathing. Then just switch off the light.',
+      nl: 'Tien kalme minuten, helemaal in bed. Bij zachte pianomuziek ontspan je je nek, rug en benen, en je eindigt met rustig ademen. Daarna hoeft alleen het licht nog uit.',
+      ru: 'Десять неспешных минут прямо в постели. Под тихое фортепиано вы расслабите шею, спину и ноги и закончите спокойным дыханием. Останется только погасить свет.',
     },
     plan: [
       [
@@ -88,8 +88,8 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     coverExerciseId: 'demi-plie-with-port-de-bras',
     title: { en: 'Hotel room class', nl: 'Les op je hotelkamer', ru: 'Урок в номере отеля' },
     description: {
-      en: 'A small class for the space beside the bed, to undo a day of travel. Nothing on the carpet, and no jumps for the guests below to hear.',
-      nl: 'Een kleine les voor de ruimte naast het bed, om de reis uit je lijf te krijgen. Je hoeft niet op het tapijt en de gasten onder je horen geen sprongen.',
+      en: 'A small class for the space beside the bed, to undo a day of travel. No lying on the carpet, and no jumps for the guests below to hear.',
+      nl: 'Een kleine les voor de ruimte naast het bed, om de reis uit je lijf te krijgen. Je hoeft niet op het tapijt te liggen en de gasten onder je horen geen sprongen.',
       ru: 'Небольшой урок, чтобы размяться после дороги. Хватит места возле кровати: на ковёр ложиться не нужно, а прыжков, которые слышат соседи, здесь нет.',
     },
     plan: [

@@ -14,7 +14,7 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
     },
     description: {
       en: 'Ballet as a workout: pliés and kicks for the legs, arms that learn how heavy air can be, and floor work for your belly, back and seat. No jumps and no equipment.',
-      nl: 'Ballet als training: pliés en beenzwaaien, pittig armwerk en vloeroefeningen voor buik, rug en billen. Zonder sprongen en zonder spullen.',
+      nl: 'Ballet als training: pliés en beenzwaaien, pittig armwerk en vloeroefeningen voor buik, rug en billen. Zonder sprongen en zonder materiaal.',
       ru: 'Балет как тренировка: плие и махи для ног, серьёзная работа для рук и упражнения на полу для живота, спины и ягодиц. Без прыжков и без инвентаря.',
     },
     plan: [
@@ -57,9 +57,9 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
       ru: 'Сила и гибкость за 20 минут',
     },
     description: {
-      en: 'Work first, then stretch while you are warm. Two thirds of this class strengthen the whole body, and the rest lengthens your legs and hips.',
-      nl: 'Eerst werken, dan rekken zodra je warm bent. Twee derde van deze les maakt je hele lijf sterker, de rest maakt je benen en heupen lang.',
-      ru: 'Сначала работаем, потом тянемся, пока мышцы тёплые. Две трети урока укрепляют всё тело, остальное время отдано растяжке ног.',
+      en: 'Work first, then stretch while you are warm. The first two thirds strengthen the whole body, and the last third stretches your legs and hips.',
+      nl: 'Eerst werken, dan rekken zodra je warm bent. Twee derde van deze les maakt je hele lijf sterker, daarna rek je je benen en heupen.',
+      ru: 'Сначала работаем, потом тянемся, пока мышцы разогреты. Две трети урока укрепляют всё тело, остальное время отдано растяжке ног.',
     },
     plan: [
       [
@@ -97,7 +97,7 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
     title: { en: '1-hour fitness and flexibility', nl: 'Een uur kracht en lenigheid', ru: 'Час силы и гибкости' },
     description: {
       en: 'An hour with everything in it: barre, arms, centre and a few jumps, then floor work, a long stretch and a rest. Best once the 20-minute classes feel comfortable. Have a mat and water ready.',
-      nl: 'Een uur met alles erin: barre, armen, midden en een paar sprongen, daarna vloerwerk, uitgebreid rekken en rust. Het fijnst als de lessen van 20 minuten je goed afgaan. Zorg voor een mat en water.',
+      nl: 'Een uur met alles erin: barre, armen, oefeningen in het midden en een paar sprongen, daarna vloerwerk, uitgebreid rekken en rust. Het fijnst als de lessen van 20 minuten je goed afgaan. Zorg voor een mat en water.',
       ru: 'Час, в котором есть всё: станок, руки, середина и немного прыжков, затем партер, долгая растяжка и отдых. Подойдёт, когда двадцатиминутные уроки даются легко. Приготовьте коврик и воду.',
     },
     plan: [
