@@ -71,12 +71,12 @@ export const LUNGES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Sink into the lunge as your arms rise through the front to a frame overhead.',
+        en: 'Sink into the lunge and carry your rounded arms forward and overhead.',
         nl: 'Zak in de uitvalspas en breng je armen voorlangs rond boven je hoofd.',
-        ru: 'Опускаясь в выпад, поднимите округлые руки через перёд над головой.',
+        ru: 'Опускаясь в выпад, поднимите округлые руки вперёд и наверх.',
       },
       {
-        en: 'The curve is behind your heart. Keep the belly drawn in.',
+        en: 'Arch only between the shoulder blades, with the belly drawn in.',
         nl: 'De boog zit tussen je schouderbladen. Houd je buik in.',
         ru: 'Прогиб только под лопатками, живот подтянут.',
       },
@@ -86,7 +86,7 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Впереди левая нога: таз идёт вперёд, руки и грудь вверх.',
       },
       {
-        en: 'Feel one long bow from the back knee to your fingertips.',
+        en: 'Feel one long arc from the back knee to your fingertips.',
         nl: 'Voel één lange boog van je achterste knie tot je vingertoppen.',
         ru: 'Почувствуйте одну длинную дугу от колена до кончиков пальцев.',
       },
@@ -137,14 +137,14 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Теперь отведите таз назад, выпрямите переднюю ногу, носок на себя.',
       },
       {
-        en: 'Sink over the left foot, with the knee no further than the toes.',
-        nl: 'Zak naar je linkervoet, met je knie niet voorbij je tenen.',
-        ru: 'Опуститесь в выпад на левую ногу, колено не дальше носка.',
+        en: 'Lunge onto the left foot, with the knee above the ankle.',
+        nl: 'Zak naar je linkervoet, met je knie boven je enkel.',
+        ru: 'Опуститесь в выпад на левую ногу, колено над пяткой.',
       },
       {
-        en: 'And back to a long leg. Those are both halves of your split.',
-        nl: 'En terug naar een lang been. Dat zijn de twee helften van je spagaat.',
-        ru: 'И назад, на прямую ногу. Вот обе половины вашего шпагата.',
+        en: 'Hips back, and straighten the leg. These are the two halves of your split.',
+        nl: 'Heupen terug en strek je been. Dit zijn de twee helften van je spagaat.',
+        ru: 'Таз назад, нога прямая. Из этих двух половин и складывается шпагат.',
       },
     ],
     easier: {
@@ -184,7 +184,7 @@ export const LUNGES: ExerciseEntry[] = [
       {
         en: 'Put both palms down inside the right foot and let your hips melt forward.',
         nl: 'Zet beide handen aan de binnenkant van je rechtervoet en laat je heupen zakken.',
-        ru: 'Поставьте обе ладони с внутренней стороны от правой стопы и отпустите таз.',
+        ru: 'Поставьте обе ладони слева от правой стопы и мягко опустите таз.',
       },
       {
         en: 'Keep the front knee close to your shoulder and the whole sole down.',
@@ -193,8 +193,8 @@ export const LUNGES: ExerciseEntry[] = [
       },
       {
         en: 'Hands inside the left foot. Reach your breastbone ahead.',
-        nl: 'Handen binnen je linkervoet. Reik met je borstbeen vooruit.',
-        ru: 'Ладони у левой стопы, грудью тянитесь вперёд.',
+        nl: 'Handen aan de binnenkant van je linkervoet, borstbeen naar voren.',
+        ru: 'Ладони справа от левой стопы, грудью тянитесь вперёд.',
       },
       {
         en: 'Unclench your jaw, and the hips will follow.',
@@ -205,7 +205,7 @@ export const LUNGES: ExerciseEntry[] = [
     easier: {
       en: 'Put your hands on a low stool and pad the back knee.',
       nl: 'Zet je handen op een laag krukje en leg iets zachts onder je knie.',
-      ru: 'Обопритесь на низкую скамейку и подложите под колено мягкое.',
+      ru: 'Обопритесь на низкий табурет и подложите под колено полотенце.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -228,7 +228,7 @@ export const LUNGES: ExerciseEntry[] = [
     aliases: ['glute stretch', 'duifhouding', 'поза голубя'],
     setup: {
       en: 'Fold the right shin in front of you and slide the left leg long behind.',
-      nl: 'Vouw je rechterscheen voor je en schuif je linkerbeen lang naar achteren.',
+      nl: 'Leg je rechterbeen gebogen voor je en schuif je linkerbeen naar achteren.',
       ru: 'Положите согнутую правую ногу перед собой, левую вытяните назад.',
     },
     cues: [
@@ -238,19 +238,19 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Потянитесь грудью вверх, затем опуститесь на предплечья.',
       },
       {
-        en: 'This belongs in the outer hip. If the knee complains, come out.',
+        en: 'You should feel this in the buttock. If the knee hurts, come out.',
         nl: 'Dit hoor je in je bil te voelen. Protesteert je knie, kom er dan uit.',
-        ru: 'Тянуться должна ягодица. Если отзывается колено, выйдите из позы.',
+        ru: 'Тянуться должна ягодица. Если больно колену, выйдите из позы.',
       },
       {
         en: 'With the left shin in front, lower down without rolling to one side.',
-        nl: 'Met je linkerscheen voor zak je omlaag, zonder opzij te rollen.',
+        nl: 'Nu ligt je linkerbeen voor. Zak omlaag zonder opzij te rollen.',
         ru: 'Впереди левая голень. Опускайтесь, не заваливаясь набок.',
       },
       {
-        en: 'Give the floor a little more of your weight each time you exhale.',
-        nl: 'Geef bij elke uitademing wat meer gewicht aan de vloer.',
-        ru: 'С каждым выдохом отдавайте полу чуть больше веса.',
+        en: 'Grow heavier with each breath out. Use your hands when you come up.',
+        nl: 'Word bij elke uitademing zwaarder. Duw je straks met je handen omhoog.',
+        ru: 'С каждым выдохом расслабляйтесь. Поднимайтесь потом с опорой на руки.',
       },
     ],
     easier: {
@@ -280,7 +280,7 @@ export const LUNGES: ExerciseEntry[] = [
     setup: {
       en: 'Low lunge, right foot in front, padding under the left knee.',
       nl: 'Lage uitvalspas, rechts voor, iets zachts onder je linkerknie.',
-      ru: 'Низкий выпад, правая нога впереди, под левым коленом мягкое.',
+      ru: 'Низкий выпад, правая впереди, под левым коленом полотенце.',
     },
     cues: [
       {
@@ -289,7 +289,7 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Согните заднюю ногу и возьмите стопу левой рукой.',
       },
       {
-        en: 'Stay low, so your weight is above the kneecap and not on it.',
+        en: 'Keep your hips low, so that you rest just above the kneecap.',
         nl: 'Blijf laag, dan steun je net boven je knieschijf en niet erop.',
         ru: 'Таз держите низко: опора выше коленной чашечки, а не на ней.',
       },
@@ -299,8 +299,8 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Потянитесь назад правой рукой и подведите к себе правую пятку.',
       },
       {
-        en: 'A strong one, and you are calm in it. Let the foot down softly at the end.',
-        nl: 'Een pittige, en jij blijft kalm. Zet je voet straks zachtjes neer.',
+        en: 'This is strong, so keep breathing. Never let the foot snap back.',
+        nl: 'Dit is pittig, dus adem door. Laat je voet straks niet losschieten.',
         ru: 'Тянет сильно, а вы спокойны. В конце опустите стопу плавно.',
       },
     ],

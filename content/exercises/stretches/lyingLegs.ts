@@ -60,7 +60,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
       {
         en: 'Push the heel towards the ceiling until you feel the back of the leg.',
         nl: 'Duw je hiel naar het plafond tot je de achterkant van je been voelt.',
-        ru: 'Тяните пятку к потолку, пока не почувствуете заднюю сторону ноги.',
+        ru: 'Тяните пятку к потолку, пока не почувствуете натяжение под бедром.',
       },
       {
         en: 'The knee may stay bent. Your hips stay on the floor.',
@@ -69,19 +69,19 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
       {
         en: 'Hands behind the left thigh, and slowly unfold that leg.',
-        nl: 'Handen achter je linkerbovenbeen, en vouw dat been langzaam open.',
+        nl: 'Handen achter je linkerbovenbeen, en strek dat been langzaam.',
         ru: 'Обхватите левое бедро и медленно разогните ногу.',
       },
       {
-        en: 'One side is often tighter. Give it the same kindness.',
-        nl: 'Eén kant is vaak stijver. Wees daar net zo mild voor.',
+        en: 'One side is often tighter. That is perfectly normal.',
+        nl: 'Eén kant is vaak stijver. Dat is heel normaal.',
         ru: 'Одна нога часто тянется хуже другой, это нормально.',
       },
     ],
     easier: {
       en: 'Loop a towel behind the thigh and hold its ends.',
       nl: 'Sla een handdoek om je bovenbeen en houd de uiteinden vast.',
-      ru: 'Перекиньте через бедро полотенце и держитесь за его концы.',
+      ru: 'Заведите полотенце за бедро и держитесь за его концы.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -115,8 +115,8 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
       {
         en: 'Keep the crossed foot flexed, to look after the knee.',
-        nl: 'Houd je gekruiste voet geflext, dat spaart je knie.',
-        ru: 'Верхнюю стопу держите на себя, так спокойнее колену.',
+        nl: 'Houd je bovenste voet in flex, dat spaart je knie.',
+        ru: 'Верхнюю стопу держите на себя: это бережёт колено.',
       },
       {
         en: 'Left ankle on top. Bring the right thigh towards your chest.',
@@ -139,8 +139,8 @@ export const LYING_LEGS: ExerciseEntry[] = [
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -48, pitch: 24 },
-      poster: 6,
+      view: { yaw: -20, pitch: 50 },
+      poster: 0,
       keys: [at(0, lie.figureFour), at(2, figureFourLifted, { hold: 8.5 })],
     },
   },
@@ -151,11 +151,11 @@ export const LYING_LEGS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs', 'hips'],
     cautions: ['knees'],
-    title: { en: 'Face-down thigh stretch', nl: 'Bovenbeenrek op de buik', ru: 'Растяжка бедра на животе' },
+    title: { en: 'Face-down thigh stretch', nl: 'Bovenbeenrek op de buik', ru: 'Пятка к ягодице лёжа' },
     aliases: ['quad stretch', 'quadriceps', 'квадрицепс'],
     setup: {
       en: 'Lie on your front, with your forehead on your hands.',
-      nl: 'Lig op je buik, met je voorhoofd op je handen.',
+      nl: 'Ga op je buik liggen, voorhoofd op je handen.',
       ru: 'Лягте на живот и опустите лоб на ладони.',
     },
     cues: [
@@ -175,9 +175,9 @@ export const LYING_LEGS: ExerciseEntry[] = [
         ru: 'Теперь левая рука берёт левую щиколотку. Колени не разводите.',
       },
       {
-        en: 'Nothing to balance here, so let the thigh go.',
-        nl: 'Je hoeft niet te balanceren, dus laat je been maar los.',
-        ru: 'Равновесие держать не нужно, просто отпустите бедро.',
+        en: 'There is no balancing to do here, so let the thigh relax.',
+        nl: 'Je hoeft niet te balanceren, dus ontspan je bovenbeen maar.',
+        ru: 'Равновесие держать не нужно, просто расслабьте бедро.',
       },
     ],
     easier: {
@@ -211,13 +211,13 @@ export const LYING_LEGS: ExerciseEntry[] = [
     aliases: ['supine straddle', 'side split', 'V stretch', 'поперечный шпагат лёжа'],
     setup: {
       en: 'Lie with your knees over your hips and hold the outer thighs.',
-      nl: 'Lig met je knieën boven je heupen, handen tegen je buitenbenen.',
+      nl: 'Op je rug, knieën boven je heupen, handen tegen je dijen.',
       ru: 'Лягте, колени над тазом, ладони на бёдрах снаружи.',
     },
     cues: [
       {
         en: 'Straighten both legs upwards, then let them open into your hands.',
-        nl: 'Strek beide benen omhoog en laat ze in je handen openzakken.',
+        nl: 'Strek beide benen omhoog en open ze. Je handen steunen ze van buiten.',
         ru: 'Выпрямите ноги вверх и разведите их, поддерживая руками.',
       },
       {
@@ -238,7 +238,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Lie with your seat by a wall and let the heels slide down it.',
-      nl: 'Lig met je billen bij een muur en laat je hielen erlangs zakken.',
+      nl: 'Ga met je billen bij een muur liggen en laat je hielen erlangs zakken.',
       ru: 'Лягте тазом к стене, и пусть пятки скользят по ней.',
     },
     music: { style: 'lullaby', bpm: 90 },
@@ -261,14 +261,14 @@ export const LYING_LEGS: ExerciseEntry[] = [
     aliases: ['supine split', 'leg to shoulder', 'splits', 'затяжка лёжа'],
     setup: {
       en: 'Lie with the left leg long and hug the right knee.',
-      nl: 'Lig met je linkerbeen lang en omarm je rechterknie.',
+      nl: 'Op je rug, linkerbeen gestrekt. Pak je rechterknie.',
       ru: 'Лягте, вытяните левую ногу и обнимите правое колено.',
     },
     cues: [
       {
-        en: 'Keep hold below the knee and slowly straighten the leg over your shoulder.',
-        nl: 'Houd je onderbeen vast en strek het langzaam boven je schouder uit.',
-        ru: 'Держась за голень, медленно выпрямите ногу в сторону плеча.',
+        en: 'Hold the calf and slowly straighten the leg towards your shoulder.',
+        nl: 'Pak je kuit en strek je been langzaam richting je schouder.',
+        ru: 'Держась за голень, медленно выпрямите ногу и направьте её к плечу.',
       },
       {
         en: 'The bottom leg presses down. If it lifts, you have gone too far.',
@@ -276,14 +276,24 @@ export const LYING_LEGS: ExerciseEntry[] = [
         ru: 'Нижняя нога прижата. Если она поднимается, ослабьте натяжение.',
       },
       {
+        en: 'One more breath, then bend the knee to release.',
+        nl: 'Nog één ademhaling, en buig dan rustig je knie.',
+        ru: 'Ещё один выдох, и плавно согните колено.',
+      },
+      {
         en: 'Unfold the left leg, and guide it closer only as you breathe out.',
         nl: 'Strek je linkerbeen en haal het alleen op een uitademing dichterbij.',
         ru: 'Выпрямите левую ногу и приближайте её только на выдохе.',
       },
       {
-        en: 'Here is the room for a high développé.',
+        en: 'This is what makes room for a high développé.',
         nl: 'Hier ontstaat de ruimte voor een hoge développé.',
         ru: 'Так появляется запас для высокого девлоппе.',
+      },
+      {
+        en: 'Ease off the pull, and fold the knee back to your chest.',
+        nl: 'Laat de rek vieren en breng je knie terug naar je borst.',
+        ru: 'Ослабьте натяжение и верните колено к груди.',
       },
     ],
     easier: {

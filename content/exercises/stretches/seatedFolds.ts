@@ -43,18 +43,18 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     aliases: ['seated forward bend', 'toe touch', 'vooroverbuigen', 'складка'],
     setup: {
       en: 'Sit with both legs in front and the knees slightly bent.',
-      nl: 'Zit met je benen voor je, knieën een beetje gebogen.',
+      nl: 'Ga zitten, benen voor je, knieën een beetje gebogen.',
       ru: 'Сядьте, вытяните ноги вперёд и чуть согните колени.',
     },
     cues: [
       {
         en: 'Lean from the hips and slide your hands along your shins.',
         nl: 'Leun vanuit je heupen naar voren en schuif je handen over je schenen.',
-        ru: 'Наклонитесь от таза, скользя ладонями по голеням.',
+        ru: 'Наклонитесь с ровной спиной, скользя ладонями по голеням.',
       },
       {
         en: 'Think belly to thighs, rather than nose to knees.',
-        nl: 'Denk aan buik naar je benen, niet aan neus naar je knieën.',
+        nl: 'Breng je buik naar je benen, niet je neus naar je knieën.',
         ru: 'Тянитесь животом к бёдрам, а не носом к коленям.',
       },
       {
@@ -70,7 +70,7 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Sit on a folded blanket with a cushion under your knees.',
-      nl: 'Zit op een gevouwen deken, met een kussen onder je knieën.',
+      nl: 'Ga op een gevouwen deken zitten, met een kussen onder je knieën.',
       ru: 'Сядьте на сложенное одеяло и положите под колени подушку.',
     },
     music: { style: 'adagio', bpm: 60 },
@@ -98,14 +98,14 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     aliases: ['head to knee', 'janu sirsasana', 'hamstring stretch'],
     setup: {
       en: 'Sit with the right leg long and the left foot resting against it.',
-      nl: 'Zit met je rechterbeen lang en je linkervoet ertegenaan.',
+      nl: 'Ga zitten, rechterbeen gestrekt, linkervoet ertegen.',
       ru: 'Сядьте: правая нога прямая, левая стопа у её бедра.',
     },
     cues: [
       {
         en: 'Pull the right toes up and walk both hands down that leg.',
-        nl: 'Trek je rechtertenen op en wandel met beide handen over dat been.',
-        ru: 'Правый носок на себя, и пройдите ладонями вниз по ноге.',
+        nl: 'Trek je tenen op en loop met beide handen langs je rechterbeen.',
+        ru: 'Правый носок на себя. Скользите ладонями по ноге к стопе.',
       },
       {
         en: 'The hands only rest. Do not haul yourself down.',
@@ -120,7 +120,7 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
       {
         en: 'Wait a little, and the muscle lets go by itself.',
         nl: 'Wacht even, dan geeft de spier vanzelf mee.',
-        ru: 'Немного подождите, и мышца отпустит сама.',
+        ru: 'Немного подождите, и мышца расслабится сама.',
       },
     ],
     easier: {
@@ -149,7 +149,7 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     aliases: ['pike stretch', 'paschimottanasana', 'складка'],
     setup: {
       en: 'Sit with the legs together, knees straight and feet pointed.',
-      nl: 'Zit met gesloten benen, knieën en voeten gestrekt.',
+      nl: 'Ga zitten, benen gesloten, knieën en voeten gestrekt.',
       ru: 'Сядьте, ноги вместе, колени и стопы вытянуты.',
     },
     cues: [
@@ -164,14 +164,14 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
         ru: 'Если тянет прямо под седалищными костями, приподнимитесь.',
       },
       {
-        en: 'It is quiet down here. Let your back ribs do the breathing.',
-        nl: 'Het is stil hier beneden. Adem naar de achterkant van je ribben.',
-        ru: 'Здесь тихо и спокойно. Дышите в спину.',
+        en: 'Let your neck go, and breathe into the back of your ribs.',
+        nl: 'Ontspan je nek en adem naar de achterkant van je ribben.',
+        ru: 'Расслабьте шею и направляйте вдох под лопатки.',
       },
       {
         en: 'Reach forward, rise with a long back and lower the arms.',
-        nl: 'Reik naar voren, kom met een lange rug op en laat je armen zakken.',
-        ru: 'Потянитесь вперёд, поднимитесь с длинной спиной и опустите руки.',
+        nl: 'Reik naar voren, kom met een lange rug omhoog en laat je armen zakken.',
+        ru: 'Потянитесь вперёд, поднимитесь с прямой спиной и опустите руки.',
       },
     ],
     easier: {

@@ -22,13 +22,13 @@ export const SEATED_HIPS: ExerciseEntry[] = [
     aliases: ['inner thigh stretch', 'vlinderzit', 'растяжка бабочка'],
     setup: {
       en: 'Sit with the soles together and let your knees fall open.',
-      nl: 'Zit met je voetzolen tegen elkaar en laat je knieën openvallen.',
-      ru: 'Сядьте, соедините стопы и отпустите колени в стороны.',
+      nl: 'Ga zitten, voetzolen tegen elkaar, en laat je knieën openvallen.',
+      ru: 'Сядьте, соедините подошвы и разведите колени в стороны.',
     },
     cues: [
       {
         en: 'Sit tall, slide your hands to your ankles and lean forward.',
-        nl: 'Zit rechtop, schuif je handen naar je enkels en leun naar voren.',
+        nl: 'Maak je lang, schuif je handen naar je enkels en leun naar voren.',
         ru: 'Вытянитесь вверх, возьмитесь за щиколотки и наклонитесь вперёд.',
       },
       {

@@ -73,7 +73,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       },
       {
         en: 'Go only as far as your back stays flat.',
-        nl: 'Ga niet verder dan je rug recht kan blijven.',
+        nl: 'Ga alleen zo ver als lukt met een rechte rug.',
         ru: 'Уходите назад, только пока спина остаётся ровной.',
       },
       {
@@ -97,7 +97,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -44, pitch: 20 },
+      view: { yaw: 26, pitch: 30 },
       poster: 10,
       keys: [at(0, halfFrog), at(4, halfFrogHipsBack, { hold: 17 })],
     },
@@ -114,7 +114,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
     setup: {
       en: 'On all fours on something soft, with the knees apart.',
       nl: 'Op handen en knieën op iets zachts, knieën uit elkaar.',
-      ru: 'Встаньте на четвереньки на мягком и расставьте колени.',
+      ru: 'Встаньте на четвереньки на коврике и расставьте колени.',
     },
     cues: [
       {
@@ -123,31 +123,31 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
         ru: 'Разведите колени шире и опуститесь на предплечья.',
       },
       {
-        en: 'Hips in line with the knees, and do not let the belly sag.',
-        nl: 'Heupen op één lijn met je knieën, en laat je buik niet doorhangen.',
-        ru: 'Таз на одной линии с коленями, живот не провисает.',
+        en: 'Hips in line with the knees, belly lifted. The knees must not hurt.',
+        nl: 'Heupen op één lijn met je knieën, buik in. Je knieën mogen geen pijn doen.',
+        ru: 'Таз на линии колен, живот подтянут. В коленях боли быть не должно.',
       },
       {
         en: 'Nobody finds this one easy. Slow breaths help most.',
-        nl: 'Niemand vindt deze makkelijk. Traag ademen helpt het meest.',
+        nl: 'Niemand vindt deze makkelijk. Rustig ademen helpt het meest.',
         ru: 'Лягушка никому не даётся легко. Выручает медленное дыхание.',
       },
       {
         en: 'Press up onto your hands and bring the knees back in.',
-        nl: 'Duw jezelf op je handen en haal je knieën terug.',
-        ru: 'Поднимитесь на ладони и соберите колени.',
+        nl: 'Kom terug op je handen en breng je knieën naar elkaar.',
+        ru: 'Поднимитесь на прямые руки и сведите колени.',
       },
     ],
     easier: {
       en: 'Stay narrower, with a pillow under your chest.',
-      nl: 'Blijf smaller en leg een kussen onder je borst.',
+      nl: 'Spreid minder wijd en leg een kussen onder je borst.',
       ru: 'Не разводите колени широко и положите под грудь подушку.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 40,
       repeats: 1,
-      view: { yaw: 20, pitch: 28 },
+      view: { yaw: 22, pitch: 50 },
       poster: 16,
       keys: [at(0, narrowFrog, { slides: ALL_LIMBS }), at(6, wideFrog, { hold: 27, slides: ALL_LIMBS })],
     },
@@ -168,19 +168,19 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lean on your hands and inch the feet apart, to the first firm stretch.',
-        nl: 'Steun op je handen en schuif je voeten uiteen, tot de eerste stevige rek.',
-        ru: 'Перенесите вес на руки и понемногу разводите стопы до явного натяжения.',
+        en: 'Lean on your hands and inch the feet apart, until you first feel a stretch.',
+        nl: 'Steun op je handen en schuif je voeten uit elkaar tot je rek voelt.',
+        ru: 'Перенесите вес на руки и понемногу разводите стопы до первого натяжения.',
       },
       {
-        en: 'Keep the thighs awake. Nothing should pull inside the knees.',
-        nl: 'Houd je bovenbenen actief. Aan de binnenkant van je knie mag niets trekken.',
-        ru: 'Бёдра в тонусе. С внутренней стороны колен тянуть не должно.',
+        en: 'Keep the thighs firm. If it pulls inside the knees, come higher.',
+        nl: 'Span je bovenbenen aan. Trekt de binnenkant van je knie, kom dan hoger.',
+        ru: 'Бёдра в тонусе. Если тянет колени с внутренней стороны, поднимитесь.',
       },
       {
-        en: 'That is your width for today. One more breath, then draw the feet in.',
-        nl: 'Dit is je breedte voor vandaag. Nog één ademhaling, en schuif dan terug.',
-        ru: 'Это ваша ширина на сегодня. Ещё один выдох, и собирайте стопы.',
+        en: 'That is wide enough for today. Lean on your hands and work the feet back in.',
+        nl: 'Wijd genoeg voor vandaag. Steun op je handen en schuif je voeten terug.',
+        ru: 'На сегодня достаточно. Обопритесь на руки и понемногу сводите стопы.',
       },
     ],
     easier: {
@@ -218,19 +218,19 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
         ru: 'Стопы скользят в стороны, а вы опускаетесь на предплечья.',
       },
       {
-        en: 'Hips stay between the heels. A pinch in the joint means come higher.',
-        nl: 'Je heupen blijven tussen je hielen. Knelt het in je gewricht, kom dan hoger.',
-        ru: 'Таз на линии пяток. Если в суставе зажимает, поднимитесь выше.',
+        en: 'Keep your hips in line with your heels. If a hip or knee hurts, come higher.',
+        nl: 'Heupen op één lijn met je hielen. Pijn in je heup of knie? Kom dan hoger.',
+        ru: 'Таз на линии пяток. Если больно в паху или в коленях, поднимитесь выше.',
       },
       {
-        en: 'Flat or a hand above the floor, it is the same good work.',
-        nl: 'Plat of een hand boven de vloer: het werk is even goed.',
+        en: 'On the floor or just above it, the stretch does you the same good.',
+        nl: 'Op de vloer of net erboven: de rek werkt even goed.',
         ru: 'На полу вы или на ладонь выше, польза одна и та же.',
       },
       {
-        en: 'Push up with your arms. The legs only follow.',
-        nl: 'Duw je op met je armen. Je benen volgen alleen.',
-        ru: 'Выходите силой рук, ноги только следуют за ними.',
+        en: 'Now push up with your arms, and let the legs slide in.',
+        nl: 'Duw jezelf nu omhoog en laat je benen terugglijden.',
+        ru: 'Теперь поднимайтесь силой рук и понемногу сводите ноги.',
       },
     ],
     easier: {

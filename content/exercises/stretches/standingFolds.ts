@@ -69,14 +69,14 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
         ru: 'Уведите правое бедро назад, чтобы выровнять таз.',
       },
       {
-        en: 'Go out and down over the left leg, leading with your chest.',
-        nl: 'Ga met je borst voorop ver over je linkerbeen omlaag.',
+        en: 'Left foot in front. Lead with your chest and fold over that leg.',
+        nl: 'Linkervoet voor. Buig met een lange rug over dat been.',
         ru: 'Потянитесь грудью вперёд и опуститесь к левой ноге.',
       },
       {
         en: 'This is the front leg of your split, learning its job.',
-        nl: 'Zo leert het voorste been van je spagaat zijn werk.',
-        ru: 'Так передняя нога готовится к вашему шпагату.',
+        nl: 'Zo bereid je het voorste been van je spagaat voor.',
+        ru: 'Так передняя нога готовится к шпагату.',
       },
     ],
     easier: {
@@ -105,7 +105,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
     aliases: ['trikonasana', 'driehoekshouding', 'триконасана'],
     setup: {
       en: 'Stand wide with the right foot turned out and your arms spread.',
-      nl: 'Sta wijd, draai je rechtervoet uit en spreid je armen.',
+      nl: 'Voeten wijd, draai je rechtervoet uit en spreid je armen.',
       ru: 'Ноги широко, правая стопа развёрнута наружу, руки в стороны.',
     },
     cues: [
@@ -126,7 +126,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       },
       {
         en: 'One long line from hand to hand. That is a fine shape.',
-        nl: 'Eén lange lijn van hand tot hand. Dat staat je goed.',
+        nl: 'Eén lange lijn van hand tot hand. Heel mooi.',
         ru: 'Одна длинная линия от кисти до кисти. Очень красиво.',
       },
     ],
@@ -162,13 +162,13 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Hinge forward with a flat back until your fingertips find the floor.',
-        nl: 'Buig met een rechte rug voorover tot je vingertoppen de vloer vinden.',
+        nl: 'Buig met een rechte rug voorover tot je vingertoppen de vloer raken.',
         ru: 'Наклоняйтесь с ровной спиной, пока пальцы не коснутся пола.',
       },
       {
         en: 'Bring your weight off the heels and let the head hang.',
-        nl: 'Haal je gewicht van je hielen en laat je hoofd hangen.',
-        ru: 'Не оседайте на пятки и отпустите голову.',
+        nl: 'Breng je gewicht iets naar voren en laat je hoofd hangen.',
+        ru: 'Не оседайте на пятки и расслабьте шею.',
       },
       {
         en: 'Gravity is doing the work for you.',
@@ -178,7 +178,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       {
         en: 'Soften the knees, hands to your thighs, and rise slowly.',
         nl: 'Knieën zacht, handen op je bovenbenen, en kom langzaam omhoog.',
-        ru: 'Смягчите колени, ладони на бёдра, и медленно поднимайтесь.',
+        ru: 'Чуть согните колени, ладони на бёдра, и медленно поднимайтесь.',
       },
     ],
     easier: {
@@ -216,19 +216,19 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
         ru: 'Медленно поднимите правую ногу назад и удерживайте её.',
       },
       {
-        en: 'No swinging for height. The standing knee stays unlocked.',
-        nl: 'Zwaai niet voor meer hoogte. Je standknie blijft van het slot.',
-        ru: 'Не добирайте высоту махом. Опорное колено не переразгибайте.',
+        en: 'Do not swing for height. Stay a moment, then lower the leg slowly.',
+        nl: 'Zwaai niet om hoger te komen. Nog even, en laat je been rustig zakken.',
+        ru: 'Не добирайте высоту махом. Задержитесь и медленно опустите ногу.',
       },
       {
-        en: 'Stand on the right foot and send the left toes to the ceiling.',
-        nl: 'Sta op rechts en stuur je linkertenen naar het plafond.',
-        ru: 'Встаньте на правую ногу, левый носок уходит в потолок.',
+        en: 'Send the left toes to the ceiling. The standing knee stays unlocked.',
+        nl: 'Breng je linkervoet naar het plafond. Zet je standbeen niet op slot.',
+        ru: 'Левый носок тянется в потолок. Опорное колено не переразгибайте.',
       },
       {
-        en: 'Your penché grows out of this very line.',
-        nl: 'Uit deze lijn groeit je penché.',
-        ru: 'Из этой линии и вырастает ваше панше.',
+        en: 'Your penché grows from this line. Come down slowly.',
+        nl: 'Uit deze lijn groeit je penché. Kom rustig terug.',
+        ru: 'Из этой линии вырастает панше. Опускайте ногу плавно.',
       },
     ],
     easier: {

@@ -17,16 +17,16 @@ const hamstringHinge: Pose = {
 };
 
 const splitStance: Pose = {
-  ...legs({ ...leg.standingParallel(0.09, 0.3), knee: 10 }, { ...leg.standingParallel(0.09, -0.3), heel: 22 }),
+  ...legs({ ...leg.standingParallel(0.09, 0.36), knee: 12 }, { ...leg.standingParallel(0.09, -0.36), heel: 26 }),
   ...arms(arm.onHip),
 };
 const hipExtension: Pose = {
   ...legs(
-    { ...leg.standingParallel(0.09, 0.3), knee: 40 },
-    { ...leg.standingParallel(0.09, -0.3), heel: 40, knee: 24 },
+    { ...leg.standingParallel(0.09, 0.36), knee: 48 },
+    { ...leg.standingParallel(0.09, -0.36), heel: 42, knee: 16 },
   ),
   ...arms(arm.onHip, arm.up),
-  tuck: 8,
+  tuck: 6,
 };
 
 const wideLeg: Leg = { ...leg.standingParallel(0.38), turnout: 26 };
@@ -62,12 +62,12 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     bodyParts: ['legs', 'hips'],
     cautions: [],
     isFree: true,
-    title: { en: 'Standing hamstring stretch', nl: 'Staande hamstringrek', ru: 'Наклон к ноге на пятке' },
+    title: { en: 'Standing hamstring stretch', nl: 'Staande hamstringrek', ru: 'Наклон к прямой ноге' },
     aliases: ['back of the thigh', 'hamstrings rekken', 'задняя поверхность бедра'],
     setup: {
       en: 'Soften your knees and put the right heel forward, toes up.',
       nl: 'Buig je knieën licht en zet je rechterhiel voor, tenen omhoog.',
-      ru: 'Смягчите колени и поставьте правую ногу вперёд на пятку.',
+      ru: 'Чуть присядьте и поставьте правую ногу вперёд на пятку.',
     },
     cues: [
       {
@@ -76,8 +76,8 @@ export const STANDING_LEGS: ExerciseEntry[] = [
         ru: 'Отведите таз назад и наклонитесь, ладони на бёдрах.',
       },
       {
-        en: 'A long back finds this stretch sooner than a low head.',
-        nl: 'Met een lange rug voel je meer dan met een laag hoofd.',
+        en: 'Keep your back long. Dropping the head adds nothing.',
+        nl: 'Houd je rug lang. Je hoofd laten hangen helpt niet.',
         ru: 'Важна ровная спина, а не низко опущенная голова.',
       },
       {
@@ -87,7 +87,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       },
       {
         en: 'A mild pull behind the thigh means you have it.',
-        nl: 'Trekt het zacht achter in je been? Dan doe je het goed.',
+        nl: 'Trekt het licht aan de achterkant van je been? Dan doe je het goed.',
         ru: 'Слегка тянет под бедром? Значит, всё верно.',
       },
     ],
@@ -114,7 +114,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     bodyParts: ['hips', 'legs'],
     cautions: [],
     isFree: true,
-    title: { en: 'Standing hip opener', nl: 'Heupbuigers rekken in stand', ru: 'Вытяжение бедра в шаге' },
+    title: { en: 'Standing hip opener', nl: 'Heupbuigers rekken in stand', ru: 'Растяжка бедра в шаге' },
     aliases: ['hip flexor stretch', 'psoas', 'сгибатели бедра'],
     setup: {
       en: 'Right foot in front, the left a long step behind with its heel up.',
@@ -124,7 +124,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend both knees a little, tuck your tailbone and raise the left arm.',
-        nl: 'Buig beide knieën iets, trek je stuitje onder je en hef je linkerarm.',
+        nl: 'Buig beide knieën iets, richt je stuitje omlaag en hef je linkerarm.',
         ru: 'Чуть согните колени, подкрутите таз и поднимите левую руку.',
       },
       {
@@ -153,7 +153,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       counts: 8,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -88, pitch: 5 },
+      view: 'side',
       poster: 4,
       keys: [at(0, splitStance), at(1.5, hipExtension, { hold: 5.5 })],
     },
@@ -169,13 +169,13 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     aliases: ['adductor stretch', 'groin stretch', 'binnenbeen', 'приводящие мышцы'],
     setup: {
       en: 'Stand wide, toes slightly out, hands on your hips.',
-      nl: 'Sta wijd, tenen iets naar buiten, handen in je zij.',
+      nl: 'Voeten wijd, tenen iets naar buiten, handen in je zij.',
       ru: 'Ноги широко, носки чуть наружу, руки на поясе.',
     },
     cues: [
       {
         en: 'Bend the right knee a little and lean on that thigh. The left leg stays long.',
-        nl: 'Buig je rechterknie een stukje en steun op dat bovenbeen. Links blijft lang.',
+        nl: 'Buig je rechterknie iets en steun op dat bovenbeen. Links blijft gestrekt.',
         ru: 'Немного согните правое колено и обопритесь на бедро. Левая нога прямая.',
       },
       {
@@ -186,7 +186,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       {
         en: 'Shift over to the left and let the right leg lengthen.',
         nl: 'Verplaats je gewicht naar links en laat je rechterbeen lang worden.',
-        ru: 'Перенесите вес влево, и пусть вытягивается правая нога.',
+        ru: 'Перенесите вес влево, правую ногу выпрямите.',
       },
       {
         en: 'You do not have to go low for this to work.',
@@ -226,7 +226,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Slide your hands down to your knees, back flat, and rest there.',
-        nl: 'Glijd met een rechte rug met je handen naar je knieën en blijf daar.',
+        nl: 'Schuif je handen naar je knieën, rug recht, en blijf daar.',
         ru: 'С прямой спиной скользите ладонями до колен и задержитесь.',
       },
       {
@@ -271,7 +271,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Left arm forward. Lift the right heel behind you and take the ankle.',
-        nl: 'Linkerarm naar voren. Til je rechterhiel achter op en pak je enkel.',
+        nl: 'Linkerarm naar voren. Breng je rechterhiel naar je bil en pak je enkel.',
         ru: 'Левая рука вперёд. Согните правую ногу назад и возьмитесь за щиколотку.',
       },
       {

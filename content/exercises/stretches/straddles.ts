@@ -30,6 +30,7 @@ const wideStraddleHinge: Pose = {
   ...spine({ forward: 12 }),
   head: { forward: -10 },
 };
+const deeperStraddleHinge: Pose = { ...wideStraddleHinge, ...arms(createGlidingArm(1.8)), pelvis: { forward: 49 } };
 
 const fullStraddle: Pose = { ...sit.straddle(148), ...arms(createGlidingArm(0.5)), pelvis: { forward: 14 } };
 const pancake: Pose = {
@@ -51,8 +52,8 @@ export const STRADDLES: ExerciseEntry[] = [
     title: { en: 'First straddle', nl: 'Eerste spreidzit', ru: 'Ноги врозь сидя' },
     aliases: ['seated V', 'wide-legged seat', 'side split', 'разножка'],
     setup: {
-      en: 'Sit with your legs open like the corner of a room.',
-      nl: 'Zit met je benen gespreid, ongeveer in een rechte hoek.',
+      en: 'Sit with your legs open to about a right angle.',
+      nl: 'Ga zitten en spreid je benen tot ongeveer een rechte hoek.',
       ru: 'Сядьте и разведите ноги примерно под прямым углом.',
     },
     cues: [
@@ -63,25 +64,25 @@ export const STRADDLES: ExerciseEntry[] = [
       },
       {
         en: 'Your kneecaps keep looking at the ceiling.',
-        nl: 'Je knieschijven blijven naar het plafond kijken.',
+        nl: 'Je knieschijven blijven naar het plafond wijzen.',
         ru: 'Колени всё время смотрят в потолок.',
       },
       {
         en: 'If just sitting upright is a stretch, you are already doing it.',
-        nl: 'Rekt rechtop zitten al? Dan ben je goed bezig.',
+        nl: 'Voel je al rek als je rechtop zit? Dan ben je goed bezig.',
         ru: 'Если тянет даже без наклона, упражнение уже работает.',
       },
     ],
     easier: {
       en: 'Sit on a firm cushion and put your hands behind you.',
-      nl: 'Zit op een stevig kussen en zet je handen achter je.',
+      nl: 'Ga op een stevig kussen zitten en zet je handen achter je.',
       ru: 'Сядьте на плотную подушку и обопритесь руками сзади.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 22, pitch: 24 },
+      view: { yaw: 22, pitch: 38 },
       poster: 8,
       keys: [at(0, narrowStraddle), at(2.5, narrowStraddleHinge, { hold: 11.5 })],
     },
@@ -97,7 +98,7 @@ export const STRADDLES: ExerciseEntry[] = [
     aliases: ['seated second', 'side stretch', 'наклон в разножке'],
     setup: {
       en: 'Sit in a wide straddle, with your arms open to the sides.',
-      nl: 'Zit in een wijde spreidzit, armen opzij.',
+      nl: 'Kom in een wijde spreidzit, armen opzij.',
       ru: 'Сядьте, широко разведите ноги и откройте руки в стороны.',
     },
     cues: [
@@ -113,8 +114,8 @@ export const STRADDLES: ExerciseEntry[] = [
       },
       {
         en: 'Lift out of the waist and pour over to the left, right arm above.',
-        nl: 'Til jezelf uit je taille en buig naar links, rechterarm boven.',
-        ru: 'Вытянитесь из талии и перегнитесь влево, правая рука наверху.',
+        nl: 'Maak je taille lang en buig naar links, rechterarm boven je hoofd.',
+        ru: 'Вытянитесь вверх и наклонитесь влево, правая рука над головой.',
       },
       {
         en: 'Even on the floor, this is dancing.',
@@ -160,7 +161,7 @@ export const STRADDLES: ExerciseEntry[] = [
       {
         en: 'Stop where your back would start to round or your legs to roll in.',
         nl: 'Stop voordat je rug bol wordt of je benen naar binnen rollen.',
-        ru: 'Остановитесь, пока спина не округлилась и стопы не завалились внутрь.',
+        ru: 'Остановитесь раньше, чем округлится спина или завалятся внутрь стопы.',
       },
       {
         en: 'Sit up, take a breath, and glide out again.',
@@ -168,7 +169,7 @@ export const STRADDLES: ExerciseEntry[] = [
         ru: 'Сядьте ровно, вдохните и снова уйдите вперёд.',
       },
       {
-        en: 'The second time often comes with a free centimetre.',
+        en: 'The second time, you often gain a centimetre.',
         nl: 'De tweede keer krijg je vaak een centimeter cadeau.',
         ru: 'Второй подход часто дарит лишний сантиметр.',
       },
@@ -188,7 +189,7 @@ export const STRADDLES: ExerciseEntry[] = [
         at(0, wideStraddle),
         at(5, wideStraddleHinge, { hold: 20 }),
         at(28.5, wideStraddle),
-        at(32, wideStraddleHinge, { hold: 13 }),
+        at(32, deeperStraddleHinge, { hold: 13 }),
       ],
     },
   },
@@ -199,11 +200,11 @@ export const STRADDLES: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['hips', 'legs', 'back'],
     cautions: ['hips', 'back'],
-    title: { en: 'Pancake', nl: 'Pannenkoek', ru: 'Блинчик' },
-    aliases: ['flat straddle', 'upavistha konasana', 'side split', 'складка ноги врозь'],
+    title: { en: 'Pancake', nl: 'Platte spreidzit', ru: 'Складка ноги врозь' },
+    aliases: ['flat straddle', 'upavistha konasana', 'side split', 'pannenkoek', 'блинчик'],
     setup: {
       en: 'Take your widest straddle, hands on the floor in front.',
-      nl: 'Neem je wijdste spreidzit, handen voor je op de vloer.',
+      nl: 'Spreid je benen zo wijd als het gaat, handen voor je.',
       ru: 'Разведите ноги как можно шире, ладони на полу перед собой.',
     },
     cues: [

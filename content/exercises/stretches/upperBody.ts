@@ -62,8 +62,8 @@ export const UPPER_BODY: ExerciseEntry[] = [
         ru: 'Короткая передышка, и снова уведите локти назад.',
       },
       {
-        en: 'Notice how much more air fits in now.',
-        nl: 'Merk hoeveel meer lucht er nu in past.',
+        en: 'Notice how much more freely you breathe now.',
+        nl: 'Merk je hoeveel vrijer je nu ademt?',
         ru: 'Заметьте, насколько глубже стал вдох.',
       },
     ],
@@ -96,7 +96,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
     title: { en: 'Arm across the chest', nl: 'Arm voor de borst langs', ru: 'Рука поперёк груди' },
     aliases: ['shoulder stretch', 'schouder rekken', 'растяжка плеч'],
     setup: {
-      en: 'Stand easily, with the arms loose by your sides.',
+      en: 'Stand relaxed, with the arms loose by your sides.',
       nl: 'Sta ontspannen, met je armen los langs je lijf.',
       ru: 'Встаньте свободно, руки вдоль тела.',
     },
@@ -109,7 +109,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       {
         en: 'Look to the right, and let that shoulder drop from your ear.',
         nl: 'Kijk naar rechts en laat die schouder zakken.',
-        ru: 'Посмотрите вправо и опустите это плечо.',
+        ru: 'Посмотрите вправо и опустите правое плечо.',
       },
       {
         en: 'Left arm across. Press above the elbow, never on the joint.',
@@ -170,7 +170,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       },
       {
         en: 'Breathe into the long side. You will stand taller for it.',
-        nl: 'Adem naar je lange zij. Straks sta je er rechter door.',
+        nl: 'Adem naar de kant die rekt. Straks sta je vanzelf rechter.',
         ru: 'Дышите в растянутый бок. После этого легче держать осанку.',
       },
     ],
