@@ -1,8 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, kneel, spine, through, type Pose } from '../../poses';
 
-const rounded: Pose = { ...kneel.allFours, pelvis: { forward: -26 }, ...spine({ forward: 56 }), head: { forward: 28 } };
-const hollowed: Pose = {
+const spinalFlexion: Pose = {
+  ...kneel.allFours,
+  pelvis: { forward: -26 },
+  ...spine({ forward: 56 }),
+  head: { forward: 28 },
+};
+const spinalExtension: Pose = {
   ...kneel.allFours,
   pelvis: { forward: 16 },
   ...spine({ forward: -34 }),
@@ -16,13 +21,13 @@ const birdDogPassing: Pose = {
   leftLeg: { lift: 48, knee: 62, point: 1 },
 };
 
-const needleRaised: Pose = {
+const twistArmRaised: Pose = {
   ...kneel.allFours,
   ...spine({ turn: 56 }),
   rightArm: arm.straight([1, 0, -0.1], [0, 0, 1]),
 };
-const needlePassing: Pose = { ...kneel.allFours, rightArm: arm.bent([1, 0, 0.4], [-0.7, 0, 0.7], [-1, 0, 0]) };
-const needleThreaded: Pose = {
+const twistArmPassing: Pose = { ...kneel.allFours, rightArm: arm.bent([1, 0, 0.4], [-0.7, 0, 0.7], [-1, 0, 0]) };
+const twistArmUnder: Pose = {
   ...kneel.allFours,
   pelvis: { forward: 14 },
   ...spine({ forward: 10, turn: -54 }),
@@ -85,7 +90,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
       repeats: 6,
       view: 'side',
       poster: 2,
-      keys: [through(0, kneel.allFours), at(2, rounded, { hold: 0.5 }), at(6, hollowed, { hold: 0.5 })],
+      keys: [through(0, kneel.allFours), at(2, spinalFlexion, { hold: 0.5 }), at(6, spinalExtension, { hold: 0.5 })],
     },
   },
   {
@@ -106,11 +111,11 @@ export const ALL_FOURS: ExerciseEntry[] = [
       {
         en: 'Stretch the right arm and the left leg away. Hold, return, and take the other pair.',
         nl: 'Strek je rechterarm en je linkerbeen uit. Houd vast, kom terug en wissel.',
-        ru: 'Вытяните правую руку и левую ногу. Задержитесь, вернитесь и поменяйте.',
+        ru: 'Вытяните правую руку и левую ногу. Задержитесь, вернитесь и смените стороны.',
       },
       {
         en: 'Think longer, not higher, or the lower back will sag.',
-        nl: 'Denk aan langer, niet aan hoger, anders zakt je onderrug door.',
+        nl: 'Reik in de lengte, niet in de hoogte, anders zakt je onderrug door.',
         ru: 'Тянитесь в длину, а не вверх, иначе провиснет поясница.',
       },
       {
@@ -174,8 +179,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
         ru: 'Левая вверх и под правую. Опорный локоть сгибается.',
       },
       {
-        en: 'Stitch by stitch, your back comes loose.',
-        nl: 'Steek voor steek komt je rug los.',
+        en: 'Stitch by stitch, your back loosens up.',
+        nl: 'Steek voor steek wordt je rug losser.',
         ru: 'Стежок за стежком спина становится свободнее.',
       },
     ],
@@ -193,11 +198,11 @@ export const ALL_FOURS: ExerciseEntry[] = [
       poster: 1,
       keys: [
         at(0, kneel.allFours),
-        through(0.45, needlePassing),
-        at(1.1, needleRaised, { hold: 0.25 }),
-        through(2, needlePassing),
-        at(2.7, needleThreaded, { hold: 0.3 }),
-        through(3.6, needlePassing),
+        through(0.45, twistArmPassing),
+        at(1.1, twistArmRaised, { hold: 0.25 }),
+        through(2, twistArmPassing),
+        at(2.7, twistArmUnder, { hold: 0.3 }),
+        through(3.6, twistArmPassing),
       ],
     },
   },
@@ -218,7 +223,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the right arm overhead and arch back under it. Come up, and open.',
-        nl: 'Breng je rechterarm boven je hoofd en buig achterover. Kom op, en open.',
+        nl: 'Breng je rechterarm boven je hoofd en buig achterover. Kom rechtop, en open.',
         ru: 'Поднимите правую руку и перегнитесь назад. Вернитесь и раскройте руку.',
       },
       {
@@ -227,8 +232,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
         ru: 'Бёдра вертикальны, живот подтянут.',
       },
       {
-        en: 'Left arm. Go up and over, never down into the waist.',
-        nl: 'Linkerarm. Ga omhoog en eroverheen, zak nooit in je taille.',
+        en: 'Left arm. Lift up before you go back, and never sink into the waist.',
+        nl: 'Linkerarm. Eerst omhoog, dan pas achterover. Zak niet in je onderrug.',
         ru: 'Левая рука. Сначала вверх, потом назад, не садясь в поясницу.',
       },
       {

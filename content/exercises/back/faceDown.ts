@@ -47,7 +47,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     cues: [
       {
         en: 'Float your head, chest and arms off the floor. Stay, and melt down.',
-        nl: 'Laat je hoofd, borst en armen van de vloer zweven. Blijf even en zak terug.',
+        nl: 'Til je hoofd, borst en armen van de vloer. Blijf even en zak terug.',
         ru: 'Приподнимите голову, грудь и руки. Задержитесь и мягко опуститесь.',
       },
       {
@@ -93,7 +93,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the right arm and the left leg a little. Lower them, and lift the other two.',
-        nl: 'Til je rechterarm en linkerbeen een stukje op. Leg ze neer en til de andere twee.',
+        nl: 'Til je rechterarm en linkerbeen een stukje op. Leg ze neer en wissel.',
         ru: 'Приподнимите правую руку и левую ногу. Опустите и поднимите другую пару.',
       },
       {
@@ -114,7 +114,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Rest your forehead on your hands and lift only the legs.',
-      nl: 'Leg je voorhoofd op je handen en til alleen je benen om de beurt.',
+      nl: 'Leg je voorhoofd op je handen en til alleen je benen om de beurt op.',
       ru: 'Положите лоб на ладони и поднимайте по очереди только ноги.',
     },
     music: { style: 'adagio', bpm: 60 },
@@ -144,7 +144,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
       {
         en: 'Let your head and chest sink. Then press the forearms down and grow a long neck.',
         nl: 'Laat je hoofd en borst zakken. Duw dan je onderarmen in de mat en maak je nek lang.',
-        ru: 'Опустите голову и грудь. Затем надавите предплечьями в пол и вытяните шею.',
+        ru: 'Опустите голову и грудь. Затем упритесь предплечьями в пол и вытяните шею.',
       },
       {
         en: 'Draw your chest forward between the arms, away from the waist.',
@@ -157,8 +157,8 @@ export const FACE_DOWN: ExerciseEntry[] = [
         ru: 'Смотрите перед собой, не задирая подбородок.',
       },
       {
-        en: "That is a dancer's neckline.",
-        nl: 'Dat is de halslijn van een danser.',
+        en: 'There is the long neck of a dancer.',
+        nl: 'Daar is je zwanenhals.',
         ru: 'Вот она, лебединая шея.',
       },
     ],
@@ -202,14 +202,14 @@ export const FACE_DOWN: ExerciseEntry[] = [
         ru: 'Кисти не опускаются ниже локтей.',
       },
       {
-        en: 'Press your feet down and keep the back of the neck smooth.',
+        en: 'Press your feet down and keep the back of the neck long.',
         nl: 'Druk je voeten in de mat en houd je nek lang.',
         ru: 'Прижмите стопы к полу и не заламывайте шею.',
       },
       {
         en: 'These muscles carry your arms in every port de bras.',
         nl: 'Deze spieren dragen je armen in elke port de bras.',
-        ru: 'Эти мышцы несут руки в каждом пор де бра.',
+        ru: 'Эти мышцы держат руки в каждом пор де бра.',
       },
     ],
     easier: {
@@ -254,12 +254,12 @@ export const FACE_DOWN: ExerciseEntry[] = [
       {
         en: 'The hands stay on your forehead, so the ribs have to turn.',
         nl: 'Je handen blijven aan je voorhoofd, dus je ribben moeten draaien.',
-        ru: 'Ладони не отходят ото лба, поворачиваются рёбра.',
+        ru: 'Ладони не отходят ото лба, поворачивается грудная клетка.',
       },
       {
         en: 'Your legs lie quiet and heavy.',
         nl: 'Je benen liggen stil en zwaar.',
-        ru: 'Ноги лежат спокойно и тяжело.',
+        ru: 'Ноги спокойно лежат на полу.',
       },
       {
         en: 'Here is the strength behind épaulement.',
@@ -269,14 +269,14 @@ export const FACE_DOWN: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Leave the lower forearm on the floor as you turn.',
-      nl: 'Laat je onderste onderarm op de vloer terwijl je draait.',
+      nl: 'Steun bij het draaien op één onderarm.',
       ru: 'В повороте опирайтесь на нижнее предплечье.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: 28, pitch: 16 },
+      view: { yaw: 12, pitch: 22 },
       poster: 4,
       keys: alternating(8, [
         at(0, lie.onFront, { hold: 0.5 }),

@@ -18,7 +18,7 @@ const toeBehind: Pose = {
   rightLeg: { lift: 20, toward: 180, point: 1, floor: 'foot' },
   ...arms(arm.wide),
 };
-const aeroplane: Pose = {
+const singleLegHinge: Pose = {
   ...toeBehind,
   plie: 8,
   rightLeg: { lift: 84, toward: 180, point: 1 },
@@ -44,7 +44,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Send your hips back and tip forward in one piece. Press the floor away to stand.',
-        nl: 'Duw je heupen naar achteren en kantel in één stuk naar voren. Duw jezelf weer op.',
+        nl: 'Duw je heupen naar achteren en kantel met een rechte rug voorover. Kom weer rechtop.',
         ru: 'Уведите таз назад и наклонитесь всем корпусом. Оттолкнитесь от пола и выпрямитесь.',
       },
       {
@@ -97,7 +97,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Tip forward with a long back. Spread your wings three times, and stand up.',
-        nl: 'Kantel met een lange rug naar voren. Spreid drie keer je vleugels en kom op.',
+        nl: 'Kantel met een lange rug naar voren. Spreid drie keer je vleugels en kom rechtop.',
         ru: 'Наклонитесь с прямой спиной. Трижды раскройте крылья и выпрямитесь.',
       },
       {
@@ -118,7 +118,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Lean one hand on a chair and lift one arm at a time.',
-      nl: 'Steun met één hand op een stoel en til één arm tegelijk.',
+      nl: 'Steun met één hand op een stoel en til één arm tegelijk op.',
       ru: 'Обопритесь одной рукой о стул и поднимайте руки по очереди.',
     },
     music: { style: 'march', bpm: 80 },
@@ -160,9 +160,9 @@ export const FLAT_BACKS: ExerciseEntry[] = [
         ru: 'Наклон до горизонтали. Правая рука в потолок, затем левая. Выровняйтесь и встаньте.',
       },
       {
-        en: 'The ribs turn the arms. Your pelvis stays level.',
-        nl: 'Je ribben draaien je armen. Je bekken blijft waterpas.',
-        ru: 'Руки поворачивает грудная клетка, таз остаётся ровным.',
+        en: 'Turn from the ribs, and the arms follow. Your pelvis stays level.',
+        nl: 'Draai vanuit je ribben, je armen volgen. Je bekken blijft recht.',
+        ru: 'Поворачивайте корпус, руки идут за ним. Таз остаётся ровным.',
       },
       {
         en: 'Keep pulling the crown away from the tailbone.',
@@ -213,12 +213,12 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Tip until back and leg are level. Reach the arms past your ears, open them, and rise.',
-        nl: 'Kantel tot rug en been vlak zijn. Strek je armen langs je oren, open ze en kom op.',
+        nl: 'Kantel tot rug en been vlak zijn. Strek je armen langs je oren, open ze en kom rechtop.',
         ru: 'Наклонитесь: спина и нога в одну линию. Руки вперёд, снова в стороны, и поднимитесь.',
       },
       {
         en: 'Both hip bones look at the floor.',
-        nl: 'Beide heupen kijken naar de vloer.',
+        nl: 'Beide heupen wijzen naar de vloer.',
         ru: 'Таз не раскрывается, он смотрит в пол.',
       },
       {
@@ -246,9 +246,9 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       poster: 8,
       keys: [
         at(0, toeBehind, { hold: 0.5 }),
-        at(4, aeroplane, { hold: 0.5 }),
-        at(7, { ...aeroplane, ...arms(arm.straight([0.15, 1, 0.05], [0, 0, 1])) }, { hold: 2 }),
-        at(11, aeroplane),
+        at(4, singleLegHinge, { hold: 0.5 }),
+        at(7, { ...singleLegHinge, ...arms(arm.straight([0.15, 1, 0.05], [0, 0, 1])) }, { hold: 2 }),
+        at(11, singleLegHinge),
         at(15, toeBehind, { hold: 1 }),
       ],
     },

@@ -31,17 +31,17 @@ const forearmsOpen: Pose = {
 };
 const armsOffered: Pose = { ...stand.parallel, ...arms(arm.bent([1, -0.45, 0.15], [1, -0.05, 0.25], [0, 1, 0])) };
 
-const bowAimed: Pose = { ...stand.wide, ...arms({ ...arm.forward, elbow: [1, -0.3, 0] }, arm.forward) };
-const bowDrawn: Pose = {
-  ...bowAimed,
+const armsForward: Pose = { ...stand.wide, ...arms({ ...arm.forward, elbow: [1, -0.3, 0] }, arm.forward) };
+const elbowRetracted: Pose = {
+  ...armsForward,
   ...arms(
     { ...arm.bent([1, 0, -0.3], [-0.6, 0, 0.8], [0, -1, 0]), fingers: 2.5, shoulderForward: -1 },
     { ...arm.forward, inRoom: true },
   ),
   ...spine({ turn: 28 }),
 };
-const bowOpened: Pose = {
-  ...bowDrawn,
+const twistArmOpen: Pose = {
+  ...elbowRetracted,
   rightArm: arm.straight([1, 0.05, -0.1], [0, 0, 1]),
   ...spine({ turn: 42 }),
   head: { turn: 40 },
@@ -67,7 +67,7 @@ export const POSTURE: ExerciseEntry[] = [
       {
         en: 'Let yourself slouch. Now grow: knees, hips, ribs, and last the head. Stay there.',
         nl: 'Zak maar eens in. Groei nu: knieën, bekken, ribben en als laatste je hoofd. Blijf zo.',
-        ru: 'Нарочно ссутультесь. Теперь растите: колени, таз, рёбра и голова. Останьтесь так.',
+        ru: 'Нарочно ссутультесь. Теперь выпрямляйтесь: колени, таз, рёбра и голова. Задержитесь.',
       },
       {
         en: 'Sink and grow again, until your ears are over your shoulders.',
@@ -76,13 +76,13 @@ export const POSTURE: ExerciseEntry[] = [
       },
       {
         en: 'Tall is not stiff. Leave the ribs soft and keep breathing.',
-        nl: 'Lang is niet stijf. Laat je ribben zacht en adem door.',
+        nl: 'Rechtop is niet stijf. Ontspan je ribben en adem door.',
         ru: 'Прямо не значит навытяжку. Рёбра мягкие, дыхание свободное.',
       },
       {
         en: 'Remember this feeling and take it into your day.',
-        nl: 'Onthoud dit gevoel en neem het mee je dag in.',
-        ru: 'Запомните это ощущение и возьмите его с собой.',
+        nl: 'Onthoud dit gevoel en houd het de hele dag vast.',
+        ru: 'Запомните это ощущение и сохраните его на весь день.',
       },
     ],
     easier: {
@@ -179,7 +179,7 @@ export const POSTURE: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw your elbows down towards your ribs, squeeze gently, and reach up again.',
-        nl: 'Trek je ellebogen naar je ribben, knijp zacht en reik weer omhoog.',
+        nl: 'Trek je ellebogen naar je ribben, schouderbladen naar elkaar, en reik weer omhoog.',
         ru: 'Опустите локти к рёбрам, мягко сведите лопатки и снова потянитесь вверх.',
       },
       {
@@ -194,8 +194,8 @@ export const POSTURE: ExerciseEntry[] = [
       },
       {
         en: 'That warmth between the blades is your posture waking up.',
-        nl: 'Die warmte tussen je schouderbladen is je houding die wakker wordt.',
-        ru: 'Тепло между лопатками значит, что осанка просыпается.',
+        nl: 'Warm tussen je schouderbladen? Dat zijn je houdingsspieren.',
+        ru: 'Между лопатками тепло? Это работают мышцы осанки.',
       },
     ],
     easier: {
@@ -318,7 +318,7 @@ export const POSTURE: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -52, pitch: 6 },
       poster: 2,
-      keys: [at(0, bowAimed, { hold: 0.25 }), through(2, bowDrawn), at(4, bowOpened, { hold: 1 })],
+      keys: [at(0, armsForward, { hold: 0.25 }), through(2, elbowRetracted), at(4, twistArmOpen, { hold: 1 })],
     },
   },
 ];

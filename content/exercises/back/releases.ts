@@ -12,25 +12,25 @@ const chestStretched: Pose = {
   head: { forward: 2 },
 };
 
-const createAngelPose = (out: number, up: number): Pose => ({
+const createArmSlidePose = (out: number, up: number): Pose => ({
   ...lie.kneesBent,
   ...arms(arm.resting([out, up, -0.1], [0, 0, 1])),
 });
 
 const lowerArmForward = arm.resting([0, 0, 1], [-1, 0, 0]);
-const bookClosed: Pose = { ...lie.onSideKneesBent, ...arms(arm.straight([-0.5, 0, 1], [-1, 0, 0]), lowerArmForward) };
+const armsStacked: Pose = { ...lie.onSideKneesBent, ...arms(arm.straight([-0.5, 0, 1], [-1, 0, 0]), lowerArmForward) };
 /** The chest rolls back by `turn` degrees, while the left arm stays where it lies on the floor. */
-function createOpenBookPose(turn: number, rightArm: Arm): Pose {
+function createChestRotationPose(turn: number, rightArm: Arm): Pose {
   const turnRadians = (turn * Math.PI) / 180;
   return {
-    ...bookClosed,
+    ...armsStacked,
     ...spine({ turn }),
     rightArm,
     leftArm: { ...lowerArmForward, reach: [Math.sin(turnRadians), 0, Math.cos(turnRadians)] },
   };
 }
-const bookHalfOpen = createOpenBookPose(20, arm.straight([1, 0, 0.4], [0, 0, 1]));
-const bookOpen = createOpenBookPose(48, arm.straight([1, 0, -0.35], [0, 0, 1]));
+const halfRotation = createChestRotationPose(20, arm.straight([1, 0, 0.4], [0, 0, 1]));
+const fullRotation = createChestRotationPose(48, arm.straight([1, 0, -0.35], [0, 0, 1]));
 
 export const RELEASES: ExerciseEntry[] = [
   {
@@ -50,7 +50,7 @@ export const RELEASES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Sweep your arms along the floor, out and up past your ears. Sweep them down again.',
-        nl: 'Veeg je armen over de vloer opzij en omhoog, langs je oren. En weer omlaag.',
+        nl: 'Schuif je armen over de vloer opzij en omhoog, langs je oren. En weer omlaag.',
         ru: 'Ведите руки по полу через стороны за голову. И обратно вниз.',
       },
       {
@@ -81,10 +81,10 @@ export const RELEASES: ExerciseEntry[] = [
       view: { yaw: 50, pitch: 48 },
       poster: 2,
       keys: [
-        at(0, createAngelPose(0.35, -1)),
-        through(1, createAngelPose(1, 0)),
-        at(2, createAngelPose(0.4, 1)),
-        through(3, createAngelPose(1, 0)),
+        at(0, createArmSlidePose(0.35, -1)),
+        through(1, createArmSlidePose(1, 0)),
+        at(2, createArmSlidePose(0.4, 1)),
+        through(3, createArmSlidePose(1, 0)),
       ],
     },
   },
@@ -106,7 +106,7 @@ export const RELEASES: ExerciseEntry[] = [
       {
         en: 'Carry the right arm up and over, and let your chest follow. Close again.',
         nl: 'Breng je rechterarm in een boog naar achteren, je borst draait mee. Sluit weer.',
-        ru: 'Ведите правую руку по дуге назад, разворачивая грудь. И закройте.',
+        ru: 'Ведите правую руку по дуге назад, разворачивая грудь. И обратно.',
       },
       {
         en: 'The knees stay stacked, one on the other.',
@@ -137,10 +137,10 @@ export const RELEASES: ExerciseEntry[] = [
       view: { yaw: 32, pitch: 42 },
       poster: 2,
       keys: [
-        at(0, bookClosed),
-        through(0.9, bookHalfOpen),
-        at(1.8, bookOpen, { hold: 0.5 }),
-        through(3.1, bookHalfOpen),
+        at(0, armsStacked),
+        through(0.9, halfRotation),
+        at(1.8, fullRotation, { hold: 0.5 }),
+        through(3.1, halfRotation),
       ],
     },
   },
@@ -162,7 +162,7 @@ export const RELEASES: ExerciseEntry[] = [
       {
         en: 'Roll the shoulders back and draw the hands away from you. Stay there.',
         nl: 'Rol je schouders naar achteren en breng je handen van je af. Blijf zo.',
-        ru: 'Разверните плечи и отведите руки назад. Останьтесь так.',
+        ru: 'Разверните плечи и отведите руки назад. Задержитесь.',
       },
       {
         en: 'Do not lean forward to get them higher. Now ease off slowly.',
@@ -222,7 +222,7 @@ export const RELEASES: ExerciseEntry[] = [
       {
         en: 'Breathe into your back and feel it widen.',
         nl: 'Adem naar je rug en voel hem breder worden.',
-        ru: 'Дышите в спину: она становится шире.',
+        ru: 'Почувствуйте, как на вдохе спина становится шире.',
       },
       {
         en: 'A well-earned rest. Come up slowly.',

@@ -46,17 +46,17 @@ export const SEATED: ExerciseEntry[] = [
     cues: [
       {
         en: 'Roll back behind your sitting bones and curve. Roll up onto them and grow.',
-        nl: 'Rol achter je zitbotten en maak je rond. Rol er weer bovenop en groei.',
+        nl: 'Kantel je bekken achterover en maak je rond. Rol terug op je zitbotten en word lang.',
         ru: 'Откатите таз назад и округлитесь. Вернитесь на седалищные кости и вытянитесь.',
       },
       {
         en: 'The pelvis moves first, and the spine answers.',
-        nl: 'Je bekken begint, je rug geeft antwoord.',
+        nl: 'Je bekken begint, je rug volgt.',
         ru: 'Начинает таз, а позвоночник откликается.',
       },
       {
         en: 'Use your back to sit up, with no pulling from the arms.',
-        nl: 'Kom op vanuit je rug, zonder aan je armen te trekken.',
+        nl: 'Kom rechtop vanuit je rug, zonder met je armen te trekken.',
         ru: 'Выпрямляйтесь силой спины, не подтягивайтесь руками.',
       },
       {
@@ -106,7 +106,7 @@ export const SEATED: ExerciseEntry[] = [
       {
         en: 'Stop where the lower back would begin to round.',
         nl: 'Stop waar je onderrug rond wil worden.',
-        ru: 'Остановитесь там, где поясница хочет округлиться.',
+        ru: 'Остановитесь, как только поясница начнёт округляться.',
       },
       {
         en: 'Aim your breastbone beyond your toes.',
@@ -155,7 +155,7 @@ export const SEATED: ExerciseEntry[] = [
     cues: [
       {
         en: 'Turn right and reach the left hand to the right foot. Sit up, and turn left.',
-        nl: 'Draai naar rechts en reik met links naar je rechtervoet. Kom op, en draai naar links.',
+        nl: 'Draai naar rechts en reik met links naar je rechtervoet. Kom rechtop, en naar links.',
         ru: 'Поворот вправо, левая рука к правой стопе. Выпрямитесь и повернитесь влево.',
       },
       {
@@ -169,8 +169,8 @@ export const SEATED: ExerciseEntry[] = [
         ru: 'Противоположная ягодица не отрывается от пола.',
       },
       {
-        en: 'Breathe all the way out, and come up fresh.',
-        nl: 'Adem helemaal uit en kom fris weer boven.',
+        en: 'Breathe all the way out, and breathe in to come up.',
+        nl: 'Adem helemaal uit, en adem in als je omhoogkomt.',
         ru: 'Выдыхайте до конца и поднимайтесь с новым вдохом.',
       },
     ],
@@ -210,7 +210,7 @@ export const SEATED: ExerciseEntry[] = [
     cues: [
       {
         en: 'Press down and lift your hips until you are level. Stay, and lower softly.',
-        nl: 'Duw af en til je heupen tot je een tafel bent. Blijf, en zak zacht.',
+        nl: 'Duw je heupen omhoog tot je vlak bent als een tafel. Houd vast, en zak rustig.',
         ru: 'Оттолкнитесь и поднимите таз до линии плеч. Задержитесь и мягко сядьте.',
       },
       {
@@ -226,7 +226,7 @@ export const SEATED: ExerciseEntry[] = [
       {
         en: 'A good answer to hours at a desk.',
         nl: 'Precies wat je nodig hebt na uren achter een bureau.',
-        ru: 'Хороший ответ долгим часам за столом.',
+        ru: 'То, что нужно после долгих часов за столом.',
       },
     ],
     easier: {

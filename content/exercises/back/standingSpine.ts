@@ -83,7 +83,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       },
       {
         en: 'Let the shoulder blades drift apart, then together.',
-        nl: 'Laat je schouderbladen uit elkaar drijven, en weer naar elkaar toe.',
+        nl: 'Laat je schouderbladen uit elkaar glijden, en weer naar elkaar toe.',
         ru: 'Лопатки то расходятся, то сближаются.',
       },
       {
@@ -93,8 +93,8 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       },
       {
         en: 'There is more room for breath already.',
-        nl: 'Er is nu al meer ruimte voor je adem.',
-        ru: 'Дышать уже стало просторнее.',
+        nl: 'Je ademt nu al vrijer.',
+        ru: 'Дышать уже стало свободнее.',
       },
     ],
     easier: {
@@ -129,7 +129,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cues: [
       {
         en: 'Nod, and roll down one vertebra at a time. Hang, and roll back up.',
-        nl: 'Knik je hoofd en rol wervel voor wervel af. Hang even, en rol weer op.',
+        nl: 'Kin naar je borst, en rol wervel voor wervel af. Hang even, en rol weer op.',
         ru: 'Опустите подбородок и скручивайтесь позвонок за позвонком. Повисите и поднимайтесь.',
       },
       {
@@ -178,7 +178,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     bodyParts: ['back'],
     cautions: ['back'],
     title: { en: 'Upper back lift', nl: 'Borstbeen naar het plafond', ru: 'Прогиб под лопатками' },
-    aliases: ['high release', 'thoracic extension', 'cambré', 'bovenrug strekken', 'перегиб назад'],
+    aliases: ['high release', 'thoracic extension', 'cambré', 'bovenrug strekken', 'перегиб назад', 'камбре'],
     setup: {
       en: 'First position. Cradle your head in your hands.',
       nl: 'Eerste positie. Leg je achterhoofd in je handen.',
@@ -187,23 +187,23 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cues: [
       {
         en: 'Grow, then turn your breastbone up to the ceiling. Stay, and come upright.',
-        nl: 'Groei, en draai dan je borstbeen naar het plafond. Blijf, en kom rechtop.',
+        nl: 'Maak je lang en richt je borstbeen naar het plafond. Houd vast, en kom rechtop.',
         ru: 'Вытянитесь и направьте грудь в потолок. Задержитесь и выпрямитесь.',
       },
       {
-        en: 'The hips stay over your feet. Bend behind the heart, not at the waist.',
-        nl: 'Je heupen blijven boven je voeten. Buig achter je hart, niet in je taille.',
+        en: 'The hips stay over your feet. Bend in the upper back, not at the waist.',
+        nl: 'Je heupen blijven boven je voeten. Buig in je bovenrug, niet in je taille.',
         ru: 'Таз остаётся над стопами. Прогиб под лопатками, а не в пояснице.',
       },
       {
         en: 'Let your hands carry the weight of your head.',
         nl: 'Laat je handen het gewicht van je hoofd dragen.',
-        ru: 'Пусть ладони несут вес головы.',
+        ru: 'Голова всем весом лежит в ладонях.',
       },
       {
         en: 'This is the beginning of every lovely cambré.',
         nl: 'Zo begint elke mooie cambré.',
-        ru: 'Так начинается каждое красивое камбре.',
+        ru: 'Так начинается каждый красивый перегиб.',
       },
     ],
     easier: {
@@ -244,7 +244,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cues: [
       {
         en: 'Open the arms and dive forward with your chest. Bend the knees, round, and ripple up.',
-        nl: 'Open je armen en duik met je borst naar voren. Buig je knieën, maak rond en golf omhoog.',
+        nl: 'Open je armen en duik met je borst naar voren. Buig je knieën, maak je rond en golf omhoog.',
         ru: 'Раскройте руки и нырните грудью вперёд. Согните колени, округлитесь и волной вверх.',
       },
       {

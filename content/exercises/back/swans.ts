@@ -19,6 +19,8 @@ const swimmingStroke: Pose = {
   ...legs({ lift: 6, toward: 180, point: 1 }, { lift: 22, toward: 180, point: 1 }),
 };
 
+/** `arm.overhead` moved back in line with the ears, so that it does not cover the face. */
+const armOverCrown: Arm = { ...arm.overhead, reach: [0.12, 1, -0.05] };
 const armWide = arm.straight([1, 0, -0.1], [0, 0, 1]);
 const createHighLiftPose = (armShape: Arm): Pose => ({
   ...lie.chestLifted(54),
@@ -28,7 +30,7 @@ const createHighLiftPose = (armShape: Arm): Pose => ({
 
 const fish: Pose = {
   ...lie.chestLifted(50),
-  ...arms(arm.overhead, arm.allongeSide),
+  ...arms(armOverCrown, armWide),
   ...legs({ lift: 17, toward: 190, turnout: 40, point: 1 }),
 };
 
@@ -64,7 +66,7 @@ export const SWANS: ExerciseEntry[] = [
         ru: 'Если в пояснице давит, вы поднялись слишком высоко.',
       },
       {
-        en: 'One even curve, from tail to crown. Beautiful.',
+        en: 'One even curve, from tailbone to crown. Beautiful.',
         nl: 'Eén gelijkmatige boog, van stuit tot kruin. Prachtig.',
         ru: 'Одна ровная дуга от копчика до макушки. Прекрасно.',
       },
@@ -99,9 +101,9 @@ export const SWANS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift everything, and beat opposite arm and leg up and down.',
-        nl: 'Til alles op en sla kruislings met je armen en benen.',
-        ru: 'Оторвите от пола руки и ноги и работайте ими накрест.',
+        en: 'Lift your chest, arms and legs. Beat opposite arm and leg up and down.',
+        nl: 'Til borst, armen en benen op. Beweeg ze om en om op en neer.',
+        ru: 'Оторвите от пола руки и ноги и попеременно двигайте ими вверх и вниз.',
       },
       {
         en: 'The legs move from the hips, with straight knees.',
@@ -115,7 +117,7 @@ export const SWANS: ExerciseEntry[] = [
       },
       {
         en: 'The shore is in sight. Stay long.',
-        nl: 'De overkant is in zicht. Blijf lang.',
+        nl: 'De overkant is in zicht. Blijf reiken.',
         ru: 'Берег уже близко. Тянитесь!',
       },
     ],
@@ -141,7 +143,7 @@ export const SWANS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['back', 'arms'],
     cautions: ['back'],
-    title: { en: 'Port de bras in flight', nl: 'Port de bras in vogelvlucht', ru: 'Пор де бра лёжа на животе' },
+    title: { en: 'Port de bras in flight', nl: 'Port de bras op je buik', ru: 'Пор де бра лёжа на животе' },
     aliases: ['prone port de bras', 'breaststroke', 'schoolslag', 'партерная гимнастика'],
     setup: {
       en: 'Face down, legs together, arms beyond your head.',
@@ -151,7 +153,7 @@ export const SWANS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Rise with the arms round your head. Open them, sweep them back, return them, and lower.',
-        nl: 'Kom op met je armen rond je hoofd. Open ze, breng ze naar achteren, terug, en zak.',
+        nl: 'Kom omhoog, armen rond boven je hoofd. Open ze, breng ze naar achteren, terug, en zak.',
         ru: 'Поднимитесь с руками над головой. Раскройте их, уведите назад, верните и лягте.',
       },
       {
@@ -160,7 +162,7 @@ export const SWANS: ExerciseEntry[] = [
         ru: 'Пока руки идут по кругу, грудь не опускается.',
       },
       {
-        en: 'Draw the belly off the mat to protect your waist.',
+        en: 'Draw the belly in to protect your lower back.',
         nl: 'Trek je buik van de mat om je onderrug te steunen.',
         ru: 'Подтягивайте живот, чтобы поберечь поясницу.',
       },
@@ -173,21 +175,21 @@ export const SWANS: ExerciseEntry[] = [
     easier: {
       en: 'Stay lower and leave out the arms overhead.',
       nl: 'Blijf lager en sla de armen boven je hoofd over.',
-      ru: 'Поднимайтесь ниже и не заводите руки за голову.',
+      ru: 'Поднимайтесь не так высоко и не выводите руки вперёд.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 36, pitch: 20 },
+      view: { yaw: 46, pitch: 20 },
       poster: 3,
       keys: [
         at(0, proneArmsOverhead, { hold: 0.5 }),
-        at(3, createHighLiftPose(arm.overhead)),
+        at(3, createHighLiftPose(armOverCrown)),
         through(5, createHighLiftPose(armWide)),
         at(7, createHighLiftPose(arm.straight([0.35, -1, -0.5], [0, 0, 1])), { hold: 0.5 }),
         through(9.5, createHighLiftPose(armWide)),
-        at(11.5, createHighLiftPose(arm.overhead)),
+        at(11.5, createHighLiftPose(armOverCrown)),
         at(14, proneArmsOverhead, { hold: 2 }),
       ],
     },
@@ -214,12 +216,12 @@ export const SWANS: ExerciseEntry[] = [
       },
       {
         en: 'Squeeze the legs into one tail, knees straight.',
-        nl: 'Pers je benen samen tot één staart, knieën gestrekt.',
+        nl: 'Houd je benen tegen elkaar als één staart, knieën gestrekt.',
         ru: 'Ноги собраны в один хвост, колени вытянуты.',
       },
       {
         en: 'Do not hold your breath at the top.',
-        nl: 'Houd bovenin je adem niet vast.',
+        nl: 'Houd bovenin je adem niet in.',
         ru: 'Наверху не задерживайте дыхание.',
       },
       {

@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
 
-const hugged: Pose = {
+const kneeToChest: Pose = {
   ...lie.kneesBent,
   rightLeg: { lift: 128, knee: 128, point: 0.5 },
   ...arms(arm.on('shin', 'right')),
@@ -48,7 +48,7 @@ export const IN_BED: ExerciseEntry[] = [
     aliases: ['knee to chest', 'knie naar de borst'],
     setup: {
       en: 'Lie on your back with both knees bent.',
-      nl: 'Lig op je rug met beide knieën gebogen.',
+      nl: 'Ga op je rug liggen, knieën gebogen.',
       ru: 'Лягте на спину и согните обе ноги.',
     },
     cues: [
@@ -60,7 +60,7 @@ export const IN_BED: ExerciseEntry[] = [
       {
         en: 'Leave your head and shoulders heavy on the bed.',
         nl: 'Laat je hoofd en schouders zwaar op het bed liggen.',
-        ru: 'Голова и плечи тяжело лежат на постели.',
+        ru: 'Голова и плечи расслаблены и лежат на постели.',
       },
       {
         en: 'Gather in the left knee, without pulling hard.',
@@ -85,7 +85,7 @@ export const IN_BED: ExerciseEntry[] = [
       twoSided: true,
       view: 'side',
       poster: 5,
-      keys: [at(0, lie.kneesBent), at(2, hugged, { hold: 8 })],
+      keys: [at(0, lie.kneesBent), at(2, kneeToChest, { hold: 8 })],
     },
   },
   {
@@ -98,8 +98,8 @@ export const IN_BED: ExerciseEntry[] = [
     title: { en: 'Reeds in the wind', nl: 'Riet in de wind', ru: 'Камыш на ветру' },
     aliases: ['knee sways', 'knieën wiegen', 'покачивание коленями'],
     setup: {
-      en: 'Stand your feet on the bed, a little apart.',
-      nl: 'Zet je voeten een stukje uit elkaar op het bed.',
+      en: 'On your back, knees bent, feet a little apart on the bed.',
+      nl: 'Op je rug, knieën gebogen, voeten iets uit elkaar.',
       ru: 'Лёжа на спине, поставьте стопы на постель чуть врозь.',
     },
     cues: [
@@ -150,18 +150,18 @@ export const IN_BED: ExerciseEntry[] = [
     cues: [
       {
         en: 'Float the foot up. Slowly draw the toes towards you and let them go.',
-        nl: 'Laat je voet omhoog zweven. Trek traag je tenen op en laat ze weer los.',
+        nl: 'Breng je voet omhoog. Trek langzaam je tenen naar je toe en ontspan weer.',
         ru: 'Поднимите стопу. Медленно тяните носок на себя и отпускайте.',
       },
       {
         en: 'Leave the knee soft. Tonight is not for pulling.',
-        nl: 'Laat je knie zacht. Vanavond trekken we nergens aan.',
+        nl: 'Houd je knie licht gebogen. Vanavond forceren we niets.',
         ru: 'Колено мягкое. Вечером усилия ни к чему.',
       },
       {
         en: 'The left foot drifts up, and waves just as slowly.',
-        nl: 'Je linkervoet gaat omhoog en wuift net zo traag.',
-        ru: 'Теперь поднимается левая стопа и так же неспешно кивает.',
+        nl: 'Je linkervoet gaat omhoog en wuift net zo langzaam.',
+        ru: 'Теперь левая стопа: так же неспешно, на себя и от себя.',
       },
       {
         en: 'All of today’s steps are behind you.',
@@ -224,8 +224,8 @@ export const IN_BED: ExerciseEntry[] = [
         ru: 'Ноги становятся тяжёлыми и тёплыми.',
       },
       {
-        en: 'Very slowly, fold your wings together again.',
-        nl: 'Vouw heel langzaam je vleugels weer dicht.',
+        en: 'Very slowly, fold your wings and bring the knees together.',
+        nl: 'Vouw heel langzaam je vleugels dicht: knieën naar elkaar.',
         ru: 'Очень медленно сложите крылья: сведите колени.',
       },
     ],

@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
+import { slidingLeg } from './poses';
 
 const armsVertical: Pose = { ...lie.onBack, ...arms(arm.forward) };
 const armsOverhead: Pose = { ...lie.onBack, ...arms(arm.restingOverhead) };
@@ -41,7 +42,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       {
         en: 'Take your arms over your head, push the heels away, then let it all go.',
         nl: 'Breng je armen boven je hoofd, duw je hielen weg en laat dan alles los.',
-        ru: 'Уведите руки за голову, потянитесь пятками, а потом всё отпустите.',
+        ru: 'Вытяните руки за головой, потянитесь пятками, а потом расслабьтесь.',
       },
       {
         en: 'Once more, at half strength. Your back stays on the mattress.',
@@ -50,7 +51,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       },
       {
         en: 'A last long reach. If a yawn comes, it is welcome.',
-        nl: 'Nog één keer lang. Komt er een gaap, dan is die welkom.',
+        nl: 'Rek je nog één keer uit. Moet je gapen? Ga je gang.',
         ru: 'Потянитесь напоследок. Захочется зевнуть, зевайте.',
       },
     ],
@@ -98,11 +99,11 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       {
         en: 'Do not lift it. The bed carries all its weight.',
         nl: 'Til het niet op. Het bed draagt het hele gewicht.',
-        ru: 'Не приподнимайте её, весь вес отдан постели.',
+        ru: 'Не приподнимайте её, пусть лежит всем весом.',
       },
       {
-        en: 'Your forehead smooths out, and your jaw comes loose.',
-        nl: 'Je voorhoofd wordt glad en je kaken komen los.',
+        en: 'Your forehead smooths out, and your jaw softens.',
+        nl: 'Je voorhoofd wordt glad en je kaken ontspannen.',
         ru: 'Лоб разглаживается, челюсть разжимается.',
       },
     ],
@@ -115,7 +116,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: { yaw: 84, pitch: 36 },
+      view: { yaw: 20, pitch: 54 },
       poster: 6,
       keys: alternating(4, [
         through(0, handsOnBelly),
@@ -130,12 +131,12 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['back', 'core', 'arms'],
     cautions: [],
-    title: { en: 'New moon', nl: 'Maansikkel in bed', ru: 'Молодой месяц' },
+    title: { en: 'Crescent moon', nl: 'Maansikkel in bed', ru: 'Молодой месяц' },
     aliases: ['banana stretch', 'lying side stretch', 'banaan', 'банан'],
     setup: {
       en: 'Lie long, with your arms resting above your head.',
-      nl: 'Lig languit, met je armen boven je hoofd op het bed.',
-      ru: 'Вытяните ноги и положите руки за голову.',
+      nl: 'Ga languit liggen, armen boven je hoofd op het bed.',
+      ru: 'Вытяните ноги, прямые руки положите за головой.',
     },
     cues: [
       {
@@ -180,8 +181,8 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     phase: 'inBed',
     position: 'lying',
     bodyParts: ['back', 'hips'],
-    cautions: ['back'],
-    title: { en: 'Sleepy twist', nl: 'Slaperige draai', ru: 'Сонная скрутка' },
+    cautions: ['back', 'hips'],
+    title: { en: 'Sleepy twist', nl: 'Draai voor het slapen', ru: 'Скручивание перед сном' },
     aliases: ['supine twist', 'liggende draai', 'скручивание лёжа'],
     setup: {
       en: 'Knees bent and together, arms spread out on the bed.',
@@ -220,7 +221,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: 'above',
+      view: { yaw: -20, pitch: 50 },
       poster: 14,
       keys: [
         at(0, armsWide),
@@ -237,7 +238,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['core', 'back'],
     cautions: [],
-    title: { en: 'Breathing into sleep', nl: 'Ademen naar de slaap', ru: 'Дыхание перед сном' },
+    title: { en: 'Breathing into sleep', nl: 'Ademen voor het slapen', ru: 'Дыхание перед сном' },
     aliases: ['belly breathing', 'buikademhaling', 'дыхание животом'],
     setup: {
       en: 'Get comfortable. Knees bent, hands on your ribs.',
@@ -275,12 +276,14 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     movement: {
       counts: 32,
       repeats: 1,
-      view: { yaw: 76, pitch: 26 },
+      view: { yaw: 36, pitch: 54 },
       poster: 14,
       keys: [
         at(0, handsOnRibs, { hold: 8.25 }),
         at(9.75, handOnChest, { hold: 14.75 }),
-        at(27, lie.onBack, { hold: 5 }),
+        through(25, { ...handOnChest, ...legs(slidingLeg) }),
+        at(26.5, { ...handOnChest, ...legs(leg.long) }),
+        at(28, lie.onBack, { hold: 4 }),
       ],
     },
   },

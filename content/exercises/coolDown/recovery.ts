@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, sit, spine, stand, through, type Pose } from '../../poses';
+import { slidingLeg } from './poses';
 
 const armsWide: Pose = { ...stand.parallel, ...arms(arm.straight([1, 0, 0.2], [0, 1, 0.3])) };
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.overhead), head: { forward: -12 } };
@@ -33,9 +34,9 @@ const kneesHugged: Pose = {
 };
 const kneesHuggedRight: Pose = {
   ...kneesHugged,
-  ...legs({ ...kneesHugged.rightLeg, toward: 26, turnout: 40 }, { ...kneesHugged.leftLeg, toward: -16, turnout: -30 }),
-  pelvis: { turn: 18 },
-  ...spine({ turn: -6 }),
+  ...legs({ ...kneesHugged.rightLeg, toward: 32, turnout: 50 }, { ...kneesHugged.leftLeg, toward: -25, turnout: -42 }),
+  pelvis: { turn: 26 },
+  ...spine({ turn: -8 }),
   head: { turn: 10 },
 };
 
@@ -59,18 +60,18 @@ export const RECOVERY: ExerciseEntry[] = [
     setup: {
       en: 'Stand quietly and let your arms hang.',
       nl: 'Sta stil en laat je armen hangen.',
-      ru: 'Встаньте спокойно и отпустите руки.',
+      ru: 'Встаньте спокойно, руки свободно опущены.',
     },
     cues: [
       {
         en: 'Breathe in as the arms float up. Breathe out and press them down in front.',
         nl: 'Adem in, je armen zweven omhoog. Adem uit en duw ze voorlangs omlaag.',
-        ru: 'Вдох, руки плывут вверх. Выдох, ладони опускаются перед собой.',
+        ru: 'На вдохе руки плывут вверх. На выдохе опустите ладони перед собой.',
       },
       {
-        en: 'Make the way down slower than the way up.',
-        nl: 'Neem voor omlaag meer tijd dan voor omhoog.',
-        ru: 'Пусть путь вниз будет дольше, чем вверх.',
+        en: 'Make the breath out longer than the breath in.',
+        nl: 'Adem langer uit dan je inademt.',
+        ru: 'Пусть выдох будет длиннее вдоха.',
       },
       {
         en: 'The last one. Take this calm with you.',
@@ -109,7 +110,7 @@ export const RECOVERY: ExerciseEntry[] = [
     aliases: ['hip release', 'cool-down', 'heupen losmaken', 'заминка'],
     setup: {
       en: 'Sit leaning on your hands, knees bent, feet apart.',
-      nl: 'Zit en leun op je handen, knieën gebogen, voeten uit elkaar.',
+      nl: 'Ga zitten, handen achter je, knieën gebogen, voeten uit elkaar.',
       ru: 'Сядьте с опорой на руки, колени согнуты, стопы врозь.',
     },
     cues: [
@@ -125,7 +126,7 @@ export const RECOVERY: ExerciseEntry[] = [
       },
       {
         en: 'Let your hips forget the hard work.',
-        nl: 'Laat je heupen het harde werk vergeten.',
+        nl: 'Je heupen hebben hard gewerkt. Nu mogen ze los.',
         ru: 'Бёдра потрудились, теперь пусть отдыхают.',
       },
     ],
@@ -150,11 +151,11 @@ export const RECOVERY: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['back', 'hips', 'core'],
     cautions: [],
-    title: { en: 'Hug and rock', nl: 'Wiegen als een pakketje', ru: 'Колыбель' },
+    title: { en: 'Hug and rock', nl: 'Wiegen op je rug', ru: 'Колыбель' },
     aliases: ['knees to chest', 'cool-down', 'knieën naar de borst', 'колени к груди'],
     setup: {
       en: 'Lie on your back and gather both knees in.',
-      nl: 'Lig op je rug en trek beide knieën naar je toe.',
+      nl: 'Ga op je rug liggen en pak beide knieën vast.',
       ru: 'Лягте на спину и обнимите оба колена.',
     },
     cues: [
@@ -183,7 +184,7 @@ export const RECOVERY: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 112, pitch: 28 },
+      view: { yaw: 54, pitch: 52 },
       poster: 0,
       keys: alternating(4, [through(0, kneesHugged), at(2, kneesHuggedRight)]),
     },
@@ -205,17 +206,17 @@ export const RECOVERY: ExerciseEntry[] = [
     cues: [
       {
         en: 'Slide the right leg long, then the left, and turn your palms up.',
-        nl: 'Schuif je rechterbeen lang, dan je linker, en draai je handpalmen omhoog.',
+        nl: 'Strek je rechterbeen, dan je linker, en draai je handpalmen omhoog.',
         ru: 'Вытяните правую ногу, затем левую, и разверните ладони вверх.',
       },
       {
         en: 'Let the feet fall open. Nothing needs holding any more.',
         nl: 'Laat je voeten openvallen. Je hoeft niets meer vast te houden.',
-        ru: 'Стопы расходятся в стороны. Больше ничего не нужно держать.',
+        ru: 'Носки свободно расходятся в стороны. Больше ничего не нужно держать.',
       },
       {
         en: 'Notice the warmth that your work has left behind.',
-        nl: 'Voel de warmte die het werk heeft achtergelaten.',
+        nl: 'Voel hoe warm je spieren nog zijn.',
         ru: 'Почувствуйте тепло, которое осталось после работы.',
       },
       {
@@ -237,9 +238,12 @@ export const RECOVERY: ExerciseEntry[] = [
       poster: 20,
       keys: [
         at(0, lie.kneesBent),
+        through(0.75, { ...lie.kneesBent, rightLeg: slidingLeg }),
         at(3, { ...lie.kneesBent, rightLeg: leg.long }),
+        through(3.75, { ...lie.onBack, leftLeg: slidingLeg }),
         at(6, lie.onBack),
         at(9, supineRest, { hold: 41 }),
+        through(53, { ...lie.onBack, ...legs(slidingLeg) }),
         at(54, lie.kneesBent, { hold: 2 }),
       ],
     },

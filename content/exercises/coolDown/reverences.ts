@@ -1,12 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
 
-const open: Pose = { ...stand.first, ...arms(arm.side) };
-const footBehind: Pose = { ...open, leftLeg: leg.tendu(205) };
+const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
+const footBehind: Pose = { ...firstArmsSide, leftLeg: leg.tendu(205) };
+/** The plié is shallow, so that the crossed position needs no `knees` caution. */
 const curtsy: Pose = {
   ...stand.first,
-  plie: 48,
-  leftLeg: { ...leg.tendu(215), lift: 14, knee: 62, turnout: 30 },
+  plie: 38,
+  leftLeg: { ...leg.tendu(215), lift: 14, knee: 52, turnout: 30 },
   ...arms(arm.allongeLow),
   pelvis: { forward: 10 },
   head: { forward: 22 },
@@ -34,8 +35,8 @@ const tenduBackAllonge: Pose = {
 const deepCurtsy: Pose = {
   ...stand.first,
   plie: 78,
-  rightLeg: { ...leg.tendu(200), lift: 26, knee: 58, turnout: 30 },
-  ...arms(arm.allongeBack),
+  rightLeg: { ...leg.tendu(200), lift: 32, knee: 40, turnout: 30 },
+  ...arms({ ...arm.allongeBack, reach: [0.7, -0.8, -0.4] }),
   pelvis: { forward: 26 },
   ...spine({ forward: 10 }),
   head: { forward: 16 },
@@ -50,7 +51,7 @@ export const REVERENCES: ExerciseEntry[] = [
     bodyParts: ['legs', 'arms'],
     cautions: [],
     isFree: true,
-    title: { en: 'Révérence with a curtsy', nl: 'Révérence met een kniebuiging', ru: 'Реверанс с шагом' },
+    title: { en: 'Révérence with a curtsy', nl: 'Révérence met een zijstap', ru: 'Реверанс с шагом' },
     aliases: ['révérence', 'bow', 'поклон'],
     setup: {
       en: 'Heels together, arms low. It is time to say thank you.',
@@ -59,19 +60,19 @@ export const REVERENCES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Step to the right, point the left foot behind and bend. Then the other way.',
-        nl: 'Stap naar rechts, zet je linkervoet achter en buig. Dan de andere kant op.',
-        ru: 'Шаг вправо, левая нога назад на носок, и присядьте. Затем в другую сторону.',
+        en: 'Step to the right, point the left foot behind, bend and bow your head.',
+        nl: 'Stap naar rechts, zet je linkervoet achter, zak iets en buig je hoofd.',
+        ru: 'Шаг вправо, левая нога назад на носок. Присядьте и склоните голову.',
       },
       {
-        en: 'Keep your weight on the front foot and bow only your head.',
-        nl: 'Houd je gewicht op je voorste voet en buig alleen je hoofd.',
-        ru: 'Вес на передней ноге, склоняется только голова.',
+        en: 'Rise and close. Now step to the left, right foot behind.',
+        nl: 'Kom omhoog en sluit. Stap nu naar links, rechtervoet achter.',
+        ru: 'Выпрямитесь, пятки вместе. Теперь шаг влево, правая назад.',
       },
       {
-        en: 'Thank yourself for dancing today.',
-        nl: 'Bedank jezelf dat je vandaag hebt gedanst.',
-        ru: 'Поблагодарите себя за сегодняшний танец.',
+        en: 'Weight on the front foot. Thank yourself for dancing today.',
+        nl: 'Gewicht op je voorste voet. Bedank jezelf voor deze les.',
+        ru: 'Вес на передней ноге. Поблагодарите себя за этот урок.',
       },
     ],
     easier: {
@@ -141,8 +142,8 @@ export const REVERENCES: ExerciseEntry[] = [
         at(0, stand.first),
         through(0.75, rightArmFirst),
         at(1.5, rightArmSecond),
-        through(2.25, { ...open, leftArm: arm.front }),
-        at(3, { ...open, head: { turn: -32 } }),
+        through(2.25, { ...firstArmsSide, leftArm: arm.front }),
+        at(3, { ...firstArmsSide, head: { turn: -32 } }),
         at(4.25, handOnHeart),
         at(5.5, bow, { hold: 0.5 }),
         at(7.25, handOnHeart),
@@ -171,7 +172,7 @@ export const REVERENCES: ExerciseEntry[] = [
       },
       {
         en: 'Sink and bow, arms back, weight on the front leg. Rise and close.',
-        nl: 'Zak en buig, armen naar achteren, gewicht voor. Kom op en sluit.',
+        nl: 'Zak en buig, armen naar achteren, gewicht voor. Kom omhoog en sluit.',
         ru: 'Присядьте в поклоне, руки назад, вес впереди. И вернитесь в позицию.',
       },
       {
@@ -194,7 +195,7 @@ export const REVERENCES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 24, pitch: 5 },
+      view: { yaw: 12, pitch: 5 },
       poster: 5.25,
       keys: alternating(8, [
         at(0, stand.first),
@@ -202,7 +203,7 @@ export const REVERENCES: ExerciseEntry[] = [
         through(2, tenduSideArmHigh),
         at(3, tenduBackAllonge, { hold: 0.75 }),
         at(5.25, deepCurtsy, { hold: 0.5 }),
-        at(7, { ...open, rightLeg: leg.tendu('back') }),
+        at(7, { ...firstArmsSide, rightLeg: leg.tendu('back') }),
       ]),
     },
   },

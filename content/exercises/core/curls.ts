@@ -2,8 +2,8 @@ import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, lie, through, type Pose } from '../../poses';
 import { createCurlPose, createLeg } from '../../poses/floorWork';
 
-const resting: Pose = { ...lie.kneesBent, ...arms(arm.behindHead) };
-const twisted: Pose = {
+const handsBehindHead: Pose = { ...lie.kneesBent, ...arms(arm.behindHead) };
+const diagonalCurl: Pose = {
   ...lie.curledUp,
   ...arms(arm.behindHead),
   rightLeg: leg.tabletop,
@@ -84,14 +84,14 @@ export const CURLS: ExerciseEntry[] = [
     aliases: ['oblique crunch', 'schuine buikspieren', 'пресс'],
     setup: {
       en: 'Lie on your back, knees bent, hands behind your head.',
-      nl: 'Lig op je rug, knieën gebogen, handen achter je hoofd.',
+      nl: 'Ga op je rug liggen, knieën gebogen, handen achter je hoofd.',
       ru: 'Лягте на спину, колени согнуты, ладони под затылком.',
     },
     cues: [
       {
         en: 'Lift the right knee and curl your left ribs towards it. Lower, and change.',
-        nl: 'Til je rechterknie op en draai je linkerribben ernaartoe. Zak en wissel.',
-        ru: 'Поднимите правое колено и потянитесь к нему левым плечом. Опуститесь и смените.',
+        nl: 'Til je rechterknie op en draai je linkerschouder ernaartoe. Zak en wissel.',
+        ru: 'Поднимите правое колено и потянитесь к нему левым плечом. Теперь наоборот.',
       },
       {
         en: 'Elbows stay wide. The hands carry the head and never pull it.',
@@ -115,7 +115,7 @@ export const CURLS: ExerciseEntry[] = [
       repeats: 6,
       view: 'side',
       poster: 2,
-      keys: alternating(4, [at(0, resting), at(2, twisted, { hold: 0.5 })]),
+      keys: alternating(4, [at(0, handsBehindHead), at(2, diagonalCurl, { hold: 0.5 })]),
     },
   },
   {
@@ -144,8 +144,8 @@ export const CURLS: ExerciseEntry[] = [
         ru: 'Ноги меняются, а плечи остаются на одной высоте.',
       },
       {
-        en: 'Finish each leg right to the toes. A few more like that.',
-        nl: 'Maak elk been af tot in je tenen. Nog een paar zo.',
+        en: 'Stretch each leg right to the toes. A few more like that.',
+        nl: 'Strek elk been tot in je tenen. Nog een paar zo.',
         ru: 'Каждый раз дотягивайте ногу до кончиков пальцев. Ещё несколько таких же.',
       },
     ],
@@ -180,9 +180,9 @@ export const CURLS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Shoulders up, legs long in first. Pump your straight arms up and down.',
+        en: 'Curl up, legs long in first position. Pump your straight arms up and down.',
         nl: 'Schouders van de vloer, benen lang in de eerste positie. Pomp met gestrekte armen op en neer.',
-        ru: 'Плечи над полом, ноги вытянуты в первой. Пружиньте прямыми руками вверх и вниз.',
+        ru: 'Плечи над полом, ноги в первой позиции. Пружиньте прямыми руками вверх и вниз.',
       },
       {
         en: 'Breathe in for four beats, and out for four.',

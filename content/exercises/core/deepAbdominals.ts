@@ -68,8 +68,8 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 48, pitch: 32 },
-      poster: 0,
+      view: { yaw: 25, pitch: 30 },
+      poster: 1.5,
       keys: [at(0, armsRounded), at(1.5, armsOpen), at(3.75, armsRounded, { hold: 0.25 })],
     },
   },
@@ -97,7 +97,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       {
         en: 'Breathe out as it goes, and keep the lower back just as it is.',
         nl: 'Adem uit bij het wegschuiven en houd je onderrug precies zoals hij ligt.',
-        ru: 'Нога уходит на выдохе, а поясница остаётся как была.',
+        ru: 'Вытягивайте ногу на выдохе, поясница неподвижна.',
       },
       {
         en: 'Picture a glass of water on your belly, perfectly still.',
@@ -106,8 +106,8 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       },
       {
         en: 'Quiet work, and it reaches the deepest muscles.',
-        nl: 'Stil werk, en het bereikt juist je diepste spieren.',
-        ru: 'Работа тихая, зато достаёт до самых глубоких мышц.',
+        nl: 'Het lijkt weinig, maar je traint juist je diepste spieren.',
+        ru: 'Движение неброское, зато работают самые глубокие мышцы.',
       },
     ],
     easier: {
@@ -147,7 +147,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       {
         en: 'Lift the right knee and press your left hand against it. Hold. Lower, and change.',
         nl: 'Til je rechterknie op en duw je linkerhand ertegen. Houd vast. Zak en wissel.',
-        ru: 'Поднимите правое колено и упритесь в него левой ладонью. Держите. Опустите и смените.',
+        ru: 'Поднимите правое колено и упритесь в него левой ладонью. Держите. Теперь наоборот.',
       },
       {
         en: 'Hand and leg push equally hard, so that neither wins.',
@@ -155,7 +155,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
         ru: 'Рука и нога давят одинаково: никто не побеждает.',
       },
       {
-        en: 'Blow out through the whole press, with an easy neck.',
+        en: 'Breathe out for the whole press, and keep your neck relaxed.',
         nl: 'Blaas uit zolang je duwt, met een ontspannen nek.',
         ru: 'Выдыхайте всё время, пока давите. Шея свободна.',
       },
@@ -197,18 +197,18 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Dip the right toes to the floor, and lift. Now the left.',
-        nl: 'Tik met je rechtertenen de vloer aan en kom terug. Nu links.',
+        nl: 'Tik met de tenen van je rechtervoet de vloer aan en kom terug. Nu links.',
         ru: 'Коснитесь пола правым носком и поднимите ногу. Теперь левым.',
       },
       {
-        en: 'Move from the hip. The knee keeps its right angle.',
+        en: 'Move from the hip. The bend in the knee does not change.',
         nl: 'Beweeg vanuit je heup. Je knie houdt zijn rechte hoek.',
         ru: 'Движение идёт от бедра, в колене всё тот же прямой угол.',
       },
       {
         en: 'If your back starts to arch, do not go so low.',
-        nl: 'Trekt je rug hol, keer dan eerder om.',
-        ru: 'Если поясница начинает прогибаться, не опускайте так низко.',
+        nl: 'Trekt je rug hol, ga dan minder laag.',
+        ru: 'Если поясница начинает прогибаться, не опускайте ногу так низко.',
       },
       {
         en: 'So lightly, as if testing cold water.',
@@ -249,7 +249,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       {
         en: 'Reach the right leg away and the left arm overhead. Come back, and swap.',
         nl: 'Strek je rechterbeen weg en je linkerarm langs je oor. Kom terug en wissel.',
-        ru: 'Вытяните правую ногу вперёд, левую руку за голову. Вернитесь и поменяйте.',
+        ru: 'Вытяните правую ногу вперёд, а левую руку назад. Вернитесь и смените стороны.',
       },
       {
         en: 'Keep the back of your ribs on the floor as the arm travels.',
@@ -258,8 +258,8 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       },
       {
         en: 'The other knee waits right above its hip.',
-        nl: 'Je andere knie wacht recht boven je heup.',
-        ru: 'Второе колено ждёт точно над тазом.',
+        nl: 'Je andere knie blijft recht boven je heup.',
+        ru: 'Второе колено остаётся точно над тазом.',
       },
       {
         en: 'If arms and legs get muddled, smile and catch the next one.',

@@ -6,7 +6,7 @@ const scissors: Pose = {
   ...createCurlPose(createLeg({ flexion: 78, abduction: 1 }), createLeg({ flexion: 12, abduction: 1 })),
   ...arms(arm.behindHead),
 };
-const tucked: Pose = { ...createCurlPose({ lift: 112, knee: 118, point: 1 }), ...arms(arm.on('shin')) };
+const kneesToChest: Pose = { ...createCurlPose({ lift: 112, knee: 118, point: 1 }), ...arms(arm.on('shin')) };
 const legsExtended = createCurlPose(createLeg({ flexion: 18 }));
 
 function createFifthPose(flexion: number): Pose {
@@ -59,7 +59,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       },
       {
         en: 'Two long blades, straight at the knee. Keep them cutting cleanly.',
-        nl: 'Twee lange bladen, strak in de knie. Blijf zo scherp knippen.',
+        nl: 'Strek je knieën, als de bladen van een schaar. Blijf zo strak knippen.',
         ru: 'Два длинных лезвия, колени натянуты. Продолжайте так же чисто.',
       },
     ],
@@ -96,7 +96,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       {
         en: 'From a tight ball, stretch the legs out and the arms overhead. Arms open, and gather in.',
         nl: 'Vanuit een balletje: benen lang, armen boven je hoofd. Open je armen en maak je weer klein.',
-        ru: 'Из группировки вытяните ноги, руки за голову. Руки через стороны, и снова соберитесь.',
+        ru: 'Из группировки вытяните ноги, руки над головой. Руки через стороны, и снова соберитесь.',
       },
       {
         en: 'Your head does not go back with the arms. Eyes on your thighs.',
@@ -122,7 +122,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       poster: 1.25,
       start: lie.tabletop,
       keys: [
-        at(0, tucked),
+        at(0, kneesToChest),
         at(1.25, { ...legsExtended, ...arms(arm.overhead) }, { hold: 0.75 }),
         through(2.9, { ...legsExtended, ...arms(arm.side) }),
       ],
@@ -217,8 +217,8 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       },
       {
         en: 'Breathe out to bring them home. Your waist is doing the steering.',
-        nl: 'Adem uit om ze terug te halen. Je taille zit aan het stuur.',
-        ru: 'Возвращайте ноги на выдохе. Всем управляет талия.',
+        nl: 'Adem uit om ze terug te halen. Je stuurt vanuit je buik.',
+        ru: 'Возвращайте ноги на выдохе. Всем управляют мышцы живота.',
       },
     ],
     easier: {
@@ -230,7 +230,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 24, pitch: 26 },
+      view: { yaw: 34, pitch: 12 },
       poster: 1,
       keys: alternating(4, [
         at(0, createCorkscrewPose(90, 0)),

@@ -18,10 +18,10 @@ const bothLegsLifted: Pose = {
   ...legs({ lift: 14, toward: 90, point: 1 }, { lift: 18, toward: -90, point: 1 }),
 };
 const topLegOpened: Pose = { ...bothLegsLifted, rightLeg: { lift: 38, toward: 90, turnout: 20, point: 1 } };
-const reclined = createRollBackPose(52);
+const reclined = createRollBackPose(64);
 const reclinedTwist: Pose = {
   ...reclined,
-  rightArm: { ...arm.side, reach: [1, -0.05, 0.45] },
+  rightArm: { ...arm.side, reach: [1, -0.15, 0.2] },
   lowerBack: { ...reclined.lowerBack, turn: 10 },
   upperBack: { ...reclined.upperBack, turn: 22 },
   head: { turn: 30 },
@@ -55,8 +55,8 @@ export const OBLIQUES: ExerciseEntry[] = [
       },
       {
         en: 'Breathe out, and let your waist bring the legs back.',
-        nl: 'Adem uit en laat je taille je benen terughalen.',
-        ru: 'Выдохните и верните ноги силой талии.',
+        nl: 'Adem uit en haal je benen terug met je schuine buikspieren.',
+        ru: 'Выдохните и верните ноги силой косых мышц живота.',
       },
       {
         en: 'Slow and sure. These are the muscles that steady a turn.',
@@ -73,7 +73,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 20, pitch: 34 },
+      view: { yaw: 10, pitch: 58 },
       poster: 1,
       keys: alternating(2, [at(0, tabletopArmsWide), at(1, kneesTipped)]),
     },
@@ -85,7 +85,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['core', 'hips'],
     cautions: [],
-    title: { en: 'Side lift with both legs', nl: 'Beide benen heffen in zijlig', ru: 'Подъём двух ног на боку' },
+    title: { en: 'Side lift with both legs', nl: 'Beide benen heffen in zijlig', ru: 'Подъём обеих ног на боку' },
     aliases: ['torpedo', 'obliques', 'taille', 'косые мышцы'],
     setup: {
       en: 'Lie in one line on your left side, top hand on the floor.',
@@ -111,7 +111,7 @@ export const OBLIQUES: ExerciseEntry[] = [
       {
         en: 'Feel the side of your waist take the weight. It is up to the job.',
         nl: 'Voel hoe de zijkant van je taille het gewicht draagt. Die kan het aan.',
-        ru: 'Почувствуйте, как ноги поднимает верхний бок. Он справится.',
+        ru: 'Почувствуйте, как работают мышцы верхнего бока. Они справятся.',
       },
     ],
     easier: {
@@ -152,7 +152,7 @@ export const OBLIQUES: ExerciseEntry[] = [
       {
         en: 'Turn the ribs, not just the arm. The knees stay still.',
         nl: 'Draai je ribben, niet alleen je arm. Je knieën blijven stil.',
-        ru: 'Поворачивается грудная клетка, а не одна рука. Колени неподвижны.',
+        ru: 'Поворачивайте корпус, а не только руку. Колени неподвижны.',
       },
       {
         en: 'Follow your hand with your eyes, as though it cost no effort at all.',
@@ -162,14 +162,14 @@ export const OBLIQUES: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Sit almost upright and hold one thigh as you turn.',
-      nl: 'Zit bijna rechtop en houd bij het draaien één dij vast.',
+      nl: 'Blijf bijna rechtop zitten en houd bij het draaien één dij vast.',
       ru: 'Сидите почти прямо и при повороте держитесь за бедро.',
     },
     music: { style: 'waltz', bpm: 90 },
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 34, pitch: 26 },
+      view: { yaw: 18, pitch: 26 },
       poster: 3,
       start: createRollBackPose(6),
       keys: alternating(2, [at(0, reclined), at(1, reclinedTwist)]),

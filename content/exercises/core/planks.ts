@@ -2,20 +2,25 @@ import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, kneel, leg, legs, lie, mirror, plank, type Leg, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
-const kneePlank: Pose = { ...plank.onKnees, ...legs({ ...leg.underHip, lift: 0, knee: 18 }), ...arms(arm.forearmDown) };
+const kneePlank: Pose = {
+  ...plank.onKnees,
+  ...legs({ ...leg.underHip, lift: 10, knee: 25 }),
+  ...arms(arm.forearmDown),
+  tuck: 6,
+};
 const sideHipDown: Pose = {
   ...lie.onElbow,
   ...legs({ lift: 9, toward: -80, knee: 85, point: 0.8 }, { lift: 2, toward: 85, knee: 85, point: 0.8, floor: 'knee' }),
 };
 const toesTucked: Pose = { ...kneel.allFours, ...legs({ lift: 86, knee: 106, floor: 'sole', heel: 78 }) };
-const hoveringLeg: Leg = { lift: 82, knee: 94, floor: 'sole', heel: 70 };
+const hoveringLeg: Leg = { lift: 82, knee: 91, floor: 'sole', heel: 70 };
 const kneesHovering: Pose = { ...kneel.allFours, ...legs(hoveringLeg) };
 const rightFootBack: Pose = { ...kneesHovering, rightLeg: { ...leg.onToes, lift: 26 } };
 const forearmPlankTendu: Pose = {
   ...plank.onForearms,
   rightLeg: createLeg({ flexion: 4, abduction: 30, turnout: 40, floor: 'foot' }),
 };
-const plankRetire: Pose = { ...plank.onHands, rightLeg: { ...leg.retire('side'), turnout: 48 } };
+const plankRetire: Pose = { ...plank.onHands, rightLeg: { ...leg.retire('side'), toward: 72, turnout: 72 } };
 const plankArabesque: Pose = { ...plank.onHands, rightLeg: createLeg({ flexion: -30, abduction: 1 }) };
 
 export const PLANKS: ExerciseEntry[] = [
@@ -50,7 +55,7 @@ export const PLANKS: ExerciseEntry[] = [
         ru: 'Смотрите между ладонями и продолжайте дышать.',
       },
       {
-        en: 'Short and well placed beats long and sagging.',
+        en: 'A short, straight plank is better than a long, sagging one.',
         nl: 'Kort en goed is beter dan lang en doorgezakt.',
         ru: 'Лучше недолго и ровно, чем долго и кое-как.',
       },
@@ -87,7 +92,7 @@ export const PLANKS: ExerciseEntry[] = [
       {
         en: 'Lift your hips and float the top arm overhead. Lower them together.',
         nl: 'Til je heupen op en breng je bovenste arm boven je hoofd. Laat ze samen zakken.',
-        ru: 'Поднимите таз, верхняя рука плывёт за голову. Опустите их вместе.',
+        ru: 'Поднимите таз, верхняя рука дугой над головой. Опустите их вместе.',
       },
       {
         en: 'Keep the elbow under the shoulder, and the shoulder far from your ear.',
@@ -135,12 +140,12 @@ export const PLANKS: ExerciseEntry[] = [
     setup: {
       en: 'Come onto your hands and knees and tuck your toes under.',
       nl: 'Kom op handen en knieën en zet je tenen op de vloer.',
-      ru: 'Встаньте на четвереньки и подверните пальцы ног.',
+      ru: 'Встаньте на четвереньки, пальцами ног в пол.',
     },
     cues: [
       {
         en: 'Hover your knees. Step back right, then left, and hold. Step in, right and left. Knees down.',
-        nl: 'Til je knieën net op. Stap rechts naar achter, links, en blijf. Stap terug. Knieën neer.',
+        nl: 'Til je knieën net van de vloer. Stap naar achteren: rechts, links. Stap terug. Knieën neer.',
         ru: 'Приподнимите колени. Шаг назад правой, левой, и держите. Шагните обратно. Колени на пол.',
       },
       {
@@ -155,8 +160,8 @@ export const PLANKS: ExerciseEntry[] = [
       },
       {
         en: 'The quieter your steps, the more your centre is doing.',
-        nl: 'Hoe stiller je stapt, hoe meer je centrum doet.',
-        ru: 'Чем тише шаги, тем лучше работает ваш центр.',
+        nl: 'Hoe stiller je stapt, hoe harder je buikspieren werken.',
+        ru: 'Чем тише шаги, тем лучше работают мышцы живота.',
       },
     ],
     easier: {
@@ -197,8 +202,8 @@ export const PLANKS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Up onto your toes. Point the right foot out to the side, and close. Then the left.',
-        nl: 'Kom op je tenen. Strek je rechtervoet opzij uit, en sluit. Dan links.',
+        en: 'Lift into a full plank. Point the right foot to the side, and close. Then the left.',
+        nl: 'Kom in de plank. Strek je rechtervoet opzij, en sluit. Dan links.',
         ru: 'Выйдите в планку. Отведите правую ногу в сторону на носок и закройте. Затем левую.',
       },
       {
@@ -244,17 +249,17 @@ export const PLANKS: ExerciseEntry[] = [
     cues: [
       {
         en: 'In a plank, draw the right toes to the knee. Stretch back to arabesque. Foot down, and change.',
-        nl: 'Trek in de plank je rechtertenen naar je knie. Strek naar arabesque. Voet neer, en wissel.',
-        ru: 'В планке подведите правый носок к колену. Вытяните ногу в арабеск. Поставьте и смените.',
+        nl: 'Breng in de plank je rechtervoet naar je knie. Strek naar arabesque. Voet neer, en wissel.',
+        ru: 'В планке подведите правый носок к колену. Вытяните ногу в арабеск. Теперь левой.',
       },
       {
         en: 'The leg rises from the buttock. The lower back stays long.',
         nl: 'Je been komt omhoog vanuit je bil. Je onderrug blijft lang.',
-        ru: 'Ногу поднимает ягодица. Поясница остаётся длинной.',
+        ru: 'Поднимайте ногу силой ягодицы, не прогибая поясницу.',
       },
       {
         en: 'Shoulders over wrists, and point that foot. Tired dancers are still dancers.',
-        nl: 'Schouders boven je polsen, en strek die voet. Ook moe blijf je een danser.',
+        nl: 'Schouders boven je polsen, en strek die voet. Ook als je moe bent, dans je.',
         ru: 'Плечи над запястьями, стопа натянута. Устали, но танцуем.',
       },
     ],
@@ -267,8 +272,8 @@ export const PLANKS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: 80, pitch: 5 },
-      poster: 4.5,
+      view: { yaw: -70, pitch: 46 },
+      poster: 12.5,
       start: plank.onKnees,
       keys: alternating(8, [at(0, plank.onHands), at(2, plankRetire), at(4.5, plankArabesque, { hold: 1.5 })]),
     },
@@ -284,14 +289,14 @@ export const PLANKS: ExerciseEntry[] = [
     aliases: ['side plank', 'планка'],
     setup: {
       en: 'Lie on your left side, propped on the forearm.',
-      nl: 'Lig op je linkerzij en steun op je onderarm.',
+      nl: 'Ga op je linkerzij liggen, op je onderarm.',
       ru: 'Лягте на левый бок с опорой на предплечье.',
     },
     cues: [
       {
         en: 'Hips up. Sweep the top arm over your head and back to the ceiling.',
         nl: 'Heupen omhoog. Zwaai je bovenste arm over je hoofd en terug naar het plafond.',
-        ru: 'Таз вверх. Проведите верхнюю руку за голову и верните к потолку.',
+        ru: 'Таз вверх. Проведите верхнюю руку дугой над головой и верните к потолку.',
       },
       {
         en: 'Push the floor away, so that the shoulder does not sink.',
@@ -305,7 +310,7 @@ export const PLANKS: ExerciseEntry[] = [
       },
       {
         en: 'Strong below and soft above. Nearly there.',
-        nl: 'Sterk van onder, zacht van boven. Je bent er bijna.',
+        nl: 'Sterke romp, zachte arm. Je bent er bijna.',
         ru: 'Опора сильная, рука мягкая. Осталось немного.',
       },
     ],

@@ -19,6 +19,7 @@ import { createCurlPose, createLeg, createRollBackPose } from '../../poses/floor
 const shinLevel: Leg = { lift: 142, knee: 58, point: 1 };
 const legsLong = legs({ ...leg.along(), point: 1 });
 const holdingThighs: Pose = { ...createRollBackPose(30), ...arms(arm.on('backOfThigh')) };
+const halfRollBack: Pose = { ...createRollBackPose(70), upperBack: { forward: 30 }, head: { forward: 16 } };
 const longCurl: Pose = { ...createCurlPose({ ...leg.long, point: 1 }), ...arms(arm.front) };
 const longRollBack: Pose = { ...createRollBackPose(58), ...legsLong, ...spine({ forward: 52 }) };
 const teaserCurl: Pose = { ...createCurlPose(createLeg({ flexion: 34 })), ...arms(arm.front) };
@@ -52,7 +53,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Tuck your tailbone and roll halfway back. Stay. Come up and sit tall.',
-        nl: 'Kantel je bekken en rol half naar achter. Blijf. Kom terug en zit weer rechtop.',
+        nl: 'Kantel je bekken en rol half naar achteren. Houd even vast, en kom weer rechtop.',
         ru: 'Подкрутите копчик и откатитесь наполовину. Задержитесь. Вернитесь и выпрямитесь.',
       },
       {
@@ -63,7 +64,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       {
         en: 'If your feet want to lift, you have gone far enough.',
         nl: 'Willen je voeten loskomen, dan ben je ver genoeg.',
-        ru: 'Если стопы хотят оторваться, дальше не нужно.',
+        ru: 'Если стопы начинают отрываться, дальше не нужно.',
       },
       {
         en: 'A little trembling is only the muscles learning.',
@@ -82,11 +83,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       repeats: 6,
       view: 'side',
       poster: 3,
-      keys: [
-        at(0, createRollBackPose(5)),
-        at(3, createRollBackPose(64), { hold: 1 }),
-        at(7, createRollBackPose(5), { hold: 1 }),
-      ],
+      keys: [at(0, createRollBackPose(5)), at(3, halfRollBack, { hold: 1 }), at(7, createRollBackPose(5), { hold: 1 })],
     },
   },
   {
@@ -96,7 +93,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['core', 'hips'],
     cautions: ['back'],
-    title: { en: 'First balance on the seat', nl: 'Eerste balans in zit', ru: 'Первый баланс сидя' },
+    title: { en: 'First seated balance', nl: 'Eerste balans in zit', ru: 'Первый баланс сидя' },
     aliases: ['half boat', 'bootje', 'уголок с согнутыми ногами'],
     setup: {
       en: 'Sit with your knees bent, hold behind your thighs and lean back a little.',
@@ -116,7 +113,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       },
       {
         en: 'Every wobble that you catch makes you steadier.',
-        nl: 'Elke wiebel die je opvangt, maakt je stabieler.',
+        nl: 'Wiebel je en vang je het op? Zo word je stabieler.',
         ru: 'Качнуло, а вы удержались? Так и приходит устойчивость.',
       },
     ],
@@ -164,8 +161,8 @@ export const ROLL_BACKS: ExerciseEntry[] = [
         ru: 'Руки вперёд, и круглой спиной поднимитесь в сед. Руки вверх и в стороны. Медленно ложитесь.',
       },
       {
-        en: 'Keep your heels heavy, and use your breath in place of a swing.',
-        nl: 'Houd je hielen zwaar en gebruik je adem in plaats van een zwaai.',
+        en: 'Keep your heels heavy. Breathe out to come up, without a swing.',
+        nl: 'Houd je hielen op de vloer. Kom omhoog op een uitademing, zonder zwaai.',
         ru: 'Пятки прижаты к полу. Поднимайтесь на выдохе, без рывка.',
       },
       {
@@ -208,7 +205,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['core', 'legs'],
     cautions: ['back'],
-    title: { en: 'Seat balance with développé', nl: 'Zitbalans met développé', ru: 'Баланс сидя с девлоппе' },
+    title: { en: 'Seated balance with développé', nl: 'Zitbalans met développé', ru: 'Баланс сидя с девлоппе' },
     aliases: ['boat pose', 'V-sit', 'bootje', 'уголок'],
     setup: {
       en: 'Sit with your knees bent, lean back and open your arms.',
@@ -274,12 +271,12 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       },
       {
         en: 'Peel up through a round back. A jerk will only tip you over.',
-        nl: 'Kom op met een ronde rug. Met een zwaai verlies je alleen je balans.',
-        ru: 'Поднимайтесь через круглую спину. Рывок только собьёт равновесие.',
+        nl: 'Rol op met een ronde rug. Met een zwaai verlies je alleen je balans.',
+        ru: 'Поднимайтесь с круглой спиной. Рывок только собьёт равновесие.',
       },
       {
-        en: 'Take a moment at the top. You have earned that picture.',
-        nl: 'Neem bovenin even de tijd. Dat plaatje heb je verdiend.',
+        en: 'Take a moment at the top. You have earned it.',
+        nl: 'Neem bovenin even de tijd. Dat heb je verdiend.',
         ru: 'Замрите наверху на мгновение. Эту позу вы заслужили.',
       },
     ],

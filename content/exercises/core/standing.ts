@@ -40,7 +40,7 @@ const sideCrunch: Pose = {
   rightArm: arm.bent([1, -0.55, 0.2], [0.3, 1, 0.1], [-1, 0, 0]),
   ...spine({ right: 28 }),
 };
-const tallRetire: Pose = { ...stand.together, rightLeg: leg.kneeUp(88), ...arms(arm.front) };
+const kneeRaised: Pose = { ...stand.together, rightLeg: leg.kneeUp(88), ...arms(arm.front) };
 const levelBalance: Pose = {
   ...stand.together,
   plie: 14,
@@ -76,8 +76,8 @@ export const STANDING: ExerciseEntry[] = [
     cues: [
       {
         en: 'Breathe out, soften the knees and hollow your belly as the arms close. Breathe in and grow.',
-        nl: 'Adem uit, buig licht en trek je buik hol terwijl je armen sluiten. Adem in en groei.',
-        ru: 'Выдох: смягчите колени, втяните живот и соберите руки. Вдох: вытянитесь вверх.',
+        nl: 'Adem uit, buig je knieën, trek je buik in en sluit je armen. Adem in en maak je lang.',
+        ru: 'Выдох: чуть присядьте, втяните живот и соберите руки. Вдох: вытянитесь вверх.',
       },
       {
         en: 'Curl the tailbone under, as if curving around a big ball.',
@@ -91,7 +91,7 @@ export const STANDING: ExerciseEntry[] = [
       },
       {
         en: 'Each time you open, you stand a little taller.',
-        nl: 'Elke keer dat je opent, sta je iets langer.',
+        nl: 'Elke keer dat je opent, word je iets langer.',
         ru: 'Каждый раз, раскрываясь, вы становитесь чуть выше.',
       },
     ],
@@ -127,13 +127,13 @@ export const STANDING: ExerciseEntry[] = [
     cues: [
       {
         en: 'Sweep both arms down to the left hip, with soft knees. Rise up to the right.',
-        nl: 'Zwaai je armen naar je linkerheup en buig licht. Kom op naar rechts.',
+        nl: 'Zwaai je armen naar je linkerheup en buig licht. En weer naar rechtsboven.',
         ru: 'Ведите руки вниз к левому бедру, чуть приседая. И снова вверх вправо.',
       },
       {
         en: 'The ribs turn. Hips and knees keep facing the same way.',
         nl: 'Je ribben draaien. Heupen en knieën blijven waar ze zijn.',
-        ru: 'Поворачиваются рёбра. Таз и колени остаются на месте.',
+        ru: 'Поворачивается только корпус. Таз и колени остаются на месте.',
       },
       {
         en: 'Now down to the right hip, and high to the left. Breathe out going down.',
@@ -183,7 +183,7 @@ export const STANDING: ExerciseEntry[] = [
       },
       {
         en: 'Lead with the shoulder. Elbow and knee need not meet.',
-        nl: 'Leid met je schouder. Elleboog en knie hoeven elkaar niet te raken.',
+        nl: 'Draai vanuit je schouder. Elleboog en knie hoeven elkaar niet te raken.',
         ru: 'Тянитесь плечом. Локтю и колену встречаться не обязательно.',
       },
       {
@@ -289,7 +289,7 @@ export const STANDING: ExerciseEntry[] = [
       },
       {
         en: 'The left leg goes back, then through to the front. Keep the standing knee soft.',
-        nl: 'Je linkerbeen gaat naar achter en dan door naar voren. Houd je standknie zacht.',
+        nl: 'Je linkerbeen gaat naar achteren en dan naar voren. Je standbeen blijft licht gebogen.',
         ru: 'Левая нога уходит назад, потом вперёд. Опорное колено мягкое.',
       },
       {
@@ -312,9 +312,9 @@ export const STANDING: ExerciseEntry[] = [
       poster: 4,
       start: { ...stand.together, ...arms(arm.front) },
       keys: [
-        at(0, tallRetire),
+        at(0, kneeRaised),
         at(4, levelBalance, { hold: 1 }),
-        at(8.5, tallRetire),
+        at(8.5, kneeRaised),
         at(12, backwardHinge, { hold: 1 }),
       ],
     },

@@ -3,7 +3,7 @@ import { alternating, arm, arms, at, leg, legs, lie, sit, through, type Leg, typ
 
 const createAnklePose = (point: number, wing: number): Pose => ({
   ...sit.onForearms,
-  rightLeg: { lift: 95, point, wing },
+  rightLeg: { lift: 122, knee: 30, point, wing },
 });
 
 const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.along(), ...foot }) });
@@ -42,7 +42,7 @@ export const ANKLES: ExerciseEntry[] = [
     setup: {
       en: 'Sit with your legs long and your toes pulled towards you.',
       nl: 'Ga zitten met gestrekte benen en trek je tenen naar je toe.',
-      ru: 'Сядьте, вытяните ноги и возьмите стопы на себя.',
+      ru: 'Сядьте, вытяните ноги, носки потяните на себя.',
     },
     cues: [
       {
@@ -97,25 +97,30 @@ export const ANKLES: ExerciseEntry[] = [
     title: { en: 'Seated ankle circles', nl: 'Enkelcirkels in zit', ru: 'Круги стопой сидя' },
     aliases: ['ankle rolls', 'вращение стопой'],
     setup: {
-      en: 'Sit back on your forearms and lift the right leg a little.',
+      en: 'Lean back on your forearms and lift the right leg a little.',
       nl: 'Ga zitten, steun op je onderarmen en til je rechterbeen iets op.',
       ru: 'Сядьте с опорой на предплечья и приподнимите правую ногу.',
     },
     cues: [
       {
-        en: 'Point the foot, sweep it out, pull it back and bring it in.',
-        nl: 'Strek je voet, draai naar buiten, trek hem op en draai naar binnen.',
-        ru: 'Вытяните стопу, отведите наружу, на себя и внутрь.',
+        en: 'Circle the right foot: point, out, flex and in.',
+        nl: 'Draai rondjes met je rechtervoet: strek, naar buiten, flex en naar binnen.',
+        ru: 'Ведите правую стопу по кругу: от себя, наружу, на себя и внутрь.',
       },
       {
-        en: 'Only the ankle moves. The knee is quiet.',
+        en: 'Only the ankle moves. The knee stays still.',
         nl: 'Alleen je enkel beweegt. Je knie blijft stil.',
-        ru: 'Работает только голеностоп, колено спокойно.',
+        ru: 'Работает только голеностоп, колено неподвижно.',
       },
       {
-        en: 'Draw the roundest circle you can with this big toe. Slow is good.',
-        nl: 'Teken met deze grote teen een zo rond mogelijke cirkel. Langzaam is goed.',
-        ru: 'Рисуйте большим пальцем как можно более ровный круг. Спешить не нужно.',
+        en: 'Lift the left leg and draw a round circle with the big toe.',
+        nl: 'Til je linkerbeen op en teken met je grote teen een ronde cirkel.',
+        ru: 'Приподнимите левую ногу и рисуйте большим пальцем ровный круг.',
+      },
+      {
+        en: 'The slower you go, the more the ankle learns.',
+        nl: 'Hoe langzamer je draait, hoe meer je enkel eraan heeft.',
+        ru: 'Чем медленнее круг, тем больше пользы суставу.',
       },
     ],
     easier: {
@@ -128,9 +133,8 @@ export const ANKLES: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -70, pitch: 12 },
+      view: { yaw: 40, pitch: 16 },
       poster: 2,
-      feetInset: true,
       start: sit.onForearms,
       keys: [
         through(0, createAnklePose(1, 0)),
@@ -157,7 +161,7 @@ export const ANKLES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Push the left heel up, while the right knee bends and that foot points. Keep swapping.',
-        nl: 'Duw je linkerhiel omhoog, buig je rechterknie en strek die voet. Blijf wisselen.',
+        nl: 'Duw je linkerhiel omhoog, buig je rechterknie en strek die voet. En wissel steeds.',
         ru: 'Левая пятка в потолок, правое колено согнуто, носок вытянут. Меняйте ноги.',
       },
       {

@@ -109,13 +109,13 @@ export const BALANCES: ExerciseEntry[] = [
         ru: 'Поднимите правую ногу. Стопа на себя, от себя, ещё раз, и поставьте.',
       },
       {
-        en: 'Stand on three points: big toe, little toe and heel.',
-        nl: 'Sta op drie punten: grote teen, kleine teen en hiel.',
-        ru: 'Опора на три точки: большой палец, мизинец и пятку.',
+        en: 'Stand on three points: under the big toe, the little toe and the heel.',
+        nl: 'Sta op drie punten: de bal van je grote teen, van je kleine teen en je hiel.',
+        ru: 'Три точки опоры: под большим пальцем, под мизинцем и под пяткой.',
       },
       {
         en: 'Up with the left foot. Keep the standing knee long but not locked.',
-        nl: 'Nu je linkervoet. Je standbeen is lang, maar niet op slot.',
+        nl: 'Nu je linkervoet. Je standbeen is gestrekt, maar niet op slot.',
         ru: 'Поднимите левую. Опорное колено прямое, но не зажатое.',
       },
       {
@@ -164,7 +164,7 @@ export const BALANCES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend and reach the right toes forward. Come up. Then side, back, and side.',
-        nl: 'Buig en tik met rechts ver naar voren. Kom op. Dan opzij, achter en opzij.',
+        nl: 'Buig en tik met rechts ver naar voren. Kom terug. Dan opzij, achter en opzij.',
         ru: 'Присядьте и коснитесь пола правым носком впереди. Встаньте. Затем сбоку, сзади, сбоку.',
       },
       {
@@ -230,8 +230,8 @@ export const BALANCES: ExerciseEntry[] = [
       },
       {
         en: 'Aim your weight between the first two toes.',
-        nl: 'Stuur je gewicht tussen je grote en je tweede teen.',
-        ru: 'Направляйте вес между большим и вторым пальцами.',
+        nl: 'Houd je gewicht tussen je grote en je tweede teen.',
+        ru: 'Вес приходится на большой и второй пальцы.',
       },
       {
         en: 'On the left now. No rocking forward to get up.',
@@ -267,7 +267,7 @@ export const BALANCES: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
     cautions: ['balance'],
-    title: { en: 'Up on two, down on one', nl: 'Op met twee, neer met één', ru: 'Вверх на двух, вниз на одной' },
+    title: { en: 'Up on two, down on one', nl: 'Op twee omhoog, op één neer', ru: 'Вверх на двух, вниз на одной' },
     aliases: ['eccentric calf raise', 'élevé', 'excentrisch zakken', 'медленное опускание'],
     setup: {
       en: 'First position, knees pulled up.',
@@ -283,7 +283,7 @@ export const BALANCES: ExerciseEntry[] = [
       {
         en: 'Resist all the way, most of all in the last centimetre.',
         nl: 'Rem de hele weg af, vooral de laatste centimeter.',
-        ru: 'Сопротивляйтесь до конца, особенно у самого пола.',
+        ru: 'Сдерживайте спуск до конца, особенно у самого пола.',
       },
       {
         en: 'The left leg lifts. Keep the standing heel forward as it lowers.',

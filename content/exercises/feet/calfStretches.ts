@@ -16,11 +16,11 @@ const splitStance: Pose = {
   ...legs(leg.standingParallel(0.08, -0.15), leg.standingParallel(0.08, 0.15)),
 };
 
-const instepTucked: Pose = { ...parallelFlat, rightLeg: { lift: 8, toward: 180, knee: 42, point: 1, floor: 'foot' } };
+const instepTucked: Pose = { ...parallelFlat, rightLeg: { lift: 12, toward: 180, knee: 36, point: 1, floor: 'foot' } };
 const instepPressed: Pose = {
   ...instepTucked,
-  plie: 38,
-  rightLeg: { ...instepTucked.rightLeg, lift: 10, knee: 52, point: 1.1, toes: 1.4 },
+  plie: 48,
+  rightLeg: { ...instepTucked.rightLeg, lift: 6, knee: 64, point: 1.1, toes: 1.4 },
 };
 
 const kneelingOnToes: Pose = {
@@ -68,9 +68,9 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
         ru: 'Носок задней ноги смотрит прямо.',
       },
       {
-        en: 'Bend the left knee and let the right heel grow heavy.',
-        nl: 'Buig je linkerknie en laat je rechterhiel zwaar worden.',
-        ru: 'Согните левое колено, правая пятка тяжелеет.',
+        en: 'Left foot in front. Bend that knee and keep the right heel down.',
+        nl: 'Linkervoet voor. Buig die knie en houd je rechterhiel op de vloer.',
+        ru: 'Впереди левая. Согните колено, правую пятку прижмите к полу.',
       },
       {
         en: 'A mild pull is enough. Your calves have earned it.',
@@ -111,12 +111,12 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       {
         en: 'Bend both knees and sit over the back foot. Stay there.',
         nl: 'Buig beide knieën en zak boven je achterste voet. Blijf daar.',
-        ru: 'Согните оба колена, вес ближе к задней ноге. Останьтесь так.',
+        ru: 'Согните оба колена, вес ближе к задней ноге. Задержитесь.',
       },
       {
         en: 'Stop just before that heel wants to lift.',
         nl: 'Stop net voordat die hiel wil loskomen.',
-        ru: 'Остановитесь, пока пятка ещё не отрывается.',
+        ru: 'Приседайте, только пока пятка остаётся на полу.',
       },
       {
         en: 'With the left behind, look for the pull just above the heel.',
@@ -168,9 +168,9 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
         ru: 'Сгибайте опорную ногу, пока не потянется правый подъём.',
       },
       {
-        en: 'Hardly any weight goes on those toes.',
-        nl: 'Er komt bijna geen gewicht op die tenen.',
-        ru: 'На пальцах почти нет веса.',
+        en: 'Hardly any weight goes on those toes. Hold a wall if you like.',
+        nl: 'Er komt bijna geen gewicht op die tenen. Steun gerust tegen een muur.',
+        ru: 'На пальцах почти нет веса. Можно придерживаться за стену.',
       },
       {
         en: 'Now the left instep. Do not let the heel fall to one side.',
@@ -179,8 +179,8 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       },
       {
         en: 'Gently does it. An arch opens little by little.',
-        nl: 'Rustig aan. Een wreef opent beetje bij beetje.',
-        ru: 'Бережно. Подъём раскрывается понемногу.',
+        nl: 'Rustig aan. Een wreef wordt beetje bij beetje soepeler.',
+        ru: 'Не торопитесь. Подъём разрабатывается понемногу.',
       },
     ],
     easier: {
@@ -215,8 +215,8 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Sit slowly back towards your heels and breathe into the soles.',
-        nl: 'Zak langzaam naar je hielen en adem naar je voetzolen.',
+        en: 'Sit slowly back towards your heels and breathe calmly.',
+        nl: 'Zak langzaam naar je hielen en adem rustig door.',
         ru: 'Медленно опустите таз к пяткам и спокойно дышите.',
       },
       {
@@ -225,7 +225,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
         ru: 'Не разводите пятки. Затем поднимитесь и отдохните.',
       },
       {
-        en: 'Once more, only as far as stays free of pain.',
+        en: 'Once more, and only as far as you can without pain.',
         nl: 'Nog een keer, zo ver als het zonder pijn gaat.',
         ru: 'Ещё раз, и только пока нет боли.',
       },

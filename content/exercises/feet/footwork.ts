@@ -6,20 +6,24 @@ const fifthArmsLow: Pose = { ...stand.fifth, ...arms(arm.allongeLow) };
 const bourreeClosed: Pose = { ...fifthArmsLow, ...legs(stand.sousSus.rightLeg, stand.sousSus.leftLeg), rise: 1 };
 const bourreeOpen: Pose = {
   ...bourreeClosed,
-  ...legs(leg.standing(-0.035, 0.04), leg.standing(-0.035, -0.04)),
-  plie: 14,
+  ...legs(leg.standing(-0.057, 0.04), leg.standing(-0.057, -0.04)),
+  plie: 5,
 };
-const BOURREE_COUNTS = 5;
+const STEPS_PER_FOOT = 10;
+const COUNTS_PER_STEP = 0.25;
 
-/** Two small steps a count from `startCount`, travelling towards the side of `leadingLeg`. */
+/** Small alternating steps from `startCount`, travelling towards the side of `leadingLeg`. */
 function createBourreeKeys(startCount: number, leadingLeg: 'rightLeg' | 'leftLeg') {
   const isRightward = leadingLeg === 'rightLeg';
   const trailingLeg = isRightward ? 'leftLeg' : 'rightLeg';
   const diagonalArms = isRightward ? arms(arm.allongeHigh, arm.allongeLow) : arms(arm.allongeLow, arm.allongeHigh);
-  return Array.from({ length: BOURREE_COUNTS }, (_, index) => [
-    through(startCount + index + 0.5, { ...bourreeOpen, ...diagonalArms }, { slides: [leadingLeg] }),
-    through(startCount + index + 1, { ...bourreeClosed, ...diagonalArms }, { slides: [trailingLeg] }),
-  ]).flat();
+  return Array.from({ length: STEPS_PER_FOOT }, (_, index) => {
+    const pairStart = startCount + index * 2 * COUNTS_PER_STEP;
+    return [
+      through(pairStart + COUNTS_PER_STEP, { ...bourreeOpen, ...diagonalArms }, { slides: [leadingLeg] }),
+      through(pairStart + 2 * COUNTS_PER_STEP, { ...bourreeClosed, ...diagonalArms }, { slides: [trailingLeg] }),
+    ];
+  }).flat();
 }
 
 const couDePiedStand: Pose = { ...stand.first, rightLeg: leg.couDePied('back'), ...arms(arm.side, arm.front) };
@@ -66,7 +70,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
       {
         en: 'The second foot hurries after the first, so the legs stay crossed.',
-        nl: 'Je tweede voet haast zich achter de eerste aan, zo blijf je gekruist.',
+        nl: 'Je tweede voet sluit meteen aan, zo blijven je benen gekruist.',
         ru: 'Вторая нога сразу догоняет первую, позиция не раскрывается.',
       },
       {
@@ -116,9 +120,9 @@ export const FOOTWORK: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Melt into plié and press up to a straight knee. Down, and up.',
-        nl: 'Smelt in je plié en duw op tot een gestrekte knie. Neer, en op.',
-        ru: 'Мягко в плие и наверх, на вытянутую ногу. Вниз и вверх.',
+        en: 'Melt into plié and press up to demi-pointe. Down, and up.',
+        nl: 'Zak zacht in plié en duw je op naar halve teen. Neer, en op.',
+        ru: 'Мягко в плие и на полупальцы, колено вытянуто. Вниз и вверх.',
       },
       {
         en: 'Roll down through the foot before the knee takes over.',
@@ -170,7 +174,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cues: [
       {
         en: 'Right foot to the knee as you rise, and close behind. Now the left, and close behind.',
-        nl: 'Rechts naar je knie terwijl je opkomt, en sluit achter. Nu links, en sluit achter.',
+        nl: 'Relevé, rechtervoet naar je knie, en sluit achter. Nu links, en sluit achter.',
         ru: 'Релеве, правая к колену, и закройте назад. Теперь левая, и тоже назад.',
       },
       {
@@ -229,8 +233,8 @@ export const FOOTWORK: ExerciseEntry[] = [
         ru: 'Шаг на полупальцы правой, левая сзади у икры. Опуститесь в плие и шагните влево.',
       },
       {
-        en: 'Arrive on a knee that is already straight.',
-        nl: 'Kom aan op een knie die al gestrekt is.',
+        en: 'Step onto a leg that is already straight.',
+        nl: 'Stap op een been dat al gestrekt is.',
         ru: 'Вставайте на уже вытянутую ногу.',
       },
       {
@@ -240,7 +244,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
       {
         en: 'Hang there for a breath. That is the magic.',
-        nl: 'Blijf daar één adem zweven. Dat is de magie.',
+        nl: 'Blijf daar heel even zweven. Dat maakt het zo mooi.',
         ru: 'Замрите наверху на один вдох. В этом всё волшебство.',
       },
     ],
@@ -281,13 +285,13 @@ export const FOOTWORK: ExerciseEntry[] = [
     cues: [
       {
         en: 'Lift the leg and plié. Press up to demi-pointe, and melt again.',
-        nl: 'Til je been op en plié. Duw op naar halve teen, en smelt weer.',
+        nl: 'Til je been op en plié. Duw je op naar halve teen, en zak weer zacht.',
         ru: 'Поднимите ногу, плие. Встаньте на полупальцы и снова в плие.',
       },
       {
         en: 'The back leg keeps its height as you come down.',
         nl: 'Je achterste been blijft even hoog als je zakt.',
-        ru: 'Вы опускаетесь, а нога сзади остаётся на месте.',
+        ru: 'Вы опускаетесь, а нога сзади остаётся на той же высоте.',
       },
       {
         en: 'Left leg behind. Keep your chest over the standing toes.',
@@ -303,7 +307,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     easier: {
       en: 'Rest the front hand on a chair and keep the leg low.',
       nl: 'Leg je voorste hand op een stoel en houd je been laag.',
-      ru: 'Положите переднюю руку на стул и держите ногу невысоко.',
+      ru: 'Обопритесь рукой о стул и держите ногу невысоко.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {

@@ -49,7 +49,7 @@ export const RELEVES: ExerciseEntry[] = [
       },
       {
         en: 'Press the insteps out over the second toes.',
-        nl: 'Duw je wreef naar buiten, over je tweede teen.',
+        nl: 'Duw je wreef naar voren, recht boven je tweede teen.',
         ru: 'Выводите подъём точно над вторым пальцем.',
       },
       {
@@ -60,7 +60,7 @@ export const RELEVES: ExerciseEntry[] = [
       {
         en: 'Four clear parts, each as smooth as the last.',
         nl: 'Vier duidelijke delen, allemaal even vloeiend.',
-        ru: 'Четыре ясные части, и все одинаково плавные.',
+        ru: 'Четыре отдельных движения, и все одинаково плавные.',
       },
     ],
     easier: {
@@ -90,7 +90,7 @@ export const RELEVES: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
     cautions: ['knees', 'balance'],
-    title: { en: 'Sous-sus', nl: 'Sous-sus', ru: 'Релеве в пятую позицию' },
+    title: { en: 'Sous-sus', nl: 'Sous-sus', ru: 'Релеве по пятой позиции' },
     aliases: ['sus-sous', 'relevé in fifth', 'relevé in de vijfde', 'су-сю'],
     setup: {
       en: 'Fifth position, right foot in front, arms low.',
@@ -175,7 +175,7 @@ export const RELEVES: ExerciseEntry[] = [
       {
         en: 'Out like a spark, in like velvet.',
         nl: 'Fel naar buiten, fluweelzacht terug.',
-        ru: 'Наверх остро, вниз бархатно.',
+        ru: 'Наверх остро, вниз мягко.',
       },
     ],
     easier: {
@@ -229,7 +229,7 @@ export const RELEVES: ExerciseEntry[] = [
       },
       {
         en: 'Trembling thighs are working thighs. Stay with it.',
-        nl: 'Trillende benen zijn werkende benen. Hou vol.',
+        nl: 'Trillen je benen? Dan werken ze. Houd vol.',
         ru: 'Бёдра дрожат, значит, работают. Держитесь.',
       },
     ],

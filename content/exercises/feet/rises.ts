@@ -50,7 +50,7 @@ export const RISES: ExerciseEntry[] = [
       },
       {
         en: 'The toes only touch. Never lean on them.',
-        nl: 'Je tenen raken alleen. Leun er nooit op.',
+        nl: 'Je tenen raken de vloer maar net. Leun er nooit op.',
         ru: 'Пальцы лишь касаются пола, веса на них нет.',
       },
       {
@@ -60,8 +60,8 @@ export const RISES: ExerciseEntry[] = [
       },
       {
         en: 'This is how a dancer lands without a sound.',
-        nl: 'Zo landt een danser zonder geluid.',
-        ru: 'Так танцовщики учатся приземляться беззвучно.',
+        nl: 'Zo leer je landen zonder geluid.',
+        ru: 'Так в балете учатся приземляться беззвучно.',
       },
     ],
     easier: {
@@ -108,7 +108,7 @@ export const RISES: ExerciseEntry[] = [
       },
       {
         en: 'Press through the big toes, so that the ankles do not roll out.',
-        nl: 'Duw door je grote tenen, zodat je enkels niet naar buiten zakken.',
+        nl: 'Houd druk op je grote tenen, zodat je enkels niet naar buiten zakken.',
         ru: 'Опирайтесь на большие пальцы, не заваливая стопы наружу.',
       },
       {
@@ -169,8 +169,8 @@ export const RISES: ExerciseEntry[] = [
         ru: 'Внизу пятки снова встречаются.',
       },
       {
-        en: 'Come down and keep the height. Lovely.',
-        nl: 'Kom omlaag en blijf toch even lang. Mooi.',
+        en: 'Lower your heels, and stay just as tall. Lovely.',
+        nl: 'Je hielen zakken, maar je kruin blijft hoog. Mooi.',
         ru: 'Пятки опускаются, а макушка будто остаётся наверху. Красиво.',
       },
     ],
@@ -216,12 +216,12 @@ export const RISES: ExerciseEntry[] = [
       },
       {
         en: 'Share the weight evenly and keep the knees straight.',
-        nl: 'Verdeel je gewicht eerlijk en houd je knieën gestrekt.',
+        nl: 'Verdeel je gewicht over beide voeten en houd je knieën gestrekt.',
         ru: 'Вес поровну на обеих ногах, колени вытянуты.',
       },
       {
         en: 'The middle step is the hardest, and you are holding it.',
-        nl: 'De middelste trede is het zwaarst, en jij houdt hem.',
+        nl: 'De middelste trede is het zwaarst, en je houdt het vol.',
         ru: 'Средняя ступенька самая трудная, и вы её держите.',
       },
     ],

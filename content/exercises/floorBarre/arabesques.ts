@@ -11,12 +11,12 @@ const kneelingTendu: Pose = {
 const kneelingArabesque: Pose = { ...kneel.allFours, rightLeg: createLeg({ flexion: -4, abduction: 0, turnout: 45 }) };
 const lowAttitude: Pose = {
   ...kneel.allFours,
-  rightLeg: createLeg({ flexion: 12, abduction: -8, knee: 68, turnout: 52 }),
+  rightLeg: createLeg({ flexion: 12, abduction: -8, knee: 68, turnout: 62 }),
 };
 const highAttitude: Pose = {
   ...kneel.allFours,
   tuck: -12,
-  rightLeg: createLeg({ flexion: -42, abduction: -8, knee: 68, turnout: 56 }),
+  rightLeg: createLeg({ flexion: -36, abduction: -8, knee: 68, turnout: 74 }),
 };
 const onForearms: Pose = {
   ...kneel.allFours,
@@ -59,7 +59,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       {
         en: 'Both hip bones stay on the floor, and the knee stays straight.',
         nl: 'Beide heupbotten blijven op de vloer en je knie blijft gestrekt.',
-        ru: 'Обе косточки таза на полу, колено не сгибается.',
+        ru: 'Обе тазовые косточки на полу, колено не сгибается.',
       },
       {
         en: 'Draw the belly in, so the buttock works and the lower back is spared.',
@@ -68,14 +68,14 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Low and long. Every arabesque grows from this.',
-        nl: 'Laag en lang. Hier groeit elke arabesque uit.',
-        ru: 'Невысоко, но далеко. Из этого вырастает любой арабеск.',
+        nl: 'Laag en lang. Zo begint elke arabesque.',
+        ru: 'Тянитесь в длину, а не в высоту. Так начинается любой арабеск.',
       },
     ],
     easier: {
       en: 'Put a folded towel under your hips and lift less.',
       nl: 'Leg een opgevouwen handdoek onder je heupen en til minder hoog.',
-      ru: 'Подложите под таз сложенное полотенце и поднимайте ногу ниже.',
+      ru: 'Подложите под таз сложенное полотенце и поднимайте ногу не так высоко.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -108,7 +108,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Keep your belly lifted, so the back does not sag.',
-        nl: 'Houd je buik opgetild, zodat je rug niet doorzakt.',
+        nl: 'Houd je buik ingetrokken, zodat je rug niet doorzakt.',
         ru: 'Живот подтянут, поясница не провисает.',
       },
       {
@@ -163,8 +163,8 @@ export const ARABESQUES: ExerciseEntry[] = [
         ru: 'Прижмите таз к полу. Если давит в пояснице, опустите ноги ниже.',
       },
       {
-        en: 'Shoulders soft, knees long. Keep that bright rhythm to the end.',
-        nl: 'Schouders zacht, knieën lang. Houd dat vrolijke ritme tot het eind.',
+        en: 'Shoulders soft, knees straight. Keep that bright rhythm to the end.',
+        nl: 'Schouders los, knieën gestrekt. Houd dat vrolijke ritme vast.',
         ru: 'Плечи мягкие, колени прямые. Держите этот бодрый ритм до конца.',
       },
     ],
@@ -210,7 +210,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
       {
         en: 'Lift the left thigh, with straight elbows and level shoulders.',
-        nl: 'Til je linkerdij op, met gestrekte armen en je schouders recht.',
+        nl: 'Til je linkerbovenbeen op. Armen gestrekt, schouders op één hoogte.',
         ru: 'Поднимайте левое бедро. Локти прямые, плечи на одном уровне.',
       },
       {
@@ -258,7 +258,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       {
         en: 'Lift it, never fling it, and keep pushing the floor away.',
         nl: 'Til je been op, gooi het niet, en blijf de vloer wegduwen.',
-        ru: 'Поднимайте ногу без рывка и всё время отталкивайте пол.',
+        ru: 'Поднимайте ногу без рывка и не проваливайтесь в плечах.',
       },
       {
         en: 'Left knee in, and away. The supporting hip stays over its knee.',
@@ -266,7 +266,7 @@ export const ARABESQUES: ExerciseEntry[] = [
         ru: 'Левое колено к себе, и вверх. Опорное бедро стоит вертикально.',
       },
       {
-        en: 'Grow one more inch at the top. This is the back leg of your split.',
+        en: 'Reach a little further at the top. This is the back leg of your split.',
         nl: 'Groei bovenin nog een centimeter. Dit is het achterste been van je spagaat.',
         ru: 'Наверху дотянитесь ещё чуть-чуть. Так крепнет задняя нога вашего шпагата.',
       },

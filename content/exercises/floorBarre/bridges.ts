@@ -4,7 +4,7 @@ import { createLeg } from '../../poses/floorWork';
 
 const heelsNearSeat: Pose = { ...lie.kneesBent, ...legs({ ...leg.hooked, lift: 62, knee: 130 }) };
 const highBridge: Pose = { ...lie.bridge, ...legs({ ...leg.hooked, lift: 0, knee: 115 }) };
-const bridgeOnDemiPointe: Pose = { ...highBridge, rise: 1 };
+const bridgeOnDemiPointe: Pose = { ...highBridge, ...legs({ ...highBridge.rightLeg, heel: 52 }) };
 const bridgeKneeUp: Pose = { ...lie.bridge, rightLeg: { ...leg.tabletop, lift: 72, point: 1 } };
 
 export const BRIDGES: ExerciseEntry[] = [
@@ -16,11 +16,11 @@ export const BRIDGES: ExerciseEntry[] = [
     bodyParts: ['hips', 'back', 'legs'],
     cautions: [],
     isFree: true,
-    title: { en: 'Rolling bridge', nl: 'Rollende brug', ru: 'Плечевой мост' },
+    title: { en: 'Rolling bridge', nl: 'Bruggetje', ru: 'Плечевой мост' },
     aliases: ['glute bridge', 'bruggetje', 'ягодичный мостик'],
     setup: {
       en: 'Lie on your back, knees bent, feet hip-width apart.',
-      nl: 'Lig op je rug, knieën gebogen, voeten op heupbreedte.',
+      nl: 'Ga op je rug liggen, knieën gebogen, voeten op heupbreedte.',
       ru: 'Лягте на спину, колени согнуты, стопы на ширине таза.',
     },
     cues: [
@@ -86,13 +86,13 @@ export const BRIDGES: ExerciseEntry[] = [
       },
       {
         en: 'Press through the big toes, so the ankles do not roll out.',
-        nl: 'Duw door je grote tenen, zodat je enkels niet naar buiten zwikken.',
+        nl: 'Houd druk op je grote tenen, zodat je enkels niet naar buiten zwikken.',
         ru: 'Опирайтесь на большие пальцы, не заваливайте стопы на мизинцы.',
       },
       {
         en: 'The whole back of the leg is working. Your rises will thank you.',
         nl: 'De hele achterkant van je been werkt. Dat merk je straks in je relevés.',
-        ru: 'Работает вся задняя поверхность ног. У станка вы это почувствуете.',
+        ru: 'Работает вся задняя поверхность ног. В релеве это пригодится.',
       },
     ],
     easier: {
@@ -135,7 +135,7 @@ export const BRIDGES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Hips up. Lift the right knee, and place the foot. Now the left. And roll down.',
-        nl: 'Heupen op. Til je rechterknie op en zet je voet terug. Nu links. En rol af.',
+        nl: 'Heupen omhoog. Til je rechterknie op en zet je voet terug. Nu links. En rol af.',
         ru: 'Таз вверх. Поднимите правое колено, поставьте стопу. Теперь левое. И опуститесь.',
       },
       {
@@ -198,7 +198,7 @@ export const BRIDGES: ExerciseEntry[] = [
       },
       {
         en: 'Up again, and unfold the left. Rest on your shoulder blades, never your neck.',
-        nl: 'Weer omhoog, en vouw links uit. Steun op je schouderbladen, nooit op je nek.',
+        nl: 'Weer omhoog, en strek links uit. Steun op je schouderbladen, nooit op je nek.',
         ru: 'Снова вверх, раскройте левую. Опора на лопатки, а не на шею.',
       },
       {

@@ -33,7 +33,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right knee in. Unfold the leg upwards, and lower it straight.',
-        nl: 'Trek je rechterknie in. Vouw je been schuin omhoog uit en laat het lang zakken.',
+        nl: 'Trek je rechterknie in. Strek je been schuin omhoog en laat het gestrekt zakken.',
         ru: 'Подтяните правое колено. Раскройте ногу вверх и опустите прямой.',
       },
       {
@@ -43,8 +43,8 @@ export const EXTENSIONS: ExerciseEntry[] = [
       },
       {
         en: 'Fold the left, and unfold. Your back stays quiet as the leg goes down.',
-        nl: 'Vouw links in, en uit. Je rug blijft stil terwijl je been zakt.',
-        ru: 'Согните левую и раскройте. Нога опускается, а поясница спокойна.',
+        nl: 'Buig links, en strek uit. Je rug blijft stil terwijl je been zakt.',
+        ru: 'Согните левую и раскройте. Нога опускается, поясница не прогибается.',
       },
       {
         en: 'One smooth line, with no corners. That is adagio.',
@@ -74,8 +74,8 @@ export const EXTENSIONS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['legs', 'hips'],
     cautions: [],
-    title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвлоппе лёжа на спине' },
-    aliases: ['raccourci', 'reverse développé', 'barre au sol', 'анвелопе'],
+    title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвелоппе лёжа на спине' },
+    aliases: ['raccourci', 'reverse développé', 'barre au sol', 'анвлоппе', 'анвелопе'],
     setup: {
       en: 'Lie on your back in first position, with long, pointed feet.',
       nl: 'Ga op je rug liggen in de eerste positie, met lange, gestrekte voeten.',
@@ -83,8 +83,8 @@ export const EXTENSIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Raise the right leg straight. Fold the toes to the left knee, and slide down.',
-        nl: 'Hef je rechterbeen gestrekt. Vouw je tenen naar je linkerknie en glijd omlaag.',
+        en: 'Raise the right leg straight. Bring the toes to the left knee, and slide down.',
+        nl: 'Hef je rechterbeen gestrekt. Breng je tenen naar je linkerknie en glijd omlaag.',
         ru: 'Поднимите прямую правую ногу. Приведите носок к левому колену и скользите вниз.',
       },
       {
@@ -93,14 +93,14 @@ export const EXTENSIONS: ExerciseEntry[] = [
         ru: 'Сгибая ногу, уводите колено в сторону, не заворачивайте его внутрь.',
       },
       {
-        en: 'The left leg rises heel first, then wraps in to the knee.',
-        nl: 'Je linkerbeen komt op met de hiel voorop en vouwt dan naar de knie.',
-        ru: 'Левая поднимается пяткой вперёд и собирается к колену.',
+        en: 'The left leg rises turned out, then folds in to the knee.',
+        nl: 'Je linkerbeen gaat uitgedraaid omhoog, dan komt je voet naar je knie.',
+        ru: 'Левая нога поднимается выворотно, затем носок приходит к колену.',
       },
       {
         en: 'Gather it in slowly, as if it were a length of silk.',
         nl: 'Haal het langzaam binnen, als een lange zijden sjaal.',
-        ru: 'Собирайте ногу не спеша, как шёлковую ленту.',
+        ru: 'Сгибайте ногу не спеша, будто сворачиваете шёлковую ленту.',
       },
     ],
     easier: {
@@ -113,7 +113,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 28, pitch: 32 },
+      view: { yaw: 56, pitch: 34 },
       poster: 1.25,
       keys: [
         at(0, supineFirst),
@@ -131,7 +131,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     bodyParts: ['legs', 'hips', 'core'],
     cautions: [],
     title: { en: 'Grand battement lying down', nl: 'Grand battement op je rug', ru: 'Гран батман лёжа на спине' },
-    aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'махи ногой'],
+    aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'гранд батман', 'махи ногой'],
     setup: {
       en: 'Lie on your back, legs turned out, palms pressing the floor.',
       nl: 'Ga op je rug liggen, benen uitgedraaid, handpalmen stevig op de vloer.',

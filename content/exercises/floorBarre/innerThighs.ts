@@ -38,7 +38,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
       {
         en: 'Lead with the inside of the heel, and keep your neck loose.',
-        nl: 'Leid met de binnenkant van je hiel en houd je nek los.',
+        nl: 'De binnenkant van je hiel gaat voorop. Houd je nek los.',
         ru: 'Тянитесь вверх внутренней стороной пятки, шея свободна.',
       },
       {
@@ -49,7 +49,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       {
         en: 'A small lift is plenty. This muscle closes every tendu.',
         nl: 'Een klein stukje is genoeg. Deze spier sluit elke tendu.',
-        ru: 'Высоко не нужно. Эта мышца закрывает каждый тандю.',
+        ru: 'Высоко не нужно. Эта мышца закрывает ногу в каждом тандю.',
       },
     ],
     easier: {
@@ -89,8 +89,8 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
       {
         en: 'Carry their weight all the way. Never let them fall open.',
-        nl: 'Draag het gewicht de hele weg. Laat je benen niet openvallen.',
-        ru: 'Всё время держите вес ног, не роняйте их в стороны.',
+        nl: 'Houd de hele tijd controle. Laat je benen niet openvallen.',
+        ru: 'Ведите ноги плавно, не роняйте их в стороны.',
       },
       {
         en: 'Close as if squeezing a big, soft ball.',
@@ -157,7 +157,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 18, pitch: 30 },
+      view: { yaw: 158, pitch: 24 },
       poster: 1.75,
       keys: [
         at(0, createStraddlePose(-2)),
@@ -185,7 +185,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       {
         en: 'Open a little and cross the left in front. Open, and cross the right.',
         nl: 'Open een stukje en kruis links voor. Open, en kruis rechts voor.',
-        ru: 'Приоткройте ноги и скрестите: левая впереди. Откройте, и правая впереди.',
+        ru: 'Чуть разведите ноги и скрестите: левая впереди. Ещё раз, впереди правая.',
       },
       {
         en: 'Cross from the tops of the thighs, with the knees pulled straight.',
@@ -229,8 +229,8 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Bend into a frog. Unfold both legs wide. Stay, and bring them up straight.',
-        nl: 'Buig je benen als een kikker. Vouw beide benen wijd uit. Blijf, en sluit gestrekt omhoog.',
-        ru: 'Согните ноги в лягушку. Раскройте в стороны. Задержите и соберите прямыми наверх.',
+        nl: 'Buig je benen als een kikker. Strek ze wijd uit. Houd vast, en sluit ze gestrekt.',
+        ru: 'Согните ноги «лягушкой». Выпрямите в стороны. Задержите и сведите наверху.',
       },
       {
         en: 'The thighs wait where they are while the shins open out.',
@@ -250,14 +250,14 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     ],
     easier: {
       en: 'Unfold into a narrow V, with your hands under your thighs.',
-      nl: 'Vouw uit tot een smalle V, met je handen onder je dijen.',
+      nl: 'Strek uit tot een smalle V, met je handen onder je dijen.',
       ru: 'Раскрывайте ноги нешироко, поддерживая бёдра руками.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 7,
-      view: { yaw: 18, pitch: 30 },
+      view: { yaw: 162, pitch: 26 },
       poster: 4,
       keys: [
         at(0, createStraddlePose(-2)),

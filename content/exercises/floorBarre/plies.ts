@@ -42,7 +42,7 @@ export const PLIES: ExerciseEntry[] = [
       },
       {
         en: 'As you straighten, zip the inner thighs closed.',
-        nl: 'Rits bij het strekken je binnendijen dicht.',
+        nl: 'Rits bij het strekken je bovenbenen tegen elkaar.',
         ru: 'Выпрямляя ноги, соединяйте бёдра, будто застёгиваете молнию.',
       },
       {
@@ -89,7 +89,7 @@ export const PLIES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the right toes up to the left knee, and slide them down. Change legs.',
-        nl: 'Trek je rechtertenen op tot je linkerknie en glijd terug. Wissel van been.',
+        nl: 'Schuif je rechtervoet langs je been tot je knie, en terug. Wissel van been.',
         ru: 'Проведите правым носком до левого колена и обратно. Смените ногу.',
       },
       {
@@ -117,7 +117,7 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: VIEW_FROM_FEET,
+      view: { yaw: 8, pitch: 56 },
       poster: 4,
       keys: alternating(8, [
         at(0, supineFirst),
@@ -153,9 +153,9 @@ export const PLIES: ExerciseEntry[] = [
         ru: 'Копчик не отрывается от пола даже в самом глубоком плие.',
       },
       {
-        en: 'Finish the knees before you point. You are lifting the whole ceiling.',
+        en: 'Straighten the knees before you point, as if lifting the ceiling.',
         nl: 'Strek eerst je knieën helemaal, dan je voeten. Je tilt het hele plafond op.',
-        ru: 'Сначала дотяните колени, потом стопы. Вы поднимаете целый потолок.',
+        ru: 'Сначала дотяните колени, потом стопы, будто приподнимаете потолок.',
       },
     ],
     easier: {
@@ -167,7 +167,7 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 28, pitch: 20 },
+      view: { yaw: 156, pitch: 18 },
       poster: 2,
       keys: [
         at(0, verticalFirst),

@@ -20,7 +20,7 @@ export const RONDS: ExerciseEntry[] = [
     bodyParts: ['hips', 'legs', 'core'],
     cautions: [],
     title: { en: 'Circles on the ceiling', nl: 'Cirkels op het plafond', ru: 'Круги ногой лёжа' },
-    aliases: ['rond de jambe', 'single leg circles', 'beencirkels', 'рон де жамб'],
+    aliases: ['rond de jambe', 'single leg circles', 'beencirkels', 'ронд де жамб', 'рон де жамб'],
     setup: {
       en: 'Lie on your back, left knee bent, right leg up towards the ceiling.',
       nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen naar het plafond.',
@@ -34,12 +34,12 @@ export const RONDS: ExerciseEntry[] = [
       },
       {
         en: 'If your pelvis rocks, make the circle smaller.',
-        nl: 'Maak de cirkel zo groot dat je bekken nog net stil blijft.',
-        ru: 'Круг ровно такой, чтобы таз не раскачивался.',
+        nl: 'Wiebelt je bekken, maak de cirkel dan kleiner.',
+        ru: 'Если таз раскачивается, уменьшите круг.',
       },
       {
         en: 'The left toes draw now: outwards, down, and round.',
-        nl: 'Nu tekenen je linkertenen: naar buiten, omlaag en rond.',
+        nl: 'Nu tekent je linkervoet: naar buiten, omlaag en rond.',
         ru: 'Теперь рисует левый носок: наружу, вниз и по кругу.',
       },
       {
@@ -75,8 +75,8 @@ export const RONDS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['hips'],
-    title: { en: 'Grand rond lying down', nl: 'Grand rond op je rug', ru: 'Гран рон лёжа на спине' },
-    aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран рон де жамб'],
+    title: { en: 'Grand rond lying down', nl: 'Grand rond op je rug', ru: 'Гран ронд лёжа на спине' },
+    aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран ронд де жамб', 'гранд рон де жамб'],
     setup: {
       en: 'Lie on your back in first position, arms wide on the floor.',
       nl: 'Ga op je rug liggen in de eerste positie, armen wijd op de vloer.',
@@ -85,7 +85,7 @@ export const RONDS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Right toes to the knee. Unfold to the ceiling. Open to the side, and sweep round to close.',
-        nl: 'Rechtertenen naar de knie. Vouw uit naar het plafond. Open opzij en cirkel terug.',
+        nl: 'Rechtervoet naar je knie. Strek naar het plafond. Open opzij en cirkel terug.',
         ru: 'Правый носок к колену. Раскройте ногу вверх. Отведите в сторону и по дуге закройте.',
       },
       {
@@ -95,13 +95,13 @@ export const RONDS: ExerciseEntry[] = [
       },
       {
         en: 'Unfold the left, and carry it out. Skim the floor without touching it.',
-        nl: 'Vouw links uit en breng het opzij. Blijf vlak boven de vloer zweven.',
+        nl: 'Strek links omhoog en open opzij. Blijf vlak boven de vloer.',
         ru: 'Раскройте левую и ведите в сторону, над самым полом, не касаясь его.',
       },
       {
         en: 'Take up all the room you have. This is your whole range, under control.',
         nl: 'Neem alle ruimte. Dit is je hele bereik, en jij houdt de controle.',
-        ru: 'Занимайте всё пространство. Это ваша полная амплитуда, и вы ею владеете.',
+        ru: 'Рисуйте круг во всю ширину. Амплитуда полная, и вы ею владеете.',
       },
     ],
     easier: {
@@ -133,8 +133,8 @@ export const RONDS: ExerciseEntry[] = [
     position: 'lying',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['hips'],
-    title: { en: 'Side-lying grand rond', nl: 'Grand rond in zijlig', ru: 'Гран рон лёжа на боку' },
-    aliases: ["grand rond de jambe en l'air", 'big leg circles', 'гран рон де жамб'],
+    title: { en: 'Side-lying grand rond', nl: 'Grand rond in zijlig', ru: 'Гран ронд лёжа на боку' },
+    aliases: ["grand rond de jambe en l'air", 'big leg circles', 'гран ронд де жамб', 'гранд рон де жамб'],
     setup: {
       en: 'Lie long on your left side, right hand on the floor in front.',
       nl: 'Ga languit op je linkerzij liggen, rechterhand voor je op de vloer.',
@@ -149,17 +149,17 @@ export const RONDS: ExerciseEntry[] = [
       {
         en: 'As the leg goes behind, lengthen your waist and keep the ribs in.',
         nl: 'Gaat je been naar achter, maak dan je taille lang en houd je ribben in.',
-        ru: 'Когда нога уходит назад, вытяните талию и не раскрывайте рёбра.',
+        ru: 'Когда нога уходит назад, не прогибайтесь и не выпячивайте рёбра.',
       },
       {
         en: 'Front, side, arabesque. Let the thigh turn over in the hip.',
-        nl: 'Voor, opzij, arabesque. Laat je bovenbeen omdraaien in de heup.',
+        nl: 'Voor, opzij, arabesque. Laat je bovenbeen meedraaien in je heup.',
         ru: 'Вперёд, в сторону, в арабеск. Дайте бедру провернуться в суставе.',
       },
       {
         en: 'Your shoulders know nothing about it. Keep them that calm.',
         nl: 'Je schouders merken er niets van. Blijf zo mooi rustig.',
-        ru: 'Плечи об этом даже не знают. Сохраняйте это спокойствие.',
+        ru: 'Плечи в движении не участвуют. Сохраняйте это спокойствие.',
       },
     ],
     easier: {

@@ -24,7 +24,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     aliases: ['side leg raise', 'отведение ноги'],
     setup: {
       en: 'Lie on your left side, head on your arm, legs long.',
-      nl: 'Lig op je linkerzij, hoofd op je arm, benen lang.',
+      nl: 'Ga op je linkerzij liggen, hoofd op je arm, benen lang.',
       ru: 'Лягте на левый бок, голова на руке, ноги вытянуты.',
     },
     cues: [
@@ -45,8 +45,8 @@ export const SIDE_LYING: ExerciseEntry[] = [
       },
       {
         en: 'That warmth in the outer hip is strength on its way.',
-        nl: 'Die warmte opzij van je heup is kracht in wording.',
-        ru: 'Тепло сбоку бедра значит, что мышцы крепнут.',
+        nl: 'Wordt de zijkant van je heup warm? Daar word je sterker.',
+        ru: 'Чувствуете тепло в бедре? Значит, мышцы крепнут.',
       },
     ],
     easier: {
@@ -141,7 +141,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     cues: [
       {
         en: 'Draw the toes up to the knee. Unfold to the ceiling, and lower a long leg.',
-        nl: 'Trek je tenen op tot je knie. Vouw uit naar het plafond en zak met een lang been.',
+        nl: 'Schuif je voet tot je knie. Strek naar het plafond en laat je been gestrekt zakken.',
         ru: 'Проведите носок до колена. Раскройте ногу к потолку и опустите прямой.',
       },
       {
@@ -151,18 +151,18 @@ export const SIDE_LYING: ExerciseEntry[] = [
       },
       {
         en: 'Retiré, and unfold. Keep the top hip away from your ribs.',
-        nl: 'Retiré, en vouw uit. Houd je bovenste heup weg van je ribben.',
+        nl: 'Retiré, en strek uit. Trek je bovenste heup niet naar je ribben.',
         ru: 'Ретире, и раскройте. Не подтягивайте таз к рёбрам.',
       },
       {
         en: 'Enjoy the height. The floor does the balancing for you.',
         nl: 'Geniet van de hoogte. De vloer houdt je wel in balans.',
-        ru: 'Наслаждайтесь высотой: о равновесии заботится пол.',
+        ru: 'Наслаждайтесь высотой: равновесие держать не нужно.',
       },
     ],
     easier: {
       en: 'Unfold on a low diagonal, with the bottom knee bent.',
-      nl: 'Vouw laag en schuin uit, met je onderste knie gebogen.',
+      nl: 'Strek laag en schuin uit, met je onderste knie gebogen.',
       ru: 'Согните нижнюю ногу, а верхнюю раскрывайте невысоко.',
     },
     music: { style: 'adagio', bpm: 60 },
@@ -193,7 +193,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       nl: 'Grand battement op je elleboog',
       ru: 'Гран батман с опорой на локоть',
     },
-    aliases: ['grand battement à la seconde', 'side kicks', 'махи в сторону'],
+    aliases: ['grand battement à la seconde', 'side kicks', 'гранд батман', 'махи в сторону'],
     setup: {
       en: 'Lie on your left side, up on the forearm, right arm overhead.',
       nl: 'Ga op je linkerzij liggen, steun op je onderarm, rechterarm boven je hoofd.',
@@ -203,7 +203,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       {
         en: 'One small kick, and close. One high kick, and lower with control.',
         nl: 'Eén kleine zwaai, en sluit. Eén hoge zwaai, en beheerst omlaag.',
-        ru: 'Маленький бросок, закрыть. Большой бросок, и сдержанно вниз.',
+        ru: 'Маленький бросок, закройте. Большой бросок, и плавно вниз.',
       },
       {
         en: 'Press the forearm down and keep your lower ribs off the floor.',

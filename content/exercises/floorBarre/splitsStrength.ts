@@ -46,8 +46,8 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     cues: [
       {
         en: 'Press the right heel up. Let go, arms overhead, and keep it there. Bend, and take hold.',
-        nl: 'Duw je rechterhiel omhoog. Laat los, armen boven je hoofd, en blijf. Buig, en pak vast.',
-        ru: 'Правая пятка вверх. Руки за голову, нога держится сама. Согните и обхватите снова.',
+        nl: 'Duw je rechterhiel omhoog. Armen boven je hoofd, je been blijft staan. Buig, en pak vast.',
+        ru: 'Правая пятка вверх. Вытяните руки за головой, нога держится сама. Согните и обхватите.',
       },
       {
         en: 'Go only to a mild pull, and do not let the thigh drift away.',
@@ -55,7 +55,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
         ru: 'Только до лёгкого натяжения. Не давайте бедру опускаться.',
       },
       {
-        en: 'Left heel up. Tighten the front of the thigh, and the back will give.',
+        en: 'Left heel up. Tighten the front of the thigh, and the hamstring will give.',
         nl: 'Linkerhiel omhoog. Span de voorkant van je dij, dan geeft de achterkant mee.',
         ru: 'Левая пятка вверх. Напрягите бедро спереди, и сзади оно расслабится.',
       },
@@ -101,7 +101,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     cues: [
       {
         en: 'Float the right leg off the floor and set it down. Now the left.',
-        nl: 'Laat je rechterbeen van de vloer zweven en leg het neer. Nu links.',
+        nl: 'Til je rechterbeen van de vloer en leg het neer. Nu links.',
         ru: 'Приподнимите правую ногу над полом и положите. Теперь левую.',
       },
       {
@@ -110,7 +110,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
         ru: 'Нога вверх, и макушка вверх. Не сутультесь ради высоты.',
       },
       {
-        en: 'Harder than it looks, and every inch counts towards a higher leg.',
+        en: 'Harder than it looks, and every centimetre counts towards a higher leg.',
         nl: 'Zwaarder dan het lijkt, en elke centimeter telt voor een hoger been.',
         ru: 'Это труднее, чем кажется, и каждый сантиметр потом добавит ноге высоты.',
       },
@@ -139,7 +139,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     position: 'seated',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['hips'],
-    title: { en: 'Leg lifts in straddle', nl: 'Been heffen in spreidzit', ru: 'Подъёмы ноги в широком седе' },
+    title: { en: 'Leg lifts in straddle', nl: 'Been heffen in spreidzit', ru: 'Подъёмы ноги сидя, ноги врозь' },
     aliases: ['à la seconde', 'side split', 'straddle lifts', 'поперечный шпагат'],
     setup: {
       en: 'Sit with your legs wide, kneecaps up, arms out to the sides.',
@@ -210,13 +210,13 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
         ru: 'Колено поднимается, а таз держите как можно ниже.',
       },
       {
-        en: 'Straighten the right knee and squeeze that buttock. The front heel stays down.',
-        nl: 'Strek je rechterknie en span die bil aan. Je voorste hiel blijft staan.',
-        ru: 'Выпрямляйте правое колено, напрягая ягодицу. Передняя пятка на полу.',
+        en: 'Left foot in front. Straighten the right knee and squeeze that buttock.',
+        nl: 'Linkervoet voor. Strek je rechterknie en span die bil aan.',
+        ru: 'Впереди левая нога. Выпрямляйте правое колено, напрягая ягодицу.',
       },
       {
         en: 'This is how the back knee of a split learns to be straight.',
-        nl: 'Zo leert de achterste knie van je spagaat zich strekken.',
+        nl: 'Zo leer je je achterste knie strekken in de spagaat.',
         ru: 'Так заднее колено привыкает быть прямым в шпагате.',
       },
     ],
@@ -285,7 +285,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       poster: 2,
       keys: [
         at(0, halfSplitPointed, { hold: 0.5 }),
-        at(1.5, { ...halfSplitPointed, rightLeg: { lift: 80, turnout: 25, point: 1 } }, { hold: 1.25 }),
+        at(1.5, { ...halfSplitPointed, rightLeg: { lift: 74, turnout: 25, point: 1 } }, { hold: 1.25 }),
       ],
     },
   },

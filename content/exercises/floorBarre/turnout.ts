@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, at, leg, lie, type Pose } from '../../poses';
-import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+import { createLeg, createSupinePose } from '../../poses/floorWork';
 
 const kneesUp = createSupinePose(leg.hooked);
 const kneeOpen = createSupinePose(
@@ -60,7 +60,7 @@ export const TURNOUT: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: VIEW_FROM_FEET,
+      view: { yaw: 8, pitch: 52 },
       poster: 1,
       keys: alternating(2, [at(0, kneesUp), at(1, kneeOpen)]),
     },
@@ -93,7 +93,7 @@ export const TURNOUT: ExerciseEntry[] = [
       },
       {
         en: 'Open from deep under the buttock, and let the foot stay soft.',
-        nl: 'Open vanuit de spieren diep onder je bil en ontspan je voet.',
+        nl: 'Open vanuit de spieren diep in je bil en ontspan je voet.',
         ru: 'Раскрывайте колено мышцами под ягодицей, стопу не напрягайте.',
       },
       {
@@ -144,12 +144,12 @@ export const TURNOUT: ExerciseEntry[] = [
       },
       {
         en: 'Left leg up, and turn. The inner thigh stays uppermost on the way down.',
-        nl: 'Linkerbeen omhoog, en draai. Je binnendij blijft boven terwijl je zakt.',
-        ru: 'Левая вверх, и разворот. Опускайте внутренней стороной бедра к потолку.',
+        nl: 'Linkerbeen omhoog, en draai uit. Houd die uitdraai terwijl je been zakt.',
+        ru: 'Левая вверх, и разворот. Опуская ногу, сохраняйте выворотность.',
       },
       {
-        en: 'Whatever you turn with a still pelvis is truly your own turnout.',
-        nl: 'Wat je draait met een stil bekken, is echt je eigen uitdraai.',
+        en: 'Turn only as far as the pelvis stays still. That is your true turnout.',
+        nl: 'Draai zo ver als lukt met een stil bekken. Dat is je echte uitdraai.',
         ru: 'Всё, что получается при неподвижном тазе, и есть ваша честная выворотность.',
       },
     ],
@@ -163,7 +163,7 @@ export const TURNOUT: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 18, pitch: 16 },
+      view: { yaw: -56, pitch: 18 },
       poster: 4,
       keys: [
         at(0, createFlexedLiftPose(0, 0)),
@@ -195,8 +195,8 @@ export const TURNOUT: ExerciseEntry[] = [
       },
       {
         en: 'The thigh stays up there while the shin unfolds.',
-        nl: 'Je bovenbeen blijft hoog terwijl je onderbeen uitvouwt.',
-        ru: 'Бедро не опускается, пока раскрывается голень.',
+        nl: 'Je bovenbeen blijft hoog terwijl je je knie strekt.',
+        ru: 'Пока колено выпрямляется, бедро не опускайте.',
       },
       {
         en: 'Knee first, then the toes. Keep the kneecap turned to the ceiling.',

@@ -67,14 +67,14 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
         ru: 'Мягко присядьте и перейдите на левую ногу. Присядьте и снова на правую.',
       },
       {
-        en: 'Your arms swing down and up, the same way that you go.',
+        en: 'Your arms swing down and up, in the direction that you go.',
         nl: 'Je armen zwaaien onderlangs mee naar dezelfde kant.',
-        ru: 'Руки проходят через низ и летят в ту же сторону.',
+        ru: 'Руки проходят понизу и летят в ту же сторону.',
       },
       {
         en: 'Stretch the free leg until only its toes touch.',
         nl: 'Strek je vrije been tot alleen je tenen de vloer raken.',
-        ru: 'Свободную ногу дотягивайте до носка.',
+        ru: 'Свободную ногу вытягивайте на носок.',
       },
       {
         en: 'In the middle, the knees go over the toes and never inwards.',
@@ -176,7 +176,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Sit back a little, arms forward. Stand and reach up, then open the arms and lower them.',
-        nl: 'Zak iets naar achteren, armen voor. Kom op, reik omhoog en laat je armen opzij zakken.',
+        nl: 'Zak iets naar achteren, armen voor. Ga staan, reik omhoog en laat je armen opzij zakken.',
         ru: 'Присядьте, руки вперёд. Встаньте, потянитесь вверх и опустите руки через стороны.',
       },
       {
@@ -246,7 +246,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       },
       {
         en: 'A small smooth circle oils the hip just as well.',
-        nl: 'Ook een kleine, soepele cirkel smeert je heup.',
+        nl: 'Ook een kleine, soepele cirkel maakt je heup los.',
         ru: 'Даже небольшой плавный круг хорошо разогревает сустав.',
       },
     ],
@@ -295,7 +295,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       },
       {
         en: 'Let the left leg drop and swing by its own weight.',
-        nl: 'Laat je linkerbeen vallen en op zijn eigen gewicht doorzwaaien.',
+        nl: 'Laat je linkerbeen los zwaaien, door zijn eigen gewicht.',
         ru: 'Отпустите левую ногу: пусть её несёт собственный вес.',
       },
       {

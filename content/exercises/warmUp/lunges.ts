@@ -11,9 +11,9 @@ const sideLungeReach: Pose = {
   ...arms(arm.allongeBack, arm.on('knee', 'right')),
 };
 
-const wideParallel: Pose = { ...legs({ ...leg.standing(0.26), turnout: 32 }), ...arms(arm.lowSide), plie: 14 };
+const wideTurnedOut: Pose = { ...legs({ ...leg.standing(0.26), turnout: 32 }), ...arms(arm.lowSide), plie: 14 };
 const crossedBehind: Pose = {
-  ...wideParallel,
+  ...wideTurnedOut,
   plie: 58,
   leftLeg: { lift: 34, toward: 232, knee: 24, turnout: 10, point: 0.5, toes: -0.7, floor: 'foot' },
   ...arms(arm.allongeSide, arm.front),
@@ -67,7 +67,7 @@ export const LUNGES: ExerciseEntry[] = [
       },
       {
         en: 'Sit back into the hip, with the other leg straight.',
-        nl: 'Ga achter in je heup zitten, je andere been blijft gestrekt.',
+        nl: 'Duw je billen naar achteren, je andere been blijft gestrekt.',
         ru: 'Уводите таз назад, вторая нога остаётся прямой.',
       },
       {
@@ -123,7 +123,7 @@ export const LUNGES: ExerciseEntry[] = [
       {
         en: 'The back foot is light, and the front knee does not fall inwards.',
         nl: 'Je achterste voet is licht en je voorste knie valt niet naar binnen.',
-        ru: 'Задняя нога лёгкая, переднее колено не падает внутрь.',
+        ru: 'На задней ноге почти нет веса, опорное колено не заваливается внутрь.',
       },
       {
         en: 'Long, gliding strokes. You have found your stride.',
@@ -142,7 +142,7 @@ export const LUNGES: ExerciseEntry[] = [
       repeats: 10,
       view: 'front',
       poster: 2,
-      keys: alternating(4, [through(0, wideParallel), at(2, crossedBehind)]),
+      keys: alternating(4, [through(0, wideTurnedOut), at(2, crossedBehind)]),
     },
   },
   {
@@ -171,7 +171,7 @@ export const LUNGES: ExerciseEntry[] = [
         ru: 'Стопа на себя, оба колена прямые.',
       },
       {
-        en: 'Do not dive for the toes. Lower the leg before you round your back.',
+        en: 'Do not dive for the toes. Better a lower leg than a round back.',
         nl: 'Duik niet naar je tenen. Liever een lager been dan een ronde rug.',
         ru: 'Не ныряйте к стопе. Лучше нога ниже, чем круглая спина.',
       },
@@ -227,7 +227,7 @@ export const LUNGES: ExerciseEntry[] = [
       },
       {
         en: 'Arrive upright without leaning back. That is power.',
-        nl: 'Kom rechtop aan, zonder achterover te hangen. Dat is kracht.',
+        nl: 'Eindig rechtop, zonder achterover te hangen. Dat is kracht.',
         ru: 'Наверху не отклоняйтесь назад. Вот это сила!',
       },
     ],
@@ -268,7 +268,7 @@ export const LUNGES: ExerciseEntry[] = [
     cues: [
       {
         en: 'Tip to the right, sweep low through a plié, and come up on the left.',
-        nl: 'Buig naar rechts, zwaai laag door een plié en kom links weer op.',
+        nl: 'Buig naar rechts, zwaai laag door een plié en kom links weer omhoog.',
         ru: 'Наклон вправо, через плие пройдите понизу и поднимитесь слева.',
       },
       {
@@ -283,8 +283,8 @@ export const LUNGES: ExerciseEntry[] = [
       },
       {
         en: 'Let the fall carry you up. Big and generous.',
-        nl: 'Laat de val je omhoog dragen. Groot en royaal.',
-        ru: 'Пусть инерция сама несёт вас вверх. Широко и щедро.',
+        nl: 'Gebruik de zwaai om omhoog te komen. Maak het groot.',
+        ru: 'Пусть инерция сама несёт вас вверх. Широко и свободно.',
       },
     ],
     easier: {

@@ -128,7 +128,7 @@ export const MARCHES: ExerciseEntry[] = [
       {
         en: 'The arms open as you step and come down as you tap.',
         nl: 'Bij de stap gaan je armen open, bij de tik weer omlaag.',
-        ru: 'На шаге руки раскрываются, а потом опускаются.',
+        ru: 'На шаг руки раскрываются, на приставку опускаются.',
       },
       {
         en: 'Give a little in the knees. Stiff legs stay cold.',
@@ -242,8 +242,8 @@ export const MARCHES: ExerciseEntry[] = [
       },
       {
         en: 'The lifted knee points at the floor, so the front of the hip opens.',
-        nl: 'Je knie blijft naar de vloer wijzen, zo opent de voorkant van je heup.',
-        ru: 'Колено смотрит в пол: так раскрывается передняя сторона бедра.',
+        nl: 'Je knie blijft naar de vloer wijzen, zo rek je de voorkant van je heup.',
+        ru: 'Колено смотрит в пол: так тянется передняя поверхность бедра.',
       },
       {
         en: 'Keep your belly lightly in, with no dip in the lower back.',
@@ -259,7 +259,7 @@ export const MARCHES: ExerciseEntry[] = [
     easier: {
       en: 'Face a wall for support and lift the heels halfway.',
       nl: 'Steun tegen een muur en til je hielen half zo hoog.',
-      ru: 'Обопритесь о стену и поднимайте пятки вполовину ниже.',
+      ru: 'Обопритесь о стену и поднимайте пятки лишь наполовину.',
     },
     music: { style: 'march', bpm: 90 },
     movement: {
@@ -292,7 +292,7 @@ export const MARCHES: ExerciseEntry[] = [
       },
       {
         en: 'Bend the front knee and keep that heel heavy.',
-        nl: 'Buig je voorste knie en houd die hiel zwaar.',
+        nl: 'Buig je voorste knie en houd die hiel op de vloer.',
         ru: 'Переднее колено сгибается, пятка плотно стоит на полу.',
       },
       {
@@ -302,8 +302,8 @@ export const MARCHES: ExerciseEntry[] = [
       },
       {
         en: 'If your ribs poke forward, stop the arms a little lower.',
-        nl: 'Steken je ribben uit? Stop je armen dan wat lager.',
-        ru: 'Если рёбра выходят вперёд, поднимайте руки чуть ниже.',
+        nl: 'Steken je ribben uit? Til je armen dan minder hoog.',
+        ru: 'Если рёбра выходят вперёд, поднимайте руки не так высоко.',
       },
       {
         en: 'Your hips will thank you after all that sitting.',

@@ -77,8 +77,8 @@ export const SWINGS: ExerciseEntry[] = [
         ru: 'Подтяните живот, прежде чем оторвать пятку.',
       },
       {
-        en: 'One second up there is plenty. Well caught.',
-        nl: 'Eén tel daarboven is genoeg. Mooi gevangen.',
+        en: 'One second up there is plenty. Well balanced.',
+        nl: 'Eén tel daarboven is genoeg. Mooi in balans.',
         ru: 'Секунды наверху вполне достаточно. Равновесие поймано.',
       },
     ],
@@ -127,12 +127,12 @@ export const SWINGS: ExerciseEntry[] = [
       },
       {
         en: 'Fold at the hips instead of hunching to get lower.',
-        nl: 'Vouw vanuit je heupen en maak je niet krom om lager te komen.',
+        nl: 'Buig vanuit je heupen en maak je rug niet bol om lager te komen.',
         ru: 'Наклоняйтесь от бёдер и не горбитесь ради глубины.',
       },
       {
         en: 'Just pass through the stretch. Each scoop comes more easily.',
-        nl: 'Je gaat alleen even door de rek heen. Elke keer gaat het makkelijker.',
+        nl: 'Blijf niet in de rek hangen. Het gaat elke keer makkelijker.',
         ru: 'Внизу не задерживайтесь. С каждым разом наклон даётся легче.',
       },
     ],
@@ -173,7 +173,7 @@ export const SWINGS: ExerciseEntry[] = [
     cues: [
       {
         en: 'Drop forward, bend the knees and swing the arms behind you. Swing back up.',
-        nl: 'Val naar voren, buig je knieën en zwaai je armen naar achteren. Zwaai terug omhoog.',
+        nl: 'Laat je romp vallen, buig je knieën en zwaai je armen naar achteren. Zwaai terug omhoog.',
         ru: 'Уроните корпус, согните колени и махните руками назад. Тем же махом вернитесь наверх.',
       },
       {

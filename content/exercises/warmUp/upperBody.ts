@@ -1,17 +1,24 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, legs, spine, stand, through, type Pose } from '../../poses';
 
-/** The bent elbows follow the shoulders, which makes the circle visible from a distance. */
-const createShoulderPose = (shrug: number, shoulderForward: number): Pose => ({
-  ...stand.parallel,
-  ...arms({
-    ...arm.bent([0.25 + 0.25 * shrug, -1, 0.3 * shoulderForward - 0.1], [0, -1, 0.6 + 0.6 * shrug], [-1, 0, 0]),
-    shrug,
-    shoulderForward,
-  }),
-  upperBack: { forward: 7 * shoulderForward },
-  head: { forward: -7 * shoulderForward },
-});
+/** `up` and `forward` give the direction of the shoulders and elbows on their circle, each from -1 to 1. */
+function createShoulderPose(up: number, forward: number): Pose {
+  const elbowOut = 0.9 - 0.25 * forward;
+  const elbowUp = 0.75 * up - 0.25;
+  const elbowForward = 0.25 + 0.6 * forward;
+  return {
+    ...stand.parallel,
+    ...arms({
+      ...arm.bent([elbowOut, elbowUp, elbowForward], [-elbowOut, 0.7 - elbowUp, 0.1 - elbowForward], [-0.5, -1, 0]),
+      wrist: 70,
+      fingers: 1.5,
+      shrug: 0.3 + 0.7 * up,
+      shoulderForward: forward,
+    }),
+    upperBack: { forward: 7 * forward },
+    head: { forward: -7 * forward },
+  };
+}
 
 const wristsCrossed: Pose = {
   ...stand.parallel,
@@ -54,15 +61,15 @@ export const UPPER_BODY: ExerciseEntry[] = [
     title: { en: 'Shoulder rolls', nl: 'Schouders rollen', ru: 'Круги плечами' },
     aliases: ['shoulder circles', 'вращение плечами'],
     setup: {
-      en: 'Stand easily and let your arms hang heavy.',
-      nl: 'Sta ontspannen en laat je armen zwaar hangen.',
-      ru: 'Встаньте удобно, руки расслаблены и опущены.',
+      en: 'Stand tall, fingertips on your shoulders.',
+      nl: 'Sta rechtop, vingertoppen op je schouders.',
+      ru: 'Встаньте прямо и положите кисти на плечи.',
     },
     cues: [
       {
-        en: 'Bring the shoulders forward, up to your ears, back and down.',
-        nl: 'Breng je schouders naar voren, naar je oren, naar achteren en omlaag.',
-        ru: 'Ведите плечи вперёд, вверх к ушам, назад и вниз.',
+        en: 'Circle your elbows and shoulders forward, up, back and down.',
+        nl: 'Draai ellebogen en schouders naar voren, omhoog, naar achteren en omlaag.',
+        ru: 'Ведите локти и плечи по кругу: вперёд, вверх, назад и вниз.',
       },
       {
         en: 'Your head stays still, with the chin level.',
@@ -76,21 +83,21 @@ export const UPPER_BODY: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a chair and make the circles smaller.',
-      nl: 'Ga op een stoel zitten en maak de cirkels kleiner.',
-      ru: 'Сядьте на стул и уменьшите круги.',
+      en: 'Let your arms hang and roll only the shoulders.',
+      nl: 'Laat je armen hangen en rol alleen je schouders.',
+      ru: 'Опустите руки и вращайте только плечами.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 8,
-      view: 'diagonal',
+      view: { yaw: 20, pitch: 5 },
       poster: 2,
       keys: [
-        through(0, createShoulderPose(-0.5, 0)),
-        through(1, createShoulderPose(0.5, 1.4)),
-        through(2, createShoulderPose(1.4, 0)),
-        through(3, createShoulderPose(0.5, -1.4)),
+        through(0, createShoulderPose(-1, 0)),
+        through(1, createShoulderPose(0, 1)),
+        through(2, createShoulderPose(1, 0)),
+        through(3, createShoulderPose(0, -1)),
       ],
     },
   },
@@ -128,7 +135,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       {
         en: 'Take up all the room you have.',
         nl: 'Neem gerust alle ruimte.',
-        ru: 'Не стесняйтесь занять всё пространство.',
+        ru: 'Не стесняйтесь, машите во всю ширину.',
       },
     ],
     easier: {
@@ -234,7 +241,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
     easier: {
       en: 'Turn half as far and keep looking ahead.',
       nl: 'Draai half zo ver en blijf vooruit kijken.',
-      ru: 'Поворачивайтесь вполовину и смотрите прямо.',
+      ru: 'Поворачивайтесь вдвое меньше и смотрите прямо.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
