@@ -37,7 +37,7 @@ async function searchGlossary(query) {
 }
 
 describe('the glossary', () => {
-  it('opens offline before any catalogue has loaded', async () => {
+  it('opens offline with an empty catalogue', async () => {
     const phone = await aReturningPhone({ server: aServer({ published: { exercises: [], programmes: [] } }) });
     phone.online = false;
     await openApp(phone);
