@@ -27,9 +27,11 @@ export function GlossaryScreen() {
   }
 
   const matchCount = (
-    <Text preset="caption" color="muted" aria-live="polite">
-      {t('glossary.matchCount', { count: terms.length })}
-    </Text>
+    <View aria-live="polite">
+      <Text preset="caption" color="muted">
+        {t('glossary.matchCount', { count: terms.length })}
+      </Text>
+    </View>
   );
 
   return (

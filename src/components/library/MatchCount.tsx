@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Filters } from '../../domain/search/filters';
 import { space } from '../../theme/tokens';
 import { Button } from '../common/Button';
@@ -23,9 +23,11 @@ export function MatchCount({ count, filters, onClear }: MatchCountProps) {
   ];
   return (
     <Row>
-      <Text preset="caption" color="muted" aria-live="polite" style={styles.words}>
-        {joinFacts([t('common.exercises', { count }), ...active])}
-      </Text>
+      <View aria-live="polite" style={styles.words}>
+        <Text preset="caption" color="muted">
+          {joinFacts([t('common.exercises', { count }), ...active])}
+        </Text>
+      </View>
       {active.length > 0 && count > 0 && (
         <Button label={t('library.filters.clear')} onPress={onClear} variant="text" compact style={styles.clear} />
       )}
