@@ -2,7 +2,7 @@ import { clickButton, expect, test } from './support/test';
 
 async function openSavedClasses(page) {
   await page.getByRole('tab', { name: 'Library' }).click();
-  await clickButton(page, 'My classes and favourites');
+  await clickButton(page, /My classes and favourites/);
 }
 
 test('acceptance 3: a guest plays a free exercise to its end, and its log and a streak of 1 stay on the device', async ({
