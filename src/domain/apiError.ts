@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const API_ERROR_CODES = [
+const API_ERROR_CODES = [
   'unauthenticated',
   'account-deleted',
   'forbidden',

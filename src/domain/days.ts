@@ -24,24 +24,32 @@ export function getMonthStart(date: LocalDate, monthOffset = 0): LocalDate {
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
+const WALL_CLOCK_FORMAT: Intl.DateTimeFormatOptions = {
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+};
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-GB', { ...WALL_CLOCK_FORMAT, timeZone });
+  } catch {
+    // A phone can report a `timeZone` that Intl rejects, such as `GMT+05:30`. The engine's default is the same zone.
+    return new Intl.DateTimeFormat('en-GB', WALL_CLOCK_FORMAT);
+  }
+}
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = formatters.get(timeZone) ?? createFormatter(timeZone);
   formatters.set(timeZone, formatter);
   return formatter;
 }
 
 /** The date and the HH:mm that a clock in the named zone shows. Hermes' own zone goes stale when a phone travels. */
 export function wallClock(atMs: number, timeZone: string): { date: LocalDate; time: string } {
-  const shown = moment.utc(formatterFor(timeZone).format(atMs), 'DD/MM/YYYY HH:mm');
+  const shown = moment.utc(getFormatter(timeZone).format(atMs), 'DD/MM/YYYY HH:mm');
   return { date: shown.format(moment.HTML5_FMT.DATE), time: shown.format(moment.HTML5_FMT.TIME) };
 }

@@ -6,11 +6,19 @@ import { useFormats } from '../i18n/I18nProvider';
 import { useAppSelector } from '../state/hooks';
 import { selectRestSec } from '../state/selectors/classes';
 
-/** Words a class's length, the learner's rests included: "10 min · 9 exercises". */
-export function useClassLength(): (exercises: readonly Exercise[]) => string {
+/** Formats a class's duration, including the learner's rests, and its exercise count: ["10 min", "9 exercises"]. */
+export function useClassLengthParts(): (exercises: readonly Exercise[]) => string[] {
   const { t } = useTranslation();
   const formats = useFormats();
   const restSec = useAppSelector(selectRestSec);
-  return (exercises) =>
-    joinFacts([formats.duration(classSeconds(exercises, restSec)), t('common.exercises', { count: exercises.length })]);
+  return (exercises) => [
+    formats.duration(classSeconds(exercises, restSec)),
+    t('common.exercises', { count: exercises.length }),
+  ];
+}
+
+/** Formats a class's length on one line: "10 min · 9 exercises". */
+export function useClassLength(): (exercises: readonly Exercise[]) => string {
+  const formatParts = useClassLengthParts();
+  return (exercises) => joinFacts(formatParts(exercises));
 }

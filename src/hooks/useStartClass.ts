@@ -1,13 +1,11 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/common/Toast';
-import { useServices } from '../context/ServicesContext';
 import { needsAnnouncing, planClass } from '../domain/classes/plan';
 import type { ClassRequest } from '../domain/classes/request';
-import { premiumAccess } from '../domain/entitlement';
+import { getCircumstances, getPremiumAccess } from '../state/actions/circumstances';
 import { useAppStore } from '../state/hooks';
-import { selectCircumstances } from '../state/selectors/classes';
-import { selectPreferences, selectUid } from '../state/selectors/learner';
+import { selectPreferences } from '../state/selectors/learner';
 import { useAppNavigation, type Routes } from './routes';
 
 interface StartOptions {
@@ -25,21 +23,19 @@ export function useStartClass(): (request: ClassRequest, options?: StartOptions)
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const store = useAppStore();
-  const { serverData, clock } = useServices();
 
   return (request, { replace, announced } = {}) => {
-    const go = <Route extends keyof Routes>(route: Route, params: Routes[Route]) =>
+    const openScreen = <Route extends keyof Routes>(route: Route, params: Routes[Route]) =>
       navigation.dispatch(replace ? StackActions.replace(route, params) : CommonActions.navigate(route, params));
 
-    const state = store.getState();
-    const access = premiumAccess(serverData.entitlement(selectUid(state)), clock.now());
-    const planned = planClass(request, selectCircumstances(state, serverData.catalogue(), access === 'open'));
+    const access = store.dispatch(getPremiumAccess());
+    const planned = planClass(request, store.dispatch(getCircumstances()));
 
     if (planned.status === 'gone') showToast(t('classes.gone.title'));
     else if (planned.status === 'locked' && access === 'unverified') showToast(t('classes.reconnect'));
-    else if (planned.status === 'locked') go('Paywall', { request });
-    else if (!selectPreferences(state).safetyNoteRead) go('SafetyNote', { request });
-    else if (needsAnnouncing(planned) && !announced) go('ClassChanges', { request });
-    else go('Player', { plan: planned.plan });
+    else if (planned.status === 'locked') openScreen('Paywall', { request });
+    else if (!selectPreferences(store.getState()).safetyNoteRead) openScreen('SafetyNote', { request });
+    else if (needsAnnouncing(planned) && !announced) openScreen('ClassChanges', { request });
+    else openScreen('Player', { plan: planned.plan });
   };
 }

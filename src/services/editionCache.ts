@@ -6,6 +6,8 @@ import { deviceKey, parseStored, type KeyValueStorage } from './storage';
 
 /** Android cannot read back a value of over 2 MB, so the exercises are stored in parts. */
 const EXERCISES_PER_PART = 100;
+/** Android's AsyncStorage holds 6 MB, and a catalogue that filled it would stop logs from being saved. */
+const MAX_EDITION_BYTES = 3_000_000;
 
 const HEAD_KEY = deviceKey('catalogue');
 const HeadSchema = v.object({
@@ -14,18 +16,24 @@ const HeadSchema = v.object({
   parts: wholeNumber(0, 1000),
 });
 
-function partKeys(parts: number): string[] {
-  return Array.from({ length: parts }, (_, index) => `${HEAD_KEY}/${index}`);
+function getPartKeys(partCount: number): string[] {
+  return Array.from({ length: partCount }, (_, index) => `${HEAD_KEY}/${index}`);
 }
 
+/** Does nothing if `edition` exceeds `MAX_EDITION_BYTES`, so the previous edition stays available offline. */
 export async function saveEdition(storage: KeyValueStorage, { edition, etag }: TaggedEdition): Promise<void> {
+  if (new TextEncoder().encode(JSON.stringify(edition)).length > MAX_EDITION_BYTES) return;
   const { exercises, ...rest } = edition;
   const parts = Math.ceil(exercises.length / EXERCISES_PER_PART);
-  // The tag is written last: parts left mixed by a kill have none, so the next request replaces them.
+  const partKeys = getPartKeys(parts);
+  // `etag` is written last: parts left mixed by a kill have none, so the next request replaces them.
   await storage.setItem(HEAD_KEY, JSON.stringify({ ...rest, parts, etag: null }));
-  for (const [index, key] of partKeys(parts).entries()) {
-    const first = index * EXERCISES_PER_PART;
-    await storage.setItem(key, JSON.stringify(exercises.slice(first, first + EXERCISES_PER_PART)));
+  for (const key of await storage.getAllKeys()) {
+    if (key.startsWith(`${HEAD_KEY}/`) && !partKeys.includes(key)) await storage.removeItem(key);
+  }
+  for (const [index, key] of partKeys.entries()) {
+    const startIndex = index * EXERCISES_PER_PART;
+    await storage.setItem(key, JSON.stringify(exercises.slice(startIndex, startIndex + EXERCISES_PER_PART)));
   }
   await storage.setItem(HEAD_KEY, JSON.stringify({ ...rest, parts, etag }));
 }
@@ -34,7 +42,7 @@ export async function loadEdition(storage: KeyValueStorage): Promise<TaggedEditi
   const head = parseStored(HeadSchema, await storage.getItem(HEAD_KEY));
   if (!head) return undefined;
   const { etag, parts, ...rest } = head;
-  const stored = parts === 0 ? [] : await storage.multiGet(partKeys(parts));
+  const stored = parts === 0 ? [] : await storage.multiGet(getPartKeys(parts));
   const lists = stored.map(([, text]) => parseStored(EditionSchema.entries.exercises, text));
   return {
     edition: { ...rest, exercises: lists.flatMap((list) => list ?? []) },

@@ -21,7 +21,7 @@ function valueOf<Value>(result: ApiResult<Value>): Value {
   return result.value;
 }
 
-/** A copy of server data that could not be saved is only fetched again. */
+/** A copy of server data that could not be saved or read is only fetched again. */
 function ignoreFailure(): void {}
 
 /** What the learner cannot change, the catalogue and the entitlement: cached by react-query, and kept for offline use. */
@@ -104,12 +104,16 @@ export function createServerData(api: Api, storage: KeyValueStorage) {
     /** True when the last receipt sent for `uid` got no verdict, and should be sent again. */
     hasUnverifiedReceipt: (uid: string | null) => uid !== null && uidsWithUnverifiedReceipt.has(uid),
 
+    /** True when the last request for the catalogue, or for the entitlement of `uid`, failed. */
+    hasFailedQuery: (uid: string | null) =>
+      [CATALOGUE_KEY, entitlementKey(uid)].some((key) => queryClient.getQueryState(key)?.status === 'error'),
+
     catalogue: () => heldCatalogue()?.catalogue ?? EMPTY_CATALOGUE,
 
     entitlement: (uid: string | null) => queryClient.getQueryData<Entitlement>(entitlementKey(uid)) ?? NO_ENTITLEMENT,
 
     async restoreCatalogue() {
-      const stored = await loadEdition(storage);
+      const stored = await loadEdition(storage).catch(ignoreFailure);
       if (stored) queryClient.setQueryData(CATALOGUE_KEY, hold(stored), { updatedAt: 0 });
     },
 

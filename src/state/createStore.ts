@@ -1,12 +1,12 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
-import { loadLearner, moveGuestData } from './actions/account';
+import { finishErasure, loadLearner, moveGuestData } from './actions/account';
 import { retryRefused } from './actions/records';
 import { refresh } from './actions/refresh';
 import { reconcileReminders } from './actions/reminderSchedule';
 import { exchangeRecords } from './actions/sync';
 import { startDownloadQueue } from './listeners/downloads';
-import { keepFresh } from './listeners/freshness';
+import { startRefreshScheduler } from './listeners/freshness';
 import { startReminderScheduler } from './listeners/reminders';
 import { keepSaved } from './listeners/saving';
 import { watchSurroundings } from './listeners/surroundings';
@@ -52,12 +52,13 @@ export async function createStore(services: Services) {
   store.dispatch(healthChanged({ damageFound: stored.damaged }));
   const owners = new Set([GUEST, selectOwner(store.getState())]);
   await Promise.all([...owners].map((owner) => store.dispatch(loadLearner(owner))));
+  await store.dispatch(finishErasure());
   await store.dispatch(moveGuestData());
   store.dispatch(retryRefused());
 
   const stoppers = store.dispatch(watchSurroundings());
   keepSaved(listeners.startListening);
-  keepFresh(listeners.startListening);
+  startRefreshScheduler(listeners.startListening);
   store.dispatch(startDownloadQueue(listeners.startListening));
   stoppers.push(store.dispatch(startReminderScheduler(listeners.startListening)));
   void tools.save();

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDays, DAY_MS } from '../../src/domain/days';
+import { liveRecords } from '../../src/domain/sync/replica';
 import { deleteAccount, signIn, signOut } from '../../src/state/actions/account';
 import { startGoal } from '../../src/state/actions/goals';
 import { chooseLanguage, removeRecord, saveRecords, setPreferences } from '../../src/state/actions/records';
@@ -130,6 +131,21 @@ test('a removal stays removed on the other device, even from a clock that runs a
   await settled();
   await first.dispatch(refresh());
   expect(first.read(select.selectFavouriteExerciseIds).size).toBe(0);
+});
+
+test.each([
+  ['hiddenExercises', { id: 'step-1' }],
+  ['measurements', { id: '2027-03-01', leftMm: 120, rightMm: 140, sideMm: null }],
+])('a guest’s removal from %s leaves the account’s record with the same id', async (kind, record) => {
+  const account = await signedIn();
+  account.dispatch(saveRecords(kind, record));
+  const guest = await asGuest(account.server);
+  guest.phone.clock.set((account.server.now += 60_000));
+  guest.dispatch(saveRecords(kind, record));
+  guest.dispatch(removeRecord(kind, record.id));
+  await guest.dispatch(signIn());
+  await settled();
+  expect(liveRecords(guest.read(select.selectLearner).shelves[kind])).toMatchObject([record]);
 });
 
 test('a refused record is kept and shown, and holds up nothing behind it', async () => {

@@ -45,6 +45,13 @@ describe('downloading', () => {
     expect(listFiles(media)).toEqual(EXERCISE_FILES);
   });
 
+  test('fails the job when the MediaStore rejects', async () => {
+    const { app, media } = await setUpApp();
+    media.download = () => Promise.reject(new Error('The native module failed'));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(getJob(app, EXERCISE).failure).toBe('connection');
+  });
+
   test('stores a programme’s cover', async () => {
     const { app, media } = await setUpApp();
     await dispatchAndWait(app, requestDownload(GOAL));

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../../src/domain/days';
 import { beginAttempt, endAttempt } from '../../src/state/actions/attempts';
 import { pauseGoal, restartGoal, startGoal } from '../../src/state/actions/goals';
-import { selectEnrollments } from '../../src/state/selectors/goals';
+import { refresh } from '../../src/state/actions/refresh';
+import { selectEnrollments, selectIsShortened } from '../../src/state/selectors/goals';
 import { selectLogs, selectStreak } from '../../src/state/selectors/learner';
 import { aPhone, settled } from '../support/fakePhone';
 import { danced, goalOf, todaysPlan, train } from '../support/training';
@@ -112,4 +113,18 @@ test('the last day completes the goal, which can then be taken again', async () 
   expect(goalOf(app).status).toBe('completed');
   app.dispatch(startGoal('splits'));
   expect(statesOf(app)).toEqual(['splits completed', 'splits active']);
+});
+
+test.each([
+  [3, true],
+  [2, false],
+])('with %i days done when an editor cuts the goal to 3, selectIsShortened ends as %s', async (dayCount, expected) => {
+  const { phone, app, trainDays } = await onSplits();
+  trainDays(dayCount);
+  const goal = phone.server.published.programmes.find(({ id }) => id === 'splits');
+  Object.assign(goal, { days: 3, plan: goal.plan.slice(0, 3) });
+  await settled();
+  await app.dispatch(refresh());
+  trainDays(3 - dayCount);
+  expect(selectIsShortened(app.getState(), goalOf(app).enrollment)).toBe(expected);
 });

@@ -173,6 +173,14 @@ describe('the account', () => {
     expectNextTimes(secondDevice.push, ['2027-03-01T08:00+01:00']);
   });
 
+  test('requests the permission on a second device that has never asked for it', async () => {
+    const { phone } = await setUpApp();
+    const push = createFakePush({ permission: 'denied' });
+    push.requestPermission = async () => (push.permission = 'granted');
+    await launchAsSubscriber(aPhone({ server: phone.server, now: '2027-03-01T07:30+01:00', adapters: { push } }));
+    expectNextTimes(push, ['2027-03-01T08:00+01:00']);
+  });
+
   test('cancels today’s reminders once a class from a second device has synced', async () => {
     const { push, app, phone } = await setUpApp();
     await completeGoalDay((await launchSecondDevice(phone)).app);

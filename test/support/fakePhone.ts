@@ -23,7 +23,7 @@ export function aStorage(values = new Map()) {
 }
 
 /** A clock that moves only when told to. */
-export function aClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } = {}) {
+function aClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } = {}) {
   let elapsed = 0;
   let origin = Date.parse(now);
   const timers = new Set();

@@ -3,7 +3,7 @@ import type { StandInClient } from '../standInClient';
 import type { Shelf, Transfer } from './Shelf';
 
 /** How long a transfer may stay silent. It leaves time for a clip that is rendered on request. */
-export const STALL_MS = 30_000;
+const STALL_MS = 30_000;
 
 class DiskSwitchedToFull extends Error {}
 

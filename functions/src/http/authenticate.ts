@@ -19,7 +19,7 @@ function unauthenticated(): Refusal {
   return new Refusal('unauthenticated', 'Sign in again.');
 }
 
-/** A device signs out on a 401, so a failure of the sign-in service itself must never look like one. */
+/** A 401 is final for the token, so an outage of Firebase Authentication must be a 503, which clients retry. */
 function refusalFor(error: unknown): Refusal {
   if (error instanceof FirebaseAuthError) {
     if (error.code === 'auth/user-not-found') return accountDeleted();

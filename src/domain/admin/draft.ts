@@ -21,7 +21,7 @@ function withoutBlanks({ en, nl, ru }: LocalizedText): LocalizedText {
 }
 
 /** A draft may be saved before it is filmed or timed. `findProblems` says what it lacks to be published. */
-export const DraftExerciseSchema = v.pipe(
+const DraftExerciseSchema = v.pipe(
   v.object({
     ...AuthoredExerciseSchema.entries,
     durationSec: wholeNumber(0, MAX_DRAFT_SEC),
@@ -44,7 +44,7 @@ export const DraftExerciseSchema = v.pipe(
   })),
 );
 
-export const DraftProgrammeSchema = v.pipe(
+const DraftProgrammeSchema = v.pipe(
   v.object({ ...AuthoredProgrammeSchema.entries, coverId: MediaIdOrBlankSchema }),
   v.transform((programme): Item<'programmes'> => ({
     ...programme,

@@ -57,4 +57,3 @@ export const ProgrammeDaySchema = v.object({
   dayIndex: DayIndexSchema,
   exerciseIds: ExerciseIdsSchema,
 });
-export type ProgrammeDay = v.InferOutput<typeof ProgrammeDaySchema>;

@@ -1,6 +1,6 @@
 import { secondsPerCount, type Exercise } from '../catalogue/exercise';
 
-export const COUNTS_IN_PHRASE = 8;
+const COUNTS_IN_PHRASE = 8;
 /** A teacher counts "five, six, seven, eight" into each side. */
 const LEAD_IN_COUNTS = 4;
 

@@ -9,7 +9,7 @@ export const BODY_PART_PERIOD_DAYS = 30;
 export type SecondsByBodyPart = Record<BodyPart, number>;
 
 /** Divides each exercise's duration evenly among its body parts. */
-export function sumExercisesByBodyPart(exercises: readonly Exercise[]): SecondsByBodyPart {
+function sumExercisesByBodyPart(exercises: readonly Exercise[]): SecondsByBodyPart {
   const seconds = { legs: 0, hips: 0, back: 0, arms: 0, core: 0, feet: 0 };
   for (const { bodyParts, durationSec } of exercises) {
     for (const bodyPart of bodyParts) seconds[bodyPart] += durationSec / bodyParts.length;

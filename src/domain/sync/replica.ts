@@ -9,7 +9,7 @@ import {
   type RecordOf,
 } from '../records/kinds';
 import { readLists, type SyncReply } from './protocol';
-import { asGuestContribution, settle, stampOf } from './versions';
+import { toGuestContribution, settle, stampOf } from './versions';
 
 export function entrySchema(kind: RecordKind) {
   return v.object({ record: RECORD_SCHEMAS[kind], status: v.picklist(['pending', 'synced', 'refused']) });
@@ -93,7 +93,7 @@ export function adoptReply(replica: Replica, sent: readonly KindedRecord[], repl
 export function absorbGuest(account: Replica, guest: Replica): void {
   for (const { kind, record } of recordsThatAre(guest.shelves, 'pending')) {
     const held = entryFor(account, { kind, record })?.record;
-    const kept = settle(held, asGuestContribution(kind, record), Infinity);
+    const kept = settle(held, toGuestContribution(kind, record), Infinity);
     if (kept !== held) shelve(account, { kind, record: kept }, 'pending');
   }
 }

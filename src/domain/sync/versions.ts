@@ -25,7 +25,7 @@ export function settle(held: LearnerRecord | undefined, offered: LearnerRecord, 
 
 const CHOICES: readonly RecordKind[] = ['activeGoals', 'reminders', 'preferences'];
 
-/** A guest's choices only fill gaps in an account, so they join it with the stamp that every other version beats. */
-export function asGuestContribution(kind: RecordKind, record: LearnerRecord): LearnerRecord {
-  return CHOICES.includes(kind) ? stampedAtMost(record, 0) : record;
+/** A guest's choices and deletions never override an account's records, so they get the lowest `updatedAt`. */
+export function toGuestContribution(kind: RecordKind, record: LearnerRecord): LearnerRecord {
+  return CHOICES.includes(kind) || 'deletedAt' in record ? stampedAtMost(record, 0) : record;
 }

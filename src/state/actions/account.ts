@@ -1,12 +1,22 @@
+import { recordsThatAre } from '../../domain/sync/replica';
 import type { ApiFailure } from '../../services/api';
 import type { SignInResult } from '../../services/auth/AuthService';
-import { selectAttempt, selectLanguage, selectQueue, selectRefused, selectUid } from '../selectors/learner';
+import { selectAttempt, selectLanguage, selectUid } from '../selectors/learner';
 import { healthChanged } from '../slices/health';
 import { guestCopied, learnerForgotten, learnerLoaded } from '../slices/learners';
-import { deviceReset, GUEST, guestClaimSettled, signedIn, signedOut } from '../slices/session';
+import {
+  deviceReset,
+  erasureFinished,
+  erasureStarted,
+  GUEST,
+  guestClaimSettled,
+  signedIn,
+  signedOut,
+} from '../slices/session';
 import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
 import { endInterruptedAttempt } from './attempts';
+import { removeAllDownloads } from './downloads';
 
 export function loadLearner(owner: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { archive, serverData }) => {
@@ -79,7 +89,7 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
     if (uid === null) return false;
     const language = selectLanguage(getState());
     const result = await api.deleteAccount(uid, language);
-    if (!result.ok && !saysDeleted(result.failure)) return false;
+    if (!result.ok && !isAccountDeleted(result.failure)) return false;
     await dispatch(leaveDeletedAccount(uid));
     dispatch(deviceReset());
     // `language` outlasts the reset so that the learner can read the notice about their subscription.
@@ -90,26 +100,29 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
 }
 
 /** Signs the device out if a failed call shows that the account's sign-in has ended. */
-export function heedFailure(uid: string, failure: ApiFailure): AppThunk<Promise<void>> {
+export function handleApiFailure(uid: string, failure: ApiFailure): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const state = getState();
-    // A class that has begun plays to its end, and its log belongs to this account. The next sync comes back here.
-    if (selectUid(state) !== uid || selectAttempt(state)) return;
-    if (saysDeleted(failure)) {
-      await dispatch(leaveDeletedAccount(uid));
-    } else if (failure.kind === 'signedOut' && (await dispatch(signOut()))) {
-      // Firebase tells a deleted account and a revoked sign-in alike, so the copy stays only if it holds something new.
-      const untouched = getState().learners[uid] === state.learners[uid];
-      if (untouched && selectQueue(state).length + selectRefused(state).length === 0) await dispatch(eraseLearner(uid));
-    } else {
-      return;
-    }
-    dispatch(healthChanged({ signInEnded: true }));
+    // A class that has begun plays to its end, and its log belongs to this account. The next sync calls this again.
+    if (selectUid(getState()) !== uid || selectAttempt(getState())) return;
+    if (isAccountDeleted(failure)) await dispatch(leaveDeletedAccount(uid));
+    else if (failure.kind === 'signedOut') await dispatch(leaveRevokedSession(uid));
+    if (selectUid(getState()) === null) dispatch(healthChanged({ signInEnded: true }));
   };
 }
 
-function saysDeleted(failure: ApiFailure): boolean {
+function isAccountDeleted(failure: ApiFailure): boolean {
   return failure.kind === 'refused' && failure.code === 'account-deleted';
+}
+
+/** Firebase reports a deleted account and a revoked session alike, so records that the server lacks are kept. */
+function leaveRevokedSession(uid: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!(await dispatch(signOut()))) return;
+    const unsyncedRecords = recordsThatAre(getState().learners[uid]?.shelves ?? {}, 'pending', 'refused');
+    if (unsyncedRecords.length > 0) return dispatch(removeAllDownloads());
+    dispatch(erasureStarted(uid));
+    await dispatch(finishErasure());
+  };
 }
 
 function leaveDeletedAccount(uid: string): AppThunk<Promise<void>> {
@@ -120,6 +133,18 @@ function leaveDeletedAccount(uid: string): AppThunk<Promise<void>> {
       dispatch(guestClaimSettled());
     }
     dispatch(signedOut());
-    await dispatch(eraseLearner(uid));
+    dispatch(erasureStarted(uid));
+    await dispatch(finishErasure());
+  };
+}
+
+/** Removes the downloads and the data of `session.erasingUid`. After a kill or a storage error, launch runs it again. */
+export function finishErasure(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { erasingUid } = getState().session;
+    if (erasingUid === null) return;
+    dispatch(removeAllDownloads());
+    const [{ status }] = await Promise.allSettled([dispatch(eraseLearner(erasingUid))]);
+    if (status === 'fulfilled') dispatch(erasureFinished());
   };
 }

@@ -1,5 +1,6 @@
 import { logOf, type ClassAttempt } from '../../domain/classes/attempt';
 import type { ClassPlan } from '../../domain/classes/request';
+import { noProgressIn } from '../../domain/player/classRun';
 import type { SessionLog } from '../../domain/records/sessionLog';
 import { selectEnrollments } from '../selectors/goals';
 import { selectAttempt, selectLogs, selectOwner } from '../selectors/learner';
@@ -31,15 +32,7 @@ export function beginAttempt({
       name,
       startedAt: new Date(clock.now()).toISOString(),
       localDate: dispatch(readClock()),
-      steps: exercises.map(({ id, durationSec }) => ({
-        exerciseId: id,
-        durationSec,
-        playedSec: 0,
-        spentSec: 0,
-        failed: false,
-      })),
-      stepIndex: 0,
-      positionSec: 0,
+      ...noProgressIn(exercises),
       savedAt: clock.now(),
     };
     dispatch(saveAttempt(attempt));
@@ -53,10 +46,15 @@ export function saveAttempt(attempt: ClassAttempt): AppThunk {
   };
 }
 
-/** Logs the class, however far it got and however often this is called. Gives null if next to nothing was played. */
+/**
+ * Logs `attempt` at most once, however far it got. Returns null if less than `MIN_LOGGED_SEC` was played, or if
+ * `attempt` belongs to an account that has since been signed out.
+ */
 export function endAttempt(attempt: ClassAttempt): AppThunk<SessionLog | null> {
   return (dispatch, getState) => {
-    const log = selectLogs(getState()).find(({ id }) => id === attempt.id) ?? dispatch(writeLog(attempt));
+    const isOpen = selectAttempt(getState())?.id === attempt.id;
+    if (!isOpen) return selectLogs(getState()).find(({ id }) => id === attempt.id) ?? null;
+    const log = dispatch(writeLog(attempt));
     dispatch(attemptChanged({ owner: selectOwner(getState()), attempt: null }));
     return log;
   };

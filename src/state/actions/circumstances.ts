@@ -1,17 +1,20 @@
 import type { Circumstances } from '../../domain/classes/plan';
-import { premiumAccess } from '../../domain/entitlement';
+import { premiumAccess, type PremiumAccess } from '../../domain/entitlement';
 import type { GoalToday } from '../../domain/goals/goalToday';
 import { selectCircumstances } from '../selectors/classes';
 import { selectGoalToday } from '../selectors/goals';
 import { selectUid } from '../selectors/learner';
 import type { AppThunk } from '../types';
 
+export function getPremiumAccess(): AppThunk<PremiumAccess> {
+  return (_, getState, { serverData, clock }) =>
+    premiumAccess(serverData.entitlement(selectUid(getState())), clock.now());
+}
+
 /** `selectCircumstances` for code outside React, with the catalogue and the entitlement from the query cache. */
 export function getCircumstances(): AppThunk<Circumstances> {
-  return (_, getState, { serverData, clock }) => {
-    const access = premiumAccess(serverData.entitlement(selectUid(getState())), clock.now());
-    return selectCircumstances(getState(), serverData.catalogue(), access === 'open');
-  };
+  return (dispatch, getState, { serverData }) =>
+    selectCircumstances(getState(), serverData.catalogue(), dispatch(getPremiumAccess()) === 'open');
 }
 
 export function getGoalToday(): AppThunk<GoalToday> {

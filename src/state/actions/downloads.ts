@@ -80,6 +80,8 @@ function downloadMissingFiles(
     // The ids are saved before the files are written, so the launch after a kill knows which files to delete.
     dispatch(filesInvalidated(mediaIds));
     if (!(await save())) return { ok: false, failure: 'diskFull' };
-    return mediaStore.download(exerciseId, { ...options, mediaIds });
+    return mediaStore
+      .download(exerciseId, { ...options, mediaIds })
+      .catch(() => ({ ok: false, failure: 'connection' }));
   };
 }

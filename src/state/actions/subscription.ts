@@ -3,7 +3,7 @@ import type { SignInFailure } from '../../services/auth/AuthService';
 import type { BillingService } from '../../services/BillingService';
 import { selectUid } from '../selectors/learner';
 import type { AppThunk } from '../types';
-import { heedFailure, signIn } from './account';
+import { handleApiFailure, signIn } from './account';
 
 type VerificationOutcome = 'subscribed' | 'notSubscribed' | 'receiptInvalid' | 'receiptClaimed' | 'serverUnreachable';
 
@@ -94,7 +94,7 @@ function verifyEntitlement(uid: string, receipt?: string): AppThunk<Promise<Veri
     const { failure } = result;
     if (failure.kind === 'refused' && failure.code === 'receipt-invalid') return 'receiptInvalid';
     if (failure.kind === 'refused' && failure.code === 'receipt-claimed') return 'receiptClaimed';
-    await dispatch(heedFailure(uid, failure));
+    await dispatch(handleApiFailure(uid, failure));
     return 'serverUnreachable';
   };
 }

@@ -1,8 +1,9 @@
 import { firstBatch, toLists } from '../../domain/sync/protocol';
 import { selectLearner, selectQueue, selectUid } from '../selectors/learner';
 import { syncAnswered } from '../slices/learners';
+import { surroundingsChanged } from '../slices/surroundings';
 import type { AppThunk } from '../types';
-import { heedFailure } from './account';
+import { handleApiFailure } from './account';
 
 /** Exchanges with the server until neither side has more. After a failure the queue waits for the next occasion. */
 export function exchangeRecords(): AppThunk<Promise<void>> {
@@ -17,7 +18,8 @@ export function exchangeRecords(): AppThunk<Promise<void>> {
       const queue = selectQueue(state);
       const sent = firstBatch(queue);
       const result = await api.sync(uid, { ...toLists(sent), cursor: selectLearner(state).cursor });
-      if (!result.ok) return dispatch(heedFailure(uid, result.failure));
+      dispatch(surroundingsChanged({ syncFailed: !result.ok }));
+      if (!result.ok) return dispatch(handleApiFailure(uid, result.failure));
 
       dispatch(syncAnswered({ owner: uid, sent, reply: result.value }));
       more = result.value.more || sent.length < queue.length;

@@ -7,7 +7,7 @@ import type { StartListening } from '../types';
 import { changed } from './changed';
 
 /** Decides when the device talks to the server. */
-export function keepFresh(startListening: StartListening): void {
+export function startRefreshScheduler(startListening: StartListening): void {
   startListening({ actionCreator: recordsWritten, effect: (_, { extra }) => extra.sync() });
 
   startListening({
@@ -40,13 +40,14 @@ export function keepFresh(startListening: StartListening): void {
     async effect(_, listenerApi) {
       const { serverData, sync } = listenerApi.extra;
       const state = listenerApi.getState();
-      const { connected, inForeground, serverReachable, now } = state.surroundings;
+      const { connected, inForeground, serverReachable, syncFailed, now } = state.surroundings;
       if (!connected || !inForeground) return;
       const uid = selectUid(state);
       const entitlementOutdated =
         isRenewalDue(serverData.entitlement(uid), now) || serverData.hasUnverifiedReceipt(uid);
-      if (!serverReachable || entitlementOutdated) await listenerApi.dispatch(refresh());
-      else if (selectQueue(state).length > 0) await sync();
+      if (!serverReachable || entitlementOutdated || serverData.hasFailedQuery(uid))
+        await listenerApi.dispatch(refresh());
+      else if (syncFailed || selectQueue(state).length > 0) await sync();
     },
   });
 }

@@ -1,5 +1,6 @@
 import { getCircumstances } from '../actions/circumstances';
-import { readNotificationPermission } from '../actions/reminders';
+import { readNotificationPermission, requestNotificationPermission } from '../actions/reminders';
+import type { RootState } from '../rootReducer';
 import {
   selectActiveGoal,
   selectEnrollmentRecords,
@@ -11,8 +12,11 @@ import {
 } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
 import { selectInForeground, selectTimeZone, selectToday } from '../selectors/surroundings';
+import { syncAnswered } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
 import { changed } from './changed';
+
+const selectIsReminderEnabled = (state: RootState) => selectReminder(state)?.enabled ?? false;
 
 /** Reschedules the reminders whenever one of their inputs changes. Returns the unsubscribe function for the query cache. */
 export function startReminderScheduler(startListening: StartListening): AppThunk<() => void> {
@@ -38,6 +42,13 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
       predicate: (_action, state, before) => selectInForeground(state) && !selectInForeground(before),
       effect: () => dispatch(readNotificationPermission()),
     });
+    // A reminder that was enabled on another device, or before a reinstall, bypasses the screen that requests this.
+    startListening({
+      predicate: (action, state, before) =>
+        syncAnswered.match(action) && selectIsReminderEnabled(state) && !selectIsReminderEnabled(before),
+      effect: () => dispatch(requestNotificationPermission()),
+    });
+
     // The permission starts as null, so this first read also triggers the first scheduling.
     void dispatch(readNotificationPermission());
 

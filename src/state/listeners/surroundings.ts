@@ -18,7 +18,8 @@ export function watchSurroundings(): AppThunk<(() => void)[]> {
       ),
       device.onForegroundChange((inForeground) => {
         dispatch(readClock());
-        dispatch(surroundingsChanged({ inForeground }));
+        // Android does not restart the app when its language is changed in the system settings.
+        dispatch(surroundingsChanged({ inForeground, deviceLanguage: device.language() }));
       }),
     ];
   };

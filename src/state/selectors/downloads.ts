@@ -9,7 +9,7 @@ import type { RootState } from '../rootReducer';
 
 export const selectDownloadIndex = (state: RootState) => state.downloads;
 export const selectDownloads = (state: RootState) => state.downloads.items;
-export const selectDownloadJobs = (state: RootState) => state.downloadJobs;
+const selectDownloadJobs = (state: RootState) => state.downloadJobs;
 
 export const selectDownload = (state: RootState, target: DownloadTarget) =>
   selectDownloads(state)[getTargetKey(target)];

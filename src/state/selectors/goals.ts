@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
-import { deriveEnrollments } from '../../domain/goals/enrollment';
+import { deriveEnrollments, type Enrollment } from '../../domain/goals/enrollment';
 import { goalToday } from '../../domain/goals/goalToday';
 import type { RootState } from '../rootReducer';
 import { selectActiveGoal, selectEnrollmentRecords, selectLogs } from './learner';
@@ -21,3 +21,12 @@ export const selectGoalToday = createSelector(
   (activeGoal, enrollments, catalogue, premium, today) =>
     goalToday({ activeGoal, enrollments, catalogue, premium, today }),
 );
+
+const selectFinishedEnrollmentIds = createSelector(
+  [selectLogs],
+  (logs) => new Set(logs.filter((log) => log.finished).map((log) => log.enrollmentId)),
+);
+
+/** True when `enrollment` is completed only because an editor removed its remaining days. */
+export const selectIsShortened = (state: RootState, enrollment: Enrollment) =>
+  enrollment.state === 'completed' && !selectFinishedEnrollmentIds(state).has(enrollment.id);

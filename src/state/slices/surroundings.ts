@@ -10,6 +10,8 @@ interface Surroundings {
   connected: boolean;
   /** False after a request went unanswered, as on Wi-Fi with no internet. */
   serverReachable: boolean;
+  /** The last sync request failed, so the server may hold records that this device lacks. */
+  syncFailed: boolean;
 }
 
 const initialState: Surroundings = {
@@ -19,6 +21,7 @@ const initialState: Surroundings = {
   inForeground: true,
   connected: true,
   serverReachable: true,
+  syncFailed: false,
 };
 
 export const surroundingsSlice = createSlice({
