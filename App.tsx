@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,22 +16,16 @@ import type { Services } from './src/services/Services';
 import { useAppSelector } from './src/state/hooks';
 import { selectLanguage, selectUid } from './src/state/selectors/learner';
 
-export function App({ services }: { services: Services }) {
-  // Without the store, only the device's own theme and language are known.
-  const renderStartupFailure = (resetError: () => void) => (
-    <ThemeProvider preference="system">
-      <I18nProvider language={services.device.language()}>
-        <CrashScreen onRestart={resetError} />
-      </I18nProvider>
-    </ThemeProvider>
-  );
+// By default the splash screen hides at the first native view, which is blank until the store has loaded.
+void SplashScreen.preventAutoHideAsync();
 
+export function App({ services }: { services: Services }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <QueryClientProvider client={services.serverData.queryClient}>
-            <ErrorBoundary renderFallback={renderStartupFailure}>
+            <ErrorBoundary renderFallback={(resetError) => <StartupFailure onRestart={resetError} />}>
               <StoreProvider>
                 <LearnersApp />
               </StoreProvider>
@@ -42,12 +37,27 @@ export function App({ services }: { services: Services }) {
   );
 }
 
+/** Without the store, only the device's own theme and language are known. */
+function StartupFailure({ onRestart }: { onRestart: () => void }) {
+  const { device } = useServices();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <ThemeProvider preference="system">
+      <I18nProvider language={device.language()}>
+        <CrashScreen onRestart={onRestart} />
+      </I18nProvider>
+    </ThemeProvider>
+  );
+}
+
 function LearnersApp() {
   const { crashReporter } = useServices();
   const theme = useAppSelector((state) => state.settings.theme);
   const language = useAppSelector(selectLanguage);
   const uid = useAppSelector(selectUid);
 
+  useEffect(() => SplashScreen.hide(), []);
   // Runs after the first screen has rendered, so that the reporter does not delay it.
   useEffect(() => crashReporter?.start(), [crashReporter]);
 

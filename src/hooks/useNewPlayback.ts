@@ -10,7 +10,7 @@ import type { PlaybackSettings } from '../services/playback/ports';
 import { useAppSelector, useAppStore } from '../state/hooks';
 import { selectOfflineMedia } from '../state/selectors/downloads';
 import { selectPreferences, selectSettings } from '../state/selectors/learner';
-import { selectOnline } from '../state/selectors/surroundings';
+import { selectInForeground, selectOnline } from '../state/selectors/surroundings';
 import { useCatalogue } from './useCatalogue';
 
 function usePlaybackSettings(spoken: boolean): PlaybackSettings {
@@ -36,7 +36,10 @@ export function useNewPlayback(exercises: Exercise[], from: ClassProgress, { spo
     const playable = settings.offline
       ? exercises.map((exercise) => applyDownloadedMedia(exercise, offlineMedia.get(exercise.id)))
       : exercises;
-    return new Playback(playable, from, settings, { clock, device, media, outputs: expoOutputs });
+    const newPlayback = new Playback(playable, from, settings, { clock, device, media, outputs: expoOutputs });
+    // A purchase can be confirmed, and open its class, after the learner has left the app.
+    if (!selectInForeground(store.getState())) newPlayback.send({ type: 'pause' });
+    return newPlayback;
   });
   // The tracks begin to load before the screen is first painted.
   useLayoutEffect(() => playback.start(), [playback]);

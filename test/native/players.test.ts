@@ -1,4 +1,5 @@
 import { describe, expect, jest, test } from '@jest/globals';
+import { Platform } from 'react-native';
 import { expoOutputs } from '../../src/services/playback/expo/outputs';
 import { expoAudio, livePlayers } from '../screens/support/expoPlayers';
 
@@ -10,10 +11,20 @@ async function opened(open, uri = 'stream://track') {
 }
 
 describe('a video track', () => {
-  test('opens muted and still, leaving the audio focus to voice and piano', async () => {
+  test('opens muted and paused', async () => {
     const { track, player } = await opened(expoOutputs.openVideo);
     expect(track.status()).toBe('ready');
-    expect(player).toMatchObject({ muted: true, audioMixingMode: 'mixWithOthers', playing: false });
+    expect(player).toMatchObject({ muted: true, playing: false });
+  });
+
+  test.each([
+    [false, Platform.OS === 'ios' ? 'doNotMix' : 'mixWithOthers'],
+    [true, 'mixWithOthers'],
+  ])('after shareSound(%s), plays in the mode %s', async (isShared, expected) => {
+    const { track, player } = await opened(expoOutputs.openVideo);
+    expoOutputs.shareSound(isShared);
+    track.play(1);
+    expect(player.audioMixingMode).toBe(expected);
   });
 
   test('keeps its player until its view has had time to let go', async () => {

@@ -1,6 +1,6 @@
-import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { createVideoPlayer, type AudioMixingMode, type VideoPlayerStatus } from 'expo-video';
 import type { MediaStatus } from '../../../domain/player/classRun';
-import type { OpenTrack } from '../ports';
+import type { Track, TrackOptions } from '../ports';
 
 const STATUSES: Record<VideoPlayerStatus, MediaStatus> = {
   idle: 'loading',
@@ -9,13 +9,16 @@ const STATUSES: Record<VideoPlayerStatus, MediaStatus> = {
   error: 'failed',
 };
 
-let opened = 0;
+let nextFootageKey = 0;
 
-export const openVideo: OpenTrack = (uri, { loop, onStatusChange }) => {
+/** `getMixingMode` is read at each `play`, because the learner can switch to their own music during a class. */
+export function openVideo(
+  uri: string,
+  { loop, onStatusChange }: TrackOptions,
+  getMixingMode: () => AudioMixingMode,
+): Track {
   const player = createVideoPlayer(uri);
-  // Otherwise the video takes the audio focus, which silences voice and piano.
   player.muted = true;
-  player.audioMixingMode = 'mixWithOthers';
   player.loop = loop;
 
   let status = STATUSES[player.status];
@@ -25,11 +28,12 @@ export const openVideo: OpenTrack = (uri, { loop, onStatusChange }) => {
   });
 
   return {
-    footage: { key: opened++, player },
+    footage: { key: nextFootageKey++, player },
     status: () => status,
     positionSec: () => player.currentTime,
     durationSec: () => player.duration,
     play(rate) {
+      player.audioMixingMode = getMixingMode();
       // On iOS, setting the rate also starts the video, so it is set nowhere else.
       player.playbackRate = rate;
       player.play();
@@ -48,4 +52,4 @@ export const openVideo: OpenTrack = (uri, { loop, onStatusChange }) => {
       player.replaceAsync(null).then(release, release);
     },
   };
-};
+}
