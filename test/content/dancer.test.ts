@@ -80,7 +80,7 @@ test('in a jump she falls as gravity has it', () => {
 
 test('a long hold costs only one breath of drawing', () => {
   const { passages } = perform(anEntry({ counts: 64, repeats: 1, keys: [at(0, first), at(2, bent, { hold: 60 })] }));
-  expect(passages.flatMap(selectFrames).length).toBeLessThan(12 * FRAMES_PER_SECOND);
+  expect(passages.reduce((sum, passage) => sum + selectFrames(passage).size, 0)).toBeLessThan(12 * FRAMES_PER_SECOND);
 });
 
 test('a leg given by two directions has its thigh and shin along them', () => {

@@ -2,7 +2,9 @@ import { loadImage } from '@napi-rs/canvas';
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { timelineOf } from '../../content/timeline';
+import { perform } from '../../dev/media/dancer/perform';
 import { blankPicture, resetTo } from '../../dev/media/drawing/raster/picture';
+import { selectFrames } from '../../dev/media/film/frameSelection';
 import { renderCover, renderPoster } from '../../dev/media/film/pictures';
 import { renderVideo } from '../../dev/media/film/video';
 import { updatePlanes } from '../../dev/media/film/yuv';
@@ -38,12 +40,8 @@ describe('a clip', () => {
     expect(await track.computeDuration()).toBeCloseTo(durationSec);
   });
 
-  it('has 24 frames a second while the dancer moves', () => {
-    expect(getPackets(startSec + 0.25, startSec + 0.75)).toHaveLength(12);
-  });
-
-  it('has 6 frames a second while the dancer only breathes', () => {
-    expect(getPackets(0, 2)).toHaveLength(12);
+  it('has a constant 24 frames a second', () => {
+    expect(packets.map(({ duration }) => Math.round(1 / duration))).toEqual(Array(durationSec * 24).fill(24));
   });
 
   it('has a key frame at least every 48 frames', () => {
@@ -67,6 +65,19 @@ describe('a clip', () => {
     resetTo(new Int32Array(4).fill(colour), picture);
     updatePlanes(planes, picture);
     expect([...planes.slice(3)]).toEqual(expected);
+  });
+});
+
+describe('frame selection', () => {
+  const { passages } = perform(entry);
+
+  it('draws every frame of a movement', () => {
+    const phrase = passages.find(({ frames, repeats }) => frames === 96 && repeats === 3);
+    expect([...selectFrames(phrase)].filter((index) => index >= 6 && index < 18)).toHaveLength(12);
+  });
+
+  it('draws every fourth frame of a breath', () => {
+    expect([...selectFrames(passages[0])].slice(0, 4)).toEqual([0, 4, 8, 12]);
   });
 });
 

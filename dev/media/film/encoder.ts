@@ -2,9 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { VideoEncoder, VideoFrame } from '@napi-rs/webcodecs';
 import { EncodedPacket } from 'mediabunny';
 import { FRAMES_PER_SECOND } from '../dancer/performance';
-import type { Picture } from '../drawing/raster/picture';
 import type { Size } from '../drawing/raster/pixels';
-import { COLOUR_SPACE, updatePlanes } from './yuv';
+import { COLOUR_SPACE } from './yuv';
 
 /** H.264, high profile, level 3.1. */
 const CODEC = 'avc1.64001f';
@@ -14,7 +13,8 @@ const MAX_QUEUED_FRAMES = 6;
 const POLL_INTERVAL_MS = 4;
 
 export interface EncoderInput {
-  picture: Picture;
+  /** I420. */
+  planes: Uint8Array;
   keyFrame: boolean;
 }
 
@@ -51,22 +51,20 @@ export async function encodeFrames(inputs: Iterable<EncoderInput>, { width, heig
       hardwareAcceleration: 'prefer-software',
       avc: { format: 'avc' },
     });
-    const planes = new Uint8Array((width * height * 3) / 2);
-    let sent = 0;
-    for (const { picture, keyFrame } of inputs) {
-      updatePlanes(planes, picture);
+    let sentCount = 0;
+    for (const { planes, keyFrame } of inputs) {
       const frame = new VideoFrame(planes, {
         ...layout,
         format: 'I420',
-        timestamp: Math.round(sent * MICROSECONDS_PER_FRAME),
+        timestamp: Math.round(sentCount * MICROSECONDS_PER_FRAME),
       });
       encoder.encode(frame, { keyFrame });
       frame.close();
-      sent++;
-      await waitForPackets(sent - MAX_QUEUED_FRAMES);
+      sentCount++;
+      await waitForPackets(sentCount - MAX_QUEUED_FRAMES);
     }
     // Not flush(), which can deliver the last packets ahead of earlier ones that are still on their way.
-    await waitForPackets(sent);
+    await waitForPackets(sentCount);
   } finally {
     if (encoder.state !== 'closed') encoder.close();
   }

@@ -2,31 +2,22 @@ import { MathUtils } from 'three';
 import type { Frame, Passage } from '../dancer/performance';
 import type { Bone, Skeleton } from '../dancer/skeleton';
 
-/** A frame is displayed for at most this many frame intervals, which keeps breathing smooth. */
-const MAX_INTERVAL_COUNT = 4;
+/** In frames. Breathing moves no bone, and looks smooth at this interval. */
+const MAX_DRAW_INTERVAL = 4;
 /** Differences below these are about one pixel in a clip. */
-const TOLERANCE = { metres: 0.003, radians: MathUtils.degToRad(1.2), fingerCurl: 0.02 };
+const TOLERANCE = { metres: 0.002, radians: MathUtils.degToRad(0.8), fingerCurl: 0.02 };
 
-export interface SelectedFrame {
-  /** The index in the passage. */
-  index: number;
-  /** The number of frame intervals for which the frame is displayed. */
-  intervalCount: number;
-}
-
-/** Selects the frames of `passage` that need drawing. A frame that looks like the previous one is dropped. */
-export function selectFrames({ frames: frameCount, frameAt }: Passage): SelectedFrame[] {
-  const selected: SelectedFrame[] = [];
-  for (let index = 0; index < frameCount;) {
+/** Returns the indices of the frames of `passage` that need drawing. Each other frame repeats the previous one. */
+export function selectFrames({ frames: frameCount, frameAt }: Passage): Set<number> {
+  const indices = new Set([0]);
+  let lastDrawn = { index: 0, frame: frameAt(0) };
+  for (let index = 1; index < frameCount; index++) {
     const frame = frameAt(index);
-    const canReach = (nextIndex: number) => isWithinTolerance(frame, frameAt(Math.min(nextIndex, frameCount - 1)));
-    const maxIntervalCount = Math.min(MAX_INTERVAL_COUNT, frameCount - index);
-    let intervalCount = 1;
-    while (intervalCount < maxIntervalCount && canReach(index + intervalCount + 1)) intervalCount++;
-    selected.push({ index, intervalCount });
-    index += intervalCount;
+    if (index - lastDrawn.index < MAX_DRAW_INTERVAL && isWithinTolerance(lastDrawn.frame, frame)) continue;
+    indices.add(index);
+    lastDrawn = { index, frame };
   }
-  return selected;
+  return indices;
 }
 
 function isWithinTolerance(first: Frame, second: Frame): boolean {
