@@ -9,6 +9,7 @@ import type { Backend } from '../backend';
 import { presentEntitlement, redeemReceipt } from '../entitlements/entitlements';
 import { authenticate } from '../http/authenticate';
 import { readBody, readInput } from '../http/input';
+import { pack, sendCompressed } from '../http/packed';
 import { syncRecords } from '../sync/firestoreLedger';
 
 const MAX_RECEIPT_BYTES = 100_000;
@@ -32,7 +33,8 @@ export function learnerRoutes(backend: Backend) {
   return Router()
     .post('/sync', async (request, response) => {
       const caller = await authenticate(backend, request);
-      response.json(await syncRecords(backend, caller, readBody(request, SyncRequestSchema, MAX_SYNC_BYTES)));
+      const reply = await syncRecords(backend, caller, readBody(request, SyncRequestSchema, MAX_SYNC_BYTES));
+      sendCompressed(request, response, await pack('json', JSON.stringify(reply)));
     })
     .get('/entitlement', async (request, response) => {
       response.json(await presentEntitlement(backend, await authenticate(backend, request)));
