@@ -30,8 +30,10 @@ import { SplitsCheckScreen } from '../screens/SplitsCheckScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../state/hooks';
+import { FocusScope } from './FocusScope';
 import { navigationThemes } from './navigationTheme';
 import { TabNavigator } from './TabNavigator';
+import { useDocumentLanguage } from './useDocumentLanguage';
 
 const Stack = createStackNavigator<Routes>();
 
@@ -45,10 +47,14 @@ export function RootNavigator() {
   const reducedMotion = useReducedMotion();
   const fadeIn: StackNavigationOptions = { animation: reducedMotion ? 'none' : 'fade' };
   const welcomed = useAppSelector((state) => state.settings.welcomed);
+  useDocumentLanguage();
   return (
     <NavigationContainer theme={navigationThemes[scheme]} documentTitle={{ formatter: () => t('common.appName') }}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={reducedMotion ? STILL_OPTIONS : OPTIONS}>
+      <Stack.Navigator
+        screenOptions={reducedMotion ? STILL_OPTIONS : OPTIONS}
+        screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
+      >
         {welcomed ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

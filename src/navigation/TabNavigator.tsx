@@ -1,17 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { haptics } from '../components/common/haptics';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
+import { useIsShortWindow } from '../components/common/windowLayout';
 import type { TabRoutes } from '../hooks/routes';
 import { useReminderTap } from '../hooks/useReminderTap';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
-import { size } from '../theme/tokens';
+import { size, space } from '../theme/tokens';
+import { FocusScope } from './FocusScope';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -24,26 +26,34 @@ export function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   useReminderTap();
   const tabBarStyle = {
-    height: BAR_HEIGHT + insets.bottom,
+    height: (isShortWindow ? size.touch : BAR_HEIGHT) + insets.bottom,
     paddingHorizontal: Math.max(insets.left, insets.right, (width - size.column) / 2),
   };
   return (
     <Tab.Navigator
       screenListeners={{ tabPress: haptics.select }}
+      screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),
         tabBarAccessibilityLabel: t(`common.tabs.${name}`),
         tabBarStyle,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isShortWindow ? 'beside-icon' : 'below-icon',
         tabBarIcon: ({ focused }) => (
           <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} color={getTintColor(focused)} />
         ),
         // As in the systems' own tab bars, the labels keep their size: four must share the narrowest phone.
         tabBarLabel: ({ focused, children }) => (
-          <Text preset="small" color={getTintColor(focused)} allowFontScaling={false} numberOfLines={1}>
+          <Text
+            preset="small"
+            color={getTintColor(focused)}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={isShortWindow && styles.labelBesideIcon}
+          >
             {children}
           </Text>
         ),
@@ -56,3 +66,5 @@ export function TabNavigator() {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ labelBesideIcon: { marginLeft: space.sm } });

@@ -4,6 +4,7 @@ import { Button } from '../components/common/Button';
 import { haptics } from '../components/common/haptics';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
+import { Row } from '../components/common/Stack';
 import { FiguresCard } from '../components/summary/FiguresCard';
 import { GoalDayCard } from '../components/summary/GoalDayCard';
 import { NewMilestones } from '../components/summary/NewMilestones';
@@ -53,20 +54,22 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   );
 
   const footer = (
-    <>
+    <Row gap="xxs" wrap>
       {canFinish && (
         <Button
           label={t('summary.short.finish')}
           icon="play"
+          grow
           onPress={() => navigation.replace('Player', { plan, attempt: remainderOf(attempt) })}
         />
       )}
       <Button
         label={t('common.actions.done')}
         variant={canFinish ? 'text' : 'primary'}
+        grow
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />
-    </>
+    </Row>
   );
 
   return (

@@ -164,6 +164,14 @@ describe('Home', () => {
     expect(screen.getByRole('heading', { name: 'Title of posture' })).toBeVisible();
   });
 
+  it('explains a goal that is completed because an editor shortened it', async () => {
+    const phone = await createPhoneWithGoal({ daysDone: 3 });
+    const goal = phone.server.published.programmes.find(({ id }) => id === 'splits');
+    Object.assign(goal, { days: 2, plan: goal.plan.slice(0, 2) });
+    await openApp(phone);
+    expect(await screen.findByText(/has been shortened/)).toBeVisible();
+  });
+
   it('says when the device refuses to save', async () => {
     const phone = aPhone();
     phone.storage.beforeWrite = () => Promise.reject(new Error('The disk is full'));

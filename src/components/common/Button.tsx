@@ -5,6 +5,7 @@ import { haptics } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './windowLayout';
 
 const LABEL_COLORS = {
   primary: 'onAccent',
@@ -42,9 +43,10 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = LABEL_COLORS[variant];
 
-  function press() {
+  function handlePress() {
     if (busy) return;
     if (variant === 'primary') haptics.tap();
     onPress();
@@ -53,14 +55,21 @@ export function Button({
   return (
     <Touchable
       aria-busy={busy}
-      onPress={press}
-      style={[styles.button, styles[variant], compact && styles.compact, grow && styles.grow, style]}
+      onPress={handlePress}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        isLargeText && styles.largeText,
+        grow && styles.grow,
+        style,
+      ]}
       {...props}
     >
       {busy ? (
         <ActivityIndicator color={colors[color]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} color={color} size={compact ? 'sm' : 'md'} />
+        icon && !isLargeText && <Icon name={icon} color={color} size={compact ? 'sm' : 'md'} />
       )}
       <Text preset={compact ? 'label' : 'strong'} color={color} centered style={styles.label}>
         {label}
@@ -79,9 +88,9 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
     paddingVertical: space.sm,
     paddingHorizontal: space.xl,
     borderRadius: radius.card,
-    outlineOffset: space.xxs,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.md, borderRadius: radius.md },
+  largeText: { paddingHorizontal: space.md },
   grow: { flexGrow: 1, maxWidth: '100%' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.tint },

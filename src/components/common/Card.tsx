@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './windowLayout';
 
 interface CardHeader {
   title: string;
@@ -48,6 +49,7 @@ export function Card({ header, picture, padded = true, onPress, style, children,
 function GradientHeader({ title, subtitle, icon, leadsOn }: CardHeader & { leadsOn: boolean }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
     <LinearGradient
       colors={[colors.gradientStart, colors.gradientEnd]}
@@ -55,7 +57,7 @@ function GradientHeader({ title, subtitle, icon, leadsOn }: CardHeader & { leads
       end={[1, 1]}
       style={styles.header}
     >
-      {icon && <Icon name={icon} color="onGradient" size="lg" />}
+      {icon && !isLargeText && <Icon name={icon} color="onGradient" size="lg" />}
       <Column gap="xxs" fill>
         <Text preset="heading" color="onGradient" role="heading">
           {title}

@@ -17,7 +17,7 @@ interface ChipProps extends Omit<Choice<unknown>, 'value'> {
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, icon, selected, onPress, role = 'checkbox' }: ChipProps) {
+function Chip({ label, icon, selected, onPress, role = 'checkbox' }: ChipProps) {
   const styles = useStyles();
   const glyph = role === 'checkbox' && selected ? 'checkmark' : icon;
 
@@ -100,7 +100,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
-    outlineOffset: space.xxs,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },

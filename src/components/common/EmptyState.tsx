@@ -6,6 +6,7 @@ import type { IconName } from './Icon';
 import { IconChip } from './IconChip';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText, useIsShortWindow } from './windowLayout';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,9 +18,12 @@ interface EmptyStateProps {
 
 /** Fills the place of content that is not there, and says what to do next. */
 export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
+  const isCompact = isShortWindow || isLargeText;
   return (
-    <Column gap="lg" style={styles.state}>
-      <IconChip icon={icon} tone={tone} size="xl" />
+    <Column gap="lg" style={[styles.state, !isCompact && styles.padded]}>
+      {!isCompact && <IconChip icon={icon} tone={tone} size="xl" />}
       <Column gap="sm" style={styles.words}>
         <Text preset="heading" role="heading" centered>
           {title}
@@ -61,12 +65,7 @@ export function ErrorState(props: FailureProps) {
 }
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingVertical: space.xxl,
-    paddingHorizontal: space.sm,
-  },
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  padded: { paddingVertical: space.xxl, paddingHorizontal: space.sm },
   words: { width: '100%', maxWidth: 340 },
 });

@@ -1,4 +1,5 @@
 import { Text } from './Text';
+import { useIsLargeText } from './windowLayout';
 
 /** A line of short facts. A line may break after a dot, never before one. */
 export function joinFacts(facts: readonly string[]): string {
@@ -6,9 +7,10 @@ export function joinFacts(facts: readonly string[]): string {
 }
 
 export function Facts({ of }: { of: readonly string[] }) {
+  const isLargeText = useIsLargeText();
   return (
     <Text preset="caption" color="muted">
-      {joinFacts(of)}
+      {isLargeText ? of.join('\n') : joinFacts(of)}
     </Text>
   );
 }

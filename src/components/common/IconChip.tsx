@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { radius, toneTints, type Tone } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { useIsLargeText } from './windowLayout';
 
 interface IconChipProps {
   icon: IconName;
@@ -9,9 +10,11 @@ interface IconChipProps {
   size?: 'md' | 'lg' | 'xl';
 }
 
-/** An icon on a wash of its own colour. */
+/** An icon on a wash of its own colour. The sizes that sit beside text are left out when that text is large. */
 export function IconChip({ icon, tone = 'accent', size = 'md' }: IconChipProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  if (isLargeText && size !== 'xl') return null;
   return (
     <View style={[styles.chip, styles[size], { backgroundColor: colors[toneTints[tone]] }]}>
       <Icon name={icon} color={tone} size={size} />

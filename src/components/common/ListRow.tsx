@@ -6,6 +6,7 @@ import { IconChip } from './IconChip';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useIsLargeText } from './windowLayout';
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 'style'>> {
   title: string;
@@ -18,7 +19,7 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'children' | 
   note?: ReactNode;
   icon?: IconName;
   tone?: Tone;
-  /** Takes the icon's place: a picture, say. */
+  /** Takes the icon's place: a picture, say. It moves above large text. */
   leading?: ReactNode;
   /** Takes the chevron's place: a badge, say, or `null` for nothing. Never a control. */
   trailing?: ReactNode;
@@ -40,11 +41,13 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const chevron = onPress && !accessory && <Icon name="chevron-forward" size="sm" color="muted" />;
   const content = (
     <>
-      {leading ?? (icon && <IconChip icon={icon} tone={tone} />)}
+      {!isLargeText && (leading ?? (icon && <IconChip icon={icon} tone={tone} />))}
       <Column gap="xxs" fill>
+        {isLargeText && leading ? <View style={styles.stackedLeading}>{leading}</View> : null}
         <View style={styles.titleLine}>
           <Text preset="strong" color={tone === 'danger' ? 'danger' : 'text'} style={styles.wrapping}>
             {title}
@@ -94,6 +97,7 @@ const styles = StyleSheet.create({
     // The card around a row would clip a focus ring drawn outside it.
     outlineOffset: -space.xs,
   },
+  stackedLeading: { alignItems: 'flex-start', marginBottom: space.xs },
   besideAccessory: { paddingRight: space.xs },
   accessory: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   titleLine: {
@@ -103,5 +107,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  wrapping: { flexShrink: 1 },
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
 });

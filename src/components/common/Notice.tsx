@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './windowLayout';
 
 const ICONS: Record<Tone, IconName> = {
   accent: 'information-circle',
@@ -29,11 +31,14 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'accent', icon = ICONS[tone], action, onDismiss }: NoticeProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[toneTints[tone]] }]}>
-      <Icon name={icon} color={tone} />
+      {!isLargeText && <Icon name={icon} color={tone} />}
       <Column gap="sm" fill>
-        <Column gap="xxs" accessible role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+        <Column gap="xxs" accessible role={isAlert ? 'alert' : 'status'} aria-live={isAlert ? undefined : 'polite'}>
           {title ? <Text preset="strong">{title}</Text> : null}
           <Text preset="caption">{message}</Text>
         </Column>

@@ -5,8 +5,11 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useMediaUri } from '../../hooks/useMediaUri';
 import { useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/surroundings';
+import { MaxTextScaleContext } from './Text';
 
 const FADE_MS = 150;
+/** Larger badges would cover the dancer. */
+const MAX_BADGE_TEXT_SCALE = 1.3;
 
 export interface PictureFrameProps {
   style?: StyleProp<ViewStyle>;
@@ -41,7 +44,11 @@ export function Picture({ mediaId, fallback, style, children }: PictureProps) {
           style={styles.image}
         />
       </View>
-      {children ? <View style={styles.badges}>{children}</View> : null}
+      {children ? (
+        <View style={styles.badges}>
+          <MaxTextScaleContext value={MAX_BADGE_TEXT_SCALE}>{children}</MaxTextScaleContext>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -49,5 +56,12 @@ export function Picture({ mediaId, fallback, style, children }: PictureProps) {
 const useStyles = makeStyles(({ colors, space }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.tint },
   image: { flex: 1 },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs, padding: space.sm },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    padding: space.sm,
+  },
 }));

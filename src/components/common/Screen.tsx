@@ -4,6 +4,10 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { LargeTitle, TopBar, type LargeTitleProps, type TopBarProps } from './ScreenHeader';
+import { MaxTextScaleContext } from './Text';
+
+/** The footer stays in view, so at full scale it would leave a small phone no room for the content. */
+const MAX_FOOTER_TEXT_SCALE = 1.5;
 
 interface ScrollingProps {
   /** Turns on pull to refresh, which spins until the promise settles. */
@@ -23,7 +27,15 @@ export function Screen({ exit, onExit, footer, scroll = true, onRefresh, childre
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const safeArea = { paddingTop: top, paddingRight: right, paddingBottom: aboveTabBar ? 0 : bottom, paddingLeft: left };
+  const bottomInset = aboveTabBar ? 0 : bottom;
+  // Without a footer the content scrolls under the home bar, and its end stays clear of it.
+  const contentInset = scroll && !footer ? bottomInset : 0;
+  const safeArea = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottomInset - contentInset,
+    paddingLeft: left,
+  };
   const largeTitle = !exit && heading.title ? <LargeTitle {...heading} /> : null;
 
   return (
@@ -36,7 +48,7 @@ export function Screen({ exit, onExit, footer, scroll = true, onRefresh, childre
         )}
         {scroll ? (
           <Scrolling onRefresh={onRefresh}>
-            <View style={[styles.column, styles.content, exit && styles.underTopBar]}>
+            <View style={[styles.column, styles.content, exit && styles.underTopBar, { marginBottom: contentInset }]}>
               {largeTitle}
               {children}
             </View>
@@ -48,9 +60,14 @@ export function Screen({ exit, onExit, footer, scroll = true, onRefresh, childre
           </View>
         )}
         {footer ? (
-          <View style={styles.footerEdge}>
-            <View style={[styles.column, styles.footer]}>{footer}</View>
-          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            style={styles.footerFrame}
+            contentContainerStyle={[styles.column, styles.footer]}
+          >
+            <MaxTextScaleContext value={MAX_FOOTER_TEXT_SCALE}>{footer}</MaxTextScaleContext>
+          </ScrollView>
         ) : null}
       </View>
     </KeyboardAvoidingView>
@@ -76,7 +93,14 @@ function Scrolling({ onRefresh, children }: ScrollingProps) {
   );
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={styles.grow}>
+    <ScrollView
+      // A keyboard can then scroll a page that has no controls.
+      tabIndex={0}
+      style={styles.scroll}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.grow}
+    >
       {children}
     </ScrollView>
   );
@@ -85,11 +109,18 @@ function Scrolling({ onRefresh, children }: ScrollingProps) {
 const useStyles = makeStyles(({ colors, space, size }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  scroll: { outlineColor: colors.accent, outlineOffset: -space.xxs },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
   underTopBar: { paddingTop: space.xs },
   fixedTitle: { padding: space.lg, paddingBottom: space.sm },
-  footerEdge: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.border },
+  footerFrame: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '50%',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
   footer: { gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg },
 }));

@@ -8,6 +8,8 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 const EXIT_ICONS = { back: 'chevron-back', close: 'close' } as const;
+/** As in both systems' own navigation bars, a header's text grows less than the page's. */
+const MAX_TEXT_SCALE = 1.3;
 
 interface TitleProps {
   title?: string;
@@ -34,7 +36,7 @@ export function TopBar({ title, actions, exit, onExit }: TopBarProps) {
       />
       <Column fill>
         {title ? (
-          <Text preset="heading" role="heading" numberOfLines={2}>
+          <Text preset="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {title}
           </Text>
         ) : null}
@@ -55,7 +57,7 @@ export function LargeTitle({ title, overline, subtitle, actions }: LargeTitlePro
     <Row gap="sm" style={styles.large}>
       <Column gap="xxs" fill>
         {overline ? (
-          <Text preset="overline" color="muted">
+          <Text preset="overline" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {overline}
           </Text>
         ) : null}

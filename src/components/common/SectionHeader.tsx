@@ -3,6 +3,7 @@ import { space } from '../../theme/tokens';
 import { Button, type Action } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useIsLargeText } from './windowLayout';
 
 interface SectionHeaderProps {
   title: string;
@@ -11,9 +12,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, subtitle, action }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row style={styles.header}>
-      <Column gap="xxs" fill>
+    <Row style={[styles.header, isLargeText && styles.stacked]}>
+      <Column gap="xxs" fill={!isLargeText} style={styles.titles}>
         <Text preset="heading" role="heading">
           {title}
         </Text>
@@ -23,13 +25,15 @@ export function SectionHeader({ title, subtitle, action }: SectionHeaderProps) {
           </Text>
         ) : null}
       </Column>
-      {action && <Button {...action} variant="text" compact style={styles.action} />}
+      {action && <Button {...action} accessibilityHint={title} variant="text" compact style={styles.action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   header: { marginTop: space.sm },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  titles: { maxWidth: '100%' },
   // The target stays thumb-sized without making the line taller.
-  action: { margin: -space.md, marginLeft: 0 },
+  action: { margin: -space.md },
 });

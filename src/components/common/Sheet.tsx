@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -9,8 +9,6 @@ import { size, space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
-
-export const InsideSheetContext = createContext(false);
 
 export interface SheetProps {
   visible: boolean;
@@ -43,10 +41,14 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       <GestureHandlerRootView style={styles.scrim}>
         <View
           style={StyleSheet.absoluteFill}
+          // Takes the web Modal's initial focus. Focusing Close while the sheet is off screen would scroll its container.
+          tabIndex={-1}
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />
         <BottomSheet
+          // An open sheet keeps its old position, or closes, when the device rotates.
+          key={width}
           onClose={onClose}
           enablePanDownToClose
           topInset={insets.top + space.lg}
@@ -66,7 +68,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
                 </Text>
                 <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} style={styles.close} />
               </Row>
-              <InsideSheetContext value>{children}</InsideSheetContext>
+              {children}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>

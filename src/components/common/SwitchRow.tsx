@@ -24,7 +24,9 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
       onPress={() => onChange(!value)}
       accessory={
         <Switch
-          aria-label={row.title}
+          // A phone's Switch does not map `aria-label`.
+          accessibilityLabel={row.title}
+          accessibilityHint={row.subtitle}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,10 +1,15 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useFontsLoaded, useTheme } from '../../context/ThemeContext';
+import { useLanguage } from '../../i18n/I18nProvider';
 import { typography, type ColorName, type TextPreset } from '../../theme/tokens';
 
 const MAX_SCALE = 2;
 /** As in both systems' own type ramps, text that is already large grows less, so its words still fit a line. */
 const MAX_SCALE_OF: Partial<Record<TextPreset, number>> = { display: 1.3, title: 1.5, figure: 1.5, heading: 1.7 };
+
+/** Limits the text scale inside a region that cannot grow with it, such as a fixed bar or a picture. */
+export const MaxTextScaleContext = createContext(MAX_SCALE);
 
 interface TextProps extends NativeTextProps {
   preset?: TextPreset;
@@ -15,9 +20,12 @@ interface TextProps extends NativeTextProps {
 export function Text({ preset = 'body', color = 'text', centered, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const fontsLoaded = useFontsLoaded();
+  const language = useLanguage();
+  const maxScale = use(MaxTextScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE_OF[preset] ?? MAX_SCALE}
+      accessibilityLanguage={language}
+      maxFontSizeMultiplier={Math.min(maxScale, MAX_SCALE_OF[preset] ?? MAX_SCALE)}
       style={[
         presets[preset],
         preset === 'figure' ? styles.tabularFigures : styles.liningFigures,

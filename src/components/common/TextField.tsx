@@ -1,12 +1,11 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactNode } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { typography } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { InsideSheetContext } from './Sheet';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -22,8 +21,7 @@ export function TextField({ label, labelHidden, error, icon, trailing, onFocus, 
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
-  // A sheet rises above the keyboard only for its own input, which calls an API that browsers lack.
-  const Input = use(InsideSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       {!labelHidden && (
@@ -33,7 +31,7 @@ export function TextField({ label, labelHidden, error, icon, trailing, onFocus, 
       )}
       <View style={[styles.box, focused && styles.focused, error ? styles.invalid : null]}>
         {icon && <Icon name={icon} color="muted" />}
-        <Input
+        <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}

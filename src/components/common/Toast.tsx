@@ -10,22 +10,27 @@ const VISIBLE_MS = 4000;
 const BOTTOM_CLEARANCE = 84;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <ToastHost
       duration={VISIBLE_MS}
       offsetBottom={bottom + BOTTOM_CLEARANCE}
-      renderToast={({ message }) => (
-        <View role="alert" style={styles.toast}>
-          <Text preset="label" color="page" centered>
-            {message}
-          </Text>
-        </View>
-      )}
+      renderToast={({ message }) => <ToastMessage>{message}</ToastMessage>}
     >
       {children}
     </ToastHost>
+  );
+}
+
+/** Reads the theme itself, because the library keeps the `renderToast` from when the toast was shown. */
+function ToastMessage({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.toast}>
+      <Text preset="label" color="page" centered>
+        {children}
+      </Text>
+    </View>
   );
 }
 

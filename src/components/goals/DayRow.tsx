@@ -5,7 +5,7 @@ import type { GoalDay } from '../../domain/goals/goalDays';
 import { useAppNavigation } from '../../hooks/routes';
 import { useClassFacts } from '../../hooks/useClassFacts';
 import { Badge } from '../common/Badge';
-import { joinFacts } from '../common/Facts';
+import { Facts } from '../common/Facts';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { DayExercises } from './DayExercises';
@@ -26,7 +26,7 @@ export function DayRow({ goalId, day, free }: DayRowProps) {
   const request: ClassRequest = { source: 'goal', programmeId: goalId, dayIndex: day.dayIndex };
   const row = {
     title: t('common.day', { day: day.dayIndex }),
-    subtitle: joinFacts(useClassFacts(request)),
+    note: <Facts of={useClassFacts(request)} />,
     leading: <DayMarker day={day} />,
     badge: free && <Badge label={t('common.free')} tone="success" />,
   };

@@ -4,6 +4,7 @@ import { goalConflict } from '../../domain/adaptation/goalFit';
 import { localize } from '../../domain/language';
 import { useAppNavigation } from '../../hooks/routes';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useConcernNames } from '../../hooks/useConcernNames';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectConcerns } from '../../state/selectors/classes';
@@ -15,6 +16,7 @@ export function GoalConflictNotice({ goalId }: { goalId: string }) {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const catalogue = useCatalogue();
+  const formatConcerns = useConcernNames();
   const concerns = useAppSelector(selectConcerns);
   const conflict = useMemo(() => {
     const goal = catalogue.programme(goalId);
@@ -23,13 +25,12 @@ export function GoalConflictNotice({ goalId }: { goalId: string }) {
   if (!conflict) return null;
 
   const { instead } = conflict;
-  const names = conflict.concerns.map((concern) => t(`common.cautions.${concern}`).toLowerCase());
   return (
     <Notice
       tone="danger"
       icon="hand-left"
       title={t('goals.conflict.title')}
-      message={t('goals.conflict.message', { concerns: names.join(', ') })}
+      message={t('goals.conflict.message', { concerns: formatConcerns(conflict.concerns) })}
       action={
         instead && {
           label: t('goals.conflict.instead', { title: localize(instead.title, language) }),

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { localize } from '../../domain/language';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { radius } from '../../theme/tokens';
+import { PictureHeader } from '../common/PictureHeader';
 import { ProgrammeCover } from '../common/ProgrammeCover';
-import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { GoalBadges, type GoalProps } from './GoalBadges';
 import { GoalFacts } from './GoalFacts';
@@ -11,17 +11,19 @@ import { GoalProgress } from './GoalProgress';
 
 export function GoalOverview({ goal, enrollment }: GoalProps) {
   const language = useLanguage();
+  const cover = (
+    <ProgrammeCover programme={goal} style={styles.cover}>
+      <GoalBadges goal={goal} enrollment={enrollment} />
+    </ProgrammeCover>
+  );
   return (
     <>
-      <ProgrammeCover programme={goal} style={styles.cover}>
-        <GoalBadges goal={goal} enrollment={enrollment} />
-      </ProgrammeCover>
-      <Column gap="xs">
+      <PictureHeader picture={cover}>
         <Text preset="title" role="heading">
           {localize(goal.title, language)}
         </Text>
         <GoalFacts goal={goal} />
-      </Column>
+      </PictureHeader>
       {enrollment && <GoalProgress goal={goal} enrollment={enrollment} />}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Programme } from '../../domain/catalogue/programme';
 import { localize } from '../../domain/language';
 import { useLanguage } from '../../i18n/I18nProvider';
@@ -10,9 +10,7 @@ import { IconButton } from '../common/IconButton';
 import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
-
-/** On a phone held sideways, a cover above the words would push the main action off the screen. */
-const MIN_HEIGHT_TO_STACK = 500;
+import { useIsShortWindow } from '../common/windowLayout';
 
 interface HeroCardProps {
   programme: Programme;
@@ -28,8 +26,7 @@ interface HeroCardProps {
 /** The one large picture card that Home opens on. */
 export function HeroCard({ programme, badges, overline, summary, details, children }: HeroCardProps) {
   const language = useLanguage();
-  const { width, height } = useWindowDimensions();
-  const sideBySide = width > height && height < MIN_HEIGHT_TO_STACK;
+  const sideBySide = useIsShortWindow();
   return (
     <Card padded={false}>
       <View style={sideBySide && styles.row}>

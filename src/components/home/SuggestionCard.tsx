@@ -13,6 +13,7 @@ import { ExercisePicture } from '../common/ExercisePicture';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsLargeText } from '../common/windowLayout';
 
 const PICTURE_SIZE = 68;
 
@@ -24,6 +25,7 @@ export function SuggestionCard() {
   const formatLength = useClassLength();
   const catalogue = useCatalogue();
   const premium = useHasPremium();
+  const isLargeText = useIsLargeText();
   const suggestion = useAppSelector((state) =>
     selectIsSuggestionDue(state) ? selectSuggestion(state, catalogue, premium) : undefined,
   );
@@ -37,7 +39,7 @@ export function SuggestionCard() {
   return (
     <Card onPress={() => navigation.navigate('ClassPreview', { request })}>
       <Row>
-        <ExercisePicture exercise={featuredExercise} size={PICTURE_SIZE} />
+        {!isLargeText && <ExercisePicture exercise={featuredExercise} size={PICTURE_SIZE} />}
         <Column gap="xxs" fill>
           <Text preset="overline" color="accent">
             {t(`home.suggestion.${timeOfDay}`)}

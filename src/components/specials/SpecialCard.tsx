@@ -15,7 +15,7 @@ import { Card } from '../common/Card';
 import { Facts } from '../common/Facts';
 import { IconButton } from '../common/IconButton';
 import { ProgrammeCover } from '../common/ProgrammeCover';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { DownloadBadge } from '../downloads/DownloadBadge';
 import { space } from '../../theme/tokens';
@@ -53,7 +53,7 @@ export function SpecialCard({ special, compact }: SpecialCardProps) {
         </Column>
       </Card>
       {!compact && (
-        <Row gap="sm" style={styles.corner}>
+        <Column gap="sm" style={styles.corner}>
           <FavouriteButton kind="favouriteSpecials" id={special.id} name={title} variant="card" />
           <IconButton
             icon="list"
@@ -62,7 +62,7 @@ export function SpecialCard({ special, compact }: SpecialCardProps) {
             color="accent"
             onPress={() => navigation.navigate('ClassPreview', { request })}
           />
-        </Row>
+        </Column>
       )}
     </View>
   );

@@ -9,6 +9,7 @@ import { Icon } from '../common/Icon';
 import { COVER_ASPECT_RATIO } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsShortWindow } from '../common/windowLayout';
 import { Petals } from './Petals';
 
 /** The picture's maximum height, as a fraction of the window's. */
@@ -28,12 +29,14 @@ interface SummaryHeroProps {
 export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const titleOf = useClassTitle();
+  const getClassTitle = useClassTitle();
   const maxHeight = useWindowDimensions().height * (compact ? COMPACT_HEIGHT_RATIO : HEIGHT_RATIO);
   const celebrated = verdict === 'finished' || verdict === 'completed';
+  const isShortWindow = useIsShortWindow();
+  const hasPicture = celebrated && !isShortWindow;
   return (
-    <Column gap="xs" style={[styles.hero, !celebrated && styles.plain]}>
-      {celebrated && (
+    <Column gap="xs" style={[styles.hero, !celebrated && !isShortWindow && styles.plain]}>
+      {hasPicture && (
         <>
           <View aria-hidden style={[styles.picture, { maxWidth: maxHeight * COVER_ASPECT_RATIO }]}>
             <Image source={arabesque} style={styles.image} />
@@ -48,7 +51,7 @@ export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
         {t(`summary.headline.${verdict}`)}
       </Text>
       <Text color="muted" centered>
-        {titleOf(plan)}
+        {getClassTitle(plan)}
       </Text>
     </Column>
   );

@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../state/hooks';
 import { settingsChanged } from '../../state/slices/settings';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { Column } from '../common/Stack';
+import { Row } from '../common/Stack';
 
 export function WelcomeActions() {
   const { t } = useTranslation();
@@ -26,15 +26,16 @@ export function WelcomeActions() {
       {(signInState === 'failed' || signInState === 'unavailable') && (
         <Notice tone="danger" message={t(`welcome.signIn.${signInState}`)} />
       )}
-      <Column gap="xxs">
+      <Row gap="xxs" wrap>
         <Button
           label={t('welcome.google')}
           icon="logo-google"
+          grow
           busy={signInState === 'busy'}
           onPress={() => void continueWithGoogle()}
         />
-        <Button label={t('welcome.skip')} variant="text" onPress={enter} />
-      </Column>
+        <Button label={t('welcome.skip')} variant="text" grow onPress={enter} />
+      </Row>
     </>
   );
 }

@@ -3,28 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import art from '../../../assets/covers/welcome.webp';
 import { radius } from '../../theme/tokens';
-import { Column } from '../common/Stack';
+import { PictureHeader } from '../common/PictureHeader';
 import { Text } from '../common/Text';
 
 export function WelcomeHero() {
   const { t } = useTranslation();
+  const picture = (
+    <View aria-hidden style={styles.frame}>
+      <Image source={art} contentPosition={{ top: '25%' }} style={StyleSheet.absoluteFill} />
+    </View>
+  );
   return (
-    <>
-      <View aria-hidden style={styles.frame}>
-        <Image source={art} contentPosition="center" style={StyleSheet.absoluteFill} />
-      </View>
-      <Column gap="xxs">
-        <Text preset="display" role="heading" centered>
-          {t('common.appName')}
-        </Text>
-        <Text preset="caption" color="muted" centered>
-          {t('welcome.tagline')}
-        </Text>
-      </Column>
-    </>
+    <PictureHeader picture={picture}>
+      <Text preset="display" role="heading" centered>
+        {t('common.appName')}
+      </Text>
+      <Text preset="caption" color="muted" centered>
+        {t('welcome.tagline')}
+      </Text>
+    </PictureHeader>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', aspectRatio: 16 / 9, borderRadius: radius.sheet, overflow: 'hidden' },
+  frame: { width: '100%', aspectRatio: 5 / 3, borderRadius: radius.sheet, overflow: 'hidden' },
 });

@@ -14,6 +14,7 @@ export const home = defineStrings({
     finished: {
       title: 'Goal completed',
       message: 'You danced every day of it. Bravo! What would you like to work on next?',
+      shortened: 'This goal has been shortened, and you have already done all of its days.',
       next: 'Choose your next goal',
     },
     withdrawn: 'Your goal is no longer offered. Every class you took still counts.',
@@ -74,6 +75,7 @@ export const home = defineStrings({
     finished: {
       title: 'Doel voltooid',
       message: 'Je hebt alle dagen gedanst. Bravo! Waar wil je nu aan werken?',
+      shortened: 'Dit doel is ingekort, en je hebt alle dagen ervan al gedaan.',
       next: 'Kies je volgende doel',
     },
     withdrawn: 'Je doel wordt niet meer aangeboden. Al je lessen blijven meetellen.',
@@ -137,6 +139,7 @@ export const home = defineStrings({
     finished: {
       title: 'Программа пройдена',
       message: 'Вы прошли её от первого до последнего дня. Браво! Чем займёмся дальше?',
+      shortened: 'Эту программу сократили, и вы уже прошли все её дни.',
       next: 'Выбрать новую цель',
     },
     withdrawn: 'Вашей программы больше нет в каталоге. Все пройденные занятия сохранены.',

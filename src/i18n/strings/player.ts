@@ -64,7 +64,7 @@ export const player = defineStrings({
     moments: { getReady: 'Maak je klaar', changeSide: 'Andere kant', resting: 'Rust', paused: 'Pauze' },
     failure: {
       title: 'Deze oefening speelt niet af',
-      message: 'Probeer het opnieuw of sla de oefening over. Dat telt niet in je nadeel.',
+      message: 'Probeer het opnieuw of sla de oefening over. Je les telt dan gewoon mee.',
       offlineTitle: 'Je bent offline',
       offlineMessage: 'Deze oefening is niet gedownload. Maak verbinding en probeer het opnieuw, of sla haar over.',
       retry: 'Opnieuw proberen',

@@ -6,7 +6,7 @@ export const specials = defineStrings({
     intro: 'Complete classes for any day. Tap one to begin.',
     details: 'Details: {{title}}',
     empty: 'No specials yet',
-    emptyMessage: 'Until there are, you can build a class of your own.',
+    emptyMessage: 'In the meantime, you can build a class of your own.',
   },
   nl: {
     title: 'Specials',

@@ -30,7 +30,7 @@ export const welcome = defineStrings({
     language: 'Taal',
     level: 'Je niveau',
     levelHints: {
-      beginner: 'Ballet is nieuw voor je, of lang geleden.',
+      beginner: 'Je begint net, of hebt jaren niet gedanst.',
       intermediate: 'Plié en tendu ken je al.',
       advanced: 'Je neemt vaak les en zoekt uitdaging.',
     },
