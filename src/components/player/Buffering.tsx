@@ -20,8 +20,8 @@ function LateSpinner() {
   const opacity = useSharedValue(0);
   useEffect(() => opacity.set(withDelay(SHOW_AFTER_MS, withTiming(1), ReduceMotion.Never)), [opacity]);
   return (
-    <Animated.View style={[styles.disc, { opacity }]}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={t('common.loading')} />
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.disc, { opacity }]}>
+      <ActivityIndicator size="large" color={colors.accent} aria-hidden />
     </Animated.View>
   );
 }

@@ -8,7 +8,8 @@ import { useAppSelector } from '../../state/hooks';
 import { selectSettings } from '../../state/selectors/learner';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
-import { classLayoutIn } from './classLayout';
+import { useIsLargeText } from '../common/windowLayout';
+import { getClassLayout } from './classLayout';
 import { PlayerHeader } from './PlayerHeader';
 import { Stage } from './Stage';
 import { Teaching } from './Teaching';
@@ -16,19 +17,23 @@ import { EasierToggle, SlowToggle } from './Toggle';
 import { Transport } from './Transport';
 import { VolumeSlider } from './VolumeSlider';
 
-/** Upright and sideways are one tree in two styles, so that turning the phone does not restart the video. */
+/** Portrait and landscape are one tree in two styles, so that turning the phone does not restart the video. */
 export function ClassView({ onLeave }: { onLeave: () => void }) {
   const styles = useStyles();
   const playback = usePlayback();
   const stepIndex = useRun((run) => run.stepIndex);
+  const hasFailed = useRun((run) => run.media === 'failed');
+  const isLargeText = useIsLargeText();
   const [easierStep, setEasierStep] = useState<number | null>(null);
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height, fontScale } = useWindowDimensions();
-  const layout = classLayoutIn({ width: width - left - right, height: height - top - bottom }, fontScale);
+  const layout = getClassLayout({ width: width - left - right, height: height - top - bottom }, fontScale);
 
   const exercise = playback.exercises[stepIndex];
   if (!exercise) return null;
   const easier = easierStep === stepIndex;
+  // In large text, the failure's message and buttons need the caption's height.
+  const hidesTeaching = hasFailed && isLargeText;
 
   return (
     <View
@@ -41,8 +46,8 @@ export function ClassView({ onLeave }: { onLeave: () => void }) {
         <View style={[styles.stage, layout.stage]}>
           <Stage exercise={exercise} />
         </View>
-        <View style={[styles.teaching, layout.teaching]}>
-          <Teaching exercise={exercise} width={layout.wordsWidth} easier={easier} centred={layout.sideways} />
+        <View style={[styles.teaching, layout.teaching, hidesTeaching && styles.hidden]}>
+          <Teaching exercise={exercise} easier={easier} centred={layout.isLandscape} />
         </View>
         <View style={styles.controls}>
           <View style={styles.buttons}>
@@ -78,6 +83,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
   fill: { flex: 1 },
   stage: { paddingHorizontal: space.sm },
   teaching: { alignSelf: 'center' },
+  hidden: { display: 'none' },
   controls: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.sm, paddingTop: space.xs },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   volume: { paddingHorizontal: space.lg, marginBottom: -space.sm },

@@ -40,7 +40,7 @@ function Ring({ diameter }: { diameter: number }) {
   const resting = useRun((run) => run.restLeftSec > 0);
   const circle = { cx: centre, cy: centre, r, strokeWidth, fill: 'none' };
   return (
-    <Svg width={diameter} height={diameter} style={styles.fromTop}>
+    <Svg aria-hidden width={diameter} height={diameter} style={styles.fromTop}>
       <Circle {...circle} stroke={colors.tint} />
       <Circle
         {...circle}

@@ -8,6 +8,7 @@ import { statusOf, type ClassRun } from '../../domain/player/classRun';
 import { momentAt } from '../../domain/player/moments';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 const ICONS = {
   getReady: 'body',
@@ -19,7 +20,7 @@ const ICONS = {
 /** Any larger and it would hide the dancer. */
 const MAX_TEXT_SCALE = 1.2;
 
-function bannerOf(run: ClassRun, exercise: Exercise): keyof typeof ICONS | null {
+function getBanner(run: ClassRun, exercise: Exercise): keyof typeof ICONS | null {
   const status = statusOf(run);
   if (status === 'paused' || status === 'resting') return status;
   const moment = momentAt(exercise, run.positionSec);
@@ -37,10 +38,13 @@ interface MomentBannerProps {
 export function MomentBanner({ exercise, large, otherwise }: MomentBannerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const banner = useRun((run) => bannerOf(run, exercise));
+  const banner = useRun((run) => getBanner(run, exercise));
+  // The teacher's voice announces the other moments.
+  const isSilent = banner === 'paused' || banner === 'resting';
+  useAnnouncement(isSilent ? t(`player.moments.${banner}`) : undefined);
   if (!banner) return otherwise;
   return (
-    <View style={[styles.banner, banner === 'resting' && styles.resting]}>
+    <View role={isSilent ? 'alert' : undefined} style={[styles.banner, banner === 'resting' && styles.resting]}>
       <Icon name={ICONS[banner]} color="onAccent" size={large ? 'md' : 'sm'} />
       <Text preset="label" color="onAccent" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={large && styles.large}>
         {t(`player.moments.${banner}`)}
@@ -54,7 +58,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: space.xs + space.xxs,
+    paddingVertical: space.xxs,
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     borderWidth: 3,

@@ -15,6 +15,8 @@ export function PhoneVoiceOffer() {
   if (language === 'en' || !media) return null;
 
   function playSample() {
+    // Sets the audio mode, without which an iPhone's silent switch mutes the sample.
+    expoOutputs.shareSound(true);
     expoOutputs.speech.stop();
     expoOutputs.speech.say(t('sound.offer.sample'), { language, volume: 1, rate: 1 });
   }

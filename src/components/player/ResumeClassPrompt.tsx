@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/routes';
 import { useClassTitle } from '../../hooks/useClassTitle';
 import { useInterruptedClass } from '../../hooks/useInterruptedClass';
@@ -11,6 +10,7 @@ import { Card } from '../common/Card';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsLargeText } from '../common/windowLayout';
 
 const PICTURE_SIZE = 64;
 
@@ -23,7 +23,8 @@ function Offer() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const titleOf = useClassTitle();
+  const getClassTitle = useClassTitle();
+  const isLargeText = useIsLargeText();
   const interrupted = useInterruptedClass();
   if (!interrupted) return null;
 
@@ -32,13 +33,13 @@ function Offer() {
   return (
     <Card>
       <Row>
-        {exercise && <ExercisePicture exercise={exercise} size={PICTURE_SIZE} />}
+        {exercise && !isLargeText && <ExercisePicture exercise={exercise} size={PICTURE_SIZE} />}
         <Column gap="xxs" fill>
           <Text preset="strong" role="heading">
             {t('player.interrupted.title')}
           </Text>
           <Text preset="caption" color="muted">
-            {titleOf(plan)}
+            {getClassTitle(plan)}
           </Text>
           <Text preset="caption" color="muted">
             {t('player.place', { number: attempt.stepIndex + 1, total: attempt.steps.length })}
@@ -50,19 +51,17 @@ function Offer() {
           label={t('player.interrupted.resume')}
           icon="play"
           compact
-          style={styles.action}
+          grow
           onPress={() => navigation.navigate('Player', interrupted)}
         />
         <Button
           label={t('player.interrupted.end')}
           variant="secondary"
           compact
-          style={styles.action}
+          grow
           onPress={() => dispatch(endAttempt(attempt))}
         />
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });

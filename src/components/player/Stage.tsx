@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useRun } from '../../context/PlaybackContext';
 import { useServices } from '../../context/ServicesContext';
 import type { Exercise } from '../../domain/catalogue/exercise';
@@ -12,26 +12,27 @@ import { Count } from './Count';
 import { Countdown } from './Countdown';
 import { Footage } from './Footage';
 import { MomentBanner } from './MomentBanner';
-import { stageLayoutIn, VIDEO_ASPECT, type Size } from './stageLayout';
+import { getStageLayout, VIDEO_ASPECT, type Size } from './stageLayout';
 import { StreamFailure } from './StreamFailure';
 
 const ART_ASPECT = 1;
-const LARGE_BANNER_FROM_WIDTH = 280;
-const ROOMY_FROM_HEIGHT = 400;
+const LARGE_BANNER_FROM_WIDTH = 260;
+const FAILURE_ICON_MIN_HEIGHT = 400;
 /** The banner hangs over the picture's lower edge, clear of the dancer's feet. */
-const BANNER_OVERHANG = space.lg;
+const BANNER_OVERHANG = 20;
 
-/** The dancer, as large as the room allows, with the countdown and the count. */
+/** The dancer, as large as the layout allows, with the countdown and the count. */
 export function Stage({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation();
   const { media } = useServices();
   const failed = useRun((run) => run.media === 'failed');
-  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
-  const { picture, ring, count, dialsBeside } = stageLayoutIn(room, media ? VIDEO_ASPECT : ART_ASPECT);
+  const { fontScale } = useWindowDimensions();
+  const [layout, setLayout] = useState<Size>({ width: 0, height: 0 });
+  const { picture, ring, count, dialsBeside } = getStageLayout(layout, media ? VIDEO_ASPECT : ART_ASPECT);
 
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <View style={[styles.stage, failed && styles.gone, room.width === 0 && styles.unmeasured]}>
+    <View style={styles.container} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
+      <View style={[styles.stage, failed && styles.gone, layout.width === 0 && styles.unmeasured]}>
         <View style={picture}>
           <View style={styles.frame}>
             <Footage backdrop={!media && <ExercisePicture exercise={exercise} />} />
@@ -50,13 +51,13 @@ export function Stage({ exercise }: { exercise: Exercise }) {
           <Count exercise={exercise} diameter={count} />
         </View>
       </View>
-      {failed && <StreamFailure roomy={room.height >= ROOMY_FROM_HEIGHT} />}
+      {failed && <StreamFailure hasIcon={layout.height >= FAILURE_ICON_MIN_HEIGHT * fontScale} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: BANNER_OVERHANG },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', marginBottom: BANNER_OVERHANG + space.xxs },
   stage: { position: 'absolute', flexDirection: 'row', gap: space.sm },
   gone: { display: 'none' },
   unmeasured: { opacity: 0 },

@@ -7,11 +7,14 @@ import { selectOnline } from '../../state/selectors/surroundings';
 import { Button } from '../common/Button';
 import { IconChip } from '../common/IconChip';
 import { Column } from '../common/Stack';
-import { Text } from '../common/Text';
+import { MaxTextScaleContext, Text } from '../common/Text';
 import { Announced } from './Announced';
 
+/** Keeps both buttons in view on the smallest stage. */
+const MAX_TEXT_SCALE = 1.4;
+
 /** Takes the dancer's place when her video cannot be had. */
-export function StreamFailure({ roomy }: { roomy: boolean }) {
+export function StreamFailure({ hasIcon }: { hasIcon: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const playback = usePlayback();
@@ -20,19 +23,21 @@ export function StreamFailure({ roomy }: { roomy: boolean }) {
   const message = t(online ? 'player.failure.message' : 'player.failure.offlineMessage');
   return (
     <ScrollView style={[StyleSheet.absoluteFill, styles.panel]} contentContainerStyle={styles.content}>
-      {roomy && <IconChip icon={online ? 'videocam-off-outline' : 'cloud-offline-outline'} size="xl" />}
-      <Announced role="alert" message={`${title}. ${message}`} style={styles.block}>
-        <Text preset="heading" centered>
-          {title}
-        </Text>
-        <Text preset={roomy ? 'body' : 'caption'} color="muted" centered>
-          {message}
-        </Text>
-      </Announced>
-      <Column style={styles.block}>
-        <Button label={t('player.failure.retry')} variant="secondary" onPress={() => playback.retry()} />
-        <Button label={t('player.failure.skip')} variant="text" onPress={() => playback.send({ type: 'skip' })} />
-      </Column>
+      {hasIcon && <IconChip icon={online ? 'videocam-off-outline' : 'cloud-offline-outline'} size="xl" />}
+      <MaxTextScaleContext value={MAX_TEXT_SCALE}>
+        <Announced role="alert" message={`${title}. ${message}`} style={styles.block}>
+          <Text preset="heading" centered>
+            {title}
+          </Text>
+          <Text preset={hasIcon ? 'body' : 'caption'} color="muted" centered>
+            {message}
+          </Text>
+        </Announced>
+        <Column style={styles.block}>
+          <Button label={t('player.failure.retry')} variant="secondary" onPress={() => playback.retry()} />
+          <Button label={t('player.failure.skip')} variant="text" onPress={() => playback.send({ type: 'skip' })} />
+        </Column>
+      </MaxTextScaleContext>
     </ScrollView>
   );
 }

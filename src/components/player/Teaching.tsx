@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { usePlayback, useRun } from '../../context/PlaybackContext';
 import { makeStyles } from '../../context/ThemeContext';
 import type { Exercise } from '../../domain/catalogue/exercise';
@@ -10,19 +10,19 @@ import { useLanguage } from '../../i18n/I18nProvider';
 import { scriptIn } from '../../services/playback/narration';
 import { Text } from '../common/Text';
 import { Announced } from './Announced';
-import { captionType, titleType } from './teachingType';
+import { TEACHING_PADDING } from './classLayout';
+import type { Size } from './stageLayout';
+import { getTeachingStyles } from './teachingType';
 
 interface TeachingProps {
   exercise: Exercise;
-  /** The width that the words have, which sets their size. */
-  width: number;
   easier: boolean;
   /** Sits in the middle of its height rather than at the top. */
   centred: boolean;
 }
 
 /** The exercise's name, and what the teacher is saying or else the easier version. */
-export function Teaching({ exercise, width, easier, centred }: TeachingProps) {
+export function Teaching({ exercise, easier, centred }: TeachingProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -32,16 +32,25 @@ export function Teaching({ exercise, width, easier, centred }: TeachingProps) {
   const caption = useRun((run) => captionAt(script, run.positionSec));
   const title = localize(exercise.title, language);
   const words = easier ? exercise.easier : caption;
+  const { fontScale } = useWindowDimensions();
+  const [layout, setLayout] = useState<Size>(TEACHING_PADDING);
+  const textBox = { width: layout.width - TEACHING_PADDING.width, height: layout.height - TEACHING_PADDING.height };
+  const textStyles = getTeachingStyles(title, words, textBox, fontScale);
   const text = (
-    <Text centered color={easier ? 'accent' : 'text'} style={captionType(words, width)}>
+    <Text centered color={easier ? 'accent' : 'text'} allowFontScaling={false} style={textStyles.caption}>
       {words}
     </Text>
   );
 
   return (
-    <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={[styles.content, centred && styles.centred]}>
+    <ScrollView
+      tabIndex={0}
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      style={styles.scroll}
+      contentContainerStyle={[styles.content, centred && styles.centred]}
+    >
       <Announced role="status" message={`${t('player.place', { number, total })}: ${title}`}>
-        <Text preset="title" role="heading" centered style={titleType(title, width)}>
+        <Text preset="title" role="heading" color="accent" centered allowFontScaling={false} style={textStyles.title}>
           {title}
         </Text>
       </Announced>

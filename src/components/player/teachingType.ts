@@ -1,40 +1,66 @@
-/** Words are set as large as lets them fit their lines, so a short cue can be read from across the room. */
+/**
+ * Nobody scrolls while dancing, so the title and the caption take the largest size at which both show whole. The sizes
+ * include the system's `fontScale`, which raises their minimum and maximum.
+ */
 
-const LINE_HEIGHT = 1.3;
-/** The average width of a character in ems, allowing for Cyrillic and for ragged lines. */
-const CHARACTER_EMS = 0.62;
+import type { Size } from './stageLayout';
+
+const LINE_HEIGHT_RATIO = 1.25;
+/** A little above the average width of a Cyrillic character, which is wider than a Latin one. */
+const CHARACTER_WIDTH_EM = 0.6;
 const PHONE_WIDTH = 390;
-const MAX_ENLARGEMENT = 1.4;
+const MAX_TABLET_SCALE = 1.4;
+/** The limits of `fontScale` for each end of a range. The maximums start at over 1.5 times the size of body text. */
+const FONT_SCALE_LIMITS = { min: 1.25, max: 1.5 };
 
-const TITLE = { min: 19, max: 26 };
-const CAPTION = { min: 15, max: 23, height: 90 };
-const SPACING = 12;
+const TITLE_RANGE = { min: 19, max: 26 };
+const CAPTION_RANGE = { min: 15, max: 29 };
+const TITLE_HEIGHT_RATIO = 0.28;
+const PHONE_TEXT_HEIGHT = 128;
 
-function enlargementAt(width: number): number {
-  return Math.min(MAX_ENLARGEMENT, Math.max(1, width / PHONE_WIDTH));
+interface FontSizeRange {
+  min: number;
+  max: number;
 }
 
-function typeOf(fontSize: number) {
-  return { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT) };
+function getTabletScale(width: number): number {
+  return Math.min(MAX_TABLET_SCALE, Math.max(1, width / PHONE_WIDTH));
 }
 
-function largestThatFits(text: string, width: number, range: { min: number; max: number; height: number }) {
-  const enlargement = enlargementAt(width);
-  const heightAt = (size: number) => Math.ceil((text.length * size * CHARACTER_EMS) / width) * size * LINE_HEIGHT;
-  let size = Math.floor(range.max * enlargement);
-  while (size > range.min * enlargement && heightAt(size) > range.height * enlargement) size--;
-  return typeOf(size);
+function countLines(words: string[], lineLength: number): number {
+  let lineCount = 0;
+  let remainingLength = 0;
+  for (const { length } of words) {
+    if (length > remainingLength) {
+      lineCount++;
+      remainingLength = lineLength;
+    }
+    remainingLength -= length + 1;
+  }
+  return lineCount;
 }
 
-export function titleType(title: string, width: number) {
-  return largestThatFits(title, width, { ...TITLE, height: TITLE.max * LINE_HEIGHT });
+/** Returns the largest style in `range` at which `text` fits `box` with no word broken, and its estimated height. */
+function fitText(text: string, box: Size, range: FontSizeRange, fontScale: number) {
+  const getLimit = (end: keyof FontSizeRange) =>
+    Math.round(range[end] * getTabletScale(box.width) * Math.min(fontScale, FONT_SCALE_LIMITS[end]));
+  const words = text.split(' ');
+  for (let fontSize = getLimit('max'); ; fontSize--) {
+    const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
+    const lineLength = box.width / (fontSize * CHARACTER_WIDTH_EM);
+    const height = countLines(words, lineLength) * lineHeight;
+    const fits = height <= box.height && words.every(({ length }) => length <= lineLength);
+    if (fits || fontSize <= getLimit('min')) return { style: { fontSize, lineHeight }, height };
+  }
 }
 
-export function captionType(caption: string, width: number) {
-  return largestThatFits(caption, width, CAPTION);
+export function getTeachingStyles(title: string, caption: string, box: Size, fontScale: number) {
+  const fittedTitle = fitText(title, { ...box, height: box.height * TITLE_HEIGHT_RATIO }, TITLE_RANGE, fontScale);
+  const fittedCaption = fitText(caption, { ...box, height: box.height - fittedTitle.height }, CAPTION_RANGE, fontScale);
+  return { title: fittedTitle.style, caption: fittedCaption.style };
 }
 
-/** The room kept for a title and a caption, so that the dancer does not move when they change. */
-export function teachingHeight(width: number): number {
-  return (TITLE.max * LINE_HEIGHT + CAPTION.height) * enlargementAt(width) + SPACING;
+/** The height reserved for a title and a caption, so that the dancer does not move when they change. */
+export function getTeachingHeight(width: number, fontScale: number): number {
+  return PHONE_TEXT_HEIGHT * getTabletScale(width) * Math.min(fontScale, FONT_SCALE_LIMITS.max);
 }
