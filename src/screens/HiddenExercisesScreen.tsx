@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/common/Button';
 import { CatalogueGate } from '../components/common/CatalogueGate';
 import { EmptyState } from '../components/common/EmptyState';
+import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { showToast } from '../components/common/Toast';
+import { useIsLargeText } from '../components/common/windowLayout';
 import { ExerciseRow } from '../components/library/ExerciseRow';
 import { RowList } from '../components/library/RowList';
 import type { Exercise } from '../domain/catalogue/exercise';
@@ -39,20 +41,24 @@ export function HiddenExercisesScreen() {
 function RestoreButton({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation();
   const [, setHidden] = useMark('hiddenExercises', exercise.id);
+  const isLargeText = useIsLargeText();
   const name = localize(exercise.title, useLanguage());
 
-  function restore() {
+  function restoreExercise() {
     setHidden(false);
     showToast(t('classes.hidden.restored', { name }));
   }
 
+  const accessibleLabel = t('classes.hidden.restoreNamed', { name });
+  if (isLargeText)
+    return <IconButton icon="arrow-undo" variant="tinted" label={accessibleLabel} onPress={restoreExercise} />;
   return (
     <Button
       label={t('classes.hidden.restore')}
-      aria-label={t('classes.hidden.restoreNamed', { name })}
+      aria-label={accessibleLabel}
       variant="text"
       compact
-      onPress={restore}
+      onPress={restoreExercise}
     />
   );
 }

@@ -36,7 +36,7 @@ export function LibraryScreen() {
       {viewing && (
         <ExerciseSheet
           exercise={viewing}
-          locked={!canPlayExercise(viewing, premium)}
+
           onClose={() => setViewing(null)}
         />
       )}

@@ -64,7 +64,7 @@ export function SavedScreen() {
       {viewing && (
         <ExerciseSheet
           exercise={viewing}
-          locked={!canPlayExercise(viewing, premium)}
+
           onClose={() => setViewing(null)}
         />
       )}

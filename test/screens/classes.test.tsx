@@ -1,11 +1,12 @@
-import { describe, expect, it } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { MAX_SAVED_CLASSES } from '../../src/domain/classes/saved';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { selectSavedClasses } from '../../src/state/selectors/learner';
 import { anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
 import { aServer } from '../support/fakeServer';
-import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
 
 const step = (id, title, traits = {}) => anAuthoredExercise({ id, title: { en: title }, isFree: true, ...traits });
 const published = {
@@ -40,9 +41,21 @@ async function openMyClass(exerciseIds, preferences = {}) {
   return phone;
 }
 
+async function openBuiltClass(options) {
+  await open({ subscribed: true, ...options });
+  await tap(/Build a session/);
+  await tap('Build my class');
+}
+
 const expectThePlayer = async () => expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
 
 describe('the library', () => {
+  it('lists every free exercise before the locked ones', async () => {
+    await open();
+    await openTab('Library');
+    expect(screen.getAllByRole('button', { name: /1:00/ })[3]).toHaveTextContent(/Plank/);
+  });
+
   it('mounts only its first rows, explains an empty result, and keeps a hearted exercise', async () => {
     await open();
     fireEvent.press(await screen.findByLabelText('Library'));
@@ -78,6 +91,33 @@ describe('the builder', () => {
     expect(screen.getByText('4 min · 4 exercises')).toBeOnTheScreen();
     await tap('Start');
     await expectThePlayer();
+  });
+
+  it('builds for the focus whose tile was tapped', async () => {
+    await open();
+    await tap(/Build a session/);
+    await tap('Legs and hips', 'radio');
+    await tap('Build my class');
+    expect(screen.getByRole('heading', { name: 'Legs and hips' })).toBeOnTheScreen();
+  });
+
+  it('heads each section of the class with its duration', async () => {
+    await openBuiltClass();
+    expect(screen.getByRole('heading', { name: /^Warm-up\s· 1\smin$/ })).toBeOnTheScreen();
+  });
+
+  it('suggests an unused name for a class that is being saved', async () => {
+    await openBuiltClass({ classes: [{ id: 'saved', name: 'Full body', exerciseIds: ['demi'] }] });
+    await tap('Save');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Full body 2');
+  });
+
+  it('shows a class as saved once it has been saved', async () => {
+    await openBuiltClass();
+    await tap('Save');
+    await tap('Save');
+    await tap('Back');
+    expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
   });
 
   it('says why it cannot build offline with nothing downloaded', async () => {
@@ -158,6 +198,28 @@ describe('my classes', () => {
     expect(await withStore(phone, (store) => selectSavedClasses(store.getState()))).toMatchObject([
       { name: 'Tuesdays', exerciseIds: ['demi', 'march', 'plank'] },
     ]);
+  });
+
+  it('inserts an added exercise in class order', async () => {
+    const phone = await openMyClass(['march', 'plank']);
+    await tap('Edit');
+    await tap('Add exercises');
+    await tap(/Demi-plié/, 'checkbox');
+    await tap('Done');
+    await tap('Save');
+    screen.unmount();
+    const [savedClass] = await withStore(phone, (store) => selectSavedClasses(store.getState()));
+    expect(savedClass.exerciseIds).toEqual(['march', 'demi', 'plank']);
+  });
+
+  it('scrolls by the height of the row that an exercise moves past', async () => {
+    const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+    await openMyClass(['march', 'plank']);
+    await tap('Edit');
+    fireEvent(screen.getByText('Plank'), 'layout', { nativeEvent: { layout: { height: 88 } } });
+    await tap(/March/);
+    await tap('Move March down');
+    expect(scrollToOffset).toHaveBeenLastCalledWith({ offset: 88 + StyleSheet.hairlineWidth, animated: false });
   });
 
   it('states its limit before any work is put into one class too many', async () => {

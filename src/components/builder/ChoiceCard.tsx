@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { ClassChoice } from '../../domain/builder/choice';
-import { CLASS_MINUTES, FOCUSES, LEVELS } from '../../domain/catalogue/vocabulary';
+import { CLASS_MINUTES, LEVELS } from '../../domain/catalogue/vocabulary';
 import { Card } from '../common/Card';
-import { ChoiceChips } from '../common/Chips';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Column } from '../common/Stack';
 import { Titled } from '../common/Titled';
+import { FocusPicker } from './FocusPicker';
 
 export function ChoiceCard({ choice, onChange }: { choice: ClassChoice; onChange: (choice: ClassChoice) => void }) {
   const { t } = useTranslation();
@@ -13,12 +13,7 @@ export function ChoiceCard({ choice, onChange }: { choice: ClassChoice; onChange
     <Card header={{ title: t('builder.heading'), subtitle: t('builder.promise') }}>
       <Column gap="lg">
         <Titled title={t('builder.focus')}>
-          <ChoiceChips
-            label={t('builder.focus')}
-            options={FOCUSES.map((value) => ({ value, label: t(`builder.focuses.${value}`) }))}
-            value={choice.focus}
-            onChange={(focus) => onChange({ ...choice, focus })}
-          />
+          <FocusPicker value={choice.focus} onChange={(focus) => onChange({ ...choice, focus })} />
         </Titled>
         <Titled title={t('builder.minutes')}>
           <SegmentedControl

@@ -8,44 +8,51 @@ import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';
 import { radius } from '../../theme/tokens';
+import { PictureHeader } from '../common/PictureHeader';
 import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { ClassCollage, MIN_COLLAGE_EXERCISE_COUNT } from './ClassCollage';
 
 export function ClassHeading({ plan, overline }: { plan: ClassPlan; overline?: string }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const catalogue = useCatalogue();
-  const titleOf = useClassTitle();
-  const lengthOf = useClassLength();
+  const getTitle = useClassTitle();
+  const formatLength = useClassLength();
   const restSec = useAppSelector(selectRestSec);
   const programme = plan.programmeId === null ? undefined : catalogue.programme(plan.programmeId);
-  const placeInProgramme =
+  const programmeOverline =
     programme &&
     (plan.dayIndex === null
       ? t(`common.levels.${programme.level}`)
       : t('common.dayOf', { day: plan.dayIndex, days: programme.days }));
-  const above = overline ?? placeInProgramme;
+  const overlineText = overline ?? programmeOverline;
+  const collage = plan.exercises.length >= MIN_COLLAGE_EXERCISE_COUNT && <ClassCollage exercises={plan.exercises} />;
+  const picture = programme ? <ProgrammeCover programme={programme} style={styles.cover} /> : collage;
+
+  const titles = (
+    <>
+      {overlineText ? (
+        <Text preset="overline" color="accent">
+          {overlineText}
+        </Text>
+      ) : null}
+      <Text preset="title" role="heading">
+        {getTitle(plan)}
+      </Text>
+      <Text color="muted">{formatLength(plan.exercises)}</Text>
+      {restSec > 0 && plan.exercises.length > 1 && (
+        <Text preset="caption" color="muted">
+          {t('classes.includesRest', { rest: formats.duration(restSec) })}
+        </Text>
+      )}
+    </>
+  );
 
   return (
     <>
-      {programme && <ProgrammeCover programme={programme} style={styles.cover} />}
-      <Column gap="xs">
-        {above ? (
-          <Text preset="overline" color="accent">
-            {above}
-          </Text>
-        ) : null}
-        <Text preset="title" role="heading">
-          {titleOf(plan)}
-        </Text>
-        <Text color="muted">{lengthOf(plan.exercises)}</Text>
-        {restSec > 0 && plan.exercises.length > 1 && (
-          <Text preset="caption" color="muted">
-            {t('classes.includesRest', { rest: formats.duration(restSec) })}
-          </Text>
-        )}
-      </Column>
+      {picture ? <PictureHeader picture={picture}>{titles}</PictureHeader> : <Column gap="xs">{titles}</Column>}
       {programme?.kind === 'special' && programme.description !== '' && <Text>{programme.description}</Text>}
     </>
   );

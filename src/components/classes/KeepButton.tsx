@@ -1,26 +1,44 @@
 import { useTranslation } from 'react-i18next';
+import { findSavedClass, getUniqueClassName } from '../../domain/classes/editing';
 import type { ClassPlan } from '../../domain/classes/request';
+import { useAppNavigation } from '../../hooks/routes';
 import { useClassTitle } from '../../hooks/useClassTitle';
 import { useNewClass } from '../../hooks/useNewClass';
+import { useAppSelector } from '../../state/hooks';
+import { selectSavedClasses } from '../../state/selectors/learner';
 import { Button } from '../common/Button';
 import { FavouriteButton } from './FavouriteButton';
 
 /** A special is kept with a heart, and a built class under a name. */
 export function KeepButton({ plan }: { plan: ClassPlan }) {
-  const { t } = useTranslation();
-  const titleOf = useClassTitle();
-  const newClass = useNewClass();
+  const getTitle = useClassTitle();
   if (plan.source === 'special' && plan.programmeId)
-    return <FavouriteButton kind="favouriteSpecials" id={plan.programmeId} name={titleOf(plan)} />;
+    return <FavouriteButton kind="favouriteSpecials" id={plan.programmeId} name={getTitle(plan)} />;
   return (
-    plan.source === 'custom' && (
-      <Button
-        label={t('common.actions.save')}
-        icon="bookmark-outline"
-        variant="text"
-        compact
-        onPress={() => newClass(plan.exercises.map(({ id }) => id))}
-      />
-    )
+    plan.source === 'custom' && <SaveButton title={getTitle(plan)} exerciseIds={plan.exercises.map(({ id }) => id)} />
+  );
+}
+
+/** Opens the saved class if there is one, so that a second tap makes no duplicate. */
+function SaveButton({ title, exerciseIds }: { title: string; exerciseIds: string[] }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const openNewClass = useNewClass();
+  const savedClasses = useAppSelector(selectSavedClasses);
+  const savedClass = findSavedClass(savedClasses, exerciseIds);
+
+  function handlePress() {
+    if (savedClass) navigation.navigate('SavedClass', { classId: savedClass.id });
+    else openNewClass(exerciseIds, getUniqueClassName(title, savedClasses));
+  }
+
+  return (
+    <Button
+      label={t(savedClass ? 'classes.saved' : 'classes.save')}
+      icon={savedClass ? 'bookmark' : 'bookmark-outline'}
+      variant="text"
+      compact
+      onPress={handlePress}
+    />
   );
 }

@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Slot } from '../../domain/adaptation/adapt';
 import type { Exercise } from '../../domain/catalogue/exercise';
+import { getClassOutline } from '../../domain/classes/outline';
 import type { PlannedClass } from '../../domain/classes/plan';
 import { localize } from '../../domain/language';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { IconButton } from '../common/IconButton';
 import { ExerciseSheet } from '../library/ExerciseSheet';
 import { RowList } from '../library/RowList';
+import { OutlineHeading } from './OutlineHeading';
 import { SlotRow } from './SlotRow';
 import { SwapSheet } from './SwapSheet';
 
@@ -25,6 +27,7 @@ export function SlotList({ planned: { slots, status }, header, onSwap }: SlotLis
   const language = useLanguage();
   const [viewing, setViewing] = useState<Exercise | null>(null);
   const [swapping, setSwapping] = useState<Slot | null>(null);
+  const outline = getClassOutline(slots.map(({ exercise }) => exercise));
   const isLocked = (exercise: Exercise) => status === 'locked' && !exercise.isFree;
 
   return (
@@ -32,21 +35,27 @@ export function SlotList({ planned: { slots, status }, header, onSwap }: SlotLis
       <RowList
         header={header}
         data={slots}
-        renderItem={({ item: slot }) => (
-          <SlotRow
-            slot={slot}
-            locked={isLocked(slot.exercise)}
-            onPress={() => setViewing(slot.exercise)}
-            accessory={
-              <IconButton
-                icon="swap-horizontal"
-                color="accent"
-                label={t('classes.swap.open', { name: localize(slot.exercise.title, language) })}
-                onPress={() => setSwapping(slot)}
+        renderItem={({ item: slot, index }) => {
+          const outlineEntry = outline.find(({ startIndex }) => startIndex === index);
+          return (
+            <>
+              {outlineEntry && <OutlineHeading entry={outlineEntry} />}
+              <SlotRow
+                slot={slot}
+                locked={isLocked(slot.exercise)}
+                onPress={() => setViewing(slot.exercise)}
+                accessory={
+                  <IconButton
+                    icon="swap-horizontal"
+                    color="accent"
+                    label={t('classes.swap.open', { name: localize(slot.exercise.title, language) })}
+                    onPress={() => setSwapping(slot)}
+                  />
+                }
               />
-            }
-          />
-        )}
+            </>
+          );
+        }}
       />
       {viewing && (
         <ExerciseSheet exercise={viewing} locked={isLocked(viewing)} inClass onClose={() => setViewing(null)} />

@@ -1,8 +1,12 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Exercise } from '../../domain/catalogue/exercise';
+import { sortForBrowsing } from '../../domain/search/browseOrder';
 import { isFiltering, NO_FILTERS, passes } from '../../domain/search/filters';
+import { useHasPremium } from '../../hooks/useEntitlement';
 import { useExerciseSearch } from '../../hooks/useExerciseSearch';
+import { useAppSelector } from '../../state/hooks';
+import { selectPreferences } from '../../state/selectors/learner';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Stack';
@@ -24,7 +28,14 @@ export function ExerciseBrowser({ renderRow, intro }: ExerciseBrowserProps) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [choosingFilters, setChoosingFilters] = useState(false);
   const found = useExerciseSearch(text);
-  const shown = useMemo(() => found.filter((exercise) => passes(exercise, filters)), [found, filters]);
+  const hasPremium = useHasPremium();
+  const { level } = useAppSelector(selectPreferences);
+  // Deferred like the search, so that the order and the matches change in the same render.
+  const hasQuery = useDeferredValue(text.trim() !== '');
+  const shown = useMemo(() => {
+    const matches = found.filter((exercise) => passes(exercise, filters));
+    return hasQuery ? matches : sortForBrowsing(matches, level, hasPremium);
+  }, [found, filters, hasQuery, level, hasPremium]);
   const clearFilters = () => setFilters(NO_FILTERS);
 
   const header = (

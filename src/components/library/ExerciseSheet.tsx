@@ -1,6 +1,8 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { canPlayExercise } from '../../domain/access';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
+import { useHasPremium } from '../../hooks/useEntitlement';
 import { useStartClass } from '../../hooks/useStartClass';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { FavouriteButton } from '../classes/FavouriteButton';
@@ -21,7 +23,8 @@ const MAX_PICTURE_SHARE_OF_HEIGHT = 0.42;
 
 interface ExerciseSheetProps {
   exercise: Exercise;
-  locked: boolean;
+  /** Overrides the exercise's own access: a free class unlocks its premium exercises. */
+  locked?: boolean;
   /** Opened from a class, which has a Start of its own. */
   inClass?: boolean;
   onClose: () => void;
@@ -30,16 +33,18 @@ interface ExerciseSheetProps {
 export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSheetProps) {
   const startClass = useStartClass();
   const { height } = useWindowDimensions();
+  const hasPremium = useHasPremium();
+  const isLocked = locked ?? !canPlayExercise(exercise, hasPremium);
   const title = localize(exercise.title, useLanguage());
 
-  function start() {
+  function startExercise() {
     onClose();
     startClass({ source: 'single', exerciseId: exercise.id }, { announced: true });
   }
 
   return (
     <Sheet visible title={title} onClose={onClose}>
-      {locked ? (
+      {isLocked ? (
         <ExercisePicture exercise={exercise} style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}>
           <LockBadge />
         </ExercisePicture>
@@ -53,9 +58,9 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
         <FavouriteButton kind="favouriteExercises" id={exercise.id} name={title} variant="card" />
       </Row>
       <ExerciseNotices exercise={exercise} />
-      {!inClass && <StartButton locked={locked} onPress={start} />}
+      {!inClass && <StartButton locked={isLocked} onPress={startExercise} />}
+      {!isLocked && <ExerciseInstructions exercise={exercise} />}
       <ExerciseTerms exercise={exercise} />
-      {!locked && <ExerciseInstructions exercise={exercise} />}
       {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { Column } from '../common/Stack';
@@ -7,7 +7,8 @@ import { THUMBNAIL_SIZE } from './ExerciseRow';
 /** The screenful in view, and one on either side so that scrolling shows no gap. */
 const SCREENFULS_MOUNTED = 3;
 
-interface RowListProps<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> {
+interface RowListProps<Item> extends Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'keyExtractor' | 'onScroll'> {
+  ref?: Ref<FlatList<Item>>;
   header: ReactNode;
   empty?: ReactNode;
 }

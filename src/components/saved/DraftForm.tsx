@@ -10,6 +10,7 @@ import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
 import { RowList } from '../library/RowList';
 import { DraftRow } from './DraftRow';
+import { useScrollWithRow } from './useScrollWithRow';
 
 interface DraftFormProps {
   draft: ClassDraft;
@@ -20,9 +21,16 @@ interface DraftFormProps {
 
 export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, onAdd }: DraftFormProps) {
   const { t } = useTranslation();
-  const lengthOf = useClassLength();
+  const formatLength = useClassLength();
   const exercises = useCatalogue().exercisesOf(exerciseIds);
   const [openId, setOpenId] = useState<string | null>(null);
+  const { listRef, recordScrollOffset, recordRowHeight, scrollPastRow } = useScrollWithRow();
+
+  function moveExercise(id: string, toIndex: number) {
+    const displacedId = exerciseIds[toIndex];
+    if (displacedId) scrollPastRow(displacedId, toIndex - exerciseIds.indexOf(id));
+    onChange({ exerciseIds: moveTo(exerciseIds, id, toIndex) });
+  }
 
   const header = (
     <>
@@ -40,12 +48,14 @@ export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, on
         .map((problem) => (
           <Notice key={problem} tone="danger" message={t(`saved.problems.${problem}`, { limit: MAX_SAVED_CLASSES })} />
         ))}
-      {exercises.length > 0 && <SectionHeader title={lengthOf(exercises)} subtitle={t('saved.editor.hint')} />}
+      {exercises.length > 0 && <SectionHeader title={formatLength(exercises)} subtitle={t('saved.editor.hint')} />}
     </>
   );
 
   return (
     <RowList
+      ref={listRef}
+      onScroll={recordScrollOffset}
       header={header}
       data={exerciseIds}
       keyExtractor={(id) => id}
@@ -56,7 +66,8 @@ export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, on
           total={exerciseIds.length}
           open={id === openId}
           onToggle={() => setOpenId(id === openId ? null : id)}
-          onMove={(to) => onChange({ exerciseIds: moveTo(exerciseIds, id, to) })}
+          onMove={(toIndex) => moveExercise(id, toIndex)}
+          onHeightChange={(height) => recordRowHeight(id, height)}
           onRemove={() => onChange({ exerciseIds: exerciseIds.filter((other) => other !== id) })}
         />
       )}

@@ -23,25 +23,35 @@ interface DraftRowProps {
   onToggle: () => void;
   onMove: (index: number) => void;
   onRemove: () => void;
+  onHeightChange: (height: number) => void;
 }
 
 /** Buttons move an exercise, so a finger, a keyboard and a screen reader all do it the same way. */
-export function DraftRow({ exerciseId, index, total, open, onToggle, onMove, onRemove }: DraftRowProps) {
+export function DraftRow({
+  exerciseId,
+  index,
+  total,
+  open,
+  onToggle,
+  onMove,
+  onRemove,
+  onHeightChange,
+}: DraftRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
   const premium = useHasPremium();
   const exercise = useCatalogue().exercise(exerciseId);
   const name = exercise ? localize(exercise.title, language) : t('saved.editor.goneTitle');
-  const placeAt = (at: number) => t('saved.editor.place', { place: at + 1, total });
+  const formatPosition = (rowIndex: number) => t('saved.editor.place', { place: rowIndex + 1, total });
   const remove = (
     <IconButton icon="trash-outline" color="danger" label={t('saved.editor.remove', { name })} onPress={onRemove} />
   );
 
-  function move(to: number) {
+  function moveRow(toIndex: number) {
     haptics.select();
-    onMove(to);
-    AccessibilityInfo.announceForAccessibility(placeAt(to));
+    onMove(toIndex);
+    AccessibilityInfo.announceForAccessibility(formatPosition(toIndex));
   }
 
   if (!exercise)
@@ -50,7 +60,7 @@ export function DraftRow({ exerciseId, index, total, open, onToggle, onMove, onR
     );
 
   return (
-    <View style={open && styles.open}>
+    <View style={open && styles.open} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
       <ExerciseRow
         exercise={exercise}
         locked={!canPlayExercise(exercise, premium)}
@@ -60,22 +70,22 @@ export function DraftRow({ exerciseId, index, total, open, onToggle, onMove, onR
       />
       {open && (
         <Row gap="sm" style={styles.controls}>
-          <Text preset="label" color="muted" role="status" style={styles.place}>
-            {placeAt(index)}
+          <Text preset="label" color="muted" role="status" style={styles.position}>
+            {formatPosition(index)}
           </Text>
           <IconButton
             icon="arrow-up"
             variant="tinted"
             label={t('saved.editor.moveUp', { name })}
             disabled={index === 0}
-            onPress={() => move(index - 1)}
+            onPress={() => moveRow(index - 1)}
           />
           <IconButton
             icon="arrow-down"
             variant="tinted"
             label={t('saved.editor.moveDown', { name })}
             disabled={index === total - 1}
-            onPress={() => move(index + 1)}
+            onPress={() => moveRow(index + 1)}
           />
           {remove}
         </Row>
@@ -87,5 +97,5 @@ export function DraftRow({ exerciseId, index, total, open, onToggle, onMove, onR
 const useStyles = makeStyles(({ colors, space, shadow }) => ({
   open: { backgroundColor: colors.card, boxShadow: shadow },
   controls: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.md },
-  place: { flex: 1 },
+  position: { flex: 1 },
 }));

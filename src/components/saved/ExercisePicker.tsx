@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { canPlayExercise } from '../../domain/access';
+import type { Exercise } from '../../domain/catalogue/exercise';
 import { MAX_CLASS_EXERCISES } from '../../domain/catalogue/programme';
+import { insertByPhase } from '../../domain/classes/editing';
 import { useCatalogue } from '../../hooks/useCatalogue';
 import { useClassLength } from '../../hooks/useClassLength';
 import { useHasPremium } from '../../hooks/useEntitlement';
@@ -19,17 +21,18 @@ interface ExercisePickerProps {
   onDone: () => void;
 }
 
-/** The library with a tick for each exercise in a class. New ones go at its end. */
+/** The library with a tick for each exercise in a class. New ones are inserted in class order. */
 export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePickerProps) {
   const { t } = useTranslation();
   const premium = useHasPremium();
-  const lengthOf = useClassLength();
-  const chosen = useCatalogue().exercisesOf(exerciseIds);
+  const formatLength = useClassLength();
+  const catalogue = useCatalogue();
+  const chosen = catalogue.exercisesOf(exerciseIds);
 
-  function toggle(id: string) {
+  function toggleExercise(exercise: Exercise) {
     haptics.select();
-    if (exerciseIds.includes(id)) onChange(exerciseIds.filter((other) => other !== id));
-    else if (exerciseIds.length < MAX_CLASS_EXERCISES) onChange([...exerciseIds, id]);
+    if (exerciseIds.includes(exercise.id)) onChange(exerciseIds.filter((id) => id !== exercise.id));
+    else if (exerciseIds.length < MAX_CLASS_EXERCISES) onChange(insertByPhase(exerciseIds, exercise, catalogue));
     else showToast(t('saved.editor.tooMany', { limit: MAX_CLASS_EXERCISES }));
   }
 
@@ -37,7 +40,7 @@ export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePicker
     <>
       {chosen.length > 0 && (
         <Text preset="caption" color="muted" centered>
-          {lengthOf(chosen)}
+          {formatLength(chosen)}
         </Text>
       )}
       <Button label={t('common.actions.done')} onPress={onDone} />
@@ -55,7 +58,7 @@ export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePicker
               locked={!canPlayExercise(exercise, premium)}
               role="checkbox"
               aria-checked={checked}
-              onPress={() => toggle(exercise.id)}
+              onPress={() => toggleExercise(exercise)}
               trailing={
                 <Icon
                   name={checked ? 'checkmark-circle' : 'add-circle-outline'}

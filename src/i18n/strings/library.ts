@@ -28,7 +28,7 @@ export const library = defineStrings({
     },
   },
   nl: {
-    title: 'Bibliotheek',
+    title: 'Oefeningen',
     search: 'Oefeningen zoeken',
     searchHint: 'Plié, spagaat, rug…',
     clearSearch: 'Zoekopdracht wissen',
@@ -61,7 +61,7 @@ export const library = defineStrings({
     filters: {
       title: 'Фильтры',
       bodyPart: 'Часть тела',
-      freeOnly: 'Только бесплатные',
+      freeOnly: 'Только без подписки',
       clear: 'Сбросить',
       show: 'Показать {{exercises}}',
     },
