@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Badge } from '../components/common/Badge';
 import { Button } from '../components/common/Button';
+import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { EmptyState } from '../components/common/EmptyState';
 import { ListGroup } from '../components/common/ListGroup';
 import { Notice } from '../components/common/Notice';
@@ -44,12 +46,23 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const savedReminder = useAppSelector(selectReminder);
-  const [draft, setDraft] = useState<ReminderSettings>(savedReminder ?? DEFAULT_REMINDER);
+  // Settings shows a missing reminder as off, so the switch defaults to on only after enrolling.
+  const [initialDraft] = useState<ReminderSettings>(savedReminder ?? { ...DEFAULT_REMINDER, enabled: afterEnrolling });
+  const [draft, setDraft] = useState(initialDraft);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   /** What the picker shows. Unlike `draft.localTime`, it can be incomplete. */
   const [timeInput, setTimeInput] = useState(draft.localTime);
-  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
+  const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'saved' | 'failed'>('idle');
   const { isDenied, requestPermission } = useNotificationPermission(draft.enabled);
   const isTimeInvalid = draft.enabled && timeInput !== draft.localTime;
+  const isDirty = draft.enabled !== initialDraft.enabled || draft.localTime !== initialDraft.localTime;
+
+  usePreventRemove(isDirty && saveStatus === 'idle', ({ data }) => setBlockedAction(data.action));
+
+  // Going back waits for the render in which `usePreventRemove` is disabled.
+  useEffect(() => {
+    if (saveStatus === 'saved' && navigation.isFocused()) navigation.goBack();
+  }, [saveStatus, navigation]);
 
   function changeTime(localTime: string) {
     setTimeInput(localTime);
@@ -61,7 +74,7 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
     const isScheduled = await dispatch(saveReminder(draft));
     if (!isScheduled) return setSaveStatus('failed');
     if (!isDenied) showToast(draft.enabled ? t('reminders.saved', { time: draft.localTime }) : t('reminders.savedOff'));
-    if (navigation.isFocused()) navigation.goBack();
+    setSaveStatus('saved');
   }
 
   const footer = (
@@ -99,6 +112,7 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
       </ListGroup>
       {isTimeInvalid && <Notice tone="danger" message={t('reminders.invalidTime')} />}
       {draft.enabled && !isTimeInvalid && !isDenied && <NextReminder reminder={draft} />}
+      <DiscardChangesSheet blockedAction={blockedAction} onClose={() => setBlockedAction(null)} />
     </Screen>
   );
 }

@@ -44,7 +44,7 @@ async function actAndWait(callback) {
 describe('reminder setup', () => {
   it('previews the evening nudge when the daily time has passed', async () => {
     await startProgramme(createFakePush());
-    expect(screen.getByText(/^1 Mar\s· 20:00$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Today\s· 20:00$/)).toBeOnTheScreen();
   });
 
   it('schedules the picked time', async () => {
@@ -53,6 +53,27 @@ describe('reminder setup', () => {
     await pickTime('18:45');
     await tap('Save');
     expect(push.getScheduled()[0].at).toBe(Date.parse('2027-03-01T18:45+01:00'));
+  });
+
+  it('closes after saving a changed time', async () => {
+    await startProgramme(createFakePush());
+    await pickTime('18:45');
+    await tap('Save');
+    expect(screen.queryByText('When would you like to dance?')).toBeNull();
+  });
+
+  it('asks before discarding a changed time', async () => {
+    await startProgramme(createFakePush());
+    await pickTime('18:45');
+    await tap('Close');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('opens switched off from Settings when no reminder is saved', async () => {
+    await openApp(await aReturningPhone({ adapters: { push: createFakePush() } }));
+    await tap('Settings');
+    await tap(/^Reminders/);
+    expect(screen.getByLabelText('Daily reminder')).not.toBeChecked();
   });
 
   it('saves a reminder that is switched off', async () => {

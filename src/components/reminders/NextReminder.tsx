@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { daysBetween } from '../../domain/days';
 import { getCurrentDayMinutes } from '../../domain/reminders/currentDay';
 import { planReminders, type ReminderSettings } from '../../domain/reminders/plan';
 import { useCircumstances } from '../../hooks/useClassPlan';
@@ -8,11 +9,14 @@ import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { formatReminder } from '../../i18n/reminderText';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';
-import { selectNow, selectTimeZone } from '../../state/selectors/surroundings';
+import { selectNow, selectTimeZone, selectToday } from '../../state/selectors/surroundings';
 import { joinFacts } from '../common/Facts';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+
+/** Indexed by the number of days from today. */
+const RELATIVE_DAY_KEYS = ['reminders.today', 'reminders.tomorrow'] as const;
 
 /** Previews the first notification that `reminder` would send, or explains why there is none. */
 export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
@@ -24,6 +28,7 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
   const restSec = useAppSelector(selectRestSec);
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);
+  const today = useAppSelector(selectToday);
   const [next] = useMemo(() => planReminders({ goal, reminder, now, timeZone }), [goal, reminder, now, timeZone]);
 
   if (goal.status !== 'underWay') return <Notice tone="muted" message={t('reminders.noGoal')} />;
@@ -31,12 +36,13 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
     return <Notice tone="premium" message={t('reminders.locked', { day: goal.enrollment.currentDay })} />;
   if (!next) return null;
 
+  const relativeDayKey = RELATIVE_DAY_KEYS[daysBetween(today, next.date)];
   const minutes = getCurrentDayMinutes(goal, circumstances, restSec);
   return (
     <ListGroup title={t('reminders.next')}>
       <ListRow
         icon="calendar-outline"
-        title={joinFacts([formats.date(next.date, 'short'), next.time])}
+        title={joinFacts([relativeDayKey ? t(relativeDayKey) : formats.date(next.date, 'short'), next.time])}
         subtitle={formatReminder(next, { goal, minutes, language }).body}
       />
     </ListGroup>
