@@ -1,6 +1,7 @@
 import { describe, expect, it } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { addDays } from '../../src/domain/days';
+import { saveRecords } from '../../src/state/actions/records';
 import { selectPreferences } from '../../src/state/selectors/learner';
 import { settingsChanged } from '../../src/state/slices/settings';
 import { aLog } from '../support/builders';
@@ -13,8 +14,12 @@ const WEDNESDAY = '2027-03-03';
 const createLog = (overrides = {}) => aLog({ localDate: WEDNESDAY, ...overrides });
 const createLogs = (dayOffsets) => dayOffsets.map((offset) => aLog({ localDate: addDays(WEDNESDAY, offset) }));
 
-async function openProgress(logs) {
-  const phone = await aReturningPhone({ now: `${WEDNESDAY}T12:00:00Z`, prepare: (store) => seedLogs(store, logs) });
+async function openProgress(logs, savedClasses = []) {
+  function seedStore(store) {
+    seedLogs(store, logs);
+    store.dispatch(saveRecords('savedClasses', ...savedClasses));
+  }
+  const phone = await aReturningPhone({ now: `${WEDNESDAY}T12:00:00Z`, prepare: seedStore });
   await openApp(phone);
   await openTab('Progress');
   return phone;
@@ -75,6 +80,18 @@ describe('the calendar', () => {
     await openProgress([createLog({ source: 'special', programmeId: 'morning' })]);
     await tap('Repeat Title of morning');
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('opens the preview of a past class', async () => {
+    await openProgress([createLog({ source: 'special', programmeId: 'morning' })]);
+    await tap(/^Title of morning/);
+    expect(screen.getByRole('heading', { name: 'Title of morning' })).toBeOnTheScreen();
+  });
+
+  it('names a past class after the saved class with the same exercises', async () => {
+    const exerciseIds = ['step-1', 'step-2'];
+    await openProgress([createLog({ source: 'custom', exerciseIds })], [{ id: 'saved', name: 'Mondays', exerciseIds }]);
+    expect(screen.getByRole('button', { name: 'Repeat Mondays' })).toBeOnTheScreen();
   });
 
   it('says what was unpublished from a class', async () => {

@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { findSavedClass } from '../../domain/classes/editing';
 import { localize } from '../../domain/language';
 import { resolvePastClass, type PastClass } from '../../domain/progress/pastClass';
 import type { SessionLog } from '../../domain/records/sessionLog';
+import { useAppNavigation } from '../../hooks/routes';
 import { useCatalogue, useCatalogueQuery } from '../../hooks/useCatalogue';
 import { useStartClass } from '../../hooks/useStartClass';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectSavedClasses } from '../../state/selectors/learner';
 import { space } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
@@ -21,17 +25,25 @@ export function PastClassRow({ log }: { log: SessionLog }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formats = useFormats();
+  const navigation = useAppNavigation();
+  const savedClasses = useAppSelector(selectSavedClasses);
   const startClass = useStartClass();
   const catalogue = useCatalogue();
   // Before the first catalogue arrives every id is unknown, which does not mean that it was unpublished.
   const isCatalogueLoaded = useCatalogueQuery().data !== undefined;
 
   const pastClass = resolvePastClass(log, catalogue);
-  const { exercises, repeatRequest } = pastClass;
-  const [firstExercise] = exercises;
+  const { exercises } = pastClass;
+  const savedName = log.source === 'custom' ? findSavedClass(savedClasses, log.exerciseIds)?.name : undefined;
+  const repeatRequest =
+    pastClass.repeatRequest?.source === 'custom'
+      ? { ...pastClass.repeatRequest, name: savedName }
+      : pastClass.repeatRequest;
+  // Most classes open alike, so the middle exercise identifies a class best.
+  const middleExercise = exercises[Math.floor(exercises.length / 2)];
   const programme = log.programmeId === null ? undefined : catalogue.programme(log.programmeId);
-  const titles = (log.source === 'single' ? firstExercise : programme)?.title;
-  const title = titles ? localize(titles, language) : t(`progress.pastClass.sources.${log.source}`);
+  const titles = (log.source === 'single' ? middleExercise : programme)?.title;
+  const title = titles ? localize(titles, language) : (savedName ?? t(`progress.pastClass.sources.${log.source}`));
   const goalDay = log.dayIndex === null ? [] : [t('common.day', { day: log.dayIndex })];
 
   return (
@@ -40,13 +52,14 @@ export function PastClassRow({ log }: { log: SessionLog }) {
         title={title}
         subtitle={joinFacts([...goalDay, formats.time(log.startedAt), formats.duration(log.durationSec)])}
         leading={
-          firstExercise ? (
-            <ExercisePicture exercise={firstExercise} size={PICTURE_SIZE} />
+          middleExercise ? (
+            <ExercisePicture exercise={middleExercise} size={PICTURE_SIZE} />
           ) : (
             <IconChip icon="musical-notes-outline" tone="muted" size="lg" />
           )
         }
         note={!log.completed && <Badge label={t('progress.pastClass.incomplete')} tone="muted" />}
+        onPress={repeatRequest ? () => navigation.navigate('ClassPreview', { request: repeatRequest }) : undefined}
         accessory={
           repeatRequest && (
             <IconButton

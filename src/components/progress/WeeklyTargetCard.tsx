@@ -12,8 +12,9 @@ import { Card } from '../common/Card';
 import { ChoiceChips } from '../common/Chips';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
-import { Column, Row } from '../common/Stack';
+import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsLargeText } from '../common/windowLayout';
 import { TargetRing } from './TargetRing';
 
 const TARGET_OPTIONS = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index + 1);
@@ -23,13 +24,14 @@ export function WeeklyTargetCard() {
   const dispatch = useAppDispatch();
   const target = useAppSelector(selectWeeklyTarget);
   const [isEditing, setIsEditing] = useState(false);
+  const isLargeText = useIsLargeText();
   const { targetDays, completedDays, status, weekStreak } = target;
   return (
     <Card>
-      <Row gap="lg">
+      <Column gap="lg" style={!isLargeText && styles.row}>
         <TargetRing target={target} />
-        <Column gap="xs" fill>
-          <Column gap="xxs" style={styles.heading}>
+        <Column gap="xs" fill={!isLargeText}>
+          <Column gap="xxs" style={!isLargeText && styles.heading}>
             <Text preset="overline" color="muted" role="heading">
               {t('progress.target.title')}
             </Text>
@@ -46,7 +48,7 @@ export function WeeklyTargetCard() {
           </Text>
           {weekStreak > 1 && <Badge label={t('progress.target.weekStreak', { count: weekStreak })} tone="success" />}
         </Column>
-      </Row>
+      </Column>
       <IconButton
         icon="create-outline"
         color="accent"
@@ -69,6 +71,7 @@ export function WeeklyTargetCard() {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
   heading: { marginRight: space.xxl },
   editButton: { position: 'absolute', top: space.xs, right: space.xs },
 });

@@ -9,13 +9,20 @@ import { Card } from '../common/Card';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Titled } from '../common/Titled';
+import { useIsShortWindow } from '../common/windowLayout';
 
 const PICTURES: Record<Split, number> = { front, side };
 
 export function MeasuringPicture({ split }: { split: Split }) {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
-    <Image source={PICTURES[split]} accessible accessibilityLabel={t('tracker.guide.picture')} style={styles.picture} />
+    <Image
+      source={PICTURES[split]}
+      accessible
+      accessibilityLabel={t('tracker.guide.picture')}
+      style={[styles.picture, isShortWindow && styles.smallPicture]}
+    />
   );
 }
 
@@ -40,6 +47,7 @@ export function MeasuringSteps({ split }: { split: Split }) {
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 9 / 5, borderRadius: radius.card },
+  smallPicture: { width: '45%', alignSelf: 'center' },
   step: { alignItems: 'baseline' },
   stepNumber: { minWidth: space.md },
   stepText: { flex: 1 },
