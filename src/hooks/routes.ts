@@ -25,7 +25,7 @@ export type Routes = {
   Saved: undefined;
   SavedClass: { classId: string };
   /** Edits a saved class, or names a new one that begins with these exercises. */
-  ClassEditor: { classId: string } | { exerciseIds: string[] };
+  ClassEditor: { classId: string } | { exerciseIds: string[]; name: string };
   HiddenExercises: undefined;
   Glossary: undefined;
   /** With a request, the note stands before that class. */

@@ -17,7 +17,8 @@ export function useClassDraft(origin: Routes['ClassEditor']) {
   const savedClasses = useAppSelector(selectSavedClasses);
 
   const [initial] = useState((): ClassDraft => {
-    if ('exerciseIds' in origin) return { id: device.newId(), name: '', exerciseIds: [...new Set(origin.exerciseIds)] };
+    if ('exerciseIds' in origin)
+      return { id: device.newId(), name: origin.name, exerciseIds: [...new Set(origin.exerciseIds)] };
     const { name = '', exerciseIds = [] } = savedClasses.find(({ id }) => id === origin.classId) ?? {};
     return { id: origin.classId, name, exerciseIds };
   });

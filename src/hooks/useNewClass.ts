@@ -6,12 +6,12 @@ import { selectSavedClasses } from '../state/selectors/learner';
 import { useAppNavigation } from './routes';
 
 /** Opens the editor on a new class, unless there is no room for it, which is better heard before the work than after. */
-export function useNewClass(): (exerciseIds: string[]) => void {
+export function useNewClass(): (exerciseIds: string[], name?: string) => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const saved = useAppSelector(selectSavedClasses);
-  return (exerciseIds) => {
-    if (hasRoomFor(null, saved)) navigation.navigate('ClassEditor', { exerciseIds });
+  return (exerciseIds, name = '') => {
+    if (hasRoomFor(null, saved)) navigation.navigate('ClassEditor', { exerciseIds, name });
     else showToast(t('saved.problems.noRoom', { limit: MAX_SAVED_CLASSES }));
   };
 }
