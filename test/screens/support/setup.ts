@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -23,4 +23,10 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
 }
 
 setUpTests();
+
+// The navigators' transitions, lists and react-query update state from timers that fire after a test's `act` has ended.
+const setRealTimeout = globalThis.setTimeout;
+globalThis.setTimeout = (callback, delayMs, ...args) =>
+  setRealTimeout(() => act(() => void callback(...args)), delayMs);
+
 configure({ asyncUtilTimeout: 15_000 });
