@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { timelineOf } from '../../content/timeline';
 import { perform } from '../../dev/media/dancer/perform';
 import { blankPicture, resetTo } from '../../dev/media/drawing/raster/picture';
+import { selectClipSize } from '../../dev/media/film/clip';
 import { selectFrames } from '../../dev/media/film/frameSelection';
 import { renderCover, renderPoster } from '../../dev/media/film/pictures';
 import { renderVideo } from '../../dev/media/film/video';
@@ -38,6 +39,10 @@ describe('a clip', () => {
 
   it('lasts as long as its exercise', async () => {
     expect(await track.computeDuration()).toBeCloseTo(durationSec);
+  });
+
+  it('is smaller when it has over a minute of movement without a repeat', () => {
+    expect(selectClipSize(perform(tenduEntry({ counts: 32, twoSided: true })))).toEqual({ width: 512, height: 640 });
   });
 
   it('has a constant 24 frames a second', () => {

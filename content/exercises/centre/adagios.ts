@@ -271,7 +271,6 @@ export const ADAGIOS: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 7,
-      feetInset: true,
       keys: [
         at(0, arabesqueATerre),
         at(2, createPromenadePose(0)),

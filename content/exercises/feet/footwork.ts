@@ -168,7 +168,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     aliases: ['retiré passé', 'sissonne simple', 'пассе на полупальцах'],
     setup: {
       en: 'Fifth position, right foot in front. Begin from a plié.',
-      nl: 'Vijfde positie, rechts staat voor. Je begint vanuit plié.',
+      nl: 'Vijfde positie, rechts voor. Je begint vanuit plié.',
       ru: 'Встаньте в пятую, впереди правая. Приготовьтесь к плие.',
     },
     cues: [

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../../content/entry';
 import { timelineOf, type Timeline } from '../../../content/timeline';
-import { motionThrough, type Motion } from './motion/motion';
+import { createMotion, type Motion } from './motion/motion';
 import { scoreOf, waitingBeside, type Score } from './motion/score';
 import type { Scenery, View } from './performance';
 import type { Posture } from './solver/posture';
@@ -31,7 +31,7 @@ export function danceOf(entry: ExerciseEntry): Dance {
     score,
     view: viewOf(movement.view, position === 'standing'),
     scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
-    phrase: motionThrough(score.marks),
+    phrase: createMotion(score.marks),
   };
   if (!movement.start) return dance;
 
@@ -42,7 +42,7 @@ export function danceOf(entry: ExerciseEntry): Dance {
 }
 
 function moveBetween(from: Posture, to: Posture): Motion {
-  return motionThrough([
+  return createMotion([
     { sec: 0, posture: from, kind: 'arrival' },
     { sec: 1, posture: { ...to, key: { count: 0, pose: to.key.pose } }, kind: 'arrival' },
   ]);

@@ -3,6 +3,8 @@ import type { Recipe } from './recipes';
 
 /** An idle thread exits after this long, which frees its memory. */
 const IDLE_TIMEOUT_MS = 20_000;
+/** V8 collects garbage sooner in a small heap. The longest clip keeps about 30 MB alive. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
 
 export interface WorkerPoolOptions {
   threadCount: number;
@@ -22,6 +24,7 @@ export function createWorkerPool({ threadCount, niceIncrement = 0 }: WorkerPoolO
     execArgv: [],
     // The default blocks an idle thread's event loop, so the finalizers that free native memory never run.
     atomics: 'disabled',
+    resourceLimits: HEAP_LIMITS,
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,

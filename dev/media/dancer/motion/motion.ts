@@ -36,7 +36,7 @@ export function instantOf({ angles, contacts }: Solution): Instant {
 }
 
 /** Dances through the marks: blends their angles, then puts her back on her supports, which a blend alone lets slip. */
-export function motionThrough(marks: Mark[]): Motion {
+export function createMotion(marks: Mark[]): Motion {
   const { root, pelvis, lowerBack, upperBack, head, legs, arms } = JOINTS;
   const written = marks.filter(({ kind }) => kind !== 'spring');
   const carriage = trackOf(marks, [root, pelvis, lowerBack, upperBack, legs.right, legs.left], [legs.right, legs.left]);
@@ -74,11 +74,14 @@ export function motionThrough(marks: Mark[]): Motion {
 
   // Framing, both sides and the checks all ask for the same frames.
   const solutions = new Map<string, Solution>();
+  let latest: Instant | undefined;
   return (sec) => {
     const moment = sec.toFixed(4);
     const solution = solutions.get(moment) ?? solveAt(sec);
     solutions.set(moment, solution);
-    return instantOf(solution);
+    // Every frame of a hold has the same angles.
+    if (latest?.angles !== solution.angles) latest = instantOf(solution);
+    return latest;
   };
 }
 

@@ -8,7 +8,7 @@ import { lowestOf, undersidesOf, type Part } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
 import { jointOffsetOf, rotationOf, sameContact, type Contact } from './contacts';
 import { layFoot, layHand } from './extremities';
-import { settle, type Demand } from './leastSquares';
+import { solveAngles, type Demand } from './leastSquares';
 
 /** The toes of one leg on the other's shin. */
 export interface ToeTouch {
@@ -42,7 +42,7 @@ const RANGES = SIDES.flatMap((side) => [
 
 /** The posture nearest to `wanted` that keeps the constraints and stays out of the floor. */
 export function constrain(wanted: Angles, give: number[], constraints: Constraints, rounds: number): Angles {
-  const angles = settle(wanted, give, (trial) => demandsOf(trial, constraints), rounds);
+  const angles = solveAngles(wanted, give, (trial) => demandsOf(trial, constraints), rounds);
   const body = bodyOf(angles);
   for (const { print } of constraints.contacts) {
     if (print?.of === 'palm') layHand(angles, body, print.side, rotationOf(print));

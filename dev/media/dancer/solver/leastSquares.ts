@@ -13,55 +13,72 @@ const SETTLED_STEP = 0.002;
 const TOLERATED_SETBACK = 4;
 
 /**
- * The angles nearest to `wanted` that meet the demands, where a joint with more `give` strays more readily.
+ * The angles nearest to `target` that meet the demands, where a joint with more `give` strays more readily.
  * Gauss-Newton, solved for the demands' multipliers because there are fewer demands than joints.
  */
-export function settle(
-  wanted: Angles,
+export function solveAngles(
+  target: Angles,
   give: number[],
-  demandsAt: (angles: Angles) => Demand[],
+  getDemands: (angles: Angles) => Demand[],
   rounds: number,
 ): Angles {
-  const trialAt = (angles: Angles) => {
-    const demands = demandsAt(angles);
-    const strayed = angles.map((angle, joint) => angle - read(wanted, joint));
-    const strains = [
-      ...demands.map(({ error, tolerance }) => error / tolerance),
-      ...strayed.map((amount, joint) => amount && amount / read(give, joint)),
-    ];
-    return { angles, demands, strayed, cost: dot(strains, strains) };
+  const evaluateAngles = (angles: Angles) => {
+    const demands = getDemands(angles);
+    const deviations = angles.map((angle, joint) => angle - read(target, joint));
+    const demandCost = demands.reduce((sum, { error, tolerance }) => sum + (error / tolerance) ** 2, 0);
+    const jointCost = deviations.reduce((sum, amount, joint) => sum + (amount && amount / read(give, joint)) ** 2, 0);
+    return { angles, demands, deviations, cost: demandCost + jointCost };
   };
 
-  let best = trialAt(wanted);
-  let step = stepFor(best.demands, best.strayed, give);
+  let best = evaluateAngles(target);
+  let step = computeStep(best.demands, best.deviations, give);
   let stride = LONGEST_STEP;
   for (let round = 0; round < rounds; round++) {
     const size = Math.max(...step.map(Math.abs));
     const scale = Math.min(1, stride / size);
     const angles = best.angles.map((angle, joint) => angle + scale * read(step, joint));
     if (size * scale < SETTLED_STEP) return angles;
-    const trial = trialAt(angles);
+    const trial = evaluateAngles(angles);
     const isBetter = trial.cost < best.cost * TOLERATED_SETBACK;
     stride = trial.cost < best.cost ? Math.min(LONGEST_STEP, stride * 1.5) : (size * scale) / 2;
     if (!isBetter) continue;
     best = trial;
-    step = stepFor(best.demands, best.strayed, give);
+    step = computeStep(best.demands, best.deviations, give);
   }
   return best.angles;
 }
 
-function stepFor(demands: Demand[], strayed: number[], give: number[]): number[] {
-  const rows = demands.map(({ slopes }) => slopes.map((slope, joint) => slope * read(give, joint)));
-  const matrix = rows.map((row, index) => rows.slice(0, index + 1).map((other) => dot(row, other)));
-  matrix.forEach((row, index) => add(row, index, (demands[index]?.tolerance ?? 0) ** 2));
+function computeStep(demands: Demand[], deviations: number[], give: number[]): number[] {
+  const matrix = demands.map(({ slopes, tolerance }, index) => {
+    const row = demands.slice(0, index + 1).map((other) => computeWeightedDot(slopes, other.slopes, give));
+    add(row, index, tolerance ** 2);
+    return row;
+  });
   const multipliers = solveSymmetric(
     matrix,
-    demands.map(({ slopes, error }) => dot(slopes, strayed) - error),
+    demands.map(({ slopes, error }) => dot(slopes, deviations) - error),
   );
-  return strayed.map((amount, joint) => {
-    const pull = rows.reduce((sum, row, index) => sum + read(row, joint) * read(multipliers, index), 0);
-    return pull * read(give, joint) - amount;
+  const step = deviations.map((amount) => -amount);
+  demands.forEach(({ slopes }, index) => {
+    const multiplier = read(multipliers, index);
+    for (let joint = 0; joint < step.length; joint++) {
+      const slope = slopes[joint] ?? 0;
+      if (slope !== 0) add(step, joint, multiplier * slope * read(give, joint) ** 2);
+    }
   });
+  return step;
+}
+
+/** The dot product of `a` and `b` after both are scaled by `weights`. Most elements of `a` are zero. */
+function computeWeightedDot(a: number[], b: number[], weights: number[]): number {
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) {
+    const value = a[index] ?? 0;
+    if (value === 0) continue;
+    const weight = weights[index] ?? 0;
+    sum += value * (b[index] ?? 0) * weight * weight;
+  }
+  return sum;
 }
 
 /** Cholesky's method, in place, on the lower triangle of a positive definite matrix. */
