@@ -76,6 +76,40 @@ describe('searching the library', () => {
   });
 });
 
+describe('searching by category', () => {
+  const searchExercises = createSearch(
+    [
+      named('march', ['March'], { phase: 'warmUp', bodyParts: ['legs'] }),
+      named('saute', ['Sauté'], { phase: 'jumps', bodyParts: ['legs'] }),
+      named('curl', ['Curl'], { phase: 'floor', bodyParts: ['core'] }),
+      named('twist', ['Twist'], { phase: 'stretch', bodyParts: ['back'] }),
+    ],
+    String,
+  );
+
+  it('ranks an exercise that mainly works the body part first', () => {
+    const candidates = [
+      named('other', ['Plank'], { bodyParts: ['core', 'back'] }),
+      named('main', ['Swan'], { bodyParts: ['back', 'core'] }),
+    ];
+    expect(createSearch(candidates, String)('back')[0].id).toBe('main');
+  });
+
+  it.each([
+    ['warm up', 'march'],
+    ['warmup', 'march'],
+    ['jumps', 'saute'],
+    ['abs', 'curl'],
+    ['stretching', 'twist'],
+    ['rekken', 'twist'],
+    ['posture exercises', 'twist'],
+    ['растяжка спины', 'twist'],
+    ['упражнения для пресса', 'curl'],
+  ])('answers "%s" with %s', (query, expectedId) => {
+    expect(searchExercises(query).map(({ id }) => id)).toEqual([expectedId]);
+  });
+});
+
 describe('filtering the library', () => {
   const exercise = anExercise({ bodyParts: ['core', 'back'], level: 'intermediate' });
   it.each([

@@ -1,12 +1,21 @@
 import type { Exercise } from '../catalogue/exercise';
-import { BODY_PARTS, type BodyPart } from '../catalogue/vocabulary';
+import { BODY_PARTS, PHASES, type BodyPart } from '../catalogue/vocabulary';
 import { LANGUAGES } from '../language';
+import { BODY_PART_KEYWORDS, getPhaseKeywords, STOP_WORDS } from './keywords';
 import { fold, readingsOf, wordsOf, type Readings } from './words';
 
 export const MAX_QUERY_LENGTH = 80;
 
 /** What sets a match back, on the scale of a word's own distance from what was typed. */
-const COST = { title: 0, alias: 0.25, bodyPart: 2, perWordElsewhere: 1, perWordBefore: 0.02, perExtraWord: 0.01 };
+const COST = {
+  title: 0,
+  alias: 0.25,
+  category: 2,
+  otherBodyPart: 2.5,
+  perWordElsewhere: 1,
+  perWordBefore: 0.02,
+  perExtraWord: 0.01,
+};
 
 interface Name {
   words: string[];
@@ -28,19 +37,24 @@ function nearest(words: readonly string[], readings: Readings): number {
 }
 
 function distance({ words, cost }: Name, query: readonly Readings[]): number {
-  const elsewhere = COST.bodyPart + COST.perWordElsewhere;
+  const elsewhere = COST.category + COST.perWordElsewhere;
   const typedCost = query.reduce((sum, readings) => sum + Math.min(nearest(words, readings), elsewhere), 0);
   const wordsBefore = words.findIndex((word) => query.some((readings) => readings.has(word)));
   return cost + typedCost + wordsBefore * COST.perWordBefore + words.length * COST.perExtraWord;
 }
 
-function indexOf(exercises: readonly Exercise[], nameOfPart: (part: BodyPart) => string) {
-  const partNames = new Map(BODY_PARTS.map((part) => [part, nameOf(nameOfPart(part), COST.bodyPart)]));
+function createIndex(exercises: readonly Exercise[], getPartName: (part: BodyPart) => string) {
+  const createPartNames = (cost: number) =>
+    new Map(BODY_PARTS.map((part) => [part, nameOf(`${getPartName(part)} ${BODY_PART_KEYWORDS[part] ?? ''}`, cost)]));
+  const mainPartNames = createPartNames(COST.category);
+  const otherPartNames = createPartNames(COST.otherBodyPart);
+  const phaseNames = new Map(PHASES.map((phase) => [phase, [nameOf(getPhaseKeywords(phase), COST.category)]]));
   const entries = exercises.map((exercise) => {
     const names = [
       ...LANGUAGES.map((language) => nameOf(exercise.title[language] ?? '', COST.title)),
       ...exercise.aliases.map((alias) => nameOf(alias, COST.alias)),
-      ...exercise.bodyParts.flatMap((part) => partNames.get(part) ?? []),
+      ...exercise.bodyParts.flatMap((part, index) => (index === 0 ? mainPartNames : otherPartNames).get(part) ?? []),
+      ...(phaseNames.get(exercise.phase) ?? []),
     ];
     return { exercise, names };
   });
@@ -51,16 +65,19 @@ function indexOf(exercises: readonly Exercise[], nameOfPart: (part: BodyPart) =>
 
 /**
  * A search gives the exercises that match every typed word, in any order, best first: by their names in any language,
- * and last by the parts of the body that they work. Nothing is indexed until something is typed.
+ * and last by their body parts and class section. Nothing is indexed until something is typed.
  */
-export function createSearch(exercises: readonly Exercise[], nameOfPart: (part: BodyPart) => string) {
-  let index: ReturnType<typeof indexOf> | undefined;
+export function createSearch(exercises: readonly Exercise[], getPartName: (part: BodyPart) => string) {
+  let index: ReturnType<typeof createIndex> | undefined;
 
   return function search(text: string): readonly Exercise[] {
-    const query = new Set(wordsOf(fold(text.slice(0, MAX_QUERY_LENGTH))));
+    const words = wordsOf(fold(text.slice(0, MAX_QUERY_LENGTH)));
+    const significantWords = words.filter((word) => !STOP_WORDS.has(word));
+    // On its own, a stop word may be the start of a name: "for" of "forward".
+    const query = new Set(significantWords.length > 0 ? significantWords : words);
     if (query.size === 0) return exercises;
 
-    index ??= indexOf(exercises, nameOfPart);
+    index ??= createIndex(exercises, getPartName);
     let found = index.entries;
     const readings: Readings[] = [];
     for (const typed of query) {
