@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../components/common/Button';
 import { haptics } from '../components/common/haptics';
 import { Screen } from '../components/common/Screen';
@@ -20,6 +21,8 @@ import { useStartClass } from '../hooks/useStartClass';
 
 /** The shortest commitment. */
 const DEFAULT_PLAN_ID: PlanId = 'm1';
+/** At 100% text size. In a lower window the hero would push the plans out of view, so it follows them. */
+const MIN_HEIGHT_FOR_LEADING_HERO = 640;
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();
@@ -28,7 +31,9 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const plansState = usePlans();
   const checkout = useCheckout();
   const [selectedId, setSelectedId] = useState(DEFAULT_PLAN_ID);
+  const { height, fontScale } = useWindowDimensions();
 
+  const isHeroFirst = height >= MIN_HEIGHT_FOR_LEADING_HERO * fontScale;
   const plans = plansState.status === 'ready' ? plansState.plans : [];
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
   const isPending = checkout.pendingKind !== undefined;
@@ -54,7 +59,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
 
   return (
     <Screen exit="close" title={t('paywall.title')} footer={footer}>
-      <PremiumHero />
+      {isHeroFirst && <PremiumHero />}
       {plansState.status === 'ready' ? (
         <>
           <Column gap="sm" role="radiogroup" aria-label={t('paywall.choosePlan')}>
@@ -68,6 +73,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
               />
             ))}
           </Column>
+          {!isHeroFirst && <PremiumHero />}
           <Button
             label={t('paywall.restore')}
             variant="text"

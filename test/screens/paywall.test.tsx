@@ -1,6 +1,6 @@
-import { describe, expect, it, jest } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { beforeEach, describe, expect, it, jest } from '@jest/globals';
+import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
 import { signIn } from '../../src/state/actions/account';
 import { aSubscription } from '../support/builders';
 import { createFakeBilling } from '../support/fakeBilling';
@@ -22,6 +22,9 @@ async function openPaywall(phone) {
 }
 
 const findPauseButton = () => screen.findByRole('button', { name: 'Pause' });
+
+const DEFAULT_WINDOW = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 describe('the plans', () => {
   it('state every price of the selected plan beside the button', async () => {
@@ -49,6 +52,24 @@ describe('the plans', () => {
     await openPaywall(phone);
     expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
     expect(screen.queryAllByText(/days free/)).toEqual([]);
+  });
+
+  it('state the price of the monthly plan once on its card', async () => {
+    const { phone } = await createPhoneWithBilling();
+    await openPaywall(phone);
+    const card = await screen.findByRole('radio', { name: /1 month/ });
+    expect(within(card).getAllByText(/\$12.99/)).toHaveLength(1);
+  });
+
+  it.each([
+    [568, '1 month'],
+    [844, 'All the specials'],
+  ])('in a window of height %i lead with "%s"', async (height, expectedText) => {
+    const { phone } = await createPhoneWithBilling();
+    await openPaywall(phone);
+    await screen.findAllByRole('radio');
+    act(() => Dimensions.set({ window: { ...DEFAULT_WINDOW, width: 320, height, fontScale: 1 } }));
+    expect(screen.getAllByText(/^(1 month|All the specials)$/)[0]).toHaveTextContent(expectedText);
   });
 
   it('link to the configured terms', async () => {

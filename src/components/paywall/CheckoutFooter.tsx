@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Checkout } from '../../hooks/useCheckout';
 import type { Plan } from '../../services/BillingService';
 import { Button } from '../common/Button';
@@ -12,7 +13,7 @@ interface CheckoutFooterProps {
   failureMessage: string | null;
 }
 
-/** The footer does not scroll, so `failureMessage` replaces the payment schedule instead of adding to its height. */
+/** The footer stays in view, so `failureMessage` replaces the payment schedule instead of adding to its height. */
 export function CheckoutFooter({ checkout, plan, failureMessage }: CheckoutFooterProps) {
   const { t } = useTranslation();
   return (
@@ -25,9 +26,11 @@ export function CheckoutFooter({ checkout, plan, failureMessage }: CheckoutFoote
         />
       )}
       {plan && failureMessage === null && (
-        <Text preset="caption" color="muted" centered aria-live="polite">
-          {formatPaymentSchedule(plan, t)}
-        </Text>
+        <View aria-live="polite">
+          <Text preset="caption" color="muted" centered>
+            {formatPaymentSchedule(plan, t)}
+          </Text>
+        </View>
       )}
       {plan && (
         <Button

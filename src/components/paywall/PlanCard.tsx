@@ -8,6 +8,7 @@ import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useIsLargeText } from '../common/windowLayout';
 
 /** At 100% text size. With less room than this, the prices wrap below the plan's name. */
 const MIN_NAME_WIDTH = 88;
@@ -24,6 +25,7 @@ export function PlanCard({ plan, selected, disabled, onSelect }: PlanCardProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   function selectPlan() {
     haptics.select();
@@ -49,12 +51,12 @@ export function PlanCard({ plan, selected, disabled, onSelect }: PlanCardProps) 
               </Text>
             )}
           </Column>
-          <View style={styles.prices}>
+          <View style={[styles.prices, isLargeText && styles.stackedPrices]}>
             <Text preset="figure" style={styles.billedPrice}>
               {plan.price}
             </Text>
             <Text preset="caption" color="muted">
-              {t('paywall.billing.m1', { price: plan.pricePerMonth })}
+              {plan.id === 'm1' ? t('paywall.perMonth') : t('paywall.billing.m1', { price: plan.pricePerMonth })}
             </Text>
           </View>
         </Row>
@@ -80,5 +82,6 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   selected: { borderColor: colors.accent },
   name: { flexGrow: 1 },
   prices: { flexShrink: 1, alignItems: 'flex-end' },
+  stackedPrices: { width: '100%', alignItems: 'flex-start' },
   billedPrice: { fontSize: 22, lineHeight: 28 },
 }));

@@ -20,7 +20,7 @@ export function PremiumHero() {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.hero}>
-      <View aria-hidden style={styles.picture}>
+      <View aria-hidden style={[styles.picture, { backgroundColor: colors.tint }]}>
         <Image source={dancer} style={StyleSheet.absoluteFill} />
       </View>
       <LinearGradient
