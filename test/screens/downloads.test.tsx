@@ -93,6 +93,13 @@ describe('the “Ready offline” mark', () => {
     expect(screen.getByText('Day 1 ready offline')).toBeOnTheScreen();
   });
 
+  it('has a matching day 1 label in the list of downloads', async () => {
+    const { phone } = await createPhoneWithDownload({ kind: 'goal', id: 'splits' });
+    await dispatchBeforeLaunch(phone, signOut());
+    await openDownloads(phone);
+    expect(screen.getByText(/^Goal\s· Day\s1\s·/)).toBeOnTheScreen();
+  });
+
   it('is on the library row of a downloaded exercise', async () => {
     await openApp((await createPhoneWithDownload({ kind: 'exercise', id: 'step-2' })).phone);
     await openTab('Library');

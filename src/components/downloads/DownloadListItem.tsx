@@ -22,7 +22,12 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
   const formatBytes = useFormatBytes();
   const download = useDownload(target);
   const { name, plan, status, bytes, percent, failure } = download;
-  const kindLabel = t(`downloads.kinds.${target.kind}`);
+  const isFreeDayOnly = plan.status === 'available' && plan.hasLockedDays;
+  const facts = [
+    t(`downloads.kinds.${target.kind}`),
+    ...(isFreeDayOnly ? [t('common.day', { day: 1 })] : []),
+    ...(bytes > 0 ? [formatBytes(bytes)] : []),
+  ];
   const hasNotice = percent === null && (failure !== null || status?.kind !== 'upToDate');
 
   function openTarget() {
@@ -37,7 +42,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
     <>
       <ListRow
         title={name}
-        subtitle={bytes > 0 ? joinFacts([kindLabel, formatBytes(bytes)]) : kindLabel}
+        subtitle={joinFacts(facts)}
         leading={<Thumbnail download={download} />}
         note={percent !== null && <DownloadProgress percent={percent} />}
         accessory={<DownloadAccessory download={download} />}

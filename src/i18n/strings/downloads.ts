@@ -19,7 +19,7 @@ export const downloads = defineStrings({
     megabytes: '{{size}}\u00A0MB',
     gigabytes: '{{size}}\u00A0GB',
     total: '{{size}} on this device',
-    sharedNote: 'What several downloads share is stored only once.',
+    sharedNote: 'An exercise that is in several downloads is stored only once.',
     cancel: 'Cancel download: {{name}}',
     remove: {
       action: 'Remove download: {{name}}',
@@ -37,10 +37,8 @@ export const downloads = defineStrings({
       diskFull: 'This device is full, so the download stopped. Free some space and try again.',
     },
     notices: {
-      incomplete_one:
-        '{{count}} exercise isn’t on this device: the download was interrupted, or the class has changed.',
-      incomplete_other:
-        '{{count}} exercises aren’t on this device: the download was interrupted, or the class has changed.',
+      incomplete_one: '{{count}} exercise isn’t on this device yet.',
+      incomplete_other: '{{count}} exercises aren’t on this device yet.',
       refilmed_one: '{{count}} exercise has a new recording. Until you update, the earlier one plays offline.',
       refilmed_other: '{{count}} exercises have new recordings. Until you update, the earlier ones play offline.',
       exercisesRemoved_one: '{{count}} exercise has left the library. The rest still plays. Update to free its space.',
@@ -79,7 +77,7 @@ export const downloads = defineStrings({
     megabytes: '{{size}}\u00A0MB',
     gigabytes: '{{size}}\u00A0GB',
     total: '{{size}} op dit apparaat',
-    sharedNote: 'Wat in meer downloads voorkomt, wordt maar één keer opgeslagen.',
+    sharedNote: 'Wat in meerdere downloads voorkomt, wordt maar één keer opgeslagen.',
     cancel: 'Download annuleren: {{name}}',
     remove: {
       action: 'Download verwijderen: {{name}}',
@@ -97,10 +95,8 @@ export const downloads = defineStrings({
       diskFull: 'Dit apparaat is vol, dus de download is gestopt. Maak ruimte vrij en probeer het opnieuw.',
     },
     notices: {
-      incomplete_one:
-        '{{count}} oefening staat niet op dit apparaat: de download is onderbroken of de les is veranderd.',
-      incomplete_other:
-        '{{count}} oefeningen staan niet op dit apparaat: de download is onderbroken of de les is veranderd.',
+      incomplete_one: '{{count}} oefening staat nog niet op dit apparaat.',
+      incomplete_other: '{{count}} oefeningen staan nog niet op dit apparaat.',
       refilmed_one: '{{count}} oefening is opnieuw opgenomen. Tot je bijwerkt, speelt offline de eerdere opname.',
       refilmed_other:
         '{{count}} oefeningen zijn opnieuw opgenomen. Tot je bijwerkt, spelen offline de eerdere opnamen.',
@@ -108,7 +104,7 @@ export const downloads = defineStrings({
         '{{count}} oefening is uit de bibliotheek gehaald. De rest speelt gewoon. Werk bij om ruimte vrij te maken.',
       exercisesRemoved_other:
         '{{count}} oefeningen zijn uit de bibliotheek gehaald. De rest speelt gewoon. Werk bij om ruimte vrij te maken.',
-      otherVoice: 'Offline spreekt de stem nog een andere taal. Werk bij om haar in jouw taal te horen.',
+      otherVoice: 'Offline spreekt de stem nog een andere taal. Werk de download bij om je eigen taal te horen.',
       locked: 'Hiervoor is een actief abonnement nodig. De download blijft staan tot je hem verwijdert.',
       withdrawn: 'Dit is uit de bibliotheek gehaald. Verwijder het om ruimte vrij te maken.',
       classDeleted:
@@ -161,10 +157,10 @@ export const downloads = defineStrings({
       diskFull: 'На устройстве нет места, загрузка остановлена. Освободите место и повторите.',
     },
     notices: {
-      incomplete_one: 'Не загружено {{count}} упражнение: загрузка прервалась или занятие изменилось.',
-      incomplete_few: 'Не загружены {{count}} упражнения: загрузка прервалась или занятие изменилось.',
-      incomplete_many: 'Не загружено {{count}} упражнений: загрузка прервалась или занятие изменилось.',
-      incomplete_other: 'Не загружено {{count}} упражнения: загрузка прервалась или занятие изменилось.',
+      incomplete_one: 'Ещё не загружено {{count}} упражнение.',
+      incomplete_few: 'Ещё не загружены {{count}} упражнения.',
+      incomplete_many: 'Ещё не загружено {{count}} упражнений.',
+      incomplete_other: 'Ещё не загружено {{count}} упражнения.',
       refilmed_one: 'Мы пересняли {{count}} упражнение. До обновления без интернета идёт прежняя запись.',
       refilmed_few: 'Мы пересняли {{count}} упражнения. До обновления без интернета идут прежние записи.',
       refilmed_many: 'Мы пересняли {{count}} упражнений. До обновления без интернета идут прежние записи.',
