@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import dancer from '../../assets/covers/posture.webp';
-import { Card } from '../components/common/Card';
 import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';
+import { PictureHeader } from '../components/common/PictureHeader';
 import { COVER_ASPECT_RATIO } from '../components/common/ProgrammeCover';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
+import { radius } from '../theme/tokens';
 
 const PRINCIPLES = [
   { topic: 'order', icon: 'list-outline' },
@@ -26,12 +27,12 @@ export function MethodScreen() {
   );
   return (
     <Screen exit="back" title={t('settings.method.title')}>
-      <Card picture={picture}>
+      <PictureHeader picture={picture}>
         <Text preset="title" role="heading">
           {t('settings.method.headline')}
         </Text>
         <Text color="muted">{t('settings.method.introduction')}</Text>
-      </Card>
+      </PictureHeader>
       <ListGroup>
         {PRINCIPLES.map(({ topic, icon }) => (
           <ListRow
@@ -46,4 +47,6 @@ export function MethodScreen() {
   );
 }
 
-const styles = StyleSheet.create({ picture: { aspectRatio: COVER_ASPECT_RATIO } });
+const styles = StyleSheet.create({
+  picture: { aspectRatio: COVER_ASPECT_RATIO, borderRadius: radius.card, overflow: 'hidden' },
+});

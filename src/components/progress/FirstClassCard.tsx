@@ -7,10 +7,12 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { useIsShortWindow } from '../common/windowLayout';
 
 /** The empty state of Progress. */
 export function FirstClassCard() {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const navigation = useAppNavigation();
   const picture = (
     <View aria-hidden>
@@ -18,7 +20,7 @@ export function FirstClassCard() {
     </View>
   );
   return (
-    <Card picture={picture}>
+    <Card picture={!isShortWindow && picture}>
       <Column gap="xs">
         <Text preset="title" role="heading">
           {t('progress.empty.title')}

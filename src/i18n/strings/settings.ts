@@ -98,7 +98,7 @@ export const settings = defineStrings({
       },
     },
     about: {
-      title: 'Over de app en colofon',
+      title: 'Over de app',
       credits: 'Colofon',
       dancer: { title: 'De danseres', body: 'Getekend en geanimeerd door een programma. Er is niemand gefilmd.' },
       voice: { title: 'De stem', body: 'Synthetische spraak, gemaakt door een programma.' },
@@ -161,7 +161,7 @@ export const settings = defineStrings({
       title: 'О приложении',
       credits: 'Как это сделано',
       dancer: { title: 'Танцовщица', body: 'Нарисована и анимирована программой. Людей мы не снимали.' },
-      voice: { title: 'Голос', body: 'Синтезированная речь, созданная программой.' },
+      voice: { title: 'Голос', body: 'Речь синтезирует программа.' },
       text: {
         title: 'Упражнения и тексты',
         body: 'Написаны и переведены моделью ИИ. Педагог балета или врач их пока не проверял.',
