@@ -144,6 +144,11 @@ describe('Home', () => {
     expect(screen.queryByText('Welcome back')).toBeNull();
   });
 
+  it('marks the free first day as done for today although the next day is locked', async () => {
+    await openApp(await createPhoneWithGoal({ daysAgo: 0 }, false));
+    expect(screen.getByText('Done for today')).toBeVisible();
+  });
+
   it('asks a subscriber who has been offline too long to reconnect, not to buy', async () => {
     const phone = await createPhoneWithGoal();
     phone.server.entitlements.set('learner', aSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }));

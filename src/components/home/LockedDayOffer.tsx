@@ -5,6 +5,7 @@ import { usePremiumAccess } from '../../hooks/useEntitlement';
 import { useRefresh } from '../../hooks/useRefresh';
 import { useUnlockGoal } from '../../hooks/useUnlockGoal';
 import { useLanguage } from '../../i18n/I18nProvider';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconChip } from '../common/IconChip';
@@ -29,6 +30,7 @@ export function LockedDayOffer({ today }: { today: GoalUnderWay }) {
       <Row>
         <IconChip icon={unverified ? 'cloud-offline' : 'lock-closed'} tone="premium" size="lg" />
         <Column gap="xxs" fill>
+          {today.doneToday && <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />}
           <Text preset="strong" role="heading">
             {localize(programme.title, language)}
           </Text>
