@@ -73,7 +73,7 @@ describe('reminder setup', () => {
     await openApp(await aReturningPhone({ adapters: { push: createFakePush() } }));
     await tap('Settings');
     await tap(/^Reminders/);
-    expect(screen.getByLabelText('Daily reminder')).toHaveProp('value', false);
+    expect(screen.getByLabelText('Daily reminder')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', false);
   });
 
   it('saves a reminder that is switched off', async () => {
