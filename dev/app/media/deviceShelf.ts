@@ -3,7 +3,7 @@ import type { DownloadedFile } from '../../../src/services/MediaStore';
 import type { Shelf } from './Shelf';
 
 /** By the first word of a media id. iOS tells a local file's format from its extension. */
-const EXTENSIONS: Record<string, string> = { video: 'mp4', voice: 'mp3', piano: 'mp3', poster: 'jpg', cover: 'jpg' };
+const EXTENSIONS: Record<string, string> = { video: 'mp4', voice: 'mp3', piano: 'mp3', poster: 'webp', cover: 'webp' };
 
 /** More than any sample clip needs. The systems report a full disk in their own words, and iOS translates them. */
 const LOW_SPACE_BYTES = 20_000_000;
