@@ -11,9 +11,9 @@ interface ConfirmButtonProps extends Omit<ComponentProps<typeof Button>, 'onClic
 export function ConfirmButton({ dialogTitle, message, confirmLabel, onConfirm, ...button }: ConfirmButtonProps) {
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
-  const close = () => dialog.current?.close();
-  function confirm() {
-    close();
+  const closeDialog = () => dialog.current?.close();
+  function handleConfirm() {
+    closeDialog();
     onConfirm();
   }
   return (
@@ -24,10 +24,10 @@ export function ConfirmButton({ dialogTitle, message, confirmLabel, onConfirm, .
           <h2 id={titleId}>{dialogTitle}</h2>
           <p>{message}</p>
           <div className="row end">
-            <Button variant="text" onClick={close}>
+            <Button variant="text" onClick={closeDialog}>
               Cancel
             </Button>
-            <Button variant="primary" onClick={confirm}>
+            <Button variant="primary" onClick={handleConfirm}>
               {confirmLabel}
             </Button>
           </div>

@@ -15,7 +15,7 @@ export function CuesCard() {
   const errorMessage = useFieldError('cues');
   const addButton = useRef<HTMLButtonElement>(null);
 
-  function add() {
+  function addCue() {
     const last = getValues('cues').at(-1);
     append(
       { atSec: last ? last.atSec + CUE_GAP_SEC : 0, text: { en: '' } },
@@ -38,7 +38,7 @@ export function CuesCard() {
         </div>
       ))}
       {errorMessage && <p className="error-text">{errorMessage}</p>}
-      <Button ref={addButton} icon="add" onClick={add}>
+      <Button ref={addButton} icon="add" onClick={addCue}>
         Add a cue
       </Button>
     </Card>

@@ -9,7 +9,7 @@ function Sides() {
   const { getValues } = useFormContext<Fields>();
   const { fields, append, remove } = useFieldArray<Fields, 'sides'>({ name: 'sides' });
   const sides = useWatch<Fields, 'twoSided'>({ name: 'twoSided' }) ? 2 : 1;
-  const add = () => append({ fromSec: getValues('sides').at(-1)?.toSec ?? 0, toSec: getValues('durationSec') });
+  const addSide = () => append({ fromSec: getValues('sides').at(-1)?.toSec ?? 0, toSec: getValues('durationSec') });
   return (
     <>
       <div>
@@ -24,7 +24,7 @@ function Sides() {
         </div>
       ))}
       {fields.length < sides && (
-        <Button icon="add" onClick={add}>
+        <Button icon="add" onClick={addSide}>
           Time side {fields.length + 1}
         </Button>
       )}

@@ -59,7 +59,7 @@ export function ChipsField({ name, hint, options, ranked }: Choice<string[]> & {
   const { value, onChange, ref } = useController<Fields, typeof name>({ name }).field;
   const selected: string[] = value;
   const errorMessage = useFieldError(name);
-  const toggle = (option: string) =>
+  const toggleOption = (option: string) =>
     onChange(selected.includes(option) ? selected.filter((other) => other !== option) : [...selected, option]);
   return (
     <fieldset className="field">
@@ -71,7 +71,7 @@ export function ChipsField({ name, hint, options, ranked }: Choice<string[]> & {
               type="checkbox"
               ref={index === 0 ? ref : null}
               checked={selected.includes(option)}
-              onChange={() => toggle(option)}
+              onChange={() => toggleOption(option)}
             />
             {text}
             {ranked && selected.includes(option) && <span className="count">{selected.indexOf(option) + 1}</span>}
@@ -93,7 +93,7 @@ export function NamesField({ name, hint }: Choice<string[]>) {
       .map((part) => part.trim())
       .filter(Boolean);
   const joined = field.value.join(', ');
-  function change(text: string) {
+  function handleTextChange(text: string) {
     setTyped(text);
     field.onChange(parseNames(text));
   }
@@ -104,7 +104,7 @@ export function NamesField({ name, hint }: Choice<string[]>) {
           {...control}
           {...field}
           value={parseNames(typed).join(', ') === joined ? typed : joined}
-          onChange={({ target }) => change(target.value)}
+          onChange={({ target }) => handleTextChange(target.value)}
         />
       )}
     </Field>

@@ -47,7 +47,7 @@ export function DayChips({
 
 export function DayActions({ plan, day, onChange }: DaysProps) {
   const moveTo = (targetIndex: number) => onChange(moveItem(plan, day, targetIndex), targetIndex);
-  const copy = () => onChange(plan.toSpliced(day, 0, [...(plan[day] ?? [])]), day + 1);
+  const copyDay = () => onChange(plan.toSpliced(day, 0, [...(plan[day] ?? [])]), day + 1);
   return (
     <div className="tools">
       <IconButton icon="left" label="Move this day earlier" disabled={day === 0} onClick={() => moveTo(day - 1)} />
@@ -57,7 +57,7 @@ export function DayActions({ plan, day, onChange }: DaysProps) {
         disabled={day === plan.length - 1}
         onClick={() => moveTo(day + 1)}
       />
-      <IconButton icon="copy" label="Copy this day" disabled={plan.length >= MAX_PROGRAMME_DAYS} onClick={copy} />
+      <IconButton icon="copy" label="Copy this day" disabled={plan.length >= MAX_PROGRAMME_DAYS} onClick={copyDay} />
       <ConfirmButton
         variant="round"
         icon="bin"

@@ -33,13 +33,7 @@ export function LibraryScreen() {
           )}
         />
       </CatalogueGate>
-      {viewing && (
-        <ExerciseSheet
-          exercise={viewing}
-
-          onClose={() => setViewing(null)}
-        />
-      )}
+      {viewing && <ExerciseSheet exercise={viewing} onClose={() => setViewing(null)} />}
     </Screen>
   );
 }

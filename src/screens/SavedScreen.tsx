@@ -61,13 +61,7 @@ export function SavedScreen() {
           }
         />
       </CatalogueGate>
-      {viewing && (
-        <ExerciseSheet
-          exercise={viewing}
-
-          onClose={() => setViewing(null)}
-        />
-      )}
+      {viewing && <ExerciseSheet exercise={viewing} onClose={() => setViewing(null)} />}
     </Screen>
   );
 }

@@ -5,14 +5,14 @@ import { air, at, demiPlie, leg, stand } from '../../content/poses';
 import { perform, stillOf } from '../../dev/media/dancer/perform';
 import { FRAMES_PER_SECOND } from '../../dev/media/dancer/performance';
 import { selectFrames } from '../../dev/media/film/frameSelection';
-import { anEntry } from '../support/entries';
+import { createEntry } from '../support/entries';
 
 const { first } = stand;
 const bent = { ...first, ...demiPlie };
-const tendu = (way) => ({ ...first, rightLeg: leg.tendu(way) });
+const createTenduPose = (direction) => ({ ...first, rightLeg: leg.tendu(direction) });
 
 /** The skeletons of each side's frames. */
-function sidesOf(entry) {
+function getFramesBySide(entry) {
   const frames = perform(entry).passages.flatMap(({ frames: length, repeats, frameAt }) =>
     Array(repeats)
       .fill(Array.from({ length }, (_, index) => frameAt(index).skeleton))
@@ -24,21 +24,21 @@ function sidesOf(entry) {
 }
 
 test('a performance is exactly as long as its timeline', () => {
-  const music = fc.record({
+  const musicArbitrary = fc.record({
     style: fc.constantFrom('waltz', 'march', 'polka'),
     bpm: fc.constantFrom(60, 72, 80, 90, 96, 120),
   });
   fc.assert(
     fc.property(
-      music,
+      musicArbitrary,
       fc.boolean(),
       fc.boolean(),
       fc.double({ min: 0, max: 6, noNaN: true }),
-      (tune, twoSided, waits, hold) => {
+      (music, twoSided, hasStartPose, hold) => {
         const keys = [at(0, first), at(1.3, bent, { hold })];
-        const entry = anEntry(
-          { counts: 8, repeats: 2, keys, twoSided, start: waits ? stand.parallel : undefined },
-          { music: tune },
+        const entry = createEntry(
+          { counts: 8, repeats: 2, keys, twoSided, start: hasStartPose ? stand.parallel : undefined },
+          { music },
         );
         const frames = perform(entry).passages.reduce((sum, passage) => sum + passage.frames * passage.repeats, 0);
         expect(frames).toBe(timelineOf(entry).durationSec * FRAMES_PER_SECOND);
@@ -49,7 +49,9 @@ test('a performance is exactly as long as its timeline', () => {
 });
 
 test('she mirrors the learner: the right side moves on the right of the screen and arrives on its count', () => {
-  const [right, left] = sidesOf(anEntry({ twoSided: true, keys: [at(0, first), at(2, tendu('side'))] }));
+  const [right, left] = getFramesBySide(
+    createEntry({ twoSided: true, keys: [at(0, first), at(2, createTenduPose('side'))] }),
+  );
   const reach = right.map(({ legs }) => legs.left.toes.position.x);
   const onTheCount = 2 * FRAMES_PER_SECOND;
   expect(reach[onTheCount]).toBeGreaterThan(0.35);
@@ -59,43 +61,48 @@ test('she mirrors the learner: the right side moves on the right of the screen a
 
 test('in a tendu to any direction the standing foot stays put and the working foot glides smoothly', () => {
   fc.assert(
-    fc.property(fc.integer({ min: -10, max: 190 }), (way) => {
-      const [frames] = sidesOf(anEntry({ repeats: 2, keys: [at(0, first), at(2, tendu(way))] }));
-      const steps = (side) =>
+    fc.property(fc.integer({ min: -10, max: 190 }), (direction) => {
+      const [frames] = getFramesBySide(
+        createEntry({ repeats: 2, keys: [at(0, first), at(2, createTenduPose(direction))] }),
+      );
+      const getFrameDistances = (side) =>
         frames
           .slice(1)
           .map(({ legs }, index) => legs[side].toes.position.distanceTo(frames[index].legs[side].toes.position));
-      expect(Math.max(...steps('right'))).toBeLessThan(0.001);
-      expect(Math.max(...steps('left'))).toBeLessThan(0.03);
+      expect(Math.max(...getFrameDistances('right'))).toBeLessThan(0.001);
+      expect(Math.max(...getFrameDistances('left'))).toBeLessThan(0.03);
     }),
     { numRuns: 10 },
   );
 });
 
-test('in a jump she falls as gravity has it', () => {
-  const [frames] = sidesOf(anEntry({ keys: [at(0, bent), at(0.5, air.first), at(1, bent)] }));
+test('a jump accelerates downwards at 9.81 m/s²', () => {
+  const [frames] = getFramesBySide(createEntry({ keys: [at(0, bent), at(0.5, air.first), at(1, bent)] }));
   const [rising, top, falling] = frames.slice(FRAMES_PER_SECOND / 2 - 1).map(({ pelvis }) => pelvis.position.y);
   expect((rising - 2 * top + falling) * FRAMES_PER_SECOND ** 2).toBeCloseTo(-9.81, 1);
 });
 
-test('a long hold costs only one breath of drawing', () => {
-  const { passages } = perform(anEntry({ counts: 64, repeats: 1, keys: [at(0, first), at(2, bent, { hold: 60 })] }));
+test('a 60 s hold draws fewer than 12 s of frames', () => {
+  const { passages } = perform(
+    createEntry({ counts: 64, repeats: 1, keys: [at(0, first), at(2, bent, { hold: 60 })] }),
+  );
   expect(passages.reduce((sum, passage) => sum + selectFrames(passage).size, 0)).toBeLessThan(12 * FRAMES_PER_SECOND);
 });
 
 test('a leg given by two directions has its thigh and shin along them', () => {
-  const direction = fc.tuple(
+  const directionArbitrary = fc.tuple(
     fc.integer({ min: 1, max: 5 }),
     fc.integer({ min: -2, max: 2 }),
     fc.integer({ min: -3, max: 3 }),
   );
   fc.assert(
-    fc.property(direction, direction, (thighWay, shinWay) => {
-      const { thigh, shin, foot } = stillOf({ ...first, rightLeg: leg.bent(thighWay, shinWay) }).skeleton.legs.left;
-      const offBy = (from, to, way) =>
-        to.position.clone().sub(from.position).angleTo(from.position.clone().fromArray(way));
-      expect(offBy(thigh, shin, thighWay)).toBeLessThan(0.02);
-      expect(offBy(shin, foot, shinWay)).toBeLessThan(0.02);
+    fc.property(directionArbitrary, directionArbitrary, (thighDirection, shinDirection) => {
+      const { thigh, shin, foot } = stillOf({ ...first, rightLeg: leg.bent(thighDirection, shinDirection) }).skeleton
+        .legs.left;
+      const getAngleError = (from, to, direction) =>
+        to.position.clone().sub(from.position).angleTo(from.position.clone().fromArray(direction));
+      expect(getAngleError(thigh, shin, thighDirection)).toBeLessThan(0.02);
+      expect(getAngleError(shin, foot, shinDirection)).toBeLessThan(0.02);
     }),
     { numRuns: 30 },
   );

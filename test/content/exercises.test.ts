@@ -6,7 +6,7 @@ import { problemsOf } from '../../dev/media/dancer/checks/problems';
 import { entriesNamed, EXERCISES_FOLDER } from '../../dev/media/dancer/sheets/entries';
 
 describe.each(Object.entries(FAMILIES))('%s', (_family, entries) => {
-  test.each(entries)('$id can be danced, spoken and filmed as written', (entry) => {
+  test.each(entries)('$id passes the movement, text and framing checks', (entry) => {
     expect(problemsOf(entry)).toEqual([]);
   });
 });
@@ -23,6 +23,6 @@ test('no two exercises share an id, a title, a cue or a movement', () => {
 });
 
 test('every exercise that is written is listed in its family', async () => {
-  const idsOf = (entries) => entries.map(({ id }) => id).sort();
-  expect(idsOf(EXERCISE_ENTRIES)).toEqual(idsOf(await entriesNamed(EXERCISES_FOLDER)));
+  const getSortedIds = (entries) => entries.map(({ id }) => id).sort();
+  expect(getSortedIds(EXERCISE_ENTRIES)).toEqual(getSortedIds(await entriesNamed(EXERCISES_FOLDER)));
 });

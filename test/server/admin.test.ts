@@ -42,13 +42,13 @@ test('the second of two editors is told instead of overwriting the first', async
 
 test('of two saves at once one wins, and sending that one again is harmless', async ({ editor }) => {
   const [opened] = await editor.admin.save('exercises', buildCreateRequests(anAuthoredExercise()));
-  const save = (title) => editor.admin.save('exercises', [buildTitleUpdate(opened, title)]);
+  const saveTitle = (title) => editor.admin.save('exercises', [buildTitleUpdate(opened, title)]);
 
-  const outcomes = await Promise.allSettled([save('One'), save('Two')]);
+  const outcomes = await Promise.allSettled([saveTitle('One'), saveTitle('Two')]);
 
   expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
   const stored = await editor.admin.list('exercises');
-  expect(await save(stored[0].item.title.en)).toEqual(stored);
+  expect(await saveTitle(stored[0].item.title.en)).toEqual(stored);
 });
 
 test('publishing reports every problem by item and field, and publishes nothing', async ({ editor }) => {

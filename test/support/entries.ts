@@ -2,10 +2,10 @@ import type { ExerciseEntry } from '../../content/entry';
 import type { Movement } from '../../content/movement/movement';
 import { at, demiPlie, stand } from '../../content/poses';
 
-export const wordsFor = (text: string) => ({ en: text, nl: `Zeg ${text}`, ru: `Скажи ${text}` });
+export const createTranslations = (text: string) => ({ en: text, nl: `Zeg ${text}`, ru: `Скажи ${text}` });
 
-/** A sound beginner's plié, with any part of its movement or entry replaced. */
-export function anEntry(
+/** Returns a valid beginner plié, with the given `movement` and entry fields overridden. */
+export function createEntry(
   movement: Partial<Movement> = {},
   { id = 'plie', ...rest }: Partial<ExerciseEntry> = {},
 ): ExerciseEntry {
@@ -16,10 +16,10 @@ export function anEntry(
     position: 'standing',
     bodyParts: ['legs'],
     cautions: [],
-    title: wordsFor(id),
-    setup: wordsFor('Stand'),
-    cues: ['bend', 'stretch', 'good'].map((cue) => wordsFor(`${id} ${cue}`)),
-    easier: wordsFor('Less'),
+    title: createTranslations(id),
+    setup: createTranslations('Stand'),
+    cues: ['bend', 'stretch', 'good'].map((cue) => createTranslations(`${id} ${cue}`)),
+    easier: createTranslations('Less'),
     music: { style: 'march', bpm: 60 },
     movement: {
       counts: 4,

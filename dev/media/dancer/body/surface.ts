@@ -52,7 +52,7 @@ const PADS = [
   ...padsOfSide('left', -1),
 ];
 
-export function undersidesOf(body: Body, pads = PADS): Underside[] {
+export function getUndersides(body: Body, pads = PADS): Underside[] {
   return pads.map(({ part, linkOf, centre, radius }) => {
     const link = linkOf(body);
     const point = pointOn(link, centre[0], centre[1], centre[2]);
@@ -67,11 +67,11 @@ export function lowestOf(undersides: Underside[], part?: Part): Underside {
     .reduce((lowest, underside) => (underside.point.y < lowest.point.y ? underside : lowest));
 }
 
-export function heightOf(body: Body, part: Part): number {
+export function getPartHeight(body: Body, part: Part): number {
   const pads = PADS.filter((candidate) => candidate.part === part);
-  return lowestOf(undersidesOf(body, pads)).point.y;
+  return lowestOf(getUndersides(body, pads)).point.y;
 }
 
-export function nameOf(part: Part): string {
+export function formatPartName(part: Part): string {
   return `the ${part.replace(/[A-Z]/, (capital) => ` ${capital.toLowerCase()}`)}`;
 }

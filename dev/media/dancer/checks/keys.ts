@@ -3,7 +3,7 @@ import type { Side } from '../../../../content/movement/pose';
 import { bodyOf } from '../body/body';
 import { angleNear, SIDES } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
-import { heightOf, nameOf } from '../body/surface';
+import { getPartHeight, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
 import { GIVE } from '../solver/give';
 import { palmOf } from '../solver/holds';
@@ -53,11 +53,11 @@ export function keyProblems(dance: Dance): string[] {
 
 function missMeasures({ angles, grips, contacts }: Posture): Measure[] {
   const body = bodyOf(angles);
-  const missed = (side: Side) => grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0;
+  const getGripDistance = (side: Side) => grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0;
   return [
-    ...SIDES.map((side) => centimetres(`the ${side} hand misses its hold by`, missed(side), MOST.missCm)),
+    ...SIDES.map((side) => centimetres(`the ${side} hand misses its hold by`, getGripDistance(side), MOST.missCm)),
     ...contacts.map(({ part }) =>
-      centimetres(`${nameOf(part)}: short of the floor by`, heightOf(body, part), MOST.hoverCm),
+      centimetres(`${formatPartName(part)}: short of the floor by`, getPartHeight(body, part), MOST.hoverCm),
     ),
   ];
 }

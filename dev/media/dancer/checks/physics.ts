@@ -2,9 +2,9 @@ import { Vector3 } from 'three';
 import type { Body } from '../body/body';
 import { FULL_TURN, SIDES } from '../body/geometry';
 import { centreOfMass } from '../body/mass';
-import { lowestOf, nameOf } from '../body/surface';
+import { lowestOf, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
-import { instantOf } from '../motion/motion';
+import { createInstant } from '../motion/motion';
 import { spotOf } from '../solver/contacts';
 import { atCount, centimetres, degrees, excesses, sampleOf, type Measure, type Sample } from './samples';
 
@@ -19,7 +19,7 @@ const COMPASS = Array.from({ length: 16 }, (_, point) =>
 export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
   const stops = score.marks
     .filter(({ kind }) => kind === 'arrival')
-    .map(({ posture }) => sampleOf(instantOf(posture), atCount(posture.key.count)));
+    .map(({ posture }) => sampleOf(createInstant(posture), atCount(posture.key.count)));
   return [
     ...excesses(runs.flat(), floorMeasures),
     ...runs.flatMap((run) => excesses(run, (sample, index) => jumpMeasures(sample, run[index - 1], run[index - 2]))),
@@ -32,17 +32,17 @@ export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
 function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
   const lowest = lowestOf(undersides);
   return [
-    centimetres(`${nameOf(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
+    centimetres(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
     ...contacts
       .filter(({ bearsWeight }) => bearsWeight)
       .flatMap((contact) => [
         centimetres(
-          `${nameOf(contact.part)}: above the floor by`,
+          `${formatPartName(contact.part)}: above the floor by`,
           lowestOf(undersides, contact.part).point.y,
           MOST_CM.offFloor,
         ),
         centimetres(
-          `${nameOf(contact.part)}: slides`,
+          `${formatPartName(contact.part)}: slides`,
           contact.spot?.distanceTo(spotOf(contact, body)) ?? 0,
           MOST_CM.slide,
         ),

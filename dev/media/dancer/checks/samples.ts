@@ -1,4 +1,4 @@
-import { undersidesOf, type Underside } from '../body/surface';
+import { getUndersides, type Underside } from '../body/surface';
 import { APPROACH_SEC, type Dance } from '../dance';
 import type { Instant, Motion } from '../motion/motion';
 import { FRAMES_PER_SECOND } from '../performance';
@@ -22,7 +22,7 @@ export function atCount(count: number): string {
 }
 
 export function sampleOf(instant: Instant, where: string): Sample {
-  return { ...instant, where, undersides: undersidesOf(instant.body) };
+  return { ...instant, where, undersides: getUndersides(instant.body) };
 }
 
 /** Every frame that differs from the one before, in unbroken runs. The first run is the phrase. */

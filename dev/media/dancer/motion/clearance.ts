@@ -4,7 +4,7 @@ import type { Side } from '../../../../content/movement/pose';
 import { bodyOf, type Body } from '../body/body';
 import { about, axisOf, hipAnglesOf, radians, relativeTo, SIDES, X, Y, Z } from '../body/geometry';
 import { add, JOINTS, read, setBall, type Angles } from '../body/joints';
-import { heightOf } from '../body/surface';
+import { getPartHeight } from '../body/surface';
 import { PROPORTIONS, type Bone } from '../skeleton';
 import { aimArm, elbowDirection } from '../solver/extremities';
 
@@ -13,24 +13,24 @@ import { aimArm, elbowDirection } from '../solver/extremities';
  * on each frame. These corrections always go the same way, so the movement stays smooth.
  */
 
-const LEVEL_ANKLE = { least: radians(-40), most: radians(62) };
-const LEAST_POINTING_DEPTH = 0.03;
-const MOST_HITCH = 0.02;
+const LEVEL_ANKLE_RANGE = { min: radians(-40), max: radians(62) };
+const MIN_POINTING_DEPTH = 0.03;
+const MAX_HIP_HITCH = 0.02;
 const SHALLOW_SLOPE = 0.45;
-const LIFT_ROUNDS = 3;
-const UNSEEN_DEPTH = 0.002;
+const MAX_LIFT_ITERATIONS = 3;
+const DEPTH_TOLERANCE = 0.002;
 
 /** Lifts the free feet and hands that would otherwise pass through the floor. */
 export function liftLimbs(angles: Angles, limbs: Limb[]): void {
-  // Lifting a foot or hand also tilts it, which can leave a little for another round.
-  for (let round = 0; round < LIFT_ROUNDS; round++) {
+  // Lifting a foot or hand also tilts it, so some depth can remain for the next iteration.
+  for (let iteration = 0; iteration < MAX_LIFT_ITERATIONS; iteration++) {
     const body = bodyOf(angles);
     const lifts = SIDES.flatMap((side) => [
-      { limb: `${side}Leg` as const, side, lift: liftFoot, depth: -heightOf(body, `${side}Foot`) },
-      { limb: `${side}Arm` as const, side, lift: liftHand, depth: -heightOf(body, `${side}Hand`) },
-    ]).filter(({ limb, depth }) => depth > UNSEEN_DEPTH && limbs.includes(limb));
+      { limb: `${side}Leg` as const, side, lift: liftFoot, depth: -getPartHeight(body, `${side}Foot`) },
+      { limb: `${side}Arm` as const, side, lift: liftHand, depth: -getPartHeight(body, `${side}Hand`) },
+    ]).filter(({ limb, depth }) => depth > DEPTH_TOLERANCE && limbs.includes(limb));
     if (lifts.length === 0) return;
-    for (const { lift, side, depth } of lifts) lift(angles, body, side, depth - UNSEEN_DEPTH);
+    for (const { lift, side, depth } of lifts) lift(angles, body, side, depth - DEPTH_TOLERANCE);
   }
 }
 
@@ -38,29 +38,33 @@ export function liftLimbs(angles: Angles, limbs: Limb[]): void {
 export function brushFloor(angles: Angles, side: Side): void {
   const part = `${side}Foot` as const;
   const pointed = bodyOf(angles);
-  const depth = -heightOf(pointed, part);
+  const depth = -getPartHeight(pointed, part);
   if (depth <= 0) return;
 
   const { ankle, toes, hitch } = JOINTS.legs[side];
   const { shin } = pointed.legs[side];
-  const level = MathUtils.clamp(Math.atan2(axisOf(shin, Z).y, axisOf(shin, Y).y), LEVEL_ANKLE.least, LEVEL_ANKLE.most);
-  const gained = depth + heightOf(bodyOf(angles.with(ankle, level).with(toes, 0)), part);
-  const room = Math.max(0, 1 - depth / Math.max(gained, LEAST_POINTING_DEPTH));
+  const level = MathUtils.clamp(
+    Math.atan2(axisOf(shin, Z).y, axisOf(shin, Y).y),
+    LEVEL_ANKLE_RANGE.min,
+    LEVEL_ANKLE_RANGE.max,
+  );
+  const heightGain = depth + getPartHeight(bodyOf(angles.with(ankle, level).with(toes, 0)), part);
+  const clearanceRatio = Math.max(0, 1 - depth / Math.max(heightGain, MIN_POINTING_DEPTH));
   // The toes drop fastest as the foot begins to point, and hardly at all as it finishes.
-  const point = MathUtils.lerp(room, room ** 4, 0.45);
+  const point = MathUtils.lerp(clearanceRatio, clearanceRatio ** 4, 0.45);
   angles[ankle] = MathUtils.lerp(level, read(angles, ankle), point);
   angles[toes] = read(angles, toes) * point ** 3;
 
   const body = bodyOf(angles);
-  const left = -heightOf(body, part);
-  angles[hitch] = MathUtils.clamp(left, 0, MOST_HITCH);
-  if (left > MOST_HITCH) liftFoot(angles, body, side, left - MOST_HITCH);
+  const remainingDepth = -getPartHeight(body, part);
+  angles[hitch] = MathUtils.clamp(remainingDepth, 0, MAX_HIP_HITCH);
+  if (remainingDepth > MAX_HIP_HITCH) liftFoot(angles, body, side, remainingDepth - MAX_HIP_HITCH);
 }
 
 function liftFoot(angles: Angles, { legs, pelvis }: Body, side: Side, height: number): void {
   const { thigh, foot } = legs[side];
   const joint = JOINTS.legs[side];
-  const { swing, bend } = raise(thigh, foot, PROPORTIONS.thigh + PROPORTIONS.shin, height);
+  const { swing, bend } = computeLimbLift(thigh, foot, PROPORTIONS.thigh + PROPORTIONS.shin, height);
   const raised = swing.multiply(thigh.rotation).multiply(about(X, -bend / 2));
   setBall(angles, joint, hipAnglesOf(relativeTo(pelvis.rotation, raised), side));
   add(angles, joint.knee, bend);
@@ -69,13 +73,13 @@ function liftFoot(angles: Angles, { legs, pelvis }: Body, side: Side, height: nu
 
 function liftHand(angles: Angles, body: Body, side: Side, height: number): void {
   const { upperArm, hand } = body.arms[side];
-  const { reach, swing, bend } = raise(upperArm, hand, PROPORTIONS.upperArm + PROPORTIONS.forearm, height);
+  const { reach, swing, bend } = computeLimbLift(upperArm, hand, PROPORTIONS.upperArm + PROPORTIONS.forearm, height);
   aimArm(angles, body, side, reach, elbowDirection(body, side).applyQuaternion(swing));
   add(angles, JOINTS.arms[side].elbow, bend);
 }
 
-/** What raises the end of a limb. One that lies level only swings, and one that points down only bends. */
-function raise(top: Bone, end: Bone, fullLength: number, height: number) {
+/** Returns the rotation and bend that raise `end` by `height`. A horizontal limb only rotates; a vertical one only bends. */
+function computeLimbLift(top: Bone, end: Bone, fullLength: number, height: number) {
   const line = end.position.clone().sub(top.position);
   const length = line.length();
   const shortened = length - height * MathUtils.smoothstep(-line.y / length, SHALLOW_SLOPE, 1);
@@ -86,10 +90,10 @@ function raise(top: Bone, end: Bone, fullLength: number, height: number) {
     .setLength(Math.sqrt(Math.max(0, shortened ** 2 - rise ** 2)))
     .setY(rise)
     .normalize();
-  const bendAt = (span: number) => 2 * Math.acos(MathUtils.clamp(span / fullLength, 0, 1));
+  const getBendAngle = (span: number) => 2 * Math.acos(MathUtils.clamp(span / fullLength, 0, 1));
   return {
     reach,
     swing: new Quaternion().setFromUnitVectors(line.normalize(), reach),
-    bend: bendAt(shortened) - bendAt(length),
+    bend: getBendAngle(shortened) - getBendAngle(length),
   };
 }

@@ -7,21 +7,21 @@ import { GIVE } from '../solver/give';
 import { brushFloor, liftLimbs } from './clearance';
 import type { Stretch } from './easing';
 
-const ROUNDS = 16;
+const ITERATION_COUNT = 16;
 const MIN_KNEE_CHANGE = radians(5);
 
-export function freeLegs(contacts: Contact[]): Side[] {
-  return freeSides(contacts, 'Leg');
+export function getFreeLegs(contacts: Contact[]): Side[] {
+  return getFreeSides(contacts, 'Leg');
 }
 
-/** Puts a blend of two postures back on its supports, then takes the free limbs out of the floor. */
-export function ground(blended: Angles, contacts: Contact[], stretch: Stretch): Angles {
-  const [legs, arms] = [freeLegs(contacts), freeSides(contacts, 'Arm')];
+/** Constrains `blended` to its weight-bearing `contacts`, then lifts free limbs that penetrate the floor. */
+export function applyFloorConstraints(blended: Angles, contacts: Contact[], stretch: Stretch): Angles {
+  const [legs, arms] = [getFreeLegs(contacts), getFreeSides(contacts, 'Arm')];
   const supports = contacts.filter((contact) =>
     contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === contact.limb),
   );
   const exempt = [...legs.map((side) => `${side}Foot` as const), ...arms.map((side) => `${side}Hand` as const)];
-  const angles = constrain(blended, getGiveBetweenKeys(stretch), { contacts: supports, exempt }, ROUNDS);
+  const angles = constrain(blended, getGiveBetweenKeys(stretch), { contacts: supports, exempt }, ITERATION_COUNT);
   if (isOnFeet(stretch)) {
     for (const side of legs) brushFloor(angles, side);
   }
@@ -29,7 +29,7 @@ export function ground(blended: Angles, contacts: Contact[], stretch: Stretch): 
   return angles;
 }
 
-function freeSides(contacts: Contact[], kind: 'Leg' | 'Arm'): Side[] {
+function getFreeSides(contacts: Contact[], kind: 'Leg' | 'Arm'): Side[] {
   return SIDES.filter((side) => !contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === `${side}${kind}`));
 }
 

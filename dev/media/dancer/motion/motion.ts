@@ -8,7 +8,7 @@ import { elbowDirection } from '../solver/extremities';
 import { blendGrips, keepHold } from '../solver/holds';
 import { placeOf, type Posture } from '../solver/posture';
 import { easingOf, type Stretch } from './easing';
-import { freeLegs, ground } from './grounding';
+import { getFreeLegs, applyFloorConstraints } from './grounding';
 import type { Mark } from './score';
 import { carry, contactsBetween } from './supports';
 import { flightAt, liftSteps, roundThePath, spot } from './technique';
@@ -31,7 +31,7 @@ interface Track {
 
 const LEG_HOLDS = ['thigh', 'knee', 'shin', 'ankle', 'foot', 'leg'];
 
-export function instantOf({ angles, contacts }: Solution): Instant {
+export function createInstant({ angles, contacts }: Solution): Instant {
   return { angles, contacts, body: bodyOf(angles) };
 }
 
@@ -49,7 +49,7 @@ export function createMotion(marks: Mark[]): Motion {
     return trackOf(pushing, [legs[side]], [legs[side]]);
   });
 
-  const solveAt = (sec: number): Solution => {
+  const solveFrame = (sec: number): Solution => {
     const stretch = carriage.stretchAt(sec);
     const { progress } = stretch;
     const [from, to] = [stretch.from.posture, stretch.to.posture];
@@ -60,14 +60,14 @@ export function createMotion(marks: Mark[]): Motion {
     for (const track of tracks) blend(blended, track, sec);
     if (stretch.from.kind === 'spring' || stretch.to.kind === 'spring') {
       // A leg that does not push off has the whole jump for its own path.
-      for (const side of freeLegs(contacts)) blend(blended, jumpingLegs[side], sec);
+      for (const side of getFreeLegs(contacts)) blend(blended, jumpingLegs[side], sec);
     }
     const flight = flightAt(marks, stretch, sec);
     (flight ?? carry(placeOf(from), placeOf(to), from, to, progress)).toArray(blended, root.x);
     liftSteps(blended, stretch);
     spot(blended, stretch);
 
-    const angles = ground(blended, contacts, stretch);
+    const angles = applyFloorConstraints(blended, contacts, stretch);
     for (const side of SIDES) keepLastingHold(angles, side, armTracks[side].stretchAt(sec));
     return { angles, contacts };
   };
@@ -77,10 +77,10 @@ export function createMotion(marks: Mark[]): Motion {
   let latest: Instant | undefined;
   return (sec) => {
     const moment = sec.toFixed(4);
-    const solution = solutions.get(moment) ?? solveAt(sec);
+    const solution = solutions.get(moment) ?? solveFrame(sec);
     solutions.set(moment, solution);
     // Every frame of a hold has the same angles.
-    if (latest?.angles !== solution.angles) latest = instantOf(solution);
+    if (latest?.angles !== solution.angles) latest = createInstant(solution);
     return latest;
   };
 }

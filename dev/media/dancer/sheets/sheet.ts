@@ -23,17 +23,17 @@ export function drawSheets(strips: Strip[], zoom: number): Canvas[] {
   const pages: Canvas[][] = [];
   for (const drawn of strips.flatMap((strip) => drawStrip(strip, zoom))) {
     const page = pages.at(-1);
-    if (page && heightOf([...page, drawn]) <= SHEET_SIDE) page.push(drawn);
+    if (page && getPartHeight([...page, drawn]) <= SHEET_SIDE) page.push(drawn);
     else pages.push([drawn]);
   }
   return pages.map((page) => {
-    const sheet = createCanvas(SHEET_SIDE, heightOf(page));
-    page.forEach((strip, index) => sheet.getContext('2d').drawImage(strip, 0, heightOf(page.slice(0, index))));
+    const sheet = createCanvas(SHEET_SIDE, getPartHeight(page));
+    page.forEach((strip, index) => sheet.getContext('2d').drawImage(strip, 0, getPartHeight(page.slice(0, index))));
     return sheet;
   });
 }
 
-function heightOf(strips: Canvas[]): number {
+function getPartHeight(strips: Canvas[]): number {
   return strips.reduce((sum, { height }) => sum + height, 0);
 }
 

@@ -4,7 +4,7 @@ import { bodyOf, type Body, type Link } from '../body/body';
 import { axisOf, OTHER, pointOn, radians, SIDES, SIGN, X, Y, Z } from '../body/geometry';
 import { add, JOINTS, perJoint, read, type Angles } from '../body/joints';
 import { centreOfMass } from '../body/mass';
-import { lowestOf, undersidesOf, type Part } from '../body/surface';
+import { lowestOf, getUndersides, type Part } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
 import { jointOffsetOf, rotationOf, sameContact, type Contact } from './contacts';
 import { layFoot, layHand } from './extremities';
@@ -41,20 +41,20 @@ const RANGES = SIDES.flatMap((side) => [
 ]);
 
 /** The posture nearest to `wanted` that keeps the constraints and stays out of the floor. */
-export function constrain(wanted: Angles, give: number[], constraints: Constraints, rounds: number): Angles {
-  const angles = solveAngles(wanted, give, (trial) => demandsOf(trial, constraints), rounds);
+export function constrain(targetAngles: Angles, give: number[], constraints: Constraints, rounds: number): Angles {
+  const angles = solveAngles(targetAngles, give, (trial) => computeDemands(trial, constraints), rounds);
   const body = bodyOf(angles);
   for (const { print } of constraints.contacts) {
     if (print?.of === 'palm') layHand(angles, body, print.side, rotationOf(print));
     if (print?.of !== 'sole') continue;
     layFoot(angles, body, print.side, rotationOf(print));
     const { toes } = JOINTS.legs[print.side];
-    angles[toes] = Math.min(read(wanted, toes), -Math.max(0, print.raise));
+    angles[toes] = Math.min(read(targetAngles, toes), -Math.max(0, print.raise));
   }
   return angles;
 }
 
-function demandsOf(angles: Angles, { contacts, toeTouches = [], balance, exempt = [] }: Constraints): Demand[] {
+function computeDemands(angles: Angles, { contacts, toeTouches = [], balance, exempt = [] }: Constraints): Demand[] {
   const body = bodyOf(angles);
   return [
     ...floorDemands(body, contacts, exempt),
@@ -67,7 +67,7 @@ function demandsOf(angles: Angles, { contacts, toeTouches = [], balance, exempt 
 
 /** What rests on the floor is drawn down to it, and whatever has sunk in is pushed out. */
 function floorDemands(body: Body, contacts: Contact[], exempt: Part[]): Demand[] {
-  const undersides = undersidesOf(body);
+  const undersides = getUndersides(body);
   const resting = contacts.filter(({ print }) => !print).map(({ part }) => lowestOf(undersides, part));
   const sunk = undersides.filter(
     ({ part, point }) => point.y < 0 && !exempt.includes(part) && !sameContact(contacts, { part })?.print,

@@ -5,7 +5,7 @@ import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import { bodyOf } from '../body/body';
 import { FULL_TURN, perSide, radians, SIDES, SIGN } from '../body/geometry';
 import { add, JOINTS, read, type Angles } from '../body/joints';
-import { lowestOf, undersidesOf } from '../body/surface';
+import { lowestOf, getUndersides } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
 import { contactsOf, spotOf } from './contacts';
 import { constrain, type ToeTouch } from './demands';
@@ -51,7 +51,7 @@ function rest(pose: Pose, level: Level, { contacts, facing }: Footing, give: num
   for (let pass = 1; ; pass++) {
     const wanted = anglesOf(pose, level, facing, tilt);
     for (const joint of [x, z]) wanted[joint] = read(before?.angles ?? [], joint);
-    wanted[y] = -lowestOf(undersidesOf(bodyOf(wanted))).point.y;
+    wanted[y] = -lowestOf(getUndersides(bodyOf(wanted))).point.y;
     const angles = constrain(wanted, give, constraints, ROUNDS);
     const tipped = read(angles, pitch) - read(wanted, pitch);
     if (Math.abs(tipped) < SETTLED_TILT || pass === MOST_TILT_PASSES) return { wanted, angles };
