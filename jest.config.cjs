@@ -35,4 +35,4 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000, maxWorkers: '100%' };

@@ -9,7 +9,11 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['test/{domain,state,services,content,media,dev}/**/*.test.ts'] },
+        test: {
+          name: 'unit',
+          maxWorkers: '100%',
+          include: ['test/{domain,state,services,content,media,dev}/**/*.test.ts'],
+        },
       },
       { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false } },
     ],

@@ -7,7 +7,8 @@ import { BACKEND_CHECKS, requireAll } from '../dev/run/prerequisites';
 import { publishAsEditor } from '../dev/run/seed/editor';
 import { FIXTURE } from './browser/support/catalogue';
 import { replaceMediaId, SHARED_VISUAL_IDS } from './browser/support/media';
-import { BROWSER_STACK_CHECKS, clearFirestore, startEmptyBackend } from './stack/stack';
+import { clearFirestore } from './stack/firestore';
+import { BROWSER_STACK_CHECKS, startEmptyBackend } from './stack/stack';
 import { ENTRIES, serveWebExport } from './stack/webExport';
 
 const USAGE = 'Usage: npm test [-- unit|screens|server|browser [arguments for that test runner]]';

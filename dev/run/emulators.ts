@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import firebaseConfig from '../../firebase.dev.json';
+import firebaseConfig from '../../firebase.dev.json' with { type: 'json' };
 import { LOOPBACK, PORTS, PROJECT_ID } from '../addresses';
 import type { Run } from './command';
 import { inRoot } from './paths';

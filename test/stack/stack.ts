@@ -1,10 +1,7 @@
 import { rm } from 'node:fs/promises';
-import axios from 'axios';
 import type { RequestHandler } from 'express';
-import { PROJECT_ID } from '../../dev/addresses';
 import { startBackend } from '../../dev/run/backend';
 import type { Run } from '../../dev/run/command';
-import { EMULATOR_ENV } from '../../dev/run/emulators';
 import { inRoot } from '../../dev/run/paths';
 import { BACKEND_CHECKS, freePort } from '../../dev/run/prerequisites';
 import { chromiumCheck } from '../browser/support/chromium';
@@ -23,9 +20,4 @@ export const BROWSER_STACK_CHECKS = [
 export async function startEmptyBackend(run: Run, media: RequestHandler) {
   await rm(DATA_DIRECTORY, { recursive: true, force: true });
   await startBackend(run, DATA_DIRECTORY, media);
-}
-
-export async function clearFirestore() {
-  const emulator = `http://${EMULATOR_ENV.FIRESTORE_EMULATOR_HOST}/emulator/v1`;
-  await axios.delete(`${emulator}/projects/${PROJECT_ID}/databases/(default)/documents`);
 }

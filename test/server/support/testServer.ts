@@ -11,6 +11,7 @@ import { LOOPBACK } from '../../../dev/addresses';
 import { EMULATOR_ENV } from '../../../dev/run/emulators';
 import { setEditor } from '../../../functions/commands/roles';
 import { createApi } from '../../../functions/src/api';
+import { clearFirestore } from '../../stack/firestore';
 
 Object.assign(process.env, EMULATOR_ENV);
 
@@ -77,9 +78,7 @@ export async function startTestServer() {
 
   async function stop() {
     listener.close().closeAllConnections();
-    await axios.delete(
-      `http://${EMULATOR_ENV.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)/documents`,
-    );
+    await clearFirestore(projectId);
     await db.terminate();
     await deleteApp(app);
   }
