@@ -1,7 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../metro.shared.cjs');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The default watches only the npm workspaces, so edits to src/ and App.tsx would not reload.
 config.watchFolders = [path.resolve(__dirname, '..')];
 

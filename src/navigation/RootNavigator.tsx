@@ -41,6 +41,7 @@ const Stack = createStackNavigator<Routes>();
 const OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
 const STILL_OPTIONS: StackNavigationOptions = { ...OPTIONS, animation: 'none' };
 
+/** With Metro's `inlineRequires`, `getComponent` defers loading a screen's modules until it first opens. */
 export function RootNavigator() {
   const { t } = useTranslation();
   const { scheme } = useTheme();
@@ -57,33 +58,37 @@ export function RootNavigator() {
       >
         {welcomed ? (
           <>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
-            <Stack.Screen name="Specials" component={SpecialsScreen} />
-            <Stack.Screen name="SafetyNote" component={SafetyNoteScreen} />
-            <Stack.Screen name="Builder" component={BuilderScreen} />
-            <Stack.Screen name="BuiltClass" component={BuiltClassScreen} />
-            <Stack.Screen name="ClassPreview" component={ClassPreviewScreen} />
-            <Stack.Screen name="ClassChanges" component={ClassChangesScreen} />
-            <Stack.Screen name="Saved" component={SavedScreen} />
-            <Stack.Screen name="SavedClass" component={SavedClassScreen} />
-            <Stack.Screen name="ClassEditor" component={ClassEditorScreen} />
-            <Stack.Screen name="HiddenExercises" component={HiddenExercisesScreen} />
-            <Stack.Screen name="Glossary" component={GlossaryScreen} />
-            <Stack.Screen name="ReminderSetup" component={ReminderSetupScreen} />
-            <Stack.Screen name="Downloads" component={DownloadsScreen} />
-            <Stack.Screen name="SplitsCheck" component={SplitsCheckScreen} />
-            <Stack.Screen name="Milestones" component={MilestonesScreen} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Sound" component={SoundScreen} />
-            <Stack.Screen name="Method" component={MethodScreen} />
-            <Stack.Screen name="About" component={AboutScreen} />
-            <Stack.Screen name="Player" component={PlayerScreen} options={fadeIn} />
-            <Stack.Screen name="Summary" component={SummaryScreen} options={{ ...fadeIn, gestureEnabled: false }} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            <Stack.Screen name="GoalDetail" getComponent={() => GoalDetailScreen} />
+            <Stack.Screen name="Specials" getComponent={() => SpecialsScreen} />
+            <Stack.Screen name="SafetyNote" getComponent={() => SafetyNoteScreen} />
+            <Stack.Screen name="Builder" getComponent={() => BuilderScreen} />
+            <Stack.Screen name="BuiltClass" getComponent={() => BuiltClassScreen} />
+            <Stack.Screen name="ClassPreview" getComponent={() => ClassPreviewScreen} />
+            <Stack.Screen name="ClassChanges" getComponent={() => ClassChangesScreen} />
+            <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
+            <Stack.Screen name="SavedClass" getComponent={() => SavedClassScreen} />
+            <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorScreen} />
+            <Stack.Screen name="HiddenExercises" getComponent={() => HiddenExercisesScreen} />
+            <Stack.Screen name="Glossary" getComponent={() => GlossaryScreen} />
+            <Stack.Screen name="ReminderSetup" getComponent={() => ReminderSetupScreen} />
+            <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
+            <Stack.Screen name="SplitsCheck" getComponent={() => SplitsCheckScreen} />
+            <Stack.Screen name="Milestones" getComponent={() => MilestonesScreen} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Sound" getComponent={() => SoundScreen} />
+            <Stack.Screen name="Method" getComponent={() => MethodScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={fadeIn} />
+            <Stack.Screen
+              name="Summary"
+              getComponent={() => SummaryScreen}
+              options={{ ...fadeIn, gestureEnabled: false }}
+            />
           </>
         ) : (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -59,10 +59,10 @@ export function TabNavigator() {
         ),
       })}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Goals" component={GoalsScreen} />
-      <Tab.Screen name="Library" component={LibraryScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Goals" getComponent={() => GoalsScreen} />
+      <Tab.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
     </Tab.Navigator>
   );
 }

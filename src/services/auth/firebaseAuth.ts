@@ -1,3 +1,4 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { FirebaseError, initializeApp, type FirebaseOptions } from 'firebase/app';
 import {
   AuthErrorCodes,
@@ -25,6 +26,8 @@ const SIGN_IN_ENDED: string[] = [
 ];
 
 export function createFirebaseAuth({ firebase, google, authEmulatorUrl }: SignInSettings): AuthService {
+  // On the web the sign-in popup redirects to the app, and this posts the result to its opener. A no-op on phones.
+  maybeCompleteAuthSession();
   const auth = initializeAuth(initializeApp(firebase), { persistence });
   if (authEmulatorUrl) connectAuthEmulator(auth, authEmulatorUrl, { disableWarnings: true });
 

@@ -1,12 +1,8 @@
 import { makeRedirectUri, ResponseType } from 'expo-auth-session';
 import { randomUUID } from 'expo-crypto';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import * as v from 'valibot';
 import { chooseAccount } from './chooseAccount';
 import type { OpenIdProvider } from './openIdProvider';
-
-// The sign-in window comes back to the app's own address, where this hands its answer to the opener.
-maybeCompleteAuthSession();
 
 /** A web client cannot exchange a code without a secret, so it asks for the token itself. */
 export async function googleIdToken(provider: OpenIdProvider): Promise<string | null> {
