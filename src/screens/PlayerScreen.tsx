@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { ClassView } from '../components/player/ClassView';
 import { LeaveSheet } from '../components/player/LeaveSheet';
 import { PlaybackContext, useRun } from '../context/PlaybackContext';
@@ -17,19 +17,21 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const [params] = useState(route.params);
   const { playback, ended } = useClassPlayback(params);
   const [leaving, setLeaving] = useState(false);
+  // The first commit only starts playback, so the tracks load while the view renders.
+  const isViewMounted = useDeferredValue(true, false);
 
-  function askToLeave() {
+  function confirmExit() {
     playback.send({ type: 'pause' });
     setLeaving(true);
   }
 
-  usePreventRemove(!ended, askToLeave);
+  usePreventRemove(!ended, confirmExit);
   useEffect(() => navigation.addListener('blur', () => playback.send({ type: 'pause' })), [navigation, playback]);
 
   useEffect(() => {
     if (!ended) return;
-    const nothingToSumUp = leaving && !ended.steps.some(isDone);
-    if (nothingToSumUp) {
+    const skipsSummary = leaving && !ended.steps.some(isDone);
+    if (skipsSummary) {
       dispatch(endAttempt(ended));
       navigation.goBack();
     } else {
@@ -39,7 +41,7 @@ export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
 
   return (
     <PlaybackContext value={playback}>
-      <ClassView onLeave={askToLeave} />
+      {isViewMounted && <ClassView onLeave={confirmExit} />}
       <LeaveSheet visible={leaving && !ended} onClose={() => setLeaving(false)} />
       <AwakeWhileDancing />
     </PlaybackContext>

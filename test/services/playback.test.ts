@@ -69,6 +69,14 @@ describe('playing a class', () => {
     expect(heard()).toEqual(['file://video-a', 'stream://piano-a', 'stream://voice-a-en']);
   });
 
+  test('seeks the next video once in the last 3 seconds, to restart a suspended decoder', async () => {
+    const { wait, outputs } = await aClass();
+    await wait(56.5);
+    expect(outputs.track('video-b').seeks).toBe(0);
+    await wait(3);
+    expect(outputs.track('video-b').seeks).toBe(1);
+  });
+
   test('has the next exercise loaded, so that it starts on the very tick that ends this one', async () => {
     const { wait, phone, heard } = await aClass();
     await wait(59.9);

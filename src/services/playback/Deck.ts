@@ -22,6 +22,7 @@ export class Deck {
   private readonly script: Line[];
   private waitForSoundMs = WAIT_FOR_SOUND_MS;
   private sinceAlignedMs = 0;
+  private isVideoAwake = false;
 
   constructor(
     private readonly exercise: Exercise,
@@ -77,6 +78,13 @@ export class Deck {
     if (noVoiceTrack && voiceVolume > 0)
       this.narrator.read(lineSpokenAt(this.script, positionSec), speed, this.settings);
     else this.narrator.hush();
+  }
+
+  /** A video that stays paused can have its decoder suspended. One seek to the start restarts it. */
+  wakeVideo(): void {
+    if (this.isVideoAwake || this.video?.status() !== 'ready') return;
+    this.isVideoAwake = true;
+    this.video.follower?.track.seek(0);
   }
 
   hold(positionSec: number): void {

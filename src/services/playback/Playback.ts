@@ -2,6 +2,7 @@ import type { Exercise } from '../../domain/catalogue/exercise';
 import {
   advance,
   beginRun,
+  countdownOf,
   nextIndexOf,
   speedOf,
   statusOf,
@@ -18,6 +19,8 @@ const TICK_MS = 50;
 const LONGEST_TICK_MS = 250;
 /** Opening three players takes the main thread, so it waits until the current exercise is under way. */
 const PRELOAD_AFTER_MS = 400;
+/** Long enough for the next video's decoder to restart and refetch its first frames on a slow network. */
+const WAKE_NEXT_VIDEO_SEC = 3;
 
 export interface PlaybackSnapshot {
   run: ClassRun;
@@ -83,6 +86,7 @@ export class Playback {
     const readiness = { media: deck?.status() ?? 'loading', nextMedia: nextDeck?.status() ?? 'loading' };
     this.run = advance(this.run, { type: 'media', ...readiness }, nowMs);
     nextDeck?.hold(0);
+    if (this.run.restLeftSec === 0 && countdownOf(this.run).seconds <= WAKE_NEXT_VIDEO_SEC) nextDeck?.wakeVideo();
     if (deck) this.drive(deck);
 
     this.snapshot = { run: this.run, footage: deck?.footage(), nextFootage: nextDeck?.footage() };
