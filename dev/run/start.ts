@@ -31,7 +31,7 @@ await runCommand(
     const host = flags.lan ? (flags.host ?? lanAddress()) : LOOPBACK;
     await requireAll([...BACKEND_CHECKS, freePort(PORTS.app, 'the app')]);
 
-    console.log('Starting Aplomb. The first time takes about a minute.');
+    console.log('Starting Aplomb. The first time takes a minute or two.');
     const library = await startDevStack(run, {
       catalogue: starterCatalogue(),
       dataDirectory: inRoot('dev/.data'),
