@@ -1,6 +1,7 @@
 import type { Exercise } from '../catalogue/exercise';
 import { LEVELS, type Focus, type Level, type Phase } from '../catalogue/vocabulary';
 import { needsWarmMuscles, sectionOf, type Section } from '../classes/sections';
+import { groupBy } from '../groupBy';
 import { mainlyWorks, works } from './focus';
 import { canOpen } from './teachingOrder';
 
@@ -42,17 +43,6 @@ export function wishListOf(exercises: readonly Exercise[], taste: Taste): Exerci
     .sort((a, b) => a.due - b.due)
     .map(({ exercise }) => exercise);
   return [...new Set([...essentials(list, taste), ...list])];
-}
-
-function groupBy(exercises: readonly Exercise[], keyOf: (exercise: Exercise) => string): Map<string, Exercise[]> {
-  const groups = new Map<string, Exercise[]>();
-  for (const exercise of exercises) {
-    const key = keyOf(exercise);
-    const group = groups.get(key);
-    if (group) group.push(exercise);
-    else groups.set(key, [exercise]);
-  }
-  return groups;
 }
 
 function kindOf(exercise: Exercise): string {

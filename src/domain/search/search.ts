@@ -1,5 +1,6 @@
 import type { Exercise } from '../catalogue/exercise';
 import { BODY_PARTS, PHASES, type BodyPart } from '../catalogue/vocabulary';
+import { groupBy } from '../groupBy';
 import { LANGUAGES } from '../language';
 import { BODY_PART_KEYWORDS, getPhaseKeywords, STOP_WORDS } from './keywords';
 import { fold, readingsOf, wordsOf, type Readings } from './words';
@@ -63,6 +64,12 @@ function createIndex(exercises: readonly Exercise[], getPartName: (part: BodyPar
   return { entries, vocabulary: [...vocabulary] };
 }
 
+/** Most matches tie, so sorting only the distinct distances keeps the cost linear in the number of `entries`. */
+function rankEntries(entries: { exercise: Exercise; names: Name[] }[], query: readonly Readings[]): Exercise[] {
+  const byDistance = groupBy(entries, ({ names }) => Math.min(...names.map((name) => distance(name, query))));
+  return [...byDistance].sort(([a], [b]) => a - b).flatMap(([, group]) => group.map(({ exercise }) => exercise));
+}
+
 /**
  * A search gives the exercises that match every typed word, in any order, best first: by their names in any language,
  * and last by their body parts and class section. Nothing is indexed until something is typed.
@@ -78,17 +85,14 @@ export function createSearch(exercises: readonly Exercise[], getPartName: (part:
     if (query.size === 0) return exercises;
 
     index ??= createIndex(exercises, getPartName);
-    let found = index.entries;
+    let matches = index.entries;
     const readings: Readings[] = [];
     for (const typed of query) {
-      const meant = readingsOf(typed, index.vocabulary);
-      found = found.filter(({ names }) => names.some(({ words }) => words.some((word) => meant.has(word))));
-      if (found.length === 0) return [];
-      readings.push(meant);
+      const wordReadings = readingsOf(typed, index.vocabulary);
+      matches = matches.filter(({ names }) => names.some(({ words }) => words.some((word) => wordReadings.has(word))));
+      if (matches.length === 0) return [];
+      readings.push(wordReadings);
     }
-    return found
-      .map(({ exercise, names }) => ({ exercise, away: Math.min(...names.map((name) => distance(name, readings))) }))
-      .sort((a, b) => a.away - b.away)
-      .map(({ exercise }) => exercise);
+    return rankEntries(matches, readings);
   };
 }
