@@ -37,7 +37,7 @@ interface Taste {
 
 /** Orders exercises so that the top of the list, wherever it is cut, is a varied class in a teacher's proportions. */
 export function wishListOf(exercises: readonly Exercise[], taste: Taste): Exercise[] {
-  const bySection = groupBy(exercises, sectionOf);
+  const bySection = groupBy<Exercise, string>(exercises, sectionOf);
   const list = Object.entries(SHARES[taste.focus])
     .flatMap(([section, share]) => spreadOut(bestFirst(bySection.get(section) ?? [], taste), share))
     .sort((a, b) => a.due - b.due)
