@@ -7,10 +7,11 @@ import typescript from 'typescript-eslint';
 const LAYERS = [
   ['navigation'],
   ['screens'],
-  ['components', 'hooks'],
+  ['components'],
+  ['hooks'],
   ['context', 'state'],
   ['services'],
-  ['theme', 'i18n'],
+  ['theme', 'i18n', 'types'],
   ['domain'],
 ].map((layer) => layer.map((folder) => `src/${folder}`));
 

@@ -6,13 +6,13 @@ import { haptics } from '../components/common/haptics';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { useIsShortWindow } from '../components/common/windowLayout';
-import type { TabRoutes } from '../hooks/routes';
-import { useReminderTap } from '../hooks/useReminderTap';
+import { useReminderTap } from '../hooks/reminders/useReminderTap';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 import { size, space } from '../theme/tokens';
+import type { TabRoutes } from '../types/routes';
 import { FocusScope } from './FocusScope';
 
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -9,12 +9,12 @@ import { ListGroup } from '../components/common/ListGroup';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { firstChoiceAt } from '../domain/builder/choice';
-import type { ScreenProps } from '../hooks/routes';
-import { useCatalogue } from '../hooks/useCatalogue';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectPreferences, selectSettings } from '../state/selectors/learner';
 import { selectOnline } from '../state/selectors/surroundings';
 import { settingsChanged } from '../state/slices/settings';
+import type { ScreenProps } from '../types/routes';
 
 export function BuilderScreen({ navigation }: ScreenProps<'Builder'>) {
   const { t } = useTranslation();

@@ -7,11 +7,11 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import type { ClassRequest } from '../domain/classes/request';
-import type { ScreenProps } from '../hooks/routes';
-import { useBuiltClass } from '../hooks/useBuiltClass';
-import { useHasPremium } from '../hooks/useEntitlement';
+import { useBuiltClass } from '../hooks/classes/useBuiltClass';
+import { useHasPremium } from '../hooks/subscription/useEntitlement';
 import { useAppSelector } from '../state/hooks';
 import { selectOnline } from '../state/selectors/surroundings';
+import type { ScreenProps } from '../types/routes';
 
 export function BuiltClassScreen({ route, navigation }: ScreenProps<'BuiltClass'>) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import { SlotRow } from '../components/classes/SlotRow';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { RowList } from '../components/library/RowList';
-import type { ScreenProps } from '../hooks/routes';
-import { useClassPlan } from '../hooks/useClassPlan';
-import { useStartClass } from '../hooks/useStartClass';
+import { useClassPlan } from '../hooks/classes/useClassPlan';
+import { useStartClass } from '../hooks/classes/useStartClass';
+import type { ScreenProps } from '../types/routes';
 
 export function ClassChangesScreen({ route }: ScreenProps<'ClassChanges'>) {
   const { t } = useTranslation();

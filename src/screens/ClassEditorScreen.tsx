@@ -6,8 +6,8 @@ import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { Screen } from '../components/common/Screen';
 import { DraftForm } from '../components/saved/DraftForm';
 import { ExercisePicker } from '../components/saved/ExercisePicker';
-import type { ScreenProps } from '../hooks/routes';
-import { useClassDraft } from '../hooks/useClassDraft';
+import { useClassDraft } from '../hooks/classes/useClassDraft';
+import type { ScreenProps } from '../types/routes';
 
 export function ClassEditorScreen({ route, navigation }: ScreenProps<'ClassEditor'>) {
   const { t } = useTranslation();

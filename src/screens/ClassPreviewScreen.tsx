@@ -1,6 +1,6 @@
 import { ClassOverview } from '../components/classes/ClassOverview';
 import { DownloadCard } from '../components/downloads/DownloadCard';
-import type { ScreenProps } from '../hooks/routes';
+import type { ScreenProps } from '../types/routes';
 
 export function ClassPreviewScreen({ route }: ScreenProps<'ClassPreview'>) {
   const { request } = route.params;

@@ -7,7 +7,7 @@ import { StorageSummary } from '../components/downloads/StorageSummary';
 import { RowList } from '../components/library/RowList';
 import { useServices } from '../context/ServicesContext';
 import { getTargetKey } from '../domain/downloads/downloadIndex';
-import { useAppNavigation } from '../hooks/routes';
+import { useAppNavigation } from '../hooks/common/useAppNavigation';
 import { useAppSelector } from '../state/hooks';
 import { selectDownloadTargets } from '../state/selectors/downloads';
 

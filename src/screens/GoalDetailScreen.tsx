@@ -13,9 +13,9 @@ import { GoalPlan } from '../components/goals/GoalPlan';
 import { StartGoalButton } from '../components/goals/StartGoalButton';
 import { TodayButton } from '../components/goals/TodayButton';
 import { enrollmentIn } from '../domain/goals/enrollment';
-import type { ScreenProps } from '../hooks/routes';
-import { useCatalogue } from '../hooks/useCatalogue';
-import { useEnrollments, useGoalToday } from '../hooks/useGoals';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
+import { useEnrollments, useGoalToday } from '../hooks/goals/useGoals';
+import type { ScreenProps } from '../types/routes';
 
 export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>) {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { Screen } from '../components/common/Screen';
 import { GoalCard } from '../components/goals/GoalCard';
 import { enrollmentIn } from '../domain/goals/enrollment';
 import { goalsInOrder } from '../domain/goals/proposals';
-import { useAppNavigation } from '../hooks/routes';
-import { useCatalogue } from '../hooks/useCatalogue';
-import { useEnrollments } from '../hooks/useGoals';
-import { useRefresh } from '../hooks/useRefresh';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
+import { useRefresh } from '../hooks/catalogue/useRefresh';
+import { useAppNavigation } from '../hooks/common/useAppNavigation';
+import { useEnrollments } from '../hooks/goals/useGoals';
 import { useAppSelector } from '../state/hooks';
 import { selectPreferences } from '../state/selectors/learner';
 

@@ -5,14 +5,14 @@ import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
-import { showToast } from '../components/common/Toast';
 import { useIsLargeText } from '../components/common/windowLayout';
 import { ExerciseRow } from '../components/library/ExerciseRow';
 import { RowList } from '../components/library/RowList';
 import type { Exercise } from '../domain/catalogue/exercise';
 import { localize } from '../domain/language';
-import { useMark, useMarkedExercises } from '../hooks/useMark';
+import { useMark, useMarkedExercises } from '../hooks/library/useMark';
 import { useLanguage } from '../i18n/I18nProvider';
+import { showToast } from '../services/toast';
 
 export function HiddenExercisesScreen() {
   const { t } = useTranslation();

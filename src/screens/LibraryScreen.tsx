@@ -8,8 +8,8 @@ import { ExerciseSheet } from '../components/library/ExerciseSheet';
 import { LibraryShortcuts } from '../components/library/LibraryShortcuts';
 import { canPlayExercise } from '../domain/access';
 import type { Exercise } from '../domain/catalogue/exercise';
-import { useCatalogue } from '../hooks/useCatalogue';
-import { useHasPremium } from '../hooks/useEntitlement';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
+import { useHasPremium } from '../hooks/subscription/useEntitlement';
 
 export function LibraryScreen() {
   const { t } = useTranslation();

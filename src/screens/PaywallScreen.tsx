@@ -5,7 +5,6 @@ import { Button } from '../components/common/Button';
 import { haptics } from '../components/common/haptics';
 import { Screen } from '../components/common/Screen';
 import { Column } from '../components/common/Stack';
-import { showToast } from '../components/common/Toast';
 import { CheckoutFooter } from '../components/paywall/CheckoutFooter';
 import { getFailureMessage } from '../components/paywall/checkoutText';
 import { PlanCard } from '../components/paywall/PlanCard';
@@ -13,11 +12,12 @@ import { PlansPlaceholder } from '../components/paywall/PlansPlaceholder';
 import { PremiumHero } from '../components/paywall/PremiumHero';
 import { SubscriptionTerms } from '../components/paywall/SubscriptionTerms';
 import type { PlanId } from '../domain/entitlement';
-import type { ScreenProps } from '../hooks/routes';
-import { useCheckout } from '../hooks/useCheckout';
-import { useHasPremium } from '../hooks/useEntitlement';
-import { usePlans } from '../hooks/usePlans';
-import { useStartClass } from '../hooks/useStartClass';
+import { useStartClass } from '../hooks/classes/useStartClass';
+import { useCheckout } from '../hooks/subscription/useCheckout';
+import { useHasPremium } from '../hooks/subscription/useEntitlement';
+import { usePlans } from '../hooks/subscription/usePlans';
+import { showToast } from '../services/toast';
+import type { ScreenProps } from '../types/routes';
 
 /** The shortest commitment. */
 const DEFAULT_PLAN_ID: PlanId = 'm1';

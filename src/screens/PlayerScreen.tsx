@@ -6,10 +6,10 @@ import { LeaveSheet } from '../components/player/LeaveSheet';
 import { PlaybackContext, useRun } from '../context/PlaybackContext';
 import { isDone } from '../domain/classes/attempt';
 import { statusOf } from '../domain/player/classRun';
-import type { ScreenProps } from '../hooks/routes';
-import { useClassPlayback } from '../hooks/useClassPlayback';
+import { useClassPlayback } from '../hooks/player/useClassPlayback';
 import { endAttempt } from '../state/actions/attempts';
 import { useAppDispatch } from '../state/hooks';
+import type { ScreenProps } from '../types/routes';
 
 export function PlayerScreen({ navigation, route }: ScreenProps<'Player'>) {
   const dispatch = useAppDispatch();

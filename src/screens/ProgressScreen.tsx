@@ -9,7 +9,7 @@ import { TotalsCard } from '../components/progress/TotalsCard';
 import { WeeklyMinutesSection } from '../components/progress/WeeklyMinutesSection';
 import { WeeklyTargetCard } from '../components/progress/WeeklyTargetCard';
 import { SplitsSection } from '../components/splits/SplitsSection';
-import { useRefresh } from '../hooks/useRefresh';
+import { useRefresh } from '../hooks/catalogue/useRefresh';
 import { useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
 import { selectToday } from '../state/selectors/surroundings';

@@ -12,18 +12,19 @@ import { Screen } from '../components/common/Screen';
 import { Column } from '../components/common/Stack';
 import { SwitchRow } from '../components/common/SwitchRow';
 import { Text } from '../components/common/Text';
-import { showToast } from '../components/common/Toast';
 import { NextReminder } from '../components/reminders/NextReminder';
 import { PermissionNotice } from '../components/reminders/PermissionNotice';
 import { TimePicker } from '../components/reminders/TimePicker';
 import { useServices } from '../context/ServicesContext';
 import { ReminderSchema } from '../domain/records/goalRecords';
 import { DEFAULT_REMINDER, hasNudge, NUDGE_TIME, type ReminderSettings } from '../domain/reminders/plan';
-import { useAppNavigation, type ScreenProps } from '../hooks/routes';
-import { useNotificationPermission } from '../hooks/useNotificationPermission';
+import { useAppNavigation } from '../hooks/common/useAppNavigation';
+import { useNotificationPermission } from '../hooks/reminders/useNotificationPermission';
+import { showToast } from '../services/toast';
 import { saveReminder } from '../state/actions/reminders';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectReminder } from '../state/selectors/learner';
+import type { ScreenProps } from '../types/routes';
 
 export function ReminderSetupScreen({ route, navigation }: ScreenProps<'ReminderSetup'>) {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { Screen } from '../components/common/Screen';
 import { GoalConflictNotice } from '../components/goals/GoalConflictNotice';
 import { PhoneVoiceOffer } from '../components/player/PhoneVoiceOffer';
 import type { ClassRequest } from '../domain/classes/request';
-import type { ScreenProps } from '../hooks/routes';
-import { useStartClass } from '../hooks/useStartClass';
+import { useStartClass } from '../hooks/classes/useStartClass';
 import { setPreferences } from '../state/actions/records';
 import { useAppDispatch } from '../state/hooks';
+import type { ScreenProps } from '../types/routes';
 
 const POINTS = [
   { topic: 'pain', icon: 'leaf-outline' },

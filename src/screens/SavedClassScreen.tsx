@@ -8,10 +8,10 @@ import { DownloadCard } from '../components/downloads/DownloadCard';
 import { SavedClassActions } from '../components/saved/SavedClassActions';
 import type { ClassRequest } from '../domain/classes/request';
 import type { SavedClass } from '../domain/records/personalRecords';
-import type { ScreenProps } from '../hooks/routes';
 import { saveRecords } from '../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectSavedClass } from '../state/selectors/classes';
+import type { ScreenProps } from '../types/routes';
 
 export function SavedClassScreen({ route }: ScreenProps<'SavedClass'>) {
   const { t } = useTranslation();

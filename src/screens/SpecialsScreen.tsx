@@ -5,9 +5,9 @@ import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { Text } from '../components/common/Text';
 import { SpecialCard } from '../components/specials/SpecialCard';
-import type { ScreenProps } from '../hooks/routes';
-import { useCatalogue } from '../hooks/useCatalogue';
-import { useRefresh } from '../hooks/useRefresh';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
+import { useRefresh } from '../hooks/catalogue/useRefresh';
+import type { ScreenProps } from '../types/routes';
 
 export function SpecialsScreen({ navigation }: ScreenProps<'Specials'>) {
   const { t } = useTranslation();

@@ -8,16 +8,16 @@ import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { Titled } from '../components/common/Titled';
-import { showToast } from '../components/common/Toast';
 import { GapFields } from '../components/splits/GapFields';
 import { MeasuringPicture, MeasuringSteps } from '../components/splits/MeasuringGuide';
 import { SPLITS } from '../domain/catalogue/vocabulary';
-import type { ScreenProps } from '../hooks/routes';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { useSplitsCheckForm } from '../hooks/useSplitsCheckForm';
+import { useIsKeyboardVisible } from '../hooks/common/useIsKeyboardVisible';
+import { useSplitsCheckForm } from '../hooks/splits/useSplitsCheckForm';
 import { useFormats } from '../i18n/I18nProvider';
+import { showToast } from '../services/toast';
 import { removeRecord } from '../state/actions/records';
 import { useAppDispatch } from '../state/hooks';
+import type { ScreenProps } from '../types/routes';
 
 export function SplitsCheckScreen({ route, navigation }: ScreenProps<'SplitsCheck'>) {
   const { t } = useTranslation();

@@ -16,12 +16,12 @@ import { isDone, outcomeOf, type Outcome } from '../domain/classes/attempt';
 import { remainderOf } from '../domain/player/resuming';
 import type { SessionLog } from '../domain/records/sessionLog';
 import { isCheckDue } from '../domain/splits/gaps';
-import type { ScreenProps } from '../hooks/routes';
-import { useCatalogue } from '../hooks/useCatalogue';
-import { useMayResume } from '../hooks/useInterruptedClass';
+import { useCatalogue } from '../hooks/catalogue/useCatalogue';
+import { useMayResume } from '../hooks/player/useInterruptedClass';
 import { endAttempt } from '../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
+import type { ScreenProps } from '../types/routes';
 
 function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
   if (completed) return log?.finished ? 'finished' : 'completed';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { useEntitlement } from '../../hooks/useEntitlement';
+import { useEntitlement } from '../../hooks/subscription/useEntitlement';
 import { signIn } from '../../state/actions/account';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectAccount } from '../../state/selectors/learner';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import { Notice } from '../common/Notice';
 
 /** Shown both before and after an account is deleted. */

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { exportJsonFile } from '../../services/fileExport';
+import { showToast } from '../../services/toast';
 import { deleteAccount, signOut } from '../../state/actions/account';
 import { createDataExport } from '../../state/actions/dataExport';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUid } from '../../state/selectors/learner';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { showToast } from '../common/Toast';
 import { CancelInStoreNotice } from './CancelInStoreNotice';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
 

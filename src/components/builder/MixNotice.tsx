@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Mix } from '../../domain/builder/build';
-import { useCircumstances } from '../../hooks/useClassPlan';
+import { useCircumstances } from '../../hooks/classes/useClassPlan';
 import { Notice } from '../common/Notice';
 
 function relaxationOf({ relaxedLevel, relaxedFocus }: Mix) {

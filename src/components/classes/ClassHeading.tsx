@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ClassPlan } from '../../domain/classes/request';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useClassLength } from '../../hooks/useClassLength';
-import { useClassTitle } from '../../hooks/useClassTitle';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useClassLength } from '../../hooks/classes/useClassLength';
+import { useClassTitle } from '../../hooks/classes/useClassTitle';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';

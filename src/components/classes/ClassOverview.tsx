@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import type { ClassRequest } from '../../domain/classes/request';
-import { useClassPlan } from '../../hooks/useClassPlan';
-import { useStartClass } from '../../hooks/useStartClass';
+import { useClassPlan } from '../../hooks/classes/useClassPlan';
+import { useStartClass } from '../../hooks/classes/useStartClass';
 import { Screen } from '../common/Screen';
 import { ChangeNotices } from './ChangeNotices';
 import { ClassGone } from './ClassGone';

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMark } from '../../hooks/useMark';
+import { useMark } from '../../hooks/library/useMark';
 import { haptics } from '../common/haptics';
 import { IconButton } from '../common/IconButton';
 

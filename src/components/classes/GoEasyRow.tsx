@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectConcerns } from '../../state/selectors/classes';
 import { Button } from '../common/Button';
-import { joinFacts } from '../common/Facts';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { GoEasyPicker } from './GoEasyPicker';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/routes';
-import { useMarkedExercises } from '../../hooks/useMark';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useMarkedExercises } from '../../hooks/library/useMark';
 import { ListRow } from '../common/ListRow';
 
 export function HiddenLink() {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { findSavedClass, getUniqueClassName } from '../../domain/classes/editing';
 import type { ClassPlan } from '../../domain/classes/request';
-import { useAppNavigation } from '../../hooks/routes';
-import { useClassTitle } from '../../hooks/useClassTitle';
-import { useNewClass } from '../../hooks/useNewClass';
+import { useClassTitle } from '../../hooks/classes/useClassTitle';
+import { useNewClass } from '../../hooks/classes/useNewClass';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
 import { Button } from '../common/Button';

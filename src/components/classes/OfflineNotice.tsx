@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isAtHand } from '../../domain/adaptation/concerns';
 import type { ClassPlan } from '../../domain/classes/request';
-import { useCircumstances } from '../../hooks/useClassPlan';
+import { useCircumstances } from '../../hooks/classes/useClassPlan';
 import { Notice } from '../common/Notice';
 
 export function OfflineNotice({ plan }: { plan: ClassPlan }) {

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import type { OutlineEntry } from '../../domain/classes/outline';
 import { classSeconds } from '../../domain/classes/plan';
 import { useFormats } from '../../i18n/I18nProvider';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';
 import { space } from '../../theme/tokens';
-import { joinFacts } from '../common/Facts';
 import { Text } from '../common/Text';
 
 export function OutlineHeading({ entry: { section, exercises } }: { entry: OutlineEntry }) {

@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Slot } from '../../domain/adaptation/adapt';
 import { localize } from '../../domain/language';
-import { useConcernNames } from '../../hooks/useConcernNames';
+import { useConcernNames } from '../../hooks/classes/useConcernNames';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { Badge } from '../common/Badge';
 import { ExerciseRow } from '../library/ExerciseRow';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePremiumAccess } from '../../hooks/useEntitlement';
+import { usePremiumAccess } from '../../hooks/subscription/useEntitlement';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 

@@ -3,14 +3,14 @@ import type { Slot } from '../../domain/adaptation/adapt';
 import { alternativesTo } from '../../domain/adaptation/substitutes';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
-import { useCircumstances } from '../../hooks/useClassPlan';
-import { useMark } from '../../hooks/useMark';
+import { useCircumstances } from '../../hooks/classes/useClassPlan';
+import { useMark } from '../../hooks/library/useMark';
 import { useLanguage } from '../../i18n/I18nProvider';
+import { showToast } from '../../services/toast';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
-import { showToast } from '../common/Toast';
 import { ExerciseRow } from '../library/ExerciseRow';
 
 const ALTERNATIVES_OFFERED = 4;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCatalogueQuery } from '../../hooks/useCatalogue';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useCatalogueQuery } from '../../hooks/catalogue/useCatalogue';
+import { useRefresh } from '../../hooks/catalogue/useRefresh';
 import { useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/surroundings';
 import { EmptyState } from './EmptyState';

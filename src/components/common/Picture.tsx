@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
-import { useMediaUri } from '../../hooks/useMediaUri';
+import { useMediaUri } from '../../hooks/catalogue/useMediaUri';
 import { useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/surroundings';
 import { MaxTextScaleContext } from './Text';

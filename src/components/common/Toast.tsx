@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toast, ToastProvider as ToastHost } from 'react-native-toast-notifications';
+import { ToastProvider as ToastHost } from 'react-native-toast-notifications';
 import { makeStyles } from '../../context/ThemeContext';
 import { Text } from './Text';
 
@@ -32,12 +32,6 @@ function ToastMessage({ children }: { children: ReactNode }) {
       </Text>
     </View>
   );
-}
-
-/** Confirms in passing that something happened. Whatever needs an answer belongs in a Notice. */
-export function showToast(message: string): void {
-  Toast.show(message);
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({

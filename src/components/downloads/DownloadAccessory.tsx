@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DownloadState } from '../../hooks/useDownload';
+import type { DownloadState } from '../../hooks/downloads/useDownload';
 import { cancelDownload } from '../../state/actions/downloads';
 import { useAppDispatch } from '../../state/hooks';
 import { downloadRemoved } from '../../state/slices/downloads';

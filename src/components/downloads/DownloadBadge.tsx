@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
 import { isPlayableOffline } from '../../domain/downloads/status';
-import { useDownload } from '../../hooks/useDownload';
+import { useDownload } from '../../hooks/downloads/useDownload';
 import { useAppSelector } from '../../state/hooks';
 import { selectDownload, selectDownloadJob } from '../../state/selectors/downloads';
 import { Badge } from '../common/Badge';

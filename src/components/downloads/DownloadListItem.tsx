@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useDownload, type DownloadState } from '../../hooks/useDownload';
-import { useFormatBytes } from '../../hooks/useFormatBytes';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useDownload, type DownloadState } from '../../hooks/downloads/useDownload';
+import { useFormatBytes } from '../../hooks/downloads/useFormatBytes';
+import { joinFacts } from '../../i18n/joinFacts';
 import { radius, space } from '../../theme/tokens';
 import { ExercisePicture } from '../common/ExercisePicture';
-import { joinFacts } from '../common/Facts';
 import { IconChip } from '../common/IconChip';
 import { ListRow } from '../common/ListRow';
 import { ProgrammeCover } from '../common/ProgrammeCover';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { DownloadState } from '../../hooks/useDownload';
-import { usePremiumAccess } from '../../hooks/useEntitlement';
+import type { DownloadState } from '../../hooks/downloads/useDownload';
+import { usePremiumAccess } from '../../hooks/subscription/useEntitlement';
 import { requestDownload } from '../../state/actions/downloads';
 import { useAppDispatch } from '../../state/hooks';
 import { Notice } from '../common/Notice';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatBytes } from '../../hooks/useFormatBytes';
+import { useFormatBytes } from '../../hooks/downloads/useFormatBytes';
 import { removeAllDownloads } from '../../state/actions/downloads';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectDownloadedBytes } from '../../state/selectors/downloads';

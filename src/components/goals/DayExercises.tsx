@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { ClassRequest } from '../../domain/classes/request';
 import { localize } from '../../domain/language';
-import { useClassPlan } from '../../hooks/useClassPlan';
+import { useClassPlan } from '../../hooks/classes/useClassPlan';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { size, space } from '../../theme/tokens';
 import { ExercisePicture } from '../common/ExercisePicture';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Programme } from '../../domain/catalogue/programme';
 import type { Enrollment } from '../../domain/goals/enrollment';
 import { needsPremium } from '../../domain/goals/goalDays';
-import { useHasPremium } from '../../hooks/useEntitlement';
+import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { Badge, LockBadge } from '../common/Badge';
 
 const STATE_LOOKS = {

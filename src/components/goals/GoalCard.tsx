@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { localize } from '../../domain/language';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { Card } from '../common/Card';
 import { ProgrammeCover } from '../common/ProgrammeCover';

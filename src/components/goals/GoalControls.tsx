@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { isLive, type Enrollment } from '../../domain/goals/enrollment';
+import { showToast } from '../../services/toast';
 import { pauseGoal } from '../../state/actions/goals';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-import { showToast } from '../common/Toast';
 import { RestartGoalButton } from './RestartGoalButton';
 
 /** Pause and restart, where there is something to pause or restart. */

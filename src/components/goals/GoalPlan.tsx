@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { goalDays, needsPremium } from '../../domain/goals/goalDays';
-import { useHasPremium } from '../../hooks/useEntitlement';
+import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { ListGroup } from '../common/ListGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { DayRow } from './DayRow';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGoalSwitchWarning } from '../../hooks/useGoalSwitchWarning';
+import { useGoalSwitchWarning } from '../../hooks/goals/useGoalSwitchWarning';
 import { restartGoal } from '../../state/actions/goals';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../common/Button';

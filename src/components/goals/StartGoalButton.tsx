@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/routes';
-import { useGoalSwitchWarning } from '../../hooks/useGoalSwitchWarning';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useGoalSwitchWarning } from '../../hooks/goals/useGoalSwitchWarning';
 import { startGoal } from '../../state/actions/goals';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../common/Button';

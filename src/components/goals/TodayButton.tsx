@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { dayForToday } from '../../domain/goals/goalDays';
 import type { GoalUnderWay } from '../../domain/goals/goalToday';
-import { useStartClass } from '../../hooks/useStartClass';
-import { useUnlockGoal } from '../../hooks/useUnlockGoal';
+import { useStartClass } from '../../hooks/classes/useStartClass';
+import { useUnlockGoal } from '../../hooks/goals/useUnlockGoal';
 import { Button } from '../common/Button';
 
 /** The next thing to do in the active goal. */

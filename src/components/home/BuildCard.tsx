@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { Card } from '../common/Card';
 
 export function BuildCard() {

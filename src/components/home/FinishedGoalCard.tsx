@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Programme } from '../../domain/catalogue/programme';
 import type { Enrollment } from '../../domain/goals/enrollment';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsShortened } from '../../state/selectors/goals';
 import { Button } from '../common/Button';

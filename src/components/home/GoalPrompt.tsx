@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { enrollmentIn } from '../../domain/goals/enrollment';
 import { proposedGoal } from '../../domain/goals/proposals';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useEnrollments } from '../../hooks/useGoals';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useEnrollments } from '../../hooks/goals/useGoals';
 import { useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import { Button } from '../common/Button';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { GoalUnderWay } from '../../domain/goals/goalToday';
 import { localize } from '../../domain/language';
-import { usePremiumAccess } from '../../hooks/useEntitlement';
-import { useRefresh } from '../../hooks/useRefresh';
-import { useUnlockGoal } from '../../hooks/useUnlockGoal';
+import { useRefresh } from '../../hooks/catalogue/useRefresh';
+import { useUnlockGoal } from '../../hooks/goals/useUnlockGoal';
+import { usePremiumAccess } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';

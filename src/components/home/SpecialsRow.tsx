@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { space } from '../../theme/tokens';
 import { SectionHeader } from '../common/SectionHeader';
 import { SpecialCard } from '../specials/SpecialCard';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { ClassRequest } from '../../domain/classes/request';
 import { localize } from '../../domain/language';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useClassLength } from '../../hooks/useClassLength';
-import { useHasPremium } from '../../hooks/useEntitlement';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useClassLength } from '../../hooks/classes/useClassLength';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsSuggestionDue, selectSuggestion } from '../../state/selectors/progress';

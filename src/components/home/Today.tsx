@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGoalToday } from '../../hooks/useGoals';
+import { useGoalToday } from '../../hooks/goals/useGoals';
 import { Notice } from '../common/Notice';
 import { FinishedGoalCard } from './FinishedGoalCard';
 import { FreeClassCard } from './FreeClassCard';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { concernsRaisedBy } from '../../domain/adaptation/concerns';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { useConcernNames } from '../../hooks/useConcernNames';
-import { useMark } from '../../hooks/useMark';
+import { useConcernNames } from '../../hooks/classes/useConcernNames';
+import { useMark } from '../../hooks/library/useMark';
 import { useAppSelector } from '../../state/hooks';
 import { selectConcerns } from '../../state/selectors/classes';
 import { Notice } from '../common/Notice';

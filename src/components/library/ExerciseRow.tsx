@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
 import { space } from '../../theme/tokens';
 import { LockBadge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
-import { joinFacts } from '../common/Facts';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { ReadyOfflineBadge } from '../downloads/DownloadBadge';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Filters } from '../../domain/search/filters';
+import { joinFacts } from '../../i18n/joinFacts';
 import { space } from '../../theme/tokens';
 import { Button } from '../common/Button';
-import { joinFacts } from '../common/Facts';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 

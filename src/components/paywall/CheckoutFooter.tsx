@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Checkout } from '../../hooks/useCheckout';
+import type { Checkout } from '../../hooks/subscription/useCheckout';
 import type { Plan } from '../../services/BillingService';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PLAN_IDS } from '../../domain/entitlement';
-import type { PlansState } from '../../hooks/usePlans';
+import type { PlansState } from '../../hooks/subscription/usePlans';
 import { EmptyState, ErrorState, OfflineState } from '../common/EmptyState';
 import { Skeleton, SkeletonGroup } from '../common/Skeleton';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import { useAppSelector } from '../../state/hooks';
 import { selectUid } from '../../state/selectors/learner';
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../hooks/routes';
-import { useClassTitle } from '../../hooks/useClassTitle';
-import { useInterruptedClass } from '../../hooks/useInterruptedClass';
+import { useClassTitle } from '../../hooks/classes/useClassTitle';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useInterruptedClass } from '../../hooks/player/useInterruptedClass';
 import { endAttempt } from '../../state/actions/attempts';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../common/Button';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BODY_PARTS } from '../../domain/catalogue/vocabulary';
 import { BODY_PART_PERIOD_DAYS } from '../../domain/progress/bodyParts';
-import { useCatalogue } from '../../hooks/useCatalogue';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectSecondsByBodyPart } from '../../state/selectors/progress';

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import posture from '../../../assets/covers/posture.webp';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Column } from '../common/Stack';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getEarnedMilestones, getNextMilestone } from '../../domain/progress/milestones';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectMilestones } from '../../state/selectors/progress';
 import { ListGroup } from '../common/ListGroup';

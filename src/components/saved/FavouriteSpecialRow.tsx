@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import type { Programme } from '../../domain/catalogue/programme';
 import { localize } from '../../domain/language';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useClassLength } from '../../hooks/useClassLength';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useClassLength } from '../../hooks/classes/useClassLength';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { radius } from '../../theme/tokens';
 import { FavouriteButton } from '../classes/FavouriteButton';

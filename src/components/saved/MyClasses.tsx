@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { MAX_SAVED_CLASSES } from '../../domain/classes/saved';
 import type { SavedClass } from '../../domain/records/personalRecords';
-import { useAppNavigation } from '../../hooks/routes';
-import { useCatalogue } from '../../hooks/useCatalogue';
-import { useClassLength } from '../../hooks/useClassLength';
-import { useNewClass } from '../../hooks/useNewClass';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import { useClassLength } from '../../hooks/classes/useClassLength';
+import { useNewClass } from '../../hooks/classes/useNewClass';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';

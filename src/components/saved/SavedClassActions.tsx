@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SavedClass } from '../../domain/records/personalRecords';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { showToast } from '../../services/toast';
 import { removeRecord } from '../../state/actions/records';
 import { useAppDispatch } from '../../state/hooks';
 import { downloadRemoved } from '../../state/slices/downloads';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
-import { showToast } from '../common/Toast';
 
 export function SavedClassActions({ saved: { id, name } }: { saved: SavedClass }) {
   const { t } = useTranslation();

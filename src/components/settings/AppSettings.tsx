@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES } from '../../domain/language';
-import { useAppNavigation } from '../../hooks/routes';
-import { useFormatBytes } from '../../hooks/useFormatBytes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useFormatBytes } from '../../hooks/downloads/useFormatBytes';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { LANGUAGE_NAMES } from '../../i18n/languageNames';
 import { chooseLanguage } from '../../state/actions/records';

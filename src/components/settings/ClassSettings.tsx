@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LEVELS } from '../../domain/catalogue/vocabulary';
-import { useAppNavigation } from '../../hooks/routes';
-import { useReminderSummary } from '../../hooks/useReminderSummary';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useReminderSummary } from '../../hooks/reminders/useReminderSummary';
 import { setPreferences } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';

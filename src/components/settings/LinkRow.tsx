@@ -1,4 +1,4 @@
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenLink } from '../../hooks/common/useOpenLink';
 import { Icon } from '../common/Icon';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 

@@ -4,11 +4,12 @@ import type { Programme } from '../../domain/catalogue/programme';
 import type { ClassRequest } from '../../domain/classes/request';
 import { needsPremium } from '../../domain/goals/goalDays';
 import { localize } from '../../domain/language';
-import { useAppNavigation } from '../../hooks/routes';
-import { useClassFacts } from '../../hooks/useClassFacts';
-import { useHasPremium } from '../../hooks/useEntitlement';
-import { useStartClass } from '../../hooks/useStartClass';
+import { useClassFacts } from '../../hooks/classes/useClassFacts';
+import { useStartClass } from '../../hooks/classes/useStartClass';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
+import { space } from '../../theme/tokens';
 import { FavouriteButton } from '../classes/FavouriteButton';
 import { Badge, LockBadge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -18,7 +19,6 @@ import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { DownloadBadge } from '../downloads/DownloadBadge';
-import { space } from '../../theme/tokens';
 
 interface SpecialCardProps {
   special: Programme;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_GAP_MM } from '../../domain/records/personalRecords';
 import { LENGTH_UNITS } from '../../domain/records/preferences';
 import { GAP_FIELDS_BY_SPLIT } from '../../domain/splits/gaps';
-import { MAX_GAP_MM } from '../../domain/records/personalRecords';
-import type { SplitsCheckForm } from '../../hooks/useSplitsCheckForm';
+import type { SplitsCheckForm } from '../../hooks/splits/useSplitsCheckForm';
 import { useFormats } from '../../i18n/I18nProvider';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Row } from '../common/Stack';

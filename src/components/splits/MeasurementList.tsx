@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Measurement } from '../../domain/records/personalRecords';
 import { GAP_FIELDS } from '../../domain/splits/gaps';
-import { useAppNavigation } from '../../hooks/routes';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useFormats } from '../../i18n/I18nProvider';
+import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectLengthUnit } from '../../state/selectors/progress';
 import { Button } from '../common/Button';
-import { joinFacts } from '../common/Facts';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { isDone, outcomeOf } from '../../domain/classes/attempt';
 import { localize } from '../../domain/language';
-import type { Routes } from '../../hooks/routes';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
+import type { Routes } from '../../types/routes';
 import { Card } from '../common/Card';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { ListGroup } from '../common/ListGroup';

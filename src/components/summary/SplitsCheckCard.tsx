@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Split } from '../../domain/catalogue/vocabulary';
 import type { SessionLog } from '../../domain/records/sessionLog';
 import { GAP_FIELDS_BY_SPLIT, getGapSeries } from '../../domain/splits/gaps';
-import { useEnrollments } from '../../hooks/useGoals';
+import { useEnrollments } from '../../hooks/goals/useGoals';
 import { useAppSelector } from '../../state/hooks';
 import { selectSortedMeasurements } from '../../state/selectors/progress';
 import { Card } from '../common/Card';

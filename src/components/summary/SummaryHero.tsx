@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import arabesque from '../../../assets/covers/ballet.webp';
 import { makeStyles } from '../../context/ThemeContext';
 import type { ClassPlan } from '../../domain/classes/request';
-import { useClassTitle } from '../../hooks/useClassTitle';
+import { useClassTitle } from '../../hooks/classes/useClassTitle';
 import { Icon } from '../common/Icon';
 import { COVER_ASPECT_RATIO } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
+import { planDownload, type DownloadPlan } from '../../domain/downloads/plan';
+import { getDownloadStatus, type DownloadStatus } from '../../domain/downloads/status';
+import { localize } from '../../domain/language';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectSavedClass } from '../../state/selectors/classes';
+import {
+  selectDownload,
+  selectDownloadBytes,
+  selectDownloadJob,
+  selectOfflineMedia,
+} from '../../state/selectors/downloads';
+import { selectSavedClasses } from '../../state/selectors/learner';
+import type { JobFailure } from '../../state/slices/downloadJobs';
+import { useCircumstances } from '../classes/useClassPlan';
+
+export interface DownloadState {
+  target: DownloadTarget;
+  name: string;
+  plan: DownloadPlan;
+  /** Null while nothing of the target is stored. */
+  status: DownloadStatus | null;
+  bytes: number;
+  /** Null unless a job is queued or running. */
+  percent: number | null;
+  failure: JobFailure | null;
+}
+
+export function useDownload(target: DownloadTarget): DownloadState {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const circumstances = useCircumstances();
+  const { kind, id } = target;
+  const savedClasses = useAppSelector(selectSavedClasses);
+  const className = useAppSelector((state) => selectSavedClass(state, id)?.name);
+  const download = useAppSelector((state) => selectDownload(state, target));
+  const bytes = useAppSelector((state) => selectDownloadBytes(state, target));
+  const job = useAppSelector((state) => selectDownloadJob(state, target));
+  const offlineMedia = useAppSelector(selectOfflineMedia);
+
+  const plan = useMemo(
+    () => planDownload({ kind, id }, circumstances, savedClasses),
+    [kind, id, circumstances, savedClasses],
+  );
+  const title = plan.status === 'available' ? plan.title : download?.title;
+  const { catalogue } = circumstances;
+  return {
+    target,
+    name: title ? localize(title, language) : (className ?? t('downloads.unnamedClass')),
+    plan,
+    status: download ? getDownloadStatus({ download, plan, offlineMedia, catalogue, language }) : null,
+    bytes,
+    percent: job?.failure === null ? job.percent : null,
+    failure: job?.failure ?? null,
+  };
+}

@@ -1,0 +1,30 @@
+import type { Exercise } from '../../domain/catalogue/exercise';
+import { removeRecord, saveRecords } from '../../state/actions/records';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import {
+  selectFavouriteExerciseIds,
+  selectFavouriteSpecialIds,
+  selectHiddenExerciseIds,
+} from '../../state/selectors/learner';
+import { useCatalogue } from '../catalogue/useCatalogue';
+
+const SELECTORS = {
+  favouriteExercises: selectFavouriteExerciseIds,
+  favouriteSpecials: selectFavouriteSpecialIds,
+  hiddenExercises: selectHiddenExerciseIds,
+};
+
+/** Whether a catalogue item is hearted or hidden, and the way to change that. */
+export function useMark(kind: keyof typeof SELECTORS, id: string): [boolean, (marked: boolean) => void] {
+  const dispatch = useAppDispatch();
+  return [
+    useAppSelector((state) => SELECTORS[kind](state).has(id)),
+    (marked) => dispatch(marked ? saveRecords(kind, { id }) : removeRecord(kind, id)),
+  ];
+}
+
+/** The hearted or hidden exercises that are still published, in the catalogue's order. */
+export function useMarkedExercises(kind: 'favouriteExercises' | 'hiddenExercises'): Exercise[] {
+  const ids = useAppSelector(SELECTORS[kind]);
+  return useCatalogue().exercises.filter(({ id }) => ids.has(id));
+}

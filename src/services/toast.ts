@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+import { Toast } from 'react-native-toast-notifications';
+
+/** Shows and announces a transient `message`. Use `Notice` for a message that requires an action. */
+export function showToast(message: string): void {
+  Toast.show(message);
+  AccessibilityInfo.announceForAccessibility(message);
+}

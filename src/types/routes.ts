@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ClassChoice } from '../domain/builder/choice';
+import type { ClassAttempt } from '../domain/classes/attempt';
+import type { ClassPlan, ClassRequest } from '../domain/classes/request';
+
+export type TabRoutes = {
+  Home: undefined;
+  Goals: undefined;
+  Library: undefined;
+  Progress: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  GoalDetail: { programmeId: string };
+  Specials: undefined;
+  Builder: undefined;
+  BuiltClass: { choice: ClassChoice };
+  ClassPreview: { request: ClassRequest };
+  /** Says how a class was fitted to the learner before it plays. */
+  ClassChanges: { request: ClassRequest };
+  /** The learner's own classes and favourites. */
+  Saved: undefined;
+  SavedClass: { classId: string };
+  /** Edits a saved class, or names a new one that begins with these exercises. */
+  ClassEditor: { classId: string } | { exerciseIds: string[]; name: string };
+  HiddenExercises: undefined;
+  Glossary: undefined;
+  /** With a request, the note stands before that class. */
+  SafetyNote: { request: ClassRequest } | undefined;
+  /** With an attempt, the class goes on from where that stopped. */
+  Player: { plan: ClassPlan; attempt?: ClassAttempt };
+  Summary: { plan: ClassPlan; attempt: ClassAttempt };
+  /** `request` starts once the learner has subscribed. */
+  Paywall: { request: ClassRequest } | undefined;
+  ReminderSetup: { afterEnrolling: true } | undefined;
+  Downloads: undefined;
+  /** With `date`, edits the measurement of that day. */
+  SplitsCheck: { date: string } | undefined;
+  Milestones: undefined;
+  Settings: undefined;
+  Sound: undefined;
+  Method: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Route extends keyof Routes> = StackScreenProps<Routes, Route>;
