@@ -9,7 +9,7 @@ import { inRoot } from '../../dev/run/paths';
 
 export const ENTRIES = {
   dev: { project: 'dev', port: PORTS.app, env: {} },
-  release: { project: '.', port: 8082, env: { EXPO_PUBLIC_API_URL: LOCAL.api } },
+  release: { project: '.', port: PORTS.releaseApp, env: { EXPO_PUBLIC_API_URL: LOCAL.api } },
 };
 export const RELEASE_URL = `http://${LOOPBACK}:${ENTRIES.release.port}`;
 
