@@ -104,4 +104,11 @@ export const FIELD_NAMES: Names<keyof Item<'exercises'> | keyof Item<'programmes
   timeOfDay: 'Suggested in the',
   published: 'Shown to learners',
   plan: 'Plan',
+  termIds: 'Terms',
+  usesBarre: 'Uses a barre',
+  alternateVideoId: 'Second angle',
+  easierVariant: 'Easier variant',
+  dayTitles: 'Day titles',
+  daysPerWeek: 'Days a week',
+  nextProgrammeId: 'Next course',
 };

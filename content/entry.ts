@@ -13,6 +13,8 @@ export interface ExerciseEntry extends Pick<
   isFree?: true;
   title: Words;
   aliases?: string[];
+  /** The glossary terms that the exercise uses. */
+  termIds?: string[];
   /** Spoken after the title, while the dancer waits in the starting position. */
   setup: Words;
   /** Spoken in order, spread over the movement and shared out between the sides. */

@@ -2,7 +2,14 @@ export const PROJECT_ID = 'demo-aplomb';
 export const LOOPBACK = '127.0.0.1';
 
 /** The emulators' ports repeat those in firebase.dev.json. */
-export const PORTS = { app: 8081, releaseApp: 8082, standIns: 8090, auth: 9099, firestore: 8080, functions: 5001 };
+export const PORTS = {
+  app: 8081,
+  releaseApp: 8082,
+  standIns: 8090,
+  auth: 9099,
+  firestore: 8080,
+  functions: 5001,
+};
 
 /** Where the local services are, as seen from a device that reaches this computer as `host`. */
 export function addressesAt(host: string) {

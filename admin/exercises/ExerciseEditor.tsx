@@ -15,7 +15,12 @@ import { TimingCard } from './TimingCard';
 const EMPTY_ITEM: AuthoredExercise = {
   id: 'untitled',
   title: { en: '' },
+  kind: 'drill',
   aliases: [],
+  termIds: [],
+  usesBarre: false,
+  alternateVideoId: null,
+  easierVariant: null,
   setup: { en: '' },
   easier: { en: '' },
   cues: [],

@@ -4,7 +4,7 @@ import type { Item } from '../../src/domain/admin/draft';
 import type { FieldProblem } from '../../src/domain/admin/problems';
 
 /** The fields of both forms, which share their controls. */
-export type Fields = Item<'exercises'> & Item<'programmes'>;
+export type Fields = Omit<Item<'exercises'>, 'kind'> & Omit<Item<'programmes'>, 'kind'> & Pick<Item, 'kind'>;
 export type PathTo<Value> = FieldPathByValue<Fields, Value>;
 
 /** Publish validation results for the open item. Unlike form errors, they do not block saving. */

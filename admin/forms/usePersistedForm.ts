@@ -13,7 +13,7 @@ export function usePersistedForm(kind: ItemKind, id: string, saved: StoredForm['
   const formStorage = useMemo(() => createFormStorage(uid, kind), [uid, kind]);
   const [initialForm] = useState(() => formStorage.read(id) ?? { values: saved?.item ?? emptyItem, base: saved });
   const [base, setBase] = useState(initialForm.base);
-  const schema: v.GenericSchema<Item> = DRAFT_SCHEMAS[kind];
+  const schema = DRAFT_SCHEMAS[kind] as v.GenericSchema<Item>;
   const form = useForm<Item>({
     defaultValues: initialForm.values,
     resolver: valibotResolver(schema),

@@ -28,6 +28,9 @@ const EMPTY_ITEM: AuthoredProgramme = {
   isFree: false,
   published: true,
   plan: [[]],
+  dayTitles: [],
+  daysPerWeek: 7,
+  nextProgrammeId: null,
 };
 
 function ListingCard({ covers }: { covers: string[] }) {

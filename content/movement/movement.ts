@@ -1,3 +1,4 @@
+import type { BarreGrip } from './barre';
 import type { Pose, Side } from './pose';
 
 export type Limb = `${Side}${'Leg' | 'Arm'}`;
@@ -39,6 +40,8 @@ export interface Movement {
   keys: [Key, ...Key[]];
   /** Where she waits before, between and after the sides, when the first key is too hard to wait in. */
   start?: Pose;
+  /** Omitted for unsupported work. */
+  barre?: BarreGrip;
   view: ViewName | { yaw: number; pitch: number };
   /** Left out, it follows from the exercise's phase and position. */
   scenery?: 'studio' | 'mat' | 'bed';

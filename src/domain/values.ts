@@ -6,6 +6,10 @@ export const IdSchema = v.pipe(
   v.regex(/^[A-Za-z0-9][\w-]{0,119}$/, 'Use up to 120 Latin letters, digits, hyphens and underscores'),
 );
 
+export const OptionalIdSchema = v.optional(v.nullable(IdSchema), null);
+
+export const AliasesSchema = v.pipe(v.array(v.pipe(v.string(), v.maxLength(80))), v.maxLength(20));
+
 /** A day on the learner's own calendar, as YYYY-MM-DD. These sort as text. */
 export type LocalDate = string;
 export const LocalDateSchema = v.pipe(

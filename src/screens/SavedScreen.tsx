@@ -44,9 +44,9 @@ export function SavedScreen() {
         <RowList
           header={header}
           data={favourites}
-          keyExtractor={(item) => ('kind' in item ? `special ${item.id}` : item.id)}
+          keyExtractor={(item) => ('coverId' in item ? `special ${item.id}` : item.id)}
           renderItem={({ item }) =>
-            'kind' in item ? (
+            'coverId' in item ? (
               <FavouriteSpecialRow special={item} />
             ) : (
               <ExerciseRow

@@ -7,9 +7,16 @@ export interface View {
   yaw: number;
   /** How far the camera looks down. */
   pitch: number;
+  /** The part of the dancer that a close-up frames. Omitted for the whole figure. */
+  closeUp?: 'feet' | 'upperBody' | 'hands';
 }
 
+/** The `mature` dancer performs the easier variants. */
+export type DancerId = 'young' | 'mature';
+
 export interface Shot {
+  /** Defaults to `young`. */
+  dancerId?: DancerId;
   skeleton: Skeleton;
   view: View;
 }

@@ -33,6 +33,16 @@ export interface Pair<Limb> {
   right: Limb;
 }
 
+/** The chair that serves as a barre. With no rotation its top rail runs along x and its seat extends towards +z. */
+export interface Chair {
+  /** The centre of the top rail. The legs reach down to y = 0. */
+  position: Vector3;
+  rotation: Quaternion;
+}
+
+/** In metres. */
+export const CHAIR_DIMENSIONS = { width: 0.44, seatDepth: 0.4, seatHeight: 0.46, railRadius: 0.018 } as const;
+
 export interface Skeleton {
   /** Centred between the hip joints. */
   pelvis: Bone;
@@ -47,6 +57,9 @@ export interface Skeleton {
   arms: Pair<ArmBones>;
   /** From 0, breathed out, to 1, breathed in. */
   breath: number;
+  /** The direction of the eyes as a unit vector in the head's frame. Defaults to +z. */
+  gaze?: Vector3;
+  chair?: Chair;
 }
 
 export const PROPORTIONS = {

@@ -53,7 +53,7 @@ const DraftProgrammeSchema = v.pipe(
   })),
 );
 
-export const DRAFT_SCHEMAS: { [Kind in ItemKind]: v.GenericSchema<Item<Kind>> } = {
+export const DRAFT_SCHEMAS: { [Kind in ItemKind]: v.GenericSchema<unknown, Item<Kind>> } = {
   exercises: DraftExerciseSchema,
   programmes: DraftProgrammeSchema,
 };

@@ -19,8 +19,8 @@ export interface DraftEntry<Kind extends ItemKind = ItemKind> {
 
 export function draftEntriesSchema<Kind extends ItemKind>(
   kind: Kind,
-): v.GenericSchema<{ entries: DraftEntry<Kind>[] }> {
-  const item: v.GenericSchema<Item<Kind>> = DRAFT_SCHEMAS[kind];
+): v.GenericSchema<unknown, { entries: DraftEntry<Kind>[] }> {
+  const item: v.GenericSchema<unknown, Item<Kind>> = DRAFT_SCHEMAS[kind];
   return v.object({
     entries: v.array(v.object({ item, version: VersionSchema, updatedAt: InstantSchema, updatedBy: v.string() })),
   });
@@ -32,7 +32,7 @@ export interface Save<Kind extends ItemKind = ItemKind> {
   basedOn: string | null;
 }
 
-function distinctList<Value>(element: v.GenericSchema<Value>, most: number, idOf: (value: Value) => string) {
+function distinctList<Value>(element: v.GenericSchema<unknown, Value>, most: number, idOf: (value: Value) => string) {
   return v.pipe(
     v.array(v.unknown()),
     v.maxLength(most, `Send at most ${most} at once`),

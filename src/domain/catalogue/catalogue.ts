@@ -1,7 +1,8 @@
-import type { Language } from '../language';
+import type { Language, LocalizedText } from '../language';
 import type { Edition } from './edition';
 import type { Exercise } from './exercise';
 import type { Programme } from './programme';
+import type { Term } from './term';
 
 /** An edition indexed for look-up. An editor may remove anything, so a look-up can find nothing. */
 export interface Catalogue {
@@ -10,28 +11,36 @@ export interface Catalogue {
   exercises: Exercise[];
   goals: Programme[];
   specials: Programme[];
+  terms: Term[];
   exercise: (id: string) => Exercise | undefined;
   programme: (id: string) => Programme | undefined;
+  term: (id: string) => Term | undefined;
   /** Those of the ids that still exist, in order. */
   exercisesOf: (ids: readonly string[]) => Exercise[];
   day: (programmeId: string, dayIndex: number) => Exercise[];
+  getDayTitle: (programmeId: string, dayIndex: number) => LocalizedText | null;
 }
 
-export function indexEdition({ language, exercises, programmes, days }: Edition): Catalogue {
+export function indexEdition({ language, exercises, programmes, days, terms }: Edition): Catalogue {
   const exerciseById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
   const programmeById = new Map(programmes.map((programme) => [programme.id, programme]));
-  const idsByDay = new Map(days.map((day) => [`${day.programmeId}/${day.dayIndex}`, day.exerciseIds]));
+  const termById = new Map(terms.map((term) => [term.id, term]));
+  const dayByKey = new Map(days.map((day) => [`${day.programmeId}/${day.dayIndex}`, day]));
+  const findDay = (programmeId: string, dayIndex: number) => dayByKey.get(`${programmeId}/${dayIndex}`);
   const exercisesOf = (ids: readonly string[]) => ids.flatMap((id) => exerciseById.get(id) ?? []);
   return {
     language,
     exercises,
     goals: programmes.filter(({ kind }) => kind === 'goal'),
     specials: programmes.filter(({ kind }) => kind === 'special'),
+    terms,
     exercise: (id) => exerciseById.get(id),
     programme: (id) => programmeById.get(id),
+    term: (id) => termById.get(id),
     exercisesOf,
-    day: (programmeId, dayIndex) => exercisesOf(idsByDay.get(`${programmeId}/${dayIndex}`) ?? []),
+    day: (programmeId, dayIndex) => exercisesOf(findDay(programmeId, dayIndex)?.exerciseIds ?? []),
+    getDayTitle: (programmeId, dayIndex) => findDay(programmeId, dayIndex)?.title ?? null,
   };
 }
 
-export const EMPTY_CATALOGUE = indexEdition({ language: 'en', exercises: [], programmes: [], days: [] });
+export const EMPTY_CATALOGUE = indexEdition({ language: 'en', exercises: [], programmes: [], days: [], terms: [] });

@@ -2,10 +2,12 @@ import * as v from 'valibot';
 import { LanguageSchema, localize, type Language } from '../language';
 import { ExerciseSchema, type AuthoredExercise } from './exercise';
 import { ProgrammeDaySchema, ProgrammeSchema, type AuthoredProgramme } from './programme';
+import { TermSchema, type AuthoredTerm } from './term';
 
 export interface AuthoredCatalogue {
   exercises: AuthoredExercise[];
   programmes: AuthoredProgramme[];
+  terms?: AuthoredTerm[];
 }
 
 /** The published catalogue in one language: the body of `GET /catalogue`. */
@@ -14,25 +16,43 @@ export const EditionSchema = v.object({
   exercises: v.array(ExerciseSchema),
   programmes: v.array(ProgrammeSchema),
   days: v.array(ProgrammeDaySchema),
+  terms: v.optional(v.array(TermSchema), []),
 });
 export type Edition = v.InferOutput<typeof EditionSchema>;
 
-export function editionOf({ exercises, programmes }: AuthoredCatalogue, language: Language): Edition {
+function localizeScript({ setup, cues }: Pick<AuthoredExercise, 'setup' | 'cues'>, language: Language) {
+  return {
+    setup: localize(setup, language),
+    cues: cues.map(({ atSec, text }) => ({ atSec, text: localize(text, language) })),
+  };
+}
+
+export function editionOf({ exercises, programmes, terms = [] }: AuthoredCatalogue, language: Language): Edition {
   const published = programmes.filter((programme) => programme.published).sort((a, b) => a.rank - b.rank);
   return {
     language,
-    exercises: exercises.map((exercise) => ({
+    exercises: exercises.map(({ easierVariant, ...exercise }) => ({
       ...exercise,
-      setup: localize(exercise.setup, language),
+      ...localizeScript(exercise, language),
       easier: localize(exercise.easier, language),
-      cues: exercise.cues.map(({ atSec, text }) => ({ atSec, text: localize(text, language) })),
+      easierVariant: easierVariant && { ...easierVariant, ...localizeScript(easierVariant, language) },
     })),
-    programmes: published.map(({ plan, description, ...programme }) => ({
+    programmes: published.map(({ plan, dayTitles, description, ...programme }) => ({
       ...programme,
       description: localize(description, language),
     })),
-    days: published.flatMap(({ id, plan }) =>
-      plan.map((exerciseIds, index) => ({ programmeId: id, dayIndex: index + 1, exerciseIds })),
+    days: published.flatMap(({ id, plan, dayTitles }) =>
+      plan.map((exerciseIds, index) => {
+        const title = dayTitles[index];
+        return { programmeId: id, dayIndex: index + 1, title: title?.en ? title : null, exerciseIds };
+      }),
     ),
+    terms: [...terms]
+      .sort((a, b) => a.rank - b.rank)
+      .map((term) => ({
+        ...term,
+        pronunciation: localize(term.pronunciation, language),
+        meaning: localize(term.meaning, language),
+      })),
   };
 }

@@ -1,28 +1,48 @@
 import * as v from 'valibot';
 import { localizedText, perLanguage } from '../language';
-import { IdSchema, wholeNumber } from '../values';
-import { BODY_PARTS, CAUTIONS, LEVELS, METRES, PHASES, POSITIONS } from './vocabulary';
+import { AliasesSchema, IdSchema, OptionalIdSchema, wholeNumber } from '../values';
+import { BODY_PARTS, CAUTIONS, EXERCISE_KINDS, LEVELS, METRES, PHASES, POSITIONS } from './vocabulary';
 
 export const MIN_EXERCISE_SEC = 10;
 export const MAX_EXERCISE_SEC = 600;
 
 const SecondSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_EXERCISE_SEC));
 
-function exerciseSchema<Text extends v.GenericSchema>(longText: Text) {
+/** The fields that differ between an exercise and its easier variant. */
+function createVariantSchema<Text extends v.GenericSchema>(longText: Text) {
+  return v.object({
+    setup: longText,
+    cues: v.pipe(v.array(v.object({ atSec: SecondSchema, text: longText })), v.maxLength(40)),
+    position: v.picklist(POSITIONS),
+    cautions: v.array(v.picklist(CAUTIONS)),
+    videoId: IdSchema,
+    /** The same performance from a second camera. */
+    alternateVideoId: OptionalIdSchema,
+    posterId: IdSchema,
+    voiceTrackIds: perLanguage(IdSchema),
+  });
+}
+
+/** A field that format 1 lacks has a default. */
+function createExerciseSchema<Text extends v.GenericSchema>(longText: Text) {
+  const VariantSchema = createVariantSchema(longText);
   return v.object({
     id: IdSchema,
+    kind: v.optional(v.picklist(EXERCISE_KINDS), 'drill'),
     title: localizedText(80),
     /** Other names and spellings, for search. */
-    aliases: v.pipe(v.array(v.pipe(v.string(), v.maxLength(80))), v.maxLength(20)),
-    setup: longText,
+    aliases: AliasesSchema,
+    /** The glossary terms that the exercise uses. */
+    termIds: v.optional(v.pipe(v.array(IdSchema), v.maxLength(40)), []),
+    ...VariantSchema.entries,
     easier: longText,
-    cues: v.pipe(v.array(v.object({ atSec: SecondSchema, text: longText })), v.maxLength(40)),
+    /** Shares the exercise's duration, sides and music, so the player can switch to it at any position. */
+    easierVariant: v.optional(v.nullable(VariantSchema), null),
     /** The part that works hardest comes first. */
     bodyParts: v.pipe(v.array(v.picklist(BODY_PARTS)), v.minLength(1, 'Choose at least one body part')),
     level: v.picklist(LEVELS),
     phase: v.picklist(PHASES),
-    position: v.picklist(POSITIONS),
-    cautions: v.array(v.picklist(CAUTIONS)),
+    usesBarre: v.optional(v.boolean(), false),
     /** Includes the preparation and both sides. */
     durationSec: wholeNumber(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
     twoSided: v.boolean(),
@@ -30,21 +50,19 @@ function exerciseSchema<Text extends v.GenericSchema>(longText: Text) {
     sides: v.pipe(v.array(v.object({ fromSec: SecondSchema, toSec: SecondSchema })), v.maxLength(2)),
     metre: v.picklist(METRES),
     tempoBpm: wholeNumber(30, 240),
-    videoId: IdSchema,
-    posterId: IdSchema,
-    voiceTrackIds: perLanguage(IdSchema),
     musicTrackId: IdSchema,
     isFree: v.boolean(),
   });
 }
 
 /** An exercise as editors publish it, with every text in every language. */
-export const AuthoredExerciseSchema = exerciseSchema(localizedText(400));
+export const AuthoredExerciseSchema = createExerciseSchema(localizedText(400));
 export type AuthoredExercise = v.InferOutput<typeof AuthoredExerciseSchema>;
 
 /** An exercise as the app receives it: titles in every language, longer text in one. */
-export const ExerciseSchema = exerciseSchema(v.string());
+export const ExerciseSchema = createExerciseSchema(v.string());
 export type Exercise = v.InferOutput<typeof ExerciseSchema>;
+export type ExerciseVariant = NonNullable<Exercise['easierVariant']>;
 
 /** Dancers count a waltz by the bar and everything else by the beat. */
 export function secondsPerCount({ metre, tempoBpm }: Pick<Exercise, 'metre' | 'tempoBpm'>): number {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { localizedText } from '../language';
-import { IdSchema, wholeNumber } from '../values';
+import { IdSchema, OptionalIdSchema, wholeNumber } from '../values';
 import { LEVELS, SPLITS } from './vocabulary';
 
 export const MAX_PROGRAMME_DAYS = 90;
@@ -29,6 +29,10 @@ function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
     level: v.picklist(LEVELS),
     days: DayIndexSchema,
     minutesPerDay: wholeNumber(1, 180),
+    /** 7 for a daily goal. A lower value is advice and blocks no class. */
+    daysPerWeek: v.optional(wholeNumber(1, 7), 7),
+    /** The course that follows this one. */
+    nextProgrammeId: OptionalIdSchema,
     /** Lists show lower ranks first. */
     rank: wholeNumber(0, 9999),
     /** The interest that this goal answers. */
@@ -46,6 +50,8 @@ function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
 export const AuthoredProgrammeSchema = v.object({
   ...programmeEntries(localizedText(800)),
   plan: v.pipe(v.array(ExerciseIdsSchema), v.maxLength(MAX_PROGRAMME_DAYS)),
+  /** Indexed like `plan`. A missing or empty entry is an untitled day. */
+  dayTitles: v.optional(v.pipe(v.array(localizedText(80)), v.maxLength(MAX_PROGRAMME_DAYS)), []),
 });
 export type AuthoredProgramme = v.InferOutput<typeof AuthoredProgrammeSchema>;
 
@@ -55,5 +61,7 @@ export type Programme = v.InferOutput<typeof ProgrammeSchema>;
 export const ProgrammeDaySchema = v.object({
   programmeId: IdSchema,
   dayIndex: DayIndexSchema,
+  /** Null for an untitled day. */
+  title: v.optional(v.nullable(localizedText(80)), null),
   exerciseIds: ExerciseIdsSchema,
 });

@@ -5,6 +5,9 @@ export type Level = (typeof LEVELS)[number];
 export const BODY_PARTS = ['legs', 'hips', 'back', 'arms', 'core', 'feet'] as const;
 export type BodyPart = (typeof BODY_PARTS)[number];
 
+export const EXERCISE_KINDS = ['drill', 'lesson', 'combination', 'dance'] as const;
+export type ExerciseKind = (typeof EXERCISE_KINDS)[number];
+
 /** An exercise's place in a class, in teaching order. `inBed` work stands apart from studio classes. */
 export const PHASES = [
   'warmUp',

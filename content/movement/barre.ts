@@ -1,0 +1,2 @@
+/** How the dancer holds the chair that serves as her barre. */
+export type BarreGrip = 'oneHand' | 'bothHands';
