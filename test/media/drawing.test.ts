@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { arm, arms, kneel, lie, plank, sit, stand } from '../../content/poses';
 import { perform, stillOf } from '../../dev/media/dancer/perform';
 import { poseFigure } from '../../dev/media/drawing/figure/figure';
-import { framingOf, stageFor } from '../../dev/media/drawing/framing';
+import { computeClipFraming, getStage } from '../../dev/media/drawing/framing';
 import { createPainter } from '../../dev/media/drawing/painter';
 import { blankPicture } from '../../dev/media/drawing/raster/picture';
 import { updatePlanes } from '../../dev/media/film/yuv';
@@ -26,13 +26,14 @@ const anyShot = fc.record({
   view: fc.record({ yaw: fc.integer({ min: -180, max: 180 }), pitch: fc.integer({ min: 0, max: 40 }) }),
 });
 
-const framingFor = (poster, feetInset = false) => framingOf({ scenery: 'mat', feetInset, passages: [], poster }, SIZE);
+const framingFor = (poster, feetInset = false) =>
+  computeClipFraming({ scenery: 'mat', feetInset, passages: [], poster }, SIZE);
 const differences = (a, b) => a.filter((value, index) => value !== b[index]).length;
 
 /** The pixels that the dancer covers. */
 function silhouetteOf(shot, framing) {
   const picture = blankPicture(SIZE);
-  poseFigure(shot.skeleton)(picture, stageFor(shot.view, framing).camera);
+  poseFigure(shot)(picture, getStage(shot.view, framing).camera);
   return [...picture.data.keys()]
     .filter((pixel) => picture.data[pixel] !== 0)
     .map((pixel) => ({ x: pixel % SIZE.width, y: Math.floor(pixel / SIZE.width) }));
@@ -96,7 +97,7 @@ describe('the dancer', () => {
 
 describe('a run of frames', () => {
   const performance = perform(tenduEntry({ twoSided: true, view: 'diagonal', feetInset: true }));
-  const framing = framingOf(performance, SIZE);
+  const framing = computeClipFraming(performance, SIZE);
   const frames = performance.passages.flatMap(({ frames: count, frameAt }) => [0, count >> 1, count - 1].map(frameAt));
 
   it('leaves no trace of one frame in the next', () => {

@@ -14,13 +14,13 @@ export interface Camera {
   projection: Matrix4;
 }
 
-export function rotationOf({ yaw, pitch }: View) {
+export function getViewRotation({ yaw, pitch }: View) {
   return new Matrix4().makeRotationFromEuler(new Euler(MathUtils.degToRad(pitch), MathUtils.degToRad(yaw)));
 }
 
 /** `origin` is the pixel on which the world's origin falls. */
-export function cameraAt(view: View, origin: Vector2, pixelsPerMetre: number): Camera {
-  const rotation = rotationOf(view);
+export function createCamera(view: View, origin: Vector2, pixelsPerMetre: number): Camera {
+  const rotation = getViewRotation(view);
   const toPixels = new Matrix4()
     .makeScale(pixelsPerMetre, -pixelsPerMetre, 1)
     .setPosition(origin.x, origin.y, STAGE_DEPTH);

@@ -1,7 +1,7 @@
 import { Box2, Box3, Sphere, Vector2, Vector3 } from 'three';
 import type { Performance, Scenery, Shot, View } from '../dancer/performance';
 import type { Skeleton } from '../dancer/skeleton';
-import { type Camera, cameraAt, rotationOf } from './camera';
+import { type Camera, createCamera, getViewRotation } from './camera';
 import { envelopeOf } from './figure/envelope';
 import { type Disc, placeInset } from './inset';
 import type { Size } from './raster/pixels';
@@ -64,7 +64,7 @@ function isSameView(a: View, b: View) {
 
 /** In metres as the camera sees them, with y up. */
 function boundsOf(spheres: Sphere[], view: View) {
-  const rotation = rotationOf(view);
+  const rotation = getViewRotation(view);
   const bounds = new Box2();
   const seen = new Vector3();
   const corner = new Vector2();
@@ -91,7 +91,7 @@ function survey(view: View, shots: Shot[], scenery: Scenery) {
 }
 
 /** The largest framing that keeps all the shots within the margins. */
-export function framingOfShots(shots: Shot[], composition: Composition): Framing {
+export function computeFraming(shots: Shot[], composition: Composition): Framing {
   const { width, height, scenery, margins, metresHigh } = composition;
   const room = new Vector2(width * (1 - margins.left - margins.right), height * (1 - margins.top - margins.bottom));
   const views = shots
@@ -112,13 +112,13 @@ export function framingOfShots(shots: Shot[], composition: Composition): Framing
       width * margins.left + room.x / 2 - bounds.getCenter(new Vector2()).x * scale,
       baseline + bounds.min.y * scale,
     );
-    return { camera: cameraAt(view, origin, scale), footprint, resting };
+    return { camera: createCamera(view, origin, scale), footprint, resting };
   });
   return { width, height, scenery, stages };
 }
 
 function discsOf({ skeleton, view }: Shot, framing: Framing, clearance = 0): Disc[] {
-  const { projection, pixelsPerMetre } = stageFor(view, framing).camera;
+  const { projection, pixelsPerMetre } = getStage(view, framing).camera;
   return envelopeOf(skeleton).map(({ center, radius }) => ({
     centre: new Vector2().copy(center.applyMatrix4(projection)),
     radius: (radius + clearance) * pixelsPerMetre,
@@ -127,7 +127,7 @@ function discsOf({ skeleton, view }: Shot, framing: Framing, clearance = 0): Dis
 
 /** Where the dancer leaves no room for the inset beside her, she is set further back until it fits below. */
 function framingWithInset(shots: Shot[], composition: Composition): Framing {
-  const framing = framingOfShots(shots, composition);
+  const framing = computeFraming(shots, composition);
   const inset = placeInset(
     shots.flatMap((shot) => discsOf(shot, framing, INSET_CLEARANCE_METRES)),
     framing,
@@ -137,7 +137,7 @@ function framingWithInset(shots: Shot[], composition: Composition): Framing {
 }
 
 /** One framing for a whole clip, so that the camera never moves. */
-export function framingOf(performance: Performance, { width, height }: Size): Framing {
+export function computeClipFraming(performance: Performance, { width, height }: Size): Framing {
   const composition = {
     width,
     height,
@@ -145,10 +145,10 @@ export function framingOf(performance: Performance, { width, height }: Size): Fr
     margins: CLIP_MARGINS,
     metresHigh: CLIP_METRES_HIGH,
   };
-  return (performance.feetInset ? framingWithInset : framingOfShots)(shotsOf(performance), composition);
+  return (performance.feetInset ? framingWithInset : computeFraming)(shotsOf(performance), composition);
 }
 
-export function stageFor(view: View, { stages }: Framing) {
+export function getStage(view: View, { stages }: Framing) {
   const stage = stages.find(({ camera }) => isSameView(camera.view, view));
   if (!stage) throw new Error(`The framing has no view at yaw ${view.yaw} and pitch ${view.pitch}.`);
   return stage;

@@ -1,7 +1,7 @@
 import { MathUtils, Vector2, Vector3 } from 'three';
 import type { Shot } from '../dancer/performance';
 import type { LegBones, Skeleton } from '../dancer/skeleton';
-import { cameraAt, rotationOf } from './camera';
+import { createCamera, getViewRotation } from './camera';
 import { type Picture, touch } from './raster/picture';
 import { mixed, type Size, WHOLE } from './raster/pixels';
 
@@ -40,14 +40,14 @@ function distanceFromUnder({ pelvis }: Skeleton, { toes }: LegBones) {
 export function closeUpCamera({ skeleton, view }: Shot, radius: number) {
   const { left, right } = skeleton.legs;
   const seen = ({ foot, toes }: LegBones) =>
-    new Vector3().lerpVectors(foot.position, toes.position, 0.6).applyMatrix4(rotationOf(view));
+    new Vector3().lerpVectors(foot.position, toes.position, 0.6).applyMatrix4(getViewRotation(view));
   const [leftFoot, rightFoot] = [seen(left), seen(right)];
   const lead = distanceFromUnder(skeleton, right) - distanceFromUnder(skeleton, left);
   const apartness = Math.max(0, 1 - BOTH_FEET_METRES / leftFoot.distanceTo(rightFoot));
   const share = MathUtils.lerp(0.5, MathUtils.smoothstep(lead, 0, CHANGE_OVER_METRES), Math.min(1, 2 * apartness));
   const scale = (2 * radius) / METRES_ACROSS;
   const focus = leftFoot.lerp(rightFoot, share).multiplyScalar(scale);
-  return cameraAt(view, new Vector2(radius - focus.x, radius + focus.y), scale);
+  return createCamera(view, new Vector2(radius - focus.x, radius + focus.y), scale);
 }
 
 /** For each pixel of a square, how much of it lies within `radius` of the centre. */

@@ -3,7 +3,7 @@ import type { Frame, Shot } from '../dancer/performance';
 import type { Camera } from './camera';
 import { envelopeOf } from './figure/envelope';
 import { poseFigure } from './figure/figure';
-import { type Framing, type Stage, stageFor } from './framing';
+import { type Framing, type Stage, getStage } from './framing';
 import { closeUpCamera, createPorthole, type Disc } from './inset';
 import { blankPicture, type Picture, resetTo, touch } from './raster/picture';
 import { canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
@@ -13,9 +13,9 @@ import { castShadows } from './shadows';
 
 type Draw = (picture: Picture, camera: Camera) => void;
 
-function dancerWithShadow({ skeleton }: Shot): Draw {
-  const body = envelopeOf(skeleton);
-  const drawFigure = poseFigure(skeleton);
+function dancerWithShadow(shot: Shot): Draw {
+  const body = envelopeOf(shot.skeleton);
+  const drawFigure = poseFigure(shot);
   return (picture, camera) => {
     castShadows(picture, body, camera);
     drawFigure(picture, camera);
@@ -57,7 +57,7 @@ export function createPainter(framing: Framing, light: Light = LIGHTS.day) {
   const paintInset = framing.inset && insetPainter(framing.inset);
 
   function paintShot(shot: Shot) {
-    const stage = stageFor(shot.view, framing);
+    const stage = getStage(shot.view, framing);
     const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
     backdrops.set(stage, backdrop);
     resetTo(backdrop.data, picture);

@@ -1,6 +1,6 @@
 import { BufferTarget, EncodedVideoPacketSource, Mp4OutputFormat, Output, type EncodedPacket } from 'mediabunny';
 import { FRAMES_PER_SECOND, type Passage, type Performance } from '../dancer/performance';
-import { framingOf } from '../drawing/framing';
+import { computeClipFraming } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
 import type { Size } from '../drawing/raster/pixels';
 import { encodeFrames, type EncoderInput } from './encoder';
@@ -38,7 +38,7 @@ export function selectClipSize({ passages }: Performance): Size {
 
 /** Each passage is drawn once and starts with a key frame, so that it can follow any other. */
 function* drawFrames(performance: Performance, size: Size): Generator<EncoderInput> {
-  const paint = createPainter(framingOf(performance, size));
+  const paint = createPainter(computeClipFraming(performance, size));
   const planes = new Uint8Array((size.width * size.height * 3) / 2);
   for (const passage of new Set(performance.passages)) {
     const drawnIndices = selectFrames(passage);

@@ -2,7 +2,7 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { Matrix4, Vector2 } from 'three';
 import { arm, arms, leg, type Pose, releve, stand } from '../../../content/poses';
 import { stillOf } from '../dancer/perform';
-import { cameraAt } from '../drawing/camera';
+import { createCamera } from '../drawing/camera';
 import { poseFigure } from '../drawing/figure/figure';
 import { blankPicture } from '../drawing/raster/picture';
 import { canvasOf } from '../drawing/raster/pixels';
@@ -40,7 +40,7 @@ function silhouetteIn(colour: string) {
   const { pixels, metres } = STENCIL;
   const support = skeleton.legs.right.toes.position;
   const lean = skeleton.head.position.clone().sub(support);
-  const camera = cameraAt(
+  const camera = createCamera(
     view,
     new Vector2(0.5 - support.x / metres, 0.5 + FLOOR).multiplyScalar(pixels),
     pixels / metres,
@@ -48,7 +48,7 @@ function silhouetteIn(colour: string) {
   // A real dancer leans a little away from the lifted leg. This one has to be plumb.
   camera.projection.multiply(new Matrix4().makeRotationZ(Math.atan2(lean.x, lean.y)));
   const picture = blankPicture({ width: pixels, height: pixels });
-  poseFigure(skeleton)(picture, camera);
+  poseFigure({ skeleton, view })(picture, camera);
 
   const stencil = canvasOf({ ...picture, data: picture.data.map((pixel) => (pixel === 0 ? 0 : -1)) });
   const context = stencil.getContext('2d');

@@ -5,7 +5,7 @@ import type { Split } from '../../../src/domain/catalogue/vocabulary';
 import { palettes } from '../../../src/theme/tokens';
 import { stillOf } from '../dancer/perform';
 import type { View } from '../dancer/performance';
-import { framingOfShots, stageFor } from '../drawing/framing';
+import { computeFraming, getStage } from '../drawing/framing';
 import { LIGHTS } from '../drawing/scenery/light';
 import { type Format, photograph } from './still';
 
@@ -66,7 +66,7 @@ export async function drawSplitGuide(split: Split): Promise<Uint8Array> {
   const context = canvas.getContext('2d');
   context.drawImage(await loadImage(await photograph({ poster, scenery: 'mat' }, FORMAT, LIGHTS.day)), 0, 0);
 
-  const { projection } = stageFor(view, framingOfShots([poster], { ...FORMAT, scenery: 'mat' })).camera;
+  const { projection } = getStage(view, computeFraming([poster], { ...FORMAT, scenery: 'mat' })).camera;
   const { x, y, z } = poster.skeleton.pelvis.position;
   const top = new Vector3(x, y - PELVIS_RADIUS_METRES, z).applyMatrix4(projection);
   const bottom = new Vector3(x, 0, z).applyMatrix4(projection);

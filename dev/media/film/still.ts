@@ -1,6 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 import type { Performance } from '../dancer/performance';
-import { type Composition, framingOfShots } from '../drawing/framing';
+import { type Composition, computeFraming } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
 import { canvasOf } from '../drawing/raster/pixels';
 import type { Light } from '../drawing/scenery/light';
@@ -33,7 +33,7 @@ export function photograph(
   light: Light,
 ): Promise<Uint8Array> {
   const { width, height } = format;
-  const framing = framingOfShots([poster], { ...format, scenery, width: width * OVERSIZE, height: height * OVERSIZE });
+  const framing = computeFraming([poster], { ...format, scenery, width: width * OVERSIZE, height: height * OVERSIZE });
   const print = createCanvas(width, height);
   print.getContext('2d').drawImage(canvasOf(createPainter(framing, light)(poster)), 0, 0, width, height);
   return print.encode('webp', WEBP_QUALITY);

@@ -5,7 +5,7 @@ import type { Pose } from '../../../content/poses';
 import { palettes } from '../../../src/theme/tokens';
 import { stillOf } from '../dancer/perform';
 import type { Skeleton } from '../dancer/skeleton';
-import { framingOfShots, stageFor } from '../drawing/framing';
+import { computeFraming, getStage } from '../drawing/framing';
 import { drawShot } from '../drawing/painter';
 import type { ArrowPath } from './arrows';
 
@@ -74,8 +74,8 @@ export function drawIllustration(illustration: Illustration): Promise<Uint8Array
   raiseSkeleton(shot.skeleton, elevationMetres);
 
   const sizePx = SIZE_PX * SUPERSAMPLING;
-  const framing = framingOfShots([shot], { ...CROPS[crop], scenery: 'studio', width: sizePx, height: sizePx });
-  const { projection } = stageFor(shot.view, framing).camera;
+  const framing = computeFraming([shot], { ...CROPS[crop], scenery: 'studio', width: sizePx, height: sizePx });
+  const { projection } = getStage(shot.view, framing).camera;
   const canvas = drawShot(shot, framing);
   for (const getPoints of arrows) {
     const points = getPoints(shot.skeleton).map((point) => point.applyMatrix4(projection));

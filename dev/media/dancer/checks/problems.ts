@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../../../content/entry';
-import { framingOf, isInFrame } from '../../drawing/framing';
+import { computeClipFraming, isInFrame } from '../../drawing/framing';
 import { skeletonOf } from '../body/body';
 import { danceOf, type Dance } from '../dance';
 import { performanceOf } from '../perform';
@@ -30,7 +30,7 @@ export function problemsOf(entry: ExerciseEntry): string[] {
 }
 
 function framingProblems(dance: Dance, samples: Sample[]): string[] {
-  const framing = framingOf(performanceOf(dance), PICTURE);
+  const framing = computeClipFraming(performanceOf(dance), PICTURE);
   const outside = samples.find(({ body }) => !isInFrame({ skeleton: skeletonOf(body, 0), view: dance.view }, framing));
   return outside ? [`${outside.where}: she is out of the frame`] : [];
 }

@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { createCanvas, GlobalFonts, type Canvas } from '@napi-rs/canvas';
-import { framingOfShots, type Framing } from '../../drawing/framing';
+import { computeFraming, type Framing } from '../../drawing/framing';
 import { drawShot } from '../../drawing/painter';
 import type { Strip } from './strips';
 
@@ -41,7 +41,7 @@ function getPartHeight(strips: Canvas[]): number {
 function cellOf({ pictures, scenery }: Strip, zoom: number) {
   const shots = pictures.map(({ shot }) => shot);
   const framed = (width: number, height: number) =>
-    framingOfShots(shots, { width, height, scenery, margins: MARGINS, metresHigh: 0 });
+    computeFraming(shots, { width, height, scenery, margins: MARGINS, metresHigh: 0 });
   const pixelsFor = (width: number, height: number) =>
     Math.ceil((PIXELS_PER_METRE * zoom) / (framed(width, height).stages[0]?.camera.pixelsPerMetre ?? 1));
   return framed(Math.min(SHEET_SIDE, pixelsFor(1, SHEET_SIDE)), pixelsFor(SHEET_SIDE, 1));

@@ -1,4 +1,4 @@
-import type { Skeleton } from '../../dancer/skeleton';
+import type { Shot } from '../../dancer/performance';
 import type { Camera } from '../camera';
 import type { Picture } from '../raster/picture';
 import { createArm } from './arm';
@@ -18,7 +18,7 @@ const poseSkirt = createSkirt();
 const limbs = SIDES.map(({ side, outward }) => ({ side, poseArm: createArm(outward), poseLeg: createLeg() }));
 
 /** Returns a function that draws her, which holds until the next skeleton is posed. */
-export function poseFigure(skeleton: Skeleton) {
+export function poseFigure({ skeleton }: Shot) {
   const solids = [
     ...limbs.flatMap(({ side, poseArm }) => poseArm(skeleton.arms[side])),
     ...poseHead(skeleton.head),
