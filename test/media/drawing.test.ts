@@ -3,10 +3,10 @@ import { Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 import { arm, arms, kneel, lie, plank, sit, stand } from '../../content/poses';
 import { perform, stillOf } from '../../dev/media/dancer/perform';
-import { poseFigure } from '../../dev/media/drawing/figure/figure';
+import { drawFigure } from '../../dev/media/drawing/figure/figure';
 import { computeClipFraming, getStage } from '../../dev/media/drawing/framing';
 import { createPainter } from '../../dev/media/drawing/painter';
-import { blankPicture } from '../../dev/media/drawing/raster/picture';
+import { createPicture } from '../../dev/media/drawing/raster/picture';
 import { updatePlanes } from '../../dev/media/film/yuv';
 import { tenduEntry } from '../support/dancing';
 
@@ -32,8 +32,8 @@ const differences = (a, b) => a.filter((value, index) => value !== b[index]).len
 
 /** The pixels that the dancer covers. */
 function silhouetteOf(shot, framing) {
-  const picture = blankPicture(SIZE);
-  poseFigure(shot)(picture, getStage(shot.view, framing).camera);
+  const picture = createPicture(SIZE);
+  drawFigure(picture, shot, getStage(shot.view, framing).camera);
   return [...picture.data.keys()]
     .filter((pixel) => picture.data[pixel] !== 0)
     .map((pixel) => ({ x: pixel % SIZE.width, y: Math.floor(pixel / SIZE.width) }));

@@ -3,7 +3,7 @@ import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { timelineOf } from '../../content/timeline';
 import { perform } from '../../dev/media/dancer/perform';
-import { blankPicture, resetTo } from '../../dev/media/drawing/raster/picture';
+import { createPicture, restoreBackdrop } from '../../dev/media/drawing/raster/picture';
 import { selectClipSize } from '../../dev/media/film/clip';
 import { selectFrames } from '../../dev/media/film/frameSelection';
 import { renderCover, renderPoster } from '../../dev/media/film/pictures';
@@ -65,9 +65,9 @@ describe('a clip', () => {
     ['green', 0xff00ff00, [173, 42, 26]],
     ['blue', 0xffff0000, [32, 240, 118]],
   ])('holds %s as BT.709 does', (_, colour, expected) => {
-    const picture = blankPicture({ width: 2, height: 2 });
+    const picture = createPicture({ width: 2, height: 2 });
     const planes = new Uint8Array(6);
-    resetTo(new Int32Array(4).fill(colour), picture);
+    restoreBackdrop(new Int32Array(4).fill(colour), picture);
     updatePlanes(planes, picture);
     expect([...planes.slice(3)]).toEqual(expected);
   });

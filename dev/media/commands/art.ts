@@ -19,7 +19,7 @@ import type { Scenery, Shot } from '../dancer/performance';
 import { type Light, LIGHTS } from '../drawing/scenery/light';
 import { drawMark, type MarkStyle } from '../film/mark';
 import { drawSplitGuide } from '../film/splitGuide';
-import { COVER, type Format, photograph, POSTER } from '../film/still';
+import { COVER, type Format, renderStill, POSTER } from '../film/still';
 import { drawIllustration } from '../glossary/illustration';
 import { ILLUSTRATIONS } from '../glossary/illustrations';
 
@@ -105,7 +105,7 @@ const RENDERERS: Record<string, () => Promise<void>> = {
   },
   async covers() {
     for (const [name, [format, scenery, light, poster]] of Object.entries(PICTURES)) {
-      await save(`assets/covers/${name}.webp`, await photograph({ poster, scenery }, format, light));
+      await save(`assets/covers/${name}.webp`, await renderStill({ poster, scenery }, format, light));
     }
   },
   async guides() {

@@ -2,7 +2,7 @@ import { Box2, Box3, Sphere, Vector2, Vector3 } from 'three';
 import type { Performance, Scenery, Shot, View } from '../dancer/performance';
 import type { Skeleton } from '../dancer/skeleton';
 import { type Camera, createCamera, getViewRotation } from './camera';
-import { envelopeOf } from './figure/envelope';
+import { getEnvelope } from './figure/envelope';
 import { type Disc, placeInset } from './inset';
 import type { Size } from './raster/pixels';
 
@@ -77,7 +77,7 @@ function boundsOf(spheres: Sphere[], view: View) {
 }
 
 function survey(view: View, shots: Shot[], scenery: Scenery) {
-  const spheres = shots.flatMap(({ skeleton }) => envelopeOf(skeleton));
+  const spheres = shots.flatMap(({ skeleton }) => getEnvelope(skeleton));
   const low = spheres.filter(({ center, radius }) => center.y - radius < NEAR_FLOOR_METRES);
   const { head, pelvis } = shots
     .map(({ skeleton }) => skeleton)
@@ -119,7 +119,7 @@ export function computeFraming(shots: Shot[], composition: Composition): Framing
 
 function discsOf({ skeleton, view }: Shot, framing: Framing, clearance = 0): Disc[] {
   const { projection, pixelsPerMetre } = getStage(view, framing).camera;
-  return envelopeOf(skeleton).map(({ center, radius }) => ({
+  return getEnvelope(skeleton).map(({ center, radius }) => ({
     centre: new Vector2().copy(center.applyMatrix4(projection)),
     radius: (radius + clearance) * pixelsPerMetre,
   }));

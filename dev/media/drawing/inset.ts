@@ -2,8 +2,8 @@ import { MathUtils, Vector2, Vector3 } from 'three';
 import type { Shot } from '../dancer/performance';
 import type { LegBones, Skeleton } from '../dancer/skeleton';
 import { createCamera, getViewRotation } from './camera';
-import { type Picture, touch } from './raster/picture';
-import { mixed, type Size, WHOLE } from './raster/pixels';
+import { type Picture, markDirty } from './raster/picture';
+import { mixColours, type Size, FULL_WEIGHT } from './raster/pixels';
 
 /** A circle in the picture, in pixels. */
 export interface Disc {
@@ -55,7 +55,7 @@ function maskOf(side: number, radius: number) {
   const centre = (side - 1) / 2;
   return Uint16Array.from({ length: side * side }, (_, pixel) => {
     const distance = Math.hypot((pixel % side) - centre, Math.floor(pixel / side) - centre);
-    return MathUtils.clamp(radius - distance, 0, 1) * WHOLE;
+    return MathUtils.clamp(radius - distance, 0, 1) * FULL_WEIGHT;
   });
 }
 
@@ -67,14 +67,16 @@ export function createPorthole({ centre, radius }: Disc) {
   const glass = maskOf(side, radius * (1 - RING_SHARE));
   return (picture: Picture, closeUp: Int32Array) => {
     const { data, width } = picture;
-    touch(picture, left, left + side, top, top + side);
+    markDirty(picture, left, left + side, top, top + side);
     for (let row = 0; row < side; row++) {
       let target = ((top + row) * width + left) | 0;
       for (let pixel = row * side; pixel < (row + 1) * side; pixel++, target++) {
         const seen = closeUp[pixel] ?? 0;
         const clearness = glass[pixel] ?? 0;
         data[target] =
-          clearness === WHOLE ? seen : mixed(data[target] ?? 0, mixed(WHITE, seen, clearness), ring[pixel] ?? 0);
+          clearness === FULL_WEIGHT
+            ? seen
+            : mixColours(data[target] ?? 0, mixColours(WHITE, seen, clearness), ring[pixel] ?? 0);
       }
     }
   };

@@ -1,24 +1,20 @@
 import { Vector3 } from 'three';
 import type { Frame, Shot } from '../dancer/performance';
 import type { Camera } from './camera';
-import { envelopeOf } from './figure/envelope';
-import { poseFigure } from './figure/figure';
+import { drawFigure } from './figure/figure';
 import { type Framing, type Stage, getStage } from './framing';
 import { closeUpCamera, createPorthole, type Disc } from './inset';
-import { blankPicture, type Picture, resetTo, touch } from './raster/picture';
-import { canvasOf, mixed, type Pixels, WHOLE } from './raster/pixels';
-import { backdropOf } from './scenery/backdrop';
-import { type Light, LIGHTS } from './scenery/light';
-import { castShadows } from './shadows';
+import { createPicture, type Picture, restoreBackdrop, markDirty } from './raster/picture';
+import { toCanvas, mixColours, type Pixels, FULL_WEIGHT } from './raster/pixels';
+import { type Decor, renderBackdrop } from './scenery/backdrop';
+import { drawShadows } from './shadows';
 
 type Draw = (picture: Picture, camera: Camera) => void;
 
 function dancerWithShadow(shot: Shot): Draw {
-  const body = envelopeOf(shot.skeleton);
-  const drawFigure = poseFigure(shot);
   return (picture, camera) => {
-    castShadows(picture, body, camera);
-    drawFigure(picture, camera);
+    drawShadows(picture, shot.skeleton, camera);
+    drawFigure(picture, shot, camera);
   };
 }
 
@@ -28,12 +24,12 @@ function colourUnderDancer({ footprint, camera }: Stage, { data, width }: Pixels
 }
 
 function insetPainter(inset: Disc) {
-  const closeUp = blankPicture({ width: 2 * inset.radius, height: 2 * inset.radius });
+  const closeUp = createPicture({ width: 2 * inset.radius, height: 2 * inset.radius });
   let ground = new Int32Array();
   const setPorthole = createPorthole(inset);
   return (picture: Picture, shot: Shot, draw: Draw, groundColour: number) => {
     if (ground[0] !== groundColour) ground = new Int32Array(closeUp.data.length).fill(groundColour);
-    resetTo(ground, closeUp);
+    restoreBackdrop(ground, closeUp);
     draw(closeUp, closeUpCamera(shot, inset.radius));
     setPorthole(picture, closeUp.data);
   };
@@ -41,26 +37,26 @@ function insetPainter(inset: Disc) {
 
 function fadeFrom(leaving: Int32Array, picture: Picture, share: number) {
   const { data, width, height } = picture;
-  touch(picture, 0, width, 0, height);
+  markDirty(picture, 0, width, 0, height);
   for (let pixel = 0; pixel < width * height; pixel++) {
     const from = leaving[pixel] ?? 0;
     const to = data[pixel] ?? 0;
-    if (from !== to) data[pixel] = mixed(from, to, share);
+    if (from !== to) data[pixel] = mixColours(from, to, share);
   }
 }
 
 /** Returns a function that paints a frame. Each call overwrites the picture that the last one gave. */
-export function createPainter(framing: Framing, light: Light = LIGHTS.day) {
-  const picture = blankPicture(framing);
+export function createPainter(framing: Framing, decor?: Decor) {
+  const picture = createPicture(framing);
   const leaving = new Int32Array(picture.data.length);
   const backdrops = new Map<Stage, Pixels>();
   const paintInset = framing.inset && insetPainter(framing.inset);
 
   function paintShot(shot: Shot) {
     const stage = getStage(shot.view, framing);
-    const backdrop = backdrops.get(stage) ?? backdropOf(stage, framing, light);
+    const backdrop = backdrops.get(stage) ?? renderBackdrop(stage, framing, decor);
     backdrops.set(stage, backdrop);
-    resetTo(backdrop.data, picture);
+    restoreBackdrop(backdrop.data, picture);
     const draw = dancerWithShadow(shot);
     draw(picture, stage.camera);
     paintInset?.(picture, shot, draw, colourUnderDancer(stage, backdrop));
@@ -71,7 +67,7 @@ export function createPainter(framing: Framing, light: Light = LIGHTS.day) {
     if (frame.dissolve) {
       leaving.set(picture.data);
       paintShot(frame.dissolve.into);
-      fadeFrom(leaving, picture, Math.round(frame.dissolve.amount * WHOLE));
+      fadeFrom(leaving, picture, Math.round(frame.dissolve.amount * FULL_WEIGHT));
     }
     return picture;
   };
@@ -83,5 +79,5 @@ const painters = new WeakMap<Framing, ReturnType<typeof createPainter>>();
 export function drawShot(frame: Frame, framing: Framing) {
   const paint = painters.get(framing) ?? createPainter(framing);
   painters.set(framing, paint);
-  return canvasOf(paint(frame));
+  return toCanvas(paint(frame));
 }

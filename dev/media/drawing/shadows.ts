@@ -1,7 +1,9 @@
-import { MathUtils, type Sphere } from 'three';
+import { MathUtils } from 'three';
+import type { Skeleton } from '../dancer/skeleton';
 import type { Camera } from './camera';
-import { type Picture, touch } from './raster/picture';
-import { mixed, WHOLE } from './raster/pixels';
+import { getEnvelope } from './figure/envelope';
+import { type Picture, markDirty } from './raster/picture';
+import { mixColours, FULL_WEIGHT } from './raster/pixels';
 
 /** Opaque #3C2230. */
 const SHADOW = 0xff30223c | 0;
@@ -13,8 +15,8 @@ const LEAST_ROUNDNESS = 0.2;
 
 function darkenEllipse(picture: Picture, x: number, y: number, across: number, down: number, darkness: number) {
   const { data, width, height } = picture;
-  touch(picture, x - across, x + across, y - down, y + down);
-  const peak = darkness * WHOLE;
+  markDirty(picture, x - across, x + across, y - down, y + down);
+  const peak = darkness * FULL_WEIGHT;
   const perAcross = 1 / across;
   for (let row = Math.max(0, Math.ceil(y - down)); row < Math.min(height, y + down); row++) {
     const room = 1 - ((row - y) / down) ** 2;
@@ -24,15 +26,15 @@ function darkenEllipse(picture: Picture, x: number, y: number, across: number, d
     for (let column = Math.max(0, Math.ceil(x - reach)) | 0; column < end; column++) {
       const offset = (column - x) * perAcross;
       const closeness = room - offset * offset;
-      data[rowStart + column] = mixed(data[rowStart + column] ?? 0, SHADOW, (peak * closeness * closeness) | 0);
+      data[rowStart + column] = mixColours(data[rowStart + column] ?? 0, SHADOW, (peak * closeness * closeness) | 0);
     }
   }
 }
 
 /** Soft pools under the body: small and dark where it touches the floor, wide and faint as it leaves. */
-export function castShadows(picture: Picture, body: Sphere[], { view, projection, pixelsPerMetre }: Camera) {
+export function drawShadows(picture: Picture, skeleton: Skeleton, { view, projection, pixelsPerMetre }: Camera) {
   const roundness = Math.max(LEAST_ROUNDNESS, Math.sin(MathUtils.degToRad(view.pitch)));
-  for (const { center, radius } of body) {
+  for (const { center, radius } of getEnvelope(skeleton)) {
     const gap = Math.max(0, center.y - radius);
     if (gap >= REACH_METRES) continue;
     const { x, y } = center.clone().setY(0).applyMatrix4(projection);

@@ -3,9 +3,9 @@ import { Matrix4, Vector2 } from 'three';
 import { arm, arms, leg, type Pose, releve, stand } from '../../../content/poses';
 import { stillOf } from '../dancer/perform';
 import { createCamera } from '../drawing/camera';
-import { poseFigure } from '../drawing/figure/figure';
-import { blankPicture } from '../drawing/raster/picture';
-import { canvasOf } from '../drawing/raster/pixels';
+import { drawFigure } from '../drawing/figure/figure';
+import { createPicture } from '../drawing/raster/picture';
+import { toCanvas } from '../drawing/raster/pixels';
 import { fillPolygon, gradient } from '../drawing/scenery/shapes';
 
 /** Pairs of colours run from top to bottom. */
@@ -47,10 +47,10 @@ function silhouetteIn(colour: string) {
   );
   // A real dancer leans a little away from the lifted leg. This one has to be plumb.
   camera.projection.multiply(new Matrix4().makeRotationZ(Math.atan2(lean.x, lean.y)));
-  const picture = blankPicture({ width: pixels, height: pixels });
-  poseFigure({ skeleton, view })(picture, camera);
+  const picture = createPicture({ width: pixels, height: pixels });
+  drawFigure(picture, { skeleton, view }, camera);
 
-  const stencil = canvasOf({ ...picture, data: picture.data.map((pixel) => (pixel === 0 ? 0 : -1)) });
+  const stencil = toCanvas({ ...picture, data: picture.data.map((pixel) => (pixel === 0 ? 0 : -1)) });
   const context = stencil.getContext('2d');
   context.globalCompositeOperation = 'source-in';
   context.fillStyle = colour;

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { ExerciseEntry } from '../../../content/entry';
 import { perform } from '../dancer/perform';
 import { LIGHTS } from '../drawing/scenery/light';
-import { COVER, photograph, POSTER } from './still';
+import { COVER, renderStill, POSTER } from './still';
 
 /** Follows from the id alone, so a cover keeps its light when other programmes come and go. */
 function lightFor(programmeId: string) {
@@ -11,9 +11,9 @@ function lightFor(programmeId: string) {
 }
 
 export function renderPoster(entry: ExerciseEntry) {
-  return photograph(perform(entry), POSTER, LIGHTS.day);
+  return renderStill(perform(entry), POSTER, LIGHTS.day);
 }
 
 export function renderCover(entry: ExerciseEntry, programmeId: string) {
-  return photograph(perform(entry), COVER, lightFor(programmeId));
+  return renderStill(perform(entry), COVER, lightFor(programmeId));
 }

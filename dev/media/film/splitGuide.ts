@@ -7,7 +7,7 @@ import { stillOf } from '../dancer/perform';
 import type { View } from '../dancer/performance';
 import { computeFraming, getStage } from '../drawing/framing';
 import { LIGHTS } from '../drawing/scenery/light';
-import { type Format, photograph } from './still';
+import { type Format, renderStill } from './still';
 
 const FORMAT: Format = {
   width: 1080,
@@ -64,7 +64,7 @@ export async function drawSplitGuide(split: Split): Promise<Uint8Array> {
   const poster = stillOf(pose, view);
   const canvas = createCanvas(FORMAT.width, FORMAT.height);
   const context = canvas.getContext('2d');
-  context.drawImage(await loadImage(await photograph({ poster, scenery: 'mat' }, FORMAT, LIGHTS.day)), 0, 0);
+  context.drawImage(await loadImage(await renderStill({ poster, scenery: 'mat' }, FORMAT, LIGHTS.day)), 0, 0);
 
   const { projection } = getStage(view, computeFraming([poster], { ...FORMAT, scenery: 'mat' })).camera;
   const { x, y, z } = poster.skeleton.pelvis.position;

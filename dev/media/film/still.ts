@@ -2,7 +2,7 @@ import { createCanvas } from '@napi-rs/canvas';
 import type { Performance } from '../dancer/performance';
 import { type Composition, computeFraming } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
-import { canvasOf } from '../drawing/raster/pixels';
+import { toCanvas } from '../drawing/raster/pixels';
 import type { Light } from '../drawing/scenery/light';
 
 export type Format = Omit<Composition, 'scenery'>;
@@ -27,7 +27,7 @@ export const COVER: Format = {
 const OVERSIZE = 2;
 const WEBP_QUALITY = 88;
 
-export function photograph(
+export function renderStill(
   { poster, scenery }: Pick<Performance, 'poster' | 'scenery'>,
   format: Format,
   light: Light,
@@ -35,6 +35,6 @@ export function photograph(
   const { width, height } = format;
   const framing = computeFraming([poster], { ...format, scenery, width: width * OVERSIZE, height: height * OVERSIZE });
   const print = createCanvas(width, height);
-  print.getContext('2d').drawImage(canvasOf(createPainter(framing, light)(poster)), 0, 0, width, height);
+  print.getContext('2d').drawImage(toCanvas(createPainter(framing, { light })(poster)), 0, 0, width, height);
   return print.encode('webp', WEBP_QUALITY);
 }

@@ -1,4 +1,4 @@
-import { type Picture, TILE, tilesIn } from '../drawing/raster/picture';
+import { type Picture, TILE_SIZE, countTiles } from '../drawing/raster/picture';
 import { CHANNEL_PAIR } from '../drawing/raster/pixels';
 
 /** What every phone's decoder expects. Left to convert for itself, the encoder would write full range. */
@@ -16,8 +16,8 @@ function chromaOf(weightedSumOfFour: number) {
 function convertTile(planes: Uint8Array, { data, width, height }: Picture, left: number, top: number) {
   const pair = CHANNEL_PAIR;
   const area = width * height;
-  const across = Math.min(TILE, width - left);
-  for (let row = top; row < Math.min(top + TILE, height); row += 2) {
+  const across = Math.min(TILE_SIZE, width - left);
+  for (let row = top; row < Math.min(top + TILE_SIZE, height); row += 2) {
     let block = area + ((row * width) >> 2) + (left >> 1);
     for (let pixel = row * width + left, end = pixel + across; pixel < end; pixel += 2, block++) {
       const a = data[pixel] ?? 0;
@@ -40,8 +40,8 @@ function convertTile(planes: Uint8Array, { data, width, height }: Picture, left:
 
 /** Brings the I420 planes of the previous frame up to date. The room stands still, so most of them stay as they are. */
 export function updatePlanes(planes: Uint8Array, picture: Picture) {
-  const across = tilesIn(picture.width);
-  picture.changedTiles.forEach((isChanged, tile) => {
-    if (isChanged) convertTile(planes, picture, (tile % across) * TILE, Math.floor(tile / across) * TILE);
+  const across = countTiles(picture.width);
+  picture.dirtyTiles.forEach((isChanged, tile) => {
+    if (isChanged) convertTile(planes, picture, (tile % across) * TILE_SIZE, Math.floor(tile / across) * TILE_SIZE);
   });
 }

@@ -27,7 +27,7 @@ function roundArm({ upperArm, forearm, hand }: ArmBones) {
 }
 
 /** A few spheres that stand in for the dancer where her exact outline doesn't matter: framing and shadows. */
-export function envelopeOf(skeleton: Skeleton) {
+export function getEnvelope(skeleton: Skeleton) {
   const { pelvis, chest, head, legs, arms } = skeleton;
   return [
     ball(pelvis, 0.11, [0, 0.12, 0]),

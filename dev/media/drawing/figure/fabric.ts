@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { MathUtils, SplineCurve, Vector2 } from 'three';
-import { type Pixels, pixelsOf } from '../raster/pixels';
+import { type Pixels, readPixels } from '../raster/pixels';
 import { DEEPEST_SHADE } from '../raster/shading';
 
 /** A place on a body part: degrees round it from its front, and metres along it. */
@@ -112,7 +112,7 @@ export function fabricOf(
   context.fillStyle = ground;
   context.fillRect(0, 0, size.x, size.y);
   decorate?.(new Brush(context, pattern, !lopsided));
-  const colours = pixelsOf(canvas);
+  const colours = readPixels(canvas);
   colours.data.set(colours.data.map(readyToFill));
   return { pattern, colours };
 }

@@ -17,8 +17,7 @@ const poseHead = createHead();
 const poseSkirt = createSkirt();
 const limbs = SIDES.map(({ side, outward }) => ({ side, poseArm: createArm(outward), poseLeg: createLeg() }));
 
-/** Returns a function that draws her, which holds until the next skeleton is posed. */
-export function poseFigure({ skeleton }: Shot) {
+export function drawFigure(picture: Picture, { skeleton }: Shot, camera: Camera) {
   const solids = [
     ...limbs.flatMap(({ side, poseArm }) => poseArm(skeleton.arms[side])),
     ...poseHead(skeleton.head),
@@ -27,16 +26,14 @@ export function poseFigure({ skeleton }: Shot) {
   ];
   const skirt = poseSkirt(skeleton);
 
-  return (picture: Picture, camera: Camera) => {
-    for (const solid of solids) {
-      solid.project(camera);
-      solid.fill(picture, 'outside');
-    }
-    for (const solid of solids) solid.outline(picture, camera);
+  for (const solid of solids) {
+    solid.project(camera);
+    solid.fill(picture, 'outside');
+  }
+  for (const solid of solids) solid.outline(picture, camera);
 
-    skirt.project(camera, SKIRT_LIFT_METRES);
-    skirt.fill(picture, 'inside');
-    skirt.fill(picture, 'outside');
-    skirt.outline(picture, camera);
-  };
+  skirt.project(camera, SKIRT_LIFT_METRES);
+  skirt.fill(picture, 'inside');
+  skirt.fill(picture, 'outside');
+  skirt.outline(picture, camera);
 }

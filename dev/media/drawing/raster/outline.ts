@@ -1,5 +1,5 @@
-import { type Corner, type Picture, touch } from './picture';
-import { mixed, WHOLE } from './pixels';
+import { type Corner, type Picture, markDirty } from './picture';
+import { mixColours, FULL_WEIGHT } from './pixels';
 
 interface Pen {
   colour: number;
@@ -35,7 +35,7 @@ export function strokeEdge(picture: Picture, from: Corner, to: Corner, pen: Pen)
   const lastCross = (isSteep ? width : height) - 1;
   const left = Math.min(from.x, to.x) - reach;
   const top = Math.min(from.y, to.y) - reach;
-  touch(picture, left, Math.max(from.x, to.x) + reach, top, Math.max(from.y, to.y) + reach);
+  markDirty(picture, left, Math.max(from.x, to.x) + reach, top, Math.max(from.y, to.y) + reach);
 
   for (let step = firstStep; step < endStep; step++) {
     const centre = offset + slope * (step - start);
@@ -44,12 +44,12 @@ export function strokeEdge(picture: Picture, from: Corner, to: Corner, pen: Pen)
     const outside = (centre + (isOutsideLower ? -0.5 : 1.5)) | 0;
     const gap = near - (nearness[step * stepStride + outside * crossStride] ?? 0);
     if (gap <= 0) continue;
-    const strength = Math.min(1, gap / pen.fadeDepth) * WHOLE;
+    const strength = Math.min(1, gap / pen.fadeDepth) * FULL_WEIGHT;
     for (let cross = (centre - reach + 1) | 0; cross < centre + reach; cross++) {
       const pixel = step * stepStride + cross * crossStride;
       if ((nearness[pixel] ?? 0) > near + BULGE_METRES) continue;
       const coverage = Math.min(1, (reach - Math.abs(cross - centre)) / slant);
-      data[pixel] = mixed(data[pixel] ?? 0, pen.colour, (coverage * strength) | 0);
+      data[pixel] = mixColours(data[pixel] ?? 0, pen.colour, (coverage * strength) | 0);
     }
   }
 }

@@ -14,7 +14,7 @@ export interface Pixels extends Size {
 export const CHANNEL_PAIR = 0x00ff00ff;
 
 /** The share that leaves a colour as it is. */
-export const WHOLE = 256;
+export const FULL_WEIGHT = 256;
 
 function scaled(colour: number, share: number) {
   const redBlue = (Math.imul(colour & CHANNEL_PAIR, share) >>> 8) & CHANNEL_PAIR;
@@ -24,19 +24,19 @@ function scaled(colour: number, share: number) {
 
 /** Lays a colour, already multiplied by its alpha, over another. */
 export function over(top: number, bottom: number) {
-  return (top + scaled(bottom, WHOLE - (top >>> 24))) | 0;
+  return (top + scaled(bottom, FULL_WEIGHT - (top >>> 24))) | 0;
 }
 
-export function mixed(from: number, to: number, share: number) {
+export function mixColours(from: number, to: number, share: number) {
   return (from - scaled(from, share) + scaled(to, share)) | 0;
 }
 
-export function pixelsOf(canvas: Canvas): Pixels {
+export function readPixels(canvas: Canvas): Pixels {
   const { width, height, data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
   return { width, height, data: new Int32Array(data.slice().buffer) };
 }
 
-export function canvasOf({ width, height, data }: Pixels) {
+export function toCanvas({ width, height, data }: Pixels) {
   const canvas = createCanvas(width, height);
   canvas.getContext('2d').putImageData(new ImageData(new Uint8ClampedArray(data.slice().buffer), width, height), 0, 0);
   return canvas;

@@ -1,4 +1,4 @@
-import { type Corner, type Picture, touch } from './picture';
+import { type Corner, type Picture, markDirty } from './picture';
 import { over, type Pixels } from './pixels';
 import { SHADES } from './shading';
 
@@ -27,7 +27,7 @@ function scan(picture: Picture, top: Corner, middle: Corner, bottom: Corner, tex
 
   const { x: topX, y: topY, nearness: topNear, light: topLight, u: topU, v: topV } = top;
   const middleX = middle.x;
-  touch(
+  markDirty(
     picture,
     Math.min(topX | 0, middleX | 0, bottom.x | 0),
     Math.max(topX | 0, middleX | 0, bottom.x | 0),

@@ -2,12 +2,16 @@ import { createCanvas } from '@napi-rs/canvas';
 import { MathUtils } from 'three';
 import type { Scenery } from '../../dancer/performance';
 import type { Framing, Stage } from '../framing';
-import { pixelsOf } from '../raster/pixels';
+import { readPixels } from '../raster/pixels';
 import { bedFor, matFor } from './furniture';
-import { EVENING, type Light } from './light';
+import { EVENING, type Light, LIGHTS } from './light';
 import { paintRoom } from './room';
 import { paintGlow } from './shapes';
 import { paintSlab, type Slab, sliceOf } from './slab';
+
+export interface Decor {
+  light: Light;
+}
 
 const FURNITURE: Record<Scenery, (stage: Stage) => Slab[]> = { studio: () => [], mat: matFor, bed: bedFor };
 /** How far above the far edge of her floor space the wall begins, as the camera sees it. A bed stands higher. */
@@ -23,7 +27,7 @@ function horizonOf(stage: Stage, scenery: Scenery) {
 }
 
 /** Everything behind and under the dancer. A bedroom is always in evening light. */
-export function backdropOf(stage: Stage, framing: Framing, daylight: Light) {
+export function renderBackdrop(stage: Stage, framing: Framing, { light }: Decor = { light: LIGHTS.day }) {
   const { camera, resting } = stage;
   const { width, height, scenery } = framing;
   const canvas = createCanvas(width, height);
@@ -34,11 +38,11 @@ export function backdropOf(stage: Stage, framing: Framing, daylight: Light) {
     camera.pixelsPerMetre * FARTHEST_WALL_SCALE,
     camera.pixelsPerMetre,
   );
-  paintRoom(context, framing, horizon, roomScale, scenery === 'bed' ? EVENING : daylight);
+  paintRoom(context, framing, horizon, roomScale, scenery === 'bed' ? EVENING : light);
   if (scenery === 'bed') {
     const lamp = resting.head.position.clone().setY(LAMP_HEIGHT_METRES).applyMatrix4(camera.projection);
     paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.4);
   }
   for (const slab of FURNITURE[scenery](stage)) paintSlab(context, slab, stage);
-  return pixelsOf(canvas);
+  return readPixels(canvas);
 }
