@@ -3,12 +3,12 @@ import type { AuthoredExercise } from '../src/domain/catalogue/exercise';
 import type { AuthoredProgramme } from '../src/domain/catalogue/programme';
 import type { ExerciseEntry } from './entry';
 import { EXERCISE_ENTRIES } from './exercises';
-import { coverIdOf, pianoIdOf, posterIdOf, videoIdOf, voiceIdOf } from './mediaIds';
+import { getCoverId, formatPianoId, getPosterId, getVideoId, getVoiceId } from './mediaIds';
 import { MUSIC_STYLES } from './music';
 import { PROGRAMME_ENTRIES } from './programmes';
 import type { ProgrammeEntry } from './programmes/entry';
 import { choosePieces } from './repertoire';
-import { timelineOf } from './timeline';
+import { computeTimeline } from './timeline';
 
 /** Leaves an editor room to place a new programme between two others. */
 const RANK_STEP = 10;
@@ -24,7 +24,7 @@ export function starterCatalogue(): AuthoredCatalogue {
 
 function authoredExercise(entry: ExerciseEntry, piece = 1): AuthoredExercise {
   const { id, title, setup, easier, bodyParts, level, phase, position, cautions, music } = entry;
-  const timeline = timelineOf(entry);
+  const timeline = computeTimeline(entry);
   return {
     id,
     kind: 'drill',
@@ -46,11 +46,11 @@ function authoredExercise(entry: ExerciseEntry, piece = 1): AuthoredExercise {
     sides: timeline.sides,
     metre: MUSIC_STYLES[music.style].metre,
     tempoBpm: music.bpm,
-    videoId: videoIdOf(id),
+    videoId: getVideoId(id),
     alternateVideoId: null,
-    posterId: posterIdOf(id),
-    voiceTrackIds: { en: voiceIdOf(id, 'en'), nl: voiceIdOf(id, 'nl'), ru: voiceIdOf(id, 'ru') },
-    musicTrackId: pianoIdOf({ ...timeline, ...music, piece }),
+    posterId: getPosterId(id),
+    voiceTrackIds: { en: getVoiceId(id, 'en'), nl: getVoiceId(id, 'nl'), ru: getVoiceId(id, 'ru') },
+    musicTrackId: formatPianoId({ ...timeline, ...music, piece }),
     isFree: entry.isFree ?? false,
   };
 }
@@ -65,7 +65,7 @@ function authoredProgramme({ coverExerciseId, ...entry }: ProgrammeEntry, rank: 
     nextProgrammeId: null,
     dayTitles: [],
     ...entry,
-    coverId: coverIdOf(entry.id),
+    coverId: getCoverId(entry.id),
     days: entry.plan.length,
     rank,
     published: true,

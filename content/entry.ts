@@ -3,7 +3,7 @@ import type { Language } from '../src/domain/language';
 import type { Movement } from './movement/movement';
 import type { Music } from './music';
 
-export type Words = Record<Language, string>;
+export type Translations = Record<Language, string>;
 
 /** All of one exercise. Its length, cue times and media ids follow from this. */
 export interface ExerciseEntry extends Pick<
@@ -11,15 +11,15 @@ export interface ExerciseEntry extends Pick<
   'id' | 'level' | 'phase' | 'position' | 'bodyParts' | 'cautions'
 > {
   isFree?: true;
-  title: Words;
+  title: Translations;
   aliases?: string[];
   /** The glossary terms that the exercise uses. */
   termIds?: string[];
   /** Spoken after the title, while the dancer waits in the starting position. */
-  setup: Words;
+  setup: Translations;
   /** Spoken in order, spread over the movement and shared out between the sides. */
-  cues: Words[];
-  easier: Words;
+  cues: Translations[];
+  easier: Translations;
   music: Music;
   movement: Movement;
 }

@@ -6,10 +6,10 @@ import { isMusicStyle, MUSIC_STYLES, type MusicStyle } from './music';
 import type { Timeline } from './timeline';
 
 // These depend on the item's id alone, so filmed and recorded media can replace the samples id by id.
-export const videoIdOf = (exerciseId: string) => `video-${exerciseId}`;
-export const posterIdOf = (exerciseId: string) => `poster-${exerciseId}`;
-export const voiceIdOf = (exerciseId: string, language: Language) => `voice-${language}-${exerciseId}`;
-export const coverIdOf = (programmeId: string) => `cover-${programmeId}`;
+export const getVideoId = (exerciseId: string) => `video-${exerciseId}`;
+export const getPosterId = (exerciseId: string) => `poster-${exerciseId}`;
+export const getVoiceId = (exerciseId: string, language: Language) => `voice-${language}-${exerciseId}`;
+export const getCoverId = (programmeId: string) => `cover-${programmeId}`;
 
 /** All that a pianist needs to know. Exercises that agree on it share one track. */
 export interface Accompaniment extends Pick<
@@ -23,7 +23,7 @@ export interface Accompaniment extends Pick<
 }
 
 /** `piano-waltz3-90bpm-4-16-2-78s` is the third waltz, with 4 counts to prepare, 16 a side and 2 to change sides. */
-export function pianoIdOf(accompaniment: Accompaniment): string {
+export function formatPianoId(accompaniment: Accompaniment): string {
   const { style, piece, bpm, preparationCounts, sideCounts, changeCounts, durationSec } = accompaniment;
   return `piano-${style}${piece}-${bpm}bpm-${preparationCounts}-${sideCounts}-${changeCounts}-${durationSec}s`;
 }
@@ -47,7 +47,7 @@ const AccompanimentSchema = v.pipe(
 );
 
 /** Reads a piano id back, so that a catalogue published from older content keeps its music. */
-export function accompanimentOf(id: string): Accompaniment | undefined {
+export function parsePianoId(id: string): Accompaniment | undefined {
   const result = v.safeParse(AccompanimentSchema, PIANO_ID.exec(id)?.groups);
   return result.success ? result.output : undefined;
 }

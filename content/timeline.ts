@@ -1,7 +1,7 @@
 import { secondsPerCount, type AuthoredExercise } from '../src/domain/catalogue/exercise';
 import { LANGUAGES } from '../src/domain/language';
 import { BREATH_SEC, SPOKEN_CHARACTERS_PER_SEC } from '../src/domain/player/script';
-import type { ExerciseEntry, Words } from './entry';
+import type { ExerciseEntry, Translations } from './entry';
 import { MUSIC_STYLES } from './music';
 
 const MIN_PREPARATION_SEC = 6;
@@ -15,22 +15,22 @@ export interface Timeline extends Pick<AuthoredExercise, 'durationSec' | 'sides'
   sideCounts: number;
   /** Zero when there is one side. */
   changeCounts: number;
-  cues: { atSec: number; text: Words }[];
+  cues: { atSec: number; text: Translations }[];
 }
 
 /** How long the longest translation of these sentences takes to say, so that every language shares one clip. */
-export function speakingSeconds(...sentences: Words[]): number {
+export function estimateSpeechSec(...sentences: Translations[]): number {
   const lengths = LANGUAGES.map((language) => sentences.reduce((sum, words) => sum + words[language].length, 0));
   return Math.max(...lengths) / SPOKEN_CHARACTERS_PER_SEC + BREATH_SEC * sentences.length;
 }
 
-export function timelineOf({ title, setup, cues, position, music, movement }: ExerciseEntry): Timeline {
+export function computeTimeline({ title, setup, cues, position, music, movement }: ExerciseEntry): Timeline {
   const { metre } = MUSIC_STYLES[music.style];
   const countSec = secondsPerCount({ metre, tempoBpm: music.bpm });
   const musicalUnit = metre === '3/4' ? 2 : 4;
   const countsToCover = (seconds: number) => Math.ceil(seconds / countSec / musicalUnit) * musicalUnit;
 
-  const preparationCounts = countsToCover(Math.max(MIN_PREPARATION_SEC, speakingSeconds(title, setup)));
+  const preparationCounts = countsToCover(Math.max(MIN_PREPARATION_SEC, estimateSpeechSec(title, setup)));
   const sideCounts = movement.counts * movement.repeats;
   const changeSec = position === 'standing' ? MIN_CHANGE_SEC.standing : MIN_CHANGE_SEC.floor;
   const changeCounts = movement.twoSided ? countsToCover(changeSec) : 0;
@@ -54,8 +54,8 @@ export function timelineOf({ title, setup, cues, position, music, movement }: Ex
 }
 
 /** The first cue comes with the first count, and each is followed by the same length of quiet. */
-function spread(cues: Words[], { fromSec, toSec }: Timeline['sides'][number]): Timeline['cues'] {
-  const spoken = (some: Words[]) => some.reduce((sum, cue) => sum + speakingSeconds(cue), 0);
+function spread(cues: Translations[], { fromSec, toSec }: Timeline['sides'][number]): Timeline['cues'] {
+  const spoken = (some: Translations[]) => some.reduce((sum, cue) => sum + estimateSpeechSec(cue), 0);
   const quietSec = (toSec - fromSec - spoken(cues)) / cues.length;
   return cues.map((text, index) => ({
     atSec: toCentiseconds(fromSec + spoken(cues.slice(0, index)) + quietSec * index),

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { air, arm, arms, at, demiPlie, kneel, leg, legs, mirror, stand } from '../../content/poses';
-import { twinsAmong } from '../../dev/media/dancer/checks/likeness';
-import { problemsOf } from '../../dev/media/dancer/checks/problems';
+import { findDuplicateExercises } from '../../dev/media/dancer/checks/likeness';
+import { validateExercise } from '../../dev/media/dancer/checks/problems';
 import { createEntry, createTranslations } from '../support/entries';
 
 const { first, second } = stand;
@@ -11,7 +11,7 @@ const createEntryWithPose = (pose, rest = {}) => createEntry({ keys: [at(0, firs
 
 describe('the checks', () => {
   test('pass a valid exercise', () => {
-    expect(problemsOf(createEntry())).toEqual([]);
+    expect(validateExercise(createEntry())).toEqual([]);
   });
 
   test.each([
@@ -55,7 +55,7 @@ describe('the checks', () => {
     ],
     ['a missing translation', createEntry({}, { setup: { en: 'Stand', nl: 'Sta', ru: 'Stand' } }), /no proper ru text/],
   ])('detect %s', (_fault, entry, problem) => {
-    expect(problemsOf(entry).join('\n')).toMatch(problem);
+    expect(validateExercise(entry).join('\n')).toMatch(problem);
   });
 });
 
@@ -68,10 +68,12 @@ describe('a movement', () => {
     ['begun elsewhere and held longer', createEntry({ counts: 8, keys: [at(0, tendu, { hold: 4 }), at(6, first)] })],
     ['written out twice', createEntry({ keys: [at(0, first), at(1, tendu), at(2, first), at(3, tendu)] })],
   ])('is not new %s', (_change, copy) => {
-    expect(twinsAmong([original, copy])).toEqual(['plie has the same movement as original']);
+    expect(findDuplicateExercises([original, copy])).toEqual(['plie has the same movement as original']);
   });
 
   test('is new when the foot leaves the floor', () => {
-    expect(twinsAmong([original, createEntryWithPose({ ...first, rightLeg: leg.degage('side') })])).toEqual([]);
+    expect(findDuplicateExercises([original, createEntryWithPose({ ...first, rightLeg: leg.degage('side') })])).toEqual(
+      [],
+    );
   });
 });

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { timelineOf } from '../../content/timeline';
+import { computeTimeline } from '../../content/timeline';
 import { air, at, demiPlie, leg, stand } from '../../content/poses';
-import { perform, stillOf } from '../../dev/media/dancer/perform';
+import { perform, createStillShot } from '../../dev/media/dancer/perform';
 import { FRAMES_PER_SECOND } from '../../dev/media/dancer/performance';
 import { selectFrames } from '../../dev/media/film/frameSelection';
 import { createEntry } from '../support/entries';
@@ -18,7 +18,7 @@ function getFramesBySide(entry) {
       .fill(Array.from({ length }, (_, index) => frameAt(index).skeleton))
       .flat(),
   );
-  return timelineOf(entry).sides.map(({ fromSec, toSec }) =>
+  return computeTimeline(entry).sides.map(({ fromSec, toSec }) =>
     frames.slice(fromSec * FRAMES_PER_SECOND, toSec * FRAMES_PER_SECOND),
   );
 }
@@ -41,7 +41,7 @@ test('a performance is exactly as long as its timeline', () => {
           { music },
         );
         const frames = perform(entry).passages.reduce((sum, passage) => sum + passage.frames * passage.repeats, 0);
-        expect(frames).toBe(timelineOf(entry).durationSec * FRAMES_PER_SECOND);
+        expect(frames).toBe(computeTimeline(entry).durationSec * FRAMES_PER_SECOND);
       },
     ),
     { numRuns: 40 },
@@ -97,8 +97,8 @@ test('a leg given by two directions has its thigh and shin along them', () => {
   );
   fc.assert(
     fc.property(directionArbitrary, directionArbitrary, (thighDirection, shinDirection) => {
-      const { thigh, shin, foot } = stillOf({ ...first, rightLeg: leg.bent(thighDirection, shinDirection) }).skeleton
-        .legs.left;
+      const { thigh, shin, foot } = createStillShot({ ...first, rightLeg: leg.bent(thighDirection, shinDirection) })
+        .skeleton.legs.left;
       const getAngleError = (from, to, direction) =>
         to.position.clone().sub(from.position).angleTo(from.position.clone().fromArray(direction));
       expect(getAngleError(thigh, shin, thighDirection)).toBeLessThan(0.02);

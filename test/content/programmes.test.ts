@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { EXERCISE_ENTRIES } from '../../content/exercises';
-import { accompanimentOf } from '../../content/mediaIds';
+import { parsePianoId } from '../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../content/programmes';
 import { canOpen, inTeachingOrder } from '../../src/domain/builder/teachingOrder';
 import { totalSeconds } from '../../src/domain/catalogue/exercise';
@@ -108,7 +108,7 @@ describe('every programme day', () => {
 
   test('never plays one piano piece for two consecutive exercises', () => {
     const getPiece = ({ musicTrackId }) => {
-      const { style, piece } = accompanimentOf(musicTrackId);
+      const { style, piece } = parsePianoId(musicTrackId);
       return `${style} ${piece}`;
     };
     const repeatsPiece = (exercise, index, { exercises }) =>

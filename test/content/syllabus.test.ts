@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { FAMILIES } from '../../content/exercises';
-import { timelineOf } from '../../content/timeline';
+import { computeTimeline } from '../../content/timeline';
 import { findProblems } from '../../src/domain/admin/problems';
 import { AuthoredExerciseSchema } from '../../src/domain/catalogue/exercise';
 import { AuthoredProgrammeSchema } from '../../src/domain/catalogue/programme';
@@ -55,7 +55,7 @@ describe('the starter catalogue', () => {
 describe('the stretches', () => {
   test('hold for 10 to 30 s', () => {
     for (const entry of FAMILIES.stretches) {
-      const holdSec = Math.max(...entry.movement.keys.map(({ hold = 0 }) => hold)) * timelineOf(entry).countSec;
+      const holdSec = Math.max(...entry.movement.keys.map(({ hold = 0 }) => hold)) * computeTimeline(entry).countSec;
       expect(holdSec, entry.id).toBeGreaterThanOrEqual(10);
       expect(holdSec, entry.id).toBeLessThanOrEqual(30);
     }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 import { arm, arms, kneel, lie, plank, sit, stand } from '../../content/poses';
-import { perform, stillOf } from '../../dev/media/dancer/perform';
+import { perform, createStillShot } from '../../dev/media/dancer/perform';
 import { drawFigure } from '../../dev/media/drawing/figure/figure';
 import { computeClipFraming, getStage } from '../../dev/media/drawing/framing';
 import { createPainter } from '../../dev/media/drawing/painter';
@@ -20,7 +20,9 @@ const FLOOR_POSES = [
   lie.onSide,
   lie.tabletop,
 ];
-const skeletons = [stand.fifth, stand.arabesque(80), plank.side, ...FLOOR_POSES].map((pose) => stillOf(pose).skeleton);
+const skeletons = [stand.fifth, stand.arabesque(80), plank.side, ...FLOOR_POSES].map(
+  (pose) => createStillShot(pose).skeleton,
+);
 const anyShot = fc.record({
   skeleton: fc.constantFrom(...skeletons),
   view: fc.record({ yaw: fc.integer({ min: -180, max: 180 }), pitch: fc.integer({ min: 0, max: 40 }) }),
@@ -64,7 +66,7 @@ describe('the dancer', () => {
 
   it('keeps her skirt above the floor', () => {
     for (const pose of FLOOR_POSES) {
-      const shot = stillOf(pose, { yaw: 90, pitch: 0 });
+      const shot = createStillShot(pose, { yaw: 90, pitch: 0 });
       const framing = framingFor(shot);
       const floor = new Vector3().applyMatrix4(framing.stages[0].camera.projection).y;
       expect(Math.max(...silhouetteOf(shot, framing).map(({ y }) => y))).toBeLessThan(floor + 3);
@@ -73,7 +75,7 @@ describe('the dancer', () => {
 
   it('shows hands laid on her belly from the front, and hides them from behind', () => {
     const greenAtPalm = (view) => {
-      const shot = stillOf({ ...stand.first, ...arms(arm.on('belly')) }, view);
+      const shot = createStillShot({ ...stand.first, ...arms(arm.on('belly')) }, view);
       const framing = framingFor(shot);
       const { hand } = shot.skeleton.arms.left;
       const palm = new Vector3(0, -0.06, 0).applyQuaternion(hand.rotation).add(hand.position);
@@ -85,7 +87,7 @@ describe('the dancer', () => {
   });
 
   it('breathes with her chest alone', () => {
-    const out = stillOf(stand.first, 'side');
+    const out = createStillShot(stand.first, 'side');
     const paint = createPainter(framingFor(out));
     const empty = paint(out).data.slice();
     const full = paint({ ...out, skeleton: { ...out.skeleton, breath: 1 } }).data;

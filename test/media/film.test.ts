@@ -1,7 +1,7 @@
 import { loadImage } from '@napi-rs/canvas';
 import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { timelineOf } from '../../content/timeline';
+import { computeTimeline } from '../../content/timeline';
 import { perform } from '../../dev/media/dancer/perform';
 import { createPicture, restoreBackdrop } from '../../dev/media/drawing/raster/picture';
 import { selectClipSize } from '../../dev/media/film/clip';
@@ -34,7 +34,7 @@ describe('a clip', () => {
   });
 
   const getPackets = (fromSec, toSec) => packets.filter(({ timestamp }) => timestamp >= fromSec && timestamp < toSec);
-  const { durationSec, sides } = timelineOf(entry);
+  const { durationSec, sides } = computeTimeline(entry);
   const startSec = sides[0].fromSec;
 
   it('lasts as long as its exercise', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { starterCatalogue } from '../../content/catalogue';
-import { accompanimentOf } from '../../content/mediaIds';
+import { parsePianoId } from '../../content/mediaIds';
 import { MUSIC_STYLES } from '../../content/music';
 import { arrange } from '../../dev/media/piano/arrangement';
 import { isChordTone, parseChord, pitchClass, TICKS_PER_BEAT } from '../../dev/media/piano/notation';
@@ -67,7 +67,7 @@ describe('an arrangement', () => {
 
   it('reaches its final chord as the movement ends, in every exercise', () => {
     for (const { id, musicTrackId, tempoBpm, sides } of starterCatalogue().exercises) {
-      const [{ at }] = getFinalChord(arrange(accompanimentOf(musicTrackId)));
+      const [{ at }] = getFinalChord(arrange(parsePianoId(musicTrackId)));
       expect(((at / TICKS_PER_BEAT) * 60) / tempoBpm, id).toBeCloseTo(sides.at(-1).toSec, 1);
     }
   });

@@ -5,7 +5,7 @@ import { loudnessOf } from '../../dev/media/sound/loudness';
 import { speakable } from '../../dev/media/voice/engine';
 import { respellDutch } from '../../dev/media/voice/lexicon/dutch';
 import { replaceFrenchTerms } from '../../dev/media/voice/lexicon/terms';
-import { scriptOf } from '../../dev/media/voice/script';
+import { createScript } from '../../dev/media/voice/script';
 import { renderVoice, synthesizeScript } from '../../dev/media/voice/track';
 import { LANGUAGES } from '../../src/domain/language';
 import { decodeMp3 } from '../support/decodeMp3';
@@ -54,7 +54,7 @@ describe.each(LANGUAGES)('a rendered track in %s', (language) => {
   let audio;
 
   beforeAll(async () => {
-    audio = await decodeMp3(await renderVoice(scriptOf(exercise, language)));
+    audio = await decodeMp3(await renderVoice(createScript(exercise, language)));
   });
 
   it('is silent just before each cue', () => {
@@ -76,7 +76,7 @@ describe.each(LANGUAGES)('a rendered track in %s', (language) => {
 
 describe('the lexicon', () => {
   it('has a pronunciation for every accented word in the English scripts', () => {
-    const text = exercises.flatMap((exercise) => scriptOf(exercise, 'en').lines.map((line) => line.text)).join(' ');
+    const text = exercises.flatMap((exercise) => createScript(exercise, 'en').lines.map((line) => line.text)).join(' ');
     expect(replaceFrenchTerms(speakable(text), () => '').match(/\p{L}*[à-ÿ]\p{L}*/giu)).toBeNull();
   });
 

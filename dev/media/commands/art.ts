@@ -14,7 +14,7 @@ import {
   stand,
 } from '../../../content/poses';
 import { SPLITS } from '../../../src/domain/catalogue/vocabulary';
-import { stillOf } from '../dancer/perform';
+import { createStillShot } from '../dancer/perform';
 import type { Scenery, Shot } from '../dancer/performance';
 import { type Light, LIGHTS } from '../drawing/scenery/light';
 import { drawMark, type MarkStyle } from '../film/mark';
@@ -50,47 +50,52 @@ const SPLIT: Pose = {
 };
 
 const PICTURES: Record<string, [Format, Scenery, Light, Shot]> = {
-  welcome: [COVER, 'studio', LIGHTS.dawn, stillOf(ARABESQUE, { yaw: 72, pitch: 5 })],
-  splits: [COVER, 'mat', LIGHTS.day, stillOf(SPLIT, { yaw: 62, pitch: 10 })],
-  posture: [COVER, 'studio', LIGHTS.mist, stillOf({ ...stand.first, ...arms(arm.side), head: { turn: 20 } })],
+  welcome: [COVER, 'studio', LIGHTS.dawn, createStillShot(ARABESQUE, { yaw: 72, pitch: 5 })],
+  splits: [COVER, 'mat', LIGHTS.day, createStillShot(SPLIT, { yaw: 62, pitch: 10 })],
+  posture: [COVER, 'studio', LIGHTS.mist, createStillShot({ ...stand.first, ...arms(arm.side), head: { turn: 20 } })],
   flexibility: [
     COVER,
     'mat',
     LIGHTS.garden,
-    stillOf({ ...sit.straddle(140), ...spine({ right: 34 }), ...arms(arm.on('shin'), arm.overhead) }),
+    createStillShot({ ...sit.straddle(140), ...spine({ right: 34 }), ...arms(arm.on('shin'), arm.overhead) }),
   ],
   ballet: [
     COVER,
     'studio',
     LIGHTS.lilac,
-    stillOf({ ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.side, arm.overhead), head: { turn: 22 } }),
+    createStillShot({
+      ...stand.first,
+      rightLeg: leg.tendu('side'),
+      ...arms(arm.side, arm.overhead),
+      head: { turn: 22 },
+    }),
   ],
   strength: [
     COVER,
     'studio',
     LIGHTS.golden,
-    stillOf({ ...stand.second, ...grandPlieInSecond, ...arms(arm.side), head: { turn: -16 } }),
+    createStillShot({ ...stand.second, ...grandPlieInSecond, ...arms(arm.side), head: { turn: -16 } }),
   ],
   bed: [
     COVER,
     'bed',
     LIGHTS.day,
-    stillOf({ ...lie.kneesBent, rightLeg: { lift: 78, point: 1 } }, { yaw: 70, pitch: 16 }),
+    createStillShot({ ...lie.kneesBent, rightLeg: { lift: 78, point: 1 } }, { yaw: 70, pitch: 16 }),
   ],
   standing: [
     POSTER,
     'studio',
     LIGHTS.day,
-    stillOf({ ...stand.first, ...releve, rightLeg: leg.retire(), ...arms(arm.side) }),
+    createStillShot({ ...stand.first, ...releve, rightLeg: leg.retire(), ...arms(arm.side) }),
   ],
   kneeling: [
     POSTER,
     'mat',
     LIGHTS.day,
-    stillOf({ ...kneel.lunge(25), ...arms(arm.overhead, arm.allongeBack) }, { yaw: 58, pitch: 12 }),
+    createStillShot({ ...kneel.lunge(25), ...arms(arm.overhead, arm.allongeBack) }, { yaw: 58, pitch: 12 }),
   ],
-  seated: [POSTER, 'mat', LIGHTS.day, stillOf({ ...sit.long, ...arms(arm.overhead) }, { yaw: 50, pitch: 12 })],
-  lying: [POSTER, 'mat', LIGHTS.day, stillOf({ ...lie.kneesBent, rightLeg: { lift: 85, point: 1 } }, 'side')],
+  seated: [POSTER, 'mat', LIGHTS.day, createStillShot({ ...sit.long, ...arms(arm.overhead) }, { yaw: 50, pitch: 12 })],
+  lying: [POSTER, 'mat', LIGHTS.day, createStillShot({ ...lie.kneesBent, rightLeg: { lift: 85, point: 1 } }, 'side')],
 };
 
 async function save(path: string, bytes: Uint8Array) {

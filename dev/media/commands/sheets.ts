@@ -1,11 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { timelineOf } from '../../../content/timeline';
+import { computeTimeline } from '../../../content/timeline';
 import { layoutProblems } from '../dancer/checks/keys';
-import { twinsAmong } from '../dancer/checks/likeness';
-import { problemsOf } from '../dancer/checks/problems';
-import { entriesNamed, EXERCISES_FOLDER } from '../dancer/sheets/entries';
+import { findDuplicateExercises } from '../dancer/checks/likeness';
+import { validateExercise } from '../dancer/checks/problems';
+import { loadEntries, EXERCISES_DIRECTORY } from '../dancer/sheets/entries';
 import { stripOf, vocabularyStrips } from '../dancer/sheets/strips';
 
 const { values: options, positionals } = parseArgs({
@@ -20,8 +20,8 @@ const { values: options, positionals } = parseArgs({
 const zoom = Number(options.zoom);
 if (!(zoom >= 0.5 && zoom <= 4)) throw new Error('--zoom takes a number from 0.5 to 4');
 
-const names = positionals.length > 0 || options.poses ? positionals : [EXERCISES_FOLDER];
-const entries = [...new Set((await Promise.all(names.map(entriesNamed))).flat())];
+const names = positionals.length > 0 || options.poses ? positionals : [EXERCISES_DIRECTORY];
+const entries = [...new Set((await Promise.all(names.map(loadEntries))).flat())];
 const solvable = entries.filter(({ movement }) => layoutProblems(movement).length === 0);
 
 let problemCount = 0;
@@ -29,8 +29,8 @@ function report(heading: string, problems: string[]): void {
   problemCount += problems.length;
   console.log([heading, ...problems].join('\n  ✗ '));
 }
-for (const entry of entries) report(`${entry.id}: ${timelineOf(entry).durationSec} s`, problemsOf(entry));
-report(`${entries.length} exercises`, twinsAmong(solvable));
+for (const entry of entries) report(`${entry.id}: ${computeTimeline(entry).durationSec} s`, validateExercise(entry));
+report(`${entries.length} exercises`, findDuplicateExercises(solvable));
 console.log(`${problemCount} problems`);
 process.exitCode = problemCount > 0 ? 1 : 0;
 

@@ -1,10 +1,10 @@
 import type { ExerciseEntry } from '../../../content/entry';
-import { timelineOf, type Timeline } from '../../../content/timeline';
+import { computeTimeline, type Timeline } from '../../../content/timeline';
 import { createMotion, type Motion } from './motion/motion';
 import { scoreOf, waitingBeside, type Score } from './motion/score';
 import type { Scenery, View } from './performance';
 import type { Posture } from './solver/posture';
-import { viewOf } from './views';
+import { resolveView } from './views';
 
 /** The first side of an exercise, solved. */
 export interface Dance {
@@ -22,14 +22,14 @@ export const APPROACH_SEC = 2.25;
 
 export function danceOf(entry: ExerciseEntry): Dance {
   const { movement, level, position, phase } = entry;
-  const timeline = timelineOf(entry);
+  const timeline = computeTimeline(entry);
   const score = scoreOf(movement, level, timeline.countSec);
   const floor = position === 'standing' ? 'studio' : 'mat';
   const dance: Dance = {
     entry,
     timeline,
     score,
-    view: viewOf(movement.view, position === 'standing'),
+    view: resolveView(movement.view, position === 'standing'),
     scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
     phrase: createMotion(score.marks),
   };

@@ -10,7 +10,7 @@ import type { Instant, Motion } from './motion/motion';
 import { FRAMES_PER_SECOND, type Passage, type Performance, type Shot } from './performance';
 import type { Skeleton } from './skeleton';
 import { postureOf } from './solver/posture';
-import { viewOf } from './views';
+import { resolveView } from './views';
 
 const SECONDS = { waitingBreath: 2.5, heldBreath: 4, dissolve: 0.75 };
 /** Two skeletons whose joints are all this close can be cut together unseen. */
@@ -24,10 +24,10 @@ export function perform(entry: ExerciseEntry): Performance {
 }
 
 /** One pose, for a picture. */
-export function stillOf(pose: Pose, view: Movement['view'] = 'front', level: Level = 'advanced'): Shot {
+export function createStillShot(pose: Pose, view: Movement['view'] = 'front', level: Level = 'advanced'): Shot {
   const { angles, contacts } = postureOf({ count: 0, pose }, level);
   const isStanding = contacts.every(({ part }) => part.endsWith('Foot'));
-  return { skeleton: skeletonOf(bodyOf(angles), 0), view: viewOf(view, isStanding) };
+  return { skeleton: skeletonOf(bodyOf(angles), 0), view: resolveView(view, isStanding) };
 }
 
 /** A passage that comes round again is the same object, so it need only be drawn once. */

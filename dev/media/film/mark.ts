@@ -1,7 +1,7 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { Matrix4, Vector2 } from 'three';
 import { arm, arms, leg, type Pose, releve, stand } from '../../../content/poses';
-import { stillOf } from '../dancer/perform';
+import { createStillShot } from '../dancer/perform';
 import { createCamera } from '../drawing/camera';
 import { drawFigure } from '../drawing/figure/figure';
 import { createPicture } from '../drawing/raster/picture';
@@ -36,7 +36,7 @@ const BOB = { top: 0.42, widest: 0.442, tip: 0.492, halfWidth: 0.02 };
 const LINE_WIDTH = 0.007;
 
 function silhouetteIn(colour: string) {
-  const { skeleton, view } = stillOf(RETIRE, { yaw: 0, pitch: 0 });
+  const { skeleton, view } = createStillShot(RETIRE, { yaw: 0, pitch: 0 });
   const { pixels, metres } = STENCIL;
   const support = skeleton.legs.right.toes.position;
   const lean = skeleton.head.position.clone().sub(support);

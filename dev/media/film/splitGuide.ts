@@ -3,7 +3,7 @@ import { Vector3 } from 'three';
 import { arm, arms, kneel, legs, type Pose, spine } from '../../../content/poses';
 import type { Split } from '../../../src/domain/catalogue/vocabulary';
 import { palettes } from '../../../src/theme/tokens';
-import { stillOf } from '../dancer/perform';
+import { createStillShot } from '../dancer/perform';
 import type { View } from '../dancer/performance';
 import { computeFraming, getStage } from '../drawing/framing';
 import { LIGHTS } from '../drawing/scenery/light';
@@ -61,7 +61,7 @@ function drawRuler(context: SKRSContext2D, x: number, top: number, bottom: numbe
 /** Draws the dancer partway into `split`, with a ruler between her pelvis and the floor. Returns a WebP image. */
 export async function drawSplitGuide(split: Split): Promise<Uint8Array> {
   const { pose, view } = GUIDES[split];
-  const poster = stillOf(pose, view);
+  const poster = createStillShot(pose, view);
   const canvas = createCanvas(FORMAT.width, FORMAT.height);
   const context = canvas.getContext('2d');
   context.drawImage(await loadImage(await renderStill({ poster, scenery: 'mat' }, FORMAT, LIGHTS.day)), 0, 0);

@@ -3,7 +3,7 @@ import type { Vector3 } from 'three';
 import type { Movement } from '../../../content/movement/movement';
 import type { Pose } from '../../../content/poses';
 import { palettes } from '../../../src/theme/tokens';
-import { stillOf } from '../dancer/perform';
+import { createStillShot } from '../dancer/perform';
 import type { Skeleton } from '../dancer/skeleton';
 import { computeFraming, getStage } from '../drawing/framing';
 import { drawShot } from '../drawing/painter';
@@ -70,7 +70,7 @@ function drawArrow(context: SKRSContext2D, points: Vector3[]) {
 /** Returns a square WebP image. */
 export function drawIllustration(illustration: Illustration): Promise<Uint8Array> {
   const { pose, view, crop = 'body', elevationMetres = 0, arrows = [] } = illustration;
-  const shot = stillOf(pose, view);
+  const shot = createStillShot(pose, view);
   raiseSkeleton(shot.skeleton, elevationMetres);
 
   const sizePx = SIZE_PX * SUPERSAMPLING;

@@ -4,7 +4,7 @@ import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { buildRendererBundle } from './bundle';
 import { DEFAULT_CACHE_DIR, getCachePath, removeStaleFiles } from './cache';
 import { prioritizeMediaIds } from './priority';
-import { createRecipeBook, type Recipe } from './recipes';
+import { createRecipeFinder, type Recipe } from './recipes';
 import type { RenderJob } from './renderQueue';
 import { createScheduler } from './scheduler';
 import { createWorkerPool } from './workerPool';
@@ -38,7 +38,7 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
   const bundle = buildRendererBundle();
   const catalogue = starterCatalogue();
   const { firstClassIds, allIds } = prioritizeMediaIds(catalogue);
-  const findRecipe = createRecipeBook(catalogue.exercises);
+  const findRecipe = createRecipeFinder(catalogue.exercises);
   const scheduler = createScheduler(createPool);
   let isClosed = false;
 

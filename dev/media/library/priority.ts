@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../../content/entry';
 import { EXERCISE_ENTRIES } from '../../../content/exercises';
-import { videoIdOf } from '../../../content/mediaIds';
-import { timelineOf } from '../../../content/timeline';
+import { getVideoId } from '../../../content/mediaIds';
+import { computeTimeline } from '../../../content/timeline';
 import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { LANGUAGES, type Language } from '../../../src/domain/language';
@@ -33,7 +33,7 @@ export function prioritizeMediaIds({ exercises, programmes }: AuthoredCatalogue)
     ...listMediaIds(firstClass, LANGUAGES),
     // All the posters together cost less than a few videos, and the library shows them to everyone.
     ...exercises.map(({ posterId }) => posterId),
-    ...listSlowExerciseIds().map(videoIdOf),
+    ...listSlowExerciseIds().map(getVideoId),
     ...listMediaIds([...free, ...programmed, ...exercises], LANGUAGES),
   ]);
   return { firstClassIds: [...firstClassIds], allIds: [...allIds] };
@@ -59,7 +59,7 @@ export function listSlowExerciseIds(): string[] {
 /** The seconds of movement that are not repeats, estimated without solving any pose. */
 function estimateRenderedSec(entry: ExerciseEntry): number {
   const { counts, keys, twoSided, start } = entry.movement;
-  const { countSec } = timelineOf(entry);
+  const { countSec } = computeTimeline(entry);
   const repeatedSec = keys.reduce((sum, { hold = 0 }) => sum + Math.max(0, hold * countSec - MAX_RENDERED_HOLD_SEC), 0);
   const sideSec = counts * countSec - repeatedSec + (start ? 2 * APPROACH_SEC : 0);
   return sideSec * (twoSided ? 2 : 1);

@@ -23,7 +23,7 @@ export interface Script {
   lines: Line[];
 }
 
-export function scriptOf({ title, setup, cues, sides, durationSec }: AuthoredExercise, language: Language): Script {
+export function createScript({ title, setup, cues, sides, durationSec }: AuthoredExercise, language: Language): Script {
   const timed = [
     ...[title, setup].map((text) => ({ atSec: 0, text })),
     ...sides.slice(0, -1).map(({ toSec }) => ({ atSec: toSec, text: CHANGE_OF_SIDE })),

@@ -1,4 +1,4 @@
-import { coverIdOf, pianoIdOf, posterIdOf, videoIdOf, voiceIdOf } from '../../../content/mediaIds';
+import { getCoverId, formatPianoId, getPosterId, getVideoId, getVoiceId } from '../../../content/mediaIds';
 import { indexEdition } from '../../../src/domain/catalogue/catalogue';
 import { editionOf, type AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { LANGUAGES } from '../../../src/domain/language';
@@ -56,10 +56,10 @@ function exercisesOf([step, names, phase, position, bodyParts], stepIndex) {
       sides: [{ fromSec: 2, toSec: 8 }],
       metre: '4/4',
       tempoBpm: piano.bpm,
-      videoId: videoIdOf(id),
-      posterId: posterIdOf(id),
-      voiceTrackIds: Object.fromEntries(spoken.map((language) => [language, voiceIdOf(id, language)])),
-      musicTrackId: pianoIdOf({ ...piano, piece: 1 + (stepIndex % 2), durationSec: EXERCISE_SEC }),
+      videoId: getVideoId(id),
+      posterId: getPosterId(id),
+      voiceTrackIds: Object.fromEntries(spoken.map((language) => [language, getVoiceId(id, language)])),
+      musicTrackId: formatPianoId({ ...piano, piece: 1 + (stepIndex % 2), durationSec: EXERCISE_SEC }),
     };
   });
 }
@@ -119,7 +119,7 @@ export const FIXTURE: AuthoredCatalogue = {
   exercises: STEPS.flatMap(exercisesOf),
   programmes: PROGRAMMES.map((programme, index) => ({
     description: words('A short, calm class.', 'Een korte, rustige les.', 'Короткое спокойное занятие.'),
-    coverId: coverIdOf(programme.id),
+    coverId: getCoverId(programme.id),
     level: 'beginner',
     days: programme.plan.length,
     minutesPerDay: 1,

@@ -8,7 +8,7 @@ import type { Dance } from '../dance';
 import { GIVE } from '../solver/give';
 import { palmOf } from '../solver/holds';
 import { placeOf, type Posture } from '../solver/posture';
-import { atCount, centimetres, degrees, excesses, type Measure } from './samples';
+import { formatCount, measureDistance, measureAngle, findViolations, type Measure } from './samples';
 
 const MOST = { missCm: 4, hoverCm: 1, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
 
@@ -19,10 +19,10 @@ export function layoutProblems({ keys, counts, repeats, poster }: Movement): str
     if (next)
       return count + hold < next.count
         ? []
-        : `${atCount(count)}: the key and its hold leave no time to reach the next key`;
+        : `${formatCount(count)}: the key and its hold leave no time to reach the next key`;
     return count + hold <= counts
       ? []
-      : `${atCount(count)}: the key or its hold runs past the phrase's ${counts} counts`;
+      : `${formatCount(count)}: the key or its hold runs past the phrase's ${counts} counts`;
   });
   if (keys[0].count !== 0) problems.push('the first key must be at count 0');
   if (!Number.isInteger(counts) || !Number.isInteger(repeats) || Math.min(counts, repeats) < 1) {
@@ -43,11 +43,11 @@ function isOffFloor({ pose }: Key): boolean {
 export function keyProblems(dance: Dance): string[] {
   const keys = dance.score.marks
     .filter(({ kind }) => kind !== 'spring')
-    .map(({ posture }) => ({ posture, where: atCount(posture.key.count) }));
-  const start = dance.approach ? [{ posture: dance.approach.waiting, where: 'start' }] : [];
+    .map(({ posture }) => ({ posture, location: formatCount(posture.key.count) }));
+  const start = dance.approach ? [{ posture: dance.approach.waiting, location: 'start' }] : [];
   return [
-    ...excesses([...start, ...keys], ({ posture }) => [...missMeasures(posture), ...forcedMeasures(posture)]),
-    ...excesses([{ where: 'the end of the phrase' }], () => joinMeasures(dance)),
+    ...findViolations([...start, ...keys], ({ posture }) => [...missMeasures(posture), ...forcedMeasures(posture)]),
+    ...findViolations([{ location: 'the end of the phrase' }], () => joinMeasures(dance)),
   ];
 }
 
@@ -55,9 +55,9 @@ function missMeasures({ angles, grips, contacts }: Posture): Measure[] {
   const body = bodyOf(angles);
   const getGripDistance = (side: Side) => grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0;
   return [
-    ...SIDES.map((side) => centimetres(`the ${side} hand misses its hold by`, getGripDistance(side), MOST.missCm)),
+    ...SIDES.map((side) => measureDistance(`the ${side} hand misses its hold by`, getGripDistance(side), MOST.missCm)),
     ...contacts.map(({ part }) =>
-      centimetres(`${formatPartName(part)}: short of the floor by`, getPartHeight(body, part), MOST.hoverCm),
+      measureDistance(`${formatPartName(part)}: short of the floor by`, getPartHeight(body, part), MOST.hoverCm),
     ),
   ];
 }
@@ -77,7 +77,7 @@ function forcedMeasures({ angles, wanted, give }: Posture): Measure[] {
     const strays = joints
       .filter((joint) => give[joint] === GIVE.firm)
       .map((joint) => read(angles, joint) - read(wanted, joint));
-    return degrees(
+    return measureAngle(
       `to reach her supports, ${name} is forced from what is written by`,
       Math.hypot(...strays),
       MOST.forcedDegrees,
@@ -91,8 +91,12 @@ function joinMeasures({ entry, score: { first, unjoined } }: Dance): Measure[] {
     .map((angle, joint) => Math.abs(angle - read(unjoined.angles, joint)))
     .slice(JOINTS.root.pitch);
   return [
-    centimetres('she has travelled from where it began by', placeOf(first).distanceTo(placeOf(unjoined)), MOST.driftCm),
-    degrees('she faces away from how it began by', Math.abs(angleNear(unjoined.facing - first.facing, 0)), 0),
-    degrees('her pose differs from the first by', Math.max(...jointGaps), MOST.unjoinedDegrees),
+    measureDistance(
+      'she has travelled from where it began by',
+      placeOf(first).distanceTo(placeOf(unjoined)),
+      MOST.driftCm,
+    ),
+    measureAngle('she faces away from how it began by', Math.abs(angleNear(unjoined.facing - first.facing, 0)), 0),
+    measureAngle('her pose differs from the first by', Math.max(...jointGaps), MOST.unjoinedDegrees),
   ];
 }

@@ -17,7 +17,7 @@ interface Trace {
 const SAME_WITHIN = 0.025;
 
 /** The exercises that share an id, a title, a cue or a movement with an earlier one. */
-export function twinsAmong(entries: ExerciseEntry[]): string[] {
+export function findDuplicateExercises(entries: ExerciseEntry[]): string[] {
   return [...sharedWords(entries), ...sharedMovements(entries)];
 }
 

@@ -6,7 +6,15 @@ import { lowestOf, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
 import { createInstant } from '../motion/motion';
 import { spotOf } from '../solver/contacts';
-import { atCount, centimetres, degrees, excesses, sampleOf, type Measure, type Sample } from './samples';
+import {
+  formatCount,
+  measureDistance,
+  measureAngle,
+  findViolations,
+  createSample,
+  type Measure,
+  type Sample,
+} from './samples';
 
 const MOST_CM = { offFloor: 1, slide: 1, perFrame: 36, lurch: 16, offBalance: 7 };
 const MOST_DEGREES_PER_FRAME = 75;
@@ -19,12 +27,14 @@ const COMPASS = Array.from({ length: 16 }, (_, point) =>
 export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
   const stops = score.marks
     .filter(({ kind }) => kind === 'arrival')
-    .map(({ posture }) => sampleOf(createInstant(posture), atCount(posture.key.count)));
+    .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
   return [
-    ...excesses(runs.flat(), floorMeasures),
-    ...runs.flatMap((run) => excesses(run, (sample, index) => jumpMeasures(sample, run[index - 1], run[index - 2]))),
-    ...excesses(stops, (stop) => [
-      centimetres('her weight falls outside her supports by', overhangOf(stop), MOST_CM.offBalance),
+    ...findViolations(runs.flat(), floorMeasures),
+    ...runs.flatMap((run) =>
+      findViolations(run, (sample, index) => jumpMeasures(sample, run[index - 1], run[index - 2])),
+    ),
+    ...findViolations(stops, (stop) => [
+      measureDistance('her weight falls outside her supports by', overhangOf(stop), MOST_CM.offBalance),
     ]),
   ];
 }
@@ -32,16 +42,16 @@ export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
 function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
   const lowest = lowestOf(undersides);
   return [
-    centimetres(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
+    measureDistance(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
     ...contacts
       .filter(({ bearsWeight }) => bearsWeight)
       .flatMap((contact) => [
-        centimetres(
+        measureDistance(
           `${formatPartName(contact.part)}: above the floor by`,
           lowestOf(undersides, contact.part).point.y,
           MOST_CM.offFloor,
         ),
-        centimetres(
+        measureDistance(
           `${formatPartName(contact.part)}: slides`,
           contact.spot?.distanceTo(spotOf(contact, body)) ?? 0,
           MOST_CM.slide,
@@ -67,9 +77,9 @@ function jumpMeasures(now: Sample, before: Sample | undefined, earlier = before)
     const step = of(now.body).position.clone().sub(of(before.body).position);
     const lastStep = of(before.body).position.clone().sub(of(earlier.body).position);
     return [
-      centimetres(`in one frame ${name} moves`, step.length(), MOST_CM.perFrame),
-      centimetres(`in one frame ${name} lurches`, step.distanceTo(lastStep), MOST_CM.lurch),
-      degrees(
+      measureDistance(`in one frame ${name} moves`, step.length(), MOST_CM.perFrame),
+      measureDistance(`in one frame ${name} lurches`, step.distanceTo(lastStep), MOST_CM.lurch),
+      measureAngle(
         `in one frame ${name} spins`,
         of(now.body).rotation.angleTo(of(before.body).rotation),
         MOST_DEGREES_PER_FRAME,

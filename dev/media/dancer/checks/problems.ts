@@ -6,19 +6,19 @@ import { performanceOf } from '../perform';
 import { keyProblems, layoutProblems } from './keys';
 import { physicalProblems } from './physics';
 import { rangeProblems } from './ranges';
-import { runsOf, type Sample } from './samples';
+import { sampleRuns, type Sample } from './samples';
 import { tagProblems } from './tags';
 import { wordProblems } from './words';
 
 const PICTURE = { width: 720, height: 720 };
 
 /** Everything that can be measured to be wrong with an exercise, in words for its author. */
-export function problemsOf(entry: ExerciseEntry): string[] {
+export function validateExercise(entry: ExerciseEntry): string[] {
   const layout = layoutProblems(entry.movement);
   if (layout.length > 0) return layout;
 
   const dance = danceOf(entry);
-  const runs = runsOf(dance);
+  const runs = sampleRuns(dance);
   return [
     ...wordProblems(entry),
     ...tagProblems(dance, runs[0] ?? []),
@@ -32,5 +32,5 @@ export function problemsOf(entry: ExerciseEntry): string[] {
 function framingProblems(dance: Dance, samples: Sample[]): string[] {
   const framing = computeClipFraming(performanceOf(dance), PICTURE);
   const outside = samples.find(({ body }) => !isInFrame({ skeleton: skeletonOf(body, 0), view: dance.view }, framing));
-  return outside ? [`${outside.where}: she is out of the frame`] : [];
+  return outside ? [`${outside.location}: she is out of the frame`] : [];
 }

@@ -3,7 +3,7 @@ import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import { axisOf, radians, seenFrom, SIDES, SIGN, Y } from '../body/geometry';
 import { JOINTS, read, type BendJoint } from '../body/joints';
 import { TURNOUT } from '../solver/intent';
-import { degrees, excesses, type Measure, type Sample } from './samples';
+import { measureAngle, findViolations, type Measure, type Sample } from './samples';
 
 /** In degrees: the most that a learner of each level is shown. */
 const LEVEL_RANGES = {
@@ -47,7 +47,7 @@ const HUMAN_RANGES = { knee: 162, ankle: 52, ankleRoll: 38, wrist: 112, neck: 65
 const STRAIGHT_KNEE = radians(30);
 
 export function rangeProblems(samples: Sample[], level: Level): string[] {
-  return excesses(samples, (sample) => [
+  return findViolations(samples, (sample) => [
     ...trunkMeasures(sample, level),
     spreadMeasure(sample, level),
     ...SIDES.flatMap((side) => limbMeasures(sample, side, level)),
@@ -59,13 +59,13 @@ function trunkMeasures({ angles }: Sample, level: Level): Measure[] {
   const back = (way: keyof BendJoint) => read(angles, JOINTS.lowerBack[way]) + read(angles, JOINTS.upperBack[way]);
   const neck = (way: keyof BendJoint) => Math.abs(read(angles, JOINTS.head[way]));
   return [
-    degrees('the back arches', -back('forward'), most.arch),
-    degrees('the back curls', back('forward'), most.curl),
-    degrees('the back bends sideways', Math.abs(back('right')), most.lean),
-    degrees('the back twists', Math.abs(back('turn')), most.twist),
-    degrees('the neck bends', neck('forward'), HUMAN_RANGES.neck),
-    degrees('the neck leans', neck('right'), HUMAN_RANGES.neckLean),
-    degrees('the neck turns', neck('turn'), HUMAN_RANGES.neckTurn),
+    measureAngle('the back arches', -back('forward'), most.arch),
+    measureAngle('the back curls', back('forward'), most.curl),
+    measureAngle('the back bends sideways', Math.abs(back('right')), most.lean),
+    measureAngle('the back twists', Math.abs(back('turn')), most.twist),
+    measureAngle('the neck bends', neck('forward'), HUMAN_RANGES.neck),
+    measureAngle('the neck leans', neck('right'), HUMAN_RANGES.neckLean),
+    measureAngle('the neck turns', neck('turn'), HUMAN_RANGES.neckTurn),
   ];
 }
 
@@ -74,7 +74,7 @@ function spreadMeasure({ body, angles }: Sample, level: Level): Measure {
   const apart = seenFrom(body.pelvis, right.clone().sub(left)).normalize();
   const hasStraightLegs = SIDES.every((side) => read(angles, JOINTS.legs[side].knee) < STRAIGHT_KNEE);
   const kind = hasStraightLegs && Math.abs(apart.x) > Math.SQRT1_2 ? 'straddle' : 'split';
-  return degrees(`the thighs open in a ${kind} of`, right.angleTo(left), LEVEL_RANGES[level][kind]);
+  return measureAngle(`the thighs open in a ${kind} of`, right.angleTo(left), LEVEL_RANGES[level][kind]);
 }
 
 function limbMeasures({ angles, body, contacts }: Sample, side: Side, level: Level): Measure[] {
@@ -82,21 +82,23 @@ function limbMeasures({ angles, body, contacts }: Sample, side: Side, level: Lev
   const leg = JOINTS.legs[side];
   const knee = read(angles, leg.knee);
   const measures = [
-    degrees(`the ${side} hip bends, less its knee's bend,`, read(angles, leg.forward) - knee, most.hamstring),
-    degrees(`the ${side} thigh is behind the line of the pelvis by`, -read(angles, leg.forward), most.hipBack),
-    degrees(`the ${side} knee bends`, knee, HUMAN_RANGES.knee),
-    degrees(`the ${side} ankle flexes`, -read(angles, leg.ankle), HUMAN_RANGES.ankle),
-    degrees(`the ${side} ankle rolls`, Math.abs(read(angles, leg.ankleRoll)), HUMAN_RANGES.ankleRoll),
-    degrees(`the ${side} wrist bends`, Math.abs(read(angles, JOINTS.arms[side].wrist)), HUMAN_RANGES.wrist),
+    measureAngle(`the ${side} hip bends, less its knee's bend,`, read(angles, leg.forward) - knee, most.hamstring),
+    measureAngle(`the ${side} thigh is behind the line of the pelvis by`, -read(angles, leg.forward), most.hipBack),
+    measureAngle(`the ${side} knee bends`, knee, HUMAN_RANGES.knee),
+    measureAngle(`the ${side} ankle flexes`, -read(angles, leg.ankle), HUMAN_RANGES.ankle),
+    measureAngle(`the ${side} ankle rolls`, Math.abs(read(angles, leg.ankleRoll)), HUMAN_RANGES.ankleRoll),
+    measureAngle(`the ${side} wrist bends`, Math.abs(read(angles, JOINTS.arms[side].wrist)), HUMAN_RANGES.wrist),
   ];
   const [support, ...others] = contacts;
   if (support?.print?.standing && others.length === 0 && knee < STRAIGHT_KNEE) {
-    measures.push(degrees(`the ${side} leg is raised`, axisOf(body.legs[side].thigh, Y).angleTo(Y), most.legHeight));
+    measures.push(
+      measureAngle(`the ${side} leg is raised`, axisOf(body.legs[side].thigh, Y).angleTo(Y), most.legHeight),
+    );
   }
   const print = contacts.find((contact) => contact.print?.standing && contact.print.side === side)?.print;
   if (print) {
     const turnout = SIGN[side] * (print.heading - read(angles, JOINTS.root.facing));
-    measures.push(degrees(`the ${side} foot turns out`, turnout, TURNOUT[level]));
+    measures.push(measureAngle(`the ${side} foot turns out`, turnout, TURNOUT[level]));
   }
   return measures;
 }

@@ -5,7 +5,7 @@ import { FRAMES_PER_SECOND } from '../performance';
 
 /** One frame, and where an author finds it. */
 export interface Sample extends Instant {
-  where: string;
+  location: string;
   undersides: Underside[];
 }
 
@@ -17,22 +17,22 @@ export interface Measure {
   unit: '°' | ' cm';
 }
 
-export function atCount(count: number): string {
+export function formatCount(count: number): string {
   return `count ${Number(count.toFixed(2))}`;
 }
 
-export function sampleOf(instant: Instant, where: string): Sample {
-  return { ...instant, where, undersides: getUndersides(instant.body) };
+export function createSample(instant: Instant, location: string): Sample {
+  return { ...instant, location, undersides: getUndersides(instant.body) };
 }
 
 /** Every frame that differs from the one before, in unbroken runs. The first run is the phrase. */
-export function runsOf({ entry, timeline, phrase, approach }: Dance): Sample[][] {
+export function sampleRuns({ entry, timeline, phrase, approach }: Dance): Sample[][] {
   const { counts } = entry.movement;
   const phraseSec = counts * timeline.countSec;
   const danced = runOf(
     (share) => phrase(share * phraseSec),
     phraseSec,
-    (share) => atCount(share * counts),
+    (share) => formatCount(share * counts),
   );
   if (!approach) return [danced];
   return [
@@ -46,20 +46,20 @@ function runOf(motion: Motion, seconds: number, whereAt: (share: number) => stri
   const frames = Math.round(seconds * FRAMES_PER_SECOND);
   const instants = Array.from({ length: frames + 1 }, (_, frame) => motion(frame / frames));
   return instants.flatMap((instant, frame) =>
-    instant.angles === instants[frame - 1]?.angles ? [] : sampleOf(instant, whereAt(frame / frames)),
+    instant.angles === instants[frame - 1]?.angles ? [] : createSample(instant, whereAt(frame / frames)),
   );
 }
 
-export function degrees(what: string, angle: number, most: number): Measure {
+export function measureAngle(what: string, angle: number, most: number): Measure {
   return { what, amount: (angle * 180) / Math.PI, most, unit: '°' };
 }
 
-export function centimetres(what: string, metres: number, most: number): Measure {
+export function measureDistance(what: string, metres: number, most: number): Measure {
   return { what, amount: metres * 100, most, unit: ' cm' };
 }
 
 /** One problem for each thing that goes over its limit, at its worst moment. */
-export function excesses<Item extends { where: string }>(
+export function findViolations<Item extends { location: string }>(
   items: Item[],
   measure: (item: Item, index: number) => Measure[],
 ): string[] {
@@ -70,7 +70,7 @@ export function excesses<Item extends { where: string }>(
       if (excess <= (worst.get(what)?.excess ?? 0)) continue;
       worst.set(what, {
         excess,
-        problem: `${item.where}: ${what} ${Math.round(amount)}${unit} (at most ${most}${unit})`,
+        problem: `${item.location}: ${what} ${Math.round(amount)}${unit} (at most ${most}${unit})`,
       });
     }
   });

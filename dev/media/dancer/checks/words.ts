@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../../../content/entry';
 import { MUSIC_STYLES } from '../../../../content/music';
-import { speakingSeconds, timelineOf } from '../../../../content/timeline';
+import { estimateSpeechSec, computeTimeline } from '../../../../content/timeline';
 import { LANGUAGES } from '../../../../src/domain/language';
 
 const LENGTH_SEC = { least: 30, most: 120 };
@@ -25,7 +25,7 @@ function languageProblems({ title, setup, easier, cues }: ExerciseEntry): string
 }
 
 function lengthProblems(entry: ExerciseEntry): string[] {
-  const { durationSec, sideCounts } = timelineOf(entry);
+  const { durationSec, sideCounts } = computeTimeline(entry);
   const phraseCounts = MUSIC_STYLES[entry.music.style].metre === '3/4' ? 4 : 8;
   const problems = [];
   if (durationSec < LENGTH_SEC.least || durationSec > LENGTH_SEC.most) {
@@ -39,10 +39,10 @@ function lengthProblems(entry: ExerciseEntry): string[] {
 
 function cueProblems(entry: ExerciseEntry): string[] {
   if (entry.cues.length < FEWEST_CUES) return [`it needs at least ${FEWEST_CUES} cues`];
-  const { sides, cues } = timelineOf(entry);
+  const { sides, cues } = computeTimeline(entry);
   return cues.flatMap(({ atSec, text }, index) => {
     const sideEnd = sides.find(({ toSec }) => atSec < toSec)?.toSec ?? atSec;
-    const overrun = atSec + speakingSeconds(text) - Math.min(sideEnd, cues[index + 1]?.atSec ?? Infinity);
+    const overrun = atSec + estimateSpeechSec(text) - Math.min(sideEnd, cues[index + 1]?.atSec ?? Infinity);
     return overrun > 0.02
       ? `the cue "${text.en}" runs ${overrun.toFixed(1)} s over its time in its longest language`
       : [];

@@ -3,14 +3,14 @@ import { basename, join, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import type { ExerciseEntry } from '../../../../content/entry';
 
-export const EXERCISES_FOLDER = fileURLToPath(new URL('../../../../content/exercises', import.meta.url));
+export const EXERCISES_DIRECTORY = fileURLToPath(new URL('../../../../content/exercises', import.meta.url));
 
 /** The exercises in a file or folder, or the one with an id. No other file is loaded, so a broken one does no harm. */
-export async function entriesNamed(name: string): Promise<ExerciseEntry[]> {
+export async function loadEntries(name: string): Promise<ExerciseEntry[]> {
   const isPath = existsSync(name);
   const files = isPath
     ? filesIn(resolve(name))
-    : filesIn(EXERCISES_FOLDER).filter((file) => readFileSync(file, 'utf8').includes(`'${name}'`));
+    : filesIn(EXERCISES_DIRECTORY).filter((file) => readFileSync(file, 'utf8').includes(`'${name}'`));
   const loaded = await Promise.all(files.map(entriesIn));
   const entries = loaded.flat().filter(({ id }) => isPath || id === name);
   if (entries.length === 0) throw new Error(`"${name}" is neither an exercise's id nor a file or folder of exercises`);

@@ -4,7 +4,7 @@ import { arm, arms, kneel, lie, plank, sit, stand, type Pose } from '../../../..
 import { skeletonOf } from '../body/body';
 import { danceOf } from '../dance';
 import type { Instant } from '../motion/motion';
-import { stillOf } from '../perform';
+import { createStillShot } from '../perform';
 import type { Scenery, Shot } from '../performance';
 
 export interface Picture {
@@ -76,7 +76,7 @@ function posesStrip(
   scenery: Scenery,
 ): Strip {
   const pictures = Object.entries(poses).flatMap(([label, pose]) =>
-    typeof pose === 'function' ? [] : { label, shot: stillOf(pose, view, 'intermediate') },
+    typeof pose === 'function' ? [] : { label, shot: createStillShot(pose, view, 'intermediate') },
   );
   return { heading, lines: [], scenery, pictures };
 }
