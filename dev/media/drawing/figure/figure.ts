@@ -2,6 +2,7 @@ import type { Shot } from '../../dancer/performance';
 import type { Camera } from '../camera';
 import type { Picture } from '../raster/picture';
 import { createArm } from './arm';
+import { createChair } from './chair';
 import { createHead } from './head';
 import { SIDES } from './joints';
 import { createLeg } from './leg';
@@ -15,6 +16,7 @@ const SKIRT_LIFT_METRES = 0.012;
 const poseTorso = createTorso();
 const poseHead = createHead();
 const poseSkirt = createSkirt();
+const poseChair = createChair();
 const limbs = SIDES.map(({ side, outward }) => ({ side, poseArm: createArm(outward), poseLeg: createLeg() }));
 
 export function drawFigure(picture: Picture, { skeleton }: Shot, camera: Camera) {
@@ -23,6 +25,7 @@ export function drawFigure(picture: Picture, { skeleton }: Shot, camera: Camera)
     ...poseHead(skeleton.head),
     poseTorso(skeleton),
     ...limbs.flatMap(({ side, poseLeg }) => poseLeg(skeleton.legs[side])),
+    ...(skeleton.chair ? poseChair(skeleton.chair) : []),
   ];
   const skirt = poseSkirt(skeleton);
 
