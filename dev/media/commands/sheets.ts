@@ -2,7 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { computeTimeline } from '../../../content/timeline';
-import { layoutProblems } from '../dancer/checks/keys';
+import { findLayoutProblems } from '../dancer/checks/keys';
 import { findDuplicateExercises } from '../dancer/checks/likeness';
 import { validateExercise } from '../dancer/checks/problems';
 import { loadEntries, EXERCISES_DIRECTORY } from '../dancer/sheets/entries';
@@ -22,7 +22,7 @@ if (!(zoom >= 0.5 && zoom <= 4)) throw new Error('--zoom takes a number from 0.5
 
 const names = positionals.length > 0 || options.poses ? positionals : [EXERCISES_DIRECTORY];
 const entries = [...new Set((await Promise.all(names.map(loadEntries))).flat())];
-const solvable = entries.filter(({ movement }) => layoutProblems(movement).length === 0);
+const solvable = entries.filter(({ movement }) => findLayoutProblems(movement).length === 0);
 
 let problemCount = 0;
 function report(heading: string, problems: string[]): void {

@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../../content/entry';
 import { computeTimeline, type Timeline } from '../../../content/timeline';
 import { createMotion, type Motion } from './motion/motion';
-import { scoreOf, waitingBeside, type Score } from './motion/score';
+import { solveKeyframes, solveStartPosture, type KeyframeSequence } from './motion/keyframes';
 import type { Scenery, View } from './performance';
 import type { Posture } from './solver/posture';
 import { resolveView } from './views';
@@ -10,7 +10,7 @@ import { resolveView } from './views';
 export interface Dance {
   entry: ExerciseEntry;
   timeline: Timeline;
-  score: Score;
+  sequence: KeyframeSequence;
   view: View;
   scenery: Scenery;
   phrase: Motion;
@@ -20,28 +20,28 @@ export interface Dance {
 
 export const APPROACH_SEC = 2.25;
 
-export function danceOf(entry: ExerciseEntry): Dance {
+export function solveDance(entry: ExerciseEntry): Dance {
   const { movement, level, position, phase } = entry;
   const timeline = computeTimeline(entry);
-  const score = scoreOf(movement, level, timeline.countSec);
+  const sequence = solveKeyframes(movement, level, timeline.countSec);
   const floor = position === 'standing' ? 'studio' : 'mat';
   const dance: Dance = {
     entry,
     timeline,
-    score,
+    sequence,
     view: resolveView(movement.view, position === 'standing'),
     scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
-    phrase: createMotion(score.marks),
+    phrase: createMotion(sequence.keyframes),
   };
   if (!movement.start) return dance;
 
-  const waiting = waitingBeside(movement.start, level, score.first);
-  const entering = moveBetween(waiting, score.first);
-  const leaving = moveBetween(score.last, waitingBeside(movement.start, level, score.last));
+  const waiting = solveStartPosture(movement.start, level, sequence.first);
+  const entering = createTransition(waiting, sequence.first);
+  const leaving = createTransition(sequence.last, solveStartPosture(movement.start, level, sequence.last));
   return { ...dance, approach: { entering, leaving, waiting } };
 }
 
-function moveBetween(from: Posture, to: Posture): Motion {
+function createTransition(from: Posture, to: Posture): Motion {
   return createMotion([
     { sec: 0, posture: from, kind: 'arrival' },
     { sec: 1, posture: { ...to, key: { count: 0, pose: to.key.pose } }, kind: 'arrival' },

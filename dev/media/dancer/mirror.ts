@@ -2,7 +2,7 @@ import { Quaternion, Vector3 } from 'three';
 import type { ArmBones, Bone, LegBones, Skeleton } from './skeleton';
 
 /** The same posture on the other side. */
-export function mirrored({ pelvis, spine, chest, neck, head, legs, arms, breath }: Skeleton): Skeleton {
+export function mirrorSkeleton({ pelvis, spine, chest, neck, head, legs, arms, breath }: Skeleton): Skeleton {
   return {
     pelvis: bone(pelvis),
     spine: spine.map(bone),

@@ -3,13 +3,13 @@ import type { ExerciseEntry } from '../../../content/entry';
 import type { Movement } from '../../../content/movement/movement';
 import type { Pose } from '../../../content/movement/pose';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
-import { bodyOf, skeletonOf } from './body/body';
-import { APPROACH_SEC, danceOf, type Dance } from './dance';
-import { mirrored } from './mirror';
+import { computeBody, createSkeleton } from './body/body';
+import { APPROACH_SEC, solveDance, type Dance } from './dance';
+import { mirrorSkeleton } from './mirror';
 import type { Instant, Motion } from './motion/motion';
 import { FRAMES_PER_SECOND, type Passage, type Performance, type Shot } from './performance';
 import type { Skeleton } from './skeleton';
-import { postureOf } from './solver/posture';
+import { solvePosture } from './solver/posture';
 import { resolveView } from './views';
 
 const SECONDS = { waitingBreath: 2.5, heldBreath: 4, dissolve: 0.75 };
@@ -20,21 +20,21 @@ const SAME_PLACE = 0.012;
 type Camera = (instant: Instant) => Shot;
 
 export function perform(entry: ExerciseEntry): Performance {
-  return performanceOf(danceOf(entry));
+  return performanceOf(solveDance(entry));
 }
 
 /** One pose, for a picture. */
 export function createStillShot(pose: Pose, view: Movement['view'] = 'front', level: Level = 'advanced'): Shot {
-  const { angles, contacts } = postureOf({ count: 0, pose }, level);
+  const { angles, contacts } = solvePosture({ count: 0, pose }, level);
   const isStanding = contacts.every(({ part }) => part.endsWith('Foot'));
-  return { skeleton: skeletonOf(bodyOf(angles), 0), view: resolveView(view, isStanding) };
+  return { skeleton: createSkeleton(computeBody(angles), 0), view: resolveView(view, isStanding) };
 }
 
 /** A passage that comes round again is the same object, so it need only be drawn once. */
 export function performanceOf(dance: Dance): Performance {
   const { entry, timeline, view, scenery, phrase } = dance;
   const { twoSided, poster, feetInset = false } = entry.movement;
-  const right: Camera = ({ body }) => ({ skeleton: skeletonOf(body, 0), view });
+  const right: Camera = ({ body }) => ({ skeleton: createSkeleton(body, 0), view });
   const left = secondCamera(dance, right);
 
   const danced = [
@@ -65,7 +65,7 @@ function afterSide({ approach, phrase }: Dance): Instant {
 /** On the floor she stays as she lies if she can. Otherwise the whole picture is mirrored, camera and all. */
 function secondCamera(dance: Dance, right: Camera): Camera {
   const { view, entry } = dance;
-  const inPlace: Camera = (instant) => ({ skeleton: mirrored(right(instant).skeleton), view });
+  const inPlace: Camera = (instant) => ({ skeleton: mirrorSkeleton(right(instant).skeleton), view });
   const canStay = entry.position !== 'standing' && looksSame(right(afterSide(dance)), inPlace(beforeSide(dance)));
   if (canStay || view.yaw % 180 === 0) return inPlace;
   const opposite = { ...view, yaw: -view.yaw };
@@ -123,7 +123,7 @@ function changeSides(dance: Dance, right: Camera, left: Camera): Passage[] {
 }
 
 /** The phrase with its repeats. A long hold is cut out of it and filled with one breath, over and over. */
-function side({ entry, timeline, score, phrase }: Dance, camera: Camera): Passage[] {
+function side({ entry, timeline, sequence, phrase }: Dance, camera: Camera): Passage[] {
   const { counts, repeats } = entry.movement;
   const shotAt = (frame: number) => camera(phrase(frame / FRAMES_PER_SECOND));
   const run = (from: number, to: number): Passage => ({
@@ -134,7 +134,7 @@ function side({ entry, timeline, score, phrase }: Dance, camera: Camera): Passag
 
   const passages: Passage[] = [];
   let done = 0;
-  for (const { kind, sec, posture } of score.marks) {
+  for (const { kind, sec, posture } of sequence.keyframes) {
     const heldFrom = posture.key.count * timeline.countSec;
     if (kind !== 'held' || sec - heldFrom < SECONDS.waitingBreath) continue;
     const [from, to] = [Math.ceil(heldFrom * FRAMES_PER_SECOND), framesIn(sec)];

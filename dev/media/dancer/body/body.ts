@@ -1,54 +1,70 @@
 import { Quaternion, Vector3 } from 'three';
 import type { Side } from '../../../../content/movement/pose';
 import { PROPORTIONS, type Bone, type Skeleton } from '../skeleton';
-import { about, axisOf, perSide, pointOn, SIGN, swingOf, X, Y, Z, type BallAngles } from './geometry';
+import {
+  createRotation,
+  toWorldDirection,
+  mapSides,
+  toWorldPoint,
+  SIGN,
+  createSwing,
+  X,
+  Y,
+  Z,
+  type BallAngles,
+} from './geometry';
 import { JOINTS, read, type Angles, type BendJoint } from './joints';
 
 /** A joint that moves a bone: changing it spins the bone about `axis` through `origin`. */
-interface Lever {
+interface JointAxis {
   joint: number;
   axis: Vector3;
   origin: Vector3;
-  next: Lever | undefined;
+  next: JointAxis | undefined;
 }
 
 /** A bone with the chain of joints between it and the pelvis. */
 export interface Link extends Bone {
-  lever: Lever | undefined;
+  jointChain: JointAxis | undefined;
 }
 
-export type Body = ReturnType<typeof bodyOf>;
+export type Body = ReturnType<typeof computeBody>;
 
 const SHOULDER = { out: 0.143, up: -0.066, forward: -0.008, shrug: 0.045, glide: 0.035, narrowing: 0.012 };
 /** An arm swings from pointing forward, which puts the one direction without a shortest way behind her back. */
-export const ARM_AT_REST = about(X, -Math.PI / 2);
+export const ARM_AT_REST = createRotation(X, -Math.PI / 2);
 
 /** Places every bone from the joint angles. */
-export function bodyOf(angles: Angles) {
+export function computeBody(angles: Angles) {
   const { root, lowerBack, upperBack } = JOINTS;
   const position = new Vector3(read(angles, root.x), read(angles, root.y), read(angles, root.z));
-  const faced = hinge({ position, rotation: new Quaternion(), lever: undefined }, angles, root.facing, Y);
-  const pelvis = bend(hinge(hinge(faced, angles, root.pitch, X), angles, root.roll, Y), angles, JOINTS.pelvis, 1);
+  const faced = applyHinge({ position, rotation: new Quaternion(), jointChain: undefined }, angles, root.facing, Y);
+  const pelvis = applyBend(
+    applyHinge(applyHinge(faced, angles, root.pitch, X), angles, root.roll, Y),
+    angles,
+    JOINTS.pelvis,
+    1,
+  );
 
   const half = PROPORTIONS.spineSegment / 2;
   const above = (below: Link, joint: BendJoint, share: number) =>
-    shift(bend(shift(below, 0, half, 0), angles, joint, share), 0, half, 0);
+    translateLink(applyBend(translateLink(below, 0, half, 0), angles, joint, share), 0, half, 0);
   const sacrum = above(pelvis, lowerBack, 0.22);
   const loins = above(sacrum, lowerBack, 0.4);
   const waist = above(loins, lowerBack, 0.38);
   const ribs = above(waist, upperBack, 0.45);
   const blades = above(ribs, upperBack, 0.35);
   const chest = above(blades, upperBack, 0.2);
-  const neck = bend(shift(chest, 0, 0, -0.012), angles, JOINTS.head, 0.5);
-  const head = shift(bend(shift(neck, 0, 0.1, 0.008), angles, JOINTS.head, 0.5), 0, 0.062, 0.012);
+  const neck = applyBend(translateLink(chest, 0, 0, -0.012), angles, JOINTS.head, 0.5);
+  const head = translateLink(applyBend(translateLink(neck, 0, 0.1, 0.008), angles, JOINTS.head, 0.5), 0, 0.062, 0.012);
 
-  const legs = perSide((side) => legOf(pelvis, angles, side));
-  const arms = perSide((side) => armOf(chest, angles, side));
+  const legs = mapSides((side) => computeLeg(pelvis, angles, side));
+  const arms = mapSides((side) => computeArm(chest, angles, side));
   return { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, legs, arms };
 }
 
 /** She is the learner's mirror, so the limbs that the voice calls right are her own left. */
-export function skeletonOf(body: Body, breath: number): Skeleton {
+export function createSkeleton(body: Body, breath: number): Skeleton {
   const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, legs, arms } = body;
   return {
     pelvis,
@@ -62,76 +78,90 @@ export function skeletonOf(body: Body, breath: number): Skeleton {
   };
 }
 
-function legOf(pelvis: Link, angles: Angles, side: Side) {
+function computeLeg(pelvis: Link, angles: Angles, side: Side) {
   const joint = JOINTS.legs[side];
   const { hipOffset, ball } = PROPORTIONS;
-  const thigh = ballJoint(shift(pelvis, SIGN[side] * hipOffset, read(angles, joint.hitch), 0), angles, joint, side);
-  const shin = hinge(shift(thigh, 0, -PROPORTIONS.thigh, 0), angles, joint.knee, X);
-  const ankle = hinge(shift(shin, 0, -PROPORTIONS.shin, 0), angles, joint.ankle, X);
-  const foot = hinge(hinge(ankle, angles, joint.ankleRoll, Z, SIGN[side]), angles, joint.wing, Y, SIGN[side]);
-  return { thigh, shin, foot, toes: hinge(shift(foot, 0, -ball.down, ball.forward), angles, joint.toes, X) };
+  const thigh = applyBallJoint(
+    translateLink(pelvis, SIGN[side] * hipOffset, read(angles, joint.hitch), 0),
+    angles,
+    joint,
+    side,
+  );
+  const shin = applyHinge(translateLink(thigh, 0, -PROPORTIONS.thigh, 0), angles, joint.knee, X);
+  const ankle = applyHinge(translateLink(shin, 0, -PROPORTIONS.shin, 0), angles, joint.ankle, X);
+  const foot = applyHinge(applyHinge(ankle, angles, joint.ankleRoll, Z, SIGN[side]), angles, joint.wing, Y, SIGN[side]);
+  return {
+    thigh,
+    shin,
+    foot,
+    toes: applyHinge(translateLink(foot, 0, -ball.down, ball.forward), angles, joint.toes, X),
+  };
 }
 
 /** The shoulder aims the line to the wrist and the elbow bows out from it, so a rounded arm keeps its shape. */
-function armOf(chest: Link, angles: Angles, side: Side) {
+function computeArm(chest: Link, angles: Angles, side: Side) {
   const joint = JOINTS.arms[side];
   const shrug = read(angles, joint.shrug);
-  const socket = shift(
+  const socket = translateLink(
     chest,
     SIGN[side] * (SHOULDER.out - SHOULDER.narrowing * shrug),
     SHOULDER.up + SHOULDER.shrug * shrug,
     SHOULDER.forward + SHOULDER.glide * read(angles, joint.shoulderForward),
   );
-  const line = ballJoint(turned(socket, ARM_AT_REST, socket.lever), angles, joint, side);
+  const line = applyBallJoint(rotateLink(socket, ARM_AT_REST, socket.jointChain), angles, joint, side);
 
   const { upperArm: upper, forearm: fore } = PROPORTIONS;
   const elbow = read(angles, joint.elbow);
   const across = fore * Math.sin(elbow);
   const along = upper + fore * Math.cos(elbow);
   const bowRate = (fore * (fore + upper * Math.cos(elbow))) / (across ** 2 + along ** 2);
-  const bow = leverAt(line, joint.elbow, axisOf(line, X).multiplyScalar(bowRate), line.lever);
-  const upperArm = turned(line, about(X, Math.atan2(across, along)), bow);
-  const forearm = hinge(shift(upperArm, 0, -upper, 0), angles, joint.elbow, X, -1);
+  const bow = createJointAxis(line, joint.elbow, toWorldDirection(line, X).multiplyScalar(bowRate), line.jointChain);
+  const upperArm = rotateLink(line, createRotation(X, Math.atan2(across, along)), bow);
+  const forearm = applyHinge(translateLink(upperArm, 0, -upper, 0), angles, joint.elbow, X, -1);
 
-  const wrist = hinge(shift(forearm, 0, -fore, 0), angles, joint.pronation, Y, -SIGN[side]);
-  const hand = hinge(hinge(wrist, angles, joint.wristSideways, Z, SIGN[side]), angles, joint.wrist, X, -1);
+  const wrist = applyHinge(translateLink(forearm, 0, -fore, 0), angles, joint.pronation, Y, -SIGN[side]);
+  const hand = applyHinge(applyHinge(wrist, angles, joint.wristSideways, Z, SIGN[side]), angles, joint.wrist, X, -1);
   return { upperArm, forearm, hand, fingerCurl: read(angles, joint.fingers) };
 }
 
-function shift(link: Link, x: number, y: number, z: number): Link {
-  return { position: pointOn(link, x, y, z), rotation: link.rotation, lever: link.lever };
+function translateLink(link: Link, x: number, y: number, z: number): Link {
+  return { position: toWorldPoint(link, x, y, z), rotation: link.rotation, jointChain: link.jointChain };
 }
 
-function turned(link: Link, rotation: Quaternion, lever: Lever | undefined): Link {
-  return { position: link.position, rotation: new Quaternion().multiplyQuaternions(link.rotation, rotation), lever };
+function rotateLink(link: Link, rotation: Quaternion, jointChain: JointAxis | undefined): Link {
+  return {
+    position: link.position,
+    rotation: new Quaternion().multiplyQuaternions(link.rotation, rotation),
+    jointChain,
+  };
 }
 
-function leverAt(link: Link, joint: number, axis: Vector3, next: Lever | undefined): Lever {
+function createJointAxis(link: Link, joint: number, axis: Vector3, next: JointAxis | undefined): JointAxis {
   return { joint, axis, origin: link.position, next };
 }
 
-function hinge(link: Link, angles: Angles, joint: number, axis: Vector3, rate = 1): Link {
-  const lever = leverAt(link, joint, axisOf(link, axis).multiplyScalar(rate), link.lever);
-  return turned(link, about(axis, read(angles, joint) * rate), lever);
+function applyHinge(link: Link, angles: Angles, joint: number, axis: Vector3, rate = 1): Link {
+  const jointChain = createJointAxis(link, joint, toWorldDirection(link, axis).multiplyScalar(rate), link.jointChain);
+  return rotateLink(link, createRotation(axis, read(angles, joint) * rate), jointChain);
 }
 
-function bend(link: Link, angles: Angles, joint: BendJoint, share: number): Link {
-  const bowed = hinge(link, angles, joint.forward, X, share);
-  return hinge(hinge(bowed, angles, joint.right, Z, -share), angles, joint.turn, Y, share);
+function applyBend(link: Link, angles: Angles, joint: BendJoint, share: number): Link {
+  const bowed = applyHinge(link, angles, joint.forward, X, share);
+  return applyHinge(applyHinge(bowed, angles, joint.right, Z, -share), angles, joint.turn, Y, share);
 }
 
-function ballJoint(link: Link, angles: Angles, joint: BallAngles, side: Side): Link {
+function applyBallJoint(link: Link, angles: Angles, joint: BallAngles, side: Side): Link {
   const forward = read(angles, joint.forward);
   const out = read(angles, joint.out);
   const swing = new Vector3(-forward, 0, SIGN[side] * out);
-  const spin = (change: Vector3) => spinOf(swing, change).applyQuaternion(link.rotation);
-  const forwardLever = leverAt(link, joint.forward, spin(new Vector3(-1, 0, 0)), link.lever);
-  const outLever = leverAt(link, joint.out, spin(new Vector3(0, 0, SIGN[side])), forwardLever);
-  return hinge(turned(link, swingOf(forward, out, side), outLever), angles, joint.twist, Y, SIGN[side]);
+  const spin = (change: Vector3) => computeAngularVelocity(swing, change).applyQuaternion(link.rotation);
+  const forwardLever = createJointAxis(link, joint.forward, spin(new Vector3(-1, 0, 0)), link.jointChain);
+  const outLever = createJointAxis(link, joint.out, spin(new Vector3(0, 0, SIGN[side])), forwardLever);
+  return applyHinge(rotateLink(link, createSwing(forward, out, side), outLever), angles, joint.twist, Y, SIGN[side]);
 }
 
 /** The spin that a change to a rotation vector causes: the left Jacobian of the exponential map. */
-function spinOf(rotation: Vector3, change: Vector3): Vector3 {
+function computeAngularVelocity(rotation: Vector3, change: Vector3): Vector3 {
   const angle = Math.max(rotation.length(), 1e-4);
   const once = rotation.clone().cross(change);
   const twice = rotation.clone().cross(once);

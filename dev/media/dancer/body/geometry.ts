@@ -10,39 +10,39 @@ export const FULL_TURN = 2 * Math.PI;
 /** The solver names sides as the voice does, and the voice's right lies along +x. */
 export const SIDES = ['right', 'left'] as const;
 export const SIGN = { right: 1, left: -1 } as const;
-export const OTHER = { right: 'left', left: 'right' } as const;
+export const OTHER_SIDE = { right: 'left', left: 'right' } as const;
 
-export function perSide<Value>(valueOf: (side: Side) => Value): Record<Side, Value> {
-  return { right: valueOf('right'), left: valueOf('left') };
+export function mapSides<Value>(getValue: (side: Side) => Value): Record<Side, Value> {
+  return { right: getValue('right'), left: getValue('left') };
 }
 
 export function radians(degrees = 0): number {
   return MathUtils.degToRad(degrees);
 }
 
-export function about(axis: Vector3, angle: number): Quaternion {
+export function createRotation(axis: Vector3, angle: number): Quaternion {
   return new Quaternion().setFromAxisAngle(axis, angle);
 }
 
 /** The same direction as `angle`, within half a turn of `centre`. */
-export function angleNear(angle: number, centre: number): number {
+export function wrapAngle(angle: number, centre: number): number {
   return angle - FULL_TURN * Math.round((angle - centre) / FULL_TURN);
 }
 
-export function pointOn(bone: Bone, x: number, y: number, z: number): Vector3 {
+export function toWorldPoint(bone: Bone, x: number, y: number, z: number): Vector3 {
   return new Vector3(x, y, z).applyQuaternion(bone.rotation).add(bone.position);
 }
 
-export function axisOf(bone: Bone, axis: Vector3): Vector3 {
+export function toWorldDirection(bone: Bone, axis: Vector3): Vector3 {
   return axis.clone().applyQuaternion(bone.rotation);
 }
 
 /** A direction in the room, as the bone sees it. */
-export function seenFrom(bone: Bone, direction: Vector3): Vector3 {
+export function toLocalDirection(bone: Bone, direction: Vector3): Vector3 {
   return direction.clone().applyQuaternion(bone.rotation.clone().invert());
 }
 
-export function relativeTo(parent: Quaternion, rotation: Quaternion): Quaternion {
+export function toLocalRotation(parent: Quaternion, rotation: Quaternion): Quaternion {
   return parent.clone().invert().multiply(rotation);
 }
 
@@ -53,24 +53,24 @@ export interface BallAngles {
   twist: number;
 }
 
-export function swingOf(forward: number, out: number, side: Side): Quaternion {
-  return about(new Vector3(-forward, 0, SIGN[side] * out).normalize(), Math.hypot(forward, out));
+export function createSwing(forward: number, out: number, side: Side): Quaternion {
+  return createRotation(new Vector3(-forward, 0, SIGN[side] * out).normalize(), Math.hypot(forward, out));
 }
 
 /** The angles that lay a limb along a direction, with its +z turned towards `front`. */
-export function ballAnglesOf(along: Vector3, front: Vector3 | undefined, side: Side): BallAngles {
+export function computeBallAngles(along: Vector3, front: Vector3 | undefined, side: Side): BallAngles {
   const swing = Math.PI - along.angleTo(Y);
   const bearing = Math.atan2(SIGN[side] * along.x, along.z);
   const forward = swing * Math.cos(bearing);
   const out = swing * Math.sin(bearing);
-  const unswung = front?.clone().applyQuaternion(swingOf(forward, out, side).invert()) ?? Z;
+  const unswung = front?.clone().applyQuaternion(createSwing(forward, out, side).invert()) ?? Z;
   return { forward, out, twist: SIGN[side] * Math.atan2(unswung.x, unswung.z) };
 }
 
 const MID_HIP_TWIST = Math.PI / 3;
 
 /** The angles of a thigh, given its rotation within the pelvis. */
-export function hipAnglesOf(thigh: Quaternion, side: Side): BallAngles {
-  const angles = ballAnglesOf(Y.clone().negate().applyQuaternion(thigh), Z.clone().applyQuaternion(thigh), side);
-  return { ...angles, twist: angleNear(angles.twist, MID_HIP_TWIST) };
+export function computeHipAngles(thigh: Quaternion, side: Side): BallAngles {
+  const angles = computeBallAngles(Y.clone().negate().applyQuaternion(thigh), Z.clone().applyQuaternion(thigh), side);
+  return { ...angles, twist: wrapAngle(angles.twist, MID_HIP_TWIST) };
 }

@@ -1,4 +1,4 @@
-import { perSide, type BallAngles } from './geometry';
+import { mapSides, type BallAngles } from './geometry';
 
 /** One number for each of `JOINTS`: metres for the pelvis's place and a hip's hitch, radians for the joints. */
 export type Angles = number[];
@@ -17,7 +17,7 @@ export const JOINTS = {
   lowerBack: bend(),
   upperBack: bend(),
   head: bend(),
-  legs: perSide(() => ({
+  legs: mapSides(() => ({
     ...ball(),
     knee: slot(),
     ankle: slot(),
@@ -26,7 +26,7 @@ export const JOINTS = {
     toes: slot(),
     hitch: slot(),
   })),
-  arms: perSide(() => ({
+  arms: mapSides(() => ({
     ...ball(),
     shrug: slot(),
     shoulderForward: slot(),
@@ -38,7 +38,7 @@ export const JOINTS = {
   })),
 };
 
-export function perJoint(value: number): number[] {
+export function createJointArray(value: number): number[] {
   return new Array<number>(slotCount).fill(value);
 }
 

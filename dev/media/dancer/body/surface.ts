@@ -2,7 +2,7 @@ import type { Vector3 } from 'three';
 import type { Side, TrunkPart } from '../../../../content/movement/pose';
 import { PROPORTIONS } from '../skeleton';
 import type { Body, Link } from './body';
-import { pointOn } from './geometry';
+import { toWorldPoint } from './geometry';
 
 export type Part = TrunkPart | `${Side}${'Knee' | 'Foot' | 'Elbow' | 'Hand'}`;
 
@@ -55,13 +55,13 @@ const PADS = [
 export function getUndersides(body: Body, pads = PADS): Underside[] {
   return pads.map(({ part, linkOf, centre, radius }) => {
     const link = linkOf(body);
-    const point = pointOn(link, centre[0], centre[1], centre[2]);
+    const point = toWorldPoint(link, centre[0], centre[1], centre[2]);
     point.y -= radius;
     return { part, link, point };
   });
 }
 
-export function lowestOf(undersides: Underside[], part?: Part): Underside {
+export function findLowest(undersides: Underside[], part?: Part): Underside {
   return undersides
     .filter((underside) => part === undefined || underside.part === part)
     .reduce((lowest, underside) => (underside.point.y < lowest.point.y ? underside : lowest));
@@ -69,7 +69,7 @@ export function lowestOf(undersides: Underside[], part?: Part): Underside {
 
 export function getPartHeight(body: Body, part: Part): number {
   const pads = PADS.filter((candidate) => candidate.part === part);
-  return lowestOf(getUndersides(body, pads)).point.y;
+  return findLowest(getUndersides(body, pads)).point.y;
 }
 
 export function formatPartName(part: Part): string {

@@ -1,19 +1,19 @@
 import type { Key, Movement } from '../../../../content/movement/movement';
 import type { Side } from '../../../../content/movement/pose';
-import { bodyOf } from '../body/body';
-import { angleNear, SIDES } from '../body/geometry';
+import { computeBody } from '../body/body';
+import { wrapAngle, SIDES } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
 import { getPartHeight, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
-import { GIVE } from '../solver/give';
-import { palmOf } from '../solver/holds';
-import { placeOf, type Posture } from '../solver/posture';
+import { COMPLIANCE } from '../solver/compliance';
+import { getPalmPosition } from '../solver/holds';
+import { getRootPosition, type Posture } from '../solver/posture';
 import { formatCount, measureDistance, measureAngle, findViolations, type Measure } from './samples';
 
 const MOST = { missCm: 4, hoverCm: 1, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
 
 /** Faults in how the keys are laid out, which leave nothing to solve. */
-export function layoutProblems({ keys, counts, repeats, poster }: Movement): string[] {
+export function findLayoutProblems({ keys, counts, repeats, poster }: Movement): string[] {
   const problems = keys.flatMap(({ count, hold = 0 }, index) => {
     const next = keys[index + 1];
     if (next)
@@ -40,8 +40,8 @@ function isOffFloor({ pose }: Key): boolean {
 }
 
 /** Where the solved keys are not what was written. */
-export function keyProblems(dance: Dance): string[] {
-  const keys = dance.score.marks
+export function findKeyProblems(dance: Dance): string[] {
+  const keys = dance.sequence.keyframes
     .filter(({ kind }) => kind !== 'spring')
     .map(({ posture }) => ({ posture, location: formatCount(posture.key.count) }));
   const start = dance.approach ? [{ posture: dance.approach.waiting, location: 'start' }] : [];
@@ -52,8 +52,8 @@ export function keyProblems(dance: Dance): string[] {
 }
 
 function missMeasures({ angles, grips, contacts }: Posture): Measure[] {
-  const body = bodyOf(angles);
-  const getGripDistance = (side: Side) => grips[side]?.(body).point.distanceTo(palmOf(body, side)) ?? 0;
+  const body = computeBody(angles);
+  const getGripDistance = (side: Side) => grips[side]?.(body).point.distanceTo(getPalmPosition(body, side)) ?? 0;
   return [
     ...SIDES.map((side) => measureDistance(`the ${side} hand misses its hold by`, getGripDistance(side), MOST.missCm)),
     ...contacts.map(({ part }) =>
@@ -72,11 +72,11 @@ const FORCIBLE_JOINTS = [
 ];
 
 /** A firm joint only yields when the supports cannot be reached in any other way. */
-function forcedMeasures({ angles, wanted, give }: Posture): Measure[] {
+function forcedMeasures({ angles, targetAngles, compliance }: Posture): Measure[] {
   return FORCIBLE_JOINTS.map(({ name, joints }) => {
     const strays = joints
-      .filter((joint) => give[joint] === GIVE.firm)
-      .map((joint) => read(angles, joint) - read(wanted, joint));
+      .filter((joint) => compliance[joint] === COMPLIANCE.firm)
+      .map((joint) => read(angles, joint) - read(targetAngles, joint));
     return measureAngle(
       `to reach her supports, ${name} is forced from what is written by`,
       Math.hypot(...strays),
@@ -85,7 +85,7 @@ function forcedMeasures({ angles, wanted, give }: Posture): Measure[] {
   });
 }
 
-function joinMeasures({ entry, score: { first, unjoined } }: Dance): Measure[] {
+function joinMeasures({ entry, sequence: { first, unjoined } }: Dance): Measure[] {
   if (entry.movement.repeats === 1) return [];
   const jointGaps = first.angles
     .map((angle, joint) => Math.abs(angle - read(unjoined.angles, joint)))
@@ -93,10 +93,10 @@ function joinMeasures({ entry, score: { first, unjoined } }: Dance): Measure[] {
   return [
     measureDistance(
       'she has travelled from where it began by',
-      placeOf(first).distanceTo(placeOf(unjoined)),
+      getRootPosition(first).distanceTo(getRootPosition(unjoined)),
       MOST.driftCm,
     ),
-    measureAngle('she faces away from how it began by', Math.abs(angleNear(unjoined.facing - first.facing, 0)), 0),
+    measureAngle('she faces away from how it began by', Math.abs(wrapAngle(unjoined.facing - first.facing, 0)), 0),
     measureAngle('her pose differs from the first by', Math.max(...jointGaps), MOST.unjoinedDegrees),
   ];
 }

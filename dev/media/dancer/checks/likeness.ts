@@ -1,9 +1,9 @@
 import { Vector3 } from 'three';
 import type { ExerciseEntry } from '../../../../content/entry';
 import { LANGUAGES } from '../../../../src/domain/language';
-import { bodyOf, type Body } from '../body/body';
-import { pointOn, SIDES } from '../body/geometry';
-import { danceOf, type Dance } from '../dance';
+import { computeBody, type Body } from '../body/body';
+import { toWorldPoint, SIDES } from '../body/geometry';
+import { solveDance, type Dance } from '../dance';
 
 /** Points all over her, measured from the floor under her pelvis. */
 type Shape = Vector3[];
@@ -37,15 +37,17 @@ function sharedWords(entries: ExerciseEntry[]): string[] {
 }
 
 function sharedMovements(entries: ExerciseEntry[]): string[] {
-  const traced = entries.map((entry) => ({ id: entry.id, trace: traceOf(danceOf(entry)) }));
+  const traced = entries.map((entry) => ({ id: entry.id, trace: traceOf(solveDance(entry)) }));
   return traced.flatMap(({ id, trace }, index) => {
     const twin = traced.slice(0, index).find((other) => isSameMovement(trace, other.trace));
     return twin ? `${id} has the same movement as ${twin.id}` : [];
   });
 }
 
-function traceOf({ score }: Dance): Trace {
-  const bodies = score.marks.filter(({ kind }) => kind !== 'spring').map(({ posture }) => bodyOf(posture.angles));
+function traceOf({ sequence }: Dance): Trace {
+  const bodies = sequence.keyframes
+    .filter(({ kind }) => kind !== 'spring')
+    .map(({ posture }) => computeBody(posture.angles));
   const shapes = (isMirrored: boolean) => shortestCycle(bodies.map((body) => shapeOf(body, isMirrored)));
   return { right: shapes(false), left: shapes(true) };
 }
@@ -61,14 +63,14 @@ function shapeOf({ pelvis, chest, head, legs, arms }: Body, isMirrored: boolean)
   const limbs = (isMirrored ? SIDES.toReversed() : SIDES).flatMap((side) => [
     legs[side].shin.position,
     legs[side].foot.position,
-    pointOn(legs[side].toes, 0, 0, 0.12),
+    toWorldPoint(legs[side].toes, 0, 0, 0.12),
     arms[side].upperArm.position,
     arms[side].forearm.position,
-    pointOn(arms[side].hand, 0, -0.15, 0.03 * (1 + arms[side].fingerCurl)),
+    toWorldPoint(arms[side].hand, 0, -0.15, 0.03 * (1 + arms[side].fingerCurl)),
   ]);
   const flip = new Vector3(isMirrored ? -1 : 1, 1, 1);
   const ground = pelvis.position.clone().setY(0);
-  return [...limbs, pointOn(pelvis, 0, 0, 0.2), chest.position, pointOn(head, 0, 0.1, 0.15)].map((point) =>
+  return [...limbs, toWorldPoint(pelvis, 0, 0, 0.2), chest.position, toWorldPoint(head, 0, 0.1, 0.15)].map((point) =>
     point.clone().sub(ground).multiply(flip),
   );
 }

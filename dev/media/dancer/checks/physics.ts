@@ -1,11 +1,11 @@
 import { Vector3 } from 'three';
 import type { Body } from '../body/body';
 import { FULL_TURN, SIDES } from '../body/geometry';
-import { centreOfMass } from '../body/mass';
-import { lowestOf, formatPartName } from '../body/surface';
+import { computeCentreOfMass } from '../body/mass';
+import { findLowest, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
 import { createInstant } from '../motion/motion';
-import { spotOf } from '../solver/contacts';
+import { getContactPoint } from '../solver/contacts';
 import {
   formatCount,
   measureDistance,
@@ -24,8 +24,8 @@ const COMPASS = Array.from({ length: 16 }, (_, point) =>
   new Vector3().setFromCylindricalCoords(1, (point / 16) * FULL_TURN, 0),
 );
 
-export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
-  const stops = score.marks
+export function findPhysicsProblems({ sequence }: Dance, runs: Sample[][]): string[] {
+  const stops = sequence.keyframes
     .filter(({ kind }) => kind === 'arrival')
     .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
   return [
@@ -40,7 +40,7 @@ export function physicalProblems({ score }: Dance, runs: Sample[][]): string[] {
 }
 
 function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
-  const lowest = lowestOf(undersides);
+  const lowest = findLowest(undersides);
   return [
     measureDistance(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
     ...contacts
@@ -48,12 +48,12 @@ function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
       .flatMap((contact) => [
         measureDistance(
           `${formatPartName(contact.part)}: above the floor by`,
-          lowestOf(undersides, contact.part).point.y,
+          findLowest(undersides, contact.part).point.y,
           MOST_CM.offFloor,
         ),
         measureDistance(
           `${formatPartName(contact.part)}: slides`,
-          contact.spot?.distanceTo(spotOf(contact, body)) ?? 0,
+          contact.anchor?.distanceTo(getContactPoint(contact, body)) ?? 0,
           MOST_CM.slide,
         ),
       ]),
@@ -90,7 +90,7 @@ function jumpMeasures(now: Sample, before: Sample | undefined, earlier = before)
 
 /** How far her centre of mass lies outside the outline of what is on the floor. */
 function overhangOf({ body, undersides }: Sample): number {
-  const centre = centreOfMass(body);
+  const centre = computeCentreOfMass(body);
   const supports = undersides.filter(({ point }) => point.y < NEAR_FLOOR);
   return Math.max(...COMPASS.map((way) => way.dot(centre) - Math.max(...supports.map(({ point }) => way.dot(point)))));
 }

@@ -1,11 +1,11 @@
 import type { ExerciseEntry } from '../../../../content/entry';
 import { computeClipFraming, isInFrame } from '../../drawing/framing';
-import { skeletonOf } from '../body/body';
-import { danceOf, type Dance } from '../dance';
+import { createSkeleton } from '../body/body';
+import { solveDance, type Dance } from '../dance';
 import { performanceOf } from '../perform';
-import { keyProblems, layoutProblems } from './keys';
-import { physicalProblems } from './physics';
-import { rangeProblems } from './ranges';
+import { findKeyProblems, findLayoutProblems } from './keys';
+import { findPhysicsProblems } from './physics';
+import { findRangeProblems } from './ranges';
 import { sampleRuns, type Sample } from './samples';
 import { tagProblems } from './tags';
 import { wordProblems } from './words';
@@ -14,23 +14,25 @@ const PICTURE = { width: 720, height: 720 };
 
 /** Everything that can be measured to be wrong with an exercise, in words for its author. */
 export function validateExercise(entry: ExerciseEntry): string[] {
-  const layout = layoutProblems(entry.movement);
+  const layout = findLayoutProblems(entry.movement);
   if (layout.length > 0) return layout;
 
-  const dance = danceOf(entry);
+  const dance = solveDance(entry);
   const runs = sampleRuns(dance);
   return [
     ...wordProblems(entry),
     ...tagProblems(dance, runs[0] ?? []),
-    ...keyProblems(dance),
-    ...rangeProblems(runs.flat(), entry.level),
-    ...physicalProblems(dance, runs),
+    ...findKeyProblems(dance),
+    ...findRangeProblems(runs.flat(), entry.level),
+    ...findPhysicsProblems(dance, runs),
     ...framingProblems(dance, runs.flat()),
   ];
 }
 
 function framingProblems(dance: Dance, samples: Sample[]): string[] {
   const framing = computeClipFraming(performanceOf(dance), PICTURE);
-  const outside = samples.find(({ body }) => !isInFrame({ skeleton: skeletonOf(body, 0), view: dance.view }, framing));
+  const outside = samples.find(
+    ({ body }) => !isInFrame({ skeleton: createSkeleton(body, 0), view: dance.view }, framing),
+  );
   return outside ? [`${outside.location}: she is out of the frame`] : [];
 }

@@ -1,8 +1,8 @@
 import type { Side } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
-import { axisOf, radians, seenFrom, SIDES, SIGN, Y } from '../body/geometry';
+import { toWorldDirection, radians, toLocalDirection, SIDES, SIGN, Y } from '../body/geometry';
 import { JOINTS, read, type BendJoint } from '../body/joints';
-import { TURNOUT } from '../solver/intent';
+import { TURNOUT } from '../solver/targetAngles';
 import { measureAngle, findViolations, type Measure, type Sample } from './samples';
 
 /** In degrees: the most that a learner of each level is shown. */
@@ -46,7 +46,7 @@ const LEVEL_RANGES = {
 const HUMAN_RANGES = { knee: 162, ankle: 52, ankleRoll: 38, wrist: 112, neck: 65, neckLean: 45, neckTurn: 85 };
 const STRAIGHT_KNEE = radians(30);
 
-export function rangeProblems(samples: Sample[], level: Level): string[] {
+export function findRangeProblems(samples: Sample[], level: Level): string[] {
   return findViolations(samples, (sample) => [
     ...trunkMeasures(sample, level),
     spreadMeasure(sample, level),
@@ -70,8 +70,8 @@ function trunkMeasures({ angles }: Sample, level: Level): Measure[] {
 }
 
 function spreadMeasure({ body, angles }: Sample, level: Level): Measure {
-  const [right, left] = [axisOf(body.legs.right.thigh, Y), axisOf(body.legs.left.thigh, Y)];
-  const apart = seenFrom(body.pelvis, right.clone().sub(left)).normalize();
+  const [right, left] = [toWorldDirection(body.legs.right.thigh, Y), toWorldDirection(body.legs.left.thigh, Y)];
+  const apart = toLocalDirection(body.pelvis, right.clone().sub(left)).normalize();
   const hasStraightLegs = SIDES.every((side) => read(angles, JOINTS.legs[side].knee) < STRAIGHT_KNEE);
   const kind = hasStraightLegs && Math.abs(apart.x) > Math.SQRT1_2 ? 'straddle' : 'split';
   return measureAngle(`the thighs open in a ${kind} of`, right.angleTo(left), LEVEL_RANGES[level][kind]);
@@ -90,12 +90,12 @@ function limbMeasures({ angles, body, contacts }: Sample, side: Side, level: Lev
     measureAngle(`the ${side} wrist bends`, Math.abs(read(angles, JOINTS.arms[side].wrist)), HUMAN_RANGES.wrist),
   ];
   const [support, ...others] = contacts;
-  if (support?.print?.standing && others.length === 0 && knee < STRAIGHT_KNEE) {
+  if (support?.plant?.standing && others.length === 0 && knee < STRAIGHT_KNEE) {
     measures.push(
-      measureAngle(`the ${side} leg is raised`, axisOf(body.legs[side].thigh, Y).angleTo(Y), most.legHeight),
+      measureAngle(`the ${side} leg is raised`, toWorldDirection(body.legs[side].thigh, Y).angleTo(Y), most.legHeight),
     );
   }
-  const print = contacts.find((contact) => contact.print?.standing && contact.print.side === side)?.print;
+  const print = contacts.find((contact) => contact.plant?.standing && contact.plant.side === side)?.plant;
   if (print) {
     const turnout = SIGN[side] * (print.heading - read(angles, JOINTS.root.facing));
     measures.push(measureAngle(`the ${side} foot turns out`, turnout, TURNOUT[level]));

@@ -1,5 +1,5 @@
 import type { Caution, Position } from '../../../../src/domain/catalogue/vocabulary';
-import { axisOf, radians, SIDES, Y } from '../body/geometry';
+import { toWorldDirection, radians, SIDES, Y } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
 import type { Dance } from '../dance';
 import type { Sample } from './samples';
@@ -18,13 +18,13 @@ const CAUTION_SIGNS: { caution: Caution; sign: string; showsIn: (sample: Sample)
     caution: 'knees',
     sign: 'bends a standing knee deeply',
     showsIn: ({ contacts, angles }) =>
-      contacts.some(({ print }) => print?.standing && read(angles, JOINTS.legs[print.side].knee) > DEEP_BEND),
+      contacts.some(({ plant }) => plant?.standing && read(angles, JOINTS.legs[plant.side].knee) > DEEP_BEND),
   },
   {
     caution: 'wrists',
     sign: 'has weight on her palms',
     showsIn: (sample) =>
-      sample.contacts.some(({ print }) => print?.of === 'palm' && print.raise === 0) &&
+      sample.contacts.some(({ plant }) => plant?.kind === 'palm' && plant.raise === 0) &&
       !restsOnTrunk(sample) &&
       sample.body.chest.position.y > PROPPED_CHEST_HEIGHT,
   },
@@ -32,7 +32,7 @@ const CAUTION_SIGNS: { caution: Caution; sign: string; showsIn: (sample: Sample)
     caution: 'hips',
     sign: 'opens her legs towards a split',
     showsIn: ({ body: { legs }, angles }) =>
-      axisOf(legs.right.thigh, Y).angleTo(axisOf(legs.left.thigh, Y)) > WIDE_SPLIT &&
+      toWorldDirection(legs.right.thigh, Y).angleTo(toWorldDirection(legs.left.thigh, Y)) > WIDE_SPLIT &&
       SIDES.every((side) => read(angles, JOINTS.legs[side].knee) < DEEP_BEND),
   },
   {
@@ -61,8 +61,9 @@ export function tagProblems({ entry }: Dance, phrase: Sample[]): string[] {
 
 function positionsOf(sample: Sample): Position[] {
   if (touches(sample, 'shoulders') || touches(sample, 'waist')) return ['lying'];
-  if (touches(sample, 'hips')) return axisOf(sample.body.pelvis, Y).y > Math.SQRT1_2 ? ['seated'] : ['seated', 'lying'];
-  return isInAir(sample) || sample.contacts.some(({ print }) => print?.standing) ? ['standing'] : ['kneeling'];
+  if (touches(sample, 'hips'))
+    return toWorldDirection(sample.body.pelvis, Y).y > Math.SQRT1_2 ? ['seated'] : ['seated', 'lying'];
+  return isInAir(sample) || sample.contacts.some(({ plant }) => plant?.standing) ? ['standing'] : ['kneeling'];
 }
 
 function isInAir({ contacts }: Sample): boolean {

@@ -1,12 +1,22 @@
 import { MathUtils, Quaternion } from 'three';
 import type { Limb } from '../../../../content/movement/movement';
 import type { Side } from '../../../../content/movement/pose';
-import { bodyOf, type Body } from '../body/body';
-import { about, axisOf, hipAnglesOf, radians, relativeTo, SIDES, X, Y, Z } from '../body/geometry';
+import { computeBody, type Body } from '../body/body';
+import {
+  createRotation,
+  toWorldDirection,
+  computeHipAngles,
+  radians,
+  toLocalRotation,
+  SIDES,
+  X,
+  Y,
+  Z,
+} from '../body/geometry';
 import { add, JOINTS, read, setBall, type Angles } from '../body/joints';
 import { getPartHeight } from '../body/surface';
 import { PROPORTIONS, type Bone } from '../skeleton';
-import { aimArm, elbowDirection } from '../solver/extremities';
+import { aimArm, getElbowDirection } from '../solver/extremities';
 
 /*
  * A limb that points straight into the floor could leave it in any direction, and a solver would pick a different one
@@ -24,7 +34,7 @@ const DEPTH_TOLERANCE = 0.002;
 export function liftLimbs(angles: Angles, limbs: Limb[]): void {
   // Lifting a foot or hand also tilts it, so some depth can remain for the next iteration.
   for (let iteration = 0; iteration < MAX_LIFT_ITERATIONS; iteration++) {
-    const body = bodyOf(angles);
+    const body = computeBody(angles);
     const lifts = SIDES.flatMap((side) => [
       { limb: `${side}Leg` as const, side, lift: liftFoot, depth: -getPartHeight(body, `${side}Foot`) },
       { limb: `${side}Arm` as const, side, lift: liftHand, depth: -getPartHeight(body, `${side}Hand`) },
@@ -37,25 +47,25 @@ export function liftLimbs(angles: Angles, limbs: Limb[]): void {
 /** A standing dancer's free foot points only as far as the floor allows. After that the hip lifts and the knee bends. */
 export function brushFloor(angles: Angles, side: Side): void {
   const part = `${side}Foot` as const;
-  const pointed = bodyOf(angles);
+  const pointed = computeBody(angles);
   const depth = -getPartHeight(pointed, part);
   if (depth <= 0) return;
 
   const { ankle, toes, hitch } = JOINTS.legs[side];
   const { shin } = pointed.legs[side];
   const level = MathUtils.clamp(
-    Math.atan2(axisOf(shin, Z).y, axisOf(shin, Y).y),
+    Math.atan2(toWorldDirection(shin, Z).y, toWorldDirection(shin, Y).y),
     LEVEL_ANKLE_RANGE.min,
     LEVEL_ANKLE_RANGE.max,
   );
-  const heightGain = depth + getPartHeight(bodyOf(angles.with(ankle, level).with(toes, 0)), part);
+  const heightGain = depth + getPartHeight(computeBody(angles.with(ankle, level).with(toes, 0)), part);
   const clearanceRatio = Math.max(0, 1 - depth / Math.max(heightGain, MIN_POINTING_DEPTH));
   // The toes drop fastest as the foot begins to point, and hardly at all as it finishes.
   const point = MathUtils.lerp(clearanceRatio, clearanceRatio ** 4, 0.45);
   angles[ankle] = MathUtils.lerp(level, read(angles, ankle), point);
   angles[toes] = read(angles, toes) * point ** 3;
 
-  const body = bodyOf(angles);
+  const body = computeBody(angles);
   const remainingDepth = -getPartHeight(body, part);
   angles[hitch] = MathUtils.clamp(remainingDepth, 0, MAX_HIP_HITCH);
   if (remainingDepth > MAX_HIP_HITCH) liftFoot(angles, body, side, remainingDepth - MAX_HIP_HITCH);
@@ -65,8 +75,8 @@ function liftFoot(angles: Angles, { legs, pelvis }: Body, side: Side, height: nu
   const { thigh, foot } = legs[side];
   const joint = JOINTS.legs[side];
   const { swing, bend } = computeLimbLift(thigh, foot, PROPORTIONS.thigh + PROPORTIONS.shin, height);
-  const raised = swing.multiply(thigh.rotation).multiply(about(X, -bend / 2));
-  setBall(angles, joint, hipAnglesOf(relativeTo(pelvis.rotation, raised), side));
+  const raised = swing.multiply(thigh.rotation).multiply(createRotation(X, -bend / 2));
+  setBall(angles, joint, computeHipAngles(toLocalRotation(pelvis.rotation, raised), side));
   add(angles, joint.knee, bend);
   add(angles, joint.ankle, -bend / 2);
 }
@@ -74,7 +84,7 @@ function liftFoot(angles: Angles, { legs, pelvis }: Body, side: Side, height: nu
 function liftHand(angles: Angles, body: Body, side: Side, height: number): void {
   const { upperArm, hand } = body.arms[side];
   const { reach, swing, bend } = computeLimbLift(upperArm, hand, PROPORTIONS.upperArm + PROPORTIONS.forearm, height);
-  aimArm(angles, body, side, reach, elbowDirection(body, side).applyQuaternion(swing));
+  aimArm(angles, body, side, reach, getElbowDirection(body, side).applyQuaternion(swing));
   add(angles, JOINTS.arms[side].elbow, bend);
 }
 

@@ -1,11 +1,11 @@
 import { MathUtils } from 'three';
 import { read } from '../body/joints';
-import type { Mark } from './score';
+import type { Keyframe } from './keyframes';
 
-/** The way from one mark to the next, and how much of it is behind her. */
-export interface Stretch {
-  from: Mark;
-  to: Mark;
+/** The way from one keyframe to the next, and how much of it is behind her. */
+export interface Segment {
+  from: Keyframe;
+  to: Keyframe;
   progress: number;
 }
 
@@ -13,10 +13,10 @@ const STRIKE_SEC = 0.25;
 /** Any steeper and the curve would overshoot. */
 const STEEPEST_SLOPE = 2.5;
 
-/** Times a group of joints that move together. They come to rest at each mark, unless they are passing through it. */
-export function easingOf(marks: Mark[], joints: number[]): (sec: number) => Stretch {
-  const spans = marks.flatMap((from, index) => {
-    const to = marks[index + 1];
+/** Times a group of joints that move together. They come to rest at each keyframe, unless they are passing through it. */
+export function createEasing(keyframes: Keyframe[], joints: number[]): (sec: number) => Segment {
+  const spans = keyframes.flatMap((from, index) => {
+    const to = keyframes[index + 1];
     if (!to) return [];
     const velocity = joints.map(
       (joint) => (read(to.posture.angles, joint) - read(from.posture.angles, joint)) / (to.sec - from.sec),
@@ -24,8 +24,8 @@ export function easingOf(marks: Mark[], joints: number[]): (sec: number) => Stre
     return { from, to, velocity, speed: Math.hypot(...velocity) };
   });
   const curves = spans.map((span, index) => {
-    const slopeBeside = (mark: Mark, neighbour = span) =>
-      mark.kind === 'passing' || mark.kind === 'spring' ? flowBetween(span, neighbour) : 0;
+    const slopeBeside = (keyframe: Keyframe, neighbour = span) =>
+      keyframe.kind === 'passing' || keyframe.kind === 'spring' ? flowBetween(span, neighbour) : 0;
     const leaving = slopeBeside(span.from, spans.at(index - 1));
     return { ...span, leaving, arriving: slopeBeside(span.to, spans[(index + 1) % spans.length]) };
   });

@@ -2,10 +2,10 @@ import type { Side } from '../../../../content/movement/pose';
 import { radians, SIDES } from '../body/geometry';
 import { JOINTS, read, type Angles } from '../body/joints';
 import type { Contact } from '../solver/contacts';
-import { constrain } from '../solver/demands';
-import { GIVE } from '../solver/give';
+import { solveConstraints } from '../solver/constraints';
+import { COMPLIANCE } from '../solver/compliance';
 import { brushFloor, liftLimbs } from './clearance';
-import type { Stretch } from './easing';
+import type { Segment } from './easing';
 
 const ITERATION_COUNT = 16;
 const MIN_KNEE_CHANGE = radians(5);
@@ -15,14 +15,19 @@ export function getFreeLegs(contacts: Contact[]): Side[] {
 }
 
 /** Constrains `blended` to its weight-bearing `contacts`, then lifts free limbs that penetrate the floor. */
-export function applyFloorConstraints(blended: Angles, contacts: Contact[], stretch: Stretch): Angles {
+export function applyFloorConstraints(blended: Angles, contacts: Contact[], segment: Segment): Angles {
   const [legs, arms] = [getFreeLegs(contacts), getFreeSides(contacts, 'Arm')];
   const supports = contacts.filter((contact) =>
     contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === contact.limb),
   );
   const exempt = [...legs.map((side) => `${side}Foot` as const), ...arms.map((side) => `${side}Hand` as const)];
-  const angles = constrain(blended, getGiveBetweenKeys(stretch), { contacts: supports, exempt }, ITERATION_COUNT);
-  if (isOnFeet(stretch)) {
+  const angles = solveConstraints(
+    blended,
+    getGiveBetweenKeys(segment),
+    { contacts: supports, exempt },
+    ITERATION_COUNT,
+  );
+  if (isOnFeet(segment)) {
     for (const side of legs) brushFloor(angles, side);
   }
   liftLimbs(angles, [...legs.map((side) => `${side}Leg` as const), ...arms.map((side) => `${side}Arm` as const)]);
@@ -33,21 +38,21 @@ function getFreeSides(contacts: Contact[], kind: 'Leg' | 'Arm'): Side[] {
   return SIDES.filter((side) => !contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === `${side}${kind}`));
 }
 
-function isOnFeet({ from, to }: Stretch): boolean {
+function isOnFeet({ from, to }: Segment): boolean {
   return [from, to].every(({ posture }) => posture.contacts.every(({ part }) => part.endsWith('Foot')));
 }
 
 /** Between keys every joint keeps close to its path, and the pelvis closest. */
-function getGiveBetweenKeys(stretch: Stretch): number[] {
-  const { from, to } = stretch;
-  const give = from.posture.give.map((amount, joint) =>
-    Math.min(GIVE.easy, Math.max(amount, read(to.posture.give, joint))),
+function getGiveBetweenKeys(segment: Segment): number[] {
+  const { from, to } = segment;
+  const compliance = from.posture.compliance.map((amount, joint) =>
+    Math.min(COMPLIANCE.easy, Math.max(amount, read(to.posture.compliance, joint))),
   );
   // A linear blend of knee and heel angles gives two standing legs unequal heights. A knee that is moving anyway
   // absorbs the difference, which would otherwise push the pelvis sideways.
   for (const { knee } of SIDES.map((side) => JOINTS.legs[side])) {
     const kneeChange = Math.abs(read(to.posture.angles, knee) - read(from.posture.angles, knee));
-    if (isOnFeet(stretch) && kneeChange > MIN_KNEE_CHANGE) give[knee] = GIVE.free;
+    if (isOnFeet(segment) && kneeChange > MIN_KNEE_CHANGE) compliance[knee] = COMPLIANCE.free;
   }
-  return give.with(JOINTS.root.x, GIVE.slight).with(JOINTS.root.z, GIVE.slight);
+  return compliance.with(JOINTS.root.x, COMPLIANCE.slight).with(JOINTS.root.z, COMPLIANCE.slight);
 }

@@ -1,10 +1,10 @@
 import { MathUtils, Vector2, type Vector3 } from 'three';
 import { FULL_TURN, radians, type BallAngles } from '../body/geometry';
 import { add, JOINTS, read, type Angles } from '../body/joints';
-import { placeOf } from '../solver/posture';
-import type { Stretch } from './easing';
-import { isAirborne, type Mark } from './score';
-import { steppingContacts } from './supports';
+import { getRootPosition } from '../solver/posture';
+import type { Segment } from './easing';
+import { isAirborne, type Keyframe } from './keyframes';
+import { getSteppingContacts } from './supports';
 
 const GRAVITY = 9.81;
 const STEP = { hip: radians(20), hipOnFloor: radians(7), knee: radians(42), ankle: radians(10), elbow: radians(55) };
@@ -13,7 +13,7 @@ const SLOWEST_SPOTTED_TURN_PER_SEC = radians(170);
 const SPOT_SHARE = 0.2;
 
 /** A limb that goes from front to side keeps its height and draws an arc. One that swings right across does not. */
-export function roundThePath(angles: Angles, joint: BallAngles, { from, to, progress }: Stretch): void {
+export function applyArcPath(angles: Angles, joint: BallAngles, { from, to, progress }: Segment): void {
   const swingIn = (source: Angles) => new Vector2(read(source, joint.forward), read(source, joint.out));
   const [start, end, swing] = [swingIn(from.posture.angles), swingIn(to.posture.angles), swingIn(angles)];
   const roundness = 1 - MathUtils.smoothstep(start.angleTo(end), radians(115), radians(140));
@@ -24,23 +24,23 @@ export function roundThePath(angles: Angles, joint: BallAngles, { from, to, prog
 }
 
 /** Picks up a foot or hand that is on its way to a new place. */
-export function liftSteps(angles: Angles, { from, to, progress }: Stretch): void {
+export function liftSteppingLimbs(angles: Angles, { from, to, progress }: Segment): void {
   const lift = Math.sin(Math.PI * progress);
-  for (const { print } of steppingContacts(from.posture, to.posture)) {
-    if (print?.of === 'palm') add(angles, JOINTS.arms[print.side].elbow, STEP.elbow * lift);
-    if (print?.of !== 'sole') continue;
-    const leg = JOINTS.legs[print.side];
+  for (const { plant } of getSteppingContacts(from.posture, to.posture)) {
+    if (plant?.kind === 'palm') add(angles, JOINTS.arms[plant.side].elbow, STEP.elbow * lift);
+    if (plant?.kind !== 'sole') continue;
+    const leg = JOINTS.legs[plant.side];
     const turnout = read(angles, leg.twist);
-    const hip = print.standing ? STEP.hip : STEP.hipOnFloor;
+    const hip = plant.standing ? STEP.hip : STEP.hipOnFloor;
     add(angles, leg.forward, hip * lift * Math.cos(turnout));
     add(angles, leg.out, hip * lift * Math.sin(turnout));
-    add(angles, leg.knee, print.standing ? STEP.knee * lift : 0);
+    add(angles, leg.knee, plant.standing ? STEP.knee * lift : 0);
     add(angles, leg.ankle, STEP.ankle * lift);
   }
 }
 
 /** In a quick turn the head is last to leave and first to arrive. */
-export function spot(angles: Angles, { from, to, progress }: Stretch): void {
+export function applySpotting(angles: Angles, { from, to, progress }: Segment): void {
   const turn = to.posture.facing - from.posture.facing;
   const size = Math.abs(turn);
   if (size < radians(170) || size / (to.sec - from.sec) < SLOWEST_SPOTTED_TURN_PER_SEC) return;
@@ -51,13 +51,13 @@ export function spot(angles: Angles, { from, to, progress }: Stretch): void {
 }
 
 /** Where gravity has her pelvis, while she is in the air. */
-export function flightAt(marks: Mark[], { from, to }: Stretch, sec: number): Vector3 | undefined {
+export function getFlightPosition(keyframes: Keyframe[], { from, to }: Segment, sec: number): Vector3 | undefined {
   if (!isAirborne(from.posture) && !isAirborne(to.posture)) return undefined;
-  const takeOff = marks.findLast((mark) => mark.kind === 'spring' && mark.sec <= from.sec);
-  const landing = marks.find((mark) => mark.kind === 'spring' && mark.sec >= to.sec);
+  const takeOff = keyframes.findLast((keyframe) => keyframe.kind === 'spring' && keyframe.sec <= from.sec);
+  const landing = keyframes.find((keyframe) => keyframe.kind === 'spring' && keyframe.sec >= to.sec);
   if (!takeOff || !landing) return undefined;
-  const place = placeOf(takeOff.posture).lerp(
-    placeOf(landing.posture),
+  const place = getRootPosition(takeOff.posture).lerp(
+    getRootPosition(landing.posture),
     MathUtils.inverseLerp(takeOff.sec, landing.sec, sec),
   );
   return place.setY(place.y + (GRAVITY / 2) * (sec - takeOff.sec) * (landing.sec - sec));

@@ -1,8 +1,8 @@
 import type { ExerciseEntry } from '../../../../content/entry';
 import type { Movement } from '../../../../content/movement/movement';
 import { arm, arms, kneel, lie, plank, sit, stand, type Pose } from '../../../../content/poses';
-import { skeletonOf } from '../body/body';
-import { danceOf } from '../dance';
+import { createSkeleton } from '../body/body';
+import { solveDance } from '../dance';
 import type { Instant } from '../motion/motion';
 import { createStillShot } from '../perform';
 import type { Scenery, Shot } from '../performance';
@@ -24,15 +24,15 @@ export interface Strip {
 
 export function stripOf(entry: ExerciseEntry): Strip {
   const { id, title, level, setup, cues, music, movement } = entry;
-  const { timeline, score, phrase, approach, view, scenery } = danceOf(entry);
+  const { timeline, sequence, phrase, approach, view, scenery } = solveDance(entry);
   const pictureOf = ({ body }: Instant, label: string, isBetween = false) => ({
     label,
     isBetween,
-    shot: { skeleton: skeletonOf(body, 0), view },
+    shot: { skeleton: createSkeleton(body, 0), view },
   });
   const countAt = (sec: number) => Number((sec / timeline.countSec).toFixed(2));
 
-  const marks = score.marks.filter(({ kind }) => kind !== 'spring');
+  const marks = sequence.keyframes.filter(({ kind }) => kind !== 'spring');
   const danced = marks.flatMap(({ sec, kind, posture: { key } }, index) => {
     if (kind === 'held') return [];
     const before = marks[index - 1];

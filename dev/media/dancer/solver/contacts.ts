@@ -3,18 +3,18 @@ import type { Limb } from '../../../../content/movement/movement';
 import type { Pose, Side, TrunkPart } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import type { Body, Link } from '../body/body';
-import { about, radians, SIDES, SIGN, X, Y } from '../body/geometry';
+import { createRotation, radians, SIDES, SIGN, X, Y } from '../body/geometry';
 import { HAND, HEEL, type Part } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
-import { turnoutOf } from './intent';
+import { getTurnout } from './targetAngles';
 
 const DEMI_POINTE_DEGREES = 52;
 const FINGERTIPS_DEGREES = 65;
 const TRUNK_BONES = { hips: 'pelvis', waist: 'waist', shoulders: 'blades', head: 'head' } as const;
 
 /** A sole or palm laid on the floor. */
-export interface Print {
-  of: 'sole' | 'palm';
+export interface Plant {
+  kind: 'sole' | 'palm';
   side: Side;
   /** Where the toes or fingers point. */
   heading: number;
@@ -28,15 +28,15 @@ export interface Print {
 export interface Contact {
   part: Part;
   limb: Limb | 'trunk';
-  linkOf: (body: Body) => Link;
+  getLink: (body: Body) => Link;
   /** What bears weight stays put, and the rest may glide. */
   bearsWeight: boolean;
-  print?: Print;
+  plant?: Plant;
   /** Where it is pinned: under the ball of a foot, the fingertips of a hand, or else the joint. */
-  spot?: Vector3;
+  anchor?: Vector3;
 }
 
-export function contactsOf(pose: Pose, level: Level, facing: number): Contact[] {
+export function createContacts(pose: Pose, level: Level, facing: number): Contact[] {
   return [
     ...(pose.on ?? []).map(trunkContact),
     ...SIDES.toReversed().flatMap((side) => legContacts(pose, side, level, facing)),
@@ -45,47 +45,47 @@ export function contactsOf(pose: Pose, level: Level, facing: number): Contact[] 
 }
 
 function trunkContact(part: TrunkPart): Contact {
-  return { part, limb: 'trunk', linkOf: (body) => body[TRUNK_BONES[part]], bearsWeight: true };
+  return { part, limb: 'trunk', getLink: (body) => body[TRUNK_BONES[part]], bearsWeight: true };
 }
 
 function legContacts(pose: Pose, side: Side, level: Level, facing: number): Contact[] {
   const limb = `${side}Leg` as const;
   const leg = pose[limb];
-  const foot: Contact = { part: `${side}Foot`, limb, linkOf: (body) => body.legs[side].foot, bearsWeight: false };
-  const knee: Contact = { part: `${side}Knee`, limb, linkOf: (body) => body.legs[side].shin, bearsWeight: true };
+  const foot: Contact = { part: `${side}Foot`, limb, getLink: (body) => body.legs[side].foot, bearsWeight: false };
+  const knee: Contact = { part: `${side}Knee`, limb, getLink: (body) => body.legs[side].shin, bearsWeight: true };
   if (leg.floor !== 'sole') return leg.floor ? { foot: [foot], knee: [knee], shin: [knee, foot] }[leg.floor] : [];
 
   const standing = leg.stance !== undefined;
-  const heading = facing + SIGN[side] * turnoutOf(leg, level);
+  const heading = facing + SIGN[side] * getTurnout(leg, level);
   const raise = radians(leg.heel ?? (pose.rise ?? 0) * DEMI_POINTE_DEGREES);
-  return [{ ...foot, bearsWeight: true, print: { of: 'sole', side, heading, raise, standing } }];
+  return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, standing } }];
 }
 
 function armContacts(pose: Pose, side: Side, facing: number): Contact[] {
   const limb = `${side}Arm` as const;
   const { floor, fingersToward } = pose[limb];
-  const hand: Contact = { part: `${side}Hand`, limb, linkOf: (body) => body.arms[side].hand, bearsWeight: false };
-  const elbow: Contact = { part: `${side}Elbow`, limb, linkOf: (body) => body.arms[side].forearm, bearsWeight: true };
+  const hand: Contact = { part: `${side}Hand`, limb, getLink: (body) => body.arms[side].hand, bearsWeight: false };
+  const elbow: Contact = { part: `${side}Elbow`, limb, getLink: (body) => body.arms[side].forearm, bearsWeight: true };
   if (!floor) return [];
   if (floor === 'resting') return [hand];
   if (floor === 'forearm') return [elbow, hand];
 
   const heading = facing + SIGN[side] * radians(fingersToward);
   const raise = radians(floor === 'fingertips' ? FINGERTIPS_DEGREES : 0);
-  return [{ ...hand, bearsWeight: true, print: { of: 'palm', side, heading, raise, standing: false } }];
+  return [{ ...hand, bearsWeight: true, plant: { kind: 'palm', side, heading, raise, standing: false } }];
 }
 
-export function rotationOf({ of, heading, raise }: Print): Quaternion {
-  return of === 'sole'
-    ? about(Y, heading).multiply(about(X, raise))
-    : about(Y, heading + Math.PI).multiply(about(X, Math.PI / 2 - raise));
+export function getPlantRotation({ kind, heading, raise }: Plant): Quaternion {
+  return kind === 'sole'
+    ? createRotation(Y, heading).multiply(createRotation(X, raise))
+    : createRotation(Y, heading + Math.PI).multiply(createRotation(X, Math.PI / 2 - raise));
 }
 
 /** From a print's spot to its ankle or wrist. */
-export function jointOffsetOf(print: Print): Vector3 {
+export function getJointOffset(print: Plant): Vector3 {
   const { ball } = PROPORTIONS;
-  const rotation = rotationOf(print);
-  if (print.of === 'palm')
+  const rotation = getPlantRotation(print);
+  if (print.kind === 'palm')
     return new Vector3(0, HAND.length, 0).applyQuaternion(rotation).addScaledVector(Y, HAND.radius);
   if (print.raise >= 0)
     return new Vector3(0, ball.down, -ball.forward).applyQuaternion(rotation).addScaledVector(Y, ball.radius);
@@ -94,23 +94,23 @@ export function jointOffsetOf(print: Print): Vector3 {
 }
 
 /** Where the contact is on the floor in this body. */
-export function spotOf({ linkOf, print }: Contact, body: Body): Vector3 {
-  const joint = linkOf(body).position.clone();
-  return (print ? joint.sub(jointOffsetOf(print)) : joint).setY(0);
+export function getContactPoint({ getLink, plant }: Contact, body: Body): Vector3 {
+  const joint = getLink(body).position.clone();
+  return (plant ? joint.sub(getJointOffset(plant)) : joint).setY(0);
 }
 
-export function sameContact(contacts: Contact[], { part }: Pick<Contact, 'part'>): Contact | undefined {
+export function findContact(contacts: Contact[], { part }: Pick<Contact, 'part'>): Contact | undefined {
   return contacts.find((contact) => contact.part === part);
 }
 
 /** The spine shortens as it curls, so only one part of the trunk can be pinned. */
-export function withOneTrunkPin(contacts: Contact[]): Contact[] {
-  const pinned = contacts.find(({ limb, spot }) => limb === 'trunk' && spot);
+export function keepOneTrunkAnchor(contacts: Contact[]): Contact[] {
+  const pinned = contacts.find(({ limb, anchor }) => limb === 'trunk' && anchor);
   return contacts.map((contact) =>
-    contact.limb === 'trunk' && contact !== pinned ? { ...contact, spot: undefined } : contact,
+    contact.limb === 'trunk' && contact !== pinned ? { ...contact, anchor: undefined } : contact,
   );
 }
 
-export function middleOf(points: Vector3[]): Vector3 {
+export function computeCentroid(points: Vector3[]): Vector3 {
   return points.reduce((sum, point) => sum.addScaledVector(point, 1 / points.length), new Vector3());
 }

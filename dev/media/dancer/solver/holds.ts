@@ -1,7 +1,7 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Arm, Hold, LegHold, Side } from '../../../../content/movement/pose';
-import { bodyOf, type Body } from '../body/body';
-import { axisOf, OTHER, pointOn, SIGN, Y } from '../body/geometry';
+import { computeBody, type Body } from '../body/body';
+import { toWorldDirection, OTHER_SIDE, toWorldPoint, SIGN, Y } from '../body/geometry';
 import { JOINTS, type Angles } from '../body/joints';
 import { PROPORTIONS, type Bone } from '../skeleton';
 import { aimArm, turnPalm } from './extremities';
@@ -29,7 +29,7 @@ const PLACES: Record<Exclude<Hold, 'leg'>, (body: Body, side: Side) => Place> = 
   chest: ({ blades }) => [blades, [0.02, -0.02, 0.11], [0, 0, -1]],
   lowerBack: ({ sacrum }) => [sacrum, [0.06, 0.02, -0.095], [0, 0, 1]],
   shoulder: ({ chest }, side) => [
-    { ...chest, position: pointOn(chest, SIGN[side] * 0.13, 0, 0) },
+    { ...chest, position: toWorldPoint(chest, SIGN[side] * 0.13, 0, 0) },
     [0, -0.025, 0.035],
     [0, -1, -1],
   ],
@@ -46,17 +46,17 @@ const PLACES: Record<Exclude<Hold, 'leg'>, (body: Body, side: Side) => Place> = 
   foot: ({ legs }, side) => [legs[side].foot, [0.035, -0.02, 0.06], [-1, -0.3, 0]],
 };
 
-export function gripOf({ part, side }: NonNullable<Arm['hold']>, hand: Side, body: Body): Grip {
+export function createGrip({ part, side }: NonNullable<Arm['hold']>, hand: Side, body: Body): Grip {
   if (part === 'leg') return furthestDownLeg(side ?? hand, hand, body);
-  return gripAt(part, part === 'elbow' || part === 'wrist' ? OTHER[hand] : (side ?? hand), hand);
+  return gripAt(part, part === 'elbow' || part === 'wrist' ? OTHER_SIDE[hand] : (side ?? hand), hand);
 }
 
 function gripAt(part: keyof typeof PLACES, side: Side, hand: Side): Grip {
   return (body) => {
     const [bone, [x, y, z], [palmX, palmY, palmZ]] = PLACES[part](body, side);
     return {
-      point: pointOn(bone, SIGN[hand] * x, y, z),
-      palm: axisOf(bone, new Vector3(SIGN[hand] * palmX, palmY, palmZ).normalize()),
+      point: toWorldPoint(bone, SIGN[hand] * x, y, z),
+      palm: toWorldDirection(bone, new Vector3(SIGN[hand] * palmX, palmY, palmZ).normalize()),
     };
   };
 }
@@ -86,18 +86,18 @@ function furthestDownLeg(side: Side, hand: Side, body: Body): Grip {
   );
 }
 
-export function palmOf(body: Body, side: Side): Vector3 {
-  return pointOn(body.arms[side].hand, 0, -WRIST_TO_PALM, 0);
+export function getPalmPosition(body: Body, side: Side): Vector3 {
+  return toWorldPoint(body.arms[side].hand, 0, -WRIST_TO_PALM, 0);
 }
 
 /** Brings the palm to the grip by shoulder and elbow alone. `elbow` is where the elbow points, in the room. */
-export function keepHold(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
+export function reachGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
   const { upperArm, forearm } = PROPORTIONS;
   for (let round = 0; round < REACH_ROUNDS; round++) {
-    const body = bodyOf(angles);
+    const body = computeBody(angles);
     const arm = body.arms[side];
     const target = grip(body).point.max(ABOVE_FLOOR);
-    const reach = target.sub(palmOf(body, side)).add(arm.hand.position).sub(arm.upperArm.position);
+    const reach = target.sub(getPalmPosition(body, side)).add(arm.hand.position).sub(arm.upperArm.position);
     const cosine = (reach.lengthSq() - upperArm ** 2 - forearm ** 2) / (2 * upperArm * forearm);
     const bend = Math.acos(MathUtils.clamp(cosine, TIGHTEST_ELBOW_COSINE, LONGEST_ELBOW_COSINE));
     angles[JOINTS.arms[side].elbow] = bend;
@@ -122,16 +122,16 @@ function clearOfFloor(elbow: Vector3, reach: Vector3, bend: number, shoulderHeig
 }
 
 /** Reaches for the grip and moulds the hand to what it holds. */
-export function takeHold(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
+export function applyGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
   const mostWristBend = 0.9;
   for (let round = 0; round < REACH_ROUNDS; round++) {
-    keepHold(angles, side, grip, elbow);
-    const body = bodyOf(angles);
+    reachGrip(angles, side, grip, elbow);
+    const body = computeBody(angles);
     const { palm } = grip(body);
     const { forearm, hand } = body.arms[side];
     const approach = hand.position.clone().sub(forearm.position).angleTo(palm) - Math.PI / 2;
     turnPalm(angles, body, side, palm);
     angles[JOINTS.arms[side].wrist] = MathUtils.clamp(approach, -mostWristBend, mostWristBend);
   }
-  keepHold(angles, side, grip, elbow);
+  reachGrip(angles, side, grip, elbow);
 }

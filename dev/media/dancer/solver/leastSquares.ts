@@ -1,10 +1,10 @@
 import { add, read, type Angles } from '../body/joints';
 
 /** Something that should be zero, how much of it is tolerable, and how each joint changes it. */
-export interface Demand {
+export interface Residual {
   error: number;
   tolerance: number;
-  slopes: number[];
+  gradient: number[];
 }
 
 const LONGEST_STEP = 0.35;
@@ -13,25 +13,28 @@ const SETTLED_STEP = 0.002;
 const TOLERATED_SETBACK = 4;
 
 /**
- * The angles nearest to `target` that meet the demands, where a joint with more `give` strays more readily.
+ * The angles nearest to `target` that meet the demands, where a joint with more `compliance` strays more readily.
  * Gauss-Newton, solved for the demands' multipliers because there are fewer demands than joints.
  */
 export function solveAngles(
   target: Angles,
-  give: number[],
-  getDemands: (angles: Angles) => Demand[],
+  compliance: number[],
+  getDemands: (angles: Angles) => Residual[],
   rounds: number,
 ): Angles {
   const evaluateAngles = (angles: Angles) => {
     const demands = getDemands(angles);
     const deviations = angles.map((angle, joint) => angle - read(target, joint));
     const demandCost = demands.reduce((sum, { error, tolerance }) => sum + (error / tolerance) ** 2, 0);
-    const jointCost = deviations.reduce((sum, amount, joint) => sum + (amount && amount / read(give, joint)) ** 2, 0);
+    const jointCost = deviations.reduce(
+      (sum, amount, joint) => sum + (amount && amount / read(compliance, joint)) ** 2,
+      0,
+    );
     return { angles, demands, deviations, cost: demandCost + jointCost };
   };
 
   let best = evaluateAngles(target);
-  let step = computeStep(best.demands, best.deviations, give);
+  let step = computeStep(best.demands, best.deviations, compliance);
   let stride = LONGEST_STEP;
   for (let round = 0; round < rounds; round++) {
     const size = Math.max(...step.map(Math.abs));
@@ -43,27 +46,27 @@ export function solveAngles(
     stride = trial.cost < best.cost ? Math.min(LONGEST_STEP, stride * 1.5) : (size * scale) / 2;
     if (!isBetter) continue;
     best = trial;
-    step = computeStep(best.demands, best.deviations, give);
+    step = computeStep(best.demands, best.deviations, compliance);
   }
   return best.angles;
 }
 
-function computeStep(demands: Demand[], deviations: number[], give: number[]): number[] {
-  const matrix = demands.map(({ slopes, tolerance }, index) => {
-    const row = demands.slice(0, index + 1).map((other) => computeWeightedDot(slopes, other.slopes, give));
+function computeStep(demands: Residual[], deviations: number[], compliance: number[]): number[] {
+  const matrix = demands.map(({ gradient, tolerance }, index) => {
+    const row = demands.slice(0, index + 1).map((other) => computeWeightedDot(gradient, other.gradient, compliance));
     add(row, index, tolerance ** 2);
     return row;
   });
   const multipliers = solveSymmetric(
     matrix,
-    demands.map(({ slopes, error }) => dot(slopes, deviations) - error),
+    demands.map(({ gradient, error }) => dot(gradient, deviations) - error),
   );
   const step = deviations.map((amount) => -amount);
-  demands.forEach(({ slopes }, index) => {
+  demands.forEach(({ gradient }, index) => {
     const multiplier = read(multipliers, index);
     for (let joint = 0; joint < step.length; joint++) {
-      const slope = slopes[joint] ?? 0;
-      if (slope !== 0) add(step, joint, multiplier * slope * read(give, joint) ** 2);
+      const slope = gradient[joint] ?? 0;
+      if (slope !== 0) add(step, joint, multiplier * slope * read(compliance, joint) ** 2);
     }
   });
   return step;

@@ -1,9 +1,20 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Bend, Direction, Leg, Pose, Side } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
-import { bodyOf, type Body } from '../body/body';
-import { about, hipAnglesOf, radians, relativeTo, seenFrom, SIDES, SIGN, swingOf, X, Y } from '../body/geometry';
-import { add, JOINTS, perJoint, read, setBall, type Angles, type BendJoint } from '../body/joints';
+import { computeBody, type Body } from '../body/body';
+import {
+  createRotation,
+  computeHipAngles,
+  radians,
+  toLocalRotation,
+  toLocalDirection,
+  SIDES,
+  SIGN,
+  createSwing,
+  X,
+  Y,
+} from '../body/geometry';
+import { add, JOINTS, createJointArray, read, setBall, type Angles, type BendJoint } from '../body/joints';
 import { aimArm, turnPalm } from './extremities';
 
 /** Of each standing foot, in degrees. */
@@ -24,14 +35,14 @@ const LYING = {
   rightSide: { pitch: -90, roll: 90 },
 };
 
-export function turnoutOf({ turnout, floor }: Leg, level: Level): number {
+export function getTurnout({ turnout, floor }: Leg, level: Level): number {
   if (turnout !== 'ballet') return radians(turnout);
   return radians(TURNOUT[level] + (floor === 'sole' ? 0 : WORKING_TURNOUT_BONUS));
 }
 
 /** The angles that a pose asks for, before the floor has its say. `tilt` is how far her supports tip her forward. */
-export function anglesOf(pose: Pose, level: Level, facing: number, tilt: number): Angles {
-  const angles = perJoint(0);
+export function computeTargetAngles(pose: Pose, level: Level, facing: number, tilt: number): Angles {
+  const angles = createJointArray(0);
   const lying = pose.lying && LYING[pose.lying];
   angles[JOINTS.root.facing] = facing;
   angles[JOINTS.root.pitch] = radians(lying?.pitch) + tilt;
@@ -41,28 +52,28 @@ export function anglesOf(pose: Pose, level: Level, facing: number, tilt: number)
   add(angles, JOINTS.lowerBack.forward, radians(pose.tuck));
   add(angles, JOINTS.pelvis.right, radians(LEAN_OVER_ONE_LEG) * standingSide(pose));
 
-  const trunk = bodyOf(angles);
+  const trunk = computeBody(angles);
   for (const side of SIDES) {
     setLeg(angles, trunk, pose, side, level);
     setArm(angles, trunk, pose, side);
   }
-  const body = bodyOf(angles);
+  const body = computeBody(angles);
   for (const side of SIDES) {
     const { palm } = pose[`${side}Arm`];
-    if (palm) turnPalm(angles, body, side, armDirection(palm, angles, body, pose, side));
+    if (palm) turnPalm(angles, body, side, toWorldArmDirection(palm, angles, body, pose, side));
   }
   return angles;
 }
 
 /** One of an arm's written directions, in the room. */
-export function armDirection(
+export function toWorldArmDirection(
   [out, up, forward]: Direction,
   angles: Angles,
   body: Body,
   pose: Pose,
   side: Side,
 ): Vector3 {
-  const frame = pose[`${side}Arm`].inRoom ? about(Y, read(angles, JOINTS.root.facing)) : body.chest.rotation;
+  const frame = pose[`${side}Arm`].inRoom ? createRotation(Y, read(angles, JOINTS.root.facing)) : body.chest.rotation;
   return new Vector3(SIGN[side] * out, up, forward).normalize().applyQuaternion(frame);
 }
 
@@ -80,18 +91,19 @@ function setBend(angles: Angles, joint: BendJoint, { forward, right, turn }: Ben
 function setLeg(angles: Angles, { pelvis }: Body, pose: Pose, side: Side, level: Level): void {
   const { root, legs } = JOINTS;
   const leg = pose[`${side}Leg`];
-  const turnout = turnoutOf(leg, level);
+  const turnout = getTurnout(leg, level);
   const knee = radians(leg.knee ?? (leg.stance && pose.plie));
   const lift = leg.stance ? knee / 2 : radians(leg.lift);
   const toward = leg.stance ? turnout : radians(leg.toward);
 
-  const bodyLine = about(Y, read(angles, root.facing));
-  if (pose.lying) bodyLine.multiply(about(X, read(angles, root.pitch))).multiply(about(Y, read(angles, root.roll)));
-  const thigh = relativeTo(pelvis.rotation, bodyLine)
-    .multiply(swingOf(lift * Math.cos(toward), lift * Math.sin(toward), side))
-    .multiply(about(Y, SIGN[side] * turnout));
+  const bodyLine = createRotation(Y, read(angles, root.facing));
+  if (pose.lying)
+    bodyLine.multiply(createRotation(X, read(angles, root.pitch))).multiply(createRotation(Y, read(angles, root.roll)));
+  const thigh = toLocalRotation(pelvis.rotation, bodyLine)
+    .multiply(createSwing(lift * Math.cos(toward), lift * Math.sin(toward), side))
+    .multiply(createRotation(Y, SIGN[side] * turnout));
   const joint = legs[side];
-  setBall(angles, joint, hipAnglesOf(thigh, side));
+  setBall(angles, joint, computeHipAngles(thigh, side));
 
   const { point = 0, toes = Math.max(point, point / 4) } = leg;
   angles[joint.knee] = knee;
@@ -102,13 +114,13 @@ function setLeg(angles: Angles, { pelvis }: Body, pose: Pose, side: Side, level:
 
 function setArm(angles: Angles, body: Body, pose: Pose, side: Side): void {
   const { reach, elbow, bend, wrist, fingers = 1, shrug = 0, shoulderForward = 0 } = pose[`${side}Arm`];
-  const inRoom = (direction: Direction) => armDirection(direction, angles, body, pose, side);
+  const inRoom = (direction: Direction) => toWorldArmDirection(direction, angles, body, pose, side);
   const joint = JOINTS.arms[side];
   aimArm(angles, body, side, inRoom(reach), elbow && inRoom(elbow));
   angles[joint.elbow] = radians(bend);
   angles[joint.pronation] = Math.PI / 2;
   angles[joint.wrist] = radians(wrist);
   angles[joint.fingers] = fingers;
-  angles[joint.shrug] = shrug + OVERHEAD_SHRUG * MathUtils.clamp(seenFrom(body.chest, inRoom(reach)).y, 0, 1);
+  angles[joint.shrug] = shrug + OVERHEAD_SHRUG * MathUtils.clamp(toLocalDirection(body.chest, inRoom(reach)).y, 0, 1);
   angles[joint.shoulderForward] = shoulderForward;
 }
