@@ -28,6 +28,10 @@ export interface Key extends Manner {
 }
 
 export type ViewName = 'front' | 'diagonal' | 'side' | 'otherDiagonal' | 'otherSide' | 'back' | 'above';
+export type CloseUp = 'feet' | 'upperBody' | 'hands';
+
+/** A camera. `yaw` and `pitch` are in degrees, and `pitch` defaults to eye level. */
+export type ViewSpec = ViewName | { yaw: number; pitch?: number; closeUp?: CloseUp };
 
 export interface Movement {
   /** The length of the phrase. */
@@ -42,13 +46,13 @@ export interface Movement {
   start?: Pose;
   /** Omitted for unsupported work. */
   barre?: BarreGrip;
-  view: ViewName | { yaw: number; pitch: number };
+  view: ViewSpec;
+  /** The second camera, chosen for what `view` hides. A bare close-up keeps the yaw of `view`. */
+  alternateView?: ViewSpec | CloseUp;
   /** Left out, it follows from the exercise's phase and position. */
   scenery?: 'studio' | 'mat' | 'bed';
   /** The count whose picture tells this exercise from the others. */
   poster: number;
-  /** Adds a close-up of the feet. */
-  feetInset?: true;
 }
 
 /** She arrives in the pose on this count. */

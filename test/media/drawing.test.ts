@@ -98,7 +98,7 @@ describe('the dancer', () => {
 });
 
 describe('a run of frames', () => {
-  const performance = perform(tenduEntry({ twoSided: true, view: 'diagonal', feetInset: true }));
+  const performance = perform(tenduEntry({ twoSided: true, view: 'diagonal', alternateView: 'feet' }));
   const framing = computeClipFraming(performance, SIZE);
   const frames = performance.passages.flatMap(({ frames: count, frameAt }) => [0, count >> 1, count - 1].map(frameAt));
 

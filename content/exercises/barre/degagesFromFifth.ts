@@ -68,7 +68,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, fifthHandsOnHips, { hold: 1 }),
         at(2, createDegage(fifthHandsOnHips, 'side'), { hold: 1 }),

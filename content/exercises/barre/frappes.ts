@@ -241,7 +241,7 @@ export const FRAPPES: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 1.6,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, createTendu(fifthArmsLowSide, 'side'), { hold: 0.25 }),
         at(1, createCouDePied(fifthArmsLowSide, 'front')),

@@ -82,7 +82,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 14, pitch: 8 },
       poster: 2.5,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, firstArmsFront),
         at(1, createCouDePied(firstArmsFront, 'front'), { hold: 0.75 }),
@@ -142,7 +142,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       start: fifthArmsFront,
       keys: [
         at(0, createCouDePied(createOpeningArms(0), 'front')),

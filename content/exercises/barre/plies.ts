@@ -225,7 +225,7 @@ export const PLIES: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 2.7,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, thirdArmsSide),
         at(2, { ...applyPlie(thirdArmsSide), rightArm: arm.low, head: { forward: 8, turn: 12 } }),

@@ -54,7 +54,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 0, pitch: 10 },
       poster: 6,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, parallelHandsOnHips, { hold: 0.5 }),
         at(2, firstHandsOnHips, { hold: 1 }),
@@ -120,7 +120,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 6, pitch: 22 },
       poster: 19,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, firstArmsLowSide),
         at(1.5, createTendu(firstArmsLowSide, 'side')),

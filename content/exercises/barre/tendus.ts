@@ -65,7 +65,7 @@ export const TENDUS: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 3.5,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, firstHandsOnHips, { hold: 0.5 }),
         at(2, createDemiTendu(firstHandsOnHips, 'side')),
@@ -359,7 +359,7 @@ export const TENDUS: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, firstArmsSide),
         at(1, createTendu(firstArmsSide, 'side'), { hold: 0.5 }),

@@ -77,7 +77,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       twoSided: true,
       view: 'front',
       poster: 1,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, { ...fifthArmsLowSide, ...headRight }),
         at(1, createTendu(fifthArmsLowSide, 'side'), { hold: 0.25 }),
@@ -258,7 +258,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 33, pitch: 10 },
       poster: 1.5,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, fifthArmsLowSide, { hold: 0.25 }),
         through(1, createCouDePied(fifthArmsLowSide, 'front')),

@@ -77,7 +77,7 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 6,
       view: 'side',
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, createLongSitPose({ point: -1 }), { hold: 0.75 }),
         at(2, createLongSitPose({ point: 0.9, toes: -1 }), { hold: 0.75 }),
@@ -237,7 +237,7 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 10,
       view: 'side',
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         through(0, createSeatedHeelPose(0)),
         at(1, createSeatedHeelPose(34), { hold: 0.25 }),
@@ -293,7 +293,7 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 6,
       view: { yaw: 36, pitch: 26 },
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, createLongSitPose({ point: 1 }), { hold: 0.75 }),
         at(2, createLongSitPose({ point: -1 }), { hold: 0.75 }),
@@ -350,7 +350,7 @@ export const ANKLES: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, thighHeld),
         through(1, createHeldLegPose(96, -1)),

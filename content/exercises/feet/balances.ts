@@ -256,7 +256,7 @@ export const BALANCES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -60, pitch: 5 },
       poster: 2,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [at(0, rightLegSupport, { hold: 0.25 }), at(1.5, { ...rightLegSupport, ...releve }, { hold: 0.75 })],
     },
   },

@@ -95,7 +95,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       repeats: 4,
       view: 'front',
       poster: 7,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, fifthArmsLow, { slides: ['rightLeg', 'leftLeg'] }),
         through(1, { ...bourreeClosed, ...arms(arm.allongeSide) }, { slides: ['rightLeg', 'leftLeg'] }),
@@ -152,7 +152,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -20, pitch: 5 },
       poster: 1.5,
-      feetInset: true,
+      alternateView: 'feet',
       start: couDePiedStand,
       keys: [at(0, couDePiedFondu, { hold: 0.25 }), at(1, { ...couDePiedFondu, ...releve }, { hold: 1.5 })],
     },

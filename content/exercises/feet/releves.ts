@@ -74,7 +74,7 @@ export const RELEVES: ExerciseEntry[] = [
       repeats: 6,
       view: 'front',
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, stand.first, { hold: 0.25 }),
         at(2, firstPlie, { hold: 0.25 }),
@@ -131,7 +131,7 @@ export const RELEVES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 15, pitch: 5 },
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, stand.fifth),
         at(1.25, fifthPlie),

@@ -76,7 +76,7 @@ export const RISES: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: 58, pitch: 5 },
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, weightOnLeft, { hold: 0.75 }),
         at(2, onBallOfFoot, { hold: 0.75 }),
@@ -128,7 +128,7 @@ export const RISES: ExerciseEntry[] = [
       repeats: 6,
       view: 'diagonal',
       poster: 2,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, parallelFlat),
         at(2, { ...parallelFlat, ...releve }, { hold: 1 }),
@@ -185,7 +185,7 @@ export const RISES: ExerciseEntry[] = [
       repeats: 7,
       view: { yaw: 18, pitch: 5 },
       poster: 2,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [at(0, stand.first, { hold: 0.4 }), at(1.5, firstOnDemiPointe, { hold: 1 })],
     },
   },
@@ -236,7 +236,7 @@ export const RISES: ExerciseEntry[] = [
       repeats: 6,
       view: 'front',
       poster: 4,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, secondArmsLow, { hold: 1 }),
         at(2, secondHalfRise, { hold: 1 }),
@@ -292,7 +292,7 @@ export const RISES: ExerciseEntry[] = [
       repeats: 4,
       view: { yaw: 55, pitch: 5 },
       poster: 3,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, parallelArmsLow, { hold: 0.5 }),
         ...alternating(2, [at(2, parallelOnDemiPointe), at(3, tiptoeStep)]),

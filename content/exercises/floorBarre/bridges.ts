@@ -106,7 +106,7 @@ export const BRIDGES: ExerciseEntry[] = [
       repeats: 4,
       view: 'side',
       poster: 5,
-      feetInset: true,
+      alternateView: 'feet',
       keys: [
         at(0, heelsNearSeat),
         at(3, highBridge, { hold: 0.5 }),

@@ -165,7 +165,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       repeats: 3,
       view: 'front',
       poster: 1.5,
-      feetInset: true,
+      alternateView: 'feet',
       keys: alternating(8, [
         at(0, stand.fifth),
         at(1, plieRightFront),

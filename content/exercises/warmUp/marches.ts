@@ -382,7 +382,7 @@ export const MARCHES: ExerciseEntry[] = [
       repeats: 12,
       view: { yaw: 55, pitch: 5 },
       poster: 0,
-      feetInset: true,
+      alternateView: 'feet',
       keys: alternating(2, [
         at(0, rightHeelLifted),
         through(0.55, heelsPassing),

@@ -33,7 +33,7 @@ export function createStillShot(pose: Pose, view: Movement['view'] = 'front', le
 /** A passage that comes round again is the same object, so it need only be drawn once. */
 export function performanceOf(dance: Dance): Performance {
   const { entry, timeline, view, scenery, phrase } = dance;
-  const { twoSided, poster, feetInset = false } = entry.movement;
+  const { twoSided, poster } = entry.movement;
   const right: Camera = ({ body }) => ({ skeleton: createSkeleton(body, 0), view });
   const left = secondCamera(dance, right);
 
@@ -47,7 +47,12 @@ export function performanceOf(dance: Dance): Performance {
     framesIn(timeline.durationSec),
   );
   const passages = [...danced, ...leave(dance, twoSided ? left : right, framesLeft)].filter(({ frames }) => frames > 0);
-  return { scenery, feetInset, passages, poster: right(phrase(poster * timeline.countSec)) };
+  return {
+    scenery,
+    feetInset: entry.movement.alternateView === 'feet',
+    passages,
+    poster: right(phrase(poster * timeline.countSec)),
+  };
 }
 
 function framesIn(seconds: number): number {

@@ -13,7 +13,7 @@ const YAWS: Record<ViewName, number> = {
 const PITCH = { standing: 5, floor: 12, above: 36 };
 
 export function resolveView(view: Movement['view'], isStanding: boolean): View {
-  if (typeof view !== 'string') return view;
   const eyeLevel = isStanding ? PITCH.standing : PITCH.floor;
+  if (typeof view !== 'string') return { pitch: eyeLevel, ...view };
   return { yaw: YAWS[view], pitch: view === 'above' ? PITCH.above : eyeLevel };
 }
