@@ -41,8 +41,8 @@ export function interpolateContacts(from: Posture, to: Posture, progress: number
     .map(([before, after]) => ({
       ...after,
       bearsWeight: before.bearsWeight && after.bearsWeight,
-      spot: before.anchor && after.anchor && interpolatePosition(before.anchor, after.anchor, from, to, progress),
-      print: before.plant &&
+      anchor: before.anchor && after.anchor && interpolatePosition(before.anchor, after.anchor, from, to, progress),
+      plant: before.plant &&
         after.plant && {
           ...after.plant,
           heading: MathUtils.lerp(before.plant.heading, after.plant.heading, progress),

@@ -81,15 +81,15 @@ export function getPlantRotation({ kind, heading, raise }: Plant): Quaternion {
     : createRotation(Y, heading + Math.PI).multiply(createRotation(X, Math.PI / 2 - raise));
 }
 
-/** From a print's spot to its ankle or wrist. */
-export function getJointOffset(print: Plant): Vector3 {
+/** From a plant's spot to its ankle or wrist. */
+export function getJointOffset(plant: Plant): Vector3 {
   const { ball } = PROPORTIONS;
-  const rotation = getPlantRotation(print);
-  if (print.kind === 'palm')
+  const rotation = getPlantRotation(plant);
+  if (plant.kind === 'palm')
     return new Vector3(0, HAND.length, 0).applyQuaternion(rotation).addScaledVector(Y, HAND.radius);
-  if (print.raise >= 0)
+  if (plant.raise >= 0)
     return new Vector3(0, ball.down, -ball.forward).applyQuaternion(rotation).addScaledVector(Y, ball.radius);
-  const heel = new Vector3(0, HEEL.radius, -ball.forward - HEEL.back).applyAxisAngle(Y, print.heading);
+  const heel = new Vector3(0, HEEL.radius, -ball.forward - HEEL.back).applyAxisAngle(Y, plant.heading);
   return new Vector3(0, HEEL.down, HEEL.back).applyQuaternion(rotation).add(heel);
 }
 

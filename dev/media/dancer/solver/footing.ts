@@ -54,9 +54,9 @@ function alongFoot({ heading }: Plant, distance: number = PROPORTIONS.ball.forwa
   return new Vector3(0, 0, distance).applyAxisAngle(Y, heading);
 }
 
-function ballInStance(pose: Pose, print: Plant, facing: number): Vector3 {
-  const { out = 0, forward = 0 } = pose[`${print.side}Leg`].stance ?? {};
-  return new Vector3(SIGN[print.side] * out, 0, forward).applyAxisAngle(Y, facing).add(alongFoot(print));
+function ballInStance(pose: Pose, plant: Plant, facing: number): Vector3 {
+  const { out = 0, forward = 0 } = pose[`${plant.side}Leg`].stance ?? {};
+  return new Vector3(SIGN[plant.side] * out, 0, forward).applyAxisAngle(Y, facing).add(alongFoot(plant));
 }
 
 /** The point that she balances over, when it is her feet that carry her. */

@@ -93,8 +93,8 @@ export function translatePosture(posture: Posture, by: Vector3, wholeTurns = 0):
   add(angles, JOINTS.root.facing, turn);
   const contacts = posture.contacts.map(({ anchor, plant, ...contact }) => ({
     ...contact,
-    spot: anchor?.clone().add(by),
-    print: plant && { ...plant, heading: plant.heading + turn },
+    anchor: anchor?.clone().add(by),
+    plant: plant && { ...plant, heading: plant.heading + turn },
   }));
   return { ...posture, angles, contacts, facing: posture.facing + turn, origin: posture.origin.clone().add(by) };
 }
