@@ -1,162 +1,185 @@
 import { Box2, Box3, Sphere, Vector2, Vector3 } from 'three';
 import type { Performance, Scenery, Shot, View } from '../dancer/performance';
 import type { Skeleton } from '../dancer/skeleton';
-import { type Camera, createCamera, getViewRotation } from './camera';
+import { type Camera, createCamera, getViewRotation, isSameView } from './camera';
 import { getEnvelope } from './figure/envelope';
-import { type Disc, placeInset } from './inset';
 import type { Size } from './raster/pixels';
+import { getSubject } from './subject';
 
-/** What one view of an exercise sees. */
+/** The fixed camera of one view, and the measurements that position its scenery. */
 export interface Stage {
   camera: Camera;
-  /** The part of the floor that she touches or passes close over. */
+  /** The part of the floor that the dancer touches or passes close over. */
   footprint: Box3;
-  /** Her head and pelvis at the moment when her head is lowest, which place a pillow. */
+  /** The head and pelvis when the head is lowest, which position a pillow. */
   resting: Pick<Skeleton, 'head' | 'pelvis'>;
 }
 
 export interface Framing extends Size {
   scenery: Scenery;
-  /** One for each view, all at one scale. */
+  /** One for each view. */
   stages: Stage[];
-  /** Where the close-up of the feet goes. */
-  inset?: Disc;
-}
-
-/** Shares of the picture's width and height that the dancer keeps out of. */
-interface Margins {
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
+  /**
+   * The fraction of the width or height, whichever is larger, that the dancer's movement spans without her chair.
+   * It is the minimum over the stages, and exceeds 1 in a close-up.
+   */
+  fillRatio: number;
 }
 
 export interface Composition extends Size {
   scenery: Scenery;
-  margins: Margins;
-  /** The least height of the room that shows, which limits the zoom on a compact pose. */
+  /** Fractions of the width and height that stay clear of the subject. */
+  margins: Record<'left' | 'right' | 'top' | 'bottom', number>;
+  /** The minimum height of the frame in metres, which limits the zoom on a compact subject. */
   metresHigh: number;
 }
 
-const CLIP_MARGINS: Margins = { left: 0.035, right: 0.035, top: 0.06, bottom: 0.075 };
-const CLIP_METRES_HIGH = 1.45;
-/** The share of the spare height that goes above her: a low pose sits a little under the middle. */
-const HEADROOM_SHARE = 0.66;
-const SAMPLE_EVERY_FRAMES = 3;
-const NEAR_FLOOR_METRES = 0.2;
-const INSET_CLEARANCE_METRES = 0.045;
-const INSET_ROOM_STEP = 0.04;
-/** In bed the picture leaves this much round her head, for the pillow and the headboard. */
-const BEDHEAD_METRES = 0.27;
+/** The `fillRatio` at which a clip can be read from two metres. */
+export const MIN_FILL_RATIO = 0.8;
 
-function shotsOf({ passages, poster }: Performance) {
-  const frames = [...new Set(passages)].flatMap(({ frames: count, frameAt }) =>
-    Array.from({ length: Math.ceil(count / SAMPLE_EVERY_FRAMES) }, (_, sample) =>
-      frameAt(sample * SAMPLE_EVERY_FRAMES),
-    ),
+/** Multiples of the 16-pixel H.264 macroblock, with about the same area. */
+export const CLIP_SIZES = {
+  portrait: { width: 704, height: 880 },
+  square: { width: 784, height: 784 },
+  wide: { width: 1024, height: 640 },
+};
+
+const CLIP_COMPOSITION = { margins: { left: 0.035, right: 0.035, top: 0.045, bottom: 0.06 }, metresHigh: 0.5 };
+/** In frames. */
+const SAMPLE_INTERVAL = 3;
+const NEAR_FLOOR_METRES = 0.2;
+/** The space round the head that shows the pillow and the headboard. */
+const BEDHEAD_RADIUS_METRES = 0.27;
+
+/** Bounds are in metres in the camera's plane, with y up. */
+interface ViewMeasurement extends Omit<Stage, 'camera'> {
+  view: View;
+  shotCount: number;
+  subjectBounds: Box2;
+  dancerBounds: Box2;
+}
+
+/** Gives each view of `shots` the largest scale that keeps its subject within the margins. */
+export function computeFraming(shots: Shot[], composition: Composition): Framing {
+  return fitViews(measureViews(shots, composition.scenery), composition);
+}
+
+/** Frames `shots` at the clip size whose shape suits them best, preferring those that reach `MIN_FILL_RATIO`. */
+export function computeClipFraming(shots: Shot[], scenery: Scenery): Framing {
+  const measurements = measureViews(shots, scenery);
+  const framings = Object.values(CLIP_SIZES).map((size) =>
+    fitViews(measurements, { ...CLIP_COMPOSITION, ...size, scenery }),
+  );
+  const filledFramings = framings.filter(({ fillRatio }) => fillRatio >= MIN_FILL_RATIO);
+  return (filledFramings.length > 0 ? filledFramings : framings).reduce((best, next) =>
+    getAspectError(measurements, next) < getAspectError(measurements, best) ? next : best,
+  );
+}
+
+export function getStage(view: View, { stages }: Framing): Stage {
+  const stage = stages.find(({ camera }) => isSameView(camera.view, view));
+  if (!stage) throw new Error(`The framing has no stage for the view ${JSON.stringify(view)}`);
+  return stage;
+}
+
+/** Whether all of the shot's subject is visible: the dancer with her chair, or the part that a close-up frames. */
+export function isInFrame({ skeleton, view }: Shot, framing: Framing): boolean {
+  const { projection, pixelsPerMetre } = getStage(view, framing).camera;
+  return getSubject(view)
+    .getSpheres(skeleton)
+    .every(({ center, radius }) => {
+      const { x, y } = center.clone().applyMatrix4(projection);
+      return Math.min(x, y, framing.width - x, framing.height - y) >= radius * pixelsPerMetre;
+    });
+}
+
+/** Enough of a performance's shots to frame all of it. */
+export function sampleShots({ passages, poster }: Performance): Shot[] {
+  const frames = [...new Set(passages)].flatMap(({ frames: frameCount, frameAt }) =>
+    Array.from({ length: Math.ceil(frameCount / SAMPLE_INTERVAL) }, (_, index) => frameAt(index * SAMPLE_INTERVAL)),
   );
   return [poster, ...frames.flatMap((frame) => (frame.dissolve ? [frame, frame.dissolve.into] : [frame]))];
 }
 
-function isSameView(a: View, b: View) {
-  return a.yaw === b.yaw && a.pitch === b.pitch;
-}
-
-/** In metres as the camera sees them, with y up. */
-function boundsOf(spheres: Sphere[], view: View) {
-  const rotation = getViewRotation(view);
-  const bounds = new Box2();
-  const seen = new Vector3();
-  const corner = new Vector2();
-  for (const { center, radius } of spheres) {
-    seen.copy(center).applyMatrix4(rotation);
-    bounds.expandByPoint(corner.set(seen.x - radius, seen.y - radius));
-    bounds.expandByPoint(corner.set(seen.x + radius, seen.y + radius));
+function measureViews(shots: Shot[], scenery: Scenery): ViewMeasurement[] {
+  const groups: { view: View; skeletons: Skeleton[] }[] = [];
+  for (const { view, skeleton } of shots) {
+    const group = groups.find((other) => isSameView(other.view, view));
+    if (group) group.skeletons.push(skeleton);
+    else groups.push({ view, skeletons: [skeleton] });
   }
-  return bounds;
+  return groups.map(({ view, skeletons }) => measureView(view, skeletons, scenery));
 }
 
-function survey(view: View, shots: Shot[], scenery: Scenery) {
-  const spheres = shots.flatMap(({ skeleton }) => getEnvelope(skeleton));
-  const low = spheres.filter(({ center, radius }) => center.y - radius < NEAR_FLOOR_METRES);
-  const { head, pelvis } = shots
-    .map(({ skeleton }) => skeleton)
-    .reduce((lowest, next) => (next.head.position.y < lowest.head.position.y ? next : lowest));
+function measureView(view: View, skeletons: Skeleton[], scenery: Scenery): ViewMeasurement {
+  const dancer = skeletons.flatMap(getEnvelope);
+  const nearFloor = dancer.filter(({ center, radius }) => center.y - radius < NEAR_FLOOR_METRES);
+  const { head, pelvis } = skeletons.reduce((lowest, next) =>
+    next.head.position.y < lowest.head.position.y ? next : lowest,
+  );
+  const bedhead = scenery === 'bed' && !view.closeUp ? [new Sphere(head.position, BEDHEAD_RADIUS_METRES)] : [];
   return {
     view,
-    bounds: boundsOf(scenery === 'bed' ? [...spheres, new Sphere(head.position, BEDHEAD_METRES)] : spheres, view),
-    footprint: new Box3().setFromPoints(low.map(({ center }) => center)).expandByPoint(pelvis.position),
+    shotCount: skeletons.length,
+    subjectBounds: projectBounds([...skeletons.flatMap(getSubject(view).getSpheres), ...bedhead], view),
+    dancerBounds: projectBounds(dancer, view),
+    footprint: new Box3().setFromPoints(nearFloor.map(({ center }) => center)).expandByPoint(pelvis.position),
     resting: { head, pelvis },
   };
 }
 
-/** The largest framing that keeps all the shots within the margins. */
-export function computeFraming(shots: Shot[], composition: Composition): Framing {
-  const { width, height, scenery, margins, metresHigh } = composition;
-  const room = new Vector2(width * (1 - margins.left - margins.right), height * (1 - margins.top - margins.bottom));
-  const views = shots
-    .map(({ view }) => view)
-    .filter((view, index, all) => all.findIndex((other) => isSameView(view, other)) === index);
-  const surveys = views.map((view) =>
-    survey(
-      view,
-      shots.filter((shot) => isSameView(shot.view, view)),
-      scenery,
-    ),
+function projectBounds(spheres: Sphere[], view: View): Box2 {
+  const rotation = getViewRotation(view);
+  const bounds = new Box2();
+  const projected = new Vector3();
+  const corner = new Vector2();
+  for (const { center, radius } of spheres) {
+    projected.copy(center).applyMatrix4(rotation);
+    bounds.expandByPoint(corner.set(projected.x - radius, projected.y - radius));
+    bounds.expandByPoint(corner.set(projected.x + radius, projected.y + radius));
+  }
+  return bounds;
+}
+
+function fitViews(measurements: ViewMeasurement[], composition: Composition): Framing {
+  const { width, height, scenery } = composition;
+  const stages: Stage[] = [];
+  let fillRatio = Infinity;
+  for (const measurement of measurements) {
+    const { view, dancerBounds, footprint, resting } = measurement;
+    const camera = fitCamera(measurement, getSubjectSize(view, measurements), composition);
+    const dancerSize = dancerBounds.getSize(new Vector2()).multiplyScalar(camera.pixelsPerMetre);
+    fillRatio = Math.min(fillRatio, Math.max(dancerSize.x / width, dancerSize.y / height));
+    stages.push({ camera, footprint, resting });
+  }
+  return { width, height, scenery, stages, fillRatio };
+}
+
+/** Covers `view` and its mirror image, so that both sides of an exercise have one scale. */
+function getSubjectSize(view: View, measurements: ViewMeasurement[]): Vector2 {
+  const mirrorView = { ...view, yaw: -view.yaw };
+  return measurements
+    .filter((other) => isSameView(other.view, view) || isSameView(other.view, mirrorView))
+    .reduce((size, { subjectBounds }) => size.max(subjectBounds.getSize(new Vector2())), new Vector2());
+}
+
+function fitCamera({ view, subjectBounds }: ViewMeasurement, subjectSize: Vector2, composition: Composition): Camera {
+  const { width, height, margins, metresHigh } = composition;
+  const innerWidth = width * (1 - margins.left - margins.right);
+  const innerHeight = height * (1 - margins.top - margins.bottom);
+  const scale = Math.min(innerWidth / subjectSize.x, innerHeight / subjectSize.y, height / metresHigh);
+  const spaceBelow = (innerHeight - subjectSize.y * scale) * (1 - getSubject(view).headroomRatio);
+  const origin = new Vector2(
+    width * margins.left + innerWidth / 2 - subjectBounds.getCenter(new Vector2()).x * scale,
+    height * (1 - margins.bottom) - spaceBelow + subjectBounds.min.y * scale,
   );
-  const largest = surveys.reduce((size, { bounds }) => size.max(bounds.getSize(new Vector2())), new Vector2());
-  const scale = Math.min(room.x / largest.x, room.y / largest.y, height / metresHigh);
-  const baseline = height * (1 - margins.bottom) - (room.y - largest.y * scale) * (1 - HEADROOM_SHARE);
-  const stages = surveys.map(({ view, bounds, footprint, resting }) => {
-    const origin = new Vector2(
-      width * margins.left + room.x / 2 - bounds.getCenter(new Vector2()).x * scale,
-      baseline + bounds.min.y * scale,
-    );
-    return { camera: createCamera(view, origin, scale), footprint, resting };
-  });
-  return { width, height, scenery, stages };
+  return createCamera(view, origin, scale);
 }
 
-function discsOf({ skeleton, view }: Shot, framing: Framing, clearance = 0): Disc[] {
-  const { projection, pixelsPerMetre } = getStage(view, framing).camera;
-  return getEnvelope(skeleton).map(({ center, radius }) => ({
-    centre: new Vector2().copy(center.applyMatrix4(projection)),
-    radius: (radius + clearance) * pixelsPerMetre,
-  }));
-}
-
-/** Where the dancer leaves no room for the inset beside her, she is set further back until it fits below. */
-function framingWithInset(shots: Shot[], composition: Composition): Framing {
-  const framing = computeFraming(shots, composition);
-  const inset = placeInset(
-    shots.flatMap((shot) => discsOf(shot, framing, INSET_CLEARANCE_METRES)),
-    framing,
-  );
-  const margins = { ...composition.margins, bottom: composition.margins.bottom + INSET_ROOM_STEP };
-  return inset ? { ...framing, inset } : framingWithInset(shots, { ...composition, margins });
-}
-
-/** One framing for a whole clip, so that the camera never moves. */
-export function computeClipFraming(performance: Performance, { width, height }: Size): Framing {
-  const composition = {
-    width,
-    height,
-    scenery: performance.scenery,
-    margins: CLIP_MARGINS,
-    metresHigh: CLIP_METRES_HIGH,
-  };
-  return (performance.feetInset ? framingWithInset : computeFraming)(shotsOf(performance), composition);
-}
-
-export function getStage(view: View, { stages }: Framing) {
-  const stage = stages.find(({ camera }) => isSameView(camera.view, view));
-  if (!stage) throw new Error(`The framing has no view at yaw ${view.yaw} and pitch ${view.pitch}.`);
-  return stage;
-}
-
-export function isInFrame(shot: Shot, framing: Framing) {
-  const { width, height } = framing;
-  return discsOf(shot, framing).every(
-    ({ centre: { x, y }, radius }) => Math.min(x, y, width - x, height - y) >= radius,
-  );
+/** How far the aspect ratio of `size` is from those of the subjects, weighted by their time on screen. */
+function getAspectError(measurements: ViewMeasurement[], size: Size): number {
+  return measurements.reduce((sum, { subjectBounds, shotCount }) => {
+    const { x, y } = subjectBounds.getSize(new Vector2());
+    return sum + shotCount * Math.abs(Math.log(x / y) - Math.log(size.width / size.height));
+  }, 0);
 }

@@ -1,6 +1,7 @@
 import { MathUtils } from 'three';
 import type { Frame, Passage } from '../dancer/performance';
 import type { Bone, Skeleton } from '../dancer/skeleton';
+import { isSameView } from '../drawing/camera';
 
 /** In frames. Breathing moves no bone, and looks smooth at this interval. */
 const MAX_DRAW_INTERVAL = 4;
@@ -21,7 +22,7 @@ export function selectFrames({ frames: frameCount, frameAt }: Passage): Set<numb
 }
 
 function isWithinTolerance(first: Frame, second: Frame): boolean {
-  if (first.dissolve ?? second.dissolve) return false;
+  if (first.dissolve || second.dissolve || !isSameView(first.view, second.view)) return false;
   const secondBones = listBones(second.skeleton);
   const hasSameBones = listBones(first.skeleton).every(({ position, rotation }, index) => {
     const other = secondBones[index];

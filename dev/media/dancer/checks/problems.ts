@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../../../content/entry';
-import { computeClipFraming, isInFrame } from '../../drawing/framing';
+import { computeClipFraming, isInFrame, sampleShots } from '../../drawing/framing';
 import { createSkeleton } from '../body/body';
 import { solveDance, type Dance } from '../dance';
 import { performanceOf } from '../perform';
@@ -9,8 +9,6 @@ import { findRangeProblems } from './ranges';
 import { sampleRuns, type Sample } from './samples';
 import { tagProblems } from './tags';
 import { wordProblems } from './words';
-
-const PICTURE = { width: 720, height: 720 };
 
 /** Everything that can be measured to be wrong with an exercise, in words for its author. */
 export function validateExercise(entry: ExerciseEntry): string[] {
@@ -30,7 +28,7 @@ export function validateExercise(entry: ExerciseEntry): string[] {
 }
 
 function framingProblems(dance: Dance, samples: Sample[]): string[] {
-  const framing = computeClipFraming(performanceOf(dance), PICTURE);
+  const framing = computeClipFraming(sampleShots(performanceOf(dance)), dance.scenery);
   const outside = samples.find(
     ({ body }) => !isInFrame({ skeleton: createSkeleton(body, 0), view: dance.view }, framing),
   );
