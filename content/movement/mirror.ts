@@ -28,18 +28,21 @@ export function mirror(pose: Pose): Pose {
   };
 }
 
-/** The keys, and then the same keys on the other side this many counts later. */
-export function alternating(counts: number, keys: [Key, ...Key[]]): [Key, ...Key[]] {
-  const otherSide = keys.map((key) => ({
+/** The same key with right and left exchanged. */
+export function mirrorKey(key: Key): Key {
+  return {
     ...key,
-    count: key.count + counts,
     pose: mirror(key.pose),
     turn: opposite(key.turn),
     steps: key.steps?.map((limb) => OTHER_LIMB[limb]),
     slides: key.slides?.map((limb) => OTHER_LIMB[limb]),
     travel: key.travel && { ...key.travel, right: opposite(key.travel.right) },
-  }));
-  return [...keys, ...otherSide];
+  };
+}
+
+/** The keys, and then the same keys on the other side this many counts later. */
+export function alternating(counts: number, keys: [Key, ...Key[]]): [Key, ...Key[]] {
+  return [...keys, ...keys.map((key) => ({ ...mirrorKey(key), count: key.count + counts }))];
 }
 
 function opposite(amount: number | undefined): number | undefined {

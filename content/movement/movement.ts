@@ -53,6 +53,8 @@ export interface Movement {
   scenery?: 'studio' | 'mat' | 'bed';
   /** The count whose picture tells this exercise from the others. */
   poster: number;
+  /** Set by `chainSteps`: the count at which each named step starts. */
+  namedSteps?: { termId: string; count: number }[];
 }
 
 /** She arrives in the pose on this count. */
@@ -63,4 +65,15 @@ export function at(count: number, pose: Pose, manner: Manner = {}): Key {
 /** She passes through the pose on this count without stopping. */
 export function through(count: number, pose: Pose, manner: Omit<Manner, 'hold'> = {}): Key {
   return { count, pose, passing: true, ...manner };
+}
+
+export function mapKeys(
+  [first, ...rest]: Movement['keys'],
+  transform: (key: Key, index: number) => Key,
+): Movement['keys'] {
+  return [transform(first, 0), ...rest.map((key, index) => transform(key, index + 1))];
+}
+
+export function isAirborne({ on = [], rightLeg, leftLeg, rightArm, leftArm }: Pose): boolean {
+  return on.length === 0 && [rightLeg, leftLeg, rightArm, leftArm].every(({ floor }) => !floor);
 }

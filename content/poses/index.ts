@@ -1,6 +1,7 @@
 export { alternating, mirror } from '../movement/mirror';
 export { at, through } from '../movement/movement';
 export type { Arm, Leg, Pose } from '../movement/pose';
+export { chainSteps, link, mirrorStep, step, withPose, type Step } from '../movement/steps';
 export { arm, arms } from './arms';
 export { kneel, plank, sit } from './floor';
 export { leg, legs } from './legs';

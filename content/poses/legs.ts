@@ -61,6 +61,7 @@ export const leg = {
   heelDig: (way: Way): Leg => ({ ...extended(way, 22), floor: 'foot', point: -1 }),
   degage: (way: Way): Leg => extended(way, 36),
   attitude,
+  toeAt,
   couDePied: (place: Place = 'front'): Leg => toeAt(0.06, place),
   lowRetire: (place: Place = 'front'): Leg => toeAt(0.5, place),
   retire: (place: Place = 'front'): Leg => toeAt(0.95, place),

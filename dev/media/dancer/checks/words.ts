@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../../../content/entry';
 import { MUSIC_STYLES } from '../../../../content/music';
-import { estimateSpeechSec, computeTimeline } from '../../../../content/timeline';
+import { estimateSpeechSec } from '../../../../content/speech';
+import { computeTimeline } from '../../../../content/timeline';
 import { LANGUAGES } from '../../../../src/domain/language';
 
 const LENGTH_SEC = { least: 30, most: 120 };

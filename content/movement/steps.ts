@@ -1,0 +1,56 @@
+import { mirrorKey } from './mirror';
+import { at, type Key, type Movement } from './movement';
+import type { Pose } from './pose';
+
+/** A reusable part of a phrase. It starts from the pose in which the previous step ended. */
+export interface Step {
+  /** The glossary term that the step is. Omitted for a pause or a link. */
+  termId?: string;
+  counts: number;
+  /** Counted from the start of the step, so none is at count 0. She holds the last one until the step ends. */
+  keys: Key[];
+}
+
+export function step(termId: string, counts: number, keys: Key[]): Step {
+  return { termId, counts, keys };
+}
+
+/** Movement between named steps, such as opening the arms. Without `keys` it is a pause. */
+export function link(counts: number, keys: Key[] = []): Step {
+  return { counts, keys };
+}
+
+/** The same step with right and left exchanged. */
+export function mirrorStep(original: Step): Step {
+  return { ...original, keys: original.keys.map(mirrorKey) };
+}
+
+/** The same step with `fields`, such as the arms, head or facing, replaced in every pose. */
+export function withPose(original: Step, fields: Partial<Pose>): Step {
+  return { ...original, keys: original.keys.map((key) => ({ ...key, pose: { ...key.pose, ...fields } })) };
+}
+
+/** Places `steps` one after another from `startPose`. Spread the result into a movement. */
+export function chainSteps(startPose: Pose, steps: Step[]): Required<Pick<Movement, 'counts' | 'keys' | 'namedSteps'>> {
+  const keys: Movement['keys'] = [at(0, startPose)];
+  const namedSteps: Movement['namedSteps'] = [];
+  let counts = 0;
+  for (const current of steps) {
+    assertKeysFit(current);
+    if (current.termId) namedSteps.push({ termId: current.termId, count: counts });
+    keys.push(...current.keys.map((key) => ({ ...key, count: counts + key.count })));
+    counts += current.counts;
+    const lastKey = keys.at(-1);
+    if (lastKey && lastKey.count < counts) lastKey.hold = counts - lastKey.count;
+  }
+  return { counts, keys, namedSteps };
+}
+
+function assertKeysFit({ termId = 'link', counts, keys }: Step): void {
+  const misplaced = keys.find(({ count, hold = 0 }) => count <= 0 || count + hold > counts);
+  if (misplaced) {
+    throw new RangeError(
+      `Step '${termId}' has a key at count ${misplaced.count}: its keys and holds must be after count 0 and end by count ${counts}`,
+    );
+  }
+}
