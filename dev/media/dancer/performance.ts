@@ -1,3 +1,4 @@
+import type { Vector3 } from 'three';
 import type { Skeleton } from './skeleton';
 
 export const FRAMES_PER_SECOND = 24;
@@ -14,15 +15,32 @@ export interface View {
 /** The `mature` dancer performs the easier variants. */
 export type DancerId = 'young' | 'mature';
 
+export type CameraAngle = 'main' | 'alternate';
+
+/** A polyline in world coordinates, which a lesson draws on the picture. */
+export interface GuideLine {
+  /** A `reference` shows where something should be, a `body` line joins joints, and a `path` is what a limb traces. */
+  style: 'reference' | 'body' | 'path' | 'target';
+  points: Vector3[];
+  hasArrowhead?: boolean;
+}
+
+export interface Annotation {
+  lines: GuideLine[];
+  /** Adds a tick or a cross, placed clear of `skeletons` so that it stays still while she moves between them. */
+  verdict?: { isCorrect: boolean; skeletons: Skeleton[] };
+}
+
 export interface Shot {
   /** Defaults to `young`. */
   dancerId?: DancerId;
   skeleton: Skeleton;
   view: View;
+  annotation?: Annotation;
 }
 
 export interface Frame extends Shot {
-  /** A cross-fade, from 0 to 1, for a change of side that also needs another view. */
+  /** A cross-fade into another shot. `amount` runs from 0 to 1. */
   dissolve?: { into: Shot; amount: number };
 }
 
@@ -35,12 +53,10 @@ export interface Passage {
 
 export type Scenery = 'studio' | 'mat' | 'bed';
 
-/** An exercise as danced from its first frame to its last, ready to be filmed. */
+/** Every frame of one clip: one variant of an exercise from one camera angle. */
 export interface Performance {
   scenery: Scenery;
-  /** Whether an inset magnifies the feet. */
-  feetInset: boolean;
   passages: Passage[];
-  /** The moment that tells this exercise from the others. */
+  /** The shot that identifies the exercise. */
   poster: Shot;
 }

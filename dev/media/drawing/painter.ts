@@ -1,4 +1,5 @@
 import type { Frame, Shot } from '../dancer/performance';
+import { drawAnnotation } from './annotation/annotation';
 import { drawFigure } from './figure/figure';
 import { type Framing, getStage, type Stage } from './framing';
 import { createPicture, markDirty, type Picture, restoreBackdrop } from './raster/picture';
@@ -19,7 +20,9 @@ export function createPainter(framing: Framing, decor?: Decor): Painter {
     backdrops.set(stage, backdrop);
     restoreBackdrop(backdrop.data, picture);
     drawShadows(picture, shot.skeleton, stage.camera);
+    drawAnnotation(picture, shot, stage.camera, 'background');
     drawFigure(picture, shot, stage.camera);
+    drawAnnotation(picture, shot, stage.camera, 'foreground');
   }
 
   return (frame) => {

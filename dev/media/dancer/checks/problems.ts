@@ -1,8 +1,7 @@
 import type { ExerciseEntry } from '../../../../content/entry';
-import { computeClipFraming, isInFrame, sampleShots } from '../../drawing/framing';
-import { createSkeleton } from '../body/body';
+import { computeClipFraming, isInFrame } from '../../drawing/framing';
 import { solveDance, type Dance } from '../dance';
-import { performanceOf } from '../perform';
+import { createShotFactory } from '../shots';
 import { findKeyProblems, findLayoutProblems } from './keys';
 import { findPhysicsProblems } from './physics';
 import { findRangeProblems } from './ranges';
@@ -28,9 +27,8 @@ export function validateExercise(entry: ExerciseEntry): string[] {
 }
 
 function framingProblems(dance: Dance, samples: Sample[]): string[] {
-  const framing = computeClipFraming(sampleShots(performanceOf(dance)), dance.scenery);
-  const outside = samples.find(
-    ({ body }) => !isInFrame({ skeleton: createSkeleton(body, 0), view: dance.view }, framing),
-  );
+  const createShot = createShotFactory(dance.entry, dance.view);
+  const framing = computeClipFraming(samples.map(createShot), dance.scenery);
+  const outside = samples.find((sample) => !isInFrame(createShot(sample), framing));
   return outside ? [`${outside.location}: she is out of the frame`] : [];
 }

@@ -1,0 +1,130 @@
+import { Vector3 } from 'three';
+import type { GuideName } from '../../../../content/lesson';
+import type { Side } from '../../../../content/movement/pose';
+import type { Body } from '../body/body';
+import { FULL_TURN, SIDES, toWorldPoint } from '../body/geometry';
+import { HAND } from '../body/surface';
+import { getFreeLegs } from '../motion/grounding';
+import type { Instant, Motion } from '../motion/motion';
+import type { GuideLine } from '../performance';
+import { PROPORTIONS } from '../skeleton';
+
+export interface GuideContext {
+  /** The correct pose that the scene is about. It fixes the reference lines and selects the limbs. */
+  target: Instant;
+  /** The movement whose paths are drawn, from 0 to 1. */
+  tracedMotion: Motion;
+}
+
+type Guide = (body: Body) => GuideLine[];
+
+/** All in metres. */
+const PLUMB_LINE_ABOVE_HEAD = 0.17;
+const HIP_CREST = { out: 0.13, up: 0.08 };
+const LEVEL_LINE_HALF_LENGTH = 0.32;
+const TOE_TARGET_RADIUS = 0.065;
+const MIN_PATH_EXTENT = 0.1;
+const CURVE_SEGMENT_COUNT = 48;
+
+const GUIDE_FACTORIES: Record<GuideName, (context: GuideContext) => Guide> = {
+  plumbLine: createPlumbLine,
+  kneeOverToes: createKneeOverToes,
+  legLine: createLegLine,
+  hipLine: () => getHipLines,
+  shoulderLine: () => getShoulderLines,
+  footPath: ({ tracedMotion }) => createPaths(tracedMotion, getToeTip),
+  handPath: ({ tracedMotion }) => createPaths(tracedMotion, getFingertip),
+};
+
+export function createGuide(name: GuideName, context: GuideContext): Guide {
+  return GUIDE_FACTORIES[name](context);
+}
+
+function getToeTip({ legs }: Body, side: Side): Vector3 {
+  return toWorldPoint(legs[side].toes, 0, 0, PROPORTIONS.toes);
+}
+
+function getFingertip({ arms }: Body, side: Side): Vector3 {
+  return toWorldPoint(arms[side].hand, 0, -HAND.length, 0);
+}
+
+function createPlumbLine({ target, tracedMotion }: GuideContext): Guide {
+  const base = target.body.pelvis.position.clone().setY(0);
+  const headHeight = Math.max(target.body.head.position.y, tracedMotion(0).body.head.position.y);
+  const points = [base.clone().setY(headHeight + PLUMB_LINE_ABOVE_HEAD), base];
+  return ({ head, blades, pelvis }) => [
+    { style: 'reference', points, hasArrowhead: true },
+    { style: 'body', points: [head.position, blades.position, pelvis.position] },
+  ];
+}
+
+/** A line drops from each standing knee. It lands in a ring on the axis of the foot when the knee tracks the toes. */
+function createKneeOverToes({ target }: GuideContext): Guide {
+  const standingSides = SIDES.filter((side) => !getFreeLegs(target.contacts).includes(side));
+  return ({ legs }) =>
+    standingSides.flatMap((side): GuideLine[] => {
+      const { shin, foot, toes } = legs[side];
+      const [ankle, underKnee] = [foot.position.clone().setY(0), shin.position.clone().setY(0)];
+      const distance = Math.max(PROPORTIONS.ball.forward, underKnee.distanceTo(ankle));
+      const centre = toes.position.clone().setY(0).sub(ankle).setLength(distance).add(ankle);
+      const ring = sampleCurve((progress) =>
+        new Vector3().setFromCylindricalCoords(TOE_TARGET_RADIUS, progress * FULL_TURN, 0).add(centre),
+      );
+      return [
+        { style: 'target', points: ring },
+        { style: 'reference', points: [shin.position, underKnee], hasArrowhead: true },
+        { style: 'body', points: [shin.position] },
+      ];
+    });
+}
+
+/** Joins hip, knee, ankle and toes of the working leg, or of both legs when she stands on both. */
+function createLegLine({ target }: GuideContext): Guide {
+  const freeSides = getFreeLegs(target.contacts);
+  return (body) =>
+    (freeSides.length > 0 ? freeSides : SIDES).map((side) => {
+      const { thigh, shin, foot } = body.legs[side];
+      return { style: 'body', points: [thigh.position, shin.position, foot.position, getToeTip(body, side)] };
+    });
+}
+
+function getHipLines({ pelvis }: Body): GuideLine[] {
+  const { out, up } = HIP_CREST;
+  return getLevelLines(toWorldPoint(pelvis, -out, up, 0), toWorldPoint(pelvis, out, up, 0));
+}
+
+function getShoulderLines({ arms }: Body): GuideLine[] {
+  return getLevelLines(arms.left.upperArm.position, arms.right.upperArm.position);
+}
+
+/** The line through `left` and `right` is extended, which magnifies a tilt against the horizontal behind it. */
+function getLevelLines(left: Vector3, right: Vector3): GuideLine[] {
+  const centre = left.clone().lerp(right, 0.5);
+  const extend = (direction: Vector3) =>
+    [-1, 1].map((sign) =>
+      direction
+        .clone()
+        .setLength(sign * LEVEL_LINE_HALF_LENGTH)
+        .add(centre),
+    );
+  const across = right.clone().sub(left);
+  return [
+    { style: 'reference', points: extend(across.clone().setY(0)) },
+    { style: 'body', points: extend(across) },
+  ];
+}
+
+/** A path that returns to its start has no arrowhead. */
+function createPaths(motion: Motion, getPoint: (body: Body, side: Side) => Vector3): Guide {
+  const lines = SIDES.flatMap((side): GuideLine[] => {
+    const points = sampleCurve((progress) => getPoint(motion(progress).body, side));
+    const start = getPoint(motion(0).body, side);
+    const isAway = points.map((point) => point.distanceTo(start) > MIN_PATH_EXTENT);
+    return isAway.includes(true) ? [{ style: 'path', points, hasArrowhead: isAway.at(-1) }] : [];
+  });
+  return () => lines;
+}
+
+function sampleCurve(getPoint: (progress: number) => Vector3): Vector3[] {
+  return Array.from({ length: CURVE_SEGMENT_COUNT + 1 }, (_, index) => getPoint(index / CURVE_SEGMENT_COUNT));
+}

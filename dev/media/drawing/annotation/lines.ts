@@ -1,0 +1,68 @@
+import { Path2D } from '@napi-rs/canvas';
+import { Box2, Vector2 } from 'three';
+import type { GuideLine } from '../../dancer/performance';
+import type { Camera } from '../camera';
+import type { Size } from '../raster/pixels';
+import { COLOURS, getUnitPixels, projectPoint, type Layer, type Shape } from './shape';
+
+/** Lengths in this file are in the units of `getUnitPixels`. */
+const LINE_STYLES: Record<GuideLine['style'], { layer: Layer; width: number; dash: number[]; dotRadius?: number }> = {
+  reference: { layer: 'foreground', width: 0.7, dash: [1.5, 1.9] },
+  body: { layer: 'foreground', width: 0.8, dash: [], dotRadius: 1.25 },
+  path: { layer: 'background', width: 1.2, dash: [] },
+  target: { layer: 'background', width: 0.8, dash: [] },
+};
+const HALO_WIDTH = 0.3;
+const ARROWHEAD = { length: 3.2, halfWidth: 1.7 };
+
+/** Every line has a white halo, so that it reads on the leotard, the legs and the room alike. */
+export function createLineShape(line: GuideLine, colour: string, camera: Camera, size: Size): Shape {
+  const { layer, width, dash, dotRadius } = LINE_STYLES[line.style];
+  const unit = getUnitPixels(size);
+  const points = line.points.map((point) => projectPoint(point, camera));
+  const { shaft, head } = line.hasArrowhead ? splitArrow(points, unit) : { shaft: points, head: [] };
+  const stroke = createPolyline(shaft);
+  const markers = createPolyline(head);
+  markers.closePath();
+  for (const { x, y } of dotRadius ? points : []) {
+    markers.moveTo(x, y);
+    markers.arc(x, y, (dotRadius ?? 0) * unit, 0, 2 * Math.PI);
+  }
+
+  return {
+    layer,
+    bounds: new Box2().setFromPoints(points).expandByScalar(ARROWHEAD.length * unit),
+    draw(context) {
+      context.lineCap = 'round';
+      context.lineJoin = 'round';
+      context.strokeStyle = COLOURS.halo;
+      context.lineWidth = 2 * HALO_WIDTH * unit;
+      context.stroke(markers);
+      context.setLineDash(dash.map((length) => length * unit));
+      context.lineWidth = (width + 2 * HALO_WIDTH) * unit;
+      context.stroke(stroke);
+      context.strokeStyle = colour;
+      context.lineWidth = width * unit;
+      context.stroke(stroke);
+      context.fillStyle = colour;
+      context.fill(markers);
+    },
+  };
+}
+
+function createPolyline(points: Vector2[]): Path2D {
+  const path = new Path2D();
+  points.forEach(({ x, y }, index) => (index === 0 ? path.moveTo(x, y) : path.lineTo(x, y)));
+  return path;
+}
+
+/** Shortens `points` to make room for a triangle whose tip is the last point. A shorter line gets no triangle. */
+function splitArrow(points: Vector2[], unit: number): { shaft: Vector2[]; head: Vector2[] } {
+  const tip = points.at(-1) ?? new Vector2();
+  const shaft = points.slice(0, points.findLastIndex((point) => point.distanceTo(tip) > ARROWHEAD.length * unit) + 1);
+  const backward = shaft.at(-1)?.clone().sub(tip).normalize();
+  if (!backward) return { shaft: points, head: [] };
+  const base = tip.clone().addScaledVector(backward, ARROWHEAD.length * unit);
+  const sideways = new Vector2(backward.y, -backward.x).multiplyScalar(ARROWHEAD.halfWidth * unit);
+  return { shaft: [...shaft, base], head: [tip, base.clone().add(sideways), base.clone().sub(sideways)] };
+}
