@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC } from '../src/domain/catalogue/exercise';
 import type { Language } from '../src/domain/language';
-import { wholeNumber } from '../src/domain/values';
+import { createIntegerSchema } from '../src/domain/values';
 import { isMusicStyle, MUSIC_STYLES, type MusicStyle } from './music';
 import type { Timeline } from './timeline';
 
@@ -32,7 +32,7 @@ const PIANO_ID =
   /^piano-(?<style>[a-z]+)(?<piece>\d+)-(?<bpm>\d+)bpm-(?<preparationCounts>\d+)-(?<sideCounts>\d+)-(?<changeCounts>\d+)-(?<durationSec>\d+)s$/;
 const MAX_COUNTS = 2400;
 
-const digits = (min: number, max: number) => v.pipe(v.string(), v.transform(Number), wholeNumber(min, max));
+const digits = (min: number, max: number) => v.pipe(v.string(), v.transform(Number), createIntegerSchema(min, max));
 const AccompanimentSchema = v.pipe(
   v.object({
     style: v.custom<MusicStyle>(isMusicStyle),

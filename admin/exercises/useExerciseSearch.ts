@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { byId, titleOf } from '../../src/domain/admin/draft';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 import type { AuthoredExercise } from '../../src/domain/catalogue/exercise';
 import { createSearch } from '../../src/domain/search/search';
 import { BODY_PART_NAMES } from '../labels';
@@ -12,7 +12,7 @@ export function useExerciseSearch(entries: Draft['exercises'], text: string): Au
     const exercises = entries.map(({ item }) => item).sort((a, b) => titleOf(a).localeCompare(titleOf(b)));
     const authored = byId(exercises);
     const findExercises = createSearch(
-      editionOf({ exercises, programmes: [] }, 'en').exercises,
+      createEdition({ exercises, programmes: [] }, 'en').exercises,
       (part) => BODY_PART_NAMES[part],
     );
     return (query: string) => findExercises(query).flatMap(({ id }) => authored.get(id) ?? []);

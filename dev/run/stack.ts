@@ -1,7 +1,7 @@
 import type { Router } from 'express';
 import moment from 'moment';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
-import { editionOf, type AuthoredCatalogue } from '../../src/domain/catalogue/edition';
+import { createEdition, type AuthoredCatalogue } from '../../src/domain/catalogue/edition';
 import type { MediaLibrary } from '../media/library';
 import { TEST_ACCOUNTS } from '../server/accounts';
 import { openMediaLibrary, startBackend } from './backend';
@@ -24,7 +24,7 @@ async function startSeededBackend(run: Run, mediaRouter: Router, options: StackO
   await publishAsEditor(catalogue);
   const subscriber = await openLearner(TEST_ACCOUNTS.subscriber.email);
   await subscriber.subscribe('subscriber');
-  await subscriber.addHistory(indexEdition(editionOf(catalogue, 'en')), moment().format(moment.HTML5_FMT.DATE));
+  await subscriber.addHistory(indexEdition(createEdition(catalogue, 'en')), moment().format(moment.HTML5_FMT.DATE));
   onStepDone('Emulators, catalogue and test accounts');
 }
 

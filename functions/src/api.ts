@@ -1,8 +1,8 @@
 import cors from 'cors';
 import express from 'express';
 import type { Backend } from './backend';
-import { answerFailure } from './http/failures';
-import { Refusal } from './refusal';
+import { handleError } from './http/handleError';
+import { ApiError } from './ApiError';
 import { adminRoutes } from './routes/admin';
 import { catalogueRoutes } from './routes/catalogue';
 import { learnerRoutes } from './routes/learner';
@@ -24,8 +24,8 @@ export function createApi(backend: Backend) {
       .use(catalogueRoutes(backend), learnerRoutes(backend))
       .use('/admin', adminRoutes(backend))
       .use(() => {
-        throw new Refusal('not-found', 'There is no such route.');
+        throw new ApiError('not-found', 'There is no such route.');
       })
-      .use(answerFailure)
+      .use(handleError)
   );
 }

@@ -27,7 +27,7 @@ function hasExpired({ expiresAt }: Entitlement, now: number): boolean {
 }
 
 /** The entitlement as the server reports it at a given time. */
-export function entitlementAt(entitlement: Entitlement, now: number): Entitlement {
+export function getEntitlementAt(entitlement: Entitlement, now: number): Entitlement {
   return isRenewalDue(entitlement, now) ? { ...entitlement, status: 'expired' } : entitlement;
 }
 

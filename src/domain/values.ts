@@ -21,7 +21,7 @@ export const LocalDateSchema = v.pipe(
 /** A moment in time, as an ISO 8601 timestamp. */
 export const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
 
-export function wholeNumber(min: number, max: number) {
+export function createIntegerSchema(min: number, max: number) {
   const message = `Use a whole number from ${min} to ${max}`;
   return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
 }

@@ -12,7 +12,7 @@ import { firstChoiceAt } from '../domain/builder/choice';
 import { useCatalogue } from '../hooks/catalogue/useCatalogue';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectPreferences, selectSettings } from '../state/selectors/learner';
-import { selectOnline } from '../state/selectors/surroundings';
+import { selectOnline } from '../state/selectors/deviceStatus';
 import { settingsChanged } from '../state/slices/settings';
 import type { ScreenProps } from '../types/routes';
 

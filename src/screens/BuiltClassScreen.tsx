@@ -10,7 +10,7 @@ import type { ClassRequest } from '../domain/classes/request';
 import { useBuiltClass } from '../hooks/classes/useBuiltClass';
 import { useHasPremium } from '../hooks/subscription/useEntitlement';
 import { useAppSelector } from '../state/hooks';
-import { selectOnline } from '../state/selectors/surroundings';
+import { selectOnline } from '../state/selectors/deviceStatus';
 import type { ScreenProps } from '../types/routes';
 
 export function BuiltClassScreen({ route, navigation }: ScreenProps<'BuiltClass'>) {

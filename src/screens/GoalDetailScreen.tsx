@@ -20,7 +20,7 @@ import type { ScreenProps } from '../types/routes';
 export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>) {
   const { t } = useTranslation();
   const { programmeId } = route.params;
-  const goal = useCatalogue().programme(programmeId);
+  const goal = useCatalogue().getProgramme(programmeId);
   const enrollment = enrollmentIn(useEnrollments(), programmeId);
   const today = useGoalToday();
 

@@ -13,7 +13,7 @@ import { useRefresh } from '../hooks/catalogue/useRefresh';
 import { useAppNavigation } from '../hooks/common/useAppNavigation';
 import { useFormats } from '../i18n/I18nProvider';
 import { useAppSelector } from '../state/hooks';
-import { selectOnline, selectToday } from '../state/selectors/surroundings';
+import { selectOnline, selectToday } from '../state/selectors/deviceStatus';
 
 export function HomeScreen() {
   const { t } = useTranslation();

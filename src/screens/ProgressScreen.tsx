@@ -12,7 +12,7 @@ import { SplitsSection } from '../components/splits/SplitsSection';
 import { useRefresh } from '../hooks/catalogue/useRefresh';
 import { useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
-import { selectToday } from '../state/selectors/surroundings';
+import { selectToday } from '../state/selectors/deviceStatus';
 
 export function ProgressScreen() {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { EditionSchema } from '../domain/catalogue/edition';
-import { wholeNumber } from '../domain/values';
+import { createIntegerSchema } from '../domain/values';
 import type { TaggedEdition } from './api';
 import { deviceKey, parseStored, type KeyValueStorage } from './storage';
 
@@ -13,7 +13,7 @@ const HEAD_KEY = deviceKey('catalogue');
 const HeadSchema = v.object({
   ...v.omit(EditionSchema, ['exercises']).entries,
   etag: v.nullable(v.string()),
-  parts: wholeNumber(0, 1000),
+  parts: createIntegerSchema(0, 1000),
 });
 
 function getPartKeys(partCount: number): string[] {

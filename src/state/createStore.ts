@@ -9,21 +9,21 @@ import { startDownloadQueue } from './listeners/downloads';
 import { startRefreshScheduler } from './listeners/freshness';
 import { startReminderScheduler } from './listeners/reminders';
 import { keepSaved } from './listeners/saving';
-import { watchSurroundings } from './listeners/surroundings';
+import { watchDeviceStatus } from './listeners/deviceStatus';
 import { oneAtATime } from './oneAtATime';
 import { rootReducer, type RootState } from './rootReducer';
 import { createArchive } from './saving/archive';
 import { selectOwner } from './selectors/learner';
 import { healthChanged } from './slices/health';
 import { GUEST } from './slices/session';
-import type { AppDispatch, Tools } from './types';
+import type { AppDispatch, ThunkDependencies } from './types';
 
 /** Opens what the device has stored and starts keeping it saved and synced. It never waits for the network. */
 export async function createStore(services: Services) {
   const archive = createArchive(services);
   const [stored] = await Promise.all([archive.loadDevice(), services.serverData.restoreCatalogue()]);
 
-  const tools: Tools = {
+  const tools: ThunkDependencies = {
     ...services,
     archive,
     sync: oneAtATime(() => store.dispatch(exchangeRecords())),
@@ -38,7 +38,7 @@ export async function createStore(services: Services) {
     }),
   };
 
-  const listeners = createListenerMiddleware<RootState, AppDispatch, Tools>({ extra: tools });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({ extra: tools });
   const store = configureStore({
     reducer: rootReducer,
     preloadedState: stored.state,
@@ -56,7 +56,7 @@ export async function createStore(services: Services) {
   await store.dispatch(moveGuestData());
   store.dispatch(retryRefused());
 
-  const stoppers = store.dispatch(watchSurroundings());
+  const stoppers = store.dispatch(watchDeviceStatus());
   keepSaved(listeners.startListening);
   startRefreshScheduler(listeners.startListening);
   store.dispatch(startDownloadQueue(listeners.startListening));

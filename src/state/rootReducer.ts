@@ -6,7 +6,7 @@ import { learnersSlice } from './slices/learners';
 import { notificationsSlice } from './slices/notifications';
 import { sessionSlice } from './slices/session';
 import { settingsSlice } from './slices/settings';
-import { surroundingsSlice } from './slices/surroundings';
+import { deviceStatusSlice } from './slices/deviceStatus';
 
 export const rootReducer = combineSlices(
   downloadJobsSlice,
@@ -16,7 +16,7 @@ export const rootReducer = combineSlices(
   notificationsSlice,
   sessionSlice,
   settingsSlice,
-  surroundingsSlice,
+  deviceStatusSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

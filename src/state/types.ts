@@ -4,7 +4,7 @@ import type { RootState } from './rootReducer';
 import type { Archive } from './saving/archive';
 
 /** What thunks and listeners are handed. */
-export interface Tools extends Services {
+export interface ThunkDependencies extends Services {
   archive: Archive;
   /** Writes every unsaved change to the device, and tells whether it could. */
   save: () => Promise<boolean>;
@@ -14,6 +14,6 @@ export interface Tools extends Services {
   sync: () => Promise<void>;
 }
 
-export type AppDispatch = ThunkDispatch<RootState, Tools, UnknownAction>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Tools, UnknownAction>;
-export type StartListening = TypedStartListening<RootState, AppDispatch, Tools>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkDependencies, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkDependencies>;

@@ -88,5 +88,5 @@ test('a beginner who goes easy on the knees completes the posture goal with no e
 
   await expect.poll(async () => (await account.sync()).logs?.filter(({ advanced }) => advanced).length).toBe(14);
   const playedIds = (await account.sync()).logs.flatMap(({ exerciseIds }) => exerciseIds);
-  expect(playedIds.filter((id) => CATALOGUE.exercise(id).cautions.includes('knees'))).toEqual([]);
+  expect(playedIds.filter((id) => CATALOGUE.getExercise(id).cautions.includes('knees'))).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { starterCatalogue } from '../../content/catalogue';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 import { FIXTURE } from './support/catalogue';
 import { emulateFontScale } from './support/fontScale';
 import { seedEnrollment } from './support/seedStorage';
@@ -15,7 +15,9 @@ test('at 200% text and 320 pt, the longest Russian title wraps and the player st
   const title = findLongest(starterExercises.map((exercise) => exercise.title));
   const setup = findLongest(starterExercises.map((exercise) => exercise.setup));
   const exercises = FIXTURE.exercises.map((exercise) => ({ ...exercise, title, setup, cues: [] }));
-  await page.route('**/catalogue?*', (route) => route.fulfill({ json: editionOf({ ...FIXTURE, exercises }, 'ru') }));
+  await page.route('**/catalogue?*', (route) =>
+    route.fulfill({ json: createEdition({ ...FIXTURE, exercises }, 'ru') }),
+  );
   await emulateFontScale(page, 2);
   await seedEnrollment(page, 'splits-14', { language: 'ru' });
   await page.goto('/');

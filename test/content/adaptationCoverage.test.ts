@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { CONCERNS } from '../../src/domain/catalogue/vocabulary';
 import { needsAnnouncing, planClass } from '../../src/domain/classes/plan';
 import { isMarked } from '../support/anyExercises';
-import { someNeeds } from '../support/fullSchool';
+import { createNeeds } from '../support/largeCatalogue';
 import { allDays, catalogue, findExercises, getDays } from '../support/starterCatalogue';
 
 const CONCERN_SETS = CONCERNS.reduce((sets, concern) => sets.flatMap((set) => [set, [...set, concern]]), [[]]);
@@ -12,7 +12,7 @@ const freeDays = allDays.filter(
 
 function planDay({ programme, dayIndex }, needs) {
   const request = { source: programme.kind, programmeId: programme.id, dayIndex };
-  return planClass(request, { ...someNeeds(needs), catalogue, enrollments: [] });
+  return planClass(request, { ...createNeeds(needs), catalogue, enrollments: [] });
 }
 
 /** Labels each combination of a day and a set of concerns whose planned class satisfies `predicate`. */
@@ -50,7 +50,7 @@ describe('with every set of concerns', () => {
 test.each([true, false])(
   'the posture goal with the knees concern plays nothing marked for knees (premium: %s)',
   (premium) => {
-    const adaptedDays = getDays(catalogue.programme('posture-14')).map((day) => ({
+    const adaptedDays = getDays(catalogue.getProgramme('posture-14')).map((day) => ({
       ...day,
       exercises: planDay(day, { concerns: ['knees'], premium }).plan.exercises,
     }));

@@ -2,14 +2,16 @@ import { describe, expect, test } from 'vitest';
 import { buildClass } from '../../src/domain/builder/build';
 import { totalSeconds } from '../../src/domain/catalogue/exercise';
 import { CLASS_MINUTES, FOCUSES, LEVELS } from '../../src/domain/catalogue/vocabulary';
-import { someBuildOptions } from '../support/fullSchool';
+import { createBuildOptions } from '../support/largeCatalogue';
 import { catalogue } from '../support/starterCatalogue';
 
 const SEEDS = [1, 2, 3];
 const TOLERANCE_SEC = 15;
 
 function buildWithEachSeed(choice, options = {}) {
-  return SEEDS.map((seed) => buildClass(catalogue.exercises, choice, someBuildOptions({ ...options, seed })).playable);
+  return SEEDS.map(
+    (seed) => buildClass(catalogue.exercises, choice, createBuildOptions({ ...options, seed })).playable,
+  );
 }
 
 function getMaxDeviationSec(classes, minutes) {

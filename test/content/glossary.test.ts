@@ -1,7 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { starterCatalogue } from '../../content/catalogue';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 import { findExerciseTerms } from '../../src/domain/glossary/exerciseTerms';
 import { TERMS } from '../../src/domain/glossary/glossary';
 import { LANGUAGES } from '../../src/domain/language';
@@ -13,7 +13,7 @@ describe('the glossary', () => {
   it('has only terms that the starter catalogue uses', () => {
     const catalogue = starterCatalogue();
     const usedTerms = LANGUAGES.flatMap((language) =>
-      editionOf(catalogue, language).exercises.flatMap((exercise) => findExerciseTerms(exercise, language)),
+      createEdition(catalogue, language).exercises.flatMap((exercise) => findExerciseTerms(exercise, language)),
     );
     expect(TERMS.filter((term) => !usedTerms.includes(term))).toEqual([]);
   });

@@ -12,7 +12,7 @@ import { allDays, catalogue, findExercises, getDays } from '../support/starterCa
 
 const DAYS_PER_WEEK = 7;
 
-const getDaysById = (programmeId) => getDays(catalogue.programme(programmeId));
+const getDaysById = (programmeId) => getDays(catalogue.getProgramme(programmeId));
 const getIds = (items) => items.map(({ id }) => id);
 const findDays = (days, predicate) => days.filter(predicate).map(({ label }) => label);
 const findDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
@@ -147,7 +147,7 @@ describe('the splits goals', () => {
   });
 
   test('start with exactly five exercises for the front split', () => {
-    expect(catalogue.day('splits-14', 1)).toHaveLength(5);
+    expect(catalogue.getDayExercises('splits-14', 1)).toHaveLength(5);
   });
 
   test('open each day with at least 60 s of warm-up', () => {
@@ -172,7 +172,7 @@ describe('what a description promises', () => {
   });
 
   test('the morning class never bends the trunk more than 45° forward', () => {
-    const ids = getIds(catalogue.day('morning-5', 1));
+    const ids = getIds(catalogue.getDayExercises('morning-5', 1));
     const keys = EXERCISE_ENTRIES.filter(({ id }) => ids.includes(id)).flatMap(({ movement }) => movement.keys);
     const flexionAngles = keys.map(({ pose }) =>
       [pose.pelvis, pose.lowerBack, pose.upperBack].reduce((sum, bend) => sum + (bend?.forward ?? 0), 0),

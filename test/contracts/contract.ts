@@ -1,6 +1,6 @@
 /**
  * What every implementation of a service must do, as tests by name. A rig holds the implementation and the means to
- * change its surroundings. `expect` is handed in, so a contract runs under Jest, Vitest or Playwright:
+ * change its deviceStatus. `expect` is handed in, so a contract runs under Jest, Vitest or Playwright:
  *
  *     for (const [name, check] of Object.entries(CONTRACT)) test(name, () => check(createRig(), expect));
  */

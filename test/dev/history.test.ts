@@ -19,7 +19,7 @@ test('the subscriber’s history is valid, and fits one sync', () => {
 test('the subscriber has finished one goal, is on day 9 of another, and has a streak to keep today', () => {
   const runs = deriveEnrollments(
     { ...history, activeGoal: history.activeGoals[0] },
-    (id) => CATALOGUE.programme(id).days,
+    (id) => CATALOGUE.getProgramme(id).days,
   );
   expect(runs).toMatchObject([
     { programmeId: 'posture-14', state: 'completed', startedAt: '2027-01-09' },

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { canPlayDay, canPlayExercise } from '../../src/domain/access';
 import { DAY_MS } from '../../src/domain/days';
-import { entitlementAt, premiumAccess } from '../../src/domain/entitlement';
-import { aSubscription } from '../support/builders';
+import { getEntitlementAt, premiumAccess } from '../../src/domain/entitlement';
+import { createSubscription } from '../support/builders';
 
 const EXPIRY = Date.parse('2027-04-01T00:00:00.000Z');
-const expiring = (status) => aSubscription({ status, expiresAt: new Date(EXPIRY).toISOString() });
+const expiring = (status) => createSubscription({ status, expiresAt: new Date(EXPIRY).toISOString() });
 const subscribed = fc.constantFrom('trial', 'intro', 'active', 'grace');
 const offset = fc.integer({ min: -10 * DAY_MS, max: 10 * DAY_MS });
 
@@ -25,7 +25,7 @@ test('a subscription opens everything', () => {
 test('online, access ends when the subscription does', () => {
   fc.assert(
     fc.property(subscribed, offset, (status, after) => {
-      const answer = entitlementAt(expiring(status), EXPIRY + after);
+      const answer = getEntitlementAt(expiring(status), EXPIRY + after);
       expect(premiumAccess(answer, EXPIRY + after)).toBe(after > 0 ? 'locked' : 'open');
     }),
   );

@@ -6,18 +6,18 @@ import { BODY_PARTS, CLASS_MINUTES, FOCUSES, LEVELS, PHASES } from '../../src/do
 import { classSeconds } from '../../src/domain/classes/plan';
 import { sectionOf } from '../../src/domain/classes/sections';
 import { anyExercises, anyNeeds, isMarked } from '../support/anyExercises';
-import { anExercise } from '../support/builders';
-import { aFullSchool, someBuildOptions } from '../support/fullSchool';
+import { createExercise } from '../support/builders';
+import { createLargeCatalogue, createBuildOptions } from '../support/largeCatalogue';
 
 const CHOICES = FOCUSES.flatMap((focus) =>
   CLASS_MINUTES.flatMap((minutes) => LEVELS.map((level) => ({ focus, minutes, level }))),
 );
 const PARTS = { fullBody: BODY_PARTS, legsAndHips: ['legs', 'hips'], backAndPosture: ['back'] };
 
-const school = aFullSchool().exercises;
+const school = createLargeCatalogue().exercises;
 const build = (exercises, choice, options = {}) =>
-  buildClass(exercises, { focus: 'fullBody', minutes: 5, level: 'beginner', ...choice }, someBuildOptions(options));
-const several = (count, traits) => Array.from({ length: count }, () => anExercise({ phase: 'tendu', ...traits }));
+  buildClass(exercises, { focus: 'fullBody', minutes: 5, level: 'beginner', ...choice }, createBuildOptions(options));
+const several = (count, traits) => Array.from({ length: count }, () => createExercise({ phase: 'tendu', ...traits }));
 
 const rank = ({ level }) => LEVELS.indexOf(level);
 const inFocus = ({ bodyParts }, { focus }) => bodyParts.some((part) => (PARTS[focus] ?? [focus]).includes(part));

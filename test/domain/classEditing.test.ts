@@ -24,7 +24,7 @@ const getIds = (exercises) => exercises.map(({ id }) => id);
 const sortByPhase = (exercises) => exercises.toSorted((a, b) => PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase));
 const createExercises = (phases, position = 'standing') => phases.map((phase) => ({ phase, position }));
 const insertExercise = (exercises, exercise) =>
-  insertByPhase(getIds(exercises), exercise, { exercisesOf: () => exercises });
+  insertByPhase(getIds(exercises), exercise, { getExercises: () => exercises });
 
 describe('insertByPhase', () => {
   it('keeps a class that is sorted by phase sorted', () =>

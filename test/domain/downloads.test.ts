@@ -7,31 +7,35 @@ import { planDownload } from '../../src/domain/downloads/plan';
 import { LANGUAGES } from '../../src/domain/language';
 import { voiceSourcesOf } from '../../src/domain/player/sources';
 import { anyExerciseId, anyExercises, anyNeeds } from '../support/anyExercises';
-import { anAuthoredProgramme, anExercise } from '../support/builders';
+import { createAuthoredProgramme, createExercise } from '../support/builders';
 
 const GOAL = { kind: 'goal', id: 'goal' };
 const DAY_INDEXES = [1, 2, 3];
 
 const anyLanguage = fc.constantFrom(...LANGUAGES);
 const anyDay = fc.uniqueArray(anyExerciseId, { maxLength: 8 }).map((ids) => [...new Set(['e0', ...ids])]);
-const anyCircumstances = fc
+const anyPlanningContext = fc
   .tuple(anyExercises(40), fc.tuple(anyDay, anyDay, anyDay), anyNeeds)
   .map(([exercises, plan, needs]) => {
-    const programmes = [anAuthoredProgramme({ id: GOAL.id, plan })];
+    const programmes = [createAuthoredProgramme({ id: GOAL.id, plan })];
     const days = plan.map((exerciseIds, index) => ({ programmeId: GOAL.id, dayIndex: index + 1, exerciseIds }));
-    return { ...needs, enrollments: [], catalogue: indexEdition({ language: 'en', exercises, programmes, days }) };
+    return {
+      ...needs,
+      enrollments: [],
+      catalogue: indexEdition({ language: 'en', exercises, programmes, days, terms: [] }),
+    };
   });
 
 const getIds = (exercises) => exercises.map(({ id }) => id);
-const getDownloadIds = (circumstances) => getIds(planDownload(GOAL, circumstances, []).exercises);
-const getDayIds = (dayIndex, circumstances) =>
-  getIds(planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, circumstances).plan.exercises);
+const getDownloadIds = (context) => getIds(planDownload(GOAL, context, []).exercises);
+const getDayIds = (dayIndex, context) =>
+  getIds(planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, context).plan.exercises);
 
 describe('planDownload', () => {
   test('holds each exercise of a subscriber’s adapted goal exactly once', () => {
     fc.assert(
-      fc.property(anyCircumstances, (circumstances) => {
-        const subscriber = { ...circumstances, premium: true };
+      fc.property(anyPlanningContext, (context) => {
+        const subscriber = { ...context, premium: true };
         const playedIds = DAY_INDEXES.flatMap((dayIndex) => getDayIds(dayIndex, { ...subscriber, offlineIds: null }));
         expect(getDownloadIds(subscriber)).toEqual([...new Set(playedIds)]);
       }),
@@ -40,8 +44,8 @@ describe('planDownload', () => {
 
   test('holds only the free first day of a guest’s goal', () => {
     fc.assert(
-      fc.property(anyCircumstances, (circumstances) => {
-        const guest = { ...circumstances, premium: false };
+      fc.property(anyPlanningContext, (context) => {
+        const guest = { ...context, premium: false };
         expect(getDownloadIds(guest)).toEqual(getDayIds(1, { ...guest, offlineIds: null }));
       }),
     );
@@ -49,9 +53,9 @@ describe('planDownload', () => {
 
   test('makes every day play offline with the same swaps as online', () => {
     fc.assert(
-      fc.property(anyCircumstances, fc.constantFrom(...DAY_INDEXES), (circumstances, dayIndex) => {
-        const online = { ...circumstances, premium: true, offlineIds: null };
-        const offlineIds = new Set([...(circumstances.offlineIds ?? []), ...getDownloadIds(online)]);
+      fc.property(anyPlanningContext, fc.constantFrom(...DAY_INDEXES), (context, dayIndex) => {
+        const online = { ...context, premium: true, offlineIds: null };
+        const offlineIds = new Set([...(context.offlineIds ?? []), ...getDownloadIds(online)]);
         expect(getDayIds(dayIndex, { ...online, offlineIds })).toEqual(getDayIds(dayIndex, online));
       }),
     );
@@ -59,10 +63,9 @@ describe('planDownload', () => {
 
   test('locks a premium exercise for a guest', () => {
     fc.assert(
-      fc.property(anyCircumstances, (circumstances) => {
-        const expected =
-          circumstances.premium || circumstances.catalogue.exercise('e0').isFree ? 'available' : 'locked';
-        expect(planDownload({ kind: 'exercise', id: 'e0' }, circumstances, []).status).toBe(expected);
+      fc.property(anyPlanningContext, (context) => {
+        const expected = context.premium || context.catalogue.getExercise('e0').isFree ? 'available' : 'locked';
+        expect(planDownload({ kind: 'exercise', id: 'e0' }, context, []).status).toBe(expected);
       }),
     );
   });
@@ -76,7 +79,7 @@ describe('offline playback', () => {
     );
     fc.assert(
       fc.property(anyLanguage, anyLanguage, anyEdit, (downloadLanguage, playLanguage, edit) => {
-        const exercise = anExercise();
+        const exercise = createExercise();
         const media = getExerciseMedia(exercise, downloadLanguage);
         const sources = voiceSourcesOf(applyDownloadedMedia({ ...exercise, ...edit }, media), playLanguage, true);
         expect(sources).toContainEqual({ mediaId: media.voiceTrackId, from: 'device' });
@@ -85,7 +88,7 @@ describe('offline playback', () => {
   });
 
   test('downloads the English voice when the learner’s language has none', () => {
-    const exercise = anExercise({ voiceTrackIds: { en: 'voice-en' } });
+    const exercise = createExercise({ voiceTrackIds: { en: 'voice-en' } });
     expect(getExerciseMedia(exercise, 'nl').voiceTrackId).toBe('voice-en');
   });
 });

@@ -5,7 +5,7 @@ import { createItemId } from '../../src/domain/admin/itemId';
 import { mergeEdits } from '../../src/domain/admin/merge';
 import { findMissingTranslations, findMissingVoices } from '../../src/domain/admin/translationCoverage';
 import { IdSchema } from '../../src/domain/values';
-import { anAuthoredExercise } from '../support/builders';
+import { createAuthoredExercise } from '../support/builders';
 
 describe('createItemId', () => {
   test('returns a slug of the title', () => {
@@ -56,16 +56,16 @@ describe('mergeEdits', () => {
 
 describe('translation coverage', () => {
   test('one untranslated cue marks its language as missing', () => {
-    const exercise = anAuthoredExercise({ cues: [{ atSec: 8, text: { en: 'Bend', nl: 'Buig' } }] });
+    const exercise = createAuthoredExercise({ cues: [{ atSec: 8, text: { en: 'Bend', nl: 'Buig' } }] });
 
     expect(findMissingTranslations(exercise)).toEqual(['ru']);
   });
 
   test('a text that is empty in every language is not a missing translation', () => {
-    expect(findMissingTranslations(anAuthoredExercise({ easier: { en: '' } }))).toEqual([]);
+    expect(findMissingTranslations(createAuthoredExercise({ easier: { en: '' } }))).toEqual([]);
   });
 
   test('a language without a track id is a missing voice', () => {
-    expect(findMissingVoices(anAuthoredExercise({ voiceTrackIds: { en: 'voice' } }))).toEqual(['nl', 'ru']);
+    expect(findMissingVoices(createAuthoredExercise({ voiceTrackIds: { en: 'voice' } }))).toEqual(['nl', 'ru']);
   });
 });

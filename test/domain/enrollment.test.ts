@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { outcomeOf } from '../../src/domain/classes/attempt';
 import { deriveEnrollments, isLive } from '../../src/domain/goals/enrollment';
-import { aLog } from '../support/builders';
+import { createLog } from '../support/builders';
 
 const programmeId = fc.constantFrom('splits', 'posture');
 const runs = fc.array(fc.record({ programmeId, closed: fc.boolean(), daysDone: fc.integer({ min: 0, max: 14 }) }));
@@ -12,7 +12,7 @@ function historyOf(someRuns, activeId) {
     enrollments: someRuns.map((run, index) => ({ ...run, id: `run-${index}`, startedAt: '2027-03-01', updatedAt: 1 })),
     logs: someRuns.flatMap(({ daysDone }, index) =>
       Array.from({ length: daysDone }, (_, day) =>
-        aLog({ enrollmentId: `run-${index}`, dayIndex: day + 1, advanced: true }),
+        createLog({ enrollmentId: `run-${index}`, dayIndex: day + 1, advanced: true }),
       ),
     ),
     activeGoal: { id: 'active', programmeId: activeId, since: '2027-03-01', updatedAt: 1 },

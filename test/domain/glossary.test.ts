@@ -4,14 +4,14 @@ import { findExerciseTerms } from '../../src/domain/glossary/exerciseTerms';
 import { getTermName, TERMS } from '../../src/domain/glossary/glossary';
 import { createTermSearch } from '../../src/domain/glossary/termSearch';
 import { LANGUAGES } from '../../src/domain/language';
-import { anExercise } from '../support/builders';
+import { createExercise } from '../support/builders';
 
 const PROPERTY_OPTIONS = { seed: 6, numRuns: 200 };
 
 const getIds = (terms) => terms.map(({ id }) => id);
 
-function createExercise(overrides) {
-  return anExercise({
+function createBlankExercise(overrides) {
+  return createExercise({
     title: { en: '' },
     setup: '',
     easier: '',
@@ -23,12 +23,12 @@ function createExercise(overrides) {
 }
 
 function findIdsInText(setup, overrides = {}) {
-  return getIds(findExerciseTerms(createExercise({ setup, ...overrides }), 'en'));
+  return getIds(findExerciseTerms(createBlankExercise({ setup, ...overrides }), 'en'));
 }
 
 describe('findExerciseTerms', () => {
   it('reads the title, set-up, cues and easier version, in that order', () => {
-    const exercise = createExercise({
+    const exercise = createBlankExercise({
       title: { en: 'Fondu' },
       setup: 'First position.',
       cues: [{ atSec: 5, text: 'Open to arabesque.' }],
@@ -38,12 +38,12 @@ describe('findExerciseTerms', () => {
   });
 
   it('reads only the title that is displayed', () => {
-    const exercise = createExercise({ title: { en: 'Tendu', ru: 'Фондю' } });
+    const exercise = createBlankExercise({ title: { en: 'Tendu', ru: 'Фондю' } });
     expect(getIds(findExerciseTerms(exercise, 'ru'))).toEqual(['fondu']);
   });
 
   it('reads instructions that are cached in another language', () => {
-    expect(getIds(findExerciseTerms(createExercise({ setup: 'Halve teen.' }), 'ru'))).toEqual(['demi-pointe']);
+    expect(getIds(findExerciseTerms(createBlankExercise({ setup: 'Halve teen.' }), 'ru'))).toEqual(['demi-pointe']);
   });
 
   it.each([

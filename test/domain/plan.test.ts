@@ -7,18 +7,24 @@ import { LEVELS } from '../../src/domain/catalogue/vocabulary';
 import { classSeconds, needsAnnouncing, planClass } from '../../src/domain/classes/plan';
 import { requestToRepeat } from '../../src/domain/classes/request';
 import { anyExerciseId, anyExercises, anyNeeds, isMarked } from '../support/anyExercises';
-import { aCatalogue, aLog, anAuthoredExercise, anAuthoredProgramme, anExercise } from '../support/builders';
-import { someNeeds } from '../support/fullSchool';
+import {
+  createCatalogue,
+  createLog,
+  createAuthoredExercise,
+  createAuthoredProgramme,
+  createExercise,
+} from '../support/builders';
+import { createNeeds } from '../support/largeCatalogue';
 
 const DAY_ONE = { source: 'goal', programmeId: 'splits', dayIndex: 1 };
 
-const plan = (request, circumstances = {}) =>
-  planClass(request, { ...someNeeds({ premium: false }), catalogue: aCatalogue(), enrollments: [], ...circumstances });
+const plan = (request, context = {}) =>
+  planClass(request, { ...createNeeds({ premium: false }), catalogue: createCatalogue(), enrollments: [], ...context });
 const idsOf = (exercises) => exercises.map(({ id }) => id);
 
 function withDayOne(exercises, day) {
   const days = [{ programmeId: 'splits', dayIndex: 1, exerciseIds: idsOf(day) }];
-  return indexEdition({ language: 'en', exercises, programmes: aCatalogue().goals, days });
+  return indexEdition({ language: 'en', exercises, programmes: createCatalogue().goals, days, terms: [] });
 }
 
 describe('planning a class', () => {
@@ -57,9 +63,9 @@ describe('planning a class', () => {
   });
 
   it('repeats a past day as that day, or from its exercises once the programme is withdrawn', () => {
-    expect(requestToRepeat(aLog(DAY_ONE), aCatalogue())).toEqual(DAY_ONE);
-    const log = aLog({ source: 'special', programmeId: 'withdrawn', exerciseIds: ['step-1'] });
-    expect(requestToRepeat(log, aCatalogue())).toEqual({ source: 'custom', exerciseIds: ['step-1'] });
+    expect(requestToRepeat(createLog(DAY_ONE), createCatalogue())).toEqual(DAY_ONE);
+    const log = createLog({ source: 'special', programmeId: 'withdrawn', exerciseIds: ['step-1'] });
+    expect(requestToRepeat(log, createCatalogue())).toEqual({ source: 'custom', exerciseIds: ['step-1'] });
   });
 });
 
@@ -101,30 +107,33 @@ describe('fitting a class to the learner', () => {
     );
   });
 
-  const deepBend = anExercise({ id: 'deep', phase: 'plie', cautions: ['knees'] });
+  const deepBend = createExercise({ id: 'deep', phase: 'plie', cautions: ['knees'] });
   const soreKnees = { concerns: ['knees'], premium: true };
 
   it('prefers the same body part and phase, and then a similar length', () => {
     const among = [
-      anExercise({ id: 'unrelated', phase: 'portDeBras', bodyParts: ['arms'] }),
-      anExercise({ id: 'far-too-long', phase: 'plie', durationSec: 300 }),
-      anExercise({ id: 'on-the-floor', phase: 'floor', position: 'lying' }),
-      anExercise({ id: 'next-phase', phase: 'tendu' }),
-      anExercise({ id: 'longer', phase: 'plie', durationSec: 80 }),
-      anExercise({ id: 'alike', phase: 'plie', durationSec: 55 }),
+      createExercise({ id: 'unrelated', phase: 'portDeBras', bodyParts: ['arms'] }),
+      createExercise({ id: 'far-too-long', phase: 'plie', durationSec: 300 }),
+      createExercise({ id: 'on-the-floor', phase: 'floor', position: 'lying' }),
+      createExercise({ id: 'next-phase', phase: 'tendu' }),
+      createExercise({ id: 'longer', phase: 'plie', durationSec: 80 }),
+      createExercise({ id: 'alike', phase: 'plie', durationSec: 55 }),
     ];
-    const found = alternativesTo(deepBend, { among, inClass: [], needs: someNeeds() }, 9);
+    const found = alternativesTo(deepBend, { among, inClass: [], needs: createNeeds() }, 9);
     expect(idsOf(found)).toEqual(['alike', 'longer', 'next-phase', 'on-the-floor']);
   });
 
   it('prefers a downloaded substitute while offline', () => {
-    const others = [anExercise({ id: 'nearest', phase: 'plie' }), anExercise({ id: 'downloaded', phase: 'tendu' })];
+    const others = [
+      createExercise({ id: 'nearest', phase: 'plie' }),
+      createExercise({ id: 'downloaded', phase: 'tendu' }),
+    ];
     const offline = { catalogue: withDayOne([deepBend, ...others], [deepBend]), offlineIds: new Set(['downloaded']) };
     expect(idsOf(plan(DAY_ONE, { ...soreKnees, ...offline }).plan.exercises)).toEqual(['downloaded']);
   });
 
   it('leaves out what has no substitute when asked, unless nothing would remain', () => {
-    const arms = anExercise({ id: 'arms', phase: 'portDeBras', bodyParts: ['arms'] });
+    const arms = createExercise({ id: 'arms', phase: 'portDeBras', bodyParts: ['arms'] });
     const played = (day) =>
       idsOf(
         plan({ ...DAY_ONE, withoutUnsuited: true }, { ...soreKnees, catalogue: withDayOne(day, day) }).plan.exercises,
@@ -133,24 +142,27 @@ describe('fitting a class to the learner', () => {
   });
 
   it('warns about a single marked exercise instead of swapping it', () => {
-    const catalogue = withDayOne([deepBend, anExercise({ phase: 'plie' })], []);
+    const catalogue = withDayOne([deepBend, createExercise({ phase: 'plie' })], []);
     const planned = plan({ source: 'single', exerciseId: 'deep' }, { ...soreKnees, catalogue });
     expect(planned.slots).toMatchObject([{ exercise: deepBend, change: 'unsuited', concerns: ['knees'] }]);
   });
 });
 
 describe('a goal at odds with a concern', () => {
-  const catalogue = aCatalogue({
-    exercises: [anAuthoredExercise({ id: 'mild' }), anAuthoredExercise({ id: 'plank', cautions: ['wrists', 'hips'] })],
+  const catalogue = createCatalogue({
+    exercises: [
+      createAuthoredExercise({ id: 'mild' }),
+      createAuthoredExercise({ id: 'plank', cautions: ['wrists', 'hips'] }),
+    ],
     programmes: [
-      anAuthoredProgramme({ id: 'splits', split: 'front', plan: [['mild']] }),
-      anAuthoredProgramme({ id: 'core', plan: [['plank'], ['plank', 'mild']] }),
-      anAuthoredProgramme({ id: 'ballet', plan: [['plank', 'mild', 'mild']] }),
-      anAuthoredProgramme({ id: 'pointe', level: 'advanced', plan: [['mild']] }),
-      anAuthoredProgramme({ id: 'posture', plan: [['mild']] }),
+      createAuthoredProgramme({ id: 'splits', split: 'front', plan: [['mild']] }),
+      createAuthoredProgramme({ id: 'core', plan: [['plank'], ['plank', 'mild']] }),
+      createAuthoredProgramme({ id: 'ballet', plan: [['plank', 'mild', 'mild']] }),
+      createAuthoredProgramme({ id: 'pointe', level: 'advanced', plan: [['mild']] }),
+      createAuthoredProgramme({ id: 'posture', plan: [['mild']] }),
     ],
   });
-  const conflictOf = (id, concerns) => goalConflict(catalogue.programme(id), concerns, catalogue);
+  const conflictOf = (id, concerns) => goalConflict(catalogue.getProgramme(id), concerns, catalogue);
 
   it('sets the splits against sore hips, and suggests the gentlest goal that is no harder', () => {
     expect(conflictOf('splits', ['knees', 'hips'])).toMatchObject({ concerns: ['hips'], instead: { id: 'posture' } });

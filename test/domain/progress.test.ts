@@ -9,8 +9,8 @@ import { groupLogsByDay } from '../../src/domain/progress/trainingDays';
 import { getWeeklyTarget } from '../../src/domain/progress/weeklyTarget';
 import { getWeekNumber, getWeekStart } from '../../src/domain/progress/weeks';
 import { streakOf } from '../../src/domain/streak';
-import { aCatalogue, aLog, anAuthoredExercise } from '../support/builders';
-import { aFullSchool } from '../support/fullSchool';
+import { createCatalogue, createLog, createAuthoredExercise } from '../support/builders';
+import { createLargeCatalogue } from '../support/largeCatalogue';
 
 const MONDAY = '2027-03-01';
 
@@ -25,10 +25,10 @@ const logArbitrary = fc
       { minLength: 1 },
     ),
   })
-  .map(aLog);
+  .map(createLog);
 const logsArbitrary = fc.array(logArbitrary, { maxLength: 60, size: 'max' });
 
-const createLogs = (dayOffsets) => dayOffsets.map((offset) => aLog({ localDate: addDays(MONDAY, offset) }));
+const createLogs = (dayOffsets) => dayOffsets.map((offset) => createLog({ localDate: addDays(MONDAY, offset) }));
 const createDays = (dayOffsets) => groupLogsByDay(createLogs(dayOffsets));
 const getEarnedIds = (logs) => getEarnedMilestones(getMilestones(groupLogsByDay(logs))).map(({ id }) => id);
 
@@ -89,7 +89,7 @@ describe('getWeeklyTarget', () => {
   });
 
   it('ignores an incomplete class', () => {
-    const days = groupLogsByDay([aLog({ localDate: MONDAY, completed: false })]);
+    const days = groupLogsByDay([createLog({ localDate: MONDAY, completed: false })]);
     expect(getWeeklyTarget(days, 1, MONDAY).completedDays).toBe(0);
   });
 
@@ -146,7 +146,7 @@ describe('getMilestones', () => {
   });
 
   it('counts a goal once when two devices logged its last day', () => {
-    const logs = [1, 2].map(() => aLog({ enrollmentId: 'enrollment-1', finished: true }));
+    const logs = [1, 2].map(() => createLog({ enrollmentId: 'enrollment-1', finished: true }));
     expect(getMilestones(groupLogsByDay(logs)).find(({ id }) => id === 'goals3').value).toBe(1);
   });
 
@@ -156,16 +156,16 @@ describe('getMilestones', () => {
 });
 
 describe('sumLogsByBodyPart', () => {
-  const catalogue = aCatalogue({
+  const catalogue = createCatalogue({
     exercises: [
-      anAuthoredExercise({ id: 'plie', bodyParts: ['legs', 'hips'] }),
-      anAuthoredExercise({ id: 'curl', bodyParts: ['core'] }),
+      createAuthoredExercise({ id: 'plie', bodyParts: ['legs', 'hips'] }),
+      createAuthoredExercise({ id: 'curl', bodyParts: ['core'] }),
     ],
     programmes: [],
   });
 
   it('never attributes more time than was played', () => {
-    const fullCatalogue = aFullSchool();
+    const fullCatalogue = createLargeCatalogue();
     fc.assert(
       fc.property(logsArbitrary, (logs) => {
         const attributedSec = Object.values(sumLogsByBodyPart(logs, fullCatalogue)).reduce((a, b) => a + b);
@@ -175,17 +175,17 @@ describe('sumLogsByBodyPart', () => {
   });
 
   it('divides an exercise among its body parts', () => {
-    const log = aLog({ exerciseIds: ['plie', 'curl'], durationSec: 120 });
+    const log = createLog({ exerciseIds: ['plie', 'curl'], durationSec: 120 });
     expect(sumLogsByBodyPart([log], catalogue)).toMatchObject({ legs: 30, hips: 30, core: 60, arms: 0 });
   });
 
   it('attributes nothing to the exercises after an early exit', () => {
-    const log = aLog({ exerciseIds: ['plie', 'curl'], durationSec: 20, exercisesDone: 0, completed: false });
+    const log = createLog({ exerciseIds: ['plie', 'curl'], durationSec: 20, exercisesDone: 0, completed: false });
     expect(sumLogsByBodyPart([log], catalogue)).toMatchObject({ legs: 10, hips: 10, core: 0 });
   });
 
   it('does not give an unpublished exercise’s time to the others', () => {
-    const log = aLog({ exerciseIds: ['removed', 'curl'], durationSec: 120 });
+    const log = createLog({ exerciseIds: ['removed', 'curl'], durationSec: 120 });
     expect(sumLogsByBodyPart([log], catalogue).core).toBe(60);
   });
 });

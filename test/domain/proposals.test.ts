@@ -5,7 +5,7 @@ import { LEVELS } from '../../src/domain/catalogue/vocabulary';
 import { freeSpecialFor, goalsInOrder, proposedGoal } from '../../src/domain/goals/proposals';
 import { streakMarks } from '../../src/domain/streakMarks';
 import { timeOfDayAt } from '../../src/domain/timeOfDay';
-import { aCatalogue, anAuthoredProgramme } from '../support/builders';
+import { createCatalogue, createAuthoredProgramme } from '../support/builders';
 
 const preferencesArbitrary = fc.record({
   interest: fc.constantFrom(null, ...INTERESTS),
@@ -16,7 +16,7 @@ describe('goal proposals', () => {
   it('moves the goals for the learner’s interest to the front and keeps the order of the rest', () => {
     fc.assert(
       fc.property(
-        fc.array(preferencesArbitrary.map(anAuthoredProgramme)),
+        fc.array(preferencesArbitrary.map(createAuthoredProgramme)),
         preferencesArbitrary,
         (goals, preferences) => {
           const others = goals.filter(
@@ -31,19 +31,21 @@ describe('goal proposals', () => {
   });
 
   it('does not lead a beginner to the harder of two goals for their interest', () => {
-    const goals = ['advanced', 'beginner'].map((level) => anAuthoredProgramme({ level, interest: 'splits' }));
+    const goals = ['advanced', 'beginner'].map((level) => createAuthoredProgramme({ level, interest: 'splits' }));
     expect(proposedGoal(goals, { interest: 'splits', level: 'beginner' }, []).level).toBe('beginner');
   });
 
   it('skips a completed goal', () => {
     const enrollments = [{ programmeId: 'splits', state: 'completed' }];
-    expect(proposedGoal(aCatalogue().goals, { interest: 'splits', level: 'beginner' }, enrollments).id).toBe('posture');
+    expect(proposedGoal(createCatalogue().goals, { interest: 'splits', level: 'beginner' }, enrollments).id).toBe(
+      'posture',
+    );
   });
 });
 
 describe('the free class on Home', () => {
   const specials = ['morning', 'daytime', 'evening'].map((id) =>
-    anAuthoredProgramme({ id, timeOfDay: id, isFree: id !== 'evening' }),
+    createAuthoredProgramme({ id, timeOfDay: id, isFree: id !== 'evening' }),
   );
 
   it.each([

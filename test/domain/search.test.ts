@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { NO_FILTERS, passes } from '../../src/domain/search/filters';
 import { createSearch } from '../../src/domain/search/search';
-import { anExercise } from '../support/builders';
+import { createExercise } from '../support/builders';
 
-const named = (id, [en, nl, ru], traits = {}) => anExercise({ id, title: { en, nl, ru }, ...traits });
+const named = (id, [en, nl, ru], traits = {}) => createExercise({ id, title: { en, nl, ru }, ...traits });
 const exercises = [
   named('tendu-plie', ['Tendu with a soft plié', 'Tendu met een zachte plié', 'Батман тандю с плие']),
   named('demi', ['Demi-plié', 'Demi-plié', 'Деми-плие'], { aliases: ['полуприседание'] }),
@@ -111,7 +111,7 @@ describe('searching by category', () => {
 });
 
 describe('filtering the library', () => {
-  const exercise = anExercise({ bodyParts: ['core', 'back'], level: 'intermediate' });
+  const exercise = createExercise({ bodyParts: ['core', 'back'], level: 'intermediate' });
   it.each([
     [{}, true],
     [{ bodyParts: ['feet', 'back'], levels: ['intermediate'] }, true],

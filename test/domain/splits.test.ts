@@ -6,7 +6,7 @@ import { parseGap } from '../../src/domain/splits/gapInput';
 import { GAP_FIELDS, getGapSeries, isCheckDue } from '../../src/domain/splits/gaps';
 import { convertLength } from '../../src/domain/splits/lengths';
 import { formatsFor } from '../../src/i18n/formats';
-import { aLog } from '../support/builders';
+import { createLog } from '../support/builders';
 
 const unitArbitrary = fc.constantFrom('cm', 'in');
 
@@ -99,12 +99,12 @@ describe('isCheckDue', () => {
     [30, [1, 7, 14, 21, 28, 30]],
   ])('selects, of a %i-day goal, days %j', (dayCount, expected) => {
     const dayIndexes = Array.from({ length: dayCount }, (_, index) => index + 1);
-    const logs = dayIndexes.map((dayIndex) => aLog({ dayIndex, advanced: true, finished: dayIndex === dayCount }));
+    const logs = dayIndexes.map((dayIndex) => createLog({ dayIndex, advanced: true, finished: dayIndex === dayCount }));
     expect(logs.filter(isCheckDue).map((log) => log.dayIndex)).toEqual(expected);
   });
 
   it('is false for a repeated day', () => {
-    expect(isCheckDue(aLog({ dayIndex: 1, advanced: false }))).toBe(false);
+    expect(isCheckDue(createLog({ dayIndex: 1, advanced: false }))).toBe(false);
   });
 });
 

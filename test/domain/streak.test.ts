@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { addDays, daysBetween, wallClock } from '../../src/domain/days';
 import { streakOf } from '../../src/domain/streak';
-import { aLog } from '../support/builders';
+import { createLog } from '../support/builders';
 
 const TODAY = '2028-03-02';
-const logsAt = (offsets) => offsets.map((offset) => aLog({ localDate: addDays(TODAY, offset) }));
+const logsAt = (offsets) => offsets.map((offset) => createLog({ localDate: addDays(TODAY, offset) }));
 
 test('the streak is the run of trained days that ends today or yesterday, in whatever order the logs come', () => {
   fc.assert(
@@ -21,7 +21,7 @@ test('the streak is the run of trained days that ends today or yesterday, in wha
 });
 
 test('a class that was not completed earns no streak', () => {
-  expect(streakOf([aLog({ localDate: TODAY, completed: false })], TODAY).current).toBe(0);
+  expect(streakOf([createLog({ localDate: TODAY, completed: false })], TODAY).current).toBe(0);
 });
 
 test('a flight west into yesterday keeps the streak', () => {

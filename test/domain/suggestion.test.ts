@@ -4,17 +4,19 @@ import { TIMES_OF_DAY } from '../../src/domain/catalogue/programme';
 import { BODY_PARTS, CONCERNS, LEVELS } from '../../src/domain/catalogue/vocabulary';
 import { planClass } from '../../src/domain/classes/plan';
 import { suggestClass } from '../../src/domain/progress/suggestion';
-import { aCatalogue, anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
-import { aFullSchool, someBuildOptions } from '../support/fullSchool';
+import { createCatalogue, createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
+import { createLargeCatalogue, createBuildOptions } from '../support/largeCatalogue';
 
-const exercises = aFullSchool().exercises.map(({ setup, easier, cues, ...fields }) => anAuthoredExercise(fields));
+const exercises = createLargeCatalogue().exercises.map(({ setup, easier, cues, ...fields }) =>
+  createAuthoredExercise(fields),
+);
 
 function createSpecial(id, bodyPart, overrides) {
   const exerciseIds = exercises.filter(({ bodyParts }) => bodyParts[0] === bodyPart).map((exercise) => exercise.id);
-  return anAuthoredProgramme({ id, kind: 'special', plan: [exerciseIds.slice(0, 5)], ...overrides });
+  return createAuthoredProgramme({ id, kind: 'special', plan: [exerciseIds.slice(0, 5)], ...overrides });
 }
 
-const catalogue = aCatalogue({
+const catalogue = createCatalogue({
   exercises,
   programmes: [
     createSpecial('morning-arms', 'arms', { timeOfDay: 'morning', isFree: true }),
@@ -23,7 +25,7 @@ const catalogue = aCatalogue({
 });
 
 function createInput({ neglectedPart = 'back', ...overrides }) {
-  return someBuildOptions({
+  return createBuildOptions({
     catalogue,
     enrollments: [],
     level: 'beginner',

@@ -5,9 +5,9 @@ import { countAt, momentAt } from '../../src/domain/player/moments';
 import { nextGoals } from '../../src/domain/player/nextGoals';
 import { mayResume, planOf } from '../../src/domain/player/resuming';
 import { captionAt, pianoLevelAt, scriptOf } from '../../src/domain/player/script';
-import { aCatalogue, anExercise } from '../support/builders';
+import { createCatalogue, createExercise } from '../support/builders';
 
-const tendu = anExercise({
+const tendu = createExercise({
   setup: 'Stand tall.',
   cues: [
     { atSec: 8, text: 'Slide the foot.' },
@@ -71,8 +71,8 @@ describe('a class that was cut off', () => {
   });
 
   test('cannot go on once one of its exercises has been withdrawn', () => {
-    expect(planOf(attempt, aCatalogue())).toBeNull();
-    expect(planOf({ ...attempt, steps: attempt.steps.slice(0, 1) }, aCatalogue()).exercises).toHaveLength(1);
+    expect(planOf(attempt, createCatalogue())).toBeNull();
+    expect(planOf({ ...attempt, steps: attempt.steps.slice(0, 1) }, createCatalogue()).exercises).toHaveLength(1);
   });
 });
 

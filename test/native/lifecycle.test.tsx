@@ -3,19 +3,19 @@ import { act, render, screen } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { App } from '../../App';
 import { startGoal } from '../../src/state/actions/goals';
-import { aReturningPhone, openApp, tap } from '../screens/support/openApp';
-import { aPhone, settled } from '../support/fakePhone';
+import { createReturningDevice, openApp, tap } from '../screens/support/openApp';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 afterEach(() => void jest.restoreAllMocks());
 
 async function renderWithStorage(overrides) {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   Object.assign(phone.storage, overrides);
   SplashScreen.hide.mockClear();
   render(<App services={phone.services()} />);
-  await act(settled);
+  await act(flushPromises);
 }
 
 test('the splash screen stays while the stored data is loading', async () => {
@@ -36,7 +36,7 @@ test('the splash screen hides when the stored data cannot be read', async () => 
 });
 
 test('a class that opens while the app is in the background starts paused', async () => {
-  const phone = await openApp(await aReturningPhone({ prepare: (store) => store.dispatch(startGoal('splits')) }));
+  const phone = await openApp(await createReturningDevice({ prepare: (store) => store.dispatch(startGoal('splits')) }));
   act(() => phone.setForeground(false));
   await tap('Start today');
   expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();

@@ -4,11 +4,11 @@ import { FlatList, StyleSheet } from 'react-native';
 import { MAX_SAVED_CLASSES } from '../../src/domain/classes/saved';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { selectSavedClasses } from '../../src/state/selectors/learner';
-import { anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
-import { aServer } from '../support/fakeServer';
-import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+import { createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
+import { createFakeServer } from '../support/fakeServer';
+import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
-const step = (id, title, traits = {}) => anAuthoredExercise({ id, title: { en: title }, isFree: true, ...traits });
+const step = (id, title, traits = {}) => createAuthoredExercise({ id, title: { en: title }, isFree: true, ...traits });
 const published = {
   exercises: [
     step('march', 'March'),
@@ -17,7 +17,7 @@ const published = {
     step('plank', 'Plank', { phase: 'floor', position: 'kneeling', bodyParts: ['core'], cautions: ['wrists'] }),
     ...Array.from({ length: 60 }, (_, n) => step(`tendu-${n}`, `Tendu ${n}`, { phase: 'tendu', isFree: false })),
   ],
-  programmes: [anAuthoredProgramme({ plan: [['march']] })],
+  programmes: [createAuthoredProgramme({ plan: [['march']] })],
 };
 
 async function open({ preferences = {}, classes = [], subscribed = false } = {}) {
@@ -25,7 +25,7 @@ async function open({ preferences = {}, classes = [], subscribed = false } = {})
     store.dispatch(setPreferences(preferences));
     store.dispatch(saveRecords('savedClasses', ...classes));
   }
-  return openApp(await aReturningPhone({ server: aServer({ published }), subscribed, prepare }));
+  return openApp(await createReturningDevice({ server: createFakeServer({ published }), subscribed, prepare }));
 }
 
 async function openSaved(options) {
@@ -151,7 +151,7 @@ describe('starting a class', () => {
   });
 
   it('asks a subscriber who has been offline too long to reconnect, not to buy', async () => {
-    const phone = await aReturningPhone({ server: aServer({ published }), subscribed: true });
+    const phone = await createReturningDevice({ server: createFakeServer({ published }), subscribed: true });
     phone.setOnline(false);
     phone.clock.set('2099-01-05T00:00:00Z');
     await openApp(phone);

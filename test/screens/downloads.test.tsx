@@ -5,7 +5,7 @@ import { requestDownload } from '../../src/state/actions/downloads';
 import { chooseLanguage, saveRecords } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
 import { createFakeMediaStore } from '../support/fakeMediaStore';
-import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
 const SPECIAL = { kind: 'special', id: 'morning' };
 const SAVED_CLASS = { kind: 'savedClass', id: 'mine' };
@@ -16,13 +16,13 @@ async function createPhoneWithDownload(target = SPECIAL) {
     store.dispatch(saveRecords('savedClasses', { id: SAVED_CLASS.id, name: 'Mondays', exerciseIds: ['step-1'] }));
     store.dispatch(requestDownload(target));
   }
-  return { media, phone: await aReturningPhone({ subscribed: true, adapters: { media }, prepare }) };
+  return { media, phone: await createReturningDevice({ subscribed: true, adapters: { media }, prepare }) };
 }
 
 const dispatchBeforeLaunch = (phone, action) => withStore(phone, (store) => store.dispatch(action));
 
 async function openGoalAsGuest(media) {
-  await openApp(await aReturningPhone({ adapters: { media } }));
+  await openApp(await createReturningDevice({ adapters: { media } }));
   await tap('See the plan');
 }
 

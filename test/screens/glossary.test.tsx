@@ -1,32 +1,32 @@
 import { describe, expect, it } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { setPreferences } from '../../src/state/actions/records';
-import { anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
-import { aServer } from '../support/fakeServer';
-import { aReturningPhone, openApp, openTab, tap } from './support/openApp';
+import { createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
+import { createFakeServer } from '../support/fakeServer';
+import { createReturningDevice, openApp, openTab, tap } from './support/openApp';
 
 const published = {
   exercises: [
-    anAuthoredExercise({
+    createAuthoredExercise({
       id: 'fondu',
       title: { en: 'Slow fondu', ru: 'Медленное фондю' },
       setup: { en: 'Stand in third position.', ru: 'Встаньте в третью позицию.' },
       isFree: true,
     }),
-    anAuthoredExercise({ id: 'march', title: { en: 'Marching' }, isFree: true }),
-    anAuthoredExercise({ id: 'turn', title: { en: 'Double pirouette' }, isFree: false }),
+    createAuthoredExercise({ id: 'march', title: { en: 'Marching' }, isFree: true }),
+    createAuthoredExercise({ id: 'turn', title: { en: 'Double pirouette' }, isFree: false }),
   ],
-  programmes: [anAuthoredProgramme({ plan: [['march']] })],
+  programmes: [createAuthoredProgramme({ plan: [['march']] })],
 };
 
 async function openLibrary() {
-  await openApp(await aReturningPhone({ server: aServer({ published }) }));
+  await openApp(await createReturningDevice({ server: createFakeServer({ published }) }));
   await openTab('Library');
 }
 
 async function openRussianLibrary() {
   const prepare = (store) => store.dispatch(setPreferences({ language: 'ru' }));
-  await openApp(await aReturningPhone({ server: aServer({ published }), prepare }));
+  await openApp(await createReturningDevice({ server: createFakeServer({ published }), prepare }));
   await openTab('Каталог');
 }
 
@@ -38,7 +38,9 @@ async function searchGlossary(query) {
 
 describe('the glossary', () => {
   it('opens offline with an empty catalogue', async () => {
-    const phone = await aReturningPhone({ server: aServer({ published: { exercises: [], programmes: [] } }) });
+    const phone = await createReturningDevice({
+      server: createFakeServer({ published: { exercises: [], programmes: [] } }),
+    });
     phone.online = false;
     await openApp(phone);
     await openTab('Library');

@@ -1,15 +1,15 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { selectEnrollments } from '../../src/state/selectors/goals';
-import { aCatalogue } from '../support/builders';
+import { createCatalogue } from '../support/builders';
 import { seedGoalHistory } from '../support/goalHistory';
-import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
-const getEnrollments = (phone) => withStore(phone, (store) => selectEnrollments(store.getState(), aCatalogue()));
+const getEnrollments = (phone) => withStore(phone, (store) => selectEnrollments(store.getState(), createCatalogue()));
 
 async function openAppOnDayFive() {
   const prepare = (store) => seedGoalHistory(store, { daysDone: 4 });
-  return openApp(await aReturningPhone({ subscribed: true, prepare }));
+  return openApp(await createReturningDevice({ subscribed: true, prepare }));
 }
 
 async function startPostureGoal() {
@@ -52,7 +52,7 @@ describe('Goal detail', () => {
   });
 
   it('shows a guest that day 1 is free and the other thirteen are locked', async () => {
-    await openApp(await aReturningPhone());
+    await openApp(await createReturningDevice());
     await tap('See the plan');
     expect(screen.getByText('Day 1 free')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: 'Premium' })).toHaveLength(13);

@@ -2,18 +2,18 @@ import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { setPreferences } from '../../src/state/actions/records';
 import { selectAccount, selectLogs, selectPreferences } from '../../src/state/selectors/learner';
-import { aLog, anAuthoredExercise, aSmallSchool, aSubscription } from '../support/builders';
-import { aPhone } from '../support/fakePhone';
-import { aServer } from '../support/fakeServer';
+import { createLog, createAuthoredExercise, createAuthoredCatalogue, createSubscription } from '../support/builders';
+import { createFakeDevice } from '../support/fakeDevice';
+import { createFakeServer } from '../support/fakeServer';
 import { seedGoalHistory, seedLogs } from '../support/goalHistory';
-import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 const createPhoneWithGoal = (history, subscribed = true) =>
-  aReturningPhone({ subscribed, prepare: (store) => seedGoalHistory(store, history) });
+  createReturningDevice({ subscribed, prepare: (store) => seedGoalHistory(store, history) });
 
 describe('Welcome', () => {
   it('opens in the device language', async () => {
-    await openApp(aPhone({ language: 'nl' }));
+    await openApp(createFakeDevice({ language: 'nl' }));
     expect(screen.getByRole('radio', { name: 'Houding' })).toBeOnTheScreen();
   });
 
@@ -25,7 +25,7 @@ describe('Welcome', () => {
   });
 
   it('saves the choices to the account that signs in', async () => {
-    const phone = await openApp(aPhone({ language: 'nl' }));
+    const phone = await openApp(createFakeDevice({ language: 'nl' }));
     await tap('English', 'radio');
     await tap('Advanced', 'radio');
     await tap('Continue with Google');
@@ -37,7 +37,7 @@ describe('Welcome', () => {
   });
 
   it('shows the offline message when signing in without a connection', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     phone.online = false;
     await openApp(phone);
     await tap('Continue with Google');
@@ -71,13 +71,13 @@ describe('the suggestion on Home', () => {
 
   /** The goal trains only the legs, and the catalogue also has five minutes of arm exercises. */
   async function openHome({ daysAgo, laterLogs = [] }) {
-    const published = aSmallSchool();
-    published.exercises.push(...Array.from({ length: 5 }, () => anAuthoredExercise({ bodyParts: ['arms'] })));
+    const published = createAuthoredCatalogue();
+    published.exercises.push(...Array.from({ length: 5 }, () => createAuthoredExercise({ bodyParts: ['arms'] })));
     const prepare = (store) => {
       seedGoalHistory(store, { daysAgo });
       seedLogs(store, laterLogs);
     };
-    await openApp(await aReturningPhone({ subscribed: true, server: aServer({ published }), prepare }));
+    await openApp(await createReturningDevice({ subscribed: true, server: createFakeServer({ published }), prepare }));
   }
 
   it('is absent until today’s goal day is done', async () => {
@@ -93,14 +93,14 @@ describe('the suggestion on Home', () => {
   });
 
   it('is absent once another class has followed the goal day', async () => {
-    await openHome({ daysAgo: 0, laterLogs: [aLog({ startedAt: '2027-03-01T08:10:00.000Z' })] });
+    await openHome({ daysAgo: 0, laterLogs: [createLog({ startedAt: '2027-03-01T08:10:00.000Z' })] });
     expect(screen.queryByText(SUGGESTION)).toBeNull();
   });
 });
 
 describe('Home', () => {
   it('acceptance check 1: a fresh install offline shows "No programmes yet", and Retry loads them', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     phone.online = false;
     await openApp(phone);
     await tap('Skip');
@@ -112,7 +112,9 @@ describe('Home', () => {
   });
 
   it('explains an empty catalogue when nothing is published', async () => {
-    await openApp(await aReturningPhone({ server: aServer({ published: { exercises: [], programmes: [] } }) }));
+    await openApp(
+      await createReturningDevice({ server: createFakeServer({ published: { exercises: [], programmes: [] } }) }),
+    );
     expect(await screen.findByText(/as soon as they are published/)).toBeVisible();
   });
 
@@ -151,7 +153,7 @@ describe('Home', () => {
 
   it('asks a subscriber who has been offline too long to reconnect, not to buy', async () => {
     const phone = await createPhoneWithGoal();
-    phone.server.entitlements.set('learner', aSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }));
+    phone.server.entitlements.set('learner', createSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }));
     await withStore(phone, () => {});
     phone.online = false;
     phone.clock.set('2027-03-06T08:00:00Z');
@@ -162,7 +164,7 @@ describe('Home', () => {
 
   it('proposes another goal when an editor has withdrawn the active one', async () => {
     const phone = await createPhoneWithGoal();
-    const { exercises, programmes } = aSmallSchool();
+    const { exercises, programmes } = createAuthoredCatalogue();
     phone.server.published = { exercises, programmes: programmes.filter(({ id }) => id !== 'splits') };
     await openApp(phone);
     expect(await screen.findByText(/no longer offered/)).toBeVisible();
@@ -178,7 +180,7 @@ describe('Home', () => {
   });
 
   it('says when the device refuses to save', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     phone.storage.beforeWrite = () => Promise.reject(new Error('The disk is full'));
     await openApp(phone);
     await tap('Skip');

@@ -2,18 +2,18 @@ import { beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions, Linking } from 'react-native';
 import { signIn } from '../../src/state/actions/account';
-import { aSubscription } from '../support/builders';
+import { createSubscription } from '../support/builders';
 import { createFakeBilling } from '../support/fakeBilling';
-import { aServer } from '../support/fakeServer';
-import { aReturningPhone, openApp, tap } from './support/openApp';
+import { createFakeServer } from '../support/fakeServer';
+import { createReturningDevice, openApp, tap } from './support/openApp';
 
 /** With an `entitlement`, the phone is signed in to the account that has it. */
 async function createPhoneWithBilling({ entitlement, ...options } = {}) {
-  const server = aServer();
+  const server = createFakeServer();
   const billing = createFakeBilling(server);
   if (entitlement) server.entitlements.set('learner', entitlement);
   const prepare = (store) => entitlement && store.dispatch(signIn());
-  return { billing, phone: await aReturningPhone({ server, adapters: { billing }, prepare, ...options }) };
+  return { billing, phone: await createReturningDevice({ server, adapters: { billing }, prepare, ...options }) };
 }
 
 async function openPaywall(phone) {
@@ -39,7 +39,7 @@ describe('the plans', () => {
 
   it('omit the welcome price once the account has used it, even if the store offers it', async () => {
     const { phone } = await createPhoneWithBilling({
-      entitlement: aSubscription({ status: 'expired', introUsed: true }),
+      entitlement: createSubscription({ status: 'expired', introUsed: true }),
     });
     await openPaywall(phone);
     expect(await screen.findAllByRole('radio')).toHaveLength(3);
@@ -102,7 +102,7 @@ describe('the checkout', () => {
 
   it('tells an existing subscriber who signs in that there is no new charge', async () => {
     const { phone } = await createPhoneWithBilling();
-    phone.server.entitlements.set('learner', aSubscription());
+    phone.server.entitlements.set('learner', createSubscription());
     await openPaywall(phone);
     await tap('Start my free trial');
     expect(await screen.findByText(/You already have Premium/)).toBeOnTheScreen();
@@ -153,13 +153,13 @@ describe('without plans', () => {
   });
 
   it('says that a build without billing has no Premium', async () => {
-    await openPaywall(await aReturningPhone());
+    await openPaywall(await createReturningDevice());
     expect(await screen.findByText('Premium isn’t available in this version')).toBeOnTheScreen();
   });
 
   it('asks a subscriber to reconnect, not to buy, after the three offline days', async () => {
     const { phone } = await createPhoneWithBilling({
-      entitlement: aSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }),
+      entitlement: createSubscription({ expiresAt: '2027-03-02T00:00:00.000Z' }),
     });
     phone.online = false;
     phone.clock.set('2027-03-06T00:00:00Z');

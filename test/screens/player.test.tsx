@@ -4,25 +4,25 @@ import { AccessibilityInfo, BackHandler } from 'react-native';
 import { translatorFor } from '../../src/i18n/translator';
 import { startGoal } from '../../src/state/actions/goals';
 import { selectLogs } from '../../src/state/selectors/learner';
-import { anAuthoredProgramme, aSmallSchool } from '../support/builders';
+import { createAuthoredProgramme, createAuthoredCatalogue } from '../support/builders';
 import { aPlayableStore } from '../support/fakeMedia';
-import { aServer } from '../support/fakeServer';
+import { createFakeServer } from '../support/fakeServer';
 import { advancePlayback } from './support/advancePlayback';
 import { expoSpeech, livePlayers, urisPlaying } from './support/expoPlayers';
-import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 function createCatalogue(getOverrides = (_exercise) => ({ durationSec: 10 })) {
-  const { exercises, programmes } = aSmallSchool();
+  const { exercises, programmes } = createAuthoredCatalogue();
   return {
     exercises: exercises.map((exercise) => ({ ...exercise, ...getOverrides(exercise) })),
-    programmes: [...programmes, anAuthoredProgramme({ id: 'taster', plan: [['step-1']] })],
+    programmes: [...programmes, createAuthoredProgramme({ id: 'taster', plan: [['step-1']] })],
   };
 }
 
 /** Starts day 1 of a goal: five exercises of ten seconds, unless `published` says otherwise. */
 async function startClass({ published = createCatalogue(), goal = 'splits', ...options } = {}) {
-  const phone = await aReturningPhone({
-    server: aServer({ published }),
+  const phone = await createReturningDevice({
+    server: createFakeServer({ published }),
     adapters: { media: aPlayableStore() },
     prepare: (store) => store.dispatch(startGoal(goal)),
     ...options,
@@ -136,7 +136,7 @@ describe('the player', () => {
   });
 
   test('logs a class from 23:57 to 00:02 as five minutes on the day it began', async () => {
-    const phone = await startClass({ published: aSmallSchool(), now: '2027-03-01T23:57:00+01:00' });
+    const phone = await startClass({ published: createAuthoredCatalogue(), now: '2027-03-01T23:57:00+01:00' });
     await advancePlayback(phone, 301);
     expect(screen.getByRole('group', { name: '5 minutes' })).toBeOnTheScreen();
     expect(await getLogs(phone)).toMatchObject([{ localDate: '2027-03-01', durationSec: 300, advanced: true }]);

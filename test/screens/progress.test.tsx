@@ -4,22 +4,22 @@ import { addDays } from '../../src/domain/days';
 import { saveRecords } from '../../src/state/actions/records';
 import { selectPreferences } from '../../src/state/selectors/learner';
 import { settingsChanged } from '../../src/state/slices/settings';
-import { aLog } from '../support/builders';
-import { aPhone } from '../support/fakePhone';
+import { createLog } from '../support/builders';
+import { createFakeDevice } from '../support/fakeDevice';
 import { seedLogs } from '../support/goalHistory';
-import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
 const WEDNESDAY = '2027-03-03';
 
-const createLog = (overrides = {}) => aLog({ localDate: WEDNESDAY, ...overrides });
-const createLogs = (dayOffsets) => dayOffsets.map((offset) => aLog({ localDate: addDays(WEDNESDAY, offset) }));
+const createWednesdayLog = (overrides = {}) => createLog({ localDate: WEDNESDAY, ...overrides });
+const createLogs = (dayOffsets) => dayOffsets.map((offset) => createLog({ localDate: addDays(WEDNESDAY, offset) }));
 
 async function openProgress(logs, savedClasses = []) {
   function seedStore(store) {
     seedLogs(store, logs);
     store.dispatch(saveRecords('savedClasses', ...savedClasses));
   }
-  const phone = await aReturningPhone({ now: `${WEDNESDAY}T12:00:00Z`, prepare: seedStore });
+  const phone = await createReturningDevice({ now: `${WEDNESDAY}T12:00:00Z`, prepare: seedStore });
   await openApp(phone);
   await openTab('Progress');
   return phone;
@@ -57,7 +57,7 @@ describe('Progress', () => {
 
 describe('the calendar', () => {
   it('lists the classes of a tapped day', async () => {
-    await openProgress([aLog({ localDate: '2027-03-01', source: 'special', programmeId: 'bedtime' })]);
+    await openProgress([createLog({ localDate: '2027-03-01', source: 'special', programmeId: 'bedtime' })]);
     await tap(/^Monday,? 1 March, 1 class$/, 'radio');
     expect(screen.getByText('Title of bedtime')).toBeOnTheScreen();
   });
@@ -70,49 +70,54 @@ describe('the calendar', () => {
   });
 
   it('moves to the new month when the date changes', async () => {
-    const phone = await openProgress([createLog()]);
+    const phone = await openProgress([createWednesdayLog()]);
     phone.clock.set('2027-04-01T06:00:00Z');
     await act(async () => phone.setForeground(true));
     expect(screen.getByText('April 2027')).toBeOnTheScreen();
   });
 
   it('repeats a past class', async () => {
-    await openProgress([createLog({ source: 'special', programmeId: 'morning' })]);
+    await openProgress([createWednesdayLog({ source: 'special', programmeId: 'morning' })]);
     await tap('Repeat Title of morning');
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
   it('opens the preview of a past class', async () => {
-    await openProgress([createLog({ source: 'special', programmeId: 'morning' })]);
+    await openProgress([createWednesdayLog({ source: 'special', programmeId: 'morning' })]);
     await tap(/^Title of morning/);
     expect(screen.getByRole('heading', { name: 'Title of morning' })).toBeOnTheScreen();
   });
 
   it('names a past class after the saved class with the same exercises', async () => {
     const exerciseIds = ['step-1', 'step-2'];
-    await openProgress([createLog({ source: 'custom', exerciseIds })], [{ id: 'saved', name: 'Mondays', exerciseIds }]);
+    await openProgress(
+      [createWednesdayLog({ source: 'custom', exerciseIds })],
+      [{ id: 'saved', name: 'Mondays', exerciseIds }],
+    );
     expect(screen.getByRole('button', { name: 'Repeat Mondays' })).toBeOnTheScreen();
   });
 
   it('says what was unpublished from a class', async () => {
-    await openProgress([createLog({ source: 'special', programmeId: 'removed', exerciseIds: ['step-1', 'removed'] })]);
+    await openProgress([
+      createWednesdayLog({ source: 'special', programmeId: 'removed', exerciseIds: ['step-1', 'removed'] }),
+    ]);
     expect(
       screen.getByText('This programme is no longer offered. 1 exercise has left the catalogue.'),
     ).toBeOnTheScreen();
   });
 
   it('lists a fully unpublished class without a repeat button', async () => {
-    await openProgress([createLog({ exerciseIds: ['removed'] })]);
+    await openProgress([createWednesdayLog({ exerciseIds: ['removed'] })]);
     expect(screen.getByText(/No longer in the catalogue/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Repeat/ })).toBeNull();
   });
 
   it('does not call a class unpublished before a catalogue has loaded', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     phone.online = false;
     await withStore(phone, (store) => {
       store.dispatch(settingsChanged({ welcomed: true }));
-      seedLogs(store, [aLog()]);
+      seedLogs(store, [createLog()]);
     });
     await openApp(phone);
     await openTab('Progress');

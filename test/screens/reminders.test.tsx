@@ -4,10 +4,10 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
 import { NativeModules, Platform } from 'react-native';
 import { selectActiveGoal, selectReminder } from '../../src/state/selectors/learner';
-import { settled } from '../support/fakePhone';
+import { flushPromises } from '../support/fakeDevice';
 import { createFakePush } from '../support/fakePush';
 import { seedGoalHistory } from '../support/goalHistory';
-import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.aplomb.ballet' }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
@@ -16,7 +16,7 @@ const DENIED_TITLE = 'Notifications are turned off';
 
 /** The phone's time is 09:00 on 1 March in Amsterdam. */
 async function startProgramme(push) {
-  const phone = await openApp(await aReturningPhone({ adapters: { push } }));
+  const phone = await openApp(await createReturningDevice({ adapters: { push } }));
   await tap('See the plan');
   await tap('Start programme');
   return phone;
@@ -37,7 +37,7 @@ async function pickTime(time) {
 async function actAndWait(callback) {
   await act(async () => {
     callback();
-    await settled();
+    await flushPromises();
   });
 }
 
@@ -70,7 +70,7 @@ describe('reminder setup', () => {
   });
 
   it('opens switched off from Settings when no reminder is saved', async () => {
-    await openApp(await aReturningPhone({ adapters: { push: createFakePush() } }));
+    await openApp(await createReturningDevice({ adapters: { push: createFakePush() } }));
     await tap('Settings');
     await tap(/^Reminders/);
     expect(screen.getByLabelText('Daily reminder')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', false);
@@ -135,7 +135,7 @@ describe('a denied permission', () => {
 
 describe('a tap on a reminder', () => {
   const createPhoneOnDay3 = (push) =>
-    aReturningPhone({
+    createReturningDevice({
       subscribed: true,
       adapters: { push },
       prepare: (store) => seedGoalHistory(store, { daysDone: 2 }),

@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { startGoal } from '../../src/state/actions/goals';
 import { aPlayableStore } from '../support/fakeMedia';
-import { aPhone } from '../support/fakePhone';
-import { aReturningPhone, openApp, tap } from './support/openApp';
+import { createFakeDevice } from '../support/fakeDevice';
+import { createReturningDevice, openApp, tap } from './support/openApp';
 
 const { announceForAccessibility } = AccessibilityInfo;
 
 async function openPlayer() {
   const adapters = { media: aPlayableStore() };
-  await openApp(await aReturningPhone({ adapters, prepare: (store) => store.dispatch(startGoal('splits')) }));
+  await openApp(await createReturningDevice({ adapters, prepare: (store) => store.dispatch(startGoal('splits')) }));
   await tap('Start today');
 }
 
@@ -46,7 +46,7 @@ describe('a screen reader', () => {
   });
 
   test('announces a failed sign-in', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     phone.online = false;
     await openApp(phone);
     await tap('Continue with Google');

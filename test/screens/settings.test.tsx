@@ -5,13 +5,13 @@ import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { chooseLanguage } from '../../src/state/actions/records';
 import { selectPreferences, selectSettings } from '../../src/state/selectors/learner';
-import { aSubscription } from '../support/builders';
-import { aReturningPhone, openApp, tap, withStore } from './support/openApp';
+import { createSubscription } from '../support/builders';
+import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 async function openSettings(options) {
-  const phone = await openApp(await aReturningPhone(options));
+  const phone = await openApp(await createReturningDevice(options));
   await tap('Settings');
   return phone;
 }
@@ -89,7 +89,10 @@ describe('account', () => {
 
   it('warns of a failed payment during the store’s grace period', async () => {
     const phone = await openSettings();
-    phone.server.entitlements.set('learner', aSubscription({ status: 'grace', expiresAt: '2027-03-05T23:30:00.000Z' }));
+    phone.server.entitlements.set(
+      'learner',
+      createSubscription({ status: 'grace', expiresAt: '2027-03-05T23:30:00.000Z' }),
+    );
     await tap(/Sign in with Google/);
     expect(await screen.findByText(/payment failed.*6 March 2027/)).toBeOnTheScreen();
   });
@@ -109,7 +112,7 @@ describe('account', () => {
 
   it('repeats that after the deletion, in the learner’s language rather than the device’s', async () => {
     const prepare = (store) => store.dispatch(chooseLanguage('nl'));
-    await openApp(await aReturningPhone({ subscribed: true, language: 'en', prepare }));
+    await openApp(await createReturningDevice({ subscribed: true, language: 'en', prepare }));
     await tap('Instellingen');
     await tap('Account verwijderen');
     await tap('Mijn account verwijderen');

@@ -3,11 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { saveRecords } from '../../src/state/actions/records';
 import { selectSortedMeasurements } from '../../src/state/selectors/progress';
-import { aSmallSchool } from '../support/builders';
-import { aServer } from '../support/fakeServer';
+import { createAuthoredCatalogue } from '../support/builders';
+import { createFakeServer } from '../support/fakeServer';
 import { seedGoalHistory } from '../support/goalHistory';
 import { advancePlayback } from './support/advancePlayback';
-import { aReturningPhone, openApp, openTab, tap, withStore } from './support/openApp';
+import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
 const EXERCISE_SEC = 10;
 
@@ -18,7 +18,7 @@ const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(lab
 /** Opens the check from Progress: for `measurement` if one is given, otherwise for today, 1 March 2027. */
 async function openCheck(measurement) {
   const prepare = (store) => measurement && store.dispatch(saveRecords('measurements', measurement));
-  const phone = await openApp(await aReturningPhone({ prepare }));
+  const phone = await openApp(await createReturningDevice({ prepare }));
   await openTab('Progress');
   await tap(measurement ? /February 2027/ : 'Measure now');
   return phone;
@@ -29,13 +29,13 @@ async function completeGoalDay({ day, split = 'front', measurements = [] }) {
   const {
     exercises: [exercise],
     programmes: [goal],
-  } = aSmallSchool();
+  } = createAuthoredCatalogue();
   const published = {
     exercises: [{ ...exercise, durationSec: EXERCISE_SEC }],
     programmes: [{ ...goal, split, isFree: true, plan: goal.plan.map(() => [exercise.id]) }],
   };
-  const phone = await aReturningPhone({
-    server: aServer({ published }),
+  const phone = await createReturningDevice({
+    server: createFakeServer({ published }),
     prepare(store) {
       seedGoalHistory(store, { daysDone: day - 1 });
       store.dispatch(saveRecords('measurements', ...measurements));

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { anAuthoredExercise, anAuthoredProgramme, aSmallSchool } from '../support/builders';
+import { createAuthoredExercise, createAuthoredProgramme, createAuthoredCatalogue } from '../support/builders';
 import { replaceCatalogue } from '../support/replaceCatalogue';
 import { test } from './support/serverTest';
 
@@ -11,7 +11,7 @@ const getDraftTitles = async ({ admin }) => (await admin.list('exercises')).map(
 const matchConflict = (messagePart) => ({ code: 'conflict', message: expect.stringContaining(messagePart) });
 
 test('an editor creates, changes and removes a draft', async ({ editor }) => {
-  const [created] = await editor.admin.save('exercises', buildCreateRequests(anAuthoredExercise({ id: 'plie' })));
+  const [created] = await editor.admin.save('exercises', buildCreateRequests(createAuthoredExercise({ id: 'plie' })));
   const [changed] = await editor.admin.save('exercises', [buildTitleUpdate(created, ' <b>Plié</b> ')]);
 
   expect(await editor.admin.list('exercises')).toEqual([changed]);
@@ -23,10 +23,10 @@ test('an editor creates, changes and removes a draft', async ({ editor }) => {
 
 test('the second of two editors is told instead of overwriting the first', async ({ server, editor }) => {
   const second = (await server.editor()).admin;
-  const [opened] = await editor.admin.save('exercises', buildCreateRequests(anAuthoredExercise({ id: 'plie' })));
+  const [opened] = await editor.admin.save('exercises', buildCreateRequests(createAuthoredExercise({ id: 'plie' })));
   const [first] = await editor.admin.save('exercises', [buildTitleUpdate(opened, 'First')]);
 
-  const batch = [...buildCreateRequests(anAuthoredExercise()), buildTitleUpdate(opened, 'Second')];
+  const batch = [...buildCreateRequests(createAuthoredExercise()), buildTitleUpdate(opened, 'Second')];
   await expect(second.save('exercises', batch)).rejects.toMatchObject(matchConflict(editor.email));
   await expect(second.remove('exercises', 'plie', opened.version)).rejects.toMatchObject(matchConflict(editor.email));
   await expect(second.save('exercises', buildCreateRequests(opened.item))).rejects.toMatchObject(
@@ -41,7 +41,7 @@ test('the second of two editors is told instead of overwriting the first', async
 });
 
 test('of two saves at once one wins, and sending that one again is harmless', async ({ editor }) => {
-  const [opened] = await editor.admin.save('exercises', buildCreateRequests(anAuthoredExercise()));
+  const [opened] = await editor.admin.save('exercises', buildCreateRequests(createAuthoredExercise()));
   const saveTitle = (title) => editor.admin.save('exercises', [buildTitleUpdate(opened, title)]);
 
   const outcomes = await Promise.allSettled([saveTitle('One'), saveTitle('Two')]);
@@ -55,13 +55,13 @@ test('publishing reports every problem by item and field, and publishes nothing'
   await editor.admin.save(
     'exercises',
     buildCreateRequests(
-      anAuthoredExercise({ id: 'long', durationSec: 601, voiceTrackIds: { en: '', nl: 'voice' } }),
-      anAuthoredExercise({ id: 'short', durationSec: 9, title: { en: '', ru: 'Плие' } }),
+      createAuthoredExercise({ id: 'long', durationSec: 601, voiceTrackIds: { en: '', nl: 'voice' } }),
+      createAuthoredExercise({ id: 'short', durationSec: 9, title: { en: '', ru: 'Плие' } }),
     ),
   );
   await editor.admin.save(
     'programmes',
-    buildCreateRequests(anAuthoredProgramme({ id: 'goal', days: 3, plan: [['gone'], []] })),
+    buildCreateRequests(createAuthoredProgramme({ id: 'goal', days: 3, plan: [['gone'], []] })),
   );
 
   const { status, data } = await editor.http.post('/admin/publish');
@@ -81,7 +81,7 @@ test('publishing reports every problem by item and field, and publishes nothing'
 });
 
 test('nothing is published that was saved after the editor saw the list of changes', async ({ server, editor }) => {
-  const [entry] = await editor.admin.save('exercises', buildCreateRequests(anAuthoredExercise({ id: 'plie' })));
+  const [entry] = await editor.admin.save('exercises', buildCreateRequests(createAuthoredExercise({ id: 'plie' })));
   const review = await editor.admin.review();
   expect(review.changes).toMatchObject([{ kind: 'exercises', id: 'plie', type: 'added' }]);
   await editor.admin.save('exercises', [buildTitleUpdate(entry, 'Unseen')]);
@@ -95,9 +95,12 @@ test('nothing is published that was saved after the editor saw the list of chang
 
 /** Creates publications 1 and 2, and returns the catalogue response of publication 1. */
 async function publishTwice(server, editor) {
-  await replaceCatalogue(editor.admin, aSmallSchool());
+  await replaceCatalogue(editor.admin, createAuthoredCatalogue());
   const firstResponse = await server.guest.get('/catalogue');
-  await replaceCatalogue(editor.admin, { exercises: [anAuthoredExercise({ title: { en: 'Later' } })], programmes: [] });
+  await replaceCatalogue(editor.admin, {
+    exercises: [createAuthoredExercise({ title: { en: 'Later' } })],
+    programmes: [],
+  });
   return firstResponse;
 }
 
@@ -145,7 +148,7 @@ test('a rollback to an unknown publication is rejected', async ({ editor }) => {
 });
 
 function importExercises(editor, englishTitle, { dryRun = false } = {}) {
-  const exercises = ['a', 'b'].map((id) => anAuthoredExercise({ id, title: { en: englishTitle } }));
+  const exercises = ['a', 'b'].map((id) => createAuthoredExercise({ id, title: { en: englishTitle } }));
   return editor.admin.importCatalogue({ exercises, programmes: [] }, { dryRun });
 }
 
@@ -180,7 +183,10 @@ test('a repeated import does not undo a rollback', async ({ server, editor }) =>
 });
 
 test('an import with a problem stores nothing', async ({ editor }) => {
-  const broken = { ...aSmallSchool(), programmes: [anAuthoredProgramme({ id: 'goal', plan: [['gone']] })] };
+  const broken = {
+    ...createAuthoredCatalogue(),
+    programmes: [createAuthoredProgramme({ id: 'goal', plan: [['gone']] })],
+  };
 
   await expect(editor.admin.importCatalogue(broken, { dryRun: false })).rejects.toThrow('programmes/goal, plan.0');
   expect(await getDraftTitles(editor)).toEqual([]);

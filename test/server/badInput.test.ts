@@ -1,14 +1,14 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { anAuthoredExercise, anAuthoredProgramme } from '../support/builders';
+import { createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
 import { createRecordOfEachKind } from './support/records';
 import { ADMIN_ROUTES, LEARNER_ROUTES } from './support/routes';
 import { summarizeError, test } from './support/serverTest';
 import { readAllDocuments } from './support/documents';
 
-const exercise = anAuthoredExercise({ id: 'step-1' });
-const programme = anAuthoredProgramme({ plan: [['step-1']] });
+const exercise = createAuthoredExercise({ id: 'step-1' });
+const programme = createAuthoredProgramme({ plan: [['step-1']] });
 
 const VALID_BODIES = {
   '/sync': { cursor: 0, ...createRecordOfEachKind() },
@@ -131,7 +131,7 @@ test('an oversized body is refused on every route, also when it was small on the
 });
 
 test('a programme that would not fit a document is refused', async ({ editor }) => {
-  const item = anAuthoredProgramme({ plan: Array(30).fill(Array(360).fill('x'.repeat(120))) });
+  const item = createAuthoredProgramme({ plan: Array(30).fill(Array(360).fill('x'.repeat(120))) });
 
   await expect(editor.admin.save('programmes', [{ item, basedOn: null }])).rejects.toMatchObject({ code: 'too-large' });
 });

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { expect, vi } from 'vitest';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 import { createApi } from '../../src/services/api';
-import { anAuthoredExercise, aSmallSchool } from '../support/builders';
+import { createAuthoredExercise, createAuthoredCatalogue } from '../support/builders';
 import { replaceCatalogue } from '../support/replaceCatalogue';
 import { measureFirestoreCost } from './support/firestoreCost';
 import { summarizeError, test } from './support/serverTest';
@@ -13,13 +13,13 @@ function createMultiChunkCatalogue(title) {
   const createCues = () =>
     Array.from({ length: 40 }, () => ({ atSec: 1, text: { en: randomBytes(300).toString('base64') } }));
   const exercises = Array.from({ length: 90 }, (_, n) =>
-    anAuthoredExercise({ id: `bulky-${n}`, title: { en: title }, cues: createCues() }),
+    createAuthoredExercise({ id: `bulky-${n}`, title: { en: title }, cues: createCues() }),
   );
   return { exercises, programmes: [] };
 }
 
 test('before the first publication the catalogue is empty, whatever the draft holds', async ({ server, editor }) => {
-  await editor.admin.save('exercises', [{ item: anAuthoredExercise(), basedOn: null }]);
+  await editor.admin.save('exercises', [{ item: createAuthoredExercise(), basedOn: null }]);
 
   expect((await server.guest.get('/catalogue')).data).toEqual({
     language: 'en',
@@ -33,13 +33,13 @@ test('the app gets titles in every language, longer text in its own, and no hidd
   server,
   editor,
 }) => {
-  const catalogue = aSmallSchool();
+  const catalogue = createAuthoredCatalogue();
   catalogue.programmes = catalogue.programmes.map((programme, rank) => ({ ...programme, rank, published: rank > 0 }));
   await replaceCatalogue(editor.admin, catalogue);
 
   const { value } = await createApi(server.url, null).catalogue('ru');
 
-  expect(value.edition).toEqual(editionOf(catalogue, 'ru'));
+  expect(value.edition).toEqual(createEdition(catalogue, 'ru'));
   expect(value.edition.programmes.map(({ id }) => id)).toEqual(['posture', 'morning', 'bedtime']);
 });
 
@@ -48,7 +48,7 @@ test('an unsupported language gets 400', async ({ server }) => {
 });
 
 test('the API compresses the catalogue itself, for clients that accept it', async ({ server, editor }) => {
-  await replaceCatalogue(editor.admin, aSmallSchool());
+  await replaceCatalogue(editor.admin, createAuthoredCatalogue());
   const fetchWithEncoding = (encoding) =>
     server.guest.get('/catalogue', {
       headers: { 'Accept-Encoding': encoding },
@@ -63,7 +63,7 @@ test('the API compresses the catalogue itself, for clients that accept it', asyn
 });
 
 test('an unchanged catalogue costs one read and a 304, also under a browser’s no-cache', async ({ server, editor }) => {
-  await replaceCatalogue(editor.admin, aSmallSchool());
+  await replaceCatalogue(editor.admin, createAuthoredCatalogue());
   const headers = { 'If-None-Match': (await server.guest.get('/catalogue')).headers.etag, 'Cache-Control': 'no-cache' };
   const getStatus = async (url) => (await server.guest.get(url, { headers })).status;
 
@@ -72,7 +72,7 @@ test('an unchanged catalogue costs one read and a 304, also under a browser’s 
     writes: 0,
   });
   expect(await getStatus('/catalogue?language=nl')).toBe(200);
-  await replaceCatalogue(editor.admin, { ...aSmallSchool(), programmes: [] });
+  await replaceCatalogue(editor.admin, { ...createAuthoredCatalogue(), programmes: [] });
   expect(await getStatus('/catalogue')).toBe(200);
 });
 
@@ -122,7 +122,7 @@ test('while a catalogue of several chunks is published, learners see the old one
 });
 
 test('a snapshot that could not be read once is read again', async ({ server, editor }) => {
-  await replaceCatalogue(editor.admin, aSmallSchool());
+  await replaceCatalogue(editor.admin, createAuthoredCatalogue());
   vi.spyOn(server.db, 'collection').mockImplementationOnce(() => {
     throw Object.assign(new Error('Firestore is unavailable'), { code: 14 });
   });

@@ -3,7 +3,7 @@ import { setEditor } from '../../functions/commands/roles';
 import { sweepDeletions } from '../../functions/src/accounts/deletion';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { DAY_MS } from '../../src/domain/days';
-import { aLog, aSubscription } from '../support/builders';
+import { createLog, createSubscription } from '../support/builders';
 import { createRecordOfEachKind } from './support/records';
 import { summarizeError, test } from './support/serverTest';
 import { readAllDocuments } from './support/documents';
@@ -22,7 +22,7 @@ test('deleting removes the sign-in and all data at once, and confirms it in the 
   server,
   learner,
 }) => {
-  server.store.set('bought', { subscriptionId: 'one', ...aSubscription() });
+  server.store.set('bought', { subscriptionId: 'one', ...createSubscription() });
   await learner.sync(createRecordOfEachKind());
   await learner.http.post('/entitlement/verify', { receipt: 'bought' });
   await setEditor(server.app, learner.email, true);
@@ -49,11 +49,11 @@ test('the marker goes after a few days, and another learner loses nothing', asyn
 });
 
 test('requests whose token was checked just before the deletion bring nothing back', async ({ server, learner }) => {
-  server.store.set('bought', { subscriptionId: 'one', ...aSubscription() });
+  server.store.set('bought', { subscriptionId: 'one', ...createSubscription() });
   await learner.sync(createRecordOfEachKind());
   vi.spyOn(server.auth, 'verifyIdToken').mockResolvedValue(await server.auth.verifyIdToken(learner.token));
 
-  await Promise.all([learner.sync({ logs: [aLog()] }), learner.http.delete('/me')]);
+  await Promise.all([learner.sync({ logs: [createLog()] }), learner.http.delete('/me')]);
 
   const late = [
     await learner.http.post('/sync', createRecordOfEachKind()),

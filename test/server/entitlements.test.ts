@@ -1,13 +1,13 @@
 import { expect } from 'vitest';
 import { NO_ENTITLEMENT } from '../../src/domain/entitlement';
-import { aSubscription } from '../support/builders';
+import { createSubscription } from '../support/builders';
 import { summarizeError, test } from './support/serverTest';
 import { readAllDocuments } from './support/documents';
 
 const PAST = '2020-01-01T00:00:00.000Z';
 
 const setStoreSubscription = (server, receipt, overrides = {}) =>
-  server.store.set(receipt, { subscriptionId: `store/${receipt}`, ...aSubscription(overrides) });
+  server.store.set(receipt, { subscriptionId: `store/${receipt}`, ...createSubscription(overrides) });
 const verifyReceipt = (learner, receipt) => learner.http.post('/entitlement/verify', { receipt });
 const getEntitlement = async (learner) => (await learner.http.get('/entitlement')).data;
 const simulateStoreOutage = (server) =>
@@ -18,9 +18,9 @@ test.for(['trial', 'intro', 'active', 'grace'])(
   async (status, { server, learner }) => {
     setStoreSubscription(server, 'bought', { status });
 
-    expect((await verifyReceipt(learner, 'bought')).data).toEqual(aSubscription({ status }));
-    expect((await verifyReceipt(learner, 'bought')).data).toEqual(aSubscription({ status }));
-    expect(await getEntitlement(learner)).toEqual(aSubscription({ status }));
+    expect((await verifyReceipt(learner, 'bought')).data).toEqual(createSubscription({ status }));
+    expect((await verifyReceipt(learner, 'bought')).data).toEqual(createSubscription({ status }));
+    expect(await getEntitlement(learner)).toEqual(createSubscription({ status }));
   },
 );
 
@@ -45,7 +45,7 @@ test.for([{ status: 'expired' }, { status: 'refunded' }, { expiresAt: PAST }])(
 
     expect((await verifyReceipt(learner, 'dead')).data.status).toBe('expired');
     await verifyReceipt(learner, 'live');
-    expect((await verifyReceipt(learner, 'dead')).data).toEqual(aSubscription(activeFields));
+    expect((await verifyReceipt(learner, 'dead')).data).toEqual(createSubscription(activeFields));
   },
 );
 
@@ -77,7 +77,7 @@ test('a renewal and a refund arrive without the receipt being sent again', async
   await verifyReceipt(learner, 'bought');
 
   setStoreSubscription(server, 'bought');
-  expect(await getEntitlement(learner)).toEqual(aSubscription());
+  expect(await getEntitlement(learner)).toEqual(createSubscription());
   setStoreSubscription(server, 'bought', { status: 'refunded', introUsed: false });
   expect(await getEntitlement(learner)).toMatchObject({ status: 'expired', introUsed: true });
 });
@@ -100,7 +100,7 @@ test('while the store is down a paid term holds, and after it the server does no
   await verifyReceipt(learner, 'bought');
   simulateStoreOutage(server);
 
-  expect(await getEntitlement(learner)).toEqual(aSubscription());
+  expect(await getEntitlement(learner)).toEqual(createSubscription());
   expect(summarizeError(await verifyReceipt(learner, 'bought'))).toEqual([503, 'unavailable']);
   server.backend.now = () => Date.parse('2099-01-02');
   expect(summarizeError(await learner.http.get('/entitlement'))).toEqual([503, 'unavailable']);
@@ -118,11 +118,11 @@ test('a refund that was seen is not forgotten when the store goes down', async (
 
 test('no field of a request grants premium or a role', async ({ server, learner }) => {
   const privilegedFields = {
-    ...aSubscription(),
+    ...createSubscription(),
     editor: true,
     role: 'editor',
-    entitlement: aSubscription(),
-    entitlements: [aSubscription()],
+    entitlement: createSubscription(),
+    entitlements: [createSubscription()],
     roles: [{ id: learner.uid, editor: true }],
   };
 

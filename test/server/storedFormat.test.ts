@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import { createAdminClient } from '../../admin/client';
 import { sweepDeletions } from '../../functions/src/accounts/deletion';
-import { aSubscription } from '../support/builders';
+import { createSubscription } from '../support/builders';
 import { loadFormat1 } from './support/format1';
 import { test as serverTest, summarizeError } from './support/serverTest';
 
@@ -30,7 +30,7 @@ test('format 1: the entitlement is active', async ({ owner }) => {
 });
 
 test('format 1: a claimed subscription is refused to another account', async ({ server, learner }) => {
-  server.store.set('bought', { subscriptionId: 'yearly', ...aSubscription() });
+  server.store.set('bought', { subscriptionId: 'yearly', ...createSubscription() });
 
   const response = await learner.http.post('/entitlement/verify', { receipt: 'bought' });
 

@@ -2,14 +2,14 @@ import { expect } from 'vitest';
 import { PAGE_SIZE } from '../../functions/src/sync/exchange';
 import { RECORD_KINDS } from '../../src/domain/records/kinds';
 import { MAX_SYNC_RECORDS } from '../../src/domain/sync/protocol';
-import { aLog, aSmallSchool } from '../support/builders';
+import { createLog, createAuthoredCatalogue } from '../support/builders';
 import { replaceCatalogue } from '../support/replaceCatalogue';
 import { createRecordOfEachKind, uploadLogs } from './support/records';
 import { measureFirestoreCost } from './support/firestoreCost';
 import { summarizeError, test } from './support/serverTest';
 import { readAllDocuments } from './support/documents';
 
-const createLogs = (length) => Array.from({ length }, () => aLog());
+const createLogs = (length) => Array.from({ length }, () => createLog());
 const getSortedIds = (records) => records.map(({ id }) => id).sort();
 const createLevelUpdate = (value, updatedAt) => ({ preferences: [{ id: 'level', updatedAt, value }] });
 
@@ -28,7 +28,7 @@ test('every kind of record reaches the same account on another device, and no ot
 });
 
 test('a log that is sent twice at once, and again altered, is stored once as it first was', async ({ learner }) => {
-  const log = aLog();
+  const log = createLog();
   await learner.sync();
   await Promise.all([learner.sync({ logs: [log] }), learner.sync({ logs: [log] })]);
 
@@ -52,8 +52,10 @@ test.for([
 });
 
 test('a bad record is named and the rest of its request is stored', async ({ learner }) => {
-  const good = aLog();
-  const reply = await learner.sync({ logs: [aLog({ id: 'a/b/c' }), good, aLog({ id: 'odd', durationSec: -1 }), 7] });
+  const good = createLog();
+  const reply = await learner.sync({
+    logs: [createLog({ id: 'a/b/c' }), good, createLog({ id: 'odd', durationSec: -1 }), 7],
+  });
 
   expect(reply.logs).toEqual([good]);
   expect(reply.refused.map(({ id, reason }) => [id, reason.split(':')[0]])).toEqual([
@@ -85,7 +87,10 @@ test('the cost of a sync does not depend on the length of the history', async ({
   const cursor = await uploadLogs(learner, createLogs(PAGE_SIZE + 20));
 
   expect(await measureFirestoreCost(() => learner.sync({ cursor }))).toEqual({ reads: 1, writes: 0 });
-  expect(await measureFirestoreCost(() => learner.sync({ cursor, logs: [aLog()] }))).toEqual({ reads: 2, writes: 2 });
+  expect(await measureFirestoreCost(() => learner.sync({ cursor, logs: [createLog()] }))).toEqual({
+    reads: 2,
+    writes: 2,
+  });
 });
 
 test('a cursor that the server never gave starts again from the beginning', async ({ learner }) => {
@@ -128,7 +133,7 @@ test('the profile follows synced preferences and derives each enrollment', async
     enrollments: [{ id: 'run', state: 'active', currentDay: 2, lastCompletedOn: '2027-03-01' }],
   });
 
-  const shortened = aSmallSchool();
+  const shortened = createAuthoredCatalogue();
   Object.assign(shortened.programmes[0], { days: 1, plan: [['step-1']] });
   await replaceCatalogue(editor.admin, shortened);
   expect((await learner.http.get('/me')).data.enrollments).toMatchObject([{ state: 'completed' }]);

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { expect, onTestFinished, test } from 'vitest';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 import { createApi } from '../../src/services/api';
-import { aSmallSchool, aSubscription } from '../support/builders';
+import { createAuthoredCatalogue, createSubscription } from '../support/builders';
 
 async function apiAnswering(answer) {
   const requests = [];
@@ -19,15 +19,15 @@ async function apiAnswering(answer) {
 }
 
 test('a call carries its own account’s token, and none is sent for an account that is signed out', async () => {
-  const { api, requests } = await apiAnswering(() => [200, aSubscription()]);
-  expect(await api.entitlement('learner')).toEqual({ ok: true, value: aSubscription() });
+  const { api, requests } = await apiAnswering(() => [200, createSubscription()]);
+  expect(await api.entitlement('learner')).toEqual({ ok: true, value: createSubscription() });
   expect(await api.entitlement('other')).toEqual({ ok: false, failure: { kind: 'signedOut' } });
   expect(requests.map((headers) => headers.authorization)).toEqual(['Bearer secret']);
 });
 
 test('an unchanged catalogue is not fetched again, but another language is', async () => {
   const { api, requests } = await apiAnswering(({ headers }) =>
-    headers['if-none-match'] ? [304, ''] : [200, editionOf(aSmallSchool(), 'en'), { ETag: '"first"' }],
+    headers['if-none-match'] ? [304, ''] : [200, createEdition(createAuthoredCatalogue(), 'en'), { ETag: '"first"' }],
   );
   const known = (await api.catalogue('en')).value;
   expect((await api.catalogue('en', known)).value).toBe(known);

@@ -2,9 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { outcomeOf } from '../../src/domain/classes/attempt';
 import { countdownOf, noProgressIn, statusOf } from '../../src/domain/player/classRun';
 import { Playback } from '../../src/services/playback/Playback';
-import { anExercise } from '../support/builders';
+import { createExercise } from '../support/builders';
 import { aPlayableStore, someOutputs } from '../support/fakeMedia';
-import { aPhone, settled } from '../support/fakePhone';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 
 const SETTINGS = {
   language: 'en',
@@ -18,14 +18,14 @@ const SETTINGS = {
 };
 
 async function aClass({
-  exercises = ['a', 'b', 'c'].map((id) => anExercise({ id })),
+  exercises = ['a', 'b', 'c'].map((id) => createExercise({ id })),
   media = aPlayableStore(),
   players = {},
   from = {},
   tickLateMs = 0,
   ...chosen
 } = {}) {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const { device } = phone.services();
   const clock = { ...phone.clock, every: (ms, tick) => phone.clock.every(ms + tickLateMs, tick) };
   const outputs = someOutputs(clock, players);
@@ -33,7 +33,7 @@ async function aClass({
   const ports = { clock, device, outputs, media: media ?? undefined };
   const playback = new Playback(exercises, { ...noProgressIn(exercises), ...from }, settings, ports);
   const stop = playback.start();
-  await settled();
+  await flushPromises();
   return {
     phone,
     outputs,
@@ -51,7 +51,7 @@ async function aClass({
     async wait(seconds, strideMs = 250) {
       for (let ms = seconds * 1000; ms > 0; ms -= strideMs) {
         clock.advance(Math.min(ms, strideMs));
-        await settled();
+        await flushPromises();
       }
     },
   };
@@ -97,7 +97,7 @@ describe('playing a class', () => {
   });
 
   test('an hour with every tick 15 ms late and a 3 s stall plays its length, on six players at most', async () => {
-    const exercises = Array.from({ length: 72 }, (_, n) => anExercise({ id: `${n}`, durationSec: 50 }));
+    const exercises = Array.from({ length: 72 }, (_, n) => createExercise({ id: `${n}`, durationSec: 50 }));
     const { wait, outputs, run, stop } = await aClass({ exercises, tickLateMs: 15 });
     await wait(20);
     outputs.track('video-0').become('loading');
@@ -161,7 +161,7 @@ describe('playing a class', () => {
     const { send, stop, outputs } = await aClass();
     for (const type of ['skip', 'skip', 'back']) send(type);
     stop();
-    await settled();
+    await flushPromises();
     expect(outputs.live()).toEqual([]);
   });
 });
@@ -177,7 +177,7 @@ describe('a video that fails', () => {
     expect([statusOf(run()), triesOf(outputs, 'video-a'), heard(), outputs.said]).toEqual(['failed', 2, [], []]);
     media.broken.clear();
     playback.retry();
-    await settled();
+    await flushPromises();
     expect(statusOf(run())).toBe('playing');
   });
 
@@ -185,7 +185,7 @@ describe('a video that fails', () => {
     const { outputs, wait } = await aClass();
     await wait(20);
     outputs.track('video-a').become('failed');
-    await settled();
+    await flushPromises();
     expect(outputs.track('video-a').positionSec()).toBeCloseTo(20);
     expect(spreadMs(outputs)).toBeLessThan(1);
   });

@@ -3,12 +3,12 @@ import { RECORD_KINDS } from '../../src/domain/records/kinds';
 import { signIn, signOut } from '../../src/state/actions/account';
 import { createDataExport } from '../../src/state/actions/dataExport';
 import { removeRecord, saveRecords } from '../../src/state/actions/records';
-import { aPhone, settled } from '../support/fakePhone';
-import { train } from '../support/training';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
+import { takeClass } from '../support/training';
 
-async function launchApp(phone = aPhone()) {
+async function launchApp(phone = createFakeDevice()) {
   const app = await phone.launch();
-  await settled();
+  await flushPromises();
   return app;
 }
 
@@ -19,10 +19,10 @@ test('the export lists every kind of record', async () => {
 });
 
 test('the export holds a guest’s logs while offline', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const app = await launchApp(phone);
   phone.setOnline(false);
-  const log = train(app);
+  const log = takeClass(app);
   expect(parseExport(app)).toMatchObject({ account: null, records: { logs: [log] } });
 });
 
@@ -42,7 +42,7 @@ test('the export omits removed records', async () => {
 test('the export holds nothing of an account that has signed out', async () => {
   const app = await launchApp();
   await app.dispatch(signIn());
-  train(app);
+  takeClass(app);
   await app.dispatch(signOut());
   expect(parseExport(app)).toMatchObject({ account: null, records: { logs: [] } });
 });

@@ -5,16 +5,16 @@ import { requestDownload } from '../../src/state/actions/downloads';
 import { refresh } from '../../src/state/actions/refresh';
 import { selectLogs } from '../../src/state/selectors/learner';
 import { createFakeMediaStore } from '../support/fakeMediaStore';
-import { aPhone, aStorage, settled } from '../support/fakePhone';
+import { createFakeDevice, createFakeStorage, flushPromises } from '../support/fakeDevice';
 import { dispatchAndWait, launchAsSubscriber, relaunchApp } from '../support/launchApp';
-import { danced, todaysPlan, train } from '../support/training';
+import { markExercisesPlayed, getTodayPlan, takeClass } from '../support/training';
 
 /** A signed-in device with one synced log and one download. */
 async function setUpApp() {
   const media = createFakeMediaStore();
-  const phone = aPhone({ adapters: { media } });
+  const phone = createFakeDevice({ adapters: { media } });
   const app = await launchAsSubscriber(phone);
-  train(app);
+  takeClass(app);
   await dispatchAndWait(app, requestDownload({ kind: 'exercise', id: 'step-1' }));
   return { app, phone, media };
 }
@@ -34,7 +34,7 @@ describe.each([
 
   test('closing the summary does not copy the account’s last class to the guest', async () => {
     const { app, phone } = await setUpApp();
-    const attempt = danced(app.dispatch(beginAttempt(todaysPlan(app))));
+    const attempt = markExercisesPlayed(app.dispatch(beginAttempt(getTodayPlan(app))));
     await deleteRemotely(phone);
     await dispatchAndWait(app, endAttempt(attempt));
     await dispatchAndWait(app, endAttempt(attempt));
@@ -47,9 +47,9 @@ test.each([0, 1, 2, 3, 4, 5, 6])('the next launch finishes a deletion killed aft
   let remainingWrites = writeCount;
   phone.storage.beforeWrite = () => (remainingWrites-- > 0 ? undefined : new Promise(() => {}));
   void app.dispatch(deleteAccount());
-  await settled();
+  await flushPromises();
 
-  phone.storage = aStorage(phone.storage.values);
+  phone.storage = createFakeStorage(phone.storage.values);
   await relaunchApp(phone, app);
   expect([...listAccountKeys(phone), ...media.downloaded]).toEqual([]);
 });
@@ -64,6 +64,6 @@ test('an erasure that failed is dropped when the same account signs in again', a
   phone.storage.removeItem = removeItem;
   await dispatchAndWait(app, signIn());
   phone.setOnline(false);
-  const unsyncedLog = train(app);
+  const unsyncedLog = takeClass(app);
   expect(selectLogs((await relaunchApp(phone, app)).getState())).toContainEqual(unsyncedLog);
 });

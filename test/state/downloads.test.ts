@@ -11,10 +11,10 @@ import {
   selectOfflineMedia,
 } from '../../src/state/selectors/downloads';
 import { downloadRemoved } from '../../src/state/slices/downloads';
-import { aSmallSchool } from '../support/builders';
+import { createAuthoredCatalogue } from '../support/builders';
 import { createFakeMediaStore, FILE_BYTES } from '../support/fakeMediaStore';
-import { aPhone, aStorage } from '../support/fakePhone';
-import { aServer } from '../support/fakeServer';
+import { createFakeDevice, createFakeStorage } from '../support/fakeDevice';
+import { createFakeServer } from '../support/fakeServer';
 import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
 
 const EXERCISE = { kind: 'exercise', id: 'step-1' };
@@ -26,10 +26,10 @@ const INDEX_KEY = 'aplomb/1/device/downloads';
 
 /** All exercises share one piano track. */
 async function setUpApp(launch = launchAsSubscriber) {
-  const published = aSmallSchool();
+  const published = createAuthoredCatalogue();
   for (const exercise of published.exercises) exercise.musicTrackId = 'piano-shared';
   const media = createFakeMediaStore();
-  const phone = aPhone({ server: aServer({ published }), adapters: { media } });
+  const phone = createFakeDevice({ server: createFakeServer({ published }), adapters: { media } });
   return { media, phone, app: await launch(phone) };
 }
 
@@ -82,7 +82,7 @@ describe('downloading', () => {
     const { app, phone } = await setUpApp();
     await dispatchAndWait(app, requestDownload(EXERCISE));
     await dispatchAndWait(app, refresh());
-    const otherApp = await launchAsSubscriber(aPhone({ server: phone.server }));
+    const otherApp = await launchAsSubscriber(createFakeDevice({ server: phone.server }));
     expect(selectDownloadTargets(otherApp.getState())).toEqual([]);
   });
 
@@ -245,7 +245,7 @@ test('the index matches the files after any sequence of actions and faults, and 
           media.failAt(faultyMediaId, fault);
           await dispatchAndWait(app, action);
         }
-        phone.storage = aStorage(phone.storage.values);
+        phone.storage = createFakeStorage(phone.storage.values);
 
         const state = (await relaunchApp(phone, app)).getState();
         const offlineMediaIds = [...selectOfflineMedia(state).values()].flatMap(Object.values);

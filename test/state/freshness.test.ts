@@ -1,9 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 import { signIn } from '../../src/state/actions/account';
 import { selectLanguage, selectLogs } from '../../src/state/selectors/learner';
-import { aPhone, settled } from '../support/fakePhone';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { dispatchAndWait, launchApp, launchAsSubscriber } from '../support/launchApp';
-import { train } from '../support/training';
+import { takeClass } from '../support/training';
 
 const RETRY_INTERVAL_MS = 30_000;
 
@@ -13,12 +13,12 @@ function failNextRequest(server, route) {
 
 async function waitForRetry(phone) {
   phone.clock.advance(RETRY_INTERVAL_MS);
-  await settled();
+  await flushPromises();
 }
 
 describe('after a 503, a retry fetches', () => {
   test('the entitlement', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     failNextRequest(phone.server, 'entitlement');
     const app = await launchAsSubscriber(phone);
     await waitForRetry(phone);
@@ -26,17 +26,17 @@ describe('after a 503, a retry fetches', () => {
   });
 
   test('the catalogue', async () => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     failNextRequest(phone.server, 'catalogue');
     const app = await launchApp(phone);
     await waitForRetry(phone);
-    expect(app.services.serverData.catalogue().programme('splits')).toBeDefined();
+    expect(app.services.serverData.catalogue().getProgramme('splits')).toBeDefined();
   });
 
   test('the history of a device that has nothing to send', async () => {
-    const firstPhone = aPhone();
-    const log = train(await launchAsSubscriber(firstPhone));
-    const phone = aPhone({ server: firstPhone.server });
+    const firstPhone = createFakeDevice();
+    const log = takeClass(await launchAsSubscriber(firstPhone));
+    const phone = createFakeDevice({ server: firstPhone.server });
     const app = await launchApp(phone);
     failNextRequest(phone.server, 'sync');
     await dispatchAndWait(app, signIn());
@@ -46,7 +46,7 @@ describe('after a 503, a retry fetches', () => {
 });
 
 test.each(['entitlement', 'catalogue', 'sync'])('retries of %s stop after a success', async (route) => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   failNextRequest(phone.server, route);
   await launchAsSubscriber(phone);
   await waitForRetry(phone);
@@ -56,7 +56,7 @@ test.each(['entitlement', 'catalogue', 'sync'])('retries of %s stop after a succ
 });
 
 test('a change of the device’s language applies on return to the foreground', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const app = await launchApp(phone);
   phone.setForeground(false);
   app.services.device.language = () => 'nl';

@@ -5,17 +5,17 @@ import { pauseGoal, restartGoal, startGoal } from '../../src/state/actions/goals
 import { refresh } from '../../src/state/actions/refresh';
 import { selectEnrollments, selectIsShortened } from '../../src/state/selectors/goals';
 import { selectLogs, selectStreak } from '../../src/state/selectors/learner';
-import { aPhone, settled } from '../support/fakePhone';
-import { danced, goalOf, todaysPlan, train } from '../support/training';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
+import { markExercisesPlayed, getGoal, getTodayPlan, takeClass } from '../support/training';
 
 async function onSplits(time = {}) {
-  const phone = aPhone(time);
+  const phone = createFakeDevice(time);
   const app = await phone.launch();
-  await settled();
+  await flushPromises();
   app.dispatch(startGoal('splits'));
   const trainDays = (days) => {
     for (let day = 0; day < days; day++) {
-      train(app);
+      takeClass(app);
       phone.clock.set(phone.clock.now() + DAY_MS);
       phone.setForeground(true);
     }
@@ -30,42 +30,42 @@ const statesOf = (app) =>
 
 test('80% of day 1 moves the goal to day 2, and a second class that day moves it no further', async () => {
   const { app } = await onSplits();
-  train(app, 4);
-  expect(goalOf(app)).toMatchObject({ doneToday: true, enrollment: { currentDay: 2 } });
-  expect(train(app)).toMatchObject({ completed: true, advanced: false });
-  expect(goalOf(app).enrollment.currentDay).toBe(2);
+  takeClass(app, 4);
+  expect(getGoal(app)).toMatchObject({ doneToday: true, enrollment: { currentDay: 2 } });
+  expect(takeClass(app)).toMatchObject({ completed: true, advanced: false });
+  expect(getGoal(app).enrollment.currentDay).toBe(2);
 });
 
 test('repeating an earlier day does not move the goal on', async () => {
   const { app, trainDays } = await onSplits();
   trainDays(2);
-  app.dispatch(endAttempt(danced(app.dispatch(beginAttempt({ ...todaysPlan(app), dayIndex: 1 })))));
-  expect(goalOf(app)).toMatchObject({ doneToday: false, enrollment: { currentDay: 3 } });
+  app.dispatch(endAttempt(markExercisesPlayed(app.dispatch(beginAttempt({ ...getTodayPlan(app), dayIndex: 1 })))));
+  expect(getGoal(app)).toMatchObject({ doneToday: false, enrollment: { currentDay: 3 } });
 });
 
 test('the goal advances once on the 25-hour day, and the streak runs through it', async () => {
   const { phone, app } = await onSplits({ now: '2027-10-30T10:00:00+02:00' });
-  train(app);
+  takeClass(app);
   for (const instant of ['2027-10-31T00:30:00+02:00', '2027-10-31T23:40:00+01:00', '2027-11-01T10:00:00+01:00']) {
     phone.clock.set(instant);
-    train(app);
+    takeClass(app);
   }
   expect(selectStreak(app.getState()).current).toBe(3);
-  expect(goalOf(app).enrollment.currentDay).toBe(4);
+  expect(getGoal(app).enrollment.currentDay).toBe(4);
 });
 
 test('a class from 23:57 to 00:02 is one five-minute log on the day it began', async () => {
   const { phone, app } = await onSplits({ now: '2027-03-01T23:57:00+01:00' });
-  const attempt = app.dispatch(beginAttempt(todaysPlan(app)));
+  const attempt = app.dispatch(beginAttempt(getTodayPlan(app)));
   phone.clock.advance(5 * 60_000);
-  app.dispatch(endAttempt(danced(attempt)));
+  app.dispatch(endAttempt(markExercisesPlayed(attempt)));
   expect(selectLogs(app.getState())).toMatchObject([{ localDate: '2027-03-01', durationSec: 300 }]);
-  expect(goalOf(app)).toMatchObject({ doneToday: false, enrollment: { lastCompletedOn: '2027-03-01' } });
+  expect(getGoal(app)).toMatchObject({ doneToday: false, enrollment: { lastCompletedOn: '2027-03-01' } });
 });
 
 test('a Monday morning streak lives through Tuesday and ends at midnight while the app is open', async () => {
   const { phone, app } = await onSplits({ now: '2027-03-01T07:00:00+01:00' });
-  train(app);
+  takeClass(app);
   phone.clock.set('2027-03-02T21:00:00+01:00');
   phone.setForeground(true);
   expect(selectStreak(app.getState()).current).toBe(1);
@@ -79,9 +79,9 @@ test('switching to another goal pauses the first, which resumes on the day it ha
   app.dispatch(startGoal('posture'));
   expect(statesOf(app)).toEqual(['splits paused', 'posture active']);
   app.dispatch(startGoal('splits'));
-  expect(goalOf(app).enrollment).toMatchObject({ programmeId: 'splits', currentDay: 5 });
+  expect(getGoal(app).enrollment).toMatchObject({ programmeId: 'splits', currentDay: 5 });
   app.dispatch(pauseGoal());
-  expect(goalOf(app).status).toBe('none');
+  expect(getGoal(app).status).toBe('none');
 });
 
 test('three missed days raise the question and reset nothing; resuming answers it', async () => {
@@ -90,19 +90,19 @@ test('three missed days raise the question and reset nothing; resuming answers i
   const lapsedByDay = [1, 2, 3].map(() => {
     phone.clock.set(phone.clock.now() + DAY_MS);
     phone.setForeground(true);
-    return goalOf(app).lapsed;
+    return getGoal(app).lapsed;
   });
   expect(lapsedByDay).toEqual([false, false, true]);
-  expect(goalOf(app, false)).toMatchObject({ locked: true, lapsed: false });
+  expect(getGoal(app, false)).toMatchObject({ locked: true, lapsed: false });
   app.dispatch(startGoal('splits'));
-  expect(goalOf(app)).toMatchObject({ lapsed: false, enrollment: { currentDay: 3 } });
+  expect(getGoal(app)).toMatchObject({ lapsed: false, enrollment: { currentDay: 3 } });
 });
 
 test('restarting goes back to day 1 and keeps the history', async () => {
   const { app, trainDays } = await onSplits();
   trainDays(3);
   app.dispatch(restartGoal('splits'));
-  expect(goalOf(app).enrollment.currentDay).toBe(1);
+  expect(getGoal(app).enrollment.currentDay).toBe(1);
   expect(statesOf(app)).toEqual(['splits abandoned', 'splits active']);
   expect(selectLogs(app.getState())).toHaveLength(3);
 });
@@ -110,7 +110,7 @@ test('restarting goes back to day 1 and keeps the history', async () => {
 test('the last day completes the goal, which can then be taken again', async () => {
   const { app, trainDays } = await onSplits();
   trainDays(14);
-  expect(goalOf(app).status).toBe('completed');
+  expect(getGoal(app).status).toBe('completed');
   app.dispatch(startGoal('splits'));
   expect(statesOf(app)).toEqual(['splits completed', 'splits active']);
 });
@@ -123,8 +123,8 @@ test.each([
   trainDays(dayCount);
   const goal = phone.server.published.programmes.find(({ id }) => id === 'splits');
   Object.assign(goal, { days: 3, plan: goal.plan.slice(0, 3) });
-  await settled();
+  await flushPromises();
   await app.dispatch(refresh());
   trainDays(3 - dayCount);
-  expect(selectIsShortened(app.getState(), goalOf(app).enrollment)).toBe(expected);
+  expect(selectIsShortened(app.getState(), getGoal(app).enrollment)).toBe(expected);
 });

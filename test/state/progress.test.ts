@@ -1,15 +1,15 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { selectTrainingDays } from '../../src/state/selectors/progress';
-import { aLog } from '../support/builders';
-import { aPhone } from '../support/fakePhone';
+import { createLog } from '../support/builders';
+import { createFakeDevice } from '../support/fakeDevice';
 import { seedLogs } from '../support/goalHistory';
 
 async function createStoreWithLogs(dates) {
-  const store = await aPhone().launch();
+  const store = await createFakeDevice().launch();
   onTestFinished(() => store.close());
   seedLogs(
     store,
-    dates.map((localDate) => aLog({ localDate })),
+    dates.map((localDate) => createLog({ localDate })),
   );
   return store;
 }
@@ -22,7 +22,7 @@ test('training days are in date order when an earlier month is stored last', asy
 test('a new log does not regroup the other months', async () => {
   const store = await createStoreWithLogs(['2027-02-10']);
   const [februaryDay] = selectTrainingDays(store.getState());
-  seedLogs(store, [aLog({ localDate: '2027-03-01' })]);
+  seedLogs(store, [createLog({ localDate: '2027-03-01' })]);
 
   const days = selectTrainingDays(store.getState());
   expect(days).toHaveLength(2);

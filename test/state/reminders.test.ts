@@ -5,19 +5,19 @@ import { chooseLanguage, setPreferences } from '../../src/state/actions/records'
 import { refresh } from '../../src/state/actions/refresh';
 import { saveReminder } from '../../src/state/actions/reminders';
 import { selectReminder } from '../../src/state/selectors/learner';
-import { aSubscription } from '../support/builders';
-import { aPhone, settled } from '../support/fakePhone';
+import { createSubscription } from '../support/builders';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakePush } from '../support/fakePush';
 import { seedGoalHistory } from '../support/goalHistory';
 import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
-import { train } from '../support/training';
+import { takeClass } from '../support/training';
 
 const REMINDER = { localTime: '08:00', enabled: true };
 
 /** A learner in Amsterdam at 07:30 on 1 March, on day 1 of the splits goal, with a reminder at 08:00. */
 async function setUpApp({ launch = launchAsSubscriber, ...pushOptions } = {}) {
   const push = createFakePush(pushOptions);
-  const phone = aPhone({ now: '2027-03-01T07:30+01:00', adapters: { push } });
+  const phone = createFakeDevice({ now: '2027-03-01T07:30+01:00', adapters: { push } });
   const app = await launch(phone);
   app.dispatch(startGoal('splits'));
   await dispatchAndWait(app, saveReminder(REMINDER));
@@ -27,12 +27,12 @@ async function setUpApp({ launch = launchAsSubscriber, ...pushOptions } = {}) {
 async function returnToApp(phone) {
   phone.setForeground(false);
   phone.setForeground(true);
-  await settled();
+  await flushPromises();
 }
 
 async function completeGoalDay(app) {
-  train(app);
-  await settled();
+  takeClass(app);
+  await flushPromises();
 }
 
 function expectNextTimes(push, expectedTimes) {
@@ -62,7 +62,7 @@ describe('the schedule', () => {
   test('empties when the subscription expires', async () => {
     const { push, app, phone } = await setUpApp();
     await completeGoalDay(app);
-    phone.server.entitlements.set('learner', aSubscription({ status: 'expired' }));
+    phone.server.entitlements.set('learner', createSubscription({ status: 'expired' }));
     await dispatchAndWait(app, refresh());
     expect(push.getScheduled()).toEqual([]);
   });
@@ -163,7 +163,9 @@ describe('the text', () => {
 describe('the account', () => {
   async function launchSecondDevice({ server }) {
     const push = createFakePush();
-    const app = await launchAsSubscriber(aPhone({ server, now: '2027-03-01T07:30+01:00', adapters: { push } }));
+    const app = await launchAsSubscriber(
+      createFakeDevice({ server, now: '2027-03-01T07:30+01:00', adapters: { push } }),
+    );
     return { push, app };
   }
 
@@ -177,7 +179,9 @@ describe('the account', () => {
     const { phone } = await setUpApp();
     const push = createFakePush({ permission: 'denied' });
     push.requestPermission = async () => (push.permission = 'granted');
-    await launchAsSubscriber(aPhone({ server: phone.server, now: '2027-03-01T07:30+01:00', adapters: { push } }));
+    await launchAsSubscriber(
+      createFakeDevice({ server: phone.server, now: '2027-03-01T07:30+01:00', adapters: { push } }),
+    );
     expectNextTimes(push, ['2027-03-01T08:00+01:00']);
   });
 

@@ -6,20 +6,20 @@ import { startGoal } from '../../src/state/actions/goals';
 import { chooseLanguage } from '../../src/state/actions/records';
 import { selectDownloadTargets, selectOfflineMedia } from '../../src/state/selectors/downloads';
 import * as select from '../../src/state/selectors/learner';
-import { aSubscription } from '../support/builders';
-import { aPhone, aStorage, settled } from '../support/fakePhone';
+import { createSubscription } from '../support/builders';
+import { createFakeDevice, createFakeStorage, flushPromises } from '../support/fakeDevice';
 import { launchApp, relaunchApp } from '../support/launchApp';
-import { danced, goalOf, todaysPlan, train } from '../support/training';
+import { markExercisesPlayed, getGoal, getTodayPlan, takeClass } from '../support/training';
 
 function fillDisk(phone) {
   phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
 }
 
 test('a class cut short by a kill is offered again, and declining logs its minutes once', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const killed = await launchApp(phone);
-  const attempt = killed.dispatch(beginAttempt(todaysPlan(killed)));
-  killed.dispatch(saveAttempt({ ...danced(attempt, 3), stepIndex: 3 }));
+  const attempt = killed.dispatch(beginAttempt(getTodayPlan(killed)));
+  killed.dispatch(saveAttempt({ ...markExercisesPlayed(attempt, 3), stepIndex: 3 }));
 
   const app = await relaunchApp(phone, killed);
   expect(select.selectAttempt(app.getState())).toMatchObject({ id: attempt.id, stepIndex: 3 });
@@ -29,76 +29,76 @@ test('a class cut short by a kill is offered again, and declining logs its minut
 });
 
 test('offline, the catalogue and the entitlement are there after a relaunch, in the language last fetched', async () => {
-  const phone = aPhone();
-  phone.server.entitlements.set('learner', aSubscription());
+  const phone = createFakeDevice();
+  phone.server.entitlements.set('learner', createSubscription());
   const online = await launchApp(phone);
   await online.dispatch(signIn());
-  await settled();
+  await flushPromises();
   phone.setOnline(false);
   online.dispatch(chooseLanguage('ru'));
 
   const { serverData } = (await relaunchApp(phone, online)).services;
-  expect(serverData.catalogue().exercise('step-1').setup).toBe('Set-up of step-1');
-  expect(serverData.entitlement('learner')).toEqual(aSubscription());
+  expect(serverData.catalogue().getExercise('step-1').setup).toBe('Set-up of step-1');
+  expect(serverData.entitlement('learner')).toEqual(createSubscription());
 });
 
 test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(
   'a kill after write %i of a sign-in hides no guest progress',
   async (writes) => {
-    const phone = aPhone();
+    const phone = createFakeDevice();
     const killed = await launchApp(phone);
     killed.dispatch(startGoal('splits'));
-    const log = train(killed);
-    await settled();
+    const log = takeClass(killed);
+    await flushPromises();
     phone.storage.beforeWrite = () => writes-- > 0 || new Promise(() => {});
     void killed.dispatch(signIn());
-    await settled();
-    phone.storage = aStorage(phone.storage.values);
+    await flushPromises();
+    phone.storage = createFakeStorage(phone.storage.values);
 
     const app = await relaunchApp(phone, killed);
     expect(select.selectLogs(app.getState())).toEqual([log]);
-    expect(goalOf(app).enrollment.currentDay).toBe(2);
+    expect(getGoal(app).enrollment.currentDay).toBe(2);
   },
 );
 
 test('a new log rewrites its own month and nothing else of the history', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const app = await launchApp(phone);
-  train(app);
-  await settled();
+  takeClass(app);
+  await flushPromises();
   const written = [];
   phone.storage.beforeWrite = (key) => void written.push(key);
   phone.clock.set('2027-04-01T08:00:00Z');
-  train(app);
-  await settled();
+  takeClass(app);
+  await flushPromises();
   expect(written).toEqual(['aplomb/1/learners/guest/logs/2027-04']);
 });
 
 test('a full device tells the learner, refuses to sign out, and saves once there is room', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const app = await launchApp(phone);
   await app.dispatch(signIn());
-  await settled();
+  await flushPromises();
   phone.setOnline(false);
   fillDisk(phone);
-  const log = train(app);
+  const log = takeClass(app);
   expect(await app.dispatch(signOut())).toBe(false);
   expect(app.getState().health.saveFailed).toBe(true);
 
   phone.storage.beforeWrite = () => {};
   phone.clock.advance(30_000);
-  await settled();
+  await flushPromises();
   expect(app.getState().health.saveFailed).toBe(false);
   expect(select.selectLogs((await relaunchApp(phone, app)).getState())).toEqual([log]);
 });
 
 test('a damaged record is set aside, the rest of its month opens, and the learner is told once', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const before = await launchApp(phone);
   before.dispatch(startGoal('splits'));
-  const kept = train(before);
-  train(before, 2);
-  await settled();
+  const kept = takeClass(before);
+  takeClass(before, 2);
+  await flushPromises();
   const key = 'aplomb/1/learners/guest/logs/2027-03';
   const damaged = phone.storage.values.get(key).replace('"durationSec":120', '"durationSec":"?"');
   phone.storage.values.set(key, damaged);
@@ -111,30 +111,30 @@ test('a damaged record is set aside, the rest of its month opens, and the learne
 });
 
 test('whichever stored value is cut in half, the app opens and the account’s progress comes back', async () => {
-  const phone = aPhone();
+  const phone = createFakeDevice();
   const before = await launchApp(phone);
   await before.dispatch(signIn());
   before.dispatch(startGoal('splits'));
-  const log = train(before);
-  await settled();
+  const log = takeClass(before);
+  await flushPromises();
   before.close();
 
   const whole = phone.storage.values;
   for (const [key, text] of whole) {
-    phone.storage = aStorage(new Map(whole).set(key, text.slice(0, text.length / 2)));
+    phone.storage = createFakeStorage(new Map(whole).set(key, text.slice(0, text.length / 2)));
     const app = await launchApp(phone);
-    if (key.endsWith('/session')) await app.dispatch(signIn()).then(settled);
+    if (key.endsWith('/session')) await app.dispatch(signIn()).then(flushPromises);
     expect(select.selectLogs(app.getState()), key).toEqual([log]);
-    expect(goalOf(app).enrollment.currentDay, key).toBe(2);
+    expect(getGoal(app).enrollment.currentDay, key).toBe(2);
     app.close();
   }
 });
 
 // The fixture is what a released version wrote. It is never regenerated: a change that fails here needs a migration.
 test('stored format 1 opens whole', async () => {
-  const phone = aPhone({ now: '2027-03-02T09:00:00Z' });
+  const phone = createFakeDevice({ now: '2027-03-02T09:00:00Z' });
   const stored = Object.entries(JSON.parse(readFileSync('test/fixtures/device-format-1.json', 'utf8')));
-  phone.storage = aStorage(new Map(stored.map(([key, value]) => [key, JSON.stringify(value)])));
+  phone.storage = createFakeStorage(new Map(stored.map(([key, value]) => [key, JSON.stringify(value)])));
   phone.online = false;
   const app = await launchApp(phone);
   const state = app.getState();
@@ -143,7 +143,7 @@ test('stored format 1 opens whole', async () => {
   expect(select.selectAccount(state).uid).toBe('learner');
   expect(select.selectLogs(state)).toHaveLength(2);
   expect(select.selectQueue(state)).toHaveLength(1);
-  expect(goalOf(app).enrollment).toMatchObject({ programmeId: 'splits', currentDay: 3 });
+  expect(getGoal(app).enrollment).toMatchObject({ programmeId: 'splits', currentDay: 3 });
   expect(select.selectAttempt(state).stepIndex).toBe(1);
   expect(select.selectReminder(state).localTime).toBe('07:15');
   expect(select.selectPreferences(state)).toMatchObject({ language: 'nl', goEasyOn: ['knees'], restSec: 5 });

@@ -6,15 +6,15 @@ import { signIn, signOut } from '../../src/state/actions/account';
 import { refresh } from '../../src/state/actions/refresh';
 import { purchasePlan, restorePurchases } from '../../src/state/actions/subscription';
 import { selectUid } from '../../src/state/selectors/learner';
-import { aSubscription } from '../support/builders';
+import { createSubscription } from '../support/builders';
 import { createFakeBilling, RECEIPT } from '../support/fakeBilling';
-import { aPhone, settled } from '../support/fakePhone';
-import { aServer } from '../support/fakeServer';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
+import { createFakeServer } from '../support/fakeServer';
 
 async function launchApp({ signedIn = true } = {}) {
-  const server = aServer();
+  const server = createFakeServer();
   const billing = createFakeBilling(server);
-  const phone = aPhone({ server, adapters: { billing } });
+  const phone = createFakeDevice({ server, adapters: { billing } });
   let store = await phone.launch();
 
   const app = {
@@ -23,13 +23,13 @@ async function launchApp({ signedIn = true } = {}) {
     phone,
     async dispatch(action) {
       const result = await store.dispatch(action);
-      await settled();
+      await flushPromises();
       return result;
     },
     async relaunch() {
       store.close();
       store = await phone.launch();
-      await settled();
+      await flushPromises();
     },
     buyPlan: () => app.dispatch(purchasePlan(billing, 'm3')),
     getUid: () => selectUid(store.getState()),
@@ -41,7 +41,7 @@ async function launchApp({ signedIn = true } = {}) {
 }
 
 /** Gives the device a receipt that the server accepts but has not yet received. */
-function addDeviceReceipt({ server, billing }, entitlement = aSubscription()) {
+function addDeviceReceipt({ server, billing }, entitlement = createSubscription()) {
   server.receipts.set(RECEIPT, entitlement);
   billing.devicePurchase = { receipt: RECEIPT };
 }
@@ -63,7 +63,7 @@ describe('purchasePlan', () => {
 
   test('does not charge an existing subscriber who signs in', async () => {
     const app = await launchApp({ signedIn: false });
-    app.server.entitlements.set('learner', aSubscription());
+    app.server.entitlements.set('learner', createSubscription());
     expect(await app.buyPlan()).toBe('alreadySubscribed');
     expect(app.billing.purchasedPlanIds).toEqual([]);
   });
@@ -110,7 +110,7 @@ describe('purchasePlan', () => {
   test.each([
     ['forged', 'receiptInvalid', (server) => server.receipts.clear()],
     ['claimed', 'receiptClaimed', (server) => server.receiptOwners.set(RECEIPT, 'other')],
-    ['refunded', 'notSubscribed', (server) => server.receipts.set(RECEIPT, aSubscription({ status: 'expired' }))],
+    ['refunded', 'notSubscribed', (server) => server.receipts.set(RECEIPT, createSubscription({ status: 'expired' }))],
   ])('unlocks nothing with a %s receipt', async (_, expected, invalidateReceipt) => {
     const app = await launchApp();
     app.billing.onCharged = () => invalidateReceipt(app.server);
@@ -163,7 +163,7 @@ describe('a purchase that the server could not verify', () => {
   test('completes within a minute while the app stays open', async () => {
     const app = await launchWithUnconfirmedPurchase();
     app.phone.clock.advance(60_000);
-    await settled();
+    await flushPromises();
     expect(app.getAccess()).toBe('open');
   });
 });
@@ -171,7 +171,7 @@ describe('a purchase that the server could not verify', () => {
 describe('restorePurchases', () => {
   test('unlocks the store account’s subscription on a new device', async () => {
     const app = await launchApp({ signedIn: false });
-    app.server.receipts.set(RECEIPT, aSubscription());
+    app.server.receipts.set(RECEIPT, createSubscription());
     app.billing.storePurchase = { receipt: RECEIPT };
     expect(await app.dispatch(restorePurchases(app.billing))).toBe('subscribed');
     expect(app.getAccess()).toBe('open');
@@ -179,7 +179,7 @@ describe('restorePurchases', () => {
 
   test('finds a subscription that the account bought in another store', async () => {
     const app = await launchApp();
-    app.server.entitlements.set('learner', aSubscription());
+    app.server.entitlements.set('learner', createSubscription());
     app.billing.storePurchase = { receipt: 'unknown' };
     expect(await app.dispatch(restorePurchases(app.billing))).toBe('subscribed');
   });
@@ -195,7 +195,7 @@ describe('the cached entitlement', () => {
 
   async function launchSubscribed() {
     const app = await launchApp({ signedIn: false });
-    addDeviceReceipt(app, aSubscription({ expiresAt: EXPIRES_AT }));
+    addDeviceReceipt(app, createSubscription({ expiresAt: EXPIRES_AT }));
     await app.dispatch(signIn());
     return app;
   }
@@ -206,11 +206,11 @@ describe('the cached entitlement', () => {
 
   test('takes a renewal when the app returns to the foreground', async () => {
     const app = await launchSubscribed();
-    const renewed = aSubscription({ expiresAt: '2027-05-01T00:00:00.000Z' });
+    const renewed = createSubscription({ expiresAt: '2027-05-01T00:00:00.000Z' });
     app.phone.setForeground(false);
     app.server.receipts.set(RECEIPT, renewed);
     app.phone.setForeground(true);
-    await settled();
+    await flushPromises();
     expect(app.getEntitlement()).toEqual(renewed);
   });
 
@@ -252,10 +252,10 @@ describe('the cached entitlement', () => {
   test('is not overwritten by a slow response from before a purchase', async () => {
     const { phone, server } = await launchApp();
     const { serverData } = phone.services();
-    server.receipts.set(RECEIPT, aSubscription());
+    server.receipts.set(RECEIPT, createSubscription());
     phone.network = async (send) => {
       const response = await send();
-      if (response.value.status === 'none') await settled();
+      if (response.value.status === 'none') await flushPromises();
       return response;
     };
     await Promise.all([serverData.requestEntitlement('learner'), serverData.requestEntitlement('learner', RECEIPT)]);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { BODY_PARTS, CAUTIONS, CONCERNS, LEVELS, PHASES, POSITIONS } from '../../src/domain/catalogue/vocabulary';
-import { anExercise } from './builders';
+import { createExercise } from './builders';
 
 const anyTraits = fc.record({
   phase: fc.constantFrom(...PHASES, 'warmUp', 'warmUp', 'floor', 'stretch', 'deepStretch', 'inBed'),
@@ -16,7 +16,7 @@ const anyTraits = fc.record({
 export function anyExercises(maxLength) {
   return fc
     .array(anyTraits, { minLength: 1, maxLength, size: 'max' })
-    .map((all) => all.map((traits, index) => anExercise({ id: `e${index}`, ...traits })));
+    .map((all) => all.map((traits, index) => createExercise({ id: `e${index}`, ...traits })));
 }
 
 export const anyExerciseId = fc.nat(39).map((index) => `e${index}`);

@@ -1,12 +1,12 @@
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 
 let serial = 0;
 
 const words = (text) => ({ en: text, nl: `${text} (nl)`, ru: `${text} (ru)` });
 
 /** An exercise as an editor publishes it. */
-export function anAuthoredExercise({ id = `exercise-${++serial}`, ...overrides } = {}) {
+export function createAuthoredExercise({ id = `exercise-${++serial}`, ...overrides } = {}) {
   return {
     id,
     title: words(`Title of ${id}`),
@@ -39,12 +39,12 @@ export function anAuthoredExercise({ id = `exercise-${++serial}`, ...overrides }
 }
 
 /** An exercise as the app receives it. */
-export function anExercise({ id = undefined, ...overrides } = {}) {
-  const [exercise] = editionOf({ exercises: [anAuthoredExercise({ id })], programmes: [] }, 'en').exercises;
+export function createExercise({ id = undefined, ...overrides } = {}) {
+  const [exercise] = createEdition({ exercises: [createAuthoredExercise({ id })], programmes: [] }, 'en').exercises;
   return { ...exercise, ...overrides };
 }
 
-export function anAuthoredProgramme({ id = `programme-${++serial}`, plan = [[]], ...overrides } = {}) {
+export function createAuthoredProgramme({ id = `programme-${++serial}`, plan = [[]], ...overrides } = {}) {
   return {
     id,
     kind: 'goal',
@@ -69,26 +69,26 @@ export function anAuthoredProgramme({ id = `programme-${++serial}`, plan = [[]],
 }
 
 /** Five one-minute exercises, the first of them free, in two goals of 14 days, a free special and a premium one. */
-export function aSmallSchool() {
-  const exercises = [1, 2, 3, 4, 5].map((n) => anAuthoredExercise({ id: `step-${n}`, isFree: n === 1 }));
+export function createAuthoredCatalogue() {
+  const exercises = [1, 2, 3, 4, 5].map((n) => createAuthoredExercise({ id: `step-${n}`, isFree: n === 1 }));
   const day = exercises.map(({ id }) => id);
   const fortnight = Array.from({ length: 14 }, () => day);
   return {
     exercises,
     programmes: [
-      anAuthoredProgramme({ id: 'splits', plan: fortnight, interest: 'splits', split: 'front' }),
-      anAuthoredProgramme({ id: 'posture', plan: fortnight, interest: 'posture' }),
-      anAuthoredProgramme({ id: 'morning', kind: 'special', plan: [day], timeOfDay: 'morning', isFree: true }),
-      anAuthoredProgramme({ id: 'bedtime', kind: 'special', plan: [day], timeOfDay: 'evening' }),
+      createAuthoredProgramme({ id: 'splits', plan: fortnight, interest: 'splits', split: 'front' }),
+      createAuthoredProgramme({ id: 'posture', plan: fortnight, interest: 'posture' }),
+      createAuthoredProgramme({ id: 'morning', kind: 'special', plan: [day], timeOfDay: 'morning', isFree: true }),
+      createAuthoredProgramme({ id: 'bedtime', kind: 'special', plan: [day], timeOfDay: 'evening' }),
     ],
   };
 }
 
-export function aCatalogue(authored = aSmallSchool(), language = 'en') {
-  return indexEdition(editionOf(authored, language));
+export function createCatalogue(authored = createAuthoredCatalogue(), language = 'en') {
+  return indexEdition(createEdition(authored, language));
 }
 
-export function aLog({ localDate = '2027-03-01', ...overrides } = {}) {
+export function createLog({ localDate = '2027-03-01', ...overrides } = {}) {
   return {
     id: `log-${++serial}`,
     source: 'custom',
@@ -107,6 +107,6 @@ export function aLog({ localDate = '2027-03-01', ...overrides } = {}) {
   };
 }
 
-export function aSubscription(overrides = {}) {
+export function createSubscription(overrides = {}) {
   return { status: 'active', planId: 'y1', expiresAt: '2099-01-01T00:00:00.000Z', introUsed: true, ...overrides };
 }

@@ -1,5 +1,5 @@
 import { addDays } from '../../src/domain/days';
-import { aLog } from './builders';
+import { createLog } from './builders';
 
 const EXERCISES_PER_CLASS = 8;
 
@@ -9,7 +9,7 @@ export const HISTORY_DAY_COUNTS = { 'one week': 7, 'ten years': 3653 };
 export function createDailyLogs({ dayCount, lastDate, exerciseIds }) {
   return Array.from({ length: dayCount }, (_, index) => {
     const offset = index % (exerciseIds.length - EXERCISES_PER_CLASS);
-    return aLog({
+    return createLog({
       localDate: addDays(lastDate, index + 1 - dayCount),
       exerciseIds: exerciseIds.slice(offset, offset + EXERCISES_PER_CLASS),
     });

@@ -1,4 +1,4 @@
-import { aSubscription } from './builders';
+import { createSubscription } from './builders';
 
 export const RECEIPT = 'receipt-1';
 
@@ -25,7 +25,7 @@ export function createFakeBilling(server) {
     async purchase(planId) {
       if (billing.purchaseOutcome !== 'purchased') return { outcome: billing.purchaseOutcome };
       billing.purchasedPlanIds.push(planId);
-      server.receipts.set(RECEIPT, aSubscription({ planId }));
+      server.receipts.set(RECEIPT, createSubscription({ planId }));
       billing.storePurchase = billing.devicePurchase = { receipt: RECEIPT };
       await billing.onCharged();
       return { outcome: 'purchased', receipt: RECEIPT };

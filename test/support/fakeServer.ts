@@ -1,6 +1,6 @@
-import { editionOf } from '../../src/domain/catalogue/edition';
-import { entitlementAt, NO_ENTITLEMENT } from '../../src/domain/entitlement';
-import { aSmallSchool } from './builders';
+import { createEdition } from '../../src/domain/catalogue/edition';
+import { getEntitlementAt, NO_ENTITLEMENT } from '../../src/domain/entitlement';
+import { createAuthoredCatalogue } from './builders';
 import { createMemorySync } from './memoryLedger';
 
 const ok = (value) => ({ ok: true, value });
@@ -8,7 +8,7 @@ const refused = (code) => ({ ok: false, failure: { kind: 'refused', code } });
 const overTheWire = (value) => JSON.parse(JSON.stringify(value));
 
 /** The API in memory, around the server's real sync exchange. */
-export function aServer({ published = aSmallSchool() } = {}) {
+export function createFakeServer({ published = createAuthoredCatalogue() } = {}) {
   const exchange = createMemorySync();
   const deleted = new Set();
   const asLearner = (handle) => async (uid, body) =>
@@ -31,11 +31,11 @@ export function aServer({ published = aSmallSchool() } = {}) {
     uidOf: (account) => (deleted.has(account) ? server.uidOf(`${account}-again`) : account),
 
     async catalogue(language, known) {
-      const edition = editionOf(server.published, language);
+      const edition = createEdition(server.published, language);
       return ok(JSON.stringify(known?.edition) === JSON.stringify(edition) ? known : { edition, etag: null });
     },
     sync: asLearner(async (uid, request) => ok(overTheWire(await exchange(uid, overTheWire(request), ++server.now)))),
-    entitlement: asLearner((uid) => ok(entitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now))),
+    entitlement: asLearner((uid) => ok(getEntitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now))),
     verifyReceipt: asLearner((uid, receipt) => {
       if (!server.verifierAvailable) return refused('unavailable');
       if (!server.receipts.has(receipt)) return refused('receipt-invalid');

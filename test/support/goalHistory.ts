@@ -1,9 +1,9 @@
 import { addDays } from '../../src/domain/days';
 import { saveRecords } from '../../src/state/actions/records';
 import { selectOwner } from '../../src/state/selectors/learner';
-import { selectToday } from '../../src/state/selectors/surroundings';
+import { selectToday } from '../../src/state/selectors/deviceStatus';
 import { recordsWritten } from '../../src/state/slices/learners';
-import { aLog } from './builders';
+import { createLog } from './builders';
 
 export function seedLogs(store, logs) {
   const records = logs.map((record) => ({ kind: 'logs', record }));
@@ -25,5 +25,5 @@ export function seedGoalHistory(store, { programmeId = 'splits', daysDone = 1, d
 /** The log that completes `dayIndex` of `enrollment`, on the date that it has when no day is missed. */
 export function createGoalLog({ id: enrollmentId, programmeId, startedAt }, dayIndex) {
   const localDate = addDays(startedAt, dayIndex - 1);
-  return aLog({ source: 'goal', programmeId, enrollmentId, dayIndex, localDate, advanced: true });
+  return createLog({ source: 'goal', programmeId, enrollmentId, dayIndex, localDate, advanced: true });
 }

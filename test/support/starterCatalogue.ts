@@ -1,18 +1,18 @@
 import { starterCatalogue } from '../../content/catalogue';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
-import { editionOf } from '../../src/domain/catalogue/edition';
+import { createEdition } from '../../src/domain/catalogue/edition';
 
 export const authoredCatalogue = starterCatalogue();
 
 /** The starter catalogue as the app receives it in English. */
-export const catalogue = indexEdition(editionOf(authoredCatalogue, 'en'));
+export const catalogue = indexEdition(createEdition(authoredCatalogue, 'en'));
 
 export function getDays(programme) {
   return Array.from({ length: programme.days }, (_, index) => ({
     programme,
     dayIndex: index + 1,
     label: `${programme.id} day ${index + 1}`,
-    exercises: catalogue.day(programme.id, index + 1),
+    exercises: catalogue.getDayExercises(programme.id, index + 1),
   }));
 }
 

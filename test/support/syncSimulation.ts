@@ -9,9 +9,9 @@ import { removeRecord, saveRecords, setPreferences } from '../../src/state/actio
 import { refresh } from '../../src/state/actions/refresh';
 import { selectEnrollments } from '../../src/state/selectors/goals';
 import { selectLearner, selectLogs, selectQueue, selectUid } from '../../src/state/selectors/learner';
-import { aPhone, aStorage, settled } from './fakePhone';
-import { aServer } from './fakeServer';
-import { train } from './training';
+import { createFakeDevice, createFakeStorage, flushPromises } from './fakeDevice';
+import { createFakeServer } from './fakeServer';
+import { takeClass } from './training';
 
 const ACCOUNTS = ['first', 'second'];
 const DEVICES = 3;
@@ -19,7 +19,7 @@ const never = () => new Promise(() => {});
 
 /** One phone running the real store, which can be killed just before any write. */
 function aDevice(world) {
-  const phone = aPhone({ server: world.server });
+  const phone = createFakeDevice({ server: world.server });
   const device = { phone, app: null, alive: false, writesLeft: Infinity, fault: 'none', guestLogIds: [] };
 
   phone.network = async (send) => {
@@ -36,14 +36,14 @@ function aDevice(world) {
   device.launch = async () => {
     device.app?.close();
     phone.storage.beforeWrite = never;
-    phone.storage = aStorage(phone.storage.values);
+    phone.storage = createFakeStorage(phone.storage.values);
     phone.storage.beforeWrite = () => {
       device.alive &&= device.writesLeft-- > 0;
       return device.alive ? undefined : never();
     };
     Object.assign(device, { app: null, alive: true });
-    device.app = await Promise.race([phone.launch(), settled().then(() => null)]);
-    await settled();
+    device.app = await Promise.race([phone.launch(), flushPromises().then(() => null)]);
+    await flushPromises();
   };
 
   device.revive = async () => {
@@ -56,22 +56,22 @@ function aDevice(world) {
 
 async function switchAccount(device, account, world) {
   if (selectUid(device.app.getState())) void device.app.dispatch(signOut());
-  await settled();
+  await flushPromises();
   if (!account || !device.alive) return;
   device.phone.googleAccount = account;
   void device.app.dispatch(signIn());
-  await settled();
+  await flushPromises();
   // A sign-in counts from the moment that it would survive a kill.
   const session = JSON.parse(device.phone.storage.values.get('aplomb/1/device/session'));
   if (session.account) for (const id of device.guestLogIds.splice(0)) world.ownerOfLog.set(id, session.account.uid);
 }
 
-async function takeClass(device, _, world) {
+async function takeClassOnDevice(device, _, world) {
   const uid = selectUid(device.app.getState());
-  const log = train(device.app);
+  const log = takeClass(device.app);
   if (uid) world.ownerOfLog.set(log.id, uid);
   else device.guestLogIds.push(log.id);
-  await settled();
+  await flushPromises();
   const saved = [...device.phone.storage.values].some(
     ([key, text]) => key.includes('/logs/') && text.includes(`"${log.id}"`),
   );
@@ -86,7 +86,7 @@ const faults = fc.constantFrom('none', 'lostRequest', 'lostReply', 'lateRequest'
 
 /** What can happen to a device: how often, with which values, and how. */
 const EVENTS = {
-  takeClass: [5, nothing, takeClass],
+  takeClass: [5, nothing, takeClassOnDevice],
   switchAccount: [4, fc.constantFrom(...ACCOUNTS, ACCOUNTS[0], null), switchAccount],
   startGoal: [2, goals, dispatching(startGoal)],
   restartGoal: [1, goals, dispatching(restartGoal)],
@@ -132,13 +132,13 @@ export const histories = fc.array(
 
 /** Lives through a history, lets every fault pass, and checks each account on every device. */
 export async function checkHistory(history) {
-  const world = { server: aServer(), devices: [], delayed: [], ownerOfLog: new Map(), savedLogIds: new Set() };
+  const world = { server: createFakeServer(), devices: [], delayed: [], ownerOfLog: new Map(), savedLogIds: new Set() };
   world.devices = Array.from({ length: DEVICES }, () => aDevice(world));
 
   for (const { event, device, value } of history) {
     await world.devices[device].revive();
     await EVENTS[event][2](world.devices[device], value, world);
-    await settled();
+    await flushPromises();
   }
 
   for (const device of world.devices) {

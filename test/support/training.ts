@@ -1,13 +1,13 @@
 import { beginAttempt, endAttempt } from '../../src/state/actions/attempts';
 import { selectGoalToday } from '../../src/state/selectors/goals';
 
-export function goalOf(app, premium = true) {
+export function getGoal(app, premium = true) {
   return selectGoalToday(app.getState(), app.services.serverData.catalogue(), premium);
 }
 
 /** The active goal's current day, or the free special when no goal is under way. */
-export function todaysPlan(app) {
-  const goal = goalOf(app);
+export function getTodayPlan(app) {
+  const goal = getGoal(app);
   const { enrollment } = goal;
   const origin =
     goal.status === 'underWay'
@@ -18,16 +18,16 @@ export function todaysPlan(app) {
           enrollmentId: enrollment.id,
         }
       : { source: 'special', programmeId: 'morning', dayIndex: null, enrollmentId: null };
-  const exercises = app.services.serverData.catalogue().day(origin.programmeId, origin.dayIndex ?? 1);
+  const exercises = app.services.serverData.catalogue().getDayExercises(origin.programmeId, origin.dayIndex ?? 1);
   return { ...origin, name: null, exercises };
 }
 
-export function danced(attempt, exercises = Infinity) {
+export function markExercisesPlayed(attempt, exercises = Infinity) {
   const played = (step) => ({ ...step, playedSec: step.durationSec, spentSec: step.durationSec });
   return { ...attempt, steps: attempt.steps.map((step, index) => (index < exercises ? played(step) : step)) };
 }
 
 /** Takes today's class, or its first few exercises, and gives its log. */
-export function train(app, exercises = Infinity) {
-  return app.dispatch(endAttempt(danced(app.dispatch(beginAttempt(todaysPlan(app))), exercises)));
+export function takeClass(app, exercises = Infinity) {
+  return app.dispatch(endAttempt(markExercisesPlayed(app.dispatch(beginAttempt(getTodayPlan(app))), exercises)));
 }

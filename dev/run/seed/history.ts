@@ -27,7 +27,7 @@ interface GoalRun {
 const enrollmentIdOf = (goal: Programme) => `first-run-${goal.id}`;
 
 function logOf(catalogue: Catalogue, programme: Programme, dayIndex: number, localDate: LocalDate): SessionLog {
-  const exercises = catalogue.day(programme.id, dayIndex);
+  const exercises = catalogue.getDayExercises(programme.id, dayIndex);
   const isGoal = programme.kind === 'goal';
   return {
     id: `${localDate}-${programme.kind}`,

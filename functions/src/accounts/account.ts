@@ -2,7 +2,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Backend, Caller } from '../backend';
 import type { User } from '../firestore/documents';
 import { deletions, users } from '../firestore/layout';
-import { accountDeleted } from '../refusal';
+import { createAccountDeletedError } from '../ApiError';
 import { DEFAULT_CHOICES } from '../sync/mirror';
 
 export interface Account {
@@ -34,7 +34,7 @@ export function withAccount<Result>(
   const { uid } = caller;
   return db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(users(db).doc(uid))).data();
-    if (!stored && (await transaction.get(deletions(db).doc(uid))).exists) throw accountDeleted();
+    if (!stored && (await transaction.get(deletions(db).doc(uid))).exists) throw createAccountDeletedError();
     const account = { uid, transaction, user: stored ?? newUser(caller, now()) };
     const result = await work(account);
     if (account.user !== stored) transaction.set(users(db).doc(uid), account.user);

@@ -5,7 +5,7 @@ import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { fingerprint } from '../fingerprint';
 import { parseStored, type StoredDraft } from '../firestore/documents';
 import { drafts } from '../firestore/layout';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 
 const MAX_ITEM_BYTES = 500_000;
 
@@ -22,21 +22,21 @@ function entryOf<Kind extends ItemKind>(kind: Kind, { json, ...stored }: StoredD
 export function storedDraftOf(item: Item, { by, at }: Signature): StoredDraft {
   const json = JSON.stringify(item);
   if (Buffer.byteLength(json) > MAX_ITEM_BYTES) {
-    throw new Refusal('too-large', `“${item.id}” is larger than ${MAX_ITEM_BYTES} bytes.`);
+    throw new ApiError('too-large', `“${item.id}” is larger than ${MAX_ITEM_BYTES} bytes.`);
   }
   return { json, version: fingerprint(item), updatedAt: at, updatedBy: by };
 }
 
 export function requireRoom(kind: ItemKind, count: number): void {
   if (count > MAX_ITEMS[kind])
-    throw new Refusal('too-large', `The catalogue holds at most ${MAX_ITEMS[kind]} ${kind}.`);
+    throw new ApiError('too-large', `The catalogue holds at most ${MAX_ITEMS[kind]} ${kind}.`);
 }
 
 function requireUnchanged(id: string, held: StoredDraft | undefined, basedOn: string | null): void {
   if ((held?.version ?? null) === basedOn) return;
-  if (!held) throw new Refusal('conflict', `“${id}” has been removed since you opened it.`);
-  if (basedOn === null) throw new Refusal('conflict', `The id “${id}” is already in use.`);
-  throw new Refusal('conflict', `${held.updatedBy} has changed “${id}” since you opened it.`);
+  if (!held) throw new ApiError('conflict', `“${id}” has been removed since you opened it.`);
+  if (basedOn === null) throw new ApiError('conflict', `The id “${id}” is already in use.`);
+  throw new ApiError('conflict', `${held.updatedBy} has changed “${id}” since you opened it.`);
 }
 
 export async function listDrafts<Kind extends ItemKind>(db: Firestore, kind: Kind): Promise<DraftEntry<Kind>[]> {

@@ -5,7 +5,7 @@ import type { Publication, Review } from '../../../src/domain/admin/protocol';
 import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { fingerprint } from '../fingerprint';
 import { publications } from '../firestore/layout';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 import { readDraft, type Signature } from './drafts';
 import { goLive, readLive, type Live } from './publications';
 import { readSnapshot } from './snapshots';
@@ -17,7 +17,7 @@ function reviewVersion(live: Live, draft: AuthoredCatalogue): string {
 
 export function requirePublishable(catalogue: AuthoredCatalogue): void {
   const problems = findProblems(catalogue);
-  if (problems.length > 0) throw new Refusal('invalid', 'Nothing was published. Mend these first:', { problems });
+  if (problems.length > 0) throw new ApiError('invalid', 'Nothing was published. Mend these first:', { problems });
 }
 
 export function reviewDraft(db: Firestore): Promise<Review> {
@@ -40,7 +40,7 @@ export function publishDraft(db: Firestore, reviewed: string | undefined, signat
     const live = await readLive(db, transaction);
     const draft = await readDraft(db, transaction);
     if (reviewed !== undefined && reviewed !== reviewVersion(live, draft)) {
-      throw new Refusal(
+      throw new ApiError(
         'conflict',
         'The list of changes is no longer the one you saw. Look it over and publish again.',
       );
@@ -53,7 +53,7 @@ export function publishDraft(db: Firestore, reviewed: string | undefined, signat
 /** The draft stays as it is, so a rollback loses nobody's work. */
 export async function rollBack(db: Firestore, to: number, signature: Signature): Promise<Publication> {
   const restores = (await publications(db).doc(String(to)).get()).data();
-  if (!restores) throw new Refusal('not-found', `There is no publication ${to}.`);
+  if (!restores) throw new ApiError('not-found', `There is no publication ${to}.`);
   const catalogue = await readSnapshot(db, restores);
   return db.runTransaction(async (transaction) =>
     goLive(db, transaction, { replaces: await readLive(db, transaction), catalogue, signature, restores }),

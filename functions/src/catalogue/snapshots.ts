@@ -6,7 +6,7 @@ import { DRAFT_SCHEMAS } from '../../../src/domain/admin/draft';
 import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { parseStored, type StoredPublication } from '../firestore/documents';
 import { chunks } from '../firestore/layout';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 
 /** A Firestore document holds 1 MiB, and a commit 10 MiB. */
 const CHUNK_BYTES = 900_000;
@@ -32,7 +32,7 @@ export async function writeSnapshot(
     JSON.stringify({ exercises: inIdOrder(exercises), programmes: inIdOrder(programmes) }),
   );
   if (bytes.length > MAX_SNAPSHOT_BYTES) {
-    throw new Refusal('too-large', `The catalogue is larger than ${MAX_SNAPSHOT_BYTES} bytes when compressed.`);
+    throw new ApiError('too-large', `The catalogue is larger than ${MAX_SNAPSHOT_BYTES} bytes when compressed.`);
   }
   for (let index = 0; index * CHUNK_BYTES < bytes.length; index++) {
     const chunk = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);

@@ -6,11 +6,11 @@ import type { Backend, Caller } from '../backend';
 import { fingerprint } from '../fingerprint';
 import type { Holdings, Purchase } from '../firestore/documents';
 import { entitlements, subscriptionClaims } from '../firestore/layout';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 import { entitlementOf, mayHaveRenewed, NO_HOLDINGS, withNews } from './holdings';
 
-function storeUnreachable(): Refusal {
-  return new Refusal('unavailable', 'The store cannot be reached. Try again in a moment.');
+function storeUnreachable(): ApiError {
+  return new ApiError('unavailable', 'The store cannot be reached. Try again in a moment.');
 }
 
 async function askStore({ verifier }: Backend, receipt: string): Promise<Purchase | 'unknown' | 'unreachable'> {
@@ -29,7 +29,7 @@ function record(backend: Backend, caller: Caller, purchase: Purchase): Promise<H
   return withAccount(backend, caller, async ({ uid, transaction }) => {
     const claim = await transaction.get(subscriptionClaims(db).doc(fingerprint(purchase.subscriptionId)));
     if (claim.exists && claim.data()?.uid !== uid) {
-      throw new Refusal('receipt-claimed', 'This subscription belongs to another account.');
+      throw new ApiError('receipt-claimed', 'This subscription belongs to another account.');
     }
     const stored = await transaction.get(entitlements(db).doc(uid));
     const holdings = withNews(stored.data() ?? NO_HOLDINGS, purchase, now());
@@ -42,7 +42,7 @@ function record(backend: Backend, caller: Caller, purchase: Purchase): Promise<H
 export async function redeemReceipt(backend: Backend, caller: Caller, receipt: string): Promise<Entitlement> {
   const answer = await askStore(backend, receipt);
   if (answer === 'unreachable') throw storeUnreachable();
-  if (answer === 'unknown') throw new Refusal('receipt-invalid', 'No store vouches for this receipt.');
+  if (answer === 'unknown') throw new ApiError('receipt-invalid', 'No store vouches for this receipt.');
   return entitlementOf(await record(backend, caller, answer), backend.now());
 }
 

@@ -1,4 +1,4 @@
-import { entitlementAt, isSubscribed, NO_ENTITLEMENT, type Entitlement } from '../../../src/domain/entitlement';
+import { getEntitlementAt, isSubscribed, NO_ENTITLEMENT, type Entitlement } from '../../../src/domain/entitlement';
 import type { Holdings, Purchase } from '../firestore/documents';
 
 /** An account can hold several subscriptions, as after a move from one store to the other. The best one counts. */
@@ -7,7 +7,7 @@ const MAX_PURCHASES = 4;
 export const NO_HOLDINGS: Holdings = { purchases: [], introUsed: false };
 
 function worthOf({ status, planId, expiresAt, introUsed }: Purchase, now: number): Entitlement {
-  return entitlementAt({ status: status === 'refunded' ? 'expired' : status, planId, expiresAt, introUsed }, now);
+  return getEntitlementAt({ status: status === 'refunded' ? 'expired' : status, planId, expiresAt, introUsed }, now);
 }
 
 function bestFirst(purchases: readonly Purchase[], now: number): Purchase[] {

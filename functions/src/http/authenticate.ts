@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { IdSchema } from '../../../src/domain/values';
 import type { Backend, Caller } from '../backend';
-import { accountDeleted, Refusal } from '../refusal';
+import { createAccountDeletedError, ApiError } from '../ApiError';
 
 const ClaimsSchema = v.object({
   uid: IdSchema,
@@ -15,20 +15,20 @@ const ClaimsSchema = v.object({
 
 const BAD_TOKEN_CODES = ['auth/id-token-expired', 'auth/id-token-revoked', 'auth/user-disabled', 'auth/invalid-uid'];
 
-function unauthenticated(): Refusal {
-  return new Refusal('unauthenticated', 'Sign in again.');
+function unauthenticated(): ApiError {
+  return new ApiError('unauthenticated', 'Sign in again.');
 }
 
 /** A 401 is final for the token, so an outage of Firebase Authentication must be a 503, which clients retry. */
-function refusalFor(error: unknown): Refusal {
+function toApiError(error: unknown): ApiError {
   if (error instanceof FirebaseAuthError) {
-    if (error.code === 'auth/user-not-found') return accountDeleted();
+    if (error.code === 'auth/user-not-found') return createAccountDeletedError();
     // A failure to fetch Google's keys has this code too. Only the message tells it from a malformed token.
     const isMalformed = error.code === 'auth/argument-error' && error.message.includes('ID token');
     if (isMalformed || BAD_TOKEN_CODES.includes(error.code)) return unauthenticated();
   }
   logger.error('A token could not be checked', error);
-  return new Refusal('unavailable', 'Sign-in cannot be checked right now. Try again in a moment.');
+  return new ApiError('unavailable', 'Sign-in cannot be checked right now. Try again in a moment.');
 }
 
 export async function authenticate({ auth }: Backend, request: Request): Promise<Caller> {
@@ -37,7 +37,7 @@ export async function authenticate({ auth }: Backend, request: Request): Promise
   // Without the check, a deleted account's token would work for up to an hour.
   const checkRevoked = true;
   const decoded = await auth.verifyIdToken(token, checkRevoked).catch((error: unknown) => {
-    throw refusalFor(error);
+    throw toApiError(error);
   });
   const claims = v.safeParse(ClaimsSchema, decoded);
   if (!claims.success) throw unauthenticated();

@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import * as v from 'valibot';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 
 const SMALL_BODY_BYTES = 4000;
 
@@ -9,7 +9,7 @@ export function readInput<Schema extends v.GenericSchema>(schema: Schema, input:
   if (parsed.success) return parsed.output;
   const [issue] = parsed.issues;
   const field = v.getDotPath(issue) ?? 'body';
-  throw new Refusal('invalid', `${field}: ${issue.message}`, { field });
+  throw new ApiError('invalid', `${field}: ${issue.message}`, { field });
 }
 
 /** `rawBody` is set by Cloud Functions. Unlike Content-Length, it is also true of a chunked or compressed body. */
@@ -19,10 +19,10 @@ export function readBody<Schema extends v.GenericSchema>(
   maxBytes = SMALL_BODY_BYTES,
 ): v.InferOutput<Schema> {
   const bytes = request.rawBody?.length ?? 0;
-  if (bytes > maxBytes) throw new Refusal('too-large', `Send at most ${maxBytes} bytes.`);
+  if (bytes > maxBytes) throw new ApiError('too-large', `Send at most ${maxBytes} bytes.`);
   if (bytes === 0) return readInput(schema, {});
   if (!request.is('json') || Array.isArray(request.body)) {
-    throw new Refusal('invalid', 'Send a JSON object, as application/json.', { field: 'body' });
+    throw new ApiError('invalid', 'Send a JSON object, as application/json.', { field: 'body' });
   }
   return readInput(schema, request.body);
 }

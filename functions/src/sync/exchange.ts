@@ -7,7 +7,7 @@ import {
   type SyncRequest,
 } from '../../../src/domain/sync/protocol';
 import { settle } from '../../../src/domain/sync/versions';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 
 export const PAGE_SIZE = 500;
 
@@ -35,7 +35,7 @@ export async function exchange(
   pageSize = PAGE_SIZE,
 ): Promise<SyncReply> {
   if (RECORD_KINDS.reduce((count, kind) => count + (request[kind]?.length ?? 0), 0) > MAX_SYNC_RECORDS) {
-    throw new Refusal('too-large', `Send at most ${MAX_SYNC_RECORDS} records at once.`);
+    throw new ApiError('too-large', `Send at most ${MAX_SYNC_RECORDS} records at once.`);
   }
   const { records: offered, refused } = readLists(request);
   // A cursor that the server never gave, as after a restored backup, would hide every change up to it.

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useEntitlement, usePremiumAccess } from '../../hooks/subscription/useEntitlement';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
-import { selectNow, selectTimeZone } from '../../state/selectors/surroundings';
+import { selectNow, selectTimeZone } from '../../state/selectors/deviceStatus';
 import { ListRow } from '../common/ListRow';
 
 export function SubscriptionRow() {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Mix } from '../../domain/builder/build';
-import { useCircumstances } from '../../hooks/classes/useClassPlan';
+import { usePlanningContext } from '../../hooks/classes/useClassPlan';
 import { Notice } from '../common/Notice';
 
 function relaxationOf({ relaxedLevel, relaxedFocus }: Mix) {
@@ -11,7 +11,7 @@ function relaxationOf({ relaxedLevel, relaxedFocus }: Mix) {
 /** Says where a built class had to depart from what was asked, and why. */
 export function MixNotice({ mix, minutes }: { mix: Mix; minutes: number }) {
   const { t } = useTranslation();
-  const { premium, offlineIds } = useCircumstances();
+  const { premium, offlineIds } = usePlanningContext();
   const relaxation = relaxationOf(mix);
   if (mix.filled && !relaxation) return null;
 

@@ -21,7 +21,7 @@ export function ClassHeading({ plan, overline }: { plan: ClassPlan; overline?: s
   const getTitle = useClassTitle();
   const formatLength = useClassLength();
   const restSec = useAppSelector(selectRestSec);
-  const programme = plan.programmeId === null ? undefined : catalogue.programme(plan.programmeId);
+  const programme = plan.programmeId === null ? undefined : catalogue.getProgramme(plan.programmeId);
   const programmeOverline =
     programme &&
     (plan.dayIndex === null

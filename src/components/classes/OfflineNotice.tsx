@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { isAtHand } from '../../domain/adaptation/concerns';
 import type { ClassPlan } from '../../domain/classes/request';
-import { useCircumstances } from '../../hooks/classes/useClassPlan';
+import { usePlanningContext } from '../../hooks/classes/useClassPlan';
 import { Notice } from '../common/Notice';
 
 export function OfflineNotice({ plan }: { plan: ClassPlan }) {
   const { t } = useTranslation();
-  const circumstances = useCircumstances();
-  const count = plan.exercises.filter((exercise) => !isAtHand(exercise, circumstances)).length;
+  const context = usePlanningContext();
+  const count = plan.exercises.filter((exercise) => !isAtHand(exercise, context)).length;
   return (
     count > 0 && <Notice tone="muted" icon="cloud-offline-outline" message={t('classes.notDownloaded', { count })} />
   );

@@ -3,7 +3,7 @@ import type { Slot } from '../../domain/adaptation/adapt';
 import { alternativesTo } from '../../domain/adaptation/substitutes';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
-import { useCircumstances } from '../../hooks/classes/useClassPlan';
+import { usePlanningContext } from '../../hooks/classes/useClassPlan';
 import { useMark } from '../../hooks/library/useMark';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { showToast } from '../../services/toast';
@@ -26,7 +26,7 @@ interface SwapSheetProps {
 export function SwapSheet({ slot: { original, exercise, concerns }, slots, onSwap, onClose }: SwapSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const needs = useCircumstances();
+  const needs = usePlanningContext();
   const [hidden, setHidden] = useMark('hiddenExercises', exercise.id);
   const [originalHidden, setOriginalHidden] = useMark('hiddenExercises', original.id);
   const name = localize(exercise.title, language);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCatalogueQuery } from '../../hooks/catalogue/useCatalogue';
 import { useRefresh } from '../../hooks/catalogue/useRefresh';
 import { useAppSelector } from '../../state/hooks';
-import { selectOnline } from '../../state/selectors/surroundings';
+import { selectOnline } from '../../state/selectors/deviceStatus';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 import { COVER_ASPECT_RATIO } from './ProgrammeCover';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useMediaUri } from '../../hooks/catalogue/useMediaUri';
 import { useAppSelector } from '../../state/hooks';
-import { selectOnline } from '../../state/selectors/surroundings';
+import { selectOnline } from '../../state/selectors/deviceStatus';
 import { MaxTextScaleContext } from './Text';
 
 const FADE_MS = 150;

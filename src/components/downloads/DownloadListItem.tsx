@@ -59,7 +59,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
 
 function Thumbnail({ download: { target, plan } }: { download: DownloadState }) {
   const catalogue = useCatalogue();
-  const programme = (target.kind === 'goal' || target.kind === 'special') && catalogue.programme(target.id);
+  const programme = (target.kind === 'goal' || target.kind === 'special') && catalogue.getProgramme(target.id);
   if (programme) return <ProgrammeCover programme={programme} style={styles.cover} />;
 
   const exercise = plan.status === 'available' && plan.exercises[0];

@@ -19,7 +19,7 @@ export function GoalConflictNotice({ goalId }: { goalId: string }) {
   const formatConcerns = useConcernNames();
   const concerns = useAppSelector(selectConcerns);
   const conflict = useMemo(() => {
-    const goal = catalogue.programme(goalId);
+    const goal = catalogue.getProgramme(goalId);
     return goal && goalConflict(goal, concerns, catalogue);
   }, [goalId, concerns, catalogue]);
   if (!conflict) return null;

@@ -10,7 +10,7 @@ import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
-import { selectWallClock } from '../../state/selectors/surroundings';
+import { selectWallClock } from '../../state/selectors/deviceStatus';
 import { Button } from '../common/Button';
 import { Facts } from '../common/Facts';
 import { HeroCard } from './HeroCard';

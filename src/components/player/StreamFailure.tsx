@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { usePlayback } from '../../context/PlaybackContext';
 import { makeStyles } from '../../context/ThemeContext';
 import { useAppSelector } from '../../state/hooks';
-import { selectOnline } from '../../state/selectors/surroundings';
+import { selectOnline } from '../../state/selectors/deviceStatus';
 import { Button } from '../common/Button';
 import { IconChip } from '../common/IconChip';
 import { Column } from '../common/Stack';

@@ -9,7 +9,7 @@ import { useFormats } from '../../i18n/I18nProvider';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectTrainingDays } from '../../state/selectors/progress';
-import { selectToday } from '../../state/selectors/surroundings';
+import { selectToday } from '../../state/selectors/deviceStatus';
 import { space } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { DayClasses } from './DayClasses';

@@ -41,7 +41,7 @@ export function PastClassRow({ log }: { log: SessionLog }) {
       : pastClass.repeatRequest;
   // Most classes open alike, so the middle exercise identifies a class best.
   const middleExercise = exercises[Math.floor(exercises.length / 2)];
-  const programme = log.programmeId === null ? undefined : catalogue.programme(log.programmeId);
+  const programme = log.programmeId === null ? undefined : catalogue.getProgramme(log.programmeId);
   const titles = (log.source === 'single' ? middleExercise : programme)?.title;
   const title = titles ? localize(titles, language) : (savedName ?? t(`progress.pastClass.sources.${log.source}`));
   const goalDay = log.dayIndex === null ? [] : [t('common.day', { day: log.dayIndex })];

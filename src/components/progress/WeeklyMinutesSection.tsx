@@ -8,7 +8,7 @@ import { DAYS_PER_WEEK, getWeekDates, getWeekStart } from '../../domain/progress
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectTrainingDays } from '../../state/selectors/progress';
-import { selectToday } from '../../state/selectors/surroundings';
+import { selectToday } from '../../state/selectors/deviceStatus';
 import { space } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';

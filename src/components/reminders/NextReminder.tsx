@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { daysBetween } from '../../domain/days';
 import { getCurrentDayMinutes } from '../../domain/reminders/currentDay';
 import { planReminders, type ReminderSettings } from '../../domain/reminders/plan';
-import { useCircumstances } from '../../hooks/classes/useClassPlan';
+import { usePlanningContext } from '../../hooks/classes/useClassPlan';
 import { useGoalToday } from '../../hooks/goals/useGoals';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { joinFacts } from '../../i18n/joinFacts';
 import { formatReminder } from '../../i18n/reminderText';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';
-import { selectNow, selectTimeZone, selectToday } from '../../state/selectors/surroundings';
+import { selectNow, selectTimeZone, selectToday } from '../../state/selectors/deviceStatus';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -24,7 +24,7 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
   const formats = useFormats();
   const language = useLanguage();
   const goal = useGoalToday();
-  const circumstances = useCircumstances();
+  const context = usePlanningContext();
   const restSec = useAppSelector(selectRestSec);
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);
@@ -37,7 +37,7 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
   if (!next) return null;
 
   const relativeDayKey = RELATIVE_DAY_KEYS[daysBetween(today, next.date)];
-  const minutes = getCurrentDayMinutes(goal, circumstances, restSec);
+  const minutes = getCurrentDayMinutes(goal, context, restSec);
   return (
     <ListGroup title={t('reminders.next')}>
       <ListRow

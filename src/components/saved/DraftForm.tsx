@@ -22,7 +22,7 @@ interface DraftFormProps {
 export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, onAdd }: DraftFormProps) {
   const { t } = useTranslation();
   const formatLength = useClassLength();
-  const exercises = useCatalogue().exercisesOf(exerciseIds);
+  const exercises = useCatalogue().getExercises(exerciseIds);
   const [openId, setOpenId] = useState<string | null>(null);
   const { listRef, recordScrollOffset, recordRowHeight, scrollPastRow } = useScrollWithRow();
 

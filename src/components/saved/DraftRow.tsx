@@ -41,7 +41,7 @@ export function DraftRow({
   const styles = useStyles();
   const language = useLanguage();
   const premium = useHasPremium();
-  const exercise = useCatalogue().exercise(exerciseId);
+  const exercise = useCatalogue().getExercise(exerciseId);
   const name = exercise ? localize(exercise.title, language) : t('saved.editor.goneTitle');
   const formatPosition = (rowIndex: number) => t('saved.editor.place', { place: rowIndex + 1, total });
   const remove = (

@@ -27,7 +27,7 @@ export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePicker
   const premium = useHasPremium();
   const formatLength = useClassLength();
   const catalogue = useCatalogue();
-  const chosen = catalogue.exercisesOf(exerciseIds);
+  const chosen = catalogue.getExercises(exerciseIds);
 
   function toggleExercise(exercise: Exercise) {
     haptics.select();

@@ -20,7 +20,7 @@ export function FavouriteSpecialRow({ special }: { special: Programme }) {
   return (
     <ListRow
       title={title}
-      subtitle={lengthOf(catalogue.day(special.id, 1))}
+      subtitle={lengthOf(catalogue.getDayExercises(special.id, 1))}
       note={<DownloadBadge target={{ kind: 'special', id: special.id }} />}
       leading={<ProgrammeCover programme={special} style={styles.thumbnail} />}
       onPress={() => navigation.navigate('ClassPreview', { request: { source: 'special', programmeId: special.id } })}

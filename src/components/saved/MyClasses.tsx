@@ -46,7 +46,7 @@ export function MyClasses() {
 function MyClassRow({ saved }: { saved: SavedClass }) {
   const navigation = useAppNavigation();
   const lengthOf = useClassLength();
-  const exercises = useCatalogue().exercisesOf(saved.exerciseIds);
+  const exercises = useCatalogue().getExercises(saved.exerciseIds);
   // Most classes open alike, so the middle tells them apart best.
   const pictured = exercises[Math.floor(exercises.length / 2)];
   return (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { GAP_FIELDS, getGapSeries } from '../../domain/splits/gaps';
 import { useAppSelector } from '../../state/hooks';
 import { selectSortedMeasurements } from '../../state/selectors/progress';
-import { selectToday } from '../../state/selectors/surroundings';
+import { selectToday } from '../../state/selectors/deviceStatus';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { CardHeading } from '../summary/CardHeading';

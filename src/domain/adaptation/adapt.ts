@@ -33,7 +33,7 @@ export function adaptClass(originals: readonly Exercise[], swaps: Swaps, catalog
 
   // The learner's own choices are placed first, so that no automatic swap takes one of them.
   const choices = originals.map(({ id }) => {
-    const choice = catalogue.exercise(swaps[id] ?? id);
+    const choice = catalogue.getExercise(swaps[id] ?? id);
     return choice && isAllowed(choice) ? take(choice) : undefined;
   });
 

@@ -14,7 +14,9 @@ export interface GoalConflict {
 }
 
 function markedShare(goal: Programme, concerns: readonly Concern[], catalogue: Catalogue): number {
-  const exercises = Array.from({ length: goal.days }, (_, index) => catalogue.day(goal.id, index + 1)).flat();
+  const exercises = Array.from({ length: goal.days }, (_, index) =>
+    catalogue.getDayExercises(goal.id, index + 1),
+  ).flat();
   const marked = exercises.filter((exercise) => concernsRaisedBy(exercise, concerns).length > 0);
   return marked.length / Math.max(1, exercises.length);
 }

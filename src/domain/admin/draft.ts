@@ -3,7 +3,7 @@ import type { AuthoredCatalogue } from '../catalogue/edition';
 import { AuthoredExerciseSchema } from '../catalogue/exercise';
 import { AuthoredProgrammeSchema } from '../catalogue/programme';
 import { perLanguage, type LocalizedText } from '../language';
-import { IdSchema, wholeNumber } from '../values';
+import { IdSchema, createIntegerSchema } from '../values';
 
 export const ITEM_KINDS = ['exercises', 'programmes'] as const;
 export type ItemKind = (typeof ITEM_KINDS)[number];
@@ -24,7 +24,7 @@ function withoutBlanks({ en, nl, ru }: LocalizedText): LocalizedText {
 const DraftExerciseSchema = v.pipe(
   v.object({
     ...AuthoredExerciseSchema.entries,
-    durationSec: wholeNumber(0, MAX_DRAFT_SEC),
+    durationSec: createIntegerSchema(0, MAX_DRAFT_SEC),
     videoId: MediaIdOrBlankSchema,
     posterId: MediaIdOrBlankSchema,
     voiceTrackIds: perLanguage(MediaIdOrBlankSchema),

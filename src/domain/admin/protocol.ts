@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { ApiErrorSchema } from '../apiError';
-import { InstantSchema, wholeNumber } from '../values';
+import { InstantSchema, createIntegerSchema } from '../values';
 import { CHANGE_TYPES, ChangeSchema } from './changes';
 import { DRAFT_SCHEMAS, ItemLabelSchema, MAX_ITEMS, type Item, type ItemKind } from './draft';
 import { ProblemSchema } from './problems';
@@ -57,7 +57,7 @@ export type Review = v.InferOutput<typeof ReviewSchema>;
 /** With the version of a review, nothing is published that the editor has not seen listed. */
 export const PublishRequestSchema = v.object({ reviewed: v.optional(VersionSchema) });
 
-export const PublicationNumberSchema = wholeNumber(1, Number.MAX_SAFE_INTEGER);
+export const PublicationNumberSchema = createIntegerSchema(1, Number.MAX_SAFE_INTEGER);
 
 /** The one with the highest number is what learners see. */
 export const PublicationSchema = v.object({

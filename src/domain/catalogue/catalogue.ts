@@ -12,12 +12,12 @@ export interface Catalogue {
   goals: Programme[];
   specials: Programme[];
   terms: Term[];
-  exercise: (id: string) => Exercise | undefined;
-  programme: (id: string) => Programme | undefined;
-  term: (id: string) => Term | undefined;
+  getExercise: (id: string) => Exercise | undefined;
+  getProgramme: (id: string) => Programme | undefined;
+  getTerm: (id: string) => Term | undefined;
   /** Those of the ids that still exist, in order. */
-  exercisesOf: (ids: readonly string[]) => Exercise[];
-  day: (programmeId: string, dayIndex: number) => Exercise[];
+  getExercises: (ids: readonly string[]) => Exercise[];
+  getDayExercises: (programmeId: string, dayIndex: number) => Exercise[];
   getDayTitle: (programmeId: string, dayIndex: number) => LocalizedText | null;
 }
 
@@ -27,18 +27,18 @@ export function indexEdition({ language, exercises, programmes, days, terms }: E
   const termById = new Map(terms.map((term) => [term.id, term]));
   const dayByKey = new Map(days.map((day) => [`${day.programmeId}/${day.dayIndex}`, day]));
   const findDay = (programmeId: string, dayIndex: number) => dayByKey.get(`${programmeId}/${dayIndex}`);
-  const exercisesOf = (ids: readonly string[]) => ids.flatMap((id) => exerciseById.get(id) ?? []);
+  const getExercises = (ids: readonly string[]) => ids.flatMap((id) => exerciseById.get(id) ?? []);
   return {
     language,
     exercises,
     goals: programmes.filter(({ kind }) => kind === 'goal'),
     specials: programmes.filter(({ kind }) => kind === 'special'),
     terms,
-    exercise: (id) => exerciseById.get(id),
-    programme: (id) => programmeById.get(id),
-    term: (id) => termById.get(id),
-    exercisesOf,
-    day: (programmeId, dayIndex) => exercisesOf(findDay(programmeId, dayIndex)?.exerciseIds ?? []),
+    getExercise: (id) => exerciseById.get(id),
+    getProgramme: (id) => programmeById.get(id),
+    getTerm: (id) => termById.get(id),
+    getExercises,
+    getDayExercises: (programmeId, dayIndex) => getExercises(findDay(programmeId, dayIndex)?.exerciseIds ?? []),
     getDayTitle: (programmeId, dayIndex) => findDay(programmeId, dayIndex)?.title ?? null,
   };
 }

@@ -27,7 +27,7 @@ function localizeScript({ setup, cues }: Pick<AuthoredExercise, 'setup' | 'cues'
   };
 }
 
-export function editionOf({ exercises, programmes, terms = [] }: AuthoredCatalogue, language: Language): Edition {
+export function createEdition({ exercises, programmes, terms = [] }: AuthoredCatalogue, language: Language): Edition {
   const published = programmes.filter((programme) => programme.published).sort((a, b) => a.rank - b.rank);
   return {
     language,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { localizedText, perLanguage } from '../language';
-import { AliasesSchema, IdSchema, OptionalIdSchema, wholeNumber } from '../values';
+import { AliasesSchema, IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 import { BODY_PARTS, CAUTIONS, EXERCISE_KINDS, LEVELS, METRES, PHASES, POSITIONS } from './vocabulary';
 
 export const MIN_EXERCISE_SEC = 10;
@@ -44,12 +44,12 @@ function createExerciseSchema<Text extends v.GenericSchema>(longText: Text) {
     phase: v.picklist(PHASES),
     usesBarre: v.optional(v.boolean(), false),
     /** Includes the preparation and both sides. */
-    durationSec: wholeNumber(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
+    durationSec: createIntegerSchema(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
     twoSided: v.boolean(),
     /** When the dancer moves: one span a side, each starting on count 1. Empty when the clip has not been timed. */
     sides: v.pipe(v.array(v.object({ fromSec: SecondSchema, toSec: SecondSchema })), v.maxLength(2)),
     metre: v.picklist(METRES),
-    tempoBpm: wholeNumber(30, 240),
+    tempoBpm: createIntegerSchema(30, 240),
     musicTrackId: IdSchema,
     isFree: v.boolean(),
   });

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { localizedText } from '../language';
-import { IdSchema, OptionalIdSchema, wholeNumber } from '../values';
+import { IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 import { LEVELS, SPLITS } from './vocabulary';
 
 export const MAX_PROGRAMME_DAYS = 90;
 export const MAX_CLASS_EXERCISES = 360;
 
-export const DayIndexSchema = wholeNumber(1, MAX_PROGRAMME_DAYS);
+export const DayIndexSchema = createIntegerSchema(1, MAX_PROGRAMME_DAYS);
 export const ExerciseIdsSchema = v.pipe(
   v.array(IdSchema),
   v.maxLength(MAX_CLASS_EXERCISES, `A class holds at most ${MAX_CLASS_EXERCISES} exercises`),
@@ -28,13 +28,13 @@ function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
     coverId: IdSchema,
     level: v.picklist(LEVELS),
     days: DayIndexSchema,
-    minutesPerDay: wholeNumber(1, 180),
+    minutesPerDay: createIntegerSchema(1, 180),
     /** 7 for a daily goal. A lower value is advice and blocks no class. */
-    daysPerWeek: v.optional(wholeNumber(1, 7), 7),
+    daysPerWeek: v.optional(createIntegerSchema(1, 7), 7),
     /** The course that follows this one. */
     nextProgrammeId: OptionalIdSchema,
     /** Lists show lower ranks first. */
-    rank: wholeNumber(0, 9999),
+    rank: createIntegerSchema(0, 9999),
     /** The interest that this goal answers. */
     interest: v.nullable(v.picklist(INTERESTS)),
     /** The split that this goal works towards, which the learner is invited to measure. */

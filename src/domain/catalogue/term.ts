@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { localizedText } from '../language';
-import { AliasesSchema, IdSchema, OptionalIdSchema, wholeNumber } from '../values';
+import { AliasesSchema, IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 
 /** The glossary's sections, in teaching order. */
 export const TERM_SECTIONS = ['feet', 'arms', 'basics', 'barre', 'poses', 'steps', 'turns', 'jumps'] as const;
@@ -20,7 +20,7 @@ function createTermSchema<Text extends v.GenericSchema>(longText: Text) {
     pictureId: IdSchema,
     section: v.picklist(TERM_SECTIONS),
     /** A section lists lower ranks first. */
-    rank: wholeNumber(0, 9999),
+    rank: createIntegerSchema(0, 9999),
     /** The exercise that teaches the term. A term with a lesson is a step. */
     lessonId: OptionalIdSchema,
     /** The terms to learn first. */

@@ -30,7 +30,7 @@ export function getUniqueClassName(baseName: string, savedClasses: readonly Pick
 export function insertByPhase(exerciseIds: readonly string[], exercise: Exercise, catalogue: Catalogue): string[] {
   const phaseIndex = PHASES.indexOf(exercise.phase);
   const previous = catalogue
-    .exercisesOf(exerciseIds)
+    .getExercises(exerciseIds)
     .filter(({ phase }) => PHASES.indexOf(phase) <= phaseIndex)
     .at(-1);
   const index = previous ? exerciseIds.indexOf(previous.id) + 1 : 0;

@@ -6,7 +6,7 @@ import { totalSeconds, type Exercise } from '../catalogue/exercise';
 import { isLive, type Enrollment } from '../goals/enrollment';
 import type { ClassPlan, ClassRequest } from './request';
 
-export interface Circumstances extends Needs {
+export interface PlanningContext extends Needs {
   catalogue: Catalogue;
   enrollments: readonly Enrollment[];
 }
@@ -25,21 +25,21 @@ export interface PlannedClass {
 export type PlanResult = PlannedClass | { status: 'gone' };
 
 /** Turns what the learner asked for into what will play. The same request always gives the same class. */
-export function planClass(request: ClassRequest, circumstances: Circumstances): PlanResult {
-  const { catalogue, premium } = circumstances;
+export function planClass(request: ClassRequest, context: PlanningContext): PlanResult {
+  const { catalogue, premium } = context;
   const originals = exercisesAskedFor(request, catalogue);
   if (originals.length === 0) return { status: 'gone' };
 
-  const slots = slotsFor(request, originals, circumstances);
+  const slots = slotsFor(request, originals, context);
   const exercises = slots.map((slot) => slot.exercise);
-  const programme = 'programmeId' in request ? catalogue.programme(request.programmeId) : undefined;
+  const programme = 'programmeId' in request ? catalogue.getProgramme(request.programmeId) : undefined;
   const open = programme
     ? canPlayDay(programme, dayOf(request), premium)
     : exercises.every((exercise) => canPlayExercise(exercise, premium));
 
   return {
     status: open ? 'ready' : 'locked',
-    plan: { ...identityOf(request, circumstances.enrollments), exercises },
+    plan: { ...identityOf(request, context.enrollments), exercises },
     slots,
     removedCount: request.source === 'custom' ? request.exerciseIds.length - originals.length : 0,
   };
@@ -48,14 +48,14 @@ export function planClass(request: ClassRequest, circumstances: Circumstances): 
 const dayOf = (request: ClassRequest) => (request.source === 'goal' ? request.dayIndex : 1);
 
 function exercisesAskedFor(request: ClassRequest, catalogue: Catalogue): Exercise[] {
-  if (request.source === 'custom') return catalogue.exercisesOf(request.exerciseIds);
-  if (request.source === 'single') return catalogue.exercisesOf([request.exerciseId]);
-  return catalogue.day(request.programmeId, dayOf(request));
+  if (request.source === 'custom') return catalogue.getExercises(request.exerciseIds);
+  if (request.source === 'single') return catalogue.getExercises([request.exerciseId]);
+  return catalogue.getDayExercises(request.programmeId, dayOf(request));
 }
 
-function slotsFor(request: ClassRequest, originals: Exercise[], circumstances: Circumstances): Slot[] {
-  if (request.source === 'single') return originals.map((exercise) => asItIs(exercise, circumstances));
-  const slots = adaptClass(originals, request.swaps ?? {}, circumstances.catalogue, circumstances);
+function slotsFor(request: ClassRequest, originals: Exercise[], context: PlanningContext): Slot[] {
+  if (request.source === 'single') return originals.map((exercise) => asItIs(exercise, context));
+  const slots = adaptClass(originals, request.swaps ?? {}, context.catalogue, context);
   const suited = slots.filter(({ change }) => change !== 'unsuited');
   return request.withoutUnsuited && suited.length > 0 ? suited : slots;
 }

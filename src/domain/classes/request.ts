@@ -31,7 +31,7 @@ export interface ClassPlan extends Pick<SessionLog, 'source' | 'programmeId' | '
 export function requestToRepeat(log: SessionLog, catalogue: Catalogue): ClassRequest {
   const { source, programmeId, exerciseIds } = log;
   const dayIndex = log.dayIndex ?? 1;
-  if (programmeId && catalogue.day(programmeId, dayIndex).length > 0)
+  if (programmeId && catalogue.getDayExercises(programmeId, dayIndex).length > 0)
     return source === 'goal' ? { source, programmeId, dayIndex } : { source: 'special', programmeId };
   const [exerciseId] = exerciseIds;
   return source === 'single' && exerciseId ? { source, exerciseId } : { source: 'custom', exerciseIds };

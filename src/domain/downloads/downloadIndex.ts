@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { perLanguage } from '../language';
-import { IdSchema, InstantSchema, wholeNumber } from '../values';
+import { IdSchema, InstantSchema, createIntegerSchema } from '../values';
 import { ExerciseMediaSchema, type ExerciseMedia } from './exerciseMedia';
 
 const DownloadTargetSchema = v.object({
@@ -28,7 +28,7 @@ export const DownloadIndexSchema = v.object({
   items: v.record(v.string(), DownloadSchema),
   exercises: v.record(IdSchema, ExerciseMediaSchema),
   /** Bytes by media id, for every file that may exist. Null until the file is known to be complete. */
-  fileSizes: v.record(IdSchema, v.nullable(wholeNumber(0, Number.MAX_SAFE_INTEGER))),
+  fileSizes: v.record(IdSchema, v.nullable(createIntegerSchema(0, Number.MAX_SAFE_INTEGER))),
 });
 export type DownloadIndex = v.InferOutput<typeof DownloadIndexSchema>;
 

@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
-import { planClass, type Circumstances } from '../classes/plan';
+import { planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
 import type { SavedClass } from '../records/personalRecords';
 import type { Download, DownloadTarget } from './downloadIndex';
@@ -22,14 +22,14 @@ interface ResolvedTarget extends Pick<Download, 'title' | 'coverId'> {
 /** What a download of `target` holds: each class of it that the learner may play, as adapted to them. */
 export function planDownload(
   target: DownloadTarget,
-  circumstances: Circumstances,
+  context: PlanningContext,
   savedClasses: readonly SavedClass[],
 ): DownloadPlan {
-  const resolved = resolveTarget(target, circumstances, savedClasses);
+  const resolved = resolveTarget(target, context, savedClasses);
   if (!resolved) return { status: 'withdrawn' };
 
   // With `offlineIds` set, the choice of substitutes would depend on what is already downloaded.
-  const classes = resolved.requests.map((request) => planClass(request, { ...circumstances, offlineIds: null }));
+  const classes = resolved.requests.map((request) => planClass(request, { ...context, offlineIds: null }));
   const exercises = classes.flatMap((planned) => (planned.status === 'ready' ? planned.plan.exercises : []));
   const hasLockedDays = classes.some(({ status }) => status === 'locked');
   if (exercises.length === 0) return { status: hasLockedDays ? 'locked' : 'withdrawn' };
@@ -40,18 +40,18 @@ export function planDownload(
 
 function resolveTarget(
   { kind, id }: DownloadTarget,
-  { catalogue }: Circumstances,
+  { catalogue }: PlanningContext,
   savedClasses: readonly SavedClass[],
 ): ResolvedTarget | undefined {
   if (kind === 'exercise') {
-    const exercise = catalogue.exercise(id);
+    const exercise = catalogue.getExercise(id);
     return exercise && { title: exercise.title, coverId: null, requests: [{ source: 'single', exerciseId: id }] };
   }
   if (kind === 'savedClass') {
     const exerciseIds = savedClasses.find((savedClass) => savedClass.id === id)?.exerciseIds;
     return exerciseIds && { title: null, coverId: null, requests: [{ source: 'custom', exerciseIds }] };
   }
-  const programme = catalogue.programme(id);
+  const programme = catalogue.getProgramme(id);
   if (!programme) return undefined;
   const requests: ClassRequest[] =
     kind === 'special'

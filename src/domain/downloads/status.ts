@@ -13,7 +13,7 @@ interface StatusInputs {
   /** What the download would hold if it were made now. */
   plan: DownloadPlan;
   offlineMedia: ReadonlyMap<string, ExerciseMedia>;
-  catalogue: Pick<Catalogue, 'exercise'>;
+  catalogue: Pick<Catalogue, 'getExercise'>;
   language: Language;
 }
 
@@ -31,7 +31,7 @@ export function getDownloadStatus({ download, plan, offlineMedia, catalogue, lan
   const refilmedCount = stored.filter(({ exercise, media }) => isMediaOutdated(media, exercise)).length;
   if (refilmedCount > 0) return { kind: 'refilmed', exerciseCount: refilmedCount };
 
-  const removedCount = download.exerciseIds.filter((id) => !catalogue.exercise(id)).length;
+  const removedCount = download.exerciseIds.filter((id) => !catalogue.getExercise(id)).length;
   if (removedCount > 0) return { kind: 'exercisesRemoved', exerciseCount: removedCount };
 
   const hasOtherVoice = stored.some(

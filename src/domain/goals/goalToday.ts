@@ -30,20 +30,20 @@ export type GoalToday =
   | (Run & { status: 'completed' })
   | GoalUnderWay;
 
-interface Circumstances {
+interface PlanningContext {
   activeGoal: ActiveGoal | undefined;
   enrollments: readonly Enrollment[];
-  catalogue: Pick<Catalogue, 'programme'>;
+  catalogue: Pick<Catalogue, 'getProgramme'>;
   premium: boolean;
   today: LocalDate;
 }
 
 /** Where the learner stands with their chosen goal. Home and the reminders both follow this. */
-export function goalToday({ activeGoal, enrollments, catalogue, premium, today }: Circumstances): GoalToday {
+export function goalToday({ activeGoal, enrollments, catalogue, premium, today }: PlanningContext): GoalToday {
   const enrollment = activeGoal?.programmeId ? enrollmentIn(enrollments, activeGoal.programmeId) : undefined;
   if (!activeGoal || !enrollment) return { status: 'none' };
 
-  const programme = catalogue.programme(enrollment.programmeId);
+  const programme = catalogue.getProgramme(enrollment.programmeId);
   if (enrollment.state === 'completed')
     return programme ? { status: 'completed', programme, enrollment } : { status: 'none' };
   if (!programme) return { status: 'withdrawn', enrollment };

@@ -11,9 +11,9 @@ export function mayResume({ localDate, savedAt }: ClassAttempt, today: LocalDate
 }
 
 /** The class that an attempt was playing, unless an editor has since removed part of it. */
-export function planOf(attempt: ClassAttempt, catalogue: Pick<Catalogue, 'exercisesOf'>): ClassPlan | null {
+export function planOf(attempt: ClassAttempt, catalogue: Pick<Catalogue, 'getExercises'>): ClassPlan | null {
   const { source, programmeId, dayIndex, enrollmentId, name, steps, stepIndex } = attempt;
-  const exercises = catalogue.exercisesOf(steps.map((step) => step.exerciseId));
+  const exercises = catalogue.getExercises(steps.map((step) => step.exerciseId));
   const whole = exercises.length === steps.length && stepIndex < steps.length;
   return whole ? { source, programmeId, dayIndex, enrollmentId, name, exercises } : null;
 }

@@ -25,7 +25,7 @@ export function sumLogsByBodyPart(logs: readonly SessionLog[], catalogue: Catalo
   const seconds = sumExercisesByBodyPart([]);
   for (const log of logs) {
     const playedIds = log.completed ? log.exerciseIds : log.exerciseIds.slice(0, log.exercisesDone + 1);
-    const exercises = catalogue.exercisesOf(playedIds);
+    const exercises = catalogue.getExercises(playedIds);
     if (exercises.length === 0) continue;
     const playedRatio = Math.min(1, log.durationSec / totalSeconds(exercises));
     const plannedSeconds = sumExercisesByBodyPart(exercises);

@@ -15,7 +15,7 @@ export interface PastClass {
 
 /** Compares `log` with the current `catalogue`. */
 export function resolvePastClass(log: SessionLog, catalogue: Catalogue): PastClass {
-  const exercises = catalogue.exercisesOf(log.exerciseIds);
+  const exercises = catalogue.getExercises(log.exerciseIds);
   const request = requestToRepeat(log, catalogue);
   const isProgrammePublished = 'programmeId' in request;
   return {

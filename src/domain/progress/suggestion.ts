@@ -4,7 +4,7 @@ import { buildClass } from '../builder/build';
 import type { Exercise } from '../catalogue/exercise';
 import type { Programme, TimeOfDay } from '../catalogue/programme';
 import { BODY_PARTS, LEVELS, type BodyPart, type Concern, type Focus, type Level } from '../catalogue/vocabulary';
-import { planClass, type Circumstances } from '../classes/plan';
+import { planClass, type PlanningContext } from '../classes/plan';
 import type { SecondsByBodyPart } from './bodyParts';
 
 const FOCUS_BY_BODY_PART: Record<BodyPart, Focus> = {
@@ -21,7 +21,7 @@ const BODY_PART_BY_CONCERN: Partial<Record<Concern, BodyPart>> = { knees: 'legs'
 
 const BUILT_CLASS_MINUTES = { morning: 5, daytime: 10, evening: 5 } as const;
 
-export interface SuggestionInput extends Circumstances {
+export interface SuggestionInput extends PlanningContext {
   recentSeconds: SecondsByBodyPart;
   timeOfDay: TimeOfDay;
   level: Level;

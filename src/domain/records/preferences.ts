@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { INTERESTS } from '../catalogue/programme';
 import { CONCERNS, LEVELS } from '../catalogue/vocabulary';
 import { LanguageSchema } from '../language';
-import { wholeNumber } from '../values';
+import { createIntegerSchema } from '../values';
 import { CHANGING } from './changing';
 
 export const REST_SECONDS = [0, 5, 10] as const;
@@ -19,7 +19,7 @@ export const PreferenceSchema = v.variant('id', [
   preference('interest', v.nullable(v.picklist(INTERESTS))),
   preference('goEasyOn', v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length))),
   preference('restSec', v.picklist(REST_SECONDS)),
-  preference('weeklyTargetDays', wholeNumber(1, 7)),
+  preference('weeklyTargetDays', createIntegerSchema(1, 7)),
   preference('lengthUnit', v.picklist(LENGTH_UNITS)),
   preference('safetyNoteRead', v.boolean()),
 ]);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DayIndexSchema, ExerciseIdsSchema, MAX_CLASS_EXERCISES } from '../catalogue/programme';
-import { IdSchema, InstantSchema, LocalDateSchema, wholeNumber } from '../values';
+import { IdSchema, InstantSchema, LocalDateSchema, createIntegerSchema } from '../values';
 
 const MAX_CLASS_SEC = 3 * 24 * 60 * 60;
 
@@ -15,10 +15,10 @@ export const SessionLogSchema = v.object({
   /** The device's date when the class began, so that travel never rewrites history. */
   localDate: LocalDateSchema,
   /** Time really played. */
-  durationSec: wholeNumber(0, MAX_CLASS_SEC),
+  durationSec: createIntegerSchema(0, MAX_CLASS_SEC),
   /** The whole class as it was planned. */
   exerciseIds: ExerciseIdsSchema,
-  exercisesDone: wholeNumber(0, MAX_CLASS_EXERCISES),
+  exercisesDone: createIntegerSchema(0, MAX_CLASS_EXERCISES),
   completed: v.boolean(),
   /** It moved its enrollment on by a day. */
   advanced: v.boolean(),

@@ -1,4 +1,4 @@
-import { classSeconds, planClass, type Circumstances } from '../classes/plan';
+import { classSeconds, planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
 import type { GoalUnderWay } from '../goals/goalToday';
 
@@ -7,8 +7,8 @@ export function getCurrentDayRequest({ programme, enrollment }: GoalUnderWay): C
 }
 
 /** The length of the goal's current day as adapted to the learner, rounded to whole minutes and at least 1. */
-export function getCurrentDayMinutes(goal: GoalUnderWay, circumstances: Circumstances, restSec: number): number {
-  const planned = planClass(getCurrentDayRequest(goal), circumstances);
+export function getCurrentDayMinutes(goal: GoalUnderWay, context: PlanningContext, restSec: number): number {
+  const planned = planClass(getCurrentDayRequest(goal), context);
   if (planned.status === 'gone') return goal.programme.minutesPerDay;
   return Math.max(1, Math.round(classSeconds(planned.plan.exercises, restSec) / 60));
 }

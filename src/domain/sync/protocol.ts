@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { RECORD_KINDS, RECORD_SCHEMAS, type KindedRecord, type RecordKind } from '../records/kinds';
-import { wholeNumber } from '../values';
+import { createIntegerSchema } from '../values';
 
 /** The most records in one request. The server writes them in one transaction. */
 export const MAX_SYNC_RECORDS = 200;
 export const MAX_SYNC_BYTES = 1_000_000;
 
-export const CursorSchema = wholeNumber(0, Number.MAX_SAFE_INTEGER);
+export const CursorSchema = createIntegerSchema(0, Number.MAX_SAFE_INTEGER);
 
 // Records are checked one by one in `readLists`, so that one bad record never blocks the others.
 const LISTS = v.entriesFromList(RECORD_KINDS, v.optional(v.array(v.unknown())));

@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
-import { planClass, type Circumstances, type PlanResult } from '../../domain/classes/plan';
+import { planClass, type PlanningContext, type PlanResult } from '../../domain/classes/plan';
 import type { ClassRequest } from '../../domain/classes/request';
 import { useAppSelector } from '../../state/hooks';
-import { selectCircumstances } from '../../state/selectors/classes';
+import { selectPlanningContext } from '../../state/selectors/classes';
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { useHasPremium } from '../subscription/useEntitlement';
 
-export function useCircumstances(): Circumstances {
+export function usePlanningContext(): PlanningContext {
   const catalogue = useCatalogue();
   const premium = useHasPremium();
-  return useAppSelector((state) => selectCircumstances(state, catalogue, premium));
+  return useAppSelector((state) => selectPlanningContext(state, catalogue, premium));
 }
 
 /** The class as it would play now. */
 export function useClassPlan(request: ClassRequest): PlanResult {
-  const circumstances = useCircumstances();
-  return useMemo(() => planClass(request, circumstances), [request, circumstances]);
+  const context = usePlanningContext();
+  return useMemo(() => planClass(request, context), [request, context]);
 }

@@ -12,7 +12,7 @@ export function useClassTitle(): (plan: Titled) => string {
   const language = useLanguage();
   const catalogue = useCatalogue();
   return ({ source, programmeId, name, exercises }) => {
-    const namesake = source === 'single' ? exercises[0] : programmeId && catalogue.programme(programmeId);
+    const namesake = source === 'single' ? exercises[0] : programmeId && catalogue.getProgramme(programmeId);
     return namesake ? localize(namesake.title, language) : (name ?? t('classes.untitled'));
   };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { needsAnnouncing, planClass } from '../../domain/classes/plan';
 import type { ClassRequest } from '../../domain/classes/request';
 import { showToast } from '../../services/toast';
-import { getCircumstances, getPremiumAccess } from '../../state/actions/circumstances';
+import { getPlanningContext, getPremiumAccess } from '../../state/actions/planningContext';
 import { useAppStore } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import type { Routes } from '../../types/routes';
@@ -30,7 +30,7 @@ export function useStartClass(): (request: ClassRequest, options?: StartOptions)
       navigation.dispatch(replace ? StackActions.replace(route, params) : CommonActions.navigate(route, params));
 
     const access = store.dispatch(getPremiumAccess());
-    const planned = planClass(request, store.dispatch(getCircumstances()));
+    const planned = planClass(request, store.dispatch(getPlanningContext()));
 
     if (planned.status === 'gone') showToast(t('classes.gone.title'));
     else if (planned.status === 'locked' && access === 'unverified') showToast(t('classes.reconnect'));

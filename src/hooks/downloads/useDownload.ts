@@ -15,7 +15,7 @@ import {
 } from '../../state/selectors/downloads';
 import { selectSavedClasses } from '../../state/selectors/learner';
 import type { JobFailure } from '../../state/slices/downloadJobs';
-import { useCircumstances } from '../classes/useClassPlan';
+import { usePlanningContext } from '../classes/useClassPlan';
 
 export interface DownloadState {
   target: DownloadTarget;
@@ -32,7 +32,7 @@ export interface DownloadState {
 export function useDownload(target: DownloadTarget): DownloadState {
   const { t } = useTranslation();
   const language = useLanguage();
-  const circumstances = useCircumstances();
+  const context = usePlanningContext();
   const { kind, id } = target;
   const savedClasses = useAppSelector(selectSavedClasses);
   const className = useAppSelector((state) => selectSavedClass(state, id)?.name);
@@ -41,12 +41,9 @@ export function useDownload(target: DownloadTarget): DownloadState {
   const job = useAppSelector((state) => selectDownloadJob(state, target));
   const offlineMedia = useAppSelector(selectOfflineMedia);
 
-  const plan = useMemo(
-    () => planDownload({ kind, id }, circumstances, savedClasses),
-    [kind, id, circumstances, savedClasses],
-  );
+  const plan = useMemo(() => planDownload({ kind, id }, context, savedClasses), [kind, id, context, savedClasses]);
   const title = plan.status === 'available' ? plan.title : download?.title;
-  const { catalogue } = circumstances;
+  const { catalogue } = context;
   return {
     target,
     name: title ? localize(title, language) : (className ?? t('downloads.unnamedClass')),

@@ -5,7 +5,7 @@ import { mayResume, planOf } from '../../domain/player/resuming';
 import { endInterruptedAttempt } from '../../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectAttempt } from '../../state/selectors/learner';
-import { selectNow, selectToday } from '../../state/selectors/surroundings';
+import { selectNow, selectToday } from '../../state/selectors/deviceStatus';
 import { useCatalogueQuery } from '../catalogue/useCatalogue';
 
 export function useMayResume(attempt: ClassAttempt | null): boolean {

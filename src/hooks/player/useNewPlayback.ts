@@ -10,7 +10,7 @@ import type { PlaybackSettings } from '../../services/playback/ports';
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import { selectOfflineMedia } from '../../state/selectors/downloads';
 import { selectPreferences, selectSettings } from '../../state/selectors/learner';
-import { selectInForeground, selectOnline } from '../../state/selectors/surroundings';
+import { selectInForeground, selectOnline } from '../../state/selectors/deviceStatus';
 import { useCatalogue } from '../catalogue/useCatalogue';
 
 function usePlaybackSettings(spoken: boolean): PlaybackSettings {

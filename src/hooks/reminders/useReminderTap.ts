@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentDayRequest } from '../../domain/reminders/currentDay';
-import { getGoalToday } from '../../state/actions/circumstances';
-import { readClock } from '../../state/actions/surroundings';
+import { getGoalToday } from '../../state/actions/planningContext';
+import { readClock } from '../../state/actions/clock';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../common/useAppNavigation';
 

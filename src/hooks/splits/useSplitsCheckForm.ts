@@ -8,7 +8,7 @@ import { useFormats } from '../../i18n/I18nProvider';
 import { saveRecords, setPreferences } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectLengthUnit, selectSortedMeasurements } from '../../state/selectors/progress';
-import { selectToday } from '../../state/selectors/surroundings';
+import { selectToday } from '../../state/selectors/deviceStatus';
 import { useGoalToday } from '../goals/useGoals';
 
 export type SplitsCheckForm = ReturnType<typeof useSplitsCheckForm>;

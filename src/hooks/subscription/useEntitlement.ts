@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { NO_ENTITLEMENT, premiumAccess, type Entitlement, type PremiumAccess } from '../../domain/entitlement';
 import { useAppSelector } from '../../state/hooks';
 import { selectUid } from '../../state/selectors/learner';
-import { selectNow } from '../../state/selectors/surroundings';
+import { selectNow } from '../../state/selectors/deviceStatus';
 
 /** The server's last answer. */
 export function useEntitlement(): Entitlement {

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
 import type { Plan } from '../../services/BillingService';
 import { useAppSelector } from '../../state/hooks';
-import { selectOnline } from '../../state/selectors/surroundings';
+import { selectOnline } from '../../state/selectors/deviceStatus';
 import { useRefresh } from '../catalogue/useRefresh';
 import { useEntitlement, usePremiumAccess } from './useEntitlement';
 

@@ -42,7 +42,7 @@ function eraseLearner(owner: string): AppThunk<Promise<void>> {
 /** Call this straight from a tap: browsers open the sign-in window only then. */
 export function signIn(): AppThunk<Promise<SignInResult>> {
   return async (dispatch, getState, { auth }) => {
-    if (!getState().surroundings.connected) return { ok: false, failure: 'failed' };
+    if (!getState().deviceStatus.connected) return { ok: false, failure: 'failed' };
     const result = await auth.signIn();
     if (result.ok) {
       await dispatch(loadLearner(result.account.uid));

@@ -7,7 +7,7 @@ import { selectAttempt, selectLogs, selectOwner } from '../selectors/learner';
 import { attemptChanged, recordsWritten } from '../slices/learners';
 import type { AppThunk } from '../types';
 import { closeGoal } from './goals';
-import { readClock } from './surroundings';
+import { readClock } from './clock';
 
 /** A class opened and closed again is no part of anyone's history. */
 const MIN_LOGGED_SEC = 5;
@@ -71,7 +71,10 @@ function writeLog(attempt: ClassAttempt): AppThunk<SessionLog | null> {
   return (dispatch, getState, { serverData }) => {
     const catalogue = serverData.catalogue();
     const enrollment = selectEnrollments(getState(), catalogue).find(({ id }) => id === attempt.enrollmentId);
-    const log = logOf(attempt, enrollment && { enrollment, days: catalogue.programme(enrollment.programmeId)?.days });
+    const log = logOf(
+      attempt,
+      enrollment && { enrollment, days: catalogue.getProgramme(enrollment.programmeId)?.days },
+    );
     if (!log.completed && log.durationSec < MIN_LOGGED_SEC) return null;
     dispatch(recordsWritten({ owner: selectOwner(getState()), records: [{ kind: 'logs', record: log }] }));
     if (enrollment && log.finished) dispatch(closeGoal(enrollment.programmeId));

@@ -1,7 +1,7 @@
 import { RECORD_KINDS } from '../../domain/records/kinds';
 import { liveRecords } from '../../domain/sync/replica';
 import { selectAccount, selectLearner, selectSettings, selectUid } from '../selectors/learner';
-import { selectToday } from '../selectors/surroundings';
+import { selectToday } from '../selectors/deviceStatus';
 import type { AppThunk } from '../types';
 
 const EXPORT_FORMAT_VERSION = 1;

@@ -7,7 +7,7 @@ import { selectLanguage, selectSavedClasses } from '../selectors/learner';
 import { jobCancelled, jobFailed, jobProgressed, jobQueued } from '../slices/downloadJobs';
 import { downloadCompleted, downloadRemoved, exerciseStored, filesInvalidated } from '../slices/downloads';
 import type { AppThunk } from '../types';
-import { getCircumstances } from './circumstances';
+import { getPlanningContext } from './planningContext';
 
 /** Starts, resumes or updates the download of `target`. Only the files that are missing are transferred. */
 export function requestDownload(target: DownloadTarget): AppThunk {
@@ -38,7 +38,7 @@ export function runDownloadJob(
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const plan = planDownload(target, dispatch(getCircumstances()), selectSavedClasses(getState()));
+    const plan = planDownload(target, dispatch(getPlanningContext()), selectSavedClasses(getState()));
     if (plan.status !== 'available') {
       dispatch(jobCancelled({ target }));
       return;

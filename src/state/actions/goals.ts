@@ -4,7 +4,7 @@ import { selectEnrollments } from '../selectors/goals';
 import { selectEnrollmentRecords } from '../selectors/learner';
 import type { AppThunk } from '../types';
 import { saveRecords } from './records';
-import { readClock } from './surroundings';
+import { readClock } from './clock';
 
 function activate(programmeId: string | null): AppThunk {
   return (dispatch) =>

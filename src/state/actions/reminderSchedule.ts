@@ -6,7 +6,7 @@ import { selectRestSec } from '../selectors/classes';
 import { selectLanguage, selectReminder } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
 import type { AppThunk } from '../types';
-import { getCircumstances, getGoalToday } from './circumstances';
+import { getPlanningContext, getGoalToday } from './planningContext';
 
 /** Makes the device's schedule equal to `planReminders`, touching only the notifications that differ. */
 export function reconcileReminders(): AppThunk<Promise<void>> {
@@ -32,7 +32,7 @@ function getExpectedReminders(): AppThunk<ScheduledReminder[]> {
     const goal = dispatch(getGoalToday());
     if (goal.status !== 'underWay') return [];
 
-    const minutes = getCurrentDayMinutes(goal, dispatch(getCircumstances()), selectRestSec(state));
+    const minutes = getCurrentDayMinutes(goal, dispatch(getPlanningContext()), selectRestSec(state));
     const textInputs = { goal, minutes, language: selectLanguage(state) };
     const planned = planReminders({
       goal,

@@ -1,7 +1,7 @@
 import { firstBatch, toLists } from '../../domain/sync/protocol';
 import { selectLearner, selectQueue, selectUid } from '../selectors/learner';
 import { syncAnswered } from '../slices/learners';
-import { surroundingsChanged } from '../slices/surroundings';
+import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
 import { handleApiFailure } from './account';
 
@@ -13,12 +13,12 @@ export function exchangeRecords(): AppThunk<Promise<void>> {
       if (getState().session.guestClaimedBy !== null && !(await save())) return;
       const state = getState();
       const uid = selectUid(state);
-      if (uid === null || !state.surroundings.connected) return;
+      if (uid === null || !state.deviceStatus.connected) return;
 
       const queue = selectQueue(state);
       const sent = firstBatch(queue);
       const result = await api.sync(uid, { ...toLists(sent), cursor: selectLearner(state).cursor });
-      dispatch(surroundingsChanged({ syncFailed: !result.ok }));
+      dispatch(deviceStatusChanged({ syncFailed: !result.ok }));
       if (!result.ok) return dispatch(handleApiFailure(uid, result.failure));
 
       dispatch(syncAnswered({ owner: uid, sent, reply: result.value }));

@@ -3,7 +3,7 @@ import { deleteUnreferencedFiles, invalidateMissingFiles, invalidateUnindexedFil
 import { runDownloadJob } from '../actions/downloads';
 import { oneAtATime } from '../oneAtATime';
 import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../selectors/downloads';
-import { selectOnline } from '../selectors/surroundings';
+import { selectOnline } from '../selectors/deviceStatus';
 import { jobFailed, jobQueued } from '../slices/downloadJobs';
 import type { AppThunk, StartListening } from '../types';
 import { changed } from './changed';

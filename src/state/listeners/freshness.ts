@@ -1,7 +1,7 @@
 import { isRenewalDue } from '../../domain/entitlement';
 import { refresh } from '../actions/refresh';
 import { selectLanguage, selectQueue, selectUid } from '../selectors/learner';
-import { selectInForeground, selectNow } from '../selectors/surroundings';
+import { selectInForeground, selectNow } from '../selectors/deviceStatus';
 import { recordsWritten } from '../slices/learners';
 import type { StartListening } from '../types';
 import { changed } from './changed';
@@ -11,9 +11,9 @@ export function startRefreshScheduler(startListening: StartListening): void {
   startListening({ actionCreator: recordsWritten, effect: (_, { extra }) => extra.sync() });
 
   startListening({
-    predicate: changed(selectUid, (state) => state.surroundings.connected),
+    predicate: changed(selectUid, (state) => state.deviceStatus.connected),
     async effect(_, listenerApi) {
-      if (listenerApi.getState().surroundings.connected) await listenerApi.dispatch(refresh());
+      if (listenerApi.getState().deviceStatus.connected) await listenerApi.dispatch(refresh());
     },
   });
 
@@ -40,7 +40,7 @@ export function startRefreshScheduler(startListening: StartListening): void {
     async effect(_, listenerApi) {
       const { serverData, sync } = listenerApi.extra;
       const state = listenerApi.getState();
-      const { connected, inForeground, serverReachable, syncFailed, now } = state.surroundings;
+      const { connected, inForeground, serverReachable, syncFailed, now } = state.deviceStatus;
       if (!connected || !inForeground) return;
       const uid = selectUid(state);
       const entitlementOutdated =

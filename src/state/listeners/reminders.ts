@@ -1,4 +1,4 @@
-import { getCircumstances } from '../actions/circumstances';
+import { getPlanningContext } from '../actions/planningContext';
 import { readNotificationPermission, requestNotificationPermission } from '../actions/reminders';
 import type { RootState } from '../rootReducer';
 import {
@@ -11,7 +11,7 @@ import {
   selectReminder,
 } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
-import { selectInForeground, selectTimeZone, selectToday } from '../selectors/surroundings';
+import { selectInForeground, selectTimeZone, selectToday } from '../selectors/deviceStatus';
 import { syncAnswered } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
 import { changed } from './changed';
@@ -53,10 +53,10 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
     void dispatch(readNotificationPermission());
 
     // The catalogue and the entitlement change in the query cache, which dispatches no action.
-    let previous = dispatch(getCircumstances());
+    let previous = dispatch(getPlanningContext());
     return serverData.queryClient.getQueryCache().subscribe(({ type }) => {
       if (type !== 'updated') return;
-      const current = dispatch(getCircumstances());
+      const current = dispatch(getPlanningContext());
       if (current !== previous) void scheduleReminders();
       previous = current;
     });

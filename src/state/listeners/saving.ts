@@ -1,4 +1,4 @@
-import { selectNow } from '../selectors/surroundings';
+import { selectNow } from '../selectors/deviceStatus';
 import type { StartListening } from '../types';
 import { changed } from './changed';
 

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
-import type { Circumstances } from '../../domain/classes/plan';
+import type { PlanningContext } from '../../domain/classes/plan';
 import { addDays } from '../../domain/days';
 import type { RootState } from '../rootReducer';
 import { selectOfflineExerciseIds } from './downloads';
 import { selectEnrollments } from './goals';
 import { selectHiddenExerciseIds, selectLogs, selectPreferences, selectSavedClasses } from './learner';
-import { selectOnline, selectToday } from './surroundings';
+import { selectOnline, selectToday } from './deviceStatus';
 
 const RECENT_DAYS = 5;
 
@@ -17,7 +17,7 @@ export const selectSavedClass = (state: RootState, classId: string) =>
   selectSavedClasses(state).find(({ id }) => id === classId);
 
 /** What `planClass` needs. A preview, a download and the player all plan from this, so they hold the same class. */
-export const selectCircumstances = createSelector(
+export const selectPlanningContext = createSelector(
   [
     (_: RootState, catalogue: Catalogue) => catalogue,
     (_: RootState, _catalogue: Catalogue, premium: boolean) => premium,
@@ -26,7 +26,7 @@ export const selectCircumstances = createSelector(
     selectHiddenExerciseIds,
     (state: RootState) => (selectOnline(state) ? null : selectOfflineExerciseIds(state)),
   ],
-  (catalogue, premium, enrollments, concerns, hiddenIds, offlineIds): Circumstances => ({
+  (catalogue, premium, enrollments, concerns, hiddenIds, offlineIds): PlanningContext => ({
     catalogue,
     premium,
     enrollments,

@@ -4,7 +4,7 @@ import { deriveEnrollments, type Enrollment } from '../../domain/goals/enrollmen
 import { goalToday } from '../../domain/goals/goalToday';
 import type { RootState } from '../rootReducer';
 import { selectActiveGoal, selectEnrollmentRecords, selectLogs } from './learner';
-import { selectToday } from './surroundings';
+import { selectToday } from './deviceStatus';
 
 // The catalogue and the entitlement live in the query cache, so they come in as arguments.
 const givenCatalogue = (_: RootState, catalogue: Catalogue) => catalogue;
@@ -13,7 +13,7 @@ const givenPremium = (_: RootState, _catalogue: Catalogue, premium: boolean) => 
 export const selectEnrollments = createSelector(
   [selectEnrollmentRecords, selectLogs, selectActiveGoal, givenCatalogue],
   (enrollments, logs, activeGoal, catalogue) =>
-    deriveEnrollments({ enrollments, logs, activeGoal }, (id) => catalogue.programme(id)?.days),
+    deriveEnrollments({ enrollments, logs, activeGoal }, (id) => catalogue.getProgramme(id)?.days),
 );
 
 export const selectGoalToday = createSelector(

@@ -7,7 +7,7 @@ import { liveRecords, recordsThatAre } from '../../domain/sync/replica';
 import type { RootState } from '../rootReducer';
 import { newLearner } from '../slices/learners';
 import { GUEST } from '../slices/session';
-import { selectToday } from './surroundings';
+import { selectToday } from './deviceStatus';
 
 const NEW_LEARNER = newLearner();
 
@@ -38,7 +38,7 @@ export const selectHiddenExerciseIds = createSelector([recordsSelector('hiddenEx
 export const selectPreferences = createSelector([recordsSelector('preferences')], preferencesOf);
 
 export const selectLanguage = (state: RootState): Language =>
-  selectPreferences(state).language ?? state.settings.language ?? state.surroundings.deviceLanguage;
+  selectPreferences(state).language ?? state.settings.language ?? state.deviceStatus.deviceLanguage;
 
 export const selectStreak = createSelector([selectLogs, selectToday], streakOf);
 

@@ -10,9 +10,9 @@ import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
 import { liveRecords, type Shelf } from '../../domain/sync/replica';
 import { timeOfDayAt } from '../../domain/timeOfDay';
 import type { RootState } from '../rootReducer';
-import { selectCircumstances, selectRecentExerciseIds } from './classes';
+import { selectPlanningContext, selectRecentExerciseIds } from './classes';
 import { selectLearner, selectLogs, selectMeasurements, selectPreferences } from './learner';
-import { selectToday, selectWallClock } from './surroundings';
+import { selectToday, selectWallClock } from './deviceStatus';
 
 // A stored month keeps its identity until one of its logs changes, so a new log regroups only its own month.
 const groupMonthByDay = weakMapMemoize((month: Shelf) => groupLogsByDay(liveRecords<'logs'>({ month })));
@@ -52,7 +52,7 @@ export const selectIsSuggestionDue = (state: RootState) => selectLogsCompletedTo
 
 export const selectSuggestion = createSelector(
   [
-    selectCircumstances,
+    selectPlanningContext,
     selectSecondsByBodyPart,
     selectPreferences,
     selectRecentExerciseIds,
@@ -60,9 +60,9 @@ export const selectSuggestion = createSelector(
     selectToday,
     (state: RootState) => timeOfDayAt(selectWallClock(state).time),
   ],
-  (circumstances, recentSeconds, { level, restSec }, recentIds, todayLogs, today, timeOfDay) =>
+  (context, recentSeconds, { level, restSec }, recentIds, todayLogs, today, timeOfDay) =>
     suggestClass({
-      ...circumstances,
+      ...context,
       recentSeconds,
       timeOfDay,
       level,

@@ -1,13 +1,13 @@
 import type { BrowserContext } from '@playwright/test';
 import { LOCAL } from '../../../dev/addresses';
-import { editionOf } from '../../../src/domain/catalogue/edition';
+import { createEdition } from '../../../src/domain/catalogue/edition';
 import { FIXTURE } from './catalogue';
 import { SHARED_VISUAL_AND_VOICE_IDS, replaceMediaId } from './media';
 
 /** Shows a browser the fixture on top of `npm run dev`, whose own catalogue stays as it is. */
 export async function attachToDevStack(context: BrowserContext) {
   await context.route(`${LOCAL.api}/catalogue*`, (route, request) =>
-    route.fulfill({ json: editionOf(FIXTURE, new URL(request.url()).searchParams.get('language')) }),
+    route.fulfill({ json: createEdition(FIXTURE, new URL(request.url()).searchParams.get('language')) }),
   );
   await context.route(`${LOCAL.standIns}/media/*`, (route, request) =>
     route.continue({ url: replaceMediaId(request.url(), SHARED_VISUAL_AND_VOICE_IDS) }),

@@ -1,6 +1,6 @@
 import { getCoverId, formatPianoId, getPosterId, getVideoId, getVoiceId } from '../../../content/mediaIds';
 import { indexEdition } from '../../../src/domain/catalogue/catalogue';
-import { editionOf, type AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
+import { createEdition, type AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { LANGUAGES } from '../../../src/domain/language';
 
 export const EXERCISE_SEC = 10;
@@ -32,7 +32,7 @@ const VERSIONS = [
 
 const words = (en, nl, ru) => ({ en, nl, ru });
 
-function exercisesOf([step, names, phase, position, bodyParts], stepIndex) {
+function getExercises([step, names, phase, position, bodyParts], stepIndex) {
   const piano = { style: 'march', bpm: 120, preparationCounts: 4, sideCounts: 12, changeCounts: 0 };
   return VERSIONS.map((version, index) => {
     const id = `${step}-${index + 1}`;
@@ -116,7 +116,7 @@ const PROGRAMMES = [
 ];
 
 export const FIXTURE: AuthoredCatalogue = {
-  exercises: STEPS.flatMap(exercisesOf),
+  exercises: STEPS.flatMap(getExercises),
   programmes: PROGRAMMES.map((programme, index) => ({
     description: words('A short, calm class.', 'Een korte, rustige les.', 'Короткое спокойное занятие.'),
     coverId: getCoverId(programme.id),
@@ -134,4 +134,4 @@ export const FIXTURE: AuthoredCatalogue = {
 };
 
 /** The fixture as the app holds it in English, for looking things up. */
-export const CATALOGUE = indexEdition(editionOf(FIXTURE, 'en'));
+export const CATALOGUE = indexEdition(createEdition(FIXTURE, 'en'));

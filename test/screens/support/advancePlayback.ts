@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { settled } from '../../support/fakePhone';
+import { flushPromises } from '../../support/fakeDevice';
 
 const STEP_SEC = 5;
 
@@ -8,7 +8,7 @@ export async function advancePlayback(phone, seconds) {
   for (let remainingSec = seconds; remainingSec > 0; remainingSec -= STEP_SEC) {
     await act(async () => {
       phone.clock.advance(Math.min(remainingSec, STEP_SEC) * 1000);
-      await settled();
+      await flushPromises();
     });
   }
 }

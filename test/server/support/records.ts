@@ -1,10 +1,17 @@
 import { MAX_SYNC_RECORDS } from '../../../src/domain/sync/protocol';
-import { aLog } from '../../support/builders';
+import { createLog } from '../../support/builders';
 
 export function createRecordOfEachKind(updatedAt = 1000) {
   return {
     logs: [
-      aLog({ id: 'day-1', source: 'goal', programmeId: 'splits', dayIndex: 1, enrollmentId: 'run', advanced: true }),
+      createLog({
+        id: 'day-1',
+        source: 'goal',
+        programmeId: 'splits',
+        dayIndex: 1,
+        enrollmentId: 'run',
+        advanced: true,
+      }),
     ],
     enrollments: [{ id: 'run', updatedAt, programmeId: 'splits', startedAt: '2027-03-01', closed: false }],
     activeGoals: [{ id: 'active', updatedAt, programmeId: 'splits', since: '2027-03-01' }],

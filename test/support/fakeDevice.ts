@@ -1,9 +1,9 @@
 import { createServerData } from '../../src/services/serverData';
 import { createStore } from '../../src/state/createStore';
-import { aServer } from './fakeServer';
+import { createFakeServer } from './fakeServer';
 
 /** AsyncStorage in memory. `beforeWrite` may throw, as a full disk does. */
-export function aStorage(values = new Map()) {
+export function createFakeStorage(values = new Map()) {
   const storage = {
     values,
     beforeWrite: (_key) => {},
@@ -23,7 +23,7 @@ export function aStorage(values = new Map()) {
 }
 
 /** A clock that moves only when told to. */
-function aClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } = {}) {
+function createFakeClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } = {}) {
   let elapsed = 0;
   let origin = Date.parse(now);
   const timers = new Set();
@@ -56,7 +56,7 @@ function aClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } 
   };
 }
 
-function anEvent() {
+function createEmitter() {
   const listeners = new Set();
   return {
     emit: (value) => [...listeners].forEach((listener) => listener(value)),
@@ -71,13 +71,19 @@ function anEvent() {
  * A whole device in memory. Its storage, clock and sign-in outlast each `services()` or `launch()`, which is one run
  * of the app. Phones that are given the same server share accounts.
  */
-export function aPhone({ server = aServer(), language = 'en', adapters = {}, links = {}, ...time } = {}) {
-  const [connection, foreground, reachability] = [anEvent(), anEvent(), anEvent()];
+export function createFakeDevice({
+  server = createFakeServer(),
+  language = 'en',
+  adapters = {},
+  links = {},
+  ...time
+} = {}) {
+  const [connection, foreground, reachability] = [createEmitter(), createEmitter(), createEmitter()];
 
   const phone = {
     server,
-    storage: aStorage(),
-    clock: aClock(time),
+    storage: createFakeStorage(),
+    clock: createFakeClock(time),
     online: true,
     /** The Google account that the learner picks at the next sign-in, or null to close the window. */
     googleAccount: 'learner',
@@ -151,6 +157,6 @@ export function aPhone({ server = aServer(), language = 'en', adapters = {}, lin
 }
 
 /** Waits until every save and sync under way has ended. The fakes use no timers, so one turn of the event loop does. */
-export function settled() {
+export function flushPromises() {
   return new Promise((resolve) => setImmediate(resolve));
 }

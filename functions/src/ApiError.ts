@@ -2,7 +2,7 @@ import type { AdminErrorBody } from '../../src/domain/admin/protocol';
 import type { ApiErrorCode } from '../../src/domain/apiError';
 
 /** Thrown from anywhere below a route. Inside a transaction it also undoes every write. */
-export class Refusal extends Error {
+export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
@@ -12,6 +12,6 @@ export class Refusal extends Error {
   }
 }
 
-export function accountDeleted(): Refusal {
-  return new Refusal('account-deleted', 'This account has been deleted.');
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('account-deleted', 'This account has been deleted.');
 }

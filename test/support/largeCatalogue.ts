@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CAUTIONS } from '../../src/domain/catalogue/vocabulary';
-import { aCatalogue, anAuthoredExercise } from './builders';
+import { createCatalogue, createAuthoredExercise } from './builders';
 
 const BARRE = ['plie', 'tendu', 'degage', 'rondDeJambe', 'fondu', 'frappe', 'releve', 'adagio', 'grandBattement'];
 const FLOOR = ['kneeling', 'seated', 'lying'];
@@ -25,14 +25,14 @@ const FAMILIES = [
 ].flatMap(([count, ...family]) => Array(count).fill(family));
 
 /** A seeded catalogue with the size and make-up of a whole school's, or a multiple of it. */
-export function aFullSchool({ size = FAMILIES.length, seed = 1 } = {}) {
+export function createLargeCatalogue({ size = FAMILIES.length, seed = 1 } = {}) {
   const rolls = fc.sample(fc.noBias(fc.nat(9999)), { seed, numRuns: size * 16 });
   const oneOf = (options) => options[rolls.pop() % options.length];
   const percent = () => rolls.pop() / 100;
   const exercises = Array.from({ length: size }, (_, index) => {
     const [phases, mainParts, positions] = FAMILIES[index % FAMILIES.length];
     const difficulty = percent();
-    return anAuthoredExercise({
+    return createAuthoredExercise({
       id: `step-${index}`,
       phase: oneOf(phases),
       position: oneOf(positions),
@@ -43,14 +43,14 @@ export function aFullSchool({ size = FAMILIES.length, seed = 1 } = {}) {
       cautions: CAUTIONS.filter(() => percent() < 12),
     });
   });
-  return aCatalogue({ exercises, programmes: [] });
+  return createCatalogue({ exercises, programmes: [] });
 }
 
 /** A subscriber who is online and has asked for nothing special. */
-export function someNeeds(overrides = {}) {
+export function createNeeds(overrides = {}) {
   return { concerns: [], hiddenIds: new Set(), premium: true, offlineIds: null, ...overrides };
 }
 
-export function someBuildOptions(overrides = {}) {
-  return someNeeds({ restSec: 0, recentIds: new Set(), seed: 1, ...overrides });
+export function createBuildOptions(overrides = {}) {
+  return createNeeds({ restSec: 0, recentIds: new Set(), seed: 1, ...overrides });
 }

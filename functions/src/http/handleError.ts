@@ -3,7 +3,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import type { ApiErrorCode } from '../../../src/domain/apiError';
-import { Refusal } from '../refusal';
+import { ApiError } from '../ApiError';
 
 const STATUSES: Record<ApiErrorCode, number> = {
   invalid: 400,
@@ -28,16 +28,16 @@ const BusyDatabaseSchema = v.object({
   ]),
 });
 
-function refusalFor(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error instanceof URIError) return new Refusal('invalid', 'The address is malformed.');
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof URIError) return new ApiError('invalid', 'The address is malformed.');
   logger.error('A request failed', error);
   return v.is(BusyDatabaseSchema, error)
-    ? new Refusal('unavailable', 'The server is busy. Try again in a moment.')
-    : new Refusal('internal', 'Something went wrong on the server.');
+    ? new ApiError('unavailable', 'The server is busy. Try again in a moment.')
+    : new ApiError('internal', 'Something went wrong on the server.');
 }
 
-export const answerFailure: ErrorRequestHandler = (error, _request, response, _next) => {
-  const { code, message, details } = refusalFor(error);
+export const handleError: ErrorRequestHandler = (error, _request, response, _next) => {
+  const { code, message, details } = toApiError(error);
   response.status(STATUSES[code]).json({ error: { code, message, ...details } });
 };

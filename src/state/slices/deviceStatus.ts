@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../../domain/language';
 
-interface Surroundings {
+interface DeviceStatus {
   /** Milliseconds since 1970, as of the last reading. Use the clock itself where seconds matter. */
   now: number;
   timeZone: string;
@@ -14,7 +14,7 @@ interface Surroundings {
   syncFailed: boolean;
 }
 
-const initialState: Surroundings = {
+const initialState: DeviceStatus = {
   now: 0,
   timeZone: 'UTC',
   deviceLanguage: 'en',
@@ -24,14 +24,14 @@ const initialState: Surroundings = {
   syncFailed: false,
 };
 
-export const surroundingsSlice = createSlice({
-  name: 'surroundings',
+export const deviceStatusSlice = createSlice({
+  name: 'deviceStatus',
   initialState,
   reducers: {
-    surroundingsChanged(surroundings, { payload }: PayloadAction<Partial<Surroundings>>) {
-      Object.assign(surroundings, payload);
+    deviceStatusChanged(deviceStatus, { payload }: PayloadAction<Partial<DeviceStatus>>) {
+      Object.assign(deviceStatus, payload);
     },
   },
 });
 
-export const { surroundingsChanged } = surroundingsSlice.actions;
+export const { deviceStatusChanged } = deviceStatusSlice.actions;

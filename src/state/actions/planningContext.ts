@@ -1,7 +1,7 @@
-import type { Circumstances } from '../../domain/classes/plan';
+import type { PlanningContext } from '../../domain/classes/plan';
 import { premiumAccess, type PremiumAccess } from '../../domain/entitlement';
 import type { GoalToday } from '../../domain/goals/goalToday';
-import { selectCircumstances } from '../selectors/classes';
+import { selectPlanningContext } from '../selectors/classes';
 import { selectGoalToday } from '../selectors/goals';
 import { selectUid } from '../selectors/learner';
 import type { AppThunk } from '../types';
@@ -11,15 +11,15 @@ export function getPremiumAccess(): AppThunk<PremiumAccess> {
     premiumAccess(serverData.entitlement(selectUid(getState())), clock.now());
 }
 
-/** `selectCircumstances` for code outside React, with the catalogue and the entitlement from the query cache. */
-export function getCircumstances(): AppThunk<Circumstances> {
+/** `selectPlanningContext` for code outside React, with the catalogue and the entitlement from the query cache. */
+export function getPlanningContext(): AppThunk<PlanningContext> {
   return (dispatch, getState, { serverData }) =>
-    selectCircumstances(getState(), serverData.catalogue(), dispatch(getPremiumAccess()) === 'open');
+    selectPlanningContext(getState(), serverData.catalogue(), dispatch(getPremiumAccess()) === 'open');
 }
 
 export function getGoalToday(): AppThunk<GoalToday> {
   return (dispatch, getState) => {
-    const { catalogue, premium } = dispatch(getCircumstances());
+    const { catalogue, premium } = dispatch(getPlanningContext());
     return selectGoalToday(getState(), catalogue, premium);
   };
 }
