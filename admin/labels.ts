@@ -106,6 +106,7 @@ export const FIELD_NAMES: Names<keyof Item<'exercises'> | keyof Item<'programmes
   plan: 'Plan',
   termIds: 'Terms',
   usesBarre: 'Uses a barre',
+  mistake: 'Mistake to avoid',
   alternateVideoId: 'Second angle',
   easierVariant: 'Easier variant',
   dayTitles: 'Day titles',

@@ -33,6 +33,7 @@ function authoredExercise(entry: ExerciseEntry, piece = 1): AuthoredExercise {
     termIds: entry.termIds ?? [],
     setup,
     easier,
+    mistake: null,
     easierVariant: null,
     cues: timeline.cues,
     bodyParts,

@@ -20,6 +20,7 @@ const EMPTY_ITEM: AuthoredExercise = {
   termIds: [],
   usesBarre: false,
   alternateVideoId: null,
+  mistake: null,
   easierVariant: null,
   setup: { en: '' },
   easier: { en: '' },

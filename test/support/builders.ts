@@ -15,6 +15,7 @@ export function createAuthoredExercise({ id = `exercise-${++serial}`, ...overrid
     termIds: [],
     setup: words(`Set-up of ${id}`),
     easier: words(`Easier ${id}`),
+    mistake: null,
     easierVariant: null,
     cues: [{ atSec: 8, text: words(`Cue of ${id}`) }],
     bodyParts: ['legs'],

@@ -35,6 +35,7 @@ export function createEdition({ exercises, programmes, terms = [] }: AuthoredCat
       ...exercise,
       ...localizeScript(exercise, language),
       easier: localize(exercise.easier, language),
+      mistake: exercise.mistake && localize(exercise.mistake, language),
       easierVariant: easierVariant && { ...easierVariant, ...localizeScript(easierVariant, language) },
     })),
     programmes: published.map(({ plan, dayTitles, description, ...programme }) => ({

@@ -36,6 +36,8 @@ function createExerciseSchema<Text extends v.GenericSchema>(longText: Text) {
     termIds: v.optional(v.pipe(v.array(IdSchema), v.maxLength(40)), []),
     ...VariantSchema.entries,
     easier: longText,
+    /** A lesson's commonest mistake. */
+    mistake: v.optional(v.nullable(longText), null),
     /** Shares the exercise's duration, sides and music, so the player can switch to it at any position. */
     easierVariant: v.optional(v.nullable(VariantSchema), null),
     /** The part that works hardest comes first. */
