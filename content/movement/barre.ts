@@ -1,2 +1,22 @@
-/** How the dancer holds the chair that serves as her barre. */
-export type BarreGrip = 'oneHand' | 'bothHands';
+import type { Side } from './pose';
+
+/** How she holds the chair: beside it with one hand or facing it with both, on the top rail or on the seat. */
+export type BarreGrip = 'oneHand' | 'bothHands' | 'oneHandOnSeat' | 'bothHandsOnSeat';
+
+/** The centre of the top rail in metres from the middle of the first key's stance, in the room's directions. */
+export interface ChairPlacement {
+  right: number;
+  forward: number;
+  /** Where the seat points from the rail, in degrees: 0 forward, 90 right, -90 left. */
+  facing: number;
+}
+
+export interface BarreOptions {
+  grip: BarreGrip;
+  /** For a one-handed grip. Defaults to the side of the leg that she stands on most, and to `left` on a tie. */
+  hand?: Side;
+  /** Replaces the automatic placement. */
+  chair?: ChairPlacement;
+}
+
+export type Barre = BarreGrip | BarreOptions;

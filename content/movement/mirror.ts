@@ -19,6 +19,7 @@ export function mirror(pose: Pose): Pose {
     rightArm: mirrorArm(pose.leftArm),
     leftArm: mirrorArm(pose.rightArm),
     lying: pose.lying && OTHER_WAY_UP[pose.lying],
+    offBarre: typeof pose.offBarre === 'string' ? OTHER_SIDE[pose.offBarre] : pose.offBarre,
     weightOnRight: 1 - (pose.weightOnRight ?? 0.5),
     facing: opposite(pose.facing),
     pelvis: mirrorBend(pose.pelvis),

@@ -1,4 +1,4 @@
-import type { BarreGrip } from './barre';
+import type { Barre } from './barre';
 import type { Pose, Side } from './pose';
 
 export type Limb = `${Side}${'Leg' | 'Arm'}`;
@@ -44,8 +44,8 @@ export interface Movement {
   keys: [Key, ...Key[]];
   /** Where she waits before, between and after the sides, when the first key is too hard to wait in. */
   start?: Pose;
-  /** Omitted for unsupported work. */
-  barre?: BarreGrip;
+  /** She holds a chair, whatever the keys say for those arms. Omitted for unsupported work. */
+  barre?: Barre;
   view: ViewSpec;
   /** The second camera, chosen for what `view` hides. A bare close-up keeps the yaw of `view`. */
   alternateView?: ViewSpec | CloseUp;

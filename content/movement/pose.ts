@@ -39,6 +39,8 @@ export interface Leg {
   stance?: Stance;
   /** With `sole`: the heel's angle off the floor. A negative one lifts the forefoot instead. */
   heel?: number;
+  /** With `stance`, to show the mistake: how far the knee rolls in from the line of the toes. */
+  kneeIn?: number;
   /** The toes touch the other leg, at a height from 0 (its ankle) to 1 (its knee). */
   toeAt?: { height: number; place: 'front' | 'side' | 'back' };
 }
@@ -90,6 +92,10 @@ export interface Pose {
   lying?: 'back' | 'front' | 'leftSide' | 'rightSide';
   /** The parts of the trunk that rest on the floor. */
   on?: TrunkPart[];
+  /** With `on: ['hips']`: she sits on a chair instead of the floor. */
+  onChair?: true;
+  /** With `Movement.barre`: she lets go of the chair, or lets go with this hand only. */
+  offBarre?: true | Side;
   /** The knee bend of every standing leg that states none of its own. */
   plie?: number;
   /** Lifts the heel of every standing foot that states none of its own: 1 is a full demi-pointe. */

@@ -12,7 +12,15 @@ const seated = (rightLeg: Leg, leftLeg: Leg, hands: Arm): Pose => ({
 });
 const feetFlat: Leg = { lift: 128, toward: 2, knee: 82, floor: 'sole' };
 
+/** To spread into any upright pose: she sits on the front of a chair with her feet flat. */
+export const seatedOnChair = {
+  on: ['hips'],
+  onChair: true,
+  ...legs({ lift: 84, toward: 4, knee: 84, floor: 'sole' }),
+} satisfies Partial<Pose>;
+
 export const sit = {
+  onChair: { ...seatedOnChair, ...arms(arm.on('thigh')) },
   long: seated(leg.along(), leg.along(), arm.fingertipsBeside),
   kneesBent: { ...seated(feetFlat, feetFlat, arm.on('knee')), tuck: 14 },
   butterfly: seated(leg.folded, leg.folded, arm.on('knee')),

@@ -3,7 +3,7 @@ export { at, through } from '../movement/movement';
 export type { Arm, Leg, Pose } from '../movement/pose';
 export { chainSteps, link, mirrorStep, step, withPose, type Step } from '../movement/steps';
 export { arm, arms } from './arms';
-export { kneel, plank, sit } from './floor';
+export { kneel, plank, seatedOnChair, sit } from './floor';
 export { leg, legs } from './legs';
 export { lie } from './lying';
 export { air, demiPlie, grandPlie, grandPlieInSecond, releve, stand } from './standing';

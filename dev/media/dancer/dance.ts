@@ -1,10 +1,15 @@
 import type { ExerciseEntry } from '../../../content/entry';
+import { mapKeys, type Movement } from '../../../content/movement/movement';
 import { computeTimeline, type Timeline } from '../../../content/timeline';
+import type { Level } from '../../../src/domain/catalogue/vocabulary';
+import { listLegViews } from './chair/cameras';
+import { stageChair } from './chair/staging';
+import { replaceHoldingArms, resolveSupport, type Support } from './chair/support';
+import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
-import { solveKeyframes, solveStartPosture, type KeyframeSequence } from './motion/keyframes';
 import type { Scenery, View } from './performance';
 import type { Posture } from './solver/posture';
-import { resolveView } from './views';
+import { resolveEntryView } from './views';
 
 /** The first side of an exercise, solved. */
 export interface Dance {
@@ -14,36 +19,65 @@ export interface Dance {
   view: View;
   scenery: Scenery;
   phrase: Motion;
-  /** From the pose that she waits in to the phrase and back, each timed from 0 to 1. Absent without such a pose. */
+  /** From `Movement.start` to the phrase and back, each timed from 0 to 1. Absent without `start`. */
   approach?: { entering: Motion; leaving: Motion; waiting: Posture };
 }
 
 export const APPROACH_SEC = 2.25;
 
 export function solveDance(entry: ExerciseEntry): Dance {
-  const { movement, level, position, phase } = entry;
+  const { level, position, phase } = entry;
   const timeline = computeTimeline(entry);
-  const sequence = solveKeyframes(movement, level, timeline.countSec);
-  const floor = position === 'standing' ? 'studio' : 'mat';
-  const dance: Dance = {
+  const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement.keys);
+  const movement = support ? applySupport(entry.movement, support) : entry.movement;
+  const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
+
+  const unstaged = solveKeyframes(movement, level, timeline.countSec);
+  const transitions = solveTransitions(movement, level, unstaged);
+  const addChair = stageChair([unstaged.keyframes, ...transitions], support, listLegViews(entry, timeline));
+  const stageKeyframes = (keyframes: Keyframe[]) =>
+    keyframes.map((keyframe) => ({ ...keyframe, posture: addChair(keyframe.posture) }));
+
+  const sequence = {
+    keyframes: stageKeyframes(unstaged.keyframes),
+    first: addChair(unstaged.first),
+    last: addChair(unstaged.last),
+    unjoined: addChair(unstaged.unjoined),
+  };
+  const [entering, leaving] = transitions.map(stageKeyframes);
+  const floor = isOffFloor ? 'studio' : 'mat';
+  return {
     entry,
     timeline,
     sequence,
-    view: resolveView(movement.view, position === 'standing'),
+    view: resolveEntryView(entry),
     scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
     phrase: createMotion(sequence.keyframes),
+    approach: entering?.[0] &&
+      leaving && { entering: createMotion(entering), leaving: createMotion(leaving), waiting: entering[0].posture },
   };
-  if (!movement.start) return dance;
-
-  const waiting = solveStartPosture(movement.start, level, sequence.first);
-  const entering = createTransition(waiting, sequence.first);
-  const leaving = createTransition(sequence.last, solveStartPosture(movement.start, level, sequence.last));
-  return { ...dance, approach: { entering, leaving, waiting } };
 }
 
-function createTransition(from: Posture, to: Posture): Motion {
-  return createMotion([
+function applySupport(movement: Movement, support: Support): Movement {
+  return {
+    ...movement,
+    start: movement.start && replaceHoldingArms(movement.start, support),
+    keys: mapKeys(movement.keys, (key) => ({ ...key, pose: replaceHoldingArms(key.pose, support) })),
+  };
+}
+
+/** Returns the keyframes from `start` into the phrase and those back to it, or nothing without `start`. */
+function solveTransitions({ start }: Movement, level: Level, { first, last }: KeyframeSequence): Keyframe[][] {
+  if (!start) return [];
+  return [
+    createTransition(solveStartPosture(start, level, first), first),
+    createTransition(last, solveStartPosture(start, level, last)),
+  ];
+}
+
+function createTransition(from: Posture, to: Posture): Keyframe[] {
+  return [
     { sec: 0, posture: from, kind: 'arrival' },
     { sec: 1, posture: { ...to, key: { count: 0, pose: to.key.pose } }, kind: 'arrival' },
-  ]);
+  ];
 }

@@ -1,31 +1,48 @@
 import { Quaternion, Vector3 } from 'three';
 import type { ArmBones, Bone, LegBones, Skeleton } from './skeleton';
 
-/** The same posture on the other side. */
-export function mirrorSkeleton({ pelvis, spine, chest, neck, head, legs, arms, breath }: Skeleton): Skeleton {
+/** Reflects a skeleton and its chair in the plane x = 0. */
+export function mirrorSkeleton({
+  pelvis,
+  spine,
+  chest,
+  neck,
+  head,
+  legs,
+  arms,
+  breath,
+  gaze,
+  chair,
+}: Skeleton): Skeleton {
   return {
-    pelvis: bone(pelvis),
-    spine: spine.map(bone),
-    chest: bone(chest),
-    neck: bone(neck),
-    head: bone(head),
-    legs: { left: leg(legs.right), right: leg(legs.left) },
-    arms: { left: arm(arms.right), right: arm(arms.left) },
+    pelvis: mirrorBone(pelvis),
+    spine: spine.map(mirrorBone),
+    chest: mirrorBone(chest),
+    neck: mirrorBone(neck),
+    head: mirrorBone(head),
+    legs: { left: mirrorLeg(legs.right), right: mirrorLeg(legs.left) },
+    arms: { left: mirrorArm(arms.right), right: mirrorArm(arms.left) },
     breath,
+    gaze: gaze && mirrorVector(gaze),
+    chair: chair && mirrorBone(chair),
   };
 }
 
-function bone({ position, rotation }: Bone): Bone {
+function mirrorVector({ x, y, z }: Vector3): Vector3 {
+  return new Vector3(-x, y, z);
+}
+
+function mirrorBone({ position, rotation }: Bone): Bone {
   return {
-    position: new Vector3(-position.x, position.y, position.z),
+    position: mirrorVector(position),
     rotation: new Quaternion(rotation.x, -rotation.y, -rotation.z, rotation.w),
   };
 }
 
-function leg({ thigh, shin, foot, toes }: LegBones): LegBones {
-  return { thigh: bone(thigh), shin: bone(shin), foot: bone(foot), toes: bone(toes) };
+function mirrorLeg({ thigh, shin, foot, toes }: LegBones): LegBones {
+  return { thigh: mirrorBone(thigh), shin: mirrorBone(shin), foot: mirrorBone(foot), toes: mirrorBone(toes) };
 }
 
-function arm({ upperArm, forearm, hand, fingerCurl }: ArmBones): ArmBones {
-  return { upperArm: bone(upperArm), forearm: bone(forearm), hand: bone(hand), fingerCurl };
+function mirrorArm({ upperArm, forearm, hand, fingerCurl }: ArmBones): ArmBones {
+  return { upperArm: mirrorBone(upperArm), forearm: mirrorBone(forearm), hand: mirrorBone(hand), fingerCurl };
 }

@@ -31,7 +31,7 @@ export function perform(entry: ExerciseEntry, angle: CameraAngle = 'main'): Perf
 export function createStillShot(pose: Pose, view: ViewSpec = 'front', level: Level = 'advanced'): Shot {
   const { angles, contacts } = solvePosture({ count: 0, pose }, level);
   const isStanding = contacts.every(({ part }) => part.endsWith('Foot'));
-  return { skeleton: createSkeleton(computeBody(angles), 0), view: resolveView(view, isStanding) };
+  return { skeleton: createSkeleton({ body: computeBody(angles) }), view: resolveView(view, isStanding) };
 }
 
 /** A passage that recurs is the same object, so that it is drawn once. */

@@ -15,8 +15,8 @@ export type ShotFactory = (instant: Instant) => Shot;
 /** The solved dancer mirrors the learner. From behind she is mirrored back, and so uses the learner's own right. */
 export function createShotFactory(entry: ExerciseEntry, view: View): ShotFactory {
   const dancerId = entry.standard ? 'mature' : 'young';
-  return ({ body }) => {
-    const skeleton = createSkeleton(body, 0);
+  return (instant) => {
+    const skeleton = createSkeleton(instant);
     return { dancerId, view, skeleton: isFromBehind(entry, view) ? mirrorSkeleton(skeleton) : skeleton };
   };
 }

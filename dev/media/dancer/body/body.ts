@@ -1,6 +1,6 @@
 import { Quaternion, Vector3 } from 'three';
 import type { Side } from '../../../../content/movement/pose';
-import { PROPORTIONS, type Bone, type Skeleton } from '../skeleton';
+import { PROPORTIONS, type Bone, type Chair, type Skeleton } from '../skeleton';
 import {
   createRotation,
   toWorldDirection,
@@ -64,7 +64,7 @@ export function computeBody(angles: Angles) {
 }
 
 /** She is the learner's mirror, so the limbs that the voice calls right are her own left. */
-export function createSkeleton(body: Body, breath: number): Skeleton {
+export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): Skeleton {
   const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, legs, arms } = body;
   return {
     pelvis,
@@ -74,7 +74,8 @@ export function createSkeleton(body: Body, breath: number): Skeleton {
     head,
     legs: { left: legs.right, right: legs.left },
     arms: { left: arms.right, right: arms.left },
-    breath,
+    breath: 0,
+    chair,
   };
 }
 

@@ -42,6 +42,15 @@ export function toLocalDirection(bone: Bone, direction: Vector3): Vector3 {
   return direction.clone().applyQuaternion(bone.rotation.clone().invert());
 }
 
+export function toLocalPoint(bone: Bone, point: Vector3): Vector3 {
+  return toLocalDirection(bone, point.clone().sub(bone.position));
+}
+
+/** Returns the angle about the vertical from +z to `direction`. */
+export function getHeading(direction: Vector3): number {
+  return Math.atan2(direction.x, direction.z);
+}
+
 export function toLocalRotation(parent: Quaternion, rotation: Quaternion): Quaternion {
   return parent.clone().invert().multiply(rotation);
 }

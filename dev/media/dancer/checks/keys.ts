@@ -1,19 +1,20 @@
-import type { Key, Movement } from '../../../../content/movement/movement';
+import { isAirborne, type Movement } from '../../../../content/movement/movement';
 import type { Side } from '../../../../content/movement/pose';
 import { computeBody } from '../body/body';
-import { wrapAngle, SIDES } from '../body/geometry';
+import { SIDES, wrapAngle } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
-import { getPartHeight, formatPartName } from '../body/surface';
+import { formatPartName, getPartHeight } from '../body/surface';
 import type { Dance } from '../dance';
 import { COMPLIANCE } from '../solver/compliance';
 import { getPalmPosition } from '../solver/holds';
 import { getRootPosition, type Posture } from '../solver/posture';
-import { formatCount, measureDistance, measureAngle, findViolations, type Measure } from './samples';
+import { findViolations, formatCount, measureAngle, measureDistance, type Measure } from './samples';
 
-const MOST = { missCm: 4, hoverCm: 1, driftCm: 4, forcedDegrees: 10, unjoinedDegrees: 12 };
+const MAX_CM = { gripError: 4, contactHeight: 1, drift: 4 };
+const MAX_DEGREES = { forced: 10, unjoined: 12 };
 
-/** Faults in how the keys are laid out, which leave nothing to solve. */
-export function findLayoutProblems({ keys, counts, repeats, poster }: Movement): string[] {
+/** Reports faults in the layout of a movement, which make it impossible to solve. */
+export function findLayoutProblems({ keys, counts, repeats, poster, barre }: Movement): string[] {
   const problems = keys.flatMap(({ count, hold = 0 }, index) => {
     const next = keys[index + 1];
     if (next)
@@ -29,35 +30,42 @@ export function findLayoutProblems({ keys, counts, repeats, poster }: Movement):
     problems.push('counts and repeats must be whole numbers from 1');
   }
   if (poster < 0 || poster > counts) problems.push('the poster must be a count of the phrase');
-  if (keys.some((key) => isOffFloor(key) && (key.hold || key.count === 0 || key.count === counts))) {
+  if (keys.some((key) => isAirborne(key.pose) && (key.hold || key.count === 0 || key.count === counts))) {
     problems.push('a pose with nothing on the floor is a jump: it cannot be held, or begin or end the phrase');
   }
+  if (barre && keys.some(({ pose }) => pose.onChair))
+    problems.push('a movement cannot have both `barre` and `onChair`');
   return problems;
 }
 
-function isOffFloor({ pose }: Key): boolean {
-  return !pose.on?.length && SIDES.every((side) => !pose[`${side}Leg`].floor && !pose[`${side}Arm`].floor);
-}
-
-/** Where the solved keys are not what was written. */
+/** Reports solved keys that differ from the written ones, and a repeated phrase whose ends do not meet. */
 export function findKeyProblems(dance: Dance): string[] {
   const keys = dance.sequence.keyframes
     .filter(({ kind }) => kind !== 'spring')
     .map(({ posture }) => ({ posture, location: formatCount(posture.key.count) }));
   const start = dance.approach ? [{ posture: dance.approach.waiting, location: 'start' }] : [];
   return [
-    ...findViolations([...start, ...keys], ({ posture }) => [...missMeasures(posture), ...forcedMeasures(posture)]),
-    ...findViolations([{ location: 'the end of the phrase' }], () => joinMeasures(dance)),
+    ...findViolations([...start, ...keys], ({ posture }) => [
+      ...measureReachErrors(posture),
+      ...measureForcedJoints(posture),
+    ]),
+    ...findViolations([{ location: 'the end of the phrase' }], () => measureLoopErrors(dance)),
   ];
 }
 
-function missMeasures({ angles, grips, contacts }: Posture): Measure[] {
+function measureReachErrors({ angles, grips, contacts }: Posture): Measure[] {
   const body = computeBody(angles);
-  const getGripDistance = (side: Side) => grips[side]?.(body).point.distanceTo(getPalmPosition(body, side)) ?? 0;
+  const getGripError = (side: Side) => grips[side]?.(body).point.distanceTo(getPalmPosition(body, side)) ?? 0;
   return [
-    ...SIDES.map((side) => measureDistance(`the ${side} hand misses its hold by`, getGripDistance(side), MOST.missCm)),
-    ...contacts.map(({ part }) =>
-      measureDistance(`${formatPartName(part)}: short of the floor by`, getPartHeight(body, part), MOST.hoverCm),
+    ...SIDES.map((side) =>
+      measureDistance(`the ${side} hand misses its hold by`, getGripError(side), MAX_CM.gripError),
+    ),
+    ...contacts.map(({ part, height = 0 }) =>
+      measureDistance(
+        `${formatPartName(part)}: short of the floor by`,
+        getPartHeight(body, part) - height,
+        MAX_CM.contactHeight,
+      ),
     ),
   ];
 }
@@ -71,32 +79,29 @@ const FORCIBLE_JOINTS = [
   ]),
 ];
 
-/** A firm joint only yields when the supports cannot be reached in any other way. */
-function forcedMeasures({ angles, targetAngles, compliance }: Posture): Measure[] {
+/** A firm joint deviates from its target only when the contacts cannot be reached in any other way. */
+function measureForcedJoints({ angles, targetAngles, compliance }: Posture): Measure[] {
   return FORCIBLE_JOINTS.map(({ name, joints }) => {
-    const strays = joints
+    const deviations = joints
       .filter((joint) => compliance[joint] === COMPLIANCE.firm)
       .map((joint) => read(angles, joint) - read(targetAngles, joint));
     return measureAngle(
       `to reach her supports, ${name} is forced from what is written by`,
-      Math.hypot(...strays),
-      MOST.forcedDegrees,
+      Math.hypot(...deviations),
+      MAX_DEGREES.forced,
     );
   });
 }
 
-function joinMeasures({ entry, sequence: { first, unjoined } }: Dance): Measure[] {
+function measureLoopErrors({ entry, sequence: { first, unjoined } }: Dance): Measure[] {
   if (entry.movement.repeats === 1) return [];
-  const jointGaps = first.angles
+  const drift = getRootPosition(first).distanceTo(getRootPosition(unjoined));
+  const jointErrors = first.angles
     .map((angle, joint) => Math.abs(angle - read(unjoined.angles, joint)))
     .slice(JOINTS.root.pitch);
   return [
-    measureDistance(
-      'she has travelled from where it began by',
-      getRootPosition(first).distanceTo(getRootPosition(unjoined)),
-      MOST.driftCm,
-    ),
+    measureDistance('she has travelled from where it began by', drift, MAX_CM.drift),
     measureAngle('she faces away from how it began by', Math.abs(wrapAngle(unjoined.facing - first.facing, 0)), 0),
-    measureAngle('her pose differs from the first by', Math.max(...jointGaps), MOST.unjoinedDegrees),
+    measureAngle('her pose differs from the first by', Math.max(...jointErrors), MAX_DEGREES.unjoined),
   ];
 }

@@ -5,92 +5,107 @@ import { computeCentreOfMass } from '../body/mass';
 import { findLowest, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
 import { createInstant } from '../motion/motion';
-import { getContactPoint } from '../solver/contacts';
+import { findContact, getContactPoint } from '../solver/contacts';
 import {
-  formatCount,
-  measureDistance,
-  measureAngle,
-  findViolations,
   createSample,
+  findViolations,
+  formatCount,
+  measureAngle,
+  measureDistance,
   type Measure,
   type Sample,
 } from './samples';
 
-const MOST_CM = { offFloor: 1, slide: 1, perFrame: 36, lurch: 16, offBalance: 7 };
-const MOST_DEGREES_PER_FRAME = 75;
-/** Whatever is this close to the floor can take some of her weight. */
-const NEAR_FLOOR = 0.035;
-const COMPASS = Array.from({ length: 16 }, (_, point) =>
-  new Vector3().setFromCylindricalCoords(1, (point / 16) * FULL_TURN, 0),
+const MAX_CM = { heightError: 1, slide: 1, movePerFrame: 36, velocityChangePerFrame: 16, offBalance: 7 };
+const MAX_DEGREES_PER_FRAME = 75;
+/** A part within this distance of the surface under it, in metres, can bear weight. */
+const SUPPORT_DISTANCE = 0.035;
+const HORIZONTAL_DIRECTIONS = Array.from({ length: 16 }, (_, index) =>
+  new Vector3().setFromCylindricalCoords(1, (index / 16) * FULL_TURN, 0),
 );
 
-export function findPhysicsProblems({ sequence }: Dance, runs: Sample[][]): string[] {
-  const stops = sequence.keyframes
-    .filter(({ kind }) => kind === 'arrival')
-    .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
+/** Reports contacts that slip or leave their surface, and discontinuous motion. */
+export function findPhysicsProblems(runs: Sample[][]): string[] {
   return [
-    ...findViolations(runs.flat(), floorMeasures),
+    ...findViolations(runs.flat(), measureContacts),
     ...runs.flatMap((run) =>
-      findViolations(run, (sample, index) => jumpMeasures(sample, run[index - 1], run[index - 2])),
+      findViolations(run, (sample, index) => measureContinuity(sample, run[index - 1], run[index - 2])),
     ),
-    ...findViolations(stops, (stop) => [
-      measureDistance('her weight falls outside her supports by', overhangOf(stop), MOST_CM.offBalance),
-    ]),
   ];
 }
 
-function floorMeasures({ body, contacts, undersides }: Sample): Measure[] {
+/** Reports keys in which she stops and would fall. */
+export function findBalanceProblems({ sequence }: Dance): string[] {
+  const arrivals = sequence.keyframes
+    .filter(({ kind }) => kind === 'arrival')
+    .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
+  return findViolations(arrivals, (sample) => [
+    measureDistance('her weight falls outside her supports by', computeOverhang(sample), MAX_CM.offBalance),
+  ]);
+}
+
+function measureContacts({ body, contacts, undersides }: Sample): Measure[] {
   const lowest = findLowest(undersides);
   return [
-    measureDistance(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MOST_CM.offFloor),
+    measureDistance(`${formatPartName(lowest.part)}: through the floor by`, -lowest.point.y, MAX_CM.heightError),
     ...contacts
       .filter(({ bearsWeight }) => bearsWeight)
       .flatMap((contact) => [
         measureDistance(
           `${formatPartName(contact.part)}: above the floor by`,
-          findLowest(undersides, contact.part).point.y,
-          MOST_CM.offFloor,
+          findLowest(undersides, contact.part).point.y - (contact.height ?? 0),
+          MAX_CM.heightError,
         ),
         measureDistance(
           `${formatPartName(contact.part)}: slides`,
           contact.anchor?.distanceTo(getContactPoint(contact, body)) ?? 0,
-          MOST_CM.slide,
+          MAX_CM.slide,
         ),
       ]),
   ];
 }
 
-const WATCHED_BONES = [
-  { name: 'the pelvis', of: (body: Body) => body.pelvis },
-  { name: 'the head', of: (body: Body) => body.head },
+const TRACKED_BONES = [
+  { name: 'the pelvis', getBone: (body: Body) => body.pelvis },
+  { name: 'the head', getBone: (body: Body) => body.head },
   ...SIDES.flatMap((side) => [
-    { name: `the ${side} knee`, of: (body: Body) => body.legs[side].shin },
-    { name: `the ${side} foot`, of: (body: Body) => body.legs[side].foot },
-    { name: `the ${side} elbow`, of: (body: Body) => body.arms[side].forearm },
-    { name: `the ${side} hand`, of: (body: Body) => body.arms[side].hand },
+    { name: `the ${side} knee`, getBone: (body: Body) => body.legs[side].shin },
+    { name: `the ${side} foot`, getBone: (body: Body) => body.legs[side].foot },
+    { name: `the ${side} elbow`, getBone: (body: Body) => body.arms[side].forearm },
+    { name: `the ${side} hand`, getBone: (body: Body) => body.arms[side].hand },
   ]),
 ];
 
-function jumpMeasures(now: Sample, before: Sample | undefined, earlier = before): Measure[] {
-  if (!before || !earlier) return [];
-  return WATCHED_BONES.flatMap(({ name, of }) => {
-    const step = of(now.body).position.clone().sub(of(before.body).position);
-    const lastStep = of(before.body).position.clone().sub(of(earlier.body).position);
+function measureContinuity(current: Sample, previous: Sample | undefined, beforePrevious = previous): Measure[] {
+  if (!previous || !beforePrevious) return [];
+  return TRACKED_BONES.flatMap(({ name, getBone }) => {
+    const [bone, previousBone] = [getBone(current.body), getBone(previous.body)];
+    const velocity = bone.position.clone().sub(previousBone.position);
+    const previousVelocity = previousBone.position.clone().sub(getBone(beforePrevious.body).position);
     return [
-      measureDistance(`in one frame ${name} moves`, step.length(), MOST_CM.perFrame),
-      measureDistance(`in one frame ${name} lurches`, step.distanceTo(lastStep), MOST_CM.lurch),
-      measureAngle(
-        `in one frame ${name} spins`,
-        of(now.body).rotation.angleTo(of(before.body).rotation),
-        MOST_DEGREES_PER_FRAME,
+      measureDistance(`in one frame ${name} moves`, velocity.length(), MAX_CM.movePerFrame),
+      measureDistance(
+        `in one frame ${name} lurches`,
+        velocity.distanceTo(previousVelocity),
+        MAX_CM.velocityChangePerFrame,
       ),
+      measureAngle(`in one frame ${name} spins`, bone.rotation.angleTo(previousBone.rotation), MAX_DEGREES_PER_FRAME),
     ];
   });
 }
 
-/** How far her centre of mass lies outside the outline of what is on the floor. */
-function overhangOf({ body, undersides }: Sample): number {
+/** Returns the horizontal distance of her centre of mass outside the convex hull of her supports. */
+function computeOverhang({ body, contacts, undersides, chairGrips }: Sample): number {
   const centre = computeCentreOfMass(body);
-  const supports = undersides.filter(({ point }) => point.y < NEAR_FLOOR);
-  return Math.max(...COMPASS.map((way) => way.dot(centre) - Math.max(...supports.map(({ point }) => way.dot(point)))));
+  const supports = [
+    ...undersides.filter(
+      ({ part, point }) => point.y - (findContact(contacts, { part })?.height ?? 0) < SUPPORT_DISTANCE,
+    ),
+    ...SIDES.flatMap((side) => chairGrips[side] ?? []),
+  ];
+  return Math.max(
+    ...HORIZONTAL_DIRECTIONS.map(
+      (direction) => direction.dot(centre) - Math.max(...supports.map(({ point }) => direction.dot(point))),
+    ),
+  );
 }

@@ -2,8 +2,9 @@ import type { ExerciseEntry } from '../../../../content/entry';
 import { computeClipFraming, isInFrame } from '../../drawing/framing';
 import { solveDance, type Dance } from '../dance';
 import { createShotFactory } from '../shots';
+import { findChairProblems } from './chair';
 import { findKeyProblems, findLayoutProblems } from './keys';
-import { findPhysicsProblems } from './physics';
+import { findBalanceProblems, findPhysicsProblems } from './physics';
 import { findRangeProblems } from './ranges';
 import { sampleRuns, type Sample } from './samples';
 import { tagProblems } from './tags';
@@ -21,7 +22,9 @@ export function validateExercise(entry: ExerciseEntry): string[] {
     ...tagProblems(dance, runs[0] ?? []),
     ...findKeyProblems(dance),
     ...findRangeProblems(runs.flat(), entry.level),
-    ...findPhysicsProblems(dance, runs),
+    ...findPhysicsProblems(runs),
+    ...findBalanceProblems(dance),
+    ...findChairProblems(dance, runs.flat()),
     ...framingProblems(dance, runs.flat()),
   ];
 }

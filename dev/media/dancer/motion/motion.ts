@@ -3,6 +3,7 @@ import type { Side } from '../../../../content/movement/pose';
 import { computeBody, type Body } from '../body/body';
 import { mapSides, SIDES, type BallAngles } from '../body/geometry';
 import { JOINTS, createJointArray, read, type Angles } from '../body/joints';
+import { applyChairGrips, interpolateGrip, type ChairGrip } from '../chair/grips';
 import { findContact } from '../solver/contacts';
 import { getElbowDirection } from '../solver/extremities';
 import { blendGrips, reachGrip } from '../solver/holds';
@@ -13,7 +14,7 @@ import type { Keyframe } from './keyframes';
 import { interpolatePosition, interpolateContacts } from './supports';
 import { getFlightPosition, liftSteppingLimbs, applyArcPath, applySpotting } from './technique';
 
-type Solution = Pick<Posture, 'angles' | 'contacts'>;
+type Solution = Pick<Posture, 'angles' | 'contacts' | 'chair' | 'chairGrips'>;
 
 /** The dancer at one instant. */
 export interface Instant extends Solution {
@@ -31,8 +32,8 @@ interface Track {
 
 const LEG_HOLDS = ['thigh', 'knee', 'shin', 'ankle', 'foot', 'leg'];
 
-export function createInstant({ angles, contacts }: Solution): Instant {
-  return { angles, contacts, body: computeBody(angles) };
+export function createInstant({ angles, contacts, chair, chairGrips }: Solution): Instant {
+  return { angles, contacts, chair, chairGrips, body: computeBody(angles) };
 }
 
 /** Dances through the keyframes: blends their angles, then puts her back on her supports, which a blend alone lets slip. */
@@ -76,7 +77,9 @@ export function createMotion(keyframes: Keyframe[]): Motion {
 
     const angles = applyFloorConstraints(blended, contacts, segment);
     for (const side of SIDES) keepLastingHold(angles, side, armTracks[side].getSegment(sec));
-    return { angles, contacts };
+    const chairGrips = mapSides((side) => getChairGrip(armTracks[side].getSegment(sec), side));
+    applyChairGrips(angles, chairGrips);
+    return { angles, contacts, chair: from.chair, chairGrips };
   };
 
   // Framing, both sides and the checks all ask for the same frames.
@@ -104,6 +107,12 @@ function blend(angles: Angles, { joints, balls, getSegment }: Track, sec: number
     angles[joint] = MathUtils.lerp(read(from.posture.angles, joint), read(to.posture.angles, joint), progress);
   }
   for (const ball of balls) applyArcPath(angles, ball, segment);
+}
+
+/** Returns the grip of a hand that holds the chair at both ends of the segment. */
+function getChairGrip({ from, to, progress }: Segment, side: Side): ChairGrip | undefined {
+  const [start, end] = [from.posture.chairGrips[side], to.posture.chairGrips[side]];
+  return start && end && interpolateGrip(start, end, progress);
 }
 
 /** A hand stays on what it holds at both ends of the way, and slides along a leg from one hold to another. */

@@ -25,10 +25,10 @@ export interface Strip {
 export function stripOf(entry: ExerciseEntry): Strip {
   const { id, title, level, setup, cues, music, movement } = entry;
   const { timeline, sequence, phrase, approach, view, scenery } = solveDance(entry);
-  const pictureOf = ({ body }: Instant, label: string, isBetween = false) => ({
+  const pictureOf = (instant: Instant, label: string, isBetween = false) => ({
     label,
     isBetween,
-    shot: { skeleton: createSkeleton(body, 0), view },
+    shot: { skeleton: createSkeleton(instant), view },
   });
   const countAt = (sec: number) => Number((sec / timeline.countSec).toFixed(2));
 
@@ -38,7 +38,7 @@ export function stripOf(entry: ExerciseEntry): Strip {
     const before = marks[index - 1];
     const middle = ((before?.sec ?? 0) + sec) / 2;
     const between = before ? [pictureOf(phrase(middle), `(${countAt(middle)})`, true)] : [];
-    if (key.count === movement.counts && key.pose === movement.keys[0].pose) return between;
+    if (key.count === movement.counts && key.pose === sequence.first.key.pose) return between;
     return [
       ...between,
       pictureOf(phrase(sec), key.hold ? `${countAt(sec)}–${key.count + key.hold}` : `${countAt(sec)}`),

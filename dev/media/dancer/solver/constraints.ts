@@ -78,7 +78,7 @@ function floorDemands(body: Body, contacts: Contact[], exempt: Part[]): Residual
     ({ part, point }) => point.y < 0 && !exempt.includes(part) && !findContact(contacts, { part })?.plant,
   );
   return [...new Set([...resting, ...sunk])].map(({ part, link, point }) => ({
-    error: point.y,
+    error: point.y - (findContact(contacts, { part })?.height ?? 0),
     tolerance: findContact(contacts, { part }) ? TOLERANCE.resting : TOLERANCE.grazing,
     gradient: slopesOf(link, point, Y),
   }));
@@ -94,7 +94,8 @@ function pinDemands(body: Body, { getLink, plant, anchor }: Contact): Residual[]
     tolerance: TOLERANCE.contact,
     gradient: slopesOf(link, link.position, axis),
   }));
-  if (plant?.standing) demands.push(kneeLineDemand(body, plant.side, Z.clone().applyAxisAngle(Y, plant.heading)));
+  if (plant?.standing)
+    demands.push(kneeLineDemand(body, plant.side, Z.clone().applyAxisAngle(Y, plant.heading + plant.kneeOffset)));
   return demands;
 }
 

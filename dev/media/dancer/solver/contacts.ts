@@ -5,7 +5,7 @@ import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import type { Body, Link } from '../body/body';
 import { createRotation, radians, SIDES, SIGN, X, Y } from '../body/geometry';
 import { HAND, HEEL, type Part } from '../body/surface';
-import { PROPORTIONS } from '../skeleton';
+import { CHAIR_DIMENSIONS, PROPORTIONS } from '../skeleton';
 import { getTurnout } from './targetAngles';
 
 const DEMI_POINTE_DEGREES = 52;
@@ -22,7 +22,11 @@ export interface Plant {
   raise: number;
   /** Whether she stands on it, with the knee over the toes. */
   standing: boolean;
+  /** The knee's heading relative to the toes, in radians. */
+  kneeOffset: number;
 }
+
+type PlantOrientation = Pick<Plant, 'kind' | 'heading' | 'raise'>;
 
 /** A part of her that is on the floor. */
 export interface Contact {
@@ -32,20 +36,23 @@ export interface Contact {
   /** What bears weight stays put, and the rest may glide. */
   bearsWeight: boolean;
   plant?: Plant;
+  /** The height of the surface, when it is not the floor. */
+  height?: number;
   /** Where it is pinned: under the ball of a foot, the fingertips of a hand, or else the joint. */
   anchor?: Vector3;
 }
 
 export function createContacts(pose: Pose, level: Level, facing: number): Contact[] {
   return [
-    ...(pose.on ?? []).map(trunkContact),
+    ...(pose.on ?? []).map((part) => trunkContact(part, pose)),
     ...SIDES.toReversed().flatMap((side) => legContacts(pose, side, level, facing)),
     ...SIDES.flatMap((side) => armContacts(pose, side, facing)),
   ];
 }
 
-function trunkContact(part: TrunkPart): Contact {
-  return { part, limb: 'trunk', getLink: (body) => body[TRUNK_BONES[part]], bearsWeight: true };
+function trunkContact(part: TrunkPart, { onChair }: Pose): Contact {
+  const height = onChair && CHAIR_DIMENSIONS.seatHeight;
+  return { part, limb: 'trunk', getLink: (body) => body[TRUNK_BONES[part]], bearsWeight: true, height };
 }
 
 function legContacts(pose: Pose, side: Side, level: Level, facing: number): Contact[] {
@@ -57,8 +64,9 @@ function legContacts(pose: Pose, side: Side, level: Level, facing: number): Cont
 
   const standing = leg.stance !== undefined;
   const heading = facing + SIGN[side] * getTurnout(leg, level);
+  const kneeOffset = -SIGN[side] * radians(leg.kneeIn);
   const raise = radians(leg.heel ?? (pose.rise ?? 0) * DEMI_POINTE_DEGREES);
-  return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, standing } }];
+  return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, standing, kneeOffset } }];
 }
 
 function armContacts(pose: Pose, side: Side, facing: number): Contact[] {
@@ -72,17 +80,19 @@ function armContacts(pose: Pose, side: Side, facing: number): Contact[] {
 
   const heading = facing + SIGN[side] * radians(fingersToward);
   const raise = radians(floor === 'fingertips' ? FINGERTIPS_DEGREES : 0);
-  return [{ ...hand, bearsWeight: true, plant: { kind: 'palm', side, heading, raise, standing: false } }];
+  return [
+    { ...hand, bearsWeight: true, plant: { kind: 'palm', side, heading, raise, standing: false, kneeOffset: 0 } },
+  ];
 }
 
-export function getPlantRotation({ kind, heading, raise }: Plant): Quaternion {
+export function getPlantRotation({ kind, heading, raise }: PlantOrientation): Quaternion {
   return kind === 'sole'
     ? createRotation(Y, heading).multiply(createRotation(X, raise))
     : createRotation(Y, heading + Math.PI).multiply(createRotation(X, Math.PI / 2 - raise));
 }
 
 /** From a plant's spot to its ankle or wrist. */
-export function getJointOffset(plant: Plant): Vector3 {
+export function getJointOffset(plant: PlantOrientation): Vector3 {
   const { ball } = PROPORTIONS;
   const rotation = getPlantRotation(plant);
   if (plant.kind === 'palm')

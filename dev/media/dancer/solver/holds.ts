@@ -1,28 +1,30 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Arm, Hold, LegHold, Side } from '../../../../content/movement/pose';
 import { computeBody, type Body } from '../body/body';
-import { toWorldDirection, OTHER_SIDE, toWorldPoint, SIGN, Y } from '../body/geometry';
+import { OTHER_SIDE, SIGN, toWorldDirection, toWorldPoint, Y } from '../body/geometry';
 import { JOINTS, type Angles } from '../body/joints';
 import { PROPORTIONS, type Bone } from '../skeleton';
 import { aimArm, turnPalm } from './extremities';
 
-/** Finds the place on her body where a palm lies, and the way that the palm faces there. */
-export type Grip = (body: Body) => { point: Vector3; palm: Vector3 };
+/** Returns the point of the body that a palm lies on, the palm's direction there, and the finger curl that fits it. */
+export type Grip = (body: Body) => { point: Vector3; palm: Vector3; fingerCurl: number };
 
+type FixedHold = Exclude<Hold, 'leg'>;
 type Triple = [x: number, y: number, z: number];
-/** A bone, a point on it and the palm's direction, with x towards the side that the hand comes from. */
-type Place = [bone: Bone, point: Triple, palm: Triple];
+/** `point` and `palm` are in the frame of `bone`, with x towards the side that the hand comes from. */
+type GripSite = [bone: Bone, point: Triple, palm: Triple];
 
 const WRIST_TO_PALM = 0.06;
-const COMFORTABLE_REACH = PROPORTIONS.upperArm + PROPORTIONS.forearm + WRIST_TO_PALM - 0.02;
-const TIGHTEST_ELBOW_COSINE = -0.92;
-/** Short of straight, where the least change of distance would snap the elbow. */
-const LONGEST_ELBOW_COSINE = 0.98;
-const PLACES_ALONG_LEG = 40;
-const REACH_ROUNDS = 3;
-const ABOVE_FLOOR = new Vector3(-Infinity, 0.03, -Infinity);
+const MAX_LEG_REACH = PROPORTIONS.upperArm + PROPORTIONS.forearm + WRIST_TO_PALM - 0.02;
+/** The maximum is short of a straight arm, where the bend is singular in the distance. */
+const ELBOW_COSINE = { min: -0.92, max: 0.98 };
+const MAX_WRIST_BEND = 0.9;
+const SAMPLES_PER_LEG_SECTION = 40;
+const REACH_ITERATION_COUNT = 3;
+/** The least height of a palm or an elbow, in metres. */
+const MIN_HEIGHT = 0.03;
 
-const PLACES: Record<Exclude<Hold, 'leg'>, (body: Body, side: Side) => Place> = {
+const GRIP_SITES: Record<FixedHold, (body: Body, side: Side) => GripSite> = {
   hip: ({ sacrum }) => [sacrum, [0.135, 0.035, 0.015], [-1, -0.3, 0]],
   belly: ({ loins }) => [loins, [0.05, -0.02, 0.088], [0, 0, -1]],
   ribs: ({ waist }) => [waist, [0.1, 0.01, 0.07], [-0.6, 0, -1]],
@@ -46,43 +48,65 @@ const PLACES: Record<Exclude<Hold, 'leg'>, (body: Body, side: Side) => Place> = 
   foot: ({ legs }, side) => [legs[side].foot, [0.035, -0.02, 0.06], [-1, -0.3, 0]],
 };
 
+/** The fingers close further round a thinner part. On any other part they lie nearly flat. */
+const FINGER_CURLS: Partial<Record<FixedHold, number>> = {
+  backOfThigh: 1.2,
+  knee: 1.5,
+  shin: 1.5,
+  elbow: 1.8,
+  ankle: 2,
+  foot: 2,
+  wrist: 2.4,
+};
+const RESTING_FINGER_CURL = 0.8;
+
 export function createGrip({ part, side }: NonNullable<Arm['hold']>, hand: Side, body: Body): Grip {
-  if (part === 'leg') return furthestDownLeg(side ?? hand, hand, body);
-  return gripAt(part, part === 'elbow' || part === 'wrist' ? OTHER_SIDE[hand] : (side ?? hand), hand);
+  if (part === 'leg') return findFurthestLegGrip(side ?? hand, hand, body);
+  return createFixedGrip(part, part === 'elbow' || part === 'wrist' ? OTHER_SIDE[hand] : (side ?? hand), hand);
 }
 
-function gripAt(part: keyof typeof PLACES, side: Side, hand: Side): Grip {
+function createFixedGrip(part: FixedHold, side: Side, hand: Side): Grip {
   return (body) => {
-    const [bone, [x, y, z], [palmX, palmY, palmZ]] = PLACES[part](body, side);
+    const [bone, [x, y, z], [palmX, palmY, palmZ]] = GRIP_SITES[part](body, side);
     return {
       point: toWorldPoint(bone, SIGN[hand] * x, y, z),
       palm: toWorldDirection(bone, new Vector3(SIGN[hand] * palmX, palmY, palmZ).normalize()),
+      fingerCurl: FINGER_CURLS[part] ?? RESTING_FINGER_CURL,
     };
   };
 }
 
-export function blendGrips(from: Grip, to: Grip, amount: number): Grip {
+export function blendGrips(from: Grip, to: Grip, progress: number): Grip {
   return (body) => {
-    const [a, b] = [from(body), to(body)];
-    return { point: a.point.lerp(b.point, amount), palm: a.palm.lerp(b.palm, amount) };
+    const [start, end] = [from(body), to(body)];
+    return {
+      point: start.point.lerp(end.point, progress),
+      palm: start.palm.lerp(end.palm, progress),
+      fingerCurl: MathUtils.lerp(start.fingerCurl, end.fingerCurl, progress),
+    };
   };
 }
 
-function furthestDownLeg(side: Side, hand: Side, body: Body): Grip {
-  const between = (from: Exclude<LegHold, 'leg'>, to: Exclude<LegHold, 'leg'>, start = 0) =>
-    Array.from({ length: PLACES_ALONG_LEG }, (_, index) =>
-      blendGrips(gripAt(from, side, hand), gripAt(to, side, hand), MathUtils.lerp(start, 1, index / PLACES_ALONG_LEG)),
+function findFurthestLegGrip(side: Side, hand: Side, body: Body): Grip {
+  const sampleSection = (from: Exclude<LegHold, 'leg'>, to: Exclude<LegHold, 'leg'>, start = 0) =>
+    Array.from({ length: SAMPLES_PER_LEG_SECTION }, (_, index) =>
+      blendGrips(
+        createFixedGrip(from, side, hand),
+        createFixedGrip(to, side, hand),
+        MathUtils.lerp(start, 1, index / SAMPLES_PER_LEG_SECTION),
+      ),
     );
   const topOfThigh = -1.25;
   const grips = [
-    ...between('thigh', 'knee', topOfThigh),
-    ...between('knee', 'shin'),
-    ...between('shin', 'ankle'),
-    ...between('ankle', 'foot'),
+    ...sampleSection('thigh', 'knee', topOfThigh),
+    ...sampleSection('knee', 'shin'),
+    ...sampleSection('shin', 'ankle'),
+    ...sampleSection('ankle', 'foot'),
   ];
   const shoulder = body.arms[hand].upperArm.position;
   return (
-    grips.findLast((grip) => grip(body).point.distanceTo(shoulder) <= COMFORTABLE_REACH) ?? gripAt('thigh', side, hand)
+    grips.findLast((grip) => grip(body).point.distanceTo(shoulder) <= MAX_LEG_REACH) ??
+    createFixedGrip('thigh', side, hand)
   );
 }
 
@@ -90,48 +114,55 @@ export function getPalmPosition(body: Body, side: Side): Vector3 {
   return toWorldPoint(body.arms[side].hand, 0, -WRIST_TO_PALM, 0);
 }
 
-/** Brings the palm to the grip by shoulder and elbow alone. `elbow` is where the elbow points, in the room. */
-export function reachGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
+/** Moves the wrist to `target` by shoulder and elbow alone. `elbow` is the elbow's direction in the room. */
+export function reachWrist(angles: Angles, body: Body, side: Side, target: Vector3, elbow: Vector3 | undefined): void {
   const { upperArm, forearm } = PROPORTIONS;
-  for (let round = 0; round < REACH_ROUNDS; round++) {
+  const shoulder = body.arms[side].upperArm.position;
+  const reach = target.clone().sub(shoulder);
+  const cosine = (reach.lengthSq() - upperArm ** 2 - forearm ** 2) / (2 * upperArm * forearm);
+  const bend = Math.acos(MathUtils.clamp(cosine, ELBOW_COSINE.min, ELBOW_COSINE.max));
+  angles[JOINTS.arms[side].elbow] = bend;
+  aimArm(angles, body, side, reach, elbow && raiseElbowAboveFloor(elbow, reach, bend, shoulder.y));
+}
+
+/** Moves the palm to `grip` without changing the wrist's angles. */
+export function reachGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
+  for (let iteration = 0; iteration < REACH_ITERATION_COUNT; iteration++) {
     const body = computeBody(angles);
-    const arm = body.arms[side];
-    const target = grip(body).point.max(ABOVE_FLOOR);
-    const reach = target.sub(getPalmPosition(body, side)).add(arm.hand.position).sub(arm.upperArm.position);
-    const cosine = (reach.lengthSq() - upperArm ** 2 - forearm ** 2) / (2 * upperArm * forearm);
-    const bend = Math.acos(MathUtils.clamp(cosine, TIGHTEST_ELBOW_COSINE, LONGEST_ELBOW_COSINE));
-    angles[JOINTS.arms[side].elbow] = bend;
-    aimArm(angles, body, side, reach, elbow && clearOfFloor(elbow, reach, bend, arm.upperArm.position.y));
+    const { point } = grip(body);
+    point.y = Math.max(point.y, MIN_HEIGHT);
+    reachWrist(angles, body, side, point.sub(getPalmPosition(body, side)).add(body.arms[side].hand.position), elbow);
   }
 }
 
-/** Swings an elbow's direction about the reach, just far enough up to keep the elbow out of the floor. */
-function clearOfFloor(elbow: Vector3, reach: Vector3, bend: number, shoulderHeight: number): Vector3 {
+/** Rotates the direction `elbow` about `reach`, just far enough to keep the elbow at `MIN_HEIGHT`. */
+function raiseElbowAboveFloor(elbow: Vector3, reach: Vector3, bend: number, shoulderHeight: number): Vector3 {
   const { upperArm, forearm } = PROPORTIONS;
-  const along = reach.clone().normalize();
-  const bow = Math.atan2(forearm * Math.sin(bend), upperArm + forearm * Math.cos(bend));
-  const pointing = elbow.clone().projectOnPlane(along).normalize();
-  const leastRise = ((ABOVE_FLOOR.y - shoulderHeight) / upperArm - along.y * Math.cos(bow)) / Math.sin(bow);
-  if (pointing.y >= leastRise) return elbow;
-  const up = Y.clone().projectOnPlane(along).normalize();
-  const share = Math.min(1, leastRise / up.y);
-  return pointing
+  const axis = reach.clone().normalize();
+  const offAxisAngle = Math.atan2(forearm * Math.sin(bend), upperArm + forearm * Math.cos(bend));
+  const direction = elbow.clone().projectOnPlane(axis).normalize();
+  const minY = ((MIN_HEIGHT - shoulderHeight) / upperArm - axis.y * Math.cos(offAxisAngle)) / Math.sin(offAxisAngle);
+  if (direction.y >= minY) return elbow;
+  const up = Y.clone().projectOnPlane(axis).normalize();
+  const upComponent = Math.min(1, minY / up.y);
+  return direction
     .projectOnPlane(up)
-    .setLength(Math.sqrt(1 - share ** 2))
-    .addScaledVector(up, share);
+    .setLength(Math.sqrt(1 - upComponent ** 2))
+    .addScaledVector(up, upComponent);
 }
 
-/** Reaches for the grip and moulds the hand to what it holds. */
+/** Moves the palm to `grip`, aligns it with the surface there and closes the fingers. */
 export function applyGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3 | undefined): void {
-  const mostWristBend = 0.9;
-  for (let round = 0; round < REACH_ROUNDS; round++) {
+  const joint = JOINTS.arms[side];
+  for (let iteration = 0; iteration < REACH_ITERATION_COUNT; iteration++) {
     reachGrip(angles, side, grip, elbow);
     const body = computeBody(angles);
-    const { palm } = grip(body);
+    const { palm, fingerCurl } = grip(body);
     const { forearm, hand } = body.arms[side];
-    const approach = hand.position.clone().sub(forearm.position).angleTo(palm) - Math.PI / 2;
+    const wristBend = hand.position.clone().sub(forearm.position).angleTo(palm) - Math.PI / 2;
     turnPalm(angles, body, side, palm);
-    angles[JOINTS.arms[side].wrist] = MathUtils.clamp(approach, -mostWristBend, mostWristBend);
+    angles[joint.wrist] = MathUtils.clamp(wristBend, -MAX_WRIST_BEND, MAX_WRIST_BEND);
+    angles[joint.fingers] = fingerCurl;
   }
   reachGrip(angles, side, grip, elbow);
 }

@@ -6,7 +6,8 @@ import { computeBody } from '../body/body';
 import { FULL_TURN, mapSides, radians, SIDES, SIGN } from '../body/geometry';
 import { add, JOINTS, read, type Angles } from '../body/joints';
 import { findLowest, getUndersides } from '../body/surface';
-import { PROPORTIONS } from '../skeleton';
+import type { ChairGrips } from '../chair/grips';
+import { PROPORTIONS, type Chair } from '../skeleton';
 import { createContacts, getContactPoint } from './contacts';
 import { solveConstraints, type ToeTouch } from './constraints';
 import { getBalancePoint, computeFooting, type Footing } from './footing';
@@ -22,6 +23,8 @@ export interface Posture extends Footing {
   targetAngles: Angles;
   compliance: number[];
   grips: Record<Side, Grip | undefined>;
+  chair?: Chair;
+  chairGrips: ChairGrips;
 }
 
 const ROUNDS = 60;
@@ -40,7 +43,7 @@ export function solvePosture(key: Key, level: Level, before?: Posture): Posture 
   const contacts = footing.contacts.map((contact) =>
     contact.bearsWeight ? { ...contact, anchor: contact.anchor ?? getContactPoint(contact, body) } : contact,
   );
-  return { ...footing, key, contacts, angles, targetAngles, compliance, grips };
+  return { ...footing, key, contacts, angles, targetAngles, compliance, grips, chairGrips: {} };
 }
 
 /** Rests her on her supports. When they tip her, whatever is aimed by the room is aimed again. */

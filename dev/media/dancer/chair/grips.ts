@@ -1,0 +1,118 @@
+import { MathUtils, Vector3 } from 'three';
+import type { Side } from '../../../../content/movement/pose';
+import { computeBody } from '../body/body';
+import {
+  getHeading,
+  radians,
+  SIDES,
+  SIGN,
+  toLocalPoint,
+  toWorldDirection,
+  toWorldPoint,
+  wrapAngle,
+  Y,
+  Z,
+} from '../body/geometry';
+import { JOINTS, read, type Angles } from '../body/joints';
+import { CHAIR_DIMENSIONS, type Bone, type Chair } from '../skeleton';
+import { getJointOffset, getPlantRotation } from '../solver/contacts';
+import { setHandRotation } from '../solver/extremities';
+import { reachWrist } from '../solver/holds';
+import type { Support } from './support';
+
+/** A hand on the chair. */
+export interface ChairGrip {
+  surface: Support['surface'];
+  /** On the rail's axis under the knuckles, or on the seat under the fingertips. */
+  point: Vector3;
+  /** Where the fingers point, in radians about the vertical. */
+  heading: number;
+  /** The angle by which the wrist is above the fingers, in radians. */
+  raise: number;
+}
+
+export type ChairGrips = Partial<Record<Side, ChairGrip>>;
+
+/** From shoulder to wrist, in metres. The elbow is then bent by about 20°. */
+export const MAX_REACH = 0.49;
+
+const { width, seatDepth, seatHeight } = CHAIR_DIMENSIONS;
+/** The middle of a hand stays this far inside the ends of the rail and the edges of the seat. */
+const EDGE_MARGIN = 0.055;
+const MAX_OFFSET = width / 2 - EDGE_MARGIN;
+/** The axis that the drawn fingers close round, in the hand's frame. */
+const RAIL_IN_HAND = new Vector3(0, -0.075, 0.03);
+const RAIL_RAISE = radians(14);
+/** How far the fingers may point away from square across the rail. */
+const MAX_RAIL_SKEW = radians(32);
+const MAX_SEAT_RAISE = radians(70);
+const ADJUSTMENT_STEP_COUNT = 16;
+const FINGER_CURL = { rail: 3, seat: 0 };
+
+/** Returns the grip on `surface` that is nearest to `target`, with the fingers pointing along `heading` if they can. */
+export function findNearestGrip(
+  chair: Chair,
+  surface: Support['surface'],
+  target: Vector3,
+  heading: number,
+): ChairGrip {
+  const local = toLocalPoint(chair, target);
+  const x = MathUtils.clamp(local.x, -MAX_OFFSET, MAX_OFFSET);
+  if (surface === 'seat') {
+    const z = MathUtils.clamp(local.z, EDGE_MARGIN, seatDepth - EDGE_MARGIN);
+    return { surface, point: toWorldPoint(chair, x, seatHeight - chair.position.y, z), heading, raise: 0 };
+  }
+  const seatHeading = getHeading(toWorldDirection(chair, Z));
+  const across = wrapAngle(2 * seatHeading, 2 * heading) / 2;
+  return {
+    surface,
+    point: toWorldPoint(chair, x, 0, 0),
+    heading: MathUtils.clamp(heading, across - MAX_RAIL_SKEW, across + MAX_RAIL_SKEW),
+    raise: RAIL_RAISE,
+  };
+}
+
+export function getGripHand({ surface, point, heading, raise }: ChairGrip): Bone {
+  const plant = { kind: 'palm', heading, raise } as const;
+  const rotation = getPlantRotation(plant);
+  const offset = surface === 'seat' ? getJointOffset(plant) : RAIL_IN_HAND.clone().applyQuaternion(rotation).negate();
+  return { position: offset.add(point), rotation };
+}
+
+/** Returns `grip`, changed as little as lets an arm reach it from `shoulder`. */
+export function adjustGrip(chair: Chair, grip: ChairGrip, shoulder: Vector3): ChairGrip {
+  const nearest =
+    grip.surface === 'rail'
+      ? findNearestGrip(chair, 'rail', shoulder, grip.heading)
+      : { ...grip, raise: MAX_SEAT_RAISE };
+  for (let step = 0; step < ADJUSTMENT_STEP_COUNT; step++) {
+    const adjusted = interpolateGrip(grip, nearest, step / ADJUSTMENT_STEP_COUNT);
+    if (getGripHand(adjusted).position.distanceTo(shoulder) <= MAX_REACH) return adjusted;
+  }
+  return nearest;
+}
+
+export function interpolateGrip(from: ChairGrip, to: ChairGrip, progress: number): ChairGrip {
+  return {
+    ...from,
+    point: from.point.clone().lerp(to.point, progress),
+    raise: MathUtils.lerp(from.raise, to.raise, progress),
+  };
+}
+
+/** Sets the arm joints in `angles` that put each hand on its grip, with the elbow hanging down and a little back. */
+export function applyChairGrips(angles: Angles, grips: ChairGrips): void {
+  for (const side of SIDES) {
+    const grip = grips[side];
+    if (!grip) continue;
+    const hand = getGripHand(grip);
+    const elbow = new Vector3(SIGN[side] * 0.35, -1, -0.6).applyAxisAngle(Y, read(angles, JOINTS.root.facing));
+    reachWrist(angles, computeBody(angles), side, hand.position, elbow);
+    setHandRotation(angles, computeBody(angles), side, hand.rotation);
+    angles[JOINTS.arms[side].fingers] = FINGER_CURL[grip.surface];
+  }
+}
+
+export function isHoldingChair({ chairGrips }: { chairGrips: ChairGrips }): boolean {
+  return SIDES.some((side) => chairGrips[side]);
+}
