@@ -1,14 +1,16 @@
 import type { AuthoredCatalogue } from '../src/domain/catalogue/edition';
 import type { AuthoredExercise } from '../src/domain/catalogue/exercise';
 import type { AuthoredProgramme } from '../src/domain/catalogue/programme';
-import type { ExerciseEntry } from './entry';
+import { resolveEasierVariant } from './easierVariant';
+import type { ExerciseEntry, Translations } from './entry';
 import { EXERCISE_ENTRIES } from './exercises';
-import { getCoverId, formatPianoId, getPosterId, getVideoId, getVoiceId } from './mediaIds';
+import type { LessonMistake } from './lesson';
+import { formatPianoId, getCoverId, getVariantMediaIds } from './mediaIds';
 import { MUSIC_STYLES } from './music';
 import { PROGRAMME_ENTRIES } from './programmes';
 import type { ProgrammeEntry } from './programmes/entry';
 import { choosePieces } from './repertoire';
-import { computeTimeline } from './timeline';
+import { computeTimeline, type Timeline } from './timeline';
 
 /** Leaves an editor room to place a new programme between two others. */
 const RANK_STEP = 10;
@@ -17,46 +19,49 @@ const RANK_STEP = 10;
 export function starterCatalogue(): AuthoredCatalogue {
   const pieces = choosePieces(EXERCISE_ENTRIES, PROGRAMME_ENTRIES);
   return {
-    exercises: EXERCISE_ENTRIES.map((entry) => authoredExercise(entry, pieces.get(entry.id))),
-    programmes: PROGRAMME_ENTRIES.map((entry, index) => authoredProgramme(entry, (index + 1) * RANK_STEP)),
+    exercises: EXERCISE_ENTRIES.map((entry) => buildExercise(entry, pieces.get(entry.id))),
+    programmes: PROGRAMME_ENTRIES.map((entry, index) => buildProgramme(entry, (index + 1) * RANK_STEP)),
   };
 }
 
-function authoredExercise(entry: ExerciseEntry, piece = 1): AuthoredExercise {
-  const { id, title, setup, easier, bodyParts, level, phase, position, cautions, music } = entry;
+export function buildExercise(entry: ExerciseEntry, piece = 1): AuthoredExercise {
+  const { id, title, easier, bodyParts, level, phase, music, movement, lesson } = entry;
   const timeline = computeTimeline(entry);
+  const easierEntry = resolveEasierVariant(entry);
   return {
     id,
-    kind: 'drill',
+    kind: entry.kind ?? 'drill',
     title,
     aliases: entry.aliases ?? [],
     termIds: entry.termIds ?? [],
-    setup,
+    ...buildVariant(entry, timeline),
     easier,
-    mistake: null,
-    easierVariant: null,
-    cues: timeline.cues,
+    easierVariant: easierEntry ? buildVariant(easierEntry, computeTimeline(easierEntry)) : null,
+    mistake: lesson ? formatMistake(lesson.mistake) : null,
     bodyParts,
     level,
     phase,
-    usesBarre: entry.movement.barre !== undefined,
-    position,
-    cautions,
+    usesBarre: movement.barre !== undefined,
     durationSec: timeline.durationSec,
-    twoSided: entry.movement.twoSided ?? false,
+    twoSided: movement.twoSided ?? false,
     sides: timeline.sides,
     metre: MUSIC_STYLES[music.style].metre,
     tempoBpm: music.bpm,
-    videoId: getVideoId(id),
-    alternateVideoId: null,
-    posterId: getPosterId(id),
-    voiceTrackIds: { en: getVoiceId(id, 'en'), nl: getVoiceId(id, 'nl'), ru: getVoiceId(id, 'ru') },
     musicTrackId: formatPianoId({ ...timeline, ...music, piece }),
     isFree: entry.isFree ?? false,
   };
 }
 
-function authoredProgramme({ coverExerciseId, ...entry }: ProgrammeEntry, rank: number): AuthoredProgramme {
+function buildVariant(entry: ExerciseEntry, { cues }: Timeline) {
+  const { setup, position, cautions } = entry;
+  return { setup, cues, position, cautions, ...getVariantMediaIds(entry) };
+}
+
+function formatMistake({ say, correction }: LessonMistake): Translations {
+  return { en: `${say.en} ${correction.en}`, nl: `${say.nl} ${correction.nl}`, ru: `${say.ru} ${correction.ru}` };
+}
+
+function buildProgramme({ coverExerciseId, ...entry }: ProgrammeEntry, rank: number): AuthoredProgramme {
   return {
     interest: null,
     split: null,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC } from '../src/domain/catalogue/exercise';
 import type { Language } from '../src/domain/language';
 import { createIntegerSchema } from '../src/domain/values';
+import type { ExerciseEntry } from './entry';
 import { isMusicStyle, MUSIC_STYLES, type MusicStyle } from './music';
 import type { Timeline } from './timeline';
 
@@ -11,7 +12,18 @@ export const getPosterId = (exerciseId: string) => `poster-${exerciseId}`;
 export const getVoiceId = (exerciseId: string, language: Language) => `voice-${language}-${exerciseId}`;
 export const getCoverId = (programmeId: string) => `cover-${programmeId}`;
 
-/** All that a pianist needs to know. Exercises that agree on it share one track. */
+/** The media of one variant. An easier variant's ids are those of an exercise named `easier-ID`. */
+export function getVariantMediaIds({ id, standard, movement }: ExerciseEntry) {
+  const name = standard ? `easier-${id}` : id;
+  return {
+    videoId: getVideoId(name),
+    alternateVideoId: movement.alternateView ? getVideoId(`alt-${name}`) : null,
+    posterId: getPosterId(name),
+    voiceTrackIds: { en: getVoiceId(name, 'en'), nl: getVoiceId(name, 'nl'), ru: getVoiceId(name, 'ru') },
+  };
+}
+
+/** The input of a piano track. Exercises that agree on it share one track. */
 export interface Accompaniment extends Pick<
   Timeline,
   'preparationCounts' | 'sideCounts' | 'changeCounts' | 'durationSec'
@@ -32,21 +44,22 @@ const PIANO_ID =
   /^piano-(?<style>[a-z]+)(?<piece>\d+)-(?<bpm>\d+)bpm-(?<preparationCounts>\d+)-(?<sideCounts>\d+)-(?<changeCounts>\d+)-(?<durationSec>\d+)s$/;
 const MAX_COUNTS = 2400;
 
-const digits = (min: number, max: number) => v.pipe(v.string(), v.transform(Number), createIntegerSchema(min, max));
+const createDigitsSchema = (min: number, max: number) =>
+  v.pipe(v.string(), v.transform(Number), createIntegerSchema(min, max));
 const AccompanimentSchema = v.pipe(
   v.object({
     style: v.custom<MusicStyle>(isMusicStyle),
-    piece: digits(1, Infinity),
-    bpm: digits(30, 240),
-    preparationCounts: digits(0, MAX_COUNTS),
-    sideCounts: digits(1, MAX_COUNTS),
-    changeCounts: digits(0, MAX_COUNTS),
-    durationSec: digits(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
+    piece: createDigitsSchema(1, Infinity),
+    bpm: createDigitsSchema(30, 240),
+    preparationCounts: createDigitsSchema(0, MAX_COUNTS),
+    sideCounts: createDigitsSchema(1, MAX_COUNTS),
+    changeCounts: createDigitsSchema(0, MAX_COUNTS),
+    durationSec: createDigitsSchema(MIN_EXERCISE_SEC, MAX_EXERCISE_SEC),
   }),
   v.check(({ style, piece }) => piece <= MUSIC_STYLES[style].pieces),
 );
 
-/** Reads a piano id back, so that a catalogue published from older content keeps its music. */
+/** Parses any valid piano id, so that a catalogue published from older content keeps its music. */
 export function parsePianoId(id: string): Accompaniment | undefined {
   const result = v.safeParse(AccompanimentSchema, PIANO_ID.exec(id)?.groups);
   return result.success ? result.output : undefined;

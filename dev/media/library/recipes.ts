@@ -1,43 +1,58 @@
+import { listVariants } from '../../../content/easierVariant';
 import type { ExerciseEntry } from '../../../content/entry';
 import { EXERCISE_ENTRIES } from '../../../content/exercises';
-import { parsePianoId, getCoverId, getPosterId, getVideoId, type Accompaniment } from '../../../content/mediaIds';
+import { getCoverId, getVariantMediaIds, parsePianoId, type Accompaniment } from '../../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../../content/programmes';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { LANGUAGES } from '../../../src/domain/language';
-import { createScript, type Script } from '../voice/script';
+import type { CameraAngle } from '../dancer/performance';
+import { createScript, listSpokenVariants, type Script } from '../voice/script';
 
 /** Everything that a file is made from, as plain data that can be hashed and sent to another thread. */
 export type Recipe =
-  | { kind: 'video'; entry: ExerciseEntry }
+  | { kind: 'video'; entry: ExerciseEntry; angle: CameraAngle }
   | { kind: 'picture'; entry: ExerciseEntry; coverOf?: string }
   | { kind: 'voice'; script: Script }
   | { kind: 'piano'; accompaniment: Accompaniment };
 export type MediaKind = Recipe['kind'];
 
-/** Finds an id's recipe. A voice follows the `edited` exercise where one is given, and the starter's otherwise. */
+/** Returns a lookup from media id to recipe. A voice uses the text of `edited` if given, and the starter's otherwise. */
 export function createRecipeFinder(starterExercises: AuthoredExercise[]) {
-  const starter = new Map([...filmRecipes(), ...starterExercises.flatMap(voiceRecipes)]);
+  const starterRecipes = new Map([
+    ...listFilmRecipes(),
+    ...listCoverRecipes(),
+    ...starterExercises.flatMap(listVoiceRecipes),
+  ]);
   return (id: string, edited?: AuthoredExercise): Recipe | undefined => {
     const accompaniment = parsePianoId(id);
     if (accompaniment) return { kind: 'piano', accompaniment };
-    return new Map(edited && voiceRecipes(edited)).get(id) ?? starter.get(id);
+    return new Map(edited && listVoiceRecipes(edited)).get(id) ?? starterRecipes.get(id);
   };
 }
 
-function* filmRecipes(): Generator<[string, Recipe]> {
-  for (const entry of EXERCISE_ENTRIES) {
-    yield [getVideoId(entry.id), { kind: 'video', entry }];
-    yield [getPosterId(entry.id), { kind: 'picture', entry }];
-    for (const { id, coverExerciseId } of PROGRAMME_ENTRIES) {
-      if (coverExerciseId === entry.id) yield [getCoverId(id), { kind: 'picture', entry, coverOf: id }];
-    }
+function* listFilmRecipes(): Generator<[string, Recipe]> {
+  for (const entry of EXERCISE_ENTRIES.flatMap(listVariants)) {
+    const { videoId, alternateVideoId, posterId } = getVariantMediaIds(entry);
+    yield [videoId, { kind: 'video', entry, angle: 'main' }];
+    if (alternateVideoId) yield [alternateVideoId, { kind: 'video', entry, angle: 'alternate' }];
+    yield [posterId, { kind: 'picture', entry }];
   }
 }
 
-/** English comes last, so that it wins when an editor gives another language the English track. */
-function voiceRecipes(exercise: AuthoredExercise): [string, Recipe][] {
-  return LANGUAGES.toReversed().flatMap((language) => {
-    const id = exercise.voiceTrackIds[language];
-    return id ? [[id, { kind: 'voice', script: createScript(exercise, language) }]] : [];
-  });
+function* listCoverRecipes(): Generator<[string, Recipe]> {
+  for (const { id, coverExerciseId } of PROGRAMME_ENTRIES) {
+    const entry = EXERCISE_ENTRIES.find((exercise) => exercise.id === coverExerciseId);
+    if (entry) yield [getCoverId(id), { kind: 'picture', entry, coverOf: id }];
+  }
+}
+
+/** Later entries win, so a track that an editor reuses keeps the text of English and of the standard variant. */
+function listVoiceRecipes(exercise: AuthoredExercise): [string, Recipe][] {
+  const recipes = listSpokenVariants(exercise).flatMap((variant) =>
+    LANGUAGES.flatMap((language): [string, Recipe][] => {
+      const id = variant.voiceTrackIds[language];
+      return id ? [[id, { kind: 'voice', script: createScript(variant, language) }]] : [];
+    }),
+  );
+  return recipes.reverse();
 }

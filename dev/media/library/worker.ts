@@ -4,7 +4,7 @@ import type { Recipe } from './recipes';
 export default async function render(recipe: Recipe): Promise<Uint8Array> {
   switch (recipe.kind) {
     case 'video':
-      return (await import('../film/video')).renderVideo(recipe.entry);
+      return (await import('../film/video')).renderVideo(recipe.entry, recipe.angle);
     case 'picture': {
       const { renderCover, renderPoster } = await import('../film/pictures');
       return recipe.coverOf ? renderCover(recipe.entry, recipe.coverOf) : renderPoster(recipe.entry);

@@ -23,6 +23,11 @@ export interface Script {
   lines: Line[];
 }
 
+/** Returns `exercise`, followed by a copy with the text and tracks of its easier variant if it has one. */
+export function listSpokenVariants(exercise: AuthoredExercise): AuthoredExercise[] {
+  return exercise.easierVariant ? [exercise, { ...exercise, ...exercise.easierVariant }] : [exercise];
+}
+
 export function createScript({ title, setup, cues, sides, durationSec }: AuthoredExercise, language: Language): Script {
   const timed = [
     ...[title, setup].map((text) => ({ atSec: 0, text })),
