@@ -1,44 +1,52 @@
-const PAGE = { light: '#FAF6F4', dark: '#171215' };
-const ACCENT = '#7A2E52';
+import { withAsyncStorageSize } from './plugins/withAsyncStorageSize.js';
+
+const BACKGROUND_COLORS = { light: '#FAF6F4', dark: '#171215' };
+const ACCENT_COLOR = '#7A2E52';
 const FONTS = ['Manrope-Medium', 'Manrope-Bold', 'PlayfairDisplay-SemiBold'];
 
-/** `assets` is the way to that folder from the Expo project that uses the result. */
-export function appConfig({ name, scheme, applicationId, assets }) {
+/** `assetsPath` is relative to the Expo project root. */
+export function createAppConfig({ name, scheme, applicationId, assetsPath }) {
   return {
     name,
     slug: scheme,
     description: 'Ballet, stretching and the splits at home, for adults',
     version: '1.0.0',
-    // Google sends its answer to an address whose scheme is the application id.
+    // The scheme of Google's OAuth redirect URI is the application id.
     scheme: [scheme, applicationId],
     orientation: 'default',
     userInterfaceStyle: 'automatic',
-    icon: `${assets}/icons/icon.png`,
+    icon: `${assetsPath}/icons/icon.png`,
     ios: { bundleIdentifier: applicationId, supportsTablet: true, config: { usesNonExemptEncryption: false } },
     android: {
       package: applicationId,
-      adaptiveIcon: { foregroundImage: `${assets}/icons/adaptive-icon.png`, backgroundColor: ACCENT },
-      // Expo's template asks for these, but downloads stay in the app's own folder.
+      adaptiveIcon: { foregroundImage: `${assetsPath}/icons/adaptive-icon.png`, backgroundColor: ACCENT_COLOR },
+      // Expo's template requests these. The app uses none of them.
       blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((id) => `android.permission.${id}`),
     },
-    web: { favicon: `${assets}/icons/favicon.png` },
+    web: { favicon: `${assetsPath}/icons/favicon.png` },
     plugins: [
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
-      ['expo-font', { fonts: FONTS.map((font) => `${assets}/fonts/${font}.ttf`) }],
+      ['expo-font', { fonts: FONTS.map((font) => `${assetsPath}/fonts/${font}.ttf`) }],
       ['expo-localization', { supportedLocales: ['en', 'nl', 'ru'] }],
       [
         'expo-splash-screen',
         {
-          image: `${assets}/icons/splash-icon.png`,
+          image: `${assetsPath}/icons/splash-icon.png`,
           imageWidth: 200,
-          backgroundColor: PAGE.light,
-          dark: { image: `${assets}/icons/splash-icon-dark.png`, backgroundColor: PAGE.dark },
+          backgroundColor: BACKGROUND_COLORS.light,
+          dark: { image: `${assetsPath}/icons/splash-icon-dark.png`, backgroundColor: BACKGROUND_COLORS.dark },
         },
       ],
       'expo-web-browser',
+      [withAsyncStorageSize, { sizeMb: 64 }],
     ],
   };
 }
 
-export default appConfig({ name: 'Aplomb', scheme: 'aplomb', applicationId: 'app.aplomb.ballet', assets: './assets' });
+export default createAppConfig({
+  name: 'Aplomb',
+  scheme: 'aplomb',
+  applicationId: 'app.aplomb.ballet',
+  assetsPath: './assets',
+});

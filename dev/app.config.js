@@ -1,11 +1,11 @@
-import { appConfig } from '../app.config.js';
+import { createAppConfig } from '../app.config.js';
 
-// Identifiers of its own let this build sit beside a release on one phone.
-const config = appConfig({
+// Separate identifiers allow this build and a release to be installed on one phone.
+const config = createAppConfig({
   name: 'Aplomb',
   scheme: 'aplomb-dev',
   applicationId: 'app.aplomb.ballet.dev',
-  assets: '../assets',
+  assetsPath: '../assets',
 });
 
 // Notifee has no config plugin. Gradle resolves this path from dev/android/app.
