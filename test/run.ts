@@ -1,9 +1,9 @@
 import { execa } from 'execa';
 import { openMediaLibrary } from '../dev/run/backend';
-import { Problem, runCommand } from '../dev/run/command';
+import { CommandError, runCommand } from '../dev/run/command';
 import { EMULATOR_ENV } from '../dev/run/emulators';
 import { ROOT } from '../dev/run/paths';
-import { BACKEND_CHECKS, requireAll } from '../dev/run/prerequisites';
+import { BACKEND_CHECKS, assertPrerequisites } from '../dev/run/prerequisites';
 import { publishAsEditor } from '../dev/run/seed/editor';
 import { FIXTURE } from './browser/support/catalogue';
 import { replaceMediaId, SHARED_VISUAL_IDS } from './browser/support/media';
@@ -22,7 +22,7 @@ async function runTests(run, runner, args) {
     preferLocal: true,
     stdio: 'inherit',
     reject: false,
-    cancelSignal: run.ending,
+    cancelSignal: run.signal,
   });
   return !failed;
 }
@@ -72,7 +72,7 @@ async function runBrowserSuite(run) {
     all: true,
     reject: false,
   });
-  if (listing.failed) throw new Problem(listing.all);
+  if (listing.failed) throw new CommandError(listing.all);
 
   await Promise.all([publishFixture(run), serveEntries(run)]);
   const appPassed = await runPlaywrightProject(run, 'app');
@@ -90,14 +90,14 @@ const SUITES = [
 
 await runCommand(async (run) => {
   const suites = SUITES.filter(({ name }) => !selectedSuite || name === selectedSuite);
-  if (suites.length === 0) throw new Problem(USAGE);
-  await requireAll([...new Set(suites.flatMap(({ checks }) => checks))]);
+  if (suites.length === 0) throw new CommandError(USAGE);
+  await assertPrerequisites([...new Set(suites.flatMap(({ checks }) => checks))]);
 
   const failedSuites = [];
   for (const { name, runSuite } of suites) {
     console.log(`\n── ${name} (started at ${Math.round(process.uptime())} s)`);
     if (!(await runSuite(run))) failedSuites.push(name);
   }
-  if (failedSuites.length > 0) throw new Problem(`Failed suites: ${failedSuites.join(', ')}`);
+  if (failedSuites.length > 0) throw new CommandError(`Failed suites: ${failedSuites.join(', ')}`);
   console.log(`\nAll suites passed in ${Math.round(process.uptime())} s.`);
 });

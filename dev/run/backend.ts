@@ -13,7 +13,7 @@ import { startEmulators } from './emulators';
 
 export function openMediaLibrary(run: Run): MediaLibrary {
   const library = createMediaLibrary({ findExercise: createExerciseFinder(getFirestore(adminApp)) });
-  run.atEnd(library.close);
+  run.addCleanup(library.close);
   return library;
 }
 
@@ -21,7 +21,7 @@ export function openMediaLibrary(run: Run): MediaLibrary {
 export async function startBackend(run: Run, dataDir: string, media: RequestHandler): Promise<void> {
   await mkdir(dataDir, { recursive: true });
   const server = await startStandInServer({ port: PORTS.standIns, storeFile: path.join(dataDir, 'store.json'), media });
-  run.atEnd(() => server.close().closeAllConnections());
+  run.addCleanup(() => server.close().closeAllConnections());
   await buildDevFunctions();
   await startEmulators(run, dataDir);
 }

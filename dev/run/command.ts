@@ -1,37 +1,44 @@
-/** A failure whose message says all that the developer needs. */
-export class Problem extends Error {}
+import { onNpmExit } from './npmProcess';
+
+/** An expected failure. Its message is printed without a stack trace. */
+export class CommandError extends Error {}
 
 export interface Run {
-  /** Aborts as soon as the run begins to end. */
-  ending: AbortSignal;
-  /** Adds a step to the run's end. The last one added goes first. */
-  atEnd: (step: () => unknown) => void;
+  /** Aborts before the cleanups run. */
+  signal: AbortSignal;
+  /** Cleanups run in reverse order of registration. */
+  addCleanup: (cleanup: () => unknown) => void;
   fail: (error: unknown) => void;
 }
 
-const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-const INTERRUPTED = 130;
+export const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const SIGINT_EXIT_CODE = 130;
 
-function explain(error: unknown): void {
-  console.error(error instanceof Problem ? `\n${error.message}\n` : error);
+function printError(error: unknown): void {
+  console.error(error instanceof CommandError ? `\n${error.message}\n` : error);
 }
 
-/** Runs a command's body, then stops all that it started and exits, whether it finished, failed or was interrupted. */
-export async function runCommand(body: (run: Run) => Promise<void>, { codeWhenStopped = INTERRUPTED } = {}) {
-  const steps: (() => unknown)[] = [];
-  const ending = new AbortController();
+/** Runs `main`, then its cleanups, and exits, whether `main` finished, failed or was interrupted. */
+export async function runCommand(main: (run: Run) => Promise<void>, { interruptExitCode = SIGINT_EXIT_CODE } = {}) {
+  const cleanups: (() => unknown)[] = [];
+  const controller = new AbortController();
 
-  const exitCode = await new Promise<number>((end) => {
+  const exitCode = await new Promise<number>((resolve) => {
     const fail = (error: unknown) => {
-      if (!ending.signal.aborted) explain(error);
-      end(1);
+      if (!controller.signal.aborted) printError(error);
+      resolve(1);
     };
-    for (const signal of STOP_SIGNALS) process.on(signal, () => end(codeWhenStopped));
+    const interrupt = () => resolve(interruptExitCode);
+    for (const signal of STOP_SIGNALS) process.on(signal, interrupt);
+    onNpmExit(interrupt);
     process.on('uncaughtException', fail);
-    body({ ending: ending.signal, atEnd: (step) => steps.push(step), fail }).then(() => end(0), fail);
+    main({ signal: controller.signal, addCleanup: (cleanup) => cleanups.push(cleanup), fail }).then(
+      () => resolve(0),
+      fail,
+    );
   });
 
-  ending.abort();
-  while (steps.length > 0) await Promise.resolve().then(steps.pop()).catch(explain);
+  controller.abort();
+  while (cleanups.length > 0) await Promise.resolve().then(cleanups.pop()).catch(printError);
   process.exit(exitCode);
 }

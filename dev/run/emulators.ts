@@ -53,6 +53,6 @@ export async function startEmulators(run: Run, dataDir: string): Promise<void> {
     cwd: dataDir,
     env: { ...(await offlineCliEnv(path.join(dataDir, 'cli'))), FUNCTIONS_DISCOVERY_TIMEOUT },
     logFile: path.join(dataDir, 'emulators.log'),
-    readyWhen: 'All emulators ready',
+    readyText: 'All emulators ready',
   });
 }

@@ -18,7 +18,7 @@ export function startExpo(run: Run, dataDir: string, host: string): Promise<void
     cwd: ROOT,
     env: { ...OFFLINE_EXPO_ENV, EXPO_PUBLIC_DEV_HOST: host, REACT_NATIVE_PACKAGER_HOSTNAME: host },
     logFile: path.join(dataDir, 'expo.log'),
-    readyWhen: 'Waiting on',
+    readyText: 'Waiting on',
   });
 }
 

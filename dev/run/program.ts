@@ -1,48 +1,43 @@
-import { createWriteStream } from 'node:fs';
-import { execa } from 'execa';
-import { Problem, type Run } from './command';
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { execaNode } from 'execa';
+import { CommandError, type Run } from './command';
+import { inRoot, ROOT } from './paths';
 
-const LAST_WORDS_LENGTH = 1500;
-/** The emulators save their data when asked to stop. */
-const TIME_TO_STOP_MS = 60_000;
+const LOG_TAIL_LENGTH = 1500;
 
-interface Program {
+export interface Program {
   name: string;
   command: string;
   args: string[];
   cwd: string;
   env: Record<string, string>;
   logFile: string;
-  /** What it prints once it can be used. */
-  readyWhen: string;
+  /** The text that the program prints once it accepts requests. */
+  readyText: string;
 }
 
-/** Starts a program that lasts as long as the run, and waits until it is ready. The run fails if it stops by itself. */
-export function startProgram(run: Run, { name, command, args, cwd, env, logFile, readyWhen }: Program): Promise<void> {
-  run.ending.throwIfAborted();
-  const child = execa(command, args, {
-    cwd,
-    env,
-    stdin: 'ignore',
-    all: true,
-    buffer: false,
-    reject: false,
-    // Out of the terminal's reach it is told to stop only once. A second signal would make Firebase skip its saving.
-    detached: true,
-    forceKillAfterDelay: TIME_TO_STOP_MS,
-  });
-  run.atEnd(() => {
-    child.kill('SIGTERM');
-    return child;
-  });
+async function createExitError({ name, logFile }: Program): Promise<CommandError> {
+  const logTail = (await readFile(logFile, 'utf8')).slice(-LOG_TAIL_LENGTH);
+  return new CommandError(`${name} stopped. The end of ${logFile}:\n\n${logTail}`);
+}
 
-  let lastWords = '';
-  child.all.pipe(createWriteStream(logFile));
-  void child.then(() => run.fail(new Problem(`${name} stopped. The end of ${logFile}:\n\n${lastWords}`)));
-  return new Promise((ready) => {
-    child.all.on('data', (chunk) => {
-      lastWords = lastWords.slice(-LAST_WORDS_LENGTH) + String(chunk);
-      if (lastWords.includes(readyWhen)) ready();
-    });
+/** Starts `program` for the duration of `run`, and resolves once it is ready. `run` fails if the program exits. */
+export async function startProgram(run: Run, program: Program): Promise<void> {
+  run.signal.throwIfAborted();
+  const supervisor = execaNode(inRoot('dev/run/supervisor.ts'), [JSON.stringify(program)], {
+    cwd: ROOT,
+    nodeOptions: ['--import=tsx'],
+    stdio: 'ignore',
+    reject: false,
+    // In its own process group, the supervisor survives a signal to the launcher's group, and Ctrl-C does not reach the
+    // program. A second signal would make the Firebase CLI skip its export.
+    detached: true,
   });
+  run.addCleanup(() => {
+    if (supervisor.connected) supervisor.disconnect();
+    return supervisor;
+  });
+  supervisor.then(() => createExitError(program)).then(run.fail, run.fail);
+  await once(supervisor, 'message');
 }

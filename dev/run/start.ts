@@ -5,7 +5,7 @@ import { LOCAL, LOOPBACK, PORTS } from '../addresses';
 import { runCommand } from './command';
 import { lanAddress, openPort } from './lan';
 import { inRoot } from './paths';
-import { BACKEND_CHECKS, freePort, requireAll } from './prerequisites';
+import { BACKEND_CHECKS, createPortCheck, assertPrerequisites } from './prerequisites';
 import { startDevStack } from './stack';
 
 const FLAGS = {
@@ -29,7 +29,7 @@ await runCommand(
   async (run) => {
     const { values: flags } = parseArgs({ options: FLAGS });
     const host = flags.lan ? (flags.host ?? lanAddress()) : LOOPBACK;
-    await requireAll([...BACKEND_CHECKS, freePort(PORTS.app, 'the app')]);
+    await assertPrerequisites([...BACKEND_CHECKS, createPortCheck(PORTS.app, 'the app')]);
 
     console.log('Starting Aplomb. The first time takes a minute or two.');
     const library = await startDevStack(run, {
@@ -44,8 +44,8 @@ await runCommand(
 
     printAddresses(host);
     if (!flags['render-on-demand']) void library.warm();
-    run.atEnd(() => console.log('\nSaving the data and stopping…'));
-    await once(run.ending, 'abort');
+    run.addCleanup(() => console.log('\nSaving the data and stopping…'));
+    await once(run.signal, 'abort');
   },
-  { codeWhenStopped: 0 },
+  { interruptExitCode: 0 },
 );

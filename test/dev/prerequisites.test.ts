@@ -1,18 +1,18 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { BACKEND_CHECKS, freePort, requireAll } from '../../dev/run/prerequisites';
+import { BACKEND_CHECKS, createPortCheck, assertPrerequisites } from '../../dev/run/prerequisites';
 import { startStandIns } from './standIns';
 
 test('a taken port is named with what needs it, until it is free', async () => {
   const { url, stop } = await startStandIns();
   const { port } = new URL(url);
-  const checks = [freePort(Number(port), 'the app')];
-  await expect(requireAll(checks)).rejects.toThrow(`Port ${port}, for the app, is taken.`);
+  const checks = [createPortCheck(Number(port), 'the app')];
+  await expect(assertPrerequisites(checks)).rejects.toThrow(`Port ${port}, for the app, is taken.`);
   await stop();
-  await expect(requireAll(checks)).resolves.toBeUndefined();
+  await expect(assertPrerequisites(checks)).resolves.toBeUndefined();
 });
 
 test('every missing program is named at once', async () => {
   vi.stubEnv('PATH', import.meta.dirname);
   onTestFinished(() => void vi.unstubAllEnvs());
-  await expect(requireAll(BACKEND_CHECKS)).rejects.toThrow(/Java is missing.*Firebase CLI is missing/s);
+  await expect(assertPrerequisites(BACKEND_CHECKS)).rejects.toThrow(/Java is missing.*Firebase CLI is missing/s);
 });

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { execa } from 'execa';
 import { buildDevFunctions } from '../../dev/functions/build';
-import { Problem, runCommand } from '../../dev/run/command';
+import { CommandError, runCommand } from '../../dev/run/command';
 import { EXPO, OFFLINE_EXPO_ENV } from '../../dev/run/expo';
 import { inRoot, ROOT } from '../../dev/run/paths';
 
@@ -21,7 +21,7 @@ async function listNativeSources(run, project) {
   await execa(EXPO, ['export', ...args, ...BYTECODE_ARGS], {
     cwd: inRoot(project),
     env: OFFLINE_EXPO_ENV,
-    cancelSignal: run.ending,
+    cancelSignal: run.signal,
   });
   return readMatchingFiles(inRoot(project, OUTPUT_DIRECTORY), /\.map$/).flatMap((map) => JSON.parse(map).sources);
 }
@@ -37,11 +37,13 @@ const findDevOnlySources = (sources) => [...new Set(sources)].filter((source) =>
 function checkBundle(bundleName, { releaseSources, devSources }) {
   // Positive control: if nothing matches in the dev build, the release check proves nothing.
   if (findDevOnlySources(devSources).length === 0) {
-    throw new Problem(`${bundleName}: DEV_ONLY_PATH matched no source of the dev build.`);
+    throw new CommandError(`${bundleName}: DEV_ONLY_PATH matched no source of the dev build.`);
   }
   const leakedSources = findDevOnlySources(releaseSources);
   if (leakedSources.length > 0) {
-    throw new Problem([`${bundleName}: the release build contains dev-only sources:`, ...leakedSources].join('\n  '));
+    throw new CommandError(
+      [`${bundleName}: the release build contains dev-only sources:`, ...leakedSources].join('\n  '),
+    );
   }
   console.log(`${bundleName}: the release build contains no dev-only source.`);
 }

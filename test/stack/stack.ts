@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import { startBackend } from '../../dev/run/backend';
 import type { Run } from '../../dev/run/command';
 import { inRoot } from '../../dev/run/paths';
-import { BACKEND_CHECKS, freePort } from '../../dev/run/prerequisites';
+import { BACKEND_CHECKS, createPortCheck } from '../../dev/run/prerequisites';
 import { chromiumCheck } from '../browser/support/chromium';
 import { ENTRIES } from './webExport';
 
@@ -13,7 +13,7 @@ const DATA_DIRECTORY = inRoot('.cache/stack');
 export const BROWSER_STACK_CHECKS = [
   chromiumCheck,
   ...BACKEND_CHECKS,
-  ...Object.entries(ENTRIES).map(([name, { port }]) => freePort(port, `the ${name} app`)),
+  ...Object.entries(ENTRIES).map(([name, { port }]) => createPortCheck(port, `the ${name} app`)),
 ];
 
 /** The emulators and the stand-in server, with no data. */

@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { execa } from 'execa';
 import express from 'express';
 import { LOCAL, LOOPBACK, PORTS } from '../../dev/addresses';
-import { Problem, type Run } from '../../dev/run/command';
+import { CommandError, type Run } from '../../dev/run/command';
 import { EXPO, OFFLINE_EXPO_ENV } from '../../dev/run/expo';
 import { inRoot } from '../../dev/run/paths';
 
@@ -22,16 +22,16 @@ export async function serveWebExport(run: Run, { project, port, env }: (typeof E
   const { failed, all } = await execa(EXPO, ['export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`], {
     cwd: inRoot(project),
     env: { ...OFFLINE_EXPO_ENV, EXPO_NO_DOTENV: '1', TMPDIR: METRO_TMPDIR, ...env },
-    cancelSignal: run.ending,
+    cancelSignal: run.signal,
     all: true,
     reject: false,
   });
-  if (failed) throw new Problem(`The web export failed:\n\n${all}`);
+  if (failed) throw new CommandError(`The web export failed:\n\n${all}`);
 
   const root = inRoot(project, OUTPUT_DIRECTORY);
   const server = express()
     .use(express.static(root), (_, response) => response.sendFile('index.html', { root }))
     .listen(port, LOOPBACK);
-  run.atEnd(() => server.close());
+  run.addCleanup(() => server.close());
   await once(server, 'listening');
 }
