@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
-import { ToastProvider } from './src/components/common/Toast';
+import { ToastHost } from './src/components/common/Toast';
 import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { StoreProvider } from './src/context/StoreProvider';
 import { ThemeProvider } from './src/context/ThemeContext';
@@ -67,11 +67,10 @@ function LearnersApp() {
   return (
     <ThemeProvider preference={theme}>
       <I18nProvider language={language}>
-        <ToastProvider>
-          <ErrorBoundary renderFallback={(resetError) => <CrashScreen onRestart={resetError} />}>
-            <RootNavigator />
-          </ErrorBoundary>
-        </ToastProvider>
+        <ErrorBoundary renderFallback={(resetError) => <CrashScreen onRestart={resetError} />}>
+          <RootNavigator />
+        </ErrorBoundary>
+        <ToastHost />
       </I18nProvider>
     </ThemeProvider>
   );

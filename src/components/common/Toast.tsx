@@ -1,34 +1,38 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastProvider as ToastHost } from 'react-native-toast-notifications';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { makeStyles } from '../../context/ThemeContext';
 import { Text } from './Text';
 
-const VISIBLE_MS = 4000;
 /** Clears a tab bar or a screen's footer. */
-const BOTTOM_CLEARANCE = 84;
+const BOTTOM_CLEARANCE = 92;
+const SLIDE_DURATION_MS = 200;
 
-export function ToastProvider({ children }: { children: ReactNode }) {
+// The library keeps a hidden toast mounted, where it could take a touch or a screen reader's focus.
+const CONFIG: ToastConfig = { info: ({ isVisible, text1 }) => isVisible && <ToastMessage message={text1} /> };
+
+/** Displays the messages of `showToast`. Render it after the screens, so that it is drawn over them. */
+export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  const reducedMotion = useReducedMotion();
   return (
-    <ToastHost
-      duration={VISIBLE_MS}
-      offsetBottom={bottom + BOTTOM_CLEARANCE}
-      renderToast={({ message }) => <ToastMessage>{message}</ToastMessage>}
-    >
-      {children}
-    </ToastHost>
+    <Toast
+      config={CONFIG}
+      type="info"
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      animationConfig={{ type: 'timing', duration: reducedMotion ? 0 : SLIDE_DURATION_MS }}
+    />
   );
 }
 
-/** Reads the theme itself, because the library keeps the `renderToast` from when the toast was shown. */
-function ToastMessage({ children }: { children: ReactNode }) {
+function ToastMessage({ message }: { message?: string }) {
   const styles = useStyles();
   return (
     <View role="alert" style={styles.toast}>
       <Text preset="label" color="page" centered>
-        {children}
+        {message}
       </Text>
     </View>
   );
@@ -37,7 +41,6 @@ function ToastMessage({ children }: { children: ReactNode }) {
 const useStyles = makeStyles(({ colors, space, radius, size, shadow }) => ({
   toast: {
     maxWidth: size.column,
-    marginTop: space.sm,
     marginHorizontal: space.lg,
     paddingVertical: space.md,
     paddingHorizontal: space.lg,

@@ -70,5 +70,5 @@ export function SpecialCard({ special, compact }: SpecialCardProps) {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  corner: { position: 'absolute', top: space.sm, right: space.sm },
+  corner: { position: 'absolute', top: space.sm, right: space.sm, pointerEvents: 'box-none' },
 });
