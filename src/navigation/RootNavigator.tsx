@@ -3,6 +3,7 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { useTheme } from '../context/ThemeContext';
 import { AboutScreen } from '../screens/AboutScreen';
 import { BuilderScreen } from '../screens/BuilderScreen';
@@ -54,6 +55,7 @@ export function RootNavigator() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator
         screenOptions={reducedMotion ? STILL_OPTIONS : OPTIONS}
+        layout={({ state, children }) => <DoubleTapGuard transitionKey={state}>{children}</DoubleTapGuard>}
         screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
       >
         {welcomed ? (

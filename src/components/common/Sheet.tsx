@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../context/ThemeContext';
 import { size, space } from '../../theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -39,39 +40,44 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       supportedOrientations={['portrait', 'landscape']}
     >
       <GestureHandlerRootView style={styles.scrim}>
-        <View
-          style={StyleSheet.absoluteFill}
-          // Takes the web Modal's initial focus. Focusing Close while the sheet is off screen would scroll its container.
-          tabIndex={-1}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-        />
-        <BottomSheet
-          // An open sheet keeps its old position, or closes, when the device rotates.
-          key={width}
-          onClose={onClose}
-          enablePanDownToClose
-          topInset={insets.top + space.lg}
-          keyboardBlurBehavior="restore"
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-        >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View onAccessibilityEscape={onClose} style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
-              <Row>
-                <Text preset="heading" role="heading" style={styles.title}>
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} style={styles.close} />
-              </Row>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <DoubleTapGuard transitionKey={visible}>
+          <View
+            style={StyleSheet.absoluteFill}
+            // Takes the web Modal's initial focus. Focusing Close while the sheet is off screen would scroll its container.
+            tabIndex={-1}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={() => onClose()}
+          />
+          <BottomSheet
+            // An open sheet keeps its old position, or closes, when the device rotates.
+            key={width}
+            onClose={onClose}
+            enablePanDownToClose
+            topInset={insets.top + space.lg}
+            keyboardBlurBehavior="restore"
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View
+                onAccessibilityEscape={onClose}
+                style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
+              >
+                <Row>
+                  <Text preset="heading" role="heading" style={styles.title}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label={t('common.actions.close')} onPress={onClose} style={styles.close} />
+                </Row>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </DoubleTapGuard>
       </GestureHandlerRootView>
     </Modal>
   );

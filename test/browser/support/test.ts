@@ -6,6 +6,7 @@ import { SANDBOX_KEY } from '../../../dev/sandbox';
 import { createControlClient } from '../../../dev/server/controlClient';
 import { attachToDevStack } from './attach';
 import { createDevice, type Device } from './device';
+import { emulateSafeAreaInsets } from './safeArea';
 
 interface Fixtures {
   /** The tests run against `npm run dev` instead of a stack of their own. */
@@ -45,12 +46,19 @@ export const test = base.extend<Fixtures>({
     await context.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
+  async page({ page }, use) {
+    await emulateSafeAreaInsets(page);
+    await use(page);
+  },
+
   device: ({ page, baseURL }, use) => use(createDevice(page, baseURL)),
 
   async secondDevice({ browser, prepare, baseURL }, use) {
     const context = await browser.newContext();
     await prepare(context);
-    await use(createDevice(await context.newPage(), baseURL));
+    const page = await context.newPage();
+    await emulateSafeAreaInsets(page);
+    await use(createDevice(page, baseURL));
     await context.unrouteAll({ behavior: 'ignoreErrors' });
     await context.close();
   },
