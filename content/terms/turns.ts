@@ -1,0 +1,126 @@
+import { defineTerms } from './entry';
+
+export const TURNS = defineTerms([
+  {
+    id: 'spotting',
+    name: { en: 'Spotting', nl: 'Spotten', ru: 'Держать точку' },
+    meaning: {
+      en: 'In a turn, your eyes stay on one spot for as long as they can. Then the head whips round to find it again, which keeps you from getting dizzy.',
+      nl: 'Tijdens een draai blijft je blik zo lang mogelijk op één punt. Dan draait je hoofd snel om en vindt het terug, zodat je minder duizelig wordt.',
+      ru: 'В повороте взгляд как можно дольше остаётся на одной точке, а потом голова быстро возвращается к ней. Так меньше кружится голова.',
+    },
+    prerequisiteIds: ['stance'],
+  },
+  {
+    id: 'three-step-turn',
+    name: { en: 'Three-step turn', nl: 'Draai in drie passen', ru: 'Поворот в три шага' },
+    meaning: {
+      en: 'You step to the side, make half a turn on the second step and finish it on the third. It is the slow way into chaînés.',
+      nl: 'Je stapt opzij, maakt een halve draai op de tweede pas en maakt hem af op de derde. Zo bereid je rustig de chaînés voor.',
+      ru: 'Шаг в сторону, пол-оборота на втором шаге и ещё пол-оборота на третьем. Это медленная подготовка к шене.',
+    },
+    prerequisiteIds: ['spotting'],
+  },
+  {
+    id: 'detourne',
+    name: { en: 'Détourné', nl: 'Détourné', ru: 'Детурне' },
+    aliases: ['demi-détourné', 'полуповорот в пятой'],
+    french: 'Détourné',
+    pronunciation: { en: 'day-toor-NAY', nl: 'dee-toer-NEE', ru: 'дэ-тур-НЭ' },
+    meaning: {
+      en: '“Turned away”. You rise in fifth and swivel on both feet towards the back one, which ends up in front.',
+      nl: '‘Afgewend’. Je komt in de vijfde op de halve teen en draait op beide voeten naar je achterste voet toe. Die eindigt voor.',
+      ru: 'Поворот в пятой позиции на полупальцах обеих ног, в сторону задней ноги. После него она оказывается впереди.',
+    },
+    prerequisiteIds: ['sous-sus', 'spotting'],
+  },
+  {
+    id: 'soutenu',
+    name: { en: 'Soutenu', nl: 'Soutenu', ru: 'Сутеню' },
+    aliases: ['soutenu turn', 'сутеню ан турнан'],
+    french: 'Soutenu en tournant',
+    pronunciation: { en: 'soo-tuh-NEW on toor-NON', nl: 'soe-te-NUU an toer-NAN', ru: 'су-тэ-НЮ ан тур-НАН' },
+    meaning: {
+      en: '“Sustained”. From a plié, the outstretched leg draws in to a tight fifth as you rise, and you turn smoothly on both feet.',
+      nl: '‘Aangehouden’. Vanuit plié trek je je gestrekte been naar een dichte vijfde terwijl je omhoogkomt, en je draait vloeiend op twee voeten.',
+      ru: 'Из плие вытянутая нога собирается в плотную пятую на полупальцах, и вы плавно поворачиваетесь на двух ногах.',
+    },
+    prerequisiteIds: ['tendu', 'sous-sus', 'spotting'],
+  },
+  {
+    id: 'waltz-turn',
+    name: { en: 'Waltz turn', nl: 'Walsdraai', ru: 'Вальсовый поворот' },
+    french: 'Valse en tournant',
+    pronunciation: { en: 'valss on toor-NON', nl: 'vals an toer-NAN', ru: 'вальс ан тур-НАН' },
+    meaning: {
+      en: 'Two waltz steps that make one whole turn: half on the first, which starts forwards, and half on the second, which starts backwards.',
+      nl: 'Twee walspassen die samen een hele draai maken: de helft op de eerste, die voorwaarts begint, en de helft op de tweede, die achterwaarts begint.',
+      ru: 'Два вальсовых шага складываются в полный поворот: первый начинается вперёд, второй — назад, и на каждый приходится пол-оборота.',
+    },
+    prerequisiteIds: ['waltz-step', 'spotting'],
+  },
+  {
+    id: 'chaines',
+    name: { en: 'Chaînés', nl: 'Chaînés', ru: 'Шене' },
+    aliases: ['déboulés', 'tours chaînés'],
+    french: 'Chaînés',
+    pronunciation: { en: 'sheh-NAY', nl: 'sjè-NEE', ru: 'ше-НЭ' },
+    meaning: {
+      en: '“Chained”. A string of half turns along a straight line, from one foot to the other on demi-pointe, with the heels close together.',
+      nl: '‘Geketend’. Een reeks halve draaien langs een rechte lijn, van de ene voet op de andere op de halve teen, met je hielen dicht bij elkaar.',
+      ru: '«Цепочка». Полуповороты с ноги на ногу по прямой линии, на полупальцах, пятки держатся близко друг к другу.',
+    },
+    prerequisiteIds: ['three-step-turn', 'rise'],
+  },
+  {
+    id: 'pirouette',
+    name: { en: 'Pirouette', nl: 'Pirouette', ru: 'Пируэт' },
+    aliases: ['tour', 'тур'],
+    french: 'Pirouette',
+    pronunciation: { en: 'peer-oo-ET', nl: 'pie-roe-ÈT', ru: 'пи-ру-ЭТ' },
+    meaning: {
+      en: 'A turn on one leg, usually with the other foot at the knee. The eyes stay on one spot, and the head whips round to find it again.',
+      nl: 'Een draai op één been, meestal met je andere voet bij de knie. Je blik blijft op één punt en je hoofd draait snel om het terug te vinden.',
+      ru: 'Поворот на одной ноге, другая обычно у колена. Взгляд держит точку, и голова быстро к ней возвращается.',
+    },
+    prerequisiteIds: ['releve', 'retire', 'spotting'],
+  },
+  {
+    id: 'pique-turn',
+    name: { en: 'Piqué turn', nl: 'Piqué-draai', ru: 'Тур пике' },
+    aliases: ['posé turn'],
+    french: 'Tour piqué',
+    pronunciation: { en: 'toor pee-KAY', nl: 'toer pie-KEE', ru: 'тур пи-КЕ' },
+    meaning: {
+      en: 'You step onto the ball of one foot with a straight knee and turn once on it, with the other foot behind the knee. A series of them travels.',
+      nl: 'Je stapt met een gestrekte knie op de halve teen en draait daarop één keer rond, met je andere voet achter de knie. In een reeks verplaats je je.',
+      ru: 'Шаг на полупальцы вытянутой ноги и полный поворот на ней, другая стопа — сзади у колена. Такие туры делают подряд, с продвижением.',
+    },
+    prerequisiteIds: ['pique', 'retire', 'spotting'],
+  },
+  {
+    id: 'promenade',
+    name: { en: 'Promenade', nl: 'Promenade', ru: 'Тур лян' },
+    aliases: ['tour lent', 'променад'],
+    french: 'Promenade',
+    pronunciation: { en: 'prom-NAHD', nl: 'pro-me-NAAD', ru: 'пром-НАД' },
+    meaning: {
+      en: 'A slow turn on one leg while you hold a pose. The standing heel moves round in tiny shifts, and nothing else changes.',
+      nl: 'Een langzame draai op één been terwijl je een pose vasthoudt. De hiel van je standbeen schuift met kleine stukjes rond en verder verandert er niets.',
+      ru: 'Медленный поворот на одной ноге в неподвижной позе. Пятка опорной ноги понемногу передвигается по кругу, а всё остальное не меняется.',
+    },
+    prerequisiteIds: ['arabesque'],
+  },
+  {
+    id: 'fouette',
+    name: { en: 'Fouetté', nl: 'Fouetté', ru: 'Фуэте' },
+    french: 'Fouetté',
+    pronunciation: { en: 'fweh-TAY', nl: 'foe-è-TEE', ru: 'фу-э-ТЭ' },
+    meaning: {
+      en: '“Whipped”. The raised leg stays where it is while the body turns away from it, so that a leg in front becomes an arabesque. The famous whipping turns share the name.',
+      nl: '‘Gezweept’. Je opgetilde been blijft waar het is en je lichaam draait ervan weg, zodat een been voor een arabesque wordt. De beroemde zweepdraaien heten ook zo.',
+      ru: 'Поднятая нога остаётся на месте, а корпус отворачивается от неё: поза с ногой впереди становится арабеском. Так же называют знаменитые вращения с хлёстким движением ноги.',
+    },
+    prerequisiteIds: ['developpe', 'arabesque'],
+  },
+]);
