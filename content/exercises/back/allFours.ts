@@ -215,6 +215,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
     cautions: ['knees', 'back'],
     title: { en: 'Kneeling cambré', nl: 'Cambré op de knieën', ru: 'Перегиб назад на коленях' },
     aliases: ['cambré derrière', 'kneeling backbend', 'achteroverbuiging', 'камбре'],
+    termIds: ['cambre'],
     setup: {
       en: 'Kneel tall, with the left hand on your lower back.',
       nl: 'Kniel rechtop, je linkerhand op je onderrug.',

@@ -205,6 +205,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     cautions: ['back', 'balance'],
     title: { en: 'Aeroplane to arrow', nl: 'Van vliegtuig naar pijl', ru: 'Ласточка и стрела' },
     aliases: ['single-leg hinge', 'warrior three', 'zweefstand', 'ласточка'],
+    termIds: ['arms-side'],
     setup: {
       en: 'On the left leg, right toes behind you, arms wide.',
       nl: 'Sta op links, rechtertenen achter je, armen wijd.',

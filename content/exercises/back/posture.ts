@@ -58,6 +58,7 @@ export const POSTURE: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Find your plumb line', nl: 'Zoek je loodlijn', ru: 'Постановка корпуса' },
     aliases: ['aplomb', 'alignment', 'posture', 'houding', 'осанка', 'апломб'],
+    termIds: ['stance', 'aplomb'],
     setup: {
       en: 'Stand as you usually do, feet under your hips.',
       nl: 'Sta zoals je altijd staat, voeten onder je heupen.',

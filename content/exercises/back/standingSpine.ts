@@ -121,6 +121,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Standing roll-down', nl: 'Staand afrollen', ru: 'Скручивание вниз стоя' },
     aliases: ['spinal roll', 'roll down', 'wervel voor wervel', 'позвонок за позвонком'],
+    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, knees unlocked, arms heavy.',
       nl: 'Voeten parallel, knieën van het slot, armen zwaar.',
@@ -179,6 +180,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Upper back lift', nl: 'Borstbeen naar het plafond', ru: 'Прогиб под лопатками' },
     aliases: ['high release', 'thoracic extension', 'cambré', 'bovenrug strekken', 'перегиб назад', 'камбре'],
+    termIds: ['cambre', 'first-position'],
     setup: {
       en: 'First position. Cradle your head in your hands.',
       nl: 'Eerste positie. Leg je achterhoofd in je handen.',
@@ -236,6 +238,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Body wave', nl: 'Golf door je lichaam', ru: 'Волна корпусом' },
     aliases: ['spinal wave', 'body roll', 'lichaamsgolf', 'волна'],
+    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel and arms high above you.',
       nl: 'Voeten parallel en je armen hoog boven je.',

@@ -145,6 +145,7 @@ export const SWANS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Port de bras in flight', nl: 'Port de bras op je buik', ru: 'Пор де бра лёжа на животе' },
     aliases: ['prone port de bras', 'breaststroke', 'schoolslag', 'партерная гимнастика'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Face down, legs together, arms beyond your head.',
       nl: 'Op je buik, benen gesloten, armen voorbij je hoofd.',

@@ -23,6 +23,7 @@ export const DEGAGES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Dégagé in four parts', nl: 'Dégagé in vier stappen', ru: 'Батман жете по частям' },
     aliases: ['battement dégagé devant', 'battement jeté', 'battement glissé', 'дегаже', 'жэте'],
+    termIds: ['degage', 'first-position', 'devant'],
     setup: {
       en: 'First position, hands on your hips. Take your weight to the left.',
       nl: 'Eerste positie, handen in je zij. Breng je gewicht naar links.',
@@ -80,6 +81,7 @@ export const DEGAGES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Dégagé to the side', nl: 'Dégagé opzij', ru: 'Батман жете в сторону' },
     aliases: ['battement dégagé à la seconde', 'battement jeté', 'battement glissé', 'дегаже', 'жэте'],
+    termIds: ['degage', 'arms-low', 'a-la-seconde'],
     setup: {
       en: 'Heels together, arms low and wide, legs pulled up.',
       nl: 'Hielen tegen elkaar, armen laag opzij, benen lang.',
@@ -136,6 +138,7 @@ export const DEGAGES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Dégagé front and back', nl: 'Dégagé voor en achter', ru: 'Батман жете вперёд и назад' },
     aliases: ['battement dégagé devant et derrière', 'battement jeté', 'battement glissé', 'дегаже'],
+    termIds: ['degage', 'first-position', 'devant', 'derriere'],
     setup: {
       en: 'In first, round the left arm in front and open the right.',
       nl: 'Eerste positie, linkerarm rond voor je, rechterarm opzij.',
@@ -198,6 +201,7 @@ export const DEGAGES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Dégagé with piqué', nl: 'Dégagé met piqué', ru: 'Батман жете с пике' },
     aliases: ['battement piqué', 'battement jeté pointé', 'toe taps', 'пуанте', 'дегаже'],
+    termIds: ['degage', 'battement-pique', 'first-position', 'arms-side'],
     setup: {
       en: 'Take first position and hold the arms wide and still.',
       nl: 'Neem de eerste positie en houd je armen stil opzij.',
@@ -257,6 +261,7 @@ export const DEGAGES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Dégagé en cloche', nl: 'Dégagé en cloche', ru: 'Жете балансуар' },
     aliases: ['battement en cloche', 'battement jeté balançoire', 'клош', 'дегаже'],
+    termIds: ['degage', 'en-cloche', 'pointed-foot', 'arms-side', 'first-position'],
     setup: {
       en: 'Stand on the left leg, right foot pointed behind, arms wide.',
       nl: 'Sta op links, rechtervoet gestrekt achter je, armen opzij.',

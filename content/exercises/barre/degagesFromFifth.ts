@@ -29,6 +29,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Dégagé with a flexed foot', nl: 'Dégagé met flex', ru: 'Жете с сокращением стопы' },
     aliases: ['battement dégagé', 'battement jeté', 'flex and point', 'дегаже', 'флекс'],
+    termIds: ['degage', 'flex', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, hands at your waist.',
       nl: 'Vijfde positie, rechtervoet voor, handen in je zij.',
@@ -90,6 +91,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Dégagé en croix', nl: 'Dégagé en croix', ru: 'Батман жете крестом' },
     aliases: ['battement jeté en croix', 'battement glissé', 'дегаже крестом'],
+    termIds: ['degage', 'demi-plie', 'en-croix', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot in front. Open the arms and lengthen the neck.',
       nl: 'Rechts voor in de vijfde. Open je armen en maak je nek lang.',
@@ -152,6 +154,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Piqués en rond', nl: 'Piqués en rond', ru: 'Пике по кругу' },
     aliases: ['battement piqué en rond', 'battement jeté pointé', 'пуанте по кругу'],
+    termIds: ['battement-pique', 'fifth-position', 'standing-leg'],
     setup: {
       en: 'Fifth, right foot in front, arms long and low.',
       nl: 'Vijfde, rechts voor, armen lang en laag opzij.',
@@ -221,6 +224,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Quick dégagés with relevé', nl: 'Snelle dégagés met relevé', ru: 'Быстрые жете с релеве' },
     aliases: ['battements jetés', 'battements glissés', 'дегаже', 'жете на полупальцах'],
+    termIds: ['degage', 'releve', 'demi-plie', 'fifth-position', 'arms-low'],
     setup: {
       en: 'A tight fifth, right foot in front, arms low and open. This is fast.',
       nl: 'Een gesloten vijfde, rechts voor, armen laag open. Het gaat snel.',

@@ -31,6 +31,7 @@ export const FONDUS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Your first fondu', nl: 'Je eerste fondu', ru: 'Первое фондю' },
     aliases: ['fondu sur le cou-de-pied', 'coupé', 'one-leg plié', 'сюр ле ку-де-пье', 'плие на одной ноге'],
+    termIds: ['fondu', 'cou-de-pied', 'first-position', 'standing-leg'],
     setup: {
       en: 'First position, hands on your hips. Fondu means melted.',
       nl: 'Eerste positie, handen in je zij. Fondu betekent gesmolten.',
@@ -88,6 +89,7 @@ export const FONDUS: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Fondu to the front', nl: 'Fondu naar voren', ru: 'Батман фондю вперёд в пол' },
     aliases: ['battement fondu devant à terre', 'фондю носком в пол'],
+    termIds: ['fondu', 'cou-de-pied', 'third-position', 'arms-low', 'devant'],
     setup: {
       en: 'Third position, right foot in front, arms low.',
       nl: 'Derde positie, rechtervoet voor, armen laag.',
@@ -145,6 +147,7 @@ export const FONDUS: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Fondu side and back', nl: 'Fondu opzij en naar achteren', ru: 'Фондю в сторону и назад' },
     aliases: ['battement fondu à la seconde', 'battement fondu derrière', 'батман фондю носком в пол'],
+    termIds: ['fondu', 'cou-de-pied', 'arms-side', 'a-la-seconde', 'derriere'],
     setup: {
       en: 'Stand on the left leg and point the right to the side, arms wide.',
       nl: 'Sta op links en strek rechts opzij, armen open.',
@@ -207,6 +210,7 @@ export const FONDUS: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Fondu en croix', nl: 'Fondu en croix', ru: 'Батман фондю крестом' },
     aliases: ["battement fondu en l'air", 'fondu at 45 degrees', 'фондю на 45 градусов'],
+    termIds: ['fondu', 'cou-de-pied', 'en-croix', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front. The leg will open to calf height.',
       nl: 'Vijfde positie, rechts voor. Je been opent tot kuithoogte.',

@@ -40,6 +40,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Double fondu', nl: 'Dubbele fondu', ru: 'Двойное фондю' },
     aliases: ['battement double fondu', 'дубль фондю'],
+    termIds: ['fondu', 'rise', 'cou-de-pied'],
     setup: {
       en: 'Point the right foot to the side, and open the arms.',
       nl: 'Strek je rechtervoet opzij en open je armen.',
@@ -99,6 +100,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Fondu with tombé', nl: 'Fondu met tombé', ru: 'Фондю с томбе' },
     aliases: ['battement fondu', 'tombé en avant', 'pas tombé', 'батман фондю', 'па томбе'],
+    termIds: ['fondu', 'tombe', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot in front, with room for one step forward.',
       nl: 'Vijfde, rechts voor, met ruimte voor één stap naar voren.',
@@ -164,6 +166,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       ru: 'Фондю на полупальцах с деми-рондом',
     },
     aliases: ['battement fondu relevé', 'plié-relevé', 'demi-rond de jambe', 'батман фондю', 'плие-релеве'],
+    termIds: ['fondu', 'releve', 'rond-de-jambe', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot in front. Choose a spot to look at.',
       nl: 'Vijfde, rechts voor. Kies een vast punt om naar te kijken.',
@@ -224,6 +227,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['knees', 'hips', 'back', 'balance'],
     title: { en: 'Fondu at hip height', nl: 'Fondu op heuphoogte', ru: 'Фондю на 90 градусов' },
     aliases: ['battement fondu développé', 'fondu en attitude', 'батман фондю в аттитюд'],
+    termIds: ['fondu', 'attitude', 'demi-plie', 'fifth-position', 'arms-low', 'standing-leg'],
     setup: {
       en: 'Fifth, right foot in front, arms low. This fondu passes the knee.',
       nl: 'Rechts voor in de vijfde, armen laag. Deze fondu gaat langs je knie.',

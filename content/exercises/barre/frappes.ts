@@ -22,6 +22,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Frappé to the side', nl: 'Frappé opzij', ru: 'Батман фраппе в сторону' },
     aliases: ['battement frappé à la seconde', 'frappé à terre', 'фрапе', 'фраппе носком в пол'],
+    termIds: ['frappe', 'cou-de-pied', 'pointed-foot', 'a-la-seconde'],
     setup: {
       en: 'Hands on your hips, and the right foot pointed to the side.',
       nl: 'Handen in je zij, je rechtervoet gestrekt opzij.',
@@ -79,6 +80,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Frappé front and back', nl: 'Frappé voor en achter', ru: 'Фраппе вперёд и назад' },
     aliases: ['battement frappé devant et derrière', 'батман фраппе', 'фрапе'],
+    termIds: ['frappe', 'cou-de-pied', 'first-position', 'devant', 'derriere'],
     setup: {
       en: 'First position, with the arms sloping out from the shoulders.',
       nl: 'Eerste positie, je armen schuin omlaag opzij.',
@@ -141,6 +143,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Frappé en croix', nl: 'Frappé en croix', ru: 'Батман фраппе крестом' },
     aliases: ['battement frappé en croix', 'фрапе крестом'],
+    termIds: ['frappe', 'cou-de-pied', 'en-croix', 'fifth-position', 'arms-side'],
     setup: {
       en: 'From fifth, arms wide, lift the right foot to the ankle.',
       nl: 'Vijfde positie, armen opzij. Til je rechtervoet naar je enkel.',
@@ -202,6 +205,7 @@ export const FRAPPES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Double frappé', nl: 'Dubbele frappé', ru: 'Двойное фраппе' },
     aliases: ['battement double frappé', 'дубль фраппе', 'дубль фрапе'],
+    termIds: ['frappe', 'cou-de-pied', 'pointed-foot', 'arms-low'],
     setup: {
       en: 'Right foot pointed to the side, arms low and open.',
       nl: 'Rechtervoet gestrekt opzij, armen laag en open.',

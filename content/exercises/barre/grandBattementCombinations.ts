@@ -39,6 +39,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Grand battement pointé', nl: 'Grand battement pointé', ru: 'Гран батман пуанте' },
     aliases: ['grand battement jeté pointé', 'grand battement piqué', 'гранд батман жете пуанте'],
+    termIds: ['grand-battement', 'fifth-position', 'standing-leg'],
     setup: {
       en: 'Fifth, right foot in front, left arm overhead, right arm wide.',
       nl: 'Vijfde, rechts voor, linkerarm hoog, rechterarm opzij.',
@@ -100,6 +101,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cautions: ['hips', 'balance', 'back'],
     title: { en: 'Attitude swings', nl: 'Zwaaien in attitude', ru: 'Махи в аттитюд' },
     aliases: ['battement en cloche en attitude', 'balançoire', 'балансуар в аттитюде', 'клош'],
+    termIds: ['attitude', 'en-cloche', 'first-position', 'turnout'],
     setup: {
       en: 'Stand on the left leg, with the right toes behind you and hands on your hips.',
       nl: 'Sta op links, je rechtertenen achter je, handen in je zij.',
@@ -160,6 +162,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cautions: ['hips', 'balance'],
     title: { en: 'Grand battement développé', nl: 'Grand battement développé', ru: 'Мягкий гран батман' },
     aliases: ['grand battement jeté développé', 'soft battement', 'гранд батман девлоппе', 'мягкий батман'],
+    termIds: ['grand-battement', 'developpe', 'fifth-position', 'arms-front'],
     setup: {
       en: 'Fifth, right foot in front, arms rounded before you. Leave plenty of room.',
       nl: 'Vijfde, rechts voor, armen rond voor je. Zorg voor veel ruimte.',
@@ -221,6 +224,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     cautions: ['hips', 'back', 'balance'],
     title: { en: 'Grand battement balançoire', nl: 'Grand battement balançoire', ru: 'Гран батман балансуар' },
     aliases: ['grand battement en cloche', 'grand battement jeté balancé', 'гранд батман жете балансе'],
+    termIds: ['grand-battement', 'balancoire', 'pointed-foot', 'arms-side', 'first-position'],
     setup: {
       en: 'Right foot pointed behind, arms wide. Clear the space front and back.',
       nl: 'Rechts gestrekt achter, armen opzij. Maak voor en achter ruimte.',

@@ -27,6 +27,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Grand plié in second', nl: 'Grand plié in de tweede positie', ru: 'Гран плие по второй позиции' },
     aliases: ['grand plié à la seconde', 'deep knee bend', 'гранд плие', 'глубокое приседание'],
+    termIds: ['grand-plie', 'second-position'],
     setup: {
       en: 'Take a generous second position and open the arms.',
       nl: 'Neem een ruime tweede positie en open je armen.',
@@ -83,6 +84,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Grand plié in first', nl: 'Grand plié in de eerste positie', ru: 'Гран плие по первой позиции' },
     aliases: ['grand plié en première', 'full knee bend', 'гранд плие', 'глубокое приседание'],
+    termIds: ['grand-plie', 'demi-plie', 'first-position', 'arms-side', 'arms-low'],
     setup: {
       en: 'First position, arms wide, the spine long.',
       nl: 'Eerste positie, armen opzij, je rug lang.',
@@ -144,6 +146,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       ru: 'Гран плие по пятой с релеве',
     },
     aliases: ['grand plié en cinquième', 'relevé', 'гранд плие'],
+    termIds: ['grand-plie', 'rise', 'demi-plie', 'fifth-position', 'arms-overhead', 'turnout'],
     setup: {
       en: 'Stand in fifth with the right foot in front, and open the arms.',
       nl: 'Sluit in de vijfde, rechts voor, en open je armen.',
@@ -206,6 +209,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       ru: 'Гран плие по четвёртой с перегибом',
     },
     aliases: ['grand plié en quatrième', 'cambré en arrière', 'backbend', 'гранд плие', 'камбре'],
+    termIds: ['grand-plie', 'cambre', 'fourth-position', 'arms-side'],
     setup: {
       en: 'A well-crossed fourth, right foot in front, arms wide.',
       nl: 'Een goed gekruiste vierde, rechts voor, armen opzij.',

@@ -24,6 +24,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Grand battement to the front', nl: 'Grand battement naar voren', ru: 'Гран батман вперёд' },
     aliases: ['grand battement jeté devant', 'front kick', 'beenzwaai', 'гранд батман жете', 'мах вперёд'],
+    termIds: ['grand-battement', 'first-position', 'arms-side', 'devant'],
     setup: {
       en: 'First position, arms wide, with clear space in front of you.',
       nl: 'Eerste positie, armen opzij, met vrije ruimte voor je.',
@@ -81,6 +82,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Grand battement to the side', nl: 'Grand battement opzij', ru: 'Гран батман в сторону' },
     aliases: ['grand battement jeté à la seconde', 'side kick', 'гранд батман жете', 'мах в сторону'],
+    termIds: ['grand-battement', 'demi-plie', 'a-la-seconde'],
     setup: {
       en: 'Heels together, arms open. Make sure there is room on both sides.',
       nl: 'Hielen tegen elkaar, armen open. Zorg voor ruimte aan beide kanten.',
@@ -140,6 +142,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Grand battement to the back', nl: 'Grand battement naar achteren', ru: 'Гран батман назад' },
     aliases: ['grand battement jeté derrière', 'back kick', 'гранд батман жете', 'мах назад'],
+    termIds: ['grand-battement', 'first-position', 'derriere'],
     setup: {
       en: 'First position, left arm forward, right arm wide. Check behind you.',
       nl: 'Eerste positie, linkerarm voor, rechterarm opzij. Kijk even achter je.',
@@ -197,6 +200,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['hips', 'balance', 'back'],
     title: { en: 'Grand battement en croix', nl: 'Grand battement en croix', ru: 'Гран батман крестом' },
     aliases: ['grand battement jeté', 'high kicks', 'гранд батман жете крестом', 'махи'],
+    termIds: ['grand-battement', 'en-croix', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, arms strong and wide.',
       nl: 'Vijfde positie, rechts voor, armen stevig opzij.',

@@ -25,6 +25,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Demi-plié in first', nl: 'Demi-plié in de eerste positie', ru: 'Деми-плие по первой позиции' },
     aliases: ['demi-plié', 'knee bend', 'плие', 'полуприседание'],
+    termIds: ['demi-plie', 'first-position', 'arms-low'],
     setup: {
       en: 'Heels together, toes apart, arms low and round.',
       nl: 'Hielen tegen elkaar, tenen naar buiten, armen laag en rond.',
@@ -75,6 +76,7 @@ export const PLIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Demi-plié in second', nl: 'Demi-plié in de tweede positie', ru: 'Деми-плие по второй позиции' },
     aliases: ['demi-plié à la seconde', 'wide knee bend', 'плие', 'полуприседание'],
+    termIds: ['demi-plie', 'second-position', 'arms-side'],
     setup: {
       en: 'Feet a little wider than your hips, toes out, arms wide.',
       nl: 'Voeten iets breder dan je heupen, tenen naar buiten, armen opzij.',
@@ -131,6 +133,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Demi-plié with port de bras', nl: 'Demi-plié met port de bras', ru: 'Деми-плие с пор де бра' },
     aliases: ['plié with arms', 'plié met armen', 'плие с руками'],
+    termIds: ['demi-plie', 'port-de-bras', 'first-position'],
     setup: {
       en: 'Stand in first, with the arms resting low in an oval.',
       nl: 'Sta in de eerste positie, je armen laag in een ovaal.',
@@ -186,6 +189,7 @@ export const PLIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Demi-plié in third', nl: 'Demi-plié in de derde positie', ru: 'Деми-плие по третьей позиции' },
     aliases: ['demi-plié en troisième', 'third position', 'плие'],
+    termIds: ['demi-plie', 'third-position', 'arms-side'],
     setup: {
       en: 'Right heel against the middle of the left foot, arms wide.',
       nl: 'Rechterhiel tegen het midden van je linkervoet, armen opzij.',
@@ -246,6 +250,7 @@ export const PLIES: ExerciseEntry[] = [
       ru: 'Плие по четвёртой с наклоном',
     },
     aliases: ['demi-plié en quatrième', 'cambré de côté', 'деми-плие', 'камбре'],
+    termIds: ['demi-plie', 'cambre', 'fourth-position', 'arms-side', 'turnout'],
     setup: {
       en: 'Fourth position, right foot a short step in front, arms wide.',
       nl: 'Vierde positie, rechtervoet een kleine stap voor, armen opzij.',

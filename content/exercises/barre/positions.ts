@@ -15,6 +15,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'First and second position', nl: 'Eerste en tweede positie', ru: 'Первая и вторая позиции ног' },
     aliases: ['première position', 'seconde position', 'turnout', 'uitdraai', 'voetposities', 'выворотность'],
+    termIds: ['second-position', 'turnout', 'first-position'],
     setup: {
       en: 'Feet together, toes forward, hands on your hips.',
       nl: 'Voeten tegen elkaar, tenen naar voren, handen in je zij.',
@@ -81,6 +82,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       'vijfde positie',
       'пятая позиция',
     ],
+    termIds: ['first-position', 'second-position', 'fourth-position', 'fifth-position', 'third-position'],
     setup: {
       en: 'Heels together in first, arms a little out. The right foot moves.',
       nl: 'Hielen tegen elkaar, armen iets opzij. Je rechtervoet beweegt.',

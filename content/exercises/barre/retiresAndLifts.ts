@@ -27,6 +27,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Low retiré', nl: 'Lage retiré', ru: 'Невысокое ретире' },
     aliases: ['battement retiré', 'passé', 'demi-retiré', 'пассе'],
+    termIds: ['retire', 'first-position', 'arms-low'],
     setup: {
       en: 'First position, arms low. Rest your eyes on one spot.',
       nl: 'Eerste positie, armen laag. Kijk naar één vast punt.',
@@ -84,6 +85,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Relevé lent front and side', nl: 'Relevé lent voor en opzij', ru: 'Релеве лян вперёд и в сторону' },
     aliases: ['battement relevé lent', 'slow leg lift', 'langzaam been heffen', 'батман релеве лян', 'релевелян'],
+    termIds: ['releve-lent', 'first-position', 'arms-low', 'standing-leg', 'devant', 'a-la-seconde'],
     setup: {
       en: 'Stand tall in first, arms low. Nothing here is hurried.',
       nl: 'Sta rechtop in de eerste, armen laag. Neem alle tijd.',
@@ -144,6 +146,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Low développé to the front', nl: 'Lage développé naar voren', ru: 'Невысокое девлоппе вперёд' },
     aliases: ['battement développé devant', 'девелопе', 'батман девелоппе'],
+    termIds: ['developpe', 'third-position', 'arms-low', 'devant'],
     setup: {
       en: 'Right foot in front in third position, the arms low and round.',
       nl: 'Rechts voor in de derde positie, armen laag en rond.',
@@ -202,6 +205,7 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Retiré passé from fifth', nl: 'Retiré passé uit de vijfde', ru: 'Пассе из пятой позиции' },
     aliases: ['battement retiré', 'passé', 'ретире'],
+    termIds: ['retire', 'passe', 'fifth-position', 'arms-low', 'arms-overhead'],
     setup: {
       en: 'Fifth position, right foot in front, arms low, shoulders wide.',
       nl: 'Vijfde positie, rechts voor, armen laag, schouders breed.',

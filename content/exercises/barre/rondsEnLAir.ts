@@ -34,6 +34,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Rond de jambe at 45 degrees', nl: 'Rond de jambe op 45 graden', ru: 'Ронд де жамб на 45 градусов' },
     aliases: ['demi-grand rond de jambe', 'rond de jambe en dehors', 'рон де жамб на воздух'],
+    termIds: ['rond-de-jambe', 'first-position', 'arms-low', 'standing-leg', 'en-l-air'],
     setup: {
       en: 'Stand in first, arms low. This circle is drawn in the air.',
       nl: 'Sta in de eerste, armen laag. Deze cirkel teken je in de lucht.',
@@ -92,6 +93,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['knees', 'hips', 'balance'],
     title: { en: "Rond de jambe en l'air", nl: "Rond de jambe en l'air", ru: 'Ронд де жамб ан лер' },
     aliases: ["rond en l'air", 'en dehors', 'en dedans', 'рон де жамб анлер', 'круг в воздухе'],
+    termIds: ['rond-de-jambe-en-l-air', 'fifth-position', 'en-dehors', 'en-dedans'],
     setup: {
       en: 'Fifth, right foot in front. The arms stay wide throughout.',
       nl: 'Vijfde, rechts voor. Je armen blijven de hele tijd opzij.',
@@ -168,6 +170,7 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
     cautions: ['hips', 'balance', 'back'],
     title: { en: 'Grand rond de jambe jeté', nl: 'Grand rond de jambe jeté', ru: 'Гран ронд де жамб жете' },
     aliases: ['rond de jambe jeté en dehors', 'thrown leg circle', 'гранд рон де жамб жете'],
+    termIds: ['grand-rond-de-jambe', 'attitude', 'arms-side'],
     setup: {
       en: 'Point the right foot behind, arms wide. Check the room around you.',
       nl: 'Strek rechts achter, armen opzij. Kijk of je rondom ruimte hebt.',

@@ -26,6 +26,7 @@ export const TENDUS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Tendu to the side', nl: 'Tendu opzij', ru: 'Батман тандю в сторону' },
     aliases: ['battement tendu à la seconde', 'tendu de côté', 'тандю', 'тендю'],
+    termIds: ['tendu', 'first-position', 'a-la-seconde'],
     setup: {
       en: 'First position, hands on your hips, both knees straight.',
       nl: 'Eerste positie, handen in je zij, beide knieën gestrekt.',
@@ -85,6 +86,7 @@ export const TENDUS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Tendu to the front', nl: 'Tendu naar voren', ru: 'Батман тандю вперёд' },
     aliases: ['battement tendu devant', 'тандю', 'тендю'],
+    termIds: ['tendu', 'first-position', 'devant'],
     setup: {
       en: 'Heels together, arms held a little away from your sides.',
       nl: 'Hielen tegen elkaar, armen een stukje van je lichaam.',
@@ -141,6 +143,7 @@ export const TENDUS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tendu to the back', nl: 'Tendu naar achteren', ru: 'Батман тандю назад' },
     aliases: ['battement tendu derrière', 'тандю', 'тендю'],
+    termIds: ['tendu', 'first-position', 'derriere'],
     setup: {
       en: 'First position, arms half open in front of you, palms up.',
       nl: 'Eerste positie, armen half open voor je, handpalmen omhoog.',
@@ -199,6 +202,7 @@ export const TENDUS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Tendu en croix', nl: 'Tendu en croix', ru: 'Батман тандю крестом' },
     aliases: ['battement tendu', 'тандю', 'тендю'],
+    termIds: ['tendu', 'en-croix', 'arms-side', 'first-position'],
     setup: {
       en: 'Heels together, arms wide. The right leg works first.',
       nl: 'Hielen tegen elkaar, armen opzij. Je rechterbeen begint.',
@@ -259,6 +263,7 @@ export const TENDUS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tendu closing in plié', nl: 'Tendu met demi-plié', ru: 'Батман тандю с деми-плие' },
     aliases: ['battement tendu avec demi-plié', 'тандю с плие', 'тендю'],
+    termIds: ['tendu', 'demi-plie', 'first-position', 'arms-low', 'arms-side'],
     setup: {
       en: 'Begin in first with the arms low. The right foot is ready.',
       nl: 'Begin in de eerste, armen laag. Je rechtervoet staat klaar.',
@@ -320,6 +325,7 @@ export const TENDUS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tendu with a heel press', nl: 'Tendu met de hiel neer', ru: 'Тандю с опусканием пятки' },
     aliases: ['battement tendu pour le pied', 'double tendu', 'dubbele tendu', 'пур ле пье', 'двойное тандю'],
+    termIds: ['tendu', 'first-position'],
     setup: {
       en: 'Stand in first and carry the arms out to the sides.',
       nl: 'Sta in de eerste en houd je armen opzij.',

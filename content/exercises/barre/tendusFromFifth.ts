@@ -38,6 +38,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       ru: 'Тандю в сторону из пятой позиции',
     },
     aliases: ['battement tendu à la seconde', 'tendu from fifth', 'тандю из пятой'],
+    termIds: ['tendu', 'demi-plie', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Fifth position, right foot in front, arms low and open.',
       nl: 'Vijfde positie, rechtervoet voor, armen laag opzij.',
@@ -101,6 +102,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       ru: 'Тандю из пятой с работой рук',
     },
     aliases: ['battement tendu en croix', 'port de bras', 'тандю крестом'],
+    termIds: ['tendu', 'fifth-position', 'arms-front', 'arms-side'],
     setup: {
       en: 'Fifth position, right foot in front, arms rounded before you.',
       nl: 'Rechts voor in de vijfde, armen rond voor je.',
@@ -161,6 +163,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Battement soutenu', nl: 'Battement soutenu', ru: 'Батман сутеню' },
     aliases: ['tendu soutenu', 'sous-sus', 'сотеню', 'тандю сутеню'],
+    termIds: ['battement-soutenu', 'pointed-foot', 'fifth-position', 'demi-pointe'],
     setup: {
       en: 'Fifth position, right foot in front. Let the arms rest low.',
       nl: 'Vijfde positie, rechts voor. Laat je armen laag rusten.',
@@ -219,6 +222,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Pas de cheval from fifth', nl: 'Pas de cheval uit de vijfde', ru: 'Па де шеваль из пятой' },
     aliases: ['pas de cheval', 'horse step', 'petit développé', 'paardenpas', 'па де шваль'],
+    termIds: ['pas-de-cheval', 'tendu', 'cou-de-pied', 'fifth-position'],
     setup: {
       en: 'Stand in fifth, right foot in front, arms slightly open.',
       nl: 'Sta in de vijfde, rechts voor, armen iets geopend.',
@@ -284,6 +288,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       ru: 'Тандю через четвёртую с релеве',
     },
     aliases: ['battement tendu', 'transfer of weight', 'relevé en quatrième', 'тандю с переходом'],
+    termIds: ['tendu', 'rise', 'demi-plie', 'fourth-position', 'fifth-position', 'arms-side'],
     setup: {
       en: 'Fifth, right foot in front, arms wide. Leave room to step forward.',
       nl: 'Vijfde, rechts voor, armen opzij. Houd een stap ruimte voor je.',
@@ -345,6 +350,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Quick tendus, changing legs', nl: 'Snelle tendus met beenwissel', ru: 'Быстрые тандю со сменой ног' },
     aliases: ['battements tendus', 'accent in', 'тандю в темпе'],
+    termIds: ['tendu', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'A tight fifth, right foot in front, left arm rounded before you.',
       nl: 'Een strakke vijfde, rechts voor, linkerarm rond voor je.',

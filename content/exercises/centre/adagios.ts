@@ -43,6 +43,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'hips'],
     title: { en: 'Little adagio in the centre', nl: 'Klein adagio in het midden', ru: 'Маленькое адажио на середине' },
     aliases: ['adage', 'développé croisé devant', 'à la seconde', 'demi-rond', 'девлоппе', 'девелопе'],
+    termIds: ['developpe', 'croise', 'en-face', 'adagio', 'fifth-position', 'standing-leg', 'a-la-seconde'],
     setup: {
       en: 'Face the left corner in fifth, with the right foot in front.',
       nl: 'Sta in de vijfde naar de linkerhoek, rechts voor.',
@@ -102,6 +103,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'Développé to arabesque', nl: 'Développé naar arabesque', ru: 'Девлоппе в арабеск' },
     aliases: ['développé derrière', 'arabesque', 'девелопе'],
+    termIds: ['developpe', 'arabesque', 'fifth-position', 'arms-low', 'standing-leg'],
     setup: {
       en: 'Fifth position, right foot behind, arms low.',
       nl: 'Vijfde positie, rechtervoet achter, armen laag.',
@@ -164,6 +166,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'back', 'hips', 'knees'],
     title: { en: 'Attitude croisée', nl: 'Attitude croisée', ru: 'Аттитюд круазе' },
     aliases: ['attitude derrière', 'attitude allongée', 'атитюд'],
+    termIds: ['attitude', 'croise', 'fondu', 'fifth-position'],
     setup: {
       en: 'Fifth croisé with the right foot in front. The back leg works.',
       nl: 'Vijfde croisé, rechtervoet voor. Je achterste been werkt.',
@@ -232,6 +235,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'Promenade in arabesque', nl: 'Promenade in arabesque', ru: 'Тур лян в арабеске' },
     aliases: ['tour lent', 'tour de promenade', 'тур лан', 'медленный поворот'],
+    termIds: ['promenade', 'arabesque', 'pointed-foot'],
     setup: {
       en: 'Right foot pointed behind, left arm forward. Check that your leg has room all round.',
       nl: 'Rechtervoet in tendu achter, linkerarm voor. Kijk of je been rondom ruimte heeft.',
@@ -289,6 +293,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'hips', 'back'],
     title: { en: 'Adagio with a fouetté', nl: 'Adagio met fouetté', ru: 'Адажио с поворотом фуэте' },
     aliases: ['fouetté d’adage', 'grand fouetté', 'rotation', 'фуэтте'],
+    termIds: ['fouette', 'arabesque', 'adagio', 'fifth-position'],
     setup: {
       en: 'Face the right wall in fifth, right foot in front.',
       nl: 'Sta in de vijfde naar de rechtermuur, rechtervoet voor.',
@@ -349,6 +354,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     cautions: ['balance', 'back', 'hips'],
     title: { en: 'Penché without the barre', nl: 'Penché zonder barre', ru: 'Арабеск панше на середине' },
     aliases: ['arabesque penchée', 'penché', 'панше', 'пенше'],
+    termIds: ['penche', 'arabesque'],
     setup: {
       en: 'Stand on the left leg in arabesque, with the right toes on the floor.',
       nl: 'Sta in arabesque op links, je rechtertenen op de vloer.',

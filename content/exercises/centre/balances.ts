@@ -34,6 +34,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Finding your aplomb', nl: 'Je aplomb vinden', ru: 'Апломб: устойчивость' },
     aliases: ['aplomb', 'sur le cou-de-pied', 'one-leg balance', 'evenwicht', 'равновесие', 'ку-де-пье'],
+    termIds: ['cou-de-pied', 'aplomb'],
     setup: {
       en: 'Heels together. Choose a spot at eye level to look at.',
       nl: 'Hielen tegen elkaar. Kies een punt op ooghoogte.',
@@ -83,6 +84,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Rise and look around', nl: 'Omhoog en rondkijken', ru: 'Равновесие с поворотом головы' },
     aliases: ['équilibre', 'relevé', 'demi-pointe', 'balans', 'релеве', 'полупальцы'],
+    termIds: ['rise', 'first-position', 'demi-pointe'],
     setup: {
       en: 'Stand in first position, within reach of a wall if you like.',
       nl: 'Sta in de eerste positie, gerust in de buurt van een muur.',
@@ -137,6 +139,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Retiré with port de bras', nl: 'Retiré met port de bras', ru: 'Ретире с пор де бра' },
     aliases: ['retiré', 'passé', 'équilibre', 'balance', 'пассе', 'равновесие'],
+    termIds: ['retire', 'port-de-bras', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Stand in fifth with the right foot in front and the arms low.',
       nl: 'Sta in de vijfde, rechts voor, je armen laag.',
@@ -195,6 +198,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance', 'knees', 'back'],
     title: { en: 'Piqué arabesque', nl: 'Piqué arabesque', ru: 'Пике в арабеск' },
     aliases: ['posé arabesque', 'piqué en arabesque', 'пике арабеск'],
+    termIds: ['pique', 'arabesque', 'fondu'],
     setup: {
       en: 'Point the right foot in front, with one long step of room ahead.',
       nl: 'Rechtervoet in tendu voor. Je hebt één grote stap ruimte nodig.',

@@ -17,6 +17,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Croisé: your first poses', nl: 'Croisé: je eerste poses', ru: 'Позы круазе' },
     aliases: ['croisé devant', 'croisé derrière', 'круазе', 'круазэ'],
+    termIds: ['croise', 'tendu', 'epaulement', 'devant', 'derriere'],
     setup: {
       en: 'Turn to the left corner of the room, with the right foot in front.',
       nl: 'Draai naar de linkerhoek van de kamer, je rechtervoet voor.',
@@ -92,6 +93,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Effacé and écarté', nl: 'Effacé en écarté', ru: 'Позы эффасе и экарте' },
     aliases: ['effacé devant', 'écarté devant', 'ouvert', 'эфасе', 'экартэ'],
+    termIds: ['efface', 'ecarte', 'tendu', 'epaulement', 'pointed-foot', 'fifth-position'],
     setup: {
       en: 'Face the front in fifth, right foot in front.',
       nl: 'Sta recht naar voren in de vijfde, rechts voor.',
@@ -168,6 +170,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Chassé to first arabesque', nl: 'Chassé naar de eerste arabesque', ru: 'Шассе в первый арабеск' },
     aliases: ['chassé', 'première arabesque', 'pas de bourrée', 'enchaînement', 'па шассе'],
+    termIds: ['chasse', 'arabesque', 'fondu', 'pas-de-bourree', 'fifth-position'],
     setup: {
       en: 'Right foot in front in fifth, with a metre of room to your right.',
       nl: 'Vijfde positie, rechts voor, met rechts van je een meter ruimte.',

@@ -22,6 +22,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Learning to spot', nl: 'Leren spotten', ru: 'Учимся держать точку' },
     aliases: ['spotting', 'turns', 'draaien', 'точка', 'вращения'],
+    termIds: ['spotting'],
     setup: {
       en: 'Feet together, hands on your hips. Fix your eyes on one spot.',
       nl: 'Voeten bij elkaar, handen in je zij. Kijk naar één punt.',
@@ -83,6 +84,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Quarter turns with a tendu', nl: 'Kwartdraaien met tendu', ru: 'Повороты на четверть круга' },
     aliases: ['battement tendu en tournant', 'quart de tour', 'тандю ан турнан'],
+    termIds: ['tendu', 'arms-low'],
     setup: {
       en: 'Heels together, arms low. You will face each wall in turn.',
       nl: 'Hielen tegen elkaar, armen laag. Je draait steeds naar de volgende muur.',
@@ -147,6 +149,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Three-step turn', nl: 'Draai in drie stappen', ru: 'Поворот на трёх шагах' },
     aliases: ['walking turn', 'chaînés preparation', 'driepasdraai', 'подготовка к шене'],
+    termIds: ['three-step-turn', 'spotting'],
     setup: {
       en: 'Point the right foot to the side. You need three steps of room that way.',
       nl: 'Strek je rechtervoet opzij. Je hebt aan die kant drie stappen ruimte nodig.',
@@ -198,6 +201,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Soutenu turn', nl: 'Soutenu en tournant', ru: 'Сутеню ан турнан' },
     aliases: ['soutenu en tournant', 'assemblé soutenu', 'détourné', 'сотеню'],
+    termIds: ['soutenu', 'spotting', 'fifth-position', 'demi-pointe'],
     setup: {
       en: 'Fifth position with the right foot in front. This turn stays on the spot.',
       nl: 'Vijfde positie, rechtervoet voor. Deze draai blijft op de plaats.',

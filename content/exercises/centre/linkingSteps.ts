@@ -39,6 +39,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée, step by step', nl: 'Pas de bourrée, stap voor stap', ru: 'Па де бурре по шагам' },
     aliases: ['pas de bourrée dessous', 'back side front', 'па-де-бурре', 'па де буре'],
+    termIds: ['pas-de-bourree'],
     setup: {
       en: 'Stand on the left leg and point the right foot to the side.',
       nl: 'Sta op je linkerbeen en strek je rechtervoet opzij.',
@@ -91,6 +92,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Balancé: the waltz step', nl: 'Balancé: de walspas', ru: 'Балансе из стороны в сторону' },
     aliases: ['balancé de côté', 'pas de valse', 'па балансе', 'балянсе'],
+    termIds: ['balance', 'pointed-foot', 'arms-side'],
     setup: {
       en: 'Arms wide, weight on the left leg, right foot pointed to the side.',
       nl: 'Armen wijd, gewicht op links, je rechtervoet gestrekt opzij.',
@@ -142,6 +144,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée piqué', nl: 'Pas de bourrée piqué', ru: 'Па де бурре с переменой ног' },
     aliases: ['picked-up pas de bourrée', 'па-де-бурре', 'па де бурре пике'],
+    termIds: ['pas-de-bourree', 'pique'],
     setup: {
       en: 'Stand on the left leg, with the right foot behind the ankle.',
       nl: 'Sta op links, je rechtervoet achter je enkel.',
@@ -196,6 +199,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Balancé forward and back', nl: 'Balancé voor- en achteruit', ru: 'Балансе вперёд и назад' },
     aliases: ['balancé en avant', 'balancé en arrière', 'waltz', 'па балансе'],
+    termIds: ['balance'],
     setup: {
       en: 'Point the right foot in front. Right arm rounded, left arm wide.',
       nl: 'Rechtervoet in tendu voor. Rechterarm rond, linkerarm opzij.',

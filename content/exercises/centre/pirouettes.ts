@@ -32,6 +32,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       ru: 'Полупируэты из четвёртой позиции',
     },
     aliases: ['demi-pirouette en dehors', 'préparation', 'half turn', 'препарасьон', 'подготовка к пируэту'],
+    termIds: ['pirouette', 'spotting', 'retire', 'fourth-position', 'fifth-position', 'arms-front', 'preparation'],
     setup: {
       en: 'Right foot in front in fifth, both arms rounded before you.',
       nl: 'Vijfde positie, rechts voor, beide armen rond voor je.',
@@ -100,6 +101,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       ru: 'Пируэт ан деор из пятой позиции',
     },
     aliases: ['pirouette', 'turn', 'пируэт', 'тур'],
+    termIds: ['pirouette', 'spotting', 'retire', 'en-dehors', 'fifth-position', 'preparation'],
     setup: {
       en: 'Right foot in front, right arm rounded, left arm wide.',
       nl: 'Rechtervoet voor, rechterarm rond, linkerarm opzij.',
@@ -158,6 +160,16 @@ export const PIROUETTES: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pirouette en dedans', nl: 'Pirouette en dedans', ru: 'Пируэт ан дедан' },
     aliases: ['inside pirouette', 'inward turn', 'tour en dedans', 'тур ан дедан'],
+    termIds: [
+      'pirouette',
+      'spotting',
+      'retire',
+      'pointed-foot',
+      'en-dedans',
+      'arms-side',
+      'arms-overhead',
+      'preparation',
+    ],
     setup: {
       en: 'Stand on the right leg, left foot pointed to the side, arms wide.',
       nl: 'Sta op rechts, je linkervoet in tendu opzij, armen wijd.',

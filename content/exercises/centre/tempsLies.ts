@@ -34,6 +34,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Temps lié from side to side', nl: 'Temps lié heen en weer', ru: 'Тан лие из стороны в сторону' },
     aliases: ['temps lié de côté', 'weight transfer', 'gewicht verplaatsen', 'тан лие', 'танлие'],
+    termIds: ['temps-lie', 'pointed-foot', 'arms-low'],
     setup: {
       en: 'Heels together and arms low, with a step of room to your right.',
       nl: 'Hielen tegen elkaar, armen laag. Houd rechts een stap ruimte.',
@@ -85,6 +86,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Ballet walks', nl: 'Lopen als een danser', ru: 'Танцевальный шаг' },
     aliases: ['pas marché', 'classical walk', 'balletloop', 'па марше', 'шаг с носка'],
+    termIds: ['ballet-walk'],
     setup: {
       en: 'Heels together, arms a little open. You need two steps of room ahead.',
       nl: 'Hielen tegen elkaar, armen iets open. Houd twee stappen ruimte voor je.',
@@ -154,6 +156,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Temps lié in croisé', nl: 'Temps lié in croisé', ru: 'Тан лие вперёд и назад' },
     aliases: ['temps lié en avant', 'temps lié en arrière', 'temps lié par terre', 'танлие'],
+    termIds: ['temps-lie', 'croise', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth position facing the left corner, right foot in front.',
       nl: 'Vijfde positie naar de linkerhoek, rechtervoet voor.',
@@ -217,6 +220,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Gliding pas de basque', nl: 'Glijdende pas de basque', ru: 'Па де баск без прыжка' },
     aliases: ['pas de basque glissé', 'pas de basque par terre', 'па-де-баск'],
+    termIds: ['pas-de-basque', 'croise', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth croisé, right foot in front, with a metre of room all round.',
       nl: 'Vijfde croisé, rechts voor, met rondom een meter ruimte.',

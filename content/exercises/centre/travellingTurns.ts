@@ -39,6 +39,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Slow chaînés', nl: 'Langzame chaînés', ru: 'Шене в медленном темпе' },
     aliases: ['tours chaînés déboulés', 'chaines', 'petits tours', 'шэнэ', 'туры шене'],
+    termIds: ['chaines', 'spotting'],
     setup: {
       en: 'Clear two metres to your right. Point the right foot there, and look that way.',
       nl: 'Maak rechts twee meter vrij. Wijs er met je rechtervoet heen en kijk die kant op.',
@@ -94,6 +95,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Piqué turns', nl: 'Tours piqués', ru: 'Туры пике' },
     aliases: ['tours piqués en dedans', 'posé turns', 'тур пике', 'пике ан дедан'],
+    termIds: ['pique-turn', 'spotting'],
     setup: {
       en: 'Point the right foot side, right arm rounded. You need two metres that way.',
       nl: 'Rechtervoet in tendu, rechterarm rond. Je hebt opzij twee meter nodig.',

@@ -53,6 +53,7 @@ export const REVERENCES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Révérence with a curtsy', nl: 'Révérence met een zijstap', ru: 'Реверанс с шагом' },
     aliases: ['révérence', 'bow', 'поклон'],
+    termIds: ['reverence', 'arms-low'],
     setup: {
       en: 'Heels together, arms low. It is time to say thank you.',
       nl: 'Hielen tegen elkaar, armen laag. Tijd om te bedanken.',
@@ -105,6 +106,7 @@ export const REVERENCES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Révérence from the heart', nl: 'Révérence met de hand op het hart', ru: 'Поклон от сердца' },
     aliases: ['révérence', 'bow', 'buiging', 'реверанс'],
+    termIds: ['reverence', 'first-position', 'arms-low'],
     setup: {
       en: 'First position, arms low. Picture a full theatre.',
       nl: 'Eerste positie, armen laag. Stel je een volle zaal voor.',
@@ -159,6 +161,7 @@ export const REVERENCES: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Grande révérence', nl: 'Grande révérence', ru: 'Большой реверанс' },
     aliases: ['stage curtsy', 'bow', 'diepe buiging', 'сценический поклон'],
+    termIds: ['reverence', 'first-position'],
     setup: {
       en: 'Stand in first position for your curtain call.',
       nl: 'Sta in de eerste positie, klaar voor het slotapplaus.',

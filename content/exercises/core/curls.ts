@@ -32,6 +32,7 @@ export const CURLS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Curl with port de bras', nl: 'Oprollen met port de bras', ru: 'Скручивание с пор де бра' },
     aliases: ['ballet crunch', 'chest lift', 'buikspieren', 'пресс'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Lie on your back, knees bent, arms rounded beyond your head.',
       nl: 'Ga op je rug liggen, knieën gebogen, armen rond voorbij je hoofd.',
@@ -173,6 +174,7 @@ export const CURLS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: "The dancer's hundred", nl: 'De honderd voor dansers', ru: 'Балетная сотня' },
     aliases: ['the hundred', 'pilates', 'пилатес', 'пресс'],
+    termIds: ['first-position'],
     setup: {
       en: 'Lie on your back, knees up, arms long by your sides.',
       nl: 'Ga op je rug liggen, knieën in de lucht, armen lang naast je.',

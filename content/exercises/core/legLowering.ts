@@ -41,6 +41,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Turned-out scissors', nl: 'Scharen met uitdraai', ru: 'Выворотные ножницы' },
     aliases: ['ciseaux', 'scissor kicks', 'schaar', 'пресс'],
+    termIds: ['turnout'],
     setup: {
       en: 'Lie on your back, legs to the ceiling, hands behind your head.',
       nl: 'Ga op je rug liggen, benen naar het plafond, handen achter je hoofd.',
@@ -87,6 +88,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Bud and blossom', nl: 'Van knop tot bloem', ru: 'Бутон и цветок' },
     aliases: ['double leg stretch', 'hollow body', 'pilates', 'лодочка на спине'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Lie on your back and draw both knees up, ready to curl.',
       nl: 'Ga op je rug liggen en trek beide knieën op, klaar om op te rollen.',
@@ -137,6 +139,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     cautions: ['back', 'hips'],
     title: { en: 'Staircase of beats', nl: 'Trapje van entrechats', ru: 'Лесенка из заносок' },
     aliases: ['entrechat', 'double leg lowering', 'антраша', 'нижний пресс'],
+    termIds: ['batterie', 'fifth-position'],
     setup: {
       en: 'Lie on your back, legs up in fifth position, palms on the floor.',
       nl: 'Ga op je rug liggen, benen omhoog in de vijfde positie, handen op de vloer.',

@@ -195,6 +195,7 @@ export const PLANKS: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Forearm plank with tendu', nl: 'Onderarmplank met tendu', ru: 'Планка на предплечьях с тандю' },
     aliases: ['plank toe taps', 'elbow plank', 'планка на локтях'],
+    termIds: ['tendu'],
     setup: {
       en: 'Rest on your forearms and knees, with the knees well behind the hips.',
       nl: 'Steun op je onderarmen en knieën, met je knieën ver achter je heupen.',
@@ -241,6 +242,7 @@ export const PLANKS: ExerciseEntry[] = [
     cautions: ['knees', 'wrists'],
     title: { en: 'Plank with arabesque', nl: 'Plank met arabesque', ru: 'Планка с арабеском' },
     aliases: ['plank passé', 'plank leg lift', 'планка на прямых руках'],
+    termIds: ['arabesque'],
     setup: {
       en: 'Kneel with your hands under your shoulders, ready for a full plank.',
       nl: 'Kniel met je handen onder je schouders, klaar voor een hele plank.',
@@ -287,6 +289,7 @@ export const PLANKS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Side plank with port de bras', nl: 'Zijplank met port de bras', ru: 'Боковая планка с пор де бра' },
     aliases: ['side plank', 'планка'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Lie on your left side, propped on the forearm.',
       nl: 'Ga op je linkerzij liggen, op je onderarm.',

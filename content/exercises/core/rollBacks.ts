@@ -149,6 +149,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       ru: 'Подъём в сед с пор де бра',
     },
     aliases: ['roll-up', 'sit-up', 'pilates', 'пресс'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Lie on your back, legs long and together, arms rounded overhead.',
       nl: 'Ga op je rug liggen, benen lang en gesloten, armen rond boven je hoofd.',
@@ -207,6 +208,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Seated balance with développé', nl: 'Zitbalans met développé', ru: 'Баланс сидя с девлоппе' },
     aliases: ['boat pose', 'V-sit', 'bootje', 'уголок'],
+    termIds: ['developpe'],
     setup: {
       en: 'Sit with your knees bent, lean back and open your arms.',
       nl: 'Ga zitten met gebogen knieën, leun naar achter en open je armen.',

@@ -39,6 +39,7 @@ export const ANKLES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Point and flex', nl: 'Strekken en flexen', ru: 'Стопы от себя и на себя' },
     aliases: ['foot articulation', 'pointe', 'voeten strekken', 'натянуть и сократить стопу'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'Sit with your legs long and your toes pulled towards you.',
       nl: 'Ga zitten met gestrekte benen en trek je tenen naar je toe.',
@@ -96,6 +97,7 @@ export const ANKLES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Seated ankle circles', nl: 'Enkelcirkels in zit', ru: 'Круги стопой сидя' },
     aliases: ['ankle rolls', 'вращение стопой'],
+    termIds: ['flex'],
     setup: {
       en: 'Lean back on your forearms and lift the right leg a little.',
       nl: 'Ga zitten, steun op je onderarmen en til je rechterbeen iets op.',
@@ -153,6 +155,7 @@ export const ANKLES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Walking on the ceiling', nl: 'Lopen op het plafond', ru: 'Шаги по потолку' },
     aliases: ['ankle pumps', 'enkelpomp', 'работа стоп лёжа'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'Lie on your back with both legs up and the knees loose.',
       nl: 'Ga op je rug liggen, benen omhoog en knieën los.',
@@ -255,6 +258,7 @@ export const ANKLES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Flex, open, point, close', nl: 'Flex, open, strek, sluit', ru: 'Стопы через первую позицию' },
     aliases: ['seated turnout', 'en dehors', 'uitdraai in zit', 'выворотность сидя'],
+    termIds: ['pointed-foot', 'flex', 'first-position', 'turnout'],
     setup: {
       en: 'Sit tall with straight legs together and pointed feet.',
       nl: 'Ga rechtop zitten met gesloten benen en gestrekte voeten.',
@@ -311,6 +315,7 @@ export const ANKLES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Heel up, toes over', nl: 'Hiel omhoog, tenen erachteraan', ru: 'Пяткой в потолок' },
     aliases: ['leg extension with flex', 'flex en strek liggend', 'разгибание ноги лёжа'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'On your back, knees bent. Hold behind the right thigh.',
       nl: 'Op je rug, knieën gebogen. Pak je rechterbovenbeen vast.',

@@ -40,6 +40,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'On the tightrope', nl: 'Koorddansen', ru: 'На канате' },
     aliases: ['tandem stance', 'heel to toe', 'tandemstand', 'стопы в одну линию'],
+    termIds: ['arms-side', 'arms-overhead'],
     setup: {
       en: 'Arms wide, right foot straight in front of the left, heel to toe.',
       nl: 'Armen opzij, rechtervoet recht voor je linker, hiel tegen teen.',
@@ -97,6 +98,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Flamingo', nl: 'Flamingo', ru: 'Фламинго' },
     aliases: ['one-leg stand', 'single-leg balance', 'op één been staan', 'стойка на одной ноге'],
+    termIds: ['parallel', 'flex', 'standing-leg'],
     setup: {
       en: 'Stand near a wall with parallel feet and open arms.',
       nl: 'Sta bij een muur, voeten parallel en armen open.',
@@ -156,6 +158,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Star reaches', nl: 'De ster', ru: 'Звезда на одной ноге' },
     aliases: ['star excursion', 'clock taps', 'sterbalans', 'касания по кругу'],
+    termIds: ['standing-leg'],
     setup: {
       en: 'Balance on the left leg, hands on your waist.',
       nl: 'Balanceer op je linkerbeen, handen in je zij.',
@@ -217,6 +220,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'One-leg rises', nl: 'Élevés op één been', ru: 'Подъёмы на одной ноге' },
     aliases: ['single-leg calf raise', 'élevé', 'kuitheffen', 'релеве на одной ноге'],
+    termIds: ['rise'],
     setup: {
       en: 'Stand on the right leg, left foot beside the ankle. A wall may help.',
       nl: 'Sta op rechts, linkervoet naast je enkel. Steun gerust tegen een muur.',
@@ -269,6 +273,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Up on two, down on one', nl: 'Op twee omhoog, op één neer', ru: 'Вверх на двух, вниз на одной' },
     aliases: ['eccentric calf raise', 'élevé', 'excentrisch zakken', 'медленное опускание'],
+    termIds: ['rise', 'first-position'],
     setup: {
       en: 'First position, knees pulled up.',
       nl: 'Eerste positie, knieën goed gestrekt.',

@@ -156,6 +156,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Instep stretch', nl: 'Wreef rekken', ru: 'Растяжка подъёма' },
     aliases: ['top of the foot stretch', 'cou-de-pied', 'wreefrek', 'подъём стопы'],
+    termIds: ['standing-leg'],
     setup: {
       en: 'Rest the tops of your right toes on the floor behind you.',
       nl: 'Zet je rechtervoet achter je, met de bovenkant van je tenen op de vloer.',
@@ -208,6 +209,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Sole and toe stretch', nl: 'Voetzolen en tenen rekken', ru: 'Растяжка подошвы на коленях' },
     aliases: ['toe sit', 'plantar fascia stretch', 'tenenzit', 'растяжка пальцев ног'],
+    termIds: ['demi-pointe'],
     setup: {
       en: 'Kneel upright and tuck all your toes under.',
       nl: 'Kom rechtop op je knieën en zet je tenen in de mat.',

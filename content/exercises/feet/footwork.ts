@@ -57,6 +57,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Gliding bourrées', nl: 'Glijdende bourrées', ru: 'Па де бурре сюиви' },
     aliases: ['pas de bourrée suivi', 'couru', 'bourrée', 'сюиви'],
+    termIds: ['bourree', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, with a metre free on your right.',
       nl: 'Vijfde positie, rechts voor, met rechts van je een meter ruimte.',
@@ -113,6 +114,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Relevés on one foot', nl: 'Relevés op één voet', ru: 'Релеве с ногой на ку-де-пье' },
     aliases: ['relevé sur le cou-de-pied', 'single-leg relevé', 'сюр ле ку-де-пье'],
+    termIds: ['releve', 'demi-plie', 'cou-de-pied', 'demi-pointe'],
     setup: {
       en: 'Stand on the left leg, right foot behind the ankle.',
       nl: 'Sta op links, je rechtervoet achter je enkel.',
@@ -166,6 +168,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Relevé passé', nl: 'Relevé passé', ru: 'Релеве с пассе' },
     aliases: ['retiré passé', 'sissonne simple', 'пассе на полупальцах'],
+    termIds: ['releve', 'passe', 'demi-plie', 'fifth-position', 'standing-leg'],
     setup: {
       en: 'Fifth position, right foot in front. Begin from a plié.',
       nl: 'Vijfde positie, rechts voor. Je begint vanuit plié.',
@@ -221,6 +224,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Piqués from side to side', nl: 'Piqués heen en weer', ru: 'Пике из стороны в сторону' },
     aliases: ['piqué de côté', 'posé', 'шаг пике'],
+    termIds: ['pique', 'demi-plie', 'demi-pointe'],
     setup: {
       en: 'Point the right foot to the side, ready to plié on the left.',
       nl: 'Strek je rechtervoet opzij, klaar voor een plié op links.',
@@ -277,6 +281,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'back', 'balance'],
     title: { en: 'Relevés in arabesque', nl: 'Relevés in arabesque', ru: 'Релеве в арабеске' },
     aliases: ['arabesque relevé', 'арабеск на полупальцах'],
+    termIds: ['releve', 'arabesque', 'demi-plie', 'demi-pointe'],
     setup: {
       en: 'Point the right foot behind you, left arm forward.',
       nl: 'Strek je rechtervoet naar achteren, linkerarm voor.',

@@ -36,6 +36,7 @@ export const RELEVES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Plié, arch, rise', nl: 'Plié, wreef, omhoog', ru: 'Перекат из плие на полупальцы' },
     aliases: ['forced arch', 'plié relevé', 'roll through', 'плие-релеве'],
+    termIds: ['demi-plie', 'rise', 'first-position'],
     setup: {
       en: 'First position, with your weight over all ten toes.',
       nl: 'Eerste positie, je gewicht boven al je tenen.',
@@ -92,6 +93,7 @@ export const RELEVES: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Sous-sus', nl: 'Sous-sus', ru: 'Релеве по пятой позиции' },
     aliases: ['sus-sous', 'relevé in fifth', 'relevé in de vijfde', 'су-сю'],
+    termIds: ['sous-sus', 'demi-plie', 'fifth-position', 'arms-low', 'demi-pointe'],
     setup: {
       en: 'Fifth position, right foot in front, arms low.',
       nl: 'Vijfde positie, rechts voor, armen laag.',
@@ -151,6 +153,7 @@ export const RELEVES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Échappé relevé', nl: 'Échappé relevé', ru: 'Эшаппе на полупальцы' },
     aliases: ['échappé sur les demi-pointes', 'échappé changé', 'па эшаппе', 'эшапе'],
+    termIds: ['echappe-releve', 'demi-plie', 'fifth-position', 'second-position', 'demi-pointe'],
     setup: {
       en: 'Stand in fifth, right foot in front, ready to plié.',
       nl: 'Sta in de vijfde, rechtervoet voor, klaar voor een plié.',
@@ -206,6 +209,7 @@ export const RELEVES: ExerciseEntry[] = [
     cautions: ['knees', 'hips'],
     title: { en: 'Heel lifts in a deep second', nl: 'Hielen heffen in diepe tweede', ru: 'Полупальцы в глубоком плие' },
     aliases: ['forced arch in second', 'plié à la seconde', 'плие по второй позиции'],
+    termIds: ['demi-plie', 'second-position', 'arms-side'],
     setup: {
       en: 'A wide second position, arms to the side.',
       nl: 'Een wijde tweede positie, armen opzij.',

@@ -37,6 +37,7 @@ export const RISES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Ball, point, ball, heel', nl: 'Bal, punt, bal, hiel', ru: 'Полупальцы, носок, пятка' },
     aliases: ['foot roll', 'demi-pointe', 'voet afwikkelen', 'перекат через стопу'],
+    termIds: ['parallel'],
     setup: {
       en: 'Parallel feet, with your weight on the left.',
       nl: 'Voeten parallel, je gewicht op links.',
@@ -95,6 +96,7 @@ export const RISES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Rises and toe lifts', nl: 'Hielen op, tenen op', ru: 'Подъём пяток и пальцев' },
     aliases: ['élevé', 'relevé', 'calf raise', 'релеве', 'полупальцы'],
+    termIds: ['rise', 'parallel'],
     setup: {
       en: 'Feet parallel under your hips, hands on your waist.',
       nl: 'Voeten parallel onder je heupen, handen in je zij.',
@@ -147,6 +149,7 @@ export const RISES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Slow rises in first', nl: 'Langzame élevés in de eerste', ru: 'Релеве по первой позиции' },
     aliases: ['élevé', 'relevé', 'heel raises', 'halve teen', 'подъём на полупальцы'],
+    termIds: ['rise', 'first-position', 'arms-low', 'demi-pointe'],
     setup: {
       en: 'Heels together, toes apart, arms rounded and low.',
       nl: 'Hielen tegen elkaar, tenen naar buiten, armen rond en laag.',
@@ -198,6 +201,7 @@ export const RISES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Staircase rises', nl: 'Trapje op in de tweede', ru: 'Релеве по ступенькам' },
     aliases: ['élevé à la seconde', 'rises in second', 'tweede positie', 'релеве по второй позиции'],
+    termIds: ['rise', 'turnout', 'second-position'],
     setup: {
       en: 'Feet shoulder-width apart and turned out.',
       nl: 'Voeten op schouderbreedte en uitgedraaid.',
@@ -254,6 +258,7 @@ export const RISES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Tiptoe steps', nl: 'Pasjes op halve teen', ru: 'Шаги на полупальцах' },
     aliases: ['demi-pointe walk', 'toe walking', 'op je tenen lopen', 'ходьба на носках'],
+    termIds: ['rise', 'demi-pointe'],
     setup: {
       en: 'Feet close together, hands floating away from your hips.',
       nl: 'Voeten dicht bij elkaar, je handen zweven naast je heupen.',

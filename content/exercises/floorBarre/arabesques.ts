@@ -45,6 +45,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       ru: 'Нога в арабеск лёжа на животе',
     },
     aliases: ['dégagé derrière', 'prone leg lifts', 'арабеск лёжа'],
+    termIds: ['arabesque', 'turnout'],
     setup: {
       en: 'Lie on your front, forehead on your hands, legs a little turned out.',
       nl: 'Ga op je buik liggen, voorhoofd op je handen, benen licht uitgedraaid.',
@@ -95,6 +96,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cautions: ['knees', 'wrists'],
     title: { en: 'Arabesque on all fours', nl: 'Arabesque op handen en knieën', ru: 'Арабеск на четвереньках' },
     aliases: ['kneeling leg lifts', 'tendu derrière', 'махи назад'],
+    termIds: ['arabesque'],
     setup: {
       en: 'On hands and knees, stretch the right leg back, toes on the floor.',
       nl: 'Kom op handen en knieën en strek rechts naar achter, tenen op de vloer.',
@@ -146,6 +148,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Heel beats, face down', nl: 'Hielen tikken in buiklig', ru: 'Пятка о пятку лёжа на животе' },
     aliases: ['batterie', 'prone heel beats', 'заноски'],
+    termIds: ['batterie', 'flex'],
     setup: {
       en: 'Lie on your front, head on your hands, heels together, toes apart.',
       nl: 'Ga op je buik liggen, hoofd op je handen, hielen samen, tenen uit elkaar.',
@@ -192,6 +195,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cautions: ['knees', 'wrists'],
     title: { en: 'Attitude on all fours', nl: 'Attitude op handen en knieën', ru: 'Аттитюд на четвереньках' },
     aliases: ['attitude derrière', 'donkey kick', 'аттитюд назад'],
+    termIds: ['attitude', 'turnout'],
     setup: {
       en: 'Come onto all fours, hands under your shoulders.',
       nl: 'Kom op handen en knieën, je handen onder je schouders.',
@@ -244,6 +248,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cautions: ['knees', 'hips', 'back'],
     title: { en: 'Penché on the forearms', nl: 'Penché op je onderarmen', ru: 'Панше на предплечьях' },
     aliases: ['arabesque penchée', 'développé derrière', 'махи назад'],
+    termIds: ['penche'],
     setup: {
       en: 'Kneel with your forearms on the floor and your hips over your knees.',
       nl: 'Kniel met je onderarmen op de vloer en je heupen boven je knieën.',

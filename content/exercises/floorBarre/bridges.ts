@@ -68,6 +68,7 @@ export const BRIDGES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Bridge with relevé', nl: 'Brug met relevé', ru: 'Мост с релеве' },
     aliases: ['bridge heel raises', 'demi-pointe', 'мостик на полупальцах'],
+    termIds: ['releve'],
     setup: {
       en: 'Lie on your back, knees bent, with your heels close to your seat.',
       nl: 'Ga op je rug liggen, knieën gebogen, hielen dicht bij je billen.',
@@ -180,6 +181,7 @@ export const BRIDGES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Bridge with développé', nl: 'Brug met développé', ru: 'Мост с девлоппе' },
     aliases: ['single-leg bridge', 'shoulder bridge', 'мостик на одной ноге'],
+    termIds: ['developpe'],
     setup: {
       en: 'Lie on your back with your knees bent and your feet close together.',
       nl: 'Ga op je rug liggen, knieën gebogen, voeten dicht bij elkaar.',

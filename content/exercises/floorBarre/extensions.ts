@@ -25,6 +25,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Développé lying down', nl: 'Développé op je rug', ru: 'Девлоппе лёжа на спине' },
     aliases: ['développé devant', 'barre au sol', 'девелопе', 'партер'],
+    termIds: ['developpe', 'turnout'],
     setup: {
       en: 'Lie on your back, left foot flat, right leg long and turned out.',
       nl: 'Ga op je rug liggen, linkervoet plat, rechterbeen lang en uitgedraaid.',
@@ -76,6 +77,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвелоппе лёжа на спине' },
     aliases: ['raccourci', 'reverse développé', 'barre au sol', 'анвлоппе', 'анвелопе'],
+    termIds: ['enveloppe', 'pointed-foot', 'first-position', 'turnout'],
     setup: {
       en: 'Lie on your back in first position, with long, pointed feet.',
       nl: 'Ga op je rug liggen in de eerste positie, met lange, gestrekte voeten.',
@@ -132,6 +134,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Grand battement lying down', nl: 'Grand battement op je rug', ru: 'Гран батман лёжа на спине' },
     aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'гранд батман', 'махи ногой'],
+    termIds: ['grand-battement', 'turnout'],
     setup: {
       en: 'Lie on your back, legs turned out, palms pressing the floor.',
       nl: 'Ga op je rug liggen, benen uitgedraaid, handpalmen stevig op de vloer.',

@@ -126,6 +126,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'The fan', nl: 'De waaier', ru: 'Веер' },
     aliases: ['straddle openings', 'écart', 'side split', 'разведение ног', 'поперечный шпагат'],
+    termIds: ['pointed-foot', 'turnout', 'flex'],
     setup: {
       en: 'Lie on your back with both legs straight up and turned out.',
       nl: 'Ga op je rug liggen met beide benen recht omhoog en uitgedraaid.',
@@ -176,6 +177,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Changements on the ceiling', nl: 'Changements tegen het plafond', ru: 'Шанжман лёжа на спине' },
     aliases: ['batterie', 'entrechat', 'beats', 'заноски', 'антраша'],
+    termIds: ['changement'],
     setup: {
       en: 'Lie on your back, legs up and crossed, the right nearer to you.',
       nl: 'Ga op je rug liggen, benen omhoog en gekruist, rechts het dichtst bij je.',
@@ -221,6 +223,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Frog into side split', nl: 'Van kikker naar split', ru: 'Из лягушки в поперечный шпагат' },
     aliases: ['double développé', 'grand écart', 'straddle', 'middle split'],
+    termIds: ['first-position'],
     setup: {
       en: 'Lie on your back and stretch both legs to the ceiling in first.',
       nl: 'Ga op je rug liggen en strek beide benen naar het plafond, in de eerste positie.',

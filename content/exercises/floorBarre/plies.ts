@@ -24,6 +24,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Plié lying down', nl: 'Plié op je rug', ru: 'Плие лёжа на спине' },
     aliases: ['barre au sol', 'frog slide', 'kikker', 'лягушка', 'партер'],
+    termIds: ['demi-plie', 'flex'],
     setup: {
       en: 'Lie on your back, legs long, heels together, feet flexed in a V.',
       nl: 'Ga op je rug liggen, benen lang, hielen tegen elkaar, voeten geflext in een V.',
@@ -81,6 +82,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Retiré lying down', nl: 'Retiré op je rug', ru: 'Ретире лёжа на спине' },
     aliases: ['passé', 'barre au sol', 'пассе', 'партер'],
+    termIds: ['retire', 'pointed-foot', 'turnout'],
     setup: {
       en: 'Lie on your back, legs long and turned out, toes pointed.',
       nl: 'Ga op je rug liggen, benen lang en uitgedraaid, voeten gestrekt.',
@@ -136,6 +138,7 @@ export const PLIES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Plié on the ceiling', nl: 'Plié tegen het plafond', ru: 'Плие с ногами вверх' },
     aliases: ['plié relevé', 'frog press', 'kikker', 'лягушка'],
+    termIds: ['demi-plie', 'pointed-foot', 'flex'],
     setup: {
       en: 'Lie on your back, legs straight up, heels together, feet flexed.',
       nl: 'Ga op je rug liggen, benen recht omhoog, hielen tegen elkaar, voeten in flex.',

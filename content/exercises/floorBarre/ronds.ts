@@ -77,6 +77,7 @@ export const RONDS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Grand rond lying down', nl: 'Grand rond op je rug', ru: 'Гран ронд лёжа на спине' },
     aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран ронд де жамб', 'гранд рон де жамб'],
+    termIds: ['grand-rond-de-jambe', 'first-position'],
     setup: {
       en: 'Lie on your back in first position, arms wide on the floor.',
       nl: 'Ga op je rug liggen in de eerste positie, armen wijd op de vloer.',
@@ -135,6 +136,7 @@ export const RONDS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Side-lying grand rond', nl: 'Grand rond in zijlig', ru: 'Гран ронд лёжа на боку' },
     aliases: ["grand rond de jambe en l'air", 'big leg circles', 'гран ронд де жамб', 'гранд рон де жамб'],
+    termIds: ['grand-rond-de-jambe'],
     setup: {
       en: 'Lie long on your left side, right hand on the floor in front.',
       nl: 'Ga languit op je linkerzij liggen, rechterhand voor je op de vloer.',

@@ -22,6 +22,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Side-lying leg lifts', nl: 'Been heffen in zijlig', ru: 'Подъёмы ноги лёжа на боку' },
     aliases: ['side leg raise', 'отведение ноги'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'Lie on your left side, head on your arm, legs long.',
       nl: 'Ga op je linkerzij liggen, hoofd op je arm, benen lang.',
@@ -78,6 +79,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Side-lying pendulum', nl: 'Slinger in zijlig', ru: 'Маятник лёжа на боку' },
     aliases: ['battement en cloche', 'balançoire', 'side kick', 'балансуар'],
+    termIds: ['en-cloche', 'flex'],
     setup: {
       en: 'Lie on your left side and raise the top leg to hip height.',
       nl: 'Ga op je linkerzij liggen en til je bovenste been tot heuphoogte.',
@@ -133,6 +135,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Side-lying développé', nl: 'Développé in zijlig', ru: 'Девлоппе лёжа на боку' },
     aliases: ['développé à la seconde', 'barre au sol', 'девелопе в сторону'],
+    termIds: ['developpe', 'retire', 'turnout'],
     setup: {
       en: 'Lie on your left side, legs long, the top one turned out.',
       nl: 'Ga op je linkerzij liggen, benen lang, het bovenste uitgedraaid.',
@@ -194,6 +197,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       ru: 'Гран батман с опорой на локоть',
     },
     aliases: ['grand battement à la seconde', 'side kicks', 'гранд батман', 'махи в сторону'],
+    termIds: ['grand-battement'],
     setup: {
       en: 'Lie on your left side, up on the forearm, right arm overhead.',
       nl: 'Ga op je linkerzij liggen, steun op je onderarm, rechterarm boven je hoofd.',

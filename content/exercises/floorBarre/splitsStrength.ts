@@ -93,6 +93,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Seated leg lifts', nl: 'Been heffen in langzit', ru: 'Подъёмы ноги сидя' },
     aliases: ['relevé lent', 'pike leg lifts', 'релеве лян'],
+    termIds: ['turnout'],
     setup: {
       en: 'Sit tall, legs long and turned out, fingertips on the floor.',
       nl: 'Ga rechtop zitten, benen lang en uitgedraaid, vingertoppen op de vloer.',

@@ -24,6 +24,7 @@ export const TURNOUT: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Single knee openings', nl: 'Knieën om en om openen', ru: 'Раскрытие колена лёжа' },
     aliases: ['bent-knee fallout', 'en dehors', 'uitdraai', 'выворотность'],
+    termIds: ['turnout'],
     setup: {
       en: 'Lie on your back with your knees bent and your feet flat.',
       nl: 'Ga op je rug liggen en zet je voeten plat op de vloer.',
@@ -75,6 +76,7 @@ export const TURNOUT: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'The clam', nl: 'De schelp', ru: 'Ракушка' },
     aliases: ['clamshell', 'turnout', 'oester', 'выворотность'],
+    termIds: ['first-position'],
     setup: {
       en: 'Lie on your left side, head on your arm, knees bent.',
       nl: 'Ga op je linkerzij liggen, hoofd op je arm, knieën gebogen.',
@@ -126,6 +128,7 @@ export const TURNOUT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Lift and turn out', nl: 'Heffen en uitdraaien', ru: 'Подъём ноги с разворотом' },
     aliases: ['en dehors', 'straight leg raise', 'uitdraai', 'выворотность'],
+    termIds: ['turnout', 'flex'],
     setup: {
       en: 'Lie on your back, left knee bent, right leg long with the foot flexed.',
       nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen lang met de voet in flex.',

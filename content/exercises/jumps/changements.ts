@@ -16,6 +16,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Changements', nl: 'Changements', ru: 'Шанжман де пье' },
     aliases: ['changement de pieds', 'petit changement', 'шажман'],
+    termIds: ['changement', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Stand in fifth, right foot in front, and round the arms low.',
       nl: 'Sluit in de vijfde met rechts voor, je armen laag en rond.',
@@ -71,6 +72,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Soubresauts', nl: 'Soubresauts', ru: 'Субресо' },
     aliases: ['soubresaut', 'sauté en cinquième', 'па субресо', 'собресо'],
+    termIds: ['soubresaut', 'fifth-position'],
     setup: {
       en: 'A tight fifth, right foot in front, with a little room ahead.',
       nl: 'Een dichte vijfde, rechts voor, met wat ruimte voor je.',
@@ -132,6 +134,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Entrechat quatre', nl: 'Entrechat quatre', ru: 'Антраша катр' },
     aliases: ['batterie', 'beats', 'entrechat 4', 'заноски', 'антраша-катр'],
+    termIds: ['entrechat', 'batterie', 'fifth-position'],
     setup: {
       en: 'Right foot in front in fifth. The arms stay low and quiet.',
       nl: 'Rechts voor in de vijfde. Je armen blijven laag en stil.',

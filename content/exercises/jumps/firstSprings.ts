@@ -22,6 +22,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'From a rise to a spring', nl: 'Van veren naar springen', ru: 'От полупальцев к прыжку' },
     aliases: ['sauté en sixième', 'parallel jumps', 'sprongetjes', 'трамплинные прыжки', 'соте по шестой'],
+    termIds: ['rise', 'saute', 'parallel'],
     setup: {
       en: 'Feet parallel under your hips, hands on your waist.',
       nl: 'Voeten parallel onder je heupen, handen in je zij.',
@@ -75,6 +76,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Two sautés in second', nl: 'Twee sautés in de tweede', ru: 'Соте по второй позиции' },
     aliases: ['temps levé sauté à la seconde', 'wide jumps', 'сотэ', 'тан леве соте'],
+    termIds: ['saute', 'second-position', 'turnout'],
     setup: {
       en: 'Feet apart and turned out, arms held low and open.',
       nl: 'Voeten uit elkaar en uitgedraaid, armen laag opzij.',
@@ -128,6 +130,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Spring points', nl: 'Wisselsprongetjes met tendu', ru: 'Перескоки с ногой на носок' },
     aliases: ['petits jetés pointés', 'spring points', 'wisselsprong', 'подскоки'],
+    termIds: ['spring-points', 'first-position'],
     setup: {
       en: 'Stand in a small first position with your hands on your hips.',
       nl: 'Sta in een kleine eerste positie, je handen in je zij.',

@@ -32,6 +32,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Glissades', nl: 'Glissades', ru: 'Глиссад' },
     aliases: ['pas glissade', 'glissade dessus', 'glissade changée', 'па глиссад', 'глиссе'],
+    termIds: ['glissade', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot behind, with a long step of room to the right.',
       nl: 'Vijfde positie, rechts achter, met rechts een grote stap ruimte.',
@@ -84,6 +85,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Assemblés', nl: 'Assemblés', ru: 'Ассамбле' },
     aliases: ['pas assemblé', 'assemblé dessus', 'assemblé over', 'па ассамбле', 'асамбле'],
+    termIds: ['assemble', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Stand in fifth with the right foot behind and the arms low.',
       nl: 'Sta in de vijfde, je rechtervoet achter, armen laag.',
@@ -136,6 +138,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Emboîtés', nl: 'Emboîtés', ru: 'Амбуате' },
     aliases: ['pas emboîté devant', 'emboite', 'па амбуате', 'амбуатэ'],
+    termIds: ['emboite', 'fifth-position'],
     setup: {
       en: 'Hands on your hips, and the right foot in front in fifth.',
       nl: 'Handen in je zij, rechtervoet voor in de vijfde.',
@@ -195,6 +198,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Jeté and temps levé', nl: 'Jeté met temps levé', ru: 'Жете и тан леве' },
     aliases: ['petit jeté', 'jeté ordinaire', 'jeté dessus', 'hop', 'па жете', 'жэтэ'],
+    termIds: ['jete', 'temps-leve', 'cou-de-pied'],
     setup: {
       en: 'Stand on the left leg and tuck the right foot behind the ankle.',
       nl: 'Sta op je linkerbeen, rechtervoet in cou-de-pied achter.',
@@ -254,6 +258,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Sissonne fermée', nl: 'Sissonne fermée', ru: 'Сиссон ферме' },
     aliases: ['sissonne en avant', 'sissonne en arrière', 'sissone', 'сисон ферме'],
+    termIds: ['sissonne', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, with a long step of room ahead.',
       nl: 'Vijfde positie, rechts voor, met een grote stap ruimte voor je.',
@@ -324,6 +329,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Pas de chat', nl: 'Pas de chat', ru: 'Па де ша' },
     aliases: ['step of the cat', 'kattensprong', 'па-де-ша', 'кошачий прыжок'],
+    termIds: ['pas-de-chat', 'fifth-position'],
     setup: {
       en: 'Right foot behind in fifth. Leave a metre free on your right.',
       nl: 'Rechts achter in de vijfde. Houd rechts van je een meter vrij.',

@@ -15,6 +15,7 @@ export const SAUTES: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Single sautés in first', nl: 'Losse sautés in de eerste positie', ru: 'Соте по первой позиции' },
     aliases: ['temps levé sauté', 'jump', 'соте', 'сотэ'],
+    termIds: ['saute', 'demi-plie', 'first-position'],
     setup: {
       en: 'Heels together, toes apart, hands on your hips.',
       nl: 'Hielen tegen elkaar, tenen naar buiten, handen in je zij.',
@@ -66,6 +67,7 @@ export const SAUTES: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Échappé sauté', nl: 'Échappé sauté', ru: 'Прыжок эшаппе' },
     aliases: ['pas échappé', 'эшаппе', 'эшапе'],
+    termIds: ['echappe', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Fifth position, right foot in front, arms low.',
       nl: 'Vijfde positie, rechtervoet voor, armen laag.',

@@ -18,6 +18,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Opening the arms', nl: 'De armen openen', ru: 'Раскрываем руки' },
     aliases: ['port de bras', 'bras bas', 'arm positions', 'armposities', 'позиции рук'],
+    termIds: ['port-de-bras', 'arms-low', 'arms-front', 'arms-side'],
     setup: {
       en: 'Heels together. Make a low oval with your arms.',
       nl: 'Hielen tegen elkaar. Maak met je armen een laag ovaal.',
@@ -73,6 +74,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       ru: 'Деми-бра: открытые ладони',
     },
     aliases: ['demi-bras', 'demi-seconde', 'деми бра', 'заниженная вторая позиция'],
+    termIds: ['demi-bras', 'demi-seconde'],
     setup: {
       en: 'Stand with your heels together and your arms softly rounded.',
       nl: 'Sta met je hielen tegen elkaar, je armen laag en zacht rond.',
@@ -127,6 +129,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'One arm, and the eyes follow', nl: 'Eén arm, je blik volgt', ru: 'Взгляд за рукой' },
     aliases: ['port de bras', 'single arm', 'пор де бра одной рукой'],
+    termIds: ['port-de-bras', 'arms-front', 'arms-overhead', 'arms-side'],
     setup: {
       en: 'Right foot in front, left hand on your hip, right arm low.',
       nl: 'Rechtervoet voor, linkerhand in je zij, rechterarm laag.',
@@ -186,6 +189,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Waltzing arms', nl: 'Walsende armen', ru: 'Руки в ритме вальса' },
     aliases: ['port de bras', 'third position arms', 'bras en troisième', 'перевод рук'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Feet comfortably wide, arms open.',
       nl: 'Voeten ruim uit elkaar, armen wijd.',
@@ -242,6 +246,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Reverse port de bras', nl: 'Port de bras andersom', ru: 'Обратное пор де бра' },
     aliases: ['port de bras en dedans', 'пор де бра ан дедан'],
+    termIds: ['port-de-bras', 'arms-low'],
     setup: {
       en: 'Heels together, toes apart. Begin with the arms low.',
       nl: 'Hielen bij elkaar, tenen naar buiten. Je armen beginnen laag.',

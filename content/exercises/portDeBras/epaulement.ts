@@ -99,6 +99,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'First épaulement', nl: 'Kennismaken met épaulement', ru: 'Знакомство с эпольманом' },
     aliases: ['épaulement', 'shouldering', 'эпольман', 'эполеман'],
+    termIds: ['epaulement', 'en-face'],
     setup: {
       en: 'Hands on your hips, elbows wide, heels together.',
       nl: 'Handen in je zij, ellebogen breed, hielen tegen elkaar.',
@@ -157,6 +158,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Long diagonals', nl: 'Lange diagonalen', ru: 'Руки по диагонали' },
     aliases: ['épaulement', 'allongé', 'эпольман', 'аллонже'],
+    termIds: ['demi-plie', 'epaulement', 'first-position', 'arms-front'],
     setup: {
       en: 'First position, arms rounded in front of your ribs.',
       nl: 'Eerste positie, armen rond voor je ribben.',
@@ -220,6 +222,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'The arms of the arabesques', nl: 'De armen van de arabesque', ru: 'Руки в арабесках' },
     aliases: ['arabesque à terre', 'first arabesque', 'second arabesque', 'third arabesque', 'арабеск носком в пол'],
+    termIds: ['arabesque', 'arms-front'],
     setup: {
       en: 'Stand on the right leg, left toes on the floor behind, arms rounded in front.',
       nl: 'Sta op rechts, linkertenen achter je op de vloer, armen rond voor.',
@@ -293,6 +296,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Spanish arms', nl: 'Spaanse armen', ru: 'Испанские руки' },
     aliases: ['port de bras espagnol', 'Kitri', 'Don Quixote', 'Китри', 'Дон Кихот'],
+    termIds: ['port-de-bras', 'arms-side'],
     setup: {
       en: 'Right foot in front, arms wide, chest high.',
       nl: 'Rechtervoet voor, armen wijd, borst hoog.',

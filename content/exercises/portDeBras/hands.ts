@@ -24,6 +24,7 @@ export const HANDS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'The ballet hand', nl: 'De ballethand', ru: 'Постановка кисти' },
     aliases: ['les mains', 'fingers', 'vingers', 'пальцы', 'кисти'],
+    termIds: ['arms-low'],
     setup: {
       en: 'Hold your hands low and out to the sides, palms forward.',
       nl: 'Houd je handen laag opzij, met je handpalmen naar voren.',
@@ -130,6 +131,7 @@ export const HANDS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Allongé at three heights', nl: 'Allongé op drie hoogtes', ru: 'Аллонже на трёх уровнях' },
     aliases: ['allongé', 'arrondi', 'алонже', 'арронди'],
+    termIds: ['allonge'],
     setup: {
       en: 'Heels together. Round the arms a little way from your sides.',
       nl: 'Hielen tegen elkaar. Houd je armen rond, een stukje van je lichaam.',

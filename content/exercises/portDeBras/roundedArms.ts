@@ -13,6 +13,7 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Port de bras in a full circle', nl: 'Port de bras in een hele cirkel', ru: 'Первое пор де бра' },
     aliases: ['port de bras', 'first port de bras', 'пор де бра по кругу'],
+    termIds: ['port-de-bras', 'arms-low', 'arms-front'],
     setup: {
       en: 'Heels together. Round your arms low in front of you.',
       nl: 'Hielen tegen elkaar. Houd je armen laag en rond voor je.',
@@ -68,6 +69,7 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
       ru: 'Пор де бра с наклоном в сторону',
     },
     aliases: ['cambré de côté', 'камбре', 'перегиб в сторону'],
+    termIds: ['port-de-bras', 'cambre', 'turnout'],
     setup: {
       en: 'Feet wide and turned out, arms open to the sides.',
       nl: 'Voeten wijd en uitgedraaid, armen opzij.',

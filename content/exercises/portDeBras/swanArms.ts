@@ -23,6 +23,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'First swan arms', nl: 'Je eerste zwanenarmen', ru: 'Лебединые руки: первые взмахи' },
     aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'крылья'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Stand tall with your heels together and your arms by your sides.',
       nl: 'Sta rechtop, hielen tegen elkaar, armen langs je lichaam.',
@@ -73,6 +74,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'One wing', nl: 'Eén vleugel', ru: 'Одно крыло' },
     aliases: ['bras de cygne', 'swan arm', 'zwanenarm', 'лебединая рука'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Right foot in front. Lay your left hand on your right shoulder.',
       nl: 'Rechtervoet voor. Leg je linkerhand op je rechterschouder.',
@@ -134,6 +136,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Swan in flight', nl: 'Vliegende zwaan', ru: 'Полёт лебедя' },
     aliases: ['bras de cygne', 'swan arms', 'zwanenarmen', 'лебединые руки'],
+    termIds: ['demi-plie', 'port-de-bras', 'first-position'],
     setup: {
       en: 'First position, with room to spread your arms.',
       nl: 'Eerste positie, met ruimte om je armen te spreiden.',
@@ -185,6 +188,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Rippling arms', nl: 'Golvende armen', ru: 'Волна руками' },
     aliases: ['ondulation des bras', 'arm wave', 'swan arms', 'лебединые руки'],
+    termIds: ['second-position'],
     setup: {
       en: 'Feet in second, arms long to the sides, palms down.',
       nl: 'Voeten in de tweede positie, armen lang opzij, handpalmen omlaag.',
@@ -239,6 +243,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: ['balance', 'back', 'knees'],
     title: { en: 'Odette takes wing', nl: 'Odette slaat haar vleugels uit', ru: 'Взлёт Одетты' },
     aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'arabesque'],
+    termIds: ['arabesque', 'pointed-foot'],
     setup: {
       en: 'Stand on the left leg with the right foot pointed behind.',
       nl: 'Sta op je linkerbeen, rechtervoet in tendu achter.',

@@ -102,6 +102,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Figure four', nl: 'Het viertje', ru: 'Четвёрка лёжа' },
     aliases: ['glute stretch', 'piriformis', 'bilspier rekken', 'растяжка ягодиц'],
+    termIds: ['flex'],
     setup: {
       en: 'On your back, knees bent. Cross the right ankle over the left thigh.',
       nl: 'Op je rug, knieën gebogen. Leg je rechterenkel op je linkerbovenbeen.',

@@ -147,6 +147,7 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Full pike', nl: 'Diepe buiging in langzit', ru: 'Полная складка' },
     aliases: ['pike stretch', 'paschimottanasana', 'складка'],
+    termIds: ['pointed-foot'],
     setup: {
       en: 'Sit with the legs together, knees straight and feet pointed.',
       nl: 'Ga zitten, benen gesloten, knieën en voeten gestrekt.',

@@ -161,6 +161,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
     cautions: ['hips', 'knees', 'wrists'],
     title: { en: 'High side split', nl: 'Hoge zijwaartse split', ru: 'Высокий поперечный шпагат' },
     aliases: ['middle split', 'box split', 'splits', 'middenspagaat'],
+    termIds: ['turnout'],
     setup: {
       en: 'Feet wide and turned out, palms on the floor under your shoulders.',
       nl: 'Voeten wijd en uitgedraaid, handen onder je schouders op de vloer.',

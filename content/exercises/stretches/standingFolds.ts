@@ -204,6 +204,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
     cautions: ['hips', 'back', 'balance'],
     title: { en: 'Standing split', nl: 'Staande spagaat', ru: 'Вертикальный шпагат с опорой' },
     aliases: ['penché stretch', 'needle', 'splits', 'шпагат стоя'],
+    termIds: ['standing-leg'],
     setup: {
       en: 'Feet together. Fold forward and set your fingertips on the floor.',
       nl: 'Voeten bij elkaar. Buig voorover en zet je vingertoppen op de vloer.',

@@ -223,6 +223,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Open the gate', nl: 'Het hekje openen', ru: 'Круг коленом наружу' },
     aliases: ['hip openers', 'knee circles', 'heupopener', 'разминка тазобедренных суставов'],
+    termIds: ['standing-leg'],
     setup: {
       en: 'Hands on your waist, or one hand on a wall.',
       nl: 'Handen in je zij, of één hand tegen de muur.',

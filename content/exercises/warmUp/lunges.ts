@@ -154,6 +154,7 @@ export const LUNGES: ExerciseEntry[] = [
     cautions: ['hips', 'balance'],
     title: { en: 'Toy soldier', nl: 'Tinnen soldaatje', ru: 'Оловянный солдатик' },
     aliases: ['straight-leg march', 'high kicks', 'махи прямой ногой'],
+    termIds: ['parallel', 'flex'],
     setup: {
       en: 'Feet parallel, arms wide. Keep the first kicks low.',
       nl: 'Voeten parallel, armen opzij. Houd de eerste zwaaien laag.',
@@ -204,6 +205,7 @@ export const LUNGES: ExerciseEntry[] = [
     cautions: ['knees', 'hips', 'balance'],
     title: { en: 'Lunge to knee drive', nl: 'Van uitval naar knie hoog', ru: 'Из выпада на полупальцы' },
     aliases: ['reverse lunge', 'runner lunge', 'uitvalspas', 'выпад с подъёмом колена'],
+    termIds: ['rise', 'parallel'],
     setup: {
       en: 'Feet parallel, with a long step of room behind you.',
       nl: 'Voeten parallel, met een grote stap ruimte achter je.',
@@ -260,6 +262,7 @@ export const LUNGES: ExerciseEntry[] = [
     cautions: ['knees', 'back'],
     title: { en: 'Sweeping trunk circles', nl: 'Grote rompcirkels', ru: 'Круги корпусом с плие' },
     aliases: ['torso circles', 'body circle', 'romp cirkelen', 'вращение корпусом'],
+    termIds: ['demi-plie', 'second-position'],
     setup: {
       en: 'Second position, arms rounded above your head.',
       nl: 'Tweede positie, armen rond boven je hoofd.',

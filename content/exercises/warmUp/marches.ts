@@ -169,6 +169,7 @@ export const MARCHES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Heel digs', nl: 'Hielen tikken', ru: 'Нога на пятку' },
     aliases: ['heel taps', 'hakken tikken', 'выставление на пятку'],
+    termIds: ['parallel', 'standing-leg'],
     setup: {
       en: 'Feet parallel, elbows bent beside your waist.',
       nl: 'Voeten parallel, ellebogen gebogen naast je middel.',
@@ -279,6 +280,7 @@ export const MARCHES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tap back and reach', nl: 'Tik achter en reik omhoog', ru: 'Носок назад, руки вверх' },
     aliases: ['toe taps behind', 'step back', 'отведение ноги назад'],
+    termIds: ['parallel'],
     setup: {
       en: 'Stand with parallel feet and some space behind you.',
       nl: 'Sta met je voeten parallel en wat ruimte achter je.',
@@ -344,6 +346,7 @@ export const MARCHES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Pedalling feet', nl: 'Trappelen', ru: 'Перекаты с ноги на ногу' },
     aliases: ['prances', 'treading', 'voeten afrollen', 'переминание'],
+    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, hands on your waist, right heel lifted.',
       nl: 'Voeten parallel, handen in je zij, rechterhiel omhoog.',

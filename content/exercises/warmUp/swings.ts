@@ -55,6 +55,7 @@ export const SWINGS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Knee hug and rise', nl: 'Knie naar de borst met élevé', ru: 'Колено к груди с подъёмом' },
     aliases: ['standing knee to chest', 'knie naar de borst', 'подтягивание колена'],
+    termIds: ['rise', 'parallel'],
     setup: {
       en: 'Feet parallel. Fix your eyes on one spot ahead.',
       nl: 'Voeten parallel. Kijk naar één punt recht voor je.',
@@ -109,6 +110,7 @@ export const SWINGS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Hamstring scoops', nl: 'Scheppen langs je been', ru: 'Зачерпнуть воду' },
     aliases: ['hamstring sweeps', 'dynamic hamstring stretch', 'динамическая растяжка'],
+    termIds: ['parallel', 'standing-leg'],
     setup: {
       en: 'Feet parallel. Imagine standing in shallow water.',
       nl: 'Voeten parallel. Stel je voor dat je in ondiep water staat.',
