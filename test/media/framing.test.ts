@@ -2,11 +2,19 @@ import fc from 'fast-check';
 import { Box2, Quaternion, Vector2, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 import { kneel, lie, plank, sit, stand } from '../../content/poses';
-import { createStillShot } from '../../dev/media/dancer/perform';
+import { createStillShot, perform } from '../../dev/media/dancer/perform';
 import { CHAIR_DIMENSIONS } from '../../dev/media/dancer/skeleton';
 import { drawFigure } from '../../dev/media/drawing/figure/figure';
-import { CLIP_SIZES, computeClipFraming, getStage, isInFrame, MIN_FILL_RATIO } from '../../dev/media/drawing/framing';
+import {
+  CLIP_SIZES,
+  computeClipFraming,
+  getStage,
+  isInFrame,
+  MIN_FILL_RATIO,
+  sampleShots,
+} from '../../dev/media/drawing/framing';
 import { createPicture } from '../../dev/media/drawing/raster/picture';
+import { tenduEntry } from '../support/dancing';
 
 const POSES = [stand.fifth, stand.arabesque(80), plank.side, sit.straddle(120), kneel.childsPose, lie.tabletop];
 const anyShot = fc.record({
@@ -69,6 +77,13 @@ describe('the framing of a clip', () => {
     const second = createStillShot(kneel.childsPose, 'otherSide');
     const framing = frameShots(first, second);
     expect(getScale(second, framing)).toBe(getScale(first, framing));
+  });
+
+  it('centres each side of barre work on its own', () => {
+    const frameBarreWork = (twoSided) =>
+      frameShots(...sampleShots(perform(tenduEntry({ barre: 'oneHand', twoSided }))));
+    const expectedScale = getScale(standing, frameBarreWork(false));
+    expect(getScale(standing, frameBarreWork(true))).toBeCloseTo(expectedScale);
   });
 
   it('reports a shot that leaves the frame', () => {

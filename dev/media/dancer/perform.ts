@@ -55,7 +55,7 @@ function getInstantAfterSide({ approach, phrase }: Dance): Instant {
   return approach?.leaving(1) ?? phrase(Infinity);
 }
 
-/** Mirrors the camera with the dancer, unless she is on the floor and can start the second side without moving. */
+/** Mirrors the camera with the dancer, unless she starts the second side without moving and one camera shows both. */
 function createSecondSideFactory(dance: Dance, firstSide: ShotFactory): ShotFactory {
   const mirrorDancer: ShotFactory = (instant) => {
     const shot = firstSide(instant);
@@ -64,8 +64,9 @@ function createSecondSideFactory(dance: Dance, firstSide: ShotFactory): ShotFact
   const lastShot = firstSide(getInstantAfterSide(dance));
   const isSeamless = isSeamlessCut(lastShot, mirrorDancer(getInstantBeforeSide(dance)));
   const { view } = lastShot;
-  if (view.yaw % 180 === 0 || (dance.entry.position !== 'standing' && isSeamless)) return mirrorDancer;
-  const mirroredView = { ...view, yaw: -view.yaw };
+  const showsBothSides = !view.closeUp && (view.yaw % 180 === 0 || dance.entry.position !== 'standing');
+  if (isSeamless && showsBothSides) return mirrorDancer;
+  const mirroredView = { ...view, yaw: -view.yaw, isSecondSide: true };
   return (instant) => ({ ...mirrorDancer(instant), view: mirroredView });
 }
 

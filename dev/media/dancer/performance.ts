@@ -10,6 +10,8 @@ export interface View {
   pitch: number;
   /** The part of the dancer that a close-up frames. Omitted for the whole figure. */
   closeUp?: 'feet' | 'upperBody' | 'hands';
+  /** Marks the second side's view, which has its own camera even where its yaw equals the first side's. */
+  isSecondSide?: boolean;
 }
 
 /** The `mature` dancer performs the easier variants. */

@@ -14,8 +14,14 @@ export interface Camera {
   projection: Matrix4;
 }
 
+export function isSameOrMirroredView(first: View, second: View): boolean {
+  return (
+    Math.abs(first.yaw) === Math.abs(second.yaw) && first.pitch === second.pitch && first.closeUp === second.closeUp
+  );
+}
+
 export function isSameView(first: View, second: View): boolean {
-  return first.yaw === second.yaw && first.pitch === second.pitch && first.closeUp === second.closeUp;
+  return isSameOrMirroredView(first, second) && first.yaw === second.yaw && first.isSecondSide === second.isSecondSide;
 }
 
 export function getViewRotation({ yaw, pitch }: View): Matrix4 {

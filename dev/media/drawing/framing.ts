@@ -1,7 +1,7 @@
 import { Box2, Box3, Sphere, Vector2, Vector3 } from 'three';
 import type { Performance, Scenery, Shot, View } from '../dancer/performance';
 import type { Skeleton } from '../dancer/skeleton';
-import { type Camera, createCamera, getViewRotation, isSameView } from './camera';
+import { type Camera, createCamera, getViewRotation, isSameOrMirroredView, isSameView } from './camera';
 import { getEnvelope } from './figure/envelope';
 import type { Size } from './raster/pixels';
 import { getSubject } from './subject';
@@ -157,9 +157,8 @@ function fitViews(measurements: ViewMeasurement[], composition: Composition): Fr
 
 /** Covers `view` and its mirror image, so that both sides of an exercise have one scale. */
 function getSubjectSize(view: View, measurements: ViewMeasurement[]): Vector2 {
-  const mirrorView = { ...view, yaw: -view.yaw };
   return measurements
-    .filter((other) => isSameView(other.view, view) || isSameView(other.view, mirrorView))
+    .filter((other) => isSameOrMirroredView(other.view, view))
     .reduce((size, { subjectBounds }) => size.max(subjectBounds.getSize(new Vector2())), new Vector2());
 }
 
