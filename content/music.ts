@@ -3,11 +3,13 @@ import type { Metre } from '../src/domain/catalogue/vocabulary';
 /** The kinds of piano music, each with its metre and the number of pieces written in it. */
 export const MUSIC_STYLES = {
   adagio: { metre: '4/4', pieces: 10 },
-  waltz: { metre: '3/4', pieces: 6 },
-  march: { metre: '4/4', pieces: 5 },
-  polka: { metre: '2/4', pieces: 4 },
-  tango: { metre: '2/4', pieces: 3 },
-  lullaby: { metre: '3/4', pieces: 4 },
+  waltz: { metre: '3/4', pieces: 11 },
+  mazurka: { metre: '3/4', pieces: 3 },
+  march: { metre: '4/4', pieces: 8 },
+  polka: { metre: '2/4', pieces: 7 },
+  jig: { metre: '2/4', pieces: 3 },
+  tango: { metre: '2/4', pieces: 6 },
+  lullaby: { metre: '3/4', pieces: 6 },
 } as const satisfies Record<string, { metre: Metre; pieces: number }>;
 export type MusicStyle = keyof typeof MUSIC_STYLES;
 
@@ -16,7 +18,7 @@ export function isMusicStyle(name: unknown): name is MusicStyle {
 }
 
 /** Beats a minute. At these tempi a beat is a whole number of video frames. */
-export type Tempo = 60 | 72 | 80 | 90 | 96 | 120;
+export type Tempo = 60 | 72 | 80 | 90 | 96 | 120 | 144 | 160;
 
 export interface Music {
   style: MusicStyle;

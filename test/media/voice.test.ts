@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { starterCatalogue } from '../../content/catalogue';
-import { loudnessOf } from '../../dev/media/sound/loudness';
+import { measureLoudness } from '../../dev/media/sound/loudness';
 import { speakable } from '../../dev/media/voice/engine';
 import { respellDutch } from '../../dev/media/voice/lexicon/dutch';
 import { replaceFrenchTerms } from '../../dev/media/voice/lexicon/terms';
@@ -69,7 +69,7 @@ describe.each(LANGUAGES)('a rendered track in %s', (language) => {
     const { samples, sampleRate, durationSec } = audio;
     for (const [index, atSec] of cueTimes.entries()) {
       const cue = samples.subarray(atSec * sampleRate, (cueTimes[index + 1] ?? durationSec) * sampleRate);
-      expect(Math.abs(loudnessOf([cue], sampleRate) + 17)).toBeLessThan(2);
+      expect(Math.abs(measureLoudness(cue, sampleRate) + 17)).toBeLessThan(2);
     }
   });
 });

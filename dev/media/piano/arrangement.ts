@@ -1,77 +1,87 @@
 import type { Accompaniment } from '../../../content/mediaIds';
-import { lastChord, leadIn } from './framing';
+import { selectPhrases } from './form';
 import { leftHand, rightHand, VARIATIONS, type Keystroke } from './hands';
-import { delayed, type Phrase } from './notation';
-import { scoreOf, type Score } from './score';
+import { playIntroduction } from './introduction';
+import { delayed, OCTAVE, parseChord, type Phrase } from './notation';
+import { getScore, type Score } from './score';
+import { voice } from './voicing';
 
-/** A phrase swells by this much towards a peak a little past its middle. */
-const SWELL = { depth: 0.16, lateness: 1.4 };
-/** No two strokes of a real hand are equally hard. */
-const UNEVENNESS = 0.03;
+/** A phrase gets louder by `depth` towards a peak, which `skew` moves past its middle. */
+const SWELL = { depth: 0.16, skew: 1.4 };
+/** Varies the force of each keystroke, as a pianist's hand does. */
+const FORCE_JITTER = 0.03;
+const FINAL_CHORD = { force: 0.46, melodyForce: 0.6, arpeggioTicks: 0.4 };
 
-/** Fits a piece to an exercise: a lead-in before each side, a close at the end of each, and a last chord. */
-export function arrange(accompaniment: Accompaniment): Keystroke[] {
+/** Fits a piece to an exercise: an introduction before each side, a cadence at the end of each, and a final chord. */
+export function arrangePiece(accompaniment: Accompaniment): Keystroke[] {
   const { style, piece, preparationCounts, sideCounts, changeCounts } = accompaniment;
-  const score = scoreOf(style, piece);
-  const leadIns = changeCounts > 0 ? [preparationCounts, changeCounts] : [preparationCounts];
-  const timesPlayed = new Map<Phrase, number>();
+  const score = getScore(style, piece);
+  const introductionCounts = changeCounts > 0 ? [preparationCounts, changeCounts] : [preparationCounts];
+  const playCounts = new Map<Phrase, number>();
   const keystrokes: Keystroke[] = [];
-  let now = 0;
+  let positionTicks = 0;
 
-  function play(passage: Keystroke[], ticks: number) {
-    keystrokes.push(...delayed(passage, now));
-    now += ticks;
+  function appendPassage(passage: Keystroke[], ticks: number) {
+    keystrokes.push(...delayed(passage, positionTicks));
+    positionTicks += ticks;
   }
 
-  for (const [side, counts] of leadIns.entries()) {
-    const phrases = phrasesFor(score, sideCounts * score.countTicks, side > 0);
-    play(leadIn(score, counts, phrases[0]), counts * score.countTicks);
+  for (const [sideIndex, counts] of introductionCounts.entries()) {
+    const phrases = listSidePhrases(score, sideCounts * score.countTicks, sideIndex > 0);
+    appendPassage(playIntroduction(score, counts, phrases[0]), counts * score.countTicks);
     for (const phrase of phrases) {
-      const times = timesPlayed.get(phrase) ?? 0;
-      timesPlayed.set(phrase, times + 1);
-      play(perform(phrase, score, times), phrase.ticks);
+      const playCount = playCounts.get(phrase) ?? 0;
+      playCounts.set(phrase, playCount + 1);
+      appendPassage(playPhrase(phrase, score, playCount), phrase.ticks);
     }
   }
-  play(lastChord(score), 0);
+  appendPassage(playFinalChord(score), 0);
 
   return keystrokes
     .sort((a, b) => a.at - b.at)
-    .map((key, index) => ({ ...key, force: key.force * (1 + UNEVENNESS * Math.sin(index * index)) }));
+    .map((key, index) => ({ ...key, force: key.force * (1 + FORCE_JITTER * Math.sin(index * index)) }));
 }
 
-/**
- * A side always ends with the closing phrase, or with as much of its end as there is room for. The first side starts
- * from the top; the second takes the phrases that lead up to the close, so that a short exercise hears both halves.
- */
-function phrasesFor({ phrases }: Score, ticks: number, isSecondSide: boolean): Phrase[] {
-  const closing = phrases.at(-1);
-  if (!closing) return [];
-  const before = Math.ceil(ticks / closing.ticks) - 1;
-  const start = isSecondSide ? -1 - before : 0;
-  const phraseAt = (place: number) => phrases.at((start + place) % phrases.length) ?? closing;
-  const opening = Array.from({ length: before }, (_, place) => {
-    const wouldCloseTwice = place === before - 1 && phraseAt(place) === closing;
-    return phraseAt(wouldCloseTwice ? place + 1 : place);
-  });
-  return [...opening, endOf(closing, ticks - before * closing.ticks)];
+/** Where `ticks` is not a whole number of phrases, the closing phrase loses its start. */
+function listSidePhrases({ phrases }: Score, ticks: number, isSecondSide: boolean): Phrase[] {
+  const phraseTicks = phrases[0]?.ticks ?? ticks;
+  return selectPhrases(phrases.length, Math.ceil(ticks / phraseTicks), isSecondSide)
+    .flatMap((phraseIndex) => phrases[phraseIndex] ?? [])
+    .map((phrase, index) => trimStart(phrase, (index + 1) * phraseTicks - ticks));
 }
 
-function endOf(phrase: Phrase, ticks: number): Phrase {
-  const cut = phrase.ticks - ticks;
-  if (cut === 0) return phrase;
+function trimStart(phrase: Phrase, trimTicks: number): Phrase {
+  if (trimTicks <= 0) return phrase;
   return {
-    ticks,
-    melody: delayed(phrase.melody, -cut).filter(({ at }) => at >= 0),
-    harmony: delayed(phrase.harmony, -cut)
+    ticks: phrase.ticks - trimTicks,
+    melody: delayed(phrase.melody, -trimTicks).filter(({ at }) => at >= 0),
+    harmony: delayed(phrase.harmony, -trimTicks)
       .map((span) => (span.at < 0 ? { ...span, at: 0, ticks: span.at + span.ticks } : span))
       .filter((span) => span.ticks > 0),
   };
 }
 
-function perform(phrase: Phrase, score: Score, timesPlayed: number): Keystroke[] {
-  const variation = VARIATIONS[timesPlayed % VARIATIONS.length] ?? 'plain';
+function playPhrase(phrase: Phrase, score: Score, playCount: number): Keystroke[] {
+  const variation = VARIATIONS[playCount % VARIATIONS.length] ?? 'plain';
   return [...leftHand(phrase, score), ...rightHand(phrase, score, variation)].map((key) => {
-    const swell = Math.sin(Math.PI * (key.at / phrase.ticks) ** SWELL.lateness);
+    const swell = Math.sin(Math.PI * (key.at / phrase.ticks) ** SWELL.skew);
     return { ...key, force: key.force * (1 + SWELL.depth * swell) };
   });
+}
+
+/** The tonic under the melody's last note, arpeggiated in the pedalled styles and held to the end of the track. */
+function playFinalChord({ key, pedalled, phrases }: Score): Keystroke[] {
+  const harmony = [{ at: 0, ticks: Infinity, chord: parseChord(key) }];
+  const chordKeys = voice({ ticks: Infinity, melody: [], harmony })
+    .flatMap(({ bass, inner }) => [bass - OCTAVE, bass, ...inner])
+    .map((pitch) => ({ pitch, force: FINAL_CHORD.force }));
+  const melodyKeys = phrases
+    .flatMap(({ melody }) => melody)
+    .slice(-1)
+    .map(({ pitch }) => ({ pitch, force: FINAL_CHORD.melodyForce }));
+  return [...chordKeys, ...melodyKeys].map((keystroke, index) => ({
+    ...keystroke,
+    at: pedalled ? index * FINAL_CHORD.arpeggioTicks : 0,
+    ticks: Infinity,
+  }));
 }

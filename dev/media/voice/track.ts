@@ -1,4 +1,5 @@
 import type { Language } from '../../../src/domain/language';
+import { BIT_RATES } from '../bitRates';
 import { setLoudness } from '../sound/loudness';
 import { encodeMp3 } from '../sound/mp3';
 import type { SpeechEngine } from './engine';
@@ -28,7 +29,7 @@ export async function renderVoice(script: Script): Promise<Uint8Array> {
     const remainder = track.subarray(Math.round(startSec * engine.sampleRate));
     remainder.set(samples.subarray(0, remainder.length));
   }
-  return encodeMp3([track], engine.sampleRate);
+  return encodeMp3(track, engine.sampleRate, BIT_RATES.voice);
 }
 
 export async function loadEngine(language: Language): Promise<SpeechEngine> {
@@ -67,6 +68,6 @@ async function synthesizeLine(line: Line, speed: number, engine: SpeechEngine) {
   const margin = Math.round(SILENCE.keptSec * engine.sampleRate);
   const trimmed = pcm.subarray(Math.max(0, pcm.findIndex(isAudible) - margin), pcm.findLastIndex(isAudible) + margin);
   const samples = new Float32Array(trimmed).map((sample) => sample / FULL_SCALE);
-  setLoudness([samples], engine.sampleRate, LOUDNESS_LUFS);
+  setLoudness(samples, engine.sampleRate, LOUDNESS_LUFS);
   return { line, speed, samples };
 }

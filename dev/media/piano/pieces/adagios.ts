@@ -19,7 +19,7 @@ export const ADAGIOS: Piece[] = [
     leftHand: 'B1 21 31 21',
     phrases: [
       '[F] a4:4 c5:8 d5 [Am] e5:4. c5:8 | [Bb] d5:4 f5:8 d5 [C] d5:4 c5',
-      '[Dm] a4:4 d5 [F/A] f5:4. d5:8 | [Gm] bb4:4 a4:8 bb4 [C7] g4:2',
+      '[Dm] a4:4 d5 [F/A] f5:4. c5:8 | [Gm] bb4:4 a4:8 bb4 [C7] g4:2',
       '[Bb] d5:8 f5 bb5:4 [F/A] g5:8 f5 c5:4 | [Gm7] f5:8 d5 bb4 d5 [C7] f5:4 e5',
       '[F] a4:4 c5 [Bb] g5:4 f5:8 d5 | [C7] bb4:8 c5 g5 e5 [F] f5:2',
     ],

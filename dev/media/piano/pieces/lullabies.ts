@@ -54,4 +54,30 @@ export const LULLABIES: Piece[] = [
        [G/D] d5:4 b4:2 | [D7] c5:4 b4 a4 | [G] g4:2 b4:4 | [G] g4:2.`,
     ],
   },
+  {
+    title: 'Low Tide',
+    key: 'Eb',
+    leftHand: 'B 1 3 2 3 1',
+    phrases: [
+      `[Eb] g4:2 bb4:4 | eb5:2 bb4:4 | [Ab] c5:2 eb5:4 | [Eb/G] bb4:2. |
+       [Fm] ab4:2 c5:4 | [Cm] eb5:4 d5 c5 | [Bb] d5:2 bb4:4 | [Bb7] ab4:2.`,
+      `[Cm] g4:4 c5 d5 | eb5:2. | [Gm] d5:4 bb4 g4 | bb4:2. |
+       [Ab] c5:4 eb5 c5 | [Fm] ab4:2 c5:4 | [Bb] d5:4 c5 bb4 | [Bb7] ab4:2.`,
+      `[Eb] g4:2 bb4:4 | [Eb7] eb5:2 db5:4 | [Ab] c5:2 eb5:4 | [Fm/Ab] f5:2. |
+       [Eb/Bb] eb5:4 bb4 g4 | [Bb7] bb4:2 d5:4 | [Eb] eb5:2 bb4:4 | [Eb] eb5:2.`,
+    ],
+  },
+  {
+    title: 'Porch Light',
+    key: 'A',
+    leftHand: 'B 2 3',
+    phrases: [
+      `[A] e5:2 c#5:4 | a4:4 b4 c#5 | [D] d5:2 f#5:4 | [A/C#] e5:2. |
+       [Bm] d5:2 b4:4 | [F#m] a4:4 b4 c#5 | [E] g#4:2 b4:4 | [E7] d5:2.`,
+      `[D] f#5:2 d5:4 | a4:2. | [C#m] e5:2 c#5:4 | g#4:2. |
+       [F#m] a4:4 c#5 f#5 | [B7] d#5:2 b4:4 | [E] g#4:4 b4 e5 | [E7] d5:2.`,
+      `[A] c#5:2 e5:4 | [F#m] a4:4 b4 c#5 | [D] d5:2 f#5:4 | [Dm] f5:2. |
+       [A/E] e5:4 c#5 a4 | [E7] b4:2 g#4:4 | [A] a4:2 c#5:4 | [A] a4:2.`,
+    ],
+  },
 ];

@@ -62,4 +62,40 @@ export const MARCHES: Piece[] = [
       '[Cm] eb5:4. g5:8 [Fm/Ab] c6:4 ab5:8. f5:16 | [Bb7] bb4:4 f5:8. d5:16 [Eb] eb5:4 r',
     ],
   },
+  {
+    title: 'Harbour Parade',
+    key: 'F',
+    leftHand: 'O C F C',
+    phrases: [
+      '[F] a4:4 c5:8. c5:16 f5:4 a5 | [C7] g5:8. f5:16 e5:8. g5:16 [F] f5:4 c5',
+      '[Bb] d5:4 f5:8. f5:16 [Gm] bb5:4 d5 | [G7] b4:8. c5:16 d5:8. f5:16 [C] e5:4 c5',
+      '[Dm] f5:2 e5:8. d5:16 a4:4 | [A7] c#5:4 e5:8. g5:16 [Dm] f5:2',
+      '[Gm] bb5:2 a5:8. g5:16 d5:4 | [G7] f5:4 d5:8. b4:16 [C7] c5:4 bb4',
+      '[F] a4:4 c5:8. f5:16 [Bb] d5:4 bb5 | [C7] a5:8. g5:16 c5:8. e5:16 [F] f5:4 r',
+    ],
+  },
+  {
+    title: 'Tin Soldiers',
+    key: 'D',
+    leftHand: 'B C F C',
+    phrases: [
+      '[D] f#5:8 f#5 f#5 e5 d5:4 a4 | [G] b4:8 d5 g5 b5 [D] a5:4 f#5',
+      '[Em] g5:8 g5 g5 e5 [Bm] d5:4 f#5 | [E7] g#5:8 e5 b4 d5 [A] c#5:4 e5',
+      '[G] b4:4. d5:8 g5:4 f#5:8 e5 | [D/F#] d5:4. f#5:8 a5:2',
+      '[B7] a5:4 f#5:8 d#5 [Em] e5:4 g5 | [E7] g#5:8 b5 e5 d5 [A7] c#5:4 g5',
+      '[D] f#5:8 f#5 a5 f#5 [G] b5:4 g5 | [A7] e5:8 g5 e5 c#5 [D] d5:4 r',
+    ],
+  },
+  {
+    title: 'The Night Watch',
+    key: 'Cm',
+    leftHand: 'O C--C F C',
+    phrases: [
+      '[Cm] eb5:4. d5:8 c5:4 g5:8. g5:16 | [Fm] ab5:4. f5:8 [Cm] eb5:4 g5',
+      '[Ab] c5:4. eb5:8 [Eb] g5:4 bb4:8. bb4:16 | [D7] c5:4 f#5:8. a5:16 [G] g5:4 d5',
+      '[Eb] g5:4 bb5:12 ab5 g5 eb5:4 bb4 | [Bb7] d5:4 f5:12 g5 ab5 [Eb] g5:2',
+      '[Fm] ab5:4 c6:12 bb5 ab5 [Cm/Eb] g5:4 g5 | [D7] f#5:4 d5:8. c5:16 [G7] b4:4 f5',
+      '[Cm] eb5:4. g5:8 [Fm] ab5:4 c6:8. f5:16 | [G7] d5:4 g5:8. b4:16 [Cm] c5:4 r',
+    ],
+  },
 ];

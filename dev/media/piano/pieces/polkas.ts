@@ -50,4 +50,41 @@ export const POLKAS: Piece[] = [
       '[Am] c5:16 d5 e5:8 a5 g5 | [Dm] f5:8 a5 f5:4 | [E7] e5:16 f5 e5 d5 b4:8 g#4 | [Am] a4:8 e5 [Am] a5 r',
     ],
   },
+  {
+    title: 'Pocket Watch',
+    key: 'C',
+    leftHand: 'BC FC',
+    phrases: [
+      '[C] e5:8 g5 g5:16 a5 g5:8 | e5:8 c5 g4:4 | [G7] b4:8 f5 f5:16 g5 f5:8 | [C] e5:8 g5 c5:4',
+      '[Am] c5:8 e5 a5:16 b5 a5:8 | [Em] g5:8 e5 b4:4 | [D7] c5:8 f#5 a5:16 g5 f#5:8 | [G] g5:8 b4 d5 r',
+      '[F] a5:4 f5:8 c5 | a4:16 bb4 c5:8 f5:4 | [C] g5:4 e5:8 c5 | e5:16 f5 g5:8 e5:4',
+      '[A7] c#5:16 d5 e5:8 a5 g5 | [Dm] f5:8 d5 a4:4 | [D7] f#5:16 g5 a5:8 d5 c5 | [G7] b4:8 d5 f5:4',
+      '[C] e5:8 g5 c6:16 b5 c6:8 | [Dm/F] a5:8 f5 d5:4 | [G7] g5:16 f5 e5 d5 b4:8 d5 | [C] c5:8 e5 [C] c5 r',
+    ],
+  },
+  {
+    title: 'Lemonade',
+    key: 'Bb',
+    leftHand: 'BC FC BC C.',
+    phrases: [
+      '[Bb] d5:16 eb5 f5 g5 f5:8 d5 | bb5:8 f5 f5:4 | [F7] a4:16 bb4 c5 d5 eb5:8 c5 | [Bb] d5:8 f5 bb4:4',
+      '[Eb] g5:16 f5 eb5 f5 g5:8 bb5 | [Bb/D] f5:8 d5 bb4:4 | [C7] e5:16 d5 c5 d5 e5:8 g5 | [F] a5:8 f5 c5 r',
+      '[Gm] bb4:8 r d5 r | g5:16 a5 bb5:8 g5 d5 | [D7] c5:8 r f#5 r | [Gm] g5:16 f#5 g5:8 d5:4',
+      '[Cm] eb5:8 r g5 r | [Bb/D] bb5:16 a5 bb5:8 f5 d5 | [C7] e5:8 g5 bb5 g5 | [F7] a5:16 g5 f5:8 c5 eb5',
+      `[Bb] d5:16 eb5 f5 g5 f5:8 bb5 | [Cm/Eb] g5:8 eb5 c5:4 |
+       [F7] f5:16 g5 f5 eb5 c5:8 a4 | [Bb] bb4:8 d5 [Bb] bb4 r`,
+    ],
+  },
+  {
+    title: 'Cobblestones',
+    key: 'Em',
+    leftHand: 'BC FC',
+    phrases: [
+      '[Em] g5:8. f#5:16 e5:8 b4 | e5:16 f#5 g5:8 b5:4 | [B7] a5:8. g5:16 f#5:8 d#5 | [Em] e5:8 g5 b4:4',
+      '[Am] c5:8. d5:16 e5:8 a5 | [Em] g5:16 f#5 e5:8 b4:4 | [F#7] a#4:8 c#5 f#5 e5 | [B] d#5:8 f#5 b4 r',
+      '[G] b4:16 c5 d5:8 d5 g5 | [D7] f#5:16 g5 a5:8 a5 c5 | [G] b4:8 d5 b5 g5 | [D] f#5:8 e5 d5:4',
+      '[C] e5:16 f#5 g5:8 g5 e5 | [G/B] d5:16 e5 d5:8 g5 d5 | [Am] c5:8 e5 a5 e5 | [B7] d#5:8 f#5 a5:4',
+      '[Em] g5:8. f#5:16 e5:8 b5 | [Am] c6:16 b5 a5:8 a5:4 | [B7] f#5:16 g5 f#5 e5 d#5:8 f#5 | [Em] e5:8 b4 [Em] e5 r',
+    ],
+  },
 ];

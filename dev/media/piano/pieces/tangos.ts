@@ -1,6 +1,6 @@
 import type { Piece } from './piece';
 
-/** An opening, its answer, a contrast and the close, of four bars each. */
+/** An opening, its answer, one or two phrases of contrast and the close, of four bars each. */
 export const TANGOS: Piece[] = [
   {
     title: 'Red Shawl',
@@ -34,6 +34,42 @@ export const TANGOS: Piece[] = [
       `[C7] e5:8. g5:16 bb5:8 g5 | [Fm] ab5:16 g5:8 f5:16 c5:4 |
        [D7] f#5:8. a5:16 c6:8 f#5 | [G7] g5:4 f5:16 eb5 d5 b4`,
       '[Cm] c5:8 r:16 g5 eb5:8 c5 | [Fm] ab4:16 c5:8 f5:16 ab5:4 | [G7] g5:8. f5:16 d5:8 b4 | [Cm] c5:4. r:8',
+    ],
+  },
+  {
+    title: 'Black Fan',
+    key: 'Gm',
+    leftHand: 'B--F CF',
+    phrases: [
+      '[Gm] d5:16 eb5 d5 c#5 d5:8 g5 | bb5:4. g5:8 | [D7] a5:16 g5:8 f#5:16 d5:8 c5 | [Gm] bb4:4. r:8',
+      '[Cm] eb5:16 f5 eb5 d5 eb5:8 g5 | [Gm] bb5:4. d5:8 | [A7] c#5:16 e5:8 g5:16 a5:8 g5 | [D] f#5:4 d5:8 r',
+      '[Bb] d5:4 f5:12 g5 a5 | bb5:8. f5:16 d5:4 | [F7] c5:4 eb5:12 f5 g5 | [Bb] f5:8. eb5:16 d5:4',
+      '[G7] b4:4 d5:12 eb5 f5 | [Cm] eb5:8. g5:16 c6:4 | [Am7b5] c6:16 a5:8 g5:16 eb5:8 c5 | [D7] d5:8 f#5 a5 c5',
+      '[Gm] bb4:16 c5 bb4 a4 bb4:8 d5 | [Cm] eb5:4. g5:8 | [D7] f#5:16 a5:8 g5:16 f#5:8 a5 | [Gm] g5:4. r:8',
+    ],
+  },
+  {
+    title: 'Last Ferry',
+    key: 'Em',
+    leftHand: 'BC-C FC',
+    phrases: [
+      '[Em] b5:4. g5:8 | f#5:16 e5:8 d#5:16 e5:8 b4 | [Am] c5:4. e5:8 | [B7] d#5:16 f#5:8 g5:16 f#5:4',
+      '[Am] a5:4. e5:8 | [D7] f#5:16 e5:8 d5:16 a4:8 c5 | [G] b4:8. d5:16 [C] e5:8 g5 | [B] d#5:4 f#5',
+      '[E] g#5:8. f#5:16 e5:8 b4 | c#5:8 b4 g#5:4 | [B7] a5:8. g#5:16 f#5:8 d#5 | [E] f#5:8 e5 b4:4',
+      '[E7] d5:8. e5:16 g#5:8 b5 | [Am] c6:8 a5 e5:4 | [F#7] f#5:16 e5:8 c#5:16 a#4:8 e5 | [B7] d#5:4 f#5:8 a5',
+      '[Em] g5:4. b5:8 | [Am/C] a5:16 e5:8 c5:16 e5:8 a4 | [B7] b4:8. f#5:16 f#5:8 d#5 | [Em] e5:4. r:8',
+    ],
+  },
+  {
+    title: 'Orange Trees',
+    key: 'F',
+    leftHand: 'B--1 C1',
+    phrases: [
+      '[F] a5:12 g5 f5 c5:8 f5 | a5:8. g5:16 f5:4 | [C7] g5:12 f5 e5 bb4:8 e5 | [F] g5:8. f5:16 c5:4',
+      '[Dm] f5:12 e5 d5 a4:8 d5 | [Gm] bb5:8. a5:16 g5:4 | [G7] f5:12 e5 d5 b4:8 d5 | [C] e5:4 g5',
+      '[Fm] ab5:8 r:16 ab5 g5:8 f5 | [Bbm] db5:4. f5:8 | [Eb7] g5:8 r:16 g5 eb5:8 db5 | [Ab] c5:4. eb5:8',
+      '[Db] f5:8 r:16 f5 ab5:8 f5 | [Bbm] db5:8. f5:16 bb5:4 | [C] g5:12 f5 e5 c5:8 e5 | [C7] g5:4 bb5',
+      '[F] a5:12 g5 f5 c5:8 a5 | [Bb] bb5:8. f5:16 d5:4 | [C7] c5:12 d5 e5 g5:8 e5 | [F] f5:4. r:8',
     ],
   },
 ];

@@ -1,6 +1,6 @@
 import type { Piece } from './piece';
 
-/** An opening, a contrast and the close, of eight bars each. */
+/** An opening, a contrast, in some pieces two phrases of trio, and the close, of eight bars each. */
 export const WALTZES: Piece[] = [
   {
     title: 'Morning Barre',
@@ -78,6 +78,90 @@ export const WALTZES: Piece[] = [
        [Am] c5:4 e5 a5 | [Em] g5:4 b5 e5 | [D] f#5:4. g5:8 a5:4 | [D7] d5:2 c5:4`,
       `[G] b4:4. c5:8 d5:4 | b5:2 a5:4 | [E7] g#5:4. e5:8 d5:4 | [Am] c5:2 a5:4 |
        [G/D] g5:4 d5 b4 | [D7] a4:4 e5 f#5 | [G] g5:2 d5:4 | [G] g5:2.`,
+    ],
+  },
+  {
+    title: 'Chandeliers',
+    key: 'Eb',
+    leftHand: 'O C C F C C',
+    phrases: [
+      `[Eb] g4:4 bb4 eb5 | g5:2 f5:8 eb5 | [Ab] c5:4 eb5 ab5 | [Eb] g5:2. |
+       [Fm] ab5:4. g5:8 f5:4 | [Cm] eb5:2 c5:4 | [F7] a4:4 c5 eb5 | [Bb] d5:2 bb4:4`,
+      `[Bb7] ab4:4 d5 f5 | ab5:2 g5:8 f5 | [Eb] g5:4 eb5 bb4 | [G7] b4:2 d5:4 |
+       [Cm] eb5:4. d5:8 c5:4 | [F7] a5:2 c5:4 | [Bb] d5:4 f5 d5 | [Bb7] c5:4 bb4 ab4`,
+      `[Ab] c5:2. | eb5:2 c5:4 | [Eb7] db5:2. | bb4:2 eb5:4 |
+       g5:4. f5:8 eb5:4 | bb5:2 db5:4 | [Ab] c5:4 eb5 f5 | eb5:2.`,
+      `[Fm] ab5:2. | f5:2 ab5:4 | [C7] g5:2. | e5:2 c5:4 |
+       [Fm] ab4:4 c5 f5 | [F7] a5:2 eb5:4 | [Bb] d5:4 f5 bb5 | [Bb7] f5:4 bb4 ab4`,
+      `[Eb] g4:4 bb4 eb5 | [Eb7] g5:2 bb5:4 | [Ab] c6:4. bb5:8 ab5:4 | [Fm/Ab] f5:2 ab5:4 |
+       [Eb/Bb] g5:4 bb5 eb5 | [Bb7] f5:4. ab5:8 d5:4 | [Eb] eb5:4 g5 bb4 | [Eb] eb5:2.`,
+    ],
+  },
+  {
+    title: 'Tram Lights',
+    key: 'Em',
+    leftHand: 'B C C F C C',
+    phrases: [
+      `[Em] b4:2 g5:4 | f#5:8 g5 f#5:4 e5 | [Am7] c5:2 a5:4 | g5:8 a5 g5:4 e5 |
+       [D7] f#5:2 c5:4 | [G] b4:4 d5 g5 | [F#m7b5] a5:4. f#5:8 e5:4 | [B] d#5:2.`,
+      `[C] e5:2 g5:4 | c6:4. g5:8 e5:4 | [G/B] d5:2 g5:4 | b5:4. a5:8 g5:4 |
+       [Am] e5:4 c5 e5 | [F#7] a#4:4 c#5 e5 | [B] d#5:2 f#5:4 | [B7] a5:4 f#5 d#5`,
+      `[G] b4:8 c5 d5:4 d5 | g5:2 d5:4 | [D7] c5:8 d5 f#5:4 f#5 | a5:2 f#5:4 |
+       c6:4. b5:8 a5:4 | f#5:4 d5 c5 | [G] b4:4 e5 d5 | g5:2.`,
+      `[E7] g#5:8 a5 b5:4 d5 | [Am] c5:2 e5:4 | [D7] f#5:8 g5 a5:4 c5 | [G] b4:2 d5:4 |
+       [C] e5:4. f#5:8 g5:4 | [Am/C] a5:2 e5:4 | [B] d#5:4 e5 f#5 | [B7] d#5:2.`,
+      `[Em] e5:2 g5:4 | [E7] b5:4. a5:8 g#5:4 | [Am] a5:4 e5 c5 | [F#m7b5] a4:2 f#5:4 |
+       [Em/B] g5:4 e5 b4 | [B7] f#5:4. e5:8 d#5:4 | [Em] e5:4 g5 b4 | [Em] e5:2.`,
+    ],
+  },
+  {
+    title: 'Carousel',
+    key: 'C',
+    leftHand: 'B C C F C C',
+    phrases: [
+      `[C] e5:8 d5 c5 d5 e5 f5 | g5:4 e5 c5 | [G7/D] f5:8 e5 d5 e5 f5 a5 | [G7] g5:4 d5 b4 |
+       [Am] c5:8 b4 a4 b4 c5 e5 | [D7] f#5:4 a5 c5 | [G] b4:4 d5 g5 | [G7] f5:2.`,
+      `[E7] e5:8 d5 b4 d5 e5 g#5 | b5:2 d5:4 | [Am] c5:8 b4 a4 c5 e5 g#5 | a5:2 e5:4 |
+       [Dm] f5:4 a5 d5 | [D7] f#5:4 a5 c5 | [G] b4:8 c5 d5 e5 f#5 g5 | [G7] a5:4 g5 f5`,
+      '[F] a5:2 f5:4 | c5:2. | [Bb] d5:4 f5 bb5 | [F] a5:2. | [C7] g5:2 e5:4 | d5:4 c5 bb4 | [F] a4:4 c5 g5 | f5:2.',
+      `[A7] e5:2 c#5:4 | e5:2 g5:4 | [Dm] f5:4 e5 d5 | a5:2. |
+       [C/G] g5:2 e5:4 | [D7] f#5:4 d5 c5 | [G] b4:4 d5 g5 | [G7] f5:2.`,
+      `[C] e5:8 d5 c5 d5 e5 f5 | [C7] g5:4 c6 bb5 | [F] a5:8 g5 f5 g5 a5 c6 | [Fm] ab5:2 f5:4 |
+       [C/G] e5:4 g5 c5 | [G7] f5:4. d5:8 b4:4 | [C] c5:4 e5 g5 | [C] c5:2.`,
+    ],
+  },
+  {
+    title: 'Letters from the Coast',
+    key: 'A',
+    leftHand: 'B1 23 C F1 23 C',
+    phrases: [
+      `[A] c#5:2. | e5:4. d5:8 c#5:4 | [F#m] a5:2. | f#5:2 c#5:4 |
+       [Bm] d5:4. e5:8 f#5:4 | [B7] a5:2 d#5:4 | [E] e5:4 g#5 e5 | [E7] d5:2 b4:4`,
+      `[C#m] e5:2. | g#5:4. f#5:8 e5:4 | [D] f#5:2. | a5:2 d5:4 |
+       [A/C#] e5:4. c#5:8 a4:4 | [Bm] d5:2 f#5:4 | [E] g#5:4 f#5 e5 | [E7] b4:2 d5:4`,
+      `[F#m] c#5:4 f#5 g#5 | a5:2 f#5:4 | [C#7] e#5:4 g#5 c#5 | b4:2. |
+       [F#m] a4:4 c#5 f#5 | [Bm] d5:4 f#5 b5 | [C#7] g#5:2 e#5:4 | [F#m] f#5:2.`,
+      `[D] a4:4 d5 e5 | f#5:2 d5:4 | [A/C#] e5:4 a5 e5 | c#5:2. |
+       [Bm] d5:4 c#5 b4 | [B7] d#5:4 f#5 a5 | [E] g#5:2 e5:4 | [E7] d5:2.`,
+      `[A] c#5:2. | [A7] e5:4. f#5:8 g5:4 | [D] f#5:2 a5:4 | [Dm] f5:2 d5:4 |
+       [A/E] c#5:4 e5 a5 | [E7] b5:4. a5:8 g#5:4 | [A] a5:2 e5:4 | [A] a5:2.`,
+    ],
+  },
+  {
+    title: 'Winter Ball',
+    key: 'Dm',
+    leftHand: 'O C C F C C',
+    phrases: [
+      `[Dm] a4:2 d5:4 | f5:4. e5:8 d5:4 | [A7/E] a4:2 c#5:4 | [A7] g5:4. f5:8 e5:4 |
+       [Dm] f5:4 a5 f5 | [Gm] bb5:4. a5:8 g5:4 | [A] e5:4 d5 e5 | c#5:2.`,
+      `[Bb] d5:2 f5:4 | bb5:4. f5:8 d5:4 | [F/A] c5:2 f5:4 | a5:4. g5:8 f5:4 |
+       [Gm] d5:4 g5 bb4 | [E7] b4:4 e5 d5 | [A] c#5:2 e5:4 | [A7] g5:4 e5 c#5`,
+      `[D] f#5:2. | a5:4 f#5 d5 | [G] b4:2 g5:4 | [D] f#5:2. |
+       [Em] g5:4 f#5 e5 | [A7] c#5:4 e5 g5 | [D] f#5:4. e5:8 d5:4 | a4:2.`,
+      `[D7] f#5:2. | c6:4 a5 f#5 | [Gm] g5:2 bb5:4 | [Dm/F] a5:2. |
+       [Em7b5] g5:4 f5 e5 | [Bb] d5:4 f5 d5 | [A] c#5:4 e5 a5 | [A7] g5:4 e5 c#5`,
+      `[Dm] d5:2 f5:4 | [D7] a5:4. g5:8 f#5:4 | [Gm] g5:2 bb5:4 | [Em7b5/G] e5:4. f5:8 g5:4 |
+       [Dm/A] f5:4 a5 d5 | [A7] e5:4. d5:8 c#5:4 | [Dm] d5:4 f5 a4 | [Dm] d5:2.`,
     ],
   },
 ];
