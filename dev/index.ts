@@ -9,7 +9,7 @@ import { createServices } from '../src/services/createServices';
 import { addressesAt, LOOPBACK } from './addresses';
 import { createBilling } from './app/billing';
 import { ignoreInterruptedPlay } from './app/ignoreInterruptedPlay';
-import { openShelf } from './app/media/deviceShelf';
+import { openDownloadStorage } from './app/media/deviceStorage';
 import { createMediaStore } from './app/media/mediaStore';
 import { createPushService } from './app/push/pushService';
 import { createStandInClient } from './app/standInClient';
@@ -33,7 +33,7 @@ const services = createServices(
   },
   {
     billing: createBilling(standIns, AsyncStorage, getLocales()[0].languageCode),
-    media: createMediaStore(standIns, openShelf()),
+    media: createMediaStore(standIns, openDownloadStorage()),
     push: createPushService(standIns),
   },
 );

@@ -16,8 +16,11 @@ export type DownloadResult = { ok: true; files: DownloadedFile[] } | { ok: false
 
 /** Video, voice, piano and pictures, each by its media id. */
 export interface MediaStore {
-  /** An address that answers HTTP range requests, which iOS needs. */
-  getStreamUrl(mediaId: string): Promise<string>;
+  /**
+   * Resolves to a URL that answers HTTP range requests, which iOS needs. A host may first have to prepare the file, so
+   * the store applies its own timeout and callers apply none. `signal` aborts when the URL is no longer needed.
+   */
+  getStreamUrl(mediaId: string, signal?: AbortSignal): Promise<string>;
   /** A download that fails leaves no file of its own behind, whole or half. */
   download(exerciseId: string, options: DownloadOptions): Promise<DownloadResult>;
   /** An address that plays with no network, or null if the file is not on the device. */

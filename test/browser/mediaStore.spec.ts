@@ -17,10 +17,10 @@ const [bundle] = buildSync({
   stdin: {
     resolveDir: inRoot('dev/app/media'),
     contents: `
-      import { openShelf } from './deviceShelf.web';
+      import { openDownloadStorage } from './deviceStorage.web';
       import { createMediaStore } from './mediaStore';
-      const server = { addressOf: async (path) => location.origin + path, switches: async () => ({}) };
-      window.store = createMediaStore(server, openShelf());`,
+      const server = { addressOf: async (path) => location.origin + path, switches: async () => ({}), call: async () => {} };
+      window.store = createMediaStore(server, openDownloadStorage());`,
   },
 }).outputFiles;
 

@@ -1,6 +1,6 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { afterEach, describe, expect, jest, test } from '@jest/globals';
 import { Directory, File, Paths } from 'expo-file-system';
-import { openShelf } from '../../dev/app/media/deviceShelf';
+import { openDownloadStorage } from '../../dev/app/media/deviceStorage';
 import { createMediaStore } from '../../dev/app/media/mediaStore';
 import { NO_FAULTS } from '../../dev/sandbox';
 import { MEDIA_STORE_CONTRACT } from '../contracts/mediaStore';
@@ -13,9 +13,9 @@ const FILES = [
 const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry));
 const allFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
 
-function launch(switches = NO_FAULTS) {
-  const server = { addressOf: async (path) => `http://127.0.0.1${path}`, switches: async () => switches };
-  return createMediaStore(server, openShelf());
+function launch({ switches = NO_FAULTS, call = async () => {} } = {}) {
+  const server = { addressOf: async (path) => `http://127.0.0.1${path}`, switches: async () => switches, call };
+  return createMediaStore(server, openDownloadStorage());
 }
 
 /** Expo's in-memory file system, with a download that writes as it goes and so can leave half a file, as on Android. */
@@ -86,5 +86,31 @@ test('half a file left by a kill is never played, and is gone after the next lau
 });
 
 test('the control page’s switch makes the disk full', async () => {
-  expect(await downloadAll(launch({ ...NO_FAULTS, diskFull: true }))).toEqual({ ok: false, failure: 'diskFull' });
+  expect(await downloadAll(launch({ switches: { ...NO_FAULTS, diskFull: true } }))).toEqual({
+    ok: false,
+    failure: 'diskFull',
+  });
+});
+
+describe('a clip that takes two minutes to render', () => {
+  const RENDER_MS = 120_000;
+  const call = () => new Promise((resolve) => setTimeout(resolve, RENDER_MS));
+
+  test('gets its stream URL only then', async () => {
+    jest.useFakeTimers();
+    const onUrl = jest.fn();
+    void launch({ call }).getStreamUrl('video-plie').then(onUrl);
+    await jest.advanceTimersByTimeAsync(RENDER_MS - 1);
+    expect(onUrl).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(onUrl).toHaveBeenCalledWith('http://127.0.0.1/media/video-plie');
+  });
+
+  test('downloads without a stall timeout', async () => {
+    createRig();
+    const result = downloadAll(launch({ call }));
+    await jest.advanceTimersByTimeAsync(FILES.length * RENDER_MS);
+    await result;
+    expect(File.downloadFileAsync.mock.lastCall[2].signal.aborted).toBe(false);
+  });
 });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { outcomeOf } from '../../src/domain/classes/attempt';
 import { countdownOf, noProgressIn, statusOf } from '../../src/domain/player/classRun';
 import { Playback } from '../../src/services/playback/Playback';
@@ -196,6 +196,25 @@ describe('a video that fails', () => {
     media.broken.clear();
     await wait(31);
     expect([run().stepIndex, statusOf(run())]).toEqual([1, 'playing']);
+  });
+
+  const createPreparingStore = () => ({ ...aPlayableStore(), getStreamUrl: vi.fn(() => new Promise(() => {})) });
+
+  test.each([
+    { offline: false, expected: 'loading' },
+    { offline: true, expected: 'failed' },
+  ])('to get a URL for a minute is $expected when offline is $offline', async ({ offline, expected }) => {
+    const { wait, run } = await aClass({ media: createPreparingStore(), offline });
+    await wait(60);
+    expect(statusOf(run())).toBe(expected);
+  });
+
+  test('to get a URL has its request aborted when the class stops', async () => {
+    const { media, stop } = await aClass({ media: createPreparingStore() });
+    const [, signal] = media.getStreamUrl.mock.calls.find(([mediaId]) => mediaId === 'video-a');
+    expect(signal.aborted).toBe(false);
+    stop();
+    expect(signal.aborted).toBe(true);
   });
 
   test.each([

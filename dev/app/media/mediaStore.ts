@@ -1,67 +1,82 @@
+import * as v from 'valibot';
 import type { DownloadedFile, DownloadFailure, MediaStore } from '../../../src/services/MediaStore';
 import type { StandInClient } from '../standInClient';
-import type { Shelf, Transfer } from './Shelf';
+import type { DownloadStorage, Transfer } from './DownloadStorage';
 
-/** How long a transfer may stay silent. It leaves time for a clip that is rendered on request. */
-const STALL_MS = 30_000;
+const STALL_TIMEOUT_MS = 30_000;
+/** Many times the longest render, so that only a hung server reaches it. */
+const RENDER_TIMEOUT_MS = 600_000;
+/** The media that a player loads under a timeout. Pictures have none. */
+const TRACK_ID = /^(video|voice|piano)-/;
 
-class DiskSwitchedToFull extends Error {}
+class SimulatedDiskFullError extends Error {}
 
-/** Runs `work` with a signal that also aborts when its progress stops. */
-async function unlessStalled<Value>({ signal, onProgress }: Transfer, work: (transfer: Transfer) => Promise<Value>) {
+/** Runs `task` with a signal that also aborts after `STALL_TIMEOUT_MS` without progress. */
+async function runWithStallTimeout<Value>(
+  { signal, onProgress }: Transfer,
+  task: (transfer: Transfer) => Promise<Value>,
+) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let watchdog = setTimeout(abort, STALL_MS);
+  let timer = setTimeout(abort, STALL_TIMEOUT_MS);
   if (signal.aborted) abort();
   signal.addEventListener('abort', abort);
   try {
-    return await work({
+    return await task({
       signal: controller.signal,
       onProgress(fraction) {
-        clearTimeout(watchdog);
-        watchdog = setTimeout(abort, STALL_MS);
+        clearTimeout(timer);
+        timer = setTimeout(abort, STALL_TIMEOUT_MS);
         onProgress(fraction);
       },
     });
   } finally {
-    clearTimeout(watchdog);
+    clearTimeout(timer);
     signal.removeEventListener('abort', abort);
   }
 }
 
-export function createMediaStore(server: Pick<StandInClient, 'addressOf' | 'switches'>, shelf: Shelf): MediaStore {
-  const getStreamUrl = (mediaId: string) => server.addressOf(`/media/${mediaId}`);
-
-  async function fetchFile(mediaId: string, transfer: Transfer): Promise<DownloadedFile> {
-    if ((await server.switches(transfer.signal)).diskFull) throw new DiskSwitchedToFull();
-    const url = await getStreamUrl(mediaId);
-    return unlessStalled(transfer, (watched) => shelf.fetch(mediaId, url, watched));
+export function createMediaStore(server: StandInClient, storage: DownloadStorage): MediaStore {
+  /** Waits until the server has rendered a track, so that the render counts towards no load or stall timeout. */
+  async function getStreamUrl(mediaId: string, signal?: AbortSignal): Promise<string> {
+    const url = `/media/${mediaId}`;
+    if (TRACK_ID.test(mediaId)) {
+      // As with a real host, a failure is reported by the player or download that requests the URL.
+      await server.call({ method: 'HEAD', url, timeout: RENDER_TIMEOUT_MS, signal }, v.unknown()).catch(() => null);
+    }
+    return server.addressOf(url);
   }
 
-  function failureOf(error: unknown, signal: AbortSignal): DownloadFailure {
+  async function downloadFile(mediaId: string, transfer: Transfer): Promise<DownloadedFile> {
+    if ((await server.switches(transfer.signal)).diskFull) throw new SimulatedDiskFullError();
+    const url = await getStreamUrl(mediaId, transfer.signal);
+    return runWithStallTimeout(transfer, (timedTransfer) => storage.fetch(mediaId, url, timedTransfer));
+  }
+
+  function classifyFailure(error: unknown, signal: AbortSignal): DownloadFailure {
     if (signal.aborted) return 'cancelled';
-    return error instanceof DiskSwitchedToFull || shelf.ranOutOfSpace(error) ? 'diskFull' : 'connection';
+    return error instanceof SimulatedDiskFullError || storage.isDiskFullError(error) ? 'diskFull' : 'connection';
   }
 
   return {
     getStreamUrl,
-    localPath: async (mediaId) => (await shelf.find(mediaId))?.localPath ?? null,
-    remove: (mediaId) => shelf.remove(mediaId),
+    localPath: async (mediaId) => (await storage.find(mediaId))?.localPath ?? null,
+    remove: (mediaId) => storage.remove(mediaId),
     async download(_exerciseId, { mediaIds, signal, onProgress }) {
       const files: DownloadedFile[] = [];
-      const added: string[] = [];
+      const addedIds: string[] = [];
       try {
         for (const [index, mediaId] of mediaIds.entries()) {
-          const advance = (fraction: number) => onProgress((index + fraction) / mediaIds.length);
-          const held = await shelf.find(mediaId);
-          files.push(held ?? (await fetchFile(mediaId, { signal, onProgress: advance })));
-          if (!held) added.push(mediaId);
-          advance(1);
+          const onFileProgress = (fraction: number) => onProgress((index + fraction) / mediaIds.length);
+          const existingFile = await storage.find(mediaId);
+          files.push(existingFile ?? (await downloadFile(mediaId, { signal, onProgress: onFileProgress })));
+          if (!existingFile) addedIds.push(mediaId);
+          onFileProgress(1);
         }
         return { ok: true, files };
       } catch (error) {
-        const failure = failureOf(error, signal);
-        await Promise.all(added.map((mediaId) => shelf.remove(mediaId)));
+        const failure = classifyFailure(error, signal);
+        await Promise.all(addedIds.map((mediaId) => storage.remove(mediaId)));
         return { ok: false, failure };
       }
     },

@@ -4,8 +4,8 @@ import type { OpenTrack, PlaybackPorts, TrackOptions } from './ports';
 import { TrackFollower } from './TrackFollower';
 
 /** A stream can hang without ever reporting an error. */
-const PATIENCE_MS = 10_000;
-const OFFLINE_PATIENCE_MS = 1500;
+const LOAD_TIMEOUT_MS = 10_000;
+const OFFLINE_LOAD_TIMEOUT_MS = 1500;
 
 interface ChannelOptions extends TrackOptions {
   sources: readonly Source[];
@@ -17,55 +17,65 @@ interface ChannelOptions extends TrackOptions {
 export class Channel {
   follower: TrackFollower | undefined;
   private sourceIndex = 0;
-  private waitedMs = 0;
+  private loadingMs = 0;
+  private urlRequest = new AbortController();
 
   constructor(private readonly options: ChannelOptions) {
     void this.openSource();
   }
 
   status(): MediaStatus {
-    if (!this.source()) return 'failed';
+    if (!this.getSource()) return 'failed';
     return this.follower?.track.status() === 'ready' ? 'ready' : 'loading';
   }
 
-  /** Gives up on a source that has kept the class waiting too long. */
+  /** Moves to the next source after the load timeout. Online, a stream's timeout starts once the store gives its URL. */
   wait(elapsedMs: number, offline: boolean): void {
-    this.waitedMs = this.status() === 'loading' ? this.waitedMs + elapsedMs : 0;
-    const unlikely = offline && this.source()?.from === 'stream';
-    if (this.waitedMs > (unlikely ? OFFLINE_PATIENCE_MS : PATIENCE_MS)) this.moveTo(this.sourceIndex + 1);
+    const isStream = this.getSource()?.from === 'stream';
+    const isAwaitingUrl = isStream && !offline && !this.follower;
+    this.loadingMs = this.status() === 'loading' && !isAwaitingUrl ? this.loadingMs + elapsedMs : 0;
+    const timeoutMs = isStream && offline ? OFFLINE_LOAD_TIMEOUT_MS : LOAD_TIMEOUT_MS;
+    if (this.loadingMs > timeoutMs) this.switchSource(this.sourceIndex + 1);
   }
 
   release(): void {
-    this.moveTo(this.options.sources.length);
+    this.switchSource(this.options.sources.length);
   }
 
-  private source(): Source | undefined {
+  private getSource(): Source | undefined {
     return this.options.sources[this.sourceIndex];
   }
 
-  private moveTo(sourceIndex: number): void {
+  private switchSource(sourceIndex: number): void {
     this.follower?.track.release();
     this.follower = undefined;
     this.sourceIndex = sourceIndex;
-    this.waitedMs = 0;
+    this.loadingMs = 0;
+    this.urlRequest.abort();
+    this.urlRequest = new AbortController();
     void this.openSource();
   }
 
   private async openSource(): Promise<void> {
     const { media, open, loop, onInterrupted } = this.options;
-    const source = this.source();
+    const source = this.getSource();
     if (!source) return;
 
-    const address = source.from === 'device' ? media.localPath(source.mediaId) : media.getStreamUrl(source.mediaId);
-    const uri = await address.catch(() => null);
-    if (source !== this.source()) return;
+    const { from, mediaId } = source;
+    const request = from === 'device' ? media.localPath(mediaId) : media.getStreamUrl(mediaId, this.urlRequest.signal);
+    const uri = await request.catch(() => null);
+    if (source !== this.getSource()) return;
 
-    if (uri) this.follower = new TrackFollower(open(uri, { loop, onInterrupted, onStatusChange: this.report }), loop);
-    this.report();
+    if (uri)
+      this.follower = new TrackFollower(
+        open(uri, { loop, onInterrupted, onStatusChange: this.handleStatusChange }),
+        loop,
+      );
+    this.handleStatusChange();
   }
 
-  private readonly report = (): void => {
-    if (!this.follower || this.follower.track.status() === 'failed') this.moveTo(this.sourceIndex + 1);
+  private readonly handleStatusChange = (): void => {
+    if (!this.follower || this.follower.track.status() === 'failed') this.switchSource(this.sourceIndex + 1);
     this.options.onStatusChange();
   };
 }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DownloadedFile } from '../../../src/services/MediaStore';
-import type { Shelf } from './Shelf';
+import type { DownloadStorage } from './DownloadStorage';
 
 /** By the first word of a media id. iOS tells a local file's format from its extension. */
 const EXTENSIONS: Record<string, string> = { video: 'mp4', voice: 'mp3', piano: 'mp3', poster: 'webp', cover: 'webp' };
@@ -22,7 +22,7 @@ function discard(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-export function openShelf(): Shelf {
+export function openDownloadStorage(): DownloadStorage {
   const unfinished = new Directory(Paths.cache, 'unfinished-media');
   // Whatever is there was cut short by a kill.
   discard(unfinished);
@@ -46,6 +46,6 @@ export function openShelf(): Shelf {
       }
     },
     remove: (mediaId) => Promise.resolve(fileOf(mediaId)).then(discard),
-    ranOutOfSpace: () => Paths.availableDiskSpace < LOW_SPACE_BYTES,
+    isDiskFullError: () => Paths.availableDiskSpace < LOW_SPACE_BYTES,
   };
 }

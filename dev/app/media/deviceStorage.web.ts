@@ -1,11 +1,11 @@
 import axios from 'axios';
 import type { DownloadedFile } from '../../../src/services/MediaStore';
-import type { Shelf } from './Shelf';
+import type { DownloadStorage } from './DownloadStorage';
 
 const openCache = () => caches.open('aplomb-media');
 const keyOf = (mediaId: string) => `/media/${mediaId}`;
 
-export function openShelf(): Shelf {
+export function openDownloadStorage(): DownloadStorage {
   // Each file gets one object URL, however often it is asked for.
   const opened = new Map<string, DownloadedFile>();
 
@@ -36,6 +36,6 @@ export function openShelf(): Shelf {
       if (file) URL.revokeObjectURL(file.localPath);
       opened.delete(mediaId);
     },
-    ranOutOfSpace: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
+    isDiskFullError: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
   };
 }

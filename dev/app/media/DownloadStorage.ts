@@ -3,11 +3,11 @@ import type { DownloadedFile, DownloadOptions } from '../../../src/services/Medi
 export type Transfer = Pick<DownloadOptions, 'signal' | 'onProgress'>;
 
 /** Where a platform keeps downloads. */
-export interface Shelf {
+export interface DownloadStorage {
   find(mediaId: string): Promise<DownloadedFile | null>;
   /** Keeps the whole file, or rejects and keeps none of it. */
   fetch(mediaId: string, url: string, transfer: Transfer): Promise<DownloadedFile>;
   remove(mediaId: string): Promise<void>;
   /** Whether a lack of space explains why `fetch` rejected. */
-  ranOutOfSpace(error: unknown): boolean;
+  isDiskFullError(error: unknown): boolean;
 }
