@@ -26,6 +26,7 @@ export function mirror(pose: Pose): Pose {
     lowerBack: mirrorBend(pose.lowerBack),
     upperBack: mirrorBend(pose.upperBack),
     head: mirrorBend(pose.head),
+    eyes: mirrorBend(pose.eyes),
   };
 }
 

@@ -49,7 +49,7 @@ export interface Leg {
 export type Direction = readonly [out: number, up: number, forward: number];
 
 /** `leg` is as far down the leg as she can reach. */
-export type LegHold = 'thigh' | 'backOfThigh' | 'knee' | 'shin' | 'ankle' | 'foot' | 'leg';
+export type LegHold = 'thigh' | 'backOfThigh' | 'knee' | 'shin' | 'calf' | 'ankle' | 'foot' | 'leg';
 export type TrunkHold =
   'hip' | 'belly' | 'ribs' | 'chest' | 'lowerBack' | 'shoulder' | 'backOfHead' | 'topOfHead' | 'forehead';
 export type Hold = LegHold | TrunkHold | 'elbow' | 'wrist';
@@ -63,6 +63,10 @@ export interface Arm {
   /** Where the point of the elbow faces. */
   elbow?: Direction;
   palm?: Direction;
+  /** A shape of the classical port de bras, into which her gaze follows the hand. */
+  isClassical?: boolean;
+  /** The arm flows through this shape even in a key where the rest of her stops. */
+  isPassing?: boolean;
   /** Takes the directions from the room instead: up is the ceiling, however she leans or lies. */
   inRoom?: boolean;
   /** Positive bends the hand towards its palm. */
@@ -110,5 +114,8 @@ export interface Pose {
   tuck?: number;
   lowerBack?: Bend;
   upperBack?: Bend;
+  /** Omitted, she lifts her chin and follows a moving classical arm. `{}` keeps the head still. A turn is always spotted. */
   head?: Bend;
+  /** Where she looks, from the direction of her face. */
+  eyes?: Omit<Bend, 'right'>;
 }

@@ -14,6 +14,10 @@ const BACK: Direction = [0, 0, -1];
 /** The forearm's length, as a share of the upper arm's. */
 const FOREARM = 0.845;
 
+function classical(shape: Arm): Arm {
+  return { ...shape, isClassical: true };
+}
+
 function straight(reach: Direction, palm?: Direction): Arm {
   return { reach, bend: 6, palm, fingers: 0.5 };
 }
@@ -56,34 +60,54 @@ function resting(reach: Direction, palm: Direction): Arm {
 
 export const arm = {
   /** Bras bas, the preparatory position. */
-  low: { reach: [0.07, -1, 0.33], bend: 42, elbow: [1, 0, -0.1], palm: [-1, 0.4, -0.1], wrist: 22 },
-  /** Rounded in front of the lower ribs: first position. */
-  front: { reach: [0.04, -0.42, 1], bend: 50, elbow: [1, -0.1, 0], palm: [-1, 0.1, -0.4], wrist: 22 },
+  low: classical({ reach: [0.07, -1, 0.33], bend: 42, elbow: [1, 0, -0.1], palm: [-1, 0.4, -0.1], wrist: 22 }),
+  /** First position: a ring level with the base of the breastbone, the fingertips almost meeting. */
+  front: classical({ reach: [-0.03, -0.25, 1], bend: 48, elbow: [1, -0.1, 0], palm: [-1, 0.3, -0.4], wrist: 10 }),
   /** One arm rounded in front on its own, with the hand opposite the breastbone. */
-  frontCentred: { reach: [-0.14, -0.3, 1], bend: 50, elbow: [1, -0.1, 0], palm: [-1, 0.1, -0.5], wrist: 22 },
+  frontCentred: classical({
+    reach: [-0.14, -0.22, 1],
+    bend: 48,
+    elbow: [1, -0.1, 0],
+    palm: [-1, 0.3, -0.5],
+    wrist: 10,
+  }),
   /** Second position. */
-  side: { reach: [1, -0.27, 0.3], bend: 24, elbow: [0, 0.25, -1], palm: [-0.3, -0.6, 1], wrist: 7 },
+  side: classical({ reach: [1, -0.15, 0.18], bend: 21, elbow: [0, -0.08, -1], palm: [-0.2, -0.25, 1], fingers: 0.9 }),
   /** Demi-seconde. */
-  lowSide: { reach: [1, -1.1, 0.35], bend: 24, elbow: [0.4, 0.4, -1], palm: [-0.7, -0.7, 0.6], wrist: 7 },
+  lowSide: classical({ reach: [1, -1.1, 0.35], bend: 24, elbow: [0.4, 0.4, -1], palm: [-0.7, -0.7, 0.6], wrist: 7 }),
   /** Demi-bras: half open, with the palms offered. */
-  offered: { reach: [0.6, -0.55, 1], bend: 30, elbow: [1, -0.6, -0.4], palm: [-0.6, 1, 0.2], wrist: 4 },
+  offered: classical({ reach: [0.6, -0.55, 1], bend: 30, elbow: [1, -0.6, -0.4], palm: [-0.6, 1, 0.2], wrist: 4 }),
   /** Rounded above the head: en haut. */
-  overhead: { reach: [0.09, 1, 0.2], bend: 58, elbow: [1, 0, -0.1], palm: [-1, -0.5, 0], wrist: 27 },
+  overhead: classical({ reach: [0.09, 1, 0.2], bend: 58, elbow: [1, 0, -0.1], palm: [-1, -0.5, 0], wrist: 27 }),
   /** Rounded, halfway between overhead and side. */
-  highSide: { reach: [0.9, 1, 0.25], bend: 32, elbow: [0.6, -0.2, -1], palm: [-1, 0.5, 0.5], wrist: 12 },
+  highSide: classical({ reach: [0.9, 1, 0.25], bend: 32, elbow: [0.6, -0.2, -1], palm: [-1, 0.5, 0.5], wrist: 12 }),
 
-  allongeFront: { reach: [0.1, 0.15, 1], bend: 10, elbow: [1, -0.5, 0], palm: DOWN, wrist: -6, fingers: 0.5 },
-  allongeSide: { reach: [1, -0.12, 0.15], bend: 10, elbow: [0, -0.2, -1], palm: DOWN, wrist: -8, fingers: 0.5 },
-  allongeBack: { reach: [0.9, -0.28, -0.55], bend: 10, elbow: [-0.3, 0, -1], palm: DOWN, fingers: 0.5 },
-  allongeHigh: {
+  allongeFront: classical({
+    reach: [0.1, 0.15, 1],
+    bend: 10,
+    elbow: [1, -0.5, 0],
+    palm: DOWN,
+    wrist: -6,
+    fingers: 0.5,
+  }),
+  allongeSide: classical({
+    reach: [1, -0.12, 0.15],
+    bend: 10,
+    elbow: [0, -0.2, -1],
+    palm: DOWN,
+    wrist: -8,
+    fingers: 0.5,
+  }),
+  allongeBack: classical({ reach: [0.9, -0.28, -0.55], bend: 10, elbow: [-0.3, 0, -1], palm: DOWN, fingers: 0.5 }),
+  allongeHigh: classical({
     reach: [0.7, 1, 0.25],
     bend: 10,
     elbow: [0.5, -0.3, -1],
     palm: [1, -0.6, 0.3],
     wrist: -6,
     fingers: 0.5,
-  },
-  allongeLow: { reach: [0.9, -1, 0.15], bend: 10, elbow: BACK, palm: DOWN, wrist: -14, fingers: 0.5 },
+  }),
+  allongeLow: classical({ reach: [0.9, -1, 0.15], bend: 10, elbow: BACK, palm: DOWN, wrist: -14, fingers: 0.5 }),
 
   hanging: { reach: [0.2, -1, 0.04], bend: 10, palm: IN },
   /** Hangs towards the floor however she bends. */

@@ -54,7 +54,7 @@ export function createCurlPose(rightLeg: Leg, leftLeg?: Leg): Pose {
 }
 
 /** `arm.front` raised to clear bent knees when the back is rounded. */
-const armFrontAtChestHeight: Arm = { ...arm.front, reach: [0.04, -0.12, 1] };
+const armFrontAtChestHeight: Arm = { ...arm.front, reach: [-0.03, -0.12, 1] };
 
 /** Seated with the soles down, the pelvis rolled back by `recline` degrees and the back rounded. */
 export function createRollBackPose(recline: number): Pose {

@@ -6,5 +6,6 @@ export { arm, arms } from './arms';
 export { kneel, plank, seatedOnChair, sit } from './floor';
 export { leg, legs } from './legs';
 export { lie } from './lying';
+export { getArmAlong, withPortDeBras } from './portDeBras';
 export { air, demiPlie, grandPlie, grandPlieInSecond, releve, stand } from './standing';
 export { spine } from './trunk';

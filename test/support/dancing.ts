@@ -1,7 +1,7 @@
 import { arm, arms, at, demiPlie, leg, stand } from '../../content/poses';
 
 const words = { en: 'Tendu.', nl: 'Tendu.', ru: 'Тандю.' };
-const ready = { ...stand.first, ...arms(arm.side) };
+const ready = { ...stand.first, ...arms(arm.side, arm.lowSide) };
 
 /** A plié and a tendu to every four counts. */
 export function tenduEntry({ counts = 4, ...movement } = {}) {

@@ -276,7 +276,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
         at(10, stand.fifth),
         through(11, createCouDePied(stand.fifth, 'front')),
         through(12.5, createRetire(fifthArmsFront, 'side')),
-        through(13.75, createAttitude(applyArms(stand.fifth, { ...arm.front, reach: [0.05, 0.3, 1] }), 'side', 110)),
+        through(13.75, createAttitude(applyArms(stand.fifth, { ...arm.front, reach: [-0.03, 0.3, 1] }), 'side', 110)),
         at(15, createExtension(fifthArmsOverhead, 'side', 108), { hold: 1.5 }),
         through(18.75, createTendu(fifthArmsSide, 'side')),
         at(20, fifthBehind),

@@ -1,7 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { addScaled } from '../../movement/directions';
-import type { Direction } from '../../movement/pose';
-import { arm, at, stand, through, type Pose } from '../../poses';
+import { arm, at, getArmAlong, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
   applyPlie,
@@ -21,16 +19,7 @@ const demiPointeArmsSide = applyRise(fifthArmsSide);
 
 /** Fifth position with the arms between rounded in front, at `openness` 0, and wide, at `openness` 1. */
 function createOpeningArms(openness: number): Pose {
-  const interpolateAngle = (front: number, side: number) => front + (side - front) * openness;
-  const interpolateDirection = (front: Direction, side: Direction) =>
-    addScaled(front, addScaled(side, front, -1), openness);
-  return applyArms(stand.fifth, {
-    reach: interpolateDirection(arm.front.reach, arm.side.reach),
-    elbow: interpolateDirection(arm.front.elbow, arm.side.elbow),
-    palm: interpolateDirection(arm.front.palm, arm.side.palm),
-    bend: interpolateAngle(arm.front.bend, arm.side.bend),
-    wrist: interpolateAngle(arm.front.wrist, arm.side.wrist),
-  });
+  return applyArms(stand.fifth, getArmAlong([arm.front, arm.side], openness));
 }
 
 export const PETITS_BATTEMENTS: ExerciseEntry[] = [

@@ -331,7 +331,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
           ...plieTenduFront,
           pelvis: { forward: 38 },
           ...spine({ forward: 22 }),
-          ...arms({ ...arm.front, reach: [0.04, 0.35, 1] }),
+          ...arms({ ...arm.front, reach: [-0.03, 0.35, 1] }),
         }),
         through(3.25, plieTenduFront),
         through(4, createTendu(applyArms(stand.first, arm.side, arm.overhead), 'side')),

@@ -21,7 +21,7 @@ const topLegOpened: Pose = { ...bothLegsLifted, rightLeg: { lift: 38, toward: 90
 const reclined = createRollBackPose(64);
 const reclinedTwist: Pose = {
   ...reclined,
-  rightArm: { ...arm.side, reach: [1, -0.15, 0.2] },
+  rightArm: arm.side,
   lowerBack: { ...reclined.lowerBack, turn: 10 },
   upperBack: { ...reclined.upperBack, turn: 22 },
   head: { turn: 30 },

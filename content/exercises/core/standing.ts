@@ -4,7 +4,7 @@ import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } fro
 const tallArmsOpen: Pose = { ...stand.parallel, ...arms(arm.side) };
 const contraction: Pose = {
   ...stand.parallel,
-  ...arms({ ...arm.front, reach: [0.04, 0.15, 1] }),
+  ...arms({ ...arm.front, reach: [-0.03, 0.15, 1] }),
   plie: 44,
   tuck: 24,
   lowerBack: { forward: 4 },

@@ -3,7 +3,7 @@ import { arm, arms, at, demiPlie, stand, through, type Arm, type Pose } from '..
 import { gaze } from '../../poses/epaulement';
 import { firstArmsSide, secondArmsSide } from './poses';
 
-const firstArmsLifted: Pose = { ...stand.first, ...arms({ ...arm.side, reach: [1, -0.07, 0.3] }) };
+const firstArmsLifted: Pose = { ...stand.first, ...arms({ ...arm.side, reach: [1, 0.04, 0.18] }) };
 const hipHinge: Pose = { ...stand.parallel, plie: 30, pelvis: { forward: 32 } };
 const hingeElbowsBent: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0, -0.5, 1], [-1, 0, 0])) };
 const hingeArmsBack: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0.18, -1, -0.55], [-1, 0, 0])) };

@@ -120,7 +120,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         through(2.5, { ...firstArmsSide, pelvis: { forward: 45 } }),
         at(4, {
           ...stand.first,
-          ...arms({ ...arm.front, reach: [0.04, 0.2, 1] }),
+          ...arms({ ...arm.front, reach: [-0.03, 0.2, 1] }),
           ...forwardBend,
           pelvis: { forward: 78 },
         }),

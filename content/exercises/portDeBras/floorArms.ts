@@ -246,7 +246,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
         through(1.5, { ...seatedOnHands, rightArm: arm.front }),
         at(
           3.5,
-          { ...plank.reverseTable, rightArm: { ...arm.front, reach: [0.04, 0.5, 1], bend: 35 }, head: { forward: 8 } },
+          { ...plank.reverseTable, rightArm: { ...arm.front, reach: [-0.03, 0.5, 1], bend: 35 }, head: { forward: 8 } },
           { hold: 1 },
         ),
         through(6.5, { ...seatedOnHands, rightArm: arm.front }),

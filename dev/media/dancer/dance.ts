@@ -5,6 +5,7 @@ import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { listLegViews } from './chair/cameras';
 import { stageChair } from './chair/staging';
 import { replaceHoldingArms, resolveSupport, type Support } from './chair/support';
+import { applyGaze } from './motion/gaze';
 import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
 import type { Scenery, View } from './performance';
@@ -29,7 +30,7 @@ export function solveDance(entry: ExerciseEntry): Dance {
   const { level, position, phase } = entry;
   const timeline = computeTimeline(entry);
   const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement.keys);
-  const movement = support ? applySupport(entry.movement, support) : entry.movement;
+  const movement = applyGaze(support ? applySupport(entry.movement, support) : entry.movement, timeline.countSec);
   const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
 
   const unstaged = solveKeyframes(movement, level, timeline.countSec);

@@ -60,12 +60,18 @@ export function computeBody(angles: Angles) {
 
   const legs = mapSides((side) => computeLeg(pelvis, angles, side));
   const arms = mapSides((side) => computeArm(chest, angles, side));
-  return { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, legs, arms };
+  const { eyes } = JOINTS;
+  const gaze = new Vector3().setFromSphericalCoords(
+    1,
+    Math.PI / 2 + read(angles, eyes.forward),
+    read(angles, eyes.turn),
+  );
+  return { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, legs, arms };
 }
 
 /** She is the learner's mirror, so the limbs that the voice calls right are her own left. */
 export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): Skeleton {
-  const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, legs, arms } = body;
+  const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, legs, arms } = body;
   return {
     pelvis,
     spine: [pelvis, sacrum, loins, waist, ribs, blades, chest],
@@ -75,6 +81,7 @@ export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): 
     legs: { left: legs.right, right: legs.left },
     arms: { left: arms.right, right: arms.left },
     breath: 0,
+    gaze,
     chair,
   };
 }

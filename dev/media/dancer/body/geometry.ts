@@ -24,9 +24,9 @@ export function createRotation(axis: Vector3, angle: number): Quaternion {
   return new Quaternion().setFromAxisAngle(axis, angle);
 }
 
-/** The same direction as `angle`, within half a turn of `centre`. */
-export function wrapAngle(angle: number, centre: number): number {
-  return angle - FULL_TURN * Math.round((angle - centre) / FULL_TURN);
+/** Returns `angle` plus the multiple of `period` that brings it nearest to `centre`. */
+export function wrapAngle(angle: number, centre: number, period = FULL_TURN): number {
+  return angle - period * Math.round((angle - centre) / period);
 }
 
 export function toWorldPoint(bone: Bone, x: number, y: number, z: number): Vector3 {

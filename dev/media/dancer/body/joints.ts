@@ -1,45 +1,53 @@
 import { mapSides, type BallAngles } from './geometry';
 
-/** One number for each of `JOINTS`: metres for the pelvis's place and a hip's hitch, radians for the joints. */
+/** One number for each of `JOINTS`: metres for the pelvis's position and a hip's hitch, radians for the joints. */
 export type Angles = number[];
 
-let slotCount = 0;
-const slot = () => slotCount++;
-const bend = () => ({ forward: slot(), right: slot(), turn: slot() });
-const ball = () => ({ forward: slot(), out: slot(), twist: slot() });
+let jointCount = 0;
+const allocateIndex = () => jointCount++;
+const allocateBend = () => ({ forward: allocateIndex(), right: allocateIndex(), turn: allocateIndex() });
+const allocateBall = () => ({ forward: allocateIndex(), out: allocateIndex(), twist: allocateIndex() });
 
-export type BendJoint = ReturnType<typeof bend>;
+export type BendJoint = ReturnType<typeof allocateBend>;
 
-/** Where each degree of freedom is kept in `Angles`. */
+/** The index of each degree of freedom in `Angles`. */
 export const JOINTS = {
-  root: { x: slot(), y: slot(), z: slot(), facing: slot(), pitch: slot(), roll: slot() },
-  pelvis: bend(),
-  lowerBack: bend(),
-  upperBack: bend(),
-  head: bend(),
+  root: {
+    x: allocateIndex(),
+    y: allocateIndex(),
+    z: allocateIndex(),
+    facing: allocateIndex(),
+    pitch: allocateIndex(),
+    roll: allocateIndex(),
+  },
+  pelvis: allocateBend(),
+  lowerBack: allocateBend(),
+  upperBack: allocateBend(),
+  head: allocateBend(),
+  eyes: { forward: allocateIndex(), turn: allocateIndex() },
   legs: mapSides(() => ({
-    ...ball(),
-    knee: slot(),
-    ankle: slot(),
-    ankleRoll: slot(),
-    wing: slot(),
-    toes: slot(),
-    hitch: slot(),
+    ...allocateBall(),
+    knee: allocateIndex(),
+    ankle: allocateIndex(),
+    ankleRoll: allocateIndex(),
+    wing: allocateIndex(),
+    toes: allocateIndex(),
+    hitch: allocateIndex(),
   })),
   arms: mapSides(() => ({
-    ...ball(),
-    shrug: slot(),
-    shoulderForward: slot(),
-    elbow: slot(),
-    pronation: slot(),
-    wristSideways: slot(),
-    wrist: slot(),
-    fingers: slot(),
+    ...allocateBall(),
+    shrug: allocateIndex(),
+    shoulderForward: allocateIndex(),
+    elbow: allocateIndex(),
+    pronation: allocateIndex(),
+    wristSideways: allocateIndex(),
+    wrist: allocateIndex(),
+    fingers: allocateIndex(),
   })),
 };
 
 export function createJointArray(value: number): number[] {
-  return new Array<number>(slotCount).fill(value);
+  return new Array<number>(jointCount).fill(value);
 }
 
 export function read(values: readonly number[], index: number): number {

@@ -63,7 +63,7 @@ export function findNearestGrip(
     return { surface, point: toWorldPoint(chair, x, seatHeight - chair.position.y, z), heading, raise: 0 };
   }
   const seatHeading = getHeading(toWorldDirection(chair, Z));
-  const across = wrapAngle(2 * seatHeading, 2 * heading) / 2;
+  const across = wrapAngle(seatHeading, heading, Math.PI);
   return {
     surface,
     point: toWorldPoint(chair, x, 0, 0),

@@ -20,6 +20,8 @@ const MAX_CM = { heightError: 1, slide: 1, movePerFrame: 36, velocityChangePerFr
 const MAX_DEGREES_PER_FRAME = 75;
 /** A part within this distance of the surface under it, in metres, can bear weight. */
 const SUPPORT_DISTANCE = 0.035;
+/** A foot bears weight this far to each side of its centre line, in metres. */
+const FOOT_RADIUS = 0.035;
 const HORIZONTAL_DIRECTIONS = Array.from({ length: 16 }, (_, index) =>
   new Vector3().setFromCylindricalCoords(1, (index / 16) * FULL_TURN, 0),
 );
@@ -98,14 +100,15 @@ function measureContinuity(current: Sample, previous: Sample | undefined, before
 function computeOverhang({ body, contacts, undersides, chairGrips }: Sample): number {
   const centre = computeCentreOfMass(body);
   const supports = [
-    ...undersides.filter(
-      ({ part, point }) => point.y - (findContact(contacts, { part })?.height ?? 0) < SUPPORT_DISTANCE,
-    ),
-    ...SIDES.flatMap((side) => chairGrips[side] ?? []),
+    ...undersides
+      .filter(({ part, point }) => point.y - (findContact(contacts, { part })?.height ?? 0) < SUPPORT_DISTANCE)
+      .map(({ part, point }) => ({ point, radius: part.endsWith('Foot') ? FOOT_RADIUS : 0 })),
+    ...SIDES.flatMap((side) => chairGrips[side] ?? []).map(({ point }) => ({ point, radius: 0 })),
   ];
   return Math.max(
     ...HORIZONTAL_DIRECTIONS.map(
-      (direction) => direction.dot(centre) - Math.max(...supports.map(({ point }) => direction.dot(point))),
+      (direction) =>
+        direction.dot(centre) - Math.max(...supports.map(({ point, radius }) => direction.dot(point) + radius)),
     ),
   );
 }

@@ -8,11 +8,12 @@ import { findContact } from '../solver/contacts';
 import { getElbowDirection } from '../solver/extremities';
 import { blendGrips, reachGrip } from '../solver/holds';
 import { getRootPosition, type Posture } from '../solver/posture';
-import { createEasing, type Segment } from './easing';
+import { createEasing, isPassing, type Segment } from './easing';
 import { getFreeLegs, applyFloorConstraints } from './grounding';
 import type { Keyframe } from './keyframes';
+import { applySpotting, findSpottedTurns } from './spotting';
 import { interpolatePosition, interpolateContacts } from './supports';
-import { getFlightPosition, liftSteppingLimbs, applyArcPath, applySpotting } from './technique';
+import { getFlightPosition, liftSteppingLimbs, applyArcPath } from './technique';
 
 type Solution = Pick<Posture, 'angles' | 'contacts' | 'chair' | 'chairGrips'>;
 
@@ -23,7 +24,7 @@ export interface Instant extends Solution {
 
 export type Motion = (sec: number) => Instant;
 
-/** Joints that keep time together. */
+/** Joints that share one easing curve. */
 interface Track {
   joints: number[];
   balls: BallAngles[];
@@ -36,36 +37,45 @@ export function createInstant({ angles, contacts, chair, chairGrips }: Solution)
   return { angles, contacts, chair, chairGrips, body: computeBody(angles) };
 }
 
-/** Dances through the keyframes: blends their angles, then puts her back on her supports, which a blend alone lets slip. */
+/** Interpolates the keyframes' angles, then restores the contacts, which slip under interpolation alone. */
 export function createMotion(keyframes: Keyframe[]): Motion {
-  const { root, pelvis, lowerBack, upperBack, head, legs, arms } = JOINTS;
-  const written = keyframes.filter(({ kind }) => kind !== 'spring');
-  const carriage = trackOf(
+  const { root, pelvis, lowerBack, upperBack, head, eyes, legs, arms } = JOINTS;
+  const authoredKeyframes = keyframes.filter(({ kind }) => kind !== 'spring');
+  const bodyTrack = createTrack(
     keyframes,
     [root, pelvis, lowerBack, upperBack, legs.right, legs.left],
     [legs.right, legs.left],
   );
-  const armTracks = mapSides((side) => trackOf(written, [arms[side]], [arms[side]]));
-  const tracks = [carriage, trackOf(written, [head], []), armTracks.right, armTracks.left];
-  const jumpingLegs = mapSides((side) => {
-    const pushing = keyframes.filter(
+  const armTracks = mapSides((side) =>
+    createTrack(
+      authoredKeyframes,
+      [arms[side]],
+      [arms[side]],
+      (keyframe) => keyframe.posture.key.pose[`${side}Arm`].isPassing ?? isPassing(keyframe),
+    ),
+  );
+  const tracks = [bodyTrack, createTrack(authoredKeyframes, [head, eyes], []), armTracks.right, armTracks.left];
+  const jumpLegTracks = mapSides((side) => {
+    const legKeyframes = keyframes.filter(
       ({ kind, posture }) => kind !== 'spring' || findContact(posture.contacts, { part: `${side}Foot` }),
     );
-    return trackOf(pushing, [legs[side]], [legs[side]]);
+    return createTrack(legKeyframes, [legs[side]], [legs[side]]);
   });
 
+  const spottedTurns = findSpottedTurns(keyframes);
+
   const solveFrame = (sec: number): Solution => {
-    const segment = carriage.getSegment(sec);
+    const segment = bodyTrack.getSegment(sec);
     const { progress } = segment;
     const [from, to] = [segment.from.posture, segment.to.posture];
     if (from === to) return from;
 
     const blended = createJointArray(0);
     const contacts = interpolateContacts(from, to, progress);
-    for (const track of tracks) blend(blended, track, sec);
+    for (const track of tracks) interpolateTrack(blended, track, sec);
     if (segment.from.kind === 'spring' || segment.to.kind === 'spring') {
       // A leg that does not push off has the whole jump for its own path.
-      for (const side of getFreeLegs(contacts)) blend(blended, jumpingLegs[side], sec);
+      for (const side of getFreeLegs(contacts)) interpolateTrack(blended, jumpLegTracks[side], sec);
     }
     const flight = getFlightPosition(keyframes, segment, sec);
     (flight ?? interpolatePosition(getRootPosition(from), getRootPosition(to), from, to, progress)).toArray(
@@ -73,10 +83,11 @@ export function createMotion(keyframes: Keyframe[]): Motion {
       root.x,
     );
     liftSteppingLimbs(blended, segment);
-    applySpotting(blended, segment);
+    const turn = spottedTurns.find((candidate) => candidate.from.sec < sec && sec < candidate.to.sec);
+    if (turn) applySpotting(blended, turn);
 
     const angles = applyFloorConstraints(blended, contacts, segment);
-    for (const side of SIDES) keepLastingHold(angles, side, armTracks[side].getSegment(sec));
+    for (const side of SIDES) maintainHold(angles, side, armTracks[side].getSegment(sec));
     const chairGrips = mapSides((side) => getChairGrip(armTracks[side].getSegment(sec), side));
     applyChairGrips(angles, chairGrips);
     return { angles, contacts, chair: from.chair, chairGrips };
@@ -86,21 +97,26 @@ export function createMotion(keyframes: Keyframe[]): Motion {
   const solutions = new Map<string, Solution>();
   let latest: Instant | undefined;
   return (sec) => {
-    const moment = sec.toFixed(4);
-    const solution = solutions.get(moment) ?? solveFrame(sec);
-    solutions.set(moment, solution);
+    const cacheKey = sec.toFixed(4);
+    const solution = solutions.get(cacheKey) ?? solveFrame(sec);
+    solutions.set(cacheKey, solution);
     // Every frame of a hold has the same angles.
     if (latest?.angles !== solution.angles) latest = createInstant(solution);
     return latest;
   };
 }
 
-function trackOf(keyframes: Keyframe[], groups: Record<string, number>[], balls: BallAngles[]): Track {
+function createTrack(
+  keyframes: Keyframe[],
+  groups: Record<string, number>[],
+  balls: BallAngles[],
+  passesThrough = isPassing,
+): Track {
   const joints = groups.flatMap((group) => Object.values(group));
-  return { joints, balls, getSegment: createEasing(keyframes, joints) };
+  return { joints, balls, getSegment: createEasing(keyframes, joints, passesThrough) };
 }
 
-function blend(angles: Angles, { joints, balls, getSegment }: Track, sec: number): void {
+function interpolateTrack(angles: Angles, { joints, balls, getSegment }: Track, sec: number): void {
   const segment = getSegment(sec);
   const { from, to, progress } = segment;
   for (const joint of joints) {
@@ -115,8 +131,8 @@ function getChairGrip({ from, to, progress }: Segment, side: Side): ChairGrip | 
   return start && end && interpolateGrip(start, end, progress);
 }
 
-/** A hand stays on what it holds at both ends of the way, and slides along a leg from one hold to another. */
-function keepLastingHold(angles: Angles, side: Side, { from, to, progress }: Segment): void {
+/** Keeps a hand on a part that it holds at both ends of the segment. Between two holds on one leg it slides. */
+function maintainHold(angles: Angles, side: Side, { from, to, progress }: Segment): void {
   const [before, after] = [from, to].map(({ posture }) => {
     const { hold } = posture.key.pose[`${side}Arm`];
     return hold && `${hold.side ?? side} ${LEG_HOLDS.includes(hold.part) ? 'leg' : hold.part}`;

@@ -1,5 +1,5 @@
 import { MathUtils, Vector2, type Vector3 } from 'three';
-import { FULL_TURN, radians, type BallAngles } from '../body/geometry';
+import { radians, type BallAngles } from '../body/geometry';
 import { add, JOINTS, read, type Angles } from '../body/joints';
 import { getRootPosition } from '../solver/posture';
 import type { Segment } from './easing';
@@ -8,9 +8,6 @@ import { getSteppingContacts } from './supports';
 
 const GRAVITY = 9.81;
 const STEP = { hip: radians(20), hipOnFloor: radians(7), knee: radians(42), ankle: radians(10), elbow: radians(55) };
-const SLOWEST_SPOTTED_TURN_PER_SEC = radians(170);
-/** The share of a turn for which the eyes stay behind on their spot. */
-const SPOT_SHARE = 0.2;
 
 /** A limb that goes from front to side keeps its height and draws an arc. One that swings right across does not. */
 export function applyArcPath(angles: Angles, joint: BallAngles, { from, to, progress }: Segment): void {
@@ -37,17 +34,6 @@ export function liftSteppingLimbs(angles: Angles, { from, to, progress }: Segmen
     add(angles, leg.knee, plant.standing ? STEP.knee * lift : 0);
     add(angles, leg.ankle, STEP.ankle * lift);
   }
-}
-
-/** In a quick turn the head is last to leave and first to arrive. */
-export function applySpotting(angles: Angles, { from, to, progress }: Segment): void {
-  const turn = to.posture.facing - from.posture.facing;
-  const size = Math.abs(turn);
-  if (size < radians(170) || size / (to.sec - from.sec) < SLOWEST_SPOTTED_TURN_PER_SEC) return;
-  const turns = Math.max(1, Math.round(size / FULL_TURN));
-  const phase = progress * turns - Math.round(progress * turns);
-  const lag = Math.min(Math.abs(phase), (SPOT_SHARE * (0.5 - Math.abs(phase))) / (0.5 - SPOT_SHARE));
-  add(angles, JOINTS.head.turn, (-Math.sign(phase) * lag * turn) / turns);
 }
 
 /** Where gravity has her pelvis, while she is in the air. */

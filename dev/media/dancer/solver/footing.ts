@@ -1,11 +1,11 @@
-import { Vector3 } from 'three';
+import { MathUtils, Vector3 } from 'three';
 import type { Key } from '../../../../content/movement/movement';
 import type { Pose } from '../../../../content/movement/pose';
-import { SIGN, Y } from '../body/geometry';
+import { SIDES, SIGN, Y } from '../body/geometry';
 import { PROPORTIONS } from '../skeleton';
 import { computeCentroid, findContact, keepOneTrunkAnchor, type Contact, type Plant } from './contacts';
 
-/** Where she is on the floor. */
+/** Her position and direction on the floor. */
 export interface Footing {
   /** The point that stances are measured from. */
   origin: Vector3;
@@ -13,60 +13,81 @@ export interface Footing {
   contacts: Contact[];
 }
 
-/** On a flat foot her weight falls this far behind the ball. */
-const ARCH_BEHIND_BALL = 0.09;
-const HEEL_CLEAR_RADIANS = 0.35;
-
-/**
- * Pins a key's contacts. What was already bearing weight stays where it was, and a stance is laid out around the foot
- * that stays, so steps travel without anyone writing coordinates.
- */
-export function computeFooting(key: Key, contacts: Contact[], facing: number, before: Footing | undefined): Footing {
-  const moving = [...(key.steps ?? []), ...(key.slides ?? [])];
-  const staying = contacts.filter(({ limb, bearsWeight }) => bearsWeight && !moving.some((moved) => moved === limb));
-  const origin = before ? originOf(key, staying, facing, before) : new Vector3();
-  const pinned = contacts.map((contact) => {
-    const { plant } = contact;
-    if (plant?.standing) return { ...contact, anchor: ballInStance(key.pose, plant, facing).add(origin) };
-    return staying.includes(contact)
-      ? { ...contact, anchor: findContact(before?.contacts ?? [], contact)?.anchor }
-      : contact;
-  });
-  return { origin, facing, contacts: keepOneTrunkAnchor(pinned) };
+/** The pelvis is over `point`, unless that puts her centre of mass more than `maxMassOffset` metres from it. */
+export interface Balance {
+  point: Vector3;
+  maxMassOffset: number;
 }
 
-function originOf({ pose, travel }: Key, staying: Contact[], facing: number, before: Footing): Vector3 {
-  const isTurning = facing !== before.facing;
-  const origins = staying.flatMap((contact) => {
+/** On a flat foot her plumb line is this far in front of the ankle, in metres, whatever the turnout. */
+const PLUMB_LINE_FORWARD = 0.05;
+/** With the heel raised by this angle, in radians, all her weight is on the ball of the foot. */
+const BALL_SUPPORT_RAISE = 0.35;
+/**
+ * In metres. Counterweighting the working leg with the pelvis would slant the supporting leg away from it, so on one
+ * leg the pelvis stays over the inner edge of the foot and the centre of mass may move.
+ */
+const ONE_LEG = { inward: 0.015, maxMassOffset: 0.045 };
+
+/**
+ * Anchors a key's contacts. A contact that already bore weight keeps its anchor, and a stance is laid out round the
+ * foot that stays, so steps travel without written coordinates.
+ */
+export function computeFooting(key: Key, contacts: Contact[], facing: number, previous: Footing | undefined): Footing {
+  const movingLimbs: string[] = [...(key.steps ?? []), ...(key.slides ?? [])];
+  const stationary = contacts.filter(({ limb, bearsWeight }) => bearsWeight && !movingLimbs.includes(limb));
+  const origin = previous ? computeOrigin(key, stationary, facing, previous) : new Vector3();
+  const anchored = contacts.map((contact): Contact => {
     const { plant } = contact;
-    const earlier = findContact(before.contacts, contact);
+    if (plant?.standing) return { ...contact, anchor: getBallOffset(key.pose, plant, facing).add(origin) };
+    return stationary.includes(contact)
+      ? { ...contact, anchor: findContact(previous?.contacts ?? [], contact)?.anchor }
+      : contact;
+  });
+  return { origin, facing, contacts: keepOneTrunkAnchor(anchored) };
+}
+
+function computeOrigin({ pose, travel }: Key, stationary: Contact[], facing: number, previous: Footing): Vector3 {
+  const isTurning = facing !== previous.facing;
+  const origins = stationary.flatMap((contact) => {
+    const { plant } = contact;
+    const earlier = findContact(previous.contacts, contact);
     if (!plant?.standing || !earlier?.anchor || !earlier.plant) return [];
-    const origin = earlier.anchor.clone().sub(ballInStance(pose, plant, facing));
-    // She turns on the balls of her feet, but turns them out on the heels.
-    return isTurning ? origin : origin.add(alongFoot(plant)).sub(alongFoot(earlier.plant));
+    const origin = earlier.anchor.clone().sub(getBallOffset(pose, plant, facing));
+    // A turn pivots on the ball of the foot, and a change of turnout on the heel.
+    return isTurning ? origin : origin.add(getAnkleToBall(plant)).sub(getAnkleToBall(earlier.plant));
   });
   const [supporting] = origins;
   if (supporting) return isTurning ? computeCentroid(origins) : supporting;
-  return new Vector3(travel?.right ?? 0, 0, travel?.forward ?? 0).applyAxisAngle(Y, facing).add(before.origin);
+  return new Vector3(travel?.right ?? 0, 0, travel?.forward ?? 0).applyAxisAngle(Y, facing).add(previous.origin);
 }
 
-function alongFoot({ heading }: Plant, distance: number = PROPORTIONS.ball.forward): Vector3 {
-  return new Vector3(0, 0, distance).applyAxisAngle(Y, heading);
+function getAnkleToBall({ heading }: Plant): Vector3 {
+  return new Vector3(0, 0, PROPORTIONS.ball.forward).applyAxisAngle(Y, heading);
 }
 
-function ballInStance(pose: Pose, plant: Plant, facing: number): Vector3 {
+/** Returns the ball of a standing foot relative to the footing's origin. */
+function getBallOffset(pose: Pose, plant: Plant, facing: number): Vector3 {
   const { out = 0, forward = 0 } = pose[`${plant.side}Leg`].stance ?? {};
-  return new Vector3(SIGN[plant.side] * out, 0, forward).applyAxisAngle(Y, facing).add(alongFoot(plant));
+  return new Vector3(SIGN[plant.side] * out, 0, forward).applyAxisAngle(Y, facing).add(getAnkleToBall(plant));
 }
 
-/** The point that she balances over, when it is her feet that carry her. */
-export function getBalancePoint({ lying, on, weightOnRight = 0.5 }: Pose, contacts: Contact[]): Vector3 | undefined {
+/** Returns undefined unless her feet carry her. */
+export function computeBalance(
+  { lying, on, weightOnRight = 0.5 }: Pose,
+  { contacts, facing }: Footing,
+): Balance | undefined {
   if (lying || on?.length || contacts.some(({ part }) => part.endsWith('Knee'))) return undefined;
-  const [right, left] = (['rightFoot', 'leftFoot'] as const).map((part) => {
-    const { plant, anchor } = findContact(contacts, { part }) ?? {};
+  const [right, left] = SIDES.map((side) => {
+    const { plant, anchor } = findContact(contacts, { part: `${side}Foot` }) ?? {};
     if (!plant?.standing || !anchor) return undefined;
-    const flatness = Math.min(1.5, Math.max(0, 1 - plant.raise / HEEL_CLEAR_RADIANS));
-    return alongFoot(plant, -ARCH_BEHIND_BALL * flatness).add(anchor);
+    // Above 1 when the forefoot is lifted, which moves her weight towards the heel.
+    const flatness = MathUtils.clamp(1 - plant.raise / BALL_SUPPORT_RAISE, 0, 1.8);
+    const ballToPlumbLine = new Vector3(0, 0, PLUMB_LINE_FORWARD).applyAxisAngle(Y, facing).sub(getAnkleToBall(plant));
+    return anchor.clone().addScaledVector(ballToPlumbLine, flatness);
   });
-  return right && left ? left.lerp(right, weightOnRight) : (right ?? left);
+  if (right && left) return { point: left.lerp(right, weightOnRight), maxMassOffset: 0 };
+  const inward = new Vector3(right ? -ONE_LEG.inward : ONE_LEG.inward, 0, 0).applyAxisAngle(Y, facing);
+  const point = (right ?? left)?.add(inward);
+  return point && { point, maxMassOffset: ONE_LEG.maxMassOffset };
 }

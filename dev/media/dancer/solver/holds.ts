@@ -44,6 +44,7 @@ const GRIP_SITES: Record<FixedHold, (body: Body, side: Side) => GripSite> = {
   backOfThigh: ({ legs }, side) => [legs[side].thigh, [0.06, -0.24, -0.04], [-1, 0, 1]],
   knee: ({ legs }, side) => [legs[side].thigh, [0.03, -0.4, 0.052], [-0.4, 0, -1]],
   shin: ({ legs }, side) => [legs[side].shin, [0.04, -0.1, 0.035], [-1, 0, -1]],
+  calf: ({ legs }, side) => [legs[side].shin, [0.048, -0.14, -0.022], [-1, 0, 0.5]],
   ankle: ({ legs }, side) => [legs[side].shin, [0.03, -0.38, 0.015], [-1, 0, -0.5]],
   foot: ({ legs }, side) => [legs[side].foot, [0.035, -0.02, 0.06], [-1, -0.3, 0]],
 };
@@ -52,7 +53,8 @@ const GRIP_SITES: Record<FixedHold, (body: Body, side: Side) => GripSite> = {
 const FINGER_CURLS: Partial<Record<FixedHold, number>> = {
   backOfThigh: 1.2,
   knee: 1.5,
-  shin: 1.5,
+  shin: 1.8,
+  calf: 1.8,
   elbow: 1.8,
   ankle: 2,
   foot: 2,

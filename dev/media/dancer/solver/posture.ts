@@ -8,18 +8,18 @@ import { add, JOINTS, read, type Angles } from '../body/joints';
 import { findLowest, getUndersides } from '../body/surface';
 import type { ChairGrips } from '../chair/grips';
 import { PROPORTIONS, type Chair } from '../skeleton';
-import { createContacts, getContactPoint } from './contacts';
-import { solveConstraints, type ToeTouch } from './constraints';
-import { getBalancePoint, computeFooting, type Footing } from './footing';
 import { getCompliance } from './compliance';
-import { createGrip, applyGrip, type Grip } from './holds';
-import { computeTargetAngles, toWorldArmDirection, getTurnout } from './targetAngles';
+import { solveConstraints, type ToeTouch } from './constraints';
+import { createContacts, getContactPoint, type Contact } from './contacts';
+import { computeBalance, computeFooting, type Footing } from './footing';
+import { applyGrip, createGrip, type Grip } from './holds';
+import { computeTargetAngles, getTurnout, toWorldArmDirection } from './targetAngles';
 
-/** A key, solved. */
+/** A solved key. */
 export interface Posture extends Footing {
   key: Key;
   angles: Angles;
-  /** The angles as they were written. */
+  /** The angles as written, before the constraints. */
   targetAngles: Angles;
   compliance: number[];
   grips: Record<Side, Grip | undefined>;
@@ -27,44 +27,47 @@ export interface Posture extends Footing {
   chairGrips: ChairGrips;
 }
 
-const ROUNDS = 60;
-const MOST_TILT_PASSES = 5;
-const SETTLED_TILT = 0.01;
-const TOE_PLACES = { front: [0.01, 0.055], side: [0.05, 0.015], back: [0.01, -0.06] } as const;
+const MAX_ITERATIONS = 60;
+const MAX_TILT_PASSES = 5;
+const TILT_TOLERANCE = 0.01;
+/** From the axis of the supporting shin to the toes, in metres outward and forward. */
+const TOE_OFFSETS = { front: [0.01, 0.055], side: [0.05, 0.015], back: [0.01, -0.06] } as const;
 
-export function solvePosture(key: Key, level: Level, before?: Posture): Posture {
+export function solvePosture(key: Key, level: Level, previous?: Posture): Posture {
   const { pose } = key;
-  const facing = (before?.facing ?? 0) + radians((key.turn ?? 0) + (pose.facing ?? 0) - (before?.key.pose.facing ?? 0));
-  const footing = computeFooting(key, createContacts(pose, level, facing), facing, before);
+  const turn = (key.turn ?? 0) + (pose.facing ?? 0) - (previous?.key.pose.facing ?? 0);
+  const facing = (previous?.facing ?? 0) + radians(turn);
+  const footing = computeFooting(key, createContacts(pose, level, facing), facing, previous);
   const compliance = getCompliance(pose);
-  const { targetAngles, angles } = rest(pose, level, footing, compliance, before);
-  const grips = mapSides((side) => holdWith(angles, pose, side));
+  const { targetAngles, angles } = solveSupports(pose, level, footing, compliance, previous);
+  const grips = mapSides((side) => solveHold(angles, pose, side));
   const body = computeBody(angles);
-  const contacts = footing.contacts.map((contact) =>
+  const contacts = footing.contacts.map((contact): Contact =>
     contact.bearsWeight ? { ...contact, anchor: contact.anchor ?? getContactPoint(contact, body) } : contact,
   );
   return { ...footing, key, contacts, angles, targetAngles, compliance, grips, chairGrips: {} };
 }
 
-/** Rests her on her supports. When they tip her, whatever is aimed by the room is aimed again. */
-function rest(
+/** Puts her on her contacts. When they tilt her, limbs aimed in the room's frame are aimed again in another pass. */
+function solveSupports(
   pose: Pose,
   level: Level,
-  { contacts, facing }: Footing,
+  footing: Footing,
   compliance: number[],
-  before: Posture | undefined,
+  previous: Posture | undefined,
 ) {
-  const constraints = { contacts, toeTouches: getToeTouches(pose, level), balance: getBalancePoint(pose, contacts) };
+  const { contacts, facing } = footing;
+  const constraints = { contacts, toeTouches: getToeTouches(pose, level), balance: computeBalance(pose, footing) };
   const { x, y, z, pitch } = JOINTS.root;
   let tilt = 0;
   for (let pass = 1; ; pass++) {
     const targetAngles = computeTargetAngles(pose, level, facing, tilt);
-    for (const joint of [x, z]) targetAngles[joint] = read(before?.angles ?? [], joint);
+    for (const joint of [x, z]) targetAngles[joint] = read(previous?.angles ?? [], joint);
     targetAngles[y] = -findLowest(getUndersides(computeBody(targetAngles))).point.y;
-    const angles = solveConstraints(targetAngles, compliance, constraints, ROUNDS);
-    const tipped = read(angles, pitch) - read(targetAngles, pitch);
-    if (Math.abs(tipped) < SETTLED_TILT || pass === MOST_TILT_PASSES) return { targetAngles, angles };
-    tilt += tipped;
+    const angles = solveConstraints(targetAngles, compliance, constraints, MAX_ITERATIONS);
+    const tiltChange = read(angles, pitch) - read(targetAngles, pitch);
+    if (Math.abs(tiltChange) < TILT_TOLERANCE || pass === MAX_TILT_PASSES) return { targetAngles, angles };
+    tilt += tiltChange;
   }
 }
 
@@ -72,13 +75,13 @@ export function getToeTouches(pose: Pose, level: Level): ToeTouch[] {
   return SIDES.flatMap((side) => {
     const leg = pose[`${side}Leg`];
     if (!leg.toeAt) return [];
-    const [out, forward] = TOE_PLACES[leg.toeAt.place];
+    const [out, forward] = TOE_OFFSETS[leg.toeAt.place];
     const down = MathUtils.lerp(PROPORTIONS.shin, 0, leg.toeAt.height);
     return { side, down, offset: new Vector3(SIGN[side] * out, 0, forward), turnout: getTurnout(leg, level) };
   });
 }
 
-function holdWith(angles: Angles, pose: Pose, side: Side): Grip | undefined {
+function solveHold(angles: Angles, pose: Pose, side: Side): Grip | undefined {
   const { hold, elbow } = pose[`${side}Arm`];
   if (!hold) return undefined;
   const body = computeBody(angles);
@@ -87,22 +90,21 @@ function holdWith(angles: Angles, pose: Pose, side: Side): Grip | undefined {
   return grip;
 }
 
-/** The same posture, moved along the floor and wound on by whole turns. */
-export function translatePosture(posture: Posture, by: Vector3, wholeTurns = 0): Posture {
+/** Returns `posture` moved along the floor by `offset`, with `turnCount` whole turns added to its facing. */
+export function translatePosture(posture: Posture, offset: Vector3, turnCount = 0): Posture {
   const angles = [...posture.angles];
-  const turn = wholeTurns * FULL_TURN;
-  add(angles, JOINTS.root.x, by.x);
-  add(angles, JOINTS.root.z, by.z);
+  const turn = turnCount * FULL_TURN;
+  add(angles, JOINTS.root.x, offset.x);
+  add(angles, JOINTS.root.z, offset.z);
   add(angles, JOINTS.root.facing, turn);
-  const contacts = posture.contacts.map(({ anchor, plant, ...contact }) => ({
+  const contacts = posture.contacts.map(({ anchor, plant, ...contact }): Contact => ({
     ...contact,
-    anchor: anchor?.clone().add(by),
+    anchor: anchor?.clone().add(offset),
     plant: plant && { ...plant, heading: plant.heading + turn },
   }));
-  return { ...posture, angles, contacts, facing: posture.facing + turn, origin: posture.origin.clone().add(by) };
+  return { ...posture, angles, contacts, facing: posture.facing + turn, origin: posture.origin.clone().add(offset) };
 }
 
 export function getRootPosition({ angles }: Pick<Posture, 'angles'>): Vector3 {
-  const { x, y, z } = JOINTS.root;
-  return new Vector3(read(angles, x), read(angles, y), read(angles, z));
+  return new Vector3().fromArray(angles, JOINTS.root.x);
 }

@@ -25,8 +25,6 @@ const ANKLE = { pointed: 62, flexed: 22 };
 const TOES = { pointed: 26, flexed: 55 };
 /** The shoulder blade rides up with an arm that is raised overhead. */
 const OVERHEAD_SHRUG = 0.45;
-/** On one leg she carries her trunk over it, in place of sinking into the hip. */
-const LEAN_OVER_ONE_LEG = 2;
 
 const LYING = {
   back: { pitch: -90, roll: 0 },
@@ -40,7 +38,7 @@ export function getTurnout({ turnout, floor }: Leg, level: Level): number {
   return radians(TURNOUT[level] + (floor === 'sole' ? 0 : WORKING_TURNOUT_BONUS));
 }
 
-/** The angles that a pose asks for, before the floor has its say. `tilt` is how far her supports tip her forward. */
+/** Returns the angles as `pose` writes them, before any constraint. `tilt` is the forward pitch that her contacts add. */
 export function computeTargetAngles(pose: Pose, level: Level, facing: number, tilt: number): Angles {
   const angles = createJointArray(0);
   const lying = pose.lying && LYING[pose.lying];
@@ -50,7 +48,6 @@ export function computeTargetAngles(pose: Pose, level: Level, facing: number, ti
   for (const name of ['pelvis', 'lowerBack', 'upperBack', 'head'] as const) setBend(angles, JOINTS[name], pose[name]);
   add(angles, JOINTS.pelvis.forward, -radians(pose.tuck));
   add(angles, JOINTS.lowerBack.forward, radians(pose.tuck));
-  add(angles, JOINTS.pelvis.right, radians(LEAN_OVER_ONE_LEG) * standingSide(pose));
 
   const trunk = computeBody(angles);
   for (const side of SIDES) {
@@ -65,7 +62,7 @@ export function computeTargetAngles(pose: Pose, level: Level, facing: number, ti
   return angles;
 }
 
-/** One of an arm's written directions, in the room. */
+/** Converts one of an arm's written directions to the room's frame. */
 export function toWorldArmDirection(
   [out, up, forward]: Direction,
   angles: Angles,
@@ -75,11 +72,6 @@ export function toWorldArmDirection(
 ): Vector3 {
   const frame = pose[`${side}Arm`].inRoom ? createRotation(Y, read(angles, JOINTS.root.facing)) : body.chest.rotation;
   return new Vector3(SIGN[side] * out, up, forward).normalize().applyQuaternion(frame);
-}
-
-/** 1 on the right leg alone, -1 on the left alone, and otherwise 0. */
-function standingSide({ rightLeg, leftLeg }: Pose): number {
-  return Number(rightLeg.stance !== undefined) - Number(leftLeg.stance !== undefined);
 }
 
 function setBend(angles: Angles, joint: BendJoint, { forward, right, turn }: Bend = {}): void {
