@@ -61,7 +61,7 @@ function formatMistake({ say, correction }: LessonMistake): Translations {
   return { en: `${say.en} ${correction.en}`, nl: `${say.nl} ${correction.nl}`, ru: `${say.ru} ${correction.ru}` };
 }
 
-function buildProgramme({ coverExerciseId, ...entry }: ProgrammeEntry, rank: number): AuthoredProgramme {
+function buildProgramme({ coverExerciseId, coverStyle, ...entry }: ProgrammeEntry, rank: number): AuthoredProgramme {
   return {
     interest: null,
     split: null,

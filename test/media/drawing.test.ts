@@ -1,14 +1,31 @@
 import fc from 'fast-check';
-import { Vector3 } from 'three';
+import { Color, Quaternion, SRGBColorSpace, Vector2, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 import { arm, arms, kneel, lie, plank, sit, stand } from '../../content/poses';
 import { createStillShot } from '../../dev/media/dancer/perform';
+import { PROPORTIONS } from '../../dev/media/dancer/skeleton';
+import { createCamera, getViewRotation } from '../../dev/media/drawing/camera';
+import { APPEARANCES } from '../../dev/media/drawing/figure/appearance';
+import { createChildBone, createRotation, toWorld } from '../../dev/media/drawing/figure/bones';
+import { getLegDimming, NEUTRAL_LEG_DIMMING } from '../../dev/media/drawing/figure/depthCue';
 import { drawFigure } from '../../dev/media/drawing/figure/figure';
-import { computeFraming, getStage } from '../../dev/media/drawing/framing';
-import { createPainter } from '../../dev/media/drawing/painter';
-import { createPicture } from '../../dev/media/drawing/raster/picture';
+import { computeFraming } from '../../dev/media/drawing/framing';
+import { createPicture, restoreBackdrop } from '../../dev/media/drawing/raster/picture';
+import { ROOM_PALETTES } from '../../dev/media/drawing/scenery/palettes';
+import { createMat } from '../../dev/media/drawing/scenery/supports';
+import { renderStill } from '../../dev/media/film/still';
 
 const SIZE = { width: 176, height: 220 };
+const CENTRE = new Vector2(SIZE.width / 2, SIZE.height / 2);
+const FORMAT = { ...SIZE, margins: { left: 0.035, right: 0.035, top: 0.045, bottom: 0.06 }, metresHigh: 1.45 };
+const FRONT = { yaw: 0, pitch: 0 };
+const SIDE = { yaw: 90, pitch: 0 };
+const BACK = { yaw: 180, pitch: 0 };
+const PALM = [0, -0.06, 0];
+/** WCAG's minimum for graphics. */
+const MIN_CONTRAST = 3;
+const CHAIR = { position: new Vector3(0, 1.2, 0.45), rotation: new Quaternion() };
+
 const FLOOR_POSES = [
   sit.straddle(120),
   sit.long,
@@ -18,68 +35,191 @@ const FLOOR_POSES = [
   lie.onSide,
   lie.tabletop,
 ];
-const skeletons = [stand.fifth, stand.arabesque(80), plank.side, ...FLOOR_POSES].map(
-  (pose) => createStillShot(pose).skeleton,
+const solve = (pose) => createStillShot(pose).skeleton;
+const standing = solve(stand.first);
+const floorSkeletons = FLOOR_POSES.map(solve);
+const anySkeleton = fc.constantFrom(
+  { ...standing, chair: CHAIR },
+  ...[stand.fifth, stand.arabesque(80), plank.side].map(solve),
+  ...floorSkeletons,
 );
-const anyShot = fc.record({
-  skeleton: fc.constantFrom(...skeletons),
-  view: fc.record({ yaw: fc.integer({ min: -180, max: 180 }), pitch: fc.integer({ min: 0, max: 40 }) }),
-});
+const anyView = fc.record({ yaw: fc.integer({ min: -180, max: 180 }), pitch: fc.integer({ min: 0, max: 40 }) });
 
-const MARGINS = { left: 0.035, right: 0.035, top: 0.045, bottom: 0.06 };
-const framingFor = (shot) => computeFraming([shot], { ...SIZE, scenery: 'mat', margins: MARGINS, metresHigh: 1.45 });
-const differences = (a, b) => a.filter((value, index) => value !== b[index]).length;
+const getStage = (shot) => computeFraming([shot], { ...FORMAT, scenery: 'mat' }).stages[0];
+const countDifferences = (first, second) => first.filter((value, index) => value !== second[index]).length;
+const toPoint = (index) => ({ x: index % SIZE.width, y: Math.floor(index / SIZE.width) });
+const toChannels = (pixel) => [pixel & 255, (pixel >> 8) & 255, (pixel >> 16) & 255];
+const toColour = (pixel) => new Color().setRGB(...toChannels(pixel).map((value) => value / 255), SRGBColorSpace);
+const getLuminance = ({ r, g, b }) => 0.2126 * r + 0.7152 * g + 0.0722 * b;
+const getContrast = (lighter, darker) => (getLuminance(lighter) + 0.05) / (getLuminance(darker) + 0.05);
+const isSkin = ({ r, g, b }) => r > g && g > b;
 
-/** The pixels that the dancer covers. */
-function silhouetteOf(shot, framing) {
+function render(shot, camera = getStage(shot).camera) {
   const picture = createPicture(SIZE);
-  drawFigure(picture, shot, getStage(shot.view, framing).camera);
-  return [...picture.data.keys()]
-    .filter((pixel) => picture.data[pixel] !== 0)
-    .map((pixel) => ({ x: pixel % SIZE.width, y: Math.floor(pixel / SIZE.width) }));
+  drawFigure(picture, shot, camera);
+  return picture;
 }
 
-describe('the dancer', () => {
-  it('is whole and clear of the edges from any side', () => {
+/** Renders with `target` at the centre of the picture. */
+function renderCloseUp(shot, target, pixelsPerMetre = 600) {
+  const { x, y } = target.clone().applyMatrix4(getViewRotation(shot.view)).multiplyScalar(pixelsPerMetre);
+  return render(shot, createCamera(shot.view, new Vector2(CENTRE.x - x, CENTRE.y + y), pixelsPerMetre));
+}
+
+function getColourAt(shot, target) {
+  return toColour(renderCloseUp(shot, target).data[CENTRE.y * SIZE.width + CENTRE.x]);
+}
+
+function findPixels({ data }, predicate = () => true) {
+  return [...data.keys()].filter((index) => data[index] !== 0 && predicate(data[index])).map(toPoint);
+}
+
+function getCentroid(pixels) {
+  return pixels.reduce((sum, pixel) => sum.add(pixel), new Vector2()).divideScalar(pixels.length);
+}
+
+describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
+  const { palette } = APPEARANCES[dancerId];
+  const createShot = (skeleton, view = FRONT) => ({ dancerId, skeleton, view });
+
+  it('stays inside the frame that her envelope gives, from any side', () => {
     fc.assert(
-      fc.property(anyShot, (shot) => {
-        const covered = silhouetteOf(shot, framingFor(shot));
-        expect(covered.length).toBeGreaterThan(1000);
-        expect(covered.filter(({ x, y }) => Math.min(x, y, SIZE.width - x, SIZE.height - y) < 2)).toEqual([]);
+      fc.property(anySkeleton, anyView, (skeleton, view) => {
+        const pixels = findPixels(render(createShot(skeleton, view)));
+        expect(pixels.length).toBeGreaterThan(1000);
+        expect(pixels.filter(({ x, y }) => Math.min(x, y, SIZE.width - x, SIZE.height - y) < 2)).toEqual([]);
       }),
-      { numRuns: 40 },
+      { numRuns: 20 },
     );
   });
 
-  it('keeps her skirt above the floor', () => {
-    for (const pose of FLOOR_POSES) {
-      const shot = createStillShot(pose, { yaw: 90, pitch: 0 });
-      const framing = framingFor(shot);
-      const floor = new Vector3().applyMatrix4(framing.stages[0].camera.projection).y;
-      expect(Math.max(...silhouetteOf(shot, framing).map(({ y }) => y))).toBeLessThan(floor + 3);
+  it('marks every pixel that she covers as dirty', () => {
+    const backdrop = new Int32Array(SIZE.width * SIZE.height);
+    fc.assert(
+      fc.property(anySkeleton, anyView, (skeleton, view) => {
+        const picture = { ...render(createShot(skeleton, view)), backdrop };
+        restoreBackdrop(backdrop, picture);
+        expect(countDifferences(picture.data, backdrop)).toBe(0);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  it('does not sink into the floor', () => {
+    for (const skeleton of floorSkeletons) {
+      const pixels = findPixels(renderCloseUp(createShot(skeleton, SIDE), skeleton.spine[2].position.clone().setY(0)));
+      expect(Math.max(...pixels.map(({ y }) => y))).toBeLessThanOrEqual(CENTRE.y + 1);
     }
   });
 
-  it('shows hands laid on her belly from the front, and hides them from behind', () => {
-    const greenAtPalm = (view) => {
-      const shot = createStillShot({ ...stand.first, ...arms(arm.on('belly')) }, view);
-      const framing = framingFor(shot);
-      const { hand } = shot.skeleton.arms.left;
-      const palm = new Vector3(0, -0.06, 0).applyQuaternion(hand.rotation).add(hand.position);
-      const { x, y } = palm.applyMatrix4(framing.stages[0].camera.projection).round();
-      return (createPainter(framing)(shot).data[y * SIZE.width + x] >> 8) & 255;
-    };
-    expect(greenAtPalm('front')).toBeGreaterThan(140);
-    expect(greenAtPalm('back')).toBeLessThan(110);
+  it.each(['belly', 'ribs', 'chest'])('shows a hand that rests on her %s', (part) => {
+    const skeleton = solve({ ...stand.first, ...arms(arm.on(part)) });
+    expect(getColourAt(createShot(skeleton), toWorld(skeleton.arms.left.hand, PALM))).toSatisfy(isSkin);
+  });
+
+  it('hides fingers on her ribs from behind', () => {
+    const skeleton = solve({ ...stand.first, ...arms(arm.on('ribs')) });
+    expect(getColourAt(createShot(skeleton, BACK), toWorld(skeleton.arms.left.hand, [0, -0.1, 0]))).not.toSatisfy(
+      isSkin,
+    );
+  });
+
+  it('has no gap in the crease of a folded knee', () => {
+    const { left, right } = solve({ ...stand.parallel, rightLeg: { lift: 90 } }).legs;
+    for (let degrees = 120; degrees <= 160; degrees += 4) {
+      const shin = createChildBone(left.thigh, [0, -PROPORTIONS.thigh, 0], createRotation(degrees));
+      const crease = toWorld(createChildBone(shin, [0, 0, 0], createRotation(-degrees / 2)), [0, 0, -0.03]);
+      const shot = createShot({ ...standing, legs: { right, left: { ...left, shin } } }, SIDE);
+      const gaps = renderCloseUp(shot, crease).depth.filter(
+        (depth, index) => depth === 0 && CENTRE.distanceTo(toPoint(index)) < 22,
+      );
+      expect(gaps.length, `${degrees}°`).toBe(0);
+    }
   });
 
   it('breathes with her chest alone', () => {
-    const out = createStillShot(stand.first, 'side');
-    const paint = createPainter(framingFor(out));
-    const empty = paint(out).data.slice();
-    const full = paint({ ...out, skeleton: { ...out.skeleton, breath: 1 } }).data;
-    const half = full.length / 2;
-    expect(differences(empty, full)).toBeGreaterThan(50);
-    expect(differences(empty.slice(half), full.slice(half))).toBe(0);
+    const [exhaled, inhaled] = [0, 1].map((breath) => render(createShot({ ...standing, breath }, SIDE)).data);
+    const lowerHalfStart = inhaled.length / 2;
+    expect(countDifferences(exhaled, inhaled)).toBeGreaterThan(30);
+    expect(countDifferences(exhaled.slice(lowerHalfStart), inhaled.slice(lowerHalfStart))).toBe(0);
+  });
+
+  it('moves her pupils in the direction of her gaze', () => {
+    const [screenLeft, screenRight] = [-0.5, 0.5].map((x) => {
+      const shot = createShot({ ...standing, gaze: new Vector3(x, 0, 1).normalize() });
+      return getCentroid(findPixels(renderCloseUp(shot, standing.head.position), (pixel) => (pixel & 255) < 100));
+    });
+    expect(screenRight.x).toBeGreaterThan(screenLeft.x);
+  });
+
+  it('tilts her hip band with her pelvis', () => {
+    const bandColour = new Color(palette.hipBand);
+    const skeleton = solve({ ...stand.wide, ...arms(arm.overhead), pelvis: { right: 12 } });
+    const picture = renderCloseUp(createShot(skeleton), skeleton.spine[1].position);
+    const band = findPixels(picture, (pixel) => getContrast(bandColour, toColour(pixel)) < 1.6);
+    const centreX = getCentroid(band).x;
+    const dropPx =
+      getCentroid(band.filter(({ x }) => x > centreX)).y - getCentroid(band.filter(({ x }) => x < centreX)).y;
+    expect(dropPx).toBeGreaterThan(8);
+  });
+
+  it('shows the far leg darker than the near one in fifth position', () => {
+    const skeleton = solve(stand.fifth);
+    const [far, near] = Object.values(skeleton.legs)
+      .toSorted((first, second) => first.foot.position.z - second.foot.position.z)
+      .map(({ foot }) => getColourAt(createShot(skeleton), foot.position.clone().add(new Vector3(0, 0.04, 0))));
+    expect(getContrast(near, far)).toBeGreaterThan(1.4);
+  });
+
+  it('shortens her hand as the fingers close', () => {
+    const skeleton = solve({ ...stand.first, ...arms({ reach: [1, 0, 0], bend: 0, palm: [0, -1, 0] }) });
+    const { left, right } = skeleton.arms;
+    const [flatTipX, gripTipX] = [0, 3].map((fingerCurl) => {
+      const shot = createShot({ ...skeleton, arms: { right, left: { ...left, fingerCurl } } });
+      return Math.max(...findPixels(renderCloseUp(shot, toWorld(left.hand, PALM))).map(({ x }) => x));
+    });
+    expect(flatTipX - gripTipX).toBeGreaterThan(20);
+  });
+
+  it('has leggings that contrast with every wall, floor and mat', () => {
+    const surfaces = [
+      createMat(getStage(createShot(standing))).top,
+      ...Object.values(ROOM_PALETTES).flatMap(({ wall, panelling, floor }) => [wall, panelling, floor]),
+    ];
+    const leggings = new Color(palette.leggings);
+    expect(surfaces.filter((surface) => getContrast(new Color(surface), leggings) < MIN_CONTRAST)).toEqual([]);
+  });
+});
+
+describe('getLegDimming', () => {
+  it('keeps the tone of the leg under the pelvis wherever the other leg is', () => {
+    const camera = createCamera(FRONT, new Vector2(), 1);
+    for (const otherZ of [-0.5, 0, 0.5]) {
+      const dimming = getLegDimming(new Vector3(), new Vector3(0, 0, otherZ), new Vector3(0, 1, 0), camera);
+      expect(dimming).toBe(NEUTRAL_LEG_DIMMING);
+    }
+  });
+});
+
+describe('the chair', () => {
+  const getColourAtRail = (chair, view) => getColourAt({ skeleton: { ...standing, chair }, view }, CHAIR.position);
+
+  it('covers the dancer where it is in front of her', () => {
+    expect(getColourAtRail(CHAIR, FRONT)).not.toEqual(getColourAtRail(undefined, FRONT));
+  });
+
+  it('is hidden where it is behind her', () => {
+    expect(getColourAtRail(CHAIR, BACK)).toEqual(getColourAtRail(undefined, BACK));
+  });
+});
+
+describe('a cover', () => {
+  const performance = { poster: { skeleton: standing, view: FRONT }, scenery: 'studio' };
+  const style = { dancerId: 'young', room: 'studio', palette: 'day' };
+
+  it.each([{ dancerId: 'mature' }, { room: 'office' }, { palette: 'mist' }])('follows the style %o', async (change) => {
+    const original = await renderStill(performance, FORMAT, style);
+    const changed = await renderStill(performance, FORMAT, { ...style, ...change });
+    expect(Buffer.compare(original, changed)).not.toBe(0);
   });
 });

@@ -7,6 +7,7 @@ export const BALLET_FROM_ZERO_GOAL: ProgrammeEntry = {
   minutesPerDay: 12,
   interest: 'ballet',
   coverExerciseId: 'croise-front-and-back',
+  coverStyle: { dancerId: 'young', room: 'barreStudio', palette: 'lilac' },
   title: { en: 'Ballet from zero', nl: 'Ballet vanaf nul', ru: 'Балет с нуля' },
   description: {
     en: 'Never danced? Begin with how to stand, and add a few steps each day: plié and tendu first, then balances, turns and small jumps. After four weeks of twelve minutes a day you will know the basic steps by name and be able to follow a short class. A chair will do for a barre.',

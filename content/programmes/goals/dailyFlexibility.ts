@@ -7,6 +7,7 @@ export const DAILY_FLEXIBILITY_GOAL: ProgrammeEntry = {
   minutesPerDay: 7,
   interest: 'flexibility',
   coverExerciseId: 'triangle-stretch',
+  coverStyle: { dancerId: 'mature', room: 'livingRoom', palette: 'garden' },
   title: { en: 'Daily flexibility', nl: 'Elke dag soepel', ru: 'Гибкость каждый день' },
   description: {
     en: 'A seven-minute habit for the whole body. Each week works your legs, spine, hips and shoulders, and no two of the thirty days are the same. Suppleness lasts as long as you practise, so when you reach the end, begin again.',

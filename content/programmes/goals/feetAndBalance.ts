@@ -7,6 +7,7 @@ export const FEET_AND_BALANCE_GOAL: ProgrammeEntry = {
   minutesPerDay: 7,
   interest: 'strength',
   coverExerciseId: 'centre-retire-with-port-de-bras',
+  coverStyle: { dancerId: 'mature', room: 'studio', palette: 'golden' },
   title: { en: 'Strong feet and balance', nl: 'Sterke voeten en balans', ru: 'Сильные стопы и равновесие' },
   description: {
     en: 'Two weeks of the footwork that dancers do every day. In seven minutes you work your toes, arches and ankles, moving from rises on two feet to balances on one. Wobbling is part of learning, so keep a wall within reach. There are no jumps.',

@@ -7,6 +7,7 @@ export const LEGS_AND_HIPS_GOAL: ProgrammeEntry = {
   minutesPerDay: 10,
   interest: 'flexibility',
   coverExerciseId: 'crescent-lunge',
+  coverStyle: { dancerId: 'young', room: 'livingRoom', palette: 'golden' },
   title: {
     en: 'Flexible legs and hips in 21 days',
     nl: 'Soepele benen en heupen in 21 dagen',

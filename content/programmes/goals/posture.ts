@@ -7,6 +7,7 @@ export const POSTURE_GOAL: ProgrammeEntry = {
   minutesPerDay: 8,
   interest: 'posture',
   coverExerciseId: 'one-arm-port-de-bras',
+  coverStyle: { dancerId: 'mature', room: 'livingRoom', palette: 'lilac' },
   title: { en: 'Better posture in 14 days', nl: 'Een betere houding in 14 dagen', ru: 'Красивая осанка за 14 дней' },
   description: {
     en: 'Eight minutes a day to carry yourself like a dancer. The first week frees your neck, shoulders and chest. The second strengthens the back that holds you up. Expect to notice sooner when you slump, and to find it easier to stand tall.',

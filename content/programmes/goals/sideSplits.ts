@@ -8,6 +8,7 @@ export const SIDE_SPLITS_GOAL: ProgrammeEntry = {
   interest: 'splits',
   split: 'side',
   coverExerciseId: 'straddle-side-bend',
+  coverStyle: { dancerId: 'young', room: 'studio', palette: 'garden' },
   title: { en: 'Towards the side split', nl: 'Op weg naar de zijwaartse split', ru: 'Путь к поперечному шпагату' },
   description: {
     en: 'Four weeks for those who already stretch a little. Ten minutes a day open the inner thighs and strengthen the hips, and your arms support you in every split. You will get closer. A full split usually takes months, and some hips are not built to go flat.',

@@ -8,6 +8,7 @@ export const SPLITS_GOAL: ProgrammeEntry = {
   interest: 'splits',
   split: 'front',
   coverExerciseId: 'low-supported-split',
+  coverStyle: { dancerId: 'young', room: 'studio', palette: 'dawn' },
   title: { en: 'Splits in 14 days', nl: 'Spagaat in 14 dagen', ru: 'Шпагат за 14 дней' },
   description: {
     en: 'Five minutes a day: a minute of movement, stretches for the front and back leg, and a split with your hands on the floor. Two weeks will bring you closer. A full split usually takes months, so repeat the course as often as you like.',

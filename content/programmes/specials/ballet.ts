@@ -7,6 +7,7 @@ export const BALLET_SPECIALS: ProgrammeEntry[] = [
     level: 'beginner',
     minutesPerDay: 25,
     coverExerciseId: 'balance-de-cote',
+    coverStyle: { dancerId: 'mature', room: 'barreStudio', palette: 'dawn' },
     title: { en: 'Beginners’ ballet class', nl: 'Balletles voor beginners', ru: 'Урок балета для начинающих' },
     description: {
       en: 'A whole class in the order that studios teach it: warm-up, barre, arms, a little dancing, a few small springs and a révérence. The legs stay low and the tempo is gentle. Keep a chair beside you.',
@@ -52,6 +53,7 @@ export const BALLET_SPECIALS: ProgrammeEntry[] = [
     level: 'intermediate',
     minutesPerDay: 30,
     coverExerciseId: 'developpe-to-the-side',
+    coverStyle: { dancerId: 'mature', room: 'barreStudio', palette: 'garden' },
     title: { en: 'Intermediate barre', nl: 'Barre voor halfgevorderden', ru: 'Станок для продолжающих' },
     description: {
       en: 'Half an hour from grand plié to grand battement, often from fifth position and with the arms. For when you know the basic steps and want to work on them properly.',
@@ -99,6 +101,7 @@ export const BALLET_SPECIALS: ProgrammeEntry[] = [
     level: 'advanced',
     minutesPerDay: 60,
     coverExerciseId: 'attitude-croisee',
+    coverStyle: { dancerId: 'young', room: 'barreStudio', palette: 'golden' },
     title: { en: 'Advanced class', nl: 'Les voor gevorderden', ru: 'Урок для продвинутых' },
     description: {
       en: 'A full barre with work on demi-pointe, then adagio, pirouettes, petit allegro, floor work and a supported split. For dancers with some years of classes behind them. You need a clear floor that is not slippery.',

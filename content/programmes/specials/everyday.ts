@@ -9,6 +9,7 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     timeOfDay: 'morning',
     isFree: true,
     coverExerciseId: 'wrist-hold-side-stretch',
+    coverStyle: { dancerId: 'mature', room: 'bedroom', palette: 'dawn' },
     title: { en: '5-minute morning', nl: 'Wakker in 5 minuten', ru: 'Утро за 5 минут' },
     description: {
       en: 'Wake up while the kettle boils. You march, reach, twist and bend your knees, all standing and with no deep folds for a back that is still stiff. Pyjamas are fine.',
@@ -35,6 +36,7 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     timeOfDay: 'daytime',
     isFree: true,
     coverExerciseId: 'standing-hip-flexor-stretch',
+    coverStyle: { dancerId: 'young', room: 'office', palette: 'mist' },
     title: { en: 'Desk break', nl: 'Even weg van je bureau', ru: 'Перерыв в работе' },
     description: {
       en: 'Five minutes on your feet for a neck, chest and hips that have sat too long. No mat, no sweat and no change of clothes.',
@@ -60,6 +62,7 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     minutesPerDay: 10,
     timeOfDay: 'evening',
     coverExerciseId: 'knee-hug-in-bed',
+    coverStyle: { dancerId: 'young', room: 'bedroom', palette: 'evening' },
     title: { en: 'Bedtime stretch', nl: 'Rekken voor het slapen', ru: 'Растяжка перед сном' },
     description: {
       en: 'Ten slow minutes, all of them lying in bed. Relax your neck, back and legs to quiet piano, and end with calm breathing. Then just switch off the light.',
@@ -86,6 +89,7 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
     level: 'beginner',
     minutesPerDay: 15,
     coverExerciseId: 'demi-plie-with-port-de-bras',
+    coverStyle: { dancerId: 'mature', room: 'hotelRoom', palette: 'golden' },
     title: { en: 'Hotel room class', nl: 'Les op je hotelkamer', ru: 'Урок в номере отеля' },
     description: {
       en: 'A small class for the space beside the bed, to undo a day of travel. No lying on the carpet, and no jumps for the guests below to hear.',

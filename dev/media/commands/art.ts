@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import type { Movement } from '../../../content/movement/movement';
 import {
   arm,
   arms,
@@ -13,10 +14,10 @@ import {
   spine,
   stand,
 } from '../../../content/poses';
+import type { CoverStyle } from '../../../content/programmes/entry';
 import { SPLITS } from '../../../src/domain/catalogue/vocabulary';
 import { createStillShot } from '../dancer/perform';
-import type { Scenery, Shot } from '../dancer/performance';
-import { type Light, LIGHTS } from '../drawing/scenery/light';
+import type { Scenery } from '../dancer/performance';
 import { drawMark, type MarkStyle } from '../film/mark';
 import { drawSplitGuide } from '../film/splitGuide';
 import { COVER, type Format, renderStill, POSTER } from '../film/still';
@@ -49,53 +50,81 @@ const SPLIT: Pose = {
   head: { forward: -8, turn: -20 },
 };
 
-const PICTURES: Record<string, [Format, Scenery, Light, Shot]> = {
-  welcome: [COVER, 'studio', LIGHTS.dawn, createStillShot(ARABESQUE, { yaw: 72, pitch: 5 })],
-  splits: [COVER, 'mat', LIGHTS.day, createStillShot(SPLIT, { yaw: 62, pitch: 10 })],
-  posture: [COVER, 'studio', LIGHTS.mist, createStillShot({ ...stand.first, ...arms(arm.side), head: { turn: 20 } })],
-  flexibility: [
-    COVER,
-    'mat',
-    LIGHTS.garden,
-    createStillShot({ ...sit.straddle(140), ...spine({ right: 34 }), ...arms(arm.on('shin'), arm.overhead) }),
-  ],
-  ballet: [
-    COVER,
-    'studio',
-    LIGHTS.lilac,
-    createStillShot({
-      ...stand.first,
-      rightLeg: leg.tendu('side'),
-      ...arms(arm.side, arm.overhead),
-      head: { turn: 22 },
-    }),
-  ],
-  strength: [
-    COVER,
-    'studio',
-    LIGHTS.golden,
-    createStillShot({ ...stand.second, ...grandPlieInSecond, ...arms(arm.side), head: { turn: -16 } }),
-  ],
-  bed: [
-    COVER,
-    'bed',
-    LIGHTS.day,
-    createStillShot({ ...lie.kneesBent, rightLeg: { lift: 78, point: 1 } }, { yaw: 70, pitch: 16 }),
-  ],
-  standing: [
-    POSTER,
-    'studio',
-    LIGHTS.day,
-    createStillShot({ ...stand.first, ...releve, rightLeg: leg.retire(), ...arms(arm.side) }),
-  ],
-  kneeling: [
-    POSTER,
-    'mat',
-    LIGHTS.day,
-    createStillShot({ ...kneel.lunge(25), ...arms(arm.overhead, arm.allongeBack) }, { yaw: 58, pitch: 12 }),
-  ],
-  seated: [POSTER, 'mat', LIGHTS.day, createStillShot({ ...sit.long, ...arms(arm.overhead) }, { yaw: 50, pitch: 12 })],
-  lying: [POSTER, 'mat', LIGHTS.day, createStillShot({ ...lie.kneesBent, rightLeg: { lift: 85, point: 1 } }, 'side')],
+interface BundledPicture {
+  format: Format;
+  scenery: Scenery;
+  style?: CoverStyle;
+  pose: Pose;
+  view?: Movement['view'];
+}
+
+const PICTURES: Record<string, BundledPicture> = {
+  welcome: {
+    format: COVER,
+    scenery: 'studio',
+    style: { dancerId: 'young', room: 'studio', palette: 'dawn' },
+    pose: ARABESQUE,
+    view: { yaw: 72, pitch: 5 },
+  },
+  splits: {
+    format: COVER,
+    scenery: 'mat',
+    pose: SPLIT,
+    view: { yaw: 62, pitch: 10 },
+  },
+  posture: {
+    format: COVER,
+    scenery: 'studio',
+    style: { dancerId: 'mature', room: 'studio', palette: 'mist' },
+    pose: { ...stand.first, ...arms(arm.side), head: { turn: 20 } },
+  },
+  flexibility: {
+    format: COVER,
+    scenery: 'mat',
+    style: { dancerId: 'mature', room: 'livingRoom', palette: 'garden' },
+    pose: { ...sit.straddle(140), ...spine({ right: 34 }), ...arms(arm.on('shin'), arm.overhead) },
+  },
+  ballet: {
+    format: COVER,
+    scenery: 'studio',
+    style: { dancerId: 'young', room: 'barreStudio', palette: 'lilac' },
+    pose: { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.side, arm.overhead), head: { turn: 22 } },
+  },
+  strength: {
+    format: COVER,
+    scenery: 'studio',
+    style: { dancerId: 'young', room: 'livingRoom', palette: 'golden' },
+    pose: { ...stand.second, ...grandPlieInSecond, ...arms(arm.side), head: { turn: -16 } },
+  },
+  bed: {
+    format: COVER,
+    scenery: 'bed',
+    pose: { ...lie.kneesBent, rightLeg: { lift: 78, point: 1 } },
+    view: { yaw: 70, pitch: 16 },
+  },
+  standing: {
+    format: POSTER,
+    scenery: 'studio',
+    pose: { ...stand.first, ...releve, rightLeg: leg.retire(), ...arms(arm.side) },
+  },
+  kneeling: {
+    format: POSTER,
+    scenery: 'mat',
+    pose: { ...kneel.lunge(25), ...arms(arm.overhead, arm.allongeBack) },
+    view: { yaw: 58, pitch: 12 },
+  },
+  seated: {
+    format: POSTER,
+    scenery: 'mat',
+    pose: { ...sit.long, ...arms(arm.overhead) },
+    view: { yaw: 50, pitch: 12 },
+  },
+  lying: {
+    format: POSTER,
+    scenery: 'mat',
+    pose: { ...lie.kneesBent, rightLeg: { lift: 85, point: 1 } },
+    view: 'side',
+  },
 };
 
 async function save(path: string, bytes: Uint8Array) {
@@ -109,8 +138,9 @@ const RENDERERS: Record<string, () => Promise<void>> = {
     for (const [name, style] of Object.entries(ICONS)) await save(`assets/icons/${name}.png`, await drawMark(style));
   },
   async covers() {
-    for (const [name, [format, scenery, light, poster]] of Object.entries(PICTURES)) {
-      await save(`assets/covers/${name}.webp`, await renderStill({ poster, scenery }, format, light));
+    for (const [name, { format, scenery, style, pose, view }] of Object.entries(PICTURES)) {
+      const poster = createStillShot(pose, view);
+      await save(`assets/covers/${name}.webp`, await renderStill({ poster, scenery }, format, style));
     }
   },
   async guides() {

@@ -1,45 +1,49 @@
-import { MathUtils } from 'three';
+import { MathUtils, Sphere } from 'three';
 import type { Skeleton } from '../dancer/skeleton';
 import type { Camera } from './camera';
+import { getChairEnvelope } from './figure/chair';
 import { getEnvelope } from './figure/envelope';
-import { type Picture, markDirty } from './raster/picture';
-import { mixColours, FULL_WEIGHT } from './raster/pixels';
+import { markDirty, type Picture } from './raster/picture';
+import { darkenColour } from './raster/shading';
 
-/** Opaque #3C2230. */
-const SHADOW = 0xff30223c | 0;
-const CONTACT_DARKNESS = 0.24;
-/** A part higher than this above the floor casts nothing that shows. */
-const REACH_METRES = 0.35;
-/** Seen from low down a true shadow would be a hairline, and she would seem to float. */
-const LEAST_ROUNDNESS = 0.2;
+const CONTACT_DIMMING = 0.2;
+/** A sphere further than this above the floor casts no shadow. */
+const MAX_GAP_METRES = 0.3;
+/** From a low camera a true shadow would be a hairline, and the dancer would seem to float. */
+const MIN_ASPECT_RATIO = 0.2;
+const SEAT_RADIUS_METRES = 0.1;
 
-function darkenEllipse(picture: Picture, x: number, y: number, across: number, down: number, darkness: number) {
+function darkenEllipse(picture: Picture, x: number, y: number, radiusX: number, radiusY: number, dimming: number) {
   const { data, width, height } = picture;
-  markDirty(picture, x - across, x + across, y - down, y + down);
-  const peak = darkness * FULL_WEIGHT;
-  const perAcross = 1 / across;
-  for (let row = Math.max(0, Math.ceil(y - down)); row < Math.min(height, y + down); row++) {
-    const room = 1 - ((row - y) / down) ** 2;
-    const reach = across * Math.sqrt(room);
-    const end = Math.min(width, Math.ceil(x + reach)) | 0;
+  markDirty(picture, x - radiusX, x + radiusX, y - radiusY, y + radiusY);
+  const inverseRadiusX = 1 / radiusX;
+  for (let row = Math.max(0, Math.ceil(y - radiusY)); row < Math.min(height, y + radiusY); row++) {
+    const rowFalloff = 1 - ((row - y) / radiusY) ** 2;
+    const halfSpan = radiusX * Math.sqrt(rowFalloff);
+    const endColumn = Math.min(width, Math.ceil(x + halfSpan)) | 0;
     const rowStart = (row * width) | 0;
-    for (let column = Math.max(0, Math.ceil(x - reach)) | 0; column < end; column++) {
-      const offset = (column - x) * perAcross;
-      const closeness = room - offset * offset;
-      data[rowStart + column] = mixColours(data[rowStart + column] ?? 0, SHADOW, (peak * closeness * closeness) | 0);
+    for (let column = Math.max(0, Math.ceil(x - halfSpan)) | 0; column < endColumn; column++) {
+      const offset = (column - x) * inverseRadiusX;
+      const falloff = rowFalloff - offset * offset;
+      data[rowStart + column] = darkenColour(data[rowStart + column] ?? 0, dimming * falloff * falloff);
     }
   }
 }
 
-/** Soft pools under the body: small and dark where it touches the floor, wide and faint as it leaves. */
-export function drawShadows(picture: Picture, skeleton: Skeleton, { view, projection, pixelsPerMetre }: Camera) {
-  const roundness = Math.max(LEAST_ROUNDNESS, Math.sin(MathUtils.degToRad(view.pitch)));
-  for (const { center, radius } of getEnvelope(skeleton)) {
+/** Draws soft shadows on the floor under the dancer and her chair: small and dark at a contact, faint above one. */
+export function drawShadows(picture: Picture, skeleton: Skeleton, { view, projection, pixelsPerMetre }: Camera): void {
+  const aspectRatio = Math.max(MIN_ASPECT_RATIO, Math.sin(MathUtils.degToRad(view.pitch)));
+  const spheres = [
+    ...getEnvelope(skeleton),
+    new Sphere(skeleton.pelvis.position, SEAT_RADIUS_METRES),
+    ...(skeleton.chair ? getChairEnvelope(skeleton.chair) : []),
+  ];
+  for (const { center, radius } of spheres) {
     const gap = Math.max(0, center.y - radius);
-    if (gap >= REACH_METRES) continue;
+    if (gap >= MAX_GAP_METRES) continue;
     const { x, y } = center.clone().setY(0).applyMatrix4(projection);
-    const across = (0.07 + radius * 1.4 + gap * 0.5) * pixelsPerMetre;
-    const darkness = (CONTACT_DARKNESS * (1 - gap / REACH_METRES)) / (1 + gap * 6);
-    darkenEllipse(picture, x, y, across, across * roundness, darkness);
+    const radiusX = (0.055 + radius * 1.4 + gap * 0.4) * pixelsPerMetre;
+    const dimming = (CONTACT_DIMMING * (1 - gap / MAX_GAP_METRES)) / (1 + gap * 6);
+    darkenEllipse(picture, x, y, radiusX, radiusX * aspectRatio, dimming);
   }
 }

@@ -6,7 +6,7 @@ import { createCamera } from '../drawing/camera';
 import { drawFigure } from '../drawing/figure/figure';
 import { createPicture } from '../drawing/raster/picture';
 import { toCanvas } from '../drawing/raster/pixels';
-import { fillPolygon, gradient } from '../drawing/scenery/shapes';
+import { createGradient, fillPolygon } from '../drawing/scenery/shapes';
 
 /** Pairs of colours run from top to bottom. */
 export interface MarkStyle {
@@ -75,11 +75,11 @@ export function drawMark({ pixels, size, disc, dancer, line, ground }: MarkStyle
   const canvas = createCanvas(pixels, pixels);
   const context = canvas.getContext('2d');
   if (ground) {
-    context.fillStyle = gradient(context, { x: 0, y: 0 }, { x: 0, y: pixels }, ground);
+    context.fillStyle = createGradient(context, { x: 0, y: 0 }, { x: 0, y: pixels }, ground);
     context.fillRect(0, 0, pixels, pixels);
   }
   context.transform(pixels * size, 0, 0, pixels * size, pixels / 2, pixels / 2);
-  context.fillStyle = gradient(context, { x: 0, y: -0.5 }, { x: 0, y: 0.5 }, disc);
+  context.fillStyle = createGradient(context, { x: 0, y: -0.5 }, { x: 0, y: 0.5 }, disc);
   context.arc(0, 0, 0.5, 0, 2 * Math.PI);
   context.fill();
   context.fillStyle = line;

@@ -1,19 +1,12 @@
-import { createHash } from 'node:crypto';
 import type { ExerciseEntry } from '../../../content/entry';
+import type { CoverStyle } from '../../../content/programmes/entry';
 import { perform } from '../dancer/perform';
-import { LIGHTS } from '../drawing/scenery/light';
-import { COVER, renderStill, POSTER } from './still';
+import { COVER, POSTER, renderStill } from './still';
 
-/** Follows from the id alone, so a cover keeps its light when other programmes come and go. */
-function lightFor(programmeId: string) {
-  const lights = Object.values(LIGHTS);
-  return lights[createHash('sha256').update(programmeId).digest().readUInt32BE() % lights.length] ?? LIGHTS.day;
+export function renderPoster(entry: ExerciseEntry): Promise<Uint8Array> {
+  return renderStill(perform(entry), POSTER);
 }
 
-export function renderPoster(entry: ExerciseEntry) {
-  return renderStill(perform(entry), POSTER, LIGHTS.day);
-}
-
-export function renderCover(entry: ExerciseEntry, programmeId: string) {
-  return renderStill(perform(entry), COVER, lightFor(programmeId));
+export function renderCover(entry: ExerciseEntry, style: CoverStyle): Promise<Uint8Array> {
+  return renderStill(perform(entry), COVER, style);
 }

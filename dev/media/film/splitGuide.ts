@@ -6,7 +6,6 @@ import { palettes } from '../../../src/theme/tokens';
 import { createStillShot } from '../dancer/perform';
 import type { View } from '../dancer/performance';
 import { computeFraming, getStage } from '../drawing/framing';
-import { LIGHTS } from '../drawing/scenery/light';
 import { type Format, renderStill } from './still';
 
 const FORMAT: Format = {
@@ -64,7 +63,7 @@ export async function drawSplitGuide(split: Split): Promise<Uint8Array> {
   const poster = createStillShot(pose, view);
   const canvas = createCanvas(FORMAT.width, FORMAT.height);
   const context = canvas.getContext('2d');
-  context.drawImage(await loadImage(await renderStill({ poster, scenery: 'mat' }, FORMAT, LIGHTS.day)), 0, 0);
+  context.drawImage(await loadImage(await renderStill({ poster, scenery: 'mat' }, FORMAT)), 0, 0);
 
   const { projection } = getStage(view, computeFraming([poster], { ...FORMAT, scenery: 'mat' })).camera;
   const { x, y, z } = poster.skeleton.pelvis.position;

@@ -1,9 +1,9 @@
 import { createCanvas } from '@napi-rs/canvas';
+import type { CoverStyle } from '../../../content/programmes/entry';
 import type { Performance } from '../dancer/performance';
 import { type Composition, computeFraming } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
 import { toCanvas } from '../drawing/raster/pixels';
-import type { Light } from '../drawing/scenery/light';
 
 export type Format = Omit<Composition, 'scenery'>;
 
@@ -23,18 +23,24 @@ export const COVER: Format = {
   metresHigh: 1.25,
 };
 
-/** A still is looked at for longer than a frame, so it is drawn larger and reduced, for finer lines. */
-const OVERSIZE = 2;
+const SUPERSAMPLING = 2;
 const WEBP_QUALITY = 88;
 
+/** Returns a WebP image. Without `style`, the dancer and the room are those of the clip. */
 export function renderStill(
   { poster, scenery }: Pick<Performance, 'poster' | 'scenery'>,
   format: Format,
-  light: Light,
+  style?: CoverStyle,
 ): Promise<Uint8Array> {
   const { width, height } = format;
-  const framing = computeFraming([poster], { ...format, scenery, width: width * OVERSIZE, height: height * OVERSIZE });
-  const print = createCanvas(width, height);
-  print.getContext('2d').drawImage(toCanvas(createPainter(framing, { light })(poster)), 0, 0, width, height);
-  return print.encode('webp', WEBP_QUALITY);
+  const framing = computeFraming([poster], {
+    ...format,
+    scenery,
+    width: width * SUPERSAMPLING,
+    height: height * SUPERSAMPLING,
+  });
+  const picture = createPainter(framing, style)({ ...poster, dancerId: style?.dancerId ?? poster.dancerId });
+  const canvas = createCanvas(width, height);
+  canvas.getContext('2d').drawImage(toCanvas(picture), 0, 0, width, height);
+  return canvas.encode('webp', WEBP_QUALITY);
 }

@@ -3,6 +3,7 @@ import type { ExerciseEntry } from '../../../content/entry';
 import { EXERCISE_ENTRIES } from '../../../content/exercises';
 import { getCoverId, getVariantMediaIds, parsePianoId, type Accompaniment } from '../../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../../content/programmes';
+import type { CoverStyle } from '../../../content/programmes/entry';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { LANGUAGES } from '../../../src/domain/language';
 import type { CameraAngle } from '../dancer/performance';
@@ -11,7 +12,7 @@ import { createScript, listSpokenVariants, type Script } from '../voice/script';
 /** Everything that a file is made from, as plain data that can be hashed and sent to another thread. */
 export type Recipe =
   | { kind: 'video'; entry: ExerciseEntry; angle: CameraAngle }
-  | { kind: 'picture'; entry: ExerciseEntry; coverOf?: string }
+  | { kind: 'picture'; entry: ExerciseEntry; coverStyle?: CoverStyle }
   | { kind: 'voice'; script: Script }
   | { kind: 'piano'; accompaniment: Accompaniment };
 export type MediaKind = Recipe['kind'];
@@ -40,9 +41,9 @@ function* listFilmRecipes(): Generator<[string, Recipe]> {
 }
 
 function* listCoverRecipes(): Generator<[string, Recipe]> {
-  for (const { id, coverExerciseId } of PROGRAMME_ENTRIES) {
+  for (const { id, coverExerciseId, coverStyle } of PROGRAMME_ENTRIES) {
     const entry = EXERCISE_ENTRIES.find((exercise) => exercise.id === coverExerciseId);
-    if (entry) yield [getCoverId(id), { kind: 'picture', entry, coverOf: id }];
+    if (entry) yield [getCoverId(id), { kind: 'picture', entry, coverStyle }];
   }
 }
 

@@ -7,7 +7,7 @@ export default async function render(recipe: Recipe): Promise<Uint8Array> {
       return (await import('../film/video')).renderVideo(recipe.entry, recipe.angle);
     case 'picture': {
       const { renderCover, renderPoster } = await import('../film/pictures');
-      return recipe.coverOf ? renderCover(recipe.entry, recipe.coverOf) : renderPoster(recipe.entry);
+      return recipe.coverStyle ? renderCover(recipe.entry, recipe.coverStyle) : renderPoster(recipe.entry);
     }
     case 'voice':
       return (await import('../voice/track')).renderVoice(recipe.script);

@@ -1,103 +1,104 @@
-import { MathUtils } from 'three';
-import { type ArmBones, PROPORTIONS } from '../../dancer/skeleton';
-import { plainFabric } from './fabric';
-import { attached, roundJoint, tilt } from './joints';
-import { Loft, type Shape } from './loft';
-import { PALETTE } from './palette';
+import { Euler, MathUtils, Vector3 } from 'three';
+import { type ArmBones, type Bone, PROPORTIONS } from '../../dancer/skeleton';
+import type { Appearance, Palette } from './appearance';
+import { blendHinge, blendJoint, createChildBone, createRotation, toWorld } from './bones';
+import { type BuildSection, getSections } from './build';
+import { createFingers, KNUCKLE_SEAM_WEIGHT } from './fingers';
+import { createLoft } from './loft';
+import type { PosedMesh, RingPose } from './mesh';
+import { getShoulderShift } from './shoulder';
+import { createSolidTexture, createTexture } from './texture';
 
-const ELBOW = -PROPORTIONS.upperArm;
-const WRIST = ELBOW - PROPORTIONS.forearm;
+const { clamp, inverseLerp, smoothstep } = MathUtils;
 
-/** Fingers are too slim for full shading, which would only make them look knotted. */
-const FINGER_BLEND = 0.6;
+const ELBOW_Y = -PROPORTIONS.upperArm;
+const WRIST_Y = ELBOW_Y - PROPORTIONS.forearm;
+const TWIST_Y = { from: ELBOW_Y - 0.07, to: WRIST_Y + 0.01 };
 
-/** From the knuckles to the shoulder. */
-const ARM: Shape = {
-  sides: 12,
-  blendAt: ({ y }) => MathUtils.smoothstep(y, -0.11, -0.01) + FINGER_BLEND * MathUtils.smoothstep(WRIST - y, 0, 0.07),
-  steps: 2,
-  sections: [
-    [WRIST - 0.074, 0.029, 0.01, 0.001],
-    [WRIST - 0.04, 0.027, 0.013, 0.001],
-    [WRIST - 0.015, 0.02, 0.0135, 0],
-    [WRIST + 0.008, 0.0172, 0.0145, 0],
-    [WRIST + 0.065, 0.0195, 0.0185, 0],
-    [ELBOW - 0.07, 0.027, 0.027, 0],
-    [ELBOW - 0.025, 0.026, 0.0265, 0],
-    [ELBOW, 0.025, 0.026, 0],
-    [ELBOW + 0.025, 0.0255, 0.027, 0],
-    [ELBOW + 0.07, 0.028, 0.03, 0],
-    [-0.12, 0.032, 0.034, 0],
-    [-0.05, 0.0355, 0.037, 0],
-    [0, 0.037, 0.038, 0],
-  ],
-};
+/** From the knuckles to the shoulder joint, with the palm turned inwards: the middle of the forearm's twist. */
+// prettier-ignore
+const ARM_SECTIONS: BuildSection[] = [
+  [WRIST_Y - 0.074, [0.0095, 0.031, 0], [0.01, 0.032, 0]],
+  [WRIST_Y - 0.042, [0.0125, 0.029, 0], [0.0135, 0.031, 0]],
+  [WRIST_Y - 0.015, [0.0135, 0.022, 0], [0.015, 0.024, 0]],
+  [WRIST_Y + 0.008, [0.0145, 0.0185, 0], [0.017, 0.021, 0]],
+  [WRIST_Y + 0.04, [0.017, 0.0185, 0], [0.02, 0.022, 0]],
+  [WRIST_Y + 0.08, [0.0205, 0.021, 0], [0.0245, 0.025, 0]],
+  [ELBOW_Y - 0.09, [0.026, 0.026, 0], [0.031, 0.031, 0]],
+  [ELBOW_Y - 0.03, [0.027, 0.0275, 0], [0.033, 0.033, 0]],
+  [ELBOW_Y, [0.0255, 0.0265, 0], [0.032, 0.033, 0]],
+  [ELBOW_Y + 0.03, [0.0265, 0.028, 0], [0.034, 0.035, 0]],
+  [ELBOW_Y + 0.07, [0.029, 0.031, 0], [0.035, 0.037, 0]],
+  [-0.11, [0.033, 0.035, 0], [0.04, 0.042, 0]],
+  [-0.045, [0.036, 0.037, 0], [0.04, 0.042, 0]],
+  [-0.002, [0.035, 0.036, 0], [0.037, 0.038, 0]],
+];
 
-/** Roots are on the left hand. Angles are degrees: `curl` is what each unit of finger curl adds at the knuckle. */
-const FINGERS = [
-  { root: [0.015, -0.02, 0.004], length: 0.068, radius: 0.0105, spread: 22, curl: 15 },
-  { root: [0.02, -0.072, 0], length: 0.078, radius: 0.0083, spread: 3, curl: 3 },
-  { root: [0.0065, -0.075, 0], length: 0.083, radius: 0.0083, spread: 0, curl: 16 },
-  { root: [-0.007, -0.073, 0], length: 0.077, radius: 0.008, spread: -2, curl: 12 },
-  { root: [-0.02, -0.068, 0], length: 0.064, radius: 0.0073, spread: -8, curl: 2 },
-] as const;
+/** A softly bent arm bows outwards, so that it reads as one curve. The bow is gone at `maxBendRadians`. */
+const BOW = { metres: 0.012, maxBendRadians: MathUtils.degToRad(100) };
 
-const FINGERTIP_CURL_DEGREES = 16;
-/** Past a dancer's soft hand, the fingers that were lifted close with the rest. */
-const GRIP_CURL_DEGREES = 18;
-/** How far a softly bent arm bows outwards, so that it reads as one curve. */
-const BOW_METRES = 0.012;
-const BOWED_UNTIL = (Math.PI * 5) / 9;
-
-function fingerShape(length: number, radius: number): Shape {
-  return {
-    sides: 6,
-    blendAt: ({ y }) => FINGER_BLEND * MathUtils.smoothstep(y, -length, 0),
-    steps: 2,
-    sections: [
-      [-length, 0.005, 0.0048, 0],
-      [-length / 2, 0.007, 0.0068, 0],
-      [0, radius, radius, 0],
-    ],
-  };
+function getSeamWeight({ y }: Vector3): number {
+  return smoothstep(y, -0.14, 0.01) + KNUCKLE_SEAM_WEIGHT * smoothstep(WRIST_Y - y, -0.02, 0.04);
 }
 
-function ringOfArm({ upperArm, forearm, hand }: ArmBones, along: number, bow: number) {
-  const ring =
-    along > (ELBOW + WRIST) / 2
-      ? roundJoint(forearm.position, forearm, upperArm, along - ELBOW, 0.05)
-      : roundJoint(hand.position, hand, forearm, along - WRIST, 0.04);
-  if (along < WRIST || along > 0) return ring;
-  const share = along > ELBOW ? along / ELBOW : (along - ELBOW) / (WRIST - ELBOW);
-  const bone = along > ELBOW ? upperArm : forearm;
-  const bowed = attached(
-    { position: ring.position, rotation: bone.rotation },
-    [0, 0, -bow * Math.sin(share * Math.PI)],
-    ring.rotation,
+/** Returns the rotation of `wrist` about the forearm's axis, in radians. */
+function getTwist(forearm: Bone, wrist: Bone): number {
+  return new Euler().setFromQuaternion(forearm.rotation.clone().invert().multiply(wrist.rotation), 'YZX').y;
+}
+
+/** `twist` is spread along the forearm, since it would wring the wrist. */
+function getRingPose({ upperArm, forearm, hand }: ArmBones, y: number, twist: number, bowMetres: number): RingPose {
+  const twistRotation = createRotation(
+    0,
+    MathUtils.radToDeg(twist) * clamp(inverseLerp(TWIST_Y.from, TWIST_Y.to, y), 0, 1),
   );
-  return { position: bowed.position, rotation: ring.rotation };
+  const ring =
+    y > TWIST_Y.from
+      ? blendHinge(forearm, upperArm, y - ELBOW_Y, 1)
+      : blendJoint(hand.position, hand, createChildBone(forearm, [0, 0, 0], twistRotation), y - WRIST_Y, 0.035);
+  const [bone, fraction] = y > ELBOW_Y ? [upperArm, y / ELBOW_Y] : [forearm, inverseLerp(ELBOW_Y, WRIST_Y, y)];
+  const bow = bowMetres * Math.sin(clamp(fraction, 0, 1) * Math.PI);
+  ring.position.add(new Vector3(0, 0, -bow).applyQuaternion(bone.rotation));
+  return ring;
 }
 
-export function createArm(outward: 1 | -1) {
-  const skin = plainFabric(PALETTE.skin);
-  const arm = new Loft(ARM, skin);
-  const fingers = FINGERS.map((finger) => ({
-    ...finger,
-    loft: new Loft(fingerShape(finger.length, finger.radius), skin),
-  }));
+function createSleeveTexture(palette: Palette, cuffY: number, texelsPerMetre: number) {
+  const layout = { minY: cuffY - 0.05, maxY: cuffY + 0.05, circumference: 0.18, texelsPerMetre };
+  return createTexture(layout, palette.skin, (brush) => {
+    brush.fillBand(cuffY, 1, { colour: palette.leotardTrim });
+    brush.fillBand(cuffY + 0.004, 1, { colour: palette.leotard });
+  });
+}
 
-  return (bones: ArmBones) => {
+export function createArm({ palette, fullness, sleeveLength }: Appearance, sign: number, resolution: number) {
+  const mesh = createLoft(
+    { sections: getSections(ARM_SECTIONS, fullness), ringsPerSection: 2, segmentCount: 12, getSeamWeight },
+    sleeveLength ? createSleeveTexture(palette, -sleeveLength, resolution) : createSolidTexture(palette.skin),
+    resolution,
+  );
+  const poseFingers = createFingers(palette.skin, sign, resolution);
+
+  /** `getClearance` returns the displacement that keeps a point of the arm outside her body. */
+  return (bones: ArmBones, chest: Bone, getClearance: (point: Vector3) => Vector3): PosedMesh[] => {
     const { upperArm, forearm, hand, fingerCurl } = bones;
-    const bend = Math.min(1, upperArm.rotation.angleTo(forearm.rotation) / BOWED_UNTIL);
-    const softness = Math.min(1, fingerCurl);
+    const bend = Math.min(1, upperArm.rotation.angleTo(forearm.rotation) / BOW.maxBendRadians);
+    const wrist = createChildBone(hand, [0, 0, 0], createRotation(0, sign * 90));
+    const twist = getTwist(forearm, wrist);
+    const shoulderShift = getShoulderShift(chest, upperArm, sign);
+    const elbowClearance = getClearance(forearm.position);
+    const handClearance = getClearance(toWorld(hand, [0, -0.07, 0]));
+    const arm: PosedMesh = {
+      mesh,
+      getRingPose: (y) => {
+        const ring = getRingPose({ ...bones, hand: wrist }, y, twist, BOW.metres * Math.sin(bend * Math.PI));
+        const clearance = handClearance.clone().lerp(elbowClearance, smoothstep(y, WRIST_Y, ELBOW_Y));
+        ring.position.add(clearance.lerp(shoulderShift, clamp(1 - y / ELBOW_Y, 0, 1)));
+        return ring;
+      },
+    };
     return [
-      arm.pose((along) => ringOfArm(bones, along, BOW_METRES * Math.sin(bend * Math.PI))),
-      ...fingers.map(({ root: [x, y, z], length, spread, curl, loft }) => {
-        const bent = curl * softness + GRIP_CURL_DEGREES * (fingerCurl - softness);
-        const base = attached(hand, [outward * x, y, z], tilt(-bent, outward * spread * (1 - softness / 2)));
-        const tip = attached(base, [0, -length / 2, 0], tilt(-FINGERTIP_CURL_DEGREES * fingerCurl));
-        return loft.pose((along) => roundJoint(tip.position, tip, base, along + length / 2, 0.02));
-      }),
+      arm,
+      ...poseFingers({ position: hand.position.clone().add(handClearance), rotation: hand.rotation }, fingerCurl),
     ];
   };
 }

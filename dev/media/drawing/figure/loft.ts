@@ -1,106 +1,139 @@
-import { CubicInterpolant, MathUtils, Matrix3, Matrix4, Vector3 } from 'three';
-import type { Bone } from '../../dancer/skeleton';
-import type { Fabric } from './fabric';
-import { Surface, Vertex } from './surface';
+import { CubicInterpolant, MathUtils, Vector3 } from 'three';
+import { type Pixels, sampleBilinear } from '../raster/pixels';
+import { darkenColour } from '../raster/shading';
+import type { Fill } from '../raster/triangle';
+import type { Edge, Face, Mesh, Vertex } from './mesh';
+import { type Texture, toTexel } from './texture';
 
-/** An elliptical cross-section of a body part, `along` its y axis and set `forward` on its z axis, in metres. */
-export type Section = readonly [along: number, halfWidth: number, halfDepth: number, forward: number];
+/** An elliptical cross-section at height `y`, centred on `z`, in metres. */
+export type Section = readonly [y: number, halfWidth: number, halfDepth: number, z: number];
 
-export interface Shape {
-  /** From the lowest up. Both ends are rounded off. */
-  sections: Section[];
-  /** Rings from one section to the next. */
-  steps: number;
-  /** Facets round each ring. */
-  sides: number;
-  /** How far a point blends into the part that it joins. */
-  blendAt?: (point: Vector3) => number;
+export interface LoftShape {
+  /** In ascending order of y. Both ends get a rounded cap. */
+  sections: readonly Section[];
+  /** The number of rings from one section to the next, and of faces round a ring, at `BASE_RESOLUTION`. */
+  ringsPerSection: number;
+  segmentCount: number;
+  /** From 0 to 1: how much the segments are concentrated at the front. */
+  frontBias?: number;
+  /** Flattens the caps to at most this many metres. */
+  maxCapHeight?: number;
+  /** Moves a point of the surface in place. Lighting ignores it. */
+  sculpt?: (point: Vector3) => void;
+  /** Returns `Vertex.seamWeight`. A higher weight also fades the outline against nearby surfaces. */
+  getSeamWeight?: (point: Vector3) => number;
 }
 
-/** Where a ring's centre lies and how it is turned. */
-export interface RingPose extends Bone {
-  scale?: Vector3;
+/** In pixels per metre: about the scale of a clip that shows the whole dancer. */
+const BASE_RESOLUTION = 512;
+
+const OUTLINE_DIMMING = 0.44;
+const OUTLINE_FADE_METRES = { open: 0.008, seam: 0.11 };
+
+/** Returns a function that interpolates `sections` smoothly at any height. */
+export function createSectionSampler(sections: readonly Section[]): (y: number) => Section {
+  const heights = Float64Array.from(sections, ([y]) => y);
+  const interpolant = new CubicInterpolant(heights, Float64Array.from(sections.flat()), 4);
+  return (y) => {
+    const [, halfWidth = 0, halfDepth = 0, z = 0] = interpolant.evaluate(y);
+    return [y, halfWidth, halfDepth, z];
+  };
 }
 
-const CAP_ANGLES = [30, 60, 89.9].map(MathUtils.degToRad);
-const UNSCALED = new Vector3(1, 1, 1);
-const placement = new Matrix4();
-const turn = new Matrix3();
+function getAdjacentPairs<Item>(items: readonly Item[]): [Item, Item][] {
+  return items.flatMap((item, index) => items.slice(index + 1, index + 2).map((next): [Item, Item] => [item, next]));
+}
 
-function smoothed({ sections, steps }: Shape) {
-  const alongs = sections.map(([along]) => along);
-  const curve = new CubicInterpolant(Float64Array.from(alongs), Float64Array.from(sections.flat()), 4);
-  return alongs
-    .flatMap((from, index) => {
-      const to = alongs[index + 1];
-      return to === undefined
-        ? [from]
-        : Array.from({ length: steps }, (_, step) => MathUtils.lerp(from, to, step / steps));
-    })
-    .map((along): Section => {
-      const [, halfWidth = 0, halfDepth = 0, forward = 0] = curve.evaluate(along);
-      return [along, halfWidth, halfDepth, forward];
+/** Returns the section of every ring, caps included. */
+function subdivideSections(
+  { sections, ringsPerSection, segmentCount, maxCapHeight = Infinity }: LoftShape,
+  density: number,
+) {
+  const stepCount = Math.ceil(ringsPerSection * density);
+  const capRingCount = Math.round(Math.min(4, segmentCount / 3.5) * density);
+  const createCap = ([y, halfWidth, halfDepth, z]: Section, direction: number) =>
+    Array.from({ length: capRingCount }, (_, index): Section => {
+      // The last ring stops just short of the pole, where a normal is undefined.
+      const angle = MathUtils.degToRad((89.9 * (index + 1)) / capRingCount);
+      const height = Math.min(halfWidth, halfDepth, maxCapHeight) * Math.sin(angle);
+      return [y + direction * height, halfWidth * Math.cos(angle), halfDepth * Math.cos(angle), z];
     });
+  const heights = getAdjacentPairs(sections).flatMap(([[from], [to]]) =>
+    Array.from({ length: stepCount }, (_, step) => MathUtils.lerp(from, to, step / stepCount)),
+  );
+  return [
+    ...sections.slice(0, 1).flatMap((first) => createCap(first, -1).reverse()),
+    ...heights.map(createSectionSampler(sections)),
+    ...sections.slice(-1).flatMap((last) => [last, ...createCap(last, 1)]),
+  ];
 }
 
-function capOf([along, halfWidth, halfDepth, forward]: Section, direction: 1 | -1) {
-  return CAP_ANGLES.map((angle): Section => [
-    along + direction * Math.min(halfWidth, halfDepth) * Math.sin(angle),
-    halfWidth * Math.cos(angle),
-    halfDepth * Math.cos(angle),
-    forward,
-  ]);
+/** Returns the angle of each vertex of a ring, from -180° to 180°. The first and the last coincide. */
+function getRingAngles({ segmentCount, frontBias = 0 }: LoftShape, density: number): number[] {
+  const halfCount = Math.ceil((segmentCount * density) / 2);
+  return Array.from({ length: 2 * halfCount + 1 }, (_, index) => {
+    const fraction = index / halfCount - 1;
+    return 180 * fraction * MathUtils.lerp(1, Math.abs(fraction), frontBias);
+  });
 }
 
-function pointOn([along, halfWidth, halfDepth, forward]: Section, degrees: number) {
+function getSectionPoint([y, halfWidth, halfDepth, z]: Section, degrees: number): Vector3 {
   const angle = MathUtils.degToRad(degrees);
-  return new Vector3(halfWidth * Math.sin(angle), along, forward + halfDepth * Math.cos(angle));
+  return new Vector3(halfWidth * Math.sin(angle), y, z + halfDepth * Math.cos(angle));
 }
 
-export function anglesRound(sides: number) {
-  return Array.from({ length: sides + 1 }, (_, side) => (side / sides) * 360 - 180);
-}
-
-/** A body part: a skin stretched over cross-sections, each of which follows the skeleton on its own. */
-export class Loft {
-  readonly surface: Surface;
-  readonly rings: { along: number; points: { rest: Vector3; restNormal: Vector3; vertex: Vertex }[] }[];
-
-  constructor(shape: Shape, fabric: Fabric) {
-    const body = smoothed(shape);
-    const sections = [
-      ...body.slice(0, 1).flatMap((first) => capOf(first, -1).reverse()),
-      ...body,
-      ...body.slice(-1).flatMap((last) => capOf(last, 1)),
-    ];
-    this.rings = sections.map((section, row) => ({
-      along: section[0],
-      points: anglesRound(shape.sides).map((degrees) => {
-        const round = pointOn(section, degrees + 1).sub(pointOn(section, degrees - 1));
-        const up = pointOn(sections[row + 1] ?? section, degrees).sub(pointOn(sections[row - 1] ?? section, degrees));
-        return {
-          rest: pointOn(section, degrees).setY(0),
-          restNormal: round.cross(up).normalize(),
-          vertex: new Vertex(fabric, [degrees, section[0]], shape.blendAt?.(pointOn(section, degrees))),
-        };
-      }),
-    }));
-    this.surface = new Surface(
-      this.rings.map(({ points }) => points.map(({ vertex }) => vertex)),
-      fabric,
-    );
-  }
-
-  pose(ringAt: (along: number) => RingPose) {
-    for (const { along, points } of this.rings) {
-      const { position, rotation, scale = UNSCALED } = ringAt(along);
-      turn.setFromMatrix4(placement.makeRotationFromQuaternion(rotation));
-      placement.scale(scale).setPosition(position);
-      for (const { rest, restNormal, vertex } of points) {
-        vertex.position.copy(rest).applyMatrix4(placement);
-        vertex.normal.copy(restNormal).applyMatrix3(turn);
-      }
+/** Returns a solid colour if all the texels between two opposite corners of a face are equal. */
+function selectFill(pixels: Pixels, min: Vertex, max: Vertex): Fill {
+  const colour = sampleBilinear(pixels, min.u, min.v);
+  for (let row = Math.floor(min.v); row <= Math.ceil(max.v); row++) {
+    for (let column = Math.floor(min.u); column <= Math.ceil(max.u); column++) {
+      if (pixels.data[row * pixels.width + column] !== colour) return pixels;
     }
-    return this.surface;
   }
+  return colour;
+}
+
+function createFaces(lowerRing: Vertex[], upperRing: Vertex[], pixels: Pixels): Face[] {
+  return getAdjacentPairs(lowerRing).flatMap(([a, b], column) => {
+    const [d, c] = upperRing.slice(column, column + 2);
+    return c && d ? [{ a, b, c, d, fill: selectFill(pixels, a, c), isFrontFacing: false }] : [];
+  });
+}
+
+function createEdges(faceRows: Face[][], pixels: Pixels): Edge[] {
+  const createEdge = (from: Vertex, to: Vertex, face: Face, neighbour: Face | undefined): Edge[] => {
+    const colour = darkenColour(sampleBilinear(pixels, (from.u + to.u) / 2, (from.v + to.v) / 2), OUTLINE_DIMMING);
+    const fadeDepth = MathUtils.lerp(OUTLINE_FADE_METRES.open, OUTLINE_FADE_METRES.seam, from.seamWeight ** 6);
+    return neighbour ? [{ from, to, face, neighbour, colour, fadeDepth }] : [];
+  };
+  return faceRows.flatMap((faces, row) =>
+    faces.flatMap((face, column) => [
+      ...createEdge(face.a, face.b, face, faceRows[row - 1]?.[column]),
+      ...createEdge(face.b, face.c, face, faces[(column + 1) % faces.length]),
+    ]),
+  );
+}
+
+/** Builds a mesh over the cross-sections of `shape`, fine enough to look smooth at `resolution` pixels per metre. */
+export function createLoft(shape: LoftShape, { layout, pixels }: Texture, resolution: number): Mesh {
+  const density = Math.sqrt(Math.max(1, resolution / BASE_RESOLUTION));
+  const sections = subdivideSections(shape, density);
+  const angles = getRingAngles(shape, density);
+  const rings = sections.map((section, row) => {
+    const [y] = section;
+    const [below, above] = [sections[row - 1] ?? section, sections[row + 1] ?? section];
+    const vertices = angles.map((degrees): Vertex => {
+      const tangent = getSectionPoint(section, degrees + 1).sub(getSectionPoint(section, degrees - 1));
+      const normal = tangent.cross(getSectionPoint(above, degrees).sub(getSectionPoint(below, degrees))).normalize();
+      const position = getSectionPoint(section, degrees);
+      const seamWeight = shape.getSeamWeight?.(position) ?? 0;
+      shape.sculpt?.(position);
+      position.y -= y;
+      const { x: u, y: v } = toTexel(layout, [degrees, MathUtils.clamp(y, layout.minY, layout.maxY)]);
+      return { x: NaN, y: NaN, depth: NaN, light: NaN, dimming: NaN, u, v, position, normal, seamWeight };
+    });
+    return { y, vertices };
+  });
+  const faceRows = getAdjacentPairs(rings).map(([lower, upper]) => createFaces(lower.vertices, upper.vertices, pixels));
+  return { rings, faces: faceRows.flat(), edges: createEdges(faceRows, pixels) };
 }

@@ -3,32 +3,36 @@ import type { Pixels, Size } from './pixels';
 const TILE_BITS = 4;
 export const TILE_SIZE = 1 << TILE_BITS;
 
-/** A backdrop with the dancer drawn over it. */
+const TILE_CLEAN = 0;
+const TILE_RESTORED = 1;
+const TILE_DRAWN = 2;
+
+/** A colour buffer and a depth buffer over a static backdrop. */
 export interface Picture extends Pixels {
-  /** How near each pixel is, or zero for the backdrop. It lets limbs cross in any way and be drawn in any order. */
-  nearness: Float32Array;
+  /** Reversed depth: greater is nearer to the camera, and 0 is the backdrop. */
+  depth: Float32Array;
   backdrop: Int32Array | undefined;
-  /** For each square of `TILE_SIZE` pixels, row by row: zero if it is the same as before the last reset. */
+  /** One entry for each tile, in row-major order: 0 if the tile is as it was before the last `restoreBackdrop`. */
   dirtyTiles: Uint8Array;
 }
 
-const WIPED = 1;
-const DRAWN_ON = 2;
-
-/** A point of a surface: its place in the picture and in a texture, both in pixels. */
-export class Corner {
-  x = NaN;
-  y = NaN;
-  /** Metres towards the camera, always above zero. */
-  nearness = NaN;
-  /** An index into the shades. */
-  light = NaN;
-  u = NaN;
-  v = NaN;
+export interface ScreenVertex {
+  /** In pixels. */
+  x: number;
+  y: number;
+  /** In metres towards the camera, and always positive. */
+  depth: number;
+  /** From 0, facing away from the light, to 1, facing it. */
+  light: number;
+  /** The fraction by which the colour is darkened in addition to its lighting. */
+  dimming: number;
+  /** In texels. */
+  u: number;
+  v: number;
 }
 
-export function countTiles(pixels: number) {
-  return (pixels + TILE_SIZE - 1) >> TILE_BITS;
+export function countTiles(pixelCount: number): number {
+  return (pixelCount + TILE_SIZE - 1) >> TILE_BITS;
 }
 
 export function createPicture({ width, height }: Size): Picture {
@@ -36,46 +40,42 @@ export function createPicture({ width, height }: Size): Picture {
     width,
     height,
     data: new Int32Array(width * height),
-    nearness: new Float32Array(width * height),
+    depth: new Float32Array(width * height),
     backdrop: undefined,
     dirtyTiles: new Uint8Array(countTiles(width) * countTiles(height)),
   };
 }
 
-function wipe({ data, nearness }: Picture, backdrop: Int32Array, from: number, to: number) {
-  data.set(backdrop.subarray(from, to), from);
-  nearness.fill(0, from, to);
-}
-
-export function restoreBackdrop(backdrop: Int32Array, picture: Picture) {
-  const { width, height, dirtyTiles } = picture;
-  if (picture.backdrop !== backdrop) dirtyTiles.fill(DRAWN_ON);
+/** Clears `picture` to `backdrop`. While the backdrop stays the same, only the tiles that were drawn on are copied. */
+export function restoreBackdrop(backdrop: Int32Array, picture: Picture): void {
+  const { width, height, data, depth, dirtyTiles } = picture;
+  if (picture.backdrop !== backdrop) dirtyTiles.fill(TILE_DRAWN);
   picture.backdrop = backdrop;
-  for (let band = 0; band < countTiles(height); band++) {
-    const tiles = dirtyTiles.subarray(band * countTiles(width), (band + 1) * countTiles(width));
-    const left = tiles.indexOf(DRAWN_ON) * TILE_SIZE;
-    const right = Math.min(width, (tiles.lastIndexOf(DRAWN_ON) + 1) * TILE_SIZE);
-    for (let tile = 0; tile < tiles.length; tile++) tiles[tile] = tiles[tile] === DRAWN_ON ? WIPED : 0;
+  for (let tileRow = 0; tileRow < countTiles(height); tileRow++) {
+    const tiles = dirtyTiles.subarray(tileRow * countTiles(width), (tileRow + 1) * countTiles(width));
+    const left = tiles.indexOf(TILE_DRAWN) * TILE_SIZE;
+    const right = Math.min(width, (tiles.lastIndexOf(TILE_DRAWN) + 1) * TILE_SIZE);
+    for (let index = 0; index < tiles.length; index++) {
+      tiles[index] = tiles[index] === TILE_DRAWN ? TILE_RESTORED : TILE_CLEAN;
+    }
     if (left < 0) continue;
-    for (let row = band * TILE_SIZE; row < Math.min(height, (band + 1) * TILE_SIZE); row++) {
-      wipe(picture, backdrop, row * width + left, row * width + right);
+    for (let row = tileRow * TILE_SIZE; row < Math.min(height, (tileRow + 1) * TILE_SIZE); row++) {
+      const start = row * width + left;
+      const end = row * width + right;
+      data.set(backdrop.subarray(start, end), start);
+      depth.fill(0, start, end);
     }
   }
 }
 
-/** Whatever draws on a picture says where. */
-export function markDirty(
-  { width, height, dirtyTiles }: Picture,
-  left: number,
-  right: number,
-  top: number,
-  bottom: number,
-) {
-  const across = countTiles(width);
+/** Every drawing operation must call this with its bounds in pixels. */
+export function markDirty(picture: Picture, left: number, right: number, top: number, bottom: number): void {
+  const { width, height, dirtyTiles } = picture;
+  const columnCount = countTiles(width);
   const firstColumn = Math.max(0, left >> TILE_BITS);
-  const lastColumn = Math.min(across - 1, right >> TILE_BITS);
+  const lastColumn = Math.min(columnCount - 1, right >> TILE_BITS);
   const lastRow = Math.min(countTiles(height) - 1, bottom >> TILE_BITS);
   for (let row = Math.max(0, top >> TILE_BITS); row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) dirtyTiles[row * across + column] = DRAWN_ON;
+    for (let column = firstColumn; column <= lastColumn; column++) dirtyTiles[row * columnCount + column] = TILE_DRAWN;
   }
 }

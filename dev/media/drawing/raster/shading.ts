@@ -1,19 +1,18 @@
-import { MathUtils } from 'three';
+import { mixColours } from './pixels';
 
-export const LIGHT_LEVELS = 256;
+// These functions run for each pixel. They use literals, because a bundle reads a module's constants from memory.
 
-/** What the deepest shade takes from red, green and blue. Red loses least, which keeps shadows warm. */
-export const DEEPEST_SHADE = [23, 35, 33] as const;
+/** Darkens `colour` by the fraction `dimming`. Red loses a quarter less than the rest, which keeps shadows warm. */
+export function darkenColour(colour: number, dimming: number): number {
+  const loss = mixColours(0, colour, (dimming * 256) | 0);
+  return (colour - loss + ((loss & 255) >> 2)) | 0xff000000;
+}
 
-const SHADOW_EDGE = { from: 0.57, to: 0.69 };
-/** The rest of the shade is a gentle slope that rounds the lit side. */
-const EDGE_SHARE = 0.55;
-
-/** The colour to subtract at each level of light, from facing away to facing the lamp. */
-export const SHADES = Int32Array.from({ length: LIGHT_LEVELS }, (_, level) => {
-  const light = level / LIGHT_LEVELS;
-  const edge = MathUtils.smoothstep(light, SHADOW_EDGE.from, SHADOW_EDGE.to);
-  const slope = MathUtils.smoothstep(light, 0.4, 1.05);
-  const shade = 1 - MathUtils.lerp(slope, edge, EDGE_SHARE);
-  return DEEPEST_SHADE.reduce((colour, loss, channel) => colour | (Math.round(loss * shade) << (8 * channel)), 0);
-});
+/**
+ * Returns the fraction by which to darken a pixel. `light` and `dimming` are as in `ScreenVertex`. This is cel shading,
+ * whose flat tones cost few bits in a video: 0.15 is added below a light of 0.61, and nothing above 0.68.
+ */
+export function getShade(light: number, dimming: number): number {
+  if (light >= 0.68) return dimming;
+  return dimming + (light <= 0.61 ? 0.15 : (0.68 - light) * (0.15 / 0.07));
+}

@@ -1,82 +1,94 @@
-import { type Corner, type Picture, markDirty } from './picture';
-import { over, type Pixels } from './pixels';
-import { SHADES } from './shading';
+import type { Picture, ScreenVertex } from './picture';
+import { type Pixels, sampleBilinear } from './pixels';
+import { darkenColour, getShade } from './shading';
 
-const OPAQUE = 255;
+/** A solid colour, which is much cheaper to fill, or a texture. */
+export type Fill = number | Pixels;
 
-/** Sheer texels tint what is already there and hide nothing, so sheer cloth is filled last. */
-export function fillTriangle(picture: Picture, a: Corner, b: Corner, c: Corner, texture: Pixels) {
+/** Fills with hard edges and a depth test. The caller marks the area dirty. */
+export function fillTriangle(picture: Picture, a: ScreenVertex, b: ScreenVertex, c: ScreenVertex, fill: Fill): void {
   const upper = a.y < b.y ? a : b;
   const lower = a.y < b.y ? b : a;
-  if (c.y < upper.y) scan(picture, c, upper, lower, texture);
-  else if (c.y < lower.y) scan(picture, upper, c, lower, texture);
-  else scan(picture, upper, lower, c, texture);
+  if (c.y < upper.y) fillScanlines(picture, c, upper, lower, fill);
+  else if (c.y < lower.y) fillScanlines(picture, upper, c, lower, fill);
+  else fillScanlines(picture, upper, lower, c, fill);
 }
 
-/** The first pixel after a place, kept between 0 and `limit`. */
-function pixelAfter(place: number, limit: number) {
-  return Math.min(limit, Math.max(0, (place + 1) | 0));
+/** Returns the first pixel index after `coordinate`, clamped to the range from 0 to `limit`. */
+function getNextPixel(coordinate: number, limit: number): number {
+  return Math.min(limit, Math.max(0, (coordinate + 1) | 0));
 }
 
 /** The renderer's inner loop, which is why it is one function on plain numbers. */
-function scan(picture: Picture, top: Corner, middle: Corner, bottom: Corner, texture: Pixels) {
-  const { data, nearness, width, height } = picture;
-  const firstRow = pixelAfter(top.y, height);
-  const endRow = pixelAfter(bottom.y, height);
+function fillScanlines(picture: Picture, top: ScreenVertex, middle: ScreenVertex, bottom: ScreenVertex, fill: Fill) {
+  const { data, depth: depthBuffer, width, height } = picture;
+  const firstRow = getNextPixel(top.y, height);
+  const endRow = getNextPixel(bottom.y, height);
   if (firstRow === endRow) return;
 
-  const { x: topX, y: topY, nearness: topNear, light: topLight, u: topU, v: topV } = top;
+  const { x: topX, y: topY, depth: topDepth, light: topLight, dimming: topDimming, u: topU, v: topV } = top;
   const middleX = middle.x;
-  markDirty(
-    picture,
-    Math.min(topX | 0, middleX | 0, bottom.x | 0),
-    Math.max(topX | 0, middleX | 0, bottom.x | 0),
-    firstRow,
-    endRow - 1,
-  );
   const upperHeight = middle.y - topY;
-  const perHeight = 1 / (bottom.y - topY);
-  const longSlope = (bottom.x - topX) * perHeight;
+  const inverseHeight = 1 / (bottom.y - topY);
+  const longSlope = (bottom.x - topX) * inverseHeight;
   const upperSlope = (middleX - topX) / upperHeight;
   const lowerSlope = (bottom.x - middleX) / (bottom.y - middle.y);
-  const perBreadth = 1 / (middleX - topX - longSlope * upperHeight);
+  const inverseWidth = 1 / (middleX - topX - longSlope * upperHeight);
 
-  const nearDown = (bottom.nearness - topNear) * perHeight;
-  const lightDown = (bottom.light - topLight) * perHeight;
-  const uDown = (bottom.u - topU) * perHeight;
-  const vDown = (bottom.v - topV) * perHeight;
-  const nearAcross = (middle.nearness - topNear - nearDown * upperHeight) * perBreadth;
-  const lightAcross = (middle.light - topLight - lightDown * upperHeight) * perBreadth;
-  const uAcross = (middle.u - topU - uDown * upperHeight) * perBreadth;
-  const vAcross = (middle.v - topV - vDown * upperHeight) * perBreadth;
-  const { data: texels, width: texelsAcross } = texture;
-  const shades = SHADES;
+  // Each attribute's gradient along the long edge, and then along a row.
+  const depthPerRow = (bottom.depth - topDepth) * inverseHeight;
+  const lightPerRow = (bottom.light - topLight) * inverseHeight;
+  const dimmingPerRow = (bottom.dimming - topDimming) * inverseHeight;
+  const uPerRow = (bottom.u - topU) * inverseHeight;
+  const vPerRow = (bottom.v - topV) * inverseHeight;
+  const depthPerColumn = (middle.depth - topDepth - depthPerRow * upperHeight) * inverseWidth;
+  const lightPerColumn = (middle.light - topLight - lightPerRow * upperHeight) * inverseWidth;
+  const dimmingPerColumn = (middle.dimming - topDimming - dimmingPerRow * upperHeight) * inverseWidth;
+  const uPerColumn = (middle.u - topU - uPerRow * upperHeight) * inverseWidth;
+  const vPerColumn = (middle.v - topV - vPerRow * upperHeight) * inverseWidth;
+
+  // Most triangles have one colour all over, and need only their depth interpolated.
+  const isSolid = typeof fill === 'number';
+  const topShade = getShade(topLight, topDimming);
+  const isUniform =
+    isSolid &&
+    topShade === getShade(middle.light, middle.dimming) &&
+    topShade === getShade(bottom.light, bottom.dimming);
+  const uniformColour = isUniform ? darkenColour(fill, topShade) : 0;
 
   for (let row = firstRow; row < endRow; row++) {
-    const down = row - topY;
-    const longX = topX + longSlope * down;
-    const shortX = down <= upperHeight ? topX + upperSlope * down : middleX + lowerSlope * (down - upperHeight);
-    const from = pixelAfter(perBreadth > 0 ? longX : shortX, width);
-    const to = pixelAfter(perBreadth > 0 ? shortX : longX, width);
-    const across = from - longX;
-    let near = topNear + nearDown * down + nearAcross * across;
-    let light = topLight + lightDown * down + lightAcross * across;
-    let u = topU + uDown * down + uAcross * across;
-    let v = topV + vDown * down + vAcross * across;
-    for (let pixel = row * width + from, end = row * width + to; pixel < end; pixel++) {
-      if (near > (nearness[pixel] ?? 0)) {
-        const texel = texels[(Math.imul(v, texelsAcross) + (u | 0)) | 0] ?? 0;
-        if (texel >>> 24 === OPAQUE) {
-          nearness[pixel] = near;
-          data[pixel] = texel - (shades[light | 0] ?? 0);
-        } else {
-          data[pixel] = over(texel, data[pixel] ?? 0);
-        }
+    const dy = row - topY;
+    const longX = topX + longSlope * dy;
+    const shortX = dy <= upperHeight ? topX + upperSlope * dy : middleX + lowerSlope * (dy - upperHeight);
+    const firstColumn = getNextPixel(inverseWidth > 0 ? longX : shortX, width);
+    const endColumn = getNextPixel(inverseWidth > 0 ? shortX : longX, width);
+    const dx = firstColumn - longX;
+    const startIndex = (Math.imul(row, width) + firstColumn) | 0;
+    const endIndex = (startIndex + endColumn - firstColumn) | 0;
+    let depth = topDepth + depthPerRow * dy + depthPerColumn * dx;
+
+    if (isUniform) {
+      for (let index = startIndex; index < endIndex; index++, depth += depthPerColumn) {
+        if (depth <= (depthBuffer[index] ?? 0)) continue;
+        depthBuffer[index] = depth;
+        data[index] = uniformColour;
       }
-      near += nearAcross;
-      light += lightAcross;
-      u += uAcross;
-      v += vAcross;
+      continue;
+    }
+
+    let light = topLight + lightPerRow * dy + lightPerColumn * dx;
+    let dimming = topDimming + dimmingPerRow * dy + dimmingPerColumn * dx;
+    let u = topU + uPerRow * dy + uPerColumn * dx;
+    let v = topV + vPerRow * dy + vPerColumn * dx;
+    for (let index = startIndex; index < endIndex; index++, depth += depthPerColumn) {
+      if (depth > (depthBuffer[index] ?? 0)) {
+        depthBuffer[index] = depth;
+        data[index] = darkenColour(isSolid ? fill : sampleBilinear(fill, u, v), getShade(light, dimming));
+      }
+      light += lightPerColumn;
+      dimming += dimmingPerColumn;
+      u += uPerColumn;
+      v += vPerColumn;
     }
   }
 }

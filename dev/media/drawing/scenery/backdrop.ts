@@ -1,48 +1,46 @@
 import { createCanvas } from '@napi-rs/canvas';
 import { MathUtils } from 'three';
+import type { CoverStyle } from '../../../../content/programmes/entry';
 import type { Scenery } from '../../dancer/performance';
 import type { Framing, Stage } from '../framing';
-import { readPixels } from '../raster/pixels';
-import { bedFor, matFor } from './furniture';
-import { EVENING, type Light, LIGHTS } from './light';
+import { type Pixels, readPixels } from '../raster/pixels';
+import { ROOM_PALETTES } from './palettes';
 import { paintRoom } from './room';
-import { paintGlow } from './shapes';
-import { paintSlab, type Slab, sliceOf } from './slab';
+import { paintSlab, projectSlice, type Slab } from './slab';
+import { createBed, createMat } from './supports';
 
-export interface Decor {
-  light: Light;
+export type Decor = Pick<CoverStyle, 'room' | 'palette'>;
+
+interface ScenerySettings {
+  createSlabs: (stage: Stage) => Slab[];
+  /** How far above the far edge of the mat's area the wall begins on screen, in metres. */
+  wallOffset: number;
+  defaultDecor: Decor;
 }
 
-const FURNITURE: Record<Scenery, (stage: Stage) => Slab[]> = { studio: () => [], mat: matFor, bed: bedFor };
-/** How far above the far edge of her floor space the wall begins, as the camera sees it. A bed stands higher. */
-const WALL_RISE_METRES: Record<Scenery, number> = { studio: 0.2, mat: 0.17, bed: -0.34 };
-/** The wall is set further back, down to this scale, until its windows fit in the picture. */
-const FARTHEST_WALL_SCALE = 0.4;
-const ROOM_METRES_HIGH = 2.05;
-const LAMP_HEIGHT_METRES = 0.55;
+const STUDIO: Decor = { room: 'studio', palette: 'day' };
+const SCENERY_SETTINGS: Record<Scenery, ScenerySettings> = {
+  studio: { createSlabs: () => [], wallOffset: 0.2, defaultDecor: STUDIO },
+  mat: { createSlabs: (stage) => [createMat(stage)], wallOffset: 0.17, defaultDecor: STUDIO },
+  bed: { createSlabs: createBed, wallOffset: -0.34, defaultDecor: { room: 'bedroom', palette: 'evening' } },
+};
 
-function horizonOf(stage: Stage, scenery: Scenery) {
-  const edge = matFor(stage).flatMap((space) => sliceOf(space, 0, stage));
-  return Math.round(Math.min(...edge.map(({ y }) => y)) - WALL_RISE_METRES[scenery] * stage.camera.pixelsPerMetre);
-}
+/** The wall is scaled down until this many metres of it fit in the picture, but not below `MIN_WALL_SCALE`. */
+const WALL_HEIGHT_METRES = 2.05;
+const MIN_WALL_SCALE = 0.4;
 
-/** Everything behind and under the dancer. A bedroom is always in evening light. */
-export function renderBackdrop(stage: Stage, framing: Framing, { light }: Decor = { light: LIGHTS.day }) {
-  const { camera, resting } = stage;
-  const { width, height, scenery } = framing;
+/** Renders everything behind and under the dancer. */
+export function renderBackdrop(stage: Stage, { width, height, scenery }: Framing, decor?: Decor): Pixels {
+  const { createSlabs, wallOffset, defaultDecor } = SCENERY_SETTINGS[scenery];
+  const { room, palette } = decor ?? defaultDecor;
+  const stageScale = stage.camera.pixelsPerMetre;
+  const farEdge = Math.min(...projectSlice(createMat(stage), 0, stage).map(({ y }) => y));
+  const horizon = Math.round(farEdge - wallOffset * stageScale);
+  const pixelsPerMetre = MathUtils.clamp(horizon / WALL_HEIGHT_METRES, stageScale * MIN_WALL_SCALE, stageScale);
+
   const canvas = createCanvas(width, height);
   const context = canvas.getContext('2d');
-  const horizon = horizonOf(stage, scenery);
-  const roomScale = MathUtils.clamp(
-    horizon / ROOM_METRES_HIGH,
-    camera.pixelsPerMetre * FARTHEST_WALL_SCALE,
-    camera.pixelsPerMetre,
-  );
-  paintRoom(context, framing, horizon, roomScale, scenery === 'bed' ? EVENING : light);
-  if (scenery === 'bed') {
-    const lamp = resting.head.position.clone().setY(LAMP_HEIGHT_METRES).applyMatrix4(camera.projection);
-    paintGlow(context, lamp, { x: 1.4 * camera.pixelsPerMetre, y: 1.1 * camera.pixelsPerMetre }, EVENING.glow, 0.4);
-  }
-  for (const slab of FURNITURE[scenery](stage)) paintSlab(context, slab, stage);
+  paintRoom(context, { width, height, horizon, pixelsPerMetre }, room, ROOM_PALETTES[palette]);
+  for (const slab of createSlabs(stage)) paintSlab(context, slab, stage);
   return readPixels(canvas);
 }

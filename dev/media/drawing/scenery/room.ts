@@ -1,101 +1,128 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
+import type { RoomId } from '../../../../content/programmes/entry';
 import type { Size } from '../raster/pixels';
-import type { Light } from './light';
-import { fillPolygon, gradient, paintGlow } from './shapes';
+import {
+  type Furnishing,
+  paintBarre,
+  paintBed,
+  paintBookshelf,
+  paintDesk,
+  paintDresser,
+  paintFloorLamp,
+  paintNightstand,
+  paintPicture,
+  paintPlant,
+  paintSofa,
+  paintSuitcase,
+} from './furnishings';
+import type { RoomPalette } from './palettes';
+import { fillBox, fillPolygon } from './shapes';
+import { paintArchedWindow, paintCityWindow, paintCurtainedWindow } from './windows';
 
-/** What shows of the room, in metres from the middle of the line where wall meets floor, with y up. */
-interface Extent {
-  half: number;
-  top: number;
-  bottom: number;
+/** `x` is in metres from the centre of the group, and `y` from the foot of the wall. */
+type Placement = readonly [paint: Furnishing, x: number, y: number];
+
+/** A room has a group of furnishings on each side of the dancer. */
+interface Room {
+  hasPanelling?: boolean;
+  left: Placement[];
+  right: Placement[];
 }
 
-const PANELLING = { height: 1, width: 0.62, inset: 0.07, skirting: 0.055, rail: 0.022 };
-const WINDOW = { width: 0.5, sill: 1.1, height: 0.84, frame: 0.022, bar: 0.011, nearest: 0.66 };
-const FOUR_WINDOWS_FROM = 1.6;
+/** Where the room is in the picture. The wall meets the floor on the pixel row `horizon`. */
+export interface RoomViewport extends Size {
+  horizon: number;
+  pixelsPerMetre: number;
+}
+
+/** Furniture stands a little in front of the wall. */
+const FLOOR_Y = -0.05;
+const ARCHED_WINDOW: Placement = [paintArchedWindow, 0, 1.1];
+
+// prettier-ignore
+const ROOMS: Record<RoomId, Room> = {
+  studio: { hasPanelling: true, left: [ARCHED_WINDOW], right: [ARCHED_WINDOW] },
+  barreStudio: {
+    hasPanelling: true,
+    left: [ARCHED_WINDOW, [paintBarre, 0, FLOOR_Y]],
+    right: [ARCHED_WINDOW, [paintBarre, 0, FLOOR_Y]],
+  },
+  livingRoom: {
+    left: [[paintPicture, -0.1, 1.15], [paintSofa, -0.1, FLOOR_Y]],
+    right: [[paintCurtainedWindow, -0.1, 0.85], [paintFloorLamp, 0.52, FLOOR_Y], [paintPlant, -0.05, FLOOR_Y]],
+  },
+  bedroom: {
+    left: [[paintCurtainedWindow, 0.1, 0.85], [paintNightstand, -0.3, FLOOR_Y]],
+    right: [[paintDresser, 0, FLOOR_Y]],
+  },
+  office: {
+    left: [[paintBookshelf, 0, 1.42], [paintDesk, 0, FLOOR_Y]],
+    right: [[paintCityWindow, 0, 0.85], [paintPlant, 0.25, FLOOR_Y]],
+  },
+  hotelRoom: {
+    left: [[paintPicture, 0, 1.22], [paintBed, 0, FLOOR_Y]],
+    right: [[paintCityWindow, 0, 0.85], [paintSuitcase, 0, FLOOR_Y - 0.05]],
+  },
+};
+
+/** The centre of a group lies at this fraction of half the picture's width, and at least `minMetres` from its middle. */
+const GROUP_OFFSET = { fraction: 0.6, minMetres: 0.66 };
+const PANELLING = { height: 1, width: 0.62, inset: 0.07, railHeight: 0.022 };
+const SKIRTING_HEIGHT = 0.055;
 const BOARD_WIDTH = 0.15;
-/** How fast floorboards spread as they come towards the camera. */
-const BOARD_SPREAD = 1.5;
+/** The rate at which the floorboards widen towards the camera, per metre. */
+const BOARD_DIVERGENCE = 1.5;
 
-function paintWall(context: SKRSContext2D, { half, top }: Extent, light: Light) {
-  context.fillStyle = gradient(context, { x: -half, y: top }, { x: half, y: 0.6 }, light.wall);
-  context.fillRect(-half, 0, 2 * half, top);
-  context.fillStyle = gradient(context, { x: -half, y: 0 }, { x: half, y: 0 }, light.panelling);
-  context.fillRect(-half, 0, 2 * half, PANELLING.height);
-
-  const { width, height, inset, skirting, rail } = PANELLING;
-  context.save();
-  context.fillStyle = context.strokeStyle = light.woodwork;
-  context.lineWidth = 0.006;
-  context.globalAlpha = 0.2;
-  for (let panel = -Math.ceil(half / width); panel <= Math.ceil(half / width); panel++) {
-    context.strokeRect(
-      (panel - 0.5) * width + inset / 2,
-      skirting + inset,
-      width - inset,
-      height - skirting - 2 * inset,
-    );
+function paintPanelling(context: SKRSContext2D, halfWidth: number, { panelling, trim }: RoomPalette) {
+  const { width, height, inset, railHeight } = PANELLING;
+  fillBox(context, panelling, [0, 0, 2 * halfWidth, height]);
+  fillBox(context, `${trim}90`, [0, height - railHeight, 2 * halfWidth, railHeight]);
+  context.strokeStyle = `${trim}58`;
+  context.lineWidth = 0.007;
+  const lastIndex = Math.ceil(halfWidth / width);
+  for (let index = -lastIndex; index <= lastIndex; index++) {
+    const left = (index - 0.5) * width + inset / 2;
+    context.strokeRect(left, SKIRTING_HEIGHT + inset, width - inset, height - SKIRTING_HEIGHT - 2 * inset);
   }
-  context.globalAlpha = 0.35;
-  context.fillRect(-half, 0, 2 * half, skirting);
-  context.fillRect(-half, height - rail, 2 * half, rail);
-  context.restore();
 }
 
-function paintWindow(context: SKRSContext2D, centre: number, light: Light) {
-  const { width, sill, height, frame, bar } = WINDOW;
-  const spring = sill + height - width / 2;
-  paintGlow(context, { x: centre, y: sill + height / 2 }, { x: 0.9, y: 1 }, light.sky[1], 0.35);
-  context.beginPath();
-  context.moveTo(centre + width / 2, sill);
-  context.arc(centre, spring, width / 2, 0, Math.PI);
-  context.lineTo(centre - width / 2, sill);
-  context.closePath();
-  context.fillStyle = gradient(context, { x: 0, y: sill + height }, { x: 0, y: sill }, light.sky);
-  context.fill();
-  context.fillStyle = context.strokeStyle = light.woodwork;
-  context.lineWidth = frame;
-  context.stroke();
-  context.fillRect(centre - bar / 2, sill, bar, height);
-  for (const y of [spring, (sill + spring) / 2]) context.fillRect(centre - width / 2, y, width, bar);
-}
-
-function paintFloor(context: SKRSContext2D, { half, bottom }: Extent, light: Light) {
-  const onFloor = (x: number, y: number) => ({ x: x * (1 - y * BOARD_SPREAD), y });
-  context.fillStyle = gradient(context, { x: -half / 3, y: bottom }, { x: 0, y: 0.1 }, light.floor);
-  context.fillRect(-half, bottom, 2 * half, -bottom + 0.01);
+function paintFloor(context: SKRSContext2D, halfWidth: number, bottom: number, { floor, glow }: RoomPalette) {
+  const project = (x: number, y: number) => ({ x: x * (1 - y * BOARD_DIVERGENCE), y });
+  fillBox(context, floor, [0, bottom, 2 * halfWidth, -bottom]);
   context.save();
-  context.fillStyle = light.glow;
-  for (let board = -Math.ceil(half / BOARD_WIDTH); board < half / BOARD_WIDTH; board++) {
-    const [from, to] = [board * BOARD_WIDTH, (board + 0.98) * BOARD_WIDTH];
-    context.globalAlpha = 0.05 + 0.025 * Math.sin(board * 2.4);
-    fillPolygon(context, [onFloor(from, 0), onFloor(to, 0), onFloor(to, bottom), onFloor(from, bottom)]);
+  context.fillStyle = glow;
+  for (let index = -Math.ceil(halfWidth / BOARD_WIDTH); index < halfWidth / BOARD_WIDTH; index++) {
+    const [left, right] = [index * BOARD_WIDTH, (index + 1) * BOARD_WIDTH];
+    context.globalAlpha = 0.08 + 0.07 * Math.sin(index * 2.4);
+    fillPolygon(context, [project(left, 0), project(right, 0), project(right, bottom), project(left, bottom)]);
   }
   context.restore();
-  paintGlow(context, { x: -0.35, y: -0.3 }, { x: 1.3, y: 0.3 }, light.glow, 0.22);
 }
 
-/** A panelled room with arched windows, always square to the camera. Wall meets floor on the `horizon` pixel row. */
-export function paintRoom(
-  context: SKRSContext2D,
-  { width, height }: Size,
-  horizon: number,
-  pixelsPerMetre: number,
-  light: Light,
-) {
-  const extent = {
-    half: width / 2 / pixelsPerMetre,
-    top: horizon / pixelsPerMetre,
-    bottom: (horizon - height) / pixelsPerMetre,
-  };
+/** Paints a room whose back wall is square to the camera, whatever the view. */
+export function paintRoom(context: SKRSContext2D, viewport: RoomViewport, roomId: RoomId, palette: RoomPalette) {
+  const { width, height, horizon, pixelsPerMetre } = viewport;
+  const { hasPanelling, left, right } = ROOMS[roomId];
+  const halfWidth = width / 2 / pixelsPerMetre;
+  context.fillStyle = palette.wall;
+  context.fillRect(0, 0, width, height);
+
   context.save();
   context.transform(pixelsPerMetre, 0, 0, -pixelsPerMetre, width / 2, horizon);
-  paintFloor(context, extent, light);
-  paintWall(context, extent, light);
-  const offsets =
-    extent.half < FOUR_WINDOWS_FROM
-      ? [Math.max(WINDOW.nearest, extent.half * 0.6)]
-      : [extent.half * 0.26, extent.half * 0.76];
-  for (const centre of offsets.flatMap((offset) => [-offset, offset])) paintWindow(context, centre, light);
+  paintFloor(context, halfWidth, Math.min(0, horizon - height) / pixelsPerMetre, palette);
+  if (hasPanelling) paintPanelling(context, halfWidth, palette);
+  fillBox(context, `${palette.trim}90`, [0, 0, 2 * halfWidth, SKIRTING_HEIGHT]);
+  const groupX = Math.max(GROUP_OFFSET.minMetres, halfWidth * GROUP_OFFSET.fraction);
+  paintGroup(context, left, -groupX, palette);
+  paintGroup(context, right, groupX, palette);
   context.restore();
+}
+
+function paintGroup(context: SKRSContext2D, placements: Placement[], centreX: number, palette: RoomPalette) {
+  for (const [paint, x, y] of placements) {
+    context.save();
+    context.translate(centreX + x, y);
+    paint(context, palette);
+    context.restore();
+  }
 }
