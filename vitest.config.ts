@@ -12,7 +12,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           maxWorkers: '100%',
-          include: ['test/{domain,state,services,content,media,dev}/**/*.test.ts'],
+          include: ['test/{domain,state,services,content,media,dev,console}/**/*.test.ts'],
         },
       },
       { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false } },

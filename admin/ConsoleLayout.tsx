@@ -1,59 +1,63 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
+import type { Overview } from '../src/domain/admin/overview';
 import { hasErrorCode } from './client';
-import { Button } from './components/Button';
-import { AuthPage } from './components/AuthPage';
 import { QueryBoundary } from './components/QueryBoundary';
 import { Sidebar } from './components/Sidebar';
+import { DraftIndexContext, indexOverview } from './draftIndex';
 import { ExerciseEditor } from './exercises/ExerciseEditor';
-import { ExercisesPage, EMPTY_LIST_QUERY } from './exercises/ExercisesPage';
+import { ExercisesPage } from './exercises/ExercisesPage';
 import { ProgrammeEditor } from './programmes/ProgrammeEditor';
 import { ProgrammesPage } from './programmes/ProgrammesPage';
 import { HistoryPage } from './publishing/HistoryPage';
+import { PublicationPage } from './publishing/PublicationPage';
 import { PublishPage } from './publishing/PublishPage';
-import { useDraft, type Draft } from './queries';
+import { RollbackPage } from './publishing/RollbackPage';
+import { useOverviewQuery } from './queries';
 import { useRoute, type Route } from './route';
-import { useSession } from './session/session';
+import { NotAnEditorPage, SessionExpiredPage } from './session/AccessPages';
+import { SpreadsheetPage } from './spreadsheet/SpreadsheetPage';
+import { TermEditor } from './terms/TermEditor';
+import { TermsPage } from './terms/TermsPage';
 
-function RoutePage({ route: { section, id, field }, draft }: { route: Route; draft: Draft }) {
-  const [listQuery, setListQuery] = useState(EMPTY_LIST_QUERY);
+function RoutePage({ section, id, detail }: Route) {
   switch (section) {
     case 'exercises':
-      return id ? (
-        <ExerciseEditor key={id} id={id} focus={field} draft={draft} />
-      ) : (
-        <ExercisesPage draft={draft} listQuery={listQuery} onListQueryChange={setListQuery} />
-      );
+      return id ? <ExerciseEditor id={id} focusedField={detail} /> : <ExercisesPage />;
     case 'programmes':
-      return id ? <ProgrammeEditor key={id} id={id} focus={field} draft={draft} /> : <ProgrammesPage draft={draft} />;
+      return id ? <ProgrammeEditor id={id} focusedField={detail} /> : <ProgrammesPage />;
+    case 'terms':
+      return id ? <TermEditor id={id} focusedField={detail} /> : <TermsPage />;
+    case 'spreadsheet':
+      return <SpreadsheetPage />;
     case 'publish':
       return <PublishPage />;
     case 'history':
-      return <HistoryPage />;
+      if (!Number(id)) return <HistoryPage />;
+      return detail === 'rollback' ? <RollbackPage number={Number(id)} /> : <PublicationPage number={Number(id)} />;
   }
 }
 
+function DraftPages({ route, overview }: { route: Route; overview: Overview }) {
+  const index = useMemo(() => indexOverview(overview), [overview]);
+  return (
+    <DraftIndexContext value={index}>
+      <RoutePage key={route.id} {...route} />
+    </DraftIndexContext>
+  );
+}
+
 export function ConsoleLayout() {
-  const { email, signOut } = useSession();
   const route = useRoute();
-  const draft = useDraft();
-  if (hasErrorCode(draft.error, 'forbidden', 'unauthenticated', 'account-deleted')) {
-    return (
-      <AuthPage title="This desk is for editors">
-        <p>You are signed in as {email}, who is not an editor. Ask whoever looks after Aplomb to make you one.</p>
-        <div className="row">
-          <Button variant="primary" busy={draft.isFetching} onClick={() => void draft.refetch()}>
-            Check again
-          </Button>
-          <Button onClick={signOut}>Sign out</Button>
-        </div>
-      </AuthPage>
-    );
+  const query = useOverviewQuery();
+  if (hasErrorCode(query.error, 'unauthenticated', 'account-deleted')) return <SessionExpiredPage />;
+  if (hasErrorCode(query.error, 'forbidden')) {
+    return <NotAnEditorPage isChecking={query.isFetching} onCheck={() => void query.refetch()} />;
   }
   return (
     <div className="console-layout">
-      <Sidebar current={route.section} />
+      <Sidebar current={route.section} changeCount={query.data?.changeCount ?? 0} />
       <main>
-        <QueryBoundary query={draft}>{(loaded) => <RoutePage route={route} draft={loaded} />}</QueryBoundary>
+        <QueryBoundary query={query}>{(overview) => <DraftPages route={route} overview={overview} />}</QueryBoundary>
       </main>
     </div>
   );

@@ -1,29 +1,30 @@
 import axios, { type AxiosRequestConfig } from 'axios';
 import * as v from 'valibot';
-import type { ItemKind } from '../src/domain/admin/draft';
+import type { ItemKind, ItemReference } from '../src/domain/admin/item';
+import { OverviewSchema } from '../src/domain/admin/overview';
 import {
   AdminErrorSchema,
-  draftEntriesSchema,
+  createEntrySchema,
+  DiffPageSchema,
   ImportReportSchema,
+  MediaIdsSchema,
   PublicationSchema,
-  PublicationsSchema,
   ReviewSchema,
   type AdminErrorBody,
+  type RestoreRequest,
   type Save,
 } from '../src/domain/admin/protocol';
 import type { AuthoredCatalogue } from '../src/domain/catalogue/edition';
 
-/** As long as the function itself may run. */
+/** Equals the function's own timeout. */
 const TIMEOUT_MS = 60_000;
 
-/** The server's refusal, or `unavailable` when no answer of the API's came. */
 class AdminError extends Error {
   readonly code;
 
   constructor({ code, message, problems = [] }: AdminErrorBody) {
-    super(
-      [message, ...problems.map((found) => `${found.kind}/${found.id}, ${found.field}: ${found.message}`)].join('\n'),
-    );
+    const problemLines = problems.map(({ kind, id, field, message }) => `${kind}/${id}, ${field}: ${message}`);
+    super([message, ...problemLines].join('\n'));
     this.code = code;
   }
 }
@@ -32,41 +33,60 @@ export function hasErrorCode(error: unknown, ...codes: AdminError['code'][]): bo
   return error instanceof AdminError && codes.includes(error.code);
 }
 
-const NO_ANSWER: AdminErrorBody = {
+const NO_RESPONSE_ERROR: AdminErrorBody = {
   code: 'unavailable',
   message: 'The server did not answer. Check your connection and try again.',
 };
 
+function createEntriesSchema<Kind extends ItemKind>(kind: Kind) {
+  return v.object({ entries: v.array(createEntrySchema(kind)) });
+}
+
+const PublicationsSchema = v.object({ publications: v.array(PublicationSchema) });
+
 /** The admin API, for the console and the commands. Every call rejects with an `AdminError`. */
-export function createAdminClient(apiUrl: string, idToken: () => Promise<string>) {
+export function createAdminClient(apiUrl: string, getIdToken: () => Promise<string>) {
   const http = axios.create({ baseURL: `${apiUrl}/admin`, timeout: TIMEOUT_MS });
 
-  async function call<Value>(schema: v.GenericSchema<unknown, Value>, request: AxiosRequestConfig): Promise<Value> {
+  async function send<Body>(schema: v.GenericSchema<unknown, Body>, request: AxiosRequestConfig): Promise<Body> {
     try {
-      const headers = { Authorization: `Bearer ${await idToken()}` };
+      const headers = { Authorization: `Bearer ${await getIdToken()}` };
       return v.parse(schema, (await http.request<unknown>({ ...request, headers })).data);
     } catch (error) {
-      const refusal = v.safeParse(AdminErrorSchema, axios.isAxiosError(error) && error.response?.data);
-      throw new AdminError(refusal.success ? refusal.output.error : NO_ANSWER);
+      const body = v.safeParse(AdminErrorSchema, axios.isAxiosError(error) && error.response?.data);
+      throw new AdminError(body.success ? body.output.error : NO_RESPONSE_ERROR);
     }
   }
 
-  const post = (url: string, data: object) => ({ method: 'POST', url, data });
+  const get = <Body>(schema: v.GenericSchema<unknown, Body>, url: string, params?: object) =>
+    send(schema, { url, params });
+  const post = <Body>(schema: v.GenericSchema<unknown, Body>, url: string, data: object) =>
+    send(schema, { method: 'POST', url, data });
 
   return {
-    list: async <Kind extends ItemKind>(kind: Kind) => (await call(draftEntriesSchema(kind), { url: kind })).entries,
-    /** Saves all of them or none. */
+    getOverview: () => get(OverviewSchema, 'overview'),
+    listMediaIds: () => get(MediaIdsSchema, 'media'),
+    list: async <Kind extends ItemKind>(kind: Kind) => (await get(createEntriesSchema(kind), kind)).entries,
+    /** Resolves to null if the item is not in the draft. */
+    getEntry: async ({ kind, id }: ItemReference) =>
+      (await get(v.object({ entry: v.nullable(createEntrySchema(kind)) }), `${kind}/${id}`)).entry,
+    /** Saves all of `saves` or none. */
     save: async <Kind extends ItemKind>(kind: Kind, saves: Save<Kind>[]) =>
-      (await call(draftEntriesSchema(kind), post(kind, { saves }))).entries,
+      (await post(createEntriesSchema(kind), kind, { saves })).entries,
     remove: (kind: ItemKind, id: string, basedOn: string) =>
-      call(v.unknown(), { method: 'DELETE', url: `${kind}/${id}`, params: { basedOn } }),
-    review: () => call(ReviewSchema, { url: 'changes' }),
-    publish: (reviewed?: string) => call(PublicationSchema, post('publish', { reviewed })),
-    publications: async (before?: number) =>
-      (await call(PublicationsSchema, { url: 'publications', params: { before } })).publications,
-    rollBack: (to: number) => call(PublicationSchema, post('rollback', { to })),
+      send(v.unknown(), { method: 'DELETE', url: `${kind}/${id}`, params: { basedOn } }),
+    restore: async ({ kind, id, ...request }: ItemReference & RestoreRequest) =>
+      (await post(v.object({ entry: createEntrySchema(kind) }), `${kind}/${id}/restore`, request)).entry,
+    review: () => get(ReviewSchema, 'changes'),
+    diffDraft: (params: { reviewed?: string; offset?: number } = {}) => get(DiffPageSchema, 'changes/diff', params),
+    publish: (reviewed?: string) => post(PublicationSchema, 'publish', { reviewed }),
+    listPublications: async (before?: number) =>
+      (await get(PublicationsSchema, 'publications', { before })).publications,
+    diffPublication: (number: number, params: { since?: number; offset?: number } = {}) =>
+      get(DiffPageSchema, `publications/${number}/diff`, params),
+    rollBack: (to: number, basedOn?: number) => post(PublicationSchema, 'rollback', { to, basedOn }),
     importCatalogue: (catalogue: AuthoredCatalogue, options: { dryRun: boolean }) =>
-      call(ImportReportSchema, post('import', { ...catalogue, ...options })),
+      post(ImportReportSchema, 'import', { ...catalogue, ...options }),
   };
 }
 

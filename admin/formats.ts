@@ -1,15 +1,26 @@
-import { CHANGE_TYPES, type Change } from '../src/domain/admin/changes';
-import { CHANGE_NAMES, FIELD_NAMES, type Names } from './labels';
+import { CHANGE_TYPES, type ChangeType } from '../src/domain/admin/changes';
+import { LANGUAGE_NAMES, type Names } from '../src/domain/admin/valueNames';
+import type { Language } from '../src/domain/language';
+
+export const CHANGE_NAMES: Names<ChangeType> = { added: 'New', changed: 'Changed', removed: 'Removed' };
 
 const LOCALE = 'en-GB';
+const MAX_LISTED = 5;
 const dateTimeFormat = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeStyle: 'short' });
 const listFormat = new Intl.ListFormat(LOCALE);
 
 export const formatDateTime = (instant: string) => dateTimeFormat.format(Date.parse(instant));
 
-export const formatList = (words: readonly string[]) => listFormat.format(words);
+export const formatNumber = (count: number) => count.toLocaleString(LOCALE);
 
-export const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** Shortens a long list: "a, b, c, d and 3 more". */
+export function formatList(words: readonly string[]): string {
+  if (words.length <= MAX_LISTED) return listFormat.format(words);
+  const listed = words.slice(0, MAX_LISTED - 1);
+  return listFormat.format([...listed, `${formatNumber(words.length - listed.length)} more`]);
+}
+
+export const formatCount = (count: number, noun: string) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Example: 65 returns "1 min 5 s". */
 export function formatDuration(seconds: number): string {
@@ -17,13 +28,12 @@ export function formatDuration(seconds: number): string {
   return [minutes > 0 && `${minutes} min`, (rest > 0 || minutes === 0) && `${rest} s`].filter(Boolean).join(' ');
 }
 
-export function formatFieldNames(fields: readonly string[]): string {
-  const names: Names = FIELD_NAMES;
-  return fields.map((field) => names[field] ?? field).join(', ');
+export function formatFieldLabel({ label, language }: { label: string; language?: Language }): string {
+  return language ? `${label} in ${LANGUAGE_NAMES[language]}` : label;
 }
 
 /** Example: "2 new and 1 removed". */
-export function formatChangeCounts(counts: Record<Change['type'], number>): string {
+export function formatChangeCounts(counts: Record<ChangeType, number>): string {
   const types = CHANGE_TYPES.filter((type) => counts[type] > 0);
-  return formatList(types.map((type) => `${counts[type]} ${CHANGE_NAMES[type].toLowerCase()}`));
+  return formatList(types.map((type) => `${formatNumber(counts[type])} ${CHANGE_NAMES[type].toLowerCase()}`));
 }

@@ -1,75 +1,100 @@
-import { QueryClient, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import type { ItemKind } from '../src/domain/admin/draft';
-import type { DraftEntry, Publication } from '../src/domain/admin/protocol';
-import type { AdminClient } from './client';
+import {
+  keepPreviousData,
+  MutationCache,
+  QueryClient,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import type { ItemReference } from '../src/domain/admin/item';
+import { isNewItemId } from './route';
 import { useSession } from './session/session';
 
-export type Draft = { [Kind in ItemKind]: DraftEntry<Kind>[] };
+const OVERVIEW_STALE_TIME_MS = 30_000;
+const [OVERVIEW_KEY, REVIEW_KEY, HISTORY_KEY] = [['overview'], ['review'], ['history']];
 
-const STALE_TIME_MS = 30_000;
-const [DRAFT, REVIEW, HISTORY] = [{ queryKey: ['draft'] }, { queryKey: ['review'] }, { queryKey: ['history'] }];
+/** Fetched when a page opens and not silently afterwards, so that an editor acts on exactly what they have read. */
+const PAGE_SNAPSHOT_OPTIONS = { gcTime: 0, staleTime: Infinity };
 
 export function createQueryClient(): QueryClient {
   // The default `networkMode` pauses requests while offline, so no error would be shown.
   const networkMode = 'always';
-  return new QueryClient({
-    defaultOptions: { queries: { networkMode, retry: false, staleTime: STALE_TIME_MS }, mutations: { networkMode } },
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode, retry: false }, mutations: { networkMode } },
+    mutationCache: new MutationCache({
+      // Also after an error, because a conflict or a lost role means that these queries are stale.
+      onSettled() {
+        for (const queryKey of [OVERVIEW_KEY, REVIEW_KEY, HISTORY_KEY])
+          void queryClient.invalidateQueries({ queryKey });
+      },
+    }),
+  });
+  return queryClient;
+}
+
+export function useOverviewQuery() {
+  const { client } = useSession();
+  return useQuery({ queryKey: OVERVIEW_KEY, queryFn: client.getOverview, staleTime: OVERVIEW_STALE_TIME_MS });
+}
+
+export const getEntryQueryKey = ({ kind, id }: ItemReference) => ['entry', kind, id];
+
+/** The data is null for an item that is new or not in the draft. */
+export function useEntryQuery(reference: ItemReference) {
+  const { client } = useSession();
+  return useQuery({
+    queryKey: getEntryQueryKey(reference),
+    queryFn: () => (isNewItemId(reference.id) ? null : client.getEntry(reference)),
+    gcTime: 0,
   });
 }
 
-async function fetchDraft(client: AdminClient): Promise<Draft> {
-  const [exercises, programmes] = await Promise.all([client.list('exercises'), client.list('programmes')]);
-  return { exercises, programmes };
-}
-
-export function useDraft() {
+export function useMediaIdsQuery({ enabled }: { enabled: boolean }) {
   const { client } = useSession();
-  return useQuery({ ...DRAFT, queryFn: () => fetchDraft(client) });
+  return useQuery({ queryKey: ['mediaIds'], queryFn: client.listMediaIds, enabled, ...PAGE_SNAPSHOT_OPTIONS });
 }
 
-export function useDraftCache() {
-  const queryClient = useQueryClient();
-  return {
-    /** Replaces the cached item with `entry`, or removes it if `entry` is undefined, without a refetch. */
-    replace(kind: ItemKind, id: string, entry?: DraftEntry) {
-      void queryClient.cancelQueries(DRAFT);
-      queryClient.setQueryData<Draft>(
-        DRAFT.queryKey,
-        (draft) =>
-          draft && {
-            ...draft,
-            [kind]: [...draft[kind].filter(({ item }) => item.id !== id), ...(entry ? [entry] : [])],
-          },
-      );
-      void queryClient.invalidateQueries(REVIEW);
-    },
-    refetch: () => queryClient.invalidateQueries(DRAFT),
-  };
-}
-
-export function useReview(options?: { refetchOnMount: 'always' }) {
+export function useReviewQuery() {
   const { client } = useSession();
-  return useQuery({ ...REVIEW, ...options, queryFn: client.review });
+  return useQuery({ queryKey: REVIEW_KEY, queryFn: client.review, ...PAGE_SNAPSHOT_OPTIONS });
 }
 
-export function useHistory() {
+export function useDraftDiffQuery(params: { reviewed: string; offset: number }) {
+  const { client } = useSession();
+  return useQuery({
+    queryKey: ['draftDiff', params],
+    queryFn: () => client.diffDraft(params),
+    placeholderData: keepPreviousData,
+    ...PAGE_SNAPSHOT_OPTIONS,
+  });
+}
+
+export function usePublicationDiffQuery(number: number, params: { since?: number; offset: number }) {
+  const { client } = useSession();
+  return useQuery({
+    queryKey: ['publicationDiff', number, params],
+    queryFn: () => client.diffPublication(number, params),
+    placeholderData: keepPreviousData,
+    ...PAGE_SNAPSHOT_OPTIONS,
+  });
+}
+
+export function useHistoryQuery() {
   const { client } = useSession();
   return useInfiniteQuery({
-    ...HISTORY,
-    queryFn: ({ pageParam }) => client.publications(pageParam),
+    queryKey: HISTORY_KEY,
+    queryFn: ({ pageParam }) => client.listPublications(pageParam),
     initialPageParam: Number.MAX_SAFE_INTEGER,
     getNextPageParam(page) {
       const oldest = page.at(-1)?.number ?? 1;
       return oldest > 1 ? oldest : null;
     },
     select: ({ pages }) => pages.flat(),
-    refetchOnMount: 'always',
+    ...PAGE_SNAPSHOT_OPTIONS,
   });
 }
 
-/** Publishes or rolls back. Queries are invalidated on errors too, because a conflict means they are stale. */
-export function usePublicationMutation<Input>(mutationFn: (input: Input) => Promise<Publication>) {
-  const queryClient = useQueryClient();
-  const onSettled = () => Promise.all([REVIEW, HISTORY].map((query) => queryClient.invalidateQueries(query)));
-  return useMutation({ mutationFn, onSettled });
+export function useRestoreMutation() {
+  const { client } = useSession();
+  return useMutation({ mutationFn: client.restore });
 }

@@ -1,27 +1,32 @@
 import { useSyncExternalStore } from 'react';
+import { ITEM_KINDS } from '../src/domain/admin/item';
 
-export const SECTIONS = ['exercises', 'programmes', 'publish', 'history'] as const;
+export const SECTIONS = [...ITEM_KINDS, 'spreadsheet', 'publish', 'history'] as const;
 export type Section = (typeof SECTIONS)[number];
 
 export const SECTION_NAMES: Record<Section, string> = {
   exercises: 'Exercises',
   programmes: 'Programmes',
+  terms: 'Terms',
+  spreadsheet: 'Spreadsheet',
   publish: 'Publish',
   history: 'History',
 };
 
-/** Route id of an unsaved item. `IdSchema` rejects a leading underscore, so it cannot collide. */
+/** The route id of an unsaved item starts with this. `IdSchema` rejects a leading underscore, so it cannot collide. */
 export const NEW_ITEM = '_new';
+
+export const isNewItemId = (id: string) => id.startsWith(NEW_ITEM);
 
 export interface Route {
   section: Section;
   id?: string;
-  /** Name of the form field to focus. */
-  field?: string;
+  /** The form field to focus, or the view of a publication. */
+  detail?: string;
 }
 
 /** Routes use the URL fragment, because the function's base path differs between hosts. */
-export function buildHref(section: Section, ...rest: string[]): string {
+export function buildHref(section: Section, ...rest: (string | number)[]): string {
   return ['#', section, ...rest].join('/');
 }
 
@@ -31,6 +36,6 @@ function subscribe(onChange: () => void) {
 }
 
 export function useRoute(): Route {
-  const [, name, id, field] = useSyncExternalStore(subscribe, () => location.hash).split('/');
-  return { section: SECTIONS.find((section) => section === name) ?? 'exercises', id, field };
+  const [, name, id, detail] = useSyncExternalStore(subscribe, () => location.hash).split('/');
+  return { section: SECTIONS.find((section) => section === name) ?? 'exercises', id, detail };
 }

@@ -21,6 +21,7 @@ export function starterCatalogue(): AuthoredCatalogue {
   return {
     exercises: EXERCISE_ENTRIES.map((entry) => buildExercise(entry, pieces.get(entry.id))),
     programmes: PROGRAMME_ENTRIES.map((entry, index) => buildProgramme(entry, (index + 1) * RANK_STEP)),
+    terms: [],
   };
 }
 

@@ -4,11 +4,15 @@ import { Button } from './Button';
 interface ConfirmButtonProps extends Omit<ComponentProps<typeof Button>, 'onClick'> {
   dialogTitle: string;
   message: ReactNode;
+  /** Shown below `message`, in a wider dialog. */
+  details?: ReactNode;
   confirmLabel: string;
+  isConfirmDisabled?: boolean;
   onConfirm: () => void;
 }
 
-export function ConfirmButton({ dialogTitle, message, confirmLabel, onConfirm, ...button }: ConfirmButtonProps) {
+export function ConfirmButton(props: ConfirmButtonProps) {
+  const { dialogTitle, message, details, confirmLabel, isConfirmDisabled, onConfirm, ...button } = props;
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   const closeDialog = () => dialog.current?.close();
@@ -19,15 +23,16 @@ export function ConfirmButton({ dialogTitle, message, confirmLabel, onConfirm, .
   return (
     <>
       <Button {...button} aria-haspopup="dialog" onClick={() => dialog.current?.showModal()} />
-      <dialog ref={dialog} aria-labelledby={titleId}>
+      <dialog ref={dialog} className={details ? 'wide' : undefined} aria-labelledby={titleId}>
         <div className="stack">
           <h2 id={titleId}>{dialogTitle}</h2>
           <p>{message}</p>
+          {details}
           <div className="row end">
             <Button variant="text" onClick={closeDialog}>
               Cancel
             </Button>
-            <Button variant="primary" onClick={handleConfirm}>
+            <Button variant="primary" disabled={isConfirmDisabled} onClick={handleConfirm}>
               {confirmLabel}
             </Button>
           </div>

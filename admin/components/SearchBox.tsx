@@ -1,19 +1,20 @@
 import { Icon } from './Icon';
 
-export function SearchBox({
-  label,
-  value,
-  onChange,
-}: {
+interface SearchBoxProps {
   label: string;
+  name?: string;
   value: string;
   onChange: (text: string) => void;
-}) {
+}
+
+export function SearchBox({ label, name, value, onChange }: SearchBoxProps) {
   return (
     <div className="search">
       <Icon name="search" />
       <input
         type="search"
+        name={name}
+        autoComplete="off"
         aria-label={label}
         placeholder={label}
         value={value}

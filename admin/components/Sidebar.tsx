@@ -1,17 +1,15 @@
 import { formatCount } from '../formats';
-import { useReview } from '../queries';
 import { buildHref, SECTION_NAMES, SECTIONS, type Section } from '../route';
 import { useSession } from '../session/session';
 import { Button } from './Button';
 import { Icon } from './Icon';
 
-export function Sidebar({ current }: { current: Section }) {
+export function Sidebar({ current, changeCount }: { current: Section; changeCount: number }) {
   const { email, signOut } = useSession();
-  const changeCount = useReview().data?.changes.length ?? 0;
   return (
     <header className="sidebar">
       <p className="wordmark">
-        Aplomb <span className="overline">Editors’ desk</span>
+        Aplomb <span className="overline">Console</span>
       </p>
       <nav aria-label="Sections">
         {SECTIONS.map((section) => (

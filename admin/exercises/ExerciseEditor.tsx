@@ -1,95 +1,83 @@
-import { titleOf } from '../../src/domain/admin/draft';
-import { exerciseProblems } from '../../src/domain/admin/problems';
-import type { AuthoredExercise } from '../../src/domain/catalogue/exercise';
+import { useWatch } from 'react-hook-form';
+import { EXERCISE_FIELDS as FIELDS } from '../../src/domain/admin/fields';
 import { Card } from '../components/Page';
-import { formatList } from '../formats';
-import { CheckField, ChipsField, NamesField, SelectField } from '../forms/controls';
-import { ItemEditor, type EditorProps } from '../forms/ItemEditor';
+import { ItemEditor, type EditorProps } from '../editing/ItemEditor';
+import { AliasesField, CheckField, ChipsField, SelectField } from '../forms/controls';
+import type { FormValues } from '../forms/Field';
+import { MediaField } from '../forms/MediaField';
+import { TermsField } from '../forms/referenceFields';
 import { Translations } from '../forms/Translations';
-import { BODY_PART_NAMES, CAUTION_NAMES, FIELD_NAMES, LEVEL_NAMES, PHASE_NAMES, POSITION_NAMES } from '../labels';
-import type { Draft } from '../queries';
-import { CuesCard } from './CuesCard';
-import { MediaCard } from './MediaCard';
+import { CueList } from './CueList';
+import { EasierCard } from './EasierCard';
 import { TimingCard } from './TimingCard';
+import { VariantMedia } from './VariantMedia';
 
-const EMPTY_ITEM: AuthoredExercise = {
-  id: 'untitled',
-  title: { en: '' },
-  kind: 'drill',
-  aliases: [],
-  termIds: [],
-  usesBarre: false,
-  alternateVideoId: null,
-  mistake: null,
-  easierVariant: null,
-  setup: { en: '' },
-  easier: { en: '' },
-  cues: [],
-  bodyParts: ['legs'],
-  level: 'beginner',
-  phase: 'warmUp',
-  position: 'standing',
-  cautions: [],
-  durationSec: 60,
-  twoSided: false,
-  sides: [],
-  metre: '4/4',
-  tempoBpm: 72,
-  videoId: '',
-  posterId: '',
-  voiceTrackIds: { en: '' },
-  musicTrackId: '',
-  isFree: false,
-};
-
-function getRemovalWarning(id: string, { programmes }: Draft): string {
-  const programmeTitles = programmes
-    .filter(({ item }) => item.plan.flat().includes(id))
-    .map(({ item }) => `“${titleOf(item)}”`);
-  return programmeTitles.length > 0
-    ? `It is part of ${formatList(programmeTitles)}. You will have to take it out of there before you can publish.`
-    : 'Once you publish, it leaves the library and learners’ saved classes. Their history stays.';
+function WordsCard() {
+  const [kind, mistake] = useWatch<FormValues, ['kind', 'mistake']>({ name: ['kind', 'mistake'] });
+  return (
+    <Card title="What it is" description="Where a translation is missing, learners read the English.">
+      <Translations name="title" {...FIELDS.title} />
+      <div className="columns">
+        <SelectField name="kind" {...FIELDS.kind} hint="A lesson teaches one step. Link it from its term." />
+        <SelectField name="level" {...FIELDS.level} />
+        <SelectField name="phase" {...FIELDS.phase} />
+      </div>
+      <Translations name="setup" {...FIELDS.setup} multiline />
+      {(kind === 'lesson' || mistake) && <Translations name="mistake" {...FIELDS.mistake} multiline />}
+      <AliasesField {...FIELDS.aliases} />
+      <TermsField name="termIds" {...FIELDS.termIds} hint="The ballet terms that the app explains beside it." />
+    </Card>
+  );
 }
 
-export function ExerciseEditor({ id, focus, draft }: EditorProps) {
+function AudienceCard() {
+  return (
+    <Card title="Who it is for" description="The class builder and the library’s filters go by these.">
+      <div className="columns">
+        <SelectField name="position" {...FIELDS.position} />
+      </div>
+      <ChipsField name="bodyParts" {...FIELDS.bodyParts} hint="Choose the part that works hardest first." isRanked />
+      <ChipsField
+        name="cautions"
+        {...FIELDS.cautions}
+        hint="Learners who go easy on one of these get the easier variant, if it lacks that caution, or another exercise."
+      />
+      <CheckField name="usesBarre" {...FIELDS.usesBarre} />
+      <CheckField
+        name="isFree"
+        {...FIELDS.isFree}
+        hint="Otherwise it needs a subscription, except inside a free class."
+      />
+    </Card>
+  );
+}
+
+export function ExerciseEditor(props: EditorProps) {
   return (
     <ItemEditor
       kind="exercises"
-      id={id}
-      focus={focus}
-      entries={draft.exercises}
-      emptyItem={EMPTY_ITEM}
-      findProblems={(values) => ('cues' in values ? exerciseProblems(values) : [])}
-      removalWarning={getRemovalWarning(id, draft)}
+      removalWarning="Once you publish, it leaves the library and learners’ saved classes. Their history stays."
+      {...props}
     >
-      <Card title="Words" description="Where a translation is missing, learners read the English.">
-        <Translations name="title" label={FIELD_NAMES.title} />
-        <Translations name="setup" label={FIELD_NAMES.setup} multiline />
-        <Translations name="easier" label={FIELD_NAMES.easier} multiline />
-        <NamesField name="aliases" hint="What else a learner might search for, in any language, with commas between." />
+      <WordsCard />
+      <Card
+        title={FIELDS.cues.label}
+        description="What the teacher says, and when. Learners also see these as captions."
+      >
+        <CueList prefix="" />
       </Card>
-      <CuesCard />
-      <MediaCard id={id} entries={draft.exercises} />
-      <TimingCard />
-      <Card title="Who it is for" description="The class builder and the library’s filters go by these.">
+      <Card
+        title="Video and sound"
+        description="Type an id, or pick one that is already in use. A language without a voice plays the English one."
+      >
+        <VariantMedia prefix="" />
         <div className="columns">
-          <SelectField name="level" options={LEVEL_NAMES} />
-          <SelectField name="phase" options={PHASE_NAMES} />
-          <SelectField name="position" options={POSITION_NAMES} />
+          <MediaField name="musicTrackId" {...FIELDS.musicTrackId} />
         </div>
-        <ChipsField
-          name="bodyParts"
-          options={BODY_PART_NAMES}
-          hint="Choose the part that works hardest first."
-          ranked
-        />
-        <ChipsField
-          name="cautions"
-          options={CAUTION_NAMES}
-          hint="Learners who go easy on one of these get another exercise instead."
-        />
-        <CheckField name="isFree" hint="Otherwise it needs a subscription, except inside a free class." />
       </Card>
+      <TimingCard />
+      <AudienceCard />
+      <EasierCard />
     </ItemEditor>
   );
 }

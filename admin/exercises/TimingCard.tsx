@@ -1,19 +1,19 @@
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
+import { EXERCISE_FIELDS as FIELDS } from '../../src/domain/admin/fields';
 import { Button, IconButton } from '../components/Button';
 import { Card } from '../components/Page';
 import { CheckField, NumberField, SelectField } from '../forms/controls';
-import type { Fields } from '../forms/Field';
-import { FIELD_NAMES, METRE_NAMES } from '../labels';
+import type { FormValues } from '../forms/Field';
 
 function Sides() {
-  const { getValues } = useFormContext<Fields>();
-  const { fields, append, remove } = useFieldArray<Fields, 'sides'>({ name: 'sides' });
-  const sides = useWatch<Fields, 'twoSided'>({ name: 'twoSided' }) ? 2 : 1;
+  const { getValues } = useFormContext<FormValues>();
+  const { fields, append, remove } = useFieldArray<FormValues, 'sides'>({ name: 'sides' });
+  const sideCount = useWatch<FormValues, 'twoSided'>({ name: 'twoSided' }) ? 2 : 1;
   const addSide = () => append({ fromSec: getValues('sides').at(-1)?.toSec ?? 0, toSec: getValues('durationSec') });
   return (
     <>
       <div>
-        <h3>{FIELD_NAMES.sides}</h3>
+        <h3>{FIELDS.sides.label}</h3>
         <p className="hint">Optional. From count 1 to the end of each side, so that the app can show the count.</p>
       </div>
       {fields.map(({ id }, index) => (
@@ -23,7 +23,7 @@ function Sides() {
           <IconButton icon="remove" label={`Remove the timing of side ${index + 1}`} onClick={() => remove(index)} />
         </div>
       ))}
-      {fields.length < sides && (
+      {fields.length < sideCount && (
         <Button icon="add" onClick={addSide}>
           Time side {fields.length + 1}
         </Button>
@@ -36,11 +36,11 @@ export function TimingCard() {
   return (
     <Card title="Timing">
       <div className="columns">
-        <NumberField name="durationSec" label={FIELD_NAMES.durationSec} hint="With the preparation and both sides." />
-        <SelectField name="metre" options={METRE_NAMES} />
-        <NumberField name="tempoBpm" label={FIELD_NAMES.tempoBpm} hint="The tempo of the piano track." />
+        <NumberField name="durationSec" {...FIELDS.durationSec} hint="With the preparation and both sides." />
+        <SelectField name="metre" {...FIELDS.metre} />
+        <NumberField name="tempoBpm" {...FIELDS.tempoBpm} hint="The tempo of the piano track." />
       </div>
-      <CheckField name="twoSided" />
+      <CheckField name="twoSided" {...FIELDS.twoSided} />
       <Sides />
     </Card>
   );

@@ -1,18 +1,24 @@
-import { createContext, use, useId, type ReactNode } from 'react';
-import { useFormContext, useFormState, type FieldPath, type FieldPathByValue } from 'react-hook-form';
-import type { Item } from '../../src/domain/admin/draft';
-import type { FieldProblem } from '../../src/domain/admin/problems';
+import { useId, type ReactNode } from 'react';
+import { get, useFormState, type FieldPathByValue } from 'react-hook-form';
+import type { DraftExercise, DraftProgramme, DraftTerm } from '../../src/domain/admin/draftSchemas';
+import { useEditorState } from './editorContext';
 
-/** The fields of both forms, which share their controls. */
-export type Fields = Omit<Item<'exercises'>, 'kind'> & Omit<Item<'programmes'>, 'kind'> & Pick<Item, 'kind'>;
-export type PathTo<Value> = FieldPathByValue<Fields, Value>;
+/** The fields of all three forms, which share their controls. */
+export type FormValues = Omit<DraftExercise, 'kind'> & Omit<DraftProgramme, 'kind'> & DraftTerm & { kind: string };
+export type PathTo<Value> = FieldPathByValue<FormValues, Value>;
 
-/** Publish validation results for the open item. Unlike form errors, they do not block saving. */
-export const ProblemsContext = createContext<readonly FieldProblem[]>([]);
+/** The error of a list member is nested under its index. */
+function findErrorMessage(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  return 'message' in error ? String(error.message) : Object.values(error).map(findErrorMessage).find(Boolean);
+}
 
-export function useFieldError(name: FieldPath<Fields>): string | undefined {
-  const { error } = useFormContext<Fields>().getFieldState(name, useFormState<Fields>({ name }));
-  return error?.message ?? use(ProblemsContext).find(({ field }) => field === name)?.message;
+/** Returns a look-up of a field's form error, or else its publishing problem, including those of nested fields. */
+export function useErrorLookup(): (name: string) => string | undefined {
+  const { errors } = useFormState();
+  const { problems } = useEditorState();
+  return (name) =>
+    findErrorMessage(get(errors, name)) ?? problems.find(({ field }) => `${field}.`.startsWith(`${name}.`))?.message;
 }
 
 export interface LabelProps {
@@ -20,21 +26,27 @@ export interface LabelProps {
   hint?: string;
 }
 
+export function FieldNote({ id, errorMessage, hint }: { id?: string; errorMessage?: string; hint?: string }) {
+  return (
+    <p id={id} className={errorMessage ? 'error-text' : 'hint'}>
+      {errorMessage ?? hint}
+    </p>
+  );
+}
+
 interface FieldProps extends LabelProps {
-  name: FieldPath<Fields>;
-  children: (control: { id: string; 'aria-invalid': boolean; 'aria-describedby': string }) => ReactNode;
+  name: string;
+  children: (control: { id: string; name: string; 'aria-invalid': boolean; 'aria-describedby': string }) => ReactNode;
 }
 
 export function Field({ name, label, hint, children }: FieldProps) {
   const [id, noteId] = [useId(), useId()];
-  const errorMessage = useFieldError(name);
+  const errorMessage = useErrorLookup()(name);
   return (
     <div className="field">
       <label htmlFor={id}>{label}</label>
-      {children({ id, 'aria-invalid': errorMessage !== undefined, 'aria-describedby': noteId })}
-      <p id={noteId} className={errorMessage ? 'error-text' : 'hint'}>
-        {errorMessage ?? hint}
-      </p>
+      {children({ id, name, 'aria-invalid': errorMessage !== undefined, 'aria-describedby': noteId })}
+      <FieldNote id={noteId} errorMessage={errorMessage} hint={hint} />
     </div>
   );
 }

@@ -1,76 +1,54 @@
-import { memo, useEffect, useId, useState } from 'react';
+import { useId, useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
-import * as v from 'valibot';
-import { IdSchema } from '../../src/domain/values';
-import { useSession } from '../session/session';
-import { Field, type Fields, type PathTo } from './Field';
+import type { MediaType } from '../../src/domain/admin/fieldTypes';
+import { useMediaIdsQuery } from '../queries';
+import { Field, type FormValues, type PathTo } from './Field';
+import { MediaPreview } from './MediaPreview';
 
-const DEBOUNCE_MS = 400;
+const MAX_SUGGESTIONS = 30;
 
 interface MediaFieldProps {
-  name: PathTo<string | undefined>;
+  name: PathTo<string | null | undefined>;
   label: string;
-  type: 'video' | 'picture' | 'sound';
-  suggestedIds: readonly string[];
-  draftVersion?: string;
+  mediaType: MediaType;
+  /** Stores an empty input as null. */
+  isNullable?: boolean;
 }
 
-const Suggestions = memo(function Suggestions({ id, suggestedIds }: { id: string; suggestedIds: readonly string[] }) {
-  return (
-    <datalist id={id}>
-      {suggestedIds.map((mediaId) => (
-        <option key={mediaId} value={mediaId} />
-      ))}
-    </datalist>
-  );
-});
-
-function useDebouncedValue(value: string): string {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
-
-function Preview({
-  mediaId,
-  type,
-  label,
-  draftVersion,
-}: Omit<MediaFieldProps, 'name' | 'suggestedIds'> & { mediaId: string }) {
-  const { getMediaUrl } = useSession();
-  const [failedSrc, setFailedSrc] = useState<string>();
-  if (!getMediaUrl) return <p className="hint">Previews need a media host, and none is set up</p>;
-  if (!v.is(IdSchema, mediaId)) return <p className="hint">Nothing chosen yet</p>;
-  const src = getMediaUrl(mediaId, draftVersion);
-  if (src === failedSrc) return <p className="error-text">Nothing was found under this id</p>;
-  const source = { src, onError: () => setFailedSrc(src) };
-  if (type === 'picture') return <img {...source} alt={`Preview: ${label}`} />;
-  const Player = type === 'video' ? 'video' : 'audio';
-  return <Player {...source} controls muted={type === 'video'} preload="metadata" aria-label={`Preview: ${label}`} />;
-}
-
-export function MediaField({ name, suggestedIds, ...preview }: MediaFieldProps) {
-  const { field } = useController<Fields, typeof name>({ name });
+export function MediaField({ name, label, mediaType, isNullable }: MediaFieldProps) {
+  const { field } = useController<FormValues, typeof name>({ name });
   const mediaId = field.value ?? '';
   const listId = useId();
+  const [hasBeenFocused, setHasBeenFocused] = useState(false);
+  const usedIds = useMediaIdsQuery({ enabled: hasBeenFocused }).data?.[mediaType];
+  const suggestedIds = useMemo(
+    () => usedIds?.filter((id) => id.includes(mediaId)).slice(0, MAX_SUGGESTIONS),
+    [usedIds, mediaId],
+  );
   return (
     <div className="media">
-      <Field name={name} label={preview.label}>
+      <Field name={name} label={label}>
         {(control) => (
-          <input list={listId} autoComplete="off" spellCheck={false} {...control} {...field} value={mediaId} />
+          <input
+            list={listId}
+            autoComplete="off"
+            spellCheck={false}
+            {...control}
+            {...field}
+            value={mediaId}
+            onChange={({ target }) => field.onChange(target.value.trim() || (isNullable ? null : ''))}
+            onFocus={() => setHasBeenFocused(true)}
+          />
         )}
       </Field>
-      <Suggestions id={listId} suggestedIds={suggestedIds} />
-      <div className={`preview ${preview.type}`}>
-        <Preview mediaId={useDebouncedValue(mediaId)} {...preview} />
+      <datalist id={listId}>
+        {suggestedIds?.map((id) => (
+          <option key={id} value={id} />
+        ))}
+      </datalist>
+      <div className={`preview ${mediaType}`}>
+        <MediaPreview mediaId={mediaId} mediaType={mediaType} label={label} />
       </div>
     </div>
   );
-}
-
-export function getUniqueIds(ids: readonly (string | undefined)[]): string[] {
-  return [...new Set(ids.flatMap((id) => id || []))].sort();
 }

@@ -1,12 +1,17 @@
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { FIELD_NAMES, type Names } from '../labels';
-import { Field, useFieldError, type Fields, type LabelProps, type PathTo } from './Field';
+import type { Names } from '../../src/domain/admin/valueNames';
+import { Select } from '../components/Select';
+import { Field, FieldNote, useErrorLookup, type FormValues, type LabelProps, type PathTo } from './Field';
 
-export function NumberField({ name, ...labels }: LabelProps & { name: PathTo<number> }) {
-  const { register } = useFormContext<Fields>();
+export interface ControlProps<Value> extends LabelProps {
+  name: PathTo<Value>;
+}
+
+export function NumberField({ name, label, hint }: ControlProps<number>) {
+  const { register } = useFormContext<FormValues>();
   return (
-    <Field name={name} {...labels}>
+    <Field name={name} label={label} hint={hint}>
       {(control) => (
         <input type="number" min={0} step="any" {...control} {...register(name, { valueAsNumber: true })} />
       )}
@@ -14,58 +19,49 @@ export function NumberField({ name, ...labels }: LabelProps & { name: PathTo<num
   );
 }
 
-interface Choice<Value> {
-  name: PathTo<Value> & keyof Fields;
-  hint?: string;
-}
-
-/** `none` is the label of the null option of a nullable field. */
-export function SelectField({ name, hint, options, none }: Choice<string | null> & { options: Names; none?: string }) {
-  const { field } = useController<Fields, typeof name>({ name });
+export function TextField({ name, label, hint }: ControlProps<string>) {
+  const { register } = useFormContext<FormValues>();
   return (
-    <Field name={name} label={FIELD_NAMES[name]} hint={hint}>
-      {(control) => (
-        <select
-          {...control}
-          {...field}
-          value={field.value ?? ''}
-          onChange={({ target }) => field.onChange(target.value || null)}
-        >
-          {none && <option value="">{none}</option>}
-          {Object.entries(options).map(([value, text]) => (
-            <option key={value} value={value}>
-              {text}
-            </option>
-          ))}
-        </select>
-      )}
+    <Field name={name} label={label} hint={hint}>
+      {(control) => <input autoComplete="off" {...control} {...register(name)} />}
     </Field>
   );
 }
 
-export function CheckField({ name, hint }: Choice<boolean>) {
-  const { register } = useFormContext<Fields>();
+export function SelectField(props: ControlProps<string | null> & { names: Names; nullLabel?: string }) {
+  const { name, label, hint, names, nullLabel } = props;
+  const { field } = useController<FormValues, typeof name>({ name });
+  return (
+    <Field name={name} label={label} hint={hint}>
+      {(control) => <Select {...control} {...field} options={names} nullLabel={nullLabel} />}
+    </Field>
+  );
+}
+
+export function CheckField({ name, label, hint }: ControlProps<boolean>) {
+  const { register } = useFormContext<FormValues>();
   return (
     <div className="check">
-      <Field name={name} label={FIELD_NAMES[name]} hint={hint}>
+      <Field name={name} label={label} hint={hint}>
         {(control) => <input type="checkbox" {...control} {...register(name)} />}
       </Field>
     </div>
   );
 }
 
-/** Preserves selection order, and displays it if `ranked` is set. */
-export function ChipsField({ name, hint, options, ranked }: Choice<string[]> & { options: Names; ranked?: boolean }) {
-  const { value, onChange, ref } = useController<Fields, typeof name>({ name }).field;
+/** Preserves selection order, and displays it if `isRanked` is set. */
+export function ChipsField(props: ControlProps<string[]> & { names: Names; isRanked?: boolean }) {
+  const { name, label, hint, names, isRanked } = props;
+  const { value, onChange, ref } = useController<FormValues, typeof name>({ name }).field;
   const selected: string[] = value;
-  const errorMessage = useFieldError(name);
+  const errorMessage = useErrorLookup()(name);
   const toggleOption = (option: string) =>
     onChange(selected.includes(option) ? selected.filter((other) => other !== option) : [...selected, option]);
   return (
     <fieldset className="field">
-      <legend>{FIELD_NAMES[name]}</legend>
+      <legend>{label}</legend>
       <div className="chips">
-        {Object.entries(options).map(([option, text], index) => (
+        {Object.entries(names).map(([option, text], index) => (
           <label key={option} className="chip">
             <input
               type="checkbox"
@@ -74,36 +70,42 @@ export function ChipsField({ name, hint, options, ranked }: Choice<string[]> & {
               onChange={() => toggleOption(option)}
             />
             {text}
-            {ranked && selected.includes(option) && <span className="count">{selected.indexOf(option) + 1}</span>}
+            {isRanked && selected.includes(option) && <span className="count">{selected.indexOf(option) + 1}</span>}
           </label>
         ))}
       </div>
-      <p className={errorMessage ? 'error-text' : 'hint'}>{errorMessage ?? hint}</p>
+      <FieldNote errorMessage={errorMessage} hint={hint} />
     </fieldset>
   );
 }
 
-/** Edits a string array as comma-separated text. */
-export function NamesField({ name, hint }: Choice<string[]>) {
-  const { field } = useController<Fields, typeof name>({ name });
-  const [typed, setTyped] = useState('');
-  const parseNames = (text: string) =>
-    text
-      .split(',')
-      .map((part) => part.trim())
-      .filter(Boolean);
-  const joined = field.value.join(', ');
+function parseAliases(text: string): string[] {
+  return text
+    .split(',')
+    .map((alias) => alias.trim())
+    .filter(Boolean);
+}
+
+/** Edits `aliases` as comma-separated text. */
+export function AliasesField({ label }: LabelProps) {
+  const { field } = useController<FormValues, 'aliases'>({ name: 'aliases' });
+  const [typedText, setTypedText] = useState('');
+  const joinedText = field.value.join(', ');
   function handleTextChange(text: string) {
-    setTyped(text);
-    field.onChange(parseNames(text));
+    setTypedText(text);
+    field.onChange(parseAliases(text));
   }
   return (
-    <Field name={name} label={FIELD_NAMES[name]} hint={hint}>
+    <Field
+      name="aliases"
+      label={label}
+      hint="What else a learner might search for, in any language, with commas between."
+    >
       {(control) => (
         <input
           {...control}
           {...field}
-          value={parseNames(typed).join(', ') === joined ? typed : joined}
+          value={parseAliases(typedText).join(', ') === joinedText ? typedText : joinedText}
           onChange={({ target }) => handleTextChange(target.value)}
         />
       )}

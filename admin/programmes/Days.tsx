@@ -1,43 +1,60 @@
-import { use } from 'react';
+import { get } from 'react-hook-form';
+import type { Day } from '../../src/domain/admin/days';
+import type { DraftText } from '../../src/domain/admin/draftSchemas';
+import { getTranslationStatus } from '../../src/domain/admin/translations';
 import { MAX_PROGRAMME_DAYS } from '../../src/domain/catalogue/programme';
+import { LANGUAGES } from '../../src/domain/language';
 import { Button, IconButton } from '../components/Button';
 import { ConfirmButton } from '../components/ConfirmButton';
+import { useDraftIndex } from '../draftIndex';
+import { EMPTY_TEXT } from '../editing/formValues';
 import { formatDuration } from '../formats';
-import { ProblemsContext } from '../forms/Field';
-import { moveItem, getTotalSeconds, type ExercisesById } from './plan';
+import { useEditorState } from '../forms/editorContext';
+import { useErrorLookup } from '../forms/Field';
+import { createRandomKey } from '../randomKey';
+import { getTotalSeconds, moveElement } from './plan';
 
 interface DaysProps {
-  plan: string[][];
-  /** Zero-based index of the selected day. */
-  day: number;
-  onChange: (plan: string[][], day: number) => void;
+  days: Day[];
+  selectedIndex: number;
+  onChange: (days: Day[], selectedIndex: number) => void;
 }
 
-export function DayChips({
-  plan,
-  day,
-  exercises,
-  onSelect,
-  onChange,
-}: DaysProps & { exercises: ExercisesById; onSelect: (day: number) => void }) {
-  const invalidFields = new Set(use(ProblemsContext).map(({ field }) => field));
+export const createEmptyDay = (): Day => ({ key: createRandomKey(), title: EMPTY_TEXT, exerciseIds: [] });
+
+function useDayStatusLookup() {
+  const { exercisesById } = useDraftIndex();
+  const { item } = useEditorState();
+  const getErrorMessage = useErrorLookup();
+  return ({ exerciseIds }: Day, index: number) => {
+    if (getErrorMessage(`plan.${index}`) ?? getErrorMessage(`dayTitles.${index}`)) {
+      return { tone: 'danger', text: 'Unfinished' };
+    }
+    const title: DraftText = get(item, `dayTitles.${index}`, EMPTY_TEXT);
+    if (LANGUAGES.some((language) => getTranslationStatus(title, language) !== 'current')) {
+      return { tone: 'premium', text: 'To translate' };
+    }
+    return { tone: undefined, text: formatDuration(getTotalSeconds(exerciseIds, exercisesById)) };
+  };
+}
+
+export function DayChips(props: DaysProps & { onSelect: (index: number) => void }) {
+  const { days, selectedIndex, onSelect, onChange } = props;
+  const getDayStatus = useDayStatusLookup();
   return (
     <>
       <div className="days" role="radiogroup" aria-label="Day to work on">
-        {plan.map((ids, index) => (
-          <label key={index} className="chip" data-tone={invalidFields.has(`plan.${index}`) ? 'danger' : undefined}>
-            <input type="radio" name="day" checked={index === day} onChange={() => onSelect(index)} />
-            Day {index + 1}{' '}
-            <small>
-              {invalidFields.has(`plan.${index}`) ? 'Unfinished' : formatDuration(getTotalSeconds(ids, exercises))}
-            </small>
+        {days.map(getDayStatus).map(({ tone, text }, index) => (
+          <label key={index} className="chip" data-tone={tone}>
+            <input type="radio" name="day" checked={index === selectedIndex} onChange={() => onSelect(index)} />
+            Day {index + 1} <small>{text}</small>
           </label>
         ))}
       </div>
       <Button
         icon="add"
-        disabled={plan.length >= MAX_PROGRAMME_DAYS}
-        onClick={() => onChange([...plan, []], plan.length)}
+        disabled={days.length >= MAX_PROGRAMME_DAYS}
+        onClick={() => onChange([...days, createEmptyDay()], days.length)}
       >
         Add a day
       </Button>
@@ -45,28 +62,28 @@ export function DayChips({
   );
 }
 
-export function DayActions({ plan, day, onChange }: DaysProps) {
-  const moveTo = (targetIndex: number) => onChange(moveItem(plan, day, targetIndex), targetIndex);
-  const copyDay = () => onChange(plan.toSpliced(day, 0, [...(plan[day] ?? [])]), day + 1);
+export function DayActions({ day, days, selectedIndex: index, onChange }: DaysProps & { day: Day }) {
+  const moveDay = (targetIndex: number) => onChange(moveElement(days, index, targetIndex), targetIndex);
+  const copyDay = () => onChange(days.toSpliced(index + 1, 0, { ...day, key: createRandomKey() }), index + 1);
   return (
     <div className="tools">
-      <IconButton icon="left" label="Move this day earlier" disabled={day === 0} onClick={() => moveTo(day - 1)} />
+      <IconButton icon="left" label="Move this day earlier" disabled={index === 0} onClick={() => moveDay(index - 1)} />
       <IconButton
         icon="right"
         label="Move this day later"
-        disabled={day === plan.length - 1}
-        onClick={() => moveTo(day + 1)}
+        disabled={index === days.length - 1}
+        onClick={() => moveDay(index + 1)}
       />
-      <IconButton icon="copy" label="Copy this day" disabled={plan.length >= MAX_PROGRAMME_DAYS} onClick={copyDay} />
+      <IconButton icon="copy" label="Copy this day" disabled={days.length >= MAX_PROGRAMME_DAYS} onClick={copyDay} />
       <ConfirmButton
         variant="round"
         icon="bin"
         title="Remove this day"
-        disabled={plan.length === 1}
-        dialogTitle={`Remove day ${day + 1}?`}
+        disabled={days.length === 1}
+        dialogTitle={`Remove day ${index + 1}?`}
         message="The days after it move up by one. Learners who are already past the new last day will have finished the goal."
         confirmLabel="Remove day"
-        onConfirm={() => onChange(plan.toSpliced(day, 1), day)}
+        onConfirm={() => onChange(days.toSpliced(index, 1), index)}
       />
     </div>
   );

@@ -1,56 +1,77 @@
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { computeMinutesPerDay } from '../../src/domain/admin/content';
+import { listDays, splitDays, type Day } from '../../src/domain/admin/days';
+import { LEVEL_NAMES, PHASE_NAMES } from '../../src/domain/admin/valueNames';
 import { MAX_CLASS_EXERCISES } from '../../src/domain/catalogue/programme';
 import { Card } from '../components/Page';
-import { useFieldError, type Fields } from '../forms/Field';
-import type { Draft } from '../queries';
-import { DayActions, DayChips } from './Days';
-import { ExercisePicker } from './ExercisePicker';
-import { getTotalSeconds, type ExercisesById } from './plan';
+import { useDraftIndex } from '../draftIndex';
+import { formatCount, formatDuration } from '../formats';
+import { useErrorLookup, type FormValues } from '../forms/Field';
+import { ItemPicker } from '../forms/ItemPicker';
+import { TranslationInputs } from '../forms/Translations';
 import { DayExerciseList } from './DayExerciseList';
+import { createEmptyDay, DayActions, DayChips } from './Days';
 
-export function PlanCard({ entries, exercises }: { entries: Draft['exercises']; exercises: ExercisesById }) {
-  const { setValue } = useFormContext<Fields>();
-  const [kind, stored] = useWatch<Fields, ['kind', 'plan']>({ name: ['kind', 'plan'] });
-  const plan = stored.length > 0 ? stored : [[]];
-  const [selected, setSelected] = useState(0);
-  const day = Math.min(selected, plan.length - 1);
-  const ids = plan[day] ?? [];
-  const hasDays = kind === 'goal' || plan.length > 1;
-  const errorMessages = [useFieldError('days'), useFieldError(`plan.${day}`)].filter(
-    (errorMessage) => errorMessage !== undefined,
-  );
+const DAY_FIELDS = ['plan', 'dayTitles', 'dayKeys'] as const;
 
-  function changePlan(next: string[][], nextDay = day) {
-    const minutes = Math.round(getTotalSeconds(next.flat(), exercises) / next.length / 60);
-    setValue('plan', next);
-    setValue('days', next.length);
-    setValue('minutesPerDay', Math.max(1, minutes));
-    setSelected(nextDay);
+/** `focusedField` selects the day that it belongs to, as in `plan.18` or `dayTitles.18.en`. */
+export function PlanCard({ focusedField }: { focusedField: string | undefined }) {
+  const { exercises, exercisesById } = useDraftIndex();
+  const { setValue, trigger } = useFormContext<FormValues>();
+  const getErrorMessage = useErrorLookup();
+  const isGoal = useWatch<FormValues, 'kind'>({ name: 'kind' }) === 'goal';
+  const [plan, dayTitles, dayKeys] = useWatch<FormValues, typeof DAY_FIELDS>({ name: DAY_FIELDS });
+  const days = listDays({ plan, dayTitles, dayKeys });
+  const [requestedIndex, setRequestedIndex] = useState(Number(focusedField?.split('.')[1]) || 0);
+  const selectedIndex = Math.max(0, Math.min(requestedIndex, days.length - 1));
+  const day = days[selectedIndex] ?? createEmptyDay();
+  const hasDays = isGoal || days.length > 1;
+  const errorMessage = getErrorMessage('days') ?? getErrorMessage(`plan.${selectedIndex}`) ?? getErrorMessage('plan');
+  const minutes = formatCount(computeMinutesPerDay(plan, exercisesById), 'minute');
+
+  function changeDays(nextDays: Day[], nextIndex: number) {
+    const values = splitDays(nextDays);
+    for (const name of DAY_FIELDS) setValue(name, values[name]);
+    void trigger(DAY_FIELDS);
+    setRequestedIndex(nextIndex);
   }
 
-  const changeDay = (next: string[]) => changePlan(plan.with(day, next));
+  const changeDay = (change: Partial<Day>) =>
+    changeDays(days.toSpliced(selectedIndex, 1, { ...day, ...change }), selectedIndex);
+  const daysProps = { days, selectedIndex, onChange: changeDays };
   return (
-    <Card title="Plan">
-      {hasDays && <DayChips plan={plan} day={day} exercises={exercises} onSelect={setSelected} onChange={changePlan} />}
-      {errorMessages.map((errorMessage) => (
-        <p key={errorMessage} className="error-text">
-          {errorMessage}
-        </p>
-      ))}
+    <Card title="Plan" description={`Its card in the app says ${minutes}${isGoal ? ' a day' : ''}.`}>
+      {hasDays && <DayChips {...daysProps} onSelect={setRequestedIndex} />}
+      {(hasDays || getErrorMessage('dayTitles')) && (
+        <TranslationInputs
+          name={`dayTitles.${selectedIndex}`}
+          label={`Title of day ${selectedIndex + 1}`}
+          value={day.title}
+          onChange={(title) => changeDay({ title })}
+        />
+      )}
+      {errorMessage && <p className="error-text">{errorMessage}</p>}
       <div className="planner">
         <DayExerciseList
-          title={hasDays ? `Day ${day + 1}` : 'The class'}
-          actions={hasDays && <DayActions plan={plan} day={day} onChange={changePlan} />}
-          ids={ids}
-          exercises={exercises}
-          onChange={changeDay}
+          title={hasDays ? `Day ${selectedIndex + 1}` : 'The class'}
+          actions={hasDays && <DayActions {...daysProps} day={day} />}
+          ids={day.exerciseIds}
+          onChange={(exerciseIds) => changeDay({ exerciseIds })}
         />
-        <ExercisePicker
-          entries={entries}
-          isFull={ids.length >= MAX_CLASS_EXERCISES}
-          onPick={(id) => changeDay([...ids, id])}
-        />
+        <div className="picker">
+          <h3>Add an exercise</h3>
+          <ItemPicker
+            searchLabel="Find an exercise"
+            name={`plan.${selectedIndex}`}
+            summaries={exercises}
+            getDescription={({ phase, level, durationSec }) =>
+              [PHASE_NAMES[phase], LEVEL_NAMES[level], formatDuration(durationSec)].join(' · ')
+            }
+            isFull={day.exerciseIds.length >= MAX_CLASS_EXERCISES}
+            onPick={(id) => changeDay({ exerciseIds: [...day.exerciseIds, id] })}
+          />
+        </div>
       </div>
     </Card>
   );

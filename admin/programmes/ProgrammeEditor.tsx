@@ -1,102 +1,71 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { byId } from '../../src/domain/admin/draft';
-import { programmeProblems } from '../../src/domain/admin/problems';
-import type { AuthoredProgramme } from '../../src/domain/catalogue/programme';
+import { PROGRAMME_FIELDS as FIELDS } from '../../src/domain/admin/fields';
 import { Card } from '../components/Page';
+import { useDraftIndex } from '../draftIndex';
+import { ItemEditor, type EditorProps } from '../editing/ItemEditor';
 import { CheckField, NumberField, SelectField } from '../forms/controls';
-import type { Fields } from '../forms/Field';
-import { ItemEditor, type EditorProps } from '../forms/ItemEditor';
-import { getUniqueIds, MediaField } from '../forms/MediaField';
+import { useErrorLookup, type FormValues } from '../forms/Field';
+import { MediaField } from '../forms/MediaField';
+import { ReferenceField } from '../forms/referenceFields';
 import { Translations } from '../forms/Translations';
-import { FIELD_NAMES, INTEREST_NAMES, KIND_NAMES, LEVEL_NAMES, SPLIT_NAMES, TIME_OF_DAY_NAMES } from '../labels';
 import { PlanCard } from './PlanCard';
 
-const EMPTY_ITEM: AuthoredProgramme = {
-  id: 'untitled',
-  kind: 'special',
-  title: { en: '' },
-  description: { en: '' },
-  coverId: '',
-  level: 'beginner',
-  days: 1,
-  minutesPerDay: 1,
-  rank: 1000,
-  interest: null,
-  split: null,
-  timeOfDay: null,
-  isFree: false,
-  published: true,
-  plan: [[]],
-  dayTitles: [],
-  daysPerWeek: 7,
-  nextProgrammeId: null,
-};
+function GoalFields({ id }: { id: string }) {
+  const otherGoals = useDraftIndex().programmes.filter((other) => other.kind === 'goal' && other.id !== id);
+  return (
+    <>
+      <NumberField name="daysPerWeek" {...FIELDS.daysPerWeek} hint="7 for a daily goal. Fewer is advice, not a lock." />
+      <ReferenceField name="nextProgrammeId" {...FIELDS.nextProgrammeId} candidates={otherGoals} />
+      <SelectField name="interest" {...FIELDS.interest} nullLabel="No interest in particular" />
+      <SelectField name="split" {...FIELDS.split} nullLabel="None" />
+    </>
+  );
+}
 
-function ListingCard({ covers }: { covers: string[] }) {
-  const isGoal = useWatch<Fields, 'kind'>({ name: 'kind' }) === 'goal';
+function ListingCard({ id }: { id: string }) {
+  const isGoal = useWatch<FormValues, 'kind'>({ name: 'kind' }) === 'goal';
+  const getErrorMessage = useErrorLookup();
+  // A goal that became a special must not hide an invalid field.
+  const hasGoalError = ['daysPerWeek', 'nextProgrammeId'].some(getErrorMessage);
   return (
     <Card title="In the app">
       <div className="columns">
-        <MediaField name="coverId" label={FIELD_NAMES.coverId} type="picture" suggestedIds={covers} />
+        <MediaField name="coverId" {...FIELDS.coverId} />
         <div className="stack">
-          <NumberField
-            name="minutesPerDay"
-            label={isGoal ? FIELD_NAMES.minutesPerDay : 'Minutes'}
-            hint="Shown on its card. Follows the plan."
-          />
-          {isGoal ? (
-            <>
-              <SelectField name="interest" options={INTEREST_NAMES} none="No interest in particular" />
-              <SelectField name="split" options={SPLIT_NAMES} none="None" />
-            </>
-          ) : (
-            <SelectField name="timeOfDay" options={TIME_OF_DAY_NAMES} none="Any time of day" />
-          )}
+          {!isGoal && <SelectField name="timeOfDay" {...FIELDS.timeOfDay} nullLabel="Any time of day" />}
+          {(isGoal || hasGoalError) && <GoalFields id={id} />}
         </div>
         <div className="stack">
-          <NumberField name="rank" label={FIELD_NAMES.rank} hint="Lower numbers come first." />
+          <NumberField name="rank" {...FIELDS.rank} hint="Lower numbers come first." />
           <CheckField
             name="isFree"
+            {...FIELDS.isFree}
             hint={isGoal ? 'Day 1 is free either way.' : 'Otherwise it needs a subscription.'}
           />
-          <CheckField name="published" hint="Hidden, it may stay unfinished." />
+          <CheckField name="published" {...FIELDS.published} hint="Hidden, it may stay unfinished." />
         </div>
       </div>
     </Card>
   );
 }
 
-export function ProgrammeEditor({ id, focus, draft }: EditorProps) {
-  const exercises = useMemo(() => byId(draft.exercises.map(({ item }) => item)), [draft.exercises]);
-  const covers = useMemo(
-    () =>
-      getUniqueIds([
-        ...draft.programmes.map(({ item }) => item.coverId),
-        ...draft.exercises.map(({ item }) => item.posterId),
-      ]),
-    [draft],
-  );
+export function ProgrammeEditor(props: EditorProps) {
   return (
     <ItemEditor
       kind="programmes"
-      id={id}
-      focus={focus}
-      entries={draft.programmes}
-      emptyItem={EMPTY_ITEM}
-      findProblems={(values) => ('plan' in values ? programmeProblems(values, exercises) : [])}
-      removalWarning={`Once you publish, learners can no longer follow it. Their history stays. To withdraw it for a while, untick “${FIELD_NAMES.published}” instead.`}
+      removalWarning={`Once you publish, learners can no longer follow it. Their history stays. To withdraw it for a while, untick “${FIELDS.published.label}” instead.`}
+      {...props}
     >
       <Card title="What it is" description="Where a translation is missing, learners read the English.">
+        <Translations name="title" {...FIELDS.title} />
         <div className="columns">
-          <SelectField name="kind" options={KIND_NAMES} hint="A goal runs over days. A special is one class." />
-          <SelectField name="level" options={LEVEL_NAMES} />
+          <SelectField name="kind" {...FIELDS.kind} hint="A goal runs over days. A special is one class." />
+          <SelectField name="level" {...FIELDS.level} />
         </div>
-        <Translations name="title" label={FIELD_NAMES.title} />
-        <Translations name="description" label={FIELD_NAMES.description} multiline />
+        <Translations name="description" {...FIELDS.description} multiline />
       </Card>
-      <PlanCard entries={draft.exercises} exercises={exercises} />
-      <ListingCard covers={covers} />
+      <PlanCard focusedField={props.focusedField} />
+      <ListingCard id={props.id} />
     </ItemEditor>
   );
 }

@@ -1,11 +1,10 @@
-import { totalSeconds, type AuthoredExercise } from '../../src/domain/catalogue/exercise';
+import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import type { DraftIndex } from '../draftIndex';
 
-export type ExercisesById = ReadonlyMap<string, AuthoredExercise>;
-
-export function getTotalSeconds(ids: readonly string[], exercises: ExercisesById): number {
-  return totalSeconds(ids.flatMap((id) => exercises.get(id) ?? []));
+export function getTotalSeconds(ids: readonly string[], exercisesById: DraftIndex['exercisesById']): number {
+  return totalSeconds(ids.flatMap((id) => exercisesById.get(id) ?? []));
 }
 
-export function moveItem<Value>(list: readonly Value[], from: number, to: number): Value[] {
-  return list.toSpliced(from, 1).toSpliced(to, 0, ...list.slice(from, from + 1));
+export function moveElement<Element>(list: readonly Element[], fromIndex: number, toIndex: number): Element[] {
+  return list.toSpliced(fromIndex, 1).toSpliced(toIndex, 0, ...list.slice(fromIndex, fromIndex + 1));
 }

@@ -1,22 +1,19 @@
-import type { ReactNode } from 'react';
 import type { Publication } from '../../src/domain/admin/protocol';
 import { Badge } from '../components/Badge';
 import { Button } from '../components/Button';
-import { ConfirmButton } from '../components/ConfirmButton';
-import { QueryBoundary } from '../components/QueryBoundary';
-import { Notice } from '../components/Notice';
 import { EmptyCard, Page } from '../components/Page';
+import { QueryBoundary } from '../components/QueryBoundary';
 import { Table } from '../components/Table';
-import { formatCount, formatChangeCounts, formatDateTime } from '../formats';
-import { usePublicationMutation, useHistory } from '../queries';
-import { useSession } from '../session/session';
+import { formatChangeCounts, formatCount, formatDateTime } from '../formats';
+import { useHistoryQuery } from '../queries';
+import { buildHref } from '../route';
 
-function PublicationRow({ publication, children }: { publication: Publication; children: ReactNode }) {
-  const { number, publishedAt, publishedBy, restores, exercises, programmes } = publication;
+function PublicationRow({ publication, isLive }: { publication: Publication; isLive: boolean }) {
+  const { number, publishedAt, publishedBy, restores, exercises, programmes, terms } = publication;
   return (
     <tr>
       <th scope="row">
-        <strong>Publication {number}</strong>
+        <a href={buildHref('history', number)}>Publication {number}</a>
         <p className="hint">{restores ? `Rolled back to publication ${restores}` : formatChangeCounts(publication)}</p>
       </th>
       <td>
@@ -25,37 +22,32 @@ function PublicationRow({ publication, children }: { publication: Publication; c
       </td>
       <td>
         {formatCount(exercises, 'exercise')}
-        <p className="hint">{formatCount(programmes, 'programme')}</p>
+        <p className="hint">
+          {formatCount(programmes, 'programme')}, {formatCount(terms, 'term')}
+        </p>
       </td>
-      <td>{children}</td>
+      <td>
+        {isLive ? (
+          <Badge tone="success">Live</Badge>
+        ) : (
+          <a
+            className="button secondary"
+            href={buildHref('history', number, 'rollback')}
+            aria-label={`Roll back to publication ${number}`}
+          >
+            Roll back
+          </a>
+        )}
+      </td>
     </tr>
   );
 }
 
 export function HistoryPage() {
-  const { client } = useSession();
-  const history = useHistory();
-  const rollbackMutation = usePublicationMutation(client.rollBack);
-
-  const rollBackTo = ({ number, publishedAt }: Publication) => (
-    <ConfirmButton
-      aria-label={`Roll back to publication ${number}`}
-      disabled={rollbackMutation.isPending}
-      dialogTitle={`Roll back to publication ${number}?`}
-      message={`Learners will see the catalogue as it was on ${formatDateTime(publishedAt)}. The draft stays as it is, so mend it before you publish again.`}
-      confirmLabel="Roll back now"
-      onConfirm={() => rollbackMutation.mutate(number)}
-    >
-      Roll back
-    </ConfirmButton>
-  );
+  const query = useHistoryQuery();
   return (
-    <Page title="History" description="Every publication is kept, and any of them can be brought back.">
-      {rollbackMutation.error && <Notice tone="danger">{rollbackMutation.error.message}</Notice>}
-      {rollbackMutation.isSuccess && (
-        <Notice tone="success">Learners now see the catalogue of publication {rollbackMutation.variables}.</Notice>
-      )}
-      <QueryBoundary query={history}>
+    <Page title="History" description="Every publication is kept. Open one to see what it changed.">
+      <QueryBoundary query={query}>
         {(publications) =>
           publications.length === 0 ? (
             <EmptyCard
@@ -66,16 +58,14 @@ export function HistoryPage() {
           ) : (
             <Table label="Table of publications" columns={['Publication', 'When', 'Holds', 'Status']}>
               {publications.map((publication, index) => (
-                <PublicationRow key={publication.number} publication={publication}>
-                  {index === 0 ? <Badge tone="success">Live</Badge> : rollBackTo(publication)}
-                </PublicationRow>
+                <PublicationRow key={publication.number} publication={publication} isLive={index === 0} />
               ))}
             </Table>
           )
         }
       </QueryBoundary>
-      {history.hasNextPage && (
-        <Button busy={history.isFetching} onClick={() => void history.fetchNextPage()}>
+      {query.hasNextPage && (
+        <Button busy={query.isFetching} onClick={() => void query.fetchNextPage()}>
           Show earlier ones
         </Button>
       )}

@@ -1,72 +1,88 @@
-import { tally, type Change } from '../../src/domain/admin/changes';
-import { ITEM_KINDS } from '../../src/domain/admin/draft';
-import type { Problem } from '../../src/domain/admin/problems';
-import { ChangeBadge } from '../components/Badge';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { countChanges } from '../../src/domain/admin/changes';
+import { ITEM_KINDS } from '../../src/domain/admin/item';
+import type { ItemDiff, Review } from '../../src/domain/admin/protocol';
 import { ConfirmButton } from '../components/ConfirmButton';
-import { QueryBoundary } from '../components/QueryBoundary';
 import { Notice } from '../components/Notice';
 import { Card, EmptyCard, Page } from '../components/Page';
-import { formatCount, formatFieldNames, formatChangeCounts } from '../formats';
-import { UnsavedNotice } from '../forms/UnsavedNotice';
-import { ITEM_NAMES } from '../labels';
-import { usePublicationMutation, useReview } from '../queries';
-import { buildHref } from '../route';
+import { QueryBoundary } from '../components/QueryBoundary';
+import { UnsavedNotice } from '../editing/UnsavedNotice';
+import { formatChangeCounts, formatCount } from '../formats';
+import { useDraftDiffQuery, useRestoreMutation, useReviewQuery } from '../queries';
 import { useSession } from '../session/session';
 import { CommandCopier } from './CommandCopier';
+import { DiffList } from './DiffList';
+import { ProblemList } from './ProblemList';
+import { RestoreButton } from './RestoreButton';
+import { RevertButton } from './RevertButton';
 
-function Problems({ problems }: { problems: Problem[] }) {
+function ChangesCard({ review, refetchReview }: { review: Review; refetchReview: () => Promise<unknown> }) {
+  const [offset, setOffset] = useState(0);
+  const query = useDraftDiffQuery({ reviewed: review.version, offset });
+  const revertMutation = useRestoreMutation();
+  // The diff also fails when the review is stale, so a retry refetches both.
+  const refetch = () => Promise.all([refetchReview(), query.refetch()]);
+
+  function renderAction({ kind, id, title, type, version }: ItemDiff) {
+    if (type === 'removed') return <RestoreButton item={{ kind, id, title }} />;
+    const revertItem = () => revertMutation.mutate({ kind, id, basedOn: version ?? null });
+    return (
+      type === 'changed' && <RevertButton title={title} disabled={revertMutation.isPending} onConfirm={revertItem} />
+    );
+  }
+
   return (
-    <Card
-      title={`${formatCount(problems.length, 'thing')} to mend first`}
-      description="Nothing is published until the whole draft is sound."
-    >
-      <ul className="list">
-        {problems.map(({ kind, id, title, field, message }, index) => (
-          <li key={index} className="item">
-            <div>
-              <a href={buildHref(kind, id, field)}>{title}</a> <span className="hint">{ITEM_NAMES[kind]}</span>
-              <p className="error-text">{message}</p>
-            </div>
-          </li>
-        ))}
-      </ul>
+    <Card title="What will change" description={formatChangeCounts(countChanges(review.changes))}>
+      {revertMutation.error && <Notice tone="danger">{revertMutation.error.message}</Notice>}
+      <DiffList query={{ ...query, refetch }} offset={offset} onOffsetChange={setOffset} renderAction={renderAction} />
     </Card>
   );
 }
 
-function Changes({ changes }: { changes: Change[] }) {
+function ReviewCards({ review, refetchReview }: { review: Review; refetchReview: () => Promise<unknown> }) {
+  const { changes, problems, leftOut } = review;
   return (
-    <Card title="What will change" description={formatChangeCounts(tally(changes))}>
-      <ul className="list">
-        {changes.map(({ kind, id, title, type, fields }) => (
-          <li key={buildHref(kind, id)} className="item">
-            <div>
-              {type === 'removed' ? <strong>{title}</strong> : <a href={buildHref(kind, id)}>{title}</a>}{' '}
-              <span className="hint">{ITEM_NAMES[kind]}</span>
-              <p className="hint">{formatFieldNames(fields)}</p>
-            </div>
-            <ChangeBadge type={type} />
-          </li>
-        ))}
-      </ul>
-    </Card>
+    <>
+      {problems.length > 0 && (
+        <Card
+          title={`${formatCount(problems.length, 'thing')} to mend first`}
+          description="Other changes depend on these, so nothing can be published yet."
+        >
+          <ProblemList label="things to mend" problems={problems} />
+        </Card>
+      )}
+      {leftOut.length > 0 && (
+        <Card
+          title="Left out until finished"
+          description="These stay in the draft. Where there is a live version, learners keep that."
+        >
+          <ProblemList label="unfinished items" problems={leftOut} />
+        </Card>
+      )}
+      {changes.length > 0 ? (
+        <ChangesCard key={changes.length} review={review} refetchReview={refetchReview} />
+      ) : (
+        <EmptyCard icon="done" title="Nothing to publish" description="Learners see everything that is finished." />
+      )}
+    </>
   );
 }
 
 export function PublishPage() {
   const { client } = useSession();
-  const review = useReview({ refetchOnMount: 'always' });
-  const publishMutation = usePublicationMutation(client.publish);
-  const { version, changes = [], problems = [] } = review.data ?? {};
+  const query = useReviewQuery();
+  const publishMutation = useMutation({ mutationFn: client.publish });
+  const { version, changes = [], problems = [], sizeError } = query.data ?? {};
 
-  const publish = changes.length > 0 && (
+  const publishButton = changes.length > 0 && (
     <ConfirmButton
       variant="primary"
       icon="publish"
       busy={publishMutation.isPending}
-      disabled={problems.length > 0 || review.isFetching}
+      disabled={problems.length > 0 || Boolean(sizeError) || query.isFetching}
       dialogTitle="Publish to all learners?"
-      message={`${formatChangeCounts(tally(changes))}. You can roll back from History.`}
+      message={`${formatChangeCounts(countChanges(changes))}. You can roll back from History.`}
       confirmLabel="Publish now"
       onConfirm={() => publishMutation.mutate(version)}
     >
@@ -76,8 +92,8 @@ export function PublishPage() {
   return (
     <Page
       title="Publish"
-      description="Everything that any editor has saved goes to learners together."
-      actions={publish}
+      description="What any editor has saved and finished goes to learners together."
+      actions={publishButton}
     >
       {publishMutation.error && <Notice tone="danger">{publishMutation.error.message}</Notice>}
       {publishMutation.data && (
@@ -85,22 +101,10 @@ export function PublishPage() {
           Publication {publishMutation.data.number} is live. Learners get it the next time they open the app.
         </Notice>
       )}
+      {sizeError && <Notice tone="danger">{sizeError}</Notice>}
       <UnsavedNotice kinds={ITEM_KINDS} />
-      <QueryBoundary query={review}>
-        {() => (
-          <>
-            {problems.length > 0 && <Problems problems={problems} />}
-            {changes.length > 0 ? (
-              <Changes changes={changes} />
-            ) : (
-              <EmptyCard
-                icon="done"
-                title="Nothing to publish"
-                description="Learners see everything that is in the draft."
-              />
-            )}
-          </>
-        )}
+      <QueryBoundary query={query}>
+        {(review) => <ReviewCards review={review} refetchReview={query.refetch} />}
       </QueryBoundary>
       <CommandCopier />
     </Page>

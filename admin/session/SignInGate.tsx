@@ -44,8 +44,8 @@ export function SignInGate({
   const user = useSyncExternalStore(subscribe, () => auth.currentUser);
   if (user) return <SessionProvider key={user.uid} user={user} {...providerProps} />;
   return (
-    <AuthPage title="The editors’ desk">
-      <p>Write, translate and publish the exercises, goals and specials that learners see in the app.</p>
+    <AuthPage title="The console">
+      <p>Write, translate and publish the exercises, programmes and terms that learners see in the app.</p>
       {failed && <Notice tone="danger">You were not signed in. Check your connection and try again.</Notice>}
       <Button variant="primary" onClick={onSignIn}>
         Continue with Google

@@ -81,6 +81,14 @@
   &:hover {
     background: var(--tint);
   }
+  &.removable {
+    gap: 0;
+    padding-right: 0;
+    a {
+      font: inherit;
+      text-decoration: none;
+    }
+  }
   &:has(:checked) {
     border-color: var(--accent);
     background: var(--accent);

@@ -22,7 +22,7 @@
   > textarea {
     flex: auto;
   }
-  > p:empty {
+  > :is(p, ul):empty {
     display: none;
   }
 }
@@ -71,7 +71,7 @@
   border-radius: var(--radius-md);
   background: var(--page);
   text-align: center;
-  &.sound {
+  &:is(.voice, .music) {
     min-height: 3.5rem;
   }
   &:is(.video, .picture) {
@@ -141,10 +141,78 @@
   padding: var(--space-lg);
   border-radius: var(--radius-md);
   background: var(--page);
-  .list {
-    max-height: 20rem;
-    padding-right: var(--space-xs);
-    overflow-y: auto;
+}
+
+.term-picker {
+  display: grid;
+  max-width: 24rem;
+}
+
+.results {
+  max-height: 20rem;
+  padding-right: var(--space-xs);
+  overflow-y: auto;
+}
+
+.translation {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-xs);
+  > .field {
+    flex: auto;
+  }
+}
+
+.outdated {
+  display: grid;
+  justify-items: start;
+  padding: var(--space-sm) var(--space-md) 0;
+  border-radius: var(--radius-md);
+  background: var(--tone-background);
+  font: var(--font-caption);
+  strong,
+  .button {
+    font: var(--font-label);
+  }
+  .button {
+    margin-left: calc(-1 * var(--space-sm));
+    padding-inline: var(--space-sm);
+  }
+}
+
+.versions {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  gap: var(--space-sm);
+  label {
+    display: grid;
+    grid-template: auto 1fr / auto 1fr;
+    gap: var(--space-xs) var(--space-sm);
+    padding: var(--space-md);
+    border: 1px solid var(--outline);
+    border-radius: var(--radius-md);
+    cursor: pointer;
+    &:has(:checked) {
+      border-color: var(--accent);
+      background: var(--tint);
+    }
+  }
+  input {
+    align-self: center;
+    width: 1.25rem;
+    height: 1.25rem;
+    margin: 0;
+    accent-color: var(--accent);
+  }
+  span {
+    grid-column: 2;
+    white-space: pre-line;
+  }
+}
+
+@media (width >= 48rem) {
+  .double-column {
+    grid-column: span 2;
   }
 }
 

@@ -4,3 +4,4 @@
 @import './controls.css';
 @import './forms.css';
 @import './lists.css';
+@import './differences.css';

@@ -131,6 +131,9 @@ dialog {
   color: inherit;
   font: var(--font-body);
   white-space: normal;
+  &.wide {
+    width: 48rem;
+  }
   &::backdrop {
     background: var(--scrim);
   }

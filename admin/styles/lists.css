@@ -5,6 +5,9 @@
   > div:first-of-type {
     flex: 1;
   }
+  a:not(:hover) {
+    text-decoration: none;
+  }
 }
 
 .list {
@@ -17,6 +20,9 @@
   }
   &:empty {
     display: none;
+  }
+  &[aria-busy='true'] {
+    opacity: 0.45;
   }
 }
 
@@ -42,9 +48,6 @@
 table {
   width: 100%;
   border-collapse: collapse;
-  a:not(:hover) {
-    text-decoration: none;
-  }
 }
 
 th,
@@ -82,4 +85,26 @@ tbody {
   display: flex;
   gap: var(--space-xs);
   color: var(--success);
+}
+
+.filters > select {
+  flex: 1 1 10rem;
+}
+
+.pagination {
+  display: flex;
+  justify-content: center;
+  gap: var(--space-sm);
+  > select {
+    width: auto;
+  }
+}
+
+.links {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-sm) var(--space-xl);
+  max-height: 16rem;
+  overflow-y: auto;
+  list-style: none;
 }

@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline/promises';
 import { parseArgs } from 'node:util';
 import { createAdminClient } from '../../admin/client';
 import type { Change } from '../../src/domain/admin/changes';
-import type { ItemLabel } from '../../src/domain/admin/draft';
+import { formatItemKey } from '../../src/domain/admin/item';
 import type { ImportReport } from '../../src/domain/admin/protocol';
 import { starterCatalogue } from '../catalogue';
 
@@ -10,22 +10,24 @@ const USAGE = `Usage: npm run content:publish [-- --yes]
 
 Set APLOMB_API_URL and APLOMB_EDITOR_TOKEN. The console's Publish page copies the whole command.`;
 
-const nameOf = ({ kind, id }: ItemLabel) => `${kind}/${id}`;
-const lineOf = (change: Change) => `${change.type.padEnd(8)}${nameOf(change)} ${change.fields.join(', ')}`.trimEnd();
+function formatChange(change: Change): string {
+  return `${change.type.padEnd(8)}${formatItemKey(change)} ${change.fields.join(', ')}`.trimEnd();
+}
 
-function show({ published, drafted, kept }: ImportReport): void {
-  const live = new Set(published.map(nameOf));
+function printReport({ published, drafted, kept }: ImportReport): void {
+  const publishedKeys = new Set(published.map(formatItemKey));
+  const draftOnly = drafted.filter((change) => !publishedKeys.has(formatItemKey(change)));
   const sections = {
-    'Learners will see': published.map(lineOf),
-    'Only in the draft, for an editor to publish': drafted.filter((change) => !live.has(nameOf(change))).map(lineOf),
-    'Left as the editors have it': kept.map(nameOf),
+    'Learners will see': published.map(formatChange),
+    'Only in the draft, for an editor to publish': draftOnly.map(formatChange),
+    'Wholly or partly left as the editors have it': kept.map(formatItemKey),
   };
   for (const [heading, lines] of Object.entries(sections)) {
     if (lines.length > 0) console.log([`${heading} (${lines.length}):`, ...lines].join('\n  '));
   }
 }
 
-async function isConfirmed(): Promise<boolean> {
+async function askForConfirmation(): Promise<boolean> {
   if (!process.stdin.isTTY) throw new Error('Nothing was published. Without a terminal, confirm with --yes.');
   const terminal = createInterface({ input: process.stdin, output: process.stdout });
   const answer = await terminal.question('Go ahead? (y/N) ');
@@ -41,9 +43,9 @@ async function publishContent(): Promise<string> {
   const catalogue = starterCatalogue();
 
   const preview = await client.importCatalogue(catalogue, { dryRun: true });
-  show(preview);
+  printReport(preview);
   if (preview.published.length + preview.drafted.length === 0) return 'There is nothing new to publish.';
-  if (!values.yes && !(await isConfirmed())) return 'Nothing was published.';
+  if (!values.yes && !(await askForConfirmation())) return 'Nothing was published.';
   const { published } = await client.importCatalogue(catalogue, { dryRun: false });
   return `Done. Changes published: ${published.length}.`;
 }

@@ -1,15 +1,21 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { listDrafts } from '../../functions/src/catalogue/drafts';
-import { followLive } from '../../functions/src/catalogue/followLive';
+import { createDraftReader } from '../../functions/src/catalogue/draftReader';
+import { createLiveReader } from '../../functions/src/catalogue/liveReader';
+import { stripMetadata } from '../../src/domain/admin/content';
+import { isExercise } from '../../src/domain/admin/item';
 import type { AuthoredExercise } from '../../src/domain/catalogue/exercise';
 import { listSpokenVariants } from '../media/voice/script';
 
 /** Returns a lookup from a voice id to the published or draft exercise that uses it in either variant. */
 export function createExerciseFinder(db: Firestore) {
-  const getPublished = followLive(db, ({ exercises }) => exercises);
-  const getDrafts = async () => (await listDrafts(db, 'exercises')).map(({ item }) => item);
-  return async (voiceId: string, { draft }: { draft: boolean }) =>
-    findVoiceOwner(await (draft ? getDrafts() : getPublished()), voiceId);
+  const readDraft = createDraftReader(db);
+  const readLive = createLiveReader(db);
+  return async (voiceId: string, { draft }: { draft: boolean }) => {
+    const { items } = await (draft ? readDraft() : readLive());
+    const exercise = findVoiceOwner([...items.values()].filter(isExercise), voiceId);
+    // Editing metadata would change the track's cache key.
+    return exercise && stripMetadata(exercise);
+  };
 }
 
 /** When exercises share a track, the one that it is named after decides its text. */

@@ -33,8 +33,15 @@ export interface MailSender {
   send(mail: Mail): Promise<void>;
 }
 
+export interface MediaHost {
+  /** Rejects when the host cannot be reached or `signal` aborts. */
+  hasMedia(mediaId: string, signal: AbortSignal): Promise<boolean>;
+}
+
 /** What an entry hands in. Without a verifier every receipt is refused, and without a sender no mail is sent. */
 export interface Adapters {
   verifier: PurchaseVerifier | null;
   mail: MailSender | null;
+  /** Without it, publishing does not check that media exist. */
+  mediaHost?: MediaHost;
 }

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import { LOCAL } from '../../dev/addresses';
 import { publishAsEditor } from '../../dev/run/seed/editor';
 import { clearFirestore } from '../stack/firestore';
 import { FIXTURE } from './support/catalogue';
@@ -11,6 +13,7 @@ const MORNING_SPECIAL = FIXTURE.programmes.find(({ id }) => id === 'morning');
 const MORNING_CATALOGUE = {
   exercises: FIXTURE.exercises.filter(({ id }) => MORNING_SPECIAL.plan[0].includes(id)),
   programmes: [MORNING_SPECIAL],
+  terms: [],
 };
 
 async function resetCatalogue(catalogue) {
@@ -18,7 +21,7 @@ async function resetCatalogue(catalogue) {
   await publishAsEditor(catalogue);
 }
 
-const getTitleField = (page, language) => page.getByLabel(`Title in ${language}`);
+const getTitleField = (page, language) => page.getByRole('textbox', { name: `Title in ${language}` });
 
 async function openExercise(page, title) {
   await signInToConsole(page);
@@ -27,7 +30,7 @@ async function openExercise(page, title) {
 
 test('a special written on an empty project plays in the app after Retry', async ({ page, secondDevice }) => {
   const appPage = secondDevice.page;
-  await resetCatalogue({ exercises: [], programmes: [] });
+  await resetCatalogue({ exercises: [], programmes: [], terms: [] });
   await trackMediaElements(appPage);
   await secondDevice.start();
   await expect(appPage.getByText('No programmes yet')).toBeVisible();
@@ -60,38 +63,82 @@ test('a special written on an empty project plays in the app after Retry', async
 test.describe('with one published special', () => {
   test.beforeEach(() => resetCatalogue(MORNING_CATALOGUE));
 
-  test('a rollback restores the earlier catalogue in the app', async ({ page, secondDevice }) => {
-    await signInToConsole(page);
-    await openSection(page, 'Programmes');
-    await page.getByRole('link', { name: 'Morning routine' }).click();
-    await getTitleField(page, 'English').fill('Renamed special');
+  test('a rollback shows the text that it brings back', async ({ page, request }) => {
+    await openExercise(page, 'March 1');
+    await getTitleField(page, 'English').fill('Stride 1');
     await saveDraft(page);
     await publishDraft(page);
-    await secondDevice.start();
-    await expect(secondDevice.page.getByText('Renamed special').first()).toBeVisible();
-
     await openSection(page, 'History');
-    await clickButton(page, 'Roll back to publication 1');
-    await clickButton(page, 'Roll back now');
-    await expect(page.getByText('Learners now see the catalogue of publication 1.')).toBeVisible();
-    await secondDevice.relaunch();
 
-    await expect(secondDevice.page.getByText('Morning routine').first()).toBeVisible();
+    await page.getByRole('link', { name: 'Roll back to publication 1' }).click();
+    await expect(page.getByRole('insertion')).toHaveText('March');
+    await clickButton(page, 'Roll back');
+    await clickButton(page, 'Roll back now');
+
+    await expect(page.getByText('Learners now see publication 1')).toBeVisible();
+    expect(await (await request.get(`${LOCAL.api}/catalogue`)).text()).not.toContain('Stride');
   });
 
   test('a learner is told that the console is for editors', async ({ page, account }) => {
     await signInToConsole(page, account.email);
 
-    await expect(page.getByRole('heading', { name: 'This desk is for editors' })).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'The console is for editors' })).toBeVisible();
   });
 
-  test('an unsaved form survives a reload', async ({ page }) => {
+  test('unsaved work from two tabs survives a reload', async ({ page, context }) => {
     await openExercise(page, 'March 1');
+    const secondTab = await context.newPage();
+    await secondTab.goto(page.url());
+    await getTitleField(secondTab, 'Russian').fill('Шаг');
+    await expect(getTitleField(page, 'Russian')).toHaveValue('Шаг');
     await getTitleField(page, 'Dutch').fill('Half geschr');
+
+    await secondTab.reload();
+
+    await expect(getTitleField(secondTab, 'Dutch')).toHaveValue('Half geschr');
+    await expect(getTitleField(secondTab, 'Russian')).toHaveValue('Шаг');
+  });
+
+  test('a cue that replaces a removed one is saved without its translations', async ({ page }) => {
+    await openExercise(page, 'March 1');
+    await clickButton(page, 'Remove cue 1');
+    await clickButton(page, 'Add a cue');
+    await page.keyboard.type('Breathe.');
+    await saveDraft(page);
 
     await page.reload();
 
-    await expect(getTitleField(page, 'Dutch')).toHaveValue('Half geschr');
+    await expect(page.getByLabel(/^Cue \d+ in English/).last()).toHaveValue('Breathe.');
+    await expect(page.getByLabel(/^Cue \d+ in Dutch/).last()).toHaveValue('');
+  });
+
+  test('a first save that is repeated after a lost response creates one item', async ({ page }) => {
+    await signInToConsole(page);
+    await page.getByRole('link', { name: 'New exercise' }).click();
+    await getTitleField(page, 'English').fill('Fondu');
+    await page.route('**/admin/exercises', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await clickButton(page, 'Save draft');
+    await expect(page.getByRole('alert')).toContainText('did not answer');
+    await getTitleField(page, 'English').fill('Fondu devant');
+
+    await page.getByRole('button', { name: 'Save draft' }).dblclick();
+
+    await expect(page.getByText('Saved, but not ready')).toBeVisible();
+    await openSection(page, 'Exercises');
+    await expect(page.getByRole('link', { name: 'Fondu' })).toHaveText(['Fondu devant']);
+  });
+
+  test('a correction in an exported spreadsheet reaches the draft', async ({ page }) => {
+    await signInToConsole(page);
+    await openSection(page, 'Spreadsheet');
+    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Download CSV')]);
+    const buffer = Buffer.from((await readFile(await download.path(), 'utf8')).replace(',March 1,', ',Stride 1,'));
+
+    await page.locator('[type=file]').setInputFiles({ name: 'texts.csv', mimeType: 'text/csv', buffer });
+    await clickButton(page, 'Save 1 text');
+
+    await page.getByRole('link', { name: 'Go to Publish' }).click();
+    await expect(page.getByRole('link', { name: 'Stride 1' })).toBeVisible();
   });
 
   test('markup in a title is shown as text', async ({ page }) => {
@@ -103,16 +150,19 @@ test.describe('with one published special', () => {
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('<b>March</b> & more');
   });
 
-  test('a save that conflicts with another editor’s can be merged', async ({ page, secondDevice }) => {
+  test('a conflicting save keeps both editors’ changes and the chosen version', async ({ page, secondDevice }) => {
     const secondPage = secondDevice.page;
     await openExercise(page, 'March 1');
     await openExercise(secondPage, 'March 1');
+    await getTitleField(secondPage, 'Dutch').fill('Lopen');
+    await getTitleField(secondPage, 'Russian').fill('Шаги');
     await getTitleField(page, 'Dutch').fill('Stappen');
     await saveDraft(page);
-    await getTitleField(secondPage, 'Russian').fill('Шаги');
 
     await clickButton(secondPage, 'Save draft');
-    await clickButton(secondPage, 'Keep both our changes');
+    await clickButton(secondPage, 'Compare and choose');
+    await secondPage.getByRole('radio', { name: 'Theirs Stappen' }).check();
+    await clickButton(secondPage, 'Keep these');
     await saveDraft(secondPage);
 
     await page.reload();
@@ -143,8 +193,11 @@ test.describe('with one published special', () => {
       exercises: 'Exercises',
       'programmes/morning': 'Morning routine',
       programmes: 'Programmes',
+      'terms/_new': 'New term',
+      spreadsheet: 'Spreadsheet',
       publish: 'Publish',
       history: 'History',
+      'history/1': 'Publication 1',
     };
     for (const [route, heading] of Object.entries(headingsByRoute)) {
       await page.goto(new URL(`#/${route}`, page.url()).href);

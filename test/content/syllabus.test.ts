@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { FAMILIES } from '../../content/exercises';
 import { computeTimeline } from '../../content/timeline';
+import { indexCatalogue } from '../../src/domain/admin/item';
 import { findProblems } from '../../src/domain/admin/problems';
 import { AuthoredExerciseSchema } from '../../src/domain/catalogue/exercise';
 import { AuthoredProgrammeSchema } from '../../src/domain/catalogue/programme';
@@ -48,7 +49,7 @@ describe('the starter catalogue', () => {
   });
 
   test('passes the publishing checks', () => {
-    expect(findProblems(authoredCatalogue)).toEqual([]);
+    expect(findProblems(indexCatalogue(authoredCatalogue))).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
+import { createAuthoredExercise, createAuthoredProgramme, createAuthoredTerm } from '../support/builders';
 import { createRecordOfEachKind } from './support/records';
 import { ADMIN_ROUTES, LEARNER_ROUTES } from './support/routes';
 import { summarizeError, test } from './support/serverTest';
@@ -9,6 +9,8 @@ import { readAllDocuments } from './support/documents';
 
 const exercise = createAuthoredExercise({ id: 'step-1' });
 const programme = createAuthoredProgramme({ plan: [['step-1']] });
+const term = createAuthoredTerm();
+const restoreRequest = { basedOn: null, publication: 1 };
 
 const VALID_BODIES = {
   '/sync': { cursor: 0, ...createRecordOfEachKind() },
@@ -16,9 +18,13 @@ const VALID_BODIES = {
   '/me': { displayName: 'Odette', language: 'nl', level: 'advanced' },
   '/admin/exercises': { saves: [{ item: exercise, basedOn: null }] },
   '/admin/programmes': { saves: [{ item: programme, basedOn: null }] },
+  '/admin/terms': { saves: [{ item: term, basedOn: null }] },
+  '/admin/exercises/step-1/restore': restoreRequest,
+  '/admin/programmes/step-1/restore': restoreRequest,
+  '/admin/terms/step-1/restore': restoreRequest,
   '/admin/publish': { reviewed: 'version' },
-  '/admin/rollback': { to: 1 },
-  '/admin/import': { exercises: [exercise], programmes: [programme], dryRun: false },
+  '/admin/rollback': { to: 1, basedOn: 1 },
+  '/admin/import': { exercises: [exercise], programmes: [programme], terms: [term], dryRun: false },
 };
 
 const ROUTES = [{ method: 'get', url: '/catalogue' }, ...LEARNER_ROUTES, ...ADMIN_ROUTES];
@@ -119,8 +125,10 @@ test('a malformed body is refused with its field, and nothing is written', async
 });
 
 test('an oversized body is refused on every route, also when it was small on the wire', async ({ editor }) => {
-  const data = gzipSync(JSON.stringify({ padding: 'x'.repeat(4_000_000) }));
   for (const route of ROUTES_WITH_BODY) {
+    const data = gzipSync(
+      JSON.stringify({ padding: 'x'.repeat(route.url === '/admin/import' ? 31_000_000 : 4_000_000) }),
+    );
     const response = await editor.http.request({
       ...route,
       data,

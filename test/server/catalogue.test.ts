@@ -3,7 +3,12 @@ import { gunzipSync } from 'node:zlib';
 import { expect, vi } from 'vitest';
 import { createEdition } from '../../src/domain/catalogue/edition';
 import { createApi } from '../../src/services/api';
-import { createAuthoredExercise, createAuthoredCatalogue } from '../support/builders';
+import {
+  createAuthoredExercise,
+  createAuthoredCatalogue,
+  createAuthoredProgramme,
+  createAuthoredTerm,
+} from '../support/builders';
 import { replaceCatalogue } from '../support/replaceCatalogue';
 import { measureFirestoreCost } from './support/firestoreCost';
 import { summarizeError, test } from './support/serverTest';
@@ -15,7 +20,7 @@ function createMultiChunkCatalogue(title) {
   const exercises = Array.from({ length: 90 }, (_, n) =>
     createAuthoredExercise({ id: `bulky-${n}`, title: { en: title }, cues: createCues() }),
   );
-  return { exercises, programmes: [] };
+  return { exercises, programmes: [], terms: [] };
 }
 
 test('before the first publication the catalogue is empty, whatever the draft holds', async ({ server, editor }) => {
@@ -26,6 +31,7 @@ test('before the first publication the catalogue is empty, whatever the draft ho
     exercises: [],
     programmes: [],
     days: [],
+    terms: [],
   });
 });
 
@@ -41,6 +47,21 @@ test('the app gets titles in every language, longer text in its own, and no hidd
 
   expect(value.edition).toEqual(createEdition(catalogue, 'ru'));
   expect(value.edition.programmes.map(({ id }) => id)).toEqual(['posture', 'morning', 'bedtime']);
+});
+
+test('editing metadata is not in the response', async ({ server, editor }) => {
+  const createCatalogueTitled = (en) => ({
+    exercises: [createAuthoredExercise({ id: 'plie', title: { en, nl: 'Titel' } })],
+    programmes: [
+      createAuthoredProgramme({ id: 'course', plan: [['plie']], dayTitles: [{ en, nl: 'Dag' }], minutesPerDay: 1 }),
+    ],
+    terms: [createAuthoredTerm({ id: 'turnout', name: { en, nl: 'Naam' } })],
+  });
+  await replaceCatalogue(editor.admin, createCatalogueTitled('Old'));
+
+  await replaceCatalogue(editor.admin, createCatalogueTitled('New'));
+
+  expect((await server.guest.get('/catalogue')).data).toEqual(createEdition(createCatalogueTitled('New'), 'en'));
 });
 
 test('an unsupported language gets 400', async ({ server }) => {

@@ -36,7 +36,7 @@ test('`content:publish` without confirmation lists the changes and publishes not
   const result = await runPublishCommand(server, editor);
 
   expect(result).toMatchObject({ exitCode: 1, stdout: expect.stringContaining(`exercises/${id}`) });
-  expect(await editor.admin.publications()).toEqual([]);
+  expect(await editor.admin.listPublications()).toEqual([]);
 });
 
 test('`content:publish --yes` publishes the starter catalogue', async ({ server, editor }) => {
@@ -44,7 +44,7 @@ test('`content:publish --yes` publishes the starter catalogue', async ({ server,
 
   await runPublishCommand(server, editor, '--yes');
 
-  expect(await editor.admin.publications()).toMatchObject([
+  expect(await editor.admin.listPublications()).toMatchObject([
     { exercises: exercises.length, programmes: programmes.length },
   ]);
 });

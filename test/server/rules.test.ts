@@ -14,7 +14,9 @@ import {
 } from 'firebase/firestore';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import * as layout from '../../functions/src/firestore/layout';
+import { ITEM_KINDS } from '../../src/domain/admin/item';
 import { RECORD_KINDS } from '../../src/domain/records/kinds';
+import { createAuthoredTerm } from '../support/builders';
 import { createRecordOfEachKind } from './support/records';
 import { loadFormat1 } from './support/format1';
 import { readAllDocuments } from './support/documents';
@@ -31,8 +33,17 @@ beforeAll(async () => {
   const firestore = { rules: await readFile('firestore.rules', 'utf8') };
   environment = await initializeTestEnvironment({ projectId: server.projectId, firestore });
   await loadFormat1(server.db);
-  await (await server.learner('owner')).sync(createRecordOfEachKind());
-  stored = await readAllDocuments(server.db);
+  const owner = await server.learner('owner');
+  await owner.sync(createRecordOfEachKind());
+  const documentsBeforeImport = await readAllDocuments(server.db);
+  await owner.http.post('/admin/import', {
+    exercises: [],
+    programmes: [],
+    terms: [createAuthoredTerm()],
+    dryRun: false,
+  });
+  // The import deletes format 1's record of the previous one.
+  stored = { ...documentsBeforeImport, ...(await readAllDocuments(server.db)) };
   clients = {
     // In the fixture the owner is also a subscriber and an editor.
     owner: environment.authenticatedContext('owner').firestore(),
@@ -60,7 +71,9 @@ async function listAllowedOperations(operations) {
 
 test('these tests cover every collection and every kind of record', () => {
   const paths = Object.keys(stored);
-  const layoutNames = Object.values(layout).map((getReference) => getReference(server.db, 'exercises').id);
+  const layoutNames = Object.values(layout).flatMap((getReference) =>
+    ITEM_KINDS.map((kind) => getReference(server.db, kind).id),
+  );
 
   expect(layoutNames.filter((name) => !paths.some((path) => path.split('/').includes(name)))).toEqual([]);
   expect(RECORD_KINDS.filter((kind) => !paths.some((path) => path.includes(`/records/${kind}.`)))).toEqual([]);

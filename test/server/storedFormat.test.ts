@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
 import { createAdminClient } from '../../admin/client';
 import { sweepDeletions } from '../../functions/src/accounts/deletion';
-import { createSubscription } from '../support/builders';
+import { createVariant } from '../domain/admin/support/items';
+import fixture from '../fixtures/server-format-1.json';
+import { createAuthoredTerm, createSubscription } from '../support/builders';
 import { loadFormat1 } from './support/format1';
 import { test as serverTest, summarizeError } from './support/serverTest';
 
@@ -55,13 +57,46 @@ test('format 1: the draft equals the published catalogue', async ({ admin }) => 
 });
 
 test('format 1: an import removes the items of the previous import', async ({ admin }) => {
-  const report = await admin.importCatalogue({ exercises: [], programmes: [] }, { dryRun: false });
+  const report = await admin.importCatalogue({ exercises: [], programmes: [], terms: [] }, { dryRun: false });
 
   expect(report).toMatchObject({ published: [{ type: 'removed' }, { type: 'removed' }], kept: [] });
 });
 
 test('format 1: the publication can be restored', async ({ admin }) => {
-  await admin.importCatalogue({ exercises: [], programmes: [] }, { dryRun: false });
+  await admin.importCatalogue({ exercises: [], programmes: [], terms: [] }, { dryRun: false });
 
   expect(await admin.rollBack(1)).toMatchObject({ number: 3, exercises: 1, programmes: 1 });
+});
+
+const exercise = JSON.parse(fixture['draftExercises/step-1'].json);
+const programme = JSON.parse(fixture['draftProgrammes/splits'].json);
+const NEW_FIELDS = { termIds: ['plie'], alternateVideoId: 'side', easierVariant: createVariant() };
+const UPGRADED_CATALOGUE = {
+  exercises: [{ ...exercise, ...NEW_FIELDS }],
+  programmes: [{ ...programme, dayTitles: [{ en: 'First steps' }] }],
+  terms: [createAuthoredTerm({ id: 'plie' })],
+};
+
+test('format 1: a stored version is still the base for a save', async ({ admin }) => {
+  const save = { item: { ...exercise, isFree: true }, basedOn: fixture['draftExercises/step-1'].version };
+
+  expect(await admin.save('exercises', [save])).toMatchObject([{ item: { isFree: true } }]);
+});
+
+test('format 1: an import upgrades and publishes untouched items', async ({ admin }) => {
+  const report = await admin.importCatalogue(UPGRADED_CATALOGUE, { dryRun: false });
+
+  expect(report).toMatchObject({ published: [{ id: 'step-1' }, { id: 'splits' }, { id: 'plie' }], kept: [] });
+  expect((await admin.review()).changes).toEqual([]);
+});
+
+test('format 1: an import upgrades an exercise around a cue that an editor reworded', async ({ server, admin }) => {
+  const cues = [{ atSec: 8, text: { en: 'Reworded' } }];
+  await server.db
+    .doc('draftExercises/step-1')
+    .update({ json: JSON.stringify({ ...exercise, cues }), version: 'edited' });
+
+  await admin.importCatalogue(UPGRADED_CATALOGUE, { dryRun: false });
+
+  expect(await admin.list('exercises')).toMatchObject([{ item: { cues, ...NEW_FIELDS } }]);
 });

@@ -69,6 +69,23 @@ export function createAuthoredProgramme({ id = `programme-${++serial}`, plan = [
   };
 }
 
+export function createAuthoredTerm({ id = `term-${++serial}`, ...overrides } = {}) {
+  return {
+    id,
+    name: words(`Name of ${id}`),
+    aliases: [],
+    french: '',
+    pronunciation: { en: '' },
+    meaning: words(`Meaning of ${id}`),
+    pictureId: `picture-${id}`,
+    section: 'basics',
+    rank: 0,
+    lessonId: null,
+    prerequisiteIds: [],
+    ...overrides,
+  };
+}
+
 /** Five one-minute exercises, the first of them free, in two goals of 14 days, a free special and a premium one. */
 export function createAuthoredCatalogue() {
   const exercises = [1, 2, 3, 4, 5].map((n) => createAuthoredExercise({ id: `step-${n}`, isFree: n === 1 }));
@@ -82,6 +99,7 @@ export function createAuthoredCatalogue() {
       createAuthoredProgramme({ id: 'morning', kind: 'special', plan: [day], timeOfDay: 'morning', isFree: true }),
       createAuthoredProgramme({ id: 'bedtime', kind: 'special', plan: [day], timeOfDay: 'evening' }),
     ],
+    terms: [],
   };
 }
 

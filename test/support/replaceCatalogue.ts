@@ -1,6 +1,6 @@
 import type { AdminClient } from '../../admin/client';
-import { ITEM_KINDS } from '../../src/domain/admin/draft';
-import { MAX_SAVES } from '../../src/domain/admin/protocol';
+import { splitIntoBatches } from '../../src/domain/admin/batches';
+import { ITEM_KINDS } from '../../src/domain/admin/item';
 import type { AuthoredCatalogue } from '../../src/domain/catalogue/edition';
 
 /** Makes the draft and the live catalogue exactly this one, whatever editors had made of them. */
@@ -10,7 +10,7 @@ export async function replaceCatalogue(client: AdminClient, catalogue: AuthoredC
     const saves = catalogue[kind].map((item) => ({ item, basedOn: versions.get(item.id) ?? null }));
     for (const { item } of saves) versions.delete(item.id);
     for (const [id, version] of versions) await client.remove(kind, id, version);
-    while (saves.length > 0) await client.save(kind, saves.splice(0, MAX_SAVES));
+    for (const batch of splitIntoBatches(saves)) await client.save(kind, batch);
   }
   return client.publish();
 }

@@ -1,49 +1,71 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import * as v from 'valibot';
-import { changesBetween } from '../../../src/domain/admin/changes';
-import { byId, ITEM_KINDS } from '../../../src/domain/admin/draft';
+import { splitIntoBatches } from '../../../src/domain/admin/batches';
+import { listChanges, type Change } from '../../../src/domain/admin/changes';
 import { mergeImport } from '../../../src/domain/admin/importing';
-import type { ImportReport } from '../../../src/domain/admin/protocol';
-import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
-import { fingerprint } from '../fingerprint';
-import { parseStored } from '../firestore/documents';
-import { drafts, lastImport } from '../firestore/layout';
-import { readDraft, requireRoom, storedDraftOf, type Signature } from './drafts';
-import { goLive, readLive } from './publications';
-import { requirePublishable } from './publishing';
+import {
+  formatItemKey,
+  indexCatalogue,
+  ITEM_KINDS,
+  toDraftCatalogue,
+  type ItemIndex,
+} from '../../../src/domain/admin/item';
+import { findProblems } from '../../../src/domain/admin/problems';
+import type { ImportReport, ImportRequest } from '../../../src/domain/admin/protocol';
+import type { CatalogueStore } from './catalogueStore';
+import { encodeChunks } from './chunks';
+import type { Draft } from './draftReader';
+import { assertItemCount, writeDrafts, type Signature } from './drafts';
+import { readImportBase, writeImportBase } from './importBase';
+import { commitPublication, createSnapshot } from './publications';
+import { assertNoProblems } from './publishing';
 
-const ImportedVersionsSchema = v.object(
-  v.entriesFromList(ITEM_KINDS, v.optional(v.array(v.tuple([v.string(), v.string()])), [])),
-);
+interface DraftUpdate {
+  before: Draft;
+  after: ItemIndex;
+  changes: Change[];
+}
 
-export function importCatalogue(
-  db: Firestore,
-  { dryRun, ...incoming }: AuthoredCatalogue & { dryRun: boolean },
+async function updateDraft(db: Firestore, { before, after, changes }: DraftUpdate, signature: Signature) {
+  for (const kind of ITEM_KINDS) {
+    const saves = changes
+      .filter((change) => change.kind === kind)
+      .map((change) => {
+        const key = formatItemKey(change);
+        return { id: change.id, item: after.get(key), basedOn: before.entries.get(key)?.version ?? null };
+      });
+    for (const batch of splitIntoBatches(saves)) {
+      const writes = batch.map(({ id, item, basedOn }) => ({ id, basedOn, update: () => item }));
+      await writeDrafts(db, kind, writes, signature);
+    }
+  }
+}
+
+/**
+ * A large catalogue does not fit one Firestore commit, so this writes the draft in batches, then the publication, then
+ * the base. The merge is idempotent, so repeating an interrupted import completes it.
+ */
+export async function importCatalogue(
+  store: CatalogueStore,
+  { dryRun, exercises, programmes, terms }: ImportRequest,
   signature: Signature,
 ): Promise<ImportReport> {
-  requirePublishable(incoming);
-  return db.runTransaction(async (transaction) => {
-    const live = await readLive(db, transaction);
-    const draft = await readDraft(db, transaction);
-    const imported = parseStored(ImportedVersionsSchema, (await transaction.get(lastImport(db))).data()?.json ?? '{}');
-    const merged = mergeImport({ draft, live: live.catalogue, imported }, incoming, fingerprint);
-    for (const kind of ITEM_KINDS) requireRoom(kind, merged.draft[kind].length);
-    const report = {
-      published: changesBetween(live.catalogue, merged.live),
-      drafted: changesBetween(draft, merged.draft),
-      kept: merged.kept,
-    };
-    if (dryRun) return report;
+  const { db } = store;
+  assertNoProblems(findProblems(indexCatalogue({ exercises, programmes, terms: terms ?? [] })));
+  const [draft, live, base] = await Promise.all([store.readDraft(), store.readLive(), readImportBase(db)]);
+  const incoming = indexCatalogue({ exercises, programmes, terms: terms ?? toDraftCatalogue(base).terms });
+  const merged = mergeImport({ draft: draft.items, live: live.items, base }, incoming);
+  const published = listChanges(live.items, merged.live);
+  const drafted = listChanges(draft.items, merged.draft);
 
-    const items = { exercises: byId(merged.draft.exercises), programmes: byId(merged.draft.programmes) };
-    for (const { kind, id } of report.drafted) {
-      const item = items[kind].get(id);
-      if (item) transaction.set(drafts(db, kind).doc(id), storedDraftOf(item, signature));
-      else transaction.delete(drafts(db, kind).doc(id));
-    }
-    transaction.set(lastImport(db), { json: JSON.stringify(merged.imported) });
-    if (report.published.length > 0)
-      await goLive(db, transaction, { replaces: live, catalogue: merged.live, signature });
-    return report;
-  });
+  const mergedDraft = toDraftCatalogue(merged.draft);
+  for (const kind of ITEM_KINDS) assertItemCount(kind, mergedDraft[kind].length);
+  const snapshot = published.length > 0 && (await createSnapshot(merged.live));
+  const baseChunks = listChanges(base, merged.base).length > 0 && (await encodeChunks(toDraftCatalogue(merged.base)));
+
+  if (!dryRun) {
+    await updateDraft(db, { before: draft, after: merged.draft, changes: drafted }, signature);
+    if (snapshot) await commitPublication(db, { replaces: live, snapshot, signature });
+    if (baseChunks) await writeImportBase(db, baseChunks);
+  }
+  return { published, drafted, kept: merged.kept };
 }

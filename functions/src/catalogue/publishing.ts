@@ -1,61 +1,61 @@
-import type { Firestore } from 'firebase-admin/firestore';
-import { changesBetween } from '../../../src/domain/admin/changes';
-import { findProblems } from '../../../src/domain/admin/problems';
-import type { Publication, Review } from '../../../src/domain/admin/protocol';
-import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
-import { fingerprint } from '../fingerprint';
-import { publications } from '../firestore/layout';
+import { buildOverview, type Overview } from '../../../src/domain/admin/overview';
+import type { Problem } from '../../../src/domain/admin/problems';
+import type { Publication, Review, RollbackRequest } from '../../../src/domain/admin/protocol';
+import { findSizeError, planRelease } from '../../../src/domain/admin/release';
 import { ApiError } from '../ApiError';
-import { readDraft, type Signature } from './drafts';
-import { goLive, readLive, type Live } from './publications';
-import { readSnapshot } from './snapshots';
+import { fingerprint } from '../fingerprint';
+import type { CatalogueStore } from './catalogueStore';
+import type { Signature } from './drafts';
+import { assertLiveNumber, commitPublication, createSnapshot, readPublishedCatalogue } from './publications';
 
-/** The list of changes depends on both sides, so a review goes stale when either moves. */
-function reviewVersion(live: Live, draft: AuthoredCatalogue): string {
-  return fingerprint([live.publication?.snapshot, draft]);
-}
-
-export function requirePublishable(catalogue: AuthoredCatalogue): void {
-  const problems = findProblems(catalogue);
+export function assertNoProblems(problems: Problem[]): void {
   if (problems.length > 0) throw new ApiError('invalid', 'Nothing was published. Mend these first:', { problems });
 }
 
-export function reviewDraft(db: Firestore): Promise<Review> {
-  return db.runTransaction(
-    async (transaction) => {
-      const live = await readLive(db, transaction);
-      const draft = await readDraft(db, transaction);
-      return {
-        version: reviewVersion(live, draft),
-        changes: changesBetween(live.catalogue, draft),
-        problems: findProblems(draft),
-      };
-    },
-    { readOnly: true },
-  );
+/** `version` changes with the draft and with the live catalogue. Fails if `reviewedVersion` is given and differs. */
+export async function readRelease(store: CatalogueStore, reviewedVersion?: string) {
+  const [draft, live] = await Promise.all([store.readDraft(), store.readLive()]);
+  const version = fingerprint([live.publication?.snapshot, [...draft.entries.values()].map((entry) => entry.version)]);
+  if (reviewedVersion !== undefined && reviewedVersion !== version) {
+    throw new ApiError('conflict', 'The list of changes is no longer the one you saw. Look it over again.');
+  }
+  const release = await planRelease({ draft: draft.items, live: live.items }, store.findMissingMedia);
+  return { draft, live, version, release };
 }
 
-export function publishDraft(db: Firestore, reviewed: string | undefined, signature: Signature): Promise<Publication> {
-  return db.runTransaction(async (transaction) => {
-    const live = await readLive(db, transaction);
-    const draft = await readDraft(db, transaction);
-    if (reviewed !== undefined && reviewed !== reviewVersion(live, draft)) {
-      throw new ApiError(
-        'conflict',
-        'The list of changes is no longer the one you saw. Look it over and publish again.',
-      );
-    }
-    requirePublishable(draft);
-    return goLive(db, transaction, { replaces: live, catalogue: draft, signature });
-  });
+export async function readOverview(store: CatalogueStore): Promise<Overview> {
+  const { draft, live, release } = await readRelease(store);
+  const restorableItems = new Map([...live.items, ...draft.removedItems].filter(([key]) => !draft.items.has(key)));
+  return buildOverview(draft.items, [...restorableItems.values()], release);
 }
 
-/** The draft stays as it is, so a rollback loses nobody's work. */
-export async function rollBack(db: Firestore, to: number, signature: Signature): Promise<Publication> {
-  const restores = (await publications(db).doc(String(to)).get()).data();
-  if (!restores) throw new ApiError('not-found', `There is no publication ${to}.`);
-  const catalogue = await readSnapshot(db, restores);
-  return db.runTransaction(async (transaction) =>
-    goLive(db, transaction, { replaces: await readLive(db, transaction), catalogue, signature, restores }),
-  );
+export async function reviewDraft(store: CatalogueStore): Promise<Review> {
+  const { version, release } = await readRelease(store);
+  const { items, changes, problems, leftOut } = release;
+  return { version, changes, problems, leftOut, sizeError: changes.length > 0 ? findSizeError(items) : null };
+}
+
+export async function publishDraft(
+  store: CatalogueStore,
+  reviewedVersion: string | undefined,
+  signature: Signature,
+): Promise<Publication> {
+  const { live, release } = await readRelease(store, reviewedVersion);
+  assertNoProblems(release.problems);
+  // If every change is left out, success would be misleading.
+  if (release.changes.length === 0) assertNoProblems(release.leftOut);
+  return commitPublication(store.db, { replaces: live, snapshot: await createSnapshot(release.items), signature });
+}
+
+/** Leaves the draft unchanged. */
+export async function rollBack(
+  store: CatalogueStore,
+  { to, basedOn }: RollbackRequest,
+  signature: Signature,
+): Promise<Publication> {
+  const live = await store.readLive();
+  if (basedOn !== undefined) assertLiveNumber(live.publication, basedOn);
+  const { publication, items } = await readPublishedCatalogue(store, to);
+  const snapshot = await createSnapshot(items);
+  return commitPublication(store.db, { replaces: live, snapshot, signature, restores: publication });
 }

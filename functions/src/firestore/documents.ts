@@ -50,6 +50,8 @@ export const StoredDraftSchema = v.object({
   version: v.string(),
   updatedAt: v.string(),
   updatedBy: v.string(),
+  /** A removed item keeps its document, so that it can be restored. */
+  removed: v.optional(v.boolean(), false),
 });
 export type StoredDraft = v.InferOutput<typeof StoredDraftSchema>;
 
@@ -63,6 +65,7 @@ export const StoredPublicationSchema = v.object({
 export type StoredPublication = v.InferOutput<typeof StoredPublicationSchema>;
 
 export const ChunkSchema = v.object({ index: v.number(), bytes: v.instance(Buffer) });
+export type Chunk = v.InferOutput<typeof ChunkSchema>;
 
 export const LastImportSchema = v.object({ json: v.string() });
 

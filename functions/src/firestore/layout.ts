@@ -1,13 +1,17 @@
 import type { DocumentData, Firestore, FirestoreDataConverter } from 'firebase-admin/firestore';
 import * as v from 'valibot';
-import type { ItemKind } from '../../../src/domain/admin/draft';
+import type { ItemKind } from '../../../src/domain/admin/item';
 import * as documents from './documents';
 
 function checkedBy<Value extends DocumentData>(schema: v.GenericSchema<unknown, Value>): FirestoreDataConverter<Value> {
   return { toFirestore: (value: DocumentData) => value, fromFirestore: (stored) => v.parse(schema, stored.data()) };
 }
 
-const DRAFT_COLLECTIONS: Record<ItemKind, string> = { exercises: 'draftExercises', programmes: 'draftProgrammes' };
+const DRAFT_COLLECTIONS: Record<ItemKind, string> = {
+  exercises: 'draftExercises',
+  programmes: 'draftProgrammes',
+  terms: 'draftTerms',
+};
 
 export const users = (db: Firestore) => db.collection('users').withConverter(checkedBy(documents.UserSchema));
 
@@ -37,5 +41,9 @@ export const chunks = (db: Firestore, publication: number) =>
 export const livePointer = (db: Firestore) =>
   db.doc('catalogue/live').withConverter(checkedBy(documents.StoredPublicationSchema));
 
+/** Format 1's record of the last import. The next import replaces it with `lastImportChunks`. */
 export const lastImport = (db: Firestore) =>
   db.doc('catalogue/lastImport').withConverter(checkedBy(documents.LastImportSchema));
+
+export const lastImportChunks = (db: Firestore) =>
+  lastImport(db).collection('chunks').withConverter(checkedBy(documents.ChunkSchema));

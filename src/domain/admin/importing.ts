@@ -1,76 +1,93 @@
-import type { AuthoredCatalogue } from '../catalogue/edition';
-import { byId, labelOf, type Item, type ItemKind, type ItemLabel } from './draft';
+import * as v from 'valibot';
+import { listChanges } from './changes';
+import { isSameContent, stripMetadata } from './content';
+import { DRAFT_SCHEMAS, type DraftExercise } from './draftSchemas';
+import { assignElementKeys } from './elementKeys';
+import { dropCompetingListChanges, dropUnfittingChanges, inheritCautions } from './importFit';
+import { formatItemKey, getItemKind, isExercise, type Item, type ItemIndex, type ItemLabel } from './item';
+import { mergeItems, type Versions } from './merge';
+import { excludeProblems, findProblems } from './problems';
+import { trackTranslations } from './translations';
+import { applyUpdates, applyValidUpdates } from './updates';
 
-/** The version of each item that earlier imports brought, as pairs of id and version. */
-export type ImportedVersions = Record<ItemKind, [string, string][]>;
-
-export interface Desk {
-  draft: AuthoredCatalogue;
-  live: AuthoredCatalogue;
-  imported: ImportedVersions;
+export interface ImportState {
+  draft: ItemIndex;
+  live: ItemIndex;
+  /** Each item as earlier imports delivered it: the common ancestor of the editors' version and the incoming one. */
+  base: ItemIndex;
 }
 
-type VersionOf = (item: Item) => string;
+interface ItemMerge {
+  item: Item | undefined;
+  /** The part of the incoming item that was merged, and so its next base. */
+  merged: Item | undefined;
+  /** True if an editor's change prevailed over part of the incoming item. */
+  isPartial: boolean;
+}
 
-/** One kind's items while an import is merged into them. */
-function mergerOf<Kind extends ItemKind>(kind: Kind, desk: Desk, incoming: AuthoredCatalogue, versionOf: VersionOf) {
-  const draft = byId<Item<Kind>>(desk.draft[kind]);
-  const live = byId<Item<Kind>>(desk.live[kind]);
-  const offered = byId<Item<Kind>>(incoming[kind]);
-  const imported = new Map(desk.imported[kind]);
-  const kept: ItemLabel[] = [];
-  const withdrawnIds = [...imported.keys()].filter((id) => !offered.has(id));
+function areExercises(versions: Versions<Item>): versions is Versions<DraftExercise> {
+  return isExercise(versions.base);
+}
 
-  /** Brings one item, or its withdrawal, as far as it can go without undoing or publishing an editor's work. */
-  function merge(id: string, fits = { draft: true, live: true }) {
-    const item = offered.get(id);
-    const version = item && versionOf(item);
-    if (version === imported.get(id)) return;
-    const isUntouched = (held: Item | undefined) => [version, imported.get(id)].includes(held && versionOf(held));
-    if (!fits.draft || !isUntouched(draft.get(id))) {
-      const known = draft.get(id) ?? item ?? live.get(id);
-      if (known) kept.push(labelOf(kind, known));
-      return;
-    }
-    if (fits.live && isUntouched(live.get(id))) assign(live, id, item);
-    assign(draft, id, item);
-    assign(imported, id, version);
+/** Returns undefined if the combined edits are not a valid item. */
+function mergeFields(versions: Versions<Item>): ItemMerge | undefined {
+  const { local } = versions;
+  const base = assignElementKeys(stripMetadata(versions.base), [local]);
+  const fitting = areExercises(versions) ? dropUnfittingChanges(versions) : versions.remote;
+  const remote = dropCompetingListChanges({
+    base,
+    local,
+    remote: assignElementKeys(stripMetadata(fitting), [base, local]),
+  });
+  const { item, conflicts } = mergeItems({ base, local, remote });
+  const adjusted = areExercises(versions) && isExercise(item) ? inheritCautions(item, versions) : item;
+  const result = v.safeParse(DRAFT_SCHEMAS[getItemKind(item)], trackTranslations(adjusted));
+  if (!result.success) return undefined;
+  const isPartial = conflicts.length > 0 || !isSameContent(remote, versions.remote);
+  return { item: result.output, merged: remote, isPartial };
+}
+
+/** Returns undefined if the editors' version must stay as it is. */
+function mergeItem({ base, local, remote }: Versions<Item | undefined>): ItemMerge | undefined {
+  if (isSameContent(local, remote)) return { item: local, merged: remote, isPartial: false };
+  if (base && local && remote) return mergeFields({ base, local, remote });
+  if (isSameContent(local, base))
+    return { item: remote && assignElementKeys(remote), merged: remote, isPartial: false };
+  return undefined;
+}
+
+/** Merges each item that differs between `base` and `remote` into `local`, unless that gives `local` a new problem. */
+function mergeCatalogue({ base, local, remote }: Versions<ItemIndex>) {
+  const changes = listChanges(base, remote);
+  const merges = new Map<string, ItemMerge>();
+  for (const key of changes.map(formatItemKey)) {
+    const merge = mergeItem({ base: base.get(key), local: local.get(key), remote: remote.get(key) });
+    if (merge) merges.set(key, merge);
   }
-
-  return { draft, live, imported, kept, withdrawnIds, merge };
-}
-
-function assign<Value>(map: Map<string, Value>, id: string, value: Value | undefined) {
-  if (value === undefined) map.delete(id);
-  else map.set(id, value);
+  const existingProblems = findProblems(local);
+  const { items, appliedUpdates } = applyValidUpdates(
+    local,
+    new Map([...merges].map(([key, { item }]) => [key, item])),
+    (updated) => excludeProblems(findProblems(updated), existingProblems),
+  );
+  const isKept = (key: string) => !appliedUpdates.has(key) || merges.get(key)?.isPartial;
+  return {
+    items,
+    nextBase: applyUpdates(base, new Map([...appliedUpdates.keys()].map((key) => [key, merges.get(key)?.merged]))),
+    kept: changes.filter((change) => isKept(formatItemKey(change))).map(({ kind, id, title }) => ({ kind, id, title })),
+  };
 }
 
 /**
- * Merges a catalogue that is maintained in files. An item that differs from what the last import left has been
- * changed, removed or rolled back by an editor, and stays as it is. `kept` names those that had something to receive.
+ * Merges a catalogue that is maintained in files into the draft and into the live catalogue, field by field. Editors'
+ * changes prevail, and those that are only in the draft stay unpublished. `kept` lists the items that did not take all of
+ * their incoming changes.
  */
 export function mergeImport(
-  desk: Desk,
-  incoming: AuthoredCatalogue,
-  versionOf: VersionOf,
-): Desk & { kept: ItemLabel[] } {
-  const exercises = mergerOf('exercises', desk, incoming, versionOf);
-  const programmes = mergerOf('programmes', desk, incoming, versionOf);
-
-  // In this order no programme is ever left with a missing exercise.
-  for (const { id } of incoming.exercises) exercises.merge(id);
-  for (const { id, plan } of incoming.programmes) {
-    const isWholeIn = (known: ReadonlyMap<string, Item>) => plan.flat().every((exerciseId) => known.has(exerciseId));
-    programmes.merge(id, { draft: isWholeIn(exercises.draft), live: isWholeIn(exercises.live) });
-  }
-  for (const id of programmes.withdrawnIds) programmes.merge(id);
-  const inUse = new Set([...programmes.draft.values(), ...programmes.live.values()].flatMap(({ plan }) => plan.flat()));
-  for (const id of exercises.withdrawnIds) exercises.merge(id, { draft: !inUse.has(id), live: true });
-
-  return {
-    draft: { exercises: [...exercises.draft.values()], programmes: [...programmes.draft.values()] },
-    live: { exercises: [...exercises.live.values()], programmes: [...programmes.live.values()] },
-    imported: { exercises: [...exercises.imported], programmes: [...programmes.imported] },
-    kept: [...exercises.kept, ...programmes.kept],
-  };
+  { draft, live, base }: ImportState,
+  incoming: ItemIndex,
+): ImportState & { kept: ItemLabel[] } {
+  const { items, nextBase, kept } = mergeCatalogue({ base, local: draft, remote: incoming });
+  // The live catalogue takes only what the draft took, or the next publication would undo the rest.
+  return { draft: items, live: mergeCatalogue({ base, local: live, remote: nextBase }).items, base: nextBase, kept };
 }

@@ -1,11 +1,18 @@
 import { fold } from '../search/words';
+import type { ItemKind } from './item';
+import { ITEM_NAMES } from './valueNames';
 
 const MAX_SLUG_LENGTH = 60;
 
-/** Returns a slug of `title`, with a numeric suffix if it is in `usedIds`: `demi-plie-2`. */
-export function createItemId(title: string, usedIds: ReadonlySet<string>): string {
-  const slug = (fold(title).match(/[a-z0-9]+/g) ?? ['untitled']).join('-').slice(0, MAX_SLUG_LENGTH);
-  let id = slug;
-  for (let suffix = 2; usedIds.has(id); suffix++) id = `${slug}-${suffix}`;
-  return id;
+/** Returns `name`, with the first free numeric suffix if it is in `usedNames`: `demi-plie-2`. */
+export function makeUnique(name: string, usedNames: ReadonlySet<string | undefined>): string {
+  let uniqueName = name;
+  for (let suffix = 2; usedNames.has(uniqueName); suffix++) uniqueName = `${name}-${suffix}`;
+  return uniqueName;
+}
+
+/** Returns a unique slug of `title`, or of the kind's name if `title` has no Latin letter or digit. */
+export function createItemId(kind: ItemKind, title: string, usedIds: ReadonlySet<string>): string {
+  const words = fold(title).match(/[a-z0-9]+/g) ?? [ITEM_NAMES[kind]];
+  return makeUnique(words.join('-').slice(0, MAX_SLUG_LENGTH), usedIds);
 }

@@ -1,74 +1,210 @@
 import * as v from 'valibot';
-import type { AuthoredCatalogue } from '../catalogue/edition';
-import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC, type AuthoredExercise } from '../catalogue/exercise';
-import type { AuthoredProgramme } from '../catalogue/programme';
-import { byId, ItemLabelSchema, labelOf } from './draft';
+import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC } from '../catalogue/exercise';
+import {
+  isBlankText,
+  type DraftExercise,
+  type DraftProgramme,
+  type DraftTerm,
+  type DraftVariant,
+} from './draftSchemas';
+import {
+  createTitleLookup,
+  formatItemKey,
+  getItemLabel,
+  isExercise,
+  isProgramme,
+  ItemLabelSchema,
+  type Item,
+  type ItemIndex,
+  type ItemReference,
+  type TitleLookup,
+} from './item';
+import { listMediaReferences } from './references';
 
-export const ProblemSchema = v.object({ ...ItemLabelSchema.entries, field: v.string(), message: v.string() });
+export const ProblemSchema = v.object({
+  ...ItemLabelSchema.entries,
+  field: v.string(),
+  message: v.string(),
+  /** The key of the referenced item, if the problem is a broken reference. */
+  target: v.optional(v.string()),
+});
 export type Problem = v.InferOutput<typeof ProblemSchema>;
-export type FieldProblem = Pick<Problem, 'field' | 'message'>;
+export type FieldProblem = Pick<Problem, 'field' | 'message' | 'target'>;
 
-function unless(holds: unknown, field: string, message: string): FieldProblem[] {
-  return holds ? [] : [{ field, message }];
+export interface ValidationContext {
+  /** The items that may be referenced, by item key. */
+  items: ReadonlyMap<string, { id: string; kind?: string; prerequisiteIds?: string[] }>;
+  /** Also knows removed items. */
+  getTitle: TitleLookup;
+  missingMediaIds?: ReadonlySet<string>;
 }
 
-export function exerciseProblems(exercise: AuthoredExercise): FieldProblem[] {
-  const { durationSec } = exercise;
+function checkField(isValid: unknown, field: string, message: string): FieldProblem[] {
+  return isValid ? [] : [{ field, message }];
+}
+
+interface ReferenceRule extends ItemReference {
+  field: string;
+  /** Precedes the referenced item's title in the message. */
+  subject: string;
+  requiredKind?: string;
+}
+
+function checkReference(rule: ReferenceRule, { items, getTitle }: ValidationContext): FieldProblem[] {
+  const { field, subject, requiredKind } = rule;
+  const target = formatItemKey(rule);
+  const item = items.get(target);
+  if (item && (!requiredKind || item.kind === requiredKind)) return [];
+  const reason = item ? `is not a ${requiredKind}` : 'is not in the draft';
+  return [{ field, target, message: `${subject} “${getTitle(rule)}”, which ${reason}` }];
+}
+
+function validateVariant(variant: DraftVariant, durationSec: number): FieldProblem[] {
   return [
-    ...unless(exercise.title.en, 'title.en', 'Write an English title'),
-    ...unless(
+    ...variant.cues.flatMap(({ atSec, text }, index) => [
+      ...checkField(text.en, `cues.${index}.text.en`, `Write cue ${index + 1} in English`),
+      ...checkField(atSec <= durationSec, `cues.${index}.atSec`, `Cue ${index + 1} comes after the exercise has ended`),
+    ]),
+    ...checkField(variant.videoId, 'videoId', 'Choose a video'),
+    ...checkField(variant.posterId, 'posterId', 'Choose a picture'),
+    ...checkField(variant.voiceTrackIds.en, 'voiceTrackIds.en', 'Choose an English voice'),
+  ];
+}
+
+function validateSides({ sides, twoSided, durationSec }: DraftExercise): FieldProblem[] {
+  const problems = sides.flatMap(({ fromSec, toSec }, index) =>
+    checkField(
+      fromSec < toSec && toSec <= durationSec,
+      `sides.${index}.toSec`,
+      `Side ${index + 1} must end after it starts, and within the exercise`,
+    ),
+  );
+  const [first, second] = sides;
+  if (!first) return [];
+  if (!second) return [...problems, ...checkField(!twoSided, 'twoSided', 'Time both sides, or neither')];
+  return [
+    ...problems,
+    ...checkField(twoSided, 'twoSided', 'Two sides are timed, but it is not done on both sides'),
+    ...checkField(second.fromSec >= first.toSec, 'sides.1.fromSec', 'Side 2 starts before side 1 has ended'),
+  ];
+}
+
+function validateExercise(exercise: DraftExercise, context: ValidationContext): FieldProblem[] {
+  const { durationSec, easierVariant, mistake } = exercise;
+  const variantProblems = easierVariant ? validateVariant(easierVariant, durationSec) : [];
+  return [
+    ...checkField(exercise.title.en, 'title.en', 'Write an English title'),
+    ...checkField(
       durationSec >= MIN_EXERCISE_SEC && durationSec <= MAX_EXERCISE_SEC,
       'durationSec',
       `Make it last from ${MIN_EXERCISE_SEC} to ${MAX_EXERCISE_SEC} seconds`,
     ),
-    ...exercise.cues.flatMap(({ atSec, text }, index) => [
-      ...unless(text.en, `cues.${index}.text.en`, `Write cue ${index + 1} in English`),
-      ...unless(atSec <= durationSec, `cues.${index}.atSec`, `Cue ${index + 1} comes after the exercise has ended`),
-    ]),
-    ...exercise.sides.flatMap(({ fromSec, toSec }, index) =>
-      unless(
-        fromSec < toSec && toSec <= durationSec,
-        `sides.${index}.toSec`,
-        `Side ${index + 1} must end after it starts, and within the exercise`,
-      ),
+    ...checkField(!mistake || mistake.en || isBlankText(mistake), 'mistake.en', 'Write the mistake in English'),
+    ...validateVariant(exercise, durationSec),
+    ...checkField(exercise.musicTrackId, 'musicTrackId', 'Choose a piano track'),
+    ...validateSides(exercise),
+    ...exercise.termIds.flatMap((id) =>
+      checkReference({ kind: 'terms', id, field: 'termIds', subject: 'It uses the term' }, context),
     ),
-    ...unless(exercise.videoId, 'videoId', 'Choose a video'),
-    ...unless(exercise.posterId, 'posterId', 'Choose a picture'),
-    ...unless(exercise.musicTrackId, 'musicTrackId', 'Choose a piano track'),
-    ...unless(exercise.voiceTrackIds.en, 'voiceTrackIds.en', 'Choose an English voice'),
+    ...variantProblems.map(({ field, message }) => ({
+      field: `easierVariant.${field}`,
+      message: `${message} (easier variant)`,
+    })),
   ];
 }
 
-/** A hidden programme reaches no learner, so it may stay unfinished. */
-export function programmeProblems(
-  programme: AuthoredProgramme,
-  exercises: ReadonlyMap<string, unknown>,
-): FieldProblem[] {
-  const { kind, days, plan } = programme;
-  if (!programme.published) return [];
+function validateNextProgramme({ id, nextProgrammeId }: DraftProgramme, context: ValidationContext): FieldProblem[] {
+  if (!nextProgrammeId) return [];
+  const field = 'nextProgrammeId';
+  const subject = 'Its next course is';
   return [
-    ...unless(programme.title.en, 'title.en', 'Write an English title'),
-    ...unless(programme.coverId, 'coverId', 'Choose a cover picture'),
-    ...unless(kind === 'goal' || days === 1, 'days', 'A special has one day'),
-    ...unless(plan.length === days, 'days', `Its length in days is ${days}, but its plan has ${plan.length}`),
-    ...plan.flatMap((ids, day) => [
-      ...unless(ids.length > 0, `plan.${day}`, `Day ${day + 1} has no exercises`),
-      ...[...new Set(ids)].flatMap((id) =>
-        unless(exercises.has(id), `plan.${day}`, `Day ${day + 1} uses “${id}”, which is not among the exercises`),
-      ),
-    ]),
+    ...checkField(nextProgrammeId !== id, field, 'A course cannot follow itself'),
+    ...checkReference({ kind: 'programmes', id: nextProgrammeId, field, subject, requiredKind: 'goal' }, context),
   ];
 }
 
-/** Everything that keeps a draft from being published. */
-export function findProblems({ exercises, programmes }: AuthoredCatalogue): Problem[] {
-  const known = byId(exercises);
+function validateProgramme(programme: DraftProgramme, context: ValidationContext): FieldProblem[] {
+  const { kind, plan } = programme;
   return [
-    ...exercises.flatMap((item) =>
-      exerciseProblems(item).map((found) => ({ ...labelOf('exercises', item), ...found })),
+    ...checkField(programme.title.en, 'title.en', 'Write an English title'),
+    ...checkField(programme.coverId, 'coverId', 'Choose a cover picture'),
+    ...checkField(plan.length > 0, 'days', 'Add a day'),
+    ...checkField(kind === 'goal' || plan.length <= 1, 'days', 'A special has one day'),
+    ...plan.flatMap((exerciseIds, index) => {
+      const [field, day] = [`plan.${index}`, `Day ${index + 1}`];
+      return [
+        ...checkField(exerciseIds.length > 0, field, `${day} has no exercises`),
+        ...[...new Set(exerciseIds)].flatMap((id) =>
+          checkReference({ kind: 'exercises', id, field, subject: `${day} uses` }, context),
+        ),
+      ];
+    }),
+    ...programme.dayTitles.flatMap((title, index) =>
+      checkField(
+        title.en || isBlankText(title),
+        `dayTitles.${index}.en`,
+        `Write the title of day ${index + 1} in English`,
+      ),
     ),
-    ...programmes.flatMap((item) =>
-      programmeProblems(item, known).map((found) => ({ ...labelOf('programmes', item), ...found })),
-    ),
+    ...validateNextProgramme(programme, context),
   ];
+}
+
+function isOwnPrerequisite(term: DraftTerm, { items }: ValidationContext): boolean {
+  const reachedIds = new Set(term.prerequisiteIds);
+  // Set iteration also visits the ids added during it.
+  for (const id of reachedIds) {
+    for (const nextId of items.get(formatItemKey({ kind: 'terms', id }))?.prerequisiteIds ?? []) reachedIds.add(nextId);
+  }
+  return reachedIds.has(term.id);
+}
+
+function validateTerm(term: DraftTerm, context: ValidationContext): FieldProblem[] {
+  const lessonRule = {
+    kind: 'exercises',
+    field: 'lessonId',
+    subject: 'Its lesson is',
+    requiredKind: 'lesson',
+  } as const;
+  return [
+    ...checkField(term.name.en, 'name.en', 'Write an English name'),
+    ...checkField(term.meaning.en, 'meaning.en', 'Write the meaning in English'),
+    ...checkField(term.pictureId, 'pictureId', 'Choose a picture'),
+    ...(term.lessonId ? checkReference({ ...lessonRule, id: term.lessonId }, context) : []),
+    ...term.prerequisiteIds.flatMap((id) =>
+      checkReference({ kind: 'terms', id, field: 'prerequisiteIds', subject: 'It comes after' }, context),
+    ),
+    ...checkField(!isOwnPrerequisite(term, context), 'prerequisiteIds', 'A term to learn first leads back to this one'),
+  ];
+}
+
+function validateFields(item: Item, context: ValidationContext): FieldProblem[] {
+  if (isExercise(item)) return validateExercise(item, context);
+  return isProgramme(item) ? validateProgramme(item, context) : validateTerm(item, context);
+}
+
+function validateMedia(item: Item, { missingMediaIds }: ValidationContext): FieldProblem[] {
+  if (!missingMediaIds?.size) return [];
+  return listMediaReferences(item).flatMap(({ path, label, mediaId }) =>
+    checkField(!missingMediaIds.has(mediaId), path, `${label}: “${mediaId}” could not be found on the media host`),
+  );
+}
+
+/** Returns what keeps `item` from being published. A hidden programme reaches no learner, so it may stay unfinished. */
+export function validateItem(item: Item, context: ValidationContext): FieldProblem[] {
+  if (isProgramme(item) && !item.published) return [];
+  return [...validateFields(item, context), ...validateMedia(item, context)];
+}
+
+export function findProblems(items: ItemIndex, options: Partial<Omit<ValidationContext, 'items'>> = {}): Problem[] {
+  const context = { items, getTitle: createTitleLookup(items), ...options };
+  return [...items.values()].flatMap((item) =>
+    validateItem(item, context).map((problem) => ({ ...getItemLabel(item), ...problem })),
+  );
+}
+
+export function excludeProblems(problems: readonly Problem[], excluded: readonly Problem[]): Problem[] {
+  const getSignature = (problem: Problem) => `${formatItemKey(problem)} ${problem.field} ${problem.message}`;
+  const excludedSignatures = new Set(excluded.map(getSignature));
+  return problems.filter((problem) => !excludedSignatures.has(getSignature(problem)));
 }

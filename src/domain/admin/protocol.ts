@@ -2,13 +2,19 @@ import * as v from 'valibot';
 import { ApiErrorSchema } from '../apiError';
 import { InstantSchema, createIntegerSchema } from '../values';
 import { CHANGE_TYPES, ChangeSchema } from './changes';
-import { DRAFT_SCHEMAS, ItemLabelSchema, MAX_ITEMS, type Item, type ItemKind } from './draft';
+import { DifferenceSchema } from './differences';
+import { DRAFT_SCHEMAS } from './draftSchemas';
+import { MEDIA_TYPES } from './fieldTypes';
+import { ItemLabelSchema, MAX_ITEMS, type Item, type ItemKind } from './item';
 import { ProblemSchema } from './problems';
 
 export const MAX_SAVES = 500;
+export const MAX_SAVE_BYTES = 4_000_000;
 
-/** Names the content of an item, or of the whole draft. */
+/** An opaque identifier of the content of an item, or of the whole draft. */
 export const VersionSchema = v.pipe(v.string(), v.maxLength(64));
+
+export const PublicationNumberSchema = createIntegerSchema(1, Number.MAX_SAFE_INTEGER);
 
 export interface DraftEntry<Kind extends ItemKind = ItemKind> {
   item: Item<Kind>;
@@ -17,49 +23,87 @@ export interface DraftEntry<Kind extends ItemKind = ItemKind> {
   updatedBy: string;
 }
 
-export function draftEntriesSchema<Kind extends ItemKind>(
-  kind: Kind,
-): v.GenericSchema<unknown, { entries: DraftEntry<Kind>[] }> {
+export function createEntrySchema<Kind extends ItemKind>(kind: Kind): v.GenericSchema<unknown, DraftEntry<Kind>> {
   const item: v.GenericSchema<unknown, Item<Kind>> = DRAFT_SCHEMAS[kind];
-  return v.object({
-    entries: v.array(v.object({ item, version: VersionSchema, updatedAt: InstantSchema, updatedBy: v.string() })),
-  });
+  return v.object({ item, version: VersionSchema, updatedAt: InstantSchema, updatedBy: v.string() });
 }
 
-/** `basedOn` is the version that the editor started from, or null for a new item. */
 export interface Save<Kind extends ItemKind = ItemKind> {
   item: Item<Kind>;
+  /** The version that the editor started from, or null for a new item. */
   basedOn: string | null;
 }
 
-function distinctList<Value>(element: v.GenericSchema<unknown, Value>, most: number, idOf: (value: Value) => string) {
+export interface ParsedSave extends Save {
+  /** The fields of `item` that are schema defaults because the request lacked them. */
+  omittedFields: string[];
+}
+
+function createDistinctListSchema<Element>(
+  element: v.GenericSchema<unknown, Element>,
+  maxLength: number,
+  getId: (element: Element) => string,
+) {
   return v.pipe(
     v.array(v.unknown()),
-    v.maxLength(most, `Send at most ${most} at once`),
+    v.maxLength(maxLength, `Send at most ${maxLength} at once`),
     v.array(element),
-    v.check((list) => new Set(list.map(idOf)).size === list.length, 'Each id may appear only once'),
+    v.check((list) => new Set(list.map(getId)).size === list.length, 'Each id may appear only once'),
   );
 }
 
-export function savesSchema(kind: ItemKind) {
-  const save = v.object({ item: DRAFT_SCHEMAS[kind], basedOn: v.nullable(VersionSchema) });
-  return v.object({ saves: distinctList<Save>(save, MAX_SAVES, ({ item }) => item.id) });
+const RawSaveSchema = v.object({ item: v.looseObject({}) });
+
+export function createSavesSchema(kind: ItemKind) {
+  const save = v.lazy((input) =>
+    v.pipe(
+      v.object({ item: DRAFT_SCHEMAS[kind], basedOn: v.nullable(VersionSchema) }),
+      v.transform((parsed): ParsedSave => {
+        const sentItem = v.parse(RawSaveSchema, input).item;
+        return { ...parsed, omittedFields: Object.keys(parsed.item).filter((name) => !(name in sentItem)) };
+      }),
+    ),
+  );
+  return v.object({ saves: createDistinctListSchema(save, MAX_SAVES, ({ item }) => item.id) });
 }
 
-/** What publishing would do now. */
+export const RestoreRequestSchema = v.object({
+  basedOn: v.nullable(VersionSchema),
+  /** Defaults to the live version, or for a removed item to its last draft. */
+  publication: v.optional(PublicationNumberSchema),
+});
+export type RestoreRequest = v.InferOutput<typeof RestoreRequestSchema>;
+
+export const MediaIdsSchema = v.object(v.entriesFromList(MEDIA_TYPES, v.array(v.string())));
+
+/** What publishing would do now. The lists are those of `Release`. */
 export const ReviewSchema = v.object({
   version: VersionSchema,
   changes: v.array(ChangeSchema),
   problems: v.array(ProblemSchema),
+  leftOut: v.array(ProblemSchema),
+  /** Blocks the publication unless it is null. */
+  sizeError: v.nullable(v.string()),
 });
 export type Review = v.InferOutput<typeof ReviewSchema>;
 
-/** With the version of a review, nothing is published that the editor has not seen listed. */
+export const DIFF_PAGE_SIZE = 25;
+
+const ItemDiffSchema = v.object({
+  ...ChangeSchema.entries,
+  differences: v.array(DifferenceSchema),
+  /** The draft version that was compared, in a diff of the draft. */
+  version: v.optional(VersionSchema),
+});
+export type ItemDiff = v.InferOutput<typeof ItemDiffSchema>;
+
+export const DiffPageSchema = v.object({ total: v.number(), changes: v.array(ItemDiffSchema) });
+export type DiffPage = v.InferOutput<typeof DiffPageSchema>;
+
+/** With `reviewed`, the request fails if the draft or the live catalogue has changed since that review. */
 export const PublishRequestSchema = v.object({ reviewed: v.optional(VersionSchema) });
 
-export const PublicationNumberSchema = createIntegerSchema(1, Number.MAX_SAFE_INTEGER);
-
-/** The one with the highest number is what learners see. */
+/** The publication with the highest number is live. */
 export const PublicationSchema = v.object({
   number: PublicationNumberSchema,
   publishedAt: InstantSchema,
@@ -68,31 +112,42 @@ export const PublicationSchema = v.object({
   restores: v.nullable(PublicationNumberSchema),
   exercises: v.number(),
   programmes: v.number(),
+  terms: v.optional(v.number(), 0),
   ...v.entriesFromList(CHANGE_TYPES, v.number()),
 });
 export type Publication = v.InferOutput<typeof PublicationSchema>;
 
-export const PublicationsSchema = v.object({ publications: v.array(PublicationSchema) });
+export const RollbackRequestSchema = v.object({
+  to: PublicationNumberSchema,
+  /** The request fails unless this publication is still live. */
+  basedOn: v.optional(PublicationNumberSchema),
+});
+export type RollbackRequest = v.InferOutput<typeof RollbackRequestSchema>;
 
-export const RollbackRequestSchema = v.object({ to: PublicationNumberSchema });
+function createImportListSchema<Kind extends ItemKind>(kind: Kind) {
+  return createDistinctListSchema<Item<Kind>>(DRAFT_SCHEMAS[kind], MAX_ITEMS[kind], ({ id }) => id);
+}
 
 export const ImportRequestSchema = v.object({
-  exercises: distinctList(DRAFT_SCHEMAS.exercises, MAX_ITEMS.exercises, ({ id }) => id),
-  programmes: distinctList(DRAFT_SCHEMAS.programmes, MAX_ITEMS.programmes, ({ id }) => id),
+  exercises: createImportListSchema('exercises'),
+  programmes: createImportListSchema('programmes'),
+  /** Without it, the terms stay as they are. */
+  terms: v.optional(createImportListSchema('terms')),
   dryRun: v.boolean(),
 });
+export type ImportRequest = v.InferOutput<typeof ImportRequestSchema>;
 
 export const ImportReportSchema = v.object({
-  /** What changes for learners. */
+  /** Changes to the live catalogue. */
   published: v.array(ChangeSchema),
-  /** What changes in the draft. */
+  /** Changes to the draft. */
   drafted: v.array(ChangeSchema),
-  /** What stays as the editors have it. */
+  /** The items in which an editor's change prevailed. */
   kept: v.array(ItemLabelSchema),
 });
 export type ImportReport = v.InferOutput<typeof ImportReportSchema>;
 
-/** A refusal to publish also lists every problem. */
+/** A rejected publication also lists every problem. */
 export const AdminErrorSchema = v.object({
   error: v.object({ ...ApiErrorSchema.entries.error.entries, problems: v.optional(v.array(ProblemSchema)) }),
 });

@@ -7,7 +7,7 @@ import { TermSchema, type AuthoredTerm } from './term';
 export interface AuthoredCatalogue {
   exercises: AuthoredExercise[];
   programmes: AuthoredProgramme[];
-  terms?: AuthoredTerm[];
+  terms: AuthoredTerm[];
 }
 
 /** The published catalogue in one language: the body of `GET /catalogue`. */

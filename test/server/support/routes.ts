@@ -4,7 +4,10 @@ import { learnerRoutes } from '../../../functions/src/routes/learner';
 /** Read from the routers, so that a new route is tested without being listed. */
 function listRoutes(router, prefix = '') {
   return router.stack.flatMap(({ route }) =>
-    Object.keys(route?.methods ?? {}).map((method) => ({ method, url: prefix + route.path.replace(':id', 'step-1') })),
+    Object.keys(route?.methods ?? {}).map((method) => ({
+      method,
+      url: prefix + route.path.replace(':id', 'step-1').replace(':number', '1'),
+    })),
   );
 }
 

@@ -49,12 +49,14 @@ export async function startTestServer() {
   const [db, auth] = [getFirestore(app), getAuth(app)];
   const store = new Map();
   const mailbox = [];
+  const missingMediaIds = new Set();
   const backend = {
     db,
     auth,
     now: () => Date.now(),
     verifier: { verify: async (receipt) => store.get(receipt) ?? null },
     mail: { send: async (mail) => void mailbox.push(mail) },
+    mediaHost: { hasMedia: async (mediaId) => !missingMediaIds.has(mediaId) },
   };
   const listener = platformAround(createApi(backend)).listen(0, LOOPBACK);
   await once(listener, 'listening');
@@ -91,6 +93,7 @@ export async function startTestServer() {
     backend,
     store,
     mailbox,
+    missingMediaIds,
     url,
     guest: callerWith(null),
     callerWith,

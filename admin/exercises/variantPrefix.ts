@@ -1,0 +1,2 @@
+/** The form path to the fields that an exercise and its easier variant both have. */
+export type VariantPrefix = '' | 'easierVariant.';
