@@ -1,6 +1,7 @@
 import type { AuthoredCatalogue } from '../src/domain/catalogue/edition';
 import type { AuthoredExercise } from '../src/domain/catalogue/exercise';
 import type { AuthoredProgramme } from '../src/domain/catalogue/programme';
+import type { AuthoredTerm } from '../src/domain/catalogue/term';
 import { resolveEasierVariant } from './easierVariant';
 import type { ExerciseEntry, Translations } from './entry';
 import { EXERCISE_ENTRIES } from './exercises';
@@ -10,6 +11,7 @@ import { MUSIC_STYLES } from './music';
 import { PROGRAMME_ENTRIES } from './programmes';
 import type { ProgrammeEntry } from './programmes/entry';
 import { choosePieces } from './repertoire';
+import { TERM_ENTRIES } from './terms';
 import { computeTimeline, type Timeline } from './timeline';
 
 /** Leaves an editor room to place a new programme between two others. */
@@ -21,7 +23,7 @@ export function starterCatalogue(): AuthoredCatalogue {
   return {
     exercises: EXERCISE_ENTRIES.map((entry) => buildExercise(entry, pieces.get(entry.id))),
     programmes: PROGRAMME_ENTRIES.map((entry, index) => buildProgramme(entry, (index + 1) * RANK_STEP)),
-    terms: [],
+    terms: TERM_ENTRIES.map((entry, index) => buildTerm(entry, (index + 1) * RANK_STEP)),
   };
 }
 
@@ -76,5 +78,18 @@ function buildProgramme({ coverExerciseId, coverStyle, ...entry }: ProgrammeEntr
     days: entry.plan.length,
     rank,
     published: true,
+  };
+}
+
+function buildTerm(entry: (typeof TERM_ENTRIES)[number], rank: number): AuthoredTerm {
+  return {
+    aliases: [],
+    french: '',
+    pronunciation: { en: '' },
+    prerequisiteIds: [],
+    ...entry,
+    pictureId: `term-${entry.id}`,
+    lessonId: null,
+    rank,
   };
 }

@@ -129,8 +129,10 @@ export const FIXTURE: AuthoredCatalogue = {
     timeOfDay: null,
     isFree: false,
     published: true,
+    dayTitles: [],
     ...programme,
   })),
+  terms: [],
 };
 
 /** The fixture as the app holds it in English, for looking things up. */
