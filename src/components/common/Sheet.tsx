@@ -11,6 +11,8 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 
+const PAN_THRESHOLD = 10;
+
 export interface SheetProps {
   visible: boolean;
   /** Called on the close button, a swipe down, a tap outside, Escape and Android's back. */
@@ -53,6 +55,9 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
             key={width}
             onClose={onClose}
             enablePanDownToClose
+            // By default the pan activates in any direction, and on Android cancels the drag of a slider.
+            activeOffsetY={[-PAN_THRESHOLD, PAN_THRESHOLD]}
+            failOffsetX={[-PAN_THRESHOLD, PAN_THRESHOLD]}
             topInset={insets.top + space.lg}
             keyboardBlurBehavior="restore"
             backgroundComponent={Background}
