@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { CATALOGUE } from './support/catalogue';
+import { findObstructedControls } from './support/obstructions';
 import { completeExercises } from './support/playback';
 import { seedEnrollment } from './support/seedStorage';
 import { clickButton, expect, test } from './support/test';
@@ -19,6 +20,8 @@ async function expectNoViolations(page, screenName) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   expect.soft(seriousViolations, screenName).toEqual([]);
+  // Polls, because the double-tap guard covers the last tap for a moment.
+  await expect.poll(() => findObstructedControls(page), screenName).toEqual([]);
 }
 
 /** Clicks each button in turn, and checks the screen or sheet that it opens. */
@@ -52,7 +55,7 @@ async function checkTab(page, name) {
   await expectNoViolations(page, name);
 }
 
-test.describe('axe finds nothing serious', () => {
+test.describe('no screen has a serious axe violation or an obstructed control', () => {
   test('from Welcome to the summary of a first class', async ({ page }) => {
     await page.clock.install();
     await page.goto('/');
