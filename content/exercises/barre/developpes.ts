@@ -35,6 +35,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cautions: ['hips', 'balance'],
     title: { en: 'Développé to the side', nl: 'Développé opzij', ru: 'Девлоппе в сторону' },
     aliases: ['battement développé à la seconde', 'девелопе', 'батман девелоппе'],
+    termIds: ['developpe', 'fifth-position', 'turnout', 'a-la-seconde'],
     setup: {
       en: 'Stand in fifth, right foot in front, and let the arms settle low.',
       nl: 'Sluit in de vijfde, rechts voor, en laat je armen zakken.',
@@ -93,6 +94,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Enveloppé', nl: 'Enveloppé', ru: 'Анвелоппе' },
     aliases: ['battement enveloppé', 'raccourci', 'анвлоппе', 'обратное девлоппе'],
+    termIds: ['enveloppe', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot in front. This is a développé in reverse.',
       nl: 'Vijfde, rechts voor. Dit is een omgekeerde développé.',
@@ -155,6 +157,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cautions: ['hips', 'back', 'balance'],
     title: { en: 'Attitude front and back', nl: 'Attitude voor en achter', ru: 'Аттитюд вперёд и назад' },
     aliases: ['attitude devant', 'attitude derrière', 'атитюд'],
+    termIds: ['attitude', 'retire', 'first-position', 'arms-low', 'devant', 'derriere'],
     setup: {
       en: 'First position, arms low. In attitude the lifted knee stays bent.',
       nl: 'Eerste positie, armen laag. In attitude blijft je knie gebogen.',
@@ -217,6 +220,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       ru: 'Девлоппе в трёх направлениях',
     },
     aliases: ['battement développé en croix', 'adage', 'девелопе крестом', 'адажио'],
+    termIds: ['developpe', 'arabesque', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot in front. Take a full breath before you begin.',
       nl: 'Vijfde, rechts voor. Adem eerst rustig in en uit.',
@@ -299,6 +303,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     cautions: ['hips', 'back', 'balance'],
     title: { en: 'Slow grand rond de jambe', nl: 'Langzame grand rond de jambe', ru: 'Гран ронд де жамб девлоппе' },
     aliases: ["grand rond de jambe en l'air", 'grand rond de jambe développé', 'гранд рон де жамб', 'адажио'],
+    termIds: ['grand-rond-de-jambe', 'arabesque', 'fifth-position', 'adagio'],
     setup: {
       en: "Fifth, right foot in front, with a leg's length free all round.",
       nl: 'Vijfde, rechts voor, met rondom een beenlengte ruimte.',

@@ -32,6 +32,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Slow petit battement', nl: 'Langzame petit battement', ru: 'Медленный пти батман' },
     aliases: ['petit battement sur le cou-de-pied', 'small beats', 'пти батман сюр ле ку-де-пье'],
+    termIds: ['petit-battement', 'cou-de-pied', 'pointed-foot', 'first-position', 'arms-front'],
     setup: {
       en: 'First position, arms rounded in front of you.',
       nl: 'Eerste positie, je armen rond voor je.',
@@ -92,6 +93,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Petits battements with arms', nl: 'Petits battements met armen', ru: 'Пти батман с работой рук' },
     aliases: ['petit battement sur le cou-de-pied', 'port de bras', 'пти батман с пор де бра'],
+    termIds: ['petit-battement', 'cou-de-pied', 'fifth-position', 'arms-front'],
     setup: {
       en: 'Fifth position, arms in front. Lift the right foot to the ankle.',
       nl: 'Vijfde positie, armen voor. Til je rechtervoet naar je enkel.',
@@ -162,6 +164,7 @@ export const PETITS_BATTEMENTS: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Frappés on demi-pointe', nl: 'Frappés op halve teen', ru: 'Фраппе на полупальцах' },
     aliases: ['battement frappé sur la demi-pointe', 'double frappé', 'батман фраппе', 'дубль фраппе в плие'],
+    termIds: ['frappe', 'rise', 'demi-plie', 'demi-pointe', 'fifth-position'],
     setup: {
       en: 'From fifth, rise on the left foot, with the right at the ankle.',
       nl: 'Kom vanuit de vijfde op links omhoog, rechts bij je enkel.',

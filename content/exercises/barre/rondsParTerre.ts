@@ -26,6 +26,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Demi-rond de jambe', nl: 'Demi-rond de jambe', ru: 'Деми-ронд по полу' },
     aliases: ['demi-rond de jambe à terre', 'quarter circle', 'kwartcirkel', 'деми ронд де жамб', 'четверть круга'],
+    termIds: ['rond-de-jambe'],
     setup: {
       en: 'Heels together. Hold your hips, to check that they stay still.',
       nl: 'Hielen tegen elkaar, handen op je heupen. Die blijven stil.',
@@ -92,6 +93,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       'рон де жамб пар тер',
       'круг ногой',
     ],
+    termIds: ['rond-de-jambe', 'en-dehors', 'first-position', 'arms-side'],
     setup: {
       en: 'First position, arms wide. You will draw half circles outwards.',
       nl: 'Eerste positie, armen opzij. Je tekent halve cirkels naar buiten.',
@@ -154,6 +156,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       'рон де жамб пар тер',
       'круг ногой',
     ],
+    termIds: ['rond-de-jambe', 'demi-plie', 'en-dedans', 'first-position', 'arms-low', 'standing-leg'],
     setup: {
       en: 'First position, arms low and open. This circle travels inwards.',
       nl: 'Eerste positie, armen laag opzij. Deze cirkel gaat naar binnen.',
@@ -220,6 +223,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Rond de jambe in plié', nl: 'Rond de jambe in plié', ru: 'Ронд де жамб на плие' },
     aliases: ['rond de jambe en fondu', 'préparation', 'rond de jambe par terre', 'рон де жамб на плие'],
+    termIds: ['rond-de-jambe', 'demi-plie', 'first-position', 'arms-low'],
     setup: {
       en: 'Start in first with the arms low. The left leg will bend.',
       nl: 'Begin in de eerste, armen laag. Je linkerbeen gaat buigen.',
@@ -285,6 +289,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       ru: 'Ронд де жамб с пор де бра',
     },
     aliases: ['rond de jambe par terre', 'cambré', 'обводка', 'рон де жамб с наклоном'],
+    termIds: ['rond-de-jambe', 'demi-plie', 'port-de-bras', 'pointed-foot', 'first-position'],
     setup: {
       en: 'First position, arms open. This time the body joins in.',
       nl: 'Eerste positie, armen open. Nu doet je bovenlichaam mee.',

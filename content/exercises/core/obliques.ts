@@ -138,6 +138,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Lean back and open', nl: 'Achterover leunen en openen', ru: 'Повороты сидя с пор де бра' },
     aliases: ['ballet twist', 'Russian twist', 'schuine buikspieren', 'косые мышцы'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Sit with your knees bent, feet flat, arms rounded in front.',
       nl: 'Ga zitten met gebogen knieën, voeten plat, armen rond voor je.',

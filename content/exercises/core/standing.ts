@@ -68,6 +68,7 @@ export const STANDING: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Standing contraction', nl: 'Staande contractie', ru: 'Округление корпуса стоя' },
     aliases: ['contraction and release', 'standing abs', 'buikspieren staand', 'контракшн', 'пресс стоя'],
+    termIds: ['parallel'],
     setup: {
       en: 'Stand with your feet parallel, hip-width apart, arms open.',
       nl: 'Sta met je voeten parallel op heupbreedte, armen open.',
@@ -170,6 +171,7 @@ export const STANDING: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'Standing twist to the knee', nl: 'Staand draaien naar de knie', ru: 'Поворот к колену стоя' },
     aliases: ['knee to elbow', 'standing crunch', 'buikspieren staand', 'пресс стоя'],
+    termIds: ['parallel'],
     setup: {
       en: 'Stand with your feet parallel and your hands behind your head.',
       nl: 'Sta met je voeten parallel en je handen achter je hoofd.',
@@ -220,6 +222,7 @@ export const STANDING: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'Side curl in retiré', nl: 'Zijwaarts inbuigen in retiré', ru: 'Боковое скручивание в ретире' },
     aliases: ['passé crunch', 'standing side crunch', 'taille', 'косые мышцы стоя'],
+    termIds: ['retire'],
     setup: {
       en: 'Point the right foot to the side, right arm overhead, left hand on your hip.',
       nl: 'Strek je rechtervoet opzij, rechterarm boven je hoofd, linkerhand in je zij.',
@@ -271,6 +274,7 @@ export const STANDING: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'The see-saw', nl: 'De weegschaal', ru: 'Качели на одной ноге' },
     aliases: ['single-leg hinge', 'T-balance', 'zweefstand', 'ласточка'],
+    termIds: ['arms-front', 'standing-leg'],
     setup: {
       en: 'Stand with your feet together and parallel, arms rounded in front.',
       nl: 'Sta met je voeten parallel tegen elkaar, armen rond voor je.',

@@ -46,6 +46,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Holding the arms wide', nl: 'Armen opzij houden', ru: 'Держим руки в стороны' },
     aliases: ['bras à la seconde', 'second position arms', 'arm pulses', 'вторая позиция рук'],
+    termIds: ['arms-side', 'arms-front'],
     setup: {
       en: 'Open your arms in a long curve, just below the shoulders.',
       nl: 'Open je armen in een lange boog, net onder schouderhoogte.',
@@ -155,6 +156,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tail feathers', nl: 'Staartveren', ru: 'Ласточкин хвост' },
     aliases: ['triceps', 'kickback', 'bras en arrière', 'трицепс', 'разгибание рук'],
+    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, knees soft. Tip forward and draw your bent elbows back.',
       nl: 'Voeten parallel, knieën los. Kantel naar voren, gebogen ellebogen naar achteren.',
@@ -209,6 +211,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Développé for the arms', nl: 'Développé voor je armen', ru: 'Девлоппе для рук' },
     aliases: ['développé des bras', 'shoulder press', 'жим руками в плие'],
+    termIds: ['demi-plie', 'second-position'],
     setup: {
       en: 'Demi-plié in second. Fingertips on your shoulders, elbows wide.',
       nl: 'Demi-plié in de tweede. Vingertoppen op je schouders, ellebogen wijd.',
@@ -263,6 +266,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Arm spirals', nl: 'Armspiralen', ru: 'Спирали руками' },
     aliases: ['rotation des bras', 'rotator cuff', 'armen indraaien', 'вращение рук'],
+    termIds: ['second-position'],
     setup: {
       en: 'Second position, with the arms out at shoulder height.',
       nl: 'Tweede positie, je armen opzij op schouderhoogte.',

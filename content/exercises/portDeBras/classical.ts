@@ -24,6 +24,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Second port de bras', nl: 'Tweede port de bras', ru: 'Второе пор де бра' },
     aliases: ['deuxième port de bras', 'Vaganova', 'Ваганова', '2 port de bras'],
+    termIds: ['port-de-bras', 'fifth-position', 'arms-front'],
     setup: {
       en: 'Fifth position, right foot in front. Face the left corner, arms rounded before you.',
       nl: 'Vijfde positie, rechts voor. Draai naar de linkerhoek, armen rond voor je.',
@@ -81,6 +82,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Third port de bras', nl: 'Derde port de bras', ru: 'Третье пор де бра' },
     aliases: ['troisième port de bras', 'cambré', 'Vaganova', 'перегиб корпуса'],
+    termIds: ['port-de-bras', 'cambre', 'first-position'],
     setup: {
       en: 'First position, legs straight, arms open wide.',
       nl: 'Eerste positie, benen recht, armen wijd open.',
@@ -141,6 +143,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Fourth port de bras: the spiral', nl: 'Vierde port de bras: de spiraal', ru: 'Четвёртое пор де бра' },
     aliases: ['quatrième port de bras', 'Vaganova', 'Ваганова', '4 port de bras'],
+    termIds: ['croise', 'port-de-bras', 'fifth-position', 'arms-low'],
     setup: {
       en: 'Fifth croisé, right foot in front, arms low.',
       nl: 'Vijfde positie croisé, rechtervoet voor, armen laag.',
@@ -210,6 +213,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Fifth port de bras: the circle', nl: 'Vijfde port de bras: de cirkel', ru: 'Пятое пор де бра' },
     aliases: ['cinquième port de bras', 'circular port de bras', 'port de bras en rond', 'круговое пор де бра'],
+    termIds: ['croise', 'port-de-bras', 'cambre', 'fifth-position'],
     setup: {
       en: 'Fifth croisé, right foot in front. Left arm overhead, right arm wide.',
       nl: 'Vijfde croisé, rechts voor. Linkerarm hoog, rechterarm opzij.',
@@ -269,6 +273,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back', 'knees', 'hips', 'balance'],
     title: { en: 'Grand port de bras', nl: 'Grand port de bras', ru: 'Шестое пор де бра' },
     aliases: ['sixth port de bras', 'sixième port de bras', 'гран пор де бра', 'пор де бра с растяжкой'],
+    termIds: ['croise', 'port-de-bras', 'cambre', 'pointed-foot'],
     setup: {
       en: 'Croisé on the right leg, left foot pointed behind, left arm overhead.',
       nl: 'Croisé op je rechterbeen, links in tendu achter, linkerarm hoog.',

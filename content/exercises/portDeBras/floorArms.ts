@@ -54,6 +54,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Ballet arms, cross-legged', nl: 'Balletarmen in kleermakerszit', ru: 'Позиции рук сидя по-турецки' },
     aliases: ['port de bras assis', 'seated port de bras', 'пор де бра сидя'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Sit cross-legged and round your arms in front of you.',
       nl: 'Ga in kleermakerszit zitten, je armen rond voor je.',
