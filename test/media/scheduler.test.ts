@@ -39,7 +39,7 @@ afterEach(async () => {
   await rm(directory, { recursive: true });
 });
 
-describe('with every video thread busy', () => {
+describe('with every video process busy', () => {
   beforeEach(() => {
     for (const name of ['first', 'second', 'queued']) submitJob('video', name);
   });
@@ -84,19 +84,25 @@ describe('a render whose request aborts', () => {
 });
 
 describe('a background render', () => {
-  it('is cancelled by a foreground job', () => {
+  it('continues during a foreground job for another file', () => {
     submitBackgroundJob('background');
-    submitJob('picture', 'foreground');
-    expect(renders[0].signal.aborted).toBe(true);
+    submitJob('video', 'foreground');
+    expect(renders.map(({ signal }) => signal.aborted)).toEqual([false, false]);
   });
 
-  it('restarts when the foreground job is done', async () => {
-    const completion = submitBackgroundJob('background');
-    submitJob('picture', 'foreground');
+  it('is taken over by a foreground job for the same file', async () => {
+    const completion = submitBackgroundJob('clip');
+    submitJob('video', 'clip');
     renders[1].finish();
-    await vi.waitFor(() => expect(getStartedNames()).toEqual(['background', 'foreground', 'background']));
-    renders[2].finish();
     await completion;
-    expect(existsSync(path.join(directory, 'background'))).toBe(true);
+    expect([renders[0].signal.aborted, existsSync(path.join(directory, 'clip'))]).toEqual([true, true]);
+  });
+
+  it('starts only when the foreground jobs are done', async () => {
+    submitJob('picture', 'foreground');
+    submitBackgroundJob('background');
+    expect(getStartedNames()).toEqual(['foreground']);
+    renders[0].finish();
+    await vi.waitFor(() => expect(getStartedNames()).toEqual(['foreground', 'background']));
   });
 });

@@ -1,72 +1,105 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { VideoEncoder, VideoFrame } from '@napi-rs/webcodecs';
 import { EncodedPacket } from 'mediabunny';
+import {
+  AV_LOG_ERROR,
+  AV_PICTURE_TYPE_I,
+  AV_PIX_FMT_YUV420P,
+  AVERROR_EAGAIN,
+  AVERROR_EOF,
+  FF_ENCODER_LIBX264,
+} from 'node-av/constants';
+import { Codec, CodecContext, FFmpegError, Frame, Log, Packet, Rational } from 'node-av/lib';
 import { FRAMES_PER_SECOND } from '../dancer/performance';
 import type { Size } from '../drawing/raster/pixels';
-import { COLOUR_SPACE } from './yuv';
 
 /** H.264, high profile, level 3.1. */
-const CODEC = 'avc1.64001f';
-const MICROSECONDS_PER_FRAME = 1e6 / FRAMES_PER_SECOND;
-/** Enough to keep the encoder's thread busy while the next frame is drawn. */
-const MAX_QUEUED_FRAMES = 6;
-const POLL_INTERVAL_MS = 4;
+export const CODEC = 'avc1.64001f';
+
+const X264_OPTIONS = {
+  profile: 'high',
+  level: '3.1',
+  preset: 'veryfast',
+  // The most frames that a player decodes to complete a seek.
+  g: 4 * FRAMES_PER_SECOND,
+  'forced-idr': 1,
+  // x264's own threads encode while the caller draws the next frame.
+  threads: 2,
+  // These three keep a still room and the outlines of a flat-shaded figure clean at a low bit rate.
+  'rc-lookahead': FRAMES_PER_SECOND,
+  'aq-strength': 0.7,
+  deblock: '1:1',
+  // These three analyses take time and gain nothing with a fixed camera.
+  weightp: 0,
+  sc_threshold: 0,
+  b_strategy: 0,
+  colorspace: 'bt709',
+  color_primaries: 'bt709',
+  color_trc: 'bt709',
+  color_range: 'tv',
+};
+/** The bit rate may exceed `maxBitsPerSec` by this many seconds' worth in total. */
+const RATE_BUFFER_SEC = 4;
 
 export interface EncoderInput {
-  /** I420. */
-  planes: Uint8Array;
-  keyFrame: boolean;
+  /** I420, in limited-range BT.709. */
+  planes: Buffer;
+  forceKeyFrame: boolean;
 }
 
-/** Returns one packet for each input, in order. No frame refers to a later one, so the run can be cut at any key frame. */
-export async function encodeFrames(inputs: Iterable<EncoderInput>, { width, height }: Size) {
-  const layout = { codedWidth: width, codedHeight: height, colorSpace: COLOUR_SPACE };
-  const decoderConfig: VideoDecoderConfig = { codec: CODEC, ...layout };
-  const packets: EncodedPacket[] = [];
-  const failure = new AbortController();
-  const encoder = new VideoEncoder({
-    output: (chunk, metadata) => {
-      const bytes = new Uint8Array(chunk.byteLength);
-      chunk.copyTo(bytes);
-      packets.push(new EncodedPacket(bytes, chunk.type, packets.length / FRAMES_PER_SECOND, 1 / FRAMES_PER_SECOND));
-      decoderConfig.description ??= metadata?.decoderConfig?.description;
-    },
-    error: (error) => failure.abort(error),
-  });
-  // The encoder's callbacks don't keep Node running, so waiting for one of them alone would end the process.
-  const waitForPackets = async (count: number) => {
-    while (packets.length < count) {
-      failure.signal.throwIfAborted();
-      await sleep(POLL_INTERVAL_MS);
-    }
-  };
+export interface RateControl {
+  /** x264's constant rate factor. Lower is sharper. */
+  crf: number;
+  maxBitsPerSec: number;
+}
 
-  try {
-    encoder.configure({
-      codec: CODEC,
-      width,
-      height,
-      framerate: FRAMES_PER_SECOND,
-      bitrateMode: 'quantizer',
-      hardwareAcceleration: 'prefer-software',
-      avc: { format: 'avc' },
-    });
-    let sentCount = 0;
-    for (const { planes, keyFrame } of inputs) {
-      const frame = new VideoFrame(planes, {
-        ...layout,
-        format: 'I420',
-        timestamp: Math.round(sentCount * MICROSECONDS_PER_FRAME),
-      });
-      encoder.encode(frame, { keyFrame });
-      frame.close();
-      sentCount++;
-      await waitForPackets(sentCount - MAX_QUEUED_FRAMES);
-    }
-    // Not flush(), which can deliver the last packets ahead of earlier ones that are still on their way.
-    await waitForPackets(sentCount);
-  } finally {
-    if (encoder.state !== 'closed') encoder.close();
+/**
+ * Returns one Annex B packet for each input, in decode order. No frame refers across a key frame, so the packets can be
+ * cut at any of them. node-av crashes when two threads of one process load it.
+ */
+export function encodeFrames(inputs: Iterable<EncoderInput>, size: Size, rateControl: RateControl): EncodedPacket[] {
+  using context = openEncoder(size, rateControl);
+  const packets: EncodedPacket[] = [];
+  const { width, height } = size;
+  let pts = 0n;
+  for (const { planes, forceKeyFrame } of inputs) {
+    using frame = Frame.fromVideoBuffer(planes, { width, height, format: AV_PIX_FMT_YUV420P, pts: pts++ });
+    if (forceKeyFrame) frame.pictType = AV_PICTURE_TYPE_I;
+    packets.push(...encodeFrame(context, frame));
   }
-  return { packets, decoderConfig };
+  return [...packets, ...encodeFrame(context, null)];
+}
+
+/** node-av's higher-level `Encoder` cannot force a key frame. */
+function openEncoder({ width, height }: Size, { crf, maxBitsPerSec }: RateControl): CodecContext {
+  Log.setLevel(AV_LOG_ERROR);
+  const codec = Codec.findEncoderByName(FF_ENCODER_LIBX264);
+  const context = new CodecContext();
+  context.allocContext3(codec);
+  context.width = width;
+  context.height = height;
+  context.pixelFormat = AV_PIX_FMT_YUV420P;
+  context.framerate = new Rational(FRAMES_PER_SECOND, 1);
+  context.timeBase = new Rational(1, FRAMES_PER_SECOND);
+  const maxrate = Math.round(maxBitsPerSec);
+  const options = { ...X264_OPTIONS, crf, maxrate, bufsize: maxrate * RATE_BUFFER_SEC };
+  // Not as a Dictionary, which open2Sync() frees twice.
+  for (const [name, value] of Object.entries(options)) {
+    FFmpegError.throwIfError(context.setOption(name, value), `Setting the encoder option ${name}`);
+  }
+  FFmpegError.throwIfError(context.open2Sync(codec), 'Opening the H.264 encoder');
+  return context;
+}
+
+/** Yields the packets that are complete after `frame`. A null `frame` flushes the encoder. */
+function* encodeFrame(context: CodecContext, frame: Frame | null): Generator<EncodedPacket> {
+  FFmpegError.throwIfError(context.sendFrameSync(frame), 'Sending a frame to the H.264 encoder');
+  using packet = new Packet();
+  packet.alloc();
+  for (;;) {
+    const status = context.receivePacketSync(packet);
+    if (status === AVERROR_EAGAIN || status === AVERROR_EOF) return;
+    FFmpegError.throwIfError(status, 'Receiving a packet from the H.264 encoder');
+    const { data, isKeyframe, pts } = packet;
+    const timestamp = Number(pts) / FRAMES_PER_SECOND;
+    yield new EncodedPacket(new Uint8Array(data ?? []), isKeyframe ? 'key' : 'delta', timestamp, 1 / FRAMES_PER_SECOND);
+  }
 }

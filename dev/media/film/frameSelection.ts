@@ -2,33 +2,37 @@ import { MathUtils } from 'three';
 import type { Frame, Passage } from '../dancer/performance';
 import type { Bone, Skeleton } from '../dancer/skeleton';
 import { isSameView } from '../drawing/camera';
+import { type Framing, getStage } from '../drawing/framing';
 
 /** In frames. Breathing moves no bone, and looks smooth at this interval. */
 const MAX_DRAW_INTERVAL = 4;
-/** Differences below these are about one pixel in a clip. */
-const TOLERANCE = { metres: 0.002, radians: MathUtils.degToRad(0.8), fingerCurl: 0.02 };
+/** Smaller differences between two frames are invisible. */
+const TOLERANCE = { pixels: 0.8, radians: MathUtils.degToRad(0.8), fingerCurl: 0.02 };
 
-/** Returns the indices of the frames of `passage` that need drawing. Each other frame repeats the previous one. */
-export function selectFrames({ frames: frameCount, frameAt }: Passage): Set<number> {
-  const indices = new Set([0]);
+/** Yields each frame of `passage`, or `undefined` where the previous picture can be repeated. */
+export function* selectFrames({ frames: frameCount, frameAt }: Passage, framing: Framing) {
   let lastDrawn = { index: 0, frame: frameAt(0) };
+  yield lastDrawn.frame;
   for (let index = 1; index < frameCount; index++) {
     const frame = frameAt(index);
-    if (index - lastDrawn.index < MAX_DRAW_INTERVAL && isWithinTolerance(lastDrawn.frame, frame)) continue;
-    indices.add(index);
-    lastDrawn = { index, frame };
+    if (index - lastDrawn.index < MAX_DRAW_INTERVAL && isWithinTolerance(lastDrawn.frame, frame, framing)) {
+      yield undefined;
+    } else {
+      lastDrawn = { index, frame };
+      yield frame;
+    }
   }
-  return indices;
 }
 
-function isWithinTolerance(first: Frame, second: Frame): boolean {
+function isWithinTolerance(first: Frame, second: Frame, framing: Framing): boolean {
   if (first.dissolve || second.dissolve || !isSameView(first.view, second.view)) return false;
+  const toleranceMetres = TOLERANCE.pixels / getStage(first.view, framing).camera.pixelsPerMetre;
   const secondBones = listBones(second.skeleton);
   const hasSameBones = listBones(first.skeleton).every(({ position, rotation }, index) => {
     const other = secondBones[index];
     return (
       other !== undefined &&
-      position.distanceTo(other.position) < TOLERANCE.metres &&
+      position.distanceTo(other.position) < toleranceMetres &&
       rotation.angleTo(other.rotation) < TOLERANCE.radians
     );
   });

@@ -14,7 +14,7 @@ export interface RendererBundle {
   versions: Record<MediaKind, string>;
 }
 
-/** Bundles the worker, so that a thread starts without a TypeScript loader and runs the code that `versions` names. */
+/** Bundles the worker, so that a process starts without a TypeScript loader and runs the code that `versions` names. */
 export async function buildRendererBundle(): Promise<RendererBundle> {
   const { outputFiles, metafile } = await build({
     absWorkingDir: MEDIA_DIRECTORY,
@@ -25,6 +25,7 @@ export async function buildRendererBundle(): Promise<RendererBundle> {
     splitting: true,
     packages: 'external',
     platform: 'node',
+    target: 'node20',
     format: 'esm',
     metafile: true,
     write: false,

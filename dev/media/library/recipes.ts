@@ -9,7 +9,7 @@ import { LANGUAGES } from '../../../src/domain/language';
 import type { CameraAngle } from '../dancer/performance';
 import { createScript, listSpokenVariants, type Script } from '../voice/script';
 
-/** Everything that a file is made from, as plain data that can be hashed and sent to another thread. */
+/** Everything that a file is made from, as plain data that can be hashed and sent to another process. */
 export type Recipe =
   | { kind: 'video'; entry: ExerciseEntry; angle: CameraAngle }
   | { kind: 'picture'; entry: ExerciseEntry; coverStyle?: CoverStyle }

@@ -4,7 +4,7 @@ import { writeAtomically } from './cache';
 import type { Recipe } from './recipes';
 import type { WorkerPool } from './workerPool';
 
-/** A player that times out disconnects and retries at once, so its render continues for this long without a caller. */
+/** A player that is reopened disconnects and asks again at once, so a render continues this long without a caller. */
 const RETRY_GRACE_MS = 1000;
 
 export interface RenderJob {
@@ -64,9 +64,7 @@ export function createRenderQueue(pool: WorkerPool, concurrency: number) {
       return queue.add(() => runJob(job, signal), { priority });
     },
 
-    cancelActive() {
-      for (const { cancellation } of activeRenders.values()) cancellation.abort();
-    },
+    cancel: ({ outputFile }: RenderJob) => activeRenders.get(outputFile)?.cancellation.abort(),
 
     isIdle: () => queue.size + queue.pending === 0,
 

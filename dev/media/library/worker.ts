@@ -1,6 +1,6 @@
 import type { Recipe } from './recipes';
 
-/** Each renderer is imported when first needed, so that a thread holds only the engines that it uses. */
+/** Each renderer is imported when first needed, so that a process holds only the engines that it uses. */
 export default async function render(recipe: Recipe): Promise<Uint8Array> {
   switch (recipe.kind) {
     case 'video':

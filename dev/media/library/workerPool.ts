@@ -1,33 +1,36 @@
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
 import type { Recipe } from './recipes';
 
-/** An idle thread exits after this long, which frees its memory. */
+/** An idle process exits after this long, which frees its memory. */
 const IDLE_TIMEOUT_MS = 20_000;
-/** V8 collects garbage sooner in a small heap. The longest clip keeps about 30 MB alive. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
+const LOW_PRIORITY_PRELOAD = new URL('lowerCpuPriority.js', import.meta.url).href;
 
 export interface WorkerPoolOptions {
-  threadCount: number;
-  /** Lowers the threads' CPU priority, from 0 to 19. */
-  niceIncrement?: number;
+  processCount: number;
+  hasLowCpuPriority?: boolean;
 }
 
 export interface WorkerPool {
-  /** `filename` is the worker module. Aborting `signal` terminates the thread that renders `recipe`. */
+  /** `filename` is the worker module. Aborting `signal` kills the process that renders `recipe`. */
   run: (recipe: Recipe, options: { filename: string; signal: AbortSignal }) => Promise<Uint8Array>;
   destroy: () => Promise<void>;
 }
 
-export function createWorkerPool({ threadCount, niceIncrement = 0 }: WorkerPoolOptions): WorkerPool {
-  return new Piscina<Recipe, Uint8Array>({
-    // The default would pass the main thread's TypeScript loader on.
-    execArgv: [],
-    // The default blocks an idle thread's event loop, so the finalizers that free native memory never run.
-    atomics: 'disabled',
-    resourceLimits: HEAP_LIMITS,
+/** Uses processes, because a native addon in a worker thread can crash the whole server when that thread ends. */
+export function createWorkerPool({ processCount, hasLowCpuPriority }: WorkerPoolOptions): WorkerPool {
+  const pool = new Tinypool({
+    runtime: 'child_process',
+    serialization: 'advanced',
+    // The default would pass on this process's TypeScript loader.
+    execArgv: hasLowCpuPriority ? ['--import', LOW_PRIORITY_PRELOAD] : [],
     minThreads: 0,
-    maxThreads: threadCount,
+    maxThreads: processCount,
     idleTimeout: IDLE_TIMEOUT_MS,
-    niceIncrement,
   });
+  // Emitted when an idle process ends, as each does on Ctrl-C. The pool starts another for the next task.
+  pool.on('error', () => undefined);
+  return {
+    run: (recipe, options) => pool.run(recipe, options) as Promise<Uint8Array>,
+    destroy: () => pool.destroy(),
+  };
 }
