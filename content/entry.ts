@@ -5,6 +5,7 @@ import type { Lesson } from './lesson';
 import type { Movement } from './movement/movement';
 import type { Simplification } from './movement/simplification';
 import type { Music } from './music';
+import type { TermId } from './terms';
 
 export type Translations = Record<Language, string>;
 
@@ -26,7 +27,7 @@ export interface ExerciseEntry extends Pick<
   title: Translations;
   aliases?: string[];
   /** The glossary terms that the exercise uses. */
-  termIds?: string[];
+  termIds?: TermId[];
   /** Spoken after the title, while the dancer waits in the starting position. */
   setup: Translations;
   /** Spoken in order. Cues without a `count` are spread evenly over the sides, or over a lesson's two tries. */

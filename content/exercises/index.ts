@@ -2,11 +2,13 @@ import type { ExerciseEntry } from '../entry';
 import { BACK } from './back';
 import { BARRE } from './barre';
 import { CENTRE } from './centre';
+import { COMBINATIONS } from './combinations';
 import { COOL_DOWN } from './coolDown';
 import { CORE } from './core';
 import { FEET } from './feet';
 import { FLOOR_BARRE } from './floorBarre';
 import { JUMPS } from './jumps';
+import { LESSONS } from './lessons';
 import { PORT_DE_BRAS } from './portDeBras';
 import { STRETCHES } from './stretches';
 import { WARM_UP } from './warmUp';
@@ -23,6 +25,8 @@ export const FAMILIES: Record<string, ExerciseEntry[]> = {
   back: BACK,
   stretches: STRETCHES,
   coolDown: COOL_DOWN,
+  lessons: LESSONS,
+  combinations: COMBINATIONS,
 };
 
 export const EXERCISE_ENTRIES: ExerciseEntry[] = Object.values(FAMILIES).flat();

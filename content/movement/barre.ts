@@ -20,3 +20,7 @@ export interface BarreOptions {
 }
 
 export type Barre = BarreGrip | BarreOptions;
+
+export function getBarreGrip(barre: Barre): BarreGrip {
+  return typeof barre === 'string' ? barre : barre.grip;
+}

@@ -1,3 +1,4 @@
+import type { TermId } from '../terms';
 import type { Barre } from './barre';
 import type { Pose, Side } from './pose';
 
@@ -54,7 +55,7 @@ export interface Movement {
   /** The count whose picture tells this exercise from the others. */
   poster: number;
   /** Set by `chainSteps`: the count at which each named step starts. */
-  namedSteps?: { termId: string; count: number }[];
+  namedSteps?: { termId: TermId; count: number }[];
 }
 
 /** She arrives in the pose on this count. */

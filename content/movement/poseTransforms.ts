@@ -41,6 +41,8 @@ const HEEL_LIFT_PLIE = 90;
 const LEVEL_PELVIS_LIFT = 15;
 /** In metres from the middle of the stance: a heel within this touches the other foot. */
 const CLOSED_STANCE_RADIUS = 0.1;
+/** On all fours, this much more bend at the hips brings the elbows to the floor and leaves the legs as they were. */
+const FOREARM_HIP_BEND = 24;
 
 export function transformPose(pose: Pose, transforms: PoseTransforms, startPose: Pose): Pose {
   const { maxPlie, maxRise, maxLegHeight, maxRetire, maxTurnout, closeIn, stanceScale } = transforms;
@@ -56,7 +58,7 @@ export function transformPose(pose: Pose, transforms: PoseTransforms, startPose:
   if (closeIn) result = replaceCrossedStance(result, stand[closeIn]);
   if (stanceScale !== undefined) result = mapLegs(result, (leg) => scaleStance(leg, stanceScale));
   if (minKneeBend !== undefined) result = softenKnees(result, minKneeBend);
-  if (forearms) result = { ...result, rightArm: toForearm(result.rightArm), leftArm: toForearm(result.leftArm) };
+  if (forearms) result = lowerToForearms(result);
   return { ...result, ...everyPose };
 }
 
@@ -166,6 +168,13 @@ function scaleBend(origin: Bend = {}, bend: Bend = {}, scale: number): Bend {
   };
 }
 
-function toForearm(original: Arm): Arm {
-  return original.floor === 'palm' || original.floor === 'fingertips' ? arm.forearmDown : original;
+function lowerToForearms(pose: Pose): Pose {
+  const bearsWeight = ({ floor }: Arm) => floor === 'palm' || floor === 'fingertips';
+  const lowerArm = (original: Arm) => (bearsWeight(original) ? arm.forearmDown : original);
+  const lowered = { ...pose, rightArm: lowerArm(pose.rightArm), leftArm: lowerArm(pose.leftArm) };
+  const isUnderHip = ({ floor, lift }: Leg) => floor === 'shin' && lift === legShapes.underHip.lift;
+  const isOnAllFours =
+    [pose.rightArm, pose.leftArm].some(bearsWeight) && [pose.rightLeg, pose.leftLeg].some(isUnderHip);
+  if (!isOnAllFours) return lowered;
+  return { ...lowered, pelvis: { ...pose.pelvis, forward: (pose.pelvis?.forward ?? 0) + FOREARM_HIP_BEND } };
 }

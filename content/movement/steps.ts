@@ -1,3 +1,4 @@
+import type { TermId } from '../terms';
 import { mirrorKey } from './mirror';
 import { at, type Key, type Movement } from './movement';
 import type { Pose } from './pose';
@@ -5,13 +6,13 @@ import type { Pose } from './pose';
 /** A reusable part of a phrase. It starts from the pose in which the previous step ended. */
 export interface Step {
   /** The glossary term that the step is. Omitted for a pause or a link. */
-  termId?: string;
+  termId?: TermId;
   counts: number;
   /** Counted from the start of the step, so none is at count 0. She holds the last one until the step ends. */
   keys: Key[];
 }
 
-export function step(termId: string, counts: number, keys: Key[]): Step {
+export function step(termId: TermId, counts: number, keys: Key[]): Step {
   return { termId, counts, keys };
 }
 
@@ -46,11 +47,11 @@ export function chainSteps(startPose: Pose, steps: Step[]): Required<Pick<Moveme
   return { counts, keys, namedSteps };
 }
 
-function assertKeysFit({ termId = 'link', counts, keys }: Step): void {
+function assertKeysFit({ termId, counts, keys }: Step): void {
   const misplaced = keys.find(({ count, hold = 0 }) => count <= 0 || count + hold > counts);
   if (misplaced) {
     throw new RangeError(
-      `Step '${termId}' has a key at count ${misplaced.count}: its keys and holds must be after count 0 and end by count ${counts}`,
+      `Step '${termId ?? 'link'}' has a key at count ${misplaced.count}: its keys and holds must be after count 0 and end by count ${counts}`,
     );
   }
 }

@@ -1,7 +1,9 @@
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { air, arm, arms, at, demiPlie, kneel, leg, legs, mirror, stand } from '../../content/poses';
-import { findDuplicateExercises } from '../../dev/media/dancer/checks/likeness';
-import { validateExercise } from '../../dev/media/dancer/checks/problems';
+import { findDuplicateExercises } from '../../dev/media/dancer/checks/duplicates';
+import { FRAMES_PER_SECOND } from '../../dev/media/dancer/performance';
+import { listProblems } from '../support/contentChecks';
 import { createEntry, createTranslations } from '../support/entries';
 
 const { first, second } = stand;
@@ -11,7 +13,7 @@ const createEntryWithPose = (pose, rest = {}) => createEntry({ keys: [at(0, firs
 
 describe('the checks', () => {
   test('pass a valid exercise', () => {
-    expect(validateExercise(createEntry())).toEqual([]);
+    expect(listProblems(createEntry())).toEqual([]);
   });
 
   test.each([
@@ -54,8 +56,57 @@ describe('the checks', () => {
       /over its time/,
     ],
     ['a missing translation', createEntry({}, { setup: { en: 'Stand', nl: 'Sta', ru: 'Stand' } }), /no proper ru text/],
+    ['a French word with no pronunciation', createEntry({}, { setup: createTranslations('Écorché') }), /pronunciation/],
+    ['a missing second angle', createEntry({ alternateView: undefined }), /add movement.alternateView/],
+    ['a caution without an easier variant', createEntry({}, { cautions: ['knees'] }), /add easierVariant/],
+    ['a harder level without an easier variant', createEntry({}, { level: 'advanced' }), /add easierVariant/],
+    ['a chair that the set-up omits', createEntry({ barre: 'oneHand' }), /setup must mention it/],
+    ['a second angle beside the first', createEntry({ alternateView: { yaw: 15 } }), /alternateView is 15°/],
+    [
+      'a second angle opposite the first',
+      createEntry({ view: 'side', alternateView: 'otherSide' }),
+      /alternateView is/,
+    ],
   ])('detect %s', (_fault, entry, problem) => {
-    expect(validateExercise(entry).join('\n')).toMatch(problem);
+    expect(listProblems(entry).join('\n')).toMatch(problem);
+  });
+});
+
+describe('sampled frames', () => {
+  test('find the same discontinuity as all frames, wherever it is', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 60 }), (frame) => {
+        const count = frame / FRAMES_PER_SECOND;
+        const entry = createEntry({
+          keys: [at(0, first, { hold: count }), at(count + 0.1, { ...first, ...arms(arm.wide) })],
+        });
+        const expected = listProblems(entry, 1);
+        expect(expected).not.toEqual([]);
+        expect(listProblems(entry)).toEqual(expected);
+      }),
+      { numRuns: 5 },
+    );
+  });
+});
+
+describe('the readability check', () => {
+  const createViewedEntry = (pose, yaw) => createEntry({ keys: [at(0, pose)], view: { yaw } });
+  const findMessage = (entry) => listProblems(entry).find((problem) => problem.startsWith('[readability]'));
+
+  describe.each([
+    ['a fondu seen along the foot', { ...bent, rightLeg: leg.extended('back', 45) }, 45, /left knee looks straight/],
+    ['a tendu towards the camera', { ...first, rightLeg: leg.tendu('front') }, 0, /right leg points along/],
+    ['fourth position from the front', stand.fourth, 0, /open stance looks closed/],
+  ])('for %s', (_name, pose, yaw, expected) => {
+    test('names what is hidden', () => {
+      expect(findMessage(createViewedEntry(pose, yaw))).toMatch(expected);
+    });
+
+    test('suggests only yaws that pass', () => {
+      const [, suggestions] = findMessage(createViewedEntry(pose, yaw)).split('a yaw of');
+      const messages = suggestions.match(/-?\d+/g).map((text) => findMessage(createViewedEntry(pose, Number(text))));
+      expect(messages.filter(Boolean)).toEqual([]);
+    });
   });
 });
 

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, sit, spine, through, type Pose } from '../../poses';
 
 const spinalFlexion: Pose = {
   ...kneel.allFours,
@@ -80,17 +80,47 @@ export const ALL_FOURS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Do it on a chair, with your hands on your knees.',
-      nl: 'Doe het op een stoel, met je handen op je knieën.',
-      ru: 'Выполняйте сидя на стуле, ладони на коленях.',
+      en: 'Do it on a chair, with your hands on your thighs.',
+      nl: 'Doe het op een stoel, met je handen op je bovenbenen.',
+      ru: 'Выполняйте сидя на стуле, ладони на бёдрах.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'side',
+      alternateView: { yaw: 35, pitch: 20 },
       poster: 2,
       keys: [through(0, kneel.allFours), at(2, spinalFlexion, { hold: 0.5 }), at(6, spinalExtension, { hold: 0.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        keys: [
+          through(0, sit.onChair),
+          at(2, { ...sit.onChair, pelvis: { forward: -20 }, ...spine({ forward: 50 }) }, { hold: 0.5 }),
+          at(6, { ...sit.onChair, pelvis: { forward: 14 }, ...spine({ forward: -30 }) }, { hold: 0.5 }),
+        ],
+      },
+      setup: {
+        en: 'Sit on the front of a chair, feet flat, hands on your thighs.',
+        nl: 'Zit voor op een stoel, voeten plat, handen op je bovenbenen.',
+        ru: 'Сядьте на край стула, стопы на полу, ладони на бёдрах.',
+      },
+      cues: [
+        {
+          en: 'Breathe out and round your back. Breathe in and lift the chest, looking a little up.',
+          nl: 'Adem uit en maak je rug bol. Adem in, til je borst op en kijk iets omhoog.',
+          ru: 'На выдохе округлите спину. На вдохе поднимите грудь и взгляд.',
+        },
+        {
+          en: 'Roll back and forth over your sitting bones. The spine follows.',
+          nl: 'Rol over je zitbotten naar achter en naar voren. Je rug volgt.',
+          ru: 'Перекатывайтесь на седалищных костях назад и вперёд, спина следует за тазом.',
+        },
+        'same',
+      ],
     },
   },
   {

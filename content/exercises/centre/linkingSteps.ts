@@ -73,7 +73,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       repeats: 5,
       view: 'front',
       poster: 1,
-      alternateView: 'feet',
+      alternateView: 'back',
       start: { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) },
       keys: alternating(4, [
         at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.downRight }),

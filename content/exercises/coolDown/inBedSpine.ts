@@ -116,7 +116,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: { yaw: 20, pitch: 54 },
+      view: { yaw: 35, pitch: 54 },
       poster: 6,
       keys: alternating(4, [
         through(0, handsOnBelly),

@@ -355,7 +355,7 @@ export const ANKLES: ExerciseEntry[] = [
       twoSided: true,
       view: 'otherSide',
       poster: 3,
-      alternateView: 'feet',
+      alternateView: { yaw: 28, pitch: 38 },
       keys: [
         at(0, thighHeld),
         through(1, createHeldLegPose(96, -1)),

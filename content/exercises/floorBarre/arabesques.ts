@@ -125,9 +125,9 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Come down onto your forearms and pad the knee with a towel.',
-      nl: 'Steun op je onderarmen en leg een handdoek onder je knie.',
-      ru: 'Опуститесь на предплечья и подложите под колено полотенце.',
+      en: 'Come down onto your forearms, to spare the wrists.',
+      nl: 'Steun op je onderarmen, zo ontzie je je polsen.',
+      ru: 'Опуститесь на предплечья, чтобы поберечь запястья.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -135,8 +135,28 @@ export const ARABESQUES: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -45, pitch: 36 },
       poster: 1,
       keys: [at(0, kneelingTendu), at(0.8, kneelingArabesque, { hold: 0.3 })],
+    },
+    easierVariant: {
+      cautions: ['knees'],
+      movement: { forearms: true },
+      setup: {
+        en: 'On forearms and knees, stretch the right leg back, toes on the floor.',
+        nl: 'Steun op onderarmen en knieën en strek rechts naar achter op je tenen.',
+        ru: 'Встаньте на колени и предплечья, правую ногу вытяните назад на носок.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'Up with the left leg. Press both forearms evenly into the floor.',
+          nl: 'Omhoog met links. Duw beide onderarmen even stevig in de vloer.',
+          ru: 'Левая нога вверх. Равномерно давите в пол обоими предплечьями.',
+        },
+        'same',
+      ],
     },
   },
   {

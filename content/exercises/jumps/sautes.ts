@@ -48,6 +48,7 @@ export const SAUTES: ExerciseEntry[] = [
       counts: 4,
       repeats: 12,
       view: 'front',
+      alternateView: 'side',
       poster: 1.5,
       keys: [
         at(0, firstHandsOnHips),
@@ -55,6 +56,28 @@ export const SAUTES: ExerciseEntry[] = [
         at(1.5, { ...air.first, ...arms(arm.onHip) }),
         at(2, firstPlie),
         at(3, firstHandsOnHips),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { riseForJump: true, maxPlie: 32, slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'A small bend, rise, lower into the bend, and stretch.',
+          nl: 'Buig een beetje, kom omhoog, zak terug in plié en strek.',
+          ru: 'Неглубокое плие, на полупальцы, снова плие, и выпрямитесь.',
+        },
+        {
+          en: 'Your toes never leave the floor. Set the heels down without a sound.',
+          nl: 'Je tenen blijven op de vloer. Zet je hielen geluidloos neer.',
+          ru: 'Пальцы не отрываются от пола. Опускайте пятки бесшумно.',
+        },
+        {
+          en: 'This is the very strength that a jump is made of.',
+          nl: 'Dit is precies de kracht waar een sprong uit bestaat.',
+          ru: 'Именно из этой силы и вырастает прыжок.',
+        },
       ],
     },
   },
@@ -100,6 +123,7 @@ export const SAUTES: ExerciseEntry[] = [
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'feet',
       poster: 2.5,
       keys: alternating(4, [
         at(0, stand.fifth),
@@ -109,6 +133,42 @@ export const SAUTES: ExerciseEntry[] = [
         at(2.5, { ...air.second, ...arms(arm.allongeSide) }),
         at(3, plieRightBehind),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        slowdown: 2,
+        poster: 2,
+        keys: alternating(4, [
+          at(0, stand.first),
+          at(1, { ...stand.second, ...arms(arm.front) }, { steps: ['rightLeg'] }),
+          at(2, { ...stand.second, ...demiPlie, ...arms(arm.side) }),
+          at(3, stand.first, { steps: ['rightLeg'] }),
+        ]),
+      },
+      setup: {
+        en: 'First position: heels together, arms low.',
+        nl: 'Eerste positie: hielen tegen elkaar, armen laag.',
+        ru: 'Первая позиция: пятки вместе, руки внизу.',
+      },
+      cues: [
+        {
+          en: 'Step out with the right foot, bend a little, and close. Then the left.',
+          nl: 'Stap uit met rechts, buig een beetje en sluit. Dan met links.',
+          ru: 'Шаг правой в сторону, неглубокое плие, и закройте. Затем левой.',
+        },
+        {
+          en: 'In the wide bend, keep each knee over its foot.',
+          nl: 'Houd in de wijde plié elke knie boven je voet.',
+          ru: 'В широком плие каждое колено остаётся над стопой.',
+        },
+        {
+          en: 'The arms open as the feet do. That is the shape of an échappé.',
+          nl: 'Je armen openen met je voeten mee. Dat is de vorm van een échappé.',
+          ru: 'Руки раскрываются вслед за ногами. Это и есть рисунок эшаппе.',
+        },
+      ],
     },
   },
 ];

@@ -21,10 +21,11 @@ export type CameraAngle = 'main' | 'alternate';
 
 /** A polyline in world coordinates, which a lesson draws on the picture. */
 export interface GuideLine {
-  /** A `reference` shows where something should be, a `body` line joins joints, and a `path` is what a limb traces. */
+  /** A `reference` is a vertical or horizontal, `body` marks joints, a limb traces a `path`, and a `target` is a ring on the floor. */
   style: 'reference' | 'body' | 'path' | 'target';
   points: Vector3[];
-  hasArrowhead?: boolean;
+  /** The point at which an arrowhead has its tip. */
+  arrowheadIndex?: number;
 }
 
 export interface Annotation {

@@ -1,5 +1,8 @@
+import type { Vector3 } from 'three';
 import type { ExerciseEntry } from '../../../content/entry';
 import type { CloseUp, ViewName, ViewSpec } from '../../../content/movement/movement';
+import { getViewRotation } from '../drawing/camera';
+import { Z } from './body/geometry';
 import type { CameraAngle, View } from './performance';
 
 const YAWS: Record<ViewName, number> = {
@@ -15,8 +18,8 @@ const PITCH = { standing: 5, floor: 12, above: 36 };
 const MIN_CLOSE_UP_PITCH: Record<CloseUp, number> = { feet: 14, upperBody: 0, hands: 0 };
 const MIN_REAR_YAW = 135;
 
-export function resolveView(spec: ViewSpec, isStanding: boolean): View {
-  const eyeLevel = isStanding ? PITCH.standing : PITCH.floor;
+export function resolveView(spec: ViewSpec, isOffFloor: boolean): View {
+  const eyeLevel = isOffFloor ? PITCH.standing : PITCH.floor;
   if (typeof spec === 'string') return { yaw: YAWS[spec], pitch: spec === 'above' ? PITCH.above : eyeLevel };
   return { pitch: Math.max(eyeLevel, spec.closeUp ? MIN_CLOSE_UP_PITCH[spec.closeUp] : 0), ...spec };
 }
@@ -26,9 +29,9 @@ export function resolveEntryView(
   { movement, position }: ExerciseEntry,
   spec: ViewSpec | CloseUp = movement.view,
 ): View {
-  const isStanding = position === 'standing';
-  if (!isCloseUp(spec)) return resolveView(spec, isStanding);
-  const { yaw, pitch } = resolveView(movement.view, isStanding);
+  const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
+  if (!isCloseUp(spec)) return resolveView(spec, isOffFloor);
+  const { yaw, pitch } = resolveView(movement.view, isOffFloor);
   return { yaw, pitch: Math.max(pitch, MIN_CLOSE_UP_PITCH[spec]), closeUp: spec };
 }
 
@@ -39,6 +42,11 @@ export function getAngleView(entry: ExerciseEntry, angle: CameraAngle): View {
 /** When she lies down, the same yaw looks along her body and not at her back. */
 export function isFromBehind({ position }: ExerciseEntry, { yaw }: View): boolean {
   return position !== 'lying' && Math.abs(yaw) >= MIN_REAR_YAW;
+}
+
+/** A unit vector towards the camera. */
+export function getLineOfSight(view: View): Vector3 {
+  return Z.clone().applyMatrix4(getViewRotation(view).invert());
 }
 
 function isCloseUp(spec: ViewSpec | CloseUp): spec is CloseUp {

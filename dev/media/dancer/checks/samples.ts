@@ -1,19 +1,20 @@
+import { MathUtils } from 'three';
 import { getUndersides, type Underside } from '../body/surface';
-import { APPROACH_SEC, type Dance } from '../dance';
-import type { Instant, Motion } from '../motion/motion';
-import { FRAMES_PER_SECOND } from '../performance';
+import type { Dance } from '../dance';
+import type { Keyframe } from '../motion/keyframes';
+import { createInstant, type Instant } from '../motion/motion';
 
-/** One frame, and where an author finds it. */
 export interface Sample extends Instant {
+  /** Where an author finds the frame, such as "count 2.5". */
   location: string;
   undersides: Underside[];
 }
 
-/** Something measured, which is a problem when it is more than `most`. */
+/** A measurement that is a problem when `value` exceeds `limit`. */
 export interface Measure {
-  what: string;
-  amount: number;
-  most: number;
+  description: string;
+  value: number;
+  limit: number;
   unit: '°' | ' cm';
 }
 
@@ -25,54 +26,38 @@ export function createSample(instant: Instant, location: string): Sample {
   return { ...instant, location, undersides: getUndersides(instant.body) };
 }
 
-/** Every frame that differs from the one before, in unbroken runs. The first run is the phrase. */
-export function sampleRuns({ entry, timeline, phrase, approach }: Dance): Sample[][] {
-  const { counts } = entry.movement;
-  const phraseSec = counts * timeline.countSec;
-  const danced = runOf(
-    (share) => phrase(share * phraseSec),
-    phraseSec,
-    (share) => formatCount(share * counts),
-  );
-  if (!approach) return [danced];
-  return [
-    danced,
-    runOf(approach.entering, APPROACH_SEC, (share) => (share === 0 ? 'start' : 'from start to the first key')),
-    runOf(approach.leaving, APPROACH_SEC, () => 'from the last key back to start'),
-  ];
+export function sampleKeyframes({ sequence }: Dance, kinds: Keyframe['kind'][]): Sample[] {
+  return sequence.keyframes
+    .filter(({ kind }) => kinds.includes(kind))
+    .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
 }
 
-function runOf(motion: Motion, seconds: number, whereAt: (share: number) => string): Sample[] {
-  const frames = Math.round(seconds * FRAMES_PER_SECOND);
-  const instants = Array.from({ length: frames + 1 }, (_, frame) => motion(frame / frames));
-  return instants.flatMap((instant, frame) =>
-    instant.angles === instants[frame - 1]?.angles ? [] : createSample(instant, whereAt(frame / frames)),
-  );
+export function measureAngle(description: string, radians: number, limitDegrees: number): Measure {
+  return { description, value: MathUtils.radToDeg(radians), limit: limitDegrees, unit: '°' };
 }
 
-export function measureAngle(what: string, angle: number, most: number): Measure {
-  return { what, amount: (angle * 180) / Math.PI, most, unit: '°' };
+export function measureDistance(description: string, metres: number, limitCm: number): Measure {
+  return { description, value: metres * 100, limit: limitCm, unit: ' cm' };
 }
 
-export function measureDistance(what: string, metres: number, most: number): Measure {
-  return { what, amount: metres * 100, most, unit: ' cm' };
-}
-
-/** One problem for each thing that goes over its limit, at its worst moment. */
+/** Returns one message for each description that exceeds its limit, at the item where the excess is greatest. */
 export function findViolations<Item extends { location: string }>(
   items: Item[],
   measure: (item: Item, index: number) => Measure[],
 ): string[] {
-  const worst = new Map<string, { excess: number; problem: string }>();
+  const violations = new Map<string, { excess: number; message: string }>();
   items.forEach((item, index) => {
-    for (const { what, amount, most, unit } of measure(item, index)) {
-      const excess = Math.round(amount) - most;
-      if (excess <= (worst.get(what)?.excess ?? 0)) continue;
-      worst.set(what, {
-        excess,
-        problem: `${item.location}: ${what} ${Math.round(amount)}${unit} (at most ${most}${unit})`,
-      });
+    for (const { description, value, limit, unit } of measure(item, index)) {
+      const excess = Math.round(value) - limit;
+      if (excess <= (violations.get(description)?.excess ?? 0)) continue;
+      const message = `${item.location}: ${description} ${Math.round(value)}${unit} (at most ${limit}${unit})`;
+      violations.set(description, { excess, message });
     }
   });
-  return [...worst.values()].map(({ problem }) => problem);
+  return [...violations.values()].map(({ message }) => message);
+}
+
+/** Returns `message` in a list if `isProblem`, and an empty list otherwise. */
+export function reportIf(isProblem: unknown, message: string): string[] {
+  return isProblem ? [message] : [];
 }

@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 import type { GuideName } from '../../../../content/lesson';
 import type { Side } from '../../../../content/movement/pose';
 import type { Body } from '../body/body';
@@ -23,7 +23,12 @@ const PLUMB_LINE_ABOVE_HEAD = 0.17;
 const HIP_CREST = { out: 0.13, up: 0.08 };
 const LEVEL_LINE_HALF_LENGTH = 0.32;
 const TOE_TARGET_RADIUS = 0.065;
-const MIN_PATH_EXTENT = 0.1;
+const PATH_POINT_SPACING = 0.12;
+const FLOOR_PATH_HEIGHT = 0.04;
+
+/** Slopes. Standing on one leg tilts the pelvis by up to `level`, which a teacher calls level and the guide draws so. */
+const LEVEL_LINE_SLOPE = { level: 0.06, tilted: 0.12 };
+const PATH_ARROWHEAD_POSITION = 0.4;
 const CURVE_SEGMENT_COUNT = 48;
 
 const GUIDE_FACTORIES: Record<GuideName, (context: GuideContext) => Guide> = {
@@ -53,8 +58,8 @@ function createPlumbLine({ target, tracedMotion }: GuideContext): Guide {
   const headHeight = Math.max(target.body.head.position.y, tracedMotion(0).body.head.position.y);
   const points = [base.clone().setY(headHeight + PLUMB_LINE_ABOVE_HEAD), base];
   return ({ head, blades, pelvis }) => [
-    { style: 'reference', points, hasArrowhead: true },
-    { style: 'body', points: [head.position, blades.position, pelvis.position] },
+    { style: 'reference', points, arrowheadIndex: 1 },
+    ...[head, blades, pelvis].map(({ position }): GuideLine => ({ style: 'body', points: [position] })),
   ];
 }
 
@@ -72,7 +77,7 @@ function createKneeOverToes({ target }: GuideContext): Guide {
       );
       return [
         { style: 'target', points: ring },
-        { style: 'reference', points: [shin.position, underKnee], hasArrowhead: true },
+        { style: 'reference', points: [shin.position, underKnee], arrowheadIndex: 1 },
         { style: 'body', points: [shin.position] },
       ];
     });
@@ -107,22 +112,33 @@ function getLevelLines(left: Vector3, right: Vector3): GuideLine[] {
         .setLength(sign * LEVEL_LINE_HALF_LENGTH)
         .add(centre),
     );
-  const across = right.clone().sub(left);
+  const across = right.clone().sub(left).normalize();
+  across.y *= MathUtils.smoothstep(Math.abs(across.y), LEVEL_LINE_SLOPE.level, LEVEL_LINE_SLOPE.tilted);
   return [
     { style: 'reference', points: extend(across.clone().setY(0)) },
     { style: 'body', points: extend(across) },
   ];
 }
 
-/** A path that returns to its start has no arrowhead. */
+/** The arrowhead is partway along, because the limb covers each end of its path in turn. */
 function createPaths(motion: Motion, getPoint: (body: Body, side: Side) => Vector3): Guide {
   const lines = SIDES.flatMap((side): GuideLine[] => {
-    const points = sampleCurve((progress) => getPoint(motion(progress).body, side));
-    const start = getPoint(motion(0).body, side);
-    const isAway = points.map((point) => point.distanceTo(start) > MIN_PATH_EXTENT);
-    return isAway.includes(true) ? [{ style: 'path', points, hasArrowhead: isAway.at(-1) }] : [];
+    const controlPoints = thinPoints(sampleCurve((progress) => getPoint(motion(progress).body, side)));
+    if (controlPoints.length < 2) return [];
+    const flattened = controlPoints.map((point) => (point.y < FLOOR_PATH_HEIGHT ? point.setY(0) : point));
+    const points = new CatmullRomCurve3(flattened).getSpacedPoints(CURVE_SEGMENT_COUNT);
+    return [{ style: 'path', points, arrowheadIndex: Math.round(CURVE_SEGMENT_COUNT * PATH_ARROWHEAD_POSITION) }];
   });
   return () => lines;
+}
+
+/** Keeps the ends of `points`, and points between them that are `PATH_POINT_SPACING` apart. This removes jitter. */
+function thinPoints(points: Vector3[]): Vector3[] {
+  const kept: Vector3[] = [];
+  for (const point of points) {
+    if ((kept.at(-1)?.distanceTo(point) ?? Infinity) > PATH_POINT_SPACING) kept.push(point);
+  }
+  return [...kept.slice(0, -1), ...points.slice(-1)];
 }
 
 function sampleCurve(getPoint: (progress: number) => Vector3): Vector3[] {

@@ -45,13 +45,23 @@ function createPhraseScene(dance: Dance, presentation: Presentation): Scene {
   return createScene(dance, presentation, motion, { target: motion(poster / counts), tracedMotion: motion });
 }
 
+/** A hold can pause a gesture partway, so its paths extend to the stops on either side. */
 function createHoldScene(dance: Dance, segment: LessonSegment): Scene {
-  const motion = slicePhrase(dance, segment.fromCount, segment.toCount);
-  return createScene(dance, segment, motion, { target: motion(1), tracedMotion: motion });
+  const { fromCount, toCount } = segment;
+  const stops = dance.sequence.keyframes
+    .filter(({ kind }) => kind === 'arrival')
+    .map(({ posture }) => posture.key.count);
+  const gestureStart = stops.findLast((count) => count <= fromCount) ?? fromCount;
+  const gestureEnd = stops.find((count) => count >= toCount) ?? toCount;
+  const motion = slicePhrase(dance, fromCount, toCount);
+  return createScene(dance, segment, motion, {
+    target: motion(1),
+    tracedMotion: slicePhrase(dance, gestureStart, gestureEnd),
+  });
 }
 
 function createMistakeScene(dance: Dance, { mistake }: Lesson): Scene {
-  const { motion } = solveMistake(dance.entry, mistake);
+  const { motion } = solveMistake(dance, mistake);
   return createScene(dance, mistake, motion, { target: motion(0), tracedMotion: (progress) => motion(1 - progress) });
 }
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -5,26 +6,32 @@ import type { ExerciseEntry } from '../../../../content/entry';
 
 export const EXERCISES_DIRECTORY = fileURLToPath(new URL('../../../../content/exercises', import.meta.url));
 
-/** The exercises in a file or folder, or the one with an id. No other file is loaded, so a broken one does no harm. */
-export async function loadEntries(name: string): Promise<ExerciseEntry[]> {
-  const isPath = existsSync(name);
+/** Loads the entries of a file or directory, or the one with an id. It imports no other file, so others may be broken. */
+export async function loadEntries(pathOrId: string): Promise<ExerciseEntry[]> {
+  const isPath = existsSync(pathOrId);
   const files = isPath
-    ? filesIn(resolve(name))
-    : filesIn(EXERCISES_DIRECTORY).filter((file) => readFileSync(file, 'utf8').includes(`'${name}'`));
-  const loaded = await Promise.all(files.map(entriesIn));
-  const entries = loaded.flat().filter(({ id }) => isPath || id === name);
-  if (entries.length === 0) throw new Error(`"${name}" is neither an exercise's id nor a file or folder of exercises`);
+    ? listSourceFiles(resolve(pathOrId))
+    : listSourceFiles(EXERCISES_DIRECTORY).filter((file) => readFileSync(file, 'utf8').includes(`id: '${pathOrId}'`));
+  const entriesByFile = await Promise.all(files.map(importEntries));
+  const entries = entriesByFile.flat().filter(({ id }) => isPath || id === pathOrId);
+  if (entries.length === 0) throw new Error(`"${pathOrId}" is not an exercise id, or a file or directory of exercises`);
   return entries;
 }
 
-function filesIn(path: string): string[] {
+/** A random sample that depends only on `seed` and the ids, so another reader can draw the same one. */
+export function sampleEntries(entries: ExerciseEntry[], size: number, seed: string): ExerciseEntry[] {
+  const getRank = ({ id }: ExerciseEntry) => createHash('sha256').update(`${seed}:${id}`).digest().readUInt32BE();
+  return entries.toSorted((first, second) => getRank(first) - getRank(second)).slice(0, size);
+}
+
+function listSourceFiles(path: string): string[] {
   if (statSync(path).isFile()) return [path];
   return readdirSync(path, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.ts') && basename(file) !== 'index.ts')
     .map((file) => join(path, file));
 }
 
-async function entriesIn(file: string): Promise<ExerciseEntry[]> {
+async function importEntries(file: string): Promise<ExerciseEntry[]> {
   const exported: unknown = await import(pathToFileURL(file).href);
   return Object.values(exported ?? {})
     .flat()
@@ -32,5 +39,5 @@ async function entriesIn(file: string): Promise<ExerciseEntry[]> {
 }
 
 function isEntry(value: unknown): value is ExerciseEntry {
-  return typeof value === 'object' && value !== null && 'movement' in value;
+  return typeof value === 'object' && value !== null && 'movement' in value && 'id' in value;
 }

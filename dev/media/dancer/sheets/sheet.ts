@@ -1,86 +1,118 @@
 import { fileURLToPath } from 'node:url';
 import { createCanvas, GlobalFonts, type Canvas } from '@napi-rs/canvas';
-import { computeFraming, type Framing } from '../../drawing/framing';
-import { drawShot } from '../../drawing/painter';
-import type { Strip } from './strips';
+import type { Size } from '../../drawing/raster/pixels';
+import type { Cell } from './cells';
 
-const SHEET_SIDE = 1600;
-const LINE_HEIGHT = 19;
-const INDENT = 6;
-const PIXELS_PER_METRE = 140;
-/** Past this many rows at the usual size, a strip shows only its keys. */
-const MOST_ROWS = 2;
-const MARGINS = { left: 0.04, right: 0.04, top: 0.07, bottom: 0.04 };
-const FONT = 'Sheet';
+/** Pictures under a caption. Blocks flow from left to right, and one without cells is a paragraph of its own. */
+export interface Block {
+  caption: string;
+  isHeading?: boolean;
+  cells: Cell[];
+}
+
+/** In pixels. */
+export const SHEET_WIDTH = 1500;
+const MAX_SHEET_HEIGHT = 1560;
+const MIN_CAPTION_WIDTH = 170;
+const BLOCK_GAP = 8;
+const LINE_HEIGHT = 18;
+const TEXT_INSET = 4;
+const FONT_FAMILY = 'Sheet';
+const FONT = `15px ${FONT_FAMILY}`;
 
 GlobalFonts.registerFromPath(
   fileURLToPath(new URL('../../../../assets/fonts/Manrope-Bold.ttf', import.meta.url)),
-  FONT,
+  FONT_FAMILY,
 );
 
-/** Draws the strips one under another, on as many sheets as they need. */
-export function drawSheets(strips: Strip[], zoom: number): Canvas[] {
-  const pages: Canvas[][] = [];
-  for (const drawn of strips.flatMap((strip) => drawStrip(strip, zoom))) {
-    const page = pages.at(-1);
-    if (page && getPartHeight([...page, drawn]) <= SHEET_SIDE) page.push(drawn);
-    else pages.push([drawn]);
+/** Lays out `blocks` on as many sheets as they need. */
+export function drawSheets(blocks: Block[]): Canvas[] {
+  const rows = layOutRows(blocks).map((row) => joinCanvases(row, 'width', BLOCK_GAP));
+  const sheets: Canvas[] = [];
+  while (rows.length > 0) {
+    const rowCount = Math.max(1, countFitting(rows, 'height', MAX_SHEET_HEIGHT));
+    sheets.push(joinCanvases(rows.splice(0, rowCount), 'height', 0));
   }
-  return pages.map((page) => {
-    const sheet = createCanvas(SHEET_SIDE, getPartHeight(page));
-    page.forEach((strip, index) => sheet.getContext('2d').drawImage(strip, 0, getPartHeight(page.slice(0, index))));
-    return sheet;
-  });
+  return sheets;
 }
 
-function getPartHeight(strips: Canvas[]): number {
-  return strips.reduce((sum, { height }) => sum + height, 0);
+type Dimension = 'width' | 'height';
+
+export function sumSizes(items: Size[], dimension: Dimension, gap = 0): number {
+  return items.reduce((sum, item) => sum + item[dimension] + gap, -gap);
 }
 
-/** A framing just large enough for all of a strip's pictures at the sheet's scale. */
-function cellOf({ pictures, scenery }: Strip, zoom: number) {
-  const shots = pictures.map(({ shot }) => shot);
-  const framed = (width: number, height: number) =>
-    computeFraming(shots, { width, height, scenery, margins: MARGINS, metresHigh: 0 });
-  const pixelsFor = (width: number, height: number) =>
-    Math.ceil((PIXELS_PER_METRE * zoom) / (framed(width, height).stages[0]?.camera.pixelsPerMetre ?? 1));
-  return framed(Math.min(SHEET_SIDE, pixelsFor(1, SHEET_SIDE)), pixelsFor(SHEET_SIDE, 1));
+/** How many of `items`, from the first, fit into `capacity`. */
+function countFitting(items: Size[], dimension: Dimension, capacity: number): number {
+  return items.filter((_, index) => sumSizes(items.slice(0, index + 1), dimension) <= capacity).length;
 }
 
-/** A strip too tall for one sheet comes in several pieces. */
-function drawStrip(strip: Strip, zoom: number): Canvas[] {
-  const cell = cellOf(strip, zoom);
-  const columns = Math.floor(SHEET_SIDE / cell.width);
-  const hasRoom = strip.pictures.length <= columns * MOST_ROWS * zoom ** 2;
-  const pictures = strip.pictures.filter(({ isBetween }) => hasRoom || !isBetween);
-  const perPiece = columns * Math.floor((SHEET_SIDE - textHeightOf(strip)) / cell.height);
-  return Array.from({ length: Math.ceil(pictures.length / perPiece) }, (_, piece) =>
-    drawPiece({ ...strip, pictures: pictures.slice(piece * perPiece, (piece + 1) * perPiece) }, cell, columns),
-  );
+/** A block that overflows its row continues on the next one, without its caption. */
+function layOutRows(blocks: Block[]): Canvas[][] {
+  const rows: Canvas[][] = [];
+  const queue = [...blocks];
+  let freeWidth = 0;
+  for (let block = queue.shift(); block; block = queue.shift()) {
+    const { cells } = block;
+    if (freeWidth < Math.max(MIN_CAPTION_WIDTH, cells[0]?.width ?? SHEET_WIDTH)) {
+      rows.push([]);
+      freeWidth = SHEET_WIDTH;
+    }
+    const cellCount = Math.max(1, countFitting(cells, 'width', freeWidth));
+    const canvas = drawBlock({ ...block, cells: cells.slice(0, cellCount) });
+    rows.at(-1)?.push(canvas);
+    freeWidth -= canvas.width + BLOCK_GAP;
+    if (cellCount < cells.length) queue.unshift({ caption: '', cells: cells.slice(cellCount) });
+  }
+  return rows;
 }
 
-function textHeightOf({ lines }: Strip): number {
-  return (1 + lines.length) * LINE_HEIGHT + INDENT;
+/** Places `canvases` side by side with their bottoms aligned, or one under another. */
+function joinCanvases(canvases: Canvas[], dimension: Dimension, gap: number): Canvas {
+  const getExtent = (measured: Dimension) =>
+    measured === dimension ? sumSizes(canvases, dimension, gap) : Math.max(...canvases.map((item) => item[measured]));
+  const context = createTextContext(getExtent('width'), getExtent('height'));
+  let offset = 0;
+  for (const canvas of canvases) {
+    if (dimension === 'width') context.drawImage(canvas, offset, context.canvas.height - canvas.height);
+    else context.drawImage(canvas, 0, offset);
+    offset += canvas[dimension] + gap;
+  }
+  return context.canvas;
 }
 
-function drawPiece(strip: Strip, cell: Framing, columns: number): Canvas {
-  const { pictures } = strip;
-  const lines = [strip.heading, ...strip.lines];
-  const top = textHeightOf(strip);
-  const canvas = createCanvas(SHEET_SIDE, top + Math.ceil(pictures.length / columns) * cell.height);
-  const context = canvas.getContext('2d');
+function drawBlock({ caption, isHeading, cells }: Block): Canvas {
+  const width = cells.length > 0 ? Math.max(sumSizes(cells, 'width'), caption ? MIN_CAPTION_WIDTH : 0) : SHEET_WIDTH;
+  const lines = wrapText(caption, width - 2 * TEXT_INSET);
+  const top = lines.length * LINE_HEIGHT + TEXT_INSET;
+  const context = createTextContext(width, top + Math.max(0, ...cells.map(({ height }) => height)));
+  context.fillStyle = isHeading ? 'darkred' : 'black';
+  lines.forEach((line, index) => context.fillText(line, TEXT_INSET, (index + 1) * LINE_HEIGHT - 2));
+  let left = 0;
+  context.fillStyle = 'darkblue';
+  for (const cell of cells) {
+    context.drawImage(cell.draw(), left, top);
+    context.fillText(cell.label, left + 2, top + LINE_HEIGHT - TEXT_INSET, cell.width - TEXT_INSET);
+    left += cell.width;
+  }
+  return context.canvas;
+}
+
+function createTextContext(width: number, height: number) {
+  const context = createCanvas(width, height).getContext('2d');
   context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
-  context.font = `15px ${FONT}`;
-  lines.forEach((line, index) => {
-    context.fillStyle = index === 0 ? 'darkred' : 'black';
-    context.fillText(line, INDENT, (index + 1) * LINE_HEIGHT, SHEET_SIDE - 2 * INDENT);
-  });
-  pictures.forEach(({ shot, label, isBetween }, index) => {
-    const [x, y] = [(index % columns) * cell.width, top + Math.floor(index / columns) * cell.height];
-    context.drawImage(drawShot(shot, cell), x, y);
-    context.fillStyle = isBetween ? 'dimgray' : 'darkblue';
-    context.fillText(label, x + INDENT, y + LINE_HEIGHT - INDENT / 2);
-  });
-  return canvas;
+  context.fillRect(0, 0, width, height);
+  context.font = FONT;
+  return context;
+}
+
+function wrapText(text: string, maxWidth: number): string[] {
+  const context = createTextContext(1, 1);
+  const lines: string[] = [];
+  for (const word of text.split(' ').filter(Boolean)) {
+    const extended = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && context.measureText(extended).width <= maxWidth) lines[lines.length - 1] = extended;
+    else lines.push(word);
+  }
+  return lines;
 }

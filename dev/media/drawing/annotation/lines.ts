@@ -13,16 +13,16 @@ const LINE_STYLES: Record<GuideLine['style'], { layer: Layer; width: number; das
   target: { layer: 'background', width: 0.8, dash: [] },
 };
 const HALO_WIDTH = 0.3;
-const ARROWHEAD = { length: 3.2, halfWidth: 1.7 };
+/** In line widths. The tip overshoots its point, to cover the line's round cap. */
+const ARROWHEAD = { length: 4.2, halfWidth: 2.2, overshoot: 1.2 };
 
 /** Every line has a white halo, so that it reads on the leotard, the legs and the room alike. */
 export function createLineShape(line: GuideLine, colour: string, camera: Camera, size: Size): Shape {
   const { layer, width, dash, dotRadius } = LINE_STYLES[line.style];
   const unit = getUnitPixels(size);
   const points = line.points.map((point) => projectPoint(point, camera));
-  const { shaft, head } = line.hasArrowhead ? splitArrow(points, unit) : { shaft: points, head: [] };
-  const stroke = createPolyline(shaft);
-  const markers = createPolyline(head);
+  const stroke = createPolyline(points);
+  const markers = createPolyline(createArrowhead(points.slice(0, (line.arrowheadIndex ?? -1) + 1), width * unit));
   markers.closePath();
   for (const { x, y } of dotRadius ? points : []) {
     markers.moveTo(x, y);
@@ -31,7 +31,7 @@ export function createLineShape(line: GuideLine, colour: string, camera: Camera,
 
   return {
     layer,
-    bounds: new Box2().setFromPoints(points).expandByScalar(ARROWHEAD.length * unit),
+    bounds: new Box2().setFromPoints(points).expandByScalar(ARROWHEAD.length * width * unit),
     draw(context) {
       context.lineCap = 'round';
       context.lineJoin = 'round';
@@ -56,13 +56,14 @@ function createPolyline(points: Vector2[]): Path2D {
   return path;
 }
 
-/** Shortens `points` to make room for a triangle whose tip is the last point. A shorter line gets no triangle. */
-function splitArrow(points: Vector2[], unit: number): { shaft: Vector2[]; head: Vector2[] } {
-  const tip = points.at(-1) ?? new Vector2();
-  const shaft = points.slice(0, points.findLastIndex((point) => point.distanceTo(tip) > ARROWHEAD.length * unit) + 1);
-  const backward = shaft.at(-1)?.clone().sub(tip).normalize();
-  if (!backward) return { shaft: points, head: [] };
-  const base = tip.clone().addScaledVector(backward, ARROWHEAD.length * unit);
-  const sideways = new Vector2(backward.y, -backward.x).multiplyScalar(ARROWHEAD.halfWidth * unit);
-  return { shaft: [...shaft, base], head: [tip, base.clone().add(sideways), base.clone().sub(sideways)] };
+/** The corners of a triangle at the end of `shaft`, or none if `shaft` is shorter than the triangle. */
+function createArrowhead(shaft: Vector2[], lineWidth: number): Vector2[] {
+  const end = shaft.at(-1);
+  const behind = end && shaft.findLast((point) => point.distanceTo(end) > ARROWHEAD.length * lineWidth);
+  if (!behind) return [];
+  const forward = end.clone().sub(behind).setLength(lineWidth);
+  const tip = end.clone().addScaledVector(forward, ARROWHEAD.overshoot);
+  const base = tip.clone().addScaledVector(forward, -ARROWHEAD.length);
+  const sideways = new Vector2(forward.y, -forward.x).multiplyScalar(ARROWHEAD.halfWidth);
+  return [tip, base.clone().add(sideways), base.clone().sub(sideways)];
 }

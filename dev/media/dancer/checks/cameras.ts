@@ -1,0 +1,48 @@
+import { MathUtils } from 'three';
+import { computeClipFraming, getStage, MIN_FILL_RATIO, type Framing } from '../../drawing/framing';
+import type { Dance } from '../dance';
+import type { View } from '../performance';
+import { createShotFactory } from '../shots';
+import { getAngleView, getLineOfSight, isFromBehind } from '../views';
+import { reportIf, sampleKeyframes } from './samples';
+
+const MIN_ANGLE_DIFFERENCE_DEGREES = 30;
+const MIN_MAGNIFICATION = 1.4;
+
+/** Reports a clip that the dancer does not fill, and a second angle that shows the same as the first. */
+export function findCameraProblems(dance: Dance): string[] {
+  const { entry, view, scenery } = dance;
+  const keys = sampleKeyframes(dance, ['arrival', 'passing']);
+  const frameKeys = (camera: View) => computeClipFraming(keys.map(createShotFactory(entry, camera)), scenery);
+  const framing = frameKeys(view);
+  if (!entry.movement.alternateView) return findFillProblems(framing, 'view');
+
+  const alternateView = getAngleView(entry, 'alternate');
+  const alternateFraming = frameKeys(alternateView);
+  const magnification =
+    getStage(alternateView, alternateFraming).camera.pixelsPerMetre / getStage(view, framing).camera.pixelsPerMetre;
+  const degrees = getViewDifference(dance, alternateView);
+  return [
+    ...findFillProblems(framing, 'view'),
+    ...findFillProblems(alternateFraming, 'alternateView'),
+    ...reportIf(
+      degrees < MIN_ANGLE_DIFFERENCE_DEGREES && magnification < MIN_MAGNIFICATION,
+      `alternateView is ${Math.round(degrees)}° from the line of view and ${magnification.toFixed(1)} times as close: ` +
+        `choose one that is ${MIN_ANGLE_DIFFERENCE_DEGREES}° away or ${MIN_MAGNIFICATION} times as close`,
+    ),
+  ];
+}
+
+/** In degrees. Opposite cameras see the same silhouette, so they differ only if one of them is behind her. */
+function getViewDifference({ entry, view }: Dance, other: View): number {
+  const degrees = MathUtils.radToDeg(getLineOfSight(view).angleTo(getLineOfSight(other)));
+  return isFromBehind(entry, other) ? degrees : Math.min(degrees, 180 - degrees);
+}
+
+function findFillProblems({ fillRatio }: Framing, field: string): string[] {
+  return reportIf(
+    fillRatio < MIN_FILL_RATIO,
+    `from ${field} her movement fills ${Math.floor(fillRatio * 100)}% of the frame (at least ${MIN_FILL_RATIO * 100}%): ` +
+      'choose a yaw from which the chair or bed takes less room',
+  );
+}

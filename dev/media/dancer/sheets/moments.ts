@@ -1,0 +1,49 @@
+import { isAirborne } from '../../../../content/movement/movement';
+import type { Dance } from '../dance';
+import type { Instant } from '../motion/motion';
+
+/** An instant that a sheet can show. */
+export interface Moment {
+  count: number;
+  label: string;
+  instant: Instant;
+  /** A `stop` is a key that she stops in, or the top of a jump. A `midpoint` is halfway between two keys. */
+  kind: 'stop' | 'passing' | 'midpoint';
+}
+
+/** In metres. Cells are cropped to the pose, so from this distance on their labels give the travel. */
+const MIN_LABELLED_TRAVEL = 0.25;
+
+/** The approach, the keys and the midpoints between keys, in order. */
+export function listMoments({ entry: { movement }, timeline, sequence, phrase, approach }: Dance): Moment[] {
+  function createMoment(sec: number, formatLabel: (count: number) => string, kind: Moment['kind']): Moment {
+    const count = Number((sec / timeline.countSec).toFixed(2));
+    const instant = phrase(sec);
+    return { count, label: formatLabel(count) + formatTravel(phrase(0), instant), instant, kind };
+  }
+
+  const keyframes = sequence.keyframes.filter(({ kind }) => kind !== 'spring');
+  const phraseMoments = keyframes.flatMap(({ sec, kind, posture: { key } }, index) => {
+    if (kind === 'held') return [];
+    const previous = keyframes[index - 1];
+    const midpoints = previous ? [createMoment((previous.sec + sec) / 2, (count) => `(${count})`, 'midpoint')] : [];
+    const isReturnToStart = !movement.keys.some(({ count }) => count === key.count);
+    const formatLabel = (count: number) => (key.hold ? `${count}–${count + key.hold}` : `${count}`);
+    return isReturnToStart
+      ? midpoints
+      : [...midpoints, createMoment(sec, formatLabel, key.passing && !isAirborne(key.pose) ? 'passing' : 'stop')];
+  });
+  if (!approach) return phraseMoments;
+  return [
+    { count: 0, label: 'start', instant: approach.entering(0), kind: 'stop' },
+    { count: 0, label: '', instant: approach.entering(0.5), kind: 'midpoint' },
+    ...phraseMoments,
+  ];
+}
+
+function formatTravel(start: Instant, current: Instant): string {
+  const { x, z } = current.body.pelvis.position.clone().sub(start.body.pelvis.position);
+  const formatAxis = (metres: number, positive: string, negative: string) =>
+    Math.abs(metres) < MIN_LABELLED_TRAVEL ? '' : ` ${metres > 0 ? positive : negative}${Math.abs(metres).toFixed(1)}`;
+  return formatAxis(x, 'R', 'L') + formatAxis(z, 'F', 'B');
+}

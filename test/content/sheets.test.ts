@@ -1,0 +1,31 @@
+import { describe, expect, test } from 'vitest';
+import { sampleEntries } from '../../dev/media/dancer/sheets/entries';
+import { createExerciseBlocks } from '../../dev/media/dancer/sheets/exerciseBlocks';
+import { drawSheets, SHEET_WIDTH } from '../../dev/media/dancer/sheets/sheet';
+import { createEntry, createVariant } from '../support/entries';
+
+describe('the sheet of an exercise', () => {
+  const entry = createEntry({}, { easierVariant: createVariant({ maxPlie: 30 }) });
+  const blocks = createExerciseBlocks(entry, { zoom: 0.5, language: 'en' });
+
+  test('has both angles of both variants', () => {
+    const captions = blocks.filter(({ cells }) => cells.length > 0).map(({ caption }) => caption);
+    expect(captions).toEqual(['Main: yaw 0', 'Second: yaw 80', 'Main: yaw 0', 'Second: yaw 80']);
+  });
+
+  test('is one picture', () => {
+    expect(drawSheets(blocks).map(({ width }) => width)).toEqual([SHEET_WIDTH]);
+  });
+});
+
+describe('a sample of entries', () => {
+  const entries = Array.from({ length: 50 }, (_, index) => ({ id: `entry-${index}` }));
+
+  test('does not depend on their order', () => {
+    expect(sampleEntries(entries.toReversed(), 5, 'seed')).toEqual(sampleEntries(entries, 5, 'seed'));
+  });
+
+  test('changes with the seed', () => {
+    expect(sampleEntries(entries, 5, 'other')).not.toEqual(sampleEntries(entries, 5, 'seed'));
+  });
+});
