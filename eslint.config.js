@@ -45,7 +45,11 @@ export default defineConfig(
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(?!\\.|valibot$|moment$|fuse\\.js$|node-diff3$)', message: 'Rules stay pure.' }] },
+        {
+          patterns: [
+            { regex: '^(?!\\.|valibot$|fast-deep-equal$|moment$|fuse\\.js$|node-diff3$)', message: 'Rules stay pure.' },
+          ],
+        },
       ],
       'no-restricted-syntax': [
         'error',

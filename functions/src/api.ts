@@ -3,6 +3,7 @@ import express from 'express';
 import type { Backend } from './backend';
 import { handleError } from './http/handleError';
 import { ApiError } from './ApiError';
+import { createTimeoutMiddleware } from './http/timeout';
 import { adminRoutes } from './routes/admin';
 import { catalogueRoutes } from './routes/catalogue';
 import { learnerRoutes } from './routes/learner';
@@ -16,11 +17,12 @@ export function createApi(backend: Backend) {
       .disable('x-powered-by')
       .disable('etag')
       // Any origin may call, since a request is trusted for its token and never for a cookie.
-      .use(cors({ exposedHeaders: 'ETag', maxAge: PREFLIGHT_CACHE_SEC }))
+      .use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: PREFLIGHT_CACHE_SEC }))
       .use((_request, response, next) => {
         response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
         next();
       })
+      .use(createTimeoutMiddleware(({ path }) => backend.timeoutsMs[path.startsWith('/admin') ? 'admin' : 'learner']))
       .use(catalogueRoutes(backend), learnerRoutes(backend))
       .use('/admin', adminRoutes(backend))
       .use(() => {

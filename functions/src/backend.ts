@@ -7,6 +7,8 @@ export interface Backend extends Adapters {
   db: Firestore;
   auth: Pick<Auth, 'verifyIdToken' | 'deleteUser'>;
   now: () => number;
+  /** How long a request to each group of routes may take. */
+  timeoutsMs: { learner: number; admin: number };
 }
 
 /** Who is calling, by their verified token alone. */

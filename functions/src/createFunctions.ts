@@ -11,8 +11,17 @@ import type { Adapters } from './ports';
 
 const region = 'europe-west1';
 
+/** Below the app's timeout of 12 s, and the function's of 60 s. */
+const TIMEOUTS_MS = { learner: 10_000, admin: 55_000 };
+
 export function createFunctions(adapters: Adapters, app = initializeApp()) {
-  const backend: Backend = { ...adapters, db: getFirestore(app), auth: getAuth(app), now: Date.now };
+  const backend: Backend = {
+    ...adapters,
+    db: getFirestore(app),
+    auth: getAuth(app),
+    now: Date.now,
+    timeoutsMs: TIMEOUTS_MS,
+  };
   return {
     // The API answers CORS itself. Unless that is said here, the emulator answers for it and production does not.
     api: onRequest({ region, memory: '1GiB', cors: false }, createApi(backend)),

@@ -15,7 +15,11 @@ const API_ERROR_CODES = [
 ] as const;
 export type ApiErrorCode = (typeof API_ERROR_CODES)[number];
 
-/** The body of every refusal. `field` is the path of the value at fault. */
+/** The body of every error response. `field` is the path of the invalid value. An unknown code reads as `internal`. */
 export const ApiErrorSchema = v.object({
-  error: v.object({ code: v.picklist(API_ERROR_CODES), message: v.string(), field: v.optional(v.string()) }),
+  error: v.object({
+    code: v.pipe(v.string(), v.fallback(v.picklist(API_ERROR_CODES), 'internal')),
+    message: v.string(),
+    field: v.optional(v.string()),
+  }),
 });

@@ -16,7 +16,9 @@ export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 
 export const NO_ENTITLEMENT: Entitlement = { status: 'none', planId: null, expiresAt: null, introUsed: false };
 
-const OFFLINE_ALLOWANCE_MS = 3 * DAY_MS;
+const OFFLINE_GRACE_MS = 3 * DAY_MS;
+/** Allows for a traveller who changes the time instead of the time zone. */
+const CLOCK_TOLERANCE_MS = DAY_MS;
 
 export function isSubscribed({ status }: Pick<Entitlement, 'status'>): boolean {
   return status !== 'none' && status !== 'expired';
@@ -36,14 +38,21 @@ export function isRenewalDue(entitlement: Entitlement, now: number): boolean {
   return isSubscribed(entitlement) && hasExpired(entitlement, now);
 }
 
-/** `unverified` means that the subscription may well have renewed: the learner is asked to reconnect, not to buy. */
+/** `unverified` means that the subscription may have renewed, so the learner is asked to reconnect and not to buy. */
 export type PremiumAccess = 'open' | 'locked' | 'unverified';
 
+export interface DeviceTime {
+  now: number;
+  /** The highest value of `now` since the server last reported the entitlement. */
+  latestSeenAt: number;
+}
+
 /**
- * Access by the server's last answer. A server that can be reached says `expired` on time, so the extra days only
- * ever help a device that is offline.
+ * Access by the cached `entitlement`. A reachable server reports `expired` on time, so the grace period only applies
+ * offline. A clock that has been set back cannot show that the term is still running.
  */
-export function premiumAccess(lastAnswer: Entitlement, now: number): PremiumAccess {
-  if (!isSubscribed(lastAnswer)) return 'locked';
-  return hasExpired(lastAnswer, now - OFFLINE_ALLOWANCE_MS) ? 'unverified' : 'open';
+export function getPremiumAccess(entitlement: Entitlement, { now, latestSeenAt }: DeviceTime): PremiumAccess {
+  if (!isSubscribed(entitlement)) return 'locked';
+  if (now < latestSeenAt - CLOCK_TOLERANCE_MS) return 'unverified';
+  return hasExpired(entitlement, Math.max(now, latestSeenAt) - OFFLINE_GRACE_MS) ? 'unverified' : 'open';
 }

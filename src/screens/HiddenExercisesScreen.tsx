@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { HistoryGate } from '../components/account/HistoryGate';
 import { Button } from '../components/common/Button';
 import { CatalogueGate } from '../components/common/CatalogueGate';
 import { EmptyState } from '../components/common/EmptyState';
@@ -20,19 +21,21 @@ export function HiddenExercisesScreen() {
   return (
     <Screen exit="back" title={t('classes.hidden.title')} scroll={hidden.length === 0}>
       <CatalogueGate>
-        {hidden.length === 0 ? (
-          <EmptyState
-            icon="eye-outline"
-            title={t('classes.hidden.emptyTitle')}
-            message={t('classes.hidden.emptyMessage')}
-          />
-        ) : (
-          <RowList
-            header={<Text color="muted">{t('classes.hidden.explanation')}</Text>}
-            data={hidden}
-            renderItem={({ item }) => <ExerciseRow exercise={item} accessory={<RestoreButton exercise={item} />} />}
-          />
-        )}
+        <HistoryGate>
+          {hidden.length === 0 ? (
+            <EmptyState
+              icon="eye-outline"
+              title={t('classes.hidden.emptyTitle')}
+              message={t('classes.hidden.emptyMessage')}
+            />
+          ) : (
+            <RowList
+              header={<Text color="muted">{t('classes.hidden.explanation')}</Text>}
+              data={hidden}
+              renderItem={({ item }) => <ExerciseRow exercise={item} accessory={<RestoreButton exercise={item} />} />}
+            />
+          )}
+        </HistoryGate>
       </CatalogueGate>
     </Screen>
   );

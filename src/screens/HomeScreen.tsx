@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { HistoryGate } from '../components/account/HistoryGate';
 import { CatalogueGate } from '../components/common/CatalogueGate';
 import { IconButton } from '../components/common/IconButton';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { BuildCard } from '../components/home/BuildCard';
+import { GuestGoalNotice } from '../components/home/GuestGoalNotice';
 import { HealthNotices } from '../components/home/HealthNotices';
 import { SpecialsRow } from '../components/home/SpecialsRow';
 import { StreakCard } from '../components/home/StreakCard';
@@ -35,9 +37,12 @@ export function HomeScreen() {
       <HealthNotices />
       <ResumeClassPrompt />
       <CatalogueGate>
-        <Today />
-        {!online && <Notice tone="muted" icon="cloud-offline" message={t('home.notices.offline')} />}
-        <StreakCard />
+        <HistoryGate>
+          <GuestGoalNotice />
+          <Today />
+          {!online && <Notice tone="muted" icon="cloud-offline" message={t('home.notices.offline')} />}
+          <StreakCard />
+        </HistoryGate>
         <SpecialsRow />
         <BuildCard />
       </CatalogueGate>

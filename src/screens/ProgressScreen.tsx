@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HistoryGate } from '../components/account/HistoryGate';
 import { Screen } from '../components/common/Screen';
 import { BodyPartsSection } from '../components/progress/BodyPartsSection';
 import { CalendarCard } from '../components/progress/CalendarCard';
@@ -21,20 +22,22 @@ export function ProgressScreen() {
   const hasLogs = useAppSelector((state) => selectLogs(state).length > 0);
   return (
     <Screen title={t('common.tabs.Progress')} onRefresh={refresh}>
-      {hasLogs ? (
-        // The key resets the selected day, month and week when the date changes.
-        <Fragment key={today}>
-          <TotalsCard />
-          <CalendarCard />
-          <WeeklyMinutesSection />
-        </Fragment>
-      ) : (
-        <FirstClassCard />
-      )}
-      <WeeklyTargetCard />
-      <BodyPartsSection />
-      <SplitsSection />
-      <MilestonesSection />
+      <HistoryGate>
+        {hasLogs ? (
+          // The key resets the selected day, month and week when the date changes.
+          <Fragment key={today}>
+            <TotalsCard />
+            <CalendarCard />
+            <WeeklyMinutesSection />
+          </Fragment>
+        ) : (
+          <FirstClassCard />
+        )}
+        <WeeklyTargetCard />
+        <BodyPartsSection />
+        <SplitsSection />
+        <MilestonesSection />
+      </HistoryGate>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HistoryGate } from '../components/account/HistoryGate';
 import { FavouriteButton } from '../components/classes/FavouriteButton';
 import { CatalogueGate } from '../components/common/CatalogueGate';
 import { Screen } from '../components/common/Screen';
@@ -18,12 +19,14 @@ import { useHasPremium } from '../hooks/subscription/useEntitlement';
 import { useLanguage } from '../i18n/I18nProvider';
 import { useAppSelector } from '../state/hooks';
 import { selectFavouriteSpecialIds } from '../state/selectors/learner';
+import { selectIsHistoryLoaded } from '../state/selectors/sync';
 
 export function SavedScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const premium = useHasPremium();
   const { specials, exercises } = useCatalogue();
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const specialIds = useAppSelector(selectFavouriteSpecialIds);
   const favourites = [...specials.filter(({ id }) => specialIds.has(id)), ...useMarkedExercises('favouriteExercises')];
   const [viewing, setViewing] = useState<Exercise | null>(null);
@@ -39,27 +42,29 @@ export function SavedScreen() {
   );
 
   return (
-    <Screen exit="back" title={t('saved.title')} scroll={exercises.length === 0}>
+    <Screen exit="back" title={t('saved.title')} scroll={exercises.length === 0 || !isHistoryLoaded}>
       <CatalogueGate>
-        <RowList
-          header={header}
-          data={favourites}
-          keyExtractor={(item) => ('coverId' in item ? `special ${item.id}` : item.id)}
-          renderItem={({ item }) =>
-            'coverId' in item ? (
-              <FavouriteSpecialRow special={item} />
-            ) : (
-              <ExerciseRow
-                exercise={item}
-                locked={!canPlayExercise(item, premium)}
-                onPress={() => setViewing(item)}
-                accessory={
-                  <FavouriteButton kind="favouriteExercises" id={item.id} name={localize(item.title, language)} />
-                }
-              />
-            )
-          }
-        />
+        <HistoryGate>
+          <RowList
+            header={header}
+            data={favourites}
+            keyExtractor={(item) => ('coverId' in item ? `special ${item.id}` : item.id)}
+            renderItem={({ item }) =>
+              'coverId' in item ? (
+                <FavouriteSpecialRow special={item} />
+              ) : (
+                <ExerciseRow
+                  exercise={item}
+                  locked={!canPlayExercise(item, premium)}
+                  onPress={() => setViewing(item)}
+                  accessory={
+                    <FavouriteButton kind="favouriteExercises" id={item.id} name={localize(item.title, language)} />
+                  }
+                />
+              )
+            }
+          />
+        </HistoryGate>
       </CatalogueGate>
       {viewing && <ExerciseSheet exercise={viewing} onClose={() => setViewing(null)} />}
     </Screen>

@@ -5,6 +5,7 @@ import { haptics } from '../components/common/haptics';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { Row } from '../components/common/Stack';
+import { SaveFailedNotice } from '../components/home/SaveFailedNotice';
 import { FiguresCard } from '../components/summary/FiguresCard';
 import { GoalDayCard } from '../components/summary/GoalDayCard';
 import { NewMilestones } from '../components/summary/NewMilestones';
@@ -12,7 +13,7 @@ import { ShortfallCard } from '../components/summary/ShortfallCard';
 import { SplitsCheckCard } from '../components/summary/SplitsCheckCard';
 import { SummaryHero, type Verdict } from '../components/summary/SummaryHero';
 import { WhatNextCard } from '../components/summary/WhatNextCard';
-import { isDone, outcomeOf, type Outcome } from '../domain/classes/attempt';
+import { isDone, computeOutcome, type Outcome } from '../domain/classes/attempt';
 import { remainderOf } from '../domain/player/resuming';
 import type { SessionLog } from '../domain/records/sessionLog';
 import { isCheckDue } from '../domain/splits/gaps';
@@ -20,7 +21,7 @@ import { useCatalogue } from '../hooks/catalogue/useCatalogue';
 import { useMayResume } from '../hooks/player/useInterruptedClass';
 import { endAttempt } from '../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { selectLogs } from '../state/selectors/learner';
+import { selectAttempt, selectLogs } from '../state/selectors/learner';
 import type { ScreenProps } from '../types/routes';
 
 function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
@@ -34,9 +35,10 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   const dispatch = useAppDispatch();
   const goal = useCatalogue().goals.find(({ id }) => id === plan.programmeId);
   const log = useAppSelector(selectLogs).find(({ id }) => id === attempt.id);
-  const outcome = outcomeOf(attempt.steps);
+  const outcome = computeOutcome(attempt.steps);
   const { completed } = outcome;
-  const canFinish = useMayResume(attempt) && !completed && !log;
+  const isOpen = useAppSelector(selectAttempt)?.id === attempt.id;
+  const canFinish = useMayResume(attempt) && !completed && isOpen;
   const splitToCheck = goal && log && isCheckDue(log) ? goal.split : null;
   const unplayed = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
 
@@ -75,6 +77,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   return (
     <Screen footer={footer}>
       <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} compact={splitToCheck !== null} />
+      <SaveFailedNotice />
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}

@@ -28,6 +28,8 @@ export interface Links {
 /** Everything outside the app, handed in by an entry point. */
 export interface Services extends Adapters {
   api: Api;
+  /** When it changes, the app fetches its records and the catalogue again. */
+  appVersion: string;
   auth: AuthService;
   clock: Clock;
   /** Absent when no Sentry DSN is set. */

@@ -9,24 +9,23 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** Every key starts with the format of its value, so a later format can be written beside this one and then replace it. */
-const FORMAT_PREFIX = 'aplomb/1';
+/** The same in every format, because migrations convert values in place. */
+const KEY_PREFIX = 'aplomb/1';
 
-/** A value that belongs to the device, whoever is signed in. */
-export function deviceKey(name: string): string {
-  return `${FORMAT_PREFIX}/device/${name}`;
+export const LEARNERS_KEY_PREFIX = `${KEY_PREFIX}/learners/`;
+
+/** For a value that belongs to the device, whoever is signed in. */
+export function getDeviceKey(name: string): string {
+  return `${KEY_PREFIX}/device/${name}`;
 }
 
-/** A value that belongs to one account, or to the guest. */
-export function learnerKey(owner: string, name = ''): string {
-  return `${FORMAT_PREFIX}/learners/${owner}/${name}`;
+/** For a value that belongs to one account, or to the guest. */
+export function getLearnerKey(owner: string, name: string): string {
+  return `${LEARNERS_KEY_PREFIX}${owner}/${name}`;
 }
 
-/** The value in the stored text, or undefined if it is missing or damaged. */
-export function parseStored<Schema extends v.GenericSchema>(
-  schema: Schema,
-  text: string | null,
-): v.InferOutput<Schema> | undefined {
-  const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-  return parsed.success ? parsed.output : undefined;
+/** Returns undefined if `text` is missing, is not JSON or does not match `schema`. */
+export function parseStored<Value>(schema: v.GenericSchema<unknown, Value>, text: unknown): Value | undefined {
+  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
+  return result.success ? result.output : undefined;
 }

@@ -1,72 +1,76 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
-import { finishErasure, loadLearner, moveGuestData } from './actions/account';
-import { retryRefused } from './actions/records';
-import { refresh } from './actions/refresh';
+import { eraseSyncedCopies, finishErasure } from './actions/erasure';
+import { moveGuestData } from './actions/guest';
+import { retryRefusedRecords } from './actions/records';
 import { reconcileReminders } from './actions/reminderSchedule';
+import { saveState } from './actions/saveState';
 import { exchangeRecords } from './actions/sync';
-import { startDownloadQueue } from './listeners/downloads';
-import { startRefreshScheduler } from './listeners/freshness';
-import { startReminderScheduler } from './listeners/reminders';
-import { keepSaved } from './listeners/saving';
 import { watchDeviceStatus } from './listeners/deviceStatus';
-import { oneAtATime } from './oneAtATime';
+import { startDownloadQueue } from './listeners/downloads';
+import { trackEntitlement } from './listeners/entitlement';
+import { startAutoSave } from './listeners/persistence';
+import { observeQueries, startQueryInvalidation } from './listeners/queries';
+import { startReminderScheduler } from './listeners/reminders';
+import { loadState } from './persistence/loadState';
+import { createPersistor } from './persistence/persistor';
 import { rootReducer, type RootState } from './rootReducer';
-import { createArchive } from './saving/archive';
-import { selectOwner } from './selectors/learner';
+import { serializeCalls } from './serializeCalls';
 import { healthChanged } from './slices/health';
-import { GUEST } from './slices/session';
 import type { AppDispatch, ThunkDependencies } from './types';
 
-/** Opens what the device has stored and starts keeping it saved and synced. It never waits for the network. */
+/** Loads the persisted state, and keeps it saved and synced until `close`. It never waits for the network. */
 export async function createStore(services: Services) {
-  const archive = createArchive(services);
-  const [stored] = await Promise.all([archive.loadDevice(), services.serverData.restoreCatalogue()]);
+  const { serverData, storage } = services;
+  const [loaded] = await Promise.all([loadState(services), serverData.restoreCatalogue()]);
+  const { entitlement, ...preloadedState } = loaded.state;
+  const { account } = preloadedState.session;
+  if (account) serverData.restoreEntitlement(account.uid, entitlement);
 
-  const tools: ThunkDependencies = {
+  const dependencies: ThunkDependencies = {
     ...services,
-    archive,
-    sync: oneAtATime(() => store.dispatch(exchangeRecords())),
-    save: oneAtATime(async () => {
-      const [{ status }] = await Promise.allSettled([archive.save(store.getState())]);
-      store.dispatch(healthChanged({ saveFailed: status === 'rejected' }));
-      return status === 'fulfilled';
-    }),
-    scheduleReminders: oneAtATime(async () => {
+    persistor: createPersistor(storage, serverData.editionCache, loaded.savedValues),
+    save: serializeCalls(() => store.dispatch(saveState())),
+    sync: serializeCalls(() => store.dispatch(exchangeRecords())),
+    scheduleReminders: serializeCalls(async () => {
       const [{ status }] = await Promise.allSettled([store.dispatch(reconcileReminders())]);
       return status === 'fulfilled';
     }),
   };
 
-  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({ extra: tools });
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({ extra: dependencies });
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: stored.state,
-    middleware: (defaults) =>
-      // The two development checks walk every log at every action.
-      defaults({ thunk: { extraArgument: tools }, immutableCheck: false, serializableCheck: false }).concat(
-        listeners.middleware,
-      ),
+    preloadedState,
+    middleware: (getDefaultMiddleware) =>
+      // The two development checks would walk every log at every action.
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listeners.middleware),
   });
+  const { dispatch } = store;
+  const { startListening } = listeners;
 
-  store.dispatch(healthChanged({ damageFound: stored.damaged }));
-  const owners = new Set([GUEST, selectOwner(store.getState())]);
-  await Promise.all([...owners].map((owner) => store.dispatch(loadLearner(owner))));
-  await store.dispatch(finishErasure());
-  await store.dispatch(moveGuestData());
-  store.dispatch(retryRefused());
+  dispatch(healthChanged({ damageFound: loaded.isDamaged }));
+  // These finish what a kill may have interrupted.
+  await dispatch(finishErasure());
+  await dispatch(moveGuestData());
+  dispatch(eraseSyncedCopies());
+  dispatch(retryRefusedRecords());
 
-  const stoppers = store.dispatch(watchDeviceStatus());
-  keepSaved(listeners.startListening);
-  startRefreshScheduler(listeners.startListening);
-  store.dispatch(startDownloadQueue(listeners.startListening));
-  stoppers.push(store.dispatch(startReminderScheduler(listeners.startListening)));
-  void tools.save();
-  void store.dispatch(refresh());
+  const unsubscribers = dispatch(watchDeviceStatus());
+  startAutoSave(startListening);
+  unsubscribers.push(dispatch(trackEntitlement(startListening)), ...dispatch(observeQueries(startListening)));
+  dispatch(startQueryInvalidation(startListening));
+  dispatch(startDownloadQueue(startListening));
+  unsubscribers.push(dispatch(startReminderScheduler(startListening)));
+  void dependencies.save();
 
   function close(): void {
     listeners.clearListeners();
-    for (const stop of stoppers) stop();
+    for (const unsubscribe of unsubscribers) unsubscribe();
   }
   return { ...store, close };
 }

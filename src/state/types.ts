@@ -1,16 +1,16 @@
 import type { ThunkAction, ThunkDispatch, TypedStartListening, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import type { Persistor } from './persistence/persistor';
 import type { RootState } from './rootReducer';
-import type { Archive } from './saving/archive';
 
-/** What thunks and listeners are handed. */
+/** The extra argument of thunks and listeners. */
 export interface ThunkDependencies extends Services {
-  archive: Archive;
-  /** Writes every unsaved change to the device, and tells whether it could. */
+  persistor: Persistor;
+  /** Writes every unsaved change to the device. Resolves to false if one that the server lacks could not be written. */
   save: () => Promise<boolean>;
   /** Updates the device's notification schedule. Resolves to false if the PushService rejected a call. */
   scheduleReminders: () => Promise<boolean>;
-  /** Sends the account's queue and fetches what changed elsewhere. */
+  /** Sends the account's pending records and fetches the changes made elsewhere. Rejects when a request fails. */
   sync: () => Promise<void>;
 }
 

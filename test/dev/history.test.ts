@@ -3,14 +3,15 @@ import { sampleHistory } from '../../dev/run/seed/history';
 import { EMPTY_CATALOGUE } from '../../src/domain/catalogue/catalogue';
 import { deriveEnrollments } from '../../src/domain/goals/enrollment';
 import { streakOf } from '../../src/domain/streak';
-import { MAX_SYNC_RECORDS, readLists } from '../../src/domain/sync/protocol';
+import { validateRecords } from '../../functions/src/sync/validateRecords';
+import { MAX_SYNC_RECORDS } from '../../src/domain/sync/protocol';
 import { CATALOGUE } from '../browser/support/catalogue';
 
 const TODAY = '2027-04-10';
 const history = sampleHistory(CATALOGUE, TODAY);
 
 test('the subscriber’s history is valid, and fits one sync', () => {
-  const { records, refused } = readLists(history);
+  const { records, refused } = validateRecords(history);
   expect(refused).toEqual([]);
   expect(records.length).toBeLessThanOrEqual(MAX_SYNC_RECORDS);
   expect(new Set(history.logs.map(({ id }) => id)).size).toBe(history.logs.length);

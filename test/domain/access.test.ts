@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { canPlayDay, canPlayExercise } from '../../src/domain/access';
 import { DAY_MS } from '../../src/domain/days';
-import { getEntitlementAt, premiumAccess } from '../../src/domain/entitlement';
+import { getEntitlementAt, getPremiumAccess } from '../../src/domain/entitlement';
 import { createSubscription } from '../support/builders';
 
 const EXPIRY = Date.parse('2027-04-01T00:00:00.000Z');
@@ -26,7 +26,7 @@ test('online, access ends when the subscription does', () => {
   fc.assert(
     fc.property(subscribed, offset, (status, after) => {
       const answer = getEntitlementAt(expiring(status), EXPIRY + after);
-      expect(premiumAccess(answer, EXPIRY + after)).toBe(after > 0 ? 'locked' : 'open');
+      expect(getPremiumAccess(answer, { now: EXPIRY + after, latestSeenAt: 0 })).toBe(after > 0 ? 'locked' : 'open');
     }),
   );
 });
@@ -34,11 +34,13 @@ test('online, access ends when the subscription does', () => {
 test('offline, access holds three days longer and then asks to reconnect', () => {
   fc.assert(
     fc.property(subscribed, offset, (status, after) => {
-      expect(premiumAccess(expiring(status), EXPIRY + after)).toBe(after > 3 * DAY_MS ? 'unverified' : 'open');
+      expect(getPremiumAccess(expiring(status), { now: EXPIRY + after, latestSeenAt: 0 })).toBe(
+        after > 3 * DAY_MS ? 'unverified' : 'open',
+      );
     }),
   );
 });
 
 test.each(['none', 'expired'])('the status %s opens nothing, whatever its date', (status) => {
-  expect(premiumAccess(expiring(status), EXPIRY - DAY_MS)).toBe('locked');
+  expect(getPremiumAccess(expiring(status), { now: EXPIRY - DAY_MS, latestSeenAt: 0 })).toBe('locked');
 });

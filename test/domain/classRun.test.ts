@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
-import { ClassAttemptSchema, isDone, outcomeOf } from '../../src/domain/classes/attempt';
+import { ClassAttemptSchema, isDone, computeOutcome } from '../../src/domain/classes/attempt';
 import { advance, beginRun, countdownOf, noProgressIn, statusOf } from '../../src/domain/player/classRun';
 import { remainderOf } from '../../src/domain/player/resuming';
 
@@ -41,7 +41,7 @@ describe('a class', () => {
     const slow = play(aRun([60]), 'toggleSlow');
     expect(countdownOf(slow).seconds).toBe(80);
     expect(play(slow, 79).ended).toBe(false);
-    expect(outcomeOf(play(slow, 80).steps)).toMatchObject({ durationSec: 80, completed: true });
+    expect(computeOutcome(play(slow, 80).steps)).toMatchObject({ durationSec: 80, completed: true });
   });
 
   test('rests between exercises, but not before the first, after the last or after a skip', () => {
@@ -65,19 +65,19 @@ describe('a class', () => {
 
   test('does not take the first half of an exercise, danced twice, for the whole', () => {
     const run = play(aRun(), 30, 'back', 30);
-    expect(outcomeOf(run.steps)).toMatchObject({ durationSec: 60, exercisesDone: 0 });
+    expect(computeOutcome(run.steps)).toMatchObject({ durationSec: 60, exercisesDone: 0 });
   });
 
   test('leaves out an exercise skipped for its failed stream, until it does play', () => {
     const skipped = play(aRun([60, 60]), media('failed'), 'skip');
-    expect(outcomeOf(play(skipped, 60).steps).completed).toBe(true);
-    expect(outcomeOf(play(skipped, 'back', READY, 1, 'skip', 60).steps).completed).toBe(false);
+    expect(computeOutcome(play(skipped, 60).steps).completed).toBe(true);
+    expect(computeOutcome(play(skipped, 'back', READY, 1, 'skip', 60).steps).completed).toBe(false);
   });
 
   test('is not completed by skipping every failed stream', () => {
     const run = play(aRun([60, 60]), media('failed'), 'skip', media('failed'), 'skip');
     expect(run.ended).toBe(true);
-    expect(outcomeOf(run.steps).completed).toBe(false);
+    expect(computeOutcome(run.steps).completed).toBe(false);
   });
 });
 
@@ -133,9 +133,9 @@ describe('whatever happens in a class', () => {
     fc.assert(
       fc.property(durations, moves, (lengths, history) => {
         const left = play(aRun(lengths), ...history, 'leave');
-        fc.pre(!outcomeOf(left.steps).completed);
+        fc.pre(!computeOutcome(left.steps).completed);
         const { steps } = playToTheEnd(beginRun(remainderOf(left), 0, 0));
-        expect(outcomeOf(steps)).toMatchObject({ completed: true, exercisesDone: lengths.length });
+        expect(computeOutcome(steps)).toMatchObject({ completed: true, exercisesDone: lengths.length });
         expect(steps.filter((_, n) => isDone(left.steps[n]))).toEqual(left.steps.filter(isDone));
       }),
     );

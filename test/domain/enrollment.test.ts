@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { outcomeOf } from '../../src/domain/classes/attempt';
+import { computeOutcome } from '../../src/domain/classes/attempt';
 import { deriveEnrollments, isLive } from '../../src/domain/goals/enrollment';
 import { createLog } from '../support/builders';
 
@@ -67,5 +67,5 @@ test.each([
   ['three of five when two streams failed', [step(60), step(60), step(60), step(0, true), step(0, true)], true],
   ['nothing but failed streams', [step(0, true), step(0, true)], false],
 ])('completion is judged rightly for %s', (_, steps, completed) => {
-  expect(outcomeOf(steps).completed).toBe(completed);
+  expect(computeOutcome(steps).completed).toBe(completed);
 });

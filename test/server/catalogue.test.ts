@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { gunzipSync } from 'node:zlib';
 import { expect, vi } from 'vitest';
 import { createEdition } from '../../src/domain/catalogue/edition';
-import { createApi } from '../../src/services/api';
+import { createHttpApi } from '../../src/services/httpApi';
 import {
   createAuthoredExercise,
   createAuthoredCatalogue,
@@ -43,7 +43,7 @@ test('the app gets titles in every language, longer text in its own, and no hidd
   catalogue.programmes = catalogue.programmes.map((programme, rank) => ({ ...programme, rank, published: rank > 0 }));
   await replaceCatalogue(editor.admin, catalogue);
 
-  const { value } = await createApi(server.url, null).catalogue('ru');
+  const { value } = await createHttpApi(server.url, null).getCatalogue('ru');
 
   expect(value.edition).toEqual(createEdition(catalogue, 'ru'));
   expect(value.edition.programmes.map(({ id }) => id)).toEqual(['posture', 'morning', 'bedtime']);
@@ -116,7 +116,7 @@ test('success and error responses carry CORS headers', async ({ server }) => {
   for (const url of ['/catalogue', '/me']) {
     expect((await server.guest.get(url, { headers: origin })).headers).toMatchObject({
       'access-control-allow-origin': '*',
-      'access-control-expose-headers': 'ETag',
+      'access-control-expose-headers': 'ETag,Retry-After',
     });
   }
 });

@@ -111,6 +111,9 @@ test('the owner may set a valid name, language and level, and nothing else', asy
     { level: 'beginner', editor: true },
     { entitlement: { status: 'active' } },
     { revision: 0 },
+    { usage: {} },
+    { commitIds: [] },
+    { format: 1 },
     { email: 'other@example.com' },
   ];
   const operations = [...valid, ...invalid].map((change) => [

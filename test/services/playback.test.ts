@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { outcomeOf } from '../../src/domain/classes/attempt';
+import { computeOutcome } from '../../src/domain/classes/attempt';
 import { countdownOf, noProgressIn, statusOf } from '../../src/domain/player/classRun';
 import { Playback } from '../../src/services/playback/Playback';
 import { createExercise } from '../support/builders';
@@ -93,7 +93,7 @@ describe('playing a class', () => {
     await wait(1);
     expect([statusOf(run()), heard()]).toEqual(['paused', []]);
     expect(countdownOf(run()).seconds).toBeCloseTo(50);
-    expect(outcomeOf(run().steps).durationSec).toBe(10);
+    expect(computeOutcome(run().steps).durationSec).toBe(10);
   });
 
   test('an hour with every tick 15 ms late and a 3 s stall plays its length, on six players at most', async () => {
@@ -108,7 +108,7 @@ describe('playing a class', () => {
       expect(outputs.live().length).toBeLessThanOrEqual(6);
     }
     expect(Math.abs(run().atMs - 3_603_000)).toBeLessThan(100);
-    expect(outcomeOf(run().steps)).toMatchObject({ durationSec: 3600, exercisesDone: 72 });
+    expect(computeOutcome(run().steps)).toMatchObject({ durationSec: 3600, exercisesDone: 72 });
     expect(outputs.playing()).toEqual([]);
     stop();
     expect(outputs.live()).toEqual([]);

@@ -1,69 +1,109 @@
 import { describe, expect, test } from 'vitest';
 import { deleteAccount, signIn } from '../../src/state/actions/account';
-import { beginAttempt, endAttempt } from '../../src/state/actions/attempts';
+import { beginAttempt, endAttempt, saveAttempt } from '../../src/state/actions/attempts';
 import { requestDownload } from '../../src/state/actions/downloads';
+import { saveRecords } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
-import { selectLogs } from '../../src/state/selectors/learner';
+import { selectLogs, selectUid } from '../../src/state/selectors/learner';
+import { deviceStatusChanged } from '../../src/state/slices/deviceStatus';
+import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeMediaStore } from '../support/fakeMediaStore';
-import { createFakeDevice, createFakeStorage, flushPromises } from '../support/fakeDevice';
-import { dispatchAndWait, launchAsSubscriber, relaunchApp } from '../support/launchApp';
-import { markExercisesPlayed, getTodayPlan, takeClass } from '../support/training';
+import { createFailure } from '../support/fakeServer';
+import { dispatchAndWait, killAtEachWrite, launchAsSubscriber, relaunchApp } from '../support/launchApp';
+import { listLearnerKeys } from '../support/storedKeys';
+import { getTodayPlan, markExercisesPlayed, takeClass } from '../support/training';
 
 /** A signed-in device with one synced log and one download. */
-async function setUpApp() {
+async function launchWithData() {
   const media = createFakeMediaStore();
-  const phone = createFakeDevice({ adapters: { media } });
-  const app = await launchAsSubscriber(phone);
+  const app = await launchAsSubscriber(createFakeDevice({ adapters: { media } }));
   takeClass(app);
   await dispatchAndWait(app, requestDownload({ kind: 'exercise', id: 'step-1' }));
-  return { app, phone, media };
+  return { ...app, media };
 }
 
-const listAccountKeys = (phone) => [...phone.storage.values.keys()].filter((key) => key.includes('/learners/learner/'));
+function interruptClass(app) {
+  const attempt = markExercisesPlayed(app.dispatch(beginAttempt(getTodayPlan(app))), 2);
+  app.dispatch(saveAttempt(attempt));
+  return attempt;
+}
+
+test('a deletion that does not reach the server changes nothing', async () => {
+  const app = await launchWithData();
+  app.phone.setOnline(false);
+  expect(await app.dispatch(deleteAccount())).toBe(false);
+  expect(app.select(selectLogs)).toHaveLength(1);
+});
+
+test('a deletion erases the device’s data, whichever write a kill interrupts', () =>
+  killAtEachWrite(
+    launchWithData,
+    (app) => app.dispatch(deleteAccount()),
+    ({ phone }, { media }) => expect([...listLearnerKeys(phone), ...media.downloaded]).toEqual([]),
+  ));
+
+test('a deletion that the API reports erases unsynced records too', async () => {
+  const app = await launchWithData();
+  interruptClass(app);
+  await app.phone.server.deleteAccount('learner');
+  await dispatchAndWait(app, saveRecords('favouriteExercises', { id: 'step-1' }));
+  expect(listLearnerKeys(app.phone)).toEqual([]);
+});
+
+test('an erasure that failed is dropped when the same uid signs in again', async () => {
+  const app = await launchWithData();
+  const { phone } = app;
+  const { storage, network } = phone;
+  const { removeItem } = storage;
+  storage.removeItem = () => Promise.reject(new Error('The database is locked'));
+  phone.network = async () => createFailure('account-deleted');
+  await dispatchAndWait(app, refresh());
+
+  storage.removeItem = removeItem;
+  phone.network = network;
+  await dispatchAndWait(app, signIn());
+  phone.setOnline(false);
+  const unsyncedLog = takeClass(app);
+  expect((await relaunchApp(phone, app)).select(selectLogs)).toContainEqual(unsyncedLog);
+});
 
 describe.each([
   ['the API reports the deletion', (phone) => phone.server.deleteAccount('learner')],
   ['Firebase has ended the sign-in', (phone) => (phone.signedInUid = null)],
 ])('after a deletion on another device, when %s', (_, deleteRemotely) => {
-  test('the downloads are removed', async () => {
-    const { app, phone, media } = await setUpApp();
-    await deleteRemotely(phone);
+  async function syncAfterDeletion(app) {
+    await deleteRemotely(app.phone);
     await dispatchAndWait(app, refresh());
-    expect([...media.downloaded]).toEqual([]);
+    return app;
+  }
+
+  test('the downloads are removed', async () => {
+    expect([...(await syncAfterDeletion(await launchWithData())).media.downloaded]).toEqual([]);
+  });
+
+  test('the learner is told', async () => {
+    expect((await syncAfterDeletion(await launchWithData())).getState().health.signInEnded).toBe(true);
+  });
+
+  test('an interrupted class does not delay the sign-out', async () => {
+    const app = await launchWithData();
+    interruptClass(app);
+    expect((await syncAfterDeletion(app)).select(selectUid)).toBeNull();
+  });
+
+  test('a playing class delays the sign-out until the player closes', async () => {
+    const app = await launchWithData();
+    app.dispatch(deviceStatusChanged({ isClassPlaying: true }));
+    expect((await syncAfterDeletion(app)).select(selectUid)).toBe('learner');
+    await dispatchAndWait(app, deviceStatusChanged({ isClassPlaying: false }));
+    expect(app.select(selectUid)).toBeNull();
   });
 
   test('closing the summary does not copy the account’s last class to the guest', async () => {
-    const { app, phone } = await setUpApp();
-    const attempt = markExercisesPlayed(app.dispatch(beginAttempt(getTodayPlan(app))));
-    await deleteRemotely(phone);
-    await dispatchAndWait(app, endAttempt(attempt));
-    await dispatchAndWait(app, endAttempt(attempt));
-    expect(selectLogs(app.getState())).toEqual([]);
+    const app = await launchWithData();
+    const attempt = interruptClass(app);
+    await syncAfterDeletion(app);
+    app.dispatch(endAttempt(attempt));
+    expect(app.select(selectLogs)).toEqual([]);
   });
-});
-
-test.each([0, 1, 2, 3, 4, 5, 6])('the next launch finishes a deletion killed after %i writes', async (writeCount) => {
-  const { app, phone, media } = await setUpApp();
-  let remainingWrites = writeCount;
-  phone.storage.beforeWrite = () => (remainingWrites-- > 0 ? undefined : new Promise(() => {}));
-  void app.dispatch(deleteAccount());
-  await flushPromises();
-
-  phone.storage = createFakeStorage(phone.storage.values);
-  await relaunchApp(phone, app);
-  expect([...listAccountKeys(phone), ...media.downloaded]).toEqual([]);
-});
-
-test('an erasure that failed is dropped when the same account signs in again', async () => {
-  const { app, phone } = await setUpApp();
-  const { removeItem } = phone.storage;
-  phone.storage.removeItem = () => Promise.reject(new Error('The database is locked'));
-  phone.signedInUid = null;
-  await dispatchAndWait(app, refresh());
-
-  phone.storage.removeItem = removeItem;
-  await dispatchAndWait(app, signIn());
-  phone.setOnline(false);
-  const unsyncedLog = takeClass(app);
-  expect(selectLogs((await relaunchApp(phone, app)).getState())).toContainEqual(unsyncedLog);
 });

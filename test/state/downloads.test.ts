@@ -13,7 +13,8 @@ import {
 import { downloadRemoved } from '../../src/state/slices/downloads';
 import { createAuthoredCatalogue } from '../support/builders';
 import { createFakeMediaStore, FILE_BYTES } from '../support/fakeMediaStore';
-import { createFakeDevice, createFakeStorage } from '../support/fakeDevice';
+import { createFakeDevice } from '../support/fakeDevice';
+import { createFakeStorage } from '../support/fakeStorage';
 import { createFakeServer } from '../support/fakeServer';
 import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
 

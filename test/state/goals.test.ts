@@ -24,7 +24,7 @@ async function onSplits(time = {}) {
 }
 
 const statesOf = (app) =>
-  selectEnrollments(app.getState(), app.services.serverData.catalogue()).map(
+  selectEnrollments(app.getState(), app.services.serverData.getCatalogue()).map(
     (run) => `${run.programmeId} ${run.state}`,
   );
 
@@ -96,6 +96,19 @@ test('three missed days raise the question and reset nothing; resuming answers i
   expect(getGoal(app, false)).toMatchObject({ locked: true, lapsed: false });
   app.dispatch(startGoal('splits'));
   expect(getGoal(app)).toMatchObject({ lapsed: false, enrollment: { currentDay: 3 } });
+});
+
+test.each([
+  ['a class', takeClass],
+  ['resuming', (app) => app.dispatch(startGoal('splits'))],
+])('%s with the clock a year ahead does not suppress the missed-days prompt', async (_, act) => {
+  const { phone, app } = await onSplits();
+  const startedAt = phone.clock.now();
+  phone.clock.set(startedAt + 365 * DAY_MS);
+  act(app);
+  phone.clock.set(startedAt + 5 * DAY_MS);
+  phone.setForeground(true);
+  expect(getGoal(app).lapsed).toBe(true);
 });
 
 test('restarting goes back to day 1 and keeps the history', async () => {

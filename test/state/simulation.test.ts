@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { test } from 'vitest';
-import { checkHistory, histories } from '../support/syncSimulation';
+import { anyHistory, checkHistory } from '../support/simulation/simulation';
 
-const HISTORIES = Number(process.env.HISTORIES ?? 300);
+const HISTORY_COUNT = Number(process.env.HISTORIES ?? 300);
 const NO_TIMEOUT = 0;
 
 test(
-  'through any faults no log is lost, doubled or in the wrong account, one goal at most is active, and three devices agree',
-  () => fc.assert(fc.asyncProperty(histories, checkHistory), { numRuns: HISTORIES }),
+  'three devices converge on every saved change, through any sequence of faults',
+  () => fc.assert(fc.asyncProperty(anyHistory, checkHistory), { numRuns: HISTORY_COUNT }),
   NO_TIMEOUT,
 );

@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS } from '../../src/domain/days';
-import { premiumAccess } from '../../src/domain/entitlement';
 import { signIn, signOut } from '../../src/state/actions/account';
+import { getCurrentPremiumAccess } from '../../src/state/actions/planningContext';
 import { refresh } from '../../src/state/actions/refresh';
 import { purchasePlan, restorePurchases } from '../../src/state/actions/subscription';
 import { selectUid } from '../../src/state/selectors/learner';
 import { createSubscription } from '../support/builders';
 import { createFakeBilling, RECEIPT } from '../support/fakeBilling';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
-import { createFakeServer } from '../support/fakeServer';
+import { createFailure, createFakeServer } from '../support/fakeServer';
 
 async function launchApp({ signedIn = true } = {}) {
   const server = createFakeServer();
@@ -33,8 +33,14 @@ async function launchApp({ signedIn = true } = {}) {
     },
     buyPlan: () => app.dispatch(purchasePlan(billing, 'm3')),
     getUid: () => selectUid(store.getState()),
-    getEntitlement: () => store.services.serverData.entitlement(app.getUid()),
-    getAccess: () => premiumAccess(app.getEntitlement(), phone.clock.now()),
+    getEntitlement: () => store.services.serverData.getEntitlement(app.getUid()),
+    getAccess: () => store.dispatch(getCurrentPremiumAccess()),
+    async returnToApp() {
+      phone.setForeground(false);
+      phone.setForeground(true);
+      await flushPromises();
+    },
+    close: () => store.close(),
   };
   if (signedIn) await app.dispatch(signIn());
   return app;
@@ -139,6 +145,7 @@ describe('purchasePlan', () => {
 
         const chargeCount = app.billing.purchasedPlanIds.length;
         expect(chargeCount).toBe(app.getAccess() === 'open' ? 1 : 0);
+        app.close();
       }),
     );
   });
@@ -204,20 +211,43 @@ describe('the cached entitlement', () => {
     expect((await launchSubscribed()).getAccess()).toBe('open');
   });
 
-  test('takes a renewal when the app returns to the foreground', async () => {
+  test('takes a renewal when its term ends while the app is open', async () => {
     const app = await launchSubscribed();
     const renewed = createSubscription({ expiresAt: '2027-05-01T00:00:00.000Z' });
-    app.phone.setForeground(false);
     app.server.receipts.set(RECEIPT, renewed);
-    app.phone.setForeground(true);
+    app.phone.clock.set((app.server.now = Date.parse(EXPIRES_AT)));
+    app.phone.clock.advance(30_000);
     await flushPromises();
     expect(app.getEntitlement()).toEqual(renewed);
+  });
+
+  test.each([
+    ['by a year, after the app saw the lapse', [4, -365]],
+    ['by less than a day, after the app saw the lapse', [3.5, 2.9]],
+    ['by a year, before the app saw the lapse', [-365]],
+  ])('stays closed offline when the clock is set back %s', async (_, daysAfterExpiry) => {
+    const app = await launchSubscribed();
+    app.phone.setOnline(false);
+    for (const dayCount of daysAfterExpiry) {
+      app.phone.clock.set(Date.parse(EXPIRES_AT) + dayCount * DAY_MS);
+      await app.relaunch();
+    }
+    expect(app.getAccess()).toBe('unverified');
+  });
+
+  test('opens again online after a clock that was ahead is corrected', async () => {
+    const app = await launchSubscribed();
+    for (const instant of ['2030-01-01', app.server.now]) {
+      app.phone.clock.set(instant);
+      await app.returnToApp();
+    }
+    expect(app.getAccess()).toBe('open');
   });
 
   test('is kept while the verifier is down', async () => {
     const app = await launchSubscribed();
     app.server.verifierAvailable = false;
-    app.server.entitlement = async () => ({ ok: false, failure: { kind: 'refused', code: 'unavailable' } });
+    app.server.getEntitlement = async () => createFailure('unavailable');
     app.phone.clock.set(Date.parse(EXPIRES_AT) + DAY_MS);
     await app.relaunch();
     expect(app.getAccess()).toBe('open');
@@ -250,15 +280,36 @@ describe('the cached entitlement', () => {
   });
 
   test('is not overwritten by a slow response from before a purchase', async () => {
-    const { phone, server } = await launchApp();
-    const { serverData } = phone.services();
-    server.receipts.set(RECEIPT, createSubscription());
-    phone.network = async (send) => {
-      const response = await send();
-      if (response.value.status === 'none') await flushPromises();
-      return response;
-    };
-    await Promise.all([serverData.requestEntitlement('learner'), serverData.requestEntitlement('learner', RECEIPT)]);
-    expect(serverData.entitlement('learner').status).toBe('active');
+    const app = await launchApp();
+    const outdatedResult = await app.server.getEntitlement('learner');
+    let respond;
+    vi.spyOn(app.server, 'getEntitlement').mockReturnValueOnce(new Promise((resolve) => (respond = resolve)));
+    void app.dispatch(refresh());
+    await app.buyPlan();
+    respond(outdatedResult);
+    await flushPromises();
+    expect(app.getAccess()).toBe('open');
+  });
+});
+
+describe('the device’s receipt', () => {
+  test('is sent on a return to the app when it is new', async () => {
+    const app = await launchApp();
+    addDeviceReceipt(app);
+    await app.returnToApp();
+    expect(app.getAccess()).toBe('open');
+  });
+
+  test.each([
+    ['accepted', addDeviceReceipt],
+    ['refused', (app) => (app.billing.devicePurchase = { receipt: 'forged' })],
+  ])('is not sent again once it has been %s', async (_, addReceipt) => {
+    const app = await launchApp();
+    const verifyReceipt = vi.spyOn(app.server, 'verifyReceipt');
+    addReceipt(app);
+    await app.returnToApp();
+    await app.returnToApp();
+    await app.relaunch();
+    expect(verifyReceipt).toHaveBeenCalledTimes(1);
   });
 });

@@ -129,3 +129,7 @@ export function createLog({ localDate = '2027-03-01', ...overrides } = {}) {
 export function createSubscription(overrides = {}) {
   return { status: 'active', planId: 'y1', expiresAt: '2099-01-01T00:00:00.000Z', introUsed: true, ...overrides };
 }
+
+export function createMeasurement(overrides = {}) {
+  return { id: '2027-03-01', leftMm: null, rightMm: null, sideMm: null, ...overrides };
+}

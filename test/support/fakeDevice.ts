@@ -1,60 +1,10 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createEditionCache } from '../../src/services/editionCache/editionCache';
 import { createServerData } from '../../src/services/serverData';
 import { createStore } from '../../src/state/createStore';
+import { createFakeClock } from './fakeClock';
 import { createFakeServer } from './fakeServer';
-
-/** AsyncStorage in memory. `beforeWrite` may throw, as a full disk does. */
-export function createFakeStorage(values = new Map()) {
-  const storage = {
-    values,
-    beforeWrite: (_key) => {},
-    getAllKeys: async () => [...values.keys()],
-    getItem: async (key) => values.get(key) ?? null,
-    multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
-    async setItem(key, value) {
-      await storage.beforeWrite(key);
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      await storage.beforeWrite(key);
-      values.delete(key);
-    },
-  };
-  return storage;
-}
-
-/** A clock that moves only when told to. */
-function createFakeClock({ now = '2027-03-01T08:00:00Z', timeZone = 'Europe/Amsterdam' } = {}) {
-  let elapsed = 0;
-  let origin = Date.parse(now);
-  const timers = new Set();
-  return {
-    now: () => origin + elapsed,
-    monotonicMs: () => elapsed,
-    timeZone: () => timeZone,
-    every(intervalMs, tick) {
-      const timer = { intervalMs, tick, due: elapsed + intervalMs };
-      timers.add(timer);
-      return () => timers.delete(timer);
-    },
-    /** Lets time pass, with every tick that falls in it. */
-    advance(ms) {
-      const end = elapsed + ms;
-      for (;;) {
-        const [next] = [...timers].filter(({ due }) => due <= end).sort((a, b) => a.due - b.due);
-        if (!next) break;
-        elapsed = next.due;
-        next.due += next.intervalMs;
-        next.tick();
-      }
-      elapsed = end;
-    },
-    /** Jumps to a time, and perhaps a zone, with no ticks. */
-    set(instant, zone = timeZone) {
-      origin = new Date(instant).getTime() - elapsed;
-      timeZone = zone;
-    },
-  };
-}
+import { createFakeStorage } from './fakeStorage';
 
 function createEmitter() {
   const listeners = new Set();
@@ -84,30 +34,35 @@ export function createFakeDevice({
     server,
     storage: createFakeStorage(),
     clock: createFakeClock(time),
+    appVersion: '2.0.0',
     online: true,
     /** The Google account that the learner picks at the next sign-in, or null to close the window. */
     googleAccount: 'learner',
     signedInUid: null,
-    /** Carries each request to the server and its reply back. Tests replace it to lose or delay them. */
+    /** Carries each request to the server and its response back. Tests replace it to lose or delay them. */
     network: async (send) => send(),
 
     setOnline(online) {
       phone.online = online;
+      // All devices in a process share react-query's managers, which report only a change of value.
+      if (online) onlineManager.setOnline(false);
       connection.emit(online);
     },
     setForeground: foreground.emit,
 
     services() {
-      const storage = phone.storage;
+      const { appVersion, storage } = phone;
+      focusManager.setFocused(true);
       return {
         ...adapters,
         api,
+        appVersion,
         auth,
         clock: phone.clock,
         device,
         links,
         storage,
-        serverData: createServerData(api, storage),
+        serverData: createServerData(api, createEditionCache(storage, appVersion)),
       };
     },
     async launch() {
@@ -116,19 +71,19 @@ export function createFakeDevice({
     },
   };
 
-  async function call(uid, send) {
+  async function sendRequest(uid, send) {
     if (uid !== null && uid !== phone.signedInUid) return { ok: false, failure: { kind: 'signedOut' } };
-    const reply = phone.online ? await phone.network(send) : undefined;
-    reachability.emit(reply !== undefined);
-    return reply ?? { ok: false, failure: { kind: 'offline' } };
+    const response = phone.online ? await phone.network(send) : undefined;
+    reachability.emit(response !== undefined);
+    return response ?? { ok: false, failure: { kind: 'offline' } };
   }
 
   const api = {
-    catalogue: (...request) => call(null, () => server.catalogue(...request)),
-    sync: (uid, request) => call(uid, () => server.sync(uid, request)),
-    entitlement: (uid) => call(uid, () => server.entitlement(uid)),
-    verifyReceipt: (uid, receipt) => call(uid, () => server.verifyReceipt(uid, receipt)),
-    deleteAccount: (uid) => call(uid, () => server.deleteAccount(uid)),
+    getCatalogue: (...request) => sendRequest(null, () => server.getCatalogue(...request)),
+    sync: (uid, request) => sendRequest(uid, () => server.sync(uid, request)),
+    getEntitlement: (uid) => sendRequest(uid, () => server.getEntitlement(uid)),
+    verifyReceipt: (uid, receipt) => sendRequest(uid, () => server.verifyReceipt(uid, receipt)),
+    deleteAccount: (uid) => sendRequest(uid, () => server.deleteAccount(uid)),
     onReachability: reachability.on,
   };
 
@@ -136,7 +91,7 @@ export function createFakeDevice({
     async signIn() {
       if (!phone.online) return { ok: false, failure: 'failed' };
       if (phone.googleAccount === null) return { ok: false, failure: 'cancelled' };
-      const uid = (phone.signedInUid = server.uidOf(phone.googleAccount));
+      const uid = (phone.signedInUid = server.getUid(phone.googleAccount));
       return { ok: true, account: { uid, email: `${phone.googleAccount}@example.com`, displayName: null } };
     },
     signOut: async () => void (phone.signedInUid = null),

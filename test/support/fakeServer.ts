@@ -1,23 +1,42 @@
+import isEqual from 'fast-deep-equal';
+import { exchangeRecords } from '../../functions/src/sync/exchange';
 import { createEdition } from '../../src/domain/catalogue/edition';
 import { getEntitlementAt, NO_ENTITLEMENT } from '../../src/domain/entitlement';
 import { createAuthoredCatalogue } from './builders';
-import { createMemorySync } from './memoryLedger';
+import { createMemoryAccount, createMemoryRecordStore } from './memoryRecordStore';
 
-const ok = (value) => ({ ok: true, value });
-const refused = (code) => ({ ok: false, failure: { kind: 'refused', code } });
-const overTheWire = (value) => JSON.parse(JSON.stringify(value));
+const createSuccess = (value) => ({ ok: true, value });
+const cloneAsJson = (value) => JSON.parse(JSON.stringify(value));
+
+export const createFailure = (code, retryAfterMs = undefined) => ({
+  ok: false,
+  failure: { kind: 'refused', code, retryAfterMs },
+});
 
 /** The API in memory, around the server's real sync exchange. */
-export function createFakeServer({ published = createAuthoredCatalogue() } = {}) {
-  const exchange = createMemorySync();
-  const deleted = new Set();
-  const asLearner = (handle) => async (uid, body) =>
-    deleted.has(uid) ? refused('account-deleted') : handle(uid, body);
-  let serial = 0;
+export function createFakeServer({ published = createAuthoredCatalogue(), pageSize = undefined } = {}) {
+  const deletedUids = new Set();
+  let idCount = 0;
+  let lastExchange = Promise.resolve();
+
+  const requireAccount = (handle) => async (uid, body) =>
+    deletedUids.has(uid) ? createFailure('account-deleted') : handle(uid, body);
+
+  /** Exchanges run in series, as transactions do. */
+  function runExchange(uid, request) {
+    const response = lastExchange.then(() => {
+      const account = (server.accounts[uid] ??= createMemoryAccount());
+      return exchangeRecords(createMemoryRecordStore(account), cloneAsJson(request), ++server.now, pageSize);
+    });
+    lastExchange = Promise.allSettled([response]);
+    return response.then(cloneAsJson);
+  }
 
   const server = {
     published,
     now: Date.parse('2027-03-01T08:00:00Z'),
+    /** The synced records, by uid. */
+    accounts: {},
     /** By uid. */
     entitlements: new Map(),
     /** The entitlement that each genuine receipt grants. */
@@ -26,25 +45,33 @@ export function createFakeServer({ published = createAuthoredCatalogue() } = {})
     receiptOwners: new Map(),
     verifierAvailable: true,
 
-    newId: () => `id-${++serial}`,
-    /** The account's name is its uid, until it is deleted and made anew. */
-    uidOf: (account) => (deleted.has(account) ? server.uidOf(`${account}-again`) : account),
+    newId: () => `id-${++idCount}`,
+    /** An account's name is its uid, until it is deleted and created again. */
+    getUid: (account) => (deletedUids.has(account) ? server.getUid(`${account}-again`) : account),
 
-    async catalogue(language, known) {
-      const edition = createEdition(server.published, language);
-      return ok(JSON.stringify(known?.edition) === JSON.stringify(edition) ? known : { edition, etag: null });
+    /** Returns the function that restores the backup. */
+    createBackup() {
+      const backup = cloneAsJson(server.accounts);
+      return () => void (server.accounts = cloneAsJson(backup));
     },
-    sync: asLearner(async (uid, request) => ok(overTheWire(await exchange(uid, overTheWire(request), ++server.now)))),
-    entitlement: asLearner((uid) => ok(getEntitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now))),
-    verifyReceipt: asLearner((uid, receipt) => {
-      if (!server.verifierAvailable) return refused('unavailable');
-      if (!server.receipts.has(receipt)) return refused('receipt-invalid');
-      if ((server.receiptOwners.get(receipt) ?? uid) !== uid) return refused('receipt-claimed');
+
+    async getCatalogue(language, cached) {
+      const edition = createEdition(server.published, language);
+      return createSuccess(isEqual(cached?.edition, edition) ? cached : { edition, etag: null });
+    },
+    sync: requireAccount(async (uid, request) => createSuccess(await runExchange(uid, request))),
+    getEntitlement: requireAccount((uid) =>
+      createSuccess(getEntitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now)),
+    ),
+    verifyReceipt: requireAccount((uid, receipt) => {
+      if (!server.verifierAvailable) return createFailure('unavailable');
+      if (!server.receipts.has(receipt)) return createFailure('receipt-invalid');
+      if ((server.receiptOwners.get(receipt) ?? uid) !== uid) return createFailure('receipt-claimed');
       server.receiptOwners.set(receipt, uid);
       server.entitlements.set(uid, server.receipts.get(receipt));
-      return server.entitlement(uid);
+      return server.getEntitlement(uid);
     }),
-    deleteAccount: asLearner((uid) => ok(void deleted.add(uid))),
+    deleteAccount: requireAccount((uid) => createSuccess(void deletedUids.add(uid))),
   };
   return server;
 }

@@ -26,7 +26,12 @@ interface GoalRun {
 
 const enrollmentIdOf = (goal: Programme) => `first-run-${goal.id}`;
 
-function logOf(catalogue: Catalogue, programme: Programme, dayIndex: number, localDate: LocalDate): SessionLog {
+function createLogFromAttempt(
+  catalogue: Catalogue,
+  programme: Programme,
+  dayIndex: number,
+  localDate: LocalDate,
+): SessionLog {
   const exercises = catalogue.getDayExercises(programme.id, dayIndex);
   const isGoal = programme.kind === 'goal';
   return {
@@ -75,13 +80,13 @@ export function sampleHistory(catalogue: Catalogue, today: LocalDate) {
   const updatedAt = Date.parse(addDays(today, -1));
 
   const goalLogs = runs.flatMap(({ goal, dates }) =>
-    dates.map((date, index) => logOf(catalogue, goal, index + 1, date)),
+    dates.map((date, index) => createLogFromAttempt(catalogue, goal, index + 1, date)),
   );
   const specialLogs = days
     .filter(({ classes, date }) => classes > 1 || !goalDates.has(date))
     .flatMap(({ date }, index) => {
       const special = specials[index % specials.length];
-      return special ? [logOf(catalogue, special, 1, date)] : [];
+      return special ? [createLogFromAttempt(catalogue, special, 1, date)] : [];
     });
 
   return {

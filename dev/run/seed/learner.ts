@@ -2,25 +2,21 @@ import type { Catalogue } from '../../../src/domain/catalogue/catalogue';
 import { isSubscribed } from '../../../src/domain/entitlement';
 import type { RecordLists } from '../../../src/domain/sync/protocol';
 import type { LocalDate } from '../../../src/domain/values';
-import { createApi, type ApiResult } from '../../../src/services/api';
+import { unwrapResult } from '../../../src/services/apiResult';
+import { createHttpApi } from '../../../src/services/httpApi';
 import { LOCAL } from '../../addresses';
 import { createControlClient } from '../../server/controlClient';
 import { sampleHistory } from './history';
 import { signInAs } from './signIn';
 
-function valueOf<Value>(result: ApiResult<Value>): Value {
-  if (!result.ok) throw new Error(`The API did not take a test account's request: ${JSON.stringify(result.failure)}`);
-  return result.value;
-}
-
 /** A test account, reached through the same API and client as from the app. */
 export async function openLearner(email: string) {
   const { uid, idToken } = await signInAs(email);
-  const api = createApi(LOCAL.api, { idToken: () => Promise.resolve(idToken) });
+  const api = createHttpApi(LOCAL.api, { idToken: () => Promise.resolve(idToken) });
 
   /** Sends records, and answers with the first page of all that the account holds. */
   async function sync(lists: RecordLists = {}) {
-    const reply = valueOf(await api.sync(uid, { cursor: 0, ...lists }));
+    const reply = unwrapResult(await api.sync(uid, { cursor: 0, ...lists }));
     if (reply.refused.length > 0) throw new Error(`The API refused records: ${JSON.stringify(reply.refused)}`);
     return reply;
   }
@@ -31,9 +27,9 @@ export async function openLearner(email: string) {
 
     /** Gives the account a yearly plan, paid for in the named sandbox, unless it has a plan. */
     async subscribe(sandbox: string) {
-      if (isSubscribed(valueOf(await api.entitlement(uid)))) return;
+      if (isSubscribed(unwrapResult(await api.getEntitlement(uid)))) return;
       const { receipt } = await createControlClient(LOCAL.standIns, sandbox).setSubscription('active', 'y1');
-      valueOf(await api.verifyReceipt(uid, receipt));
+      unwrapResult(await api.verifyReceipt(uid, receipt));
     },
 
     /** Gives the account three months of classes, unless it has some or the catalogue is empty. */

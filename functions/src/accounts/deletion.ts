@@ -5,11 +5,11 @@ import type { Language } from '../../../src/domain/language';
 import type { Backend, Caller } from '../backend';
 import type { Deletion } from '../firestore/documents';
 import { deletions, entitlements, roles, subscriptionClaims, users } from '../firestore/layout';
-import { DEFAULT_CHOICES } from '../sync/mirror';
-import { FAREWELL } from './farewell';
+import { DEFAULT_PROFILE_PREFERENCES } from '../sync/profilePreferences';
+import { DELETION_EMAIL } from './deletionEmail';
 
 /** How long a marker outlives the request, and a confirmation that cannot be sent is tried again. */
-const MARKER_LIFE_MS = 2 * DAY_MS;
+const MARKER_TTL_MS = 2 * DAY_MS;
 
 /** Closes the account in one commit. Its marker lies outside the user's tree, which takes many commits to remove. */
 function closeAccount({ db, now }: Backend, { uid, email }: Caller, language?: Language): Promise<Deletion> {
@@ -22,7 +22,7 @@ function closeAccount({ db, now }: Backend, { uid, email }: Caller, language?: L
       requestedAt: now(),
       finished: false,
       email,
-      language: language ?? user.data()?.language ?? DEFAULT_CHOICES.language,
+      language: language ?? user.data()?.language ?? DEFAULT_PROFILE_PREFERENCES.language,
     };
     transaction.set(deletions(db).doc(uid), deletion);
     transaction.delete(user.ref).delete(entitlements(db).doc(uid)).delete(roles(db).doc(uid));
@@ -39,7 +39,7 @@ async function finishDeletion({ db, auth, mail, now }: Backend, uid: string, del
       if (!(error instanceof FirebaseAuthError && error.code === 'auth/user-not-found')) throw error;
     });
     await db.recursiveDelete(users(db).doc(uid));
-    if (email && now() < requestedAt + MARKER_LIFE_MS) await mail?.send({ to: email, ...FAREWELL[language] });
+    if (email && now() < requestedAt + MARKER_TTL_MS) await mail?.send({ to: email, ...DELETION_EMAIL[language] });
     await deletions(db)
       .doc(uid)
       .set({ ...deletion, finished: true, email: null });
@@ -57,6 +57,6 @@ export async function sweepDeletions(backend: Backend): Promise<void> {
   for (const marker of (await deletions(backend.db).get()).docs) {
     const deletion = marker.data();
     if (!deletion.finished) await finishDeletion(backend, marker.id, deletion);
-    else if (backend.now() > deletion.requestedAt + MARKER_LIFE_MS) await marker.ref.delete();
+    else if (backend.now() > deletion.requestedAt + MARKER_TTL_MS) await marker.ref.delete();
   }
 }

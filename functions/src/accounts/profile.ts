@@ -1,39 +1,48 @@
-import type * as v from 'valibot';
+import type { Firestore } from 'firebase-admin/firestore';
 import { deriveEnrollments } from '../../../src/domain/goals/enrollment';
-import { RECORD_SCHEMAS, type RecordKind } from '../../../src/domain/records/kinds';
+import type { RecordKind, RecordOf } from '../../../src/domain/records/kinds';
 import type { Backend, Caller } from '../backend';
-import { parseStored, type User } from '../firestore/documents';
+import type { User } from '../firestore/documents';
 import { livePointer, records } from '../firestore/layout';
-import { syncChoices } from '../sync/firestoreLedger';
+import { parseStoredRecord } from '../sync/storedRecord';
+import { syncProfilePreferences } from '../sync/syncRecords';
 import { withAccount } from './account';
+import { readGoalAdvances } from './goalProgress';
 
-async function enrollmentsOf({ db }: Backend, uid: string) {
-  async function read<Value extends object>(kind: RecordKind, schema: v.GenericSchema<unknown, Value>) {
-    const { docs } = await records(db, uid).where('kind', '==', kind).get();
-    return docs.map((stored) => parseStored(schema, stored.data().json)).filter((record) => !('deletedAt' in record));
-  }
-  const [enrollments, logs, [activeGoal], live] = await Promise.all([
-    read('enrollments', RECORD_SCHEMAS.enrollments),
-    read('logs', RECORD_SCHEMAS.logs),
-    read('activeGoals', RECORD_SCHEMAS.activeGoals),
+async function readLiveRecords<Kind extends RecordKind>(
+  db: Firestore,
+  uid: string,
+  kind: Kind,
+): Promise<RecordOf<Kind>[]> {
+  const { docs } = await records(db, uid).where('kind', '==', kind).get();
+  return docs.map((document) => parseStoredRecord(document.data()).record).filter((record) => !('deletedAt' in record));
+}
+
+async function readEnrollments(db: Firestore, uid: string) {
+  const [enrollments, [activeGoal], logs, livePublication] = await Promise.all([
+    readLiveRecords(db, uid, 'enrollments'),
+    readLiveRecords(db, uid, 'activeGoals'),
+    readGoalAdvances(db, uid),
     livePointer(db).get(),
   ]);
-  const lengths = new Map(live.data()?.goals.map(({ id, days }) => [id, days]));
-  return deriveEnrollments({ enrollments, logs, activeGoal }, (programmeId) => lengths.get(programmeId));
+  const dayCounts = new Map(livePublication.data()?.goals.map(({ id, days }) => [id, days]));
+  return deriveEnrollments({ enrollments, logs, activeGoal }, (programmeId) => dayCounts.get(programmeId));
 }
 
-export async function describeLearner(backend: Backend, caller: Caller) {
-  const { revision, synced, ...profile } = await withAccount(backend, caller, ({ user }) => user);
-  return { id: caller.uid, ...profile, enrollments: await enrollmentsOf(backend, caller.uid) };
+export async function getProfile(backend: Backend, caller: Caller) {
+  const user = await withAccount(backend, caller, (account) => account.user);
+  const { authProviderId, email, displayName, language, level, createdAt } = user;
+  const enrollments = await readEnrollments(backend.db, caller.uid);
+  return { id: caller.uid, authProviderId, email, displayName, language, level, createdAt, enrollments };
 }
 
-export function changeProfile(
+export function updateProfile(
   backend: Backend,
   caller: Caller,
-  change: Partial<Pick<User, 'displayName' | 'language' | 'level'>>,
+  changes: Partial<Pick<User, 'displayName' | 'language' | 'level'>>,
 ): Promise<void> {
   return withAccount(backend, caller, (account) => {
-    account.user = { ...account.user, ...change };
-    return syncChoices(backend, account, change);
+    account.user = { ...account.user, ...changes };
+    return syncProfilePreferences(backend, account, changes);
   });
 }

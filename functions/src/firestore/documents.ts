@@ -18,6 +18,10 @@ export const UserSchema = v.object({
   createdAt: v.string(),
   /** The revision of the record that was written last. */
   revision: v.number(),
+  format: v.optional(v.number(), 1),
+  commitIds: v.optional(v.array(v.string()), []),
+  /** By record kind. */
+  usage: v.optional(v.record(v.string(), v.object({ recordCount: v.number(), byteCount: v.number() })), {}),
   /** Language and level as the preference records have them. They differ from the above after a direct write. */
   synced: v.object(MIRRORED),
 });
@@ -25,6 +29,11 @@ export type User = v.InferOutput<typeof UserSchema>;
 
 export const StoredRecordSchema = v.object({ kind: v.picklist(RECORD_KINDS), revision: v.number(), json: v.string() });
 export type StoredRecord = v.InferOutput<typeof StoredRecordSchema>;
+
+/** The days that advanced the enrollment with the same id. */
+export const GoalProgressSchema = v.object({
+  days: v.array(v.object({ dayIndex: v.nullable(v.number()), localDate: v.string(), finished: v.boolean() })),
+});
 
 const PurchaseSchema = v.object({ ...SubscriptionSchema.entries, receipt: v.string() });
 export type Purchase = v.InferOutput<typeof PurchaseSchema>;

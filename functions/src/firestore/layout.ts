@@ -18,6 +18,9 @@ export const users = (db: Firestore) => db.collection('users').withConverter(che
 export const records = (db: Firestore, uid: string) =>
   users(db).doc(uid).collection('records').withConverter(checkedBy(documents.StoredRecordSchema));
 
+export const goalProgress = (db: Firestore, uid: string) =>
+  users(db).doc(uid).collection('goalProgress').withConverter(checkedBy(documents.GoalProgressSchema));
+
 export const entitlements = (db: Firestore) =>
   db.collection('entitlements').withConverter(checkedBy(documents.HoldingsSchema));
 

@@ -1,9 +1,11 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Response } from 'express';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import type { ApiErrorCode } from '../../../src/domain/apiError';
 import { ApiError } from '../ApiError';
+
+const RETRY_AFTER_SEC = 3;
 
 const STATUSES: Record<ApiErrorCode, number> = {
   invalid: 400,
@@ -37,7 +39,12 @@ function toApiError(error: unknown): ApiError {
     : new ApiError('internal', 'Something went wrong on the server.');
 }
 
-export const handleError: ErrorRequestHandler = (error, _request, response, _next) => {
-  const { code, message, details } = toApiError(error);
+/** Does nothing if `response` has been sent, as it has when a handler outlasts its timeout. */
+export function sendError(response: Response, { code, message, details }: ApiError): void {
+  if (response.headersSent) return;
+  if (code === 'unavailable') response.set('Retry-After', String(RETRY_AFTER_SEC));
   response.status(STATUSES[code]).json({ error: { code, message, ...details } });
-};
+}
+
+export const handleError: ErrorRequestHandler = (error, _request, response, _next) =>
+  sendError(response, toApiError(error));

@@ -4,13 +4,13 @@ import { LEVELS } from '../../../src/domain/catalogue/vocabulary';
 import { LanguageSchema } from '../../../src/domain/language';
 import { MAX_SYNC_BYTES, SyncRequestSchema } from '../../../src/domain/sync/protocol';
 import { deleteAccount } from '../accounts/deletion';
-import { changeProfile, describeLearner } from '../accounts/profile';
+import { updateProfile, getProfile } from '../accounts/profile';
 import type { Backend } from '../backend';
 import { presentEntitlement, redeemReceipt } from '../entitlements/entitlements';
 import { authenticate } from '../http/authenticate';
 import { readBody, readInput } from '../http/input';
 import { pack, sendCompressed } from '../http/packed';
-import { syncRecords } from '../sync/firestoreLedger';
+import { syncRecords } from '../sync/syncRecords';
 
 const MAX_RECEIPT_BYTES = 100_000;
 /** firestore.rules has the same limit. */
@@ -27,14 +27,14 @@ const ProfileChangeSchema = v.object({
   level: v.exactOptional(v.picklist(LEVELS)),
 });
 
-const FarewellSchema = v.object({ language: v.optional(LanguageSchema) });
+const DeletionQuerySchema = v.object({ language: v.optional(LanguageSchema) });
 
 export function learnerRoutes(backend: Backend) {
   return Router()
     .post('/sync', async (request, response) => {
       const caller = await authenticate(backend, request);
-      const reply = await syncRecords(backend, caller, readBody(request, SyncRequestSchema, MAX_SYNC_BYTES));
-      sendCompressed(request, response, await pack('json', JSON.stringify(reply)));
+      const body = await syncRecords(backend, caller, readBody(request, SyncRequestSchema, MAX_SYNC_BYTES));
+      sendCompressed(request, response, await pack('json', JSON.stringify(body)));
     })
     .get('/entitlement', async (request, response) => {
       response.json(await presentEntitlement(backend, await authenticate(backend, request)));
@@ -44,16 +44,16 @@ export function learnerRoutes(backend: Backend) {
       response.json(await redeemReceipt(backend, caller, readBody(request, ReceiptSchema, MAX_RECEIPT_BYTES).receipt));
     })
     .get('/me', async (request, response) => {
-      response.json(await describeLearner(backend, await authenticate(backend, request)));
+      response.json(await getProfile(backend, await authenticate(backend, request)));
     })
     .patch('/me', async (request, response) => {
       const caller = await authenticate(backend, request);
-      await changeProfile(backend, caller, readBody(request, ProfileChangeSchema));
-      response.json(await describeLearner(backend, caller));
+      await updateProfile(backend, caller, readBody(request, ProfileChangeSchema));
+      response.json(await getProfile(backend, caller));
     })
     .delete('/me', async (request, response) => {
       const caller = await authenticate(backend, request);
-      await deleteAccount(backend, caller, readInput(FarewellSchema, request.query).language);
+      await deleteAccount(backend, caller, readInput(DeletionQuerySchema, request.query).language);
       response.status(204).end();
     });
 }

@@ -1,61 +1,55 @@
-import { RECORD_KINDS, recordKey, type KindedRecord } from '../../../src/domain/records/kinds';
-import {
-  MAX_SYNC_RECORDS,
-  readLists,
-  toLists,
-  type SyncReply,
-  type SyncRequest,
-} from '../../../src/domain/sync/protocol';
-import { settle } from '../../../src/domain/sync/versions';
-import { ApiError } from '../ApiError';
+import { isDeepStrictEqual } from 'node:util';
+import { getRecordKey } from '../../../src/domain/records/taggedRecord';
+import { toRecordLists, type SyncRequest, type SyncResponse } from '../../../src/domain/sync/protocol';
+import { appendCommitId } from './commitIds';
+import { addUsage, createQuotaRefusal, exceedsQuota } from './quota';
+import type { RecordStore } from './RecordStore';
+import { resolveConflict } from './resolveConflict';
+import { validateRecords } from './validateRecords';
 
 export const PAGE_SIZE = 500;
 
-export interface LedgerEntry extends KindedRecord {
-  revision: number;
-}
-
-/** One learner's records, for the length of one exchange, during which nothing else changes them. */
-export interface Ledger {
-  /** The highest revision of any entry, or 0. */
-  revision: number;
-  find(keys: string[]): Promise<LedgerEntry[]>;
-  /** Lowest revision first. */
-  after(revision: number, limit: number): Promise<LedgerEntry[]>;
-  /** Replaces the entry with the same key. Called only once all reading is done. */
-  put(key: string, entry: LedgerEntry): void;
-}
-
-const keyOf = ({ kind, record }: KindedRecord) => recordKey(kind, record.id);
-
-export async function exchange(
-  ledger: Ledger,
+/** Merges the records of `request` into `store`, and returns their stored versions with one page of other changes. */
+export async function exchangeRecords(
+  store: RecordStore,
   request: SyncRequest,
   now: number,
   pageSize = PAGE_SIZE,
-): Promise<SyncReply> {
-  if (RECORD_KINDS.reduce((count, kind) => count + (request[kind]?.length ?? 0), 0) > MAX_SYNC_RECORDS) {
-    throw new ApiError('too-large', `Send at most ${MAX_SYNC_RECORDS} records at once.`);
-  }
-  const { records: offered, refused } = readLists(request);
-  // A cursor that the server never gave, as after a restored backup, would hide every change up to it.
-  const cursor = request.cursor > ledger.revision ? 0 : request.cursor;
-  const held = offered.length > 0 ? await ledger.find([...new Set(offered.map(keyOf))]) : [];
-  const page = cursor < ledger.revision ? await ledger.after(cursor, pageSize) : [];
+): Promise<SyncResponse> {
+  const { records: incomingRecords, refused } = validateRecords(request);
+  const { state } = store;
+  const { commitId } = request;
+  const reset = commitId !== undefined && !state.commitIds.some((id) => id === commitId);
+  const cursor = reset || request.cursor > state.revision ? 0 : request.cursor;
 
-  const versions = new Map([...page, ...held].map((entry) => [keyOf(entry), entry]));
-  let revision = ledger.revision;
-  for (const offer of offered) {
-    const key = keyOf(offer);
-    const before = versions.get(key)?.record;
-    const record = settle(before, offer.record, now);
-    if (record === before) continue;
-    const entry = { kind: offer.kind, record, revision: ++revision };
-    versions.set(key, entry);
-    ledger.put(key, entry);
+  const keys = [...new Set(incomingRecords.map(getRecordKey))];
+  const storedRecords = keys.length > 0 ? await store.findByKeys(keys) : [];
+  const page = cursor < state.revision ? await store.listAfter(cursor, pageSize) : [];
+  const recordsByKey = new Map([...page, ...storedRecords].map((stored) => [getRecordKey(stored), stored]));
+
+  let { revision, usage, commitIds } = state;
+  for (const incoming of incomingRecords) {
+    const stored = recordsByKey.get(getRecordKey(incoming));
+    const merged = resolveConflict(stored, incoming, { cursor, commitId }, now);
+    if (isDeepStrictEqual(merged.record, stored?.record)) continue;
+    const nextUsage = addUsage(usage, merged, stored?.record);
+    if (exceedsQuota(merged.kind, usage, nextUsage)) {
+      refused.push(createQuotaRefusal(merged));
+    } else {
+      usage = nextUsage;
+      recordsByKey.set(getRecordKey(merged), { ...merged, revision: ++revision });
+    }
   }
 
-  const pageEnd = page.at(-1)?.revision ?? ledger.revision;
-  const more = pageEnd < ledger.revision;
-  return { ...toLists([...versions.values()]), cursor: more ? pageEnd : revision, more, refused };
+  const records = [...recordsByKey.values()];
+  if (revision > state.revision) {
+    commitIds = appendCommitId(commitIds);
+    const changedRecords = records.filter((record) => record.revision > state.revision);
+    store.commit(changedRecords, { revision, commitIds, usage });
+  }
+
+  const pageEnd = page.at(-1)?.revision ?? state.revision;
+  const more = pageEnd < state.revision;
+  const response = { ...toRecordLists(records), cursor: more ? pageEnd : revision, more, refused };
+  return commitId === undefined ? response : { ...response, commitId: commitIds.at(-1) ?? null, reset };
 }

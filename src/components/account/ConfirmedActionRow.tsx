@@ -7,16 +7,24 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 
 interface ConfirmedActionRowProps {
-  stringsKey: 'account.signOut' | 'account.delete';
+  stringsKey: 'account.signOut' | 'account.delete' | 'account.leftovers';
   icon: IconName;
+  subtitle?: string;
   destructive?: boolean;
-  /** Resolves to whether the action succeeded. Success signs the learner out, which unmounts the row. */
+  /** Resolves to whether the action succeeded. Success unmounts the row. */
   runAction: () => Promise<boolean>;
   /** Shown in the sheet, above its buttons. */
   children?: ReactNode;
 }
 
-export function ConfirmedActionRow({ stringsKey, icon, destructive, runAction, children }: ConfirmedActionRowProps) {
+export function ConfirmedActionRow({
+  stringsKey,
+  icon,
+  subtitle,
+  destructive,
+  runAction,
+  children,
+}: ConfirmedActionRowProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const mutation = useMutation({ mutationFn: runAction });
@@ -33,6 +41,7 @@ export function ConfirmedActionRow({ stringsKey, icon, destructive, runAction, c
         icon={icon}
         tone={destructive ? 'danger' : undefined}
         title={t(`${stringsKey}.title`)}
+        subtitle={subtitle}
         trailing={null}
         onPress={() => setOpen(true)}
       />

@@ -1,25 +1,36 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { exportJsonFile } from '../../services/fileExport';
-import { showToast } from '../../services/toast';
 import { deleteAccount, signOut } from '../../state/actions/account';
-import { createDataExport } from '../../state/actions/dataExport';
+import { eraseSignedOutAccounts } from '../../state/actions/erasure';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectUid } from '../../state/selectors/learner';
+import { selectSignedOutRecordCount, selectUnsyncedChangeCount } from '../../state/selectors/sync';
 import { ListGroup } from '../common/ListGroup';
-import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { CancelInStoreNotice } from './CancelInStoreNotice';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
+import { ExportRow } from './ExportRow';
 
 export function DataActions() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSignedIn = useAppSelector(selectUid) !== null;
+  const leftoverCount = useAppSelector(selectSignedOutRecordCount);
   return (
     <ListGroup title={t('settings.groups.data')}>
       <ExportRow />
+      {leftoverCount > 0 && (
+        <ConfirmedActionRow
+          stringsKey="account.leftovers"
+          icon="cloud-offline-outline"
+          subtitle={t('account.leftovers.hint', { count: leftoverCount })}
+          destructive
+          runAction={() => dispatch(eraseSignedOutAccounts())}
+        />
+      )}
       {isSignedIn && (
-        <ConfirmedActionRow stringsKey="account.signOut" icon="log-out-outline" runAction={() => dispatch(signOut())} />
+        <ConfirmedActionRow stringsKey="account.signOut" icon="log-out-outline" runAction={() => dispatch(signOut())}>
+          <UnsyncedChangesNotice />
+        </ConfirmedActionRow>
       )}
       {isSignedIn && (
         <ConfirmedActionRow
@@ -35,24 +46,15 @@ export function DataActions() {
   );
 }
 
-function ExportRow() {
+function UnsyncedChangesNotice() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { isPending, mutate } = useMutation({
-    mutationFn() {
-      const { fileName, json } = dispatch(createDataExport());
-      return exportJsonFile(fileName, json);
-    },
-    onError: () => showToast(t('account.export.failed')),
-  });
+  const count = useAppSelector(selectUnsyncedChangeCount);
+  if (count === 0) return null;
   return (
-    <ListRow
-      icon="share-outline"
-      title={t('account.export.title')}
-      subtitle={t('account.export.hint')}
-      trailing={null}
-      disabled={isPending}
-      onPress={mutate}
+    <Notice
+      icon="cloud-offline"
+      title={t('account.signOut.unsynced.title', { count })}
+      message={t('account.signOut.unsynced.message')}
     />
   );
 }

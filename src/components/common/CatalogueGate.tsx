@@ -6,10 +6,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/deviceStatus';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
-import { COVER_ASPECT_RATIO } from './ProgrammeCover';
-import { Skeleton, SkeletonGroup } from './Skeleton';
-
-const ROW_HEIGHT = 88;
+import { ScreenSkeleton } from './ScreenSkeleton';
 
 const ICONS = {
   offline: 'cloud-offline-outline',
@@ -20,21 +17,13 @@ const ICONS = {
 /** Shows its children once there are programmes, however old the copy, and until then says why there are none. */
 export function CatalogueGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
-  const { data, isFetched, isFetching } = useCatalogueQuery();
+  const { data, failureCount, isFetched, isFetching } = useCatalogueQuery();
   const online = useAppSelector(selectOnline);
   const refresh = useRefresh();
 
   if (data && data.edition.programmes.length > 0) return children;
 
-  if (isFetching && !isFetched && online) {
-    return (
-      <SkeletonGroup>
-        <Skeleton aspectRatio={COVER_ASPECT_RATIO} />
-        <Skeleton height={ROW_HEIGHT} />
-        <Skeleton height={ROW_HEIGHT} />
-      </SkeletonGroup>
-    );
-  }
+  if (isFetching && !isFetched && failureCount === 0 && online) return <ScreenSkeleton />;
 
   const reasonWhenOnline = data ? 'unpublished' : 'failed';
   const reason = online ? reasonWhenOnline : 'offline';

@@ -1,39 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { retryRefused } from '../../state/actions/records';
+import { retryRefusedRecords } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectRefused } from '../../state/selectors/learner';
+import { selectRefusedRecords } from '../../state/selectors/sync';
 import { healthChanged } from '../../state/slices/health';
 import { Notice } from '../common/Notice';
+import { SaveFailedNotice } from './SaveFailedNotice';
 
-/** Trouble with saving, syncing or the sign-in. */
+/** Reports failures of saving, syncing and the sign-in. */
 export function HealthNotices() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const health = useAppSelector((state) => state.health);
-  const refusedCount = useAppSelector((state) => selectRefused(state).length);
-  const words = (trouble: keyof typeof health) => ({
-    title: t(`home.notices.${trouble}.title`),
-    message: t(`home.notices.${trouble}.message`),
+  const { damageFound, signInEnded } = useAppSelector((state) => state.health);
+  const refusedRecords = useAppSelector(selectRefusedRecords);
+  const isOverQuota = refusedRecords.some(({ status }) => status === 'overQuota');
+  const getNoticeProps = (flag: 'damageFound' | 'signInEnded') => ({
+    title: t(`home.notices.${flag}.title`),
+    message: t(`home.notices.${flag}.message`),
+    onDismiss: () => dispatch(healthChanged({ [flag]: false })),
   });
   return (
     <>
-      {health.saveFailed && <Notice tone="danger" {...words('saveFailed')} />}
-      {health.damageFound && (
-        <Notice
-          tone="danger"
-          {...words('damageFound')}
-          onDismiss={() => dispatch(healthChanged({ damageFound: false }))}
-        />
-      )}
-      {health.signInEnded && (
-        <Notice {...words('signInEnded')} onDismiss={() => dispatch(healthChanged({ signInEnded: false }))} />
-      )}
-      {refusedCount > 0 && (
+      <SaveFailedNotice />
+      {damageFound && <Notice tone="danger" {...getNoticeProps('damageFound')} />}
+      {signInEnded && <Notice {...getNoticeProps('signInEnded')} />}
+      {refusedRecords.length > 0 && (
         <Notice
           icon="sync"
-          title={t('home.notices.refused.title', { count: refusedCount })}
-          message={t('home.notices.refused.message')}
-          action={{ label: t('common.actions.retry'), onPress: () => dispatch(retryRefused()) }}
+          title={t('home.notices.refused.title', { count: refusedRecords.length })}
+          message={t(isOverQuota ? 'home.notices.refused.overQuota' : 'home.notices.refused.message')}
+          action={{ label: t('common.actions.retry'), onPress: () => dispatch(retryRefusedRecords()) }}
         />
       )}
     </>

@@ -4,7 +4,7 @@ import { localize } from '../../domain/language';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useClassLength } from '../../hooks/classes/useClassLength';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
-import { useHasPremium } from '../../hooks/subscription/useEntitlement';
+import { useEntitlement } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsSuggestionDue, selectSuggestion } from '../../state/selectors/progress';
@@ -24,10 +24,10 @@ export function SuggestionCard() {
   const navigation = useAppNavigation();
   const formatLength = useClassLength();
   const catalogue = useCatalogue();
-  const premium = useHasPremium();
+  const entitlement = useEntitlement();
   const isLargeText = useIsLargeText();
   const suggestion = useAppSelector((state) =>
-    selectIsSuggestionDue(state) ? selectSuggestion(state, catalogue, premium) : undefined,
+    selectIsSuggestionDue(state) ? selectSuggestion(state, catalogue, entitlement) : undefined,
   );
   if (!suggestion) return null;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePlayback, useRun } from '../../context/PlaybackContext';
-import { outcomeOf } from '../../domain/classes/attempt';
+import { computeOutcome } from '../../domain/classes/attempt';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Column } from '../common/Stack';
@@ -16,7 +16,7 @@ export function LeaveSheet({ visible, onClose }: LeaveSheetProps) {
   const { t } = useTranslation();
   const playback = usePlayback();
   const missing = useRun(({ steps }) => {
-    const { exercisesNeeded, exercisesDone } = outcomeOf(steps);
+    const { exercisesNeeded, exercisesDone } = computeOutcome(steps);
     return exercisesNeeded - exercisesDone;
   });
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { findSavedClass } from '../../domain/classes/editing';
 import { localize } from '../../domain/language';
 import { resolvePastClass, type PastClass } from '../../domain/progress/pastClass';
-import type { SessionLog } from '../../domain/records/sessionLog';
+import { getLocalStartTime, type SessionLog } from '../../domain/records/sessionLog';
 import { useCatalogue, useCatalogueQuery } from '../../hooks/catalogue/useCatalogue';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
@@ -34,7 +34,8 @@ export function PastClassRow({ log }: { log: SessionLog }) {
 
   const pastClass = resolvePastClass(log, catalogue);
   const { exercises } = pastClass;
-  const savedName = log.source === 'custom' ? findSavedClass(savedClasses, log.exerciseIds)?.name : undefined;
+  const savedName =
+    log.source === 'custom' ? (log.name ?? findSavedClass(savedClasses, log.exerciseIds)?.name) : undefined;
   const repeatRequest =
     pastClass.repeatRequest?.source === 'custom'
       ? { ...pastClass.repeatRequest, name: savedName }
@@ -50,7 +51,7 @@ export function PastClassRow({ log }: { log: SessionLog }) {
     <>
       <ListRow
         title={title}
-        subtitle={joinFacts([...goalDay, formats.time(log.startedAt), formats.duration(log.durationSec)])}
+        subtitle={joinFacts([...goalDay, formats.time(getLocalStartTime(log)), formats.duration(log.durationSec)])}
         leading={
           middleExercise ? (
             <ExercisePicture exercise={middleExercise} size={PICTURE_SIZE} />

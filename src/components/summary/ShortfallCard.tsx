@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isDone, outcomeOf } from '../../domain/classes/attempt';
+import { isDone, computeOutcome } from '../../domain/classes/attempt';
 import { localize } from '../../domain/language';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import type { Routes } from '../../types/routes';
@@ -19,7 +19,7 @@ export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formats = useFormats();
-  const { exercisesDone, exercisesNeeded } = outcomeOf(steps);
+  const { exercisesDone, exercisesNeeded } = computeOutcome(steps);
   const title = plan.dayIndex ? t('summary.short.goalTitle', { day: plan.dayIndex }) : t('summary.short.title');
   const left = steps.flatMap((step, index) => (isDone(step) ? [] : (plan.exercises[index] ?? [])));
   const unlisted = left.length - MOST_LISTED;

@@ -22,8 +22,16 @@ export type Step = v.InferOutput<typeof StepSchema>;
 
 /** A class in progress, saved as it goes. Its id becomes its log's, so however it ends it is logged once. */
 export const ClassAttemptSchema = v.object({
-  ...v.pick(SessionLogSchema, ['id', 'source', 'programmeId', 'dayIndex', 'enrollmentId', 'startedAt', 'localDate'])
-    .entries,
+  ...v.pick(SessionLogSchema, [
+    'id',
+    'source',
+    'programmeId',
+    'dayIndex',
+    'enrollmentId',
+    'startedAt',
+    'localDate',
+    'utcOffsetMinutes',
+  ]).entries,
   name: v.nullable(v.string()),
   steps: v.array(StepSchema),
   stepIndex: v.pipe(AmountSchema, v.integer()),
@@ -42,7 +50,7 @@ export interface Outcome extends Pick<SessionLog, 'durationSec' | 'exercisesDone
   exercisesNeeded: number;
 }
 
-export function outcomeOf(steps: readonly Step[]): Outcome {
+export function computeOutcome(steps: readonly Step[]): Outcome {
   const exercisesDone = steps.filter(isDone).length;
   const playable = steps.filter((step) => isDone(step) || !step.failed).length;
   const exercisesNeeded = Math.max(1, Math.ceil((playable * DONE_PERCENT) / 100));
@@ -55,9 +63,13 @@ export function outcomeOf(steps: readonly Step[]): Outcome {
 }
 
 /** `goal` is the attempt's enrollment as it stands now, with its programme's length if that is still published. */
-export function logOf(attempt: ClassAttempt, goal?: { enrollment: Enrollment; days: number | undefined }): SessionLog {
-  const { id, source, programmeId, dayIndex, enrollmentId, startedAt, localDate, steps } = attempt;
-  const { durationSec, exercisesDone, completed } = outcomeOf(steps);
+export function createLogFromAttempt(
+  attempt: ClassAttempt,
+  goal?: { enrollment: Enrollment; days: number | undefined },
+): SessionLog {
+  const { id, source, programmeId, dayIndex, enrollmentId, name, startedAt, localDate, utcOffsetMinutes, steps } =
+    attempt;
+  const { durationSec, exercisesDone, completed } = computeOutcome(steps);
   const advanced = completed && goal !== undefined && wouldAdvance(goal.enrollment, dayIndex, localDate);
   return {
     id,
@@ -65,10 +77,13 @@ export function logOf(attempt: ClassAttempt, goal?: { enrollment: Enrollment; da
     programmeId,
     dayIndex,
     enrollmentId,
+    ...(name !== null && { name }),
     startedAt,
     localDate,
+    ...(utcOffsetMinutes !== undefined && { utcOffsetMinutes }),
     durationSec,
     exerciseIds: steps.map((step) => step.exerciseId),
+    skippedIndexes: steps.flatMap((step, index) => (isDone(step) ? [] : [index])),
     exercisesDone,
     completed,
     advanced,

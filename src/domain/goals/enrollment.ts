@@ -11,9 +11,12 @@ export interface Enrollment extends Pick<EnrollmentRecord, 'id' | 'programmeId' 
   completedOn: LocalDate[];
 }
 
+/** The fields of a log from which a goal's progress is derived. */
+export type GoalAdvance = Pick<SessionLog, 'enrollmentId' | 'dayIndex' | 'localDate' | 'advanced' | 'finished'>;
+
 export interface GoalHistory {
   enrollments: readonly EnrollmentRecord[];
-  logs: readonly SessionLog[];
+  logs: readonly GoalAdvance[];
   activeGoal: ActiveGoal | undefined;
 }
 
@@ -25,7 +28,7 @@ export function deriveEnrollments(
   { enrollments, logs, activeGoal }: GoalHistory,
   daysOf: (programmeId: string) => number | undefined,
 ): Enrollment[] {
-  const advances = new Map<string | null, SessionLog[]>(enrollments.map(({ id }) => [id, []]));
+  const advances = new Map<string | null, GoalAdvance[]>(enrollments.map(({ id }) => [id, []]));
   for (const log of logs) if (log.advanced) advances.get(log.enrollmentId)?.push(log);
 
   const programmesWithLiveRun = new Set<string>();
@@ -41,7 +44,7 @@ export function deriveEnrollments(
     });
 }
 
-function progressOf(advances: readonly SessionLog[]) {
+function progressOf(advances: readonly GoalAdvance[]) {
   const completedOn = [...new Set(advances.map((log) => log.localDate))].sort();
   return {
     currentDay: Math.max(0, ...advances.map((log) => log.dayIndex ?? 0)) + 1,

@@ -1,7 +1,7 @@
 import { canPlayDay } from '../access';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Programme } from '../catalogue/programme';
-import { daysBetween } from '../days';
+import { daysBetween, isFutureDate } from '../days';
 import type { ActiveGoal } from '../records/goalRecords';
 import type { LocalDate } from '../values';
 import { enrollmentIn, type Enrollment } from './enrollment';
@@ -30,7 +30,7 @@ export type GoalToday =
   | (Run & { status: 'completed' })
   | GoalUnderWay;
 
-interface PlanningContext {
+interface GoalInputs {
   activeGoal: ActiveGoal | undefined;
   enrollments: readonly Enrollment[];
   catalogue: Pick<Catalogue, 'getProgramme'>;
@@ -38,8 +38,17 @@ interface PlanningContext {
   today: LocalDate;
 }
 
-/** Where the learner stands with their chosen goal. Home and the reminders both follow this. */
-export function goalToday({ activeGoal, enrollments, catalogue, premium, today }: PlanningContext): GoalToday {
+/** The days before `today` since the goal last advanced or was resumed. Dates from a clock that was ahead are ignored. */
+function countMissedDays({ since }: ActiveGoal, { completedOn }: Enrollment, today: LocalDate): number {
+  const lastCompletedOn = completedOn.filter((date) => !isFutureDate(date, today)).at(-1);
+  return Math.min(
+    lastCompletedOn ? daysBetween(lastCompletedOn, today) - 1 : Infinity,
+    isFutureDate(since, today) ? Infinity : daysBetween(since, today),
+  );
+}
+
+/** The status of the active goal, which Home and the reminders share. */
+export function getGoalToday({ activeGoal, enrollments, catalogue, premium, today }: GoalInputs): GoalToday {
   const enrollment = activeGoal?.programmeId ? enrollmentIn(enrollments, activeGoal.programmeId) : undefined;
   if (!activeGoal || !enrollment) return { status: 'none' };
 
@@ -49,16 +58,12 @@ export function goalToday({ activeGoal, enrollments, catalogue, premium, today }
   if (!programme) return { status: 'withdrawn', enrollment };
 
   const locked = !canPlayDay(programme, enrollment.currentDay, premium);
-  const missedSinceLastClass = enrollment.lastCompletedOn
-    ? daysBetween(enrollment.lastCompletedOn, today) - 1
-    : Infinity;
-  const missedDays = Math.min(missedSinceLastClass, daysBetween(activeGoal.since, today));
   return {
     status: 'underWay',
     programme,
     enrollment,
     doneToday: enrollment.completedOn.includes(today),
     locked,
-    lapsed: !locked && missedDays >= MISSED_DAYS_BEFORE_PROMPT,
+    lapsed: !locked && countMissedDays(activeGoal, enrollment, today) >= MISSED_DAYS_BEFORE_PROMPT,
   };
 }

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { totalSeconds, type Exercise } from '../catalogue/exercise';
 import { BODY_PARTS, type BodyPart } from '../catalogue/vocabulary';
-import type { SessionLog } from '../records/sessionLog';
+import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
 /** The number of days, ending today, over which time per body part is added up. */
 export const BODY_PART_PERIOD_DAYS = 30;
@@ -17,15 +17,18 @@ function sumExercisesByBodyPart(exercises: readonly Exercise[]): SecondsByBodyPa
   return seconds;
 }
 
-/**
- * An estimate, since a log has the planned exercises and the total time but no time per exercise. An incomplete class
- * is assumed to have been played from its start, and an unpublished exercise counts for no body part.
- */
+/** An incomplete class without `skippedIndexes` is assumed to have been played from its start. */
+function getPlayedExerciseIds(log: SessionLog): readonly string[] {
+  return log.completed || log.skippedIndexes
+    ? getDoneExerciseIds(log)
+    : log.exerciseIds.slice(0, log.exercisesDone + 1);
+}
+
+/** An estimate, since a log has no time per exercise. An unpublished exercise counts for no body part. */
 export function sumLogsByBodyPart(logs: readonly SessionLog[], catalogue: Catalogue): SecondsByBodyPart {
   const seconds = sumExercisesByBodyPart([]);
   for (const log of logs) {
-    const playedIds = log.completed ? log.exerciseIds : log.exerciseIds.slice(0, log.exercisesDone + 1);
-    const exercises = catalogue.getExercises(playedIds);
+    const exercises = catalogue.getExercises(getPlayedExerciseIds(log));
     if (exercises.length === 0) continue;
     const playedRatio = Math.min(1, log.durationSec / totalSeconds(exercises));
     const plannedSeconds = sumExercisesByBodyPart(exercises);

@@ -1,4 +1,4 @@
-import type { SessionLog } from '../records/sessionLog';
+import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 import type { TrainingDay } from './trainingDays';
 
 const SECONDS_PER_HOUR = 3600;
@@ -77,7 +77,7 @@ const COUNTER_FACTORIES: Record<MilestoneMetric, () => Counter> = {
   weekStreak: () => createStreakCounter('weekNumber'),
   // Two offline devices can each log the last day of the same enrollment.
   goals: () => createDistinctCounter((log) => (log.finished && log.enrollmentId ? [log.enrollmentId] : [])),
-  exercises: () => createDistinctCounter((log) => (log.completed ? log.exerciseIds : [])),
+  exercises: () => createDistinctCounter(getDoneExerciseIds),
 };
 
 function evaluateMetric(metric: MilestoneMetric, days: readonly TrainingDay[]): Milestone[] {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { IdSchema, LocalDateSchema } from '../values';
-import { CHANGING } from './changing';
+import { MutableRecordSchema } from './mutableRecord';
 
 /** One run through a goal. Its state and current day are derived from the logs. */
 export const EnrollmentRecordSchema = v.object({
-  ...CHANGING,
+  ...MutableRecordSchema.entries,
   programmeId: IdSchema,
   startedAt: LocalDateSchema,
   /** Set when the goal is finished or restarted. */
@@ -14,7 +14,7 @@ export type EnrollmentRecord = v.InferOutput<typeof EnrollmentRecordSchema>;
 
 /** An account has this one record, which is why no merge can leave two goals active. */
 export const ActiveGoalSchema = v.object({
-  ...CHANGING,
+  ...MutableRecordSchema.entries,
   id: v.literal('active'),
   /** Null while every goal is paused. */
   programmeId: v.nullable(IdSchema),
@@ -24,7 +24,7 @@ export const ActiveGoalSchema = v.object({
 export type ActiveGoal = v.InferOutput<typeof ActiveGoalSchema>;
 
 export const ReminderSchema = v.object({
-  ...CHANGING,
+  ...MutableRecordSchema.entries,
   id: v.literal('daily'),
   enrollmentId: v.nullable(IdSchema),
   localTime: v.pipe(v.string(), v.isoTime()),

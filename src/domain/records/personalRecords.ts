@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ExerciseIdsSchema } from '../catalogue/programme';
 import { LocalDateSchema } from '../values';
-import { CHANGING } from './changing';
+import { MutableRecordSchema } from './mutableRecord';
 
 export const MAX_GAP_MM = 1000;
 export const MAX_CLASS_NAME_LENGTH = 60;
@@ -10,7 +10,7 @@ const GapSchema = v.nullable(v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_GA
 
 /** A splits check: the gap to the floor with either leg in front, and in the side split. Its id is its date. */
 export const MeasurementSchema = v.object({
-  ...CHANGING,
+  ...MutableRecordSchema.entries,
   id: LocalDateSchema,
   leftMm: GapSchema,
   rightMm: GapSchema,
@@ -18,10 +18,14 @@ export const MeasurementSchema = v.object({
 });
 export type Measurement = v.InferOutput<typeof MeasurementSchema>;
 
-/** A heart on, or the hiding of, the catalogue item with the same id. */
-export const MarkSchema = v.object(CHANGING);
+/** Marks the catalogue item with the same id, as a favourite or as hidden. */
+export const MarkSchema = MutableRecordSchema;
 
 export const ClassNameSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_CLASS_NAME_LENGTH));
 
-export const SavedClassSchema = v.object({ ...CHANGING, name: ClassNameSchema, exerciseIds: ExerciseIdsSchema });
+export const SavedClassSchema = v.object({
+  ...MutableRecordSchema.entries,
+  name: ClassNameSchema,
+  exerciseIds: ExerciseIdsSchema,
+});
 export type SavedClass = v.InferOutput<typeof SavedClassSchema>;

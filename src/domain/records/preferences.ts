@@ -3,41 +3,38 @@ import { INTERESTS } from '../catalogue/programme';
 import { CONCERNS, LEVELS } from '../catalogue/vocabulary';
 import { LanguageSchema } from '../language';
 import { createIntegerSchema } from '../values';
-import { CHANGING } from './changing';
+import { MutableRecordSchema, type MutableRecord } from './mutableRecord';
 
 export const REST_SECONDS = [0, 5, 10] as const;
 export const LENGTH_UNITS = ['cm', 'in'] as const;
 
-function preference<const Id extends string, Value extends v.GenericSchema>(id: Id, value: Value) {
-  return v.object({ ...CHANGING, id: v.literal(id), value });
-}
+/** Each preference, with the schema of its value and its default. */
+const PreferencesSchema = v.object({
+  language: v.optional(v.nullable(LanguageSchema), null),
+  level: v.optional(v.picklist(LEVELS), 'beginner'),
+  interest: v.optional(v.nullable(v.picklist(INTERESTS)), null),
+  goEasyOn: v.optional(v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length)), []),
+  restSec: v.optional(v.picklist(REST_SECONDS), 0),
+  weeklyTargetDays: v.optional(createIntegerSchema(1, 7), 3),
+  lengthUnit: v.optional(v.picklist(LENGTH_UNITS), 'cm'),
+  safetyNoteRead: v.optional(v.boolean(), false),
+});
+export type Preferences = v.InferOutput<typeof PreferencesSchema>;
 
-/** Each preference is a record of its own, so two devices that change different ones both keep their change. */
-export const PreferenceSchema = v.variant('id', [
-  preference('language', v.nullable(LanguageSchema)),
-  preference('level', v.picklist(LEVELS)),
-  preference('interest', v.nullable(v.picklist(INTERESTS))),
-  preference('goEasyOn', v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length))),
-  preference('restSec', v.picklist(REST_SECONDS)),
-  preference('weeklyTargetDays', createIntegerSchema(1, 7)),
-  preference('lengthUnit', v.picklist(LENGTH_UNITS)),
-  preference('safetyNoteRead', v.boolean()),
-]);
-export type Preference = v.InferOutput<typeof PreferenceSchema>;
+const DEFAULT_PREFERENCES = v.parse(PreferencesSchema, {});
 
-export type Preferences = { [Chosen in Preference as Chosen['id']]: Chosen['value'] };
+export type Preference = {
+  [Id in keyof Preferences]: MutableRecord & { id: Id; value: Preferences[Id] };
+}[keyof Preferences];
 
-const DEFAULT_PREFERENCES: Preferences = {
-  language: null,
-  level: 'beginner',
-  interest: null,
-  goEasyOn: [],
-  restSec: 0,
-  weeklyTargetDays: 3,
-  lengthUnit: 'cm',
-  safetyNoteRead: false,
-};
+/** Each preference is a record of its own, so changes to different ones never conflict. */
+export const PreferenceSchema = v.variant(
+  'id',
+  Object.entries(PreferencesSchema.entries).map(([id, schema]) =>
+    v.object({ ...MutableRecordSchema.entries, id: v.literal(id), value: v.unwrap(schema) }),
+  ),
+) as v.GenericSchema<unknown, Preference>;
 
-export function preferencesOf(records: readonly Preference[]): Preferences {
+export function getPreferences(records: readonly Preference[]): Preferences {
   return { ...DEFAULT_PREFERENCES, ...Object.fromEntries(records.map(({ id, value }) => [id, value])) };
 }

@@ -1,13 +1,8 @@
-import { DAY_MS, wallClock } from '../days';
+import { DAY_MS, getUtcOffsetMinutes, MINUTE_MS } from '../days';
 import type { LocalDate } from '../values';
 
-function parseAsUtc(date: LocalDate, time: string): number {
-  return Date.parse(`${date}T${time}:00Z`);
-}
-
 function getUtcOffsetMs(timestamp: number, timeZone: string): number {
-  const { date, time } = wallClock(timestamp, timeZone);
-  return parseAsUtc(date, time) - timestamp;
+  return getUtcOffsetMinutes(timestamp, timeZone) * MINUTE_MS;
 }
 
 /**
@@ -15,7 +10,7 @@ function getUtcOffsetMs(timestamp: number, timeZone: string): number {
  * resolves to its first occurrence, and one that it skips moves forward by the length of the gap.
  */
 export function getZonedTimestamp(date: LocalDate, time: string, timeZone: string): number {
-  const wallMs = parseAsUtc(date, time);
+  const wallMs = Date.parse(`${date}T${time}:00Z`);
   const offsetBefore = getUtcOffsetMs(wallMs - DAY_MS, timeZone);
   const offsetAfter = getUtcOffsetMs(wallMs + DAY_MS, timeZone);
   if (offsetBefore === offsetAfter) return wallMs - offsetBefore;

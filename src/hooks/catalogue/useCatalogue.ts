@@ -4,7 +4,7 @@ import { EMPTY_CATALOGUE, type Catalogue } from '../../domain/catalogue/catalogu
 import { useLanguage } from '../../i18n/I18nProvider';
 
 export function useCatalogueQuery() {
-  return useQuery(useServices().serverData.catalogueQuery(useLanguage()));
+  return useQuery(useServices().serverData.createCatalogueQuery(useLanguage()));
 }
 
 /** Empty until the first catalogue has arrived. */

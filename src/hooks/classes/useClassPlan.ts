@@ -4,12 +4,12 @@ import type { ClassRequest } from '../../domain/classes/request';
 import { useAppSelector } from '../../state/hooks';
 import { selectPlanningContext } from '../../state/selectors/classes';
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { useHasPremium } from '../subscription/useEntitlement';
+import { useEntitlement } from '../subscription/useEntitlement';
 
 export function usePlanningContext(): PlanningContext {
   const catalogue = useCatalogue();
-  const premium = useHasPremium();
-  return useAppSelector((state) => selectPlanningContext(state, catalogue, premium));
+  const entitlement = useEntitlement();
+  return useAppSelector((state) => selectPlanningContext(state, catalogue, entitlement));
 }
 
 /** The class as it would play now. */

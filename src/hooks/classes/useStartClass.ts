@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { needsAnnouncing, planClass } from '../../domain/classes/plan';
 import type { ClassRequest } from '../../domain/classes/request';
 import { showToast } from '../../services/toast';
-import { getPlanningContext, getPremiumAccess } from '../../state/actions/planningContext';
+import { getPlanningContext, getCurrentPremiumAccess } from '../../state/actions/planningContext';
 import { useAppStore } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import type { Routes } from '../../types/routes';
@@ -29,7 +29,7 @@ export function useStartClass(): (request: ClassRequest, options?: StartOptions)
     const openScreen = <Route extends keyof Routes>(route: Route, params: Routes[Route]) =>
       navigation.dispatch(replace ? StackActions.replace(route, params) : CommonActions.navigate(route, params));
 
-    const access = store.dispatch(getPremiumAccess());
+    const access = store.dispatch(getCurrentPremiumAccess());
     const planned = planClass(request, store.dispatch(getPlanningContext()));
 
     if (planned.status === 'gone') showToast(t('classes.gone.title'));

@@ -3,7 +3,7 @@ import type { GoalToday } from '../../domain/goals/goalToday';
 import { useAppSelector } from '../../state/hooks';
 import { selectEnrollments, selectGoalToday } from '../../state/selectors/goals';
 import { useCatalogue } from '../catalogue/useCatalogue';
-import { useHasPremium } from '../subscription/useEntitlement';
+import { usePlanningContext } from '../classes/useClassPlan';
 
 export function useEnrollments(): Enrollment[] {
   const catalogue = useCatalogue();
@@ -11,7 +11,6 @@ export function useEnrollments(): Enrollment[] {
 }
 
 export function useGoalToday(): GoalToday {
-  const catalogue = useCatalogue();
-  const premium = useHasPremium();
-  return useAppSelector((state) => selectGoalToday(state, catalogue, premium));
+  const context = usePlanningContext();
+  return useAppSelector((state) => selectGoalToday(state, context));
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { getCurrentDayRequest } from '../../domain/reminders/currentDay';
-import { getGoalToday } from '../../state/actions/planningContext';
+import { getCurrentGoal } from '../../state/actions/planningContext';
 import { readClock } from '../../state/actions/clock';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../common/useAppNavigation';
@@ -17,7 +17,7 @@ export function useReminderTap(): void {
       const isClassPlaying = navigation.getState().routes.some(({ name }) => name === 'Player');
       // The tap can arrive before the foreground event that updates today's date.
       dispatch(readClock());
-      const goal = dispatch(getGoalToday());
+      const goal = dispatch(getCurrentGoal());
       if (isClassPlaying || goal.status !== 'underWay' || goal.doneToday) return;
       navigation.navigate('ClassPreview', { request: getCurrentDayRequest(goal) });
     }

@@ -23,17 +23,43 @@ export const account = defineStrings({
         unavailable: 'Not available in this version',
       },
     },
+    history: {
+      title: 'Your progress hasn’t loaded yet',
+      failed: 'It is safe in your account, but we couldn’t fetch it. Please try again in a moment.',
+      offline: 'It is safe in your account. Connect to the internet to load it.',
+    },
     export: {
       title: 'Export my data',
       hint: 'Everything in one JSON file',
       failed: 'We couldn’t make the file. Free up some space and try again.',
+      partial: {
+        question: 'Export what is on this device?',
+        message: 'We couldn’t reach your account, so some of your classes and settings may be missing from the file.',
+        confirm: 'Export anyway',
+      },
     },
     signOut: {
       title: 'Sign out',
       question: 'Sign out?',
-      message: 'Your progress will be here when you sign in again. Until then, this device sends no reminders.',
+      message:
+        'Your progress leaves this device and comes back when you sign in again. Until then, you get no reminders here.',
       confirm: 'Yes, sign out',
       failed: 'Your latest progress couldn’t be saved, so you’re still signed in. Free up some space and try again.',
+      unsynced: {
+        title_one: '{{count}} change isn’t in your account yet',
+        title_other: '{{count}} changes aren’t in your account yet',
+        message: 'Whatever can’t be synced now stays hidden on this device until you sign in here again.',
+      },
+    },
+    leftovers: {
+      title: 'Remove unsynced changes',
+      hint_one: '{{count}} change from a signed-out account',
+      hint_other: '{{count}} changes from a signed-out account',
+      question: 'Remove unsynced changes?',
+      message:
+        'They exist only on this device. To keep them, sign in to that account again. Removing them can’t be undone.',
+      confirm: 'Yes, remove them',
+      failed: 'We couldn’t remove them. Please try again.',
     },
     delete: {
       title: 'Delete account',
@@ -68,18 +94,44 @@ export const account = defineStrings({
         unavailable: 'Niet beschikbaar in deze versie',
       },
     },
+    history: {
+      title: 'Je voortgang is nog niet geladen',
+      failed: 'Alles staat veilig in je account, maar ophalen is niet gelukt. Probeer het zo opnieuw.',
+      offline: 'Alles staat veilig in je account. Maak verbinding met internet om het te laden.',
+    },
     export: {
       title: 'Mijn gegevens exporteren',
       hint: 'Lessen, doelen en instellingen in één JSON-bestand',
       failed: 'We konden het bestand niet maken. Maak wat ruimte vrij en probeer het opnieuw.',
+      partial: {
+        question: 'Exporteren wat op dit apparaat staat?',
+        message: 'We konden je account niet bereiken, dus in het bestand ontbreken misschien lessen en instellingen.',
+        confirm: 'Toch exporteren',
+      },
     },
     signOut: {
       title: 'Uitloggen',
       question: 'Uitloggen?',
-      message: 'Je voortgang staat klaar als je weer inlogt. Tot die tijd krijg je op dit apparaat geen herinneringen.',
+      message:
+        'Je voortgang verdwijnt van dit apparaat en komt terug als je weer inlogt. Tot die tijd krijg je hier geen herinneringen.',
       confirm: 'Ja, uitloggen',
       failed:
         'Je laatste voortgang kon niet worden opgeslagen, dus je bent nog ingelogd. Maak wat ruimte vrij en probeer het opnieuw.',
+      unsynced: {
+        title_one: '{{count}} wijziging staat nog niet in je account',
+        title_other: '{{count}} wijzigingen staan nog niet in je account',
+        message: 'Wat nu niet gesynchroniseerd kan worden, blijft verborgen op dit apparaat tot je hier weer inlogt.',
+      },
+    },
+    leftovers: {
+      title: 'Achtergebleven wijzigingen wissen',
+      hint_one: '{{count}} wijziging van een uitgelogd account',
+      hint_other: '{{count}} wijzigingen van een uitgelogd account',
+      question: 'Achtergebleven wijzigingen wissen?',
+      message:
+        'Ze staan alleen op dit apparaat. Wil je ze houden, log dan weer in met dat account. Wissen kun je niet ongedaan maken.',
+      confirm: 'Ja, wissen',
+      failed: 'Wissen is niet gelukt. Probeer het opnieuw.',
     },
     delete: {
       title: 'Account verwijderen',
@@ -115,18 +167,47 @@ export const account = defineStrings({
         unavailable: 'Недоступна в этой версии',
       },
     },
+    history: {
+      title: 'Прогресс ещё не загружен',
+      failed: 'Он хранится в вашем аккаунте, но загрузить его не удалось. Попробуйте чуть позже.',
+      offline: 'Он хранится в вашем аккаунте. Подключитесь к интернету, чтобы загрузить его.',
+    },
     export: {
       title: 'Выгрузить мои данные',
       hint: 'Занятия, цели и настройки в одном файле JSON',
       failed: 'Не удалось создать файл. Освободите место и попробуйте ещё раз.',
+      partial: {
+        question: 'Выгрузить то, что есть на устройстве?',
+        message: 'Связаться с аккаунтом не удалось, поэтому в файле может не хватать занятий и настроек.',
+        confirm: 'Всё равно выгрузить',
+      },
     },
     signOut: {
       title: 'Выйти',
       question: 'Выйти из аккаунта?',
       message:
-        'Прогресс вернётся, когда вы снова войдёте. До тех пор напоминания на это устройство приходить не будут.',
+        'Прогресс исчезнет с этого устройства и вернётся, когда вы снова войдёте. До тех пор напоминаний здесь не будет.',
       confirm: 'Да, выйти',
       failed: 'Не удалось сохранить прогресс, поэтому вы остались в аккаунте. Освободите место и попробуйте ещё раз.',
+      unsynced: {
+        title_one: '{{count}} изменение ещё не попало в аккаунт',
+        title_few: '{{count}} изменения ещё не попали в аккаунт',
+        title_many: '{{count}} изменений ещё не попали в аккаунт',
+        title_other: '{{count}} изменения ещё не попали в аккаунт',
+        message: 'Всё, что не удастся отправить сейчас, будет скрыто на этом устройстве, пока вы снова не войдёте.',
+      },
+    },
+    leftovers: {
+      title: 'Стереть оставшиеся изменения',
+      hint_one: '{{count}} изменение прежнего аккаунта',
+      hint_few: '{{count}} изменения прежнего аккаунта',
+      hint_many: '{{count}} изменений прежнего аккаунта',
+      hint_other: '{{count}} изменения прежнего аккаунта',
+      question: 'Стереть оставшиеся изменения?',
+      message:
+        'Они есть только на этом устройстве. Чтобы сохранить их, снова войдите в тот аккаунт. Отменить удаление нельзя.',
+      confirm: 'Да, стереть',
+      failed: 'Не удалось стереть изменения. Попробуйте ещё раз.',
     },
     delete: {
       title: 'Удалить аккаунт',

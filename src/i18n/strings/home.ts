@@ -50,6 +50,15 @@ export const home = defineStrings({
         title: 'Your progress isn’t saved yet',
         message: 'This device may be full. Free up some space and keep Aplomb open: it will try again.',
       },
+      historyUnsaved: {
+        title: 'This device is short of space',
+        message: 'Your progress is safe in your account, but part of it may not show offline. Free up some space.',
+      },
+      guestGoal: {
+        title: '“{{goal}}” is paused',
+        message: 'Your account already had a goal under way, so that one continues. The days you did are kept.',
+        action: 'See paused goal',
+      },
       damageFound: {
         title: 'Some saved data couldn’t be read',
         message: 'Everything else is intact. Whatever had synced to your account will come back.',
@@ -62,6 +71,7 @@ export const home = defineStrings({
         title_one: '{{count}} change couldn’t be synced',
         title_other: '{{count}} changes couldn’t be synced',
         message: 'Nothing is lost: it is all still on this device.',
+        overQuota: 'Your account is full. Nothing is lost: it is all still on this device.',
       },
     },
   },
@@ -111,6 +121,16 @@ export const home = defineStrings({
         title: 'Je voortgang is nog niet opgeslagen',
         message: 'Misschien is dit apparaat vol. Maak ruimte vrij en laat Aplomb open: de app probeert het opnieuw.',
       },
+      historyUnsaved: {
+        title: 'Dit apparaat heeft weinig ruimte',
+        message:
+          'Je voortgang staat veilig in je account, maar offline zie je misschien niet alles. Maak wat ruimte vrij.',
+      },
+      guestGoal: {
+        title: '‘{{goal}}’ is gepauzeerd',
+        message: 'In je account liep al een doel, dus daarmee ga je verder. De dagen die je deed, blijven bewaard.',
+        action: 'Bekijk dit doel',
+      },
       damageFound: {
         title: 'Een deel van je gegevens was onleesbaar',
         message: 'De rest is in orde. Wat al in je account stond, komt vanzelf terug.',
@@ -123,6 +143,7 @@ export const home = defineStrings({
         title_one: '{{count}} wijziging is niet gesynchroniseerd',
         title_other: '{{count}} wijzigingen zijn niet gesynchroniseerd',
         message: 'Er is niets verloren: alles staat nog op dit apparaat.',
+        overQuota: 'Je account is vol. Er is niets verloren: alles staat nog op dit apparaat.',
       },
     },
   },
@@ -178,6 +199,15 @@ export const home = defineStrings({
         message:
           'Возможно, на устройстве нет места. Освободите его и не закрывайте Aplomb: приложение попробует снова.',
       },
+      historyUnsaved: {
+        title: 'На устройстве мало места',
+        message: 'Прогресс хранится в аккаунте, но без интернета может быть виден не весь. Освободите место.',
+      },
+      guestGoal: {
+        title: 'Цель «{{goal}}» на паузе',
+        message: 'В аккаунте уже была начата другая цель, и она продолжается. Пройденные дни сохранены.',
+        action: 'Открыть цель',
+      },
       damageFound: {
         title: 'Часть данных не удалось прочитать',
         message: 'Остальное в порядке. Всё, что успело попасть в аккаунт, вернётся.',
@@ -192,6 +222,7 @@ export const home = defineStrings({
         title_many: '{{count}} изменений не попали в аккаунт',
         title_other: '{{count}} изменения не попали в аккаунт',
         message: 'Ничего не потеряно: всё осталось на этом устройстве.',
+        overQuota: 'В аккаунте закончилось место. Ничего не потеряно: всё осталось на этом устройстве.',
       },
     },
   },

@@ -1,5 +1,6 @@
-import { logOf, type ClassAttempt } from '../../domain/classes/attempt';
+import { createLogFromAttempt, type ClassAttempt } from '../../domain/classes/attempt';
 import type { ClassPlan } from '../../domain/classes/request';
+import { getUtcOffsetMinutes } from '../../domain/days';
 import { noProgressIn } from '../../domain/player/classRun';
 import type { SessionLog } from '../../domain/records/sessionLog';
 import { selectEnrollments } from '../selectors/goals';
@@ -9,10 +10,10 @@ import type { AppThunk } from '../types';
 import { closeGoal } from './goals';
 import { readClock } from './clock';
 
-/** A class opened and closed again is no part of anyone's history. */
+/** An incomplete class that is shorter than this is not logged. */
 const MIN_LOGGED_SEC = 5;
 
-/** Starts a class. The minutes of one that was cut short earlier are logged first. */
+/** Starts a class, after logging any interrupted one. */
 export function beginAttempt({
   source,
   programmeId,
@@ -32,6 +33,7 @@ export function beginAttempt({
       name,
       startedAt: new Date(clock.now()).toISOString(),
       localDate: dispatch(readClock()),
+      utcOffsetMinutes: getUtcOffsetMinutes(clock.now(), clock.timeZone()),
       ...noProgressIn(exercises),
       savedAt: clock.now(),
     };
@@ -69,9 +71,9 @@ export function endInterruptedAttempt(): AppThunk {
 
 function writeLog(attempt: ClassAttempt): AppThunk<SessionLog | null> {
   return (dispatch, getState, { serverData }) => {
-    const catalogue = serverData.catalogue();
+    const catalogue = serverData.getCatalogue();
     const enrollment = selectEnrollments(getState(), catalogue).find(({ id }) => id === attempt.enrollmentId);
-    const log = logOf(
+    const log = createLogFromAttempt(
       attempt,
       enrollment && { enrollment, days: catalogue.getProgramme(enrollment.programmeId)?.days },
     );

@@ -3,7 +3,7 @@ import { selectToday } from '../selectors/deviceStatus';
 import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
 
-/** Brings the state's time up to this instant, and gives today's date. */
+/** Updates the state's time and time zone, and returns today's date. */
 export function readClock(): AppThunk<LocalDate> {
   return (dispatch, getState, { clock }) => {
     dispatch(deviceStatusChanged({ now: clock.now(), timeZone: clock.timeZone() }));

@@ -1,25 +1,35 @@
 import { RECORD_KINDS } from '../../domain/records/kinds';
-import { liveRecords } from '../../domain/sync/replica';
-import { selectAccount, selectLearner, selectSettings, selectUid } from '../selectors/learner';
+import { listLiveRecords } from '../../domain/sync/replica';
 import { selectToday } from '../selectors/deviceStatus';
+import { selectAccount, selectLearner, selectSettings, selectUid } from '../selectors/learner';
 import type { AppThunk } from '../types';
 
 const EXPORT_FORMAT_VERSION = 1;
 const INDENT_WIDTH = 2;
 
-/** Serializes the current learner's data from the device's copy, so it works for guests and offline. */
-export function createDataExport(): AppThunk<{ fileName: string; json: string }> {
-  return (_, getState, { clock, serverData }) => {
+export interface DataExport {
+  fileName: string;
+  json: string;
+  /** The sync failed, so the account may have records that the export lacks. */
+  isPartial: boolean;
+}
+
+/** Syncs, then serializes the device's copy of the current learner's data, so it also works for guests and offline. */
+export function createDataExport(): AppThunk<Promise<DataExport>> {
+  return async (_, getState, { clock, serverData, sync }) => {
+    const [{ status }] = await Promise.allSettled([sync()]);
+    const isPartial = status === 'rejected';
     const state = getState();
-    const { shelves } = selectLearner(state);
+    const { partitions } = selectLearner(state);
     const data = {
       formatVersion: EXPORT_FORMAT_VERSION,
       exportedAt: new Date(clock.now()).toISOString(),
+      isPartial,
       account: selectAccount(state),
-      subscription: serverData.entitlement(selectUid(state)),
+      subscription: serverData.getEntitlement(selectUid(state)),
       deviceSettings: selectSettings(state),
-      records: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, liveRecords(shelves[kind])])),
+      records: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, listLiveRecords(partitions[kind])])),
     };
-    return { fileName: `aplomb-${selectToday(state)}.json`, json: JSON.stringify(data, null, INDENT_WIDTH) };
+    return { fileName: `aplomb-${selectToday(state)}.json`, json: JSON.stringify(data, null, INDENT_WIDTH), isPartial };
   };
 }

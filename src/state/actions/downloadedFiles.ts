@@ -33,7 +33,7 @@ export function invalidateUnindexedFiles(): AppThunk {
   return (dispatch, getState, { serverData }) => {
     const index = selectDownloadIndex(getState());
     dispatch(
-      filesInvalidated(getCatalogueMediaIds(serverData.catalogue()).filter((mediaId) => !hasFile(index, mediaId))),
+      filesInvalidated(getCatalogueMediaIds(serverData.getCatalogue()).filter((mediaId) => !hasFile(index, mediaId))),
     );
   };
 }

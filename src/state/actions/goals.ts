@@ -2,42 +2,47 @@ import { enrollmentIn, isLive } from '../../domain/goals/enrollment';
 import type { RootState } from '../rootReducer';
 import { selectEnrollments } from '../selectors/goals';
 import { selectEnrollmentRecords } from '../selectors/learner';
+import { guestGoalResolved } from '../slices/session';
 import type { AppThunk } from '../types';
-import { saveRecords } from './records';
 import { readClock } from './clock';
+import { saveRecords } from './records';
 
-function activate(programmeId: string | null): AppThunk {
-  return (dispatch) =>
+/** Null pauses every goal. */
+export function setActiveGoal(programmeId: string | null): AppThunk {
+  return (dispatch) => {
     dispatch(saveRecords('activeGoals', { id: 'active', programmeId, since: dispatch(readClock()) }));
-}
-
-function closedRuns(state: RootState, programmeId: string) {
-  return selectEnrollmentRecords(state)
-    .filter((run) => run.programmeId === programmeId && !run.closed)
-    .map((run) => ({ ...run, closed: true }));
-}
-
-/** Makes this the active goal, which pauses any other. It resumes where it was left, or else begins on day 1. */
-export function startGoal(programmeId: string): AppThunk {
-  return (dispatch, getState, { serverData }) => {
-    const run = enrollmentIn(selectEnrollments(getState(), serverData.catalogue()), programmeId);
-    dispatch(run && isLive(run) ? activate(programmeId) : restartGoal(programmeId));
+    dispatch(guestGoalResolved());
   };
 }
 
-/** Begins again on day 1. The logs of earlier runs stay. */
+/** Closed copies of the open enrollments in `programmeId`. */
+function getClosedEnrollments(state: RootState, programmeId: string) {
+  return selectEnrollmentRecords(state)
+    .filter((enrollment) => enrollment.programmeId === programmeId && !enrollment.closed)
+    .map((enrollment) => ({ ...enrollment, closed: true }));
+}
+
+/** Activates the goal, which pauses any other. It resumes a live enrollment, or else begins on day 1. */
+export function startGoal(programmeId: string): AppThunk {
+  return (dispatch, getState, { serverData }) => {
+    const enrollment = enrollmentIn(selectEnrollments(getState(), serverData.getCatalogue()), programmeId);
+    dispatch(enrollment && isLive(enrollment) ? setActiveGoal(programmeId) : restartGoal(programmeId));
+  };
+}
+
+/** Begins again on day 1. The logs of earlier enrollments stay. */
 export function restartGoal(programmeId: string): AppThunk {
   return (dispatch, getState, { device }) => {
-    const fresh = { id: device.newId(), programmeId, startedAt: dispatch(readClock()), closed: false };
-    dispatch(saveRecords('enrollments', ...closedRuns(getState(), programmeId), fresh));
-    dispatch(activate(programmeId));
+    const enrollment = { id: device.newId(), programmeId, startedAt: dispatch(readClock()), closed: false };
+    dispatch(saveRecords('enrollments', ...getClosedEnrollments(getState(), programmeId), enrollment));
+    dispatch(setActiveGoal(programmeId));
   };
 }
 
 export function pauseGoal(): AppThunk {
-  return activate(null);
+  return setActiveGoal(null);
 }
 
 export function closeGoal(programmeId: string): AppThunk {
-  return (dispatch, getState) => dispatch(saveRecords('enrollments', ...closedRuns(getState(), programmeId)));
+  return (dispatch, getState) => dispatch(saveRecords('enrollments', ...getClosedEnrollments(getState(), programmeId)));
 }

@@ -1,14 +1,15 @@
-import { outcomeOf, type ClassAttempt } from '../../domain/classes/attempt';
+import { computeOutcome, type ClassAttempt } from '../../domain/classes/attempt';
 import type { ClassRun } from '../../domain/player/classRun';
 import type { Playback } from '../../services/playback/Playback';
+import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
 import { endAttempt, saveAttempt } from './attempts';
 
 /** The most of an exercise that a crash can lose. */
-const SAVE_EVERY_SEC = 3;
+const SAVE_INTERVAL_SEC = 3;
 
-function isWorthSaving(run: ClassRun, saved: ClassRun): boolean {
-  const moved = run.stepIndex !== saved.stepIndex || Math.abs(run.positionSec - saved.positionSec) >= SAVE_EVERY_SEC;
+function shouldSave(run: ClassRun, saved: ClassRun): boolean {
+  const moved = run.stepIndex !== saved.stepIndex || Math.abs(run.positionSec - saved.positionSec) >= SAVE_INTERVAL_SEC;
   return moved || run.paused !== saved.paused || run.ended !== saved.ended;
 }
 
@@ -18,21 +19,26 @@ function isWorthSaving(run: ClassRun, saved: ClassRun): boolean {
  */
 export function recordClass(
   playback: Playback,
-  begun: ClassAttempt,
+  initialAttempt: ClassAttempt,
   onEnded: (attempt: ClassAttempt) => void,
 ): AppThunk<() => void> {
   return (dispatch, _, { clock }) => {
     let saved = playback.getSnapshot().run;
-    return playback.subscribe(() => {
+    dispatch(deviceStatusChanged({ isClassPlaying: true }));
+    const unsubscribe = playback.subscribe(() => {
       const { run } = playback.getSnapshot();
-      if (!isWorthSaving(run, saved)) return;
+      if (!shouldSave(run, saved)) return;
       saved = run;
 
       const { steps, stepIndex, positionSec, ended } = run;
-      const attempt = { ...begun, steps, stepIndex, positionSec, savedAt: clock.now() };
-      if (ended && outcomeOf(steps).completed) dispatch(endAttempt(attempt));
+      const attempt = { ...initialAttempt, steps, stepIndex, positionSec, savedAt: clock.now() };
+      if (ended && computeOutcome(steps).completed) dispatch(endAttempt(attempt));
       else dispatch(saveAttempt(attempt));
       if (ended) onEnded(attempt);
     });
+    return () => {
+      unsubscribe();
+      dispatch(deviceStatusChanged({ isClassPlaying: false }));
+    };
   };
 }

@@ -1,47 +1,50 @@
 import * as v from 'valibot';
 import type { Language } from '../../domain/language';
-import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { RECORD_DESCRIPTORS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { getNextTimestamp, omitVersion, type WithoutVersion } from '../../domain/records/mutableRecord';
 import type { Preferences } from '../../domain/records/preferences';
-import { versionOf } from '../../domain/sync/replica';
-import { nextStamp } from '../../domain/sync/versions';
-import { selectLearner, selectOwner, selectRefused } from '../selectors/learner';
+import { trackChanges } from '../../domain/records/taggedRecord';
+import { findRecordById } from '../../domain/sync/replica';
+import { selectLearner, selectOwner } from '../selectors/learner';
+import { selectRefusedRecords } from '../selectors/sync';
 import { recordsWritten } from '../slices/learners';
 import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
 
-type ChangingKind = Exclude<RecordKind, 'logs'>;
+type MutableKind = Exclude<RecordKind, 'logs'>;
 
-function write(kind: ChangingKind, drafts: { id: string }[]): AppThunk {
+function writeRecords(kind: MutableKind, drafts: { id: string }[], tombstone?: { deletedAt: number }): AppThunk {
   return (dispatch, getState, { clock }) => {
     const records = drafts.map((draft) => {
-      const updatedAt = nextStamp(versionOf(selectLearner(getState()), kind, draft.id), clock.now());
-      // What fails here would be refused by the server and set aside at the next launch.
-      return { kind, record: v.parse(RECORD_SCHEMAS[kind], { ...draft, updatedAt }) };
+      const previous = findRecordById(selectLearner(getState()), kind, draft.id);
+      const updatedAt = getNextTimestamp(previous, clock.now());
+      // An invalid record would be refused by the server, and treated as damaged at the next launch.
+      const record = v.parse(RECORD_DESCRIPTORS[kind].schema, { ...omitVersion(draft), ...tombstone, updatedAt });
+      return trackChanges(previous, { kind, record });
     });
     dispatch(recordsWritten({ owner: selectOwner(getState()), records }));
   };
 }
 
 /** Adds or replaces records. They show at once, are saved on the device, and are synced when that is possible. */
-export function saveRecords<Kind extends Exclude<ChangingKind, 'preferences'>>(
+export function saveRecords<Kind extends Exclude<MutableKind, 'preferences'>>(
   kind: Kind,
-  ...drafts: (Omit<RecordOf<Kind>, 'updatedAt' | 'deletedAt'> & { id: string })[]
+  ...drafts: WithoutVersion<RecordOf<Kind>>[]
 ): AppThunk {
-  return write(kind, drafts);
+  return writeRecords(kind, drafts);
 }
 
-export function removeRecord(kind: ChangingKind, id: string): AppThunk {
+export function removeRecord(kind: MutableKind, id: string): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const record = versionOf(selectLearner(getState()), kind, id);
-    const removed = record && { ...record, deletedAt: clock.now() };
-    if (removed) dispatch(write(kind, [removed]));
+    const record = findRecordById(selectLearner(getState()), kind, id);
+    if (record) dispatch(writeRecords(kind, [record], { deletedAt: clock.now() }));
   };
 }
 
-export function setPreferences(chosen: Partial<Preferences>): AppThunk {
-  return write(
+export function setPreferences(changes: Partial<Preferences>): AppThunk {
+  return writeRecords(
     'preferences',
-    Object.entries(chosen).map(([id, value]) => ({ id, value })),
+    Object.entries(changes).map(([id, value]) => ({ id, value })),
   );
 }
 
@@ -52,9 +55,9 @@ export function chooseLanguage(language: Language): AppThunk {
   };
 }
 
-export function retryRefused(): AppThunk {
+export function retryRefusedRecords(): AppThunk {
   return (dispatch, getState) => {
-    const records = selectRefused(getState());
+    const records = selectRefusedRecords(getState());
     if (records.length > 0) dispatch(recordsWritten({ owner: selectOwner(getState()), records }));
   };
 }

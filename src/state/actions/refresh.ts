@@ -1,16 +1,8 @@
-import { selectLanguage } from '../selectors/learner';
+import { API_QUERY_KEY } from '../../services/queryClient';
 import type { AppThunk } from '../types';
-import { refreshEntitlement } from './subscription';
 
-/** Syncs, and asks again for the catalogue and the entitlement: always, or only where the last answer has gone stale. */
-export function refresh(when: 'always' | 'ifStale' = 'always'): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { serverData, sync }) => {
-    const { queryClient, catalogueQuery } = serverData;
-    const freshness = when === 'always' ? { staleTime: 0 } : {};
-    await Promise.all([
-      queryClient.prefetchQuery({ ...catalogueQuery(selectLanguage(getState())), ...freshness }),
-      dispatch(refreshEntitlement(freshness)),
-      sync(),
-    ]);
-  };
+/** Syncs, and fetches the catalogue and the entitlement again. Never rejects. */
+export function refresh(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { serverData }) =>
+    serverData.queryClient.invalidateQueries({ queryKey: API_QUERY_KEY });
 }

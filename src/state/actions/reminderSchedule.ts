@@ -3,10 +3,11 @@ import { planReminders } from '../../domain/reminders/plan';
 import { formatReminder } from '../../i18n/reminderText';
 import type { ScheduledReminder } from '../../services/PushService';
 import { selectRestSec } from '../selectors/classes';
+import { selectGoalToday } from '../selectors/goals';
 import { selectLanguage, selectReminder } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
 import type { AppThunk } from '../types';
-import { getPlanningContext, getGoalToday } from './planningContext';
+import { getPlanningContext } from './planningContext';
 
 /** Makes the device's schedule equal to `planReminders`, touching only the notifications that differ. */
 export function reconcileReminders(): AppThunk<Promise<void>> {
@@ -29,10 +30,11 @@ export function reconcileReminders(): AppThunk<Promise<void>> {
 function getExpectedReminders(): AppThunk<ScheduledReminder[]> {
   return (dispatch, getState, { clock }) => {
     const state = getState();
-    const goal = dispatch(getGoalToday());
+    const context = dispatch(getPlanningContext());
+    const goal = selectGoalToday(state, context);
     if (goal.status !== 'underWay') return [];
 
-    const minutes = getCurrentDayMinutes(goal, dispatch(getPlanningContext()), selectRestSec(state));
+    const minutes = getCurrentDayMinutes(goal, context, selectRestSec(state));
     const textInputs = { goal, minutes, language: selectLanguage(state) };
     const planned = planReminders({
       goal,

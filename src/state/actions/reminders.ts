@@ -1,5 +1,5 @@
 import type { ReminderSettings } from '../../domain/reminders/plan';
-import { selectEnrollments } from '../selectors/goals';
+import { selectActiveEnrollment } from '../selectors/goals';
 import { selectOwner, selectReminder } from '../selectors/learner';
 import { permissionRead } from '../slices/notifications';
 import type { AppThunk } from '../types';
@@ -20,8 +20,7 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
 /** Saves the learner's one reminder. Resolves to false if it is saved but the device refused to schedule it. */
 export function saveReminder({ localTime, enabled }: ReminderSettings): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { serverData, scheduleReminders }) => {
-    const enrollments = selectEnrollments(getState(), serverData.catalogue());
-    const enrollmentId = enrollments.find(({ state }) => state === 'active')?.id ?? null;
+    const enrollmentId = selectActiveEnrollment(getState(), serverData.getCatalogue())?.id ?? null;
     const pushToken = selectReminder(getState())?.pushToken ?? null;
     dispatch(saveRecords('reminders', { id: 'daily', enrollmentId, localTime, enabled, pushToken }));
     void dispatch(updatePushToken());

@@ -1,9 +1,13 @@
 import { isSubscribed, type PlanId } from '../../domain/entitlement';
+import { hasErrorCode } from '../../services/apiResult';
 import type { SignInFailure } from '../../services/auth/AuthService';
 import type { BillingService } from '../../services/BillingService';
+import { createReceiptQuery } from '../queries';
 import { selectUid } from '../selectors/learner';
+import { purchaseStarted } from '../slices/session';
 import type { AppThunk } from '../types';
 import { handleApiFailure, signIn } from './account';
+import { fetchEntitlement } from './entitlement';
 
 type VerificationOutcome = 'subscribed' | 'notSubscribed' | 'receiptInvalid' | 'receiptClaimed' | 'serverUnreachable';
 
@@ -11,7 +15,7 @@ export type CheckoutOutcome =
   | VerificationOutcome
   /** The account had a subscription before the checkout, so the store was not called. */
   | 'alreadySubscribed'
-  /** The store completed the purchase, but the server has not verified it. `refreshEntitlement` retries. */
+  /** The store completed the purchase, but the server has not verified it. The receipt query retries. */
   | 'unconfirmed'
   | 'cancelled'
   | 'storeFailed'
@@ -24,36 +28,23 @@ const SIGN_IN_OUTCOMES: Record<SignInFailure, CheckoutOutcome> = {
   unavailable: 'signInUnavailable',
 };
 
-/**
- * Sends the device's receipt, which completes an interrupted purchase and picks up a renewal. Without an accepted
- * receipt it reads the account's entitlement, unless the cached one is younger than `staleTime`.
- */
-export function refreshEntitlement(freshness: { staleTime?: number }): AppThunk<Promise<void>> {
-  return async (_, getState, { billing, serverData }) => {
-    const uid = selectUid(getState());
-    const purchase = uid && (await billing?.getEntitlement().catch(() => null));
-    if (purchase) {
-      const result = await serverData.requestEntitlement(uid, purchase.receipt);
-      if (result.ok || result.failure.kind !== 'refused') return;
-    }
-    await serverData.queryClient.prefetchQuery({ ...serverData.entitlementQuery(uid), ...freshness });
-  };
-}
-
 /** Signs a guest in first. Rejects when `billing` does. */
 export function purchasePlan(billing: BillingService, planId: PlanId): AppThunk<Promise<CheckoutOutcome>> {
-  return runSignedIn((uid) => async (dispatch) => {
+  return runSignedIn((uid) => async (dispatch, _, { serverData }) => {
     // The store is called only once the server has confirmed that a payment would unlock something new.
     const knownPurchase = await billing.getEntitlement();
     const before = await dispatch(findSubscription(uid, knownPurchase?.receipt));
     if (before === 'subscribed') return 'alreadySubscribed';
     if (before === 'serverUnreachable' || before === 'receiptClaimed') return before;
 
+    dispatch(purchaseStarted());
     const purchase = await billing.purchase(planId);
     if (purchase.outcome !== 'purchased') return purchase.outcome === 'failed' ? 'storeFailed' : 'cancelled';
 
     const after = await dispatch(verifyEntitlement(uid, purchase.receipt));
-    return after === 'serverUnreachable' ? 'unconfirmed' : after;
+    if (after !== 'serverUnreachable') return after;
+    void serverData.queryClient.invalidateQueries(createReceiptQuery(uid, dispatch));
+    return 'unconfirmed';
   });
 }
 
@@ -87,13 +78,13 @@ function findSubscription(uid: string, receipt?: string): AppThunk<Promise<Verif
 }
 
 function verifyEntitlement(uid: string, receipt?: string): AppThunk<Promise<VerificationOutcome>> {
-  return async (dispatch, _, { serverData }) => {
-    const result = await serverData.requestEntitlement(uid, receipt);
+  return async (dispatch) => {
+    const result = await dispatch(fetchEntitlement(uid, receipt));
     if (result.ok) return isSubscribed(result.value) ? 'subscribed' : 'notSubscribed';
 
     const { failure } = result;
-    if (failure.kind === 'refused' && failure.code === 'receipt-invalid') return 'receiptInvalid';
-    if (failure.kind === 'refused' && failure.code === 'receipt-claimed') return 'receiptClaimed';
+    if (hasErrorCode(failure, 'receipt-invalid')) return 'receiptInvalid';
+    if (hasErrorCode(failure, 'receipt-claimed')) return 'receiptClaimed';
     await dispatch(handleApiFailure(uid, failure));
     return 'serverUnreachable';
   };

@@ -1,28 +1,52 @@
-import { firstBatch, toLists } from '../../domain/sync/protocol';
-import { selectLearner, selectQueue, selectUid } from '../selectors/learner';
-import { syncAnswered } from '../slices/learners';
-import { deviceStatusChanged } from '../slices/deviceStatus';
+import type { TaggedRecord } from '../../domain/records/taggedRecord';
+import { getRequestCursor } from '../../domain/sync/checkpoint';
+import { takeBatch, toRecordLists } from '../../domain/sync/protocol';
+import { unwrapResult } from '../../services/apiResult';
+import { selectAccount, selectUid } from '../selectors/learner';
+import { selectCheckpoint, selectPendingRecords } from '../selectors/sync';
+import { syncResponseReceived } from '../slices/learners';
 import type { AppThunk } from '../types';
-import { handleApiFailure } from './account';
+import { resolveGuestGoal } from './guest';
 
-/** Exchanges with the server until neither side has more. After a failure the queue waits for the next occasion. */
+/** Exchanges records with the server until neither side has more. Rejects when a request fails. */
 export function exchangeRecords(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { api, save }) => {
-    for (let more = true; more;) {
-      // Guest records must not reach an account until its claim on them would survive a kill.
-      if (getState().session.guestClaimedBy !== null && !(await save())) return;
-      const state = getState();
-      const uid = selectUid(state);
-      if (uid === null || !state.deviceStatus.connected) return;
+  return async (dispatch, getState) => {
+    let hasMorePages = false;
+    do {
+      await dispatch(saveGuestClaim());
+      const uid = selectUid(getState());
+      if (uid === null) return;
+      // Sending waits for the last page, since after a reset most pending records turn out to be on the server.
+      const records: TaggedRecord[] = hasMorePages ? [] : takeBatch(selectPendingRecords(getState()));
+      hasMorePages = await dispatch(sendRecords(uid, records));
+    } while (hasMorePages || selectPendingRecords(getState()).length > 0);
+  };
+}
 
-      const queue = selectQueue(state);
-      const sent = firstBatch(queue);
-      const result = await api.sync(uid, { ...toLists(sent), cursor: selectLearner(state).cursor });
-      dispatch(deviceStatusChanged({ syncFailed: !result.ok }));
-      if (!result.ok) return dispatch(handleApiFailure(uid, result.failure));
+/** A guest's records must not reach an account before its claim on them would survive a kill. */
+function saveGuestClaim(): AppThunk<Promise<void>> {
+  return async (_, getState, { persistor, save }) => {
+    const { guestClaimedBy } = getState().session;
+    if (guestClaimedBy === null) return;
+    await save();
+    if (!persistor.isSignInSaved(guestClaimedBy)) throw new Error('The session could not be saved');
+  };
+}
 
-      dispatch(syncAnswered({ owner: uid, sent, reply: result.value }));
-      more = result.value.more || sent.length < queue.length;
-    }
+/** Resolves to whether another request must follow. */
+function sendRecords(uid: string, sentRecords: TaggedRecord[]): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { api, appVersion }) => {
+    const account = selectAccount(getState());
+    const checkpoint = selectCheckpoint(getState());
+    const cursor = getRequestCursor(checkpoint, appVersion);
+    const response = unwrapResult(
+      await api.sync(uid, { ...toRecordLists(sentRecords), cursor, commitId: checkpoint.commitId }),
+    );
+    // A sign-out during the request has erased the records up to `cursor`, even if the same account is back.
+    if (selectAccount(getState()) !== account) return true;
+
+    dispatch(syncResponseReceived({ owner: uid, sentRecords, response, appVersion }));
+    if (!response.more && !checkpoint.isHistoryLoaded) dispatch(resolveGuestGoal());
+    return response.more;
   };
 }

@@ -1,12 +1,12 @@
 import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
 import { deleteUnreferencedFiles, invalidateMissingFiles, invalidateUnindexedFiles } from '../actions/downloadedFiles';
 import { runDownloadJob } from '../actions/downloads';
-import { oneAtATime } from '../oneAtATime';
+import { serializeCalls } from '../serializeCalls';
 import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../selectors/downloads';
 import { selectOnline } from '../selectors/deviceStatus';
 import { jobFailed, jobQueued } from '../slices/downloadJobs';
 import type { AppThunk, StartListening } from '../types';
-import { changed } from './changed';
+import { createChangePredicate } from './createChangePredicate';
 
 /** Runs download jobs and file deletions in series, because they share files. */
 export function startDownloadQueue(startListening: StartListening): AppThunk {
@@ -26,7 +26,7 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
     const launchCheck = dispatch(invalidateMissingFiles(media));
     if (getState().health.damageFound) dispatch(invalidateUnindexedFiles());
 
-    const processQueue = oneAtATime(async () => {
+    const processQueue = serializeCalls(async () => {
       await launchCheck;
       for (;;) {
         await dispatch(deleteUnreferencedFiles(media));
@@ -37,11 +37,12 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
     });
 
     startListening({ actionCreator: jobQueued, effect: processQueue });
-    startListening({ predicate: changed(selectDownloads), effect: processQueue });
+    startListening({ predicate: createChangePredicate(selectDownloads), effect: processQueue });
 
     // Offline, a job fails at once instead of waiting for the transfer's timeout.
     startListening({
-      predicate: (action, state, before) => !selectOnline(state) && (selectOnline(before) || jobQueued.match(action)),
+      predicate: (action, state, previousState) =>
+        !selectOnline(state) && (selectOnline(previousState) || jobQueued.match(action)),
       effect() {
         for (const { target } of selectPendingJobs(getState())) dispatch(jobFailed({ target, failure: 'connection' }));
       },

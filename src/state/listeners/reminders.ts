@@ -12,9 +12,9 @@ import {
 } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
 import { selectInForeground, selectTimeZone, selectToday } from '../selectors/deviceStatus';
-import { syncAnswered } from '../slices/learners';
+import { syncResponseReceived } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
-import { changed } from './changed';
+import { createChangePredicate } from './createChangePredicate';
 
 const selectIsReminderEnabled = (state: RootState) => selectReminder(state)?.enabled ?? false;
 
@@ -22,7 +22,7 @@ const selectIsReminderEnabled = (state: RootState) => selectReminder(state)?.ena
 export function startReminderScheduler(startListening: StartListening): AppThunk<() => void> {
   return (dispatch, _, { serverData, scheduleReminders }) => {
     startListening({
-      predicate: changed(
+      predicate: createChangePredicate(
         selectReminder,
         selectActiveGoal,
         selectEnrollmentRecords,
@@ -39,13 +39,13 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
     });
 
     startListening({
-      predicate: (_action, state, before) => selectInForeground(state) && !selectInForeground(before),
+      predicate: (_action, state, previousState) => selectInForeground(state) && !selectInForeground(previousState),
       effect: () => dispatch(readNotificationPermission()),
     });
     // A reminder that was enabled on another device, or before a reinstall, bypasses the screen that requests this.
     startListening({
-      predicate: (action, state, before) =>
-        syncAnswered.match(action) && selectIsReminderEnabled(state) && !selectIsReminderEnabled(before),
+      predicate: (action, state, previousState) =>
+        syncResponseReceived.match(action) && selectIsReminderEnabled(state) && !selectIsReminderEnabled(previousState),
       effect: () => dispatch(requestNotificationPermission()),
     });
 

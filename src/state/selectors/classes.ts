@@ -1,12 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
 import type { PlanningContext } from '../../domain/classes/plan';
-import { addDays } from '../../domain/days';
+import { addDays, isFutureDate } from '../../domain/days';
+import type { Entitlement } from '../../domain/entitlement';
 import type { RootState } from '../rootReducer';
+import { selectOnline, selectToday } from './deviceStatus';
 import { selectOfflineExerciseIds } from './downloads';
 import { selectEnrollments } from './goals';
 import { selectHiddenExerciseIds, selectLogs, selectPreferences, selectSavedClasses } from './learner';
-import { selectOnline, selectToday } from './deviceStatus';
+import { selectPremiumAccess } from './subscription';
 
 const RECENT_DAYS = 5;
 
@@ -16,11 +18,11 @@ export const selectRestSec = (state: RootState) => selectPreferences(state).rest
 export const selectSavedClass = (state: RootState, classId: string) =>
   selectSavedClasses(state).find(({ id }) => id === classId);
 
-/** What `planClass` needs. A preview, a download and the player all plan from this, so they hold the same class. */
+/** The one source of planning inputs, so that previews, downloads, reminders and the player agree. */
 export const selectPlanningContext = createSelector(
   [
     (_: RootState, catalogue: Catalogue) => catalogue,
-    (_: RootState, _catalogue: Catalogue, premium: boolean) => premium,
+    (state: RootState, _: Catalogue, entitlement: Entitlement) => selectPremiumAccess(state, entitlement) === 'open',
     selectEnrollments,
     selectConcerns,
     selectHiddenExerciseIds,
@@ -37,6 +39,7 @@ export const selectPlanningContext = createSelector(
 );
 
 export const selectRecentExerciseIds = createSelector([selectLogs, selectToday], (logs, today): ReadonlySet<string> => {
-  const since = addDays(today, -RECENT_DAYS);
-  return new Set(logs.filter((log) => log.localDate >= since).flatMap((log) => log.exerciseIds));
+  const startDate = addDays(today, -RECENT_DAYS);
+  const recentLogs = logs.filter(({ localDate }) => localDate >= startDate && !isFutureDate(localDate, today));
+  return new Set(recentLogs.flatMap((log) => log.exerciseIds));
 });

@@ -5,8 +5,9 @@ import type { RootState } from '../rootReducer';
 export const selectNow = (state: RootState) => state.deviceStatus.now;
 export const selectTimeZone = (state: RootState) => state.deviceStatus.timeZone;
 export const selectInForeground = (state: RootState) => state.deviceStatus.inForeground;
+export const selectIsClassPlaying = (state: RootState) => state.deviceStatus.isClassPlaying;
 export const selectOnline = ({ deviceStatus }: RootState) => deviceStatus.connected && deviceStatus.serverReachable;
 
-// The default memoiser would keep an answer for every reading of the clock.
+// The default memoizer would cache a result for every clock tick.
 export const selectWallClock = createSelector([selectNow, selectTimeZone], wallClock, { memoize: lruMemoize });
 export const selectToday = (state: RootState) => selectWallClock(state).date;

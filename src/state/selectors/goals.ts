@@ -1,25 +1,24 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
+import type { PlanningContext } from '../../domain/classes/plan';
 import { deriveEnrollments, type Enrollment } from '../../domain/goals/enrollment';
-import { goalToday } from '../../domain/goals/goalToday';
+import { getGoalToday } from '../../domain/goals/goalToday';
 import type { RootState } from '../rootReducer';
 import { selectActiveGoal, selectEnrollmentRecords, selectLogs } from './learner';
 import { selectToday } from './deviceStatus';
 
-// The catalogue and the entitlement live in the query cache, so they come in as arguments.
-const givenCatalogue = (_: RootState, catalogue: Catalogue) => catalogue;
-const givenPremium = (_: RootState, _catalogue: Catalogue, premium: boolean) => premium;
-
 export const selectEnrollments = createSelector(
-  [selectEnrollmentRecords, selectLogs, selectActiveGoal, givenCatalogue],
+  [selectEnrollmentRecords, selectLogs, selectActiveGoal, (_: RootState, catalogue: Catalogue) => catalogue],
   (enrollments, logs, activeGoal, catalogue) =>
     deriveEnrollments({ enrollments, logs, activeGoal }, (id) => catalogue.getProgramme(id)?.days),
 );
 
+export const selectActiveEnrollment = (state: RootState, catalogue: Catalogue) =>
+  selectEnrollments(state, catalogue).find((enrollment) => enrollment.state === 'active');
+
 export const selectGoalToday = createSelector(
-  [selectActiveGoal, selectEnrollments, givenCatalogue, givenPremium, selectToday],
-  (activeGoal, enrollments, catalogue, premium, today) =>
-    goalToday({ activeGoal, enrollments, catalogue, premium, today }),
+  [selectActiveGoal, (_: RootState, context: PlanningContext) => context, selectToday],
+  (activeGoal, context, today) => getGoalToday({ ...context, activeGoal, today }),
 );
 
 const selectFinishedEnrollmentIds = createSelector(

@@ -1,13 +1,14 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
 import { totalSeconds } from '../../domain/catalogue/exercise';
-import { addDays, dayNumber } from '../../domain/days';
+import { addDays, dayNumber, isFutureDate } from '../../domain/days';
 import { BODY_PART_PERIOD_DAYS, sumLogsByBodyPart } from '../../domain/progress/bodyParts';
 import { getMilestones } from '../../domain/progress/milestones';
 import { suggestClass } from '../../domain/progress/suggestion';
 import { groupLogsByDay } from '../../domain/progress/trainingDays';
 import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
-import { liveRecords, type Shelf } from '../../domain/sync/replica';
+import { getMeasuredSplit } from '../../domain/splits/gaps';
+import { listLiveRecords, type RecordPartition } from '../../domain/sync/replica';
 import { timeOfDayAt } from '../../domain/timeOfDay';
 import type { RootState } from '../rootReducer';
 import { selectPlanningContext, selectRecentExerciseIds } from './classes';
@@ -15,13 +16,15 @@ import { selectLearner, selectLogs, selectMeasurements, selectPreferences } from
 import { selectToday, selectWallClock } from './deviceStatus';
 
 // A stored month keeps its identity until one of its logs changes, so a new log regroups only its own month.
-const groupMonthByDay = weakMapMemoize((month: Shelf) => groupLogsByDay(liveRecords<'logs'>({ month })));
+const groupMonthByDay = weakMapMemoize((month: RecordPartition) => groupLogsByDay(listLiveRecords<'logs'>({ month })));
 
 /** Oldest first. */
-export const selectTrainingDays = createSelector([(state: RootState) => selectLearner(state).shelves.logs], (months) =>
-  Object.entries(months ?? {})
-    .sort(([a], [b]) => (a < b ? -1 : 1))
-    .flatMap(([, month]) => groupMonthByDay(month)),
+export const selectTrainingDays = createSelector(
+  [(state: RootState) => selectLearner(state).partitions.logs],
+  (months) =>
+    Object.entries(months ?? {})
+      .sort(([a], [b]) => (a < b ? -1 : 1))
+      .flatMap(([, month]) => groupMonthByDay(month)),
 );
 
 export const selectTotalSeconds = createSelector([selectTrainingDays], totalSeconds);
@@ -35,7 +38,7 @@ export const selectWeeklyTarget = createSelector(
 // Home uses this, so it filters `selectLogs`: `selectTrainingDays` would group the whole history at launch.
 const selectRecentLogs = createSelector([selectLogs, selectToday], (logs, today) => {
   const startDate = addDays(today, 1 - BODY_PART_PERIOD_DAYS);
-  return logs.filter((log) => log.localDate >= startDate);
+  return logs.filter((log) => log.localDate >= startDate && !isFutureDate(log.localDate, today));
 });
 
 export const selectSecondsByBodyPart = createSelector(
@@ -73,9 +76,9 @@ export const selectSuggestion = createSelector(
     }),
 );
 
-/** Oldest first. */
+/** Oldest first. Leaves out a measurement whose values were all cleared, each on another device. */
 export const selectSortedMeasurements = createSelector([selectMeasurements], (measurements) =>
-  [...measurements].sort((a, b) => (a.id < b.id ? -1 : 1)),
+  measurements.filter(getMeasuredSplit).sort((a, b) => (a.id < b.id ? -1 : 1)),
 );
 
 export const selectLengthUnit = (state: RootState) => selectPreferences(state).lengthUnit;

@@ -10,8 +10,8 @@ interface DeviceStatus {
   connected: boolean;
   /** False after a request went unanswered, as on Wi-Fi with no internet. */
   serverReachable: boolean;
-  /** The last sync request failed, so the server may hold records that this device lacks. */
-  syncFailed: boolean;
+  /** The player is open, whether or not it is paused. */
+  isClassPlaying: boolean;
 }
 
 const initialState: DeviceStatus = {
@@ -21,7 +21,7 @@ const initialState: DeviceStatus = {
   inForeground: true,
   connected: true,
   serverReachable: true,
-  syncFailed: false,
+  isClassPlaying: false,
 };
 
 export const deviceStatusSlice = createSlice({

@@ -1,21 +1,26 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { signedIn } from './session';
 
-const initialState = {
-  /** The device refused a write. The change is still in memory, and is tried again. */
-  saveFailed: false,
-  /** Something stored could not be read, and was set aside. */
-  damageFound: false,
-  /** The sign-in ended elsewhere, as when the account is deleted on another device. */
-  signInEnded: false,
-};
+/** With `historyUnsaved`, the only values that could not be written are copies of what the server has. */
+export type SaveStatus = 'saved' | 'historyUnsaved' | 'failed';
 
-/** Trouble that the learner should hear of. */
+interface Health {
+  /** The result of the last save. Unsaved changes stay in memory, and are retried. */
+  saveStatus: SaveStatus;
+  /** A stored value could not be parsed. */
+  damageFound: boolean;
+  /** The sign-in was ended elsewhere, as when the account is deleted on another device. */
+  signInEnded: boolean;
+}
+
+const initialState: Health = { saveStatus: 'saved', damageFound: false, signInEnded: false };
+
+/** The failures that the learner is told about. */
 export const healthSlice = createSlice({
   name: 'health',
   initialState,
   reducers: {
-    healthChanged(health, { payload }: PayloadAction<Partial<typeof initialState>>) {
+    healthChanged(health, { payload }: PayloadAction<Partial<Health>>) {
       Object.assign(health, payload);
     },
   },

@@ -1,54 +1,64 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ClassAttempt } from '../../domain/classes/attempt';
-import type { KindedRecord } from '../../domain/records/kinds';
-import type { SyncReply } from '../../domain/sync/protocol';
-import { absorbGuest, adoptReply, shelve, type Replica } from '../../domain/sync/replica';
-import { GUEST, signedIn } from './session';
+import type { TaggedRecord } from '../../domain/records/taggedRecord';
+import { applySyncResponse, type SyncExchange } from '../../domain/sync/applySyncResponse';
+import { INITIAL_CHECKPOINT } from '../../domain/sync/checkpoint';
+import { listEntries, mergeGuestRecords, upsertRecord, type Replica } from '../../domain/sync/replica';
+import { GUEST } from './session';
 
 export interface Learner extends Replica {
-  /** The class in progress, or one that a kill cut short. */
+  /** The class in progress, or one that was interrupted. */
   attempt: ClassAttempt | null;
+  /** Stored values that the app keeps but does not use, such as the backup of a damaged one. By storage key. */
+  opaqueValues: Record<string, unknown>;
 }
 
-export function newLearner(): Learner {
-  return { shelves: {}, cursor: 0, attempt: null };
+export function createLearner(): Learner {
+  return { partitions: {}, checkpoint: INITIAL_CHECKPOINT, attempt: null, opaqueValues: {} };
 }
 
+/** By owner: a uid, or `GUEST`. */
 type Learners = Record<string, Learner>;
-type OwnedAction<Payload = unknown> = PayloadAction<{ owner: string } & Payload>;
+type OwnerAction<Payload = unknown> = PayloadAction<{ owner: string } & Payload>;
 
 const initialState: Learners = {};
 
-function copyGuestTo(learners: Learners, owner: string): void {
-  absorbGuest((learners[owner] ??= newLearner()), learners[GUEST] ?? newLearner());
-}
+const ensureLearner = (learners: Learners, owner: string) => (learners[owner] ??= createLearner());
 
-/** Every action names its owner, so work that ends after a change of account still lands where it began. */
 export const learnersSlice = createSlice({
   name: 'learners',
   initialState,
   reducers: {
-    learnerLoaded(learners, { payload }: OwnedAction<{ learner: Learner }>) {
-      learners[payload.owner] ??= payload.learner;
+    recordsWritten(learners, { payload }: OwnerAction<{ records: readonly TaggedRecord[] }>) {
+      for (const record of payload.records) upsertRecord(ensureLearner(learners, payload.owner), record, 'pending');
     },
-    learnerForgotten(learners, { payload }: OwnedAction) {
+    attemptChanged(learners, { payload }: OwnerAction<Pick<Learner, 'attempt'>>) {
+      ensureLearner(learners, payload.owner).attempt = payload.attempt;
+    },
+    syncResponseReceived(learners, { payload }: OwnerAction<SyncExchange>) {
+      applySyncResponse(ensureLearner(learners, payload.owner), payload);
+    },
+    guestRecordsMerged(learners, { payload }: OwnerAction<{ signedInAt: number }>) {
+      const guest = learners[GUEST];
+      if (guest) mergeGuestRecords(ensureLearner(learners, payload.owner), guest, payload.signedInAt);
+    },
+    /** Keeps only the records that the server lacks. */
+    syncedDataErased(learners, { payload: { owner } }: OwnerAction) {
+      const unsyncedEntries = listEntries(ensureLearner(learners, owner)).filter(({ status }) => status !== 'synced');
+      delete learners[owner];
+      for (const entry of unsyncedEntries) upsertRecord(ensureLearner(learners, owner), entry, entry.status);
+    },
+    learnerErased(learners, { payload }: OwnerAction) {
       delete learners[payload.owner];
     },
-    guestCopied: (learners, { payload }: OwnedAction) => copyGuestTo(learners, payload.owner),
-    recordsWritten(learners, { payload }: OwnedAction<{ records: KindedRecord[] }>) {
-      const learner = (learners[payload.owner] ??= newLearner());
-      for (const record of payload.records) shelve(learner, record, 'pending');
-    },
-    attemptChanged(learners, { payload }: OwnedAction<Pick<Learner, 'attempt'>>) {
-      (learners[payload.owner] ??= newLearner()).attempt = payload.attempt;
-    },
-    syncAnswered(learners, { payload }: OwnedAction<{ sent: KindedRecord[]; reply: SyncReply }>) {
-      const learner = learners[payload.owner];
-      if (learner) adoptReply(learner, payload.sent, payload.reply);
-    },
   },
-  extraReducers: (builder) => builder.addCase(signedIn, (learners, { payload }) => copyGuestTo(learners, payload.uid)),
 });
 
-export const { learnerLoaded, learnerForgotten, guestCopied, recordsWritten, attemptChanged, syncAnswered } =
-  learnersSlice.actions;
+export const {
+  recordsWritten,
+  attemptChanged,
+  syncResponseReceived,
+  guestRecordsMerged,
+  syncedDataErased,
+  learnerErased,
+} = learnersSlice.actions;

@@ -3,44 +3,77 @@ import * as v from 'valibot';
 import { AccountSchema, type Account } from '../../domain/account';
 import { IdSchema } from '../../domain/values';
 
-/** The owner of whatever is made while nobody is signed in. */
+/** The owner of the data that is created while nobody is signed in. */
 export const GUEST = 'guest';
 
 export const SessionSchema = v.object({
-  account: v.nullable(AccountSchema),
+  account: v.nullish(AccountSchema, null),
   /** The account that the guest's data is moving to. Saved before the move, so that a kill cannot give it to another. */
-  guestClaimedBy: v.nullable(IdSchema),
+  guestClaimedBy: v.nullish(IdSchema, null),
   /** The account whose local data is being erased. Saved first, so that the launch after a kill finishes the erasure. */
   erasingUid: v.nullish(IdSchema, null),
+  /** The goal that was active before the sign-in, until it is active again or the learner knows that it is paused. */
+  guestGoalId: v.nullish(IdSchema, null),
+  /** The last receipt that the server accepted or refused for `account`. */
+  checkedReceipt: v.nullish(v.string(), null),
+  /** See `DeviceTime`. */
+  latestSeenAt: v.optional(v.number(), 0),
 });
+type Session = v.InferOutput<typeof SessionSchema>;
 
-const initialState: v.InferOutput<typeof SessionSchema> = { account: null, guestClaimedBy: null, erasingUid: null };
+const initialState = v.parse(SessionSchema, {});
 
-/** The learner deleted their account on this device, which goes back to how it was when the app was installed. */
+/** The learner deleted their account on this device, which returns to its state at installation. */
 export const deviceReset = createAction('session/deviceReset');
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn(session, { payload: account }: PayloadAction<Account>) {
-      session.account = account;
-      session.guestClaimedBy = account.uid;
-      if (session.erasingUid === account.uid) session.erasingUid = null;
-    },
-    guestClaimSettled(session) {
+    signedIn: (
+      { erasingUid },
+      { payload }: PayloadAction<{ account: Account } & Pick<Session, 'guestGoalId'>>,
+    ): Session => ({
+      ...initialState,
+      ...payload,
+      guestClaimedBy: payload.account.uid,
+      erasingUid: erasingUid === payload.account.uid ? null : erasingUid,
+    }),
+    signedOut: ({ guestClaimedBy, erasingUid }): Session => ({ ...initialState, guestClaimedBy, erasingUid }),
+    guestDataMoved(session) {
       session.guestClaimedBy = null;
     },
-    signedOut(session) {
-      session.account = null;
+    guestGoalResolved(session) {
+      session.guestGoalId = null;
     },
     erasureStarted(session, { payload: uid }: PayloadAction<string>) {
       session.erasingUid = uid;
     },
     erasureFinished(session) {
+      if (session.guestClaimedBy === session.erasingUid) session.guestClaimedBy = null;
       session.erasingUid = null;
+    },
+    receiptChecked(session, { payload: receipt }: PayloadAction<string>) {
+      session.checkedReceipt = receipt;
+    },
+    /** A store may reuse the receipt of a lapsed subscription, which must then be checked again. */
+    purchaseStarted(session) {
+      session.checkedReceipt = null;
+    },
+    latestSeenAtChanged(session, { payload: timestamp }: PayloadAction<number>) {
+      session.latestSeenAt = timestamp;
     },
   },
 });
 
-export const { signedIn, guestClaimSettled, signedOut, erasureStarted, erasureFinished } = sessionSlice.actions;
+export const {
+  signedIn,
+  signedOut,
+  guestDataMoved,
+  guestGoalResolved,
+  erasureStarted,
+  erasureFinished,
+  receiptChecked,
+  purchaseStarted,
+  latestSeenAtChanged,
+} = sessionSlice.actions;

@@ -51,6 +51,7 @@ export async function startTestServer() {
   const mailbox = [];
   const missingMediaIds = new Set();
   const backend = {
+    timeoutsMs: { learner: 60_000, admin: 60_000 },
     db,
     auth,
     now: () => Date.now(),
