@@ -6,8 +6,8 @@ const firstPlie: Pose = { ...first, ...demiPlie };
 const demiTendu: Pose = { ...first, rightLeg: leg.demiTendu('side') };
 const tendu: Pose = { ...first, rightLeg: leg.tendu('side') };
 
-/** High enough to show the rings round the toes. */
-const FRONT_WITH_FLOOR = { yaw: 0, pitch: 14 };
+/** High enough to show the rings round the toes, and turned enough that a knee still looks bent when it rolls in. */
+const KNEE_VIEW = { yaw: -15, pitch: 12 };
 
 export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
   {
@@ -56,7 +56,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 2,
-            view: FRONT_WITH_FLOOR,
+            view: KNEE_VIEW,
             guides: ['kneeOverToes'],
             say: {
               en: 'Each knee opens over its toes, and the heels stay down.',
@@ -66,7 +66,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 4,
-            view: FRONT_WITH_FLOOR,
+            view: KNEE_VIEW,
             guides: [],
             say: {
               en: 'Press the floor away until the knees are straight.',
@@ -78,8 +78,8 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
       },
       mistake: {
         count: 2,
-        pose: { ...firstPlie, ...legs({ ...stand.first.rightLeg, kneeIn: 52 }) },
-        view: FRONT_WITH_FLOOR,
+        pose: { ...firstPlie, ...legs({ ...stand.first.rightLeg, kneeIn: 46 }) },
+        view: KNEE_VIEW,
         guides: ['kneeOverToes'],
         say: {
           en: 'Do not let the knees roll in. That twists them.',

@@ -21,8 +21,8 @@ export type CameraAngle = 'main' | 'alternate';
 
 /** A polyline in world coordinates, which a lesson draws on the picture. */
 export interface GuideLine {
-  /** A `reference` is a vertical or horizontal, `body` marks joints, a limb traces a `path`, and a `target` is a ring on the floor. */
-  style: 'reference' | 'body' | 'path' | 'target';
+  /** A `reference` is a vertical or horizontal, `body` marks joints, and a `target` is a ring on the floor. */
+  style: 'reference' | 'body' | 'footPath' | 'handPath' | 'target';
   points: Vector3[];
   /** The point at which an arrowhead has its tip. */
   arrowheadIndex?: number;

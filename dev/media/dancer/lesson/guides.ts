@@ -37,8 +37,8 @@ const GUIDE_FACTORIES: Record<GuideName, (context: GuideContext) => Guide> = {
   legLine: createLegLine,
   hipLine: () => getHipLines,
   shoulderLine: () => getShoulderLines,
-  footPath: ({ tracedMotion }) => createPaths(tracedMotion, getToeTip),
-  handPath: ({ tracedMotion }) => createPaths(tracedMotion, getFingertip),
+  footPath: ({ tracedMotion }) => createPaths('footPath', tracedMotion, getToeTip),
+  handPath: ({ tracedMotion }) => createPaths('handPath', tracedMotion, getFingertip),
 };
 
 export function createGuide(name: GuideName, context: GuideContext): Guide {
@@ -121,13 +121,13 @@ function getLevelLines(left: Vector3, right: Vector3): GuideLine[] {
 }
 
 /** The arrowhead is partway along, because the limb covers each end of its path in turn. */
-function createPaths(motion: Motion, getPoint: (body: Body, side: Side) => Vector3): Guide {
+function createPaths(style: GuideLine['style'], motion: Motion, getPoint: (body: Body, side: Side) => Vector3): Guide {
   const lines = SIDES.flatMap((side): GuideLine[] => {
     const controlPoints = thinPoints(sampleCurve((progress) => getPoint(motion(progress).body, side)));
     if (controlPoints.length < 2) return [];
     const flattened = controlPoints.map((point) => (point.y < FLOOR_PATH_HEIGHT ? point.setY(0) : point));
     const points = new CatmullRomCurve3(flattened).getSpacedPoints(CURVE_SEGMENT_COUNT);
-    return [{ style: 'path', points, arrowheadIndex: Math.round(CURVE_SEGMENT_COUNT * PATH_ARROWHEAD_POSITION) }];
+    return [{ style, points, arrowheadIndex: Math.round(CURVE_SEGMENT_COUNT * PATH_ARROWHEAD_POSITION) }];
   });
   return () => lines;
 }

@@ -9,7 +9,8 @@ import { COLOURS, getUnitPixels, projectPoint, type Layer, type Shape } from './
 const LINE_STYLES: Record<GuideLine['style'], { layer: Layer; width: number; dash: number[]; dotRadius?: number }> = {
   reference: { layer: 'foreground', width: 0.7, dash: [1.5, 1.9] },
   body: { layer: 'foreground', width: 0.8, dash: [], dotRadius: 1.25 },
-  path: { layer: 'background', width: 1.2, dash: [] },
+  footPath: { layer: 'background', width: 1.2, dash: [] },
+  handPath: { layer: 'foreground', width: 0.8, dash: [] },
   target: { layer: 'background', width: 0.8, dash: [] },
 };
 const HALO_WIDTH = 0.3;
