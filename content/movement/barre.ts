@@ -13,7 +13,7 @@ export interface ChairPlacement {
 
 export interface BarreOptions {
   grip: BarreGrip;
-  /** For a one-handed grip. Defaults to the side of the leg that she stands on most, and to `left` on a tie. */
+  /** For a one-handed grip. Defaults to the supporting side, or else to `left` unless the camera is there. */
   hand?: Side;
   /** Replaces the automatic placement. */
   chair?: ChairPlacement;

@@ -8,7 +8,7 @@ const OTHER_LIMB: Record<Limb, Limb> = {
   rightArm: 'leftArm',
   leftArm: 'rightArm',
 };
-const OTHER_WAY_UP = { back: 'back', front: 'front', leftSide: 'rightSide', rightSide: 'leftSide' } as const;
+const MIRRORED_LYING = { back: 'back', front: 'front', leftSide: 'rightSide', rightSide: 'leftSide' } as const;
 
 /** The same pose with right and left exchanged. */
 export function mirror(pose: Pose): Pose {
@@ -18,10 +18,10 @@ export function mirror(pose: Pose): Pose {
     leftLeg: pose.rightLeg,
     rightArm: mirrorArm(pose.leftArm),
     leftArm: mirrorArm(pose.rightArm),
-    lying: pose.lying && OTHER_WAY_UP[pose.lying],
+    lying: pose.lying && MIRRORED_LYING[pose.lying],
     offBarre: typeof pose.offBarre === 'string' ? OTHER_SIDE[pose.offBarre] : pose.offBarre,
     weightOnRight: 1 - (pose.weightOnRight ?? 0.5),
-    facing: opposite(pose.facing),
+    facing: negate(pose.facing),
     pelvis: mirrorBend(pose.pelvis),
     lowerBack: mirrorBend(pose.lowerBack),
     upperBack: mirrorBend(pose.upperBack),
@@ -35,10 +35,10 @@ export function mirrorKey(key: Key): Key {
   return {
     ...key,
     pose: mirror(key.pose),
-    turn: opposite(key.turn),
+    turn: negate(key.turn),
     steps: key.steps?.map((limb) => OTHER_LIMB[limb]),
     slides: key.slides?.map((limb) => OTHER_LIMB[limb]),
-    travel: key.travel && { ...key.travel, right: opposite(key.travel.right) },
+    travel: key.travel && { ...key.travel, right: negate(key.travel.right) },
   };
 }
 
@@ -47,7 +47,7 @@ export function alternating(counts: number, keys: [Key, ...Key[]]): [Key, ...Key
   return [...keys, ...keys.map((key) => ({ ...mirrorKey(key), count: key.count + counts }))];
 }
 
-function opposite(amount: number | undefined): number | undefined {
+function negate(amount: number | undefined): number | undefined {
   return amount && -amount;
 }
 
@@ -56,5 +56,5 @@ function mirrorArm(arm: Arm): Arm {
 }
 
 function mirrorBend(bend: Bend | undefined): Bend | undefined {
-  return bend && { ...bend, right: opposite(bend.right), turn: opposite(bend.turn) };
+  return bend && { ...bend, right: negate(bend.right), turn: negate(bend.turn) };
 }

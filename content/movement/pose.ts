@@ -27,6 +27,8 @@ export interface Leg {
   turnout?: number | 'ballet';
   /** 0 is straight. */
   knee?: number;
+  /** With `stance`: `knee` is only an estimate, and the knee bends as far as the other leg's height requires. */
+  isKneeFree?: boolean;
   /** The ankle: 1 pointed, 0 as in standing, -1 flexed. */
   point?: number;
   /** 1 pointed, -1 bent back as on demi-pointe. Left out, they follow `point`. */

@@ -31,6 +31,13 @@ export function withPose(original: Step, fields: Partial<Pose>): Step {
   return { ...original, keys: original.keys.map((key) => ({ ...key, pose: { ...key.pose, ...fields } })) };
 }
 
+/** The same step, slowed or quickened to last `counts`. */
+export function withCounts(original: Step, counts: number): Step {
+  const scale = (duration: number) => (duration * counts) / original.counts;
+  const keys = original.keys.map((key) => ({ ...key, count: scale(key.count), hold: key.hold && scale(key.hold) }));
+  return { ...original, counts, keys };
+}
+
 /** Places `steps` one after another from `startPose`. Spread the result into a movement. */
 export function chainSteps(startPose: Pose, steps: Step[]): Required<Pick<Movement, 'counts' | 'keys' | 'namedSteps'>> {
   const keys: Movement['keys'] = [at(0, startPose)];

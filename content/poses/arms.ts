@@ -62,7 +62,7 @@ export const arm = {
   /** Bras bas, the preparatory position. */
   low: classical({ reach: [0.07, -1, 0.33], bend: 42, elbow: [1, 0, -0.1], palm: [-1, 0.4, -0.1], wrist: 22 }),
   /** First position: a ring level with the base of the breastbone, the fingertips almost meeting. */
-  front: classical({ reach: [-0.03, -0.25, 1], bend: 48, elbow: [1, -0.1, 0], palm: [-1, 0.3, -0.4], wrist: 10 }),
+  front: classical({ reach: [-0.03, -0.25, 1], bend: 48, elbow: [1, -0.2, 0], palm: [-1, 0.3, -0.4], wrist: 10 }),
   /** One arm rounded in front on its own, with the hand opposite the breastbone. */
   frontCentred: classical({
     reach: [-0.14, -0.22, 1],
@@ -76,7 +76,7 @@ export const arm = {
   /** Demi-seconde. */
   lowSide: classical({ reach: [1, -1.1, 0.35], bend: 24, elbow: [0.4, 0.4, -1], palm: [-0.7, -0.7, 0.6], wrist: 7 }),
   /** Demi-bras: half open, with the palms offered. */
-  offered: classical({ reach: [0.6, -0.55, 1], bend: 30, elbow: [1, -0.6, -0.4], palm: [-0.6, 1, 0.2], wrist: 4 }),
+  offered: classical({ reach: [0.65, -0.36, 1], bend: 30, elbow: [1, -0.6, -0.4], palm: [-0.6, 1, 0.2], wrist: 4 }),
   /** Rounded above the head: en haut. */
   overhead: classical({ reach: [0.09, 1, 0.2], bend: 58, elbow: [1, 0, -0.1], palm: [-1, -0.5, 0], wrist: 27 }),
   /** Rounded, halfway between overhead and side. */

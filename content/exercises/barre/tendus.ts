@@ -1,7 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, stand, through } from '../../poses';
+import { at, stand, through } from '../../poses';
 import {
-  applyArms,
   applyPlie,
   createDemiTendu,
   createTendu,
@@ -12,8 +11,6 @@ import {
   firstHandsOnHips,
   secondArmsSide,
 } from './poses';
-
-const firstDemiBras = applyArms(stand.first, arm.offered);
 
 export const TENDUS: ExerciseEntry[] = [
   {
@@ -28,9 +25,9 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu à la seconde', 'tendu de côté', 'тандю', 'тендю'],
     termIds: ['tendu', 'first-position', 'a-la-seconde'],
     setup: {
-      en: 'First position, hands on your hips, both knees straight.',
-      nl: 'Eerste positie, handen in je zij, beide knieën gestrekt.',
-      ru: 'Первая позиция, руки на поясе, колени вытянуты.',
+      en: 'First position, left hand on a chair or wall, right on your hip.',
+      nl: 'Eerste positie, linkerhand op een stoel of aan de muur, rechts in je zij.',
+      ru: 'Первая позиция, левая рука на стуле или стене, правая на поясе.',
     },
     cues: [
       {
@@ -55,15 +52,16 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and stop at the ball of the foot.',
-      nl: 'Houd een stoel vast en ga niet verder dan de bal van je voet.',
-      ru: 'Держитесь за стул и выводите стопу только до полупальцев.',
+      en: 'Stop at the ball of the foot.',
+      nl: 'Ga niet verder dan de bal van je voet.',
+      ru: 'Выводите стопу только до полупальцев.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
       poster: 3.5,
       alternateView: 'feet',
@@ -88,9 +86,9 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu devant', 'тандю', 'тендю'],
     termIds: ['tendu', 'first-position', 'devant'],
     setup: {
-      en: 'Heels together, arms held a little away from your sides.',
-      nl: 'Hielen tegen elkaar, armen een stukje van je lichaam.',
-      ru: 'Пятки вместе, руки слегка отведены в стороны.',
+      en: 'Heels together, left hand on a chair. A wall will do.',
+      nl: 'Hielen tegen elkaar, linkerhand op een stoel. Een muur kan ook.',
+      ru: 'Пятки вместе, левая рука на стуле. Подойдёт и стена.',
     },
     cues: [
       {
@@ -115,16 +113,18 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest a hand on a chair and turn the feet out less.',
-      nl: 'Leg een hand op een stoel en draai je voeten minder uit.',
-      ru: 'Положите руку на стул и меньше разворачивайте стопы.',
+      en: 'Turn the feet out less and slide less far.',
+      nl: 'Draai je voeten minder uit en schuif minder ver.',
+      ru: 'Меньше разворачивайте стопы и выводите ногу недалеко.',
     },
     music: { style: 'march', bpm: 60 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: 55, pitch: 6 },
+      barre: 'oneHand',
+      view: { yaw: 45, pitch: 6 },
+      alternateView: 'front',
       poster: 2,
       keys: [
         at(0, firstArmsLowSide, { hold: 0.25 }),
@@ -145,9 +145,9 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu derrière', 'тандю', 'тендю'],
     termIds: ['tendu', 'first-position', 'derriere'],
     setup: {
-      en: 'First position, arms half open in front of you, palms up.',
-      nl: 'Eerste positie, armen half open voor je, handpalmen omhoog.',
-      ru: 'Первая позиция, руки приоткрыты перед собой ладонями вверх.',
+      en: 'First position, facing a chair or a wall, with both hands on it.',
+      nl: 'Eerste positie, beide handen voor je op een stoel of tegen de muur.',
+      ru: 'Первая позиция лицом к стулу или стене, обе руки на опоре.',
     },
     cues: [
       {
@@ -172,23 +172,25 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Face a chair, hold it with both hands and slide less far.',
-      nl: 'Houd met twee handen een stoel vast en schuif minder ver.',
-      ru: 'Встаньте лицом к стулу, держитесь двумя руками и отводите ногу недалеко.',
+      en: 'Slide less far, and keep the ball of the foot down.',
+      nl: 'Schuif minder ver en houd de bal van je voet op de vloer.',
+      ru: 'Отводите ногу недалеко, не отрывая подушечку стопы.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
+      barre: 'bothHands',
       view: { yaw: -65, pitch: 6 },
+      alternateView: 'back',
       poster: 4,
       keys: [
-        at(0, firstDemiBras, { hold: 0.5 }),
-        through(2, createDemiTendu(firstDemiBras, 'back')),
-        at(3, createTendu(firstDemiBras, 'back'), { hold: 2 }),
-        through(6, createDemiTendu(firstDemiBras, 'back')),
-        at(7.5, firstDemiBras, { hold: 0.5 }),
+        at(0, stand.first, { hold: 0.5 }),
+        through(2, createDemiTendu(stand.first, 'back')),
+        at(3, createTendu(stand.first, 'back'), { hold: 2 }),
+        through(6, createDemiTendu(stand.first, 'back')),
+        at(7.5, stand.first, { hold: 0.5 }),
       ],
     },
   },
@@ -204,9 +206,9 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu', 'тандю', 'тендю'],
     termIds: ['tendu', 'en-croix', 'arms-side', 'first-position'],
     setup: {
-      en: 'Heels together, arms wide. The right leg works first.',
-      nl: 'Hielen tegen elkaar, armen opzij. Je rechterbeen begint.',
-      ru: 'Пятки вместе, руки в стороны. Начинает правая нога.',
+      en: 'In first: left hand on a chair or wall, right arm wide.',
+      nl: 'In de eerste: linkerhand aan stoel of muur, rechterarm opzij.',
+      ru: 'Пятки вместе, левая рука на стуле или стене, правая в сторону.',
     },
     cues: [
       {
@@ -231,16 +233,18 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest a hand on a chair and point only to the front and side.',
-      nl: 'Leg een hand op een stoel en ga alleen naar voren en opzij.',
-      ru: 'Держитесь за стул и выводите ногу только вперёд и в сторону.',
+      en: 'Point only to the front and side.',
+      nl: 'Ga alleen naar voren en opzij.',
+      ru: 'Выводите ногу только вперёд и в сторону.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: EN_CROIX_VIEW,
+      alternateView: 'otherSide',
       poster: 6,
       keys: [
         at(0, firstArmsSide, { hold: 0.5 }),
@@ -265,15 +269,15 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu avec demi-plié', 'тандю с плие', 'тендю'],
     termIds: ['tendu', 'demi-plie', 'first-position', 'arms-low', 'arms-side'],
     setup: {
-      en: 'Begin in first with the arms low. The right foot is ready.',
-      nl: 'Begin in de eerste, armen laag. Je rechtervoet staat klaar.',
-      ru: 'Первая позиция, руки внизу. Приготовьте правую ногу.',
+      en: 'Begin in first, left hand on a chair or wall, right arm low.',
+      nl: 'Begin in de eerste, linkerhand aan stoel of muur, rechterarm laag.',
+      ru: 'Первая позиция, левая рука на стуле или стене, правая внизу.',
     },
     cues: [
       {
-        en: 'Point front, arms forward, and close in a plié. Point side, arms wide, close in a plié, and stretch.',
-        nl: 'Tendu voor, armen voor, sluit in plié. Tendu opzij, armen open, sluit in plié en strek.',
-        ru: 'Носок и руки вперёд, закройте в плие. Носок и руки в сторону, закройте в плие и выпрямитесь.',
+        en: 'Point front, arm forward, and close in a plié. Point side, arm wide, close in a plié, and stretch.',
+        nl: 'Tendu voor, arm voor, sluit in plié. Tendu opzij, arm open, sluit in plié en strek.',
+        ru: 'Носок и рука вперёд, закройте в плие. Носок и рука в сторону, закройте в плие и выпрямитесь.',
       },
       {
         en: 'Bend only as the foot comes home, with both heels down.',
@@ -301,7 +305,9 @@ export const TENDUS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 33, pitch: 10 },
+      barre: 'oneHand',
+      view: { yaw: 25, pitch: 10 },
+      alternateView: 'otherSide',
       poster: 2,
       keys: [
         at(0, stand.first, { hold: 0.5 }),
@@ -327,9 +333,9 @@ export const TENDUS: ExerciseEntry[] = [
     aliases: ['battement tendu pour le pied', 'double tendu', 'dubbele tendu', 'пур ле пье', 'двойное тандю'],
     termIds: ['tendu', 'first-position'],
     setup: {
-      en: 'Stand in first and carry the arms out to the sides.',
-      nl: 'Sta in de eerste en houd je armen opzij.',
-      ru: 'Встаньте в первую позицию и раскройте руки в стороны.',
+      en: 'Stand in first, holding a chair or wall on your left.',
+      nl: 'Sta in de eerste en steun links op een stoel of muur.',
+      ru: 'Первая позиция, левой рукой держитесь за стул или стену.',
     },
     cues: [
       {
@@ -354,15 +360,16 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Use a chair, and lower only to the ball of the foot.',
-      nl: 'Gebruik een stoel en zak alleen tot de bal van je voet.',
-      ru: 'Держитесь за стул и опускайтесь только на подушечку стопы.',
+      en: 'Lower only to the ball of the foot.',
+      nl: 'Zak alleen tot de bal van je voet.',
+      ru: 'Опускайтесь только на подушечку стопы.',
     },
     music: { style: 'march', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
       poster: 3,
       alternateView: 'feet',

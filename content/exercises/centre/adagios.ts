@@ -1,8 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
 import type { Key } from '../../movement/movement';
-import { arm, arms, at, leg, mirror, stand, through, type Pose } from '../../poses';
+import { arm, arms, at, createRightLegPose, leg, mirror, stand, through, type Pose } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
-import { createRightLegPose, fifthCroise } from './poses';
+import { fifthCroise } from './poses';
 
 const fifthRightBehind = mirror(stand.fifth);
 const arabesqueATerre: Pose = { ...stand.arabesque(25), rightLeg: leg.tendu('back') };

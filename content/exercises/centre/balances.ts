@@ -4,7 +4,9 @@ import {
   arm,
   arms,
   at,
+  createRightLegPose,
   demiPlie,
+  fondu,
   leg,
   legs,
   mirror,
@@ -14,7 +16,6 @@ import {
   type Pose,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { createRightLegPose, fondu } from './poses';
 
 const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.side) };
 const retire: Pose = { ...stand.fifth, rightLeg: leg.retire(), ...arms(arm.front) };

@@ -1,7 +1,21 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  createRightLegPose,
+  fondu,
+  leg,
+  legs,
+  mirror,
+  plieRightFront,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 import { croise, efface, gaze } from '../../poses/epaulement';
-import { createRightLegPose, fifthDemiPlie, fondu, narrowSecondOnDemiPointe } from './poses';
+import { narrowSecondOnDemiPointe } from './poses';
 
 const thirdCroise: Pose = { ...stand.third, ...croise };
 const thirdCroiseArmsFront: Pose = { ...thirdCroise, ...arms(arm.front), head: gaze.hands };
@@ -205,10 +219,10 @@ export const DIRECTIONS: ExerciseEntry[] = [
       view: 'front',
       poster: 2,
       keys: alternating(4, [
-        at(0, fifthDemiPlie),
+        at(0, plieRightFront),
         through(
           0.6,
-          { ...fifthDemiPlie, ...legs(leg.standing(0.2, 0.04), leg.standing(0.2, -0.04)), ...arms(arm.front) },
+          { ...plieRightFront, ...legs(leg.standing(0.2, 0.04), leg.standing(0.2, -0.04)), ...arms(arm.front) },
           { slides: ['rightLeg'] },
         ),
         through(1.2, { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), facing: 70 }),
@@ -216,7 +230,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
         at(2.6, { ...profileArabesque, ...fondu }),
         at(3, { ...stand.sousSus, ...arms(arm.side) }),
         at(3.33, narrowSecondOnDemiPointe, { steps: ['rightLeg'] }),
-        at(3.7, mirror(fifthDemiPlie), { steps: ['leftLeg'] }),
+        at(3.7, mirror(plieRightFront), { steps: ['leftLeg'] }),
       ]),
       start: stand.fifth,
     },

@@ -1,7 +1,21 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  createLeftLegPose,
+  createRightLegPose,
+  fondu,
+  leg,
+  legs,
+  mirror,
+  plieRightFront,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { createLeftLegPose, createRightLegPose, fifthDemiPlie, fondu } from './poses';
 
 const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) };
 const firstPlie: Pose = { ...stand.first, plie: 35 };
@@ -240,7 +254,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
         at(0.9, { ...createRightLegPose(leg.tendu('side')), ...fondu, head: gaze.right }),
         through(1.6, { ...stand.sousSus, ...arms(arm.front) }),
         at(2.6, { ...mirror(stand.sousSus), ...arms(arm.overhead) }, { turn: -360, hold: 0.3 }),
-        at(3.5, { ...mirror(fifthDemiPlie), ...arms(arm.side) }, { slides: ['leftLeg'] }),
+        at(3.5, { ...mirror(plieRightFront), ...arms(arm.side) }, { slides: ['leftLeg'] }),
       ]),
     },
   },

@@ -1,7 +1,22 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, mirror, releve, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  createLeftLegPose,
+  createRightLegPose,
+  fondu,
+  leg,
+  legs,
+  mirror,
+  releve,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { createLeftLegPose, createRightLegPose, fondu, narrowSecondOnDemiPointe } from './poses';
+import { narrowSecondOnDemiPointe } from './poses';
 
 const inclinedRight = {
   ...arms(arm.side, arm.frontCentred),

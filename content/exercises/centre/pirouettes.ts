@@ -1,22 +1,24 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, demiPlie, leg, legs, mirror, releve, stand, through, type Pose } from '../../poses';
-import { createLeftLegPose, createRightLegPose, fifthDemiPlie } from './poses';
+import {
+  arm,
+  arms,
+  at,
+  createLeftLegPose,
+  createRightLegPose,
+  demiPlie,
+  fourthPreparation,
+  leg,
+  lungePreparation,
+  mirror,
+  plieRightFront,
+  retireOnDemiPointe,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 
 const fifthPreparation: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
-const retireOnDemiPointe: Pose = { ...stand.fifth, ...releve, rightLeg: leg.retire(), ...arms(arm.front) };
 const fifthArmsFront: Pose = { ...stand.fifth, ...arms(arm.front) };
-const fourthPreparation: Pose = {
-  ...mirror(stand.fourth),
-  weightOnRight: 0.4,
-  ...demiPlie,
-  ...arms(arm.front, arm.side),
-};
-const lungePreparation: Pose = {
-  ...legs({ ...leg.standing(-0.04, 0.28), knee: 55 }, { ...leg.standing(-0.04, -0.28), knee: 0 }),
-  ...arms(arm.front, arm.side),
-  weightOnRight: 0.75,
-  pelvis: { forward: 8 },
-};
 
 export const PIROUETTES: ExerciseEntry[] = [
   {
@@ -78,13 +80,13 @@ export const PIROUETTES: ExerciseEntry[] = [
         at(3, fourthPreparation, { hold: 0.5 }),
         through(4, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
         at(5, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
-        at(6.5, { ...fifthDemiPlie, ...arms(arm.offered) }),
+        at(6.5, { ...plieRightFront, ...arms(arm.offered) }),
         at(8, fifthArmsFront),
         at(9.25, createRightLegPose(leg.tendu('side'))),
         at(11, fourthPreparation, { hold: 0.5 }),
         through(12, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
         at(13, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
-        at(14.5, { ...fifthDemiPlie, ...arms(arm.offered) }),
+        at(14.5, { ...plieRightFront, ...arms(arm.offered) }),
       ],
     },
   },
@@ -218,7 +220,7 @@ export const PIROUETTES: ExerciseEntry[] = [
           { turn: 30 },
         ),
         at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
-        at(2.8, { ...mirror(fifthDemiPlie), ...arms(arm.highSide) }),
+        at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
         at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
       ],
     },

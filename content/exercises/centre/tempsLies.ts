@@ -1,7 +1,22 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, demiPlie, leg, legs, mirror, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  createLeftLegPose,
+  createRightLegPose,
+  demiPlie,
+  fondu,
+  leg,
+  legs,
+  mirror,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
-import { createLeftLegPose, createRightLegPose, fifthCroise, fondu } from './poses';
+import { fifthCroise } from './poses';
 
 const walkingArms = arms(arm.lowSide);
 const walkingStride: Pose = { ...legs(leg.standing(0.01, 0.19), leg.standing(0.01, -0.19)), ...walkingArms, plie: 14 };

@@ -1,7 +1,20 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, releve, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  createLeftLegPose,
+  createRightLegPose,
+  fondu,
+  leg,
+  legs,
+  releve,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { createLeftLegPose, createRightLegPose, fondu } from './poses';
 
 const tenduPreparation: Pose = { ...createRightLegPose(leg.tendu('side')), rightArm: arm.front, head: gaze.right };
 const chaineFacingFront: Pose = {

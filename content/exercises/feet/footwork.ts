@@ -1,6 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, mirror, releve, stand, through, type Pose } from '../../poses';
-import { fifthPlie, liftHeel } from './poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  leg,
+  legs,
+  mirror,
+  plieRightFront,
+  releve,
+  stand,
+  through,
+  type Pose,
+} from '../../poses';
+import { liftHeel } from './poses';
 
 const fifthArmsLow: Pose = { ...stand.fifth, ...arms(arm.allongeLow) };
 const bourreeClosed: Pose = { ...fifthArmsLow, ...legs(stand.sousSus.rightLeg, stand.sousSus.leftLeg), rise: 1 };
@@ -209,9 +222,9 @@ export const FOOTWORK: ExerciseEntry[] = [
       poster: 1.5,
       start: stand.fifth,
       keys: alternating(4, [
-        at(0, fifthPlie, { hold: 0.2 }),
+        at(0, plieRightFront, { hold: 0.2 }),
         at(1, retireOnDemiPointe, { hold: 1.25, slides: ['leftLeg'] }),
-        at(3.4, mirror(fifthPlie), { slides: ['leftLeg'] }),
+        at(3.4, mirror(plieRightFront), { slides: ['leftLeg'] }),
       ]),
     },
   },

@@ -1,8 +1,6 @@
-import { arm, arms, demiPlie, stand, type Leg, type Pose } from '../../poses';
+import { arm, arms, stand, type Leg, type Pose } from '../../poses';
 
 export const parallelFlat: Pose = { ...stand.parallel, ...arms(arm.onHip) };
-
-export const fifthPlie: Pose = { ...stand.fifth, ...demiPlie };
 
 /** A standing leg with its heel lifted to a full demi-pointe and its knee bent by `knee` degrees. */
 export function liftHeel(standingLeg: Leg, knee: number): Leg {

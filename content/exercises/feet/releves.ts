@@ -8,12 +8,13 @@ import {
   leg,
   legs,
   mirror,
+  plieRightFront,
   releve,
   stand,
   through,
   type Pose,
 } from '../../poses';
-import { fifthPlie, liftHeel } from './poses';
+import { liftHeel } from './poses';
 
 const firstPlie: Pose = { ...stand.first, ...demiPlie, ...arms(arm.lowSide) };
 
@@ -136,11 +137,11 @@ export const RELEVES: ExerciseEntry[] = [
       alternateView: 'feet',
       keys: [
         at(0, stand.fifth),
-        at(1.25, fifthPlie),
+        at(1.25, plieRightFront),
         through(2, { ...stand.sousSus, ...arms(arm.front) }, { slides: ['rightLeg', 'leftLeg'] }),
         at(3, sousSusArmsOverhead, { hold: 1.5 }),
         through(5.75, sousSusArmsSide),
-        at(7, fifthPlie, { slides: ['rightLeg', 'leftLeg'] }),
+        at(7, plieRightFront, { slides: ['rightLeg', 'leftLeg'] }),
       ],
     },
   },
@@ -194,9 +195,9 @@ export const RELEVES: ExerciseEntry[] = [
       poster: 1,
       start: stand.fifth,
       keys: alternating(4, [
-        at(0, fifthPlie, { hold: 0.25 }),
+        at(0, plieRightFront, { hold: 0.25 }),
         at(1, echappe, { hold: 1.25, slides: ['rightLeg', 'leftLeg'] }),
-        at(3.25, mirror(fifthPlie), { slides: ['rightLeg', 'leftLeg'] }),
+        at(3.25, mirror(plieRightFront), { slides: ['rightLeg', 'leftLeg'] }),
       ]),
     },
   },

@@ -1,7 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, alternating, arm, arms, at, leg, legs, stand, type Pose } from '../../poses';
+import {
+  air,
+  alternating,
+  arm,
+  arms,
+  at,
+  fifthRightBehind,
+  leg,
+  legs,
+  plieRightBehind,
+  plieRightFront,
+  stand,
+  type Pose,
+} from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { fifthRightBehind, plieRightBehind, plieRightFront } from './poses';
 
 const legsPassingInAir: Pose = { ...air.first, ...legs(leg.extended(90, 1)) };
 const beatRightBehind: Pose = { ...air.fifth, ...legs(leg.extended(243, 8), leg.extended(-63, 8)) };

@@ -1,9 +1,25 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, alternating, arm, arms, at, leg, legs, mirror, stand, through, type Leg, type Pose } from '../../poses';
+import {
+  air,
+  alternating,
+  arm,
+  arms,
+  at,
+  fifthRightBehind,
+  jeteLanding,
+  leg,
+  legs,
+  mirror,
+  plieRightBehind,
+  plieRightFront,
+  stand,
+  through,
+  verticalLeg,
+  type Leg,
+  type Pose,
+} from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { fifthRightBehind, plieRightBehind, plieRightFront } from './poses';
 
-const verticalLeg: Leg = leg.extended('side', 0);
 const brushRight: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) };
 const emboiteLanding: Pose = {
   ...legs({ ...leg.extended(36, 74), knee: 80, turnout: 74 }, leg.standing(0)),
@@ -12,13 +28,6 @@ const emboiteLanding: Pose = {
   head: { turn: 18 },
 };
 const emboiteInAir: Pose = { ...legs({ ...leg.attitude('front', 22), knee: 28, turnout: 42 }), ...arms(arm.onHip) };
-const jeteLanding: Pose = {
-  ...legs(leg.standing(-0.02), leg.couDePied('back')),
-  plie: 50,
-  ...arms(arm.frontCentred, arm.side),
-  upperBack: { right: 5 },
-  head: gaze.right,
-};
 const retireInAir: Leg = { lift: 68, toward: 68, knee: 118, turnout: 'ballet', point: 1 };
 const pasDeChatCarriage = { ...arms(arm.frontCentred, arm.side), upperBack: { right: 6 }, head: gaze.right };
 

@@ -1,6 +1,16 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, alternating, arm, arms, at, demiPlie, stand, type Pose } from '../../poses';
-import { plieRightBehind, plieRightFront } from './poses';
+import {
+  air,
+  alternating,
+  arm,
+  arms,
+  at,
+  demiPlie,
+  plieRightBehind,
+  plieRightFront,
+  stand,
+  type Pose,
+} from '../../poses';
 
 const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 const firstPlie: Pose = { ...firstHandsOnHips, ...demiPlie };

@@ -1,10 +1,10 @@
 import type { ExerciseEntry } from '../../../content/entry';
-import { mapKeys, type Movement } from '../../../content/movement/movement';
+import type { Movement } from '../../../content/movement/movement';
 import { computeTimeline, type Timeline } from '../../../content/timeline';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { listLegViews } from './chair/cameras';
 import { stageChair } from './chair/staging';
-import { replaceHoldingArms, resolveSupport, type Support } from './chair/support';
+import { applySupport, resolveSupport } from './chair/support';
 import { applyGaze } from './motion/gaze';
 import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
@@ -29,8 +29,11 @@ export const APPROACH_SEC = 2.25;
 export function solveDance(entry: ExerciseEntry): Dance {
   const { level, position, phase } = entry;
   const timeline = computeTimeline(entry);
-  const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement.keys);
-  const movement = applyGaze(support ? applySupport(entry.movement, support) : entry.movement, timeline.countSec);
+  const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement);
+  const movement = applyGaze(
+    support ? applySupport(entry.movement, support, level) : entry.movement,
+    timeline.countSec,
+  );
   const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
 
   const unstaged = solveKeyframes(movement, level, timeline.countSec);
@@ -56,14 +59,6 @@ export function solveDance(entry: ExerciseEntry): Dance {
     phrase: createMotion(sequence.keyframes),
     approach: entering?.[0] &&
       leaving && { entering: createMotion(entering), leaving: createMotion(leaving), waiting: entering[0].posture },
-  };
-}
-
-function applySupport(movement: Movement, support: Support): Movement {
-  return {
-    ...movement,
-    start: movement.start && replaceHoldingArms(movement.start, support),
-    keys: mapKeys(movement.keys, (key) => ({ ...key, pose: replaceHoldingArms(key.pose, support) })),
   };
 }
 

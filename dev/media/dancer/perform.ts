@@ -3,6 +3,7 @@ import type { ViewSpec } from '../../../content/movement/movement';
 import type { Pose } from '../../../content/movement/pose';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { computeBody, createSkeleton } from './body/body';
+import { placeChairUnder } from './chair/placement';
 import { APPROACH_SEC, solveDance, type Dance } from './dance';
 import { createLessonPassages } from './lesson/lessonPassages';
 import { mirrorSkeleton } from './mirror';
@@ -29,9 +30,13 @@ export function perform(entry: ExerciseEntry, angle: CameraAngle = 'main'): Perf
 }
 
 export function createStillShot(pose: Pose, view: ViewSpec = 'front', level: Level = 'advanced'): Shot {
-  const { angles, contacts } = solvePosture({ count: 0, pose }, level);
-  const isStanding = contacts.every(({ part }) => part.endsWith('Foot'));
-  return { skeleton: createSkeleton({ body: computeBody(angles) }), view: resolveView(view, isStanding) };
+  const posture = solvePosture({ count: 0, pose }, level);
+  const chair = pose.onChair && placeChairUnder(posture);
+  const isStanding = posture.contacts.every(({ part }) => part.endsWith('Foot'));
+  return {
+    skeleton: createSkeleton({ body: computeBody(posture.angles), chair }),
+    view: resolveView(view, isStanding),
+  };
 }
 
 /** A passage that recurs is the same object, so that it is drawn once. */

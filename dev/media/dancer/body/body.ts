@@ -15,7 +15,7 @@ import {
 } from './geometry';
 import { JOINTS, read, type Angles, type BendJoint } from './joints';
 
-/** A joint that moves a bone: changing it spins the bone about `axis` through `origin`. */
+/** A node of a bone's joint chain. Changing `joint` rotates the bone about `axis` through `origin`. */
 interface JointAxis {
   joint: number;
   axis: Vector3;
@@ -28,14 +28,23 @@ export interface Link extends Bone {
   jointChain: JointAxis | undefined;
 }
 
-export type Body = ReturnType<typeof computeBody>;
+export type Body = ReturnType<typeof computeForwardKinematics>;
 
 const SHOULDER = { out: 0.143, up: -0.066, forward: -0.008, shrug: 0.045, glide: 0.035, narrowing: 0.012 };
-/** An arm swings from pointing forward, which puts the one direction without a shortest way behind her back. */
+/** An arm's swing is measured from pointing forward, which puts its singularity behind her back. */
 export const ARM_AT_REST = createRotation(X, -Math.PI / 2);
 
-/** Places every bone from the joint angles. */
-export function computeBody(angles: Angles) {
+let cached: { angles: Angles; body: Body } | undefined;
+
+/** Memoizes the last result, because successive stages of a frame often leave the angles unchanged. Do not mutate it. */
+export function computeBody(angles: Angles): Body {
+  if (!cached?.angles.every((angle, joint) => angle === angles[joint])) {
+    cached = { angles: [...angles], body: computeForwardKinematics(angles) };
+  }
+  return cached.body;
+}
+
+function computeForwardKinematics(angles: Angles) {
   const { root, lowerBack, upperBack } = JOINTS;
   const position = new Vector3(read(angles, root.x), read(angles, root.y), read(angles, root.z));
   const faced = applyHinge({ position, rotation: new Quaternion(), jointChain: undefined }, angles, root.facing, Y);
@@ -46,15 +55,12 @@ export function computeBody(angles: Angles) {
     1,
   );
 
-  const half = PROPORTIONS.spineSegment / 2;
-  const above = (below: Link, joint: BendJoint, share: number) =>
-    translateLink(applyBend(translateLink(below, 0, half, 0), angles, joint, share), 0, half, 0);
-  const sacrum = above(pelvis, lowerBack, 0.22);
-  const loins = above(sacrum, lowerBack, 0.4);
-  const waist = above(loins, lowerBack, 0.38);
-  const ribs = above(waist, upperBack, 0.45);
-  const blades = above(ribs, upperBack, 0.35);
-  const chest = above(blades, upperBack, 0.2);
+  const sacrum = computeVertebra(pelvis, angles, lowerBack, 0.22);
+  const loins = computeVertebra(sacrum, angles, lowerBack, 0.4);
+  const waist = computeVertebra(loins, angles, lowerBack, 0.38);
+  const ribs = computeVertebra(waist, angles, upperBack, 0.45);
+  const blades = computeVertebra(ribs, angles, upperBack, 0.35);
+  const chest = computeVertebra(blades, angles, upperBack, 0.2);
   const neck = applyBend(translateLink(chest, 0, 0, -0.012), angles, JOINTS.head, 0.5);
   const head = translateLink(applyBend(translateLink(neck, 0, 0.1, 0.008), angles, JOINTS.head, 0.5), 0, 0.062, 0.012);
 
@@ -84,6 +90,12 @@ export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): 
     gaze,
     chair,
   };
+}
+
+/** `fraction` is this vertebra's part of the bend of `joint`. */
+function computeVertebra(below: Link, angles: Angles, joint: BendJoint, fraction: number): Link {
+  const half = PROPORTIONS.spineSegment / 2;
+  return translateLink(applyBend(translateLink(below, 0, half, 0), angles, joint, fraction), 0, half, 0);
 }
 
 function computeLeg(pelvis: Link, angles: Angles, side: Side) {
@@ -150,25 +162,28 @@ function createJointAxis(link: Link, joint: number, axis: Vector3, next: JointAx
 
 function applyHinge(link: Link, angles: Angles, joint: number, axis: Vector3, rate = 1): Link {
   const jointChain = createJointAxis(link, joint, toWorldDirection(link, axis).multiplyScalar(rate), link.jointChain);
-  return rotateLink(link, createRotation(axis, read(angles, joint) * rate), jointChain);
+  const angle = read(angles, joint) * rate;
+  const rotation = angle === 0 ? link.rotation : createRotation(axis, angle).premultiply(link.rotation);
+  return { position: link.position, rotation, jointChain };
 }
 
-function applyBend(link: Link, angles: Angles, joint: BendJoint, share: number): Link {
-  const bowed = applyHinge(link, angles, joint.forward, X, share);
-  return applyHinge(applyHinge(bowed, angles, joint.right, Z, -share), angles, joint.turn, Y, share);
+function applyBend(link: Link, angles: Angles, joint: BendJoint, fraction: number): Link {
+  const bowed = applyHinge(link, angles, joint.forward, X, fraction);
+  return applyHinge(applyHinge(bowed, angles, joint.right, Z, -fraction), angles, joint.turn, Y, fraction);
 }
 
 function applyBallJoint(link: Link, angles: Angles, joint: BallAngles, side: Side): Link {
   const forward = read(angles, joint.forward);
   const out = read(angles, joint.out);
   const swing = new Vector3(-forward, 0, SIGN[side] * out);
-  const spin = (change: Vector3) => computeAngularVelocity(swing, change).applyQuaternion(link.rotation);
-  const forwardLever = createJointAxis(link, joint.forward, spin(new Vector3(-1, 0, 0)), link.jointChain);
-  const outLever = createJointAxis(link, joint.out, spin(new Vector3(0, 0, SIGN[side])), forwardLever);
-  return applyHinge(rotateLink(link, createSwing(forward, out, side), outLever), angles, joint.twist, Y, SIGN[side]);
+  const forwardVelocity = computeAngularVelocity(swing, new Vector3(-1, 0, 0)).applyQuaternion(link.rotation);
+  const outVelocity = computeAngularVelocity(swing, new Vector3(0, 0, SIGN[side])).applyQuaternion(link.rotation);
+  const forwardAxis = createJointAxis(link, joint.forward, forwardVelocity, link.jointChain);
+  const outAxis = createJointAxis(link, joint.out, outVelocity, forwardAxis);
+  return applyHinge(rotateLink(link, createSwing(forward, out, side), outAxis), angles, joint.twist, Y, SIGN[side]);
 }
 
-/** The spin that a change to a rotation vector causes: the left Jacobian of the exponential map. */
+/** The angular velocity that a change to a rotation vector causes: the left Jacobian of the exponential map. */
 function computeAngularVelocity(rotation: Vector3, change: Vector3): Vector3 {
   const angle = Math.max(rotation.length(), 1e-4);
   const once = rotation.clone().cross(change);

@@ -37,7 +37,6 @@ export function toWorldDirection(bone: Bone, axis: Vector3): Vector3 {
   return axis.clone().applyQuaternion(bone.rotation);
 }
 
-/** A direction in the room, as the bone sees it. */
 export function toLocalDirection(bone: Bone, direction: Vector3): Vector3 {
   return direction.clone().applyQuaternion(bone.rotation.clone().invert());
 }

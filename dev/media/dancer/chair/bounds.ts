@@ -1,8 +1,8 @@
-import { Box3, Ray, Vector3 } from 'three';
-import { radians, toLocalDirection, toLocalPoint } from '../body/geometry';
+import { Box3, Matrix4, Ray, Vector3 } from 'three';
 import type { BodySphere } from '../body/volume';
 import type { View } from '../performance';
 import { CHAIR_DIMENSIONS, type Chair } from '../skeleton';
+import { getLineOfSight } from '../views';
 
 const { width, seatDepth, seatHeight, railRadius } = CHAIR_DIMENSIONS;
 const SEAT_THICKNESS = 0.04;
@@ -25,30 +25,38 @@ function getBoxes({ position }: Chair) {
   return { base, back, seat, legs };
 }
 
-/** Returns a function that measures how deep a sphere is inside the chair. A negative depth is clearance. */
-export function createPenetrationTest(chair: Chair): (sphere: BodySphere) => number {
-  const { back, seat, legs } = getBoxes(chair);
+/** Returns a function that measures how deep a sphere is inside the chair, grown by `margin` metres. Outside it is 0. */
+export function createPenetrationTest(chair: Chair, margin = 0): (sphere: BodySphere) => number {
+  const { base, back, seat, legs } = getBoxes(chair);
   const parts = [back, seat, ...legs];
+  const bounds = base.clone().union(back);
+  const worldToLocal = getWorldToLocal(chair);
+  const point = new Vector3();
   return ({ centre, radius }) => {
-    const point = toLocalPoint(chair, centre);
-    return radius - parts.reduce((nearest, box) => Math.min(nearest, box.distanceToPoint(point)), Infinity);
+    point.copy(centre).applyMatrix4(worldToLocal);
+    if (bounds.distanceToPoint(point) >= radius + margin) return 0;
+    return Math.max(0, ...parts.map((box) => radius + margin - box.distanceToPoint(point)));
   };
 }
 
 /**
  * Returns a predicate for the leg and foot spheres whose centre is behind the chair, grown by `margin` metres, from
- * `view`. The chair counts as solid, since a leg seen between its legs is hard to read.
+ * `view`. The chair counts as solid, since a leg seen between its legs is hard to read. A foot under the seat is visible.
  */
 export function createOcclusionTest(chair: Chair, view: View, margin = 0): (sphere: BodySphere) => boolean {
   const { base, back } = getBoxes(chair);
-  const occluders = [base, back].map((box) => box.expandByScalar(margin));
-  const toCamera = new Vector3().setFromSphericalCoords(1, radians(90 - view.pitch), -radians(view.yaw));
-  const direction = toLocalDirection(chair, toCamera);
+  const occluders = [base, back].map((box) => box.clone().expandByScalar(margin));
+  const worldToLocal = getWorldToLocal(chair);
+  const ray = new Ray(new Vector3(), getLineOfSight(view).transformDirection(worldToLocal));
   return (sphere) => {
     if (!mustBeVisible(sphere)) return false;
-    const ray = new Ray(toLocalPoint(chair, sphere.centre), direction);
+    ray.origin.copy(sphere.centre).applyMatrix4(worldToLocal);
     return !base.containsPoint(ray.origin) && occluders.some((box) => ray.intersectsBox(box));
   };
+}
+
+function getWorldToLocal({ position, rotation }: Chair): Matrix4 {
+  return new Matrix4().makeRotationFromQuaternion(rotation).setPosition(position).invert();
 }
 
 function mustBeVisible({ region, centre }: BodySphere): boolean {

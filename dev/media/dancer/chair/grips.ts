@@ -102,14 +102,20 @@ export function interpolateGrip(from: ChairGrip, to: ChairGrip, progress: number
 
 /** Sets the arm joints in `angles` that put each hand on its grip, with the elbow hanging down and a little back. */
 export function applyChairGrips(angles: Angles, grips: ChairGrips): void {
-  for (const side of SIDES) {
+  const hands = SIDES.flatMap((side) => {
     const grip = grips[side];
-    if (!grip) continue;
-    const hand = getGripHand(grip);
+    return grip ? { side, surface: grip.surface, ...getGripHand(grip) } : [];
+  });
+  if (hands.length === 0) return;
+  const body = computeBody(angles);
+  for (const { side, position } of hands) {
     const elbow = new Vector3(SIGN[side] * 0.35, -1, -0.6).applyAxisAngle(Y, read(angles, JOINTS.root.facing));
-    reachWrist(angles, computeBody(angles), side, hand.position, elbow);
-    setHandRotation(angles, computeBody(angles), side, hand.rotation);
-    angles[JOINTS.arms[side].fingers] = FINGER_CURL[grip.surface];
+    reachWrist(angles, body, side, position, elbow);
+  }
+  const reachingBody = computeBody(angles);
+  for (const { side, surface, rotation } of hands) {
+    setHandRotation(angles, reachingBody, side, rotation);
+    angles[JOINTS.arms[side].fingers] = FINGER_CURL[surface];
   }
 }
 

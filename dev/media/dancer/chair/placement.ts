@@ -14,7 +14,7 @@ import type { Support } from './support';
 /** What a placement has to suit, sampled from the movement without a chair. */
 export interface PlacementInput {
   support: Support;
-  /** Her facing in the first key, in radians. */
+  /** The direction that the chair is placed relative to, in radians. */
   facing: number;
   /** The positions of each shoulder while its hand holds the chair. */
   shoulders: Record<Side, Vector3[]>;
@@ -164,13 +164,14 @@ function computeReachCost({ chair, grips }: PlacedChair, { support, shoulders }:
 }
 
 function computeCollisionCost({ chair }: PlacedChair, { spheres }: PlacementInput): number {
-  return COST.penetration * Math.max(0, CLEARANCE + Math.max(...spheres.map(createPenetrationTest(chair))));
+  const getDepth = createPenetrationTest(chair, CLEARANCE);
+  return COST.penetration * spheres.reduce((maxDepth, sphere) => Math.max(maxDepth, getDepth(sphere)), 0);
 }
 
 function computeOcclusionCost({ chair }: PlacedChair, { spheres, views }: PlacementInput): number {
   return views.reduce((sum, view, index) => {
     const overlapped = spheres.filter(createOcclusionTest(chair, view, OCCLUSION_MARGIN));
-    const isHidden = spheres.some(createOcclusionTest(chair, view));
+    const isHidden = overlapped.some(createOcclusionTest(chair, view));
     const cost = (COST.overlap * overlapped.length) / spheres.length + (isHidden ? COST.occlusion : 0);
     return sum + cost * (index === 0 ? 1 : COST.alternateView);
   }, 0);

@@ -1,5 +1,5 @@
 import { computeBody } from '../body/body';
-import { mapSides } from '../body/geometry';
+import { mapSides, radians } from '../body/geometry';
 import { getBodySpheres, type BodySphere } from '../body/volume';
 import type { Keyframe } from '../motion/keyframes';
 import { createMotion } from '../motion/motion';
@@ -9,10 +9,10 @@ import { adjustGrip, applyChairGrips } from './grips';
 import { placeChair, placeChairUnder, type PlacedChair, type PlacementInput } from './placement';
 import { getHoldingHands, type Support } from './support';
 
-/** Where the motion between two keyframes is sampled. */
-const SAMPLE_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 /** Spheres of one region within a cell of this size, in metres, count as one. */
 const CELL_SIZE = 0.02;
+/** Within this facing she is turned to a corner, and a chair beside her stays square to the room as a barre does. */
+const MAX_EPAULEMENT = radians(50);
 
 /**
  * Places the chair that `support` or a seated pose needs, to suit all of `keyframeLists`. Returns a function that adds
@@ -41,18 +41,18 @@ function memoize(transform: (posture: Posture) => Posture): (posture: Posture) =
   };
 }
 
+/** Samples each keyframe and the midpoint between each two. */
 function sampleMovement(keyframeLists: Keyframe[][], support: Support): Omit<PlacementInput, 'support' | 'views'> {
   const samples = keyframeLists.flatMap((keyframes) => {
     const motion = createMotion(keyframes);
     return keyframes.flatMap((from, index) => {
       const to = keyframes[index + 1] ?? from;
-      return SAMPLE_FRACTIONS.map((fraction) => {
-        const ends = [...(fraction < 1 ? [from] : []), ...(fraction > 0 ? [to] : [])];
-        return {
-          body: motion(from.sec + fraction * (to.sec - from.sec)).body,
-          handsByEnd: ends.map(({ posture }) => getHoldingHands(support, posture.key.pose)),
-        };
+      const createSample = (sec: number, ends: Keyframe[]) => ({
+        body: motion(sec).body,
+        handsByEnd: ends.map(({ posture }) => getHoldingHands(support, posture.key.pose)),
       });
+      if (to.kind === 'held' && to !== from) return [];
+      return [createSample(from.sec, [from]), createSample((from.sec + to.sec) / 2, [from, to])];
     });
   });
 
@@ -66,12 +66,14 @@ function sampleMovement(keyframeLists: Keyframe[][], support: Support): Omit<Pla
       ({ region, side }) => !(side && (region === 'arm' || region === 'hand') && handsByEnd.flat().includes(side)),
     ),
   );
-  return { facing: keyframeLists[0]?.[0]?.posture.facing ?? 0, shoulders, spheres: deduplicateSpheres(spheres) };
+  const firstFacing = keyframeLists[0]?.[0]?.posture.facing ?? 0;
+  const isSquareToRoom = support.hands.length === 1 && Math.abs(firstFacing) <= MAX_EPAULEMENT;
+  return { facing: isSquareToRoom ? 0 : firstFacing, shoulders, spheres: deduplicateSpheres(spheres) };
 }
 
 function deduplicateSpheres(spheres: BodySphere[]): BodySphere[] {
-  const getCell = ({ region, centre }: BodySphere) =>
-    [region, ...centre.clone().divideScalar(CELL_SIZE).round()].join();
+  const getCell = ({ region, centre: { x, y, z } }: BodySphere) =>
+    `${region} ${Math.round(x / CELL_SIZE)} ${Math.round(y / CELL_SIZE)} ${Math.round(z / CELL_SIZE)}`;
   return [...new Map(spheres.map((sphere) => [getCell(sphere), sphere])).values()];
 }
 

@@ -1,25 +1,35 @@
 import { SIDES } from '../body/geometry';
 import { formatRegionName, getBodySpheres } from '../body/volume';
 import { createOcclusionTest, createPenetrationTest } from '../chair/bounds';
-import { listLegViews } from '../chair/cameras';
+import { listLegViews, toSolvedView } from '../chair/cameras';
 import { getGripHand } from '../chair/grips';
 import type { Dance } from '../dance';
 import type { View } from '../performance';
-import { isFromBehind } from '../views';
-import { findViolations, measureDistance, type Measure, type Sample } from './samples';
+import { formatYaws, YAW_STEP } from './readability';
+import { findViolations, measureDistance, sampleKeyframes, type Measure, type Sample } from './samples';
 
 /** A hand that takes or leaves the rail brushes it, so it may go deeper than the rest of her. */
 const MAX_CM = { gripError: 1, penetration: 1, handPenetration: 2 };
 
 /** Reports hands that leave the chair, parts of her that intersect it, and legs that it hides from a camera. */
-export function findChairProblems({ entry, timeline }: Dance, samples: Sample[]): string[] {
+export function findChairProblems(dance: Dance, samples: Sample[]): string[] {
+  const { entry, timeline } = dance;
   return [
     ...findViolations(samples, (sample) => [...measureGripErrors(sample), ...measurePenetration(sample)]),
     ...listLegViews(entry, timeline).flatMap((view) => {
       const problem = findOcclusion(samples, view);
-      return problem ? `${problem} from the camera at yaw ${isFromBehind(entry, view) ? -view.yaw : view.yaw}` : [];
+      if (!problem) return [];
+      return `${problem} at yaw ${toSolvedView(entry, view).yaw}. Try a yaw of ${formatYaws(listClearYaws(dance, view))}`;
     }),
   ];
+}
+
+/** Returns the yaws from which the chair, as it is placed, hides no leg in any key. */
+function listClearYaws(dance: Dance, view: View): number[] {
+  const keys = sampleKeyframes(dance, ['arrival', 'passing']);
+  return Array.from({ length: 360 / YAW_STEP }, (_, index) => (index + 1) * YAW_STEP - 180).filter(
+    (yaw) => !findOcclusion(keys, toSolvedView(dance.entry, { ...view, yaw })),
+  );
 }
 
 function measureGripErrors({ body, chairGrips }: Sample): Measure[] {

@@ -1,5 +1,5 @@
 import { isAirborne, type Movement } from '../../../../content/movement/movement';
-import type { Side } from '../../../../content/movement/pose';
+import type { Pose, Side } from '../../../../content/movement/pose';
 import { computeBody } from '../body/body';
 import { SIDES, wrapAngle } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
@@ -33,9 +33,20 @@ export function findLayoutProblems({ keys, counts, repeats, poster, barre }: Mov
   if (keys.some((key) => isAirborne(key.pose) && (key.hold || key.count === 0 || key.count === counts))) {
     problems.push('a pose with nothing on the floor is a jump: it cannot be held, or begin or end the phrase');
   }
+  keys.forEach(({ count, pose }, index) => {
+    const [before, after] = [keys[index - 1]?.pose ?? pose, pose].map(getOnlyStandingLeg);
+    if (before && after && before !== after) {
+      problems.push(`${formatCount(count)}: she changes legs with no key on both feet or in the air between`);
+    }
+  });
   if (barre && keys.some(({ pose }) => pose.onChair))
     problems.push('a movement cannot have both `barre` and `onChair`');
   return problems;
+}
+
+function getOnlyStandingLeg(pose: Pose): Side | undefined {
+  const standing = SIDES.filter((side) => pose[`${side}Leg`].stance);
+  return standing.length === 1 ? standing[0] : undefined;
 }
 
 /** Reports solved keys that differ from the written ones, and a repeated phrase whose ends do not meet. */

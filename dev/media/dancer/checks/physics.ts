@@ -4,17 +4,8 @@ import { FULL_TURN, SIDES } from '../body/geometry';
 import { computeCentreOfMass } from '../body/mass';
 import { findLowest, formatPartName } from '../body/surface';
 import type { Dance } from '../dance';
-import { createInstant } from '../motion/motion';
 import { findContact, getContactPoint } from '../solver/contacts';
-import {
-  createSample,
-  findViolations,
-  formatCount,
-  measureAngle,
-  measureDistance,
-  type Measure,
-  type Sample,
-} from './samples';
+import { findViolations, measureAngle, measureDistance, sampleKeyframes, type Measure, type Sample } from './samples';
 
 const MAX_CM = { heightError: 1, slide: 1, movePerFrame: 36, velocityChangePerFrame: 16, offBalance: 7 };
 const MAX_DEGREES_PER_FRAME = 75;
@@ -37,11 +28,8 @@ export function findPhysicsProblems(runs: Sample[][]): string[] {
 }
 
 /** Reports keys in which she stops and would fall. */
-export function findBalanceProblems({ sequence }: Dance): string[] {
-  const arrivals = sequence.keyframes
-    .filter(({ kind }) => kind === 'arrival')
-    .map(({ posture }) => createSample(createInstant(posture), formatCount(posture.key.count)));
-  return findViolations(arrivals, (sample) => [
+export function findBalanceProblems(dance: Dance): string[] {
+  return findViolations(sampleKeyframes(dance, ['arrival']), (sample) => [
     measureDistance('her weight falls outside her supports by', computeOverhang(sample), MAX_CM.offBalance),
   ]);
 }

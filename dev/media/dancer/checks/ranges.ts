@@ -3,9 +3,10 @@ import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import { toWorldDirection, radians, toLocalDirection, SIDES, SIGN, Y } from '../body/geometry';
 import { JOINTS, read, type BendJoint } from '../body/joints';
 import { TURNOUT } from '../solver/targetAngles';
+import { getBackBend, getThighSpread } from './measurements';
 import { measureAngle, findViolations, type Measure, type Sample } from './samples';
 
-/** In degrees: the most that a learner of each level is shown. */
+/** In degrees: the maximum that a learner of each level is shown. */
 const LEVEL_RANGES = {
   beginner: {
     legHeight: 60,
@@ -42,57 +43,62 @@ const LEVEL_RANGES = {
   },
 } satisfies Record<Level, Record<string, number>>;
 
-/** In degrees: the most that anyone's joints do. */
+/** In degrees: the anatomical limits. */
 const HUMAN_RANGES = { knee: 162, ankle: 52, ankleRoll: 38, wrist: 112, neck: 65, neckLean: 45, neckTurn: 85 };
 const STRAIGHT_KNEE = radians(30);
 
 export function findRangeProblems(samples: Sample[], level: Level): string[] {
   return findViolations(samples, (sample) => [
-    ...trunkMeasures(sample, level),
-    spreadMeasure(sample, level),
-    ...SIDES.flatMap((side) => limbMeasures(sample, side, level)),
+    ...measureTrunk(sample, level),
+    measureLegSpread(sample, level),
+    ...SIDES.flatMap((side) => measureLimbs(sample, side, level)),
   ]);
 }
 
-function trunkMeasures({ angles }: Sample, level: Level): Measure[] {
-  const most = LEVEL_RANGES[level];
-  const back = (way: keyof BendJoint) => read(angles, JOINTS.lowerBack[way]) + read(angles, JOINTS.upperBack[way]);
-  const neck = (way: keyof BendJoint) => Math.abs(read(angles, JOINTS.head[way]));
+function measureTrunk(sample: Sample, level: Level): Measure[] {
+  const limits = LEVEL_RANGES[level];
+  const getNeckAngle = (axis: keyof BendJoint) => Math.abs(read(sample.angles, JOINTS.head[axis]));
   return [
-    measureAngle('the back arches', -back('forward'), most.arch),
-    measureAngle('the back curls', back('forward'), most.curl),
-    measureAngle('the back bends sideways', Math.abs(back('right')), most.lean),
-    measureAngle('the back twists', Math.abs(back('turn')), most.twist),
-    measureAngle('the neck bends', neck('forward'), HUMAN_RANGES.neck),
-    measureAngle('the neck leans', neck('right'), HUMAN_RANGES.neckLean),
-    measureAngle('the neck turns', neck('turn'), HUMAN_RANGES.neckTurn),
+    measureAngle('the back arches', -getBackBend(sample, 'forward'), limits.arch),
+    measureAngle('the back curls', getBackBend(sample, 'forward'), limits.curl),
+    measureAngle('the back bends sideways', Math.abs(getBackBend(sample, 'right')), limits.lean),
+    measureAngle('the back twists', Math.abs(getBackBend(sample, 'turn')), limits.twist),
+    measureAngle('the neck bends', getNeckAngle('forward'), HUMAN_RANGES.neck),
+    measureAngle('the neck leans', getNeckAngle('right'), HUMAN_RANGES.neckLean),
+    measureAngle('the neck turns', getNeckAngle('turn'), HUMAN_RANGES.neckTurn),
   ];
 }
 
-function spreadMeasure({ body, angles }: Sample, level: Level): Measure {
+function measureLegSpread(sample: Sample, level: Level): Measure {
+  const { body, angles } = sample;
   const [right, left] = [toWorldDirection(body.legs.right.thigh, Y), toWorldDirection(body.legs.left.thigh, Y)];
   const apart = toLocalDirection(body.pelvis, right.clone().sub(left)).normalize();
   const hasStraightLegs = SIDES.every((side) => read(angles, JOINTS.legs[side].knee) < STRAIGHT_KNEE);
   const kind = hasStraightLegs && Math.abs(apart.x) > Math.SQRT1_2 ? 'straddle' : 'split';
-  return measureAngle(`the thighs open in a ${kind} of`, right.angleTo(left), LEVEL_RANGES[level][kind]);
+  return measureAngle(`the thighs open in a ${kind} of`, getThighSpread(sample), LEVEL_RANGES[level][kind]);
 }
 
-function limbMeasures({ angles, body, contacts }: Sample, side: Side, level: Level): Measure[] {
-  const most = LEVEL_RANGES[level];
+function measureLimbs({ angles, body, contacts, chairGrips }: Sample, side: Side, level: Level): Measure[] {
+  const limits = LEVEL_RANGES[level];
   const leg = JOINTS.legs[side];
   const knee = read(angles, leg.knee);
   const measures = [
-    measureAngle(`the ${side} hip bends, less its knee's bend,`, read(angles, leg.forward) - knee, most.hamstring),
-    measureAngle(`the ${side} thigh is behind the line of the pelvis by`, -read(angles, leg.forward), most.hipBack),
+    measureAngle(`the ${side} hip bends, less its knee's bend,`, read(angles, leg.forward) - knee, limits.hamstring),
+    measureAngle(`the ${side} thigh is behind the line of the pelvis by`, -read(angles, leg.forward), limits.hipBack),
     measureAngle(`the ${side} knee bends`, knee, HUMAN_RANGES.knee),
     measureAngle(`the ${side} ankle flexes`, -read(angles, leg.ankle), HUMAN_RANGES.ankle),
     measureAngle(`the ${side} ankle rolls`, Math.abs(read(angles, leg.ankleRoll)), HUMAN_RANGES.ankleRoll),
     measureAngle(`the ${side} wrist bends`, Math.abs(read(angles, JOINTS.arms[side].wrist)), HUMAN_RANGES.wrist),
   ];
   const [support, ...others] = contacts;
-  if (support?.plant?.standing && others.length === 0 && knee < STRAIGHT_KNEE) {
+  const isPropped = others.length > 0 || SIDES.some((hand) => chairGrips[hand]?.surface === 'seat');
+  if (support?.plant?.standing && !isPropped && knee < STRAIGHT_KNEE) {
     measures.push(
-      measureAngle(`the ${side} leg is raised`, toWorldDirection(body.legs[side].thigh, Y).angleTo(Y), most.legHeight),
+      measureAngle(
+        `the ${side} leg is raised`,
+        toWorldDirection(body.legs[side].thigh, Y).angleTo(Y),
+        limits.legHeight,
+      ),
     );
   }
   const print = contacts.find((contact) => contact.plant?.standing && contact.plant.side === side)?.plant;

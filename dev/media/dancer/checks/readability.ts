@@ -32,7 +32,7 @@ const MIN_LIMB_REACH = 0.25;
 const MIN_OPEN_STANCE = 0.24;
 /** When no yaw shows every feature, the view may hide this fraction of them more than the best yaw does. */
 const HIDDEN_RATIO_TOLERANCE = 0.1;
-const YAW_STEP = 5;
+export const YAW_STEP = 5;
 const MAX_YAW_CHANGE = 90;
 
 /** Reports the bent knees, working limbs and open stances that the main camera hides, and the yaws that show them. */
@@ -119,7 +119,7 @@ function listCandidateYaws({ entry, view }: Dance): number[] {
   return Array.from({ length: count }, (_, index) => centre - MAX_YAW_CHANGE + index * YAW_STEP);
 }
 
-function formatYaws(yaws: number[]): string {
+export function formatYaws(yaws: number[]): string {
   const ends = yaws.filter((yaw) => !yaws.includes(yaw + YAW_STEP));
   return yaws
     .filter((yaw) => !yaws.includes(yaw - YAW_STEP))

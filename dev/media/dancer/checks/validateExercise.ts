@@ -93,7 +93,7 @@ function validateMistake(lessonDance: SampledDance, mistake: LessonMistake, maxF
   });
 }
 
-function checkMovement(dance: SampledDance) {
+export function checkMovement(dance: SampledDance) {
   const samples = dance.runs.flat();
   return {
     keys: findKeyProblems(dance),

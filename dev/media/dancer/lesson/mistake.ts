@@ -35,11 +35,12 @@ export function solveMistake({ entry, sequence }: Dance, mistake: LessonMistake)
 }
 
 /** Keeps the chair where it stands in `posture`, so that it does not move between the parts of the lesson. */
-function fixChairPlacement({ barre, keys }: Movement, { chair, origin }: Posture): Barre | undefined {
+function fixChairPlacement(movement: Movement, { chair, origin }: Posture): Barre | undefined {
+  const { barre } = movement;
   if (!barre || !chair) return undefined;
   const position = chair.position.clone().sub(origin);
   const seatDirection = toWorldDirection(chair, Z);
   const facing = MathUtils.radToDeg(Math.atan2(seatDirection.x, seatDirection.z));
-  const [hand] = resolveSupport(barre, keys).hands;
+  const [hand] = resolveSupport(barre, movement).hands;
   return { grip: getBarreGrip(barre), hand, chair: { right: position.x, forward: position.z, facing } };
 }

@@ -30,7 +30,7 @@ const SHALLOW_SLOPE = 0.45;
 const MAX_LIFT_ITERATIONS = 3;
 const DEPTH_TOLERANCE = 0.002;
 
-/** Lifts the free feet and hands that would otherwise pass through the floor. */
+/** Lifts those of `limbs` whose foot or hand would otherwise pass through the floor. */
 export function liftLimbs(angles: Angles, limbs: Limb[]): void {
   // Lifting a foot or hand also tilts it, so some depth can remain for the next iteration.
   for (let iteration = 0; iteration < MAX_LIFT_ITERATIONS; iteration++) {

@@ -9,6 +9,9 @@ import type { Segment } from './easing';
 
 const ITERATION_COUNT = 16;
 const MIN_KNEE_CHANGE = radians(5);
+const MAX_BRUSHING_KNEE = radians(30);
+/** A thigh that goes from this far in front to this far behind swings through first position. */
+const MIN_SWING = radians(30);
 
 export function getFreeLegs(contacts: Contact[]): Side[] {
   return getFreeSides(contacts, 'Leg');
@@ -23,12 +26,12 @@ export function applyFloorConstraints(blended: Angles, contacts: Contact[], segm
   const exempt = [...legs.map((side) => `${side}Foot` as const), ...arms.map((side) => `${side}Hand` as const)];
   const angles = solveConstraints(
     blended,
-    getGiveBetweenKeys(segment),
+    getComplianceBetweenKeys(segment),
     { contacts: supports, exempt },
     ITERATION_COUNT,
   );
   if (isOnFeet(segment)) {
-    for (const side of legs) brushFloor(angles, side);
+    for (const side of legs.filter((free) => isBrushing(segment, free))) brushFloor(angles, side);
   }
   liftLimbs(angles, [...legs.map((side) => `${side}Leg` as const), ...arms.map((side) => `${side}Arm` as const)]);
   return angles;
@@ -38,12 +41,26 @@ function getFreeSides(contacts: Contact[], kind: 'Leg' | 'Arm'): Side[] {
   return SIDES.filter((side) => !contacts.some(({ limb, bearsWeight }) => bearsWeight && limb === `${side}${kind}`));
 }
 
+/**
+ * A foot brushes along the floor to or from a stance, on a straight leg, or in a swing through first. A leg that bends or
+ * unfolds in the air keeps its foot pointed, and is lifted over the floor instead.
+ */
+function isBrushing({ from, to }: Segment, side: Side): boolean {
+  const postures = [from.posture, to.posture];
+  return (
+    postures.some(({ key }) => key.pose[`${side}Leg`].floor === 'sole') ||
+    postures.every(({ angles }) => read(angles, JOINTS.legs[side].knee) < MAX_BRUSHING_KNEE) ||
+    read(from.posture.angles, JOINTS.legs[side].forward) * read(to.posture.angles, JOINTS.legs[side].forward) <
+      -(MIN_SWING ** 2)
+  );
+}
+
 function isOnFeet({ from, to }: Segment): boolean {
   return [from, to].every(({ posture }) => posture.contacts.every(({ part }) => part.endsWith('Foot')));
 }
 
 /** Between keys every joint keeps close to its path, and the pelvis closest. */
-function getGiveBetweenKeys(segment: Segment): number[] {
+function getComplianceBetweenKeys(segment: Segment): number[] {
   const { from, to } = segment;
   const compliance = from.posture.compliance.map((amount, joint) =>
     Math.min(COMPLIANCE.easy, Math.max(amount, read(to.posture.compliance, joint))),

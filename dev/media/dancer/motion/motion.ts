@@ -13,7 +13,7 @@ import { getFreeLegs, applyFloorConstraints } from './grounding';
 import type { Keyframe } from './keyframes';
 import { applySpotting, findSpottedTurns } from './spotting';
 import { interpolatePosition, interpolateContacts } from './supports';
-import { getFlightPosition, liftSteppingLimbs, applyArcPath } from './technique';
+import { getFlightPosition, liftSteppingLimbs, applyArcPath, openTravellingHand } from './trajectories';
 
 type Solution = Pick<Posture, 'angles' | 'contacts' | 'chair' | 'chairGrips'>;
 
@@ -31,7 +31,7 @@ interface Track {
   getSegment: (sec: number) => Segment;
 }
 
-const LEG_HOLDS = ['thigh', 'knee', 'shin', 'ankle', 'foot', 'leg'];
+const LEG_HOLDS = ['thigh', 'knee', 'shin', 'calf', 'ankle', 'foot', 'leg'];
 
 export function createInstant({ angles, contacts, chair, chairGrips }: Solution): Instant {
   return { angles, contacts, chair, chairGrips, body: computeBody(angles) };
@@ -83,6 +83,7 @@ export function createMotion(keyframes: Keyframe[]): Motion {
       root.x,
     );
     liftSteppingLimbs(blended, segment);
+    for (const side of SIDES) openTravellingHand(blended, side, armTracks[side].getSegment(sec));
     const turn = spottedTurns.find((candidate) => candidate.from.sec < sec && sec < candidate.to.sec);
     if (turn) applySpotting(blended, turn);
 
@@ -93,7 +94,7 @@ export function createMotion(keyframes: Keyframe[]): Motion {
     return { angles, contacts, chair: from.chair, chairGrips };
   };
 
-  // Framing, both sides and the checks all ask for the same frames.
+  // Framing, both sides and the checks all request the same frames.
   const solutions = new Map<string, Solution>();
   let latest: Instant | undefined;
   return (sec) => {

@@ -3,10 +3,10 @@ import { Y } from '../body/geometry';
 import { getJointOffset, computeCentroid, findContact, keepOneTrunkAnchor, type Contact } from '../solver/contacts';
 import { getRootPosition, type Posture } from '../solver/posture';
 
-/** A support that has further than this to go is picked up. */
+/** A contact that moves further than this, in metres, is lifted. */
 export const MIN_STEP_DISTANCE = 0.04;
 
-/** The contacts that last from one posture to the next, each as it is at both ends. */
+/** Returns each contact that both postures have, as a pair of its two states. */
 export function getSharedContacts(from: Posture, to: Posture): [Contact, Contact][] {
   return to.contacts.flatMap((after): [Contact, Contact][] => {
     const before = findContact(from.contacts, after);
@@ -14,17 +14,17 @@ export function getSharedContacts(from: Posture, to: Posture): [Contact, Contact
   });
 }
 
-/** How far a support moves. A foot that only pivots, on its ball or its heel, does not. */
+/** Returns 0 for a foot that only pivots on its ball or heel. */
 export function getContactDisplacement(before: Contact, after: Contact): number {
   if (!before.anchor || !after.anchor) return 0;
-  const moved = after.anchor.clone().sub(before.anchor);
-  const atSpot = moved.length();
-  if (!before.plant || !after.plant) return atSpot;
-  moved.add(getJointOffset({ ...after.plant, raise: 0 })).sub(getJointOffset({ ...before.plant, raise: 0 }));
-  return Math.min(atSpot, moved.length());
+  const displacement = after.anchor.clone().sub(before.anchor);
+  const anchorDistance = displacement.length();
+  if (!before.plant || !after.plant) return anchorDistance;
+  displacement.add(getJointOffset({ ...after.plant, raise: 0 })).sub(getJointOffset({ ...before.plant, raise: 0 }));
+  return Math.min(anchorDistance, displacement.length());
 }
 
-/** The soles and palms that are lifted on the way. */
+/** Returns the soles and palms that are lifted between the postures. */
 export function getSteppingContacts(from: Posture, to: Posture): Contact[] {
   if (from.facing !== to.facing && !to.key.steps) return [];
   return getSharedContacts(from, to)
@@ -33,12 +33,12 @@ export function getSteppingContacts(from: Posture, to: Posture): Contact[] {
     .filter(({ limb }) => !to.key.slides?.some((sliding) => sliding === limb));
 }
 
-/** What stays on the floor on the way between two postures, and where. */
+/** Returns the contacts that stay on the floor between the postures. */
 export function interpolateContacts(from: Posture, to: Posture, progress: number): Contact[] {
   const stepping = getSteppingContacts(from, to);
   const blended = getSharedContacts(from, to)
     .filter(([, after]) => !stepping.includes(after))
-    .map(([before, after]) => ({
+    .map(([before, after]): Contact => ({
       ...after,
       bearsWeight: before.bearsWeight && after.bearsWeight,
       anchor: before.anchor && after.anchor && interpolatePosition(before.anchor, after.anchor, from, to, progress),
@@ -54,7 +54,7 @@ export function interpolateContacts(from: Posture, to: Posture, progress: number
   return keepOneTrunkAnchor(blended);
 }
 
-/** Moves a point between two postures. In a turn it circles her supports instead of cutting across. */
+/** Interpolates from `start` to `end`. In a turn the path is an arc round her contacts. */
 export function interpolatePosition(
   start: Vector3,
   end: Vector3,
@@ -65,10 +65,10 @@ export function interpolatePosition(
   const turn = to.facing - from.facing;
   if (turn === 0) return start.clone().lerp(end, progress);
   const stepping = getSteppingContacts(from, to);
-  const spots = getSharedContacts(from, to).flatMap(([{ anchor }, after]) =>
+  const anchors = getSharedContacts(from, to).flatMap(([{ anchor }, after]) =>
     anchor && after.anchor && !stepping.includes(after) ? anchor : [],
   );
-  const pivot = spots.length > 0 ? computeCentroid(spots) : getRootPosition(from);
+  const pivot = anchors.length > 0 ? computeCentroid(anchors) : getRootPosition(from);
   const unturned = end.clone().sub(pivot).applyAxisAngle(Y, -turn);
   return start
     .clone()

@@ -2,7 +2,7 @@ import type { Pose, Side } from '../../../../content/movement/pose';
 import { SIDES } from '../body/geometry';
 import { JOINTS, createJointArray } from '../body/joints';
 
-/** How readily a joint leaves its written angle so that her supports can meet the floor. */
+/** The standard deviation of a joint from its written angle, in radians, when the constraints pull on it. */
 export const COMPLIANCE = { firm: 0.01, slight: 0.05, easy: 0.2, free: 1.5 };
 /** A limb written straighter than this is meant to look straight. */
 const STRAIGHT_DEGREES = 12;
@@ -14,7 +14,7 @@ export function getCompliance(pose: Pose): number[] {
 
   set(COMPLIANCE.free, root.x, root.y, root.z);
   set(COMPLIANCE.firm, ...[pelvis, lowerBack, upperBack].flatMap((bend) => Object.values(bend)));
-  set(tiltGive(pose), root.pitch);
+  set(getTiltCompliance(pose), root.pitch);
   if (pose.lying) set(COMPLIANCE.easy, head.forward, head.right);
   if (pose.on?.includes('hips') && leansOnArms(pose))
     set(COMPLIANCE.slight, lowerBack.forward, lowerBack.right, upperBack.forward);
@@ -25,7 +25,7 @@ export function getCompliance(pose: Pose): number[] {
     const isPlaced = stance !== undefined || toeAt !== undefined;
     set(isPlaced ? COMPLIANCE.free : COMPLIANCE.easy, leg.forward, leg.out);
     set(isPlaced ? COMPLIANCE.free : COMPLIANCE.slight, leg.twist);
-    set(kneeGive(pose, side), leg.knee);
+    set(getKneeCompliance(pose, side), leg.knee);
 
     const arm = JOINTS.arms[side];
     set(2 * COMPLIANCE.easy, arm.forward, arm.out, arm.wrist);
@@ -39,15 +39,15 @@ function leansOnArms({ rightArm, leftArm }: Pose): boolean {
   return [rightArm, leftArm].some(({ floor }) => floor !== undefined && floor !== 'resting');
 }
 
-/** She tips as a whole only when she is propped at both ends. */
-function tiltGive(pose: Pose): number {
+/** The whole body may pitch only when it is supported at both ends. */
+function getTiltCompliance(pose: Pose): number {
   const restsOnTrunk = pose.on?.some((part) => part !== 'hips') ?? false;
   if (!restsOnTrunk && !leansOnArms(pose)) return COMPLIANCE.firm;
   return pose.lying ? COMPLIANCE.free : COMPLIANCE.easy;
 }
 
-function kneeGive(pose: Pose, side: Side): number {
-  const { stance, toeAt, floor, knee = 0 } = pose[`${side}Leg`];
-  if (toeAt || floor === 'shin') return COMPLIANCE.free;
+function getKneeCompliance(pose: Pose, side: Side): number {
+  const { stance, toeAt, floor, isKneeFree, knee = 0 } = pose[`${side}Leg`];
+  if (toeAt || isKneeFree || floor === 'shin') return COMPLIANCE.free;
   return stance || knee < STRAIGHT_DEGREES ? COMPLIANCE.firm : COMPLIANCE.easy;
 }

@@ -12,7 +12,7 @@ const DEMI_POINTE_DEGREES = 52;
 const FINGERTIPS_DEGREES = 65;
 const TRUNK_BONES = { hips: 'pelvis', waist: 'waist', shoulders: 'blades', head: 'head' } as const;
 
-/** A sole or palm laid on the floor. */
+/** A sole or palm planted on the floor. */
 export interface Plant {
   kind: 'sole' | 'palm';
   side: Side;
@@ -28,34 +28,34 @@ export interface Plant {
 
 type PlantOrientation = Pick<Plant, 'kind' | 'heading' | 'raise'>;
 
-/** A part of her that is on the floor. */
+/** A body part that touches the floor or a chair's seat. */
 export interface Contact {
   part: Part;
   limb: Limb | 'trunk';
   getLink: (body: Body) => Link;
-  /** What bears weight stays put, and the rest may glide. */
+  /** A weight-bearing contact is anchored, and any other may slide. */
   bearsWeight: boolean;
   plant?: Plant;
   /** The height of the surface, when it is not the floor. */
   height?: number;
-  /** Where it is pinned: under the ball of a foot, the fingertips of a hand, or else the joint. */
+  /** The anchored point: under the ball of a foot, the fingertips of a hand, or else the joint. */
   anchor?: Vector3;
 }
 
 export function createContacts(pose: Pose, level: Level, facing: number): Contact[] {
   return [
-    ...(pose.on ?? []).map((part) => trunkContact(part, pose)),
-    ...SIDES.toReversed().flatMap((side) => legContacts(pose, side, level, facing)),
-    ...SIDES.flatMap((side) => armContacts(pose, side, facing)),
+    ...(pose.on ?? []).map((part) => createTrunkContact(part, pose)),
+    ...SIDES.toReversed().flatMap((side) => createLegContacts(pose, side, level, facing)),
+    ...SIDES.flatMap((side) => createArmContacts(pose, side, facing)),
   ];
 }
 
-function trunkContact(part: TrunkPart, { onChair }: Pose): Contact {
+function createTrunkContact(part: TrunkPart, { onChair }: Pose): Contact {
   const height = onChair && CHAIR_DIMENSIONS.seatHeight;
   return { part, limb: 'trunk', getLink: (body) => body[TRUNK_BONES[part]], bearsWeight: true, height };
 }
 
-function legContacts(pose: Pose, side: Side, level: Level, facing: number): Contact[] {
+function createLegContacts(pose: Pose, side: Side, level: Level, facing: number): Contact[] {
   const limb = `${side}Leg` as const;
   const leg = pose[limb];
   const foot: Contact = { part: `${side}Foot`, limb, getLink: (body) => body.legs[side].foot, bearsWeight: false };
@@ -69,7 +69,7 @@ function legContacts(pose: Pose, side: Side, level: Level, facing: number): Cont
   return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, standing, kneeOffset } }];
 }
 
-function armContacts(pose: Pose, side: Side, facing: number): Contact[] {
+function createArmContacts(pose: Pose, side: Side, facing: number): Contact[] {
   const limb = `${side}Arm` as const;
   const { floor, fingersToward } = pose[limb];
   const hand: Contact = { part: `${side}Hand`, limb, getLink: (body) => body.arms[side].hand, bearsWeight: false };
@@ -91,7 +91,7 @@ export function getPlantRotation({ kind, heading, raise }: PlantOrientation): Qu
     : createRotation(Y, heading + Math.PI).multiply(createRotation(X, Math.PI / 2 - raise));
 }
 
-/** From a plant's spot to its ankle or wrist. */
+/** Returns the offset from a plant's anchor to its ankle or wrist. */
 export function getJointOffset(plant: PlantOrientation): Vector3 {
   const { ball } = PROPORTIONS;
   const rotation = getPlantRotation(plant);
@@ -103,7 +103,7 @@ export function getJointOffset(plant: PlantOrientation): Vector3 {
   return new Vector3(0, HEEL.down, HEEL.back).applyQuaternion(rotation).add(heel);
 }
 
-/** Where the contact is on the floor in this body. */
+/** Returns the point of the floor under the contact in `body`. */
 export function getContactPoint({ getLink, plant }: Contact, body: Body): Vector3 {
   const joint = getLink(body).position.clone();
   return (plant ? joint.sub(getJointOffset(plant)) : joint).setY(0);
@@ -113,7 +113,7 @@ export function findContact(contacts: Contact[], { part }: Pick<Contact, 'part'>
   return contacts.find((contact) => contact.part === part);
 }
 
-/** The spine shortens as it curls, so only one part of the trunk can be pinned. */
+/** The spine shortens as it curls, so only one part of the trunk can be anchored. */
 export function keepOneTrunkAnchor(contacts: Contact[]): Contact[] {
   const pinned = contacts.find(({ limb, anchor }) => limb === 'trunk' && anchor);
   return contacts.map((contact) =>

@@ -19,8 +19,8 @@ export interface Balance {
   maxMassOffset: number;
 }
 
-/** On a flat foot her plumb line is this far in front of the ankle, in metres, whatever the turnout. */
-const PLUMB_LINE_FORWARD = 0.05;
+/** In metres, whatever the turnout: how far her plumb line is in front of a flat foot's ankle or a raised foot's ball. */
+const PLUMB_LINE_FORWARD = { ankle: 0.05, ball: 0.018 };
 /** With the heel raised by this angle, in radians, all her weight is on the ball of the foot. */
 const BALL_SUPPORT_RAISE = 0.35;
 /**
@@ -83,8 +83,11 @@ export function computeBalance(
     if (!plant?.standing || !anchor) return undefined;
     // Above 1 when the forefoot is lifted, which moves her weight towards the heel.
     const flatness = MathUtils.clamp(1 - plant.raise / BALL_SUPPORT_RAISE, 0, 1.8);
-    const ballToPlumbLine = new Vector3(0, 0, PLUMB_LINE_FORWARD).applyAxisAngle(Y, facing).sub(getAnkleToBall(plant));
-    return anchor.clone().addScaledVector(ballToPlumbLine, flatness);
+    const forward = MathUtils.lerp(PLUMB_LINE_FORWARD.ball, PLUMB_LINE_FORWARD.ankle, flatness);
+    return new Vector3(0, 0, forward)
+      .applyAxisAngle(Y, facing)
+      .add(anchor)
+      .addScaledVector(getAnkleToBall(plant), -flatness);
   });
   if (right && left) return { point: left.lerp(right, weightOnRight), maxMassOffset: 0 };
   const inward = new Vector3(right ? -ONE_LEG.inward : ONE_LEG.inward, 0, 0).applyAxisAngle(Y, facing);

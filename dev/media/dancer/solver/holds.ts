@@ -21,12 +21,13 @@ const ELBOW_COSINE = { min: -0.92, max: 0.98 };
 const MAX_WRIST_BEND = 0.9;
 const SAMPLES_PER_LEG_SECTION = 40;
 const REACH_ITERATION_COUNT = 3;
+const REACH_TOLERANCE = 0.003;
 /** The least height of a palm or an elbow, in metres. */
 const MIN_HEIGHT = 0.03;
 
 const GRIP_SITES: Record<FixedHold, (body: Body, side: Side) => GripSite> = {
   hip: ({ sacrum }) => [sacrum, [0.135, 0.035, 0.015], [-1, -0.3, 0]],
-  belly: ({ loins }) => [loins, [0.05, -0.02, 0.088], [0, 0, -1]],
+  belly: ({ loins }) => [loins, [0.085, -0.02, 0.076], [-0.3, 0, -1]],
   ribs: ({ waist }) => [waist, [0.1, 0.01, 0.07], [-0.6, 0, -1]],
   chest: ({ blades }) => [blades, [0.02, -0.02, 0.11], [0, 0, -1]],
   lowerBack: ({ sacrum }) => [sacrum, [0.06, 0.02, -0.095], [0, 0, 1]],
@@ -133,7 +134,9 @@ export function reachGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3
     const body = computeBody(angles);
     const { point } = grip(body);
     point.y = Math.max(point.y, MIN_HEIGHT);
-    reachWrist(angles, body, side, point.sub(getPalmPosition(body, side)).add(body.arms[side].hand.position), elbow);
+    const error = point.sub(getPalmPosition(body, side));
+    reachWrist(angles, body, side, body.arms[side].hand.position.clone().add(error), elbow);
+    if (error.length() < REACH_TOLERANCE) return;
   }
 }
 

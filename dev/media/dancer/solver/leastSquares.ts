@@ -1,68 +1,69 @@
 import { add, read, type Angles } from '../body/joints';
 
-/** Something that should be zero, how much of it is tolerable, and how each joint changes it. */
+/** A constraint's `error`, its standard deviation, and its derivative by each joint. */
 export interface Residual {
   error: number;
   tolerance: number;
   gradient: number[];
 }
 
-const LONGEST_STEP = 0.35;
-const SETTLED_STEP = 0.002;
+const MAX_STEP = 0.35;
+const CONVERGED_STEP = 0.002;
 /** A good step along a curved constraint first leaves it a little, and the next one comes back. */
-const TOLERATED_SETBACK = 4;
+const MAX_COST_RATIO = 4;
 
 /**
- * The angles nearest to `target` that meet the demands, where a joint with more `compliance` strays more readily.
- * Gauss-Newton, solved for the demands' multipliers because there are fewer demands than joints.
+ * The angles nearest to `target` that minimize the residuals, where a joint with more `compliance` deviates more.
+ * Gauss-Newton, solved for the residuals' multipliers because there are fewer residuals than joints.
  */
 export function solveAngles(
   target: Angles,
   compliance: number[],
-  getDemands: (angles: Angles) => Residual[],
-  rounds: number,
+  getResiduals: (angles: Angles) => Residual[],
+  maxIterations: number,
 ): Angles {
-  const evaluateAngles = (angles: Angles) => {
-    const demands = getDemands(angles);
-    const deviations = angles.map((angle, joint) => angle - read(target, joint));
-    const demandCost = demands.reduce((sum, { error, tolerance }) => sum + (error / tolerance) ** 2, 0);
-    const jointCost = deviations.reduce(
-      (sum, amount, joint) => sum + (amount && amount / read(compliance, joint)) ** 2,
-      0,
-    );
-    return { angles, demands, deviations, cost: demandCost + jointCost };
-  };
-
-  let best = evaluateAngles(target);
-  let step = computeStep(best.demands, best.deviations, compliance);
-  let stride = LONGEST_STEP;
-  for (let round = 0; round < rounds; round++) {
+  let best = evaluateAngles(target, target, compliance, getResiduals(target));
+  let step = computeStep(best.residuals, best.deviations, compliance);
+  let trustRadius = MAX_STEP;
+  for (let iteration = 0; iteration < maxIterations; iteration++) {
     const size = Math.max(...step.map(Math.abs));
-    const scale = Math.min(1, stride / size);
+    const scale = Math.min(1, trustRadius / size);
     const angles = best.angles.map((angle, joint) => angle + scale * read(step, joint));
-    if (size * scale < SETTLED_STEP) return angles;
-    const trial = evaluateAngles(angles);
-    const isBetter = trial.cost < best.cost * TOLERATED_SETBACK;
-    stride = trial.cost < best.cost ? Math.min(LONGEST_STEP, stride * 1.5) : (size * scale) / 2;
-    if (!isBetter) continue;
+    if (size * scale < CONVERGED_STEP) return angles;
+    const trial = evaluateAngles(angles, target, compliance, getResiduals(angles));
+    const isAccepted = trial.cost < best.cost * MAX_COST_RATIO;
+    trustRadius = trial.cost < best.cost ? Math.min(MAX_STEP, trustRadius * 1.5) : (size * scale) / 2;
+    if (!isAccepted) continue;
     best = trial;
-    step = computeStep(best.demands, best.deviations, compliance);
+    step = computeStep(best.residuals, best.deviations, compliance);
   }
   return best.angles;
 }
 
-function computeStep(demands: Residual[], deviations: number[], compliance: number[]): number[] {
-  const matrix = demands.map(({ gradient, tolerance }, index) => {
-    const row = demands.slice(0, index + 1).map((other) => computeWeightedDot(gradient, other.gradient, compliance));
+function evaluateAngles(angles: Angles, target: Angles, compliance: number[], residuals: Residual[]) {
+  const deviations = [...angles];
+  let cost = 0;
+  for (const { error, tolerance } of residuals) cost += (error / tolerance) ** 2;
+  for (let joint = 0; joint < angles.length; joint++) {
+    const deviation = (angles[joint] ?? 0) - (target[joint] ?? 0);
+    deviations[joint] = deviation;
+    if (deviation !== 0) cost += (deviation / read(compliance, joint)) ** 2;
+  }
+  return { angles, residuals, deviations, cost };
+}
+
+function computeStep(residuals: Residual[], deviations: number[], compliance: number[]): number[] {
+  const matrix = residuals.map(({ gradient, tolerance }, index) => {
+    const row = residuals.slice(0, index + 1).map((other) => computeWeightedDot(gradient, other.gradient, compliance));
     add(row, index, tolerance ** 2);
     return row;
   });
   const multipliers = solveSymmetric(
     matrix,
-    demands.map(({ gradient, error }) => dot(gradient, deviations) - error),
+    residuals.map(({ gradient, error }) => dot(gradient, deviations) - error),
   );
   const step = deviations.map((amount) => -amount);
-  demands.forEach(({ gradient }, index) => {
+  residuals.forEach(({ gradient }, index) => {
     const multiplier = read(multipliers, index);
     for (let joint = 0; joint < step.length; joint++) {
       const slope = gradient[joint] ?? 0;

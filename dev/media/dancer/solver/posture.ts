@@ -9,7 +9,7 @@ import { findLowest, getUndersides } from '../body/surface';
 import type { ChairGrips } from '../chair/grips';
 import { PROPORTIONS, type Chair } from '../skeleton';
 import { getCompliance } from './compliance';
-import { solveConstraints, type ToeTouch } from './constraints';
+import { solveConstraints, type Constraints, type ToeTouch } from './constraints';
 import { createContacts, getContactPoint, type Contact } from './contacts';
 import { computeBalance, computeFooting, type Footing } from './footing';
 import { applyGrip, createGrip, type Grip } from './holds';
@@ -33,13 +33,18 @@ const TILT_TOLERANCE = 0.01;
 /** From the axis of the supporting shin to the toes, in metres outward and forward. */
 const TOE_OFFSETS = { front: [0.01, 0.055], side: [0.05, 0.015], back: [0.01, -0.06] } as const;
 
-export function solvePosture(key: Key, level: Level, previous?: Posture): Posture {
+/** `balanceOffset` moves her off balance, as when she pushes into a travelling jump. */
+export function solvePosture(key: Key, level: Level, previous?: Posture, balanceOffset = new Vector3()): Posture {
   const { pose } = key;
   const turn = (key.turn ?? 0) + (pose.facing ?? 0) - (previous?.key.pose.facing ?? 0);
   const facing = (previous?.facing ?? 0) + radians(turn);
   const footing = computeFooting(key, createContacts(pose, level, facing), facing, previous);
   const compliance = getCompliance(pose);
-  const { targetAngles, angles } = solveSupports(pose, level, footing, compliance, previous);
+  const balance = computeBalance(pose, footing);
+  balance?.point.add(balanceOffset);
+  const constraints = { contacts: footing.contacts, toeTouches: getToeTouches(pose, level), balance };
+  const position = balance?.point ?? (previous ? getRootPosition(previous) : new Vector3());
+  const { targetAngles, angles } = solveSupports(pose, level, { position, facing }, compliance, constraints);
   const grips = mapSides((side) => solveHold(angles, pose, side));
   const body = computeBody(angles);
   const contacts = footing.contacts.map((contact): Contact =>
@@ -52,17 +57,16 @@ export function solvePosture(key: Key, level: Level, previous?: Posture): Postur
 function solveSupports(
   pose: Pose,
   level: Level,
-  footing: Footing,
+  { position, facing }: { position: Vector3; facing: number },
   compliance: number[],
-  previous: Posture | undefined,
+  constraints: Constraints,
 ) {
-  const { contacts, facing } = footing;
-  const constraints = { contacts, toeTouches: getToeTouches(pose, level), balance: computeBalance(pose, footing) };
   const { x, y, z, pitch } = JOINTS.root;
   let tilt = 0;
   for (let pass = 1; ; pass++) {
     const targetAngles = computeTargetAngles(pose, level, facing, tilt);
-    for (const joint of [x, z]) targetAngles[joint] = read(previous?.angles ?? [], joint);
+    targetAngles[x] = position.x;
+    targetAngles[z] = position.z;
     targetAngles[y] = -findLowest(getUndersides(computeBody(targetAngles))).point.y;
     const angles = solveConstraints(targetAngles, compliance, constraints, MAX_ITERATIONS);
     const tiltChange = read(angles, pitch) - read(targetAngles, pitch);
@@ -71,7 +75,7 @@ function solveSupports(
   }
 }
 
-export function getToeTouches(pose: Pose, level: Level): ToeTouch[] {
+function getToeTouches(pose: Pose, level: Level): ToeTouch[] {
   return SIDES.flatMap((side) => {
     const leg = pose[`${side}Leg`];
     if (!leg.toeAt) return [];

@@ -21,7 +21,7 @@ import { aimArm, turnPalm } from './extremities';
 export const TURNOUT: Record<Level, number> = { beginner: 45, intermediate: 56, advanced: 66 };
 /** A leg that bears no weight turns out further. */
 const WORKING_TURNOUT_BONUS = 12;
-const ANKLE = { pointed: 62, flexed: 22 };
+export const ANKLE = { pointed: 62, flexed: 22 };
 const TOES = { pointed: 26, flexed: 55 };
 /** The shoulder blade rides up with an arm that is raised overhead. */
 const OVERHEAD_SHRUG = 0.45;
@@ -46,6 +46,8 @@ export function computeTargetAngles(pose: Pose, level: Level, facing: number, ti
   angles[JOINTS.root.pitch] = radians(lying?.pitch) + tilt;
   angles[JOINTS.root.roll] = radians(lying?.roll);
   for (const name of ['pelvis', 'lowerBack', 'upperBack', 'head'] as const) setBend(angles, JOINTS[name], pose[name]);
+  angles[JOINTS.eyes.forward] = radians(pose.eyes?.forward);
+  angles[JOINTS.eyes.turn] = radians(pose.eyes?.turn);
   add(angles, JOINTS.pelvis.forward, -radians(pose.tuck));
   add(angles, JOINTS.lowerBack.forward, radians(pose.tuck));
 
