@@ -47,7 +47,10 @@ export default defineConfig(
         'error',
         {
           patterns: [
-            { regex: '^(?!\\.|valibot$|fast-deep-equal$|moment$|fuse\\.js$|node-diff3$)', message: 'Rules stay pure.' },
+            {
+              regex: '^(?!\\.|valibot$|fast-deep-equal$|moment$|fuse\\.js$|@orama/|node-diff3$)',
+              message: 'Rules stay pure.',
+            },
           ],
         },
       ],

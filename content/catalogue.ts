@@ -6,7 +6,7 @@ import { resolveEasierVariant } from './easierVariant';
 import type { ExerciseEntry, Translations } from './entry';
 import { EXERCISE_ENTRIES } from './exercises';
 import type { LessonMistake } from './lesson';
-import { formatPianoId, getCoverId, getVariantMediaIds } from './mediaIds';
+import { formatPianoId, getCoverId, getTermPictureId, getVariantMediaIds } from './mediaIds';
 import { MUSIC_STYLES } from './music';
 import { PROGRAMME_ENTRIES } from './programmes';
 import type { ProgrammeEntry } from './programmes/entry';
@@ -88,8 +88,8 @@ function buildTerm(entry: (typeof TERM_ENTRIES)[number], rank: number): Authored
     pronunciation: { en: '' },
     prerequisiteIds: [],
     ...entry,
-    pictureId: `term-${entry.id}`,
-    lessonId: null,
+    pictureId: getTermPictureId(entry.id),
+    lessonId: EXERCISE_ENTRIES.find(({ id }) => id === `${entry.id}-lesson`)?.id ?? null,
     rank,
   };
 }

@@ -11,6 +11,7 @@ export const getVideoId = (exerciseId: string) => `video-${exerciseId}`;
 export const getPosterId = (exerciseId: string) => `poster-${exerciseId}`;
 export const getVoiceId = (exerciseId: string, language: Language) => `voice-${language}-${exerciseId}`;
 export const getCoverId = (programmeId: string) => `cover-${programmeId}`;
+export const getTermPictureId = (termId: string) => `term-${termId}`;
 
 /** The media of one variant. An easier variant's ids are those of an exercise named `easier-ID`. */
 export function getVariantMediaIds({ id, standard, movement }: ExerciseEntry) {

@@ -5,22 +5,24 @@ import { Screen } from '../components/common/Screen';
 import { ExerciseBrowser } from '../components/library/ExerciseBrowser';
 import { ExerciseRow } from '../components/library/ExerciseRow';
 import { ExerciseSheet } from '../components/library/ExerciseSheet';
+import { HiddenBadge } from '../components/library/HiddenBadge';
 import { LibraryShortcuts } from '../components/library/LibraryShortcuts';
 import { canPlayExercise } from '../domain/access';
 import type { Exercise } from '../domain/catalogue/exercise';
 import { useCatalogue } from '../hooks/catalogue/useCatalogue';
 import { useHasPremium } from '../hooks/subscription/useEntitlement';
+import { useAppSelector } from '../state/hooks';
+import { selectHiddenExerciseIds } from '../state/selectors/learner';
 
 export function LibraryScreen() {
   const { t } = useTranslation();
   const premium = useHasPremium();
   const { goals, specials } = useCatalogue();
   const hasCatalogue = goals.length + specials.length > 0;
-  const [viewing, setViewing] = useState<Exercise | null>(null);
+  const hiddenExerciseIds = useAppSelector(selectHiddenExerciseIds);
+  const [selectedExercise, setSelectedExercise] = useState<Exercise | null>(null);
   return (
     <Screen title={t('library.title')} scroll={!hasCatalogue}>
-      {/* The glossary is bundled, so it is reachable before any catalogue has loaded. */}
-      {!hasCatalogue && <LibraryShortcuts />}
       <CatalogueGate>
         <ExerciseBrowser
           intro={<LibraryShortcuts />}
@@ -28,12 +30,13 @@ export function LibraryScreen() {
             <ExerciseRow
               exercise={exercise}
               locked={!canPlayExercise(exercise, premium)}
-              onPress={() => setViewing(exercise)}
+              note={hiddenExerciseIds.has(exercise.id) && <HiddenBadge />}
+              onPress={() => setSelectedExercise(exercise)}
             />
           )}
         />
       </CatalogueGate>
-      {viewing && <ExerciseSheet exercise={viewing} onClose={() => setViewing(null)} />}
+      {selectedExercise && <ExerciseSheet exercise={selectedExercise} onClose={() => setSelectedExercise(null)} />}
     </Screen>
   );
 }

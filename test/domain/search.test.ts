@@ -1,124 +1,175 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { NO_FILTERS, passes } from '../../src/domain/search/filters';
-import { createSearch } from '../../src/domain/search/search';
-import { createExercise } from '../support/builders';
+import { createExerciseSearch } from '../../src/domain/search/exerciseSearch';
+import { listFilterSteps, matchesFilters, NO_FILTERS } from '../../src/domain/search/filters';
+import { createTermSearch } from '../../src/domain/search/termSearch';
+import { createAuthoredExercise, createAuthoredTerm, createCatalogue, createExercise } from '../support/builders';
 
-const named = (id, [en, nl, ru], traits = {}) => createExercise({ id, title: { en, nl, ru }, ...traits });
-const exercises = [
-  named('tendu-plie', ['Tendu with a soft plié', 'Tendu met een zachte plié', 'Батман тандю с плие']),
-  named('demi', ['Demi-plié', 'Demi-plié', 'Деми-плие'], { aliases: ['полуприседание'] }),
-  named('grand', ['Grand plié in second', 'Grand plié in de tweede', 'Гран плие во второй позиции']),
-  named('plank', ['Dancer’s plank', 'Kleine plank', 'Планка'], { bodyParts: ['core', 'back'] }),
-  named('arch', ['Upper back arch', 'Boog van de bovenrug', 'Лёгкий прогиб'], { bodyParts: ['back'] }),
-  named('side', ['Side split', 'Zijspagaat', 'Поперечный шпагат']),
-  named('front', ['Front split', 'Spagaat', 'Продольный шпагат']),
-  named('rond', ['Rond de jambe'], { aliases: ['leg circles'] }),
-];
-const search = createSearch(exercises, (part) => part);
-const found = (text) => search(text).map(({ id }) => id);
+const createTitled = (id, [en, nl, ru], overrides = {}) =>
+  createAuthoredExercise({
+    id,
+    title: { en, ...(nl && { nl, ru }) },
+    phase: 'floor',
+    bodyParts: ['feet'],
+    ...overrides,
+  });
+const getIds = (items) => items.map(({ id }) => id);
 
-describe('searching the library', () => {
-  it.each(['plie', 'PLIÉ', 'ПЛИЕ', 'plie\u0301', ' pli ', 'pliés'])('finds the pliés for "%s", best first', (text) => {
-    expect(found(text)).toEqual(['demi', 'grand', 'tendu-plie']);
+const catalogue = createCatalogue({
+  exercises: [
+    createTitled('tendu', ['Tendu with a soft plié', 'Tendu met een zachte plié', 'Батман тандю с плие'], {
+      termIds: ['turnout', 'tendu'],
+    }),
+    createTitled('demi', ['Demi-plié', 'Demi-plié', 'Деми-плие'], { aliases: ['полуприседание'] }),
+    createTitled('grand', ['Grand plié in second', 'Grand plié in de tweede', 'Гран плие во второй позиции']),
+    createTitled('plank', ['Dancer’s plank', 'Plank op je zij', 'Планка'], { bodyParts: ['core', 'back'] }),
+    createTitled('arch', ['Upper back arch', 'Boog van de bovenrug', 'Лёгкий прогиб'], { bodyParts: ['back'] }),
+    createTitled('side', ['Side split', 'Zijwaartse split', 'Поперечный шпагат'], { phase: 'stretch' }),
+    createTitled('front', ['Long front split', 'Lange diepe spagaat', 'Продольная растяжка'], { phase: 'stretch' }),
+    createTitled('rond', ['Rond de jambe', 'Cirkel met één been', 'Ронд де жамб'], { aliases: ['leg circles'] }),
+    createTitled('march', ['March in a lien'], { phase: 'warmUp', kind: 'lesson' }),
+    createTitled('line', ['Plumb line']),
+  ],
+  programmes: [],
+  terms: [
+    createAuthoredTerm({ id: 'turnout', name: { en: 'Turnout', ru: 'Выворотность' } }),
+    createAuthoredTerm({ id: 'tendu', name: { en: 'Tendu' }, section: 'barre', pronunciation: { en: 'ton-DEW' } }),
+    createAuthoredTerm({ id: 'degage', name: { en: 'Dégagé' }, section: 'barre', meaning: { en: 'A quick tendu.' } }),
+  ],
+});
+
+describe('createExerciseSearch', () => {
+  const search = createExerciseSearch(catalogue);
+  const findIds = (query) => getIds(search(query).items);
+
+  it.each(['plie', 'PLIÉ', 'ПЛИЕ', 'plie\u0301', ' pli ', 'pliés'])('ranks the pliés for "%s"', (query) => {
+    expect(findIds(query)).toEqual(['demi', 'grand', 'tendu']);
   });
 
   it.each([
-    ['DEMI-PLIÉ', ['demi']],
-    ['demi plie', ['demi']],
-    ['demiplie', ['demi']],
-    ['plie demi', ['demi']],
-    ['grand плие', ['grand']],
-    ['полуприсед', ['demi']],
-    ['легкий', ['arch']],
-    ["dancer's", ['plank']],
-    ['rond-de-jambe', ['rond']],
-    ['circles', ['rond']],
-    ['spagaat', ['front', 'side']],
-    ['splits', ['side', 'front']],
-    ['шпогат', ['side', 'front']],
-    ['tnedu', ['tendu-plie']],
-    ['rond de jamb', ['rond']],
-    ['back', ['arch', 'plank']],
-    ['plie plank', []],
-    ['xylophone', []],
-  ])('answers "%s" with %j', (text, ids) => {
-    expect(found(text)).toEqual(ids);
+    ['any word order', 'plie demi', ['demi']],
+    ['mixed languages', 'grand плие', ['grand']],
+    ['the start of an alias', 'полуприсед', ['demi']],
+    ['"е" for "ё"', 'легкий', ['arch']],
+    ['a straight apostrophe', "dancer's", ['plank']],
+    ['English stop words', 'how to do the plank', ['plank']],
+    ['Dutch stop words', 'oefeningen voor de plank', ['plank']],
+    ['Russian stop words', 'как научиться делать планку', ['plank']],
+    ['an English inflection', 'marching', ['march']],
+    ['a Dutch inflection', 'benen', ['rond']],
+    ['a Russian inflection', 'поперечного шпагата', ['side']],
+    ['joined words', 'ronddejambe', ['rond']],
+    ['joined Russian words', 'демиплие', ['demi']],
+    ['a Dutch compound', 'zijspagaat', ['side']],
+    ['a compound with a stop word', 'plankoefening', ['plank']],
+    ['the end of a compound', 'waartse', ['side']],
+    ['one word typed as two', 'turn out', ['tendu']],
+    ['an English ordinal', 'plie 2nd', ['grand']],
+    ['a Russian ordinal', '2-я позиция', ['grand']],
+    ['a synonym in another language', 'шпагат', ['side', 'front']],
+    ['the name of a term', 'выворотность', ['tendu']],
+    ['a body part, the main one first', 'back', ['arch', 'plank']],
+    ['a whole keyword phrase', 'upper body', ['arch', 'plank']],
+    ['a part of a keyword phrase', 'upper back', ['arch']],
+    ['a class section', 'warm up', ['march']],
+    ['a kind', 'lessons', ['march']],
+  ])('matches %s exactly: "%s"', (_feature, query, expectedIds) => {
+    const { items, isApproximate } = search(query);
+    expect({ ids: getIds(items), isApproximate }).toEqual({ ids: expectedIds, isApproximate: false });
   });
 
-  it('forgives any one slip in a word of five letters or more', () => {
-    const anyWord = fc.constantFrom(
-      ['tendu', 'tendu-plie'],
+  it.each([
+    ['a wrong letter', 'шпогат', ['side']],
+    ['swapped letters', 'demi pile', ['demi']],
+    ['swapped letters in an unfinished word', 'cicr', ['rond']],
+    ['a typo that is another indexed word', 'plumb lien', ['line']],
+    ['a romanized Russian word', 'batman', ['tendu']],
+    ['an unknown extra word', 'plank xylophone', ['plank']],
+    ['a qualifier that does not apply', 'soft plank', ['plank']],
+  ])('matches %s approximately: "%s"', (_feature, query, expectedIds) => {
+    const { items, isApproximate } = search(query);
+    expect({ ids: getIds(items), isApproximate }).toEqual({ ids: expectedIds, isApproximate: true });
+  });
+
+  it.each(['xylophone', 'plant pot holder', 'sofa', 'circus'])('finds nothing for "%s"', (query) => {
+    expect(search(query)).toEqual({ items: [], isApproximate: false });
+  });
+
+  it('tolerates any single typo in a word of five letters or more', () => {
+    const wordArbitrary = fc.constantFrom(
+      ['tendu', 'tendu'],
       ['circles', 'rond'],
-      ['шпагат', 'front'],
+      ['шпагат', 'side'],
       ['jambe', 'rond'],
     );
     fc.assert(
-      fc.property(anyWord, fc.nat(), ([word, id], place) => {
-        const at = place % (word.length - 1);
-        const [head, [first, second], tail] = [word.slice(0, at), word.slice(at), word.slice(at + 2)];
-        for (const slip of [second, `q${second}`, `q${first}${second}`, second + first])
-          expect(found(head + slip + tail), head + slip + tail).toContain(id);
+      fc.property(wordArbitrary, fc.nat(), ([word, expectedId], offset) => {
+        const index = offset % (word.length - 1);
+        const [head, [first, second], tail] = [word.slice(0, index), word.slice(index), word.slice(index + 2)];
+        for (const typo of [second, `q${second}`, `q${first}${second}`, second + first]) {
+          expect(findIds(head + typo + tail), head + typo + tail).toContain(expectedId);
+        }
       }),
     );
   });
 
-  it('lists everything, in order, while nothing but punctuation is typed', () => {
-    for (const text of ['', '  ', '-', '(*']) expect(search(text)).toEqual(exercises);
+  it.each(['', '  ', '-', '(*'])('returns every exercise, in order, for "%s"', (query) => {
+    expect(search(query)).toEqual({ items: catalogue.exercises, isApproximate: false });
   });
 
-  it('takes any text as text, and never finds more for another word', () => {
+  it('never has more exact matches after another word is added', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), (text) => {
-        expect(found('plie')).toEqual(expect.arrayContaining(found(`plie ${text}`)));
+        const { items, isApproximate } = search(`plie ${text}`);
+        expect(findIds('plie')).toEqual(expect.arrayContaining(isApproximate ? [] : getIds(items)));
       }),
     );
   });
 });
 
-describe('searching by category', () => {
-  const searchExercises = createSearch(
-    [
-      named('march', ['March'], { phase: 'warmUp', bodyParts: ['legs'] }),
-      named('saute', ['Sauté'], { phase: 'jumps', bodyParts: ['legs'] }),
-      named('curl', ['Curl'], { phase: 'floor', bodyParts: ['core'] }),
-      named('twist', ['Twist'], { phase: 'stretch', bodyParts: ['back'] }),
-    ],
-    String,
-  );
-
-  it('ranks an exercise that mainly works the body part first', () => {
-    const candidates = [
-      named('other', ['Plank'], { bodyParts: ['core', 'back'] }),
-      named('main', ['Swan'], { bodyParts: ['back', 'core'] }),
-    ];
-    expect(createSearch(candidates, String)('back')[0].id).toBe('main');
-  });
-
+describe('createTermSearch', () => {
   it.each([
-    ['warm up', 'march'],
-    ['warmup', 'march'],
-    ['jumps', 'saute'],
-    ['abs', 'curl'],
-    ['stretching', 'twist'],
-    ['rekken', 'twist'],
-    ['posture exercises', 'twist'],
-    ['растяжка спины', 'twist'],
-    ['упражнения для пресса', 'curl'],
-  ])('answers "%s" with %s', (query, expectedId) => {
-    expect(searchExercises(query).map(({ id }) => id)).toEqual([expectedId]);
+    ['a name, and not the meanings that mention it', 'tendu', ['tendu'], false],
+    ['a name in another language', 'выворотности', ['turnout'], false],
+    ['a pronunciation', 'tondew', ['tendu'], false],
+    ['a misspelled name, approximately', 'degaje', ['degage'], true],
+    ['a meaning, approximately', 'quick', ['degage'], true],
+    ['nothing for an unknown word', 'chassé', [], false],
+  ])('finds %s', (_feature, query, expectedIds, expectedIsApproximate) => {
+    const { items, isApproximate } = createTermSearch(catalogue.terms)(query);
+    expect([getIds(items), isApproximate]).toEqual([expectedIds, expectedIsApproximate]);
   });
 });
 
-describe('filtering the library', () => {
-  const exercise = createExercise({ bodyParts: ['core', 'back'], level: 'intermediate' });
+describe('matchesFilters', () => {
+  const exercise = createExercise({
+    kind: 'combination',
+    termIds: ['tendu', 'fondu'],
+    bodyParts: ['core', 'back'],
+    level: 'intermediate',
+  });
+
   it.each([
     [{}, true],
     [{ bodyParts: ['feet', 'back'], levels: ['intermediate'] }, true],
+    [{ kinds: ['lesson', 'combination'], stepId: 'fondu' }, true],
+    [{ kinds: ['drill'] }, false],
+    [{ stepId: 'frappe' }, false],
     [{ bodyParts: ['feet'] }, false],
     [{ bodyParts: ['core'], levels: ['beginner'] }, false],
     [{ freeOnly: true }, false],
-  ])('with %j, keeps a premium intermediate exercise for core and back: %s', (filters, kept) => {
-    expect(passes(exercise, { ...NO_FILTERS, ...filters })).toBe(kept);
+  ])('with %j returns %s', (filters, expected) => {
+    expect(matchesFilters(exercise, { ...NO_FILTERS, ...filters })).toBe(expected);
+  });
+});
+
+describe('listFilterSteps', () => {
+  it('omits general terms and steps without exercises', () => {
+    expect(getIds(listFilterSteps(catalogue))).toEqual(['tendu']);
+  });
+
+  it('includes a general term that has a lesson', () => {
+    const terms = catalogue.terms.map((term) => ({ ...term, lessonId: 'march' }));
+    expect(getIds(listFilterSteps({ ...catalogue, terms }))).toEqual(['turnout', 'tendu']);
   });
 });

@@ -81,17 +81,20 @@ describe('an edited cue', () => {
 describe('the library', () => {
   it('lists every media id of the catalogue', async () => {
     const { library } = await startServerWithFakePool();
-    const expected = JSON.stringify(starterCatalogue()).match(/(?<=")(video|poster|cover|voice|piano)-[\w-]+(?=")/g);
+    const expected = JSON.stringify(starterCatalogue()).match(
+      /(?<=")(video|poster|cover|term|voice|piano)-[\w-]+(?=")/g,
+    );
     expect(library.allIds.toSorted()).toEqual([...new Set(expected)].sort());
   });
 
   it('renders every media kind in real worker processes', async () => {
     const { fetchMedia } = await startServer();
     const readHeader = async (id) => Buffer.from(await (await fetchMedia(id)).arrayBuffer()).toString('latin1', 0, 12);
-    const ids = [exercise.videoId, exercise.posterId, exercise.voiceTrackIds.en, exercise.musicTrackId];
+    const ids = [exercise.videoId, exercise.posterId, 'term-passe', exercise.voiceTrackIds.en, exercise.musicTrackId];
     const mp3FrameSync = expect.stringMatching(/^\xff[\xe0-\xff]/);
     expect(await Promise.all(ids.map(readHeader))).toEqual([
       expect.stringContaining('ftyp'),
+      expect.stringContaining('WEBP'),
       expect.stringContaining('WEBP'),
       mp3FrameSync,
       mp3FrameSync,

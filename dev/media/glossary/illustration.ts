@@ -1,10 +1,10 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
-import type { Vector3 } from 'three';
+import { Quaternion, Vector3 } from 'three';
 import type { Movement } from '../../../content/movement/movement';
 import type { Pose } from '../../../content/poses';
 import { palettes } from '../../../src/theme/tokens';
 import { createStillShot } from '../dancer/perform';
-import type { Skeleton } from '../dancer/skeleton';
+import type { Chair, Skeleton } from '../dancer/skeleton';
 import { computeFraming, getStage } from '../drawing/framing';
 import { drawShot } from '../drawing/painter';
 import type { ArrowPath } from './arrows';
@@ -13,6 +13,7 @@ const SIZE_PX = 512;
 const SUPERSAMPLING = 2;
 const WEBP_QUALITY = 80;
 const ARROW = { lineWidthPx: 13, headLengthPx: 44, headHalfWidthPx: 22 };
+const WRIST_TO_RAIL_METRES = new Vector3(-0.07, -0.06, 0);
 
 /** A negative margin puts that part of the dancer outside the image. */
 const CROPS = {
@@ -29,7 +30,17 @@ export interface Illustration {
   crop?: keyof typeof CROPS;
   /** Raises the dancer off the floor, for a jump. */
   elevationMetres?: number;
+  /** Adds a chair whose top rail is under the left hand. */
+  hasChair?: boolean;
   arrows?: ArrowPath[];
+}
+
+function createChair({ arms }: Skeleton): Chair {
+  return {
+    // The skeleton's sides are the dancer's own, and a pose's are mirrored.
+    position: arms.right.hand.position.clone().add(WRIST_TO_RAIL_METRES),
+    rotation: new Quaternion().setFromAxisAngle(new Vector3(0, 1, 0), -Math.PI / 2),
+  };
 }
 
 function raiseSkeleton({ pelvis, spine, chest, neck, head, legs, arms }: Skeleton, metres: number) {
@@ -69,16 +80,18 @@ function drawArrow(context: SKRSContext2D, points: Vector3[]) {
 
 /** Returns a square WebP image. */
 export function drawIllustration(illustration: Illustration): Promise<Uint8Array> {
-  const { pose, view, crop = 'body', elevationMetres = 0, arrows = [] } = illustration;
+  const { pose, view, crop = 'body', elevationMetres = 0, hasChair, arrows = [] } = illustration;
   const shot = createStillShot(pose, view);
   raiseSkeleton(shot.skeleton, elevationMetres);
+  if (hasChair) shot.skeleton.chair = createChair(shot.skeleton);
 
   const sizePx = SIZE_PX * SUPERSAMPLING;
   const framing = computeFraming([shot], { ...CROPS[crop], scenery: 'studio', width: sizePx, height: sizePx });
   const { projection } = getStage(shot.view, framing).camera;
   const canvas = drawShot(shot, framing);
-  for (const getPoints of arrows) {
-    const points = getPoints(shot.skeleton).map((point) => point.applyMatrix4(projection));
+  const origin = shot.skeleton.pelvis.position.clone().setY(0);
+  for (const offsets of arrows) {
+    const points = offsets.map((offset) => new Vector3(...offset).add(origin).applyMatrix4(projection));
     drawArrow(canvas.getContext('2d'), points);
   }
 

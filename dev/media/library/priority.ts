@@ -4,7 +4,7 @@ import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 const FIRST_GOAL_ID = 'splits-14';
 
 /** The covers and first class that a newcomer sees first, and all media ids in the order to render them. */
-export function prioritizeMediaIds({ exercises, programmes }: AuthoredCatalogue) {
+export function prioritizeMediaIds({ exercises, programmes, terms }: AuthoredCatalogue) {
   const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
   const getExercises = (ids: string[] = []) => ids.flatMap((id) => exercisesById.get(id) ?? []);
 
@@ -22,6 +22,7 @@ export function prioritizeMediaIds({ exercises, programmes }: AuthoredCatalogue)
     ...firstClassIds,
     // All the posters together cost less than a few videos, and the library shows them to everyone.
     ...exercises.map(({ posterId }) => posterId),
+    ...terms.map(({ pictureId }) => pictureId),
     ...firstDays.flatMap(listDefaultIds),
     ...firstClass.flatMap(listAllIds),
     // Only a drill repeats its phrase, so the other kinds take longest to render on request.

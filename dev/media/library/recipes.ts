@@ -1,18 +1,27 @@
 import { listVariants } from '../../../content/easierVariant';
 import type { ExerciseEntry } from '../../../content/entry';
 import { EXERCISE_ENTRIES } from '../../../content/exercises';
-import { getCoverId, getVariantMediaIds, parsePianoId, type Accompaniment } from '../../../content/mediaIds';
+import {
+  getCoverId,
+  getTermPictureId,
+  getVariantMediaIds,
+  parsePianoId,
+  type Accompaniment,
+} from '../../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../../content/programmes';
 import type { CoverStyle } from '../../../content/programmes/entry';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { LANGUAGES } from '../../../src/domain/language';
 import type { CameraAngle } from '../dancer/performance';
+import type { Illustration } from '../glossary/illustration';
+import { ILLUSTRATIONS } from '../glossary/illustrations';
 import { createScript, listSpokenVariants, type Script } from '../voice/script';
 
 /** Everything that a file is made from, as plain data that can be hashed and sent to another process. */
 export type Recipe =
   | { kind: 'video'; entry: ExerciseEntry; angle: CameraAngle }
   | { kind: 'picture'; entry: ExerciseEntry; coverStyle?: CoverStyle }
+  | { kind: 'picture'; illustration: Illustration }
   | { kind: 'voice'; script: Script }
   | { kind: 'piano'; accompaniment: Accompaniment };
 export type MediaKind = Recipe['kind'];
@@ -22,6 +31,7 @@ export function createRecipeFinder(starterExercises: AuthoredExercise[]) {
   const starterRecipes = new Map([
     ...listFilmRecipes(),
     ...listCoverRecipes(),
+    ...listTermPictureRecipes(),
     ...starterExercises.flatMap(listVoiceRecipes),
   ]);
   return (id: string, edited?: AuthoredExercise): Recipe | undefined => {
@@ -45,6 +55,13 @@ function* listCoverRecipes(): Generator<[string, Recipe]> {
     const entry = EXERCISE_ENTRIES.find((exercise) => exercise.id === coverExerciseId);
     if (entry) yield [getCoverId(id), { kind: 'picture', entry, coverStyle }];
   }
+}
+
+function listTermPictureRecipes(): [string, Recipe][] {
+  return Object.entries(ILLUSTRATIONS).map(([termId, illustration]) => [
+    getTermPictureId(termId),
+    { kind: 'picture', illustration },
+  ]);
 }
 
 /** Later entries win, so a track that an editor reuses keeps the text of English and of the standard variant. */

@@ -6,7 +6,8 @@ export default async function render(recipe: Recipe): Promise<Uint8Array> {
     case 'video':
       return (await import('../film/video')).renderVideo(recipe.entry, recipe.angle);
     case 'picture': {
-      const { renderCover, renderPoster } = await import('../film/pictures');
+      const { drawIllustration, renderCover, renderPoster } = await import('../film/pictures');
+      if ('illustration' in recipe) return drawIllustration(recipe.illustration);
       return recipe.coverStyle ? renderCover(recipe.entry, recipe.coverStyle) : renderPoster(recipe.entry);
     }
     case 'voice':

@@ -5,6 +5,7 @@ import { makeStyles } from '../../context/ThemeContext';
 import { useMediaUri } from '../../hooks/catalogue/useMediaUri';
 import { useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/deviceStatus';
+import { Icon } from './Icon';
 import { MaxTextScaleContext } from './Text';
 
 const FADE_MS = 150;
@@ -19,8 +20,8 @@ export interface PictureFrameProps {
 
 interface PictureProps extends PictureFrameProps {
   mediaId: string;
-  /** Bundled art, shown when the picture cannot be had. */
-  fallback: number;
+  /** Bundled art, shown when the picture is unavailable. Without it, an icon is shown. */
+  fallback?: number;
 }
 
 /** A decorative picture from the media store, cropped to fill its frame. */
@@ -31,11 +32,12 @@ export function Picture({ mediaId, fallback, style, children }: PictureProps) {
   // A failure holds only for this address on this connection, so the picture returns with the network.
   const attempt = `${online} ${uri}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const isUnavailable = uri === null || failedAttempt === attempt;
   return (
     <View style={[styles.frame, style]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Image
-          source={uri === null || failedAttempt === attempt ? fallback : uri}
+          source={isUnavailable ? fallback : uri}
           placeholder={online ? undefined : fallback}
           placeholderContentFit="cover"
           onError={() => setFailedAttempt(attempt)}
@@ -44,6 +46,11 @@ export function Picture({ mediaId, fallback, style, children }: PictureProps) {
           style={styles.image}
         />
       </View>
+      {isUnavailable && fallback === undefined && (
+        <View style={[StyleSheet.absoluteFill, styles.iconFrame]}>
+          <Icon name="body-outline" color="accent" />
+        </View>
+      )}
       {children ? (
         <View style={styles.badges}>
           <MaxTextScaleContext value={MAX_BADGE_TEXT_SCALE}>{children}</MaxTextScaleContext>
@@ -56,6 +63,7 @@ export function Picture({ mediaId, fallback, style, children }: PictureProps) {
 const useStyles = makeStyles(({ colors, space }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.tint },
   image: { flex: 1 },
+  iconFrame: { alignItems: 'center', justifyContent: 'center' },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { makeStyles } from '../../context/ThemeContext';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { findExerciseTerms } from '../../domain/glossary/exerciseTerms';
-import { getTermName, type Term } from '../../domain/glossary/glossary';
+import type { Term } from '../../domain/catalogue/term';
+import { localize } from '../../domain/language';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -19,7 +20,8 @@ export function ExerciseTerms({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const terms = useMemo(() => findExerciseTerms(exercise, language), [exercise, language]);
+  const { getTerm } = useCatalogue();
+  const terms = exercise.termIds.flatMap((termId) => getTerm(termId) ?? []);
   const [selectedTerm, setSelectedTerm] = useState<Term | null>(null);
   if (terms.length === 0) return null;
 
@@ -28,9 +30,9 @@ export function ExerciseTerms({ exercise }: { exercise: Exercise }) {
       <Row gap="sm" wrap>
         {terms.map((term) => (
           <Touchable key={term.id} onPress={() => setSelectedTerm(term)} style={styles.chip}>
-            <TermPicture termId={term.id} style={styles.thumbnail} />
+            <TermPicture term={term} style={styles.thumbnail} />
             <Text preset="label" color="accent" style={styles.name}>
-              {getTermName(term, language)}
+              {localize(term.name, language)}
             </Text>
           </Touchable>
         ))}

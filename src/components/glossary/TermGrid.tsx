@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GLOSSARY_SECTIONS, type Term } from '../../domain/glossary/glossary';
+import { groupTermsBySection, type Term, type TermSection } from '../../domain/catalogue/term';
 import { size, space } from '../../theme/tokens';
 import { SectionHeader } from '../common/SectionHeader';
 import { Column } from '../common/Stack';
@@ -10,27 +10,41 @@ import { TermTile } from './TermTile';
 /** Fits the longest word of any name, "Выворотность", at a font scale of 1. */
 const MIN_TILE_WIDTH = 106;
 const COLUMN_GAP = space.md;
-/** Enough to fill a phone's screen. */
-const INITIAL_SECTION_COUNT = 3;
+/** Enough to fill a phone's screen. Each mounted tile requests its picture. */
+const ROWS_PER_BATCH = 5;
+const MOUNTED_VIEWPORT_COUNT = 3;
 
 interface TermGridProps {
   terms: readonly Term[];
+  /** Groups `terms` under section headings. Otherwise they keep their order. */
+  isGrouped: boolean;
   onSelect: (term: Term) => void;
   header: ReactElement | null;
   empty: ReactElement;
 }
 
-/** Shows `terms` as tiles, grouped by section. */
-export function TermGrid({ terms, onSelect, header, empty }: TermGridProps) {
+interface GridRow {
+  /** The section that starts with this row. */
+  section?: TermSection;
+  terms: Term[];
+}
+
+function splitIntoRows(terms: readonly Term[], columnCount: number, section?: TermSection): GridRow[] {
+  return Array.from({ length: Math.ceil(terms.length / columnCount) }, (_, rowIndex) => ({
+    section: rowIndex === 0 ? section : undefined,
+    terms: terms.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
+}
+
+export function TermGrid({ terms, isGrouped, onSelect, header, empty }: TermGridProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, size.column) - 2 * space.lg + COLUMN_GAP;
   const columnCount = Math.max(1, Math.floor(gridWidth / (MIN_TILE_WIDTH * fontScale + COLUMN_GAP)));
   const cellWidth = Math.floor(gridWidth / columnCount);
-  const sections = GLOSSARY_SECTIONS.map((section) => ({
-    id: section.id,
-    terms: section.terms.filter((term) => terms.includes(term)),
-  })).filter((section) => section.terms.length > 0);
+  const rows = isGrouped
+    ? groupTermsBySection(terms).flatMap((group) => splitIntoRows(group.terms, columnCount, group.section))
+    : splitIntoRows(terms, columnCount);
 
   // The search field is outside the list, so new results can arrive while the list is scrolled.
   const listRef = useRef<FlatList>(null);
@@ -39,14 +53,14 @@ export function TermGrid({ terms, onSelect, header, empty }: TermGridProps) {
   }, [terms]);
 
   return (
-    <FlatList<(typeof sections)[number]>
+    <FlatList<GridRow>
       ref={listRef}
-      data={sections}
-      renderItem={({ item: section }) => (
+      data={rows}
+      renderItem={({ item: row }) => (
         <Column>
-          <SectionHeader title={t(`glossary.sections.${section.id}`)} />
-          <View style={styles.grid}>
-            {section.terms.map((term) => (
+          {row.section && <SectionHeader title={t(`glossary.sections.${row.section}`)} />}
+          <View style={styles.row}>
+            {row.terms.map((term) => (
               <View key={term.id} style={[styles.cell, { width: cellWidth }]}>
                 <TermTile term={term} onPress={() => onSelect(term)} />
               </View>
@@ -56,7 +70,9 @@ export function TermGrid({ terms, onSelect, header, empty }: TermGridProps) {
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      initialNumToRender={INITIAL_SECTION_COUNT}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={MOUNTED_VIEWPORT_COUNT}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -65,6 +81,6 @@ export function TermGrid({ terms, onSelect, header, empty }: TermGridProps) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -COLUMN_GAP / 2 },
+  row: { flexDirection: 'row', marginHorizontal: -COLUMN_GAP / 2 },
   cell: { paddingHorizontal: COLUMN_GAP / 2, paddingBottom: space.lg },
 });

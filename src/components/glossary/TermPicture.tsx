@@ -1,20 +1,11 @@
-import { Image } from 'expo-image';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles } from '../../context/ThemeContext';
-import type { TermId } from '../../domain/glossary/glossary';
-import { TERM_IMAGES } from './termImages';
+import { StyleSheet } from 'react-native';
+import type { Term } from '../../domain/catalogue/term';
+import { radius } from '../../theme/tokens';
+import { Picture, type PictureFrameProps } from '../common/Picture';
 
-/** A square as wide as its parent. Screen readers skip it, since the definition describes what it shows. */
-export function TermPicture({ termId, style }: { termId: TermId; style?: StyleProp<ViewStyle> }) {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={[styles.frame, style]}>
-      <Image source={TERM_IMAGES[termId]} style={styles.image} />
-    </View>
-  );
+/** A square as wide as its parent. It has no fallback art, since any other pose would teach the wrong thing. */
+export function TermPicture({ term, style }: { term: Term } & Pick<PictureFrameProps, 'style'>) {
+  return <Picture mediaId={term.pictureId} style={[styles.square, style]} />;
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
-  frame: { width: '100%', aspectRatio: 1, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.tint },
-  image: { flex: 1 },
-}));
+const styles = StyleSheet.create({ square: { width: '100%', aspectRatio: 1, borderRadius: radius.card } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { getTermName, type Term } from '../../domain/glossary/glossary';
+import type { Term } from '../../domain/catalogue/term';
+import { localize } from '../../domain/language';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { radius, space } from '../../theme/tokens';
 import { Text } from '../common/Text';
@@ -10,10 +11,10 @@ export function TermTile({ term, onPress }: { term: Term; onPress: () => void })
   const language = useLanguage();
   return (
     <Touchable onPress={onPress} style={styles.tile}>
-      <TermPicture termId={term.id} />
+      <TermPicture term={term} />
       <View>
-        <Text preset="label">{getTermName(term, language)}</Text>
-        {language === 'ru' && (
+        <Text preset="label">{localize(term.name, language)}</Text>
+        {language === 'ru' && term.french !== '' && (
           <Text preset="caption" color="muted">
             {term.french}
           </Text>

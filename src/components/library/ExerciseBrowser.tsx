@@ -2,14 +2,16 @@ import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode 
 import { useTranslation } from 'react-i18next';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { sortForBrowsing } from '../../domain/search/browseOrder';
-import { isFiltering, NO_FILTERS, passes } from '../../domain/search/filters';
-import { useExerciseSearch } from '../../hooks/library/useExerciseSearch';
+import { createExerciseSearch } from '../../domain/search/exerciseSearch';
+import { hasActiveFilters, matchesFilters, NO_FILTERS } from '../../domain/search/filters';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Stack';
+import { ApproximateMatchNotice } from './ApproximateMatchNotice';
 import { FilterSheet } from './FilterSheet';
 import { MatchCount } from './MatchCount';
 import { RowList } from './RowList';
@@ -17,25 +19,29 @@ import { SearchField } from './SearchField';
 
 interface ExerciseBrowserProps {
   renderRow: (exercise: Exercise) => ReactElement;
-  /** Sits above the list until the learner searches or filters. */
+  /** Shown above the list while there is no query and no filter. */
   intro?: ReactNode;
 }
 
 /** The whole catalogue with search and filters. */
 export function ExerciseBrowser({ renderRow, intro }: ExerciseBrowserProps) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const [choosingFilters, setChoosingFilters] = useState(false);
-  const found = useExerciseSearch(text);
+  const catalogue = useCatalogue();
   const hasPremium = useHasPremium();
   const { level } = useAppSelector(selectPreferences);
-  // Deferred like the search, so that the order and the matches change in the same render.
-  const hasQuery = useDeferredValue(text.trim() !== '');
-  const shown = useMemo(() => {
-    const matches = found.filter((exercise) => passes(exercise, filters));
-    return hasQuery ? matches : sortForBrowsing(matches, level, hasPremium);
-  }, [found, filters, hasQuery, level, hasPremium]);
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+
+  // Deferred, so that searching and rendering the results never block typing.
+  const deferredQuery = useDeferredValue(query.trim());
+  const searchExercises = useMemo(() => createExerciseSearch(catalogue), [catalogue]);
+  const { items, isApproximate } = useMemo(() => searchExercises(deferredQuery), [searchExercises, deferredQuery]);
+  const visibleExercises = useMemo(() => {
+    const filteredExercises = items.filter((exercise) => matchesFilters(exercise, filters));
+    return deferredQuery === '' ? sortForBrowsing(filteredExercises, level, hasPremium) : filteredExercises;
+  }, [items, filters, deferredQuery, level, hasPremium]);
+  const isFiltered = hasActiveFilters(filters);
   const clearFilters = () => setFilters(NO_FILTERS);
 
   const header = (
@@ -45,44 +51,45 @@ export function ExerciseBrowser({ renderRow, intro }: ExerciseBrowserProps) {
           <SearchField
             label={t('library.search')}
             placeholder={t('library.searchHint')}
-            value={text}
-            onChange={setText}
+            value={query}
+            onChange={setQuery}
           />
         </Column>
         <IconButton
-          icon={isFiltering(filters) ? 'options' : 'options-outline'}
-          variant={isFiltering(filters) ? 'filled' : 'tinted'}
+          icon={isFiltered ? 'options' : 'options-outline'}
+          variant={isFiltered ? 'filled' : 'tinted'}
           label={t('library.filters.title')}
-          onPress={() => setChoosingFilters(true)}
+          onPress={() => setIsFilterSheetOpen(true)}
         />
       </Row>
-      {text === '' && !isFiltering(filters) && intro}
-      <MatchCount count={shown.length} filters={filters} onClear={clearFilters} />
+      {query === '' && !isFiltered && intro}
+      {isApproximate && visibleExercises.length > 0 && <ApproximateMatchNotice />}
+      <MatchCount count={visibleExercises.length} filters={filters} onClear={clearFilters} />
     </>
   );
 
-  const nothingFound = (
+  const emptyState = (
     <EmptyState
       icon="search-outline"
       title={t('library.none.title')}
-      message={found.length > 0 ? t('library.none.filtered', { count: found.length }) : t('library.none.message')}
+      message={items.length > 0 ? t('library.none.filtered', { count: items.length }) : t('library.none.message')}
       action={
-        found.length > 0
+        items.length > 0
           ? { label: t('library.filters.clear'), onPress: clearFilters }
-          : { label: t('library.clearSearch'), onPress: () => setText('') }
+          : { label: t('library.clearSearch'), onPress: () => setQuery('') }
       }
     />
   );
 
   return (
     <>
-      <RowList data={shown} renderItem={({ item }) => renderRow(item)} header={header} empty={nothingFound} />
+      <RowList data={visibleExercises} renderItem={({ item }) => renderRow(item)} header={header} empty={emptyState} />
       <FilterSheet
-        visible={choosingFilters}
-        onClose={() => setChoosingFilters(false)}
+        visible={isFilterSheetOpen}
+        onClose={() => setIsFilterSheetOpen(false)}
         filters={filters}
         onChange={setFilters}
-        matchCount={shown.length}
+        matchCount={visibleExercises.length}
       />
     </>
   );

@@ -27,6 +27,7 @@ export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
     <ListRow
       title={localize(exercise.title, useLanguage())}
       subtitle={joinFacts([
+        ...(exercise.kind === 'drill' ? [] : [t(`library.kinds.${exercise.kind}`)]),
         formats.clock(exercise.durationSec),
         t(`common.levels.${exercise.level}`),
         ...exercise.bodyParts.slice(0, 1).map((part) => t(`common.bodyParts.${part}`)),

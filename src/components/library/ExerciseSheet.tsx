@@ -14,9 +14,10 @@ import { Column, Row } from '../common/Stack';
 import { DownloadCard } from '../downloads/DownloadCard';
 import { ExerciseTerms } from '../glossary/ExerciseTerms';
 import { ExerciseDemo } from '../player/ExerciseDemo';
+import { ConcernNotice } from './ConcernNotice';
 import { ExerciseFacts } from './ExerciseFacts';
 import { ExerciseInstructions } from './ExerciseInstructions';
-import { ExerciseNotices } from './ExerciseNotices';
+import { HideExerciseControl } from './HideExerciseControl';
 
 /** Leaves the button in view under the picture on a small phone. */
 const MAX_PICTURE_SHARE_OF_HEIGHT = 0.42;
@@ -57,11 +58,12 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
         </Column>
         <FavouriteButton kind="favouriteExercises" id={exercise.id} name={title} variant="card" />
       </Row>
-      <ExerciseNotices exercise={exercise} />
+      <ConcernNotice exercise={exercise} />
       {!inClass && <StartButton locked={isLocked} onPress={startExercise} />}
       {!isLocked && <ExerciseInstructions exercise={exercise} />}
       <ExerciseTerms exercise={exercise} />
       {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
+      <HideExerciseControl exerciseId={exercise.id} />
     </Sheet>
   );
 }

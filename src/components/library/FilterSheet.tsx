@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BODY_PARTS, LEVELS } from '../../domain/catalogue/vocabulary';
+import { BODY_PARTS, EXERCISE_KINDS, LEVELS } from '../../domain/catalogue/vocabulary';
 import type { Filters } from '../../domain/search/filters';
 import { Button } from '../common/Button';
 import { MultiChoiceChips } from '../common/Chips';
@@ -7,6 +7,7 @@ import { ListGroup } from '../common/ListGroup';
 import { Sheet, type SheetProps } from '../common/Sheet';
 import { SwitchRow } from '../common/SwitchRow';
 import { Titled } from '../common/Titled';
+import { StepFilter } from './StepFilter';
 
 interface FilterSheetProps extends Pick<SheetProps, 'visible' | 'onClose'> {
   filters: Filters;
@@ -18,6 +19,15 @@ export function FilterSheet({ filters, onChange, matchCount, ...sheet }: FilterS
   const { t } = useTranslation();
   return (
     <Sheet title={t('library.filters.title')} {...sheet}>
+      <Titled title={t('library.filters.kind')}>
+        <MultiChoiceChips
+          label={t('library.filters.kind')}
+          options={EXERCISE_KINDS.map((value) => ({ value, label: t(`library.kinds.${value}`) }))}
+          values={filters.kinds}
+          onChange={(kinds) => onChange({ ...filters, kinds })}
+        />
+      </Titled>
+      <StepFilter stepId={filters.stepId} onChange={(stepId) => onChange({ ...filters, stepId })} />
       <Titled title={t('library.filters.bodyPart')}>
         <MultiChoiceChips
           label={t('library.filters.bodyPart')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_QUERY_LENGTH } from '../../domain/search/search';
+import { MAX_QUERY_LENGTH } from '../../domain/search/textSearch';
 import { space } from '../../theme/tokens';
 import { IconButton } from '../common/IconButton';
 import { TextField } from '../common/TextField';

@@ -1,4 +1,4 @@
-import { fold } from '../search/words';
+import { normalizeText } from '../search/normalizeText';
 import type { ItemKind } from './item';
 import { ITEM_NAMES } from './valueNames';
 
@@ -13,6 +13,6 @@ export function makeUnique(name: string, usedNames: ReadonlySet<string | undefin
 
 /** Returns a unique slug of `title`, or of the kind's name if `title` has no Latin letter or digit. */
 export function createItemId(kind: ItemKind, title: string, usedIds: ReadonlySet<string>): string {
-  const words = fold(title).match(/[a-z0-9]+/g) ?? [ITEM_NAMES[kind]];
+  const words = normalizeText(title).match(/[a-z0-9]+/g) ?? [ITEM_NAMES[kind]];
   return makeUnique(words.join('-').slice(0, MAX_SLUG_LENGTH), usedIds);
 }

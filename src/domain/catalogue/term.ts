@@ -35,3 +35,10 @@ export type AuthoredTerm = v.InferOutput<typeof AuthoredTermSchema>;
 /** A glossary term as the app receives it: names in every language, longer text in one. */
 export const TermSchema = createTermSchema(v.string());
 export type Term = v.InferOutput<typeof TermSchema>;
+
+/** Returns the sections that have at least one of `terms`, in teaching order. */
+export function groupTermsBySection(terms: readonly Term[]): { section: TermSection; terms: Term[] }[] {
+  return TERM_SECTIONS.map((section) => ({ section, terms: terms.filter((term) => term.section === section) })).filter(
+    (group) => group.terms.length > 0,
+  );
+}

@@ -1,7 +1,15 @@
-import { getCoverId, formatPianoId, getPosterId, getVideoId, getVoiceId } from '../../../content/mediaIds';
+import {
+  getCoverId,
+  formatPianoId,
+  getPosterId,
+  getTermPictureId,
+  getVideoId,
+  getVoiceId,
+} from '../../../content/mediaIds';
 import { indexEdition } from '../../../src/domain/catalogue/catalogue';
 import { createEdition, type AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import { LANGUAGES } from '../../../src/domain/language';
+import { createAuthoredTerm } from '../../support/builders';
 
 export const EXERCISE_SEC = 10;
 export const WITHOUT_DUTCH_VOICE = 'tendu-2';
@@ -132,7 +140,13 @@ export const FIXTURE: AuthoredCatalogue = {
     dayTitles: [],
     ...programme,
   })),
-  terms: [],
+  terms: [
+    createAuthoredTerm({
+      id: 'first-position',
+      name: words('First position', 'Eerste positie', 'Первая позиция'),
+      pictureId: getTermPictureId('first-position'),
+    }),
+  ],
 };
 
 /** The fixture as the app holds it in English, for looking things up. */
