@@ -12,10 +12,11 @@ export default defineConfig({
         test: {
           name: 'unit',
           maxWorkers: '100%',
-          include: ['test/{domain,state,services,content,media,dev,console}/**/*.test.ts'],
+          include: ['test/{domain,state,services,content,media,dev,console,scripts}/**/*.test.ts'],
         },
       },
       { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false } },
+      { extends: true, test: { name: 'prebuild', include: ['test/release/prebuild.test.ts'] } },
     ],
   },
 });

@@ -1,3 +1,4 @@
+import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { AuthPage } from './components/AuthPage';
 import { ConsoleLayout } from './ConsoleLayout';
@@ -11,6 +12,7 @@ interface ConsoleSettings extends Pick<Session, 'apiUrl' | 'getMediaUrl'> {
 }
 
 export async function startConsole({ signIn, ...addresses }: ConsoleSettings): Promise<void> {
+  document.title = 'Editors’ desk · Aplomb';
   const root = createRoot(document.body.appendChild(document.createElement('div')));
   if (!signIn) {
     return root.render(
@@ -22,7 +24,7 @@ export async function startConsole({ signIn, ...addresses }: ConsoleSettings): P
       </AuthPage>,
     );
   }
-  const auth = createAuth(signIn);
+  const auth = createAuth(signIn, browserLocalPersistence);
   const { failed } = await finishSignIn(auth);
   root.render(
     <SignInGate auth={auth} failed={failed} onSignIn={() => redirectToSignIn(signIn)} {...addresses}>

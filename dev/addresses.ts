@@ -19,6 +19,7 @@ export function addressesAt(host: string) {
     app: `http://${host}:${PORTS.app}`,
     api: `${functions}/api`,
     console: `${functions}/editors/`,
+    accountPage: `${functions}/account/`,
     standIns,
     signIn: {
       // The Auth emulator takes any key.

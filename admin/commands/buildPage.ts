@@ -11,7 +11,7 @@ const createCspHash = (text: string) => `'sha256-${createHash('sha256').update(t
 export async function buildPage(entry: string, settings: Record<string, string> = {}): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entry],
-    outdir: 'console',
+    outdir: 'page',
     write: false,
     bundle: true,
     minify: true,
@@ -43,7 +43,7 @@ export async function buildPage(entry: string, settings: Record<string, string> 
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="robots" content="noindex">
 <meta http-equiv="Content-Security-Policy" content="${policy.join('; ')}">
-<title>Editors’ desk · Aplomb</title>
+<title>Aplomb</title>
 <link rel="icon" href="data:image/png;base64,${await readFile(FAVICON, 'base64')}">
 <style>${style}</style>
 </head>

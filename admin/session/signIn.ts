@@ -1,11 +1,12 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import {
-  browserLocalPersistence,
   connectAuthEmulator,
   GoogleAuthProvider,
   initializeAuth,
   signInWithCredential,
   type Auth,
+  type Persistence,
+  type UserCredential,
 } from 'firebase/auth';
 
 export interface SignInSettings {
@@ -17,8 +18,8 @@ export interface SignInSettings {
 /** The value is the return URL fragment. A response whose `state` has no stored key is rejected (CSRF protection). */
 const getStateStorageKey = (state: string) => `aplomb.console.signIn/${state}`;
 
-export function createAuth({ firebase, authEmulatorUrl }: SignInSettings): Auth {
-  const auth = initializeAuth(initializeApp(firebase), { persistence: browserLocalPersistence });
+export function createAuth({ firebase, authEmulatorUrl }: SignInSettings, persistence: Persistence): Auth {
+  const auth = initializeAuth(initializeApp(firebase), { persistence });
   if (authEmulatorUrl) connectAuthEmulator(auth, authEmulatorUrl, { disableWarnings: true });
   return auth;
 }
@@ -39,7 +40,7 @@ export function redirectToSignIn({ google }: SignInSettings): void {
 }
 
 /** Signs in with the OpenID response in the URL fragment, if there is one. */
-export async function finishSignIn(auth: Auth): Promise<{ failed: boolean }> {
+export async function finishSignIn(auth: Auth): Promise<{ failed: boolean; credential?: UserCredential }> {
   const response = new URLSearchParams(location.hash.slice(1));
   const [state, idToken] = [response.get('state'), response.get('id_token')];
   await auth.authStateReady();
@@ -49,7 +50,7 @@ export async function finishSignIn(auth: Auth): Promise<{ failed: boolean }> {
   history.replaceState(null, '', location.pathname + (returnTo ?? ''));
   if (returnTo === null || idToken === null) return { failed: true };
   return signInWithCredential(auth, GoogleAuthProvider.credential(idToken)).then(
-    () => ({ failed: false }),
+    (credential) => ({ failed: false, credential }),
     () => ({ failed: true }),
   );
 }

@@ -5,7 +5,10 @@ import { bundleFunctions } from '../../functions/commands/bundle';
 export async function buildDevFunctions(): Promise<void> {
   await bundleFunctions({
     entry: join(import.meta.dirname, 'index.ts'),
-    consolePage: await buildPage(join(import.meta.dirname, '../console/index.ts')),
+    pages: {
+      console: await buildPage(join(import.meta.dirname, '../console/index.ts')),
+      account: await buildPage(join(import.meta.dirname, '../account/index.ts')),
+    },
     outdir: join(import.meta.dirname, 'lib'),
     // The CLI loads the bundle with an environment of its own, in which the Admin SDK would look for a cloud around it.
     banner: { js: "'use strict'; process.env.METADATA_SERVER_DETECTION = 'none';" },

@@ -3,7 +3,7 @@ import { LOCAL } from '../addresses';
 import { createFakeMailSender } from './fakeMailSender';
 import { createStandInVerifier } from './standInVerifier';
 
-export const { api, editors, sweepDeletions } = createFunctions({
+export const { api, account, editors, sweepDeletions } = createFunctions({
   verifier: createStandInVerifier(LOCAL.standIns),
   mail: createFakeMailSender(LOCAL.standIns),
 });

@@ -19,6 +19,7 @@ function printAddresses(host: string) {
     App: LOCAL.app,
     ...(host !== LOOPBACK && { 'On a phone': `exp://${host}:${PORTS.app}` }),
     'Editors’ console': LOCAL.console,
+    'Account deletion': LOCAL.accountPage,
     'Control page': LOCAL.standIns,
   };
   const lines = Object.entries(rows).map(([label, address]) => `  ${label.padEnd(18)}${address}`);

@@ -1,18 +1,18 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
-import { CONSOLE_FILE } from '../src/console';
+import type { PageName } from '../src/pages';
 
-interface Bundle extends Pick<BuildOptions, 'banner'> {
+interface BundleOptions extends Pick<BuildOptions, 'banner'> {
   entry: string;
-  consolePage: string;
+  pages: Record<PageName, string>;
   outdir: string;
 }
 
 /** Only the Firebase packages are external, so `outdir` deploys without the rest of the repository. */
-export async function bundleFunctions({ entry, consolePage, outdir, banner }: Bundle): Promise<void> {
+export async function bundleFunctions({ entry, pages, outdir, banner }: BundleOptions): Promise<void> {
   await mkdir(outdir, { recursive: true });
-  await writeFile(join(outdir, CONSOLE_FILE), consolePage);
+  for (const [name, html] of Object.entries(pages)) await writeFile(join(outdir, `${name}.html`), html);
   await build({
     entryPoints: [entry],
     outfile: join(outdir, 'index.cjs'),

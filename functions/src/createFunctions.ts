@@ -6,7 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { sweepDeletions } from './accounts/deletion';
 import { createApi } from './api';
 import type { Backend } from './backend';
-import { createConsole } from './console';
+import { createPageServer } from './pages';
 import type { Adapters } from './ports';
 
 const region = 'europe-west1';
@@ -25,7 +25,8 @@ export function createFunctions(adapters: Adapters, app = initializeApp()) {
   return {
     // The API answers CORS itself. Unless that is said here, the emulator answers for it and production does not.
     api: onRequest({ region, memory: '1GiB', cors: false }, createApi(backend)),
-    editors: onRequest({ region, cors: false }, createConsole()),
+    account: onRequest({ region, cors: false }, createPageServer('account')),
+    editors: onRequest({ region, cors: false }, createPageServer('console')),
     sweepDeletions: onSchedule({ region, schedule: 'every 60 minutes', timeoutSeconds: 540 }, () =>
       sweepDeletions(backend),
     ),

@@ -1,3 +1,3 @@
 import { createFunctions } from './createFunctions';
 
-export const { api, editors, sweepDeletions } = createFunctions({ verifier: null, mail: null });
+export const { api, account, editors, sweepDeletions } = createFunctions({ verifier: null, mail: null });

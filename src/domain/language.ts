@@ -4,6 +4,11 @@ export const LANGUAGES = ['en', 'nl', 'ru'] as const;
 export const LanguageSchema = v.picklist(LANGUAGES);
 export type Language = v.InferOutput<typeof LanguageSchema>;
 
+/** Returns the first supported language among BCP 47 `tags`, such as `nl-BE`. */
+export function findSupportedLanguage(tags: readonly string[]): Language | undefined {
+  return tags.map((tag) => tag.split(/[-_]/)[0]).find((code) => v.is(LanguageSchema, code));
+}
+
 /** A value per language. A missing or empty translation falls back to English. */
 export interface LocalizedText {
   en: string;

@@ -2,8 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
-import * as v from 'valibot';
-import { LanguageSchema, type Language } from '../domain/language';
+import { findSupportedLanguage, type Language } from '../domain/language';
 
 /** What the phone tells the app. Each `on…` method returns a function that stops listening. */
 export interface Device {
@@ -18,10 +17,7 @@ export function createDevice(): Device {
   // NetInfo would otherwise poll a third party's server. The app's own requests show whether the internet works.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    language: () =>
-      getLocales()
-        .map((locale) => locale.languageCode)
-        .find((code) => v.is(LanguageSchema, code)) ?? 'en',
+    language: () => findSupportedLanguage(getLocales().map((locale) => locale.languageTag)) ?? 'en',
     newId: randomUUID,
     onConnectionChange: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onForegroundChange(listener) {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import * as v from 'valibot';
 import { GOOGLE_ENDPOINTS } from './auth/openIdProvider';
 import type { Configuration } from './createServices';
+import { STORE_SUBSCRIPTION_URLS } from './storeUrls';
 
 const parseSetting = (value: unknown) => v.parse(v.optional(v.string()), value) || undefined;
 
@@ -24,10 +25,7 @@ export function readConfiguration(): Configuration {
       website: parseSetting(process.env.EXPO_PUBLIC_WEBSITE_URL),
       terms: parseSetting(process.env.EXPO_PUBLIC_TERMS_URL),
       privacy: parseSetting(process.env.EXPO_PUBLIC_PRIVACY_URL),
-      manageSubscription: Platform.select({
-        ios: 'https://apps.apple.com/account/subscriptions',
-        android: 'https://play.google.com/store/account/subscriptions',
-      }),
+      manageSubscription: Platform.select(STORE_SUBSCRIPTION_URLS),
     },
   };
 }
