@@ -1,11 +1,21 @@
+import { withAndroidResources } from './plugins/withAndroidResources.js';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize.js';
+import { withBackupRules } from './plugins/withBackupRules.js';
 
 const BACKGROUND_COLORS = { light: '#FAF6F4', dark: '#171215' };
 const ACCENT_COLOR = '#7A2E52';
 const FONTS = ['Manrope-Medium', 'Manrope-Bold', 'PlayfairDisplay-SemiBold'];
+/** Expo's template or a library requests these Android permissions. */
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 /** `assetsPath` is relative to the Expo project root. */
-export function createAppConfig({ name, scheme, applicationId, assetsPath }) {
+export function createAppConfig({ name, scheme, applicationId, assetsPath, extraMavenRepos }) {
   return {
     name,
     slug: scheme,
@@ -20,8 +30,7 @@ export function createAppConfig({ name, scheme, applicationId, assetsPath }) {
     android: {
       package: applicationId,
       adaptiveIcon: { foregroundImage: `${assetsPath}/icons/adaptive-icon.png`, backgroundColor: ACCENT_COLOR },
-      // Expo's template requests these. The app uses none of them.
-      blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((id) => `android.permission.${id}`),
+      blockedPermissions: UNUSED_PERMISSIONS.map((id) => `android.permission.${id}`),
     },
     web: { favicon: `${assetsPath}/icons/favicon.png` },
     plugins: [
@@ -39,7 +48,11 @@ export function createAppConfig({ name, scheme, applicationId, assetsPath }) {
         },
       ],
       'expo-web-browser',
+      // An app built with Xcode 27 crashes at launch without a scene manifest.
+      ['expo-build-properties', { ios: { enableSceneSupport: true }, android: { extraMavenRepos } }],
       [withAsyncStorageSize, { sizeMb: 64 }],
+      withAndroidResources,
+      withBackupRules,
     ],
   };
 }

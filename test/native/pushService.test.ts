@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { createPushService } from '../../dev/app/push/pushService';
@@ -79,6 +80,11 @@ if (Platform.OS === 'android') {
   test('the notification uses an existing channel with a sound', async () => {
     const { notification } = await scheduleTrigger();
     expect(native.channels.get(notification.android.channelId).sound).toBe('default');
+  });
+
+  test('the notification uses the small icon that the config plugin installs', async () => {
+    const { notification } = await scheduleTrigger();
+    expect(existsSync(`plugins/android/res/drawable/${notification.android.smallIcon}.xml`)).toBe(true);
   });
 
   test('a tap launches the main activity', async () => {

@@ -8,6 +8,7 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import type { NotificationPermission, PushService, ScheduledReminder } from '../../../src/services/PushService';
+import { palettes } from '../../../src/theme/tokens';
 import { createTapEmitter } from './tapEmitter';
 
 const CHANNEL = { id: 'reminders', name: 'Aplomb', importance: AndroidImportance.HIGH, sound: 'default' };
@@ -29,8 +30,13 @@ async function scheduleReminder({ id, at, title, body }: ScheduledReminder): Pro
       body,
       // A string in `data` reads back unchanged on both platforms.
       data: { at: String(at) },
-      // Without `pressAction`, a tap does not open the app on Android.
-      android: { channelId: CHANNEL.id, pressAction: { id: 'default' } },
+      android: {
+        channelId: CHANNEL.id,
+        smallIcon: 'ic_notification',
+        color: palettes.light.accent,
+        // Without `pressAction`, a tap does not open the app.
+        pressAction: { id: 'default' },
+      },
       ios: { sound: 'default' },
     },
     // Android 14 silently drops exact alarms unless the user has granted a separate permission.
