@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
+import { ReloadOnRemount } from './src/components/common/ReloadOnRemount';
 import { ToastHost } from './src/components/common/Toast';
 import { ServicesContext, useServices } from './src/context/ServicesContext';
 import { StoreProvider } from './src/context/StoreProvider';
@@ -16,8 +18,15 @@ import type { Services } from './src/services/Services';
 import { useAppSelector } from './src/state/hooks';
 import { selectLanguage, selectUid } from './src/state/selectors/learner';
 
-// By default the splash screen hides at the first native view, which is blank until the store has loaded.
-void SplashScreen.preventAutoHideAsync();
+export function registerApp(services: Services): void {
+  // By default the splash screen hides at the first native view, which is blank until the store has loaded.
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => (
+    <ReloadOnRemount>
+      <App services={services} />
+    </ReloadOnRemount>
+  ));
+}
 
 export function App({ services }: { services: Services }) {
   return (

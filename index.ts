@@ -1,10 +1,8 @@
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
-import { App } from './App';
+import { registerApp } from './App';
 import { createServices } from './src/services/createServices';
 import { readConfiguration } from './src/services/environment';
 
 // A release hands in its billing, media and push adapters as the second argument: see docs/releasing.md.
 const services = createServices(readConfiguration());
 
-registerRootComponent(() => createElement(App, { services }));
+registerApp(services);

@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { registerRootComponent } from 'expo';
 import { getLocales } from 'expo-localization';
-import { createElement } from 'react';
 import { Platform } from 'react-native';
 import * as v from 'valibot';
-import { App } from '../App';
+import { registerApp } from '../App';
 import { createServices } from '../src/services/createServices';
 import { addressesAt, LOOPBACK } from './addresses';
 import { createBilling } from './app/billing';
@@ -40,4 +38,4 @@ const services = createServices(
 
 if (Platform.OS === 'web') ignoreInterruptedPlay();
 
-registerRootComponent(() => createElement(App, { services }));
+registerApp(services);

@@ -1,4 +1,4 @@
-/** Metro turns an imported font or picture into an asset reference. */
+/** Metro turns an imported font, picture or sound into an asset reference. */
 
 declare module '*.ttf' {
   const asset: number;
@@ -6,6 +6,11 @@ declare module '*.ttf' {
 }
 
 declare module '*.webp' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.m4a' {
   const asset: number;
   export default asset;
 }

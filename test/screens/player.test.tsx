@@ -1,14 +1,15 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, StyleSheet } from 'react-native';
 import { translatorFor } from '../../src/i18n/translator';
 import { startGoal } from '../../src/state/actions/goals';
 import { selectLogs } from '../../src/state/selectors/learner';
+import { settingsChanged } from '../../src/state/slices/settings';
 import { createAuthoredProgramme, createAuthoredCatalogue } from '../support/builders';
 import { aPlayableStore } from '../support/fakeMedia';
 import { createFakeServer } from '../support/fakeServer';
 import { advancePlayback } from './support/advancePlayback';
-import { expoSpeech, livePlayers, urisPlaying } from './support/expoPlayers';
+import { ASSET_URI, expoSpeech, getPlayingUris, livePlayers } from './support/expoPlayers';
 import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 function createCatalogue(getOverrides = (_exercise) => ({ durationSec: 10 })) {
@@ -45,7 +46,7 @@ const expectTimeLeft = (time) => expect(screen.getByRole('timer')).toHaveTextCon
 describe('the player', () => {
   test('starts video, voice and piano together', async () => {
     await startClass();
-    expect(urisPlaying()).toEqual(['stream://piano-step-1', 'stream://video-step-1', 'stream://voice-step-1-en']);
+    expect(getPlayingUris()).toEqual(['stream://piano-step-1', 'stream://video-step-1', 'stream://voice-step-1-en']);
   });
 
   test('shows the title, current cue, next exercise and time left', async () => {
@@ -75,7 +76,7 @@ describe('the player', () => {
   test('acceptance 9: an exercise with no Dutch voice plays the English one, and the screen stays Dutch', async () => {
     const published = createCatalogue(({ voiceTrackIds: { en } }) => ({ voiceTrackIds: { en } }));
     await startClass({ published, language: 'nl' });
-    expect(urisPlaying()).toContain('stream://voice-step-1-en');
+    expect(getPlayingUris()).toContain('stream://voice-step-1-en');
     ['Title of step-1 (nl)', 'Set-up of step-1 (nl)', 'Hierna: Title of step-2 (nl)'].forEach(expectText);
   });
 
@@ -84,6 +85,29 @@ describe('the player', () => {
     ['Cue of step-1', 'No video: follow the words'].forEach(expectText);
     expectTimeLeft('0:02');
     expect(expoSpeech.speak).toHaveBeenLastCalledWith('Cue of step-1', { language: 'en', rate: 1, volume: 1 });
+  });
+
+  test('plays the recorded voice when the chosen phone voice lacks the language', async () => {
+    expoSpeech.getAvailableVoicesAsync.mockResolvedValueOnce([{ language: 'de-DE' }]);
+    const prepare = (store) => [startGoal('splits'), settingsChanged({ phoneVoice: true })].forEach(store.dispatch);
+    await advancePlayback(await startClass({ prepare }), 1);
+    await waitFor(() => expect(getPlayingUris()).toContain('stream://voice-step-1-en'));
+  });
+
+  test('shows the next exercise in the view that preloaded it', async () => {
+    const phone = await startClass();
+    await advancePlayback(phone, 9);
+    const [, preloadedView] = screen.UNSAFE_getAllByType('VideoView');
+    const preloadStyle = StyleSheet.flatten(preloadedView.props.style);
+    await advancePlayback(phone, 2);
+    expect(screen.UNSAFE_getAllByType('VideoView').indexOf(preloadedView)).toBe(0);
+    expect(StyleSheet.flatten(preloadedView.props.style)).toEqual({ ...preloadStyle, opacity: undefined });
+  });
+
+  test('keeps the audio focus while the class is paused', async () => {
+    await startClass();
+    await tap('Pause');
+    expect([...livePlayers].filter((player) => player.playing)).toMatchObject([{ uri: ASSET_URI }]);
   });
 
   test('shows the easier version on request', async () => {
@@ -112,7 +136,7 @@ describe('the player', () => {
     await tap('Close');
     await advancePlayback(phone, 11);
     ['Rest', 'Set-up of step-2'].forEach(expectText);
-    expect(urisPlaying()).toEqual([]);
+    expect(getPlayingUris()).toEqual([]);
   });
 
   test('pauses and asks on "back", and leaving past 80% still counts', async () => {
@@ -121,7 +145,7 @@ describe('the player', () => {
     await advancePlayback(phone, 41);
     act(() => void onBack.mock.calls.findLast(([, handler]) => handler()));
     expectText('You’ve done enough for this class to count.');
-    expect(urisPlaying()).toEqual([]);
+    expect(getPlayingUris()).toEqual([]);
     await tap('End class');
     expectText('Day 1 of 14 complete');
   });

@@ -79,7 +79,7 @@ export function someOutputs(clock, { lengthSecOf = (_uri) => 600, lagMsOf = (_ur
       },
       stop: () => (outputs.speaking = false),
     },
-    shareSound: (shared) => (outputs.shared = shared),
+    openAudioSession: () => ({ update: ({ mixWithOthers }) => (outputs.shared = mixWithOthers), close() {} }),
   };
   return outputs;
 }

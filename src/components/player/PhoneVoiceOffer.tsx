@@ -1,24 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
+import { useHasPhoneVoice } from '../../hooks/player/useHasPhoneVoice';
 import { useLanguage } from '../../i18n/I18nProvider';
-import { expoOutputs } from '../../services/playback/expo/outputs';
+import { setAudioMode } from '../../services/playback/expo/audioMode';
+import { speech } from '../../services/playback/expo/speech';
 import { Icon } from '../common/Icon';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SoundSwitch } from './SoundSwitch';
 
-/** Shows nothing in English, where the recorded voice is clear, or where there are no recordings to choose over. */
+/** Shows nothing in English, where the recorded voice is clear, or unless both voices are available. */
 export function PhoneVoiceOffer() {
   const { t } = useTranslation();
   const language = useLanguage();
   const { media } = useServices();
-  if (language === 'en' || !media) return null;
+  const hasPhoneVoice = useHasPhoneVoice(language);
+  if (language === 'en' || !media || !hasPhoneVoice) return null;
 
   function playSample() {
-    // Sets the audio mode, without which an iPhone's silent switch mutes the sample.
-    expoOutputs.shareSound(true);
-    expoOutputs.speech.stop();
-    expoOutputs.speech.say(t('sound.offer.sample'), { language, volume: 1, rate: 1 });
+    // In the default mode, an iPhone's silent switch mutes the sample.
+    setAudioMode({ mixWithOthers: true });
+    speech.stop();
+    speech.say(t('sound.offer.sample'), { language, volume: 1, rate: 1 });
   }
 
   return (

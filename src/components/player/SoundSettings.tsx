@@ -10,6 +10,7 @@ import { ListGroup } from '../common/ListGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { PhoneVoiceSwitch } from './PhoneVoiceSwitch';
 import { SoundSwitch } from './SoundSwitch';
 import { VolumeSlider, type Volume } from './VolumeSlider';
 
@@ -21,7 +22,7 @@ export function SoundSettings({ title }: { title?: string }) {
       {!ownMusic && <VolumeRow volume="musicVolume" />}
       <VolumeRow volume="voiceVolume" />
       <SoundSwitch setting="ownMusic" hint={t('sound.ownMusicHint')} />
-      <SoundSwitch setting="phoneVoice" hint={t('sound.phoneVoiceHint')} />
+      <PhoneVoiceSwitch />
       <RestRow />
     </ListGroup>
   );

@@ -4,7 +4,13 @@ import { selectSettings } from '../../state/selectors/learner';
 import { settingsChanged } from '../../state/slices/settings';
 import { SwitchRow } from '../common/SwitchRow';
 
-export function SoundSwitch({ setting, hint }: { setting: 'ownMusic' | 'phoneVoice'; hint: string }) {
+interface SoundSwitchProps {
+  setting: 'ownMusic' | 'phoneVoice';
+  hint: string;
+  isAvailable?: boolean;
+}
+
+export function SoundSwitch({ setting, hint, isAvailable = true }: SoundSwitchProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
@@ -12,7 +18,8 @@ export function SoundSwitch({ setting, hint }: { setting: 'ownMusic' | 'phoneVoi
     <SwitchRow
       title={t(`sound.${setting}`)}
       subtitle={hint}
-      value={settings[setting]}
+      value={isAvailable && settings[setting]}
+      disabled={!isAvailable}
       onChange={(on) => dispatch(settingsChanged({ [setting]: on }))}
     />
   );

@@ -10,7 +10,7 @@ import { ExercisePicture } from '../common/ExercisePicture';
 import { Buffering } from './Buffering';
 import { Count } from './Count';
 import { Countdown } from './Countdown';
-import { Footage } from './Footage';
+import { VideoStack } from './VideoStack';
 import { MomentBanner } from './MomentBanner';
 import { getStageLayout, VIDEO_ASPECT, type Size } from './stageLayout';
 import { StreamFailure } from './StreamFailure';
@@ -35,7 +35,7 @@ export function Stage({ exercise }: { exercise: Exercise }) {
       <View style={[styles.stage, failed && styles.gone, layout.width === 0 && styles.unmeasured]}>
         <View style={picture}>
           <View style={styles.frame}>
-            <Footage backdrop={!media && <ExercisePicture exercise={exercise} />} />
+            <VideoStack backdrop={!media && <ExercisePicture exercise={exercise} />} />
             <Buffering />
           </View>
           <View style={styles.banner}>

@@ -1,61 +1,35 @@
-import Slider from '@react-native-community/slider';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectSettings } from '../../state/selectors/learner';
 import { settingsChanged } from '../../state/slices/settings';
+import { Slider } from './Slider';
 
-const FULL = 100;
-const STEP = 5;
-const KEY_STEPS: Record<string, number> = {
-  ArrowRight: STEP,
-  ArrowUp: STEP,
-  ArrowLeft: -STEP,
-  ArrowDown: -STEP,
-  End: FULL,
-  Home: -FULL,
-};
+const MAX_PERCENT = 100;
+const STEP_PERCENT = 5;
 
 export type Volume = 'musicVolume' | 'voiceVolume';
-
-/** What a phone's slider has by itself, and the library's web slider lacks. */
-function keyboardAndValue(percent: number, onChange: (percent: number) => void) {
-  return {
-    focusable: true,
-    'aria-valuemin': 0,
-    'aria-valuemax': FULL,
-    'aria-valuenow': percent,
-    onKeyDown(event: { nativeEvent: { key: string }; preventDefault(): void }) {
-      const step = KEY_STEPS[event.nativeEvent.key];
-      if (step === undefined) return;
-      event.preventDefault();
-      onChange(Math.min(FULL, Math.max(0, percent + step)));
-    },
-  };
-}
 
 export function VolumeSlider({ volume }: { volume: Volume }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
-  const percent = useAppSelector((state) => Math.round(selectSettings(state)[volume] * FULL));
-  const change = (chosen: number) => void dispatch(settingsChanged({ [volume]: chosen / FULL }));
+  const percent = useAppSelector((state) => Math.round(selectSettings(state)[volume] * MAX_PERCENT));
+  const setPercent = (value: number) => void dispatch(settingsChanged({ [volume]: value / MAX_PERCENT }));
 
   return (
     <Slider
       accessibilityLabel={t(`sound.${volume}`)}
       value={percent}
-      maximumValue={FULL}
-      step={STEP}
-      onValueChange={change}
+      maximumValue={MAX_PERCENT}
+      step={STEP_PERCENT}
+      onValueChange={setPercent}
       tapToSeek
       minimumTrackTintColor={colors.accent}
       maximumTrackTintColor={colors.outline}
       thumbTintColor={colors.accent}
       style={styles.slider}
-      {...(Platform.OS === 'web' && keyboardAndValue(percent, change))}
     />
   );
 }

@@ -12,13 +12,15 @@ import { selectOfflineMedia } from '../../state/selectors/downloads';
 import { selectPreferences, selectSettings } from '../../state/selectors/learner';
 import { selectInForeground, selectOnline } from '../../state/selectors/deviceStatus';
 import { useCatalogue } from '../catalogue/useCatalogue';
+import { useHasPhoneVoice } from './useHasPhoneVoice';
 
 function usePlaybackSettings(spoken: boolean): PlaybackSettings {
   const language = useLanguage();
   const textLanguage = useCatalogue().language;
-  const { musicVolume, ownMusic, phoneVoice, ...settings } = useAppSelector(selectSettings);
+  const { musicVolume, ownMusic, ...settings } = useAppSelector(selectSettings);
   const { restSec } = useAppSelector(selectPreferences);
   const offline = !useAppSelector(selectOnline);
+  const phoneVoice = useHasPhoneVoice(textLanguage) && settings.phoneVoice;
   const voiceVolume = spoken ? settings.voiceVolume : 0;
   return useMemo(
     () => ({ language, textLanguage, musicVolume, voiceVolume, ownMusic, phoneVoice, restSec, offline }),

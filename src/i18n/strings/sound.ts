@@ -9,6 +9,7 @@ export const sound = defineStrings({
     ownMusicHint: 'No piano, and your music app plays on',
     phoneVoice: 'Use the phone’s voice',
     phoneVoiceHint: 'Your phone reads the cues aloud',
+    noPhoneVoice: 'Your phone has no English voice. You can add one in its speech settings.',
     rest: 'Rest between exercises',
     noRest: 'None',
     offer: {
@@ -26,6 +27,7 @@ export const sound = defineStrings({
     ownMusicHint: 'Geen piano, en je muziekapp speelt door',
     phoneVoice: 'Stem van de telefoon',
     phoneVoiceHint: 'Je telefoon leest de aanwijzingen voor',
+    noPhoneVoice: 'Je telefoon heeft geen Nederlandse stem. Je kunt er een toevoegen in de spraakinstellingen.',
     rest: 'Rust tussen oefeningen',
     noRest: 'Geen',
     offer: {
@@ -43,6 +45,7 @@ export const sound = defineStrings({
     ownMusicHint: 'Вместо фортепиано играет ваш плеер',
     phoneVoice: 'Голос телефона',
     phoneVoiceHint: 'Подсказки читает ваш телефон',
+    noPhoneVoice: 'В телефоне нет русского голоса. Его можно добавить в настройках синтеза речи.',
     rest: 'Отдых между упражнениями',
     noRest: 'Нет',
     offer: {

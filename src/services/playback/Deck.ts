@@ -4,7 +4,7 @@ import { lineSpokenAt, pianoLevelAt, type Line } from '../../domain/player/scrip
 import { sourcesOf, voiceSourcesOf, type Source } from '../../domain/player/sources';
 import { Channel } from './Channel';
 import { Narrator, scriptIn } from './narration';
-import type { Footage, OpenTrack, PlaybackPorts, PlaybackSettings, TrackOptions } from './ports';
+import type { OpenTrack, PlaybackPorts, PlaybackSettings, TrackOptions, VideoHandle } from './ports';
 
 /** How long a video that is ready waits for its sound. Sound that comes later joins in. */
 const WAIT_FOR_SOUND_MS = 2000;
@@ -56,8 +56,8 @@ export class Deck {
     return picture === 'ready' && soundIsComing && this.waitForSoundMs > 0 ? 'loading' : picture;
   }
 
-  footage(): Footage | undefined {
-    return this.video?.follower?.track.footage;
+  getVideoHandle(): VideoHandle | undefined {
+    return this.video?.follower?.track.videoHandle;
   }
 
   tick(elapsedMs: number): void {

@@ -11,7 +11,7 @@ import {
   type RunEvent,
 } from '../../domain/player/classRun';
 import { Deck } from './Deck';
-import type { Footage, PlaybackPorts, PlaybackSettings } from './ports';
+import type { AudioSession, PlaybackPorts, PlaybackSettings, VideoHandle } from './ports';
 
 /** Often enough for the count to fall on the beat. */
 const TICK_MS = 50;
@@ -24,8 +24,8 @@ const WAKE_NEXT_VIDEO_SEC = 3;
 
 export interface PlaybackSnapshot {
   run: ClassRun;
-  footage?: Footage;
-  nextFootage?: Footage;
+  video?: VideoHandle;
+  nextVideo?: VideoHandle;
 }
 
 /** Plays a class: it feeds time and events to the state machine, and has this exercise's tracks and the next's follow. */
@@ -34,6 +34,7 @@ export class Playback {
   private snapshot: PlaybackSnapshot;
   private readonly decks = new Map<number | null, Deck>();
   private readonly listeners = new Set<() => void>();
+  private audioSession: AudioSession | undefined;
   private started = false;
   private tickedAtMs = 0;
   private readyForMs = 0;
@@ -62,7 +63,7 @@ export class Playback {
     const stopWatching = device.onForegroundChange((inForeground) => {
       if (!inForeground) this.send({ type: 'pause' });
     });
-    outputs.shareSound(this.settings.ownMusic);
+    this.audioSession = outputs.openAudioSession({ onInterrupted: () => this.send({ type: 'pause' }) });
     this.started = true;
     this.tickedAtMs = clock.monotonicMs();
     this.send({ type: 'tick' });
@@ -72,6 +73,8 @@ export class Playback {
       stopTicking();
       stopWatching();
       this.arrangeDecks();
+      this.audioSession?.close();
+      this.audioSession = undefined;
     };
   }
 
@@ -79,6 +82,7 @@ export class Playback {
     const nowMs = this.ports.clock.monotonicMs();
     const before = this.run;
     this.run = advance(before, event, nowMs);
+    this.audioSession?.update({ mixWithOthers: this.settings.ownMusic, isPaused: this.run.paused });
     if (this.run.stepIndex !== before.stepIndex) this.freshenDeck();
     else if (this.run.positionSec < before.positionSec) this.decks.get(before.stepIndex)?.hold(this.run.positionSec);
 
@@ -89,12 +93,11 @@ export class Playback {
     if (this.run.restLeftSec === 0 && countdownOf(this.run).seconds <= WAKE_NEXT_VIDEO_SEC) nextDeck?.wakeVideo();
     if (deck) this.drive(deck);
 
-    this.snapshot = { run: this.run, footage: deck?.footage(), nextFootage: nextDeck?.footage() };
+    this.snapshot = { run: this.run, video: deck?.getVideoHandle(), nextVideo: nextDeck?.getVideoHandle() };
     for (const listener of this.listeners) listener();
   }
 
   configure(settings: PlaybackSettings): void {
-    if (settings.ownMusic !== this.settings.ownMusic) this.ports.outputs.shareSound(settings.ownMusic);
     this.settings = settings;
     for (const deck of this.decks.values()) deck.configure(settings);
     this.send({ type: 'rest', restSec: settings.restSec });

@@ -6,14 +6,14 @@ import type { Device } from '../device';
 import type { MediaStore } from '../MediaStore';
 
 /** What a view needs to show a video track. */
-export interface Footage {
+export interface VideoHandle {
   key: number;
   player: VideoPlayer;
 }
 
 /** One file in one player. It opens paused, at its start. */
 export interface Track {
-  footage?: Footage;
+  videoHandle?: VideoHandle;
   status(): MediaStatus;
   positionSec(): number;
   /** Zero or NaN while unknown. */
@@ -29,13 +29,29 @@ export interface Track {
 export interface TrackOptions {
   loop: boolean;
   onStatusChange: () => void;
-  /** The system stopped the sound, for a phone call or unplugged headphones. */
+  /** The system paused the track: for a phone call, a headset button or, on iOS only, unplugged headphones. */
   onInterrupted: () => void;
 }
 
 export type OpenTrack = (uri: string, options: TrackOptions) => Track;
 
+export interface AudioSessionState {
+  /** Whether other apps' audio keeps playing. */
+  mixWithOthers: boolean;
+  isPaused: boolean;
+}
+
+/** Suspends other apps' audio from the start of a class to its end, rests and pauses included. */
+export interface AudioSession {
+  /** Does nothing if `state` is unchanged. */
+  update(state: AudioSessionState): void;
+  close(): void;
+}
+
+export type OpenAudioSession = (options: Pick<TrackOptions, 'onInterrupted'>) => AudioSession;
+
 export interface Speech {
+  /** Says nothing if the device has no voice for `language`. */
   say(text: string, options: { language: Language; volume: number; rate: number }): void;
   stop(): void;
 }
@@ -44,9 +60,8 @@ export interface Speech {
 export interface Outputs {
   openVideo: OpenTrack;
   openAudio: OpenTrack;
+  openAudioSession: OpenAudioSession;
   speech: Speech;
-  /** Whether another app's music may play on. */
-  shareSound(shared: boolean): void;
 }
 
 export interface PlaybackPorts {
@@ -57,7 +72,7 @@ export interface PlaybackPorts {
   media?: Pick<MediaStore, 'localPath' | 'getStreamUrl'>;
 }
 
-/** The learner's choices and circumstances, any of which may change during a class. */
+/** Any of these may change during a class. */
 export interface PlaybackSettings {
   language: Language;
   /** The language that the exercises' set-ups and cues are written in. */

@@ -1,15 +1,20 @@
+import { EventEmitter } from 'node:events';
 import { jest } from '@jest/globals';
 import { load } from '../../support/fakeMedia';
+
+/** Stands for any bundled asset, such as the audio session's silent track. */
+export const ASSET_URI = 'asset://';
 
 /** Every expo-video and expo-audio player that has not been released. */
 export const livePlayers = new Set();
 
-export const urisPlaying = () => [...livePlayers].flatMap((player) => (player.playing ? player.uri : [])).sort();
+export const getPlayingUris = () =>
+  [...livePlayers].flatMap(({ playing, uri }) => (playing && uri !== ASSET_URI ? uri : [])).sort();
 
-function aPlayer(uri, own) {
-  const listeners = new Set();
+function createPlayer(source, statusEventName, overrides) {
+  const emitter = new EventEmitter();
   const player = {
-    uri,
+    uri: typeof source === 'string' ? source : ASSET_URI,
     playing: false,
     currentTime: 0,
     duration: 600,
@@ -19,21 +24,22 @@ function aPlayer(uri, own) {
     play: () => void (player.playing = true),
     pause: () => void (player.playing = false),
     release: () => void livePlayers.delete(player),
-    emit: (event) => [...listeners].forEach((listener) => listener(event)),
-    addListener(_name, listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
+    emit: (eventName, event) => emitter.emit(eventName, event),
+    emitStatus: (event) => emitter.emit(statusEventName, event),
+    addListener(eventName, listener) {
+      emitter.on(eventName, listener);
+      return { remove: () => emitter.off(eventName, listener) };
     },
   };
-  livePlayers.add(Object.assign(player, own));
+  livePlayers.add(Object.assign(player, overrides));
   return player;
 }
 
 export const expoVideo = {
   VideoView: 'VideoView',
-  createVideoPlayer(uri) {
-    const player = aPlayer(uri, { status: 'idle', replaceAsync: async () => player.pause() });
-    load(uri, ({ failed }) => player.emit({ status: failed ? 'error' : 'readyToPlay' }));
+  createVideoPlayer(source) {
+    const player = createPlayer(source, 'statusChange', { status: 'idle', replaceAsync: async () => player.pause() });
+    load(player.uri, ({ failed }) => player.emitStatus({ status: failed ? 'error' : 'readyToPlay' }));
     // As on iOS, setting the rate starts the video.
     return Object.defineProperty(player, 'playbackRate', {
       set(rate) {
@@ -45,18 +51,23 @@ export const expoVideo = {
 
 export const expoAudio = {
   setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer(uri) {
-    const player = aPlayer(uri, {
+  setIsAudioActiveAsync: jest.fn(async () => {}),
+  createAudioPlayer(source) {
+    const player = createPlayer(source, 'playbackStatusUpdate', {
       remove: () => {},
       setPlaybackRate: (rate, pitchQuality) => Object.assign(player, { rate, pitchQuality }),
       seekTo: jest.fn(async (seconds) => {
         player.currentTime = await seconds;
-        player.emit({ isLoaded: true, playing: player.playing });
+        player.emitStatus({ isLoaded: true, playing: player.playing });
       }),
     });
-    load(uri, ({ failed }) => player.emit({ isLoaded: !failed, error: failed ? 'Source error' : null }));
+    load(player.uri, ({ failed }) => player.emitStatus({ isLoaded: !failed, error: failed ? 'Source error' : null }));
     return player;
   },
 };
 
-export const expoSpeech = { speak: jest.fn(), stop: jest.fn(async () => {}) };
+export const expoSpeech = {
+  speak: jest.fn(),
+  stop: jest.fn(async () => {}),
+  getAvailableVoicesAsync: jest.fn(async () => ['en-GB', 'nl-NL', 'ru-RU'].map((language) => ({ language }))),
+};

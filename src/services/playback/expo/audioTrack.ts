@@ -1,29 +1,29 @@
-import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer, type AudioSource, type AudioStatus } from 'expo-audio';
 import type { MediaStatus } from '../../../domain/player/classRun';
-import type { OpenTrack } from '../ports';
+import type { Track, TrackOptions } from '../ports';
 
 /** A player that stops this near its end has finished or is about to loop. */
-const ENDING_SEC = 0.5;
+const END_MARGIN_SEC = 0.5;
 
-export const openAudio: OpenTrack = (uri, { loop, onStatusChange, onInterrupted }) => {
-  const player = createAudioPlayer(uri, { keepAudioSessionActive: true });
+export function openAudio(source: AudioSource, { loop, onStatusChange, onInterrupted }: TrackOptions): Track {
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   player.loop = loop;
 
   let status: MediaStatus = 'loading';
-  let wanted = false;
+  let shouldPlay = false;
 
-  function hear({ error, isLoaded, playing }: AudioStatus) {
-    const before = status;
-    // An error comes in one event only, so it is kept.
+  function handleStatus({ error, isLoaded, playing }: AudioStatus) {
+    const previousStatus = status;
+    // Only one event carries the error, so it is latched.
     if (error) status = 'failed';
     else if (isLoaded && status === 'loading') status = 'ready';
 
-    if (status !== before) onStatusChange();
-    else if (wanted && !playing && stoppedMidway(player)) onInterrupted();
-    // After a call or a spell in the background, the system starts the sound again unasked.
-    else if (!wanted && playing) player.pause();
+    if (status !== previousStatus) onStatusChange();
+    else if (shouldPlay && !playing && isPausedMidTrack(player)) onInterrupted();
+    // expo-audio resumes the player after a call and on return to the foreground.
+    else if (!shouldPlay && playing) player.pause();
   }
-  const subscription = player.addListener('playbackStatusUpdate', hear);
+  const subscription = player.addListener('playbackStatusUpdate', handleStatus);
 
   return {
     status: () => status,
@@ -31,23 +31,23 @@ export const openAudio: OpenTrack = (uri, { loop, onStatusChange, onInterrupted 
     durationSec: () => player.duration,
     play(rate) {
       player.setPlaybackRate(rate, 'high');
-      if (wanted) return;
-      wanted = true;
+      if (shouldPlay) return;
+      shouldPlay = true;
       try {
         player.play();
       } catch {
-        // iOS refuses to start a sound during a phone call.
+        // iOS cannot activate the audio session during a phone call.
         queueMicrotask(onInterrupted);
       }
     },
     pause() {
-      wanted = false;
+      shouldPlay = false;
       player.pause();
     },
     seek(positionSec) {
-      // Every platform sends a status once it has arrived.
+      // Every platform emits a status when the seek completes.
       status = 'loading';
-      // With no tolerances, iOS lands wherever is quickest. It rejects only for a player released meanwhile.
+      // Without zero tolerances, iOS seeks inexactly. The promise rejects only if the player has been released.
       player.seekTo(positionSec, 0, 0).catch(() => undefined);
     },
     setVolume(volume) {
@@ -55,16 +55,16 @@ export const openAudio: OpenTrack = (uri, { loop, onStatusChange, onInterrupted 
     },
     release() {
       subscription.remove();
-      // `remove` alone leaves a phone's player sounding and in memory until it is collected.
+      // After `remove` alone, the native player keeps playing until it is garbage-collected.
       player.pause();
       player.remove();
       player.release();
     },
   };
-};
+}
 
-/** Asks the player itself, since an event may describe a pause that is already over. */
-function stoppedMidway(player: AudioPlayer): boolean {
-  const midway = player.currentTime > 0 && player.currentTime < player.duration - ENDING_SEC;
-  return midway && player.paused && !player.isBuffering;
+/** Reads the player's current state, because an event may be stale. */
+function isPausedMidTrack(player: AudioPlayer): boolean {
+  const isMidTrack = player.currentTime > 0 && player.currentTime < player.duration - END_MARGIN_SEC;
+  return isMidTrack && player.paused && !player.isBuffering;
 }

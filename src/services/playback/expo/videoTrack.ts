@@ -1,6 +1,7 @@
-import { createVideoPlayer, type AudioMixingMode, type VideoPlayerStatus } from 'expo-video';
+import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
 import type { MediaStatus } from '../../../domain/player/classRun';
-import type { Track, TrackOptions } from '../ports';
+import type { OpenTrack } from '../ports';
+import { getVideoMixingMode } from './audioMode';
 
 const STATUSES: Record<VideoPlayerStatus, MediaStatus> = {
   idle: 'loading',
@@ -9,36 +10,57 @@ const STATUSES: Record<VideoPlayerStatus, MediaStatus> = {
   error: 'failed',
 };
 
-let nextFootageKey = 0;
+/** A player also stops briefly when it loops or seeks. A stop that lasts this long is an interruption. */
+const INTERRUPTION_DEBOUNCE_MS = 300;
 
-/** `getMixingMode` is read at each `play`, because the learner can switch to their own music during a class. */
-export function openVideo(
-  uri: string,
-  { loop, onStatusChange }: TrackOptions,
-  getMixingMode: () => AudioMixingMode,
-): Track {
+let nextHandleKey = 0;
+
+export const openVideo: OpenTrack = (uri, { loop, onStatusChange, onInterrupted }) => {
   const player = createVideoPlayer(uri);
   player.muted = true;
   player.loop = loop;
 
   let status = STATUSES[player.status];
-  const subscription = player.addListener('statusChange', (change) => {
-    status = STATUSES[change.status];
-    onStatusChange();
-  });
+  let shouldPlay = false;
+  let interruptionTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function checkInterruption() {
+    if (status === 'ready' && !player.playing) onInterrupted();
+  }
+
+  const subscriptions = [
+    player.addListener('statusChange', (change) => {
+      // Buffering explains the stop.
+      clearTimeout(interruptionTimer);
+      status = STATUSES[change.status];
+      onStatusChange();
+    }),
+    // On Android each player has its own media session, so a headset button can pause or start the video alone.
+    player.addListener('playingChange', ({ isPlaying }) => {
+      clearTimeout(interruptionTimer);
+      if (isPlaying && !shouldPlay) player.pause();
+      if (!isPlaying && shouldPlay) interruptionTimer = setTimeout(checkInterruption, INTERRUPTION_DEBOUNCE_MS);
+    }),
+  ];
 
   return {
-    footage: { key: nextFootageKey++, player },
+    videoHandle: { key: nextHandleKey++, player },
     status: () => status,
     positionSec: () => player.currentTime,
     durationSec: () => player.duration,
     play(rate) {
-      player.audioMixingMode = getMixingMode();
+      shouldPlay = true;
+      // The learner can switch to their own music during a class.
+      player.audioMixingMode = getVideoMixingMode();
       // On iOS, setting the rate also starts the video, so it is set nowhere else.
       player.playbackRate = rate;
       player.play();
     },
-    pause: () => player.pause(),
+    pause() {
+      shouldPlay = false;
+      clearTimeout(interruptionTimer);
+      player.pause();
+    },
     seek(positionSec) {
       player.currentTime = positionSec;
     },
@@ -46,10 +68,11 @@ export function openVideo(
       player.volume = volume;
     },
     release() {
-      subscription.remove();
-      // Emptying it frees a browser's decoder, and gives a phone's view time to let go of the player.
+      clearTimeout(interruptionTimer);
+      for (const subscription of subscriptions) subscription.remove();
+      // Clearing the source frees the decoder, and gives the view time to detach from the player.
       const release = () => player.release();
       player.replaceAsync(null).then(release, release);
     },
   };
-}
+};
