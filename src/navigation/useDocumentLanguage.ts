@@ -1,11 +1,2 @@
-import { useEffect } from 'react';
-import { Platform } from 'react-native';
-import { useLanguage } from '../i18n/I18nProvider';
-
-/** Sets the `lang` attribute from which a browser's screen reader picks its voice. */
-export function useDocumentLanguage(): void {
-  const language = useLanguage();
-  useEffect(() => {
-    if (Platform.OS === 'web') document.documentElement.lang = language;
-  }, [language]);
-}
+/** A phone has no document. Controls set `accessibilityLanguage` instead. */
+export function useDocumentLanguage(): void {}

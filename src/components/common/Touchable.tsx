@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { opacity } from '../../theme/tokens';
+import { Pressable } from './Pressable';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -10,22 +11,10 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-/** react-native-web activates only buttons with Space, although it is also the key for radios, checkboxes and switches. */
-function getSpaceKeyProps(onPress: () => void) {
-  return {
-    onKeyDown(event: { nativeEvent: { key: string; repeat?: boolean }; preventDefault(): void }) {
-      if (event.nativeEvent.key !== ' ') return;
-      event.preventDefault();
-      if (!event.nativeEvent.repeat) onPress();
-    },
-  };
-}
-
 /** The base of every control: a thumb-sized target that shows when it is pressed, focused or disabled. */
 export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
   const styles = useStyles();
   const language = useLanguage();
-  const isCheckable = props['aria-checked'] !== undefined && !disabled;
   return (
     <Pressable
       role="button"
@@ -33,7 +22,6 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
-      {...(Platform.OS === 'web' && isCheckable && getSpaceKeyProps(onPress))}
       {...props}
     />
   );
