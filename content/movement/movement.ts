@@ -78,3 +78,8 @@ export function mapKeys(
 export function isAirborne({ on = [], rightLeg, leftLeg, rightArm, leftArm }: Pose): boolean {
   return on.length === 0 && [rightLeg, leftLeg, rightArm, leftArm].every(({ floor }) => !floor);
 }
+
+/** Rounds to the precision in which sheets and error messages give counts. */
+export function roundCount(count: number): number {
+  return Number(count.toFixed(2));
+}

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
+import { listVariants } from '../../content/easierVariant';
 import { FAMILIES } from '../../content/exercises';
 import { computeTimeline } from '../../content/timeline';
 import { indexCatalogue } from '../../src/domain/admin/item';
@@ -55,7 +56,7 @@ describe('the starter catalogue', () => {
 
 describe('the stretches', () => {
   test('hold for 10 to 30 s', () => {
-    for (const entry of FAMILIES.stretches) {
+    for (const entry of FAMILIES.stretches.flatMap(listVariants)) {
       const holdSec = Math.max(...entry.movement.keys.map(({ hold = 0 }) => hold)) * computeTimeline(entry).countSec;
       expect(holdSec, entry.id).toBeGreaterThanOrEqual(10);
       expect(holdSec, entry.id).toBeLessThanOrEqual(30);

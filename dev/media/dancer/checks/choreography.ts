@@ -8,6 +8,7 @@ import { computeShape, isSameShape, type Shape } from './shapes';
 
 const COMBINATION_COUNTS = [32, 64];
 const MIN_DANCE_SEC = 60;
+const PIECE_COUNTS = 32;
 const MIN_STEP_COUNT = 3;
 const PHRASE_COUNTS = 8;
 const SHAPES_PER_COUNT = 2;
@@ -40,7 +41,14 @@ function findCombinationProblems({ entry: { movement } }: Dance): string[] {
 function findDanceProblems({ entry: { movement, standard }, timeline }: Dance): string[] {
   const dancedSec = timeline.sideCounts * timeline.countSec;
   return [
-    ...reportIf(dancedSec < MIN_DANCE_SEC, `its steps last ${dancedSec} s, and a dance needs ${MIN_DANCE_SEC} s`),
+    ...reportIf(
+      dancedSec < MIN_DANCE_SEC,
+      `its steps last ${Math.floor(dancedSec)} s, and a dance needs ${MIN_DANCE_SEC} s`,
+    ),
+    ...reportIf(
+      movement.counts % PIECE_COUNTS !== 0,
+      `its counts must be a multiple of ${PIECE_COUNTS}, to end with the piece`,
+    ),
     ...reportIf(movement.twoSided, 'a dance is one unbroken piece: write both sides into it, and remove twoSided'),
     ...reportIf(movement.barre && !standard, 'a dance is centre work: remove barre'),
   ];

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../../../content/entry';
 import type { Lesson, LessonMistake } from '../../../../content/lesson';
-import { isAirborne, type Movement } from '../../../../content/movement/movement';
+import { isAirborne, roundCount, type Movement } from '../../../../content/movement/movement';
 import { estimateSpeechSec } from '../../../../content/speech';
 import type { SolvedMistake } from '../lesson/mistake';
 import { getLineOfSight, resolveEntryView } from '../views';
@@ -35,10 +35,10 @@ function findHoldProblems({ breakdown: { holds } }: Lesson, { counts }: Movement
 }
 
 function findMistakeKeyProblems({ count, pose }: LessonMistake, { keys }: Movement): string[] {
-  const groundedCounts = keys.filter((key) => !isAirborne(key.pose)).map((key) => key.count);
+  const groundedCounts = keys.filter((key) => !isAirborne(key.pose)).map((key) => roundCount(key.count));
   return [
     ...reportIf(
-      !groundedCounts.includes(count),
+      !groundedCounts.includes(roundCount(count)),
       `mistake.count is ${count}, and must be that of a key on the floor: ${groundedCounts.join(', ')}`,
     ),
     ...reportIf(isAirborne(pose), 'mistake.pose is held, so it must be on the floor'),

@@ -1,4 +1,5 @@
 import { MathUtils } from 'three';
+import { roundCount } from '../../../../content/movement/movement';
 import { getUndersides, type Underside } from '../body/surface';
 import type { Dance } from '../dance';
 import type { Keyframe } from '../motion/keyframes';
@@ -19,7 +20,7 @@ export interface Measure {
 }
 
 export function formatCount(count: number): string {
-  return `count ${Number(count.toFixed(2))}`;
+  return `count ${roundCount(count)}`;
 }
 
 export function createSample(instant: Instant, location: string): Sample {

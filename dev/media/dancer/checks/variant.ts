@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { EasierVariant, ExerciseEntry } from '../../../../content/entry';
+import type { EasierVariant, ExerciseEntry, Translations } from '../../../../content/entry';
 import { isAirborne, type Movement } from '../../../../content/movement/movement';
 import type { Pose } from '../../../../content/movement/pose';
 import { simplifyMovement } from '../../../../content/movement/simplification';
@@ -50,7 +50,7 @@ export function findVariantProblems(variant: EasierVariant, standard: SampledDan
       `it differs from the exercise by ${differenceCm} cm (at least ${MIN_VISIBLE_DIFFERENCE_CM} cm): simplify it further`,
     ),
     ...findUnusedFields(variant, standard.entry.movement),
-    ...findOutdatedTexts(variant, standard.entry),
+    ...findOutdatedTexts(variant, standard.entry, easier.entry),
     ...reportIf(
       isChairAdded !== /chair/i.test(standard.entry.easier.en),
       `the easier text must mention a chair only when the variant adds one, and it ${isChairAdded ? 'does' : 'does not'}`,
@@ -101,21 +101,23 @@ function findUnusedFields({ movement: simplification }: EasierVariant, standard:
   return checkedFields.flatMap((field) => reportIf(getResult(field) === result, `${field} changes nothing: remove it`));
 }
 
-function findOutdatedTexts(variant: EasierVariant, standard: ExerciseEntry): string[] {
-  const reusedTexts = [
-    ...(variant.setup === 'same' ? [standard.setup] : []),
-    ...standard.cues.filter((_, index) => variant.cues[index] === 'same'),
-  ];
+function findOutdatedTexts(variant: EasierVariant, standard: ExerciseEntry, easier: ExerciseEntry): string[] {
+  const instructions = listInstructions(easier);
+  const reused = instructions.filter((text) => listInstructions(standard).includes(text));
   const patterns = OUTDATED_WORDS.filter(({ applies }) => applies(variant, standard)).map(({ pattern }) => pattern);
   return [
-    ...reusedTexts
+    ...reused
       .filter(({ en }) => patterns.some((pattern) => pattern.test(en)))
-      .map(({ en }) => `"${en}" describes what the variant leaves out: replace 'same' with a text of its own`),
-    ...reportIf(
-      !variant.lesson && variant.setup === 'same' && variant.cues.every((cue) => cue === 'same'),
-      "its set-up and every cue are 'same': say what is easier in at least one",
-    ),
+      .map(({ en }) => `"${en}" describes what the variant leaves out: give the variant a text of its own`),
+    ...reportIf(reused.length === instructions.length, 'it reuses every text: say what is easier in at least one'),
   ];
+}
+
+/** Omits a lesson's `watch` text, which explains the name and so holds for both variants. */
+function listInstructions({ setup, cues, lesson }: ExerciseEntry): Translations[] {
+  if (!lesson) return [setup, ...cues];
+  const { breakdown, mistake, practice } = lesson;
+  return [setup, ...cues, ...breakdown.holds.map(({ say }) => say), mistake.say, mistake.correction, practice.say];
 }
 
 function findMovedLandings(keys: Movement['keys']): string[] {

@@ -1,7 +1,7 @@
 import { MathUtils } from 'three';
 import type { LessonMistake } from '../../../../content/lesson';
 import { getBarreGrip, type Barre } from '../../../../content/movement/barre';
-import { at, type Movement } from '../../../../content/movement/movement';
+import { at, roundCount, type Movement } from '../../../../content/movement/movement';
 import { toWorldDirection, Z } from '../body/geometry';
 import { resolveSupport } from '../chair/support';
 import { solveDance, type Dance } from '../dance';
@@ -19,8 +19,8 @@ export interface SolvedMistake {
 
 /** Solves the way from a key of the lesson into `mistake.pose` as a movement of its own. */
 export function solveMistake({ entry, sequence }: Dance, mistake: LessonMistake): SolvedMistake {
-  const posture = sequence.keyframes.find((keyframe) => keyframe.posture.key.count === mistake.count)?.posture;
-  const key = entry.movement.keys.find(({ count }) => count === mistake.count);
+  const key = entry.movement.keys.find(({ count }) => roundCount(count) === roundCount(mistake.count));
+  const posture = sequence.keyframes.find((keyframe) => keyframe.posture.key.count === key?.count)?.posture;
   if (!posture || !key) throw new RangeError(`${entry.id} has no key at mistake.count ${mistake.count}`);
   const movement: Movement = {
     counts: MISTAKE_COUNTS,

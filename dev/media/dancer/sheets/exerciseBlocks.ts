@@ -120,15 +120,18 @@ function createLessonBlocks(dance: Dance, lesson: Lesson, { zoom, language }: Sh
   const createCell = (label: string, shot: Shot) => createClipCell({ label, shot }, framing, zoom);
   const { explanation, practice } = createLessonScenes(dance, lesson);
   const posterProgress = movement.poster / movement.counts;
+
+  const segmentBlocks = explanation.map(({ segment: { kind, say, fromSec, toCount }, scene }): Block => {
+    const time = `${Math.round(fromSec)} s`;
+    if (kind === 'invitation') {
+      const caption = [say, ...cues].map((text) => text[language]).join(TEXT_SEPARATOR);
+      return { caption, cells: [createCell(`${time}: practice`, practice(posterProgress))] };
+    }
+    const label = kind === 'hold' ? `${time}: hold at ${toCount}` : `${time}: ${kind}`;
+    return { caption: say[language], cells: [createCell(label, scene(kind === 'watch' ? posterProgress : 1))] };
+  });
   return [
     { caption: setup[language], cells: createCells(dance, listKeyMoments(dance), 'main', zoom) },
-    ...explanation.map(({ segment: { kind, say, fromSec, toCount }, scene }) => {
-      const label = `${Math.round(fromSec)} s: ${kind === 'hold' ? `hold ${toCount}` : kind}`;
-      if (kind !== 'invitation') {
-        return { caption: say[language], cells: [createCell(label, scene(kind === 'watch' ? posterProgress : 1))] };
-      }
-      const caption = [say, ...cues].map((text) => text[language]).join(TEXT_SEPARATOR);
-      return { caption, cells: [createCell(label, practice(posterProgress))] };
-    }),
+    ...segmentBlocks,
   ];
 }

@@ -1,4 +1,4 @@
-import { isAirborne } from '../../../../content/movement/movement';
+import { isAirborne, roundCount } from '../../../../content/movement/movement';
 import type { Dance } from '../dance';
 import type { Instant } from '../motion/motion';
 
@@ -17,7 +17,7 @@ const MIN_LABELLED_TRAVEL = 0.25;
 /** The approach, the keys and the midpoints between keys, in order. */
 export function listMoments({ entry: { movement }, timeline, sequence, phrase, approach }: Dance): Moment[] {
   function createMoment(sec: number, formatLabel: (count: number) => string, kind: Moment['kind']): Moment {
-    const count = Number((sec / timeline.countSec).toFixed(2));
+    const count = roundCount(sec / timeline.countSec);
     const instant = phrase(sec);
     return { count, label: formatLabel(count) + formatTravel(phrase(0), instant), instant, kind };
   }
@@ -28,7 +28,7 @@ export function listMoments({ entry: { movement }, timeline, sequence, phrase, a
     const previous = keyframes[index - 1];
     const midpoints = previous ? [createMoment((previous.sec + sec) / 2, (count) => `(${count})`, 'midpoint')] : [];
     const isReturnToStart = !movement.keys.some(({ count }) => count === key.count);
-    const formatLabel = (count: number) => (key.hold ? `${count}–${count + key.hold}` : `${count}`);
+    const formatLabel = (count: number) => (key.hold ? `${count}–${roundCount(count + key.hold)}` : `${count}`);
     return isReturnToStart
       ? midpoints
       : [...midpoints, createMoment(sec, formatLabel, key.passing && !isAirborne(key.pose) ? 'passing' : 'stop')];

@@ -17,6 +17,7 @@ const MIN_CAPTION_WIDTH = 170;
 const BLOCK_GAP = 8;
 const LINE_HEIGHT = 18;
 const TEXT_INSET = 4;
+const LABEL_HALO_WIDTH = 3;
 const FONT_FAMILY = 'Sheet';
 const FONT = `15px ${FONT_FAMILY}`;
 
@@ -90,9 +91,13 @@ function drawBlock({ caption, isHeading, cells }: Block): Canvas {
   lines.forEach((line, index) => context.fillText(line, TEXT_INSET, (index + 1) * LINE_HEIGHT - 2));
   let left = 0;
   context.fillStyle = 'darkblue';
+  context.strokeStyle = 'white';
+  context.lineWidth = LABEL_HALO_WIDTH;
   for (const cell of cells) {
     context.drawImage(cell.draw(), left, top);
-    context.fillText(cell.label, left + 2, top + LINE_HEIGHT - TEXT_INSET, cell.width - TEXT_INSET);
+    const label = [cell.label, left + 2, top + LINE_HEIGHT - TEXT_INSET, cell.width - TEXT_INSET] as const;
+    context.strokeText(...label);
+    context.fillText(...label);
     left += cell.width;
   }
   return context.canvas;
