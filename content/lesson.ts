@@ -3,7 +3,8 @@ import type { CloseUp, ViewSpec } from './movement/movement';
 import type { Pose } from './movement/pose';
 import { estimateSpeechSec } from './speech';
 
-export type GuideName = 'plumbLine' | 'kneeOverToes' | 'hipLine' | 'shoulderLine' | 'legLine' | 'footPath' | 'handPath';
+export type GuideName =
+  'plumbLine' | 'kneeOverToes' | 'hipLine' | 'shoulderLine' | 'legLine' | 'footPath' | 'handPath' | 'travelPath';
 
 /** How a part of a lesson is filmed. */
 export interface Presentation {

@@ -37,8 +37,19 @@ const GUIDE_FACTORIES: Record<GuideName, (context: GuideContext) => Guide> = {
   legLine: createLegLine,
   hipLine: () => getHipLines,
   shoulderLine: () => getShoulderLines,
-  footPath: ({ tracedMotion }) => createPaths('footPath', tracedMotion, getToeTip),
-  handPath: ({ tracedMotion }) => createPaths('handPath', tracedMotion, getFingertip),
+  footPath: (context) =>
+    createPaths(
+      'footPath',
+      context,
+      SIDES.map((side) => (body) => getToeTip(body, side)),
+    ),
+  handPath: (context) =>
+    createPaths(
+      'handPath',
+      context,
+      SIDES.map((side) => (body) => getFingertip(body, side)),
+    ),
+  travelPath: (context) => createPaths('footPath', context, [({ pelvis }) => pelvis.position.clone().setY(0)]),
 };
 
 export function createGuide(name: GuideName, context: GuideContext): Guide {
@@ -121,9 +132,13 @@ function getLevelLines(left: Vector3, right: Vector3): GuideLine[] {
 }
 
 /** The arrowhead is partway along, because the limb covers each end of its path in turn. */
-function createPaths(style: GuideLine['style'], motion: Motion, getPoint: (body: Body, side: Side) => Vector3): Guide {
-  const lines = SIDES.flatMap((side): GuideLine[] => {
-    const controlPoints = thinPoints(sampleCurve((progress) => getPoint(motion(progress).body, side)));
+function createPaths(
+  style: GuideLine['style'],
+  { tracedMotion }: GuideContext,
+  tracers: ((body: Body) => Vector3)[],
+): Guide {
+  const lines = tracers.flatMap((getPoint): GuideLine[] => {
+    const controlPoints = thinPoints(sampleCurve((progress) => getPoint(tracedMotion(progress).body)));
     if (controlPoints.length < 2) return [];
     const flattened = controlPoints.map((point) => (point.y < FLOOR_PATH_HEIGHT ? point.setY(0) : point));
     const points = new CatmullRomCurve3(flattened).getSpacedPoints(CURVE_SEGMENT_COUNT);
