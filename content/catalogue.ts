@@ -18,7 +18,7 @@ import { computeTimeline, type Timeline } from './timeline';
 const RANK_STEP = 10;
 
 /** Everything in content/, in the form that the admin API takes. */
-export function starterCatalogue(): AuthoredCatalogue {
+export function buildStarterCatalogue(): AuthoredCatalogue {
   const pieces = choosePieces(EXERCISE_ENTRIES, PROGRAMME_ENTRIES);
   return {
     exercises: EXERCISE_ENTRIES.map((entry) => buildExercise(entry, pieces.get(entry.id))),

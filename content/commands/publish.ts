@@ -4,7 +4,7 @@ import { createAdminClient } from '../../admin/client';
 import type { Change } from '../../src/domain/admin/changes';
 import { formatItemKey } from '../../src/domain/admin/item';
 import type { ImportReport } from '../../src/domain/admin/protocol';
-import { starterCatalogue } from '../catalogue';
+import { buildStarterCatalogue } from '../catalogue';
 
 const USAGE = `Usage: npm run content:publish [-- --yes]
 
@@ -40,7 +40,7 @@ async function publishContent(): Promise<string> {
   const { APLOMB_API_URL: apiUrl, APLOMB_EDITOR_TOKEN: token } = process.env;
   if (!apiUrl || !token) throw new Error(USAGE);
   const client = createAdminClient(apiUrl, () => Promise.resolve(token));
-  const catalogue = starterCatalogue();
+  const catalogue = buildStarterCatalogue();
 
   const preview = await client.importCatalogue(catalogue, { dryRun: true });
   printReport(preview);

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { LOCAL, LOOPBACK, PORTS } from '../addresses';
 import { runCommand } from './command';
 import { lanAddress, openPort } from './lan';
@@ -34,7 +34,7 @@ await runCommand(
 
     console.log('Starting Aplomb. The first time takes a minute or two.');
     const library = await startDevStack(run, {
-      catalogue: starterCatalogue(),
+      catalogue: buildStarterCatalogue(),
       dataDirectory: inRoot('dev/.data'),
       host,
       onStepDone: (stepName) => console.log(`  ✓ ${stepName} (${Math.round(process.uptime())} s)`),

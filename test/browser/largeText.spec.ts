@@ -1,4 +1,4 @@
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { createEdition } from '../../src/domain/catalogue/edition';
 import { FIXTURE } from './support/catalogue';
 import { emulateFontScale } from './support/fontScale';
@@ -11,7 +11,7 @@ const countLines = (text) => text.evaluate((node) => node.clientHeight / parseFl
 test.use({ viewport: { width: 320, height: 568 } });
 
 test('at 200% text and 320 pt, the longest Russian title wraps and the player stays whole', async ({ page }) => {
-  const starterExercises = starterCatalogue().exercises;
+  const starterExercises = buildStarterCatalogue().exercises;
   const title = findLongest(starterExercises.map((exercise) => exercise.title));
   const setup = findLongest(starterExercises.map((exercise) => exercise.setup));
   const exercises = FIXTURE.exercises.map((exercise) => ({ ...exercise, title, setup, cues: [] }));

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 import { at, leg, stand } from '../../content/poses';
 import { toWorldDirection, Z } from '../../dev/media/dancer/body/geometry';
-import { perform } from '../../dev/media/dancer/perform';
+import { createPerformance } from '../../dev/media/dancer/perform';
 import { getViewRotation } from '../../dev/media/drawing/camera';
 import { createEntry } from '../support/entries';
 
 const { first, second } = stand;
 
 function getPoster(key, angle) {
-  return perform(createEntry({ repeats: 1, alternateView: 'back', keys: [at(0, first), key] }), angle).poster;
+  return createPerformance(createEntry({ repeats: 1, alternateView: 'back', keys: [at(0, first), key] }), angle).poster;
 }
 
 test('from behind, the right leg is her own right', () => {
@@ -27,6 +27,6 @@ test.each(['main', 'alternate'])('a quarter turn to the right faces the right of
 });
 
 test('a bare close-up keeps the yaw of the main view', () => {
-  const { view } = perform(createEntry({ view: { yaw: 25 }, alternateView: 'feet' }), 'alternate').poster;
+  const { view } = createPerformance(createEntry({ view: { yaw: 25 }, alternateView: 'feet' }), 'alternate').poster;
   expect(view).toMatchObject({ yaw: 25, closeUp: 'feet' });
 });

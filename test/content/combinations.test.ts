@@ -71,6 +71,13 @@ describe('the choreography checks', () => {
     expect(listProblems(createCombination())).toEqual([]);
   });
 
+  test('pass a dance that returns to an earlier phrase', () => {
+    const section = [tendu, plie, mirrorStep(tendu), rise];
+    const cues = Array.from({ length: 8 }, (_, index) => createCall(index * 8));
+    const entry = createCombination({ kind: 'dance', steps: [...section, ...section], cues });
+    expect(listProblems({ ...entry, movement: { ...entry.movement, twoSided: undefined } })).toEqual([]);
+  });
+
   test.each([
     ['24 counts a side', { steps: [tendu, plie, rise] }, /needs 32 or 64/],
     ['only two steps', { steps: [tendu, rise, mirrorStep(tendu), link(8)] }, /needs 3 different steps/],

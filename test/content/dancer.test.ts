@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { computeTimeline } from '../../content/timeline';
 import { air, at, demiPlie, leg, stand } from '../../content/poses';
-import { perform, createStillShot } from '../../dev/media/dancer/perform';
+import { createPerformance, createStillShot } from '../../dev/media/dancer/perform';
 import { FRAMES_PER_SECOND } from '../../dev/media/dancer/performance';
 import { createEntry } from '../support/entries';
 
@@ -12,7 +12,7 @@ const createTenduPose = (direction) => ({ ...first, rightLeg: leg.tendu(directio
 
 /** The skeletons of each side's frames. */
 function getFramesBySide(entry) {
-  const frames = perform(entry).passages.flatMap(({ frames: length, repeats, frameAt }) =>
+  const frames = createPerformance(entry).passages.flatMap(({ frames: length, repeats, frameAt }) =>
     Array(repeats)
       .fill(Array.from({ length }, (_, index) => frameAt(index).skeleton))
       .flat(),
@@ -39,7 +39,10 @@ test('a performance is exactly as long as its timeline', () => {
           { counts: 8, repeats: 2, keys, twoSided, start: hasStartPose ? stand.parallel : undefined },
           { music },
         );
-        const frames = perform(entry).passages.reduce((sum, passage) => sum + passage.frames * passage.repeats, 0);
+        const frames = createPerformance(entry).passages.reduce(
+          (sum, passage) => sum + passage.frames * passage.repeats,
+          0,
+        );
         expect(frames).toBe(computeTimeline(entry).durationSec * FRAMES_PER_SECOND);
       },
     ),
@@ -82,7 +85,7 @@ test('a jump accelerates downwards at 9.81 m/s²', () => {
 });
 
 test('a 60 s hold encodes fewer than 15 s of frames', () => {
-  const { passages } = perform(
+  const { passages } = createPerformance(
     createEntry({ counts: 64, repeats: 1, keys: [at(0, first), at(2, bent, { hold: 60 })] }),
   );
   expect([...new Set(passages)].reduce((sum, { frames }) => sum + frames, 0)).toBeLessThan(15 * FRAMES_PER_SECOND);

@@ -20,7 +20,7 @@ import {
 } from '../../content/poses';
 import { computeTimeline } from '../../content/timeline';
 import { findVoiceOwner } from '../../dev/functions/exerciseFinder';
-import { perform } from '../../dev/media/dancer/perform';
+import { createPerformance } from '../../dev/media/dancer/perform';
 import { createRecipeFinder } from '../../dev/media/library/recipes';
 import { listProblems } from '../support/contentChecks';
 import { createEntry, createLessonEntry, createTranslations, createVariant } from '../support/entries';
@@ -104,7 +104,10 @@ describe('an easier variant', () => {
 
   test('is performed by the mature dancer', () => {
     const entry = createEntry({}, { easierVariant: createVariant({ maxPlie: 30 }) });
-    expect(listVariants(entry).map((variant) => perform(variant).poster.dancerId)).toEqual(['young', 'mature']);
+    expect(listVariants(entry).map((variant) => createPerformance(variant).poster.dancerId)).toEqual([
+      'young',
+      'mature',
+    ]);
   });
 
   test('has no turns with a turnScale of 0', () => {

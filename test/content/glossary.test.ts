@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { TERM_ENTRIES } from '../../content/terms';
 import { AuthoredTermSchema } from '../../src/domain/catalogue/term';
 import { LANGUAGES } from '../../src/domain/language';
 
 const MIN_STEP_COUNT = 52;
 
-const { terms, exercises } = starterCatalogue();
+const { terms, exercises } = buildStarterCatalogue();
 const steps = TERM_ENTRIES.filter(({ prerequisiteIds }) => prerequisiteIds);
 
 describe('the glossary', () => {

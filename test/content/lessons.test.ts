@@ -5,7 +5,7 @@ import { buildExercise } from '../../content/catalogue';
 import { demiPlie, legs, stand } from '../../content/poses';
 import { computeTimeline } from '../../content/timeline';
 import { countFrames, toFrames } from '../../dev/media/dancer/passages';
-import { perform } from '../../dev/media/dancer/perform';
+import { createPerformance } from '../../dev/media/dancer/perform';
 import { RESERVED_CORNER_RATIO } from '../../dev/media/drawing/annotation/shape';
 import { computeClipFraming } from '../../dev/media/drawing/framing';
 import { createPainter } from '../../dev/media/drawing/painter';
@@ -25,7 +25,7 @@ describe('the timing of a lesson', () => {
   test('gives a clip exactly as long as the timeline', () => {
     fc.assert(
       fc.property(entryArbitrary, (entry) => {
-        expect(countFrames(perform(entry).passages)).toBe(toFrames(computeTimeline(entry).durationSec));
+        expect(countFrames(createPerformance(entry).passages)).toBe(toFrames(computeTimeline(entry).durationSec));
       }),
       { numRuns: 20 },
     );
@@ -44,7 +44,7 @@ describe('the timing of a lesson', () => {
 
 describe('the clip of a lesson', () => {
   const entry = createLessonEntry();
-  const frames = perform(entry).passages.flatMap((passage) =>
+  const frames = createPerformance(entry).passages.flatMap((passage) =>
     Array.from({ length: passage.frames * passage.repeats }, (_, index) => passage.frameAt(index % passage.frames)),
   );
   const getLastFrameOfLine = (name) => {

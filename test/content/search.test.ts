@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { BODY_PARTS } from '../../src/domain/catalogue/vocabulary';
 import { LANGUAGES } from '../../src/domain/language';
 import { createExerciseSearch } from '../../src/domain/search/exerciseSearch';
@@ -7,7 +7,7 @@ import { createTermSearch } from '../../src/domain/search/termSearch';
 import { translatorFor } from '../../src/i18n/translator';
 import { createCatalogue } from '../support/builders';
 
-const catalogue = createCatalogue(starterCatalogue());
+const catalogue = createCatalogue(buildStarterCatalogue());
 
 describe('searching the starter exercises', () => {
   const searchExercises = createExerciseSearch(catalogue);

@@ -2,7 +2,7 @@ import { BufferSource, EncodedPacketSink, Input, MP4 } from 'mediabunny';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { computeTimeline } from '../../content/timeline';
 import { BIT_RATES } from '../../dev/media/bitRates';
-import { perform } from '../../dev/media/dancer/perform';
+import { createPerformance } from '../../dev/media/dancer/perform';
 import { computeClipFraming, sampleShots } from '../../dev/media/drawing/framing';
 import { createPicture, restoreBackdrop } from '../../dev/media/drawing/raster/picture';
 import { renderClip } from '../../dev/media/film/clip';
@@ -12,7 +12,7 @@ import { tenduEntry } from '../support/dancing';
 import { measureSsim } from '../support/measureSsim';
 
 const entry = tenduEntry({ repeats: 3 });
-const performance = perform(entry);
+const performance = createPerformance(entry);
 const phrase = performance.passages.find(({ frames, repeats }) => frames === 96 && repeats === 3);
 const framing = computeClipFraming(sampleShots(performance), performance.scenery);
 

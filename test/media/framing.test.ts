@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Box2, Quaternion, Vector2, Vector3 } from 'three';
 import { describe, expect, it } from 'vitest';
 import { kneel, lie, plank, sit, stand } from '../../content/poses';
-import { createStillShot, perform } from '../../dev/media/dancer/perform';
+import { createStillShot, createPerformance } from '../../dev/media/dancer/perform';
 import { CHAIR_DIMENSIONS } from '../../dev/media/dancer/skeleton';
 import { drawFigure } from '../../dev/media/drawing/figure/figure';
 import {
@@ -81,7 +81,7 @@ describe('the framing of a clip', () => {
 
   it('centres each side of barre work on its own', () => {
     const frameBarreWork = (twoSided) =>
-      frameShots(...sampleShots(perform(tenduEntry({ barre: 'oneHand', twoSided }))));
+      frameShots(...sampleShots(createPerformance(tenduEntry({ barre: 'oneHand', twoSided }))));
     const expectedScale = getScale(standing, frameBarreWork(false));
     expect(getScale(standing, frameBarreWork(true))).toBeCloseTo(expectedScale);
   });

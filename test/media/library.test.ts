@@ -1,8 +1,8 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { startMediaServer } from '../support/mediaServer';
 
-const { exercises } = starterCatalogue();
+const { exercises } = buildStarterCatalogue();
 const exercise = exercises.find(({ id }) => id === 'marching-on-the-spot');
 
 async function startServer(options) {
@@ -81,7 +81,7 @@ describe('an edited cue', () => {
 describe('the library', () => {
   it('lists every media id of the catalogue', async () => {
     const { library } = await startServerWithFakePool();
-    const expected = JSON.stringify(starterCatalogue()).match(
+    const expected = JSON.stringify(buildStarterCatalogue()).match(
       /(?<=")(video|poster|cover|term|voice|piano)-[\w-]+(?=")/g,
     );
     expect(library.allIds.toSorted()).toEqual([...new Set(expected)].sort());

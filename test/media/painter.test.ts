@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { perform } from '../../dev/media/dancer/perform';
+import { createPerformance } from '../../dev/media/dancer/perform';
 import { computeFraming } from '../../dev/media/drawing/framing';
 import { createPainter } from '../../dev/media/drawing/painter';
 import { updatePlanes } from '../../dev/media/film/yuv';
@@ -11,7 +11,7 @@ const MARGINS = { left: 0.05, right: 0.05, top: 0.05, bottom: 0.05 };
 const countDifferences = (first, second) => first.filter((value, index) => value !== second[index]).length;
 
 describe('the painter', () => {
-  const { passages } = perform(tenduEntry({ twoSided: true, view: 'diagonal' }));
+  const { passages } = createPerformance(tenduEntry({ twoSided: true, view: 'diagonal' }));
   const frames = passages.flatMap(({ frames: count, frameAt }) => [0, count >> 1, count - 1].map(frameAt));
   const framing = computeFraming(frames, { ...SIZE, scenery: 'studio', margins: MARGINS, metresHigh: 0 });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { parsePianoId } from '../../content/mediaIds';
 import { MUSIC_STYLES } from '../../content/music';
 import { arrangePiece } from '../../dev/media/piano/arrangement';
@@ -142,7 +142,7 @@ describe('an arrangement', () => {
   });
 
   it('reaches its final chord as the movement ends, in every exercise', () => {
-    for (const { id, musicTrackId, tempoBpm, sides } of starterCatalogue().exercises) {
+    for (const { id, musicTrackId, tempoBpm, sides } of buildStarterCatalogue().exercises) {
       const [{ at }] = getFinalChord(arrangePiece(parsePianoId(musicTrackId)));
       expect(((at / TICKS_PER_BEAT) * 60) / tempoBpm, id).toBeCloseTo(sides.at(-1).toSec, 1);
     }

@@ -1,6 +1,6 @@
 import { execa } from 'execa';
 import { expect } from 'vitest';
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { test } from './support/serverTest';
 
 function runScript(script, args, env) {
@@ -31,7 +31,7 @@ test('`editor grant` fails and names an unknown email address', async ({ server 
 });
 
 test('`content:publish` without confirmation lists the changes and publishes nothing', async ({ server, editor }) => {
-  const [{ id }] = starterCatalogue().exercises;
+  const [{ id }] = buildStarterCatalogue().exercises;
 
   const result = await runPublishCommand(server, editor);
 
@@ -40,7 +40,7 @@ test('`content:publish` without confirmation lists the changes and publishes not
 });
 
 test('`content:publish --yes` publishes the starter catalogue', async ({ server, editor }) => {
-  const { exercises, programmes } = starterCatalogue();
+  const { exercises, programmes } = buildStarterCatalogue();
 
   await runPublishCommand(server, editor, '--yes');
 

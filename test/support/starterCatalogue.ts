@@ -1,8 +1,8 @@
-import { starterCatalogue } from '../../content/catalogue';
+import { buildStarterCatalogue } from '../../content/catalogue';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
 import { createEdition } from '../../src/domain/catalogue/edition';
 
-export const authoredCatalogue = starterCatalogue();
+export const authoredCatalogue = buildStarterCatalogue();
 
 /** The starter catalogue as the app receives it in English. */
 export const catalogue = indexEdition(createEdition(authoredCatalogue, 'en'));

@@ -17,7 +17,7 @@ import { getAngleView, resolveView } from './views';
 const SIDE_DISSOLVE_SEC = 0.75;
 
 /** For an easier variant, pass the entry that `resolveEasierVariant` returns. */
-export function perform(entry: ExerciseEntry, angle: CameraAngle = 'main'): Performance {
+export function createPerformance(entry: ExerciseEntry, angle: CameraAngle = 'main'): Performance {
   const dance = solveDance(entry);
   const { timeline, scenery, phrase } = dance;
   const createShot = createShotFactory(entry, getAngleView(entry, angle));

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { starterCatalogue } from '../../../content/catalogue';
+import { buildStarterCatalogue } from '../../../content/catalogue';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 import { buildRendererBundle } from './bundle';
 import { DEFAULT_CACHE_DIR, getCachePath, removeStaleFiles } from './cache';
@@ -36,7 +36,7 @@ export interface MediaLibrary {
 export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibrary {
   const { cacheDir = DEFAULT_CACHE_DIR, findExercise, createPool = createWorkerPool } = options;
   const bundle = buildRendererBundle();
-  const catalogue = starterCatalogue();
+  const catalogue = buildStarterCatalogue();
   const { firstClassIds, allIds } = prioritizeMediaIds(catalogue);
   const findRecipe = createRecipeFinder(catalogue.exercises);
   const scheduler = createScheduler(createPool);

@@ -7,7 +7,7 @@ import { isChoreography } from '../checks/choreography';
 import { computeShape, isSameShape } from '../checks/shapes';
 import { solveDance, type Dance } from '../dance';
 import { createLessonScenes } from '../lesson/scenes';
-import { perform } from '../perform';
+import { createPerformance } from '../perform';
 import type { CameraAngle, Shot, View } from '../performance';
 import { createShotFactory } from '../shots';
 import { getAngleView } from '../views';
@@ -116,7 +116,7 @@ function createAlternateBlocks(dance: Dance, { zoom }: SheetOptions): Block[] {
 /** The keys of the step, and then the clip's frame at the end of each spoken line. */
 function createLessonBlocks(dance: Dance, lesson: Lesson, { zoom, language }: SheetOptions): Block[] {
   const { setup, cues, movement } = dance.entry;
-  const framing = computeClipFraming(sampleShots(perform(dance.entry)), dance.scenery);
+  const framing = computeClipFraming(sampleShots(createPerformance(dance.entry)), dance.scenery);
   const createCell = (label: string, shot: Shot) => createClipCell({ label, shot }, framing, zoom);
   const { explanation, practice } = createLessonScenes(dance, lesson);
   const posterProgress = movement.poster / movement.counts;

@@ -57,11 +57,12 @@ function createPolyline(points: Vector2[]): Path2D {
   return path;
 }
 
-/** The corners of a triangle at the end of `shaft`, or none if `shaft` is shorter than the triangle. */
+/** The corners of a triangle at the end of `shaft`, or none if `shaft` is empty. */
 function createArrowhead(shaft: Vector2[], lineWidth: number): Vector2[] {
   const end = shaft.at(-1);
-  const behind = end && shaft.findLast((point) => point.distanceTo(end) > ARROWHEAD.length * lineWidth);
-  if (!behind) return [];
+  const [start] = shaft;
+  if (!start || !end) return [];
+  const behind = shaft.findLast((point) => point.distanceTo(end) > ARROWHEAD.length * lineWidth) ?? start;
   const forward = end.clone().sub(behind).setLength(lineWidth);
   const tip = end.clone().addScaledVector(forward, ARROWHEAD.overshoot);
   const base = tip.clone().addScaledVector(forward, -ARROWHEAD.length);
