@@ -29,7 +29,7 @@ const ON_DARK = { disc: ['#FDF1EE', '#F3C3D1'], dancer: '#7A2E52', line: '#B98A3
 const ON_LIGHT = { disc: PLUM, dancer: '#FAF6F4', line: '#E6C27A' };
 
 const ICONS: Record<string, MarkStyle> = {
-  icon: { ...ON_DARK, pixels: 1024, size: 0.82, ground: PLUM },
+  icon: { ...ON_DARK, pixels: 1024, size: 0.82, background: PLUM },
   // Android's launchers may mask all but the middle 61%, and its splash screen all but a circle.
   'adaptive-icon': { ...ON_DARK, pixels: 1024, size: 0.56 },
   'splash-icon': { ...ON_LIGHT, pixels: 1024, size: 0.9 },

@@ -1,4 +1,4 @@
-import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { Matrix4, Vector2 } from 'three';
 import { arm, arms, leg, type Pose, releve, stand } from '../../../content/poses';
 import { createStillShot } from '../dancer/perform';
@@ -16,8 +16,8 @@ export interface MarkStyle {
   disc: readonly [string, string];
   dancer: string;
   line: string;
-  /** Left out, the picture is transparent round the disc. */
-  ground?: readonly [string, string];
+  /** If omitted, the picture is transparent round the disc. */
+  background?: readonly [string, string];
 }
 
 const RETIRE: Pose = {
@@ -28,40 +28,43 @@ const RETIRE: Pose = {
   head: { turn: 68, forward: -10 },
 };
 
-const STENCIL = { pixels: 2048, metres: 2.36 };
+const STENCIL = { sizePx: 2048, sizeMetres: 2.4 };
 // In diameters of the disc, down from its centre.
-const FINGERTIPS = -0.4;
-const FLOOR = 0.405;
+const FINGERTIPS_Y = -0.41;
+const FLOOR_Y = 0.405;
 const BOB = { top: 0.42, widest: 0.442, tip: 0.492, halfWidth: 0.02 };
 const LINE_WIDTH = 0.007;
+/** A silhouette shows no leggings, so the mark adds a tutu. An SVG path in metres from the pelvis, with y up. */
+const TUTU_PATH = 'M -0.1 0.17 Q -0.2 0.1 -0.41 0.03 Q -0.33 -0.1 0 -0.11 Q 0.3 -0.06 0.4 0.13 Q 0.2 0.13 0.09 0.17 Z';
 
-function silhouetteIn(colour: string) {
+function drawSilhouette(colour: string) {
   const { skeleton, view } = createStillShot(RETIRE, { yaw: 0, pitch: 0 });
-  const { pixels, metres } = STENCIL;
+  const { sizePx, sizeMetres } = STENCIL;
   const support = skeleton.legs.right.toes.position;
   const lean = skeleton.head.position.clone().sub(support);
-  const camera = createCamera(
-    view,
-    new Vector2(0.5 - support.x / metres, 0.5 + FLOOR).multiplyScalar(pixels),
-    pixels / metres,
-  );
-  // A real dancer leans a little away from the lifted leg. This one has to be plumb.
+  const origin = new Vector2(0.5 - support.x / sizeMetres, 0.5 + FLOOR_Y).multiplyScalar(sizePx);
+  const camera = createCamera(view, origin, sizePx / sizeMetres);
+  // Rolls the camera until the head is exactly above the supporting foot.
   camera.projection.multiply(new Matrix4().makeRotationZ(Math.atan2(lean.x, lean.y)));
-  const picture = createPicture({ width: pixels, height: pixels });
+  const picture = createPicture({ width: sizePx, height: sizePx });
   drawFigure(picture, { skeleton, view }, camera);
 
   const stencil = toCanvas({ ...picture, data: picture.data.map((pixel) => (pixel === 0 ? 0 : -1)) });
   const context = stencil.getContext('2d');
+  const pelvis = skeleton.pelvis.position.clone().applyMatrix4(camera.projection);
+  context.setTransform(camera.pixelsPerMetre, 0, 0, -camera.pixelsPerMetre, pelvis.x, pelvis.y);
+  context.fill(new Path2D(TUTU_PATH));
+  context.resetTransform();
   context.globalCompositeOperation = 'source-in';
   context.fillStyle = colour;
-  context.fillRect(0, 0, pixels, pixels);
+  context.fillRect(0, 0, sizePx, sizePx);
   return stencil;
 }
 
-/** The dancer herself is the middle of the line. */
+/** Paints the line above and below the dancer. */
 function paintPlumbLine(context: SKRSContext2D) {
-  context.fillRect(-LINE_WIDTH / 2, -0.5, LINE_WIDTH, 0.5 + FINGERTIPS);
-  context.fillRect(-LINE_WIDTH / 2, FLOOR, LINE_WIDTH, BOB.widest - FLOOR);
+  context.fillRect(-LINE_WIDTH / 2, -0.5, LINE_WIDTH, 0.5 + FINGERTIPS_Y);
+  context.fillRect(-LINE_WIDTH / 2, FLOOR_Y, LINE_WIDTH, BOB.widest - FLOOR_Y);
   fillPolygon(context, [
     { x: 0, y: BOB.top },
     { x: BOB.halfWidth, y: BOB.widest },
@@ -70,12 +73,12 @@ function paintPlumbLine(context: SKRSContext2D) {
   ]);
 }
 
-/** Aplomb's mark, a dancer in retiré on a plumb line, as a PNG. */
-export function drawMark({ pixels, size, disc, dancer, line, ground }: MarkStyle) {
+/** Draws Aplomb's mark, a dancer in retiré on a plumb line. Returns a PNG image. */
+export function drawMark({ pixels, size, disc, dancer, line, background }: MarkStyle) {
   const canvas = createCanvas(pixels, pixels);
   const context = canvas.getContext('2d');
-  if (ground) {
-    context.fillStyle = createGradient(context, { x: 0, y: 0 }, { x: 0, y: pixels }, ground);
+  if (background) {
+    context.fillStyle = createGradient(context, { x: 0, y: 0 }, { x: 0, y: pixels }, background);
     context.fillRect(0, 0, pixels, pixels);
   }
   context.transform(pixels * size, 0, 0, pixels * size, pixels / 2, pixels / 2);
@@ -85,6 +88,6 @@ export function drawMark({ pixels, size, disc, dancer, line, ground }: MarkStyle
   context.fillStyle = line;
   paintPlumbLine(context);
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(silhouetteIn(dancer), -0.5, -0.5, 1, 1);
+  context.drawImage(drawSilhouette(dancer), -0.5, -0.5, 1, 1);
   return canvas.encode('png');
 }

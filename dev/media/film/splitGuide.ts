@@ -16,7 +16,7 @@ const FORMAT: Format = {
 };
 const WEBP_QUALITY = 88;
 /** From the centre of the pelvis to the underside of the body. */
-const PELVIS_RADIUS_METRES = 0.1;
+const PELVIS_RADIUS_METRES = 0.085;
 const RULER = { widthPx: 34, capWidthPx: 84, capHeightPx: 12, tickSpacingPx: 14, lineWidthPx: 3 };
 
 const GUIDES: Record<Split, { pose: Pose; view: View }> = {

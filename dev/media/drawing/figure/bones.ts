@@ -64,7 +64,7 @@ export function blendHinge(lower: Bone, upper: Bone, y: number, creaseSign: numb
   const tilt = Math.min(MAX_MITRE_RADIANS, ring.rotation.angleTo(rigidRing.rotation));
   const stretch = new Vector3(0, 0, 1 / Math.cos(tilt) - 1).applyQuaternion(ring.rotation);
   // The blended position alone makes the joint bulge, and the rigid one makes it pointed.
-  const position = ring.position.lerp(rigidRing.position, 0.25);
+  const position = ring.position.lerp(rigidRing.position, 0.4);
   const toRigid = rigidRing.position.sub(position);
   const deform = (worldPosition: Vector3, localPosition: Vector3) => {
     const creaseWeight = (creaseSign * localPosition.z) / localPosition.length();

@@ -114,6 +114,15 @@ function createEdges(faceRows: Face[][], pixels: Pixels): Edge[] {
   );
 }
 
+function getBounds(sections: Section[]): Mesh['bounds'] {
+  const heights = sections.map(([y]) => y);
+  const centreY = (Math.min(...heights) + Math.max(...heights)) / 2;
+  const distances = sections.map(
+    ([y, halfWidth, halfDepth, z]) => Math.abs(y - centreY) + Math.abs(z) + Math.max(halfWidth, halfDepth),
+  );
+  return { centreY, radius: Math.max(...distances) };
+}
+
 /** Builds a mesh over the cross-sections of `shape`, fine enough to look smooth at `resolution` pixels per metre. */
 export function createLoft(shape: LoftShape, { layout, pixels }: Texture, resolution: number): Mesh {
   const density = Math.sqrt(Math.max(1, resolution / BASE_RESOLUTION));
@@ -135,5 +144,5 @@ export function createLoft(shape: LoftShape, { layout, pixels }: Texture, resolu
     return { y, vertices };
   });
   const faceRows = getAdjacentPairs(rings).map(([lower, upper]) => createFaces(lower.vertices, upper.vertices, pixels));
-  return { rings, faces: faceRows.flat(), edges: createEdges(faceRows, pixels) };
+  return { rings, faces: faceRows.flat(), edges: createEdges(faceRows, pixels), bounds: getBounds(sections) };
 }

@@ -37,6 +37,8 @@ export interface Mesh {
   rings: { y: number; vertices: Vertex[] }[];
   faces: Face[];
   edges: Edge[];
+  /** However the mesh bends, its vertices stay within `radius` metres of the ring at height `centreY`. */
+  bounds: { centreY: number; radius: number };
 }
 
 export interface RingPose extends Bone {
@@ -56,11 +58,18 @@ export interface PosedMesh {
 const LIGHT_DIRECTION = new Vector3(-0.56, 0.32, 0.76).normalize();
 const SEAM_LIGHT = 0.8;
 const OUTLINE = { widthMetres: 0.0018, minWidthPx: 1.2 };
+const MAX_DEFORMATION_METRES = 0.05;
 const UNIT_SCALE = new Vector3(1, 1, 1);
 
 const ringMatrix = new Matrix4();
 const point = new Vector3();
 const localLight = new Vector3();
+
+function isOnScreen({ mesh, getRingPose }: PosedMesh, { width, height }: Picture, camera: Camera): boolean {
+  const { x, y } = getRingPose(mesh.bounds.centreY).position.clone().applyMatrix4(camera.projection);
+  const radiusPx = (mesh.bounds.radius + MAX_DEFORMATION_METRES) * camera.pixelsPerMetre;
+  return Math.min(x, y, width - x, height - y) > -radiusPx;
+}
 
 /** Updates the screen fields of the mesh's vertices. */
 function projectMesh({ mesh, getRingPose }: PosedMesh, camera: Camera) {
@@ -131,11 +140,12 @@ function strokeSilhouette(picture: Picture, { edges }: Mesh, lineWidth: number) 
 /** Draws the meshes depth-tested against each other. A `Mesh` may occur only once in `posedMeshes`. */
 export function drawMeshes(picture: Picture, posedMeshes: PosedMesh[], camera: Camera): void {
   const lineWidth = Math.max(OUTLINE.minWidthPx, OUTLINE.widthMetres * camera.pixelsPerMetre);
-  for (const posedMesh of posedMeshes) {
+  const visibleMeshes = posedMeshes.filter((posedMesh) => isOnScreen(posedMesh, picture, camera));
+  for (const posedMesh of visibleMeshes) {
     projectMesh(posedMesh, camera);
     markMeshDirty(picture, posedMesh.mesh, lineWidth + 2);
     fillFrontFaces(picture, posedMesh.mesh);
   }
   // Outlines need the finished depth buffer.
-  for (const { mesh } of posedMeshes) strokeSilhouette(picture, mesh, lineWidth);
+  for (const { mesh } of visibleMeshes) strokeSilhouette(picture, mesh, lineWidth);
 }
