@@ -6,9 +6,9 @@ import { getEnvelope } from './figure/envelope';
 import { markDirty, type Picture } from './raster/picture';
 import { darkenColour } from './raster/shading';
 
-const CONTACT_DIMMING = 0.2;
+const CONTACT_DIMMING = 0.18;
 /** A sphere further than this above the floor casts no shadow. */
-const MAX_GAP_METRES = 0.3;
+const MAX_GAP_METRES = 0.35;
 /** From a low camera a true shadow would be a hairline, and the dancer would seem to float. */
 const MIN_ASPECT_RATIO = 0.2;
 const SEAT_RADIUS_METRES = 0.1;

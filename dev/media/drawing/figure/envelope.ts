@@ -13,6 +13,7 @@ function getLegEnvelope({ thigh, shin, foot, toes }: LegBones): Sphere[] {
     createSphere(shin, 0.045),
     createSphere(shin, 0.05, [0, -0.2, 0]),
     createSphere(foot, 0.03, [0, -0.036, -0.015]),
+    createSphere(foot, 0.024, [0, -0.04, 0.05]),
     createSphere(toes, 0.03),
     createSphere(toes, 0.018, [0, 0, PROPORTIONS.toes]),
   ];

@@ -20,7 +20,7 @@ const DAYLIGHT = { floor: '#e6d2bc', trim: '#fffaf6', glow: '#fff8e8', wood: '#d
 
 // prettier-ignore
 export const ROOM_PALETTES: Record<RoomPaletteId, RoomPalette> = {
-  day: { ...DAYLIGHT, wall: '#f4ebe8', panelling: '#ebdcdc', sky: ['#eef4f8', '#fffaf0'], upholstery: '#dbb9bf', accent: '#e8cd9a' },
+  day: { ...DAYLIGHT, wall: '#f4ebe8', panelling: '#ebdcdc', sky: ['#dfe9f3', '#f3efec'], upholstery: '#dbb9bf', accent: '#e8cd9a' },
   dawn: { ...DAYLIGHT, wall: '#fae4dd', panelling: '#f2cfcd', sky: ['#fbe6ee', '#fff4d9'], upholstery: '#e6b3b6', accent: '#c9b8d6' },
   golden: { ...DAYLIGHT, wall: '#f9ecd3', panelling: '#efdbb9', sky: ['#fffaea', '#ffe6b4'], upholstery: '#b9c9bf', accent: '#e5b08f' },
   garden: { ...DAYLIGHT, wall: '#eaefe1', panelling: '#d3dfcd', sky: ['#f4fbfb', '#f4f8dc'], upholstery: '#e2c9ae', accent: '#dcaaa8' },

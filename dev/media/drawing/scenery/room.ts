@@ -67,23 +67,17 @@ const ROOMS: Record<RoomId, Room> = {
 
 /** The centre of a group lies at this fraction of half the picture's width, and at least `minMetres` from its middle. */
 const GROUP_OFFSET = { fraction: 0.6, minMetres: 0.66 };
-const PANELLING = { height: 1, width: 0.62, inset: 0.07, railHeight: 0.022 };
+const PANELLING = { height: 1, railHeight: 0.022 };
 const SKIRTING_HEIGHT = 0.055;
 const BOARD_WIDTH = 0.15;
 /** The rate at which the floorboards widen towards the camera, per metre. */
 const BOARD_DIVERGENCE = 1.5;
 
+/** Has no mouldings, because a video encoder smears faint lines behind a moving limb. */
 function paintPanelling(context: SKRSContext2D, halfWidth: number, { panelling, trim }: RoomPalette) {
-  const { width, height, inset, railHeight } = PANELLING;
+  const { height, railHeight } = PANELLING;
   fillBox(context, panelling, [0, 0, 2 * halfWidth, height]);
   fillBox(context, `${trim}90`, [0, height - railHeight, 2 * halfWidth, railHeight]);
-  context.strokeStyle = `${trim}58`;
-  context.lineWidth = 0.007;
-  const lastIndex = Math.ceil(halfWidth / width);
-  for (let index = -lastIndex; index <= lastIndex; index++) {
-    const left = (index - 0.5) * width + inset / 2;
-    context.strokeRect(left, SKIRTING_HEIGHT + inset, width - inset, height - SKIRTING_HEIGHT - 2 * inset);
-  }
 }
 
 function paintFloor(context: SKRSContext2D, halfWidth: number, bottom: number, { floor, glow }: RoomPalette) {
