@@ -34,8 +34,8 @@ const ARM_SECTIONS: BuildSection[] = [
   [-0.002, [0.035, 0.036, 0], [0.037, 0.038, 0]],
 ];
 
-/** A softly bent arm bows outwards, so that it reads as one curve. The bow is gone at `maxBendRadians`. */
-const BOW = { metres: 0.012, maxBendRadians: MathUtils.degToRad(100) };
+/** A softly bent arm bows outwards and rounds its elbow, to read as one curve. Both end at `maxBendRadians`. */
+const BOW = { metres: 0.012, elbowRadius: 0.07, maxBendRadians: MathUtils.degToRad(100) };
 
 function getSeamWeight({ y }: Vector3): number {
   return smoothstep(y, -0.14, 0.01) + KNUCKLE_SEAM_WEIGHT * smoothstep(WRIST_Y - y, -0.02, 0.04);
@@ -59,6 +59,8 @@ function getRingPose({ upperArm, forearm, hand }: ArmBones, y: number, twist: nu
   const [bone, fraction] = y > ELBOW_Y ? [upperArm, y / ELBOW_Y] : [forearm, inverseLerp(ELBOW_Y, WRIST_Y, y)];
   const bow = bowMetres * Math.sin(clamp(fraction, 0, 1) * Math.PI);
   ring.position.add(new Vector3(0, 0, -bow).applyQuaternion(bone.rotation));
+  const rounding = bowMetres * Math.max(0, 1 - Math.abs(y - ELBOW_Y) / BOW.elbowRadius) ** 2;
+  ring.position.add(new Vector3(0, 0, rounding).applyQuaternion(ring.rotation));
   return ring;
 }
 

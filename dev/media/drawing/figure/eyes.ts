@@ -11,7 +11,7 @@ const IRIS_CENTRE: SurfacePoint = [23.8, -0.004];
 const LASH_COLOUR = '#2e1c1e';
 const SCLERA_COLOUR = '#f3e6df';
 /** The iris moves by `radius` metres for each unit of gaze, and stops before it leaves the opening of the lids. */
-const EYEBALL = { radius: 0.012, maxShift: new Vector2(0.0062, 0.0032) };
+const EYEBALL = { radius: 0.012, maxShift: new Vector2(0.0058, 0.0017) };
 const FORWARD = new Vector3(0, 0, 1);
 
 /** Paints the parts of the eyes that do not move. */

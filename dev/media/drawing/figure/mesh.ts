@@ -84,8 +84,9 @@ function projectMesh({ mesh, getRingPose }: PosedMesh, camera: Camera) {
       // The body flattens against the floor and never passes through it.
       if (point.y < 0) point.y = 0;
       point.applyMatrix4(camera.projection);
-      vertex.x = point.x;
-      vertex.y = point.y;
+      // Rounding makes the two ends of a ring equal, so no pixel falls between them.
+      vertex.x = Math.fround(point.x);
+      vertex.y = Math.fround(point.y);
       vertex.depth = point.z;
       vertex.light = MathUtils.lerp((vertex.normal.dot(localLight) + 1) / 2, SEAM_LIGHT, vertex.seamWeight);
       vertex.dimming = dimming;

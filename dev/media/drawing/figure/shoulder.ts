@@ -7,7 +7,7 @@ const REST_POSITION = { x: 0.143, y: -0.066, z: -0.008 };
 /** The shoulder blade carries the root of an overhead arm this far towards the neck, in metres. */
 const OVERHEAD_SHIFT = { inward: 0.032, up: 0.004 };
 /** The torso follows only part of that shift, or it would narrow under the arm. */
-const TORSO_SHIFT_FRACTION = 0.3;
+const TORSO_SHIFT_FRACTION = 0.15;
 
 /** Returns the offset of the drawn shoulder from the skeleton's joint. `sign` is 1 for the left side. */
 export function getShoulderShift(chest: Bone, upperArm: Bone, sign: number): Vector3 {
