@@ -7,7 +7,7 @@ export const CORE_GOAL: ProgrammeEntry = {
   minutesPerDay: 8,
   interest: 'strength',
   coverExerciseId: 'seat-balance-with-developpe',
-  coverStyle: { dancerId: 'young', room: 'livingRoom', palette: 'mist' },
+  coverStyle: { dancerId: 'young', room: 'studio', palette: 'mist' },
   title: { en: 'A dancer’s core', nl: 'De core van een danser', ru: 'Сильный корпус, как в балете' },
   description: {
     en: 'Every steady balance starts in your centre. In week one you find the deep muscles of your belly and back. In week two you test them with planks, curls and roll-ups. Eight minutes a day, mostly on the floor, with control before speed.',

@@ -7,7 +7,7 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
     level: 'beginner',
     minutesPerDay: 20,
     coverExerciseId: 'arabesque-on-all-fours',
-    coverStyle: { dancerId: 'young', room: 'livingRoom', palette: 'day' },
+    coverStyle: { dancerId: 'mature', room: 'livingRoom', palette: 'mist' },
     title: {
       en: '20-minute full-body fitness',
       nl: 'Fit van top tot teen in 20 minuten',
@@ -52,7 +52,7 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
     level: 'beginner',
     minutesPerDay: 20,
     coverExerciseId: 'side-hip-lifts-on-the-knee',
-    coverStyle: { dancerId: 'mature', room: 'livingRoom', palette: 'dawn' },
+    coverStyle: { dancerId: 'young', room: 'livingRoom', palette: 'dawn' },
     title: {
       en: '20-minute fitness and flexibility',
       nl: 'Sterk en soepel in 20 minuten',
@@ -96,7 +96,7 @@ export const FITNESS_SPECIALS: ProgrammeEntry[] = [
     level: 'intermediate',
     minutesPerDay: 60,
     coverExerciseId: 'developpe-to-arabesque',
-    coverStyle: { dancerId: 'young', room: 'studio', palette: 'mist' },
+    coverStyle: { dancerId: 'young', room: 'studio', palette: 'lilac' },
     title: { en: '1-hour fitness and flexibility', nl: 'Een uur kracht en lenigheid', ru: 'Час силы и гибкости' },
     description: {
       en: 'An hour with everything in it: barre, arms, centre and a few jumps, then floor work, a long stretch and a rest. Best once the 20-minute classes feel comfortable. Have a mat and water ready.',

@@ -76,7 +76,7 @@ const PICTURES: Record<string, BundledPicture> = {
     format: COVER,
     scenery: 'studio',
     style: { dancerId: 'mature', room: 'studio', palette: 'mist' },
-    pose: { ...stand.first, ...arms(arm.side), head: { turn: 20 } },
+    pose: { ...stand.first, ...arms(arm.allongeLow), head: { turn: 20 } },
   },
   flexibility: {
     format: COVER,
