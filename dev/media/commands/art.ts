@@ -127,6 +127,9 @@ const PICTURES: Record<string, BundledPicture> = {
   },
 };
 
+/** The glossary terms whose pictures the session builder bundles. */
+const FOCUS_TERM_IDS = ['arms-overhead', 'cambre', 'demi-pointe'];
+
 async function save(path: string, bytes: Uint8Array) {
   await writeFile(new URL(`../../../${path}`, import.meta.url), bytes);
   console.log(`${path}  ${Math.ceil(bytes.length / 1000)} kB`);
@@ -146,14 +149,15 @@ const RENDERERS: Record<string, () => Promise<void>> = {
   async guides() {
     for (const split of SPLITS) await save(`assets/guides/${split}-split.webp`, await drawSplitGuide(split));
   },
-  async glossary() {
+  async focuses() {
     for (const [termId, illustration] of Object.entries(ILLUSTRATIONS)) {
-      await save(`assets/glossary/${termId}.webp`, await drawIllustration(illustration));
+      if (!FOCUS_TERM_IDS.includes(termId)) continue;
+      await save(`assets/focuses/${termId}.webp`, await drawIllustration(illustration));
     }
   },
 };
 
-// `npm run media:art -- glossary` renders one directory. Without arguments, all are rendered.
+// `npm run media:art -- icons` renders one directory. Without arguments, all are rendered.
 const requestedDirectories = process.argv.slice(2);
 const allDirectories = Object.keys(RENDERERS);
 for (const directory of requestedDirectories.length > 0 ? requestedDirectories : allDirectories) {
