@@ -121,3 +121,9 @@ export interface Pose {
   /** Where she looks, from the direction of her face. */
   eyes?: Omit<Bend, 'right'>;
 }
+
+/** Returns undefined unless exactly one leg has a stance. */
+export function getOnlyStandingLeg({ rightLeg, leftLeg }: Pose): Side | undefined {
+  if (Boolean(rightLeg.stance) === Boolean(leftLeg.stance)) return undefined;
+  return rightLeg.stance ? 'right' : 'left';
+}

@@ -15,7 +15,7 @@ export {
 } from './centre';
 export { kneel, plank, seatedOnChair, sit } from './floor';
 export { leg, legs } from './legs';
-export { createReach, linkingStep } from './linkingSteps';
+export { createReach, leanForward, leanRight, linkingStep } from './linkingSteps';
 export { lie } from './lying';
 export { getArmAlong, withPortDeBras } from './portDeBras';
 export { air, demiPlie, grandPlie, grandPlieInSecond, releve, stand } from './standing';

@@ -71,12 +71,13 @@ function createTombe(right: number, forward: number, trailing: Direction): Step 
   ]);
 }
 
-const leanRight = {
+/** The arms, trunk and head of a balancé, to spread into a pose. */
+export const leanRight = {
   ...arms(arm.side, arm.frontCentred),
   upperBack: { right: 12, turn: 14 },
   head: { turn: 18, right: 6 },
 };
-const leanForward = {
+export const leanForward = {
   ...arms({ ...arm.allongeFront, reach: [0.1, 0.6, 1] }, arm.allongeBack),
   pelvis: { forward: 10 },
   upperBack: { forward: -8 },

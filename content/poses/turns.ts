@@ -10,6 +10,9 @@ import { createReach } from './linkingSteps';
 import { getArmAlong } from './portDeBras';
 import { demiPlie, releve, stand } from './standing';
 
+/** The part of a pirouette that she turns while she rises. */
+const RISING_TURN_FRACTION = 0.15;
+
 /** The right arm is in front, and the eyes are on the spot. */
 const preparation = { ...arms(arm.front, arm.side), head: {} };
 const finish = { ...arms(arm.offered), head: {} };
@@ -32,7 +35,7 @@ export const lungePreparation: Pose = {
 
 /** She rises from a plié at count 1, turns by `degrees` in `retire`, and shows it before she closes. */
 function createPirouetteKeys(retire: Pose, lowRetire: Partial<Pose>, degrees: number): Key[] {
-  const risingTurn = degrees / 9;
+  const risingTurn = degrees * RISING_TURN_FRACTION;
   return [
     through(1.5, { ...retire, ...lowRetire }, { turn: risingTurn }),
     at(2.75, retire, { turn: degrees - risingTurn, hold: 0.35 }),

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { simplifyMovement } from '../../content/movement/simplification';
 import {
   arm,
   at,
@@ -108,6 +109,15 @@ test('a change of supporting leg needs a key on both feet or in the air', () => 
   const onRightLeg = createLeftLegPose(leg.tendu('side'));
   const { movement } = createChainEntry(mirror(onRightLeg), [moveTo(onRightLeg)]);
   expect(findLayoutProblems(movement)).toEqual([expect.stringMatching(/^count 1: she changes legs/)]);
+});
+
+test.each([
+  ['a glissade', plieRightBehind, jumpStep.glissade],
+  ['a jeté onto the left leg', plieRightFront, mirrorStep(jumpStep.jete)],
+])('riseForJump turns %s into a step', (_name, start, step) => {
+  const entry = createChainEntry(start, [step]);
+  const movement = simplifyMovement(entry.movement, { riseForJump: true });
+  expect(findMotionProblems({ ...entry, movement })).toEqual([]);
 });
 
 test('withCounts scales the counts and holds of the keys', () => {

@@ -10,7 +10,7 @@ const DEGAGE_LIFT = { front: 39, side: 38, back: 34 };
 const LEVEL_PELVIS_MAX_LIFT = 60;
 
 /** From above the working side, so that the supporting leg hides no direction and the floor shows the depth. */
-export const EN_CROIX_VIEW = { yaw: -28, pitch: 19 };
+export const EN_CROIX_VIEW = { yaw: -26, pitch: 14 };
 /** Close enough to profile to show the knee bend of an attitude, both in front and behind. */
 export const ATTITUDE_VIEW = { yaw: -64, pitch: 6 };
 

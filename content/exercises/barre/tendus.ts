@@ -306,7 +306,7 @@ export const TENDUS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: 25, pitch: 10 },
+      view: { yaw: -25, pitch: 10 },
       alternateView: 'otherSide',
       poster: 2,
       keys: [

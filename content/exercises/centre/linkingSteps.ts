@@ -7,6 +7,8 @@ import {
   createLeftLegPose,
   createRightLegPose,
   fondu,
+  leanForward,
+  leanRight,
   leg,
   legs,
   mirror,
@@ -18,17 +20,6 @@ import {
 import { gaze } from '../../poses/epaulement';
 import { narrowSecondOnDemiPointe } from './poses';
 
-const inclinedRight = {
-  ...arms(arm.side, arm.frontCentred),
-  upperBack: { right: 12, turn: 14 },
-  head: { turn: 18, right: 6 },
-};
-const inclinedForward = {
-  ...arms({ ...arm.allongeFront, reach: [0.1, 0.6, 1] }, arm.allongeBack),
-  pelvis: { forward: 10 },
-  upperBack: { forward: -8 },
-  head: gaze.up,
-};
 const inclinedBack = { ...arms(arm.frontCentred, arm.allongeBack), upperBack: { forward: 12 }, head: gaze.hands };
 const rightFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), plie: 38 };
 const leftFondu = mirror(rightFondu);
@@ -144,8 +135,8 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       start: createRightLegPose(leg.tendu('side')),
       keys: alternating(1, [
         through(0, { ...stand.second, ...arms(arm.side), plie: 38, weightOnRight: 0.65 }),
-        at(0.36, { ...crossedOnDemiPointe, ...inclinedRight }, { steps: ['leftLeg'] }),
-        at(0.64, { ...rightFondu, ...inclinedRight }),
+        at(0.36, { ...crossedOnDemiPointe, ...leanRight }, { steps: ['leftLeg'] }),
+        at(0.64, { ...rightFondu, ...leanRight }),
         through(0.85, { ...rightFondu, leftLeg: leg.extended('side', 32), leftArm: arm.offered }),
       ]),
     },
@@ -257,9 +248,9 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
       keys: [
         through(0, { ...fourthPlie, weightOnRight: 0.65 }),
-        at(0.36, { ...crossedOnDemiPointe, ...inclinedForward }, { steps: ['leftLeg'] }),
-        at(0.64, { ...rightFondu, ...inclinedForward }),
-        through(0.85, { ...rightFondu, ...inclinedForward, leftLeg: leg.extended('back', 30) }),
+        at(0.36, { ...crossedOnDemiPointe, ...leanForward }, { steps: ['leftLeg'] }),
+        at(0.64, { ...rightFondu, ...leanForward }),
+        through(0.85, { ...rightFondu, ...leanForward, leftLeg: leg.extended('back', 30) }),
         through(1, { ...fourthPlie, weightOnRight: 0.35 }),
         at(1.36, { ...crossedOnDemiPointe, ...inclinedBack }, { steps: ['rightLeg'] }),
         at(1.64, { ...leftFondu, ...inclinedBack, rightLeg: leg.couDePied('front') }),

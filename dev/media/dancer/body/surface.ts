@@ -12,7 +12,7 @@ export const HEEL = { down: 0.04, back: 0.02, radius: 0.026 };
 /** Her surface, as far as the floor is concerned, is a set of balls fixed to the bones. */
 interface Pad {
   part: Part;
-  linkOf: (body: Body) => Link;
+  getLink: (body: Body) => Link;
   centre: readonly [x: number, y: number, z: number];
   radius: number;
 }
@@ -24,8 +24,8 @@ export interface Underside {
   point: Vector3;
 }
 
-function pad(part: Part, linkOf: Pad['linkOf'], radius: number, centre: Pad['centre'] = [0, 0, 0]): Pad {
-  return { part, linkOf, centre, radius };
+function pad(part: Part, getLink: Pad['getLink'], radius: number, centre: Pad['centre'] = [0, 0, 0]): Pad {
+  return { part, getLink, centre, radius };
 }
 
 function padsOfSide(side: Side, sign: number): Pad[] {
@@ -53,8 +53,8 @@ const PADS = [
 ];
 
 export function getUndersides(body: Body, pads = PADS): Underside[] {
-  return pads.map(({ part, linkOf, centre, radius }) => {
-    const link = linkOf(body);
+  return pads.map(({ part, getLink, centre, radius }) => {
+    const link = getLink(body);
     const point = toWorldPoint(link, centre[0], centre[1], centre[2]);
     point.y -= radius;
     return { part, link, point };

@@ -16,7 +16,7 @@ const MAX_EPAULEMENT = radians(50);
 
 /**
  * Places the chair that `support` or a seated pose needs, to suit all of `keyframeLists`. Returns a function that adds
- * it to a posture and puts the holding hands on it. Equal postures give the same object, which is how holds are detected.
+ * it to a posture and puts the holding hands on it. It is memoized, because holds are detected by posture identity.
  */
 export function stageChair(
   keyframeLists: Keyframe[][],

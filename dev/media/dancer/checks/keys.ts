@@ -1,5 +1,5 @@
 import { isAirborne, type Movement } from '../../../../content/movement/movement';
-import type { Pose, Side } from '../../../../content/movement/pose';
+import { getOnlyStandingLeg, type Side } from '../../../../content/movement/pose';
 import { computeBody } from '../body/body';
 import { SIDES, wrapAngle } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
@@ -42,11 +42,6 @@ export function findLayoutProblems({ keys, counts, repeats, poster, barre }: Mov
   if (barre && keys.some(({ pose }) => pose.onChair))
     problems.push('a movement cannot have both `barre` and `onChair`');
   return problems;
-}
-
-function getOnlyStandingLeg(pose: Pose): Side | undefined {
-  const standing = SIDES.filter((side) => pose[`${side}Leg`].stance);
-  return standing.length === 1 ? standing[0] : undefined;
 }
 
 /** Reports solved keys that differ from the written ones, and a repeated phrase whose ends do not meet. */

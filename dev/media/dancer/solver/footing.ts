@@ -28,6 +28,8 @@ const BALL_SUPPORT_RAISE = 0.35;
  * leg the pelvis stays over the inner edge of the foot and the centre of mass may move.
  */
 const ONE_LEG = { inward: 0.015, maxMassOffset: 0.045 };
+/** In metres. It keeps the pelvis over the heels in a plié, whereas in parallel she sits back. */
+const TURNED_OUT_MASS_OFFSET = 0.025;
 
 /**
  * Anchors a key's contacts. A contact that already bore weight keeps its anchor, and a stance is laid out round the
@@ -74,7 +76,7 @@ function getBallOffset(pose: Pose, plant: Plant, facing: number): Vector3 {
 
 /** Returns undefined unless her feet carry her. */
 export function computeBalance(
-  { lying, on, weightOnRight = 0.5 }: Pose,
+  { lying, on, rightLeg, weightOnRight = 0.5 }: Pose,
   { contacts, facing }: Footing,
 ): Balance | undefined {
   if (lying || on?.length || contacts.some(({ part }) => part.endsWith('Knee'))) return undefined;
@@ -89,7 +91,11 @@ export function computeBalance(
       .add(anchor)
       .addScaledVector(getAnkleToBall(plant), -flatness);
   });
-  if (right && left) return { point: left.lerp(right, weightOnRight), maxMassOffset: 0 };
+  if (right && left)
+    return {
+      point: left.lerp(right, weightOnRight),
+      maxMassOffset: rightLeg.turnout === 'ballet' ? TURNED_OUT_MASS_OFFSET : 0,
+    };
   const inward = new Vector3(right ? -ONE_LEG.inward : ONE_LEG.inward, 0, 0).applyAxisAngle(Y, facing);
   const point = (right ?? left)?.add(inward);
   return point && { point, maxMassOffset: ONE_LEG.maxMassOffset };
