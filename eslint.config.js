@@ -15,12 +15,13 @@ const LAYERS = [
   ['domain'],
 ].map((layer) => layer.map((folder) => `src/${folder}`));
 
-const SHIPPED = ['index.ts', 'App.tsx', 'src', 'functions', 'admin', 'content'];
+const SHIPPED = ['index.ts', 'App.tsx', 'src', 'functions', 'admin', 'account', 'content', 'plugins', 'scripts'];
 
 const zones = [
   ...LAYERS.slice(1).map((target, above) => ({ target, from: LAYERS.slice(0, above + 1).flat() })),
   { target: ['functions', 'admin', 'content'], from: 'src', except: ['./domain', './theme/tokens.ts'] },
-  { target: ['index.ts', 'App.tsx', 'src'], from: ['functions', 'admin', 'content'] },
+  { target: ['index.ts', 'App.tsx', 'src'], from: ['functions', 'admin', 'account', 'content'] },
+  { target: 'account', from: 'src', except: ['./domain', './i18n', './services/storeUrls.ts'] },
   { target: SHIPPED, from: ['dev', 'test'], message: 'A release must build without dev/ and test/.' },
 ];
 

@@ -25,6 +25,8 @@ export interface MediaStore {
   download(exerciseId: string, options: DownloadOptions): Promise<DownloadResult>;
   /** An address that plays with no network, or null if the file is not on the device. */
   localPath(mediaId: string): Promise<string | null>;
+  /** The media id of every file on the device. */
+  listMediaIds(): Promise<string[]>;
   remove(mediaId: string): Promise<void>;
 }
 

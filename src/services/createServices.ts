@@ -6,6 +6,7 @@ import { createFirebaseAuth, type SignInSettings } from './auth/firebaseAuth';
 import { systemClock } from './clock';
 import { createCrashReporter } from './crashReports/CrashReporter';
 import { createDevice } from './device';
+import { cacheStorage } from './editionCache/cacheStorage';
 import { createEditionCache } from './editionCache/editionCache';
 import { createHttpApi } from './httpApi';
 import { createServerData } from './serverData';
@@ -31,7 +32,7 @@ export function createServices({ apiUrl, signIn, sentryDsn, links }: Configurati
     crashReporter: sentryDsn ? createCrashReporter(sentryDsn) : undefined,
     device: createDevice(),
     links,
-    serverData: createServerData(api, createEditionCache(AsyncStorage, appVersion)),
+    serverData: createServerData(api, createEditionCache(cacheStorage, appVersion)),
     storage: AsyncStorage,
   };
 }

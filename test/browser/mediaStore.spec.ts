@@ -42,6 +42,7 @@ function storeIn(page) {
   return {
     getStreamUrl: remote('getStreamUrl'),
     localPath: remote('localPath'),
+    listMediaIds: remote('listMediaIds'),
     remove: remote('remove'),
     async download(exerciseId, { mediaIds, signal, onProgress }) {
       signal.onabort = () => page.evaluate(() => window.cancel.abort());

@@ -49,6 +49,13 @@ export const MEDIA_STORE_CONTRACT: Contract<MediaRig> = {
     for (const { mediaId, bytes } of rig.files) expect(await rig.bytesAt(await store.localPath(mediaId))).toBe(bytes);
   },
 
+  async 'lists the media id of every file that it holds'(rig, expect) {
+    expect(await rig.store.listMediaIds()).toEqual([]);
+    await download(rig);
+    const store = await rig.relaunch();
+    expect((await store.listMediaIds()).toSorted()).toEqual(rig.files.map(({ mediaId }) => mediaId).toSorted());
+  },
+
   async 'removes one file, also when asked twice, and keeps the other'(rig, expect) {
     const [removed, kept] = rig.files;
     await download(rig);

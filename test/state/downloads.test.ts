@@ -213,6 +213,29 @@ describe('a launch', () => {
     expect(listOfflineIds(await relaunchApp(phone, app))).toEqual(['step-1', 'step-3', 'step-4', 'step-5']);
   });
 
+  test('empties an index that a backup restored without its files', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    media.downloaded.clear();
+    expect((await relaunchApp(phone, app)).getState().downloads).toEqual({ items: {}, exercises: {}, fileSizes: {} });
+  });
+
+  test('deletes a file that has no index entry', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    const expectedFiles = listFiles(media);
+    media.downloaded.add('video-unpublished');
+    await relaunchApp(phone, app);
+    expect(listFiles(media)).toEqual(expectedFiles);
+  });
+
+  test('keeps the index when the files cannot be listed', async () => {
+    const { app, media, phone } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    media.listMediaIds = () => Promise.reject(new Error('I/O error'));
+    expect(listOfflineIds(await relaunchApp(phone, app))).toHaveLength(5);
+  });
+
   test('deletes the files of a damaged index', async () => {
     const { app, media, phone } = await setUpApp();
     await dispatchAndWait(app, requestDownload(SPECIAL));

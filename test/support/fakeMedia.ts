@@ -5,6 +5,7 @@ export function aPlayableStore({ downloaded = [], broken = [], hanging = [] } = 
     broken: new Set(broken),
     hanging: new Set(hanging),
     localPath: async (id) => (store.downloaded.has(id) ? `file://${id}` : null),
+    listMediaIds: async () => [...store.downloaded],
     getStreamUrl: async (id) => `${['broken', 'hanging'].find((fault) => store[fault].has(id)) ?? 'stream'}://${id}`,
   };
   return store;

@@ -8,44 +8,52 @@ const EXTENSIONS: Record<string, string> = { video: 'mp4', voice: 'mp3', piano: 
 /** More than any sample clip needs. The systems report a full disk in their own words, and iOS translates them. */
 const LOW_SPACE_BYTES = 20_000_000;
 
-function fileOf(mediaId: string): File {
+const getMediaDirectory = () => new Directory(Paths.document, 'media');
+
+function getFile(mediaId: string): File {
   const [kind = ''] = mediaId.split('-');
-  return new File(Paths.document, 'media', `${mediaId}.${EXTENSIONS[kind] ?? 'bin'}`);
+  return new File(getMediaDirectory(), `${mediaId}.${EXTENSIONS[kind] ?? 'bin'}`);
 }
 
-function describe(mediaId: string): DownloadedFile {
-  const { uri, size } = fileOf(mediaId);
+function describeFile(mediaId: string): DownloadedFile {
+  const { uri, size } = getFile(mediaId);
   return { mediaId, localPath: uri, bytes: size };
 }
 
-function discard(entry: File | Directory): void {
+function readMediaIds(): string[] {
+  const directory = getMediaDirectory();
+  return directory.exists ? directory.list().map(({ name }) => name.replace(/\.\w+$/, '')) : [];
+}
+
+function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
 export function openDownloadStorage(): DownloadStorage {
   const unfinished = new Directory(Paths.cache, 'unfinished-media');
-  // Whatever is there was cut short by a kill.
-  discard(unfinished);
-  let transfers = 0;
+  // Any file there is left from a transfer that a kill interrupted.
+  deleteIfExists(unfinished);
+  let transferCount = 0;
 
   return {
-    find: (mediaId) => Promise.resolve(fileOf(mediaId).exists ? describe(mediaId) : null),
+    find: (mediaId) => Promise.resolve(getFile(mediaId).exists ? describeFile(mediaId) : null),
     async fetch(mediaId, url, { signal, onProgress }) {
-      const destination = fileOf(mediaId);
-      const partName = `${++transfers}.part`;
-      for (const folder of [unfinished, destination.parentDirectory]) folder.create({ idempotent: true });
+      const destination = getFile(mediaId);
+      const partName = `${++transferCount}.part`;
+      for (const directory of [unfinished, destination.parentDirectory]) directory.create({ idempotent: true });
       try {
         const part = await File.downloadFileAsync(url, new File(unfinished, partName), {
           signal,
           onProgress: ({ bytesWritten, totalBytes }) => onProgress(totalBytes > 0 ? bytesWritten / totalBytes : 0),
         });
         await part.move(destination, { overwrite: true });
-        return describe(mediaId);
+        return describeFile(mediaId);
       } finally {
-        discard(new File(unfinished, partName));
+        deleteIfExists(new File(unfinished, partName));
       }
     },
-    remove: (mediaId) => Promise.resolve(fileOf(mediaId)).then(discard),
+    listMediaIds: () => Promise.resolve().then(readMediaIds),
+    remove: (mediaId) => Promise.resolve(getFile(mediaId)).then(deleteIfExists),
     isDiskFullError: () => Paths.availableDiskSpace < LOW_SPACE_BYTES,
   };
 }

@@ -3,7 +3,7 @@ import type { DownloadedFile } from '../../../src/services/MediaStore';
 import type { DownloadStorage } from './DownloadStorage';
 
 const openCache = () => caches.open('aplomb-media');
-const keyOf = (mediaId: string) => `/media/${mediaId}`;
+const getCacheKey = (mediaId: string) => `/media/${mediaId}`;
 
 export function openDownloadStorage(): DownloadStorage {
   // Each file gets one object URL, however often it is asked for.
@@ -18,7 +18,7 @@ export function openDownloadStorage(): DownloadStorage {
   return {
     async find(mediaId) {
       // A page opened by its network address has no Cache Storage, but can still stream.
-      const stored = isSecureContext && (await (await openCache()).match(keyOf(mediaId)));
+      const stored = isSecureContext && (await (await openCache()).match(getCacheKey(mediaId)));
       return stored ? open(mediaId, await stored.blob()) : null;
     },
     async fetch(mediaId, url, { signal, onProgress }) {
@@ -27,11 +27,15 @@ export function openDownloadStorage(): DownloadStorage {
         signal,
         onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
       });
-      await (await openCache()).put(keyOf(mediaId), new Response(data));
+      await (await openCache()).put(getCacheKey(mediaId), new Response(data));
       return open(mediaId, data);
     },
+    async listMediaIds() {
+      const requests = await (await openCache()).keys();
+      return requests.map(({ url }) => url.slice(url.lastIndexOf('/') + 1));
+    },
     async remove(mediaId) {
-      await (await openCache()).delete(keyOf(mediaId));
+      await (await openCache()).delete(getCacheKey(mediaId));
       const file = opened.get(mediaId);
       if (file) URL.revokeObjectURL(file.localPath);
       opened.delete(mediaId);

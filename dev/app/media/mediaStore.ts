@@ -61,6 +61,7 @@ export function createMediaStore(server: StandInClient, storage: DownloadStorage
   return {
     getStreamUrl,
     localPath: async (mediaId) => (await storage.find(mediaId))?.localPath ?? null,
+    listMediaIds: () => storage.listMediaIds(),
     remove: (mediaId) => storage.remove(mediaId),
     async download(_exerciseId, { mediaIds, signal, onProgress }) {
       const files: DownloadedFile[] = [];

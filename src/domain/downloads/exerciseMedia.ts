@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
-import { LANGUAGES, type Language } from '../language';
+import type { Language } from '../language';
 import { IdSchema } from '../values';
 
 /** The ids of the four files that one exercise needs offline. */
@@ -34,11 +33,4 @@ export function applyDownloadedMedia(exercise: Exercise, media: ExerciseMedia | 
   const { voiceTrackId, ...mediaIds } = media;
   // Every language falls back to the `en` track.
   return { ...exercise, ...mediaIds, voiceTrackIds: { en: voiceTrackId } };
-}
-
-/** Every media id in `catalogue`, with the voice tracks of all languages. */
-export function getCatalogueMediaIds({ exercises, goals, specials }: Catalogue): string[] {
-  const media = exercises.flatMap((exercise) => LANGUAGES.map((language) => getExerciseMedia(exercise, language)));
-  const coverIds = [...goals, ...specials].map(({ coverId }) => coverId);
-  return [...new Set([...coverIds, ...media.flatMap((mediaIds) => Object.values(mediaIds))])];
 }

@@ -1,8 +1,7 @@
-import { getUnreferencedMediaIds, hasFile } from '../../domain/downloads/downloadIndex';
-import { getCatalogueMediaIds } from '../../domain/downloads/exerciseMedia';
+import { getTotalBytes, getUnreferencedMediaIds } from '../../domain/downloads/downloadIndex';
 import type { MediaStore } from '../../services/MediaStore';
 import { selectDownloadIndex } from '../selectors/downloads';
-import { filesDeleted, filesInvalidated } from '../slices/downloads';
+import { downloadRemoved, filesDeleted, filesInvalidated } from '../slices/downloads';
 import type { AppThunk } from '../types';
 
 /** Must not overlap a download job, whose files are unreferenced until their exercise is committed. */
@@ -19,21 +18,20 @@ export function deleteUnreferencedFiles(mediaStore: MediaStore): AppThunk<Promis
   };
 }
 
-/** Files can disappear outside the app, as when a browser evicts its cache or a backup restores only the index. */
-export function invalidateMissingFiles(mediaStore: MediaStore): AppThunk<Promise<void>> {
+/**
+ * Makes the index match the files on the device. They differ after a backup restores only one of the two, after the
+ * index is damaged, and after a browser evicts its cache. `deleteUnreferencedFiles` then deletes the unindexed files.
+ */
+export function reconcileDownloads(mediaStore: MediaStore): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const mediaIds = Object.keys(selectDownloadIndex(getState()).fileSizes);
-    const localPaths = await Promise.all(mediaIds.map((mediaId) => mediaStore.localPath(mediaId).catch(() => null)));
-    dispatch(filesInvalidated(mediaIds.filter((_, index) => localPaths[index] === null)));
-  };
-}
+    const storedIds = new Set(await mediaStore.listMediaIds());
+    const { fileSizes } = selectDownloadIndex(getState());
+    const missingIds = Object.keys(fileSizes).filter((mediaId) => !storedIds.has(mediaId));
+    const unindexedIds = [...storedIds].filter((mediaId) => !(mediaId in fileSizes));
+    dispatch(filesInvalidated([...missingIds, ...unindexedIds]));
 
-/** A damaged index loses its file list, and a MediaStore cannot enumerate files, so any id in the catalogue may be one. */
-export function invalidateUnindexedFiles(): AppThunk {
-  return (dispatch, getState, { serverData }) => {
     const index = selectDownloadIndex(getState());
-    dispatch(
-      filesInvalidated(getCatalogueMediaIds(serverData.getCatalogue()).filter((mediaId) => !hasFile(index, mediaId))),
-    );
+    const emptyDownloads = Object.values(index.items).filter((download) => getTotalBytes(index, [download]) === 0);
+    for (const { target } of emptyDownloads) dispatch(downloadRemoved({ target }));
   };
 }

@@ -1,5 +1,5 @@
 import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
-import { deleteUnreferencedFiles, invalidateMissingFiles, invalidateUnindexedFiles } from '../actions/downloadedFiles';
+import { deleteUnreferencedFiles, reconcileDownloads } from '../actions/downloadedFiles';
 import { runDownloadJob } from '../actions/downloads';
 import { serializeCalls } from '../serializeCalls';
 import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../selectors/downloads';
@@ -23,8 +23,8 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
       stopListening();
     };
 
-    const launchCheck = dispatch(invalidateMissingFiles(media));
-    if (getState().health.damageFound) dispatch(invalidateUnindexedFiles());
+    // If the files cannot be listed, the index stays as it is until the next launch.
+    const launchCheck = dispatch(reconcileDownloads(media)).catch(() => undefined);
 
     const processQueue = serializeCalls(async () => {
       await launchCheck;
