@@ -34,13 +34,13 @@ async function startApp(run: Run, { dataDirectory, host, onStepDone }: StackOpti
   else console.error(`  ✗ The web bundle failed to build. See expo.log in ${dataDirectory}.`);
 }
 
-/** Resolves once the first class can be played. */
+/** Resolves once the first class can be started. */
 export async function startDevStack(run: Run, options: StackOptions): Promise<MediaLibrary> {
   const library = openMediaLibrary(run);
   await Promise.all([
     startSeededBackend(run, library.router, options),
     startApp(run, options),
-    library.ready(library.firstClassIds).then(() => options.onStepDone('Video and sound for the first class')),
+    library.ready(library.startupIds).then(() => options.onStepDone('Video and sound for the first class')),
   ]);
   return library;
 }

@@ -4,36 +4,49 @@ import { FRAMES_PER_SECOND, type Passage, type Performance } from '../dancer/per
 import { computeClipFraming, type Framing, sampleShots } from '../drawing/framing';
 import { createPainter } from '../drawing/painter';
 import type { Size } from '../drawing/raster/pixels';
-import { CODEC, encodeFrames, type EncoderInput, type RateControl } from './encoder';
+import { CODEC, encodeFrames, type EncoderInput, type EncoderSettings, KEY_FRAME_INTERVAL } from './encoder';
 import { selectFrames } from './frameSelection';
 import { COLOUR_SPACE, updatePlanes } from './yuv';
 
 const MAX_BITS_PER_SEC = BIT_RATES.maxVideo * 1000;
 /** The margin covers the encoder's rate buffer, so that a long clip without repeats fits at the first attempt. */
-const INITIAL_RATE_CONTROL: RateControl = { crf: 25, maxBitsPerSec: 0.95 * MAX_BITS_PER_SEC };
+const INITIAL_SETTINGS: EncoderSettings = { preset: 'veryfast', crf: 26, maxBitsPerSec: 0.95 * MAX_BITS_PER_SEC };
 /** Raising the CRF by this much halves the bit rate. */
-const CRF_PER_HALVING = 7;
+const CRF_PER_HALVING = 8;
 /** A further attempt aims this far below the limit. */
 const RETRY_TARGET_RATIO = 0.94;
 
 /** Renders a silent mp4 with its moov atom first, so that it plays before it is fully loaded. */
 export function renderClip(performance: Performance): Promise<Uint8Array> {
   const framing = computeClipFraming(sampleShots(performance), performance.scenery);
-  return muxPackets(encodePassages(performance.passages, framing, INITIAL_RATE_CONTROL), framing);
+  return muxPackets(
+    encodePassages(performance.passages.flatMap(groupShortRepeats), framing, INITIAL_SETTINGS),
+    framing,
+  );
+}
+
+/** Each repeat starts with a key frame, so the repeats of a short passage are encoded several at a time. */
+function groupShortRepeats(passage: Passage): Passage[] {
+  const { frames, repeats, frameAt } = passage;
+  const groupSize = Math.min(repeats, Math.floor(KEY_FRAME_INTERVAL / frames));
+  if (groupSize < 2) return [passage];
+  const group: Passage = {
+    frames: frames * groupSize,
+    repeats: Math.floor(repeats / groupSize),
+    frameAt: (index) => frameAt(index % frames),
+  };
+  return repeats % groupSize === 0 ? [group] : [group, { ...passage, repeats: repeats % groupSize }];
 }
 
 /** The encoder sees a repeated passage only once, so a clip can exceed the limit. It is then encoded again. */
-function encodePassages(passages: Passage[], framing: Framing, rateControl: RateControl): EncodedPacket[] {
-  const packets = expandRepeats(encodeFrames(drawFrames(passages, framing), framing, rateControl), passages);
+function encodePassages(passages: Passage[], framing: Framing, settings: EncoderSettings): EncodedPacket[] {
+  const packets = expandRepeats(encodeFrames(drawFrames(passages, framing), framing, settings), passages);
   const byteCount = packets.reduce((sum, { byteLength }) => sum + byteLength, 0);
   const bitsPerSec = (8 * byteCount * FRAMES_PER_SECOND) / packets.length;
   if (bitsPerSec <= MAX_BITS_PER_SEC) return packets;
 
-  const scale = (RETRY_TARGET_RATIO * MAX_BITS_PER_SEC) / bitsPerSec;
-  return encodePassages(passages, framing, {
-    crf: rateControl.crf - CRF_PER_HALVING * Math.log2(scale),
-    maxBitsPerSec: rateControl.maxBitsPerSec * scale,
-  });
+  const crf = settings.crf + CRF_PER_HALVING * Math.log2(bitsPerSec / (RETRY_TARGET_RATIO * MAX_BITS_PER_SEC));
+  return encodePassages(passages, framing, { ...settings, preset: 'medium', crf });
 }
 
 /** Each passage is drawn once and starts with a key frame, so that it can follow any other. */

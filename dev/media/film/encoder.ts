@@ -13,20 +13,21 @@ import type { Size } from '../drawing/raster/pixels';
 
 /** H.264, high profile, level 3.1. */
 export const CODEC = 'avc1.64001f';
+/** The most frames that a player decodes to complete a seek. */
+export const KEY_FRAME_INTERVAL = 4 * FRAMES_PER_SECOND;
 
 const X264_OPTIONS = {
   profile: 'high',
   level: '3.1',
-  preset: 'veryfast',
-  // The most frames that a player decodes to complete a seek.
-  g: 4 * FRAMES_PER_SECOND,
+  g: KEY_FRAME_INTERVAL,
   'forced-idr': 1,
   // x264's own threads encode while the caller draws the next frame.
   threads: 2,
-  // These three keep a still room and the outlines of a flat-shaded figure clean at a low bit rate.
+  // These four keep a still room and the outlines of a flat-shaded figure clean at a low bit rate.
   'rc-lookahead': FRAMES_PER_SECOND,
   'aq-strength': 0.7,
   deblock: '1:1',
+  psy: 0,
   // These three analyses take time and gain nothing with a fixed camera.
   weightp: 0,
   sc_threshold: 0,
@@ -45,7 +46,9 @@ export interface EncoderInput {
   forceKeyFrame: boolean;
 }
 
-export interface RateControl {
+export interface EncoderSettings {
+  /** `medium` takes about twice as long, and is sharper at the same bit rate. */
+  preset: 'veryfast' | 'medium';
   /** x264's constant rate factor. Lower is sharper. */
   crf: number;
   maxBitsPerSec: number;
@@ -55,8 +58,8 @@ export interface RateControl {
  * Returns one Annex B packet for each input, in decode order. No frame refers across a key frame, so the packets can be
  * cut at any of them. node-av crashes when two threads of one process load it.
  */
-export function encodeFrames(inputs: Iterable<EncoderInput>, size: Size, rateControl: RateControl): EncodedPacket[] {
-  using context = openEncoder(size, rateControl);
+export function encodeFrames(inputs: Iterable<EncoderInput>, size: Size, settings: EncoderSettings): EncodedPacket[] {
+  using context = openEncoder(size, settings);
   const packets: EncodedPacket[] = [];
   const { width, height } = size;
   let pts = 0n;
@@ -69,7 +72,7 @@ export function encodeFrames(inputs: Iterable<EncoderInput>, size: Size, rateCon
 }
 
 /** node-av's higher-level `Encoder` cannot force a key frame. */
-function openEncoder({ width, height }: Size, { crf, maxBitsPerSec }: RateControl): CodecContext {
+function openEncoder({ width, height }: Size, { preset, crf, maxBitsPerSec }: EncoderSettings): CodecContext {
   Log.setLevel(AV_LOG_ERROR);
   const codec = Codec.findEncoderByName(FF_ENCODER_LIBX264);
   const context = new CodecContext();
@@ -80,7 +83,7 @@ function openEncoder({ width, height }: Size, { crf, maxBitsPerSec }: RateContro
   context.framerate = new Rational(FRAMES_PER_SECOND, 1);
   context.timeBase = new Rational(1, FRAMES_PER_SECOND);
   const maxrate = Math.round(maxBitsPerSec);
-  const options = { ...X264_OPTIONS, crf, maxrate, bufsize: maxrate * RATE_BUFFER_SEC };
+  const options = { ...X264_OPTIONS, preset, crf, maxrate, bufsize: maxrate * RATE_BUFFER_SEC };
   // Not as a Dictionary, which open2Sync() frees twice.
   for (const [name, value] of Object.entries(options)) {
     FFmpegError.throwIfError(context.setOption(name, value), `Setting the encoder option ${name}`);

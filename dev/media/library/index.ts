@@ -22,7 +22,9 @@ interface MediaLibraryOptions {
 export interface MediaLibrary {
   /** Serves `GET /:id`, rendering the file first if need be. `?draft` speaks an exercise's unpublished words. */
   router: Router;
-  /** Every cover, and what a newcomer's first class needs in English. */
+  /** What `npm run dev` waits for: every cover, and the start of a newcomer's first class in English. */
+  startupIds: string[];
+  /** `startupIds` and the rest of that class. */
   firstClassIds: string[];
   /** All of the starter catalogue's media, the soonest needed first. */
   allIds: string[];
@@ -37,7 +39,7 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
   const { cacheDir = DEFAULT_CACHE_DIR, findExercise, createPool = createWorkerPool } = options;
   const bundle = buildRendererBundle();
   const catalogue = buildStarterCatalogue();
-  const { firstClassIds, allIds } = prioritizeMediaIds(catalogue);
+  const { startupIds, firstClassIds, allIds } = prioritizeMediaIds(catalogue);
   const findRecipe = createRecipeFinder(catalogue.exercises);
   const scheduler = createScheduler(createPool);
   let isClosed = false;
@@ -88,6 +90,7 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
 
   return {
     router,
+    startupIds,
     firstClassIds,
     allIds,
     async ready(ids) {

@@ -2,8 +2,10 @@ import type { AuthoredCatalogue } from '../../../src/domain/catalogue/edition';
 import type { AuthoredExercise } from '../../../src/domain/catalogue/exercise';
 
 const FIRST_GOAL_ID = 'splits-14';
+/** The rest of the first class renders long before these have been played. */
+const STARTUP_EXERCISE_COUNT = 2;
 
-/** The covers and first class that a newcomer sees first, and all media ids in the order to render them. */
+/** Lists the catalogue's media ids in the order to render them. Each list starts with the one before it. */
 export function prioritizeMediaIds({ exercises, programmes, terms }: AuthoredCatalogue) {
   const exercisesById = new Map(exercises.map((exercise) => [exercise.id, exercise]));
   const getExercises = (ids: string[] = []) => ids.flatMap((id) => exercisesById.get(id) ?? []);
@@ -17,7 +19,11 @@ export function prioritizeMediaIds({ exercises, programmes, terms }: AuthoredCat
     ...exercises,
   ];
 
-  const firstClassIds = new Set([...programmes.map(({ coverId }) => coverId), ...firstClass.flatMap(listDefaultIds)]);
+  const startupIds = new Set([
+    ...programmes.map(({ coverId }) => coverId),
+    ...firstClass.slice(0, STARTUP_EXERCISE_COUNT).flatMap(listDefaultIds),
+  ]);
+  const firstClassIds = new Set([...startupIds, ...firstClass.flatMap(listDefaultIds)]);
   const allIds = new Set([
     ...firstClassIds,
     // All the posters together cost less than a few videos, and the library shows them to everyone.
@@ -30,7 +36,7 @@ export function prioritizeMediaIds({ exercises, programmes, terms }: AuthoredCat
     ...orderedExercises.flatMap(listDefaultIds),
     ...[...firstDays, ...orderedExercises].flatMap(listAllIds),
   ]);
-  return { firstClassIds: [...firstClassIds], allIds: [...allIds] };
+  return { startupIds: [...startupIds], firstClassIds: [...firstClassIds], allIds: [...allIds] };
 }
 
 /** The standard variant from the main angle, in English. */
