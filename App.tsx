@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary';
 import { ReloadOnRemount } from './src/components/common/ReloadOnRemount';
 import { ToastHost } from './src/components/common/Toast';
@@ -16,6 +17,7 @@ import { CrashScreen } from './src/screens/CrashScreen';
 import { removeExportedFiles } from './src/services/fileExport';
 import type { Services } from './src/services/Services';
 import { useAppSelector } from './src/state/hooks';
+import { selectRegion } from './src/state/selectors/deviceStatus';
 import { selectLanguage, selectUid } from './src/state/selectors/learner';
 
 export function registerApp(services: Services): void {
@@ -53,7 +55,7 @@ function StartupFailure({ onRestart }: { onRestart: () => void }) {
 
   return (
     <ThemeProvider preference="system">
-      <I18nProvider language={device.language()}>
+      <I18nProvider language={device.language()} region={device.getRegion()}>
         <CrashScreen onRestart={onRestart} />
       </I18nProvider>
     </ThemeProvider>
@@ -64,6 +66,7 @@ function LearnersApp() {
   const { crashReporter } = useServices();
   const theme = useAppSelector((state) => state.settings.theme);
   const language = useAppSelector(selectLanguage);
+  const region = useAppSelector(selectRegion, shallowEqual);
   const uid = useAppSelector(selectUid);
 
   useEffect(() => SplashScreen.hide(), []);
@@ -75,7 +78,7 @@ function LearnersApp() {
 
   return (
     <ThemeProvider preference={theme}>
-      <I18nProvider language={language}>
+      <I18nProvider language={language} region={region}>
         <ErrorBoundary renderFallback={(resetError) => <CrashScreen onRestart={resetError} />}>
           <RootNavigator />
         </ErrorBoundary>

@@ -1,4 +1,5 @@
 import type { Language } from '../domain/language';
+import type { Region } from '../domain/region';
 import { convertLength, type LengthUnit } from '../domain/splits/lengths';
 import type { LocalDate } from '../domain/values';
 import { translatorFor } from './translator';
@@ -6,8 +7,9 @@ import { translatorFor } from './translator';
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
-const LOCALES: Record<Language, string> = { en: 'en-GB', nl: 'nl-NL', ru: 'ru-RU' };
+const FALLBACK_LOCALES: Record<Language, string> = { en: 'en-GB', nl: 'nl-NL', ru: 'ru-RU' };
 
+/** The examples are for en-GB. */
 const DATE_STYLES = {
   /** 7 Jan */
   short: { day: 'numeric', month: 'short' },
@@ -19,14 +21,27 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Thu */
   weekday: { weekday: 'short' },
+  /** Thursday */
+  longWeekday: { weekday: 'long' },
   /** January */
   month: { month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 type DateStyle = keyof typeof DATE_STYLES;
 
-function createFormats(language: Language) {
+/** For a pair that it has no data for, such as en-RU, `Intl` would use the formats of the United States. */
+function resolveLocale(language: Language, regionCode: string | null): string {
+  const locale = `${language}-${regionCode}`;
+  const isSupported = regionCode && new Intl.NumberFormat(locale).resolvedOptions().locale === locale;
+  return isSupported ? locale : FALLBACK_LOCALES[language];
+}
+
+/** Words follow `language`. The order of a date, the separators in a number and the clock follow `region`. */
+export function createFormats(language: Language, region: Region) {
   const t = translatorFor(language);
-  const locale = LOCALES[language];
+  const locale = resolveLocale(language, region.code);
+  const timeOptions: Intl.DateTimeFormatOptions = region.uses24HourClock
+    ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
@@ -46,9 +61,12 @@ function createFormats(language: Language) {
       return `${name.charAt(0).toUpperCase()}${name.slice(1)} ${new Date(date).getUTCFullYear()}`;
     },
 
-    /** The time of day on this device: 08:05. */
-    time: (instant: string | number | Date): string =>
-      new Date(instant).toLocaleTimeString(locale, { hour: '2-digit', minute: '2-digit' }),
+    /** The time of day in the device's zone: 08:05 or 8:05 AM. */
+    time: (instant: string | number | Date): string => new Date(instant).toLocaleTimeString(locale, timeOptions),
+
+    /** The same for a time of day given as HH:mm. */
+    localTime: (localTime: string): string =>
+      new Date(`1970-01-01T${localTime}:00Z`).toLocaleTimeString(locale, { ...timeOptions, timeZone: 'UTC' }),
 
     /** A countdown or an exact length: 1:05. */
     clock: (seconds: number): string => {
@@ -72,7 +90,7 @@ function createFormats(language: Language) {
       return minutes === 0 && seconds > 0 ? '<1' : numberFormat.format(minutes);
     },
 
-    /** 1,250.5 in English, 1.250,5 in Dutch. */
+    /** 1,250.5 or 1.250,5. */
     number: (value: number): string => numberFormat.format(value),
 
     /** 12.5 cm or 4.25 in. */
@@ -82,9 +100,3 @@ function createFormats(language: Language) {
 }
 
 export type Formats = ReturnType<typeof createFormats>;
-
-const formats: Partial<Record<Language, Formats>> = {};
-
-export function formatsFor(language: Language): Formats {
-  return (formats[language] ??= createFormats(language));
-}

@@ -20,6 +20,7 @@ import { ReminderSchema } from '../domain/records/goalRecords';
 import { DEFAULT_REMINDER, hasNudge, NUDGE_TIME, type ReminderSettings } from '../domain/reminders/plan';
 import { useAppNavigation } from '../hooks/common/useAppNavigation';
 import { useNotificationPermission } from '../hooks/reminders/useNotificationPermission';
+import { useFormats } from '../i18n/I18nProvider';
 import { showToast } from '../services/toast';
 import { saveReminder } from '../state/actions/reminders';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
@@ -44,6 +45,7 @@ export function ReminderSetupScreen({ route, navigation }: ScreenProps<'Reminder
 
 function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
   const { t } = useTranslation();
+  const formats = useFormats();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const savedReminder = useAppSelector(selectReminder);
@@ -74,7 +76,10 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
     setSaveStatus('saving');
     const isScheduled = await dispatch(saveReminder(draft));
     if (!isScheduled) return setSaveStatus('failed');
-    if (!isDenied) showToast(draft.enabled ? t('reminders.saved', { time: draft.localTime }) : t('reminders.savedOff'));
+    if (!isDenied)
+      showToast(
+        draft.enabled ? t('reminders.saved', { time: formats.localTime(draft.localTime) }) : t('reminders.savedOff'),
+      );
     setSaveStatus('saved');
   }
 
@@ -101,7 +106,11 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
       </Column>
       {isDenied && <PermissionNotice onRecheck={requestPermission} />}
       <ListGroup
-        footnote={draft.enabled && hasNudge(draft.localTime) ? t('reminders.nudge', { time: NUDGE_TIME }) : undefined}
+        footnote={
+          draft.enabled && hasNudge(draft.localTime)
+            ? t('reminders.nudge', { time: formats.localTime(NUDGE_TIME) })
+            : undefined
+        }
       >
         <SwitchRow
           icon="notifications-outline"

@@ -3,11 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { findSupportedLanguage, type Language } from '../domain/language';
+import type { Region } from '../domain/region';
+import { getRegion } from './region';
 
 /** What the phone tells the app. Each `on…` method returns a function that stops listening. */
 export interface Device {
   /** The first of the phone's preferred languages that the app speaks, or English. */
   language(): Language;
+  getRegion(): Region;
   newId(): string;
   onConnectionChange(listener: (connected: boolean) => void): () => void;
   onForegroundChange(listener: (inForeground: boolean) => void): () => void;
@@ -18,6 +21,7 @@ export function createDevice(): Device {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     language: () => findSupportedLanguage(getLocales().map((locale) => locale.languageTag)) ?? 'en',
+    getRegion,
     newId: randomUUID,
     onConnectionChange: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onForegroundChange(listener) {

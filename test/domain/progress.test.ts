@@ -13,6 +13,7 @@ import { createCatalogue, createLog, createAuthoredExercise } from '../support/b
 import { createLargeCatalogue } from '../support/largeCatalogue';
 
 const MONDAY = '2027-03-01';
+const FIRST_WEEKDAY = 1;
 
 const dateArbitrary = fc.integer({ min: -4000, max: 4000 }).map((offset) => addDays(MONDAY, offset));
 const logArbitrary = fc
@@ -33,19 +34,22 @@ const createDays = (dayOffsets) => groupLogsByDay(createLogs(dayOffsets));
 const getEarnedIds = (logs) => getEarnedMilestones(getMilestones(groupLogsByDay(logs))).map(({ id }) => id);
 
 describe('weeks and months', () => {
-  it('start a week on the Monday of the ISO week', () => {
+  it('start a week on the latest first weekday', () => {
     fc.assert(
-      fc.property(dateArbitrary, (date) => {
-        expect(getWeekStart(date)).toBe(moment.utc(date).startOf('isoWeek').format('YYYY-MM-DD'));
+      fc.property(dateArbitrary, fc.nat(6), (date, firstWeekday) => {
+        const lastSevenDates = Array.from({ length: 7 }, (_, index) => addDays(date, -index));
+        const expected = lastSevenDates.find((candidate) => moment.utc(candidate).day() === firstWeekday);
+        expect(getWeekStart(date, firstWeekday)).toBe(expected);
       }),
     );
   });
 
   it('increment the week number on the first day of a week only', () => {
     fc.assert(
-      fc.property(dateArbitrary, (date) => {
-        const increment = getWeekNumber(dayNumber(date)) - getWeekNumber(dayNumber(date) - 1);
-        expect(increment).toBe(getWeekStart(date) === date ? 1 : 0);
+      fc.property(dateArbitrary, fc.nat(6), (date, firstWeekday) => {
+        const increment =
+          getWeekNumber(dayNumber(date), firstWeekday) - getWeekNumber(dayNumber(date) - 1, firstWeekday);
+        expect(increment).toBe(getWeekStart(date, firstWeekday) === date ? 1 : 0);
       }),
     );
   });
@@ -82,7 +86,7 @@ describe('getWeeklyTarget', () => {
   it('is met by any days of the week, with several classes on a day counted once', () => {
     fc.assert(
       fc.property(fc.array(fc.nat(6)), fc.integer({ min: 1, max: 7 }), (weekdays, targetDays) => {
-        const { status } = getWeeklyTarget(createDays(weekdays), targetDays, addDays(MONDAY, 6));
+        const { status } = getWeeklyTarget(createDays(weekdays), targetDays, addDays(MONDAY, 6), FIRST_WEEKDAY);
         expect(status === 'met').toBe(new Set(weekdays).size >= targetDays);
       }),
     );
@@ -90,7 +94,7 @@ describe('getWeeklyTarget', () => {
 
   it('ignores an incomplete class', () => {
     const days = groupLogsByDay([createLog({ localDate: MONDAY, completed: false })]);
-    expect(getWeeklyTarget(days, 1, MONDAY).completedDays).toBe(0);
+    expect(getWeeklyTarget(days, 1, MONDAY, FIRST_WEEKDAY).completedDays).toBe(0);
   });
 
   it.each([
@@ -98,14 +102,14 @@ describe('getWeeklyTarget', () => {
     ['adds the current week to the streak once it is met', [-6, -1, 0, 2], 2],
     ['ends the week streak at a week below the target', [-21, -20, -14, -6, -1], 1],
   ])('%s', (_, dayOffsets, expected) => {
-    expect(getWeeklyTarget(createDays(dayOffsets), 2, addDays(MONDAY, 3)).weekStreak).toBe(expected);
+    expect(getWeeklyTarget(createDays(dayOffsets), 2, addDays(MONDAY, 3), FIRST_WEEKDAY).weekStreak).toBe(expected);
   });
 
   it.each([
     ['reachable on Saturday with two days missing', [0], 'reachable'],
     ['unreachable if that Saturday is the only completed day', [5], 'unreachable'],
   ])('is %s', (_, dayOffsets, expected) => {
-    expect(getWeeklyTarget(createDays(dayOffsets), 3, addDays(MONDAY, 5)).status).toBe(expected);
+    expect(getWeeklyTarget(createDays(dayOffsets), 3, addDays(MONDAY, 5), FIRST_WEEKDAY).status).toBe(expected);
   });
 });
 

@@ -5,7 +5,8 @@ import { applyGapEdits } from '../../src/domain/splits/checkForm';
 import { parseGap } from '../../src/domain/splits/gapInput';
 import { GAP_FIELDS, getGapSeries, isCheckDue } from '../../src/domain/splits/gaps';
 import { convertLength } from '../../src/domain/splits/lengths';
-import { formatsFor } from '../../src/i18n/formats';
+import { DEFAULT_REGION } from '../../src/domain/region';
+import { createFormats } from '../../src/i18n/formats';
 import { createLog } from '../support/builders';
 
 const unitArbitrary = fc.constantFrom('cm', 'in');
@@ -58,7 +59,7 @@ describe('parseGap', () => {
         unitArbitrary,
         languageArbitrary,
         (gapMm, unit, defaultUnit, language) => {
-          const result = parseGap(formatsFor(language).length(gapMm, unit), defaultUnit);
+          const result = parseGap(createFormats(language, DEFAULT_REGION).length(gapMm, unit), defaultUnit);
           expect(convertLength(result.gapMm, unit)).toBe(convertLength(gapMm, unit));
         },
       ),

@@ -1,6 +1,8 @@
 import { describe, expect, it, jest } from '@jest/globals';
-import { formatsFor } from '../../src/i18n/formats';
+import { DEFAULT_REGION } from '../../src/domain/region';
+import { createFormats } from '../../src/i18n/formats';
 import { stringsIn } from '../../src/i18n/resources';
+import { US_REGION } from '../support/regions';
 
 function flatten(strings, prefix = '') {
   return Object.entries(strings).flatMap(([key, value]) =>
@@ -45,7 +47,7 @@ describe('translations', () => {
 });
 
 describe('formats', () => {
-  const { clock, duration } = formatsFor('en');
+  const { clock, duration } = createFormats('en', DEFAULT_REGION);
 
   it('round a length to the unit that a person would say', () => {
     const lengths = [45, 59.6, 310, 3600, 4800, 7200].map((seconds) => duration(seconds).replace(/\s/g, ' '));
@@ -57,6 +59,26 @@ describe('formats', () => {
   });
 
   it('name a date in the chosen language', () => {
-    expect(formatsFor('nl').date('2027-10-31', 'full')).toBe('zondag 31 oktober');
+    expect(createFormats('nl', US_REGION).date('2027-10-31', 'full')).toBe('zondag 31 oktober');
+  });
+
+  it.each([
+    ['US', 'October 31, 2027'],
+    ['GB', '31 October 2027'],
+    ['RU', '31 October 2027'],
+  ])('order an English date for the region %s', (code, expected) => {
+    expect(createFormats('en', { ...DEFAULT_REGION, code }).date('2027-10-31')).toBe(expected);
+  });
+
+  it('separate the digits of a number as the region does', () => {
+    expect(createFormats('en', { ...DEFAULT_REGION, code: 'DE' }).number(1250.5)).toBe('1.250,5');
+  });
+
+  it.each([
+    ['00:05', DEFAULT_REGION, /^00:05$/],
+    ['00:05', US_REGION, /^12:05\sAM$/],
+    ['20:00', { ...US_REGION, uses24HourClock: true }, /^20:00$/],
+  ])('show %s on the clock of %j', (localTime, region, expected) => {
+    expect(createFormats('en', region).localTime(localTime)).toMatch(expected);
   });
 });

@@ -7,6 +7,7 @@ import { settingsChanged } from '../../src/state/slices/settings';
 import { createLog } from '../support/builders';
 import { createFakeDevice } from '../support/fakeDevice';
 import { seedLogs } from '../support/goalHistory';
+import { US_REGION } from '../support/regions';
 import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
 const WEDNESDAY = '2027-03-03';
@@ -138,5 +139,28 @@ describe('the weekly chart', () => {
     await tap('Previous week');
     expect(screen.getByRole('img', { name: /^Sunday,? 28 February: 5\smin$/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+  });
+});
+
+describe('Progress in the United States', () => {
+  const createUsDevice = () =>
+    createReturningDevice({
+      now: `${WEDNESDAY}T12:00:00Z`,
+      region: US_REGION,
+      prepare: (store) => seedLogs(store, createLogs([-4, -3])),
+    });
+
+  it('starts the week of the calendar, the chart and the target on Sunday', async () => {
+    await openApp(await createUsDevice());
+    await openTab('Progress');
+    const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+    const labels = screen.getAllByText(new RegExp(`^(${weekdays.join('|')})$`), { includeHiddenElements: true });
+    expect(labels.map(({ props }) => props.children)).toEqual([...weekdays, ...weekdays]);
+    expect(screen.getByText('1 of 3 days')).toBeOnTheScreen();
+  });
+
+  it('measures in inches by default', async () => {
+    const preferences = await withStore(await createUsDevice(), (store) => selectPreferences(store.getState()));
+    expect(preferences.lengthUnit).toBe('in');
   });
 });

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { DEFAULT_REGION } from '../../src/domain/region';
 import { createEditionCache } from '../../src/services/editionCache/editionCache';
 import { createServerData } from '../../src/services/serverData';
 import { createStore } from '../../src/state/createStore';
@@ -24,6 +25,7 @@ function createEmitter() {
 export function createFakeDevice({
   server = createFakeServer(),
   language = 'en',
+  region = DEFAULT_REGION,
   adapters = {},
   links = {},
   ...time
@@ -100,6 +102,7 @@ export function createFakeDevice({
 
   const device = {
     language: () => language,
+    getRegion: () => region,
     newId: server.newId,
     onConnectionChange(listener) {
       listener(phone.online);

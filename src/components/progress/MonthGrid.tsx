@@ -2,9 +2,11 @@ import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import type { TrainingDay } from '../../domain/progress/trainingDays';
-import { FIRST_WEEKDAY, getWeekDates } from '../../domain/progress/weeks';
+import { getWeekDates } from '../../domain/progress/weeks';
 import type { LocalDate } from '../../domain/values';
 import { useFormats } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectFirstWeekday } from '../../state/selectors/deviceStatus';
 import { space } from '../../theme/tokens';
 import { Text } from '../common/Text';
 import { CalendarDay, MAX_WEEKDAY_FONT_SCALE } from './CalendarDay';
@@ -29,11 +31,12 @@ const MonthGridContext = createContext<MonthGridProps | null>(null);
  */
 export function MonthGrid(props: MonthGridProps) {
   const formats = useFormats();
+  const firstWeekday = useAppSelector(selectFirstWeekday);
   const { monthStart } = props;
   return (
     <View role="radiogroup" aria-label={formats.date(monthStart, 'month')}>
       <View aria-hidden style={styles.weekdays}>
-        {getWeekDates(monthStart).map((date) => (
+        {getWeekDates(monthStart, firstWeekday).map((date) => (
           <Text
             key={date}
             preset="small"
@@ -51,7 +54,7 @@ export function MonthGrid(props: MonthGridProps) {
         <Calendar
           key={monthStart}
           current={monthStart}
-          firstDay={FIRST_WEEKDAY}
+          firstDay={firstWeekday}
           hideExtraDays
           customHeader={EmptyHeader}
           dayComponent={DayCell}

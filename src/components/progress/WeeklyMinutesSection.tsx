@@ -8,7 +8,7 @@ import { DAYS_PER_WEEK, getWeekDates, getWeekStart } from '../../domain/progress
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectTrainingDays } from '../../state/selectors/progress';
-import { selectToday } from '../../state/selectors/deviceStatus';
+import { selectFirstWeekday, selectToday } from '../../state/selectors/deviceStatus';
 import { space } from '../../theme/tokens';
 import { Card } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
@@ -20,14 +20,17 @@ export function WeeklyMinutesSection() {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useAppSelector(selectToday);
+  const firstWeekday = useAppSelector(selectFirstWeekday);
   const allDays = useAppSelector(selectTrainingDays);
   const [weekOffset, setWeekOffset] = useState(0);
 
   const { firstDate, lastDate } = getHistoryRange(allDays, today);
-  const weekStart = addDays(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
+  const weekStart = addDays(getWeekStart(today, firstWeekday), weekOffset * DAYS_PER_WEEK);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
   const days = getDaysInRange(allDays, weekStart, nextWeekStart);
-  const bars = getWeekDates(weekStart).map((date) => days.find((day) => day.date === date) ?? { date, durationSec: 0 });
+  const bars = getWeekDates(weekStart, firstWeekday).map(
+    (date) => days.find((day) => day.date === date) ?? { date, durationSec: 0 },
+  );
 
   function getTitle() {
     if (weekOffset === 0) return t('progress.week.current');

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { DAYS_PER_WEEK } from '../../domain/progress/weeks';
+import { DAYS_PER_WEEK, getWeekStart } from '../../domain/progress/weeks';
+import { useFormats } from '../../i18n/I18nProvider';
 import { setPreferences } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectFirstWeekday, selectToday } from '../../state/selectors/deviceStatus';
 import { selectWeeklyTarget } from '../../state/selectors/progress';
 import { space } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
@@ -22,6 +24,8 @@ const TARGET_OPTIONS = Array.from({ length: DAYS_PER_WEEK }, (_, index) => index
 export function WeeklyTargetCard() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const formats = useFormats();
+  const weekStart = getWeekStart(useAppSelector(selectToday), useAppSelector(selectFirstWeekday));
   const target = useAppSelector(selectWeeklyTarget);
   const [isEditing, setIsEditing] = useState(false);
   const isLargeText = useIsLargeText();
@@ -44,7 +48,10 @@ export function WeeklyTargetCard() {
           <Text preset="caption" color="muted">
             {status === 'reachable'
               ? t('progress.target.reachable', { count: targetDays - completedDays })
-              : t(`progress.target.${status}`, { target: t('common.days', { count: targetDays }) })}
+              : t(`progress.target.${status}`, {
+                  target: t('common.days', { count: targetDays }),
+                  weekday: formats.date(weekStart, 'longWeekday'),
+                })}
           </Text>
           {weekStreak > 1 && <Badge label={t('progress.target.weekStreak', { count: weekStreak })} tone="success" />}
         </Column>

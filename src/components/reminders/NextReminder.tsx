@@ -42,7 +42,10 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
     <ListGroup title={t('reminders.next')}>
       <ListRow
         icon="calendar-outline"
-        title={joinFacts([relativeDayKey ? t(relativeDayKey) : formats.date(next.date, 'short'), next.time])}
+        title={joinFacts([
+          relativeDayKey ? t(relativeDayKey) : formats.date(next.date, 'short'),
+          formats.localTime(next.time),
+        ])}
         subtitle={formatReminder(next, { goal, minutes, language }).body}
       />
     </ListGroup>

@@ -3,10 +3,14 @@ import type { SessionLog } from '../records/sessionLog';
 import type { LocalDate } from '../values';
 import { getWeekNumber } from './weeks';
 
+/** Monday. Unlike the device's first weekday it never changes, so a move cannot revoke a milestone. */
+const MILESTONE_FIRST_WEEKDAY = 1;
+
 /** A date with at least one log. */
 export interface TrainingDay {
   date: LocalDate;
   epochDay: number;
+  /** For milestones only. */
   weekNumber: number;
   /** Oldest first. */
   logs: SessionLog[];
@@ -27,7 +31,7 @@ export function groupLogsByDay(logs: readonly SessionLog[]): TrainingDay[] {
     let day = days.at(-1);
     if (day?.date !== log.localDate) {
       const epochDay = dayNumber(log.localDate);
-      const weekNumber = getWeekNumber(epochDay);
+      const weekNumber = getWeekNumber(epochDay, MILESTONE_FIRST_WEEKDAY);
       day = { date: log.localDate, epochDay, weekNumber, logs: [], durationSec: 0, completed: false };
       days.push(day);
     }

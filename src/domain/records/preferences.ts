@@ -35,6 +35,10 @@ export const PreferenceSchema = v.variant(
   ),
 ) as v.GenericSchema<unknown, Preference>;
 
-export function getPreferences(records: readonly Preference[]): Preferences {
-  return { ...DEFAULT_PREFERENCES, ...Object.fromEntries(records.map(({ id, value }) => [id, value])) };
+export function getPreferences(records: readonly Preference[], deviceDefaults: Partial<Preferences> = {}): Preferences {
+  return {
+    ...DEFAULT_PREFERENCES,
+    ...deviceDefaults,
+    ...Object.fromEntries(records.map(({ id, value }) => [id, value])),
+  };
 }

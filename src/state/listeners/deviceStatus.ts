@@ -10,7 +10,7 @@ const CLOCK_TICK_MS = 30_000;
 export function watchDeviceStatus(): AppThunk<(() => void)[]> {
   return (dispatch, _, { api, clock, device }) => {
     dispatch(readClock());
-    dispatch(deviceStatusChanged({ deviceLanguage: device.language() }));
+    dispatch(deviceStatusChanged({ deviceLanguage: device.language(), region: device.getRegion() }));
     return [
       clock.every(CLOCK_TICK_MS, () => dispatch(readClock())),
       api.onReachability((serverReachable) => dispatch(deviceStatusChanged({ serverReachable }))),
@@ -20,8 +20,8 @@ export function watchDeviceStatus(): AppThunk<(() => void)[]> {
       }),
       device.onForegroundChange((inForeground) => {
         dispatch(readClock());
-        // Android does not restart the app when its language is changed in the system settings.
-        dispatch(deviceStatusChanged({ inForeground, deviceLanguage: device.language() }));
+        // Android does not restart the app when its language or region is changed in the system settings.
+        dispatch(deviceStatusChanged({ inForeground, deviceLanguage: device.language(), region: device.getRegion() }));
         focusManager.setFocused(inForeground);
       }),
     ];

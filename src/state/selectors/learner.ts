@@ -7,7 +7,7 @@ import { listLiveRecords } from '../../domain/sync/replica';
 import type { RootState } from '../rootReducer';
 import { createLearner } from '../slices/learners';
 import { GUEST } from '../slices/session';
-import { selectToday } from './deviceStatus';
+import { selectRegion, selectToday } from './deviceStatus';
 
 const EMPTY_LEARNER = createLearner();
 
@@ -35,7 +35,10 @@ export const selectFavouriteExerciseIds = createSelector([createRecordsSelector(
 export const selectFavouriteSpecialIds = createSelector([createRecordsSelector('favouriteSpecials')], toIdSet);
 export const selectHiddenExerciseIds = createSelector([createRecordsSelector('hiddenExercises')], toIdSet);
 
-export const selectPreferences = createSelector([createRecordsSelector('preferences')], getPreferences);
+export const selectPreferences = createSelector(
+  [createRecordsSelector('preferences'), (state: RootState) => selectRegion(state).lengthUnit],
+  (records, lengthUnit) => getPreferences(records, { lengthUnit }),
+);
 
 export const selectLanguage = (state: RootState): Language =>
   selectPreferences(state).language ?? state.settings.language ?? state.deviceStatus.deviceLanguage;

@@ -13,7 +13,7 @@ import { timeOfDayAt } from '../../domain/timeOfDay';
 import type { RootState } from '../rootReducer';
 import { selectPlanningContext, selectRecentExerciseIds } from './classes';
 import { selectLearner, selectLogs, selectMeasurements, selectPreferences } from './learner';
-import { selectToday, selectWallClock } from './deviceStatus';
+import { selectFirstWeekday, selectToday, selectWallClock } from './deviceStatus';
 
 // A stored month keeps its identity until one of its logs changes, so a new log regroups only its own month.
 const groupMonthByDay = weakMapMemoize((month: RecordPartition) => groupLogsByDay(listLiveRecords<'logs'>({ month })));
@@ -31,7 +31,12 @@ export const selectTotalSeconds = createSelector([selectTrainingDays], totalSeco
 export const selectMilestones = createSelector([selectTrainingDays], getMilestones);
 
 export const selectWeeklyTarget = createSelector(
-  [selectTrainingDays, (state: RootState) => selectPreferences(state).weeklyTargetDays, selectToday],
+  [
+    selectTrainingDays,
+    (state: RootState) => selectPreferences(state).weeklyTargetDays,
+    selectToday,
+    selectFirstWeekday,
+  ],
   getWeeklyTarget,
 );
 
