@@ -11,8 +11,10 @@ import {
   grandPlie,
   kneel,
   leg,
+  legs,
   lie,
   mirror,
+  plank,
   releve,
   sit,
   spine,
@@ -159,6 +161,20 @@ describe('the variant checks', () => {
       'wrists',
       'leaning on the hands',
       createEntryWithVariant([at(0, sit.onHands)], ['wrists'], createVariant({ minKneeBend: 30 })),
+    ],
+    [
+      'knees',
+      'a plank that starts on the knees',
+      createEntryWithVariant([at(0, plank.onHands)], ['knees'], createVariant({ start: plank.onKnees })),
+    ],
+    [
+      'back',
+      'both legs lifted face down',
+      createEntryWithVariant(
+        [at(0, { ...lie.onFront, ...legs(leg.extended('back', 12)) })],
+        ['back'],
+        createVariant({ minKneeBend: 30 }),
+      ),
     ],
   ])('keep the %s caution for %s', (caution, _name, entry) => {
     expect(listProblems(entry).join('\n')).toContain(`or keep '${caution}' in cautions`);

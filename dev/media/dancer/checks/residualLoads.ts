@@ -3,6 +3,7 @@ import { radians, SIDES, SIGN, toLocalDirection, toWorldDirection, Y, Z } from '
 import { JOINTS, read } from '../body/joints';
 import { findLowest } from '../body/surface';
 import { isHoldingChair } from '../chair/grips';
+import { createInstant } from '../motion/motion';
 import type { SampledDance } from './frameSampling';
 import {
   getBackBend,
@@ -37,12 +38,13 @@ const LIMITS = {
   sideBend: 20,
   twist: 25,
   lean: 30,
+  proneLift: 5,
   turn: 90,
 };
 /** In centimetres. Below this, a free foot is as good as on the floor. */
 const MAX_FREE_FOOT_HEIGHT = 2;
-/** With the chest within this angle of the ceiling, she is on her back. */
-const SUPINE_ANGLE = radians(60);
+/** With the pelvis facing within this angle of the ceiling or the floor, she is on her back or her front. */
+const LYING_ANGLE = radians(60);
 
 type GradedCaution = Exclude<Caution, 'jumps'>;
 
@@ -65,8 +67,10 @@ function getRiseAngle({ contacts }: Sample): number {
   return heelAngles.length > 0 ? Math.min(...heelAngles) : 0;
 }
 
-function findKneeLoad({ phraseSamples }: SampledDance): string[] {
-  return [...reportIf(phraseSamples.some(isKneeling), 'she kneels'), ...findViolations(phraseSamples, measureKneeLoad)];
+/** Kneeling also counts in the `start` pose, which she holds throughout the set-up. */
+function findKneeLoad({ phraseSamples, approach }: SampledDance): string[] {
+  const instants = approach ? [createInstant(approach.waiting), ...phraseSamples] : phraseSamples;
+  return [...reportIf(instants.some(isKneeling), 'she kneels'), ...findViolations(phraseSamples, measureKneeLoad)];
 }
 
 function measureKneeLoad(sample: Sample): Measure[] {
@@ -106,14 +110,21 @@ function measureBackLoad(sample: Sample): Measure[] {
   ];
 }
 
-/** A straight back is still loaded when it holds up a leaning trunk, or two lowered legs. */
+/** A straight back is still loaded when it holds up both legs. */
 function measureLeverage(sample: Sample): Measure[] {
   const { body, contacts } = sample;
-  const hasFreeLegs = !contacts.some(({ limb }) => limb.endsWith('Leg'));
-  if (hasFreeLegs && toWorldDirection(body.pelvis, Z).angleTo(Y) < SUPINE_ANGLE) {
-    const angles = SIDES.map((side) => Math.PI - toWorldDirection(body.legs[side].thigh, Y).angleTo(Y));
-    return [measureAngle('with both feet off the floor, a thigh lowers', Math.max(...angles), LIMITS.lean)];
+  if (contacts.some(({ limb }) => limb.endsWith('Leg'))) return measureTrunkLean(sample);
+  const pelvisAngle = toWorldDirection(body.pelvis, Z).angleTo(Y);
+  const thighAngle = Math.max(...SIDES.map((side) => Math.PI - toWorldDirection(body.legs[side].thigh, Y).angleTo(Y)));
+  if (pelvisAngle < LYING_ANGLE) {
+    return [measureAngle('with both feet off the floor, a thigh lowers', thighAngle, LIMITS.lean)];
   }
+  const proneLift = pelvisAngle > Math.PI - LYING_ANGLE ? Math.PI / 2 - thighAngle : 0;
+  return [measureAngle('face down, both thighs lift', proneLift, LIMITS.proneLift), ...measureTrunkLean(sample)];
+}
+
+function measureTrunkLean(sample: Sample): Measure[] {
+  const { body, contacts } = sample;
   const isPropped = contacts.some(({ limb, bearsWeight }) => limb.endsWith('Arm') && bearsWeight);
   if (isPropped || isTouchingFloor(sample, 'shoulders') || isHoldingChair(sample)) return [];
   const lean = body.chest.position.clone().sub(body.pelvis.position).angleTo(Y);
