@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { at, leg, stand } from '../../content/poses';
+import { at, leg, lie, stand } from '../../content/poses';
 import { toWorldDirection, Z } from '../../dev/media/dancer/body/geometry';
 import { createPerformance } from '../../dev/media/dancer/perform';
 import { getViewRotation } from '../../dev/media/drawing/camera';
@@ -24,6 +24,12 @@ test.each(['main', 'alternate'])('a step to the right goes to the right of the %
 test.each(['main', 'alternate'])('a quarter turn to the right faces the right of the %s picture', (angle) => {
   const { skeleton, view } = getPoster(at(2, first, { turn: 90 }), angle);
   expect(toWorldDirection(skeleton.pelvis, Z).applyMatrix4(getViewRotation(view)).x).toBeCloseTo(1);
+});
+
+test('from behind her head, a lying dancer opens the right leg to the right of the picture', () => {
+  const keys = [at(0, lie.onBack), at(2, { ...lie.onBack, rightLeg: leg.extended('side', 40) })];
+  const { skeleton, view } = createPerformance(createEntry({ view: 'back', keys }, { position: 'lying' })).poster;
+  expect(skeleton.legs.right.foot.position.clone().applyMatrix4(getViewRotation(view)).x).toBeGreaterThan(0.4);
 });
 
 test('a bare close-up keeps the yaw of the main view', () => {

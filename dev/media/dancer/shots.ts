@@ -17,7 +17,7 @@ export function createShotFactory(entry: ExerciseEntry, view: View): ShotFactory
   const dancerId = entry.standard ? 'mature' : 'young';
   return (instant) => {
     const skeleton = createSkeleton(instant);
-    return { dancerId, view, skeleton: isFromBehind(entry, view) ? mirrorSkeleton(skeleton) : skeleton };
+    return { dancerId, view, skeleton: isFromBehind(view) ? mirrorSkeleton(skeleton) : skeleton };
   };
 }
 

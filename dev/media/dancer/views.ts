@@ -39,9 +39,9 @@ export function getAngleView(entry: ExerciseEntry, angle: CameraAngle): View {
   return resolveEntryView(entry, angle === 'main' ? entry.movement.view : entry.movement.alternateView);
 }
 
-/** When she lies down, the same yaw looks along her body and not at her back. */
-export function isFromBehind({ position }: ExerciseEntry, { yaw }: View): boolean {
-  return position !== 'lying' && Math.abs(yaw) >= MIN_REAR_YAW;
+/** Includes a camera behind her head when she lies on her back, which also exchanges right and left on the screen. */
+export function isFromBehind({ yaw }: View): boolean {
+  return Math.abs(yaw) >= MIN_REAR_YAW;
 }
 
 /** A unit vector towards the camera. */

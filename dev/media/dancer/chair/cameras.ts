@@ -9,10 +9,10 @@ export function listLegViews(entry: ExerciseEntry, { lessonSegments = [] }: Time
   return [...new Set([view, alternateView, ...lessonSegments.map((segment) => segment.view ?? view)])]
     .map((spec) => resolveEntryView(entry, spec))
     .filter(({ closeUp = 'feet' }) => closeUp === 'feet')
-    .map((resolved) => toSolvedView(entry, resolved));
+    .map(toSolvedView);
 }
 
 /** She is mirrored for a camera behind her, which is equivalent to negating its yaw. The conversion is its own inverse. */
-export function toSolvedView(entry: ExerciseEntry, view: View): View {
-  return isFromBehind(entry, view) ? { ...view, yaw: -view.yaw } : view;
+export function toSolvedView(view: View): View {
+  return isFromBehind(view) ? { ...view, yaw: -view.yaw } : view;
 }

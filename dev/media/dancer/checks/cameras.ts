@@ -24,7 +24,7 @@ export function findCameraProblems(dance: Dance): string[] {
   const alternateFraming = frameKeys(alternateView);
   const magnification =
     getStage(alternateView, alternateFraming).camera.pixelsPerMetre / getStage(view, framing).camera.pixelsPerMetre;
-  const degrees = getViewDifference(dance, alternateView);
+  const degrees = getViewDifference(view, alternateView);
   return [
     ...findFillProblems(framing, 'view'),
     ...findFillProblems(alternateFraming, 'alternateView'),
@@ -47,9 +47,9 @@ function computeLessonFraming(dance: Dance, lesson: Lesson): Framing {
 }
 
 /** In degrees. Opposite cameras see the same silhouette, so they differ only if one of them is behind her. */
-function getViewDifference({ entry, view }: Dance, other: View): number {
+function getViewDifference(view: View, other: View): number {
   const degrees = MathUtils.radToDeg(getLineOfSight(view).angleTo(getLineOfSight(other)));
-  return isFromBehind(entry, other) ? degrees : Math.min(degrees, 180 - degrees);
+  return isFromBehind(other) ? degrees : Math.min(degrees, 180 - degrees);
 }
 
 function findFillProblems({ fillRatio }: Framing, field: string): string[] {

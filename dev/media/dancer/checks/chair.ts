@@ -19,7 +19,7 @@ export function findChairProblems(dance: Dance, samples: Sample[]): string[] {
     ...listLegViews(entry, timeline).flatMap((view) => {
       const problem = findOcclusion(samples, view);
       if (!problem) return [];
-      return `${problem} at yaw ${toSolvedView(entry, view).yaw}. Try a yaw of ${formatYaws(listClearYaws(dance, view))}`;
+      return `${problem} at yaw ${toSolvedView(view).yaw}. Try a yaw of ${formatYaws(listClearYaws(dance, view))}`;
     }),
   ];
 }
@@ -28,7 +28,7 @@ export function findChairProblems(dance: Dance, samples: Sample[]): string[] {
 function listClearYaws(dance: Dance, view: View): number[] {
   const keys = sampleKeyframes(dance, ['arrival', 'passing']);
   return Array.from({ length: 360 / YAW_STEP }, (_, index) => (index + 1) * YAW_STEP - 180).filter(
-    (yaw) => !findOcclusion(keys, toSolvedView(dance.entry, { ...view, yaw })),
+    (yaw) => !findOcclusion(keys, toSolvedView({ ...view, yaw })),
   );
 }
 

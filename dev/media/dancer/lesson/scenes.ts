@@ -72,7 +72,7 @@ function createScene({ entry }: Dance, presentation: Presentation, motion: Motio
   return (progress) => {
     const instant = motion(progress);
     const lines = guides.flatMap((getLines) => getLines(instant.body));
-    return { ...createShot(instant), annotation: { lines: isFromBehind(entry, view) ? lines.map(mirrorLine) : lines } };
+    return { ...createShot(instant), annotation: { lines: isFromBehind(view) ? lines.map(mirrorLine) : lines } };
   };
 }
 
