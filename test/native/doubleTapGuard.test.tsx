@@ -4,6 +4,7 @@ import { DoubleTapGuard } from '../../src/components/common/DoubleTapGuard';
 import { BLOCK_DURATION_MS, DOUBLE_TAP_SLOP } from '../../src/components/common/tapBlocker';
 
 const FIRST_TAP = { pageX: 200, pageY: 700 };
+const FRAME_MS = 16;
 
 const createGuard = (transitionKey) => <DoubleTapGuard transitionKey={transitionKey}>{null}</DoubleTapGuard>;
 
@@ -17,7 +18,7 @@ jest.useFakeTimers();
 beforeEach(() => {
   render(createGuard('first'));
   // Expires the block that unmounting the previous test's guard started.
-  advanceTime(BLOCK_DURATION_MS);
+  advanceTime(FRAME_MS + BLOCK_DURATION_MS);
   isTouchCaptured(FIRST_TAP);
 });
 
@@ -43,7 +44,7 @@ test('passes a tap elsewhere immediately after a transition', () => {
 
 test('passes a tap at the same point once the block has expired', () => {
   screen.rerender(createGuard('second'));
-  advanceTime(BLOCK_DURATION_MS);
+  advanceTime(FRAME_MS + BLOCK_DURATION_MS);
   expect(isTouchCaptured(FIRST_TAP)).toBe(false);
 });
 
@@ -51,6 +52,6 @@ test('does not extend the block for a transition without a new tap', () => {
   screen.rerender(createGuard('second'));
   advanceTime(BLOCK_DURATION_MS - 1);
   screen.rerender(createGuard('third'));
-  advanceTime(1);
+  advanceTime(FRAME_MS + 1);
   expect(isTouchCaptured(FIRST_TAP)).toBe(false);
 });

@@ -20,7 +20,6 @@ export function createTapBlocker() {
   const listeners = new Set<() => void>();
   let lastTouch: Point | null = null;
   let area: Area | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
   function setArea(nextArea: Area | null) {
     area = nextArea;
@@ -36,10 +35,20 @@ export function createTapBlocker() {
     blockLastTouch: () => {
       if (!lastTouch) return;
       const size = 2 * DOUBLE_TAP_SLOP;
-      setArea({ left: lastTouch.x - DOUBLE_TAP_SLOP, top: lastTouch.y - DOUBLE_TAP_SLOP, width: size, height: size });
+      const touchArea = {
+        left: lastTouch.x - DOUBLE_TAP_SLOP,
+        top: lastTouch.y - DOUBLE_TAP_SLOP,
+        width: size,
+        height: size,
+      };
       lastTouch = null;
-      clearTimeout(timer);
-      timer = setTimeout(() => setArea(null), BLOCK_DURATION_MS);
+      setArea(touchArea);
+      // Counts from the next frame, because mounting a screen can take longer than the block itself.
+      requestAnimationFrame(() => {
+        setTimeout(() => {
+          if (area === touchArea) setArea(null);
+        }, BLOCK_DURATION_MS);
+      });
     },
 
     isBlocked: ({ x, y }: Point) =>
