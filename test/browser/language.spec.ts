@@ -1,4 +1,5 @@
 import { translatorFor } from '../../src/i18n/translator';
+import { createLog } from '../support/builders';
 import { spyOnNotifications } from './support/notifications';
 import { getPlayingTracks, trackMediaElements } from './support/playback';
 import { seedEnrollment } from './support/seedStorage';
@@ -38,4 +39,17 @@ test('a phone in German with the app in Russian gets Russian notifications', asy
   expect(await notifications.getDelivered()).toEqual([
     { title: 'Шпагат за 14 дней', body: 'День 1 ждёт вас: 1 минута для себя.' },
   ]);
+});
+
+test.describe('a browser in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('starts the week on Sunday, with the month before the day', async ({ page }) => {
+    await page.clock.install({ time: '2027-03-03T12:00Z' });
+    await seedEnrollment(page, 'splits-14', {}, [createLog({ localDate: '2027-03-01' })]);
+    await page.goto('/');
+    await page.getByRole('tab', { name: 'Progress' }).click();
+
+    await expect(page.getByRole('img', { name: /^\w+day, / }).first()).toHaveAccessibleName(/^Sunday, February 28/);
+  });
 });
