@@ -84,6 +84,7 @@ describe('createExerciseSearch', () => {
     ['swapped letters in an unfinished word', 'cicr', ['rond']],
     ['a typo that is another indexed word', 'plumb lien', ['line']],
     ['a romanized Russian word', 'batman', ['tendu']],
+    ['a compound with an unknown part', 'plankvariatie', ['plank']],
     ['an unknown extra word', 'plank xylophone', ['plank']],
     ['a qualifier that does not apply', 'soft plank', ['plank']],
   ])('matches %s approximately: "%s"', (_feature, query, expectedIds) => {

@@ -21,7 +21,7 @@ const SECTION_KEYWORDS: Record<Section, string> = {
   warmUp: 'warm-up, warmup, opwarmen, разминка, разогрев',
   barre: BARRE,
   centre: 'centre, center, середина',
-  floor: 'floor, mat, vloer, grond, партер, на полу, коврик',
+  floor: 'floor, mat, vloer, партер, на полу, коврик',
   stretch: 'stretching, flexibility, rekken, rek, stretchen, lenigheid, растяжка, стретчинг, гибкость',
   closing: 'cool-down, cooldown, afsluiting, заминка, завершение',
   inBed: 'bedtime, sleep, slapen, в постели, в кровати, перед сном',

@@ -14,13 +14,16 @@ function createPhraseFieldCache(listPhrases: (key: string) => string[], cost: nu
   };
 }
 
-/** Searches exercises by title and alias, and then by the terms that they use, their body parts and their categories. */
+/** Searches exercises by title, alias, body part, category and the terms that they use. */
 export function createExerciseSearch({ exercises, getTerm }: Pick<Catalogue, 'exercises' | 'getTerm'>) {
   const splitKeywords = (keywords: string) => keywords.split(',');
   const getCategoryFields = createPhraseFieldCache(splitKeywords, COST.category);
   const getMainPartFields = createPhraseFieldCache(splitKeywords, COST.mainBodyPart);
   const getOtherPartFields = createPhraseFieldCache(splitKeywords, COST.otherBodyPart);
-  const getTermFields = createPhraseFieldCache((termId) => Object.values(getTerm(termId)?.name ?? {}), COST.term);
+  const getTermFields = createPhraseFieldCache((termId) => {
+    const term = getTerm(termId);
+    return term ? [...Object.values(term.name), ...term.aliases] : [];
+  }, COST.term);
 
   return createTextSearch(exercises, (exercise) => [
     ...Object.values(exercise.title).map((title) => createTextField(title, COST.title)),

@@ -1,7 +1,7 @@
 import { groupBy } from '../groupBy';
 import { findCorrections } from './corrections';
 import { removeStopWords, tokenize } from './tokens';
-import { findLiteralMatches, splitCompound, type WordMatches } from './wordMatches';
+import { findCompoundHeadMatches, findLiteralMatches, splitCompound, type WordMatches } from './wordMatches';
 
 export const MAX_QUERY_LENGTH = 80;
 /** Each token costs a scan of the vocabulary, and further ones would hardly narrow the result. */
@@ -103,13 +103,15 @@ function parseQuery(typedTokens: string[], vocabulary: ReadonlySet<string>) {
 /** Yields ever looser readings of a query that has no literal result. */
 function* relaxQuery(query: ReturnType<typeof parseQuery>, vocabulary: ReadonlySet<string>): Generator<WordMatches[]> {
   // Unknown tokens are corrected first, so that a correctly spelled one adds no lookalikes.
-  const corrected = query.map(({ token, matches }) =>
-    matches.size > 0 ? matches : findCorrections(token, vocabulary),
-  );
+  const corrected = query.map(({ token, matches }) => {
+    if (matches.size > 0) return matches;
+    const corrections = findCorrections(token, vocabulary);
+    return corrections.size > 0 ? corrections : findCompoundHeadMatches(token, vocabulary);
+  });
   const recognized = corrected.filter((matches) => matches.size > 0);
   if (recognized.length < query.length / 2) return;
   yield recognized;
-  // A typo can also be another indexed word, as "pile" is for "plie".
+  // A typo can also be another indexed word.
   yield query.map(({ token, matches }) => new Map([...findCorrections(token, vocabulary), ...matches]));
   // The first word is the likeliest to be a mere qualifier: "tight hamstrings".
   if (recognized.length > 1) yield recognized.slice(1);

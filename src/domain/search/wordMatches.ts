@@ -65,3 +65,12 @@ export function splitCompound(token: string, vocabulary: ReadonlySet<string>): s
   const parts = splits[token.length] ?? [];
   return parts.some((part) => part.length >= MIN_LONGEST_PART_LENGTH && !isStopWord(part)) ? parts : [token];
 }
+
+/** Matches the longest indexed word with which `token` starts, for a compound whose other part is unknown: "rugpijn". */
+export function findCompoundHeadMatches(token: string, vocabulary: ReadonlySet<string>): WordMatches {
+  for (let length = token.length - MIN_PARTIAL_MATCH_LENGTH; length >= MIN_LONGEST_PART_LENGTH; length--) {
+    const head = token.slice(0, length);
+    if (vocabulary.has(head) && !isStopWord(head)) return findLiteralMatches(head, vocabulary);
+  }
+  return new Map();
+}

@@ -55,7 +55,7 @@ export const classes = defineStrings({
       restoreNamed: 'Restore {{name}}',
       restored: '{{name}} is back in your classes',
       emptyTitle: 'Nothing is hidden',
-      emptyMessage: 'To hide an exercise, tap the arrows beside it in any class preview.',
+      emptyMessage: 'To hide an exercise, open it in the library, or tap the arrows beside it in any class preview.',
     },
   },
   nl: {
@@ -115,7 +115,8 @@ export const classes = defineStrings({
       restoreNamed: '{{name}} terugzetten',
       restored: '{{name}} doet weer mee in je lessen',
       emptyTitle: 'Niets verborgen',
-      emptyMessage: 'Wil je een oefening verbergen? Tik in het lesoverzicht op de pijlen ernaast.',
+      emptyMessage:
+        'Wil je een oefening verbergen? Open hem bij Oefeningen, of tik in het lesoverzicht op de pijlen ernaast.',
     },
   },
   ru: {
@@ -180,7 +181,8 @@ export const classes = defineStrings({
       restoreNamed: 'Вернуть «{{name}}»',
       restored: 'Упражнение «{{name}}» снова в занятиях',
       emptyTitle: 'Ничего не скрыто',
-      emptyMessage: 'Чтобы скрыть упражнение, нажмите на стрелки рядом с ним в плане занятия.',
+      emptyMessage:
+        'Чтобы скрыть упражнение, откройте его в каталоге или нажмите на стрелки рядом с ним в плане занятия.',
     },
   },
 });

@@ -40,7 +40,7 @@ export const library = defineStrings({
     searchHint: 'Plié, spagaat, rug…',
     clearSearch: 'Zoekopdracht wissen',
     approximateMatch: 'Niet precies gevonden. Dit komt het dichtst in de buurt.',
-    kinds: { drill: 'Losse oefening', lesson: 'Uitleg', combination: 'Combinatie', dance: 'Dans' },
+    kinds: { drill: 'Losse oefening', lesson: 'Les', combination: 'Combinatie', dance: 'Dans' },
     filters: {
       title: 'Filters',
       kind: 'Soort',
@@ -73,7 +73,7 @@ export const library = defineStrings({
     searchHint: 'Плие, шпагат…',
     clearSearch: 'Очистить поиск',
     approximateMatch: 'Точных совпадений нет. Вот самое похожее.',
-    kinds: { drill: 'Упражнение', lesson: 'Разбор', combination: 'Комбинация', dance: 'Танец' },
+    kinds: { drill: 'Упражнение', lesson: 'Урок', combination: 'Комбинация', dance: 'Танец' },
     filters: {
       title: 'Фильтры',
       kind: 'Вид',

@@ -46,7 +46,7 @@ export const BASICS = {
     arrows: [createBezier([0.62, 1.68, 0], [0.86, 1.3, 0], [0.52, 1, 0])],
   },
   stance: { pose: stand.first, view: { yaw: 70, pitch: 4 }, arrows: [createLine([0, 0.1, -0.38], [0, 1.55, -0.38])] },
-  turnout: { ...FEET, pose: stand.first, arrows: [createArc(12, 58, 0.29), createArc(-12, -58, 0.29)] },
+  turnout: { ...FEET, pose: stand.first, arrows: [createArc(20, 56, 0.26), createArc(-20, -56, 0.26)] },
   aplomb: { pose: { ...stand.sousSus, ...arms(arm.overhead) } },
   'standing-leg': {
     pose: { ...firstHandsOnHips, rightLeg: leg.lowRetire('side') },
