@@ -16,6 +16,12 @@ describe('the checks', () => {
     expect(listProblems(createEntry())).toEqual([]);
   });
 
+  test('count a plank against a chair as standing', () => {
+    const inclined = { ...first, ...legs({ lift: 50, toward: 180, floor: 'sole', heel: 42 }), pelvis: { forward: 52 } };
+    const entry = createEntry({ barre: 'bothHandsOnSeat', keys: [at(0, inclined)] }, { position: 'kneeling' });
+    expect(listProblems(entry).join('\n')).toContain('but she is standing');
+  });
+
   test.each([
     [
       'a high leg for a beginner',

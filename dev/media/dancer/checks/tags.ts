@@ -1,6 +1,7 @@
 import type { Caution, Position } from '../../../../src/domain/catalogue/vocabulary';
 import { radians, SIDES, toWorldDirection, Y } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
+import { isHoldingChair } from '../chair/grips';
 import type { SampledDance } from './frameSampling';
 import {
   getBackBend,
@@ -69,7 +70,8 @@ function getPositions(sample: Sample): Position[] {
   if (isTouchingFloor(sample, 'hips')) {
     return toWorldDirection(sample.body.pelvis, Y).y > Math.SQRT1_2 ? ['seated'] : ['seated', 'lying'];
   }
-  return isInAir(sample) || getStandingSides(sample).length > 0 ? ['standing'] : ['kneeling'];
+  const leansOnChair = isHoldingChair(sample) && !isKneeling(sample);
+  return isInAir(sample) || leansOnChair || getStandingSides(sample).length > 0 ? ['standing'] : ['kneeling'];
 }
 
 function isInAir({ contacts }: Sample): boolean {
