@@ -43,6 +43,11 @@ export function createLeg({
   return { ...leg.bent(thigh, perpendicularShin), knee, point, floor };
 }
 
+/** `leg.tabletop` with the thigh inclined away from the midline by `abduction` degrees, and the shin still level. */
+export function createTabletopLeg(abduction: number): Leg {
+  return { ...leg.bent(rotateDirection([0, 0, 1], [1, 0, 0], abduction), [0, -1, 0]), point: leg.tabletop.point };
+}
+
 /** On her back, with the arms on the floor in a low V. */
 export function createSupinePose(rightLeg: Leg, leftLeg?: Leg): Pose {
   return { ...lie.onBack, ...legs(rightLeg, leftLeg), ...arms(arm.resting([0.6, -1, -0.1], [0, 0, -1])) };
@@ -69,5 +74,7 @@ export function createRollBackPose(recline: number): Pose {
   };
 }
 
-/** Shows sideways leg movement on the back, which a side view foreshortens. */
-export const VIEW_FROM_FEET = { yaw: 28, pitch: 38 };
+/** On her back: shows the turnout and sideways movement of raised legs without centring on her seat. */
+export const VIEW_FROM_HEAD = { yaw: 165, pitch: 26 };
+/** Shows movement parallel to the floor, and whether the hips and shoulders stay square. */
+export const OVERHEAD_VIEW = { yaw: 90, pitch: 68 };

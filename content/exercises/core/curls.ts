@@ -1,25 +1,36 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, lie, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
 import { createCurlPose, createLeg } from '../../poses/floorWork';
 
 const handsBehindHead: Pose = { ...lie.kneesBent, ...arms(arm.behindHead) };
+/** The head and the tops of the shoulders lift, and the shoulder blades stay on the floor. */
+const smallCurl: Pose = {
+  ...handsBehindHead,
+  on: ['hips', 'shoulders'],
+  upperBack: { forward: 18 },
+  head: { forward: 20 },
+};
 const diagonalCurl: Pose = {
   ...lie.curledUp,
   ...arms(arm.behindHead),
   rightLeg: leg.tabletop,
   upperBack: { forward: 36, turn: 26 },
 };
+const smallDiagonalCurl: Pose = { ...smallCurl, rightLeg: leg.tabletop, upperBack: { forward: 22, turn: 20 } };
 const kneeHugged: Pose = {
   ...createCurlPose({ lift: 110, knee: 118, point: 1 }, createLeg({ flexion: 18 })),
   ...arms(arm.on('shin', 'right')),
 };
+const kneeHeldHeadDown: Pose = {
+  ...lie.onBack,
+  ...legs({ lift: 116, knee: 112, point: 1 }, createLeg({ flexion: 62, turnout: 30 })),
+  ...arms(arm.on('knee', 'right')),
+};
+const curlInFirst = createCurlPose(createLeg({ flexion: 42 }));
 
 /** `armRise` is the vertical component of the arms' direction: 0 is level with the shoulders. */
-function createHundredPose(armRise: number): Pose {
-  return {
-    ...createCurlPose(createLeg({ flexion: 42 })),
-    ...arms({ ...arm.straight([0.18, armRise, 1], [0, -1, 0]), inRoom: true }),
-  };
+function createHundredPose(pose: Pose, armRise: number): Pose {
+  return { ...pose, ...arms({ ...arm.straight([0.18, armRise, 1], [0, -1, 0]), inRoom: true }) };
 }
 
 export const CURLS: ExerciseEntry[] = [
@@ -56,21 +67,56 @@ export const CURLS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep one hand behind your head and move the other arm.',
-      nl: 'Houd één hand achter je hoofd en beweeg de andere arm.',
-      ru: 'Одной ладонью поддерживайте затылок, работайте другой рукой.',
+      en: 'Rest your head in one hand, lift it only a little and move the other arm.',
+      nl: 'Leg je hoofd in één hand, til het maar een beetje op en beweeg de andere arm.',
+      ru: 'Одной ладонью поддерживайте затылок, поднимайтесь чуть-чуть и работайте другой рукой.',
     },
     music: { style: 'waltz', bpm: 90 },
     movement: {
       counts: 4,
       repeats: 5,
       view: { yaw: 54, pitch: 24 },
+      alternateView: { yaw: 90, pitch: 8 },
       poster: 1.25,
       keys: [
         at(0, { ...lie.kneesBent, ...arms(arm.overhead) }),
         at(1.25, { ...lie.curledUp, ...arms(arm.front) }),
         at(2, { ...lie.curledUp, ...arms(arm.side) }),
         through(2.75, { ...lie.curledUp, ...arms(arm.front) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 50, pitch: 34 },
+        keys: [
+          at(0, { ...handsBehindHead, rightArm: arm.overhead }),
+          at(1.25, { ...smallCurl, rightArm: arm.front }),
+          at(2, { ...smallCurl, rightArm: arm.side }),
+          through(2.75, { ...smallCurl, rightArm: arm.front }),
+        ],
+      },
+      setup: {
+        en: 'On your back, knees bent. Left hand under your head, right arm overhead.',
+        nl: 'Op je rug, knieën gebogen. Linkerhand onder je hoofd, rechterarm rond.',
+        ru: 'Лягте, согните ноги. Левая ладонь под затылком, правая за головой.',
+      },
+      cues: [
+        {
+          en: 'Bring the arm forward and lift your head a little. Open the arm. Close, and rest back.',
+          nl: 'Breng je arm naar voren en til je hoofd een stukje op. Open je arm. Sluit, en ga liggen.',
+          ru: 'Рука вперёд, чуть приподнимите голову. Раскройте руку. Соберите и лягте.',
+        },
+        {
+          en: 'Your head is heavy in your hand, and your shoulder blades stay down.',
+          nl: 'Je hoofd ligt zwaar in je hand en je schouderbladen blijven op de vloer.',
+          ru: 'Голова всем весом лежит на ладони, лопатки остаются на полу.',
+        },
+        {
+          en: 'Breathe out as you lift. Even this small curl wakes the belly.',
+          nl: "Adem uit als je optilt. Ook zo'n kleine beweging maakt je buik wakker.",
+          ru: 'Поднимайтесь на выдохе. Даже такое маленькое движение будит пресс.',
+        },
       ],
     },
   },
@@ -106,17 +152,36 @@ export const CURLS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave your head down and lift only the knee.',
-      nl: 'Laat je hoofd liggen en til alleen je knie op.',
-      ru: 'Оставьте голову на полу и поднимайте только колено.',
+      en: 'Lift your head only a little, and keep the turn small.',
+      nl: 'Til je hoofd maar een beetje op en houd de draai klein.',
+      ru: 'Лишь слегка приподнимайте голову и поворачивайтесь совсем немного.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'side',
+      view: { yaw: 52, pitch: 32 },
+      alternateView: { yaw: 95, pitch: 8 },
       poster: 2,
       keys: alternating(4, [at(0, handsBehindHead), at(2, diagonalCurl, { hold: 0.5 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: alternating(4, [at(0, handsBehindHead), at(2, smallDiagonalCurl, { hold: 0.5 })]) },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Lift the right knee and ease the left shoulder off the floor. Lower, and change.',
+          nl: 'Til je rechterknie op en maak je linkerschouder net los van de vloer. Zak en wissel.',
+          ru: 'Поднимите правое колено и чуть оторвите от пола левое плечо. Теперь наоборот.',
+        },
+        'same',
+        {
+          en: 'Your lower back stays at rest. Small and slow does the job.',
+          nl: 'Je onderrug blijft rustig liggen. Klein en langzaam is genoeg.',
+          ru: 'Поясница спокойно лежит. Понемногу и не спеша, этого достаточно.',
+        },
+      ],
     },
   },
   {
@@ -151,18 +216,37 @@ export const CURLS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your head and send the long leg higher.',
-      nl: 'Leg je hoofd neer en strek je lange been hoger uit.',
-      ru: 'Положите голову и вытягивайте ногу повыше.',
+      en: 'Rest your head, keep your hands on the knee and send the long leg higher.',
+      nl: 'Leg je hoofd neer, houd je handen op je knie en strek je lange been hoger uit.',
+      ru: 'Положите голову, ладони держите на колене, а вторую ногу вытягивайте повыше.',
     },
     music: { style: 'polka', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 10,
       view: 'side',
+      alternateView: { yaw: 125, pitch: 36 },
       poster: 0,
       start: lie.tabletop,
       keys: alternating(2, [at(0, kneeHugged, { hold: 0.5 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { slowdown: 2, start: lie.tabletop, keys: alternating(2, [at(0, kneeHeldHeadDown, { hold: 0.5 })]) },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Head down. Hands on the right knee, and stretch the left leg high. And change.',
+          nl: 'Hoofd op de vloer. Handen op je rechterknie en strek links hoog uit. En wissel.',
+          ru: 'Голова на полу. Ладони на правое колено, левую ногу вытяните повыше. И смена.',
+        },
+        {
+          en: 'Keep the long leg high enough for your back to stay flat.',
+          nl: 'Houd je lange been zo hoog dat je rug plat blijft liggen.',
+          ru: 'Держите прямую ногу так высоко, чтобы спина не отрывалась от пола.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -203,18 +287,41 @@ export const CURLS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep your knees bent, and put your head down when the neck tires.',
-      nl: 'Houd je knieën gebogen en leg je hoofd neer als je nek moe wordt.',
-      ru: 'Оставьте колени согнутыми, а если устанет шея, положите голову.',
+      en: 'Keep your head down and your knees bent above your hips.',
+      nl: 'Laat je hoofd liggen en houd je knieën gebogen boven je heupen.',
+      ru: 'Не поднимайте голову и держите согнутые колени над тазом.',
     },
     music: { style: 'march', bpm: 96 },
     movement: {
       counts: 1,
       repeats: 56,
       view: 'side',
+      alternateView: { yaw: 140, pitch: 36 },
       poster: 0.5,
       start: lie.tabletop,
-      keys: [at(0, createHundredPose(-0.05)), at(0.5, createHundredPose(0.36))],
+      keys: [at(0, createHundredPose(curlInFirst, -0.05)), at(0.5, createHundredPose(curlInFirst, 0.36))],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        start: lie.tabletop,
+        keys: [at(0, createHundredPose(lie.tabletop, 0.1)), at(0.5, createHundredPose(lie.tabletop, 0.5))],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Leave your head down and your knees bent. Lift your straight arms and pump them.',
+          nl: 'Je hoofd blijft liggen, je knieën blijven gebogen. Til je gestrekte armen op en pomp.',
+          ru: 'Голова на полу, колени согнуты. Приподнимите прямые руки и пружиньте ими.',
+        },
+        'same',
+        {
+          en: 'If your back starts to lift, draw the knees closer.',
+          nl: 'Komt je rug los, trek je knieën dan dichter naar je toe.',
+          ru: 'Если поясница отрывается, подтяните колени ближе.',
+        },
+        'same',
+      ],
     },
   },
 ];

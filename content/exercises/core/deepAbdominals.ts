@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, lie, through, type Pose } from '../../poses';
+import { OVERHEAD_VIEW } from '../../poses/floorWork';
 
 const armsOpen: Pose = { ...lie.kneesBent, ...arms(arm.side) };
 const armsRounded: Pose = { ...lie.kneesBent, ...arms(arm.front), tuck: 5 };
@@ -68,7 +69,8 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 25, pitch: 30 },
+      view: { yaw: 45, pitch: 30 },
+      alternateView: { yaw: 90, pitch: 6 },
       poster: 1.5,
       keys: [at(0, armsRounded), at(1.5, armsOpen), at(3.75, armsRounded, { hold: 0.25 })],
     },
@@ -120,6 +122,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       counts: 16,
       repeats: 4,
       view: { yaw: 70, pitch: 20 },
+      alternateView: OVERHEAD_VIEW,
       poster: 12,
       keys: alternating(8, [
         at(0, lie.kneesBent),
@@ -175,6 +178,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: { yaw: 92, pitch: 28 },
+      alternateView: { yaw: 150, pitch: 36 },
       poster: 4,
       keys: alternating(8, [at(0, lie.kneesBent), at(2, kneePress, { hold: 4 })]),
     },
@@ -226,6 +230,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       counts: 4,
       repeats: 5,
       view: 'side',
+      alternateView: { yaw: 125, pitch: 36 },
       poster: 3,
       keys: alternating(2, [at(0, lie.tabletop), at(1, toeTap)]),
     },
@@ -277,6 +282,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       counts: 12,
       repeats: 4,
       view: 'side',
+      alternateView: OVERHEAD_VIEW,
       poster: 3,
       keys: alternating(6, [at(0, tabletopArmsUp), at(2.5, oppositeLimbsExtended, { hold: 1 })]),
     },

@@ -5,6 +5,8 @@ import { LEG_LOWERING } from './legLowering';
 import { OBLIQUES } from './obliques';
 import { PLANKS } from './planks';
 import { ROLL_BACKS } from './rollBacks';
+import { SEAT_BALANCES } from './seatBalances';
+import { SIDE_PLANKS } from './sidePlanks';
 import { STANDING } from './standing';
 
 export const CORE: ExerciseEntry[] = [
@@ -13,6 +15,8 @@ export const CORE: ExerciseEntry[] = [
   ...OBLIQUES,
   ...CURLS,
   ...ROLL_BACKS,
+  ...SEAT_BALANCES,
   ...PLANKS,
+  ...SIDE_PLANKS,
   ...LEG_LOWERING,
 ];

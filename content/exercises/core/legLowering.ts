@@ -1,13 +1,20 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, lie, mirror, through, type Pose } from '../../poses';
-import { createCurlPose, createLeg, createSupinePose } from '../../poses/floorWork';
+import { alternating, arm, arms, at, legs, lie, mirror, through, type Pose } from '../../poses';
+import { createCurlPose, createLeg, createSupinePose, VIEW_FROM_HEAD } from '../../poses/floorWork';
 
 const scissors: Pose = {
   ...createCurlPose(createLeg({ flexion: 78, abduction: 1 }), createLeg({ flexion: 12, abduction: 1 })),
   ...arms(arm.behindHead),
 };
+const smallScissors = createSupinePose(
+  createLeg({ flexion: 90, abduction: 1, turnout: 35, knee: 16 }),
+  createLeg({ flexion: 56, abduction: 1, turnout: 35, knee: 16 }),
+);
 const kneesToChest: Pose = { ...createCurlPose({ lift: 112, knee: 118, point: 1 }), ...arms(arm.on('shin')) };
 const legsExtended = createCurlPose(createLeg({ flexion: 18 }));
+const kneesHeldHeadDown: Pose = { ...lie.onBack, ...legs({ lift: 116, knee: 116, point: 1 }), ...arms(arm.on('knee')) };
+const legsRaised = createSupinePose(createLeg({ flexion: 72, turnout: 35 }));
+const bentKnees = { knee: 90, turnout: 0 };
 
 function createFifthPose(flexion: number): Pose {
   return createSupinePose(
@@ -21,11 +28,11 @@ function createOpenPose(flexion: number): Pose {
 }
 
 /** Both legs together, inclined to the right by `incline` degrees, or to the left when it is negative. */
-function createCorkscrewPose(flexion: number, incline: number): Pose {
+function createCorkscrewPose(flexion: number, incline: number, shape = { knee: 0, turnout: 30 }): Pose {
   return {
     ...createSupinePose(
-      createLeg({ flexion, abduction: incline - 2, turnout: 30 }),
-      createLeg({ flexion, abduction: -incline - 2, turnout: 30 }),
+      createLeg({ flexion, abduction: incline - 3, ...shape }),
+      createLeg({ flexion, abduction: -incline - 3, ...shape }),
     ),
     ...arms(arm.restingWide),
   };
@@ -65,18 +72,44 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave your head on the floor and make the scissors smaller.',
-      nl: 'Laat je hoofd op de vloer en maak de schaar kleiner.',
-      ru: 'Не поднимайте голову и уменьшите размах.',
+      en: 'Leave your head on the floor, soften the knees and make the scissors smaller.',
+      nl: 'Laat je hoofd op de vloer, buig je knieën licht en maak de schaar kleiner.',
+      ru: 'Не поднимайте голову, слегка согните колени и уменьшите размах.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
       counts: 4,
       repeats: 8,
       view: 'side',
+      alternateView: { yaw: 140, pitch: 30 },
       poster: 0,
       start: { ...createSupinePose(createLeg({ flexion: 88 })), ...arms(arm.behindHead) },
       keys: alternating(2, [at(0, scissors, { hold: 0.5 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        start: createSupinePose(smallScissors.rightLeg),
+        keys: alternating(2, [at(0, smallScissors, { hold: 0.5 })]),
+      },
+      setup: {
+        en: 'Lie on your back, legs up with soft knees, arms on the floor.',
+        nl: 'Ga op je rug liggen, benen licht gebogen omhoog, armen op de vloer.',
+        ru: 'Лягте на спину, поднимите чуть согнутые ноги, руки на полу.',
+      },
+      cues: [
+        {
+          en: 'Head down. Lower the left leg just a little. Now switch, and switch.',
+          nl: 'Je hoofd blijft liggen. Laat je linkerbeen een stukje zakken. Wissel, en wissel.',
+          ru: 'Голова лежит. Немного опустите левую ногу. Теперь смена, и ещё смена.',
+        },
+        'same',
+        {
+          en: 'Small, neat snips, with the toes turned out. That is all it takes.',
+          nl: 'Kleine, nette knipjes, met je tenen naar buiten. Meer hoeft niet.',
+          ru: 'Стригите мелко и аккуратно, носки наружу. Большего и не нужно.',
+        },
+      ],
     },
   },
   {
@@ -112,21 +145,51 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stretch the legs to the ceiling and keep the arms in front.',
-      nl: 'Strek je benen naar het plafond en houd je armen voor je.',
-      ru: 'Вытягивайте ноги в потолок, а руки оставляйте перед собой.',
+      en: 'Leave your head down and stretch the legs towards the ceiling.',
+      nl: 'Laat je hoofd liggen en strek je benen naar het plafond.',
+      ru: 'Оставьте голову на полу и вытягивайте ноги к потолку.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 7,
-      view: { yaw: 70, pitch: 14 },
+      view: { yaw: 66, pitch: 18 },
+      alternateView: { yaw: 130, pitch: 44 },
       poster: 1.25,
       start: lie.tabletop,
       keys: [
         at(0, kneesToChest),
         at(1.25, { ...legsExtended, ...arms(arm.overhead) }, { hold: 0.75 }),
         through(2.9, { ...legsExtended, ...arms(arm.side) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        start: lie.tabletop,
+        keys: [
+          at(0, kneesHeldHeadDown),
+          at(1.25, { ...legsRaised, ...arms(arm.overhead) }, { hold: 0.75 }),
+          through(2.9, { ...legsRaised, ...arms(arm.side) }),
+        ],
+      },
+      setup: {
+        en: 'Lie on your back and draw both knees up. Your head stays down.',
+        nl: 'Ga op je rug liggen en trek beide knieën op. Je hoofd blijft liggen.',
+        ru: 'Лягте на спину и подтяните колени. Голова остаётся на полу.',
+      },
+      cues: [
+        {
+          en: 'Hands on your knees. Stretch the legs up and the arms overhead. Arms open, and gather in.',
+          nl: 'Handen op je knieën. Benen omhoog, armen boven je hoofd. Open je armen en maak je klein.',
+          ru: 'Ладони на коленях. Ноги вверх, руки за голову. Руки через стороны, и соберитесь.',
+        },
+        {
+          en: 'Your ribs stay heavy as the arms go back.',
+          nl: 'Je ribben blijven zwaar als je armen naar achteren gaan.',
+          ru: 'Руки уходят за голову, а рёбра не поднимаются.',
+        },
+        'same',
       ],
     },
   },
@@ -163,15 +226,16 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Go down only two steps, with your hands under your hips.',
-      nl: 'Ga maar twee treden omlaag, met je handen onder je billen.',
-      ru: 'Спускайтесь лишь на две ступеньки, подложив ладони под таз.',
+      en: 'Go down only two small steps, at half the speed.',
+      nl: 'Ga maar twee kleine treden omlaag, half zo snel.',
+      ru: 'Спускайтесь лишь на две невысокие ступеньки и вдвое медленнее.',
     },
     music: { style: 'polka', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 50, pitch: 20 },
+      view: { yaw: 125, pitch: 22 },
+      alternateView: VIEW_FROM_HEAD,
       poster: 3,
       keys: [
         at(0, createFifthPose(88)),
@@ -190,6 +254,32 @@ export const LEG_LOWERING: ExerciseEntry[] = [
         at(6.5, createOpenPose(67)),
         at(7, mirror(createFifthPose(74))),
         at(7.5, createOpenPose(81)),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        poster: 4,
+        keys: [
+          at(0, createFifthPose(88)),
+          at(1, createOpenPose(83)),
+          at(2, mirror(createFifthPose(78))),
+          at(3, createOpenPose(73)),
+          at(4, createFifthPose(67)),
+          at(5, createOpenPose(73)),
+          at(6, mirror(createFifthPose(78))),
+          at(7, createOpenPose(83)),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Open and cross, slowly: two small steps down, and two back up.',
+          nl: 'Open en kruis, heel rustig: twee kleine treden omlaag en twee omhoog.',
+          ru: 'Не спеша разводите и скрещивайте ноги: две ступеньки вниз и две наверх.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -233,14 +323,41 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 34, pitch: 12 },
+      view: { yaw: 170, pitch: 6 },
+      alternateView: 'side',
       poster: 1,
       keys: alternating(4, [
         at(0, createCorkscrewPose(90, 0)),
         through(1.1, createCorkscrewPose(70, 26)),
-        through(2, createCorkscrewPose(44, 0)),
+        through(2, createCorkscrewPose(38, 0)),
         through(2.9, createCorkscrewPose(70, -26)),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 148, pitch: 12 },
+        keys: alternating(4, [
+          at(0, createCorkscrewPose(58, 0, bentKnees)),
+          through(1.1, createCorkscrewPose(42, 26, bentKnees)),
+          through(2, createCorkscrewPose(22, 0, bentKnees)),
+          through(2.9, createCorkscrewPose(42, -26, bentKnees)),
+        ]),
+      },
+      setup: {
+        en: 'Lie on your back, arms wide, bent knees together above your hips.',
+        nl: 'Ga op je rug liggen, armen wijd, gebogen knieën samen boven je heupen.',
+        ru: 'Лягте на спину, руки в стороны, согнутые колени вместе над тазом.',
+      },
+      cues: [
+        {
+          en: 'Circle both knees to the right, away from you, round and in. Then start to the left.',
+          nl: 'Cirkel beide knieën naar rechts, van je af, rond en terug. Begin dan naar links.',
+          ru: 'Оба колена по кругу: вправо, от себя, влево и к себе. Затем в другую сторону.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

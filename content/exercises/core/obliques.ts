@@ -1,31 +1,40 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, lie, type Pose } from '../../poses';
-import { createRollBackPose } from '../../poses/floorWork';
+import { alternating, arm, arms, at, legs, lie, type Pose } from '../../poses';
+import { createRollBackPose, createTabletopLeg, OVERHEAD_VIEW } from '../../poses/floorWork';
+import { holdingThighs } from './poses';
 
-const tabletopArmsWide: Pose = { ...lie.tabletop, ...arms(arm.restingWide) };
+const tabletopArmsWide: Pose = { ...lie.onBack, ...legs(createTabletopLeg(-4)), ...arms(arm.restingWide) };
 const kneesTipped: Pose = {
   ...tabletopArmsWide,
-  ...legs(
-    { ...leg.bent([0.6, 0, 0.8], [0, -1, 0]), point: 0.8 },
-    { ...leg.bent([-0.62, 0, 0.78], [0, -1, 0]), point: 0.8 },
-  ),
+  ...legs(createTabletopLeg(33), createTabletopLeg(-40)),
   pelvis: { turn: 28 },
   lowerBack: { turn: -12 },
   upperBack: { turn: -16 },
 };
-const bothLegsLifted: Pose = {
-  ...lie.onSide,
-  ...legs({ lift: 14, toward: 90, point: 1 }, { lift: 18, toward: -90, point: 1 }),
-};
+const bothLegsLifted = createDoubleLiftPose(18);
 const topLegOpened: Pose = { ...bothLegsLifted, rightLeg: { lift: 38, toward: 90, turnout: 20, point: 1 } };
+/** Asymmetric, so that the camera changes sides with her and the opening arm is always the nearer one. */
+const uprightTurnedRight: Pose = { ...createRollBackPose(6), upperBack: { turn: 6 }, head: { turn: 14 } };
 const reclined = createRollBackPose(64);
 const reclinedTwist: Pose = {
   ...reclined,
-  rightArm: arm.side,
+  rightArm: { ...arm.side, reach: [1, 0, 0.35] },
   lowerBack: { ...reclined.lowerBack, turn: 10 },
   upperBack: { ...reclined.upperBack, turn: 22 },
-  head: { turn: 30 },
+  head: { forward: 10, turn: 18 },
 };
+const supportedTwist: Pose = {
+  ...holdingThighs,
+  rightArm: reclinedTwist.rightArm,
+  lowerBack: { ...holdingThighs.lowerBack, turn: 7 },
+  upperBack: { ...holdingThighs.upperBack, turn: 15 },
+  head: { turn: 18 },
+};
+
+/** The hip joints are apart, so the top leg lifts less to stay against the bottom one. */
+function createDoubleLiftPose(lift: number): Pose {
+  return { ...lie.onSide, ...legs({ lift: lift - 6, toward: 90, point: 1 }, { lift, toward: -90, point: 1 }) };
+}
 
 export const OBLIQUES: ExerciseEntry[] = [
   {
@@ -73,7 +82,8 @@ export const OBLIQUES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 10, pitch: 58 },
+      view: { yaw: 40, pitch: 60 },
+      alternateView: { yaw: 176, pitch: 16 },
       poster: 1,
       keys: alternating(2, [at(0, tabletopArmsWide), at(1, kneesTipped)]),
     },
@@ -125,8 +135,30 @@ export const OBLIQUES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'side',
+      alternateView: OVERHEAD_VIEW,
       poster: 2,
       keys: [at(0, lie.onSide), at(2, bothLegsLifted), at(4, topLegOpened), at(6, bothLegsLifted)],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [at(0, lie.onSide), at(2, createDoubleLiftPose(11), { hold: 2 }), at(6, lie.onSide, { hold: 2 })],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Press your legs together and lift them just off the floor. Stay. Lower, and rest.',
+          nl: 'Druk je benen op elkaar en til ze net van de vloer. Blijf. Zak, en rust even.',
+          ru: 'Сожмите ноги и чуть приподнимите их. Задержите. Опустите и отдохните.',
+        },
+        'same',
+        {
+          en: 'Breathe out and hover. Think of longer legs, rather than higher.',
+          nl: 'Adem uit en laat je benen zweven. Denk aan lang, niet aan hoog.',
+          ru: 'Выдох, и ноги над полом. Тяните их в длину, высота не важна.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -146,14 +178,19 @@ export const OBLIQUES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lean back and stay. Turn right and open that arm. Centre, and to the left.',
-        nl: 'Leun achterover en blijf daar. Draai naar rechts en open die arm. Midden, en naar links.',
-        ru: 'Отклонитесь назад. Поворот вправо, раскройте правую руку. В центр, и влево.',
+        en: 'Lean back and stay. Turn right and open that arm. Close to the centre.',
+        nl: 'Leun achterover en blijf daar. Draai naar rechts en open die arm. Sluit naar het midden.',
+        ru: 'Отклонитесь назад. Поворот вправо, раскройте правую руку. И снова в центр.',
       },
       {
         en: 'Turn the ribs, not just the arm. The knees stay still.',
         nl: 'Draai je ribben, niet alleen je arm. Je knieën blijven stil.',
         ru: 'Поворачивайте корпус, а не только руку. Колени неподвижны.',
+      },
+      {
+        en: 'Lean back again. Now turn to the left, and open the left arm.',
+        nl: 'Leun weer achterover. Draai nu naar links en open je linkerarm.',
+        ru: 'Снова отклонитесь. Теперь поворот влево, раскрывается левая рука.',
       },
       {
         en: 'Follow your hand with your eyes, as though it cost no effort at all.',
@@ -168,12 +205,40 @@ export const OBLIQUES: ExerciseEntry[] = [
     },
     music: { style: 'waltz', bpm: 90 },
     movement: {
-      counts: 4,
-      repeats: 5,
-      view: { yaw: 18, pitch: 26 },
-      poster: 3,
-      start: createRollBackPose(6),
-      keys: alternating(2, [at(0, reclined), at(1, reclinedTwist)]),
+      counts: 2,
+      repeats: 4,
+      twoSided: true,
+      view: { yaw: -48, pitch: 8 },
+      alternateView: { yaw: 0, pitch: 40 },
+      poster: 1,
+      start: uprightTurnedRight,
+      keys: [at(0, reclined), at(0.9, reclinedTwist, { hold: 0.2 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        start: { ...uprightTurnedRight, ...arms(arm.on('backOfThigh')) },
+        keys: [at(0, holdingThighs), at(0.9, supportedTwist, { hold: 0.2 })],
+      },
+      setup: {
+        en: 'Sit with bent knees and flat feet, and hold behind your thighs.',
+        nl: 'Ga zitten, knieën gebogen, voeten plat, handen achter je dijen.',
+        ru: 'Сядьте, согните ноги, стопы на полу. Возьмитесь за бёдра снизу.',
+      },
+      cues: [
+        {
+          en: 'Turn a little to the right and open that arm. Come back, and take hold again.',
+          nl: 'Draai een stukje naar rechts en open die arm. Kom terug en pak je dij weer vast.',
+          ru: 'Слегка повернитесь вправо и раскройте правую руку. Верните её на бедро.',
+        },
+        'same',
+        {
+          en: 'Now a small turn to the left, while the right hand keeps you upright.',
+          nl: 'Nu een kleine draai naar links. Je rechterhand houdt je rechtop.',
+          ru: 'Теперь небольшой поворот влево. Правая рука помогает сидеть прямо.',
+        },
+        'same',
+      ],
     },
   },
 ];

@@ -4,14 +4,20 @@ import { createLeg } from '../../poses/floorWork';
 
 const kneePlank: Pose = {
   ...plank.onKnees,
-  ...legs({ ...leg.underHip, lift: 10, knee: 25 }),
+  ...legs({ ...leg.underHip, lift: 3, knee: 23 }),
   ...arms(arm.forearmDown),
-  tuck: 6,
+  tuck: 4,
+  head: { forward: -10 },
 };
-const sideHipDown: Pose = {
-  ...lie.onElbow,
-  ...legs({ lift: 9, toward: -80, knee: 85, point: 0.8 }, { lift: 2, toward: 85, knee: 85, point: 0.8, floor: 'knee' }),
+/** `lie.sphinx` with the belly and ribs lifted. The thighs still bear her weight. */
+const bellyLifted: Pose = {
+  ...lie.sphinx,
+  pelvis: { forward: -36 },
+  lowerBack: { forward: 6 },
+  upperBack: { forward: 14 },
+  head: { forward: -18 },
 };
+const proneTendu: Pose = { ...bellyLifted, rightLeg: createLeg({ abduction: 26, turnout: 40, floor: 'foot' }) };
 const toesTucked: Pose = { ...kneel.allFours, ...legs({ lift: 86, knee: 106, floor: 'sole', heel: 78 }) };
 const hoveringLeg: Leg = { lift: 82, knee: 91, floor: 'sole', heel: 70 };
 const kneesHovering: Pose = { ...kneel.allFours, ...legs(hoveringLeg) };
@@ -20,8 +26,27 @@ const forearmPlankTendu: Pose = {
   ...plank.onForearms,
   rightLeg: createLeg({ flexion: 4, abduction: 30, turnout: 40, floor: 'foot' }),
 };
-const plankRetire: Pose = { ...plank.onHands, rightLeg: { ...leg.retire('side'), toward: 72, turnout: 72 } };
-const plankArabesque: Pose = { ...plank.onHands, rightLeg: createLeg({ flexion: -30, abduction: 1 }) };
+const plankRetire: Pose = { ...plank.onHands, rightLeg: { ...leg.retire('side'), toward: 56, turnout: 56 } };
+const plankArabesque: Pose = { ...plank.onHands, rightLeg: createLeg({ flexion: -34, abduction: 1 }) };
+/** The poses at a chair have no `stance`, because the solver would then bring her weight back over her feet. */
+const inclinedLeg: Leg = { lift: 50, toward: 180, floor: 'sole', heel: 42 };
+const inclinedPlank: Pose = { ...legs(inclinedLeg), ...arms(arm.forward), pelvis: { forward: 52 }, head: {} };
+const hingeAtChair: Pose = {
+  ...inclinedPlank,
+  ...legs({ lift: 8, knee: 24, floor: 'sole' }),
+  pelvis: { forward: 84 },
+  head: { forward: -12 },
+};
+const rightFootBackAtChair: Pose = {
+  ...hingeAtChair,
+  ...legs({ ...inclinedLeg, lift: 27, heel: 28 }, { ...hingeAtChair.leftLeg, lift: 19, knee: 26 }),
+  pelvis: { forward: 86 },
+};
+const inclinedRetire: Pose = {
+  ...inclinedPlank,
+  rightLeg: { ...leg.lowRetire('side'), lift: 20, toward: 70, turnout: 25 },
+};
+const inclinedArabesque: Pose = { ...inclinedPlank, rightLeg: createLeg({ flexion: -72, abduction: 1, turnout: 35 }) };
 
 export const PLANKS: ExerciseEntry[] = [
   {
@@ -70,61 +95,32 @@ export const PLANKS: ExerciseEntry[] = [
       counts: 4,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 40, pitch: 22 },
       poster: 2,
       keys: [at(0, lie.sphinx), at(0.8, kneePlank, { hold: 2.2 }), at(3.7, lie.sphinx, { hold: 0.3 })],
     },
-  },
-  {
-    id: 'side-hip-lifts-on-the-knee',
-    level: 'beginner',
-    phase: 'floor',
-    position: 'kneeling',
-    bodyParts: ['core', 'hips', 'arms'],
-    cautions: ['knees'],
-    title: { en: 'Side hip lifts', nl: 'Heup heffen opzij', ru: 'Боковая планка с колена' },
-    aliases: ['half side plank', 'zijplank', 'косые мышцы'],
-    setup: {
-      en: 'Lie on your left side, up on the forearm, knees bent, feet behind you.',
-      nl: 'Ga op je linkerzij liggen, steun op je onderarm en buig je knieën, voeten naar achter.',
-      ru: 'Лягте на левый бок с опорой на предплечье, колени согнуты, стопы сзади.',
-    },
-    cues: [
-      {
-        en: 'Lift your hips and float the top arm overhead. Lower them together.',
-        nl: 'Til je heupen op en breng je bovenste arm boven je hoofd. Laat ze samen zakken.',
-        ru: 'Поднимите таз, верхняя рука дугой над головой. Опустите их вместе.',
-      },
-      {
-        en: 'Keep the elbow under the shoulder, and the shoulder far from your ear.',
-        nl: 'Houd je elleboog onder je schouder en je schouder ver van je oor.',
-        ru: 'Локоть точно под плечом, плечо далеко от уха.',
-      },
-      {
-        en: 'Up again, with the hips pressing forward in line with your knees.',
-        nl: 'Weer omhoog, met je heupen naar voren, in lijn met je knieën.',
-        ru: 'Снова вверх. Таз подаётся вперёд, на линию колен.',
-      },
-      {
-        en: 'Feel the underside of your waist carry you. It grows stronger each time.',
-        nl: 'Voel hoe je onderste zij je draagt. Die wordt elke keer sterker.',
-        ru: 'Почувствуйте, как вас держит нижний бок. С каждым разом он крепче.',
-      },
-    ],
-    easier: {
-      en: 'Push the floor with your top hand to help.',
-      nl: 'Help mee door met je bovenste hand op de vloer te duwen.',
-      ru: 'Помогайте себе, упираясь верхней рукой в пол.',
-    },
-    music: { style: 'adagio', bpm: 72 },
-    movement: {
-      counts: 8,
-      repeats: 3,
-      twoSided: true,
-      view: 'side',
-      poster: 3,
-      keys: [
-        at(0, { ...sideHipDown, rightArm: arm.lowSide }),
-        at(3, { ...plank.sideOnKnee, rightArm: arm.overhead }, { hold: 2 }),
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: { keys: [at(0, lie.sphinx), at(0.8, bellyLifted, { hold: 2.2 }), at(3.7, lie.sphinx, { hold: 0.3 })] },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Press your forearms down and lift only your belly and ribs. Hold. Let them sink.',
+          nl: 'Duw je onderarmen in de vloer en til alleen je buik en ribben op. Houd vast. Laat los.',
+          ru: 'Надавите предплечьями и поднимите только живот и рёбра. Держите. Отпустите.',
+        },
+        {
+          en: 'Your thighs stay on the floor, so the knees carry nothing.',
+          nl: 'Je dijen blijven op de vloer, dus je knieën hoeven niets te dragen.',
+          ru: 'Бёдра лежат на полу, и на колени ничего не давит.',
+        },
+        'same',
+        {
+          en: 'Feel your lower back grow long. Every plank starts this way.',
+          nl: 'Voel je onderrug lang worden. Zo begint elke plank.',
+          ru: 'Почувствуйте, как удлиняется поясница. С этого начинается любая планка.',
+        },
       ],
     },
   },
@@ -165,15 +161,16 @@ export const PLANKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave your knees down and stretch one leg back at a time.',
-      nl: 'Laat je knieën op de vloer en strek steeds één been naar achter.',
-      ru: 'Не отрывайте колени и вытягивайте назад по одной ноге.',
+      en: 'Stand with your hands on the seat of a chair, and step back to a sloping plank.',
+      nl: 'Sta met je handen op de zitting van een stoel en stap uit naar een schuine plank.',
+      ru: 'Стоя, обопритесь руками о сиденье стула и шагайте назад в наклонную планку.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 56, pitch: 38 },
       poster: 4,
       keys: [
         at(0, toesTucked),
@@ -183,6 +180,40 @@ export const PLANKS: ExerciseEntry[] = [
         at(11, mirror(rightFootBack), { steps: ['rightLeg'] }),
         at(13, kneesHovering, { steps: ['leftLeg'] }),
         at(14.5, toesTucked, { hold: 1.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['wrists'],
+      position: 'standing',
+      movement: {
+        barre: 'bothHandsOnSeat',
+        poster: 7,
+        keys: [
+          at(0, hingeAtChair, { hold: 2 }),
+          at(4, rightFootBackAtChair, { steps: ['rightLeg'] }),
+          at(6, inclinedPlank, { steps: ['leftLeg'], hold: 3 }),
+          at(11, mirror(rightFootBackAtChair), { steps: ['rightLeg'] }),
+          at(13, hingeAtChair, { steps: ['leftLeg'], hold: 3 }),
+        ],
+      },
+      setup: {
+        en: 'Stand with both hands on the seat of a firm chair or sofa.',
+        nl: 'Sta met je handen op de zitting van een stevige stoel of bank.',
+        ru: 'Стоя, упритесь руками в сиденье устойчивого стула или в диван.',
+      },
+      cues: [
+        {
+          en: 'Step back right, then left, into one long slope. Hold. Step in, right and left.',
+          nl: 'Stap naar achteren, rechts en links, tot één schuine lijn. Houd vast. Stap terug.',
+          ru: 'Шаг назад правой, левой: тело в одну наклонную линию. Держите. Шагните обратно.',
+        },
+        {
+          en: 'Keep your shoulders over your hands and press straight down, so nothing slides.',
+          nl: 'Houd je schouders boven je handen en duw recht omlaag, dan schuift er niets weg.',
+          ru: 'Плечи над ладонями. Давите прямо вниз, чтобы опора не поехала.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -219,18 +250,45 @@ export const PLANKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put both knees down for a breath whenever you need to.',
-      nl: 'Zet beide knieën even neer wanneer je dat nodig hebt.',
-      ru: 'Когда нужно, ставьте оба колена на пол и переводите дух.',
+      en: 'Lie on your front, up on your forearms, and slide each leg along the floor.',
+      nl: 'Blijf op je buik liggen, steun op je onderarmen en schuif je been over de vloer.',
+      ru: 'Лягте на живот с опорой на предплечья и скользите ногой по полу.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 5,
-      view: { yaw: 112, pitch: 26 },
+      view: { yaw: 76, pitch: 36 },
+      alternateView: { yaw: 90, pitch: 4 },
       poster: 6,
       start: kneePlank,
       keys: alternating(4, [at(0, plank.onForearms, { hold: 0.5 }), at(2, forearmPlankTendu, { hold: 0.5 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        start: lie.sphinx,
+        keys: alternating(4, [at(0, bellyLifted, { hold: 0.5 }), at(2, proneTendu, { hold: 0.5 })]),
+      },
+      setup: {
+        en: 'Lie on your front with long legs, and come up onto your forearms.',
+        nl: 'Ga op je buik liggen met lange benen en kom op je onderarmen.',
+        ru: 'Лягте на живот, вытяните ноги и приподнимитесь на предплечьях.',
+      },
+      cues: [
+        {
+          en: 'Lift your belly. Slide the right foot out to the side, and close. Then the left.',
+          nl: 'Til je buik op. Schuif je rechtervoet opzij, en sluit. Dan links.',
+          ru: 'Подтяните живот. Скользите правой ногой в сторону и закройте. Затем левой.',
+        },
+        'same',
+        {
+          en: 'Keep the navel off the floor, right to the last note.',
+          nl: 'Houd je navel van de vloer, tot de laatste noot.',
+          ru: 'Держите пупок над полом, пока звучит музыка.',
+        },
+      ],
     },
   },
   {
@@ -242,7 +300,7 @@ export const PLANKS: ExerciseEntry[] = [
     cautions: ['knees', 'wrists'],
     title: { en: 'Plank with arabesque', nl: 'Plank met arabesque', ru: 'Планка с арабеском' },
     aliases: ['plank passé', 'plank leg lift', 'планка на прямых руках'],
-    termIds: ['arabesque'],
+    termIds: ['retire', 'arabesque'],
     setup: {
       en: 'Kneel with your hands under your shoulders, ready for a full plank.',
       nl: 'Kniel met je handen onder je schouders, klaar voor een hele plank.',
@@ -266,73 +324,46 @@ export const PLANKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the supporting knee on the floor.',
-      nl: 'Houd de knie van je steunbeen op de vloer.',
-      ru: 'Оставьте опорное колено на полу.',
+      en: 'Make a sloping plank with your hands on a chair, and keep the leg low.',
+      nl: 'Maak een schuine plank met je handen op een stoel en houd je been laag.',
+      ru: 'Встаньте в наклонную планку с опорой на стул и поднимайте ногу невысоко.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: -70, pitch: 46 },
-      poster: 12.5,
+      view: { yaw: -80, pitch: 4 },
+      alternateView: { yaw: -50, pitch: 46 },
+      poster: 4.5,
       start: plank.onKnees,
       keys: alternating(8, [at(0, plank.onHands), at(2, plankRetire), at(4.5, plankArabesque, { hold: 1.5 })]),
     },
-  },
-  {
-    id: 'side-plank-with-arm-overhead',
-    level: 'advanced',
-    phase: 'floor',
-    position: 'kneeling',
-    bodyParts: ['core', 'arms'],
-    cautions: [],
-    title: { en: 'Side plank with port de bras', nl: 'Zijplank met port de bras', ru: 'Боковая планка с пор де бра' },
-    aliases: ['side plank', 'планка'],
-    termIds: ['port-de-bras'],
-    setup: {
-      en: 'Lie on your left side, propped on the forearm.',
-      nl: 'Ga op je linkerzij liggen, op je onderarm.',
-      ru: 'Лягте на левый бок с опорой на предплечье.',
-    },
-    cues: [
-      {
-        en: 'Hips up. Sweep the top arm over your head and back to the ceiling.',
-        nl: 'Heupen omhoog. Zwaai je bovenste arm over je hoofd en terug naar het plafond.',
-        ru: 'Таз вверх. Проведите верхнюю руку дугой над головой и верните к потолку.',
+    easierVariant: {
+      cautions: ['wrists'],
+      position: 'standing',
+      movement: {
+        barre: 'bothHandsOnSeat',
+        view: 'otherSide',
+        alternateView: 'otherDiagonal',
+        keys: alternating(8, [at(0, inclinedPlank), at(2, inclinedRetire), at(4.5, inclinedArabesque, { hold: 1.5 })]),
       },
-      {
-        en: 'Push the floor away, so that the shoulder does not sink.',
-        nl: 'Duw de vloer weg, zodat je schouder niet inzakt.',
-        ru: 'Отталкивайте пол, не проваливаясь в плече.',
+      setup: {
+        en: 'Put your hands on a firm chair seat or sofa, and walk your feet back.',
+        nl: 'Zet je handen op een stevige stoel of bank en loop je voeten naar achter.',
+        ru: 'Упритесь руками в сиденье устойчивого стула или в диван и отойдите.',
       },
-      {
-        en: 'Make one line from your ankles to your crown.',
-        nl: 'Maak één lijn van je enkels tot je kruin.',
-        ru: 'Выстройте одну линию от стоп до макушки.',
-      },
-      {
-        en: 'Strong below and soft above. Nearly there.',
-        nl: 'Sterke romp, zachte arm. Je bent er bijna.',
-        ru: 'Опора сильная, рука мягкая. Осталось немного.',
-      },
-    ],
-    easier: {
-      en: 'Bend your knees and rest the lower one on the floor.',
-      nl: 'Buig je knieën en laat de onderste op de vloer.',
-      ru: 'Согните ноги и опирайтесь на нижнее колено.',
-    },
-    music: { style: 'adagio', bpm: 72 },
-    movement: {
-      counts: 8,
-      repeats: 3,
-      twoSided: true,
-      view: 'side',
-      poster: 4,
-      start: lie.onElbow,
-      keys: [
-        at(0, plank.sideOnForearm, { hold: 1 }),
-        at(4, { ...plank.sideOnForearm, rightArm: arm.overhead }, { hold: 1 }),
+      cues: [
+        {
+          en: 'Draw the right toes to your calf. Stretch back to a low arabesque. Foot down, and change.',
+          nl: 'Breng je rechtervoet naar je kuit. Strek naar een lage arabesque. Voet neer, en wissel.',
+          ru: 'Подведите правый носок к икре. Вытяните ногу в невысокий арабеск. Теперь левой.',
+        },
+        'same',
+        {
+          en: 'Shoulders over your hands, pressing straight down. What a long line.',
+          nl: 'Schouders boven je handen, en duw recht omlaag. Wat een lange lijn.',
+          ru: 'Плечи над кистями, давите строго вниз. Какая длинная линия.',
+        },
       ],
     },
   },

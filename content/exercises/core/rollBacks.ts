@@ -1,39 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
-import {
-  alternating,
-  arm,
-  arms,
-  at,
-  leg,
-  legs,
-  lie,
-  sit,
-  spine,
-  through,
-  type Arm,
-  type Leg,
-  type Pose,
-} from '../../poses';
-import { createCurlPose, createLeg, createRollBackPose } from '../../poses/floorWork';
+import { arm, arms, at, leg, legs, lie, sit, spine, through, type Pose } from '../../poses';
+import { createCurlPose, createRollBackPose } from '../../poses/floorWork';
 
-const shinLevel: Leg = { lift: 142, knee: 58, point: 1 };
 const legsLong = legs({ ...leg.along(), point: 1 });
-const holdingThighs: Pose = { ...createRollBackPose(30), ...arms(arm.on('backOfThigh')) };
-const halfRollBack: Pose = { ...createRollBackPose(70), upperBack: { forward: 30 }, head: { forward: 16 } };
+const sittingTall = createRollBackPose(5);
+const halfRollBack: Pose = {
+  ...createRollBackPose(72),
+  lowerBack: { forward: 30 },
+  upperBack: { forward: 36 },
+  head: { forward: 16 },
+};
+const tallHoldingThighs: Pose = { ...sittingTall, ...arms(arm.on('backOfThigh')) };
+const smallRollBack: Pose = { ...createRollBackPose(45), lowerBack: { forward: 21 }, upperBack: { forward: 8 } };
 const longCurl: Pose = { ...createCurlPose({ ...leg.long, point: 1 }), ...arms(arm.front) };
 const longRollBack: Pose = { ...createRollBackPose(58), ...legsLong, ...spine({ forward: 52 }) };
-const teaserCurl: Pose = { ...createCurlPose(createLeg({ flexion: 34 })), ...arms(arm.front) };
-
-function createSeatBalancePose(armShape: Arm, rightLeg: Leg, leftLeg?: Leg): Pose {
-  return {
-    on: ['hips'],
-    ...legs(rightLeg, leftLeg),
-    ...arms(armShape),
-    pelvis: { forward: -44 },
-    ...spine({ forward: 18 }),
-    head: { forward: 14 },
-  };
-}
 
 export const ROLL_BACKS: ExerciseEntry[] = [
   {
@@ -73,66 +53,46 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold the backs of your thighs and let the arms help.',
-      nl: 'Houd de achterkant van je dijen vast en laat je armen helpen.',
-      ru: 'Держитесь за бёдра сзади и помогайте себе руками.',
+      en: 'Hold behind your thighs and roll only a little way back.',
+      nl: 'Houd de achterkant van je dijen vast en rol maar een klein stukje terug.',
+      ru: 'Держитесь за бёдра снизу и откатывайтесь совсем недалеко.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'side',
+      alternateView: { yaw: 40, pitch: 24 },
       poster: 3,
-      keys: [at(0, createRollBackPose(5)), at(3, halfRollBack, { hold: 1 }), at(7, createRollBackPose(5), { hold: 1 })],
+      keys: [at(0, sittingTall), at(3, halfRollBack, { hold: 1 }), at(7, sittingTall, { hold: 1 })],
     },
-  },
-  {
-    id: 'supported-seat-balance',
-    level: 'beginner',
-    phase: 'floor',
-    position: 'seated',
-    bodyParts: ['core', 'hips'],
-    cautions: ['back'],
-    title: { en: 'First seated balance', nl: 'Eerste balans in zit', ru: 'Первый баланс сидя' },
-    aliases: ['half boat', 'bootje', 'уголок с согнутыми ногами'],
-    setup: {
-      en: 'Sit with your knees bent, hold behind your thighs and lean back a little.',
-      nl: 'Ga zitten met gebogen knieën, pak je dijen van achteren en leun iets achterover.',
-      ru: 'Сядьте, согните ноги, обхватите бёдра снизу и слегка отклонитесь.',
-    },
-    cues: [
-      {
-        en: 'Lift the right foot, then the left. Balance here. Put them down one by one.',
-        nl: 'Til je rechtervoet op, dan je linker. Blijf in balans. Zet ze één voor één neer.',
-        ru: 'Поднимите правую стопу, затем левую. Держите баланс. Опустите по одной.',
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, tallHoldingThighs),
+          at(3, { ...smallRollBack, ...arms(arm.on('backOfThigh')) }, { hold: 1 }),
+          at(7, tallHoldingThighs, { hold: 1 }),
+        ],
       },
-      {
-        en: 'Lift your breastbone, and let the shoulders drop.',
-        nl: 'Til je borstbeen op en laat je schouders zakken.',
-        ru: 'Грудь тянется вверх, плечи опущены.',
+      setup: {
+        en: 'Sit tall with bent knees and flat feet. Hold behind your thighs.',
+        nl: 'Ga rechtop zitten, knieën gebogen, voeten plat. Pak je dijen van achteren vast.',
+        ru: 'Сядьте прямо, колени согнуты, стопы на полу. Обхватите бёдра снизу.',
       },
-      {
-        en: 'Every wobble that you catch makes you steadier.',
-        nl: 'Wiebel je en vang je het op? Zo word je stabieler.',
-        ru: 'Качнуло, а вы удержались? Так и приходит устойчивость.',
-      },
-    ],
-    easier: {
-      en: 'Keep the toes of one foot on the floor.',
-      nl: 'Houd de tenen van één voet op de vloer.',
-      ru: 'Оставляйте носок одной ноги на полу.',
-    },
-    music: { style: 'lullaby', bpm: 72 },
-    movement: {
-      counts: 4,
-      repeats: 4,
-      view: 'side',
-      poster: 2,
-      keys: [
-        at(0, holdingThighs),
-        at(0.6, { ...holdingThighs, rightLeg: shinLevel }),
-        at(1.2, createSeatBalancePose(arm.on('backOfThigh'), shinLevel), { hold: 1.6 }),
-        at(3.4, { ...holdingThighs, leftLeg: shinLevel }),
+      cues: [
+        {
+          en: 'Tuck your tailbone and roll a little way back. Stay. Let your arms help you up.',
+          nl: 'Kantel je bekken en rol een klein stukje terug. Blijf even. Je armen helpen je omhoog.',
+          ru: 'Подкрутите копчик и немного откатитесь. Задержитесь. Вернитесь, помогая себе руками.',
+        },
+        {
+          en: 'Draw the navel in, and keep your shoulders wide.',
+          nl: 'Trek je navel in en houd je schouders breed.',
+          ru: 'Втяните пупок, плечи остаются широкими.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -178,15 +138,16 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend your knees and walk your hands up your thighs.',
-      nl: 'Buig je knieën en trek je aan je dijen omhoog.',
-      ru: 'Согните колени и помогайте себе, держась за бёдра.',
+      en: 'Stay seated with bent knees, and roll only a little way back.',
+      nl: 'Blijf zitten met gebogen knieën en rol maar een stukje naar achteren.',
+      ru: 'Оставайтесь сидеть с согнутыми ногами и откатывайтесь лишь немного.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 5,
-      view: { yaw: 68, pitch: 12 },
+      view: { yaw: 58, pitch: 5 },
+      alternateView: { yaw: 20, pitch: 24 },
       poster: 4,
       keys: [
         at(0, { ...lie.onBack, ...legs({ ...leg.long, point: 1 }), ...arms(arm.overhead) }),
@@ -198,108 +159,42 @@ export const ROLL_BACKS: ExerciseEntry[] = [
         through(13.5, longCurl),
       ],
     },
-  },
-  {
-    id: 'seat-balance-with-developpe',
-    level: 'intermediate',
-    phase: 'floor',
-    position: 'seated',
-    bodyParts: ['core', 'legs'],
-    cautions: ['back'],
-    title: { en: 'Seated balance with développé', nl: 'Zitbalans met développé', ru: 'Баланс сидя с девлоппе' },
-    aliases: ['boat pose', 'V-sit', 'bootje', 'уголок'],
-    termIds: ['developpe'],
-    setup: {
-      en: 'Sit with your knees bent, lean back and open your arms.',
-      nl: 'Ga zitten met gebogen knieën, leun naar achter en open je armen.',
-      ru: 'Сядьте, согните ноги, отклонитесь и раскройте руки в стороны.',
-    },
-    cues: [
-      {
-        en: 'Feet off the floor. Unfold the right leg and fold it. Then the left.',
-        nl: 'Voeten van de vloer. Strek je rechterbeen uit en buig het. Dan links.',
-        ru: 'Стопы над полом. Раскройте правую ногу и согните. Затем левую.',
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        view: { yaw: 74, pitch: 5 },
+        poster: 10,
+        keys: [
+          at(0, sittingTall),
+          at(3.5, smallRollBack, { hold: 1 }),
+          through(8, createRollBackPose(8)),
+          at(10, { ...sittingTall, ...arms(arm.overhead) }),
+          at(13, { ...sittingTall, ...arms(arm.side) }),
+        ],
       },
-      {
-        en: 'The knees stay level with each other, and the chest stays up.',
-        nl: 'Je knieën blijven naast elkaar en je borst blijft hoog.',
-        ru: 'Колени остаются рядом, грудь не опускается.',
+      setup: {
+        en: 'Sit up with your knees bent, feet flat and arms rounded in front.',
+        nl: 'Zit rechtop, knieën gebogen, voeten plat en armen rond voor je.',
+        ru: 'Сядьте, согните ноги и поставьте стопы. Округлите руки перед собой.',
       },
-      {
-        en: 'Calm arms, calm face. Only you know how hard this is.',
-        nl: 'Rustige armen, rustig gezicht. Alleen jij weet hoe zwaar dit is.',
-        ru: 'Спокойные руки, спокойное лицо. Как это трудно, знаете только вы.',
-      },
-    ],
-    easier: {
-      en: 'Put your fingertips on the floor behind you.',
-      nl: 'Zet je vingertoppen achter je op de vloer.',
-      ru: 'Поставьте пальцы рук на пол позади себя.',
-    },
-    music: { style: 'tango', bpm: 60 },
-    movement: {
-      counts: 8,
-      repeats: 4,
-      view: { yaw: 62, pitch: 12 },
-      poster: 2,
-      start: { ...createRollBackPose(26), ...arms(arm.side) },
-      keys: alternating(4, [
-        at(0, createSeatBalancePose(arm.side, shinLevel)),
-        at(1.75, createSeatBalancePose(arm.side, { ...shinLevel, knee: 0, turnout: 25 }, shinLevel), {
-          hold: 0.5,
-        }),
-      ]),
-    },
-  },
-  {
-    id: 'teaser-with-arms-overhead',
-    level: 'advanced',
-    phase: 'floor',
-    position: 'lying',
-    bodyParts: ['core', 'legs'],
-    cautions: ['back'],
-    title: { en: 'Rising into a V', nl: 'Oprollen tot een V', ru: 'Подъём в уголок' },
-    aliases: ['teaser', 'V-up', 'V-sit', 'складка на пресс'],
-    setup: {
-      en: 'Lie on your back, knees lifted, arms rounded overhead.',
-      nl: 'Ga op je rug liggen, knieën opgetild, armen rond boven je hoofd.',
-      ru: 'Лягте на спину, поднимите колени, округлые руки за головой.',
-    },
-    cues: [
-      {
-        en: 'Legs long on a diagonal. Roll up to a V and lift your arms. Roll down with the legs still up.',
-        nl: 'Benen schuin omhoog. Rol op tot een V en hef je armen. Rol af en houd je benen hoog.',
-        ru: 'Ноги по диагонали. Поднимитесь в уголок, руки вверх. Ложитесь, не опуская ног.',
-      },
-      {
-        en: 'Peel up through a round back. A jerk will only tip you over.',
-        nl: 'Rol op met een ronde rug. Met een zwaai verlies je alleen je balans.',
-        ru: 'Поднимайтесь с круглой спиной. Рывок только собьёт равновесие.',
-      },
-      {
-        en: 'Take a moment at the top. You have earned it.',
-        nl: 'Neem bovenin even de tijd. Dat heb je verdiend.',
-        ru: 'Замрите наверху на мгновение. Эту позу вы заслужили.',
-      },
-    ],
-    easier: {
-      en: 'Keep your knees bent and your arms in front.',
-      nl: 'Houd je knieën gebogen en je armen voor je.',
-      ru: 'Оставьте колени согнутыми, а руки перед собой.',
-    },
-    music: { style: 'lullaby', bpm: 80 },
-    movement: {
-      counts: 4,
-      repeats: 5,
-      view: 'side',
-      poster: 2,
-      start: { ...lie.tabletop, ...arms(arm.overhead) },
-      keys: [
-        at(0, { ...lie.onBack, ...legs(createLeg({ flexion: 45 })), ...arms(arm.overhead) }),
-        through(0.7, teaserCurl),
-        through(1.4, createSeatBalancePose(arm.front, createLeg({ flexion: 136 }))),
-        at(2, createSeatBalancePose(arm.overhead, createLeg({ flexion: 136 })), { hold: 0.4 }),
-        through(3.3, teaserCurl),
+      cues: [
+        {
+          en: 'Roll a little way back, and up again to sit tall. Arms overhead, open, and forward.',
+          nl: 'Rol een stukje terug en weer op tot je rechtop zit. Armen omhoog, open, en naar voren.',
+          ru: 'Немного откатитесь и снова сядьте прямо. Руки вверх, в стороны и вперёд.',
+        },
+        {
+          en: 'Both feet stay planted. Breathe out to bring yourself up.',
+          nl: 'Beide voeten blijven staan. Adem uit om omhoog te komen.',
+          ru: 'Обе стопы стоят на полу. Возвращайтесь наверх с выдохом.',
+        },
+        {
+          en: 'Start from the tailbone, and stop while it still feels easy.',
+          nl: 'Begin bij je stuitje en stop zolang het nog makkelijk voelt.',
+          ru: 'Начинайте с копчика и остановитесь, пока вам ещё легко.',
+        },
+        'same',
       ],
     },
   },

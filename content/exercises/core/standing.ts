@@ -7,32 +7,45 @@ const contraction: Pose = {
   ...arms({ ...arm.front, reach: [-0.03, 0.15, 1] }),
   plie: 44,
   tuck: 24,
-  lowerBack: { forward: 4 },
-  upperBack: { forward: 20 },
-  head: { forward: 10 },
+  lowerBack: { forward: 8 },
+  upperBack: { forward: 14 },
+  head: { forward: -6 },
 };
 const highDiagonal: Pose = {
   ...stand.wide,
-  ...arms({ ...arm.overhead, reach: [0.6, 1, 0.4], bend: 30 }, { ...arm.overhead, reach: [-0.3, 1, 0.6], bend: 36 }),
-  ...spine({ right: 12, turn: 28 }),
+  ...arms({ ...arm.overhead, reach: [0.45, 1, 0.15], bend: 36 }, { ...arm.overhead, reach: [-0.05, 1, 0.05] }),
+  ...spine({ right: 16, turn: 22 }),
   head: { forward: -14, turn: 14 },
   weightOnRight: 0.6,
 };
-const midDiagonal: Pose = { ...stand.wide, ...arms(arm.front), plie: 18 };
+const midDiagonal: Pose = { ...stand.wide, ...arms(arm.front), plie: 12 };
 const lowDiagonal: Pose = {
   ...stand.wide,
   ...arms({ ...arm.low, reach: [-0.45, -1, 0.9], bend: 28 }, { ...arm.low, reach: [0.5, -1, 0.6], bend: 28 }),
-  plie: 40,
+  plie: 24,
   ...spine({ forward: 16, turn: -34 }),
   weightOnRight: 0.45,
 };
 const handsBehindHead: Pose = { ...stand.parallel, ...arms(arm.behindHead) };
-const twistToKnee: Pose = { ...handsBehindHead, rightLeg: leg.kneeUp(82), ...spine({ forward: 22, turn: 36 }) };
+const twistToKnee: Pose = {
+  ...handsBehindHead,
+  rightLeg: leg.kneeUp(82),
+  ...spine({ forward: 22, turn: 36 }),
+  head: { forward: -6 },
+};
+const handOnHip: Pose = { ...stand.parallel, ...arms(arm.onHip) };
+const smallTwist: Pose = { ...handOnHip, rightLeg: leg.kneeUp(64), ...spine({ forward: 6, turn: 23 }) };
 const sideReach: Pose = {
   ...stand.first,
   rightLeg: leg.tendu('side'),
   ...arms(arm.overhead, arm.onHip),
   ...spine({ right: -18 }),
+};
+const footAtAnkle: Pose = {
+  ...stand.first,
+  rightLeg: leg.couDePied('side'),
+  ...arms({ ...arm.cactus, palm: [-1, 0, 0] }, arm.onHip),
+  head: {},
 };
 const sideCrunch: Pose = {
   ...sideReach,
@@ -40,22 +53,32 @@ const sideCrunch: Pose = {
   rightArm: arm.bent([1, -0.55, 0.2], [0.3, 1, 0.1], [-1, 0, 0]),
   ...spine({ right: 28 }),
 };
-const kneeRaised: Pose = { ...stand.together, rightLeg: leg.kneeUp(88), ...arms(arm.front) };
-const levelBalance: Pose = {
-  ...stand.together,
-  plie: 14,
-  rightLeg: { lift: 76, toward: 180, point: 1 },
-  pelvis: { forward: 70 },
-  ...arms(arm.overhead),
-};
-const backwardHinge: Pose = {
-  ...stand.together,
-  plie: 18,
-  rightLeg: { lift: 48, turnout: 25, point: 1 },
-  pelvis: { forward: -18 },
-  head: { forward: 10 },
-  ...arms(arm.side),
-};
+const feetTogether: Pose = { ...stand.together, ...arms(arm.front) };
+const kneeRaised: Pose = { ...feetTogether, rightLeg: leg.kneeUp(88) };
+const kneeRaisedLow: Pose = { ...kneeRaised, rightLeg: leg.kneeUp(58) };
+
+/** The trunk and the right leg tip as one line, by `tilt` degrees. */
+function createForwardHingePose(tilt: number): Pose {
+  return {
+    ...stand.together,
+    plie: 14,
+    rightLeg: { lift: tilt + 6, toward: 180, point: 1 },
+    pelvis: { forward: tilt },
+    head: { forward: -8 },
+    ...arms(arm.overhead),
+  };
+}
+
+function createBackwardHingePose(tilt: number): Pose {
+  return {
+    ...stand.together,
+    plie: 18,
+    rightLeg: { lift: tilt + 30, turnout: 25, point: 1 },
+    pelvis: { forward: -tilt },
+    head: { forward: tilt / 2 },
+    ...arms(arm.side),
+  };
+}
 
 export const STANDING: ExerciseEntry[] = [
   {
@@ -105,7 +128,8 @@ export const STANDING: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 7,
-      view: { yaw: 58, pitch: 5 },
+      view: 'diagonal',
+      alternateView: { yaw: 90 },
       poster: 4,
       keys: [at(0, tallArmsOpen), at(3.5, contraction, { hold: 1.5 })],
     },
@@ -158,6 +182,7 @@ export const STANDING: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'front',
+      alternateView: 'otherDiagonal',
       poster: 1,
       keys: [at(0, highDiagonal), through(0.5, midDiagonal), at(1, lowDiagonal), through(1.5, midDiagonal)],
     },
@@ -200,17 +225,48 @@ export const STANDING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep one hand on a wall and lift the knee less.',
-      nl: 'Houd één hand tegen de muur en til je knie minder hoog.',
-      ru: 'Придерживайтесь рукой за стену и поднимайте колено ниже.',
+      en: 'Hold a chair, lift the knee less and make the turn small.',
+      nl: 'Houd een stoel vast, til je knie minder hoog en draai maar een klein stukje.',
+      ru: 'Держитесь за стул, колено поднимайте ниже и поворачивайтесь совсем немного.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 7,
-      view: 'front',
+      view: 'otherDiagonal',
+      alternateView: 'front',
       poster: 2,
       keys: alternating(4, [at(0, handsBehindHead, { hold: 0.25 }), at(2, twistToKnee, { hold: 0.25 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: { grip: 'oneHand', hand: 'left' },
+        keys: alternating(4, [at(0, handOnHip, { hold: 0.25 }), at(2, smallTwist, { hold: 0.25 })]),
+      },
+      setup: {
+        en: 'Left hand on a chair or wall, right hand on your hip.',
+        nl: 'Linkerhand op een stoel of tegen de muur, rechter in je zij.',
+        ru: 'Левая рука на спинке стула или на стене, правая на поясе.',
+      },
+      cues: [
+        {
+          en: 'Lift the right knee a little and turn gently towards it. Foot down. Now the left.',
+          nl: 'Til je rechterknie een stukje op en draai er rustig naartoe. Voet neer. Nu links.',
+          ru: 'Приподнимите правое колено и мягко повернитесь к нему. Поставьте стопу. Теперь левое.',
+        },
+        {
+          en: 'Stay tall. Your breastbone turns, and your hips stay square.',
+          nl: 'Blijf lang. Je borstbeen draait en je heupen blijven recht.',
+          ru: 'Не сутультесь. Поворачивается грудь, а таз стоит ровно.',
+        },
+        'same',
+        {
+          en: 'Rest the hand lightly, and let your waist do the steadying.',
+          nl: 'Steun maar licht op je hand en laat je taille het werk doen.',
+          ru: 'Рука едва касается опоры, а держат вас мышцы живота.',
+        },
+      ],
     },
   },
   {
@@ -251,9 +307,9 @@ export const STANDING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair with the free hand and lift the toes only to the calf.',
-      nl: 'Houd met je vrije hand een stoel vast en til je tenen maar tot je kuit.',
-      ru: 'Свободной рукой держитесь за стул, носок поднимайте лишь до икры.',
+      en: 'Hold a chair, lift the toes only to the calf and bend less.',
+      nl: 'Houd een stoel vast, til je tenen maar tot je kuit en buig minder ver.',
+      ru: 'Держитесь за стул, носок поднимайте лишь до икры и наклоняйтесь меньше.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
@@ -261,8 +317,37 @@ export const STANDING: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
-      keys: [at(0, sideReach), at(1.75, sideCrunch, { hold: 0.5 })],
+      keys: [
+        at(0, sideReach),
+        through(0.9, footAtAnkle),
+        at(1.75, sideCrunch, { hold: 0.5 }),
+        through(3.1, footAtAnkle),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxRetire: 0.45, trunkScale: 0.7 },
+      setup: {
+        en: 'Left hand on a chair or wall. Right foot to the side, right arm overhead.',
+        nl: 'Linkerhand aan een stoel of muur. Rechtervoet opzij, rechterarm omhoog.',
+        ru: 'Левая рука на стуле или стене, правая над головой. Правая нога в сторону.',
+      },
+      cues: [
+        {
+          en: 'Bring the right toes to your calf and lower the elbow. Then reach long again.',
+          nl: 'Breng je rechtervoet naar je kuit en laat je elleboog zakken. Reik dan weer uit.',
+          ru: 'Правый носок к икре, локоть опускается. И снова потянитесь вверх.',
+        },
+        'same',
+        {
+          en: 'Left toes to the calf, with a small bend. The standing leg stays tall.',
+          nl: 'Linkervoet naar je kuit, en buig een klein stukje. Je standbeen blijft lang.',
+          ru: 'Левый носок к икре, наклон небольшой. Опорная нога вытянута.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -274,7 +359,7 @@ export const STANDING: ExerciseEntry[] = [
     cautions: ['balance', 'back'],
     title: { en: 'The see-saw', nl: 'De weegschaal', ru: 'Качели на одной ноге' },
     aliases: ['single-leg hinge', 'T-balance', 'zweefstand', 'ласточка'],
-    termIds: ['arms-front', 'standing-leg'],
+    termIds: ['parallel', 'standing-leg'],
     setup: {
       en: 'Stand with your feet together and parallel, arms rounded in front.',
       nl: 'Sta met je voeten parallel tegen elkaar, armen rond voor je.',
@@ -303,23 +388,52 @@ export const STANDING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Tip half as far, with your fingertips on a wall.',
-      nl: 'Kantel half zo ver, met je vingertoppen tegen de muur.',
-      ru: 'Наклоняйтесь вдвое меньше, касаясь пальцами стены.',
+      en: 'Hold a chair and tip only half as far.',
+      nl: 'Houd een stoel vast en kantel maar half zo ver.',
+      ru: 'Держитесь за стул и наклоняйтесь вдвое меньше.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'side',
+      view: { yaw: -66 },
+      alternateView: 'front',
       poster: 4,
-      start: { ...stand.together, ...arms(arm.front) },
+      start: feetTogether,
       keys: [
         at(0, kneeRaised),
-        at(4, levelBalance, { hold: 1 }),
+        at(4, createForwardHingePose(70), { hold: 1 }),
         at(8.5, kneeRaised),
-        at(12, backwardHinge, { hold: 1 }),
+        at(12, createBackwardHingePose(18), { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        start: feetTogether,
+        keys: [
+          at(0, kneeRaisedLow),
+          at(4, createForwardHingePose(30), { hold: 1 }),
+          at(8.5, kneeRaisedLow),
+          at(12, createBackwardHingePose(8), { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Feet together, left hand on a chair or wall, right arm rounded in front.',
+        nl: 'Voeten tegen elkaar, linkerhand aan een stoel of muur, rechterarm rond voor.',
+        ru: 'Стопы вместе, левая рука на стуле или стене, правая перед собой.',
+      },
+      cues: [
+        'same',
+        'same',
+        'same',
+        {
+          en: 'A small tilt is enough. Keep one line from your crown to your toes.',
+          nl: 'Een beetje kantelen is genoeg. Houd één lijn van je kruin tot je tenen.',
+          ru: 'Небольшого наклона достаточно. От макушки до носка одна линия.',
+        },
       ],
     },
   },

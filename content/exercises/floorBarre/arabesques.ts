@@ -1,8 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, legs, lie, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, leg, legs, lie, spine, stand, through, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
-const proneFirst: Pose = { ...lie.onFront, ...legs(createLeg({ abduction: 1, turnout: 35, floor: 'foot' })) };
+const proneFirst = createPronePose(-1);
 const proneArabesque: Pose = { ...proneFirst, rightLeg: createLeg({ flexion: -22, abduction: 1, turnout: 40 }) };
 const kneelingTendu: Pose = {
   ...kneel.allFours,
@@ -26,9 +26,23 @@ const onForearms: Pose = {
 };
 const kneeTucked: Pose = { ...onForearms, rightLeg: { lift: 112, toward: 6, knee: 135, point: 1 } };
 const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ flexion: -62, abduction: 4 }) };
+const proneArmReaching: Pose = { ...proneFirst, leftArm: arm.resting([0.2, 1, 0.1], [0, 0, 1]) };
+const proneAttitude: Pose = { ...proneFirst, rightLeg: { lift: 6, toward: 90, turnout: 25, knee: 75, point: 1 } };
+const facingChair: Pose = { ...stand.first, head: {} };
+const lowPenche: Pose = {
+  ...stand.first,
+  rightLeg: leg.extended('back', 48),
+  pelvis: { forward: 36 },
+  ...spine({ forward: -14 }),
+  head: { forward: -14 },
+};
 
 function createHeelBeatPose(abduction: number): Pose {
   return { ...lie.onFront, ...legs(createLeg({ flexion: -11, abduction, point: -0.6 })) };
+}
+
+function createPronePose(abduction: number): Pose {
+  return { ...lie.onFront, ...legs(createLeg({ abduction, turnout: 35, floor: 'foot' })) };
 }
 
 export const ARABESQUES: ExerciseEntry[] = [
@@ -45,7 +59,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       ru: 'Нога в арабеск лёжа на животе',
     },
     aliases: ['dégagé derrière', 'prone leg lifts', 'арабеск лёжа'],
-    termIds: ['arabesque', 'turnout'],
+    termIds: ['arabesque'],
     setup: {
       en: 'Lie on your front, forehead on your hands, legs a little turned out.',
       nl: 'Ga op je buik liggen, voorhoofd op je handen, benen licht uitgedraaid.',
@@ -74,15 +88,16 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put a folded towel under your hips and lift less.',
-      nl: 'Leg een opgevouwen handdoek onder je heupen en til minder hoog.',
-      ru: 'Подложите под таз сложенное полотенце и поднимайте ногу не так высоко.',
+      en: "Lift the leg only a finger's width, and rest between lifts.",
+      nl: 'Til je been maar een vingerbreedte op en rust tussendoor.',
+      ru: 'Поднимайте ногу лишь на палец от пола и отдыхайте между подъёмами.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 5,
       view: 'side',
+      alternateView: { yaw: 50, pitch: 34 },
       poster: 6,
       keys: alternating(4, [at(0, proneFirst), at(1.5, proneArabesque, { hold: 1 })]),
     },
@@ -125,9 +140,9 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Come down onto your forearms, to spare the wrists.',
-      nl: 'Steun op je onderarmen, zo ontzie je je polsen.',
-      ru: 'Опуститесь на предплечья, чтобы поберечь запястья.',
+      en: 'Lie on your front and lift the leg from there, to spare knees and wrists.',
+      nl: 'Ga op je buik liggen en hef je been van daaruit, zo ontzie je knieën en polsen.',
+      ru: 'Лягте на живот и поднимайте ногу лёжа, чтобы поберечь колени и запястья.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -140,20 +155,38 @@ export const ARABESQUES: ExerciseEntry[] = [
       keys: [at(0, kneelingTendu), at(0.8, kneelingArabesque, { hold: 0.3 })],
     },
     easierVariant: {
-      cautions: ['knees'],
-      movement: { forearms: true },
+      cautions: [],
+      position: 'lying',
+      movement: {
+        keys: [
+          at(0, proneArmReaching),
+          at(
+            0.8,
+            { ...proneArmReaching, rightLeg: createLeg({ flexion: -18, abduction: 1, turnout: 35 }) },
+            { hold: 0.3 },
+          ),
+        ],
+      },
       setup: {
-        en: 'On forearms and knees, stretch the right leg back, toes on the floor.',
-        nl: 'Steun op onderarmen en knieën en strek rechts naar achter op je tenen.',
-        ru: 'Встаньте на колени и предплечья, правую ногу вытяните назад на носок.',
+        en: 'Lie on your front, head on your right hand, left arm long in front.',
+        nl: 'Ga op je buik liggen, hoofd op je rechterhand, linkerarm naar voren.',
+        ru: 'Лягте на живот, голова на правой ладони, левая рука вытянута вперёд.',
       },
       cues: [
-        'same',
-        'same',
         {
-          en: 'Up with the left leg. Press both forearms evenly into the floor.',
-          nl: 'Omhoog met links. Duw beide onderarmen even stevig in de vloer.',
-          ru: 'Левая нога вверх. Равномерно давите в пол обоими предплечьями.',
+          en: 'Lift the straight right leg a little way. Lower until the toes touch.',
+          nl: 'Til je gestrekte rechterbeen een stukje op. Zak tot je tenen de vloer raken.',
+          ru: 'Невысоко поднимите прямую правую ногу. Опустите до касания носком.',
+        },
+        {
+          en: 'Press your hip bones into the floor and draw the navel up.',
+          nl: 'Duw je heupbotten in de vloer en trek je navel op.',
+          ru: 'Прижмите таз к полу и подтяните пупок.',
+        },
+        {
+          en: 'Now the left leg lifts, while the right arm reaches forward.',
+          nl: 'Nu gaat je linkerbeen omhoog en reikt je rechterarm naar voren.',
+          ru: 'Теперь поднимается левая нога, а вперёд тянется правая рука.',
         },
         'same',
       ],
@@ -200,10 +233,33 @@ export const ARABESQUES: ExerciseEntry[] = [
     movement: {
       counts: 2,
       repeats: 24,
-      view: { yaw: 118, pitch: 34 },
+      view: { yaw: 76, pitch: 44 },
+      alternateView: { yaw: 88, pitch: 6 },
       poster: 1,
       start: proneFirst,
       keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(16))],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { slowdown: 2, keys: [at(0, proneFirst), at(1, createPronePose(14))] },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Leave your legs on the floor. Slide them apart, and close the heels together.',
+          nl: 'Laat je benen op de vloer. Schuif ze uit elkaar en sluit je hielen weer.',
+          ru: 'Ноги лежат на полу. Скользите ими в стороны и соединяйте пятки.',
+        },
+        {
+          en: 'Close from the inner thighs. Your back has nothing to do.',
+          nl: 'Sluit vanuit de binnenkant van je dijen. Je rug hoeft niets te doen.',
+          ru: 'Сводите ноги внутренними мышцами бёдер. Спина отдыхает.',
+        },
+        {
+          en: 'Long legs and an easy swing, all the way to the end.',
+          nl: 'Lange benen en een rustig ritme, helemaal tot het eind.',
+          ru: 'Ноги длинные, ритм спокойный, и так до самого конца.',
+        },
+      ],
     },
   },
   {
@@ -215,7 +271,7 @@ export const ARABESQUES: ExerciseEntry[] = [
     cautions: ['knees', 'wrists'],
     title: { en: 'Attitude on all fours', nl: 'Attitude op handen en knieën', ru: 'Аттитюд на четвереньках' },
     aliases: ['attitude derrière', 'donkey kick', 'аттитюд назад'],
-    termIds: ['attitude', 'turnout'],
+    termIds: ['attitude'],
     setup: {
       en: 'Come onto all fours, hands under your shoulders.',
       nl: 'Kom op handen en knieën, je handen onder je schouders.',
@@ -244,19 +300,50 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Work on your forearms and keep the knee below the hip.',
-      nl: 'Werk op je onderarmen en houd je knie lager dan je heup.',
-      ru: 'Опирайтесь на предплечья и не поднимайте колено выше таза.',
+      en: 'Lie on your front and lift the bent leg just off the floor.',
+      nl: 'Ga op je buik liggen en til je gebogen been net van de vloer.',
+      ru: 'Лягте на живот и чуть приподнимайте согнутую ногу над полом.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -86, pitch: 22 },
+      view: { yaw: -86, pitch: 14 },
+      alternateView: { yaw: -60, pitch: 55 },
       poster: 2,
       start: kneel.allFours,
       keys: [at(0, lowAttitude), at(1.5, highAttitude, { hold: 1 })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        keys: [
+          at(0, proneAttitude),
+          at(1.5, { ...proneAttitude, rightLeg: { ...proneAttitude.rightLeg, lift: 22, toward: 160 } }, { hold: 1 }),
+        ],
+        start: proneFirst,
+      },
+      setup: {
+        en: 'Lie on your front with your head on your hands.',
+        nl: 'Ga op je buik liggen met je hoofd op je handen.',
+        ru: 'Лягте на живот и положите голову на ладони.',
+      },
+      cues: [
+        {
+          en: 'Bend the right knee and turn the leg out. Lift the knee a little, and lay it down.',
+          nl: 'Buig je rechterknie en draai je been uit. Til je knie een stukje op en leg hem neer.',
+          ru: 'Согните и разверните правую ногу. Чуть приподнимите колено и положите.',
+        },
+        'same',
+        {
+          en: 'Lift the left thigh, with both hip bones still on the floor.',
+          nl: 'Til je linkerbovenbeen op. Beide heupbotten blijven liggen.',
+          ru: 'Приподнимайте левое бедро, не отрывая таз от пола.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -297,9 +384,9 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stop when the leg is in line with your back.',
-      nl: 'Stop als je been in het verlengde van je rug is.',
-      ru: 'Поднимайте ногу только до линии спины.',
+      en: 'Stand with both hands on a chair, and tip only a little as the leg lifts.',
+      nl: 'Sta met beide handen aan een stoel en kantel maar een beetje mee met je been.',
+      ru: 'Стоя, держитесь обеими руками за стул и лишь слегка наклоняйтесь, поднимая ногу.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -307,12 +394,59 @@ export const ARABESQUES: ExerciseEntry[] = [
       repeats: 4,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -42, pitch: 20 },
       poster: 2,
       keys: [
         at(0, onForearms),
         at(0.7, kneeTucked),
         through(1.4, { ...onForearms, rightLeg: { lift: 15, toward: 150, turnout: 25, knee: 70, point: 1 } }),
         at(2, kneelingPenche, { hold: 0.7 }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['back'],
+      position: 'standing',
+      movement: {
+        barre: 'bothHands',
+        alternateView: { yaw: -125 },
+        keys: [
+          at(0, facingChair),
+          at(0.7, { ...facingChair, rightLeg: leg.couDePied('back') }),
+          through(1.35, {
+            ...facingChair,
+            rightLeg: { ...leg.attitude('back', 22), knee: 50 },
+            pelvis: { forward: 16 },
+          }),
+          at(2, lowPenche, { hold: 0.7 }),
+          through(3.4, { ...facingChair, rightLeg: leg.tendu('back'), pelvis: { forward: 8 } }),
+        ],
+      },
+      setup: {
+        en: 'Stand in first position, facing a chair or wall, with both hands on it.',
+        nl: 'Sta in de eerste positie voor een stoel of muur, met beide handen erop.',
+        ru: 'Встаньте в первую позицию лицом к стулу или стене, обе руки на опоре.',
+      },
+      cues: [
+        {
+          en: 'Right foot to the ankle. Unfold it behind as you tip forward. Stay, and come up.',
+          nl: 'Rechtervoet naar je enkel. Strek naar achter en kantel mee. Blijf, en kom omhoog.',
+          ru: 'Правая стопа к щиколотке. Раскройте ногу назад и наклонитесь. Задержитесь и вернитесь.',
+        },
+        {
+          en: 'The leg and your back tip together, like a see-saw.',
+          nl: 'Je been en je rug kantelen samen, als een wip.',
+          ru: 'Нога и спина наклоняются вместе, как качели.',
+        },
+        {
+          en: 'Left foot in, and away behind you. The standing knee stays long.',
+          nl: 'Linkervoet erbij, en strek naar achter. Je standbeen blijft lang.',
+          ru: 'Левая стопа к щиколотке, и назад. Опорное колено вытянуто.',
+        },
+        {
+          en: 'Reach your toes away from your crown. Every penché starts this small.',
+          nl: 'Reik met je tenen weg van je kruin. Zo klein begint elke penché.',
+          ru: 'Тянитесь носком прочь от макушки. Любое панше начинается с малого.',
+        },
       ],
     },
   },

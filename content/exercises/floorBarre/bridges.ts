@@ -6,6 +6,10 @@ const heelsNearSeat: Pose = { ...lie.kneesBent, ...legs({ ...leg.hooked, lift: 6
 const highBridge: Pose = { ...lie.bridge, ...legs({ ...leg.hooked, lift: 0, knee: 115 }) };
 const bridgeOnDemiPointe: Pose = { ...highBridge, ...legs({ ...highBridge.rightLeg, heel: 52 }) };
 const bridgeKneeUp: Pose = { ...lie.bridge, rightLeg: { ...leg.tabletop, lift: 72, point: 1 } };
+const heelsRaisedHipsDown: Pose = { ...heelsNearSeat, ...legs({ ...heelsNearSeat.rightLeg, lift: 70, heel: 38 }) };
+const bridgeOneHeelUp: Pose = { ...highBridge, rightLeg: { ...bridgeOnDemiPointe.rightLeg, lift: 8 } };
+const kneeUpHipsDown: Pose = { ...lie.kneesBent, rightLeg: { ...leg.tabletop, point: 1 } };
+const legUpHipsDown: Pose = { ...lie.kneesBent, rightLeg: createLeg({ flexion: 80, abduction: 1, turnout: 40 }) };
 
 export const BRIDGES: ExerciseEntry[] = [
   {
@@ -50,6 +54,7 @@ export const BRIDGES: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'side',
+      alternateView: { yaw: 120, pitch: 44 },
       poster: 3,
       keys: [
         at(0, lie.kneesBent),
@@ -68,7 +73,7 @@ export const BRIDGES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Bridge with relevé', nl: 'Brug met relevé', ru: 'Мост с релеве' },
     aliases: ['bridge heel raises', 'demi-pointe', 'мостик на полупальцах'],
-    termIds: ['releve'],
+    termIds: ['demi-pointe'],
     setup: {
       en: 'Lie on your back, knees bent, with your heels close to your seat.',
       nl: 'Ga op je rug liggen, knieën gebogen, hielen dicht bij je billen.',
@@ -97,9 +102,9 @@ export const BRIDGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Raise one heel at a time, and come down if a calf cramps.',
-      nl: 'Hef één hiel tegelijk en kom omlaag als je kuit verkrampt.',
-      ru: 'Поднимайте пятки по одной. Если сводит икру, опуститесь.',
+      en: 'Bridge with flat feet, then raise the heels once your hips are down.',
+      nl: 'Maak de brug op platte voeten en hef je hielen pas als je heupen weer liggen.',
+      ru: 'Делайте мост на полной стопе, а пятки поднимайте, уже опустив таз.',
     },
     music: { style: 'march', bpm: 90 },
     movement: {
@@ -116,6 +121,36 @@ export const BRIDGES: ExerciseEntry[] = [
         at(9, bridgeOnDemiPointe, { hold: 0.5 }),
         at(11, highBridge, { hold: 1 }),
         at(15, heelsNearSeat, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        poster: 9,
+        keys: [
+          at(0, heelsNearSeat),
+          at(3, highBridge, { hold: 1 }),
+          at(7, heelsNearSeat, { hold: 0.5 }),
+          at(9, heelsRaisedHipsDown, { hold: 0.5 }),
+          at(11, heelsNearSeat, { hold: 0.5 }),
+          at(13, heelsRaisedHipsDown, { hold: 0.5 }),
+          at(15, heelsNearSeat, { hold: 1 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Lift your hips, and roll down. Now raise both heels and lower them, twice.',
+          nl: 'Til je heupen op en rol af. Hef nu je hielen en laat ze zakken, twee keer.',
+          ru: 'Поднимите таз и опуститесь. Теперь дважды поднимите и опустите пятки.',
+        },
+        {
+          en: 'One thing at a time: first the hips, then the heels.',
+          nl: 'Eén ding tegelijk: eerst je heupen, dan je hielen.',
+          ru: 'Всё по очереди: сначала таз, потом пятки.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -160,6 +195,7 @@ export const BRIDGES: ExerciseEntry[] = [
       counts: 16,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 125, pitch: 36 },
       poster: 4,
       keys: [
         at(0, lie.kneesBent),
@@ -169,6 +205,35 @@ export const BRIDGES: ExerciseEntry[] = [
         at(8, mirror(bridgeKneeUp)),
         at(10, lie.bridge, { hold: 1 }),
         at(14, lie.kneesBent, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        alternateView: 'feet',
+        keys: [
+          at(0, heelsNearSeat),
+          at(2, highBridge),
+          at(4, bridgeOneHeelUp),
+          at(6, highBridge),
+          at(8, mirror(bridgeOneHeelUp)),
+          at(10, highBridge, { hold: 1 }),
+          at(14, heelsNearSeat, { hold: 2 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Hips up. Peel the right heel off the floor, and lower it. Now the left. And roll down.',
+          nl: 'Heupen omhoog. Til je rechterhiel op en zet hem terug. Nu de linker. En rol af.',
+          ru: 'Таз вверх. Оторвите от пола правую пятку и опустите. Теперь левую. И лягте.',
+        },
+        {
+          en: 'All ten toes stay on the floor, so you always have two supports.',
+          nl: 'Al je tenen blijven op de vloer, dus je steunt steeds op twee voeten.',
+          ru: 'Носки остаются на полу, так что у вас всегда две опоры.',
+        },
+        'same',
       ],
     },
   },
@@ -210,9 +275,9 @@ export const BRIDGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Do the leg movement with your hips on the floor.',
-      nl: 'Doe de beenbeweging met je heupen op de vloer.',
-      ru: 'Выполняйте движение ногой, не поднимая таз.',
+      en: 'Bridge on both feet, then do the leg movement with your hips on the floor.',
+      nl: 'Maak de brug op twee voeten en doe de beenbeweging met je heupen op de vloer.',
+      ru: 'Делайте мост на двух ногах, а движение ногой — опустив таз на пол.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
@@ -220,6 +285,7 @@ export const BRIDGES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: 150, pitch: 24 },
       poster: 5,
       keys: [
         at(0, lie.kneesBent),
@@ -231,6 +297,46 @@ export const BRIDGES: ExerciseEntry[] = [
         through(11, bridgeKneeUp),
         at(12.5, lie.bridge),
         at(15, lie.kneesBent, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        poster: 8,
+        keys: [
+          at(0, lie.kneesBent),
+          at(2, lie.bridge, { hold: 0.5 }),
+          at(5, lie.kneesBent),
+          through(6.5, kneeUpHipsDown),
+          at(8, legUpHipsDown, { hold: 0.5 }),
+          at(10.5, { ...lie.kneesBent, rightLeg: createLeg({ flexion: 50, abduction: 1, turnout: 40 }) }),
+          at(12.5, legUpHipsDown),
+          through(14, kneeUpHipsDown),
+          at(15.5, lie.kneesBent, { hold: 0.5 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bridge up, and roll down. Right knee in, and unfold. Lower the leg, lift it, and fold.',
+          nl: 'Kom in de brug en rol af. Rechterknie in en strek uit. Been omlaag, weer op, en buig.',
+          ru: 'Мост, и лягте. Правое колено к себе, раскройте ногу. Опустите, поднимите, согните.',
+        },
+        {
+          en: 'Lower the leg only as far as the other knee.',
+          nl: 'Laat je been niet verder zakken dan je andere knie.',
+          ru: 'Опускайте ногу не ниже второго колена.',
+        },
+        {
+          en: 'Hips up and down again. Then the left leg unfolds, with your back at rest.',
+          nl: 'Heupen weer op en neer. Dan strekt links uit, terwijl je rug rust.',
+          ru: 'Снова таз вверх и вниз. Затем раскрывается левая нога, а спина отдыхает.',
+        },
+        {
+          en: 'The floor carries you, so the leg is free to dance.',
+          nl: 'De vloer draagt je, dus je been is vrij om te dansen.',
+          ru: 'Вас держит пол, и нога может танцевать свободно.',
+        },
       ],
     },
   },

@@ -1,15 +1,14 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, leg, through, type Pose } from '../../poses';
-import { createLeg, createSupinePose } from '../../poses/floorWork';
-import { createWorkingLegPose, supineCouDePied, supineFirst, supineRetire } from './poses';
+import { at, through, type Pose } from '../../poses';
+import { createLeg, VIEW_FROM_HEAD } from '../../poses/floorWork';
+import { createBracedSupinePose, createWorkingLegPose, supineCouDePied, supineFirst, supineRetire } from './poses';
 
-const legLong = createSupinePose(createLeg({ abduction: 2, floor: 'foot' }), leg.hooked);
-const toesDrawnIn = createSupinePose(
+const legLong = createBracedSupinePose(createLeg({ abduction: 2, floor: 'foot' }));
+const toesDrawnIn = createBracedSupinePose(
   createLeg({ flexion: 8, abduction: 2, knee: 85, turnout: 32, floor: 'foot' }),
-  leg.hooked,
 );
-const kneeDrawnIn = createSupinePose(createLeg({ flexion: 42, abduction: 4, knee: 115, turnout: 28 }), leg.hooked);
-const lowDevant = createSupinePose(createLeg({ flexion: 62, abduction: 2 }), leg.hooked);
+const kneeDrawnIn = createBracedSupinePose(createLeg({ flexion: 42, abduction: 4, knee: 115, turnout: 28 }));
+const lowDevant = createBracedSupinePose(createLeg({ flexion: 62, abduction: 2 }));
 
 function createDevantPose(flexion: number): Pose {
   return createWorkingLegPose(createLeg({ flexion }));
@@ -25,7 +24,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Développé lying down', nl: 'Développé op je rug', ru: 'Девлоппе лёжа на спине' },
     aliases: ['développé devant', 'barre au sol', 'девелопе', 'партер'],
-    termIds: ['developpe', 'turnout'],
+    termIds: ['developpe', 'devant'],
     setup: {
       en: 'Lie on your back, left foot flat, right leg long and turned out.',
       nl: 'Ga op je rug liggen, linkervoet plat, rechterbeen lang en uitgedraaid.',
@@ -64,6 +63,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'otherSide',
+      alternateView: VIEW_FROM_HEAD,
       poster: 4,
       keys: [at(0, legLong), through(1.25, toesDrawnIn), through(2.25, kneeDrawnIn), at(4, lowDevant, { hold: 1 })],
     },
@@ -77,7 +77,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Enveloppé lying down', nl: 'Enveloppé op je rug', ru: 'Анвелоппе лёжа на спине' },
     aliases: ['raccourci', 'reverse développé', 'barre au sol', 'анвлоппе', 'анвелопе'],
-    termIds: ['enveloppe', 'pointed-foot', 'first-position', 'turnout'],
+    termIds: ['enveloppe', 'retire', 'first-position'],
     setup: {
       en: 'Lie on your back in first position, with long, pointed feet.',
       nl: 'Ga op je rug liggen in de eerste positie, met lange, gestrekte voeten.',
@@ -106,22 +106,42 @@ export const EXTENSIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend the resting leg and lift only halfway.',
-      nl: 'Buig je rustende been en hef maar tot halverwege.',
-      ru: 'Вторую ногу согните, а рабочую поднимайте наполовину.',
+      en: 'Lift the leg only halfway, and bring the toes to your calf.',
+      nl: 'Hef je been maar tot halverwege en breng je tenen naar je kuit.',
+      ru: 'Поднимайте ногу лишь наполовину, а носок приводите к икре.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 56, pitch: 34 },
+      view: { yaw: 62, pitch: 38 },
+      alternateView: VIEW_FROM_HEAD,
       poster: 1.25,
       keys: [
         at(0, supineFirst),
         at(1.25, createDevantPose(85), { hold: 0.25 }),
         at(2.6, supineRetire, { hold: 0.2 }),
         through(3.45, supineCouDePied),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { legScale: 0.55, maxRetire: 0.5, maxTurnout: 40 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Raise the right leg halfway. Bring the toes to the left calf, and slide down.',
+          nl: 'Hef je rechterbeen tot halverwege. Breng je tenen naar je linkerkuit en glijd omlaag.',
+          ru: 'Поднимите правую ногу невысоко. Приведите носок к левой икре и скользите вниз.',
+        },
+        'same',
+        {
+          en: 'The left leg rises a little way, then folds in to the calf.',
+          nl: 'Je linkerbeen gaat een stukje omhoog, dan komt je voet naar je kuit.',
+          ru: 'Левая нога немного поднимается, затем носок приходит к икре.',
+        },
+        'same',
       ],
     },
   },
@@ -134,7 +154,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Grand battement lying down', nl: 'Grand battement op je rug', ru: 'Гран батман лёжа на спине' },
     aliases: ['grand battement devant', 'leg kicks', 'beenzwaai', 'гранд батман', 'махи ногой'],
-    termIds: ['grand-battement', 'turnout'],
+    termIds: ['grand-battement', 'devant'],
     setup: {
       en: 'Lie on your back, legs turned out, palms pressing the floor.',
       nl: 'Ga op je rug liggen, benen uitgedraaid, handpalmen stevig op de vloer.',
@@ -173,8 +193,36 @@ export const EXTENSIONS: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: 150, pitch: 18 },
       poster: 1,
       keys: [at(0, supineFirst), at(1, createDevantPose(102)), at(3, supineFirst, { hold: 1 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, legLong), at(1, lowDevant), at(3, legLong, { hold: 1 })] },
+      setup: {
+        en: 'Lie on your back, left knee bent, right leg long and turned out.',
+        nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen lang en uitgedraaid.',
+        ru: 'Лягте на спину. Левая нога согнута, правая вытянута выворотно.',
+      },
+      cues: [
+        {
+          en: 'Swing the right leg up, just past the other knee. Lower it slowly.',
+          nl: 'Zwaai je rechterbeen op, net voorbij je andere knie. Laat het rustig zakken.',
+          ru: 'Бросок правой ногой чуть выше второго колена. Опускайте медленно.',
+        },
+        {
+          en: 'The working knee stays straight, and your back stays quiet.',
+          nl: 'De knie van je zwaaibeen blijft gestrekt en je rug blijft stil.',
+          ru: 'Колено рабочей ноги натянуто, поясница неподвижна.',
+        },
+        {
+          en: 'Right foot flat, and the left leg swings. Lay the heel down softly.',
+          nl: 'Rechtervoet plat, en nu zwaait links. Leg je hiel zacht neer.',
+          ru: 'Правая стопа на полу, бросок делает левая. Кладите пятку мягко.',
+        },
+        'same',
+      ],
     },
   },
 ];

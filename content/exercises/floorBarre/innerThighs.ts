@@ -1,18 +1,37 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, at, leg, legs, lie, through, type Pose } from '../../poses';
-import { createLeg, createSupinePose } from '../../poses/floorWork';
+import { alternating, arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
+import { createLeg, createSupinePose, createTabletopLeg, OVERHEAD_VIEW, VIEW_FROM_HEAD } from '../../poses/floorWork';
 
 const topKneeForward = { ...leg.bent([-0.36, -0.15, 0.92], [-0.05, -1, -0.15]), floor: 'foot' } as const;
 const bottomLegDown: Pose = { ...lie.onSide, ...legs(topKneeForward, { ...leg.long, point: -0.6 }) };
 const bottomLegLifted: Pose = { ...bottomLegDown, leftLeg: { lift: 22, toward: -90, point: -0.6 } };
-const kneesApart = createSupinePose({ ...leg.bent([0.72, 0.05, 0.7], [0.05, -1, 0.05]), point: 0.8 });
-const verticalFifth = createSupinePose(
-  createLeg({ flexion: 89, abduction: -8 }),
-  createLeg({ flexion: 82, abduction: -8 }),
-);
+const topKneeLow: Pose = {
+  ...bottomLegDown,
+  rightLeg: { ...leg.bent([-0.28, -0.58, 0.76], [-0.2, -0.95, 0.1]), floor: 'foot' },
+};
+const kneesApart = createSupinePose(createTabletopLeg(44));
+const softKneesApart = createSupinePose(createLeg({ flexion: 84, abduction: 10, turnout: 40, knee: 20 }));
+const smallFrog: Pose = {
+  ...createSupportedStraddlePose(0),
+  ...legs(createLeg({ flexion: 62, abduction: -1, knee: 92, turnout: 38 })),
+};
+
+/** The legs are vertical, with the right one in front. */
+function createFifthPose(knee: number): Pose {
+  return createSupinePose(
+    createLeg({ flexion: 89, abduction: -8, knee }),
+    createLeg({ flexion: 82, abduction: -8, knee }),
+  );
+}
 
 function createStraddlePose(abduction: number, point = 1): Pose {
   return createSupinePose(createLeg({ flexion: 86, abduction, turnout: 40, point }));
+}
+
+/** `createStraddlePose` with soft knees and the hands supporting the thighs. */
+function createSupportedStraddlePose(abduction: number, point = 1): Pose {
+  const raisedLeg = createLeg({ flexion: 80, abduction, turnout: 25, knee: 22, point });
+  return { ...createSupinePose(raisedLeg), ...arms(arm.on('backOfThigh')) };
 }
 
 export const INNER_THIGHS: ExerciseEntry[] = [
@@ -53,18 +72,44 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift just clear of the floor and rest between lifts.',
-      nl: 'Kom net los van de vloer en rust tussendoor.',
-      ru: 'Едва отрывайте ногу от пола и отдыхайте между подъёмами.',
+      en: 'Draw the top knee up less, and lift just clear of the floor.',
+      nl: 'Trek je bovenste knie minder ver op en kom maar net los van de vloer.',
+      ru: 'Не подтягивайте верхнее колено высоко и едва отрывайте ногу от пола.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: 'side',
+      view: { yaw: 80, pitch: 22 },
+      alternateView: OVERHEAD_VIEW,
       poster: 2,
       keys: [at(0, bottomLegDown), at(1.5, bottomLegLifted, { hold: 1 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, topKneeLow),
+          at(1.5, { ...topKneeLow, leftLeg: { ...bottomLegLifted.leftLeg, lift: 13 } }, { hold: 0.5 }),
+          at(3.5, topKneeLow, { hold: 0.5 }),
+        ],
+      },
+      setup: {
+        en: 'Lie on your left side, with the right leg a little bent in front.',
+        nl: 'Ga op je linkerzij liggen en leg je rechterbeen licht gebogen voor je.',
+        ru: 'Лягте на левый бок, чуть согнутую правую ногу положите впереди.',
+      },
+      cues: [
+        {
+          en: 'Lift the straight bottom leg just off the floor. Lay it down, and let go.',
+          nl: 'Til je gestrekte onderste been net van de vloer. Leg het neer en ontspan.',
+          ru: 'Чуть приподнимите прямую нижнюю ногу. Положите и расслабьте.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -112,9 +157,10 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 142, pitch: 26 },
+      view: { yaw: 135, pitch: 8 },
+      alternateView: { yaw: 176, pitch: 50 },
       poster: 4,
-      keys: [at(0, createSupinePose(leg.tabletop)), at(4, kneesApart, { hold: 1 })],
+      keys: [at(0, createSupinePose(createTabletopLeg(-3))), at(4, kneesApart, { hold: 1 })],
     },
   },
   {
@@ -126,7 +172,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'The fan', nl: 'De waaier', ru: 'Веер' },
     aliases: ['straddle openings', 'écart', 'side split', 'разведение ног', 'поперечный шпагат'],
-    termIds: ['pointed-foot', 'turnout', 'flex'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'Lie on your back with both legs straight up and turned out.',
       nl: 'Ga op je rug liggen met beide benen recht omhoog en uitgedraaid.',
@@ -150,21 +196,51 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Soften the knees and open less widely.',
-      nl: 'Buig je knieën licht en open minder wijd.',
-      ru: 'Слегка согните колени и раскрывайте ноги не так широко.',
+      en: 'Soften the knees, support your thighs with your hands and open less widely.',
+      nl: 'Buig je knieën licht, steun je dijen met je handen en open minder wijd.',
+      ru: 'Слегка согните колени, придерживайте бёдра руками и раскрывайте ноги не так широко.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 158, pitch: 24 },
+      view: VIEW_FROM_HEAD,
+      alternateView: { yaw: 112, pitch: 14 },
       poster: 1.75,
       keys: [
         at(0, createStraddlePose(-2)),
         at(1.75, createStraddlePose(58)),
         at(2.25, createStraddlePose(58, -1)),
         at(3.6, createStraddlePose(-2, -1)),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, createSupportedStraddlePose(-2)),
+          at(1.75, createSupportedStraddlePose(24)),
+          at(2.25, createSupportedStraddlePose(24, -1)),
+          at(3.6, createSupportedStraddlePose(-2, -1)),
+        ],
+      },
+      setup: {
+        en: 'Lie on your back, legs up with soft knees, hands on your thighs.',
+        nl: 'Ga op je rug liggen, benen licht gebogen omhoog, handen aan je dijen.',
+        ru: 'Лягте на спину, поднимите чуть согнутые ноги, ладони на бёдрах.',
+      },
+      cues: [
+        {
+          en: 'Open to a narrow V with pointed feet. Flex, and bring the heels together.',
+          nl: 'Open tot een smalle V met gestrekte voeten. Flex, en breng je hielen samen.',
+          ru: 'Раскройте ноги нешироко, стопы натянуты. Стопы на себя, и соедините пятки.',
+        },
+        'same',
+        {
+          en: 'Let the thighs lean into your hands. Half a fan is plenty.',
+          nl: 'Laat je dijen in je handen leunen. Een halve waaier is ruim genoeg.',
+          ru: 'Пусть бёдра опираются на ладони. Половины веера вполне достаточно.',
+        },
       ],
     },
   },
@@ -177,7 +253,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Changements on the ceiling', nl: 'Changements tegen het plafond', ru: 'Шанжман лёжа на спине' },
     aliases: ['batterie', 'entrechat', 'beats', 'заноски', 'антраша'],
-    termIds: ['changement'],
+    termIds: ['changement', 'fifth-position'],
     setup: {
       en: 'Lie on your back, legs up and crossed, the right nearer to you.',
       nl: 'Ga op je rug liggen, benen omhoog en gekruist, rechts het dichtst bij je.',
@@ -201,17 +277,39 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands under your hips and cross at half the speed.',
-      nl: 'Leg je handen onder je billen en kruis half zo snel.',
-      ru: 'Подложите ладони под таз и меняйте ноги вдвое медленнее.',
+      en: 'Soften the knees and cross at half the speed.',
+      nl: 'Buig je knieën licht en kruis half zo snel.',
+      ru: 'Слегка согните колени и меняйте ноги вдвое медленнее.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 4,
       repeats: 12,
-      view: { yaw: 14, pitch: 24 },
+      view: { yaw: 172, pitch: 22 },
+      alternateView: { yaw: 105, pitch: 12 },
       poster: 0,
-      keys: alternating(2, [at(0, verticalFifth, { hold: 0.4 }), at(1.2, createStraddlePose(16))]),
+      keys: alternating(2, [at(0, createFifthPose(0), { hold: 0.4 }), at(1.2, createStraddlePose(16))]),
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        slowdown: 2,
+        keys: alternating(2, [at(0, createFifthPose(20), { hold: 0.4 }), at(1.2, softKneesApart)]),
+      },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Take your time, and leave the knees a little soft.',
+          nl: 'Neem de tijd en houd je knieën een beetje zacht.',
+          ru: 'Не торопитесь, колени пусть остаются чуть мягкими.',
+        },
+        {
+          en: 'Calm and even. Your legs are learning the pattern of the jump.',
+          nl: 'Rustig en gelijkmatig. Zo leren je benen het patroon van de sprong.',
+          ru: 'Спокойно и ровно. Так ноги запоминают рисунок прыжка.',
+        },
+      ],
     },
   },
   {
@@ -223,7 +321,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Frog into side split', nl: 'Van kikker naar split', ru: 'Из лягушки в поперечный шпагат' },
     aliases: ['double développé', 'grand écart', 'straddle', 'middle split'],
-    termIds: ['first-position'],
+    termIds: ['developpe', 'first-position'],
     setup: {
       en: 'Lie on your back and stretch both legs to the ceiling in first.',
       nl: 'Ga op je rug liggen en strek beide benen naar het plafond, in de eerste positie.',
@@ -252,21 +350,55 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Unfold into a narrow V, with your hands under your thighs.',
-      nl: 'Strek uit tot een smalle V, met je handen onder je dijen.',
-      ru: 'Раскрывайте ноги нешироко, поддерживая бёдра руками.',
+      en: 'Bend only a little and unfold into a narrow V, with your hands on your thighs.',
+      nl: 'Buig maar een beetje en strek uit tot een smalle V, met je handen aan je dijen.',
+      ru: 'Сгибайте ноги неглубоко и раскрывайте нешироко, придерживая бёдра руками.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 7,
-      view: { yaw: 162, pitch: 26 },
+      view: VIEW_FROM_HEAD,
+      alternateView: { yaw: 120, pitch: 40 },
       poster: 4,
       keys: [
         at(0, createStraddlePose(-2)),
-        through(1, createSupinePose(createLeg({ flexion: 76, abduction: 2, knee: 60, turnout: 52 }))),
-        at(2, createSupinePose(createLeg({ flexion: 62, abduction: 10, knee: 116, turnout: 62 }))),
+        through(1, createSupinePose(createLeg({ flexion: 76, abduction: -1, knee: 60, turnout: 52 }))),
+        at(2, createSupinePose(createLeg({ flexion: 62, abduction: 5, knee: 116, turnout: 62 }))),
         at(4, createStraddlePose(76), { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, createSupportedStraddlePose(-2)),
+          at(2, smallFrog),
+          at(4, createSupportedStraddlePose(24), { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Lie on your back, legs up with soft knees, and hold your thighs.',
+        nl: 'Ga op je rug liggen, til je licht gebogen benen op en houd je dijen vast.',
+        ru: 'Лягте на спину, поднимите мягкие в коленях ноги и возьмитесь за бёдра.',
+      },
+      cues: [
+        {
+          en: 'Bend into a small frog. Unfold to a narrow V. Stay, and bring the legs together.',
+          nl: 'Buig tot een kleine kikker. Strek uit tot een smalle V. Houd vast, en sluit je benen.',
+          ru: 'Согните ноги маленькой «лягушкой». Раскройте нешироко. Задержите и соедините.',
+        },
+        'same',
+        {
+          en: 'Your hands are there to stop the legs from opening too far.',
+          nl: 'Je handen zorgen dat je benen niet te ver opengaan.',
+          ru: 'Руки не дают ногам раскрыться слишком широко.',
+        },
+        {
+          en: 'Control comes first. The width will follow.',
+          nl: 'Eerst de controle. De wijdte komt later wel.',
+          ru: 'Сначала контроль, а ширина придёт потом.',
+        },
       ],
     },
   },

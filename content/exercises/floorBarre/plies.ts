@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, at, through } from '../../poses';
-import { createLeg, createSupinePose, VIEW_FROM_FEET } from '../../poses/floorWork';
+import { alternating, arm, arms, at, through, type Pose } from '../../poses';
+import { createLeg, createSupinePose, VIEW_FROM_HEAD } from '../../poses/floorWork';
 import { supineCouDePied, supineFirst, supineRetire } from './poses';
 
 const flexedFirst = createSupinePose(createLeg({ point: -0.8, floor: 'foot' }));
@@ -13,6 +13,12 @@ const verticalHalfPlie = createSupinePose(
 const verticalPlie = createSupinePose(createLeg({ flexion: 76, abduction: -1, knee: 100, turnout: 58, point: -1 }));
 const verticalReleve = createSupinePose(createLeg({ flexion: 85 }));
 
+/** The legs are less turned out and never quite straight, with the hands behind the thighs. */
+function createSupportedPliePose(knee: number, point = -0.8): Pose {
+  const raisedLeg = createLeg({ flexion: 84 - knee / 5, abduction: -2, turnout: 40, knee, point });
+  return { ...createSupinePose(raisedLeg), ...arms(arm.on('backOfThigh')) };
+}
+
 export const PLIES: ExerciseEntry[] = [
   {
     id: 'plie-on-the-back',
@@ -24,7 +30,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Plié lying down', nl: 'Plié op je rug', ru: 'Плие лёжа на спине' },
     aliases: ['barre au sol', 'frog slide', 'kikker', 'лягушка', 'партер'],
-    termIds: ['demi-plie', 'flex'],
+    termIds: ['demi-plie', 'first-position', 'flex'],
     setup: {
       en: 'Lie on your back, legs long, heels together, feet flexed in a V.',
       nl: 'Ga op je rug liggen, benen lang, hielen tegen elkaar, voeten geflext in een V.',
@@ -61,7 +67,8 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: VIEW_FROM_FEET,
+      view: { yaw: 20, pitch: 66 },
+      alternateView: { yaw: 84, pitch: 16 },
       poster: 2,
       keys: [
         at(0, flexedFirst),
@@ -82,7 +89,7 @@ export const PLIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Retiré lying down', nl: 'Retiré op je rug', ru: 'Ретире лёжа на спине' },
     aliases: ['passé', 'barre au sol', 'пассе', 'партер'],
-    termIds: ['retire', 'pointed-foot', 'turnout'],
+    termIds: ['retire', 'pointed-foot'],
     setup: {
       en: 'Lie on your back, legs long and turned out, toes pointed.',
       nl: 'Ga op je rug liggen, benen lang en uitgedraaid, voeten gestrekt.',
@@ -119,7 +126,8 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 8, pitch: 56 },
+      view: { yaw: 8, pitch: 70 },
+      alternateView: VIEW_FROM_HEAD,
       poster: 4,
       keys: alternating(8, [
         at(0, supineFirst),
@@ -162,15 +170,16 @@ export const PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Slide your hands under your hips and keep the knees soft.',
-      nl: 'Leg je handen onder je billen en houd je knieën iets gebogen.',
-      ru: 'Подложите ладони под таз и не выпрямляйте колени до конца.',
+      en: 'Hold behind your thighs, bend less and keep the knees soft.',
+      nl: 'Houd je dijen van achteren vast, buig minder diep en strek je knieën niet helemaal.',
+      ru: 'Придерживайте бёдра руками, сгибайте ноги меньше и не выпрямляйте до конца.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 156, pitch: 18 },
+      view: { yaw: 160, pitch: 18 },
+      alternateView: { yaw: 95, pitch: 10 },
       poster: 2,
       keys: [
         at(0, verticalFirst),
@@ -180,6 +189,36 @@ export const PLIES: ExerciseEntry[] = [
         at(4, verticalFirst),
         at(5, verticalReleve, { hold: 1.5 }),
         at(7.5, verticalFirst, { hold: 0.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, createSupportedPliePose(20)),
+          at(2, createSupportedPliePose(76)),
+          at(4, createSupportedPliePose(20)),
+          at(5, createSupportedPliePose(20, 1), { hold: 1.5 }),
+          at(7.5, createSupportedPliePose(20), { hold: 0.5 }),
+        ],
+      },
+      setup: {
+        en: 'On your back, legs up, heels together. Hold behind your thighs.',
+        nl: 'Op je rug, benen omhoog, hielen tegen elkaar. Pak je dijen van achteren vast.',
+        ru: 'Лягте на спину, ноги вверх, пятки вместе. Придерживайте бёдра сзади.',
+      },
+      cues: [
+        {
+          en: 'Bend the knees outwards. Press up until nearly straight. Point the feet, and flex.',
+          nl: 'Buig je knieën naar buiten. Duw omhoog tot bijna gestrekt. Strek je voeten, en flex.',
+          ru: 'Согните колени в стороны. Почти выпрямите ноги. Натяните стопы и сократите.',
+        },
+        'same',
+        {
+          en: 'Let your hands take some of the weight. Soft knees are welcome here.',
+          nl: 'Laat je handen een deel van het gewicht dragen. Zachte knieën mogen hier.',
+          ru: 'Пусть руки возьмут часть веса на себя. Мягкие колени здесь не ошибка.',
+        },
       ],
     },
   },

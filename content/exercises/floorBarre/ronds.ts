@@ -1,10 +1,18 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, lie, through, type Pose } from '../../poses';
-import { createLeg, createSupinePose } from '../../poses/floorWork';
-import { createSideLyingPose, createWorkingLegPose, supineCouDePied, supineFirst, supineRetire } from './poses';
+import { arm, arms, at, lie, through, type Pose } from '../../poses';
+import { createLeg, VIEW_FROM_HEAD } from '../../poses/floorWork';
+import {
+  createBracedSideLyingPose,
+  createBracedSupinePose,
+  createSideLyingPose,
+  createWorkingLegPose,
+  supineCouDePied,
+  supineFirst,
+  supineRetire,
+} from './poses';
 
 function createCirclePose(flexion: number, abduction: number): Pose {
-  return createSupinePose(createLeg({ flexion, abduction, turnout: 40 }), leg.hooked);
+  return createBracedSupinePose(createLeg({ flexion, abduction, turnout: 40 }));
 }
 
 function spreadArms(pose: Pose): Pose {
@@ -21,6 +29,7 @@ export const RONDS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Circles on the ceiling', nl: 'Cirkels op het plafond', ru: 'Круги ногой лёжа' },
     aliases: ['rond de jambe', 'single leg circles', 'beencirkels', 'ронд де жамб', 'рон де жамб'],
+    termIds: ['en-dehors'],
     setup: {
       en: 'Lie on your back, left knee bent, right leg up towards the ceiling.',
       nl: 'Ga op je rug liggen, linkerknie gebogen, rechterbeen naar het plafond.',
@@ -58,7 +67,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 18, pitch: 16 },
+      view: { yaw: 52, pitch: 46 },
+      alternateView: { yaw: -168, pitch: 10 },
       poster: 0.5,
       keys: [
         through(0, createCirclePose(78, 10)),
@@ -77,7 +87,7 @@ export const RONDS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Grand rond lying down', nl: 'Grand rond op je rug', ru: 'Гран ронд лёжа на спине' },
     aliases: ['grand rond de jambe en dehors', 'barre au sol', 'гран ронд де жамб', 'гранд рон де жамб'],
-    termIds: ['grand-rond-de-jambe', 'first-position'],
+    termIds: ['grand-rond-de-jambe', 'developpe', 'first-position'],
     setup: {
       en: 'Lie on your back in first position, arms wide on the floor.',
       nl: 'Ga op je rug liggen in de eerste positie, armen wijd op de vloer.',
@@ -115,7 +125,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 20, pitch: 36 },
+      view: { yaw: 22, pitch: 46 },
+      alternateView: VIEW_FROM_HEAD,
       poster: 2.75,
       keys: [
         at(0, spreadArms(supineFirst)),
@@ -124,6 +135,45 @@ export const RONDS: ExerciseEntry[] = [
         at(1.6, spreadArms(createWorkingLegPose(createLeg({ flexion: 105 }))), { hold: 0.2 }),
         through(2.75, spreadArms(createWorkingLegPose({ lift: 92, toward: 70, turnout: 95, point: 1 }))),
         through(3.35, spreadArms(createWorkingLegPose({ lift: 45, toward: 76, turnout: 72, point: 1 }))),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 50, pitch: 40 },
+        keys: [
+          at(0, spreadArms(createBracedSupinePose(createLeg({ abduction: 2, turnout: 40, floor: 'foot' })))),
+          through(
+            0.85,
+            spreadArms(createBracedSupinePose(createLeg({ flexion: 42, abduction: 4, knee: 110, turnout: 25 }))),
+          ),
+          at(1.6, spreadArms(createCirclePose(76, 2)), { hold: 0.2 }),
+          through(2.6, spreadArms(createCirclePose(54, 36))),
+          through(3.3, spreadArms(createCirclePose(20, 24))),
+        ],
+      },
+      setup: {
+        en: 'Lie on your back, left knee bent, right leg long, arms wide.',
+        nl: 'Ga op je rug liggen, linkerknie gebogen, rechts lang, armen wijd.',
+        ru: 'Лягте на спину, левую ногу согните, руки в стороны.',
+      },
+      cues: [
+        {
+          en: 'Right knee in, and unfold upwards. Open halfway to the side, and circle down.',
+          nl: 'Rechterknie in en strek omhoog. Open tot halverwege opzij en cirkel omlaag.',
+          ru: 'Правое колено к себе, раскройте ногу вверх. Немного в сторону, и по дуге вниз.',
+        },
+        'same',
+        {
+          en: 'Right foot flat. Unfold the left, and carry it only halfway out.',
+          nl: 'Rechtervoet plat. Strek links omhoog en open maar tot halverwege.',
+          ru: 'Правая стопа на полу. Раскройте левую и отводите лишь наполовину.',
+        },
+        {
+          en: 'The right size is the one that leaves your pelvis still.',
+          nl: 'De cirkel is groot genoeg zolang je bekken stil blijft liggen.',
+          ru: 'Хорош тот круг, при котором таз остаётся неподвижным.',
+        },
       ],
     },
   },
@@ -174,7 +224,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 52, pitch: 26 },
+      view: { yaw: 80, pitch: 42 },
+      alternateView: { yaw: -165, pitch: 20 },
       poster: 5,
       keys: [
         at(0, lie.onSide),
@@ -182,6 +233,37 @@ export const RONDS: ExerciseEntry[] = [
         through(3.75, createSideLyingPose({ lift: 92, toward: 76, turnout: 80, point: 1 })),
         through(5, createSideLyingPose({ lift: 62, toward: 125, turnout: 55, point: 1 })),
         through(6.25, createSideLyingPose(createLeg({ flexion: -36, abduction: 6, turnout: 35 }))),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, createBracedSideLyingPose(createLeg({ abduction: -5, turnout: 25 }))),
+          through(2, createBracedSideLyingPose(createLeg({ flexion: 42, abduction: 8, turnout: 35 }))),
+          through(3.75, createBracedSideLyingPose(createLeg({ flexion: 16, abduction: 38, turnout: 40 }))),
+          through(5, createBracedSideLyingPose(createLeg({ flexion: -10, abduction: 28, turnout: 35 }))),
+          through(6.25, createBracedSideLyingPose(createLeg({ flexion: -18, abduction: 8, turnout: 25 }))),
+        ],
+      },
+      setup: {
+        en: 'Lie on your left side, bottom knee bent, right hand on the floor.',
+        nl: 'Ga op je linkerzij liggen, onderste knie gebogen, hand op de vloer.',
+        ru: 'Лягте на левый бок, нижняя нога согнута, ладонь на полу.',
+      },
+      cues: [
+        {
+          en: 'Draw a small circle with the top leg: forward, up, a little behind, and close.',
+          nl: 'Teken een kleine cirkel met je bovenste been: voor, omhoog, iets naar achter, en sluit.',
+          ru: 'Нарисуйте верхней ногой небольшой круг: вперёд, вверх, чуть назад, и закройте.',
+        },
+        'same',
+        {
+          en: 'Front, side and back, keeping it low and round.',
+          nl: 'Voor, opzij en achter. Houd de cirkel laag en rond.',
+          ru: 'Вперёд, в сторону, назад. Круг невысокий и ровный.',
+        },
+        'same',
       ],
     },
   },

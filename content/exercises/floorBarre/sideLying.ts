@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, at, leg, lie, through, type Pose } from '../../poses';
-import { createLeg } from '../../poses/floorWork';
-import { createSideLyingPose } from './poses';
+import { createLeg, OVERHEAD_VIEW } from '../../poses/floorWork';
+import { createBracedSideLyingPose, createSideLyingPose } from './poses';
 
 function createLiftPose(lift: number, point: number): Pose {
   return createSideLyingPose({ lift, toward: 85, turnout: 40, point });
@@ -9,6 +9,10 @@ function createLiftPose(lift: number, point: number): Pose {
 
 function createBattementPose(lift: number): Pose {
   return { ...lie.onElbow, rightArm: arm.overhead, rightLeg: { lift, toward: 78, turnout: 70, point: 1 } };
+}
+
+function createLowBattementPose(lift: number): Pose {
+  return createBracedSideLyingPose({ lift, toward: 82, turnout: 40, point: 1 });
 }
 
 export const SIDE_LYING: ExerciseEntry[] = [
@@ -61,6 +65,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: 'side',
+      alternateView: OVERHEAD_VIEW,
       poster: 1.5,
       keys: [
         at(0, createLiftPose(-6, 1)),
@@ -117,7 +122,8 @@ export const SIDE_LYING: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 50, pitch: 42 },
+      view: { yaw: 76, pitch: 56 },
+      alternateView: { yaw: -165, pitch: 20 },
       poster: 0.6,
       keys: [
         through(0, createSideLyingPose(createLeg({ flexion: 8, abduction: 4, turnout: 5, point: 0.3 }))),
@@ -135,7 +141,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Side-lying développé', nl: 'Développé in zijlig', ru: 'Девлоппе лёжа на боку' },
     aliases: ['développé à la seconde', 'barre au sol', 'девелопе в сторону'],
-    termIds: ['developpe', 'retire', 'turnout'],
+    termIds: ['developpe', 'retire', 'a-la-seconde'],
     setup: {
       en: 'Lie on your left side, legs long, the top one turned out.',
       nl: 'Ga op je linkerzij liggen, benen lang, het bovenste uitgedraaid.',
@@ -164,9 +170,9 @@ export const SIDE_LYING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Unfold on a low diagonal, with the bottom knee bent.',
-      nl: 'Strek laag en schuin uit, met je onderste knie gebogen.',
-      ru: 'Согните нижнюю ногу, а верхнюю раскрывайте невысоко.',
+      en: 'Draw the toes only to the calf, and unfold on a low diagonal.',
+      nl: 'Schuif je tenen maar tot je kuit en strek laag en schuin uit.',
+      ru: 'Ведите носок только до икры и раскрывайте ногу невысоко.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -174,6 +180,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: 130, pitch: 14 },
       poster: 3.25,
       keys: [
         at(0, createLiftPose(-6, 1)),
@@ -181,6 +188,38 @@ export const SIDE_LYING: ExerciseEntry[] = [
         at(2, createSideLyingPose(leg.retire('side'))),
         through(3.25, createSideLyingPose({ lift: 92, toward: 72, turnout: 72, knee: 75, point: 1 })),
         at(4.5, createSideLyingPose(leg.extended('side', 86)), { hold: 0.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        poster: 4.5,
+        keys: [
+          at(0, createLiftPose(-6, 1)),
+          through(1, createSideLyingPose(leg.couDePied('side'))),
+          at(2, createSideLyingPose(leg.toeAt(0.35, 'side'))),
+          through(3.25, createSideLyingPose({ lift: 50, toward: 66, turnout: 55, knee: 55, point: 1 })),
+          at(4.5, createSideLyingPose(leg.extended('side', 42)), { hold: 0.5 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Draw the toes up to the calf. Unfold on a low diagonal, and lower a long leg.',
+          nl: 'Schuif je voet tot je kuit. Strek laag en schuin uit en laat je been gestrekt zakken.',
+          ru: 'Проведите носок до икры. Раскройте ногу невысоко и опустите прямой.',
+        },
+        'same',
+        {
+          en: 'Fold, and unfold low. Your hips stay one above the other.',
+          nl: 'Buig, en strek laag uit. Je heupen blijven boven elkaar.',
+          ru: 'Согните и невысоко раскройте. Таз не откатывается назад.',
+        },
+        {
+          en: 'Low and smooth is a real développé too.',
+          nl: 'Laag en vloeiend is ook een echte développé.',
+          ru: 'Невысокое и плавное девлоппе — тоже настоящее.',
+        },
       ],
     },
   },
@@ -197,7 +236,7 @@ export const SIDE_LYING: ExerciseEntry[] = [
       ru: 'Гран батман с опорой на локоть',
     },
     aliases: ['grand battement à la seconde', 'side kicks', 'гранд батман', 'махи в сторону'],
-    termIds: ['grand-battement'],
+    termIds: ['grand-battement', 'a-la-seconde'],
     setup: {
       en: 'Lie on your left side, up on the forearm, right arm overhead.',
       nl: 'Ga op je linkerzij liggen, steun op je onderarm, rechterarm boven je hoofd.',
@@ -226,23 +265,60 @@ export const SIDE_LYING: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lie all the way down and keep both kicks low.',
-      nl: 'Ga helemaal liggen en houd beide zwaaien laag.',
-      ru: 'Лягте на бок полностью и делайте оба броска невысоко.',
+      en: 'Lie all the way down, bend the bottom knee and keep both kicks low.',
+      nl: 'Ga helemaal liggen, buig je onderste knie en houd beide zwaaien laag.',
+      ru: 'Лягте на бок полностью, согните нижнюю ногу и делайте оба броска невысоко.',
     },
     music: { style: 'march', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: 'side',
+      view: { yaw: 68, pitch: 12 },
+      alternateView: { yaw: 130, pitch: 14 },
       poster: 5,
       keys: [
-        at(0, createBattementPose(-5)),
+        at(0, createBattementPose(-8)),
         at(1, createBattementPose(35)),
-        at(2, createBattementPose(-5), { hold: 2 }),
+        at(2, createBattementPose(-8), { hold: 2 }),
         at(5, createBattementPose(88)),
-        at(7, createBattementPose(-5), { hold: 1 }),
+        at(7, createBattementPose(-8), { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 80, pitch: 28 },
+        keys: [
+          at(0, createLowBattementPose(-5)),
+          at(1, createLowBattementPose(18)),
+          at(2, createLowBattementPose(-5), { hold: 2 }),
+          at(5, createLowBattementPose(44)),
+          at(7, createLowBattementPose(-5), { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Lie on your left side, head on your arm, bottom knee bent.',
+        nl: 'Ga op je linkerzij liggen, hoofd op je arm, onderste knie gebogen.',
+        ru: 'Лягте на левый бок, голова на руке, нижняя нога согнута.',
+      },
+      cues: [
+        {
+          en: 'One tiny kick, and close. One a little higher, and lower with control.',
+          nl: 'Eén heel kleine zwaai, en sluit. Eén iets hoger, en beheerst omlaag.',
+          ru: 'Совсем маленький бросок, закройте. Чуть повыше, и плавно вниз.',
+        },
+        {
+          en: 'Steady yourself with the front hand, so that you do not roll.',
+          nl: 'Steun met je hand voor je op de vloer, zodat je niet wegrolt.',
+          ru: 'Придерживайтесь ладонью за пол, чтобы не заваливаться.',
+        },
+        {
+          en: 'Small, then bigger, with a straight knee and a pointed foot.',
+          nl: 'Klein, dan groter, met een gestrekte knie en voet.',
+          ru: 'Поменьше, потом побольше. Колено и стопа натянуты.',
+        },
+        'same',
       ],
     },
   },

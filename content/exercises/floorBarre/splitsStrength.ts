@@ -21,9 +21,34 @@ const lungeKneeStraight: Pose = {
   pelvis: { forward: 56 },
 };
 const halfSplitPointed: Pose = { ...kneel.halfSplit, rightLeg: { ...kneel.halfSplit.rightLeg, turnout: 20, point: 1 } };
+const narrowStraddle: Pose = {
+  ...sit.straddle(52),
+  ...arms(arm.fingertipsBeside),
+  pelvis: { forward: -10 },
+  lowerBack: { forward: 4 },
+};
+const leftKneeHeld: Pose = {
+  ...seatedFirst,
+  ...legs({ ...leg.along(), turnout: 20, point: 1 }, { lift: 138, toward: 4, knee: 104, floor: 'sole' }),
+  ...arms(arm.on('knee', 'left')),
+  pelvis: { forward: -18 },
+  lowerBack: { forward: 8 },
+};
 
 function createHeldThighPose(knee: number, point: number): Pose {
   return { ...lie.kneesBent, ...arms(arm.on('backOfThigh', 'right')), rightLeg: { lift: 94, knee, point } };
+}
+
+/** A short standing lunge, with the right foot in front and the left heel raised. */
+function createStandingLungePose(backKnee: number, backHeel: number): Pose {
+  return {
+    ...legs(
+      { ...leg.standingParallel(0.09, 0.24), knee: 28, isKneeFree: true },
+      { ...leg.standingParallel(0.09, -0.28), knee: backKnee, heel: backHeel },
+    ),
+    ...arms(arm.onHip),
+    weightOnRight: 0.62,
+  };
 }
 
 const heelRaised = createHeldThighPose(14, -1);
@@ -38,6 +63,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Heel up, hands off', nl: 'Been omhoog, handen los', ru: 'Удержание ноги без рук' },
     aliases: ['active hamstring stretch', 'front split', 'spagaat', 'подготовка к шпагату'],
+    termIds: ['flex'],
     setup: {
       en: 'Lie on your back, knees bent, and hold behind the right thigh.',
       nl: 'Ga op je rug liggen, knieën gebogen, en pak je rechterdij van achteren vast.',
@@ -76,6 +102,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -140, pitch: 32 },
       poster: 2.5,
       keys: [
         at(0, createHeldThighPose(110, 0.6)),
@@ -126,6 +153,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       view: { yaw: 66, pitch: 12 },
+      alternateView: { yaw: 24, pitch: 22 },
       poster: 2,
       keys: alternating(4, [
         at(0, seatedFirst),
@@ -165,20 +193,45 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Narrow the legs and put your hands on the floor behind you.',
-      nl: 'Spreid minder wijd en zet je handen achter je op de vloer.',
-      ru: 'Сведите ноги поуже и поставьте ладони на пол за спиной.',
+      en: 'Narrow the legs and steady yourself with your fingertips on the floor.',
+      nl: 'Spreid minder wijd en steun met je vingertoppen op de vloer.',
+      ru: 'Сведите ноги поуже и придерживайтесь пальцами за пол.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 5,
       view: 'front',
+      alternateView: { yaw: 90, pitch: 10 },
       poster: 2,
       keys: alternating(4, [
         at(0, seatedStraddle),
         at(1.25, { ...seatedStraddle, rightLeg: { lift: 108, toward: 50, turnout: 65, point: 1 } }, { hold: 1.25 }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 0, pitch: 24 },
+        keys: alternating(4, [
+          at(0, narrowStraddle),
+          at(1.25, { ...narrowStraddle, rightLeg: { lift: 102, toward: 26, turnout: 36, point: 1 } }, { hold: 0.75 }),
+        ]),
+      },
+      setup: {
+        en: 'Sit with your legs in a narrow V, fingertips on the floor beside you.',
+        nl: 'Zit met je benen in een smalle V, vingertoppen naast je op de vloer.',
+        ru: 'Сядьте, ноги нешироко врозь, пальцы рук на полу по бокам.',
+      },
+      cues: [
+        {
+          en: 'Lift the right leg just a little, and lay it down. Over to the left.',
+          nl: 'Til je rechterbeen een klein stukje op en leg het neer. Door naar links.',
+          ru: 'Чуть приподнимите правую ногу и положите. То же левой.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -222,9 +275,9 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Shorten the lunge and rest the knee on a cushion each time.',
-      nl: 'Maak de uitval korter en laat je knie steeds op een kussen rusten.',
-      ru: 'Сделайте выпад короче и каждый раз опускайте колено на подушку.',
+      en: 'Stand in a short lunge with a hand on a chair, and straighten the back knee there.',
+      nl: 'Sta in een korte uitval met een hand op een stoel en strek zo je achterste knie.',
+      ru: 'Встаньте в короткий выпад, держась за стул, и выпрямляйте заднее колено стоя.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -232,8 +285,33 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       repeats: 4,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: 36, pitch: 16 },
       poster: 2,
       keys: [at(0, lungeKneeDown), at(1.5, lungeKneeStraight, { hold: 1 })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'standing',
+      movement: {
+        barre: { grip: 'oneHand', hand: 'right' },
+        alternateView: { yaw: 36 },
+        keys: [at(0, createStandingLungePose(34, 37)), at(1.5, createStandingLungePose(0, 22), { hold: 1 })],
+      },
+      setup: {
+        en: 'Right hand on a chair or wall. Step the left foot back, heel up, knees soft.',
+        nl: 'Rechterhand aan een stoel of muur. Stap links naar achter, hiel omhoog.',
+        ru: 'Правая рука на стуле или стене. Левая нога сзади на полупальцах, колени мягкие.',
+      },
+      cues: [
+        'same',
+        {
+          en: 'Stay upright, with your tailbone pointing down.',
+          nl: 'Blijf rechtop, met je stuitje naar de vloer.',
+          ru: 'Корпус прямой, копчик смотрит в пол.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -273,20 +351,46 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bring your chest higher, with one hand on a chair.',
-      nl: 'Kom hoger met je borst, met één hand op een stoel.',
-      ru: 'Поднимите корпус выше и обопритесь рукой о стул.',
+      en: 'Sit on the floor, hold the bent knee and lift the straight leg from there.',
+      nl: 'Ga op de vloer zitten, houd je gebogen knie vast en til zo je gestrekte been op.',
+      ru: 'Сядьте на пол, держитесь за согнутое колено и поднимайте прямую ногу сидя.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
       counts: 4,
       repeats: 4,
       twoSided: true,
-      view: 'side',
+      view: 'otherSide',
+      alternateView: { yaw: -38, pitch: 16 },
       poster: 2,
       keys: [
         at(0, halfSplitPointed, { hold: 0.5 }),
         at(1.5, { ...halfSplitPointed, rightLeg: { lift: 74, turnout: 25, point: 1 } }, { hold: 1.25 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        keys: [
+          at(0, leftKneeHeld, { hold: 0.5 }),
+          at(1.5, { ...leftKneeHeld, rightLeg: { lift: 104, turnout: 25, point: 1 } }, { hold: 1.25 }),
+        ],
+      },
+      setup: {
+        en: 'Sit with the right leg long. Bend the left knee and hold on to it.',
+        nl: 'Zit met je rechterbeen gestrekt. Buig je linkerknie en houd hem vast.',
+        ru: 'Сядьте, вытянув правую ногу. Левую согните и возьмитесь за колено.',
+      },
+      cues: [
+        'same',
+        {
+          en: 'Use your arms to sit tall, and do not rock back.',
+          nl: 'Gebruik je armen om rechtop te blijven en schommel niet naar achter.',
+          ru: 'Помогайте себе руками сидеть прямо и не откидывайтесь назад.',
+        },
+        'same',
+        'same',
       ],
     },
   },

@@ -1,16 +1,16 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, at, leg, lie, type Pose } from '../../poses';
-import { createLeg, createSupinePose } from '../../poses/floorWork';
+import { createLeg, createSupinePose, OVERHEAD_VIEW } from '../../poses/floorWork';
+import { createBracedSupinePose } from './poses';
 
 const kneesUp = createSupinePose(leg.hooked);
-const kneeOpen = createSupinePose(
-  createLeg({ abduction: 0, knee: 108, turnout: 52, point: 0.7, floor: 'foot' }),
-  leg.hooked,
-);
+const kneeOpen = createBracedSupinePose(createLeg({ abduction: 0, knee: 108, turnout: 52, point: 0.7, floor: 'foot' }));
 const clamExtended: Pose = { ...lie.clam, rightLeg: createLeg({ flexion: 38, abduction: 42, turnout: 45 }) };
+const clamHalfExtended: Pose = { ...lie.clam, rightLeg: { ...lie.clam.rightLeg, knee: 44, point: 1 } };
 
 function createFlexedLiftPose(flexion: number, turnout: number): Pose {
-  return createSupinePose(createLeg({ flexion, abduction: 2, turnout, point: -1 }), leg.hooked);
+  const floor = flexion === 0 ? 'foot' : undefined;
+  return createBracedSupinePose(createLeg({ flexion, abduction: 7, turnout, point: -1, floor }));
 }
 
 export const TURNOUT: ExerciseEntry[] = [
@@ -61,7 +61,8 @@ export const TURNOUT: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 8, pitch: 52 },
+      view: { yaw: 48, pitch: 62 },
+      alternateView: { yaw: 172, pitch: 26 },
       poster: 1,
       keys: alternating(2, [at(0, kneesUp), at(1, kneeOpen)]),
     },
@@ -76,7 +77,7 @@ export const TURNOUT: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'The clam', nl: 'De schelp', ru: 'Ракушка' },
     aliases: ['clamshell', 'turnout', 'oester', 'выворотность'],
-    termIds: ['first-position'],
+    termIds: ['turnout'],
     setup: {
       en: 'Lie on your left side, head on your arm, knees bent.',
       nl: 'Ga op je linkerzij liggen, hoofd op je arm, knieën gebogen.',
@@ -105,9 +106,9 @@ export const TURNOUT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put a pillow under your head and open just a little.',
-      nl: 'Leg een kussen onder je hoofd en open maar een klein stukje.',
-      ru: 'Подложите под голову подушку и раскрывайте колено совсем немного.',
+      en: "Open the knee only a hand's width, and rest between lifts.",
+      nl: 'Open je knie maar een handbreedte en rust tussendoor.',
+      ru: 'Раскрывайте колено лишь на ширину ладони и отдыхайте между повторами.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -115,6 +116,7 @@ export const TURNOUT: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: { yaw: 62, pitch: 14 },
+      alternateView: OVERHEAD_VIEW,
       poster: 0.8,
       keys: [at(0, lie.onSideKneesBent), at(0.8, lie.clam, { hold: 0.2 })],
     },
@@ -166,7 +168,8 @@ export const TURNOUT: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -56, pitch: 18 },
+      view: { yaw: -160, pitch: 34 },
+      alternateView: 'otherSide',
       poster: 4,
       keys: [
         at(0, createFlexedLiftPose(0, 0)),
@@ -185,6 +188,7 @@ export const TURNOUT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Clam and unfold', nl: 'Schelp met uitstrekken', ru: 'Ракушка с выпрямлением ноги' },
     aliases: ['clam kick', 'clamshell', 'développé'],
+    termIds: ['turnout'],
     setup: {
       en: 'Lie on your left side with your knees drawn up in front of you.',
       nl: 'Ga op je linkerzij liggen en trek je knieën wat op.',
@@ -213,18 +217,40 @@ export const TURNOUT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Straighten the knee only halfway.',
-      nl: 'Strek je knie maar half.',
-      ru: 'Разгибайте колено только наполовину.',
+      en: 'Keep the leg low and straighten the knee only halfway.',
+      nl: 'Houd je been laag en strek je knie maar half.',
+      ru: 'Держите ногу невысоко и разгибайте колено только наполовину.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 70, pitch: 14 },
+      view: { yaw: 92, pitch: 18 },
+      alternateView: OVERHEAD_VIEW,
       poster: 4,
       keys: [at(0, lie.onSideKneesBent), at(2, lie.clam), at(3.5, clamExtended, { hold: 1 }), at(6, lie.clam)],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [at(0, lie.onSideKneesBent), at(2, lie.clam), at(3.5, clamHalfExtended, { hold: 1 }), at(6, lie.clam)],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Open the top knee. Unfold the leg halfway. Foot back to foot, and close.',
+          nl: 'Open je bovenste knie. Strek je been half. Voet terug op voet, en sluit.',
+          ru: 'Раскройте колено. Разогните ногу наполовину. Стопа к стопе, и закройте.',
+        },
+        'same',
+        {
+          en: 'Knee first, then the toes. The leg stays low and a little bent.',
+          nl: 'Eerst de knie, dan de tenen. Je been blijft laag en licht gebogen.',
+          ru: 'Сначала колено, потом носок. Нога невысоко и чуть согнута.',
+        },
+        'same',
+      ],
     },
   },
 ];
