@@ -1,23 +1,26 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, leg, mirror, stand, through } from '../../poses';
+import { arm, at, leg, mirror, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
   applyPlie,
   applyRise,
+  BENT_KNEE_VIEW,
   createDegage,
   createExtension,
   createTendu,
-  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsLowSide,
   fifthArmsSide,
   fifthBehindArmsLowSide,
   fifthBehindArmsSide,
   headRight,
+  STRAIGHT_LEG_VIEW,
 } from './poses';
 
 const fifthHandsOnHips = applyArms(stand.fifth, arm.onHip);
 const fifthAllongeLow = applyArms(stand.fifth, arm.allongeLow);
+const frontArc: Pose = { ...fifthAllongeLow, rightLeg: leg.extended(32, 42) };
+const backArc: Pose = { ...fifthAllongeLow, rightLeg: leg.extended(130, 38) };
 
 export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
   {
@@ -26,14 +29,14 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     phase: 'degage',
     position: 'standing',
     bodyParts: ['feet', 'legs'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Dégagé with a flexed foot', nl: 'Dégagé met flex', ru: 'Жете с сокращением стопы' },
     aliases: ['battement dégagé', 'battement jeté', 'flex and point', 'дегаже', 'флекс'],
     termIds: ['degage', 'flex', 'fifth-position'],
     setup: {
-      en: 'Fifth position, right foot in front, hands at your waist.',
-      nl: 'Vijfde positie, rechtervoet voor, handen in je zij.',
-      ru: 'Пятая позиция, правая впереди, руки на поясе.',
+      en: 'Fifth, right foot in front. Rest your left hand on a chair or wall.',
+      nl: 'Vijfde positie, rechtervoet voor. Steun met links op een stoel of de muur.',
+      ru: 'Пятая позиция, правая впереди. Левая рука на стуле или на стене.',
     },
     cues: [
       {
@@ -58,18 +61,19 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close in first, and steady yourself on a chair.',
-      nl: 'Sluit in de eerste en zoek steun bij een stoel.',
-      ru: 'Закрывайте ногу в первую позицию и придерживайтесь за стул.',
+      en: 'Close in first, and go at half the speed.',
+      nl: 'Sluit in de eerste en ga half zo snel.',
+      ru: 'Закрывайте ногу в первую позицию и двигайтесь вдвое медленнее.',
     },
     music: { style: 'polka', bpm: 120 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
-      poster: 4,
       alternateView: 'feet',
+      poster: 4,
       keys: [
         at(0, fifthHandsOnHips, { hold: 1 }),
         at(2, createDegage(fifthHandsOnHips, 'side'), { hold: 1 }),
@@ -81,6 +85,29 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
         at(14, createDegage(fifthHandsOnHips, 'side'), { hold: 1 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'first', slowdown: 2 },
+      setup: {
+        en: 'Heels together in first. Rest your left hand on a chair or wall.',
+        nl: 'Hielen tegen elkaar in de eerste. Steun met links op een stoel of de muur.',
+        ru: 'Первая позиция, пятки вместе. Левая рука на стуле или на стене.',
+      },
+      cues: [
+        {
+          en: 'Brush the right foot side. Flex it slowly, point, and close in first.',
+          nl: 'Veeg rechts opzij. Trek je voet rustig op, strek, en sluit in de eerste.',
+          ru: 'Правая в сторону. Не спеша стопу на себя, вытяните и закройте в первую.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Slow and complete. This is how ankles grow strong.',
+          nl: 'Langzaam en helemaal. Zo worden je enkels sterk.',
+          ru: 'Медленно и до конца. Так и крепнет голеностоп.',
+        },
+      ],
+    },
   },
   {
     id: 'degage-en-croix-from-fifth',
@@ -88,14 +115,14 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     phase: 'degage',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'hips'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Dégagé en croix', nl: 'Dégagé en croix', ru: 'Батман жете крестом' },
     aliases: ['battement jeté en croix', 'battement glissé', 'дегаже крестом'],
     termIds: ['degage', 'demi-plie', 'en-croix', 'fifth-position'],
     setup: {
-      en: 'Fifth, right foot in front. Open the arms and lengthen the neck.',
-      nl: 'Rechts voor in de vijfde. Open je armen en maak je nek lang.',
-      ru: 'Правая впереди в пятой позиции. Раскройте руки, шея длинная.',
+      en: 'Fifth, right foot in front. Left hand on a chair or wall, and open the right arm.',
+      nl: 'Rechts voor in de vijfde. Linkerhand aan stoel of muur, en open je rechterarm.',
+      ru: 'Правая впереди в пятой. Левая рука на стуле или стене, правую раскройте.',
     },
     cues: [
       {
@@ -120,16 +147,18 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Use third position and a hand on a chair.',
-      nl: 'Neem de derde positie en leg een hand op een stoel.',
-      ru: 'Работайте из третьей позиции, положив руку на стул.',
+      en: 'Work from third, keep the leg lower and leave out the plié.',
+      nl: 'Werk vanuit de derde, houd je been lager en laat de plié weg.',
+      ru: 'Работайте из третьей позиции, бросайте ниже и обойдитесь без плие.',
     },
     music: { style: 'polka', bpm: 120 },
     movement: {
       counts: 16,
       repeats: 3,
       twoSided: true,
-      view: EN_CROIX_VIEW,
+      barre: 'oneHand',
+      view: BENT_KNEE_VIEW,
+      alternateView: 'otherSide',
       poster: 5.5,
       keys: [
         at(0, fifthArmsSide),
@@ -144,6 +173,25 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
         at(15, { ...fifthArmsSide, plie: 48 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxLegHeight: 35, everyPose: { plie: 0 } },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, and open the right arm.',
+        nl: 'Rechts voor in de derde. Linkerhand aan stoel of muur, en open je rechterarm.',
+        ru: 'Правая впереди в третьей. Левая рука на стуле или стене, правую раскройте.',
+      },
+      cues: [
+        {
+          en: 'A low brush front, and close. Side, close behind. Back and close. Side, and close in front.',
+          nl: 'Laag naar voren en sluit. Opzij, sluit achter. Achter en sluit. Opzij, en sluit voor.',
+          ru: 'Низкий бросок вперёд, в позицию. В сторону, закройте назад. Назад, в позицию. В сторону, закройте вперёд.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'degage-piques-round-the-leg',
@@ -151,14 +199,14 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     phase: 'degage',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Piqués en rond', nl: 'Piqués en rond', ru: 'Пике по кругу' },
     aliases: ['battement piqué en rond', 'battement jeté pointé', 'пуанте по кругу'],
-    termIds: ['battement-pique', 'fifth-position', 'standing-leg'],
+    termIds: ['degage', 'battement-pique', 'fifth-position'],
     setup: {
-      en: 'Fifth, right foot in front, arms long and low.',
-      nl: 'Vijfde, rechts voor, armen lang en laag opzij.',
-      ru: 'Пятая, правая впереди, руки в низком аллонже.',
+      en: 'Fifth, right foot in front. Left hand on a chair or wall, right arm low.',
+      nl: 'Vijfde, rechts voor. Linkerhand aan stoel of muur, rechterarm laag opzij.',
+      ru: 'Пятая, правая впереди. Левая рука на стуле или стене, правая в низком аллонже.',
     },
     cues: [
       {
@@ -183,35 +231,80 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Pause with the toes on the floor at each point.',
-      nl: 'Rust op elk punt even met je tenen op de vloer.',
-      ru: 'В каждой точке задерживайте носок на полу.',
+      en: 'Work from third, and rest the toes on the floor at each point.',
+      nl: 'Werk vanuit de derde en rust op elk punt even met je tenen op de vloer.',
+      ru: 'Работайте из третьей позиции и в каждой точке задерживайте носок на полу.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: EN_CROIX_VIEW,
+      barre: 'oneHand',
+      view: STRAIGHT_LEG_VIEW,
+      alternateView: 'otherSide',
       poster: 4.25,
       keys: [
         at(0, fifthAllongeLow),
         at(1, createDegage(fifthAllongeLow, 'front'), { hold: 0.5 }),
         at(2, createTendu(fifthAllongeLow, 'front')),
-        through(2.75, { ...fifthAllongeLow, rightLeg: leg.extended(32, 42) }),
+        through(2.75, frontArc),
         at(3.5, createTendu(fifthAllongeLow, 'side')),
-        through(4.25, { ...fifthAllongeLow, rightLeg: leg.extended(130, 38) }),
+        through(4.25, backArc),
         at(5, createTendu(fifthAllongeLow, 'back')),
         at(5.5, createDegage(fifthAllongeLow, 'back'), { hold: 0.5 }),
         at(7, mirror(fifthAllongeLow), { hold: 1 }),
         at(9, createDegage(fifthAllongeLow, 'back'), { hold: 0.5 }),
         at(10, createTendu(fifthAllongeLow, 'back')),
-        through(10.75, { ...fifthAllongeLow, rightLeg: leg.extended(130, 38) }),
+        through(10.75, backArc),
         at(11.5, createTendu(fifthAllongeLow, 'side')),
-        through(12.25, { ...fifthAllongeLow, rightLeg: leg.extended(32, 42) }),
+        through(12.25, frontArc),
         at(13, createTendu(fifthAllongeLow, 'front')),
         at(13.5, createDegage(fifthAllongeLow, 'front'), { hold: 0.5 }),
         at(15, fifthAllongeLow, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        closeIn: 'third',
+        maxLegHeight: 37,
+        counts: 32,
+        poster: 6,
+        keys: [
+          at(0, fifthAllongeLow),
+          at(2, createTendu(fifthAllongeLow, 'front'), { hold: 2 }),
+          through(5, frontArc),
+          at(6, createTendu(fifthAllongeLow, 'side'), { hold: 2 }),
+          through(9, backArc),
+          at(10, createTendu(fifthAllongeLow, 'back'), { hold: 2 }),
+          at(14, mirror(fifthAllongeLow), { hold: 2 }),
+          at(18, createTendu(fifthAllongeLow, 'back'), { hold: 2 }),
+          through(21, backArc),
+          at(22, createTendu(fifthAllongeLow, 'side'), { hold: 2 }),
+          through(25, frontArc),
+          at(26, createTendu(fifthAllongeLow, 'front'), { hold: 2 }),
+          at(30, fifthAllongeLow, { hold: 2 }),
+        ],
+      },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, right arm low.',
+        nl: 'Derde, rechts voor. Linkerhand aan stoel of muur, rechterarm laag opzij.',
+        ru: 'Третья, правая впереди. Левая рука на стуле или стене, правая приоткрыта.',
+      },
+      cues: [
+        {
+          en: 'Point front and rest. Lift over to the side, then to the back, and close behind. Return the same way.',
+          nl: 'Strek voor en rust. Met een boogje naar opzij, dan naar achteren, en sluit achter. Ga zo ook terug.',
+          ru: 'Носок вперёд, пауза. Перенесите его в сторону, затем назад, и закройте. Вернитесь тем же путём.',
+        },
+        {
+          en: 'Lift just enough to clear the floor, and set the toes down softly.',
+          nl: 'Til je voet net van de vloer en zet je tenen zacht neer.',
+          ru: 'Приподнимайте ногу совсем чуть-чуть и ставьте носок мягко.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -221,14 +314,14 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     phase: 'degage',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Quick dégagés with relevé', nl: 'Snelle dégagés met relevé', ru: 'Быстрые жете с релеве' },
     aliases: ['battements jetés', 'battements glissés', 'дегаже', 'жете на полупальцах'],
-    termIds: ['degage', 'releve', 'demi-plie', 'fifth-position', 'arms-low'],
+    termIds: ['degage', 'releve', 'demi-plie', 'fifth-position'],
     setup: {
-      en: 'A tight fifth, right foot in front, arms low and open. This is fast.',
-      nl: 'Een gesloten vijfde, rechts voor, armen laag open. Het gaat snel.',
-      ru: 'Плотная пятая, правая впереди, руки приоткрыты. Темп будет быстрый.',
+      en: 'Fifth, right foot in front, left hand on a chair or wall. This is fast.',
+      nl: 'Vijfde, rechts voor, linkerhand aan stoel of muur. Het gaat snel.',
+      ru: 'Пятая, правая впереди, левая рука на стуле или стене. Темп будет быстрый.',
     },
     cues: [
       {
@@ -253,16 +346,18 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Make two dégagés, and hold the leg out on a flat foot.',
-      nl: 'Maak twee dégagés en balanceer op de hele voet.',
-      ru: 'Делайте два жете и держите ногу, стоя на всей стопе.',
+      en: 'From third, make two dégagés and a small plié, then hold the leg out on a flat foot.',
+      nl: 'Maak vanuit de derde twee dégagés en een kleine plié, en blijf daarna op de hele voet staan.',
+      ru: 'Из третьей сделайте два жете и небольшое плие, затем держите ногу, стоя на всей стопе.',
     },
     music: { style: 'polka', bpm: 120 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'feet',
       poster: 11,
       keys: [
         at(0, fifthArmsLowSide),
@@ -277,6 +372,50 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
         at(9, applyPlie(fifthArmsFront)),
         at(10, applyRise(createExtension(applyArms(stand.fifth, arm.allongeSide), 'side', 42)), { hold: 3 }),
         at(14.75, applyPlie(fifthArmsLowSide)),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        closeIn: 'third',
+        maxPlie: 30,
+        keys: [
+          at(0, fifthArmsLowSide),
+          at(2, createExtension(fifthArmsLowSide, 'side', 34)),
+          at(4, fifthBehindArmsLowSide),
+          at(6, createExtension(fifthArmsLowSide, 'side', 34)),
+          through(8, { ...stand.fifth, plie: 12 }),
+          at(9, applyPlie(fifthArmsFront)),
+          at(11, createDegage(applyArms(stand.fifth, arm.allongeSide), 'side'), { hold: 2.5 }),
+          at(15, fifthArmsLowSide, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Third, right foot in front, with your left hand on a chair or wall.',
+        nl: 'Derde positie, rechts voor, met je linkerhand aan stoel of muur.',
+        ru: 'Третья позиция, правая впереди, левая рука на стуле или на стене.',
+      },
+      cues: [
+        {
+          en: 'Two to the side, closing back, then front into a small plié. Stretch with the leg out, hold, and close.',
+          nl: 'Twee opzij, sluit achter en dan voor in een kleine plié. Strek met je been opzij, blijf en sluit.',
+          ru: 'Два в сторону: закройте назад, затем вперёд в лёгкое плие. Выпрямитесь с ногой в сторону, постойте, закройте.',
+        },
+        {
+          en: 'Keep the leg low and the standing heel down.',
+          nl: 'Houd je been laag en de hiel van je standbeen op de vloer.',
+          ru: 'Нога невысоко, опорная пятка на полу.',
+        },
+        {
+          en: 'Two with the left, a small plié, and hold it out. Stand tall on the right.',
+          nl: 'Twee met links, een kleine plié, en houd je been opzij. Sta lang op rechts.',
+          ru: 'Два левой, небольшое плие, и задержите ногу. Тянитесь вверх на правой.',
+        },
+        {
+          en: 'In the hold, let everything be still.',
+          nl: 'Laat alles stil worden als je been opzij blijft.',
+          ru: 'В паузе пусть всё замрёт.',
+        },
       ],
     },
   },

@@ -2,7 +2,7 @@ import type { ExerciseEntry } from '../../entry';
 import { arm, at, leg, stand, through } from '../../poses';
 import {
   applyArms,
-  createAttitude,
+  BENT_KNEE_VIEW,
   createCouDePied,
   createExtension,
   createFondu,
@@ -11,15 +11,15 @@ import {
   EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsSide,
-  fifthLeftArmForward,
   firstArmsFront,
   firstArmsSide,
   firstHandsOnHips,
   headRight,
   headToHands,
+  PROFILE_VIEW,
 } from './poses';
 
-const thirdDemiBras = applyArms(stand.third, arm.offered);
+const thirdArmsSide = applyArms(stand.third, arm.side);
 
 export const FONDUS: ExerciseEntry[] = [
   {
@@ -28,14 +28,14 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'feet'],
-    cautions: ['balance', 'knees'],
+    cautions: ['knees'],
     title: { en: 'Your first fondu', nl: 'Je eerste fondu', ru: 'Первое фондю' },
     aliases: ['fondu sur le cou-de-pied', 'coupé', 'one-leg plié', 'сюр ле ку-де-пье', 'плие на одной ноге'],
-    termIds: ['fondu', 'cou-de-pied', 'first-position', 'standing-leg'],
+    termIds: ['fondu', 'cou-de-pied', 'first-position'],
     setup: {
-      en: 'First position, hands on your hips. Fondu means melted.',
-      nl: 'Eerste positie, handen in je zij. Fondu betekent gesmolten.',
-      ru: 'Первая позиция, руки на поясе. Фондю значит «тающий».',
+      en: 'First position, left hand on a chair or wall. Fondu means melted.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur. Fondu betekent gesmolten.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Фондю значит «тающий».',
     },
     cues: [
       {
@@ -54,29 +54,46 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Левый носок к щиколотке. Мягко вниз, плавно вверх, и поставьте стопу.',
       },
       {
-        en: 'A wobble only means that your ankle is learning.',
-        nl: 'Wiebel je? Dan is je enkel aan het leren.',
-        ru: 'Если покачивает, не беда: голеностоп учится.',
+        en: 'Your hand only steadies you. Let the standing leg do the work.',
+        nl: 'Je hand geeft alleen wat houvast. Laat je standbeen het werk doen.',
+        ru: 'Рука лишь придерживается, а работает опорная нога.',
       },
     ],
     easier: {
-      en: 'Hold a chair, and let the toes rest on the floor.',
-      nl: 'Houd een stoel vast en laat je tenen op de vloer rusten.',
-      ru: 'Держитесь за стул и оставьте носок на полу.',
+      en: 'Bend the standing knee only a little.',
+      nl: 'Buig je standbeen maar een beetje.',
+      ru: 'Сгибайте опорное колено совсем немного.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: 'front',
+      barre: 'oneHand',
+      view: { yaw: -10, pitch: 4 },
+      alternateView: 'otherSide',
       poster: 4,
       keys: [
         at(0, firstHandsOnHips, { hold: 0.25 }),
         at(1.5, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
-        at(4, { ...createCouDePied(firstHandsOnHips, 'front'), plie: 42 }),
+        at(4, { ...createCouDePied(firstHandsOnHips, 'front'), plie: 50 }),
         at(6, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
         at(7.5, firstHandsOnHips, { hold: 0.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 30 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bring the right toes to the left ankle. Soften the standing knee a little, stretch it, and close.',
+          nl: 'Breng je rechtertenen naar je linkerenkel. Buig je standbeen een klein beetje, strek en sluit.',
+          ru: 'Правый носок к левой щиколотке. Чуть согните опорное колено, выпрямите и закройте ногу.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -86,14 +103,14 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'hips'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Fondu to the front', nl: 'Fondu naar voren', ru: 'Батман фондю вперёд в пол' },
     aliases: ['battement fondu devant à terre', 'фондю носком в пол'],
-    termIds: ['fondu', 'cou-de-pied', 'third-position', 'arms-low', 'devant'],
+    termIds: ['fondu', 'cou-de-pied', 'third-position', 'devant'],
     setup: {
-      en: 'Third position, right foot in front, arms low.',
-      nl: 'Derde positie, rechtervoet voor, armen laag.',
-      ru: 'Третья позиция, правая нога впереди, руки внизу.',
+      en: 'Third position, right foot in front, left hand on a chair or wall.',
+      nl: 'Derde positie, rechtervoet voor, linkerhand op een stoel of aan de muur.',
+      ru: 'Третья позиция, правая нога впереди, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -107,9 +124,9 @@ export const FONDUS: ExerciseEntry[] = [
         ru: 'Оба колена выпрямляются в один и тот же миг.',
       },
       {
-        en: 'Bring the left foot to the ankle and unfold it forward, as the hands open.',
-        nl: 'Breng je linkervoet naar je enkel en strek naar voren. Je handen openen mee.',
-        ru: 'Приведите левую к щиколотке и раскройте вперёд вместе с руками.',
+        en: 'Bring the left foot to the ankle and unfold it forward, as the arm opens.',
+        nl: 'Breng je linkervoet naar je enkel en strek naar voren. Je arm opent mee.',
+        ru: 'Приведите левую к щиколотке и раскройте вперёд вместе с рукой.',
       },
       {
         en: 'Slow and smooth, like honey. That is how a fondu feels.',
@@ -118,23 +135,40 @@ export const FONDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Make the bend small and keep one hand on a chair.',
-      nl: 'Buig maar weinig en houd één hand op een stoel.',
-      ru: 'Приседайте чуть-чуть и держитесь одной рукой за стул.',
+      en: 'Make the bend half as deep.',
+      nl: 'Buig half zo diep.',
+      ru: 'Делайте плие вдвое мельче.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 28, pitch: 12 },
-      poster: 3.2,
+      barre: 'oneHand',
+      view: BENT_KNEE_VIEW,
+      alternateView: PROFILE_VIEW,
+      poster: 2.5,
       keys: [
         at(0, stand.third),
         through(1, { ...createCouDePied(stand.third, 'front'), plie: 20 }),
         at(2.5, { ...createFondu(stand.third, 'front'), ...headToHands }),
-        through(3.75, { ...createAttitude(firstArmsFront, 'front', 50), plie: 34 }),
-        at(5, createTendu(thirdDemiBras, 'front'), { hold: 1.5 }),
+        through(3.75, { ...firstArmsFront, rightLeg: { ...leg.extended(28, 52), knee: 56 }, plie: 24 }),
+        at(5, createTendu(thirdArmsSide, 'front'), { hold: 1.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'A small bend, with the right toes at the ankle. Stretch both knees as you point in front, and close.',
+          nl: 'Een kleine plié, je rechtertenen bij je enkel. Strek beide benen naar tendu voor en sluit.',
+          ru: 'Неглубокое плие, правый носок у щиколотки. Вытяните обе ноги, носок вперёд в пол, и закройте.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -144,14 +178,14 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'hips'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Fondu side and back', nl: 'Fondu opzij en naar achteren', ru: 'Фондю в сторону и назад' },
     aliases: ['battement fondu à la seconde', 'battement fondu derrière', 'батман фондю носком в пол'],
-    termIds: ['fondu', 'cou-de-pied', 'arms-side', 'a-la-seconde', 'derriere'],
+    termIds: ['fondu', 'cou-de-pied', 'a-la-seconde', 'derriere'],
     setup: {
-      en: 'Stand on the left leg and point the right to the side, arms wide.',
-      nl: 'Sta op links en strek rechts opzij, armen open.',
-      ru: 'Стойте на левой, правая на носке в стороне, руки раскрыты.',
+      en: 'With your left hand on a chair or wall, stand on the left leg and point the right to the side.',
+      nl: 'Leg je linkerhand op een stoel of tegen de muur. Sta op links en strek rechts opzij.',
+      ru: 'Держитесь левой рукой за стул или стену. Стойте на левой ноге, правая на носке в стороне.',
     },
     cues: [
       {
@@ -176,16 +210,18 @@ export const FONDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Go only to the side, holding a chair.',
-      nl: 'Ga alleen opzij en houd een stoel vast.',
-      ru: 'Делайте только в сторону, держась за стул.',
+      en: 'Keep the bend shallow, and take twice the time.',
+      nl: 'Buig niet diep en neem twee keer zo veel tijd.',
+      ru: 'Приседайте неглубоко и вдвое медленнее.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: EN_CROIX_VIEW,
+      alternateView: 'otherSide',
       poster: 2,
       keys: [
         at(0, createTendu(firstArmsSide, 'side')),
@@ -200,6 +236,43 @@ export const FONDUS: ExerciseEntry[] = [
         at(14.5, createTendu(firstArmsSide, 'side'), { hold: 1.5 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Melt a little, right toes in front of the ankle, and slowly point to the side.',
+          nl: 'Buig een beetje, je rechtertenen voor je enkel, en strek langzaam opzij.',
+          ru: 'Лёгкое плие, правый носок перед щиколоткой, и медленно в сторону.',
+        },
+        {
+          en: 'Now the toes go behind the ankle, and point back.',
+          nl: 'Nu gaan je tenen achter je enkel, en strek naar achteren.',
+          ru: 'Теперь носок за щиколотку, и вытяните ногу назад.',
+        },
+        {
+          en: 'Stay tall, and slide the foot round to the side.',
+          nl: 'Blijf lang en schuif je voet rond naar opzij.',
+          ru: 'Тянитесь вверх и по полу верните ногу в сторону.',
+        },
+        {
+          en: 'Left toes in front of the ankle, a small bend, and out to the side.',
+          nl: 'Linkertenen voor je enkel, een kleine plié, en strek weer opzij.',
+          ru: 'Левый носок перед щиколоткой, небольшое плие, и снова в сторону.',
+        },
+        {
+          en: 'Toes behind, knee open, and unfold to the back.',
+          nl: 'Tenen erachter, knie open, en strek naar achteren.',
+          ru: 'Носок сзади, колено в сторону, и раскройте назад.',
+        },
+        {
+          en: 'Round to the side, with no corners anywhere.',
+          nl: 'Rond naar opzij, zonder één hoekje.',
+          ru: 'По дуге в сторону, без единого рывка.',
+        },
+      ],
+    },
   },
   {
     id: 'fondu-en-croix',
@@ -207,14 +280,14 @@ export const FONDUS: ExerciseEntry[] = [
     phase: 'fondu',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Fondu en croix', nl: 'Fondu en croix', ru: 'Батман фондю крестом' },
     aliases: ["battement fondu en l'air", 'fondu at 45 degrees', 'фондю на 45 градусов'],
     termIds: ['fondu', 'cou-de-pied', 'en-croix', 'fifth-position'],
     setup: {
-      en: 'Fifth position, right foot in front. The leg will open to calf height.',
-      nl: 'Vijfde positie, rechts voor. Je been opent tot kuithoogte.',
-      ru: 'Пятая позиция, правая впереди. Открываем ногу невысоко.',
+      en: 'Fifth, right foot in front, left hand on a chair or wall. The leg will open low.',
+      nl: 'Vijfde, rechts voor, linkerhand aan stoel of muur. Je been opent tot kuithoogte.',
+      ru: 'Пятая, правая впереди, левая рука на стуле или стене. Открываем ногу невысоко.',
     },
     cues: [
       {
@@ -239,16 +312,18 @@ export const FONDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Open to a tendu on the floor each time.',
-      nl: 'Open steeds naar een tendu op de vloer.',
-      ru: 'Каждый раз открывайте ногу носком в пол.',
+      en: 'From third, bend only a little and open to a tendu on the floor.',
+      nl: 'Buig vanuit de derde maar een beetje en open naar een tendu op de vloer.',
+      ru: 'Из третьей позиции приседайте неглубоко и открывайте ногу носком в пол.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: EN_CROIX_VIEW,
+      barre: 'oneHand',
+      view: BENT_KNEE_VIEW,
+      alternateView: 'otherSide',
       poster: 5.5,
       keys: [
         at(0, stand.fifth),
@@ -257,9 +332,36 @@ export const FONDUS: ExerciseEntry[] = [
         at(5.5, createFondu(fifthArmsFront, 'front')),
         at(7, createExtension(fifthArmsSide, 'side', 48), { hold: 1 }),
         at(9.5, { ...createFondu(fifthArmsFront, 'back'), ...headToHands }),
-        at(11, createExtension(fifthLeftArmForward, 'back', 45), { hold: 0.75 }),
+        at(11, createExtension({ ...fifthArmsSide, ...headRight }, 'back', 45), { hold: 0.75 }),
         at(13.25, createFondu(fifthArmsFront, 'back')),
         at(14.5, createExtension(fifthArmsSide, 'side', 48), { hold: 0.25 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, maxLegHeight: 'floor', closeIn: 'third', view: EN_CROIX_VIEW },
+      setup: {
+        en: 'Third, right foot in front, left hand on a chair or wall. You open to the floor.',
+        nl: 'Derde, rechts voor, linkerhand aan stoel of muur. Je opent naar de vloer.',
+        ru: 'Третья, правая впереди, левая рука на стуле или стене. Открываем ногу в пол.',
+      },
+      cues: [
+        {
+          en: 'Melt a little and point front. Melt, and point side. Melt, and back. Once more to the side, and close.',
+          nl: 'Buig iets en strek naar tendu voor. Buig, en opzij. Buig, en achter. Nog eens opzij en sluit.',
+          ru: 'Лёгкое плие, и носок вперёд. Плие, и в сторону. Плие, и назад. Ещё раз в сторону, и закройте.',
+        },
+        {
+          en: 'The toes reach the floor just as the standing knee straightens.',
+          nl: 'Je tenen raken de vloer precies als je standbeen gestrekt is.',
+          ru: 'Носок касается пола как раз тогда, когда выпрямляется опорное колено.',
+        },
+        'same',
+        {
+          en: 'Soft all the way down, and soft all the way up.',
+          nl: 'Zacht op weg omlaag, en net zo zacht omhoog.',
+          ru: 'Мягко по пути вниз и так же мягко вверх.',
+        },
       ],
     },
   },

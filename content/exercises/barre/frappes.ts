@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { at, through } from '../../poses';
 import {
+  BENT_KNEE_VIEW,
   createBeatOpening,
   createCouDePied,
   createDegage,
@@ -8,8 +9,8 @@ import {
   EN_CROIX_VIEW,
   fifthArmsLowSide,
   fifthArmsSide,
-  firstArmsLowSide,
   firstHandsOnHips,
+  PROFILE_VIEW,
 } from './poses';
 
 export const FRAPPES: ExerciseEntry[] = [
@@ -19,14 +20,14 @@ export const FRAPPES: ExerciseEntry[] = [
     phase: 'frappe',
     position: 'standing',
     bodyParts: ['legs', 'feet'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Frappé to the side', nl: 'Frappé opzij', ru: 'Батман фраппе в сторону' },
     aliases: ['battement frappé à la seconde', 'frappé à terre', 'фрапе', 'фраппе носком в пол'],
-    termIds: ['frappe', 'cou-de-pied', 'pointed-foot', 'a-la-seconde'],
+    termIds: ['frappe', 'cou-de-pied', 'a-la-seconde'],
     setup: {
-      en: 'Hands on your hips, and the right foot pointed to the side.',
-      nl: 'Handen in je zij, je rechtervoet gestrekt opzij.',
-      ru: 'Руки на поясе, правая нога в стороне на носке.',
+      en: 'Left hand on a chair or wall, and the right foot pointed to the side.',
+      nl: 'Linkerhand op een stoel of aan de muur, je rechtervoet gestrekt opzij.',
+      ru: 'Левая рука на стуле или стене, правая нога в стороне на носке.',
     },
     cues: [
       {
@@ -51,16 +52,18 @@ export const FRAPPES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and open the leg smoothly.',
-      nl: 'Houd een stoel vast en open je been rustig.',
-      ru: 'Держитесь за стул и открывайте ногу плавно.',
+      en: 'Go at half the speed, and open the leg smoothly.',
+      nl: 'Ga half zo snel en open je been rustig.',
+      ru: 'Двигайтесь вдвое медленнее и открывайте ногу плавно.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'feet',
       poster: 2.72,
       keys: [
         at(0, createTendu(firstHandsOnHips, 'side')),
@@ -70,6 +73,29 @@ export const FRAPPES: ExerciseEntry[] = [
         at(3, createTendu(firstHandsOnHips, 'side'), { hold: 1 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bring the foot to your ankle and wait. Now open it smoothly, toes to the floor.',
+          nl: 'Breng je voet naar je enkel en wacht. Strek dan rustig opzij, tenen op de vloer.',
+          ru: 'Приведите стопу к щиколотке и подождите. Теперь плавно в сторону, носком в пол.',
+        },
+        'same',
+        {
+          en: 'Left foot in, wait, and out. Straighten the knee gently.',
+          nl: 'Linkervoet in, wacht, en uit. Strek je knie zonder kracht.',
+          ru: 'Левая к щиколотке, пауза, и в сторону. Колено выпрямляйте мягко.',
+        },
+        {
+          en: 'Learn the path now. The spark can come later.',
+          nl: 'Leer nu de weg. De pit komt later wel.',
+          ru: 'Сейчас запомните путь стопы, а огонёк добавится потом.',
+        },
+      ],
+    },
   },
   {
     id: 'frappe-front-and-back',
@@ -77,14 +103,14 @@ export const FRAPPES: ExerciseEntry[] = [
     phase: 'frappe',
     position: 'standing',
     bodyParts: ['legs', 'feet', 'hips'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Frappé front and back', nl: 'Frappé voor en achter', ru: 'Фраппе вперёд и назад' },
     aliases: ['battement frappé devant et derrière', 'батман фраппе', 'фрапе'],
     termIds: ['frappe', 'cou-de-pied', 'first-position', 'devant', 'derriere'],
     setup: {
-      en: 'First position, with the arms sloping out from the shoulders.',
-      nl: 'Eerste positie, je armen schuin omlaag opzij.',
-      ru: 'Первая позиция, руки мягко отведены от корпуса.',
+      en: 'First position. Left hand on a chair or wall, right hand at your waist.',
+      nl: 'Eerste positie. Linkerhand aan stoel of muur, rechterhand in je zij.',
+      ru: 'Первая позиция. Левая рука на стуле или стене, правая на талии.',
     },
     cues: [
       {
@@ -109,28 +135,57 @@ export const FRAPPES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Practise the front alone first, holding a chair.',
-      nl: 'Oefen eerst alleen naar voren, met een hand op een stoel.',
-      ru: 'Сначала освойте движение вперёд, держась за стул.',
+      en: 'Open the leg smoothly, at half the speed.',
+      nl: 'Open je been vloeiend, half zo snel.',
+      ru: 'Открывайте ногу плавно, вдвое медленнее.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 56, pitch: 8 },
+      barre: 'oneHand',
+      view: PROFILE_VIEW,
+      alternateView: { yaw: -15, pitch: 14, closeUp: 'feet' },
       poster: 1.25,
       keys: [
-        at(0, firstArmsLowSide),
-        at(1, createCouDePied(firstArmsLowSide, 'front'), { hold: 0.5 }),
-        at(2, createTendu(firstArmsLowSide, 'front'), { hold: 2 }),
-        at(5, createCouDePied(firstArmsLowSide, 'front'), { hold: 0.5 }),
-        at(6, createTendu(firstArmsLowSide, 'front'), { hold: 1.5 }),
-        through(8.4, createBeatOpening(firstArmsLowSide)),
-        at(9, createCouDePied(firstArmsLowSide, 'back'), { hold: 0.5 }),
-        at(10, createTendu(firstArmsLowSide, 'back'), { hold: 2 }),
-        at(13, createCouDePied(firstArmsLowSide, 'back'), { hold: 0.5 }),
-        at(14, createTendu(firstArmsLowSide, 'back'), { hold: 1 }),
+        at(0, firstHandsOnHips),
+        at(1, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
+        at(2, createTendu(firstHandsOnHips, 'front'), { hold: 2 }),
+        at(5, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
+        at(6, createTendu(firstHandsOnHips, 'front'), { hold: 1.5 }),
+        through(8.4, createBeatOpening(firstHandsOnHips)),
+        at(9, createCouDePied(firstHandsOnHips, 'back'), { hold: 0.5 }),
+        at(10, createTendu(firstHandsOnHips, 'back'), { hold: 2 }),
+        at(13, createCouDePied(firstHandsOnHips, 'back'), { hold: 0.5 }),
+        at(14, createTendu(firstHandsOnHips, 'back'), { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Right foot to the front of the ankle, and open it calmly forward, toes to the floor. Once more.',
+          nl: 'Rechtervoet voor je enkel, en strek rustig naar voren, tenen op de vloer. Nog een keer.',
+          ru: 'Правая перед щиколоткой, и спокойно откройте её вперёд, носком в пол. Ещё раз.',
+        },
+        {
+          en: 'Now round behind the ankle, and open to the back. And again.',
+          nl: 'Nu naar de achterkant van je enkel, en strek naar achteren. En nog eens.',
+          ru: 'Теперь за щиколотку, и откройте ногу назад. И снова.',
+        },
+        {
+          en: 'Left foot to the ankle and forward, twice. The knee stays open as the foot comes in.',
+          nl: 'Linkervoet naar je enkel en naar voren, twee keer. Je knie blijft open als je voet terugkomt.',
+          ru: 'Левая к щиколотке и вперёд, два раза. Стопа возвращается, а колено остаётся раскрытым.',
+        },
+        {
+          en: 'And twice behind, without tipping forward. Very clear.',
+          nl: 'En twee keer naar achteren, zonder voorover te hellen. Heel duidelijk.',
+          ru: 'И два раза назад, не наклоняя корпус. Очень чётко.',
+        },
       ],
     },
   },
@@ -140,14 +195,14 @@ export const FRAPPES: ExerciseEntry[] = [
     phase: 'frappe',
     position: 'standing',
     bodyParts: ['legs', 'feet'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Frappé en croix', nl: 'Frappé en croix', ru: 'Батман фраппе крестом' },
     aliases: ['battement frappé en croix', 'фрапе крестом'],
-    termIds: ['frappe', 'cou-de-pied', 'en-croix', 'fifth-position', 'arms-side'],
+    termIds: ['frappe', 'cou-de-pied', 'en-croix', 'fifth-position'],
     setup: {
-      en: 'From fifth, arms wide, lift the right foot to the ankle.',
-      nl: 'Vijfde positie, armen opzij. Til je rechtervoet naar je enkel.',
-      ru: 'Руки в стороны. Из пятой поднимите правую на ку-де-пье.',
+      en: 'Left hand on a chair or wall. From fifth, lift the right foot to the ankle.',
+      nl: 'Linkerhand aan stoel of muur. Til vanuit de vijfde rechts naar je enkel.',
+      ru: 'Левая рука на стуле или стене. Из пятой поднимите правую на ку-де-пье.',
     },
     cues: [
       {
@@ -172,16 +227,18 @@ export const FRAPPES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Finish each strike with the toes on the floor.',
-      nl: 'Eindig elke slag met je tenen op de vloer.',
-      ru: 'Заканчивайте каждый удар носком в пол.',
+      en: 'From third, go half as fast and finish each strike with the toes on the floor.',
+      nl: 'Ga vanuit de derde half zo snel en eindig elke slag met je tenen op de vloer.',
+      ru: 'Из третьей позиции, вдвое медленнее, заканчивайте каждый удар носком в пол.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: EN_CROIX_VIEW,
+      barre: 'oneHand',
+      view: BENT_KNEE_VIEW,
+      alternateView: 'otherSide',
       poster: 3.3,
       start: fifthArmsSide,
       keys: [
@@ -195,6 +252,25 @@ export const FRAPPES: ExerciseEntry[] = [
         at(7, createDegage(fifthArmsSide, 'side'), { sharp: true, hold: 0.5 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxLegHeight: 'floor', slowdown: 2, view: EN_CROIX_VIEW },
+      setup: {
+        en: 'Left hand on a chair or wall. From third, lift the right foot to the ankle.',
+        nl: 'Linkerhand aan stoel of muur. Til vanuit de derde rechts naar je enkel.',
+        ru: 'Левая рука на стуле или стене. Из третьей правую стопу к щиколотке.',
+      },
+      cues: [
+        {
+          en: 'Open front, side, back and side, with the toes touching the floor. Return to the ankle each time.',
+          nl: 'Strek naar voren, opzij, naar achteren en opzij, met je tenen op de vloer. Kom steeds terug bij je enkel.',
+          ru: 'Вперёд, в сторону, назад и в сторону, носком в пол. Всякий раз возвращайтесь к щиколотке.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'double-frappe',
@@ -202,14 +278,14 @@ export const FRAPPES: ExerciseEntry[] = [
     phase: 'frappe',
     position: 'standing',
     bodyParts: ['legs', 'feet'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Double frappé', nl: 'Dubbele frappé', ru: 'Двойное фраппе' },
     aliases: ['battement double frappé', 'дубль фраппе', 'дубль фрапе'],
-    termIds: ['frappe', 'cou-de-pied', 'pointed-foot', 'arms-low'],
+    termIds: ['frappe', 'cou-de-pied'],
     setup: {
-      en: 'Right foot pointed to the side, arms low and open.',
-      nl: 'Rechtervoet gestrekt opzij, armen laag en open.',
-      ru: 'Правая на носке в стороне, руки приоткрыты.',
+      en: 'Hold a chair or wall with the left hand. Point the right foot to the side.',
+      nl: 'Steun met je linkerhand op een stoel of de muur. Strek je rechtervoet opzij.',
+      ru: 'Левой рукой держитесь за стул или стену. Правая нога на носке в стороне.',
     },
     cues: [
       {
@@ -234,18 +310,19 @@ export const FRAPPES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Beat once, changing between front and back.',
-      nl: 'Tik één keer, om en om voor en achter.',
-      ru: 'Делайте по одному касанию, то спереди, то сзади.',
+      en: 'Beat at half the speed, and finish with the toes on the floor.',
+      nl: 'Tik half zo snel en eindig met je tenen op de vloer.',
+      ru: 'Делайте касания вдвое медленнее и заканчивайте носком в пол.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
-      poster: 1.6,
       alternateView: 'feet',
+      poster: 1.6,
       keys: [
         at(0, createTendu(fifthArmsLowSide, 'side'), { hold: 0.25 }),
         at(1, createCouDePied(fifthArmsLowSide, 'front')),
@@ -256,6 +333,31 @@ export const FRAPPES: ExerciseEntry[] = [
         through(5.3, createBeatOpening(fifthArmsLowSide)),
         at(5.6, createCouDePied(fifthArmsLowSide, 'front')),
         at(6, createDegage(fifthArmsLowSide, 'side'), { sharp: true, hold: 1.25 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        poster: 3,
+        keys: [
+          at(0, createTendu(fifthArmsLowSide, 'side'), { hold: 0.5 }),
+          at(2, createCouDePied(fifthArmsLowSide, 'front')),
+          through(2.6, createBeatOpening(fifthArmsLowSide)),
+          at(3.2, createCouDePied(fifthArmsLowSide, 'back')),
+          through(3.7, createBeatOpening(fifthArmsLowSide)),
+          at(4.25, createTendu(fifthArmsLowSide, 'side'), { hold: 3.75 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Touch in front of the ankle, then behind it, and point to the side.',
+          nl: 'Tik voor je enkel, dan erachter, en strek naar tendu opzij.',
+          ru: 'Коснитесь щиколотки спереди, затем сзади, и носок в сторону.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },

@@ -1,9 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, stand, through, type Pose } from '../../poses';
+import type { Key } from '../../movement/movement';
+import { arm, arms, at, through, type Pose } from '../../poses';
 import {
   applyArms,
   ATTITUDE_VIEW,
+  BENT_KNEE_VIEW,
   createExtension,
+  createLowAttitudeBack,
+  createLowAttitudeFront,
   createProfileAttitudeBack,
   createProfileAttitudeFront,
   createRetire,
@@ -11,13 +15,15 @@ import {
   fifthArmsFront,
   fifthArmsOverhead,
   fifthArmsSide,
-  fifthLeftArmOverhead,
+  fifthOverheadHeadRight,
+  firstArmsFront,
   firstArmsSide,
-  firstHandsOnHips,
+  FRONT_AND_BACK_VIEW,
+  LIFTED_LEG_VIEW,
   passingFirst,
+  PROFILE_VIEW,
 } from './poses';
 
-const passingFirstHandsOnHips = applyArms(passingFirst, arm.onHip);
 const balancoireFront: Pose = {
   ...createExtension(firstArmsSide, 'front', 105),
   pelvis: { forward: -10 },
@@ -25,9 +31,25 @@ const balancoireFront: Pose = {
 };
 const balancoireBack: Pose = {
   ...createExtension(firstArmsSide, 'back', 92),
-  lowerBack: { forward: -18 },
-  upperBack: { forward: -12 },
+  lowerBack: { forward: -22 },
+  upperBack: { forward: -16 },
+  head: { forward: -14 },
 };
+
+/** Four counts from a tendu behind: swings to `front`, `back` and `front`, each through first position. */
+function createSwingKeys(front: Pose, back: Pose): [Key, ...Key[]] {
+  const passing = applyArms(passingFirst, arm.front);
+  return [
+    at(0, createTendu(firstArmsFront, 'back')),
+    through(0.5, passing),
+    at(1, front),
+    through(1.5, passing),
+    at(2, back),
+    through(2.5, passing),
+    at(3, front),
+    through(3.5, passing),
+  ];
+}
 
 export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -36,14 +58,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'core', 'hips'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Grand battement pointé', nl: 'Grand battement pointé', ru: 'Гран батман пуанте' },
     aliases: ['grand battement jeté pointé', 'grand battement piqué', 'гранд батман жете пуанте'],
-    termIds: ['grand-battement', 'fifth-position', 'standing-leg'],
+    termIds: ['grand-battement', 'fifth-position', 'devant'],
     setup: {
-      en: 'Fifth, right foot in front, left arm overhead, right arm wide.',
-      nl: 'Vijfde, rechts voor, linkerarm hoog, rechterarm opzij.',
-      ru: 'Пятая, правая впереди, левая рука наверху, правая в сторону.',
+      en: 'Fifth position, right foot in front. Left hand on a chair or wall, right arm overhead.',
+      nl: 'Vijfde positie, rechts voor. Linkerhand aan stoel of muur, rechterarm boven je hoofd.',
+      ru: 'Пятая позиция, правая впереди. Левая рука на стуле или стене, правая над головой.',
     },
     cues: [
       {
@@ -57,9 +79,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Касайтесь пола легко, вес остаётся на опорной.',
       },
       {
-        en: 'Three with the left, right arm high. Keep your stomach pulled up.',
-        nl: 'Drie met links, rechterarm hoog. Houd je buik aangespannen.',
-        ru: 'Три броска левой, правая рука наверху. Живот подтянут.',
+        en: 'Three with the left, left arm high. Keep your stomach pulled up.',
+        nl: 'Drie met links, linkerarm hoog. Houd je buik aangespannen.',
+        ru: 'Три броска левой, левая рука наверху. Живот подтянут.',
       },
       {
         en: 'Make the third as high as the first. You can do it.',
@@ -68,27 +90,52 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close after every kick, and keep it low.',
-      nl: 'Sluit na elke zwaai en houd hem laag.',
-      ru: 'Закрывайте ногу после каждого броска и не бросайте высоко.',
+      en: 'From third, keep the kicks low, with the free hand on your hip.',
+      nl: 'Zwaai vanuit de derde laag, met je vrije hand in je zij.',
+      ru: 'Из третьей позиции бросайте невысоко, свободная рука на поясе.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 50, pitch: 6 },
+      barre: 'oneHand',
+      view: FRONT_AND_BACK_VIEW,
+      alternateView: PROFILE_VIEW,
       poster: 3,
       keys: [
-        at(0, fifthLeftArmOverhead),
-        through(0.4, createTendu(fifthLeftArmOverhead, 'front')),
-        at(1, createExtension(fifthLeftArmOverhead, 'front', 82)),
-        at(2, createTendu(fifthLeftArmOverhead, 'front'), { hold: 0.25 }),
-        at(3, createExtension(fifthLeftArmOverhead, 'front', 82)),
-        at(4, createTendu(fifthLeftArmOverhead, 'front'), { hold: 0.25 }),
-        at(5, createExtension(fifthLeftArmOverhead, 'front', 82)),
-        at(6, createTendu(fifthLeftArmOverhead, 'front')),
-        at(7, fifthLeftArmOverhead, { hold: 1 }),
+        at(0, fifthOverheadHeadRight),
+        through(0.4, createTendu(fifthOverheadHeadRight, 'front')),
+        at(1, createExtension(fifthOverheadHeadRight, 'front', 82)),
+        at(2, createTendu(fifthOverheadHeadRight, 'front'), { hold: 0.25 }),
+        at(3, createExtension(fifthOverheadHeadRight, 'front', 82)),
+        at(4, createTendu(fifthOverheadHeadRight, 'front'), { hold: 0.25 }),
+        at(5, createExtension(fifthOverheadHeadRight, 'front', 82)),
+        at(6, createTendu(fifthOverheadHeadRight, 'front')),
+        at(7, fifthOverheadHeadRight, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxLegHeight: 45, everyPose: { ...arms(arm.onHip), head: {} } },
+      setup: {
+        en: 'Third position, right foot in front. Left hand on a chair or wall, right hand on your hip.',
+        nl: 'Derde positie, rechts voor. Linkerhand aan stoel of muur, rechterhand in je zij.',
+        ru: 'Третья позиция, правая впереди. Левая рука на стуле или стене, правая на поясе.',
+      },
+      cues: [
+        {
+          en: 'A low kick to the front, and down to a point. Again from there, and once more. Then close.',
+          nl: 'Zwaai laag naar voren en zak tot tendu. Van daaruit opnieuw, en nog eens. Sluit dan.',
+          ru: 'Невысокий бросок вперёд и на носок. Оттуда второй и третий. Затем закройте.',
+        },
+        'same',
+        {
+          en: 'Three low ones with the left. Keep your stomach pulled up.',
+          nl: 'Drie lage met links. Houd je buik aangespannen.',
+          ru: 'Три невысоких броска левой. Живот подтянут.',
+        },
+        'same',
       ],
     },
   },
@@ -98,14 +145,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['hips', 'legs'],
-    cautions: ['hips', 'balance', 'back'],
+    cautions: ['hips', 'back'],
     title: { en: 'Attitude swings', nl: 'Zwaaien in attitude', ru: 'Махи в аттитюд' },
     aliases: ['battement en cloche en attitude', 'balançoire', 'балансуар в аттитюде', 'клош'],
-    termIds: ['attitude', 'en-cloche', 'first-position', 'turnout'],
+    termIds: ['attitude', 'en-cloche', 'first-position'],
     setup: {
-      en: 'Stand on the left leg, with the right toes behind you and hands on your hips.',
-      nl: 'Sta op links, je rechtertenen achter je, handen in je zij.',
-      ru: 'Опорная нога левая, правый носок сзади, руки на поясе.',
+      en: 'Left hand on a chair or wall, right arm rounded in front. Point the right foot behind you.',
+      nl: 'Linkerhand aan stoel of muur, rechterarm rond voor je. Strek je rechtervoet naar achteren.',
+      ru: 'Левая рука на стуле или стене, правая округлена перед собой. Правая нога сзади на носке.',
     },
     cues: [
       {
@@ -130,26 +177,36 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and swing low.',
-      nl: 'Houd een stoel vast en zwaai laag.',
-      ru: 'Держитесь за стул и делайте махи пониже.',
+      en: 'Swing low, with the foot no higher than the other knee.',
+      nl: 'Zwaai laag, je voet niet hoger dan je andere knie.',
+      ru: 'Делайте махи пониже, стопа не выше колена.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 4,
       twoSided: true,
+      barre: 'oneHand',
       view: ATTITUDE_VIEW,
+      alternateView: LIFTED_LEG_VIEW,
       poster: 1,
-      keys: [
-        at(0, createTendu(firstHandsOnHips, 'back')),
-        through(0.5, passingFirstHandsOnHips),
-        at(1, createProfileAttitudeFront(firstHandsOnHips)),
-        through(1.5, passingFirstHandsOnHips),
-        at(2, createProfileAttitudeBack(firstHandsOnHips)),
-        through(2.5, passingFirstHandsOnHips),
-        at(3, createProfileAttitudeFront(firstHandsOnHips)),
-        through(3.5, passingFirstHandsOnHips),
+      keys: createSwingKeys(createProfileAttitudeFront(firstArmsFront), createProfileAttitudeBack(firstArmsFront)),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: createSwingKeys(createLowAttitudeFront(firstArmsFront), createLowAttitudeBack(firstArmsFront)),
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Brush through first and swing a bent leg low: front, back, front. Then point behind.',
+          nl: 'Veeg door de eerste en zwaai je gebogen been laag: voor, achter, voor. Dan tendu achter.',
+          ru: 'Через первую невысокий мах согнутой ногой: вперёд, назад, вперёд. Затем назад на носок.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -159,14 +216,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['hips', 'balance'],
+    cautions: ['hips'],
     title: { en: 'Grand battement développé', nl: 'Grand battement développé', ru: 'Мягкий гран батман' },
     aliases: ['grand battement jeté développé', 'soft battement', 'гранд батман девлоппе', 'мягкий батман'],
-    termIds: ['grand-battement', 'developpe', 'fifth-position', 'arms-front'],
+    termIds: ['grand-battement', 'developpe', 'retire', 'fifth-position'],
     setup: {
-      en: 'Fifth, right foot in front, arms rounded before you. Leave plenty of room.',
-      nl: 'Vijfde, rechts voor, armen rond voor je. Zorg voor veel ruimte.',
-      ru: 'Пятая, правая впереди, руки перед собой. Нужно много места.',
+      en: 'Fifth, right foot in front. Left hand on a chair or wall, right arm rounded. Leave plenty of room.',
+      nl: 'Vijfde, rechts voor. Linkerhand aan stoel of muur, rechterarm rond voor je. Zorg voor veel ruimte.',
+      ru: 'Пятая, правая впереди. Левая рука на стуле или стене, правая перед собой. Нужно много места.',
     },
     cues: [
       {
@@ -191,27 +248,56 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Go through the ankle and unfold at hip height or lower.',
-      nl: 'Ga langs je enkel en ontvouw op heuphoogte of lager.',
-      ru: 'Проводите стопу у щиколотки и раскрывайте ногу не выше уровня таза.',
+      en: 'From third, pass by the shin and unfold low.',
+      nl: 'Ga vanuit de derde langs je scheen en ontvouw laag.',
+      ru: 'Из третьей позиции проводите стопу у голени и раскрывайте ногу невысоко.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 40, pitch: 6 },
+      barre: 'oneHand',
+      view: LIFTED_LEG_VIEW,
+      alternateView: PROFILE_VIEW,
       poster: 5.4,
       keys: [
         at(0, fifthArmsFront),
         through(0.6, createRetire(fifthArmsFront, 'front')),
-        at(1.4, createExtension(applyArms(stand.fifth, arm.allongeHigh), 'front', 112)),
+        at(1.4, createExtension(fifthOverheadHeadRight, 'front', 112)),
         through(2.6, createTendu(fifthArmsSide, 'front')),
         at(3.5, fifthArmsFront, { hold: 0.5 }),
         through(4.6, createRetire(fifthArmsFront, 'side')),
         at(5.4, createExtension(fifthArmsOverhead, 'side', 116)),
         through(6.6, createTendu(fifthArmsSide, 'side')),
         at(7.5, fifthArmsFront, { hold: 0.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxRetire: 0.35, maxLegHeight: 48, view: BENT_KNEE_VIEW },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, right arm rounded before you.',
+        nl: 'Derde, rechts voor. Linkerhand aan stoel of muur, rechterarm rond voor je.',
+        ru: 'Третья, правая впереди. Левая рука на стуле или стене, правая перед собой.',
+      },
+      cues: [
+        {
+          en: 'Pick the foot up past the ankle and unfold it low in front. Come down straight and close. Then to the side.',
+          nl: 'Trek je voet op langs je enkel en ontvouw laag naar voren. Gestrekt omlaag en sluit. Dan opzij.',
+          ru: 'Поднимите стопу выше щиколотки и раскройте ногу невысоко вперёд. Опустите прямой и закройте. Затем в сторону.',
+        },
+        {
+          en: 'Do not stop at the shin. It is all one movement.',
+          nl: 'Stop niet bij je scheen. Het is één beweging.',
+          ru: 'У голени не задерживайтесь, это одно движение.',
+        },
+        {
+          en: 'Left leg, front and side. Let the knee straighten without a snap.',
+          nl: 'Linkerbeen, voor en opzij. Strek je knie zonder ruk.',
+          ru: 'Левая, вперёд и в сторону. Колено выпрямляется без рывка.',
+        },
+        'same',
       ],
     },
   },
@@ -221,14 +307,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'back'],
-    cautions: ['hips', 'back', 'balance'],
+    cautions: ['hips', 'back'],
     title: { en: 'Grand battement balançoire', nl: 'Grand battement balançoire', ru: 'Гран батман балансуар' },
     aliases: ['grand battement en cloche', 'grand battement jeté balancé', 'гранд батман жете балансе'],
-    termIds: ['grand-battement', 'balancoire', 'pointed-foot', 'arms-side', 'first-position'],
+    termIds: ['grand-battement', 'balancoire', 'first-position'],
     setup: {
-      en: 'Right foot pointed behind, arms wide. Clear the space front and back.',
-      nl: 'Rechts gestrekt achter, armen opzij. Maak voor en achter ruimte.',
-      ru: 'Правая на носке сзади, руки в стороны. Впереди и сзади свободно.',
+      en: 'Left hand on a chair or wall, right foot pointed behind. Leave room front and back.',
+      nl: 'Linkerhand aan stoel of muur, rechts gestrekt achter. Maak voor en achter ruimte.',
+      ru: 'Левая рука на стуле или стене, правая нога на носке сзади. Впереди и сзади свободно.',
     },
     cues: [
       {
@@ -253,16 +339,18 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay upright, hold a chair and swing to half the height.',
-      nl: 'Blijf rechtop, houd een stoel vast en zwaai half zo hoog.',
-      ru: 'Держите корпус прямо, возьмитесь за стул и бросайте вдвое ниже.',
+      en: 'Stay nearly upright and swing to less than half the height.',
+      nl: 'Blijf bijna rechtop en zwaai nog niet half zo hoog.',
+      ru: 'Держите корпус почти прямо и бросайте вдвое ниже.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: -60, pitch: 6 },
+      barre: 'oneHand',
+      view: { yaw: -46, pitch: 3 },
+      alternateView: PROFILE_VIEW,
       poster: 3,
       keys: [
         at(0, createTendu(firstArmsSide, 'back')),
@@ -274,6 +362,29 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         at(5, balancoireFront),
         through(6, passingFirst),
         at(6.75, createTendu(firstArmsSide, 'back'), { hold: 1.25 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxLegHeight: 43 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Swing low to the front, back, and front, through first. Then point behind and breathe.',
+          nl: 'Zwaai door de eerste laag naar voren, naar achteren en naar voren. Dan tendu achter, en adem door.',
+          ru: 'Через первую невысокий мах вперёд, назад и вперёд. Затем на носок назад, и вдох.',
+        },
+        {
+          en: 'Your body stays tall, and gives only a little as the leg goes back.',
+          nl: 'Je romp blijft lang en geeft maar een beetje mee als je been naar achteren gaat.',
+          ru: 'Корпус вытянут и лишь слегка подаётся вперёд, когда нога идёт назад.',
+        },
+        'same',
+        {
+          en: 'Easy and even, like a pendulum.',
+          nl: 'Licht en gelijkmatig, als een slinger.',
+          ru: 'Легко и ровно, как маятник.',
+        },
       ],
     },
   },

@@ -3,18 +3,22 @@ import { arm, at, grandPlie, grandPlieInSecond, leg, legs, stand, through, type 
 import {
   applyArms,
   applyPlie,
+  applyRise,
   fifthArmsFront,
+  fifthArmsOverhead,
   fifthArmsSide,
   firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
   headRight,
   headToHands,
+  PROFILE_VIEW,
   secondArmsSide,
 } from './poses';
 
 const wideSecond: Pose = { ...secondArmsSide, ...legs(leg.standing(0.29)) };
 const fourthArmsSide = applyArms(stand.fourth, arm.side);
+const fourthArmsFront = applyArms(stand.fourth, arm.front);
 const fourthRightArmOverhead = applyArms(stand.fourth, arm.overhead, arm.side);
 
 export const GRAND_PLIES: ExerciseEntry[] = [
@@ -29,15 +33,15 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     aliases: ['grand plié à la seconde', 'deep knee bend', 'гранд плие', 'глубокое приседание'],
     termIds: ['grand-plie', 'second-position'],
     setup: {
-      en: 'Take a generous second position and open the arms.',
-      nl: 'Neem een ruime tweede positie en open je armen.',
-      ru: 'Встаньте в широкую вторую позицию и раскройте руки.',
+      en: 'Take a generous second position, left hand on a chair or wall, right arm open.',
+      nl: 'Neem een ruime tweede, je linkerhand aan stoel of muur, je rechterarm open.',
+      ru: 'Широкая вторая позиция. Левая рука на стуле или стене, правая раскрыта.',
     },
     cues: [
       {
-        en: 'Sink for four counts, lowering the arms. Come up for four as they pass overhead.',
-        nl: 'Zak in vier tellen, armen omlaag. Kom in vier tellen omhoog en open ze bovenlangs.',
-        ru: 'Четыре счёта вниз, руки опускаются. Четыре вверх, руки раскрываются через верх.',
+        en: 'Sink for four counts, lowering the arm. Come up for four as it passes overhead.',
+        nl: 'Zak in vier tellen, arm omlaag. Kom in vier tellen omhoog en open hem bovenlangs.',
+        ru: 'Четыре счёта вниз, рука опускается. Четыре вверх, рука раскрывается через верх.',
       },
       {
         en: 'In second the heels never leave the floor.',
@@ -56,15 +60,17 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and go only halfway down.',
-      nl: 'Houd een stoel vast en zak maar tot halverwege.',
-      ru: 'Держитесь за стул и опускайтесь только до половины.',
+      en: 'Stand a little narrower and go only a third of the way down.',
+      nl: 'Ga iets smaller staan en zak maar een derde zo diep.',
+      ru: 'Поставьте стопы чуть ближе и опускайтесь лишь на треть.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 8,
       repeats: 4,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'otherSide',
       poster: 3.4,
       keys: [
         at(0, wideSecond),
@@ -72,6 +78,38 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         at(4, { ...applyArms(wideSecond, arm.low), ...grandPlieInSecond }),
         through(5.5, { ...applyPlie(applyArms(wideSecond, arm.front)), ...headToHands }),
         through(6.75, { ...applyArms(wideSecond, arm.overhead), plie: 18 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        stanceScale: 0.8,
+        keys: [
+          at(0, wideSecond),
+          through(2, { ...applyArms(wideSecond, arm.allongeLow), plie: 22, ...headRight }),
+          at(4, { ...applyArms(wideSecond, arm.low), plie: 32 }),
+          through(5.5, { ...applyArms(wideSecond, arm.front), plie: 24, ...headToHands }),
+          through(6.75, { ...applyArms(wideSecond, arm.overhead), plie: 10 }),
+        ],
+      },
+      setup: {
+        en: 'Take a comfortable second position, left hand on a chair or wall, right arm open.',
+        nl: 'Neem een gewone tweede, je linkerhand aan stoel of muur, je rechterarm open.',
+        ru: 'Удобная вторая позиция. Левая рука на стуле или стене, правая раскрыта.',
+      },
+      cues: [
+        {
+          en: 'Spread a small bend over four counts, lowering the arm. Stretch for four as it passes overhead.',
+          nl: 'Verdeel een kleine buiging over vier tellen, arm omlaag. Strek in vier en open hem bovenlangs.',
+          ru: 'Растяните небольшое плие на четыре счёта, опуская руку. Четыре вверх, рука раскрывается через верх.',
+        },
+        'same',
+        {
+          en: 'Stay high, where your knees feel at ease, with the chest upright.',
+          nl: 'Blijf hoog, waar je knieën het prettig vinden, met je rug rechtop.',
+          ru: 'Оставайтесь на высоте, где коленям удобно. Корпус прямой.',
+        },
+        'same',
       ],
     },
   },
@@ -84,17 +122,17 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Grand plié in first', nl: 'Grand plié in de eerste positie', ru: 'Гран плие по первой позиции' },
     aliases: ['grand plié en première', 'full knee bend', 'гранд плие', 'глубокое приседание'],
-    termIds: ['grand-plie', 'demi-plie', 'first-position', 'arms-side', 'arms-low'],
+    termIds: ['grand-plie', 'demi-plie', 'first-position'],
     setup: {
-      en: 'First position, arms wide, the spine long.',
-      nl: 'Eerste positie, armen opzij, je rug lang.',
-      ru: 'Первая позиция, руки в стороны, спина вытянута.',
+      en: 'First position, the spine long. Left hand on a chair or wall, right arm wide.',
+      nl: 'Eerste positie, je rug lang. Linkerhand aan stoel of muur, rechterarm opzij.',
+      ru: 'Первая позиция, спина вытянута. Левая рука на стуле или стене, правая в сторону.',
     },
     cues: [
       {
-        en: 'A demi-plié, and stretch. Now all the way down, arms low, and up as they come forward and open.',
-        nl: 'Een demi-plié en strek. Nu helemaal omlaag, armen laag, en omhoog terwijl ze voorlangs openen.',
-        ru: 'Деми-плие, и выпрямитесь. Теперь до конца вниз, руки опускаются, и наверх: руки вперёд и в стороны.',
+        en: 'A demi-plié, and stretch. Now all the way down, arm low, and up as it comes forward and opens.',
+        nl: 'Een demi-plié en strek. Nu helemaal omlaag, arm laag, en omhoog terwijl hij voorlangs opent.',
+        ru: 'Деми-плие, и выпрямитесь. Теперь до конца вниз, рука опускается, и наверх: рука вперёд и в сторону.',
       },
       {
         en: 'In the deep bend, let the heels lift only when they must.',
@@ -113,15 +151,17 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Make both bends demi-pliés, with a hand on a chair.',
-      nl: 'Maak twee demi-pliés, met een hand op een stoel.',
-      ru: 'Оба раза делайте деми-плие, держась за стул.',
+      en: 'Make both bends shallow, the second one twice as slow.',
+      nl: 'Buig beide keren maar een beetje, de tweede keer twee keer zo langzaam.',
+      ru: 'Оба раза приседайте неглубоко, во второй раз вдвое медленнее.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 12,
       repeats: 3,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'otherSide',
       poster: 8,
       keys: [
         at(0, firstArmsSide),
@@ -130,6 +170,39 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         through(6, applyPlie(applyArms(stand.first, arm.allongeLow))),
         at(8, { ...stand.first, ...grandPlie, ...headToHands }),
         through(10, applyPlie(firstArmsFront)),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        keys: [
+          at(0, firstArmsSide),
+          at(2, applyPlie(firstArmsLowSide)),
+          at(4, { ...applyArms(stand.first, arm.allongeSide), ...headRight }),
+          through(6, { ...applyArms(stand.first, arm.allongeLow), plie: 22 }),
+          at(8, { ...applyPlie(stand.first), ...headToHands }),
+          through(10, { ...firstArmsFront, plie: 22 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'A small plié, and stretch. Now the same depth slowly, arm low, and up as it comes forward and opens.',
+          nl: 'Een kleine plié en strek. Nu even diep maar langzaam, arm laag, en omhoog terwijl hij voorlangs opent.',
+          ru: 'Небольшое плие, и выпрямитесь. Теперь такое же, но медленно, рука вниз. И наверх: рука вперёд и в сторону.',
+        },
+        {
+          en: 'Both heels stay on the floor in both bends.',
+          nl: 'Je hielen blijven bij beide pliés op de vloer.',
+          ru: 'В обоих плие пятки остаются на полу.',
+        },
+        {
+          en: 'Do not pause at the lowest point. Begin to grow again at once.',
+          nl: 'Stop niet op het laagste punt. Kom meteen weer omhoog.',
+          ru: 'В нижней точке не задерживайтесь, сразу вырастайте обратно.',
+        },
+        'same',
       ],
     },
   },
@@ -146,17 +219,17 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       ru: 'Гран плие по пятой с релеве',
     },
     aliases: ['grand plié en cinquième', 'relevé', 'гранд плие'],
-    termIds: ['grand-plie', 'rise', 'demi-plie', 'fifth-position', 'arms-overhead', 'turnout'],
+    termIds: ['grand-plie', 'rise', 'sous-sus', 'fifth-position'],
     setup: {
-      en: 'Stand in fifth with the right foot in front, and open the arms.',
-      nl: 'Sluit in de vijfde, rechts voor, en open je armen.',
-      ru: 'Пятая позиция, правая нога впереди, руки раскрыты.',
+      en: 'Fifth, right foot in front. Left hand on a chair or wall, right arm open.',
+      nl: 'Vijfde positie, rechts voor. Linkerhand aan stoel of muur, rechterarm open.',
+      ru: 'Пятая позиция, правая впереди. Левая рука на стуле или стене, правая раскрыта.',
     },
     cues: [
       {
-        en: 'Down through demi to a full plié, and up. Rise with the arms overhead, stay, and open as you lower.',
-        nl: 'Via demi naar grand plié en terug. Relevé met je armen hoog, blijf, en open ze als je zakt.',
-        ru: 'Через деми в гран плие и наверх. На полупальцы, руки над головой. Постойте и опуститесь, раскрывая руки.',
+        en: 'Down through demi to a full plié, and up. Rise, let go and lift both arms. Open them and lower.',
+        nl: 'Via demi naar grand plié en terug. Relevé, laat los en breng beide armen hoog. Open ze en zak.',
+        ru: 'Через деми в гран плие и наверх. На полупальцы, отпустите опору, руки над головой. Раскройте их и опуститесь.',
       },
       {
         en: 'Keep both thighs turning out, the back one most of all.',
@@ -175,24 +248,60 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Use a chair, and stay in demi-plié before the rise.',
-      nl: 'Gebruik een stoel en houd het vóór de relevé bij een demi-plié.',
-      ru: 'Держитесь за стул и перед подъёмом делайте только деми-плие.',
+      en: 'Take a shallow plié in third, and keep holding on as you rise.',
+      nl: 'Maak een kleine plié in de derde en blijf vasthouden in de relevé.',
+      ru: 'Делайте неглубокое плие в третьей позиции и не отпускайте опору на полупальцах.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 12,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'otherSide',
       poster: 9.5,
       keys: [
         at(0, fifthArmsSide, { slides: ['rightLeg'] }),
         through(1.75, { ...applyPlie(applyArms(stand.fifth, arm.allongeLow)), ...headRight }),
         at(3.5, { ...stand.fifth, ...grandPlie, ...headToHands }),
         through(5.5, applyPlie(fifthArmsFront)),
-        through(7, fifthArmsFront),
-        at(8, applyArms(stand.sousSus, arm.overhead), { hold: 2.5, slides: ['rightLeg'] }),
+        through(7, { ...fifthArmsFront, offBarre: true }),
+        at(8, { ...applyArms(stand.sousSus, arm.overhead), offBarre: true }, { hold: 2, slides: ['rightLeg'] }),
+        through(11, { ...applyArms(stand.sousSus, arm.side), offBarre: true }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        closeIn: 'third',
+        keys: [
+          at(0, fifthArmsSide),
+          through(1.75, { ...applyArms(stand.fifth, arm.allongeLow), plie: 22, ...headRight }),
+          at(3.5, { ...applyPlie(stand.fifth), ...headToHands }),
+          through(6.5, fifthArmsFront),
+          at(8, applyRise(fifthArmsOverhead), { hold: 2 }),
+        ],
+      },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, right arm open.',
+        nl: 'Derde positie, rechts voor. Linkerhand aan stoel of muur, rechterarm open.',
+        ru: 'Третья позиция, правая впереди. Левая рука на стуле или стене, правая раскрыта.',
+      },
+      cues: [
+        {
+          en: 'A slow, shallow plié, and stretch. Rise with the right arm overhead, stay, and open it as you lower.',
+          nl: 'Een langzame, kleine plié en strek. Relevé met je rechterarm hoog, blijf, en open hem als je zakt.',
+          ru: 'Медленное неглубокое плие, и выпрямитесь. На полупальцы, правая рука вверх. Постойте и опуститесь, раскрывая её.',
+        },
+        'same',
+        {
+          en: 'Left foot in front. The heels stay down in the plié, and your right hand keeps its hold.',
+          nl: 'Links voor. In de plié blijven je hielen staan, en je rechterhand blijft vasthouden.',
+          ru: 'Левая впереди. В плие пятки на полу, правая рука всё время на опоре.',
+        },
+        'same',
       ],
     },
   },
@@ -209,11 +318,11 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       ru: 'Гран плие по четвёртой с перегибом',
     },
     aliases: ['grand plié en quatrième', 'cambré en arrière', 'backbend', 'гранд плие', 'камбре'],
-    termIds: ['grand-plie', 'cambre', 'fourth-position', 'arms-side'],
+    termIds: ['grand-plie', 'cambre', 'fourth-position'],
     setup: {
-      en: 'A well-crossed fourth, right foot in front, arms wide.',
-      nl: 'Een goed gekruiste vierde, rechts voor, armen opzij.',
-      ru: 'Четвёртая позиция, правая впереди, руки раскрыты.',
+      en: 'Fourth, right foot front. Left hand on a chair or wall.',
+      nl: 'Vierde, rechts voor. Linkerhand aan stoel of muur.',
+      ru: 'Четвёртая, правая впереди. Левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -238,22 +347,24 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Take a demi-plié, then just lift the chest and eyes.',
-      nl: 'Maak een demi-plié en til daarna alleen je borst en blik op.',
-      ru: 'Сделайте деми-плие, а затем лишь поднимите грудь и взгляд.',
+      en: 'Take a shallow plié in a short fourth, then just lift the chest and eyes.',
+      nl: 'Maak een kleine plié in een korte vierde en til daarna alleen je borst en blik op.',
+      ru: 'Сделайте неглубокое плие в узкой четвёртой, а затем лишь поднимите грудь и взгляд.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 16,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 38, pitch: 8 },
+      barre: 'oneHand',
+      view: { yaw: -41, pitch: 6 },
+      alternateView: 'otherSide',
       poster: 12,
       keys: [
         at(0, fourthArmsSide),
         through(2, applyPlie(applyArms(stand.fourth, arm.allongeLow))),
         at(4, { ...stand.fourth, ...grandPlie, ...headToHands }),
-        through(6, applyPlie(applyArms(stand.fourth, arm.front))),
+        through(6, applyPlie(fourthArmsFront)),
         at(8, fourthRightArmOverhead, { hold: 0.5 }),
         at(
           11.5,
@@ -266,6 +377,45 @@ export const GRAND_PLIES: ExerciseEntry[] = [
           { hold: 0.5 },
         ),
         at(14.5, fourthRightArmOverhead),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        stanceScale: 0.75,
+        view: PROFILE_VIEW,
+        alternateView: 'front',
+        keys: [
+          at(0, stand.fourth),
+          at(4, { ...applyPlie(stand.fourth), ...headToHands }),
+          at(8, fourthArmsFront, { hold: 0.5 }),
+          at(11.5, { ...fourthArmsFront, upperBack: { forward: -18 }, head: { forward: -14 } }, { hold: 0.5 }),
+          at(14.5, fourthArmsFront),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'A shallow plié, and slowly up as the right arm rounds in front. Lift the chest and eyes, and recover.',
+          nl: 'Een kleine plié, en langzaam omhoog met je rechterarm rond voor. Til borst en blik op, en kom terug.',
+          ru: 'Неглубокое плие и медленно вверх, правая рука перед собой. Поднимите грудь и взгляд, и вернитесь.',
+        },
+        {
+          en: 'Only the breastbone tips up. Your lower back stays long.',
+          nl: 'Alleen je borstbeen kantelt omhoog. Je onderrug blijft lang.',
+          ru: 'Вверх раскрывается только грудь, поясница остаётся длинной.',
+        },
+        {
+          en: 'A small bend again, with your weight between the feet. Now the left arm comes forward.',
+          nl: 'Weer een kleine plié, je gewicht tussen je voeten. Nu komt je linkerarm naar voren.',
+          ru: 'Снова небольшое плие, вес между стопами. Теперь вперёд идёт левая рука.',
+        },
+        {
+          en: 'Look up past your hand and take a full breath. There is no hurry.',
+          nl: 'Kijk over je hand omhoog en adem diep in. Je hebt alle tijd.',
+          ru: 'Посмотрите вверх, поверх кисти, и глубоко вдохните. Спешить некуда.',
+        },
       ],
     },
   },

@@ -1,17 +1,18 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, stand, through } from '../../poses';
+import { arm, arms, at, through } from '../../poses';
 import {
-  applyArms,
   applyPlie,
+  BENT_KNEE_VIEW,
   createExtension,
   createTendu,
   fifthArmsSide,
   fifthBehindArmsSide,
+  firstArabesqueArm,
   firstArmsLowSide,
   firstArmsSide,
+  LIFTED_LEG_VIEW,
+  PROFILE_VIEW,
 } from './poses';
-
-const firstArmsForward = applyArms(stand.first, arm.allongeSide, arm.allongeFront);
 
 export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
   {
@@ -20,15 +21,15 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['balance'],
+    cautions: [],
     isFree: true,
     title: { en: 'Grand battement to the front', nl: 'Grand battement naar voren', ru: 'Гран батман вперёд' },
     aliases: ['grand battement jeté devant', 'front kick', 'beenzwaai', 'гранд батман жете', 'мах вперёд'],
-    termIds: ['grand-battement', 'first-position', 'arms-side', 'devant'],
+    termIds: ['grand-battement', 'first-position', 'devant'],
     setup: {
-      en: 'First position, arms wide, with clear space in front of you.',
-      nl: 'Eerste positie, armen opzij, met vrije ruimte voor je.',
-      ru: 'Первая позиция, руки в стороны. Перед вами свободное место.',
+      en: 'First position, left hand on a chair or wall, with clear space in front of you.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur, met vrije ruimte voor je.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Перед вами свободное место.',
     },
     cues: [
       {
@@ -53,16 +54,18 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and kick no higher than the other knee.',
-      nl: 'Houd een stoel vast en zwaai niet hoger dan je andere knie.',
-      ru: 'Держитесь за стул и бросайте ногу не выше колена.',
+      en: 'Swing only to shin height, with the free hand on your hip.',
+      nl: 'Zwaai maar tot scheenhoogte, met je vrije hand in je zij.',
+      ru: 'Бросайте ногу лишь до уровня голени, свободная рука на поясе.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: 58, pitch: 6 },
+      barre: 'oneHand',
+      view: LIFTED_LEG_VIEW,
+      alternateView: PROFILE_VIEW,
       poster: 1,
       keys: [
         at(0, firstArmsSide),
@@ -72,6 +75,25 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         at(3, firstArmsSide, { hold: 1 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { maxLegHeight: 44, everyPose: arms(arm.onHip) },
+      setup: {
+        en: 'First position, left hand on a chair or wall, right on your hip. Keep space ahead.',
+        nl: 'Eerste positie, linkerhand aan stoel of muur, rechts in je zij. Houd ruimte voor je.',
+        ru: 'Первая позиция, левая рука на стуле или стене, правая на поясе. Впереди свободно.',
+      },
+      cues: [
+        {
+          en: 'Brush the right foot forward and let it swing up a little. Lower it to a point, and close.',
+          nl: 'Veeg je rechtervoet naar voren en laat hem een stukje opzwaaien. Tenen neer en sluit.',
+          ru: 'Скользните правой по полу и невысоко бросьте её вперёд. Опустите на носок и закройте.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'grand-battement-side',
@@ -79,14 +101,14 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Grand battement to the side', nl: 'Grand battement opzij', ru: 'Гран батман в сторону' },
     aliases: ['grand battement jeté à la seconde', 'side kick', 'гранд батман жете', 'мах в сторону'],
-    termIds: ['grand-battement', 'demi-plie', 'a-la-seconde'],
+    termIds: ['grand-battement', 'demi-plie', 'first-position', 'a-la-seconde'],
     setup: {
-      en: 'Heels together, arms open. Make sure there is room on both sides.',
-      nl: 'Hielen tegen elkaar, armen open. Zorg voor ruimte aan beide kanten.',
-      ru: 'Пятки вместе, руки раскрыты. Убедитесь, что по бокам есть место.',
+      en: 'Heels together, left hand on a chair or wall. Make sure there is room on your right.',
+      nl: 'Hielen tegen elkaar, linkerhand aan stoel of muur. Zorg voor ruimte aan je rechterkant.',
+      ru: 'Пятки вместе, левая рука на стуле или стене. Убедитесь, что справа есть место.',
     },
     cues: [
       {
@@ -111,16 +133,18 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the kick low and the opposite hand on a chair.',
-      nl: 'Zwaai laag en leg je andere hand op een stoel.',
-      ru: 'Бросайте невысоко, противоположной рукой держитесь за стул.',
+      en: 'Keep the kick low and the plié shallow.',
+      nl: 'Zwaai laag en houd de plié klein.',
+      ru: 'Бросайте невысоко и приседайте неглубоко.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 4,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: LIFTED_LEG_VIEW,
       poster: 1,
       keys: [
         at(0, firstArmsSide),
@@ -132,6 +156,21 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         at(7.5, firstArmsSide, { hold: 0.5 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { maxLegHeight: 43, maxPlie: 32 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Swing the right leg low to the side, touch the toes down and close. Then a small plié.',
+          nl: 'Zwaai je rechterbeen laag opzij, tenen neer en sluit. Dan een kleine plié.',
+          ru: 'Невысокий бросок правой в сторону, на носок и в позицию. Затем лёгкое плие.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'grand-battement-back',
@@ -139,14 +178,14 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['hips', 'legs', 'back'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Grand battement to the back', nl: 'Grand battement naar achteren', ru: 'Гран батман назад' },
     aliases: ['grand battement jeté derrière', 'back kick', 'гранд батман жете', 'мах назад'],
     termIds: ['grand-battement', 'first-position', 'derriere'],
     setup: {
-      en: 'First position, left arm forward, right arm wide. Check behind you.',
-      nl: 'Eerste positie, linkerarm voor, rechterarm opzij. Kijk even achter je.',
-      ru: 'Первая позиция, левая рука вперёд, правая в сторону. Сзади свободно.',
+      en: 'First position, left hand on a chair or wall, right arm reaching forward. Check behind you.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur, rechterarm lang naar voren. Kijk even achter je.',
+      ru: 'Первая позиция, левая рука на стуле или стене, правая вытянута вперёд. Сзади должно быть свободно.',
     },
     cues: [
       {
@@ -160,9 +199,9 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Чуть подайте корпус вперёд, чтобы поберечь поясницу.',
       },
       {
-        en: 'Left leg back, right arm forward. A straight knee matters more than height.',
-        nl: 'Linkerbeen achter, rechterarm voor. Een gestrekte knie gaat vóór hoogte.',
-        ru: 'Левая нога назад, правая рука вперёд. Прямое колено важнее высоты.',
+        en: 'Left leg back, left arm forward. A straight knee matters more than height.',
+        nl: 'Linkerbeen achter, linkerarm voor. Een gestrekte knie gaat vóór hoogte.',
+        ru: 'Левая нога назад, левая рука вперёд. Прямое колено важнее высоты.',
       },
       {
         en: 'For a moment, each one is an arabesque.',
@@ -171,23 +210,48 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair in front of you and lift only a little.',
-      nl: 'Houd een stoel voor je vast en til maar een beetje op.',
-      ru: 'Держитесь за стул перед собой и поднимайте ногу совсем немного.',
+      en: 'Face the chair, hold it with both hands and lift only a little.',
+      nl: 'Ga recht voor de stoel staan, houd hem met twee handen vast en til maar een beetje op.',
+      ru: 'Встаньте лицом к стулу, держитесь обеими руками и поднимайте ногу совсем немного.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -58, pitch: 6 },
+      barre: 'oneHand',
+      view: { yaw: -66, pitch: 4 },
+      alternateView: BENT_KNEE_VIEW,
       poster: 1,
       keys: [
-        at(0, firstArmsForward),
-        through(0.45, createTendu(firstArmsForward, 'back')),
-        at(1, createExtension(firstArmsForward, 'back', 50)),
-        at(2, createTendu(firstArmsForward, 'back')),
-        at(3, firstArmsForward, { hold: 1 }),
+        at(0, firstArabesqueArm),
+        through(0.45, createTendu(firstArabesqueArm, 'back')),
+        at(1, createExtension(firstArabesqueArm, 'back', 50)),
+        at(2, createTendu(firstArabesqueArm, 'back')),
+        at(3, firstArabesqueArm, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'bothHands', maxLegHeight: 36, alternateView: 'feet' },
+      setup: {
+        en: 'First position, facing a chair or a wall, with both hands on it. Check behind you.',
+        nl: 'Eerste positie, beide handen voor je op een stoel of tegen de muur. Kijk even achter je.',
+        ru: 'Первая позиция лицом к стулу или стене, обе руки на опоре. Сзади должно быть свободно.',
+      },
+      cues: [
+        {
+          en: 'Brush the right foot back and a little off the floor. Lower the toes, and close.',
+          nl: 'Veeg je rechtervoet naar achteren, een stukje van de vloer. Tenen neer en sluit.',
+          ru: 'Скользните правой назад и немного оторвите её от пола. На носок, и закройте.',
+        },
+        'same',
+        {
+          en: 'Now the left leg. Both shoulders face your hands, and the knee stays straight.',
+          nl: 'Nu je linkerbeen. Je schouders blijven recht achter je handen, je knie gestrekt.',
+          ru: 'Теперь левая. Плечи не разворачиваются, колено прямое.',
+        },
+        'same',
       ],
     },
   },
@@ -197,14 +261,14 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     phase: 'grandBattement',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['hips', 'balance', 'back'],
+    cautions: ['hips', 'back'],
     title: { en: 'Grand battement en croix', nl: 'Grand battement en croix', ru: 'Гран батман крестом' },
     aliases: ['grand battement jeté', 'high kicks', 'гранд батман жете крестом', 'махи'],
     termIds: ['grand-battement', 'en-croix', 'fifth-position'],
     setup: {
-      en: 'Fifth position, right foot in front, arms strong and wide.',
-      nl: 'Vijfde positie, rechts voor, armen stevig opzij.',
-      ru: 'Пятая позиция, правая впереди, руки уверенно раскрыты.',
+      en: 'Fifth, right foot in front. Left hand on a chair or wall, right arm wide.',
+      nl: 'Vijfde, rechts voor. Linkerhand aan stoel of muur, rechterarm opzij.',
+      ru: 'Пятая, правая впереди. Левая рука на стуле или стене, правая уверенно раскрыта.',
     },
     cues: [
       {
@@ -218,9 +282,9 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Сила броска рождается в скольжении, работайте через пол.',
       },
       {
-        en: 'Four kicks with the left. The standing heel stays down, and the arms stay calm.',
-        nl: 'Vier keer met links. De hiel van je standbeen blijft staan, je armen blijven kalm.',
-        ru: 'Крестом с левой. Опорная пятка на полу, руки не вздрагивают.',
+        en: 'Four kicks with the left. The standing heel stays down, and the arm stays calm.',
+        nl: 'Vier keer met links. De hiel van je standbeen blijft staan, je arm blijft kalm.',
+        ru: 'Крестом с левой. Опорная пятка на полу, рука не вздрагивает.',
       },
       {
         en: 'Up like a rocket, down like a feather.',
@@ -229,16 +293,18 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Kick to half the height from third, holding a chair.',
-      nl: 'Zwaai half zo hoog vanuit de derde, met een hand op een stoel.',
-      ru: 'Бросайте вдвое ниже из третьей позиции, держась за стул.',
+      en: 'From third, kick to half the height.',
+      nl: 'Zwaai vanuit de derde half zo hoog.',
+      ru: 'Бросайте вдвое ниже из третьей позиции.',
     },
     music: { style: 'march', bpm: 90 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 42, pitch: 6 },
+      barre: 'oneHand',
+      view: LIFTED_LEG_VIEW,
+      alternateView: PROFILE_VIEW,
       poster: 5,
       keys: [
         at(0, fifthArmsSide),
@@ -258,6 +324,29 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         at(13, createExtension(fifthArmsSide, 'side', 88)),
         through(14.1, createTendu(fifthArmsSide, 'side')),
         at(15, fifthArmsSide, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxLegHeight: 43 },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, right arm wide.',
+        nl: 'Derde, rechts voor. Linkerhand aan stoel of muur, rechterarm opzij.',
+        ru: 'Третья, правая впереди. Левая рука на стуле или стене, правая раскрыта.',
+      },
+      cues: [
+        {
+          en: 'A low kick front, and close. Side, closing behind. To the back. And side, closing in front.',
+          nl: 'Zwaai laag naar voren en sluit. Opzij, sluit achter. Naar achteren. En opzij, sluit voor.',
+          ru: 'Невысокий бросок вперёд. В сторону, закройте назад. Назад. И в сторону, закройте вперёд.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Brisk on the way up, quiet on the way down.',
+          nl: 'Vlot omhoog, en stil weer omlaag.',
+          ru: 'Вверх бодро, вниз бесшумно.',
+        },
       ],
     },
   },

@@ -11,8 +11,18 @@ const LEVEL_PELVIS_MAX_LIFT = 60;
 
 /** From above the working side, so that the supporting leg hides no direction and the floor shows the depth. */
 export const EN_CROIX_VIEW = { yaw: -26, pitch: 14 };
-/** Close enough to profile to show the knee bend of an attitude, both in front and behind. */
-export const ATTITUDE_VIEW = { yaw: -64, pitch: 6 };
+/** Shows more of the front and back than `EN_CROIX_VIEW`, but a bent working knee points at it. */
+export const STRAIGHT_LEG_VIEW = { yaw: -36, pitch: 12 };
+/** Low enough to show a foot off the floor, and frontal enough to show the knee in cou-de-pied or retiré. */
+export const BENT_KNEE_VIEW = { yaw: -30, pitch: 7 };
+/** Shows a leg at 45° or higher in all three directions. */
+export const LIFTED_LEG_VIEW = { yaw: -41, pitch: 4 };
+/** For work with no leg or arm to the side, which would point at the camera. */
+export const FRONT_AND_BACK_VIEW = { yaw: -54, pitch: 4 };
+/** Close enough to profile, and low enough, to show the knee bend of an attitude both in front and behind. */
+export const ATTITUDE_VIEW = { yaw: -78, pitch: 2 };
+/** Shows the true height of a leg to the front or back, and a step forward. */
+export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
 
 export function applyArms(pose: Pose, rightArm: Arm, leftArm?: Arm): Pose {
   return { ...pose, ...arms(rightArm, leftArm) };
@@ -42,13 +52,18 @@ export const fifthArmsFront = applyArms(stand.fifth, arm.front);
 export const fifthArmsLowSide = applyArms(stand.fifth, arm.lowSide);
 export const fifthArmsSide = applyArms(stand.fifth, arm.side);
 export const fifthArmsOverhead = applyArms(stand.fifth, arm.overhead);
-/** The arms and head that accompany the right leg to the front. */
+/** At the barre, the arm and head that accompany the right leg to the front. */
+export const fifthOverheadHeadRight: Pose = { ...fifthArmsOverhead, ...headRight };
+/** In the centre, the arms and head that accompany the right leg to the front. */
 export const fifthLeftArmOverhead: Pose = { ...applyArms(stand.fifth, arm.side, arm.overhead), ...headLeft };
 /** The same arms, with the head turned for a camera on her right. */
 export const croiseLeftArmOverhead: Pose = { ...fifthLeftArmOverhead, ...headRight };
 /** Arabesque arms, which accompany a leg to the back. */
 export const fifthLeftArmForward = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
 export const fifthRightArmForward = applyArms(stand.fifth, arm.allongeFront, arm.allongeSide);
+/** The arabesque arm at the barre: the right hand is in line with the breastbone, and so clear of the face. */
+export const fifthArabesqueArm = applyArms(stand.fifth, { ...arm.allongeFront, reach: [-0.2, 0.05, 1] }, arm.side);
+export const firstArabesqueArm = applyArms(stand.first, fifthArabesqueArm.rightArm, arm.side);
 
 /** In these the right foot is behind. */
 export const fifthBehind = mirror(stand.fifth);
@@ -90,12 +105,22 @@ export function createAttitude(base: Pose, direction: LegDirection, lift: number
 
 /** A front attitude for `ATTITUDE_VIEW`: the thigh is horizontal and the heel is a little below the knee. */
 export function createProfileAttitudeFront(base: Pose): Pose {
-  return { ...base, rightLeg: { ...leg.extended(14, 92), knee: 74, turnout: 68 } };
+  return { ...base, rightLeg: { ...leg.extended(15, 100), knee: 84, turnout: 66 } };
 }
 
 /** A back attitude for `ATTITUDE_VIEW`: the thigh is nearly horizontal and the foot is a little above the knee. */
 export function createProfileAttitudeBack(base: Pose): Pose {
-  return { ...base, ...getTrunkAngles('back', 76), rightLeg: { ...leg.extended(162, 84), knee: 60, turnout: 46 } };
+  return { ...base, ...getTrunkAngles('back', 70), rightLeg: { ...leg.extended(158, 84), knee: 80, turnout: 50 } };
+}
+
+/** A front attitude for `ATTITUDE_VIEW` with the foot at shin height. */
+export function createLowAttitudeFront(base: Pose): Pose {
+  return { ...base, rightLeg: { ...leg.extended(12, 56), knee: 62, turnout: 55 } };
+}
+
+/** A back attitude for `ATTITUDE_VIEW` with the foot at knee height. */
+export function createLowAttitudeBack(base: Pose): Pose {
+  return { ...base, ...getTrunkAngles('back', 38), rightLeg: { ...leg.extended(164, 38), knee: 62, turnout: 30 } };
 }
 
 export function createCouDePied(base: Pose, direction: LegDirection): Pose {

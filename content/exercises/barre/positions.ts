@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, at, stand } from '../../poses';
-import { applyArms, createTendu, fifthArmsLowSide, firstArmsLowSide, firstHandsOnHips } from './poses';
+import { applyArms, createDemiTendu, createTendu, firstHandsOnHips } from './poses';
 
 const parallelHandsOnHips = applyArms(stand.together, arm.onHip);
 
@@ -15,11 +15,11 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'First and second position', nl: 'Eerste en tweede positie', ru: 'Первая и вторая позиции ног' },
     aliases: ['première position', 'seconde position', 'turnout', 'uitdraai', 'voetposities', 'выворотность'],
-    termIds: ['second-position', 'turnout', 'first-position'],
+    termIds: ['first-position', 'second-position', 'turnout'],
     setup: {
-      en: 'Feet together, toes forward, hands on your hips.',
-      nl: 'Voeten tegen elkaar, tenen naar voren, handen in je zij.',
-      ru: 'Стопы вместе, носки вперёд, руки на поясе.',
+      en: 'Feet together, toes forward. Left hand on a chair or wall, right on your hip.',
+      nl: 'Voeten tegen elkaar. Linkerhand op een stoel of aan de muur, rechterhand in je zij.',
+      ru: 'Стопы вместе, носки вперёд. Левая рука на стуле или стене, правая на поясе.',
     },
     cues: [
       {
@@ -44,18 +44,19 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and simply step sideways into second.',
-      nl: 'Houd een stoel vast en stap gewoon opzij naar de tweede.',
-      ru: 'Держитесь за стул и переходите во вторую позицию простым шагом.',
+      en: 'Turn out less, and slide into a narrower second without pointing.',
+      nl: 'Draai minder uit en schuif zonder te strekken naar een smallere tweede.',
+      ru: 'Разворачивайте стопы меньше и скользите в неширокую вторую, не вытягивая носок.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: { yaw: 0, pitch: 10 },
-      poster: 6,
       alternateView: 'feet',
+      poster: 6,
       keys: [
         at(0, parallelHandsOnHips, { hold: 0.5 }),
         at(2, firstHandsOnHips, { hold: 1 }),
@@ -63,6 +64,32 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
         at(6, applyArms(stand.second, arm.onHip), { hold: 2 }),
         at(10, createTendu(firstHandsOnHips, 'side')),
         at(12, firstHandsOnHips, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxTurnout: 30,
+        stanceScale: 0.8,
+        keys: [
+          at(0, parallelHandsOnHips, { hold: 0.5 }),
+          at(2, firstHandsOnHips, { hold: 1 }),
+          at(4.5, createDemiTendu(firstHandsOnHips, 'side')),
+          at(6, applyArms(stand.second, arm.onHip), { hold: 2 }),
+          at(10, createDemiTendu(firstHandsOnHips, 'side')),
+          at(12, firstHandsOnHips, { hold: 2 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Open the toes a little: first. Slide the right foot out and stand on it: second. Slide it in, and toes together.',
+          nl: 'Tenen iets naar buiten: eerste. Schuif rechts opzij en ga erop staan: tweede. Schuif terug, tenen bij elkaar.',
+          ru: 'Носки чуть врозь: первая. Правая скользит в сторону, встаньте на неё: вторая. Верните её, носки вместе.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -82,11 +109,11 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       'vijfde positie',
       'пятая позиция',
     ],
-    termIds: ['first-position', 'second-position', 'fourth-position', 'fifth-position', 'third-position'],
+    termIds: ['first-position', 'second-position', 'third-position', 'fourth-position', 'fifth-position'],
     setup: {
-      en: 'Heels together in first, arms a little out. The right foot moves.',
-      nl: 'Hielen tegen elkaar, armen iets opzij. Je rechtervoet beweegt.',
-      ru: 'Первая позиция, руки приоткрыты. Работает правая нога.',
+      en: 'Stand in first, left hand on a chair or wall. The right foot moves.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur. Je rechtervoet beweegt.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Работает правая нога.',
     },
     cues: [
       {
@@ -111,30 +138,50 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep a hand on a chair and use third in place of fifth.',
-      nl: 'Leg een hand op een stoel en neem de derde in plaats van de vijfde.',
-      ru: 'Держитесь за стул и вместо пятой позиции вставайте в третью.',
+      en: 'Turn out less, take smaller steps, and use third in place of fifth.',
+      nl: 'Draai minder uit, zet kleinere stappen en neem de derde in plaats van de vijfde.',
+      ru: 'Разворот меньше, шаги короче, а вместо пятой позиции третья.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 6, pitch: 22 },
+      barre: 'oneHand',
+      view: { yaw: -14, pitch: 25 },
+      alternateView: { yaw: -6, pitch: 24, closeUp: 'feet' },
       poster: 19,
-      alternateView: 'feet',
       keys: [
-        at(0, firstArmsLowSide),
-        at(1.5, createTendu(firstArmsLowSide, 'side')),
-        at(3, applyArms(stand.second, arm.lowSide), { hold: 3 }),
-        at(8, createTendu(firstArmsLowSide, 'side')),
-        at(10, applyArms(stand.third, arm.lowSide), { hold: 5 }),
-        at(17, createTendu(firstArmsLowSide, 'front')),
-        at(18.5, applyArms(stand.fourth, arm.lowSide), { hold: 2 }),
-        at(22, createTendu(firstArmsLowSide, 'front')),
-        at(24, fifthArmsLowSide, { hold: 3 }),
-        at(29, createTendu(firstArmsLowSide, 'side')),
-        at(31, firstArmsLowSide, { hold: 1 }),
+        at(0, firstHandsOnHips),
+        at(1.5, createTendu(firstHandsOnHips, 'side')),
+        at(3, applyArms(stand.second, arm.onHip), { hold: 3 }),
+        at(8, createTendu(firstHandsOnHips, 'side')),
+        at(10, applyArms(stand.third, arm.onHip), { hold: 5 }),
+        at(17, createTendu(firstHandsOnHips, 'front')),
+        at(18.5, applyArms(stand.fourth, arm.onHip), { hold: 2 }),
+        at(22, createTendu(firstHandsOnHips, 'front')),
+        at(24, applyArms(stand.fifth, arm.onHip), { hold: 3 }),
+        at(29, createTendu(firstHandsOnHips, 'side')),
+        at(31, firstHandsOnHips, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxTurnout: 35, stanceScale: 0.75 },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Point front and lower into a short fourth. Point, and close in third again. Then side, and back to first.',
+          nl: 'Strek voor en zet neer in een kleine vierde. Strek en sluit weer in de derde. Dan opzij en terug in de eerste.',
+          ru: 'Носок вперёд, встаньте в узкую четвёртую. На носок, и снова в третью. Затем в сторону и в первую.',
+        },
+        'same',
+        {
+          en: 'Forward to fourth, in to third, and finish in first. Whenever a class asks for fifth, your third will do.',
+          nl: 'Naar voren in de vierde, sluit in de derde en eindig in de eerste. In plaats van de vijfde mag je altijd de derde nemen.',
+          ru: 'Вперёд, в четвёртую, затем в третью, и закончите в первой. Пятую позицию всегда можно заменить третьей.',
+        },
       ],
     },
   },

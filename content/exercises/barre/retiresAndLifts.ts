@@ -1,9 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, stand, through } from '../../poses';
+import { arm, at, leg, stand, through } from '../../poses';
 import {
-  createAttitude,
+  applyArms,
   createCouDePied,
   createExtension,
+  createLowAttitudeFront,
   createLowRetire,
   createRetire,
   createTendu,
@@ -15,7 +16,11 @@ import {
   firstArmsLowSide,
   firstArmsSide,
   headToHands,
+  LIFTED_LEG_VIEW,
+  PROFILE_VIEW,
 } from './poses';
+
+const lowRetire = createLowRetire(firstArmsFront, 'front');
 
 export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
   {
@@ -27,17 +32,17 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Low retiré', nl: 'Lage retiré', ru: 'Невысокое ретире' },
     aliases: ['battement retiré', 'passé', 'demi-retiré', 'пассе'],
-    termIds: ['retire', 'first-position', 'arms-low'],
+    termIds: ['retire', 'first-position'],
     setup: {
-      en: 'First position, arms low. Rest your eyes on one spot.',
-      nl: 'Eerste positie, armen laag. Kijk naar één vast punt.',
-      ru: 'Первая позиция, руки внизу. Смотрите в одну точку.',
+      en: 'First position, left hand on a chair or wall. Rest your eyes on one spot.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur. Kijk naar één vast punt.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Смотрите в одну точку.',
     },
     cues: [
       {
-        en: 'Draw the right toes up to mid shin as the arms lift. Stay, and slide back down.',
-        nl: 'Trek je rechtertenen op tot halverwege je scheen, armen voor. Blijf en glijd terug.',
-        ru: 'Ведите правый носок до середины голени, руки вперёд. Постойте и скользните вниз.',
+        en: 'Draw the right toes up to mid shin. If you are steady, let go and round both arms. Hold on again, and slide down.',
+        nl: 'Trek je rechtertenen op tot halverwege je scheen. Sta je stevig, laat dan los, armen rond. Pak weer vast en glijd terug.',
+        ru: 'Ведите правый носок до середины голени. Если стоите уверенно, отпустите опору. Снова возьмитесь и скользните вниз.',
       },
       {
         en: 'Lift the knee, but keep that hip down.',
@@ -56,23 +61,42 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stop at the ankle and keep a hand on a chair.',
-      nl: 'Stop bij je enkel en houd een hand op een stoel.',
-      ru: 'Поднимайте носок только до щиколотки и держитесь за стул.',
+      en: 'Stop just above the ankle, and keep holding on.',
+      nl: 'Stop net boven je enkel en blijf vasthouden.',
+      ru: 'Поднимайте носок чуть выше щиколотки и не отпускайте опору.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
-      counts: 8,
-      repeats: 3,
+      counts: 12,
+      repeats: 2,
       twoSided: true,
-      view: 'front',
-      poster: 4,
+      barre: 'oneHand',
+      view: { yaw: -10, pitch: 4 },
+      alternateView: 'otherSide',
+      poster: 6,
       keys: [
         at(0, stand.first, { hold: 0.25 }),
         through(1.5, createCouDePied(stand.first, 'front')),
-        at(3, createLowRetire(firstArmsFront, 'front'), { hold: 2 }),
-        through(6.5, createCouDePied(stand.first, 'front')),
-        at(7.5, stand.first, { hold: 0.5 }),
+        at(3, lowRetire, { hold: 0.5 }),
+        at(5, { ...lowRetire, offBarre: true }, { hold: 2.5 }),
+        at(9, lowRetire),
+        through(10.5, createCouDePied(stand.first, 'front')),
+        at(11.5, stand.first, { hold: 0.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxRetire: 0.2, everyPose: { offBarre: undefined } },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Draw the right toes just above the ankle as the arm lifts. Keep holding on, stay, and slide back down.',
+          nl: 'Trek je rechtertenen op tot net boven je enkel, arm voor. Blijf vasthouden, sta stil en glijd terug.',
+          ru: 'Поднимите правый носок чуть выше щиколотки, рука вперёд. Постойте, держась за опору, и скользните вниз.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -82,14 +106,14 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     phase: 'adagio',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Relevé lent front and side', nl: 'Relevé lent voor en opzij', ru: 'Релеве лян вперёд и в сторону' },
     aliases: ['battement relevé lent', 'slow leg lift', 'langzaam been heffen', 'батман релеве лян', 'релевелян'],
-    termIds: ['releve-lent', 'first-position', 'arms-low', 'standing-leg', 'devant', 'a-la-seconde'],
+    termIds: ['releve-lent', 'first-position', 'devant', 'a-la-seconde'],
     setup: {
-      en: 'Stand tall in first, arms low. Nothing here is hurried.',
-      nl: 'Sta rechtop in de eerste, armen laag. Neem alle tijd.',
-      ru: 'Вытянитесь в первой позиции, руки внизу. Всё делаем медленно.',
+      en: 'Stand tall in first, left hand on a chair or wall. Take your time.',
+      nl: 'Sta rechtop in de eerste, linkerhand aan stoel of muur. Neem alle tijd.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Всё делаем медленно.',
     },
     cues: [
       {
@@ -114,16 +138,18 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and lift just clear of the floor.',
-      nl: 'Houd een stoel vast en til je voet maar net op.',
-      ru: 'Держитесь за стул и лишь немного отрывайте носок от пола.',
+      en: 'Lift the toes only just clear of the floor.',
+      nl: 'Til je tenen maar net van de vloer.',
+      ru: 'Лишь немного отрывайте носок от пола.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 36, pitch: 8 },
+      barre: 'oneHand',
+      view: LIFTED_LEG_VIEW,
+      alternateView: PROFILE_VIEW,
       poster: 12,
       keys: [
         at(0, stand.first),
@@ -136,6 +162,21 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
         through(14.5, createTendu(firstArmsLowSide, 'side')),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { maxLegHeight: 37 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Point the right foot front, float it just off the floor, lower and close. Then to the side.',
+          nl: 'Strek rechts voor, laat je voet net loskomen, zet neer en sluit. Dan opzij.',
+          ru: 'Правая на носок вперёд, чуть оторвите её от пола, опустите и закройте. Затем в сторону.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'low-developpe-front',
@@ -143,14 +184,14 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     phase: 'adagio',
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Low développé to the front', nl: 'Lage développé naar voren', ru: 'Невысокое девлоппе вперёд' },
     aliases: ['battement développé devant', 'девелопе', 'батман девелоппе'],
-    termIds: ['developpe', 'third-position', 'arms-low', 'devant'],
+    termIds: ['developpe', 'third-position', 'devant'],
     setup: {
-      en: 'Right foot in front in third position, the arms low and round.',
-      nl: 'Rechts voor in de derde positie, armen laag en rond.',
-      ru: 'Правая впереди в третьей позиции, округлые руки внизу.',
+      en: 'Right foot in front in third, the left hand on a chair or wall.',
+      nl: 'Rechts voor in de derde positie, je linkerhand aan een stoel of de muur.',
+      ru: 'Правая впереди в третьей позиции, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -164,9 +205,9 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
         ru: 'Стопа уходит вперёд, а колено не опускается.',
       },
       {
-        en: 'Left toes up, and unfold with the heel leading. The arms open too.',
-        nl: 'Linkertenen omhoog en ontvouw, je hiel voorop. Je armen openen mee.',
-        ru: 'Левый носок вверх, раскрывайте ногу, подавая пятку вперёд. Руки открываются вместе с ней.',
+        en: 'Left toes up, and unfold with the heel leading. The arm opens too.',
+        nl: 'Linkertenen omhoog en ontvouw, je hiel voorop. Je arm opent mee.',
+        ru: 'Левый носок вверх, раскрывайте ногу, подавая пятку вперёд. Рука открывается вместе с ней.',
       },
       {
         en: 'Low and well placed is beautiful. Height comes later.',
@@ -175,24 +216,53 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Unfold straight to the floor, with a hand on a chair.',
-      nl: 'Ontvouw meteen naar de vloer, met een hand op een stoel.',
-      ru: 'Раскрывайте ногу сразу носком в пол, держась за стул.',
+      en: 'Unfold straight to a tendu on the floor.',
+      nl: 'Ontvouw meteen naar een tendu op de vloer.',
+      ru: 'Раскрывайте ногу сразу носком в пол.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 50, pitch: 6 },
+      barre: 'oneHand',
+      view: PROFILE_VIEW,
+      alternateView: { yaw: -24, pitch: 6 },
       poster: 3,
       keys: [
         at(0, stand.third),
         through(1, createCouDePied(stand.third, 'front')),
-        through(2, createLowRetire({ ...firstArmsFront, ...headToHands }, 'front')),
-        through(3, createAttitude(firstArmsFront, 'front', 60)),
-        at(4, createExtension(firstArmsSide, 'front', 54), { hold: 1.25 }),
+        at(2, createLowRetire({ ...firstArmsFront, ...headToHands }, 'front')),
+        through(3, createLowAttitudeFront(firstArmsFront)),
+        at(4, createExtension(applyArms(stand.third, arm.offered), 'front', 54), { hold: 1.25 }),
         through(6.75, createTendu(firstArmsLowSide, 'front')),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, stand.third),
+          through(1, createCouDePied(stand.third, 'front')),
+          at(2.25, { ...firstArmsFront, ...headToHands, rightLeg: leg.toeAt(0.3, 'front') }),
+          through(3.5, { ...firstArmsFront, rightLeg: { ...leg.extended(12, 46), knee: 44 } }),
+          at(4.5, createTendu(applyArms(stand.third, arm.offered), 'front'), { hold: 1.5 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Draw the toes a little way up the shin, and unfold forward until they touch the floor. Close.',
+          nl: 'Trek je tenen een stukje op langs je scheen en ontvouw naar voren tot ze de vloer raken. Sluit.',
+          ru: 'Немного поднимите носок по голени и раскройте ногу вперёд, носком в пол. Закройте.',
+        },
+        {
+          en: 'Reach the foot away before you let it touch.',
+          nl: 'Reik eerst ver weg met je voet en raak dan pas de vloer.',
+          ru: 'Сначала потянитесь стопой вдаль и только потом коснитесь пола.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -205,17 +275,17 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Retiré passé from fifth', nl: 'Retiré passé uit de vijfde', ru: 'Пассе из пятой позиции' },
     aliases: ['battement retiré', 'passé', 'ретире'],
-    termIds: ['retire', 'passe', 'fifth-position', 'arms-low', 'arms-overhead'],
+    termIds: ['retire', 'passe', 'fifth-position'],
     setup: {
-      en: 'Fifth position, right foot in front, arms low, shoulders wide.',
-      nl: 'Vijfde positie, rechts voor, armen laag, schouders breed.',
-      ru: 'Пятая позиция, правая впереди, руки внизу, плечи раскрыты.',
+      en: 'Fifth position, right foot in front, shoulders wide. Left hand on a chair or wall.',
+      nl: 'Vijfde positie, rechts voor, schouders breed. Linkerhand op een stoel of aan de muur.',
+      ru: 'Пятая позиция, правая впереди, плечи раскрыты. Левая рука на стуле или стене.',
     },
     cues: [
       {
-        en: 'Toes up to the knee, arms overhead. Close behind as they open. Go up again, and close in front.',
-        nl: 'Tenen naar je knie, armen hoog. Sluit achter en open je armen. Ga weer omhoog en sluit voor.',
-        ru: 'Носок к колену, руки вверх. Закройте назад, раскрывая руки. Снова к колену, и закройте вперёд.',
+        en: 'Toes up to the knee, arm overhead, and close behind. Go up again, let go with both arms in front, and close in front.',
+        nl: 'Tenen naar je knie, arm hoog, en sluit achter. Weer omhoog, laat los met beide armen voor, en sluit voor.',
+        ru: 'Носок к колену, рука вверх, закройте назад. Снова к колену, отпустите опору, руки перед собой. Закройте вперёд.',
       },
       {
         en: 'Press the knee open and the heel forward, so the foot does not sickle.',
@@ -234,16 +304,18 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift to mid shin and keep the arms in front.',
-      nl: 'Ga tot halverwege je scheen en houd je armen voor.',
-      ru: 'Поднимайте носок до середины голени, руки держите перед собой.',
+      en: 'From third, lift only to mid shin, and keep holding on.',
+      nl: 'Ga vanuit de derde maar tot halverwege je scheen en blijf vasthouden.',
+      ru: 'Из третьей позиции поднимайте носок до середины голени и не отпускайте опору.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
+      barre: 'oneHand',
       view: 'front',
+      alternateView: 'otherSide',
       poster: 4,
       keys: [
         at(0, stand.fifth),
@@ -251,9 +323,33 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
         at(3.5, createRetire(fifthArmsOverhead, 'side'), { hold: 1.5 }),
         through(6.75, createCouDePied(fifthArmsSide, 'back')),
         at(8, fifthBehind),
-        through(9.5, createCouDePied(fifthArmsFront, 'back')),
-        at(11.5, createRetire(fifthArmsOverhead, 'side'), { hold: 1.5 }),
+        through(9, createCouDePied(stand.fifth, 'back')),
+        at(10.25, createRetire(fifthArmsFront, 'side')),
+        at(11.25, { ...createRetire(fifthArmsFront, 'side'), offBarre: true }, { hold: 2 }),
         through(14.75, createCouDePied(fifthArmsSide, 'front')),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { closeIn: 'third', maxRetire: 0.5, everyPose: { offBarre: undefined } },
+      setup: {
+        en: 'Third position, right foot in front, shoulders wide. Left hand on a chair or wall.',
+        nl: 'Derde positie, rechts voor, schouders breed. Linkerhand op een stoel of aan de muur.',
+        ru: 'Третья позиция, правая впереди, плечи раскрыты. Левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Toes up to mid shin, arm overhead, and close behind. Go up again with the arm forward, and close in front.',
+          nl: 'Tenen tot halverwege je scheen, arm hoog, en sluit achter. Weer omhoog met je arm voor, en sluit voor.',
+          ru: 'Носок до середины голени, рука вверх, закройте назад. Снова вверх, рука перед собой, и закройте вперёд.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Hold on lightly, and feel how tall you can stand.',
+          nl: 'Houd licht vast en voel hoe lang je kunt worden.',
+          ru: 'Держитесь легко и почувствуйте, как вы вырастаете.',
+        },
       ],
     },
   },

@@ -1,20 +1,16 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, spine, stand, through } from '../../poses';
+import { arm, arms, at, stand, through } from '../../poses';
 import {
-  applyArms,
   applyPlie,
+  createDemiTendu,
   createTendu,
   EN_CROIX_VIEW,
-  firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
   firstHandsOnHips,
   headToHands,
-  passingFirst,
+  STRAIGHT_LEG_VIEW,
 } from './poses';
-
-const plieTenduFront = applyPlie(createTendu(firstArmsFront, 'front'));
-const tenduBackLeftArmOverhead = createTendu(applyArms(stand.first, arm.side, arm.overhead), 'back');
 
 export const RONDS_PAR_TERRE: ExerciseEntry[] = [
   {
@@ -26,11 +22,11 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Demi-rond de jambe', nl: 'Demi-rond de jambe', ru: 'Деми-ронд по полу' },
     aliases: ['demi-rond de jambe à terre', 'quarter circle', 'kwartcirkel', 'деми ронд де жамб', 'четверть круга'],
-    termIds: ['rond-de-jambe'],
+    termIds: ['rond-de-jambe', 'first-position'],
     setup: {
-      en: 'Heels together. Hold your hips, to check that they stay still.',
-      nl: 'Hielen tegen elkaar, handen op je heupen. Die blijven stil.',
-      ru: 'Пятки вместе, руки на поясе: так легче следить за тазом.',
+      en: 'Heels together, left hand on a chair or wall. Hold your right hip, to keep it still.',
+      nl: 'Hielen tegen elkaar, linkerhand aan stoel of muur. Je rechterhand bewaakt je heup.',
+      ru: 'Пятки вместе, левая рука на стуле или стене. Правая на поясе: так легче следить за тазом.',
     },
     cues: [
       {
@@ -49,22 +45,24 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
         ru: 'Четверть круга левой, туда и обратно. Колено вытянуто.',
       },
       {
-        en: 'If nothing moves under your hands, you are doing it well.',
-        nl: 'Voelen je handen niets bewegen? Dan doe je het goed.',
-        ru: 'Если под ладонями ничего не движется, всё правильно.',
+        en: 'If nothing moves under the hand on your hip, you are doing it well.',
+        nl: 'Voelt de hand op je heup niets bewegen? Dan doe je het goed.',
+        ru: 'Если таз под ладонью не движется, всё правильно.',
       },
     ],
     easier: {
-      en: 'Draw a smaller arc with one hand on a chair.',
-      nl: 'Teken een kleiner boogje, met één hand op een stoel.',
-      ru: 'Чертите дугу поменьше, держась одной рукой за стул.',
+      en: 'Draw a smaller arc, on the ball of the foot.',
+      nl: 'Teken een kleiner boogje, met de bal van je voet.',
+      ru: 'Чертите дугу поменьше, подушечкой стопы.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 12, pitch: 20 },
+      barre: 'oneHand',
+      view: EN_CROIX_VIEW,
+      alternateView: { yaw: 0, pitch: 30, closeUp: 'feet' },
       poster: 1.7,
       keys: [
         at(0, firstHandsOnHips),
@@ -74,6 +72,31 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
         at(5, createTendu(firstHandsOnHips, 'side'), { hold: 0.2 }),
         at(6.2, createTendu(firstHandsOnHips, 'front'), { hold: 0.2 }),
         at(7.2, firstHandsOnHips, { hold: 0.8 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, firstHandsOnHips),
+          at(1, createDemiTendu(firstHandsOnHips, 'front'), { hold: 0.2 }),
+          at(2.2, createDemiTendu(firstHandsOnHips, 'side'), { hold: 0.2 }),
+          at(3.2, firstHandsOnHips, { hold: 0.8 }),
+          at(5, createDemiTendu(firstHandsOnHips, 'side'), { hold: 0.2 }),
+          at(6.2, createDemiTendu(firstHandsOnHips, 'front'), { hold: 0.2 }),
+          at(7.2, firstHandsOnHips, { hold: 0.8 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Keep the ball of the foot down, as if you were smoothing sand.',
+          nl: 'Houd de bal van je voet op de vloer, alsof je zand gladstrijkt.',
+          ru: 'Не отрывайте подушечку стопы, будто разглаживаете песок.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -93,11 +116,11 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       'рон де жамб пар тер',
       'круг ногой',
     ],
-    termIds: ['rond-de-jambe', 'en-dehors', 'first-position', 'arms-side'],
+    termIds: ['rond-de-jambe', 'en-dehors', 'first-position'],
     setup: {
-      en: 'First position, arms wide. You will draw half circles outwards.',
-      nl: 'Eerste positie, armen opzij. Je tekent halve cirkels naar buiten.',
-      ru: 'Первая позиция, руки в стороны. Чертим полукруг от себя.',
+      en: 'First position, left hand on a chair or wall. You will draw half circles outwards.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur. Je tekent halve cirkels naar buiten.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Чертим полукруг от себя.',
     },
     cues: [
       {
@@ -122,22 +145,39 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and stop short of the back.',
-      nl: 'Houd een stoel vast en ga niet helemaal naar achteren.',
-      ru: 'Держитесь за стул и не заводите ногу далеко назад.',
+      en: 'Go half as fast, with less turnout and the free hand on your hip.',
+      nl: 'Ga half zo snel, met minder uitdraai en je vrije hand in je zij.',
+      ru: 'Ведите ногу вдвое медленнее, с меньшим разворотом, свободная рука на поясе.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 4,
       twoSided: true,
-      view: EN_CROIX_VIEW,
+      barre: 'oneHand',
+      view: STRAIGHT_LEG_VIEW,
+      alternateView: 'otherSide',
       poster: 2.4,
       keys: [
         at(0, firstArmsSide),
         at(1, createTendu(firstArmsSide, 'front')),
         through(2, createTendu(firstArmsSide, 'side')),
         at(3, createTendu(firstArmsSide, 'back')),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { slowdown: 2, maxTurnout: 38, everyPose: arms(arm.onHip) },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Right hand on your hip. Slowly point front, round to the side, on to the back, and in to first.',
+          nl: 'Rechterhand in je zij. Strek rustig voor, rond naar opzij, door naar achteren en terug in de eerste.',
+          ru: 'Правая рука на поясе. Не спеша носок вперёд, по дуге в сторону, дальше назад и в первую.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -156,11 +196,11 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       'рон де жамб пар тер',
       'круг ногой',
     ],
-    termIds: ['rond-de-jambe', 'demi-plie', 'en-dedans', 'first-position', 'arms-low', 'standing-leg'],
+    termIds: ['rond-de-jambe', 'demi-plie', 'en-dedans', 'first-position'],
     setup: {
-      en: 'First position, arms low and open. This circle travels inwards.',
-      nl: 'Eerste positie, armen laag opzij. Deze cirkel gaat naar binnen.',
-      ru: 'Первая позиция, руки приоткрыты. Этот круг идёт к себе.',
+      en: 'First position, left hand on a chair or wall. This circle travels inwards.',
+      nl: 'Eerste positie, linkerhand aan stoel of muur. Deze cirkel gaat naar binnen.',
+      ru: 'Первая позиция, левая рука на стуле или стене. Этот круг идёт к себе.',
     },
     cues: [
       {
@@ -185,16 +225,18 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Pause at each point, with a hand on a chair.',
-      nl: 'Stop even op elk punt, met een hand op een stoel.',
-      ru: 'Останавливайтесь в каждой точке, держась за стул.',
+      en: 'Draw two slow circles with a pause at each point, and no plié.',
+      nl: 'Teken twee langzame cirkels met een stop op elk punt, zonder plié.',
+      ru: 'Сделайте два медленных круга с остановкой в каждой точке и без плие.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 16,
       repeats: 1,
       twoSided: true,
+      barre: 'oneHand',
       view: EN_CROIX_VIEW,
+      alternateView: 'otherSide',
       poster: 1.5,
       keys: [
         at(0, firstArmsLowSide),
@@ -213,141 +255,41 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
         at(14, { ...applyPlie(stand.first), ...headToHands }),
       ],
     },
-  },
-  {
-    id: 'rond-de-jambe-in-plie',
-    level: 'intermediate',
-    phase: 'rondDeJambe',
-    position: 'standing',
-    bodyParts: ['hips', 'legs'],
-    cautions: ['knees'],
-    title: { en: 'Rond de jambe in plié', nl: 'Rond de jambe in plié', ru: 'Ронд де жамб на плие' },
-    aliases: ['rond de jambe en fondu', 'préparation', 'rond de jambe par terre', 'рон де жамб на плие'],
-    termIds: ['rond-de-jambe', 'demi-plie', 'first-position', 'arms-low'],
-    setup: {
-      en: 'Start in first with the arms low. The left leg will bend.',
-      nl: 'Begin in de eerste, armen laag. Je linkerbeen gaat buigen.',
-      ru: 'Первая позиция, руки внизу. Плие будет на левой ноге.',
-    },
-    cues: [
-      {
-        en: 'Bend and reach front. Sweep round to the back, opening the arms. Stretch, one quicker circle, and close.',
-        nl: 'Buig en reik naar voren. Ga rond naar achteren, armen open. Strek, één snellere cirkel en sluit.',
-        ru: 'Плие, носок вперёд. Ведите назад, раскрывая руки. Выпрямитесь, один круг быстрее, и закройте.',
+    easierVariant: {
+      cautions: [],
+      movement: {
+        counts: 8,
+        view: STRAIGHT_LEG_VIEW,
+        keys: [
+          at(0, firstArmsLowSide),
+          at(1.25, createTendu(firstArmsLowSide, 'back'), { hold: 0.75 }),
+          at(3.25, createTendu(firstArmsLowSide, 'side'), { hold: 0.75 }),
+          at(5.25, createTendu(firstArmsLowSide, 'front'), { hold: 0.75 }),
+          at(7.25, firstArmsLowSide, { hold: 0.75 }),
+        ],
       },
-      {
-        en: 'The bent knee stays over its toes while the other leg travels.',
-        nl: 'Je gebogen knie blijft boven je tenen terwijl je andere been rondgaat.',
-        ru: 'Пока нога идёт по кругу, опорное колено остаётся над носком.',
-      },
-      {
-        en: 'Bend on the right and circle the left. Stay at one level until it is behind you.',
-        nl: 'Plié op rechts en cirkel met links. Blijf in plié tot je voet achter is.',
-        ru: 'Плие на правой, круг левой. Не поднимайтесь, пока носок не придёт назад.',
-      },
-      {
-        en: 'One wide circle, one neat one. Use all the floor you have.',
-        nl: 'Eén wijde cirkel, één kleine. Gebruik alle ruimte die je hebt.',
-        ru: 'Один круг широкий, другой собранный. Не жалейте места.',
-      },
-    ],
-    easier: {
-      en: 'Hold a chair and keep the plié small.',
-      nl: 'Houd een stoel vast en maak de plié klein.',
-      ru: 'Держитесь за стул и делайте плие неглубоким.',
-    },
-    music: { style: 'waltz', bpm: 120 },
-    movement: {
-      counts: 8,
-      repeats: 2,
-      twoSided: true,
-      view: EN_CROIX_VIEW,
-      poster: 2,
-      keys: [
-        at(0, stand.first),
-        at(1, { ...plieTenduFront, ...headToHands }),
-        through(2, applyPlie(createTendu(firstArmsSide, 'side'))),
-        at(3, applyPlie(createTendu(firstArmsSide, 'back'))),
-        at(4, createTendu(firstArmsSide, 'back')),
-        through(4.5, passingFirst),
-        through(5, createTendu(firstArmsSide, 'front')),
-        through(5.75, createTendu(firstArmsSide, 'side')),
-        at(6.5, createTendu(firstArmsSide, 'back'), { hold: 0.25 }),
-      ],
-    },
-  },
-  {
-    id: 'rond-de-jambe-with-port-de-bras',
-    level: 'intermediate',
-    phase: 'rondDeJambe',
-    position: 'standing',
-    bodyParts: ['hips', 'back', 'legs'],
-    cautions: ['knees', 'back'],
-    title: {
-      en: 'Rond de jambe with port de bras',
-      nl: 'Rond de jambe met port de bras',
-      ru: 'Ронд де жамб с пор де бра',
-    },
-    aliases: ['rond de jambe par terre', 'cambré', 'обводка', 'рон де жамб с наклоном'],
-    termIds: ['rond-de-jambe', 'demi-plie', 'port-de-bras', 'pointed-foot', 'first-position'],
-    setup: {
-      en: 'First position, arms open. This time the body joins in.',
-      nl: 'Eerste positie, armen open. Nu doet je bovenlichaam mee.',
-      ru: 'Первая позиция, руки раскрыты. Здесь работает и корпус.',
-    },
-    cues: [
-      {
-        en: 'Plié, point the right foot front and bow. Come up, circle to the back, and arch under the left arm. Close.',
-        nl: 'Plié, strek rechts voor en buig erover. Kom omhoog, cirkel naar achteren en buig achterover, linkerarm hoog. Sluit.',
-        ru: 'Плие, правая вперёд, наклон к ней. Поднимитесь, круг назад и перегиб с левой рукой наверху. Закройте.',
-      },
-      {
-        en: 'Fold from the hips, and keep your weight off the pointed foot.',
-        nl: 'Buig vanuit je heupen en steun niet op je gestrekte voet.',
-        ru: 'Наклоняйтесь с вытянутой спиной и не опирайтесь на вытянутый носок.',
-      },
-      {
-        en: 'Bow over the left leg, carry it round, and lift the chest under the right arm.',
-        nl: 'Buig over je linkerbeen, breng het rond en buig achterover, rechterarm hoog.',
-        ru: 'Наклон к левой ноге, обведите её назад и перегнитесь, правая рука наверху.',
-      },
-      {
-        en: 'Breathe out as you bow, and in as you rise. Make it generous.',
-        nl: 'Adem uit als je buigt, en in als je omhoogkomt. Maak het groot.',
-        ru: 'Вниз на выдохе, вверх на вдохе. Широко и свободно.',
-      },
-    ],
-    easier: {
-      en: 'Only nod towards the foot, and stay upright at the back.',
-      nl: 'Knik alleen naar je voet en blijf achter rechtop.',
-      ru: 'Лишь склоните голову к стопе и не прогибайтесь назад.',
-    },
-    music: { style: 'waltz', bpm: 96 },
-    movement: {
-      counts: 8,
-      repeats: 2,
-      twoSided: true,
-      view: { yaw: -52, pitch: 8 },
-      poster: 2,
-      keys: [
-        at(0, firstArmsSide),
-        through(1, applyPlie(createTendu(firstArmsSide, 'front'))),
-        at(2, {
-          ...plieTenduFront,
-          pelvis: { forward: 38 },
-          ...spine({ forward: 22 }),
-          ...arms({ ...arm.front, reach: [-0.03, 0.35, 1] }),
-        }),
-        through(3.25, plieTenduFront),
-        through(4, createTendu(applyArms(stand.first, arm.side, arm.overhead), 'side')),
-        through(4.75, tenduBackLeftArmOverhead),
-        at(6, {
-          ...tenduBackLeftArmOverhead,
-          lowerBack: { forward: -14 },
-          upperBack: { forward: -24 },
-          head: { forward: -8, turn: 30 },
-        }),
-        through(7, tenduBackLeftArmOverhead),
+      setup: 'same',
+      cues: [
+        {
+          en: 'Right foot back, and wait. Round to the side, and wait. On to the front, and close.',
+          nl: 'Rechts naar achteren, en wacht. Rond naar opzij, en wacht. Door naar voren en sluit.',
+          ru: 'Правая назад, пауза. По дуге в сторону, пауза. Дальше вперёд, и закройте.',
+        },
+        {
+          en: 'Use each pause to check that both hips face forward.',
+          nl: 'Voel bij elke stop of beide heupen nog naar voren wijzen.',
+          ru: 'В каждой паузе проверяйте, не развернулся ли таз.',
+        },
+        {
+          en: 'The left toes lead to the back. Two slow circles, tall on the standing leg.',
+          nl: 'Je linkertenen gaan voorop naar achteren. Twee rustige cirkels, lang op je standbeen.',
+          ru: 'Левый носок уходит назад. Два медленных круга, не оседая на опорной ноге.',
+        },
+        {
+          en: 'Join the three points with your roundest line.',
+          nl: 'Verbind de drie punten met een mooie ronde lijn.',
+          ru: 'Соедините три точки самой ровной дугой.',
+        },
       ],
     },
   },

@@ -1,16 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
-import { at, stand, through } from '../../poses';
-import {
-  applyPlie,
-  createDemiTendu,
-  createTendu,
-  EN_CROIX_VIEW,
-  firstArmsFront,
-  firstArmsLowSide,
-  firstArmsSide,
-  firstHandsOnHips,
-  secondArmsSide,
-} from './poses';
+import { at, leg, stand, through, type Pose } from '../../poses';
+import { createDemiTendu, createTendu, firstArmsLowSide, firstHandsOnHips, FRONT_AND_BACK_VIEW } from './poses';
+
+const ballOfFootBehind: Pose = { ...stand.first, rightLeg: { ...leg.demiTendu('back'), point: 0.15, turnout: 35 } };
 
 export const TENDUS: ExerciseEntry[] = [
   {
@@ -63,14 +55,43 @@ export const TENDUS: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: 'front',
-      poster: 3.5,
       alternateView: 'feet',
+      poster: 3.5,
       keys: [
         at(0, firstHandsOnHips, { hold: 0.5 }),
         at(2, createDemiTendu(firstHandsOnHips, 'side')),
         at(3, createTendu(firstHandsOnHips, 'side'), { hold: 1.5 }),
         at(5.5, createDemiTendu(firstHandsOnHips, 'side')),
         at(7, firstHandsOnHips, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, firstHandsOnHips, { hold: 0.5 }),
+          at(3, createDemiTendu(firstHandsOnHips, 'side'), { hold: 1.5 }),
+          at(7, firstHandsOnHips, { hold: 1 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Slide the right foot sideways until only its ball is down. Stay, and slide it home.',
+          nl: 'Schuif rechts opzij tot alleen de bal van je voet nog staat. Blijf, en schuif terug.',
+          ru: 'Правая стопа скользит в сторону до полупальцев. Задержитесь и верните её в позицию.',
+        },
+        {
+          en: 'Lift the heel, and let the toes lie long on the floor.',
+          nl: 'Til je hiel op en laat je tenen lang op de vloer liggen.',
+          ru: 'Пятка поднимается, а пальцы спокойно лежат на полу.',
+        },
+        {
+          en: 'The left foot: out to the ball, and close. Your weight stays on the right.',
+          nl: 'Links: opzij tot op de bal, en sluit. Je gewicht blijft op rechts.',
+          ru: 'Левая: на полупальцы и в позицию. Вес на правой ноге.',
+        },
+        'same',
       ],
     },
   },
@@ -113,9 +134,9 @@ export const TENDUS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Turn the feet out less and slide less far.',
-      nl: 'Draai je voeten minder uit en schuif minder ver.',
-      ru: 'Меньше разворачивайте стопы и выводите ногу недалеко.',
+      en: 'Turn out less, and slide only as far as the ball of the foot.',
+      nl: 'Draai minder uit en schuif maar tot op de bal van je voet.',
+      ru: 'Меньше разворачивайте стопы и выводите ногу только до полупальцев.',
     },
     music: { style: 'march', bpm: 60 },
     movement: {
@@ -123,14 +144,39 @@ export const TENDUS: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: 45, pitch: 6 },
-      alternateView: 'front',
+      view: FRONT_AND_BACK_VIEW,
+      alternateView: { yaw: 30, pitch: 12, closeUp: 'feet' },
       poster: 2,
       keys: [
         at(0, firstArmsLowSide, { hold: 0.25 }),
         through(1, createDemiTendu(firstArmsLowSide, 'front')),
         at(1.5, createTendu(firstArmsLowSide, 'front'), { hold: 1 }),
         through(3, createDemiTendu(firstArmsLowSide, 'front')),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxTurnout: 35,
+        keys: [
+          at(0, firstArmsLowSide, { hold: 0.25 }),
+          at(1.5, createDemiTendu(firstArmsLowSide, 'front'), { hold: 1 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Slide the right foot a short way forward, onto its ball. Wait, and draw it back.',
+          nl: 'Schuif je rechtervoet een stukje naar voren, tot op de bal. Wacht en trek hem terug.',
+          ru: 'Выведите правую стопу немного вперёд, на полупальцы. Задержите и верните обратно.',
+        },
+        'same',
+        'same',
+        {
+          en: 'A short slide with a straight knee is a good beginning.',
+          nl: 'Een klein stukje met een gestrekte knie is een goed begin.',
+          ru: 'Недалеко, зато с прямым коленом. Хорошее начало.',
+        },
       ],
     },
   },
@@ -183,7 +229,7 @@ export const TENDUS: ExerciseEntry[] = [
       twoSided: true,
       barre: 'bothHands',
       view: { yaw: -65, pitch: 6 },
-      alternateView: 'back',
+      alternateView: 'feet',
       poster: 4,
       keys: [
         at(0, stand.first, { hold: 0.5 }),
@@ -193,194 +239,25 @@ export const TENDUS: ExerciseEntry[] = [
         at(7.5, stand.first, { hold: 0.5 }),
       ],
     },
-  },
-  {
-    id: 'tendu-en-croix-from-first',
-    level: 'beginner',
-    phase: 'tendu',
-    position: 'standing',
-    bodyParts: ['legs', 'feet'],
-    cautions: [],
-    isFree: true,
-    title: { en: 'Tendu en croix', nl: 'Tendu en croix', ru: 'Батман тандю крестом' },
-    aliases: ['battement tendu', 'тандю', 'тендю'],
-    termIds: ['tendu', 'en-croix', 'arms-side', 'first-position'],
-    setup: {
-      en: 'In first: left hand on a chair or wall, right arm wide.',
-      nl: 'In de eerste: linkerhand aan stoel of muur, rechterarm opzij.',
-      ru: 'Пятки вместе, левая рука на стуле или стене, правая в сторону.',
-    },
-    cues: [
-      {
-        en: 'Slide the foot to the front and close. Then side, back, and side again.',
-        nl: 'Schuif je voet naar voren en sluit. Dan opzij, naar achteren en weer opzij.',
-        ru: 'Выведите ногу на носок вперёд и закройте. Затем в сторону, назад и в сторону.',
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, stand.first, { hold: 0.5 }),
+          at(3, ballOfFootBehind, { hold: 2 }),
+          at(7.5, stand.first, { hold: 0.5 }),
+        ],
       },
-      {
-        en: 'The toes touch the floor but carry no weight.',
-        nl: 'Je tenen raken de vloer, maar dragen geen gewicht.',
-        ru: 'Носок касается пола, но не опирайтесь на него.',
-      },
-      {
-        en: 'Draw the same cross with the left foot, both knees straight.',
-        nl: 'Teken hetzelfde kruis met je linkervoet, beide knieën gestrekt.',
-        ru: 'Начертите тот же крест левой ногой, оба колена вытянуты.',
-      },
-      {
-        en: 'Quiet hips, long leg. That is a real tendu.',
-        nl: 'Rustige heupen, een lang been. Dat is een echte tendu.',
-        ru: 'Таз спокоен, нога длинная. Это настоящее тандю.',
-      },
-    ],
-    easier: {
-      en: 'Point only to the front and side.',
-      nl: 'Ga alleen naar voren en opzij.',
-      ru: 'Выводите ногу только вперёд и в сторону.',
-    },
-    music: { style: 'march', bpm: 80 },
-    movement: {
-      counts: 16,
-      repeats: 2,
-      twoSided: true,
-      barre: 'oneHand',
-      view: EN_CROIX_VIEW,
-      alternateView: 'otherSide',
-      poster: 6,
-      keys: [
-        at(0, firstArmsSide, { hold: 0.5 }),
-        at(2, createTendu(firstArmsSide, 'front'), { hold: 0.5 }),
-        at(4, firstArmsSide, { hold: 0.5 }),
-        at(6, createTendu(firstArmsSide, 'side'), { hold: 0.5 }),
-        at(8, firstArmsSide, { hold: 0.5 }),
-        at(10, createTendu(firstArmsSide, 'back'), { hold: 0.5 }),
-        at(12, firstArmsSide, { hold: 0.5 }),
-        at(14, createTendu(firstArmsSide, 'side'), { hold: 0.5 }),
-      ],
-    },
-  },
-  {
-    id: 'tendu-closing-in-plie',
-    level: 'beginner',
-    phase: 'tendu',
-    position: 'standing',
-    bodyParts: ['legs', 'feet', 'hips'],
-    cautions: [],
-    title: { en: 'Tendu closing in plié', nl: 'Tendu met demi-plié', ru: 'Батман тандю с деми-плие' },
-    aliases: ['battement tendu avec demi-plié', 'тандю с плие', 'тендю'],
-    termIds: ['tendu', 'demi-plie', 'first-position', 'arms-low', 'arms-side'],
-    setup: {
-      en: 'Begin in first, left hand on a chair or wall, right arm low.',
-      nl: 'Begin in de eerste, linkerhand aan stoel of muur, rechterarm laag.',
-      ru: 'Первая позиция, левая рука на стуле или стене, правая внизу.',
-    },
-    cues: [
-      {
-        en: 'Point front, arm forward, and close in a plié. Point side, arm wide, close in a plié, and stretch.',
-        nl: 'Tendu voor, arm voor, sluit in plié. Tendu opzij, arm open, sluit in plié en strek.',
-        ru: 'Носок и рука вперёд, закройте в плие. Носок и рука в сторону, закройте в плие и выпрямитесь.',
-      },
-      {
-        en: 'Bend only as the foot comes home, with both heels down.',
-        nl: 'Buig pas als je voet terugkomt, met beide hielen op de vloer.',
-        ru: 'Сгибайте колени, когда стопа возвращается. Обе пятки на полу.',
-      },
-      {
-        en: 'Left foot, front and then side. Both knees stretch as it slides away.',
-        nl: 'Linkervoet, voor en dan opzij. Beide knieën strekken als hij wegschuift.',
-        ru: 'Левая вперёд, затем в сторону. Стопа уходит, и оба колена вытягиваются.',
-      },
-      {
-        en: 'Tall, then soft. You are joining two steps into one.',
-        nl: 'Lang, dan zacht. Je maakt van twee passen één geheel.',
-        ru: 'Вытянулись и мягко присели. Вы уже соединяете два движения в одно.',
-      },
-    ],
-    easier: {
-      en: 'Close with straight knees first, then add a small plié.',
-      nl: 'Sluit eerst met gestrekte knieën en maak dan een kleine plié.',
-      ru: 'Сначала закройте ногу на прямых коленях, потом слегка присядьте.',
-    },
-    music: { style: 'march', bpm: 80 },
-    movement: {
-      counts: 16,
-      repeats: 2,
-      twoSided: true,
-      barre: 'oneHand',
-      view: { yaw: -25, pitch: 10 },
-      alternateView: 'otherSide',
-      poster: 2,
-      keys: [
-        at(0, stand.first, { hold: 0.5 }),
-        at(2, createTendu(firstArmsFront, 'front'), { hold: 1.5 }),
-        through(5, { ...firstArmsFront, plie: 18 }),
-        at(6, applyPlie(firstArmsFront)),
-        through(7, { ...firstArmsFront, plie: 18 }),
-        at(8, createTendu(firstArmsSide, 'side'), { hold: 1.5 }),
-        through(11, { ...firstArmsSide, plie: 18 }),
-        at(12, applyPlie(firstArmsLowSide)),
-        at(14, stand.first, { hold: 2 }),
-      ],
-    },
-  },
-  {
-    id: 'tendu-with-heel-press',
-    level: 'beginner',
-    phase: 'tendu',
-    position: 'standing',
-    bodyParts: ['feet', 'legs'],
-    cautions: [],
-    title: { en: 'Tendu with a heel press', nl: 'Tendu met de hiel neer', ru: 'Тандю с опусканием пятки' },
-    aliases: ['battement tendu pour le pied', 'double tendu', 'dubbele tendu', 'пур ле пье', 'двойное тандю'],
-    termIds: ['tendu', 'first-position'],
-    setup: {
-      en: 'Stand in first, holding a chair or wall on your left.',
-      nl: 'Sta in de eerste en steun links op een stoel of muur.',
-      ru: 'Первая позиция, левой рукой держитесь за стул или стену.',
-    },
-    cues: [
-      {
-        en: 'Point the right foot side. Lower the heel and point, lower it and point again, then close.',
-        nl: 'Tendu rechts opzij. Hiel neer en strek, nog eens neer en strek, en sluit.',
-        ru: 'Правая на носок в сторону. Пятку вниз и на носок, ещё раз вниз и на носок, закройте.',
-      },
-      {
-        en: 'Stand on both feet as the heel lands, and on one as you point.',
-        nl: 'Sta op twee voeten als je hiel neerkomt, en op één als je strekt.',
-        ru: 'Пятка на полу: вес на двух ногах. Вытянули носок: вес на опорной.',
-      },
-      {
-        en: 'Out to the left. Roll down through the toes, and spring back to a point.',
-        nl: 'Naar links. Zak via je tenen naar je hiel en veer terug in tendu.',
-        ru: 'Теперь влево. Опускайтесь через пальцы и упруго вытягивайте подъём.',
-      },
-      {
-        en: 'If the arch feels warm, it is working.',
-        nl: 'Wordt je voetboog warm? Dan werkt hij.',
-        ru: 'В своде стопы стало тепло? Значит, он работает.',
-      },
-    ],
-    easier: {
-      en: 'Lower only to the ball of the foot.',
-      nl: 'Zak alleen tot de bal van je voet.',
-      ru: 'Опускайтесь только на подушечку стопы.',
-    },
-    music: { style: 'march', bpm: 60 },
-    movement: {
-      counts: 8,
-      repeats: 3,
-      twoSided: true,
-      barre: 'oneHand',
-      view: 'front',
-      poster: 3,
-      alternateView: 'feet',
-      keys: [
-        at(0, firstArmsSide),
-        at(1, createTendu(firstArmsSide, 'side'), { hold: 0.5 }),
-        at(2.5, secondArmsSide),
-        at(3, createTendu(firstArmsSide, 'side'), { hold: 0.5 }),
-        at(4.5, secondArmsSide),
-        at(5, createTendu(firstArmsSide, 'side'), { hold: 1 }),
-        at(7, firstArmsSide, { hold: 1 }),
+      setup: 'same',
+      cues: [
+        {
+          en: 'Slide the right foot a short way back, with its ball on the floor. Stay, and close.',
+          nl: 'Schuif je rechtervoet een stukje naar achteren, de bal op de vloer. Blijf, en sluit.',
+          ru: 'Отведите правую стопу немного назад, подушечка на полу. Задержите и закройте.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
