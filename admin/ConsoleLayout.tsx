@@ -53,11 +53,15 @@ export function ConsoleLayout() {
   if (hasErrorCode(query.error, 'forbidden')) {
     return <NotAnEditorPage isChecking={query.isFetching} onCheck={() => void query.refetch()} />;
   }
+  // Once the overview has loaded, each page reports the failures of its own queries.
+  const error = query.data ? null : query.error;
   return (
     <div className="console-layout">
       <Sidebar current={route.section} changeCount={query.data?.changeCount ?? 0} />
       <main>
-        <QueryBoundary query={query}>{(overview) => <DraftPages route={route} overview={overview} />}</QueryBoundary>
+        <QueryBoundary query={{ ...query, error }}>
+          {(overview) => <DraftPages route={route} overview={overview} />}
+        </QueryBoundary>
       </main>
     </div>
   );

@@ -5,7 +5,7 @@ import { formatFieldLabel } from '../formats';
 
 /** Compares lists line by line, and other text word by word. */
 function diffTokens({ before, after }: Difference) {
-  const separator = before.includes('\n') || after.includes('\n') ? /(\n)/ : /([\s,.]+)/;
+  const separator = before.includes('\n') || after.includes('\n') ? /(\n)/ : /(?=[\s,.])/;
   return diffArrays(before.split(separator), after.split(separator));
 }
 

@@ -1,10 +1,12 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { EXERCISE_FIELDS as FIELDS } from '../../src/domain/admin/fields';
+import { isExercise } from '../../src/domain/admin/item';
 import { Button } from '../components/Button';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { Card } from '../components/Page';
 import { EMPTY_VARIANT } from '../editing/formValues';
 import { ChipsField, SelectField } from '../forms/controls';
+import { useEditorState } from '../forms/editorContext';
 import type { FormValues } from '../forms/Field';
 import { Translations } from '../forms/Translations';
 import { CueList } from './CueList';
@@ -29,11 +31,13 @@ function VariantFields() {
 }
 
 export function EasierCard() {
-  const { getValues, setValue } = useFormContext<FormValues>();
+  const { item } = useEditorState();
+  const { setValue } = useFormContext<FormValues>();
   const hasVariant = useWatch<FormValues, 'easierVariant'>({ name: 'easierVariant' }) !== null;
 
   function addVariant() {
-    const { setup, cues, position, cautions } = getValues();
+    if (!item || !isExercise(item)) return;
+    const { setup, cues, position, cautions } = item;
     setValue('easierVariant', { ...EMPTY_VARIANT, setup, cues, position, cautions });
   }
 

@@ -18,7 +18,7 @@ function WordsCard() {
     <Card title="What it is" description="Where a translation is missing, learners read the English.">
       <Translations name="title" {...FIELDS.title} />
       <div className="columns">
-        <SelectField name="kind" {...FIELDS.kind} hint="A lesson teaches one step. Link it from its term." />
+        <SelectField name="kind" {...FIELDS.kind} hint="Link a lesson from its term." />
         <SelectField name="level" {...FIELDS.level} />
         <SelectField name="phase" {...FIELDS.phase} />
       </div>

@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { EmptyCard, Page } from '../components/Page';
 import { getPage, Pagination } from '../components/Pagination';
+import { QueryBoundary } from '../components/QueryBoundary';
 import { SearchBox } from '../components/SearchBox';
 import { Select } from '../components/Select';
 import { Table } from '../components/Table';
@@ -96,8 +97,7 @@ export function ItemListPage<Summary extends ItemSummary>(props: ItemListPagePro
   const { description, emptyDescription, ...table } = props;
   const { kind, summaries } = table;
   const list = useListState(kind);
-  // Mounting an observer refetches the overview if it is stale.
-  useOverviewQuery();
+  const query = useOverviewQuery();
   const newItemLink = (
     <a className="button primary" href={buildHref(kind, NEW_ITEM)}>
       <Icon name="add" />
@@ -107,11 +107,15 @@ export function ItemListPage<Summary extends ItemSummary>(props: ItemListPagePro
   return (
     <Page title={SECTION_NAMES[kind]} description={description} actions={newItemLink}>
       <UnsavedNotice kinds={[kind]} />
-      {summaries.length > 0 ? (
-        <ItemTable list={list} {...table} />
-      ) : (
-        <EmptyCard icon={kind} title={`No ${kind} yet`} description={emptyDescription} />
-      )}
+      <QueryBoundary query={query}>
+        {() =>
+          summaries.length > 0 ? (
+            <ItemTable list={list} {...table} />
+          ) : (
+            <EmptyCard icon={kind} title={`No ${kind} yet`} description={emptyDescription} />
+          )
+        }
+      </QueryBoundary>
       <RemovedItems kind={kind} />
     </Page>
   );

@@ -9,9 +9,12 @@ import { Pagination } from '../components/Pagination';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { formatCount } from '../formats';
 
+const MAX_VISIBLE_DIFFERENCES = 12;
+
 function ItemDiffRow({ diff, action }: { diff: ItemDiff; action: ReactNode }) {
   const { type, differences } = diff;
-  const table = <Differences differences={differences} />;
+  const visibleCount = type === 'changed' ? MAX_VISIBLE_DIFFERENCES : 0;
+  const collapsed = differences.slice(visibleCount);
   return (
     <li className="change">
       <div className="heading">
@@ -19,12 +22,11 @@ function ItemDiffRow({ diff, action }: { diff: ItemDiff; action: ReactNode }) {
         {action}
         <ChangeBadge type={type} />
       </div>
-      {type === 'changed' ? (
-        table
-      ) : (
+      {visibleCount > 0 && <Differences differences={differences.slice(0, visibleCount)} />}
+      {collapsed.length > 0 && (
         <details>
-          <summary>{formatCount(differences.length, 'field')}</summary>
-          {table}
+          <summary>{formatCount(collapsed.length, visibleCount > 0 ? 'more changed field' : 'field')}</summary>
+          <Differences differences={collapsed} />
         </details>
       )}
     </li>

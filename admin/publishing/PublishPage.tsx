@@ -4,6 +4,7 @@ import { countChanges } from '../../src/domain/admin/changes';
 import { ITEM_KINDS } from '../../src/domain/admin/item';
 import type { ItemDiff, Review } from '../../src/domain/admin/protocol';
 import { ConfirmButton } from '../components/ConfirmButton';
+import { InlineError } from '../components/InlineError';
 import { Notice } from '../components/Notice';
 import { Card, EmptyCard, Page } from '../components/Page';
 import { QueryBoundary } from '../components/QueryBoundary';
@@ -17,30 +18,47 @@ import { ProblemList } from './ProblemList';
 import { RestoreButton } from './RestoreButton';
 import { RevertButton } from './RevertButton';
 
-function ChangesCard({ review, refetchReview }: { review: Review; refetchReview: () => Promise<unknown> }) {
+function UndoAction({ diff }: { diff: ItemDiff }) {
+  const { kind, id, title, type, version = null } = diff;
+  const mutation = useRestoreMutation();
+  if (type === 'added') return null;
+  if (type === 'removed') return <RestoreButton item={diff} />;
+  return (
+    <>
+      <InlineError error={mutation.error} />
+      <RevertButton
+        title={title}
+        disabled={mutation.isPending}
+        onConfirm={() => mutation.mutate({ kind, id, basedOn: version })}
+      />
+    </>
+  );
+}
+
+interface ReviewProps {
+  review: Review;
+  refetchReview: () => Promise<unknown>;
+}
+
+function ChangesCard({ review, refetchReview }: ReviewProps) {
   const [offset, setOffset] = useState(0);
   const query = useDraftDiffQuery({ reviewed: review.version, offset });
-  const revertMutation = useRestoreMutation();
   // The diff also fails when the review is stale, so a retry refetches both.
   const refetch = () => Promise.all([refetchReview(), query.refetch()]);
 
-  function renderAction({ kind, id, title, type, version }: ItemDiff) {
-    if (type === 'removed') return <RestoreButton item={{ kind, id, title }} />;
-    const revertItem = () => revertMutation.mutate({ kind, id, basedOn: version ?? null });
-    return (
-      type === 'changed' && <RevertButton title={title} disabled={revertMutation.isPending} onConfirm={revertItem} />
-    );
-  }
-
   return (
     <Card title="What will change" description={formatChangeCounts(countChanges(review.changes))}>
-      {revertMutation.error && <Notice tone="danger">{revertMutation.error.message}</Notice>}
-      <DiffList query={{ ...query, refetch }} offset={offset} onOffsetChange={setOffset} renderAction={renderAction} />
+      <DiffList
+        query={{ ...query, refetch }}
+        offset={offset}
+        onOffsetChange={setOffset}
+        renderAction={(diff) => <UndoAction diff={diff} />}
+      />
     </Card>
   );
 }
 
-function ReviewCards({ review, refetchReview }: { review: Review; refetchReview: () => Promise<unknown> }) {
+function ReviewCards({ review, refetchReview }: ReviewProps) {
   const { changes, problems, leftOut } = review;
   return (
     <>

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ItemLabel } from '../../src/domain/admin/item';
 import { Button } from '../components/Button';
+import { InlineError } from '../components/InlineError';
 import { getEntryQueryKey, useRestoreMutation } from '../queries';
 import { buildHref } from '../route';
 
@@ -16,11 +17,7 @@ export function RestoreButton({ item: { kind, id, title }, publication }: { item
 
   return (
     <>
-      {mutation.error && (
-        <p className="error-text" role="alert">
-          {mutation.error.message}
-        </p>
-      )}
+      <InlineError error={mutation.error} />
       <Button
         icon="undo"
         aria-label={`Restore ${title}`}

@@ -45,5 +45,5 @@ export function readCsv(bytes: ArrayBuffer): string[][] {
   if (damagedIndex >= 0) {
     throw new SpreadsheetError(`Row ${damagedIndex + 1} has question marks in place of letters. ${ENCODING_ADVICE}`);
   }
-  return rows.map((cells) => cells.map(unescapeFormula));
+  return rows.map((cells) => cells.map((cell) => unescapeFormula(cell.trim())));
 }

@@ -14,6 +14,7 @@ export async function writeTable(table: ExportTable, format: FileFormat): Promis
 
 /** Rejects with a `SpreadsheetError`. */
 export async function readSheets(file: File): Promise<Sheet[]> {
+  if (file.size === 0) throw new SpreadsheetError('The file is empty.');
   if (file.size > MAX_FILE_MB * 1_000_000) {
     throw new SpreadsheetError(
       `The file is larger than ${MAX_FILE_MB} MB. Import one language or programme at a time.`,

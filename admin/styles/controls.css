@@ -137,6 +137,19 @@ textarea {
   }
 }
 
+select {
+  padding-right: var(--space-xxl);
+  background:
+    linear-gradient(45deg, transparent 50%, currentColor 50%) right 1.25rem center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentColor 50%, transparent 50%) right calc(1.25rem - 5px) center / 5px 5px no-repeat,
+    var(--card);
+  text-overflow: ellipsis;
+  appearance: none;
+  &:disabled {
+    opacity: 0.45;
+  }
+}
+
 textarea {
   min-height: 4.5rem;
   field-sizing: content;

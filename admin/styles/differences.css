@@ -4,7 +4,8 @@
     min-height: var(--touch);
   }
   summary {
-    padding-top: 0;
+    color: var(--accent);
+    font: var(--font-label);
   }
 }
 
@@ -44,11 +45,11 @@
 .problems {
   padding-left: var(--space-xl);
   list-style: disc;
-  a {
-    display: inline-block;
+  li {
     padding-block: var(--space-xs);
-    font: var(--font-body);
-    vertical-align: top;
+  }
+  a {
+    font: inherit;
   }
 }
 

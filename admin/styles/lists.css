@@ -108,3 +108,38 @@ tbody {
   overflow-y: auto;
   list-style: none;
 }
+
+/* Each row becomes a block, so that no column is hidden behind a horizontal scroll. */
+@media (width < 48rem) {
+  table,
+  tbody {
+    display: block;
+  }
+  thead {
+    display: none;
+  }
+  tbody {
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      gap: var(--space-sm) var(--space-lg);
+      padding: var(--space-md) var(--space-lg);
+      &:first-child {
+        border-top: 0;
+      }
+    }
+    th {
+      flex-basis: 100%;
+      min-width: 0;
+    }
+    :is(th, td) {
+      padding: 0;
+    }
+    [data-header]::before {
+      display: block;
+      color: var(--muted);
+      font: var(--font-small);
+      content: attr(data-header);
+    }
+  }
+}

@@ -66,9 +66,22 @@
     height: auto;
     padding: var(--space-lg);
     nav {
+      display: grid;
       flex: 1 0 100%;
-      flex-flow: row wrap;
+      grid-template-columns: repeat(auto-fit, minmax(5.75rem, 1fr));
       order: 1;
+    }
+    a {
+      position: relative;
+      flex-direction: column;
+      gap: 0;
+      padding: var(--space-sm) 0 var(--space-xs);
+      font: var(--font-label);
+    }
+    .count {
+      position: absolute;
+      top: var(--space-xs);
+      left: calc(50% + var(--space-md));
     }
   }
   .account {

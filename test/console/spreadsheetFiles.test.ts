@@ -53,6 +53,7 @@ test.for([
     /Row 2 has question marks/,
   ],
   ['an unclosed quote', 'English,Reference\n"Bend,ref\nRise,ref', 'texts.csv', /Row 2 has a quotation mark/],
+  ['an empty file', '', 'texts.xlsx', /empty/],
   ['a damaged workbook', 'PK', 'texts.xlsx', /damaged/],
   ['another format', 'PK', 'texts.numbers', /Only .xlsx and CSV/],
 ])('%s is rejected with its cause', async ([, content, name, expectedMessage]) => {

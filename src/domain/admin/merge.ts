@@ -94,8 +94,7 @@ function mergeList(
   const keys = mapVersions(lists, (list) => list.map(({ key }) => key));
   const resolveOrder = () => resolve({ ...getChildLocation(parent, name, field.label), field, ...lists });
   const order = mergeOrder(keys, sortField ? () => 'local' : resolveOrder);
-  const merged = order.flatMap((key) => {
-    const index = (keys.local.includes(key) ? keys.local : keys.remote).indexOf(key);
+  const merged = order.flatMap((key, index) => {
     const location = getElementLocation(parent, [name, field], { key, index });
     const elements = mapVersions(lists, (list) => list.find((element) => element.key === key));
     const element = mergeField(getElementField(field), elements, location, resolve);

@@ -88,6 +88,12 @@ describe('import', () => {
     expect(getTranslationCoverage(item).outdated).toEqual(['ru']);
   });
 
+  test('other kinds of space are not an edit', () => {
+    const record = exportFirstCue(plie, { English: 'Bend\0', Dutch: ' Bend\u00A0\t(nl)\r\n' });
+
+    expect(planRecords([record]).edits).toEqual([]);
+  });
+
   test('importing a file again changes nothing', () => {
     const records = [exportFirstCue(plie, { English: 'Sink', Dutch: 'Zak' })];
 

@@ -14,5 +14,11 @@ export const REFERENCE_HEADER = 'Reference';
 
 export const getStatusHeader = (language: Language) => `${LANGUAGE_NAMES[language]} status`;
 
-/** Removes the differences that spreadsheet programs introduce when they save. */
-export const normalizeText = (text: string) => text.normalize('NFC').replace(/\r\n?/g, '\n').trim();
+/** Removes the invisible differences that saving and pasting introduce. Line breaks stay. */
+export function normalizeText(text: string): string {
+  const lines = text.normalize('NFC').split(/\r\n?|\n/);
+  return lines
+    .map((line) => line.replace(/[\s\p{Cc}]+/gu, ' '))
+    .join('\n')
+    .trim();
+}
