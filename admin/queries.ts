@@ -12,6 +12,7 @@ import { useSession } from './session/session';
 
 const OVERVIEW_STALE_TIME_MS = 30_000;
 const [OVERVIEW_KEY, REVIEW_KEY, HISTORY_KEY] = [['overview'], ['review'], ['history']];
+export const DRAFT_DIFF_KEY = ['draftDiff'];
 
 /** Fetched when a page opens and not silently afterwards, so that an editor acts on exactly what they have read. */
 const PAGE_SNAPSHOT_OPTIONS = { gcTime: 0, staleTime: Infinity };
@@ -62,7 +63,7 @@ export function useReviewQuery() {
 export function useDraftDiffQuery(params: { reviewed: string; offset: number }) {
   const { client } = useSession();
   return useQuery({
-    queryKey: ['draftDiff', params],
+    queryKey: [...DRAFT_DIFF_KEY, params],
     queryFn: () => client.diffDraft(params),
     placeholderData: keepPreviousData,
     ...PAGE_SNAPSHOT_OPTIONS,

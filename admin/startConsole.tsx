@@ -12,7 +12,7 @@ interface ConsoleSettings extends Pick<Session, 'apiUrl' | 'getMediaUrl'> {
 }
 
 export async function startConsole({ signIn, ...addresses }: ConsoleSettings): Promise<void> {
-  document.title = 'Editors’ desk · Aplomb';
+  document.title = 'Console · Aplomb';
   const root = createRoot(document.body.appendChild(document.createElement('div')));
   if (!signIn) {
     return root.render(

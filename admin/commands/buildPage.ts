@@ -29,6 +29,8 @@ export async function buildPage(entry: string, settings: Record<string, string> 
     "default-src 'none'",
     `script-src ${createCspHash(script)}`,
     `style-src ${createCspHash(style)}`,
+    // The .xlsx reader inflates a large file in a worker.
+    'worker-src blob:',
     'font-src data:',
     'img-src * data:',
     'media-src *',

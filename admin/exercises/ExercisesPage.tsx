@@ -10,7 +10,7 @@ const FILTERS: ListFilter<ItemSummary<'exercises'>>[] = [
   { label: 'Kind', nullLabel: 'Any kind', predicates: createEnumPredicates(EXERCISE_KIND_NAMES, ({ kind }) => kind) },
   {
     label: 'Place in a class',
-    nullLabel: 'Any place in a class',
+    nullLabel: 'Any place',
     predicates: createEnumPredicates(PHASE_NAMES, ({ phase }) => phase),
   },
   {

@@ -18,9 +18,11 @@ function ItemDiffRow({ diff, action }: { diff: ItemDiff; action: ReactNode }) {
   return (
     <li className="change">
       <div className="heading">
-        <ItemLink item={diff} />
+        <div className="item">
+          <ChangeBadge type={type} />
+          <ItemLink item={diff} />
+        </div>
         {action}
-        <ChangeBadge type={type} />
       </div>
       {visibleCount > 0 && <Differences differences={differences.slice(0, visibleCount)} />}
       {collapsed.length > 0 && (

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsFetching, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { countChanges } from '../../src/domain/admin/changes';
 import { ITEM_KINDS } from '../../src/domain/admin/item';
@@ -10,7 +10,7 @@ import { Card, EmptyCard, Page } from '../components/Page';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { UnsavedNotice } from '../editing/UnsavedNotice';
 import { formatChangeCounts, formatCount } from '../formats';
-import { useDraftDiffQuery, useRestoreMutation, useReviewQuery } from '../queries';
+import { DRAFT_DIFF_KEY, useDraftDiffQuery, useRestoreMutation, useReviewQuery } from '../queries';
 import { useSession } from '../session/session';
 import { CommandCopier } from './CommandCopier';
 import { DiffList } from './DiffList';
@@ -90,6 +90,7 @@ function ReviewCards({ review, refetchReview }: ReviewProps) {
 export function PublishPage() {
   const { client } = useSession();
   const query = useReviewQuery();
+  const isDiffFetching = useIsFetching({ queryKey: DRAFT_DIFF_KEY }) > 0;
   const publishMutation = useMutation({ mutationFn: client.publish });
   const { version, changes = [], problems = [], sizeError } = query.data ?? {};
 
@@ -98,7 +99,7 @@ export function PublishPage() {
       variant="primary"
       icon="publish"
       busy={publishMutation.isPending}
-      disabled={problems.length > 0 || Boolean(sizeError) || query.isFetching}
+      disabled={problems.length > 0 || Boolean(sizeError) || query.isFetching || isDiffFetching}
       dialogTitle="Publish to all learners?"
       message={`${formatChangeCounts(countChanges(changes))}. You can roll back from History.`}
       confirmLabel="Publish now"

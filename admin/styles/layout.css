@@ -38,6 +38,9 @@
 
 .page > .heading {
   margin-bottom: var(--space-sm);
+  > :first-child {
+    flex-basis: 18rem;
+  }
 }
 
 .back {

@@ -1,3 +1,4 @@
+import { createHttpMediaHost } from '../../functions/src/catalogue/httpMediaHost';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { LOCAL } from '../addresses';
 import { createFakeMailSender } from './fakeMailSender';
@@ -6,4 +7,5 @@ import { createStandInVerifier } from './standInVerifier';
 export const { api, account, editors, sweepDeletions } = createFunctions({
   verifier: createStandInVerifier(LOCAL.standIns),
   mail: createFakeMailSender(LOCAL.standIns),
+  mediaHost: createHttpMediaHost(`${LOCAL.standIns}/media/{id}?draft&probe`),
 });

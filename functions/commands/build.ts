@@ -15,5 +15,6 @@ await bundleFunctions({
     console: await buildPage(resolveFromRoot('admin/index.ts'), settings),
     account: await buildPage(resolveFromRoot('account/index.ts'), settings),
   },
+  define: { 'process.env.CONSOLE_MEDIA_URL': JSON.stringify(settings.CONSOLE_MEDIA_URL) },
   outdir: resolveFromRoot('functions/lib'),
 });

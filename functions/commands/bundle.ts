@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { build, type BuildOptions } from 'esbuild';
 import type { PageName } from '../src/pages';
 
-interface BundleOptions extends Pick<BuildOptions, 'banner'> {
+interface BundleOptions extends Pick<BuildOptions, 'banner' | 'define'> {
   entry: string;
   pages: Record<PageName, string>;
   outdir: string;
 }
 
 /** Only the Firebase packages are external, so `outdir` deploys without the rest of the repository. */
-export async function bundleFunctions({ entry, pages, outdir, banner }: BundleOptions): Promise<void> {
+export async function bundleFunctions({ entry, pages, outdir, banner, define }: BundleOptions): Promise<void> {
   await mkdir(outdir, { recursive: true });
   for (const [name, html] of Object.entries(pages)) await writeFile(join(outdir, `${name}.html`), html);
   await build({
@@ -21,5 +21,6 @@ export async function bundleFunctions({ entry, pages, outdir, banner }: BundleOp
     target: 'node20',
     external: ['firebase-admin', 'firebase-functions'],
     banner,
+    define,
   });
 }

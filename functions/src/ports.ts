@@ -43,5 +43,5 @@ export interface Adapters {
   verifier: PurchaseVerifier | null;
   mail: MailSender | null;
   /** Without it, publishing does not check that media exist. */
-  mediaHost?: MediaHost;
+  mediaHost: MediaHost | null;
 }

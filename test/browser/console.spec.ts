@@ -1,5 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
+import { readSheet } from 'read-excel-file/node';
+import writeExcelFile from 'write-excel-file/node';
 import { LOCAL } from '../../dev/addresses';
 import { publishAsEditor } from '../../dev/run/seed/editor';
 import { clearFirestore } from '../stack/firestore';
@@ -131,10 +132,18 @@ test.describe('with one published special', () => {
   test('a correction in an exported spreadsheet reaches the draft', async ({ page }) => {
     await signInToConsole(page);
     await openSection(page, 'Spreadsheet');
-    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Download CSV')]);
-    const buffer = Buffer.from((await readFile(await download.path(), 'utf8')).replace(',March 1,', ',Stride 1,'));
+    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Download .xlsx')]);
+    const rows = (await readSheet(await download.path())).map((row) =>
+      row.map((cell) => (cell === 'March 1' ? 'Stride 1' : cell)),
+    );
+    // A sheet this large is inflated in a worker, which the page's content security policy must allow.
+    const notes = Array(30_000).fill(['Note']);
+    const buffer = await writeExcelFile([
+      { sheet: 'Notes', data: notes },
+      { sheet: 'Texts', data: rows },
+    ]).toBuffer();
 
-    await page.locator('[type=file]').setInputFiles({ name: 'texts.csv', mimeType: 'text/csv', buffer });
+    await page.locator('[type=file]').setInputFiles({ name: 'texts.xlsx', mimeType: 'application/zip', buffer });
     await clickButton(page, 'Save 1 text');
 
     await page.getByRole('link', { name: 'Go to Publish' }).click();

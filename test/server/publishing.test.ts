@@ -123,6 +123,18 @@ test('an exercise whose video is not on the media host is left out', async ({ se
   expect(await getPublishedTitles(server)).toEqual(['Title of ready']);
 });
 
+test('an item that was left out of a review is not published with it once its video arrives', async ({
+  server,
+  editor,
+}) => {
+  server.missingMediaIds.add('video-plie');
+  await editor.admin.save('exercises', buildCreateRequests(createAuthoredExercise({ id: 'plie' })));
+  const { version } = await editor.admin.review();
+  server.missingMediaIds.clear();
+
+  await expect(editor.admin.publish(version)).rejects.toMatchObject({ code: 'conflict' });
+});
+
 test('a publication’s diff is the diff that the draft had', async ({ editor: { admin } }) => {
   await replaceCatalogue(admin, createAuthoredCatalogue());
   await editExercise(admin, 'step-2', { tempoBpm: 72 });

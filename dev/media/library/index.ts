@@ -78,6 +78,8 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
     response.on('close', () => connection.abort());
     const recipe = await findEditedRecipe(request.params.id, 'draft' in request.query);
     if (!recipe) return void response.status(404).type('text').send('No sample media has that id');
+    // Publishing asks only whether the id exists.
+    if ('probe' in request.query) return void response.status(204).end();
 
     const job = await createJob(recipe);
     try {

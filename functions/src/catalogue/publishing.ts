@@ -1,3 +1,4 @@
+import { formatItemKey } from '../../../src/domain/admin/item';
 import { buildOverview, type Overview } from '../../../src/domain/admin/overview';
 import type { Problem } from '../../../src/domain/admin/problems';
 import type { Publication, Review, RollbackRequest } from '../../../src/domain/admin/protocol';
@@ -12,14 +13,15 @@ export function assertNoProblems(problems: Problem[]): void {
   if (problems.length > 0) throw new ApiError('invalid', 'Nothing was published. Mend these first:', { problems });
 }
 
-/** `version` changes with the draft and with the live catalogue. Fails if `reviewedVersion` is given and differs. */
+/** `version` identifies the live catalogue and the changes to it. Fails if `reviewedVersion` is given and differs. */
 export async function readRelease(store: CatalogueStore, reviewedVersion?: string) {
   const [draft, live] = await Promise.all([store.readDraft(), store.readLive()]);
-  const version = fingerprint([live.publication?.snapshot, [...draft.entries.values()].map((entry) => entry.version)]);
+  const release = await planRelease({ draft: draft.items, live: live.items }, store.findMissingMedia);
+  const releasedVersions = release.changes.map(formatItemKey).map((key) => [key, draft.entries.get(key)?.version]);
+  const version = fingerprint([live.publication?.snapshot, releasedVersions]);
   if (reviewedVersion !== undefined && reviewedVersion !== version) {
     throw new ApiError('conflict', 'The list of changes is no longer the one you saw. Look it over again.');
   }
-  const release = await planRelease({ draft: draft.items, live: live.items }, store.findMissingMedia);
   return { draft, live, version, release };
 }
 
