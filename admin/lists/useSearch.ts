@@ -6,7 +6,7 @@ interface Searchable {
   searchText: string;
 }
 
-/** Returns the `rows` that contain every word of `text`, those that start with it first. */
+/** Returns the `rows` that contain every word of `text`. A match at the start of the title or of a word comes first. */
 export function useSearch<Row extends Searchable>(rows: readonly Row[], text: string): readonly Row[] {
   const query = normalizeText(useDeferredValue(text)).trim();
   const hasQuery = query !== '';
@@ -18,9 +18,11 @@ export function useSearch<Row extends Searchable>(rows: readonly Row[], text: st
   return useMemo(() => {
     if (!index) return rows;
     const words = query.split(/[\s-]+/);
+    const getScore = (normalizedText: string) =>
+      normalizedText.startsWith(query) ? 2 : Number(normalizedText.includes(` ${query}`));
     return index
       .filter(({ normalizedText }) => words.every((word) => normalizedText.includes(word)))
-      .sort((a, b) => Number(b.normalizedText.startsWith(query)) - Number(a.normalizedText.startsWith(query)))
+      .sort((a, b) => getScore(b.normalizedText) - getScore(a.normalizedText))
       .map(({ row }) => row);
   }, [rows, index, query]);
 }

@@ -2,6 +2,10 @@
   padding-block: var(--space-md);
   > .heading {
     min-height: var(--touch);
+    margin-bottom: var(--space-xs);
+    > :first-child {
+      flex-basis: 12rem;
+    }
   }
   summary {
     color: var(--accent);
