@@ -1,10 +1,10 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import * as v from 'valibot';
 import { DRAFT_SCHEMAS } from '../../src/domain/admin/draftSchemas';
-import { getTitleText, type Item, type ItemKind } from '../../src/domain/admin/item';
+import type { Item, ItemKind } from '../../src/domain/admin/item';
 
 /** Replaces valibot's default messages, which are written for programmers. */
-export function formatIssue({ type, requirement, input }: v.BaseIssue<unknown>): string {
+function formatIssue({ type, requirement, input }: v.BaseIssue<unknown>): string {
   const limit = Number(requirement);
   switch (type) {
     case 'number':
@@ -22,13 +22,8 @@ export function formatIssue({ type, requirement, input }: v.BaseIssue<unknown>):
 
 export function createFormResolver(kind: ItemKind) {
   const titleField = kind === 'terms' ? 'name' : 'title';
-  const schema = v.pipe(
-    DRAFT_SCHEMAS[kind] as v.GenericSchema<Item>,
-    // A new item's permanent id is made from its title.
-    v.forward(
-      v.check((item) => getTitleText(item).en !== '', `Write an English ${titleField}`),
-      [titleField, 'en'] as never,
-    ),
-  );
-  return valibotResolver(schema, { message: formatIssue });
+  // A new item's permanent id is made from its English title.
+  const title = v.looseObject({ en: v.pipe(v.string(), v.trim(), v.nonEmpty(`Write an English ${titleField}`)) });
+  const schema = v.pipe(v.unknown(), v.looseObject({ [titleField]: title }), DRAFT_SCHEMAS[kind]);
+  return valibotResolver(schema as v.GenericSchema<Item>, { message: formatIssue });
 }

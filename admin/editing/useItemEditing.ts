@@ -28,13 +28,22 @@ export function useItemEditing(reference: ItemReference, latest: DraftEntry | nu
     queryClient.setQueriesData({ queryKey }, entry);
   }
 
+  /** Also asks the server, because the overview may predate a colleague's new item. */
+  async function findUnusedId(title: string): Promise<string> {
+    const usedIds = new Set([...labels.values()].filter((label) => label.kind === kind).map((label) => label.id));
+    let candidateId = createItemId(kind, title, usedIds);
+    while (await client.getEntry({ kind, id: candidateId })) {
+      candidateId = createItemId(kind, title, usedIds.add(candidateId));
+    }
+    return candidateId;
+  }
+
   async function prepareFirstSave(item: Item): Promise<Save> {
     for (const sentId of new Set(sentItems.map((sent) => sent.id))) {
       const entry = await client.getEntry({ kind, id: sentId });
       if (entry && isOwnSave(entry, sentItems)) return { item: { ...item, id: sentId }, basedOn: entry.version };
     }
-    const usedIds = [...labels.values()].filter((label) => label.kind === kind).map((label) => label.id);
-    return { item: { ...item, id: createItemId(kind, getTitleText(item).en, new Set(usedIds)) }, basedOn: null };
+    return { item: { ...item, id: await findUnusedId(getTitleText(item).en) }, basedOn: null };
   }
 
   const mutationOptions = { mutationKey: queryKey, onError: refetchLatest };
@@ -71,10 +80,12 @@ export function useItemEditing(reference: ItemReference, latest: DraftEntry | nu
   const isBusy = useIsMutating({ mutationKey: queryKey }) > 0;
   const isStale = !isBusy && latest?.version !== base?.version;
 
+  // A form with nothing to save follows the server, and discards the record of a save whose response was lost.
+  const needsReload = !isChanged && !isBusy && (isStale || sentItems.length > 0);
   const loadLatest = useEffectEvent(() => persisted.reset(latest));
   useEffect(() => {
-    if (isStale && !isChanged) loadLatest();
-  }, [isStale, isChanged, latest]);
+    if (needsReload) loadLatest();
+  }, [needsReload, latest]);
 
   return {
     form,
