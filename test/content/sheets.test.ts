@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { at, retireOnDemiPointe, stand } from '../../content/poses';
+import { solveDance } from '../../dev/media/dancer/dance';
 import { sampleEntries } from '../../dev/media/dancer/sheets/entries';
 import { createExerciseBlocks } from '../../dev/media/dancer/sheets/exerciseBlocks';
+import { listMoments } from '../../dev/media/dancer/sheets/moments';
 import { drawSheets, SHEET_WIDTH } from '../../dev/media/dancer/sheets/sheet';
 import { createEntry, createVariant } from '../support/entries';
 
@@ -16,6 +19,15 @@ describe('the sheet of an exercise', () => {
   test('is one picture', () => {
     expect(drawSheets(blocks).map(({ width }) => width)).toEqual([SHEET_WIDTH]);
   });
+});
+
+test.each([
+  [360, 'passing'],
+  [180, 'midpoint'],
+])('the middle of a turn of %i degrees is a %s moment', (turn, expectedKind) => {
+  const keys = [at(0, stand.fifth), at(1, retireOnDemiPointe), at(3, retireOnDemiPointe, { turn })];
+  const moments = listMoments(solveDance(createEntry({ keys })));
+  expect(moments.find(({ count }) => count === 2).kind).toBe(expectedKind);
 });
 
 describe('a sample of entries', () => {

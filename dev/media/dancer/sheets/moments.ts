@@ -13,6 +13,8 @@ export interface Moment {
 
 /** In metres. Cells are cropped to the pose, so from this distance on their labels give the travel. */
 const MIN_LABELLED_TRAVEL = 0.25;
+/** In degrees. The keys at the ends of a longer turn do not show it, so its midpoint counts as a passing key. */
+const MAX_UNSHOWN_TURN = 180;
 
 /** The approach, the keys and the midpoints between keys, in order. */
 export function listMoments({ entry: { movement }, timeline, sequence, phrase, approach }: Dance): Moment[] {
@@ -26,7 +28,8 @@ export function listMoments({ entry: { movement }, timeline, sequence, phrase, a
   const phraseMoments = keyframes.flatMap(({ sec, kind, posture: { key } }, index) => {
     if (kind === 'held') return [];
     const previous = keyframes[index - 1];
-    const midpoints = previous ? [createMoment((previous.sec + sec) / 2, (count) => `(${count})`, 'midpoint')] : [];
+    const midpointKind = Math.abs(key.turn ?? 0) > MAX_UNSHOWN_TURN ? 'passing' : 'midpoint';
+    const midpoints = previous ? [createMoment((previous.sec + sec) / 2, (count) => `(${count})`, midpointKind)] : [];
     const isReturnToStart = !movement.keys.some(({ count }) => count === key.count);
     const formatLabel = (count: number) => (key.hold ? `${count}–${roundCount(count + key.hold)}` : `${count}`);
     return isReturnToStart
