@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import { alternating, arm, arms, at, leg, legs, lie, sit, through, type Leg, type Pose } from '../../poses';
 
 const createAnklePose = (point: number, wing: number): Pose => ({
@@ -8,15 +9,35 @@ const createAnklePose = (point: number, wing: number): Pose => ({
 
 const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.along(), ...foot }) });
 
+/** From `seated`, flexes the feet, turns the legs out by `turnout` degrees and points. */
+function createTurnoutKeys(seated: Pose, turnout: number): Movement['keys'] {
+  const createKey = (count: number, foot: Leg) =>
+    at(count, { ...seated, ...legs({ ...seated.rightLeg, ...foot }) }, { hold: 0.75 });
+  return [
+    createKey(0, { point: 1 }),
+    createKey(2, { point: -1 }),
+    createKey(4, { point: -1, turnout }),
+    createKey(6, { point: 1, turnout }),
+  ];
+}
+
 const rightFootPointed: Pose = {
   ...lie.onBack,
   ...legs({ lift: 94, knee: 62, point: 1 }, { lift: 90, knee: 18, point: -1 }),
 };
 
-const createSeatedHeelPose = (heel: number): Pose => ({
-  ...sit.onHands,
-  ...legs({ ...sit.kneesBent.rightLeg, lift: 142, knee: 110, heel }),
-});
+const seatedOnHands: Pose = { ...sit.onHands, ...legs({ ...sit.kneesBent.rightLeg, lift: 142, knee: 110 }) };
+
+/** From `seated`, lifts the heels by `heelAngle` and then the forefeet by `forefootAngle`, in degrees. */
+function createFootRockKeys(seated: Pose, heelAngle: number, forefootAngle: number): Movement['keys'] {
+  const tiltFeet = (heel: number): Pose => ({ ...seated, ...legs({ ...seated.rightLeg, heel }) });
+  return [
+    through(0, tiltFeet(0)),
+    at(1, tiltFeet(heelAngle), { hold: 0.25 }),
+    through(2, tiltFeet(0)),
+    at(3, tiltFeet(-forefootAngle), { hold: 0.25 }),
+  ];
+}
 
 const thighHeld: Pose = {
   ...lie.kneesBent,
@@ -97,7 +118,7 @@ export const ANKLES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Seated ankle circles', nl: 'Enkelcirkels in zit', ru: 'Круги стопой сидя' },
     aliases: ['ankle rolls', 'вращение стопой'],
-    termIds: ['flex'],
+    termIds: ['pointed-foot', 'flex'],
     setup: {
       en: 'Lean back on your forearms and lift the right leg a little.',
       nl: 'Ga zitten, steun op je onderarmen en til je rechterbeen iets op.',
@@ -126,16 +147,17 @@ export const ANKLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest the calf on a rolled towel.',
-      nl: 'Leg je kuit op een opgerolde handdoek.',
-      ru: 'Положите голень на свёрнутое полотенце.',
+      en: 'Leave the heel on the floor and draw smaller circles.',
+      nl: 'Laat je hiel op de vloer en maak de cirkels kleiner.',
+      ru: 'Оставьте пятку на полу и рисуйте круги поменьше.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: 40, pitch: 16 },
+      view: { yaw: -62, pitch: 14 },
+      alternateView: 'feet',
       poster: 2,
       start: sit.onForearms,
       keys: [
@@ -184,15 +206,16 @@ export const ANKLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your calves on the seat of a chair.',
-      nl: 'Leg je kuiten op de zitting van een stoel.',
-      ru: 'Положите голени на сиденье стула.',
+      en: 'Keep both knees bent and hold behind your thighs.',
+      nl: 'Houd beide knieën gebogen en pak de achterkant van je bovenbenen vast.',
+      ru: 'Не выпрямляйте колени и придерживайте бёдра руками.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 10,
       view: 'side',
+      alternateView: 'feet',
       poster: 0,
       start: lie.tabletop,
       keys: alternating(2, [at(0, rightFootPointed, { hold: 0.5 })]),
@@ -241,12 +264,17 @@ export const ANKLES: ExerciseEntry[] = [
       view: 'side',
       poster: 3,
       alternateView: 'feet',
-      keys: [
-        through(0, createSeatedHeelPose(0)),
-        at(1, createSeatedHeelPose(34), { hold: 0.25 }),
-        through(2, createSeatedHeelPose(0)),
-        at(3, createSeatedHeelPose(-44), { hold: 0.25 }),
-      ],
+      keys: createFootRockKeys(seatedOnHands, 34, 44),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: createFootRockKeys(sit.onChair, 42, 24) },
+      setup: {
+        en: 'Sit tall on the front of a chair or sofa, feet flat, hands on your thighs.',
+        nl: 'Ga rechtop voor op een stoel of bank zitten, voeten plat, handen op je bovenbenen.',
+        ru: 'Сядьте прямо на край стула или дивана. Стопы на полу, ладони на бёдрах.',
+      },
+      cues: ['same', 'same', 'same'],
     },
   },
   {
@@ -287,22 +315,40 @@ export const ANKLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Open the feet less and let the knees soften.',
-      nl: 'Open je voeten minder ver en laat je knieën iets los.',
-      ru: 'Раскрывайте стопы меньше и не напрягайте колени.',
+      en: 'Lean back on your forearms and open the feet less.',
+      nl: 'Leun achterover op je onderarmen en open je voeten minder ver.',
+      ru: 'Откиньтесь на предплечья и раскрывайте стопы меньше.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 36, pitch: 26 },
+      view: { yaw: 32, pitch: 26 },
+      alternateView: { yaw: 15, pitch: 30, closeUp: 'feet' },
       poster: 4,
-      alternateView: 'feet',
-      keys: [
-        at(0, createLongSitPose({ point: 1 }), { hold: 0.75 }),
-        at(2, createLongSitPose({ point: -1 }), { hold: 0.75 }),
-        at(4, createLongSitPose({ point: -1, turnout: 55 }), { hold: 0.75 }),
-        at(6, createLongSitPose({ point: 1, turnout: 55 }), { hold: 0.75 }),
+      keys: createTurnoutKeys(sit.long, 55),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: createTurnoutKeys(sit.onForearms, 32) },
+      setup: {
+        en: 'Lean back on your forearms, with your legs long and your feet pointed.',
+        nl: 'Leun achterover op je onderarmen, met lange benen en gestrekte voeten.',
+        ru: 'Сядьте и откиньтесь на предплечья. Ноги и стопы вытянуты.',
+      },
+      cues: [
+        {
+          en: 'Flex both feet and open them to a narrow V. Point there, and turn back to parallel.',
+          nl: 'Flex je voeten en open ze tot een smalle V. Strek ze, en draai terug.',
+          ru: 'Сократите стопы и немного разведите носки. Вытяните их и соберите вместе.',
+        },
+        'same',
+        {
+          en: 'Keep that small opening while you point, and your neck long.',
+          nl: 'Houd die kleine opening vast terwijl je strekt, en je nek lang.',
+          ru: 'Вытягивая стопы, сохраняйте этот небольшой разворот. Шея длинная.',
+        },
+        'same',
       ],
     },
   },
@@ -354,14 +400,33 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -100, pitch: 42 },
       poster: 3,
-      alternateView: { yaw: 28, pitch: 38 },
       keys: [
         at(0, thighHeld),
         through(1, createHeldLegPose(96, -1)),
         at(3, createHeldLegPose(6, -1), { hold: 0.25 }),
         through(4.25, createHeldLegPose(6, 0.85, -1)),
         at(5, createHeldLegPose(6, 1), { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { minKneeBend: 42 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Push the heel up, leaving the knee bent. Point the foot, and fold the leg.',
+          nl: 'Duw je hiel omhoog, je knie blijft gebogen. Strek je voet en vouw je been.',
+          ru: 'Толкните пятку вверх, не выпрямляя колено. Вытяните стопу и согните ногу.',
+        },
+        'same',
+        'same',
+        {
+          en: 'A mild pull behind the thigh is far enough.',
+          nl: 'Een lichte rek achter je bovenbeen is ver genoeg.',
+          ru: 'Лёгкого натяжения под бедром вполне достаточно.',
+        },
       ],
     },
   },

@@ -4,27 +4,39 @@ import { parallelFlat } from './poses';
 
 const tandemStance: Pose = {
   ...legs(leg.standingParallel(0.01, 0.125), leg.standingParallel(0.01, -0.125)),
-  ...arms(arm.side),
+  ...arms(arm.allongeSide),
+  head: {},
 };
 
-const parallelArmsSide: Pose = { ...stand.parallel, ...arms(arm.side) };
+const parallelArmsOpen: Pose = { ...stand.parallel, ...arms(arm.allongeLow) };
 const createRaisedFootPose = (point: number): Pose => ({
-  ...parallelArmsSide,
+  ...parallelArmsOpen,
   rightLeg: { lift: 68, knee: 58, point },
 });
 
 const oneLegStand: Pose = { ...parallelFlat, rightLeg: leg.kneeUp(52) };
 const createReachPose = (toward: number, pelvisForward: number): Pose => ({
   ...parallelFlat,
-  plie: 46,
+  plie: 54,
   rightLeg: { lift: 38, toward, point: 1, floor: 'foot' },
   pelvis: { forward: pelvisForward },
+  head: { forward: -0.7 * pelvisForward },
 });
 
 const rightLegSupport: Pose = {
   ...stand.parallel,
-  leftLeg: { lift: 30, toward: 8, knee: 72, point: 0.6 },
+  leftLeg: { lift: 6, knee: 72, point: 0.6 },
   ...arms(arm.onHip),
+};
+
+const leftToesBehind = {
+  ...legs(leg.standingParallel(0.09, 0.11), {
+    ...leg.standingParallel(0.09, -0.11),
+    heel: 52,
+    knee: 36,
+    isKneeFree: true,
+  }),
+  weightOnRight: 0.85,
 };
 
 const twoFootRise: Pose = { ...stand.first, ...releve, ...arms(arm.front) };
@@ -69,16 +81,17 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: "Leave a hand's width between the feet, beside a wall.",
-      nl: 'Zet je voeten een handbreedte uit elkaar, naast een muur.',
-      ru: 'Встаньте у стены и раздвиньте стопы на ширину ладони.',
+      en: "Hold a chair, and leave a hand's width between the feet.",
+      nl: 'Houd een stoel vast en zet je voeten een handbreedte uit elkaar.',
+      ru: 'Держитесь за стул и раздвиньте стопы на ширину ладони.',
     },
     music: { style: 'lullaby', bpm: 120 },
     movement: {
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 52, pitch: 8 },
+      view: 'diagonal',
+      alternateView: 'front',
       poster: 2,
       keys: [
         at(0, tandemStance),
@@ -86,6 +99,34 @@ export const BALANCES: ExerciseEntry[] = [
         at(5, tandemStance),
         at(6.5, { ...tandemStance, head: { turn: 55 } }, { hold: 1 }),
         at(9.5, { ...tandemStance, head: { turn: -55 } }, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        everyPose: legs(leg.standingParallel(0.07, 0.125), leg.standingParallel(0.07, -0.125)),
+        view: { yaw: 28, pitch: 10 },
+        alternateView: 'otherSide',
+      },
+      setup: {
+        en: "Left hand on a chair or wall. Right foot a step ahead, with a hand's width between the feet.",
+        nl: 'Linkerhand op een stoel of aan de muur. Rechtervoet een stap voor, een handbreedte opzij.',
+        ru: 'Левая рука на стуле или стене. Правая стопа на шаг впереди и на ладонь в стороне от левой.',
+      },
+      cues: [
+        {
+          en: 'Carry the free arm overhead and open it. Then look right, and left.',
+          nl: 'Breng je vrije arm omhoog en open hem. Kijk dan naar rechts, en naar links.',
+          ru: 'Поднимите свободную руку над головой и раскройте. Посмотрите вправо, затем влево.',
+        },
+        'same',
+        {
+          en: 'Left foot ahead, left arm up and open. Look left first, then right.',
+          nl: 'Links voor, linkerarm op en open. Kijk eerst naar links, dan naar rechts.',
+          ru: 'Впереди левая. Левая рука вверх и в сторону. Взгляд сначала влево, потом вправо.',
+        },
+        'same',
       ],
     },
   },
@@ -98,7 +139,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Flamingo', nl: 'Flamingo', ru: 'Фламинго' },
     aliases: ['one-leg stand', 'single-leg balance', 'op één been staan', 'стойка на одной ноге'],
-    termIds: ['parallel', 'flex', 'standing-leg'],
+    termIds: ['parallel', 'flex', 'pointed-foot', 'standing-leg'],
     setup: {
       en: 'Stand near a wall with parallel feet and open arms.',
       nl: 'Sta bij een muur, voeten parallel en armen open.',
@@ -127,9 +168,9 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep one finger on the wall.',
-      nl: 'Houd één vinger tegen de muur.',
-      ru: 'Касайтесь стены одним пальцем.',
+      en: 'Hold a chair and keep the lifted foot low.',
+      nl: 'Houd een stoel vast en til je voet maar een stukje op.',
+      ru: 'Держитесь за стул и поднимайте ногу невысоко.',
     },
     music: { style: 'adagio', bpm: 90 },
     movement: {
@@ -137,15 +178,39 @@ export const BALANCES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: -56, pitch: 5 },
+      alternateView: 'front',
       poster: 4,
       keys: [
-        at(0, parallelArmsSide),
+        at(0, parallelArmsOpen),
         at(2, createRaisedFootPose(1), { hold: 0.5 }),
         at(4, createRaisedFootPose(-1), { hold: 0.5 }),
         at(6, createRaisedFootPose(1), { hold: 0.5 }),
         at(8, createRaisedFootPose(-1), { hold: 0.5 }),
         at(10, createRaisedFootPose(1), { hold: 2 }),
-        at(14, parallelArmsSide, { hold: 2 }),
+        at(14, parallelArmsOpen, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxLegHeight: 48 },
+      setup: {
+        en: 'Parallel feet, left hand on a chair or wall, right arm open.',
+        nl: 'Voeten parallel, linkerhand op een stoel of aan de muur, rechterarm open.',
+        ru: 'Стопы параллельно. Левая рука на стуле или стене, правая раскрыта.',
+      },
+      cues: [
+        {
+          en: 'Lift the right foot just off the floor. Flex, point, flex, point, and put it down.',
+          nl: 'Til je rechtervoet net van de vloer. Flex, strek, flex, strek, en zet neer.',
+          ru: 'Чуть приподнимите правую ногу. Стопа на себя, от себя, ещё раз, и поставьте.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Feeling steady? Let the hand rest a little more lightly.',
+          nl: 'Sta je stevig? Laat je hand dan wat lichter rusten.',
+          ru: 'Стоите уверенно? Опирайтесь рукой чуть легче.',
+        },
       ],
     },
   },
@@ -187,16 +252,17 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Reach half as far, with a hand on a chair.',
-      nl: 'Reik half zo ver, met een hand op een stoel.',
-      ru: 'Тянитесь недалеко и придерживайтесь за стул.',
+      en: 'Hold a chair, bend only a little and reach less far.',
+      nl: 'Houd een stoel vast, buig maar licht en reik minder ver.',
+      ru: 'Держитесь за стул, приседайте слегка и тянитесь недалеко.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -36, pitch: 8 },
+      view: { yaw: -50, pitch: 8 },
+      alternateView: 'front',
       poster: 6,
       start: parallelFlat,
       keys: [
@@ -210,6 +276,29 @@ export const BALANCES: ExerciseEntry[] = [
         at(14, createReachPose(85, 14)),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxPlie: 32, trunkScale: 0.5 },
+      setup: {
+        en: 'Stand on the left leg, left hand on a chair or wall.',
+        nl: 'Sta op links, je linkerhand op een stoel of aan de muur.',
+        ru: 'Вес на левой ноге, левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Soften the knee and tap the right toes in front. Come up. Then side, back, and side.',
+          nl: 'Buig licht en tik met rechts voor je aan. Kom terug. Dan opzij, achter en opzij.',
+          ru: 'Смягчите колено и коснитесь пола правым носком впереди. Затем сбоку, сзади, сбоку.',
+        },
+        'same',
+        {
+          en: 'The left toes draw a small star. Your weight stays on the right.',
+          nl: 'Links tekent een kleine ster. Je gewicht blijft op rechts.',
+          ru: 'Левая рисует маленькую звезду. Вес остаётся на правой.',
+        },
+        'same',
+      ],
+    },
   },
   {
     id: 'one-leg-rises-in-parallel',
@@ -217,14 +306,14 @@ export const BALANCES: ExerciseEntry[] = [
     phase: 'releve',
     position: 'standing',
     bodyParts: ['feet', 'legs'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'One-leg rises', nl: 'Élevés op één been', ru: 'Подъёмы на одной ноге' },
     aliases: ['single-leg calf raise', 'élevé', 'kuitheffen', 'релеве на одной ноге'],
-    termIds: ['rise'],
+    termIds: ['rise', 'parallel', 'demi-pointe'],
     setup: {
-      en: 'Stand on the right leg, left foot beside the ankle. A wall may help.',
-      nl: 'Sta op rechts, linkervoet naast je enkel. Steun gerust tegen een muur.',
-      ru: 'Встаньте на правую ногу, левая стопа у щиколотки. Можно у стены.',
+      en: 'Both hands on a chair or wall. Stand on the right leg, with the left foot lifted behind you.',
+      nl: 'Beide handen op een stoel of tegen de muur. Sta op rechts en til je linkervoet achter je op.',
+      ru: 'Обе руки на стуле или стене. Встаньте на правую ногу, левую стопу приподнимите сзади.',
     },
     cues: [
       {
@@ -249,19 +338,43 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold the wall and leave the other toes on the floor.',
-      nl: 'Steun tegen de muur en laat je andere tenen op de vloer.',
-      ru: 'Держитесь за стену, а носок второй ноги оставьте на полу.',
+      en: 'Rise halfway, and leave the other toes on the floor to help.',
+      nl: 'Kom half omhoog en laat je andere tenen op de vloer meehelpen.',
+      ru: 'Поднимайтесь до середины, оставив пальцы второй ноги на полу.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -60, pitch: 5 },
-      poster: 2,
+      barre: 'bothHands',
+      view: { yaw: -90 },
       alternateView: 'feet',
+      poster: 2,
       keys: [at(0, rightLegSupport, { hold: 0.25 }), at(1.5, { ...rightLegSupport, ...releve }, { hold: 0.75 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxRise: 0.55, everyPose: leftToesBehind },
+      setup: {
+        en: 'Both hands on a chair or wall. Stand on the right leg, with the left toes on the floor behind you.',
+        nl: 'Beide handen op een stoel of tegen de muur. Sta op rechts, je linkertenen achter je op de vloer.',
+        ru: 'Обе руки на стуле или стене. Встаньте на правую ногу, пальцы левой оставьте сзади на полу.',
+      },
+      cues: [
+        {
+          en: 'Lift the right heel halfway, with a straight knee, and set it down softly.',
+          nl: 'Til je rechterhiel half op, met een gestrekte knie, en zet hem zacht neer.',
+          ru: 'Поднимите правую пятку до середины, не сгибая колено, и мягко опустите.',
+        },
+        'same',
+        {
+          en: 'On the left now. The back foot helps only as much as you need.',
+          nl: 'Nu op links. Je achterste voet helpt alleen zoveel als nodig is.',
+          ru: 'Теперь на левой. Нога сзади помогает лишь по необходимости.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -270,14 +383,14 @@ export const BALANCES: ExerciseEntry[] = [
     phase: 'releve',
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
-    cautions: ['balance'],
+    cautions: [],
     title: { en: 'Up on two, down on one', nl: 'Op twee omhoog, op één neer', ru: 'Вверх на двух, вниз на одной' },
     aliases: ['eccentric calf raise', 'élevé', 'excentrisch zakken', 'медленное опускание'],
-    termIds: ['rise', 'first-position'],
+    termIds: ['rise', 'first-position', 'demi-pointe'],
     setup: {
-      en: 'First position, knees pulled up.',
-      nl: 'Eerste positie, knieën goed gestrekt.',
-      ru: 'Первая позиция, колени подтянуты.',
+      en: 'First position, knees pulled up, left hand on a chair or wall.',
+      nl: 'Eerste positie, knieën gestrekt, linkerhand aan een stoel of muur.',
+      ru: 'Первая позиция, колени подтянуты, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -302,18 +415,43 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and keep the free toes on the floor.',
-      nl: 'Houd een stoel vast en laat je vrije voet de vloer raken.',
-      ru: 'Держитесь за стул, не отрывая свободный носок от пола.',
+      en: 'Rise halfway and keep the free toes on the floor.',
+      nl: 'Kom half omhoog en laat de tenen van je vrije voet op de vloer.',
+      ru: 'Поднимайтесь до середины и не отрывайте свободный носок от пола.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: 'front',
+      barre: 'oneHand',
+      view: { yaw: -10 },
+      alternateView: 'feet',
       poster: 3,
       keys: [at(0, stand.first), at(1.5, twoFootRise), at(3, oneFootRise), at(6.5, { ...oneFootRise, rise: 0 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxRise: 0.5, maxLegHeight: 'floor' },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Rise halfway and slide the right toes to the side. Lower the left heel slowly, then close.',
+          nl: 'Kom half omhoog en schuif je rechtertenen opzij. Laat je linkerhiel traag zakken en sluit.',
+          ru: 'Приподнимитесь, правый носок скользит в сторону. Медленно опустите левую пятку и закройте.',
+        },
+        'same',
+        {
+          en: 'The left toes slide out. They may take a little of your weight.',
+          nl: 'Nu schuift links opzij. Daar mag een beetje gewicht op rusten.',
+          ru: 'В сторону скользит левый носок. На него можно слегка опереться.',
+        },
+        {
+          en: 'Lowering slowly is what makes a calf strong.',
+          nl: 'Juist van langzaam zakken wordt je kuit sterk.',
+          ru: 'Именно медленный спуск делает икры сильными.',
+        },
+      ],
     },
   },
 ];

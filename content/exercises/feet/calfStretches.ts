@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, leg, legs, plank, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, leg, legs, plank, sit, stand, through, type Pose } from '../../poses';
 import { parallelFlat } from './poses';
 
 const shortLunge: Pose = { ...stand.lunge, rightLeg: { ...stand.lunge.rightLeg, knee: 22 }, pelvis: { forward: 4 } };
@@ -34,10 +34,26 @@ const sittingOnToes: Pose = {
   pelvis: { forward: 8 },
 };
 
+const seatedFeetBack: Pose = { ...sit.onChair, ...legs({ ...sit.onChair.rightLeg, knee: 104 }) };
+const seatedOnToes: Pose = {
+  ...seatedFeetBack,
+  ...legs({ ...seatedFeetBack.rightLeg, lift: 92, knee: 112, heel: 58 }),
+  pelvis: { forward: 12 },
+};
+
 const downwardDog: Pose = { ...plank.downwardDog, ...legs({ ...plank.downwardDog.rightLeg, heel: 30 }) };
 const rightHeelPressed: Pose = {
   ...downwardDog,
   ...legs({ ...downwardDog.rightLeg, heel: 4 }, { ...downwardDog.leftLeg, lift: 72, knee: 52, heel: 58 }),
+};
+
+const hingedAtChair: Pose = { ...stand.parallel, pelvis: { forward: 14 } };
+const rightHeelPressedAtChair: Pose = {
+  ...hingedAtChair,
+  ...legs({ ...leg.standingParallel(0.09, -0.25), knee: 0 }, { ...leg.standingParallel(0.09, 0.25), knee: 32 }),
+  weightOnRight: 0.35,
+  pelvis: { forward: 28 },
+  head: { forward: -12 },
 };
 
 export const CALF_STRETCHES: ExerciseEntry[] = [
@@ -89,6 +105,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: 20, pitch: 10 },
       poster: 10,
       keys: [at(0, shortLunge), at(4, calfLunge, { hold: 17 })],
     },
@@ -140,6 +157,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'otherSide',
+      alternateView: 'feet',
       poster: 4,
       keys: [
         at(0, splitStance),
@@ -156,7 +174,6 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Instep stretch', nl: 'Wreef rekken', ru: 'Растяжка подъёма' },
     aliases: ['top of the foot stretch', 'cou-de-pied', 'wreefrek', 'подъём стопы'],
-    termIds: ['standing-leg'],
     setup: {
       en: 'Rest the tops of your right toes on the floor behind you.',
       nl: 'Zet je rechtervoet achter je, met de bovenkant van je tenen op de vloer.',
@@ -185,9 +202,9 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a chair and tuck the foot under it.',
-      nl: 'Ga op een stoel zitten en leg je voet eronder.',
-      ru: 'Сядьте на стул и заведите стопу под сиденье.',
+      en: 'Hold a chair and bend the standing knee only a little.',
+      nl: 'Houd een stoel vast en buig je standbeen maar een beetje.',
+      ru: 'Держитесь за стул и лишь слегка сгибайте опорную ногу.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
@@ -198,6 +215,29 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       poster: 4,
       alternateView: 'feet',
       keys: [at(0, instepTucked), at(2, instepPressed, { hold: 4.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxPlie: 32 },
+      setup: {
+        en: 'Left hand on a chair or wall. Rest the tops of your right toes behind you.',
+        nl: 'Linkerhand aan een stoel of muur. Leg je rechtertenen omgekeerd achter je neer.',
+        ru: 'Левая рука на стуле или стене. Правая стопа сзади, на тыльной стороне пальцев.',
+      },
+      cues: [
+        {
+          en: 'Soften the standing knee, just until you feel the top of the right foot.',
+          nl: 'Buig je standbeen licht, net tot je je rechterwreef voelt.',
+          ru: 'Чуть согните опорную ногу, до первого натяжения в правом подъёме.',
+        },
+        {
+          en: 'Your standing leg and your hand carry you. Those toes only rest.',
+          nl: 'Je standbeen en je hand dragen je. Die tenen liggen er alleen maar.',
+          ru: 'Вас держат опорная нога и рука. Пальцы сзади просто лежат.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -238,9 +278,9 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lean forward with your hands on the floor.',
-      nl: 'Leun naar voren met je handen op de vloer.',
-      ru: 'Наклонитесь вперёд и обопритесь руками о пол.',
+      en: 'Sit on a chair with your feet drawn back, and lift the heels until the toes bend.',
+      nl: 'Ga op een stoel zitten, voeten naar achteren, en til je hielen op tot je tenen buigen.',
+      ru: 'Сядьте на стул, отведите стопы назад и поднимайте пятки, пока не согнутся пальцы.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -250,6 +290,30 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       poster: 8,
       alternateView: 'feet',
       keys: [at(0, kneelingOnToes, { hold: 1 }), at(4, sittingOnToes, { hold: 9.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: { keys: [at(0, seatedFeetBack, { hold: 1 }), at(4, seatedOnToes, { hold: 9.5 })] },
+      setup: {
+        en: 'Sit on the front of a chair or sofa, with your feet behind your knees.',
+        nl: 'Zit voor op een stoel of bank, met je voeten iets achter je knieën.',
+        ru: 'Сядьте на край стула или дивана, стопы отведите чуть назад.',
+      },
+      cues: [
+        {
+          en: 'Lift the heels high and lean in a little, until the soles stretch.',
+          nl: 'Til je hielen hoog op en leun iets naar voren, tot je voetzolen rekken.',
+          ru: 'Высоко поднимите пятки и чуть подайтесь вперёд, чтобы потянулись подошвы.',
+        },
+        {
+          en: 'All ten toes stay flat. Then lower the heels for a rest.',
+          nl: 'Alle tien je tenen blijven plat. Laat je hielen daarna even zakken.',
+          ru: 'Все пальцы лежат на полу. Затем опустите пятки и отдохните.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -289,9 +353,9 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands on the seat of a steady chair.',
-      nl: 'Zet je handen op de zitting van een stevige stoel.',
-      ru: 'Поставьте ладони на сиденье устойчивого стула.',
+      en: 'Stand holding a chair, and step one foot back at a time to press its heel down.',
+      nl: 'Houd staand een stoel vast, zet om de beurt een voet naar achteren en duw die hiel omlaag.',
+      ru: 'Стоя у стула, по очереди отставляйте ноги назад и прижимайте пятку к полу.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -301,6 +365,42 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       poster: 4,
       alternateView: 'feet',
       keys: alternating(8, [through(0, downwardDog), at(1.5, rightHeelPressed, { hold: 5 })]),
+    },
+    easierVariant: {
+      cautions: ['back'],
+      position: 'standing',
+      movement: {
+        barre: 'bothHands',
+        view: 'otherSide',
+        keys: alternating(8, [
+          at(0, hingedAtChair),
+          at(1.5, rightHeelPressedAtChair, { hold: 4.75, steps: ['rightLeg'] }),
+          at(7.5, hingedAtChair, { steps: ['rightLeg'] }),
+        ]),
+      },
+      setup: {
+        en: 'Stand with parallel feet, and both hands on a chair or wall.',
+        nl: 'Sta met je voeten parallel, beide handen aan een stoel of muur.',
+        ru: 'Встаньте, стопы параллельно, обе руки на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Step the right foot back and sink its heel, left knee soft. Stay, then change.',
+          nl: 'Stap met rechts naar achteren, hiel omlaag, linkerknie licht gebogen. Blijf, en wissel.',
+          ru: 'Шаг правой назад, пятка в пол, левое колено мягкое. Задержитесь и поменяйте.',
+        },
+        {
+          en: 'Tip from the hips, and let your hands rest lightly.',
+          nl: 'Kantel vanuit je heupen en laat je handen licht rusten.',
+          ru: 'Наклон идёт от бёдер, руки лежат на опоре легко.',
+        },
+        'same',
+        {
+          en: 'One calf lengthens while the other takes a rest.',
+          nl: 'De ene kuit wordt lang, de andere rust even uit.',
+          ru: 'Одна икра тянется, а другая пока отдыхает.',
+        },
+      ],
     },
   },
 ];

@@ -4,6 +4,7 @@ import {
   arm,
   arms,
   at,
+  createTransfer,
   leg,
   legs,
   mirror,
@@ -13,31 +14,6 @@ import {
   through,
   type Pose,
 } from '../../poses';
-import { liftHeel } from './poses';
-
-const fifthArmsLow: Pose = { ...stand.fifth, ...arms(arm.allongeLow) };
-const bourreeClosed: Pose = { ...fifthArmsLow, ...legs(stand.sousSus.rightLeg, stand.sousSus.leftLeg), rise: 1 };
-const bourreeOpen: Pose = {
-  ...bourreeClosed,
-  ...legs(leg.standing(-0.057, 0.04), leg.standing(-0.057, -0.04)),
-  plie: 5,
-};
-const STEPS_PER_FOOT = 10;
-const COUNTS_PER_STEP = 0.25;
-
-/** Small alternating steps from `startCount`, travelling towards the side of `leadingLeg`. */
-function createBourreeKeys(startCount: number, leadingLeg: 'rightLeg' | 'leftLeg') {
-  const isRightward = leadingLeg === 'rightLeg';
-  const trailingLeg = isRightward ? 'leftLeg' : 'rightLeg';
-  const diagonalArms = isRightward ? arms(arm.allongeHigh, arm.allongeLow) : arms(arm.allongeLow, arm.allongeHigh);
-  return Array.from({ length: STEPS_PER_FOOT }, (_, index) => {
-    const pairStart = startCount + index * 2 * COUNTS_PER_STEP;
-    return [
-      through(pairStart + COUNTS_PER_STEP, { ...bourreeOpen, ...diagonalArms }, { slides: [leadingLeg] }),
-      through(pairStart + 2 * COUNTS_PER_STEP, { ...bourreeClosed, ...diagonalArms }, { slides: [trailingLeg] }),
-    ];
-  }).flat();
-}
 
 const couDePiedStand: Pose = { ...stand.first, rightLeg: leg.couDePied('back'), ...arms(arm.side, arm.front) };
 const couDePiedFondu: Pose = { ...couDePiedStand, plie: 50 };
@@ -46,92 +22,31 @@ const retireOnDemiPointe: Pose = { ...stand.fifth, ...releve, rightLeg: leg.reti
 
 const piquePreparation: Pose = { ...legs(leg.extended('side', 50), leg.standing(0.2)), plie: 48, ...arms(arm.side) };
 const tenduSide: Pose = { ...piquePreparation, plie: 0, rightLeg: leg.tendu('side') };
-const piqueStep: Pose = {
-  ...piquePreparation,
-  ...legs(liftHeel(leg.standing(0.2), 0), { ...leg.standing(0.2), heel: 45, knee: 8 }),
-  weightOnRight: 0.6,
-};
+const piqueStep = createTransfer('demiPointe', 0.4);
 const piqueBalance: Pose = {
   ...legs(leg.standing(0.2), leg.lowRetire('back')),
   ...releve,
   ...arms(arm.overhead, arm.side),
 };
 
-const arabesqueFondu: Pose = { ...stand.arabesque(72), plie: 46 };
-const tenduBack: Pose = { ...stand.arabesque(0), rightLeg: leg.tendu('back') };
+const arabesqueFondu: Pose = { ...stand.arabesque(72), rightArm: arm.allongeFront, plie: 46 };
+const tenduBack: Pose = { ...stand.arabesque(0), rightArm: arm.allongeFront, rightLeg: leg.tendu('back') };
 
 export const FOOTWORK: ExerciseEntry[] = [
-  {
-    id: 'bourrees-side-to-side',
-    level: 'intermediate',
-    phase: 'releve',
-    position: 'standing',
-    bodyParts: ['feet', 'legs'],
-    cautions: ['balance'],
-    title: { en: 'Gliding bourrées', nl: 'Glijdende bourrées', ru: 'Па де бурре сюиви' },
-    aliases: ['pas de bourrée suivi', 'couru', 'bourrée', 'сюиви'],
-    termIds: ['bourree', 'fifth-position'],
-    setup: {
-      en: 'Fifth position, right foot in front, with a metre free on your right.',
-      nl: 'Vijfde positie, rechts voor, met rechts van je een meter ruimte.',
-      ru: 'Пятая позиция, правая впереди. Справа нужен метр свободного места.',
-    },
-    cues: [
-      {
-        en: 'Rise and travel to the right in tiny steps. Travel back to the left, and lower.',
-        nl: 'Kom omhoog en ga met piepkleine pasjes naar rechts. Terug naar links, en zak.',
-        ru: 'Поднимитесь и мелко переступайте вправо. Теперь обратно влево, и опуститесь.',
-      },
-      {
-        en: 'The second foot hurries after the first, so the legs stay crossed.',
-        nl: 'Je tweede voet sluit meteen aan, zo blijven je benen gekruist.',
-        ru: 'Вторая нога сразу догоняет первую, позиция не раскрывается.',
-      },
-      {
-        en: 'The high arm shows the way. Supple knees keep your head from bobbing.',
-        nl: 'Je hoge arm wijst de weg. Met soepele knieën wipt je hoofd niet op en neer.',
-        ru: 'Поднятая рука указывает путь. Колени мягкие, голова не подпрыгивает.',
-      },
-      {
-        en: 'Busy feet below, a calm swan above.',
-        nl: 'Drukke voeten onder water, een kalme zwaan erboven.',
-        ru: 'Ноги спешат, а лебедь плывёт спокойно.',
-      },
-    ],
-    easier: {
-      en: 'Keep the feet parallel and move along a wall or worktop.',
-      nl: 'Houd je voeten parallel en beweeg langs een muur of het aanrecht.',
-      ru: 'Переступайте в шестой позиции вдоль стены или стола.',
-    },
-    music: { style: 'polka', bpm: 90 },
-    movement: {
-      counts: 16,
-      repeats: 4,
-      view: 'front',
-      poster: 7,
-      alternateView: 'feet',
-      keys: [
-        at(0, fifthArmsLow, { slides: ['rightLeg', 'leftLeg'] }),
-        through(1, { ...bourreeClosed, ...arms(arm.allongeSide) }, { slides: ['rightLeg', 'leftLeg'] }),
-        ...createBourreeKeys(2, 'rightLeg'),
-        ...createBourreeKeys(9, 'leftLeg'),
-      ],
-    },
-  },
   {
     id: 'releves-sur-le-cou-de-pied',
     level: 'advanced',
     phase: 'releve',
     position: 'standing',
     bodyParts: ['feet', 'legs'],
-    cautions: ['knees', 'balance'],
+    cautions: ['knees'],
     title: { en: 'Relevés on one foot', nl: 'Relevés op één voet', ru: 'Релеве с ногой на ку-де-пье' },
     aliases: ['relevé sur le cou-de-pied', 'single-leg relevé', 'сюр ле ку-де-пье'],
     termIds: ['releve', 'demi-plie', 'cou-de-pied', 'demi-pointe'],
     setup: {
-      en: 'Stand on the left leg, right foot behind the ankle.',
-      nl: 'Sta op links, je rechtervoet achter je enkel.',
-      ru: 'Опорная нога левая, правая стопа сзади у щиколотки.',
+      en: 'Left hand on a chair or wall. Stand on the left leg, right foot behind the ankle.',
+      nl: 'Linkerhand op een stoel of aan de muur. Sta op links, je rechtervoet achter je enkel.',
+      ru: 'Левая рука на стуле или стене. Стойте на левой ноге, правая стопа сзади у щиколотки.',
     },
     cues: [
       {
@@ -156,20 +71,40 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair and rest after every second one.',
-      nl: 'Houd een stoel vast en rust na elke twee.',
-      ru: 'Держитесь за стул и отдыхайте после каждых двух подъёмов.',
+      en: 'Go at half the speed, with a small bend and a low rise.',
+      nl: 'Neem het half zo snel, met een kleine plié en een lage relevé.',
+      ru: 'Делайте вдвое медленнее, с маленьким плие и невысоким подъёмом.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 6,
       twoSided: true,
+      barre: 'oneHand',
       view: { yaw: -20, pitch: 5 },
       poster: 1.5,
       alternateView: 'feet',
       start: couDePiedStand,
       keys: [at(0, couDePiedFondu, { hold: 0.25 }), at(1, { ...couDePiedFondu, ...releve }, { hold: 1.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, maxRise: 0.48, slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bend a little, then stretch the knee and lift the heel halfway. Stay there.',
+          nl: 'Buig een beetje, strek dan je knie en til je hiel half op. Blijf even.',
+          ru: 'Чуть согните колено, затем вытяните и поднимите пятку до середины. Задержитесь.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Low and steady builds more than high and wobbly.',
+          nl: 'Laag en stabiel levert meer op dan hoog en wiebelig.',
+          ru: 'Невысоко и устойчиво полезнее, чем высоко и шатко.',
+        },
+      ],
     },
   },
   {
@@ -181,7 +116,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Relevé passé', nl: 'Relevé passé', ru: 'Релеве с пассе' },
     aliases: ['retiré passé', 'sissonne simple', 'пассе на полупальцах'],
-    termIds: ['releve', 'passe', 'demi-plie', 'fifth-position', 'standing-leg'],
+    termIds: ['releve', 'passe', 'demi-plie', 'fifth-position', 'demi-pointe'],
     setup: {
       en: 'Fifth position, right foot in front. Begin from a plié.',
       nl: 'Vijfde positie, rechts voor. Je begint vanuit plié.',
@@ -210,15 +145,16 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the standing heel down and lift only to the ankle.',
-      nl: 'Blijf op een platte voet en til maar tot je enkel.',
-      ru: 'Оставайтесь на всей стопе и поднимайте ногу только до щиколотки.',
+      en: 'Hold a chair, rise only halfway and lift the foot to the shin.',
+      nl: 'Houd een stoel vast, kom half omhoog en til je voet tot je scheenbeen.',
+      ru: 'Держитесь за стул, поднимайтесь невысоко, а носок ведите до середины голени.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'otherSide',
       poster: 1.5,
       start: stand.fifth,
       keys: alternating(4, [
@@ -226,6 +162,29 @@ export const FOOTWORK: ExerciseEntry[] = [
         at(1, retireOnDemiPointe, { hold: 1.25, slides: ['leftLeg'] }),
         at(3.4, mirror(plieRightFront), { slides: ['leftLeg'] }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxPlie: 32, maxRise: 0.45, maxRetire: 0.45, closeIn: 'third', slowdown: 2 },
+      setup: {
+        en: 'Third, right foot in front, left hand on a chair or wall.',
+        nl: 'Derde positie, rechts voor, linkerhand aan stoel of muur.',
+        ru: 'Третья, правая впереди. Левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'A small plié. Right toes to the shin on a low rise, and close behind. Now the left.',
+          nl: 'Kleine plié. Lage relevé, rechtertenen naar je scheen, en sluit achter. Nu links.',
+          ru: 'Маленькое плие. Приподнимитесь, правый носок к голени, и закройте назад. Теперь левая.',
+        },
+        'same',
+        'same',
+        {
+          en: 'You have time to find your balance on every one.',
+          nl: 'Je hebt elke keer alle tijd om je evenwicht te vinden.',
+          ru: 'Каждый раз у вас есть время найти равновесие.',
+        },
+      ],
     },
   },
   {
@@ -237,7 +196,7 @@ export const FOOTWORK: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Piqués from side to side', nl: 'Piqués heen en weer', ru: 'Пике из стороны в сторону' },
     aliases: ['piqué de côté', 'posé', 'шаг пике'],
-    termIds: ['pique', 'demi-plie', 'demi-pointe'],
+    termIds: ['pique', 'fondu', 'demi-pointe'],
     setup: {
       en: 'Point the right foot to the side, ready to plié on the left.',
       nl: 'Strek je rechtervoet opzij, klaar voor een plié op links.',
@@ -266,15 +225,16 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Take a small step onto a flat foot.',
-      nl: 'Maak een kleine stap op een platte voet.',
-      ru: 'Делайте небольшой шаг на всю стопу.',
+      en: 'Hold a chair, and take a small step onto a low rise.',
+      nl: 'Houd een stoel vast en maak een kleine stap op een lage halve teen.',
+      ru: 'Держитесь за стул и делайте небольшой шаг на низкие полупальцы.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 7,
       view: 'front',
+      alternateView: 'back',
       poster: 1,
       start: tenduSide,
       keys: alternating(2, [
@@ -284,6 +244,38 @@ export const FOOTWORK: ExerciseEntry[] = [
         through(1.65, { ...piqueBalance, leftLeg: leg.couDePied('back'), rise: 0, plie: 40, ...arms(arm.side) }),
       ]),
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHands',
+        maxPlie: 30,
+        maxRise: 0.4,
+        maxLegHeight: 'floor',
+        maxRetire: 0.1,
+        stanceScale: 0.7,
+        view: 'back',
+        alternateView: 'feet',
+      },
+      setup: {
+        en: 'Face a chair or wall, with both hands on it. Point the right foot to the side.',
+        nl: 'Leg beide handen op een stoelleuning of tegen de muur. Strek je rechtervoet opzij.',
+        ru: 'Встаньте лицом к стулу или стене, обе руки на опоре. Правая нога в сторону на носок.',
+      },
+      cues: [
+        {
+          en: 'A small step to the right, heel just lifted, left foot behind the ankle. Soften, and step left.',
+          nl: 'Een stapje naar rechts, hiel net los, links achter je enkel. Buig licht en stap naar links.',
+          ru: 'Шажок вправо на низкие полупальцы, левая сзади у щиколотки. Смягчите колено и шагните влево.',
+        },
+        'same',
+        {
+          en: 'Let your hips arrive together with the foot.',
+          nl: 'Laat je heupen tegelijk met je voet aankomen.',
+          ru: 'Пусть таз приходит на место вместе со стопой.',
+        },
+        'same',
+      ],
+    },
   },
   {
     id: 'releves-in-arabesque',
@@ -291,14 +283,14 @@ export const FOOTWORK: ExerciseEntry[] = [
     phase: 'releve',
     position: 'standing',
     bodyParts: ['feet', 'legs', 'back'],
-    cautions: ['knees', 'back', 'balance'],
+    cautions: ['knees', 'back'],
     title: { en: 'Relevés in arabesque', nl: 'Relevés in arabesque', ru: 'Релеве в арабеске' },
     aliases: ['arabesque relevé', 'арабеск на полупальцах'],
     termIds: ['releve', 'arabesque', 'demi-plie', 'demi-pointe'],
     setup: {
-      en: 'Point the right foot behind you, left arm forward.',
-      nl: 'Strek je rechtervoet naar achteren, linkerarm voor.',
-      ru: 'Правая нога сзади на носке, левая рука вперёд.',
+      en: 'Left hand on a chair or wall. Point the right foot behind you, right arm forward.',
+      nl: 'Linkerhand op een stoel of aan de muur. Rechtervoet naar achteren, rechterarm voor.',
+      ru: 'Левая рука на стуле или стене. Правая нога сзади на носке, правая рука вперёд.',
     },
     cues: [
       {
@@ -323,19 +315,40 @@ export const FOOTWORK: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest the front hand on a chair and keep the leg low.',
-      nl: 'Leg je voorste hand op een stoel en houd je been laag.',
-      ru: 'Обопритесь рукой о стул и держите ногу невысоко.',
+      en: 'Keep the leg just off the floor, with a small bend and a low rise.',
+      nl: 'Houd je been net boven de vloer, met een kleine plié en een lage relevé.',
+      ru: 'Держите ногу у самого пола, плие маленькое, подъём невысокий.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 2,
       repeats: 6,
       twoSided: true,
-      view: { yaw: -72, pitch: 5 },
+      barre: 'oneHand',
+      view: 'otherSide',
+      alternateView: { yaw: -48 },
       poster: 1,
       start: tenduBack,
       keys: [at(0, arabesqueFondu, { hold: 0.1 }), at(0.6, { ...arabesqueFondu, ...releve }, { hold: 0.65 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, maxRise: 0.48, maxLegHeight: 38, slowdown: 2 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Float the toes off the floor and bend a little. Stretch, lift the heel halfway, and soften.',
+          nl: 'Til je tenen net op en buig licht. Strek, til je hiel half op en zak weer zacht.',
+          ru: 'Чуть оторвите носок, маленькое плие. Приподнимитесь на прямой ноге и снова смягчите колено.',
+        },
+        {
+          en: 'Reach the leg away, not up.',
+          nl: 'Reik je been ver weg, niet omhoog.',
+          ru: 'Тяните ногу вдаль, а не вверх.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, releve, stand, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, releve, stand, through, type Pose } from '../../poses';
 import { parallelFlat } from './poses';
 
 const toesLifted: Pose = {
@@ -12,11 +12,12 @@ const weightOnLeft: Pose = { ...parallelFlat, weightOnRight: 0.1 };
 /** The foot bears no weight: pinned as a `sole`, its rising heel would push the pelvis off the standing leg. */
 const onBallOfFoot: Pose = {
   ...parallelFlat,
-  rightLeg: { lift: 30, toward: 10, knee: 52, point: 0.5, toes: -1, floor: 'foot' },
+  rightLeg: { lift: 40, toward: 8, knee: 58, point: 0.5, toes: -1, floor: 'foot' },
 };
-const onTipsOfToes: Pose = { ...parallelFlat, rightLeg: { lift: 36, toward: 8, knee: 62, point: 1, floor: 'foot' } };
+const onTipsOfToes: Pose = { ...parallelFlat, rightLeg: { lift: 50, toward: 6, knee: 68, point: 1, floor: 'foot' } };
 
-const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.front) };
+const firstHalfRise: Pose = { ...stand.first, rise: 0.5, ...arms(arm.front) };
+const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.overhead) };
 
 const secondArmsLow: Pose = { ...stand.second, ...arms(arm.lowSide) };
 const secondOnDemiPointe: Pose = { ...stand.second, ...releve, ...arms(arm.allongeHigh) };
@@ -37,11 +38,11 @@ export const RISES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Ball, point, ball, heel', nl: 'Bal, punt, bal, hiel', ru: 'Полупальцы, носок, пятка' },
     aliases: ['foot roll', 'demi-pointe', 'voet afwikkelen', 'перекат через стопу'],
-    termIds: ['parallel'],
+    termIds: ['parallel', 'demi-pointe', 'pointed-foot'],
     setup: {
-      en: 'Parallel feet, with your weight on the left.',
-      nl: 'Voeten parallel, je gewicht op links.',
-      ru: 'Стопы параллельно, вес на левой ноге.',
+      en: 'Parallel feet, weight on the left, left hand on a chair or wall.',
+      nl: 'Voeten parallel, gewicht op links, linkerhand aan een stoel of muur.',
+      ru: 'Стопы параллельно, вес на левой, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -75,9 +76,10 @@ export const RISES: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 58, pitch: 5 },
-      poster: 4,
+      barre: 'oneHand',
+      view: 'otherSide',
       alternateView: 'feet',
+      poster: 4,
       keys: [
         at(0, weightOnLeft, { hold: 0.75 }),
         at(2, onBallOfFoot, { hold: 0.75 }),
@@ -98,9 +100,9 @@ export const RISES: ExerciseEntry[] = [
     aliases: ['élevé', 'relevé', 'calf raise', 'релеве', 'полупальцы'],
     termIds: ['rise', 'parallel'],
     setup: {
-      en: 'Feet parallel under your hips, hands on your waist.',
-      nl: 'Voeten parallel onder je heupen, handen in je zij.',
-      ru: 'Стопы параллельно, на ширине таза, руки на поясе.',
+      en: 'Face a chair or wall and rest both hands on it. Feet parallel, under your hips.',
+      nl: 'Leg beide handen op een stoelleuning of tegen de muur. Voeten parallel onder je heupen.',
+      ru: 'Положите обе руки на спинку стула или на стену. Стопы параллельно, на ширине таза.',
     },
     cues: [
       {
@@ -120,17 +122,18 @@ export const RISES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep both hands on a wall.',
-      nl: 'Houd beide handen tegen een muur.',
-      ru: 'Держитесь обеими руками за стену.',
+      en: 'Rise only halfway, and lift the toes of one foot at a time.',
+      nl: 'Kom maar half omhoog en til de tenen van één voet tegelijk op.',
+      ru: 'Поднимайтесь до середины, а пальцы отрывайте на каждой ноге по очереди.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'diagonal',
-      poster: 2,
+      barre: 'bothHands',
+      view: { yaw: -70 },
       alternateView: 'feet',
+      poster: 2,
       keys: [
         at(0, parallelFlat),
         at(2, { ...parallelFlat, ...releve }, { hold: 1 }),
@@ -149,17 +152,17 @@ export const RISES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Slow rises in first', nl: 'Langzame élevés in de eerste', ru: 'Релеве по первой позиции' },
     aliases: ['élevé', 'relevé', 'heel raises', 'halve teen', 'подъём на полупальцы'],
-    termIds: ['rise', 'first-position', 'arms-low', 'demi-pointe'],
+    termIds: ['rise', 'first-position', 'demi-pointe'],
     setup: {
-      en: 'Heels together, toes apart, arms rounded and low.',
-      nl: 'Hielen tegen elkaar, tenen naar buiten, armen rond en laag.',
-      ru: 'Пятки вместе, носки врозь, округлые руки внизу.',
+      en: 'Heels together, toes apart. Left hand on a chair or wall, right arm low.',
+      nl: 'Hielen tegen elkaar, tenen naar buiten. Linkerhand op een stoel of aan de muur.',
+      ru: 'Пятки вместе, носки врозь. Левая рука на стуле или стене, правая внизу.',
     },
     cues: [
       {
-        en: 'Rise with straight knees as the arms float forward. Stay, and lower slowly.',
-        nl: 'Kom met gestrekte knieën omhoog, je armen zweven naar voren. Blijf, en zak langzaam.',
-        ru: 'Поднимитесь на прямых ногах, руки идут вперёд. Задержитесь и медленно опуститесь.',
+        en: 'Rise with straight knees as the free arm floats up. Stay, then open it and lower slowly.',
+        nl: 'Kom met gestrekte knieën omhoog, je vrije arm zweeft mee. Blijf, open je arm en zak langzaam.',
+        ru: 'Поднимитесь на прямых ногах, рука плывёт вверх. Задержитесь, раскройте её и медленно опуститесь.',
       },
       {
         en: 'Go straight up like a lift, without tipping forward.',
@@ -178,18 +181,24 @@ export const RISES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your hands on a chair and rise halfway.',
-      nl: 'Leg je handen op een stoel en kom half omhoog.',
-      ru: 'Положите руки на спинку стула и поднимайтесь невысоко.',
+      en: 'Face the chair, hold it with both hands and rise halfway.',
+      nl: 'Draai naar de stoel, houd hem met twee handen vast en kom half omhoog.',
+      ru: 'Встаньте лицом к стулу, держитесь обеими руками и поднимайтесь невысоко.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 7,
-      view: { yaw: 18, pitch: 5 },
-      poster: 2,
+      barre: 'oneHand',
+      view: 'front',
       alternateView: 'feet',
-      keys: [at(0, stand.first, { hold: 0.4 }), at(1.5, firstOnDemiPointe, { hold: 1 })],
+      poster: 2,
+      keys: [
+        at(0, stand.first, { hold: 0.3 }),
+        through(0.9, firstHalfRise),
+        at(1.5, firstOnDemiPointe, { hold: 0.9 }),
+        through(3.2, { ...firstHalfRise, ...arms(arm.side) }),
+      ],
     },
   },
   {
@@ -201,11 +210,11 @@ export const RISES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Staircase rises', nl: 'Trapje op in de tweede', ru: 'Релеве по ступенькам' },
     aliases: ['élevé à la seconde', 'rises in second', 'tweede positie', 'релеве по второй позиции'],
-    termIds: ['rise', 'turnout', 'second-position'],
+    termIds: ['rise', 'second-position', 'demi-pointe'],
     setup: {
-      en: 'Feet shoulder-width apart and turned out.',
-      nl: 'Voeten op schouderbreedte en uitgedraaid.',
-      ru: 'Стопы на ширине плеч, носки развёрнуты.',
+      en: 'Feet apart and turned out, left hand on a chair or wall.',
+      nl: 'Tweede positie, linkerhand op een stoel of aan de muur.',
+      ru: 'Ноги врозь, носки наружу, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -214,9 +223,9 @@ export const RISES: ExerciseEntry[] = [
         ru: 'Поднимитесь до середины, пауза. Теперь до конца. Снова середина, и на пол.',
       },
       {
-        en: 'The arms climb with you, one level for each step.',
-        nl: 'Je armen klimmen mee, bij elke trede een stukje.',
-        ru: 'Руки поднимаются вместе с вами, ступенька за ступенькой.',
+        en: 'The free arm climbs with you, one level for each step.',
+        nl: 'Je vrije arm klimt mee, bij elke trede een stukje.',
+        ru: 'Свободная рука поднимается вместе с вами, ступенька за ступенькой.',
       },
       {
         en: 'Share the weight evenly and keep the knees straight.',
@@ -230,14 +239,15 @@ export const RISES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep your fingertips on a wall and skip the top step.',
-      nl: 'Houd je vingertoppen tegen een muur en sla de bovenste trede over.',
-      ru: 'Касайтесь пальцами стены и пропускайте верхнюю ступеньку.',
+      en: 'Stay on the middle step and leave out the top one.',
+      nl: 'Blijf op de middelste trede en sla de bovenste over.',
+      ru: 'Оставайтесь на средней ступеньке, а верхнюю пропускайте.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
+      barre: 'oneHand',
       view: 'front',
       poster: 4,
       alternateView: 'feet',
@@ -258,7 +268,7 @@ export const RISES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Tiptoe steps', nl: 'Pasjes op halve teen', ru: 'Шаги на полупальцах' },
     aliases: ['demi-pointe walk', 'toe walking', 'op je tenen lopen', 'ходьба на носках'],
-    termIds: ['rise', 'demi-pointe'],
+    termIds: ['rise', 'demi-pointe', 'parallel'],
     setup: {
       en: 'Feet close together, hands floating away from your hips.',
       nl: 'Voeten dicht bij elkaar, je handen zweven naast je heupen.',
@@ -295,15 +305,38 @@ export const RISES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 55, pitch: 5 },
-      poster: 3,
+      view: { yaw: -55 },
       alternateView: 'feet',
+      poster: 3,
       keys: [
         at(0, parallelArmsLow, { hold: 0.5 }),
         ...alternating(2, [at(2, parallelOnDemiPointe), at(3, tiptoeStep)]),
         ...alternating(2, [at(6, parallelOnDemiPointe), at(7, tiptoeStep)]),
         at(10, parallelOnDemiPointe, { hold: 1 }),
         at(13, parallelArmsLow, { hold: 3 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxRise: 0.4 },
+      setup: {
+        en: 'Feet close together, left hand on a chair or wall.',
+        nl: 'Voeten dicht bij elkaar, linkerhand op een stoel of aan de muur.',
+        ru: 'Стопы рядом, левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Lift the heels a little, and step on the spot: right, left, right, left. Lower.',
+          nl: 'Til je hielen een stukje op en stap op de plaats: rechts, links, rechts, links. En zak.',
+          ru: 'Чуть приподнимите пятки и шагайте на месте: правой, левой, правой, левой. Опуститесь.',
+        },
+        {
+          en: 'Your hand only steadies you. The feet do the carrying.',
+          nl: 'Je hand geeft alleen houvast. Je voeten dragen je.',
+          ru: 'Рука только страхует, а держат вас стопы.',
+        },
+        'same',
+        'same',
       ],
     },
   },

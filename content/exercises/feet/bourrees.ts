@@ -1,0 +1,150 @@
+import type { ExerciseEntry } from '../../entry';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  chainSteps,
+  createRightLegPose,
+  fifthRightBehind,
+  leg,
+  legs,
+  link,
+  mirror,
+  mirrorStep,
+  releve,
+  stand,
+  step,
+  through,
+  withCounts,
+  type Leg,
+  type Pose,
+  type Step,
+} from '../../poses';
+import { gaze } from '../../poses/epaulement';
+
+/** In metres. */
+const BOURREE_STEP_LENGTH = 0.1;
+const BOURREE_COUNTS = 4;
+const bourreeCarriage = { ...arms(arm.allongeHigh, arm.allongeLow), upperBack: { right: -5 }, head: gaze.upRight };
+
+/** Travels to the right from and to `closed`, in `pairCount` steps of each foot. */
+function createBourree(closed: Pose, pairCount: number): Step {
+  const widen = ({ stance, ...standingLeg }: Leg): Leg => ({
+    ...standingLeg,
+    stance: stance && { ...stance, out: stance.out + BOURREE_STEP_LENGTH / 2 },
+  });
+  const open = { ...closed, ...legs(widen(closed.rightLeg), widen(closed.leftLeg)) };
+  const keys = Array.from({ length: pairCount }, (_, index) => [
+    through(index + 0.5, open, { steps: ['rightLeg'] }),
+    through(index + 1, closed, { steps: ['leftLeg'] }),
+  ]);
+  return withCounts(step('bourree', pairCount, keys.flat()), BOURREE_COUNTS);
+}
+
+/** The feet cross further than in a sous-sus, so that a step of the leading foot does not uncross them. */
+const bourreePose: Pose = {
+  ...legs(leg.standing(-0.11, 0.045), leg.standing(-0.11, -0.045)),
+  ...releve,
+  ...bourreeCarriage,
+};
+const bourreeRight = createBourree({ ...bourreePose, plie: 4 }, 6);
+
+/** From `fifth`, rises into `sousSus` for `bourree`, and then changes feet with a tendu of the right leg. */
+function createBourreeCrossing(fifth: Pose, sousSus: Pose, bourree: Step): Step[] {
+  return [
+    step('sous-sus', 2, [at(0.8, { ...fifth, ...arms(arm.allongeLow) }), at(2, sousSus, { slides: ['rightLeg'] })]),
+    bourree,
+    step('tendu', 2, [at(1, createRightLegPose(leg.tendu('side'))), at(2, mirror(fifth))]),
+  ];
+}
+
+const bourreeInFifth = chainSteps(stand.fifth, [
+  ...createBourreeCrossing(stand.fifth, bourreePose, bourreeRight),
+  ...createBourreeCrossing(fifthRightBehind, mirror(bourreePose), mirrorStep(bourreeRight)),
+]);
+
+const lowRiseTogether: Pose = { ...stand.together, ...bourreeCarriage, rise: 0.4 };
+const bourreeInParallel = chainSteps({ ...stand.together, ...arms(arm.low) }, [
+  link(2, [at(2, lowRiseTogether)]),
+  createBourree(lowRiseTogether, 4),
+  link(1, [at(1, { ...stand.together, ...arms(arm.lowSide) })]),
+]);
+
+export const BOURREES: ExerciseEntry[] = [
+  {
+    id: 'bourrees-side-to-side',
+    level: 'intermediate',
+    phase: 'releve',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['balance'],
+    title: { en: 'Gliding bourrées', nl: 'Glijdende bourrées', ru: 'Па де бурре сюиви' },
+    aliases: ['pas de bourrée suivi', 'couru', 'bourrée', 'сюиви'],
+    termIds: ['bourree', 'sous-sus', 'tendu', 'fifth-position', 'demi-pointe'],
+    setup: {
+      en: 'Fifth position, right foot in front, with a metre free on your right.',
+      nl: 'Vijfde positie, rechts voor, met rechts van je een meter ruimte.',
+      ru: 'Пятая позиция, правая впереди. Справа нужен метр свободного места.',
+    },
+    cues: [
+      {
+        en: 'Rise and travel right in tiny steps. Lower, point the right foot and change feet. Now go left.',
+        nl: 'Kom omhoog en trippel naar rechts. Zak, strek rechts opzij en wissel van voet. Nu naar links.',
+        ru: 'Поднимитесь и мелко переступайте вправо. Опуститесь, тандю правой со сменой ног. Теперь влево.',
+      },
+      {
+        en: 'The second foot hurries after the first, so the legs stay crossed.',
+        nl: 'Je tweede voet sluit meteen aan, zo blijven je benen gekruist.',
+        ru: 'Вторая нога сразу догоняет первую, позиция не раскрывается.',
+      },
+      {
+        en: 'The high arm shows the way. Supple knees keep your head from bobbing.',
+        nl: 'Je hoge arm wijst de weg. Met soepele knieën wipt je hoofd niet op en neer.',
+        ru: 'Поднятая рука указывает путь. Колени мягкие, голова не подпрыгивает.',
+      },
+      {
+        en: 'Busy feet below, a calm swan above.',
+        nl: 'Drukke voeten onder water, een kalme zwaan erboven.',
+        ru: 'Ноги спешат, а лебедь плывёт спокойно.',
+      },
+    ],
+    easier: {
+      en: 'Take slower steps with parallel feet and low heels.',
+      nl: 'Neem rustiger pasjes, met je voeten parallel en je hielen laag.',
+      ru: 'Переступайте медленнее, на низких полупальцах, стопы параллельно.',
+    },
+    music: { style: 'polka', bpm: 90 },
+    movement: {
+      counts: 16,
+      repeats: 4,
+      view: 'front',
+      alternateView: 'back',
+      poster: 3.5,
+      keys: bourreeInFifth.keys,
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: alternating(8, bourreeInParallel.keys) },
+      setup: {
+        en: 'Feet together and parallel, with a metre free on your right.',
+        nl: 'Voeten parallel tegen elkaar, met rechts van je een meter ruimte.',
+        ru: 'Стопы вместе, носки вперёд. Справа нужен метр свободного места.',
+      },
+      cues: [
+        {
+          en: 'Lift the heels a little. Step and close to the right, four times, and lower. Now go left.',
+          nl: 'Til je hielen iets op. Vier keer stap en sluit naar rechts, en zak. Nu naar links.',
+          ru: 'Чуть поднимите пятки. Четыре приставных шажка вправо, и опуститесь. Теперь влево.',
+        },
+        {
+          en: 'Each step is no wider than your own foot.',
+          nl: 'Elk pasje is niet breder dan je eigen voet.',
+          ru: 'Каждый шажок не шире вашей стопы.',
+        },
+        'same',
+        'same',
+      ],
+    },
+  },
+];
