@@ -40,6 +40,15 @@ function createGlissade(closing: Pose): Step {
   ]);
 }
 
+function createPasDeChat(closing: Pose): Step {
+  return step('pas-de-chat', 2, [
+    through(0.55, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
+    at(1.05, { ...legs(retireInAir), ...pasDeChatCarriage }),
+    through(1.55, { ...closing, leftLeg: leg.retire(), ...pasDeChatCarriage }, { travel: { right: 0.45 } }),
+    at(2, { ...closing, ...pasDeChatCarriage }),
+  ]);
+}
+
 /** From two feet onto one, after which the other leg closes. */
 function createSissonne(inAir: Pose, landing: Pose, travel: Manner['travel'], closing: Pose): Step {
   const carriage = arms(inAir.rightArm, inAir.leftArm);
@@ -106,12 +115,9 @@ export const jumpStep = {
     plieRightBehind,
   ),
   /** To the right, from and to `plieRightBehind`. */
-  pasDeChat: step('pas-de-chat', 2, [
-    through(0.55, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
-    at(1.05, { ...legs(retireInAir), ...pasDeChatCarriage }),
-    through(1.55, { ...plieRightBehind, leftLeg: leg.retire(), ...pasDeChatCarriage }, { travel: { right: 0.45 } }),
-    at(2, { ...plieRightBehind, ...pasDeChatCarriage }),
-  ]),
+  pasDeChat: createPasDeChat(plieRightBehind),
+  /** To the right, from `plieRightBehind` to `plieRightFront`. */
+  pasDeChatChange: createPasDeChat(plieRightFront),
   /** A small one, 1.1 m forwards. From the mirrored `createReach('front')` she steps left and lands right in arabesque. */
   grandJete: step('grand-jete', 3, [
     through(0.8, { ...mirror(createTransfer('plie', 0, 0.36)), ...arms(arm.low) }),

@@ -5,18 +5,54 @@ import {
   arm,
   arms,
   at,
+  chainSteps,
+  demiPlie,
   fifthRightBehind,
   leg,
   legs,
+  mirror,
+  mirrorStep,
   plieRightBehind,
   plieRightFront,
+  releve,
   stand,
+  step,
+  through,
   type Pose,
+  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 
 const legsPassingInAir: Pose = { ...air.first, ...legs(leg.extended(90, 1)) };
 const beatRightBehind: Pose = { ...air.fifth, ...legs(leg.extended(243, 8), leg.extended(-63, 8)) };
+
+/** From `closed`, the right foot passes through first on a low rise and lowers with the feet changed. */
+function createSteppedChangement(closed: Pose): Step {
+  return step('changement', 8, [
+    at(1, { ...closed, ...demiPlie }),
+    at(2, { ...closed, ...releve }),
+    through(3, { ...stand.first, ...releve }, { steps: ['rightLeg'] }),
+    at(4, { ...mirror(closed), ...demiPlie }, { steps: ['rightLeg'] }),
+    at(6, { ...mirror(closed), ...arms(arm.allongeLow) }),
+    at(8, mirror(closed)),
+  ]);
+}
+
+/** From and to `closed`, the right foot opens twice and closes on each side of the left. A rise follows. */
+function createStandingBeats(closed: Pose): Step {
+  const open = { ...closed, rightLeg: leg.demiTendu('side') };
+  return step('entrechat', 8, [
+    at(1, open),
+    at(2, mirror(closed)),
+    at(3, open),
+    at(4, { ...closed, ...demiPlie }),
+    at(5, { ...closed, ...releve }, { hold: 0.75 }),
+    at(7, closed),
+  ]);
+}
+
+const thirdPlie: Pose = { ...stand.third, ...demiPlie };
+const thirdRise: Pose = { ...stand.third, ...releve };
 
 export const CHANGEMENTS: ExerciseEntry[] = [
   {
@@ -28,7 +64,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Changements', nl: 'Changements', ru: 'Шанжман де пье' },
     aliases: ['changement de pieds', 'petit changement', 'шажман'],
-    termIds: ['changement', 'fifth-position', 'arms-low'],
+    termIds: ['changement', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Stand in fifth, right foot in front, and round the arms low.',
       nl: 'Sluit in de vijfde met rechts voor, je armen laag en rond.',
@@ -52,15 +88,16 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Do one changement from third, and rest for the other two.',
-      nl: 'Doe één changement vanuit de derde en sla de andere twee over.',
-      ru: 'Делайте один шанжман из третьей позиции вместо трёх.',
+      en: 'Rise a little in third, and change feet with a small step instead of a jump.',
+      nl: 'Kom in de derde een stukje omhoog en wissel met een stapje in plaats van een sprong.',
+      ru: 'Приподнимитесь в третьей позиции и поменяйте ноги шажком, без прыжка.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'feet',
       poster: 1.65,
       keys: alternating(8, [
         at(0, stand.fifth),
@@ -74,6 +111,33 @@ export const CHANGEMENTS: ExerciseEntry[] = [
         at(6, { ...fifthRightBehind, ...arms(arm.allongeLow), head: gaze.left }),
       ]),
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        ...chainSteps(stand.third, [stand.third, mirror(stand.third)].map(createSteppedChangement)),
+        maxPlie: 32,
+        maxRise: 0.48,
+        poster: 2,
+      },
+      setup: {
+        en: 'Third position: the right heel against the middle of the left foot. Arms low.',
+        nl: 'Derde positie: rechterhiel tegen het midden van je linkervoet. Armen laag.',
+        ru: 'Третья позиция: правая пятка у середины левой стопы. Руки внизу.',
+      },
+      cues: [
+        {
+          en: 'Bend, rise, and take the right foot behind into plié. Stretch. Next time, bring it to the front.',
+          nl: 'Buig, kom omhoog en zet rechts achter in plié. Strek. De volgende keer gaat rechts weer voor.',
+          ru: 'Плие, приподнимитесь и переставьте правую назад, в плие. Выпрямитесь. Затем так же вперёд.',
+        },
+        'same',
+        {
+          en: 'Down, up, and the other foot is in front. That is a changement.',
+          nl: 'Omlaag, omhoog, en je andere voet staat voor. Dat is een changement.',
+          ru: 'Вниз, вверх, и впереди уже другая нога. Это и есть шанжман.',
+        },
+      ],
+    },
   },
   {
     id: 'travelling-soubresauts',
@@ -84,7 +148,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Soubresauts', nl: 'Soubresauts', ru: 'Субресо' },
     aliases: ['soubresaut', 'sauté en cinquième', 'па субресо', 'собресо'],
-    termIds: ['soubresaut', 'fifth-position'],
+    termIds: ['soubresaut', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'A tight fifth, right foot in front, with a little room ahead.',
       nl: 'Een dichte vijfde, rechts voor, met wat ruimte voor je.',
@@ -113,16 +177,17 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Spring up to demi-pointe in fifth without leaving the floor.',
-      nl: 'Veer op naar halve teen in de vijfde, zonder los te komen.',
-      ru: 'Поднимайтесь на полупальцы в пятой, не отрываясь от пола.',
+      en: 'Stay on the spot, and rise in third without leaving the floor.',
+      nl: 'Blijf op je plaats en kom in de derde omhoog, zonder los te komen.',
+      ru: 'Оставайтесь на месте и поднимайтесь на полупальцы в третьей позиции.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: 'otherDiagonal',
+      view: { yaw: -30 },
+      alternateView: 'otherSide',
       poster: 1.5,
       keys: [
         at(0, stand.fifth),
@@ -136,6 +201,49 @@ export const CHANGEMENTS: ExerciseEntry[] = [
         at(7, stand.fifth, { hold: 1 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        view: { yaw: -12 },
+        poster: 2,
+        keys: [
+          at(0, stand.third),
+          at(1, thirdPlie),
+          at(2, { ...thirdRise, ...arms(arm.front) }, { hold: 0.75 }),
+          at(4, { ...thirdPlie, ...arms(arm.side) }),
+          at(5, { ...thirdRise, ...arms(arm.allongeSide) }, { hold: 0.75 }),
+          at(7, { ...thirdPlie, ...arms(arm.allongeLow) }),
+        ],
+      },
+      setup: {
+        en: 'A snug third position, right foot in front, arms low.',
+        nl: 'Een gesloten derde positie, rechts voor, armen laag.',
+        ru: 'Плотная третья позиция, правая впереди, руки внизу.',
+      },
+      cues: [
+        {
+          en: 'Bend, and rise with the arms in front. Bend, and rise with the arms wide. Bend and stretch.',
+          nl: 'Buig, en omhoog met je armen voor. Buig, en omhoog met je armen wijd. Buig en strek.',
+          ru: 'Плие, вверх, руки перед собой. Плие, вверх, руки в стороны. Плие, и выпрямитесь.',
+        },
+        {
+          en: 'The legs hug each other on the way up.',
+          nl: 'Je benen blijven dicht bij elkaar.',
+          ru: 'Поднимаясь, держите ноги вместе.',
+        },
+        {
+          en: 'Left foot in front. Both heels lift and lower as one.',
+          nl: 'Links voor. Je hielen gaan samen op en neer.',
+          ru: 'Впереди левая. Пятки идут вверх и вниз одновременно.',
+        },
+        {
+          en: 'Shoot up in one piece, like an arrow.',
+          nl: 'Schiet als één geheel omhoog, als een pijl.',
+          ru: 'Стремитесь вверх собранно, как стрела.',
+        },
+      ],
+    },
   },
   {
     id: 'entrechat-quatre',
@@ -146,7 +254,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Entrechat quatre', nl: 'Entrechat quatre', ru: 'Антраша катр' },
     aliases: ['batterie', 'beats', 'entrechat 4', 'заноски', 'антраша-катр'],
-    termIds: ['entrechat', 'batterie', 'fifth-position'],
+    termIds: ['entrechat', 'changement', 'batterie', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Right foot in front in fifth. The arms stay low and quiet.',
       nl: 'Rechts voor in de vijfde. Je armen blijven laag en stil.',
@@ -170,9 +278,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Jump in fifth without the beat.',
-      nl: 'Spring in de vijfde zonder te kruisen.',
-      ru: 'Прыгайте по пятой позиции без заноски.',
+      en: 'Mark the beat with one foot along the floor, and rise instead of jumping.',
+      nl: 'Kruis met één voet over de vloer en kom omhoog in plaats van te springen.',
+      ru: 'Наметьте заноску одной ногой по полу, а вместо прыжка поднимитесь на полупальцы.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
@@ -194,6 +302,40 @@ export const CHANGEMENTS: ExerciseEntry[] = [
         at(6, plieRightBehind),
         at(7, fifthRightBehind),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        ...chainSteps(stand.third, [
+          createStandingBeats(stand.third),
+          mirrorStep(createStandingBeats(mirror(stand.third))),
+        ]),
+        maxRise: 0.7,
+        maxPlie: 32,
+        poster: 1,
+      },
+      setup: {
+        en: 'Right foot in front in third. The arms stay low and quiet.',
+        nl: 'Rechts voor in de derde. Je armen blijven laag en stil.',
+        ru: 'Третья позиция, правая впереди. Руки внизу и спокойны.',
+      },
+      cues: [
+        {
+          en: 'Right foot out and behind, out and in front. Rise, and lower. Then the left: in front, and behind.',
+          nl: 'Rechts uit en achter, uit en voor. Omhoog, en zak. Dan links: eerst voor, dan achter.',
+          ru: 'Правая в сторону и назад, в сторону и вперёд. Вверх и вниз. Затем левая: вперёд и назад.',
+        },
+        {
+          en: 'Open only a little, and let the inner thigh bring the leg back.',
+          nl: 'Open maar een stukje en sluit vanuit de binnenkant van je been.',
+          ru: 'Открывайте ногу чуть-чуть, а возвращайте внутренней стороной бедра.',
+        },
+        {
+          en: 'In the air, this same pattern becomes an entrechat.',
+          nl: 'In de lucht wordt ditzelfde patroon een entrechat.',
+          ru: 'В воздухе этот же рисунок и станет антраша.',
+        },
+      ],
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, arm, arms, at, demiPlie, leg, mirror, stand, type Pose } from '../../poses';
+import { air, arm, arms, at, demiPlie, leg, mirror, releve, stand, through, type Pose } from '../../poses';
 
 const handsOnHips = arms(arm.onHip);
 const parallelStand: Pose = { ...stand.parallel, ...handsOnHips };
@@ -10,7 +10,11 @@ const secondPlie: Pose = { ...secondStand, ...demiPlie };
 const secondInAir: Pose = { ...air.second, ...arms(arm.lowSide) };
 const firstStand: Pose = { ...stand.first, ...handsOnHips };
 const firstInAir: Pose = { ...air.first, ...handsOnHips };
-const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(16), head: { right: 8, forward: 5 } };
+const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(12), head: { right: 8, forward: 5 } };
+
+const parallelRise: Pose = { ...parallelStand, ...releve };
+const secondRise: Pose = { ...secondStand, ...releve };
+const firstPlie: Pose = { ...firstStand, ...demiPlie };
 
 export const FIRST_SPRINGS: ExerciseEntry[] = [
   {
@@ -22,7 +26,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'From a rise to a spring', nl: 'Van veren naar springen', ru: 'От полупальцев к прыжку' },
     aliases: ['sauté en sixième', 'parallel jumps', 'sprongetjes', 'трамплинные прыжки', 'соте по шестой'],
-    termIds: ['rise', 'saute', 'parallel'],
+    termIds: ['demi-plie', 'rise', 'saute', 'parallel'],
     setup: {
       en: 'Feet parallel under your hips, hands on your waist.',
       nl: 'Voeten parallel onder je heupen, handen in je zij.',
@@ -54,16 +58,52 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'diagonal',
+      view: { yaw: -65 },
+      alternateView: 'front',
       poster: 4.5,
       keys: [
         at(0, parallelStand),
         at(1, parallelPlie),
-        at(2, { ...parallelStand, rise: 1 }, { hold: 0.75 }),
+        at(2, parallelRise, { hold: 0.75 }),
         at(4, parallelPlie),
         at(4.5, parallelInAir),
         at(5, parallelPlie),
         at(6.5, parallelStand, { hold: 1.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHands',
+        maxPlie: 32,
+        alternateView: 'feet',
+        poster: 2,
+        keys: [
+          at(0, parallelStand),
+          at(1, parallelPlie),
+          at(2, parallelRise, { hold: 0.75 }),
+          at(4, parallelPlie),
+          at(5, parallelRise, { hold: 0.75 }),
+          at(7, parallelStand, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Feet parallel under your hips, both hands on a chair or wall.',
+        nl: 'Voeten parallel, beide handen op een stoel of tegen de muur.',
+        ru: 'Стопы параллельно на ширине таза, обе руки на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Bend a little and rise. Bend and rise again. Lower, and stand tall.',
+          nl: 'Buig licht en kom op je tenen. En nog een keer. Zak, en sta lang.',
+          ru: 'Маленькое плие, на полупальцы. И ещё раз. Опуститесь и стойте прямо.',
+        },
+        'same',
+        {
+          en: 'Push the floor away as if you meant to leave it.',
+          nl: 'Duw de vloer weg alsof je wilt opstijgen.',
+          ru: 'Отталкивайтесь от пола так, будто хотите взлететь.',
+        },
       ],
     },
   },
@@ -76,7 +116,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Two sautés in second', nl: 'Twee sautés in de tweede', ru: 'Соте по второй позиции' },
     aliases: ['temps levé sauté à la seconde', 'wide jumps', 'сотэ', 'тан леве соте'],
-    termIds: ['saute', 'second-position', 'turnout'],
+    termIds: ['saute', 'demi-plie', 'second-position'],
     setup: {
       en: 'Feet apart and turned out, arms held low and open.',
       nl: 'Voeten uit elkaar en uitgedraaid, armen laag opzij.',
@@ -100,15 +140,16 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Jump once, or just lift the heels twice.',
-      nl: 'Spring één keer, of til alleen twee keer je hielen op.',
-      ru: 'Прыгайте один раз или просто дважды поднимайте пятки.',
+      en: 'Bend a little and rise twice, without leaving the floor.',
+      nl: 'Buig licht en kom twee keer op je tenen, zonder los te komen.',
+      ru: 'Дважды поднимитесь из неглубокого плие на полупальцы, не отрываясь от пола.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'side',
       poster: 1.5,
       keys: [
         at(0, secondStand),
@@ -118,6 +159,40 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
         at(2.5, secondInAir),
         at(3, secondPlie, { hold: 1 }),
         at(6, secondStand, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        poster: 2,
+        keys: [
+          at(0, secondStand),
+          at(1, secondPlie),
+          at(2, secondRise),
+          at(3, secondPlie),
+          at(4, secondRise),
+          at(5, secondPlie),
+          at(6.5, secondStand, { hold: 1.5 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bend and rise, bend and rise, and bend. Stretch the knees and breathe.',
+          nl: 'Buig en op, buig en op, en buig. Strek je knieën en adem door.',
+          ru: 'Плие и вверх, плие и вверх, и плие. Вытяните колени и передохните.',
+        },
+        {
+          en: 'Keep the bend shallow, with the knees opening over the toes.',
+          nl: 'Houd de plié ondiep en open je knieën boven je tenen.',
+          ru: 'Приседайте неглубоко, направляя колени к носкам.',
+        },
+        {
+          en: 'Each bend feeds the next rise. That is the bounce of a sauté.',
+          nl: 'Elke plié veert door naar boven. Zo voelt een sauté.',
+          ru: 'Каждое плие само ведёт наверх. Так и пружинит соте.',
+        },
       ],
     },
   },
@@ -130,7 +205,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Spring points', nl: 'Wisselsprongetjes met tendu', ru: 'Перескоки с ногой на носок' },
     aliases: ['petits jetés pointés', 'spring points', 'wisselsprong', 'подскоки'],
-    termIds: ['spring-points', 'first-position'],
+    termIds: ['spring-points', 'demi-plie', 'first-position'],
     setup: {
       en: 'Stand in a small first position with your hands on your hips.',
       nl: 'Sta in een kleine eerste positie, je handen in je zij.',
@@ -154,26 +229,61 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Step from foot to foot instead of springing.',
-      nl: 'Stap van de ene voet op de andere, zonder sprong.',
-      ru: 'Меняйте ноги шагом, без прыжка.',
+      en: 'Hold a chair, and point one foot at a time from a small plié.',
+      nl: 'Houd een stoel vast en strek vanuit een kleine plié om de beurt een voet.',
+      ru: 'Держитесь за стул и из маленького плие по очереди выводите ноги на носок.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 0, pitch: 16 },
+      view: 'otherSide',
+      alternateView: 'front',
       poster: 2,
       keys: [
         at(0, firstStand),
-        at(1, { ...firstStand, ...demiPlie }),
+        at(1, firstPlie),
         at(1.5, firstInAir),
         at(2, springPoint, { hold: 1 }),
         at(3.5, firstInAir),
         at(4, mirror(springPoint), { hold: 1 }),
         at(5.5, firstInAir),
-        at(6, { ...firstStand, ...demiPlie }),
+        at(6, firstPlie),
         at(7, firstStand, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        maxPlie: 32,
+        keys: [
+          at(0, firstStand),
+          at(1, firstPlie),
+          at(2, springPoint, { hold: 0.5 }),
+          through(3.5, firstPlie),
+          at(4.5, mirror(springPoint), { hold: 0.5 }),
+          at(6, firstPlie),
+          at(7, firstStand, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'A small first position, with your left hand on a chair or wall.',
+        nl: 'Een kleine eerste positie, linkerhand op een stoel of aan de muur.',
+        ru: 'Свободная первая позиция, левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Bend a little. Point the right foot in front and close. Point the left and close. Stretch.',
+          nl: 'Buig licht. Strek rechts naar voren en sluit. Strek links en sluit. En kom omhoog.',
+          ru: 'Маленькое плие. Правая вперёд на носок, закройте. Левая, закройте. Выпрямитесь.',
+        },
+        {
+          en: 'The standing knee stays soft, and the front toes only touch.',
+          nl: 'Je standbeen blijft zacht gebogen, je voorste tenen tikken alleen aan.',
+          ru: 'Опорное колено остаётся мягким, на носке впереди веса нет.',
+        },
+        'same',
       ],
     },
   },

@@ -5,22 +5,26 @@ import {
   arm,
   arms,
   at,
-  fifthRightBehind,
+  chainSteps,
+  createLeftLegPose,
+  demiPlie,
+  fondu,
   jeteLanding,
+  jumpStep,
   leg,
   legs,
+  link,
   mirror,
-  plieRightBehind,
   plieRightFront,
+  releve,
   stand,
   through,
   verticalLeg,
-  type Leg,
   type Pose,
+  type Step,
 } from '../../poses';
-import { gaze } from '../../poses/epaulement';
+import { createSideToSideKeys, firstPlie, secondOnDemiPointe } from './poses';
 
-const brushRight: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) };
 const emboiteLanding: Pose = {
   ...legs({ ...leg.extended(36, 74), knee: 80, turnout: 74 }, leg.standing(0)),
   plie: 42,
@@ -28,116 +32,28 @@ const emboiteLanding: Pose = {
   head: { turn: 18 },
 };
 const emboiteInAir: Pose = { ...legs({ ...leg.attitude('front', 22), knee: 28, turnout: 42 }), ...arms(arm.onHip) };
-const retireInAir: Leg = { lift: 68, toward: 68, knee: 118, turnout: 'ballet', point: 1 };
-const pasDeChatCarriage = { ...arms(arm.frontCentred, arm.side), upperBack: { right: 6 }, head: gaze.right };
+const thirdPlie: Pose = { ...stand.third, ...demiPlie, ...arms(arm.front) };
+const fourthOnDemiPointe: Pose = {
+  ...legs(leg.standing(0, 0.16), leg.standing(0, -0.16)),
+  ...releve,
+  ...arms(arm.offered),
+};
+
+/** Four counts from and to fifth: a plié, `sissonne` and a stretch. */
+function createSissonnePhrase(sissonne: Step): Step[] {
+  return [link(1, [at(1, { ...plieRightFront, ...arms(arm.front) })]), sissonne, link(1, [at(1, stand.fifth)])];
+}
+
+const firstHandOnHip: Pose = { ...stand.first, ...arms(arm.onHip) };
+const emboiteMarch: Pose = {
+  ...firstHandOnHip,
+  rightLeg: { ...leg.extended(40, 52), knee: 66, turnout: 60 },
+  plie: 24,
+};
+
+const jeteFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), ...fondu };
 
 export const PETIT_ALLEGRO: ExerciseEntry[] = [
-  {
-    id: 'glissades-side-to-side',
-    level: 'intermediate',
-    phase: 'jumps',
-    position: 'standing',
-    bodyParts: ['legs', 'feet'],
-    cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Glissades', nl: 'Glissades', ru: 'Глиссад' },
-    aliases: ['pas glissade', 'glissade dessus', 'glissade changée', 'па глиссад', 'глиссе'],
-    termIds: ['glissade', 'fifth-position'],
-    setup: {
-      en: 'Fifth position, right foot behind, with a long step of room to the right.',
-      nl: 'Vijfde positie, rechts achter, met rechts een grote stap ruimte.',
-      ru: 'Пятая позиция, правая сзади. Справа нужно место на широкий шаг.',
-    },
-    cues: [
-      {
-        en: 'Bend, slide the right foot out, glide onto it and close the left behind. Stretch, and go left.',
-        nl: 'Plié, schuif rechts uit, spring laag opzij en sluit links achter. Strek, en naar links.',
-        ru: 'Плие, правая скользит в сторону, перелёт, левая закрывается назад. Выпрямитесь, и влево.',
-      },
-      {
-        en: 'Do not forget the second foot. Point it, and close it quickly.',
-        nl: 'Vergeet je tweede voet niet. Strek hem en sluit vlug.',
-        ru: 'Не забывайте о второй ноге: дотяните её и быстро закройте.',
-      },
-      {
-        en: 'Skim the floor, like a stone over water.',
-        nl: 'Scheer over de vloer, als een steentje over het water.',
-        ru: 'Скользите низко, как камешек по воде.',
-      },
-    ],
-    easier: {
-      en: 'Point, step across and close, with no spring.',
-      nl: 'Strek, stap over en sluit, zonder sprong.',
-      ru: 'Вытяните ногу, перейдите на неё и закройте, без прыжка.',
-    },
-    music: { style: 'polka', bpm: 80 },
-    movement: {
-      counts: 8,
-      repeats: 6,
-      view: 'front',
-      poster: 2.25,
-      keys: alternating(4, [
-        at(0, fifthRightBehind),
-        at(1, plieRightBehind),
-        through(1.95, { ...brushRight, head: gaze.right }),
-        at(2.25, { ...legs(leg.extended(86, 24)), ...arms(arm.allongeLow), head: gaze.right }),
-        through(2.55, { ...mirror(brushRight), head: gaze.right }, { travel: { right: 0.45 } }),
-        at(3, { ...plieRightFront, head: gaze.right }),
-      ]),
-    },
-  },
-  {
-    id: 'assembles-over',
-    level: 'intermediate',
-    phase: 'jumps',
-    position: 'standing',
-    bodyParts: ['legs', 'feet', 'hips'],
-    cautions: ['jumps', 'knees'],
-    title: { en: 'Assemblés', nl: 'Assemblés', ru: 'Ассамбле' },
-    aliases: ['pas assemblé', 'assemblé dessus', 'assemblé over', 'па ассамбле', 'асамбле'],
-    termIds: ['assemble', 'fifth-position', 'arms-low'],
-    setup: {
-      en: 'Stand in fifth with the right foot behind and the arms low.',
-      nl: 'Sta in de vijfde, je rechtervoet achter, armen laag.',
-      ru: 'Встаньте в пятую позицию, правая нога сзади, руки внизу.',
-    },
-    cues: [
-      {
-        en: 'Bend, brush the right foot out and jump. Land on both feet, right in front. Stretch. Now the left.',
-        nl: 'Plié, veeg je rechtervoet opzij en spring. Land op twee voeten, rechts voor. Strek. Nu links.',
-        ru: 'Плие, бросок правой в сторону и прыжок. На две ноги, правая впереди. Выпрямитесь. Теперь левой.',
-      },
-      {
-        en: 'Go straight up. The leg comes back to you, so do not chase it.',
-        nl: 'Spring recht omhoog. Je been komt naar jou terug, ga er niet achteraan.',
-        ru: 'Прыгайте строго вверх, не улетайте за ногой.',
-      },
-      {
-        en: 'Two feet, one quiet sound. That is an assemblé.',
-        nl: 'Twee voeten, één zacht geluid. Dat is een assemblé.',
-        ru: 'Две ноги, один тихий звук. Это и есть ассамбле.',
-      },
-    ],
-    easier: {
-      en: 'Brush out in plié, then draw the feet together on a rise.',
-      nl: 'Veeg uit in plié en trek je voeten samen op halve teen.',
-      ru: 'Выведите ногу на плие и соберите ноги на полупальцах.',
-    },
-    music: { style: 'polka', bpm: 80 },
-    movement: {
-      counts: 8,
-      repeats: 6,
-      view: 'front',
-      poster: 2.4,
-      keys: alternating(4, [
-        at(0, fifthRightBehind),
-        at(1.4, plieRightBehind),
-        through(2.05, brushRight),
-        at(2.4, { ...legs(leg.extended('side', 38), verticalLeg), ...arms(arm.allongeLow), head: gaze.right }),
-        at(2.71, { ...air.fifth, ...arms(arm.allongeLow), head: gaze.right }),
-        at(3, { ...plieRightFront, ...arms(arm.lowSide), head: gaze.right }),
-      ]),
-    },
-  },
   {
     id: 'emboites-in-front',
     level: 'intermediate',
@@ -147,7 +63,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Emboîtés', nl: 'Emboîtés', ru: 'Амбуате' },
     aliases: ['pas emboîté devant', 'emboite', 'па амбуате', 'амбуатэ'],
-    termIds: ['emboite', 'fifth-position'],
+    termIds: ['emboite', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Hands on your hips, and the right foot in front in fifth.',
       nl: 'Handen in je zij, rechtervoet voor in de vijfde.',
@@ -171,15 +87,16 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'March it, lifting each foot to the shin.',
-      nl: 'Loop het op de plaats en til je voet tot je scheenbeen.',
-      ru: 'Шагайте на месте, поднимая стопу до голени.',
+      en: 'Hold a chair and march it, with each bent leg low in front.',
+      nl: 'Houd een stoel vast en loop het op de plaats, je gebogen been laag voor.',
+      ru: 'Держитесь за стул и шагайте на месте, невысоко поднимая согнутую ногу.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'otherSide',
       poster: 2,
       keys: [
         at(0, { ...stand.fifth, ...arms(arm.onHip) }),
@@ -195,6 +112,32 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
         at(5.5, { ...air.first, ...arms(arm.onHip) }),
         at(6, { ...plieRightFront, ...arms(arm.onHip) }),
         at(7, { ...stand.fifth, ...arms(arm.onHip) }, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        poster: 2.25,
+        keys: alternating(4, [at(0, firstHandOnHip, { hold: 0.5 }), at(2, emboiteMarch, { hold: 0.5 })]),
+      },
+      setup: {
+        en: 'First position. Left hand on a chair or wall, right hand on your hip.',
+        nl: 'Eerste positie. Linkerhand op een stoel of aan de muur, rechts in je zij.',
+        ru: 'Первая позиция. Левая рука на стуле или стене, правая на поясе.',
+      },
+      cues: [
+        {
+          en: 'Lift the bent right leg in front, over a soft knee. Put it down, and lift the left.',
+          nl: 'Til je gebogen rechterbeen voor je op en veer licht in. Zet neer, en nu links.',
+          ru: 'Поднимите согнутую правую вперёд, смягчив опорное колено. Поставьте, теперь левая.',
+        },
+        'same',
+        {
+          en: 'A proud, unhurried parade step.',
+          nl: 'Een trotse paradepas, zonder haast.',
+          ru: 'Гордый, неторопливый парадный шаг.',
+        },
       ],
     },
   },
@@ -231,15 +174,16 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay in the fondu instead of hopping.',
-      nl: 'Blijf in fondu en laat het hupje weg.',
-      ru: 'Вместо подскока оставайтесь в плие.',
+      en: 'Hold a chair, step instead of springing, and make the hop a low rise.',
+      nl: 'Houd een stoel vast, stap in plaats van te springen en maak van het hupje een lage relevé.',
+      ru: 'Держитесь за стул: вместо прыжка шаг, вместо подскока невысокий подъём.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
       counts: 8,
       repeats: 5,
       view: 'front',
+      alternateView: 'back',
       poster: 2.5,
       start: { ...mirror(jeteLanding), plie: 0 },
       keys: alternating(4, [
@@ -257,6 +201,47 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
         at(3, jeteLanding),
       ]),
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHands',
+        maxPlie: 32,
+        maxRise: 0.45,
+        view: 'back',
+        alternateView: 'feet',
+        poster: 0.9,
+        start: { ...mirror(jeteFondu), plie: 0 },
+        keys: alternating(4, [
+          at(0, mirror(jeteFondu)),
+          at(0.9, { ...mirror(jeteFondu), rightLeg: leg.tendu('side') }),
+          through(1.6, { ...legs(leg.standing(0.07)), ...releve, ...arms(arm.side) }),
+          at(2.3, jeteFondu),
+          at(3.15, { ...jeteFondu, ...releve }),
+        ]),
+      },
+      setup: {
+        en: 'Both hands on a chair or wall. Tuck the right foot behind the left ankle.',
+        nl: 'Beide handen aan een stoel of muur. Rechtervoet achter je linkerenkel.',
+        ru: 'Обе руки на стуле или стене. Правая стопа сзади у левой щиколотки.',
+      },
+      cues: [
+        {
+          en: 'Brush the right foot out and step onto it, left foot behind. Rise a little. Brush the left, step, and rise.',
+          nl: 'Veeg rechts uit en stap erop, links achter je enkel. Kom iets omhoog. Veeg links uit, stap, en omhoog.',
+          ru: 'Правая скользит в сторону, шаг на неё, левая сзади. Приподнимитесь. Левая в сторону, шаг, подъём.',
+        },
+        {
+          en: 'Bring the foot back under you before you stand on it.',
+          nl: 'Haal je voet terug onder je lichaam voor je erop gaat staan.',
+          ru: 'Верните стопу под себя и лишь потом вставайте на неё.',
+        },
+        {
+          en: 'Soft knees and neat feet: the rhythm is already there.',
+          nl: 'Zachte knieën, nette voeten: het ritme heb je al.',
+          ru: 'Мягкие колени, аккуратные стопы: ритм у вас уже есть.',
+        },
+      ],
+    },
   },
   {
     id: 'sissonne-fermee',
@@ -267,7 +252,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Sissonne fermée', nl: 'Sissonne fermée', ru: 'Сиссон ферме' },
     aliases: ['sissonne en avant', 'sissonne en arrière', 'sissone', 'сисон ферме'],
-    termIds: ['sissonne', 'fifth-position'],
+    termIds: ['sissonne', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, with a long step of room ahead.',
       nl: 'Vijfde positie, rechts voor, met een grote stap ruimte voor je.',
@@ -296,36 +281,65 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the legs low and hardly travel.',
-      nl: 'Houd je benen laag en blijf bijna op je plaats.',
-      ru: 'Открывайте ногу невысоко, почти без продвижения.',
+      en: 'Step over a low rise instead of jumping, and keep the toes on the floor.',
+      nl: 'Stap over een lage halve teen in plaats van te springen, met je tenen op de vloer.',
+      ru: 'Вместо прыжка переходите через низкие полупальцы, не отрывая носок от пола.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 60, pitch: 5 },
-      poster: 1.5,
-      keys: [
-        at(0, stand.fifth),
-        at(1, { ...plieRightFront, ...arms(arm.front) }),
-        at(1.5, { ...mirror(stand.arabesque(50)), rightLeg: leg.extended('front', 18) }),
-        through(
-          2,
-          { ...mirror(stand.arabesque(45)), rightLeg: plieRightFront.rightLeg, plie: 48 },
-          { travel: { forward: 0.4 } },
-        ),
-        at(2.45, { ...plieRightFront, ...arms(arm.allongeFront, arm.allongeSide) }),
-        at(4, stand.fifth),
-        at(5, { ...plieRightFront, ...arms(arm.front) }),
-        at(5.5, { ...legs(leg.extended('front', 52), leg.extended('back', 14)), ...arms(arm.side, arm.front) }),
-        through(
-          6,
-          { ...plieRightFront, rightLeg: leg.extended('front', 48), ...arms(arm.side, arm.front) },
-          { travel: { forward: -0.4 } },
-        ),
-        at(6.45, { ...plieRightFront, ...arms(arm.side, arm.front) }),
+      view: { yaw: 28 },
+      alternateView: 'side',
+      poster: 1.55,
+      keys: chainSteps(stand.fifth, [jumpStep.sissonneForward, jumpStep.sissonneBack].flatMap(createSissonnePhrase))
+        .keys,
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 32,
+        maxRise: 0.45,
+        view: 'side',
+        alternateView: 'front',
+        poster: 2.5,
+        start: stand.third,
+        keys: [
+          at(0, thirdPlie, { hold: 0.4 }),
+          through(1.5, fourthOnDemiPointe, { steps: ['rightLeg'] }),
+          at(2.5, { ...mirror(stand.arabesque(24)), ...legs(thirdPlie.rightLeg, leg.tendu('back')), ...fondu }),
+          at(4, thirdPlie, { hold: 0.4 }),
+          through(5.5, fourthOnDemiPointe, { steps: ['leftLeg'] }),
+          at(6.5, { ...thirdPlie, rightLeg: leg.tendu('front'), ...arms(arm.side, arm.front) }),
+        ],
+      },
+      setup: {
+        en: 'Third position, right foot in front, with a step of room ahead.',
+        nl: 'Derde positie, rechts voor, met een stap ruimte voor je.',
+        ru: 'Третья позиция, правая впереди. Нужно место на шаг вперёд.',
+      },
+      cues: [
+        {
+          en: 'From a small plié, step forward on the right and slide the left in. Step back on the left, and close.',
+          nl: 'Stap uit een kleine plié vooruit op rechts en schuif links aan. Stap terug op links en sluit.',
+          ru: 'Из маленького плие шаг вперёд на правую, левая скользит следом. Шаг назад на левую, закройте.',
+        },
+        {
+          en: 'Point the second foot before it slides home.',
+          nl: 'Strek je tweede voet voor hij aanschuift.',
+          ru: 'Дотяните носок второй ноги, потом закрывайте.',
+        },
+        {
+          en: 'Forward on the left, back on the right. Your chest travels with you.',
+          nl: 'Naar voren op links, terug op rechts. Je bovenlichaam gaat mee.',
+          ru: 'Шаг вперёд на левую, назад на правую. Корпус не отстаёт.',
+        },
+        {
+          en: 'The scissors open, and quietly close.',
+          nl: 'De schaar gaat open, en zachtjes dicht.',
+          ru: 'Ножницы раскрылись и тихо сомкнулись.',
+        },
       ],
     },
   },
@@ -338,7 +352,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     cautions: ['jumps', 'knees', 'balance'],
     title: { en: 'Pas de chat', nl: 'Pas de chat', ru: 'Па де ша' },
     aliases: ['step of the cat', 'kattensprong', 'па-де-ша', 'кошачий прыжок'],
-    termIds: ['pas-de-chat', 'fifth-position'],
+    termIds: ['pas-de-chat', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Right foot behind in fifth. Leave a metre free on your right.',
       nl: 'Rechts achter in de vijfde. Houd rechts van je een meter vrij.',
@@ -362,28 +376,58 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Step sideways over an imaginary box, one knee after the other.',
-      nl: 'Stap zijwaarts over een denkbeeldige doos, knie na knie.',
-      ru: 'Перешагивайте боком через воображаемую коробку.',
+      en: 'Hold a chair and step sideways, lifting one knee after the other.',
+      nl: 'Houd een stoel vast en stap opzij, knie na knie.',
+      ru: 'Держитесь за стул и перешагивайте вбок, поднимая колени по очереди.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 5,
       view: 'front',
+      alternateView: 'back',
       poster: 2.05,
-      keys: alternating(4, [
-        at(0, { ...fifthRightBehind, ...arms(arm.side) }),
-        at(1, { ...plieRightBehind, ...pasDeChatCarriage }),
-        through(1.55, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
-        at(2.05, { ...legs(retireInAir), ...pasDeChatCarriage }),
-        through(
-          2.55,
-          { ...plieRightFront, leftLeg: leg.retire('side'), ...pasDeChatCarriage },
-          { travel: { right: 0.45 } },
-        ),
-        at(3, { ...plieRightFront, ...pasDeChatCarriage }),
-      ]),
+      keys: createSideToSideKeys(jumpStep.pasDeChatChange),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHands',
+        maxPlie: 32,
+        maxRise: 0.4,
+        view: 'back',
+        alternateView: 'feet',
+        poster: 1,
+        start: stand.first,
+        keys: alternating(4, [
+          at(0, firstPlie),
+          at(1, { ...firstPlie, rightLeg: leg.lowRetire('side') }),
+          through(2, { ...secondOnDemiPointe, head: {} }),
+          at(3, { ...firstPlie, leftLeg: leg.lowRetire('side') }),
+        ]),
+      },
+      setup: {
+        en: 'Face a chair or wall in first position, with both hands resting on it.',
+        nl: 'Sta in de eerste positie, met beide handen op een stoelleuning of tegen de muur.',
+        ru: 'Встаньте в первую позицию лицом к стулу или стене, обе руки на опоре.',
+      },
+      cues: [
+        {
+          en: 'Right knee up and step to the right. Left knee up, and close. Now go back to the left.',
+          nl: 'Rechterknie op en stap naar rechts. Linkerknie op, en sluit. Nu terug naar links.',
+          ru: 'Правое колено вверх, шаг вправо. Левое колено вверх, и закройте. Теперь обратно влево.',
+        },
+        {
+          en: 'Each knee opens sideways, as if you stepped over a puddle.',
+          nl: 'Elke knie opent opzij, alsof je over een plas stapt.',
+          ru: 'Колено идёт в сторону, будто вы переступаете через лужу.',
+        },
+        {
+          en: 'Put each foot down like a paw.',
+          nl: 'Zet elke voet neer als een kattenpootje.',
+          ru: 'Ставьте стопу мягко, как лапку.',
+        },
+      ],
     },
   },
 ];

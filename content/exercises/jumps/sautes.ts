@@ -100,7 +100,7 @@ export const SAUTES: ExerciseEntry[] = [
     cautions: ['jumps', 'knees'],
     title: { en: 'Échappé sauté', nl: 'Échappé sauté', ru: 'Прыжок эшаппе' },
     aliases: ['pas échappé', 'эшаппе', 'эшапе'],
-    termIds: ['echappe', 'fifth-position', 'arms-low'],
+    termIds: ['echappe', 'demi-plie', 'fifth-position', 'second-position'],
     setup: {
       en: 'Fifth position, right foot in front, arms low.',
       nl: 'Vijfde positie, rechtervoet voor, armen laag.',
