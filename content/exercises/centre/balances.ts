@@ -5,10 +5,10 @@ import {
   arms,
   at,
   createRightLegPose,
+  createTransfer,
   demiPlie,
   fondu,
   leg,
-  legs,
   mirror,
   releve,
   stand,
@@ -17,13 +17,10 @@ import {
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 
-const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.side) };
+const firstOnDemiPointe: Pose = { ...stand.first, ...releve, ...arms(arm.side), head: {} };
+const couDePied: Pose = { ...stand.first, rightLeg: leg.couDePied(), head: {} };
 const retire: Pose = { ...stand.fifth, rightLeg: leg.retire(), ...arms(arm.front) };
-const piqueStep: Pose = {
-  ...legs({ ...leg.standing(-0.03, 0.22), knee: 0, heel: 52 }, { ...leg.standing(-0.03, -0.22), knee: 25, heel: 25 }),
-  ...arms(arm.front),
-  weightOnRight: 0.6,
-};
+const piqueStep: Pose = { ...createTransfer('demiPointe', 0, 0.44), ...arms(arm.front) };
 
 export const BALANCES: ExerciseEntry[] = [
   {
@@ -35,7 +32,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Finding your aplomb', nl: 'Je aplomb vinden', ru: 'Апломб: устойчивость' },
     aliases: ['aplomb', 'sur le cou-de-pied', 'one-leg balance', 'evenwicht', 'равновесие', 'ку-де-пье'],
-    termIds: ['cou-de-pied', 'aplomb'],
+    termIds: ['cou-de-pied', 'aplomb', 'first-position'],
     setup: {
       en: 'Heels together. Choose a spot at eye level to look at.',
       nl: 'Hielen tegen elkaar. Kies een punt op ooghoogte.',
@@ -59,21 +56,44 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave the tips of the toes on the floor, or touch a wall.',
-      nl: 'Laat je teenpunten op de vloer of raak een muur aan.',
-      ru: 'Оставьте носок на полу или коснитесь рукой стены.',
+      en: 'Keep one hand on a chair.',
+      nl: 'Houd één hand op een stoel.',
+      ru: 'Держитесь одной рукой за стул.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'otherSide',
       poster: 2.5,
       keys: alternating(8, [
-        at(0, stand.first, { hold: 0.5 }),
-        at(2, { ...stand.first, rightLeg: leg.couDePied(), ...arms(arm.front) }, { hold: 1 }),
-        at(5, { ...stand.first, rightLeg: leg.couDePied(), ...arms(arm.side) }, { hold: 1.5 }),
+        at(0, { ...stand.first, head: {} }, { hold: 0.5 }),
+        at(2, { ...couDePied, ...arms(arm.front) }, { hold: 1 }),
+        at(5, { ...couDePied, ...arms(arm.side) }, { hold: 1.5 }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand' },
+      setup: {
+        en: 'Heels together, left hand on a chair or wall. Look straight ahead.',
+        nl: 'Hielen tegen elkaar, linkerhand aan een stoel of muur. Kijk recht vooruit.',
+        ru: 'Пятки вместе, левая рука на стуле или стене. Смотрите прямо перед собой.',
+      },
+      cues: [
+        {
+          en: 'Peel the right foot up to the ankle. Stay, and open the free arm. Put it down, and change to the left.',
+          nl: 'Breng je rechtervoet naar je enkel. Blijf staan en open je vrije arm. Zet neer, en nu links.',
+          ru: 'Поднимите правый носок к щиколотке. Постойте, раскрывая свободную руку. Поставьте ногу, теперь левая.',
+        },
+        'same',
+        {
+          en: 'Each time, see how little you need that hand.',
+          nl: 'Voel elke keer hoe weinig je die hand nodig hebt.',
+          ru: 'С каждым разом опирайтесь на руку всё меньше.',
+        },
+      ],
     },
   },
   {
@@ -85,7 +105,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Rise and look around', nl: 'Omhoog en rondkijken', ru: 'Равновесие с поворотом головы' },
     aliases: ['équilibre', 'relevé', 'demi-pointe', 'balans', 'релеве', 'полупальцы'],
-    termIds: ['rise', 'first-position', 'demi-pointe'],
+    termIds: ['rise', 'demi-plie', 'first-position', 'demi-pointe'],
     setup: {
       en: 'Stand in first position, within reach of a wall if you like.',
       nl: 'Sta in de eerste positie, gerust in de buurt van een muur.',
@@ -109,15 +129,16 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift the heels only a little and keep looking ahead.',
-      nl: 'Til je hielen maar een stukje op en blijf vooruit kijken.',
-      ru: 'Поднимайтесь невысоко и смотрите только вперёд.',
+      en: 'Hold a chair and lift the heels only halfway.',
+      nl: 'Houd een stoel vast en til je hielen maar half op.',
+      ru: 'Держитесь за стул и поднимайте пятки только до середины.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'feet',
       poster: 8,
       keys: [
         at(0, stand.first),
@@ -130,6 +151,24 @@ export const BALANCES: ExerciseEntry[] = [
         at(15, stand.first, { hold: 1 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxPlie: 32, maxRise: 0.55 },
+      setup: {
+        en: 'Stand in first position, with your left hand on a chair or wall.',
+        nl: 'Sta in de eerste positie, je linkerhand op een stoel of aan de muur.',
+        ru: 'Встаньте в первую позицию, левую руку положите на стул или на стену.',
+      },
+      cues: [
+        {
+          en: 'Bend a little, and rise halfway. Open the arm. Look right, look left, look front, and lower slowly.',
+          nl: 'Buig licht en kom half omhoog. Open je arm. Kijk naar rechts, naar links, naar voren, en zak rustig.',
+          ru: 'Лёгкое плие, и приподнимитесь. Раскройте руку. Взгляд вправо, влево, прямо. Медленно опуститесь.',
+        },
+        'same',
+        'same',
+      ],
+    },
   },
   {
     id: 'centre-retire-with-port-de-bras',
@@ -140,7 +179,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Retiré with port de bras', nl: 'Retiré met port de bras', ru: 'Ретире с пор де бра' },
     aliases: ['retiré', 'passé', 'équilibre', 'balance', 'пассе', 'равновесие'],
-    termIds: ['retire', 'port-de-bras', 'fifth-position', 'arms-low'],
+    termIds: ['retire', 'port-de-bras', 'fifth-position'],
     setup: {
       en: 'Stand in fifth with the right foot in front and the arms low.',
       nl: 'Sta in de vijfde, rechts voor, je armen laag.',
@@ -169,9 +208,9 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold the toes at mid-shin and leave the arms in front.',
-      nl: 'Houd je tenen halverwege je scheenbeen en je armen voor je.',
-      ru: 'Держите носок у середины голени, а руки перед собой.',
+      en: 'Hold a chair, and lift the toes only to mid-shin.',
+      nl: 'Houd een stoel vast en til je tenen maar tot halverwege je scheenbeen.',
+      ru: 'Держитесь за стул и поднимайте носок только до середины голени.',
     },
     music: { style: 'lullaby', bpm: 120 },
     movement: {
@@ -179,6 +218,7 @@ export const BALANCES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
+      alternateView: 'otherSide',
       poster: 4,
       keys: [
         at(0, stand.fifth),
@@ -187,6 +227,29 @@ export const BALANCES: ExerciseEntry[] = [
         at(3.5, { ...retire, ...arms(arm.overhead) }, { hold: 1 }),
         at(6, { ...retire, ...arms(arm.side) }),
         through(7.25, { ...stand.fifth, rightLeg: leg.couDePied(), ...arms(arm.allongeLow) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', maxRetire: 0.45, closeIn: 'third' },
+      setup: {
+        en: 'Stand in third, right foot in front, with your left hand on a chair or wall.',
+        nl: 'Sta in de derde, rechts voor, je linkerhand op een stoel of aan de muur.',
+        ru: 'Третья позиция, правая впереди. Левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Draw the right toes halfway up the shin. Stay as the arm goes overhead and opens. Close in front.',
+          nl: 'Trek je rechtertenen op tot halverwege je scheen. Blijf zo, je arm gaat omhoog en opent. Sluit voor.',
+          ru: 'Правый носок до середины голени. Держите его, пока рука идёт наверх и в сторону. Закройте вперёд.',
+        },
+        {
+          en: 'The toes rest on the shin as lightly as a leaf.',
+          nl: 'Je tenen rusten zo licht als een blaadje tegen je scheen.',
+          ru: 'Носок касается голени легко, как листок.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -199,7 +262,7 @@ export const BALANCES: ExerciseEntry[] = [
     cautions: ['balance', 'knees', 'back'],
     title: { en: 'Piqué arabesque', nl: 'Piqué arabesque', ru: 'Пике в арабеск' },
     aliases: ['posé arabesque', 'piqué en arabesque', 'пике арабеск'],
-    termIds: ['pique', 'arabesque', 'fondu'],
+    termIds: ['pique', 'arabesque', 'fondu', 'demi-pointe'],
     setup: {
       en: 'Point the right foot in front, with one long step of room ahead.',
       nl: 'Rechtervoet in tendu voor. Je hebt één grote stap ruimte nodig.',
@@ -228,16 +291,17 @@ export const BALANCES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Step onto a flat foot and keep the back leg low.',
-      nl: 'Stap op de hele voet en houd je achterste been laag.',
-      ru: 'Шагайте на всю стопу и поднимайте ногу невысоко.',
+      en: 'Step onto a flat foot and leave the back toes on the floor.',
+      nl: 'Stap op de hele voet en laat je achterste tenen op de vloer.',
+      ru: 'Шагайте на всю стопу и оставляйте носок сзади на полу.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 48, pitch: 5 },
+      view: { yaw: 88 },
+      alternateView: { yaw: 30 },
       poster: 2,
       keys: [
         at(0, { ...createRightLegPose(leg.tendu('front')), ...arms(arm.lowSide) }),
@@ -246,6 +310,25 @@ export const BALANCES: ExerciseEntry[] = [
         at(1.4, { ...mirror(stand.arabesque(72)), ...releve }, { hold: 1.1 }),
         through(3, { ...piqueStep, ...arms(arm.offered) }),
         at(3.35, { ...createRightLegPose(leg.extended('front', 42)), ...fondu, ...arms(arm.offered) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, maxRise: 0, maxLegHeight: 'floor', stanceScale: 0.8 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bend a little and step onto the right, left toes pointed behind. Stay. Step softly back onto the left.',
+          nl: 'Buig licht en stap op rechts, je linkertenen gestrekt achter. Blijf. Stap zacht terug op links.',
+          ru: 'Лёгкое плие и шаг на правую, левая сзади на носке. Задержитесь. Мягко вернитесь на левую.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Stretch from fingertips to toes. That is an arabesque.',
+          nl: 'Reik van je vingertoppen tot je tenen. Dat is een arabesque.',
+          ru: 'Тянитесь от кончиков пальцев до носка. Это уже арабеск.',
+        },
       ],
     },
   },

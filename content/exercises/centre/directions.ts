@@ -31,7 +31,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Croisé: your first poses', nl: 'Croisé: je eerste poses', ru: 'Позы круазе' },
     aliases: ['croisé devant', 'croisé derrière', 'круазе', 'круазэ'],
-    termIds: ['croise', 'tendu', 'epaulement', 'devant', 'derriere'],
+    termIds: ['croise', 'tendu', 'epaulement', 'third-position', 'devant', 'derriere'],
     setup: {
       en: 'Turn to the left corner of the room, with the right foot in front.',
       nl: 'Draai naar de linkerhoek van de kamer, je rechtervoet voor.',
@@ -70,6 +70,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       keys: [
         at(0, thirdCroise),
@@ -107,7 +108,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Effacé and écarté', nl: 'Effacé en écarté', ru: 'Позы эффасе и экарте' },
     aliases: ['effacé devant', 'écarté devant', 'ouvert', 'эфасе', 'экартэ'],
-    termIds: ['efface', 'ecarte', 'tendu', 'epaulement', 'pointed-foot', 'fifth-position'],
+    termIds: ['efface', 'ecarte', 'tendu', 'epaulement', 'fifth-position'],
     setup: {
       en: 'Face the front in fifth, right foot in front.',
       nl: 'Sta recht naar voren in de vijfde, rechts voor.',
@@ -136,9 +137,9 @@ export const DIRECTIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close the feet and step round between the two poses.',
-      nl: 'Sluit tussen de poses je voeten en draai met kleine stapjes.',
-      ru: 'Между позами закрывайте ногу и поворачивайтесь переступая.',
+      en: 'Work from third with one hand on a chair.',
+      nl: 'Werk vanuit de derde, met één hand op een stoel.',
+      ru: 'Выполняйте из третьей позиции, держась одной рукой за стул.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -146,6 +147,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 7.5,
       keys: [
         at(0, stand.fifth),
@@ -172,6 +174,25 @@ export const DIRECTIONS: ExerciseEntry[] = [
           { hold: 1.5 },
         ),
         through(10.5, { ...stand.fifth, ...arms(arm.allongeSide) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', closeIn: 'third' },
+      setup: {
+        en: 'Third position, right foot in front, left hand on a chair or wall.',
+        nl: 'Derde positie, rechts voor, linkerhand op een stoel of aan de muur.',
+        ru: 'Третья позиция, правая впереди. Левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Face the right corner and point the foot to it, arm wide. Leave it there, turn to the left corner and lift the arm. Close.',
+          nl: 'Draai naar de rechterhoek, tendu voor, arm opzij. Laat je voet staan, draai naar links en til je arm op. Sluit.',
+          ru: 'Корпус и носок в правый угол, рука в сторону. Не сдвигая носка, повернитесь влево, рука наверх. Закройте.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -217,12 +238,13 @@ export const DIRECTIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       keys: alternating(4, [
         at(0, plieRightFront),
         through(
           0.6,
-          { ...plieRightFront, ...legs(leg.standing(0.2, 0.04), leg.standing(0.2, -0.04)), ...arms(arm.front) },
+          { ...plieRightFront, ...legs(leg.standing(0.2, 0.045), leg.standing(0.2, -0.045)), ...arms(arm.front) },
           { slides: ['rightLeg'] },
         ),
         through(1.2, { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), facing: 70 }),
@@ -233,6 +255,28 @@ export const DIRECTIONS: ExerciseEntry[] = [
         at(3.7, mirror(plieRightFront), { steps: ['leftLeg'] }),
       ]),
       start: stand.fifth,
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: { maxPlie: 30, maxRise: 0, maxLegHeight: 'floor', closeIn: 'third' },
+      setup: {
+        en: 'Right foot in front in third, with a metre of room to your right.',
+        nl: 'Derde positie, rechts voor, met rechts van je een meter ruimte.',
+        ru: 'Третья позиция, правая впереди. Справа оставьте метр свободным.',
+      },
+      cues: [
+        {
+          en: 'Slide to the right and point the left foot behind. Soften, then walk back, side, front. Now slide to the left.',
+          nl: 'Glijd naar rechts en strek links achter je. Buig licht en loop achter, opzij, voor. Glijd nu naar links.',
+          ru: 'Скользните вправо, левая сзади на носке. Лёгкое плие и три шага: назад, в сторону, вперёд. Теперь влево.',
+        },
+        {
+          en: 'All your weight is on the front foot. The back toes only touch.',
+          nl: 'Al je gewicht staat op je voorste voet. Je achterste tenen raken alleen de vloer.',
+          ru: 'Весь вес на передней ноге, носок сзади лишь касается пола.',
+        },
+        'same',
+      ],
     },
   },
 ];

@@ -4,27 +4,67 @@ import {
   arm,
   arms,
   at,
+  chainSteps,
   createLeftLegPose,
   createRightLegPose,
   fondu,
   leg,
   legs,
-  mirror,
-  plieRightFront,
+  link,
+  mirrorStep,
   stand,
+  step,
   through,
+  turnStep,
+  withCounts,
   type Pose,
+  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 
 const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) };
+const turnPreparation: Pose = { ...tenduSide, ...arms(arm.front, arm.side), head: gaze.right };
 const firstPlie: Pose = { ...stand.first, plie: 35 };
 const sideStep: Pose = { ...legs({ ...leg.standing(0.16), turnout: 25 }), ...arms(arm.side), rise: 0.3 };
 
-/** Heels together with the hands on the hips. `turnout` and `headTurn` are degrees. */
+/** Heels together, with each leg turned out by `turnout` degrees. */
+const createClosedLegs = (turnout: number) => legs({ ...leg.standing(0.055), turnout });
+const narrowFirst = createClosedLegs(20);
+
+/** With the hands on the hips. `turnout` and `headTurn` are degrees. */
 function createSpottingPose(turnout: number, headTurn: number): Pose {
-  return { ...legs({ ...leg.standing(0.055), turnout }), ...arms(arm.onHip), head: { turn: headTurn } };
+  return { ...createClosedLegs(turnout), ...arms(arm.onHip), head: { turn: headTurn } };
 }
+
+function repeatToEachWall(quarterTurn: Step[]): Step[] {
+  return Array.from({ length: 4 }, () => quarterTurn).flat();
+}
+
+/** Turns a quarter to the right with the arms and rise of `pose`: the right foot opens, and the left joins it. */
+function createWalkedQuarterTurn(pose: Pose, counts: number): Step {
+  return link(counts, [
+    through(counts / 2, { ...pose, ...createClosedLegs(45) }, { turn: 45, steps: ['rightLeg'] }),
+    through(counts, { ...pose, ...narrowFirst }, { turn: 45, steps: ['leftLeg'] }),
+  ]);
+}
+
+const swivelledQuarterWithTendu = step('tendu', 4, [
+  through(0.75, { ...tenduSide, rightLeg: leg.demiTendu('side'), rise: 0.25 }, { turn: 45 }),
+  at(1.5, tenduSide, { turn: 45 }),
+  at(3, firstPlie),
+  at(4, stand.first),
+]);
+
+const walkedQuarterWithTendu = [
+  createWalkedQuarterTurn(stand.first, 2),
+  step('tendu', 6, [at(2, tenduSide, { hold: 0.5 }), at(4, firstPlie), at(5.5, stand.first)]),
+];
+const walkedTurnPose: Pose = { ...narrowFirst, ...arms(arm.front), rise: 0.3 };
+const walkedSoutenu = [
+  step('tendu', 2, [at(1, { ...tenduSide, ...fondu, ...arms(arm.side), head: gaze.right }), at(2, walkedTurnPose)]),
+  ...repeatToEachWall([mirrorStep(createWalkedQuarterTurn(walkedTurnPose, 0.625))]),
+  link(1, [at(0.75, { ...stand.first, ...arms(arm.side) })]),
+];
 
 export const FIRST_TURNS: ExerciseEntry[] = [
   {
@@ -75,6 +115,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       keys: [
         at(0, createSpottingPose(0, 0)),
@@ -88,6 +129,38 @@ export const FIRST_TURNS: ExerciseEntry[] = [
         at(8, createSpottingPose(0, 0), { turn: 45, steps: ['leftLeg'], hold: 4 }),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, createSpottingPose(0, 0)),
+          through(1.5, createSpottingPose(38, -38), { turn: 38, steps: ['rightLeg'] }),
+          at(3, createSpottingPose(0, -72), { turn: 38, steps: ['leftLeg'], hold: 3 }),
+          through(7.5, createSpottingPose(38, -38), { turn: -38, steps: ['leftLeg'] }),
+          at(9, createSpottingPose(0, 0), { turn: -38, steps: ['rightLeg'], hold: 3 }),
+        ],
+        poster: 3,
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Turn to the right in two small steps, and leave your eyes on the spot. Stay. Now step back.',
+          nl: 'Draai in twee stapjes naar rechts en blijf naar je punt kijken. Blijf even. En stap terug.',
+          ru: 'Двумя шагами повернитесь вправо, оставив взгляд на точке. Задержитесь. И вернитесь обратно.',
+        },
+        'same',
+        {
+          en: 'Now to the left. The body turns, and the face stays.',
+          nl: 'Nu naar links. Je lichaam draait, je gezicht blijft.',
+          ru: 'Теперь влево. Корпус поворачивается, а лицо остаётся.',
+        },
+        {
+          en: 'Go only as far as your neck finds easy. Every turn begins like this.',
+          nl: 'Ga zo ver als je nek prettig vindt. Zo begint elke draai.',
+          ru: 'Поворачивайтесь, пока шее удобно. Так начинается любое вращение.',
+        },
+      ],
+    },
   },
   {
     id: 'quarter-turns-with-tendu',
@@ -98,7 +171,7 @@ export const FIRST_TURNS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Quarter turns with a tendu', nl: 'Kwartdraaien met tendu', ru: 'Повороты на четверть круга' },
     aliases: ['battement tendu en tournant', 'quart de tour', 'тандю ан турнан'],
-    termIds: ['tendu', 'arms-low'],
+    termIds: ['tendu', 'demi-plie', 'first-position'],
     setup: {
       en: 'Heels together, arms low. You will face each wall in turn.',
       nl: 'Hielen tegen elkaar, armen laag. Je draait steeds naar de volgende muur.',
@@ -136,21 +209,28 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'front',
-      poster: 5.5,
-      keys: [
-        at(0, stand.first),
-        at(1.5, tenduSide, { turn: 90 }),
-        at(3, firstPlie),
-        at(4, stand.first),
-        at(5.5, tenduSide, { turn: 90 }),
-        at(7, firstPlie),
-        at(8, stand.first),
-        at(9.5, tenduSide, { turn: 90 }),
-        at(11, firstPlie),
-        at(12, stand.first),
-        at(13.5, tenduSide, { turn: 90 }),
-        at(15, firstPlie),
+      view: { yaw: -12 },
+      alternateView: { yaw: -168 },
+      poster: 13.5,
+      keys: chainSteps(stand.first, repeatToEachWall([swivelledQuarterWithTendu])).keys,
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: { ...chainSteps(stand.first, repeatToEachWall(walkedQuarterWithTendu)), maxPlie: 32, poster: 28 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Walk a quarter turn to the right. Point the right foot out, close, bend and stretch. On to the next wall.',
+          nl: 'Stap een kwart naar rechts. Strek je rechtervoet opzij, sluit, buig en strek. En weer een kwart.',
+          ru: 'Переступите на четверть круга вправо. Правая в сторону на носок, закройте, плие, выпрямитесь. И дальше.',
+        },
+        {
+          en: 'Finish turning before the foot slides out.',
+          nl: 'Maak eerst de draai af, dan pas schuift je voet uit.',
+          ru: 'Сначала закончите поворот, потом выводите ногу.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -196,14 +276,42 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'back',
       poster: 1.35,
       keys: alternating(8, [
-        at(0, { ...tenduSide, ...arms(arm.front, arm.side), head: gaze.right }),
+        at(0, turnPreparation),
         through(1, { ...sideStep, weightOnRight: 0.7, head: { turn: 50 } }),
         through(2.5, { ...sideStep, ...arms(arm.front), head: { turn: -50 } }, { turn: 180, steps: ['leftLeg'] }),
         through(4, { ...sideStep, head: gaze.right }, { turn: 180, steps: ['rightLeg'] }),
         at(5, createLeftLegPose(leg.tendu('side')), { hold: 1.5 }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        poster: 5,
+        keys: alternating(8, [
+          at(0, turnPreparation),
+          through(1, { ...sideStep, head: gaze.right }),
+          through(2.5, { ...stand.first, ...arms(arm.front), rise: 0.3, head: gaze.right }, { steps: ['leftLeg'] }),
+          through(4, { ...sideStep, head: gaze.right }, { steps: ['rightLeg'] }),
+          at(5, createLeftLegPose(leg.tendu('side')), { hold: 1.5 }),
+        ]),
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Step right, bring the feet together, step right again, and point. Now go left.',
+          nl: 'Stap naar rechts, sluit aan, stap nog eens naar rechts, en strek. Nu naar links.',
+          ru: 'Шаг вправо, приставьте ногу, ещё шаг вправо, и носок в сторону. Теперь влево.',
+        },
+        'same',
+        {
+          en: 'These are the rhythm and the arms of the turn. The rest can wait.',
+          nl: 'Dit zijn het ritme en de armen van de draai. De rest komt later.',
+          ru: 'Это ритм и руки будущего поворота. Остальное подождёт.',
+        },
+      ],
     },
   },
   {
@@ -248,14 +356,40 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       view: 'front',
-      poster: 2.7,
-      keys: alternating(4, [
-        at(0, stand.fifth),
-        at(0.9, { ...createRightLegPose(leg.tendu('side')), ...fondu, head: gaze.right }),
-        through(1.6, { ...stand.sousSus, ...arms(arm.front) }),
-        at(2.6, { ...mirror(stand.sousSus), ...arms(arm.overhead) }, { turn: -360, hold: 0.3 }),
-        at(3.5, { ...mirror(plieRightFront), ...arms(arm.side) }, { slides: ['leftLeg'] }),
-      ]),
+      alternateView: 'back',
+      poster: 2.8,
+      keys: alternating(4, chainSteps(stand.fifth, [withCounts(mirrorStep(turnStep.soutenu), 3.5)]).keys),
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: {
+        counts: 12,
+        keys: alternating(6, chainSteps(stand.first, walkedSoutenu).keys),
+        maxPlie: 32,
+        poster: 1,
+      },
+      setup: {
+        en: 'First position, arms low. You will walk this turn on the spot.',
+        nl: 'Eerste positie, armen laag. Je loopt deze draai op de plaats.',
+        ru: 'Первая позиция, руки внизу. Поворачиваться будем шагами на месте.',
+      },
+      cues: [
+        {
+          en: 'Bend a little and slide the right foot out. Close, and walk round to the left in little steps. Open the arms. Then the other way.',
+          nl: 'Buig licht en schuif rechts opzij. Sluit en trippel linksom. Open je armen. Dan andersom.',
+          ru: 'Лёгкое плие, правая в сторону. Закройте и мелкими шагами повернитесь влево. Раскройте руки. Затем вправо.',
+        },
+        {
+          en: 'Pick up each foot, so that the knees never twist.',
+          nl: 'Til elke voet even op, dan wringen je knieën niet.',
+          ru: 'Каждый раз отрывайте стопу, чтобы колени не скручивались.',
+        },
+        {
+          en: 'Find the front with your eyes, and show the finish.',
+          nl: 'Zoek met je ogen de voorkant en laat het slot zien.',
+          ru: 'Найдите взглядом точку впереди и покажите финал.',
+        },
+      ],
     },
   },
 ];

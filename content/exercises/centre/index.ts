@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { ADAGIOS } from './adagios';
+import { ARABESQUES } from './arabesques';
 import { BALANCES } from './balances';
 import { DIRECTIONS } from './directions';
 import { FIRST_TURNS } from './firstTurns';
@@ -14,6 +15,7 @@ export const CENTRE: ExerciseEntry[] = [
   ...LINKING_STEPS,
   ...BALANCES,
   ...ADAGIOS,
+  ...ARABESQUES,
   ...FIRST_TURNS,
   ...TRAVELLING_TURNS,
   ...PIROUETTES,

@@ -1,26 +1,30 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import {
   alternating,
   arm,
   arms,
   at,
+  chainSteps,
   createLeftLegPose,
+  createReach,
   createRightLegPose,
   fondu,
-  leanForward,
-  leanRight,
   leg,
   legs,
+  linkingStep,
   mirror,
+  mirrorStep,
   releve,
   stand,
   through,
+  type Leg,
   type Pose,
+  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { narrowSecondOnDemiPointe } from './poses';
+import { handsOnHips, narrowSecondOnDemiPointe } from './poses';
 
-const inclinedBack = { ...arms(arm.frontCentred, arm.allongeBack), upperBack: { forward: 12 }, head: gaze.hands };
 const rightFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), plie: 38 };
 const leftFondu = mirror(rightFondu);
 const crossedOnDemiPointe: Pose = {
@@ -28,12 +32,38 @@ const crossedOnDemiPointe: Pose = {
   ...arms(arm.low),
   rise: 0.8,
 };
-const fourthPlie: Pose = {
-  ...legs(leg.standing(0, 0.25), leg.standing(0, -0.25)),
-  ...arms(arm.offered, arm.allongeBack),
-  plie: 38,
-};
 const piqueLeftRetire: Pose = { ...createLeftLegPose(leg.lowRetire()), ...releve, ...arms(arm.front) };
+
+const ballOfFootBehind: Leg = {
+  lift: 14,
+  toward: 75,
+  knee: 52,
+  turnout: 'ballet',
+  point: 0.4,
+  toes: -1,
+  floor: 'foot',
+};
+
+/** The same balancé, pushed off from a flat foot and with the back foot on its ball instead of at the ankle. */
+function withToesOnFloor(balance: Step): Step {
+  const lowerLeg = (original: Leg): Leg => {
+    if (original.toeAt) return ballOfFootBehind;
+    return original.isKneeFree ? { ...original, heel: 0 } : original;
+  };
+  const keys = balance.keys.map(({ pose, ...key }) => ({
+    ...key,
+    pose: { ...pose, ...legs(lowerLeg(pose.rightLeg), lowerLeg(pose.leftLeg)) },
+  }));
+  return { ...balance, keys };
+}
+
+/** Chains `balances` into a loop that flows through `reach`, the pose in which it starts and ends. */
+function createBalanceKeys(reach: Pose, balances: Step[]): Movement['keys'] {
+  return [through(0, reach), ...chainSteps(reach, balances).keys.slice(1, -1)];
+}
+
+const sideBalances = [linkingStep.balanceSide, mirrorStep(linkingStep.balanceSide)];
+const forwardAndBackBalances = [linkingStep.balanceForward, mirrorStep(linkingStep.balanceBack)];
 
 export const LINKING_STEPS: ExerciseEntry[] = [
   {
@@ -45,7 +75,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée, step by step', nl: 'Pas de bourrée, stap voor stap', ru: 'Па де бурре по шагам' },
     aliases: ['pas de bourrée dessous', 'back side front', 'па-де-бурре', 'па де буре'],
-    termIds: ['pas-de-bourree'],
+    termIds: ['pas-de-bourree', 'demi-pointe'],
     setup: {
       en: 'Stand on the left leg and point the right foot to the side.',
       nl: 'Sta op je linkerbeen en strek je rechtervoet opzij.',
@@ -69,9 +99,9 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Walk the three steps on flat feet.',
-      nl: 'Loop de drie stappen op de hele voet.',
-      ru: 'Делайте все три шага на всей стопе.',
+      en: 'Walk the three steps on flat feet, and bend only a little.',
+      nl: 'Loop de drie stappen op de hele voet en buig maar een beetje.',
+      ru: 'Делайте все три шага на всей стопе и приседайте совсем немного.',
     },
     music: { style: 'tango', bpm: 60 },
     movement: {
@@ -82,11 +112,25 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       alternateView: 'back',
       start: { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) },
       keys: alternating(4, [
-        at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.downRight }),
+        at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.right }),
         at(1, { ...mirror(crossedOnDemiPointe), ...arms(arm.lowSide) }),
         at(2, { ...narrowSecondOnDemiPointe, ...legs(leg.standing(0.13)), rise: 0.8 }, { steps: ['leftLeg'] }),
         at(3, { ...stand.third, ...fondu }, { steps: ['rightLeg'] }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 30, maxRise: 0 },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Tall, tall, and a soft knee. Every step is on the whole foot.',
+          nl: 'Lang, lang, en een zachte knie. Elke stap is op de hele voet.',
+          ru: 'Два шага на прямых ногах, третий мягкий. Все на полной стопе.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -98,7 +142,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Balancé: the waltz step', nl: 'Balancé: de walspas', ru: 'Балансе из стороны в сторону' },
     aliases: ['balancé de côté', 'pas de valse', 'па балансе', 'балянсе'],
-    termIds: ['balance', 'pointed-foot', 'arms-side'],
+    termIds: ['balance', 'arms-side'],
     setup: {
       en: 'Arms wide, weight on the left leg, right foot pointed to the side.',
       nl: 'Armen wijd, gewicht op links, je rechtervoet gestrekt opzij.',
@@ -122,23 +166,45 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Step to the side and just tap the other foot behind.',
-      nl: 'Stap opzij en tik met je andere voet alleen achter aan.',
-      ru: 'Шагните в сторону и просто коснитесь пола другой ногой сзади.',
+      en: 'Take small steps with a slight bend, and keep the toes on the floor.',
+      nl: 'Neem kleine stappen, buig licht en houd je tenen aan de vloer.',
+      ru: 'Шагайте нешироко, приседайте слегка и не отрывайте носки от пола.',
     },
     music: { style: 'waltz', bpm: 90 },
     movement: {
       counts: 2,
       repeats: 10,
       view: 'front',
-      poster: 0.67,
+      alternateView: 'back',
+      poster: 0.7,
       start: createRightLegPose(leg.tendu('side')),
-      keys: alternating(1, [
-        through(0, { ...stand.second, ...arms(arm.side), plie: 38, weightOnRight: 0.65 }),
-        at(0.36, { ...crossedOnDemiPointe, ...leanRight }, { steps: ['leftLeg'] }),
-        at(0.64, { ...rightFondu, ...leanRight }),
-        through(0.85, { ...rightFondu, leftLeg: leg.extended('side', 32), leftArm: arm.offered }),
-      ]),
+      keys: createBalanceKeys(createReach('side'), sideBalances),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: createBalanceKeys(createReach('side'), sideBalances.map(withToesOnFloor)),
+        start: createRightLegPose(leg.tendu('side')),
+        maxPlie: 30,
+        maxRise: 0.48,
+        maxLegHeight: 'floor',
+        stanceScale: 0.75,
+        closeIn: 'third',
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'A small step right, behind, right. And left, behind, left. Soft, tall, soft.',
+          nl: 'Een stapje rechts, achter, rechts. En links, achter, links. Zacht, lang, zacht.',
+          ru: 'Шажок вправо, левая сзади, на месте. Шажок влево, правая сзади, на месте.',
+        },
+        {
+          en: 'The back foot just presses the floor, and the knees hardly bend.',
+          nl: 'Je achterste voet duwt alleen even af, en je knieën buigen nauwelijks.',
+          ru: 'Нога сзади лишь слегка нажимает на пол, колени едва сгибаются.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -150,7 +216,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pas de bourrée piqué', nl: 'Pas de bourrée piqué', ru: 'Па де бурре с переменой ног' },
     aliases: ['picked-up pas de bourrée', 'па-де-бурре', 'па де бурре пике'],
-    termIds: ['pas-de-bourree', 'pique'],
+    termIds: ['pas-de-bourree', 'pique', 'cou-de-pied', 'demi-pointe'],
     setup: {
       en: 'Stand on the left leg, with the right foot behind the ankle.',
       nl: 'Sta op links, je rechtervoet achter je enkel.',
@@ -174,15 +240,16 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift each foot only to the ankle, on a low rise.',
-      nl: 'Til je voet maar tot je enkel en blijf op een lage halve teen.',
-      ru: 'Поднимайте носок до щиколотки, на низких полупальцах.',
+      en: 'Hold a chair, and lift each foot only to the ankle on a low rise.',
+      nl: 'Houd een stoel vast, blijf op een lage halve teen en til je voet maar tot je enkel.',
+      ru: 'Держитесь за стул и поднимайте носок до щиколотки, на низких полупальцах.',
     },
     music: { style: 'polka', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'back',
       poster: 1,
       start: { ...leftFondu, plie: 0, ...arms(arm.lowSide) },
       keys: alternating(4, [
@@ -194,6 +261,24 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         through(2.55, { ...stand.sousSus, rise: 0.7, ...arms(arm.offered) }),
         at(3.05, { ...rightFondu, ...arms(arm.lowSide), head: gaze.right }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'bothHands', maxPlie: 32, maxRise: 0.4, maxRetire: 0.06, view: 'back', alternateView: 'feet' },
+      setup: {
+        en: 'Both hands on a chair or wall. Stand on the left leg, right foot behind the ankle.',
+        nl: 'Beide handen op een stoel of tegen de muur. Sta op links, rechtervoet achter je enkel.',
+        ru: 'Обе руки на стуле или стене. Опора на левой ноге, правая сзади у щиколотки.',
+      },
+      cues: [
+        {
+          en: 'A low rise on the right, on the left, and soften onto the right. Each foot comes to the ankle. And back.',
+          nl: 'Hiel net los: op rechts, op links, en zak op rechts. Elke voet komt tot je enkel. En terug.',
+          ru: 'На правую, на левую, пятки невысоко, и мягко на правую. Свободный носок у щиколотки. И обратно.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -234,27 +319,52 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Take short steps with your hands on your hips.',
-      nl: 'Neem kleine stappen, met je handen in je zij.',
-      ru: 'Шагайте коротко, держа руки на поясе.',
+      en: 'Take short steps with a slight bend and your hands on your hips.',
+      nl: 'Neem kleine stappen en buig licht, met je handen in je zij.',
+      ru: 'Шагайте коротко и приседайте слегка, держа руки на поясе.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 38, pitch: 10 },
-      poster: 0.64,
+      view: { yaw: 33 },
+      alternateView: { yaw: 150 },
+      poster: 0.7,
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
-      keys: [
-        through(0, { ...fourthPlie, weightOnRight: 0.65 }),
-        at(0.36, { ...crossedOnDemiPointe, ...leanForward }, { steps: ['leftLeg'] }),
-        at(0.64, { ...rightFondu, ...leanForward }),
-        through(0.85, { ...rightFondu, ...leanForward, leftLeg: leg.extended('back', 30) }),
-        through(1, { ...fourthPlie, weightOnRight: 0.35 }),
-        at(1.36, { ...crossedOnDemiPointe, ...inclinedBack }, { steps: ['rightLeg'] }),
-        at(1.64, { ...leftFondu, ...inclinedBack, rightLeg: leg.couDePied('front') }),
-        through(1.85, { ...leftFondu, ...inclinedBack, rightLeg: leg.extended('front', 36) }),
+      keys: createBalanceKeys(createReach('front'), forwardAndBackBalances),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: createBalanceKeys(createReach('front'), forwardAndBackBalances.map(withToesOnFloor)),
+        start: createRightLegPose(leg.tendu('front')),
+        maxPlie: 30,
+        maxRise: 0.48,
+        maxLegHeight: 'floor',
+        stanceScale: 0.75,
+        closeIn: 'third',
+        everyPose: handsOnHips,
+        view: 'side',
+      },
+      setup: {
+        en: 'Hands on your hips, and the right foot pointed in front.',
+        nl: 'Handen in je zij, je rechtervoet in tendu voor.',
+        ru: 'Руки на поясе, правая нога впереди на носке.',
+      },
+      cues: [
+        'same',
+        {
+          en: 'Keep the first step short, and the heels close to the floor.',
+          nl: 'Houd de eerste stap kort en je hielen dicht bij de vloer.',
+          ru: 'Первый шаг короткий, пятки остаются у самого пола.',
+        },
+        {
+          en: 'Now the left foot goes forward, and the right steps back.',
+          nl: 'Nu gaat links naar voren en stapt rechts terug.',
+          ru: 'Теперь вперёд идёт левая, а назад правая.',
+        },
+        'same',
       ],
     },
   },

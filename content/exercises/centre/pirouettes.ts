@@ -1,24 +1,54 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Simplification } from '../../movement/simplification';
 import {
   arm,
   arms,
   at,
+  chainSteps,
   createLeftLegPose,
   createRightLegPose,
-  demiPlie,
-  fourthPreparation,
+  fifthRightBehind,
   leg,
+  link,
   lungePreparation,
   mirror,
   plieRightFront,
   retireOnDemiPointe,
   stand,
+  step,
   through,
+  turnStep,
   type Pose,
 } from '../../poses';
 
 const fifthPreparation: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
-const fifthArmsFront: Pose = { ...stand.fifth, ...arms(arm.front) };
+const fifthArmsFront: Pose = { ...fifthRightBehind, ...arms(arm.front) };
+const tenduSide = createRightLegPose(leg.tendu('side'));
+
+/** A long fourth with the back knee straight, which cannot be mistaken for a closed position. */
+const longFourth: Pose = { ...mirror(lungePreparation), ...arms(arm.front, arm.side) };
+const halfTurn = turnStep.pirouetteFromFourth(180);
+const tenduBack: Pose = { ...tenduSide, rightLeg: leg.tendu('back'), head: {} };
+const halfTurnFromLunge = [
+  { ...halfTurn, keys: halfTurn.keys.with(0, at(0.75, longFourth, { hold: 0.25 })) },
+  link(1.5, [at(1.5, fifthArmsFront)]),
+];
+const halfPirouette = [step('tendu', 2.5, [at(1.25, tenduSide), at(2.5, tenduBack)]), ...halfTurnFromLunge];
+const pirouetteFromFifth = [
+  link(1),
+  turnStep.pirouetteFromFifth(),
+  step('tendu', 3, [at(1.25, tenduSide), at(2.5, fifthPreparation)]),
+];
+
+/** The preparation and relevé of a pirouette, as a low balance at the chair. */
+const supportedBalance: Simplification = {
+  barre: 'oneHand',
+  turnScale: 0,
+  maxPlie: 32,
+  maxRise: 0.45,
+  maxRetire: 0.4,
+  closeIn: 'third',
+};
 
 export const PIROUETTES: ExerciseEntry[] = [
   {
@@ -34,17 +64,26 @@ export const PIROUETTES: ExerciseEntry[] = [
       ru: 'Полупируэты из четвёртой позиции',
     },
     aliases: ['demi-pirouette en dehors', 'préparation', 'half turn', 'препарасьон', 'подготовка к пируэту'],
-    termIds: ['pirouette', 'spotting', 'retire', 'fourth-position', 'fifth-position', 'arms-front', 'preparation'],
+    termIds: [
+      'pirouette',
+      'spotting',
+      'retire',
+      'tendu',
+      'en-dehors',
+      'fourth-position',
+      'fifth-position',
+      'preparation',
+    ],
     setup: {
-      en: 'Right foot in front in fifth, both arms rounded before you.',
-      nl: 'Vijfde positie, rechts voor, beide armen rond voor je.',
-      ru: 'Пятая позиция, правая впереди, обе руки перед собой.',
+      en: 'Right foot behind in fifth, both arms rounded before you.',
+      nl: 'Vijfde positie, rechts achter, beide armen rond voor je.',
+      ru: 'Пятая позиция, правая сзади, обе руки перед собой.',
     },
     cues: [
       {
-        en: 'Right foot side, then behind, and bend. Up, and half a turn right. Close in front. Once more to face the front.',
-        nl: 'Tendu rechts, zet achter neer, plié. Omhoog, een halve draai rechtsom. Sluit voor. Nog eens en je bent terug.',
-        ru: 'Правая в сторону, назад в четвёртую, плие. Вверх, полповорота вправо. Закройте вперёд. И ещё раз.',
+        en: 'Right foot side, then back into a lunge. Up, and half a turn right. Close behind. Once more to face the front.',
+        nl: 'Tendu rechts, naar achteren in een uitval. Omhoog, een halve draai rechtsom. Sluit achter. Nog eens en je bent terug.',
+        ru: 'Правая в сторону и назад, в широкую четвёртую. Вверх, полповорота вправо. Закройте назад. И ещё раз.',
       },
       {
         en: 'Finish the turn up there before the heel comes down.',
@@ -63,30 +102,57 @@ export const PIROUETTES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Turn a quarter at a time, with the foot at the ankle.',
-      nl: 'Draai steeds een kwart, met je voet bij je enkel.',
-      ru: 'Поворачивайтесь на четверть, держа носок у щиколотки.',
+      en: 'Hold a chair, and balance on a low rise instead of turning.',
+      nl: 'Houd een stoel vast en balanceer op een lage halve teen in plaats van te draaien.',
+      ru: 'Держитесь за стул и вместо поворота стойте на низких полупальцах.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -20, pitch: 5 },
-      poster: 3,
-      keys: [
-        at(0, fifthArmsFront),
-        at(1.25, createRightLegPose(leg.tendu('side'))),
-        at(3, fourthPreparation, { hold: 0.5 }),
-        through(4, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
-        at(5, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
-        at(6.5, { ...plieRightFront, ...arms(arm.offered) }),
-        at(8, fifthArmsFront),
-        at(9.25, createRightLegPose(leg.tendu('side'))),
-        at(11, fourthPreparation, { hold: 0.5 }),
-        through(12, { ...retireOnDemiPointe, rightLeg: leg.lowRetire() }, { turn: 40 }),
-        at(13, retireOnDemiPointe, { turn: 140, hold: 0.5 }),
-        at(14.5, { ...plieRightFront, ...arms(arm.offered) }),
+      view: { yaw: -35 },
+      alternateView: { yaw: -145 },
+      poster: 3.5,
+      keys: chainSteps(fifthArmsFront, [...halfPirouette, ...halfPirouette]).keys,
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        ...chainSteps(fifthArmsFront, [
+          step('tendu', 2.5, [at(2, { ...tenduBack, rightArm: arm.front })]),
+          ...halfTurnFromLunge,
+        ]),
+        ...supportedBalance,
+        view: 'otherSide',
+        alternateView: 'front',
+      },
+      setup: {
+        en: 'Right foot behind in third, left hand on a chair or wall.',
+        nl: 'Derde positie, rechts achter, linkerhand op een stoel of aan de muur.',
+        ru: 'Третья позиция, правая сзади. Левая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Slide the right foot back and soften the front knee. Rise halfway with the toes at the shin. Close behind.',
+          nl: 'Schuif rechts naar achteren en buig je voorste knie licht. Kom half omhoog, tenen tegen je scheen. Sluit achter.',
+          ru: 'Правая скользит назад, переднее колено мягкое. Приподнимитесь, носок у голени. Закройте назад.',
+        },
+        {
+          en: 'Be quite still up there before the heel comes down.',
+          nl: 'Sta boven even helemaal stil voor je hiel neerkomt.',
+          ru: 'Замрите наверху и лишь потом опускайте пятку.',
+        },
+        {
+          en: 'Now the left foot. In fourth, keep your weight over the front leg.',
+          nl: 'Nu je linkervoet. Houd in de vierde je gewicht op je voorste been.',
+          ru: 'Теперь с левой ноги. В четвёртой вес ближе к передней ноге.',
+        },
+        {
+          en: 'A pirouette is this balance with a turn added.',
+          nl: 'Een pirouette is deze balans met een draai erbij.',
+          ru: 'Пируэт и есть это равновесие, только с поворотом.',
+        },
       ],
     },
   },
@@ -103,7 +169,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       ru: 'Пируэт ан деор из пятой позиции',
     },
     aliases: ['pirouette', 'turn', 'пируэт', 'тур'],
-    termIds: ['pirouette', 'spotting', 'retire', 'en-dehors', 'fifth-position', 'preparation'],
+    termIds: ['pirouette', 'spotting', 'retire', 'tendu', 'en-dehors', 'fifth-position', 'preparation'],
     setup: {
       en: 'Right foot in front, right arm rounded, left arm wide.',
       nl: 'Rechtervoet voor, rechterarm rond, linkerarm opzij.',
@@ -111,9 +177,9 @@ export const PIROUETTES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Bend, spring up with the toes at the knee, and turn to the right. Close in front.',
-        nl: 'Buig, veer op met je tenen bij je knie en draai rechtsom. Sluit voor.',
-        ru: 'Плие, подъём с носком у колена и поворот вправо. Закройте ногу вперёд.',
+        en: 'Bend, spring up with the toes at the knee, and turn right. Close behind. Tendu, and close in front.',
+        nl: 'Buig, veer op met je tenen bij je knie en draai rechtsom. Sluit achter. Tendu, en sluit voor.',
+        ru: 'Плие, подъём с носком у колена и поворот вправо. Закройте назад. Тандю, и закройте вперёд.',
       },
       {
         en: 'Your eyes leave last and come back first.',
@@ -132,9 +198,9 @@ export const PIROUETTES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rise and balance without turning.',
-      nl: 'Kom omhoog en balanceer zonder te draaien.',
-      ru: 'Поднимайтесь и держите равновесие без поворота.',
+      en: 'Hold a chair, and rise halfway from third without turning.',
+      nl: 'Houd een stoel vast en kom vanuit de derde half omhoog, zonder te draaien.',
+      ru: 'Держитесь за стул и невысоко поднимайтесь из третьей позиции, без поворота.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
@@ -142,14 +208,39 @@ export const PIROUETTES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 3.75,
-      keys: [
-        at(0, fifthPreparation, { hold: 1 }),
-        at(2, { ...fifthPreparation, ...demiPlie }),
-        through(2.5, { ...retireOnDemiPointe, rightLeg: leg.lowRetire(), head: { turn: -22 } }, { turn: 40 }),
-        at(3.75, retireOnDemiPointe, { turn: 320, hold: 0.25 }),
-        at(5, { ...stand.fifth, ...demiPlie, ...arms(arm.offered) }),
-        at(6, { ...stand.fifth, ...arms(arm.side) }, { hold: 1 }),
+      keys: chainSteps(fifthPreparation, pirouetteFromFifth).keys,
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { ...supportedBalance, alternateView: 'otherSide' },
+      setup: {
+        en: 'Third, right foot in front. Left hand on a chair or wall, right arm rounded.',
+        nl: 'Derde, rechts voor. Linkerhand aan een stoel of muur, rechterarm rond.',
+        ru: 'Третья, правая впереди. Левая рука на стуле или стене, правая перед собой.',
+      },
+      cues: [
+        {
+          en: 'Bend a little, and rise halfway with the right toes at the shin. Close behind. Tendu, and close in front.',
+          nl: 'Buig licht en kom half omhoog, rechtertenen tegen je scheen. Sluit achter. Tendu, en sluit voor.',
+          ru: 'Лёгкое плие, приподнимитесь, правый носок у голени. Закройте назад. Тандю, и закройте вперёд.',
+        },
+        {
+          en: 'Fix your eyes on one spot straight ahead.',
+          nl: 'Houd je ogen op één punt recht voor je.',
+          ru: 'Держите взглядом одну точку прямо перед собой.',
+        },
+        {
+          en: 'Now the left toes lift. Push from both feet at once.',
+          nl: 'Nu gaan je linkertenen omhoog. Zet met twee voeten tegelijk af.',
+          ru: 'Теперь поднимается левый носок. Толкайтесь сразу двумя ногами.',
+        },
+        {
+          en: 'Straight up and still: the heart of every pirouette.',
+          nl: 'Recht omhoog en stil: de kern van elke pirouette.',
+          ru: 'Строго вверх и замереть: в этом суть пируэта.',
+        },
       ],
     },
   },
@@ -162,16 +253,7 @@ export const PIROUETTES: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Pirouette en dedans', nl: 'Pirouette en dedans', ru: 'Пируэт ан дедан' },
     aliases: ['inside pirouette', 'inward turn', 'tour en dedans', 'тур ан дедан'],
-    termIds: [
-      'pirouette',
-      'spotting',
-      'retire',
-      'pointed-foot',
-      'en-dedans',
-      'arms-side',
-      'arms-overhead',
-      'preparation',
-    ],
+    termIds: ['pirouette', 'spotting', 'retire', 'en-dedans', 'fourth-position', 'arms-overhead', 'preparation'],
     setup: {
       en: 'Stand on the right leg, left foot pointed to the side, arms wide.',
       nl: 'Sta op rechts, je linkervoet in tendu opzij, armen wijd.',
@@ -200,9 +282,9 @@ export const PIROUETTES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the arms in front and turn halfway.',
-      nl: 'Houd je armen voor je en draai een halve slag.',
-      ru: 'Держите руки перед собой и делайте полповорота.',
+      en: 'Hold a chair, and step from a short lunge into a low balance, with no turn.',
+      nl: 'Houd een stoel vast en kom uit een korte uitval in een lage balans, zonder draai.',
+      ru: 'Держитесь за стул и из короткого выпада вставайте на низкие полупальцы, без поворота.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -210,10 +292,11 @@ export const PIROUETTES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'front',
+      alternateView: 'back',
       poster: 2.25,
       keys: [
         at(0, createLeftLegPose(leg.tendu('side'))),
-        at(0.9, { ...lungePreparation, facing: -48, head: { turn: 45 } }, { hold: 0.35 }),
+        at(0.9, { ...lungePreparation, facing: -36, head: { turn: 34 } }, { hold: 0.35 }),
         through(
           1.55,
           { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },
@@ -222,6 +305,43 @@ export const PIROUETTES: ExerciseEntry[] = [
         at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
         at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
         at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        ...supportedBalance,
+        stanceScale: 0.85,
+        everyPose: { facing: 0, head: {} },
+        view: { yaw: -15 },
+        alternateView: 'side',
+      },
+      setup: {
+        en: 'Right hand on a chair or wall. Stand on the right leg, left foot pointed to the side.',
+        nl: 'Rechterhand op een stoel of aan de muur. Sta op rechts, je linkervoet in tendu opzij.',
+        ru: 'Правая рука на стуле или стене. Опора на правой ноге, левая в стороне на носке.',
+      },
+      cues: [
+        {
+          en: 'Left foot back, front knee soft. Rise halfway, toes at the shin, arm overhead. Close in front.',
+          nl: 'Links naar achteren, voorste knie zacht. Kom half op, tenen aan je scheen, arm hoog. Sluit voor.',
+          ru: 'Левая назад, переднее колено мягкое. Приподнимитесь, носок у голени, рука наверх. Закройте вперёд.',
+        },
+        {
+          en: 'Bring all your weight onto the front foot as you go up.',
+          nl: 'Neem bij het omhoogkomen al je gewicht mee naar je voorste voet.',
+          ru: 'Поднимаясь, перенесите весь вес на переднюю ногу.',
+        },
+        {
+          en: 'Right foot back now. Keep the ribs closed under the arm.',
+          nl: 'Nu rechts naar achteren. Houd je ribben laag onder je arm.',
+          ru: 'Теперь назад идёт правая. Рука наверху, а рёбра собраны.',
+        },
+        {
+          en: 'Close calmly, and finish like a soloist.',
+          nl: 'Sluit rustig en eindig als een solist.',
+          ru: 'Спокойно закройте ногу и закончите как на сцене.',
+        },
       ],
     },
   },

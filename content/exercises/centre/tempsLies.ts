@@ -16,7 +16,7 @@ import {
   type Pose,
 } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
-import { fifthCroise } from './poses';
+import { fifthCroise, handsOnHips } from './poses';
 
 const walkingArms = arms(arm.lowSide);
 const walkingStride: Pose = { ...legs(leg.standing(0.01, 0.19), leg.standing(0.01, -0.19)), ...walkingArms, plie: 14 };
@@ -49,7 +49,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Temps lié from side to side', nl: 'Temps lié heen en weer', ru: 'Тан лие из стороны в сторону' },
     aliases: ['temps lié de côté', 'weight transfer', 'gewicht verplaatsen', 'тан лие', 'танлие'],
-    termIds: ['temps-lie', 'pointed-foot', 'arms-low'],
+    termIds: ['temps-lie', 'tendu', 'demi-plie', 'first-position', 'second-position'],
     setup: {
       en: 'Heels together and arms low, with a step of room to your right.',
       nl: 'Hielen tegen elkaar, armen laag. Houd rechts een stap ruimte.',
@@ -82,6 +82,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       view: 'front',
+      alternateView: 'back',
       poster: 3,
       keys: alternating(4, [
         at(0, stand.first),
@@ -89,6 +90,24 @@ export const TEMPS_LIES: ExerciseEntry[] = [
         through(2, { ...secondPlie, ...arms(arm.offered) }),
         at(3, { ...createLeftLegPose(leg.tendu('side')), head: gaze.right }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 30, stanceScale: 0.75 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Point the right foot out. A small step and a soft bend, stretch onto the right, and close. Now to the left.',
+          nl: 'Strek rechts opzij. Een kleine stap, buig licht, strek op rechts en sluit. En nu naar links.',
+          ru: 'Правая в сторону на носок. Небольшой шаг, лёгкое плие, перейдите на правую и закройте. Теперь влево.',
+        },
+        'same',
+        {
+          en: 'Even a shallow curve joins the two sides. Very good.',
+          nl: 'Ook een ondiepe boog verbindt de twee kanten. Heel goed.',
+          ru: 'Даже неглубокая дуга связывает движение. Очень хорошо.',
+        },
+      ],
     },
   },
   {
@@ -101,7 +120,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Ballet walks', nl: 'Lopen als een danser', ru: 'Танцевальный шаг' },
     aliases: ['pas marché', 'classical walk', 'balletloop', 'па марше', 'шаг с носка'],
-    termIds: ['ballet-walk'],
+    termIds: ['ballet-walk', 'pointed-foot'],
     setup: {
       en: 'Heels together, arms a little open. You need two steps of room ahead.',
       nl: 'Hielen tegen elkaar, armen iets open. Houd twee stappen ruimte voor je.',
@@ -139,7 +158,8 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 52, pitch: 5 },
+      view: { yaw: 62 },
+      alternateView: { yaw: 145 },
       poster: 4,
       keys: [
         at(0, { ...stand.first, ...walkingArms }),
@@ -171,7 +191,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Temps lié in croisé', nl: 'Temps lié in croisé', ru: 'Тан лие вперёд и назад' },
     aliases: ['temps lié en avant', 'temps lié en arrière', 'temps lié par terre', 'танлие'],
-    termIds: ['temps-lie', 'croise', 'demi-plie', 'fifth-position'],
+    termIds: ['temps-lie', 'croise', 'demi-plie', 'tendu', 'fourth-position', 'fifth-position'],
     setup: {
       en: 'Fifth position facing the left corner, right foot in front.',
       nl: 'Vijfde positie naar de linkerhoek, rechtervoet voor.',
@@ -200,16 +220,17 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Work from third with the arms held low and open.',
-      nl: 'Werk vanuit de derde en houd je armen laag opzij.',
-      ru: 'Выполняйте из третьей позиции, руки невысоко в стороны.',
+      en: 'Work from third with a shallow plié and your hands on your hips.',
+      nl: 'Werk vanuit de derde, met een ondiepe plié en je handen in je zij.',
+      ru: 'Выполняйте из третьей позиции, с неглубоким плие, держа руки на поясе.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: { yaw: 8 },
+      alternateView: { yaw: -45 },
       poster: 2.5,
       start: fifthCroise,
       keys: [
@@ -223,6 +244,33 @@ export const TEMPS_LIES: ExerciseEntry[] = [
         through(5.5, croiseFourthPlie),
         at(6.3, { ...croiseTenduFront, leftArm: arm.overhead, upperBack: { forward: -8 } }, { hold: 0.5 }),
         through(7.4, { ...fifthCroise, ...arms(arm.side) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 32, closeIn: 'third', everyPose: handsOnHips, view: { yaw: -45 }, alternateView: 'front' },
+      setup: {
+        en: 'Third position facing the left corner, right foot in front, hands on your hips.',
+        nl: 'Derde positie naar de linkerhoek, rechtervoet voor, handen in je zij.',
+        ru: 'Третья позиция, корпус в левый угол. Правая нога впереди, руки на поясе.',
+      },
+      cues: [
+        {
+          en: 'A small plié. Slide the right foot forward and stand up on it. Close. Slide the left back, move onto it, and close.',
+          nl: 'Kleine plié. Schuif rechts naar voren en kom erop staan. Sluit. Schuif links naar achteren, ga mee en sluit.',
+          ru: 'Маленькое плие. Правая скользит вперёд, перейдите на неё. Закройте. Левая назад, переход, и закройте.',
+        },
+        {
+          en: 'The knees stay soft while your weight crosses over.',
+          nl: 'Je knieën blijven zacht terwijl je gewicht overgaat.',
+          ru: 'Пока вы переносите вес, колени остаются мягкими.',
+        },
+        {
+          en: 'Forward on the left now. Each knee follows its toes.',
+          nl: 'Nu naar voren op links. Elke knie volgt je tenen.',
+          ru: 'Теперь вперёд на левую. Колени смотрят туда же, куда носки.',
+        },
+        'same',
       ],
     },
   },
@@ -264,15 +312,16 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Face the front with your hands on your hips, and bend less.',
-      nl: 'Blijf recht naar voren, handen in je zij, en buig minder diep.',
-      ru: 'Выполняйте анфас, руки на поясе, плие неглубокое.',
+      en: 'Work from third with your hands on your hips, and bend less.',
+      nl: 'Werk vanuit de derde, handen in je zij, en buig minder diep.',
+      ru: 'Выполняйте из третьей позиции, руки на поясе, плие неглубокое.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 16,
       repeats: 2,
       view: 'front',
+      alternateView: 'back',
       poster: 1.2,
       keys: [
         ...alternating(4, [
@@ -293,6 +342,25 @@ export const TEMPS_LIES: ExerciseEntry[] = [
           through(10.65, mirror(croiseFourthPlie), { steps: ['rightLeg'], slides: ['rightLeg'] }),
           at(11.2, { ...mirror(croiseTenduFront), ...arms(arm.lowSide) }),
         ]),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 30, closeIn: 'third', everyPose: handsOnHips },
+      setup: {
+        en: 'Face the left corner in third, right foot in front, hands on your hips.',
+        nl: 'Sta in de derde naar de linkerhoek, rechts voor, handen in je zij.',
+        ru: 'Третья позиция, корпус в левый угол. Правая впереди, руки на поясе.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'Forward again. A slight bend is all that this step needs.',
+          nl: 'Weer vooruit. Een lichte buiging is voor deze pas genoeg.',
+          ru: 'Снова вперёд. Для этого шага хватит совсем лёгкого плие.',
+        },
+        'same',
       ],
     },
   },

@@ -1,46 +1,41 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import {
   alternating,
   arm,
   arms,
   at,
-  createLeftLegPose,
+  chainSteps,
+  createReach,
   createRightLegPose,
   fondu,
   leg,
   legs,
-  releve,
-  stand,
+  link,
   through,
+  turnStep,
+  withCounts,
+  withPose,
   type Pose,
+  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 
 const tenduPreparation: Pose = { ...createRightLegPose(leg.tendu('side')), rightArm: arm.front, head: gaze.right };
-const chaineFacingFront: Pose = {
-  ...legs({ ...leg.standing(0), turnout: 40 }),
-  ...releve,
-  ...arms(arm.front),
-  head: { turn: 50 },
-};
-const chaineFirstStep: Pose = {
-  ...chaineFacingFront,
-  ...legs({ ...leg.standing(0.13), turnout: 40 }),
-  ...arms(arm.side),
-  weightOnRight: 0.7,
-};
-const chaineFacingBack: Pose = { ...chaineFacingFront, head: { turn: -50 } };
-const secondPlie: Pose = { ...legs(leg.standing(0.15)), plie: 30, ...arms(arm.side) };
-const piquePreparation: Pose = { ...tenduPreparation, ...fondu, rightLeg: leg.extended(62, 46) };
-const piqueStep: Pose = {
-  ...legs({ ...leg.standing(0.2, 0.04), knee: 0, heel: 52 }, { ...leg.standing(0.2, -0.04), knee: 25, heel: 30 }),
-  ...arms(arm.side),
-  weightOnRight: 0.65,
-  head: gaze.right,
-};
-const piqueRetire: Pose = { ...createLeftLegPose(leg.retire('back')), ...releve, ...arms(arm.front) };
-const piqueRetireSpotting: Pose = { ...piqueRetire, head: { turn: 34 } };
-const coupe: Pose = { ...stand.sousSus, rise: 0.6, plie: 15, ...arms(arm.front), head: gaze.right };
+
+/** A fondu and `turns`, which travel right and last 6 counts in all, and then the same back to the left. */
+function createCrossingKeys(turns: Step[]): Movement['keys'] {
+  const preparation = link(1, [at(1, { ...tenduPreparation, ...fondu, rightLeg: createReach('side').rightLeg })]);
+  return alternating(8, chainSteps(tenduPreparation, [preparation, ...turns]).keys);
+}
+
+const piqueTurn = withCounts(turnStep.piqueTurn, 2.5);
+/** Diagonally forward, which recovers the ground that the two coupés lose. */
+const stepOut = link(1, [
+  through(1, { ...legs(leg.standing(0.17, 0.08), leg.standing(0.17, -0.08)), ...fondu, ...arms(arm.side) }),
+]);
+/** Aimed slightly forward, since narrowing the turnout for the turns moves her back. */
+const doubleChaines = withPose(turnStep.chaines(2), { facing: -1.5 });
 
 export const TRAVELLING_TURNS: ExerciseEntry[] = [
   {
@@ -52,7 +47,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Slow chaînés', nl: 'Langzame chaînés', ru: 'Шене в медленном темпе' },
     aliases: ['tours chaînés déboulés', 'chaines', 'petits tours', 'шэнэ', 'туры шене'],
-    termIds: ['chaines', 'spotting'],
+    termIds: ['chaines', 'spotting', 'demi-pointe'],
     setup: {
       en: 'Clear two metres to your right. Point the right foot there, and look that way.',
       nl: 'Maak rechts twee meter vrij. Wijs er met je rechtervoet heen en kijk die kant op.',
@@ -76,27 +71,38 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Do two half turns each way, with low heels.',
-      nl: 'Doe twee halve draaien per kant, met je hielen laag.',
-      ru: 'Делайте по два полуповорота на низких полупальцах.',
+      en: 'Do two slow half turns each way, with low heels.',
+      nl: 'Doe twee langzame halve draaien per kant, met je hielen laag.',
+      ru: 'Делайте по два медленных полуповорота на низких полупальцах.',
     },
     music: { style: 'polka', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
-      poster: 3,
-      start: tenduPreparation,
-      keys: alternating(8, [
-        at(0, { ...tenduPreparation, plie: 30 }),
-        through(1, chaineFirstStep),
-        through(2, chaineFacingBack, { turn: 180, steps: ['leftLeg'], slides: ['leftLeg'] }),
-        through(3, chaineFacingFront, { turn: 180, steps: ['rightLeg'], slides: ['rightLeg'] }),
-        through(4, chaineFacingBack, { turn: 180, steps: ['leftLeg'], slides: ['leftLeg'] }),
-        through(5, chaineFacingFront, { turn: 180, steps: ['rightLeg'], slides: ['rightLeg'] }),
-        through(6, secondPlie, { steps: ['rightLeg'] }),
-        at(7, createLeftLegPose(leg.tendu('side'))),
-      ]),
+      alternateView: 'back',
+      poster: 4,
+      keys: createCrossingKeys([doubleChaines]),
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: {
+        keys: createCrossingKeys([withCounts(turnStep.chaines(1), 6)]),
+        maxPlie: 30,
+        maxRise: 0.35,
+        maxLegHeight: 'floor',
+        poster: 5.5,
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Step out with low heels, and turn right: half, and half. Step and settle. Then come back to the left.',
+          nl: 'Stap uit met lage hielen en draai rechtsom: half, en half. Stap en kom tot rust. Dan terug naar links.',
+          ru: 'Шаг на низкие полупальцы, и вправо: полкруга, ещё полкруга. Шаг, остановка. Затем обратно влево.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -108,7 +114,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     cautions: ['balance', 'knees'],
     title: { en: 'Piqué turns', nl: 'Tours piqués', ru: 'Туры пике' },
     aliases: ['tours piqués en dedans', 'posé turns', 'тур пике', 'пике ан дедан'],
-    termIds: ['pique-turn', 'spotting'],
+    termIds: ['pique-turn', 'spotting', 'retire', 'demi-pointe'],
     setup: {
       en: 'Point the right foot side, right arm rounded. You need two metres that way.',
       nl: 'Rechtervoet in tendu, rechterarm rond. Je hebt opzij twee meter nodig.',
@@ -132,31 +138,40 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Step up into the position sideways, without the turn.',
-      nl: 'Prik zijwaarts in de houding, zonder te draaien.',
-      ru: 'Делайте пике в сторону без поворота.',
+      en: 'Step sideways onto a low rise with the foot at the ankle, and leave out the turn.',
+      nl: 'Stap opzij op een lage halve teen, je voet bij je enkel, en laat de draai weg.',
+      ru: 'Шагайте в сторону на низкие полупальцы, носок у щиколотки, без поворота.',
     },
     music: { style: 'polka', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
-      poster: 2.4,
-      keys: alternating(8, [
-        at(0, tenduPreparation),
-        at(0.8, piquePreparation),
-        through(1.2, piqueStep),
-        through(1.55, piqueRetire, { turn: 70 }),
-        through(2.4, piqueRetireSpotting, { turn: 290 }),
-        through(2.85, coupe),
-        at(3.3, piquePreparation),
-        through(3.7, piqueStep),
-        through(4.05, piqueRetire, { turn: 70 }),
-        through(4.9, piqueRetireSpotting, { turn: 290 }),
-        through(5.35, coupe),
-        through(6.1, secondPlie, { steps: ['rightLeg'] }),
-        at(7, createLeftLegPose(leg.tendu('side'))),
-      ]),
+      alternateView: 'back',
+      poster: 2.6,
+      keys: createCrossingKeys([piqueTurn, piqueTurn, stepOut]),
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: { turnScale: 0, maxPlie: 30, maxRise: 0.4, maxRetire: 0.06, maxLegHeight: 'floor' },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Step onto the right, heel just lifted, left toes behind the ankle. Down, and again. Then two to the left.',
+          nl: 'Stap op rechts, hiel net los, linkertenen achter je enkel. Neer, en nog eens. Dan twee naar links.',
+          ru: 'Шаг на правую, пятка чуть поднята, левый носок сзади у щиколотки. Вниз, и ещё раз. Затем два влево.',
+        },
+        {
+          en: 'The knee is straight before it takes your weight.',
+          nl: 'Je knie is gestrekt voordat je gewicht erop komt.',
+          ru: 'Колено вытянуто раньше, чем на него придёт вес.',
+        },
+        {
+          en: 'Look where you are going. A turn grows out of this very step.',
+          nl: 'Kijk waar je heen gaat. Uit deze stap groeit later de draai.',
+          ru: 'Смотрите по ходу движения. Из этого шага потом вырастет тур.',
+        },
+      ],
     },
   },
 ];
