@@ -4,13 +4,7 @@ import { selectSettings } from '../../state/selectors/learner';
 import { settingsChanged } from '../../state/slices/settings';
 import { SwitchRow } from '../common/SwitchRow';
 
-interface SoundSwitchProps {
-  setting: 'ownMusic' | 'phoneVoice';
-  hint: string;
-  isAvailable?: boolean;
-}
-
-export function SoundSwitch({ setting, hint, isAvailable = true }: SoundSwitchProps) {
+export function SoundSwitch({ setting, hint }: { setting: 'ownMusic' | 'phoneVoice'; hint: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const settings = useAppSelector(selectSettings);
@@ -18,8 +12,7 @@ export function SoundSwitch({ setting, hint, isAvailable = true }: SoundSwitchPr
     <SwitchRow
       title={t(`sound.${setting}`)}
       subtitle={hint}
-      value={isAvailable && settings[setting]}
-      disabled={!isAvailable}
+      value={settings[setting]}
       onChange={(on) => dispatch(settingsChanged({ [setting]: on }))}
     />
   );
