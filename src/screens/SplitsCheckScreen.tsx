@@ -5,12 +5,15 @@ import { Button } from '../components/common/Button';
 import { ConfirmSheet } from '../components/common/ConfirmSheet';
 import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { IconButton } from '../components/common/IconButton';
+import { ListGroup } from '../components/common/ListGroup';
+import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { SegmentedControl } from '../components/common/SegmentedControl';
-import { Titled } from '../components/common/Titled';
+import { DatePicker } from '../components/splits/DatePicker';
 import { GapFields } from '../components/splits/GapFields';
 import { MeasuringPicture, MeasuringSteps } from '../components/splits/MeasuringGuide';
 import { SPLITS } from '../domain/catalogue/vocabulary';
+import { MIN_CHECK_DATE } from '../domain/splits/checkForm';
 import { useIsKeyboardVisible } from '../hooks/common/useIsKeyboardVisible';
 import { useSplitsCheckForm } from '../hooks/splits/useSplitsCheckForm';
 import { useFormats } from '../i18n/I18nProvider';
@@ -24,7 +27,7 @@ export function SplitsCheckScreen({ route, navigation }: ScreenProps<'SplitsChec
   const dispatch = useAppDispatch();
   const formats = useFormats();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const form = useSplitsCheckForm(route.params?.date);
+  const form = useSplitsCheckForm(route.params);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [isFinished, setIsFinished] = useState(false);
@@ -43,7 +46,7 @@ export function SplitsCheckScreen({ route, navigation }: ScreenProps<'SplitsChec
   }
 
   function removeCheck() {
-    dispatch(removeRecord('measurements', form.date));
+    dispatch(removeRecord('measurements', route.params.date));
     showToast(t('tracker.remove.done'));
     setIsConfirmingRemoval(false);
     setIsFinished(true);
@@ -62,19 +65,32 @@ export function SplitsCheckScreen({ route, navigation }: ScreenProps<'SplitsChec
           />
         )
       }
-      footer={<Button label={t('common.actions.save')} onPress={saveCheck} />}
+      footer={
+        <>
+          {form.dateError && <Notice tone="danger" message={t(`tracker.errors.${form.dateError}`)} />}
+          <Button label={t('common.actions.save')} disabled={form.dateError !== undefined} onPress={saveCheck} />
+        </>
+      }
     >
       {/* On a small phone the keyboard leaves room only for the fields and their errors. */}
       {!isKeyboardVisible && (
         <>
-          <Titled title={formats.date(form.date, 'full')}>
-            <SegmentedControl
-              label={t('tracker.split')}
-              options={SPLITS.map((value) => ({ value, label: t(`tracker.splits.${value}`) }))}
-              value={form.split}
-              onChange={form.setSplit}
+          <ListGroup>
+            <DatePicker
+              label={t('tracker.date')}
+              value={form.date}
+              minDate={MIN_CHECK_DATE}
+              maxDate={form.maxDate}
+              onChange={form.changeDate}
             />
-          </Titled>
+          </ListGroup>
+          <SegmentedControl
+            label={t('tracker.split')}
+            options={SPLITS.map((value) => ({ value, label: t(`tracker.splits.${value}`) }))}
+            value={form.split}
+            onChange={form.setSplit}
+          />
+
           <MeasuringPicture split={form.split} />
         </>
       )}
@@ -83,7 +99,7 @@ export function SplitsCheckScreen({ route, navigation }: ScreenProps<'SplitsChec
       <ConfirmSheet
         visible={isConfirmingRemoval}
         title={t('tracker.remove.title')}
-        message={t('tracker.remove.message', { date: formats.date(form.date) })}
+        message={t('tracker.remove.message', { date: formats.date(route.params.date) })}
         confirmLabel={t('common.actions.delete')}
         destructive
         onClose={() => setIsConfirmingRemoval(false)}

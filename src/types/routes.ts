@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ClassChoice } from '../domain/builder/choice';
+import type { Split } from '../domain/catalogue/vocabulary';
 import type { ClassAttempt } from '../domain/classes/attempt';
 import type { ClassPlan, ClassRequest } from '../domain/classes/request';
 
@@ -37,8 +38,8 @@ export type Routes = {
   Paywall: { request: ClassRequest } | undefined;
   ReminderSetup: { afterEnrolling: true } | undefined;
   Downloads: undefined;
-  /** With `date`, edits the measurement of that day. */
-  SplitsCheck: { date: string } | undefined;
+  /** Edits the measurement of `date`, or adds one. `split` is shown first. */
+  SplitsCheck: { date: string; split?: Split };
   Milestones: undefined;
   Settings: undefined;
   Sound: undefined;

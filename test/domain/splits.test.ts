@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAX_GAP_MM } from '../../src/domain/records/personalRecords';
-import { applyGapEdits } from '../../src/domain/splits/checkForm';
+import {
+  changeDraftUnit,
+  createCheckDraft,
+  findLatestFreeDate,
+  validateCheckDate,
+  validateDraft,
+} from '../../src/domain/splits/checkForm';
 import { parseGap } from '../../src/domain/splits/gapInput';
 import { GAP_FIELDS, getGapSeries, isCheckDue } from '../../src/domain/splits/gaps';
 import { convertLength } from '../../src/domain/splits/lengths';
@@ -78,19 +84,52 @@ describe('parseGap', () => {
   });
 });
 
-describe('applyGapEdits', () => {
+describe('the draft of a check', () => {
   const saved = { leftMm: 123, rightMm: 100, sideMm: null };
+  const createDraft = (gaps, edits, unit) => ({ ...createCheckDraft(gaps, unit), edits });
 
   it('keeps the exact value of an unedited field', () => {
-    expect(applyGapEdits(saved, { rightMm: '4' }, 'in').gaps).toEqual({ leftMm: 123, rightMm: 101.6, sideMm: null });
+    expect(validateDraft(createDraft(saved, { rightMm: '4' }, 'in')).gaps).toEqual({ ...saved, rightMm: 101.6 });
   });
 
   it('accepts 0 as the only value', () => {
-    expect(applyGapEdits(undefined, { sideMm: '0' }, 'cm').ok).toBe(true);
+    expect(validateDraft(createDraft(undefined, { sideMm: '0' }, 'cm')).ok).toBe(true);
   });
 
   it('rejects a form whose values were all cleared', () => {
-    expect(applyGapEdits(saved, { leftMm: '', rightMm: '' }, 'cm').errors.leftMm).toBe('empty');
+    expect(validateDraft(createDraft(saved, { leftMm: '', rightMm: '' }, 'cm')).errors.leftMm).toBe('empty');
+  });
+
+  it('keeps every length through any changes of unit', () => {
+    fc.assert(
+      fc.property(fc.nat(390), unitArbitrary, fc.array(unitArbitrary), (tenths, unit, laterUnits) => {
+        const draft = createDraft(saved, { leftMm: String(tenths / 10) }, unit);
+        expect(validateDraft(laterUnits.reduce(changeDraftUnit, draft))).toEqual(validateDraft(draft));
+      }),
+    );
+  });
+
+  it('reads a value that was too large in the corrected unit', () => {
+    const draft = changeDraftUnit(createDraft(undefined, { leftMm: '45' }, 'in'), 'cm');
+    expect(validateDraft(draft).gaps.leftMm).toBe(450);
+  });
+});
+
+describe('the date of a check', () => {
+  const measurements = [{ id: '2027-02-28' }, { id: '2027-03-01' }];
+
+  it.each([
+    ['2027-02-27', undefined],
+    ['2027-02-28', 'dateTaken'],
+    ['2027-03-02', 'dateOutOfRange'],
+    ['0027-03-01', 'dateOutOfRange'],
+    ['', 'dateOutOfRange'],
+  ])('%j has the error %s', (date, expected) => {
+    expect(validateCheckDate(date, '2027-03-01', measurements)).toBe(expected);
+  });
+
+  it('defaults to the latest date without a check', () => {
+    expect(findLatestFreeDate(measurements, '2027-03-01')).toBe('2027-02-27');
   });
 });
 

@@ -2,12 +2,13 @@ import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { openSettings } from 'expo-linking';
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { selectActiveGoal, selectReminder } from '../../src/state/selectors/learner';
 import { flushPromises } from '../support/fakeDevice';
 import { createFakePush } from '../support/fakePush';
 import { seedGoalHistory } from '../support/goalHistory';
 import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
+import { pickDateTime } from './support/pickDateTime';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.aplomb.ballet' }));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(async () => {}) }));
@@ -24,15 +25,7 @@ async function startProgramme(push) {
 
 const readState = (phone, select) => withStore(phone, (store) => select(store.getState()));
 
-async function pickTime(time) {
-  const nativeEvent = { timestamp: Date.parse(`2000-01-01T${time}:00Z`), utcOffset: 0 };
-  if (Platform.OS === 'ios') {
-    fireEvent(screen.getByLabelText('Time'), 'change', { nativeEvent });
-  } else {
-    NativeModules.RNCTimePicker.open.mockResolvedValueOnce({ action: 'timeSetAction', ...nativeEvent });
-    await tap(/^Time:/);
-  }
-}
+const pickTime = (time) => pickDateTime('Time', `2000-01-01T${time}:00Z`);
 
 async function actAndWait(callback) {
   await act(async () => {

@@ -2,12 +2,13 @@ import { describe, expect, it } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { saveRecords } from '../../src/state/actions/records';
-import { selectSortedMeasurements } from '../../src/state/selectors/progress';
+import { selectLengthUnit, selectSortedMeasurements } from '../../src/state/selectors/progress';
 import { createAuthoredCatalogue } from '../support/builders';
 import { createFakeServer } from '../support/fakeServer';
 import { seedGoalHistory } from '../support/goalHistory';
 import { advancePlayback } from './support/advancePlayback';
 import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
+import { pickDateTime } from './support/pickDateTime';
 
 const EXERCISE_SEC = 10;
 
@@ -57,12 +58,39 @@ describe('the splits check', () => {
     expect(await getMeasurements(phone)).toMatchObject([{ id: '2027-03-01', leftMm: 125, rightMm: 120, sideMm: null }]);
   });
 
-  it('reads typed text in the unit that is chosen afterwards', async () => {
-    const phone = await openCheck();
-    typeText('Left leg in front', '4 1/2');
+  it('keeps the length of a typed value when the unit changes', async () => {
+    const phone = await openCheck({ ...createMeasurement('2027-02-20', 200), rightMm: 240 });
+    typeText('Left leg in front', '19');
     await tap('Inches', 'radio');
     await tap('Save');
-    expect(await getMeasurements(phone)).toMatchObject([{ leftMm: 114.3 }]);
+    expect(await getMeasurements(phone)).toMatchObject([{ leftMm: 190, rightMm: 240 }]);
+  });
+
+  it.each([
+    ['in', ['Save']],
+    ['cm', ['Close', 'Discard']],
+  ])('leaves the unit at %s after choosing inches and %j', async (expected, buttons) => {
+    const phone = await openCheck();
+    await tap('Inches', 'radio');
+    typeText('Left leg in front', '8');
+    for (const button of buttons) await tap(button);
+    expect(await withStore(phone, (store) => selectLengthUnit(store.getState()))).toBe(expected);
+  });
+
+  it('moves a measurement to another date', async () => {
+    const phone = await openCheck(createMeasurement('2027-02-20', 300));
+    await pickDateTime('Date', '2027-02-18T12:00:00Z');
+    await tap('Save');
+    expect(await getMeasurements(phone)).toMatchObject([{ id: '2027-02-18', leftMm: 300 }]);
+  });
+
+  it('refuses a date that has another measurement', async () => {
+    await openCheck(createMeasurement('2027-02-20', 300));
+    await tap('Close');
+    await tap('Measure now');
+    await pickDateTime('Date', '2027-02-20T12:00:00Z');
+    expect(screen.getByRole('alert')).toHaveTextContent(/already has a check/);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
   it('converts a saved value when the unit changes', async () => {
@@ -118,6 +146,19 @@ describe('the summary of a goal day', () => {
     typeText('Gap to the floor', '40');
     await tap('Save');
     expect(await getMeasurements(phone)).toMatchObject([{ leftMm: null, sideMm: 400 }]);
+  });
+
+  it('corrects the same check after midnight', async () => {
+    const phone = await completeGoalDay({ day: 1 });
+    await tap('Measure now');
+    typeText('Left leg in front', '20');
+    await tap('Save');
+    phone.clock.set('2027-03-01T23:05:00Z');
+    await advancePlayback(phone, 30);
+    await tap('Correct this check');
+    typeText('Left leg in front', '19');
+    await tap('Save');
+    expect(await getMeasurements(phone)).toMatchObject([{ id: '2027-03-01', leftMm: 190 }]);
   });
 
   it.each([

@@ -17,12 +17,12 @@ export function SplitsCheckCard({ split, log }: { split: Split; log: SessionLog 
   const startDate = useEnrollments().find(({ id }) => id === log.enrollmentId)?.startedAt ?? log.localDate;
   const measurements = useAppSelector(selectSortedMeasurements).filter(({ id }) => id >= startDate);
   const series = getGapSeries(measurements, GAP_FIELDS_BY_SPLIT[split]);
-  const isMeasured = series.some(({ last }) => last.date >= log.localDate);
+  const measuredDate = series.find(({ last }) => last.date >= log.localDate)?.last.date;
   const hasChange = series.some(({ points }) => points.length > 1);
-  const visibleSeries = isMeasured || (log.finished && hasChange) ? series : [];
+  const visibleSeries = measuredDate || (log.finished && hasChange) ? series : [];
 
   function getMessageKey() {
-    if (isMeasured) return hasChange ? 'change' : 'baseline';
+    if (measuredDate) return hasChange ? 'change' : 'baseline';
     if (series.length === 0) return 'offerFirst';
     return log.finished ? 'offerLast' : 'offerWeekly';
   }
@@ -40,7 +40,7 @@ export function SplitsCheckCard({ split, log }: { split: Split; log: SessionLog 
           {t('tracker.summary.varies')}
         </Text>
       )}
-      <MeasureButton isMeasured={isMeasured} />
+      <MeasureButton measuredDate={measuredDate} split={split} />
     </Card>
   );
 }
