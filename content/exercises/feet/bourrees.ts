@@ -64,11 +64,11 @@ const bourreeInFifth = chainSteps(stand.fifth, [
   ...createBourreeCrossing(fifthRightBehind, mirror(bourreePose), mirrorStep(bourreeRight)),
 ]);
 
-const lowRiseTogether: Pose = { ...stand.together, ...bourreeCarriage, rise: 0.4 };
-const bourreeInParallel = chainSteps({ ...stand.together, ...arms(arm.low) }, [
-  link(2, [at(2, lowRiseTogether)]),
-  createBourree(lowRiseTogether, 4),
-  link(1, [at(1, { ...stand.together, ...arms(arm.lowSide) })]),
+const lowRiseInFirst: Pose = { ...stand.first, ...bourreeCarriage, rise: 0.48 };
+const bourreeInFirst = chainSteps(stand.first, [
+  link(2, [at(2, lowRiseInFirst)]),
+  createBourree(lowRiseInFirst, 4),
+  link(1, [at(1, { ...stand.first, ...arms(arm.lowSide) })]),
 ]);
 
 export const BOURREES: ExerciseEntry[] = [
@@ -110,9 +110,9 @@ export const BOURREES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Take slower steps with parallel feet and low heels.',
-      nl: 'Neem rustiger pasjes, met je voeten parallel en je hielen laag.',
-      ru: 'Переступайте медленнее, на низких полупальцах, стопы параллельно.',
+      en: 'Take slower steps in first position, with low heels.',
+      nl: 'Neem rustiger pasjes in de eerste positie, met je hielen laag.',
+      ru: 'Переступайте медленнее, по первой позиции и на низких полупальцах.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
@@ -125,11 +125,11 @@ export const BOURREES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: alternating(8, bourreeInParallel.keys) },
+      movement: { keys: alternating(8, bourreeInFirst.keys), alternateView: 'feet' },
       setup: {
-        en: 'Feet together and parallel, with a metre free on your right.',
-        nl: 'Voeten parallel tegen elkaar, met rechts van je een meter ruimte.',
-        ru: 'Стопы вместе, носки вперёд. Справа нужен метр свободного места.',
+        en: 'Heels together, toes apart, with a metre free on your right.',
+        nl: 'Hielen tegen elkaar, tenen naar buiten, met rechts een meter ruimte.',
+        ru: 'Пятки вместе, носки врозь. Справа нужен метр свободного места.',
       },
       cues: [
         {

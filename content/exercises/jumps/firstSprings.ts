@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { air, arm, arms, at, demiPlie, leg, mirror, releve, stand, through, type Pose } from '../../poses';
+import { firstHandsOnHips, plieHandsOnHips } from './poses';
 
 const handsOnHips = arms(arm.onHip);
 const parallelStand: Pose = { ...stand.parallel, ...handsOnHips };
@@ -8,13 +9,11 @@ const parallelInAir: Pose = { ...air.parallel, ...handsOnHips };
 const secondStand: Pose = { ...stand.second, ...arms(arm.lowSide) };
 const secondPlie: Pose = { ...secondStand, ...demiPlie };
 const secondInAir: Pose = { ...air.second, ...arms(arm.lowSide) };
-const firstStand: Pose = { ...stand.first, ...handsOnHips };
 const firstInAir: Pose = { ...air.first, ...handsOnHips };
-const springPoint: Pose = { ...firstStand, plie: 42, rightLeg: leg.tendu(12), head: { right: 8, forward: 5 } };
+const springPoint: Pose = { ...firstHandsOnHips, plie: 42, rightLeg: leg.tendu(12), head: { right: 8, forward: 5 } };
 
 const parallelRise: Pose = { ...parallelStand, ...releve };
 const secondRise: Pose = { ...secondStand, ...releve };
-const firstPlie: Pose = { ...firstStand, ...demiPlie };
 
 export const FIRST_SPRINGS: ExerciseEntry[] = [
   {
@@ -241,15 +240,15 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       alternateView: 'front',
       poster: 2,
       keys: [
-        at(0, firstStand),
-        at(1, firstPlie),
+        at(0, firstHandsOnHips),
+        at(1, plieHandsOnHips),
         at(1.5, firstInAir),
         at(2, springPoint, { hold: 1 }),
         at(3.5, firstInAir),
         at(4, mirror(springPoint), { hold: 1 }),
         at(5.5, firstInAir),
-        at(6, firstPlie),
-        at(7, firstStand, { hold: 1 }),
+        at(6, plieHandsOnHips),
+        at(7, firstHandsOnHips, { hold: 1 }),
       ],
     },
     easierVariant: {
@@ -258,13 +257,13 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
         barre: 'oneHand',
         maxPlie: 32,
         keys: [
-          at(0, firstStand),
-          at(1, firstPlie),
+          at(0, firstHandsOnHips),
+          at(1, plieHandsOnHips),
           at(2, springPoint, { hold: 0.5 }),
-          through(3.5, firstPlie),
+          through(3.5, plieHandsOnHips),
           at(4.5, mirror(springPoint), { hold: 0.5 }),
-          at(6, firstPlie),
-          at(7, firstStand, { hold: 1 }),
+          at(6, plieHandsOnHips),
+          at(7, firstHandsOnHips, { hold: 1 }),
         ],
       },
       setup: {

@@ -23,7 +23,7 @@ import {
   type Pose,
   type Step,
 } from '../../poses';
-import { createSideToSideKeys, firstPlie, secondOnDemiPointe } from './poses';
+import { createSideToSideKeys, firstHandsOnHips, firstPlie, secondOnDemiPointe } from './poses';
 
 const emboiteLanding: Pose = {
   ...legs({ ...leg.extended(36, 74), knee: 80, turnout: 74 }, leg.standing(0)),
@@ -44,9 +44,8 @@ function createSissonnePhrase(sissonne: Step): Step[] {
   return [link(1, [at(1, { ...plieRightFront, ...arms(arm.front) })]), sissonne, link(1, [at(1, stand.fifth)])];
 }
 
-const firstHandOnHip: Pose = { ...stand.first, ...arms(arm.onHip) };
 const emboiteMarch: Pose = {
-  ...firstHandOnHip,
+  ...firstHandsOnHips,
   rightLeg: { ...leg.extended(40, 52), knee: 66, turnout: 60 },
   plie: 24,
 };
@@ -119,7 +118,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       movement: {
         barre: 'oneHand',
         poster: 2.25,
-        keys: alternating(4, [at(0, firstHandOnHip, { hold: 0.5 }), at(2, emboiteMarch, { hold: 0.5 })]),
+        keys: alternating(4, [at(0, firstHandsOnHips, { hold: 0.5 }), at(2, emboiteMarch, { hold: 0.5 })]),
       },
       setup: {
         en: 'First position. Left hand on a chair or wall, right hand on your hip.',

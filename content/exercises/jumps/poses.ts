@@ -19,6 +19,8 @@ import {
 import { gaze } from '../../poses/epaulement';
 
 export const firstPlie: Pose = { ...stand.first, ...demiPlie };
+export const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
+export const plieHandsOnHips: Pose = { ...firstHandsOnHips, ...demiPlie };
 export const secondOnDemiPointe: Pose = {
   ...legs(leg.standing(0.17)),
   ...releve,

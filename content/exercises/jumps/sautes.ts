@@ -1,19 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
-import {
-  air,
-  alternating,
-  arm,
-  arms,
-  at,
-  demiPlie,
-  plieRightBehind,
-  plieRightFront,
-  stand,
-  type Pose,
-} from '../../poses';
-
-const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
-const firstPlie: Pose = { ...firstHandsOnHips, ...demiPlie };
+import { air, alternating, arm, arms, at, demiPlie, plieRightBehind, plieRightFront, stand } from '../../poses';
+import { firstHandsOnHips, plieHandsOnHips } from './poses';
 
 export const SAUTES: ExerciseEntry[] = [
   {
@@ -62,9 +49,9 @@ export const SAUTES: ExerciseEntry[] = [
       poster: 1.5,
       keys: [
         at(0, firstHandsOnHips),
-        at(1, firstPlie),
+        at(1, plieHandsOnHips),
         at(1.5, { ...air.first, ...arms(arm.onHip) }),
-        at(2, firstPlie),
+        at(2, plieHandsOnHips),
         at(3, firstHandsOnHips),
       ],
     },
