@@ -44,7 +44,7 @@ await runCommand(
     }
 
     printAddresses(host);
-    if (!flags['render-on-demand']) void library.warm();
+    if (!flags['render-on-demand']) void library.warm(run.signal);
     run.addCleanup(() => console.log('\nSaving the data and stopping…'));
     await once(run.signal, 'abort');
   },

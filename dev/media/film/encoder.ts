@@ -14,7 +14,7 @@ import type { Size } from '../drawing/raster/pixels';
 /** H.264, high profile, level 3.1. */
 export const CODEC = 'avc1.64001f';
 /** The most frames that a player decodes to complete a seek. */
-export const KEY_FRAME_INTERVAL = 4 * FRAMES_PER_SECOND;
+export const KEY_FRAME_INTERVAL = 2.5 * FRAMES_PER_SECOND;
 
 const X264_OPTIONS = {
   profile: 'high',

@@ -30,8 +30,8 @@ export interface MediaLibrary {
   allIds: string[];
   /** Renders the `ids` that are not cached, and returns the path of each. */
   ready: (ids: string[]) => Promise<string[]>;
-  /** Renders everything else in the background, until done or closed. Failures are logged, never thrown. */
-  warm: () => Promise<void>;
+  /** Renders everything else in the background, until done or `signal` aborts. Failures are logged, never thrown. */
+  warm: (signal: AbortSignal) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -42,7 +42,6 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
   const { startupIds, firstClassIds, allIds } = prioritizeMediaIds(catalogue);
   const findRecipe = createRecipeFinder(catalogue.exercises);
   const scheduler = createScheduler(createPool);
-  let isClosed = false;
 
   async function createJob(recipe: Recipe): Promise<RenderJob> {
     const { workerFile, versions } = await bundle;
@@ -63,14 +62,6 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
   async function pruneCache() {
     const jobs = await Promise.all(allIds.map(createStarterJob));
     await removeStaleFiles(cacheDir, new Set(jobs.map(({ outputFile }) => outputFile)));
-  }
-
-  async function runAndLogFailure(description: string, task: () => Promise<void>) {
-    try {
-      if (!isClosed) await task();
-    } catch (error) {
-      if (!isClosed) console.error(`Could not ${description}:`, error);
-    }
   }
 
   const router = Router().get('/:id', async (request, response) => {
@@ -100,15 +91,22 @@ export function createMediaLibrary(options: MediaLibraryOptions = {}): MediaLibr
       await Promise.all(jobs.map((job) => scheduler.render(job)));
       return jobs.map(({ outputFile }) => outputFile);
     },
-    async warm() {
-      await runAndLogFailure('prune the media cache', pruneCache);
+    async warm(signal) {
+      await runAndLogFailure('prune the media cache', signal, pruneCache);
       for (const id of allIds) {
-        await runAndLogFailure(`render ${id}`, async () => scheduler.renderInBackground(await createStarterJob(id)));
+        await runAndLogFailure(`render ${id}`, signal, async () =>
+          scheduler.renderInBackground(await createStarterJob(id)),
+        );
       }
     },
-    async close() {
-      isClosed = true;
-      await scheduler.close();
-    },
+    close: () => scheduler.close(),
   };
+}
+
+async function runAndLogFailure(description: string, signal: AbortSignal, task: () => Promise<void>) {
+  try {
+    if (!signal.aborted) await task();
+  } catch (error) {
+    if (!signal.aborted) console.error(`Could not ${description}:`, error);
+  }
 }

@@ -3,6 +3,8 @@ import type { Recipe } from './recipes';
 
 /** An idle process exits after this long, which frees its memory. */
 const IDLE_TIMEOUT_MS = 20_000;
+/** V8 collects garbage sooner in a small heap, which also frees the native memory of canvases. */
+const HEAP_LIMIT_FLAGS = ['--max-old-space-size=512', '--max-semi-space-size=4'];
 const LOW_PRIORITY_PRELOAD = new URL('lowerCpuPriority.js', import.meta.url).href;
 
 export interface WorkerPoolOptions {
@@ -22,7 +24,7 @@ export function createWorkerPool({ processCount, hasLowCpuPriority }: WorkerPool
     runtime: 'child_process',
     serialization: 'advanced',
     // The default would pass on this process's TypeScript loader.
-    execArgv: hasLowCpuPriority ? ['--import', LOW_PRIORITY_PRELOAD] : [],
+    execArgv: [...HEAP_LIMIT_FLAGS, ...(hasLowCpuPriority ? ['--import', LOW_PRIORITY_PRELOAD] : [])],
     minThreads: 0,
     maxThreads: processCount,
     idleTimeout: IDLE_TIMEOUT_MS,
