@@ -1,10 +1,10 @@
-import type { GoalUnderWay } from '../domain/goals/goalToday';
+import type { GoalInProgress } from '../domain/goals/goalStatus';
 import { localize, type Language } from '../domain/language';
 import type { PlannedReminder } from '../domain/reminders/plan';
 import { translatorFor } from './translator';
 
 interface ReminderTextInputs {
-  goal: GoalUnderWay;
+  goal: GoalInProgress;
   minutes: number;
   language: Language;
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { HistoryGate } from '../components/account/HistoryGate';
 import { CardGrid } from '../components/common/CardGrid';
 import { CatalogueGate } from '../components/common/CatalogueGate';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { GoalCard } from '../components/goals/GoalCard';
-import { enrollmentIn } from '../domain/goals/enrollment';
+import { findEnrollment } from '../domain/goals/enrollment';
 import { goalsInOrder } from '../domain/goals/proposals';
 import { useCatalogue } from '../hooks/catalogue/useCatalogue';
 import { useRefresh } from '../hooks/catalogue/useRefresh';
@@ -30,11 +31,13 @@ export function GoalsScreen() {
             action={{ label: t('specials.title'), onPress: () => navigation.navigate('Specials') }}
           />
         ) : (
-          <CardGrid>
-            {goals.map((goal) => (
-              <GoalCard key={goal.id} goal={goal} enrollment={enrollmentIn(enrollments, goal.id)} />
-            ))}
-          </CardGrid>
+          <HistoryGate>
+            <CardGrid>
+              {goals.map((goal) => (
+                <GoalCard key={goal.id} goal={goal} enrollment={findEnrollment(enrollments, goal.id)} />
+              ))}
+            </CardGrid>
+          </HistoryGate>
         )}
       </CatalogueGate>
     </Screen>

@@ -1,10 +1,10 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { Badge } from '../components/common/Badge';
 import { Button } from '../components/common/Button';
-import { DiscardChangesSheet } from '../components/common/DiscardChangesSheet';
 import { EmptyState } from '../components/common/EmptyState';
 import { ListGroup } from '../components/common/ListGroup';
 import { Notice } from '../components/common/Notice';
@@ -15,10 +15,20 @@ import { Text } from '../components/common/Text';
 import { NextReminder } from '../components/reminders/NextReminder';
 import { PermissionNotice } from '../components/reminders/PermissionNotice';
 import { TimePicker } from '../components/reminders/TimePicker';
+import { UnsavedReminderSheet } from '../components/reminders/UnsavedReminderSheet';
+import { WeekdayPicker } from '../components/reminders/WeekdayPicker';
 import { useServices } from '../context/ServicesContext';
+import { isDailyGoal } from '../domain/goals/weeklyPace';
 import { ReminderSchema } from '../domain/records/goalRecords';
-import { DEFAULT_REMINDER, hasNudge, NUDGE_TIME, type ReminderSettings } from '../domain/reminders/plan';
+import {
+  DEFAULT_REMINDER,
+  getReminderWeekdays,
+  hasNudge,
+  NUDGE_TIME,
+  type ReminderSettings,
+} from '../domain/reminders/plan';
 import { useAppNavigation } from '../hooks/common/useAppNavigation';
+import { useCurrentGoal } from '../hooks/goals/useGoals';
 import { useNotificationPermission } from '../hooks/reminders/useNotificationPermission';
 import { useFormats } from '../i18n/I18nProvider';
 import { showToast } from '../services/toast';
@@ -49,16 +59,20 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const savedReminder = useAppSelector(selectReminder);
+  const goal = useCurrentGoal();
   // Settings shows a missing reminder as off, so the switch defaults to on only after enrolling.
-  const [initialDraft] = useState<ReminderSettings>(savedReminder ?? { ...DEFAULT_REMINDER, enabled: afterEnrolling });
-  const [draft, setDraft] = useState(initialDraft);
+  const saved: ReminderSettings = savedReminder ?? { ...DEFAULT_REMINDER, enabled: false };
+  const [draft, setDraft] = useState(afterEnrolling && !savedReminder ? DEFAULT_REMINDER : saved);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   /** What the picker shows. Unlike `draft.localTime`, it can be incomplete. */
   const [timeInput, setTimeInput] = useState(draft.localTime);
   const [saveStatus, setSaveStatus] = useState<'idle' | 'saving' | 'saved' | 'failed'>('idle');
   const { isDenied, requestPermission } = useNotificationPermission(draft.enabled);
   const isTimeInvalid = draft.enabled && timeInput !== draft.localTime;
-  const isDirty = draft.enabled !== initialDraft.enabled || draft.localTime !== initialDraft.localTime;
+  const weeklyCourse = goal.status === 'active' && !isDailyGoal(goal.programme) ? goal.programme : undefined;
+  const isValid = !isTimeInvalid && !(draft.enabled && draft.weekdays?.length === 0);
+  const isDirty =
+    draft.enabled !== saved.enabled || draft.localTime !== saved.localTime || !isEqual(draft.weekdays, saved.weekdays);
 
   usePreventRemove(isDirty && saveStatus === 'idle', ({ data }) => setBlockedAction(data.action));
 
@@ -73,6 +87,7 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
   }
 
   async function saveDraft() {
+    setBlockedAction(null);
     setSaveStatus('saving');
     const isScheduled = await dispatch(saveReminder(draft));
     if (!isScheduled) return setSaveStatus('failed');
@@ -89,7 +104,7 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
       <Button
         label={t('common.actions.save')}
         busy={saveStatus === 'saving'}
-        disabled={isTimeInvalid}
+        disabled={!isValid}
         onPress={() => void saveDraft()}
       />
     </>
@@ -114,15 +129,27 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
       >
         <SwitchRow
           icon="notifications-outline"
-          title={t('reminders.switch')}
+          title={t(weeklyCourse ? 'reminders.weekdays.switch' : 'reminders.switch')}
           value={draft.enabled}
           onChange={(enabled) => setDraft({ ...draft, enabled })}
         />
         {draft.enabled && <TimePicker value={timeInput} onChange={changeTime} />}
       </ListGroup>
       {isTimeInvalid && <Notice tone="danger" message={t('reminders.invalidTime')} />}
-      {draft.enabled && !isTimeInvalid && !isDenied && <NextReminder reminder={draft} />}
-      <DiscardChangesSheet blockedAction={blockedAction} onClose={() => setBlockedAction(null)} />
+      {draft.enabled && weeklyCourse && (
+        <WeekdayPicker
+          weekdays={getReminderWeekdays(draft, weeklyCourse)}
+          advisedCount={weeklyCourse.daysPerWeek}
+          onChange={(weekdays) => setDraft({ ...draft, weekdays })}
+        />
+      )}
+      {draft.enabled && isValid && !isDenied && <NextReminder reminder={draft} />}
+      <UnsavedReminderSheet
+        blockedAction={blockedAction}
+        canSave={isValid}
+        onSave={() => void saveDraft()}
+        onClose={() => setBlockedAction(null)}
+      />
     </Screen>
   );
 }

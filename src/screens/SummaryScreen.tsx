@@ -81,7 +81,9 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}
-      {goal && log?.completed && plan.dayIndex !== null && <GoalDayCard goal={goal} day={plan.dayIndex} log={log} />}
+      {goal && log?.completed && plan.dayIndex !== null && (
+        <GoalDayCard programme={goal} dayIndex={plan.dayIndex} log={log} />
+      )}
       {log && splitToCheck && <SplitsCheckCard split={splitToCheck} log={log} />}
       {log && <NewMilestones logId={log.id} />}
       {goal && log?.finished && <WhatNextCard finished={goal} />}

@@ -12,6 +12,13 @@ async function openAppOnDayFive() {
   return openApp(await createReturningDevice({ subscribed: true, prepare }));
 }
 
+async function openGoalDetail(history) {
+  const prepare = (store) => seedGoalHistory(store, history);
+  const phone = await openApp(await createReturningDevice({ subscribed: true, prepare }));
+  await tap('See the plan');
+  return phone;
+}
+
 async function startPostureGoal() {
   await openTab('Goals');
   await tap(/Title of posture/);
@@ -38,14 +45,25 @@ describe('Goal detail', () => {
   });
 
   it('marks the completed days', async () => {
-    await openAppOnDayFive();
-    await tap('See the plan');
+    await openGoalDetail({ daysDone: 4 });
     expect(screen.getAllByLabelText('Done')).toHaveLength(4);
   });
 
+  it('says before tomorrow’s class that it will not count today', async () => {
+    await openGoalDetail({ daysDone: 4, daysAgo: 0 });
+    await tap(/Day 5 is waiting for you tomorrow/);
+    expect(screen.getByText('Today this class won’t move your goal on')).toBeOnTheScreen();
+  });
+
+  it('asks before a completed goal is begun again', async () => {
+    const phone = await openGoalDetail({ daysDone: 14 });
+    await tap('Do it again');
+    await tap('Cancel');
+    expect(await getEnrollments(phone)).toMatchObject([{ state: 'completed' }]);
+  });
+
   it('resumes on the day on which it was paused', async () => {
-    const phone = await openAppOnDayFive();
-    await tap('See the plan');
+    const phone = await openGoalDetail({ daysDone: 4 });
     await tap('Pause this goal');
     await tap('Resume at day 5');
     expect(await getEnrollments(phone)).toMatchObject([{ state: 'active', currentDay: 5 }]);

@@ -1,11 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { pauseGoal } from '../../src/state/actions/goals';
 import { setPreferences } from '../../src/state/actions/records';
 import { selectAccount, selectLogs, selectPreferences } from '../../src/state/selectors/learner';
 import { createLog, createAuthoredExercise, createAuthoredCatalogue, createSubscription } from '../support/builders';
 import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
-import { seedGoalHistory, seedLogs } from '../support/goalHistory';
+import { createWeeklyCourseServer, seedGoalHistory, seedLogs } from '../support/goalHistory';
 import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
 const createPhoneWithGoal = (history, subscribed = true) =>
@@ -124,6 +125,23 @@ describe('Home', () => {
     expect(screen.getByText('4 days in a row')).toBeVisible();
     expect(screen.getByRole('button', { name: 'Repeat day 4' })).toBeVisible();
     expect(screen.queryByText('Start today')).toBeNull();
+  });
+
+  it('resumes a paused goal', async () => {
+    const phone = await createPhoneWithGoal({ daysDone: 4 });
+    await withStore(phone, (store) => store.dispatch(pauseGoal()));
+    await openApp(phone);
+    await tap('Resume at day 5');
+    expect(screen.getByRole('button', { name: 'Start today' })).toBeVisible();
+  });
+
+  it('counts this week’s classes of a course that advises three', async () => {
+    const prepare = (store) => seedGoalHistory(store, { daysDone: 4 });
+    const wednesday = '2027-03-03T08:00:00Z';
+    await openApp(
+      await createReturningDevice({ subscribed: true, now: wednesday, server: createWeeklyCourseServer(), prepare }),
+    );
+    expect(screen.getByText('2 of 3 classes this week')).toBeVisible();
   });
 
   it('offers to resume after three missed days', async () => {

@@ -32,6 +32,13 @@ describe('before the account’s history has arrived', () => {
     expect(screen.queryByText('It starts with one class')).toBeNull();
   });
 
+  test('Goals shows no goal as not started', async () => {
+    await openSignedIn(new Promise(() => {}));
+    await openTab(/Goals/);
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText('Title of splits')).toBeNull();
+  });
+
   test('Home reports a failed sync until a retry succeeds', async () => {
     const { sync, phone } = await openSignedIn(createFailure('unavailable'));
     await expectText('Your progress hasn’t loaded yet');

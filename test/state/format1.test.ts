@@ -32,7 +32,7 @@ function expectFixtureData(app) {
   expect(selectIsHistoryLoaded(state)).toBe(true);
   expect(select.selectLogs(state)).toHaveLength(2);
   expect(selectPendingRecords(state)).toHaveLength(1);
-  expect(getGoal(app)).toMatchObject({ status: 'underWay', enrollment: { programmeId: 'splits', currentDay: 3 } });
+  expect(getGoal(app)).toMatchObject({ status: 'active', enrollment: { programmeId: 'splits', currentDay: 3 } });
   expect(select.selectAttempt(state).stepIndex).toBe(1);
   expect(select.selectReminder(state).localTime).toBe('07:15');
   expect(select.selectPreferences(state)).toMatchObject({ language: 'nl', goEasyOn: ['knees'], restSec: 5 });

@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { deleteAccount, signOut } from '../../src/state/actions/account';
-import { pauseGoal, startGoal } from '../../src/state/actions/goals';
+import { pauseGoal, restartGoal, startGoal } from '../../src/state/actions/goals';
 import { chooseLanguage, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
 import { saveReminder } from '../../src/state/actions/reminders';
@@ -50,6 +50,16 @@ describe('the schedule', () => {
     const { push, app } = await setUpApp();
     await completeGoalDay(app);
     expectNextTimes(push, ['2027-03-02T08:00+01:00', '2027-03-02T20:00+01:00']);
+  });
+
+  test.each([
+    ['restarting the goal', restartGoal('splits')],
+    ['switching goals', startGoal('posture')],
+  ])('has nothing for a date that is already danced after %s', async (_name, action) => {
+    const { push, app } = await setUpApp();
+    await completeGoalDay(app);
+    await dispatchAndWait(app, action);
+    expectNextTimes(push, ['2027-03-02T08:00+01:00']);
   });
 
   test('is empty once a guest reaches a locked day', async () => {

@@ -3,7 +3,15 @@ import { saveRecords } from '../../src/state/actions/records';
 import { selectOwner } from '../../src/state/selectors/learner';
 import { selectToday } from '../../src/state/selectors/deviceStatus';
 import { recordsWritten } from '../../src/state/slices/learners';
-import { createLog } from './builders';
+import { createAuthoredCatalogue, createLog } from './builders';
+import { createFakeServer } from './fakeServer';
+
+/** A server on which the goal `splits` advises three classes a week. */
+export function createWeeklyCourseServer() {
+  const published = createAuthoredCatalogue();
+  published.programmes.find(({ id }) => id === 'splits').daysPerWeek = 3;
+  return createFakeServer({ published });
+}
 
 export function seedLogs(store, logs) {
   const records = logs.map((record) => ({ kind: 'logs', record }));

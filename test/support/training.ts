@@ -1,9 +1,9 @@
 import { beginAttempt, endAttempt } from '../../src/state/actions/attempts';
 import { getPlanningContext } from '../../src/state/actions/planningContext';
-import { selectGoalToday } from '../../src/state/selectors/goals';
+import { selectCurrentGoal } from '../../src/state/selectors/goals';
 
 export function getGoal(app, premium = true) {
-  return selectGoalToday(app.getState(), { ...app.dispatch(getPlanningContext()), premium });
+  return selectCurrentGoal(app.getState(), { ...app.dispatch(getPlanningContext()), premium });
 }
 
 /** The active goal's current day, or the free special when no goal is under way. */
@@ -11,7 +11,7 @@ export function getTodayPlan(app) {
   const goal = getGoal(app);
   const { enrollment } = goal;
   const origin =
-    goal.status === 'underWay'
+    goal.status === 'active'
       ? {
           source: 'goal',
           programmeId: enrollment.programmeId,

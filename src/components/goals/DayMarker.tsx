@@ -4,8 +4,8 @@ import { makeStyles } from '../../context/ThemeContext';
 import type { GoalDay } from '../../domain/goals/goalDays';
 import { Icon } from '../common/Icon';
 
-/** A tick, a lock, a play mark or an empty ring, at the start of a day's row. */
-export function DayMarker({ day: { status, locked } }: { day: GoalDay }) {
+/** A tick, a lock, a play mark, a clock or an empty ring, at the start of a day's row. */
+export function DayMarker({ day: { status, isLocked } }: { day: GoalDay }) {
   const { t } = useTranslation();
   const styles = useStyles();
   if (status === 'done') {
@@ -15,7 +15,7 @@ export function DayMarker({ day: { status, locked } }: { day: GoalDay }) {
       </View>
     );
   }
-  if (locked) {
+  if (isLocked) {
     return (
       <View role="img" aria-label={t('common.premium')} style={[styles.marker, styles.locked]}>
         <Icon name="lock-closed" color="premium" size="sm" />
@@ -24,7 +24,8 @@ export function DayMarker({ day: { status, locked } }: { day: GoalDay }) {
   }
   return (
     <View style={[styles.marker, styles[status]]}>
-      {status === 'current' && <Icon name="play" color="onAccent" size="sm" />}
+      {status === 'due' && <Icon name="play" color="onAccent" size="sm" />}
+      {status === 'upcoming' && <Icon name="time-outline" color="accent" />}
     </View>
   );
 }
@@ -33,6 +34,7 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   marker: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   done: { backgroundColor: colors.success },
   locked: { backgroundColor: colors.premiumTint },
-  current: { backgroundColor: colors.accent },
+  due: { backgroundColor: colors.accent },
+  upcoming: { backgroundColor: colors.tint },
   ahead: { borderWidth: 2, borderColor: colors.border },
 }));

@@ -14,21 +14,23 @@ import { DayMarker } from './DayMarker';
 interface DayRowProps {
   goalId: string;
   day: GoalDay;
-  /** The day is open although the goal is premium. */
-  free: boolean;
+  subtitle: string | undefined;
+  /** The day is unlocked although the goal is premium. */
+  isFree: boolean;
 }
 
-/** A day that is reached opens its class. One that lies ahead only unfolds, since dancing it would not count. */
-export function DayRow({ goalId, day, free }: DayRowProps) {
+/** Opens the day's preview. A day beyond the current one only expands to list its exercises. */
+export function DayRow({ goalId, day, subtitle, isFree }: DayRowProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [unfolded, setUnfolded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const request: ClassRequest = { source: 'goal', programmeId: goalId, dayIndex: day.dayIndex };
   const row = {
     title: t('common.day', { day: day.dayIndex }),
+    subtitle,
     note: <Facts of={useClassFacts(request)} />,
     leading: <DayMarker day={day} />,
-    badge: free && <Badge label={t('common.free')} tone="success" />,
+    badge: isFree && <Badge label={t('common.free')} tone="success" />,
   };
 
   if (day.status !== 'ahead')
@@ -37,11 +39,11 @@ export function DayRow({ goalId, day, free }: DayRowProps) {
     <>
       <ListRow
         {...row}
-        aria-expanded={unfolded}
-        onPress={() => setUnfolded(!unfolded)}
-        trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
       />
-      {unfolded && <DayExercises request={request} />}
+      {isExpanded && <DayExercises request={request} />}
     </>
   );
 }

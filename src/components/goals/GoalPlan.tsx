@@ -1,20 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { goalDays, needsPremium } from '../../domain/goals/goalDays';
+import { listGoalDays, needsPremium } from '../../domain/goals/goalDays';
+import type { GoalStatus } from '../../domain/goals/goalStatus';
+import { useNextStepText } from '../../hooks/goals/useNextStepText';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { ListGroup } from '../common/ListGroup';
 import { SectionHeader } from '../common/SectionHeader';
 import { DayRow } from './DayRow';
-import type { GoalProps } from './GoalBadges';
 
-export function GoalPlan({ goal, enrollment }: GoalProps) {
+export function GoalPlan({ goal }: { goal: GoalStatus }) {
   const { t } = useTranslation();
   const premium = useHasPremium();
+  const nextStepText = useNextStepText(goal);
   return (
     <>
       <SectionHeader title={t('goals.plan')} subtitle={t('goals.planNote')} />
       <ListGroup>
-        {goalDays(goal, enrollment, premium).map((day) => (
-          <DayRow key={day.dayIndex} goalId={goal.id} day={day} free={needsPremium(goal, premium) && !day.locked} />
+        {listGoalDays(goal, premium).map((day) => (
+          <DayRow
+            key={day.dayIndex}
+            goalId={goal.programme.id}
+            day={day}
+            subtitle={day.status === 'upcoming' ? nextStepText : undefined}
+            isFree={needsPremium(goal.programme, premium) && !day.isLocked}
+          />
         ))}
       </ListGroup>
     </>

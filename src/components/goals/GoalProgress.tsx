@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import type { Programme } from '../../domain/catalogue/programme';
 import type { Enrollment } from '../../domain/goals/enrollment';
-import { daysDone } from '../../domain/goals/goalDays';
+import { countDoneDays } from '../../domain/goals/goalDays';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
 export function GoalProgress({ goal, enrollment }: { goal: Programme; enrollment: Enrollment }) {
   const { t } = useTranslation();
-  const done = daysDone(goal, enrollment);
+  const done = countDoneDays(goal, enrollment);
   const label = t('goals.daysDone', { done, days: goal.days });
   return (
     <Row>

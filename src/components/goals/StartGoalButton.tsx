@@ -1,43 +1,53 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { GoalStatus } from '../../domain/goals/goalStatus';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useGoalSwitchWarning } from '../../hooks/goals/useGoalSwitchWarning';
 import { startGoal } from '../../state/actions/goals';
 import { useAppDispatch } from '../../state/hooks';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
-import type { GoalProps } from './GoalBadges';
+import { Notice } from '../common/Notice';
 
-/** Starts, resumes or repeats a goal, asking first if that would pause another. */
-export function StartGoalButton({ goal, enrollment }: GoalProps) {
+/** Starts, resumes or repeats `goal`. Asks first if that would replace a completed enrollment or pause another goal. */
+export function StartGoalButton({ goal }: { goal: GoalStatus }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const switchWarning = useGoalSwitchWarning(goal.id);
-  const [asking, setAsking] = useState(false);
-  const resuming = enrollment?.state === 'paused';
-  const fromDayOne = t(enrollment ? 'goals.again' : 'goals.start');
+  const switchWarning = useGoalSwitchWarning(goal.programme.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isCompleted = goal.status === 'completed';
+  const startLabel = t(isCompleted ? 'goals.again.action' : 'goals.start');
 
-  function start() {
-    setAsking(false);
-    dispatch(startGoal(goal.id));
-    if (!resuming) navigation.navigate('ReminderSetup', { afterEnrolling: true });
+  function activateGoal() {
+    setIsConfirming(false);
+    dispatch(startGoal(goal.programme.id));
+    if (goal.status !== 'paused') navigation.navigate('ReminderSetup', { afterEnrolling: true });
   }
 
+  const sheetProps = { visible: isConfirming, onConfirm: activateGoal, onClose: () => setIsConfirming(false) };
   return (
     <>
       <Button
-        label={resuming ? t('goals.resume', { day: enrollment.currentDay }) : fromDayOne}
-        onPress={switchWarning === null ? start : () => setAsking(true)}
+        label={goal.status === 'paused' ? t('goals.resume', { day: goal.enrollment.currentDay }) : startLabel}
+        onPress={isCompleted || switchWarning !== null ? () => setIsConfirming(true) : activateGoal}
       />
-      {switchWarning !== null && (
+      {isCompleted && (
         <ConfirmSheet
-          visible={asking}
+          {...sheetProps}
+          title={t('goals.again.title')}
+          message={t('goals.restart.message')}
+          confirmLabel={t('goals.restart.confirm')}
+        >
+          {switchWarning !== null && <Notice message={switchWarning} />}
+        </ConfirmSheet>
+      )}
+      {!isCompleted && switchWarning !== null && (
+        <ConfirmSheet
+          {...sheetProps}
           title={t('goals.switch.title')}
           message={switchWarning}
           confirmLabel={t('goals.switch.confirm')}
-          onConfirm={start}
-          onClose={() => setAsking(false)}
         />
       )}
     </>

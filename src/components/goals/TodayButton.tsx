@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { dayForToday } from '../../domain/goals/goalDays';
-import type { GoalUnderWay } from '../../domain/goals/goalToday';
+import { getTodayDayIndex } from '../../domain/goals/goalDays';
+import type { GoalInProgress } from '../../domain/goals/goalStatus';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useUnlockGoal } from '../../hooks/goals/useUnlockGoal';
 import { Button } from '../common/Button';
 
 /** The next thing to do in the active goal. */
-export function TodayButton({ today }: { today: GoalUnderWay }) {
+export function TodayButton({ goal }: { goal: GoalInProgress }) {
   const { t } = useTranslation();
   const startClass = useStartClass();
-  const unlock = useUnlockGoal(today);
-  if (today.locked)
-    return <Button label={t('goals.unlock', { day: today.enrollment.currentDay })} icon="lock-open" onPress={unlock} />;
+  const unlock = useUnlockGoal(goal);
+  if (goal.isLocked)
+    return <Button label={t('goals.unlock', { day: goal.enrollment.currentDay })} icon="lock-open" onPress={unlock} />;
 
-  const day = dayForToday(today);
-  const start = () => startClass({ source: 'goal', programmeId: today.programme.id, dayIndex: day });
-  return today.doneToday ? (
+  const day = getTodayDayIndex(goal);
+  const start = () => startClass({ source: 'goal', programmeId: goal.programme.id, dayIndex: day });
+  return goal.daysUntilDue > 0 ? (
     <Button label={t('goals.repeat', { day })} icon="repeat" variant="secondary" onPress={start} />
   ) : (
     <Button label={t('goals.startToday')} icon="play" onPress={start} />

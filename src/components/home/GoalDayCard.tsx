@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { ClassRequest } from '../../domain/classes/request';
-import { dayForToday } from '../../domain/goals/goalDays';
-import type { GoalUnderWay } from '../../domain/goals/goalToday';
+import { getTodayDayIndex } from '../../domain/goals/goalDays';
+import type { GoalInProgress } from '../../domain/goals/goalStatus';
+import { isDailyGoal } from '../../domain/goals/weeklyPace';
 import { useClassFacts } from '../../hooks/classes/useClassFacts';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useNextStepText } from '../../hooks/goals/useNextStepText';
 import { startGoal } from '../../state/actions/goals';
 import { useAppDispatch } from '../../state/hooks';
 import { Badge } from '../common/Badge';
@@ -16,18 +18,21 @@ import { GoalProgress } from '../goals/GoalProgress';
 import { RestartGoalButton } from '../goals/RestartGoalButton';
 import { TodayButton } from '../goals/TodayButton';
 import { HeroCard } from './HeroCard';
+import { WeeklyPace } from './WeeklyPace';
 
-/** The active goal's day: waiting, done, or asking whether to resume or restart after a break. */
-export function GoalDayCard({ today }: { today: GoalUnderWay }) {
+/** The active goal's day: due, done, or asking whether to resume or restart after a break. */
+export function GoalDayCard({ goal }: { goal: GoalInProgress<'active'> }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const startClass = useStartClass();
-  const { programme, enrollment } = today;
+  const { programme, enrollment } = goal;
   const { id: programmeId, days } = programme;
   const day = enrollment.currentDay;
   const request: ClassRequest = { source: 'goal', programmeId, dayIndex: day };
   const facts = useClassFacts(request);
+  const nextStepText = useNextStepText(goal);
+  const isDoneToday = goal.daysUntilDue > 0;
 
   const card = {
     programme,
@@ -35,17 +40,17 @@ export function GoalDayCard({ today }: { today: GoalUnderWay }) {
   };
   const progress = <GoalProgress goal={programme} enrollment={enrollment} />;
 
-  function resume() {
+  function resumeGoal() {
     dispatch(startGoal(programmeId));
     startClass(request);
   }
 
-  if (today.lapsed) {
+  if (goal.isLapsed) {
     return (
       <HeroCard {...card} overline={t('home.lapsed.title')} summary={<Facts of={[t('home.lapsed.message')]} />}>
         {progress}
         <Column gap="sm">
-          <Button label={t('goals.resume', { day })} icon="play" onPress={resume} />
+          <Button label={t('goals.resume', { day })} icon="play" onPress={resumeGoal} />
           <RestartGoalButton goalId={programmeId} />
         </Column>
       </HeroCard>
@@ -56,17 +61,18 @@ export function GoalDayCard({ today }: { today: GoalUnderWay }) {
     <HeroCard
       {...card}
       badges={
-        today.doneToday ? (
+        isDoneToday ? (
           <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />
         ) : (
           <DownloadBadge target={{ kind: 'goal', id: programmeId }} />
         )
       }
-      overline={t('common.dayOf', { day: dayForToday(today), days })}
-      summary={<Facts of={today.doneToday ? [t('home.done.message', { day })] : facts} />}
+      overline={t('common.dayOf', { day: getTodayDayIndex(goal), days })}
+      summary={<Facts of={isDoneToday ? [nextStepText] : facts} />}
     >
       {progress}
-      <TodayButton today={today} />
+      {!isDailyGoal(programme) && <WeeklyPace course={programme} />}
+      <TodayButton goal={goal} />
     </HeroCard>
   );
 }

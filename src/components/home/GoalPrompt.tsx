@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { enrollmentIn } from '../../domain/goals/enrollment';
+import { findEnrollment } from '../../domain/goals/enrollment';
 import { proposedGoal } from '../../domain/goals/proposals';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
@@ -21,7 +21,7 @@ export function GoalPrompt() {
   return (
     <HeroCard
       programme={goal}
-      badges={<GoalBadges goal={goal} enrollment={enrollmentIn(enrollments, goal.id)} />}
+      badges={<GoalBadges goal={goal} enrollment={findEnrollment(enrollments, goal.id)} />}
       overline={t('home.chooseGoal')}
       summary={<GoalFacts goal={goal} />}
     >

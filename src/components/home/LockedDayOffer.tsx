@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { GoalUnderWay } from '../../domain/goals/goalToday';
+import type { GoalInProgress } from '../../domain/goals/goalStatus';
 import { localize } from '../../domain/language';
 import { useRefresh } from '../../hooks/catalogue/useRefresh';
 import { useUnlockGoal } from '../../hooks/goals/useUnlockGoal';
@@ -14,13 +14,13 @@ import { Text } from '../common/Text';
 import { GoalProgress } from '../goals/GoalProgress';
 
 /** A subscriber who has been offline too long is asked to reconnect, not to buy. */
-export function LockedDayOffer({ today }: { today: GoalUnderWay }) {
+export function LockedDayOffer({ goal }: { goal: GoalInProgress }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const refresh = useRefresh();
-  const unlock = useUnlockGoal(today);
+  const unlock = useUnlockGoal(goal);
   const unverified = usePremiumAccess() === 'unverified';
-  const { programme, enrollment } = today;
+  const { programme, enrollment } = goal;
   const day = enrollment.currentDay;
   const action = unverified
     ? { label: t('common.actions.retry'), onPress: () => void refresh() }
@@ -30,7 +30,7 @@ export function LockedDayOffer({ today }: { today: GoalUnderWay }) {
       <Row>
         <IconChip icon={unverified ? 'cloud-offline' : 'lock-closed'} tone="premium" size="lg" />
         <Column gap="xxs" fill>
-          {today.doneToday && <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />}
+          {goal.daysUntilDue > 0 && <Badge label={t('home.done.badge')} icon="checkmark-circle" tone="success" />}
           <Text preset="strong" role="heading">
             {localize(programme.title, language)}
           </Text>

@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { useGoalToday } from '../../hooks/goals/useGoals';
+import { useCurrentGoal } from '../../hooks/goals/useGoals';
 import { Notice } from '../common/Notice';
 import { FinishedGoalCard } from './FinishedGoalCard';
 import { FreeClassCard } from './FreeClassCard';
 import { GoalDayCard } from './GoalDayCard';
 import { GoalPrompt } from './GoalPrompt';
 import { LockedDayOffer } from './LockedDayOffer';
+import { PausedGoalCard } from './PausedGoalCard';
 import { SuggestionCard } from './SuggestionCard';
 
-/** What Home opens on, by where the learner stands with their goal. */
+/** The first cards of Home, by the status of the current goal. */
 export function Today() {
   const { t } = useTranslation();
-  const today = useGoalToday();
-  switch (today.status) {
+  const goal = useCurrentGoal();
+  switch (goal.status) {
     case 'none':
+    case 'notStarted':
       return <GoalPrompt />;
     case 'withdrawn':
       return (
@@ -22,23 +24,25 @@ export function Today() {
           <GoalPrompt />
         </>
       );
+    case 'paused':
+      return <PausedGoalCard goal={goal} />;
     case 'completed':
       return (
         <>
-          <FinishedGoalCard goal={today.programme} enrollment={today.enrollment} />
+          <FinishedGoalCard goal={goal.programme} enrollment={goal.enrollment} />
           <SuggestionCard />
         </>
       );
-    case 'underWay':
+    case 'active':
       // While the next day is locked, the free class is Home's one suggestion.
-      return today.locked ? (
+      return goal.isLocked ? (
         <>
-          <FreeClassCard goal={today.programme} />
-          <LockedDayOffer today={today} />
+          <FreeClassCard goal={goal.programme} />
+          <LockedDayOffer goal={goal} />
         </>
       ) : (
         <>
-          <GoalDayCard today={today} />
+          <GoalDayCard goal={goal} />
           <SuggestionCard />
         </>
       );

@@ -4,7 +4,7 @@ import { daysBetween } from '../../domain/days';
 import { getCurrentDayMinutes } from '../../domain/reminders/currentDay';
 import { planReminders, type ReminderSettings } from '../../domain/reminders/plan';
 import { usePlanningContext } from '../../hooks/classes/useClassPlan';
-import { useGoalToday } from '../../hooks/goals/useGoals';
+import { useCurrentGoal } from '../../hooks/goals/useGoals';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { joinFacts } from '../../i18n/joinFacts';
 import { formatReminder } from '../../i18n/reminderText';
@@ -23,16 +23,20 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
   const { t } = useTranslation();
   const formats = useFormats();
   const language = useLanguage();
-  const goal = useGoalToday();
+  const goal = useCurrentGoal();
   const context = usePlanningContext();
   const restSec = useAppSelector(selectRestSec);
   const now = useAppSelector(selectNow);
   const timeZone = useAppSelector(selectTimeZone);
   const today = useAppSelector(selectToday);
-  const [next] = useMemo(() => planReminders({ goal, reminder, now, timeZone }), [goal, reminder, now, timeZone]);
+  const { enrollments } = context;
+  const [next] = useMemo(
+    () => planReminders({ goal, enrollments, reminder, isClassPlaying: false, now, timeZone }),
+    [goal, enrollments, reminder, now, timeZone],
+  );
 
-  if (goal.status !== 'underWay') return <Notice tone="muted" message={t('reminders.noGoal')} />;
-  if (goal.locked)
+  if (goal.status !== 'active') return <Notice tone="muted" message={t('reminders.noGoal')} />;
+  if (goal.isLocked)
     return <Notice tone="premium" message={t('reminders.locked', { day: goal.enrollment.currentDay })} />;
   if (!next) return null;
 

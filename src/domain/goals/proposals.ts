@@ -1,6 +1,6 @@
 import type { Interest, Programme, TimeOfDay } from '../catalogue/programme';
 import { LEVELS, type Level } from '../catalogue/vocabulary';
-import { enrollmentIn, type Enrollment } from './enrollment';
+import { findEnrollment, type Enrollment } from './enrollment';
 
 interface Taste {
   interest: Interest | null;
@@ -21,7 +21,7 @@ export function proposedGoal(
   enrollments: readonly Enrollment[],
 ): Programme | undefined {
   const ordered = goalsInOrder(goals, taste);
-  return ordered.find((goal) => enrollmentIn(enrollments, goal.id)?.state !== 'completed') ?? ordered[0];
+  return ordered.find((goal) => findEnrollment(enrollments, goal.id)?.state !== 'completed') ?? ordered[0];
 }
 
 /** What to dance while the goal's next day is locked. A daytime class suits any hour. */

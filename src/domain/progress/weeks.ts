@@ -11,8 +11,12 @@ export function getWeekNumber(epochDay: number, firstWeekday: number): number {
   return Math.floor((epochDay + EPOCH_WEEKDAY - firstWeekday) / DAYS_PER_WEEK);
 }
 
+export function getWeekday(date: LocalDate): number {
+  return (dayNumber(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+}
+
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
-  const weekdayIndex = (dayNumber(date) + EPOCH_WEEKDAY - firstWeekday) % DAYS_PER_WEEK;
+  const weekdayIndex = (getWeekday(date) - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return addDays(date, -weekdayIndex);
 }
 

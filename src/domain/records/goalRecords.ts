@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { IdSchema, LocalDateSchema } from '../values';
+import { createIntegerSchema, IdSchema, LocalDateSchema } from '../values';
 import { MutableRecordSchema } from './mutableRecord';
 
 /** One run through a goal. Its state and current day are derived from the logs. */
@@ -29,6 +29,8 @@ export const ReminderSchema = v.object({
   enrollmentId: v.nullable(IdSchema),
   localTime: v.pipe(v.string(), v.isoTime()),
   enabled: v.boolean(),
+  /** For a course that is not daily. 0 is Sunday. Missing until the learner chooses. */
+  weekdays: v.optional(v.pipe(v.array(createIntegerSchema(0, 6)), v.nonEmpty(), v.maxLength(7))),
   pushToken: v.nullable(v.pipe(v.string(), v.maxLength(4096))),
 });
 export type Reminder = v.InferOutput<typeof ReminderSchema>;

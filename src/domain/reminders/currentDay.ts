@@ -1,13 +1,13 @@
 import { classSeconds, planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
-import type { GoalUnderWay } from '../goals/goalToday';
+import type { GoalInProgress } from '../goals/goalStatus';
 
-export function getCurrentDayRequest({ programme, enrollment }: GoalUnderWay): ClassRequest {
+export function getCurrentDayRequest({ programme, enrollment }: GoalInProgress): ClassRequest {
   return { source: 'goal', programmeId: programme.id, dayIndex: enrollment.currentDay };
 }
 
 /** The length of the goal's current day as adapted to the learner, rounded to whole minutes and at least 1. */
-export function getCurrentDayMinutes(goal: GoalUnderWay, context: PlanningContext, restSec: number): number {
+export function getCurrentDayMinutes(goal: GoalInProgress, context: PlanningContext, restSec: number): number {
   const planned = planClass(getCurrentDayRequest(goal), context);
   if (planned.status === 'gone') return goal.programme.minutesPerDay;
   return Math.max(1, Math.round(classSeconds(planned.plan.exercises, restSec) / 60));

@@ -1,7 +1,8 @@
+import type { Programme } from '../../domain/catalogue/programme';
 import type { Enrollment } from '../../domain/goals/enrollment';
-import type { GoalToday } from '../../domain/goals/goalToday';
+import type { CurrentGoal, GoalStatus } from '../../domain/goals/goalStatus';
 import { useAppSelector } from '../../state/hooks';
-import { selectEnrollments, selectGoalToday } from '../../state/selectors/goals';
+import { selectCurrentGoal, selectEnrollments, selectGoalStatus } from '../../state/selectors/goals';
 import { useCatalogue } from '../catalogue/useCatalogue';
 import { usePlanningContext } from '../classes/useClassPlan';
 
@@ -10,7 +11,12 @@ export function useEnrollments(): Enrollment[] {
   return useAppSelector((state) => selectEnrollments(state, catalogue));
 }
 
-export function useGoalToday(): GoalToday {
+export function useCurrentGoal(): CurrentGoal {
   const context = usePlanningContext();
-  return useAppSelector((state) => selectGoalToday(state, context));
+  return useAppSelector((state) => selectCurrentGoal(state, context));
+}
+
+export function useGoalStatus(programme: Programme): GoalStatus {
+  const context = usePlanningContext();
+  return useAppSelector((state) => selectGoalStatus(state, context, programme));
 }

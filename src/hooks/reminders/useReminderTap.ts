@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { getCurrentDayRequest } from '../../domain/reminders/currentDay';
-import { getCurrentGoal } from '../../state/actions/planningContext';
-import { readClock } from '../../state/actions/clock';
+import { getReminderTarget } from '../../state/actions/reminders';
 import { useAppDispatch } from '../../state/hooks';
 import { useAppNavigation } from '../common/useAppNavigation';
 
@@ -14,12 +12,8 @@ export function useReminderTap(): void {
 
   useEffect(() => {
     function openTodaysClass() {
-      const isClassPlaying = navigation.getState().routes.some(({ name }) => name === 'Player');
-      // The tap can arrive before the foreground event that updates today's date.
-      dispatch(readClock());
-      const goal = dispatch(getCurrentGoal());
-      if (isClassPlaying || goal.status !== 'underWay' || goal.doneToday) return;
-      navigation.navigate('ClassPreview', { request: getCurrentDayRequest(goal) });
+      const request = dispatch(getReminderTarget());
+      if (request) navigation.navigate('ClassPreview', { request });
     }
     return push?.onTap(openTodaysClass);
   }, [push, dispatch, navigation]);

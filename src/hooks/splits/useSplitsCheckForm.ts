@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectLengthUnit, selectSortedMeasurements } from '../../state/selectors/progress';
 import { selectToday } from '../../state/selectors/deviceStatus';
 import type { Routes } from '../../types/routes';
-import { useGoalToday } from '../goals/useGoals';
+import { useCurrentGoal } from '../goals/useGoals';
 
 export type SplitsCheckForm = ReturnType<typeof useSplitsCheckForm>;
 
@@ -24,7 +24,7 @@ export type SplitsCheckForm = ReturnType<typeof useSplitsCheckForm>;
 export function useSplitsCheckForm(initial: Routes['SplitsCheck']) {
   const dispatch = useAppDispatch();
   const formats = useFormats();
-  const goal = useGoalToday();
+  const goal = useCurrentGoal();
   const today = useAppSelector(selectToday);
   const savedUnit = useAppSelector(selectLengthUnit);
   const measurements = useAppSelector(selectSortedMeasurements);

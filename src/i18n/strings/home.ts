@@ -6,7 +6,13 @@ export const home = defineStrings({
     chooseGoal: 'Choose a goal',
     seePlan: 'See the plan',
     allGoals: 'All goals',
-    done: { badge: 'Done for today', message: 'Well danced. Day {{day}} is waiting for you tomorrow.' },
+    done: { badge: 'Done for today' },
+    pace: {
+      progress_one: '{{done}} of {{count}} class this week',
+      progress_other: '{{done}} of {{count}} classes this week',
+      met_one: '{{count}} class this week. That’s plenty, so rest if you like.',
+      met_other: '{{count}} classes this week. That’s plenty, so rest if you like.',
+    },
     lapsed: {
       title: 'Welcome back',
       message: 'It’s been a few days. Pick up where you left off, or ease back in from the start.',
@@ -80,7 +86,13 @@ export const home = defineStrings({
     chooseGoal: 'Kies een doel',
     seePlan: 'Bekijk het plan',
     allGoals: 'Alle doelen',
-    done: { badge: 'Klaar voor vandaag', message: 'Mooi gedanst. Morgen staat dag {{day}} voor je klaar.' },
+    done: { badge: 'Klaar voor vandaag' },
+    pace: {
+      progress_one: '{{done}} van {{count}} les deze week',
+      progress_other: '{{done}} van {{count}} lessen deze week',
+      met_one: '{{count}} les deze week. Dat is genoeg, dus neem gerust rust.',
+      met_other: '{{count}} lessen deze week. Dat is genoeg, dus neem gerust rust.',
+    },
     lapsed: { title: 'Welkom terug', message: 'Het is even geleden. Ga verder waar je was, of begin rustig opnieuw.' },
     finished: {
       title: 'Doel voltooid',
@@ -152,7 +164,17 @@ export const home = defineStrings({
     chooseGoal: 'Выберите цель',
     seePlan: 'Посмотреть план',
     allGoals: 'Все цели',
-    done: { badge: 'На сегодня всё', message: 'Отличная работа. Завтра вас ждёт день {{day}}.' },
+    done: { badge: 'На сегодня всё' },
+    pace: {
+      progress_one: '{{done}} из {{count}} занятия на этой неделе',
+      progress_few: '{{done}} из {{count}} занятий на этой неделе',
+      progress_many: '{{done}} из {{count}} занятий на этой неделе',
+      progress_other: '{{done}} из {{count}} занятия на этой неделе',
+      met_one: '{{count}} занятие на этой неделе. Этого достаточно, можно отдохнуть.',
+      met_few: '{{count}} занятия на этой неделе. Этого достаточно, можно отдохнуть.',
+      met_many: '{{count}} занятий на этой неделе. Этого достаточно, можно отдохнуть.',
+      met_other: '{{count}} занятия на этой неделе. Этого достаточно, можно отдохнуть.',
+    },
     lapsed: {
       title: 'С возвращением',
       message: 'У вас был перерыв. Продолжите с того же места или спокойно начните сначала.',

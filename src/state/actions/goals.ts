@@ -1,4 +1,4 @@
-import { enrollmentIn, isLive } from '../../domain/goals/enrollment';
+import { findEnrollment, isLive } from '../../domain/goals/enrollment';
 import type { RootState } from '../rootReducer';
 import { selectEnrollments } from '../selectors/goals';
 import { selectEnrollmentRecords } from '../selectors/learner';
@@ -25,7 +25,7 @@ function getClosedEnrollments(state: RootState, programmeId: string) {
 /** Activates the goal, which pauses any other. It resumes a live enrollment, or else begins on day 1. */
 export function startGoal(programmeId: string): AppThunk {
   return (dispatch, getState, { serverData }) => {
-    const enrollment = enrollmentIn(selectEnrollments(getState(), serverData.getCatalogue()), programmeId);
+    const enrollment = findEnrollment(selectEnrollments(getState(), serverData.getCatalogue()), programmeId);
     dispatch(enrollment && isLive(enrollment) ? setActiveGoal(programmeId) : restartGoal(programmeId));
   };
 }

@@ -1,8 +1,8 @@
 import type { PlanningContext } from '../../domain/classes/plan';
 import type { PremiumAccess } from '../../domain/entitlement';
-import type { GoalToday } from '../../domain/goals/goalToday';
+import type { CurrentGoal } from '../../domain/goals/goalStatus';
 import { selectPlanningContext } from '../selectors/classes';
-import { selectGoalToday } from '../selectors/goals';
+import { selectCurrentGoal } from '../selectors/goals';
 import { selectUid } from '../selectors/learner';
 import { selectPremiumAccess } from '../selectors/subscription';
 import type { AppThunk } from '../types';
@@ -19,6 +19,6 @@ export function getCurrentPremiumAccess(): AppThunk<PremiumAccess> {
     selectPremiumAccess(getState(), serverData.getEntitlement(selectUid(getState())));
 }
 
-export function getCurrentGoal(): AppThunk<GoalToday> {
-  return (dispatch, getState) => selectGoalToday(getState(), dispatch(getPlanningContext()));
+export function getCurrentGoal(): AppThunk<CurrentGoal> {
+  return (dispatch, getState) => selectCurrentGoal(getState(), dispatch(getPlanningContext()));
 }

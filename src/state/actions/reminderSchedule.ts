@@ -3,7 +3,8 @@ import { planReminders } from '../../domain/reminders/plan';
 import { formatReminder } from '../../i18n/reminderText';
 import type { ScheduledReminder } from '../../services/PushService';
 import { selectRestSec } from '../selectors/classes';
-import { selectGoalToday } from '../selectors/goals';
+import { selectIsClassPlaying } from '../selectors/deviceStatus';
+import { selectCurrentGoal } from '../selectors/goals';
 import { selectLanguage, selectReminder } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
 import type { AppThunk } from '../types';
@@ -31,14 +32,16 @@ function getExpectedReminders(): AppThunk<ScheduledReminder[]> {
   return (dispatch, getState, { clock }) => {
     const state = getState();
     const context = dispatch(getPlanningContext());
-    const goal = selectGoalToday(state, context);
-    if (goal.status !== 'underWay') return [];
+    const goal = selectCurrentGoal(state, context);
+    if (goal.status !== 'active') return [];
 
     const minutes = getCurrentDayMinutes(goal, context, selectRestSec(state));
     const textInputs = { goal, minutes, language: selectLanguage(state) };
     const planned = planReminders({
       goal,
+      enrollments: context.enrollments,
       reminder: selectReminder(state),
+      isClassPlaying: selectIsClassPlaying(state),
       now: clock.now(),
       timeZone: clock.timeZone(),
     });

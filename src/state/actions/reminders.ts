@@ -1,8 +1,13 @@
+import type { ClassRequest } from '../../domain/classes/request';
+import { getCurrentDayRequest } from '../../domain/reminders/currentDay';
 import type { ReminderSettings } from '../../domain/reminders/plan';
+import { selectIsClassPlaying } from '../selectors/deviceStatus';
 import { selectActiveEnrollment } from '../selectors/goals';
 import { selectOwner, selectReminder } from '../selectors/learner';
 import { permissionRead } from '../slices/notifications';
 import type { AppThunk } from '../types';
+import { readClock } from './clock';
+import { getCurrentGoal } from './planningContext';
 import { saveRecords } from './records';
 
 export function readNotificationPermission(): AppThunk<Promise<void>> {
@@ -18,13 +23,34 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
 }
 
 /** Saves the learner's one reminder. Resolves to false if it is saved but the device refused to schedule it. */
-export function saveReminder({ localTime, enabled }: ReminderSettings): AppThunk<Promise<boolean>> {
+export function saveReminder({ localTime, enabled, weekdays }: ReminderSettings): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { serverData, scheduleReminders }) => {
     const enrollmentId = selectActiveEnrollment(getState(), serverData.getCatalogue())?.id ?? null;
-    const pushToken = selectReminder(getState())?.pushToken ?? null;
-    dispatch(saveRecords('reminders', { id: 'daily', enrollmentId, localTime, enabled, pushToken }));
+    const saved = selectReminder(getState());
+    dispatch(
+      saveRecords('reminders', {
+        id: 'daily',
+        pushToken: null,
+        ...saved,
+        enrollmentId,
+        localTime,
+        enabled,
+        ...(weekdays?.length ? { weekdays } : {}),
+      }),
+    );
     void dispatch(updatePushToken());
     return scheduleReminders();
+  };
+}
+
+/** The class that a tap on a reminder opens. Null if a class is playing or no goal day is due. */
+export function getReminderTarget(): AppThunk<ClassRequest | null> {
+  return (dispatch, getState) => {
+    // The tap can arrive before the foreground event that updates today's date.
+    dispatch(readClock());
+    const goal = dispatch(getCurrentGoal());
+    if (selectIsClassPlaying(getState()) || goal.status !== 'active' || goal.daysUntilDue > 0) return null;
+    return getCurrentDayRequest(goal);
   };
 }
 

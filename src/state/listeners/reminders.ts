@@ -1,3 +1,4 @@
+import { CLASS_QUIET_PERIOD_MS } from '../../domain/reminders/plan';
 import { getPlanningContext } from '../actions/planningContext';
 import { readNotificationPermission, requestNotificationPermission } from '../actions/reminders';
 import type { RootState } from '../rootReducer';
@@ -11,12 +12,22 @@ import {
   selectReminder,
 } from '../selectors/learner';
 import { selectNotificationPermission } from '../selectors/notifications';
-import { selectInForeground, selectTimeZone, selectToday } from '../selectors/deviceStatus';
+import {
+  selectInForeground,
+  selectIsClassPlaying,
+  selectNow,
+  selectTimeZone,
+  selectToday,
+} from '../selectors/deviceStatus';
 import { syncResponseReceived } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
 import { createChangePredicate } from './createChangePredicate';
 
 const selectIsReminderEnabled = (state: RootState) => selectReminder(state)?.enabled ?? false;
+
+/** Changes twice in each quiet period while a class plays, so that the period is renewed before it ends. */
+const selectQuietPeriodIndex = (state: RootState) =>
+  selectIsClassPlaying(state) && Math.floor((2 * selectNow(state)) / CLASS_QUIET_PERIOD_MS);
 
 /** Reschedules the reminders whenever one of their inputs changes. Returns the unsubscribe function for the query cache. */
 export function startReminderScheduler(startListening: StartListening): AppThunk<() => void> {
@@ -34,6 +45,7 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
         selectTimeZone,
         selectInForeground,
         selectNotificationPermission,
+        selectQuietPeriodIndex,
       ),
       effect: () => void scheduleReminders(),
     });

@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
+import type { Programme } from '../../domain/catalogue/programme';
 import type { PlanningContext } from '../../domain/classes/plan';
 import { deriveEnrollments, type Enrollment } from '../../domain/goals/enrollment';
-import { getGoalToday } from '../../domain/goals/goalToday';
+import { findCurrentGoal, getGoalStatus, type GoalContext } from '../../domain/goals/goalStatus';
+import { countClassesThisWeek } from '../../domain/goals/weeklyPace';
 import type { RootState } from '../rootReducer';
 import { selectActiveGoal, selectEnrollmentRecords, selectLogs } from './learner';
-import { selectToday } from './deviceStatus';
+import { selectFirstWeekday, selectToday } from './deviceStatus';
 
 export const selectEnrollments = createSelector(
   [selectEnrollmentRecords, selectLogs, selectActiveGoal, (_: RootState, catalogue: Catalogue) => catalogue],
@@ -16,9 +18,21 @@ export const selectEnrollments = createSelector(
 export const selectActiveEnrollment = (state: RootState, catalogue: Catalogue) =>
   selectEnrollments(state, catalogue).find((enrollment) => enrollment.state === 'active');
 
-export const selectGoalToday = createSelector(
+const selectGoalContext = createSelector(
   [selectActiveGoal, (_: RootState, context: PlanningContext) => context, selectToday],
-  (activeGoal, context, today) => getGoalToday({ ...context, activeGoal, today }),
+  (activeGoal, context, today): GoalContext => ({ ...context, activeGoal, today }),
+);
+
+export const selectCurrentGoal = createSelector([selectGoalContext], findCurrentGoal);
+
+export const selectGoalStatus = createSelector(
+  [(_: RootState, __: PlanningContext, programme: Programme) => programme, selectGoalContext],
+  getGoalStatus,
+);
+
+export const selectClassCountThisWeek = createSelector(
+  [selectLogs, (_: RootState, programmeId: string) => programmeId, selectToday, selectFirstWeekday],
+  countClassesThisWeek,
 );
 
 const selectFinishedEnrollmentIds = createSelector(
