@@ -53,9 +53,10 @@ test('a Google account that never used the app is not given an account', async (
 
 test('a retry confirms a deletion whose response was lost', async ({ page, account }) => {
   await signIn(page, account.email);
-  await page.route(DELETION_URL, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(DELETION_URL, (route) => route.fetch().then(() => route.abort()));
   await clickButton(page, 'Delete my account');
   await expect(page.getByRole('alert')).toContainText('We couldn’t confirm the deletion');
+  await page.unroute(DELETION_URL);
   await clickButton(page, 'Delete my account');
   await expectHeading(page, 'Your account has been deleted');
 });

@@ -18,10 +18,12 @@ export async function signInThrough(button: Locator, email: string) {
 /** One browser with storage of its own, handled as a learner handles a phone. */
 export function createDevice(page: Page, appUrl: string) {
   const context = page.context();
+  let isOffline = false;
 
   /** A phone has the app's own files without a network. */
   async function serveOnlyTheApp(route: Route) {
-    if (route.request().url().startsWith(`${appUrl}/`)) await route.fulfill({ response: await route.fetch() });
+    if (!isOffline) await route.fallback();
+    else if (route.request().url().startsWith(`${appUrl}/`)) await route.fulfill({ response: await route.fetch() });
     else await route.abort('internetdisconnected');
   }
 
@@ -46,12 +48,14 @@ export function createDevice(page: Page, appUrl: string) {
     },
 
     async goOffline() {
+      isOffline = true;
       await context.route('**', serveOnlyTheApp);
       await context.setOffline(true);
     },
 
     async goOnline() {
-      await context.unroute('**', serveOnlyTheApp);
+      // The route stays installed: removing it would continue a request that is still being fulfilled.
+      isOffline = false;
       await context.setOffline(false);
     },
   };
