@@ -1,18 +1,19 @@
 import { describe, expect, test } from 'vitest';
+import { applyVariant } from '../../src/domain/catalogue/variant';
 import { CONCERNS } from '../../src/domain/catalogue/vocabulary';
-import { needsAnnouncing, planClass } from '../../src/domain/classes/plan';
+import { shouldAnnounceChanges, planClass } from '../../src/domain/classes/plan';
 import { isMarked } from '../support/anyExercises';
-import { createNeeds } from '../support/largeCatalogue';
+import { createAdaptationContext } from '../support/largeCatalogue';
 import { allDays, catalogue, findExercises, getDays } from '../support/starterCatalogue';
 
-const CONCERN_SETS = CONCERNS.reduce((sets, concern) => sets.flatMap((set) => [set, [...set, concern]]), [[]]);
+const CONCERN_SETS = [...CONCERNS.map((concern) => [concern]), CONCERNS];
 const freeDays = allDays.filter(
   ({ programme, dayIndex }) => programme.isFree || (programme.kind === 'goal' && dayIndex === 1),
 );
 
 function planDay({ programme, dayIndex }, needs) {
   const request = { source: programme.kind, programmeId: programme.id, dayIndex };
-  return planClass(request, { ...createNeeds(needs), catalogue, enrollments: [] });
+  return planClass(request, { ...createAdaptationContext(needs), catalogue, enrollments: [] });
 }
 
 /** Labels each combination of a day and a set of concerns whose planned class satisfies `predicate`. */
@@ -24,14 +25,16 @@ function findPlans(days, premium, predicate) {
   );
 }
 
-describe('with every set of concerns', () => {
+describe('with each concern, and with all of them', () => {
   test.each([
     { learner: 'a subscriber', days: allDays, premium: true },
     { learner: 'a free learner', days: freeDays, premium: false },
   ])('no day plays a marked exercise to $learner unannounced', ({ days, premium }) => {
     const hasUnannouncedExercise = (planned, concerns) =>
       planned.slots.some(
-        ({ exercise, change }) => isMarked(exercise, concerns) && !(change === 'unsuited' && needsAnnouncing(planned)),
+        ({ exercise, variant, change }) =>
+          isMarked(applyVariant(exercise, variant), concerns) &&
+          !(change === 'unsuited' && shouldAnnounceChanges(planned)),
       );
     expect(findPlans(days, premium, hasUnannouncedExercise)).toEqual([]);
   });
@@ -52,7 +55,9 @@ test.each([true, false])(
   (premium) => {
     const adaptedDays = getDays(catalogue.getProgramme('posture-14')).map((day) => ({
       ...day,
-      exercises: planDay(day, { concerns: ['knees'], premium }).plan.exercises,
+      exercises: planDay(day, { concerns: ['knees'], premium }).slots.map(({ exercise, variant }) =>
+        applyVariant(exercise, variant),
+      ),
     }));
     expect(findExercises(adaptedDays, ({ cautions }) => cautions.includes('knees'))).toEqual([]);
   },

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { resolveVariant } from '../../src/domain/adaptation/resolveVariant';
 import { buildClass } from '../../src/domain/builder/build';
 import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { applyVariant, getVariantKey } from '../../src/domain/catalogue/variant';
 import { BODY_PARTS, CLASS_MINUTES, FOCUSES, LEVELS, PHASES } from '../../src/domain/catalogue/vocabulary';
-import { classSeconds } from '../../src/domain/classes/plan';
-import { sectionOf } from '../../src/domain/classes/sections';
-import { anyExercises, anyNeeds, isMarked } from '../support/anyExercises';
+import { getClassDurationSec } from '../../src/domain/classes/plan';
+import { getSection } from '../../src/domain/classes/sections';
+import { anyExercises, anyAdaptationContext, isMarked } from '../support/anyExercises';
 import { createExercise } from '../support/builders';
 import { createLargeCatalogue, createBuildOptions } from '../support/largeCatalogue';
 
@@ -22,7 +24,8 @@ const several = (count, traits) => Array.from({ length: count }, () => createExe
 const rank = ({ level }) => LEVELS.indexOf(level);
 const inFocus = ({ bodyParts }, { focus }) => bodyParts.some((part) => (PARTS[focus] ?? [focus]).includes(part));
 const opens = ({ phase, position }) => phase === 'warmUp' && position === 'standing';
-const missOf = (exercises, { minutes }, restSec = 0) => Math.abs(classSeconds(exercises, restSec) - minutes * 60);
+const missOf = (exercises, { minutes }, restSec = 0) =>
+  Math.abs(getClassDurationSec(exercises, restSec) - minutes * 60);
 
 function expectAClass({ exercises, filled, relaxedLevel, relaxedFocus }, choice, { restSec = 0 } = {}) {
   expect(new Set(exercises).size).toBe(exercises.length);
@@ -51,14 +54,14 @@ function possibleLengths(exercises, restSec) {
     .filter(
       (subset) =>
         !subset.some(isLate) ||
-        classSeconds(
+        getClassDurationSec(
           subset.filter((one) => !isLate(one)),
           restSec,
         ) +
           restSec >=
           180,
     )
-    .map((subset) => ({ subset, seconds: classSeconds(subset, restSec) }));
+    .map((subset) => ({ subset, seconds: getClassDurationSec(subset, restSec) }));
 }
 
 describe('with a whole school to draw on', () => {
@@ -91,7 +94,7 @@ describe('with a whole school to draw on', () => {
         const { exercises } = build(school, { minutes: 60, level }, { seed }).playable;
         const bounds = { warmUp: [3, 8], barre: [14, 20], centre: [7, 12], floor: [12, 18], stretch: [8, 13] };
         for (const [section, [least, most]] of Object.entries(bounds)) {
-          const minutes = totalSeconds(exercises.filter((exercise) => sectionOf(exercise) === section)) / 60;
+          const minutes = totalSeconds(exercises.filter((exercise) => getSection(exercise) === section)) / 60;
           expect(minutes, section).toBeGreaterThan(least);
           expect(minutes, section).toBeLessThan(most);
         }
@@ -130,7 +133,7 @@ describe('with any catalogue', () => {
       fc.property(
         anyExercises(40),
         anyChoice,
-        anyNeeds,
+        anyAdaptationContext,
         anyRest,
         fc.nat(),
         (exercises, choice, needs, restSec, seed) => {
@@ -139,8 +142,11 @@ describe('with any catalogue', () => {
           for (const mix of withPremium ? [playable, withPremium] : [playable]) {
             expectAClass(mix, choice, { restSec });
             for (const exercise of mix.exercises) {
-              expect(isMarked(exercise, needs.concerns) || needs.hiddenIds.has(exercise.id)).toBe(false);
-              expect(needs.offlineIds?.has(exercise.id)).not.toBe(false);
+              const { variant } = resolveVariant(exercise, needs);
+              expect(
+                isMarked(applyVariant(exercise, variant), needs.concerns) || needs.hiddenIds.has(exercise.id),
+              ).toBe(false);
+              expect(needs.offlineKeys?.has(getVariantKey(exercise.id, variant))).not.toBe(false);
             }
           }
         },
@@ -153,7 +159,9 @@ describe('with any catalogue', () => {
     fc.assert(
       fc.property(anyExercises(11), anyShortChoice, anyRest, fc.nat(), (exercises, choice, restSec, seed) => {
         const mix = build(exercises, choice, { restSec, seed }).playable;
-        const studio = exercises.filter(({ phase }) => phase !== 'inBed');
+        const studio = exercises.filter(
+          ({ phase, kind }) => phase !== 'inBed' && kind !== 'lesson' && kind !== 'dance',
+        );
         const leastMiss = (levelsUp) => {
           const pool = studio.filter(
             (one) => rank(one) <= rank(choice) + levelsUp && (inFocus(one, choice) || opens(one)),
@@ -176,7 +184,7 @@ describe('with any catalogue', () => {
             studio.filter((one) => rank(one) <= rank(choice) + 1),
             restSec,
           ).map(({ seconds }) => seconds);
-          expect(classSeconds(mix.exercises, restSec)).toBe(
+          expect(getClassDurationSec(mix.exercises, restSec)).toBe(
             Math.max(0, ...lengths.filter((seconds) => seconds <= choice.minutes * 60 + 60)),
           );
         }

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
+import { getVariantKey } from '../../src/domain/catalogue/variant';
 import { planClass } from '../../src/domain/classes/plan';
 import { applyDownloadedMedia, getExerciseMedia } from '../../src/domain/downloads/exerciseMedia';
 import { planDownload } from '../../src/domain/downloads/plan';
 import { LANGUAGES } from '../../src/domain/language';
 import { voiceSourcesOf } from '../../src/domain/player/sources';
-import { anyExerciseId, anyExercises, anyNeeds } from '../support/anyExercises';
+import { anyExerciseId, anyExercises, anyAdaptationContext } from '../support/anyExercises';
 import { createAuthoredProgramme, createExercise } from '../support/builders';
 
 const GOAL = { kind: 'goal', id: 'goal' };
@@ -15,7 +16,7 @@ const DAY_INDEXES = [1, 2, 3];
 const anyLanguage = fc.constantFrom(...LANGUAGES);
 const anyDay = fc.uniqueArray(anyExerciseId, { maxLength: 8 }).map((ids) => [...new Set(['e0', ...ids])]);
 const anyPlanningContext = fc
-  .tuple(anyExercises(40), fc.tuple(anyDay, anyDay, anyDay), anyNeeds)
+  .tuple(anyExercises(40), fc.tuple(anyDay, anyDay, anyDay), anyAdaptationContext)
   .map(([exercises, plan, needs]) => {
     const programmes = [createAuthoredProgramme({ id: GOAL.id, plan })];
     const days = plan.map((exerciseIds, index) => ({ programmeId: GOAL.id, dayIndex: index + 1, exerciseIds }));
@@ -26,17 +27,18 @@ const anyPlanningContext = fc
     };
   });
 
-const getIds = (exercises) => exercises.map(({ id }) => id);
-const getDownloadIds = (context) => getIds(planDownload(GOAL, context, []).exercises);
+const getDownloadIds = (context) => [...planDownload(GOAL, context, []).variants.keys()];
 const getDayIds = (dayIndex, context) =>
-  getIds(planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, context).plan.exercises);
+  planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, context).slots.map(({ exercise, variant }) =>
+    getVariantKey(exercise.id, variant),
+  );
 
 describe('planDownload', () => {
   test('holds each exercise of a subscriber’s adapted goal exactly once', () => {
     fc.assert(
       fc.property(anyPlanningContext, (context) => {
         const subscriber = { ...context, premium: true };
-        const playedIds = DAY_INDEXES.flatMap((dayIndex) => getDayIds(dayIndex, { ...subscriber, offlineIds: null }));
+        const playedIds = DAY_INDEXES.flatMap((dayIndex) => getDayIds(dayIndex, { ...subscriber, offlineKeys: null }));
         expect(getDownloadIds(subscriber)).toEqual([...new Set(playedIds)]);
       }),
     );
@@ -46,7 +48,7 @@ describe('planDownload', () => {
     fc.assert(
       fc.property(anyPlanningContext, (context) => {
         const guest = { ...context, premium: false };
-        expect(getDownloadIds(guest)).toEqual(getDayIds(1, { ...guest, offlineIds: null }));
+        expect(getDownloadIds(guest)).toEqual(getDayIds(1, { ...guest, offlineKeys: null }));
       }),
     );
   });
@@ -54,9 +56,9 @@ describe('planDownload', () => {
   test('makes every day play offline with the same swaps as online', () => {
     fc.assert(
       fc.property(anyPlanningContext, fc.constantFrom(...DAY_INDEXES), (context, dayIndex) => {
-        const online = { ...context, premium: true, offlineIds: null };
-        const offlineIds = new Set([...(context.offlineIds ?? []), ...getDownloadIds(online)]);
-        expect(getDayIds(dayIndex, { ...online, offlineIds })).toEqual(getDayIds(dayIndex, online));
+        const online = { ...context, premium: true, offlineKeys: null };
+        const offlineKeys = new Set([...(context.offlineKeys ?? []), ...getDownloadIds(online)]);
+        expect(getDayIds(dayIndex, { ...online, offlineKeys })).toEqual(getDayIds(dayIndex, online));
       }),
     );
   });

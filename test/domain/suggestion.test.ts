@@ -43,7 +43,7 @@ const inputArbitrary = fc
     level: fc.constantFrom(...LEVELS),
     concerns: fc.subarray([...CONCERNS]),
     premium: fc.boolean(),
-    offlineIds: fc.constantFrom(null, new Set(exercises.filter((_, index) => index % 2).map(({ id }) => id))),
+    offlineKeys: fc.constantFrom(null, new Set(exercises.filter((_, index) => index % 2).map(({ id }) => id))),
     seed: fc.nat(),
   })
   .map(createInput);
@@ -78,8 +78,8 @@ describe('suggestClass', () => {
   });
 
   it('uses only downloaded exercises while offline', () => {
-    checkEverySuggestion(({ exercises }, { offlineIds }) => {
-      expect(exercises.filter(({ id }) => offlineIds && !offlineIds.has(id))).toEqual([]);
+    checkEverySuggestion(({ exercises }, { offlineKeys }) => {
+      expect(exercises.filter(({ id }) => offlineKeys && !offlineKeys.has(id))).toEqual([]);
     });
   });
 

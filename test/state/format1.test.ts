@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { planRemainder } from '../../src/domain/classes/remainder';
+import { getPlanningContext } from '../../src/state/actions/planningContext';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
 import { selectConcerns } from '../../src/state/selectors/classes';
@@ -60,6 +62,12 @@ describe('a device in format 1', () => {
     const phone = createUpgradedDevice();
     phone.storage.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
     expectFixtureData(await launchApp(phone));
+  });
+
+  test('can resume its interrupted class', async () => {
+    const app = await launchApp(createUpgradedDevice());
+    const remainder = planRemainder(app.select(select.selectAttempt), app.dispatch(getPlanningContext()));
+    expect(remainder).toMatchObject({ status: 'ready', attempt: { stepIndex: 1 } });
   });
 
   test('keeps only the unsynced records of an account that had signed out', async () => {

@@ -45,6 +45,20 @@ export function createExercise({ id = undefined, ...overrides } = {}) {
   return { ...exercise, ...overrides };
 }
 
+/** The easier variant of the exercise `id`, as an editor publishes it. */
+export function createAuthoredVariant(id, overrides = {}) {
+  const { setup, cues, position, cautions, videoId, alternateVideoId, posterId, voiceTrackIds } =
+    createAuthoredExercise({ id: `easier-${id}` });
+  return { setup, cues, position, cautions, videoId, alternateVideoId, posterId, voiceTrackIds, ...overrides };
+}
+
+/** An exercise as the app receives it, with an easier variant that has `variantOverrides`. */
+export function createExerciseWithVariant({ id = `exercise-${++serial}`, ...overrides } = {}, variantOverrides = {}) {
+  const authored = createAuthoredExercise({ id, easierVariant: createAuthoredVariant(id, variantOverrides) });
+  const [exercise] = createEdition({ exercises: [authored], programmes: [] }, 'en').exercises;
+  return { ...exercise, ...overrides };
+}
+
 export function createAuthoredProgramme({ id = `programme-${++serial}`, plan = [[]], ...overrides } = {}) {
   return {
     id,

@@ -46,11 +46,20 @@ export function createLargeCatalogue({ size = FAMILIES.length, seed = 1 } = {}) 
   return createCatalogue({ exercises, programmes: [] });
 }
 
-/** A subscriber who is online and has asked for nothing special. */
-export function createNeeds(overrides = {}) {
-  return { concerns: [], hiddenIds: new Set(), premium: true, offlineIds: null, ...overrides };
+/** An advanced subscriber who is online and has made no choices. */
+export function createAdaptationContext(overrides = {}) {
+  return {
+    concerns: [],
+    variantChoices: new Map(),
+    startEasier: false,
+    level: 'advanced',
+    hiddenIds: new Set(),
+    premium: true,
+    offlineKeys: null,
+    ...overrides,
+  };
 }
 
 export function createBuildOptions(overrides = {}) {
-  return createNeeds({ restSec: 0, recentIds: new Set(), seed: 1, ...overrides });
+  return createAdaptationContext({ restSec: 0, recentIds: new Set(), seed: 1, ...overrides });
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Mix } from '../../domain/builder/build';
-import { classSeconds } from '../../domain/classes/plan';
+import { getClassDurationSec } from '../../domain/classes/plan';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectRestSec } from '../../state/selectors/classes';
@@ -16,7 +16,7 @@ interface FreeClassOfferProps {
 /** Switches between a class that needs a subscription and the longest one that does not. */
 export function FreeClassOffer({ free, taken, onChange }: FreeClassOfferProps) {
   const { t } = useTranslation();
-  const length = useFormats().duration(classSeconds(free.exercises, useAppSelector(selectRestSec)));
+  const length = useFormats().duration(getClassDurationSec(free.exercises, useAppSelector(selectRestSec)));
   if (free.exercises.length === 0) return null;
   return (
     <Notice

@@ -11,14 +11,14 @@ function relaxationOf({ relaxedLevel, relaxedFocus }: Mix) {
 /** Says where a built class had to depart from what was asked, and why. */
 export function MixNotice({ mix, minutes }: { mix: Mix; minutes: number }) {
   const { t } = useTranslation();
-  const { premium, offlineIds } = usePlanningContext();
+  const { premium, offlineKeys } = usePlanningContext();
   const relaxation = relaxationOf(mix);
   if (mix.filled && !relaxation) return null;
 
   const onlyFree = !premium && mix.exercises.every(({ isFree }) => isFree);
   const causeWhenOnline = onlyFree ? 'tooFewFree' : 'tooFew';
   const sentences = [
-    t(`builder.relaxed.${offlineIds ? 'tooFewDownloaded' : causeWhenOnline}`, {
+    t(`builder.relaxed.${offlineKeys ? 'tooFewDownloaded' : causeWhenOnline}`, {
       length: t('common.minutes', { count: minutes }),
     }),
     relaxation && t(`builder.relaxed.${relaxation}`),

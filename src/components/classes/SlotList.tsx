@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Slot } from '../../domain/adaptation/adapt';
+import type { Slot } from '../../domain/adaptation/adaptClass';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { getClassOutline } from '../../domain/classes/outline';
 import type { PlannedClass } from '../../domain/classes/plan';

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Slot } from '../../domain/adaptation/adapt';
+import type { Slot } from '../../domain/adaptation/adaptClass';
 import { localize } from '../../domain/language';
 import { useConcernNames } from '../../hooks/classes/useConcernNames';
 import { useLanguage } from '../../i18n/I18nProvider';
@@ -14,7 +14,7 @@ export function SlotRow({ slot, ...row }: SlotRowProps) {
   return <ExerciseRow exercise={slot.exercise} note={slot.change !== 'none' && <ChangeBadge {...slot} />} {...row} />;
 }
 
-function ChangeBadge({ original, change, concerns }: Slot) {
+function ChangeBadge({ original, change, concerns, avoidedConcerns }: Slot) {
   const { t } = useTranslation();
   const language = useLanguage();
   const namesOf = useConcernNames();
@@ -26,5 +26,10 @@ function ChangeBadge({ original, change, concerns }: Slot) {
     );
   }
   const insteadOf = t('classes.changes.insteadOf', { name: localize(original.title, language) });
-  return <Badge tone="success" label={concerns.length > 0 ? `${insteadOf} (${namesOf(concerns)})` : insteadOf} />;
+  return (
+    <Badge
+      tone="success"
+      label={avoidedConcerns.length > 0 ? `${insteadOf} (${namesOf(avoidedConcerns)})` : insteadOf}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import type { Slot } from '../../domain/adaptation/adapt';
-import { alternativesTo } from '../../domain/adaptation/substitutes';
+import type { Slot } from '../../domain/adaptation/adaptClass';
+import { resolveVariant } from '../../domain/adaptation/resolveVariant';
+import { listAlternatives } from '../../domain/adaptation/substitutes';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { localize } from '../../domain/language';
 import { usePlanningContext } from '../../hooks/classes/useClassPlan';
@@ -13,7 +14,7 @@ import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { ExerciseRow } from '../library/ExerciseRow';
 
-const ALTERNATIVES_OFFERED = 4;
+const MAX_ALTERNATIVE_COUNT = 4;
 
 interface SwapSheetProps {
   slot: Slot;
@@ -23,20 +24,20 @@ interface SwapSheetProps {
   onClose: () => void;
 }
 
-export function SwapSheet({ slot: { original, exercise, concerns }, slots, onSwap, onClose }: SwapSheetProps) {
+export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose }: SwapSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const needs = usePlanningContext();
+  const context = usePlanningContext();
   const [hidden, setHidden] = useMark('hiddenExercises', exercise.id);
   const [originalHidden, setOriginalHidden] = useMark('hiddenExercises', original.id);
   const name = localize(exercise.title, language);
-  const inClass = slots.flatMap((other) => [other.original, other.exercise]);
-  const alternatives = alternativesTo(
+  const excludedIds = slots.flatMap((slot) => [slot.original.id, slot.exercise.id]);
+  const alternatives = listAlternatives(
     original,
-    { among: needs.catalogue.exercises, inClass, needs },
-    ALTERNATIVES_OFFERED,
+    { exercises: context.catalogue.exercises, excludedIds, maxCount: MAX_ALTERNATIVE_COUNT },
+    context,
   );
-  const canUndo = concerns.length === 0 && (originalHidden || exercise !== original);
+  const canUndo = resolveVariant(original, context).concerns.length === 0 && (originalHidden || exercise !== original);
 
   function swapFor(replacement: Exercise) {
     onSwap(replacement);

@@ -8,7 +8,7 @@ import { useFormatBytes } from '../../hooks/downloads/useFormatBytes';
 import { joinFacts } from '../../i18n/joinFacts';
 import { requestDownload } from '../../state/actions/downloads';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
+import { selectDownloadedKeys } from '../../state/selectors/downloads';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { DownloadAccessory } from './DownloadAccessory';
@@ -37,7 +37,7 @@ function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDow
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isInOtherDownload = useAppSelector(
-    (state) => target.kind === 'exercise' && selectOfflineExerciseIds(state).has(target.id),
+    (state) => target.kind === 'exercise' && selectDownloadedKeys(state).has(target.id),
   );
   if (isInOtherDownload) {
     return (
@@ -50,7 +50,7 @@ function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDow
     );
   }
 
-  const exercises = t('common.exercises', { count: plan.exercises.length });
+  const exercises = t('common.exercises', { count: plan.variants.size });
   return (
     <ListRow
       icon="arrow-down-circle-outline"

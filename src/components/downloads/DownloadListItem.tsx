@@ -62,7 +62,7 @@ function Thumbnail({ download: { target, plan } }: { download: DownloadState }) 
   const programme = (target.kind === 'goal' || target.kind === 'special') && catalogue.getProgramme(target.id);
   if (programme) return <ProgrammeCover programme={programme} style={styles.cover} />;
 
-  const exercise = plan.status === 'available' && plan.exercises[0];
+  const [exercise] = plan.status === 'available' ? plan.variants.values() : [];
   if (exercise) return <ExercisePicture exercise={exercise} size={THUMBNAIL_SIZE} />;
   return (
     <View style={styles.icon}>

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goalConflict } from '../../domain/adaptation/goalFit';
+import { findGoalConflict } from '../../domain/adaptation/goalConflict';
 import { localize } from '../../domain/language';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useConcernNames } from '../../hooks/classes/useConcernNames';
@@ -20,11 +20,11 @@ export function GoalConflictNotice({ goalId }: { goalId: string }) {
   const concerns = useAppSelector(selectConcerns);
   const conflict = useMemo(() => {
     const goal = catalogue.getProgramme(goalId);
-    return goal && goalConflict(goal, concerns, catalogue);
+    return goal && findGoalConflict(goal, concerns, catalogue);
   }, [goalId, concerns, catalogue]);
   if (!conflict) return null;
 
-  const { instead } = conflict;
+  const { alternative } = conflict;
   return (
     <Notice
       tone="danger"
@@ -32,9 +32,9 @@ export function GoalConflictNotice({ goalId }: { goalId: string }) {
       title={t('goals.conflict.title')}
       message={t('goals.conflict.message', { concerns: formatConcerns(conflict.concerns) })}
       action={
-        instead && {
-          label: t('goals.conflict.instead', { title: localize(instead.title, language) }),
-          onPress: () => navigation.replace('GoalDetail', { programmeId: instead.id }),
+        alternative && {
+          label: t('goals.conflict.instead', { title: localize(alternative.title, language) }),
+          onPress: () => navigation.replace('GoalDetail', { programmeId: alternative.id }),
         }
       }
     />

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { concernsRaisedBy } from '../../domain/adaptation/concerns';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { useConcernNames } from '../../hooks/classes/useConcernNames';
-import { useAppSelector } from '../../state/hooks';
-import { selectConcerns } from '../../state/selectors/classes';
+import { useResolvedVariant } from '../../hooks/classes/useResolvedVariant';
 import { Notice } from '../common/Notice';
 
 /** Reminds the learner that they asked to go easy on an exercise like this. */
 export function ConcernNotice({ exercise }: { exercise: Exercise }) {
   const { t } = useTranslation();
   const formatConcerns = useConcernNames();
-  const concerns = concernsRaisedBy(exercise, useAppSelector(selectConcerns));
+  const { concerns } = useResolvedVariant(exercise);
   if (concerns.length === 0) return null;
   return (
     <Notice

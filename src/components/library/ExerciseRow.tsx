@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/exercise';
+import { getVariantFields, getVariantKey } from '../../domain/catalogue/variant';
 import { localize } from '../../domain/language';
+import { useResolvedVariant } from '../../hooks/classes/useResolvedVariant';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
-import { selectOfflineExerciseIds } from '../../state/selectors/downloads';
+import { selectDownloadedKeys } from '../../state/selectors/downloads';
 import { space } from '../../theme/tokens';
 import { LockBadge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
@@ -22,7 +24,8 @@ interface ExerciseRowProps extends Omit<ListRowProps, 'title' | 'subtitle' | 'le
 export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const isDownloaded = useAppSelector((state) => selectOfflineExerciseIds(state).has(exercise.id));
+  const { variant } = useResolvedVariant(exercise);
+  const isDownloaded = useAppSelector((state) => selectDownloadedKeys(state).has(getVariantKey(exercise.id, variant)));
   return (
     <ListRow
       title={localize(exercise.title, useLanguage())}
@@ -34,7 +37,7 @@ export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
       ])}
       leading={
         <View>
-          <ExercisePicture exercise={exercise} size={THUMBNAIL_SIZE} />
+          <ExercisePicture exercise={getVariantFields(exercise, variant)} size={THUMBNAIL_SIZE} />
           {(locked || isDownloaded) && (
             <View style={styles.badge}>{locked ? <LockBadge iconOnly /> : <ReadyOfflineBadge iconOnly />}</View>
           )}

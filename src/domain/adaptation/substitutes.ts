@@ -1,103 +1,134 @@
 import { canPlayExercise } from '../access';
 import type { Exercise } from '../catalogue/exercise';
-import { BODY_PARTS, LEVELS, type BodyPart } from '../catalogue/vocabulary';
-import { isOnFloor, needsWarmMuscles, sectionOf } from '../classes/sections';
-import { isAtHand, suits, type Needs } from './concerns';
+import { getVariantFields, type Variant } from '../catalogue/variant';
+import { BODY_PARTS, LEVELS, type Caution } from '../catalogue/vocabulary';
+import { getSection, isInterchangeable, isOnFloor, needsWarmMuscles } from '../classes/sections';
+import type { AdaptationContext } from './context';
+import { resolveVariant } from './resolveVariant';
+import { isExerciseAvailable, isExerciseSuitable } from './suitability';
 
-const MAX_LENGTH_RATIO = 2;
+const MAX_DURATION_RATIO = 2;
 
-/** How far each difference sets a substitute from the original, weighed in seconds of difference in length. */
-const DISTANCE = {
-  notDownloaded: 10_000,
+/** A substitute may have one of these cautions only if the original has it too. */
+const RISK_CAUTIONS: readonly Caution[] = ['balance', 'jumps'];
+
+/** The cost of each difference from the original. One second of difference in duration costs 1. */
+const COSTS = {
   missesMainPart: 120,
   otherSection: 100,
-  extraTripToFloor: 60,
+  otherFloorUse: 60,
   otherPhase: 45,
   otherMainPart: 30,
   perLevelEasier: 10,
 };
 
-const maskOf = (parts: readonly BodyPart[]) => parts.reduce((mask, part) => mask | (1 << BODY_PARTS.indexOf(part)), 0);
+function createBitMask<Value>(values: readonly Value[], flags: readonly Value[]): number {
+  let mask = 0;
+  for (const value of values) {
+    const index = flags.indexOf(value);
+    if (index >= 0) mask |= 1 << index;
+  }
+  return mask;
+}
 
-/** What a comparison reads, worked out once: an hour's class compares thousands of pairs within one frame. */
-function traitsOf(exercise: Exercise, needs: Needs) {
+/** Precomputes what a comparison reads, because adapting an hour's class compares thousands of pairs in one frame. */
+function computeFeatures(exercise: Exercise, variant: Variant) {
+  const { phase, bodyParts, durationSec } = exercise;
+  const { position, cautions } = getVariantFields(exercise, variant);
   return {
     exercise,
-    phase: exercise.phase,
-    seconds: exercise.durationSec,
-    section: sectionOf(exercise),
-    level: LEVELS.indexOf(exercise.level),
-    parts: maskOf(exercise.bodyParts),
-    mainPart: maskOf(exercise.bodyParts.slice(0, 1)),
-    onFloor: isOnFloor(exercise),
-    needsWarmth: needsWarmMuscles(exercise),
-    atHand: isAtHand(exercise, needs),
+    phase,
+    durationSec,
+    section: getSection(exercise),
+    levelIndex: LEVELS.indexOf(exercise.level),
+    partMask: createBitMask(bodyParts, BODY_PARTS),
+    mainPartMask: createBitMask(bodyParts.slice(0, 1), BODY_PARTS),
+    riskMask: createBitMask(cautions, RISK_CAUTIONS),
+    isOnFloor: isOnFloor({ phase, position }),
+    needsWarmMuscles: needsWarmMuscles(exercise),
   };
 }
-type Traits = ReturnType<typeof traitsOf>;
+type Features = ReturnType<typeof computeFeatures>;
 
-function canStandIn(candidate: Traits, original: Traits): boolean {
+function canReplace(candidate: Features, original: Features): boolean {
   return (
-    candidate.level <= original.level &&
-    (candidate.section === original.section || (candidate.parts & original.mainPart) !== 0) &&
+    candidate.levelIndex <= original.levelIndex &&
+    (candidate.riskMask & ~original.riskMask) === 0 &&
+    (candidate.section === original.section || (candidate.partMask & original.mainPartMask) !== 0) &&
     (candidate.phase === 'inBed') === (original.phase === 'inBed') &&
-    (!candidate.needsWarmth || candidate.phase === original.phase) &&
-    candidate.seconds <= original.seconds * MAX_LENGTH_RATIO &&
-    original.seconds <= candidate.seconds * MAX_LENGTH_RATIO
+    (!candidate.needsWarmMuscles || candidate.phase === original.phase) &&
+    candidate.durationSec <= original.durationSec * MAX_DURATION_RATIO &&
+    original.durationSec <= candidate.durationSec * MAX_DURATION_RATIO
   );
 }
 
-function distance(candidate: Traits, original: Traits): number {
+function computeCost(candidate: Features, original: Features): number {
   return (
-    Math.abs(candidate.seconds - original.seconds) +
-    (original.level - candidate.level) * DISTANCE.perLevelEasier +
-    (candidate.mainPart === original.mainPart ? 0 : DISTANCE.otherMainPart) +
-    (candidate.phase === original.phase ? 0 : DISTANCE.otherPhase) +
-    (candidate.onFloor === original.onFloor ? 0 : DISTANCE.extraTripToFloor) +
-    (candidate.section === original.section ? 0 : DISTANCE.otherSection) +
-    (candidate.parts & original.mainPart ? 0 : DISTANCE.missesMainPart) +
-    (candidate.atHand ? 0 : DISTANCE.notDownloaded)
+    Math.abs(candidate.durationSec - original.durationSec) +
+    (original.levelIndex - candidate.levelIndex) * COSTS.perLevelEasier +
+    (candidate.mainPartMask === original.mainPartMask ? 0 : COSTS.otherMainPart) +
+    (candidate.phase === original.phase ? 0 : COSTS.otherPhase) +
+    (candidate.isOnFloor === original.isOnFloor ? 0 : COSTS.otherFloorUse) +
+    (candidate.section === original.section ? 0 : COSTS.otherSection) +
+    (candidate.partMask & original.mainPartMask ? 0 : COSTS.missesMainPart)
   );
 }
+
+export type SubstituteFinder = (original: Exercise, excludedIds: ReadonlySet<string>) => Exercise | undefined;
 
 /**
- * Prepares to find the nearest exercise that may stand in for another. Only what the learner may play is offered, so a
- * swap never locks a class.
+ * Returns a function that finds the most similar substitute among `exercises`. A substitute is unlocked, can play now,
+ * suits the learner in the variant that would play, and is above neither the original's level nor `context.level`.
  */
-export function substituteFinder(exercises: readonly Exercise[], needs: Needs) {
-  const candidates = exercises
-    .filter((exercise) => canPlayExercise(exercise, needs.premium) && suits(exercise, needs))
-    .map((exercise) => traitsOf(exercise, needs));
+export function createSubstituteFinder(exercises: readonly Exercise[], context: AdaptationContext): SubstituteFinder {
+  const maxLevelIndex = LEVELS.indexOf(context.level);
+  const isCandidate = (exercise: Exercise) =>
+    isInterchangeable(exercise) &&
+    LEVELS.indexOf(exercise.level) <= maxLevelIndex &&
+    canPlayExercise(exercise, context.premium) &&
+    isExerciseAvailable(exercise, context) &&
+    isExerciseSuitable(exercise, context);
+  let candidates: Features[] | undefined;
 
-  return function nearest(exercise: Exercise, takenIds: ReadonlySet<string>): Exercise | undefined {
-    const original = traitsOf(exercise, needs);
+  return (exercise, excludedIds) => {
+    // Most classes need no substitute, so the candidates are computed on first use.
+    candidates ??= exercises
+      .filter(isCandidate)
+      .map((candidate) => computeFeatures(candidate, resolveVariant(candidate, context).variant));
+    const original = computeFeatures(exercise, 'standard');
     let best: Exercise | undefined;
-    let least = Infinity;
+    let minCost = Infinity;
     for (const candidate of candidates) {
-      if (!canStandIn(candidate, original)) continue;
-      const away = distance(candidate, original);
-      if (away >= least || takenIds.has(candidate.exercise.id)) continue;
+      if (!canReplace(candidate, original)) continue;
+      const cost = computeCost(candidate, original);
+      if (cost >= minCost || excludedIds.has(candidate.exercise.id)) continue;
       best = candidate.exercise;
-      least = away;
+      minCost = cost;
     }
     return best;
   };
 }
 
-/** The choices for a swap by hand, nearest first. */
-export function alternativesTo(
-  exercise: Exercise,
-  { among, inClass, needs }: { among: readonly Exercise[]; inClass: readonly Exercise[]; needs: Needs },
-  count: number,
+interface AlternativesQuery {
+  exercises: readonly Exercise[];
+  excludedIds: readonly string[];
+  maxCount: number;
+}
+
+/** Lists the options for a manual swap, most similar first. They may be as hard as `original`. */
+export function listAlternatives(
+  original: Exercise,
+  { exercises, excludedIds, maxCount }: AlternativesQuery,
+  context: AdaptationContext,
 ): Exercise[] {
-  const nearest = substituteFinder(among, needs);
-  const takenIds = new Set([exercise, ...inClass].map(({ id }) => id));
-  const found: Exercise[] = [];
-  while (found.length < count) {
-    const next = nearest(exercise, takenIds);
-    if (!next) break;
-    takenIds.add(next.id);
-    found.push(next);
+  const findSubstitute = createSubstituteFinder(exercises, { ...context, level: original.level });
+  const usedIds = new Set([original.id, ...excludedIds]);
+  const alternatives: Exercise[] = [];
+  while (alternatives.length < maxCount) {
+    const alternative = findSubstitute(original, usedIds);
+    if (!alternative) break;
+    usedIds.add(alternative.id);
+    alternatives.push(alternative);
   }
-  return found;
+  return alternatives;
 }

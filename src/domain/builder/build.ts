@@ -1,7 +1,9 @@
 import { canPlayExercise } from '../access';
-import { isAtHand, suits, type Needs } from '../adaptation/concerns';
+import type { AdaptationContext } from '../adaptation/context';
+import { isExerciseAvailable, isExerciseSuitable } from '../adaptation/suitability';
 import type { Exercise } from '../catalogue/exercise';
 import { LEVELS } from '../catalogue/vocabulary';
+import { isInterchangeable } from '../classes/sections';
 import type { ClassChoice } from './choice';
 import { fillTime } from './fill';
 import { works } from './focus';
@@ -10,7 +12,7 @@ import { wishListOf } from './wishList';
 
 const SECONDS_PER_MINUTE = 60;
 
-interface BuildOptions extends Needs {
+interface BuildOptions extends AdaptationContext {
   restSec: number;
   /** What the learner has done lately, which others are preferred to. */
   recentIds: ReadonlySet<string>;
@@ -36,7 +38,11 @@ interface BuiltClass {
 
 export function buildClass(exercises: readonly Exercise[], choice: ClassChoice, options: BuildOptions): BuiltClass {
   const usable = exercises.filter(
-    (exercise) => exercise.phase !== 'inBed' && suits(exercise, options) && isAtHand(exercise, options),
+    (exercise) =>
+      exercise.phase !== 'inBed' &&
+      isInterchangeable(exercise) &&
+      isExerciseSuitable(exercise, options) &&
+      isExerciseAvailable(exercise, options),
   );
   const open = usable.filter((exercise) => canPlayExercise(exercise, options.premium));
   const playable = mixOf(open, choice, options);

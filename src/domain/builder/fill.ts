@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
-import { sectionOf } from '../classes/sections';
+import { getSection } from '../classes/sections';
 import { canOpen } from './teachingOrder';
 
 /** How near its target a class comes whenever its exercises allow. */
@@ -61,7 +61,7 @@ function candidatesOf(wishList: readonly Exercise[], { restSec, isSpareOpening }
   const hasOpening = wishList.some(canOpen);
   function entranceOf(exercise: Exercise): Times {
     if (canOpen(exercise)) return isSpareOpening(exercise) ? ENTRANCES.openingOnly : ENTRANCES.anyTime;
-    if (exercise.phase === 'deepStretch' || sectionOf(exercise) === 'closing') return ENTRANCES.onceWarm;
+    if (exercise.phase === 'deepStretch' || getSection(exercise) === 'closing') return ENTRANCES.onceWarm;
     return hasOpening ? ENTRANCES.afterOpening : ENTRANCES.anyTime;
   }
   return wishList.map((exercise) => ({

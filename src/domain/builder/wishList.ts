@@ -1,6 +1,6 @@
 import type { Exercise } from '../catalogue/exercise';
 import { LEVELS, type Focus, type Level, type Phase } from '../catalogue/vocabulary';
-import { needsWarmMuscles, sectionOf, type Section } from '../classes/sections';
+import { needsWarmMuscles, getSection, type Section } from '../classes/sections';
 import { groupBy } from '../groupBy';
 import { mainlyWorks, works } from './focus';
 import { canOpen } from './teachingOrder';
@@ -37,7 +37,7 @@ interface Taste {
 
 /** Orders exercises so that the top of the list, wherever it is cut, is a varied class in a teacher's proportions. */
 export function wishListOf(exercises: readonly Exercise[], taste: Taste): Exercise[] {
-  const bySection = groupBy<Exercise, string>(exercises, sectionOf);
+  const bySection = groupBy<Exercise, string>(exercises, getSection);
   const list = Object.entries(SHARES[taste.focus])
     .flatMap(([section, share]) => spreadOut(bestFirst(bySection.get(section) ?? [], taste), share))
     .sort((a, b) => a.due - b.due)
@@ -46,7 +46,7 @@ export function wishListOf(exercises: readonly Exercise[], taste: Taste): Exerci
 }
 
 function kindOf(exercise: Exercise): string {
-  const section = sectionOf(exercise);
+  const section = getSection(exercise);
   return section === 'barre' || section === 'closing' ? exercise.phase : `${exercise.phase} ${exercise.bodyParts[0]}`;
 }
 
@@ -96,7 +96,7 @@ function essentials(list: readonly Exercise[], { focus, targetSec }: Taste): Exe
   if (focus !== 'fullBody') return chosen;
 
   const isWork = (exercise: Exercise) =>
-    exercise.phase !== 'warmUp' && sectionOf(exercise) !== 'closing' && !needsWarmMuscles(exercise);
+    exercise.phase !== 'warmUp' && getSection(exercise) !== 'closing' && !needsWarmMuscles(exercise);
   for (const covers of [works, mainlyWorks]) {
     for (const region of REGIONS) {
       if (chosen.some((exercise) => isWork(exercise) && covers(exercise, region))) continue;

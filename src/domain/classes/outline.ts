@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
-import { isOnFloor, sectionOf, type Section } from './sections';
+import { isOnFloor, getSection, type Section } from './sections';
 
 const MIN_EXERCISE_COUNT = 10;
 const MIN_MEAN_SECTION_SIZE = 2;
@@ -13,7 +13,7 @@ export interface OutlineEntry {
 }
 
 function getDisplayedSection(exercise: Exercise): Section {
-  const section = sectionOf(exercise);
+  const section = getSection(exercise);
   return isOnFloor(exercise) && STANDING_SECTIONS.includes(section) ? 'floor' : section;
 }
 

@@ -1,87 +1,105 @@
 import { canPlayDay, canPlayExercise } from '../access';
-import { adaptClass, type Slot } from '../adaptation/adapt';
-import { concernsRaisedBy, type Needs } from '../adaptation/concerns';
+import { adaptClass, createSlot, type Slot } from '../adaptation/adaptClass';
+import type { AdaptationContext, VariantContext } from '../adaptation/context';
+import { resolveVariant } from '../adaptation/resolveVariant';
 import type { Catalogue } from '../catalogue/catalogue';
 import { totalSeconds, type Exercise } from '../catalogue/exercise';
 import { isLive, type Enrollment } from '../goals/enrollment';
-import type { ClassPlan, ClassRequest } from './request';
+import type { ClassIdentity, ClassPlan, ClassRequest } from './request';
 
-export interface PlanningContext extends Needs {
+export interface PlanningContext extends AdaptationContext {
   catalogue: Catalogue;
   enrollments: readonly Enrollment[];
 }
 
 export interface PlannedClass {
-  /** A locked class can be looked at, but neither played nor downloaded. */
+  /** A locked class can be previewed, but neither played nor downloaded. */
   status: 'ready' | 'locked';
   plan: ClassPlan;
-  /** The plan's exercises, each with what it stands in for and why. */
+  /** The exercises that are still to be played, each with its variant and the exercise that it replaces. */
   slots: Slot[];
-  /** How many of the exercises asked for an editor has since removed. */
+  /** The number of requested exercises that an editor has since removed. */
   removedCount: number;
 }
 
 /** `gone` means that an editor has removed the class or everything in it. */
 export type PlanResult = PlannedClass | { status: 'gone' };
 
-/** Turns what the learner asked for into what will play. The same request always gives the same class. */
+/** Resolves `request` to what will play. The same request and context always give the same class. */
 export function planClass(request: ClassRequest, context: PlanningContext): PlanResult {
-  const { catalogue, premium } = context;
-  const originals = exercisesAskedFor(request, catalogue);
+  const originals = getRequestedExercises(request, context.catalogue);
   if (originals.length === 0) return { status: 'gone' };
 
-  const slots = slotsFor(request, originals, context);
+  const slots = createSlots(request, originals, context);
   const exercises = slots.map((slot) => slot.exercise);
-  const programme = 'programmeId' in request ? catalogue.getProgramme(request.programmeId) : undefined;
-  const open = programme
-    ? canPlayDay(programme, dayOf(request), premium)
-    : exercises.every((exercise) => canPlayExercise(exercise, premium));
-
+  const identity = getClassIdentity(request, context.enrollments);
   return {
-    status: open ? 'ready' : 'locked',
-    plan: { ...identityOf(request, context.enrollments), exercises },
+    status: getAccessStatus(identity, exercises, context),
+    plan: createClassPlan(identity, exercises, context),
     slots,
     removedCount: request.source === 'custom' ? request.exerciseIds.length - originals.length : 0,
   };
 }
 
-const dayOf = (request: ClassRequest) => (request.source === 'goal' ? request.dayIndex : 1);
-
-function exercisesAskedFor(request: ClassRequest, catalogue: Catalogue): Exercise[] {
+/** The exercises of `request` that are still published, before adaptation. */
+export function getRequestedExercises(request: ClassRequest, catalogue: Catalogue): Exercise[] {
   if (request.source === 'custom') return catalogue.getExercises(request.exerciseIds);
   if (request.source === 'single') return catalogue.getExercises([request.exerciseId]);
-  return catalogue.getDayExercises(request.programmeId, dayOf(request));
+  return catalogue.getDayExercises(request.programmeId, request.source === 'goal' ? request.dayIndex : 1);
 }
 
-function slotsFor(request: ClassRequest, originals: Exercise[], context: PlanningContext): Slot[] {
-  if (request.source === 'single') return originals.map((exercise) => asItIs(exercise, context));
-  const slots = adaptClass(originals, request.swaps ?? {}, context.catalogue, context);
-  const suited = slots.filter(({ change }) => change !== 'unsuited');
-  return request.withoutUnsuited && suited.length > 0 ? suited : slots;
+function createSlots(request: ClassRequest, originals: Exercise[], context: PlanningContext): Slot[] {
+  if (request.source === 'single') return originals.map((exercise) => createSingleSlot(exercise, context));
+  const slots = adaptClass(originals, context, { swaps: request.swaps });
+  const suitedSlots = slots.filter(({ change }) => change !== 'unsuited');
+  return request.withoutUnsuited && suitedSlots.length > 0 ? suitedSlots : slots;
 }
 
-/** Whoever picks one exercise wants that one, so it is never swapped. */
-function asItIs(exercise: Exercise, needs: Needs): Slot {
-  const concerns = concernsRaisedBy(exercise, needs.concerns);
-  return { original: exercise, exercise, concerns, change: concerns.length > 0 ? 'unsuited' : 'none' };
+/** An exercise that is requested on its own is never swapped, even if it is hidden. */
+function createSingleSlot(exercise: Exercise, context: AdaptationContext): Slot {
+  const change = resolveVariant(exercise, context).concerns.length > 0 ? 'unsuited' : 'none';
+  return createSlot({ original: exercise, exercise, change }, context);
 }
 
-function identityOf(request: ClassRequest, enrollments: readonly Enrollment[]): Omit<ClassPlan, 'exercises'> {
+function getClassIdentity(request: ClassRequest, enrollments: readonly Enrollment[]): ClassIdentity {
   const identity = { source: request.source, programmeId: null, dayIndex: null, enrollmentId: null, name: null };
   if (request.source === 'single') return identity;
   if (request.source === 'custom') return { ...identity, name: request.name ?? null };
   const { programmeId } = request;
   if (request.source === 'special') return { ...identity, programmeId };
-  const enrollment = enrollments.find((run) => run.programmeId === programmeId && isLive(run));
+  const enrollment = enrollments.find((candidate) => candidate.programmeId === programmeId && isLive(candidate));
   return { ...identity, programmeId, dayIndex: request.dayIndex, enrollmentId: enrollment?.id ?? null };
 }
 
-/** Whether the class differs from what the learner expects, or holds something that they asked to go easy on. */
-export function needsAnnouncing({ slots, removedCount }: PlannedClass): boolean {
+export function createClassPlan(
+  { source, programmeId, dayIndex, enrollmentId, name }: ClassIdentity,
+  exercises: Exercise[],
+  context: VariantContext,
+): ClassPlan {
+  const variants = Object.fromEntries(
+    exercises.map((exercise) => [exercise.id, resolveVariant(exercise, context).variant]),
+  );
+  return { source, programmeId, dayIndex, enrollmentId, name, exercises, variants };
+}
+
+export function getAccessStatus(
+  { programmeId, dayIndex }: ClassIdentity,
+  exercises: readonly Exercise[],
+  { catalogue, premium }: PlanningContext,
+): PlannedClass['status'] {
+  const programme = programmeId === null ? undefined : catalogue.getProgramme(programmeId);
+  const isUnlocked = programme
+    ? canPlayDay(programme, dayIndex ?? 1, premium)
+    : exercises.every((exercise) => canPlayExercise(exercise, premium));
+  return isUnlocked ? 'ready' : 'locked';
+}
+
+/** Whether an exercise was removed, swapped automatically, or is unsuited. A variant needs no announcement. */
+export function shouldAnnounceChanges({ slots, removedCount }: PlannedClass): boolean {
   return removedCount > 0 || slots.some(({ change }) => change === 'swapped' || change === 'unsuited');
 }
 
-/** How long a class takes, with the learner's rest between each two exercises. */
-export function classSeconds(exercises: readonly Pick<Exercise, 'durationSec'>[], restSec: number): number {
+/** Includes a rest of `restSec` between each two exercises. */
+export function getClassDurationSec(exercises: readonly Pick<Exercise, 'durationSec'>[], restSec: number): number {
   return totalSeconds(exercises) + Math.max(0, exercises.length - 1) * restSec;
 }

@@ -1,8 +1,9 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
+import type { Variant } from '../catalogue/variant';
 import type { SessionLog } from '../records/sessionLog';
 
-/** The learner's own swaps: the id of what to play, by the id of the exercise that it stands in for. */
+/** The learner's own swaps: the id of the replacement, by the id of the original. */
 export type Swaps = Readonly<Record<string, string>>;
 
 interface Adjustments {
@@ -20,15 +21,21 @@ export type ClassRequest = Adjustments &
     | { source: 'single'; exerciseId: string }
   );
 
-/** A class ready to play. It holds its own exercises, so no edit or expiry can interrupt it once it has begun. */
-export interface ClassPlan extends Pick<SessionLog, 'source' | 'programmeId' | 'dayIndex' | 'enrollmentId'> {
-  /** The name of a saved class. */
+export interface ClassIdentity extends Pick<SessionLog, 'source' | 'programmeId' | 'dayIndex' | 'enrollmentId'> {
+  /** The name of a saved or built class. */
   name: string | null;
-  exercises: Exercise[];
 }
 
-/** Asks for a past class again: as its programme's day while that is published, so that a free day stays free. */
-export function requestToRepeat(log: SessionLog, catalogue: Catalogue): ClassRequest {
+/** A class ready to play. It holds its own exercises, so no edit or expiry can interrupt it once it has begun. */
+export interface ClassPlan extends ClassIdentity {
+  /** As the catalogue has them, so that the player can switch to either variant. */
+  exercises: Exercise[];
+  /** The variant that each exercise starts in, by exercise id. */
+  variants: Readonly<Record<string, Variant>>;
+}
+
+/** Requests a past class again: as its programme's day while that is published, so that a free day stays free. */
+export function createRepeatRequest(log: SessionLog, catalogue: Catalogue): ClassRequest {
   const { source, programmeId, exerciseIds } = log;
   const dayIndex = log.dayIndex ?? 1;
   if (programmeId && catalogue.getDayExercises(programmeId, dayIndex).length > 0)

@@ -1,7 +1,7 @@
 import type { Exercise } from '../catalogue/exercise';
 import type { Phase } from '../catalogue/vocabulary';
 
-const SECTION_OF = {
+const SECTION_BY_PHASE = {
   warmUp: 'warmUp',
   plie: 'barre',
   tendu: 'barre',
@@ -25,10 +25,10 @@ const SECTION_OF = {
 } as const satisfies Record<Phase, string>;
 
 /** The larger parts of a class, each a run of phases. */
-export type Section = (typeof SECTION_OF)[Phase];
+export type Section = (typeof SECTION_BY_PHASE)[Phase];
 
-export function sectionOf({ phase }: Pick<Exercise, 'phase'>): Section {
-  return SECTION_OF[phase];
+export function getSection({ phase }: Pick<Exercise, 'phase'>): Section {
+  return SECTION_BY_PHASE[phase];
 }
 
 /** Lying in bed asks nobody to get down to the floor and up again. */
@@ -38,4 +38,9 @@ export function isOnFloor({ phase, position }: Pick<Exercise, 'phase' | 'positio
 
 export function needsWarmMuscles({ phase }: Pick<Exercise, 'phase'>): boolean {
   return phase === 'deepStretch' || phase === 'jumps' || phase === 'grandBattement';
+}
+
+/** A lesson or a dance plays only where an editor or the learner put it: the app never selects one. */
+export function isInterchangeable({ kind }: Pick<Exercise, 'kind'>): boolean {
+  return kind === 'drill' || kind === 'combination';
 }

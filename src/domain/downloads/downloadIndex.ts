@@ -14,7 +14,7 @@ const DownloadSchema = v.object({
   /** Names the download after its target is unpublished. Null for a saved class, whose name is private to its account. */
   title: v.nullable(perLanguage(v.string())),
   coverId: v.nullable(IdSchema),
-  exerciseIds: v.array(IdSchema),
+  exerciseIds: v.array(v.string()),
   savedAt: InstantSchema,
 });
 export type Download = v.InferOutput<typeof DownloadSchema>;
@@ -26,7 +26,7 @@ export type Download = v.InferOutput<typeof DownloadSchema>;
 export const DownloadIndexSchema = v.object({
   /** By `getTargetKey`. */
   items: v.record(v.string(), DownloadSchema),
-  exercises: v.record(IdSchema, ExerciseMediaSchema),
+  exercises: v.record(v.string(), ExerciseMediaSchema),
   /** Bytes by media id, for every file that may exist. Null until the file is known to be complete. */
   fileSizes: v.record(IdSchema, v.nullable(createIntegerSchema(0, Number.MAX_SAFE_INTEGER))),
 });

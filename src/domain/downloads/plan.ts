@@ -1,4 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
+import { applyVariant, getVariantKey } from '../catalogue/variant';
 import { planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
 import type { SavedClass } from '../records/personalRecords';
@@ -6,8 +7,8 @@ import type { Download, DownloadTarget } from './downloadIndex';
 
 export interface AvailableDownload extends Pick<Download, 'title' | 'coverId'> {
   status: 'available';
-  /** In playing order, without duplicates. */
-  exercises: Exercise[];
+  /** Each exercise as it will play, by `getVariantKey`, in playing order. */
+  variants: ReadonlyMap<string, Exercise>;
   /** Some days of the goal need a subscription and are left out. */
   hasLockedDays: boolean;
 }
@@ -28,14 +29,17 @@ export function planDownload(
   const resolved = resolveTarget(target, context, savedClasses);
   if (!resolved) return { status: 'withdrawn' };
 
-  // With `offlineIds` set, the choice of substitutes would depend on what is already downloaded.
-  const classes = resolved.requests.map((request) => planClass(request, { ...context, offlineIds: null }));
-  const exercises = classes.flatMap((planned) => (planned.status === 'ready' ? planned.plan.exercises : []));
+  // With `offlineKeys` set, the choice of substitutes would depend on what is already downloaded.
+  const classes = resolved.requests.map((request) => planClass(request, { ...context, offlineKeys: null }));
+  const slots = classes.flatMap((planned) => (planned.status === 'ready' ? planned.slots : []));
   const hasLockedDays = classes.some(({ status }) => status === 'locked');
-  if (exercises.length === 0) return { status: hasLockedDays ? 'locked' : 'withdrawn' };
+  if (slots.length === 0) return { status: hasLockedDays ? 'locked' : 'withdrawn' };
 
   const { title, coverId } = resolved;
-  return { status: 'available', title, coverId, exercises: [...new Set(exercises)], hasLockedDays };
+  const variants = new Map(
+    slots.map(({ exercise, variant }) => [getVariantKey(exercise.id, variant), applyVariant(exercise, variant)]),
+  );
+  return { status: 'available', title, coverId, variants, hasLockedDays };
 }
 
 function resolveTarget(

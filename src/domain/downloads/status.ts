@@ -1,4 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue';
+import { getKeyExerciseId } from '../catalogue/variant';
 import type { Language } from '../language';
 import type { Download } from './downloadIndex';
 import { getExerciseMedia, isMediaOutdated, type ExerciseMedia } from './exerciseMedia';
@@ -21,17 +22,17 @@ interface StatusInputs {
 export function getDownloadStatus({ download, plan, offlineMedia, catalogue, language }: StatusInputs): DownloadStatus {
   if (plan.status !== 'available') return { kind: plan.status };
 
-  const stored = plan.exercises.flatMap((exercise) => {
-    const media = offlineMedia.get(exercise.id);
+  const stored = [...plan.variants].flatMap(([key, exercise]) => {
+    const media = offlineMedia.get(key);
     return media ? { exercise, media } : [];
   });
-  const missingCount = plan.exercises.length - stored.length;
+  const missingCount = plan.variants.size - stored.length;
   if (missingCount > 0) return { kind: 'incomplete', exerciseCount: missingCount };
 
   const refilmedCount = stored.filter(({ exercise, media }) => isMediaOutdated(media, exercise)).length;
   if (refilmedCount > 0) return { kind: 'refilmed', exerciseCount: refilmedCount };
 
-  const removedCount = download.exerciseIds.filter((id) => !catalogue.getExercise(id)).length;
+  const removedCount = download.exerciseIds.filter((key) => !catalogue.getExercise(getKeyExerciseId(key))).length;
   if (removedCount > 0) return { kind: 'exercisesRemoved', exerciseCount: removedCount };
 
   const hasOtherVoice = stored.some(

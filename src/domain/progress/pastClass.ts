@@ -1,6 +1,6 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
-import { requestToRepeat, type ClassRequest } from '../classes/request';
+import { createRepeatRequest, type ClassRequest } from '../classes/request';
 import type { SessionLog } from '../records/sessionLog';
 
 export interface PastClass {
@@ -16,7 +16,7 @@ export interface PastClass {
 /** Compares `log` with the current `catalogue`. */
 export function resolvePastClass(log: SessionLog, catalogue: Catalogue): PastClass {
   const exercises = catalogue.getExercises(log.exerciseIds);
-  const request = requestToRepeat(log, catalogue);
+  const request = createRepeatRequest(log, catalogue);
   const isProgrammePublished = 'programmeId' in request;
   return {
     exercises,

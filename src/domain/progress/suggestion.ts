@@ -1,9 +1,9 @@
 import { canPlayExercise } from '../access';
-import { isAtHand, suits } from '../adaptation/concerns';
+import { isExerciseAvailable, isExerciseSuitable } from '../adaptation/suitability';
 import { buildClass } from '../builder/build';
 import type { Exercise } from '../catalogue/exercise';
 import type { Programme, TimeOfDay } from '../catalogue/programme';
-import { BODY_PARTS, LEVELS, type BodyPart, type Concern, type Focus, type Level } from '../catalogue/vocabulary';
+import { BODY_PARTS, LEVELS, type BodyPart, type Concern, type Focus } from '../catalogue/vocabulary';
 import { planClass, type PlanningContext } from '../classes/plan';
 import type { SecondsByBodyPart } from './bodyParts';
 
@@ -24,7 +24,6 @@ const BUILT_CLASS_MINUTES = { morning: 5, daytime: 10, evening: 5 } as const;
 export interface SuggestionInput extends PlanningContext {
   recentSeconds: SecondsByBodyPart;
   timeOfDay: TimeOfDay;
-  level: Level;
   restSec: number;
   recentIds: ReadonlySet<string>;
   /** Programmes that were already completed today. */
@@ -63,7 +62,9 @@ function getPlayableSpecials(input: SuggestionInput): Candidate[] {
       const planned = planClass({ source: 'special', programmeId: special.id }, input);
       return planned.status === 'ready' ? [{ special, exercises: planned.plan.exercises }] : [];
     })
-    .filter(({ exercises }) => exercises.every((exercise) => suits(exercise, input) && isAtHand(exercise, input)));
+    .filter(({ exercises }) =>
+      exercises.every((exercise) => isExerciseSuitable(exercise, input) && isExerciseAvailable(exercise, input)),
+    );
 }
 
 function buildCandidate(focus: Focus, input: SuggestionInput): Candidate | undefined {

@@ -5,7 +5,7 @@ import { createNullableCodec, createSetCodec } from './fieldCodecs';
 import { ActiveGoalSchema, EnrollmentRecordSchema, ReminderSchema } from './goalRecords';
 import { preferAccount, preferGuest, preferLatest, type GuestPolicy } from './guestPolicies';
 import { createPerFieldStrategy, IMMUTABLE, LAST_WRITE_WINS, type MergeStrategy } from './mergeStrategies';
-import { MarkSchema, MeasurementSchema, SavedClassSchema } from './personalRecords';
+import { MarkSchema, MeasurementSchema, SavedClassSchema, VariantChoiceSchema } from './personalRecords';
 import { PreferenceSchema } from './preferences';
 import { SessionLogSchema } from './sessionLog';
 
@@ -60,6 +60,7 @@ export const RECORD_DESCRIPTORS = {
   favouriteSpecials: defineKind(MarkSchema),
   hiddenExercises: defineKind(MarkSchema, { guestPolicy: preferGuest }),
   savedClasses: defineKind(SavedClassSchema),
+  variantChoices: defineKind(VariantChoiceSchema),
 };
 
 export type RecordKind = keyof typeof RECORD_DESCRIPTORS;

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ExerciseIdsSchema } from '../catalogue/programme';
+import { VARIANTS } from '../catalogue/variant';
 import { LocalDateSchema } from '../values';
 import { MutableRecordSchema } from './mutableRecord';
 
@@ -20,6 +21,9 @@ export type Measurement = v.InferOutput<typeof MeasurementSchema>;
 
 /** Marks the catalogue item with the same id, as a favourite or as hidden. */
 export const MarkSchema = MutableRecordSchema;
+
+/** The variant that the learner last chose for the exercise with the same id. */
+export const VariantChoiceSchema = v.object({ ...MutableRecordSchema.entries, variant: v.picklist(VARIANTS) });
 
 export const ClassNameSchema = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(MAX_CLASS_NAME_LENGTH));
 

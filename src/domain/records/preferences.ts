@@ -14,6 +14,7 @@ const PreferencesSchema = v.object({
   level: v.optional(v.picklist(LEVELS), 'beginner'),
   interest: v.optional(v.nullable(v.picklist(INTERESTS)), null),
   goEasyOn: v.optional(v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length)), []),
+  startEasier: v.optional(v.boolean(), false),
   restSec: v.optional(v.picklist(REST_SECONDS), 0),
   weeklyTargetDays: v.optional(createIntegerSchema(1, 7), 3),
   lengthUnit: v.optional(v.picklist(LENGTH_UNITS), 'cm'),

@@ -1,4 +1,4 @@
-import { classSeconds, planClass, type PlanningContext } from '../classes/plan';
+import { getClassDurationSec, planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
 import type { GoalInProgress } from '../goals/goalStatus';
 
@@ -10,5 +10,5 @@ export function getCurrentDayRequest({ programme, enrollment }: GoalInProgress):
 export function getCurrentDayMinutes(goal: GoalInProgress, context: PlanningContext, restSec: number): number {
   const planned = planClass(getCurrentDayRequest(goal), context);
   if (planned.status === 'gone') return goal.programme.minutesPerDay;
-  return Math.max(1, Math.round(classSeconds(planned.plan.exercises, restSec) / 60));
+  return Math.max(1, Math.round(getClassDurationSec(planned.plan.exercises, restSec) / 60));
 }

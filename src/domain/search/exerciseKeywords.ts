@@ -1,6 +1,6 @@
 import type { Exercise } from '../catalogue/exercise';
 import type { BodyPart, ExerciseKind, Level, Phase, Position } from '../catalogue/vocabulary';
-import { sectionOf, type Section } from '../classes/sections';
+import { getSection, type Section } from '../classes/sections';
 
 // Each value lists comma-separated phrases in all languages, by which a learner finds an exercise without its name.
 
@@ -53,7 +53,7 @@ const POSITION_KEYWORDS: Record<Position, string> = {
 
 export function listCategoryKeywords({ phase, kind, level, position, usesBarre }: Exercise): string[] {
   return [
-    SECTION_KEYWORDS[sectionOf({ phase })],
+    SECTION_KEYWORDS[getSection({ phase })],
     PHASE_KEYWORDS[phase],
     KIND_KEYWORDS[kind],
     LEVEL_KEYWORDS[level],

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { classSeconds } from '../../domain/classes/plan';
+import { getClassDurationSec } from '../../domain/classes/plan';
 import { useFormats } from '../../i18n/I18nProvider';
 import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
@@ -12,7 +12,7 @@ export function useClassLengthParts(): (exercises: readonly Exercise[]) => strin
   const formats = useFormats();
   const restSec = useAppSelector(selectRestSec);
   return (exercises) => [
-    formats.duration(classSeconds(exercises, restSec)),
+    formats.duration(getClassDurationSec(exercises, restSec)),
     t('common.exercises', { count: exercises.length }),
   ];
 }

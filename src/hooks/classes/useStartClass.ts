@@ -1,6 +1,6 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { needsAnnouncing, planClass } from '../../domain/classes/plan';
+import { shouldAnnounceChanges, planClass } from '../../domain/classes/plan';
 import type { ClassRequest } from '../../domain/classes/request';
 import { showToast } from '../../services/toast';
 import { getPlanningContext, getCurrentPremiumAccess } from '../../state/actions/planningContext';
@@ -36,7 +36,7 @@ export function useStartClass(): (request: ClassRequest, options?: StartOptions)
     else if (planned.status === 'locked' && access === 'unverified') showToast(t('classes.reconnect'));
     else if (planned.status === 'locked') openScreen('Paywall', { request });
     else if (!selectPreferences(store.getState()).safetyNoteRead) openScreen('SafetyNote', { request });
-    else if (needsAnnouncing(planned) && !announced) openScreen('ClassChanges', { request });
+    else if (shouldAnnounceChanges(planned) && !announced) openScreen('ClassChanges', { request });
     else openScreen('Player', { plan: planned.plan });
   };
 }

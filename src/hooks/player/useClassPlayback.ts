@@ -10,7 +10,7 @@ import { useNewPlayback } from './useNewPlayback';
 /** Plays a class and keeps its record. `ended` is the attempt as it stood when the class was over. */
 export function useClassPlayback({ plan, attempt }: Routes['Player']) {
   const dispatch = useAppDispatch();
-  const playback = useNewPlayback(plan.exercises, attempt ?? noProgressIn(plan.exercises));
+  const playback = useNewPlayback(plan, attempt ?? noProgressIn(plan.exercises));
   const [ended, setEnded] = useState<ClassAttempt>();
   useEffect(
     () => dispatch(recordClass(playback, attempt ?? dispatch(beginAttempt(plan)), setEnded)),

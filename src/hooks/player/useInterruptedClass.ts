@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import type { ClassAttempt } from '../../domain/classes/attempt';
+import { planRemainder } from '../../domain/classes/remainder';
 import type { ClassPlan } from '../../domain/classes/request';
-import { mayResume, planOf } from '../../domain/player/resuming';
+import { mayResume } from '../../domain/player/resuming';
 import { endInterruptedAttempt } from '../../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectAttempt } from '../../state/selectors/learner';
 import { selectNow, selectToday } from '../../state/selectors/deviceStatus';
 import { useCatalogueQuery } from '../catalogue/useCatalogue';
+import { usePlanningContext } from '../classes/useClassPlan';
 
 export function useMayResume(attempt: ClassAttempt | null): boolean {
   return useAppSelector((state) => attempt !== null && mayResume(attempt, selectToday(state), selectNow(state)));
@@ -16,14 +18,16 @@ export function useMayResume(attempt: ClassAttempt | null): boolean {
 export function useInterruptedClass(): { plan: ClassPlan; attempt: ClassAttempt } | null {
   const dispatch = useAppDispatch();
   const attempt = useAppSelector(selectAttempt);
-  const catalogue = useCatalogueQuery().data?.catalogue;
+  const hasCatalogue = useCatalogueQuery().data !== undefined;
+  const context = usePlanningContext();
   const inTime = useMayResume(attempt);
-  const plan = attempt && catalogue && planOf(attempt, catalogue);
-  const lapsed = attempt !== null && (!inTime || plan === null);
+  const remainder = attempt && attempt.stepIndex < attempt.steps.length ? planRemainder(attempt, context) : null;
+  const isPlayable = remainder !== null && remainder.status !== 'gone';
+  const lapsed = attempt !== null && (!inTime || (hasCatalogue && !isPlayable));
 
   useEffect(() => {
     if (lapsed) dispatch(endInterruptedAttempt());
   }, [lapsed, dispatch]);
 
-  return attempt && plan && inTime ? { plan, attempt } : null;
+  return isPlayable && inTime ? { plan: remainder.plan, attempt: remainder.attempt } : null;
 }

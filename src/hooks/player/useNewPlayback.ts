@@ -1,14 +1,13 @@
 import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import type { Exercise } from '../../domain/catalogue/exercise';
-import { applyDownloadedMedia } from '../../domain/downloads/exerciseMedia';
+import type { ClassPlan } from '../../domain/classes/request';
 import type { ClassProgress } from '../../domain/player/classRun';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { expoOutputs } from '../../services/playback/expo/outputs';
 import { Playback } from '../../services/playback/Playback';
 import type { PlaybackSettings } from '../../services/playback/ports';
 import { useAppSelector, useAppStore } from '../../state/hooks';
-import { selectOfflineMedia } from '../../state/selectors/downloads';
+import { selectPlayableExercise } from '../../state/selectors/downloads';
 import { selectPreferences, selectSettings } from '../../state/selectors/learner';
 import { selectInForeground, selectOnline } from '../../state/selectors/deviceStatus';
 import { useCatalogue } from '../catalogue/useCatalogue';
@@ -29,15 +28,18 @@ function usePlaybackSettings(spoken: boolean): PlaybackSettings {
 }
 
 /** Plays the exercises it is first given, with the learner's settings, for as long as the component is mounted. */
-export function useNewPlayback(exercises: Exercise[], from: ClassProgress, { spoken = true } = {}): Playback {
+export function useNewPlayback(
+  { exercises, variants }: Pick<ClassPlan, 'exercises' | 'variants'>,
+  from: ClassProgress,
+  { spoken = true } = {},
+): Playback {
   const { clock, device, media } = useServices();
   const settings = usePlaybackSettings(spoken);
   const store = useAppStore();
   const [playback] = useState(() => {
-    const offlineMedia = selectOfflineMedia(store.getState());
-    const playable = settings.offline
-      ? exercises.map((exercise) => applyDownloadedMedia(exercise, offlineMedia.get(exercise.id)))
-      : exercises;
+    const playable = exercises.map((exercise) =>
+      selectPlayableExercise(store.getState(), exercise, variants[exercise.id] ?? 'standard'),
+    );
     const newPlayback = new Playback(playable, from, settings, { clock, device, media, outputs: expoOutputs });
     // A purchase can be confirmed, and open its class, after the learner has left the app.
     if (!selectInForeground(store.getState())) newPlayback.send({ type: 'pause' });

@@ -44,15 +44,15 @@ export function runDownloadJob(
       return;
     }
 
-    const { title, coverId, exercises } = plan;
+    const { title, coverId, variants } = plan;
     const download = { target, title, coverId, savedAt: new Date(clock.now()).toISOString() };
     const language = selectLanguage(getState());
 
-    for (const [index, exercise] of exercises.entries()) {
+    for (const [index, [key, exercise]] of [...variants].entries()) {
       const media = getExerciseMedia(exercise, language);
       const mediaIds = [coverId, ...Object.values(media)].filter((mediaId) => mediaId !== null);
       const onProgress = (fraction: number) =>
-        dispatch(jobProgressed({ target, percent: Math.floor((100 * (index + fraction)) / exercises.length) }));
+        dispatch(jobProgressed({ target, percent: Math.floor((100 * (index + fraction)) / variants.size) }));
 
       const result = await dispatch(downloadMissingFiles(mediaStore, exercise.id, { mediaIds, signal, onProgress }));
       // The action that aborted `signal` has already removed or failed the job.
@@ -61,9 +61,9 @@ export function runDownloadJob(
         dispatch(jobFailed({ target, failure: result.failure === 'diskFull' ? 'diskFull' : 'connection' }));
         return;
       }
-      dispatch(exerciseStored({ download, exerciseId: exercise.id, media, files: result.files }));
+      dispatch(exerciseStored({ download, exerciseId: key, media, files: result.files }));
     }
-    dispatch(downloadCompleted({ target, exerciseIds: exercises.map(({ id }) => id) }));
+    dispatch(downloadCompleted({ target, exerciseIds: [...variants.keys()] }));
   };
 }
 

@@ -1,13 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { VariantContext } from '../../domain/adaptation/context';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
 import type { PlanningContext } from '../../domain/classes/plan';
 import { addDays, isFutureDate } from '../../domain/days';
 import type { Entitlement } from '../../domain/entitlement';
 import type { RootState } from '../rootReducer';
-import { selectOnline, selectToday } from './deviceStatus';
-import { selectOfflineExerciseIds } from './downloads';
+import { selectToday } from './deviceStatus';
+import { selectOfflineKeys } from './downloads';
 import { selectEnrollments } from './goals';
-import { selectHiddenExerciseIds, selectLogs, selectPreferences, selectSavedClasses } from './learner';
+import {
+  selectHiddenExerciseIds,
+  selectLogs,
+  selectPreferences,
+  selectSavedClasses,
+  selectVariantChoices,
+} from './learner';
 import { selectPremiumAccess } from './subscription';
 
 const RECENT_DAYS = 5;
@@ -18,23 +25,33 @@ export const selectRestSec = (state: RootState) => selectPreferences(state).rest
 export const selectSavedClass = (state: RootState, classId: string) =>
   selectSavedClasses(state).find(({ id }) => id === classId);
 
+export const selectVariantContext = createSelector(
+  [selectConcerns, selectVariantChoices, (state: RootState) => selectPreferences(state).startEasier, selectOfflineKeys],
+  (concerns, variantChoices, startEasier, offlineKeys): VariantContext => ({
+    concerns,
+    variantChoices,
+    startEasier,
+    offlineKeys,
+  }),
+);
+
 /** The one source of planning inputs, so that previews, downloads, reminders and the player agree. */
 export const selectPlanningContext = createSelector(
   [
     (_: RootState, catalogue: Catalogue) => catalogue,
     (state: RootState, _: Catalogue, entitlement: Entitlement) => selectPremiumAccess(state, entitlement) === 'open',
     selectEnrollments,
-    selectConcerns,
     selectHiddenExerciseIds,
-    (state: RootState) => (selectOnline(state) ? null : selectOfflineExerciseIds(state)),
+    (state: RootState) => selectPreferences(state).level,
+    selectVariantContext,
   ],
-  (catalogue, premium, enrollments, concerns, hiddenIds, offlineIds): PlanningContext => ({
+  (catalogue, premium, enrollments, hiddenIds, level, variantContext): PlanningContext => ({
+    ...variantContext,
     catalogue,
     premium,
     enrollments,
-    concerns,
     hiddenIds,
-    offlineIds,
+    level,
   }),
 );
 

@@ -1,11 +1,22 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isVariantAvailable } from '../../domain/adaptation/resolveVariant';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import {
+  applyVariant,
+  getVariantFields,
+  getVariantKey,
+  type CameraAngle,
+  type Variant,
+} from '../../domain/catalogue/variant';
 import {
   getOfflineMedia,
   getTargetKey,
   getTotalBytes,
   type DownloadTarget,
 } from '../../domain/downloads/downloadIndex';
+import { applyDownloadedMedia } from '../../domain/downloads/exerciseMedia';
 import type { RootState } from '../rootReducer';
+import { selectOnline } from './deviceStatus';
 
 export const selectDownloadIndex = (state: RootState) => state.downloads;
 export const selectDownloads = (state: RootState) => state.downloads.items;
@@ -38,7 +49,31 @@ export const selectDownloadBytes = createSelector([selectDownloadIndex, selectDo
 
 export const selectOfflineMedia = createSelector([selectDownloadIndex], getOfflineMedia);
 
-export const selectOfflineExerciseIds = createSelector(
+/** The `getVariantKey` of each variant whose files are all on the device. */
+export const selectDownloadedKeys = createSelector(
   [selectOfflineMedia],
   (offlineMedia): ReadonlySet<string> => new Set(offlineMedia.keys()),
 );
+
+export const selectOfflineKeys = (state: RootState) => (selectOnline(state) ? null : selectDownloadedKeys(state));
+
+/** Whether `exercise` has `variant` from `angle`, and it can play now. A second angle is never downloaded. */
+export function selectCanPlayVariant(
+  state: RootState,
+  exercise: Exercise,
+  variant: Variant,
+  angle: CameraAngle = 'main',
+): boolean {
+  if (!isVariantAvailable(exercise, variant, { offlineKeys: selectOfflineKeys(state) })) return false;
+  return angle === 'main' || (selectOnline(state) && getVariantFields(exercise, variant).alternateVideoId !== null);
+}
+
+/**
+ * `variant` of `exercise` with the media ids to play now. Offline they are the downloaded ones, even if an editor has
+ * since replaced them. Not memoized.
+ */
+export function selectPlayableExercise(state: RootState, exercise: Exercise, variant: Variant): Exercise {
+  const playable = applyVariant(exercise, variant);
+  if (selectOnline(state)) return playable;
+  return applyDownloadedMedia(playable, selectOfflineMedia(state).get(getVariantKey(exercise.id, variant)));
+}

@@ -35,6 +35,11 @@ export const selectFavouriteExerciseIds = createSelector([createRecordsSelector(
 export const selectFavouriteSpecialIds = createSelector([createRecordsSelector('favouriteSpecials')], toIdSet);
 export const selectHiddenExerciseIds = createSelector([createRecordsSelector('hiddenExercises')], toIdSet);
 
+export const selectVariantChoices = createSelector(
+  [createRecordsSelector('variantChoices')],
+  (choices) => new Map(choices.map(({ id, variant }) => [id, variant])),
+);
+
 export const selectPreferences = createSelector(
   [createRecordsSelector('preferences'), (state: RootState) => selectRegion(state).lengthUnit],
   (records, lengthUnit) => getPreferences(records, { lengthUnit }),

@@ -22,6 +22,7 @@ export function createRecordOfEachKind(updatedAt = 1000) {
     favouriteSpecials: [{ id: 'morning', updatedAt }],
     hiddenExercises: [{ id: 'step-2', updatedAt, deletedAt: updatedAt }],
     savedClasses: [{ id: 'mine', updatedAt, name: 'Вечер 🩰', exerciseIds: ['step-1', 'step-3'] }],
+    variantChoices: [{ id: 'step-3', updatedAt, variant: 'easier' }],
   };
 }
 
