@@ -1,6 +1,7 @@
 import { withAndroidResources } from './plugins/withAndroidResources.js';
 import { withAsyncStorageSize } from './plugins/withAsyncStorageSize.js';
 import { withBackupRules } from './plugins/withBackupRules.js';
+import { withOptionalCamera } from './plugins/withOptionalCamera.js';
 
 const BACKGROUND_COLORS = { light: '#FAF6F4', dark: '#171215' };
 const ACCENT_COLOR = '#7A2E52';
@@ -13,6 +14,11 @@ const UNUSED_PERMISSIONS = [
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
 ];
+const CAMERA_PERMISSION_TEXTS = {
+  en: 'The mirror shows you beside the dancer, so you can check your position. Nothing is recorded or sent.',
+  nl: 'In de spiegel zie je jezelf naast de danseres, zodat je je houding kunt controleren. Er wordt niets opgenomen of verstuurd.',
+  ru: 'Зеркало показывает вас рядом с балериной, чтобы вы могли проверить позу. Ничего не записывается и не отправляется.',
+};
 
 /** `assetsPath` is relative to the Expo project root. */
 export function createAppConfig({ name, scheme, applicationId, assetsPath, extraMavenRepos }) {
@@ -33,9 +39,24 @@ export function createAppConfig({ name, scheme, applicationId, assetsPath, extra
       blockedPermissions: UNUSED_PERMISSIONS.map((id) => `android.permission.${id}`),
     },
     web: { favicon: `${assetsPath}/icons/favicon.png` },
+    locales: Object.fromEntries(
+      Object.entries(CAMERA_PERMISSION_TEXTS).map(([language, text]) => [
+        language,
+        { ios: { NSCameraUsageDescription: text } },
+      ]),
+    ),
     plugins: [
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION_TEXTS.en,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
       ['expo-font', { fonts: FONTS.map((font) => `${assetsPath}/fonts/${font}.ttf`) }],
       ['expo-localization', { supportedLocales: ['en', 'nl', 'ru'] }],
       [
@@ -53,6 +74,7 @@ export function createAppConfig({ name, scheme, applicationId, assetsPath, extra
       [withAsyncStorageSize, { sizeMb: 64 }],
       withAndroidResources,
       withBackupRules,
+      withOptionalCamera,
     ],
   };
 }

@@ -11,7 +11,7 @@ const ENTRIES = [
 ];
 
 // A change to these lists also changes the data inventory in docs/releasing.md.
-const REQUESTED_PERMISSIONS = ['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
+const REQUESTED_PERMISSIONS = ['CAMERA', 'INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE'];
 const BLOCKED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
@@ -19,7 +19,9 @@ const BLOCKED_PERMISSIONS = [
   'USE_FINGERPRINT',
   'WRITE_EXTERNAL_STORAGE',
 ];
-const IOS_USAGE_DESCRIPTION_KEYS = [];
+const IOS_USAGE_DESCRIPTION_KEYS = ['NSCameraUsageDescription'];
+
+const BARCODE_SCANNER_PROPERTY = 'expo.camera.barcode-scanner-enabled';
 
 const ASYNC_STORAGE_SOURCE = inRoot(
   'node_modules/@react-native-async-storage/async-storage/android/src/main/java',
@@ -50,6 +52,16 @@ describe.each(ENTRIES)('the $name entry', ({ projectPath, mavenRepoCount }) => {
 
     test('blocks the unused permissions of the template and the libraries', () => {
       expect(listPermissions('remove')).toEqual(BLOCKED_PERMISSIONS);
+    });
+
+    test('installs on a device without a camera', () => {
+      expect(project.manifest['uses-feature']).toContainEqual({
+        $: { 'android:name': 'android.hardware.camera', 'android:required': 'false' },
+      });
+    });
+
+    test('leaves out the barcode scanner', () => {
+      expect(project.gradleProperties[BARCODE_SCANNER_PROPERTY]).toBe('false');
     });
 
     test('gives AsyncStorage 64 MB', () => {
@@ -110,6 +122,18 @@ describe.each(ENTRIES)('the $name entry', ({ projectPath, mavenRepoCount }) => {
     test('declares only the permissions that the app uses', () => {
       const keys = Object.keys(project.infoPlist).filter((key) => key.endsWith('UsageDescription'));
       expect(keys).toEqual(IOS_USAGE_DESCRIPTION_KEYS);
+    });
+
+    test.each([
+      ['en', 'mirror'],
+      ['nl', 'spiegel'],
+      ['ru', 'Зеркало'],
+    ])('explains the camera permission in %s', async (language, word) => {
+      expect(await project.readInfoPlistStrings(language)).toMatch(new RegExp(`NSCameraUsageDescription.+${word}`));
+    });
+
+    test('leaves out the barcode scanner', () => {
+      expect(project.podfileProperties[BARCODE_SCANNER_PROPERTY]).toBe('false');
     });
 
     test('declares no background mode', () => {

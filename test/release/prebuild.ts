@@ -32,6 +32,9 @@ export async function runPrebuild(copyRoot: string, projectPath: string) {
     /** `reference` is an Android resource reference, such as `@xml/backup_rules`. */
     readResource: (reference) => readXml(`res/${reference.slice(1)}`),
     infoPlist: plist.parse(await readText(path.join(iosSourceRoot, 'Info.plist'))),
+    readInfoPlistStrings: (language) =>
+      readText(path.join(iosSourceRoot, `Supporting/${language}.lproj/InfoPlist.strings`)),
+    podfileProperties: JSON.parse(await readText('ios/Podfile.properties.json')),
     appDelegate: await readText(path.join(iosSourceRoot, 'AppDelegate.swift')),
   };
 }
