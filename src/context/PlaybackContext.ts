@@ -1,21 +1,22 @@
 import { createContext, use, useSyncExternalStore } from 'react';
-import type { ClassRun } from '../domain/player/classRun';
-import type { Playback, PlaybackSnapshot } from '../services/playback/Playback';
+import type { PlaybackState } from '../domain/player/playbackState';
+import type { PlaybackController } from '../services/playback/PlaybackController';
+import type { PlaybackSnapshot } from '../services/playback/snapshot';
 
-export const PlaybackContext = createContext<Playback | null>(null);
+export const PlaybackContext = createContext<PlaybackController | null>(null);
 
-export function usePlayback(): Playback {
-  const playback = use(PlaybackContext);
-  if (!playback) throw new Error('usePlayback needs a PlaybackContext above it');
-  return playback;
+export function usePlaybackController(): PlaybackController {
+  const controller = use(PlaybackContext);
+  if (!controller) throw new Error('usePlaybackController must be used inside a PlaybackContext');
+  return controller;
 }
 
-/** The snapshot changes on every tick, and a component redraws only when the plain value that it picks does. */
-export function useSnapshot<Value>(pick: (snapshot: PlaybackSnapshot) => Value): Value {
-  const { subscribe, getSnapshot } = usePlayback();
-  return useSyncExternalStore(subscribe, () => pick(getSnapshot()));
+/** The snapshot changes on every tick. The component renders again only when the selected value changes. */
+export function usePlaybackSnapshot<Value>(select: (snapshot: PlaybackSnapshot) => Value): Value {
+  const { subscribe, getSnapshot } = usePlaybackController();
+  return useSyncExternalStore(subscribe, () => select(getSnapshot()));
 }
 
-export function useRun<Value extends string | number | boolean | null>(pick: (run: ClassRun) => Value): Value {
-  return useSnapshot(({ run }) => pick(run));
+export function usePlaybackState<Value>(select: (state: PlaybackState) => Value): Value {
+  return usePlaybackSnapshot(({ state }) => select(state));
 }

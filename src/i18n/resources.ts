@@ -11,6 +11,7 @@ import { home } from './strings/home';
 import { library } from './strings/library';
 import { paywall } from './strings/paywall';
 import { player } from './strings/player';
+import { practice } from './strings/practice';
 import { progress } from './strings/progress';
 import { reminders } from './strings/reminders';
 import { safety } from './strings/safety';
@@ -35,6 +36,7 @@ const areas = {
   library,
   paywall,
   player,
+  practice,
   progress,
   reminders,
   safety,

@@ -19,6 +19,7 @@ import { MethodScreen } from '../screens/MethodScreen';
 import { MilestonesScreen } from '../screens/MilestonesScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PlayerScreen } from '../screens/PlayerScreen';
+import { PracticeScreen } from '../screens/PracticeScreen';
 import { ReminderSetupScreen } from '../screens/ReminderSetupScreen';
 import { SafetyNoteScreen } from '../screens/SafetyNoteScreen';
 import { SavedClassScreen } from '../screens/SavedClassScreen';
@@ -83,6 +84,7 @@ export function RootNavigator() {
             <Stack.Screen name="Method" getComponent={() => MethodScreen} />
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="Player" getComponent={() => PlayerScreen} options={fadeIn} />
+            <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />
             <Stack.Screen
               name="Summary"
               getComponent={() => SummaryScreen}

@@ -5,7 +5,7 @@ import { ListGroup } from '../components/common/ListGroup';
 import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';
 import { GoalConflictNotice } from '../components/goals/GoalConflictNotice';
-import { PhoneVoiceOffer } from '../components/player/PhoneVoiceOffer';
+import { PhoneVoiceOffer } from '../components/player/settings/PhoneVoiceOffer';
 import type { ClassRequest } from '../domain/classes/request';
 import { useStartClass } from '../hooks/classes/useStartClass';
 import { setPreferences } from '../state/actions/records';

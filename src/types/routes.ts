@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ClassChoice } from '../domain/builder/choice';
 import type { Split } from '../domain/catalogue/vocabulary';
+import type { Exercise } from '../domain/catalogue/exercise';
+import type { Variant } from '../domain/catalogue/variant';
 import type { ClassAttempt } from '../domain/classes/attempt';
 import type { ClassPlan, ClassRequest } from '../domain/classes/request';
 
@@ -33,6 +35,8 @@ export type Routes = {
   SafetyNote: { request: ClassRequest } | undefined;
   /** With an attempt, the class goes on from where that stopped. */
   Player: { plan: ClassPlan; attempt?: ClassAttempt };
+  /** Opened only from a preview or a class that is already playing `exercise`, so access has been checked. */
+  Practice: { exercise: Exercise; variant: Variant; positionSec: number };
   Summary: { plan: ClassPlan; attempt: ClassAttempt };
   /** `request` starts once the learner has subscribed. */
   Paywall: { request: ClassRequest } | undefined;

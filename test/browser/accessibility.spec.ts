@@ -66,7 +66,7 @@ test.describe('no screen has a serious axe violation or an obstructed control', 
     await openAndCheck(page, 'Begin the class');
     await clickButton(page, 'Start');
     await openAndCheck(page, 'Pause');
-    await checkSheets(page, 'Sound and pace', 'Leave class');
+    await checkSheets(page, 'Sound and screen', 'Leave class');
     await clickButton(page, 'Resume');
     await completeExercises(page, 5);
     await expect(page.getByText('Day 1 of 14 complete')).toBeVisible();
@@ -109,7 +109,7 @@ test.describe('no screen has a serious axe violation or an obstructed control', 
     await device.start({ email: account.email });
     await openAndCheck(page, 'Settings');
     await checkSheets(page, /^Level/, /^Go easy on/, 'Delete account');
-    await checkScreens(page, 'Sound and pace', /^Hidden/, /^Downloads/, 'The method', 'About and credits');
+    await checkScreens(page, 'Sound and screen', /^Hidden/, /^Downloads/, 'The method', 'About and credits');
   });
 });
 

@@ -21,7 +21,7 @@ afterEach(() => void jest.useRealTimers());
 describe('a video track', () => {
   test('opens muted and paused', async () => {
     const { track, player } = await openTrack(expoOutputs.openVideo);
-    expect(track.status()).toBe('ready');
+    expect(track.getStatus()).toBe('ready');
     expect(player).toMatchObject({ muted: true, playing: false });
   });
 
@@ -70,7 +70,7 @@ describe('an audio track', () => {
   test('stays failed although later events carry no error', async () => {
     const { track, player } = await openTrack(expoOutputs.openAudio, 'broken://track');
     player.emitStatus({ isLoaded: true, error: null });
-    expect(track.status()).toBe('failed');
+    expect(track.getStatus()).toBe('failed');
   });
 
   test('keeps its pitch in slow motion, and seeks exactly', async () => {

@@ -6,7 +6,7 @@ import { startGoal } from '../../src/state/actions/goals';
 import { selectLogs } from '../../src/state/selectors/learner';
 import { settingsChanged } from '../../src/state/slices/settings';
 import { createAuthoredProgramme, createAuthoredCatalogue } from '../support/builders';
-import { aPlayableStore } from '../support/fakeMedia';
+import { createPlayableStore } from '../support/fakeMedia';
 import { createFakeServer } from '../support/fakeServer';
 import { advancePlayback } from './support/advancePlayback';
 import { ASSET_URI, expoSpeech, getPlayingUris, livePlayers } from './support/expoPlayers';
@@ -24,7 +24,7 @@ function createCatalogue(getOverrides = (_exercise) => ({ durationSec: 10 })) {
 async function startClass({ published = createCatalogue(), goal = 'splits', ...options } = {}) {
   const phone = await createReturningDevice({
     server: createFakeServer({ published }),
-    adapters: { media: aPlayableStore() },
+    adapters: { media: createPlayableStore() },
     prepare: (store) => store.dispatch(startGoal(goal)),
     ...options,
   });
@@ -131,7 +131,7 @@ describe('the player', () => {
 
   test('rests in silence between exercises once a rest is chosen', async () => {
     const phone = await startClass();
-    await tap('Sound and pace');
+    await tap('Sound and screen');
     await tap(/^5\ss/, 'radio');
     await tap('Close');
     await advancePlayback(phone, 11);
@@ -191,7 +191,7 @@ describe('the summary', () => {
 
   test('does not congratulate a learner who had to skip every failed stream', async () => {
     const broken = createCatalogue().exercises.map(({ videoId }) => videoId);
-    const phone = await startClass({ adapters: { media: aPlayableStore({ broken }) } });
+    const phone = await startClass({ adapters: { media: createPlayableStore({ broken }) } });
     expectText('This exercise won’t play');
     for (let skips = 0; skips < 5; skips++) await tap('Skip this exercise');
     ['Not finished yet', '5 exercises wouldn’t play and were left out.'].forEach(expectText);

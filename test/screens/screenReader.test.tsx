@@ -2,14 +2,14 @@ import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { startGoal } from '../../src/state/actions/goals';
-import { aPlayableStore } from '../support/fakeMedia';
+import { createPlayableStore } from '../support/fakeMedia';
 import { createFakeDevice } from '../support/fakeDevice';
 import { createReturningDevice, openApp, tap } from './support/openApp';
 
 const { announceForAccessibility } = AccessibilityInfo;
 
 async function openPlayer() {
-  const adapters = { media: aPlayableStore() };
+  const adapters = { media: createPlayableStore() };
   await openApp(await createReturningDevice({ adapters, prepare: (store) => store.dispatch(startGoal('splits')) }));
   await tap('Start today');
 }
@@ -19,10 +19,10 @@ describe('a screen reader', () => {
     await openPlayer();
     const labels = screen.getAllByLabelText(/./).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
     expect(labels).toEqual([
-      'Leave class',
       'Class progress',
-      'Sound and pace',
+      'Leave class',
       'Time left: 1:00',
+      'Sound and screen',
       'Exercise 1 of 5: Title of step-1',
       'Easier',
       'Previous exercise',
@@ -41,7 +41,7 @@ describe('a screen reader', () => {
 
   test('gets a switch’s name from the prop that the native Switch reads', async () => {
     await openPlayer();
-    await tap('Sound and pace');
+    await tap('Sound and screen');
     expect(screen.getByLabelText('Use my own music')).toHaveProp('accessibilityLabel', 'Use my own music');
   });
 

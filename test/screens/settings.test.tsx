@@ -43,7 +43,7 @@ describe('preferences', () => {
 
 describe('links', () => {
   it.each([
-    ['Sound and pace', /Rest between exercises/],
+    ['Sound and screen', /Rest between exercises/],
     ['The method', /Adults learn differently/],
     ['Dance safely', /Tightness, never pain/],
     ['About and credits', /Salamander Grand Piano V3, Alexander Holm, CC BY 3.0/],

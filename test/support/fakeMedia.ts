@@ -1,5 +1,5 @@
-/** A media store whose addresses tell the fake players how to behave. Each set holds media ids, and may be changed. */
-export function aPlayableStore({ downloaded = [], broken = [], hanging = [] } = {}) {
+/** A media store whose URI schemes tell the fake players how to behave. Each set holds media ids, and may be changed. */
+export function createPlayableStore({ downloaded = [], broken = [], hanging = [] } = {}) {
   const store = {
     downloaded: new Set(downloaded),
     broken: new Set(broken),
@@ -11,34 +11,38 @@ export function aPlayableStore({ downloaded = [], broken = [], hanging = [] } = 
   return store;
 }
 
-/** Calls back with how loading this address ends, a moment later, unless it hangs. */
-export function load(uri, onEnd) {
+/** Calls `onEnd` in a microtask with the result of loading `uri`. It is never called for a hanging URI. */
+export function simulateLoad(uri, onEnd) {
   if (!uri.startsWith('hanging:')) void Promise.resolve().then(() => onEnd({ failed: uri.startsWith('broken:') }));
 }
 
-/** Players that run on the fake clock. `lagMsOf` is how long each takes to get going after being told to play. */
-export function someOutputs(clock, { lengthSecOf = (_uri) => 600, lagMsOf = (_uri) => 0 } = {}) {
+/** Tracks that run on the fake clock. A track stands still for `getStartLagMs` after `play`, and `seekLagMs` after `seek`. */
+export function createFakeOutputs(
+  clock,
+  { getDurationSec = (_uri) => 600, getStartLagMs = (_uri) => 0, seekLagMs = 0 } = {},
+) {
   function open(uri, { loop, onStatusChange, onInterrupted }) {
     let [status, fromSec, sinceMs] = ['loading', 0, 0];
-    const rebase = (positionSec = track.positionSec()) => {
+    const rebase = (positionSec = track.getPositionSec()) => {
       [fromSec, sinceMs] = [positionSec, Math.max(sinceMs, clock.monotonicMs())];
     };
     const track = {
       uri,
       rate: 0,
       volume: 1,
-      seeks: 0,
-      released: false,
-      status: () => status,
-      durationSec: () => lengthSecOf(uri),
-      positionSec() {
+      seekCount: 0,
+      isReleased: false,
+      videoHandle: { key: outputs.tracks.length, player: { uri } },
+      getStatus: () => status,
+      getDurationSec: () => getDurationSec(uri),
+      getPositionSec() {
         const movingMs = status === 'ready' ? Math.max(0, clock.monotonicMs() - sinceMs) : 0;
-        const reached = fromSec + (movingMs * track.rate) / 1000;
-        return loop ? reached % lengthSecOf(uri) : Math.min(reached, lengthSecOf(uri));
+        const positionSec = fromSec + (movingMs * track.rate) / 1000;
+        return loop ? positionSec % getDurationSec(uri) : Math.min(positionSec, getDurationSec(uri));
       },
       play(rate) {
         rebase();
-        if (track.rate === 0) sinceMs += lagMsOf(uri);
+        if (track.rate === 0) sinceMs += getStartLagMs(uri);
         track.rate = rate;
       },
       pause() {
@@ -47,40 +51,41 @@ export function someOutputs(clock, { lengthSecOf = (_uri) => 600, lagMsOf = (_ur
       },
       seek(positionSec) {
         rebase(positionSec);
-        track.seeks++;
+        sinceMs += seekLagMs;
+        track.seekCount++;
       },
       setVolume: (volume) => (track.volume = volume),
-      release: () => (track.released = true),
-      become(next) {
+      release: () => (track.isReleased = true),
+      setStatus(nextStatus) {
         rebase();
-        status = next;
-        if (!track.released) onStatusChange();
+        status = nextStatus;
+        if (!track.isReleased) onStatusChange();
       },
       interrupt: onInterrupted,
     };
-    outputs.opened.push(track);
-    load(uri, ({ failed }) => track.become(failed ? 'failed' : 'ready'));
+    outputs.tracks.push(track);
+    simulateLoad(uri, ({ failed }) => track.setStatus(failed ? 'failed' : 'ready'));
     return track;
   }
 
   const outputs = {
-    opened: [],
-    said: [],
-    speaking: false,
-    shared: undefined,
-    live: () => outputs.opened.filter((track) => !track.released),
-    playing: () => outputs.live().filter((track) => track.rate > 0),
-    track: (mediaId) => outputs.live().find((track) => track.uri.endsWith(`//${mediaId}`)),
+    tracks: [],
+    utterances: [],
+    isSpeaking: false,
+    isMixing: undefined,
+    listOpenTracks: () => outputs.tracks.filter((track) => !track.isReleased),
+    listPlayingTracks: () => outputs.listOpenTracks().filter((track) => track.rate > 0),
+    findTrack: (mediaId) => outputs.listOpenTracks().find((track) => track.uri.endsWith(`//${mediaId}`)),
     openVideo: open,
     openAudio: open,
     speech: {
       say(text, options) {
-        outputs.said.push({ text, ...options });
-        outputs.speaking = true;
+        outputs.utterances.push({ text, ...options });
+        outputs.isSpeaking = true;
       },
-      stop: () => (outputs.speaking = false),
+      stop: () => (outputs.isSpeaking = false),
     },
-    openAudioSession: () => ({ update: ({ mixWithOthers }) => (outputs.shared = mixWithOthers), close() {} }),
+    openAudioSession: () => ({ update: ({ mixWithOthers }) => (outputs.isMixing = mixWithOthers), close() {} }),
   };
   return outputs;
 }

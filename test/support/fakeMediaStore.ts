@@ -1,10 +1,10 @@
-import { aPlayableStore } from './fakeMedia';
+import { createPlayableStore } from './fakeMedia';
 
 export const FILE_BYTES = 1_000_000;
 
 /** A MediaStore in memory. `beforeFile` may return a failure, or a promise that delays that file. */
 export function createFakeMediaStore() {
-  const store = Object.assign(aPlayableStore(), {
+  const store = Object.assign(createPlayableStore(), {
     /** Every media id that has been transferred, in order. */
     transferredIds: [],
     beforeFile: (_mediaId) => undefined,

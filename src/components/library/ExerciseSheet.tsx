@@ -50,7 +50,7 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
           <LockBadge />
         </ExercisePicture>
       ) : (
-        <ExerciseDemo exercise={exercise} />
+        <ExerciseDemo exercise={exercise} onPractice={onClose} />
       )}
       <Row>
         <Column fill>

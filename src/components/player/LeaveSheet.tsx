@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { usePlayback, useRun } from '../../context/PlaybackContext';
+import { usePlaybackController, usePlaybackState } from '../../context/PlaybackContext';
 import { computeOutcome } from '../../domain/classes/attempt';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
@@ -14,26 +14,28 @@ interface LeaveSheetProps {
 
 export function LeaveSheet({ visible, onClose }: LeaveSheetProps) {
   const { t } = useTranslation();
-  const playback = usePlayback();
-  const missing = useRun(({ steps }) => {
+  const controller = usePlaybackController();
+  const remainingCount = usePlaybackState(({ steps }) => {
     const { exercisesNeeded, exercisesDone } = computeOutcome(steps);
     return exercisesNeeded - exercisesDone;
   });
 
-  function stay() {
+  function resumeClass() {
     onClose();
-    playback.send({ type: 'resume' });
+    controller.dispatch({ type: 'resume' });
   }
 
   return (
     <Sheet visible={visible} onClose={onClose} title={t('player.leave.title')}>
-      <Text color="muted">{missing > 0 ? t('player.leave.short', { count: missing }) : t('player.leave.counts')}</Text>
+      <Text color="muted">
+        {remainingCount > 0 ? t('player.leave.short', { count: remainingCount }) : t('player.leave.counts')}
+      </Text>
       <Column gap="sm">
-        <Button label={t('player.leave.stay')} onPress={stay} />
+        <Button label={t('player.leave.stay')} onPress={resumeClass} />
         <Button
           label={t('player.leave.confirm')}
           variant="secondary"
-          onPress={() => playback.send({ type: 'leave' })}
+          onPress={() => controller.dispatch({ type: 'leave' })}
         />
       </Column>
     </Sheet>

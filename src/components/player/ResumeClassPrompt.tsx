@@ -42,7 +42,7 @@ function Offer() {
             {getClassTitle(plan)}
           </Text>
           <Text preset="caption" color="muted">
-            {t('player.place', { number: attempt.stepIndex + 1, total: attempt.steps.length })}
+            {t('player.position', { number: attempt.stepIndex + 1, total: attempt.steps.length })}
           </Text>
         </Column>
       </Row>

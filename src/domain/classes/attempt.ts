@@ -15,7 +15,7 @@ const StepSchema = v.object({
   playedSec: AmountSchema,
   /** The time that this took, which is longer in slow motion. */
   spentSec: AmountSchema,
-  /** It was skipped because its stream failed. */
+  /** It was skipped while its stream had failed or stalled. */
   failed: v.boolean(),
 });
 export type Step = v.InferOutput<typeof StepSchema>;
@@ -36,6 +36,8 @@ export const ClassAttemptSchema = v.object({
   steps: v.array(StepSchema),
   stepIndex: v.pipe(AmountSchema, v.integer()),
   positionSec: AmountSchema,
+  /** The playback rate, which is below 1 while Slow is on. */
+  speed: v.optional(v.pipe(v.number(), v.gtValue(0)), 1),
   /** Milliseconds since 1970. */
   savedAt: AmountSchema,
 });

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
 import type { ClassAttempt } from '../../domain/classes/attempt';
-import { noProgressIn } from '../../domain/player/classRun';
+import { createInitialProgress } from '../../domain/player/playbackState';
 import { beginAttempt } from '../../state/actions/attempts';
 import { recordClass } from '../../state/actions/recordClass';
 import { useAppDispatch } from '../../state/hooks';
 import type { Routes } from '../../types/routes';
-import { useNewPlayback } from './useNewPlayback';
+import { useCreatePlayback } from './useCreatePlayback';
 
-/** Plays a class and keeps its record. `ended` is the attempt as it stood when the class was over. */
+/** Plays a class and records its attempt. `endedAttempt` is set once the class is over. */
 export function useClassPlayback({ plan, attempt }: Routes['Player']) {
   const dispatch = useAppDispatch();
-  const playback = useNewPlayback(plan, attempt ?? noProgressIn(plan.exercises));
-  const [ended, setEnded] = useState<ClassAttempt>();
+  const controller = useCreatePlayback(plan, attempt ?? createInitialProgress(plan.exercises));
+  const [endedAttempt, setEndedAttempt] = useState<ClassAttempt>();
   useEffect(
-    () => dispatch(recordClass(playback, attempt ?? dispatch(beginAttempt(plan)), setEnded)),
-    [dispatch, playback, plan, attempt],
+    () => dispatch(recordClass(controller, attempt ?? dispatch(beginAttempt(plan)), setEndedAttempt)),
+    [dispatch, controller, plan, attempt],
   );
-  return { playback, ended };
+  return { controller, endedAttempt };
 }

@@ -2,7 +2,17 @@ import { defineStrings } from '../defineStrings';
 
 export const sound = defineStrings({
   en: {
-    title: 'Sound and pace',
+    title: 'Sound and screen',
+    showCaptions: 'Captions',
+    showCount: 'Show the count',
+    mirror: {
+      title: 'Mirror',
+      hint: 'See yourself beside the dancer. Nothing is recorded or sent.',
+      denied: 'The mirror needs the camera. You can allow it in your phone’s settings.',
+      deniedManual:
+        'Allow the camera for Aplomb in your device’s or browser’s settings, then turn the mirror on again.',
+      openSettings: 'Open settings',
+    },
     musicVolume: 'Music volume',
     voiceVolume: 'Voice volume',
     ownMusic: 'Use my own music',
@@ -20,7 +30,17 @@ export const sound = defineStrings({
     },
   },
   nl: {
-    title: 'Geluid en tempo',
+    title: 'Geluid en beeld',
+    showCaptions: 'Ondertitels',
+    showCount: 'Tellen tonen',
+    mirror: {
+      title: 'Spiegel',
+      hint: 'Zie jezelf naast de danseres. Er wordt niets opgenomen of verstuurd.',
+      denied: 'De spiegel heeft de camera nodig. Je kunt die toestaan in de instellingen van je telefoon.',
+      deniedManual:
+        'Sta de camera toe voor Aplomb in de instellingen van je apparaat of browser en zet de spiegel weer aan.',
+      openSettings: 'Instellingen openen',
+    },
     musicVolume: 'Muziekvolume',
     voiceVolume: 'Stemvolume',
     ownMusic: 'Mijn eigen muziek',
@@ -38,7 +58,16 @@ export const sound = defineStrings({
     },
   },
   ru: {
-    title: 'Звук и темп',
+    title: 'Звук и экран',
+    showCaptions: 'Субтитры',
+    showCount: 'Показывать счёт',
+    mirror: {
+      title: 'Зеркало',
+      hint: 'Вы видите себя рядом с балериной. Ничего не записывается и не отправляется.',
+      denied: 'Для зеркала нужна камера. Разрешите доступ к ней в настройках телефона.',
+      deniedManual: 'Разрешите Aplomb доступ к камере в настройках устройства или браузера и снова включите зеркало.',
+      openSettings: 'Открыть настройки',
+    },
     musicVolume: 'Громкость музыки',
     voiceVolume: 'Громкость голоса',
     ownMusic: 'Своя музыка',

@@ -1,6 +1,8 @@
 import type { VideoPlayer } from 'expo-video';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import type { Variant } from '../../domain/catalogue/variant';
 import type { Language } from '../../domain/language';
-import type { MediaStatus } from '../../domain/player/classRun';
+import type { MediaStatus } from '../../domain/player/playbackState';
 import type { Clock } from '../clock';
 import type { Device } from '../device';
 import type { MediaStore } from '../MediaStore';
@@ -14,10 +16,10 @@ export interface VideoHandle {
 /** One file in one player. It opens paused, at its start. */
 export interface Track {
   videoHandle?: VideoHandle;
-  status(): MediaStatus;
-  positionSec(): number;
+  getStatus(): MediaStatus;
+  getPositionSec(): number;
   /** Zero or NaN while unknown. */
-  durationSec(): number;
+  getDurationSec(): number;
   /** Also changes the rate of a track that is playing. */
   play(rate: number): void;
   pause(): void;
@@ -56,7 +58,7 @@ export interface Speech {
   stop(): void;
 }
 
-/** The phone's screen and speaker. */
+/** The device's video, audio and text-to-speech. */
 export interface Outputs {
   openVideo: OpenTrack;
   openAudio: OpenTrack;
@@ -70,6 +72,8 @@ export interface PlaybackPorts {
   device: Pick<Device, 'onForegroundChange'>;
   /** Without one, a class runs on its captions, the countdown and the phone's voice. */
   media?: Pick<MediaStore, 'localPath' | 'getStreamUrl'>;
+  /** Returns `exercise` with the texts and media ids with which `variant` plays now. */
+  getPlayableExercise: (exercise: Exercise, variant: Variant) => Exercise;
 }
 
 /** Any of these may change during a class. */
@@ -82,5 +86,5 @@ export interface PlaybackSettings {
   ownMusic: boolean;
   phoneVoice: boolean;
   restSec: number;
-  offline: boolean;
+  isOffline: boolean;
 }

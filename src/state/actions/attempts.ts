@@ -1,7 +1,7 @@
 import { createLogFromAttempt, type ClassAttempt } from '../../domain/classes/attempt';
 import type { ClassPlan } from '../../domain/classes/request';
 import { getUtcOffsetMinutes } from '../../domain/days';
-import { noProgressIn } from '../../domain/player/classRun';
+import { createInitialProgress } from '../../domain/player/playbackState';
 import type { SessionLog } from '../../domain/records/sessionLog';
 import { selectEnrollments } from '../selectors/goals';
 import { selectAttempt, selectLogs, selectOwner } from '../selectors/learner';
@@ -34,7 +34,7 @@ export function beginAttempt({
       startedAt: new Date(clock.now()).toISOString(),
       localDate: dispatch(readClock()),
       utcOffsetMinutes: getUtcOffsetMinutes(clock.now(), clock.timeZone()),
-      ...noProgressIn(exercises),
+      ...createInitialProgress(exercises),
       savedAt: clock.now(),
     };
     dispatch(saveAttempt(attempt));

@@ -1,6 +1,6 @@
 import { computeOutcome, type ClassAttempt } from '../../domain/classes/attempt';
-import type { ClassRun } from '../../domain/player/classRun';
-import type { Playback } from '../../services/playback/Playback';
+import type { PlaybackState } from '../../domain/player/playbackState';
+import type { PlaybackController } from '../../services/playback/PlaybackController';
 import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
 import { endAttempt, saveAttempt } from './attempts';
@@ -8,9 +8,16 @@ import { endAttempt, saveAttempt } from './attempts';
 /** The most of an exercise that a crash can lose. */
 const SAVE_INTERVAL_SEC = 3;
 
-function shouldSave(run: ClassRun, saved: ClassRun): boolean {
-  const moved = run.stepIndex !== saved.stepIndex || Math.abs(run.positionSec - saved.positionSec) >= SAVE_INTERVAL_SEC;
-  return moved || run.paused !== saved.paused || run.ended !== saved.ended;
+function shouldSave(state: PlaybackState, savedState: PlaybackState): boolean {
+  const hasMoved =
+    state.stepIndex !== savedState.stepIndex ||
+    Math.abs(state.positionSec - savedState.positionSec) >= SAVE_INTERVAL_SEC;
+  return (
+    hasMoved ||
+    state.isPaused !== savedState.isPaused ||
+    state.hasEnded !== savedState.hasEnded ||
+    state.speed !== savedState.speed
+  );
 }
 
 /**
@@ -18,23 +25,23 @@ function shouldSave(run: ClassRun, saved: ClassRun): boolean {
  * log never changes and the learner may yet finish it. Returns a function that stops recording.
  */
 export function recordClass(
-  playback: Playback,
+  controller: PlaybackController,
   initialAttempt: ClassAttempt,
   onEnded: (attempt: ClassAttempt) => void,
 ): AppThunk<() => void> {
   return (dispatch, _, { clock }) => {
-    let saved = playback.getSnapshot().run;
+    let savedState = controller.getSnapshot().state;
     dispatch(deviceStatusChanged({ isClassPlaying: true }));
-    const unsubscribe = playback.subscribe(() => {
-      const { run } = playback.getSnapshot();
-      if (!shouldSave(run, saved)) return;
-      saved = run;
+    const unsubscribe = controller.subscribe(() => {
+      const { state } = controller.getSnapshot();
+      if (!shouldSave(state, savedState)) return;
+      savedState = state;
 
-      const { steps, stepIndex, positionSec, ended } = run;
-      const attempt = { ...initialAttempt, steps, stepIndex, positionSec, savedAt: clock.now() };
-      if (ended && computeOutcome(steps).completed) dispatch(endAttempt(attempt));
+      const { steps, stepIndex, positionSec, speed, hasEnded } = state;
+      const attempt = { ...initialAttempt, steps, stepIndex, positionSec, speed, savedAt: clock.now() };
+      if (hasEnded && computeOutcome(steps).completed) dispatch(endAttempt(attempt));
       else dispatch(saveAttempt(attempt));
-      if (ended) onEnded(attempt);
+      if (hasEnded) onEnded(attempt);
     });
     return () => {
       unsubscribe();

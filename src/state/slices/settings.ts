@@ -20,6 +20,9 @@ export const SettingsSchema = v.object({
   voiceVolume: v.optional(VolumeSchema, 1),
   ownMusic: v.optional(v.boolean(), false),
   phoneVoice: v.optional(v.boolean(), false),
+  showCaptions: v.optional(v.boolean(), true),
+  showCount: v.optional(v.boolean(), true),
+  showMirror: v.optional(v.boolean(), false),
   builderChoice: v.nullish(ClassChoiceSchema, null),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { jest } from '@jest/globals';
-import { load } from '../../support/fakeMedia';
+import { simulateLoad } from '../../support/fakeMedia';
 
 /** Stands for any bundled asset, such as the audio session's silent track. */
 export const ASSET_URI = 'asset://';
@@ -38,8 +38,12 @@ function createPlayer(source, statusEventName, overrides) {
 export const expoVideo = {
   VideoView: 'VideoView',
   createVideoPlayer(source) {
-    const player = createPlayer(source, 'statusChange', { status: 'idle', replaceAsync: async () => player.pause() });
-    load(player.uri, ({ failed }) => player.emitStatus({ status: failed ? 'error' : 'readyToPlay' }));
+    const player = createPlayer(source, 'statusChange', {
+      status: 'idle',
+      availableVideoTracks: [],
+      replaceAsync: async () => player.pause(),
+    });
+    simulateLoad(player.uri, ({ failed }) => player.emitStatus({ status: failed ? 'error' : 'readyToPlay' }));
     // As on iOS, setting the rate starts the video.
     return Object.defineProperty(player, 'playbackRate', {
       set(rate) {
@@ -61,9 +65,16 @@ export const expoAudio = {
         player.emitStatus({ isLoaded: true, playing: player.playing });
       }),
     });
-    load(player.uri, ({ failed }) => player.emitStatus({ isLoaded: !failed, error: failed ? 'Source error' : null }));
+    simulateLoad(player.uri, ({ failed }) =>
+      player.emitStatus({ isLoaded: !failed, error: failed ? 'Source error' : null }),
+    );
     return player;
   },
+};
+
+export const expoCamera = {
+  CameraView: 'CameraView',
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
 };
 
 export const expoSpeech = {

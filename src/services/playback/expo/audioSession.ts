@@ -26,7 +26,7 @@ export const openAudioSession: OpenAudioSession = ({ onInterrupted }) => {
   openSessionCount++;
 
   function playUnlessPaused() {
-    if (!state?.isPaused && silentTrack?.status() === 'ready') silentTrack.play(1);
+    if (!state?.isPaused && silentTrack?.getStatus() === 'ready') silentTrack.play(1);
   }
 
   function handleInterruption() {

@@ -1,5 +1,5 @@
 import { createAudioPlayer, type AudioPlayer, type AudioSource, type AudioStatus } from 'expo-audio';
-import type { MediaStatus } from '../../../domain/player/classRun';
+import type { MediaStatus } from '../../../domain/player/playbackState';
 import type { Track, TrackOptions } from '../ports';
 
 /** A player that stops this near its end has finished or is about to loop. */
@@ -26,9 +26,9 @@ export function openAudio(source: AudioSource, { loop, onStatusChange, onInterru
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
 
   return {
-    status: () => status,
-    positionSec: () => player.currentTime,
-    durationSec: () => player.duration,
+    getStatus: () => status,
+    getPositionSec: () => player.currentTime,
+    getDurationSec: () => player.duration,
     play(rate) {
       player.setPlaybackRate(rate, 'high');
       if (shouldPlay) return;

@@ -1,5 +1,5 @@
 import { createVideoPlayer, type VideoPlayerStatus } from 'expo-video';
-import type { MediaStatus } from '../../../domain/player/classRun';
+import type { MediaStatus } from '../../../domain/player/playbackState';
 import type { OpenTrack } from '../ports';
 import { getVideoMixingMode } from './audioMode';
 
@@ -45,9 +45,9 @@ export const openVideo: OpenTrack = (uri, { loop, onStatusChange, onInterrupted 
 
   return {
     videoHandle: { key: nextHandleKey++, player },
-    status: () => status,
-    positionSec: () => player.currentTime,
-    durationSec: () => player.duration,
+    getStatus: () => status,
+    getPositionSec: () => player.currentTime,
+    getDurationSec: () => player.duration,
     play(rate) {
       shouldPlay = true;
       // The learner can switch to their own music during a class.

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../common/Icon';
+import { getForegroundColor, LabelledButton } from './LabelledButton';
+
+export function PracticeButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <LabelledButton label={t('practice.open')} onPress={onPress}>
+      <Icon name="repeat" color={getForegroundColor()} />
+    </LabelledButton>
+  );
+}

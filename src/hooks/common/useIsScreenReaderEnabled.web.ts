@@ -1,0 +1,4 @@
+/** A web page cannot detect a screen reader, and react-native-web always reports one. */
+export function useIsScreenReaderEnabled(): boolean {
+  return false;
+}
