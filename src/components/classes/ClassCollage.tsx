@@ -1,6 +1,6 @@
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { ExercisePicture } from '../common/ExercisePicture';
 import { Column, Row } from '../common/Stack';
+import { VariantPicture } from './VariantPicture';
 
 /** Fractions of the class's length. Most classes open and close alike, so both ends are skipped. */
 const SAMPLE_POSITIONS = [0.25, 0.5, 0.75];
@@ -12,9 +12,9 @@ export function ClassCollage({ exercises }: { exercises: readonly Exercise[] }) 
   const samples = SAMPLE_POSITIONS.flatMap((position) => exercises[Math.floor(position * exercises.length)] ?? []);
   return (
     <Row gap="sm">
-      {samples.map((exercise) => (
-        <Column key={exercise.id} fill>
-          <ExercisePicture exercise={exercise} />
+      {samples.map((exercise, index) => (
+        <Column key={index} fill>
+          <VariantPicture exercise={exercise} />
         </Column>
       ))}
     </Row>

@@ -21,13 +21,14 @@ interface SlotListProps {
   onSwap: SwapHandler;
 }
 
-/** A class's exercises in order, each of which can be looked at, swapped or hidden. */
-export function SlotList({ planned: { slots, status }, header, onSwap }: SlotListProps) {
+/** A class's exercises in order, each of which can be previewed, swapped or hidden. */
+export function SlotList({ planned: { plan, slots, status }, header, onSwap }: SlotListProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [viewing, setViewing] = useState<Exercise | null>(null);
-  const [swapping, setSwapping] = useState<Slot | null>(null);
+  const [openExercise, setOpenExercise] = useState<Exercise | null>(null);
+  const [swapSlot, setSwapSlot] = useState<Slot | null>(null);
   const outline = getClassOutline(slots.map(({ exercise }) => exercise));
+  const canSwap = plan.source !== 'single';
   const isLocked = (exercise: Exercise) => status === 'locked' && !exercise.isFree;
 
   return (
@@ -43,13 +44,13 @@ export function SlotList({ planned: { slots, status }, header, onSwap }: SlotLis
               <SlotRow
                 slot={slot}
                 locked={isLocked(slot.exercise)}
-                onPress={() => setViewing(slot.exercise)}
-                accessory={
+                onPress={() => setOpenExercise(slot.exercise)}
+                accessory={canSwap &&
                   <IconButton
                     icon="swap-horizontal"
                     color="accent"
                     label={t('classes.swap.open', { name: localize(slot.exercise.title, language) })}
-                    onPress={() => setSwapping(slot)}
+                    onPress={() => setSwapSlot(slot)}
                   />
                 }
               />
@@ -57,15 +58,15 @@ export function SlotList({ planned: { slots, status }, header, onSwap }: SlotLis
           );
         }}
       />
-      {viewing && (
-        <ExerciseSheet exercise={viewing} locked={isLocked(viewing)} inClass onClose={() => setViewing(null)} />
+      {openExercise && (
+        <ExerciseSheet exercise={openExercise} locked={isLocked(openExercise)} inClass onClose={() => setOpenExercise(null)} />
       )}
-      {swapping && (
+      {swapSlot && (
         <SwapSheet
-          slot={swapping}
+          slot={swapSlot}
           slots={slots}
-          onSwap={(replacement) => onSwap(swapping.original, replacement)}
-          onClose={() => setSwapping(null)}
+          onSwap={(replacement) => onSwap(swapSlot.original, replacement)}
+          onClose={() => setSwapSlot(null)}
         />
       )}
     </>

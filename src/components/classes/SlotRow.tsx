@@ -6,30 +6,26 @@ import { useConcernNames } from '../../hooks/classes/useConcernNames';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { Badge } from '../common/Badge';
 import { ExerciseRow } from '../library/ExerciseRow';
+import { HiddenBadge } from '../library/HiddenBadge';
+import { VariantBadges } from './VariantBadges';
 
 type SlotRowProps = { slot: Slot } & Omit<ComponentProps<typeof ExerciseRow>, 'exercise'>;
 
-/** An exercise of a class, with what it stands in for or why it needs care. */
-export function SlotRow({ slot, ...row }: SlotRowProps) {
-  return <ExerciseRow exercise={slot.exercise} note={slot.change !== 'none' && <ChangeBadge {...slot} />} {...row} />;
+/** An exercise of a class, with its variant, the exercise that it replaces, or the reason that it is unsuited. */
+export function SlotRow({ slot, ...rowProps }: SlotRowProps) {
+  const badges = (
+    <>
+      {slot.exercise !== slot.original && <ReplacementBadge slot={slot} />}
+      {slot.change === 'unsuited' && slot.concerns.length === 0 && <HiddenBadge />}
+      <VariantBadges resolved={slot} />
+    </>
+  );
+  return <ExerciseRow exercise={slot.exercise} note={badges} {...rowProps} />;
 }
 
-function ChangeBadge({ original, change, concerns, avoidedConcerns }: Slot) {
+function ReplacementBadge({ slot: { original, avoidedConcerns } }: { slot: Slot }) {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const namesOf = useConcernNames();
-  if (change === 'unsuited') {
-    return concerns.length > 0 ? (
-      <Badge tone="danger" label={t('classes.changes.takeCare', { concerns: namesOf(concerns) })} />
-    ) : (
-      <Badge tone="muted" label={t('classes.changes.hidden')} />
-    );
-  }
-  const insteadOf = t('classes.changes.insteadOf', { name: localize(original.title, language) });
-  return (
-    <Badge
-      tone="success"
-      label={avoidedConcerns.length > 0 ? `${insteadOf} (${namesOf(avoidedConcerns)})` : insteadOf}
-    />
-  );
+  const formatConcerns = useConcernNames();
+  const label = t('classes.changes.insteadOf', { name: localize(original.title, useLanguage()) });
+  return <Badge tone="success" label={avoidedConcerns.length > 0 ? `${label} (${formatConcerns(avoidedConcerns)})` : label} />;
 }

@@ -13,6 +13,7 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { ExerciseRow } from '../library/ExerciseRow';
+import { LessonNotice } from './LessonNotice';
 
 const MAX_ALTERNATIVE_COUNT = 4;
 
@@ -39,17 +40,17 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
   );
   const canUndo = resolveVariant(original, context).concerns.length === 0 && (originalHidden || exercise !== original);
 
-  function swapFor(replacement: Exercise) {
+  function selectReplacement(replacement: Exercise) {
     onSwap(replacement);
     onClose();
   }
 
-  function undo() {
+  function undoSwap() {
     if (originalHidden) setOriginalHidden(false);
-    swapFor(original);
+    selectReplacement(original);
   }
 
-  function hide() {
+  function hideExercise() {
     setHidden(true);
     onClose();
     showToast(t('classes.swap.hidden', { name }));
@@ -57,6 +58,7 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
 
   return (
     <Sheet visible title={name} onClose={onClose}>
+      {original.kind === 'lesson' && <LessonNotice lesson={original} />}
       {(canUndo || !hidden) && (
         <ListGroup>
           {canUndo && (
@@ -64,7 +66,7 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
               icon="arrow-undo-outline"
               title={t('classes.swap.undo', { name: localize(original.title, language) })}
               trailing={null}
-              onPress={undo}
+              onPress={undoSwap}
             />
           )}
           {!hidden && (
@@ -73,7 +75,7 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
               title={t('classes.swap.hide')}
               subtitle={t('classes.swap.hideHint')}
               trailing={null}
-              onPress={hide}
+              onPress={hideExercise}
             />
           )}
         </ListGroup>
@@ -85,7 +87,7 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
               key={alternative.id}
               exercise={alternative}
               trailing={null}
-              onPress={() => swapFor(alternative)}
+              onPress={() => selectReplacement(alternative)}
             />
           ))}
         </ListGroup>

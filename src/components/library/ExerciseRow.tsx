@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { getVariantFields, getVariantKey } from '../../domain/catalogue/variant';
+import { getVariantKey } from '../../domain/catalogue/variant';
 import { localize } from '../../domain/language';
 import { useResolvedVariant } from '../../hooks/classes/useResolvedVariant';
 import { useFormats, useLanguage } from '../../i18n/I18nProvider';
@@ -9,8 +9,8 @@ import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectDownloadedKeys } from '../../state/selectors/downloads';
 import { space } from '../../theme/tokens';
+import { VariantPicture } from '../classes/VariantPicture';
 import { LockBadge } from '../common/Badge';
-import { ExercisePicture } from '../common/ExercisePicture';
 import { ListRow, type ListRowProps } from '../common/ListRow';
 import { ReadyOfflineBadge } from '../downloads/DownloadBadge';
 
@@ -37,7 +37,7 @@ export function ExerciseRow({ exercise, locked, ...row }: ExerciseRowProps) {
       ])}
       leading={
         <View>
-          <ExercisePicture exercise={getVariantFields(exercise, variant)} size={THUMBNAIL_SIZE} />
+          <VariantPicture exercise={exercise} size={THUMBNAIL_SIZE} />
           {(locked || isDownloaded) && (
             <View style={styles.badge}>{locked ? <LockBadge iconOnly /> : <ReadyOfflineBadge iconOnly />}</View>
           )}

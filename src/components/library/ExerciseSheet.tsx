@@ -1,7 +1,9 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { canPlayExercise } from '../../domain/access';
 import type { Exercise } from '../../domain/catalogue/exercise';
+import { applyVariant } from '../../domain/catalogue/variant';
 import { localize } from '../../domain/language';
+import { useResolvedVariant } from '../../hooks/classes/useResolvedVariant';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
@@ -37,6 +39,7 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
   const hasPremium = useHasPremium();
   const isLocked = locked ?? !canPlayExercise(exercise, hasPremium);
   const title = localize(exercise.title, useLanguage());
+  const playedExercise = applyVariant(exercise, useResolvedVariant(exercise).variant);
 
   function startExercise() {
     onClose();
@@ -46,7 +49,7 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
   return (
     <Sheet visible title={title} onClose={onClose}>
       {isLocked ? (
-        <ExercisePicture exercise={exercise} style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}>
+        <ExercisePicture exercise={playedExercise} style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}>
           <LockBadge />
         </ExercisePicture>
       ) : (
@@ -60,7 +63,7 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
       </Row>
       <ConcernNotice exercise={exercise} />
       {!inClass && <StartButton locked={isLocked} onPress={startExercise} />}
-      {!isLocked && <ExerciseInstructions exercise={exercise} />}
+      {!isLocked && <ExerciseInstructions exercise={playedExercise} />}
       <ExerciseTerms exercise={exercise} />
       {!inClass && <DownloadCard target={{ kind: 'exercise', id: exercise.id }} />}
       <HideExerciseControl exerciseId={exercise.id} />

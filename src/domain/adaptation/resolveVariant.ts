@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
-import { getVariantKey, type Variant } from '../catalogue/variant';
+import { getOtherVariant, getVariantKey, type Variant } from '../catalogue/variant';
 import type { Concern } from '../catalogue/vocabulary';
 import { getRaisedConcerns } from './concerns';
 import type { VariantContext } from './context';
@@ -17,7 +17,7 @@ export interface ResolvedVariant {
 /** Decides which variant of `exercise` plays. The result is the same in every class, preview and download. */
 export function resolveVariant(exercise: Exercise, context: VariantContext): ResolvedVariant {
   const preferred = resolvePreferredVariant(exercise, context);
-  const other = preferred.variant === 'easier' ? 'standard' : 'easier';
+  const other = getOtherVariant(preferred.variant);
   if (isVariantAvailable(exercise, preferred.variant, context) || !isVariantAvailable(exercise, other, context))
     return preferred;
   return { variant: other, variantReason: 'offline', concerns: getRaisedConcerns(exercise, other, context.concerns) };

@@ -5,6 +5,10 @@ export type Variant = (typeof VARIANTS)[number];
 
 export type CameraAngle = 'main' | 'alternate';
 
+export function getOtherVariant(variant: Variant): Variant {
+  return variant === 'easier' ? 'standard' : 'easier';
+}
+
 /** The texts, position, cautions and media of `variant`. An exercise with no easier variant gives its standard ones. */
 export function getVariantFields(exercise: Exercise, variant: Variant): ExerciseVariant {
   return variant === 'easier' ? (exercise.easierVariant ?? exercise) : exercise;

@@ -23,8 +23,12 @@ export const classes = defineStrings({
     favourite: { add: 'Add {{name}} to favourites', remove: 'Remove {{name}} from favourites' },
     changes: {
       title: 'Fitted to you',
-      swapped_one: 'We swapped {{count}} exercise to suit you. The class counts just the same.',
-      swapped_other: 'We swapped {{count}} exercises to suit you. The class counts just the same.',
+      eased_one: '{{count}} exercise plays in its easier version.',
+      eased_other: '{{count}} exercises play in their easier versions.',
+      stillCounts: 'The class counts just the same.',
+      missedLesson: '“{{name}}” is a lesson. Without it you miss how this step is taught. You can watch it later in the library.',
+      swapped_one: 'We swapped {{count}} exercise to suit you.',
+      swapped_other: 'We swapped {{count}} exercises to suit you.',
       unsuited_one:
         'We found nothing to replace {{count}} exercise that you’d rather avoid. Take it gently, or leave it out.',
       unsuited_other:
@@ -37,6 +41,14 @@ export const classes = defineStrings({
       leaveOut_one: 'Start without it',
       leaveOut_other: 'Start without them',
       keepIn: 'Start the whole class',
+    },
+    variants: {
+      easier: 'Easier version',
+      easierNotDownloaded: 'Easier version not downloaded',
+      selected: {
+        easier: 'Your classes play the easier version, because you go easy on: {{concerns}}.',
+        standard: 'Your classes skip the easier version, because you go easy on: {{concerns}}.',
+      },
     },
     swap: {
       open: 'Swap or hide {{name}}',
@@ -83,8 +95,12 @@ export const classes = defineStrings({
     favourite: { add: '{{name}} toevoegen aan favorieten', remove: '{{name}} verwijderen uit favorieten' },
     changes: {
       title: 'Voor jou aangepast',
-      swapped_one: 'We hebben {{count}} oefening voor je vervangen. De les telt gewoon mee.',
-      swapped_other: 'We hebben {{count}} oefeningen voor je vervangen. De les telt gewoon mee.',
+      eased_one: 'Van {{count}} oefening krijg je de lichtere versie.',
+      eased_other: 'Van {{count}} oefeningen krijg je de lichtere versie.',
+      stillCounts: 'De les telt gewoon mee.',
+      missedLesson: 'In ‘{{name}}’ leer je een nieuwe pas. Zonder dit onderdeel mis je de uitleg. Je vindt die later terug bij Oefeningen.',
+      swapped_one: 'We hebben {{count}} oefening voor je vervangen.',
+      swapped_other: 'We hebben {{count}} oefeningen voor je vervangen.',
       unsuited_one:
         'Voor {{count}} oefening die je liever vermijdt, is er geen vervanging. Doe rustig aan of sla hem over.',
       unsuited_other:
@@ -97,6 +113,14 @@ export const classes = defineStrings({
       leaveOut_one: 'Start zonder deze oefening',
       leaveOut_other: 'Start zonder deze oefeningen',
       keepIn: 'Start de hele les',
+    },
+    variants: {
+      easier: 'Lichtere versie',
+      easierNotDownloaded: 'Lichtere versie niet gedownload',
+      selected: {
+        easier: 'In je lessen krijg je de lichtere versie, want je doet rustig aan met: {{concerns}}.',
+        standard: 'In je lessen krijg je niet de lichtere versie, want je doet rustig aan met: {{concerns}}.',
+      },
     },
     swap: {
       open: '{{name}} vervangen of verbergen',
@@ -143,10 +167,16 @@ export const classes = defineStrings({
     favourite: { add: 'Добавить в избранное: {{name}}', remove: 'Убрать из избранного: {{name}}' },
     changes: {
       title: 'Подобрано для вас',
-      swapped_one: 'Мы заменили для вас {{count}} упражнение. Занятие будет засчитано.',
-      swapped_few: 'Мы заменили для вас {{count}} упражнения. Занятие будет засчитано.',
-      swapped_many: 'Мы заменили для вас {{count}} упражнений. Занятие будет засчитано.',
-      swapped_other: 'Мы заменили для вас {{count}} упражнения. Занятие будет засчитано.',
+      eased_one: '{{count}} упражнение пойдёт в варианте попроще.',
+      eased_few: '{{count}} упражнения пойдут в варианте попроще.',
+      eased_many: '{{count}} упражнений пойдут в варианте попроще.',
+      eased_other: '{{count}} упражнения пойдут в варианте попроще.',
+      stillCounts: 'Занятие будет засчитано.',
+      missedLesson: '«{{name}}» — это урок. Без него вы пропустите объяснение движения. Его можно посмотреть позже в каталоге.',
+      swapped_one: 'Мы заменили для вас {{count}} упражнение.',
+      swapped_few: 'Мы заменили для вас {{count}} упражнения.',
+      swapped_many: 'Мы заменили для вас {{count}} упражнений.',
+      swapped_other: 'Мы заменили для вас {{count}} упражнения.',
       unsuited_one: 'Для {{count}} упражнения не нашлось подходящей вам замены. Выполняйте осторожно или пропустите.',
       unsuited_few: 'Для {{count}} упражнений не нашлось подходящей вам замены. Выполняйте осторожно или пропустите.',
       unsuited_many: 'Для {{count}} упражнений не нашлось подходящей вам замены. Выполняйте осторожно или пропустите.',
@@ -163,6 +193,14 @@ export const classes = defineStrings({
       leaveOut_many: 'Начать без них',
       leaveOut_other: 'Начать без них',
       keepIn: 'Начать занятие целиком',
+    },
+    variants: {
+      easier: 'Вариант попроще',
+      easierNotDownloaded: 'Вариант попроще не загружен',
+      selected: {
+        easier: 'В занятиях идёт вариант попроще, потому что вы отметили: {{concerns}}.',
+        standard: 'Вариант попроще в занятия не попадает, потому что вы отметили: {{concerns}}.',
+      },
     },
     swap: {
       open: 'Заменить или скрыть: {{name}}',

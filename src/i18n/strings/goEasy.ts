@@ -3,7 +3,9 @@ import { defineStrings } from '../defineStrings';
 export const goEasy = defineStrings({
   en: {
     title: 'Go easy on…',
-    explanation: 'Choose anything that needs care. Classes swap those exercises for gentler ones, and still count.',
+    explanation: 'Choose anything that needs care. Classes use easier versions or gentler exercises, and still count.',
+    startEasier: 'Start with easier versions',
+    startEasierHint: 'An exercise that you switch yourself keeps your choice.',
     nothing: 'Nothing chosen',
     choices: {
       knees: 'Knees',
@@ -17,7 +19,9 @@ export const goEasy = defineStrings({
   },
   nl: {
     title: 'Rustig aan met…',
-    explanation: 'Kies wat je wilt ontzien. Lessen vervangen die oefeningen door mildere en tellen gewoon mee.',
+    explanation: 'Kies wat je wilt ontzien. Je krijgt dan lichtere versies of mildere oefeningen, en de les telt gewoon mee.',
+    startEasier: 'Begin met lichtere versies',
+    startEasierHint: 'Wissel je zelf bij een oefening, dan blijft die keuze staan.',
     nothing: 'Niets gekozen',
     choices: {
       knees: 'Knieën',
@@ -31,7 +35,9 @@ export const goEasy = defineStrings({
   },
   ru: {
     title: 'Что поберечь',
-    explanation: 'Отметьте, где нужна осторожность. Такие упражнения заменятся щадящими, а занятие будет засчитано.',
+    explanation: 'Отметьте, где нужна осторожность. Такие упражнения станут проще или заменятся щадящими, а занятие будет засчитано.',
+    startEasier: 'Начинать с вариантов попроще',
+    startEasierHint: 'Если вы сами переключите упражнение, ваш выбор сохранится.',
     nothing: 'Ничего не выбрано',
     choices: {
       knees: 'Колени',
