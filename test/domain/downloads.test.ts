@@ -1,14 +1,24 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { isVariantAvailable } from '../../src/domain/adaptation/resolveVariant';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
-import { getVariantKey } from '../../src/domain/catalogue/variant';
+import { applyVariant, getVariantKey } from '../../src/domain/catalogue/variant';
 import { planClass } from '../../src/domain/classes/plan';
+import { createDownloadIndex } from '../../src/domain/downloads/downloadIndex';
+import { estimateTransferBytes } from '../../src/domain/downloads/estimateBytes';
 import { applyDownloadedMedia, getExerciseMedia } from '../../src/domain/downloads/exerciseMedia';
 import { planDownload } from '../../src/domain/downloads/plan';
 import { LANGUAGES } from '../../src/domain/language';
 import { voiceSourcesOf } from '../../src/domain/player/sources';
-import { anyExerciseId, anyExercises, anyAdaptationContext } from '../support/anyExercises';
-import { createAuthoredProgramme, createExercise } from '../support/builders';
+import { anyExerciseId, anyExercises, anyAdaptationContext, isMarked } from '../support/anyExercises';
+import {
+  createAuthoredExercise,
+  createAuthoredProgramme,
+  createAuthoredVariant,
+  createCatalogue,
+  createExercise,
+} from '../support/builders';
+import { createAdaptationContext } from '../support/largeCatalogue';
 
 const GOAL = { kind: 'goal', id: 'goal' };
 const DAY_INDEXES = [1, 2, 3];
@@ -17,18 +27,18 @@ const anyLanguage = fc.constantFrom(...LANGUAGES);
 const anyDay = fc.uniqueArray(anyExerciseId, { maxLength: 8 }).map((ids) => [...new Set(['e0', ...ids])]);
 const anyPlanningContext = fc
   .tuple(anyExercises(40), fc.tuple(anyDay, anyDay, anyDay), anyAdaptationContext)
-  .map(([exercises, plan, needs]) => {
+  .map(([exercises, plan, context]) => {
     const programmes = [createAuthoredProgramme({ id: GOAL.id, plan })];
     const days = plan.map((exerciseIds, index) => ({ programmeId: GOAL.id, dayIndex: index + 1, exerciseIds }));
     return {
-      ...needs,
+      ...context,
       enrollments: [],
       catalogue: indexEdition({ language: 'en', exercises, programmes, days, terms: [] }),
     };
   });
 
-const getDownloadIds = (context) => [...planDownload(GOAL, context, []).variants.keys()];
-const getDayIds = (dayIndex, context) =>
+const getDownloadKeys = (context) => [...planDownload(GOAL, context, []).variants.keys()];
+const getDayKeys = (dayIndex, context) =>
   planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, context).slots.map(({ exercise, variant }) =>
     getVariantKey(exercise.id, variant),
   );
@@ -38,8 +48,10 @@ describe('planDownload', () => {
     fc.assert(
       fc.property(anyPlanningContext, (context) => {
         const subscriber = { ...context, premium: true };
-        const playedIds = DAY_INDEXES.flatMap((dayIndex) => getDayIds(dayIndex, { ...subscriber, offlineKeys: null }));
-        expect(getDownloadIds(subscriber)).toEqual([...new Set(playedIds)]);
+        const playedKeys = DAY_INDEXES.flatMap((dayIndex) =>
+          getDayKeys(dayIndex, { ...subscriber, offlineKeys: null }),
+        );
+        expect(getDownloadKeys(subscriber)).toEqual([...new Set(playedKeys)]);
       }),
     );
   });
@@ -48,17 +60,17 @@ describe('planDownload', () => {
     fc.assert(
       fc.property(anyPlanningContext, (context) => {
         const guest = { ...context, premium: false };
-        expect(getDownloadIds(guest)).toEqual(getDayIds(1, { ...guest, offlineKeys: null }));
+        expect(getDownloadKeys(guest)).toEqual(getDayKeys(1, { ...guest, offlineKeys: null }));
       }),
     );
   });
 
-  test('makes every day play offline with the same swaps as online', () => {
+  test('makes every day play offline with the same variants and swaps as online', () => {
     fc.assert(
       fc.property(anyPlanningContext, fc.constantFrom(...DAY_INDEXES), (context, dayIndex) => {
         const online = { ...context, premium: true, offlineKeys: null };
-        const offlineKeys = new Set([...(context.offlineKeys ?? []), ...getDownloadIds(online)]);
-        expect(getDayIds(dayIndex, { ...online, offlineKeys })).toEqual(getDayIds(dayIndex, online));
+        const offlineKeys = new Set(getDownloadKeys(online));
+        expect(getDayKeys(dayIndex, { ...online, offlineKeys })).toEqual(getDayKeys(dayIndex, online));
       }),
     );
   });
@@ -73,7 +85,70 @@ describe('planDownload', () => {
   });
 });
 
+describe('a complete download, after any change of choices', () => {
+  const anyOfflineDay = fc
+    .tuple(anyPlanningContext, anyAdaptationContext, fc.constantFrom(...DAY_INDEXES))
+    .map(([downloadContext, laterChoices, dayIndex]) => {
+      const { variants, substituteIds } = planDownload(GOAL, { ...downloadContext, premium: true }, []);
+      const context = {
+        ...downloadContext,
+        ...laterChoices,
+        premium: true,
+        offlineKeys: new Set(variants.keys()),
+        downloadedSubstituteIds: substituteIds,
+      };
+      return { context, slots: planClass({ source: 'goal', programmeId: GOAL.id, dayIndex }, context).slots };
+    });
+
+  test('plays every slot offline', () => {
+    fc.assert(
+      fc.property(anyOfflineDay, ({ context, slots }) => {
+        expect(slots.filter(({ exercise, variant }) => !isVariantAvailable(exercise, variant, context))).toEqual([]);
+      }),
+    );
+  });
+
+  test('marks every slot that raises a concern as unsuited', () => {
+    fc.assert(
+      fc.property(anyOfflineDay, ({ context, slots }) => {
+        const markedSlots = slots.filter(({ exercise, variant }) =>
+          isMarked(applyVariant(exercise, variant), context.concerns),
+        );
+        expect(markedSlots.filter(({ change }) => change !== 'unsuited')).toEqual([]);
+      }),
+    );
+  });
+});
+
+describe('estimateTransferBytes', () => {
+  const context = createAdaptationContext({ catalogue: createCatalogue(), enrollments: [] });
+  const estimate = (target, index = createDownloadIndex()) =>
+    estimateTransferBytes(planDownload(target, context, []), index, 'en');
+
+  test('counts the five minutes of exercises that a goal repeats once', () => {
+    expect(estimate({ kind: 'goal', id: 'splits' }) / 1e6).toBeCloseTo(9, 0);
+  });
+
+  test('leaves out a file that is on the device', () => {
+    const target = { kind: 'exercise', id: 'step-1' };
+    const index = { ...createDownloadIndex(), fileSizes: { 'video-step-1': 1 } };
+    expect(estimate(target, index)).toBeLessThan(estimate(target) / 2);
+  });
+});
+
 describe('offline playback', () => {
+  test('uses the substitute in a format 1 download for an exercise that has since gained a variant', () => {
+    const exercises = [
+      createAuthoredExercise({ id: 'plie', cautions: ['knees'], easierVariant: createAuthoredVariant('plie') }),
+      createAuthoredExercise({ id: 'march' }),
+    ];
+    const catalogue = createCatalogue({ exercises, programmes: [] });
+    const context = createAdaptationContext({ catalogue, concerns: ['knees'], offlineKeys: new Set(['march']) });
+    expect(planClass({ source: 'custom', exerciseIds: ['plie'] }, context).slots).toMatchObject([
+      { exercise: { id: 'march' }, change: 'swapped' },
+    ]);
+  });
+
   test('finds the downloaded voice after any change of language or recording', () => {
     const anyEdit = fc.record(
       { videoId: fc.constant('video-new'), voiceTrackIds: fc.constant({ en: 'voice-new' }) },

@@ -178,7 +178,11 @@ describe('adapting a class', () => {
       createExercise({ id: 'longer', phase: 'plie', durationSec: 80 }),
       createExercise({ id: 'alike', phase: 'plie', durationSec: 55 }),
     ];
-    const found = listAlternatives(deepBend, { exercises, excludedIds: [], maxCount: 9 }, createAdaptationContext());
+    const found = listAlternatives(
+      deepBend,
+      { excludedIds: [], maxCount: 9 },
+      createAdaptationContext({ catalogue: createDayOneCatalogue(exercises, []) }),
+    );
     expect(getIds(found)).toEqual(['alike', 'longer', 'next-phase', 'on-the-floor']);
   });
 

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { MAX_SAVED_CLASSES } from '../../src/domain/classes/saved';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { selectSavedClasses } from '../../src/state/selectors/learner';
-import { createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
+import { createAuthoredExercise, createAuthoredProgramme, createAuthoredVariant } from '../support/builders';
 import { createFakeServer } from '../support/fakeServer';
 import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
@@ -13,9 +13,10 @@ const published = {
   exercises: [
     step('march', 'March'),
     step('grand', 'Grand plié', { phase: 'plie', cautions: ['knees'] }),
-    step('demi', 'Demi-plié', { phase: 'plie' }),
+    step('demi', 'Demi-plié', { phase: 'plie', cautions: ['hips'], easierVariant: createAuthoredVariant('demi') }),
+    step('lesson', 'Learn the fondu', { kind: 'lesson', phase: 'fondu', cautions: ['back'], isFree: false }),
     step('plank', 'Plank', { phase: 'floor', position: 'kneeling', bodyParts: ['core'], cautions: ['wrists'] }),
-    ...Array.from({ length: 60 }, (_, n) => step(`tendu-${n}`, `Tendu ${n}`, { phase: 'tendu', isFree: false })),
+    ...Array.from({ length: 59 }, (_, n) => step(`tendu-${n}`, `Tendu ${n}`, { phase: 'tendu', isFree: false })),
   ],
   programmes: [createAuthoredProgramme({ plan: [['march']] })],
 };
@@ -148,6 +149,22 @@ describe('starting a class', () => {
     await tap('Start without it');
     await expectThePlayer();
     expect(screen.queryByText(/Plank/)).toBeNull();
+  });
+
+  it('marks an exercise that will play in its easier variant', async () => {
+    await openMyClass(['march', 'demi'], { goEasyOn: ['hips'] });
+    expect(screen.getByRole('button', { name: /Easier version/ })).toHaveTextContent(/Demi-plié/);
+  });
+
+  it('gives the set-up of the variant that will play in the exercise sheet', async () => {
+    await openMyClass(['demi'], { startEasier: true });
+    await tap(/^Demi-plié/);
+    expect(screen.getByText('Set-up of easier-demi')).toBeOnTheScreen();
+  });
+
+  it('says what the learner misses without an unsuited lesson', async () => {
+    await openMyClass(['lesson', 'demi'], { goEasyOn: ['back'] });
+    expect(screen.getByText(/“Learn the fondu” is a lesson/)).toBeOnTheScreen();
   });
 
   it('asks a subscriber who has been offline too long to reconnect, not to buy', async () => {

@@ -1,19 +1,22 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { deleteAccount } from '../../src/state/actions/account';
+import { planClass } from '../../src/domain/classes/plan';
+import { deleteAccount, signOut } from '../../src/state/actions/account';
 import { cancelDownload, removeAllDownloads, requestDownload } from '../../src/state/actions/downloads';
-import { chooseLanguage, saveRecords } from '../../src/state/actions/records';
+import { getPlanningContext } from '../../src/state/actions/planningContext';
+import { chooseLanguage, removeRecord, saveRecords, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
 import {
+  selectCanPlayVariant,
   selectDownloadedBytes,
   selectDownloadJob,
   selectDownloadTargets,
   selectOfflineMedia,
 } from '../../src/state/selectors/downloads';
 import { downloadRemoved } from '../../src/state/slices/downloads';
-import { createAuthoredCatalogue } from '../support/builders';
+import { createAuthoredCatalogue, createAuthoredExercise, createAuthoredVariant } from '../support/builders';
 import { createFakeMediaStore, FILE_BYTES } from '../support/fakeMediaStore';
-import { createFakeDevice } from '../support/fakeDevice';
+import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakeStorage } from '../support/fakeStorage';
 import { createFakeServer } from '../support/fakeServer';
 import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
@@ -25,9 +28,14 @@ const GOAL = { kind: 'goal', id: 'splits' };
 const EXERCISE_FILES = ['piano-shared', 'poster-step-1', 'video-step-1', 'voice-step-1-en'];
 const INDEX_KEY = 'aplomb/1/device/downloads';
 
-/** All exercises share one piano track. */
+/** All exercises share one piano track. The first has a second angle and an easier variant. */
 async function setUpApp(launch = launchAsSubscriber) {
   const published = createAuthoredCatalogue();
+  Object.assign(published.exercises[0], {
+    alternateVideoId: 'video-alt-step-1',
+    easierVariant: createAuthoredVariant('step-1'),
+  });
+  published.exercises.push(createAuthoredExercise({ id: 'substitute' }));
   for (const exercise of published.exercises) exercise.musicTrackId = 'piano-shared';
   const media = createFakeMediaStore();
   const phone = createFakeDevice({ server: createFakeServer({ published }), adapters: { media } });
@@ -102,6 +110,84 @@ describe('downloading', () => {
     await dispatchAndWait(app, requestDownload(EXERCISE));
     expect(media.transferredIds.slice(EXERCISE_FILES.length)).toEqual(['voice-step-1-ru']);
     expect(listFiles(media)).not.toContain('voice-step-1-en');
+  });
+});
+
+describe('variants', () => {
+  const EASIER_FILES = ['piano-shared', 'poster-easier-step-1', 'video-easier-step-1', 'voice-easier-step-1-en'];
+
+  test('an update replaces the stored variant with the one that will play', async () => {
+    const { app, media } = await setUpApp();
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    app.dispatch(saveRecords('variantChoices', { id: 'step-1', variant: 'easier' }));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(listFiles(media)).toEqual(EASIER_FILES);
+  });
+
+  test('a stored easier variant survives a relaunch', async () => {
+    const { app, phone } = await setUpApp();
+    app.dispatch(setPreferences({ startEasier: true }));
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    expect(listOfflineIds(await relaunchApp(phone, app))).toEqual(['step-1/easier']);
+  });
+
+  test.each([
+    { variant: 'standard', angle: 'main', online: false, expected: true },
+    { variant: 'easier', angle: 'main', online: false, expected: false },
+    { variant: 'standard', angle: 'alternate', online: false, expected: false },
+    { variant: 'standard', angle: 'alternate', online: true, expected: true },
+    { variant: 'easier', angle: 'alternate', online: true, expected: false },
+  ])(
+    'selectCanPlayVariant is $expected for $variant, $angle (online: $online)',
+    async ({ variant, angle, online, expected }) => {
+      const { app, phone } = await setUpApp();
+      await dispatchAndWait(app, requestDownload(EXERCISE));
+      phone.setOnline(online);
+      const exercise = app.services.serverData.getCatalogue().getExercise('step-1');
+      expect(selectCanPlayVariant(app.getState(), exercise, variant, angle)).toBe(expected);
+    },
+  );
+});
+
+test('a stored substitute plays offline after its original is no longer hidden', async () => {
+  const { app, phone } = await setUpApp();
+  app.dispatch(saveRecords('hiddenExercises', { id: 'step-2' }));
+  await dispatchAndWait(app, requestDownload(SPECIAL));
+  app.dispatch(removeRecord('hiddenExercises', 'step-2'));
+  phone.setOnline(false);
+  const { slots } = planClass({ source: 'special', programmeId: SPECIAL.id }, app.dispatch(getPlanningContext()));
+  expect(slots[1].exercise.id).toBe('substitute');
+});
+
+test('an update without Premium keeps the days that were downloaded with it', async () => {
+  const { app, phone } = await setUpApp();
+  phone.server.published.programmes[0].plan = [['step-1'], ...Array(13).fill(['step-2', 'step-3'])];
+  await dispatchAndWait(app, refresh());
+  await dispatchAndWait(app, requestDownload(GOAL));
+  await dispatchAndWait(app, signOut());
+  await dispatchAndWait(app, requestDownload(GOAL));
+  expect(listOfflineIds(app)).toEqual(['step-1', 'step-2', 'step-3']);
+});
+
+describe('an interrupted job', () => {
+  test.each(['setOnline', 'setForeground'])('finishes after %s(true)', async (setStatus) => {
+    const { app, media, phone } = await setUpApp();
+    media.failAt('video-step-2', 'connection');
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    phone[setStatus](false);
+    media.clearFaults();
+    phone[setStatus](true);
+    await flushPromises();
+    expect(listOfflineIds(app)).toHaveLength(5);
+  });
+
+  test('is not resumed after a full disk', async () => {
+    const { app, media, phone } = await setUpApp();
+    media.failAt('video-step-1', 'diskFull');
+    await dispatchAndWait(app, requestDownload(EXERCISE));
+    phone.setOnline(false);
+    phone.setOnline(true);
+    expect(getJob(app, EXERCISE).failure).toBe('diskFull');
   });
 });
 

@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
+import { resolveVariant } from '../../src/domain/adaptation/resolveVariant';
 import { planRemainder } from '../../src/domain/classes/remainder';
 import { getPlanningContext } from '../../src/state/actions/planningContext';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
-import { selectConcerns } from '../../src/state/selectors/classes';
-import { selectDownloadTargets, selectOfflineMedia } from '../../src/state/selectors/downloads';
+import { selectConcerns, selectVariantContext } from '../../src/state/selectors/classes';
+import { selectDownloadTargets, selectOfflineMedia, selectPlayableExercise } from '../../src/state/selectors/downloads';
 import * as select from '../../src/state/selectors/learner';
 import {
   selectIsHistoryLoaded,
@@ -12,7 +13,7 @@ import {
   selectSignedOutRecordCount,
 } from '../../src/state/selectors/sync';
 import fixture from '../fixtures/device-format-1.json';
-import { createMeasurement } from '../support/builders';
+import { createExerciseWithVariant, createMeasurement } from '../support/builders';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakeStorage } from '../support/fakeStorage';
 import { createFormat1App } from '../support/format1App';
@@ -68,6 +69,17 @@ describe('a device in format 1', () => {
     const app = await launchApp(createUpgradedDevice());
     const remainder = planRemainder(app.select(select.selectAttempt), app.dispatch(getPlanningContext()));
     expect(remainder).toMatchObject({ status: 'ready', attempt: { stepIndex: 1 } });
+  });
+
+  test('plays its downloaded files offline after the exercise gains a variant and a new piano track', async () => {
+    const app = await launchApp(createUpgradedDevice());
+    const exercise = createExerciseWithVariant({ id: 'step-5', cautions: ['knees'], musicTrackId: 'piano-new' });
+    const { variant } = resolveVariant(exercise, app.select(selectVariantContext));
+    expect(selectPlayableExercise(app.getState(), exercise, variant)).toMatchObject({
+      videoId: 'video-step-5',
+      musicTrackId: 'piano-step-5',
+      voiceTrackIds: { en: 'voice-step-5-nl' },
+    });
   });
 
   test('keeps only the unsynced records of an account that had signed out', async () => {

@@ -48,6 +48,7 @@ export const anyAdaptationContext = fc.record({
   hiddenIds: anySet(anyExerciseId, 4),
   level: fc.constantFrom(...LEVELS),
   premium: fc.boolean(),
+  downloadedSubstituteIds: fc.constant({}),
   offlineKeys: fc.oneof(fc.constant(null), fc.constant(null), anySet(anyVariantKey, 60)),
 });
 

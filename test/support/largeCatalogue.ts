@@ -56,6 +56,7 @@ export function createAdaptationContext(overrides = {}) {
     hiddenIds: new Set(),
     premium: true,
     offlineKeys: null,
+    downloadedSubstituteIds: {},
     ...overrides,
   };
 }

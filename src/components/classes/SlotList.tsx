@@ -45,13 +45,15 @@ export function SlotList({ planned: { plan, slots, status }, header, onSwap }: S
                 slot={slot}
                 locked={isLocked(slot.exercise)}
                 onPress={() => setOpenExercise(slot.exercise)}
-                accessory={canSwap &&
-                  <IconButton
-                    icon="swap-horizontal"
-                    color="accent"
-                    label={t('classes.swap.open', { name: localize(slot.exercise.title, language) })}
-                    onPress={() => setSwapSlot(slot)}
-                  />
+                accessory={
+                  canSwap && (
+                    <IconButton
+                      icon="swap-horizontal"
+                      color="accent"
+                      label={t('classes.swap.open', { name: localize(slot.exercise.title, language) })}
+                      onPress={() => setSwapSlot(slot)}
+                    />
+                  )
                 }
               />
             </>
@@ -59,7 +61,12 @@ export function SlotList({ planned: { plan, slots, status }, header, onSwap }: S
         }}
       />
       {openExercise && (
-        <ExerciseSheet exercise={openExercise} locked={isLocked(openExercise)} inClass onClose={() => setOpenExercise(null)} />
+        <ExerciseSheet
+          exercise={openExercise}
+          locked={isLocked(openExercise)}
+          inClass
+          onClose={() => setOpenExercise(null)}
+        />
       )}
       {swapSlot && (
         <SwapSheet

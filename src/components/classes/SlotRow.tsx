@@ -27,5 +27,10 @@ function ReplacementBadge({ slot: { original, avoidedConcerns } }: { slot: Slot 
   const { t } = useTranslation();
   const formatConcerns = useConcernNames();
   const label = t('classes.changes.insteadOf', { name: localize(original.title, useLanguage()) });
-  return <Badge tone="success" label={avoidedConcerns.length > 0 ? `${label} (${formatConcerns(avoidedConcerns)})` : label} />;
+  return (
+    <Badge
+      tone="success"
+      label={avoidedConcerns.length > 0 ? `${label} (${formatConcerns(avoidedConcerns)})` : label}
+    />
+  );
 }

@@ -33,11 +33,7 @@ export function SwapSheet({ slot: { original, exercise }, slots, onSwap, onClose
   const [originalHidden, setOriginalHidden] = useMark('hiddenExercises', original.id);
   const name = localize(exercise.title, language);
   const excludedIds = slots.flatMap((slot) => [slot.original.id, slot.exercise.id]);
-  const alternatives = listAlternatives(
-    original,
-    { exercises: context.catalogue.exercises, excludedIds, maxCount: MAX_ALTERNATIVE_COUNT },
-    context,
-  );
+  const alternatives = listAlternatives(original, { excludedIds, maxCount: MAX_ALTERNATIVE_COUNT }, context);
   const canUndo = resolveVariant(original, context).concerns.length === 0 && (originalHidden || exercise !== original);
 
   function selectReplacement(replacement: Exercise) {

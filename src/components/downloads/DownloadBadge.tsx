@@ -28,9 +28,10 @@ export function DownloadBadge({ target }: { target: DownloadTarget }) {
 
 function StatusBadge({ target }: { target: DownloadTarget }) {
   const { t } = useTranslation();
-  const { plan, status, percent } = useDownload(target);
+  const { plan, status, percent, isWaiting } = useDownload(target);
   if (plan.status !== 'available') return null;
-  if (percent !== null) return <Badge label={t('downloads.running')} icon="arrow-down-circle-outline" />;
+  if (percent !== null)
+    return <Badge label={t(isWaiting ? 'downloads.waiting' : 'downloads.running')} icon="arrow-down-circle-outline" />;
   if (status && isPlayableOffline(status)) return <ReadyOfflineBadge firstDayOnly={plan.hasLockedDays} />;
   return <Badge label={t('downloads.unfinished')} icon="alert-circle-outline" tone="muted" />;
 }

@@ -4,11 +4,10 @@ import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
 import type { AvailableDownload } from '../../domain/downloads/plan';
 import { isPlayableOffline } from '../../domain/downloads/status';
 import { useDownload, type DownloadState } from '../../hooks/downloads/useDownload';
-import { useFormatBytes } from '../../hooks/downloads/useFormatBytes';
+import { useFormatBytes, useFormatEstimatedBytes } from '../../hooks/downloads/useFormatBytes';
 import { joinFacts } from '../../i18n/joinFacts';
 import { requestDownload } from '../../state/actions/downloads';
-import { useAppDispatch, useAppSelector } from '../../state/hooks';
-import { selectDownloadedKeys } from '../../state/selectors/downloads';
+import { useAppDispatch } from '../../state/hooks';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { DownloadAccessory } from './DownloadAccessory';
@@ -26,19 +25,24 @@ export function DownloadCard({ target }: { target: DownloadTarget }) {
   return (
     <>
       <Card padded={false}>
-        {isStarted ? <StatusRow download={download} /> : <StartRow target={target} plan={plan} />}
+        {isStarted ? <StatusRow download={download} /> : <StartRow download={download} plan={plan} />}
       </Card>
       <DownloadNotice download={download} />
     </>
   );
 }
 
-function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDownload }) {
+function StartRow({
+  download: { target, estimatedBytes },
+  plan,
+}: {
+  download: DownloadState;
+  plan: AvailableDownload;
+}) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isInOtherDownload = useAppSelector(
-    (state) => target.kind === 'exercise' && selectDownloadedKeys(state).has(target.id),
-  );
+  const formatEstimate = useFormatEstimatedBytes();
+  const isInOtherDownload = target.kind === 'exercise' && estimatedBytes === 0;
   if (isInOtherDownload) {
     return (
       <ListRow
@@ -51,11 +55,12 @@ function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDow
   }
 
   const exercises = t('common.exercises', { count: plan.variants.size });
+  const contents = plan.hasLockedDays ? t('downloads.freeDayOnly') : t('downloads.forOffline', { exercises });
   return (
     <ListRow
       icon="arrow-down-circle-outline"
       title={t('downloads.start')}
-      subtitle={plan.hasLockedDays ? t('downloads.freeDayOnly') : t('downloads.forOffline', { exercises })}
+      subtitle={estimatedBytes > 0 ? joinFacts([contents, formatEstimate(estimatedBytes)]) : contents}
       trailing={null}
       onPress={() => dispatch(requestDownload(target))}
     />
@@ -65,15 +70,15 @@ function StartRow({ target, plan }: { target: DownloadTarget; plan: AvailableDow
 function StatusRow({ download }: { download: DownloadState }) {
   const { t } = useTranslation();
   const formatBytes = useFormatBytes();
-  const { plan, status, percent, bytes } = download;
+  const { plan, status, percent, isWaiting, bytes } = download;
   const accessory = <DownloadAccessory download={download} />;
 
   if (percent !== null) {
     return (
       <ListRow
         icon="arrow-down-circle-outline"
-        title={t('downloads.running')}
-        note={<DownloadProgress percent={percent} />}
+        title={t(isWaiting ? 'downloads.waiting' : 'downloads.running')}
+        note={<DownloadProgress percent={percent} isWaiting={isWaiting} />}
         accessory={accessory}
       />
     );

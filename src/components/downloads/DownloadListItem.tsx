@@ -21,7 +21,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
   const navigation = useAppNavigation();
   const formatBytes = useFormatBytes();
   const download = useDownload(target);
-  const { name, plan, status, bytes, percent, failure } = download;
+  const { name, plan, status, bytes, percent, isWaiting, failure } = download;
   const isFreeDayOnly = plan.status === 'available' && plan.hasLockedDays;
   const facts = [
     t(`downloads.kinds.${target.kind}`),
@@ -44,7 +44,7 @@ export function DownloadListItem({ target }: { target: DownloadTarget }) {
         title={name}
         subtitle={joinFacts(facts)}
         leading={<Thumbnail download={download} />}
-        note={percent !== null && <DownloadProgress percent={percent} />}
+        note={percent !== null && <DownloadProgress percent={percent} isWaiting={isWaiting} />}
         accessory={<DownloadAccessory download={download} />}
         onPress={plan.status === 'withdrawn' ? undefined : openTarget}
       />

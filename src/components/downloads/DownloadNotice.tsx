@@ -1,16 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import type { DownloadState } from '../../hooks/downloads/useDownload';
+import { useFormatEstimatedBytes } from '../../hooks/downloads/useFormatBytes';
 import { usePremiumAccess } from '../../hooks/subscription/useEntitlement';
+import { joinFacts } from '../../i18n/joinFacts';
 import { requestDownload } from '../../state/actions/downloads';
 import { useAppDispatch } from '../../state/hooks';
 import { Notice } from '../common/Notice';
 
 /** Explains why a download stopped or is out of date, with the action that resolves it. */
-export function DownloadNotice({ download: { target, status, percent, failure } }: { download: DownloadState }) {
+export function DownloadNotice({ download }: { download: DownloadState }) {
+  const { target, status, percent, failure, estimatedBytes } = download;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const access = usePremiumAccess();
-  const createAction = (label: string) => ({ label, onPress: () => dispatch(requestDownload(target)) });
+  const formatEstimate = useFormatEstimatedBytes();
+  const createAction = (label: string) => ({
+    label: estimatedBytes > 0 ? joinFacts([label, formatEstimate(estimatedBytes)]) : label,
+    onPress: () => dispatch(requestDownload(target)),
+  });
 
   if (failure) {
     return (
@@ -43,6 +50,7 @@ export function DownloadNotice({ download: { target, status, percent, failure } 
     case 'otherVoice':
       return <Notice message={t('downloads.notices.otherVoice')} action={createAction(t('downloads.update'))} />;
     case 'incomplete':
+    case 'choicesChanged':
     case 'refilmed':
     case 'exercisesRemoved':
       return (

@@ -3,8 +3,15 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
-export function DownloadProgress({ percent }: { percent: number }) {
+export function DownloadProgress({ percent, isWaiting }: { percent: number; isWaiting: boolean }) {
   const { t } = useTranslation();
+  if (isWaiting) {
+    return (
+      <Text preset="caption" color="muted">
+        {t('downloads.resumesOnline')}
+      </Text>
+    );
+  }
   return (
     <Row gap="sm">
       <Column fill>

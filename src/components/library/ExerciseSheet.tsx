@@ -49,7 +49,10 @@ export function ExerciseSheet({ exercise, locked, inClass, onClose }: ExerciseSh
   return (
     <Sheet visible title={title} onClose={onClose}>
       {isLocked ? (
-        <ExercisePicture exercise={playedExercise} style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}>
+        <ExercisePicture
+          exercise={playedExercise}
+          style={[styles.still, { maxWidth: height * MAX_PICTURE_SHARE_OF_HEIGHT }]}
+        >
           <LockBadge />
         </ExercisePicture>
       ) : (

@@ -1,5 +1,7 @@
+import type { Catalogue } from '../catalogue/catalogue';
 import type { Variant } from '../catalogue/variant';
 import type { Concern, Level } from '../catalogue/vocabulary';
+import type { Swaps } from '../classes/request';
 
 /** The inputs that decide which variant of an exercise plays. */
 export interface VariantContext {
@@ -13,7 +15,10 @@ export interface VariantContext {
 
 /** The inputs that a class is adapted to. */
 export interface AdaptationContext extends VariantContext {
+  catalogue: Catalogue;
   hiddenIds: ReadonlySet<string>;
   level: Level;
   premium: boolean;
+  /** The id of the substitute that a download holds, by the id of the exercise that it replaces. */
+  downloadedSubstituteIds: Swaps;
 }

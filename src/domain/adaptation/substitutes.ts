@@ -14,6 +14,7 @@ const RISK_CAUTIONS: readonly Caution[] = ['balance', 'jumps'];
 
 /** The cost of each difference from the original. One second of difference in duration costs 1. */
 const COSTS = {
+  notDownloaded: 10_000,
   missesMainPart: 120,
   otherSection: 100,
   otherFloorUse: 60,
@@ -74,58 +75,65 @@ function computeCost(candidate: Features, original: Features): number {
   );
 }
 
-export type SubstituteFinder = (original: Exercise, excludedIds: ReadonlySet<string>) => Exercise | undefined;
+type Candidate = Features & { availabilityCost: number };
 
-/**
- * Returns a function that finds the most similar substitute among `exercises`. A substitute is unlocked, can play now,
- * suits the learner in the variant that would play, and is above neither the original's level nor `context.level`.
- */
-export function createSubstituteFinder(exercises: readonly Exercise[], context: AdaptationContext): SubstituteFinder {
+/** A goal's days are all adapted with one context, and most classes need no candidates at all. */
+const candidatesByContext = new WeakMap<AdaptationContext, Candidate[]>();
+
+function getCandidates(context: AdaptationContext): Candidate[] {
+  const cached = candidatesByContext.get(context);
+  if (cached) return cached;
+
   const maxLevelIndex = LEVELS.indexOf(context.level);
-  const isCandidate = (exercise: Exercise) =>
-    isInterchangeable(exercise) &&
-    LEVELS.indexOf(exercise.level) <= maxLevelIndex &&
-    canPlayExercise(exercise, context.premium) &&
-    isExerciseAvailable(exercise, context) &&
-    isExerciseSuitable(exercise, context);
-  let candidates: Features[] | undefined;
-
-  return (exercise, excludedIds) => {
-    // Most classes need no substitute, so the candidates are computed on first use.
-    candidates ??= exercises
-      .filter(isCandidate)
-      .map((candidate) => computeFeatures(candidate, resolveVariant(candidate, context).variant));
-    const original = computeFeatures(exercise, 'standard');
-    let best: Exercise | undefined;
-    let minCost = Infinity;
-    for (const candidate of candidates) {
-      if (!canReplace(candidate, original)) continue;
-      const cost = computeCost(candidate, original);
-      if (cost >= minCost || excludedIds.has(candidate.exercise.id)) continue;
-      best = candidate.exercise;
-      minCost = cost;
-    }
-    return best;
-  };
+  const candidates = context.catalogue.exercises
+    .filter(
+      (exercise) =>
+        isInterchangeable(exercise) &&
+        LEVELS.indexOf(exercise.level) <= maxLevelIndex &&
+        canPlayExercise(exercise, context.premium) &&
+        isExerciseSuitable(exercise, context),
+    )
+    .map((exercise) => ({
+      ...computeFeatures(exercise, resolveVariant(exercise, context).variant),
+      availabilityCost: isExerciseAvailable(exercise, context) ? 0 : COSTS.notDownloaded,
+    }));
+  candidatesByContext.set(context, candidates);
+  return candidates;
 }
 
-interface AlternativesQuery {
-  exercises: readonly Exercise[];
-  excludedIds: readonly string[];
-  maxCount: number;
+/**
+ * Finds the most similar exercise that is unlocked, suits the learner in the variant that would play, and is above
+ * neither the level of `exercise` nor `context.level`. Offline, any downloaded one is preferred.
+ */
+export function findSubstitute(
+  exercise: Exercise,
+  excludedIds: ReadonlySet<string>,
+  context: AdaptationContext,
+): Exercise | undefined {
+  const original = computeFeatures(exercise, 'standard');
+  let best: Exercise | undefined;
+  let minCost = Infinity;
+  for (const candidate of getCandidates(context)) {
+    if (!canReplace(candidate, original)) continue;
+    const cost = computeCost(candidate, original) + candidate.availabilityCost;
+    if (cost >= minCost || excludedIds.has(candidate.exercise.id)) continue;
+    best = candidate.exercise;
+    minCost = cost;
+  }
+  return best;
 }
 
 /** Lists the options for a manual swap, most similar first. They may be as hard as `original`. */
 export function listAlternatives(
   original: Exercise,
-  { exercises, excludedIds, maxCount }: AlternativesQuery,
+  { excludedIds, maxCount }: { excludedIds: readonly string[]; maxCount: number },
   context: AdaptationContext,
 ): Exercise[] {
-  const findSubstitute = createSubstituteFinder(exercises, { ...context, level: original.level });
+  const swapContext = { ...context, level: original.level };
   const usedIds = new Set([original.id, ...excludedIds]);
   const alternatives: Exercise[] = [];
   while (alternatives.length < maxCount) {
-    const alternative = findSubstitute(original, usedIds);
+    const alternative = findSubstitute(original, usedIds, swapContext);
     if (!alternative) break;
     usedIds.add(alternative.id);
     alternatives.push(alternative);

@@ -8,7 +8,6 @@ import { isLive, type Enrollment } from '../goals/enrollment';
 import type { ClassIdentity, ClassPlan, ClassRequest } from './request';
 
 export interface PlanningContext extends AdaptationContext {
-  catalogue: Catalogue;
   enrollments: readonly Enrollment[];
 }
 
@@ -42,7 +41,7 @@ export function planClass(request: ClassRequest, context: PlanningContext): Plan
 }
 
 /** The exercises of `request` that are still published, before adaptation. */
-export function getRequestedExercises(request: ClassRequest, catalogue: Catalogue): Exercise[] {
+function getRequestedExercises(request: ClassRequest, catalogue: Catalogue): Exercise[] {
   if (request.source === 'custom') return catalogue.getExercises(request.exerciseIds);
   if (request.source === 'single') return catalogue.getExercises([request.exerciseId]);
   return catalogue.getDayExercises(request.programmeId, request.source === 'goal' ? request.dayIndex : 1);

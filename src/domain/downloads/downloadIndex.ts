@@ -14,7 +14,10 @@ const DownloadSchema = v.object({
   /** Names the download after its target is unpublished. Null for a saved class, whose name is private to its account. */
   title: v.nullable(perLanguage(v.string())),
   coverId: v.nullable(IdSchema),
+  /** The `getVariantKey` of each stored exercise. */
   exerciseIds: v.array(v.string()),
+  /** The id of each substitute, by the id of the exercise that it was stored in place of. */
+  substituteIds: v.optional(v.record(IdSchema, IdSchema), {}),
   savedAt: InstantSchema,
 });
 export type Download = v.InferOutput<typeof DownloadSchema>;
@@ -26,6 +29,7 @@ export type Download = v.InferOutput<typeof DownloadSchema>;
 export const DownloadIndexSchema = v.object({
   /** By `getTargetKey`. */
   items: v.record(v.string(), DownloadSchema),
+  /** By `getVariantKey`. */
   exercises: v.record(v.string(), ExerciseMediaSchema),
   /** Bytes by media id, for every file that may exist. Null until the file is known to be complete. */
   fileSizes: v.record(IdSchema, v.nullable(createIntegerSchema(0, Number.MAX_SAFE_INTEGER))),
@@ -44,7 +48,7 @@ export function hasFile(index: DownloadIndex, mediaId: string): boolean {
   return typeof index.fileSizes[mediaId] === 'number';
 }
 
-/** The media of each exercise whose files are all on the device, by exercise id. */
+/** The media of each variant whose files are all on the device, by `getVariantKey`. */
 export function getOfflineMedia(index: DownloadIndex): ReadonlyMap<string, ExerciseMedia> {
   const isComplete = (media: ExerciseMedia) => Object.values(media).every((mediaId) => hasFile(index, mediaId));
   return new Map(Object.entries(index.exercises).filter(([, media]) => isComplete(media)));
@@ -52,7 +56,9 @@ export function getOfflineMedia(index: DownloadIndex): ReadonlyMap<string, Exerc
 
 function getReferencedMediaIds(index: DownloadIndex, downloads: readonly Download[]): Set<string> {
   const coverIds = downloads.flatMap(({ coverId }) => coverId ?? []);
-  const exerciseMedia = downloads.flatMap(({ exerciseIds }) => exerciseIds).flatMap((id) => index.exercises[id] ?? []);
+  const exerciseMedia = downloads
+    .flatMap(({ exerciseIds }) => exerciseIds)
+    .flatMap((key) => index.exercises[key] ?? []);
   return new Set([...coverIds, ...exerciseMedia.flatMap((media) => Object.values(media))]);
 }
 
@@ -69,25 +75,34 @@ export function getTotalBytes(index: DownloadIndex, downloads: readonly Download
 // The functions below mutate `index`: the store passes them an Immer draft.
 
 export interface StoredExercise {
-  download: Omit<Download, 'exerciseIds'>;
-  exerciseId: string;
+  download: Omit<Download, 'exerciseIds' | 'substituteIds'>;
+  variantKey: string;
   media: ExerciseMedia;
   /** The files that were not on the device before. */
   files: readonly { mediaId: string; bytes: number }[];
 }
 
-export function addExercise(index: DownloadIndex, { download, exerciseId, media, files }: StoredExercise): void {
+export function addExercise(index: DownloadIndex, { download, variantKey, media, files }: StoredExercise): void {
   const key = getTargetKey(download.target);
-  const exerciseIds = new Set(index.items[key]?.exerciseIds).add(exerciseId);
-  index.items[key] = { ...download, exerciseIds: [...exerciseIds] };
-  index.exercises[exerciseId] = media;
+  const { exerciseIds = [], substituteIds = {} } = index.items[key] ?? {};
+  index.items[key] = { ...download, exerciseIds: [...new Set(exerciseIds).add(variantKey)], substituteIds };
+  index.exercises[variantKey] = media;
   for (const { mediaId, bytes } of files) index.fileSizes[mediaId] = bytes;
 }
 
-/** Drops the exercises of an earlier version of the download that are not in `exerciseIds`. */
-export function completeDownload(index: DownloadIndex, target: DownloadTarget, exerciseIds: string[]): void {
+export interface CompletedDownload extends Pick<Download, 'target' | 'substituteIds'> {
+  variantKeys: string[];
+}
+
+/** Drops the variants of an earlier version of the download that are not in `variantKeys`. */
+export function completeDownload(
+  index: DownloadIndex,
+  { target, variantKeys, substituteIds }: CompletedDownload,
+): void {
   const download = index.items[getTargetKey(target)];
-  if (download) download.exerciseIds = exerciseIds;
+  if (!download) return;
+  download.exerciseIds = variantKeys;
+  Object.assign(download.substituteIds, substituteIds);
   removeUnreferencedExercises(index);
 }
 
@@ -97,8 +112,8 @@ export function removeDownload(index: DownloadIndex, target: DownloadTarget): vo
 }
 
 function removeUnreferencedExercises(index: DownloadIndex): void {
-  const referencedIds = new Set(Object.values(index.items).flatMap(({ exerciseIds }) => exerciseIds));
-  for (const exerciseId of Object.keys(index.exercises)) {
-    if (!referencedIds.has(exerciseId)) delete index.exercises[exerciseId];
+  const referencedKeys = new Set(Object.values(index.items).flatMap(({ exerciseIds }) => exerciseIds));
+  for (const key of Object.keys(index.exercises)) {
+    if (!referencedKeys.has(key)) delete index.exercises[key];
   }
 }

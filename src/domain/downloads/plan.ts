@@ -1,3 +1,4 @@
+import type { Slot } from '../adaptation/adaptClass';
 import type { Exercise } from '../catalogue/exercise';
 import { applyVariant, getVariantKey } from '../catalogue/variant';
 import { planClass, type PlanningContext } from '../classes/plan';
@@ -5,7 +6,12 @@ import type { ClassRequest } from '../classes/request';
 import type { SavedClass } from '../records/personalRecords';
 import type { Download, DownloadTarget } from './downloadIndex';
 
-export interface AvailableDownload extends Pick<Download, 'title' | 'coverId'> {
+interface ResolvedTarget extends Pick<Download, 'title' | 'coverId'> {
+  /** One for each class of the target. */
+  requests: ClassRequest[];
+}
+
+export interface AvailableDownload extends ResolvedTarget, Pick<Download, 'substituteIds'> {
   status: 'available';
   /** Each exercise as it will play, by `getVariantKey`, in playing order. */
   variants: ReadonlyMap<string, Exercise>;
@@ -16,10 +22,6 @@ export interface AvailableDownload extends Pick<Download, 'title' | 'coverId'> {
 /** `withdrawn` means that the target has been unpublished or deleted. */
 export type DownloadPlan = AvailableDownload | { status: 'locked' | 'withdrawn' };
 
-interface ResolvedTarget extends Pick<Download, 'title' | 'coverId'> {
-  requests: ClassRequest[];
-}
-
 /** What a download of `target` holds: each class of it that the learner may play, as adapted to them. */
 export function planDownload(
   target: DownloadTarget,
@@ -29,17 +31,23 @@ export function planDownload(
   const resolved = resolveTarget(target, context, savedClasses);
   if (!resolved) return { status: 'withdrawn' };
 
-  // With `offlineKeys` set, the choice of substitutes would depend on what is already downloaded.
-  const classes = resolved.requests.map((request) => planClass(request, { ...context, offlineKeys: null }));
+  // With `offlineKeys` set, variants and substitutes would depend on what is already downloaded.
+  const onlineContext = { ...context, offlineKeys: null };
+  const classes = resolved.requests.map((request) => planClass(request, onlineContext));
   const slots = classes.flatMap((planned) => (planned.status === 'ready' ? planned.slots : []));
   const hasLockedDays = classes.some(({ status }) => status === 'locked');
   if (slots.length === 0) return { status: hasLockedDays ? 'locked' : 'withdrawn' };
+  return { ...resolved, ...getContents(slots), status: 'available', hasLockedDays };
+}
 
-  const { title, coverId } = resolved;
-  const variants = new Map(
-    slots.map(({ exercise, variant }) => [getVariantKey(exercise.id, variant), applyVariant(exercise, variant)]),
-  );
-  return { status: 'available', title, coverId, variants, hasLockedDays };
+function getContents(slots: readonly Slot[]): Pick<AvailableDownload, 'variants' | 'substituteIds'> {
+  const variants = new Map<string, Exercise>();
+  const substituteIds: Download['substituteIds'] = {};
+  for (const { original, exercise, variant } of slots) {
+    variants.set(getVariantKey(exercise.id, variant), applyVariant(exercise, variant));
+    if (exercise !== original) substituteIds[original.id] = exercise.id;
+  }
+  return { variants, substituteIds };
 }
 
 function resolveTarget(

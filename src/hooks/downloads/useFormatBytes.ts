@@ -14,3 +14,11 @@ export function useFormatBytes(): (bytes: number) => string {
     return t(`downloads.${unit}`, { size: formats.number(size) });
   };
 }
+
+/** Formats an estimate as "about 13 MB", in whole megabytes. */
+export function useFormatEstimatedBytes(): (bytes: number) => string {
+  const { t } = useTranslation();
+  const formatBytes = useFormatBytes();
+  const { megabytes } = BYTES_PER_UNIT;
+  return (bytes) => t('downloads.about', { size: formatBytes(Math.ceil(bytes / megabytes) * megabytes) });
+}

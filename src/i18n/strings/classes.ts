@@ -26,7 +26,8 @@ export const classes = defineStrings({
       eased_one: '{{count}} exercise plays in its easier version.',
       eased_other: '{{count}} exercises play in their easier versions.',
       stillCounts: 'The class counts just the same.',
-      missedLesson: '“{{name}}” is a lesson. Without it you miss how this step is taught. You can watch it later in the library.',
+      missedLesson:
+        '“{{name}}” is a lesson. Without it you miss how this step is taught. You can watch it later in the library.',
       swapped_one: 'We swapped {{count}} exercise to suit you.',
       swapped_other: 'We swapped {{count}} exercises to suit you.',
       unsuited_one:
@@ -98,7 +99,8 @@ export const classes = defineStrings({
       eased_one: 'Van {{count}} oefening krijg je de lichtere versie.',
       eased_other: 'Van {{count}} oefeningen krijg je de lichtere versie.',
       stillCounts: 'De les telt gewoon mee.',
-      missedLesson: 'In ‘{{name}}’ leer je een nieuwe pas. Zonder dit onderdeel mis je de uitleg. Je vindt die later terug bij Oefeningen.',
+      missedLesson:
+        'In ‘{{name}}’ leer je een nieuwe pas. Zonder dit onderdeel mis je de uitleg. Je vindt die later terug bij Oefeningen.',
       swapped_one: 'We hebben {{count}} oefening voor je vervangen.',
       swapped_other: 'We hebben {{count}} oefeningen voor je vervangen.',
       unsuited_one:
@@ -172,7 +174,8 @@ export const classes = defineStrings({
       eased_many: '{{count}} упражнений пойдут в варианте попроще.',
       eased_other: '{{count}} упражнения пойдут в варианте попроще.',
       stillCounts: 'Занятие будет засчитано.',
-      missedLesson: '«{{name}}» — это урок. Без него вы пропустите объяснение движения. Его можно посмотреть позже в каталоге.',
+      missedLesson:
+        '«{{name}}» — это урок. Без него вы пропустите объяснение движения. Его можно посмотреть позже в каталоге.',
       swapped_one: 'Мы заменили для вас {{count}} упражнение.',
       swapped_few: 'Мы заменили для вас {{count}} упражнения.',
       swapped_many: 'Мы заменили для вас {{count}} упражнений.',

@@ -12,6 +12,9 @@ export const downloads = defineStrings({
     firstDayReady: 'Day 1 ready offline',
     included: 'Part of a class you downloaded',
     running: 'Downloading',
+    waiting: 'Waiting for a connection',
+    resumesOnline: 'It continues when you’re back online. Keep Aplomb open.',
+    about: 'about\u00A0{{size}}',
     percent: '{{percent}}%',
     unfinished: 'Not fully downloaded',
     unnamedClass: 'A saved class',
@@ -33,12 +36,16 @@ export const downloads = defineStrings({
       message: 'This frees {{size}}. Your classes and progress stay.',
     },
     failures: {
-      connection: 'There’s no connection, so the download stopped. Try again when you’re online.',
+      connection: 'We couldn’t fetch a file, so the download stopped. Try again in a moment.',
       diskFull: 'This device is full, so the download stopped. Free some space and try again.',
     },
     notices: {
       incomplete_one: '{{count}} exercise isn’t on this device yet.',
       incomplete_other: '{{count}} exercises aren’t on this device yet.',
+      choicesChanged_one:
+        '{{count}} exercise no longer matches your choices. The download still plays, and warns you first about anything you go easy on.',
+      choicesChanged_other:
+        '{{count}} exercises no longer match your choices. The download still plays, and warns you first about anything you go easy on.',
       refilmed_one: '{{count}} exercise has a new recording. Until you update, the earlier one plays offline.',
       refilmed_other: '{{count}} exercises have new recordings. Until you update, the earlier ones play offline.',
       exercisesRemoved_one: '{{count}} exercise has left the library. The rest still plays. Update to free its space.',
@@ -70,6 +77,9 @@ export const downloads = defineStrings({
     firstDayReady: 'Dag 1 offline beschikbaar',
     included: 'Deel van een les die je hebt gedownload',
     running: 'Wordt gedownload',
+    waiting: 'Wacht op verbinding',
+    resumesOnline: 'De download gaat verder zodra je online bent. Laat Aplomb openstaan.',
+    about: 'ca.\u00A0{{size}}',
     percent: '{{percent}}%',
     unfinished: 'Niet volledig gedownload',
     unnamedClass: 'Een bewaarde les',
@@ -91,12 +101,16 @@ export const downloads = defineStrings({
       message: 'Zo komt er {{size}} vrij. Je lessen en voortgang blijven bewaard.',
     },
     failures: {
-      connection: 'Er is geen verbinding, dus de download is gestopt. Probeer het opnieuw als je online bent.',
+      connection: 'We konden een bestand niet ophalen, dus de download is gestopt. Probeer het zo nog eens.',
       diskFull: 'Dit apparaat is vol, dus de download is gestopt. Maak ruimte vrij en probeer het opnieuw.',
     },
     notices: {
       incomplete_one: '{{count}} oefening staat nog niet op dit apparaat.',
       incomplete_other: '{{count}} oefeningen staan nog niet op dit apparaat.',
+      choicesChanged_one:
+        '{{count}} oefening past niet meer bij je keuzes. De download speelt nog, en waarschuwt vooraf voor wat je wilt ontzien.',
+      choicesChanged_other:
+        '{{count}} oefeningen passen niet meer bij je keuzes. De download speelt nog, en waarschuwt vooraf voor wat je wilt ontzien.',
       refilmed_one: '{{count}} oefening is opnieuw opgenomen. Tot je bijwerkt, speelt offline de eerdere opname.',
       refilmed_other:
         '{{count}} oefeningen zijn opnieuw opgenomen. Tot je bijwerkt, spelen offline de eerdere opnamen.',
@@ -132,6 +146,9 @@ export const downloads = defineStrings({
     firstDayReady: 'День 1 доступен офлайн',
     included: 'Входит в загруженное занятие',
     running: 'Загрузка',
+    waiting: 'Ждём подключения',
+    resumesOnline: 'Загрузка продолжится, когда появится интернет. Не закрывайте Aplomb.',
+    about: 'около {{size}}',
     percent: '{{percent}}%',
     unfinished: 'Загружено не всё',
     unnamedClass: 'Сохранённое занятие',
@@ -153,7 +170,7 @@ export const downloads = defineStrings({
       message: 'Освободится {{size}}. Ваши занятия и прогресс сохранятся.',
     },
     failures: {
-      connection: 'Нет подключения, загрузка остановлена. Повторите, когда появится интернет.',
+      connection: 'Не удалось получить файл, загрузка остановлена. Повторите чуть позже.',
       diskFull: 'На устройстве нет места, загрузка остановлена. Освободите место и повторите.',
     },
     notices: {
@@ -161,6 +178,14 @@ export const downloads = defineStrings({
       incomplete_few: 'Ещё не загружены {{count}} упражнения.',
       incomplete_many: 'Ещё не загружено {{count}} упражнений.',
       incomplete_other: 'Ещё не загружено {{count}} упражнения.',
+      choicesChanged_one:
+        '{{count}} упражнение больше не соответствует вашему выбору. Загрузка по-прежнему работает, а о том, где нужна осторожность, мы предупредим заранее.',
+      choicesChanged_few:
+        '{{count}} упражнения больше не соответствуют вашему выбору. Загрузка по-прежнему работает, а о том, где нужна осторожность, мы предупредим заранее.',
+      choicesChanged_many:
+        '{{count}} упражнений больше не соответствуют вашему выбору. Загрузка по-прежнему работает, а о том, где нужна осторожность, мы предупредим заранее.',
+      choicesChanged_other:
+        '{{count}} упражнения больше не соответствуют вашему выбору. Загрузка по-прежнему работает, а о том, где нужна осторожность, мы предупредим заранее.',
       refilmed_one: 'Мы пересняли {{count}} упражнение. До обновления без интернета идёт прежняя запись.',
       refilmed_few: 'Мы пересняли {{count}} упражнения. До обновления без интернета идут прежние записи.',
       refilmed_many: 'Мы пересняли {{count}} упражнений. До обновления без интернета идут прежние записи.',

@@ -19,7 +19,8 @@ export const goEasy = defineStrings({
   },
   nl: {
     title: 'Rustig aan met…',
-    explanation: 'Kies wat je wilt ontzien. Je krijgt dan lichtere versies of mildere oefeningen, en de les telt gewoon mee.',
+    explanation:
+      'Kies wat je wilt ontzien. Je krijgt dan lichtere versies of mildere oefeningen, en de les telt gewoon mee.',
     startEasier: 'Begin met lichtere versies',
     startEasierHint: 'Wissel je zelf bij een oefening, dan blijft die keuze staan.',
     nothing: 'Niets gekozen',
@@ -35,7 +36,8 @@ export const goEasy = defineStrings({
   },
   ru: {
     title: 'Что поберечь',
-    explanation: 'Отметьте, где нужна осторожность. Такие упражнения станут проще или заменятся щадящими, а занятие будет засчитано.',
+    explanation:
+      'Отметьте, где нужна осторожность. Такие упражнения станут проще или заменятся щадящими, а занятие будет засчитано.',
     startEasier: 'Начинать с вариантов попроще',
     startEasierHint: 'Если вы сами переключите упражнение, ваш выбор сохранится.',
     nothing: 'Ничего не выбрано',

@@ -1,6 +1,7 @@
 import { hasFile, type DownloadTarget } from '../../domain/downloads/downloadIndex';
 import { getExerciseMedia } from '../../domain/downloads/exerciseMedia';
 import { planDownload } from '../../domain/downloads/plan';
+import { getPublishedKeys } from '../../domain/downloads/status';
 import type { DownloadOptions, DownloadResult, MediaStore } from '../../services/MediaStore';
 import { selectDownload, selectDownloadIndex, selectDownloadJob, selectDownloadTargets } from '../selectors/downloads';
 import { selectLanguage, selectSavedClasses } from '../selectors/learner';
@@ -38,17 +39,21 @@ export function runDownloadJob(
   signal: AbortSignal,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock }) => {
-    const plan = planDownload(target, dispatch(getPlanningContext()), selectSavedClasses(getState()));
+    const context = dispatch(getPlanningContext());
+    const plan = planDownload(target, context, selectSavedClasses(getState()));
     if (plan.status !== 'available') {
       dispatch(jobCancelled({ target }));
       return;
     }
 
-    const { title, coverId, variants } = plan;
+    const { title, coverId, variants, substituteIds } = plan;
+    const stored = selectDownload(getState(), target);
+    // Days that were downloaded with a subscription stay on the device after it ends.
+    const retainedKeys = stored && plan.hasLockedDays ? getPublishedKeys(stored, context.catalogue) : [];
     const download = { target, title, coverId, savedAt: new Date(clock.now()).toISOString() };
     const language = selectLanguage(getState());
 
-    for (const [index, [key, exercise]] of [...variants].entries()) {
+    for (const [index, [variantKey, exercise]] of [...variants].entries()) {
       const media = getExerciseMedia(exercise, language);
       const mediaIds = [coverId, ...Object.values(media)].filter((mediaId) => mediaId !== null);
       const onProgress = (fraction: number) =>
@@ -61,9 +66,10 @@ export function runDownloadJob(
         dispatch(jobFailed({ target, failure: result.failure === 'diskFull' ? 'diskFull' : 'connection' }));
         return;
       }
-      dispatch(exerciseStored({ download, exerciseId: key, media, files: result.files }));
+      dispatch(exerciseStored({ download, variantKey, media, files: result.files }));
     }
-    dispatch(downloadCompleted({ target, exerciseIds: [...variants.keys()] }));
+    const variantKeys = [...new Set([...variants.keys(), ...retainedKeys])];
+    dispatch(downloadCompleted({ target, variantKeys, substituteIds }));
   };
 }
 

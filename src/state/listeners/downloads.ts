@@ -1,12 +1,16 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import type { DownloadTarget } from '../../domain/downloads/downloadIndex';
 import { deleteUnreferencedFiles, reconcileDownloads } from '../actions/downloadedFiles';
 import { runDownloadJob } from '../actions/downloads';
+import type { RootState } from '../rootReducer';
 import { serializeCalls } from '../serializeCalls';
 import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../selectors/downloads';
-import { selectOnline } from '../selectors/deviceStatus';
-import { jobFailed, jobQueued } from '../slices/downloadJobs';
+import { selectInForeground, selectOnline } from '../selectors/deviceStatus';
+import { interruptedJobsResumed, jobFailed, jobQueued } from '../slices/downloadJobs';
 import type { AppThunk, StartListening } from '../types';
 import { createChangePredicate } from './createChangePredicate';
+
+const canTransfer = (state: RootState) => selectOnline(state) && selectInForeground(state);
 
 /** Runs download jobs and file deletions in series, because they share files. */
 export function startDownloadQueue(startListening: StartListening): AppThunk {
@@ -36,7 +40,7 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
       }
     });
 
-    startListening({ actionCreator: jobQueued, effect: processQueue });
+    startListening({ matcher: isAnyOf(jobQueued, interruptedJobsResumed), effect: processQueue });
     startListening({ predicate: createChangePredicate(selectDownloads), effect: processQueue });
 
     // Offline, a job fails at once instead of waiting for the transfer's timeout.
@@ -46,6 +50,12 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
       effect() {
         for (const { target } of selectPendingJobs(getState())) dispatch(jobFailed({ target, failure: 'connection' }));
       },
+    });
+
+    // A phone also cuts the transfers of an app in the background.
+    startListening({
+      predicate: (_, state, previousState) => canTransfer(state) && !canTransfer(previousState),
+      effect: () => void dispatch(interruptedJobsResumed()),
     });
 
     void processQueue();

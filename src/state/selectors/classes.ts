@@ -6,7 +6,7 @@ import { addDays, isFutureDate } from '../../domain/days';
 import type { Entitlement } from '../../domain/entitlement';
 import type { RootState } from '../rootReducer';
 import { selectToday } from './deviceStatus';
-import { selectOfflineKeys } from './downloads';
+import { selectDownloadedSubstituteIds, selectOfflineKeys } from './downloads';
 import { selectEnrollments } from './goals';
 import {
   selectHiddenExerciseIds,
@@ -43,15 +43,17 @@ export const selectPlanningContext = createSelector(
     selectEnrollments,
     selectHiddenExerciseIds,
     (state: RootState) => selectPreferences(state).level,
+    selectDownloadedSubstituteIds,
     selectVariantContext,
   ],
-  (catalogue, premium, enrollments, hiddenIds, level, variantContext): PlanningContext => ({
+  (catalogue, premium, enrollments, hiddenIds, level, downloadedSubstituteIds, variantContext): PlanningContext => ({
     ...variantContext,
     catalogue,
     premium,
     enrollments,
     hiddenIds,
     level,
+    downloadedSubstituteIds,
   }),
 );
 

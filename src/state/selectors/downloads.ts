@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { isVariantAvailable } from '../../domain/adaptation/resolveVariant';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import {
@@ -56,6 +57,14 @@ export const selectDownloadedKeys = createSelector(
 );
 
 export const selectOfflineKeys = (state: RootState) => (selectOnline(state) ? null : selectDownloadedKeys(state));
+
+/** Keeps its reference while a job stores files, so that no class is planned again for each of them. */
+export const selectDownloadedSubstituteIds = createSelector(
+  [selectDownloads],
+  (downloads) =>
+    Object.fromEntries(Object.values(downloads).flatMap(({ substituteIds }) => Object.entries(substituteIds))),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 /** Whether `exercise` has `variant` from `angle`, and it can play now. A second angle is never downloaded. */
 export function selectCanPlayVariant(

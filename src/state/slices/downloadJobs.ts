@@ -42,6 +42,11 @@ export const downloadJobsSlice = createSlice({
       const job = jobs[getTargetKey(payload.target)];
       if (job) job.failure = payload.failure;
     },
+    interruptedJobsResumed(jobs) {
+      for (const job of Object.values(jobs)) {
+        if (job.failure === 'connection') job.failure = null;
+      }
+    },
     jobCancelled: deleteJob,
   },
   extraReducers: (builder) =>
@@ -51,4 +56,4 @@ export const downloadJobsSlice = createSlice({
       .addCase(deviceReset, () => initialState),
 });
 
-export const { jobQueued, jobProgressed, jobFailed, jobCancelled } = downloadJobsSlice.actions;
+export const { jobQueued, jobProgressed, jobFailed, interruptedJobsResumed, jobCancelled } = downloadJobsSlice.actions;

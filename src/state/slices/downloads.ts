@@ -4,6 +4,7 @@ import {
   completeDownload,
   createDownloadIndex,
   removeDownload,
+  type CompletedDownload,
   type DownloadTarget,
   type StoredExercise,
 } from '../../domain/downloads/downloadIndex';
@@ -22,8 +23,7 @@ export const downloadsSlice = createSlice({
       for (const mediaId of mediaIds) delete index.fileSizes[mediaId];
     },
     exerciseStored: (index, { payload }: PayloadAction<StoredExercise>) => addExercise(index, payload),
-    downloadCompleted: (index, { payload }: PayloadAction<{ target: DownloadTarget; exerciseIds: string[] }>) =>
-      completeDownload(index, payload.target, payload.exerciseIds),
+    downloadCompleted: (index, { payload }: PayloadAction<CompletedDownload>) => completeDownload(index, payload),
     downloadRemoved: (index, { payload }: PayloadAction<{ target: DownloadTarget }>) =>
       removeDownload(index, payload.target),
   },
