@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { buildClass } from '../../src/domain/builder/build';
+import { buildClass } from '../../src/domain/builder/buildClass';
+import { CLASS_MINUTES, CLASS_TYPES, createDefaultChoice } from '../../src/domain/builder/choice';
 import { totalSeconds } from '../../src/domain/catalogue/exercise';
-import { CLASS_MINUTES, FOCUSES, LEVELS } from '../../src/domain/catalogue/vocabulary';
+import { FOCUSES, LEVELS, PHASES } from '../../src/domain/catalogue/vocabulary';
 import { createBuildOptions } from '../support/largeCatalogue';
 import { catalogue } from '../support/starterCatalogue';
 
@@ -9,8 +10,8 @@ const SEEDS = [1, 2, 3];
 const TOLERANCE_SEC = 15;
 
 function buildWithEachSeed(choice, options = {}) {
-  return SEEDS.map(
-    (seed) => buildClass(catalogue.exercises, choice, createBuildOptions({ ...options, seed })).playable,
+  return SEEDS.map((seed) =>
+    buildClass({ ...createDefaultChoice('beginner'), ...choice }, createBuildOptions({ ...options, catalogue, seed })),
   );
 }
 
@@ -18,13 +19,39 @@ function getMaxDeviationSec(classes, minutes) {
   return Math.max(...classes.map(({ exercises }) => Math.abs(totalSeconds(exercises) - minutes * 60)));
 }
 
-describe('for a subscriber', () => {
-  const choices = FOCUSES.flatMap((focus) =>
-    CLASS_MINUTES.flatMap((minutes) => LEVELS.map((level) => ({ focus, minutes, level }))),
-  );
+const WORKOUTS_AND_BALLET_TYPES = [
+  ...FOCUSES.map((focus) => ({ type: 'workout', focus })),
+  ...CLASS_TYPES.filter((type) => type !== 'workout').map((type) => ({ type, focus: 'fullBody' })),
+];
 
-  test.each(choices)('$minutes minutes of $level $focus are filled within 15 s', (choice) => {
-    expect(getMaxDeviationSec(buildWithEachSeed(choice), choice.minutes)).toBeLessThanOrEqual(TOLERANCE_SEC);
+describe.each(LEVELS)('for a subscriber at level %s', (level) => {
+  test.each(WORKOUTS_AND_BALLET_TYPES)('every length of $type ($focus) is filled', (choice) => {
+    const isFilled = (minutes) => buildWithEachSeed({ ...choice, level, minutes }).every((built) => built.isFilled);
+    expect(CLASS_MINUTES.filter(isFilled)).toEqual(CLASS_MINUTES);
+  });
+
+  test.each(WORKOUTS_AND_BALLET_TYPES)('five minutes of $type ($focus) have a stretch', (choice) => {
+    for (const { exercises } of buildWithEachSeed({ ...choice, level, minutes: 5 }))
+      expect(exercises.map(({ phase }) => phase)).toContain('stretch');
+  });
+
+  test('a full-body workout of five minutes trains legs, core, arms and back', () => {
+    for (const { exercises } of buildWithEachSeed({ level, minutes: 5 })) {
+      const regions = exercises.flatMap(({ bodyParts }) => bodyParts).map((part) => (part === 'hips' ? 'legs' : part));
+      expect(regions).toEqual(expect.arrayContaining(['legs', 'core', 'arms', 'back']));
+    }
+  });
+
+  test('a full ballet class of 45 minutes has every phase from the warm-up to the jumps', () => {
+    for (const { exercises } of buildWithEachSeed({ type: 'fullBallet', level, minutes: 45 })) {
+      const phases = [...new Set(exercises.map(({ phase }) => phase))];
+      expect(phases).toEqual([...PHASES.slice(0, PHASES.indexOf('floor')), 'stretch', 'reverence']);
+    }
+  });
+
+  test('a splits finish ends in a split', () => {
+    for (const { exercises } of buildWithEachSeed({ level, minutes: 10, splitsFinish: true }))
+      expect(exercises.findLast(({ phase }) => phase === 'deepStretch').id).toContain('split');
   });
 });
 
@@ -45,6 +72,6 @@ describe.each([
   });
 
   test('relaxes neither level nor focus', () => {
-    for (const built of buildFreeClasses()) expect(built).toMatchObject({ relaxedLevel: false, relaxedFocus: false });
+    for (const built of buildFreeClasses()) expect(built).toMatchObject({ hasHarderWork: false, hasOtherWork: false });
   });
 });

@@ -9,7 +9,7 @@ import { estimateTransferBytes } from '../../src/domain/downloads/estimateBytes'
 import { applyDownloadedMedia, getExerciseMedia } from '../../src/domain/downloads/exerciseMedia';
 import { planDownload } from '../../src/domain/downloads/plan';
 import { LANGUAGES } from '../../src/domain/language';
-import { voiceSourcesOf } from '../../src/domain/player/sources';
+import { listVoiceSources } from '../../src/domain/player/trackSources';
 import { anyExerciseId, anyExercises, anyAdaptationContext, isMarked } from '../support/anyExercises';
 import {
   createAuthoredExercise,
@@ -158,8 +158,8 @@ describe('offline playback', () => {
       fc.property(anyLanguage, anyLanguage, anyEdit, (downloadLanguage, playLanguage, edit) => {
         const exercise = createExercise();
         const media = getExerciseMedia(exercise, downloadLanguage);
-        const sources = voiceSourcesOf(applyDownloadedMedia({ ...exercise, ...edit }, media), playLanguage, true);
-        expect(sources).toContainEqual({ mediaId: media.voiceTrackId, from: 'device' });
+        const sources = listVoiceSources(applyDownloadedMedia({ ...exercise, ...edit }, media), playLanguage, true);
+        expect(sources).toContainEqual({ mediaId: media.voiceTrackId, type: 'download' });
       }),
     );
   });

@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { resolveVariant } from '../../src/domain/adaptation/resolveVariant';
 import { TIMES_OF_DAY } from '../../src/domain/catalogue/programme';
+import { applyVariant } from '../../src/domain/catalogue/variant';
 import { BODY_PARTS, CONCERNS, LEVELS } from '../../src/domain/catalogue/vocabulary';
 import { planClass } from '../../src/domain/classes/plan';
 import { suggestClass } from '../../src/domain/progress/suggestion';
+import { isMarked } from '../support/anyExercises';
 import { createCatalogue, createAuthoredExercise, createAuthoredProgramme } from '../support/builders';
 import { createLargeCatalogue, createBuildOptions } from '../support/largeCatalogue';
 
@@ -69,11 +72,9 @@ describe('suggestClass', () => {
   });
 
   it('never includes an exercise that is marked for one of the learner’s concerns', () => {
-    checkEverySuggestion(({ exercises }, { concerns }) => {
-      const marks = exercises.flatMap(({ cautions, position }) =>
-        position === 'standing' ? cautions : [...cautions, 'floor'],
-      );
-      expect(marks.filter((mark) => concerns.includes(mark))).toEqual([]);
+    checkEverySuggestion(({ exercises }, input) => {
+      const played = exercises.map((exercise) => applyVariant(exercise, resolveVariant(exercise, input).variant));
+      expect(played.filter((exercise) => isMarked(exercise, input.concerns))).toEqual([]);
     });
   });
 

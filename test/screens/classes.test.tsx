@@ -121,12 +121,30 @@ describe('the builder', () => {
     expect(screen.getByRole('button', { name: 'Saved' })).toBeOnTheScreen();
   });
 
-  it('says why it cannot build offline with nothing downloaded', async () => {
+  it('waits for a connection if nothing is downloaded', async () => {
     const phone = await open();
     await tap(/Build a session/);
     act(() => phone.setOnline(false));
     await tap('Build my class');
     expect(screen.getByText(/No downloaded exercise fits/)).toBeOnTheScreen();
+    await act(async () => phone.setOnline(true));
+    expect(screen.getByText('10 min · 10 exercises')).toBeOnTheScreen();
+  });
+
+  it('says that it lowered the level, and why', async () => {
+    await openBuiltClass({ preferences: { level: 'advanced' } });
+    expect(screen.getByText(/^Too few exercises match.* We lowered the level to Beginner/)).toBeOnTheScreen();
+    expect(screen.queryByText('Advanced')).toBeNull();
+  });
+
+  it('builds the chosen type of ballet class', async () => {
+    await open({ subscribed: true });
+    await tap(/Build a session/);
+    await tap('Barre', 'radio');
+    await tap('15', 'radio');
+    await tap('Build my class');
+    expect(screen.getByRole('heading', { name: 'Barre class' })).toBeOnTheScreen();
+    expect(screen.getByText('15 min · 15 exercises')).toBeOnTheScreen();
   });
 });
 

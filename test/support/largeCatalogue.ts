@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { CAUTIONS } from '../../src/domain/catalogue/vocabulary';
-import { createCatalogue, createAuthoredExercise } from './builders';
+import { createCatalogue, createAuthoredExercise, createAuthoredVariant } from './builders';
 
 const BARRE = ['plie', 'tendu', 'degage', 'rondDeJambe', 'fondu', 'frappe', 'releve', 'adagio', 'grandBattement'];
 const FLOOR = ['kneeling', 'seated', 'lying'];
@@ -32,7 +32,7 @@ export function createLargeCatalogue({ size = FAMILIES.length, seed = 1 } = {}) 
   const exercises = Array.from({ length: size }, (_, index) => {
     const [phases, mainParts, positions] = FAMILIES[index % FAMILIES.length];
     const difficulty = percent();
-    return createAuthoredExercise({
+    const exercise = createAuthoredExercise({
       id: `step-${index}`,
       phase: oneOf(phases),
       position: oneOf(positions),
@@ -42,6 +42,10 @@ export function createLargeCatalogue({ size = FAMILIES.length, seed = 1 } = {}) 
       durationSec: Math.round(percent() < 80 ? 45 + percent() * 0.3 : 30 + percent() * 0.9),
       cautions: CAUTIONS.filter(() => percent() < 12),
     });
+    const { id, level, position, cautions } = exercise;
+    const hasVariant = level !== 'beginner' || cautions.length > 0;
+    const easierVariant = hasVariant ? createAuthoredVariant(id, { position, cautions: cautions.slice(1) }) : null;
+    return { ...exercise, easierVariant };
   });
   return createCatalogue({ exercises, programmes: [] });
 }

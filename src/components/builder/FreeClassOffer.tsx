@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Mix } from '../../domain/builder/build';
+import type { BuiltClass } from '../../domain/builder/builtClass';
 import { getClassDurationSec } from '../../domain/classes/plan';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
@@ -7,23 +7,25 @@ import { selectRestSec } from '../../state/selectors/classes';
 import { Notice } from '../common/Notice';
 
 interface FreeClassOfferProps {
-  free: Mix;
-  /** The free class is the one on show. */
-  taken: boolean;
-  onChange: (taken: boolean) => void;
+  freeClass: BuiltClass;
+  isFreeShown: boolean;
+  onChange: (isFreeShown: boolean) => void;
 }
 
-/** Switches between a class that needs a subscription and the longest one that does not. */
-export function FreeClassOffer({ free, taken, onChange }: FreeClassOfferProps) {
+/** Switches between the class that needs a subscription and the closest one that does not. */
+export function FreeClassOffer({ freeClass, isFreeShown, onChange }: FreeClassOfferProps) {
   const { t } = useTranslation();
-  const length = useFormats().duration(getClassDurationSec(free.exercises, useAppSelector(selectRestSec)));
-  if (free.exercises.length === 0) return null;
+  const length = useFormats().duration(getClassDurationSec(freeClass.exercises, useAppSelector(selectRestSec)));
+  if (freeClass.exercises.length === 0) return null;
   return (
     <Notice
       tone="premium"
       title={t('builder.free.title')}
-      message={t('builder.free.offer', { length })}
-      action={{ label: t(taken ? 'builder.free.leave' : 'builder.free.take'), onPress: () => onChange(!taken) }}
+      message={freeClass.isFilled ? t('builder.free.simpler') : t('builder.free.shorter', { length })}
+      action={{
+        label: t(isFreeShown ? 'builder.free.showFull' : 'builder.free.showFree'),
+        onPress: () => onChange(!isFreeShown),
+      }}
     />
   );
 }

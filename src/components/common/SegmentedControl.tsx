@@ -1,17 +1,29 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { makeStyles } from '../../context/ThemeContext';
 import type { SingleChoiceProps } from './Chips';
 import { haptics } from './haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Picks one of two to five short options. Segments that do not fit move to a new line and are never cut. */
-export function SegmentedControl<Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
-  const styles = useStyles();
+interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
+  /** Wraps a longer list of options into even rows. */
+  maxColumnCount?: number;
+}
 
-  function choose(chosen: Value) {
+/** Picks one of a few short options. Segments that do not fit move to a new line and are never cut. */
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  maxColumnCount,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  const columnStyle: ViewStyle | undefined = maxColumnCount ? { flexBasis: `${100 / maxColumnCount}%` } : undefined;
+
+  function selectValue(nextValue: Value) {
     haptics.select();
-    onChange(chosen);
+    onChange(nextValue);
   }
 
   return (
@@ -23,8 +35,8 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sin
             key={option.label}
             role="radio"
             aria-checked={selected}
-            onPress={() => choose(option.value)}
-            style={[styles.segment, selected && styles.selected]}
+            onPress={() => selectValue(option.value)}
+            style={[styles.segment, columnStyle, selected && styles.selected]}
           >
             <Text preset="label" color={selected ? 'onAccent' : 'text'} centered>
               {option.label}

@@ -1,30 +1,51 @@
+import type { VariantContext } from '../adaptation/context';
+import { resolveVariant } from '../adaptation/resolveVariant';
 import type { Exercise } from '../catalogue/exercise';
-import { PHASES, POSITIONS } from '../catalogue/vocabulary';
+import { getVariantFields } from '../catalogue/variant';
+import { EXERCISE_KINDS, LEVELS, PHASES, POSITIONS } from '../catalogue/vocabulary';
 import { isOnFloor } from '../classes/sections';
 
-const FLOOR_PHASE = PHASES.indexOf('floor');
+const FLOOR_PHASE_INDEX = PHASES.indexOf('floor');
+const STRETCH_PHASE_INDEX = PHASES.indexOf('stretch');
 
-/** A class begins on its feet. A warm-up on the floor opens the floor work instead. */
-export function canOpen({ phase, position }: Exercise): boolean {
+interface Entry extends Pick<Exercise, 'phase' | 'position'> {
+  exercise: Exercise;
+}
+
+/** A class begins standing. A warm-up on the floor opens the floor work instead. */
+export function canOpenClass({ phase, position }: Exercise): boolean {
   return phase === 'warmUp' && position === 'standing';
 }
 
-const byPhase = (a: Exercise, b: Exercise) => PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase);
-
-/** Floor work sinks from kneeling to lying, the stretches rise again, and the deep ones sink towards the rest. */
-function placeOnFloor({ phase, position }: Exercise): number {
-  const depth = POSITIONS.indexOf(position) / POSITIONS.length;
-  if (phase === 'warmUp') return depth;
-  return Math.max(FLOOR_PHASE, PHASES.indexOf(phase)) + (phase === 'stretch' ? 1 - depth : depth);
+/** Within a phase, drills prepare for combinations, and easier work for harder. */
+function compareStanding({ exercise: a }: Entry, { exercise: b }: Entry): number {
+  return (
+    PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase) ||
+    EXERCISE_KINDS.indexOf(a.kind) - EXERCISE_KINDS.indexOf(b.kind) ||
+    LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level)
+  );
 }
 
-/** Standing work in class order, one trip to the floor, and whatever ends the class standing. */
-export function inTeachingOrder(exercises: readonly Exercise[]): Exercise[] {
-  const floor = exercises.filter(isOnFloor).sort((a, b) => placeOnFloor(a) - placeOnFloor(b));
-  const standing = exercises.filter((exercise) => !isOnFloor(exercise)).sort(byPhase);
-  // Gentle stretches go before deep ones, and nobody is called up from their rest for one more.
-  const windsDownOnFloor = floor.some(({ phase }) => PHASES.indexOf(phase) > PHASES.indexOf('stretch'));
-  const lastBeforeFloor = PHASES.indexOf(windsDownOnFloor ? 'stretch' : 'floor');
-  const before = standing.filter(({ phase }) => PHASES.indexOf(phase) <= lastBeforeFloor);
-  return [...before, ...floor, ...standing.slice(before.length)];
+/** Floor work goes from kneeling down to lying, the stretches go back up, and the deep stretches down again. */
+function getFloorSortKey({ phase, position }: Entry): number {
+  const depth = POSITIONS.indexOf(position) / POSITIONS.length;
+  if (phase === 'warmUp') return depth;
+  return Math.max(FLOOR_PHASE_INDEX, PHASES.indexOf(phase)) + (phase === 'stretch' ? 1 - depth : depth);
+}
+
+/** Orders a class as standing work by phase, then all the floor work, then whatever ends the class standing. */
+export function sortInTeachingOrder(exercises: readonly Exercise[], context: VariantContext): Exercise[] {
+  const entries = exercises.map((exercise): Entry => {
+    // A seated variant of standing work is on a chair, and stays among the standing exercises.
+    const variant = isOnFloor(exercise) ? resolveVariant(exercise, context).variant : 'standard';
+    const { position } = getVariantFields(exercise, variant);
+    return { exercise, phase: exercise.phase, position };
+  });
+  const floor = entries.filter(isOnFloor).sort((a, b) => getFloorSortKey(a) - getFloorSortKey(b));
+  const standing = entries.filter((entry) => !isOnFloor(entry)).sort(compareStanding);
+  // If the floor work ends in deep stretches or a rest, the standing stretches must come before it.
+  const endsOnFloor = floor.some(({ phase }) => PHASES.indexOf(phase) > STRETCH_PHASE_INDEX);
+  const lastPhaseIndex = endsOnFloor ? STRETCH_PHASE_INDEX : FLOOR_PHASE_INDEX;
+  const beforeFloor = standing.filter(({ phase }) => PHASES.indexOf(phase) <= lastPhaseIndex);
+  return [...beforeFloor, ...floor, ...standing.slice(beforeFloor.length)].map(({ exercise }) => exercise);
 }

@@ -52,5 +52,3 @@ export type Concern = (typeof CONCERNS)[number];
 
 export const FOCUSES = ['fullBody', 'legsAndHips', 'backAndPosture', 'arms', 'core', 'feet'] as const;
 export type Focus = (typeof FOCUSES)[number];
-
-export const CLASS_MINUTES = [5, 10, 20, 30, 60] as const;

@@ -1,6 +1,6 @@
-import { canPlayExercise } from '../access';
 import { isExerciseAvailable, isExerciseSuitable } from '../adaptation/suitability';
-import { buildClass } from '../builder/build';
+import { buildClass } from '../builder/buildClass';
+import { createDefaultChoice } from '../builder/choice';
 import type { Exercise } from '../catalogue/exercise';
 import type { Programme, TimeOfDay } from '../catalogue/programme';
 import { BODY_PARTS, LEVELS, type BodyPart, type Concern, type Focus } from '../catalogue/vocabulary';
@@ -68,13 +68,12 @@ function getPlayableSpecials(input: SuggestionInput): Candidate[] {
 }
 
 function buildCandidate(focus: Focus, input: SuggestionInput): Candidate | undefined {
-  const { catalogue, level, premium, timeOfDay } = input;
-  const unlockedExercises = catalogue.exercises.filter((exercise) => canPlayExercise(exercise, premium));
-  const concerns: readonly Concern[] = timeOfDay === 'evening' ? [...input.concerns, 'jumps'] : input.concerns;
-  const choice = { focus, level, minutes: BUILT_CLASS_MINUTES[timeOfDay] };
-  const mix = buildClass(unlockedExercises, choice, { ...input, concerns }).playable;
-  const matchesChoice = mix.filled && !mix.relaxedLevel && !mix.relaxedFocus;
-  return matchesChoice ? { special: null, exercises: mix.exercises } : undefined;
+  const { catalogue, level, timeOfDay } = input;
+  const jumps = timeOfDay === 'evening' ? catalogue.exercises.filter(({ cautions }) => cautions.includes('jumps')) : [];
+  const hiddenIds = new Set([...input.hiddenIds, ...jumps.map(({ id }) => id)]);
+  const choice = { ...createDefaultChoice(level), focus, minutes: BUILT_CLASS_MINUTES[timeOfDay] };
+  const { exercises, isFilled, hasHarderWork, hasOtherWork } = buildClass(choice, { ...input, hiddenIds });
+  return isFilled && !hasHarderWork && !hasOtherWork ? { special: null, exercises } : undefined;
 }
 
 /**
