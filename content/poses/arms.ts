@@ -61,15 +61,15 @@ function resting(reach: Direction, palm: Direction): Arm {
 export const arm = {
   /** Bras bas, the preparatory position. */
   low: classical({ reach: [0.07, -1, 0.33], bend: 42, elbow: [1, 0, -0.1], palm: [-1, 0.4, -0.1], wrist: 22 }),
-  /** First position: a ring level with the base of the breastbone, the fingertips almost meeting. */
-  front: classical({ reach: [-0.03, -0.25, 1], bend: 48, elbow: [1, -0.2, 0], palm: [-1, 0.3, -0.4], wrist: 10 }),
-  /** One arm rounded in front on its own, with the hand opposite the breastbone. */
+  /** First position: a ring that slopes down to the lowest ribs, the fingertips almost meeting. */
+  front: classical({ reach: [0, -0.38, 1], bend: 57, elbow: [1, -0.12, 0], palm: [-1, 0.5, -0.4], wrist: 15 }),
+  /** One arm rounded in front on its own. The wider elbow keeps it clear of the ribs when she leans or turns. */
   frontCentred: classical({
-    reach: [-0.14, -0.22, 1],
-    bend: 48,
-    elbow: [1, -0.1, 0],
-    palm: [-1, 0.3, -0.5],
-    wrist: 10,
+    reach: [-0.01, -0.42, 1],
+    bend: 63,
+    elbow: [1, -0.08, 0],
+    palm: [-1, 0.5, -0.5],
+    wrist: 15,
   }),
   /** Second position. */
   side: classical({ reach: [1, -0.15, 0.18], bend: 21, elbow: [0, -0.08, -1], palm: [-0.2, -0.25, 1], fingers: 0.9 }),

@@ -81,6 +81,15 @@ describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
   const { palette } = APPEARANCES[dancerId];
   const createShot = (skeleton, view = FRONT) => ({ dancerId, skeleton, view });
 
+  /** The contrast at the middle of the bodice between the arms open to the side and the arms in `shape`. */
+  function getBodiceContrast(shape, view) {
+    const [reference, actual] = [arm.side, shape].map((armShape) => {
+      const skeleton = solve({ ...stand.first, ...arms(armShape) });
+      return getColourAt(createShot(skeleton, view), toWorld(skeleton.pelvis, [0, 0.28, 0]));
+    });
+    return getContrast(reference, actual);
+  }
+
   it('stays inside the frame that her envelope gives, from any side', () => {
     fc.assert(
       fc.property(anySkeleton, anyView, (skeleton, view) => {
@@ -171,6 +180,18 @@ describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
       .toSorted((first, second) => first.foot.position.z - second.foot.position.z)
       .map(({ foot }) => getColourAt(createShot(skeleton), foot.position.clone().add(new Vector3(0, 0.04, 0))));
     expect(getContrast(near, far)).toBeGreaterThan(1.4);
+  });
+
+  it('darkens the bodice behind arms that are held out in front', () => {
+    expect(getBodiceContrast(arm.front, FRONT)).toBeGreaterThan(1.25);
+  });
+
+  it('does not darken the bodice under hands that lie on it', () => {
+    expect(getBodiceContrast(arm.on('belly'), FRONT)).toBeCloseTo(1, 1);
+  });
+
+  it('does not darken her back when the arms are held out in front', () => {
+    expect(getBodiceContrast(arm.front, BACK)).toBeCloseTo(1, 1);
   });
 
   it('shortens her hand as the fingers close', () => {

@@ -45,6 +45,8 @@ export interface RingPose extends Bone {
   scale?: Vector3;
   /** As in `ScreenVertex`. */
   dimming?: number;
+  /** Returns the dimming that one vertex has in addition to `dimming`. */
+  getVertexDimming?: (localPosition: Vector3) => number;
   /** Adjusts `worldPosition` in place. */
   deform?: (worldPosition: Vector3, localPosition: Vector3) => void;
 }
@@ -75,7 +77,7 @@ function isOnScreen({ mesh, getRingPose }: PosedMesh, { width, height }: Picture
 function projectMesh({ mesh, getRingPose }: PosedMesh, camera: Camera) {
   const worldLight = LIGHT_DIRECTION.clone().applyMatrix3(camera.rotation.clone().transpose());
   for (const { y, vertices } of mesh.rings) {
-    const { position, rotation, scale = UNIT_SCALE, dimming = 0, deform } = getRingPose(y);
+    const { position, rotation, scale = UNIT_SCALE, dimming = 0, getVertexDimming, deform } = getRingPose(y);
     ringMatrix.compose(position, rotation, scale);
     localLight.copy(worldLight).applyQuaternion(rotation.clone().invert());
     for (const vertex of vertices) {
@@ -89,7 +91,7 @@ function projectMesh({ mesh, getRingPose }: PosedMesh, camera: Camera) {
       vertex.y = Math.fround(point.y);
       vertex.depth = point.z;
       vertex.light = MathUtils.lerp((vertex.normal.dot(localLight) + 1) / 2, SEAM_LIGHT, vertex.seamWeight);
-      vertex.dimming = dimming;
+      vertex.dimming = dimming + (getVertexDimming?.(vertex.position) ?? 0);
     }
   }
 }

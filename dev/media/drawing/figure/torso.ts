@@ -3,7 +3,7 @@ import { type Bone, PROPORTIONS, type Skeleton } from '../../dancer/skeleton';
 import type { Appearance } from './appearance';
 import { toWorld, translateBone } from './bones';
 import { type BuildSection, getSections } from './build';
-import { NEUTRAL_LEG_DIMMING } from './depthCue';
+import { createBodiceDimmingSampler, NEUTRAL_LEG_DIMMING } from './depthCue';
 import { createLoft } from './loft';
 import type { PosedMesh, RingPose } from './mesh';
 import { getShoulderDisplacement } from './shoulder';
@@ -102,6 +102,7 @@ export function createTorso(appearance: Appearance, resolution: number) {
     const { chest, arms, breath } = skeleton;
     const leftShoulder = getShoulderDisplacement(chest, arms.left.upperArm, 1);
     const rightShoulder = getShoulderDisplacement(chest, arms.right.upperArm, -1);
+    const getBodiceDimming = createBodiceDimmingSampler(arms, translateBone(chest, -CHEST_Y));
 
     const getRingPose = (y: number): RingPose => {
       const ring = sampleSpine(skeleton, y);
@@ -113,6 +114,7 @@ export function createTorso(appearance: Appearance, resolution: number) {
         rotation: ring.rotation,
         scale: new Vector3(1 + expansion * RIBS.widthGain, 1, 1 + expansion * RIBS.depthGain),
         dimming: NEUTRAL_LEG_DIMMING * (1 - smoothstep(y, HIP_BAND.minY, HIP_BAND.maxY)),
+        getVertexDimming: ({ x, z }) => getBodiceDimming(x, y, z),
         deform: (worldPosition, { x }) =>
           worldPosition.addScaledVector(
             x > 0 ? leftShoulder : rightShoulder,
