@@ -12,38 +12,33 @@ import type { ScreenProps } from '../types/routes';
 export function ClassEditorScreen({ route, navigation }: ScreenProps<'ClassEditor'>) {
   const { t } = useTranslation();
   const isNew = !('classId' in route.params);
-  const { draft, change, unsaved, problems, refusals, save, saved } = useClassDraft(route.params);
-  const [picking, setPicking] = useState(false);
+  const editor = useClassDraft(route.params);
+  const { draft, hasUnsavedChanges, failedSaveCount, saveDraft, isSaved } = editor;
+  const [isPicking, setIsPicking] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(picking || unsaved, ({ data }) => (picking ? setPicking(false) : setBlockedAction(data.action)));
+  usePreventRemove(isPicking || hasUnsavedChanges, ({ data }) =>
+    isPicking ? setIsPicking(false) : setBlockedAction(data.action),
+  );
 
-  // Leaving waits for the render after the save, in which there is no longer anything to guard.
+  // Navigates in the render after the save, when `usePreventRemove` no longer blocks it.
   useEffect(() => {
-    if (!saved) return;
+    if (!isSaved) return;
     if (isNew) navigation.replace('SavedClass', { classId: draft.id });
     else navigation.goBack();
-  }, [saved, isNew, draft.id, navigation]);
+  }, [isSaved, isNew, draft.id, navigation]);
 
-  if (picking) {
-    return (
-      <ExercisePicker
-        exerciseIds={draft.exerciseIds}
-        onChange={(exerciseIds) => change({ exerciseIds })}
-        onDone={() => setPicking(false)}
-      />
-    );
-  }
+  if (isPicking) return <ExercisePicker editor={editor} onDone={() => setIsPicking(false)} />;
 
   return (
     <Screen
       exit="close"
       title={t(isNew ? 'saved.newClass' : 'saved.editor.title')}
       scroll={false}
-      footer={<Button label={t('common.actions.save')} onPress={save} />}
+      footer={<Button label={t('common.actions.save')} onPress={saveDraft} />}
     >
-      {/* Each refusal starts the form from its top, where the reasons are. */}
-      <DraftForm key={refusals} draft={draft} problems={problems} onChange={change} onAdd={() => setPicking(true)} />
+      {/* Each failed save remounts the form, which scrolls it to the errors at its top. */}
+      <DraftForm key={failedSaveCount} editor={editor} onAdd={() => setIsPicking(true)} />
       <DiscardChangesSheet blockedAction={blockedAction} onClose={() => setBlockedAction(null)} />
     </Screen>
   );

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { LEVELS, PHASES, POSITIONS } from '../../src/domain/catalogue/vocabulary';
-import { getUniqueClassName, insertByPhase } from '../../src/domain/classes/editing';
+import { findInsertionIndex } from '../../src/domain/classes/draft';
+import { getUniqueClassName } from '../../src/domain/classes/editing';
 import { getClassOutline } from '../../src/domain/classes/outline';
 import { MAX_CLASS_NAME_LENGTH } from '../../src/domain/records/personalRecords';
 import { sortForBrowsing } from '../../src/domain/search/browseOrder';
@@ -20,21 +21,17 @@ const exerciseLists = fc.uniqueArray(
 );
 
 const checkProperty = (assertion) => fc.assert(fc.property(exerciseLists, assertion), RUN_OPTIONS);
-const getIds = (exercises) => exercises.map(({ id }) => id);
 const sortByPhase = (exercises) => exercises.toSorted((a, b) => PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase));
 const createExercises = (phases, position = 'standing') => phases.map((phase) => ({ phase, position }));
-const insertExercise = (exercises, exercise) =>
-  insertByPhase(getIds(exercises), exercise, { getExercises: () => exercises });
 
-describe('insertByPhase', () => {
-  it('keeps a class that is sorted by phase sorted', () =>
-    checkProperty(([added, ...others]) => {
-      expect(insertExercise(sortByPhase(others), added)).toEqual(getIds(sortByPhase([...others, added])));
-    }));
-
-  it('preserves the order of the other exercises', () =>
-    checkProperty(([added, ...others]) => {
-      expect(insertExercise(others, added).filter((id) => id !== added.id)).toEqual(getIds(others));
+describe('findInsertionIndex', () => {
+  it('keeps a class that is sorted by phase sorted, also with repeated exercises', () =>
+    checkProperty((exercises) => {
+      const [added, ...others] = exercises;
+      const sorted = sortByPhase([...others, ...others]);
+      const entries = sorted.map(({ id }) => ({ exerciseId: id }));
+      const catalogue = { getExercise: (exerciseId) => exercises.find(({ id }) => id === exerciseId) };
+      expect(findInsertionIndex(entries, added.id, catalogue)).toBe(sortByPhase([...sorted, added]).indexOf(added));
     }));
 });
 

@@ -247,6 +247,40 @@ describe('my classes', () => {
     expect(savedClass.exerciseIds).toEqual(['march', 'demi', 'plank']);
   });
 
+  it('uses an exercise twice', async () => {
+    await openMyClass(['march', 'plank']);
+    await tap('Edit');
+    await tap(/March/);
+    await tap('Repeat March');
+    await tap('Save');
+    expect(screen.getAllByRole('button', { name: 'Swap or hide March' })).toHaveLength(2);
+  });
+
+  it('duplicates a class under a new name', async () => {
+    const exerciseIds = ['march', 'plank', 'march'];
+    const phone = await openMyClass(exerciseIds);
+    await tap('Duplicate class');
+    await tap('Save');
+    screen.unmount();
+    expect(await withStore(phone, (store) => selectSavedClasses(store.getState()))).toMatchObject([
+      { name: 'Mondays', exerciseIds },
+      { name: 'Mondays (copy)', exerciseIds },
+    ]);
+  });
+
+  it('names the substitute of an exercise that will not play in the editor', async () => {
+    await openMyClass(['grand'], { goEasyOn: ['knees'] });
+    await tap('Edit');
+    expect(screen.getByText('Demi-plié plays instead')).toBeOnTheScreen();
+  });
+
+  it('marks an exercise that raises a concern in the picker', async () => {
+    await openMyClass(['march'], { goEasyOn: ['knees'] });
+    await tap('Edit');
+    await tap('Add exercises');
+    expect(screen.getByRole('checkbox', { name: /Take care: knees/ })).toHaveTextContent(/Grand plié/);
+  });
+
   it('scrolls by the height of the row that an exercise moves past', async () => {
     const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
     await openMyClass(['march', 'plank']);

@@ -1,35 +1,48 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_SAVED_CLASSES, moveTo, type ClassDraft, type DraftProblem } from '../../domain/classes/saved';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
+import { adaptClass } from '../../domain/adaptation/adaptClass';
+import { getEntryExerciseIds, type DraftEntry } from '../../domain/classes/draft';
+import { MAX_SAVED_CLASSES } from '../../domain/classes/saved';
 import { MAX_CLASS_NAME_LENGTH } from '../../domain/records/personalRecords';
-import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import type { DraftEditor } from '../../hooks/classes/useClassDraft';
 import { useClassLength } from '../../hooks/classes/useClassLength';
+import { usePlanningContext } from '../../hooks/classes/useClassPlan';
+import { size, space } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { SectionHeader } from '../common/SectionHeader';
 import { TextField } from '../common/TextField';
-import { RowList } from '../library/RowList';
+import { useRowListProps } from '../library/RowList';
 import { DraftRow } from './DraftRow';
 import { useScrollWithRow } from './useScrollWithRow';
 
-interface DraftFormProps {
-  draft: ClassDraft;
-  problems: DraftProblem[];
-  onChange: (change: Partial<ClassDraft>) => void;
-  onAdd: () => void;
-}
+/** The column of drag handles. A pan over the whole list would block the swipe that goes back. */
+const DRAG_AREA = { right: 0, width: size.touch + space.xl };
 
-export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, onAdd }: DraftFormProps) {
+export function DraftForm({ editor, onAdd }: { editor: DraftEditor; onAdd: () => void }) {
+  const { draft, errors, updateDraft, insertExercise } = editor;
+  const { name, entries } = draft;
   const { t } = useTranslation();
   const formatLength = useClassLength();
-  const exercises = useCatalogue().getExercises(exerciseIds);
-  const [openId, setOpenId] = useState<string | null>(null);
-  const { listRef, recordScrollOffset, recordRowHeight, scrollPastRow } = useScrollWithRow();
+  const context = usePlanningContext();
+  const slots = useMemo(
+    () => adaptClass(context.catalogue.getExercises(getEntryExerciseIds(entries)), context),
+    [entries, context],
+  );
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
+  const [panGesture] = useState(() => Gesture.Pan().hitSlop(DRAG_AREA));
+  const { listRef, recordScrollOffset, recordRowHeight, scrollPastRow } = useScrollWithRow<DraftEntry>();
 
-  function moveExercise(id: string, toIndex: number) {
-    const displacedId = exerciseIds[toIndex];
-    if (displacedId) scrollPastRow(displacedId, toIndex - exerciseIds.indexOf(id));
-    onChange({ exerciseIds: moveTo(exerciseIds, id, toIndex) });
+  function moveEntry(fromIndex: number, toIndex: number) {
+    updateDraft({ entries: reorderItems(entries, fromIndex, toIndex) });
+  }
+
+  function moveEntryWithScroll(fromIndex: number, toIndex: number) {
+    const displacedEntry = entries[toIndex];
+    if (displacedEntry) scrollPastRow(displacedEntry.key, toIndex - fromIndex);
+    moveEntry(fromIndex, toIndex);
   }
 
   const header = (
@@ -37,38 +50,45 @@ export function DraftForm({ draft: { name, exerciseIds }, problems, onChange, on
       <TextField
         label={t('saved.editor.name')}
         value={name}
-        onChangeText={(text) => onChange({ name: text })}
+        onChangeText={(text) => updateDraft({ name: text })}
         maxLength={MAX_CLASS_NAME_LENGTH}
         enterKeyHint="done"
-        error={problems.includes('noName') ? t('saved.problems.noName') : undefined}
+        error={errors.includes('noName') ? t('saved.problems.noName') : undefined}
       />
       <Button label={t('saved.editor.add')} icon="add" variant="secondary" compact onPress={onAdd} />
-      {problems
-        .filter((problem) => problem !== 'noName')
-        .map((problem) => (
-          <Notice key={problem} tone="danger" message={t(`saved.problems.${problem}`, { limit: MAX_SAVED_CLASSES })} />
+      {errors
+        .filter((error) => error !== 'noName')
+        .map((error) => (
+          <Notice key={error} tone="danger" message={t(`saved.problems.${error}`, { limit: MAX_SAVED_CLASSES })} />
         ))}
-      {exercises.length > 0 && <SectionHeader title={formatLength(exercises)} subtitle={t('saved.editor.hint')} />}
+      {slots.length > 0 && (
+        <SectionHeader title={formatLength(slots.map(({ exercise }) => exercise))} subtitle={t('saved.editor.hint')} />
+      )}
     </>
   );
+  const listProps = useRowListProps({ header });
 
   return (
-    <RowList
+    <ReorderableList
+      {...listProps}
       ref={listRef}
+      data={entries}
+      keyExtractor={({ key }) => key}
+      panGesture={panGesture}
+      shouldUpdateActiveItem
       onScroll={recordScrollOffset}
-      header={header}
-      data={exerciseIds}
-      keyExtractor={(id) => id}
-      renderItem={({ item: id, index }) => (
+      onReorder={({ from, to }) => moveEntry(from, to)}
+      renderItem={({ item: { key, exerciseId }, index }) => (
         <DraftRow
-          exerciseId={id}
+          slot={slots.find(({ original }) => original.id === exerciseId)}
           index={index}
-          total={exerciseIds.length}
-          open={id === openId}
-          onToggle={() => setOpenId(id === openId ? null : id)}
-          onMove={(toIndex) => moveExercise(id, toIndex)}
-          onHeightChange={(height) => recordRowHeight(id, height)}
-          onRemove={() => onChange({ exerciseIds: exerciseIds.filter((other) => other !== id) })}
+          rowCount={entries.length}
+          isExpanded={key === expandedKey}
+          onToggle={() => setExpandedKey(key === expandedKey ? null : key)}
+          onMove={(toIndex) => moveEntryWithScroll(index, toIndex)}
+          onRepeat={() => insertExercise(exerciseId, index + 1)}
+          onRemove={() => updateDraft({ entries: entries.filter((entry) => entry.key !== key) })}
+          onHeightChange={(height) => recordRowHeight(key, height)}
         />
       )}
     />

@@ -1,39 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { useIsActive } from 'react-native-reorderable-list';
 import { makeStyles } from '../../context/ThemeContext';
 import { canPlayExercise } from '../../domain/access';
+import type { Slot } from '../../domain/adaptation/adaptClass';
 import { localize } from '../../domain/language';
-import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { useLanguage } from '../../i18n/I18nProvider';
+import { Badge } from '../common/Badge';
 import { haptics } from '../common/haptics';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { ExerciseRow } from '../library/ExerciseRow';
+import { DragHandle } from './DragHandle';
+import { SuitabilityBadges } from './SuitabilityBadges';
 
 interface DraftRowProps {
-  exerciseId: string;
+  /** Undefined for an exercise that has left the catalogue. */
+  slot: Slot | undefined;
   index: number;
-  total: number;
-  /** Shows the controls that move and remove it. */
-  open: boolean;
+  rowCount: number;
+  /** Shows the buttons that move, repeat and remove the exercise. */
+  isExpanded: boolean;
   onToggle: () => void;
-  onMove: (index: number) => void;
+  onMove: (toIndex: number) => void;
+  onRepeat: () => void;
   onRemove: () => void;
   onHeightChange: (height: number) => void;
 }
 
-/** Buttons move an exercise, so a finger, a keyboard and a screen reader all do it the same way. */
 export function DraftRow({
-  exerciseId,
+  slot,
   index,
-  total,
-  open,
+  rowCount,
+  isExpanded,
   onToggle,
   onMove,
+  onRepeat,
   onRemove,
   onHeightChange,
 }: DraftRowProps) {
@@ -41,10 +46,10 @@ export function DraftRow({
   const styles = useStyles();
   const language = useLanguage();
   const premium = useHasPremium();
-  const exercise = useCatalogue().getExercise(exerciseId);
-  const name = exercise ? localize(exercise.title, language) : t('saved.editor.goneTitle');
-  const formatPosition = (rowIndex: number) => t('saved.editor.place', { place: rowIndex + 1, total });
-  const remove = (
+  const isDragged = useIsActive();
+  const name = slot ? localize(slot.original.title, language) : t('saved.editor.goneTitle');
+  const formatPosition = (rowIndex: number) => t('saved.editor.place', { place: rowIndex + 1, total: rowCount });
+  const removeButton = (
     <IconButton icon="trash-outline" color="danger" label={t('saved.editor.remove', { name })} onPress={onRemove} />
   );
 
@@ -54,22 +59,42 @@ export function DraftRow({
     AccessibilityInfo.announceForAccessibility(formatPosition(toIndex));
   }
 
-  if (!exercise)
+  if (!slot)
     return (
-      <ListRow icon="help" tone="muted" title={name} subtitle={t('saved.editor.goneMessage')} accessory={remove} />
+      <ListRow
+        icon="help"
+        tone="muted"
+        title={name}
+        subtitle={t('saved.editor.goneMessage')}
+        accessory={removeButton}
+      />
     );
 
+  const { original, exercise } = slot;
+  const badges = (
+    <>
+      <SuitabilityBadges exercise={original} />
+      {exercise !== original && (
+        <Badge tone="success" label={t('saved.editor.replacedBy', { name: localize(exercise.title, language) })} />
+      )}
+    </>
+  );
+
   return (
-    <View style={open && styles.open} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
+    <View
+      style={(isExpanded || isDragged) && styles.raised}
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+    >
       <ExerciseRow
-        exercise={exercise}
-        locked={!canPlayExercise(exercise, premium)}
-        aria-expanded={open}
+        exercise={original}
+        locked={!canPlayExercise(original, premium)}
+        aria-expanded={isExpanded}
         onPress={onToggle}
-        trailing={<Icon name="swap-vertical" color={open ? 'accent' : 'muted'} />}
+        note={badges}
+        accessory={<DragHandle />}
       />
-      {open && (
-        <Row gap="sm" style={styles.controls}>
+      {isExpanded && (
+        <Row gap="sm" wrap style={styles.controls}>
           <Text preset="label" color="muted" role="status" style={styles.position}>
             {formatPosition(index)}
           </Text>
@@ -84,10 +109,16 @@ export function DraftRow({
             icon="arrow-down"
             variant="tinted"
             label={t('saved.editor.moveDown', { name })}
-            disabled={index === total - 1}
+            disabled={index === rowCount - 1}
             onPress={() => moveRow(index + 1)}
           />
-          {remove}
+          <IconButton
+            icon="duplicate-outline"
+            variant="tinted"
+            label={t('saved.editor.repeat', { name })}
+            onPress={onRepeat}
+          />
+          {removeButton}
         </Row>
       )}
     </View>
@@ -95,7 +126,7 @@ export function DraftRow({
 }
 
 const useStyles = makeStyles(({ colors, space, shadow }) => ({
-  open: { backgroundColor: colors.card, boxShadow: shadow },
+  raised: { backgroundColor: colors.card, boxShadow: shadow },
   controls: { paddingLeft: space.lg, paddingRight: space.xs, paddingBottom: space.md },
-  position: { flex: 1 },
+  position: { flexGrow: 1 },
 }));

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { canPlayExercise } from '../../domain/access';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { MAX_CLASS_EXERCISES } from '../../domain/catalogue/programme';
-import { insertByPhase } from '../../domain/classes/editing';
+import { findInsertionIndex, getEntryExerciseIds } from '../../domain/classes/draft';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
+import type { DraftEditor } from '../../hooks/classes/useClassDraft';
 import { useClassLength } from '../../hooks/classes/useClassLength';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
-import { showToast } from '../../services/toast';
 import { Button } from '../common/Button';
 import { haptics } from '../common/haptics';
 import { Icon } from '../common/Icon';
@@ -14,33 +13,30 @@ import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { ExerciseBrowser } from '../library/ExerciseBrowser';
 import { ExerciseRow } from '../library/ExerciseRow';
-
-interface ExercisePickerProps {
-  exerciseIds: string[];
-  onChange: (exerciseIds: string[]) => void;
-  onDone: () => void;
-}
+import { SuitabilityBadges } from './SuitabilityBadges';
 
 /** The library with a tick for each exercise in a class. New ones are inserted in class order. */
-export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePickerProps) {
+export function ExercisePicker({ editor, onDone }: { editor: DraftEditor; onDone: () => void }) {
+  const { draft, updateDraft, insertExercise } = editor;
   const { t } = useTranslation();
   const premium = useHasPremium();
   const formatLength = useClassLength();
   const catalogue = useCatalogue();
-  const chosen = catalogue.getExercises(exerciseIds);
+  const { entries } = draft;
+  const exerciseIds = getEntryExerciseIds(entries);
+  const selectedExercises = catalogue.getExercises(exerciseIds);
 
-  function toggleExercise(exercise: Exercise) {
+  function toggleExercise({ id }: Exercise) {
     haptics.select();
-    if (exerciseIds.includes(exercise.id)) onChange(exerciseIds.filter((id) => id !== exercise.id));
-    else if (exerciseIds.length < MAX_CLASS_EXERCISES) onChange(insertByPhase(exerciseIds, exercise, catalogue));
-    else showToast(t('saved.editor.tooMany', { limit: MAX_CLASS_EXERCISES }));
+    if (exerciseIds.includes(id)) updateDraft({ entries: entries.filter(({ exerciseId }) => exerciseId !== id) });
+    else insertExercise(id, findInsertionIndex(entries, id, catalogue));
   }
 
   const footer = (
     <>
-      {chosen.length > 0 && (
+      {selectedExercises.length > 0 && (
         <Text preset="caption" color="muted" centered>
-          {formatLength(chosen)}
+          {formatLength(selectedExercises)}
         </Text>
       )}
       <Button label={t('common.actions.done')} onPress={onDone} />
@@ -56,6 +52,7 @@ export function ExercisePicker({ exerciseIds, onChange, onDone }: ExercisePicker
             <ExerciseRow
               exercise={exercise}
               locked={!canPlayExercise(exercise, premium)}
+              note={<SuitabilityBadges exercise={exercise} />}
               role="checkbox"
               aria-checked={checked}
               onPress={() => toggleExercise(exercise)}

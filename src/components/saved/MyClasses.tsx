@@ -1,15 +1,16 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SAVED_CLASSES } from '../../domain/classes/saved';
 import type { SavedClass } from '../../domain/records/personalRecords';
-import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useClassLength } from '../../hooks/classes/useClassLength';
+import { useClassPlan } from '../../hooks/classes/useClassPlan';
 import { useNewClass } from '../../hooks/classes/useNewClass';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
+import { VariantPicture } from '../classes/VariantPicture';
 import { Button } from '../common/Button';
-import { ExercisePicture } from '../common/ExercisePicture';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
@@ -18,7 +19,7 @@ import { THUMBNAIL_SIZE } from '../library/ExerciseRow';
 
 export function MyClasses() {
   const { t } = useTranslation();
-  const newClass = useNewClass();
+  const openNewClass = useNewClass();
   const collator = new Intl.Collator(useLanguage(), { numeric: true });
   const classes = [...useAppSelector(selectSavedClasses)].sort((a, b) => collator.compare(a.name, b.name));
   return (
@@ -38,24 +39,26 @@ export function MyClasses() {
           ))}
         </ListGroup>
       )}
-      <Button label={t('saved.newClass')} icon="add" variant="secondary" compact onPress={() => newClass([])} />
+      <Button label={t('saved.newClass')} icon="add" variant="secondary" compact onPress={() => openNewClass([])} />
     </>
   );
 }
 
 function MyClassRow({ saved }: { saved: SavedClass }) {
   const navigation = useAppNavigation();
-  const lengthOf = useClassLength();
-  const exercises = useCatalogue().getExercises(saved.exerciseIds);
+  const formatLength = useClassLength();
+  const { exerciseIds } = saved;
+  const planned = useClassPlan(useMemo(() => ({ source: 'custom', exerciseIds }), [exerciseIds]));
+  const exercises = planned.status === 'gone' ? [] : planned.plan.exercises;
   // Most classes open alike, so the middle tells them apart best.
-  const pictured = exercises[Math.floor(exercises.length / 2)];
+  const middleExercise = exercises[Math.floor(exercises.length / 2)];
   return (
     <ListRow
       title={saved.name}
-      subtitle={lengthOf(exercises)}
+      subtitle={formatLength(exercises)}
       note={<DownloadBadge target={{ kind: 'savedClass', id: saved.id }} />}
       icon="albums-outline"
-      leading={pictured && <ExercisePicture exercise={pictured} size={THUMBNAIL_SIZE} />}
+      leading={middleExercise && <VariantPicture exercise={middleExercise} size={THUMBNAIL_SIZE} />}
       onPress={() => navigation.navigate('SavedClass', { classId: saved.id })}
     />
   );

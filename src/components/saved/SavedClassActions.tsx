@@ -1,20 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getUniqueClassName } from '../../domain/classes/editing';
 import type { SavedClass } from '../../domain/records/personalRecords';
+import { useNewClass } from '../../hooks/classes/useNewClass';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { showToast } from '../../services/toast';
 import { removeRecord } from '../../state/actions/records';
-import { useAppDispatch } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { selectSavedClasses } from '../../state/selectors/learner';
 import { downloadRemoved } from '../../state/slices/downloads';
 import { Button } from '../common/Button';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { IconButton } from '../common/IconButton';
 
-export function SavedClassActions({ saved: { id, name } }: { saved: SavedClass }) {
+export function SavedClassActions({ saved: { id, name, exerciseIds } }: { saved: SavedClass }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const openNewClass = useNewClass();
+  const savedClasses = useAppSelector(selectSavedClasses);
+
+  function duplicateClass() {
+    openNewClass(exerciseIds, getUniqueClassName(t('saved.duplicate.name', { name }), savedClasses));
+  }
 
   function deleteClass() {
     navigation.goBack();
@@ -32,20 +41,21 @@ export function SavedClassActions({ saved: { id, name } }: { saved: SavedClass }
         compact
         onPress={() => navigation.navigate('ClassEditor', { classId: id })}
       />
+      <IconButton icon="copy-outline" color="accent" label={t('saved.duplicate.action')} onPress={duplicateClass} />
       <IconButton
         icon="trash-outline"
         color="accent"
         label={t('saved.remove.action')}
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        visible={asking}
+        visible={isConfirming}
         title={t('saved.remove.title', { name })}
         message={t('saved.remove.message')}
         confirmLabel={t('common.actions.delete')}
         destructive
         onConfirm={deleteClass}
-        onClose={() => setAsking(false)}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,23 +1,21 @@
 import { useRef } from 'react';
-import { StyleSheet, type FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 /** Scrolls a list by the distance that a row moves, so that the row's buttons stay under the finger. */
-export function useScrollWithRow() {
-  const listRef = useRef<FlatList<string>>(null);
-  const scrollOffset = useRef(0);
+export function useScrollWithRow<Item>() {
+  const listRef = useRef<FlatList<Item>>(null);
+  const scrollOffset = useSharedValue(0);
   const rowHeights = useRef(new Map<string, number>());
+  const recordScrollOffset = useAnimatedScrollHandler(({ contentOffset }) => scrollOffset.set(contentOffset.y));
 
-  function recordScrollOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    scrollOffset.current = nativeEvent.contentOffset.y;
+  function recordRowHeight(rowKey: string, height: number) {
+    rowHeights.current.set(rowKey, height + StyleSheet.hairlineWidth);
   }
 
-  function recordRowHeight(rowId: string, height: number) {
-    rowHeights.current.set(rowId, height + StyleSheet.hairlineWidth);
-  }
-
-  /** `direction` is 1 when a row moves down past `rowId`, and -1 when it moves up past it. */
-  function scrollPastRow(rowId: string, direction: number) {
-    const offset = scrollOffset.current + direction * (rowHeights.current.get(rowId) ?? 0);
+  /** `direction` is 1 when a row moves down past `rowKey`, and -1 when it moves up past it. */
+  function scrollPastRow(rowKey: string, direction: number) {
+    const offset = scrollOffset.get() + direction * (rowHeights.current.get(rowKey) ?? 0);
     listRef.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
   }
 

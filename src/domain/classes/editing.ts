@@ -1,6 +1,3 @@
-import type { Catalogue } from '../catalogue/catalogue';
-import type { Exercise } from '../catalogue/exercise';
-import { PHASES } from '../catalogue/vocabulary';
 import { MAX_CLASS_NAME_LENGTH, type SavedClass } from '../records/personalRecords';
 
 /** Finds the saved class that has exactly `exerciseIds`, in that order. */
@@ -15,24 +12,13 @@ export function findSavedClass(
   );
 }
 
-/** Returns `baseName`, numbered from 2 if a saved class already has it. */
+/** Returns `baseName` within the length limit, numbered from 2 if a saved class already has it. */
 export function getUniqueClassName(baseName: string, savedClasses: readonly Pick<SavedClass, 'name'>[]): string {
   const usedNames = new Set(savedClasses.map(({ name }) => name));
-  let name = baseName;
+  let name = baseName.slice(0, MAX_CLASS_NAME_LENGTH);
   for (let number = 2; usedNames.has(name); number++) {
     const suffix = ` ${number}`;
     name = baseName.slice(0, MAX_CLASS_NAME_LENGTH - suffix.length) + suffix;
   }
   return name;
-}
-
-/** Inserts `exercise` after the last one of the same or an earlier phase. The others keep their order. */
-export function insertByPhase(exerciseIds: readonly string[], exercise: Exercise, catalogue: Catalogue): string[] {
-  const phaseIndex = PHASES.indexOf(exercise.phase);
-  const previous = catalogue
-    .getExercises(exerciseIds)
-    .filter(({ phase }) => PHASES.indexOf(phase) <= phaseIndex)
-    .at(-1);
-  const index = previous ? exerciseIds.indexOf(previous.id) + 1 : 0;
-  return [...exerciseIds.slice(0, index), exercise.id, ...exerciseIds.slice(index)];
 }

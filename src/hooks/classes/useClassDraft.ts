@@ -1,16 +1,39 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
-import { problemsOf, type ClassDraft } from '../../domain/classes/saved';
+import { MAX_CLASS_EXERCISES } from '../../domain/catalogue/programme';
+import {
+  getEntryExerciseIds,
+  validateDraft,
+  type ClassDraft,
+  type DraftEntry,
+  type DraftError,
+} from '../../domain/classes/draft';
 import { showToast } from '../../services/toast';
 import { saveRecords } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
 import type { Routes } from '../../types/routes';
 
-/** A class being edited. It is a copy, so nothing that syncs in meanwhile can take away what the learner has typed. */
-export function useClassDraft(origin: Routes['ClassEditor']) {
+export interface DraftEditor {
+  draft: ClassDraft;
+  updateDraft: (changes: Partial<ClassDraft>) => void;
+  /** Shows a toast instead if the class is full. */
+  insertExercise: (exerciseId: string, index: number) => void;
+  hasUnsavedChanges: boolean;
+  /** Empty until the learner has tried to save. */
+  errors: DraftError[];
+  failedSaveCount: number;
+  saveDraft: () => void;
+  isSaved: boolean;
+}
+
+const createEntry = (exerciseId: string): DraftEntry => ({ key: nanoid(), exerciseId });
+
+/** Edits a copy of the class, so that a sync cannot overwrite the learner's changes. */
+export function useClassDraft(origin: Routes['ClassEditor']): DraftEditor {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { device } = useServices();
@@ -18,30 +41,39 @@ export function useClassDraft(origin: Routes['ClassEditor']) {
 
   const [initial] = useState((): ClassDraft => {
     if ('exerciseIds' in origin)
-      return { id: device.newId(), name: origin.name, exerciseIds: [...new Set(origin.exerciseIds)] };
+      return { id: device.newId(), name: origin.name, entries: origin.exerciseIds.map(createEntry) };
     const { name = '', exerciseIds = [] } = savedClasses.find(({ id }) => id === origin.classId) ?? {};
-    return { id: origin.classId, name, exerciseIds };
+    return { id: origin.classId, name, entries: exerciseIds.map(createEntry) };
   });
   const [draft, setDraft] = useState(initial);
-  const [refusals, setRefusals] = useState(0);
-  const [saved, setSaved] = useState(false);
-  const problems = problemsOf(draft, savedClasses);
+  const [failedSaveCount, setFailedSaveCount] = useState(0);
+  const [isSaved, setIsSaved] = useState(false);
+  const { id, name, entries } = draft;
+  const exerciseIds = getEntryExerciseIds(entries);
+  const errors = validateDraft(draft, savedClasses);
+  const updateDraft = (changes: Partial<ClassDraft>) => setDraft((current) => ({ ...current, ...changes }));
 
-  function save() {
-    if (problems.length > 0) return setRefusals(refusals + 1);
-    dispatch(saveRecords('savedClasses', draft));
-    setSaved(true);
+  function insertExercise(exerciseId: string, index: number) {
+    if (entries.length >= MAX_CLASS_EXERCISES) showToast(t('saved.editor.tooMany', { limit: MAX_CLASS_EXERCISES }));
+    else updateDraft({ entries: [...entries.slice(0, index), createEntry(exerciseId), ...entries.slice(index)] });
+  }
+
+  function saveDraft() {
+    if (errors.length > 0) return setFailedSaveCount(failedSaveCount + 1);
+    dispatch(saveRecords('savedClasses', { id, name, exerciseIds }));
+    setIsSaved(true);
     showToast(t('saved.editor.done'));
   }
 
   return {
     draft,
-    change: (change: Partial<ClassDraft>) => setDraft((current) => ({ ...current, ...change })),
-    unsaved: !saved && (draft.name !== initial.name || !shallowEqual(draft.exerciseIds, initial.exerciseIds)),
-    /** Empty until the learner has tried to save. */
-    problems: refusals > 0 ? problems : [],
-    refusals,
-    save,
-    saved,
+    updateDraft,
+    insertExercise,
+    hasUnsavedChanges:
+      !isSaved && (name !== initial.name || !shallowEqual(exerciseIds, getEntryExerciseIds(initial.entries))),
+    errors: failedSaveCount > 0 ? errors : [],
+    failedSaveCount,
+    saveDraft,
+    isSaved,
   };
 }
