@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { enrollmentIn } from '../../domain/goals/enrollment';
 import { localize } from '../../domain/language';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useEnrollments } from '../../hooks/goals/useGoals';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { guestGoalResolved } from '../../state/slices/session';
@@ -15,7 +17,8 @@ export function GuestGoalNotice() {
   const navigation = useAppNavigation();
   const guestGoalId = useAppSelector((state) => state.session.guestGoalId);
   const goal = useCatalogue().goals.find(({ id }) => id === guestGoalId);
-  if (!goal) return null;
+  const enrollments = useEnrollments();
+  if (!goal || enrollmentIn(enrollments, goal.id)?.state !== 'paused') return null;
   return (
     <Notice
       icon="pause-circle"

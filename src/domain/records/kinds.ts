@@ -5,6 +5,7 @@ import { createNullableCodec, createSetCodec } from './fieldCodecs';
 import { ActiveGoalSchema, EnrollmentRecordSchema, ReminderSchema } from './goalRecords';
 import { preferAccount, preferGuest, preferLatest, type GuestPolicy } from './guestPolicies';
 import { createPerFieldStrategy, IMMUTABLE, LAST_WRITE_WINS, type MergeStrategy } from './mergeStrategies';
+import type { MutableRecord } from './mutableRecord';
 import { MarkSchema, MeasurementSchema, SavedClassSchema, VariantChoiceSchema } from './personalRecords';
 import { PreferenceSchema } from './preferences';
 import { SessionLogSchema } from './sessionLog';
@@ -17,7 +18,7 @@ export interface StorageSize {
 export interface RecordDescriptor<Value> {
   /** A field that is added to a released schema must be optional with no default, or older apps would overwrite it. */
   schema: v.GenericSchema<unknown, Value>;
-  /** A device stores the records of one partition as one value, which Android limits to 2 MB. */
+  /** A device stores each partition as one value, which Android limits to 2 MB. A record's partition never changes. */
   getPartition?(record: Value): string;
   mergeStrategy: MergeStrategy<object>;
   guestPolicy: GuestPolicy;
@@ -68,3 +69,4 @@ export const RECORD_KINDS = Object.keys(RECORD_DESCRIPTORS) as RecordKind[];
 
 export type RecordOf<Kind extends RecordKind> = v.InferOutput<(typeof RECORD_DESCRIPTORS)[Kind]['schema']>;
 export type LearnerRecord = RecordOf<RecordKind>;
+export type MutableKind = { [Kind in RecordKind]: RecordOf<Kind> extends MutableRecord ? Kind : never }[RecordKind];

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Language } from '../../domain/language';
-import { RECORD_DESCRIPTORS, type RecordKind, type RecordOf } from '../../domain/records/kinds';
+import { RECORD_DESCRIPTORS, type MutableKind, type RecordOf } from '../../domain/records/kinds';
 import { getNextTimestamp, omitVersion, type WithoutVersion } from '../../domain/records/mutableRecord';
 import type { Preferences } from '../../domain/records/preferences';
 import { trackChanges } from '../../domain/records/taggedRecord';
@@ -10,8 +10,6 @@ import { selectRefusedRecords } from '../selectors/sync';
 import { recordsWritten } from '../slices/learners';
 import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
-
-type MutableKind = Exclude<RecordKind, 'logs'>;
 
 function writeRecords(kind: MutableKind, drafts: { id: string }[], tombstone?: { deletedAt: number }): AppThunk {
   return (dispatch, getState, { clock }) => {

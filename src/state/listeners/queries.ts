@@ -3,7 +3,7 @@ import { AUTO_REFETCH_OPTIONS } from '../../services/queryClient';
 import { getAccountQueryKey } from '../../services/serverData';
 import { createReceiptQuery, createSyncQuery } from '../queries';
 import type { RootState } from '../rootReducer';
-import { selectIsClassPlaying } from '../selectors/deviceStatus';
+import { selectIsClassPlaying, selectNow } from '../selectors/deviceStatus';
 import { selectLanguage, selectUid } from '../selectors/learner';
 import { selectIsVerificationDue } from '../selectors/subscription';
 import { recordsWritten } from '../slices/learners';
@@ -60,7 +60,8 @@ export function startQueryInvalidation(startListening: StartListening): AppThunk
     const isVerificationDue = (state: RootState) =>
       selectIsVerificationDue(state, serverData.getEntitlement(selectUid(state)));
     startListening({
-      predicate: (_, state, previousState) => isVerificationDue(state) && !isVerificationDue(previousState),
+      predicate: (_, state, previousState) =>
+        selectNow(state) !== selectNow(previousState) && isVerificationDue(state) && !isVerificationDue(previousState),
       effect: () => queryClient.invalidateQueries({ queryKey: getAccountQueryKey(selectUid(getState())) }),
     });
 

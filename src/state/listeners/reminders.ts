@@ -66,8 +66,8 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
 
     // The catalogue and the entitlement change in the query cache, which dispatches no action.
     let previous = dispatch(getPlanningContext());
-    return serverData.queryClient.getQueryCache().subscribe(({ type }) => {
-      if (type !== 'updated') return;
+    return serverData.queryClient.getQueryCache().subscribe((event) => {
+      if (event.type !== 'updated' || event.action.type !== 'success') return;
       const current = dispatch(getPlanningContext());
       if (current !== previous) void scheduleReminders();
       previous = current;
