@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { MAX_COMMIT_IDS } from '../../functions/src/sync/commitIds';
 import { addDays } from '../../src/domain/days';
 import { RECORD_DESCRIPTORS } from '../../src/domain/records/kinds';
 import { signIn, signOut } from '../../src/state/actions/account';
@@ -6,7 +7,12 @@ import { removeRecord, retryRefusedRecords, saveRecords, setPreferences } from '
 import { refresh } from '../../src/state/actions/refresh';
 import { selectConcerns } from '../../src/state/selectors/classes';
 import { selectFavouriteExerciseIds, selectLogs, selectMeasurements } from '../../src/state/selectors/learner';
-import { selectIsHistoryLoaded, selectPendingRecords, selectRefusedRecords } from '../../src/state/selectors/sync';
+import {
+  selectCheckpoint,
+  selectIsHistoryLoaded,
+  selectPendingRecords,
+  selectRefusedRecords,
+} from '../../src/state/selectors/sync';
 import { createLog, createMeasurement } from '../support/builders';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
@@ -150,6 +156,17 @@ describe('after the server is restored from a backup', () => {
   });
 });
 
+test('a device whose commit id the server has dropped catches up', async () => {
+  const app = await launchSignedIn();
+  const { server } = app.phone;
+  await addLogs(app, 1);
+  for (let count = 0; count < MAX_COMMIT_IDS; count++)
+    await server.sync('learner', { cursor: count + 1, logs: [createLog()] });
+  expect(server.accounts.learner.state.commitIds).not.toContain(app.select(selectCheckpoint).commitId);
+  await syncInTurn(app);
+  expect(app.select(selectLogs)).toHaveLength(MAX_COMMIT_IDS + 1);
+});
+
 describe('a refused record', () => {
   async function launchOverQuota() {
     const app = await launchSignedIn();
@@ -180,7 +197,7 @@ describe('a refused record', () => {
     expect((await launchOtherDevice(app)).select(selectLogs)).toHaveLength(1);
   });
 
-  test('is one that the server ignores, which is not sent again and again', async () => {
+  test('includes one of a kind that the server ignores', async () => {
     const app = await launchSignedIn();
     extendNextResponse(app.phone.server, { logs: undefined });
     await addLogs(app, 1);

@@ -44,7 +44,7 @@ async function finishDeletion({ db, auth, mail, now }: Backend, uid: string, del
       .doc(uid)
       .set({ ...deletion, finished: true, email: null });
   } catch (error) {
-    logger.error(`The deletion of ${uid} was cut short`, error);
+    logger.error(`The deletion of ${uid} did not finish`, error);
   }
 }
 
