@@ -30,6 +30,7 @@ describe('a commit id', () => {
   });
 
   test('reveals a restore whose revisions have been reused', async ({ server, learner }) => {
+    server.backend.now = () => 5000;
     await learner.sync({ logs: createLogs(5) });
     const restoreBackup = await createBackup(server.db);
     const { cursor, commitId } = await learner.sync({ commitId: null, logs: createLogs(5) });
@@ -38,6 +39,16 @@ describe('a commit id', () => {
 
     expect(await learner.sync({ cursor, commitId })).toMatchObject({ reset: true, logs: { length: 11 } });
   });
+});
+
+test('a cursor from before a restore misses no later write, even without a commit id', async ({ server, learner }) => {
+  const restoreBackup = await createBackup(server.db);
+  const { cursor } = await learner.sync({ logs: createLogs(2) });
+  await restoreBackup();
+  const logs = createLogs(3);
+  await learner.sync({ logs });
+
+  expect((await learner.sync({ cursor })).logs).toEqual(logs);
 });
 
 describe('the quota', () => {

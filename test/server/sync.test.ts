@@ -21,18 +21,18 @@ test('every kind of record reaches the same account on another device, and no ot
   const stranger = await server.learner();
   expect(Object.keys(records)).toEqual(RECORD_KINDS);
 
-  await learner.sync({ ...records, uid: stranger.uid, userId: stranger.uid });
+  const { cursor } = await learner.sync({ ...records, uid: stranger.uid, userId: stranger.uid });
 
-  expect(await learner.sync()).toEqual({ ...records, cursor: RECORD_KINDS.length, more: false, refused: [] });
+  expect(await learner.sync()).toEqual({ ...records, cursor, more: false, refused: [] });
   expect(await stranger.sync({ uid: learner.uid })).toEqual({ cursor: 0, more: false, refused: [] });
 });
 
 test('a log that is sent twice at once, and again altered, is stored once as it first was', async ({ learner }) => {
   const log = createLog();
   await learner.sync();
-  await Promise.all([learner.sync({ logs: [log] }), learner.sync({ logs: [log] })]);
+  const [{ cursor }] = await Promise.all([learner.sync({ logs: [log] }), learner.sync({ logs: [log] })]);
 
-  expect(await learner.sync({ logs: [{ ...log, durationSec: 1 }] })).toMatchObject({ logs: [log], cursor: 1 });
+  expect(await learner.sync({ logs: [{ ...log, durationSec: 1 }] })).toMatchObject({ logs: [log], cursor });
 });
 
 test.for([
@@ -94,9 +94,9 @@ test('the cost of a sync does not depend on the length of the history', async ({
 
 test('a cursor that the server never gave starts again from the beginning', async ({ learner }) => {
   const logs = createLogs(2);
-  await learner.sync({ logs });
+  const { cursor } = await learner.sync({ logs });
 
-  expect(await learner.sync({ cursor: 99 })).toMatchObject({ logs, cursor: 2 });
+  expect(await learner.sync({ cursor: cursor + 1 })).toMatchObject({ logs, cursor });
 });
 
 test('200 learners syncing at once lose nothing', async ({ server }) => {

@@ -8,7 +8,7 @@ export interface RevisedRecord extends TaggedRecord {
 export interface SyncState {
   /** The highest revision of any record, or 0. */
   revision: number;
-  /** The random ids of the latest writes, oldest first. A restored backup reuses revisions, but never these. */
+  /** The random ids of the latest writes, oldest first. A restored backup lacks those of the writes that it lost. */
   commitIds: string[];
   usage: Usage;
 }

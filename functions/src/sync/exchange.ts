@@ -8,6 +8,12 @@ import { resolveConflict } from './resolveConflict';
 import { validateRecords } from './validateRecords';
 
 export const PAGE_SIZE = 500;
+const REVISIONS_PER_MS = 1000;
+
+/** Revisions follow the clock, so that a write after a restored backup is still ahead of every cursor. */
+function getNextRevision(revision: number, now: number): number {
+  return Math.max(revision + 1, now * REVISIONS_PER_MS);
+}
 
 /** Merges the records of `request` into `store`, and returns their stored versions with one page of other changes. */
 export async function exchangeRecords(
@@ -37,7 +43,8 @@ export async function exchangeRecords(
       refused.push(createQuotaRefusal(merged));
     } else {
       usage = nextUsage;
-      recordsByKey.set(getRecordKey(merged), { ...merged, revision: ++revision });
+      revision = getNextRevision(revision, now);
+      recordsByKey.set(getRecordKey(merged), { ...merged, revision });
     }
   }
 
