@@ -2,6 +2,7 @@ import { signIn, signOut } from '../../../src/state/actions/account';
 import { selectUid } from '../../../src/state/selectors/learner';
 import { createFakeDevice, flushPromises } from '../fakeDevice';
 import { createFakeStorage } from '../fakeStorage';
+import { updateChanges } from './changes';
 
 const hang = () => new Promise(() => {});
 
@@ -36,7 +37,9 @@ export function createSimulatedDevice(world, index) {
     phone.storage.beforeWrite = hang;
     phone.storage = Object.assign(createFakeStorage(values), {
       capacity,
-      beforeWrite() {
+      beforeWrite(key) {
+        // One event can save a sign-in and then the sign-out after it.
+        if (key.endsWith('/session')) updateChanges(world);
         device.isRunning &&= device.remainingWrites-- > 0;
         return device.isRunning ? undefined : hang();
       },
