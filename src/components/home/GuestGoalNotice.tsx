@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { enrollmentIn } from '../../domain/goals/enrollment';
+import { findEnrollment } from '../../domain/goals/enrollment';
 import { localize } from '../../domain/language';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
@@ -18,7 +18,7 @@ export function GuestGoalNotice() {
   const guestGoalId = useAppSelector((state) => state.session.guestGoalId);
   const goal = useCatalogue().goals.find(({ id }) => id === guestGoalId);
   const enrollments = useEnrollments();
-  if (!goal || enrollmentIn(enrollments, goal.id)?.state !== 'paused') return null;
+  if (!goal || findEnrollment(enrollments, goal.id)?.state !== 'paused') return null;
   return (
     <Notice
       icon="pause-circle"
