@@ -43,6 +43,8 @@ export interface Leg {
   heel?: number;
   /** With `stance`, to show the mistake: how far the knee rolls in from the line of the toes. */
   kneeIn?: number;
+  /** With `sole`, to show the mistake: how far the foot rolls onto its little toe. */
+  ankleOut?: number;
   /** The toes touch the other leg, at a height from 0 (its ankle) to 1 (its knee). */
   toeAt?: { height: number; place: 'front' | 'side' | 'back' };
 }

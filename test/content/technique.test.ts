@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { MathUtils, Vector3 } from 'three';
 import { describe, expect, test } from 'vitest';
-import { arm, arms, at, chainSteps, leg, stand, turnStep } from '../../content/poses';
+import { arm, arms, at, chainSteps, leg, legs, stand, turnStep } from '../../content/poses';
 import { solveDance } from '../../dev/media/dancer/dance';
 import { createEntry } from '../support/entries';
 
@@ -35,6 +35,15 @@ test('the supporting hip is never behind its ankle, on a flat foot or on demi-po
 test('the fingers close round a held ankle', () => {
   const rightLeg = { lift: 8, toward: 180, knee: 145, point: 1 };
   expect(solveBody({ ...stand.parallel, rightLeg, rightArm: arm.on('ankle') }).arms.right.fingerCurl).toBe(2);
+});
+
+test.each([
+  ['right', 1],
+  ['left', -1],
+])('ankleOut moves the %s ankle outside the ball of its foot', (side, sign) => {
+  const pose = { ...stand.parallel, ...legs({ ...stand.parallel.rightLeg, ankleOut: 30 }), rise: 1 };
+  const { foot, toes } = solveBody(pose).legs[side];
+  expect((foot.position.x - toes.position.x) * sign).toBeGreaterThan(0.04);
 });
 
 describe('the gaze', () => {

@@ -73,7 +73,7 @@ export function findNearestGrip(
 }
 
 export function getGripHand({ surface, point, heading, raise }: ChairGrip): Bone {
-  const plant = { kind: 'palm', heading, raise } as const;
+  const plant = { kind: 'palm', heading, raise, roll: 0 } as const;
   const rotation = getPlantRotation(plant);
   const offset = surface === 'seat' ? getJointOffset(plant) : RAIL_IN_HAND.clone().applyQuaternion(rotation).negate();
   return { position: offset.add(point), rotation };

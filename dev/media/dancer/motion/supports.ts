@@ -47,6 +47,7 @@ export function interpolateContacts(from: Posture, to: Posture, progress: number
           ...after.plant,
           heading: MathUtils.lerp(before.plant.heading, after.plant.heading, progress),
           raise: MathUtils.lerp(before.plant.raise, after.plant.raise, progress),
+          roll: MathUtils.lerp(before.plant.roll, after.plant.roll, progress),
           kneeOffset: MathUtils.lerp(before.plant.kneeOffset, after.plant.kneeOffset, progress),
           standing: before.plant.standing && after.plant.standing,
         },

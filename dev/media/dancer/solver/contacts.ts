@@ -3,7 +3,7 @@ import type { Limb } from '../../../../content/movement/movement';
 import type { Pose, Side, TrunkPart } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import type { Body, Link } from '../body/body';
-import { createRotation, radians, SIDES, SIGN, X, Y } from '../body/geometry';
+import { createRotation, radians, SIDES, SIGN, X, Y, Z } from '../body/geometry';
 import { HAND, HEEL, type Part } from '../body/surface';
 import { CHAIR_DIMENSIONS, PROPORTIONS } from '../skeleton';
 import { getTurnout } from './targetAngles';
@@ -20,13 +20,15 @@ export interface Plant {
   heading: number;
   /** The angle by which the heel or wrist is off the floor. */
   raise: number;
+  /** A sole's rotation about its heading, in radians. */
+  roll: number;
   /** Whether she stands on it, with the knee over the toes. */
   standing: boolean;
   /** The knee's heading relative to the toes, in radians. */
   kneeOffset: number;
 }
 
-type PlantOrientation = Pick<Plant, 'kind' | 'heading' | 'raise'>;
+type PlantOrientation = Pick<Plant, 'kind' | 'heading' | 'raise' | 'roll'>;
 
 /** A body part that touches the floor or a chair's seat. */
 export interface Contact {
@@ -66,7 +68,8 @@ function createLegContacts(pose: Pose, side: Side, level: Level, facing: number)
   const heading = facing + SIGN[side] * getTurnout(leg, level);
   const kneeOffset = -SIGN[side] * radians(leg.kneeIn);
   const raise = radians(leg.heel ?? (pose.rise ?? 0) * DEMI_POINTE_DEGREES);
-  return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, standing, kneeOffset } }];
+  const roll = -SIGN[side] * radians(leg.ankleOut);
+  return [{ ...foot, bearsWeight: true, plant: { kind: 'sole', side, heading, raise, roll, standing, kneeOffset } }];
 }
 
 function createArmContacts(pose: Pose, side: Side, facing: number): Contact[] {
@@ -81,13 +84,17 @@ function createArmContacts(pose: Pose, side: Side, facing: number): Contact[] {
   const heading = facing + SIGN[side] * radians(fingersToward);
   const raise = radians(floor === 'fingertips' ? FINGERTIPS_DEGREES : 0);
   return [
-    { ...hand, bearsWeight: true, plant: { kind: 'palm', side, heading, raise, standing: false, kneeOffset: 0 } },
+    {
+      ...hand,
+      bearsWeight: true,
+      plant: { kind: 'palm', side, heading, raise, roll: 0, standing: false, kneeOffset: 0 },
+    },
   ];
 }
 
-export function getPlantRotation({ kind, heading, raise }: PlantOrientation): Quaternion {
+export function getPlantRotation({ kind, heading, raise, roll }: PlantOrientation): Quaternion {
   return kind === 'sole'
-    ? createRotation(Y, heading).multiply(createRotation(X, raise))
+    ? createRotation(Y, heading).multiply(createRotation(Z, roll)).multiply(createRotation(X, raise))
     : createRotation(Y, heading + Math.PI).multiply(createRotation(X, Math.PI / 2 - raise));
 }
 
