@@ -9,6 +9,9 @@ import { AuthoredExerciseSchema } from '../../src/domain/catalogue/exercise';
 import { AuthoredProgrammeSchema } from '../../src/domain/catalogue/programme';
 import { authoredCatalogue, catalogue } from '../support/starterCatalogue';
 
+const drills = catalogue.exercises.filter(({ kind }) => kind === 'drill');
+const lessons = catalogue.exercises.filter(({ kind }) => kind === 'lesson');
+
 describe('the starter catalogue', () => {
   test.each([
     ['warmUp', 24],
@@ -30,13 +33,13 @@ describe('the starter catalogue', () => {
     ['beginner', 0.45],
     ['intermediate', 0.35],
     ['advanced', 0.2],
-  ])('has a %s share within 0.05 of %f', (level, expectedShare) => {
-    const count = catalogue.exercises.filter((exercise) => exercise.level === level).length;
-    expect(count / catalogue.exercises.length).toBeCloseTo(expectedShare, 1);
+  ])('has a share of %s drills within 0.05 of %f', (level, expectedShare) => {
+    const count = drills.filter((drill) => drill.level === level).length;
+    expect(count / drills.length).toBeCloseTo(expectedShare, 1);
   });
 
-  test('has 45 to 60 free exercises', () => {
-    const freeCount = catalogue.exercises.filter(({ isFree }) => isFree).length;
+  test('has 45 to 60 free drills', () => {
+    const freeCount = drills.filter(({ isFree }) => isFree).length;
     expect(freeCount).toBeGreaterThanOrEqual(45);
     expect(freeCount).toBeLessThanOrEqual(60);
   });
@@ -51,6 +54,20 @@ describe('the starter catalogue', () => {
 
   test('passes the publishing checks', () => {
     expect(findProblems(indexCatalogue(authoredCatalogue))).toEqual([]);
+  });
+});
+
+describe('the lessons', () => {
+  test('are free only for the first day of ballet', () => {
+    const freeIds = lessons.filter(({ isFree }) => isFree).map(({ id }) => id);
+    expect(freeIds.sort()).toEqual(['demi-plie-lesson', 'stance-lesson', 'turnout-lesson']);
+  });
+
+  test('have a variant without the knees caution at beginner level', () => {
+    const unavailable = lessons.filter(
+      (lesson) => lesson.level === 'beginner' && (lesson.easierVariant ?? lesson).cautions.includes('knees'),
+    );
+    expect(unavailable.map(({ id }) => id)).toEqual([]);
   });
 });
 
