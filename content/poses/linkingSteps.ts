@@ -118,6 +118,8 @@ export const linkingStep = {
   balanceBack: createBalance(createTransfer('plie', 0, -0.42), leanOverArm, 'front'),
   /** From `createReach('front')` to its mirror image. */
   waltzStep: step('waltz-step', 1, createWaltzKeys(1, 0)),
+  /** From `createReach('back')` to its mirror image. */
+  waltzStepBack: step('waltz-step', 1, createWaltzKeys(-1, 0)),
   /** A whole turn to the right in two bars, travelling forwards. It starts and ends in `createReach('front')`. */
   waltzTurn: step('waltz-turn', 2, [
     ...createWaltzKeys(1, 180),

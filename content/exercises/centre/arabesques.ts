@@ -1,32 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import type { Movement } from '../../movement/movement';
 import { arm, arms, at, createRightLegPose, leg, stand, through, type Pose } from '../../poses';
+import { createPromenadeKeys } from './phrases';
 import { arabesqueATerre } from './poses';
-
-const HEEL_SHIFT_COUNT = 10;
-const DEGREES_PER_HEEL_SHIFT = 360 / HEEL_SHIFT_COUNT;
-
-/** A whole promenade to the left in `arabesque`, on a standing leg that is turned out by `turnout` degrees. */
-function createPromenadeKeys(arabesque: Pose, turnout: number): Movement['keys'] {
-  const createPose = (turnoutLoss: number): Pose => ({
-    ...arabesque,
-    leftLeg: { ...arabesque.leftLeg, turnout: turnout - turnoutLoss },
-  });
-  const halfShift = DEGREES_PER_HEEL_SHIFT / 2;
-  // In each count the body turns over the planted foot, and then the heel lifts and catches up.
-  const heelShifts = Array.from({ length: HEEL_SHIFT_COUNT }, (_, index) => [
-    through(index + 2.5, createPose(halfShift), { turn: -halfShift }),
-    through(index + 2.75, { ...createPose(halfShift / 2), rise: 0.2 }, { turn: -halfShift / 2 }),
-    through(index + 3, createPose(0), { turn: -halfShift / 2 }),
-  ]);
-  return [
-    at(0, arabesqueATerre),
-    at(2, createPose(0)),
-    ...heelShifts.flat(),
-    at(13, createPose(0)),
-    at(15, arabesqueATerre, { hold: 1 }),
-  ];
-}
 
 const lowPenche: Pose = {
   ...stand.arabesque(56),

@@ -5,11 +5,9 @@ import {
   arms,
   at,
   chainSteps,
-  createLeftLegPose,
   createRightLegPose,
   fondu,
   leg,
-  legs,
   link,
   mirrorStep,
   stand,
@@ -18,35 +16,14 @@ import {
   turnStep,
   withCounts,
   type Pose,
-  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
+import { spottedQuarterTurnKeys, spottedTurnKeys, threeSideStepKeys, threeStepTurnKeys } from './phrases';
+import { walkedTurnPose } from './poses';
+import { createWalkedQuarterTurn, repeatToEachWall } from './steps';
 
 const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) };
-const turnPreparation: Pose = { ...tenduSide, ...arms(arm.front, arm.side), head: gaze.right };
 const firstPlie: Pose = { ...stand.first, plie: 35 };
-const sideStep: Pose = { ...legs({ ...leg.standing(0.16), turnout: 25 }), ...arms(arm.side), rise: 0.3 };
-
-/** Heels together, with each leg turned out by `turnout` degrees. */
-const createClosedLegs = (turnout: number) => legs({ ...leg.standing(0.055), turnout });
-const narrowFirst = createClosedLegs(20);
-
-/** With the hands on the hips. `turnout` and `headTurn` are degrees. */
-function createSpottingPose(turnout: number, headTurn: number): Pose {
-  return { ...createClosedLegs(turnout), ...arms(arm.onHip), head: { turn: headTurn } };
-}
-
-function repeatToEachWall(quarterTurn: Step[]): Step[] {
-  return Array.from({ length: 4 }, () => quarterTurn).flat();
-}
-
-/** Turns a quarter to the right with the arms and rise of `pose`: the right foot opens, and the left joins it. */
-function createWalkedQuarterTurn(pose: Pose, counts: number): Step {
-  return link(counts, [
-    through(counts / 2, { ...pose, ...createClosedLegs(45) }, { turn: 45, steps: ['rightLeg'] }),
-    through(counts, { ...pose, ...narrowFirst }, { turn: 45, steps: ['leftLeg'] }),
-  ]);
-}
 
 const swivelledQuarterWithTendu = step('tendu', 4, [
   through(0.75, { ...tenduSide, rightLeg: leg.demiTendu('side'), rise: 0.25 }, { turn: 45 }),
@@ -59,7 +36,6 @@ const walkedQuarterWithTendu = [
   createWalkedQuarterTurn(stand.first, 2),
   step('tendu', 6, [at(2, tenduSide, { hold: 0.5 }), at(4, firstPlie), at(5.5, stand.first)]),
 ];
-const walkedTurnPose: Pose = { ...narrowFirst, ...arms(arm.front), rise: 0.3 };
 const walkedSoutenu = [
   step('tendu', 2, [at(1, { ...tenduSide, ...fondu, ...arms(arm.side), head: gaze.right }), at(2, walkedTurnPose)]),
   ...repeatToEachWall([mirrorStep(createWalkedQuarterTurn(walkedTurnPose, 0.625))]),
@@ -117,28 +93,12 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'back',
       poster: 2,
-      keys: [
-        at(0, createSpottingPose(0, 0)),
-        through(1, createSpottingPose(45, -45), { turn: 45, steps: ['rightLeg'] }),
-        through(2, createSpottingPose(0, -76), { turn: 45, steps: ['leftLeg'] }),
-        through(3, createSpottingPose(45, -76), { turn: 45, steps: ['rightLeg'] }),
-        through(4, createSpottingPose(0, 60), { turn: 45, steps: ['leftLeg'] }),
-        through(5, createSpottingPose(45, 76), { turn: 45, steps: ['rightLeg'] }),
-        through(6, createSpottingPose(0, 76), { turn: 45, steps: ['leftLeg'] }),
-        through(7, createSpottingPose(45, 45), { turn: 45, steps: ['rightLeg'] }),
-        at(8, createSpottingPose(0, 0), { turn: 45, steps: ['leftLeg'], hold: 4 }),
-      ],
+      keys: spottedTurnKeys,
     },
     easierVariant: {
       cautions: [],
       movement: {
-        keys: [
-          at(0, createSpottingPose(0, 0)),
-          through(1.5, createSpottingPose(38, -38), { turn: 38, steps: ['rightLeg'] }),
-          at(3, createSpottingPose(0, -72), { turn: 38, steps: ['leftLeg'], hold: 3 }),
-          through(7.5, createSpottingPose(38, -38), { turn: -38, steps: ['leftLeg'] }),
-          at(9, createSpottingPose(0, 0), { turn: -38, steps: ['rightLeg'], hold: 3 }),
-        ],
+        keys: spottedQuarterTurnKeys,
         poster: 3,
       },
       setup: 'same',
@@ -278,25 +238,13 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'back',
       poster: 1.35,
-      keys: alternating(8, [
-        at(0, turnPreparation),
-        through(1, { ...sideStep, weightOnRight: 0.7, head: { turn: 50 } }),
-        through(2.5, { ...sideStep, ...arms(arm.front), head: { turn: -50 } }, { turn: 180, steps: ['leftLeg'] }),
-        through(4, { ...sideStep, head: gaze.right }, { turn: 180, steps: ['rightLeg'] }),
-        at(5, createLeftLegPose(leg.tendu('side')), { hold: 1.5 }),
-      ]),
+      keys: threeStepTurnKeys,
     },
     easierVariant: {
       cautions: [],
       movement: {
         poster: 5,
-        keys: alternating(8, [
-          at(0, turnPreparation),
-          through(1, { ...sideStep, head: gaze.right }),
-          through(2.5, { ...stand.first, ...arms(arm.front), rise: 0.3, head: gaze.right }, { steps: ['leftLeg'] }),
-          through(4, { ...sideStep, head: gaze.right }, { steps: ['rightLeg'] }),
-          at(5, createLeftLegPose(leg.tendu('side')), { hold: 1.5 }),
-        ]),
+        keys: threeSideStepKeys,
       },
       setup: 'same',
       cues: [

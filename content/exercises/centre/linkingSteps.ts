@@ -18,44 +18,16 @@ import {
   releve,
   stand,
   through,
-  type Leg,
   type Pose,
   type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { handsOnHips, narrowSecondOnDemiPointe } from './poses';
+import { crossedOnDemiPointe, handsOnHips, narrowSecondOnDemiPointe } from './poses';
+import { withToesOnFloor } from './steps';
 
 const rightFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), plie: 38 };
 const leftFondu = mirror(rightFondu);
-const crossedOnDemiPointe: Pose = {
-  ...legs(leg.standing(-0.085, 0.055), leg.standing(-0.085, -0.055)),
-  ...arms(arm.low),
-  rise: 0.8,
-};
 const piqueLeftRetire: Pose = { ...createLeftLegPose(leg.lowRetire()), ...releve, ...arms(arm.front) };
-
-const ballOfFootBehind: Leg = {
-  lift: 14,
-  toward: 75,
-  knee: 52,
-  turnout: 'ballet',
-  point: 0.4,
-  toes: -1,
-  floor: 'foot',
-};
-
-/** The same balancé, pushed off from a flat foot and with the back foot on its ball instead of at the ankle. */
-function withToesOnFloor(balance: Step): Step {
-  const lowerLeg = (original: Leg): Leg => {
-    if (original.toeAt) return ballOfFootBehind;
-    return original.isKneeFree ? { ...original, heel: 0 } : original;
-  };
-  const keys = balance.keys.map(({ pose, ...key }) => ({
-    ...key,
-    pose: { ...pose, ...legs(lowerLeg(pose.rightLeg), lowerLeg(pose.leftLeg)) },
-  }));
-  return { ...balance, keys };
-}
 
 /** Chains `balances` into a loop that flows through `reach`, the pose in which it starts and ends. */
 function createBalanceKeys(reach: Pose, balances: Step[]): Movement['keys'] {

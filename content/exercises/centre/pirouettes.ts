@@ -1,5 +1,4 @@
 import type { ExerciseEntry } from '../../entry';
-import type { Simplification } from '../../movement/simplification';
 import {
   arm,
   arms,
@@ -20,8 +19,9 @@ import {
   turnStep,
   type Pose,
 } from '../../poses';
+import { supportedBalance } from './phrases';
+import { fifthPreparation } from './poses';
 
-const fifthPreparation: Pose = { ...stand.fifth, ...arms(arm.front, arm.side) };
 const fifthArmsFront: Pose = { ...fifthRightBehind, ...arms(arm.front) };
 const tenduSide = createRightLegPose(leg.tendu('side'));
 
@@ -39,16 +39,6 @@ const pirouetteFromFifth = [
   turnStep.pirouetteFromFifth(),
   step('tendu', 3, [at(1.25, tenduSide), at(2.5, fifthPreparation)]),
 ];
-
-/** The preparation and relevé of a pirouette, as a low balance at the chair. */
-const supportedBalance: Simplification = {
-  barre: 'oneHand',
-  turnScale: 0,
-  maxPlie: 32,
-  maxRise: 0.45,
-  maxRetire: 0.4,
-  closeIn: 'third',
-};
 
 export const PIROUETTES: ExerciseEntry[] = [
   {

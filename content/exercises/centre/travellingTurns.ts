@@ -1,41 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
-import type { Movement } from '../../movement/movement';
-import {
-  alternating,
-  arm,
-  arms,
-  at,
-  chainSteps,
-  createReach,
-  createRightLegPose,
-  fondu,
-  leg,
-  legs,
-  link,
-  through,
-  turnStep,
-  withCounts,
-  withPose,
-  type Pose,
-  type Step,
-} from '../../poses';
-import { gaze } from '../../poses/epaulement';
-
-const tenduPreparation: Pose = { ...createRightLegPose(leg.tendu('side')), rightArm: arm.front, head: gaze.right };
-
-/** A fondu and `turns`, which travel right and last 6 counts in all, and then the same back to the left. */
-function createCrossingKeys(turns: Step[]): Movement['keys'] {
-  const preparation = link(1, [at(1, { ...tenduPreparation, ...fondu, rightLeg: createReach('side').rightLeg })]);
-  return alternating(8, chainSteps(tenduPreparation, [preparation, ...turns]).keys);
-}
+import { arm, arms, fondu, leg, legs, link, through, turnStep, withCounts } from '../../poses';
+import { createCrossingKeys } from './phrases';
+import { doubleChaines } from './steps';
 
 const piqueTurn = withCounts(turnStep.piqueTurn, 2.5);
 /** Diagonally forward, which recovers the ground that the two coupés lose. */
 const stepOut = link(1, [
   through(1, { ...legs(leg.standing(0.17, 0.08), leg.standing(0.17, -0.08)), ...fondu, ...arms(arm.side) }),
 ]);
-/** Aimed slightly forward, since narrowing the turnout for the turns moves her back. */
-const doubleChaines = withPose(turnStep.chaines(2), { facing: -1.5 });
 
 export const TRAVELLING_TURNS: ExerciseEntry[] = [
   {

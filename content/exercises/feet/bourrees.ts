@@ -5,59 +5,17 @@ import {
   arms,
   at,
   chainSteps,
-  createRightLegPose,
   fifthRightBehind,
-  leg,
-  legs,
   link,
   mirror,
   mirrorStep,
-  releve,
   stand,
-  step,
-  through,
-  withCounts,
-  type Leg,
   type Pose,
-  type Step,
 } from '../../poses';
-import { gaze } from '../../poses/epaulement';
+import { bourreeCarriage, bourreePose } from '../centre/poses';
+import { createBourree, createBourreeCrossing } from '../centre/steps';
 
-/** In metres. */
-const BOURREE_STEP_LENGTH = 0.1;
-const BOURREE_COUNTS = 4;
-const bourreeCarriage = { ...arms(arm.allongeHigh, arm.allongeLow), upperBack: { right: -5 }, head: gaze.upRight };
-
-/** Travels to the right from and to `closed`, in `pairCount` steps of each foot. */
-function createBourree(closed: Pose, pairCount: number): Step {
-  const widen = ({ stance, ...standingLeg }: Leg): Leg => ({
-    ...standingLeg,
-    stance: stance && { ...stance, out: stance.out + BOURREE_STEP_LENGTH / 2 },
-  });
-  const open = { ...closed, ...legs(widen(closed.rightLeg), widen(closed.leftLeg)) };
-  const keys = Array.from({ length: pairCount }, (_, index) => [
-    through(index + 0.5, open, { steps: ['rightLeg'] }),
-    through(index + 1, closed, { steps: ['leftLeg'] }),
-  ]);
-  return withCounts(step('bourree', pairCount, keys.flat()), BOURREE_COUNTS);
-}
-
-/** The feet cross further than in a sous-sus, so that a step of the leading foot does not uncross them. */
-const bourreePose: Pose = {
-  ...legs(leg.standing(-0.11, 0.045), leg.standing(-0.11, -0.045)),
-  ...releve,
-  ...bourreeCarriage,
-};
 const bourreeRight = createBourree({ ...bourreePose, plie: 4 }, 6);
-
-/** From `fifth`, rises into `sousSus` for `bourree`, and then changes feet with a tendu of the right leg. */
-function createBourreeCrossing(fifth: Pose, sousSus: Pose, bourree: Step): Step[] {
-  return [
-    step('sous-sus', 2, [at(0.8, { ...fifth, ...arms(arm.allongeLow) }), at(2, sousSus, { slides: ['rightLeg'] })]),
-    bourree,
-    step('tendu', 2, [at(1, createRightLegPose(leg.tendu('side'))), at(2, mirror(fifth))]),
-  ];
-}
 
 const bourreeInFifth = chainSteps(stand.fifth, [
   ...createBourreeCrossing(stand.fifth, bourreePose, bourreeRight),
