@@ -17,7 +17,7 @@ import { createLog, createMeasurement } from '../support/builders';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 import { seedLogs } from '../support/goalHistory';
-import { dispatchAndWait, launchOtherDevice, launchSignedIn, relaunchApp } from '../support/launchApp';
+import { dispatchAndWait, killAtEachWrite, launchOtherDevice, launchSignedIn, relaunchApp } from '../support/launchApp';
 import { takeClass } from '../support/training';
 
 async function addLogs(app, length, createOverrides = (_index) => ({})) {
@@ -146,6 +146,28 @@ describe('after the server is restored from a backup', () => {
     await addLogs(second, logCount);
     await syncInTurn(first, second);
     expect([first, second].map((app) => app.select(selectLogs).length)).toEqual([10 + logCount, 10 + logCount]);
+  });
+
+  test('a log is resent when the app was killed while saving its acknowledgement', async () => {
+    await killAtEachWrite(
+      async () => {
+        const app = await launchSignedIn();
+        await addLogs(app, 1);
+        const restoreBackup = app.phone.server.createBackup();
+        app.phone.setOnline(false);
+        await addLogs(app, 1);
+        const close = () => {
+          app.close();
+          restoreBackup();
+        };
+        return { phone: app.phone, close };
+      },
+      ({ phone }) => phone.setOnline(true),
+      async (app) => {
+        await syncInTurn(app);
+        expect((await launchOtherDevice(app)).select(selectLogs)).toHaveLength(2);
+      },
+    );
   });
 
   test('a device sends only the records that the server lost', async () => {

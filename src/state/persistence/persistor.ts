@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { CheckpointSchema } from '../../domain/sync/checkpoint';
+import { CheckpointSchema, INITIAL_CHECKPOINT } from '../../domain/sync/checkpoint';
 import type { EditionCache } from '../../services/editionCache/editionCache';
 import type { KeyValueStorage } from '../../services/storage';
 import type { SaveStatus } from '../slices/health';
@@ -23,12 +23,17 @@ export function createPersistor(
     }
   }
 
-  /** Runs before records are removed or replaced, so that no stored cursor covers records that are gone. */
-  async function rewindCheckpoints(learners: PersistedState['learners']): Promise<void> {
+  /**
+   * Runs before records are removed or marked as synced. A kill before the new checkpoint is written then causes a full
+   * exchange: the old cursor could cover removed records, and the old commit id could hide a restored backup.
+   */
+  async function invalidateCheckpoints(learners: PersistedState['learners']): Promise<void> {
     for (const owner of new Set([...savedValues.keys()].filter(isLearnerKey).map(getKeyOwner))) {
       const saved = savedValues.get(getCheckpointKey(owner));
-      if (v.is(CheckpointSchema, saved) && saved.cursor > (learners[owner]?.checkpoint.cursor ?? 0)) {
-        await writeEntries([[getCheckpointKey(owner), { ...saved, cursor: 0 }]]);
+      if (!v.is(CheckpointSchema, saved) || saved.cursor === 0) continue;
+      const current = learners[owner]?.checkpoint ?? INITIAL_CHECKPOINT;
+      if (saved.cursor > current.cursor || saved.commitId !== current.commitId) {
+        await writeEntries([[getCheckpointKey(owner), { ...saved, cursor: 0, commitId: null }]]);
       }
     }
   }
@@ -54,7 +59,7 @@ export function createPersistor(
     const plan = planWrites(state);
     try {
       await writeOrEvict([[DEVICE_KEYS.session, state.session]]);
-      await rewindCheckpoints(state.learners);
+      await invalidateCheckpoints(state.learners);
       await removeObsoleteKeys(listStorageEntries(plan));
       await writeOrEvict(plan.unsyncedWork);
       await writeEntries(plan.deviceValues);
