@@ -8,6 +8,7 @@ import { glossary } from './strings/glossary';
 import { goals } from './strings/goals';
 import { goEasy } from './strings/goEasy';
 import { home } from './strings/home';
+import { interruption } from './strings/interruption';
 import { library } from './strings/library';
 import { paywall } from './strings/paywall';
 import { player } from './strings/player';
@@ -33,6 +34,7 @@ const areas = {
   goals,
   goEasy,
   home,
+  interruption,
   library,
   paywall,
   player,

@@ -15,6 +15,7 @@ import { DownloadsScreen } from '../screens/DownloadsScreen';
 import { GlossaryScreen } from '../screens/GlossaryScreen';
 import { GoalDetailScreen } from '../screens/GoalDetailScreen';
 import { HiddenExercisesScreen } from '../screens/HiddenExercisesScreen';
+import { InterruptedClassScreen } from '../screens/InterruptedClassScreen';
 import { MethodScreen } from '../screens/MethodScreen';
 import { MilestonesScreen } from '../screens/MilestonesScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
@@ -69,6 +70,7 @@ export function RootNavigator() {
             <Stack.Screen name="BuiltClass" getComponent={() => BuiltClassScreen} />
             <Stack.Screen name="ClassPreview" getComponent={() => ClassPreviewScreen} />
             <Stack.Screen name="ClassChanges" getComponent={() => ClassChangesScreen} />
+            <Stack.Screen name="InterruptedClass" getComponent={() => InterruptedClassScreen} />
             <Stack.Screen name="Saved" getComponent={() => SavedScreen} />
             <Stack.Screen name="SavedClass" getComponent={() => SavedClassScreen} />
             <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorScreen} />

@@ -10,7 +10,7 @@ import { HealthNotices } from '../components/home/HealthNotices';
 import { SpecialsRow } from '../components/home/SpecialsRow';
 import { StreakCard } from '../components/home/StreakCard';
 import { Today } from '../components/home/Today';
-import { ResumeClassPrompt } from '../components/player/ResumeClassPrompt';
+import { ResumeClassPrompt } from '../components/interruption/ResumeClassPrompt';
 import { useRefresh } from '../hooks/catalogue/useRefresh';
 import { useAppNavigation } from '../hooks/common/useAppNavigation';
 import { useFormats } from '../i18n/I18nProvider';

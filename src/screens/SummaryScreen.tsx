@@ -14,14 +14,15 @@ import { SplitsCheckCard } from '../components/summary/SplitsCheckCard';
 import { SummaryHero, type Verdict } from '../components/summary/SummaryHero';
 import { WhatNextCard } from '../components/summary/WhatNextCard';
 import { isDone, computeOutcome, type Outcome } from '../domain/classes/attempt';
-import { remainderOf } from '../domain/player/resuming';
+import { RESUME_REQUEST } from '../domain/classes/start';
 import type { SessionLog } from '../domain/records/sessionLog';
 import { isCheckDue } from '../domain/splits/gaps';
 import { useCatalogue } from '../hooks/catalogue/useCatalogue';
-import { useMayResume } from '../hooks/player/useInterruptedClass';
+import { useInterruptedClass } from '../hooks/classes/useInterruptedClass';
+import { useStartClass } from '../hooks/classes/useStartClass';
 import { endAttempt } from '../state/actions/attempts';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { selectAttempt, selectLogs } from '../state/selectors/learner';
+import { selectLogs } from '../state/selectors/learner';
 import type { ScreenProps } from '../types/routes';
 
 function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
@@ -30,15 +31,16 @@ function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | und
 }
 
 export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
-  const { plan, attempt } = route.params;
+  const { plan, attempt, nextRequest } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const startClass = useStartClass();
   const goal = useCatalogue().goals.find(({ id }) => id === plan.programmeId);
   const log = useAppSelector(selectLogs).find(({ id }) => id === attempt.id);
   const outcome = computeOutcome(attempt.steps);
   const { completed } = outcome;
-  const isOpen = useAppSelector(selectAttempt)?.id === attempt.id;
-  const canFinish = useMayResume(attempt) && !completed && isOpen;
+  const canFinish = useInterruptedClass()?.attempt.id === attempt.id;
+  const offeredRequest = canFinish ? RESUME_REQUEST : nextRequest;
   const splitToCheck = goal && log && isCheckDue(log) ? goal.split : null;
   const unplayed = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
 
@@ -46,7 +48,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
     if (completed) haptics.success();
   }, [completed]);
 
-  // A class that fell short is logged when the learner leaves by any way but the player, which replaces this screen.
+  // A class that fell short is logged when the learner leaves in any way but to finish it, which replaces this screen.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', ({ data }) => {
@@ -57,17 +59,17 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
 
   const footer = (
     <Row gap="xxs" wrap>
-      {canFinish && (
+      {offeredRequest && (
         <Button
-          label={t('summary.short.finish')}
+          label={t(canFinish ? 'summary.short.finish' : 'summary.startNext')}
           icon="play"
           grow
-          onPress={() => navigation.replace('Player', { plan, attempt: remainderOf(attempt) })}
+          onPress={() => startClass(offeredRequest, { replace: true })}
         />
       )}
       <Button
         label={t('common.actions.done')}
-        variant={canFinish ? 'text' : 'primary'}
+        variant={offeredRequest ? 'text' : 'primary'}
         grow
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />

@@ -6,6 +6,7 @@ import { retryRefusedRecords } from './actions/records';
 import { reconcileReminders } from './actions/reminderSchedule';
 import { saveState } from './actions/saveState';
 import { exchangeRecords } from './actions/sync';
+import { trackAttempt } from './listeners/attempt';
 import { watchDeviceStatus } from './listeners/deviceStatus';
 import { startDownloadQueue } from './listeners/downloads';
 import { trackEntitlement } from './listeners/entitlement';
@@ -61,6 +62,7 @@ export async function createStore(services: Services) {
   dispatch(retryRefusedRecords());
 
   const unsubscribers = dispatch(watchDeviceStatus());
+  dispatch(trackAttempt(startListening));
   startAutoSave(startListening);
   unsubscribers.push(dispatch(trackEntitlement(startListening)), ...dispatch(observeQueries(startListening)));
   dispatch(startQueryInvalidation(startListening));

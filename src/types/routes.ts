@@ -4,8 +4,8 @@ import type { ClassChoice } from '../domain/builder/choice';
 import type { Split } from '../domain/catalogue/vocabulary';
 import type { Exercise } from '../domain/catalogue/exercise';
 import type { Variant } from '../domain/catalogue/variant';
-import type { ClassAttempt } from '../domain/classes/attempt';
-import type { ClassPlan, ClassRequest } from '../domain/classes/request';
+import type { ClassRequest } from '../domain/classes/request';
+import type { BegunClass, StartRequest } from '../domain/classes/start';
 
 export type TabRoutes = {
   Home: undefined;
@@ -23,7 +23,9 @@ export type Routes = {
   BuiltClass: { choice: ClassChoice };
   ClassPreview: { request: ClassRequest };
   /** Says how a class was fitted to the learner before it plays. */
-  ClassChanges: { request: ClassRequest };
+  ClassChanges: { request: StartRequest };
+  /** Asks whether to resume the interrupted class, or to end it and start `request`. */
+  InterruptedClass: BegunClass & { request: ClassRequest };
   /** The learner's own classes and favourites. */
   Saved: undefined;
   SavedClass: { classId: string };
@@ -33,13 +35,13 @@ export type Routes = {
   Glossary: undefined;
   /** With a request, the note stands before that class. */
   SafetyNote: { request: ClassRequest } | undefined;
-  /** With an attempt, the class goes on from where that stopped. */
-  Player: { plan: ClassPlan; attempt?: ClassAttempt };
+  Player: BegunClass;
   /** Opened only from a preview or a class that is already playing `exercise`, so access has been checked. */
   Practice: { exercise: Exercise; variant: Variant; positionSec: number };
-  Summary: { plan: ClassPlan; attempt: ClassAttempt };
+  /** `nextRequest` is the class for which this one was ended. */
+  Summary: BegunClass & { nextRequest?: ClassRequest };
   /** `request` starts once the learner has subscribed. */
-  Paywall: { request: ClassRequest } | undefined;
+  Paywall: { request: StartRequest } | undefined;
   ReminderSetup: { afterEnrolling: true } | undefined;
   Downloads: undefined;
   /** Edits the measurement of `date`, or adds one. `split` is shown first. */

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
 import { ClassAttemptSchema, isDone, computeOutcome } from '../../src/domain/classes/attempt';
+import { rewindAttempt } from '../../src/domain/classes/interruption';
 import { reducePlayback } from '../../src/domain/player/playbackReducer';
 import {
   createInitialProgress,
@@ -11,7 +12,6 @@ import {
   isMediaUnavailable,
   isStalled,
 } from '../../src/domain/player/playbackState';
-import { remainderOf } from '../../src/domain/player/resuming';
 
 const READY = { type: 'setMediaStatus', mediaStatus: 'ready', nextMediaStatus: 'ready' };
 const SLOW = { type: 'setSpeed', speed: 0.75 };
@@ -201,7 +201,7 @@ describe('whatever happens in a class', () => {
       fc.property(durations, inputs, (lengths, history) => {
         const left = applyInputs(createState(lengths), ...history, 'leave');
         fc.pre(!computeOutcome(left.steps).completed);
-        const { steps } = playToEnd(createPlaybackState(remainderOf(left), 0, 0));
+        const { steps } = playToEnd(createPlaybackState(rewindAttempt(left), 0, 0));
         expect(computeOutcome(steps)).toMatchObject({ completed: true, exercisesDone: lengths.length });
         expect(steps.filter((_, n) => isDone(left.steps[n]))).toEqual(left.steps.filter(isDone));
       }),

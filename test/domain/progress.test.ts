@@ -92,6 +92,20 @@ describe('getWeeklyTarget', () => {
     );
   });
 
+  it('never shortens the week streak when the target changes', () => {
+    const targetArbitrary = fc.integer({ min: 1, max: 7 });
+    const offsetsArbitrary = fc.array(fc.integer({ min: -21, max: 3 }), { size: 'medium' });
+    const today = addDays(MONDAY, 3);
+    fc.assert(
+      fc.property(offsetsArbitrary, targetArbitrary, targetArbitrary, (dayOffsets, previousDays, targetDays) => {
+        const days = createDays(dayOffsets);
+        const before = getWeeklyTarget(days, previousDays, today, FIRST_WEEKDAY);
+        const after = getWeeklyTarget(days, targetDays, today, FIRST_WEEKDAY, [{ id: today, previousDays }]);
+        expect(after.weekStreak).toBeGreaterThanOrEqual(before.weekStreak);
+      }),
+    );
+  });
+
   it('ignores an incomplete class', () => {
     const days = groupLogsByDay([createLog({ localDate: MONDAY, completed: false })]);
     expect(getWeeklyTarget(days, 1, MONDAY, FIRST_WEEKDAY).completedDays).toBe(0);

@@ -49,6 +49,12 @@ describe('Progress', () => {
     expect(await withStore(phone, (store) => selectPreferences(store.getState()).weeklyTargetDays)).toBe(2);
   });
 
+  it('removes a class from the totals after confirmation', async () => {
+    await openProgress(createLogs([-1, 0]));
+    for (const button of ['Edit this day’s classes', 'Remove Your class', 'Remove class']) await tap(button);
+    expect(screen.getByLabelText('Total minutes: 5')).toBeOnTheScreen();
+  });
+
   it('dates an earned milestone by the class that earned it', async () => {
     await openProgress(createLogs([-9, -8, -7]));
     await tap('See all');

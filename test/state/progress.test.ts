@@ -1,8 +1,13 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { selectTrainingDays } from '../../src/state/selectors/progress';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startGoal } from '../../src/state/actions/goals';
+import { removeLog, setWeeklyTarget } from '../../src/state/actions/progress';
+import { selectLogs, selectStreak } from '../../src/state/selectors/learner';
+import { selectTrainingDays, selectWeeklyTarget } from '../../src/state/selectors/progress';
 import { createLog } from '../support/builders';
 import { createFakeDevice } from '../support/fakeDevice';
 import { seedLogs } from '../support/goalHistory';
+import { dispatchAndWait, launchOtherDevice, launchSignedIn } from '../support/launchApp';
+import { getGoal, takeClass } from '../support/training';
 
 async function createStoreWithLogs(dates) {
   const store = await createFakeDevice().launch();
@@ -27,4 +32,35 @@ test('a new log does not regroup the other months', async () => {
   const days = selectTrainingDays(store.getState());
   expect(days).toHaveLength(2);
   expect(days[0]).toBe(februaryDay);
+});
+
+describe('a removed class', () => {
+  async function removeGoalDay() {
+    const app = await launchSignedIn();
+    app.dispatch(startGoal('splits'));
+    await dispatchAndWait(app, removeLog(takeClass(app).id));
+    return app;
+  }
+
+  test('leaves the training days and the streak', async () => {
+    const app = await removeGoalDay();
+    expect([app.select(selectTrainingDays), app.select(selectStreak).best]).toEqual([[], 0]);
+  });
+
+  test('keeps the goal day that it completed', async () => {
+    expect(getGoal(await removeGoalDay()).enrollment.currentDay).toBe(2);
+  });
+
+  test('is also removed on another device', async () => {
+    expect((await launchOtherDevice(await removeGoalDay())).select(selectLogs)).toEqual([]);
+  });
+});
+
+test.each([
+  ['raising the target keeps the earned week', [5]],
+  ['trying out a lower target earns no other week', [1, 3]],
+])('%s', async (_, targets) => {
+  const store = await createStoreWithLogs(['2027-02-15', '2027-02-22', '2027-02-24', '2027-02-26']);
+  for (const target of targets) store.dispatch(setWeeklyTarget(target));
+  expect(selectWeeklyTarget(store.getState())).toMatchObject({ targetDays: targets.at(-1), weekStreak: 1 });
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { deleteAccount, signOut } from '../../src/state/actions/account';
+import { stopAttempt } from '../../src/state/actions/attempts';
 import { pauseGoal, restartGoal, startGoal } from '../../src/state/actions/goals';
 import { chooseLanguage, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
@@ -10,6 +11,7 @@ import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakePush } from '../support/fakePush';
 import { seedGoalHistory } from '../support/goalHistory';
 import { dispatchAndWait, launchApp, launchAsSubscriber, relaunchApp } from '../support/launchApp';
+import { openClass, playExercises } from '../support/playClass';
 import { takeClass } from '../support/training';
 
 const REMINDER = { localTime: '08:00', enabled: true };
@@ -33,6 +35,11 @@ async function returnToApp(phone) {
 async function completeGoalDay(app) {
   takeClass(app);
   await flushPromises();
+}
+
+function openDayOne(app) {
+  app.dispatch(setPreferences({ safetyNoteRead: true }));
+  return openClass(app, { source: 'goal', programmeId: 'splits', dayIndex: 1 });
 }
 
 function expectNextTimes(push, expectedTimes) {
@@ -60,6 +67,32 @@ describe('the schedule', () => {
     await completeGoalDay(app);
     await dispatchAndWait(app, action);
     expectNextTimes(push, ['2027-03-02T08:00+01:00']);
+  });
+
+  test('has no reminder left by its time if a class is playing', async () => {
+    const { push, app, phone } = await setUpApp();
+    openDayOne(app);
+    phone.clock.advance(29 * 60_000);
+    await flushPromises();
+    expectNextTimes(push, ['2027-03-01T20:00+01:00']);
+  });
+
+  test('gets a reminder back if the class is left before it', async () => {
+    const { push, app, phone } = await setUpApp();
+    phone.clock.set('2027-03-01T07:55+01:00');
+    const { attempt } = openDayOne(app);
+    await flushPromises();
+    await dispatchAndWait(app, stopAttempt(attempt));
+    expectNextTimes(push, ['2027-03-01T08:00+01:00']);
+  });
+
+  test('moves on as soon as a playing class counts, in case the app is killed', async () => {
+    const { push, app } = await setUpApp();
+    openDayOne(app);
+    playExercises(app, 4);
+    await flushPromises();
+    expectNextTimes(push, ['2027-03-02T08:00+01:00']);
+    expect(push.getScheduled()[0].body).toContain('Day 2');
   });
 
   test('is empty once a guest reaches a locked day', async () => {

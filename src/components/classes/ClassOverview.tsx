@@ -3,6 +3,7 @@ import type { ClassRequest } from '../../domain/classes/request';
 import { useClassPlan } from '../../hooks/classes/useClassPlan';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { Screen } from '../common/Screen';
+import { ResumeNotice } from '../interruption/ResumeNotice';
 import { ChangeNotices } from './ChangeNotices';
 import { ClassGone } from './ClassGone';
 import { ClassHeading } from './ClassHeading';
@@ -50,6 +51,7 @@ export function ClassOverview({ request: asked, overline, actions, onSwap, child
           <>
             <ClassHeading plan={planned.plan} overline={overline} />
             {children}
+            <ResumeNotice request={request} />
             <ChangeNotices planned={planned} />
             <OfflineNotice plan={planned.plan} />
           </>

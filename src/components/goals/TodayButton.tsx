@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import type { ClassRequest } from '../../domain/classes/request';
 import { getTodayDayIndex } from '../../domain/goals/goalDays';
 import type { GoalInProgress } from '../../domain/goals/goalStatus';
+import { useWouldResume } from '../../hooks/classes/useInterruptedClass';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { useUnlockGoal } from '../../hooks/goals/useUnlockGoal';
 import { Button } from '../common/Button';
@@ -10,14 +12,16 @@ export function TodayButton({ goal }: { goal: GoalInProgress }) {
   const { t } = useTranslation();
   const startClass = useStartClass();
   const unlock = useUnlockGoal(goal);
+  const day = getTodayDayIndex(goal);
+  const request: ClassRequest = { source: 'goal', programmeId: goal.programme.id, dayIndex: day };
+  const wouldResume = useWouldResume(request);
   if (goal.isLocked)
     return <Button label={t('goals.unlock', { day: goal.enrollment.currentDay })} icon="lock-open" onPress={unlock} />;
 
-  const day = getTodayDayIndex(goal);
-  const start = () => startClass({ source: 'goal', programmeId: goal.programme.id, dayIndex: day });
+  const start = () => startClass(request);
   return goal.daysUntilDue > 0 ? (
     <Button label={t('goals.repeat', { day })} icon="repeat" variant="secondary" onPress={start} />
   ) : (
-    <Button label={t('goals.startToday')} icon="play" onPress={start} />
+    <Button label={t(wouldResume ? 'interruption.resumeToday' : 'goals.startToday')} icon="play" onPress={start} />
   );
 }

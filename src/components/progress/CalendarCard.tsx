@@ -58,6 +58,7 @@ export function CalendarCard() {
       </View>
       {selectedDate && (
         <DayClasses
+          key={selectedDate}
           date={selectedDate}
           isToday={selectedDate === today}
           logs={days.find((day) => day.date === selectedDate)?.logs ?? []}

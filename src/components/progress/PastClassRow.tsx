@@ -18,10 +18,11 @@ import { IconButton } from '../common/IconButton';
 import { IconChip } from '../common/IconChip';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { RemoveClassButton } from './RemoveClassButton';
 
 const PICTURE_SIZE = 52;
 
-export function PastClassRow({ log }: { log: SessionLog }) {
+export function PastClassRow({ log, isEditing }: { log: SessionLog; isEditing: boolean }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formats = useFormats();
@@ -62,13 +63,17 @@ export function PastClassRow({ log }: { log: SessionLog }) {
         note={!log.completed && <Badge label={t('progress.pastClass.incomplete')} tone="muted" />}
         onPress={repeatRequest ? () => navigation.navigate('ClassPreview', { request: repeatRequest }) : undefined}
         accessory={
-          repeatRequest && (
-            <IconButton
-              icon="repeat"
-              variant="tinted"
-              label={t('progress.pastClass.repeat', { title })}
-              onPress={() => startClass(repeatRequest)}
-            />
+          isEditing ? (
+            <RemoveClassButton log={log} title={title} />
+          ) : (
+            repeatRequest && (
+              <IconButton
+                icon="repeat"
+                variant="tinted"
+                label={t('progress.pastClass.repeat', { title })}
+                onPress={() => startClass(repeatRequest)}
+              />
+            )
           )
         }
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DAYS_PER_WEEK, getWeekStart } from '../../domain/progress/weeks';
 import { useFormats } from '../../i18n/I18nProvider';
-import { setPreferences } from '../../state/actions/records';
+import { setWeeklyTarget } from '../../state/actions/progress';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectFirstWeekday, selectToday } from '../../state/selectors/deviceStatus';
 import { selectWeeklyTarget } from '../../state/selectors/progress';
@@ -69,7 +69,7 @@ export function WeeklyTargetCard() {
           label={t('progress.target.daysPerWeek')}
           options={TARGET_OPTIONS.map((count) => ({ value: count, label: t('common.days', { count }) }))}
           value={targetDays}
-          onChange={(weeklyTargetDays) => dispatch(setPreferences({ weeklyTargetDays }))}
+          onChange={(dayCount) => dispatch(setWeeklyTarget(dayCount))}
         />
         <Button label={t('common.actions.done')} onPress={() => setIsEditing(false)} />
       </Sheet>

@@ -5,6 +5,10 @@ import { IdSchema } from '../values';
 
 /** The share of an exercise's time, and of a class's exercises, that counts as doing it. */
 const DONE_PERCENT = 80;
+/** The share of a class's exercises that must be danced, however many of them failed to play. */
+const MIN_DANCED_PERCENT = 50;
+/** An incomplete class that is shorter than this is not logged. */
+const MIN_LOGGED_SEC = 5;
 
 const AmountSchema = v.pipe(v.number(), v.minValue(0));
 
@@ -15,7 +19,7 @@ const StepSchema = v.object({
   playedSec: AmountSchema,
   /** The time that this took, which is longer in slow motion. */
   spentSec: AmountSchema,
-  /** It was skipped while its stream had failed or stalled. */
+  /** It was skipped while its stream had failed or stalled. Stays true if it is danced later. */
   failed: v.boolean(),
 });
 export type Step = v.InferOutput<typeof StepSchema>;
@@ -38,24 +42,30 @@ export const ClassAttemptSchema = v.object({
   positionSec: AmountSchema,
   /** The playback rate, which is below 1 while Slow is on. */
   speed: v.optional(v.pipe(v.number(), v.gtValue(0)), 1),
-  /** Milliseconds since 1970. */
+  /** When it was last played, in milliseconds since 1970. */
   savedAt: AmountSchema,
+  /** Set once the class counts. It is treated as a log until the final one replaces it, but is not synced. */
+  provisionalLog: v.optional(SessionLogSchema),
 });
 export type ClassAttempt = v.InferOutput<typeof ClassAttemptSchema>;
+
+/** The part of an attempt that the player changes. */
+export type AttemptProgress = Pick<ClassAttempt, 'id' | 'steps' | 'stepIndex' | 'positionSec' | 'speed'>;
 
 export function isDone({ playedSec, durationSec }: Step): boolean {
   return playedSec * 100 >= durationSec * DONE_PERCENT;
 }
 
 export interface Outcome extends Pick<SessionLog, 'durationSec' | 'exercisesDone' | 'completed'> {
-  /** How many exercises complete the class. */
+  /** How many done exercises complete the class. It never rises as the class plays. */
   exercisesNeeded: number;
 }
 
 export function computeOutcome(steps: readonly Step[]): Outcome {
   const exercisesDone = steps.filter(isDone).length;
-  const playable = steps.filter((step) => isDone(step) || !step.failed).length;
-  const exercisesNeeded = Math.max(1, Math.ceil((playable * DONE_PERCENT) / 100));
+  const failedCount = steps.filter(({ failed }) => failed).length;
+  const getStepCount = (percent: number) => Math.ceil((steps.length * percent) / 100);
+  const exercisesNeeded = Math.max(1, getStepCount(MIN_DANCED_PERCENT), getStepCount(DONE_PERCENT) - failedCount);
   return {
     durationSec: Math.round(steps.reduce((sum, step) => sum + step.spentSec, 0)),
     exercisesDone,
@@ -64,15 +74,31 @@ export function computeOutcome(steps: readonly Step[]): Outcome {
   };
 }
 
-/** `goal` is the attempt's enrollment as it stands now, with its programme's length if that is still published. */
-export function createLogFromAttempt(
-  attempt: ClassAttempt,
-  goal?: { enrollment: Enrollment; days: number | undefined },
-): SessionLog {
-  const { id, source, programmeId, dayIndex, enrollmentId, name, startedAt, localDate, utcOffsetMinutes, steps } =
-    attempt;
+export function shouldLogAttempt({ steps }: ClassAttempt): boolean {
+  const { completed, durationSec } = computeOutcome(steps);
+  return completed || durationSec >= MIN_LOGGED_SEC;
+}
+
+/** The current enrollment in the attempt's programme. `days` is undefined if that is no longer published. */
+interface AttemptGoal {
+  enrollment: Enrollment;
+  days: number | undefined;
+}
+
+type GoalEffect = Pick<SessionLog, 'enrollmentId' | 'advanced' | 'finished'>;
+
+function getGoalEffect(attempt: ClassAttempt, completed: boolean, goal: AttemptGoal | undefined): GoalEffect {
+  // `goal` already includes the effect of the provisional log.
+  if (completed && attempt.provisionalLog) return attempt.provisionalLog;
+  if (completed && goal && wouldAdvance(goal.enrollment, attempt.dayIndex, attempt.localDate))
+    return { enrollmentId: goal.enrollment.id, advanced: true, finished: attempt.dayIndex === goal.days };
+  return { enrollmentId: attempt.enrollmentId, advanced: false, finished: false };
+}
+
+export function createLogFromAttempt(attempt: ClassAttempt, goal?: AttemptGoal): SessionLog {
+  const { id, source, programmeId, dayIndex, name, startedAt, localDate, utcOffsetMinutes, steps } = attempt;
   const { durationSec, exercisesDone, completed } = computeOutcome(steps);
-  const advanced = completed && goal !== undefined && wouldAdvance(goal.enrollment, dayIndex, localDate);
+  const { enrollmentId, advanced, finished } = getGoalEffect(attempt, completed, goal);
   return {
     id,
     source,
@@ -89,6 +115,6 @@ export function createLogFromAttempt(
     exercisesDone,
     completed,
     advanced,
-    finished: advanced && dayIndex === goal.days,
+    finished,
   };
 }

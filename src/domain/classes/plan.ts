@@ -41,7 +41,7 @@ export function planClass(request: ClassRequest, context: PlanningContext): Plan
 }
 
 /** The exercises of `request` that are still published, before adaptation. */
-function getRequestedExercises(request: ClassRequest, catalogue: Catalogue): Exercise[] {
+export function getRequestedExercises(request: ClassRequest, catalogue: Catalogue): Exercise[] {
   if (request.source === 'custom') return catalogue.getExercises(request.exerciseIds);
   if (request.source === 'single') return catalogue.getExercises([request.exerciseId]);
   return catalogue.getDayExercises(request.programmeId, request.source === 'goal' ? request.dayIndex : 1);

@@ -47,7 +47,7 @@ export function planRemainder(
 const getExerciseId = ({ exerciseId }: Step) => exerciseId;
 
 function replaceExercise(step: Step, { id, durationSec }: Exercise): Step {
-  return id === step.exerciseId ? step : { ...step, exerciseId: id, durationSec, playedSec: 0, failed: false };
+  return id === step.exerciseId ? step : { ...step, exerciseId: id, durationSec, playedSec: 0 };
 }
 
 /**

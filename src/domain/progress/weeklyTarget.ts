@@ -1,4 +1,5 @@
 import { dayNumber } from '../days';
+import type { TargetChange } from '../records/personalRecords';
 import type { LocalDate } from '../values';
 import type { TrainingDay } from './trainingDays';
 import { getWeekDates, getWeekNumber } from './weeks';
@@ -9,7 +10,7 @@ export interface WeeklyTarget {
   completedDays: number;
   /** `unreachable` means that too few days of this week remain. */
   status: 'met' | 'reachable' | 'unreachable';
-  /** Consecutive weeks with `targetDays` days or more. The current week adds to it once met, and never breaks it. */
+  /** Consecutive earned weeks. The current week adds to it once earned, and never breaks it. */
   weekStreak: number;
 }
 
@@ -18,6 +19,7 @@ export function getWeeklyTarget(
   targetDays: number,
   today: LocalDate,
   firstWeekday: number,
+  changes: readonly Pick<TargetChange, 'id' | 'previousDays'>[] = [],
 ): WeeklyTarget {
   const dayCountByWeek = new Map<number, number>();
   const getDayCount = (weekNumber: number) => dayCountByWeek.get(weekNumber) ?? 0;
@@ -29,14 +31,21 @@ export function getWeeklyTarget(
     isTodayCompleted ||= day.date === today;
   }
 
+  // A week needs the lowest target that has applied during or since it, so no change of the target can revoke it.
+  function isWeekEarned(weekNumber: number): boolean {
+    const laterChanges = changes.filter(({ id }) => getWeekNumber(dayNumber(id), firstWeekday) >= weekNumber);
+    return getDayCount(weekNumber) >= Math.min(targetDays, ...laterChanges.map(({ previousDays }) => previousDays));
+  }
+
   const currentWeek = getWeekNumber(dayNumber(today), firstWeekday);
   const completedDays = getDayCount(currentWeek);
   let pastWeekCount = 0;
-  while (getDayCount(currentWeek - pastWeekCount - 1) >= targetDays) pastWeekCount++;
-  if (completedDays >= targetDays) return { targetDays, completedDays, status: 'met', weekStreak: pastWeekCount + 1 };
+  while (isWeekEarned(currentWeek - pastWeekCount - 1)) pastWeekCount++;
+  const weekStreak = pastWeekCount + (isWeekEarned(currentWeek) ? 1 : 0);
+  if (completedDays >= targetDays) return { targetDays, completedDays, status: 'met', weekStreak };
 
   const remainingDays =
     getWeekDates(today, firstWeekday).filter((date) => date > today).length + (isTodayCompleted ? 0 : 1);
   const status = completedDays + remainingDays >= targetDays ? 'reachable' : 'unreachable';
-  return { targetDays, completedDays, status, weekStreak: pastWeekCount };
+  return { targetDays, completedDays, status, weekStreak };
 }

@@ -6,7 +6,13 @@ import { ActiveGoalSchema, EnrollmentRecordSchema, ReminderSchema } from './goal
 import { preferAccount, preferGuest, preferLatest, type GuestPolicy } from './guestPolicies';
 import { createPerFieldStrategy, IMMUTABLE, LAST_WRITE_WINS, type MergeStrategy } from './mergeStrategies';
 import type { MutableRecord } from './mutableRecord';
-import { MarkSchema, MeasurementSchema, SavedClassSchema, VariantChoiceSchema } from './personalRecords';
+import {
+  MarkSchema,
+  MeasurementSchema,
+  SavedClassSchema,
+  TargetChangeSchema,
+  VariantChoiceSchema,
+} from './personalRecords';
 import { PreferenceSchema } from './preferences';
 import { SessionLogSchema } from './sessionLog';
 
@@ -45,6 +51,7 @@ export const RECORD_DESCRIPTORS = {
     mergeStrategy: IMMUTABLE,
     quota: { recordCount: 20_000, byteCount: 20_000_000 },
   }),
+  removedLogs: defineKind(MarkSchema),
   enrollments: defineKind(EnrollmentRecordSchema),
   activeGoals: defineKind(ActiveGoalSchema, { guestPolicy: preferAccount }),
   reminders: defineKind(ReminderSchema, { guestPolicy: preferAccount }),
@@ -57,6 +64,7 @@ export const RECORD_DESCRIPTORS = {
   measurements: defineKind(MeasurementSchema, {
     mergeStrategy: createPerFieldStrategy(createNullableCodec(GAP_FIELDS)),
   }),
+  targetChanges: defineKind(TargetChangeSchema, { guestPolicy: preferAccount }),
   favouriteExercises: defineKind(MarkSchema),
   favouriteSpecials: defineKind(MarkSchema),
   hiddenExercises: defineKind(MarkSchema, { guestPolicy: preferGuest }),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { ExerciseIdsSchema } from '../catalogue/programme';
 import { VARIANTS } from '../catalogue/variant';
-import { LocalDateSchema } from '../values';
+import { createIntegerSchema, LocalDateSchema } from '../values';
 import { MutableRecordSchema } from './mutableRecord';
 
 export const MAX_GAP_MM = 1000;
@@ -19,7 +19,15 @@ export const MeasurementSchema = v.object({
 });
 export type Measurement = v.InferOutput<typeof MeasurementSchema>;
 
-/** Marks the catalogue item with the same id, as a favourite or as hidden. */
+/** A change of the weekly target. Its id is its date, and `previousDays` is the target at the start of that date. */
+export const TargetChangeSchema = v.object({
+  ...MutableRecordSchema.entries,
+  id: LocalDateSchema,
+  previousDays: createIntegerSchema(1, 7),
+});
+export type TargetChange = v.InferOutput<typeof TargetChangeSchema>;
+
+/** Marks the catalogue item with the same id as a favourite or as hidden, or the log with the same id as removed. */
 export const MarkSchema = MutableRecordSchema;
 
 /** The variant that the learner last chose for the exercise with the same id. */

@@ -1,42 +1,49 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { shouldAnnounceChanges, planClass } from '../../domain/classes/plan';
-import type { ClassRequest } from '../../domain/classes/request';
+import type { StartRequest } from '../../domain/classes/start';
 import { showToast } from '../../services/toast';
-import { getPlanningContext, getCurrentPremiumAccess } from '../../state/actions/planningContext';
-import { useAppStore } from '../../state/hooks';
-import { selectPreferences } from '../../state/selectors/learner';
+import { startClass } from '../../state/actions/startClass';
+import { useAppDispatch } from '../../state/hooks';
 import type { Routes } from '../../types/routes';
 import { useAppNavigation } from '../common/useAppNavigation';
 
 interface StartOptions {
-  /** The next screen takes the place of this one. */
+  /** The next screen replaces the current one. */
   replace?: boolean;
-  /** This screen has already shown how the class was fitted to the learner. */
+  /** The current screen has already shown how the class was adapted. */
   announced?: boolean;
 }
 
-/**
- * The one way to start a class. It reads the learner's state when called, not when drawn, so a purchase or a choice
- * made a moment earlier already counts.
- */
-export function useStartClass(): (request: ClassRequest, options?: StartOptions) => void {
+/** Dispatches `startClass`, and opens the screen for its result. */
+export function useStartClass(): (request: StartRequest, options?: StartOptions) => void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const store = useAppStore();
+  const dispatch = useAppDispatch();
 
   return (request, { replace, announced } = {}) => {
     const openScreen = <Route extends keyof Routes>(route: Route, params: Routes[Route]) =>
       navigation.dispatch(replace ? StackActions.replace(route, params) : CommonActions.navigate(route, params));
 
-    const access = store.dispatch(getCurrentPremiumAccess());
-    const planned = planClass(request, store.dispatch(getPlanningContext()));
-
-    if (planned.status === 'gone') showToast(t('classes.gone.title'));
-    else if (planned.status === 'locked' && access === 'unverified') showToast(t('classes.reconnect'));
-    else if (planned.status === 'locked') openScreen('Paywall', { request });
-    else if (!selectPreferences(store.getState()).safetyNoteRead) openScreen('SafetyNote', { request });
-    else if (shouldAnnounceChanges(planned) && !announced) openScreen('ClassChanges', { request });
-    else openScreen('Player', { plan: planned.plan });
+    const result = dispatch(startClass(request, { isAnnounced: announced }));
+    switch (result.type) {
+      case 'busy':
+        return;
+      case 'gone':
+        return showToast(t('classes.gone.title'));
+      case 'unverified':
+        return showToast(t('classes.reconnect'));
+      case 'locked':
+        return openScreen('Paywall', result);
+      case 'conflict':
+        return openScreen('InterruptedClass', result);
+      case 'safetyNote':
+        return openScreen('SafetyNote', result);
+      case 'changes':
+        return openScreen('ClassChanges', result);
+      case 'complete':
+        return openScreen('Summary', result);
+      case 'play':
+        return openScreen('Player', result);
+    }
   };
 }

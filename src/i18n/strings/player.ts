@@ -53,7 +53,6 @@ export const player = defineStrings({
       confirm: 'End class',
       stay: 'Keep dancing',
     },
-    interrupted: { title: 'Pick up where you left off', resume: 'Resume class', end: 'End class' },
   },
   nl: {
     pause: 'Pauzeren',
@@ -107,7 +106,6 @@ export const player = defineStrings({
       confirm: 'Les beëindigen',
       stay: 'Verder dansen',
     },
-    interrupted: { title: 'Ga verder waar je was', resume: 'Les hervatten', end: 'Les beëindigen' },
   },
   ru: {
     pause: 'Пауза',
@@ -163,6 +161,5 @@ export const player = defineStrings({
       confirm: 'Закончить',
       stay: 'Заниматься дальше',
     },
-    interrupted: { title: 'Занятие не закончено', resume: 'Продолжить', end: 'Закончить' },
   },
 });

@@ -41,6 +41,15 @@ export const progress = defineStrings({
       exercisesRemoved_one: '{{count}} exercise has left the catalogue.',
       exercisesRemoved_other: '{{count}} exercises have left the catalogue.',
     },
+    remove: {
+      edit: 'Edit this day’s classes',
+      action: 'Remove {{title}}',
+      title: 'Remove this class?',
+      message: '“{{title}}” will no longer count towards your minutes, streaks and milestones. This can’t be undone.',
+      goalDayStays: 'Day {{day}} of the goal stays complete.',
+      confirm: 'Remove class',
+      done: 'Class removed',
+    },
     week: {
       title: 'Weekly minutes',
       previous: 'Previous week',
@@ -146,6 +155,16 @@ export const progress = defineStrings({
       programmeRemoved: 'Dit programma wordt niet meer aangeboden.',
       exercisesRemoved_one: '{{count}} oefening is uit het aanbod gehaald.',
       exercisesRemoved_other: '{{count}} oefeningen zijn uit het aanbod gehaald.',
+    },
+    remove: {
+      edit: 'Lessen van deze dag bewerken',
+      action: '{{title}} verwijderen',
+      title: 'Deze les verwijderen?',
+      message:
+        '‘{{title}}’ telt dan niet meer mee voor je minuten, reeksen en mijlpalen. Dit kun je niet ongedaan maken.',
+      goalDayStays: 'Dag {{day}} van het doel blijft voltooid.',
+      confirm: 'Les verwijderen',
+      done: 'Les verwijderd',
     },
     week: {
       title: 'Minuten per week',
@@ -263,6 +282,15 @@ export const progress = defineStrings({
       exercisesRemoved_few: '{{count}} упражнения убраны из каталога.',
       exercisesRemoved_many: '{{count}} упражнений убрано из каталога.',
       exercisesRemoved_other: '{{count}} упражнения убрано из каталога.',
+    },
+    remove: {
+      edit: 'Изменить занятия за этот день',
+      action: 'Удалить: {{title}}',
+      title: 'Удалить занятие?',
+      message: 'Занятие «{{title}}» перестанет учитываться в минутах, сериях и достижениях. Отменить это нельзя.',
+      goalDayStays: 'День {{day}} программы останется пройденным.',
+      confirm: 'Удалить занятие',
+      done: 'Занятие удалено',
     },
     week: {
       title: 'Минуты за неделю',

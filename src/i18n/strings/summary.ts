@@ -33,6 +33,7 @@ export const summary = defineStrings({
       practised: 'Day {{day}} practised',
       open: 'See the programme',
     },
+    startNext: 'Start the new class',
     next: { title: 'What next?', again: 'Do this goal again', build: 'Build a session' },
   },
   nl: {
@@ -68,6 +69,7 @@ export const summary = defineStrings({
       practised: 'Dag {{day}} geoefend',
       open: 'Bekijk het programma',
     },
+    startNext: 'Start de nieuwe les',
     next: { title: 'Hoe nu verder?', again: 'Dit doel nog eens doen', build: 'Stel een les samen' },
   },
   ru: {
@@ -93,10 +95,10 @@ export const summary = defineStrings({
     streak_few: 'дня подряд',
     streak_many: 'дней подряд',
     streak_other: 'дня подряд',
-    unplayed_one: '{{count}} упражнение не загрузилось и не учитывается.',
-    unplayed_few: '{{count}} упражнения не загрузились и не учитываются.',
-    unplayed_many: '{{count}} упражнений не загрузились и не учитываются.',
-    unplayed_other: '{{count}} упражнения не загрузились и не учитываются.',
+    unplayed_one: '{{count}} упражнение не загрузилось и было пропущено.',
+    unplayed_few: '{{count}} упражнения не загрузились и были пропущены.',
+    unplayed_many: '{{count}} упражнений не загрузились и были пропущены.',
+    unplayed_other: '{{count}} упражнения не загрузились и были пропущены.',
     short: {
       title: 'Занятие пока не засчитано',
       goalTitle: 'День {{day}} пока не засчитан',
@@ -114,6 +116,7 @@ export const summary = defineStrings({
       practised: 'День {{day}}: тренировка выполнена',
       open: 'Открыть программу',
     },
+    startNext: 'Начать новое занятие',
     next: { title: 'Что дальше?', again: 'Пройти ещё раз', build: 'Составить занятие' },
   },
 });

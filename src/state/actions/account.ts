@@ -19,7 +19,6 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
     if (!getState().deviceStatus.connected) return { ok: false, failure: 'failed' };
     const result = await auth.signIn();
     if (result.ok) {
-      dispatch(endInterruptedAttempt());
       const guestGoalId = selectActiveEnrollment(getState(), serverData.getCatalogue())?.programmeId ?? null;
       dispatch(signedIn({ account: result.account, guestGoalId }));
       await dispatch(moveGuestData());

@@ -1,19 +1,33 @@
-import { createLogFromAttempt, type ClassAttempt } from '../../domain/classes/attempt';
+import {
+  computeOutcome,
+  createLogFromAttempt,
+  shouldLogAttempt,
+  type AttemptProgress,
+  type ClassAttempt,
+} from '../../domain/classes/attempt';
+import { applyProgress, getStartFields, rewindAttempt } from '../../domain/classes/interruption';
 import type { ClassPlan } from '../../domain/classes/request';
-import { getUtcOffsetMinutes } from '../../domain/days';
+import { findEnrollment } from '../../domain/goals/enrollment';
 import { createInitialProgress } from '../../domain/player/playbackState';
 import type { SessionLog } from '../../domain/records/sessionLog';
+import { selectInterruptedClass, selectIsAttemptExpired } from '../selectors/attempt';
+import { selectIsClassPlaying } from '../selectors/deviceStatus';
 import { selectEnrollments } from '../selectors/goals';
-import { selectAttempt, selectLogs, selectOwner } from '../selectors/learner';
+import { selectAttempt, selectOwner } from '../selectors/learner';
+import { deviceStatusChanged } from '../slices/deviceStatus';
 import { attemptChanged, recordsWritten } from '../slices/learners';
 import type { AppThunk } from '../types';
-import { closeGoal } from './goals';
 import { readClock } from './clock';
+import { closeFinishedGoal } from './goals';
+import { getPlanningContext } from './planningContext';
 
-/** An incomplete class that is shorter than this is not logged. */
-const MIN_LOGGED_SEC = 5;
+export function setAttempt(attempt: ClassAttempt | null): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(attemptChanged({ owner: selectOwner(getState()), attempt }));
+  };
+}
 
-/** Starts a class, after logging any interrupted one. */
+/** Opens an attempt at `plan`, after logging any other. It applies none of the rules of `startClass`. */
 export function beginAttempt({
   source,
   programmeId,
@@ -24,6 +38,7 @@ export function beginAttempt({
 }: ClassPlan): AppThunk<ClassAttempt> {
   return (dispatch, _, { clock, device }) => {
     dispatch(endInterruptedAttempt());
+    dispatch(readClock());
     const attempt = {
       id: device.newId(),
       source,
@@ -31,33 +46,62 @@ export function beginAttempt({
       dayIndex,
       enrollmentId,
       name,
-      startedAt: new Date(clock.now()).toISOString(),
-      localDate: dispatch(readClock()),
-      utcOffsetMinutes: getUtcOffsetMinutes(clock.now(), clock.timeZone()),
+      ...getStartFields(clock.now(), clock.timeZone()),
       ...createInitialProgress(exercises),
       savedAt: clock.now(),
     };
-    dispatch(saveAttempt(attempt));
+    dispatch(setAttempt(attempt));
     return attempt;
   };
 }
 
-export function saveAttempt(attempt: ClassAttempt): AppThunk {
-  return (dispatch, getState, { clock }) => {
-    dispatch(attemptChanged({ owner: selectOwner(getState()), attempt: { ...attempt, savedAt: clock.now() } }));
+/** The open attempt with `progress` applied. Null if `progress` is of one that has ended, or whose account has signed out. */
+function getUpdatedAttempt(progress: AttemptProgress): AppThunk<ClassAttempt | null> {
+  return (_, getState, { clock }) => {
+    const attempt = selectAttempt(getState());
+    return attempt?.id === progress.id ? applyProgress(attempt, progress, clock.now(), clock.timeZone()) : null;
   };
 }
 
-/**
- * Logs `attempt` at most once, however far it got. Returns null if less than `MIN_LOGGED_SEC` was played, or if
- * `attempt` belongs to an account that has since been signed out.
- */
-export function endAttempt(attempt: ClassAttempt): AppThunk<SessionLog | null> {
+/** The enrollment is looked up again, since a sign-in or a restart may have replaced the one that the class began in. */
+function createLog(attempt: ClassAttempt): AppThunk<SessionLog> {
+  return (_, getState, { serverData }) => {
+    const catalogue = serverData.getCatalogue();
+    const enrollment =
+      attempt.programmeId && findEnrollment(selectEnrollments(getState(), catalogue), attempt.programmeId);
+    if (!enrollment) return createLogFromAttempt(attempt);
+    return createLogFromAttempt(attempt, { enrollment, days: catalogue.getProgramme(enrollment.programmeId)?.days });
+  };
+}
+
+export function saveAttempt(progress: AttemptProgress): AppThunk {
+  return (dispatch) => {
+    const attempt = dispatch(getUpdatedAttempt(progress));
+    if (!attempt) return;
+    // It is not updated as the class plays, because each change recomputes everything that is derived from the logs.
+    const needsProvisionalLog = !attempt.provisionalLog && computeOutcome(attempt.steps).completed;
+    dispatch(setAttempt(needsProvisionalLog ? { ...attempt, provisionalLog: dispatch(createLog(attempt)) } : attempt));
+  };
+}
+
+/** Call when playback has ended. A class that falls short stays open, since a log never changes and it may yet be finished. */
+export function stopAttempt(progress: AttemptProgress): AppThunk {
+  return (dispatch) => {
+    if (computeOutcome(progress.steps).completed) dispatch(endAttempt(progress));
+    else dispatch(saveAttempt(rewindAttempt(progress)));
+    dispatch(deviceStatusChanged({ isClassPlaying: false }));
+  };
+}
+
+/** Closes the attempt, however far it got. Returns its log, or null if this call wrote none. */
+export function endAttempt(progress: AttemptProgress): AppThunk<SessionLog | null> {
   return (dispatch, getState) => {
-    const isOpen = selectAttempt(getState())?.id === attempt.id;
-    if (!isOpen) return selectLogs(getState()).find(({ id }) => id === attempt.id) ?? null;
-    const log = dispatch(writeLog(attempt));
-    dispatch(attemptChanged({ owner: selectOwner(getState()), attempt: null }));
+    const attempt = dispatch(getUpdatedAttempt(progress));
+    if (!attempt) return null;
+    const log = shouldLogAttempt(attempt) ? dispatch(createLog(attempt)) : null;
+    if (log) dispatch(recordsWritten({ owner: selectOwner(getState()), records: [{ kind: 'logs', record: log }] }));
+    if (log?.finished) dispatch(closeFinishedGoal(log.enrollmentId));
+    dispatch(setAttempt(null));
     return log;
   };
 }
@@ -69,17 +113,23 @@ export function endInterruptedAttempt(): AppThunk {
   };
 }
 
-function writeLog(attempt: ClassAttempt): AppThunk<SessionLog | null> {
-  return (dispatch, getState, { serverData }) => {
-    const catalogue = serverData.getCatalogue();
-    const enrollment = selectEnrollments(getState(), catalogue).find(({ id }) => id === attempt.enrollmentId);
-    const log = createLogFromAttempt(
-      attempt,
-      enrollment && { enrollment, days: catalogue.getProgramme(enrollment.programmeId)?.days },
-    );
-    if (!log.completed && log.durationSec < MIN_LOGGED_SEC) return null;
-    dispatch(recordsWritten({ owner: selectOwner(getState()), records: [{ kind: 'logs', record: log }] }));
-    if (enrollment && log.finished) dispatch(closeGoal(enrollment.programmeId));
-    return log;
+/** Runs at launch, so that a class that counted before a kill shows all of its minutes. */
+export function refreshProvisionalLog(): AppThunk {
+  return (dispatch, getState) => {
+    const attempt = selectAttempt(getState());
+    if (attempt && computeOutcome(attempt.steps).completed)
+      dispatch(setAttempt({ ...attempt, provisionalLog: dispatch(createLog(attempt)) }));
+  };
+}
+
+/** Logs an interrupted class that has expired, or from which an editor has removed an exercise. */
+export function endUnresumableAttempt(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (!selectAttempt(state) || selectIsClassPlaying(state)) return;
+    const context = dispatch(getPlanningContext());
+    const isCatalogueLoaded = context.catalogue.exercises.length > 0;
+    if (selectIsAttemptExpired(state) || (isCatalogueLoaded && !selectInterruptedClass(state, context)))
+      dispatch(endInterruptedAttempt());
   };
 }

@@ -43,6 +43,10 @@ export function pauseGoal(): AppThunk {
   return setActiveGoal(null);
 }
 
-export function closeGoal(programmeId: string): AppThunk {
-  return (dispatch, getState) => dispatch(saveRecords('enrollments', ...getClosedEnrollments(getState(), programmeId)));
+/** Closes every enrollment in the goal that `enrollmentId` finished, unless a restart has already closed that one. */
+export function closeFinishedGoal(enrollmentId: string | null): AppThunk {
+  return (dispatch, getState) => {
+    const finished = selectEnrollmentRecords(getState()).find(({ id, closed }) => id === enrollmentId && !closed);
+    if (finished) dispatch(saveRecords('enrollments', ...getClosedEnrollments(getState(), finished.programmeId)));
+  };
 }

@@ -1,9 +1,9 @@
-import { computeOutcome, type ClassAttempt } from '../../domain/classes/attempt';
+import type { ClassAttempt } from '../../domain/classes/attempt';
 import type { PlaybackState } from '../../domain/player/playbackState';
 import type { PlaybackController } from '../../services/playback/PlaybackController';
 import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
-import { endAttempt, saveAttempt } from './attempts';
+import { saveAttempt, stopAttempt } from './attempts';
 
 /** The most of an exercise that a crash can lose. */
 const SAVE_INTERVAL_SEC = 3;
@@ -20,16 +20,13 @@ function shouldSave(state: PlaybackState, savedState: PlaybackState): boolean {
   );
 }
 
-/**
- * Saves a class as it plays, and logs it if it ends completed. One that falls short stays an open attempt, since a
- * log never changes and the learner may yet finish it. Returns a function that stops recording.
- */
+/** Saves a class as it plays. Returns a function that stops recording. */
 export function recordClass(
   controller: PlaybackController,
   initialAttempt: ClassAttempt,
   onEnded: (attempt: ClassAttempt) => void,
 ): AppThunk<() => void> {
-  return (dispatch, _, { clock }) => {
+  return (dispatch) => {
     let savedState = controller.getSnapshot().state;
     dispatch(deviceStatusChanged({ isClassPlaying: true }));
     const unsubscribe = controller.subscribe(() => {
@@ -38,14 +35,14 @@ export function recordClass(
       savedState = state;
 
       const { steps, stepIndex, positionSec, speed, hasEnded } = state;
-      const attempt = { ...initialAttempt, steps, stepIndex, positionSec, speed, savedAt: clock.now() };
-      if (hasEnded && computeOutcome(steps).completed) dispatch(endAttempt(attempt));
-      else dispatch(saveAttempt(attempt));
+      const attempt = { ...initialAttempt, steps, stepIndex, positionSec, speed };
+      dispatch(hasEnded ? stopAttempt(attempt) : saveAttempt(attempt));
       if (hasEnded) onEnded(attempt);
     });
     return () => {
       unsubscribe();
-      dispatch(deviceStatusChanged({ isClassPlaying: false }));
+      // After the end, the flag may already belong to the next class.
+      if (!savedState.hasEnded) dispatch(deviceStatusChanged({ isClassPlaying: false }));
     };
   };
 }

@@ -6,11 +6,16 @@ import { deriveEnrollments, type Enrollment } from '../../domain/goals/enrollmen
 import { findCurrentGoal, getGoalStatus, type GoalContext } from '../../domain/goals/goalStatus';
 import { countClassesThisWeek } from '../../domain/goals/weeklyPace';
 import type { RootState } from '../rootReducer';
-import { selectActiveGoal, selectEnrollmentRecords, selectLogs } from './learner';
+import { selectActiveGoal, selectEnrollmentRecords, selectLogs, selectLogsIncludingRemoved } from './learner';
 import { selectFirstWeekday, selectToday } from './deviceStatus';
 
 export const selectEnrollments = createSelector(
-  [selectEnrollmentRecords, selectLogs, selectActiveGoal, (_: RootState, catalogue: Catalogue) => catalogue],
+  [
+    selectEnrollmentRecords,
+    selectLogsIncludingRemoved,
+    selectActiveGoal,
+    (_: RootState, catalogue: Catalogue) => catalogue,
+  ],
   (enrollments, logs, activeGoal, catalogue) =>
     deriveEnrollments({ enrollments, logs, activeGoal }, (id) => catalogue.getProgramme(id)?.days),
 );
@@ -36,7 +41,7 @@ export const selectClassCountThisWeek = createSelector(
 );
 
 const selectFinishedEnrollmentIds = createSelector(
-  [selectLogs],
+  [selectLogsIncludingRemoved],
   (logs) => new Set(logs.filter((log) => log.finished).map((log) => log.enrollmentId)),
 );
 

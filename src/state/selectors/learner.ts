@@ -1,9 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Language } from '../../domain/language';
+import { mapValues } from '../../domain/mapValues';
 import type { RecordKind, RecordOf } from '../../domain/records/kinds';
 import { getPreferences } from '../../domain/records/preferences';
+import { getPartitionName } from '../../domain/records/taggedRecord';
 import { streakOf } from '../../domain/streak';
-import { listLiveRecords } from '../../domain/sync/replica';
+import { listLiveRecords, type RecordPartition } from '../../domain/sync/replica';
 import type { RootState } from '../rootReducer';
 import { createLearner } from '../slices/learners';
 import { GUEST } from '../slices/session';
@@ -21,10 +23,9 @@ function createRecordsSelector<Kind extends RecordKind>(kind: Kind): (state: Roo
   return createSelector([(state: RootState) => selectLearner(state).partitions[kind]], listLiveRecords<Kind>);
 }
 
-/** In no particular order. */
-export const selectLogs = createRecordsSelector('logs');
 export const selectEnrollmentRecords = createRecordsSelector('enrollments');
 export const selectMeasurements = createRecordsSelector('measurements');
+export const selectTargetChanges = createRecordsSelector('targetChanges');
 export const selectSavedClasses = createRecordsSelector('savedClasses');
 
 export const selectActiveGoal = createSelector([createRecordsSelector('activeGoals')], ([record]) => record);
@@ -48,10 +49,39 @@ export const selectPreferences = createSelector(
 export const selectLanguage = (state: RootState): Language =>
   selectPreferences(state).language ?? state.settings.language ?? state.deviceStatus.deviceLanguage;
 
-export const selectStreak = createSelector([selectLogs, selectToday], streakOf);
+const selectStoredLogs = createRecordsSelector('logs');
+const selectRemovedLogIds = createSelector([createRecordsSelector('removedLogs')], toIdSet);
 
 /** The class in progress or interrupted. Null for an attempt that a kill left behind after its log was saved. */
 export const selectAttempt = createSelector(
-  [(state: RootState) => selectLearner(state).attempt, selectLogs],
+  [(state: RootState) => selectLearner(state).attempt, selectStoredLogs],
   (attempt, logs) => (attempt && !logs.some(({ id }) => id === attempt.id) ? attempt : null),
 );
+
+const selectProvisionalLog = (state: RootState) => selectAttempt(state)?.provisionalLog;
+
+/** For a goal's progress, which removing a class does not change. Everything else uses `selectLogs`. */
+export const selectLogsIncludingRemoved = createSelector(
+  [selectStoredLogs, selectProvisionalLog],
+  (logs, provisionalLog) => (provisionalLog ? [...logs, provisionalLog] : logs),
+);
+
+const listMonthLogs = weakMapMemoize((month: RecordPartition, removedIds: ReadonlySet<string>) =>
+  listLiveRecords<'logs'>({ month }).filter(({ id }) => !removedIds.has(id)),
+);
+
+/** By YYYY-MM. A new log changes the identity of its own month's list only. */
+export const selectLogsByMonth = createSelector(
+  [(state: RootState) => selectLearner(state).partitions.logs, selectRemovedLogIds, selectProvisionalLog],
+  (months, removedIds, provisionalLog) => {
+    const logsByMonth = mapValues(months ?? {}, (month) => listMonthLogs(month, removedIds));
+    if (!provisionalLog) return logsByMonth;
+    const name = getPartitionName({ kind: 'logs', record: provisionalLog });
+    return { ...logsByMonth, [name]: [...(logsByMonth[name] ?? []), provisionalLog] };
+  },
+);
+
+/** In no particular order. Includes the open class once it counts, and no class that the learner has removed. */
+export const selectLogs = createSelector([selectLogsByMonth], (logsByMonth) => Object.values(logsByMonth).flat());
+
+export const selectStreak = createSelector([selectLogs, selectToday], streakOf);

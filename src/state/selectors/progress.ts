@@ -8,23 +8,20 @@ import { suggestClass } from '../../domain/progress/suggestion';
 import { groupLogsByDay } from '../../domain/progress/trainingDays';
 import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
 import { getMeasuredSplit } from '../../domain/splits/gaps';
-import { listLiveRecords, type RecordPartition } from '../../domain/sync/replica';
 import { timeOfDayAt } from '../../domain/timeOfDay';
 import type { RootState } from '../rootReducer';
 import { selectPlanningContext, selectRecentExerciseIds } from './classes';
-import { selectLearner, selectLogs, selectMeasurements, selectPreferences } from './learner';
+import { selectLogs, selectLogsByMonth, selectMeasurements, selectPreferences, selectTargetChanges } from './learner';
 import { selectFirstWeekday, selectToday, selectWallClock } from './deviceStatus';
 
-// A stored month keeps its identity until one of its logs changes, so a new log regroups only its own month.
-const groupMonthByDay = weakMapMemoize((month: RecordPartition) => groupLogsByDay(listLiveRecords<'logs'>({ month })));
+// A month's list keeps its identity until one of its logs changes, so a new log regroups only its own month.
+const groupMonthByDay = weakMapMemoize(groupLogsByDay);
 
 /** Oldest first. */
-export const selectTrainingDays = createSelector(
-  [(state: RootState) => selectLearner(state).partitions.logs],
-  (months) =>
-    Object.entries(months ?? {})
-      .sort(([a], [b]) => (a < b ? -1 : 1))
-      .flatMap(([, month]) => groupMonthByDay(month)),
+export const selectTrainingDays = createSelector([selectLogsByMonth], (logsByMonth) =>
+  Object.entries(logsByMonth)
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .flatMap(([, logs]) => groupMonthByDay(logs)),
 );
 
 export const selectTotalSeconds = createSelector([selectTrainingDays], totalSeconds);
@@ -36,6 +33,7 @@ export const selectWeeklyTarget = createSelector(
     (state: RootState) => selectPreferences(state).weeklyTargetDays,
     selectToday,
     selectFirstWeekday,
+    selectTargetChanges,
   ],
   getWeeklyTarget,
 );

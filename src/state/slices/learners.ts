@@ -40,7 +40,10 @@ export const learnersSlice = createSlice({
     },
     guestRecordsMerged(learners, { payload }: OwnerAction<{ signedInAt: number }>) {
       const guest = learners[GUEST];
-      if (guest) mergeGuestRecords(ensureLearner(learners, payload.owner), guest, payload.signedInAt);
+      if (!guest) return;
+      const account = ensureLearner(learners, payload.owner);
+      mergeGuestRecords(account, guest, payload.signedInAt);
+      account.attempt ??= guest.attempt;
     },
     /** Keeps only the records that the server lacks. */
     syncedDataErased(learners, { payload: { owner } }: OwnerAction) {

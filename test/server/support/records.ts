@@ -19,6 +19,8 @@ export function createRecordOfEachKind(updatedAt = 1000) {
     preferences: [{ id: 'language', updatedAt, value: 'nl' }],
     measurements: [{ id: '2027-03-01', updatedAt, leftMm: 250, rightMm: 225.5, sideMm: null }],
     favouriteExercises: [{ id: 'step-1', updatedAt }],
+    removedLogs: [{ id: 'log-1', updatedAt }],
+    targetChanges: [{ id: '2027-03-01', updatedAt, previousDays: 3 }],
     favouriteSpecials: [{ id: 'morning', updatedAt }],
     hiddenExercises: [{ id: 'step-2', updatedAt, deletedAt: updatedAt }],
     savedClasses: [{ id: 'mine', updatedAt, name: 'Вечер 🩰', exerciseIds: ['step-1', 'step-3'] }],
