@@ -25,6 +25,7 @@ const brushRight: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...a
 const openLow = { ...arms(arm.allongeLow), head: gaze.right };
 const retireInAir: Leg = { lift: 68, toward: 68, knee: 118, turnout: 'ballet', point: 1 };
 const pasDeChatCarriage = { ...arms(arm.frontCentred, arm.side), upperBack: { right: 6 }, head: gaze.right };
+const beatOpening: Pose = { ...air.first, ...legs(leg.extended(90, 1)) };
 const grandJeteArms = arms(arm.allongeSide, arm.allongeFront);
 
 function createSpring(termId: TermId, inAir: Pose, landing: Pose): Step {
@@ -67,6 +68,13 @@ export const jumpStep = {
   soubresaut: createSpring('soubresaut', air.fifth, plieRightFront),
   /** From `plieRightFront` to `plieRightBehind`. */
   changement: createSpring('changement', { ...air.first, ...legs(leg.extended(90, 2)) }, plieRightBehind),
+  /** Quatre, from and to `plieRightFront`. */
+  entrechat: step('entrechat', 1, [
+    at(0.36, beatOpening),
+    at(0.5, { ...air.fifth, ...legs(leg.extended(243, 8), leg.extended(-63, 8)) }),
+    at(0.64, beatOpening),
+    at(1, plieRightFront),
+  ]),
   /** From `plieRightFront` through second to `plieRightBehind`. */
   echappe: step('echappe', 2, [
     at(0.5, { ...air.second, ...arms(arm.offered) }),

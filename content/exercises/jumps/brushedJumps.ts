@@ -1,9 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, jumpStep, leg, mirror, releve, stand, type Pose } from '../../poses';
-import { gaze } from '../../poses/epaulement';
-import { createSideToSideKeys, firstPlie, secondOnDemiPointe } from './poses';
-
-const brushFromFirst: Pose = { ...firstPlie, rightLeg: leg.tendu('side'), ...arms(arm.lowSide), head: gaze.right };
+import { jumpStep } from '../../poses';
+import { steppedAssembleKeys, steppedGlissadeKeys } from './easierSteps';
+import { createSideToSideKeys } from './poses';
 
 export const BRUSHED_JUMPS: ExerciseEntry[] = [
   {
@@ -61,14 +59,7 @@ export const BRUSHED_JUMPS: ExerciseEntry[] = [
         slowdown: 2,
         view: 'back',
         alternateView: 'feet',
-        keys: alternating(4, [
-          at(0, stand.first),
-          at(0.7, firstPlie),
-          at(1.4, brushFromFirst),
-          at(2, secondOnDemiPointe),
-          at(2.6, { ...mirror(brushFromFirst), head: gaze.right }),
-          at(3.2, firstPlie),
-        ]),
+        keys: steppedGlissadeKeys,
       },
       setup: {
         en: 'First position, both hands on a chair or wall, with a step of room to the right.',
@@ -147,13 +138,7 @@ export const BRUSHED_JUMPS: ExerciseEntry[] = [
         maxRise: 0.48,
         slowdown: 2,
         poster: 1.5,
-        keys: alternating(4, [
-          at(0, stand.first),
-          at(0.7, firstPlie),
-          at(1.5, brushFromFirst),
-          at(2.3, { ...stand.first, ...releve, ...arms(arm.allongeLow), head: gaze.right }, { hold: 0.2 }),
-          at(3.2, firstPlie),
-        ]),
+        keys: steppedAssembleKeys,
       },
       setup: {
         en: 'Stand in first position with the arms rounded and low.',

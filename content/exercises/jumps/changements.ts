@@ -6,53 +6,23 @@ import {
   arms,
   at,
   chainSteps,
-  demiPlie,
   fifthRightBehind,
+  jumpStep,
   leg,
   legs,
+  link,
   mirror,
   mirrorStep,
   plieRightBehind,
   plieRightFront,
-  releve,
   stand,
-  step,
-  through,
   type Pose,
-  type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
+import { createStandingBeats, createSteppedChangement } from './easierSteps';
+import { thirdPlie, thirdRise } from './poses';
 
 const legsPassingInAir: Pose = { ...air.first, ...legs(leg.extended(90, 1)) };
-const beatRightBehind: Pose = { ...air.fifth, ...legs(leg.extended(243, 8), leg.extended(-63, 8)) };
-
-/** From `closed`, the right foot passes through first on a low rise and lowers with the feet changed. */
-function createSteppedChangement(closed: Pose): Step {
-  return step('changement', 8, [
-    at(1, { ...closed, ...demiPlie }),
-    at(2, { ...closed, ...releve }),
-    through(3, { ...stand.first, ...releve }, { steps: ['rightLeg'] }),
-    at(4, { ...mirror(closed), ...demiPlie }, { steps: ['rightLeg'] }),
-    at(6, { ...mirror(closed), ...arms(arm.allongeLow) }),
-    at(8, mirror(closed)),
-  ]);
-}
-
-/** From and to `closed`, the right foot opens twice and closes on each side of the left. A rise follows. */
-function createStandingBeats(closed: Pose): Step {
-  const open = { ...closed, rightLeg: leg.demiTendu('side') };
-  return step('entrechat', 8, [
-    at(1, open),
-    at(2, mirror(closed)),
-    at(3, open),
-    at(4, { ...closed, ...demiPlie }),
-    at(5, { ...closed, ...releve }, { hold: 0.75 }),
-    at(7, closed),
-  ]);
-}
-
-const thirdPlie: Pose = { ...stand.third, ...demiPlie };
-const thirdRise: Pose = { ...stand.third, ...releve };
 
 export const CHANGEMENTS: ExerciseEntry[] = [
   {
@@ -290,12 +260,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       poster: 1.5,
       alternateView: 'feet',
       keys: alternating(8, [
-        at(0, stand.fifth),
-        at(1, plieRightFront),
-        at(1.36, legsPassingInAir),
-        at(1.5, beatRightBehind),
-        at(1.64, legsPassingInAir),
-        at(2, plieRightFront),
+        ...chainSteps(stand.fifth, [link(1, [at(1, plieRightFront)]), jumpStep.entrechat]).keys,
         at(3, stand.fifth, { hold: 1 }),
         at(5, plieRightFront),
         at(5.5, legsPassingInAir),

@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import { air, arm, arms, at, demiPlie, leg, mirror, releve, stand, through, type Pose } from '../../poses';
-import { firstHandsOnHips, plieHandsOnHips } from './poses';
+import { air, arm, arms, at, demiPlie, releve, stand, type Pose } from '../../poses';
+import { steppedSpringPointKeys } from './easierSteps';
+import { springPointKeys } from './poses';
 
 const handsOnHips = arms(arm.onHip);
 const parallelStand: Pose = { ...stand.parallel, ...handsOnHips };
@@ -9,8 +10,6 @@ const parallelInAir: Pose = { ...air.parallel, ...handsOnHips };
 const secondStand: Pose = { ...stand.second, ...arms(arm.lowSide) };
 const secondPlie: Pose = { ...secondStand, ...demiPlie };
 const secondInAir: Pose = { ...air.second, ...arms(arm.lowSide) };
-const firstInAir: Pose = { ...air.first, ...handsOnHips };
-const springPoint: Pose = { ...firstHandsOnHips, plie: 42, rightLeg: leg.tendu(12), head: { right: 8, forward: 5 } };
 
 const parallelRise: Pose = { ...parallelStand, ...releve };
 const secondRise: Pose = { ...secondStand, ...releve };
@@ -239,32 +238,14 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       view: 'otherSide',
       alternateView: 'front',
       poster: 2,
-      keys: [
-        at(0, firstHandsOnHips),
-        at(1, plieHandsOnHips),
-        at(1.5, firstInAir),
-        at(2, springPoint, { hold: 1 }),
-        at(3.5, firstInAir),
-        at(4, mirror(springPoint), { hold: 1 }),
-        at(5.5, firstInAir),
-        at(6, plieHandsOnHips),
-        at(7, firstHandsOnHips, { hold: 1 }),
-      ],
+      keys: springPointKeys,
     },
     easierVariant: {
       cautions: [],
       movement: {
         barre: 'oneHand',
         maxPlie: 32,
-        keys: [
-          at(0, firstHandsOnHips),
-          at(1, plieHandsOnHips),
-          at(2, springPoint, { hold: 0.5 }),
-          through(3.5, plieHandsOnHips),
-          at(4.5, mirror(springPoint), { hold: 0.5 }),
-          at(6, plieHandsOnHips),
-          at(7, firstHandsOnHips, { hold: 1 }),
-        ],
+        keys: steppedSpringPointKeys,
       },
       setup: {
         en: 'A small first position, with your left hand on a chair or wall.',

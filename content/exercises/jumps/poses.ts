@@ -1,5 +1,6 @@
 import type { Movement } from '../../movement/movement';
 import {
+  air,
   alternating,
   arm,
   arms,
@@ -10,7 +11,7 @@ import {
   leg,
   legs,
   link,
-  plieRightBehind,
+  mirror,
   releve,
   stand,
   type Pose,
@@ -21,6 +22,21 @@ import { gaze } from '../../poses/epaulement';
 export const firstPlie: Pose = { ...stand.first, ...demiPlie };
 export const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 export const plieHandsOnHips: Pose = { ...firstHandsOnHips, ...demiPlie };
+export const thirdPlie: Pose = { ...stand.third, ...demiPlie };
+export const thirdRise: Pose = { ...stand.third, ...releve };
+export const brushFromFirst: Pose = {
+  ...firstPlie,
+  rightLeg: leg.tendu('side'),
+  ...arms(arm.lowSide),
+  head: gaze.right,
+};
+export const firstInAir: Pose = { ...air.first, ...arms(arm.onHip) };
+export const springPoint: Pose = {
+  ...firstHandsOnHips,
+  plie: 42,
+  rightLeg: leg.tendu(12),
+  head: { right: 8, forward: 5 },
+};
 export const secondOnDemiPointe: Pose = {
   ...legs(leg.standing(0.17)),
   ...releve,
@@ -28,7 +44,19 @@ export const secondOnDemiPointe: Pose = {
   head: gaze.right,
 };
 
-/** From fifth with the right foot behind: a plié and `jump`, which changes the feet, and then the same to the left. */
-export function createSideToSideKeys(jump: Step): Movement['keys'] {
-  return alternating(4, chainSteps(fifthRightBehind, [link(1, [at(1, plieRightBehind)]), jump]).keys);
+export const springPointKeys: Movement['keys'] = [
+  at(0, firstHandsOnHips),
+  at(1, plieHandsOnHips),
+  at(1.5, firstInAir),
+  at(2, springPoint, { hold: 1 }),
+  at(3.5, firstInAir),
+  at(4, mirror(springPoint), { hold: 1 }),
+  at(5.5, firstInAir),
+  at(6, plieHandsOnHips),
+  at(7, firstHandsOnHips, { hold: 1 }),
+];
+
+/** From `startPose`: a plié and `jump`, which changes the feet, and then the same on the other side. */
+export function createSideToSideKeys(jump: Step, startPose = fifthRightBehind): Movement['keys'] {
+  return alternating(4, chainSteps(startPose, [link(1, [at(1, { ...startPose, ...demiPlie })]), jump]).keys);
 }

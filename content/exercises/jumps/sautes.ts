@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { air, alternating, arm, arms, at, demiPlie, plieRightBehind, plieRightFront, stand } from '../../poses';
+import { steppedEchappeKeys } from './easierSteps';
 import { firstHandsOnHips, plieHandsOnHips } from './poses';
 
 export const SAUTES: ExerciseEntry[] = [
@@ -137,12 +138,7 @@ export const SAUTES: ExerciseEntry[] = [
         maxPlie: 32,
         slowdown: 2,
         poster: 2,
-        keys: alternating(4, [
-          at(0, stand.first),
-          at(1, { ...stand.second, ...arms(arm.front) }, { steps: ['rightLeg'] }),
-          at(2, { ...stand.second, ...demiPlie, ...arms(arm.side) }),
-          at(3, stand.first, { steps: ['rightLeg'] }),
-        ]),
+        keys: steppedEchappeKeys,
       },
       setup: {
         en: 'First position: heels together, arms low.',
