@@ -30,7 +30,7 @@ const services = createServices(
     links: { ...EXAMPLE_LINKS, manageSubscription: addresses.standIns },
   },
   {
-    billing: createBilling(standIns, AsyncStorage, getLocales()[0].languageCode),
+    billing: createBilling(standIns, getLocales()[0].languageCode),
     media: createMediaStore(standIns, openDownloadStorage()),
     push: createPushService(standIns),
   },

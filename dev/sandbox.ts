@@ -8,7 +8,7 @@ export const SANDBOX_KEY = 'aplomb-dev/sandbox';
 export const DEFAULT_SANDBOX = 'default';
 
 export const SwitchesSchema = v.strictObject({
-  purchaseOutcome: v.picklist(['purchased', 'cancelled', 'failed']),
+  purchaseOutcome: v.picklist(['purchased', 'pending', 'cancelled', 'failed']),
   brokenVideo: v.boolean(),
   brokenVoice: v.boolean(),
   diskFull: v.boolean(),

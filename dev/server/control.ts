@@ -3,42 +3,50 @@ import * as v from 'valibot';
 import { PLAN_IDS } from '../../src/domain/entitlement';
 import { SwitchesSchema } from '../sandbox';
 import type { Sandboxes } from './sandboxes';
-import { beginTerm, renew, SubscriptionSchema } from './subscription';
+import { beginTerm, renewSubscription, SubscriptionSchema } from './subscription';
 
 const TermSchema = v.object({ status: SubscriptionSchema.entries.status, planId: v.optional(v.picklist(PLAN_IDS)) });
+const ApprovalSchema = v.object({ isApproved: v.boolean() });
 
 /** The JSON API behind the control page. */
-export function controlRouter(sandboxes: Sandboxes): Router {
+export function createControlRouter(sandboxes: Sandboxes): Router {
   return Router()
     .get('/switches', (request, response) => {
-      response.json(sandboxes.of(request).switches());
+      response.json(sandboxes.getSandbox(request).switches);
     })
     .patch('/switches', (request, response) => {
-      sandboxes.of(request).flip(v.parse(v.partial(SwitchesSchema), request.body));
+      Object.assign(sandboxes.getSandbox(request).switches, v.parse(v.partial(SwitchesSchema), request.body));
       response.sendStatus(204);
     })
     .get('/subscription', (request, response) => {
-      response.json(sandboxes.of(request).subscription());
+      response.json(sandboxes.getSandbox(request).storeAccount.getSubscription());
     })
     .put('/subscription', (request, response) => {
-      const sandbox = sandboxes.of(request);
-      const held = sandbox.subscription();
-      const { status, planId = held?.planId ?? 'm1' } = v.parse(TermSchema, request.body);
-      sandbox.setSubscription(beginTerm(held, status, planId, Date.now()));
-      response.json(sandbox.subscription());
+      const { storeAccount } = sandboxes.getSandbox(request);
+      const current = storeAccount.getSubscription();
+      const { status, planId = current?.planId ?? 'm1' } = v.parse(TermSchema, request.body);
+      storeAccount.setSubscription(beginTerm(current, status, planId, Date.now()));
+      response.json(storeAccount.getSubscription());
     })
     .delete('/subscription', (request, response) => {
-      sandboxes.of(request).setSubscription(null);
+      sandboxes.getSandbox(request).storeAccount.setSubscription(null);
       response.sendStatus(204);
     })
     .post('/subscription/renew', (request, response) => {
-      const sandbox = sandboxes.of(request);
-      const held = sandbox.subscription();
-      if (held) {
-        sandbox.setSubscription(renew(held, Date.now()));
-        response.json(sandbox.subscription());
+      const { storeAccount } = sandboxes.getSandbox(request);
+      const current = storeAccount.getSubscription();
+      if (current) {
+        storeAccount.setSubscription(renewSubscription(current, Date.now()));
+        response.json(storeAccount.getSubscription());
       } else {
         response.status(404).json({ error: 'There is no subscription to renew' });
       }
+    })
+    .get('/pending-order', (request, response) => {
+      response.json(sandboxes.getSandbox(request).storeAccount.getPendingOrder());
+    })
+    .post('/pending-order', (request, response) => {
+      sandboxes.getSandbox(request).storeAccount.resolvePendingOrder(v.parse(ApprovalSchema, request.body));
+      response.sendStatus(204);
     });
 }

@@ -4,14 +4,15 @@ import type { PlanId } from '../../src/domain/entitlement';
 import type { Switches } from '../sandbox';
 import { SubscriptionSchema, type SubscriptionStatus } from './subscription';
 
-/** Does for scripts and tests what the control page does for a person. */
+/** The control page's actions, for scripts and tests. */
 export function createControlClient(standInsUrl: string, sandbox: string) {
   const http = axios.create({ baseURL: `${standInsUrl}/control`, params: { sandbox } });
-  const subscriptionIn = ({ data }: { data: unknown }) => v.parse(SubscriptionSchema, data);
+  const parseSubscription = ({ data }: { data: unknown }) => v.parse(SubscriptionSchema, data);
   return {
     flip: (switches: Partial<Switches>) => http.patch('/switches', switches),
     setSubscription: (status: SubscriptionStatus, planId?: PlanId) =>
-      http.put('/subscription', { status, planId }).then(subscriptionIn),
-    renew: () => http.post('/subscription/renew').then(subscriptionIn),
+      http.put('/subscription', { status, planId }).then(parseSubscription),
+    renewSubscription: () => http.post('/subscription/renew').then(parseSubscription),
+    approvePendingOrder: () => http.post('/pending-order', { isApproved: true }),
   };
 }

@@ -4,6 +4,7 @@ import type { SubscriptionStatus } from './subscription';
 
 const OUTCOMES: Record<Switches['purchaseOutcome'], string> = {
   purchased: 'Go through',
+  pending: 'Wait for approval',
   cancelled: 'Are cancelled by the buyer',
   failed: 'Fail',
 };
@@ -20,13 +21,16 @@ const STATUSES: Record<SubscriptionStatus, string> = {
   intro: 'Welcome month',
   active: 'Active',
   grace: 'Grace period',
+  onHold: 'On hold',
+  paused: 'Paused',
   expired: 'Expired',
+  purged: 'Expired 60 days ago',
   refunded: 'Refunded',
 };
 
-function each(labels: Record<string, string>, markup: (key: string, label: string) => string): string {
+function renderEach(labels: Record<string, string>, render: (key: string, label: string) => string): string {
   return Object.entries(labels)
-    .map(([key, label]) => markup(key, label))
+    .map(([key, label]) => render(key, label))
     .join('');
 }
 
@@ -37,20 +41,28 @@ export const CONTROL_PAGE = page(
   <section class="card">
     <h2>Subscription</h2>
     <p id="subscription" role="status"></p>
-    <div class="choices">${each(STATUSES, (key, label) => `<button name="status" value="${key}">${label}</button>`)}</div>
+    <div class="choices">${renderEach(STATUSES, (key, label) => `<button name="status" value="${key}">${label}</button>`)}</div>
     <div class="choices">
       <button id="renew" class="primary">Renew now</button>
       <button id="forget">Become a new buyer</button>
     </div>
-    <small>Reload the app to see a change. If the app did not make the purchase, tap “Restore purchases”.</small>
+    <small>The app sees a change when you reload it, or open Settings or the paywall.</small>
+  </section>
+  <section class="card">
+    <h2>Pending purchase</h2>
+    <p id="pending" role="status"></p>
+    <div class="choices">
+      <button id="approve" class="primary">Approve</button>
+      <button id="decline">Decline</button>
+    </div>
   </section>
   <section class="card" role="radiogroup" aria-labelledby="purchases">
     <h2 id="purchases">Purchases</h2>
-    ${each(OUTCOMES, (key, label) => `<label><input type="radio" name="purchaseOutcome" value="${key}" />${label}</label>`)}
+    ${renderEach(OUTCOMES, (key, label) => `<label><input type="radio" name="purchaseOutcome" value="${key}" />${label}</label>`)}
   </section>
   <section class="card">
     <h2>Faults</h2>
-    ${each(FAULTS, (key, label) => `<label><input type="checkbox" name="${key}" />${label}</label>`)}
+    ${renderEach(FAULTS, (key, label) => `<label><input type="checkbox" name="${key}" />${label}</label>`)}
   </section>
   <section class="card"><h2>Mail</h2><div id="mail"></div></section>
   <script type="module" src="/pages/control.js"></script>`,

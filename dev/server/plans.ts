@@ -10,7 +10,7 @@ const STOREFRONTS = {
   ru: { locale: 'ru-RU', currency: 'RUB', prices: { m1: 790, m3: 1790, y1: 4790 }, welcome: 290 },
 };
 
-export function plansFor(held: Subscription | null, language: Language): Plan[] {
+export function listPlans(current: Subscription | null, language: Language): Plan[] {
   const { locale, currency, prices, welcome } = STOREFRONTS[language];
   const maximumFractionDigits = Number.isInteger(welcome) ? 0 : 2;
   const money = new Intl.NumberFormat(locale, { style: 'currency', currency, maximumFractionDigits });
@@ -18,7 +18,7 @@ export function plansFor(held: Subscription | null, language: Language): Plan[] 
     id,
     price: money.format(prices[id]),
     pricePerMonth: money.format(prices[id] / PLAN_MONTHS[id]),
-    trialDays: held ? 0 : TRIAL_DAYS,
-    welcomePrice: grantsWelcomePrice(held, id) ? money.format(welcome) : null,
+    trialDays: current ? 0 : TRIAL_DAYS,
+    welcomePrice: grantsWelcomePrice(current, id) ? money.format(welcome) : null,
   }));
 }

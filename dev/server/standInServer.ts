@@ -5,12 +5,12 @@ import cors from 'cors';
 import express, { type ErrorRequestHandler, type RequestHandler } from 'express';
 import * as v from 'valibot';
 import { LOOPBACK } from '../addresses';
-import { controlRouter } from './control';
+import { createControlRouter } from './control';
 import { CONTROL_PAGE } from './controlPage';
 import { mailRouter } from './mail';
 import { openIdRouter } from './openId';
 import { openSandboxes, type Sandboxes } from './sandboxes';
-import { storeRouter } from './store';
+import { createStoreRouter } from './store';
 
 interface Options {
   port: number;
@@ -24,7 +24,7 @@ const folder = (path: string) => express.static(fileURLToPath(new URL(path, impo
 
 function breakStreams(sandboxes: Sandboxes): RequestHandler {
   return (request, response, next) => {
-    const { brokenVideo, brokenVoice } = sandboxes.of(request).switches();
+    const { brokenVideo, brokenVoice } = sandboxes.getSandbox(request).switches;
     const asksFor = (kind: string) => request.path.startsWith(`/${kind}-`);
     if ((brokenVideo && asksFor('video')) || (brokenVoice && asksFor('voice'))) response.sendStatus(503);
     else next();
@@ -43,9 +43,9 @@ export async function startStandInServer({ port, storeFile, media }: Options): P
   const app = express()
     .use(cors(), express.json(), express.urlencoded())
     .get('/', (_request, response) => response.send(CONTROL_PAGE))
-    .use('/control', controlRouter(sandboxes))
+    .use('/control', createControlRouter(sandboxes))
     .use('/openid', openIdRouter())
-    .use('/store', storeRouter(sandboxes))
+    .use('/store', createStoreRouter(sandboxes))
     .use('/media', breakStreams(sandboxes), media)
     .use('/mail', mailRouter())
     .use('/pages', folder('pages'))

@@ -1,40 +1,32 @@
 import { Router } from 'express';
 import * as v from 'valibot';
-import { PLAN_IDS } from '../../src/domain/entitlement';
 import { LanguageSchema } from '../../src/domain/language';
-import { plansFor } from './plans';
+import { listPlans } from './plans';
 import type { Sandboxes } from './sandboxes';
-import { purchase } from './subscription';
+import { OrderSchema, toVerificationResult } from './subscription';
 
 const StorefrontSchema = v.fallback(LanguageSchema, 'en');
-const OrderSchema = v.object({ planId: v.picklist(PLAN_IDS) });
 const ReceiptSchema = v.object({ receipt: v.string() });
 
-/** The app store: what a device asks of it, and `/verify`, which the functions ask. */
-export function storeRouter(sandboxes: Sandboxes): Router {
+/** The app store. Devices call every route but `/verify`, which is for the functions. */
+export function createStoreRouter(sandboxes: Sandboxes): Router {
   return Router()
     .get('/plans', (request, response) => {
-      response.json(plansFor(sandboxes.of(request).subscription(), v.parse(StorefrontSchema, request.query.language)));
+      const { storeAccount } = sandboxes.getSandbox(request);
+      response.json(listPlans(storeAccount.getSubscription(), v.parse(StorefrontSchema, request.query.language)));
     })
-    .get('/purchase', (request, response) => {
-      const held = sandboxes.of(request).subscription();
-      response.json(held && { receipt: held.receipt });
+    .get('/purchases', (request, response) => {
+      response.json(sandboxes.getSandbox(request).storeAccount.getPurchases());
     })
-    .post('/purchase', (request, response) => {
-      const { planId } = v.parse(OrderSchema, request.body);
-      const sandbox = sandboxes.of(request);
-      const outcome = sandbox.switches().purchaseOutcome;
-      if (outcome === 'purchased') {
-        const bought = purchase(sandbox.subscription(), planId, Date.now());
-        sandbox.setSubscription(bought);
-        response.json({ outcome, receipt: bought.receipt });
-      } else {
-        response.json({ outcome });
-      }
+    .post('/purchases', (request, response) => {
+      const { storeAccount, switches } = sandboxes.getSandbox(request);
+      response.json(storeAccount.placeOrder(v.parse(OrderSchema, request.body), switches.purchaseOutcome));
+    })
+    .post('/finish', (request, response) => {
+      sandboxes.getSandbox(request).storeAccount.finishPurchase(v.parse(ReceiptSchema, request.body).receipt);
+      response.sendStatus(204);
     })
     .post('/verify', (request, response) => {
-      const subscription = sandboxes.subscriptionWith(v.parse(ReceiptSchema, request.body).receipt);
-      if (subscription) response.json(subscription);
-      else response.sendStatus(404);
+      response.json(toVerificationResult(sandboxes.findSubscription(v.parse(ReceiptSchema, request.body).receipt)));
     });
 }

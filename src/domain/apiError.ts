@@ -10,6 +10,7 @@ const API_ERROR_CODES = [
   'conflict',
   'receipt-invalid',
   'receipt-claimed',
+  'receipt-pending',
   'unavailable',
   'internal',
 ] as const;

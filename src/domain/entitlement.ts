@@ -5,16 +5,28 @@ import { InstantSchema } from './values';
 export const PLAN_IDS = ['m1', 'm3', 'y1'] as const;
 export type PlanId = (typeof PLAN_IDS)[number];
 
+/** `onHold` follows a failed payment, and `paused` is the subscriber's choice. The store can resume either. */
+export const SUSPENSIONS = ['onHold', 'paused'] as const;
+export type Suspension = (typeof SUSPENSIONS)[number];
+
 export const EntitlementSchema = v.object({
   status: v.picklist(['none', 'trial', 'intro', 'active', 'grace', 'expired']),
   planId: v.nullable(v.picklist(PLAN_IDS)),
   /** In `grace`, the end of the store's own grace period. */
   expiresAt: v.nullable(InstantSchema),
   introUsed: v.boolean(),
+  /** Why an `expired` subscription that has not ended grants nothing. */
+  suspension: v.fallback(v.nullable(v.picklist(SUSPENSIONS)), null),
 });
 export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 
-export const NO_ENTITLEMENT: Entitlement = { status: 'none', planId: null, expiresAt: null, introUsed: false };
+export const NO_ENTITLEMENT: Entitlement = {
+  status: 'none',
+  planId: null,
+  expiresAt: null,
+  introUsed: false,
+  suspension: null,
+};
 
 const OFFLINE_GRACE_MS = 3 * DAY_MS;
 /** Allows for a traveller who changes the time instead of the time zone. */
@@ -22,6 +34,10 @@ const CLOCK_TOLERANCE_MS = DAY_MS;
 
 export function isSubscribed({ status }: Pick<Entitlement, 'status'>): boolean {
   return status !== 'none' && status !== 'expired';
+}
+
+export function isSuspension(status: string): status is Suspension {
+  return SUSPENSIONS.some((suspension) => suspension === status);
 }
 
 function hasExpired({ expiresAt }: Entitlement, now: number): boolean {

@@ -53,6 +53,12 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
     if (hasPremium && !isPending) leavePaywall();
   }, [hasPremium, isPending]);
 
+  function selectPlan(planId: PlanId) {
+    setSelectedId(planId);
+    // An unconfirmed purchase has been paid for, whichever plan is selected.
+    if (checkout.outcome !== 'unconfirmed') checkout.clearOutcome();
+  }
+
   const footer = (selectedPlan ?? failureMessage) && (
     <CheckoutFooter checkout={checkout} plan={selectedPlan} failureMessage={failureMessage} />
   );
@@ -69,7 +75,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
                 plan={plan}
                 selected={plan === selectedPlan}
                 disabled={isPending}
-                onSelect={() => setSelectedId(plan.id)}
+                onSelect={() => selectPlan(plan.id)}
               />
             ))}
           </Column>

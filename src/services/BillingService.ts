@@ -17,14 +17,30 @@ export interface StorePurchase {
   receipt: string;
 }
 
-export type PurchaseResult = ({ outcome: 'purchased' } & StorePurchase) | { outcome: 'cancelled' | 'failed' };
+/**
+ * `pending` awaits an approval (Ask to Buy) or a payment, and grants nothing yet. `alreadyOwned` means that the store
+ * account has a running or suspended subscription, which was neither charged for nor changed.
+ */
+export const UNPAID_OUTCOMES = ['pending', 'alreadyOwned', 'cancelled', 'failed'] as const;
 
-/** The app store's billing. Every method rejects when the store cannot be reached. */
+export type PurchaseResult = ({ outcome: 'purchased' } & StorePurchase) | { outcome: (typeof UNPAID_OUTCOMES)[number] };
+
+/**
+ * The app store's billing. A method rejects when it needs the store and cannot reach it. None returns a purchase that
+ * is still pending.
+ */
 export interface BillingService {
   getPlans(): Promise<Plan[]>;
-  purchase(planId: PlanId): Promise<PurchaseResult>;
-  /** Asks the store for the buyer's subscription, which may show the store's own sign-in. */
+  /** `accountToken` is a UUID that the store must attach to the purchase, so that the server can tell who paid. */
+  purchase(planId: PlanId, accountToken: string): Promise<PurchaseResult>;
+  /** Like `getEntitlement`, but bypasses the device's cache and may show the store's own sign-in. */
   restore(): Promise<StorePurchase | null>;
-  /** The purchase that this device already knows of. Shows nothing. */
+  /** The store account's running or suspended subscription, from any device. It may return an ended one. Shows nothing. */
   getEntitlement(): Promise<StorePurchase | null>;
+  /** Every purchase that awaits `finishPurchase`, including those completed while the app was closed. */
+  getUnfinishedPurchases(): Promise<StorePurchase[]>;
+  /** Confirms delivery, without which Google Play refunds a purchase after three days. Idempotent. */
+  finishPurchase(receipt: string): Promise<void>;
+  /** Calls `listener` when a purchase completes outside a `purchase` call. Returns the unsubscribe function. */
+  onPurchaseUpdate(listener: () => void): () => void;
 }

@@ -15,6 +15,8 @@ export interface Api {
   getCatalogue(language: Language, cached?: TaggedEdition): Promise<ApiResult<TaggedEdition>>;
   sync(uid: string, request: SyncRequest): Promise<ApiResult<SyncResponse>>;
   getEntitlement(uid: string): Promise<ApiResult<Entitlement>>;
+  /** For `BillingService.purchase`. */
+  getAccountToken(uid: string): Promise<ApiResult<string>>;
   verifyReceipt(uid: string, receipt: string): Promise<ApiResult<Entitlement>>;
   /** `language` is that of the confirmation mail. */
   deleteAccount(uid: string, language: Language): Promise<ApiResult<unknown>>;
@@ -30,6 +32,7 @@ export const NO_API: Api = {
   getCatalogue: failAsUnavailable,
   sync: failAsUnavailable,
   getEntitlement: failAsUnavailable,
+  getAccountToken: failAsUnavailable,
   verifyReceipt: failAsUnavailable,
   deleteAccount: failAsUnavailable,
   onReachability: () => () => {},

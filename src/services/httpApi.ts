@@ -17,6 +17,8 @@ function createBodyParser<Value>(schema: v.GenericSchema<unknown, Value>): Respo
   return ({ data }) => v.parse(schema, data);
 }
 
+const parseToken: ResponseParser<string> = ({ data }) => v.parse(v.object({ token: v.string() }), data).token;
+
 export function createHttpApi(baseURL: string, auth: Pick<AuthService, 'idToken'>): Api {
   const http = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null });
   const listeners = new Set<(reachable: boolean) => void>();
@@ -56,6 +58,7 @@ export function createHttpApi(baseURL: string, auth: Pick<AuthService, 'idToken'
     },
     sync: (uid, data) => sendRequest(uid, { method: 'POST', url: '/sync', data }, createBodyParser(SyncResponseSchema)),
     getEntitlement: (uid) => sendRequest(uid, { url: '/entitlement' }, createBodyParser(EntitlementSchema)),
+    getAccountToken: (uid) => sendRequest(uid, { method: 'POST', url: '/entitlement/account-token' }, parseToken),
     verifyReceipt: (uid, receipt) =>
       sendRequest(
         uid,

@@ -4,7 +4,7 @@ import { ApiRequestError, hasErrorCode } from './apiResult';
 /** The key of every query that calls the API starts with this. */
 export const API_QUERY_KEY = ['api'];
 
-const STALE_TIME_MS = 5 * 60 * 1000;
+export const STALE_TIME_MS = 5 * 60 * 1000;
 const MAX_RETRY_COUNT = 2;
 const FIRST_RETRY_DELAY_MS = 1000;
 /** A query shows as loading while it retries, so a longer Retry-After fails it and delays the next poll instead. */

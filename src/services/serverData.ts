@@ -1,11 +1,11 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { EMPTY_CATALOGUE, indexEdition, type Catalogue } from '../domain/catalogue/catalogue';
-import { NO_ENTITLEMENT, type Entitlement } from '../domain/entitlement';
+import { isSubscribed, NO_ENTITLEMENT, type Entitlement } from '../domain/entitlement';
 import type { Language } from '../domain/language';
 import type { Api, TaggedEdition } from './api';
 import { unwrapResult } from './apiResult';
 import type { EditionCache } from './editionCache/editionCache';
-import { API_QUERY_KEY, createQueryClient } from './queryClient';
+import { API_QUERY_KEY, createQueryClient, STALE_TIME_MS } from './queryClient';
 
 /** One key serves every language, so the previous edition stays available until the next has arrived. */
 const CATALOGUE_KEY = [...API_QUERY_KEY, 'catalogue'];
@@ -50,6 +50,8 @@ export function createServerData(api: Api, editionCache: EditionCache) {
       queryOptions({
         queryKey: getEntitlementQueryKey(uid),
         queryFn: uid === null ? skipToken : async () => unwrapResult(await api.getEntitlement(uid)),
+        // A purchase on another device, or a payment fixed in the store, must show on the next return to the app.
+        staleTime: ({ state: { data } }) => (data && isSubscribed(data) && data.status !== 'grace' ? STALE_TIME_MS : 0),
       }),
 
     getCatalogue: () => getCatalogueData()?.catalogue ?? EMPTY_CATALOGUE,

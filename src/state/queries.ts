@@ -2,7 +2,7 @@ import { queryOptions, skipToken } from '@tanstack/react-query';
 import { ApiRequestError } from '../services/apiResult';
 import { getAccountQueryKey } from '../services/serverData';
 import { handleApiFailure } from './actions/account';
-import { verifyDeviceReceipt } from './actions/entitlement';
+import { verifyStorePurchases } from './actions/entitlement';
 import type { AppDispatch, AppThunk } from './types';
 
 /** An idempotent `task` as a query without data, so that react-query schedules it, retries it and tracks its status. */
@@ -31,4 +31,4 @@ export const createSyncQuery = (uid: string | null, dispatch: AppDispatch) =>
   createTaskQuery('sync', uid, (accountUid) => dispatch(syncAccount(accountUid)));
 
 export const createReceiptQuery = (uid: string | null, dispatch: AppDispatch) =>
-  createTaskQuery('receipt', uid, (accountUid) => dispatch(verifyDeviceReceipt(accountUid)));
+  createTaskQuery('receipt', uid, (accountUid) => dispatch(verifyStorePurchases(accountUid)));

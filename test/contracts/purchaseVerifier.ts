@@ -1,12 +1,16 @@
 import type { PurchaseVerifier } from '../../functions/src/ports';
+import { ACCOUNT_TOKEN } from './billingService';
 import type { Contract } from './contract';
 
 interface VerifierFixture {
   verifier: PurchaseVerifier;
-  /** Buys the yearly plan, and returns its receipt. */
+  /** Buys the yearly plan with `ACCOUNT_TOKEN`, and returns its receipt. */
   purchaseYearlyPlan: () => Promise<string>;
   renewSubscription: () => Promise<unknown>;
   refundSubscription: () => Promise<unknown>;
+  /** Fails a renewal's payment, and ends the grace period. */
+  putOnHold: () => Promise<unknown>;
+  expireSixtyDaysAgo: () => Promise<unknown>;
   disconnectStore: () => Promise<unknown>;
 }
 
@@ -16,6 +20,27 @@ export const VERIFIER_CONTRACT: Contract<VerifierFixture> = {
 
     expect(subscription.planId).toBe('y1');
     expect(Date.parse(subscription.expiresAt)).toBeGreaterThan(Date.now());
+  },
+
+  async 'a receipt resolves to the account token of its purchase'({ verifier, purchaseYearlyPlan }, expect) {
+    expect((await verifier.verify(await purchaseYearlyPlan())).accountToken.toLowerCase()).toBe(ACCOUNT_TOKEN);
+  },
+
+  async 'a subscription on hold is not reported as expired'({ verifier, purchaseYearlyPlan, putOnHold }, expect) {
+    const receipt = await purchaseYearlyPlan();
+
+    await putOnHold();
+
+    expect((await verifier.verify(receipt)).status).toBe('onHold');
+  },
+
+  async 'a receipt still resolves 60 days after its expiry'({ verifier, ...fixture }, expect) {
+    const receipt = await fixture.purchaseYearlyPlan();
+
+    await fixture.expireSixtyDaysAgo();
+
+    const result = await verifier.verify(receipt);
+    expect(['expired', 'purged']).toContain(result?.status ?? result);
   },
 
   async 'a receipt that the store never issued resolves to null'({ verifier }, expect) {

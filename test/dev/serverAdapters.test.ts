@@ -3,18 +3,22 @@ import { createFakeMailSender } from '../../dev/functions/fakeMailSender';
 import { createStandInVerifier } from '../../dev/functions/standInVerifier';
 import { DEFAULT_SANDBOX } from '../../dev/sandbox';
 import { createControlClient } from '../../dev/server/controlClient';
+import { ACCOUNT_TOKEN } from '../contracts/billingService';
 import { MAIL_CONTRACT } from '../contracts/mailSender';
 import { VERIFIER_CONTRACT } from '../contracts/purchaseVerifier';
 import { startStandIns } from './standIns';
 
 async function createVerifierFixture() {
-  const { url, stop } = await startStandIns();
+  const { url, http, stop } = await startStandIns();
   const control = createControlClient(url, DEFAULT_SANDBOX);
   return {
     verifier: createStandInVerifier(url),
-    purchaseYearlyPlan: async () => (await control.setSubscription('active', 'y1')).receipt,
-    renewSubscription: control.renew,
+    purchaseYearlyPlan: async () =>
+      (await http.post('/store/purchases', { planId: 'y1', accountToken: ACCOUNT_TOKEN })).data.receipt,
+    renewSubscription: control.renewSubscription,
     refundSubscription: () => control.setSubscription('refunded'),
+    putOnHold: () => control.setSubscription('onHold'),
+    expireSixtyDaysAgo: () => control.setSubscription('purged'),
     disconnectStore: stop,
   };
 }

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { NO_ENTITLEMENT } from '../../src/domain/entitlement';
 import { createSubscription } from '../support/builders';
 import { summarizeError, test } from './support/serverTest';
@@ -10,6 +10,7 @@ const setStoreSubscription = (server, receipt, overrides = {}) =>
   server.store.set(receipt, { subscriptionId: `store/${receipt}`, ...createSubscription(overrides) });
 const verifyReceipt = (learner, receipt) => learner.http.post('/entitlement/verify', { receipt });
 const getEntitlement = async (learner) => (await learner.http.get('/entitlement')).data;
+const getAccountToken = async (learner) => (await learner.http.post('/entitlement/account-token')).data.token;
 const simulateStoreOutage = (server) =>
   (server.backend.verifier = { verify: () => Promise.reject(new Error('The store is down')) });
 
@@ -114,6 +115,116 @@ test('a refund that was seen is not forgotten when the store goes down', async (
   simulateStoreOutage(server);
 
   expect((await getEntitlement(learner)).status).toBe('expired');
+});
+
+test('a pending purchase unlocks nothing', async ({ server, learner }) => {
+  server.store.set('bought', 'pending');
+
+  expect(summarizeError(await verifyReceipt(learner, 'bought'))).toEqual([409, 'receipt-pending']);
+  expect(await getEntitlement(learner)).toEqual(NO_ENTITLEMENT);
+});
+
+test.for(['onHold', 'paused'])('%s reads as expired until the store resumes', async (status, { server, learner }) => {
+  setStoreSubscription(server, 'bought', { status, expiresAt: PAST });
+
+  expect((await verifyReceipt(learner, 'bought')).data).toMatchObject({ status: 'expired', suspension: status });
+  setStoreSubscription(server, 'bought');
+  expect(await getEntitlement(learner)).toEqual(createSubscription());
+});
+
+test('a suspension is dropped once the store no longer confirms it', async ({ server, learner }) => {
+  setStoreSubscription(server, 'bought', { status: 'onHold', expiresAt: PAST });
+  await verifyReceipt(learner, 'bought');
+  server.store.clear();
+
+  expect(await getEntitlement(learner)).toMatchObject({ status: 'expired', suspension: null });
+});
+
+describe('a receipt that the store has purged', () => {
+  test.beforeEach(async ({ server, learner }) => {
+    setStoreSubscription(server, 'bought');
+    await verifyReceipt(learner, 'bought');
+    server.store.set('bought', 'purged');
+  });
+
+  test('reads as expired when it is sent again', async ({ learner }) => {
+    expect((await verifyReceipt(learner, 'bought')).data.status).toBe('expired');
+  });
+
+  test('stays expired without the store', async ({ server, learner }) => {
+    await getEntitlement(learner);
+    simulateStoreOutage(server);
+
+    expect((await getEntitlement(learner)).status).toBe('expired');
+  });
+
+  test('reads as expired even if the verifier rejects for it', async ({ server, learner }) => {
+    simulateStoreOutage(server);
+    server.backend.now = () => Date.parse('2099-03-03');
+
+    expect((await getEntitlement(learner)).status).toBe('expired');
+  });
+});
+
+describe('two accounts on one store account', () => {
+  test('each keep their own account token', async ({ server, learner }) => {
+    const token = await getAccountToken(learner);
+
+    expect(await getAccountToken(learner)).toBe(token);
+    expect(await getAccountToken(await server.learner())).not.toBe(token);
+  });
+
+  test.for([
+    ['the payer sends the receipt', ({ payer }) => verifyReceipt(payer, 'bought')],
+    ['the former owner sends the receipt', ({ formerOwner }) => verifyReceipt(formerOwner, 'bought')],
+    ['the former owner reads the entitlement', ({ formerOwner }) => getEntitlement(formerOwner)],
+  ])('a new purchase goes to its payer when %s', async ([, sendRequest], { server, learner: formerOwner }) => {
+    const payer = await server.learner();
+    setStoreSubscription(server, 'bought', { status: 'trial', accountToken: await getAccountToken(formerOwner) });
+    await verifyReceipt(formerOwner, 'bought');
+    setStoreSubscription(server, 'bought', { accountToken: (await getAccountToken(payer)).toUpperCase() });
+
+    await sendRequest({ payer, formerOwner });
+
+    expect((await getEntitlement(payer)).status).toBe('active');
+    expect((await getEntitlement(formerOwner)).status).toBe('expired');
+  });
+
+  test.for(['active', 'onHold', 'paused'])(
+    'a subscription in %s keeps its claim',
+    async (status, { server, learner }) => {
+      setStoreSubscription(server, 'bought', { status });
+      await verifyReceipt(learner, 'bought');
+
+      expect(summarizeError(await verifyReceipt(await server.learner(), 'bought'))).toEqual([409, 'receipt-claimed']);
+    },
+  );
+
+  test.for(['expired', 'refunded'])(
+    'a subscription that is %s loses its claim',
+    async (status, { server, learner }) => {
+      const other = await server.learner();
+      setStoreSubscription(server, 'bought');
+      await verifyReceipt(learner, 'bought');
+      setStoreSubscription(server, 'bought', { status });
+
+      expect((await verifyReceipt(other, 'bought')).data).toEqual(NO_ENTITLEMENT);
+      setStoreSubscription(server, 'bought');
+      expect((await verifyReceipt(other, 'bought')).data.status).toBe('active');
+      expect((await getEntitlement(learner)).status).toBe('expired');
+    },
+  );
+
+  test('a deleted payer’s subscription does not fall to the former owner', async ({ server, learner }) => {
+    const payer = await server.learner();
+    setStoreSubscription(server, 'bought', { status: 'expired', accountToken: await getAccountToken(learner) });
+    await verifyReceipt(learner, 'bought');
+    setStoreSubscription(server, 'bought', { accountToken: await getAccountToken(payer) });
+    await payer.http.delete('/me');
+
+    expect((await getEntitlement(learner)).status).toBe('expired');
+    expect((await verifyReceipt(await server.learner(), 'bought')).data.status).toBe('active');
+  });
 });
 
 test('no field of a request grants premium or a role', async ({ server, learner }) => {

@@ -4,7 +4,7 @@ import { selectLanguage } from '../../src/state/selectors/learner';
 import { selectPendingRecords } from '../../src/state/selectors/sync';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFailure } from '../support/fakeServer';
-import { dispatchAndWait, launchApp, launchSignedIn } from '../support/launchApp';
+import { dispatchAndWait, launchApp, launchAsSubscriber, launchSignedIn } from '../support/launchApp';
 import { takeClass } from '../support/training';
 
 afterEach(() => vi.useRealTimers());
@@ -51,8 +51,8 @@ describe.each(['getCatalogue', 'getEntitlement', 'sync'])('%s', (method) => {
 test.each([
   { minutes: 1, expected: ['sync'] },
   { minutes: 6, expected: ['getCatalogue', 'getEntitlement', 'sync'] },
-])('a return to the app after $minutes min calls $expected', async ({ minutes, expected }) => {
-  const { phone } = await launchSignedIn();
+])('a subscriber’s return after $minutes min calls $expected', async ({ minutes, expected }) => {
+  const { phone } = await launchAsSubscriber(createFakeDevice());
   const methods = ['getCatalogue', 'getEntitlement', 'sync'];
   for (const method of methods) vi.spyOn(phone.server, method);
   phone.setForeground(false);

@@ -141,7 +141,8 @@ export function createLog({ localDate = '2027-03-01', ...overrides } = {}) {
 }
 
 export function createSubscription(overrides = {}) {
-  return { status: 'active', planId: 'y1', expiresAt: '2099-01-01T00:00:00.000Z', introUsed: true, ...overrides };
+  const expiresAt = '2099-01-01T00:00:00.000Z';
+  return { status: 'active', planId: 'y1', expiresAt, introUsed: true, suspension: null, ...overrides };
 }
 
 export function createMeasurement(overrides = {}) {

@@ -1,40 +1,55 @@
-import { createSubscription } from './builders';
+import { listPlans } from '../../dev/server/plans';
+import { createStoreAccount } from '../../dev/server/storeAccount';
+import { beginTerm, toVerificationResult } from '../../dev/server/subscription';
 
-export const RECEIPT = 'receipt-1';
-
-const PLANS = [
-  { id: 'm1', price: '$12.99', pricePerMonth: '$12.99', trialDays: 7, welcomePrice: '$4.99' },
-  { id: 'm3', price: '$29.99', pricePerMonth: '$10.00', trialDays: 7, welcomePrice: null },
-  { id: 'y1', price: '$79.99', pricePerMonth: '$6.67', trialDays: 7, welcomePrice: null },
-];
-
-/** An in-memory BillingService whose receipts the fake `server` accepts. */
+/**
+ * A BillingService around the stand-in store's account, whose receipts the fake `server` can verify. Devices that are
+ * given the same one share a store account.
+ */
 export function createFakeBilling(server) {
+  const storeAccount = createStoreAccount({ now: () => server.now, onChange: () => {} });
+  const listeners = new Set();
+  server.verifier = {
+    async verify(receipt) {
+      const subscription = storeAccount.getSubscription();
+      return toVerificationResult(subscription?.receipt === receipt ? subscription : null);
+    },
+  };
+
   const billing = {
-    plans: PLANS,
     purchaseOutcome: 'purchased',
-    purchasedPlanIds: [],
-    /** The purchase that `restore` finds. */
-    storePurchase: null,
-    /** The purchase that `getEntitlement` returns. */
-    devicePurchase: null,
+    /** The orders that the store has charged for. */
+    charges: [],
     /** Runs after the store has charged, before the app receives the receipt. */
     onCharged: () => {},
 
-    getPlans: async () => billing.plans,
-    async purchase(planId) {
-      if (billing.purchaseOutcome !== 'purchased') return { outcome: billing.purchaseOutcome };
-      billing.purchasedPlanIds.push(planId);
-      server.receipts.set(RECEIPT, createSubscription({ planId }));
-      billing.storePurchase = billing.devicePurchase = { receipt: RECEIPT };
-      await billing.onCharged();
-      return { outcome: 'purchased', receipt: RECEIPT };
+    /** Changes the subscription in the store, without telling the app. */
+    setStatus: (status) =>
+      storeAccount.setSubscription(beginTerm(storeAccount.getSubscription(), status, 'm1', server.now)),
+    getSubscription: storeAccount.getSubscription,
+    approvePendingOrder() {
+      if (storeAccount.getPendingOrder()) billing.charges.push(storeAccount.getPendingOrder());
+      storeAccount.resolvePendingOrder({ isApproved: true });
+      for (const listener of listeners) listener();
     },
-    async restore() {
-      billing.devicePurchase = billing.storePurchase;
-      return billing.storePurchase;
+
+    getPlans: async () => listPlans(storeAccount.getSubscription(), 'en'),
+    async purchase(planId, accountToken) {
+      const result = storeAccount.placeOrder({ planId, accountToken }, billing.purchaseOutcome);
+      if (result.outcome === 'purchased') {
+        billing.charges.push({ planId, accountToken });
+        await billing.onCharged();
+      }
+      return result;
     },
-    getEntitlement: async () => billing.devicePurchase,
+    restore: async () => storeAccount.getPurchases().latest,
+    getEntitlement: async () => storeAccount.getPurchases().latest,
+    getUnfinishedPurchases: async () => storeAccount.getPurchases().unfinished,
+    finishPurchase: async (receipt) => storeAccount.finishPurchase(receipt),
+    onPurchaseUpdate(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
   return billing;
 }

@@ -84,6 +84,7 @@ export function createFakeDevice({
     getCatalogue: (...request) => sendRequest(null, () => server.getCatalogue(...request)),
     sync: (uid, request) => sendRequest(uid, () => server.sync(uid, request)),
     getEntitlement: (uid) => sendRequest(uid, () => server.getEntitlement(uid)),
+    getAccountToken: (uid) => sendRequest(uid, () => server.getAccountToken(uid)),
     verifyReceipt: (uid, receipt) => sendRequest(uid, () => server.verifyReceipt(uid, receipt)),
     deleteAccount: (uid) => sendRequest(uid, () => server.deleteAccount(uid)),
     onReachability: reachability.on,

@@ -1,8 +1,12 @@
 import isEqual from 'fast-deep-equal';
+import { ApiError } from '../../functions/src/ApiError';
+import { getEntitlement, redeemReceipt } from '../../functions/src/entitlements/entitlements';
+import { ensureAccountToken } from '../../functions/src/entitlements/ownership';
 import { exchangeRecords } from '../../functions/src/sync/exchange';
 import { createEdition } from '../../src/domain/catalogue/edition';
-import { getEntitlementAt, NO_ENTITLEMENT } from '../../src/domain/entitlement';
+import { getEntitlementAt } from '../../src/domain/entitlement';
 import { createAuthoredCatalogue } from './builders';
+import { createMemoryBillingDatabase } from './memoryBillingDatabase';
 import { createMemoryAccount, createMemoryRecordStore } from './memoryRecordStore';
 
 const createSuccess = (value) => ({ ok: true, value });
@@ -13,9 +17,10 @@ export const createFailure = (code, retryAfterMs = undefined) => ({
   failure: { kind: 'refused', code, retryAfterMs },
 });
 
-/** The API in memory, around the server's real sync exchange. */
+/** The API in memory, around the server's real sync exchange and billing rules. */
 export function createFakeServer({ published = createAuthoredCatalogue(), pageSize = undefined } = {}) {
   const deletedUids = new Set();
+  const billingDatabase = createMemoryBillingDatabase();
   let idCount = 0;
   let lastExchange = Promise.resolve();
 
@@ -32,17 +37,34 @@ export function createFakeServer({ published = createAuthoredCatalogue(), pageSi
     return response.then(cloneAsJson);
   }
 
+  const createBillingRoute = (handle) =>
+    requireAccount(async (uid, body) => {
+      const context = {
+        uid,
+        now: () => server.now,
+        verify: async (receipt) => (server.verifierAvailable ? server.verifier.verify(receipt) : 'unreachable'),
+        readAccount: () => billingDatabase.readAccount(uid),
+        runTransaction: billingDatabase.runTransaction,
+      };
+      try {
+        return createSuccess(await handle(context, body));
+      } catch (error) {
+        if (error instanceof ApiError) return createFailure(error.code);
+        throw error;
+      }
+    });
+
+  const getFixedEntitlement = ({ uid }) =>
+    server.entitlements.has(uid) ? getEntitlementAt(server.entitlements.get(uid), server.now) : undefined;
+
   const server = {
     published,
     now: Date.parse('2027-03-01T08:00:00Z'),
     /** The synced records, by uid. */
     accounts: {},
-    /** By uid. */
+    /** By uid. An entry overrides the account's purchases. */
     entitlements: new Map(),
-    /** The entitlement that each genuine receipt grants. */
-    receipts: new Map(),
-    /** The uid that has claimed each receipt. */
-    receiptOwners: new Map(),
+    verifier: { verify: async () => null },
     verifierAvailable: true,
 
     newId: () => `id-${++idCount}`,
@@ -60,17 +82,9 @@ export function createFakeServer({ published = createAuthoredCatalogue(), pageSi
       return createSuccess(isEqual(cached?.edition, edition) ? cached : { edition, etag: null });
     },
     sync: requireAccount(async (uid, request) => createSuccess(await runExchange(uid, request))),
-    getEntitlement: requireAccount((uid) =>
-      createSuccess(getEntitlementAt(server.entitlements.get(uid) ?? NO_ENTITLEMENT, server.now)),
-    ),
-    verifyReceipt: requireAccount((uid, receipt) => {
-      if (!server.verifierAvailable) return createFailure('unavailable');
-      if (!server.receipts.has(receipt)) return createFailure('receipt-invalid');
-      if ((server.receiptOwners.get(receipt) ?? uid) !== uid) return createFailure('receipt-claimed');
-      server.receiptOwners.set(receipt, uid);
-      server.entitlements.set(uid, server.receipts.get(receipt));
-      return server.getEntitlement(uid);
-    }),
+    getEntitlement: createBillingRoute((context) => getFixedEntitlement(context) ?? getEntitlement(context)),
+    getAccountToken: createBillingRoute(ensureAccountToken),
+    verifyReceipt: createBillingRoute(redeemReceipt),
     deleteAccount: requireAccount((uid) => createSuccess(void deletedUids.add(uid))),
   };
   return server;

@@ -24,8 +24,16 @@ function showSubscription(subscription) {
   byId('renew').disabled = byId('forget').disabled = !subscription;
   byId('subscription').textContent = subscription
     ? `Plan ${subscription.planId}, until ${new Date(subscription.expiresAt).toDateString()}. ` +
-      `The welcome offer is ${subscription.introUsed ? 'used up' : 'still open'}.`
+      `The welcome offer is ${subscription.introUsed ? 'used up' : 'still open'}.` +
+      (subscription.unfinishedSince
+        ? ' The app has not finished the purchase, which is refunded after three days.'
+        : '')
     : 'This store account has never subscribed.';
+}
+
+function showPendingOrder(order) {
+  byId('approve').disabled = byId('decline').disabled = !order;
+  byId('pending').textContent = order ? `Plan ${order.planId} is waiting for approval.` : 'Nothing is waiting.';
 }
 
 function showMail(messages) {
@@ -41,6 +49,7 @@ async function refresh(change) {
     await change;
     showSwitches(await call('GET', '/control/switches'));
     showSubscription(await call('GET', '/control/subscription'));
+    showPendingOrder(await call('GET', '/control/pending-order'));
     showMail(await call('GET', '/mail'));
     byId('problem').hidden = true;
   } catch {
@@ -57,5 +66,7 @@ for (const button of statusButtons) {
 }
 byId('renew').onclick = () => refresh(call('POST', '/control/subscription/renew'));
 byId('forget').onclick = () => refresh(call('DELETE', '/control/subscription'));
+byId('approve').onclick = () => refresh(call('POST', '/control/pending-order', { isApproved: true }));
+byId('decline').onclick = () => refresh(call('POST', '/control/pending-order', { isApproved: false }));
 window.onfocus = () => refresh();
 await refresh();

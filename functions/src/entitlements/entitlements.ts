@@ -1,65 +1,95 @@
-import { isDeepStrictEqual } from 'node:util';
-import * as logger from 'firebase-functions/logger';
-import { isSubscribed, NO_ENTITLEMENT, type Entitlement } from '../../../src/domain/entitlement';
-import { withAccount } from '../accounts/account';
-import type { Backend, Caller } from '../backend';
-import { fingerprint } from '../fingerprint';
-import type { Holdings, Purchase } from '../firestore/documents';
-import { entitlements, subscriptionClaims } from '../firestore/layout';
+import isEqual from 'fast-deep-equal';
+import { DAY_MS } from '../../../src/domain/days';
+import { getPremiumAccess, isSubscribed, isSuspension, type Entitlement } from '../../../src/domain/entitlement';
 import { ApiError } from '../ApiError';
-import { entitlementOf, mayHaveRenewed, NO_HOLDINGS, withNews } from './holdings';
+import type { Purchase } from '../firestore/documents';
+import type { BillingContext } from './BillingContext';
+import { recordPurchase } from './ownership';
+import { closePurchase, computeEntitlement, hasEnded, toEntitlement } from './purchases';
 
-function storeUnreachable(): ApiError {
+/** Google Play fails every request for a receipt from this long after its expiry. */
+const RECEIPT_RETENTION_MS = 60 * DAY_MS;
+
+function createStoreUnreachableError(): ApiError {
   return new ApiError('unavailable', 'The store cannot be reached. Try again in a moment.');
 }
 
-async function askStore({ verifier }: Backend, receipt: string): Promise<Purchase | 'unknown' | 'unreachable'> {
-  try {
-    const subscription = await verifier?.verify(receipt);
-    return subscription ? { ...subscription, receipt } : 'unknown';
-  } catch (error) {
-    logger.error('A receipt could not be verified', error);
-    return 'unreachable';
-  }
+/** Records the subscription of `receipt`, and returns the caller's entitlement. */
+export async function redeemReceipt(context: BillingContext, receipt: string): Promise<Entitlement> {
+  const result = await context.verify(receipt);
+  if (result === 'unreachable') throw createStoreUnreachableError();
+  if (result === null) throw new ApiError('receipt-invalid', 'No store has issued this receipt.');
+  if (result === 'pending') throw new ApiError('receipt-pending', 'This purchase has not been paid yet.');
+  if (result === 'purged') return getEntitlement(context);
+
+  const ownerUid = await recordPurchase(context, { ...result, receipt }, context.uid);
+  if (ownerUid !== context.uid && !hasEnded(result))
+    throw new ApiError('receipt-claimed', 'This subscription belongs to another account.');
+  const entitlement = computeEntitlement(await context.readAccount(), context.now());
+  // Another purchase of the account may have renewed since it was last verified.
+  return isSubscribed(entitlement) ? entitlement : getEntitlement(context);
 }
 
-/** A subscription belongs to the first account that shows its receipt, until that account is deleted. */
-function record(backend: Backend, caller: Caller, purchase: Purchase): Promise<Holdings> {
-  const { db, now } = backend;
-  return withAccount(backend, caller, async ({ uid, transaction }) => {
-    const claim = await transaction.get(subscriptionClaims(db).doc(fingerprint(purchase.subscriptionId)));
-    if (claim.exists && claim.data()?.uid !== uid) {
-      throw new ApiError('receipt-claimed', 'This subscription belongs to another account.');
-    }
-    const stored = await transaction.get(entitlements(db).doc(uid));
-    const holdings = withNews(stored.data() ?? NO_HOLDINGS, purchase, now());
-    if (!claim.exists) transaction.set(claim.ref, { uid });
-    if (!isDeepStrictEqual(holdings, stored.data())) transaction.set(stored.ref, holdings);
-    return holdings;
-  });
-}
-
-export async function redeemReceipt(backend: Backend, caller: Caller, receipt: string): Promise<Entitlement> {
-  const answer = await askStore(backend, receipt);
-  if (answer === 'unreachable') throw storeUnreachable();
-  if (answer === 'unknown') throw new ApiError('receipt-invalid', 'No store vouches for this receipt.');
-  return entitlementOf(await record(backend, caller, answer), backend.now());
-}
-
-/** Asks the store again, so that a renewal or a refund arrives without the device that made the purchase. */
-export async function presentEntitlement(backend: Backend, caller: Caller): Promise<Entitlement> {
-  let holdings = (await entitlements(backend.db).doc(caller.uid).get()).data();
-  if (!holdings) return NO_ENTITLEMENT;
-  const answers = await Promise.all(
-    holdings.purchases.map(async (held) => ({ held, answer: await askStore(backend, held.receipt) })),
-  );
-  for (const { held, answer } of answers) {
-    if (typeof answer === 'object' && !isDeepStrictEqual(answer, held))
-      holdings = await record(backend, caller, answer);
-  }
-  const entitlement = entitlementOf(holdings, backend.now());
-  const isInDoubt = answers.some(({ held, answer }) => answer === 'unreachable' && mayHaveRenewed(held));
-  // Saying "expired" would ask a paying learner to buy again. With no answer the app keeps its three days' allowance.
-  if (isInDoubt && !isSubscribed(entitlement)) throw storeUnreachable();
+/** Rejects with `unavailable` rather than report an expiry that the store has not confirmed. */
+export async function getEntitlement(context: BillingContext): Promise<Entitlement> {
+  const { entitlement, unreachablePurchases } = await refreshPurchases(context);
+  if (!isSubscribed(entitlement) && unreachablePurchases.length > 0) throw createStoreUnreachableError();
   return entitlement;
+}
+
+/** Rejects unless the app would unlock Premium, which includes its grace period while a renewal cannot be verified. */
+export async function requirePremium(context: BillingContext): Promise<void> {
+  const { entitlement, unreachablePurchases } = await refreshPurchases(context);
+  const time = { now: context.now(), latestSeenAt: context.now() };
+  const isInGracePeriod = (purchase: Purchase) => getPremiumAccess(toEntitlement(purchase), time) === 'open';
+  if (isSubscribed(entitlement) || unreachablePurchases.some(isInGracePeriod)) return;
+  if (unreachablePurchases.length > 0) throw createStoreUnreachableError();
+  throw new ApiError('forbidden', 'This account has no subscription.');
+}
+
+/**
+ * Verifies the stored receipts again, so that a renewal or a refund arrives without the device that made the purchase.
+ * `unreachablePurchases` are those that may still be running, but whose store did not respond.
+ */
+async function refreshPurchases(context: BillingContext) {
+  const stored = await context.readAccount();
+  const outcomes = await Promise.all(stored.purchases.map((purchase) => refreshPurchase(context, purchase)));
+  const listPurchases = (outcome: RefreshOutcome) => stored.purchases.filter((_, index) => outcomes[index] === outcome);
+
+  const now = context.now();
+  const entitlement = computeEntitlement(outcomes.includes('updated') ? await context.readAccount() : stored, now);
+  // A suspension blocks new purchases, so it is reported only while the store confirms it.
+  const isSuspensionUnconfirmed = [...listPurchases('unknown'), ...listPurchases('unreachable')].some(({ status }) =>
+    isSuspension(status),
+  );
+  return {
+    entitlement: isSuspensionUnconfirmed ? { ...entitlement, suspension: null } : entitlement,
+    unreachablePurchases: listPurchases('unreachable').filter(
+      (purchase) => !hasEnded(purchase) && now < Date.parse(purchase.expiresAt) + RECEIPT_RETENTION_MS,
+    ),
+  };
+}
+
+type RefreshOutcome = 'unchanged' | 'updated' | 'unknown' | 'unreachable';
+
+async function refreshPurchase(context: BillingContext, stored: Purchase): Promise<RefreshOutcome> {
+  const { uid, verify, runTransaction } = context;
+  const { receipt, subscriptionId } = stored;
+  if (receipt === null) return 'unchanged';
+
+  const result = await verify(receipt);
+  if (result === 'unreachable') return result;
+  if (result === null || result === 'pending') return 'unknown';
+  if (result === 'purged') {
+    await runTransaction(async (transaction) =>
+      transaction.setAccount(uid, closePurchase(await transaction.getAccount(uid), subscriptionId)),
+    );
+    return 'updated';
+  }
+
+  const purchase = { ...result, receipt };
+  if (isEqual(purchase, stored)) return 'unchanged';
+  // An old App Store receipt also resolves to later purchases on its store account, which others may have paid for.
+  await recordPurchase(context, purchase, purchase.accountToken === stored.accountToken ? uid : null);
+  return 'updated';
 }

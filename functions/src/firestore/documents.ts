@@ -35,11 +35,20 @@ export const GoalProgressSchema = v.object({
   days: v.array(v.object({ dayIndex: v.nullable(v.number()), localDate: v.string(), finished: v.boolean() })),
 });
 
-const PurchaseSchema = v.object({ ...SubscriptionSchema.entries, receipt: v.string() });
+const PurchaseSchema = v.object({
+  ...SubscriptionSchema.entries,
+  /** Null once the store has purged it, or the subscription belongs to another account. */
+  receipt: v.nullable(v.string()),
+});
 export type Purchase = v.InferOutput<typeof PurchaseSchema>;
 
-export const HoldingsSchema = v.object({ purchases: v.array(PurchaseSchema), introUsed: v.boolean() });
-export type Holdings = v.InferOutput<typeof HoldingsSchema>;
+export const AccountPurchasesSchema = v.object({
+  purchases: v.array(PurchaseSchema),
+  introUsed: v.boolean(),
+  /** Identifies this account as the payer of a subscription. Null until its first checkout. */
+  accountToken: v.nullish(v.string(), null),
+});
+export type AccountPurchases = v.InferOutput<typeof AccountPurchasesSchema>;
 
 export const ClaimSchema = v.object({ uid: v.string() });
 

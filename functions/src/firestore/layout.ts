@@ -22,7 +22,7 @@ export const goalProgress = (db: Firestore, uid: string) =>
   users(db).doc(uid).collection('goalProgress').withConverter(checkedBy(documents.GoalProgressSchema));
 
 export const entitlements = (db: Firestore) =>
-  db.collection('entitlements').withConverter(checkedBy(documents.HoldingsSchema));
+  db.collection('entitlements').withConverter(checkedBy(documents.AccountPurchasesSchema));
 
 export const subscriptionClaims = (db: Firestore) =>
   db.collection('subscriptionClaims').withConverter(checkedBy(documents.ClaimSchema));

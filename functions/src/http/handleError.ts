@@ -15,6 +15,7 @@ const STATUSES: Record<ApiErrorCode, number> = {
   'not-found': 404,
   conflict: 409,
   'receipt-claimed': 409,
+  'receipt-pending': 409,
   'too-large': 413,
   'receipt-invalid': 422,
   internal: 500,

@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import * as v from 'valibot';
 import { LEVELS } from '../../../src/domain/catalogue/vocabulary';
 import { LanguageSchema } from '../../../src/domain/language';
@@ -6,7 +6,9 @@ import { MAX_SYNC_BYTES, SyncRequestSchema } from '../../../src/domain/sync/prot
 import { deleteAccount } from '../accounts/deletion';
 import { updateProfile, getProfile } from '../accounts/profile';
 import type { Backend } from '../backend';
-import { presentEntitlement, redeemReceipt } from '../entitlements/entitlements';
+import { getEntitlement, redeemReceipt } from '../entitlements/entitlements';
+import { createBillingContext } from '../entitlements/firestoreBillingContext';
+import { ensureAccountToken } from '../entitlements/ownership';
 import { authenticate } from '../http/authenticate';
 import { readBody, readInput } from '../http/input';
 import { pack, sendCompressed } from '../http/packed';
@@ -30,6 +32,9 @@ const ProfileChangeSchema = v.object({
 const DeletionQuerySchema = v.object({ language: v.optional(LanguageSchema) });
 
 export function learnerRoutes(backend: Backend) {
+  const getBillingContext = async (request: Request) =>
+    createBillingContext(backend, await authenticate(backend, request));
+
   return Router()
     .post('/sync', async (request, response) => {
       const caller = await authenticate(backend, request);
@@ -37,11 +42,14 @@ export function learnerRoutes(backend: Backend) {
       sendCompressed(request, response, await pack('json', JSON.stringify(body)));
     })
     .get('/entitlement', async (request, response) => {
-      response.json(await presentEntitlement(backend, await authenticate(backend, request)));
+      response.json(await getEntitlement(await getBillingContext(request)));
+    })
+    .post('/entitlement/account-token', async (request, response) => {
+      response.json({ token: await ensureAccountToken(await getBillingContext(request)) });
     })
     .post('/entitlement/verify', async (request, response) => {
-      const caller = await authenticate(backend, request);
-      response.json(await redeemReceipt(backend, caller, readBody(request, ReceiptSchema, MAX_RECEIPT_BYTES).receipt));
+      const context = await getBillingContext(request);
+      response.json(await redeemReceipt(context, readBody(request, ReceiptSchema, MAX_RECEIPT_BYTES).receipt));
     })
     .get('/me', async (request, response) => {
       response.json(await getProfile(backend, await authenticate(backend, request)));

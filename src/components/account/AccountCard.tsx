@@ -20,7 +20,7 @@ export function AccountCard() {
   const dispatch = useAppDispatch();
   const { manageSubscription } = useServices().links;
   const account = useAppSelector(selectAccount);
-  const hasEverSubscribed = useEntitlement().status !== 'none';
+  const hasEverSubscribed = useEntitlement({ refetchOnMount: true }).status !== 'none';
   const { data: result, isPending, mutate } = useMutation({ mutationFn: () => dispatch(signIn()) });
 
   return (

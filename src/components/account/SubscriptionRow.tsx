@@ -7,6 +7,7 @@ import { useEntitlement, usePremiumAccess } from '../../hooks/subscription/useEn
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectNow, selectTimeZone } from '../../state/selectors/deviceStatus';
+import { selectIsPurchasePending } from '../../state/selectors/subscription';
 import { ListRow } from '../common/ListRow';
 
 export function SubscriptionRow() {
@@ -35,10 +36,13 @@ function useStatusText(): string {
   const access = usePremiumAccess();
   const timeZone = useAppSelector(selectTimeZone);
   const renewalDue = useAppSelector((state) => isRenewalDue(entitlement, selectNow(state)));
+  const isPurchasePending = useAppSelector(selectIsPurchasePending);
+  const { status, expiresAt, suspension } = entitlement;
 
   if (renewalDue) return t('account.subscription.status.unverified');
+  if (suspension) return t(`account.subscription.status.${suspension}`);
+  if (isPurchasePending) return t('account.subscription.status.pending');
   if (access === 'locked' && !billing) return t('account.subscription.status.unavailable');
-  const { status, expiresAt } = entitlement;
   const date = expiresAt ? formats.date(wallClock(Date.parse(expiresAt), timeZone).date) : '';
   return t(`account.subscription.status.${status}`, { date });
 }

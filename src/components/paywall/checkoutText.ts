@@ -12,12 +12,15 @@ export function formatPaymentSchedule({ id, price, trialDays, welcomePrice }: Pl
   return t('paywall.summary', { schedule: phases.filter(Boolean).join(t('paywall.then')) });
 }
 
+/** Null for an `outcome` that needs no message, or that `PlansPlaceholder` explains. */
 export function getFailureMessage(outcome: CheckoutOutcome | undefined, t: Translator): string | null {
   switch (outcome) {
     case undefined:
     case 'subscribed':
     case 'alreadySubscribed':
     case 'cancelled':
+    case 'pending':
+    case 'suspended':
       return null;
     case 'signInFailed':
       return t('account.signIn.failed');

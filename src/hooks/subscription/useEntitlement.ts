@@ -5,10 +5,11 @@ import { useAppSelector } from '../../state/hooks';
 import { selectUid } from '../../state/selectors/learner';
 import { selectPremiumAccess } from '../../state/selectors/subscription';
 
-/** The server's last response. */
-export function useEntitlement(): Entitlement {
+/** The server's last response. `refetchOnMount` is for a screen that offers a purchase or shows the subscription. */
+export function useEntitlement({ refetchOnMount = false } = {}): Entitlement {
   const query = useServices().serverData.createEntitlementQuery(useAppSelector(selectUid));
-  return useQuery(query).data ?? NO_ENTITLEMENT;
+  const { data } = useQuery({ ...query, refetchOnMount: refetchOnMount && 'always', retryOnMount: refetchOnMount });
+  return data ?? NO_ENTITLEMENT;
 }
 
 export function usePremiumAccess(): PremiumAccess {

@@ -1,21 +1,27 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../context/ServicesContext';
+import type { Suspension } from '../../domain/entitlement';
 import type { Plan } from '../../services/BillingService';
-import { useAppSelector } from '../../state/hooks';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectOnline } from '../../state/selectors/deviceStatus';
+import { selectIsPurchasePending } from '../../state/selectors/subscription';
+import { pendingPurchaseCleared } from '../../state/slices/session';
 import { useRefresh } from '../catalogue/useRefresh';
 import { useEntitlement, usePremiumAccess } from './useEntitlement';
 
 export type PlansState =
   | { status: 'ready'; plans: Plan[] }
   /** `unavailable` is a build without a BillingService. */
-  | { status: 'loading' | 'unavailable' }
+  | { status: 'loading' | 'unavailable' | Suspension }
+  | { status: 'pending'; showPlans: () => void }
   | { status: 'unverified' | 'offline' | 'failed'; retry: () => void };
 
 /** The plans that this learner may be offered, or the reason why there are none. */
 export function usePlans(): PlansState {
   const { billing } = useServices();
-  const { introUsed } = useEntitlement();
+  const dispatch = useAppDispatch();
+  const { introUsed, suspension } = useEntitlement({ refetchOnMount: true });
+  const isPurchasePending = useAppSelector(selectIsPurchasePending);
   const access = usePremiumAccess();
   const online = useAppSelector(selectOnline);
   const refresh = useRefresh();
@@ -27,7 +33,10 @@ export function usePlans(): PlansState {
   });
 
   if (access === 'unverified') return { status: 'unverified', retry: () => void refresh() };
+  // The store may resume a suspended subscription, so a second one would be charged alongside it.
+  if (suspension) return { status: suspension };
   if (!billing) return { status: 'unavailable' };
+  if (isPurchasePending) return { status: 'pending', showPlans: () => dispatch(pendingPurchaseCleared()) };
   if (!online) return { status: 'offline', retry: () => void refresh() };
   if (query.data?.length) {
     return { status: 'ready', plans: query.data.map((plan) => (introUsed ? { ...plan, welcomePrice: null } : plan)) };

@@ -37,6 +37,19 @@ export const paywall = defineStrings({
       title: 'Let’s check your subscription',
       message: 'We haven’t been able to check it for a few days. Connect to the internet and try again.',
     },
+    pending: {
+      title: 'Your purchase is waiting',
+      message: 'The store needs an approval or a payment first. Premium opens by itself once that is done.',
+      showPlans: 'Back to the plans',
+    },
+    onHold: {
+      title: 'Your subscription is on hold',
+      message: 'The last payment failed. Update your payment method in the store, and Premium opens again.',
+    },
+    paused: {
+      title: 'Your subscription is paused',
+      message: 'Premium opens again when the pause ends. You can resume sooner in the store.',
+    },
     active: 'Premium is active. Enjoy!',
     alreadySubscribed: 'You already have Premium, so there is no new charge.',
     failures: {
@@ -44,7 +57,8 @@ export const paywall = defineStrings({
       storeFailed: 'The store couldn’t complete this. Please try again.',
       unconfirmed: 'Your purchase is safe. Premium opens as soon as we can confirm it, with no second charge.',
       receiptInvalid: 'The store doesn’t recognise this purchase. If you were charged, please contact the store.',
-      receiptClaimed: 'This subscription belongs to another Aplomb account. Sign in with that one in Settings.',
+      receiptClaimed:
+        'Your store account already has a subscription, for another Aplomb account. Sign in with that one in Settings.',
       notSubscribed: 'We found no active subscription. It may have ended or been refunded.',
     },
   },
@@ -85,6 +99,19 @@ export const paywall = defineStrings({
       title: 'Even je abonnement controleren',
       message: 'Dat is al een paar dagen niet gelukt. Maak verbinding met internet en probeer het opnieuw.',
     },
+    pending: {
+      title: 'Je aankoop is in behandeling',
+      message: 'De store wacht nog op goedkeuring of betaling. Daarna gaat Premium vanzelf open.',
+      showPlans: 'Naar de abonnementen',
+    },
+    onHold: {
+      title: 'Je abonnement is opgeschort',
+      message: 'De laatste betaling is mislukt. Werk je betaalmethode bij in de store, dan gaat Premium weer open.',
+    },
+    paused: {
+      title: 'Je abonnement is gepauzeerd',
+      message: 'Na de pauze gaat Premium weer open. Eerder hervatten kan in de store.',
+    },
     active: 'Premium is actief. Veel plezier!',
     alreadySubscribed: 'Je hebt al Premium, dus je betaalt niet opnieuw.',
     failures: {
@@ -92,7 +119,8 @@ export const paywall = defineStrings({
       storeFailed: 'De store kon dit niet afronden. Probeer het opnieuw.',
       unconfirmed: 'Je aankoop is veilig. Premium gaat open zodra we die kunnen bevestigen. Je betaalt niet opnieuw.',
       receiptInvalid: 'De store herkent deze aankoop niet. Heb je betaald, neem dan contact op met de store.',
-      receiptClaimed: 'Dit abonnement hoort bij een ander Aplomb-account. Log daarmee in bij Instellingen.',
+      receiptClaimed:
+        'Je store-account heeft al een abonnement, voor een ander Aplomb-account. Log daarmee in bij Instellingen.',
       notSubscribed: 'We vonden geen actief abonnement. Misschien is het verlopen of terugbetaald.',
     },
   },
@@ -134,6 +162,19 @@ export const paywall = defineStrings({
       title: 'Нужно проверить подписку',
       message: 'Уже несколько дней нам не удаётся её проверить. Подключитесь к интернету и попробуйте ещё раз.',
     },
+    pending: {
+      title: 'Покупка ещё не завершена',
+      message: 'Магазин ждёт одобрения или оплаты. После этого Премиум откроется сам.',
+      showPlans: 'К тарифам',
+    },
+    onHold: {
+      title: 'Подписка ждёт оплаты',
+      message: 'Последний платёж не прошёл. Обновите способ оплаты в магазине, и Премиум снова откроется.',
+    },
+    paused: {
+      title: 'Подписка на паузе',
+      message: 'Премиум откроется, когда пауза закончится. Возобновить подписку раньше можно в магазине.',
+    },
     active: 'Премиум подключён. Приятных занятий!',
     alreadySubscribed: 'У вас уже есть Премиум, поэтому нового списания нет.',
     failures: {
@@ -141,7 +182,7 @@ export const paywall = defineStrings({
       storeFailed: 'Магазин не смог выполнить запрос. Попробуйте ещё раз.',
       unconfirmed: 'Покупка сохранена. Премиум откроется, как только мы её подтвердим. Платить снова не нужно.',
       receiptInvalid: 'Магазин не подтверждает эту покупку. Если деньги списаны, обратитесь в магазин.',
-      receiptClaimed: 'Эта подписка привязана к другому аккаунту Aplomb. Войдите в него в настройках.',
+      receiptClaimed: 'В магазине у вас уже есть подписка для другого аккаунта Aplomb. Войдите в него в настройках.',
       notSubscribed: 'Действующая подписка не найдена. Возможно, она закончилась или за неё вернули деньги.',
     },
   },

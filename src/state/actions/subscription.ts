@@ -1,22 +1,31 @@
 import { isSubscribed, type PlanId } from '../../domain/entitlement';
-import { hasErrorCode } from '../../services/apiResult';
+import { hasErrorCode, type ApiFailure } from '../../services/apiResult';
 import type { SignInFailure } from '../../services/auth/AuthService';
 import type { BillingService } from '../../services/BillingService';
 import { createReceiptQuery } from '../queries';
 import { selectUid } from '../selectors/learner';
-import { purchaseStarted } from '../slices/session';
+import { purchaseDeferred } from '../slices/session';
 import type { AppThunk } from '../types';
 import { handleApiFailure, signIn } from './account';
 import { fetchEntitlement } from './entitlement';
 
-type VerificationOutcome = 'subscribed' | 'notSubscribed' | 'receiptInvalid' | 'receiptClaimed' | 'serverUnreachable';
+type VerificationOutcome =
+  | 'subscribed'
+  | 'notSubscribed'
+  /** The account's subscription is on hold or paused. */
+  | 'suspended'
+  /** The store completed the purchase, but the server has not verified it. The receipt query retries. */
+  | 'unconfirmed'
+  | 'receiptInvalid'
+  | 'receiptClaimed'
+  | 'serverUnreachable';
 
 export type CheckoutOutcome =
   | VerificationOutcome
-  /** The account had a subscription before the checkout, so the store was not called. */
+  /** The account had a subscription before the checkout, so nothing was charged. */
   | 'alreadySubscribed'
-  /** The store completed the purchase, but the server has not verified it. The receipt query retries. */
-  | 'unconfirmed'
+  /** The purchase awaits an approval or a payment. */
+  | 'pending'
   | 'cancelled'
   | 'storeFailed'
   | 'signInFailed'
@@ -30,21 +39,33 @@ const SIGN_IN_OUTCOMES: Record<SignInFailure, CheckoutOutcome> = {
 
 /** Signs a guest in first. Rejects when `billing` does. */
 export function purchasePlan(billing: BillingService, planId: PlanId): AppThunk<Promise<CheckoutOutcome>> {
-  return runSignedIn((uid) => async (dispatch, _, { serverData }) => {
+  return runSignedIn((uid) => async (dispatch, _, { api, clock }) => {
     // The store is called only once the server has confirmed that a payment would unlock something new.
     const knownPurchase = await billing.getEntitlement();
     const before = await dispatch(findSubscription(uid, knownPurchase?.receipt));
     if (before === 'subscribed') return 'alreadySubscribed';
-    if (before === 'serverUnreachable' || before === 'receiptClaimed') return before;
+    if (before !== 'notSubscribed' && before !== 'receiptInvalid') return before;
 
-    dispatch(purchaseStarted());
-    const purchase = await billing.purchase(planId);
-    if (purchase.outcome !== 'purchased') return purchase.outcome === 'failed' ? 'storeFailed' : 'cancelled';
+    const accountToken = await api.getAccountToken(uid);
+    if (!accountToken.ok) return dispatch(handleVerificationFailure(uid, accountToken.failure));
 
-    const after = await dispatch(verifyEntitlement(uid, purchase.receipt));
-    if (after !== 'serverUnreachable') return after;
-    void serverData.queryClient.invalidateQueries(createReceiptQuery(uid, dispatch));
-    return 'unconfirmed';
+    const purchase = await billing.purchase(planId, accountToken.value);
+    switch (purchase.outcome) {
+      case 'cancelled':
+        return 'cancelled';
+      case 'failed':
+        return 'storeFailed';
+      case 'alreadyOwned':
+        return dispatch(restorePurchases(billing));
+      case 'pending':
+        dispatch(purchaseDeferred(clock.now()));
+        return 'pending';
+      case 'purchased': {
+        const after = await dispatch(verifyEntitlement(uid, purchase.receipt));
+        dispatch(invalidateReceipts());
+        return after === 'serverUnreachable' ? 'unconfirmed' : after;
+      }
+    }
   });
 }
 
@@ -52,8 +73,16 @@ export function purchasePlan(billing: BillingService, planId: PlanId): AppThunk<
 export function restorePurchases(billing: BillingService): AppThunk<Promise<CheckoutOutcome>> {
   return runSignedIn((uid) => async (dispatch) => {
     const purchase = await billing.restore();
-    return dispatch(findSubscription(uid, purchase?.receipt));
+    const outcome = await dispatch(findSubscription(uid, purchase?.receipt));
+    dispatch(invalidateReceipts());
+    return outcome;
   });
+}
+
+/** Runs the receipt query, which finishes purchases and retries until it succeeds. */
+export function invalidateReceipts(): AppThunk {
+  return (dispatch, getState, { serverData }) =>
+    void serverData.queryClient.invalidateQueries(createReceiptQuery(selectUid(getState()), dispatch));
 }
 
 function runSignedIn(
@@ -80,11 +109,17 @@ function findSubscription(uid: string, receipt?: string): AppThunk<Promise<Verif
 function verifyEntitlement(uid: string, receipt?: string): AppThunk<Promise<VerificationOutcome>> {
   return async (dispatch) => {
     const result = await dispatch(fetchEntitlement(uid, receipt));
-    if (result.ok) return isSubscribed(result.value) ? 'subscribed' : 'notSubscribed';
+    if (!result.ok) return dispatch(handleVerificationFailure(uid, result.failure));
+    if (isSubscribed(result.value)) return 'subscribed';
+    return result.value.suspension ? 'suspended' : 'notSubscribed';
+  };
+}
 
-    const { failure } = result;
+function handleVerificationFailure(uid: string, failure: ApiFailure): AppThunk<Promise<VerificationOutcome>> {
+  return async (dispatch) => {
     if (hasErrorCode(failure, 'receipt-invalid')) return 'receiptInvalid';
     if (hasErrorCode(failure, 'receipt-claimed')) return 'receiptClaimed';
+    if (hasErrorCode(failure, 'receipt-pending')) return 'unconfirmed';
     await dispatch(handleApiFailure(uid, failure));
     return 'serverUnreachable';
   };

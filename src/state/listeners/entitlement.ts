@@ -3,7 +3,7 @@ import { isSubscribed } from '../../domain/entitlement';
 import { readClock } from '../actions/clock';
 import { selectNow } from '../selectors/deviceStatus';
 import { selectUid } from '../selectors/learner';
-import { latestSeenAtChanged } from '../slices/session';
+import { latestSeenAtChanged, pendingPurchaseCleared } from '../slices/session';
 import type { AppThunk, StartListening } from '../types';
 import { createChangePredicate } from './createChangePredicate';
 
@@ -29,6 +29,7 @@ export function trackEntitlement(startListening: StartListening): AppThunk<() =>
       // A response also lowers `latestSeenAt`, so a clock that was once ahead locks nobody out.
       dispatch(readClock());
       recordTime();
+      if (isSubscribed(serverData.getEntitlement(selectUid(getState())))) dispatch(pendingPurchaseCleared());
       void save();
     });
   };

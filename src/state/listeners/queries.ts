@@ -1,6 +1,7 @@
 import { QueryObserver, type QueryKey, type QueryObserverOptions } from '@tanstack/react-query';
 import { AUTO_REFETCH_OPTIONS } from '../../services/queryClient';
 import { getAccountQueryKey } from '../../services/serverData';
+import { invalidateReceipts } from '../actions/subscription';
 import { createReceiptQuery, createSyncQuery } from '../queries';
 import type { RootState } from '../rootReducer';
 import { selectIsClassPlaying, selectNow } from '../selectors/deviceStatus';
@@ -12,7 +13,7 @@ import { createChangePredicate } from './createChangePredicate';
 
 /** Keeps the API's queries active while the store is open, whichever screen shows. Returns the unsubscribe functions. */
 export function observeQueries(startListening: StartListening): AppThunk<(() => void)[]> {
-  return (dispatch, getState, { serverData }) => {
+  return (dispatch, getState, { billing, serverData }) => {
     function observeQuery<Input, Data, Key extends QueryKey>(
       selectInput: (state: RootState) => Input,
       createQuery: (input: Input) => QueryObserverOptions<Data, Error, Data, Data, Key>,
@@ -26,12 +27,14 @@ export function observeQueries(startListening: StartListening): AppThunk<(() => 
       return observer.subscribe(() => {});
     }
 
+    const unsubscribeFromBilling = billing?.onPurchaseUpdate(() => dispatch(invalidateReceipts()));
     serverData.queryClient.mount();
     return [
       observeQuery(selectLanguage, serverData.createCatalogueQuery),
       observeQuery(selectUid, serverData.createEntitlementQuery),
       observeQuery(selectUid, (uid) => createReceiptQuery(uid, dispatch)),
       observeQuery(selectUid, (uid) => createSyncQuery(uid, dispatch)),
+      () => unsubscribeFromBilling?.(),
       () => serverData.queryClient.unmount(),
     ];
   };

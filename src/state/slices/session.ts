@@ -16,6 +16,8 @@ export const SessionSchema = v.object({
   guestGoalId: v.nullish(IdSchema, null),
   /** The last receipt that the server accepted or refused for `account`. */
   checkedReceipt: v.nullish(v.string(), null),
+  /** When the store reported a purchase by `account` as pending. */
+  pendingPurchaseAt: v.nullish(v.number(), null),
   /** See `DeviceTime`. */
   latestSeenAt: v.optional(v.number(), 0),
 });
@@ -56,9 +58,11 @@ export const sessionSlice = createSlice({
     receiptChecked(session, { payload: receipt }: PayloadAction<string>) {
       session.checkedReceipt = receipt;
     },
-    /** A store may reuse the receipt of a lapsed subscription, which must then be checked again. */
-    purchaseStarted(session) {
-      session.checkedReceipt = null;
+    purchaseDeferred(session, { payload: timestamp }: PayloadAction<number>) {
+      session.pendingPurchaseAt = timestamp;
+    },
+    pendingPurchaseCleared(session) {
+      session.pendingPurchaseAt = null;
     },
     latestSeenAtChanged(session, { payload: timestamp }: PayloadAction<number>) {
       session.latestSeenAt = timestamp;
@@ -74,6 +78,7 @@ export const {
   erasureStarted,
   erasureFinished,
   receiptChecked,
-  purchaseStarted,
+  purchaseDeferred,
+  pendingPurchaseCleared,
   latestSeenAtChanged,
 } = sessionSlice.actions;
