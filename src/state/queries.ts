@@ -3,6 +3,7 @@ import { ApiRequestError } from '../services/apiResult';
 import { getAccountQueryKey } from '../services/serverData';
 import { handleApiFailure } from './actions/account';
 import { verifyStorePurchases } from './actions/entitlement';
+import { accountConfirmed } from './slices/session';
 import type { AppDispatch, AppThunk } from './types';
 
 /** An idempotent `task` as a query without data, so that react-query schedules it, retries it and tracks its status. */
@@ -17,9 +18,10 @@ function createTaskQuery(name: string, uid: string | null, task: (uid: string) =
 }
 
 function syncAccount(uid: string): AppThunk<Promise<void>> {
-  return async (dispatch, _, { sync }) => {
+  return async (dispatch, _, { clock, sync }) => {
     try {
       await sync();
+      dispatch(accountConfirmed(clock.now()));
     } catch (error) {
       if (error instanceof ApiRequestError) await dispatch(handleApiFailure(uid, error.failure));
       throw error;

@@ -1,10 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { MINUTE_MS } from '../../src/domain/days';
 import { deleteAccount, signIn } from '../../src/state/actions/account';
 import { beginAttempt, endAttempt, saveAttempt } from '../../src/state/actions/attempts';
 import { requestDownload } from '../../src/state/actions/downloads';
 import { saveRecords } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
-import { selectLogs, selectUid } from '../../src/state/selectors/learner';
+import { selectLogs, selectSettings, selectUid } from '../../src/state/selectors/learner';
 import { deviceStatusChanged } from '../../src/state/slices/deviceStatus';
 import { createFakeDevice } from '../support/fakeDevice';
 import { createFakeMediaStore } from '../support/fakeMediaStore';
@@ -41,6 +42,40 @@ test('a deletion erases the device’s data, whichever write a kill interrupts',
     (app) => app.dispatch(deleteAccount()),
     ({ phone }, { media }) => expect([...listLearnerKeys(phone), ...media.downloaded]).toEqual([]),
   ));
+
+describe.each([
+  ['the API reports the deletion', () => {}],
+  ['Firebase has ended the sign-in', (phone) => (phone.signedInUid = null)],
+])('after a deletion whose response was lost, when %s', (_, updateSignIn) => {
+  async function relaunchAfterLostResponse() {
+    const app = await launchWithData();
+    vi.spyOn(app.phone, 'network').mockImplementationOnce(async (send) => void (await send()));
+    expect(await app.dispatch(deleteAccount())).toBe(false);
+    updateSignIn(app.phone);
+    return relaunchApp(app.phone, app);
+  }
+
+  test('the note about cancelling in the store is shown', async () => {
+    expect((await relaunchAfterLostResponse()).select(selectSettings).accountDeleted).toBe(true);
+  });
+
+  test('the device’s data is erased', async () => {
+    expect(listLearnerKeys((await relaunchAfterLostResponse()).phone)).toEqual([]);
+  });
+});
+
+test('a sign-in that ends long after a failed deletion is not reported as a deletion', async () => {
+  const app = await launchWithData();
+  vi.spyOn(app.phone, 'network').mockResolvedValueOnce(undefined);
+  await app.dispatch(deleteAccount());
+  app.phone.clock.advance(2 * MINUTE_MS);
+  await dispatchAndWait(app, refresh());
+
+  app.phone.signedInUid = null;
+  await dispatchAndWait(app, refresh());
+
+  expect(app.select(selectSettings).accountDeleted).toBe(false);
+});
 
 test('a deletion that the API reports erases unsynced records too', async () => {
   const app = await launchWithData();

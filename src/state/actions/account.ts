@@ -5,7 +5,7 @@ import { selectActiveEnrollment } from '../selectors/goals';
 import { selectLanguage, selectUid } from '../selectors/learner';
 import { selectPendingRecords } from '../selectors/sync';
 import { healthChanged } from '../slices/health';
-import { deviceReset, erasureStarted, signedIn, signedOut } from '../slices/session';
+import { deletionRequested, deviceReset, erasureStarted, signedIn, signedOut } from '../slices/session';
 import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
 import { endInterruptedAttempt } from './attempts';
@@ -39,19 +39,18 @@ export function signOut(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Resolves to false, and changes nothing, unless the server confirms that the account is gone. */
+/**
+ * Resolves to false, and erases nothing, unless the server confirms that the account is gone. If only the response is
+ * lost, `handleApiFailure` completes the deletion at the next sync.
+ */
 export function deleteAccount(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { api, save }) => {
+  return async (dispatch, getState, { api, clock }) => {
     const uid = selectUid(getState());
     if (uid === null) return false;
-    const language = selectLanguage(getState());
-    const result = await api.deleteAccount(uid, language);
+    dispatch(deletionRequested(clock.now()));
+    const result = await api.deleteAccount(uid, selectLanguage(getState()));
     if (!result.ok && !hasErrorCode(result.failure, 'account-deleted')) return false;
-    await dispatch(eraseDeletedAccount(uid));
-    dispatch(deviceReset());
-    // `language` survives the reset, so that the learner can read the notice about their subscription.
-    dispatch(settingsChanged({ accountDeleted: true, language }));
-    await save();
+    if (selectUid(getState()) === uid) await dispatch(completeDeletion(uid));
     return true;
   };
 }
@@ -61,9 +60,13 @@ export function handleApiFailure(uid: string, failure: ApiFailure): AppThunk<Pro
   return async (dispatch, getState) => {
     // A class that has begun plays to its end. The sync that follows it fails in the same way.
     if (selectUid(getState()) !== uid || selectIsClassPlaying(getState())) return;
-    if (hasErrorCode(failure, 'account-deleted')) {
+    const isDeleted = hasErrorCode(failure, 'account-deleted');
+    if (!isDeleted && failure.kind !== 'signedOut') return;
+    if (getState().session.deletionRequestedAt !== null) return dispatch(completeDeletion(uid));
+
+    if (isDeleted) {
       await dispatch(eraseDeletedAccount(uid));
-    } else if (failure.kind === 'signedOut') {
+    } else {
       // Firebase reports a deleted account and a revoked session alike, so the unsynced records are kept.
       dispatch(endInterruptedAttempt());
       if (await dispatch(endSession())) dispatch(removeAllDownloads());
@@ -80,6 +83,17 @@ function endSession(): AppThunk<Promise<boolean>> {
     dispatch(eraseSyncedCopies());
     await Promise.all([auth.signOut(), save()]);
     return true;
+  };
+}
+
+function completeDeletion(uid: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { save }) => {
+    const language = selectLanguage(getState());
+    await dispatch(eraseDeletedAccount(uid));
+    dispatch(deviceReset());
+    // `language` survives the reset, so that the learner can read the notice about their subscription.
+    dispatch(settingsChanged({ accountDeleted: true, language }));
+    await save();
   };
 }
 

@@ -1,10 +1,14 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { AccountSchema, type Account } from '../../domain/account';
+import { MINUTE_MS } from '../../domain/days';
 import { IdSchema } from '../../domain/values';
 
 /** The owner of the data that is created while nobody is signed in. */
 export const GUEST = 'guest';
+
+/** The function's timeout. Until then, the server may still be working on a deletion. */
+const DELETION_TIMEOUT_MS = MINUTE_MS;
 
 export const SessionSchema = v.object({
   account: v.nullish(AccountSchema, null),
@@ -12,6 +16,8 @@ export const SessionSchema = v.object({
   guestClaimedBy: v.nullish(IdSchema, null),
   /** The account whose local data is being erased. Saved first, so that the launch after a kill finishes the erasure. */
   erasingUid: v.nullish(IdSchema, null),
+  /** When the deletion of `account` was requested, for as long as the outcome is unknown. */
+  deletionRequestedAt: v.nullish(v.number(), null),
   /** The goal that was active before the sign-in, until it is active again or the learner knows that it is paused. */
   guestGoalId: v.nullish(IdSchema, null),
   /** The last receipt that the server accepted or refused for `account`. */
@@ -48,6 +54,13 @@ export const sessionSlice = createSlice({
     guestGoalResolved(session) {
       session.guestGoalId = null;
     },
+    deletionRequested(session, { payload: timestamp }: PayloadAction<number>) {
+      session.deletionRequestedAt = timestamp;
+    },
+    /** The server has served `account` at `timestamp`, so an earlier deletion did not happen. */
+    accountConfirmed(session, { payload: timestamp }: PayloadAction<number>) {
+      if (timestamp > (session.deletionRequestedAt ?? 0) + DELETION_TIMEOUT_MS) session.deletionRequestedAt = null;
+    },
     erasureStarted(session, { payload: uid }: PayloadAction<string>) {
       session.erasingUid = uid;
     },
@@ -75,6 +88,8 @@ export const {
   signedOut,
   guestDataMoved,
   guestGoalResolved,
+  deletionRequested,
+  accountConfirmed,
   erasureStarted,
   erasureFinished,
   receiptChecked,
