@@ -58,7 +58,7 @@ export function createHttpApi(baseURL: string, auth: Pick<AuthService, 'idToken'
     },
     sync: (uid, data) => sendRequest(uid, { method: 'POST', url: '/sync', data }, createBodyParser(SyncResponseSchema)),
     getEntitlement: (uid) => sendRequest(uid, { url: '/entitlement' }, createBodyParser(EntitlementSchema)),
-    getAccountToken: (uid) => sendRequest(uid, { method: 'POST', url: '/entitlement/account-token' }, parseToken),
+    getAccountToken: (uid) => sendRequest(uid, { url: '/entitlement/account-token' }, parseToken),
     verifyReceipt: (uid, receipt) =>
       sendRequest(
         uid,

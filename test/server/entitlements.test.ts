@@ -10,7 +10,7 @@ const setStoreSubscription = (server, receipt, overrides = {}) =>
   server.store.set(receipt, { subscriptionId: `store/${receipt}`, ...createSubscription(overrides) });
 const verifyReceipt = (learner, receipt) => learner.http.post('/entitlement/verify', { receipt });
 const getEntitlement = async (learner) => (await learner.http.get('/entitlement')).data;
-const getAccountToken = async (learner) => (await learner.http.post('/entitlement/account-token')).data.token;
+const getAccountToken = async (learner) => (await learner.http.get('/entitlement/account-token')).data.token;
 const simulateStoreOutage = (server) =>
   (server.backend.verifier = { verify: () => Promise.reject(new Error('The store is down')) });
 

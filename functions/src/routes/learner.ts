@@ -44,7 +44,7 @@ export function learnerRoutes(backend: Backend) {
     .get('/entitlement', async (request, response) => {
       response.json(await getEntitlement(await getBillingContext(request)));
     })
-    .post('/entitlement/account-token', async (request, response) => {
+    .get('/entitlement/account-token', async (request, response) => {
       response.json({ token: await ensureAccountToken(await getBillingContext(request)) });
     })
     .post('/entitlement/verify', async (request, response) => {
