@@ -168,6 +168,15 @@ describe('the variant checks', () => {
       createEntryWithVariant([at(0, plank.onHands)], ['knees'], createVariant({ start: plank.onKnees })),
     ],
     [
+      'knees',
+      'a side split on the feet',
+      createEntryWithVariant(
+        [at(0, { ...first, ...legs(leg.standing(0.8)) })],
+        ['knees'],
+        createVariant({ stanceScale: 0.92 }),
+      ),
+    ],
+    [
       'back',
       'both legs lifted face down',
       createEntryWithVariant(

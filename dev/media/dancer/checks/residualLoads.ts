@@ -1,3 +1,5 @@
+import type { Vector3 } from 'three';
+import type { Side } from '../../../../content/movement/pose';
 import type { Caution } from '../../../../src/domain/catalogue/vocabulary';
 import { radians, SIDES, SIGN, toLocalDirection, toWorldDirection, Y, Z } from '../body/geometry';
 import { JOINTS, read } from '../body/joints';
@@ -27,6 +29,7 @@ import {
 const LIMITS = {
   standingKnee: 35,
   foldedKnee: 135,
+  sideSplit: 90,
   /** The heel's angle at half a demi-pointe. */
   rise: 26,
   thighSpread: 60,
@@ -81,16 +84,28 @@ function measureKneeLoad(sample: Sample): Measure[] {
       ? measureAngle('a standing knee bends', bend, LIMITS.standingKnee)
       : measureAngle('a knee folds', bend, LIMITS.foldedKnee);
   });
-  if (getStandingSides(sample).length !== 1) return knees;
+  if (getStandingSides(sample).length !== 1) return [...knees, ...measureSideSplit(sample)];
   return [...knees, measureAngle('on one leg, her heel rises', getRiseAngle(sample), LIMITS.rise)];
 }
 
+/** Legs that bear her weight in a side split load the inside of the knees, even when they are straight. */
+function measureSideSplit(sample: Sample): Measure[] {
+  if (restsOnTrunk(sample) || !SIDES.every((side) => isTouchingFloor(sample, `${side}Foot`))) return [];
+  const getAbduction = (side: Side) => Math.asin(-SIGN[side] * getThighAxis(sample, side).x);
+  const spread = getAbduction('right') + getAbduction('left');
+  return [measureAngle('on her feet, the thighs open sideways', spread, LIMITS.sideSplit)];
+}
+
+/** The direction from knee to hip, in the frame of the pelvis. */
+function getThighAxis({ body: { pelvis, legs } }: Sample, side: Side): Vector3 {
+  return toLocalDirection(pelvis, toWorldDirection(legs[side].thigh, Y));
+}
+
 function measureHipLoad(sample: Sample): Measure[] {
-  const { pelvis, legs } = sample.body;
   return [
     measureAngle('the thighs open', getThighSpread(sample), LIMITS.thighSpread),
     ...SIDES.flatMap((side) => {
-      const upThigh = toLocalDirection(pelvis, toWorldDirection(legs[side].thigh, Y));
+      const upThigh = getThighAxis(sample, side);
       return [
         measureAngle('a thigh is behind the pelvis by', Math.asin(upThigh.z), LIMITS.hipExtension),
         measureAngle('a hip rotates', Math.abs(read(sample.angles, JOINTS.legs[side].twist)), LIMITS.hipRotation),
