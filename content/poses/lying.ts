@@ -67,8 +67,6 @@ export const lie = {
     upperBack: { forward: 12 },
     head: { forward: 35 },
   },
-  /** The right ankle crossed over the left thigh. */
-  figureFour: { ...kneesBent, rightLeg: { ...leg.bent([0.5, -0.45, 0.74], [-0.9, 0.2, 0.08]), point: -0.3 } },
   /** Both knees dropped to the left, with the shoulders flat. */
   twisted: {
     ...onBack,

@@ -1,17 +1,17 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, sit, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, kneel, seatedOnChair, sit, spine, stand, through, type Pose } from '../../poses';
 
 const spinalFlexion: Pose = {
   ...kneel.allFours,
-  pelvis: { forward: -26 },
-  ...spine({ forward: 56 }),
-  head: { forward: 28 },
+  pelvis: { forward: -36 },
+  ...spine({ forward: 72 }),
+  head: { forward: 20 },
 };
 const spinalExtension: Pose = {
   ...kneel.allFours,
   pelvis: { forward: 16 },
   ...spine({ forward: -34 }),
-  head: { forward: -20 },
+  head: { forward: -36 },
 };
 
 const birdDog: Pose = { ...kneel.allFours, rightArm: arm.up, leftLeg: { lift: 0, point: 1 } };
@@ -21,6 +21,8 @@ const birdDogPassing: Pose = {
   leftLeg: { lift: 48, knee: 62, point: 1 },
 };
 
+/** Asymmetric, so that the camera changes sides with her and shows the threaded arm on both. */
+const weightOnLeftHand: Pose = { ...kneel.allFours, rightArm: { ...arm.fingertipsDown, bend: 60 } };
 const twistArmRaised: Pose = {
   ...kneel.allFours,
   ...spine({ turn: 56 }),
@@ -45,6 +47,35 @@ const kneelingCambre: Pose = {
   upperBack: { forward: -36 },
   head: { forward: -8, turn: -25 },
 };
+
+const hingeAtChair: Pose = { ...stand.parallel, plie: 8, pelvis: { forward: 42 } };
+const standingBirdDog: Pose = {
+  ...hingeAtChair,
+  offBarre: 'right',
+  rightArm: arm.up,
+  leftLeg: { lift: 40, toward: 180, point: 1 },
+};
+
+const seatedNeedleStart: Pose = { ...sit.onChair, ...arms(arm.on('knee')), pelvis: { forward: 20 } };
+const seatedNeedleOpen: Pose = {
+  ...seatedNeedleStart,
+  ...spine({ turn: 24 }),
+  head: { turn: 30, forward: -12 },
+  rightArm: arm.straight([1, 0.6, 0], [0, 0, 1]),
+};
+const seatedNeedlePassing: Pose = {
+  ...seatedNeedleStart,
+  rightArm: arm.bent([0.7, -0.7, 0.3], [-0.3, 0, 1], [-1, 0, 0]),
+};
+const seatedNeedleUnder: Pose = {
+  ...seatedNeedleStart,
+  ...spine({ forward: 10, turn: -24 }),
+  rightArm: { ...arm.bent([-0.5, -0.7, 0.55], [-1, -0.15, 0.1], [0, 1, 0]), shoulderForward: 1 },
+};
+
+const seatedArmLow: Pose = { ...kneelingArmsLow, ...seatedOnChair, rightArm: sit.onChair.rightArm };
+const seatedArmOverhead: Pose = { ...seatedArmLow, rightArm: arm.overhead };
+const seatedCambre: Pose = { ...seatedArmOverhead, upperBack: { forward: -18 }, head: kneelingCambre.head };
 
 export const ALL_FOURS: ExerciseEntry[] = [
   {
@@ -160,15 +191,16 @@ export const ALL_FOURS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep both hands down and slide one foot along the floor.',
-      nl: 'Laat beide handen staan en schuif één voet over de vloer.',
-      ru: 'Оставьте обе ладони на полу и скользите ногой по коврику.',
+      en: 'Stand and lean on the back of a chair, reaching one arm and the opposite leg away.',
+      nl: 'Sta voorover met je handen op een stoelleuning, en strek een arm en het andere been uit.',
+      ru: 'Выполняйте стоя, в наклоне к спинке стула: вытягивайте руку и противоположную ногу.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 48, pitch: 30 },
       poster: 4,
       keys: alternating(8, [
         at(0, kneel.allFours, { hold: 0.5 }),
@@ -176,6 +208,30 @@ export const ALL_FOURS: ExerciseEntry[] = [
         at(3, birdDog, { hold: 2.5 }),
         through(6.75, birdDogPassing),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'standing',
+      movement: {
+        barre: 'bothHands',
+        alternateView: { yaw: -65, pitch: 14 },
+        keys: alternating(8, [at(0, hingeAtChair, { hold: 0.5 }), at(3, standingBirdDog, { hold: 2.5 })]),
+      },
+      setup: {
+        en: 'Lean forward, hands on a chair or a wall.',
+        nl: 'Leun voorover, handen op een stoel of muur.',
+        ru: 'Наклонитесь, руки на стуле или стене.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'One hand always keeps hold, and both hips stay level.',
+          nl: 'Eén hand houdt steeds vast, en je heupen blijven even hoog.',
+          ru: 'Одна рука всегда на опоре, таз не перекашивается.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -215,24 +271,62 @@ export const ALL_FOURS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the moving hand on your shoulder and turn less.',
-      nl: 'Houd je bewegende hand op je schouder en draai minder ver.',
-      ru: 'Положите рабочую руку на плечо и поворачивайтесь меньше.',
+      en: 'Sit on a chair, lean on one knee and turn half as far.',
+      nl: 'Ga op een stoel zitten, steun op één knie en draai half zo ver.',
+      ru: 'Сядьте на стул, обопритесь рукой о колено и поворачивайтесь вдвое меньше.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 24, pitch: 14 },
+      view: { yaw: 45, pitch: 18 },
+      alternateView: { yaw: -62, pitch: 16 },
       poster: 1,
       keys: [
-        at(0, kneel.allFours),
+        at(0, weightOnLeftHand),
         through(0.45, twistArmPassing),
         at(1.1, twistArmRaised, { hold: 0.25 }),
         through(2, twistArmPassing),
         at(2.7, twistArmUnder, { hold: 0.3 }),
         through(3.6, twistArmPassing),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        view: { yaw: -24, pitch: 10 },
+        alternateView: { yaw: 45, pitch: 10 },
+        keys: [
+          at(0, seatedNeedleStart),
+          at(1.1, seatedNeedleOpen, { hold: 0.25 }),
+          through(2, seatedNeedlePassing),
+          at(2.7, seatedNeedleUnder, { hold: 0.3 }),
+        ],
+      },
+      setup: {
+        en: 'Sit on a chair and lean forward, hands on your knees.',
+        nl: 'Ga op een stoel zitten en leun naar voren, handen op je knieën.',
+        ru: 'Сядьте на стул и наклонитесь вперёд, ладони на коленях.',
+      },
+      cues: [
+        {
+          en: 'Open the right arm out and up, then thread it under the left.',
+          nl: 'Open je rechterarm schuin omhoog en rijg hem dan onder je linker door.',
+          ru: 'Раскройте правую руку в сторону и вверх, затем проденьте под левой.',
+        },
+        {
+          en: 'Both sitting bones stay on the seat.',
+          nl: 'Beide zitbotten blijven op de zitting.',
+          ru: 'Таз не отрывается от сиденья.',
+        },
+        {
+          en: 'Left arm out, and through. A small turn is enough.',
+          nl: 'Linkerarm open, en erdoor. Een kleine draai is genoeg.',
+          ru: 'Левая в сторону и под правую. Хватит небольшого поворота.',
+        },
+        'same',
       ],
     },
   },
@@ -274,16 +368,17 @@ export const ALL_FOURS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep both hands on your back and arch only behind the shoulder blades.',
-      nl: 'Houd beide handen op je rug en buig alleen bij je schouderbladen.',
-      ru: 'Держите обе ладони на пояснице и прогибайтесь только под лопатками.',
+      en: 'Sit on a chair and arch only behind the shoulder blades.',
+      nl: 'Ga op een stoel zitten en buig alleen bij je schouderbladen.',
+      ru: 'Сядьте на стул и прогибайтесь только под лопатками.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 60, pitch: 8 },
+      view: { yaw: 66, pitch: 8 },
+      alternateView: { yaw: 20, pitch: 8 },
       poster: 8,
       keys: [
         at(0, kneelingArmsLow),
@@ -292,6 +387,39 @@ export const ALL_FOURS: ExerciseEntry[] = [
         at(7, kneelingCambre, { hold: 1.5 }),
         at(12, kneelingArmOverhead),
         through(14, { ...kneelingArmsLow, rightArm: arm.side }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        keys: [
+          at(0, seatedArmLow),
+          through(1.5, { ...seatedArmLow, rightArm: arm.front }),
+          through(3.5, seatedArmOverhead),
+          at(7, seatedCambre, { hold: 1.5 }),
+          at(12, seatedArmOverhead),
+          through(14, { ...seatedArmLow, rightArm: arm.side }),
+        ],
+      },
+      setup: {
+        en: 'Sit on a chair, left hand on your lower back.',
+        nl: 'Zit op een stoel, linkerhand op je onderrug.',
+        ru: 'Сядьте на стул, левая ладонь на пояснице.',
+      },
+      cues: [
+        {
+          en: 'Lift the right arm overhead and tilt your breastbone up. Come upright, and open.',
+          nl: 'Breng je rechterarm omhoog en richt je borstbeen op. Kom rechtop, en open.',
+          ru: 'Поднимите правую руку и направьте грудь вверх. Вернитесь и раскройте руку.',
+        },
+        {
+          en: 'Your waist stays still under your hand.',
+          nl: 'Onder je hand blijft je onderrug stil.',
+          ru: 'Поясница под ладонью неподвижна.',
+        },
+        'same',
+        'same',
       ],
     },
   },

@@ -1,6 +1,15 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, lie, type Pose } from '../../poses';
-import { proneArmsBeside, proneArmsOverhead, retractedArm } from './poses';
+import {
+  armWide,
+  createPronePose,
+  lowSphinx,
+  PRONE_DIAGONAL_VIEW,
+  proneArmsBeside,
+  proneArmsOverhead,
+  proneArmsWide,
+  retractedArm,
+} from './poses';
 
 const diagonalLift: Pose = {
   ...lie.chestLifted(14),
@@ -8,6 +17,9 @@ const diagonalLift: Pose = {
   leftLeg: { lift: 8, toward: 180, point: 1 },
 };
 
+const littleSwan: Pose = { ...lie.chestLifted(32), ...arms(arm.straight([0.25, -1, -0.6], [0, 0, 1])) };
+
+const sphinx: Pose = { ...lie.sphinx, head: { forward: -24 } };
 const sphinxSunk: Pose = {
   ...lie.sphinx,
   ...arms({ ...arm.forearmDown, shrug: 1, shoulderForward: -1 }),
@@ -16,11 +28,13 @@ const sphinxSunk: Pose = {
   head: { forward: 38 },
 };
 
-const foreheadOnHands: Pose = { ...lie.chestLifted(30), ...arms(arm.on('forehead')) };
+const hoverArmsWide: Pose = { ...lie.chestLifted(40), ...arms(armWide) };
 const proneTwist: Pose = {
-  ...foreheadOnHands,
-  lowerBack: { forward: -20, turn: 10 },
-  upperBack: { forward: -18, turn: 24 },
+  ...hoverArmsWide,
+  lowerBack: { forward: -22, turn: 10 },
+  upperBack: { forward: -20, turn: 28 },
+  head: { turn: 40 },
+  leftArm: { ...arm.resting([1, -0.4, 0], [0, -1, 0]), inRoom: true },
 };
 
 const hoverArmsOverhead: Pose = {
@@ -28,6 +42,27 @@ const hoverArmsOverhead: Pose = {
   ...arms({ ...arm.straight([0.35, 1, 0.1], [0, 0, 1]), elbow: [1, -0.4, 0] }),
 };
 const hoverElbowsDrawn: Pose = { ...lie.chestLifted(36), ...arms(retractedArm) };
+
+const lowSphinxSunk: Pose = {
+  ...lowSphinx,
+  ...arms({ ...lowSphinx.rightArm, shrug: 1, shoulderForward: -1 }),
+  upperBack: { forward: 4 },
+  head: { forward: 26 },
+};
+
+const lowTwist: Pose = {
+  ...lowSphinx,
+  lowerBack: { forward: -9, turn: 6 },
+  upperBack: { forward: -9, turn: 18 },
+  pelvis: { forward: -14 },
+  head: { forward: -8, turn: 40 },
+  rightArm: arm.straight([1, 0, 0.1], [0, 0, 1]),
+};
+
+const proneElbowsDrawn = createPronePose({
+  ...arm.bent([0.7, -0.75, 0.2], [0.4, 1, 0.05], [0, 0, 1]),
+  floor: 'resting',
+});
 
 export const FACE_DOWN: ExerciseEntry[] = [
   {
@@ -71,8 +106,9 @@ export const FACE_DOWN: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'side',
+      alternateView: PRONE_DIAGONAL_VIEW,
       poster: 3,
-      keys: [at(0, proneArmsBeside, { hold: 1 }), at(3, lie.chestLifted(32), { hold: 2 })],
+      keys: [at(0, proneArmsBeside, { hold: 1 }), at(3, littleSwan, { hold: 2 })],
     },
   },
   {
@@ -122,6 +158,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'side',
+      alternateView: PRONE_DIAGONAL_VIEW,
       poster: 2,
       keys: alternating(4, [at(0, proneArmsOverhead, { hold: 0.25 }), at(1.5, diagonalLift, { hold: 1.25 })]),
     },
@@ -172,8 +209,28 @@ export const FACE_DOWN: ExerciseEntry[] = [
       counts: 4,
       repeats: 5,
       view: 'side',
+      alternateView: { yaw: 35, pitch: 12 },
       poster: 3,
-      keys: [at(0, lie.sphinx), at(1.2, sphinxSunk, { hold: 0.2 }), at(2.7, lie.sphinx, { hold: 1.3 })],
+      keys: [at(0, sphinx), at(1.2, sphinxSunk, { hold: 0.2 }), at(2.7, sphinx, { hold: 1.3 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, lowSphinx), at(1.2, lowSphinxSunk, { hold: 0.2 }), at(2.7, lowSphinx, { hold: 1.3 })] },
+      setup: {
+        en: 'On your front, on your forearms, elbows well ahead of your shoulders.',
+        nl: 'Op je buik, op je onderarmen, je ellebogen ruim voor je schouders.',
+        ru: 'Лёжа на животе, обопритесь на предплечья, локти далеко впереди.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'Look at the mat just beyond your hands.',
+          nl: 'Kijk naar de mat, net voorbij je handen.',
+          ru: 'Смотрите на коврик чуть дальше ладоней.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -221,13 +278,33 @@ export const FACE_DOWN: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 112, pitch: 44 },
+      view: { yaw: 84, pitch: 56 },
+      alternateView: 'side',
       poster: 4,
       keys: [
         at(0, proneArmsOverhead, { hold: 1 }),
         at(2, hoverArmsOverhead),
         at(4, hoverElbowsDrawn, { hold: 0.75 }),
         at(6.5, hoverArmsOverhead),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, proneArmsOverhead, { hold: 1 }), at(4, proneElbowsDrawn, { hold: 0.75 })] },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Stay down. Slide the elbows along the floor to your ribs, and reach out again.',
+          nl: 'Blijf liggen. Schuif je ellebogen over de vloer naar je ribben, en strek weer uit.',
+          ru: 'Не поднимаясь, подтяните локти по полу к рёбрам и снова вытяните руки.',
+        },
+        {
+          en: 'The shoulder blades draw down with the elbows.',
+          nl: 'Je schouderbladen glijden met je ellebogen mee.',
+          ru: 'Лопатки скользят вниз вслед за локтями.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -241,20 +318,20 @@ export const FACE_DOWN: ExerciseEntry[] = [
     title: { en: 'Lift and look round', nl: 'Optillen en omkijken', ru: 'Подъём корпуса с поворотом' },
     aliases: ['back extension with rotation', 'rugstrekken met draai', 'гиперэкстензия с поворотом'],
     setup: {
-      en: 'Lie face down with your forehead on your hands.',
-      nl: 'Ga op je buik liggen, je voorhoofd op je handen.',
-      ru: 'Лягте на живот, лоб на сложенных ладонях.',
+      en: 'Lie face down with your arms out to the sides.',
+      nl: 'Ga op je buik liggen, met je armen opzij.',
+      ru: 'Лягте на живот, руки в стороны.',
     },
     cues: [
       {
-        en: 'Lift chest and hands together. Turn the right elbow up, level out and lower. Now the left.',
-        nl: 'Til borst en handen samen op. Draai je rechterelleboog omhoog, terug en zak. Nu links.',
-        ru: 'Поднимите грудь вместе с руками. Правый локоть вверх, обратно, и лягте. Теперь левый.',
+        en: 'Lift chest and arms. Turn the right arm up and look at it. Level out and lower. Now the left.',
+        nl: 'Til borst en armen op. Draai je rechterarm omhoog en kijk hem na. Terug en zak. Nu links.',
+        ru: 'Поднимите грудь и руки. Правая рука вверх, взгляд за ней. Обратно, и лягте. Теперь левая.',
       },
       {
-        en: 'The hands stay on your forehead, so the ribs have to turn.',
-        nl: 'Je handen blijven aan je voorhoofd, dus je ribben moeten draaien.',
-        ru: 'Ладони не отходят ото лба, поворачивается грудная клетка.',
+        en: 'It is the ribs that turn. The lower hand just touches the floor.',
+        nl: 'Het zijn je ribben die draaien. Je onderste hand raakt net de vloer.',
+        ru: 'Поворачивается грудная клетка. Нижняя рука лишь касается пола.',
       },
       {
         en: 'Your legs lie quiet and heavy.',
@@ -268,22 +345,46 @@ export const FACE_DOWN: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave the lower forearm on the floor as you turn.',
-      nl: 'Steun bij het draaien op één onderarm.',
-      ru: 'В повороте опирайтесь на нижнее предплечье.',
+      en: 'Lean on your forearms, and open one arm at a time with a small turn.',
+      nl: 'Steun op je onderarmen en open één arm tegelijk, met een kleine draai.',
+      ru: 'Обопритесь на предплечья и раскрывайте руки по очереди, слегка поворачиваясь.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: 12, pitch: 22 },
+      view: { yaw: -24, pitch: 16 },
+      alternateView: { yaw: -75, pitch: 12 },
       poster: 4,
       keys: alternating(8, [
-        at(0, lie.onFront, { hold: 0.5 }),
-        at(2, foreheadOnHands),
+        at(0, proneArmsWide, { hold: 0.5 }),
+        at(2, hoverArmsWide),
         at(3.75, proneTwist, { hold: 0.75 }),
-        at(6.25, foreheadOnHands),
+        at(6.25, hoverArmsWide),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: alternating(8, [at(0, lowSphinx, { hold: 1 }), at(3.75, lowTwist, { hold: 1.5 })]) },
+      setup: {
+        en: 'Lie on your front, on your forearms, elbows well ahead.',
+        nl: 'Op je buik, op je onderarmen, ellebogen ver naar voren.',
+        ru: 'Лёжа на животе, обопритесь на локти далеко впереди.',
+      },
+      cues: [
+        {
+          en: 'Open the right arm to the side and look along it. Put it back, and open the left.',
+          nl: 'Open je rechterarm opzij en kijk erlangs. Zet hem terug en open je linker.',
+          ru: 'Отведите правую руку в сторону и посмотрите на неё. Верните и отведите левую.',
+        },
+        {
+          en: 'The other forearm stays down and takes your weight.',
+          nl: 'Je andere onderarm blijft liggen en draagt je gewicht.',
+          ru: 'Другое предплечье лежит на полу и служит опорой.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

@@ -26,6 +26,16 @@ const singleLegHinge: Pose = {
   ...arms(wideArmsSide.rightArm),
 };
 
+const wideHandsOnThighs: Pose = { ...stand.wide, ...arms(arm.on('leg')) };
+const highHinge: Pose = { ...wideHandsOnThighs, plie: 22, pelvis: { forward: 28 } };
+const highSpiral: Pose = { ...highHinge, ...spine({ turn: 24 }), rightArm: arm.straight([1, 0.3, 0], [0, 0, 1]) };
+
+const halfHingeAtChair: Pose = {
+  ...singleLegHinge,
+  rightLeg: { lift: 42, toward: 180, point: 1 },
+  pelvis: { forward: 40 },
+};
+
 export const FLAT_BACKS: ExerciseEntry[] = [
   {
     id: 'hip-hinge-with-a-long-back',
@@ -64,15 +74,16 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Tip only a little, with your hands on a table.',
-      nl: 'Kantel maar een klein stukje, met je handen op een tafel.',
-      ru: 'Наклоняйтесь совсем немного, опираясь о стол.',
+      en: 'Tip only a little, with your hands on your thighs.',
+      nl: 'Kantel maar een klein stukje, met je handen op je bovenbenen.',
+      ru: 'Наклоняйтесь совсем немного, опираясь ладонями о бёдра.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'side',
+      alternateView: { yaw: 38, pitch: 6 },
       poster: 4,
       keys: [
         at(0, handsOnChestAndBack, { hold: 1 }),
@@ -117,15 +128,16 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lean one hand on a chair and lift one arm at a time.',
-      nl: 'Steun met één hand op een stoel en til één arm tegelijk op.',
-      ru: 'Обопритесь одной рукой о стул и поднимайте руки по очереди.',
+      en: 'Tip forward only half as far.',
+      nl: 'Kantel maar half zo ver naar voren.',
+      ru: 'Наклоняйтесь вдвое меньше.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
       view: { yaw: 38, pitch: 8 },
+      alternateView: 'side',
       poster: 4,
       keys: [
         at(0, stand.parallel),
@@ -136,6 +148,21 @@ export const FLAT_BACKS: ExerciseEntry[] = [
         at(10, hingeArmsDown),
         at(12, hingeArmsWide),
         at(14, hingeArmsDown),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { trunkScale: 0.48 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Tip forward just a little. Spread your wings three times, and stand up.',
+          nl: 'Kantel maar een klein stukje. Spreid drie keer je vleugels en kom rechtop.',
+          ru: 'Наклонитесь совсем немного. Трижды раскройте крылья и выпрямитесь.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -176,15 +203,16 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend the knees and rest the lower hand on a chair.',
-      nl: 'Buig je knieën en leg je onderste hand op een stoel.',
-      ru: 'Согните колени и опирайтесь нижней рукой о стул.',
+      en: 'Tip only a little, lean on your thighs and open one arm at a time.',
+      nl: 'Kantel maar een beetje, steun op je bovenbenen en open één arm tegelijk.',
+      ru: 'Наклоняйтесь немного, опирайтесь о бёдра и раскрывайте руки по очереди.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 4,
       view: { yaw: 24, pitch: 8 },
+      alternateView: { yaw: 72, pitch: 8 },
       poster: 5.5,
       keys: [
         at(0, wideArmsSide, { hold: 0.5 }),
@@ -193,6 +221,34 @@ export const FLAT_BACKS: ExerciseEntry[] = [
         through(8, wideFlatBack),
         at(10, mirror(flatBackSpiral), { hold: 1 }),
         at(13, wideFlatBack),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, wideHandsOnThighs, { hold: 0.5 }),
+          at(3, highHinge),
+          at(5, highSpiral, { hold: 1 }),
+          at(8, highHinge),
+          at(10, mirror(highSpiral), { hold: 1 }),
+          at(13, highHinge),
+        ],
+      },
+      setup: {
+        en: 'Feet wide and nearly parallel, hands on your thighs.',
+        nl: 'Voeten wijd en bijna parallel, je handen op je bovenbenen.',
+        ru: 'Ноги широко, стопы почти параллельны, ладони на бёдрах.',
+      },
+      cues: [
+        {
+          en: 'Soften the knees and tip a little. Turn and open the right arm, then the left. And rise.',
+          nl: 'Knieën zacht en kantel iets. Draai en open je rechterarm, dan je linker. En kom op.',
+          ru: 'Смягчите колени, чуть наклонитесь. Раскройте с поворотом правую руку, левую, и встаньте.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -205,7 +261,6 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     cautions: ['back', 'balance'],
     title: { en: 'Aeroplane to arrow', nl: 'Van vliegtuig naar pijl', ru: 'Ласточка и стрела' },
     aliases: ['single-leg hinge', 'warrior three', 'zweefstand', 'ласточка'],
-    termIds: ['arms-side'],
     setup: {
       en: 'On the left leg, right toes behind you, arms wide.',
       nl: 'Sta op links, rechtertenen achter je, armen wijd.',
@@ -234,9 +289,9 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands on a chair and tip halfway.',
-      nl: 'Leg je handen op een stoel en kantel tot halverwege.',
-      ru: 'Положите руки на спинку стула и наклоняйтесь наполовину.',
+      en: 'Keep one hand on a chair and tip halfway.',
+      nl: 'Houd één hand op een stoel en kantel tot halverwege.',
+      ru: 'Держитесь одной рукой за стул и наклоняйтесь наполовину.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -244,6 +299,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: -62, pitch: 8 },
+      alternateView: { yaw: -25, pitch: 10 },
       poster: 8,
       keys: [
         at(0, toeBehind, { hold: 0.5 }),
@@ -251,6 +307,38 @@ export const FLAT_BACKS: ExerciseEntry[] = [
         at(7, { ...singleLegHinge, ...arms(arm.straight([0.15, 1, 0.05], [0, 0, 1])) }, { hold: 2 }),
         at(11, singleLegHinge),
         at(15, toeBehind, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          at(0, toeBehind, { hold: 0.5 }),
+          at(4, halfHingeAtChair, { hold: 0.5 }),
+          at(7, { ...halfHingeAtChair, rightArm: arm.up }, { hold: 2 }),
+          at(11, halfHingeAtChair),
+          at(15, toeBehind, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Left hand on a chair or a wall, right toes behind you.',
+        nl: 'Linkerhand op een stoel of muur, rechtertenen achter.',
+        ru: 'Левая рука на стуле или стене, правая нога сзади на носке.',
+      },
+      cues: [
+        {
+          en: 'Tip halfway as the leg lifts. Reach the free arm past your ear, open it, and rise.',
+          nl: 'Kantel half en til je been mee. Strek je vrije arm langs je oor, open hem en kom op.',
+          ru: 'Наклонитесь наполовину, поднимая ногу. Свободная рука вперёд, в сторону, и встаньте.',
+        },
+        {
+          en: 'Both hips stay at the same height.',
+          nl: 'Beide heupen blijven op dezelfde hoogte.',
+          ru: 'Таз остаётся ровным и не раскрывается.',
+        },
+        'same',
+        'same',
       ],
     },
   },

@@ -4,18 +4,32 @@ import { retractedArm } from './poses';
 
 const slouched: Pose = {
   ...stand.parallel,
-  plie: 22,
-  tuck: 14,
-  pelvis: { forward: -6 },
-  upperBack: { forward: 42 },
-  head: { forward: -12 },
-  ...arms({ ...arm.dangling, shoulderForward: 1.2 }),
+  plie: 24,
+  tuck: 16,
+  pelvis: { forward: -4 },
+  upperBack: { forward: 50 },
+  head: { forward: -14 },
+  ...arms({ ...arm.dangling, shoulderForward: 1.4 }),
+};
+const legsAligned: Pose = {
+  ...slouched,
+  plie: 0,
+  tuck: 0,
+  pelvis: {},
+  upperBack: { forward: 40 },
+  head: { forward: 10 },
 };
 const aligned: Pose = {
   ...stand.parallel,
   ...arms({ ...arm.hanging, shrug: -0.4, shoulderForward: -0.4 }),
   upperBack: { forward: -3 },
 };
+const threadDrawn: Pose = {
+  ...aligned,
+  rightArm: { ...arm.overhead, reach: [-0.14, 1, 0], bend: 24, wrist: 55, fingers: 2 },
+  head: {},
+};
+const ribsAligned: Pose = { ...aligned, upperBack: { forward: 4 }, head: { forward: 34 } };
 
 const handsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 
@@ -44,7 +58,7 @@ const twistArmOpen: Pose = {
   ...elbowRetracted,
   rightArm: arm.straight([1, 0.05, -0.1], [0, 0, 1]),
   ...spine({ turn: 42 }),
-  head: { turn: 40 },
+  head: { turn: 65 },
 };
 
 export const POSTURE: ExerciseEntry[] = [
@@ -66,9 +80,9 @@ export const POSTURE: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Let yourself slouch. Now grow: knees, hips, ribs, and last the head. Stay there.',
-        nl: 'Zak maar eens in. Groei nu: knieën, bekken, ribben en als laatste je hoofd. Blijf zo.',
-        ru: 'Нарочно ссутультесь. Теперь выпрямляйтесь: колени, таз, рёбра и голова. Задержитесь.',
+        en: 'Let yourself slouch. Now grow: knees, hips, ribs, head, and draw a thread up from your crown.',
+        nl: 'Zak maar eens in. Groei nu: knieën, bekken, ribben, hoofd, en trek een draadje uit je kruin.',
+        ru: 'Ссутультесь. Теперь выпрямляйтесь: колени, таз, рёбра, голова, и потяните нить от макушки.',
       },
       {
         en: 'Sink and grow again, until your ears are over your shoulders.',
@@ -95,13 +109,17 @@ export const POSTURE: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: 'side',
-      poster: 10,
+      view: { yaw: 68 },
+      alternateView: { yaw: 20 },
+      poster: 11,
       keys: [
         at(0, stand.parallel),
         at(2.5, slouched, { hold: 0.5 }),
-        through(5.5, { ...slouched, plie: 0, tuck: 0, upperBack: { forward: 16 }, head: { forward: 12 } }),
-        at(8, aligned, { hold: 7 }),
+        through(5, legsAligned),
+        through(6.75, ribsAligned),
+        at(8, aligned),
+        at(10, threadDrawn, { hold: 2.5 }),
+        at(14.5, aligned),
       ],
     },
   },
@@ -152,13 +170,11 @@ export const POSTURE: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'upperBody',
       poster: 10,
       keys: [
         ...alternating(4, [through(0, handsOnHips), at(1.75, { ...handsOnHips, head: { turn: 65 } }, { hold: 0.5 })]),
-        ...alternating(4, [
-          through(8, handsOnHips),
-          at(9.75, { ...handsOnHips, head: { right: 34 }, upperBack: { right: 4 } }, { hold: 0.5 }),
-        ]),
+        ...alternating(4, [through(8, handsOnHips), at(9.75, { ...handsOnHips, head: { right: 34 } }, { hold: 0.5 })]),
       ],
     },
   },
@@ -209,6 +225,7 @@ export const POSTURE: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       view: 'front',
+      alternateView: { yaw: 155, closeUp: 'upperBody' },
       poster: 2,
       keys: [
         at(0, armsInY, { hold: 0.25 }),
@@ -261,7 +278,8 @@ export const POSTURE: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 12, pitch: 8 },
+      view: { yaw: 20, pitch: 12 },
+      alternateView: { yaw: 50, pitch: 14, closeUp: 'upperBody' },
       poster: 2,
       keys: [
         at(0, forearmsForward, { hold: 0.5 }),
@@ -318,6 +336,7 @@ export const POSTURE: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: { yaw: -52, pitch: 6 },
+      alternateView: { yaw: -15, pitch: 12 },
       poster: 2,
       keys: [at(0, armsForward, { hold: 0.25 }), through(2, elbowRetracted), at(4, twistArmOpen, { hold: 1 })],
     },

@@ -1,13 +1,21 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, lie, spine, stand, through, type Arm, type Pose } from '../../poses';
+import { arm, arms, at, kneel, legs, lie, spine, stand, through, type Arm, type Pose } from '../../poses';
+import { BOTH_ARMS } from '../../poses/limbs';
 
 const handsClasped: Pose = {
   ...stand.parallel,
-  ...arms({ ...arm.claspedBehind, reach: [-0.26, -1, -0.34], bend: 30 }),
+  ...arms({ ...arm.claspedBehind, reach: [-0.24, -1, -0.34], bend: 36, wrist: -22, fingers: 3 }),
 };
 const chestStretched: Pose = {
   ...stand.parallel,
-  ...arms({ ...arm.claspedBehind, reach: [-0.34, -1, -0.95], shoulderForward: -1 }),
+  ...arms({
+    ...arm.claspedBehind,
+    reach: [-0.33, -1, -1.15],
+    wrist: -10,
+    fingers: 3,
+    shoulderForward: -1,
+    shrug: -0.3,
+  }),
   upperBack: { forward: -12 },
   head: { forward: 2 },
 };
@@ -30,7 +38,16 @@ function createChestRotationPose(turn: number, rightArm: Arm): Pose {
   };
 }
 const halfRotation = createChestRotationPose(20, arm.straight([1, 0, 0.4], [0, 0, 1]));
-const fullRotation = createChestRotationPose(48, arm.straight([1, 0, -0.35], [0, 0, 1]));
+const fullRotation: Pose = {
+  ...createChestRotationPose(48, arm.straight([1, 0, -0.35], [0, 0, 1])),
+  head: { turn: 62 },
+};
+
+const kneesHugged: Pose = {
+  ...lie.onBack,
+  ...legs({ lift: 116, toward: 6, knee: 126, point: 0.4 }),
+  ...arms(arm.on('backOfThigh')),
+};
 
 export const RELEASES: ExerciseEntry[] = [
   {
@@ -70,15 +87,16 @@ export const RELEASES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put a pillow under your head and stop at shoulder height.',
-      nl: 'Leg een kussen onder je hoofd en stop op schouderhoogte.',
-      ru: 'Подложите подушку под голову и доводите руки до уровня плеч.',
+      en: 'Stop at shoulder height, with the elbows soft.',
+      nl: 'Stop op schouderhoogte, met zachte ellebogen.',
+      ru: 'Доводите руки только до уровня плеч, локти мягкие.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 50, pitch: 48 },
+      view: { yaw: 72, pitch: 52 },
+      alternateView: 'side',
       poster: 2,
       keys: [
         at(0, createArmSlidePose(0.35, -1)),
@@ -125,9 +143,9 @@ export const RELEASES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your head on a pillow and your top hand on your ribs.',
-      nl: 'Leg je hoofd op een kussen en je bovenste hand op je ribben.',
-      ru: 'Положите голову на подушку, а верхнюю ладонь на рёбра.',
+      en: 'Open only halfway, until the arm points at the ceiling.',
+      nl: 'Open maar half, tot je arm naar het plafond wijst.',
+      ru: 'Раскрывайтесь только наполовину, пока рука не укажет в потолок.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
@@ -135,12 +153,32 @@ export const RELEASES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: { yaw: 32, pitch: 42 },
+      alternateView: { yaw: -160, pitch: 26 },
       poster: 2,
       keys: [
         at(0, armsStacked),
         through(0.9, halfRotation),
         at(1.8, fullRotation, { hold: 0.5 }),
         through(3.1, halfRotation),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, armsStacked), at(1.8, halfRotation, { hold: 0.5 })] },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Raise the right arm until it points at the ceiling, turning a little. Close again.',
+          nl: 'Breng je rechterarm recht omhoog en draai een klein stukje mee. Sluit weer.',
+          ru: 'Поднимите правую руку к потолку, слегка разворачивая грудь. И обратно.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Half open is enough. Stay where it feels easy.',
+          nl: 'Half open is genoeg. Blijf waar het makkelijk voelt.',
+          ru: 'Достаточно приоткрыть книгу. Двигайтесь, пока это легко.',
+        },
       ],
     },
   },
@@ -189,7 +227,8 @@ export const RELEASES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 2,
-      view: { yaw: 112, pitch: 5 },
+      view: { yaw: 118, pitch: 5 },
+      alternateView: { yaw: 155, closeUp: 'upperBody' },
       poster: 8,
       keys: [at(0, handsClasped, { hold: 0.5 }), at(3.5, chestStretched, { hold: 10 })],
     },
@@ -231,19 +270,48 @@ export const RELEASES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put a cushion between your seat and your heels.',
-      nl: 'Leg een kussen tussen je billen en je hielen.',
-      ru: 'Положите подушку между тазом и пятками.',
+      en: 'Turn it over: lie on your back and draw your thighs towards you.',
+      nl: 'Draai de houding om: ga op je rug liggen en haal je bovenbenen naar je toe.',
+      ru: 'Переверните позу: лягте на спину и притяните бёдра к себе.',
     },
     music: { style: 'lullaby', bpm: 72 },
     movement: {
       counts: 12,
       repeats: 1,
       view: 'side',
+      alternateView: { yaw: 42, pitch: 26 },
       poster: 6,
-      keys: [
-        at(0, kneel.allFours, { slides: ['rightArm', 'leftArm'] }),
-        at(2, kneel.childsPose, { hold: 8.5, slides: ['rightArm', 'leftArm'] }),
+      keys: [at(0, kneel.allFours, { slides: BOTH_ARMS }), at(2, kneel.childsPose, { hold: 8.5, slides: BOTH_ARMS })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        alternateView: { yaw: 120, pitch: 34 },
+        keys: [at(0, lie.kneesBent), at(2, kneesHugged, { hold: 8.5 })],
+      },
+      setup: {
+        en: 'Lie on your back, with your knees bent and your feet on the mat.',
+        nl: 'Ga op je rug liggen, knieën gebogen en je voeten op de mat.',
+        ru: 'Лягте на спину, согните колени и поставьте стопы на коврик.',
+      },
+      cues: [
+        {
+          en: 'Bring both knees towards your chest, and hold behind the thighs.',
+          nl: 'Breng beide knieën naar je borst en pak je bovenbenen van achteren.',
+          ru: 'Подтяните оба колена к груди и обхватите бёдра сзади.',
+        },
+        {
+          en: 'The shins hang loose, and your head is heavy on the mat.',
+          nl: 'Je onderbenen hangen los en je hoofd ligt zwaar op de mat.',
+          ru: 'Голени свободно висят, голова тяжело лежит на коврике.',
+        },
+        'same',
+        {
+          en: 'A well-earned rest. Put your feet down slowly.',
+          nl: 'Welverdiende rust. Zet je voeten langzaam weer neer.',
+          ru: 'Заслуженный отдых. Медленно опустите стопы.',
+        },
       ],
     },
   },

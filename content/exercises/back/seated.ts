@@ -1,12 +1,12 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, legs, plank, sit, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, legs, lie, plank, sit, spine, through, type Pose } from '../../poses';
 
 const softKneeSit: Pose = {
   ...sit.long,
   ...legs({ lift: 108, toward: 8, knee: 44, point: -0.3, floor: 'foot' }),
   ...arms(arm.on('knee')),
 };
-const seatedSlump: Pose = { ...softKneeSit, pelvis: { forward: -26 }, ...spine({ forward: 56 }) };
+const seatedSlump: Pose = { ...softKneeSit, pelvis: { forward: -38 }, ...spine({ forward: 62 }) };
 
 const seatedArmsOverhead: Pose = { ...sit.long, ...arms(arm.overhead) };
 const seatedArmsWide: Pose = { ...sit.long, ...arms(arm.wide) };
@@ -15,9 +15,9 @@ const straddleArmsWide: Pose = { ...sit.straddle(56), ...arms(arm.wide) };
 const sawTwist: Pose = { ...straddleArmsWide, ...spine({ turn: 50 }) };
 const sawReach: Pose = {
   ...sawTwist,
-  pelvis: { forward: 22 },
+  pelvis: { forward: 36 },
   ...spine({ forward: 30, right: 20, turn: 48 }),
-  ...arms(arm.allongeBack, { ...arm.straight([-0.5, -0.5, 1], [0, -1, 0]), inRoom: true }),
+  ...arms(arm.allongeBack, { ...arm.straight([-0.95, -0.4, 1], [0, -1, 0]), inRoom: true }),
 };
 
 const reverseTable: Pose = { ...plank.reverseTable, ...arms({ ...arm.palmDown, fingersToward: 45 }) };
@@ -26,6 +26,21 @@ const reverseTableSeat: Pose = {
   on: ['hips'],
   pelvis: { forward: 55 },
   ...legs({ ...reverseTable.rightLeg, lift: 45, knee: 95 }),
+};
+
+const softKneesArmsFirst: Pose = { ...softKneeSit, ...arms({ ...arm.front, inRoom: true }) };
+const softKneesArmsOpen: Pose = { ...softKneeSit, ...arms(arm.wide) };
+
+const softSawStart: Pose = {
+  ...straddleArmsWide,
+  ...legs({ ...softKneeSit.rightLeg, lift: 99, knee: 24, toward: 24, turnout: 24 }),
+};
+const softSawTwist: Pose = { ...softSawStart, ...spine({ turn: 24 }) };
+const softSawReach: Pose = {
+  ...softSawStart,
+  pelvis: { forward: 21 },
+  ...spine({ forward: 14, right: 8, turn: 24 }),
+  ...arms(arm.allongeBack, arm.on('leg', 'right')),
 };
 
 export const SEATED: ExerciseEntry[] = [
@@ -66,15 +81,16 @@ export const SEATED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a firm cushion or a chair.',
-      nl: 'Ga op een stevig kussen of een stoel zitten.',
-      ru: 'Сядьте на плотную подушку или на стул.',
+      en: 'Sit on a chair, with your feet flat.',
+      nl: 'Ga op een stoel zitten, met je voeten plat op de vloer.',
+      ru: 'Сядьте на стул и поставьте стопы на пол.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'side',
+      alternateView: { yaw: 45, pitch: 16 },
       poster: 6.5,
       keys: [
         at(0, softKneeSit),
@@ -120,21 +136,48 @@ export const SEATED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend your knees and keep the arms low.',
-      nl: 'Buig je knieën en houd je armen laag.',
-      ru: 'Согните колени и не поднимайте руки.',
+      en: 'Bend your knees, lean less and take the arms no higher than your shoulders.',
+      nl: 'Buig je knieën, hel minder ver en breng je armen niet hoger dan je schouders.',
+      ru: 'Согните колени, наклоняйтесь меньше и не поднимайте руки выше плеч.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 5,
       view: { yaw: 54, pitch: 10 },
+      alternateView: { yaw: 88, pitch: 10 },
       poster: 2.5,
       keys: [
         at(0, seatedArmsOverhead),
-        at(2, { ...seatedArmsOverhead, pelvis: { forward: 30 } }, { hold: 1 }),
-        at(4.5, { ...seatedArmsWide, pelvis: { forward: 30 } }),
+        at(2, { ...seatedArmsOverhead, pelvis: { forward: 34 } }, { hold: 1 }),
+        at(4.5, { ...seatedArmsWide, pelvis: { forward: 34 } }),
         through(6.25, seatedArmsWide),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, softKneesArmsFirst),
+          at(2, { ...softKneesArmsFirst, pelvis: { forward: 22 } }, { hold: 1 }),
+          at(4.5, { ...softKneesArmsOpen, pelvis: { forward: 22 } }),
+          through(6.25, softKneesArmsOpen),
+        ],
+      },
+      setup: {
+        en: 'Sit with bent knees and round your arms in front of you.',
+        nl: 'Ga zitten met gebogen knieën, je armen rond voor je.',
+        ru: 'Сядьте, согните колени и округлите руки перед собой.',
+      },
+      cues: [
+        {
+          en: 'Lean a little, in one straight line. Open the arms there, sit up, and round them again.',
+          nl: 'Hel in één lijn iets naar voren. Open daar je armen, kom rechtop en maak ze weer rond.',
+          ru: 'Чуть наклонитесь с ровной спиной. Раскройте руки, выпрямитесь и снова соберите их.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -175,15 +218,16 @@ export const SEATED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend the knees and reach only for the shin.',
-      nl: 'Buig je knieën en reik maar tot je scheenbeen.',
-      ru: 'Согните колени и тянитесь только к голени.',
+      en: 'Soften the knees, turn less and reach only for the shin.',
+      nl: 'Buig je knieën iets, draai minder ver en reik maar tot je scheenbeen.',
+      ru: 'Смягчите колени, поворачивайтесь меньше и тянитесь только к голени.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 0, pitch: 18 },
+      view: { yaw: 0, pitch: 30 },
+      alternateView: { yaw: 62, pitch: 20 },
       poster: 4,
       keys: alternating(8, [
         through(0, straddleArmsWide),
@@ -191,6 +235,33 @@ export const SEATED: ExerciseEntry[] = [
         at(4, sawReach, { hold: 0.5 }),
         at(6.5, sawTwist),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 0, pitch: 36 },
+        keys: alternating(8, [
+          through(0, softSawStart),
+          at(1.75, softSawTwist),
+          at(4, softSawReach, { hold: 0.5 }),
+          at(6.5, softSawTwist),
+        ]),
+      },
+      setup: {
+        en: 'Sit in a narrow V, with soft knees and your arms out.',
+        nl: 'Zit in een smalle V met zachte knieën, armen opzij.',
+        ru: 'Сядьте, чуть разведите и согните ноги, руки в стороны.',
+      },
+      cues: [
+        {
+          en: 'Turn a little right and take the left hand to that shin. Sit up, and turn left.',
+          nl: 'Draai iets naar rechts en breng je linkerhand naar die scheen. Rechtop, en naar links.',
+          ru: 'Лёгкий поворот вправо, левая рука к правой голени. Выпрямитесь, и влево.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -230,17 +301,46 @@ export const SEATED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay seated and lift only your chest.',
-      nl: 'Blijf zitten en til alleen je borst op.',
-      ru: 'Не отрывайте таз, поднимайте только грудь.',
+      en: 'Lie on your back and lift the hips from there, with no weight on your hands.',
+      nl: 'Ga op je rug liggen en til zo je heupen op, zonder gewicht op je handen.',
+      ru: 'Лягте на спину и поднимайте таз из этого положения, без опоры на кисти.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 5,
       view: 'side',
+      alternateView: { yaw: 122, pitch: 24 },
       poster: 4,
       keys: [at(0, reverseTableSeat, { hold: 1 }), at(3, reverseTable, { hold: 2.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: { keys: [at(0, lie.kneesBent, { hold: 1 }), at(3, lie.bridge, { hold: 2.5 })] },
+      setup: {
+        en: 'Lie on your back, knees bent, arms by your sides.',
+        nl: 'Ga op je rug liggen, knieën gebogen, armen naast je.',
+        ru: 'Лягте на спину, согните колени, руки вдоль тела.',
+      },
+      cues: [
+        {
+          en: 'Press your feet down and lift the hips into one slope. Stay, and lower softly.',
+          nl: 'Duw je voeten in de mat en til je heupen op tot één schuine lijn. Houd vast, en zak.',
+          ru: 'Упритесь стопами и поднимите таз в одну линию с корпусом. Задержитесь и лягте.',
+        },
+        {
+          en: 'Your shoulders lie wide, and the knees stay over the feet.',
+          nl: 'Je schouders liggen breed en je knieën blijven boven je voeten.',
+          ru: 'Плечи широко лежат на полу, колени над стопами.',
+        },
+        {
+          en: 'Look at the ceiling, and keep your head still.',
+          nl: 'Kijk naar het plafond en houd je hoofd stil.',
+          ru: 'Смотрите в потолок и не поворачивайте голову.',
+        },
+        'same',
+      ],
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, spine, stand, through, type Pose } from '../../poses';
+import { arm, arms, at, seatedOnChair, spine, stand, through, type Pose } from '../../poses';
 
 const upperBackRounded: Pose = {
   ...stand.parallel,
@@ -31,7 +31,7 @@ const halfRolled: Pose = {
   upperBack: { forward: 36 },
   head: { forward: 28 },
 };
-const rolledDown: Pose = { ...stand.hangingOver, plie: 30, pelvis: { forward: 56 } };
+const rolledDown: Pose = { ...stand.hangingOver, plie: 34, pelvis: { forward: 62 }, ...spine({ forward: 72 }) };
 
 const headSupported: Pose = { ...stand.first, ...arms(arm.behindHead) };
 
@@ -58,6 +58,19 @@ const waveRise: Pose = {
   head: { forward: 22 },
   ...arms(arm.forward),
 };
+
+const handsOnThighs: Pose = { ...stand.parallel, ...arms(arm.on('leg')) };
+const supportedNod: Pose = { ...chinLowered, ...arms(arm.on('leg')), upperBack: { forward: 14 } };
+const supportedCurl: Pose = {
+  ...handsOnThighs,
+  plie: 30,
+  pelvis: { forward: 15 },
+  lowerBack: { forward: 8 },
+  upperBack: { forward: 21 },
+  head: { forward: 28 },
+};
+const smallDive: Pose = { ...handsOnThighs, plie: 12, pelvis: { forward: 32 }, ...spine({ forward: -14 }) };
+const smallRise: Pose = { ...waveRise, ...arms(arm.on('leg')), plie: 26, pelvis: { forward: -10 } };
 
 export const STANDING_SPINE: ExerciseEntry[] = [
   {
@@ -107,6 +120,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       counts: 4,
       repeats: 5,
       view: { yaw: 58, pitch: 5 },
+      alternateView: { yaw: 15, pitch: 5 },
       poster: 0,
       start: stand.parallel,
       keys: [at(0, upperBackRounded, { hold: 0.75 }), at(2.25, chestOpen, { hold: 0.4 })],
@@ -121,7 +135,6 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Standing roll-down', nl: 'Staand afrollen', ru: 'Скручивание вниз стоя' },
     aliases: ['spinal roll', 'roll down', 'wervel voor wervel', 'позвонок за позвонком'],
-    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, knees unlocked, arms heavy.',
       nl: 'Voeten parallel, knieën van het slot, armen zwaar.',
@@ -150,15 +163,16 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Walk your hands down your thighs and stop at the knees.',
-      nl: 'Loop met je handen over je bovenbenen en stop bij je knieën.',
-      ru: 'Опирайтесь ладонями о бёдра и останавливайтесь у коленей.',
+      en: 'Slide your hands down your thighs, and roll only the head and upper back.',
+      nl: 'Schuif je handen over je bovenbenen en rol alleen je hoofd en bovenrug af.',
+      ru: 'Скользите ладонями по бёдрам и скручивайте только шею и верх спины.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 35, pitch: 6 },
       poster: 4.5,
       keys: [
         at(0, stand.parallel),
@@ -168,6 +182,38 @@ export const STANDING_SPINE: ExerciseEntry[] = [
         through(11, halfRolled),
         through(13.5, chinLowered),
         at(15.25, stand.parallel, { hold: 0.75 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, handsOnThighs),
+          through(3, supportedNod),
+          at(7, supportedCurl, { hold: 1.5 }),
+          through(12.5, supportedNod),
+          at(15.25, handsOnThighs, { hold: 0.75 }),
+        ],
+        poster: 7,
+      },
+      setup: {
+        en: 'Feet parallel, knees unlocked, hands on your thighs.',
+        nl: 'Voeten parallel, knieën los, handen op je bovenbenen.',
+        ru: 'Стопы параллельно, колени мягкие, ладони на бёдрах.',
+      },
+      cues: [
+        {
+          en: 'Nod, and roll down as far as your shoulder blades. Pause, and roll back up.',
+          nl: 'Kin naar je borst, en rol af tot je schouderbladen. Wacht even, en rol weer op.',
+          ru: 'Опустите подбородок и скрутитесь до лопаток. Задержитесь и поднимайтесь.',
+        },
+        {
+          en: 'Bend the knees a little, and let your hands take some weight.',
+          nl: 'Buig je knieën iets en laat je handen wat gewicht dragen.',
+          ru: 'Чуть согните колени и перенесите часть веса на руки.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -209,23 +255,48 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a low-backed chair and lift only your gaze and chest.',
-      nl: 'Ga op een stoel met lage leuning zitten en til alleen je blik en borst op.',
-      ru: 'Сядьте на стул с низкой спинкой и поднимайте только взгляд и грудь.',
+      en: 'Sit on a chair and lift only your gaze and chest.',
+      nl: 'Ga op een stoel zitten en til alleen je blik en borst op.',
+      ru: 'Сядьте на стул и поднимайте только взгляд и грудь.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
       repeats: 5,
       view: { yaw: 66, pitch: 5 },
+      alternateView: { yaw: 25, closeUp: 'upperBody' },
       poster: 4,
       keys: [
         at(0, headSupported, { hold: 1 }),
         at(
           3.5,
-          { ...headSupported, lowerBack: { forward: -6 }, upperBack: { forward: -30 }, head: { forward: -10 } },
+          { ...headSupported, lowerBack: { forward: -6 }, upperBack: { forward: -30 }, head: { forward: -2 } },
           { hold: 2 },
         ),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: { everyPose: seatedOnChair, trunkScale: 0.53 },
+      setup: {
+        en: 'Sit on the front of a chair and cradle your head in your hands.',
+        nl: 'Zit voor op een stoel en leg je achterhoofd in je handen.',
+        ru: 'Сядьте на край стула и положите затылок в ладони.',
+      },
+      cues: [
+        {
+          en: 'Grow, then lift your gaze and your breastbone a little. Stay, and come upright.',
+          nl: 'Maak je lang en til je blik en je borstbeen iets op. Houd vast, en kom rechtop.',
+          ru: 'Вытянитесь и слегка поднимите взгляд и грудь. Задержитесь и выпрямитесь.',
+        },
+        {
+          en: 'Stay on your sitting bones, with no hollow at the waist.',
+          nl: 'Blijf op je zitbotten, zonder je onderrug hol te trekken.',
+          ru: 'Сидите ровно на седалищных костях, поясницу не прогибайте.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -238,7 +309,6 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Body wave', nl: 'Golf door je lichaam', ru: 'Волна корпусом' },
     aliases: ['spinal wave', 'body roll', 'lichaamsgolf', 'волна'],
-    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel and arms high above you.',
       nl: 'Voeten parallel en je armen hoog boven je.',
@@ -276,6 +346,7 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       view: { yaw: 72, pitch: 5 },
+      alternateView: { yaw: 30, pitch: 5 },
       poster: 1.3,
       keys: [
         at(0, armsOverhead),
@@ -283,6 +354,27 @@ export const STANDING_SPINE: ExerciseEntry[] = [
         through(1.3, waveDive),
         through(2.2, waveCurl),
         through(3.1, waveRise),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [at(0, handsOnThighs), through(1.3, smallDive), through(2.2, supportedCurl), through(3.1, smallRise)],
+      },
+      setup: {
+        en: 'Feet parallel, with your hands on your thighs.',
+        nl: 'Voeten parallel en je handen op je bovenbenen.',
+        ru: 'Стопы параллельно, ладони лежат на бёдрах.',
+      },
+      cues: [
+        {
+          en: 'Lean a little, chest first. Soften the knees, round, and ripple up.',
+          nl: 'Leun iets naar voren, je borst voorop. Knieën zacht, maak je rond en golf omhoog.',
+          ru: 'Чуть подайтесь грудью вперёд. Смягчите колени, округлитесь и волной вверх.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },

@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, legs, lie, through, type Arm, type Pose } from '../../poses';
-import { proneArmsOverhead } from './poses';
+import { BOTH_ARMS } from '../../poses/limbs';
+import { armWide, createPronePose, lowSphinx, PRONE_DIAGONAL_VIEW, proneArmsOverhead, proneArmsWide } from './poses';
 
 const swanPrepared: Pose = {
   ...lie.onFront,
@@ -21,7 +22,6 @@ const swimmingStroke: Pose = {
 
 /** `arm.overhead` moved back in line with the ears, so that it does not cover the face. */
 const armOverCrown: Arm = { ...arm.overhead, reach: [0.12, 1, -0.05] };
-const armWide = arm.straight([1, 0, -0.1], [0, 0, 1]);
 const createHighLiftPose = (armShape: Arm): Pose => ({
   ...lie.chestLifted(54),
   ...arms(armShape),
@@ -33,6 +33,15 @@ const fish: Pose = {
   ...arms(armOverCrown, armWide),
   ...legs({ lift: 17, toward: 190, turnout: 40, point: 1 }),
 };
+
+const forearmsAhead = createPronePose({
+  ...arm.bent([0.6, 0.7, 0.4], [-0.2, 1, 0.03], [0, 0, 1]),
+  floor: 'forearm',
+  fingers: 0,
+});
+const oneLegLifted: Pose = { ...lie.onFront, rightLeg: { lift: 13, toward: 180, point: 1 } };
+const armsHoveringWide = createPronePose(armWide);
+const armsHoveringBack = createPronePose(arm.straight([0.35, -1, -0.15], [0, 0, 1]));
 
 export const SWANS: ExerciseEntry[] = [
   {
@@ -72,17 +81,46 @@ export const SWANS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave your forearms on the mat.',
-      nl: 'Laat je onderarmen op de mat liggen.',
-      ru: 'Не отрывайте предплечья от коврика.',
+      en: 'Leave your forearms on the mat, and lift only your head and breastbone.',
+      nl: 'Laat je onderarmen op de mat liggen en til alleen je hoofd en borstbeen op.',
+      ru: 'Не отрывайте предплечья от коврика и поднимайте только голову и грудь.',
     },
     music: { style: 'waltz', bpm: 80 },
     movement: {
       counts: 4,
       repeats: 4,
       view: 'side',
+      alternateView: { yaw: 35, pitch: 14 },
       poster: 2,
       keys: [at(0, swanPrepared, { hold: 0.3 }), at(1.8, swanRaised, { hold: 0.7 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, forearmsAhead, { hold: 0.3, slides: BOTH_ARMS }),
+          at(1.8, lowSphinx, { hold: 0.7, slides: BOTH_ARMS }),
+        ],
+      },
+      setup: {
+        en: 'On your front, with your forearms on the mat on either side of your head.',
+        nl: 'Op je buik, je onderarmen op de mat, aan weerszijden van je hoofd.',
+        ru: 'Лёжа на животе, положите предплечья на коврик по сторонам от головы.',
+      },
+      cues: [
+        {
+          en: 'Lift your head and breastbone, drawing the elbows in to lean on. Roll down.',
+          nl: 'Til je hoofd en borstbeen op en trek je ellebogen bij als steun. Rol weer af.',
+          ru: 'Поднимите голову и грудь, подтягивая локти для опоры. Плавно лягте.',
+        },
+        {
+          en: 'Your elbows and your belly stay on the mat.',
+          nl: 'Je ellebogen en je buik blijven op de mat.',
+          ru: 'Локти и живот остаются на коврике.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -122,18 +160,42 @@ export const SWANS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Move only the legs, and rest whenever you need to.',
-      nl: 'Beweeg alleen je benen en rust wanneer je wilt.',
-      ru: 'Работайте только ногами и отдыхайте, когда нужно.',
+      en: 'Rest your forehead on your hands and move only the legs, at half the speed.',
+      nl: 'Leg je voorhoofd op je handen en beweeg alleen je benen, half zo snel.',
+      ru: 'Положите лоб на ладони и работайте только ногами, вдвое медленнее.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
       counts: 2,
       repeats: 24,
       view: 'side',
+      alternateView: PRONE_DIAGONAL_VIEW,
       poster: 0,
       start: proneArmsOverhead,
       keys: alternating(1, [at(0, swimmingStroke)]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { counts: 4, poster: 1, keys: alternating(2, [at(0, lie.onFront), at(1, oneLegLifted)]) },
+      setup: {
+        en: 'Lie on your front, legs long, forehead on your hands.',
+        nl: 'Ga op je buik liggen, benen lang, voorhoofd op je handen.',
+        ru: 'Лягте на живот, вытяните ноги, лоб на ладонях.',
+      },
+      cues: [
+        {
+          en: 'Lift one leg a little and put it down, then the other. Your chest rests.',
+          nl: 'Til één been een stukje op en leg het neer, dan het andere. Je borst rust.',
+          ru: 'Приподнимите и опустите одну ногу, затем другую. Грудь лежит.',
+        },
+        'same',
+        {
+          en: 'Breathe evenly, and rest if you need to.',
+          nl: 'Adem gelijkmatig en rust als het nodig is.',
+          ru: 'Дышите ровно и отдыхайте, если нужно.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -174,15 +236,16 @@ export const SWANS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay lower and leave out the arms overhead.',
-      nl: 'Blijf lager en sla de armen boven je hoofd over.',
-      ru: 'Поднимайтесь не так высоко и не выводите руки вперёд.',
+      en: 'Leave your chest on the mat, and leave out the arms overhead.',
+      nl: 'Laat je borst op de mat en sla de armen boven je hoofd over.',
+      ru: 'Не поднимайте грудь с коврика и не выводите руки вперёд.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 46, pitch: 20 },
+      view: { yaw: 46, pitch: 28 },
+      alternateView: { yaw: 88, pitch: 12 },
       poster: 3,
       keys: [
         at(0, proneArmsOverhead, { hold: 0.5 }),
@@ -192,6 +255,39 @@ export const SWANS: ExerciseEntry[] = [
         through(9.5, createHighLiftPose(armWide)),
         at(11.5, createHighLiftPose(armOverCrown)),
         at(14, proneArmsOverhead, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 78, pitch: 50 },
+        alternateView: { yaw: 30, pitch: 14 },
+        keys: [
+          at(0, proneArmsWide, { hold: 0.5 }),
+          at(3, armsHoveringWide),
+          at(7, armsHoveringBack, { hold: 0.5 }),
+          at(11.5, armsHoveringWide),
+          at(14, proneArmsWide, { hold: 2 }),
+        ],
+      },
+      setup: {
+        en: 'Face down, legs together, arms out to the sides.',
+        nl: 'Op je buik, benen gesloten, je armen opzij.',
+        ru: 'Лягте на живот: ноги вместе, руки в стороны.',
+      },
+      cues: [
+        {
+          en: 'Float your arms off the floor. Sweep them back, open them again, and lower.',
+          nl: 'Laat je armen boven de vloer zweven. Breng ze naar achteren, weer opzij, en leg ze neer.',
+          ru: 'Приподнимите руки над полом. Уведите их назад, снова раскройте и опустите.',
+        },
+        {
+          en: 'Your chest rests, and your nose points at the mat.',
+          nl: 'Je borst blijft liggen en je neus wijst naar de mat.',
+          ru: 'Грудь лежит спокойно, лицо обращено к коврику.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -232,17 +328,52 @@ export const SWANS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift the chest and the legs in turn.',
-      nl: 'Til je borst en je benen om de beurt op.',
-      ru: 'Поднимайте грудь и ноги по очереди.',
+      en: 'Leave your forearms down, and lift the chest a little with one leg at a time.',
+      nl: 'Laat je onderarmen liggen en til je borst iets op, met één been tegelijk.',
+      ru: 'Оставьте предплечья на полу, приподнимайте грудь и только одну ногу.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: 40, pitch: 12 },
+      view: { yaw: 48, pitch: 18 },
+      alternateView: { yaw: 88, pitch: 10 },
       poster: 4,
       keys: alternating(8, [at(0, proneArmsOverhead, { hold: 1 }), at(3, fish, { hold: 3 })]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: 'side',
+        alternateView: PRONE_DIAGONAL_VIEW,
+        keys: alternating(8, [
+          at(0, forearmsAhead, { hold: 1, slides: BOTH_ARMS }),
+          at(3, { ...lowSphinx, rightLeg: oneLegLifted.rightLeg }, { hold: 3, slides: BOTH_ARMS }),
+        ]),
+      },
+      setup: {
+        en: 'Lie face down, with your forearms on the mat beside your head.',
+        nl: 'Op je buik, met je onderarmen naast je hoofd op de mat.',
+        ru: 'Лягте на живот, предплечья на коврике по сторонам от головы.',
+      },
+      cues: [
+        {
+          en: 'Come up a little on your forearms and lift the right leg. Hold, lower, and change legs.',
+          nl: 'Kom iets omhoog op je onderarmen en til je rechterbeen op. Houd vast, zak en wissel.',
+          ru: 'Приподнимитесь на предплечьях и поднимите правую ногу. Задержитесь, лягте и смените ногу.',
+        },
+        {
+          en: 'The forearms and both hip bones stay on the mat.',
+          nl: 'Je onderarmen en beide heupen blijven op de mat.',
+          ru: 'Предплечья и таз не отрываются от коврика.',
+        },
+        'same',
+        {
+          en: 'This small curve is where the big one starts.',
+          nl: 'Met deze kleine boog begint de grote.',
+          ru: 'С этой маленькой дуги начинается большая.',
+        },
+      ],
     },
   },
 ];

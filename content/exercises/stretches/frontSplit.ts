@@ -1,14 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, kneel, spine, through, type Pose } from '../../poses';
-import { BOTH_ARMS } from './limbs';
+import { BOTH_ARMS } from '../../poses/limbs';
+import { createStride, SQUARE_HIPS_VIEW } from './poses';
 
-const halfSplitUpright: Pose = { ...kneel.half, rightLeg: kneel.halfSplit.rightLeg };
-const halfSplitFlatBack: Pose = {
-  ...kneel.halfSplit,
-  pelvis: { forward: 56 },
-  ...spine({ forward: 20 }),
-  head: { forward: -18 },
-};
 const flatSplit = kneel.split(178);
 const splitFold: Pose = {
   ...flatSplit,
@@ -17,113 +11,20 @@ const splitFold: Pose = {
   ...spine({ forward: 20 }),
 };
 
+/** The standing form of a front split, with `length` metres between the heels. The pelvis tilts as the stride grows. */
+function createSplitStride(length: number): Pose {
+  const tilt = (length - 0.5) * 30;
+  return { ...createStride(length, length * 48), pelvis: { forward: tilt }, ...spine({ forward: -tilt / 2 }) };
+}
+const shortStrideKey = at(0, createSplitStride(0.5), { slides: ['leftLeg'] });
+const strideBow: Pose = {
+  ...createSplitStride(0.95),
+  leftArm: arm.on('thigh', 'right'),
+  pelvis: { forward: 48 },
+  ...spine({ forward: 6 }),
+};
+
 export const FRONT_SPLIT: ExerciseEntry[] = [
-  {
-    id: 'low-lunge',
-    level: 'beginner',
-    phase: 'stretch',
-    position: 'kneeling',
-    bodyParts: ['hips', 'legs'],
-    cautions: ['knees', 'hips'],
-    title: { en: 'Low lunge', nl: 'Lage uitvalspas', ru: 'Низкий выпад' },
-    aliases: ['hip flexor stretch', 'heupbuiger', 'выпад на колене'],
-    setup: {
-      en: 'Kneel on your left knee, with the right foot well in front.',
-      nl: 'Kniel op je linkerknie, met je rechtervoet ruim voor je.',
-      ru: 'Встаньте на левое колено, правая стопа далеко впереди.',
-    },
-    cues: [
-      {
-        en: 'Hands on the front thigh. Let your hips sink forward, and stay.',
-        nl: 'Handen op je voorste bovenbeen. Zak met je heupen naar voren en blijf daar.',
-        ru: 'Ладони на правом бедре. Мягко подайте таз вперёд и задержитесь.',
-      },
-      {
-        en: 'Front knee over the ankle. Point the tailbone down to keep your back long.',
-        nl: 'Voorste knie boven je enkel. Richt je stuitje omlaag, dan trek je niet hol.',
-        ru: 'Колено над пяткой. Направьте копчик вниз, чтобы не прогибать поясницу.',
-      },
-      {
-        en: 'Left foot in front. Ease forward until the front of the right hip stretches.',
-        nl: 'Linkervoet voor. Zak rustig tot het rekt aan de voorkant van je rechterheup.',
-        ru: 'Впереди левая нога. Подайтесь вперёд, пока не потянет правое бедро спереди.',
-      },
-      {
-        en: 'A gentle pull is enough. It should never hurt.',
-        nl: 'Een lichte rek is genoeg, het mag geen pijn doen.',
-        ru: 'Достаточно лёгкого натяжения, боли быть не должно.',
-      },
-    ],
-    easier: {
-      en: 'Put a cushion under the knee and a hand on a chair.',
-      nl: 'Leg een kussen onder je knie en een hand op een stoel.',
-      ru: 'Подложите под колено подушку и держитесь за стул.',
-    },
-    music: { style: 'adagio', bpm: 60 },
-    movement: {
-      counts: 24,
-      repeats: 1,
-      twoSided: true,
-      view: 'side',
-      poster: 10,
-      keys: [
-        at(0, { ...kneel.half, rightLeg: { lift: 85, knee: 62, floor: 'sole' } }),
-        at(4, kneel.lunge(25), { hold: 17 }),
-      ],
-    },
-  },
-  {
-    id: 'half-split',
-    level: 'beginner',
-    phase: 'stretch',
-    position: 'kneeling',
-    bodyParts: ['legs', 'hips'],
-    cautions: ['knees'],
-    isFree: true,
-    title: { en: 'Half split', nl: 'Halve spagaat', ru: 'Полушпагат' },
-    aliases: ['hamstring stretch', 'splits', 'шпагат'],
-    setup: {
-      en: 'Kneel on your left knee and rest the right heel out in front.',
-      nl: 'Kniel op je linkerknie en zet je rechterhiel ver voor je.',
-      ru: 'Стоя на левом колене, вытяните правую ногу вперёд на пятку.',
-    },
-    cues: [
-      {
-        en: 'Tip forward from the hips and reach your fingertips towards the floor.',
-        nl: 'Kantel vanuit je heupen naar voren, vingertoppen richting de vloer.',
-        ru: 'Наклонитесь с прямой спиной и потянитесь пальцами рук к полу.',
-      },
-      {
-        en: 'Reach your chest towards the toes. Stop at a mild pull, and do not bounce.',
-        nl: 'Reik met je borst naar je tenen. Stop bij een lichte rek en veer niet.',
-        ru: 'Тянитесь грудью к носку до лёгкого натяжения и не пружиньте.',
-      },
-      {
-        en: 'Left heel in front. Fold slowly, with your hips above the right knee.',
-        nl: 'Linkerhiel voor. Buig langzaam, met je heupen boven je rechterknie.',
-        ru: 'Впереди левая пятка. Наклоняйтесь медленно, таз над правым коленом.',
-      },
-      {
-        en: 'Wherever you stop today is far enough.',
-        nl: 'Hoe ver je vandaag ook komt, het is ver genoeg.',
-        ru: 'Сколько получается сегодня, столько и достаточно.',
-      },
-    ],
-    easier: {
-      en: 'Bend the front knee and put your hands on two piles of books.',
-      nl: 'Buig je voorste knie en steun op twee stapels boeken.',
-      ru: 'Согните переднее колено и обопритесь на две стопки книг.',
-    },
-    music: { style: 'adagio', bpm: 60 },
-    movement: {
-      counts: 24,
-      repeats: 1,
-      twoSided: true,
-      view: 'side',
-      poster: 10,
-      keys: [at(0, halfSplitUpright), at(4, halfSplitFlatBack, { hold: 17 })],
-    },
-  },
   {
     id: 'high-supported-split',
     level: 'beginner',
@@ -134,9 +35,9 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
     title: { en: 'High supported split', nl: 'Hoge spagaat met steun', ru: 'Высокий шпагат с опорой' },
     aliases: ['front split', 'splits', 'продольный шпагат'],
     setup: {
-      en: 'Start in a half split, right leg in front, hands on the floor or on books.',
-      nl: 'Halve spagaat, rechts voor, handen op de vloer of op boeken.',
-      ru: 'Полушпагат: правая нога впереди, руки на полу или на книгах.',
+      en: 'Start in a half split, right leg in front, fingertips on the floor.',
+      nl: 'Halve spagaat, rechts voor, vingertoppen op de vloer.',
+      ru: 'Полушпагат: правая нога впереди, пальцы рук на полу.',
     },
     cues: [
       {
@@ -171,9 +72,9 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay in the half split, with your hands on a low stool.',
-      nl: 'Blijf in de halve spagaat, met je handen op een krukje.',
-      ru: 'Останьтесь в полушпагате, опираясь на низкий табурет.',
+      en: 'Stay on your feet beside a chair, and slide the back foot into a long stride.',
+      nl: 'Blijf naast een stoel staan en schuif je achterste voet weg tot een grote stap.',
+      ru: 'Стоя у стула, скользите задней ногой до длинного шага.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -181,8 +82,50 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 10,
       keys: [at(0, kneel.halfSplit, { slides: BOTH_ARMS }), at(5, kneel.split(122), { hold: 15, slides: BOTH_ARMS })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [shortStrideKey, at(5, createSplitStride(1), { hold: 15, slides: ['leftLeg'] })],
+      },
+      setup: {
+        en: 'Stand with the right foot in front and that hand on a chair or a wall.',
+        nl: 'Sta met rechts voor en leg je rechterhand op een stoel of muur.',
+        ru: 'Встаньте: правая нога впереди, правая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Inch the left foot back, and stop as soon as you feel a stretch.',
+          nl: 'Schuif je linkervoet stukje bij stukje terug en stop zodra je rek voelt.',
+          ru: 'Понемногу отодвигайте левую стопу назад, до первого натяжения.',
+        },
+        {
+          en: 'Both legs stay long, and both hips face forward.',
+          nl: 'Beide benen blijven lang, beide heupen wijzen naar voren.',
+          ru: 'Обе ноги прямые, таз смотрит вперёд.',
+        },
+        {
+          en: 'One more breath. Steady yourself and draw the back foot in.',
+          nl: 'Adem nog één keer uit. Houd je vast en haal je achterste voet bij.',
+          ru: 'Ещё один выдох. Держитесь за опору и подтяните заднюю ногу.',
+        },
+        {
+          en: 'Ease the right foot back. If anything feels sharp, shorten the step.',
+          nl: 'Schuif rechts rustig terug. Voel je een steek, maak de stap dan kleiner.',
+          ru: 'Осторожно отодвиньте правую стопу. Если больно, сократите шаг.',
+        },
+        'same',
+        {
+          en: 'Breathe out once more, and bring your weight onto the front foot.',
+          nl: 'Nog één uitademing, en breng je gewicht naar je voorste voet.',
+          ru: 'Спокойно выдохните и перенесите вес на переднюю ногу.',
+        },
+      ],
     },
   },
   {
@@ -232,9 +175,9 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay at the first stage, between two chairs.',
-      nl: 'Blijf bij de eerste stap, tussen twee stoelen.',
-      ru: 'Останьтесь на первой глубине, опираясь на два стула.',
+      en: 'Stand beside a chair and lengthen your stride in two stages.',
+      nl: 'Sta naast een stoel en maak je stap in twee keer groter.',
+      ru: 'Стоя у стула, удлиняйте шаг в два приёма.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
@@ -242,12 +185,58 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 12,
       keys: [
         at(0, kneel.halfSplit, { slides: BOTH_ARMS }),
         at(2.5, kneel.split(126), { hold: 4.25, slides: BOTH_ARMS }),
         at(8.25, kneel.split(148), { hold: 5, slides: BOTH_ARMS }),
         through(14.5, kneel.split(122), { slides: BOTH_ARMS }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          shortStrideKey,
+          at(2.5, createSplitStride(0.88), { hold: 4.25, slides: ['leftLeg'] }),
+          at(8.25, createSplitStride(1.14), { hold: 5, slides: ['leftLeg'] }),
+        ],
+      },
+      setup: {
+        en: 'Right hand on a chair or a wall, left foot a step behind you.',
+        nl: 'Rechterhand op een stoel of muur, je linkervoet een stap achter je.',
+        ru: 'Правая рука на стуле или стене, левая нога на шаг сзади.',
+      },
+      cues: [
+        {
+          en: 'Slide the left foot back to a mild stretch, hips square, and pause.',
+          nl: 'Schuif je linkervoet terug tot een lichte rek, heupen recht, en wacht.',
+          ru: 'Скользите левой стопой назад до лёгкого натяжения, таз ровно. Пауза.',
+        },
+        {
+          en: 'Only if it has eased, go a little further. Keep hold of your support.',
+          nl: 'Alleen als de rek afneemt, schuif je iets verder. Blijf je vasthouden.',
+          ru: 'Только если стало легче, удлините шаг. Опору не отпускайте.',
+        },
+        {
+          en: 'Stay for one more breath. Now bring the back foot in.',
+          nl: 'Blijf nog één ademhaling. Haal nu je achterste voet terug.',
+          ru: 'Ещё один вдох и выдох. Теперь верните заднюю ногу.',
+        },
+        {
+          en: 'The right foot glides back halfway. Give the hip time to settle.',
+          nl: 'Je rechtervoet glijdt half naar achteren. Geef je heup de tijd.',
+          ru: 'Правая стопа скользит назад до середины пути. Дайте бедру привыкнуть.',
+        },
+        'same',
+        {
+          en: 'A last slow breath. Lean on the front leg and shorten the stride.',
+          nl: 'Adem nog één keer uit. Steun op je voorste been en maak de stap klein.',
+          ru: 'Последний выдох. Обопритесь на переднюю ногу и сократите шаг.',
+        },
       ],
     },
   },
@@ -298,9 +287,9 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest the front thigh on a rolled blanket.',
-      nl: 'Laat je voorste bovenbeen op een opgerolde deken rusten.',
-      ru: 'Подложите под переднее бедро свёрнутое одеяло.',
+      en: 'Hold a chair and take your longest steady stride, without kneeling.',
+      nl: 'Houd een stoel vast en maak je grootste stabiele stap, zonder te knielen.',
+      ru: 'Держась за стул, сделайте самый длинный устойчивый шаг, не опускаясь на колено.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -308,6 +297,7 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 14,
       keys: [
         at(0, kneel.halfSplit, { slides: BOTH_ARMS }),
@@ -316,6 +306,43 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
         at(8, flatSplit, { hold: 18, slides: BOTH_ARMS }),
         through(28, kneel.split(150), { slides: BOTH_ARMS }),
         through(29.5, kneel.split(122), { slides: BOTH_ARMS }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [shortStrideKey, at(8, createSplitStride(1.24), { hold: 18, slides: ['leftLeg'] })],
+      },
+      setup: {
+        en: 'Stand with a chair or a wall at your right hand, right foot ahead.',
+        nl: 'Sta met een stoel of muur bij je rechterhand, rechtervoet voor.',
+        ru: 'Встаньте правым боком к стулу или стене, правая нога впереди.',
+      },
+      cues: [
+        {
+          en: 'Hold on, glide the left foot far back, and lift your chest.',
+          nl: 'Houd je vast, schuif je linkervoet ver terug en til je borst op.',
+          ru: 'Держась за опору, уведите левую стопу далеко назад и поднимите грудь.',
+        },
+        'same',
+        {
+          en: 'One more breath. Press into the front foot and draw the back leg in.',
+          nl: 'Adem nog één keer uit. Duw op je voorste voet en haal je been bij.',
+          ru: 'Ещё один выдох. Упритесь передней стопой и подтяните заднюю ногу.',
+        },
+        {
+          en: 'Right leg back, only as far as you can return from with ease.',
+          nl: 'Rechterbeen terug, niet verder dan je makkelijk terug kunt komen.',
+          ru: 'Правая нога назад, но так, чтобы легко было вернуться.',
+        },
+        'same',
+        {
+          en: 'Never hurry out of it. Shorten the stride a little at a time.',
+          nl: 'Kom er nooit gehaast uit. Maak je stap beetje bij beetje kleiner.',
+          ru: 'Выходите без спешки, понемногу сокращая шаг.',
+        },
       ],
     },
   },
@@ -366,9 +393,9 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bow over the leg in a half split instead.',
-      nl: 'Maak de buiging in een halve spagaat.',
-      ru: 'Выполните наклон в полушпагате.',
+      en: 'Stand in a long stride with a hand on a chair, and bow halfway.',
+      nl: 'Sta in een grote stap met een hand op een stoel en buig tot halverwege.',
+      ru: 'Встаньте в длинный шаг, держась за стул, и наклонитесь наполовину.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
@@ -376,6 +403,7 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 9,
       keys: [
         at(0, kneel.halfSplit, { slides: BOTH_ARMS }),
@@ -386,6 +414,56 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
         at(13.25, flatSplit, { slides: BOTH_ARMS }),
         through(14.25, kneel.split(150), { slides: BOTH_ARMS }),
         through(15, kneel.split(122), { slides: BOTH_ARMS }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          shortStrideKey,
+          at(4, createSplitStride(0.95), { hold: 1, slides: ['leftLeg'] }),
+          at(6.5, strideBow, { hold: 5.5 }),
+          at(13.5, createSplitStride(0.95)),
+        ],
+      },
+      setup: {
+        en: 'Stand, right foot ahead, right hand on a chair or a wall.',
+        nl: 'Sta met rechts voor, rechterhand op een stoel of muur.',
+        ru: 'Стоя: правая нога впереди, правая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Slide the left foot slowly back into a long stride.',
+          nl: 'Schuif je linkervoet langzaam terug tot een grote stap.',
+          ru: 'Медленно уведите левую стопу назад, в длинный шаг.',
+        },
+        {
+          en: 'Bow with a long back, and rest your free hand on the front leg.',
+          nl: 'Buig met een lange rug en leg je vrije hand op je voorste been.',
+          ru: 'Наклонитесь с ровной спиной, свободная рука на передней ноге.',
+        },
+        {
+          en: 'Bring your chest up first, then draw the back foot in.',
+          nl: 'Kom eerst rechtop en haal dan je achterste voet bij.',
+          ru: 'Сначала поднимите корпус, затем подтяните заднюю ногу.',
+        },
+        {
+          en: 'Glide the right foot back, and settle on both feet.',
+          nl: 'Schuif je rechtervoet terug en sta stevig op twee voeten.',
+          ru: 'Скользите назад правой стопой и встаньте устойчиво.',
+        },
+        {
+          en: 'Bow halfway over the left leg, as still as a swan at rest.',
+          nl: 'Buig half over je linkerbeen en blijf zo stil als een zwaan.',
+          ru: 'Наклонитесь к левой ноге наполовину и замрите, как лебедь.',
+        },
+        {
+          en: 'That is far enough. Stand tall, and close the stride.',
+          nl: 'Verder hoef je niet. Richt je op en maak je stap weer klein.',
+          ru: 'Глубже не нужно. Выпрямитесь и сократите шаг.',
+        },
       ],
     },
   },

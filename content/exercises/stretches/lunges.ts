@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, leg, legs, spine, through, type Pose } from '../../poses';
-import { BOTH_ARMS } from './limbs';
+import { arm, arms, at, kneel, leg, legs, stand, through, type Pose } from '../../poses';
+import { BOTH_ARMS } from '../../poses/limbs';
+import { createHeelForwardPose, LUNGE_LENGTH, SQUARE_HIPS_VIEW, standingLunge, standingLungeStart } from './poses';
 
 const longHalfKneel: Pose = { ...kneel.half, rightLeg: { lift: 76, knee: 36, floor: 'sole' } };
 const deepLunge = kneel.lunge(40);
@@ -24,23 +25,6 @@ const hipsBack: Pose = {
   ...legs({ lift: 60, floor: 'sole', heel: -58 }, { ...leg.kneeling, lift: 10, knee: 102 }),
 };
 
-const wideHalfKneel: Pose = { ...kneel.half, rightLeg: { lift: 78, toward: 24, turnout: 20, knee: 44, floor: 'sole' } };
-const lizard: Pose = {
-  ...kneel.lunge(44),
-  rightLeg: { lift: 104, toward: 32, turnout: 20, knee: 108, floor: 'sole' },
-  ...arms(arm.propped('palm', [-0.04, -1, 0.08])),
-  tuck: 0,
-  pelvis: { forward: 68 },
-  head: { forward: -12 },
-};
-
-const pigeonOnForearms: Pose = {
-  ...kneel.pigeon,
-  ...arms(arm.forearmDown),
-  pelvis: { forward: 72 },
-  ...spine({ forward: 6 }),
-};
-
 const backFootRaised: Pose = {
   ...deepLunge,
   leftLeg: { ...deepLunge.leftLeg, knee: 95, floor: 'knee' },
@@ -52,6 +36,31 @@ const backFootHeld: Pose = {
   leftArm: { ...arm.on('foot'), elbow: [0.6, -1, 0] },
   upperBack: { turn: -14 },
   head: { turn: 10 },
+};
+
+const standingCrescent: Pose = {
+  ...standingLunge,
+  leftArm: crescent.leftArm,
+  upperBack: { forward: -10 },
+  head: { forward: -4 },
+};
+const standingHipsBack: Pose = {
+  ...createHeelForwardPose(LUNGE_LENGTH),
+  leftArm: arm.on('thigh', 'right'),
+  pelvis: { forward: 40 },
+  head: { forward: -8 },
+};
+
+const standingBackFootRaised: Pose = {
+  ...stand.parallel,
+  ...arms(arm.onHip),
+  leftLeg: { lift: 22, toward: 180, knee: 85, point: 0.6 },
+  plie: 10,
+  pelvis: { forward: 6 },
+};
+const toesBehind: Pose = {
+  ...standingBackFootRaised,
+  leftLeg: { lift: 20, toward: 180, knee: 8, point: 0.6, floor: 'foot' },
 };
 
 export const LUNGES: ExerciseEntry[] = [
@@ -92,22 +101,59 @@ export const LUNGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Raise one arm and keep the other hand on a chair.',
-      nl: 'Hef één arm en houd je andere hand op een stoel.',
-      ru: 'Поднимите одну руку, а другой держитесь за стул.',
+      en: 'Stand with one hand on a chair, lunge a little and raise the other arm.',
+      nl: 'Sta met één hand op een stoel, zak een klein stukje en hef je andere arm.',
+      ru: 'Стоя у стула, сделайте неглубокий выпад и поднимите одну руку.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 54, pitch: 10 },
+      view: { yaw: 68, pitch: 10 },
+      alternateView: { yaw: 25, pitch: 10 },
       poster: 6,
       keys: [
         at(0, longHalfKneel),
         through(1.5, { ...kneel.lunge(24), ...arms(arm.front) }),
         at(3, crescent, { hold: 7 }),
         through(11, { ...kneel.lunge(24), ...arms(arm.side) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          at(0, { ...standingLungeStart, leftArm: arm.low }),
+          through(1.5, { ...standingLunge, leftArm: arm.front }),
+          at(3, standingCrescent, { hold: 7 }),
+          through(11, { ...standingLunge, leftArm: arm.side }),
+        ],
+      },
+      setup: {
+        en: 'Right hand on a chair or a wall, left foot a long step behind.',
+        nl: 'Rechterhand op een stoel of muur, links een grote stap achter.',
+        ru: 'Правая рука на стуле или стене, левая нога далеко сзади.',
+      },
+      cues: [
+        {
+          en: 'Bend the front knee a little and carry the left arm forward and overhead.',
+          nl: 'Buig je voorste knie iets en breng je linkerarm voorlangs boven je hoofd.',
+          ru: 'Чуть согните переднее колено и поднимите левую руку вперёд и наверх.',
+        },
+        'same',
+        {
+          en: 'Left foot in front: hips go forward, the right arm and chest go up.',
+          nl: 'Linkervoet voor: heupen naar voren, rechterarm en borst omhoog.',
+          ru: 'Впереди левая нога: таз идёт вперёд, правая рука и грудь вверх.',
+        },
+        {
+          en: 'Feel one long arc from the back heel to your fingertips.',
+          nl: 'Voel één lange boog van je achterste hiel tot je vingertoppen.',
+          ru: 'Почувствуйте одну длинную дугу от пятки до кончиков пальцев.',
+        },
       ],
     },
   },
@@ -148,9 +194,9 @@ export const LUNGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep a pile of books under each hand and make the lunge smaller.',
-      nl: 'Leg onder elke hand een stapel boeken en zak minder diep.',
-      ru: 'Положите под руки по стопке книг и сделайте выпад неглубоким.',
+      en: 'Do both halves standing, with a hand on a chair.',
+      nl: 'Doe beide helften staand, met een hand op een stoel.',
+      ru: 'Выполняйте обе части стоя, держась за стул.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -158,6 +204,7 @@ export const LUNGES: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 8,
       keys: [
         at(0, longHalfKneel),
@@ -165,107 +212,36 @@ export const LUNGES: ExerciseEntry[] = [
         at(19.5, hipsBack, { hold: 10, slides: BOTH_ARMS }),
       ],
     },
-  },
-  {
-    id: 'lizard-lunge',
-    level: 'intermediate',
-    phase: 'deepStretch',
-    position: 'kneeling',
-    bodyParts: ['hips', 'legs'],
-    cautions: ['knees', 'hips', 'wrists'],
-    title: { en: 'Lizard', nl: 'Hagedis', ru: 'Ящерица' },
-    aliases: ['deep lunge', 'diepe uitvalspas', 'глубокий выпад'],
-    setup: {
-      en: 'On your left knee, with the right foot forward and out to the side.',
-      nl: 'Op je linkerknie, met je rechtervoet schuin voor je.',
-      ru: 'Встаньте на левое колено, правая стопа впереди и чуть в стороне.',
-    },
-    cues: [
-      {
-        en: 'Put both palms down inside the right foot and let your hips melt forward.',
-        nl: 'Zet beide handen aan de binnenkant van je rechtervoet en laat je heupen zakken.',
-        ru: 'Поставьте обе ладони слева от правой стопы и мягко опустите таз.',
+    easierVariant: {
+      cautions: [],
+      position: 'standing',
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          at(0, standingLungeStart),
+          at(4, standingLunge, { hold: 12.5 }),
+          at(19.5, standingHipsBack, { hold: 10 }),
+        ],
       },
-      {
-        en: 'Keep the front knee close to your shoulder and the whole sole down.',
-        nl: 'Houd je voorste knie bij je schouder en je hele voet op de vloer.',
-        ru: 'Колено держите рядом с плечом, стопа целиком на полу.',
+      setup: {
+        en: 'Right hand on a chair or a wall. Step the right foot well ahead.',
+        nl: 'Rechterhand op een stoel of muur. Stap met rechts ruim voor.',
+        ru: 'Правая рука на стуле или стене. Широко шагните правой вперёд.',
       },
-      {
-        en: 'Hands inside the left foot. Reach your breastbone ahead.',
-        nl: 'Handen aan de binnenkant van je linkervoet, borstbeen naar voren.',
-        ru: 'Ладони справа от левой стопы, грудью тянитесь вперёд.',
-      },
-      {
-        en: 'Unclench your jaw, and the hips will follow.',
-        nl: 'Ontspan je kaken, dan volgen je heupen vanzelf.',
-        ru: 'Расслабьте челюсть, и следом расслабятся бёдра.',
-      },
-    ],
-    easier: {
-      en: 'Put your hands on a low stool and pad the back knee.',
-      nl: 'Zet je handen op een laag krukje en leg iets zachts onder je knie.',
-      ru: 'Обопритесь на низкий табурет и подложите под колено полотенце.',
-    },
-    music: { style: 'adagio', bpm: 72 },
-    movement: {
-      counts: 24,
-      repeats: 1,
-      twoSided: true,
-      view: { yaw: 58, pitch: 12 },
-      poster: 10,
-      keys: [at(0, wideHalfKneel), at(5, lizard, { hold: 15 })],
-    },
-  },
-  {
-    id: 'pigeon-stretch',
-    level: 'intermediate',
-    phase: 'deepStretch',
-    position: 'kneeling',
-    bodyParts: ['hips', 'legs'],
-    cautions: ['knees', 'hips'],
-    title: { en: 'Pigeon', nl: 'Duif', ru: 'Голубь' },
-    aliases: ['glute stretch', 'duifhouding', 'поза голубя'],
-    setup: {
-      en: 'Fold the right shin in front of you and slide the left leg long behind.',
-      nl: 'Leg je rechterbeen gebogen voor je en schuif je linkerbeen naar achteren.',
-      ru: 'Положите согнутую правую ногу перед собой, левую вытяните назад.',
-    },
-    cues: [
-      {
-        en: 'Lift your chest, then come down onto your forearms.',
-        nl: 'Til eerst je borst op en zak dan op je onderarmen.',
-        ru: 'Потянитесь грудью вверх, затем опуститесь на предплечья.',
-      },
-      {
-        en: 'You should feel this in the buttock. If the knee hurts, come out.',
-        nl: 'Dit hoor je in je bil te voelen. Protesteert je knie, kom er dan uit.',
-        ru: 'Тянуться должна ягодица. Если больно колену, выйдите из позы.',
-      },
-      {
-        en: 'With the left shin in front, lower down without rolling to one side.',
-        nl: 'Nu ligt je linkerbeen voor. Zak omlaag zonder opzij te rollen.',
-        ru: 'Впереди левая голень. Опускайтесь, не заваливаясь набок.',
-      },
-      {
-        en: 'Grow heavier with each breath out. Use your hands when you come up.',
-        nl: 'Word bij elke uitademing zwaarder. Duw je straks met je handen omhoog.',
-        ru: 'С каждым выдохом расслабляйтесь. Поднимайтесь потом с опорой на руки.',
-      },
-    ],
-    easier: {
-      en: 'Put a cushion under the front hip, or do the figure four on your back.',
-      nl: 'Leg een kussen onder je voorste bil, of doe het viertje op je rug.',
-      ru: 'Подложите подушку под ягодицу или сделайте «четвёрку» лёжа.',
-    },
-    music: { style: 'lullaby', bpm: 96 },
-    movement: {
-      counts: 16,
-      repeats: 1,
-      twoSided: true,
-      view: { yaw: -62, pitch: 14 },
-      poster: 0,
-      keys: [at(0, kneel.pigeon, { hold: 1 }), at(3.5, pigeonOnForearms, { hold: 10.5 })],
+      cues: [
+        {
+          en: 'Stand tall and ease your hips forward over a soft front knee.',
+          nl: 'Blijf lang en breng je heupen naar voren, je voorste knie licht gebogen.',
+          ru: 'Корпус прямой. Подайте таз вперёд, слегка согнув переднее колено.',
+        },
+        'same',
+        {
+          en: 'A small lunge onto the left foot, with the back heel lifted.',
+          nl: 'Een kleine uitvalspas naar je linkervoet, je achterste hiel los.',
+          ru: 'Небольшой выпад на левую ногу, задняя пятка поднята.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -278,9 +254,9 @@ export const LUNGES: ExerciseEntry[] = [
     title: { en: 'Lunge holding the back foot', nl: 'Uitvalspas met voet in de hand', ru: 'Выпад с захватом стопы' },
     aliases: ['kneeling quad stretch', 'couch stretch', 'квадрицепс'],
     setup: {
-      en: 'Low lunge, right foot in front, padding under the left knee.',
-      nl: 'Lage uitvalspas, rechts voor, iets zachts onder je linkerknie.',
-      ru: 'Низкий выпад, правая впереди, под левым коленом полотенце.',
+      en: 'Take a low lunge on your mat, right foot in front, left knee down.',
+      nl: 'Kom op je mat in een lage uitvalspas, rechts voor, linkerknie neer.',
+      ru: 'Низкий выпад на коврике: правая впереди, левое колено на полу.',
     },
     cues: [
       {
@@ -305,9 +281,9 @@ export const LUNGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Use a towel round the foot, with your free hand on a chair.',
-      nl: 'Gebruik een handdoek om je voet en steun met je vrije hand op een stoel.',
-      ru: 'Накиньте на стопу полотенце, свободной рукой держитесь за стул.',
+      en: 'Stand at a chair and lift the foot behind you, without pulling on it.',
+      nl: 'Sta bij een stoel en til je voet achter je op, zonder eraan te trekken.',
+      ru: 'Стоя у стула, поднимите стопу сзади, не притягивая её рукой.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -315,12 +291,45 @@ export const LUNGES: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 12,
       keys: [
         at(0, deepLunge),
         through(2.5, backFootRaised),
         at(5, backFootHeld, { hold: 22 }),
         through(29.5, backFootRaised),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'standing',
+      movement: { barre: 'oneHand', keys: [at(0, toesBehind), at(5, standingBackFootRaised, { hold: 22 })] },
+      setup: {
+        en: 'Right hand on a chair or a wall, left toes on the floor behind you.',
+        nl: 'Rechterhand op een stoel of muur, je linkertenen achter je op de vloer.',
+        ru: 'Правая рука на стуле или стене, левая нога сзади на носке.',
+      },
+      cues: [
+        {
+          en: 'Leave the left thigh behind you and lift that heel, as far as the knee likes.',
+          nl: 'Houd je linkerbovenbeen achter je en til je hiel op, zo ver als je knie toelaat.',
+          ru: 'Оставьте левое бедро сзади и поднимите пятку, насколько позволяет колено.',
+        },
+        {
+          en: 'Draw your belly in, so that the thigh stretches and the back does not arch.',
+          nl: 'Trek je buik in, dan rekt je bovenbeen en trekt je rug niet hol.',
+          ru: 'Подтяните живот, чтобы тянулось бедро, а не прогибалась поясница.',
+        },
+        {
+          en: 'Now the right heel rises, with the knee pointing down and back.',
+          nl: 'Nu gaat je rechterhiel omhoog. Je knie wijst schuin naar achteren.',
+          ru: 'Теперь поднимается правая пятка, колено смотрит вниз и назад.',
+        },
+        {
+          en: 'If the back of the leg cramps, put the toes down for a moment.',
+          nl: 'Krijg je kramp achter in je been, zet je tenen dan even neer.',
+          ru: 'Если ногу сводит сзади, ненадолго опустите носок на пол.',
+        },
       ],
     },
   },

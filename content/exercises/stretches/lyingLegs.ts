@@ -1,5 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
+import { createLeg } from '../../poses/floorWork';
+import { createFigureFourLeg, SUPINE_STRADDLE_VIEWS } from './poses';
 
 const thighHeld: Pose = {
   ...lie.kneesBent,
@@ -8,9 +10,14 @@ const thighHeld: Pose = {
 };
 const kneeExtended: Pose = { ...thighHeld, rightLeg: { lift: 98, knee: 22, point: -0.4 } };
 
+const createFigureFourPose = (kneeHeight: number): Pose => ({
+  ...lie.kneesBent,
+  rightLeg: createFigureFourLeg(leg.hooked.lift, kneeHeight),
+});
+const figureFourStart: Pose = { ...createFigureFourPose(0.1), ...arms(arm.on('belly')) };
 const figureFourLifted: Pose = {
   ...lie.kneesBent,
-  ...legs({ ...leg.bent([0.58, 0.36, 0.72], [-1, -0.04, 0]), point: -0.3 }, { lift: 104, knee: 100, point: 0.4 }),
+  ...legs(createFigureFourLeg(96, 0.05), { lift: 96, knee: 96, point: 0.4 }),
   ...arms(arm.on('backOfThigh', 'left')),
 };
 
@@ -38,7 +45,19 @@ const kneeToChest: Pose = {
   rightLeg: { lift: 132, knee: 125, point: 1 },
   ...arms(arm.on('shin', 'right')),
 };
-const supineSplit: Pose = { ...kneeToChest, rightLeg: { lift: 146, toward: 4, point: 1 } };
+const supineSplit: Pose = {
+  ...kneeToChest,
+  ...arms(arm.on('calf', 'right')),
+  rightLeg: { lift: 146, toward: 4, point: 1 },
+};
+
+const proneHeelRaised: Pose = { ...lie.onFront, rightLeg: { lift: 0, knee: 95, point: 0.6 } };
+const softLegsVertical: Pose = { ...tabletopHeld, ...legs({ lift: 104, knee: 45, point: 0.5 }) };
+const softSupineStraddle: Pose = {
+  ...tabletopHeld,
+  ...legs(createLeg({ flexion: 84, abduction: 24, turnout: 50, knee: 50, point: 0.5 })),
+};
+const thighHeldOverLongLeg: Pose = { ...thighHeld, leftLeg: leg.long };
 
 export const LYING_LEGS: ExerciseEntry[] = [
   {
@@ -79,9 +98,9 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Loop a towel behind the thigh and hold its ends.',
-      nl: 'Sla een handdoek om je bovenbeen en houd de uiteinden vast.',
-      ru: 'Заведите полотенце за бедро и держитесь за его концы.',
+      en: 'Keep the knee well bent, and the thigh further from your chest.',
+      nl: 'Houd je knie flink gebogen en je bovenbeen verder van je borst.',
+      ru: 'Оставьте колено заметно согнутым и не притягивайте бедро к груди.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -89,6 +108,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -125, pitch: 32 },
       poster: 10,
       keys: [at(0, thighHeld), at(4, kneeExtended, { hold: 17 })],
     },
@@ -102,7 +122,6 @@ export const LYING_LEGS: ExerciseEntry[] = [
     cautions: ['hips'],
     title: { en: 'Figure four', nl: 'Het viertje', ru: 'Четвёрка лёжа' },
     aliases: ['glute stretch', 'piriformis', 'bilspier rekken', 'растяжка ягодиц'],
-    termIds: ['flex'],
     setup: {
       en: 'On your back, knees bent. Cross the right ankle over the left thigh.',
       nl: 'Op je rug, knieën gebogen. Leg je rechterenkel op je linkerbovenbeen.',
@@ -131,18 +150,41 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave the lower foot on the floor.',
-      nl: 'Laat je onderste voet op de vloer staan.',
-      ru: 'Оставьте нижнюю стопу на полу.',
+      en: 'Leave the lower foot on the floor, and let the crossed knee open by itself.',
+      nl: 'Laat je onderste voet op de vloer en laat je gekruiste knie vanzelf openen.',
+      ru: 'Оставьте нижнюю стопу на полу, и пусть верхнее колено раскрывается само.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -20, pitch: 50 },
+      view: { yaw: 150, pitch: 30 },
+      alternateView: { yaw: -95, pitch: 28 },
       poster: 0,
-      keys: [at(0, lie.figureFour), at(2, figureFourLifted, { hold: 8.5 })],
+      keys: [at(0, figureFourStart), at(2, figureFourLifted, { hold: 8.5 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        poster: 5,
+        keys: [at(0, createFigureFourPose(0.28)), at(2, createFigureFourPose(0.12), { hold: 8.5 })],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Leave the left foot down, and let the right knee drift away from you.',
+          nl: 'Laat je linkervoet staan en laat je rechterknie van je af zakken.',
+          ru: 'Левая стопа остаётся на полу. Мягко отпустите правое колено от себя.',
+        },
+        'same',
+        {
+          en: 'Left ankle on top. That knee opens, while the pelvis stays level.',
+          nl: 'Linkerenkel boven. Die knie opent en je bekken blijft recht liggen.',
+          ru: 'Сверху левая щиколотка. Колено раскрывается, таз лежит ровно.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -182,9 +224,9 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hook a towel round the ankle, or lie on your side.',
-      nl: 'Haak een handdoek om je enkel, of ga op je zij liggen.',
-      ru: 'Зацепите щиколотку полотенцем или лягте на бок.',
+      en: 'Keep both hands under your forehead and bend the knee only to a right angle.',
+      nl: 'Laat beide handen onder je voorhoofd en buig je knie maar tot een rechte hoek.',
+      ru: 'Оставьте обе ладони подо лбом и сгибайте колено только до прямого угла.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -192,12 +234,32 @@ export const LYING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -45, pitch: 32 },
       poster: 10,
       keys: [
         at(0, lie.onFront),
         through(2, proneKneeBent),
         at(4, proneHeelToSeat, { hold: 16 }),
         through(22, proneKneeBent),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, lie.onFront), at(4, proneHeelRaised, { hold: 16 })] },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Bend the right knee until the foot points at the ceiling, and leave it there.',
+          nl: 'Buig je rechterknie tot je voet naar het plafond wijst, en blijf zo.',
+          ru: 'Согните правую ногу, чтобы стопа смотрела в потолок, и задержитесь.',
+        },
+        'same',
+        {
+          en: 'Now the left foot rises. Tighten that buttock to find the stretch.',
+          nl: 'Nu gaat je linkervoet omhoog. Span die bil aan, dan voel je de rek.',
+          ru: 'Теперь поднимите левую стопу. Напрягите ягодицу, и бедро потянется.',
+        },
+        'same',
       ],
     },
   },
@@ -238,17 +300,39 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lie with your seat by a wall and let the heels slide down it.',
-      nl: 'Ga met je billen bij een muur liggen en laat je hielen erlangs zakken.',
-      ru: 'Лягте тазом к стене, и пусть пятки скользят по ней.',
+      en: 'Keep your knees bent and open the legs only halfway.',
+      nl: 'Houd je knieën gebogen en open je benen maar half.',
+      ru: 'Не выпрямляйте колени и разводите ноги только наполовину.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
       counts: 20,
       repeats: 1,
-      view: { yaw: 162, pitch: 22 },
+      ...SUPINE_STRADDLE_VIEWS,
       poster: 8,
       keys: [at(0, tabletopHeld), at(1.5, legsVertical), at(4, supineStraddle, { hold: 12 }), at(18.5, legsVertical)],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        keys: [
+          at(0, tabletopHeld),
+          at(1.5, softLegsVertical),
+          at(4, softSupineStraddle, { hold: 12 }),
+          at(18.5, softLegsVertical),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Raise your feet, knees still bent, and let the legs roll open into your hands.',
+          nl: 'Til je voeten op met gebogen knieën en laat je benen openrollen, tegen je handen.',
+          ru: 'Поднимите стопы, не выпрямляя колен, и немного разведите ноги, придерживая их.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -298,9 +382,9 @@ export const LYING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend the bottom knee and hold behind the thigh.',
-      nl: 'Buig je onderste knie en houd je bovenbeen vast.',
-      ru: 'Согните нижнюю ногу и держитесь под бедром.',
+      en: 'Hold behind the thigh and raise the leg only to upright, with a soft knee.',
+      nl: 'Pak je bovenbeen en strek je been niet verder dan recht omhoog, met een zachte knie.',
+      ru: 'Держитесь под бедром и поднимайте ногу только до вертикали, колено мягкое.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -308,8 +392,39 @@ export const LYING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -120, pitch: 28 },
       poster: 14,
       keys: [at(0, kneeToChest), at(7, supineSplit, { hold: 21 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        keys: [
+          at(0, thighHeldOverLongLeg),
+          at(7, { ...thighHeldOverLongLeg, rightLeg: { lift: 96, knee: 20, point: 0.8 } }, { hold: 21 }),
+        ],
+      },
+      setup: {
+        en: 'Lie with the left leg long, and hold behind the right thigh.',
+        nl: 'Op je rug, links gestrekt. Pak je rechterbovenbeen.',
+        ru: 'Лягте, вытяните левую ногу и обхватите правое бедро.',
+      },
+      cues: [
+        {
+          en: 'Unfold the right leg towards the ceiling, leaving the knee soft.',
+          nl: 'Strek je rechterbeen richting het plafond. Je knie blijft zacht.',
+          ru: 'Разогните правую ногу к потолку, колено оставьте мягким.',
+        },
+        'same',
+        'same',
+        {
+          en: 'Unfold the left leg, and stop at the first mild pull.',
+          nl: 'Strek je linkerbeen en stop bij de eerste lichte rek.',
+          ru: 'Разогните левую ногу до первого лёгкого натяжения.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

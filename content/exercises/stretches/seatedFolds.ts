@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, legs, sit, spine, through, type Pose } from '../../poses';
+import { createSoftStraddle } from './poses';
 
 const softKnees: Pose = {
   ...sit.long,
@@ -9,17 +10,23 @@ const softKnees: Pose = {
 const softKneesHinge: Pose = {
   ...softKnees,
   ...arms(arm.on('leg')),
-  pelvis: { forward: 20 },
-  ...spine({ forward: 18 }),
+  pelvis: { forward: 26 },
+  ...spine({ forward: 8 }),
+  head: { forward: -12 },
 };
 
-const oneLegLong: Pose = { ...sit.oneLegFolded, ...arms(arm.on('thigh', 'right')) };
-const oneLegHinge: Pose = {
+const oneLegLong: Pose = {
   ...sit.oneLegFolded,
+  leftLeg: { ...leg.bent([0.74, 0.12, 0.66], [-0.97, -0.22, 0.06]), floor: 'foot' },
+  ...arms(arm.on('thigh', 'right')),
+};
+const oneLegHinge: Pose = {
+  ...oneLegLong,
   rightLeg: { ...leg.along(12), point: -0.5 },
   ...arms(arm.on('leg', 'right')),
-  pelvis: { forward: 24 },
-  ...spine({ forward: 24, right: 8, turn: 10 }),
+  pelvis: { forward: 28 },
+  ...spine({ forward: 14, right: 8, turn: 10 }),
+  head: { forward: -14 },
 };
 
 const armsOverhead: Pose = { ...sit.long, ...arms(arm.overhead) };
@@ -29,6 +36,16 @@ const pike: Pose = {
   ...arms(arm.on('ankle')),
   pelvis: { forward: 56 },
   ...spine({ forward: 34 }),
+};
+
+const bentKnees = createSoftStraddle(0, 50);
+const bentKneesArmsFirst: Pose = { ...bentKnees, ...arms(arm.front) };
+const bentKneesHinge: Pose = {
+  ...bentKnees,
+  ...arms(arm.on('leg')),
+  pelvis: { forward: 20 },
+  ...spine({ forward: 8 }),
+  head: { forward: -8 },
 };
 
 export const SEATED_FOLDS: ExerciseEntry[] = [
@@ -69,15 +86,16 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a folded blanket with a cushion under your knees.',
-      nl: 'Ga op een gevouwen deken zitten, met een kussen onder je knieën.',
-      ru: 'Сядьте на сложенное одеяло и положите под колени подушку.',
+      en: 'Bend the knees more, and lean only a little.',
+      nl: 'Buig je knieën verder en leun maar een klein stukje.',
+      ru: 'Согните колени сильнее и наклоняйтесь совсем немного.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 32,
       repeats: 1,
       view: 'side',
+      alternateView: { yaw: 40, pitch: 20 },
       poster: 8,
       keys: [
         at(0, softKnees),
@@ -124,16 +142,17 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Roll a towel under the long knee and support the other with a cushion.',
-      nl: 'Leg een opgerolde handdoek onder je lange been en een kussen onder je andere knie.',
-      ru: 'Под прямое колено положите валик, под согнутое подушку.',
+      en: 'Soften the long knee, and move the folded foot further from you.',
+      nl: 'Buig je lange been iets en leg je andere voet verder van je af.',
+      ru: 'Чуть согните прямую ногу, а стопу согнутой отодвиньте подальше.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
       counts: 8,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 55, pitch: 18 },
+      view: { yaw: 40, pitch: 34 },
+      alternateView: { yaw: -85, pitch: 12 },
       poster: 4,
       keys: [at(0, oneLegLong), at(1.5, oneLegHinge, { hold: 5.5 })],
     },
@@ -147,7 +166,6 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Full pike', nl: 'Diepe buiging in langzit', ru: 'Полная складка' },
     aliases: ['pike stretch', 'paschimottanasana', 'складка'],
-    termIds: ['pointed-foot'],
     setup: {
       en: 'Sit with the legs together, knees straight and feet pointed.',
       nl: 'Ga zitten, benen gesloten, knieën en voeten gestrekt.',
@@ -176,15 +194,16 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend the knees until your ribs can rest on your thighs.',
-      nl: 'Buig je knieën tot je ribben op je bovenbenen kunnen rusten.',
-      ru: 'Согните колени настолько, чтобы рёбра легли на бёдра.',
+      en: 'Bend the knees, keep the arms low and lean only until your hands rest on your shins.',
+      nl: 'Buig je knieën, houd je armen laag en leun tot je handen op je schenen rusten.',
+      ru: 'Согните колени, не поднимайте руки и наклоняйтесь, лишь пока ладони не лягут на голени.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 40,
       repeats: 1,
       view: 'side',
+      alternateView: { yaw: 42, pitch: 20 },
       poster: 16,
       keys: [
         at(0, sit.long),
@@ -193,6 +212,40 @@ export const SEATED_FOLDS: ExerciseEntry[] = [
         at(8, pike, { hold: 24 }),
         at(36, armsOverhead),
         through(38, { ...sit.long, ...arms(arm.side) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, bentKnees),
+          at(3, bentKneesArmsFirst),
+          at(8, bentKneesHinge, { hold: 24 }),
+          at(36, bentKneesArmsFirst),
+        ],
+      },
+      setup: {
+        en: 'Sit with the legs together and the knees comfortably bent.',
+        nl: 'Ga zitten, benen gesloten en je knieën ruim gebogen.',
+        ru: 'Сядьте, ноги вместе, колени удобно согнуты.',
+      },
+      cues: [
+        {
+          en: 'Round the arms in front, then lean with a long back and rest your hands on your shins.',
+          nl: 'Rond je armen voor je, leun met een lange rug en leg je handen op je schenen.',
+          ru: 'Округлите руки перед собой, наклонитесь с ровной спиной и положите ладони на голени.',
+        },
+        'same',
+        {
+          en: 'Keep your neck in line, and breathe into the back of your ribs.',
+          nl: 'Houd je nek in lijn en adem naar de achterkant van je ribben.',
+          ru: 'Шея продолжает линию спины. Направляйте вдох под лопатки.',
+        },
+        {
+          en: 'Sit up slowly, and let your hands return to your thighs.',
+          nl: 'Kom langzaam rechtop en leg je handen terug op je bovenbenen.',
+          ru: 'Медленно выпрямитесь и верните ладони на бёдра.',
+        },
       ],
     },
   },

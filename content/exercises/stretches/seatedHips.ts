@@ -1,13 +1,23 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, sit, spine, type Pose } from '../../poses';
+import { arm, arms, at, legs, sit, spine, type Pose } from '../../poses';
+import { createLeg } from '../../poses/floorWork';
+import { fingertipsBehind } from './poses';
 
 const upright: Pose = { ...sit.butterfly, ...arms(arm.on('shin')) };
 const leaning: Pose = {
   ...sit.butterfly,
   ...arms(arm.on('ankle')),
-  pelvis: { forward: 18 },
-  ...spine({ forward: 16 }),
+  pelvis: { forward: 24 },
+  ...spine({ forward: 6 }),
+  head: { forward: -14 },
 };
+
+const diamond: Pose = {
+  ...sit.butterfly,
+  ...legs(createLeg({ flexion: 86, turnout: 58, knee: 96, point: 0.4, floor: 'foot' })),
+  ...arms(fingertipsBehind),
+};
+const diamondLeaning: Pose = { ...diamond, pelvis: { forward: 16 }, head: { forward: -8 } };
 
 export const SEATED_HIPS: ExerciseEntry[] = [
   {
@@ -48,17 +58,45 @@ export const SEATED_HIPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a cushion with your feet further away.',
-      nl: 'Ga op een kussen zitten, met je voeten verder van je af.',
-      ru: 'Сядьте на подушку и отодвиньте стопы подальше.',
+      en: 'Move your feet further away, into a long diamond, and lean less.',
+      nl: 'Leg je voeten verder van je af, in een lange ruit, en leun minder ver.',
+      ru: 'Отодвиньте стопы подальше, чтобы получился ромб, и наклоняйтесь меньше.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
       counts: 20,
       repeats: 1,
-      view: { yaw: 25, pitch: 14 },
+      view: { yaw: 20, pitch: 24 },
+      alternateView: { yaw: 75, pitch: 14 },
       poster: 4,
       keys: [at(0, upright), at(2, leaning, { hold: 8 }), at(11.5, upright), at(13, leaning, { hold: 5.75 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        view: { yaw: 16, pitch: 28 },
+        keys: [
+          at(0, diamond),
+          at(2, diamondLeaning, { hold: 8 }),
+          at(11.5, diamond),
+          at(13, diamondLeaning, { hold: 5.75 }),
+        ],
+      },
+      setup: {
+        en: 'Sit with your feet together and well away from you, knees falling open.',
+        nl: 'Ga zitten, voeten tegen elkaar en ver van je af, knieën open.',
+        ru: 'Сядьте, соедините стопы подальше от себя и разведите колени.',
+      },
+      cues: [
+        {
+          en: 'With your fingertips on the floor behind you, sit tall and tip forward a little.',
+          nl: 'Zet je vingertoppen achter je, maak je lang en kantel iets naar voren.',
+          ru: 'Касаясь пальцами пола за спиной, вытянитесь вверх и слегка наклонитесь вперёд.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
 ];

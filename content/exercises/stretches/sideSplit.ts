@@ -1,14 +1,23 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, leg, legs, spine, type Leg, type Pose } from '../../poses';
-import { ALL_LIMBS } from './limbs';
+import { arm, arms, at, kneel, leg, legs, lie, sit, spine, type Leg, type Pose } from '../../poses';
+import { createLeg } from '../../poses/floorWork';
+import { ALL_LIMBS } from '../../poses/limbs';
+import {
+  createGlidingArm,
+  createSoftStraddle,
+  fingertipsBehind,
+  handOnThigh,
+  STRADDLE_VIEW,
+  SUPINE_STRADDLE_VIEWS,
+} from './poses';
 
 const abductedLeg: Leg = { lift: 88, toward: 60, turnout: 60, point: 0.3, floor: 'foot' };
-const halfFrog: Pose = { ...kneel.allFours, rightLeg: abductedLeg, head: { forward: -15 } };
+const halfFrog: Pose = { ...kneel.allFours, rightLeg: abductedLeg, head: { forward: -24 } };
 const halfFrogHipsBack: Pose = {
   ...kneel.allFours,
   ...legs({ ...abductedLeg, lift: 108, toward: 66 }, { ...leg.underHip, lift: 130, knee: 132 }),
   ...arms(arm.propped('palm', [0.05, -1, 0.75])),
-  head: { forward: -20 },
+  head: { forward: -24 },
 };
 
 const narrowFrog: Pose = {
@@ -50,6 +59,37 @@ const sideSplitOnForearms: Pose = {
   head: { forward: -22 },
 };
 
+const halfStraddle: Pose = {
+  ...sit.long,
+  ...legs(
+    { ...leg.along(52), point: -0.2 },
+    createLeg({ flexion: 86, turnout: 45, knee: 100, point: 0.4, floor: 'foot' }),
+  ),
+  ...arms(handOnThigh),
+};
+const halfStraddleHinge: Pose = {
+  ...halfStraddle,
+  ...arms(createGlidingArm(0.7), arm.on('shin')),
+  pelvis: { forward: 22 },
+  ...spine({ forward: 8 }),
+  head: { forward: -8 },
+};
+
+const createSupineHold = (legShape: Leg): Pose => ({
+  ...lie.onBack,
+  ...legs(legShape),
+  ...arms(arm.on('backOfThigh')),
+});
+const createSupineFrog = (turnout: number): Pose =>
+  createSupineHold(createLeg({ flexion: 54, turnout, knee: 108, point: 0.6 }));
+const createSupineSideSplit = (abduction: number): Pose =>
+  createSupineHold(createLeg({ flexion: 92, abduction, turnout: 15, knee: 12 }));
+
+const createSeatedSideSplit = (angle: number): Pose => ({
+  ...createSoftStraddle(angle, 12),
+  ...arms(fingertipsBehind),
+});
+
 export const SIDE_SPLIT: ExerciseEntry[] = [
   {
     id: 'half-frog',
@@ -88,18 +128,51 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lean your forearms on a chair and kneel on a cushion.',
-      nl: 'Leun met je onderarmen op een stoel en kniel op een kussen.',
-      ru: 'Обопритесь предплечьями на стул, под колено положите подушку.',
+      en: 'Sit on the floor with one leg out to the side, and lean forward from there.',
+      nl: 'Ga op de vloer zitten met één been opzij en leun zo naar voren.',
+      ru: 'Сядьте на пол, отведите одну ногу в сторону и наклоняйтесь вперёд сидя.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 26, pitch: 30 },
+      view: { yaw: -45, pitch: 20 },
+      alternateView: { yaw: 35, pitch: 36 },
       poster: 10,
       keys: [at(0, halfFrog), at(4, halfFrogHipsBack, { hold: 17 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'seated',
+      movement: {
+        view: { yaw: 10, pitch: 34 },
+        alternateView: { yaw: 72, pitch: 18 },
+        keys: [at(0, halfStraddle), at(4, halfStraddleHinge, { hold: 17 })],
+      },
+      setup: {
+        en: 'Sit with the right leg out to the side and the left loosely bent.',
+        nl: 'Ga zitten, je rechterbeen opzij en je linker losjes gebogen.',
+        ru: 'Сядьте: правая нога отведена в сторону, левая свободно согнута.',
+      },
+      cues: [
+        {
+          en: 'Put the right hand on the floor and tip forward until the inner thigh stretches.',
+          nl: 'Leg je rechterhand op de vloer en kantel naar voren tot je binnenbeen rekt.',
+          ru: 'Опустите правую руку на пол и наклоняйтесь, пока не потянет бедро изнутри.',
+        },
+        {
+          en: 'Lean only as far as your back stays long.',
+          nl: 'Leun niet verder dan lukt met een lange rug.',
+          ru: 'Наклоняйтесь, только пока спина остаётся ровной.',
+        },
+        {
+          en: 'Left leg out to the side, kneecap up. Tip slowly forward again.',
+          nl: 'Linkerbeen opzij, knieschijf omhoog. Kantel weer rustig naar voren.',
+          ru: 'В сторону отведена левая нога, колено вверх. Снова плавно наклонитесь.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -112,8 +185,8 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
     title: { en: 'Frog on the forearms', nl: 'Kikker op de onderarmen', ru: 'Лягушка на предплечьях' },
     aliases: ['frog stretch', 'mandukasana', 'kikkerhouding', 'лягушка'],
     setup: {
-      en: 'On all fours on something soft, with the knees apart.',
-      nl: 'Op handen en knieën op iets zachts, knieën uit elkaar.',
+      en: 'On all fours on your mat, with the knees apart.',
+      nl: 'Op handen en knieën op je mat, knieën uit elkaar.',
       ru: 'Встаньте на четвереньки на коврике и расставьте колени.',
     },
     cues: [
@@ -139,17 +212,49 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay narrower, with a pillow under your chest.',
-      nl: 'Spreid minder wijd en leg een kussen onder je borst.',
-      ru: 'Не разводите колени широко и положите под грудь подушку.',
+      en: 'Lie on your back and let the bent knees open into your hands.',
+      nl: 'Ga op je rug liggen en laat je gebogen knieën openvallen, tegen je handen.',
+      ru: 'Лягте на спину и разводите согнутые колени, поддерживая их руками.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 40,
       repeats: 1,
       view: { yaw: 22, pitch: 50 },
+      alternateView: { yaw: 72, pitch: 16 },
       poster: 16,
-      keys: [at(0, narrowFrog, { slides: ALL_LIMBS }), at(6, wideFrog, { hold: 27, slides: ALL_LIMBS })],
+      keys: [at(0, narrowFrog, { hold: 1, slides: ALL_LIMBS }), at(6, wideFrog, { hold: 27, slides: ALL_LIMBS })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'lying',
+      movement: {
+        ...SUPINE_STRADDLE_VIEWS,
+        keys: [at(0, createSupineFrog(0)), at(6, createSupineFrog(62), { hold: 27 })],
+      },
+      setup: {
+        en: 'Lie on your back, knees over your hips, hands on the outer thighs.',
+        nl: 'Op je rug, knieën boven je heupen, handen buiten tegen je dijen.',
+        ru: 'Лягте на спину, колени над тазом, ладони на бёдрах снаружи.',
+      },
+      cues: [
+        {
+          en: 'Keep the knees bent, and let them sink apart into your hands.',
+          nl: 'Houd je knieën gebogen en laat ze uit elkaar zakken, in je handen.',
+          ru: 'Не разгибая ног, дайте коленям разойтись и лечь в ладони.',
+        },
+        {
+          en: 'Your heels stay together, and your back stays heavy on the mat.',
+          nl: 'Je hielen blijven bij elkaar en je rug blijft zwaar op de mat.',
+          ru: 'Пятки остаются вместе, поясница лежит на коврике.',
+        },
+        'same',
+        {
+          en: 'Let your hands bring the knees back together.',
+          nl: 'Laat je handen je knieën weer naar elkaar brengen.',
+          ru: 'Помогите себе руками и снова соедините колени.',
+        },
+      ],
     },
   },
   {
@@ -161,7 +266,6 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
     cautions: ['hips', 'knees', 'wrists'],
     title: { en: 'High side split', nl: 'Hoge zijwaartse split', ru: 'Высокий поперечный шпагат' },
     aliases: ['middle split', 'box split', 'splits', 'middenspagaat'],
-    termIds: ['turnout'],
     setup: {
       en: 'Feet wide and turned out, palms on the floor under your shoulders.',
       nl: 'Voeten wijd en uitgedraaid, handen onder je schouders op de vloer.',
@@ -185,17 +289,48 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands on the seat of a chair that cannot slide.',
-      nl: 'Zet je handen op een stoel die niet kan wegschuiven.',
-      ru: 'Обопритесь на сиденье устойчивого стула.',
+      en: 'Sit on the floor and slide your heels apart, with no weight on your legs or hands.',
+      nl: 'Ga op de vloer zitten en schuif je hielen uit elkaar, zonder gewicht op je benen of handen.',
+      ru: 'Сядьте на пол и разводите пятки, не нагружая ни ноги, ни руки.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
       counts: 16,
       repeats: 1,
       view: { yaw: 24, pitch: 12 },
+      alternateView: { yaw: 62, pitch: 14 },
       poster: 8,
       keys: [at(0, wideStanceOnPalms, { slides: ALL_LIMBS }), at(3.5, highSideSplit, { hold: 9.5, slides: ALL_LIMBS })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'seated',
+      movement: {
+        view: STRADDLE_VIEW,
+        keys: [at(0, createSeatedSideSplit(30)), at(3.5, createSeatedSideSplit(96), { hold: 9.5 })],
+      },
+      setup: {
+        en: 'Sit with your legs long and a little apart, fingertips behind you.',
+        nl: 'Ga zitten, benen lang en iets uit elkaar, vingertoppen achter je.',
+        ru: 'Сядьте, вытяните и чуть разведите ноги, пальцы рук на полу сзади.',
+      },
+      cues: [
+        {
+          en: 'Sit tall and inch the heels apart, until you first feel a stretch.',
+          nl: 'Zit rechtop en schuif je hielen uit elkaar tot je rek voelt.',
+          ru: 'Сидите прямо и понемногу разводите пятки до первого натяжения.',
+        },
+        {
+          en: 'The knees stay soft and face up. If it pulls inside them, go narrower.',
+          nl: 'Je knieën blijven zacht en wijzen omhoog. Trekt het daar, ga dan smaller.',
+          ru: 'Колени мягкие и смотрят вверх. Если их тянет изнутри, сведите ноги.',
+        },
+        {
+          en: 'That is plenty. Breathe out, and slide the heels back in.',
+          nl: 'Dat is ruim genoeg. Adem uit en schuif je hielen weer naar elkaar.',
+          ru: 'Этого вполне хватит. Выдохните и снова сведите пятки.',
+        },
+      ],
     },
   },
   {
@@ -235,19 +370,56 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay on your hands, with firm cushions under your hips.',
-      nl: 'Blijf op je handen, met stevige kussens onder je bekken.',
-      ru: 'Останьтесь на ладонях и подложите под таз плотные подушки.',
+      en: 'Lie on your back and open the legs in the air, supporting them with your hands.',
+      nl: 'Ga op je rug liggen en open je benen in de lucht, gesteund door je handen.',
+      ru: 'Лягте на спину и разводите ноги на весу, поддерживая их руками.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 40,
       repeats: 1,
       view: { yaw: 16, pitch: 16 },
+      alternateView: { yaw: 55, pitch: 30 },
       poster: 16,
       keys: [
-        at(0, sideSplitOnPalms, { slides: ALL_LIMBS }),
+        at(0, sideSplitOnPalms, { hold: 1, slides: ALL_LIMBS }),
         at(8, sideSplitOnForearms, { hold: 25, slides: ALL_LIMBS }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      position: 'lying',
+      movement: {
+        ...SUPINE_STRADDLE_VIEWS,
+        start: createSupineFrog(0),
+        keys: [at(0, createSupineSideSplit(2)), at(8, createSupineSideSplit(47), { hold: 25 })],
+      },
+      setup: {
+        en: 'Lie on your back, hold your outer thighs and raise both legs.',
+        nl: 'Ga op je rug liggen, pak je dijen van buiten en hef beide benen.',
+        ru: 'Лягте на спину, возьмитесь за бёдра снаружи и поднимите ноги.',
+      },
+      cues: [
+        {
+          en: 'Let the legs drift apart, with your hands taking their weight.',
+          nl: 'Laat je benen uit elkaar zweven. Je handen dragen het gewicht.',
+          ru: 'Ноги плавно расходятся, а руки принимают их вес.',
+        },
+        {
+          en: 'Keep your heels over the line of your hips. If anything hurts, close a little.',
+          nl: 'Houd je hielen boven de lijn van je heupen. Pijn? Sluit dan een stukje.',
+          ru: 'Пятки на линии таза. Если где-то больно, немного сведите ноги.',
+        },
+        {
+          en: 'This is the same split, turned over, with no weight on your knees.',
+          nl: 'Dit is dezelfde split, maar omgekeerd, zonder gewicht op je knieën.',
+          ru: 'Это тот же шпагат, только перевёрнутый и без нагрузки на колени.',
+        },
+        {
+          en: 'Now press with your hands, and bring the legs together.',
+          nl: 'Duw nu met je handen je benen weer naar elkaar.',
+          ru: 'Теперь надавите ладонями и соедините ноги.',
+        },
       ],
     },
   },

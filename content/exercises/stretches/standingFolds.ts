@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
+import { SQUARE_HIPS_VIEW } from './poses';
 
 const longStance: Pose = {
   ...legs(leg.standingParallel(0.09, 0.32), { ...leg.standingParallel(0.09, -0.32), turnout: 25 }),
@@ -11,16 +12,22 @@ const pyramid: Pose = {
   pelvis: { forward: 98 },
   ...spine({ forward: 28 }),
 };
+const halfPyramid: Pose = {
+  ...longStance,
+  leftArm: arm.on('thigh', 'right'),
+  pelvis: { forward: 50 },
+  head: { forward: -8 },
+};
 
 const triangleStance: Pose = {
-  ...legs(leg.standing(0.38), leg.standingParallel(0.38)),
+  ...legs(leg.standing(0.46), leg.standingParallel(0.46)),
   ...arms(arm.wide),
 };
 const triangle: Pose = {
   ...triangleStance,
   ...arms(arm.on('leg'), { ...arm.straight([0, 1, 0], [0, 0, 1]), inRoom: true }),
-  pelvis: { right: 44, forward: 8 },
-  ...spine({ right: 28 }),
+  pelvis: { right: 58, forward: 8 },
+  ...spine({ right: 26 }),
   head: { turn: -15 },
 };
 
@@ -37,10 +44,28 @@ const forwardFold: Pose = {
   ...stand.together,
   plie: 10,
   ...arms(arm.fingertipsDown),
-  pelvis: { forward: 114 },
-  ...spine({ forward: 26 }),
+  pelvis: { forward: 110 },
+  ...spine({ forward: 34 }),
 };
 const standingSplit: Pose = { ...forwardFold, rightLeg: { lift: 142, toward: 180, point: 1 } };
+
+/** To spread into a standing pose: the hinge that brings her hands to a chair seat. */
+const hingeToSeat = { plie: 14, pelvis: { forward: 78 }, head: { forward: -8 } } satisfies Partial<Pose>;
+
+const wideFoldAtChair: Pose = { ...wideStance, ...hingeToSeat };
+
+const narrowTriangleStance: Pose = {
+  ...legs(leg.standing(0.3), leg.standingParallel(0.3)),
+  ...arms(arm.wide, arm.onHip),
+};
+const highTriangle: Pose = {
+  ...narrowTriangleStance,
+  rightArm: arm.on('thigh'),
+  pelvis: { right: 18 },
+  ...spine({ right: 16 }),
+};
+
+const halfFoldAtChair: Pose = { ...stand.together, ...hingeToSeat };
 
 export const STANDING_FOLDS: ExerciseEntry[] = [
   {
@@ -80,9 +105,9 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stop halfway, with your hands on the seat of a chair.',
-      nl: 'Stop halverwege, met je handen op de zitting van een stoel.',
-      ru: 'Остановитесь на полпути, положив ладони на сиденье стула.',
+      en: 'Take a shorter step and stop halfway, with one hand on the back of a chair.',
+      nl: 'Maak de stap kleiner en stop halverwege, met één hand op een stoelleuning.',
+      ru: 'Сделайте шаг короче и остановитесь на полпути, держась за спинку стула.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
@@ -90,8 +115,32 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 6,
       keys: [at(0, longStance), at(2.5, pyramid, { hold: 7.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { barre: 'oneHand', stanceScale: 0.8, keys: [at(0, longStance), at(2.5, halfPyramid, { hold: 7.5 })] },
+      setup: {
+        en: 'Right hand on a chair or a wall, right foot a step ahead, heels down.',
+        nl: 'Rechterhand op een stoel of muur, rechts een stap voor, hielen neer.',
+        ru: 'Правая рука на стуле или стене, правая нога на шаг впереди, пятки на полу.',
+      },
+      cues: [
+        {
+          en: 'Tip forward halfway, with your free hand on the front thigh.',
+          nl: 'Kantel tot halverwege, je vrije hand op je voorste bovenbeen.',
+          ru: 'Наклонитесь наполовину, свободная ладонь на переднем бедре.',
+        },
+        'same',
+        {
+          en: 'Left foot in front. Lead with your chest, and stop while your back is flat.',
+          nl: 'Linkervoet voor. Je borst gaat voorop. Stop voordat je rug bol wordt.',
+          ru: 'Впереди левая нога. Тянитесь грудью вперёд, пока спина остаётся ровной.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -141,8 +190,36 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'front',
+      alternateView: { yaw: -42, pitch: 8 },
       poster: 10,
       keys: [at(0, triangleStance), at(5, triangle, { hold: 15 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: [at(0, narrowTriangleStance), at(5, highTriangle, { hold: 15 })] },
+      setup: {
+        en: 'Feet apart, right foot and arm out, left hand on your hip.',
+        nl: 'Spreidstand, rechtervoet uit, rechterarm opzij, links in je zij.',
+        ru: 'Ноги врозь, правые стопа и рука в сторону, левая рука на поясе.',
+      },
+      cues: [
+        {
+          en: 'Tip a little to the right, and rest that hand on your thigh.',
+          nl: 'Kantel een stukje naar rechts en leg die hand op je bovenbeen.',
+          ru: 'Немного наклонитесь вправо и положите ладонь на бедро.',
+        },
+        'same',
+        {
+          en: 'Left foot turned out. Reach left, and let the hand settle on the thigh.',
+          nl: 'Linkervoet uitgedraaid. Reik naar links en steun op je bovenbeen.',
+          ru: 'Развёрнута левая стопа. Потянитесь влево и опустите руку на бедро.',
+        },
+        {
+          en: 'Both sides of your waist stay long. That is a fine shape.',
+          nl: 'Beide kanten van je taille blijven lang. Heel mooi.',
+          ru: 'Оба бока остаются длинными. Очень красиво.',
+        },
+      ],
     },
   },
   {
@@ -182,17 +259,52 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands on a stool and keep your head level with your hips.',
-      nl: 'Zet je handen op een krukje en houd je hoofd op heuphoogte.',
-      ru: 'Обопритесь на табурет и не опускайте голову ниже таза.',
+      en: 'Put your hands on the seat of a chair and keep your head above your hips.',
+      nl: 'Leg je handen op een stoelzitting en houd je hoofd boven heuphoogte.',
+      ru: 'Обопритесь на сиденье стула и не опускайте голову ниже таза.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 32,
       repeats: 1,
       view: { yaw: 50, pitch: 6 },
+      alternateView: { yaw: 90, pitch: 6 },
       poster: 12,
       keys: [at(0, wideStance), through(3, wideFlatBack), at(6, wideFold, { hold: 20 }), through(29, wideFlatBack)],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHandsOnSeat',
+        stanceScale: 0.85,
+        view: { yaw: 68, pitch: 8 },
+        alternateView: { yaw: 100, pitch: 8 },
+        start: wideStance,
+        keys: [at(0, { ...wideFoldAtChair, plie: 34, pelvis: { forward: 72 } }), at(6, wideFoldAtChair, { hold: 20 })],
+      },
+      setup: {
+        en: 'Face the seat of a chair, feet wide and parallel.',
+        nl: 'Sta voor de zitting van een stoel, voeten wijd en parallel.',
+        ru: 'Встаньте лицом к сиденью стула, стопы широко и параллельно.',
+      },
+      cues: [
+        {
+          en: 'Knees bent, hands on the seat. Now slowly lengthen the legs, without locking them.',
+          nl: 'Knieën gebogen, handen op de zitting. Strek je benen nu langzaam, maar niet op slot.',
+          ru: 'Колени согнуты, ладони на сиденье. Медленно выпрямляйте ноги, но не до конца.',
+        },
+        {
+          en: 'Look at the seat, and lengthen from tailbone to crown.',
+          nl: 'Kijk naar de zitting en maak je lang van stuitje tot kruin.',
+          ru: 'Смотрите на сиденье и вытягивайтесь от копчика до макушки.',
+        },
+        'same',
+        {
+          en: 'Bend the knees again, press off the chair and rise slowly.',
+          nl: 'Buig je knieën weer, duw je van de stoel af en kom langzaam op.',
+          ru: 'Снова согните колени, оттолкнитесь от стула и медленно поднимитесь.',
+        },
+      ],
     },
   },
   {
@@ -204,7 +316,6 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
     cautions: ['hips', 'back', 'balance'],
     title: { en: 'Standing split', nl: 'Staande spagaat', ru: 'Вертикальный шпагат с опорой' },
     aliases: ['penché stretch', 'needle', 'splits', 'шпагат стоя'],
-    termIds: ['standing-leg'],
     setup: {
       en: 'Feet together. Fold forward and set your fingertips on the floor.',
       nl: 'Voeten bij elkaar. Buig voorover en zet je vingertoppen op de vloer.',
@@ -233,9 +344,9 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put your hands on a chair and raise the leg to hip height.',
-      nl: 'Zet je handen op een stoel en hef je been tot heuphoogte.',
-      ru: 'Обопритесь на стул и поднимайте ногу до уровня таза.',
+      en: 'Put your hands on the seat of a chair and keep the leg below hip height.',
+      nl: 'Zet je handen op een stoelzitting en houd je been onder heuphoogte.',
+      ru: 'Обопритесь на сиденье стула и не поднимайте ногу выше таза.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -243,8 +354,39 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: -50, pitch: 8 },
       poster: 10,
       keys: [at(0, forwardFold), at(5, standingSplit, { hold: 14 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'bothHandsOnSeat',
+        alternateView: { yaw: -65, pitch: 12 },
+        keys: [
+          at(0, halfFoldAtChair),
+          at(5, { ...halfFoldAtChair, rightLeg: { lift: 48, toward: 180, point: 1 } }, { hold: 14 }),
+        ],
+      },
+      setup: {
+        en: 'Feet together, knees soft. Tip forward and put your hands on the seat of a chair.',
+        nl: 'Voeten bij elkaar, knieën zacht. Kantel voorover en zet je handen op een stoelzitting.',
+        ru: 'Стопы вместе, колени мягкие. Наклонитесь и поставьте ладони на сиденье стула.',
+      },
+      cues: [
+        {
+          en: 'Lengthen the right leg behind you, lift it halfway to hip height and stay.',
+          nl: 'Strek je rechterbeen naar achteren, til het half op en blijf zo.',
+          ru: 'Вытяните правую ногу назад, невысоко поднимите и удерживайте.',
+        },
+        'same',
+        {
+          en: 'Reach the left toes away behind you, with both hips facing the floor.',
+          nl: 'Reik met je linkertenen ver naar achteren, beide heupen naar de vloer.',
+          ru: 'Тянитесь левым носком назад, таз смотрит в пол.',
+        },
+        'same',
+      ],
     },
   },
 ];

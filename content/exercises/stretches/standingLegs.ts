@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, legs, stand, through, type Leg, type Pose } from '../../poses';
+import { createStride, SQUARE_HIPS_VIEW } from './poses';
 
 const heelForward: Pose = {
   ...stand.parallel,
@@ -16,10 +17,7 @@ const hamstringHinge: Pose = {
   head: { forward: -8 },
 };
 
-const splitStance: Pose = {
-  ...legs({ ...leg.standingParallel(0.09, 0.36), knee: 12 }, { ...leg.standingParallel(0.09, -0.36), heel: 26 }),
-  ...arms(arm.onHip),
-};
+const splitStance = createStride(0.72, 26, 12);
 const hipExtension: Pose = {
   ...legs(
     { ...leg.standingParallel(0.09, 0.36), knee: 48 },
@@ -29,7 +27,7 @@ const hipExtension: Pose = {
   tuck: 6,
 };
 
-const wideLeg: Leg = { ...leg.standingParallel(0.38), turnout: 26 };
+const wideLeg: Leg = { ...leg.standingParallel(0.38), turnout: 34 };
 const wideStance: Pose = { ...legs(wideLeg), ...arms(arm.onHip) };
 const shallowSideLunge: Pose = {
   ...legs({ ...wideLeg, knee: 66 }, wideLeg),
@@ -51,6 +49,13 @@ const heelToSeat: Pose = {
   ...stand.together,
   rightLeg: { lift: 2, toward: 180, knee: 150, point: 0.8 },
   ...arms({ ...arm.on('ankle'), elbow: [0.4, 0, -1] }, arm.allongeFront),
+};
+
+const heelRaised: Pose = {
+  ...stand.together,
+  rightLeg: { lift: 6, toward: 180, knee: 95, point: 0.6 },
+  ...arms(arm.onHip),
+  tuck: 6,
 };
 
 export const STANDING_LEGS: ExerciseEntry[] = [
@@ -102,6 +107,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: SQUARE_HIPS_VIEW,
       poster: 8,
       keys: [at(0, heelForward), at(3, hamstringHinge, { hold: 11 })],
     },
@@ -154,6 +160,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: 35, pitch: 8 },
       poster: 4,
       keys: [at(0, splitStance), at(1.5, hipExtension, { hold: 5.5 })],
     },
@@ -195,18 +202,44 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bring the feet closer and hold the back of a chair.',
-      nl: 'Zet je voeten dichter bij elkaar en houd een stoelleuning vast.',
-      ru: 'Поставьте ноги поуже и держитесь за спинку стула.',
+      en: 'Hold the back of a chair and barely bend the knee.',
+      nl: 'Houd een stoelleuning vast en buig je knie maar licht.',
+      ru: 'Держитесь за спинку стула и едва сгибайте колено.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: 'front',
+      view: { yaw: 16, pitch: 6 },
+      alternateView: { yaw: 55, pitch: 8 },
       poster: 10,
       keys: [at(0, wideStance), at(4, shallowSideLunge, { hold: 17 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: { grip: 'oneHand', hand: 'right' },
+
+        maxPlie: 32,
+
+        trunkScale: 0.6,
+      },
+      setup: {
+        en: 'Stand wide, right hand on a chair or a wall.',
+        nl: 'Voeten wijd, je rechterhand op een stoel of muur.',
+        ru: 'Ноги широко, правая рука на стуле или стене.',
+      },
+      cues: [
+        {
+          en: 'Just unlock the right knee and let your hips drift that way. The left leg stays long.',
+          nl: 'Buig je rechterknie heel licht en schuif je heupen die kant op. Links blijft lang.',
+          ru: 'Едва согните правое колено и сместите к нему таз. Левая нога прямая.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -241,17 +274,18 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your forearms on a table.',
-      nl: 'Leg je onderarmen op een tafel.',
-      ru: 'Положите предплечья на стол.',
+      en: 'Stop higher, with your hands on your thighs.',
+      nl: 'Stop hoger, met je handen op je bovenbenen.',
+      ru: 'Остановитесь выше, опираясь ладонями о бёдра.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 32,
       repeats: 1,
-      view: { yaw: 60, pitch: 5 },
+      view: { yaw: 56, pitch: 5 },
+      alternateView: { yaw: 15, pitch: 8 },
       poster: 12,
-      keys: [at(0, stand.wide), at(5, wideHinge, { hold: 22 })],
+      keys: [at(0, { ...stand.wide, ...arms(arm.on('leg')) }), at(5, wideHinge, { hold: 22 })],
     },
   },
   {
@@ -291,9 +325,9 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold your trouser leg, or rest the shin on a chair behind you.',
-      nl: 'Pak je broekspijp, of leg je scheenbeen op een stoel achter je.',
-      ru: 'Держитесь за штанину или положите голень на стул позади себя.',
+      en: 'Hold a chair and lift the heel only to knee height, without taking the ankle.',
+      nl: 'Houd een stoel vast en til je hiel tot kniehoogte, zonder je enkel te pakken.',
+      ru: 'Держитесь за стул и поднимайте пятку до уровня колена, не берясь за щиколотку.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -301,11 +335,42 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'otherSide',
+      alternateView: { yaw: -35, pitch: 6 },
       poster: 10,
       keys: [
         at(0, oneArmSide),
         through(2, { ...heelToSeat, rightLeg: { lift: 10, knee: 85, point: 0.8 }, rightArm: arm.hanging }),
         at(4, heelToSeat, { hold: 16 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        keys: [at(0, { ...stand.together, ...arms(arm.onHip) }), at(4, heelRaised, { hold: 16 })],
+      },
+      setup: {
+        en: 'Feet together, with your left hand on a chair or a wall.',
+        nl: 'Voeten bij elkaar, je linkerhand op een stoel of tegen de muur.',
+        ru: 'Стопы вместе, левая рука на спинке стула или на стене.',
+      },
+      cues: [
+        {
+          en: 'Lift the right heel behind you to knee height, and tuck your tailbone under.',
+          nl: 'Til je rechterhiel achter je tot kniehoogte en trek je stuitje onder je.',
+          ru: 'Поднимите правую пятку сзади до уровня колена и подкрутите копчик.',
+        },
+        'same',
+        {
+          en: 'Left heel up. Squeeze that buttock and aim the knee at the floor.',
+          nl: 'Linkerhiel omhoog. Span die bil aan en richt je knie naar de vloer.',
+          ru: 'Левая пятка вверх. Напрягите ягодицу и направьте колено в пол.',
+        },
+        {
+          en: 'A mild pull along the front of the thigh is all you need.',
+          nl: 'Een lichte rek voor op je bovenbeen is al genoeg.',
+          ru: 'Лёгкого натяжения спереди по бедру уже достаточно.',
+        },
       ],
     },
   },

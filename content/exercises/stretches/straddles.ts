@@ -1,12 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, sit, spine, type Arm, type Pose } from '../../poses';
+import { arm, arms, at, sit, spine, type Pose } from '../../poses';
+import { createGlidingArm, createSoftStraddle, handOnThigh, STRADDLE_VIEW } from './poses';
 
-/** A hand that glides along the floor in front of her. `forward` is the arm's horizontal run per unit of drop. */
-function createGlidingArm(forward: number): Arm {
-  return { ...arm.fingertipsBeside, reach: [0.1 * forward, -1, forward], elbow: [1, 0, -0.4], wrist: -25 };
-}
-
-const narrowStraddle = sit.straddle(88);
+const narrowStraddle: Pose = { ...sit.straddle(88), ...arms(handOnThigh) };
 const narrowStraddleHinge: Pose = {
   ...narrowStraddle,
   ...arms(createGlidingArm(0.6)),
@@ -15,7 +11,7 @@ const narrowStraddleHinge: Pose = {
   head: { forward: -8 },
 };
 
-const wideStraddle = sit.straddle(122);
+const wideStraddle: Pose = { ...sit.straddle(122), ...arms(handOnThigh) };
 const straddleArmsSide: Pose = { ...wideStraddle, ...arms(arm.side) };
 const straddleSideBend: Pose = {
   ...wideStraddle,
@@ -39,6 +35,24 @@ const pancake: Pose = {
   pelvis: { forward: 76 },
   ...spine({ forward: 8 }),
   head: { forward: -14 },
+};
+
+const softNarrowStraddle = createSoftStraddle(58, 24);
+const softStraddle = createSoftStraddle(84, 24);
+const softStraddleArmSide: Pose = { ...softStraddle, leftArm: arm.side };
+const softStraddleSideBend: Pose = {
+  ...softStraddle,
+  leftArm: arm.overhead,
+  pelvis: { right: 4 },
+  ...spine({ right: 19 }),
+};
+const softStraddleHinge: Pose = { ...softStraddle, ...arms(arm.on('leg')), pelvis: { forward: 22 } };
+const softPancake: Pose = {
+  ...softStraddle,
+  ...arms(createGlidingArm(0.8)),
+  pelvis: { forward: 24 },
+  ...spine({ forward: 8 }),
+  head: { forward: -8 },
 };
 
 export const STRADDLES: ExerciseEntry[] = [
@@ -74,17 +88,41 @@ export const STRADDLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a firm cushion and put your hands behind you.',
-      nl: 'Ga op een stevig kussen zitten en zet je handen achter je.',
-      ru: 'Сядьте на плотную подушку и обопритесь руками сзади.',
+      en: 'Make the V narrower, soften your knees and keep your hands on your legs.',
+      nl: 'Maak de V smaller, buig je knieën iets en laat je handen op je benen.',
+      ru: 'Разведите ноги поуже, чуть согните колени и оставьте ладони на ногах.',
     },
     music: { style: 'lullaby', bpm: 96 },
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 22, pitch: 38 },
+      view: STRADDLE_VIEW,
+      alternateView: { yaw: 80, pitch: 14 },
       poster: 8,
       keys: [at(0, narrowStraddle), at(2.5, narrowStraddleHinge, { hold: 11.5 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, softNarrowStraddle),
+          at(2.5, { ...softNarrowStraddle, ...arms(arm.on('leg')), pelvis: { forward: 14 } }, { hold: 11.5 }),
+        ],
+      },
+      setup: {
+        en: 'Sit with your legs in a narrow V and your knees a little bent.',
+        nl: 'Ga zitten met je benen in een smalle V, knieën iets gebogen.',
+        ru: 'Сядьте, нешироко разведите ноги и чуть согните колени.',
+      },
+      cues: [
+        {
+          en: 'Grow tall, and tip forward until your hands slide just past your knees.',
+          nl: 'Maak je lang en kantel naar voren, tot je handen net voorbij je knieën zijn.',
+          ru: 'Вытянитесь вверх и чуть наклонитесь, чтобы ладони оказались ниже колен.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -124,18 +162,42 @@ export const STRADDLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Fold one leg in and bend towards the long one.',
-      nl: 'Vouw één been in en buig naar je lange been.',
-      ru: 'Согните одну ногу и наклоняйтесь к прямой.',
+      en: 'Sit narrower with soft knees, and bend only a little, one hand on your thigh.',
+      nl: 'Zit smaller met zachte knieën en buig maar een beetje, één hand op je bovenbeen.',
+      ru: 'Сядьте поуже, смягчите колени и наклоняйтесь чуть-чуть, опираясь на бедро.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 0, pitch: 24 },
+      view: { yaw: 0, pitch: 28 },
+      alternateView: { yaw: 50, pitch: 22 },
       poster: 6,
       keys: [at(0, straddleArmsSide), at(2.5, straddleSideBend, { hold: 7.5 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: { keys: [at(0, softStraddleArmSide), at(2.5, softStraddleSideBend, { hold: 7.5 })] },
+      setup: {
+        en: 'Sit in an easy V, knees soft, with the left arm out to the side.',
+        nl: 'Zit in een ruime V met zachte knieën, je linkerarm opzij.',
+        ru: 'Ноги удобно врозь, колени мягкие, левая рука в сторону.',
+      },
+      cues: [
+        {
+          en: 'Lean on your right thigh, lift the left arm and curve a little to the right.',
+          nl: 'Steun op je rechterbovenbeen, hef je linkerarm en buig iets naar rechts.',
+          ru: 'Обопритесь на правое бедро, поднимите левую руку и чуть наклонитесь вправо.',
+        },
+        'same',
+        {
+          en: 'Right arm up, and a small curve to the left. Think up more than over.',
+          nl: 'Rechterarm op, en een kleine boog naar links. Denk vooral omhoog.',
+          ru: 'Правая рука вверх и лёгкий наклон влево. Тянитесь больше вверх, чем вбок.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -175,21 +237,49 @@ export const STRADDLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your forearms on a chair in front of you.',
-      nl: 'Leg je onderarmen op een stoel voor je.',
-      ru: 'Положите предплечья на стул перед собой.',
+      en: 'Sit narrower with soft knees, and slide your hands along your legs.',
+      nl: 'Zit smaller met zachte knieën en schuif je handen over je benen.',
+      ru: 'Сядьте поуже, смягчите колени и скользите ладонями по ногам.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 48,
       repeats: 1,
-      view: { yaw: 40, pitch: 16 },
+      view: { yaw: 40, pitch: 24 },
+      alternateView: { yaw: 88, pitch: 12 },
       poster: 10,
       keys: [
         at(0, wideStraddle),
         at(5, wideStraddleHinge, { hold: 20 }),
         at(28.5, wideStraddle),
         at(32, deeperStraddleHinge, { hold: 13 }),
+      ],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: {
+        view: STRADDLE_VIEW,
+        keys: [
+          at(0, softStraddle),
+          at(5, softStraddleHinge, { hold: 20 }),
+          at(28.5, softStraddle),
+          at(32, { ...softStraddleHinge, pelvis: { forward: 26 } }, { hold: 13 }),
+        ],
+      },
+      setup: {
+        en: 'Open your legs to a right angle at most, and soften the knees.',
+        nl: 'Spreid je benen hooguit tot een rechte hoek, met zachte knieën.',
+        ru: 'Разведите ноги не шире прямого угла и смягчите колени.',
+      },
+      cues: [
+        {
+          en: 'Slide your hands down your legs, and let the pelvis tip after them.',
+          nl: 'Schuif je handen over je benen en laat je bekken meekantelen.',
+          ru: 'Скользите ладонями по ногам, таз наклоняется следом.',
+        },
+        'same',
+        'same',
+        'same',
       ],
     },
   },
@@ -230,17 +320,41 @@ export const STRADDLES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lay your chest on a pile of pillows.',
-      nl: 'Leg je borst op een stapel kussens.',
-      ru: 'Лягте грудью на стопку подушек.',
+      en: 'Stay high, with the legs closer, the knees soft and your hands on the floor.',
+      nl: 'Blijf hoog, met je benen minder wijd, zachte knieën en je handen op de vloer.',
+      ru: 'Не ложитесь: ноги поуже, колени мягкие, ладони на полу.',
     },
     music: { style: 'lullaby', bpm: 90 },
     movement: {
       counts: 20,
       repeats: 1,
       view: { yaw: 42, pitch: 24 },
+      alternateView: { yaw: 88, pitch: 14 },
       poster: 10,
       keys: [at(0, fullStraddle), at(4, pancake, { hold: 13 })],
+    },
+    easierVariant: {
+      cautions: ['hips'],
+      movement: { view: STRADDLE_VIEW, keys: [at(0, softStraddle), at(4, softPancake, { hold: 13 })] },
+      setup: {
+        en: 'Take a comfortable straddle, with the knees slightly bent.',
+        nl: 'Spreid je benen zo ver als prettig is, knieën licht gebogen.',
+        ru: 'Разведите ноги, насколько удобно, и слегка согните колени.',
+      },
+      cues: [
+        {
+          en: 'Put your hands on the floor and tip forward a little, with a long back.',
+          nl: 'Leg je handen op de vloer en kantel met een lange rug iets naar voren.',
+          ru: 'Опустите руки на пол и немного наклонитесь с ровной спиной.',
+        },
+        'same',
+        {
+          en: 'Every flat pancake started at this height.',
+          nl: 'Elke platte spreidzit is op deze hoogte begonnen.',
+          ru: 'Любая глубокая складка начиналась с этой высоты.',
+        },
+        'same',
+      ],
     },
   },
 ];

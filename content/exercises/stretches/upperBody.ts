@@ -6,15 +6,15 @@ const elbowsRetracted: Pose = {
   ...stand.parallel,
   ...arms({ ...arm.on('lowerBack'), elbow: [0.35, 0, -1], shoulderForward: -1, shrug: -0.3 }),
   upperBack: { forward: -20 },
-  head: { forward: -10 },
+  head: { forward: 4 },
 };
 
 const armForward: Pose = { ...stand.parallel, rightArm: arm.forward };
 const armAcrossChest: Pose = {
   ...stand.parallel,
   ...arms(
-    { ...arm.straight([-1, -0.04, 0.5], [0, 0, -1]), shoulderForward: 0.8 },
-    { ...arm.bent([-0.25, -0.75, 0.62], [0.35, 1, 0.1], [0, 0, -1]), fingers: 1.5 },
+    { ...arm.straight([-1, -0.04, 0.42], [0, 0, -1]), shoulderForward: 0.8 },
+    { ...arm.bent([-0.45, -0.5, 0.8], [0.4, 1, 0.05], [0, 0, -1]), fingers: 1.5 },
   ),
   head: { turn: 25 },
 };
@@ -77,6 +77,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       view: { yaw: 68, pitch: 5 },
+      alternateView: { yaw: 172, closeUp: 'upperBody' },
       poster: 4,
       keys: [
         at(0, handsOnSacrum),
@@ -133,8 +134,14 @@ export const UPPER_BODY: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'front',
+      alternateView: { yaw: -20, closeUp: 'upperBody' },
       poster: 4,
-      keys: [at(0, stand.parallel), through(0.75, armForward), at(1.5, armAcrossChest, { hold: 5.5 })],
+      keys: [
+        at(0, stand.parallel),
+        through(0.75, armForward),
+        at(1.5, armAcrossChest, { hold: 5.5 }),
+        through(7.5, armForward),
+      ],
     },
   },
   {
@@ -185,6 +192,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'front',
+      alternateView: { yaw: 35, pitch: 5 },
       poster: 4,
       keys: [at(0, wristHeldOverhead), at(1.5, lateralFlexion, { hold: 5.25 })],
     },

@@ -1,4 +1,4 @@
-import type { Limb } from '../../movement/movement';
+import type { Limb } from '../movement/movement';
 
 /** Limb lists for a key's `slides`. */
 export const BOTH_ARMS: Limb[] = ['rightArm', 'leftArm'];
