@@ -28,7 +28,7 @@ const reverseTableSeat: Pose = {
   ...legs({ ...reverseTable.rightLeg, lift: 45, knee: 95 }),
 };
 
-const softKneesArmsFirst: Pose = { ...softKneeSit, ...arms({ ...arm.front, inRoom: true }) };
+const softKneesArmsFirst: Pose = { ...softKneeSit, ...arms({ ...arm.front, reach: [0, -0.15, 1], inRoom: true }) };
 const softKneesArmsOpen: Pose = { ...softKneeSit, ...arms(arm.wide) };
 
 const softSawStart: Pose = {

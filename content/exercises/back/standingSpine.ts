@@ -7,7 +7,7 @@ const upperBackRounded: Pose = {
   tuck: 12,
   upperBack: { forward: 30 },
   head: { forward: 22 },
-  ...arms({ ...arm.front, reach: [-0.1, 0.2, 1], shoulderForward: 1 }),
+  ...arms({ ...arm.front, reach: [-0.02, 0.2, 1], shoulderForward: 1 }),
 };
 const chestOpen: Pose = {
   ...stand.parallel,
