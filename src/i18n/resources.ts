@@ -4,6 +4,7 @@ import { builder } from './strings/builder';
 import { classes } from './strings/classes';
 import { common } from './strings/common';
 import { downloads } from './strings/downloads';
+import { feedback } from './strings/feedback';
 import { glossary } from './strings/glossary';
 import { goals } from './strings/goals';
 import { goEasy } from './strings/goEasy';
@@ -20,6 +21,7 @@ import { saved } from './strings/saved';
 import { settings } from './strings/settings';
 import { sound } from './strings/sound';
 import { specials } from './strings/specials';
+import { steps } from './strings/steps';
 import { summary } from './strings/summary';
 import { tracker } from './strings/tracker';
 import { welcome } from './strings/welcome';
@@ -30,6 +32,7 @@ const areas = {
   classes,
   common,
   downloads,
+  feedback,
   glossary,
   goals,
   goEasy,
@@ -46,6 +49,7 @@ const areas = {
   settings,
   sound,
   specials,
+  steps,
   summary,
   tracker,
   welcome,

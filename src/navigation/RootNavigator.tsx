@@ -29,6 +29,8 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { SoundScreen } from '../screens/SoundScreen';
 import { SpecialsScreen } from '../screens/SpecialsScreen';
 import { SplitsCheckScreen } from '../screens/SplitsCheckScreen';
+import { StepScreen } from '../screens/StepScreen';
+import { StepsScreen } from '../screens/StepsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { useAppSelector } from '../state/hooks';
@@ -76,6 +78,8 @@ export function RootNavigator() {
             <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorScreen} />
             <Stack.Screen name="HiddenExercises" getComponent={() => HiddenExercisesScreen} />
             <Stack.Screen name="Glossary" getComponent={() => GlossaryScreen} />
+            <Stack.Screen name="Steps" getComponent={() => StepsScreen} />
+            <Stack.Screen name="Step" getComponent={() => StepScreen} />
             <Stack.Screen name="ReminderSetup" getComponent={() => ReminderSetupScreen} />
             <Stack.Screen name="Downloads" getComponent={() => DownloadsScreen} />
             <Stack.Screen name="SplitsCheck" getComponent={() => SplitsCheckScreen} />

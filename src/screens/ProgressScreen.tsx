@@ -10,6 +10,7 @@ import { TotalsCard } from '../components/progress/TotalsCard';
 import { WeeklyMinutesSection } from '../components/progress/WeeklyMinutesSection';
 import { WeeklyTargetCard } from '../components/progress/WeeklyTargetCard';
 import { SplitsSection } from '../components/splits/SplitsSection';
+import { StepsSection } from '../components/steps/StepsSection';
 import { useRefresh } from '../hooks/catalogue/useRefresh';
 import { useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
@@ -34,6 +35,7 @@ export function ProgressScreen() {
           <FirstClassCard />
         )}
         <WeeklyTargetCard />
+        <StepsSection />
         <BodyPartsSection />
         <SplitsSection />
         <MilestonesSection />

@@ -5,6 +5,7 @@ import { haptics } from '../components/common/haptics';
 import { Notice } from '../components/common/Notice';
 import { Screen } from '../components/common/Screen';
 import { Row } from '../components/common/Stack';
+import { FeedbackCard } from '../components/feedback/FeedbackCard';
 import { SaveFailedNotice } from '../components/home/SaveFailedNotice';
 import { FiguresCard } from '../components/summary/FiguresCard';
 import { GoalDayCard } from '../components/summary/GoalDayCard';
@@ -86,6 +87,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
       {goal && log?.completed && plan.dayIndex !== null && (
         <GoalDayCard programme={goal} dayIndex={plan.dayIndex} log={log} />
       )}
+      {outcome.durationSec > 0 && <FeedbackCard plan={plan} attemptId={attempt.id} />}
       {log && splitToCheck && <SplitsCheckCard split={splitToCheck} log={log} />}
       {log && <NewMilestones logId={log.id} />}
       {goal && log?.finished && <WhatNextCard finished={goal} />}

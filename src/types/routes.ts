@@ -33,6 +33,9 @@ export type Routes = {
   ClassEditor: { classId: string } | { exerciseIds: string[]; name: string };
   HiddenExercises: undefined;
   Glossary: undefined;
+  /** Lists the steps in `termIds`, or every step. */
+  Steps: { termIds: string[] } | undefined;
+  Step: { termId: string };
   /** With a request, the note stands before that class. */
   SafetyNote: { request: ClassRequest } | undefined;
   Player: BegunClass;

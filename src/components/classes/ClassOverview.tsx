@@ -4,6 +4,7 @@ import { useClassPlan } from '../../hooks/classes/useClassPlan';
 import { useStartClass } from '../../hooks/classes/useStartClass';
 import { Screen } from '../common/Screen';
 import { ResumeNotice } from '../interruption/ResumeNotice';
+import { NewStepsNotice } from '../steps/NewStepsNotice';
 import { ChangeNotices } from './ChangeNotices';
 import { ClassGone } from './ClassGone';
 import { ClassHeading } from './ClassHeading';
@@ -54,6 +55,7 @@ export function ClassOverview({ request: asked, overline, actions, onSwap, child
             <ResumeNotice request={request} />
             <ChangeNotices planned={planned} />
             <OfflineNotice plan={planned.plan} />
+            <NewStepsNotice exercises={planned.plan.exercises} />
           </>
         }
       />

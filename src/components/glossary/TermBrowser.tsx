@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { Term } from '../../domain/catalogue/term';
 import { createTermSearch } from '../../domain/search/termSearch';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { space } from '../../theme/tokens';
 import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Stack';
@@ -12,9 +13,10 @@ import { SearchField } from '../library/SearchField';
 import { TermGrid } from './TermGrid';
 import { TermSheet } from './TermSheet';
 
-/** `terms` with a search field. */
+/** `terms` with a search field. A step opens its page, and any other term a sheet. */
 export function TermBrowser({ terms }: { terms: readonly Term[] }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
   const [selectedTerm, setSelectedTerm] = useState<Term | null>(null);
   const deferredQuery = useDeferredValue(query.trim());
@@ -24,7 +26,8 @@ export function TermBrowser({ terms }: { terms: readonly Term[] }) {
 
   function openTerm(term: Term) {
     Keyboard.dismiss();
-    setSelectedTerm(term);
+    if (term.lessonId === null) setSelectedTerm(term);
+    else navigation.navigate('Step', { termId: term.id });
   }
 
   const resultHeader = (

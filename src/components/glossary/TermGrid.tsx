@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { groupTermsBySection, type Term, type TermSection } from '../../domain/catalogue/term';
@@ -19,6 +19,8 @@ interface TermGridProps {
   /** Groups `terms` under section headings. Otherwise they keep their order. */
   isGrouped: boolean;
   onSelect: (term: Term) => void;
+  /** Renders a line under the name of `term`. */
+  renderNote?: (term: Term) => ReactNode;
   header: ReactElement | null;
   empty: ReactElement;
 }
@@ -36,7 +38,7 @@ function splitIntoRows(terms: readonly Term[], columnCount: number, section?: Te
   }));
 }
 
-export function TermGrid({ terms, isGrouped, onSelect, header, empty }: TermGridProps) {
+export function TermGrid({ terms, isGrouped, onSelect, renderNote, header, empty }: TermGridProps) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = Math.min(width, size.column) - 2 * space.lg + COLUMN_GAP;
@@ -62,7 +64,7 @@ export function TermGrid({ terms, isGrouped, onSelect, header, empty }: TermGrid
           <View style={styles.row}>
             {row.terms.map((term) => (
               <View key={term.id} style={[styles.cell, { width: cellWidth }]}>
-                <TermTile term={term} onPress={() => onSelect(term)} />
+                <TermTile term={term} note={renderNote?.(term)} onPress={() => onSelect(term)} />
               </View>
             ))}
           </View>

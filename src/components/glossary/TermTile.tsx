@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Term } from '../../domain/catalogue/term';
 import { localize } from '../../domain/language';
@@ -7,7 +8,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { TermPicture } from './TermPicture';
 
-export function TermTile({ term, onPress }: { term: Term; onPress: () => void }) {
+export function TermTile({ term, note, onPress }: { term: Term; note?: ReactNode; onPress: () => void }) {
   const language = useLanguage();
   return (
     <Touchable onPress={onPress} style={styles.tile}>
@@ -19,6 +20,7 @@ export function TermTile({ term, onPress }: { term: Term; onPress: () => void })
             {term.french}
           </Text>
         )}
+        {note}
       </View>
     </Touchable>
   );

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { INTERESTS } from '../catalogue/programme';
 import { CONCERNS, LEVELS } from '../catalogue/vocabulary';
 import { LanguageSchema } from '../language';
-import { createIntegerSchema } from '../values';
+import { createIntegerSchema, IdSchema } from '../values';
 import { MutableRecordSchema, type MutableRecord } from './mutableRecord';
 
 export const REST_SECONDS = [0, 5, 10] as const;
@@ -15,6 +15,8 @@ const PreferencesSchema = v.object({
   interest: v.optional(v.nullable(v.picklist(INTERESTS)), null),
   goEasyOn: v.optional(v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length)), []),
   startEasier: v.optional(v.boolean(), false),
+  /** The last class that the learner rated, if she found it too easy. */
+  tooEasyAttemptId: v.optional(v.nullable(IdSchema), null),
   restSec: v.optional(v.picklist(REST_SECONDS), 0),
   weeklyTargetDays: v.optional(createIntegerSchema(1, 7), 3),
   lengthUnit: v.optional(v.picklist(LENGTH_UNITS), 'cm'),

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import type { Exercise } from '../../domain/catalogue/exercise';
+import { localize } from '../../domain/language';
+import { findNewSteps } from '../../domain/progress/steps';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useStepProgress } from '../../hooks/progress/useStepProgress';
+import { useLanguage } from '../../i18n/I18nProvider';
+import { useAppSelector } from '../../state/hooks';
+import { selectIsHistoryLoaded } from '../../state/selectors/sync';
+import { Notice } from '../common/Notice';
+
+const MAX_NAME_COUNT = 5;
+
+/** Names the steps in `exercises` that the learner has not met, and offers the lessons that are not among them. */
+export function NewStepsNotice({ exercises }: { exercises: readonly Exercise[] }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
+  const newSteps = findNewSteps(exercises, useStepProgress());
+  if (!isHistoryLoaded || newSteps.length === 0) return null;
+
+  const names = newSteps
+    .slice(0, MAX_NAME_COUNT)
+    .map(({ term }) => localize(term.name, language))
+    .join(', ');
+  const omittedCount = newSteps.length - MAX_NAME_COUNT;
+  const untaughtTermIds = newSteps
+    .filter(({ lesson }) => !exercises.some(({ id }) => id === lesson.id))
+    .map(({ term }) => term.id);
+  const lessonsAction = {
+    label: t('steps.new.openLessons'),
+    onPress: () => navigation.navigate('Steps', { termIds: untaughtTermIds }),
+  };
+
+  return (
+    <Notice
+      icon="footsteps"
+      title={t(untaughtTermIds.length > 0 ? 'steps.new.title' : 'steps.new.taughtTitle')}
+      message={omittedCount > 0 ? t('steps.new.namesAndMore', { names, omittedCount }) : names}
+      action={untaughtTermIds.length > 0 ? lessonsAction : undefined}
+    />
+  );
+}
