@@ -12,6 +12,7 @@ import {
   legs,
   link,
   mirror,
+  plieRightFront,
   releve,
   stand,
   type Pose,
@@ -59,4 +60,10 @@ export const springPointKeys: Movement['keys'] = [
 /** From `startPose`: a plié and `jump`, which changes the feet, and then the same on the other side. */
 export function createSideToSideKeys(jump: Step, startPose = fifthRightBehind): Movement['keys'] {
   return alternating(4, chainSteps(startPose, [link(1, [at(1, { ...startPose, ...demiPlie })]), jump]).keys);
+}
+
+/** Twice from fifth: a plié, `jump`, which lasts one count and keeps the right foot in front, and a stretch. */
+export function createTwoJumpKeys(jump: Step): Movement['keys'] {
+  const phrase = [link(1, [at(1, plieRightFront)]), jump, link(2, [at(1.5, stand.fifth)])];
+  return chainSteps(stand.fifth, [...phrase, ...phrase]).keys;
 }

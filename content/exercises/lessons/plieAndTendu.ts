@@ -1,17 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
 import { at, grandPlie, legs, stand, through, type Pose } from '../../poses';
 import { applyPlie, createDemiTendu, createTendu, firstHandsOnHips, PROFILE_VIEW } from '../barre/poses';
+import { KNEE_VIEW, ROLLED_KNEE_VIEW } from './views';
 
 const firstPlie = applyPlie(firstHandsOnHips);
 const rolledKnees: Pose = { ...firstPlie, ...legs({ ...stand.first.rightLeg, kneeIn: 46, ankleOut: -10 }), plie: 64 };
 const demiTendu = createDemiTendu(firstHandsOnHips, 'side');
 const tendu = createTendu(firstHandsOnHips, 'side');
 const firstGrandPlie: Pose = { ...firstHandsOnHips, ...grandPlie };
-
-/** High enough to show the rings round the toes. */
-const KNEE_VIEW = { yaw: 0, pitch: 12 };
-/** Turned far enough that a knee still looks bent when it rolls in. */
-const ROLLED_KNEE_VIEW = { yaw: -25, pitch: 18 };
 
 export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
   {
