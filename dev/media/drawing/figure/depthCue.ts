@@ -11,8 +11,12 @@ const RAMP_METRES = { from: 0.004, to: 0.045 };
 
 /** In metres: the shade appears over `reach`, measured from the spine, and fades over `radius` from the palm. */
 const HAND_SHADE = { dimming: 0.36, reach: { from: 0.24, to: 0.4 }, radius: { from: 0.07, to: 0.19 } };
-/** In the torso's frame. The shade ends at her sides and at the neckline, so that the shoulders join without a seam. */
-const BODICE_FRONT = { z: { from: -0.02, to: 0.03 }, y: { from: 0.32, to: 0.4 } };
+/** Where the shade fades out, in the torso's frame: `side` is in z, and the others are in y. */
+const BODICE_EDGES = {
+  side: { from: -0.02, to: 0.03 },
+  hem: { from: 0.09, to: 0.15 },
+  neckline: { from: 0.32, to: 0.4 },
+};
 
 /**
  * Returns the dimming of a leg at `joint`: lighter in front of the same joint of the other leg, and darker behind it.
@@ -44,7 +48,8 @@ export function createBodiceDimmingSampler(arms: Pair<ArmBones>, torso: Bone) {
         getRampWeight(palm.z, HAND_SHADE.reach) * (1 - getRampWeight(distance, HAND_SHADE.radius)),
       );
     }
-    return HAND_SHADE.dimming * coverage * getRampWeight(z, BODICE_FRONT.z) * (1 - getRampWeight(y, BODICE_FRONT.y));
+    const heightWeight = getRampWeight(y, BODICE_EDGES.hem) - getRampWeight(y, BODICE_EDGES.neckline);
+    return HAND_SHADE.dimming * coverage * heightWeight * getRampWeight(z, BODICE_EDGES.side);
   };
 }
 
