@@ -1,7 +1,14 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, demiPlie, leg, legs, stand, through, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsFront, firstArmsSide, firstDemiSeconde } from './poses';
+import {
+  firstArmsFront,
+  firstArmsSide,
+  firstDemiSeconde,
+  ROUNDED_ARMS_VIEW,
+  UPPER_BODY_DIAGONAL_VIEW,
+  UPPER_BODY_PROFILE_VIEW,
+} from './poses';
 
 const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
 
@@ -50,7 +57,8 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 5,
-      view: 'front',
+      view: ROUNDED_ARMS_VIEW,
+      alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 2,
       keys: [
         at(0, stand.first, { hold: 0.5 }),
@@ -74,7 +82,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       ru: 'Деми-бра: открытые ладони',
     },
     aliases: ['demi-bras', 'demi-seconde', 'деми бра', 'заниженная вторая позиция'],
-    termIds: ['demi-bras', 'demi-seconde'],
+    termIds: ['demi-bras', 'demi-seconde', 'arms-low'],
     setup: {
       en: 'Stand with your heels together and your arms softly rounded.',
       nl: 'Sta met je hielen tegen elkaar, je armen laag en zacht rond.',
@@ -107,14 +115,11 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 5,
       view: 'front',
+      alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 1.5,
       keys: [
         at(0, stand.first),
-        at(
-          1.25,
-          { ...stand.first, ...arms({ ...arm.offered, reach: [0.85, -0.45, 1] }), head: { right: 9, forward: -4 } },
-          { hold: 0.5 },
-        ),
+        at(1.25, { ...stand.first, ...arms(arm.offered), head: { right: 9, forward: -4 } }, { hold: 0.5 }),
         at(2.75, { ...firstDemiSeconde, head: gaze.downLeft }, { hold: 0.25 }),
       ],
     },
@@ -129,7 +134,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'One arm, and the eyes follow', nl: 'Eén arm, je blik volgt', ru: 'Взгляд за рукой' },
     aliases: ['port de bras', 'single arm', 'пор де бра одной рукой'],
-    termIds: ['port-de-bras', 'arms-front', 'arms-overhead', 'arms-side'],
+    termIds: ['port-de-bras', 'arms-low', 'arms-front', 'arms-overhead', 'arms-side'],
     setup: {
       en: 'Right foot in front, left hand on your hip, right arm low.',
       nl: 'Rechtervoet voor, linkerhand in je zij, rechterarm laag.',
@@ -167,15 +172,16 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: 'front',
+      view: { yaw: -12, pitch: 2 },
+      alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
         at(0, thirdLeftHandOnHip),
         at(2, { ...thirdLeftHandOnHip, rightArm: arm.front, head: gaze.hands }),
         through(4, { ...thirdLeftHandOnHip, rightArm: arm.overhead, head: { forward: -16, turn: 10 } }),
-        through(5, { ...thirdLeftHandOnHip, rightArm: arm.highSide, head: gaze.upRight }),
-        through(6, { ...thirdLeftHandOnHip, rightArm: arm.side, head: { turn: 48 } }),
-        through(7, { ...thirdLeftHandOnHip, rightArm: arm.allongeLow, head: gaze.downRight }),
+        through(5, { ...thirdLeftHandOnHip, rightArm: arm.highSide, head: { turn: 44, forward: -14 } }),
+        through(6, { ...thirdLeftHandOnHip, rightArm: arm.side, head: { turn: 58 } }),
+        through(7, { ...thirdLeftHandOnHip, rightArm: arm.allongeLow, head: { turn: 44, forward: 14 } }),
       ],
     },
   },
@@ -189,7 +195,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Waltzing arms', nl: 'Walsende armen', ru: 'Руки в ритме вальса' },
     aliases: ['port de bras', 'third position arms', 'bras en troisième', 'перевод рук'],
-    termIds: ['port-de-bras'],
+    termIds: ['port-de-bras', 'arms-front', 'arms-side'],
     setup: {
       en: 'Feet comfortably wide, arms open.',
       nl: 'Voeten ruim uit elkaar, armen wijd.',
@@ -222,6 +228,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       view: 'front',
+      alternateView: UPPER_BODY_DIAGONAL_VIEW,
       poster: 1,
       start: swayStance,
       keys: alternating(2, [
@@ -230,8 +237,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
           ...swayStance,
           leftArm: arm.frontCentred,
           weightOnRight: 0.88,
-          upperBack: { right: 10, turn: 4 },
-          head: { turn: 30, right: 6 },
+          lowerBack: { right: 4 },
+          upperBack: { right: 8, turn: 15, forward: -4 },
+          head: { turn: 18, right: 4 },
         }),
       ]),
     },
@@ -246,7 +254,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Reverse port de bras', nl: 'Port de bras andersom', ru: 'Обратное пор де бра' },
     aliases: ['port de bras en dedans', 'пор де бра ан дедан'],
-    termIds: ['port-de-bras', 'arms-low'],
+    termIds: ['port-de-bras', 'arms-low', 'arms-overhead', 'arms-front', 'demi-plie'],
     setup: {
       en: 'Heels together, toes apart. Begin with the arms low.',
       nl: 'Hielen bij elkaar, tenen naar buiten. Je armen beginnen laag.',
@@ -278,7 +286,8 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: 'front',
+      view: { yaw: -20, pitch: 2 },
+      alternateView: 'otherSide',
       poster: 3,
       keys: [
         at(0, stand.first),

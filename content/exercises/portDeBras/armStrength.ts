@@ -1,9 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, demiPlie, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsSide, secondArmsSide } from './poses';
+import { firstArmsSide, ROUNDED_ARMS_VIEW, secondArmsSide, UPPER_BODY_REAR_VIEW } from './poses';
 
 const firstArmsLifted: Pose = { ...stand.first, ...arms({ ...arm.side, reach: [1, 0.04, 0.18] }) };
+const secondDemiSeconde: Pose = { ...stand.second, ...arms(arm.lowSide), head: {} };
 const hipHinge: Pose = { ...stand.parallel, plie: 30, pelvis: { forward: 32 } };
 const hingeElbowsBent: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0, -0.5, 1], [-1, 0, 0])) };
 const hingeArmsBack: Pose = { ...hipHinge, ...arms(arm.bent([0.18, -1, -0.65], [0.18, -1, -0.55], [-1, 0, 0])) };
@@ -32,7 +33,7 @@ function createArmBeatPose(slope: number, out: number, rightAbove = 0): Pose {
     ...arm.allongeFront,
     reach: [out * Math.hypot(1, slope), slope + offset, 1],
   });
-  return { ...stand.first, ...arms(createArm(rightAbove), createArm(-rightAbove)) };
+  return { ...stand.first, ...arms(createArm(rightAbove), createArm(-rightAbove)), head: {} };
 }
 
 export const ARM_STRENGTH: ExerciseEntry[] = [
@@ -78,7 +79,8 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'front',
+      view: ROUNDED_ARMS_VIEW,
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 0.5,
       keys: [
         at(0, firstArmsSide),
@@ -133,7 +135,8 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'front',
+      view: { yaw: 0, pitch: 12, closeUp: 'upperBody' },
+      alternateView: { yaw: 62 },
       poster: 5,
       keys: [
         at(0, createArmBeatPose(-1.4, 0.2)),
@@ -156,7 +159,6 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tail feathers', nl: 'Staartveren', ru: 'Ласточкин хвост' },
     aliases: ['triceps', 'kickback', 'bras en arrière', 'трицепс', 'разгибание рук'],
-    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, knees soft. Tip forward and draw your bent elbows back.',
       nl: 'Voeten parallel, knieën los. Kantel naar voren, gebogen ellebogen naar achteren.',
@@ -189,6 +191,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       counts: 4,
       repeats: 10,
       view: 'side',
+      alternateView: { yaw: 40, closeUp: 'upperBody' },
       poster: 2,
       keys: [
         at(0, hingeElbowsBent),
@@ -235,15 +238,16 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the legs straight and unfold only to the sides.',
-      nl: 'Houd je benen gestrekt en open alleen opzij.',
-      ru: 'Не сгибайте колени и раскрывайте руки только в стороны.',
+      en: 'Stand a little narrower and only soften the knees.',
+      nl: 'Sta iets smaller en buig je knieën maar licht.',
+      ru: 'Поставьте ноги чуть ближе и лишь слегка сгибайте колени.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: 'front',
+      alternateView: 'diagonal',
       poster: 0,
       keys: [
         at(0, plieHandsOnShoulders),
@@ -256,6 +260,28 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
         ),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 28, stanceScale: 0.8 },
+      setup: {
+        en: 'Feet apart, knees just soft. Fingertips on your shoulders.',
+        nl: 'Voeten uit elkaar, knieën licht gebogen. Vingers op je schouders.',
+        ru: 'Ноги врозь, колени чуть согнуты. Пальцы на плечах.',
+      },
+      cues: [
+        {
+          en: 'Unfold the arms sideways, and fold. Unfold them high as you grow tall, then soften the knees.',
+          nl: 'Vouw je armen opzij open, en terug. Vouw ze hoog open, maak je lang en veer weer licht door.',
+          ru: 'Раскройте руки в стороны и согните. Раскройте вверх, вырастая, и снова смягчите колени.',
+        },
+        {
+          en: 'If the shoulders tire, let the elbows sit a little lower.',
+          nl: 'Worden je schouders moe, houd je ellebogen dan iets lager.',
+          ru: 'Если плечи устали, держите локти чуть ниже.',
+        },
+        'same',
+      ],
+    },
   },
   {
     id: 'arm-spirals-with-a-rise',
@@ -266,7 +292,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Arm spirals', nl: 'Armspiralen', ru: 'Спирали руками' },
     aliases: ['rotation des bras', 'rotator cuff', 'armen indraaien', 'вращение рук'],
-    termIds: ['second-position'],
+    termIds: ['second-position', 'demi-plie', 'rise'],
     setup: {
       en: 'Second position, with the arms out at shoulder height.',
       nl: 'Tweede positie, je armen opzij op schouderhoogte.',
@@ -274,9 +300,9 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Soften the knees and roll the arms in, palms back. Roll them out, palms up, and rise.',
-        nl: 'Buig licht en draai je armen in, palmen naar achteren. Draai ze uit, palmen omhoog, en relevé.',
-        ru: 'Слегка согните колени и поверните руки ладонями назад. Разверните ладонями вверх, и на полупальцы.',
+        en: 'Bend the knees and roll the arms in, palms back. Roll them out, palms up, and rise.',
+        nl: 'Plié, en draai je armen in, palmen naar achteren. Draai ze uit, palmen omhoog, en relevé.',
+        ru: 'Согните колени и поверните руки ладонями назад. Разверните ладонями вверх, и на полупальцы.',
       },
       {
         en: 'Turn the whole arm from the shoulder, not just the wrist.',
@@ -290,25 +316,63 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Slope the arms down and stay on flat feet.',
-      nl: 'Houd je armen schuin omlaag en blijf op de hele voet.',
-      ru: 'Опустите руки пониже и оставайтесь на всей стопе.',
+      en: 'Slope the arms down, with straight legs and flat feet.',
+      nl: 'Houd je armen schuin omlaag, je benen recht en je voeten plat.',
+      ru: 'Опустите руки пониже, не приседайте и не отрывайте пятки.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 6,
       view: 'front',
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 3,
       keys: [
         at(0, secondArmsSide),
-        at(1, { ...stand.second, plie: 30, ...arms(rotatedInwards), upperBack: { forward: 8 }, head: { forward: 12 } }),
+        at(1, { ...stand.second, plie: 45, ...arms(rotatedInwards), upperBack: { forward: 8 }, head: {} }),
         through(2, secondArmsSide),
         at(
           2.75,
           { ...stand.second, rise: 0.9, ...arms(rotatedOutwards), upperBack: { forward: -8 }, head: gaze.up },
           { hold: 0.5 },
         ),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, secondDemiSeconde),
+          at(1, {
+            ...stand.second,
+            ...arms({ ...rotatedInwards, reach: [1, -1.1, 0.1], elbow: [1, 1, -0.7] }),
+            upperBack: { forward: 6 },
+          }),
+          through(2, secondDemiSeconde),
+          at(
+            2.75,
+            {
+              ...stand.second,
+              ...arms({ ...rotatedOutwards, reach: [1, -0.75, 0.1], palm: [0.5, 1, 0.7] }),
+              head: gaze.up,
+            },
+            { hold: 0.5 },
+          ),
+        ],
+      },
+      setup: {
+        en: 'Second position, arms sloping down to the sides.',
+        nl: 'Tweede positie, je armen schuin omlaag.',
+        ru: 'Вторая позиция, руки в стороны и вниз.',
+      },
+      cues: [
+        {
+          en: 'Roll the arms in until the palms face back. Roll them out, palms up, and lift your chest.',
+          nl: 'Draai je armen in, palmen naar achteren. Draai ze uit, palmen omhoog, en til je borstbeen op.',
+          ru: 'Поверните руки ладонями назад. Разверните ладонями вверх и приподнимите грудь.',
+        },
+        'same',
+        'same',
       ],
     },
   },

@@ -1,18 +1,37 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, legs, spine, stand, through, type Leg, type Pose } from '../../poses';
-import { croise, gaze } from '../../poses/epaulement';
-import { firstArmsSide } from './poses';
+import type { Movement } from '../../movement/movement';
+import { arm, arms, at, spine, stand, through, type Arm, type Pose } from '../../poses';
+import { gaze } from '../../poses/epaulement';
+import { cambreBack, CROISE_VIEW, fifthCroise, firstArmsFront, firstArmsSide, ROUNDED_ARMS_VIEW } from './poses';
 
-const fifthCroise: Pose = { ...stand.fifth, ...croise };
 const croiseArmsFront: Pose = { ...fifthCroise, ...arms(arm.front), head: gaze.hands };
 const croiseLeftArmHigh: Pose = { ...fifthCroise, ...arms(arm.side, arm.overhead) };
-const cambreBack = { lowerBack: { forward: -12 }, upperBack: { forward: -30 }, head: { forward: -8, turn: 40 } };
-const forwardBend = { pelvis: { forward: 58 }, ...spine({ forward: 28 }) };
-/** With full turnout in croisé the knee would point at the camera, and its bend would not be visible. */
-const lungeSupportingLeg: Leg = { ...leg.standing(0), turnout: 38 };
-const leftTenduBack = legs(lungeSupportingLeg, leg.tendu('back'));
-const rightTenduFront = legs(leg.tendu('front'), leg.standing(0));
-const wideFourth = legs({ ...lungeSupportingLeg, stance: { out: -0.02, forward: 0.19 } }, leg.standing(-0.02, -0.19));
+
+const spiralFrontArm: Arm = { ...arm.allongeFront, reach: [0.4, 0.14, 1] };
+const spiralBackArm: Arm = { ...arm.allongeBack, reach: [0.55, -0.35, -0.85] };
+
+/** `twist` is how far the shoulders turn to the left of the pelvis, in degrees. */
+function createSpiralKeys(stance: Pose, twist: number): Movement['keys'] {
+  const armsFront: Pose = { ...stance, ...arms(arm.front), head: gaze.hands };
+  return [
+    at(0, stance),
+    through(1.5, armsFront),
+    at(3, { ...stance, ...arms(arm.side, arm.overhead), head: gaze.right }, { hold: 0.5 }),
+    through(5.5, { ...stance, ...arms(arm.side), ...spine({ turn: -0.2 * twist }), head: { turn: -15 } }),
+    at(
+      8.5,
+      {
+        ...stance,
+        ...arms(spiralFrontArm, spiralBackArm),
+        ...spine({ turn: -twist }),
+        head: { turn: twist + 15, right: 5, forward: -4 },
+      },
+      { hold: 2.5 },
+    ),
+    through(12.5, { ...stance, ...arms(arm.front, arm.side), ...spine({ turn: -0.3 * twist }) }),
+    at(14, armsFront),
+  ];
+}
 
 export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
   {
@@ -24,7 +43,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Second port de bras', nl: 'Tweede port de bras', ru: 'Второе пор де бра' },
     aliases: ['deuxième port de bras', 'Vaganova', 'Ваганова', '2 port de bras'],
-    termIds: ['port-de-bras', 'fifth-position', 'arms-front'],
+    termIds: ['port-de-bras', 'croise', 'fifth-position', 'arms-front', 'arms-overhead', 'arms-side'],
     setup: {
       en: 'Fifth position, right foot in front. Face the left corner, arms rounded before you.',
       nl: 'Vijfde positie, rechts voor. Draai naar de linkerhoek, armen rond voor je.',
@@ -62,14 +81,54 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: CROISE_VIEW,
+      alternateView: { yaw: 44, closeUp: 'upperBody' },
       poster: 2,
       keys: [
         at(0, croiseArmsFront),
         at(1.5, croiseLeftArmHigh, { hold: 0.5 }),
-        at(4, { ...fifthCroise, ...arms(arm.overhead, arm.side), head: { turn: -22 } }),
+        through(3, { ...fifthCroise, ...arms(arm.highSide), head: { forward: -6 } }),
+        at(4, { ...fifthCroise, ...arms(arm.overhead, arm.side), head: { turn: -18 } }),
         through(5.5, { ...fifthCroise, ...arms(arm.overhead, arm.low), upperBack: { right: -5 }, head: gaze.right }),
         at(7, croiseArmsFront, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: ROUNDED_ARMS_VIEW,
+        alternateView: 'back',
+        keys: [
+          at(0, firstArmsFront),
+          at(1.25, { ...stand.first, ...arms(arm.side, arm.overhead), head: gaze.right }, { hold: 1 }),
+          through(2.9, { ...stand.first, ...arms(arm.highSide), head: {} }),
+          at(3.5, { ...stand.first, ...arms(arm.overhead, arm.side), head: { turn: -15 } }, { hold: 1 }),
+          at(5.25, { ...stand.first, ...arms(arm.overhead, arm.low), head: {} }, { hold: 0.75 }),
+          at(7, firstArmsFront, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'Face the front with your heels together, arms rounded before you.',
+        nl: 'Sta recht naar voren, hielen tegen elkaar, armen rond voor je.',
+        ru: 'Встаньте анфас, пятки вместе, руки округлены перед собой.',
+      },
+      cues: [
+        'same',
+        {
+          en: 'Stop in each shape, and check that the shoulders are down.',
+          nl: 'Wacht in elke vorm en voel of je schouders laag zijn.',
+          ru: 'Задержитесь в каждом положении и опустите плечи.',
+        },
+        {
+          en: 'Now the right arm goes up first. Change arms, and bring them together.',
+          nl: 'Nu gaat je rechterarm eerst omhoog. Wissel en breng ze samen.',
+          ru: 'Теперь первой поднимается правая рука. Смените руки и соберите их.',
+        },
+        {
+          en: 'One clear shape after another. The flow will come.',
+          nl: 'De ene heldere vorm na de andere. Vloeiend komt later.',
+          ru: 'Одно чёткое положение за другим. Слитность придёт.',
+        },
       ],
     },
   },
@@ -82,7 +141,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Third port de bras', nl: 'Derde port de bras', ru: 'Третье пор де бра' },
     aliases: ['troisième port de bras', 'cambré', 'Vaganova', 'перегиб корпуса'],
-    termIds: ['port-de-bras', 'cambre', 'first-position'],
+    termIds: ['port-de-bras', 'cambre', 'first-position', 'arms-side', 'arms-overhead'],
     setup: {
       en: 'First position, legs straight, arms open wide.',
       nl: 'Eerste positie, benen recht, armen wijd open.',
@@ -106,15 +165,16 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bow halfway with soft knees, and only lift the chest instead of arching.',
-      nl: 'Buig half, met zachte knieën, en til daarna alleen je borstbeen op.',
+      en: 'Make a small bow with soft knees, and only lift the chest instead of arching.',
+      nl: 'Buig een klein stukje, met zachte knieën, en til daarna alleen je borstbeen op.',
       ru: 'Наклоняйтесь неглубоко, чуть согнув колени, а вместо перегиба приподнимайте грудь.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
-      view: { yaw: 60, pitch: 5 },
+      view: { yaw: 50, pitch: 2 },
+      alternateView: { yaw: 88 },
       poster: 11,
       keys: [
         at(0, firstArmsSide),
@@ -122,15 +182,57 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         through(2.5, { ...firstArmsSide, pelvis: { forward: 45 } }),
         at(4, {
           ...stand.first,
-          ...arms({ ...arm.front, reach: [-0.03, 0.2, 1] }),
-          ...forwardBend,
+          ...arms({ ...arm.front, reach: [0, 0.2, 1] }),
+          ...spine({ forward: 28 }),
           pelvis: { forward: 78 },
         }),
         through(6, { ...stand.first, ...arms(arm.overhead), pelvis: { forward: 42 } }),
         through(8, { ...stand.first, ...arms(arm.overhead) }),
-        at(10.5, { ...stand.first, ...arms(arm.overhead), ...cambreBack, head: gaze.upLeft }, { hold: 0.5 }),
+        at(10.5, { ...stand.first, ...arms(arm.overhead), ...cambreBack, head: gaze.left }, { hold: 0.5 }),
         through(13, { ...stand.first, ...arms(arm.highSide), upperBack: { forward: -14 }, head: gaze.left }),
         at(15, firstArmsSide, { hold: 1 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, firstArmsSide),
+          through(1, { ...stand.first, ...arms(arm.allongeSide), head: gaze.up }),
+          at(4, {
+            ...stand.first,
+            ...arms({ ...arm.front, reach: [0, -0.1, 1] }),
+            plie: 20,
+            pelvis: { forward: 22 },
+            ...spine({ forward: 10 }),
+          }),
+          through(8, { ...stand.first, ...arms(arm.overhead) }),
+          at(
+            10.5,
+            { ...stand.first, ...arms(arm.overhead), upperBack: { forward: -12 }, head: gaze.upLeft },
+            { hold: 0.5 },
+          ),
+          through(13, { ...stand.first, ...arms(arm.highSide), head: gaze.left }),
+          at(15, firstArmsSide, { hold: 1 }),
+        ],
+      },
+      setup: {
+        en: 'First position, knees easy, arms open wide.',
+        nl: 'Eerste positie, knieën los, armen wijd open.',
+        ru: 'Первая позиция, колени мягкие, руки раскрыты.',
+      },
+      cues: [
+        {
+          en: 'Breathe, and bow a little, gathering the arms. Come up with them overhead. Lift your breastbone, and open.',
+          nl: 'Adem in, buig een stukje en breng je armen samen. Kom overeind met je armen hoog. Til je borstbeen op en open.',
+          ru: 'Вздох, небольшой наклон, руки собираются. Поднимите их над головой. Потянитесь грудью вверх и раскройте руки.',
+        },
+        {
+          en: 'Think up rather than back. The lower back stays long.',
+          nl: 'Denk omhoog en niet achterover. Je onderrug blijft lang.',
+          ru: 'Тянитесь вверх, а не назад. Поясница остаётся длинной.',
+        },
+        'same',
       ],
     },
   },
@@ -143,7 +245,7 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Fourth port de bras: the spiral', nl: 'Vierde port de bras: de spiraal', ru: 'Четвёртое пор де бра' },
     aliases: ['quatrième port de bras', 'Vaganova', 'Ваганова', '4 port de bras'],
-    termIds: ['croise', 'port-de-bras', 'fifth-position', 'arms-low'],
+    termIds: ['port-de-bras', 'croise', 'epaulement', 'allonge', 'fifth-position'],
     setup: {
       en: 'Fifth croisé, right foot in front, arms low.',
       nl: 'Vijfde positie croisé, rechtervoet voor, armen laag.',
@@ -172,175 +274,37 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stand in third and turn the shoulders half as far.',
-      nl: 'Sta in de derde positie en draai je schouders half zo ver.',
-      ru: 'Встаньте в третью позицию и разворачивайте плечи вполовину.',
+      en: 'Face the front with your heels together, and turn the shoulders half as far.',
+      nl: 'Sta recht naar voren, hielen tegen elkaar, en draai je schouders half zo ver.',
+      ru: 'Встаньте анфас, пятки вместе, и разворачивайте плечи вполовину.',
     },
     music: { style: 'adagio', bpm: 80 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -6, pitch: 6 },
+      view: { yaw: -4, pitch: 2 },
+      alternateView: { yaw: -50, closeUp: 'upperBody' },
       poster: 9,
-      keys: [
-        at(0, fifthCroise),
-        through(1.5, croiseArmsFront),
-        at(3, croiseLeftArmHigh, { hold: 0.5 }),
-        through(5.5, { ...fifthCroise, ...arms(arm.side), upperBack: { turn: -10, forward: -4 }, head: { turn: -15 } }),
-        at(
-          9,
-          {
-            ...fifthCroise,
-            ...arms({ ...arm.allongeSide, reach: [0.45, -0.25, 1.2] }, { ...arm.allongeSide, reach: [0.9, 0.1, -0.8] }),
-            lowerBack: { turn: -16, forward: -4 },
-            upperBack: { turn: -34, forward: -10 },
-            head: { turn: 66 },
-          },
-          { hold: 2 },
-        ),
-        through(12.5, { ...fifthCroise, ...arms(arm.front, arm.lowSide), upperBack: { turn: -15 } }),
-        at(14, croiseArmsFront),
-      ],
+      keys: createSpiralKeys(fifthCroise, 44),
     },
-  },
-  {
-    id: 'circular-port-de-bras',
-    level: 'advanced',
-    phase: 'portDeBras',
-    position: 'standing',
-    bodyParts: ['back', 'core', 'arms'],
-    cautions: ['back'],
-    title: { en: 'Fifth port de bras: the circle', nl: 'Vijfde port de bras: de cirkel', ru: 'Пятое пор де бра' },
-    aliases: ['cinquième port de bras', 'circular port de bras', 'port de bras en rond', 'круговое пор де бра'],
-    termIds: ['croise', 'port-de-bras', 'cambre', 'fifth-position'],
-    setup: {
-      en: 'Fifth croisé, right foot in front. Left arm overhead, right arm wide.',
-      nl: 'Vijfde croisé, rechts voor. Linkerarm hoog, rechterarm opzij.',
-      ru: 'Круазе, правая нога впереди. Левая рука наверху, правая в сторону.',
-    },
-    cues: [
-      {
-        en: 'Bow forward and join the hands. Circle to the left, right arm rising. Arch back, pass to the right, and come up.',
-        nl: 'Buig voorover, handen samen. Cirkel naar links, rechterarm omhoog. Ga achterlangs naar rechts en kom overeind.',
-        ru: 'Наклон вперёд, руки встречаются. Корпус влево, правая рука наверх. Перегиб назад, вправо, и выпрямитесь.',
+    easierVariant: {
+      cautions: [],
+      movement: { view: { yaw: 36, pitch: 2 }, alternateView: 'otherSide', keys: createSpiralKeys(stand.first, 22) },
+      setup: {
+        en: 'Face the front, heels together, arms low.',
+        nl: 'Recht naar voren, hielen bij elkaar, armen laag.',
+        ru: 'Встаньте анфас, пятки вместе, руки внизу.',
       },
-      {
-        en: 'Press the legs together, so that the hips do not circle too.',
-        nl: 'Druk je benen tegen elkaar, dan draaien je heupen niet mee.',
-        ru: 'Ноги плотно собраны, таз не кружит вместе с корпусом.',
-      },
-      {
-        en: 'This time go forward, right, back and left.',
-        nl: 'Deze keer naar voren, rechts, achter en links.',
-        ru: 'Теперь круг в другую сторону: вперёд, вправо, назад, влево.',
-      },
-      {
-        en: 'Keep breathing as you arch. The circle has no corners.',
-        nl: 'Adem door als je achterover gaat. De cirkel heeft geen hoeken.',
-        ru: 'Не задерживайте дыхание в перегибе. Круг выходит ровным.',
-      },
-    ],
-    easier: {
-      en: 'Stand with the feet apart and draw a small circle with the chest.',
-      nl: 'Zet je voeten uit elkaar en teken een kleine cirkel met je borst.',
-      ru: 'Поставьте ноги врозь и описывайте грудью небольшой круг.',
-    },
-    music: { style: 'waltz', bpm: 120 },
-    movement: {
-      counts: 8,
-      repeats: 2,
-      twoSided: true,
-      view: 'front',
-      poster: 3.5,
-      keys: [
-        at(0, croiseLeftArmHigh),
-        through(1.5, { ...croiseArmsFront, ...forwardBend }),
-        through(2.5, { ...croiseArmsFront, pelvis: { forward: 22 }, ...spine({ forward: 12, right: -28, turn: -20 }) }),
-        through(3.5, { ...fifthCroise, ...arms(arm.overhead, arm.side), ...spine({ right: -38, forward: -10 }) }),
-        through(4.75, { ...fifthCroise, ...arms(arm.overhead, arm.highSide), ...cambreBack }),
-        through(6, { ...croiseLeftArmHigh, ...spine({ right: 32, forward: -12 }), head: gaze.right }),
-        at(7.25, croiseLeftArmHigh, { hold: 0.75 }),
-      ],
-    },
-  },
-  {
-    id: 'grand-port-de-bras',
-    level: 'advanced',
-    phase: 'portDeBras',
-    position: 'standing',
-    bodyParts: ['back', 'legs', 'arms'],
-    cautions: ['back', 'knees', 'hips', 'balance'],
-    title: { en: 'Grand port de bras', nl: 'Grand port de bras', ru: 'Шестое пор де бра' },
-    aliases: ['sixth port de bras', 'sixième port de bras', 'гран пор де бра', 'пор де бра с растяжкой'],
-    termIds: ['croise', 'port-de-bras', 'cambre', 'pointed-foot'],
-    setup: {
-      en: 'Croisé on the right leg, left foot pointed behind, left arm overhead.',
-      nl: 'Croisé op je rechterbeen, links in tendu achter, linkerarm hoog.',
-      ru: 'Поза круазе назад: левая нога на носке, левая рука наверху.',
-    },
-    cues: [
-      {
-        en: 'Slide into a deep lunge and bow. Come up onto the back foot. Circle left, back and right, then step forward into the pose.',
-        nl: 'Glijd in een diepe uitval en buig. Kom op je achterste voet. Cirkel links, achter, rechts, en stap naar voren in de pose.',
-        ru: 'Растяжка на плие с наклоном. Перейдите на левую ногу. Корпус влево, назад и вправо, затем шаг вперёд в позу.',
-      },
-      {
-        en: 'In the lunge, the front knee stays over the toes.',
-        nl: 'In de uitval blijft je voorste knie boven je tenen.',
-        ru: 'В растяжке опорное колено направлено на носок.',
-      },
-      {
-        en: 'Lunge on the left. Shift back, circle right, back and left, and step forward.',
-        nl: 'Uitval op links. Ga naar achteren, cirkel rechts, achter, links, en stap naar voren.',
-        ru: 'Растяжка на левой. Переход назад, круг корпусом вправо, и шаг вперёд.',
-      },
-      {
-        en: 'This is the biggest port de bras of all. Fill the room.',
-        nl: 'Groter wordt een port de bras niet. Vul de kamer.',
-        ru: 'Это самое широкое пор де бра. Заполните собой всю комнату.',
-      },
-    ],
-    easier: {
-      en: 'Keep the lunge short and circle with both feet flat.',
-      nl: 'Houd de uitval kort en cirkel met beide voeten plat op de vloer.',
-      ru: 'Делайте растяжку короче, а круг выполняйте на двух ногах.',
-    },
-    music: { style: 'adagio', bpm: 72 },
-    movement: {
-      counts: 16,
-      repeats: 2,
-      twoSided: true,
-      view: { yaw: -16, pitch: 6 },
-      poster: 3,
-      keys: [
-        at(0, { ...croiseLeftArmHigh, ...leftTenduBack }),
-        through(1.5, { ...croiseLeftArmHigh, ...leftTenduBack, plie: 62, pelvis: { forward: 28 } }),
-        at(3, {
-          ...croiseLeftArmHigh,
-          ...legs(lungeSupportingLeg, { ...leg.tendu('back'), lift: 50 }),
-          rightArm: { ...arm.side, reach: [1, 0.1, 0.15] },
-          plie: 88,
-          pelvis: { forward: 52 },
-          ...spine({ forward: 14 }),
-        }),
-        through(5, { ...croiseArmsFront, ...wideFourth, plie: 30, pelvis: { forward: 18 } }),
-        through(6.5, { ...croiseArmsFront, ...rightTenduFront }),
-        through(8.5, {
-          ...fifthCroise,
-          ...rightTenduFront,
-          ...arms(arm.overhead, arm.side),
-          ...spine({ right: -30, forward: -8 }),
-        }),
-        through(10.25, { ...fifthCroise, ...rightTenduFront, ...arms(arm.overhead, arm.highSide), ...cambreBack }),
-        through(12, {
-          ...croiseLeftArmHigh,
-          ...rightTenduFront,
-          ...spine({ right: 26, forward: -12 }),
-          head: gaze.right,
-        }),
-        through(13.5, { ...croiseLeftArmHigh, ...wideFourth, plie: 40 }),
-        at(15, { ...croiseLeftArmHigh, ...leftTenduBack }, { hold: 1 }),
+      cues: [
+        'same',
+        {
+          en: 'A small turn is enough. Hips and knees keep facing front.',
+          nl: 'Een kleine draai is genoeg. Heupen en knieën blijven waar ze zijn.',
+          ru: 'Хватит небольшого поворота. Таз и колени неподвижны.',
+        },
+        'same',
+        'same',
       ],
     },
   },

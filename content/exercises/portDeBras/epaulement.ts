@@ -1,27 +1,40 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsFront, firstDemiSeconde } from './poses';
+import {
+  firstArmsFront,
+  firstArmsSide,
+  firstDemiSeconde,
+  openFourthLegs,
+  UPPER_BODY_DIAGONAL_VIEW,
+  UPPER_BODY_REAR_VIEW,
+} from './poses';
 
 const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 const leftTenduBack: Pose = { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), ...arms(arm.front) };
 const allongeAtEyeLevel: Arm = { ...arm.allongeFront, reach: [0.12, 0.55, 1] };
 const roundedBehindWaist: Arm = arm.bent([0.85, -1, -0.35], [-1, -0.55, -0.45], [0, 0, -1]);
 const roundedAcrossWaist: Arm = { ...arm.bent([0.95, -1, 0.45], [-1, -0.3, 0.55], [0, 0, -1]), wrist: 25 };
+const risingArm: Arm = { ...arm.front, reach: [0.7, 0.45, 1], elbow: [1, -0.4, -0.6], wrist: 30 };
 const thirdLegs = legs(stand.third.rightLeg, stand.third.leftLeg);
 const thirdArmsSide: Pose = { ...thirdLegs, ...arms(arm.side) };
 const spanishWrap: Pose = {
   ...thirdLegs,
   ...arms(roundedAcrossWaist, roundedBehindWaist),
-  plie: 35,
+  plie: 48,
   upperBack: { turn: -12, right: 6 },
   head: { turn: 45, forward: 10 },
 };
+const spanishSweep: Pose = { ...thirdLegs, ...arms(risingArm, roundedBehindWaist), plie: 20, head: { turn: 15 } };
 const spanishPose: Pose = {
   ...thirdLegs,
   ...arms({ ...arm.overhead, wrist: 45 }, roundedBehindWaist),
   upperBack: { turn: 20, forward: -12, right: -8 },
   head: { turn: -55, forward: 12 },
+};
+const lowDiagonal: Pose = {
+  ...stand.first,
+  ...arms({ ...arm.allongeSide, reach: [1, 0.35, 0.2] }, { ...arm.allongeSide, reach: [1, -0.45, 0.15] }),
 };
 
 export const EPAULEMENT: ExerciseEntry[] = [
@@ -34,6 +47,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Carriage of the head', nl: 'De houding van je hoofd', ru: 'Положения головы' },
     aliases: ['port de tête', 'head positions', 'hoofdposities', 'повороты головы'],
+    termIds: ['demi-seconde', 'allonge'],
     setup: {
       en: 'Heels together, hands resting on an imaginary tutu.',
       nl: 'Hielen tegen elkaar, je handen rusten op een denkbeeldige tutu.',
@@ -71,7 +85,8 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: { yaw: 0, closeUp: 'upperBody' },
+      alternateView: 'otherDiagonal',
       poster: 7.5,
       keys: [
         at(0, firstDemiSeconde),
@@ -132,6 +147,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'front',
+      alternateView: 'upperBody',
       poster: 2,
       start: firstHandsOnHips,
       keys: alternating(4, [
@@ -158,7 +174,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Long diagonals', nl: 'Lange diagonalen', ru: 'Руки по диагонали' },
     aliases: ['épaulement', 'allongé', 'эпольман', 'аллонже'],
-    termIds: ['demi-plie', 'epaulement', 'first-position', 'arms-front'],
+    termIds: ['epaulement', 'allonge', 'arms-front', 'demi-plie', 'first-position'],
     setup: {
       en: 'First position, arms rounded in front of your ribs.',
       nl: 'Eerste positie, armen rond voor je ribben.',
@@ -182,15 +198,16 @@ export const EPAULEMENT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Flatten the diagonal and keep the body upright.',
-      nl: 'Maak de diagonaal vlakker en blijf rechtop.',
-      ru: 'Сделайте диагональ более пологой и не наклоняйте корпус.',
+      en: 'Flatten the diagonal, and keep your back and legs straight.',
+      nl: 'Maak de diagonaal vlakker en houd je rug en benen recht.',
+      ru: 'Сделайте диагональ более пологой, не наклоняйтесь и не приседайте.',
     },
     music: { style: 'waltz', bpm: 96 },
     movement: {
       counts: 8,
       repeats: 3,
       view: 'front',
+      alternateView: UPPER_BODY_DIAGONAL_VIEW,
       poster: 6.75,
       start: firstArmsFront,
       keys: alternating(4, [
@@ -211,6 +228,26 @@ export const EPAULEMENT: ExerciseEntry[] = [
           { hold: 0.5 },
         ),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: alternating(4, [
+          at(0, { ...firstArmsFront, head: { forward: 6 } }),
+          at(1.25, { ...lowDiagonal, head: gaze.upRight }, { hold: 0.5 }),
+          at(2.5, { ...lowDiagonal, head: gaze.downLeft }, { hold: 0.5 }),
+        ]),
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Open the right arm a little higher than the left. Look at the top hand, then the low one. Gather, and change.',
+          nl: 'Open je rechterarm iets hoger dan je linker. Kijk naar je hoge hand, dan naar je lage. Sluit en wissel.',
+          ru: 'Раскройте руки, правую чуть выше левой. Взгляд на верхнюю кисть, затем на нижнюю. Соберите и смените.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -260,7 +297,8 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 80, pitch: 5 },
+      view: { yaw: 68 },
+      alternateView: { yaw: 30 },
       poster: 8,
       keys: [
         at(0, leftTenduBack),
@@ -286,6 +324,25 @@ export const EPAULEMENT: ExerciseEntry[] = [
         ),
       ],
     },
+    easierVariant: {
+      cautions: [],
+      movement: { everyPose: openFourthLegs },
+      setup: {
+        en: 'Stand with the right foot a small step ahead, arms rounded in front.',
+        nl: 'Zet je rechtervoet een kleine stap naar voren, armen rond voor.',
+        ru: 'Правая нога на небольшой шаг впереди, руки перед собой.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'Left foot in front now, and the left arm leads. Change, then both.',
+          nl: 'Nu staat links voor en begint je linkerarm. Wissel, dan allebei.',
+          ru: 'Теперь впереди левая нога, начинает левая рука. Смена, затем обе.',
+        },
+        'same',
+      ],
+    },
   },
   {
     id: 'spanish-port-de-bras',
@@ -296,7 +353,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
     cautions: ['knees'],
     title: { en: 'Spanish arms', nl: 'Spaanse armen', ru: 'Испанские руки' },
     aliases: ['port de bras espagnol', 'Kitri', 'Don Quixote', 'Китри', 'Дон Кихот'],
-    termIds: ['port-de-bras', 'arms-side'],
+    termIds: ['port-de-bras', 'epaulement', 'demi-plie', 'arms-side'],
     setup: {
       en: 'Right foot in front, arms wide, chest high.',
       nl: 'Rechtervoet voor, armen wijd, borst hoog.',
@@ -320,23 +377,59 @@ export const EPAULEMENT: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest the back hand on your hip and leave out the twist.',
-      nl: 'Zet je achterste hand in je zij en laat de draai weg.',
-      ru: 'Ставьте руку на пояс, а не за спину, и не поворачивайте корпус.',
+      en: 'Keep the legs straight, put the back hand on your hip and leave out the twist.',
+      nl: 'Houd je benen recht, zet je achterste hand in je zij en laat de draai weg.',
+      ru: 'Не приседайте, ставьте руку на пояс, а не за спину, и не поворачивайте корпус.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 12,
       keys: [
         at(0, thirdArmsSide),
-        at(2, { ...spanishWrap, ...thirdLegs }),
-        at(4, { ...spanishPose, ...thirdLegs }, { hold: 2 }),
+        at(2, spanishWrap),
+        through(3, spanishSweep),
+        at(4, spanishPose, { hold: 2 }),
         at(8, thirdArmsSide),
         at(10, { ...mirror(spanishWrap), ...thirdLegs }),
+        through(11, { ...mirror(spanishSweep), ...thirdLegs }),
         at(12, { ...mirror(spanishPose), ...thirdLegs }, { hold: 2 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: alternating(8, [
+          at(0, firstArmsSide),
+          at(2, { ...firstHandsOnHips, rightArm: roundedAcrossWaist, head: gaze.downRight }),
+          through(3, { ...firstHandsOnHips, rightArm: risingArm, head: {} }),
+          at(
+            4,
+            { ...firstHandsOnHips, rightArm: spanishPose.rightArm, upperBack: { forward: -5 }, head: gaze.downLeft },
+            { hold: 2 },
+          ),
+        ]),
+      },
+      setup: {
+        en: 'Heels together, arms wide, chest high.',
+        nl: 'Hielen tegen elkaar, armen wijd, borst hoog.',
+        ru: 'Пятки вместе, руки раскрыты, грудь приподнята.',
+      },
+      cues: [
+        {
+          en: 'Left hand on your hip, right arm across your waist. Sweep it overhead. Open, and change.',
+          nl: 'Linkerhand in je zij, rechterarm voor je middel. Zwaai hem omhoog. Open en wissel.',
+          ru: 'Левая рука на пояс, правая перед талией. Взметните её вверх. Раскройте и смените руки.',
+        },
+        {
+          en: 'Stand tall, and keep both elbows wide.',
+          nl: 'Blijf lang en houd beide ellebogen breed.',
+          ru: 'Спина прямая, оба локтя смотрят в стороны.',
+        },
+        'same',
       ],
     },
   },

@@ -7,6 +7,7 @@ import {
   kneel,
   leg,
   legs,
+  lie,
   plank,
   sit,
   spine,
@@ -26,6 +27,7 @@ const seatedOnHands: Pose = {
   pelvis: { forward: -26 },
   head: { forward: 14 },
 };
+const armToCeiling: Arm = { ...arm.front, reach: [0, 0.25, 1], bend: 35 };
 const pushUpArm: Arm = { ...arm.palmDown, bend: 85, elbow: [0.7, 0, -1] };
 const swanKneel: Pose = {
   ...legs({ ...leg.tendu(4), lift: 62, turnout: 25 }, leg.kneeling),
@@ -33,7 +35,7 @@ const swanKneel: Pose = {
 };
 const swanHalfFold: Pose = {
   ...legs({ ...swanKneel.rightLeg, lift: 66 }, { ...leg.kneeling, lift: 36, knee: 126 }),
-  ...arms({ ...swanArm.high, reach: [-0.1, 1, 0.6] }),
+  ...arms({ ...swanArm.high, reach: [-0.1, 1, 0.15] }),
   pelvis: { forward: 24 },
   ...spine({ forward: 14 }),
 };
@@ -43,6 +45,10 @@ const swanFold: Pose = {
   pelvis: { forward: 42 },
   ...spine({ forward: 42 }),
 };
+const seatedSwan: Pose = { ...sit.long, leftLeg: { lift: 112, toward: 8, knee: 50, point: 0.8, floor: 'foot' } };
+
+const supineArmsUp: Pose = { ...lie.kneesBent, ...arms(arm.forward) };
+const supinePress: Pose = { ...lie.kneesBent, ...arms(arm.straight([0.1, 0, 1], [0, -1, 0])) };
 
 export const FLOOR_ARMS: ExerciseEntry[] = [
   {
@@ -54,7 +60,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Ballet arms, cross-legged', nl: 'Balletarmen in kleermakerszit', ru: 'Позиции рук сидя по-турецки' },
     aliases: ['port de bras assis', 'seated port de bras', 'пор де бра сидя'],
-    termIds: ['port-de-bras'],
+    termIds: ['port-de-bras', 'arms-front', 'arms-overhead', 'arms-side'],
     setup: {
       en: 'Sit cross-legged and round your arms in front of you.',
       nl: 'Ga in kleermakerszit zitten, je armen rond voor je.',
@@ -78,15 +84,16 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on a cushion or a chair.',
-      nl: 'Ga op een kussen of een stoel zitten.',
-      ru: 'Сядьте на подушку или на стул.',
+      en: 'Sit on a chair, with your feet flat on the floor.',
+      nl: 'Ga op een stoel zitten, met je voeten plat op de vloer.',
+      ru: 'Сядьте на стул и поставьте стопы на пол.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 12,
       repeats: 4,
-      view: 'front',
+      view: { yaw: -24, pitch: 5 },
+      alternateView: 'otherSide',
       poster: 6,
       keys: [
         at(0, seatedArmsFront),
@@ -129,15 +136,16 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend only a little and turn the fingers outwards.',
-      nl: 'Buig maar een beetje en draai je vingers naar buiten.',
-      ru: 'Сгибайте локти слегка, а пальцы разверните в стороны.',
+      en: 'Lie on your back and bend the arms in the air, with no weight on the hands.',
+      nl: 'Ga op je rug liggen en buig je armen in de lucht, zonder op je handen te steunen.',
+      ru: 'Лягте на спину и сгибайте руки на весу, без опоры на ладони.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
       counts: 4,
       repeats: 12,
       view: 'side',
+      alternateView: { yaw: 145 },
       poster: 2,
       keys: [
         at(0, seatedOnHands, { hold: 0.5 }),
@@ -147,6 +155,35 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
           pelvis: { forward: -48 },
           head: { forward: 24 },
         }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        alternateView: { yaw: 145, pitch: 26 },
+        keys: [
+          at(0, supineArmsUp, { hold: 0.5 }),
+          at(2, { ...supineArmsUp, ...arms(arm.bent([0.03, 0.1, 1], [0, 1, -0.1], [-1, 0, 0])) }),
+        ],
+      },
+      setup: {
+        en: 'Lie on your back with bent knees, and reach both arms to the ceiling.',
+        nl: 'Lig op je rug met gebogen knieën en strek je armen naar het plafond.',
+        ru: 'Лягте на спину, согните колени и вытяните руки к потолку.',
+      },
+      cues: [
+        {
+          en: 'Bend the elbows until the hands are past your forehead. Stretch slowly, as if through water.',
+          nl: 'Buig je ellebogen tot je handen voorbij je voorhoofd zijn. Strek traag, als door water.',
+          ru: 'Согните локти, уводя кисти за лоб. Выпрямляйте медленно, словно в воде.',
+        },
+        {
+          en: 'The elbows keep pointing at the ceiling, shoulder-width apart.',
+          nl: 'Je ellebogen blijven op schouderbreedte naar het plafond wijzen.',
+          ru: 'Локти смотрят в потолок и не расходятся шире плеч.',
+        },
+        'same',
       ],
     },
   },
@@ -159,6 +196,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cautions: ['wrists', 'knees'],
     title: { en: 'Push-up and open', nl: 'Opdrukken en openen', ru: 'Отжимание с раскрытием руки' },
     aliases: ['pompes', 'press-up', 'push up', 'отжимания с колен'],
+    termIds: ['allonge'],
     setup: {
       en: 'On hands and knees, walk the knees back until your body slopes in one line.',
       nl: 'Op handen en knieën. Zet je knieën naar achteren tot je één schuine lijn bent.',
@@ -182,15 +220,16 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the knees under your hips.',
-      nl: 'Houd je knieën onder je heupen.',
-      ru: 'Поставьте колени прямо под тазом.',
+      en: 'Turn it over: lie on your back and press towards the ceiling.',
+      nl: 'Draai het om: ga op je rug liggen en duw naar het plafond.',
+      ru: 'Перевернитесь: лягте на спину и выжимайте руки к потолку.',
     },
     music: { style: 'march', bpm: 90 },
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 26, pitch: 12 },
+      view: { yaw: 26, pitch: 14 },
+      alternateView: { yaw: 85 },
       poster: 6,
       keys: alternating(8, [
         at(0, plank.onKnees),
@@ -198,6 +237,46 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
         at(4, plank.onKnees),
         at(5.75, { ...plank.onKnees, rightArm: { ...arm.allongeSide, inRoom: true }, head: gaze.right }, { hold: 0.5 }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        view: { yaw: 145, pitch: 26 },
+        alternateView: 'side',
+        keys: alternating(8, [
+          at(0, supinePress),
+          at(2, { ...supinePress, ...arms(arm.bent([1, -0.7, 0.05], [0, 0, 1], [0, -1, 0])) }),
+          at(4, supinePress),
+          at(
+            5.75,
+            { ...supinePress, rightArm: { ...arm.side, reach: [1, -0.1, 0.25] }, head: gaze.right },
+            { hold: 0.5 },
+          ),
+        ]),
+      },
+      setup: {
+        en: 'Lie on your back, feet flat, with your hands high above your chest.',
+        nl: 'Lig op je rug, voeten plat, met je handen hoog boven je borst.',
+        ru: 'Лягте на спину, стопы на полу, прямые руки над грудью.',
+      },
+      cues: [
+        {
+          en: 'Lower the elbows, press up, and open the right arm to the side. Lower, press, and open the left.',
+          nl: 'Laat je ellebogen zakken, duw op en open je rechterarm. Zak, duw op en open je linkerarm.',
+          ru: 'Опустите локти, выжмите вверх и раскройте правую руку. Ещё раз, и левую.',
+        },
+        {
+          en: 'Both shoulder blades stay on the floor as the arm opens.',
+          nl: 'Beide schouderbladen blijven op de vloer als je arm opengaat.',
+          ru: 'Рука раскрывается, а обе лопатки остаются на полу.',
+        },
+        {
+          en: 'Press as if the air were heavy, and open lightly.',
+          nl: 'Duw alsof de lucht zwaar is, en open heel licht.',
+          ru: 'Выжимайте с усилием, а раскрывайте легко.',
+        },
+      ],
     },
   },
   {
@@ -209,6 +288,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cautions: ['wrists'],
     title: { en: 'Table lift with one arm', nl: 'Tafelstand op één arm', ru: '«Стол» с опорой на одну руку' },
     aliases: ['reverse tabletop', 'crab reach', 'port de bras', 'обратная планка'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Sit with your feet flat and your hands behind your hips.',
       nl: 'Zit met je voeten plat en je handen achter je heupen.',
@@ -232,26 +312,47 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift the hips with both hands on the floor.',
-      nl: 'Til je heupen op met beide handen op de vloer.',
-      ru: 'Поднимайте таз с опорой на обе руки.',
+      en: 'Lie on your back and lift into a bridge, with no weight on the hands.',
+      nl: 'Ga op je rug liggen en maak een bruggetje, zonder op je handen te steunen.',
+      ru: 'Лягте на спину и поднимайтесь в полумост, без опоры на ладони.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 3,
       view: 'side',
+      alternateView: { yaw: 140, pitch: 20 },
       poster: 4,
       keys: alternating(8, [
         at(0, seatedOnHands),
         through(1.5, { ...seatedOnHands, rightArm: arm.front }),
-        at(
-          3.5,
-          { ...plank.reverseTable, rightArm: { ...arm.front, reach: [-0.03, 0.5, 1], bend: 35 }, head: { forward: 8 } },
-          { hold: 1 },
-        ),
+        at(3.5, { ...plank.reverseTable, rightArm: armToCeiling, head: { forward: 8 } }, { hold: 1 }),
         through(6.5, { ...seatedOnHands, rightArm: arm.front }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        keys: alternating(8, [
+          at(0, lie.kneesBent, { hold: 0.5 }),
+          at(3.5, { ...lie.bridge, rightArm: { ...armToCeiling, reach: [0, -0.3, 1] } }, { hold: 1 }),
+        ]),
+      },
+      setup: {
+        en: 'Lie on your back, feet flat, arms by your sides.',
+        nl: 'Lig op je rug, voeten plat, armen langs je lichaam.',
+        ru: 'Лягте на спину, стопы на полу.',
+      },
+      cues: [
+        'same',
+        {
+          en: 'Rest on your shoulder blades, with no weight on the neck.',
+          nl: 'Steun op je schouderbladen en niet op je nek.',
+          ru: 'Опирайтесь на лопатки, а не на шею.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -263,6 +364,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     cautions: ['knees', 'back'],
     title: { en: 'The swan folds her wings', nl: 'De zwaan vouwt haar vleugels', ru: 'Лебедь складывает крылья' },
     aliases: ['la mort du cygne', 'dying swan', 'stervende zwaan', 'умирающий лебедь'],
+    termIds: ['port-de-bras'],
     setup: {
       en: 'Kneel on the left knee and stretch the right leg in front.',
       nl: 'Kniel op je linkerknie en strek je rechterbeen naar voren.',
@@ -291,16 +393,17 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Sit on the floor with both legs in front and dance the arms.',
-      nl: 'Ga zitten met beide benen naar voren en dans de armen.',
-      ru: 'Сядьте на пол, вытянув обе ноги, и танцуйте руками.',
+      en: 'Sit on the floor with your legs in front, and bow only a little.',
+      nl: 'Ga op de vloer zitten met je benen naar voren en buig maar een beetje.',
+      ru: 'Сядьте на пол, ноги вперёд, и склоняйтесь совсем немного.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 55, pitch: 10 },
+      view: { yaw: 48, pitch: 6 },
+      alternateView: { yaw: 88 },
       poster: 7,
       keys: [
         at(0, swanKneel),
@@ -311,6 +414,53 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
         through(10.25, swanHalfFold),
         through(12, { ...swanKneel, ...arms(swanArm.high) }),
         through(14, { ...swanKneel, ...arms(createFallingSwanArm(0.1)), head: gaze.left }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'seated',
+      movement: {
+        keys: [
+          at(0, seatedSwan),
+          through(1.5, { ...seatedSwan, ...arms(createRisingSwanArm(0)) }),
+          at(3, { ...seatedSwan, ...arms(swanArm.high), head: gaze.up }),
+          at(
+            7,
+            {
+              ...seatedSwan,
+              ...arms(swanArm.crossedAbove, swanArm.crossedBelow),
+              pelvis: { forward: 8 },
+              ...spine({ forward: 22 }),
+              head: { forward: 18 },
+            },
+            { hold: 1.5 },
+          ),
+          through(12, { ...seatedSwan, ...arms(swanArm.high) }),
+          through(14, { ...seatedSwan, ...arms(createFallingSwanArm(0.1)), head: gaze.left }),
+        ],
+      },
+      setup: {
+        en: 'Sit with the right leg long and the left knee a little bent.',
+        nl: 'Zit met je rechterbeen lang en je linkerknie licht gebogen.',
+        ru: 'Сядьте: правая нога вытянута, левая слегка согнута.',
+      },
+      cues: [
+        {
+          en: 'Lift the wings high. Bow your head and cross the wrists over the leg. Grow tall, and let the wings fall.',
+          nl: 'Til je vleugels hoog. Buig je hoofd en kruis je polsen boven je been. Richt je op en laat je vleugels dalen.',
+          ru: 'Поднимите крылья. Склоните голову, скрестив запястья над ногой. Выпрямитесь и опустите крылья.',
+        },
+        {
+          en: 'The bow is small. Your waist stays lifted.',
+          nl: 'De buiging is klein. Je taille blijft lang.',
+          ru: 'Наклон небольшой, поясница не оседает.',
+        },
+        {
+          en: 'Left leg long now. Wings up, and bow softly over it.',
+          nl: 'Nu is je linkerbeen lang. Vleugels omhoog en buig er zacht naartoe.',
+          ru: 'Теперь вытянута левая нога. Взмах, и мягкий поклон.',
+        },
+        'same',
       ],
     },
   },

@@ -1,17 +1,17 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsSide, firstDemiSeconde } from './poses';
+import { firstArmsSide, firstDemiSeconde, UPPER_BODY_DIAGONAL_VIEW } from './poses';
 
-/** The hand is drawn against the darker part of the wall, where the fingers are easiest to see. */
-const palmForward: Arm = arm.bent([0.3, -1, 0.1], [1, -0.75, 0.4], [0, 0, 1]);
-const softHand: Arm = { ...palmForward, palm: [0.4, 1, 0.7], wrist: 12, fingers: 1.2 };
+/** The hand is beside her face, so that a close-up of both hands frames her head too. */
+const raisedHand: Arm = { ...arm.bent([0.16, -0.32, 0.85], [0.02, 1, 0.1], [-0.25, 0, 1]), fingers: 0 };
+const softHand: Arm = { ...raisedHand, wrist: 4, fingers: 1.1 };
 const wristFlexedFront: Arm = { reach: [0.15, -0.2, 1], bend: 28, elbow: [1, -0.4, 0], palm: [0, -1, 0], wrist: 55 };
 const wristExtendedFront: Arm = { ...wristFlexedFront, bend: 40, elbow: [0.6, -1, 0], wrist: -55, fingers: 0.4 };
-const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 62 };
-const mimeHandLow: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.42], bend: 90 };
-const mimeHandForward: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.52], bend: 66 };
-const mimeHandBack: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.14], bend: 80 };
+const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 44 };
+const mimeHandLow: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.34], bend: 76 };
+const mimeHandForward: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.44], bend: 50 };
+const mimeHandBack: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.1], bend: 66 };
 const mimeDance: Pose = { ...stand.third, ...arms(mimeHandHigh, mimeHandLow), head: gaze.up };
 
 export const HANDS: ExerciseEntry[] = [
@@ -24,17 +24,16 @@ export const HANDS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'The ballet hand', nl: 'De ballethand', ru: 'Постановка кисти' },
     aliases: ['les mains', 'fingers', 'vingers', 'пальцы', 'кисти'],
-    termIds: ['arms-low'],
     setup: {
-      en: 'Hold your hands low and out to the sides, palms forward.',
-      nl: 'Houd je handen laag opzij, met je handpalmen naar voren.',
-      ru: 'Отведите руки невысоко в стороны, ладонями вперёд.',
+      en: 'Bend your elbows and hold up both hands, palms forward.',
+      nl: 'Buig je ellebogen en houd je handen op, palmen naar voren.',
+      ru: 'Согните локти и поднимите кисти ладонями вперёд.',
     },
     cues: [
       {
-        en: 'Make fists. Stretch the fingers long. Now soften them, and round the arms low.',
-        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en sluit je armen laag.',
-        ru: 'Сожмите кулаки. Вытяните пальцы. Чуть расслабьте их и округлите руки внизу.',
+        en: 'Make fists. Stretch the fingers long. Now soften them, and turn the palms towards you.',
+        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en draai je handpalmen naar je toe.',
+        ru: 'Сожмите кулаки. Вытяните пальцы. Смягчите их и поверните ладони к себе.',
       },
       {
         en: 'The thumb rests towards the middle finger instead of sticking out.',
@@ -56,14 +55,19 @@ export const HANDS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: 'front',
-      poster: 4,
+      view: { yaw: 0, pitch: 0, closeUp: 'hands' },
+      alternateView: { yaw: -62, closeUp: 'upperBody' },
+      poster: 6,
       keys: [
-        at(0, { ...stand.first, ...arms(palmForward) }),
-        at(0.75, { ...stand.first, ...arms({ ...palmForward, fingers: 4 }) }, { hold: 0.75 }),
-        at(2, { ...stand.first, ...arms({ ...palmForward, fingers: 0 }) }, { hold: 1 }),
-        at(4, { ...stand.first, ...arms(softHand), head: gaze.downRight }, { hold: 0.5 }),
-        at(6, stand.first, { hold: 0.75 }),
+        at(0, { ...stand.first, ...arms(raisedHand) }),
+        at(0.75, { ...stand.first, ...arms({ ...raisedHand, fingers: 4 }) }, { hold: 0.75 }),
+        at(2, { ...stand.first, ...arms(raisedHand) }, { hold: 1 }),
+        at(4, { ...stand.first, ...arms(softHand) }, { hold: 0.5 }),
+        at(
+          5.5,
+          { ...stand.first, ...arms({ ...softHand, palm: [-1, 0, -0.6], wrist: 14 }), head: { right: -5 } },
+          { hold: 1.5 },
+        ),
       ],
     },
   },
@@ -107,7 +111,8 @@ export const HANDS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 62, pitch: 5 },
+      view: { yaw: 62, closeUp: 'upperBody' },
+      alternateView: 'front',
       poster: 1,
       keys: alternating(2, [
         through(0, { ...stand.first, ...arms(wristFlexedFront, wristExtendedFront) }),
@@ -131,7 +136,7 @@ export const HANDS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Allongé at three heights', nl: 'Allongé op drie hoogtes', ru: 'Аллонже на трёх уровнях' },
     aliases: ['allongé', 'arrondi', 'алонже', 'арронди'],
-    termIds: ['allonge'],
+    termIds: ['allonge', 'demi-seconde', 'arms-side', 'arms-overhead'],
     setup: {
       en: 'Heels together. Round the arms a little way from your sides.',
       nl: 'Hielen tegen elkaar. Houd je armen rond, een stukje van je lichaam.',
@@ -164,6 +169,7 @@ export const HANDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       view: 'front',
+      alternateView: UPPER_BODY_DIAGONAL_VIEW,
       poster: 5,
       keys: [
         at(0, firstDemiSeconde),
@@ -216,7 +222,8 @@ export const HANDS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: 'front',
+      view: { yaw: 0, closeUp: 'upperBody' },
+      alternateView: 'diagonal',
       poster: 1,
       keys: [
         at(0, stand.third),

@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { ARM_POSITIONS } from './armPositions';
 import { ARM_STRENGTH } from './armStrength';
+import { CIRCULAR_PORTS_DE_BRAS } from './circular';
 import { CLASSICAL_PORTS_DE_BRAS } from './classical';
 import { EPAULEMENT } from './epaulement';
 import { FLOOR_ARMS } from './floorArms';
@@ -17,4 +18,5 @@ export const PORT_DE_BRAS: ExerciseEntry[] = [
   ...SWAN_ARMS,
   ...FLOOR_ARMS,
   ...CLASSICAL_PORTS_DE_BRAS,
+  ...CIRCULAR_PORTS_DE_BRAS,
 ];

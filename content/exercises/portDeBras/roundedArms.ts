@@ -1,6 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, spine, stand, through } from '../../poses';
-import { secondArmsSide } from './poses';
+import { alternating, arm, arms, at, spine, stand, through, type Pose } from '../../poses';
+import { secondArmsSide, UPPER_BODY_PROFILE_VIEW } from './poses';
+
+const secondHandsOnHips: Pose = { ...stand.second, ...arms(arm.onHip) };
 
 export const ROUNDED_ARMS: ExerciseEntry[] = [
   {
@@ -13,7 +15,7 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Port de bras in a full circle', nl: 'Port de bras in een hele cirkel', ru: 'Первое пор де бра' },
     aliases: ['port de bras', 'first port de bras', 'пор де бра по кругу'],
-    termIds: ['port-de-bras', 'arms-low', 'arms-front'],
+    termIds: ['port-de-bras', 'arms-low', 'arms-front', 'arms-overhead', 'arms-side'],
     setup: {
       en: 'Heels together. Round your arms low in front of you.',
       nl: 'Hielen tegen elkaar. Houd je armen laag en rond voor je.',
@@ -45,14 +47,16 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: 'front',
+      view: { yaw: -18, pitch: 2 },
+      alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
         at(0, stand.first, { hold: 0.5 }),
         through(2, { ...stand.first, ...arms(arm.front), head: { forward: 6, right: -6 } }),
         at(4, { ...stand.first, ...arms(arm.overhead), head: { forward: -8 } }),
-        through(6, { ...stand.first, ...arms(arm.side), head: { turn: 35 } }),
-        through(7, { ...stand.first, ...arms(arm.allongeLow), head: { turn: 25, forward: 6 } }),
+        through(5, { ...stand.first, ...arms(arm.highSide), head: { turn: 42, forward: -10 } }),
+        through(6, { ...stand.first, ...arms(arm.side), head: { turn: 56 } }),
+        through(7, { ...stand.first, ...arms(arm.allongeLow), head: { turn: 44, forward: 12 } }),
       ],
     },
   },
@@ -69,7 +73,7 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
       ru: 'Пор де бра с наклоном в сторону',
     },
     aliases: ['cambré de côté', 'камбре', 'перегиб в сторону'],
-    termIds: ['port-de-bras', 'cambre', 'turnout'],
+    termIds: ['port-de-bras', 'cambre', 'second-position', 'arms-overhead'],
     setup: {
       en: 'Feet wide and turned out, arms open to the sides.',
       nl: 'Voeten wijd en uitgedraaid, armen opzij.',
@@ -102,12 +106,41 @@ export const ROUNDED_ARMS: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: 'front',
+      alternateView: 'back',
       poster: 4,
       keys: alternating(8, [
         at(0, secondArmsSide),
+        through(1, { ...secondArmsSide, rightArm: arm.highSide }),
         through(2, { ...secondArmsSide, rightArm: arm.overhead }),
         at(4, { ...secondArmsSide, ...arms(arm.overhead, arm.low), ...spine({ right: -40 }) }, { hold: 1 }),
+        through(6.75, { ...secondArmsSide, ...arms(arm.highSide, arm.lowSide), ...spine({ right: -10 }) }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: alternating(8, [
+          at(0, secondHandsOnHips),
+          through(1.25, { ...secondHandsOnHips, rightArm: arm.side }),
+          through(2.5, { ...secondHandsOnHips, rightArm: arm.highSide }),
+          at(4, { ...secondHandsOnHips, rightArm: arm.overhead, ...spine({ right: -18 }) }, { hold: 1 }),
+          through(6.75, { ...secondHandsOnHips, rightArm: arm.side }),
+        ]),
+      },
+      setup: {
+        en: 'Feet wide, toes a little out, hands on your hips.',
+        nl: 'Voeten wijd en iets uitgedraaid, handen in je zij.',
+        ru: 'Стопы широко, носки врозь, руки на поясе.',
+      },
+      cues: [
+        {
+          en: 'Right arm overhead, and lean a little to the left. Hand back to your hip, and change.',
+          nl: 'Rechterarm omhoog en buig een beetje naar links. Hand terug in je zij en wissel.',
+          ru: 'Правая рука вверх, лёгкий наклон влево. Верните руку на пояс и смените сторону.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

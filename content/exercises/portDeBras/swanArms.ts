@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, demiPlie, leg, legs, spine, stand, through, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { createFallingSwanArm, createRisingSwanArm, swanArm } from './poses';
+import { createFallingSwanArm, createRisingSwanArm, swanArm, UPPER_BODY_REAR_VIEW } from './poses';
 
 const thirdHandOnShoulder: Pose = { ...stand.third, ...arms(swanArm.low, arm.on('shoulder', 'right')) };
 const swanLunge: Pose = {
@@ -56,6 +56,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       counts: 4,
       repeats: 10,
       view: 'front',
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 1.75,
       keys: [
         at(0, { ...stand.first, ...arms(swanArm.low) }),
@@ -113,6 +114,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'front',
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 2,
       keys: [
         at(0, thirdHandOnShoulder),
@@ -136,7 +138,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Swan in flight', nl: 'Vliegende zwaan', ru: 'Полёт лебедя' },
     aliases: ['bras de cygne', 'swan arms', 'zwanenarmen', 'лебединые руки'],
-    termIds: ['demi-plie', 'port-de-bras', 'first-position'],
+    termIds: ['port-de-bras', 'demi-plie', 'rise', 'first-position'],
     setup: {
       en: 'First position, with room to spread your arms.',
       nl: 'Eerste positie, met ruimte om je armen te spreiden.',
@@ -160,15 +162,16 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Leave the heels down as the arms go up.',
-      nl: 'Laat je hielen staan als je armen omhooggaan.',
-      ru: 'Поднимайте руки, не отрывая пяток от пола.',
+      en: 'Leave the heels down, and bend the knees only slightly.',
+      nl: 'Laat je hielen staan en buig je knieën maar licht.',
+      ru: 'Не отрывайте пятки и лишь слегка сгибайте колени.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 4,
       repeats: 7,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       start: { ...stand.first, ...arms(swanArm.low) },
       keys: [
@@ -176,6 +179,20 @@ export const SWAN_ARMS: ExerciseEntry[] = [
         through(1, { ...stand.first, ...arms(createRisingSwanArm(0)) }),
         at(2, { ...stand.first, rise: 1, ...arms(swanArm.high), head: gaze.up }),
         through(3, { ...stand.first, ...arms(createFallingSwanArm(0.15)) }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxRise: 0, maxPlie: 30 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Grow tall as the wings sweep up, wrists back to back. Soften the knees as they press down.',
+          nl: 'Maak je lang, vleugels omhoog, polsen naar elkaar. Duw ze omlaag en veer licht door je knieën.',
+          ru: 'Вытянитесь, крылья вверх, запястья друг к другу. Крылья вниз, колени мягкие.',
+        },
+        'same',
+        'same',
       ],
     },
   },
@@ -188,7 +205,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Rippling arms', nl: 'Golvende armen', ru: 'Волна руками' },
     aliases: ['ondulation des bras', 'arm wave', 'swan arms', 'лебединые руки'],
-    termIds: ['second-position'],
+    termIds: ['port-de-bras', 'second-position'],
     setup: {
       en: 'Feet in second, arms long to the sides, palms down.',
       nl: 'Voeten in de tweede positie, armen lang opzij, handpalmen omlaag.',
@@ -212,15 +229,16 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Ripple with the arms sloping down, and rest when you need to.',
-      nl: 'Golf met je armen schuin omlaag en rust wanneer het nodig is.',
-      ru: 'Держите руки ниже и отдыхайте, когда нужно.',
+      en: 'Ripple at half the speed, with the arms sloping down.',
+      nl: 'Golf half zo snel, met je armen schuin omlaag.',
+      ru: 'Держите руки ниже и ведите волну вдвое медленнее.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 4,
       repeats: 8,
       view: 'front',
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 0.5,
       start: { ...stand.second, ...arms(arm.allongeSide) },
       keys: alternating(2, [
@@ -233,6 +251,35 @@ export const SWAN_ARMS: ExerciseEntry[] = [
         }),
       ]),
     },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        slowdown: 2,
+        start: { ...stand.second, ...arms(arm.allongeLow) },
+        keys: alternating(2, [
+          through(0, { ...stand.second, ...arms(createRisingSwanArm(-1), createFallingSwanArm(-0.75)) }),
+          through(1, {
+            ...stand.second,
+            ...arms({ ...createRisingSwanArm(-0.4), bend: 16 }, { ...createFallingSwanArm(-1.5), bend: 16 }),
+            head: { turn: 22 },
+          }),
+        ]),
+      },
+      setup: {
+        en: 'Feet in second, arms low and away from your sides.',
+        nl: 'Voeten in de tweede positie, armen laag en los van je lichaam.',
+        ru: 'Ноги во второй позиции, руки невысоко в стороны.',
+      },
+      cues: [
+        'same',
+        'same',
+        {
+          en: 'The hands stay below your shoulders. Calm water today.',
+          nl: 'Je handen blijven onder je schouders. Het water is kalm vandaag.',
+          ru: 'Кисти остаются ниже плеч. Сегодня на озере тихо.',
+        },
+      ],
+    },
   },
   {
     id: 'swan-arabesque',
@@ -243,7 +290,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     cautions: ['balance', 'back', 'knees'],
     title: { en: 'Odette takes wing', nl: 'Odette slaat haar vleugels uit', ru: 'Взлёт Одетты' },
     aliases: ['bras de cygne', 'swan lake', 'zwanenmeer', 'лебединое озеро', 'arabesque'],
-    termIds: ['arabesque', 'pointed-foot'],
+    termIds: ['arabesque', 'port-de-bras', 'demi-plie'],
     setup: {
       en: 'Stand on the left leg with the right foot pointed behind.',
       nl: 'Sta op je linkerbeen, rechtervoet in tendu achter.',
@@ -272,16 +319,17 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the back toes on the floor as the wings open.',
-      nl: 'Laat je achterste tenen op de vloer als je vleugels opengaan.',
-      ru: 'Раскрывая крылья, оставляйте носок на полу.',
+      en: 'Make the bow small, and keep the back toes on the floor.',
+      nl: 'Maak de buiging klein en laat je achterste tenen op de vloer.',
+      ru: 'Склоняйтесь неглубоко и оставляйте носок на полу.',
     },
     music: { style: 'lullaby', bpm: 120 },
     movement: {
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: 'otherSide',
+      view: { yaw: -38, pitch: 2 },
+      alternateView: { yaw: -85 },
       poster: 5.5,
       keys: [
         at(0, tenduBack),
@@ -289,6 +337,42 @@ export const SWAN_ARMS: ExerciseEntry[] = [
         through(3.5, { ...tenduBack, ...arms(swanArm.high), head: gaze.up }),
         through(4.25, { ...stand.arabesque(50), ...arms(createFallingSwanArm(0.6)), head: gaze.up }),
         at(5, { ...stand.arabesque(75), ...arms(swanArm.back), head: { forward: -18 } }, { hold: 1.5 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, tenduBack),
+          at(
+            1.5,
+            {
+              ...swanLunge,
+              leftLeg: { ...swanLunge.leftLeg, knee: 30 },
+              pelvis: { forward: 16 },
+              ...spine({ forward: 14 }),
+            },
+            { hold: 0.5 },
+          ),
+          through(3.5, { ...tenduBack, ...arms(swanArm.high), head: gaze.up }),
+          through(4.25, { ...tenduBack, ...arms(createFallingSwanArm(0.6)), head: gaze.up }),
+          at(5, { ...tenduBack, ...arms({ ...swanArm.back, reach: [1, -0.2, -0.4] }), head: gaze.up }, { hold: 1.5 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Soften the knee and nod over crossed wrists. Grow, wings overhead. Open them back, toes on the floor.',
+          nl: 'Veer licht door en kijk naar je gekruiste polsen. Vleugels hoog, dan naar achteren. Je tenen blijven staan.',
+          ru: 'Смягчите колено, скрестите запястья. Крылья вверх, затем назад. Носок остаётся на полу.',
+        },
+        'same',
+        {
+          en: 'Stand on the right leg, left toes behind. Bow a little, and spread your wings.',
+          nl: 'Sta op rechts, linkertenen achter. Buig een beetje en spreid je vleugels.',
+          ru: 'Встаньте на правую, левая сзади на носке. Склонитесь и расправьте крылья.',
+        },
+        'same',
       ],
     },
   },
