@@ -1,25 +1,12 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
+import { OVERHEAD_VIEW } from '../../poses/floorWork';
+import { handsOnBelly, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
 
 const kneeToChest: Pose = {
   ...lie.kneesBent,
   rightLeg: { lift: 128, knee: 128, point: 0.5 },
   ...arms(arm.on('shin', 'right')),
-};
-
-const feetApart: Pose = {
-  ...lie.onBack,
-  ...legs({ ...leg.bent([0.1, -0.62, 0.78], [0.06, -0.58, -0.81]), point: 0.55, floor: 'foot' }),
-  ...arms(arm.resting([0.8, -1, -0.1], [0, 0, 1])),
-};
-const kneesRight: Pose = {
-  ...feetApart,
-  ...legs(
-    { ...leg.bent([0.56, -0.6, 0.57], [-0.4, -0.62, -0.62]), floor: 'foot' },
-    { ...leg.bent([-0.38, -0.66, 0.64], [0.5, -0.54, -0.68]), floor: 'foot' },
-  ),
-  pelvis: { turn: 12 },
-  ...spine({ turn: -12 }),
 };
 
 const thighHeld: Pose = {
@@ -30,10 +17,13 @@ const thighHeld: Pose = {
 const raisedLegFlexed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 38, point: -0.8 } };
 const raisedLegRelaxed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 42, point: 0.7 } };
 
-const handsOnBelly: Pose = { ...lie.kneesBent, ...arms(arm.on('belly')) };
 const supineButterfly: Pose = {
   ...handsOnBelly,
   ...legs({ ...leg.bent([0.68, -0.66, 0.3], [-0.72, -0.6, -0.34]), point: 0.4, floor: 'foot' }),
+};
+const longDiamond: Pose = {
+  ...handsOnBelly,
+  ...legs({ ...leg.bent([0.42, -0.89, 0.18], [-0.47, -0.86, -0.2]), point: 0.4, floor: 'foot' }),
 };
 
 export const IN_BED: ExerciseEntry[] = [
@@ -84,6 +74,7 @@ export const IN_BED: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: OVERHEAD_VIEW,
       poster: 5,
       keys: [at(0, lie.kneesBent), at(2, kneeToChest, { hold: 8 })],
     },
@@ -128,9 +119,10 @@ export const IN_BED: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 22, pitch: 44 },
+      view: { yaw: 8, pitch: 54 },
+      alternateView: { yaw: 72, pitch: 22 },
       poster: 1,
-      keys: alternating(2, [through(0, feetApart), at(1, kneesRight)]),
+      keys: alternating(2, [through(0, supineKneesUp), at(1, supineKneesRight)]),
     },
   },
   {
@@ -170,9 +162,9 @@ export const IN_BED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rest your calves on a pillow and move only the feet.',
-      nl: 'Leg je kuiten op een kussen en beweeg alleen je voeten.',
-      ru: 'Положите голени на подушку и двигайте только стопами.',
+      en: 'Leave both legs lying on the bed and move only the feet.',
+      nl: 'Laat beide benen op het bed liggen en beweeg alleen je voeten.',
+      ru: 'Оставьте ноги лежать на постели и двигайте только стопами.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
@@ -180,6 +172,7 @@ export const IN_BED: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'side',
+      alternateView: { yaw: 115, pitch: 34 },
       poster: 6,
       keys: [
         at(0, thighHeld),
@@ -230,17 +223,45 @@ export const IN_BED: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Tuck a pillow under each thigh.',
-      nl: 'Stop onder elk bovenbeen een kussen.',
-      ru: 'Подложите по подушке под каждое бедро.',
+      en: 'Slide the feet far away, so that the knees open only a little.',
+      nl: 'Schuif je voeten ver van je af, zodat je knieën maar een beetje opengaan.',
+      ru: 'Отодвиньте стопы подальше, чтобы колени раскрылись совсем немного.',
     },
     music: { style: 'lullaby', bpm: 80 },
     movement: {
       counts: 20,
       repeats: 1,
-      view: { yaw: 66, pitch: 40 },
+      view: { yaw: 76, pitch: 58 },
+      alternateView: { yaw: 88, pitch: 16 },
       poster: 8,
       keys: [at(0, handsOnBelly), at(3, supineButterfly, { hold: 13 }), at(19, handsOnBelly, { hold: 1 })],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: [
+          at(0, handsOnBelly),
+          through(0.5, { ...handsOnBelly, ...legs(slidingLeg) }),
+          at(3, longDiamond, { hold: 13 }),
+          through(18.5, { ...handsOnBelly, ...legs(slidingLeg) }),
+          at(19, handsOnBelly, { hold: 1 }),
+        ],
+      },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Slide your feet away, and let the knees roll open into a long diamond.',
+          nl: 'Schuif je voeten weg en laat je knieën openrollen tot een lange ruit.',
+          ru: 'Отодвиньте стопы и дайте коленям разойтись в длинный ромб.',
+        },
+        {
+          en: 'Nothing should pull. The bed carries your legs.',
+          nl: 'Er hoeft niets te trekken. Het bed draagt je benen.',
+          ru: 'Нигде не должно тянуть. Ноги просто лежат.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

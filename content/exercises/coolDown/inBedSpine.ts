@@ -1,6 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, lie, spine, through, type Pose } from '../../poses';
-import { slidingLeg } from './poses';
+import { alternating, arm, arms, at, leg, legs, lie, mirror, spine, through, type Pose } from '../../poses';
+import { OVERHEAD_VIEW } from '../../poses/floorWork';
+import { handsOnBelly, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
 
 const armsVertical: Pose = { ...lie.onBack, ...arms(arm.forward) };
 const armsOverhead: Pose = { ...lie.onBack, ...arms(arm.restingOverhead) };
@@ -10,7 +11,7 @@ const fullExtension: Pose = {
   ...arms({ ...arm.restingOverhead, shrug: 0.5 }),
 };
 
-const handsOnBelly: Pose = { ...lie.kneesBent, ...arms(arm.on('belly')) };
+const legsLong: Pose = { ...handsOnBelly, ...legs(leg.long) };
 const handsOnRibs: Pose = { ...lie.kneesBent, ...arms(arm.on('ribs')) };
 const handOnChest: Pose = { ...lie.kneesBent, ...arms(arm.on('chest'), arm.on('belly')) };
 
@@ -22,6 +23,7 @@ const lateralFlexion: Pose = {
 
 const armsWide: Pose = { ...lie.kneesBent, ...arms(arm.restingWide) };
 const kneesLifted: Pose = { ...armsWide, ...legs({ lift: 80, knee: 105, point: 0.5 }) };
+const halfTwist: Pose = { ...mirror(supineKneesRight), head: { turn: 36 } };
 
 export const IN_BED_SPINE: ExerciseEntry[] = [
   {
@@ -65,6 +67,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       counts: 16,
       repeats: 3,
       view: { yaw: 72, pitch: 22 },
+      alternateView: OVERHEAD_VIEW,
       poster: 6,
       keys: [
         at(0, lie.onBack),
@@ -86,9 +89,9 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     title: { en: 'Neck release in bed', nl: 'Nek ontspannen in bed', ru: 'Перекаты головы в постели' },
     aliases: ['head rolls', 'hoofd rollen', 'расслабление шеи'],
     setup: {
-      en: 'Bend your knees and rest your hands on your belly.',
-      nl: 'Zet je voeten op het bed en leg je handen op je buik.',
-      ru: 'Согните колени и положите ладони на живот.',
+      en: 'Lie long and rest your hands on your belly.',
+      nl: 'Ga languit liggen en leg je handen op je buik.',
+      ru: 'Вытяните ноги и положите ладони на живот.',
     },
     cues: [
       {
@@ -116,12 +119,10 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: { yaw: 35, pitch: 54 },
+      view: { yaw: 0, pitch: 68, closeUp: 'upperBody' },
+      alternateView: 'above',
       poster: 6,
-      keys: alternating(4, [
-        through(0, handsOnBelly),
-        at(1.25, { ...handsOnBelly, head: { turn: 55 } }, { hold: 1.5 }),
-      ]),
+      keys: alternating(4, [through(0, legsLong), at(1.25, { ...legsLong, head: { turn: 55 } }, { hold: 1.5 })]),
     },
   },
   {
@@ -170,7 +171,8 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 16, pitch: 46 },
+      view: { yaw: 0, pitch: 60 },
+      alternateView: 'above',
       poster: 12,
       keys: [at(0, armsOverhead), at(5, lateralFlexion, { hold: 15 })],
     },
@@ -212,22 +214,59 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Let the knees land on a pillow.',
-      nl: 'Laat je knieën op een kussen landen.',
-      ru: 'Опускайте колени на подушку.',
+      en: 'Leave your feet on the bed and tip the knees only halfway.',
+      nl: 'Laat je voeten op het bed staan en kantel je knieën maar tot halverwege.',
+      ru: 'Оставьте стопы на постели и наклоняйте колени лишь наполовину.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -20, pitch: 50 },
+      view: { yaw: -36, pitch: 56 },
+      alternateView: { yaw: 80, pitch: 34 },
       poster: 14,
       keys: [
         at(0, armsWide),
         through(2, kneesLifted),
         at(6, { ...lie.twisted, head: { turn: 40 } }, { hold: 21 }),
         through(30, kneesLifted),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 0, pitch: 56 },
+        poster: 8,
+        keys: [
+          through(0, supineKneesUp),
+          at(5, halfTwist, { hold: 6 }),
+          through(16, supineKneesUp),
+          at(21, halfTwist, { hold: 6 }),
+        ],
+      },
+      setup: {
+        en: 'Knees bent, feet on the bed, arms a little out.',
+        nl: 'Knieën gebogen, voeten op het bed, armen iets opzij.',
+        ru: 'Колени согнуты, стопы на постели, руки свободны.',
+      },
+      cues: [
+        {
+          en: 'Tip the knees to the left and look to the right. Come back, and go again.',
+          nl: 'Kantel je knieën naar links en kijk naar rechts. Kom terug, en nog eens.',
+          ru: 'Наклоните колени влево, голову поверните вправо. Вернитесь и повторите.',
+        },
+        {
+          en: 'Halfway is plenty. Both shoulders stay heavy.',
+          nl: 'Halverwege is ruim genoeg. Beide schouders blijven zwaar.',
+          ru: 'Половины пути достаточно. Оба плеча лежат.',
+        },
+        {
+          en: 'Now tip the knees to the right, and look the other way.',
+          nl: 'Kantel nu je knieën naar rechts en kijk de andere kant op.',
+          ru: 'Теперь колени вправо, а взгляд в другую сторону.',
+        },
+        'same',
       ],
     },
   },
@@ -277,6 +316,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       view: { yaw: 36, pitch: 54 },
+      alternateView: { yaw: 80, pitch: 18 },
       poster: 14,
       keys: [
         at(0, handsOnRibs, { hold: 8.25 }),

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, sit, spine, stand, through, type Pose } from '../../poses';
-import { slidingLeg } from './poses';
+import { slidingLeg, supineKneesRight, supineKneesUp } from './poses';
 
 const armsWide: Pose = { ...stand.parallel, ...arms(arm.straight([1, 0, 0.2], [0, 1, 0.3])) };
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.overhead), head: { forward: -12 } };
@@ -29,15 +29,15 @@ const reclinedKneesRight: Pose = {
 
 const kneesHugged: Pose = {
   ...lie.onBack,
-  ...legs({ lift: 130, toward: 5, knee: 128, point: 0.5 }),
+  ...legs(leg.bent([0, 0.64, 0.77], [-0.04, -1, -0.06])),
   ...arms(arm.on('shin')),
 };
 const kneesHuggedRight: Pose = {
   ...kneesHugged,
-  ...legs({ ...kneesHugged.rightLeg, toward: 32, turnout: 50 }, { ...kneesHugged.leftLeg, toward: -25, turnout: -42 }),
-  pelvis: { turn: 26 },
-  ...spine({ turn: -8 }),
-  head: { turn: 10 },
+  ...legs(leg.bent([0.38, 0.64, 0.67], [-0.07, -1, -0.03]), leg.bent([-0.38, 0.64, 0.67], [0, -1, -0.07])),
+  pelvis: { turn: 28 },
+  ...spine({ turn: -10 }),
+  head: { turn: 12 },
 };
 
 const supineRest: Pose = {
@@ -89,6 +89,7 @@ export const RECOVERY: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       view: 'front',
+      alternateView: { yaw: -50 },
       poster: 2.6,
       keys: [
         at(0, stand.parallel),
@@ -139,9 +140,25 @@ export const RECOVERY: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 4,
-      view: { yaw: 18, pitch: 20 },
+      view: { yaw: 0, pitch: 36 },
+      alternateView: { yaw: 70, pitch: 12 },
       poster: 1,
       keys: alternating(2, [through(0, reclinedKneesUp), at(1, reclinedKneesRight)]),
+    },
+    easierVariant: {
+      cautions: [],
+      position: 'lying',
+      movement: {
+        view: { yaw: 180, pitch: 40 },
+        alternateView: 'above',
+        keys: alternating(2, [through(0, supineKneesUp), at(1, supineKneesRight)]),
+      },
+      setup: {
+        en: 'Lie on your back, knees bent, feet apart, arms resting.',
+        nl: 'Ga op je rug liggen, knieën gebogen, voeten uit elkaar.',
+        ru: 'Лягте на спину, колени согнуты, стопы врозь.',
+      },
+      cues: ['same', 'same', 'same'],
     },
   },
   {
@@ -184,7 +201,8 @@ export const RECOVERY: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 54, pitch: 52 },
+      view: { yaw: 104, pitch: 20 },
+      alternateView: { yaw: 180, pitch: 22 },
       poster: 0,
       keys: alternating(4, [through(0, kneesHugged), at(2, kneesHuggedRight)]),
     },
@@ -226,15 +244,16 @@ export const RECOVERY: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the knees bent, or put a pillow under them.',
-      nl: 'Houd je knieën gebogen of leg er een kussen onder.',
-      ru: 'Оставьте колени согнутыми или положите под них подушку.',
+      en: 'Keep the knees bent, and let them lean against each other.',
+      nl: 'Houd je knieën gebogen en laat ze tegen elkaar rusten.',
+      ru: 'Оставьте колени согнутыми и прислоните их друг к другу.',
     },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 56,
       repeats: 1,
       view: 'above',
+      alternateView: { yaw: 90, pitch: 8 },
       poster: 20,
       keys: [
         at(0, lie.kneesBent),

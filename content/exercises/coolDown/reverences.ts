@@ -1,8 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
 
 const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
-const footBehind: Pose = { ...firstArmsSide, leftLeg: leg.tendu(205) };
+const footBehind: Pose = { ...firstArmsSide, leftLeg: leg.tendu(205), head: {} };
 /** The plié is shallow, so that the crossed position needs no `knees` caution. */
 const curtsy: Pose = {
   ...stand.first,
@@ -41,6 +42,23 @@ const deepCurtsy: Pose = {
   ...spine({ forward: 10 }),
   head: { forward: 16 },
 };
+const shallowCurtsy: Pose = {
+  ...deepCurtsy,
+  plie: 32,
+  rightLeg: { ...leg.demiTendu(195), lift: 14, knee: 34, turnout: 30, point: 0.4 },
+  pelvis: { forward: 12 },
+};
+
+function createGrandeReverenceKeys(bowPose: Pose): Movement['keys'] {
+  return alternating(8, [
+    at(0, stand.first),
+    at(1, tenduFrontArmsFirst),
+    through(2, tenduSideArmHigh),
+    at(3, tenduBackAllonge, { hold: 0.75 }),
+    at(5.25, bowPose, { hold: 0.5 }),
+    at(7, { ...firstArmsSide, rightLeg: leg.tendu('back') }),
+  ]);
+}
 
 export const REVERENCES: ExerciseEntry[] = [
   {
@@ -53,7 +71,7 @@ export const REVERENCES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Révérence with a curtsy', nl: 'Révérence met een zijstap', ru: 'Реверанс с шагом' },
     aliases: ['révérence', 'bow', 'поклон'],
-    termIds: ['reverence', 'arms-low'],
+    termIds: ['reverence'],
     setup: {
       en: 'Heels together, arms low. It is time to say thank you.',
       nl: 'Hielen tegen elkaar, armen laag. Tijd om te bedanken.',
@@ -86,6 +104,7 @@ export const REVERENCES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       view: 'front',
+      alternateView: { yaw: 55 },
       poster: 5,
       keys: alternating(8, [
         at(0, stand.first),
@@ -106,7 +125,7 @@ export const REVERENCES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Révérence from the heart', nl: 'Révérence met de hand op het hart', ru: 'Поклон от сердца' },
     aliases: ['révérence', 'bow', 'buiging', 'реверанс'],
-    termIds: ['reverence', 'first-position', 'arms-low'],
+    termIds: ['reverence'],
     setup: {
       en: 'First position, arms low. Picture a full theatre.',
       nl: 'Eerste positie, armen laag. Stel je een volle zaal voor.',
@@ -138,7 +157,8 @@ export const REVERENCES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 16, pitch: 5 },
+      view: { yaw: -22, pitch: 2 },
+      alternateView: { yaw: -70 },
       poster: 5.5,
       keys: alternating(8, [
         at(0, stand.first),
@@ -161,7 +181,7 @@ export const REVERENCES: ExerciseEntry[] = [
     cautions: ['knees', 'balance'],
     title: { en: 'Grande révérence', nl: 'Grande révérence', ru: 'Большой реверанс' },
     aliases: ['stage curtsy', 'bow', 'diepe buiging', 'сценический поклон'],
-    termIds: ['reverence', 'first-position'],
+    termIds: ['reverence', 'rond-de-jambe', 'allonge'],
     setup: {
       en: 'Stand in first position for your curtain call.',
       nl: 'Sta in de eerste positie, klaar voor het slotapplaus.',
@@ -198,16 +218,25 @@ export const REVERENCES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 12, pitch: 5 },
+      view: { yaw: -28, pitch: 2 },
+      alternateView: 'otherSide',
       poster: 5.25,
-      keys: alternating(8, [
-        at(0, stand.first),
-        at(1, tenduFrontArmsFirst),
-        through(2, tenduSideArmHigh),
-        at(3, tenduBackAllonge, { hold: 0.75 }),
-        at(5.25, deepCurtsy, { hold: 0.5 }),
-        at(7, { ...firstArmsSide, rightLeg: leg.tendu('back') }),
-      ]),
+      keys: createGrandeReverenceKeys(deepCurtsy),
+    },
+    easierVariant: {
+      cautions: ['balance'],
+      movement: { keys: createGrandeReverenceKeys(shallowCurtsy) },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Steady yourself on the back foot, bend a little and bow. Straighten and close.',
+          nl: 'Steun op de bal van je achterste voet en buig een beetje. Strek en sluit.',
+          ru: 'Обопритесь на подушечку задней стопы, чуть присядьте в поклоне. И в позицию.',
+        },
+        'same',
+        'same',
+      ],
     },
   },
 ];

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Leg, type Pose } from '../../poses';
 import { parallelHandsOnHips } from './poses';
 
 /** The turnout is moderate, so that the bend needs no `knees` caution. */
@@ -8,7 +8,7 @@ const swayRight: Pose = {
   ...swayCentre,
   plie: 0,
   leftLeg: leg.tendu('side'),
-  ...arms(arm.allongeSide, arm.front),
+  ...arms(arm.allongeSide, arm.frontCentred),
   ...spine({ right: 8, turn: 16 }),
 };
 
@@ -37,6 +37,7 @@ const overheadReach: Pose = { ...stand.parallel, ...arms(arm.up) };
 
 const kneeFront: Pose = { ...parallelHandsOnHips, rightLeg: leg.kneeUp(72) };
 const kneeSide: Pose = { ...parallelHandsOnHips, rightLeg: { ...leg.kneeUp(68), toward: 68, turnout: 60 } };
+const bentLegOnToes: Leg = { lift: 36, knee: 42, point: 1, floor: 'foot' };
 
 const parallelArmsSide: Pose = { ...stand.parallel, ...arms(arm.allongeSide) };
 const createLegSwingPose = (lift: number, toward: number, knee: number): Pose => ({
@@ -97,6 +98,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       counts: 2,
       repeats: 14,
       view: 'front',
+      alternateView: 'back',
       poster: 0,
       keys: alternating(1, [at(0, swayRight), through(0.5, swayCentre)]),
     },
@@ -149,6 +151,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       repeats: 8,
       twoSided: true,
       view: { yaw: 20, pitch: 5 },
+      alternateView: 'side',
       poster: 0,
       start: hipsCentred,
       keys: [
@@ -205,6 +208,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       counts: 8,
       repeats: 11,
       view: { yaw: 56, pitch: 5 },
+      alternateView: { yaw: 10 },
       poster: 2,
       keys: [
         at(0, stand.parallel),
@@ -223,7 +227,6 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Open the gate', nl: 'Het hekje openen', ru: 'Круг коленом наружу' },
     aliases: ['hip openers', 'knee circles', 'heupopener', 'разминка тазобедренных суставов'],
-    termIds: ['standing-leg'],
     setup: {
       en: 'Hands on your waist, or one hand on a wall.',
       nl: 'Handen in je zij, of één hand tegen de muur.',
@@ -261,12 +264,39 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       counts: 8,
       repeats: 11,
       view: 'front',
+      alternateView: { yaw: 50 },
       poster: 2.25,
       keys: alternating(4, [
         at(0, parallelHandsOnHips, { hold: 0.25 }),
         through(1.25, kneeFront),
         through(2.25, kneeSide),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        keys: alternating(4, [
+          at(0, parallelHandsOnHips, { hold: 0.25 }),
+          through(1.25, { ...parallelHandsOnHips, rightLeg: bentLegOnToes }),
+          through(2.5, { ...parallelHandsOnHips, rightLeg: { ...bentLegOnToes, toward: 62, turnout: 52 } }),
+        ]),
+        poster: 2.5,
+      },
+      setup: {
+        en: 'Feet under your hips, hands on your waist.',
+        nl: 'Voeten onder je heupen, handen in je zij.',
+        ru: 'Стопы под тазом, руки на поясе.',
+      },
+      cues: [
+        {
+          en: 'Slide the right toes forward, open the knee to the side and close. Then the left.',
+          nl: 'Schuif je rechtertenen naar voren, draai je knie opzij en sluit. Dan links.',
+          ru: 'Правый носок скользит вперёд, колено уходит в сторону. Приставьте. Теперь левой.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -316,6 +346,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       repeats: 10,
       twoSided: true,
       view: { yaw: -66, pitch: 5 },
+      alternateView: { yaw: -20 },
       poster: 0,
       start: parallelArmsSide,
       keys: [
@@ -323,6 +354,43 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
         through(1, createLegSwingPose(16, 0, 42)),
         at(2, { ...createLegSwingPose(24, 180, 22), pelvis: { forward: 7 } }),
         through(3, createLegSwingPose(16, 0, 42)),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        slowdown: 2,
+        start: parallelHandsOnHips,
+        keys: [
+          at(0, { ...parallelHandsOnHips, rightLeg: { lift: 28, point: 1, floor: 'foot' } }),
+          through(1, { ...createLegSwingPose(16, 0, 42), ...arms(arm.onHip) }),
+          at(2, {
+            ...parallelHandsOnHips,
+            rightLeg: { lift: 24, toward: 180, point: 1, floor: 'foot' },
+            pelvis: { forward: 7 },
+          }),
+          through(3, { ...createLegSwingPose(16, 0, 42), ...arms(arm.onHip) }),
+        ],
+      },
+      setup: {
+        en: 'Left hand on a chair or wall, right hand on your waist.',
+        nl: 'Linkerhand op een stoel of aan de muur, rechts in je zij.',
+        ru: 'Левая рука на стуле или стене, правая на поясе.',
+      },
+      cues: [
+        {
+          en: 'Swing the right foot slowly, and touch the floor in front and behind.',
+          nl: 'Zwaai je rechtervoet rustig heen en weer en tik voor en achter aan.',
+          ru: 'Не спеша качайте правой ногой, касаясь пола впереди и сзади.',
+        },
+        'same',
+        {
+          en: 'Now the left foot: touch in front, swing through, touch behind.',
+          nl: 'Nu je linkervoet: tik voor, zwaai door, tik achter.',
+          ru: 'Теперь левая: носок впереди, мах, носок сзади.',
+        },
+        'same',
       ],
     },
   },

@@ -1,6 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, legs, mirror, releve, spine, stand, through, type Pose } from '../../poses';
-import { oppositionArms } from './poses';
+import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
 
 const straddleStand: Pose = { ...legs({ ...leg.standing(0.42), turnout: 25 }), ...arms(arm.wide) };
 const sideLungeReach: Pose = {
@@ -8,41 +7,40 @@ const sideLungeReach: Pose = {
   weightOnRight: 0.7,
   pelvis: { forward: 44, turn: 10 },
   ...spine({ forward: 8, turn: 34 }),
+  head: { forward: -18, turn: -10 },
   ...arms(arm.allongeBack, arm.on('knee', 'right')),
+};
+const narrowStraddle: Pose = { ...legs({ ...leg.standing(0.32), turnout: 38 }), ...arms(arm.wide) };
+const shallowSideLunge: Pose = {
+  ...legs({ ...narrowStraddle.rightLeg, knee: 33 }, { ...narrowStraddle.leftLeg, knee: 0 }),
+  weightOnRight: 0.62,
+  pelvis: { forward: 32, turn: 12 },
+  ...spine({ turn: 24, right: 6 }),
+  head: { forward: -14 },
+  ...arms(arm.allongeSide, arm.on('thigh', 'right')),
 };
 
 const wideTurnedOut: Pose = { ...legs({ ...leg.standing(0.26), turnout: 32 }), ...arms(arm.lowSide), plie: 14 };
+const armsSweptRight = arms(arm.allongeSide, {
+  ...arm.bent([-0.3, -0.55, 0.8], [-1, 0.1, 0.25], [0, -1, 0]),
+  inRoom: true,
+});
 const crossedBehind: Pose = {
   ...wideTurnedOut,
-  plie: 58,
-  leftLeg: { lift: 34, toward: 232, knee: 24, turnout: 10, point: 0.5, toes: -0.7, floor: 'foot' },
-  ...arms(arm.allongeSide, arm.front),
+  plie: 62,
+  leftLeg: { lift: 40, toward: 238, knee: 12, turnout: 10, point: 0.5, toes: -0.7, floor: 'foot' },
+  ...armsSweptRight,
   pelvis: { forward: 24 },
   ...spine({ turn: 18 }),
+  head: { forward: -14, turn: 8 },
 };
-
-const armsSide: Pose = { ...stand.parallel, ...arms(arm.allongeSide) };
-const frontKick: Pose = {
-  ...stand.parallel,
-  rightLeg: { lift: 88, point: -0.6 },
-  ...arms(arm.allongeBack, arm.straight([0.05, -0.3, 1], [0, -1, 0])),
-  ...spine({ turn: 14 }),
-  head: { turn: -12 },
+const tappedBehind: Pose = {
+  ...crossedBehind,
+  plie: 32,
+  leftLeg: { ...crossedBehind.leftLeg, lift: 22, toward: 170 },
+  pelvis: { forward: 12 },
+  head: { forward: -6, turn: 8 },
 };
-
-const reverseLunge: Pose = {
-  ...stand.parallel,
-  plie: 74,
-  rightLeg: { lift: 42, toward: 180, knee: 16, point: 0.1, toes: -1, floor: 'foot' },
-  ...arms(oppositionArms.leftArm, oppositionArms.rightArm),
-  pelvis: { forward: 34 },
-  head: { forward: -16 },
-};
-const kneeDrive: Pose = { ...stand.parallel, ...releve, rightLeg: leg.kneeUp(98), ...oppositionArms };
-
-const secondArmsOverhead: Pose = { ...stand.second, ...arms(arm.overhead) };
-const sideTilt: Pose = { ...secondArmsOverhead, plie: 34, pelvis: { forward: 8 }, ...spine({ right: 48 }) };
-const lowSweep: Pose = { ...secondArmsOverhead, plie: 78, pelvis: { forward: 58 }, ...spine({ forward: 52 }) };
 
 export const LUNGES: ExerciseEntry[] = [
   {
@@ -82,17 +80,37 @@ export const LUNGES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stand less wide and rest both hands on the bending thigh.',
-      nl: 'Sta minder wijd en steun met beide handen op je gebogen been.',
-      ru: 'Поставьте ноги ближе и опирайтесь руками о бедро.',
+      en: 'Stand less wide, bend only a little and bring the hand to your thigh.',
+      nl: 'Sta minder wijd, buig maar een beetje en breng je hand naar je bovenbeen.',
+      ru: 'Поставьте ноги ближе, сгибайте колено чуть-чуть и касайтесь рукой бедра.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
       counts: 8,
       repeats: 7,
       view: 'front',
+      alternateView: { yaw: 50 },
       poster: 2,
       keys: alternating(4, [at(0, straddleStand), at(2, sideLungeReach)]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: alternating(4, [at(0, narrowStraddle), at(2, shallowSideLunge)]) },
+      setup: {
+        en: 'Stand comfortably wide, with your arms spread.',
+        nl: 'Zet je voeten ruim uit elkaar en spreid je armen.',
+        ru: 'Ноги шире плеч, руки в стороны.',
+      },
+      cues: [
+        {
+          en: 'Soften the right knee and bring the left hand to that thigh. Come up, and go to the left.',
+          nl: 'Buig je rechterknie licht, linkerhand naar dat bovenbeen. Kom terug en ga naar links.',
+          ru: 'Чуть согните правое колено, левую ладонь на правое бедро. Выпрямитесь и уйдите влево.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -141,168 +159,28 @@ export const LUNGES: ExerciseEntry[] = [
       counts: 8,
       repeats: 10,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       keys: alternating(4, [through(0, wideTurnedOut), at(2, crossedBehind)]),
     },
-  },
-  {
-    id: 'toy-soldier-kicks',
-    level: 'advanced',
-    phase: 'warmUp',
-    position: 'standing',
-    bodyParts: ['legs', 'hips', 'core'],
-    cautions: ['hips', 'balance'],
-    title: { en: 'Toy soldier', nl: 'Tinnen soldaatje', ru: 'Оловянный солдатик' },
-    aliases: ['straight-leg march', 'high kicks', 'махи прямой ногой'],
-    termIds: ['parallel', 'flex'],
-    setup: {
-      en: 'Feet parallel, arms wide. Keep the first kicks low.',
-      nl: 'Voeten parallel, armen opzij. Houd de eerste zwaaien laag.',
-      ru: 'Стопы параллельно, руки в стороны. Первые махи невысокие.',
-    },
-    cues: [
-      {
-        en: 'Kick the right leg up towards the left hand. Close, and kick the left.',
-        nl: 'Zwaai je rechterbeen naar je linkerhand. Sluit, en zwaai je linkerbeen.',
-        ru: 'Мах правой ногой к левой руке. Приставьте, и мах левой.',
+    easierVariant: {
+      cautions: [],
+      movement: {
+        view: { yaw: 28 },
+        alternateView: 'side',
+        keys: alternating(4, [through(0, wideTurnedOut), at(2, tappedBehind)]),
       },
-      {
-        en: 'Flex the foot and keep both knees straight.',
-        nl: 'Flex je voet en houd beide knieën gestrekt.',
-        ru: 'Стопа на себя, оба колена прямые.',
-      },
-      {
-        en: 'Do not dive for the toes. Better a lower leg than a round back.',
-        nl: 'Duik niet naar je tenen. Liever een lager been dan een ronde rug.',
-        ru: 'Не ныряйте к стопе. Лучше нога ниже, чем круглая спина.',
-      },
-      {
-        en: 'Crisp and proud, straight out of The Nutcracker.',
-        nl: 'Strak en trots, zo uit De Notenkraker.',
-        ru: 'Чётко и гордо, прямо как в «Щелкунчике».',
-      },
-    ],
-    easier: {
-      en: 'Kick to knee height with a soft knee.',
-      nl: 'Zwaai tot kniehoogte met een zachte knie.',
-      ru: 'Делайте мах до высоты колена, не выпрямляя ногу до конца.',
-    },
-    music: { style: 'march', bpm: 120 },
-    movement: {
-      counts: 8,
-      repeats: 10,
-      view: { yaw: 58, pitch: 5 },
-      poster: 2,
-      keys: alternating(4, [at(0, armsSide, { hold: 0.5 }), at(2, frontKick)]),
-    },
-  },
-  {
-    id: 'lunge-to-knee-drive',
-    level: 'advanced',
-    phase: 'warmUp',
-    position: 'standing',
-    bodyParts: ['legs', 'hips', 'feet'],
-    cautions: ['knees', 'hips', 'balance'],
-    title: { en: 'Lunge to knee drive', nl: 'Van uitval naar knie hoog', ru: 'Из выпада на полупальцы' },
-    aliases: ['reverse lunge', 'runner lunge', 'uitvalspas', 'выпад с подъёмом колена'],
-    termIds: ['rise', 'parallel'],
-    setup: {
-      en: 'Feet parallel, with a long step of room behind you.',
-      nl: 'Voeten parallel, met een grote stap ruimte achter je.',
-      ru: 'Стопы параллельно, позади место для большого шага.',
-    },
-    cues: [
-      {
-        en: 'Lunge back with the right leg, then drive that knee up and rise.',
-        nl: 'Stap met rechts ver naar achteren, breng die knie hoog en kom op halve teen.',
-        ru: 'Выпад правой назад, затем колено вверх и подъём на полупальцы.',
-      },
-      {
-        en: 'Your weight stays over the front foot all the way.',
-        nl: 'Je gewicht blijft steeds boven je voorste voet.',
-        ru: 'Вес всё время над передней стопой.',
-      },
-      {
-        en: 'Left leg back, and up. Pump the arms like a runner.',
-        nl: 'Links naar achteren, en op. Je armen doen mee als bij hardlopen.',
-        ru: 'Левая назад и вверх. Руки работают, как в беге.',
-      },
-      {
-        en: 'Arrive upright without leaning back. That is power.',
-        nl: 'Eindig rechtop, zonder achterover te hangen. Dat is kracht.',
-        ru: 'Наверху не отклоняйтесь назад. Вот это сила!',
-      },
-    ],
-    easier: {
-      en: 'Shorten the lunge and keep the standing heel down.',
-      nl: 'Maak de uitval korter en laat de hiel van je standbeen staan.',
-      ru: 'Укоротите выпад и не отрывайте опорную пятку.',
-    },
-    music: { style: 'march', bpm: 96 },
-    movement: {
-      counts: 8,
-      repeats: 4,
-      twoSided: true,
-      view: { yaw: -70, pitch: 5 },
-      poster: 4,
-      keys: [
-        at(0, stand.parallel),
-        at(2, reverseLunge, { hold: 0.5 }),
-        at(4, kneeDrive, { hold: 1.5 }),
-        at(7, stand.parallel, { hold: 1 }),
+      setup: 'same',
+      cues: [
+        {
+          en: 'Step onto the right leg and tap the left toes behind you. Step out and change.',
+          nl: 'Stap op je rechterbeen en tik met links achter je. Stap uit en wissel.',
+          ru: 'Шаг на правую, левый носок касается пола сзади. Шаг, и в другую сторону.',
+        },
+        'same',
+        'same',
+        'same',
       ],
-    },
-  },
-  {
-    id: 'sweeping-trunk-circles',
-    level: 'advanced',
-    phase: 'warmUp',
-    position: 'standing',
-    bodyParts: ['back', 'core', 'legs'],
-    cautions: ['knees', 'back'],
-    title: { en: 'Sweeping trunk circles', nl: 'Grote rompcirkels', ru: 'Круги корпусом с плие' },
-    aliases: ['torso circles', 'body circle', 'romp cirkelen', 'вращение корпусом'],
-    termIds: ['demi-plie', 'second-position'],
-    setup: {
-      en: 'Second position, arms rounded above your head.',
-      nl: 'Tweede positie, armen rond boven je hoofd.',
-      ru: 'Вторая позиция ног, округлые руки над головой.',
-    },
-    cues: [
-      {
-        en: 'Tip to the right, sweep low through a plié, and come up on the left.',
-        nl: 'Buig naar rechts, zwaai laag door een plié en kom links weer omhoog.',
-        ru: 'Наклон вправо, через плие пройдите понизу и поднимитесь слева.',
-      },
-      {
-        en: 'Your head stays framed by the arms the whole way round.',
-        nl: 'Je hoofd blijft de hele cirkel tussen je armen.',
-        ru: 'Весь круг голова остаётся между руками.',
-      },
-      {
-        en: 'Start to the left now. Keep the knees open at the bottom.',
-        nl: 'Begin nu naar links. Houd onderin je knieën open.',
-        ru: 'Теперь начните влево. Внизу колени не сводите.',
-      },
-      {
-        en: 'Let the fall carry you up. Big and generous.',
-        nl: 'Gebruik de zwaai om omhoog te komen. Maak het groot.',
-        ru: 'Пусть инерция сама несёт вас вверх. Широко и свободно.',
-      },
-    ],
-    easier: {
-      en: 'Keep your hands on your waist and your head above your hips.',
-      nl: 'Houd je handen in je zij en je hoofd hoger dan je heupen.',
-      ru: 'Оставьте руки на поясе и не опускайте голову ниже таза.',
-    },
-    music: { style: 'waltz', bpm: 120 },
-    movement: {
-      counts: 4,
-      repeats: 3,
-      twoSided: true,
-      view: { yaw: 15, pitch: 5 },
-      poster: 1,
-      keys: [at(0, secondArmsOverhead), through(1, sideTilt), through(2, lowSweep), through(3, mirror(sideTilt))],
     },
   },
 ];

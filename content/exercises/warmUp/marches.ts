@@ -8,8 +8,9 @@ const rightToeTouch: Pose = {
   ...legs({ lift: 30, toward: 6, knee: 54, point: 0.5, toes: -1, floor: 'foot' }, leg.standingParallel(0.25)),
   ...arms(arm.low),
   plie: 12,
+  head: {},
 };
-const sideStep: Pose = { ...legs(leg.standingParallel(0.25)), ...arms(arm.side), plie: 24 };
+const sideStep: Pose = { ...legs(leg.standingParallel(0.25)), ...arms(arm.side), plie: 24, head: {} };
 
 const heelForward: Pose = {
   ...stand.parallel,
@@ -18,7 +19,7 @@ const heelForward: Pose = {
   rightLeg: { ...leg.heelDig(0), lift: 36, turnout: 0 },
   ...arms(arm.forward),
 };
-const elbowsBack: Pose = { ...stand.parallel, ...arms(arm.bent([0.15, -1, -0.4], [0, -0.1, 1], [-1, 0, 0])) };
+const elbowsBack: Pose = { ...stand.parallel, ...arms(arm.bent([0.25, -1, -0.75], [0, -0.2, 1], [-1, 0, 0])) };
 
 const wideKneesSoft: Pose = { ...legs(leg.standingParallel(0.18)), ...arms(arm.forward), plie: 26 };
 const heelToSeat: Pose = {
@@ -100,6 +101,7 @@ export const MARCHES: ExerciseEntry[] = [
       counts: 4,
       repeats: 22,
       view: 'diagonal',
+      alternateView: { yaw: 88 },
       poster: 1,
       keys: alternating(2, [at(0, stand.parallel), at(1, marching)]),
     },
@@ -155,7 +157,8 @@ export const MARCHES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 20,
-      view: 'front',
+      view: { yaw: -20 },
+      alternateView: 'back',
       poster: 1,
       keys: alternating(2, [at(0, rightToeTouch), through(1, sideStep)]),
     },
@@ -169,7 +172,6 @@ export const MARCHES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Heel digs', nl: 'Hielen tikken', ru: 'Нога на пятку' },
     aliases: ['heel taps', 'hakken tikken', 'выставление на пятку'],
-    termIds: ['parallel', 'standing-leg'],
     setup: {
       en: 'Feet parallel, elbows bent beside your waist.',
       nl: 'Voeten parallel, ellebogen gebogen naast je middel.',
@@ -212,6 +214,7 @@ export const MARCHES: ExerciseEntry[] = [
       counts: 4,
       repeats: 18,
       view: { yaw: 60, pitch: 5 },
+      alternateView: 'feet',
       poster: 1,
       keys: alternating(2, [at(0, elbowsBack), at(1, heelForward)]),
     },
@@ -267,6 +270,7 @@ export const MARCHES: ExerciseEntry[] = [
       counts: 4,
       repeats: 20,
       view: { yaw: 60, pitch: 5 },
+      alternateView: { yaw: 15 },
       poster: 3,
       keys: alternating(2, [at(0, wideKneesSoft), at(1, heelToSeat)]),
     },
@@ -280,7 +284,6 @@ export const MARCHES: ExerciseEntry[] = [
     cautions: [],
     title: { en: 'Tap back and reach', nl: 'Tik achter en reik omhoog', ru: 'Носок назад, руки вверх' },
     aliases: ['toe taps behind', 'step back', 'отведение ноги назад'],
-    termIds: ['parallel'],
     setup: {
       en: 'Stand with parallel feet and some space behind you.',
       nl: 'Sta met je voeten parallel en wat ruimte achter je.',
@@ -323,6 +326,7 @@ export const MARCHES: ExerciseEntry[] = [
       counts: 8,
       repeats: 13,
       view: { yaw: 62, pitch: 5 },
+      alternateView: { yaw: 18 },
       poster: 2,
       keys: alternating(4, [
         at(0, stand.parallel),
@@ -346,7 +350,6 @@ export const MARCHES: ExerciseEntry[] = [
     isFree: true,
     title: { en: 'Pedalling feet', nl: 'Trappelen', ru: 'Перекаты с ноги на ногу' },
     aliases: ['prances', 'treading', 'voeten afrollen', 'переминание'],
-    termIds: ['parallel'],
     setup: {
       en: 'Feet parallel, hands on your waist, right heel lifted.',
       nl: 'Voeten parallel, handen in je zij, rechterhiel omhoog.',

@@ -7,6 +7,8 @@ const kneeHug: Pose = {
   ...arms(arm.on('knee', 'right')),
   tuck: 6,
 };
+const rightKneeLifted: Pose = { ...stand.parallel, rightLeg: leg.kneeUp(88), rightArm: arm.on('thigh', 'right') };
+const leftKneeLifted: Pose = { ...stand.parallel, leftLeg: leg.kneeUp(88), rightArm: arm.on('thigh', 'left') };
 
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.up) };
 const swingFront: Pose = {
@@ -55,7 +57,7 @@ export const SWINGS: ExerciseEntry[] = [
     cautions: ['balance'],
     title: { en: 'Knee hug and rise', nl: 'Knie naar de borst met élevé', ru: 'Колено к груди с подъёмом' },
     aliases: ['standing knee to chest', 'knie naar de borst', 'подтягивание колена'],
-    termIds: ['rise', 'parallel'],
+    termIds: ['rise'],
     setup: {
       en: 'Feet parallel. Fix your eyes on one spot ahead.',
       nl: 'Voeten parallel. Kijk naar één punt recht voor je.',
@@ -84,21 +86,53 @@ export const SWINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the standing heel down and hold behind the thigh.',
-      nl: 'Laat de hiel van je standbeen staan en pak je been in je knieholte.',
-      ru: 'Не отрывайте опорную пятку и держите ногу под бедром.',
+      en: 'Hold a chair, lift the knee to your free hand and rise only a little.',
+      nl: 'Houd een stoel vast, til je knie naar je vrije hand en kom maar iets omhoog.',
+      ru: 'Держитесь за стул, поднимайте колено к свободной руке и лишь слегка отрывайте пятку.',
     },
     music: { style: 'march', bpm: 72 },
     movement: {
       counts: 8,
       repeats: 6,
       view: { yaw: 60, pitch: 5 },
+      alternateView: { yaw: 18 },
       poster: 2,
       keys: alternating(4, [
         at(0, stand.parallel),
         through(1.4, kneeHug),
         at(2.1, { ...kneeHug, rise: 0.8 }, { hold: 0.5 }),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: { grip: 'oneHand', hand: 'left' },
+        view: { yaw: -60 },
+        alternateView: { yaw: -18 },
+        keys: [
+          at(0, stand.parallel),
+          through(1.4, rightKneeLifted),
+          at(2.1, { ...rightKneeLifted, rise: 0.4 }, { hold: 0.5 }),
+          at(4, stand.parallel),
+          through(5.4, leftKneeLifted),
+          at(6.1, { ...leftKneeLifted, rise: 0.4 }, { hold: 0.5 }),
+        ],
+      },
+      setup: {
+        en: 'Stand beside a chair or a wall, with your left hand on it.',
+        nl: 'Sta naast een stoel of muur en steun met je linkerhand.',
+        ru: 'Встаньте боком к стулу или стене, левая рука на опоре.',
+      },
+      cues: [
+        {
+          en: 'Lift the right knee to your hand, rise a little, and step down. Then the left.',
+          nl: 'Til je rechterknie naar je hand, kom iets omhoog en zet neer. Dan links.',
+          ru: 'Поднимите правое колено к ладони, чуть привстаньте и опустите ногу. Теперь левое.',
+        },
+        'same',
+        'same',
+        'same',
+      ],
     },
   },
   {
@@ -110,7 +144,6 @@ export const SWINGS: ExerciseEntry[] = [
     cautions: ['back'],
     title: { en: 'Hamstring scoops', nl: 'Scheppen langs je been', ru: 'Зачерпнуть воду' },
     aliases: ['hamstring sweeps', 'dynamic hamstring stretch', 'динамическая растяжка'],
-    termIds: ['parallel', 'standing-leg'],
     setup: {
       en: 'Feet parallel. Imagine standing in shallow water.',
       nl: 'Voeten parallel. Stel je voor dat je in ondiep water staat.',
@@ -139,15 +172,16 @@ export const SWINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Scoop at knee height with the front knee slightly bent.',
-      nl: 'Schep op kniehoogte en houd je voorste knie licht gebogen.',
-      ru: 'Ведите руки на уровне колена, слегка согнув переднюю ногу.',
+      en: 'Lean only a little, and scoop above the knee.',
+      nl: 'Buig maar een beetje voorover en schep boven je knie.',
+      ru: 'Наклоняйтесь совсем немного и ведите руки выше колена.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
       counts: 8,
       repeats: 4,
       view: { yaw: 65, pitch: 5 },
+      alternateView: { yaw: 25 },
       poster: 1.6,
       keys: alternating(4, [
         at(0, stand.parallel),
@@ -156,6 +190,25 @@ export const SWINGS: ExerciseEntry[] = [
         at(2.8, armsOverhead),
         through(3.4, armsWide),
       ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { trunkScale: 0.38, maxPlie: 34 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Right heel forward, and lean a little. Scoop past your thigh and up to the ceiling. Now the left.',
+          nl: 'Rechterhiel voor, leun iets voorover. Schep langs je bovenbeen tot boven je hoofd. Nu links.',
+          ru: 'Правая на пятку, лёгкий наклон. Зачерпните у бедра и поднимите руки. Теперь левая.',
+        },
+        'same',
+        {
+          en: 'A small tilt from the hips is enough. Keep your back long.',
+          nl: 'Een beetje kantelen vanuit je heupen is genoeg. Houd je rug lang.',
+          ru: 'Хватит небольшого наклона от бёдер. Спина длинная.',
+        },
+        'same',
+      ],
     },
   },
   {
@@ -195,15 +248,16 @@ export const SWINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep your head above your heart and swing only the arms.',
-      nl: 'Houd je hoofd boven je hart en zwaai alleen je armen.',
-      ru: 'Не опускайте голову и делайте мах только руками.',
+      en: 'Stay nearly upright and swing the arms, with a small give in the knees.',
+      nl: 'Blijf bijna rechtop en zwaai je armen, met een lichte vering in je knieën.',
+      ru: 'Держите корпус почти прямо и делайте мах руками, слегка пружиня в коленях.',
     },
     music: { style: 'waltz', bpm: 80 },
     movement: {
       counts: 2,
       repeats: 8,
       view: { yaw: 68, pitch: 5 },
+      alternateView: { yaw: 25 },
       poster: 0.9,
       keys: [
         at(0, armsOverhead),
@@ -213,6 +267,29 @@ export const SWINGS: ExerciseEntry[] = [
         through(1.2, swingLow),
         through(1.45, swingFront),
         at(1.85, armsOverhead, { hold: 0.15 }),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { trunkScale: 0.25, maxPlie: 32 },
+      setup: 'same',
+      cues: [
+        {
+          en: 'Let the arms fall forward and swing behind you. Swing them back up.',
+          nl: 'Laat je armen voorlangs vallen en naar achteren zwaaien. Zwaai ze terug omhoog.',
+          ru: 'Уроните руки вперёд и махните ими назад. Тем же махом верните их наверх.',
+        },
+        {
+          en: 'The knees give a little as the hands pass them.',
+          nl: 'Je knieën veren licht mee als je handen langskomen.',
+          ru: 'Когда руки проходят внизу, колени слегка пружинят.',
+        },
+        {
+          en: 'Your head stays high, and your shoulders stay loose.',
+          nl: 'Je hoofd blijft hoog en je schouders blijven los.',
+          ru: 'Голову не опускайте, плечи свободны.',
+        },
+        'same',
       ],
     },
   },
@@ -253,9 +330,9 @@ export const SWINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Put both hands on a wall and do not cross the midline.',
-      nl: 'Zet beide handen tegen een muur en kruis niet voorlangs.',
-      ru: 'Обопритесь руками о стену и не заводите ногу накрест.',
+      en: 'Hold a chair and swing the leg low to the side, without crossing.',
+      nl: 'Houd een stoel vast en zwaai je been laag opzij, zonder te kruisen.',
+      ru: 'Держитесь за стул и делайте невысокий мах в сторону, не заводя ногу накрест.',
     },
     music: { style: 'march', bpm: 96 },
     movement: {
@@ -263,6 +340,7 @@ export const SWINGS: ExerciseEntry[] = [
       repeats: 8,
       twoSided: true,
       view: 'front',
+      alternateView: 'otherDiagonal',
       poster: 2,
       start: armsWide,
       keys: [
@@ -270,6 +348,37 @@ export const SWINGS: ExerciseEntry[] = [
         through(0.9, createLateralSwingPose(22, 20)),
         at(2, { ...createLateralSwingPose(48, 82), pelvis: { right: -6 }, lowerBack: { right: 7 } }),
         through(3.1, createLateralSwingPose(22, 20)),
+      ],
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        barre: 'oneHand',
+        start: armsWide,
+        keys: [at(0, createLateralSwingPose(16, 15)), at(2, createLateralSwingPose(34, 80))],
+      },
+      setup: {
+        en: 'Left hand on a chair or a wall, toes facing forward.',
+        nl: 'Linkerhand op een stoel of muur, tenen naar voren.',
+        ru: 'Левая рука на стуле или стене, носки смотрят вперёд.',
+      },
+      cues: [
+        {
+          en: 'Swing the right leg out to the side, and let it fall back in.',
+          nl: 'Zwaai je rechterbeen opzij en laat het terugvallen.',
+          ru: 'Махните правой ногой в сторону и дайте ей вернуться.',
+        },
+        {
+          en: 'Keep your shoulders level, and do not lean on the hand.',
+          nl: 'Houd je schouders recht en leun niet op je hand.',
+          ru: 'Плечи на одной линии, на опору не наваливайтесь.',
+        },
+        {
+          en: 'Left leg now: out and in, with the kneecap facing front.',
+          nl: 'Nu je linkerbeen: opzij en terug, je knieschijf naar voren.',
+          ru: 'Теперь левая: в сторону и обратно, колено смотрит вперёд.',
+        },
+        'same',
       ],
     },
   },

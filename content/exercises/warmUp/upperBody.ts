@@ -22,11 +22,11 @@ function createShoulderPose(up: number, forward: number): Pose {
 
 const wristsCrossed: Pose = {
   ...stand.parallel,
-  plie: 30,
+  plie: 22,
   ...arms(arm.straight([-0.48, -1, 0.55], [0, 0, -1]), arm.straight([-0.48, -1, 0.42], [0, 0, -1])),
   head: { forward: 10 },
 };
-const armsLevel: Pose = { ...stand.parallel, plie: 12, ...arms(arm.allongeSide) };
+const armsLevel: Pose = { ...stand.parallel, plie: 12, ...arms(arm.allongeSide), head: {} };
 const armsHigh: Pose = { ...stand.parallel, ...arms(arm.allongeHigh), head: { forward: -12 } };
 
 const rightArmReach: Pose = {
@@ -41,8 +41,8 @@ const rightArmReach: Pose = {
 };
 
 const looseTwist: Pose = {
-  ...legs(stand.wide.rightLeg, { ...stand.wide.leftLeg, heel: 38, knee: 46 }),
-  ...arms(arm.bent([0.45, -1, -0.45], [-0.7, -0.6, -0.5]), arm.bent([0.05, -1, 0.6], [-1, -0.1, 0.4])),
+  ...legs(stand.wide.rightLeg, { ...stand.wide.leftLeg, heel: 38, knee: 46, turnout: -24 }),
+  ...arms(arm.bent([0.45, -1, -0.45], [-0.7, -0.6, -0.5]), arm.bent([-0.2, -1, 0.6], [-1, -0.2, 0])),
   plie: 16,
   weightOnRight: 0.62,
   pelvis: { turn: 20 },
@@ -91,7 +91,8 @@ export const UPPER_BODY: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 8,
-      view: { yaw: 20, pitch: 5 },
+      view: { yaw: 20, closeUp: 'upperBody' },
+      alternateView: 'side',
       poster: 2,
       keys: [
         through(0, createShoulderPose(-1, 0)),
@@ -148,6 +149,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       counts: 2,
       repeats: 10,
       view: 'front',
+      alternateView: { yaw: -50 },
       poster: 0.8,
       start: stand.parallel,
       keys: [at(0, wristsCrossed), through(0.5, armsLevel), at(1, armsHigh), through(1.5, armsLevel)],
@@ -199,6 +201,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       counts: 8,
       repeats: 5,
       view: 'front',
+      alternateView: 'back',
       poster: 2,
       keys: alternating(4, [
         through(0, { ...stand.wide, ...arms(arm.cactus) }),
@@ -248,6 +251,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       counts: 2,
       repeats: 12,
       view: 'front',
+      alternateView: 'back',
       poster: 0.5,
       keys: alternating(1, [
         through(0, { ...stand.wide, plie: 20, ...arms(arm.straight([0.7, -1, 0.05])) }),
