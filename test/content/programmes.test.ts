@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { EXERCISE_ENTRIES } from '../../content/exercises';
 import { parsePianoId } from '../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../content/programmes';
-import { canOpen, inTeachingOrder } from '../../src/domain/builder/teachingOrder';
+import { canOpenClass, sortInTeachingOrder } from '../../src/domain/builder/teachingOrder';
 import { totalSeconds } from '../../src/domain/catalogue/exercise';
 import { INTERESTS } from '../../src/domain/catalogue/programme';
 import { LEVELS } from '../../src/domain/catalogue/vocabulary';
@@ -78,13 +78,14 @@ describe('every programme day', () => {
   });
 
   test('opens with a standing warm-up unless it is done in bed', () => {
-    expect(findDays(allDays, ({ exercises: [first] }) => !canOpen(first) && first.phase !== 'inBed')).toEqual([]);
+    expect(findDays(allDays, ({ exercises: [first] }) => !canOpenClass(first) && first.phase !== 'inBed')).toEqual([]);
   });
 
   test('has its phases in teaching order', () => {
+    const context = { concerns: [], variantChoices: new Map(), startEasier: false, offlineKeys: null };
     const getPhases = (exercises) => exercises.map(({ phase }) => phase);
     for (const { exercises, label } of allDays) {
-      expect(getPhases(exercises), label).toEqual(getPhases(inTeachingOrder(exercises)));
+      expect(getPhases(exercises), label).toEqual(getPhases(sortInTeachingOrder(exercises, context)));
     }
   });
 
@@ -152,7 +153,7 @@ describe('the splits goals', () => {
 
   test('open each day with at least 60 s of warm-up', () => {
     const days = splitGoals.flatMap(getDays);
-    expect(findDays(days, ({ exercises }) => totalSeconds(exercises.filter(canOpen)) < 60)).toEqual([]);
+    expect(findDays(days, ({ exercises }) => totalSeconds(exercises.filter(canOpenClass)) < 60)).toEqual([]);
   });
 
   test.each([
