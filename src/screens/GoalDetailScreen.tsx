@@ -23,7 +23,7 @@ import type { ScreenProps } from '../types/routes';
 export function GoalDetailScreen({ route, navigation }: ScreenProps<'GoalDetail'>) {
   const { t } = useTranslation();
   const programme = useCatalogue().getProgramme(route.params.programmeId);
-  if (programme) return <GoalDetail programme={programme} />;
+  if (programme) return <GoalDetail key={programme.id} programme={programme} />;
 
   const allGoals = { label: t('home.allGoals'), onPress: () => navigation.popTo('Tabs', { screen: 'Goals' }) };
   return (

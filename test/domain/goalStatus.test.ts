@@ -2,13 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../../src/domain/days';
 import { wouldAdvance } from '../../src/domain/goals/enrollment';
-import { listGoalDays } from '../../src/domain/goals/goalDays';
+import { groupDaysByWeek, listGoalDays } from '../../src/domain/goals/goalDays';
 import { findCurrentGoal, getGoalStatus } from '../../src/domain/goals/goalStatus';
 import { countClassesThisWeek } from '../../src/domain/goals/weeklyPace';
+import { createBalletCatalogue } from '../support/balletPath';
 import { createCatalogue, createLog } from '../support/builders';
 
 const MONDAY = '2027-03-01';
-const catalogue = createCatalogue();
+const catalogue = createCatalogue(createBalletCatalogue());
 
 function createEnrollment({ programmeId = 'splits', state = 'active', doneDayOffsets = [] }) {
   const completedOn = doneDayOffsets.map((offset) => addDays(MONDAY, offset));
@@ -32,7 +33,7 @@ describe('getGoalStatus', () => {
       .map(createEnrollment);
     fc.assert(
       fc.property(enrollmentArbitrary, (enrollment) => {
-        for (const { dayIndex, status } of listGoalDays(getStatus(enrollment), true))
+        for (const { dayIndex, status } of listGoalDays(getStatus(enrollment), catalogue, true))
           expect(status === 'due').toBe(wouldAdvance(enrollment, dayIndex, MONDAY));
       }),
     );
@@ -45,6 +46,32 @@ describe('getGoalStatus', () => {
     ['a flight west into a date with a class', [0, 1], 2],
   ])('finds when the next day is due after %s', (_, doneDayOffsets, expected) => {
     expect(getStatus(createEnrollment({ doneDayOffsets })).daysUntilDue).toBe(expected);
+  });
+
+  test.each([
+    [7, 2, false],
+    [7, 3, true],
+    [3, 6, false],
+    [3, 7, true],
+  ])('at %i days a week, after %i days without a class, isLapsed is %s', (daysPerWeek, idleDayCount, expected) => {
+    const context = {
+      ...createContext([createEnrollment({ doneDayOffsets: [0] })]),
+      today: addDays(MONDAY, idleDayCount + 1),
+    };
+    expect(getGoalStatus({ ...catalogue.getProgramme('splits'), daysPerWeek }, context).isLapsed).toBe(expected);
+  });
+});
+
+describe('the plan of a goal', () => {
+  const listDays = (id) => listGoalDays(getGoalStatus(catalogue.getProgramme(id), createContext([])), catalogue, true);
+
+  test('lists a step as new only on the first day with its lesson', () => {
+    expect(listDays('first').map(({ newSteps }) => newSteps.map(({ id }) => id))).toEqual([['plie'], [], ['tendu']]);
+  });
+
+  test('has `daysPerWeek` days in each week but the last', () => {
+    const weeks = groupDaysByWeek(listDays('returning'), 3);
+    expect(weeks.map(({ days }) => days.map(({ dayIndex }) => dayIndex))).toEqual([[1, 2, 3], [4, 5, 6], [7]]);
   });
 });
 

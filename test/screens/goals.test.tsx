@@ -1,8 +1,12 @@
 import { describe, expect, it } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { setPreferences } from '../../src/state/actions/records';
 import { selectEnrollments } from '../../src/state/selectors/goals';
+import { createBalletCatalogue } from '../support/balletPath';
 import { createCatalogue } from '../support/builders';
+import { createFakeServer } from '../support/fakeServer';
 import { seedGoalHistory } from '../support/goalHistory';
+import { openClass, playExercises } from '../support/playClass';
 import { createReturningDevice, openApp, openTab, tap, withStore } from './support/openApp';
 
 const getEnrollments = (phone) => withStore(phone, (store) => selectEnrollments(store.getState(), createCatalogue()));
@@ -15,7 +19,8 @@ async function openAppOnDayFive() {
 async function openGoalDetail(history) {
   const prepare = (store) => seedGoalHistory(store, history);
   const phone = await openApp(await createReturningDevice({ subscribed: true, prepare }));
-  await tap('See the plan');
+  await openTab('Goals');
+  await tap(/Title of splits/);
   return phone;
 }
 
@@ -49,6 +54,13 @@ describe('Goal detail', () => {
     expect(screen.getAllByLabelText('Done')).toHaveLength(4);
   });
 
+  it('lists the days of a completed week only on request', async () => {
+    await openGoalDetail({ daysDone: 8 });
+    expect(screen.getAllByLabelText('Done')).toHaveLength(1);
+    await tap(/Week 1/);
+    expect(screen.getAllByLabelText('Done')).toHaveLength(8);
+  });
+
   it('says before tomorrow’s class that it will not count today', async () => {
     await openGoalDetail({ daysDone: 4, daysAgo: 0 });
     await tap(/Day 5 is waiting for you tomorrow/);
@@ -74,5 +86,63 @@ describe('Goal detail', () => {
     await tap('See the plan');
     expect(screen.getByText('Day 1 free')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: 'Premium' })).toHaveLength(13);
+  });
+});
+
+describe('a ballet course', () => {
+  async function openAppWithCourses(prepare) {
+    const server = createFakeServer({ published: createBalletCatalogue() });
+    await openApp(await createReturningDevice({ subscribed: true, server, prepare }));
+  }
+  const seedFirstCourse = (store, daysDone) => seedGoalHistory(store, { programmeId: 'first', daysDone });
+
+  async function openLastSummary() {
+    await openAppWithCourses((store) => {
+      seedFirstCourse(store, 2);
+      openClass(store, { source: 'goal', programmeId: 'first', dayIndex: 3 });
+      playExercises(store, 2);
+    });
+    await tap('See the summary');
+  }
+
+  it('is marked on the path when it suits the learner’s level', async () => {
+    await openAppWithCourses((store) => store.dispatch(setPreferences({ level: 'intermediate' })));
+    await openTab('Goals');
+    expect(screen.getByRole('button', { name: /For you/ })).toHaveTextContent(/Course 4 of 5Title of returning/);
+  });
+
+  it('shows each day’s title with its new steps', async () => {
+    await openAppWithCourses((store) => seedFirstCourse(store, 1));
+    await tap('See the plan');
+    expect(screen.getByRole('button', { name: /Your first plié/ })).toHaveTextContent(/Day 1.*New: Name of plie/);
+  });
+
+  it('names today’s class on Home', async () => {
+    await openAppWithCourses((store) => seedFirstCourse(store, 1));
+    expect(screen.getByText('A quiet day')).toBeVisible();
+  });
+
+  it('names a day in its preview', async () => {
+    await openAppWithCourses((store) => seedFirstCourse(store, 1));
+    await tap('See the plan');
+    await tap(/Your first plié/);
+    for (const text of ['Day 1 of 3', 'Your first plié']) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('is summed up in its last summary', async () => {
+    await openLastSummary();
+    for (const label of ['3 classes', '12 minutes', '2 steps learned'])
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+  });
+
+  it('leads from its last summary to the next course', async () => {
+    await openLastSummary();
+    await tap(/Title of second/);
+    expect(screen.getByText('Description of second')).toBeOnTheScreen();
+  });
+
+  it('is followed on Home by the next course', async () => {
+    await openAppWithCourses((store) => seedFirstCourse(store, 3));
+    expect(screen.getByRole('heading', { name: 'Title of second' })).toBeVisible();
   });
 });

@@ -12,6 +12,7 @@ import { PictureHeader } from '../common/PictureHeader';
 import { ProgrammeCover } from '../common/ProgrammeCover';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { DayTitle } from '../goals/DayTitle';
 import { ClassCollage, MIN_COLLAGE_EXERCISE_COUNT } from './ClassCollage';
 
 export function ClassHeading({ plan, overline }: { plan: ClassPlan; overline?: string }) {
@@ -41,6 +42,7 @@ export function ClassHeading({ plan, overline }: { plan: ClassPlan; overline?: s
       <Text preset="title" role="heading">
         {getTitle(plan)}
       </Text>
+      {programme && plan.dayIndex !== null && <DayTitle programmeId={programme.id} dayIndex={plan.dayIndex} />}
       <Text color="muted">{formatLength(plan.exercises)}</Text>
       {restSec > 0 && plan.exercises.length > 1 && (
         <Text preset="caption" color="muted">

@@ -4,12 +4,14 @@ import type { ClassRequest } from '../../domain/classes/request';
 import type { GoalDay } from '../../domain/goals/goalDays';
 import { useClassFacts } from '../../hooks/classes/useClassFacts';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useDayTitle } from '../../hooks/goals/useDayTitle';
 import { Badge } from '../common/Badge';
 import { Facts } from '../common/Facts';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { DayExercises } from './DayExercises';
 import { DayMarker } from './DayMarker';
+import { DaySteps } from './DaySteps';
+import { ExpandableRow } from './ExpandableRow';
 
 interface DayRowProps {
   goalId: string;
@@ -25,10 +27,18 @@ export function DayRow({ goalId, day, subtitle, isFree }: DayRowProps) {
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const request: ClassRequest = { source: 'goal', programmeId: goalId, dayIndex: day.dayIndex };
+  const title = useDayTitle(goalId, day.dayIndex);
+  const dayLabel = t('common.day', { day: day.dayIndex });
+  const [duration] = useClassFacts(request);
   const row = {
-    title: t('common.day', { day: day.dayIndex }),
+    title: title ?? dayLabel,
     subtitle,
-    note: <Facts of={useClassFacts(request)} />,
+    note: (
+      <>
+        <Facts of={[title && dayLabel, duration].filter((fact) => fact !== undefined)} />
+        <DaySteps steps={day.newSteps} />
+      </>
+    ),
     leading: <DayMarker day={day} />,
     badge: isFree && <Badge label={t('common.free')} tone="success" />,
   };
@@ -37,12 +47,7 @@ export function DayRow({ goalId, day, subtitle, isFree }: DayRowProps) {
     return <ListRow {...row} onPress={() => navigation.navigate('ClassPreview', { request })} />;
   return (
     <>
-      <ListRow
-        {...row}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size="sm" color="muted" />}
-      />
+      <ExpandableRow {...row} isExpanded={isExpanded} onToggle={setIsExpanded} />
       {isExpanded && <DayExercises request={request} />}
     </>
   );

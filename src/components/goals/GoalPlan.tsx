@@ -1,30 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { listGoalDays, needsPremium } from '../../domain/goals/goalDays';
+import { groupDaysByWeek, listGoalDays } from '../../domain/goals/goalDays';
 import type { GoalStatus } from '../../domain/goals/goalStatus';
-import { useNextStepText } from '../../hooks/goals/useNextStepText';
+import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
-import { ListGroup } from '../common/ListGroup';
 import { SectionHeader } from '../common/SectionHeader';
-import { DayRow } from './DayRow';
+import { WeekCard } from './WeekCard';
 
 export function GoalPlan({ goal }: { goal: GoalStatus }) {
   const { t } = useTranslation();
-  const premium = useHasPremium();
-  const nextStepText = useNextStepText(goal);
+  const days = listGoalDays(goal, useCatalogue(), useHasPremium());
   return (
     <>
       <SectionHeader title={t('goals.plan')} subtitle={t('goals.planNote')} />
-      <ListGroup>
-        {listGoalDays(goal, premium).map((day) => (
-          <DayRow
-            key={day.dayIndex}
-            goalId={goal.programme.id}
-            day={day}
-            subtitle={day.status === 'upcoming' ? nextStepText : undefined}
-            isFree={needsPremium(goal.programme, premium) && !day.isLocked}
-          />
-        ))}
-      </ListGroup>
+      {groupDaysByWeek(days, goal.programme.daysPerWeek).map((week) => (
+        <WeekCard key={week.weekIndex} goal={goal} week={week} />
+      ))}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Programme } from '../../domain/catalogue/programme';
 import type { ClassRequest } from '../../domain/classes/request';
-import { freeSpecialFor } from '../../domain/goals/proposals';
+import { findFreeSpecial } from '../../domain/goals/proposals';
 import { localize } from '../../domain/language';
 import { timeOfDayAt } from '../../domain/timeOfDay';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
@@ -22,7 +22,7 @@ export function FreeClassCard({ goal }: { goal: Programme }) {
   const navigation = useAppNavigation();
   const startClass = useStartClass();
   const timeOfDay = useAppSelector((state) => timeOfDayAt(selectWallClock(state).time));
-  const special = freeSpecialFor(useCatalogue().specials, timeOfDay);
+  const special = findFreeSpecial(useCatalogue().specials, timeOfDay);
   const programme = special ?? goal;
   const request: ClassRequest = special
     ? { source: 'special', programmeId: special.id }

@@ -14,6 +14,7 @@ import { Button } from '../common/Button';
 import { Facts } from '../common/Facts';
 import { Column } from '../common/Stack';
 import { DownloadBadge } from '../downloads/DownloadBadge';
+import { DayTitle } from '../goals/DayTitle';
 import { GoalProgress } from '../goals/GoalProgress';
 import { RestartGoalButton } from '../goals/RestartGoalButton';
 import { TodayButton } from '../goals/TodayButton';
@@ -33,6 +34,7 @@ export function GoalDayCard({ goal }: { goal: GoalInProgress<'active'> }) {
   const facts = useClassFacts(request);
   const nextStepText = useNextStepText(goal);
   const isDoneToday = goal.daysUntilDue > 0;
+  const todayDayIndex = getTodayDayIndex(goal);
 
   const card = {
     programme,
@@ -67,8 +69,13 @@ export function GoalDayCard({ goal }: { goal: GoalInProgress<'active'> }) {
           <DownloadBadge target={{ kind: 'goal', id: programmeId }} />
         )
       }
-      overline={t('common.dayOf', { day: getTodayDayIndex(goal), days })}
-      summary={<Facts of={isDoneToday ? [nextStepText] : facts} />}
+      overline={t('common.dayOf', { day: todayDayIndex, days })}
+      summary={
+        <>
+          <DayTitle programmeId={programmeId} dayIndex={todayDayIndex} />
+          <Facts of={isDoneToday ? [nextStepText] : facts} />
+        </>
+      }
     >
       {progress}
       {!isDailyGoal(programme) && <WeeklyPace course={programme} />}

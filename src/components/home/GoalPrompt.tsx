@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { findEnrollment } from '../../domain/goals/enrollment';
-import { proposedGoal } from '../../domain/goals/proposals';
+import { proposeGoals } from '../../domain/goals/proposals';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
-import { useEnrollments } from '../../hooks/goals/useGoals';
+import { useEnrollments, useProposedGoals } from '../../hooks/goals/useGoals';
 import { useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import { Button } from '../common/Button';
@@ -12,17 +12,20 @@ import { GoalBadges } from '../goals/GoalBadges';
 import { GoalFacts } from '../goals/GoalFacts';
 import { HeroCard } from './HeroCard';
 
-export function GoalPrompt() {
+/** Proposes a goal. A learner who has none left is offered the one that a newcomer would get. */
+export function GoalPrompt({ overline }: { overline: string }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const enrollments = useEnrollments();
-  const goal = proposedGoal(useCatalogue().goals, useAppSelector(selectPreferences), enrollments);
+  const { goals } = useCatalogue();
+  const preferences = useAppSelector(selectPreferences);
+  const goal = useProposedGoals()[0] ?? proposeGoals(goals, preferences, [])[0];
   if (!goal) return null;
   return (
     <HeroCard
       programme={goal}
       badges={<GoalBadges goal={goal} enrollment={findEnrollment(enrollments, goal.id)} />}
-      overline={t('home.chooseGoal')}
+      overline={overline}
       summary={<GoalFacts goal={goal} />}
     >
       <Row gap="sm" wrap>

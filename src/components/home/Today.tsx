@@ -16,12 +16,12 @@ export function Today() {
   switch (goal.status) {
     case 'none':
     case 'notStarted':
-      return <GoalPrompt />;
+      return <GoalPrompt overline={t('home.chooseGoal')} />;
     case 'withdrawn':
       return (
         <>
           <Notice message={t('home.withdrawn')} />
-          <GoalPrompt />
+          <GoalPrompt overline={t('home.chooseGoal')} />
         </>
       );
     case 'paused':
@@ -30,6 +30,7 @@ export function Today() {
       return (
         <>
           <FinishedGoalCard goal={goal.programme} enrollment={goal.enrollment} />
+          <GoalPrompt overline={t('home.nextGoal')} />
           <SuggestionCard />
         </>
       );

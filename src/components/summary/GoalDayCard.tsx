@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { GoalProgress } from '../goals/GoalProgress';
 import { CardHeading } from './CardHeading';
+import { CourseTotals } from './CourseTotals';
 
 interface GoalDayCardProps {
   programme: Programme;
@@ -15,7 +16,7 @@ interface GoalDayCardProps {
   log: SessionLog;
 }
 
-/** What a completed class did for its goal, and what comes next. */
+/** What a completed class did for its goal, and what comes next. After the last day it sums up the course. */
 export function GoalDayCard({ programme, dayIndex, log }: GoalDayCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -45,6 +46,7 @@ export function GoalDayCard({ programme, dayIndex, log }: GoalDayCardProps) {
           onPress={() => navigation.popTo('GoalDetail', { programmeId: programme.id })}
         />
       )}
+      {log.finished && log.enrollmentId !== null && <CourseTotals enrollmentId={log.enrollmentId} />}
     </Card>
   );
 }

@@ -1,5 +1,9 @@
 import { canPlayDay } from '../access';
+import type { Catalogue } from '../catalogue/catalogue';
 import type { Programme } from '../catalogue/programme';
+import type { Term } from '../catalogue/term';
+import { groupBy } from '../groupBy';
+import { listTaughtSteps } from '../progress/steps';
 import type { Enrollment } from './enrollment';
 import type { GoalInProgress, GoalStatus } from './goalStatus';
 
@@ -10,6 +14,14 @@ export interface GoalDay {
   dayIndex: number;
   status: DayStatus;
   isLocked: boolean;
+  /** The steps whose lesson first appears in the goal on this day. */
+  newSteps: Term[];
+}
+
+export interface GoalWeek {
+  /** From 1. */
+  weekIndex: number;
+  days: GoalDay[];
 }
 
 /** At most `goal.days`, since an editor may have shortened the goal. */
@@ -33,9 +45,24 @@ export function getDayStatus(goal: GoalStatus, dayIndex: number): DayStatus {
   return goal.daysUntilDue === 0 ? 'due' : 'upcoming';
 }
 
-export function listGoalDays(goal: GoalStatus, premium: boolean): GoalDay[] {
-  return Array.from({ length: goal.programme.days }, (_, index) => {
+export function listGoalDays(goal: GoalStatus, catalogue: Catalogue, premium: boolean): GoalDay[] {
+  const { programme } = goal;
+  const stepsByDay = Array.from({ length: programme.days }, (_, index) =>
+    listTaughtSteps(catalogue.getDayExercises(programme.id, index + 1), catalogue).map(({ term }) => term),
+  );
+  return stepsByDay.map((steps, index) => {
     const dayIndex = index + 1;
-    return { dayIndex, status: getDayStatus(goal, dayIndex), isLocked: !canPlayDay(goal.programme, dayIndex, premium) };
+    const earlierSteps = stepsByDay.slice(0, index).flat();
+    return {
+      dayIndex,
+      status: getDayStatus(goal, dayIndex),
+      isLocked: !canPlayDay(programme, dayIndex, premium),
+      newSteps: [...new Set(steps)].filter((step) => !earlierSteps.includes(step)),
+    };
   });
+}
+
+export function groupDaysByWeek(days: readonly GoalDay[], daysPerWeek: number): GoalWeek[] {
+  const daysByWeek = groupBy(days, ({ dayIndex }) => Math.ceil(dayIndex / daysPerWeek));
+  return Array.from(daysByWeek, ([weekIndex, weekDays]) => ({ weekIndex, days: weekDays }));
 }

@@ -5,6 +5,7 @@ import { addDays, daysBetween, isFutureDate } from '../days';
 import type { ActiveGoal } from '../records/goalRecords';
 import type { LocalDate } from '../values';
 import { findEnrollment, findLatestEnrollment, isLive, wouldAdvance, type Enrollment } from './enrollment';
+import { countWeeklyRestDays } from './weeklyPace';
 
 const MISSED_DAYS_BEFORE_PROMPT = 3;
 
@@ -16,7 +17,7 @@ export interface GoalInProgress<Status extends 'active' | 'paused' = 'active' | 
   daysUntilDue: number;
   /** The current day needs a subscription. */
   isLocked: boolean;
-  /** Enough days were missed to ask whether to resume or restart. */
+  /** Enough days were missed, beyond a week's rest days, to ask whether to resume or restart. */
   isLapsed: boolean;
 }
 
@@ -38,7 +39,7 @@ export interface GoalContext {
 }
 
 /** The days before `today` since the goal last advanced or was resumed. Dates from a clock that was ahead are ignored. */
-function countMissedDays({ since }: ActiveGoal, { completedOn }: Enrollment, today: LocalDate): number {
+function countIdleDays({ since }: ActiveGoal, { completedOn }: Enrollment, today: LocalDate): number {
   const lastCompletedOn = completedOn.filter((date) => !isFutureDate(date, today)).at(-1);
   return Math.min(
     lastCompletedOn ? daysBetween(lastCompletedOn, today) - 1 : Infinity,
@@ -61,8 +62,8 @@ export function getGoalStatus(
   const isLocked = !canPlayDay(programme, enrollment.currentDay, premium);
   const progress = { programme, enrollment, daysUntilDue, isLocked };
   if (!activeGoal || enrollment.state === 'paused') return { ...progress, status: 'paused', isLapsed: false };
-  const isLapsed = !isLocked && countMissedDays(activeGoal, enrollment, today) >= MISSED_DAYS_BEFORE_PROMPT;
-  return { ...progress, status: 'active', isLapsed };
+  const missedDayCount = countIdleDays(activeGoal, enrollment, today) - countWeeklyRestDays(programme);
+  return { ...progress, status: 'active', isLapsed: !isLocked && missedDayCount >= MISSED_DAYS_BEFORE_PROMPT };
 }
 
 /** The goal that Home shows: the one that was last activated or, once that is paused, the latest paused one. */

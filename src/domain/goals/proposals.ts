@@ -1,32 +1,45 @@
-import type { Interest, Programme, TimeOfDay } from '../catalogue/programme';
-import { LEVELS, type Level } from '../catalogue/vocabulary';
-import { findEnrollment, type Enrollment } from './enrollment';
+import type { Programme, TimeOfDay } from '../catalogue/programme';
+import { LEVELS } from '../catalogue/vocabulary';
+import type { Preferences } from '../records/preferences';
+import { findEnrollment, findLatestEnrollment, type Enrollment } from './enrollment';
+import { listSuccessors, sortGoals } from './goalOrder';
 
-interface Taste {
-  interest: Interest | null;
-  level: Level;
-}
-
-/** The goals that answer the learner's interest come first, led by those within their level. The rest keep their order. */
-export function goalsInOrder(goals: readonly Programme[], { interest, level }: Taste): Programme[] {
-  const wanted = goals.filter((goal) => interest !== null && goal.interest === interest);
-  const withinLevel = wanted.filter((goal) => LEVELS.indexOf(goal.level) <= LEVELS.indexOf(level));
-  return [...new Set([...withinLevel, ...wanted, ...goals])];
-}
-
-/** The first goal that the learner has not completed, or the very first once they have completed them all. */
-export function proposedGoal(
+/**
+ * The goal to take next in each interest, best first. Leaves out a goal that is active or completed, and one that
+ * leads to a completed goal.
+ */
+export function proposeGoals(
   goals: readonly Programme[],
-  taste: Taste,
+  { interest, level }: Pick<Preferences, 'interest' | 'level'>,
   enrollments: readonly Enrollment[],
-): Programme | undefined {
-  const ordered = goalsInOrder(goals, taste);
-  return ordered.find((goal) => findEnrollment(enrollments, goal.id)?.state !== 'completed') ?? ordered[0];
+): Programme[] {
+  const getState = (goal: Programme) => findEnrollment(enrollments, goal.id)?.state;
+  const isCompleted = (goal: Programme) => getState(goal) === 'completed';
+  const isCandidate = (goal: Programme) =>
+    getState(goal) !== 'active' && ![goal, ...listSuccessors(goal, goals)].some(isCompleted);
+
+  const lastCompletedId = findLatestEnrollment(enrollments.filter(({ state }) => state === 'completed'))?.programmeId;
+  const currentPath = goals.filter(({ id }) => id === lastCompletedId).flatMap((goal) => listSuccessors(goal, goals));
+  const nextIds = goals.filter(isCompleted).map(({ nextProgrammeId }) => nextProgrammeId);
+  const getLevelOffset = (goal: Programme) => LEVELS.indexOf(goal.level) - LEVELS.indexOf(level);
+
+  // In order of precedence. The higher score wins.
+  const scorers: ((goal: Programme) => number)[] = [
+    (goal) => Number(currentPath.includes(goal)),
+    (goal) => Number(interest !== null && goal.interest === interest),
+    (goal) => Number(nextIds.includes(goal.id) || getState(goal) === 'paused'),
+    (goal) => Number(getLevelOffset(goal) <= 0),
+    (goal) => -Math.abs(getLevelOffset(goal)),
+  ];
+  return sortGoals(goals)
+    .filter(isCandidate)
+    .sort((a, b) => scorers.reduce((order, getScore) => order || getScore(b) - getScore(a), 0))
+    .filter((goal, _, ranked) => ranked.find((other) => other.interest === goal.interest) === goal);
 }
 
-/** What to dance while the goal's next day is locked. A daytime class suits any hour. */
-export function freeSpecialFor(specials: readonly Programme[], timeOfDay: TimeOfDay): Programme | undefined {
-  const free = specials.filter((special) => special.isFree);
-  const meantFor = (time: TimeOfDay) => free.find((special) => special.timeOfDay === time);
-  return meantFor(timeOfDay) ?? meantFor('daytime') ?? free[0];
+/** The class to offer while the goal's next day is locked. A daytime special suits any hour. */
+export function findFreeSpecial(specials: readonly Programme[], timeOfDay: TimeOfDay): Programme | undefined {
+  const freeSpecials = specials.filter((special) => special.isFree);
+  const findByTime = (time: TimeOfDay) => freeSpecials.find((special) => special.timeOfDay === time);
+  return findByTime(timeOfDay) ?? findByTime('daytime') ?? freeSpecials[0];
 }

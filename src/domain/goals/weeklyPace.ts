@@ -7,6 +7,10 @@ export function isDailyGoal({ daysPerWeek }: Pick<Programme, 'daysPerWeek'>): bo
   return daysPerWeek === DAYS_PER_WEEK;
 }
 
+export function countWeeklyRestDays({ daysPerWeek }: Pick<Programme, 'daysPerWeek'>): number {
+  return DAYS_PER_WEEK - daysPerWeek;
+}
+
 /** The completed classes of `programmeId`, including repeated days, in the week that contains `today`. */
 export function countClassesThisWeek(
   logs: readonly SessionLog[],

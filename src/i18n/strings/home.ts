@@ -4,6 +4,7 @@ export const home = defineStrings({
   en: {
     settings: 'Settings',
     chooseGoal: 'Choose a goal',
+    nextGoal: 'Suggested next',
     seePlan: 'See the plan',
     allGoals: 'All goals',
     done: { badge: 'Done for today' },
@@ -18,10 +19,9 @@ export const home = defineStrings({
       message: 'It’s been a few days. Pick up where you left off, or ease back in from the start.',
     },
     finished: {
-      title: 'Goal completed',
-      message: 'You danced every day of it. Bravo! What would you like to work on next?',
+      title: 'You completed “{{title}}”',
+      message: 'You danced every day of it. Bravo!',
       shortened: 'This goal has been shortened, and you have already done all of its days.',
-      next: 'Choose your next goal',
     },
     withdrawn: 'Your goal is no longer offered. Every class you took still counts.',
     locked: {
@@ -84,6 +84,7 @@ export const home = defineStrings({
   nl: {
     settings: 'Instellingen',
     chooseGoal: 'Kies een doel',
+    nextGoal: 'Een mooi vervolg',
     seePlan: 'Bekijk het plan',
     allGoals: 'Alle doelen',
     done: { badge: 'Klaar voor vandaag' },
@@ -95,10 +96,9 @@ export const home = defineStrings({
     },
     lapsed: { title: 'Welkom terug', message: 'Het is even geleden. Ga verder waar je was, of begin rustig opnieuw.' },
     finished: {
-      title: 'Doel voltooid',
-      message: 'Je hebt alle dagen gedanst. Bravo! Waar wil je nu aan werken?',
+      title: 'Je hebt ‘{{title}}’ voltooid',
+      message: 'Je hebt alle dagen gedanst. Bravo!',
       shortened: 'Dit doel is ingekort, en je hebt alle dagen ervan al gedaan.',
-      next: 'Kies je volgende doel',
     },
     withdrawn: 'Je doel wordt niet meer aangeboden. Al je lessen blijven meetellen.',
     locked: {
@@ -162,6 +162,7 @@ export const home = defineStrings({
   ru: {
     settings: 'Настройки',
     chooseGoal: 'Выберите цель',
+    nextGoal: 'Советуем дальше',
     seePlan: 'Посмотреть план',
     allGoals: 'Все цели',
     done: { badge: 'На сегодня всё' },
@@ -180,10 +181,9 @@ export const home = defineStrings({
       message: 'У вас был перерыв. Продолжите с того же места или спокойно начните сначала.',
     },
     finished: {
-      title: 'Программа пройдена',
-      message: 'Вы прошли её от первого до последнего дня. Браво! Чем займёмся дальше?',
+      title: 'Программа «{{title}}» пройдена',
+      message: 'Вы прошли её от первого до последнего дня. Браво!',
       shortened: 'Эту программу сократили, и вы уже прошли все её дни.',
-      next: 'Выбрать новую цель',
     },
     withdrawn: 'Вашей программы больше нет в каталоге. Все пройденные занятия сохранены.',
     locked: {

@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+import { computeCourseTotals } from '../../src/domain/goals/courseTotals';
+import { createBalletCatalogue } from '../support/balletPath';
+import { createCatalogue, createLog } from '../support/builders';
+
+describe('computeCourseTotals', () => {
+  const logs = [
+    createLog({ enrollmentId: 'current', exerciseIds: ['plie-lesson'], advanced: true }),
+    createLog({ enrollmentId: 'current', exerciseIds: ['plie-lesson'] }),
+    createLog({ enrollmentId: 'current', exerciseIds: ['tendu-lesson'], durationSec: 20, completed: false }),
+    createLog({ enrollmentId: 'earlier', exerciseIds: ['tendu-lesson'] }),
+  ];
+  const totals = computeCourseTotals(logs, 'current', createCatalogue(createBalletCatalogue()));
+
+  it('counts the enrollment’s completed classes, including a repeated day', () => {
+    expect(totals.classCount).toBe(2);
+  });
+
+  it('includes the time of a class that fell short', () => {
+    expect(totals.durationSec).toBe(620);
+  });
+
+  it('lists only the steps that were done in the enrollment', () => {
+    expect(totals.steps.map(({ id }) => id)).toEqual(['plie']);
+  });
+});
