@@ -81,11 +81,11 @@ describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
   const { palette } = APPEARANCES[dancerId];
   const createShot = (skeleton, view = FRONT) => ({ dancerId, skeleton, view });
 
-  /** The contrast at the middle of the bodice between the arms open to the side and the arms in `shape`. */
-  function getBodiceContrast(shape, view) {
+  /** The contrast between the arms open to the side and the arms in `shape`, `height` metres above the pelvis. */
+  function getBodiceContrast(shape, view, height = 0.28) {
     const [reference, actual] = [arm.side, shape].map((armShape) => {
       const skeleton = solve({ ...stand.first, ...arms(armShape) });
-      return getColourAt(createShot(skeleton, view), toWorld(skeleton.pelvis, [0, 0.28, 0]));
+      return getColourAt(createShot(skeleton, view), toWorld(skeleton.pelvis, [0, height, 0]));
     });
     return getContrast(reference, actual);
   }
@@ -188,6 +188,10 @@ describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
 
   it('does not darken the bodice under hands that lie on it', () => {
     expect(getBodiceContrast(arm.on('belly'), FRONT)).toBeCloseTo(1, 1);
+  });
+
+  it('does not darken her hips behind hands that are held out low', () => {
+    expect(getBodiceContrast(arm.straight([-0.15, -1, 0.9], [-1, 0, 0]), FRONT, 0.02)).toBeCloseTo(1, 1);
   });
 
   it('does not darken her back when the arms are held out in front', () => {
