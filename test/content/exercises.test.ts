@@ -6,13 +6,9 @@ import { formatProblem, validateExercise } from '../../dev/media/dancer/checks/v
 import { loadEntries, EXERCISES_DIRECTORY } from '../../dev/media/dancer/sheets/entries';
 import { MAX_FRAME_GAP } from '../support/contentChecks';
 
-/** `npm run content:sheets` reports these checks, which part of the catalogue does not pass yet. */
-const UNENFORCED_CHECKS = ['completeness', 'readability'];
-
 describe.each(Object.entries(FAMILIES))('%s', (_family, entries) => {
   test.each(entries)('$id passes the content checks', (entry) => {
-    const problems = validateExercise(entry, MAX_FRAME_GAP).filter(({ check }) => !UNENFORCED_CHECKS.includes(check));
-    expect(problems.map(formatProblem)).toEqual([]);
+    expect(validateExercise(entry, MAX_FRAME_GAP).map(formatProblem)).toEqual([]);
   });
 });
 
