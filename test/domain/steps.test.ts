@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { findNewSteps, getStepProgress, listSteps, listTaughtSteps } from '../../src/domain/progress/steps';
+import {
+  addStepProgress,
+  findNewSteps,
+  getStepProgress,
+  listSteps,
+  listTaughtSteps,
+} from '../../src/domain/progress/steps';
 import { createCatalogue, createLog } from '../support/builders';
 import { createStepCatalogue } from '../support/stepCatalogue';
 
@@ -8,6 +14,7 @@ const catalogue = createCatalogue(createStepCatalogue());
 const getTermIds = (steps) => steps.map(({ term }) => term.id);
 const getProgress = (...logs) => getStepProgress(logs.map(createLog), catalogue);
 const getTenduProgress = (...logs) => getProgress(...logs).find(({ term }) => term.id === 'tendu');
+const anyClass = fc.array(fc.constantFrom('tendus', 'tendu-with-plie', 'tendu-lesson', 'sautes', 'unpublished'));
 
 test('only a term with a published lesson is a step', () => {
   expect(getTermIds(listSteps(catalogue))).toEqual(['plie', 'tendu', 'saute']);
@@ -30,11 +37,19 @@ describe('the progress in a step', () => {
   });
 
   test('counts each time that an exercise with it was done', () => {
-    const anyClass = fc.array(fc.constantFrom('tendus', 'tendu-with-plie', 'tendu-lesson', 'sautes', 'unpublished'));
     fc.assert(
       fc.property(fc.array(anyClass), (classes) => {
         const expectedCount = classes.flat().filter((id) => id === 'tendus' || id === 'tendu-with-plie').length;
         expect(getTenduProgress(...classes.map((exerciseIds) => ({ exerciseIds }))).practiceCount).toBe(expectedCount);
+      }),
+    );
+  });
+
+  test('is the sum of the progress in each class', () => {
+    fc.assert(
+      fc.property(anyClass, anyClass, (firstIds, secondIds) => {
+        const [first, second] = [{ exerciseIds: firstIds }, { exerciseIds: secondIds }];
+        expect(addStepProgress(getProgress(first), getProgress(second))).toEqual(getProgress(first, second));
       }),
     );
   });

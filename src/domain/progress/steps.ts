@@ -42,6 +42,11 @@ function addCount(counts: Map<string, number>, key: string, amount: number): voi
   counts.set(key, (counts.get(key) ?? 0) + amount);
 }
 
+function createStepProgress({ term, lesson }: BalletStep, practiceCount: number, isLearned: boolean): StepProgress {
+  if (practiceCount > 0) return { term, lesson, practiceCount, status: 'practised' };
+  return { term, lesson, practiceCount, status: isLearned ? 'learned' : 'notMet' };
+}
+
 /** Every step of `catalogue`, with what `logs` show of it. */
 export function getStepProgress(logs: readonly SessionLog[], catalogue: Catalogue): StepProgress[] {
   const doneCounts = new Map<string, number>();
@@ -53,10 +58,16 @@ export function getStepProgress(logs: readonly SessionLog[], catalogue: Catalogu
     for (const termId of getPractisedTermIds(exercise)) addCount(practiceCounts, termId, doneCount);
   }
 
-  return listSteps(catalogue).map((step) => {
-    const practiceCount = practiceCounts.get(step.term.id) ?? 0;
-    if (practiceCount > 0) return { ...step, practiceCount, status: 'practised' };
-    return { ...step, practiceCount, status: doneCounts.has(step.lesson.id) ? 'learned' : 'notMet' };
+  return listSteps(catalogue).map((step) =>
+    createStepProgress(step, practiceCounts.get(step.term.id) ?? 0, doneCounts.has(step.lesson.id)),
+  );
+}
+
+/** Adds two results of `getStepProgress` for the same catalogue. */
+export function addStepProgress(first: readonly StepProgress[], second: readonly StepProgress[]): StepProgress[] {
+  return first.map((step, index) => {
+    const other = second[index];
+    return other && isStepMet(other) ? createStepProgress(step, step.practiceCount + other.practiceCount, true) : step;
   });
 }
 

@@ -1,10 +1,16 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
-import { getStepProgress } from '../../domain/progress/steps';
+import { addStepProgress, getStepProgress } from '../../domain/progress/steps';
 import type { RootState } from '../rootReducer';
-import { selectLogs } from './learner';
+import { selectLogsByMonth } from './learner';
+
+// A month's list keeps its identity until one of its logs changes, so a new log recounts only its own month.
+const getMonthProgress = weakMapMemoize(getStepProgress);
 
 export const selectStepProgress = createSelector(
-  [selectLogs, (_: RootState, catalogue: Catalogue) => catalogue],
-  getStepProgress,
+  [selectLogsByMonth, (_: RootState, catalogue: Catalogue) => catalogue],
+  (logsByMonth, catalogue) =>
+    Object.values(logsByMonth)
+      .map((logs) => getMonthProgress(logs, catalogue))
+      .reduce(addStepProgress, getStepProgress([], catalogue)),
 );
