@@ -11,13 +11,26 @@ import {
   fondu,
   leg,
   link,
+  mirror,
   stand,
   through,
   type Pose,
   type Step,
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { arabesqueATerre, createSpottingPose, sideStep, turnPreparation } from './poses';
+import {
+  arabesqueATerre,
+  createSpottingPose,
+  croiseFonduFront,
+  croiseFourthPlie,
+  croiseTenduBack,
+  fifthCroise,
+  firstPlie,
+  fonduTenduSide,
+  secondPlie,
+  sideStep,
+  turnPreparation,
+} from './poses';
 
 /** 12 counts: a whole turn to the right in eight steps, and a rest. */
 export const spottedTurnKeys: Movement['keys'] = [
@@ -99,3 +112,14 @@ export function createPromenadeKeys(arabesque: Pose, turnout: number): Movement[
     at(15, arabesqueATerre, { hold: 1 }),
   ];
 }
+
+/** 8 bars forwards from `fifthCroise`: with the right foot, and then with the left. */
+export const pasDeBasqueKeys: Movement['keys'] = alternating(4, [
+  at(0, fifthCroise),
+  through(0.65, croiseFonduFront),
+  through(1.2, { ...fonduTenduSide, head: gaze.right }),
+  through(1.55, secondPlie),
+  through(2.1, firstPlie, { slides: ['leftLeg'] }),
+  through(2.65, mirror(croiseFourthPlie), { steps: ['leftLeg'], slides: ['leftLeg'] }),
+  at(3.2, { ...mirror(croiseTenduBack), ...arms(arm.lowSide) }),
+]);

@@ -1,4 +1,16 @@
-import { arm, arms, createRightLegPose, leg, legs, releve, stand, type Pose } from '../../poses';
+import {
+  arm,
+  arms,
+  createLeftLegPose,
+  createRightLegPose,
+  demiPlie,
+  fondu,
+  leg,
+  legs,
+  releve,
+  stand,
+  type Pose,
+} from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
 
 export const fifthCroise: Pose = { ...stand.fifth, ...croise };
@@ -6,6 +18,9 @@ export const narrowSecondOnDemiPointe: Pose = { ...legs(leg.standing(0.08)), ...
 
 /** With the head still, since there is no arm for the eyes to follow. To spread into a pose. */
 export const handsOnHips = { ...arms(arm.onHip), head: {} };
+
+/** In demi-seconde with the head still, so that attention stays on the feet. To spread into a pose. */
+export const quietArms = { ...arms(arm.lowSide), head: {} };
 
 export const arabesqueATerre: Pose = { ...stand.arabesque(25), rightLeg: leg.tendu('back') };
 
@@ -50,3 +65,30 @@ export const bourreePose: Pose = {
   ...releve,
   ...bourreeCarriage,
 };
+
+export const secondArmsSide: Pose = { ...stand.second, ...arms(arm.side) };
+export const echappe: Pose = { ...secondArmsSide, ...releve };
+
+export const walkingArms = arms(arm.lowSide);
+export const walkingStride: Pose = {
+  ...legs(leg.standing(0.01, 0.19), leg.standing(0.01, -0.19)),
+  ...walkingArms,
+  plie: 14,
+};
+export const croiseFourthPlie: Pose = {
+  ...walkingStride,
+  ...croise,
+  ...demiPlie,
+  ...arms(arm.front),
+  head: gaze.hands,
+};
+export const croiseFonduFront: Pose = { ...croiseFourthPlie, rightLeg: leg.tendu('front') };
+export const croiseTenduBack: Pose = {
+  ...createLeftLegPose(leg.tendu('back')),
+  ...croise,
+  pelvis: { forward: 6 },
+  upperBack: { forward: -8 },
+};
+export const fonduTenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...fondu };
+export const secondPlie: Pose = { ...stand.second, ...fondu, ...arms(arm.side) };
+export const firstPlie: Pose = { ...stand.first, ...fondu };

@@ -3,6 +3,7 @@ import {
   arms,
   at,
   createRightLegPose,
+  demiPlie,
   leg,
   legs,
   link,
@@ -16,7 +17,7 @@ import {
   type Pose,
   type Step,
 } from '../../poses';
-import { createClosedLegs, narrowFirst } from './poses';
+import { createClosedLegs, echappe, narrowFirst, secondArmsSide } from './poses';
 
 export function repeatToEachWall(quarterTurn: Step[]): Step[] {
   return Array.from({ length: 4 }, () => quarterTurn).flat();
@@ -81,4 +82,15 @@ export function createBourreeCrossing(fifth: Pose, sousSus: Pose, bourree: Step)
     bourree,
     step('tendu', 2, [at(1, createRightLegPose(leg.tendu('side'))), at(2, mirror(fifth))]),
   ];
+}
+
+/** The right foot steps out of `closed` for the rise, and closes with the feet changed. */
+export function createSteppedEchappe(closed: Pose): Step {
+  return step('echappe-releve', 8, [
+    at(1, { ...closed, ...demiPlie }),
+    at(2, secondArmsSide, { steps: ['rightLeg'] }),
+    at(3, echappe, { hold: 1 }),
+    at(5, secondArmsSide),
+    at(7, mirror(closed), { steps: ['rightLeg'] }),
+  ]);
 }

@@ -7,36 +7,33 @@ import {
   createLeftLegPose,
   createRightLegPose,
   demiPlie,
-  fondu,
   leg,
-  legs,
   mirror,
   stand,
   through,
   type Pose,
 } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
-import { fifthCroise, handsOnHips } from './poses';
+import { pasDeBasqueKeys } from './phrases';
+import {
+  croiseFonduFront,
+  croiseFourthPlie,
+  croiseTenduBack,
+  fifthCroise,
+  firstPlie,
+  fonduTenduSide,
+  handsOnHips,
+  secondPlie,
+  walkingArms,
+  walkingStride,
+} from './poses';
 
-const walkingArms = arms(arm.lowSide);
-const walkingStride: Pose = { ...legs(leg.standing(0.01, 0.19), leg.standing(0.01, -0.19)), ...walkingArms, plie: 14 };
 const walkTenduFront: Pose = { ...createRightLegPose(leg.tendu('front')), ...walkingArms };
 const walkTenduBack: Pose = { ...createRightLegPose(leg.tendu('back')), ...walkingArms };
 const walkCouDePied: Pose = { ...createLeftLegPose(leg.couDePied('side')), ...walkingArms };
 const croisePlie: Pose = { ...fifthCroise, ...demiPlie };
-const croiseFourthPlie: Pose = { ...walkingStride, ...croise, ...demiPlie, ...arms(arm.front), head: gaze.hands };
-const croiseFonduFront: Pose = { ...croiseFourthPlie, rightLeg: leg.tendu('front') };
 const croiseFonduBack: Pose = { ...croiseFourthPlie, leftLeg: leg.tendu('back'), pelvis: { forward: 10 } };
-const croiseTenduBack: Pose = {
-  ...createLeftLegPose(leg.tendu('back')),
-  ...croise,
-  pelvis: { forward: 6 },
-  upperBack: { forward: -8 },
-};
 const croiseTenduFront: Pose = { ...createRightLegPose(leg.tendu('front')), ...croise };
-const fonduTenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...fondu };
-const secondPlie: Pose = { ...stand.second, ...fondu, ...arms(arm.side) };
-const firstPlie: Pose = { ...stand.first, ...fondu };
 
 export const TEMPS_LIES: ExerciseEntry[] = [
   {
@@ -324,15 +321,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       alternateView: 'back',
       poster: 1.2,
       keys: [
-        ...alternating(4, [
-          at(0, fifthCroise),
-          through(0.65, croiseFonduFront),
-          through(1.2, { ...fonduTenduSide, head: gaze.right }),
-          through(1.55, secondPlie),
-          through(2.1, firstPlie, { slides: ['leftLeg'] }),
-          through(2.65, mirror(croiseFourthPlie), { steps: ['leftLeg'], slides: ['leftLeg'] }),
-          at(3.2, { ...mirror(croiseTenduBack), ...arms(arm.lowSide) }),
-        ]),
+        ...pasDeBasqueKeys,
         ...alternating(4, [
           at(8, fifthCroise),
           through(8.65, croiseFonduBack),

@@ -13,31 +13,17 @@ import {
   plieRightFront,
   releve,
   stand,
-  step,
   through,
   type Leg,
   type Pose,
-  type Step,
 } from '../../poses';
+import { echappe, secondArmsSide } from '../centre/poses';
+import { createSteppedEchappe } from '../centre/steps';
 
 const firstPlie: Pose = { ...stand.first, ...demiPlie, ...arms(arm.lowSide) };
 
 const sousSusArmsOverhead: Pose = { ...stand.sousSus, ...arms(arm.overhead) };
 const sousSusArmsSide: Pose = { ...stand.sousSus, ...arms(arm.side) };
-
-const secondArmsSide: Pose = { ...stand.second, ...arms(arm.side) };
-const echappe: Pose = { ...secondArmsSide, ...releve };
-
-/** The right foot steps out of `closed` for the rise, and closes with the feet changed. */
-function createSteppedEchappe(closed: Pose): Step {
-  return step('echappe-releve', 8, [
-    at(1, { ...closed, ...demiPlie }),
-    at(2, secondArmsSide, { steps: ['rightLeg'] }),
-    at(3, echappe, { hold: 1 }),
-    at(5, secondArmsSide),
-    at(7, mirror(closed), { steps: ['rightLeg'] }),
-  ]);
-}
 
 const deepSecondPlie: Pose = { ...legs(leg.standing(0.3)), ...arms(arm.side), plie: 76 };
 const shallowSecondPlie: Pose = { ...secondArmsSide, plie: 24 };
