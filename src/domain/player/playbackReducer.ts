@@ -6,6 +6,7 @@ import {
   isCountingDown,
   isResting,
   isStalled,
+  STALL_THRESHOLD_SEC,
   type MediaStatus,
   type PlaybackState,
   type TimeRange,
@@ -15,7 +16,7 @@ import {
 const RESTART_THRESHOLD_SEC = 3;
 
 export type PlaybackEvent =
-  | { type: 'tick' | 'pause' | 'resume' | 'togglePause' | 'skip' | 'back' | 'leave' }
+  | { type: 'tick' | 'pause' | 'resume' | 'togglePause' | 'skip' | 'back' | 'retry' | 'leave' }
   | { type: 'seek'; positionSec: number }
   | { type: 'setSpeed'; speed: number }
   | { type: 'setLoop'; loopRange: TimeRange }
@@ -72,6 +73,9 @@ function applyEvent(state: PlaybackState, event: PlaybackEvent): PlaybackState {
       return skipForward(state);
     case 'back':
       return skipBack(state);
+    case 'retry':
+      // The exercise stays stalled until it plays, so that skipping it still counts as a failure.
+      return { ...state, isPaused: false, loadingSec: STALL_THRESHOLD_SEC };
     case 'leave':
       return { ...state, hasEnded: true };
     case 'seek':

@@ -3,7 +3,7 @@ import { isDone, type ClassAttempt } from '../classes/attempt';
 
 export const SPEEDS = { half: 0.5, slow: 0.75, full: 1 };
 /** A video that has kept the class waiting this long is stalled. */
-const STALL_THRESHOLD_SEC = 2;
+export const STALL_THRESHOLD_SEC = 2;
 /** A media store may take any time to prepare a stream, so after this long the learner is offered a way on. */
 const UNAVAILABLE_THRESHOLD_SEC = 10;
 

@@ -128,7 +128,7 @@ export const player = defineStrings({
     },
     showControls: 'Показать кнопки',
     mirror: { label: 'Ваше отражение', failed: 'Камера недоступна' },
-    loading: 'Видео загружается…',
+    loading: 'Загрузка видео…',
     progress: 'Ход занятия',
     position: 'Упражнение {{number}} из {{total}}',
     next: 'Далее: {{title}}',

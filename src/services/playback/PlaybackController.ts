@@ -121,7 +121,7 @@ export class PlaybackController {
   /** Reloads a failed or stalled exercise, and resumes at the same position. */
   retry(): void {
     this.pool.get(this.state.stepIndex)?.retry();
-    this.dispatch({ type: 'resume' });
+    this.dispatch({ type: 'retry' });
   }
 
   private tick(): void {

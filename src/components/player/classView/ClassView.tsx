@@ -57,7 +57,7 @@ function ExerciseView({ exercise, onLeave }: { exercise: Exercise; onLeave: () =
         <Stage<StageLayout | LandscapeLayout>
           exercise={exercise}
           getLayout={isLandscape ? getLandscapeLayout : getCentredLayout}
-          hasMirror={mirror.isOn}
+          isMirrorOn={mirror.isOn}
           style={[styles.fill, stageMargins]}
           renderOverlay={(layout) => (
             <>

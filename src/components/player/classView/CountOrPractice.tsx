@@ -8,5 +8,5 @@ import type { ClassControlsProps } from './classControlsProps';
 export function CountOrPractice({ exercise, onPractice }: Pick<ClassControlsProps, 'exercise' | 'onPractice'>) {
   const { media } = useServices();
   const isPaused = usePlaybackState((state) => state.isPaused);
-  return isPaused && media ? <PracticeButton onPress={onPractice} /> : <Count exercise={exercise} />;
+  return isPaused && media ? <PracticeButton isTinted onPress={onPractice} /> : <Count exercise={exercise} />;
 }

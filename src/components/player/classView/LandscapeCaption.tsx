@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePlaybackState } from '../../../context/PlaybackContext';
 import { getSegment } from '../../../domain/player/counts';
 import { CaptionPanel } from '../caption/CaptionPanel';
 import type { ClassControlsProps } from './classControlsProps';
 import type { LandscapeLayout } from './landscapeLayout';
-import { StatusBanner } from './StatusBanner';
 
 interface LandscapeCaptionProps extends Pick<ClassControlsProps, 'exercise' | 'controls'> {
   layout: LandscapeLayout;
@@ -16,22 +15,16 @@ export function LandscapeCaption({ exercise, controls, layout, areControlsVisibl
   const { caption, isCaptionStrip } = layout;
   const isGettingReady = usePlaybackState((state) => getSegment(exercise, state.positionSec) === 'getReady');
   return (
-    <>
-      <CaptionPanel
-        exercise={exercise}
-        controls={controls}
-        showsTitle={areControlsVisible || isGettingReady}
-        placement={isCaptionStrip ? 'overlay' : 'centre'}
-        style={[styles.caption, caption]}
-      />
-      <View style={[styles.banner, layout.banner]}>
-        <StatusBanner exercise={exercise} isLarge={false} />
-      </View>
-    </>
+    <CaptionPanel
+      exercise={exercise}
+      controls={controls}
+      showsTitle={areControlsVisible || isGettingReady}
+      placement={isCaptionStrip ? 'overlay' : 'centre'}
+      style={[styles.caption, caption]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   caption: { position: 'absolute' },
-  banner: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

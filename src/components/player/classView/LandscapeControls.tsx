@@ -6,9 +6,8 @@ import type { ControlsVisibility } from '../../../hooks/player/useControlsVisibi
 import { IconButton } from '../../common/IconButton';
 import { Touchable } from '../../common/Touchable';
 import { Countdown } from '../controls/Countdown';
-import { CountdownRing } from '../controls/CountdownRing';
+import { CountdownPauseButton } from '../controls/CountdownPauseButton';
 import { NextExercise } from '../controls/NextExercise';
-import { PauseButton } from '../controls/PauseButton';
 import { ProgressDots } from '../controls/ProgressDots';
 import { RenditionToggle } from '../controls/RenditionToggle';
 import { SkipButton } from '../controls/SkipButton';
@@ -17,6 +16,7 @@ import type { ClassControlsProps } from './classControlsProps';
 import { CountOrPractice } from './CountOrPractice';
 import { Hideable } from './Hideable';
 import { MIN_PANEL_WIDTH, RAIL_WIDTH } from './landscapeLayout';
+import { StatusBanner } from './StatusBanner';
 
 /** Drawn over the stage. Each control keeps its position whatever the shape of the clip. */
 export function LandscapeControls(props: ClassControlsProps & { visibility: ControlsVisibility }) {
@@ -45,16 +45,17 @@ export function LandscapeControls(props: ClassControlsProps & { visibility: Cont
         </View>
       </Hideable>
       <View style={styles.rail}>
-        <Countdown />
+        <View style={styles.countdown}>
+          <Countdown />
+          <StatusBanner exercise={exercise} size="small" />
+        </View>
         <Hideable visibility={visibility} style={styles.count}>
           <CountOrPractice exercise={exercise} onPractice={onPractice} />
         </Hideable>
         <Hideable visibility={visibility}>
           <SkipButton type="back" size="md" />
         </Hideable>
-        <CountdownRing size="lg">
-          <PauseButton size="lg" />
-        </CountdownRing>
+        <CountdownPauseButton size="lg" />
         <Hideable visibility={visibility}>
           <SkipButton type="skip" size="md" />
         </Hideable>
@@ -75,7 +76,7 @@ const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  progress: { gap: space.xxs, paddingHorizontal: space.sm },
+  progress: { gap: space.xxs, paddingVertical: space.xxs, paddingHorizontal: space.sm },
   toggles: { flexDirection: 'row', alignItems: 'center' },
   angle: { flex: 1, alignItems: 'flex-start' },
   rail: {
@@ -88,5 +89,6 @@ const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
+  countdown: { minHeight: 64, alignItems: 'center', pointerEvents: 'none' },
   count: { marginBottom: 'auto' },
 }));

@@ -10,9 +10,8 @@ import { Column, Row } from '../../common/Stack';
 import { useIsLargeText } from '../../common/windowLayout';
 import { CaptionPanel } from '../caption/CaptionPanel';
 import { getCaptionPanelHeight } from '../caption/captionTypography';
-import { CountdownRing } from '../controls/CountdownRing';
+import { CountdownPauseButton } from '../controls/CountdownPauseButton';
 import { NextExercise } from '../controls/NextExercise';
-import { PauseButton } from '../controls/PauseButton';
 import { RenditionToggle } from '../controls/RenditionToggle';
 import { SkipButton } from '../controls/SkipButton';
 import { SlowToggle } from '../controls/SlowToggle';
@@ -46,7 +45,7 @@ export function PortraitFooter({ exercise, controls }: ClassControlsProps) {
   return (
     <View style={styles.footer}>
       <View style={styles.bannerRow}>
-        <StatusBanner exercise={exercise} isLarge={!isCompact} />
+        <StatusBanner exercise={exercise} size={isCompact ? 'medium' : 'large'} />
       </View>
       <CaptionPanel
         exercise={exercise}
@@ -59,9 +58,7 @@ export function PortraitFooter({ exercise, controls }: ClassControlsProps) {
         <View style={styles.buttons}>
           <RenditionToggle {...controls.easier} />
           <SkipButton type="back" size={skipSize} />
-          <CountdownRing size={pauseSize}>
-            <PauseButton size={pauseSize} />
-          </CountdownRing>
+          <CountdownPauseButton size={pauseSize} />
           <SkipButton type="skip" size={skipSize} />
           <SlowToggle />
         </View>

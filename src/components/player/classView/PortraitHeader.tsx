@@ -28,6 +28,6 @@ export function PortraitHeader({ exercise, controls, onLeave, onOpenSettings, on
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.xs },
-  row: { height: 60, flexDirection: 'row', alignItems: 'center' },
+  row: { height: 56, flexDirection: 'row', alignItems: 'center' },
   slot: { flex: 1, alignItems: 'center' },
 });

@@ -29,8 +29,8 @@ function getBannerType(state: PlaybackState, exercise: Exercise): keyof typeof I
   return segment === 'getReady' || segment === 'changeSide' ? segment : null;
 }
 
-/** Says why the dancer is not moving. */
-export function StatusBanner({ exercise, isLarge }: { exercise: Exercise; isLarge: boolean }) {
+/** Says why the dancer is not moving. The small size is plain text. */
+export function StatusBanner({ exercise, size }: { exercise: Exercise; size: 'small' | 'medium' | 'large' }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { media } = useServices();
@@ -39,11 +39,28 @@ export function StatusBanner({ exercise, isLarge }: { exercise: Exercise; isLarg
   const isSilent = type === 'paused' || type === 'resting';
   useAnnouncement(isSilent ? t(`player.status.${type}`) : undefined);
   if (!type) return !media && <Badge label={t('player.noVideo')} />;
+
+  const role = isSilent ? 'alert' : undefined;
+  const label = t(`player.status.${type}`);
+  if (size === 'small') {
+    return (
+      <Text
+        role={role}
+        preset="small"
+        color={type === 'resting' ? 'success' : 'accent'}
+        centered
+        allowFontScaling={false}
+      >
+        {label}
+      </Text>
+    );
+  }
+  const isLarge = size === 'large';
   return (
-    <View role={isSilent ? 'alert' : undefined} style={[styles.banner, type === 'resting' && styles.resting]}>
+    <View role={role} style={[styles.banner, type === 'resting' && styles.resting]}>
       <Icon name={ICONS[type]} color="onAccent" size={isLarge ? 'md' : 'sm'} />
       <Text preset="label" color="onAccent" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={isLarge && styles.large}>
-        {t(`player.status.${type}`)}
+        {label}
       </Text>
     </View>
   );

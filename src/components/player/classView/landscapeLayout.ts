@@ -18,11 +18,9 @@ const STRIP_HEIGHT_FRACTION = 0.22;
 const STRIP_MARGIN = size.touch + space.lg;
 /** Keeps the panel's text clear of the toolbar. */
 const TOOLBAR_CLEARANCE = 124;
-const BANNER_HEIGHT = 44;
 
 export interface LandscapeLayout extends StageLayout {
   caption: Rect;
-  banner: Rect;
   /** The caption is a strip along the top, because there is no room beside the picture. */
   isCaptionStrip: boolean;
 }
@@ -33,27 +31,16 @@ export function getLandscapeLayout({ width, height }: Size, { aspectRatio, hasMi
   const slot = { ...bounds, width: Math.max(0, Math.min(height, width - MIN_PANEL_WIDTH)) };
   const stripHeight = height * STRIP_HEIGHT_FRACTION;
   const strip = { left: STRIP_MARGIN, top: 0, width: width - 2 * STRIP_MARGIN, height: stripHeight };
-  const panel = { left: slot.width, width: width - slot.width };
-  const stripLayout = {
-    message: slot,
-    caption: strip,
-    banner: { ...panel, top: stripHeight, height: BANNER_HEIGHT },
-    isCaptionStrip: true,
-  };
+  const stripLayout = { message: slot, caption: strip, isCaptionStrip: true };
 
   if (hasMirror) {
-    const panes = splitWithMirror({ ...bounds, top: stripHeight, height: height - stripHeight }, aspectRatio);
-    return { ...stripLayout, ...panes };
+    const belowStrip = { ...bounds, top: stripHeight, height: height - stripHeight };
+    return { ...stripLayout, ...splitWithMirror(belowStrip, aspectRatio) };
   }
   const fullPicture = fitRect(bounds, aspectRatio);
   if (slot.width < fullPicture.width * MIN_PICTURE_SCALE) {
     return { ...stripLayout, picture: { ...fullPicture, top: height - fullPicture.height } };
   }
-  return {
-    picture: fitRect(slot, aspectRatio),
-    message: slot,
-    caption: { ...panel, top: BANNER_HEIGHT, height: height - BANNER_HEIGHT - TOOLBAR_CLEARANCE },
-    banner: { ...panel, top: 0, height: BANNER_HEIGHT },
-    isCaptionStrip: false,
-  };
+  const panel = { left: slot.width, top: 0, width: width - slot.width, height: height - TOOLBAR_CLEARANCE };
+  return { picture: fitRect(slot, aspectRatio), message: slot, caption: panel, isCaptionStrip: false };
 }

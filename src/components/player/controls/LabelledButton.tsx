@@ -8,17 +8,18 @@ import { Touchable, type TouchableProps } from '../../common/Touchable';
 /** Five controls share one row on the narrowest phone. */
 const MAX_TEXT_SCALE = 1.15;
 
-interface LabelledButtonProps extends TouchableProps {
+interface LabelledButtonProps extends Omit<TouchableProps, 'style'> {
   label: string;
   /** Makes the button a switch. */
   isOn?: boolean;
+  isTinted?: boolean;
   children: ReactNode;
 }
 
 export const getForegroundColor = (isOn = false) => (isOn ? 'onAccent' : 'muted');
 
 /** A small square button: `children` above a one-word label. */
-export function LabelledButton({ label, isOn, onPress, style, children, ...props }: LabelledButtonProps) {
+export function LabelledButton({ label, isOn, isTinted, onPress, children, ...props }: LabelledButtonProps) {
   const styles = useStyles();
 
   function handlePress() {
@@ -32,7 +33,7 @@ export function LabelledButton({ label, isOn, onPress, style, children, ...props
       aria-checked={isOn}
       aria-label={label}
       onPress={handlePress}
-      style={[styles.button, style, isOn && styles.on]}
+      style={[styles.button, isTinted && styles.tinted, isOn && styles.on]}
       {...props}
     >
       <View aria-hidden style={styles.glyph}>
@@ -45,8 +46,9 @@ export function LabelledButton({ label, isOn, onPress, style, children, ...props
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
-  button: { minWidth: 54, height: 54, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+const useStyles = makeStyles(({ colors, space, radius }) => ({
+  button: { minWidth: 54, height: 52, alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
+  tinted: { paddingHorizontal: space.xs, backgroundColor: colors.tint },
   on: { backgroundColor: colors.accent },
   glyph: { height: 24, justifyContent: 'center' },
 }));

@@ -63,7 +63,7 @@ function Dot({ index, diameter }: { index: number; diameter: number }) {
 }
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
-  rows: { alignSelf: 'center', maxWidth: '100%', marginTop: space.sm },
+  rows: { alignSelf: 'center', maxWidth: '100%', marginTop: space.xs },
   row: { flexDirection: 'row' },
   dot: { flexShrink: 1, borderRadius: radius.pill, backgroundColor: colors.accent },
   pending: { backgroundColor: colors.outline, opacity: 0.45 },

@@ -4,8 +4,8 @@ import { usePlaybackController } from '../../../context/PlaybackContext';
 import { getAdjacentCountPosition, type Phrase } from '../../../domain/player/phrases';
 import type { RenditionControls } from '../../../hooks/player/useRenditionControls';
 import { space } from '../../../theme/tokens';
-import { haptics } from '../../common/haptics';
-import { IconButton } from '../../common/IconButton';
+import { Icon } from '../../common/Icon';
+import { LabelledButton } from '../controls/LabelledButton';
 import { PauseButton } from '../controls/PauseButton';
 import { RenditionToggle } from '../controls/RenditionToggle';
 
@@ -31,7 +31,6 @@ function StepButton({ phrases, direction }: { phrases: Phrase[]; direction: keyo
   const controller = usePlaybackController();
 
   function handlePress() {
-    haptics.select();
     controller.dispatch({ type: 'pause' });
     const { loopRange, positionSec } = controller.getSnapshot().state;
     if (!loopRange) return;
@@ -42,12 +41,14 @@ function StepButton({ phrases, direction }: { phrases: Phrase[]; direction: keyo
   }
 
   return (
-    <IconButton
-      icon={ICONS[direction]}
-      label={t(`practice.${direction}Count`)}
-      variant="tinted"
+    <LabelledButton
+      label={t('practice.step')}
+      aria-label={t(`practice.${direction}Count`)}
+      isTinted
       onPress={handlePress}
-    />
+    >
+      <Icon name={ICONS[direction]} />
+    </LabelledButton>
   );
 }
 

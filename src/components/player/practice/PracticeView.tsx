@@ -46,7 +46,7 @@ export function PracticeView({ exercise, phrases }: { exercise: Exercise; phrase
       <Stage
         exercise={exercise}
         getLayout={getCentredLayout}
-        hasMirror={mirror.isOn}
+        isMirrorOn={mirror.isOn}
         style={styles.stage}
         renderOverlay={(layout) => <StreamFailure rect={layout.message} canSkip={false} />}
       />

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { usePlaybackState } from '../../../context/PlaybackContext';
+import { usePlaybackSnapshot, usePlaybackState } from '../../../context/PlaybackContext';
 import { useServices } from '../../../context/ServicesContext';
 import { makeStyles } from '../../../context/ThemeContext';
 import type { Exercise } from '../../../domain/catalogue/exercise';
+import { getVariantFields } from '../../../domain/catalogue/variant';
+import { isMediaUnavailable } from '../../../domain/player/playbackState';
 import { ExercisePicture } from '../../common/ExercisePicture';
 import { LoadingIndicator } from './LoadingIndicator';
 import { Mirror } from './Mirror';
@@ -15,21 +17,26 @@ const POSTER_ASPECT_RATIO = 1;
 interface StageProps<Layout> {
   exercise: Exercise;
   getLayout: (size: Size, content: StageContent) => Layout;
-  hasMirror?: boolean;
+  isMirrorOn?: boolean;
+  /** Shows the poster until the first video has loaded. */
+  hasLoadingPoster?: boolean;
   style: StyleProp<ViewStyle>;
   renderOverlay?: (layout: Layout) => ReactNode;
 }
 
 /** The video at its own aspect ratio, as large as `getLayout` allows. The poster stands in when there is no video. */
 export function Stage<Layout extends StageLayout>(props: StageProps<Layout>) {
-  const { exercise, getLayout, hasMirror = false, style, renderOverlay } = props;
+  const { exercise, getLayout, isMirrorOn = false, hasLoadingPoster = false, style, renderOverlay } = props;
   const styles = useStyles();
   const { media } = useServices();
-  const hasFailed = usePlaybackState((state) => state.mediaStatus === 'failed');
+  const isUnavailable = usePlaybackState(isMediaUnavailable);
+  const variant = usePlaybackSnapshot(({ rendition }) => rendition.variant);
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
-  const [videoAspectRatio, setVideoAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const showsPoster = !media || hasFailed;
-  const layout = getLayout(size, { aspectRatio: showsPoster ? POSTER_ASPECT_RATIO : videoAspectRatio, hasMirror });
+  const [videoAspectRatio, setVideoAspectRatio] = useState<number>();
+  const showsPoster = !media || isUnavailable || (hasLoadingPoster && videoAspectRatio === undefined);
+  const aspectRatio = showsPoster ? POSTER_ASPECT_RATIO : (videoAspectRatio ?? DEFAULT_ASPECT_RATIO);
+  const hasMirror = isMirrorOn && !isUnavailable;
+  const layout = getLayout(size, { aspectRatio, hasMirror });
 
   return (
     <View
@@ -37,10 +44,10 @@ export function Stage<Layout extends StageLayout>(props: StageProps<Layout>) {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       <View style={[styles.pane, styles.surface, layout.picture]}>
-        {showsPoster && <ExercisePicture exercise={exercise} />}
+        {showsPoster && <ExercisePicture exercise={getVariantFields(exercise, variant)} />}
       </View>
       <VideoStack
-        getRect={(aspectRatio) => getLayout(size, { aspectRatio, hasMirror }).picture}
+        getRect={(layerAspectRatio) => getLayout(size, { aspectRatio: layerAspectRatio, hasMirror }).picture}
         onAspectRatioChange={setVideoAspectRatio}
       />
       {layout.mirror && (
@@ -48,7 +55,7 @@ export function Stage<Layout extends StageLayout>(props: StageProps<Layout>) {
           <Mirror />
         </View>
       )}
-      <View style={[styles.pane, layout.picture]}>
+      <View style={[styles.pane, layout.message]}>
         <LoadingIndicator />
       </View>
       {renderOverlay?.(layout)}
