@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { secondsPerCount } from '../../src/domain/catalogue/exercise';
 import { getCount, getSegment } from '../../src/domain/player/counts';
-import { findPhrase, getAdjacentCountPosition, getMovementRange, listPhrases } from '../../src/domain/player/phrases';
+import { findPhrase, getAdjacentStopPosition, getMovementRange, listPhrases } from '../../src/domain/player/phrases';
 import { buildScript, getCaption, getPianoGain } from '../../src/domain/player/script';
 import { createExercise } from '../support/builders';
 
@@ -78,6 +78,29 @@ describe('phrases', () => {
     expect(listRanges({ ...tendu, sides: [], durationSec: 12 })).toEqual(['0-8', '8-12']);
   });
 
+  describe('of a lesson', () => {
+    const createLesson = (...cuePositionsSec) => ({
+      ...tendu,
+      kind: 'lesson',
+      tempoBpm: 120,
+      sides: [{ fromSec: 8, toSec: 40 }],
+      cues: cuePositionsSec.map((atSec) => ({ atSec, text: 'Watch.' })),
+    });
+
+    test('run from one cue to the next', () => {
+      expect(listRanges(createLesson(22, 8, 15.5))).toEqual(['8-15.5', '15.5-22', '22-40']);
+    });
+
+    test('last at least two seconds', () => {
+      expect(listRanges(createLesson(6, 15, 16, 39))).toEqual(['8-15', '15-40']);
+    });
+
+    test('are stepped through by the second', () => {
+      const lessonPhrases = listPhrases(createLesson(8, 15.5));
+      expect(getAdjacentStopPosition(lessonPhrases, lessonPhrases[1], 15.5, 'next')).toBe(16.5);
+    });
+  });
+
   test.each([
     [0, 8],
     [17, 16],
@@ -94,11 +117,11 @@ describe('phrases', () => {
     ['next', 15, 8],
     ['previous', 8, 15],
   ])('the %s count from second %d of the first phrase is at %d', (direction, positionSec, expected) => {
-    expect(getAdjacentCountPosition(phrases, phrases[0], positionSec, direction)).toBe(expected);
+    expect(getAdjacentStopPosition(phrases, phrases[0], positionSec, direction)).toBe(expected);
   });
 
   test('stepping through the whole exercise passes over the change of side', () => {
-    expect(getAdjacentCountPosition(phrases, getMovementRange(tendu), 23, 'next')).toBe(28);
+    expect(getAdjacentStopPosition(phrases, getMovementRange(tendu), 23, 'next')).toBe(28);
   });
 
   test('each step advances the displayed count by one, at any tempo', () => {
@@ -111,7 +134,7 @@ describe('phrases', () => {
         let positionSec = range.fromSec;
         for (let countIndex = 0; countIndex < 40; countIndex++) {
           expect(getCount(exercise, positionSec)).toBe((countIndex % 8) + 1);
-          positionSec = getAdjacentCountPosition(listPhrases(exercise), range, positionSec, 'next');
+          positionSec = getAdjacentStopPosition(listPhrases(exercise), range, positionSec, 'next');
         }
       }),
     );

@@ -1,12 +1,15 @@
-import { secondsPerCount } from '../catalogue/exercise';
-import { COUNTS_PER_PHRASE, type ExerciseTiming } from './counts';
+import { secondsPerCount, type Exercise } from '../catalogue/exercise';
+import { COUNTS_PER_PHRASE, hasCounts, type ExerciseTiming } from './counts';
 import type { TimeRange } from './playbackState';
 
-/** Up to eight counts of one side. */
+/** A shorter loop would spend most of its time seeking. */
+const MIN_CUE_PHRASE_SEC = 2;
+
+/** What Practice loops: up to eight counts of one side, or the span of one cue if the exercise has no counts. */
 export interface Phrase extends TimeRange {
   sideIndex: number;
-  /** The position at which each count starts. */
-  countPositionsSec: number[];
+  /** Where stepping stops: on each count, or each second if the exercise has no counts. */
+  stopPositionsSec: number[];
 }
 
 /** A clip that has not been timed is treated as one side. */
@@ -19,18 +22,39 @@ export function getMovementRange({ sides, durationSec }: ExerciseTiming): TimeRa
   return { fromSec: sides[0]?.fromSec ?? 0, toSec: sides.at(-1)?.toSec ?? durationSec };
 }
 
-export function listPhrases(exercise: ExerciseTiming): Phrase[] {
-  const countSec = secondsPerCount(exercise);
-  return listSides(exercise).flatMap((side, sideIndex) => {
-    const sideCounts = Math.round((side.toSec - side.fromSec) / countSec);
-    const positionsSec = Array.from({ length: sideCounts }, (_, countIndex) => side.fromSec + countIndex * countSec);
-    return positionsSec.flatMap((fromSec, countIndex) => {
-      if (countIndex % COUNTS_PER_PHRASE !== 0) return [];
-      const endIndex = countIndex + COUNTS_PER_PHRASE;
-      const countPositionsSec = positionsSec.slice(countIndex, endIndex);
-      return { sideIndex, fromSec, toSec: positionsSec[endIndex] ?? side.toSec, countPositionsSec };
-    });
+function listPositions({ fromSec, toSec }: TimeRange, intervalSec: number): number[] {
+  const length = Math.round((toSec - fromSec) / intervalSec);
+  return Array.from({ length }, (_, index) => fromSec + index * intervalSec);
+}
+
+function splitByCounts(side: TimeRange, sideIndex: number, countSec: number): Phrase[] {
+  const positionsSec = listPositions(side, countSec);
+  return positionsSec.flatMap((fromSec, countIndex) => {
+    if (countIndex % COUNTS_PER_PHRASE !== 0) return [];
+    const endIndex = countIndex + COUNTS_PER_PHRASE;
+    const stopPositionsSec = positionsSec.slice(countIndex, endIndex);
+    return { sideIndex, fromSec, toSec: positionsSec[endIndex] ?? side.toSec, stopPositionsSec };
   });
+}
+
+function splitByCues(side: TimeRange, sideIndex: number, cues: Exercise['cues']): Phrase[] {
+  const ranges: TimeRange[] = [];
+  let { fromSec } = side;
+  for (const atSec of cues.map((cue) => cue.atSec).sort((a, b) => a - b)) {
+    if (Math.min(atSec - fromSec, side.toSec - atSec) < MIN_CUE_PHRASE_SEC) continue;
+    ranges.push({ fromSec, toSec: atSec });
+    fromSec = atSec;
+  }
+  ranges.push({ fromSec, toSec: side.toSec });
+  return ranges.map((range) => ({ ...range, sideIndex, stopPositionsSec: listPositions(range, 1) }));
+}
+
+export function listPhrases(exercise: ExerciseTiming & Pick<Exercise, 'cues'>): Phrase[] {
+  return listSides(exercise).flatMap((side, sideIndex) =>
+    hasCounts(exercise)
+      ? splitByCounts(side, sideIndex, secondsPerCount(exercise))
+      : splitByCues(side, sideIndex, exercise.cues),
+  );
 }
 
 /** The phrase at `positionSec`. Between sides it is the one that follows, and after the last side the last one. */
@@ -38,19 +62,19 @@ export function findPhrase(phrases: readonly Phrase[], positionSec: number): Phr
   return phrases.find(({ toSec }) => positionSec < toSec) ?? phrases.at(-1);
 }
 
-/** The position of the count before or after `positionSec`. It wraps around within `loopRange`. */
-export function getAdjacentCountPosition(
+/** The stop position before or after `positionSec`. It wraps around within `loopRange`. */
+export function getAdjacentStopPosition(
   phrases: readonly Phrase[],
   loopRange: TimeRange,
   positionSec: number,
   direction: 'previous' | 'next',
 ): number {
   const positionsSec = phrases
-    .flatMap((phrase) => phrase.countPositionsSec)
-    .filter((countSec) => countSec >= loopRange.fromSec && countSec < loopRange.toSec);
+    .flatMap((phrase) => phrase.stopPositionsSec)
+    .filter((stopSec) => stopSec >= loopRange.fromSec && stopSec < loopRange.toSec);
   const adjacentSec =
     direction === 'next'
-      ? positionsSec.find((countSec) => countSec > positionSec)
-      : (positionsSec.findLast((countSec) => countSec < positionSec) ?? positionsSec.at(-1));
+      ? positionsSec.find((stopSec) => stopSec > positionSec)
+      : (positionsSec.findLast((stopSec) => stopSec < positionSec) ?? positionsSec.at(-1));
   return adjacentSec ?? loopRange.fromSec;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePlaybackController, usePlaybackState } from '../../../context/PlaybackContext';
 import { makeStyles } from '../../../context/ThemeContext';
 import type { Exercise } from '../../../domain/catalogue/exercise';
+import { hasCounts } from '../../../domain/player/counts';
 import { getMovementRange, type Phrase } from '../../../domain/player/phrases';
 import { haptics } from '../../common/haptics';
 import { IconButton } from '../../common/IconButton';
@@ -19,7 +20,7 @@ export function PhrasePicker({ exercise, phrases }: { exercise: Exercise; phrase
   const phraseIndex = usePlaybackState(({ loopRange }) => phrases.findIndex((phrase) => phrase === loopRange));
   const phrase = phrases[phraseIndex];
   const title = phrase
-    ? t('practice.phrase', { number: phraseIndex + 1, total: phrases.length })
+    ? t(hasCounts(exercise) ? 'practice.phrase' : 'practice.part', { number: phraseIndex + 1, total: phrases.length })
     : t('practice.wholeExercise');
   const side =
     phrase && exercise.sides.length > 1

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlaybackController } from '../../../context/PlaybackContext';
-import { getAdjacentCountPosition, type Phrase } from '../../../domain/player/phrases';
+import type { Exercise } from '../../../domain/catalogue/exercise';
+import { hasCounts } from '../../../domain/player/counts';
+import { getAdjacentStopPosition, type Phrase } from '../../../domain/player/phrases';
 import type { RenditionControls } from '../../../hooks/player/useRenditionControls';
 import { space } from '../../../theme/tokens';
 import { Icon } from '../../common/Icon';
@@ -11,22 +13,35 @@ import { RenditionToggle } from '../controls/RenditionToggle';
 
 const ICONS = { previous: 'chevron-back', next: 'chevron-forward' } as const;
 
-export function PracticeTransport({ phrases, controls }: { phrases: Phrase[]; controls: RenditionControls }) {
+interface PracticeTransportProps {
+  exercise: Exercise;
+  phrases: Phrase[];
+  controls: RenditionControls;
+}
+
+interface StepButtonProps {
+  phrases: Phrase[];
+  unit: 'count' | 'second';
+  direction: keyof typeof ICONS;
+}
+
+export function PracticeTransport({ exercise, phrases, controls }: PracticeTransportProps) {
+  const unit = hasCounts(exercise) ? 'count' : 'second';
   return (
     <View style={styles.row}>
       <View style={styles.slot}>
         <RenditionToggle {...controls.easier} />
       </View>
-      <StepButton phrases={phrases} direction="previous" />
+      <StepButton phrases={phrases} unit={unit} direction="previous" />
       <PauseButton size="lg" />
-      <StepButton phrases={phrases} direction="next" />
+      <StepButton phrases={phrases} unit={unit} direction="next" />
       <View style={styles.slot}>{controls.angle && <RenditionToggle {...controls.angle} />}</View>
     </View>
   );
 }
 
-/** Pauses on the adjacent count. */
-function StepButton({ phrases, direction }: { phrases: Phrase[]; direction: keyof typeof ICONS }) {
+/** Pauses on the adjacent count or second. */
+function StepButton({ phrases, unit, direction }: StepButtonProps) {
   const { t } = useTranslation();
   const controller = usePlaybackController();
 
@@ -36,14 +51,14 @@ function StepButton({ phrases, direction }: { phrases: Phrase[]; direction: keyo
     if (!loopRange) return;
     controller.dispatch({
       type: 'seek',
-      positionSec: getAdjacentCountPosition(phrases, loopRange, positionSec, direction),
+      positionSec: getAdjacentStopPosition(phrases, loopRange, positionSec, direction),
     });
   }
 
   return (
     <LabelledButton
-      label={t('practice.step')}
-      aria-label={t(`practice.${direction}Count`)}
+      label={t(`practice.step.${unit}.label`)}
+      aria-label={t(`practice.step.${unit}.${direction}`)}
       isTinted
       onPress={handlePress}
     >

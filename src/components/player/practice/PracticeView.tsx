@@ -63,7 +63,7 @@ export function PracticeView({ exercise, phrases }: { exercise: Exercise; phrase
           placement="centre"
           style={{ height: getCaptionPanelHeight('caption', panelWidth, fontScale) }}
         />
-        <PracticeTransport phrases={phrases} controls={controls} />
+        <PracticeTransport exercise={exercise} phrases={phrases} controls={controls} />
         <PhrasePicker exercise={exercise} phrases={phrases} />
         <SpeedPicker />
       </ScrollView>
