@@ -67,6 +67,7 @@ test.describe('no screen has a serious axe violation or an obstructed control', 
     await clickButton(page, 'Start');
     await openAndCheck(page, 'Pause');
     await checkSheets(page, 'Sound and screen', 'Leave class');
+    await checkScreens(page, 'Practise');
     await clickButton(page, 'Resume');
     await completeExercises(page, 5);
     await expect(page.getByText('Day 1 of 14 complete')).toBeVisible();

@@ -1,8 +1,19 @@
+import { size } from '../../src/theme/tokens';
 import { clickButton, expect, test } from './support/test';
 
 async function openSavedClasses(page) {
   await page.getByRole('tab', { name: 'Library' }).click();
   await clickButton(page, /My classes and favourites/);
+}
+
+/** Opens the editor on a new class of March 1, 2 and 3. */
+async function createDraft(page, className) {
+  await openSavedClasses(page);
+  await clickButton(page, 'New class');
+  await page.getByRole('textbox', { name: 'Name' }).fill(className);
+  await clickButton(page, 'Add exercises');
+  for (const name of [/^March 1 /, /^March 2 /, /^March 3 /]) await page.getByRole('checkbox', { name }).click();
+  await clickButton(page, 'Done');
 }
 
 test('acceptance 3: a guest plays a free exercise to its end, and its log and a streak of 1 stay on the device', async ({
@@ -53,12 +64,7 @@ test('a class saved in one browser plays in another, and its removal stays remov
 }) => {
   const getSavedClasses = async () => (await account.sync()).savedClasses;
   await device.start({ email: account.email });
-  await openSavedClasses(page);
-  await clickButton(page, 'New class');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Before <b>breakfast</b>');
-  await clickButton(page, 'Add exercises');
-  for (const name of [/^March 1 /, /^March 2 /, /^March 3 /]) await page.getByRole('checkbox', { name }).click();
-  await clickButton(page, 'Done');
+  await createDraft(page, 'Before <b>breakfast</b>');
 
   await page.getByRole('button', { name: /^March 1 / }).focus();
   for (const key of ['Enter', 'Tab', 'Enter', 'Enter']) await page.keyboard.press(key);
@@ -81,4 +87,19 @@ test('a class saved in one browser plays in another, and its removal stays remov
   await openSavedClasses(secondPage);
   await expect(secondPage.getByText(/^Save a class that you built/)).toBeVisible();
   expect(await getSavedClasses()).toMatchObject([{ deletedAt: expect.any(Number) }]);
+});
+
+test('dragging an exercise by its handle reorders the class', async ({ device, page }) => {
+  await device.start();
+  await createDraft(page, 'Morning');
+  const rows = page.getByRole('button', { name: /^March \d / });
+  const { x, y, width, height } = await rows.first().boundingBox();
+  const handleX = x + width + size.touch / 2;
+
+  await page.mouse.move(handleX, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(handleX, y + height * 2.75, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(rows).toContainText(['March 2', 'March 3', 'March 1']);
 });

@@ -2,7 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { secondsPerCount } from '../../src/domain/catalogue/exercise';
 import { getCount, getSegment } from '../../src/domain/player/counts';
-import { findPhrase, getAdjacentStopPosition, getMovementRange, listPhrases } from '../../src/domain/player/phrases';
+import {
+  findPhrase,
+  getAdjacentStopPosition,
+  getLoopCaptionPosition,
+  getMovementRange,
+  listPhrases,
+} from '../../src/domain/player/phrases';
 import { buildScript, getCaption, getPianoGain } from '../../src/domain/player/script';
 import { createExercise } from '../support/builders';
 
@@ -118,6 +124,13 @@ describe('phrases', () => {
     ['previous', 8, 15],
   ])('the %s count from second %d of the first phrase is at %d', (direction, positionSec, expected) => {
     expect(getAdjacentStopPosition(phrases, phrases[0], positionSec, direction)).toBe(expected);
+  });
+
+  test.each([
+    ['combination', 8],
+    ['drill', 14],
+  ])('late in a looped phrase, a %s shows the caption of second %d', (kind, expected) => {
+    expect(getLoopCaptionPosition(kind, phrases, 14)).toBe(expected);
   });
 
   test('stepping through the whole exercise passes over the change of side', () => {

@@ -1,7 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
+import { getCaptionStyles } from '../../src/components/player/caption/captionTypography';
 import { getLandscapeLayout, RAIL_WIDTH } from '../../src/components/player/classView/landscapeLayout';
 import { getCentredLayout } from '../../src/components/player/stage/stageLayout';
+import { space } from '../../src/theme/tokens';
 
 const CLIP_ASPECT_RATIOS = [4 / 5, 1, 8 / 5];
 /** An 844 × 390 phone with side insets of 59. */
@@ -56,6 +58,13 @@ describe('on a phone in landscape', () => {
 
   test('the caption does not move between an upright and a square clip', () => {
     expect(getLayout(1).caption).toEqual(getLayout(4 / 5).caption);
+  });
+
+  test('a title and a long caption fit the strip over a wide clip', () => {
+    const strip = getLandscapeLayout(PHONE_STAGE, { aspectRatio: 8 / 5, hasMirror: false }).caption;
+    const text = 'На выдохе округлите спину и опустите голову. На вдохе мягко прогнитесь и посмотрите вперёд.';
+    const { title, caption } = getCaptionStyles('Кошка и корова', text, strip, 1);
+    expect(title.lineHeight + 2 * caption.lineHeight).toBeLessThanOrEqual(strip.height - space.md);
   });
 
   test('the caption is clear of a square clip', () => {

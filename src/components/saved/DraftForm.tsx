@@ -1,14 +1,12 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
-import { adaptClass } from '../../domain/adaptation/adaptClass';
-import { getEntryExerciseIds, type DraftEntry } from '../../domain/classes/draft';
+import type { DraftEntry } from '../../domain/classes/draft';
 import { MAX_SAVED_CLASSES } from '../../domain/classes/saved';
 import { MAX_CLASS_NAME_LENGTH } from '../../domain/records/personalRecords';
 import type { DraftEditor } from '../../hooks/classes/useClassDraft';
 import { useClassLength } from '../../hooks/classes/useClassLength';
-import { usePlanningContext } from '../../hooks/classes/useClassPlan';
 import { size, space } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -22,15 +20,10 @@ import { useScrollWithRow } from './useScrollWithRow';
 const DRAG_AREA = { right: 0, width: size.touch + space.xl };
 
 export function DraftForm({ editor, onAdd }: { editor: DraftEditor; onAdd: () => void }) {
-  const { draft, errors, updateDraft, insertExercise } = editor;
+  const { draft, slots, errors, updateDraft, insertExercise } = editor;
   const { name, entries } = draft;
   const { t } = useTranslation();
   const formatLength = useClassLength();
-  const context = usePlanningContext();
-  const slots = useMemo(
-    () => adaptClass(context.catalogue.getExercises(getEntryExerciseIds(entries)), context),
-    [entries, context],
-  );
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const [panGesture] = useState(() => Gesture.Pan().hitSlop(DRAG_AREA));
   const { listRef, recordScrollOffset, recordRowHeight, scrollPastRow } = useScrollWithRow<DraftEntry>();

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { size } from '../../theme/tokens';
 import { haptics } from '../common/haptics';
@@ -8,11 +8,10 @@ import { Icon } from '../common/Icon';
 export function DragHandle() {
   const startDrag = useReorderableDrag();
 
+  // Returning true would block the native responder, which on Android cancels the list's pan gesture.
   function handleGrant() {
     haptics.select();
     startDrag();
-    // Stops Android's scroll view from taking over the touch.
-    return true;
   }
 
   return (
@@ -23,5 +22,12 @@ export function DragHandle() {
 }
 
 const styles = StyleSheet.create({
-  handle: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // A browser would otherwise scroll the list.
+    ...Platform.select({ web: { touchAction: 'none' } }),
+  },
 });

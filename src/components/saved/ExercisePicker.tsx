@@ -17,14 +17,14 @@ import { SuitabilityBadges } from './SuitabilityBadges';
 
 /** The library with a tick for each exercise in a class. New ones are inserted in class order. */
 export function ExercisePicker({ editor, onDone }: { editor: DraftEditor; onDone: () => void }) {
-  const { draft, updateDraft, insertExercise } = editor;
+  const { draft, slots, updateDraft, insertExercise } = editor;
   const { t } = useTranslation();
   const premium = useHasPremium();
   const formatLength = useClassLength();
   const catalogue = useCatalogue();
   const { entries } = draft;
   const exerciseIds = getEntryExerciseIds(entries);
-  const selectedExercises = catalogue.getExercises(exerciseIds);
+  const selectedExercises = slots.map(({ exercise }) => exercise);
 
   function toggleExercise({ id }: Exercise) {
     haptics.select();

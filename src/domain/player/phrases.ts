@@ -62,6 +62,19 @@ export function findPhrase(phrases: readonly Phrase[], positionSec: number): Phr
   return phrases.find(({ toSec }) => positionSec < toSec) ?? phrases.at(-1);
 }
 
+/**
+ * The position whose caption a loop shows. A combination or dance calls each phrase during the one before it, so the
+ * call that introduced the current phrase is kept to its end.
+ */
+export function getLoopCaptionPosition(
+  kind: Exercise['kind'],
+  phrases: readonly Phrase[],
+  positionSec: number,
+): number {
+  const hasAdvanceCalls = kind === 'combination' || kind === 'dance';
+  return hasAdvanceCalls ? (findPhrase(phrases, positionSec)?.fromSec ?? positionSec) : positionSec;
+}
+
 /** The stop position before or after `positionSec`. It wraps around within `loopRange`. */
 export function getAdjacentStopPosition(
   phrases: readonly Phrase[],

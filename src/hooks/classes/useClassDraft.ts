@@ -1,8 +1,9 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { useServices } from '../../context/ServicesContext';
+import { adaptClass, type Slot } from '../../domain/adaptation/adaptClass';
 import { MAX_CLASS_EXERCISES } from '../../domain/catalogue/programme';
 import {
   getEntryExerciseIds,
@@ -16,9 +17,12 @@ import { saveRecords } from '../../state/actions/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
 import type { Routes } from '../../types/routes';
+import { usePlanningContext } from './useClassPlan';
 
 export interface DraftEditor {
   draft: ClassDraft;
+  /** The draft as it would play for this learner. */
+  slots: Slot[];
   updateDraft: (changes: Partial<ClassDraft>) => void;
   /** Shows a toast instead if the class is full. */
   insertExercise: (exerciseId: string, index: number) => void;
@@ -50,6 +54,11 @@ export function useClassDraft(origin: Routes['ClassEditor']): DraftEditor {
   const [isSaved, setIsSaved] = useState(false);
   const { id, name, entries } = draft;
   const exerciseIds = getEntryExerciseIds(entries);
+  const context = usePlanningContext();
+  const slots = useMemo(
+    () => adaptClass(context.catalogue.getExercises(getEntryExerciseIds(entries)), context),
+    [entries, context],
+  );
   const errors = validateDraft(draft, savedClasses);
   const updateDraft = (changes: Partial<ClassDraft>) => setDraft((current) => ({ ...current, ...changes }));
 
@@ -67,6 +76,7 @@ export function useClassDraft(origin: Routes['ClassEditor']): DraftEditor {
 
   return {
     draft,
+    slots,
     updateDraft,
     insertExercise,
     hasUnsavedChanges:

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { usePlaybackSnapshot, usePlaybackState } from '../../context/PlaybackContext';
 import type { Exercise } from '../../domain/catalogue/exercise';
 import { applyVariant } from '../../domain/catalogue/variant';
+import { getLoopCaptionPosition, listPhrases } from '../../domain/player/phrases';
 import { getCaption } from '../../domain/player/script';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { buildLocalizedScript } from '../../services/playback/localizedScript';
@@ -17,5 +18,9 @@ export function useCaption(exercise: Exercise): string {
     () => buildLocalizedScript(applyVariant(exercise, variant), language),
     [exercise, variant, language],
   );
-  return usePlaybackState((state) => (isEnabled ? getCaption(script, state.positionSec) : ''));
+  const phrases = useMemo(() => listPhrases(exercise), [exercise]);
+  return usePlaybackState(({ loopRange, positionSec }) => {
+    if (!isEnabled) return '';
+    return getCaption(script, loopRange ? getLoopCaptionPosition(exercise.kind, phrases, positionSec) : positionSec);
+  });
 }

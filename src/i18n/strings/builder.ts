@@ -45,11 +45,11 @@ export const builder = defineStrings({
       tooShort: 'This is the longest class we can make.',
     },
     free: {
-      title: 'The full class needs Premium',
+      title: 'Your choices need Premium',
       shorter: 'The free exercises make a class of {{length}}.',
       simpler: 'The free exercises make a gentler class of the same length.',
       showFree: 'Show the free class',
-      showFull: 'Show the full class',
+      showFull: 'Show the Premium class',
     },
     empty: {
       title: 'Nothing to build with',
@@ -102,11 +102,11 @@ export const builder = defineStrings({
       tooShort: 'Dit is de langste les die we kunnen maken.',
     },
     free: {
-      title: 'Voor de hele les heb je Premium nodig',
+      title: 'Voor jouw keuzes heb je Premium nodig',
       shorter: 'Met de gratis oefeningen duurt de les {{length}}.',
       simpler: 'Met de gratis oefeningen wordt de les even lang, maar lichter.',
       showFree: 'Toon de gratis les',
-      showFull: 'Toon de hele les',
+      showFull: 'Toon de Premium-les',
     },
     empty: {
       title: 'Geen passende oefeningen',
@@ -159,11 +159,11 @@ export const builder = defineStrings({
       tooShort: 'Это самое длинное занятие, какое можно составить.',
     },
     free: {
-      title: 'Для полного занятия нужен Премиум',
+      title: 'Для вашего выбора нужен Премиум',
       shorter: 'Из бесплатных упражнений получится занятие на {{length}}.',
       simpler: 'Из бесплатных упражнений получится занятие той же длины, но проще.',
       showFree: 'Показать бесплатное',
-      showFull: 'Показать полное',
+      showFull: 'Показать платное',
     },
     empty: {
       title: 'Не из чего составить',

@@ -46,15 +46,15 @@ function countLines(words: string[], lineLength: number): number {
 
 /** Returns the largest style in `range` at which `text` fits `box` with no word broken, and its estimated height. */
 function fitText(text: string, box: Size, range: FontSizeRange, fontScale: number) {
-  const getLimit = (end: keyof FontSizeRange) =>
-    Math.round(range[end] * getTabletScale(box.width) * Math.min(fontScale, FONT_SCALE_LIMITS[end]));
+  const minFontSize = Math.round(range.min * Math.min(fontScale, FONT_SCALE_LIMITS.min));
+  const maxFontSize = Math.round(range.max * Math.min(fontScale, FONT_SCALE_LIMITS.max) * getTabletScale(box.width));
   const words = text.split(' ');
-  for (let fontSize = getLimit('max'); ; fontSize--) {
+  for (let fontSize = maxFontSize; ; fontSize--) {
     const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
     const lineLength = box.width / (fontSize * CHARACTER_WIDTH_EM);
     const height = countLines(words, lineLength) * lineHeight;
     const fits = height <= box.height && words.every(({ length }) => length <= lineLength);
-    if (fits || fontSize <= getLimit('min')) return { style: { fontSize, lineHeight }, height };
+    if (fits || fontSize <= minFontSize) return { style: { fontSize, lineHeight }, height };
   }
 }
 

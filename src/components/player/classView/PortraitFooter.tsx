@@ -32,10 +32,10 @@ export function PortraitFooter({ exercise, controls }: ClassControlsProps) {
   const showCaptions = useAppSelector((state) => selectSettings(state).showCaptions);
   const ownMusic = useAppSelector((state) => selectSettings(state).ownMusic);
   const isLargeText = useIsLargeText();
-  // In large text, the failure's message and buttons need the caption's height.
-  const hidesCaption = usePlaybackState(isMediaUnavailable) && isLargeText;
-
   const isCompact = width < COMPACT_BELOW.width || height < COMPACT_BELOW.height;
+  // In large text or a small window, the failure's message and buttons need the caption's height.
+  const hidesCaption = usePlaybackState(isMediaUnavailable) && (isLargeText || isCompact);
+
   const [skipSize, pauseSize] = isCompact ? (['md', 'lg'] as const) : (['lg', 'xl'] as const);
   const showsVolume = media !== undefined && !ownMusic && height >= VOLUME_MIN_HEIGHT;
   const panelWidth = Math.min(size.column, width);
