@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, leg, stand, through, type Pose } from '../../poses';
+import { arm, at, stand, through } from '../../poses';
 import {
   applyArms,
   BENT_KNEE_VIEW,
@@ -18,14 +18,9 @@ import {
   LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  unfoldingBack,
+  unfoldingFront,
 } from './poses';
-
-/* Straighter than attitudes, so that the foot does not cross the supporting leg when `maxLegHeight` lowers the thigh. */
-const unfoldingFront: Pose = { ...fifthArmsFront, rightLeg: { ...leg.extended(20, 96), knee: 52, turnout: 58 } };
-const unfoldingBack: Pose = {
-  ...createExtension(fifthArmsFront, 'back', 74),
-  rightLeg: { ...leg.extended(160, 76), knee: 48, turnout: 42 },
-};
 
 export const ADAGIOS: ExerciseEntry[] = [
   {

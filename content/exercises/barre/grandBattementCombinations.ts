@@ -4,6 +4,8 @@ import { arm, arms, at, through, type Pose } from '../../poses';
 import {
   applyArms,
   ATTITUDE_VIEW,
+  balancoireBack,
+  balancoireFront,
   BENT_KNEE_VIEW,
   createExtension,
   createLowAttitudeBack,
@@ -23,18 +25,6 @@ import {
   passingFirst,
   PROFILE_VIEW,
 } from './poses';
-
-const balancoireFront: Pose = {
-  ...createExtension(firstArmsSide, 'front', 105),
-  pelvis: { forward: -10 },
-  upperBack: { forward: -8 },
-};
-const balancoireBack: Pose = {
-  ...createExtension(firstArmsSide, 'back', 92),
-  lowerBack: { forward: -22 },
-  upperBack: { forward: -16 },
-  head: { forward: -14 },
-};
 
 /** Four counts from a tendu behind: swings to `front`, `back` and `front`, each through first position. */
 function createSwingKeys(front: Pose, back: Pose): [Key, ...Key[]] {

@@ -1,6 +1,6 @@
 import { arm, arms, demiPlie, leg, mirror, releve, stand, type Arm, type Pose } from '../../poses';
 
-type LegDirection = 'front' | 'side' | 'back';
+export type LegDirection = 'front' | 'side' | 'back';
 
 /** The `lift`, in degrees, whose trunk inclination a tendu to the back uses. */
 const TENDU_LIFT = 24;
@@ -149,3 +149,33 @@ export function createHalfFondu(base: Pose): Pose {
 export function createFondu(base: Pose, direction: LegDirection): Pose {
   return applyPlie(createCouDePied(base, direction));
 }
+
+/** The right thigh stays at the side, and `knee` and `turnout`, in degrees, move the foot round its oval. */
+function createRondEnLAir(knee: number, turnout: number): Pose {
+  const extension = createExtension(fifthArmsSide, 'side', 62);
+  return { ...extension, rightLeg: { ...extension.rightLeg, knee, turnout } };
+}
+
+export const rondExtended = createRondEnLAir(0, 78);
+export const rondBackArc = createRondEnLAir(66, 56);
+export const rondAtCalf = createRondEnLAir(118, 82);
+export const rondFrontArc = createRondEnLAir(66, 108);
+
+/* Straighter than attitudes, so that the foot does not cross the supporting leg when `maxLegHeight` lowers the thigh. */
+export const unfoldingFront: Pose = { ...fifthArmsFront, rightLeg: { ...leg.extended(20, 96), knee: 52, turnout: 58 } };
+export const unfoldingBack: Pose = {
+  ...createExtension(fifthArmsFront, 'back', 74),
+  rightLeg: { ...leg.extended(160, 76), knee: 48, turnout: 42 },
+};
+
+export const balancoireFront: Pose = {
+  ...createExtension(firstArmsSide, 'front', 105),
+  pelvis: { forward: -10 },
+  upperBack: { forward: -8 },
+};
+export const balancoireBack: Pose = {
+  ...createExtension(firstArmsSide, 'back', 92),
+  lowerBack: { forward: -22 },
+  upperBack: { forward: -16 },
+  head: { forward: -14 },
+};

@@ -13,18 +13,12 @@ import {
   LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  rondAtCalf,
+  rondBackArc,
+  rondExtended,
+  rondFrontArc,
 } from './poses';
 
-/** The right thigh stays at the side, and `knee` and `turnout`, in degrees, move the foot round its oval. */
-function createRondEnLAir(knee: number, turnout: number): Pose {
-  const extension = createExtension(fifthArmsSide, 'side', 62);
-  return { ...extension, rightLeg: { ...extension.rightLeg, knee, turnout } };
-}
-
-const rondExtended = createRondEnLAir(0, 78);
-const rondBackArc = createRondEnLAir(66, 56);
-const rondAtCalf = createRondEnLAir(118, 82);
-const rondFrontArc = createRondEnLAir(66, 108);
 const lowExtension = createExtension(fifthArmsSide, 'side', 44);
 const lowBackArc: Pose = { ...lowExtension, rightLeg: { ...leg.extended(70, 48), knee: 52, turnout: 40 } };
 const lowFrontArc: Pose = { ...lowExtension, rightLeg: { ...leg.extended(60, 50), knee: 52, turnout: 72 } };

@@ -1,22 +1,204 @@
-import { at, demiPlie, leg, releve, step, through, type Pose, type Step } from '../../poses';
+import {
+  arm,
+  at,
+  chainSteps,
+  link,
+  mirror,
+  stand,
+  step,
+  through,
+  withCounts,
+  withPose,
+  type Pose,
+  type Step,
+} from '../../poses';
+import {
+  applyArms,
+  applyPlie,
+  applyRise,
+  createCouDePied,
+  createDemiTendu,
+  createExtension,
+  createLowRetire,
+  createRetire,
+  createTendu,
+  fifthArmsFront,
+  fifthArmsOverhead,
+  fifthArmsSide,
+  fifthBehindArmsSide,
+  fifthOverheadHeadRight,
+  firstArmsSide,
+  headRight,
+  headToHands,
+  passingFirst,
+  type LegDirection,
+} from '../barre/poses';
 
-// Each step starts and ends in `closed`, and stretches to any number of `counts`.
+/*
+ * The steps that several barre sections share. The right leg and arm work, and the left hand holds the chair.
+ * `closed` is the standing position, with its arm and head, in which a step ends unless it is given another `end`.
+ */
 
-/** With the right foot. */
-export function tenduStep(closed: Pose, direction: 'front' | 'side' | 'back', counts: number): Step {
-  const demiTendu: Pose = { ...closed, rightLeg: leg.demiTendu(direction) };
+/** Whether the working foot is in front of the supporting one or behind it. */
+export type FootPlacement = 'front' | 'back';
+
+/** To spread into a movement. */
+export const EACH_SIDE_AT_BARRE = { repeats: 1, twoSided: true, barre: 'oneHand' } as const;
+
+/** Shows a low leg in all three directions, and both knees of a demi-plié above beginner level. */
+export const LOW_LEG_VIEW = { yaw: -35, pitch: 7 };
+/** The least frontal camera that shows both knees of a demi-plié at a beginner's turnout. */
+export const BEGINNER_VIEW = { yaw: -26, pitch: 10 };
+
+/** In degrees. Legs at hip height in front and behind span over 2 m, which a 2 × 2 m floor has only on its diagonal. */
+const DIAGONAL_FACING = -45;
+
+/** `chainSteps` with the dancer facing a corner. */
+export function chainOnDiagonal(startPose: Pose, steps: Step[]) {
+  const diagonal = { facing: DIAGONAL_FACING };
+  return chainSteps(
+    { ...startPose, ...diagonal },
+    steps.map((original) => withPose(original, diagonal)),
+  );
+}
+
+/** Turns `view` with the dancer of `chainOnDiagonal`. */
+export function getDiagonalView(view: { yaw: number; pitch: number }) {
+  return { ...view, yaw: view.yaw - DIAGONAL_FACING };
+}
+
+/* The arm and head that accompany a low leg to the front, and to the back. */
+export const firstHeadRight: Pose = { ...firstArmsSide, ...headRight };
+export const fifthHeadRight: Pose = { ...fifthArmsSide, ...headRight };
+const allongeSide = { rightArm: arm.allongeSide, head: { turn: 28, forward: 7, right: -7 } };
+export const firstAllonge: Pose = { ...firstArmsSide, ...allongeSide };
+export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide };
+
+/** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */
+export const lowArabesqueArmOverhead = createExtension(fifthOverheadHeadRight, 'back', 40);
+
+export function tenduStep(closed: Pose, direction: LegDirection, counts: number, end = closed): Step {
+  const demiTendu = createDemiTendu(closed, direction);
   return step('tendu', counts, [
     through(counts * 0.25, demiTendu),
-    at(counts * 0.5, { ...closed, rightLeg: leg.tendu(direction) }, { hold: counts * 0.125 }),
+    at(counts * 0.5, createTendu(closed, direction), { hold: counts * 0.125 }),
     through(counts * 0.8, demiTendu),
-    at(counts, closed),
+    at(counts, end),
+  ]);
+}
+
+/** Points the right foot in `direction`, and lowers it into `position`. */
+export function positionChangeStep(direction: LegDirection, position: Pose, counts: number): Step {
+  return step('tendu', counts, [at(counts / 2, createTendu(position, direction)), at(counts, position)]);
+}
+
+/** Lowers a raised leg to a tendu, and closes it. */
+export function closingStep(closed: Pose, direction: LegDirection, counts: number): Step {
+  return link(counts, [through(counts * 0.6, createTendu(closed, direction)), at(counts, closed)]);
+}
+
+/** Four counts: lowers a leg that is raised behind, brushes it through first and closes it in front. */
+export function closingThroughFirstStep(closed: Pose): Step {
+  return link(4, [
+    through(1.5, createTendu(fifthArmsSide, 'back')),
+    through(2.25, passingFirst),
+    at(3, createTendu(fifthArmsSide, 'front')),
+    at(4, closed),
   ]);
 }
 
 export function demiPlieStep(closed: Pose, counts: number): Step {
-  return step('demi-plie', counts, [at(counts / 2, { ...closed, ...demiPlie }), at(counts, closed)]);
+  return step('demi-plie', counts, [at(counts / 2, applyPlie(closed)), at(counts, closed)]);
+}
+
+/** The arm lowers from the side as she bends, and passes through the front as she stretches. */
+export function plieWithArmStep(closed: Pose, counts: number): Step {
+  return step('demi-plie', counts, [
+    through(counts * 0.25, { ...applyArms(closed, arm.allongeLow), plie: 30 }),
+    at(counts * 0.5, { ...applyPlie(applyArms(closed, arm.low)), ...headToHands }),
+    through(counts * 0.75, { ...applyArms(closed, arm.front), plie: 28 }),
+    at(counts, closed),
+  ]);
 }
 
 export function riseStep(closed: Pose, counts: number): Step {
-  return step('rise', counts, [at(counts / 3, { ...closed, ...releve }, { hold: counts / 3 }), at(counts, closed)]);
+  return step('rise', counts, [at(counts / 3, applyRise(closed), { hold: counts / 3 }), at(counts, closed)]);
+}
+
+/** The arm lifts through the front to overhead as she rises, and opens to the side as she lowers. */
+export function riseWithArmStep(closed: Pose, counts: number): Step {
+  const rise = step('rise', 8, [
+    through(1, applyArms(closed, arm.low)),
+    through(2, { ...applyArms(closed, arm.front), rise: 0.6 }),
+    at(3, applyRise(applyArms(closed, arm.overhead)), { hold: 2 }),
+    through(6.5, { ...applyArms(closed, arm.side), rise: 0.6 }),
+    at(8, closed),
+  ]);
+  return withCounts(rise, counts);
+}
+
+/** From and to fifth with the right foot in front. `balance` changes the held pose, for example to let go of the chair. */
+export function sousSusStep(closed: Pose, counts: number, balance: Partial<Pose> = {}): Step {
+  const sousSus = step('sous-sus', 8, [
+    at(1, applyPlie(stand.fifth)),
+    through(2, applyArms(stand.sousSus, arm.front), { slides: ['rightLeg', 'leftLeg'] }),
+    at(3, { ...applyArms(stand.sousSus, arm.overhead), ...balance }, { hold: 2 }),
+    through(6.1, applyArms(stand.sousSus, arm.side)),
+    at(7, applyPlie(fifthArmsSide), { slides: ['rightLeg', 'leftLeg'] }),
+    at(8, closed),
+  ]);
+  return withCounts(sousSus, counts);
+}
+
+/** Four counts: plié, relevé with the right foot at the knee, and a plié with that foot in `placement`. */
+export function relevePasseStep(placement: FootPlacement): Step {
+  const closesInFront = placement === 'front';
+  const end = closesInFront ? fifthArmsSide : fifthBehindArmsSide;
+  const raised = applyRise(fifthArmsFront);
+  return step('passe', 4, [
+    at(0.9, applyPlie(applyArms(mirror(end), arm.low))),
+    through(1.4, createLowRetire(raised, closesInFront ? 'back' : 'front')),
+    at(2, createRetire(raised, 'side'), { hold: 0.4 }),
+    through(2.9, createLowRetire(raised, placement)),
+    at(3.5, applyPlie(end)),
+  ]);
+}
+
+/** Eight counts from and to fifth with the right foot in front: a relevé in retiré, held without the chair. */
+export const retireBalanceStep = step('retire', 8, [
+  at(1, applyPlie(stand.fifth)),
+  through(1.6, createCouDePied(applyRise(fifthArmsFront), 'front')),
+  through(2.25, createRetire(applyRise(fifthArmsFront), 'front')),
+  at(3.5, { ...createRetire(applyRise(fifthArmsOverhead), 'front'), offBarre: true }, { hold: 1.75 }),
+  through(6.5, createLowRetire(applyRise(fifthArmsSide), 'front')),
+  at(7.25, applyPlie(fifthArmsSide)),
+  at(8, fifthArmsSide),
+]);
+
+/** She bends from the hips with a flat back, comes up as the arm lifts overhead, and opens it. */
+export function forwardBendStep(closed: Pose, counts: number): Step {
+  const bend = step('cambre', 8, [
+    at(3, { ...applyArms(closed, arm.side), pelvis: { forward: 62 }, head: { forward: -16, turn: 14 } }),
+    through(4.25, { ...applyArms(closed, arm.front), pelvis: { forward: 48 } }),
+    through(6.5, applyArms(closed, arm.overhead)),
+    at(8, closed),
+  ]);
+  return withCounts(bend, counts);
+}
+
+/** The arm lifts overhead, the upper back arches with the head turned to it, and the arm opens as she recovers. */
+export function backBendStep(closed: Pose, counts: number): Step {
+  const overhead = applyArms(closed, arm.overhead);
+  const bend = step('cambre', 8, [
+    through(1, applyArms(closed, arm.front)),
+    through(2, overhead),
+    at(
+      4,
+      { ...overhead, lowerBack: { forward: -12 }, upperBack: { forward: -27 }, head: { forward: -8, turn: 35 } },
+      { hold: 0.5 },
+    ),
+    through(6.5, applyArms(closed, arm.highSide)),
+    at(8, closed),
+  ]);
+  return withCounts(bend, counts);
 }

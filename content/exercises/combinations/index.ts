@@ -1,4 +1,4 @@
 import type { ExerciseEntry } from '../../entry';
-import { TENDU_COMBINATIONS } from './tendus';
+import { BARRE_COMBINATIONS } from './barre';
 
-export const COMBINATIONS: ExerciseEntry[] = [...TENDU_COMBINATIONS];
+export const COMBINATIONS: ExerciseEntry[] = [...BARRE_COMBINATIONS];

@@ -1,17 +1,87 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, demiPlie, link, stand, step, through, type Pose } from '../../poses';
-import { gaze } from '../../poses/epaulement';
-import { demiPlieStep, riseStep, tenduStep } from './barreSteps';
+import {
+  arm,
+  at,
+  chainSteps,
+  leg,
+  link,
+  mirror,
+  mirrorStep,
+  stand,
+  step,
+  through,
+  withCounts,
+  withPortDeBras,
+  type Pose,
+  type Step,
+} from '../../poses';
+import {
+  applyPlie,
+  applyRise,
+  BENT_KNEE_VIEW,
+  createCouDePied,
+  createTendu,
+  fifthArmsLowSide,
+  fifthArmsOverhead,
+  fifthArmsSide,
+  fifthBehindArmsSide,
+  fifthOverheadHeadRight,
+  firstArmsSide,
+  secondArmsSide,
+  type LegDirection,
+} from '../barre/poses';
+import {
+  BEGINNER_VIEW,
+  demiPlieStep,
+  EACH_SIDE_AT_BARRE,
+  fifthBehindAllonge,
+  fifthHeadRight,
+  firstAllonge,
+  firstHeadRight,
+  LOW_LEG_VIEW,
+  plieWithArmStep,
+  retireBalanceStep,
+  riseWithArmStep,
+  sousSusStep,
+  tenduStep,
+} from './barreSteps';
 
-const armSide: Pose = { ...stand.first, rightArm: arm.side };
-const armFront: Pose = { ...stand.first, rightArm: arm.frontCentred };
-const armOverhead: Pose = { ...stand.first, rightArm: arm.overhead };
+/** Four counts: a tendu that closes into a demi-plié in `end`, and stretches. */
+function tenduToPlieStep(closed: Pose, direction: LegDirection, end = closed): Step {
+  return step('tendu', 4, [
+    at(1, createTendu(closed, direction), { hold: 0.25 }),
+    through(2.1, { ...end, plie: 18 }),
+    at(3, applyPlie(end)),
+    at(4, end),
+  ]);
+}
 
-/** The arm lowers as she bends, and opens through the front as she stretches. */
-const plieWithArm = step('demi-plie', 4, [
-  at(2, { ...stand.first, ...demiPlie }),
-  through(3, { ...armFront, plie: 28 }),
-  at(4, armSide),
+/** Eight counts: a tendu to the side, `inSecond` on both feet, and another tendu that closes in `end`. */
+function tenduThroughSecondStep(inSecond: Pose, end: Pose): Step {
+  const tendu = createTendu(fifthArmsSide, 'side');
+  return step('tendu', 8, [
+    at(1, tendu, { hold: 0.25 }),
+    through(2.5, secondArmsSide),
+    at(4, inSecond),
+    through(5.5, secondArmsSide),
+    at(6.5, tendu, { hold: 0.25 }),
+    at(8, end),
+  ]);
+}
+
+/** Seven counts: two tendus of two counts and three of one. They close in `end` and `closed` by turns. */
+function createSlowAndQuickTendus(closed: Pose, direction: LegDirection, end = closed): Step[] {
+  const quickTendus = [end, closed, end].map((position) =>
+    step('tendu', 1, [at(0.5, createTendu(closed, direction)), at(1, position)]),
+  );
+  return [tenduStep(closed, direction, 2, end), tenduStep(closed, direction, 2), ...quickTendus];
+}
+
+const pasDeCheval = step('pas-de-cheval', 4, [
+  at(1, createCouDePied(fifthArmsLowSide, 'front')),
+  through(1.5, { ...fifthArmsLowSide, rightLeg: { ...leg.extended(24, 48), knee: 36 } }),
+  at(2, createTendu(fifthArmsLowSide, 'front'), { hold: 0.75 }),
+  at(4, fifthArmsLowSide),
 ]);
 
 export const TENDU_COMBINATIONS: ExerciseEntry[] = [
@@ -63,26 +133,279 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
     },
     music: { style: 'march', bpm: 72 },
     movement: {
-      repeats: 1,
-      twoSided: true,
-      barre: 'oneHand',
-      view: { yaw: 25 },
-      alternateView: 'feet',
+      ...EACH_SIDE_AT_BARRE,
+      view: BEGINNER_VIEW,
+      alternateView: 'otherSide',
       poster: 10,
-      ...chainSteps(armSide, [
-        tenduStep({ ...armSide, head: gaze.right }, 'front', 4),
-        plieWithArm,
+      ...chainSteps(firstArmsSide, [
+        tenduStep(firstHeadRight, 'front', 4),
+        plieWithArmStep(firstArmsSide, 4),
 
-        tenduStep(armSide, 'side', 4),
-        tenduStep(armSide, 'side', 2),
-        tenduStep(armSide, 'side', 2),
+        tenduStep(firstArmsSide, 'side', 4),
+        tenduStep(firstArmsSide, 'side', 2),
+        tenduStep(firstArmsSide, 'side', 2),
 
-        tenduStep({ ...armSide, head: gaze.downRight }, 'back', 4),
+        tenduStep(firstAllonge, 'back', 4),
         demiPlieStep(stand.first, 4),
 
-        riseStep(armOverhead, 6),
-        link(2, [at(2, armSide)]),
+        riseWithArmStep(firstArmsSide, 8),
       ]),
+    },
+  },
+  {
+    id: 'tendu-combination-intermediate',
+    kind: 'combination',
+    level: 'intermediate',
+    phase: 'tendu',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['knees'],
+    title: {
+      en: 'Tendu tango with pas de cheval',
+      nl: 'Tendutango met pas de cheval',
+      ru: 'Тандю под танго с па де шеваль',
+    },
+    termIds: ['tendu', 'demi-plie', 'pas-de-cheval', 'cou-de-pied', 'rise', 'sous-sus', 'en-croix', 'fifth-position'],
+    setup: {
+      en: 'Fifth position, right foot in front, left hand on a chair or wall.',
+      nl: 'Vijfde positie, rechtervoet voor, linkerhand op een stoel of muur.',
+      ru: 'Пятая позиция, правая нога впереди, левая рука на стуле или стене.',
+    },
+    cues: [
+      {
+        count: 0,
+        en: 'Three tendus front. The third closes in plié.',
+        nl: 'Drie tendu’s voor. De derde sluit in plié.',
+        ru: 'Три тандю вперёд, третье в плие.',
+      },
+      {
+        count: 8,
+        en: 'To the side: close back, front, back.',
+        nl: 'Opzij: sluit achter, voor, achter.',
+        ru: 'В сторону: закройте назад, вперёд, назад.',
+      },
+      {
+        count: 16,
+        en: 'Three to the back. The toes lead out.',
+        nl: 'Drie naar achter. Je tenen gaan voorop.',
+        ru: 'Три назад. Начинает носок.',
+      },
+      {
+        count: 24,
+        en: 'Side again: front, back, front.',
+        nl: 'Weer opzij: voor, achter, voor.',
+        ru: 'Снова в сторону: вперёд, назад, вперёд.',
+      },
+      {
+        count: 32,
+        en: 'Two pas de cheval to the front.',
+        nl: 'Twee keer pas de cheval naar voren.',
+        ru: 'Два па де шеваль вперёд.',
+      },
+      {
+        count: 40,
+        en: 'Tendu side, plié in second, point, close back.',
+        nl: 'Tendu opzij, plié in de tweede, strek, sluit achter.',
+        ru: 'Тандю в сторону, плие по второй, носок, закройте назад.',
+      },
+      {
+        count: 48,
+        en: 'Again with a rise, and close in front.',
+        nl: 'Nog eens, nu met élevé, en sluit voor.',
+        ru: 'То же с подъёмом на полупальцы, закройте вперёд.',
+      },
+      {
+        count: 56,
+        en: 'Plié, and sous-sus with the arm high.',
+        nl: 'Plié, en sous-sus met je arm hoog.',
+        ru: 'Плие, и су-сю, рука наверх.',
+      },
+    ],
+    easier: {
+      en: 'Work from third position, with shallow pliés.',
+      nl: 'Werk vanuit de derde positie, met ondiepe pliés.',
+      ru: 'Работайте из третьей позиции, плие неглубокие.',
+    },
+    music: { style: 'tango', bpm: 80 },
+    movement: {
+      ...EACH_SIDE_AT_BARRE,
+      view: LOW_LEG_VIEW,
+      alternateView: 'otherSide',
+      poster: 17,
+      ...chainSteps(fifthArmsSide, [
+        withPortDeBras(tenduStep(fifthHeadRight, 'front', 2), [arm.side, arm.overhead]),
+        tenduStep(fifthOverheadHeadRight, 'front', 2),
+        tenduToPlieStep(fifthOverheadHeadRight, 'front', fifthArmsSide),
+
+        tenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
+        tenduStep(fifthArmsSide, 'side', 2),
+        tenduToPlieStep(fifthBehindArmsSide, 'side'),
+
+        tenduStep(fifthBehindAllonge, 'back', 2),
+        tenduStep(fifthBehindAllonge, 'back', 2),
+        tenduToPlieStep(fifthBehindAllonge, 'back', fifthBehindArmsSide),
+
+        tenduStep(fifthArmsSide, 'side', 2),
+        tenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
+        tenduToPlieStep(fifthArmsSide, 'side', fifthArmsLowSide),
+
+        pasDeCheval,
+        pasDeCheval,
+
+        tenduThroughSecondStep(applyPlie(secondArmsSide), fifthBehindArmsSide),
+        tenduThroughSecondStep(applyRise(secondArmsSide), fifthArmsSide),
+        sousSusStep(fifthArmsSide, 8),
+      ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: { maxPlie: 24, closeIn: 'third', view: BENT_KNEE_VIEW },
+      setup: {
+        en: 'Third position, right foot in front, left hand on a chair or wall.',
+        nl: 'Derde positie, rechtervoet voor, linkerhand op een stoel of muur.',
+        ru: 'Третья позиция, правая нога впереди, левая рука на стуле или стене.',
+      },
+      cues: [
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        {
+          count: 56,
+          en: 'A small plié, and rise with the arm high.',
+          nl: 'Kleine plié, en omhoog met je arm hoog.',
+          ru: 'Небольшое плие, и на полупальцы, рука наверх.',
+        },
+      ],
+    },
+  },
+  {
+    id: 'tendu-combination-advanced',
+    kind: 'combination',
+    level: 'advanced',
+    phase: 'tendu',
+    position: 'standing',
+    bodyParts: ['feet', 'legs'],
+    cautions: ['knees', 'balance'],
+    title: {
+      en: 'Slow and quick tendus for both legs',
+      nl: 'Trage en snelle tendu’s met beide benen',
+      ru: 'Медленные и быстрые тандю с двух ног',
+    },
+    termIds: ['tendu', 'demi-plie', 'releve', 'retire', 'fifth-position'],
+    setup: {
+      en: 'Left hand on a chair or wall. A tight fifth, right foot in front.',
+      nl: 'Linkerhand op een stoel of muur. Een gesloten vijfde, rechts voor.',
+      ru: 'Левая рука на стуле или стене. Плотная пятая, правая впереди.',
+    },
+    cues: [
+      {
+        count: 0,
+        en: 'Tendus front: two slow, three quick.',
+        nl: 'Tendu voor: twee langzaam, drie snel.',
+        ru: 'Тандю вперёд: два медленно, три быстро.',
+      },
+      {
+        count: 8,
+        en: 'The same with the inside leg, to the back.',
+        nl: 'Hetzelfde met je binnenbeen, naar achter.',
+        ru: 'То же назад, ногой у опоры.',
+      },
+      {
+        count: 16,
+        en: 'Outside leg to the side, changing each time.',
+        nl: 'Buitenbeen opzij, wissel elke keer.',
+        ru: 'Внешней ногой в сторону, каждый раз со сменой.',
+      },
+      {
+        count: 24,
+        en: 'Tendu, heel down, point, close behind. Plié.',
+        nl: 'Tendu, hiel neer, strek, sluit achter. Plié.',
+        ru: 'Тандю, пятку на пол, носок, закройте назад. Плие.',
+      },
+      {
+        count: 32,
+        en: 'Now reverse it, starting to the back.',
+        nl: 'Nu omgekeerd: begin naar achter.',
+        ru: 'Теперь обратно: начните назад.',
+      },
+      { count: 40, en: 'Inside leg to the front.', nl: 'Binnenbeen naar voren.', ru: 'Ногой у опоры вперёд.' },
+      {
+        count: 48,
+        en: 'Outside leg to the side. Finish in front.',
+        nl: 'Buitenbeen opzij. Eindig voor.',
+        ru: 'Внешней в сторону. Закончите впереди.',
+      },
+      {
+        count: 56,
+        en: 'Plié, relevé to retiré, and let go.',
+        nl: 'Plié, relevé naar retiré, en laat los.',
+        ru: 'Плие, релеве в ретире, и отпустите опору.',
+      },
+    ],
+    easier: {
+      en: 'Close in third, bend only a little, and finish in a low retiré on a flat foot, holding on.',
+      nl: 'Sluit in de derde, buig maar licht en eindig met steun in een lage retiré op platte voet.',
+      ru: 'Закрывайте в третью, приседайте неглубоко, в конце низкое ретире на всей стопе, с опорой.',
+    },
+    music: { style: 'march', bpm: 80 },
+    movement: {
+      ...EACH_SIDE_AT_BARRE,
+      view: LOW_LEG_VIEW,
+      alternateView: 'otherSide',
+      poster: 1,
+      ...chainSteps(fifthArmsSide, [
+        ...createSlowAndQuickTendus(fifthHeadRight, 'front'),
+        link(1, [at(1, fifthArmsOverhead)]),
+        ...createSlowAndQuickTendus(mirror(fifthArmsOverhead), 'back').map(mirrorStep),
+        link(1, [at(1, fifthArmsSide)]),
+        ...createSlowAndQuickTendus(fifthArmsSide, 'side', fifthBehindArmsSide),
+        link(1),
+        withCounts(tenduThroughSecondStep(secondArmsSide, fifthBehindArmsSide), 4),
+        plieWithArmStep(fifthBehindAllonge, 4),
+
+        ...createSlowAndQuickTendus(fifthBehindAllonge, 'back'),
+        link(1, [at(1, mirror(fifthArmsOverhead))]),
+        ...createSlowAndQuickTendus(fifthArmsOverhead, 'front').map(mirrorStep),
+        link(1, [at(1, fifthBehindArmsSide)]),
+        ...createSlowAndQuickTendus(fifthBehindArmsSide, 'side', fifthArmsSide),
+        link(1),
+        retireBalanceStep,
+      ]),
+    },
+    easierVariant: {
+      cautions: [],
+      movement: {
+        maxPlie: 24,
+        maxRise: 0,
+        maxRetire: 0.4,
+        closeIn: 'third',
+        everyPose: { offBarre: undefined },
+        view: BENT_KNEE_VIEW,
+      },
+      setup: {
+        en: 'Left hand on a chair or wall. An easy third, right foot in front.',
+        nl: 'Linkerhand op een stoel of muur. Een ruime derde, rechts voor.',
+        ru: 'Левая рука на стуле или стене. Удобная третья, правая впереди.',
+      },
+      cues: [
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        'same',
+        {
+          count: 56,
+          en: 'Plié, then a low retiré with the arm up.',
+          nl: 'Plié, dan een lage retiré met je arm hoog.',
+          ru: 'Плие, затем низкое ретире, рука вверх.',
+        },
+      ],
     },
   },
 ];
