@@ -255,7 +255,7 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       barre: 'oneHand',
       view: 'front',
-      poster: 3.25,
+      poster: 4.5,
       keys: [
         at(0, firstArmsSide),
         through(0.8, couDePied),

@@ -14,7 +14,7 @@ const tenduFront = createTendu(firstHandsOnHips, 'front');
 const degageFront = createDegage(firstHandsOnHips, 'front');
 const degageBack = createDegage(firstHandsOnHips, 'back');
 /** The heels meet, but the right foot takes no weight, so the pelvis does not sway. */
-const brushingFirst: Pose = { ...firstHandsOnHips, rightLeg: { lift: 0, turnout: 'ballet' } };
+const brushingFirst: Pose = { ...firstHandsOnHips, rightLeg: { lift: 2.3, toward: -90, turnout: 'ballet' } };
 
 /** Nearly in profile, which shows a swing to the front or back and still shows the turnout. */
 const SWING_VIEW = { yaw: -72, pitch: 3 };
@@ -216,7 +216,6 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
           lowerBack: { forward: -2 },
         },
         view: PROFILE_VIEW,
-        guides: ['plumbLine'],
         say: {
           en: 'Do not rock forward as the leg swings back.',
           nl: 'Kiep niet voorover als je been naar achteren zwaait.',
@@ -238,8 +237,8 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Through to the front, through to the back. Front, and toes down.',
-        nl: 'Erdoor naar voren, erdoor naar achteren. Voor, en tenen neer.',
+        en: 'Through to the front, through to the back. Front, and rest behind.',
+        nl: 'Erdoor naar voren, erdoor naar achteren. Voor, en achter neer.',
         ru: 'По полу вперёд, и по полу назад. Вперёд, и назад на носок.',
       },
       {

@@ -1,25 +1,39 @@
 import type { ExerciseEntry } from '../../entry';
 import {
+  arm,
+  arms,
   at,
   chainSteps,
   jumpStep,
+  link,
   mirror,
   plieRightBehind,
   plieRightFront,
   stand,
   withCounts,
   type Pose,
+  type Step,
 } from '../../poses';
 import { PROFILE_VIEW } from '../barre/poses';
 import { createSteppedChangement } from '../jumps/easierSteps';
-import { createSideToSideKeys, createTwoJumpKeys, thirdPlie, thirdRise } from '../jumps/poses';
+import { createSideToSideKeys, createTwoJumpKeys, thirdPlie } from '../jumps/poses';
 
-const forwardLean: Partial<Pose> = { pelvis: { forward: 32 }, head: { forward: 6 } };
+const forwardLean: Partial<Pose> = {
+  pelvis: { forward: 32 },
+  head: { forward: 6 },
+  ...arms({ ...arm.low, inRoom: true }),
+};
 const twistedTrunk: Partial<Pose> = {
   pelvis: { turn: 18 },
   lowerBack: { turn: 10 },
   upperBack: { turn: 20, right: 10 },
 };
+
+/** `createSteppedChangement` in four counts, without its closing port de bras. */
+function createShortChangement(closed: Pose): Step {
+  const footwork = createSteppedChangement(closed).keys.filter(({ count }) => count <= 4);
+  return withCounts(link(5, [...footwork, at(5, mirror(closed))]), 4);
+}
 
 export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
   {
@@ -33,9 +47,9 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
     title: { en: 'Lesson: soubresaut', nl: 'Les: soubresaut', ru: 'Урок: субресо' },
     termIds: ['soubresaut', 'demi-plie', 'fifth-position'],
     setup: {
-      en: 'Right foot in front, in fifth, or in third if your knees prefer it.',
-      nl: 'Rechtervoet voor in de vijfde, of in de derde als dat fijner staat.',
-      ru: 'Правая нога впереди, в пятой позиции или в третьей, как удобнее.',
+      en: 'Cross the right foot in front, in fifth, or only halfway, in third.',
+      nl: 'Kruis je rechtervoet voor, in de vijfde, of maar half, in de derde.',
+      ru: 'Правая стопа перед левой: в пятой позиции или, наполовину, в третьей.',
     },
     lesson: {
       watch: {
@@ -131,7 +145,12 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
         barre: 'oneHand',
         maxPlie: 32,
         poster: 3,
-        keys: [at(0, stand.third), at(2, thirdPlie), at(3, thirdRise, { hold: 1.5 }), at(6, thirdPlie)],
+        keys: [
+          at(0, stand.third),
+          at(2, thirdPlie),
+          at(3, stand.sousSus, { hold: 1.5, slides: ['rightLeg', 'leftLeg'] }),
+          at(6, thirdPlie, { slides: ['rightLeg', 'leftLeg'] }),
+        ],
       },
       setup: {
         en: 'Third position, right foot in front. Left hand on a chair or wall.',
@@ -171,9 +190,9 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
             {
               count: 3,
               say: {
-                en: 'Push up onto the balls of the feet, and squeeze the thighs together.',
-                nl: 'Duw op naar de bal van je voeten en druk je benen tegen elkaar.',
-                ru: 'Поднимитесь на полупальцы и прижмите бёдра друг к другу.',
+                en: 'Push up onto the balls of the feet, and draw the legs together.',
+                nl: 'Duw op naar de bal van je voeten en trek je benen naar elkaar toe.',
+                ru: 'Поднимитесь на полупальцы и подтяните ноги друг к другу.',
               },
             },
             {
@@ -298,13 +317,10 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainSteps(
-          stand.third,
-          [stand.third, mirror(stand.third)].map((closed) => withCounts(createSteppedChangement(closed), 4)),
-        ),
+        ...chainSteps(stand.third, [stand.third, mirror(stand.third)].map(createShortChangement)),
         maxPlie: 32,
         maxRise: 0.48,
-        poster: 1,
+        poster: 1.6,
       },
       setup: {
         en: 'Stand in third, right foot in front, arms low and round.',
@@ -323,7 +339,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
         breakdown: {
           holds: [
             {
-              count: 1,
+              count: 1.6,
               say: {
                 en: 'From a small plié, stretch the knees and lift the heels a little.',
                 nl: 'Strek vanuit een kleine plié je knieën en til je hielen iets op.',
@@ -331,7 +347,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
               },
             },
             {
-              count: 1.5,
+              count: 2.4,
               say: {
                 en: 'Bring the right foot beside the left.',
                 nl: 'Zet je rechtervoet naast je linker.',
@@ -339,7 +355,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
               },
             },
             {
-              count: 2,
+              count: 3.2,
               say: {
                 en: 'Tuck it behind, and lower into plié. Now the left is in front.',
                 nl: 'Zet hem achter en zak in plié. Nu staat links voor.',
@@ -348,7 +364,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
             },
           ],
         },
-        mistake: { pose: { ...mirror(stand.third), plie: 32, ...twistedTrunk } },
+        mistake: { count: 3.2, pose: { ...mirror(stand.third), plie: 32, ...twistedTrunk } },
       },
     },
     music: { style: 'polka', bpm: 90 },

@@ -8,7 +8,7 @@ const hunchedTrunk: Partial<Pose> = {
   pelvis: { forward: 10 },
   upperBack: { forward: 26 },
   head: { forward: 32 },
-  ...arms({ ...arm.low, shrug: 0.7 }),
+  ...arms({ ...arm.low, inRoom: true, shrug: 0.7 }),
 };
 
 export const ENTRECHAT_LESSONS: ExerciseEntry[] = [

@@ -114,11 +114,11 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'oneHand', maxPlie: 32, maxRise: 0.45, poster: 2, keys: steppedGlissadeKeys },
+      movement: { barre: 'bothHands', view: 'back', maxPlie: 32, maxRise: 0.45, poster: 2, keys: steppedGlissadeKeys },
       setup: {
-        en: 'First position, left hand on a chair or wall. Stay within reach of it.',
-        nl: 'Eerste positie, linkerhand op een stoel of aan de muur. Blijf dichtbij.',
-        ru: 'Первая позиция, левая рука на стуле или стене. Далеко не отходите.',
+        en: 'First position, facing a chair or wall, with both hands resting on it.',
+        nl: 'Eerste positie voor een stoel of muur, met beide handen erop.',
+        ru: 'Первая позиция лицом к стулу или стене, обе руки лежат на опоре.',
       },
       cues: ['same', 'same'],
       lesson: {
@@ -142,7 +142,6 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
             },
             {
               count: 2,
-              guides: ['legLine'],
               say: {
                 en: 'Step across, with straight knees and the heels just lifted.',
                 nl: 'Stap over, met gestrekte knieën en je hielen net los.',
@@ -159,8 +158,6 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
             },
             {
               count: 3.2,
-              view: KNEE_VIEW,
-              guides: ['kneeOverToes'],
               say: {
                 en: 'Slide it in to first, still in plié.',
                 nl: 'Schuif hem naar de eerste, nog in plié.',
@@ -172,7 +169,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
         mistake: { count: 2.6, pose: { ...mirror(brushFromFirst), plie: 32, leftLeg: slackLeg, head: gaze.right } },
       },
     },
-    music: { style: 'jig', bpm: 80 },
+    music: { style: 'jig', bpm: 90 },
     movement: {
       counts: 8,
       repeats: 2,
@@ -226,7 +223,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
           {
             count: 2.66,
             say: {
-              en: 'Join the legs in the air, right in front.',
+              en: 'Join the legs in the air, right foot front.',
               nl: 'Sluit je benen in de lucht, rechts voor.',
               ru: 'Соберите ноги в воздухе, правая впереди.',
             },
@@ -245,7 +242,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
       },
       mistake: {
         count: 3,
-        pose: { ...landing, rightLeg: slackLeg, upperBack: { right: -8 } },
+        pose: { ...landing, rightLeg: { ...leg.extended('side', 62), knee: 28, point: 0.3 }, upperBack: { right: -8 } },
         say: {
           en: 'Do not land on one foot, with the other still on its way.',
           nl: 'Land niet op één voet terwijl de andere nog onderweg is.',
@@ -347,7 +344,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
         },
       },
     },
-    music: { style: 'polka', bpm: 80 },
+    music: { style: 'polka', bpm: 90 },
     movement: { counts: 8, repeats: 2, view: 'front', poster: 2.35, keys: createSideToSideKeys(jumpStep.assemble) },
   },
 ];

@@ -44,7 +44,8 @@ const steppedJete = step('jete', 3, [
 ]);
 
 const leapArms = arms(arm.allongeSide, arm.allongeFront);
-const leapStart = createLeftLegPose(leg.tendu('front'));
+const lowArms = arms(arm.low);
+const leapStart: Pose = { ...createLeftLegPose(leg.tendu('front')), ...lowArms };
 const lowArabesque: Pose = { ...mirror(stand.arabesque(24)), ...legs(leg.standing(0), leg.tendu('back')), ...leapArms };
 const collapsedTrunk: Partial<Pose> = {
   pelvis: { forward: 46 },
@@ -52,24 +53,26 @@ const collapsedTrunk: Partial<Pose> = {
   upperBack: { forward: 14 },
   head: { forward: 12 },
 };
+const leapPreparation = link(1, [at(1, { ...mirror(createReach('front')), ...lowArms })]);
 const steppedLeap = step('grand-jete', 4, [
-  through(0.8, { ...mirror(createStride(0.34)), ...arms(arm.low) }),
+  through(0.8, mirror(createStride(0.4))),
   at(1.8, { ...createRightLegPose(leg.tendu('front')), ...fondu, ...arms(arm.front) }),
-  through(2.7, { ...createStride(0.4), ...leapArms }),
+  through(2.7, { ...createStride(0.6), ...leapArms }),
   at(3.6, { ...lowArabesque, ...fondu }),
 ]);
 
 /** The middle of a walking step, with the right heel `length` metres ahead of the left. */
 function createStride(length: number): Pose {
-  return { ...legs(leg.standing(0, length / 2), leg.standing(0, -length / 2)), rise: 0.4, ...arms(arm.side) };
+  return { ...legs(leg.standing(0, length / 2), leg.standing(0, -length / 2)), rise: 0.4, ...lowArms };
 }
 
 /** `leap` lasts four counts and covers `distance` metres. Four steps backwards return her to the start. */
 function createLeapKeys(leap: Step[], distance: number): Movement['keys'] {
   const stride = createStride(distance / 4);
+  const tenduBack = { ...leapStart, leftLeg: leg.tendu('back') };
   const twoStepsBack = link(4, [
     through(1, stride),
-    at(2, createRightLegPose(leg.tendu('back'))),
+    at(2, mirror(tenduBack)),
     through(3, mirror(stride)),
     at(4, leapStart),
   ]);
@@ -77,7 +80,7 @@ function createLeapKeys(leap: Step[], distance: number): Movement['keys'] {
     ...leap,
     link(2, [at(2, lowArabesque)]),
     twoStepsBack,
-    link(1, [at(1, createLeftLegPose(leg.tendu('back')))]),
+    link(1, [at(1, tenduBack)]),
     twoStepsBack,
     link(1),
   ]).keys;
@@ -140,8 +143,8 @@ export const JETE_LESSONS: ExerciseEntry[] = [
           {
             count: 5,
             say: {
-              en: 'From there the left brushes out, for the other side.',
-              nl: 'Van daaruit veegt links uit, voor de andere kant.',
+              en: 'From there the left brushes out, and you land on that.',
+              nl: 'Van daaruit veegt links uit, en daar land je op.',
               ru: 'Оттуда бросок делает левая, и вы приходите на неё.',
             },
           },
@@ -150,7 +153,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
       mistake: {
         count: 3,
         pose: { ...jeteLanding, leftLeg: danglingLeg },
-        view: 'side',
+        view: 'diagonal',
         guides: ['legLine'],
         say: {
           en: 'Do not leave the back foot dangling behind you.',
@@ -191,16 +194,17 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: 'oneHand',
+        barre: 'bothHands',
+        view: 'back',
         maxPlie: 32,
         maxRise: 0.45,
         poster: 2,
         keys: chainSteps(stand.first, [link(0.8, [at(0.8, firstPlie)]), steppedJete, mirrorStep(steppedJete)]).keys,
       },
       setup: {
-        en: 'First position, left hand on a chair or wall, with room for both legs.',
-        nl: 'Eerste positie, linkerhand op een stoel of muur, met ruimte opzij.',
-        ru: 'Первая позиция, левая рука на стуле или стене. По бокам нужно место.',
+        en: 'Stand in first, facing a chair or wall, with both hands on it.',
+        nl: 'Sta in de eerste, met beide handen op een stoel of tegen de muur.',
+        ru: 'Первая позиция, лицом к стулу или стене, обе руки на опоре.',
       },
       cues: ['same', 'same'],
       lesson: {
@@ -248,7 +252,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
             },
           ],
         },
-        mistake: { count: 3.8, pose: { ...jeteFondu, plie: 32, leftLeg: danglingLeg }, view: 'otherSide' },
+        mistake: { count: 3.8, pose: { ...jeteFondu, plie: 32, leftLeg: danglingLeg }, view: 'side' },
       },
     },
     music: { style: 'polka', bpm: 80 },
@@ -276,16 +280,16 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     title: { en: 'Lesson: a small grand jeté', nl: 'Les: een kleine grand jeté', ru: 'Урок: невысокое гран жете' },
     termIds: ['grand-jete', 'arabesque'],
     setup: {
-      en: 'Clear two metres ahead of you. Point the left foot in front, arms open.',
-      nl: 'Maak twee meter voor je vrij. Strek je linkervoet voor, armen open.',
-      ru: 'Освободите два метра перед собой. Левая впереди на носке, руки в стороны.',
+      en: 'Clear two metres ahead of you. Point the left foot in front, arms low.',
+      nl: 'Maak twee meter voor je vrij. Strek je linkervoet voor, armen laag.',
+      ru: 'Освободите два метра перед собой. Левая впереди на носке, руки внизу.',
     },
     lesson: {
       watch: {
         say: {
-          en: 'Grand jeté means a big throw: a leap from one leg to the other. Ours is low and long, as if over a puddle. Then we walk back.',
-          nl: 'Grand jeté is een grote worp: een sprong van het ene been op het andere. Wij springen laag en ver, als over een plas, en lopen terug.',
-          ru: 'Гран жете значит большой бросок: прыжок с ноги на ногу. У нас он низкий и длинный, как через лужу. Потом шагаем назад.',
+          en: 'Grand jeté means a big throw: a leap from one leg to the other. Yours can be much lower, as if over a puddle. Then we walk back.',
+          nl: 'Grand jeté is een grote worp: een sprong van het ene been op het andere. Jij mag veel lager, als over een plas. Dan lopen we terug.',
+          ru: 'Гран жете значит большой бросок: прыжок с ноги на ногу. Ваш может быть куда ниже, как через лужу. Потом шагаем назад.',
         },
       },
       breakdown: {
@@ -359,11 +363,11 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, poster: 3.6, keys: createLeapKeys([steppedLeap], 0.74) },
+      movement: { maxPlie: 32, poster: 3.6, keys: createLeapKeys([steppedLeap], 1) },
       setup: {
-        en: 'Leave two steps free ahead. Point the left foot in front, arms open.',
-        nl: 'Houd twee passen voor je vrij. Strek je linkervoet voor, armen open.',
-        ru: 'Впереди нужно место на два шага. Левая впереди на носке, руки в стороны.',
+        en: 'Leave two steps free ahead. Point the left foot in front, arms low.',
+        nl: 'Houd twee passen voor je vrij. Strek je linkervoet voor, armen laag.',
+        ru: 'Впереди нужно место на два шага. Левая впереди на носке, руки внизу.',
       },
       cues: [
         {
@@ -394,7 +398,6 @@ export const JETE_LESSONS: ExerciseEntry[] = [
             },
             {
               count: 2.7,
-              guides: ['legLine'],
               say: {
                 en: 'Travel over two straight legs. The left arm reaches ahead.',
                 nl: 'Ga over twee gestrekte benen. Je linkerarm reikt vooruit.',
@@ -427,7 +430,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       view: 'side',
       poster: 2.85,
-      keys: createLeapKeys([link(1, [at(1, mirror(createReach('front')))]), jumpStep.grandJete], 1.1),
+      keys: createLeapKeys([leapPreparation, jumpStep.grandJete], 1.1),
     },
   },
 ];

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, legs, spine, stand, through, type Pose } from '../../poses';
-import { applyArms, createDemiTendu, firstArmsSide, firstHandsOnHips, PROFILE_VIEW } from '../barre/poses';
+import { applyArms, createDemiTendu, firstArmsSide, firstHandsOnHips } from '../barre/poses';
 
 const atEase: Pose = {
   ...stand.parallel,
@@ -357,7 +357,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
       mistake: {
         count: 5.5,
         pose: collapsedCambre,
-        view: PROFILE_VIEW,
+        view: BACK_BEND_VIEW,
         guides: ['plumbLine'],
         say: {
           en: 'Do not sag into the waist and drop the head back.',

@@ -170,7 +170,6 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 2,
-            guides: ['kneeOverToes'],
             say: {
               en: 'Go lower. The heels lift only as far as they must.',
               nl: 'Zak verder. Je hielen komen alleen zo ver los als nodig.',

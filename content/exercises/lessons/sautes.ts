@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, demiPlie, jumpStep, legs, releve, stand, type Pose } from '../../poses';
+import { alternating, arm, arms, at, demiPlie, jumpStep, legs, releve, stand, withPose, type Pose } from '../../poses';
 import { PROFILE_VIEW } from '../barre/poses';
 import { steppedEchappeKeys } from '../jumps/easierSteps';
 import { createSideToSideKeys, firstHandsOnHips, firstInAir, plieHandsOnHips } from '../jumps/poses';
@@ -9,6 +9,7 @@ const rolledKneesInSecond: Pose = {
   ...legs({ ...stand.second.rightLeg, kneeIn: 52, ankleOut: -10 }),
   ...demiPlie,
   ...arms(arm.side),
+  head: {},
 };
 
 export const SAUTE_LESSONS: ExerciseEntry[] = [
@@ -181,16 +182,18 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
         },
         mistake: {
           count: 5.5,
-          pose: { ...firstHandsOnHips, head: { forward: 8 } },
+          pose: { ...firstHandsOnHips, plie: 32, rise: 0.85 },
+          view: 'feet',
+          guides: [],
           say: {
-            en: 'Do not drop onto your heels with stiff knees.',
-            nl: 'Plof niet met stijve knieën op je hielen.',
-            ru: 'Не падайте на пятки с прямыми коленями.',
+            en: 'Do not leave the heels hovering when you bend again.',
+            nl: 'Laat je hielen niet zweven als je weer buigt.',
+            ru: 'Возвращаясь в плие, не оставляйте пятки на весу.',
           },
           correction: {
-            en: 'As the heels touch the floor, let the knees give.',
-            nl: 'Laat je knieën meeveren zodra je hielen de vloer raken.',
-            ru: 'Как только пятки коснулись пола, смягчите колени.',
+            en: 'Lay them on the floor, so the calves can let go.',
+            nl: 'Zet ze op de vloer, dan kunnen je kuiten ontspannen.',
+            ru: 'Поставьте их на пол, чтобы икры расслабились.',
           },
         },
         practice: {
@@ -224,9 +227,9 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
     title: { en: 'Lesson: échappé sauté', nl: 'Les: échappé sauté', ru: 'Урок: прыжок эшаппе' },
     termIds: ['echappe', 'demi-plie', 'fifth-position', 'second-position'],
     setup: {
-      en: 'Fifth or third position, right foot in front. Arms low.',
-      nl: 'Vijfde of derde positie, rechtervoet voor. Armen laag.',
-      ru: 'Пятая или третья позиция, правая нога впереди. Руки внизу.',
+      en: 'Fifth position: right heel by the left toes. Or cross less, in third.',
+      nl: 'Vijfde positie: rechterhiel bij je linkertenen. De derde mag ook.',
+      ru: 'Пятая позиция: правая пятка у левого носка. Можно и третью.',
     },
     lesson: {
       watch: {
@@ -267,7 +270,6 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 3,
-            view: 'feet',
             say: {
               en: 'Close on the way down, with the left foot in front.',
               nl: 'Sluit op weg naar beneden, met je linkervoet voor.',
@@ -319,7 +321,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, poster: 2, keys: steppedEchappeKeys },
+      movement: { maxPlie: 32, everyPose: { head: {} }, poster: 2, keys: steppedEchappeKeys },
       setup: {
         en: 'First position, arms low, with room for a step each way.',
         nl: 'Eerste positie, armen laag, met ruimte voor een stap opzij.',
@@ -357,8 +359,6 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
             },
             {
               count: 2,
-              view: KNEE_VIEW,
-              guides: ['kneeOverToes'],
               say: {
                 en: 'Bend a little, with your weight on both feet. The arms open.',
                 nl: 'Buig een beetje, met je gewicht op beide voeten. Je armen gaan open.',
@@ -384,7 +384,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       view: 'front',
       poster: 2.5,
-      keys: createSideToSideKeys(jumpStep.echappe, stand.fifth),
+      keys: createSideToSideKeys(withPose(jumpStep.echappe, { head: {} }), stand.fifth),
     },
   },
 ];

@@ -19,7 +19,7 @@ import { KNEE_VIEW } from './views';
 const thirdArms = arms(arm.frontCentred, arm.side);
 const sidewaysLean: Partial<Pose> = { pelvis: { right: 8 }, lowerBack: { right: 10 }, upperBack: { right: 10 } };
 const steppedSissonneLanding: Pose = { ...mirror(brushFromFirst), ...thirdArms, head: {} };
-const turnedInKnee = { ...leg.kneeUp(58), toward: -8, knee: 92 };
+const turnedInKnee = { ...leg.kneeUp(78), toward: -14, knee: 100 };
 
 export const SISSONNE_LESSONS: ExerciseEntry[] = [
   {
@@ -164,7 +164,6 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
             },
             {
               count: 1.6,
-              guides: ['legLine'],
               say: {
                 en: 'Step to the right, and stretch both knees.',
                 nl: 'Stap naar rechts en strek beide knieën.',
@@ -268,7 +267,7 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
       mistake: {
         count: 1.55,
         pose: { ...plieRightBehind, rightLeg: turnedInKnee, ...thirdArms, head: gaze.right },
-        view: { yaw: 20 },
+        view: { yaw: -15 },
         guides: ['legLine'],
         say: {
           en: 'Do not lift the knees in front of you, as if climbing stairs.',
@@ -296,8 +295,8 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
         ru: 'Плие. Правое колено, левое, и закрыли. Теперь левое, правое, закрыли.',
       },
       {
-        en: 'Over something small on the floor. As quietly as a cat.',
-        nl: 'Over iets kleins op de vloer heen. Zo stil als een kat.',
+        en: 'As if over something small on the floor. Quiet as a cat.',
+        nl: 'Alsof er iets kleins op de vloer ligt. Zo stil als een kat.',
         ru: 'Будто через что-то маленькое на полу. Тихо, по-кошачьи.',
       },
     ],
@@ -309,7 +308,8 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: 'oneHand',
+        barre: 'bothHands',
+        view: 'back',
         maxPlie: 32,
         maxRise: 0.4,
         poster: 1,
@@ -321,9 +321,9 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
         ]),
       },
       setup: {
-        en: 'Stand in first beside a chair or wall, with your left hand on it.',
-        nl: 'Sta in de eerste naast een stoel of muur, met je linkerhand erop.',
-        ru: 'Встаньте в первую боком к стулу или стене, левая рука на опоре.',
+        en: 'Face a chair or wall in first position, and rest both hands on it.',
+        nl: 'Sta in de eerste voor een stoel of muur en leg er beide handen op.',
+        ru: 'Встаньте в первую лицом к стулу или стене, обе руки на опоре.',
       },
       cues: ['same', 'same'],
       lesson: {
@@ -372,7 +372,28 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
             },
           ],
         },
-        mistake: { count: 1, pose: { ...stand.first, plie: 32, rightLeg: turnedInKnee } },
+        mistake: {
+          count: 1,
+          pose: {
+            ...stand.first,
+            plie: 32,
+            rightLeg: leg.lowRetire('side'),
+            pelvis: { right: -17 },
+            lowerBack: { right: 8 },
+          },
+          view: 'back',
+          guides: ['hipLine'],
+          say: {
+            en: 'Do not hitch the hip up with the knee.',
+            nl: 'Trek je heup niet mee op met je knie.',
+            ru: 'Не задирайте бедро вместе с коленом.',
+          },
+          correction: {
+            en: 'Keep the hips level, even if the foot stays lower.',
+            nl: 'Houd je heupen recht, ook als je voet dan lager blijft.',
+            ru: 'Держите таз ровно, пусть стопа будет и пониже.',
+          },
+        },
       },
     },
     music: { style: 'jig', bpm: 80 },
