@@ -58,6 +58,19 @@ describe('the starter catalogue', () => {
 });
 
 describe('the lessons', () => {
+  test('number at least 48', () => {
+    expect(lessons.length).toBeGreaterThanOrEqual(48);
+  });
+
+  test('have a variant without the jumps or knees caution for every jump', () => {
+    const jumpLessons = lessons.filter(({ phase }) => phase === 'jumps');
+    expect(jumpLessons).not.toEqual([]);
+    for (const { id, easierVariant } of jumpLessons) {
+      expect(easierVariant.cautions, id).not.toContain('jumps');
+      expect(easierVariant.cautions, id).not.toContain('knees');
+    }
+  });
+
   test('are free only for the first day of ballet', () => {
     const freeIds = lessons.filter(({ isFree }) => isFree).map(({ id }) => id);
     expect(freeIds.sort()).toEqual(['demi-plie-lesson', 'stance-lesson', 'turnout-lesson']);
