@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import type { LessonHold } from '../../lesson';
+import type { Movement } from '../../movement/movement';
 import {
   alternating,
   at,
@@ -47,6 +48,18 @@ const lowRiseInThird: Pose = {
   ...bourreeCarriage,
   rise: 0.48,
 };
+
+/** With the right foot and then the left. `behind` is the first step, with the right foot behind. */
+function createPasDeBourreeKeys(behind: Pose): Movement['keys'] {
+  return alternating(8, [
+    at(0, tenduSide),
+    at(1, { ...tenduSide, plie: 35 }),
+    at(2, { ...behind, ...quietArms }),
+    at(3, smallSideStep, { steps: ['leftLeg'] }),
+    at(4, { ...stand.third, ...fondu, ...quietArms }, { steps: ['rightLeg'], hold: 1 }),
+    at(6.5, mirror(tenduSide)),
+  ]);
+}
 
 /** From `closed`, with the right foot in front: to the right in `raised`, a change of feet, and back to the left. */
 function createBourreesEachWay(closed: Pose, raised: Pose, pairCount: number): Step[] {
@@ -142,18 +155,11 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       view: 'front',
       poster: 2,
-      keys: alternating(8, [
-        at(0, tenduSide),
-        at(1, { ...tenduSide, plie: 35 }),
-        at(2, { ...mirror(crossedOnDemiPointe), ...quietArms }),
-        at(3, smallSideStep, { steps: ['leftLeg'] }),
-        at(4, { ...stand.third, ...fondu, ...quietArms }, { steps: ['rightLeg'], hold: 1 }),
-        at(6.5, mirror(tenduSide)),
-      ]),
+      keys: createPasDeBourreeKeys(mirror(crossedOnDemiPointe)),
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxRise: 0 },
+      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 30, maxRise: 0 },
       setup: {
         en: 'Point the right foot to the side. We step on flat feet.',
         nl: 'Strek je rechtervoet opzij. We stappen op de hele voet.',
@@ -232,7 +238,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
       },
       mistake: {
         count: 2,
-        pose: { ...bourreePose, ...legs(leg.standing(0.1, 0.045), leg.standing(0.1, -0.045)) },
+        pose: { ...bourreePose, ...legs(leg.standing(0.1, 0.045), leg.standing(0.1, -0.045)), rise: 0.55 },
         say: {
           en: 'Do not let the legs come apart. The glide turns into a waddle.',
           nl: 'Laat je benen niet uit elkaar gaan. Dan ga je waggelen.',

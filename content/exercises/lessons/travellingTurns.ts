@@ -15,10 +15,17 @@ import {
 } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 import { createCrossingKeys } from '../centre/phrases';
-import { turnPreparation } from '../centre/poses';
+import { createClosedLegs, turnPreparation } from '../centre/poses';
 import { doubleChaines } from '../centre/steps';
 
 const FLOOR_VIEW = { yaw: 0, pitch: 12 };
+
+const singleChaines = turnStep.chaines(1);
+/** On a low rise, the heels of `singleChaines` would overlap. */
+const lowChaines: Step = {
+  ...singleChaines,
+  keys: singleChaines.keys.map((key) => (key.turn ? { ...key, pose: { ...key.pose, ...createClosedLegs(40) } } : key)),
+};
 
 /** The rotation begins during the step, so that she spots where she travels instead of the front. */
 const piqueTurn: Step = {
@@ -142,7 +149,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['balance'],
       movement: {
-        keys: createCrossingKeys([turnStep.chaines(1), link(2, [at(1.5, mirror(turnPreparation))])]),
+        keys: createCrossingKeys([lowChaines, link(2, [at(1.5, mirror(turnPreparation))])]),
         maxPlie: 30,
         maxRise: 0.35,
         maxLegHeight: 'floor',
