@@ -66,6 +66,7 @@ export function createAdminClient(apiUrl: string, getIdToken: () => Promise<stri
   return {
     getOverview: () => get(OverviewSchema, 'overview'),
     listMediaIds: () => get(MediaIdsSchema, 'media'),
+    getMediaToken: async () => (await get(v.object({ token: v.string() }), 'media-token')).token,
     list: async <Kind extends ItemKind>(kind: Kind) => (await get(createEntriesSchema(kind), kind)).entries,
     /** Resolves to null if the item is not in the draft. */
     getEntry: async ({ kind, id }: ItemReference) =>

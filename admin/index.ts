@@ -1,3 +1,4 @@
+import { formatMediaUrl } from '../src/domain/mediaAccess';
 import { RELEASE_SETTINGS } from './session/releaseSettings';
 import { startConsole } from './startConsole';
 
@@ -6,5 +7,5 @@ const mediaUrlTemplate = process.env.CONSOLE_MEDIA_URL;
 
 void startConsole({
   ...RELEASE_SETTINGS,
-  getMediaUrl: mediaUrlTemplate ? (mediaId) => mediaUrlTemplate.replace('{id}', mediaId) : null,
+  getMediaUrl: mediaUrlTemplate ? (mediaId, token) => formatMediaUrl(mediaUrlTemplate, mediaId, token) : null,
 });

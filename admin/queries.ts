@@ -7,10 +7,12 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import type { ItemReference } from '../src/domain/admin/item';
+import { MEDIA_TOKEN_LIFETIME_MS } from '../src/domain/mediaAccess';
 import { isNewItemId } from './route';
 import { useSession } from './session/session';
 
 const OVERVIEW_STALE_TIME_MS = 30_000;
+const MEDIA_TOKEN_RENEWAL_MS = MEDIA_TOKEN_LIFETIME_MS / 2;
 const [OVERVIEW_KEY, REVIEW_KEY, HISTORY_KEY] = [['overview'], ['review'], ['history']];
 export const DRAFT_DIFF_KEY = ['draftDiff'];
 
@@ -53,6 +55,17 @@ export function useEntryQuery(reference: ItemReference) {
 export function useMediaIdsQuery({ enabled }: { enabled: boolean }) {
   const { client } = useSession();
   return useQuery({ queryKey: ['mediaIds'], queryFn: client.listMediaIds, enabled, ...PAGE_SNAPSHOT_OPTIONS });
+}
+
+export function useMediaTokenQuery() {
+  const { client, getMediaUrl } = useSession();
+  return useQuery({
+    queryKey: ['mediaToken'],
+    queryFn: client.getMediaToken,
+    enabled: getMediaUrl !== null,
+    staleTime: MEDIA_TOKEN_RENEWAL_MS,
+    refetchInterval: MEDIA_TOKEN_RENEWAL_MS,
+  });
 }
 
 export function useReviewQuery() {

@@ -7,7 +7,7 @@ export interface Session {
   apiUrl: string;
   client: AdminClient;
   /** Null if no media host is configured. `draftVersion` selects the draft text of a voice track. */
-  getMediaUrl: ((mediaId: string, draftVersion?: string) => string) | null;
+  getMediaUrl: ((mediaId: string, token: string, draftVersion?: string) => string) | null;
   refreshIdToken: () => Promise<string>;
   signOut: () => void;
 }

@@ -6,5 +6,6 @@ const { api, signIn, standIns } = addressesAt(location.hostname);
 void startConsole({
   apiUrl: api,
   signIn,
-  getMediaUrl: (mediaId, draftVersion) => `${standIns}/media/${mediaId}${draftVersion ? `?draft=${draftVersion}` : ''}`,
+  getMediaUrl: (mediaId, token, draftVersion) =>
+    `${standIns}/media/${mediaId}?token=${token}${draftVersion ? `&draft=${draftVersion}` : ''}`,
 });

@@ -1,8 +1,12 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buildPage } from '../../admin/commands/buildPage';
 import { bundleFunctions } from '../../functions/commands/bundle';
+import { DEV_MEDIA_TOKEN_SECRET } from '../mediaTokenSecret';
 
 export async function buildDevFunctions(): Promise<void> {
+  // The emulator reads this file in place of the project's secrets.
+  await writeFile(join(import.meta.dirname, '.secret.local'), `MEDIA_TOKEN_SECRET=${DEV_MEDIA_TOKEN_SECRET}\n`);
   await bundleFunctions({
     entry: join(import.meta.dirname, 'index.ts'),
     pages: {

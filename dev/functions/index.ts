@@ -7,5 +7,5 @@ import { createStandInVerifier } from './standInVerifier';
 export const { api, account, editors, sweepDeletions } = createFunctions({
   verifier: createStandInVerifier(LOCAL.standIns),
   mail: createFakeMailSender(LOCAL.standIns),
-  mediaHost: createHttpMediaHost(`${LOCAL.standIns}/media/{id}?draft&probe`),
+  mediaHost: createHttpMediaHost(`${LOCAL.standIns}/media/{id}?token={token}&draft&probe`),
 });

@@ -8,6 +8,7 @@ import { LOOPBACK } from '../addresses';
 import { createControlRouter } from './control';
 import { CONTROL_PAGE } from './controlPage';
 import { mailRouter } from './mail';
+import { createMediaGuard } from './mediaGuard';
 import { openIdRouter } from './openId';
 import { openSandboxes, type Sandboxes } from './sandboxes';
 import { createStoreRouter } from './store';
@@ -18,27 +19,29 @@ interface Options {
   storeFile: string;
   /** Answers `GET /:id`. */
   media: RequestHandler;
+  /** Resolves to the ids of the files that `media` may serve without a token. */
+  listFreeMediaIds: () => Promise<string[]>;
 }
 
-const folder = (path: string) => express.static(fileURLToPath(new URL(path, import.meta.url)));
+const serveDirectory = (path: string) => express.static(fileURLToPath(new URL(path, import.meta.url)));
 
-function breakStreams(sandboxes: Sandboxes): RequestHandler {
+function injectStreamFaults(sandboxes: Sandboxes): RequestHandler {
   return (request, response, next) => {
     const { brokenVideo, brokenVoice } = sandboxes.getSandbox(request).switches;
-    const asksFor = (kind: string) => request.path.startsWith(`/${kind}-`);
-    if ((brokenVideo && asksFor('video')) || (brokenVoice && asksFor('voice'))) response.sendStatus(503);
+    const isMediaKind = (kind: string) => request.path.startsWith(`/${kind}-`);
+    if ((brokenVideo && isMediaKind('video')) || (brokenVoice && isMediaKind('voice'))) response.sendStatus(503);
     else next();
   };
 }
 
-const refuseBadInput: ErrorRequestHandler = (error, _request, response, next) => {
+const handleValidationError: ErrorRequestHandler = (error, _request, response, next) => {
   if (!v.isValiError(error)) return next(error);
   const [issue] = error.issues;
   response.status(400).json({ error: `${v.getDotPath(issue) ?? 'request'}: ${issue.message}` });
 };
 
 /** One server in place of Google's sign-in, the app store, the media host and the mail service. */
-export async function startStandInServer({ port, storeFile, media }: Options): Promise<Server> {
+export async function startStandInServer({ port, storeFile, media, listFreeMediaIds }: Options): Promise<Server> {
   const sandboxes = openSandboxes(storeFile);
   const app = express()
     .use(cors(), express.json(), express.urlencoded())
@@ -46,11 +49,11 @@ export async function startStandInServer({ port, storeFile, media }: Options): P
     .use('/control', createControlRouter(sandboxes))
     .use('/openid', openIdRouter())
     .use('/store', createStoreRouter(sandboxes))
-    .use('/media', breakStreams(sandboxes), media)
+    .use('/media', createMediaGuard(listFreeMediaIds), injectStreamFaults(sandboxes), media)
     .use('/mail', mailRouter())
-    .use('/pages', folder('pages'))
-    .use('/assets', folder('../../assets'))
-    .use(refuseBadInput);
+    .use('/pages', serveDirectory('pages'))
+    .use('/assets', serveDirectory('../../assets'))
+    .use(handleValidationError);
   const server = createServer(app).listen(port, LOOPBACK);
   await once(server, 'listening');
   return server;

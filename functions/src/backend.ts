@@ -6,6 +6,8 @@ import type { Adapters } from './ports';
 export interface Backend extends Adapters {
   db: Firestore;
   auth: Pick<Auth, 'verifyIdToken' | 'deleteUser'>;
+  /** A function, because a secret has a value only while a request is handled. */
+  getMediaTokenSecret: () => string;
   now: () => number;
   /** How long a request to each group of routes may take. */
   timeoutsMs: { learner: number; admin: number };

@@ -43,8 +43,8 @@ export interface MailSender {
 }
 
 export interface MediaHost {
-  /** Rejects when the host cannot be reached or `signal` aborts. */
-  hasMedia(mediaId: string, signal: AbortSignal): Promise<boolean>;
+  /** `token` is a media token. Rejects when the host cannot be reached or `signal` aborts. */
+  hasMedia(mediaId: string, options: { token: string; signal: AbortSignal }): Promise<boolean>;
 }
 
 /** What an entry hands in. Without a verifier every receipt is refused, and without a sender no mail is sent. */

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import * as v from 'valibot';
+import { MIN_SECRET_LENGTH } from '../../functions/src/mediaToken';
 
 const HttpsUrlSchema = v.message(v.pipe(v.string(), v.url(), v.startsWith('https://')), 'must be an https URL');
 const GoogleClientIdSchema = v.pipe(
@@ -7,7 +8,7 @@ const GoogleClientIdSchema = v.pipe(
   v.endsWith('.apps.googleusercontent.com', 'must end with .apps.googleusercontent.com'),
 );
 
-/** Every environment variable that a release build reads. docs/releasing.md describes each. */
+/** Every environment variable that a release reads. docs/releasing.md describes each. */
 export const SETTING_SCHEMAS: Record<string, v.GenericSchema<string>> = {
   EXPO_PUBLIC_API_URL: HttpsUrlSchema,
   EXPO_PUBLIC_FIREBASE_API_KEY: v.string(),
@@ -23,7 +24,15 @@ export const SETTING_SCHEMAS: Record<string, v.GenericSchema<string>> = {
   EXPO_PUBLIC_WEBSITE_URL: HttpsUrlSchema,
   EXPO_PUBLIC_TERMS_URL: HttpsUrlSchema,
   EXPO_PUBLIC_PRIVACY_URL: HttpsUrlSchema,
-  CONSOLE_MEDIA_URL: v.pipe(HttpsUrlSchema, v.includes('{id}', 'must contain {id}')),
+  CONSOLE_MEDIA_URL: v.pipe(
+    HttpsUrlSchema,
+    v.includes('{id}', 'must contain {id}'),
+    v.includes('{token}', 'must contain {token}'),
+  ),
+  MEDIA_TOKEN_SECRET: v.pipe(
+    v.string(),
+    v.minLength(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  ),
 };
 
 /** An unset variable reads as an empty string. The environment overrides `envFile`, which is optional. */

@@ -18,6 +18,8 @@ export interface Api {
   /** For `BillingService.purchase`. */
   getAccountToken(uid: string): Promise<ApiResult<string>>;
   verifyReceipt(uid: string, receipt: string): Promise<ApiResult<Entitlement>>;
+  /** For `MediaStore`. Fails with `forbidden` unless the account has Premium. */
+  getMediaToken(uid: string): Promise<ApiResult<string>>;
   /** `language` is that of the confirmation mail. */
   deleteAccount(uid: string, language: Language): Promise<ApiResult<unknown>>;
   /** Reports after each call whether the server responded. Returns the unsubscribe function. */
@@ -34,6 +36,7 @@ export const NO_API: Api = {
   getEntitlement: failAsUnavailable,
   getAccountToken: failAsUnavailable,
   verifyReceipt: failAsUnavailable,
+  getMediaToken: failAsUnavailable,
   deleteAccount: failAsUnavailable,
   onReachability: () => () => {},
 };

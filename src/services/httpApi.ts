@@ -65,6 +65,7 @@ export function createHttpApi(baseURL: string, auth: Pick<AuthService, 'idToken'
         { method: 'POST', url: '/entitlement/verify', data: { receipt } },
         createBodyParser(EntitlementSchema),
       ),
+    getMediaToken: (uid) => sendRequest(uid, { url: '/media-token' }, parseToken),
     deleteAccount: (uid, language) =>
       sendRequest(uid, { method: 'DELETE', url: '/me', params: { language } }, ({ status }) =>
         v.parse(v.literal(204), status),

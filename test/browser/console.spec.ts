@@ -64,6 +64,13 @@ test('a special written on an empty project plays in the app after Retry', async
 test.describe('with one published special', () => {
   test.beforeEach(() => resetCatalogue(MORNING_CATALOGUE));
 
+  test('a video that is not published has a preview', async ({ page }) => {
+    await openExercise(page, 'March 1');
+    await page.getByLabel('Video', { exact: true }).fill('video-unpublished');
+
+    await expect(page.locator('video[src*="video-unpublished"]')).not.toHaveJSProperty('videoWidth', 0);
+  });
+
   test('a rollback shows the text that it brings back', async ({ page, request }) => {
     await openExercise(page, 'March 1');
     await getTitleField(page, 'English').fill('Stride 1');

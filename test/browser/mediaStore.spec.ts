@@ -11,6 +11,8 @@ const FILES = [
   { mediaId: 'video-plie', bytes: 2_000_000 },
 ];
 
+const TOKEN = 'media-token';
+
 const [bundle] = buildSync({
   bundle: true,
   write: false,
@@ -29,7 +31,8 @@ function createHost(halfway) {
   return express()
     .get('/', (_, response) => response.send('<script src="/store.js"></script>'))
     .get('/store.js', (_, response) => response.type('js').send(bundle.text))
-    .get('/media/:id', ({ params: { id } }, response) => {
+    .get('/media/:id', ({ params: { id }, query }, response) => {
+      if (query.token !== TOKEN) return void response.sendStatus(401);
       const half = Buffer.alloc(FILES.find(({ mediaId }) => mediaId === id).bytes / 2);
       const goOn = halfway.get(id) ?? (() => response.end(half));
       response.set('Content-Length', `${half.length * 2}`).write(half, () => goOn(response));
@@ -40,22 +43,24 @@ function createHost(halfway) {
 function storeIn(page) {
   const remote = (method) => (mediaId) => page.evaluate(([method, id]) => window.store[method](id), [method, mediaId]);
   return {
-    getStreamUrl: remote('getStreamUrl'),
+    getStreamUrl: (mediaId, { token }) =>
+      page.evaluate(([id, token]) => window.store.getStreamUrl(id, { token }), [mediaId, token]),
     localPath: remote('localPath'),
     listMediaIds: remote('listMediaIds'),
     remove: remote('remove'),
-    async download(exerciseId, { mediaIds, signal, onProgress }) {
+    async download(exerciseId, { mediaIds, token, signal, onProgress }) {
       signal.onabort = () => page.evaluate(() => window.cancel.abort());
       const result = await page.evaluate(
-        ([exerciseId, mediaIds]) => {
+        ([exerciseId, mediaIds, token]) => {
           const { cancel, progress } = Object.assign(window, { cancel: new AbortController(), progress: [] });
           return window.store.download(exerciseId, {
             mediaIds,
+            token,
             signal: cancel.signal,
             onProgress: (to) => progress.push(to),
           });
         },
-        [exerciseId, mediaIds],
+        [exerciseId, mediaIds, token],
       );
       for (const fraction of await page.evaluate(() => window.progress)) onProgress(fraction);
       return result;
@@ -76,7 +81,9 @@ const test = base.extend({
     await use({
       store: storeIn(page),
       relaunch: () => page.reload().then(() => storeIn(page)),
+      token: TOKEN,
       files: FILES,
+      fetchStatus: async (url) => (await page.request.get(url)).status(),
       bytesAt: (localPath) => page.evaluate(async (url) => (await (await fetch(url)).blob()).size, localPath),
       filesOnDevice: () => page.evaluate(async () => (await (await caches.open('aplomb-media')).keys()).length),
       cutDuring: (mediaId) => halfway.set(mediaId, (response) => response.destroy()),

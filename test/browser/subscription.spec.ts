@@ -1,4 +1,5 @@
 import { signInThrough } from './support/device';
+import { completeExercises } from './support/playback';
 import { clickButton, expect, test } from './support/test';
 
 test('acceptance 2: a guest who taps a premium special sees three plans and the trial week', async ({
@@ -41,4 +42,28 @@ test('a guest who picks a plan signs in, buys it and lands in the class they tap
   await clickButton(page, 'Begin the class');
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Twist 10' })).toBeVisible();
+});
+
+test('a premium class streams to its end when the subscription ends during it', async ({
+  device,
+  page,
+  account,
+  sandbox,
+  control,
+}) => {
+  await account.subscribe(sandbox);
+  await page.clock.install();
+  await device.start({ email: account.email });
+  await clickButton(page, /^Bedtime stretch/);
+  await clickButton(page, 'Begin the class');
+  await clickButton(page, 'Pause');
+
+  await control.setSubscription('expired');
+  await page.clock.fastForward('45:00');
+  const renewal = page.waitForResponse('**/media-token', { timeout: 0 });
+  await clickButton(page, 'Resume');
+  await completeExercises(page, 3);
+
+  expect((await renewal).status()).toBe(403);
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
 });

@@ -5,10 +5,14 @@ interface MediaRig {
   /** With nothing downloaded. */
   store: MediaStore;
   relaunch(): Promise<MediaStore>;
-  /** Two files that the store's host serves. */
+  /** A media token that the store's host accepts. */
+  token: string;
+  /** Two files that the host serves only with `token`. */
   files: [{ mediaId: string; bytes: number }, { mediaId: string; bytes: number }];
   /** The size of what can be read at a local path. */
   bytesAt(localPath: string): Promise<number>;
+  /** The HTTP status of a GET request for `url` with no headers. */
+  fetchStatus(url: string): Promise<number>;
   /** Counts whole and half files alike. */
   filesOnDevice(): Promise<number>;
   /** The connection breaks halfway through this file. */
@@ -22,15 +26,29 @@ interface MediaRig {
 
 const LONGEST_WAIT_MS = 60_000;
 
-function download({ store, files }: MediaRig, options: Partial<DownloadOptions> = {}) {
+function download({ store, files, token }: MediaRig, options: Partial<DownloadOptions> = {}) {
   const mediaIds = files.map(({ mediaId }) => mediaId);
-  return store.download('plie', { mediaIds, signal: new AbortController().signal, onProgress() {}, ...options });
+  return store.download('plie', { mediaIds, token, signal: new AbortController().signal, onProgress() {}, ...options });
+}
+
+async function fetchStreamStatus({ store, files: [{ mediaId }], fetchStatus }: MediaRig, token: string | null) {
+  return fetchStatus(await store.getStreamUrl(mediaId, { token, signal: new AbortController().signal }));
 }
 
 export const MEDIA_STORE_CONTRACT: Contract<MediaRig> = {
-  async 'streams a file that it does not hold'({ store, files: [{ mediaId }] }, expect) {
-    expect(await store.localPath(mediaId)).toBeNull();
-    expect(await store.getStreamUrl(mediaId)).toMatch(/^https?:\/\//);
+  async 'streams a file that it does not hold'(rig, expect) {
+    expect(await rig.store.localPath(rig.files[0].mediaId)).toBeNull();
+    expect(await fetchStreamStatus(rig, rig.token)).toBe(200);
+  },
+
+  async 'a premium file does not stream without a token, even after a request with one'(rig, expect) {
+    await fetchStreamStatus(rig, rig.token);
+    expect(await fetchStreamStatus(rig, null)).toBe(401);
+  },
+
+  async 'a download that the host refuses stores no file'(rig, expect) {
+    expect(await download(rig, { token: null })).toEqual({ ok: false, failure: 'connection' });
+    expect(await rig.filesOnDevice()).toBe(0);
   },
 
   async 'downloads every file whole, with progress that rises to 1'(rig, expect) {

@@ -3,13 +3,13 @@ import { createControlClient } from '../../dev/server/controlClient';
 import { startStandIns } from './standIns';
 
 test('a broken voice spares the other tracks and the other sandboxes', async () => {
-  const { url, http } = await startStandIns();
+  const { url, http } = await startStandIns({ listFreeMediaIds: async () => ['voice-en-plie', 'video-plie'] });
   await createControlClient(url, 'mine').flip({ brokenVoice: true });
 
-  const statusOf = async (mediaId, sandbox) => (await http.get(`/media/${mediaId}`, { params: { sandbox } })).status;
-  expect(await statusOf('voice-en-plie', 'mine')).toBe(503);
-  expect(await statusOf('video-plie', 'mine')).toBe(200);
-  expect(await statusOf('voice-en-plie', 'yours')).toBe(200);
+  const getStatus = async (mediaId, sandbox) => (await http.get(`/media/${mediaId}`, { params: { sandbox } })).status;
+  expect(await getStatus('voice-en-plie', 'mine')).toBe(503);
+  expect(await getStatus('video-plie', 'mine')).toBe(200);
+  expect(await getStatus('voice-en-plie', 'yours')).toBe(200);
 });
 
 test('a misspelt switch is refused by name', async () => {

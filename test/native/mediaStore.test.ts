@@ -10,6 +10,9 @@ const FILES = [
   { mediaId: 'video-plie', bytes: 100 },
 ];
 
+const TOKEN = 'media-token';
+
+const getStatus = (url) => (url.endsWith(`?token=${TOKEN}`) ? 200 : 401);
 const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry));
 const allFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
 
@@ -23,7 +26,8 @@ function createRig() {
   jest.useFakeTimers();
   const halfway = new Map();
   jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (url, file, { signal, onProgress }) => {
-    const { mediaId, bytes } = FILES.find(({ mediaId }) => url.endsWith(mediaId));
+    if (getStatus(url) !== 200) throw new Error(`Unable to download a file: response has status ${getStatus(url)}`);
+    const { mediaId, bytes } = FILES.find(({ mediaId }) => url.includes(mediaId));
     file.write(new Uint8Array(bytes / 2));
     onProgress({ bytesWritten: bytes / 2, totalBytes: bytes });
     await halfway.get(mediaId)?.(signal);
@@ -35,7 +39,9 @@ function createRig() {
   return {
     store: launch(),
     relaunch: async () => launch(),
+    token: TOKEN,
     files: FILES,
+    fetchStatus: async (url) => getStatus(url),
     bytesAt: async (localPath) => new File(localPath).size,
     filesOnDevice: async () => allFiles().length,
     cutDuring: (mediaId) => failDuring(mediaId, 'Connection reset'),
@@ -57,6 +63,7 @@ function createRig() {
 const downloadAll = (store) =>
   store.download('plie', {
     mediaIds: FILES.map(({ mediaId }) => mediaId),
+    token: TOKEN,
     signal: new AbortController().signal,
     onProgress() {},
   });
@@ -99,7 +106,7 @@ describe('a clip that takes two minutes to render', () => {
   test('gets its stream URL only then', async () => {
     jest.useFakeTimers();
     const onUrl = jest.fn();
-    void launch({ call }).getStreamUrl('video-plie').then(onUrl);
+    void launch({ call }).getStreamUrl('video-plie', { token: null }).then(onUrl);
     await jest.advanceTimersByTimeAsync(RENDER_MS - 1);
     expect(onUrl).not.toHaveBeenCalled();
     await jest.advanceTimersByTimeAsync(1);

@@ -19,7 +19,8 @@ const VALID_SETTINGS = {
   EXPO_PUBLIC_WEBSITE_URL: 'https://example.com',
   EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
   EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
-  CONSOLE_MEDIA_URL: 'https://example.com/{id}',
+  CONSOLE_MEDIA_URL: 'https://example.com/{id}?token={token}',
+  MEDIA_TOKEN_SECRET: 'x'.repeat(32),
 };
 const DECLARATIONS = `
   declare function createServices(config: object, adapters?: { billing?: object; push?: object | null }): void;
@@ -65,6 +66,8 @@ test.each([
   ['EXPO_PUBLIC_FIREBASE_API_KEY', ' ', 'is not set'],
   ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'demo-project', 'must not be an emulator-only demo- project'],
   ['CONSOLE_MEDIA_URL', 'https://example.com/', 'must contain {id}'],
+  ['CONSOLE_MEDIA_URL', 'https://example.com/{id}', 'must contain {token}'],
+  ['MEDIA_TOKEN_SECRET', 'x'.repeat(31), 'must have at least 32 characters'],
 ])('rejects %s=%s', (name, value, message) => {
   expect(findSettingErrors({ ...VALID_SETTINGS, [name]: value })).toEqual([`${name} ${message}.`]);
 });

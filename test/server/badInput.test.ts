@@ -27,7 +27,12 @@ const VALID_BODIES = {
   '/admin/import': { exercises: [exercise], programmes: [programme], terms: [term], dryRun: false },
 };
 
-const ROUTES = [{ method: 'get', url: '/catalogue' }, ...LEARNER_ROUTES, ...ADMIN_ROUTES];
+const ROUTES = [
+  { method: 'get', url: '/catalogue' },
+  { method: 'get', url: '/free-media' },
+  ...LEARNER_ROUTES,
+  ...ADMIN_ROUTES,
+];
 const ROUTES_WITH_BODY = ROUTES.filter(({ method }) => method === 'post' || method === 'patch');
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
 

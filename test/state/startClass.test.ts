@@ -8,7 +8,12 @@ import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { refresh } from '../../src/state/actions/refresh';
 import { selectAttempt, selectLogs, selectStreak } from '../../src/state/selectors/learner';
 import { selectTotalSeconds } from '../../src/state/selectors/progress';
-import { createAuthoredCatalogue, createAuthoredVariant, createSubscription } from '../support/builders';
+import {
+  createAuthoredCatalogue,
+  createAuthoredExercise,
+  createAuthoredVariant,
+  createSubscription,
+} from '../support/builders';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
 import { createFakeServer } from '../support/fakeServer';
 import { seedGoalHistory } from '../support/goalHistory';
@@ -96,6 +101,19 @@ describe('resuming', () => {
     await dispatchAndWait(app, refresh());
     setTime(app, `2027-03-01T${time}`);
     expect(openClass(app, RESUME_REQUEST).type).toBe(expected);
+  });
+
+  test('offers to start a free day again once its premium substitute is locked', async () => {
+    const app = await launchWithGoal();
+    app.phone.server.published.exercises.push(createAuthoredExercise({ id: 'premium-step' }));
+    await dispatchAndWait(app, refresh());
+    openClass(app, { ...DAY_ONE, swaps: { 'step-5': 'premium-step' } });
+    playExercises(app, 3);
+
+    app.phone.server.entitlements.set('learner', createSubscription({ status: 'expired' }));
+    setTime(app, '2027-03-01T13:01');
+
+    expect(openClass(await relaunchApp(app.phone, app), DAY_ONE).type).toBe('conflict');
   });
 
   test.each([

@@ -86,6 +86,7 @@ export function createFakeDevice({
     getEntitlement: (uid) => sendRequest(uid, () => server.getEntitlement(uid)),
     getAccountToken: (uid) => sendRequest(uid, () => server.getAccountToken(uid)),
     verifyReceipt: (uid, receipt) => sendRequest(uid, () => server.verifyReceipt(uid, receipt)),
+    getMediaToken: (uid) => sendRequest(uid, () => server.getMediaToken(uid)),
     deleteAccount: (uid) => sendRequest(uid, () => server.deleteAccount(uid)),
     onReachability: reachability.on,
   };

@@ -1,10 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import { ApiError } from '../../functions/src/ApiError';
-import { getEntitlement, redeemReceipt } from '../../functions/src/entitlements/entitlements';
+import { getEntitlement, redeemReceipt, requirePremium } from '../../functions/src/entitlements/entitlements';
 import { ensureAccountToken } from '../../functions/src/entitlements/ownership';
 import { exchangeRecords } from '../../functions/src/sync/exchange';
 import { createEdition } from '../../src/domain/catalogue/edition';
-import { getEntitlementAt } from '../../src/domain/entitlement';
+import { getEntitlementAt, isSubscribed, NO_ENTITLEMENT } from '../../src/domain/entitlement';
 import { createAuthoredCatalogue } from './builders';
 import { createMemoryBillingDatabase } from './memoryBillingDatabase';
 import { createMemoryAccount, createMemoryRecordStore } from './memoryRecordStore';
@@ -22,6 +22,7 @@ export function createFakeServer({ published = createAuthoredCatalogue(), pageSi
   const deletedUids = new Set();
   const billingDatabase = createMemoryBillingDatabase();
   let idCount = 0;
+  let mediaTokenCount = 0;
   let lastExchange = Promise.resolve();
 
   const requireAccount = (handle) => async (uid, body) =>
@@ -85,6 +86,10 @@ export function createFakeServer({ published = createAuthoredCatalogue(), pageSi
     getEntitlement: createBillingRoute((context) => getFixedEntitlement(context) ?? getEntitlement(context)),
     getAccountToken: createBillingRoute(ensureAccountToken),
     verifyReceipt: createBillingRoute(redeemReceipt),
+    getMediaToken: createBillingRoute(async (context) => {
+      if (!isSubscribed(getFixedEntitlement(context) ?? NO_ENTITLEMENT)) await requirePremium(context);
+      return `media-token-${++mediaTokenCount}`;
+    }),
     deleteAccount: requireAccount((uid) => createSuccess(void deletedUids.add(uid))),
   };
   return server;

@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import type { DownloadedFile, DownloadFailure, MediaStore } from '../../../src/services/MediaStore';
+import type {
+  DownloadedFile,
+  DownloadFailure,
+  MediaRequestOptions,
+  MediaStore,
+} from '../../../src/services/MediaStore';
 import type { StandInClient } from '../standInClient';
 import type { DownloadStorage, Transfer } from './DownloadStorage';
 
@@ -38,8 +43,8 @@ async function runWithStallTimeout<Value>(
 
 export function createMediaStore(server: StandInClient, storage: DownloadStorage): MediaStore {
   /** Waits until the server has rendered a track, so that the render counts towards no load or stall timeout. */
-  async function getStreamUrl(mediaId: string, signal?: AbortSignal): Promise<string> {
-    const url = `/media/${mediaId}`;
+  async function getStreamUrl(mediaId: string, { token, signal }: MediaRequestOptions): Promise<string> {
+    const url = `/media/${mediaId}${token ? `?token=${token}` : ''}`;
     if (TRACK_ID.test(mediaId)) {
       // As with a real host, a failure is reported by the player or download that requests the URL.
       await server.call({ method: 'HEAD', url, timeout: RENDER_TIMEOUT_MS, signal }, v.unknown()).catch(() => null);
@@ -47,9 +52,9 @@ export function createMediaStore(server: StandInClient, storage: DownloadStorage
     return server.addressOf(url);
   }
 
-  async function downloadFile(mediaId: string, transfer: Transfer): Promise<DownloadedFile> {
+  async function downloadFile(mediaId: string, transfer: Transfer & MediaRequestOptions): Promise<DownloadedFile> {
     if ((await server.switches(transfer.signal)).diskFull) throw new SimulatedDiskFullError();
-    const url = await getStreamUrl(mediaId, transfer.signal);
+    const url = await getStreamUrl(mediaId, transfer);
     return runWithStallTimeout(transfer, (timedTransfer) => storage.fetch(mediaId, url, timedTransfer));
   }
 
@@ -63,14 +68,14 @@ export function createMediaStore(server: StandInClient, storage: DownloadStorage
     localPath: async (mediaId) => (await storage.find(mediaId))?.localPath ?? null,
     listMediaIds: () => storage.listMediaIds(),
     remove: (mediaId) => storage.remove(mediaId),
-    async download(_exerciseId, { mediaIds, signal, onProgress }) {
+    async download(_exerciseId, { mediaIds, token, signal, onProgress }) {
       const files: DownloadedFile[] = [];
       const addedIds: string[] = [];
       try {
         for (const [index, mediaId] of mediaIds.entries()) {
           const onFileProgress = (fraction: number) => onProgress((index + fraction) / mediaIds.length);
           const existingFile = await storage.find(mediaId);
-          files.push(existingFile ?? (await downloadFile(mediaId, { signal, onProgress: onFileProgress })));
+          files.push(existingFile ?? (await downloadFile(mediaId, { token, signal, onProgress: onFileProgress })));
           if (!existingFile) addedIds.push(mediaId);
           onFileProgress(1);
         }

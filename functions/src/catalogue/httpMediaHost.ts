@@ -1,10 +1,11 @@
+import { formatMediaUrl } from '../../../src/domain/mediaAccess';
 import type { MediaHost } from '../ports';
 
-/** `urlTemplate` has `{id}` in place of the media id. */
+/** `urlTemplate` has the placeholders `{id}` and `{token}`. */
 export function createHttpMediaHost(urlTemplate: string): MediaHost {
   return {
-    async hasMedia(mediaId, signal) {
-      const response = await fetch(urlTemplate.replace('{id}', mediaId), { method: 'HEAD', signal });
+    async hasMedia(mediaId, { token, signal }) {
+      const response = await fetch(formatMediaUrl(urlTemplate, mediaId, token), { method: 'HEAD', signal });
       return response.ok;
     },
   };

@@ -26,6 +26,7 @@ import { restoreDraft } from '../catalogue/restoring';
 import { authenticate } from '../http/authenticate';
 import { readBody, readInput } from '../http/input';
 import { pack, sendPacked } from '../http/packed';
+import { signMediaToken } from '../mediaToken';
 
 /** The largest catalogue, and room for `dryRun`. */
 const MAX_IMPORT_BYTES = MAX_CATALOGUE_BYTES + 100;
@@ -101,6 +102,9 @@ export function adminRoutes(backend: Backend) {
     .get('/media', async (_request, response) =>
       sendLargeJson(response, groupMediaIds((await store.readDraft()).items)),
     )
+    .get('/media-token', async (_request, response) => {
+      response.json({ token: await signMediaToken(backend) });
+    })
     .get('/changes', async (_request, response) => sendLargeJson(response, await reviewDraft(store)))
     .get('/changes/diff', async (request, response) => {
       await sendLargeJson(response, await diffDraft(store, readParams(request, DraftDiffParamsSchema)));

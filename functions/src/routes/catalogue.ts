@@ -9,8 +9,12 @@ import { sendPacked } from '../http/packed';
 const QuerySchema = v.object({ language: v.optional(LanguageSchema, 'en') });
 
 export function catalogueRoutes({ db }: Backend) {
-  const liveEdition = createEditionCache(db);
-  return Router().get('/catalogue', async (request, response) => {
-    sendPacked(request, response, await liveEdition(readInput(QuerySchema, request.query).language));
-  });
+  const cache = createEditionCache(db);
+  return Router()
+    .get('/catalogue', async (request, response) => {
+      sendPacked(request, response, await cache.getEdition(readInput(QuerySchema, request.query).language));
+    })
+    .get('/free-media', async (request, response) => {
+      sendPacked(request, response, await cache.getFreeMedia());
+    });
 }

@@ -6,12 +6,13 @@ import { MAX_SYNC_BYTES, SyncRequestSchema } from '../../../src/domain/sync/prot
 import { deleteAccount } from '../accounts/deletion';
 import { updateProfile, getProfile } from '../accounts/profile';
 import type { Backend } from '../backend';
-import { getEntitlement, redeemReceipt } from '../entitlements/entitlements';
+import { getEntitlement, redeemReceipt, requirePremium } from '../entitlements/entitlements';
 import { createBillingContext } from '../entitlements/firestoreBillingContext';
 import { ensureAccountToken } from '../entitlements/ownership';
 import { authenticate } from '../http/authenticate';
 import { readBody, readInput } from '../http/input';
 import { pack, sendCompressed } from '../http/packed';
+import { signMediaToken } from '../mediaToken';
 import { syncRecords } from '../sync/syncRecords';
 
 const MAX_RECEIPT_BYTES = 100_000;
@@ -50,6 +51,10 @@ export function learnerRoutes(backend: Backend) {
     .post('/entitlement/verify', async (request, response) => {
       const context = await getBillingContext(request);
       response.json(await redeemReceipt(context, readBody(request, ReceiptSchema, MAX_RECEIPT_BYTES).receipt));
+    })
+    .get('/media-token', async (request, response) => {
+      await requirePremium(await getBillingContext(request));
+      response.json({ token: await signMediaToken(backend) });
     })
     .get('/me', async (request, response) => {
       response.json(await getProfile(backend, await authenticate(backend, request)));

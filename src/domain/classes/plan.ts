@@ -81,16 +81,19 @@ export function createClassPlan(
   return { source, programmeId, dayIndex, enrollmentId, name, exercises, variants };
 }
 
+/** A free day unlocks its own exercises, but not a premium substitute that was chosen during a subscription. */
 export function getAccessStatus(
-  { programmeId, dayIndex }: ClassIdentity,
+  identity: ClassIdentity,
   exercises: readonly Exercise[],
   { catalogue, premium }: PlanningContext,
 ): PlannedClass['status'] {
-  const programme = programmeId === null ? undefined : catalogue.getProgramme(programmeId);
-  const isUnlocked = programme
-    ? canPlayDay(programme, dayIndex ?? 1, premium)
-    : exercises.every((exercise) => canPlayExercise(exercise, premium));
-  return isUnlocked ? 'ready' : 'locked';
+  const programme = identity.programmeId === null ? undefined : catalogue.getProgramme(identity.programmeId);
+  const dayIndex = identity.dayIndex ?? 1;
+  if (programme && !canPlayDay(programme, dayIndex, premium)) return 'locked';
+
+  const dayExercises = new Set(programme && catalogue.getDayExercises(programme.id, dayIndex));
+  const isUnlocked = (exercise: Exercise) => canPlayExercise(exercise, premium) || dayExercises.has(exercise);
+  return exercises.every(isUnlocked) ? 'ready' : 'locked';
 }
 
 /** Whether an exercise was removed, swapped automatically, or is unsuited. A variant needs no announcement. */

@@ -54,9 +54,11 @@ type StartDecision = StartBlocker | Completion | { type: 'begin'; plan: ClassPla
 /** The rules for every way into a class. */
 export function decideStart(request: StartRequest, inputs: StartInputs): StartDecision {
   if (request.source === 'interrupted') return decideResume(request, inputs);
+  if (!wouldResume(request, inputs)) return decideNewClass(request, inputs);
   // What was announced is the whole class, which can be adapted differently from the remainder.
-  if (wouldResume(request, inputs)) return decideResume(RESUME_REQUEST, { ...inputs, isAnnounced: false });
-  return decideNewClass(request, inputs);
+  const decision = decideResume(RESUME_REQUEST, { ...inputs, isAnnounced: false });
+  // A free day can be started again when its remainder holds a substitute that is now locked.
+  return decision.type === 'locked' ? decideNewClass(request, inputs) : decision;
 }
 
 /** True if `request` is the interrupted class. Once that class counts, requesting it again may mean a repeat. */

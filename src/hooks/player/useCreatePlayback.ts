@@ -6,6 +6,7 @@ import { expoOutputs } from '../../services/playback/expo/outputs';
 import { PlaybackController } from '../../services/playback/PlaybackController';
 import type { Playlist } from '../../services/playback/PlayerPool';
 import type { PlaybackSettings } from '../../services/playback/ports';
+import { getMediaToken } from '../../state/actions/mediaToken';
 import { useAppSelector, useAppStore } from '../../state/hooks';
 import { selectInForeground, selectOnline } from '../../state/selectors/deviceStatus';
 import { selectPlayableExercise } from '../../state/selectors/downloads';
@@ -43,7 +44,11 @@ export function useCreatePlayback(
     const newController = new PlaybackController(playlist, start, settings, {
       clock,
       device,
-      media,
+      media: media && {
+        localPath: (mediaId) => media.localPath(mediaId),
+        getStreamUrl: async (mediaId, signal) =>
+          media.getStreamUrl(mediaId, { token: await store.dispatch(getMediaToken([mediaId])), signal }),
+      },
       outputs: expoOutputs,
       getPlayableExercise: (exercise, variant) => selectPlayableExercise(store.getState(), exercise, variant),
     });

@@ -66,12 +66,17 @@ export interface Outputs {
   speech: Speech;
 }
 
+/** The `MediaStore` methods that playback uses, with the media token already supplied. */
+interface MediaResolver extends Pick<MediaStore, 'localPath'> {
+  getStreamUrl(mediaId: string, signal: AbortSignal): Promise<string>;
+}
+
 export interface PlaybackPorts {
   outputs: Outputs;
   clock: Pick<Clock, 'monotonicMs' | 'every'>;
   device: Pick<Device, 'onForegroundChange'>;
   /** Without one, a class runs on its captions, the countdown and the phone's voice. */
-  media?: Pick<MediaStore, 'localPath' | 'getStreamUrl'>;
+  media?: MediaResolver;
   /** Returns `exercise` with the texts and media ids with which `variant` plays now. */
   getPlayableExercise: (exercise: Exercise, variant: Variant) => Exercise;
 }

@@ -8,6 +8,7 @@ import { selectLanguage, selectSavedClasses } from '../selectors/learner';
 import { jobCancelled, jobFailed, jobProgressed, jobQueued } from '../slices/downloadJobs';
 import { downloadCompleted, downloadRemoved, exerciseStored, filesInvalidated } from '../slices/downloads';
 import type { AppThunk } from '../types';
+import { getMediaToken } from './mediaToken';
 import { getPlanningContext } from './planningContext';
 
 /** Starts, resumes or updates the download of `target`. Only the files that are missing are transferred. */
@@ -76,7 +77,7 @@ export function runDownloadJob(
 function downloadMissingFiles(
   mediaStore: MediaStore,
   exerciseId: string,
-  options: DownloadOptions,
+  options: Omit<DownloadOptions, 'token'>,
 ): AppThunk<Promise<DownloadResult>> {
   return async (dispatch, getState, { save }) => {
     const index = selectDownloadIndex(getState());
@@ -86,8 +87,9 @@ function downloadMissingFiles(
     // The ids are saved before the files are written, so the launch after a kill knows which files to delete.
     dispatch(filesInvalidated(mediaIds));
     if (!(await save())) return { ok: false, failure: 'diskFull' };
+    const token = await dispatch(getMediaToken(mediaIds));
     return mediaStore
-      .download(exerciseId, { ...options, mediaIds })
+      .download(exerciseId, { ...options, mediaIds, token })
       .catch(() => ({ ok: false, failure: 'connection' }));
   };
 }

@@ -1,6 +1,7 @@
 import { matchQuery } from '@tanstack/react-query';
 import { isSubscribed } from '../../domain/entitlement';
 import { readClock } from '../actions/clock';
+import { renewMediaToken } from '../actions/mediaToken';
 import { selectNow } from '../selectors/deviceStatus';
 import { selectUid } from '../selectors/learner';
 import { latestSeenAtChanged, pendingPurchaseCleared } from '../slices/session';
@@ -10,7 +11,10 @@ import { createChangePredicate } from './createChangePredicate';
 /** Each change of `session.latestSeenAt` is a write to storage. */
 const LATEST_SEEN_STEP_MS = 10 * 60 * 1000;
 
-/** Saves what offline access depends on: the entitlement and `session.latestSeenAt`. Returns the unsubscribe function. */
+/**
+ * Keeps what access depends on current and saved: the entitlement, `session.latestSeenAt` and the media token. Returns
+ * the unsubscribe function.
+ */
 export function trackEntitlement(startListening: StartListening): AppThunk<() => void> {
   return (dispatch, getState, { save, serverData }) => {
     const recordTime = () => void dispatch(latestSeenAtChanged(selectNow(getState())));
@@ -30,6 +34,8 @@ export function trackEntitlement(startListening: StartListening): AppThunk<() =>
       dispatch(readClock());
       recordTime();
       if (isSubscribed(serverData.getEntitlement(selectUid(getState())))) dispatch(pendingPurchaseCleared());
+      // Prefetched, so that no class waits for it.
+      void dispatch(renewMediaToken());
       void save();
     });
   };

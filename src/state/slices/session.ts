@@ -24,6 +24,8 @@ export const SessionSchema = v.object({
   checkedReceipt: v.nullish(v.string(), null),
   /** When the store reported a purchase by `account` as pending. */
   pendingPurchaseAt: v.nullish(v.number(), null),
+  /** Persisted, so that a class can be resumed after a kill even if the subscription has ended since. */
+  mediaToken: v.nullish(v.object({ value: v.string(), requestedAt: v.number() }), null),
   /** See `DeviceTime`. */
   latestSeenAt: v.optional(v.number(), 0),
 });
@@ -77,6 +79,9 @@ export const sessionSlice = createSlice({
     pendingPurchaseCleared(session) {
       session.pendingPurchaseAt = null;
     },
+    mediaTokenReceived(session, { payload: mediaToken }: PayloadAction<Session['mediaToken']>) {
+      session.mediaToken = mediaToken;
+    },
     latestSeenAtChanged(session, { payload: timestamp }: PayloadAction<number>) {
       session.latestSeenAt = timestamp;
     },
@@ -95,5 +100,6 @@ export const {
   receiptChecked,
   purchaseDeferred,
   pendingPurchaseCleared,
+  mediaTokenReceived,
   latestSeenAtChanged,
 } = sessionSlice.actions;

@@ -8,6 +8,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { UnsecuredJWT } from 'jose';
 import { createAdminClient } from '../../../admin/client';
 import { LOOPBACK } from '../../../dev/addresses';
+import { DEV_MEDIA_TOKEN_SECRET } from '../../../dev/mediaTokenSecret';
 import { EMULATOR_ENV } from '../../../dev/run/emulators';
 import { setEditor } from '../../../functions/commands/roles';
 import { createApi } from '../../../functions/src/api';
@@ -54,6 +55,7 @@ export async function startTestServer() {
     timeoutsMs: { learner: 60_000, admin: 60_000 },
     db,
     auth,
+    getMediaTokenSecret: () => DEV_MEDIA_TOKEN_SECRET,
     now: () => Date.now(),
     verifier: { verify: async (receipt) => store.get(receipt) ?? null },
     mail: { send: async (mail) => void mailbox.push(mail) },
