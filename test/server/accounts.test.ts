@@ -5,7 +5,7 @@ import { createLog, createMeasurement } from '../support/builders';
 import { createGoalLog } from '../support/goalHistory';
 import { readAllDocuments } from './support/documents';
 import { measureFirestoreCost } from './support/firestoreCost';
-import { loadFormat1 } from './support/format1';
+import { loadFixture } from './support/storedFormats';
 import { createRecordOfEachKind } from './support/records';
 import { summarizeError, test } from './support/serverTest';
 
@@ -114,7 +114,7 @@ test('a request whose Firestore call hangs gets 503 with Retry-After', async ({ 
 describe('an account in format 1', () => {
   const format1Test = test.extend({
     async owner({ server }, use) {
-      await loadFormat1(server.db);
+      await loadFixture(server.db, 1);
       await use(await server.learner('owner'));
     },
   });

@@ -18,7 +18,7 @@ import { ITEM_KINDS } from '../../src/domain/admin/item';
 import { RECORD_KINDS } from '../../src/domain/records/kinds';
 import { createAuthoredTerm } from '../support/builders';
 import { createRecordOfEachKind } from './support/records';
-import { loadFormat1 } from './support/format1';
+import { loadFixture } from './support/storedFormats';
 import { readAllDocuments } from './support/documents';
 import { startTestServer } from './support/testServer';
 
@@ -32,7 +32,7 @@ beforeAll(async () => {
   server = await startTestServer();
   const firestore = { rules: await readFile('firestore.rules', 'utf8') };
   environment = await initializeTestEnvironment({ projectId: server.projectId, firestore });
-  await loadFormat1(server.db);
+  await loadFixture(server.db, 1);
   const owner = await server.learner('owner');
   await owner.sync(createRecordOfEachKind());
   const documentsBeforeImport = await readAllDocuments(server.db);

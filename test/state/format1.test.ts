@@ -15,18 +15,14 @@ import {
 import fixture from '../fixtures/device-format-1.json';
 import { createExerciseWithVariant, createMeasurement } from '../support/builders';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
-import { createFakeStorage } from '../support/fakeStorage';
 import { createFormat1App } from '../support/format1App';
 import { dispatchAndWait, killAtEachWrite, launchApp, launchSignedIn } from '../support/launchApp';
+import { createStoredDevice } from '../support/storedDevice';
 import { listLearnerKeys } from '../support/storedKeys';
 import { getGoal, takeClass } from '../support/training';
 
 // The fixture is what version 1.0.0 wrote. It is never regenerated: a change that fails here needs a migration.
-function createUpgradedDevice(overrides = {}) {
-  const phone = createFakeDevice({ now: '2027-03-02T09:00:00Z' });
-  const entries = Object.entries({ ...fixture, ...overrides }).map(([key, value]) => [key, JSON.stringify(value)]);
-  return Object.assign(phone, { online: false, signedInUid: 'learner', storage: createFakeStorage(new Map(entries)) });
-}
+const createUpgradedDevice = (overrides = {}) => createStoredDevice({ ...fixture, ...overrides });
 
 function expectFixtureData(app) {
   const state = app.getState();

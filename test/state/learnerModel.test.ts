@@ -29,6 +29,8 @@ async function checkHistory(steps) {
   const trace = [];
   try {
     for (const { onScreen, inPlayer } of steps) {
+      // With a frozen clock, consecutive edits would get timestamps that are ahead of later ones.
+      COMMANDS.advanceClock.apply(world, 1);
       const [name, value] = world.app.select(selectIsClassPlaying) ? inPlayer : onScreen;
       trace.push(`${name}(${JSON.stringify(value) ?? ''})`);
       await COMMANDS[name].apply(world, value);

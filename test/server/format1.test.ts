@@ -4,11 +4,11 @@ import { sweepDeletions } from '../../functions/src/accounts/deletion';
 import { createVariant } from '../domain/admin/support/items';
 import fixture from '../fixtures/server-format-1.json';
 import { createAuthoredTerm, createSubscription } from '../support/builders';
-import { loadFormat1 } from './support/format1';
+import { loadFixture } from './support/storedFormats';
 import { test as serverTest, summarizeError } from './support/serverTest';
 
 const test = serverTest.extend({
-  format1: [async ({ server }, use) => use(await loadFormat1(server.db)), { auto: true }],
+  format1: [async ({ server }, use) => use(await loadFixture(server.db, 1)), { auto: true }],
   owner: async ({ server }, use) => use(await server.learner('owner')),
   admin: ({ server, owner }, use) => use(createAdminClient(server.url, async () => owner.token)),
 });
