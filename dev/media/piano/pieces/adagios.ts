@@ -112,4 +112,70 @@ export const ADAGIOS: Piece[] = [
       '[Dm] f5:4 a4 [Gm] bb4:8 d5 g5 f5 | [A7] e5:4 a4:8 c#5 [Dm] d5:2',
     ],
   },
+  {
+    title: 'Mist on the Lake',
+    key: 'Bm',
+    leftHand: 'B1 23 12 32',
+    phrases: [
+      '[Bm] d5:4 f#5:4. e5:8 d5:4 | [Em] g5:4 e5:8 g5 [F#] c#5:4 a#4',
+      '[G] b4:4 d5:8 g5 [D/F#] a5:4. f#5:8 | [A7] g5:8 f#5 e5 c#5 [D] f#5:2',
+      '[Em] g5:4 b5:8 g5 [Bm] f#5:4 d5 | [C#m7b5] e5:8 g5 b5 g5 [F#7] f#5:4 e5',
+      '[Bm] d5:4 f#5 [Em/G] g5:8 f#5 e5:4 | [F#7] c#5:8 e5 c#5 a#4 [Bm] b4:2',
+    ],
+  },
+  {
+    title: 'White Curtains',
+    key: 'Ab',
+    leftHand: 'B1 21 31 21',
+    phrases: [
+      '[Ab] c5:2 [Db] f5:4. eb5:8 | [Ab/C] eb5:4 ab5:8 c5 [Eb] c5:4 bb4',
+      '[Fm] ab4:4 c5:8 f5 [Cm] g5:4. eb5:8 | [Bb7] d5:8 f5 ab5 f5 [Eb] g5:2',
+      '[Bbm] db5:4 f5:8 bb5 [Fm] ab5:4 f5 | [Db] f5:8 eb5 db5 f5 [Eb7] eb5:4 db5',
+      '[Ab] c5:4 eb5 [Db] f5:8 g5 ab5 f5 | [Eb7] eb5:4. g5:8 [Ab] ab5:2',
+    ],
+  },
+  {
+    title: 'Heron',
+    key: 'E',
+    leftHand: 'B1 32 F1 32',
+    phrases: [
+      '[E] g#5:4. f#5:8 e5:4 b4 | [A] c#5:8 e5 a5 g#5 [B] f#5:4 d#5',
+      '[C#m] e5:4. d#5:8 c#5:4 g#5 | [F#7] a#5:8 f#5 c#5 e5 [B] d#5:2',
+      '[A] c#5:4 e5:8 a5 [E/G#] b5:4. e5:8 | [F#m] a5:8 g#5 f#5 c#5 [B7] d#5:4 a5',
+      '[E] g#5:4. b4:8 [A] c#5:4 a5 | [B7] a5:8 f#5 e5 d#5 [E] e5:2',
+    ],
+  },
+  {
+    title: 'Rain on the Skylight',
+    key: 'Gm',
+    leftHand: 'BC CC CC CC',
+    phrases: [
+      '[Gm] bb4:8 c5 d5:4 [Cm] eb5:4. g5:8 | [D7] f#5:4 a5:8 c5 [Gm] bb4:2',
+      '[Eb] g5:8 f5 eb5:4 [Bb/D] f5:4. bb4:8 | [Cm] c5:8 d5 eb5 g5 [D] g5:4 f#5',
+      '[Bb] d5:4 bb5 [F] a5:4. f5:8 | [Cm] eb5:8 g5 c6 g5 [D7] f#5:4 c5',
+      '[Gm] bb4:8 c5 d5:4 [Am7b5] eb5:4 a5:8 g5 | [D7] f#5:4 d5:8 f#5 [Gm] g5:2',
+    ],
+  },
+  {
+    title: 'The Willow Walk',
+    key: 'F',
+    leftHand: 'B13 231 F13 231',
+    phrases: [
+      '[F] a5:2 [C/E] g5:4 c5:12 d5 e5 | [Dm] f5:4 a4 [Bb] d5:2',
+      '[Gm] bb5:2 [F/A] f5:4 c5:12 f5 a5 | [G7] f5:4 b4 [C] e5:2',
+      '[A7] c#5:4 e5:12 f5 g5 [Dm] f5:4 d5 | [Gm] bb4:4 d5:12 g5 bb5 [C7] g5:4 e5',
+      '[F] a5:4 f5 [Bb] d5:4 f5:12 g5 f5 | [C7] e5:4 c5:12 d5 e5 [F] f5:2',
+    ],
+  },
+  {
+    title: 'Last to Leave',
+    key: 'Cm',
+    leftHand: 'B1 3C F1 3C',
+    phrases: [
+      '[Cm] g5:4 eb5:8 d5 [Ab] c5:4. eb5:8 | [Fm] ab5:4 g5:8 f5 [G] d5:4 b4',
+      '[Cm] eb5:4 g5:8 c6 [Gm] bb5:4. g5:8 | [Bb7] ab5:8 f5 d5 f5 [Eb] g5:2',
+      '[C7] e5:4 g5:8 bb5 [Fm] ab5:4 f5 | [D7] f#5:8 a5 d5 c5 [G7] b4:4 f5',
+      '[Cm] eb5:4 g5 [Fm] ab5:8 g5 f5 c5 | [G7] b4:8 d5 f5 d5 [Cm] c5:2',
+    ],
+  },
 ];

@@ -80,4 +80,17 @@ export const LULLABIES: Piece[] = [
        [A/E] e5:4 c#5 a4 | [E7] b4:2 g#4:4 | [A] a4:2 c#5:4 | [A] a4:2.`,
     ],
   },
+  {
+    title: 'Warm Milk',
+    key: 'D',
+    leftHand: 'B 1 C F 1 C',
+    phrases: [
+      `[D] f#5:2. | d5:4 a4 d5 | [G] b4:2 d5:4 | [D/F#] a4:2. |
+       [Em] g4:4 b4 e5 | [Bm] d5:2 b4:4 | [A] c#5:4 b4 a4 | [A7] g4:2.`,
+      `[G] b4:2. | d5:4 e5 d5 | [F#m] a4:2 c#5:4 | f#5:2. |
+       [Bm] d5:4 c#5 b4 | [E7] g#4:2 d5:4 | [A] c#5:4 e5 c#5 | [A7] a4:2.`,
+      `[D] f#5:2. | [D7] d5:4 a4 c5 | [G] b4:2 d5:4 | [Em/G] e5:2. |
+       [D/A] d5:4 f#5 d5 | [A7] a4:2 c#5:4 | [D] d5:2 a4:4 | [D] d5:2.`,
+    ],
+  },
 ];

@@ -98,4 +98,40 @@ export const MARCHES: Piece[] = [
       '[Cm] eb5:4. g5:8 [Fm] ab5:4 c6:8. f5:16 | [G7] d5:4 g5:8. b4:16 [Cm] c5:4 r',
     ],
   },
+  {
+    title: 'Morning Post',
+    key: 'A',
+    leftHand: 'B C F C',
+    phrases: [
+      '[A] e5:4 c#5:8. d5:16 e5:4 a5 | [D] f#5:8. g#5:16 a5:8. f#5:16 [A] e5:4 c#5',
+      '[Bm] d5:4 b4:8. c#5:16 d5:4 f#5 | [B7] a5:8. f#5:16 d#5:8. f#5:16 [E] g#5:4 e5',
+      '[D] f#5:2 a5:8. f#5:16 d5:4 | [A/C#] e5:4 a4:8. c#5:16 e5:2',
+      '[F#7] a#4:4 c#5:8. e5:16 [Bm] d5:4 f#5 | [B7] d#5:4 f#5:8. a5:16 [E7] g#5:4 d5',
+      '[A] c#5:4 e5:8. a5:16 [D] f#5:4 d5 | [E7] b4:8. d5:16 e5:8. g#5:16 [A] a5:4 r',
+    ],
+  },
+  {
+    title: 'Over the Bridge',
+    key: 'Em',
+    leftHand: 'O C--C F C',
+    phrases: [
+      '[Em] e5:4 g5:8. f#5:16 e5:4 b4 | [Am] c5:4 e5:8. a5:16 [B] f#5:4 d#5',
+      '[C] e5:4 g5:8. e5:16 [G] d5:4 b4 | [F#7] a#4:8. c#5:16 f#5:8. e5:16 [B] d#5:2',
+      '[G] b4:4 d5:12 e5 f#5 g5:4 b5 | [D7] a5:4 f#5:8. c5:16 [G] b4:2',
+      '[C] e5:4 g5:12 a5 b5 [Am] c6:4 a5 | [F#m7b5] a5:4 e5:8. c5:16 [B7] d#5:4 f#5',
+      '[Em] g5:4 b5:8. g5:16 [Am] e5:4 c5 | [B7] b4:8. d#5:16 f#5:8. d#5:16 [Em] e5:4 r',
+    ],
+  },
+  {
+    title: 'Stage Door',
+    key: 'Ab',
+    leftHand: 'O C F C',
+    phrases: [
+      '[Ab] c5:4 eb5 ab5:8. g5:16 ab5:4 | [Db] f5:4 db5:8. f5:16 [Ab] eb5:4 c5',
+      '[Fm] ab4:4 c5 f5:8. g5:16 ab5:4 | [Bb7] d5:8. eb5:16 f5:8. ab5:16 [Eb] g5:4 eb5',
+      '[Db] f5:4. ab5:8 f5:4 db5 | [Ab/C] eb5:4. c5:8 ab5:2',
+      '[F7] a5:4 f5:8. eb5:16 [Bbm] db5:4 f5 | [Bb7] ab5:4 f5:8. d5:16 [Eb7] eb5:4 db5',
+      '[Ab] c5:4 eb5 [Db] f5:8. g5:16 ab5:4 | [Eb7] g5:8. f5:16 eb5:8. g5:16 [Ab] ab5:4 r',
+    ],
+  },
 ];
