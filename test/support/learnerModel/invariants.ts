@@ -58,7 +58,11 @@ function checkNextStep({ app, push, getContext }) {
 
   const { currentDay } = goal.enrollment;
   const isDue = goal.daysUntilDue === 0;
-  const detailDays = listGoalDays(selectGoalStatus(app.getState(), context, goal.programme), context.premium);
+  const detailDays = listGoalDays(
+    selectGoalStatus(app.getState(), context, goal.programme),
+    context.catalogue,
+    context.premium,
+  );
   const dueDayIndexes = detailDays.filter(({ status }) => status === 'due').map(({ dayIndex }) => dayIndex);
   assert.deepEqual(dueDayIndexes, isDue ? [currentDay] : [], 'Goal detail disagrees with Home');
   for (const { id, body } of reminders) {
