@@ -3,7 +3,7 @@ import { at, retireOnDemiPointe, stand } from '../../content/poses';
 import { solveDance } from '../../dev/media/dancer/dance';
 import { sampleEntries } from '../../dev/media/dancer/sheets/entries';
 import { createExerciseBlocks } from '../../dev/media/dancer/sheets/exerciseBlocks';
-import { listMoments } from '../../dev/media/dancer/sheets/moments';
+import { listMoments, thinPassingMoments } from '../../dev/media/dancer/sheets/moments';
 import { drawSheets, SHEET_WIDTH } from '../../dev/media/dancer/sheets/sheet';
 import { createEntry, createVariant } from '../support/entries';
 
@@ -28,6 +28,15 @@ test.each([
   const keys = [at(0, stand.fifth), at(1, retireOnDemiPointe), at(3, retireOnDemiPointe, { turn })];
   const moments = listMoments(solveDance(createEntry({ keys })));
   expect(moments.find(({ count }) => count === 2).kind).toBe(expectedKind);
+});
+
+test.each([
+  [1, 0],
+  [5, 2],
+  [32, 4],
+])('a run of %i passing keys between two stops is thinned to %i', (runLength, expectedCount) => {
+  const createRun = (length) => [{ kind: 'stop' }, ...Array(length).fill({ kind: 'passing' }), { kind: 'stop' }];
+  expect(thinPassingMoments(createRun(runLength))).toEqual(createRun(expectedCount));
 });
 
 describe('a sample of entries', () => {

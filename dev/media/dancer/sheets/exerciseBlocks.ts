@@ -12,13 +12,13 @@ import type { CameraAngle, Shot, View } from '../performance';
 import { createShotFactory } from '../shots';
 import { getAngleView } from '../views';
 import { createClipCell, createCroppedCells, type Cell } from './cells';
-import { listMoments, type Moment } from './moments';
+import { listMoments, thinPassingMoments, type Moment } from './moments';
 import { SHEET_WIDTH, sumSizes, type Block } from './sheet';
 
 export interface SheetOptions {
   zoom: number;
   language: Language;
-  /** Whether a combination or dance also shows the keys that she passes through. */
+  /** Whether a combination or dance shows every key that she passes through, instead of a sample. */
   showsPassingKeys: boolean;
 }
 
@@ -78,7 +78,7 @@ function createDrillBlocks(dance: Dance, { zoom, language }: SheetOptions): Bloc
 /** One block for each cue, with the keys of the phrase that it calls. */
 function createCallBlocks(dance: Dance, { zoom, language, showsPassingKeys }: SheetOptions): Block[] {
   const { setup, cues } = dance.entry;
-  const moments = listKeyMoments(dance).filter(({ kind }) => kind === 'stop' || showsPassingKeys);
+  const moments = showsPassingKeys ? listKeyMoments(dance) : thinPassingMoments(listKeyMoments(dance));
   const cells = createCells(dance, moments, 'main', zoom);
   const getCueIndex = ({ count }: Moment) =>
     Math.max(

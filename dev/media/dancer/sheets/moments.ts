@@ -15,6 +15,9 @@ export interface Moment {
 const MIN_LABELLED_TRAVEL = 0.25;
 /** In degrees. The keys at the ends of a longer turn do not show it, so its midpoint counts as a passing key. */
 const MAX_UNSHOWN_TURN = 180;
+/** The stops on either side of a single passing key imply it. */
+const MIN_PASSING_STRIDE = 2;
+const MAX_PASSING_KEYS_PER_RUN = 4;
 
 /** The approach, the keys and the midpoints between keys, in order. */
 export function listMoments({ entry: { movement }, timeline, sequence, phrase, approach }: Dance): Moment[] {
@@ -42,6 +45,18 @@ export function listMoments({ entry: { movement }, timeline, sequence, phrase, a
     { count: 0, label: '', instant: approach.entering(0.5), kind: 'midpoint' },
     ...phraseMoments,
   ];
+}
+
+/** Keeps every stop, and an even sample of each run of passing keys, so that a turn or a travelling step has pictures. */
+export function thinPassingMoments(moments: Moment[]): Moment[] {
+  const stopIndices = moments.flatMap(({ kind }, index) => (kind === 'stop' ? index : []));
+  return moments.filter((_, index) => {
+    const previousStop = stopIndices.findLast((stopIndex) => stopIndex <= index) ?? -1;
+    const nextStop = stopIndices.find((stopIndex) => stopIndex > index) ?? moments.length;
+    const runLength = nextStop - previousStop - 1;
+    const stride = Math.max(MIN_PASSING_STRIDE, Math.ceil(runLength / MAX_PASSING_KEYS_PER_RUN));
+    return (index - previousStop) % stride === 0;
+  });
 }
 
 function formatTravel(start: Instant, current: Instant): string {
