@@ -5,6 +5,7 @@ import { CENTRE } from './centre';
 import { COMBINATIONS } from './combinations';
 import { COOL_DOWN } from './coolDown';
 import { CORE } from './core';
+import { DANCES } from './dances';
 import { FEET } from './feet';
 import { FLOOR_BARRE } from './floorBarre';
 import { JUMPS } from './jumps';
@@ -27,6 +28,7 @@ export const FAMILIES: Record<string, ExerciseEntry[]> = {
   coolDown: COOL_DOWN,
   lessons: LESSONS,
   combinations: COMBINATIONS,
+  dances: DANCES,
 };
 
 export const EXERCISE_ENTRIES: ExerciseEntry[] = Object.values(FAMILIES).flat();

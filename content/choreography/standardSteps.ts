@@ -1,0 +1,175 @@
+import { createPromenadeKeys, threeStepTurnKeys } from '../exercises/centre/phrases';
+import { bourreePose } from '../exercises/centre/poses';
+import { createBourree, doubleChaines } from '../exercises/centre/steps';
+import { firstPlie } from '../exercises/jumps/poses';
+import {
+  arm,
+  arms,
+  at,
+  createReach,
+  createRightLegPose,
+  createTransfer,
+  fifthRightBehind,
+  fondu,
+  jumpStep,
+  leg,
+  legs,
+  link,
+  linkingStep,
+  mirror,
+  mirrorStep,
+  plieRightFront,
+  releve,
+  stand,
+  step,
+  through,
+  turnStep,
+  withCounts,
+  withPose,
+  type Pose,
+  type Step,
+} from '../poses';
+import { gaze } from '../poses/epaulement';
+import {
+  createArabesquePose,
+  createChasseArabesque,
+  createPreparatoryPlie,
+  createReachPreparation,
+  createSousSus,
+  moveTo,
+  tenduToFront,
+} from './basicSteps';
+import { extractStep, withEnding, withFacing, withTransforms } from './stepModifiers';
+
+/** In degrees. Nearly in profile, the front camera sees the whole line of an arabesque or a forward step. */
+export const PROFILE_FACING = 72;
+/** In degrees. Turned this far, the preparation of a pirouette reads as an open stance from the front. */
+export const PIROUETTE_FACING = { enDehors: 24, enDedans: -45 };
+/** In degrees: towards the corner that is croisé with the right foot in front. */
+export const SISSONNE_FACING = -35;
+/** Keeps a travelling turn within the floor. */
+const SHORT_STEPS = { stanceScale: 0.6 };
+
+const firstOnDemiPointe: Pose = { ...legs({ ...leg.standing(0.01), turnout: 40 }), ...releve, ...arms(arm.front) };
+const piqueTurn = withCounts(turnStep.piqueTurn, 3);
+export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
+export const profileAttitude: Pose = {
+  ...createArabesquePose(62, PROFILE_FACING),
+  head: gaze.left,
+  leftLeg: { ...leg.attitude('back', 76), toward: 166, knee: 81, turnout: 58 },
+  ...arms(arm.side, arm.overhead),
+};
+const deepPenche: Pose = {
+  ...createArabesquePose(120, PROFILE_FACING),
+  pelvis: { forward: 90 },
+  lowerBack: { forward: -22 },
+  upperBack: { forward: -14 },
+  head: { forward: -20 },
+  rightArm: { ...arm.allongeFront, reach: [0.1, -0.4, 1], inRoom: true },
+};
+const fifthArmsSide: Pose = { ...stand.fifth, ...arms(arm.side) };
+
+/** The steps that an easier variant replaces. Each leads with the right foot, or travels or turns to the right. */
+export const STANDARD_STEPS = {
+  /** 4 counts, from and to a plié in first. */
+  fourSautes: Array.from({ length: 4 }, () => jumpStep.saute),
+  /** From and to a plié in first. */
+  echappeFromFirst: withEnding(jumpStep.echappe, firstPlie),
+  echappe: jumpStep.echappe,
+  /** 3 counts, from `plieRightFront` to `plieRightBehind`. */
+  threeChangements: [jumpStep.changement, mirrorStep(jumpStep.changement), jumpStep.changement],
+  /** 2 counts, from and to `plieRightFront`. */
+  twoEntrechats: [jumpStep.entrechat, jumpStep.entrechat],
+  glissade: jumpStep.glissade,
+  assemble: jumpStep.assemble,
+  jete: jumpStep.jete,
+  tempsLeve: jumpStep.tempsLeve,
+  pasDeChatChange: jumpStep.pasDeChatChange,
+  sissonneSide: jumpStep.sissonneSide,
+  /** 4 counts in croisé, from and to `plieRightFront`. */
+  sissonnesForwardAndBack: withFacing(SISSONNE_FACING, [jumpStep.sissonneForward, jumpStep.sissonneBack]),
+  /** 6 counts, from fifth to an arabesque in fondu on the right leg. */
+  grandJete: [
+    ...withFacing(PROFILE_FACING, [mirrorStep(createReachPreparation('front', 2)), jumpStep.grandJete]),
+    link(1),
+  ],
+
+  chasseArabesque: createChasseArabesque(PROFILE_FACING),
+  /** 8 counts, from fifth to `plieRightBehind`. It ends with a pas de bourrée. */
+  piqueArabesque: [
+    ...withFacing(PROFILE_FACING, [
+      createReachPreparation('front', 2),
+      step('pique', 4, [
+        through(0.7, { ...createTransfer('demiPointe', 0, 0.58), ...arms(arm.front) }),
+        at(1.6, { ...profileArabesque, ...releve }, { hold: 1.2 }),
+        at(4, { ...profileArabesque, ...fondu }),
+      ]),
+    ]),
+    linkingStep.pasDeBourree,
+  ],
+  /** 10 counts, from and to `profileAttitude`. */
+  promenade: createPromenade(62),
+  penche: createPenche(deepPenche),
+  /** 4 counts, from and to a sous-sus. */
+  bourrees: createBourree({ ...bourreePose, plie: 4 }, 5),
+
+  /** 6 counts, from a closed position onto the right leg, with the left pointed to the side. */
+  threeStepTurn: extractStep('three-step-turn', threeStepTurnKeys, -1, 5),
+  /** 8 counts, from and to fifth: half a turn towards the back foot, and half a turn back. */
+  twoDetournes: [
+    createPreparatoryPlie(stand.fifth, 1),
+    createSousSus(arms(arm.front), 1),
+    step('detourne', 4, [
+      through(0.75, firstOnDemiPointe, { turn: -90 }),
+      at(1.5, { ...mirror(stand.sousSus), ...arms(arm.front) }, { turn: -90, hold: 0.5 }),
+      through(2.75, firstOnDemiPointe, { turn: 90 }),
+      at(3.5, { ...stand.sousSus, ...arms(arm.front) }, { turn: 90 }),
+    ]),
+    moveTo({ ...plieRightFront, ...arms(arm.lowSide) }, 1, { slides: ['rightLeg'] }),
+    moveTo(stand.fifth),
+  ],
+  soutenu: turnStep.soutenu,
+  /** 4 bars straight across the room in short steps, from a closed position to `fifthRightBehind`. */
+  waltzTurn: [
+    ...withFacing(90, [
+      createReachPreparation('front', 1),
+      withEnding(withTransforms(linkingStep.waltzTurn, SHORT_STEPS), {
+        ...createRightLegPose(leg.couDePied('back')),
+        ...fondu,
+      }),
+    ]),
+    moveTo(fifthRightBehind),
+  ],
+  releveInRetire: turnStep.pirouetteFromFifth(0),
+  pirouetteFromFifth: turnStep.pirouetteFromFifth(),
+  pirouetteFromFourth: withPose(turnStep.pirouetteFromFourth(), { facing: PIROUETTE_FACING.enDehors }),
+  /** 5 counts, from fourth. */
+  doublePirouette: withCounts(withPose(turnStep.pirouetteFromFourth(720), { facing: PIROUETTE_FACING.enDehors }), 5),
+  /** 5 counts, from fifth to `plieRightBehind`. */
+  pirouetteEnDedans: withFacing(PIROUETTE_FACING.enDedans, [tenduToFront, turnStep.pirouetteEnDedans()]),
+  /** 8 counts, from a closed position to fifth. */
+  twoPiqueTurns: [
+    moveTo(createReach('side')),
+    piqueTurn,
+    withEnding(piqueTurn, { ...plieRightFront, ...arms(arm.offered) }),
+    moveTo(fifthArmsSide),
+  ],
+  /** 8 counts, from a closed position to fifth. */
+  chaines: [
+    moveTo(createReach('side')),
+    withTransforms(doubleChaines, SHORT_STEPS),
+    moveTo(fifthArmsSide, 1, { slides: ['leftLeg'] }),
+  ],
+} satisfies Record<string, Step | Step[]>;
+
+export type StepSet = typeof STANDARD_STEPS;
+
+/** 7 counts, from and to `profileArabesque`. */
+export function createPenche(tilted: Pose): Step {
+  return step('penche', 7, [at(3, tilted, { hold: 1 }), at(7, profileArabesque)]);
+}
+
+/** `turnout` is the standing leg's, in degrees. */
+export function createPromenade(turnout: number): Step {
+  return mirrorStep(extractStep('promenade', createPromenadeKeys(mirror(profileAttitude), turnout), 2, 12));
+}
