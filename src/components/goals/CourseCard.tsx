@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { localize } from '../../domain/language';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
-import { space } from '../../theme/tokens';
+import { radius } from '../../theme/tokens';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { ProgrammeCover } from '../common/ProgrammeCover';
@@ -25,33 +25,30 @@ export function CourseCard({ goal, enrollment, overline, isProposed }: CourseCar
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const language = useLanguage();
-  const isSideBySide = !useIsLargeText();
+  const isLargeText = useIsLargeText();
   return (
-    <Card padded={false} onPress={() => navigation.navigate('GoalDetail', { programmeId: goal.id })}>
-      <View style={isSideBySide && styles.row}>
-        <ProgrammeCover programme={goal} style={isSideBySide && styles.sideCover} />
-        <Column gap="sm" fill={isSideBySide} style={styles.body}>
-          <Column gap="xxs">
-            <Text preset="overline" color="accent">
-              {overline}
-            </Text>
-            <Text preset="heading">{localize(goal.title, language)}</Text>
-            <GoalFacts goal={goal} />
-          </Column>
+    <Card
+      picture={isLargeText && <ProgrammeCover programme={goal} />}
+      onPress={() => navigation.navigate('GoalDetail', { programmeId: goal.id })}
+    >
+      <Row>
+        {!isLargeText && <ProgrammeCover programme={goal} style={styles.thumbnail} />}
+        <Column gap="xs" fill>
+          <Text preset="overline" color="accent">
+            {overline}
+          </Text>
+          <Text preset="heading">{localize(goal.title, language)}</Text>
+          <GoalFacts goal={goal} />
           <Row gap="xs" wrap>
             {isProposed && <Badge label={t('goals.path.proposed')} icon="sparkles" />}
             <GoalBadges goal={goal} enrollment={enrollment} />
             <DownloadBadge target={{ kind: 'goal', id: goal.id }} />
           </Row>
-          {enrollment && <GoalProgress goal={goal} enrollment={enrollment} />}
         </Column>
-      </View>
+      </Row>
+      {enrollment && <GoalProgress goal={goal} enrollment={enrollment} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  sideCover: { width: '36%', aspectRatio: 'auto' },
-  body: { padding: space.lg },
-});
+const styles = StyleSheet.create({ thumbnail: { width: '32%', aspectRatio: 1, borderRadius: radius.md } });

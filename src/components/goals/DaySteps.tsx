@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Term } from '../../domain/catalogue/term';
-import { useStepNames } from '../../hooks/goals/useStepNames';
+import { useStepNames } from '../../hooks/progress/useStepNames';
 import { Text } from '../common/Text';
 
 export function DaySteps({ steps }: { steps: readonly Term[] }) {

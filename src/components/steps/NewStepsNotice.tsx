@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { Exercise } from '../../domain/catalogue/exercise';
-import { localize } from '../../domain/language';
 import { findNewSteps } from '../../domain/progress/steps';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
+import { useStepNames } from '../../hooks/progress/useStepNames';
 import { useStepProgress } from '../../hooks/progress/useStepProgress';
-import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectIsHistoryLoaded } from '../../state/selectors/sync';
 import { Notice } from '../common/Notice';
@@ -14,16 +13,12 @@ const MAX_NAME_COUNT = 5;
 /** Names the steps in `exercises` that the learner has not met, and offers the lessons that are not among them. */
 export function NewStepsNotice({ exercises }: { exercises: readonly Exercise[] }) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const navigation = useAppNavigation();
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const newSteps = findNewSteps(exercises, useStepProgress());
+  const names = useStepNames(newSteps.slice(0, MAX_NAME_COUNT).map(({ term }) => term));
   if (!isHistoryLoaded || newSteps.length === 0) return null;
 
-  const names = newSteps
-    .slice(0, MAX_NAME_COUNT)
-    .map(({ term }) => localize(term.name, language))
-    .join(', ');
   const omittedCount = newSteps.length - MAX_NAME_COUNT;
   const untaughtTermIds = newSteps
     .filter(({ lesson }) => !exercises.some(({ id }) => id === lesson.id))

@@ -1,31 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import { useCatalogue } from '../../hooks/catalogue/useCatalogue';
-import { useStepNames } from '../../hooks/goals/useStepNames';
+import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useAppSelector } from '../../state/hooks';
 import { selectCourseTotals } from '../../state/selectors/goals';
+import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-import { Text } from '../common/Text';
 import { Titled } from '../common/Titled';
 import { DurationFigure, Figure } from './Figure';
 
 export function CourseTotals({ enrollmentId }: { enrollmentId: string }) {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const catalogue = useCatalogue();
-  const { classCount, durationSec, steps } = useAppSelector((state) =>
+  const { classCount, durationSec, stepCount } = useAppSelector((state) =>
     selectCourseTotals(state, enrollmentId, catalogue),
   );
-  const stepNames = useStepNames(steps);
   return (
     <Titled title={t('summary.goal.totals')}>
       <Row gap="sm" wrap>
         <Figure count={classCount} unit="classes" />
         <DurationFigure durationSec={durationSec} />
-        {steps.length > 0 && <Figure count={steps.length} unit="steps" />}
+        {stepCount > 0 && <Figure count={stepCount} unit="steps" />}
       </Row>
-      {steps.length > 0 && (
-        <Text preset="caption" color="muted">
-          {stepNames}
-        </Text>
+      {stepCount > 0 && (
+        <Button
+          label={t('steps.title')}
+          icon="footsteps"
+          variant="secondary"
+          compact
+          onPress={() => navigation.navigate('Steps')}
+        />
       )}
     </Titled>
   );

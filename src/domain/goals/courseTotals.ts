@@ -1,6 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { totalSeconds } from '../catalogue/exercise';
-import type { Term } from '../catalogue/term';
 import { getStepProgress, isStepMet } from '../progress/steps';
 import type { SessionLog } from '../records/sessionLog';
 
@@ -9,8 +8,8 @@ export interface CourseTotals {
   classCount: number;
   /** Includes classes that fell short. */
   durationSec: number;
-  /** The steps that were taught or practised, in glossary order. */
-  steps: Term[];
+  /** The steps that were taught or practised. */
+  stepCount: number;
 }
 
 export function computeCourseTotals(
@@ -22,8 +21,6 @@ export function computeCourseTotals(
   return {
     classCount: courseLogs.filter((log) => log.completed).length,
     durationSec: totalSeconds(courseLogs),
-    steps: getStepProgress(courseLogs, catalogue)
-      .filter(isStepMet)
-      .map(({ term }) => term),
+    stepCount: getStepProgress(courseLogs, catalogue).filter(isStepMet).length,
   };
 }
