@@ -186,7 +186,7 @@ export function forwardBendStep(closed: Pose, counts: number): Step {
   return withCounts(bend, counts);
 }
 
-/** The arm lifts overhead, the upper back arches with the head turned to it, and the arm opens as she recovers. */
+/** The arm lifts overhead, the upper back arches under it, and the arm opens as she recovers. */
 export function backBendStep(closed: Pose, counts: number): Step {
   const overhead = applyArms(closed, arm.overhead);
   const bend = step('cambre', 8, [
@@ -194,7 +194,7 @@ export function backBendStep(closed: Pose, counts: number): Step {
     through(2, overhead),
     at(
       4,
-      { ...overhead, lowerBack: { forward: -12 }, upperBack: { forward: -27 }, head: { forward: -8, turn: 35 } },
+      { ...overhead, lowerBack: { forward: -12 }, upperBack: { forward: -27 }, head: { forward: -6, turn: 8 } },
       { hold: 0.5 },
     ),
     through(6.5, applyArms(closed, arm.highSide)),

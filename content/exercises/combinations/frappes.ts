@@ -62,10 +62,12 @@ function preparationStep(closed: Pose): Step {
   ]);
 }
 
-/** Four counts: the foot comes to the ankle, waits, and strikes to the floor. */
-function slowFrappeStep(direction: LegDirection, placement: FootPlacement): Step {
+/** Four counts: the foot comes to the ankle from a tendu in `startDirection`, waits, and strikes to the floor. */
+function slowFrappeStep(startDirection: LegDirection, placement: FootPlacement, direction: LegDirection): Step {
+  // Coming in from the side, the toes would drag along the floor without this key.
+  const liftKeys = startDirection === 'side' ? [through(0.6, beatOpening)] : [];
   return step('frappe', 4, [
-    through(0.6, beatOpening),
+    ...liftKeys,
     at(1, createAtAnkle(placement), { hold: 0.5 }),
     at(2, createTendu(fifthArmsSide, direction)),
   ]);
@@ -79,8 +81,9 @@ function frappeStep(direction: LegDirection, placement: FootPlacement): Step {
 /** Four counts: the foot beats one side of the ankle, then `placement`, and strikes. */
 function doubleFrappeStep(direction: LegDirection, placement: FootPlacement): Step {
   return step('frappe', 4, [
-    at(0.8, createAtAnkle(getOtherPlacement(placement))),
-    through(1.15, beatOpening),
+    through(0.55, beatOpening),
+    at(0.9, createAtAnkle(getOtherPlacement(placement))),
+    through(1.2, beatOpening),
     at(1.5, createAtAnkle(placement)),
     at(2, createDegage(fifthArmsSide, direction)),
   ]);
@@ -179,13 +182,13 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       poster: 17,
       ...chainSteps(stand.first, [
         preparationStep(stand.first),
-        ...[slowFrappeStep('front', 'front'), slowFrappeStep('front', 'front')].map(turnHeadRight),
-        slowFrappeStep('side', 'front'),
-        slowFrappeStep('side', 'back'),
-        slowFrappeStep('back', 'back'),
-        slowFrappeStep('back', 'back'),
-        slowFrappeStep('side', 'back'),
-        slowFrappeStep('side', 'front'),
+        ...[slowFrappeStep('side', 'front', 'front'), slowFrappeStep('front', 'front', 'front')].map(turnHeadRight),
+        slowFrappeStep('front', 'front', 'side'),
+        slowFrappeStep('side', 'back', 'side'),
+        slowFrappeStep('side', 'back', 'back'),
+        slowFrappeStep('back', 'back', 'back'),
+        slowFrappeStep('back', 'back', 'side'),
+        slowFrappeStep('side', 'front', 'side'),
 
         link(4, [at(2, firstArmsSide)]),
         tenduStep(firstArmsSide, 'side', 4),
