@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { demiPlieStep, riseStep, tenduStep } from '../../content/exercises/combinations/barreSteps';
+import { createDemiPlieStep, createRiseStep, createTenduStep } from '../../content/exercises/combinations/barreSteps';
 import { arm, arms, at, chainSteps, link, mirrorStep, stand, step, withPose } from '../../content/poses';
 import { estimateSpeechSec } from '../../content/speech';
 import { computeTimeline } from '../../content/timeline';
@@ -8,9 +8,9 @@ import { listProblems } from '../support/contentChecks';
 import { createEntry, createTranslations } from '../support/entries';
 
 const { first, second } = stand;
-const tendu = tenduStep(first, 'side', 8);
-const plie = demiPlieStep(first, 8);
-const rise = withPose(riseStep(first, 8), arms(arm.front));
+const tendu = createTenduStep(first, 'side', 8);
+const plie = createDemiPlieStep(first, 8);
+const rise = withPose(createRiseStep(first, 8), arms(arm.front));
 const createCall = (count, text = `Call ${count}`) => ({ count, ...createTranslations(text) });
 const calls = [0, 8, 16, 24].map((count) => createCall(count));
 
@@ -82,7 +82,7 @@ describe('the choreography checks', () => {
     ['24 counts a side', { steps: [tendu, plie, rise] }, /needs 32 or 64/],
     ['only two steps', { steps: [tendu, rise, mirrorStep(tendu), link(8)] }, /needs 3 different steps/],
     ['a repeated phrase', { steps: [tendu, plie, tendu, rise] }, /from count 16 repeats the one from count 0/],
-    ['still arms', { steps: [tendu, plie, mirrorStep(tendu), riseStep(first, 8)] }, /arms never move/],
+    ['still arms', { steps: [tendu, plie, mirrorStep(tendu), createRiseStep(first, 8)] }, /arms never move/],
     ['too much travel', { steps: Array(8).fill(sideStep) }, /at most 2 m each/],
     ['a step missing from termIds', { termIds: ['tendu', 'rise'] }, /add its step 'demi-plie'/],
     ['a phrase that is not called', { cues: calls.toSpliced(1, 1) }, /nothing is called between counts 0 and 16/],

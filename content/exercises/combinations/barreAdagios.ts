@@ -1,151 +1,34 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, link, stand, step, through, type Pose, type Step } from '../../poses';
+import { arm, at, chainSteps, stand, step } from '../../poses';
 import {
   applyArms,
-  applyRise,
   BENT_KNEE_VIEW,
-  createAttitude,
-  createCouDePied,
-  createExtension,
-  createLowRetire,
-  createProfileAttitudeBack,
-  createRetire,
   createTendu,
   fifthArabesqueArm,
-  fifthArmsFront,
-  fifthArmsOverhead,
-  fifthArmsSide,
-  fifthBehind,
-  fifthBehindArmsSide,
-  fifthOverheadHeadRight,
   firstArmsFront,
   firstArmsSide,
-  headToHands,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
-  unfoldingBack,
-  unfoldingFront,
-  type LegDirection,
 } from '../barre/poses';
 import {
-  backBendStep,
   BEGINNER_VIEW,
-  chainOnDiagonal,
-  closingStep,
-  closingThroughFirstStep,
   EACH_SIDE_AT_BARRE,
   firstAllonge,
   firstHeadRight,
   getDiagonalView,
   lowArabesqueArmOverhead,
-  plieWithArmStep,
-  riseWithArmStep,
+  createPlieWithArmStep,
+  createRiseWithArmStep,
 } from './barreSteps';
-
-const UNFOLDING_POSES: Record<LegDirection, Pose> = {
-  front: unfoldingFront,
-  side: createAttitude(fifthArmsFront, 'side', 86),
-  back: unfoldingBack,
-};
-
-/** Four counts from and to first position. */
-function releveLentStep(open: Pose, direction: LegDirection, lift: number): Step {
-  return step('releve-lent', 4, [
-    through(0.8, createTendu(open, direction)),
-    at(1.8, createExtension(open, direction, lift), { hold: 0.5 }),
-    through(3.2, createTendu(open, direction)),
-    at(4, firstArmsSide),
-  ]);
-}
-
-/** Four counts from and to first position. `raised` gives the arm of the held pose. */
-function lowRetireStep(raised: Pose): Step {
-  return step('retire', 4, [
-    through(0.7, createCouDePied(stand.first, 'front')),
-    through(1.3, createLowRetire(firstArmsFront, 'front')),
-    at(1.9, createLowRetire(raised, 'front'), { hold: 0.6 }),
-    through(3.3, createCouDePied(firstArmsSide, 'front')),
-    at(4, firstArmsSide),
-  ]);
-}
-
-/** Five counts from fifth, ending with the leg held. */
-function developpeStep(open: Pose, direction: LegDirection, lift: number): Step {
-  const placement = direction === 'back' ? 'back' : 'front';
-  return step('developpe', 5, [
-    through(0.9, createCouDePied(stand.fifth, placement)),
-    at(2, createRetire({ ...fifthArmsFront, ...headToHands }, placement)),
-    through(3, UNFOLDING_POSES[direction]),
-    at(4, createExtension(open, direction, lift)),
-  ]);
-}
-
-/** Lowers the foot from the knee, down the front of the supporting leg. */
-const closingFromRetire = link(3, [through(1.75, createCouDePied(fifthArmsSide, 'front')), at(3, stand.fifth)]);
-
-const arabesque = createExtension(fifthArabesqueArm, 'back', 86);
-const attitude = createProfileAttitudeBack(fifthOverheadHeadRight);
-const penche: Pose = {
-  ...createExtension(applyArms(stand.fifth, { ...arm.allongeFront, reach: [-0.1, 0.35, 1] }), 'back', 114),
-  pelvis: { forward: 78 },
-  lowerBack: { forward: -22 },
-  upperBack: { forward: -14 },
-  head: { forward: -20 },
-};
-
-/** `heldPose` is the attitude, or what replaces it in the easier variant. */
-function chainIntermediateAdagio(heldPose: Pose) {
-  return chainOnDiagonal(stand.fifth, [
-    developpeStep(fifthOverheadHeadRight, 'front', 84),
-    closingStep(fifthArmsSide, 'front', 3),
-    developpeStep(fifthArmsSide, 'side', 82),
-    closingStep(fifthBehindArmsSide, 'side', 3),
-    developpeStep(fifthArabesqueArm, 'back', 74),
-    closingStep(fifthBehindArmsSide, 'back', 3),
-    step('passe', 5, [
-      through(1, createCouDePied(fifthBehind, 'back')),
-      through(2.25, createRetire(fifthArmsFront, 'back')),
-      at(3.5, createRetire(fifthArmsOverhead, 'side')),
-    ]),
-    closingFromRetire,
-
-    step('releve-lent', 4, [
-      through(1.5, createTendu(fifthArmsFront, 'front')),
-      at(3.5, createExtension(fifthArmsFront, 'front', 70)),
-    ]),
-    step('rond-de-jambe', 4, [at(3, createExtension(fifthArmsSide, 'side', 74))]),
-    step('enveloppe', 3, [at(2.5, createRetire(fifthArmsFront, 'side'))]),
-    step('attitude', 5, [at(3, heldPose)]),
-    step('arabesque', 4, [at(2.5, createExtension(fifthArabesqueArm, 'back', 74))]),
-    closingThroughFirstStep(stand.fifth),
-    backBendStep(stand.fifth, 8),
-  ]);
-}
-
-/** The easier variant replaces the penché, in `arabesqueStep`, and the attitude, in `heldPose`. */
-function chainAdvancedAdagio(arabesqueStep: Step, heldPose: Pose) {
-  return chainOnDiagonal(stand.fifth, [
-    developpeStep(fifthOverheadHeadRight, 'front', 98),
-    step('fondu', 3, [
-      at(1.5, { ...createExtension(fifthOverheadHeadRight, 'front', 98), plie: 45 }),
-      at(3, createExtension(fifthOverheadHeadRight, 'front', 98)),
-    ]),
-    step('grand-rond-de-jambe', 8, [
-      at(3, createExtension(applyArms(stand.fifth, arm.highSide), 'side', 96)),
-      at(6.5, arabesque),
-    ]),
-    arabesqueStep,
-    step('attitude', 8, [at(3, heldPose), at(5, applyRise(heldPose))]),
-
-    step('arabesque', 4, [at(2.5, arabesque)]),
-    closingThroughFirstStep(stand.fifth),
-    developpeStep(fifthArmsOverhead, 'side', 108),
-    link(3),
-    step('enveloppe', 5, [at(2.5, createRetire(fifthArmsOverhead, 'front'))]),
-    closingFromRetire,
-    riseWithArmStep(stand.fifth, 8),
-  ]);
-}
+import {
+  arabesque,
+  attitude,
+  chainAdvancedAdagio,
+  chainIntermediateAdagio,
+  createLowRetireStep,
+  createReleveLentStep,
+  penche,
+} from './barreAdagioSteps';
 
 export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -224,15 +107,15 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
       alternateView: PROFILE_VIEW,
       poster: 22,
       ...chainSteps(firstArmsSide, [
-        releveLentStep(firstHeadRight, 'front', 48),
-        lowRetireStep(firstArmsFront),
-        releveLentStep(firstArmsSide, 'side', 48),
-        plieWithArmStep(firstArmsSide, 4),
+        createReleveLentStep(firstHeadRight, 'front', 48),
+        createLowRetireStep(firstArmsFront),
+        createReleveLentStep(firstArmsSide, 'side', 48),
+        createPlieWithArmStep(firstArmsSide, 4),
 
-        releveLentStep(firstAllonge, 'back', 42),
-        lowRetireStep(applyArms(stand.first, arm.overhead)),
-        plieWithArmStep(firstArmsSide, 4),
-        riseWithArmStep(firstArmsSide, 4),
+        createReleveLentStep(firstAllonge, 'back', 42),
+        createLowRetireStep(applyArms(stand.first, arm.overhead)),
+        createPlieWithArmStep(firstArmsSide, 4),
+        createRiseWithArmStep(firstArmsSide, 4),
       ]),
     },
   },
@@ -406,7 +289,7 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 16,
-        en: 'Penché: the rising leg tips you. Come up back first.',
+        en: 'Penché: the leg tips you down, the back lifts you up.',
         nl: 'Penché: je been begint, je rug brengt je terug.',
         ru: 'Панше: наклон начинает нога, подъём начинает спина.',
       },

@@ -77,7 +77,7 @@ export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide
 /** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */
 export const lowArabesqueArmOverhead = createExtension(fifthOverheadHeadRight, 'back', 40);
 
-export function tenduStep(closed: Pose, direction: LegDirection, counts: number, end = closed): Step {
+export function createTenduStep(closed: Pose, direction: LegDirection, counts: number, end = closed): Step {
   const demiTendu = createDemiTendu(closed, direction);
   return step('tendu', counts, [
     through(counts * 0.25, demiTendu),
@@ -88,17 +88,17 @@ export function tenduStep(closed: Pose, direction: LegDirection, counts: number,
 }
 
 /** Points the right foot in `direction`, and lowers it into `position`. */
-export function positionChangeStep(direction: LegDirection, position: Pose, counts: number): Step {
+export function createPositionChangeStep(direction: LegDirection, position: Pose, counts: number): Step {
   return step('tendu', counts, [at(counts / 2, createTendu(position, direction)), at(counts, position)]);
 }
 
 /** Lowers a raised leg to a tendu, and closes it. */
-export function closingStep(closed: Pose, direction: LegDirection, counts: number): Step {
+export function createClosingStep(closed: Pose, direction: LegDirection, counts: number): Step {
   return link(counts, [through(counts * 0.6, createTendu(closed, direction)), at(counts, closed)]);
 }
 
 /** Four counts: lowers a leg that is raised behind, brushes it through first and closes it in front. */
-export function closingThroughFirstStep(closed: Pose): Step {
+export function createClosingThroughFirstStep(closed: Pose): Step {
   return link(4, [
     through(1.5, createTendu(fifthArmsSide, 'back')),
     through(2.25, passingFirst),
@@ -107,12 +107,12 @@ export function closingThroughFirstStep(closed: Pose): Step {
   ]);
 }
 
-export function demiPlieStep(closed: Pose, counts: number): Step {
+export function createDemiPlieStep(closed: Pose, counts: number): Step {
   return step('demi-plie', counts, [at(counts / 2, applyPlie(closed)), at(counts, closed)]);
 }
 
 /** The arm lowers from the side as she bends, and passes through the front as she stretches. */
-export function plieWithArmStep(closed: Pose, counts: number): Step {
+export function createPlieWithArmStep(closed: Pose, counts: number): Step {
   return step('demi-plie', counts, [
     through(counts * 0.25, { ...applyArms(closed, arm.allongeLow), plie: 30 }),
     at(counts * 0.5, { ...applyPlie(applyArms(closed, arm.low)), ...headToHands }),
@@ -121,12 +121,12 @@ export function plieWithArmStep(closed: Pose, counts: number): Step {
   ]);
 }
 
-export function riseStep(closed: Pose, counts: number): Step {
+export function createRiseStep(closed: Pose, counts: number): Step {
   return step('rise', counts, [at(counts / 3, applyRise(closed), { hold: counts / 3 }), at(counts, closed)]);
 }
 
 /** The arm lifts through the front to overhead as she rises, and opens to the side as she lowers. */
-export function riseWithArmStep(closed: Pose, counts: number): Step {
+export function createRiseWithArmStep(closed: Pose, counts: number): Step {
   const rise = step('rise', 8, [
     through(1, applyArms(closed, arm.low)),
     through(2, { ...applyArms(closed, arm.front), rise: 0.6 }),
@@ -138,7 +138,7 @@ export function riseWithArmStep(closed: Pose, counts: number): Step {
 }
 
 /** From and to fifth with the right foot in front. `balance` changes the held pose, for example to let go of the chair. */
-export function sousSusStep(closed: Pose, counts: number, balance: Partial<Pose> = {}): Step {
+export function createSousSusStep(closed: Pose, counts: number, balance: Partial<Pose> = {}): Step {
   const sousSus = step('sous-sus', 8, [
     at(1, applyPlie(stand.fifth)),
     through(2, applyArms(stand.sousSus, arm.front), { slides: ['rightLeg', 'leftLeg'] }),
@@ -151,7 +151,7 @@ export function sousSusStep(closed: Pose, counts: number, balance: Partial<Pose>
 }
 
 /** Four counts: plié, relevé with the right foot at the knee, and a plié with that foot in `placement`. */
-export function relevePasseStep(placement: FootPlacement): Step {
+export function createRelevePasseStep(placement: FootPlacement): Step {
   const closesInFront = placement === 'front';
   const end = closesInFront ? fifthArmsSide : fifthBehindArmsSide;
   const raised = applyRise(fifthArmsFront);
@@ -176,7 +176,7 @@ export const retireBalanceStep = step('retire', 8, [
 ]);
 
 /** She bends from the hips with a flat back, comes up as the arm lifts overhead, and opens it. */
-export function forwardBendStep(closed: Pose, counts: number): Step {
+export function createForwardBendStep(closed: Pose, counts: number): Step {
   const bend = step('cambre', 8, [
     at(3, { ...applyArms(closed, arm.side), pelvis: { forward: 62 }, head: { forward: -16, turn: 14 } }),
     through(4.25, { ...applyArms(closed, arm.front), pelvis: { forward: 48 } }),
@@ -187,7 +187,7 @@ export function forwardBendStep(closed: Pose, counts: number): Step {
 }
 
 /** The arm lifts overhead, the upper back arches under it, and the arm opens as she recovers. */
-export function backBendStep(closed: Pose, counts: number): Step {
+export function createBackBendStep(closed: Pose, counts: number): Step {
   const overhead = applyArms(closed, arm.overhead);
   const bend = step('cambre', 8, [
     through(1, applyArms(closed, arm.front)),

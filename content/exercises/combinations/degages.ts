@@ -12,21 +12,21 @@ import {
 } from '../barre/poses';
 import {
   BEGINNER_VIEW,
-  demiPlieStep,
+  createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
   fifthBehindAllonge,
   fifthHeadRight,
   firstAllonge,
   firstHeadRight,
   LOW_LEG_VIEW,
-  plieWithArmStep,
-  relevePasseStep,
-  sousSusStep,
-  tenduStep,
+  createPlieWithArmStep,
+  createRelevePasseStep,
+  createSousSusStep,
+  createTenduStep,
 } from './barreSteps';
 
 /** Four counts: the foot brushes out, holds, and returns through a tendu. */
-function slowDegageStep(closed: Pose, direction: LegDirection): Step {
+function createSlowDegageStep(closed: Pose, direction: LegDirection): Step {
   const tendu = createTendu(closed, direction);
   return step('degage', 4, [
     through(0.7, tendu),
@@ -37,7 +37,7 @@ function slowDegageStep(closed: Pose, direction: LegDirection): Step {
 }
 
 /** Two counts. */
-function degageStep(closed: Pose, direction: LegDirection): Step {
+function createDegageStep(closed: Pose, direction: LegDirection): Step {
   return step('degage', 2, [
     through(0.7, createTendu(closed, direction)),
     at(1, createDegage(closed, direction), { hold: 0.25 }),
@@ -47,18 +47,18 @@ function degageStep(closed: Pose, direction: LegDirection): Step {
 }
 
 /** One count, with the accent on the closing. */
-function quickDegageStep(closed: Pose, direction: LegDirection): Step {
+function createQuickDegageStep(closed: Pose, direction: LegDirection): Step {
   return step('degage', 1, [at(0.5, createDegage(closed, direction)), at(1, closed)]);
 }
 
 /** Four counts: three quick dégagés and a pause. */
 function createQuickDegages(closed: Pose, direction: LegDirection): Step[] {
-  const degage = quickDegageStep(closed, direction);
+  const degage = createQuickDegageStep(closed, direction);
   return [degage, degage, degage, link(1)];
 }
 
 /** Four counts: a dégagé, then a tap on the floor in each of `tapDirections`. */
-function piqueStep(
+function createPiqueStep(
   closed: Pose,
   direction: LegDirection,
   tapDirections: [LegDirection, LegDirection] = [direction, direction],
@@ -74,7 +74,7 @@ function piqueStep(
 }
 
 /** From fifth: a dégagé to the front, `roundTripCount` swings to the back and front again, and a closing in front. */
-function clocheStep(roundTripCount: number, swingCounts: number): Step {
+function createClocheStep(roundTripCount: number, swingCounts: number): Step {
   const swingCount = 2 * roundTripCount;
   const swings = Array.from({ length: swingCount }, (_, index) => [
     through((index + 1.5) * swingCounts, passingFirst),
@@ -88,7 +88,10 @@ function clocheStep(roundTripCount: number, swingCounts: number): Step {
   ]);
 }
 
-const quickSidePair = [quickDegageStep(fifthBehindArmsSide, 'side'), quickDegageStep(fifthArmsSide, 'side')];
+const quickSidePair = [
+  createQuickDegageStep(fifthBehindArmsSide, 'side'),
+  createQuickDegageStep(fifthArmsSide, 'side'),
+];
 
 export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -144,18 +147,18 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 14,
       ...chainSteps(firstArmsSide, [
-        tenduStep(firstHeadRight, 'front', 4),
-        slowDegageStep(firstHeadRight, 'front'),
+        createTenduStep(firstHeadRight, 'front', 4),
+        createSlowDegageStep(firstHeadRight, 'front'),
 
-        tenduStep(firstArmsSide, 'side', 4),
-        slowDegageStep(firstArmsSide, 'side'),
+        createTenduStep(firstArmsSide, 'side', 4),
+        createSlowDegageStep(firstArmsSide, 'side'),
 
-        tenduStep(firstAllonge, 'back', 4),
-        slowDegageStep(firstAllonge, 'back'),
+        createTenduStep(firstAllonge, 'back', 4),
+        createSlowDegageStep(firstAllonge, 'back'),
 
-        degageStep(firstArmsSide, 'side'),
-        degageStep(firstArmsSide, 'side'),
-        plieWithArmStep(firstArmsSide, 4),
+        createDegageStep(firstArmsSide, 'side'),
+        createDegageStep(firstArmsSide, 'side'),
+        createPlieWithArmStep(firstArmsSide, 4),
       ]),
     },
   },
@@ -240,31 +243,31 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 17,
       ...chainSteps(fifthArmsSide, [
-        degageStep(fifthHeadRight, 'front'),
-        degageStep(fifthHeadRight, 'front'),
-        piqueStep(fifthHeadRight, 'front'),
+        createDegageStep(fifthHeadRight, 'front'),
+        createDegageStep(fifthHeadRight, 'front'),
+        createPiqueStep(fifthHeadRight, 'front'),
 
-        degageStep(fifthBehindArmsSide, 'side'),
-        degageStep(fifthArmsSide, 'side'),
-        piqueStep(fifthBehindArmsSide, 'side'),
+        createDegageStep(fifthBehindArmsSide, 'side'),
+        createDegageStep(fifthArmsSide, 'side'),
+        createPiqueStep(fifthBehindArmsSide, 'side'),
 
-        degageStep(fifthBehindAllonge, 'back'),
-        degageStep(fifthBehindAllonge, 'back'),
-        piqueStep(fifthBehindAllonge, 'back'),
+        createDegageStep(fifthBehindAllonge, 'back'),
+        createDegageStep(fifthBehindAllonge, 'back'),
+        createPiqueStep(fifthBehindAllonge, 'back'),
 
-        degageStep(fifthArmsSide, 'side'),
-        degageStep(fifthBehindArmsSide, 'side'),
-        piqueStep(fifthArmsSide, 'side'),
+        createDegageStep(fifthArmsSide, 'side'),
+        createDegageStep(fifthBehindArmsSide, 'side'),
+        createPiqueStep(fifthArmsSide, 'side'),
 
-        clocheStep(1, 2),
-        plieWithArmStep(fifthArmsSide, 8),
+        createClocheStep(1, 2),
+        createPlieWithArmStep(fifthArmsSide, 8),
 
-        degageStep(fifthBehindArmsSide, 'side'),
-        degageStep(fifthArmsSide, 'side'),
-        degageStep(fifthBehindArmsSide, 'side'),
-        degageStep(fifthArmsSide, 'side'),
+        createDegageStep(fifthBehindArmsSide, 'side'),
+        createDegageStep(fifthArmsSide, 'side'),
+        createDegageStep(fifthBehindArmsSide, 'side'),
+        createDegageStep(fifthArmsSide, 'side'),
 
-        sousSusStep(fifthArmsSide, 8),
+        createSousSusStep(fifthArmsSide, 8),
       ]),
     },
     easierVariant: {
@@ -374,29 +377,29 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       poster: 25,
       ...chainSteps(fifthArmsSide, [
         ...createQuickDegages(fifthHeadRight, 'front'),
-        piqueStep(fifthBehindArmsSide, 'front', ['side', 'back']),
+        createPiqueStep(fifthBehindArmsSide, 'front', ['side', 'back']),
 
         ...createQuickDegages(fifthBehindArmsSide, 'back'),
-        piqueStep(fifthArmsSide, 'back', ['side', 'front']),
+        createPiqueStep(fifthArmsSide, 'back', ['side', 'front']),
 
         ...quickSidePair,
         ...quickSidePair,
         ...quickSidePair,
-        demiPlieStep(fifthArmsSide, 2),
+        createDemiPlieStep(fifthArmsSide, 2),
 
-        clocheStep(3, 1),
+        createClocheStep(3, 1),
 
         ...createQuickDegages(fifthHeadRight, 'front'),
         ...createQuickDegages(fifthBehindArmsSide, 'back').map(mirrorStep),
 
         ...quickSidePair,
         ...quickSidePair,
-        plieWithArmStep(fifthArmsSide, 4),
+        createPlieWithArmStep(fifthArmsSide, 4),
 
-        relevePasseStep('back'),
-        relevePasseStep('front'),
+        createRelevePasseStep('back'),
+        createRelevePasseStep('front'),
 
-        sousSusStep(fifthArmsSide, 8, { offBarre: true }),
+        createSousSusStep(fifthArmsSide, 8, { offBarre: true }),
       ]),
     },
     easierVariant: {

@@ -1,46 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
+import { chainSteps, link, withCounts } from '../../poses';
 import {
-  arm,
-  at,
-  chainSteps,
-  leg,
-  link,
-  stand,
-  step,
-  through,
-  withCounts,
-  type Leg,
-  type Pose,
-  type Step,
-} from '../../poses';
-import {
-  applyArms,
-  applyPlie,
   applyRise,
   BENT_KNEE_VIEW,
-  createCouDePied,
   createExtension,
-  createFondu,
-  createHalfFondu,
-  createLowRetire,
   createProfileAttitudeBack,
-  createTendu,
-  fifthArabesqueArm,
-  fifthArmsFront,
-  fifthArmsOverhead,
   fifthArmsSide,
   fifthOverheadHeadRight,
   firstArmsSide,
-  headToHands,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
-  type LegDirection,
 } from '../barre/poses';
 import {
   BEGINNER_VIEW,
-  chainOnDiagonal,
-  closingStep,
-  closingThroughFirstStep,
+  createClosingStep,
   EACH_SIDE_AT_BARRE,
   fifthBehindAllonge,
   fifthHeadRight,
@@ -49,112 +22,19 @@ import {
   getDiagonalView,
   LOW_LEG_VIEW,
   lowArabesqueArmOverhead,
-  riseStep,
-  riseWithArmStep,
-  tenduStep,
-  type FootPlacement,
+  createRiseStep,
+  createRiseWithArmStep,
+  createTenduStep,
 } from './barreSteps';
-
-/** The working leg halfway between the ankle and its extension. */
-const HALF_OPEN_LEGS: Record<LegDirection, Leg> = {
-  front: { ...leg.extended(28, 52), knee: 56 },
-  side: createHalfFondu(stand.fifth).rightLeg,
-  back: { ...leg.extended(125, 34), knee: 56 },
-};
-
-function createMelt(placement: FootPlacement): Pose {
-  return { ...createFondu(stand.fifth, placement), plie: 50, ...headToHands };
-}
-
-function createHalfOpen(direction: LegDirection): Pose {
-  return { ...fifthArmsFront, plie: 26, rightLeg: HALF_OPEN_LEGS[direction] };
-}
-
-/** Four counts: the arm lowers as both knees bend, and passes through the front as they stretch into `extension`. */
-function fonduStep(
-  direction: LegDirection,
-  extension: Pose,
-  placement: FootPlacement = direction === 'back' ? 'back' : 'front',
-): Step {
-  return step('fondu', 4, [
-    at(1.75, createMelt(placement)),
-    through(2.7, createHalfOpen(direction)),
-    at(3.7, extension),
-  ]);
-}
-
-/** Eight counts: a fondu that rises with the foot at the ankle, then one that opens to the side. */
-function doubleFonduStep(extension: Pose): Step {
-  return step('fondu', 8, [
-    at(1.75, createMelt('back')),
-    at(3.25, applyRise(createCouDePied(fifthArmsFront, 'back'))),
-    through(4, { ...createCouDePied(fifthArmsFront, 'back'), plie: 16 }),
-    at(5, createFondu(fifthArmsFront, 'back')),
-    through(6, createHalfOpen('side')),
-    at(7, extension),
-  ]);
-}
-
-/** Eight counts from and to first position, opening to the floor. */
-function slowFonduStep(open: Pose, direction: LegDirection): Step {
-  const placement = direction === 'back' ? 'back' : 'front';
-  return step('fondu', 8, [
-    through(1, { ...createCouDePied(applyArms(stand.first, arm.lowSide), placement), plie: 18 }),
-    at(2.5, createMelt(placement)),
-    through(3.75, createHalfOpen(direction)),
-    at(5, createTendu(open, direction), { hold: 1 }),
-    at(7.5, firstArmsSide),
-  ]);
-}
-
-/** Eight counts: a fondu to the floor, and one to 45°. */
-function createLowFondus(open: Pose, direction: LegDirection): Step[] {
-  return [
-    fonduStep(direction, createTendu(open, direction)),
-    fonduStep(direction, createExtension(open, direction, 48)),
-  ];
-}
-
-function risingFonduStep(open: Pose, direction: LegDirection, lift: number): Step {
-  return fonduStep(direction, applyRise(createExtension(open, direction, lift)));
-}
-
-const lowSide = createExtension(fifthArmsSide, 'side', 48);
-const carryToSide = step('rond-de-jambe', 4, [at(2.5, lowSide)]);
-
-/** Four counts: a plié under the raised leg, which travels to the side as she rises. */
-function plieAndCarryStep(open: Pose, direction: LegDirection): Step {
-  return step('rond-de-jambe', 4, [
-    at(1.25, applyPlie(createExtension(open, direction, 62))),
-    at(3.25, applyRise(createExtension(fifthArmsSide, 'side', 62))),
-  ]);
-}
-
-/** `heldPose` is the attitude, or what replaces it in the easier variant. */
-function chainAdvancedFondus(heldPose: Pose) {
-  return chainOnDiagonal(fifthArmsSide, [
-    risingFonduStep(fifthHeadRight, 'front', 48),
-    risingFonduStep(fifthOverheadHeadRight, 'front', 86),
-    risingFonduStep(fifthArmsSide, 'side', 48),
-    risingFonduStep(fifthArmsOverhead, 'side', 86),
-    risingFonduStep(fifthArabesqueArm, 'back', 48),
-    risingFonduStep(fifthArabesqueArm, 'back', 80),
-    doubleFonduStep(applyRise(lowSide)),
-
-    risingFonduStep(fifthOverheadHeadRight, 'front', 60),
-    plieAndCarryStep(fifthOverheadHeadRight, 'front'),
-    risingFonduStep(fifthArabesqueArm, 'back', 60),
-    plieAndCarryStep(fifthArabesqueArm, 'back'),
-
-    step('attitude', 8, [
-      at(2, createMelt('back')),
-      through(3.25, { ...createLowRetire(fifthArmsFront, 'back'), plie: 36 }),
-      at(5, heldPose),
-    ]),
-    step('arabesque', 4, [at(2.5, createExtension(fifthArabesqueArm, 'back', 80))]),
-    closingThroughFirstStep(fifthArmsSide),
-  ]);
-}
+import {
+  carryToSide,
+  chainAdvancedFondus,
+  createDoubleFonduStep,
+  createFonduStep,
+  createLowFondus,
+  createSlowFonduStep,
+  lowSide,
+} from './fonduSteps';
 
 export const FONDU_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -210,11 +90,11 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 2.5,
       ...chainSteps(firstArmsSide, [
-        slowFonduStep(firstHeadRight, 'front'),
-        slowFonduStep(firstArmsSide, 'side'),
-        slowFonduStep(firstAllonge, 'back'),
-        tenduStep(firstArmsSide, 'side', 4),
-        riseStep(firstArmsSide, 4),
+        createSlowFonduStep(firstHeadRight, 'front'),
+        createSlowFonduStep(firstArmsSide, 'side'),
+        createSlowFonduStep(firstAllonge, 'back'),
+        createTenduStep(firstArmsSide, 'side', 4),
+        createRiseStep(firstArmsSide, 4),
       ]),
     },
     easierVariant: {
@@ -316,16 +196,16 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
           ...createLowFondus(fifthHeadRight, 'front'),
           ...createLowFondus(fifthArmsSide, 'side'),
           ...createLowFondus(fifthBehindAllonge, 'back'),
-          doubleFonduStep(lowSide),
+          createDoubleFonduStep(lowSide),
 
-          fonduStep('front', createExtension(fifthOverheadHeadRight, 'front', 48)),
+          createFonduStep('front', createExtension(fifthOverheadHeadRight, 'front', 48)),
           carryToSide,
-          fonduStep('back', createExtension(fifthBehindAllonge, 'back', 48)),
+          createFonduStep('back', createExtension(fifthBehindAllonge, 'back', 48)),
           carryToSide,
 
           link(2),
-          closingStep(fifthArmsSide, 'side', 6),
-          riseWithArmStep(fifthArmsSide, 8),
+          createClosingStep(fifthArmsSide, 'side', 6),
+          createRiseWithArmStep(fifthArmsSide, 8),
         ].map((original) => withCounts(original, original.counts / 2)),
       ),
     },

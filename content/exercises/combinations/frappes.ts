@@ -1,107 +1,36 @@
 import type { ExerciseEntry } from '../../entry';
-import {
-  arm,
-  at,
-  chainSteps,
-  link,
-  releve,
-  stand,
-  step,
-  through,
-  withPortDeBras,
-  withPose,
-  type Pose,
-  type Step,
-} from '../../poses';
+import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../poses';
 import {
   applyArms,
   applyRise,
   BENT_KNEE_VIEW,
-  createBeatOpening,
-  createCouDePied,
-  createDegage,
   createRetire,
   createTendu,
   fifthArmsFront,
   fifthArmsOverhead,
   fifthArmsSide,
   firstArmsSide,
-  headRight,
-  headToHands,
-  type LegDirection,
 } from '../barre/poses';
 import {
   BEGINNER_VIEW,
-  demiPlieStep,
+  createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
   LOW_LEG_VIEW,
-  plieWithArmStep,
-  riseWithArmStep,
-  sousSusStep,
-  tenduStep,
-  type FootPlacement,
+  createPlieWithArmStep,
+  createRiseWithArmStep,
+  createSousSusStep,
+  createTenduStep,
 } from './barreSteps';
-
-const beatOpening = createBeatOpening(fifthArmsSide);
-
-function createAtAnkle(placement: FootPlacement): Pose {
-  return createCouDePied(fifthArmsSide, placement);
-}
-
-function getOtherPlacement(placement: FootPlacement): FootPlacement {
-  return placement === 'front' ? 'back' : 'front';
-}
-
-/** Eight counts from a low arm: it opens through the front, and the foot points to the side. */
-function preparationStep(closed: Pose): Step {
-  const open = applyArms(closed, arm.side);
-  return step('tendu', 8, [
-    at(2, { ...applyArms(closed, arm.front), ...headToHands }),
-    at(4, open),
-    at(6, createTendu(open, 'side')),
-  ]);
-}
-
-/** Four counts: the foot comes to the ankle from a tendu in `startDirection`, waits, and strikes to the floor. */
-function slowFrappeStep(startDirection: LegDirection, placement: FootPlacement, direction: LegDirection): Step {
-  // Coming in from the side, the toes would drag along the floor without this key.
-  const liftKeys = startDirection === 'side' ? [through(0.6, beatOpening)] : [];
-  return step('frappe', 4, [
-    ...liftKeys,
-    at(1, createAtAnkle(placement), { hold: 0.5 }),
-    at(2, createTendu(fifthArmsSide, direction)),
-  ]);
-}
-
-/** Two counts: the foot comes to the ankle, and strikes just off the floor. */
-function frappeStep(direction: LegDirection, placement: FootPlacement): Step {
-  return step('frappe', 2, [at(0.55, createAtAnkle(placement)), at(1, createDegage(fifthArmsSide, direction))]);
-}
-
-/** Four counts: the foot beats one side of the ankle, then `placement`, and strikes. */
-function doubleFrappeStep(direction: LegDirection, placement: FootPlacement): Step {
-  return step('frappe', 4, [
-    through(0.55, beatOpening),
-    at(0.9, createAtAnkle(getOtherPlacement(placement))),
-    through(1.2, beatOpening),
-    at(1.5, createAtAnkle(placement)),
-    at(2, createDegage(fifthArmsSide, direction)),
-  ]);
-}
-
-/** Eight counts: `beatCount` beats, an even number, from and to the front of the ankle. */
-function petitBattementStep(beatCount: number): Step {
-  const beatCounts = 6 / beatCount;
-  const beats = Array.from({ length: beatCount }, (_, index) => [
-    through(1 + (index + 0.5) * beatCounts, beatOpening),
-    at(1 + (index + 1) * beatCounts, createAtAnkle(index % 2 === 0 ? 'back' : 'front')),
-  ]);
-  return step('petit-battement', 8, [at(1, createAtAnkle('front')), ...beats.flat()]);
-}
-
-function turnHeadRight(original: Step): Step {
-  return withPose(original, headRight);
-}
+import {
+  beatOpening,
+  createAtAnkle,
+  createDoubleFrappeStep,
+  createFrappeStep,
+  createPetitBattementStep,
+  createPreparationStep,
+  createSlowFrappeStep,
+  turnHeadRight,
+} from './frappeSteps';
 
 export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -181,19 +110,21 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 17,
       ...chainSteps(stand.first, [
-        preparationStep(stand.first),
-        ...[slowFrappeStep('side', 'front', 'front'), slowFrappeStep('front', 'front', 'front')].map(turnHeadRight),
-        slowFrappeStep('front', 'front', 'side'),
-        slowFrappeStep('side', 'back', 'side'),
-        slowFrappeStep('side', 'back', 'back'),
-        slowFrappeStep('back', 'back', 'back'),
-        slowFrappeStep('back', 'back', 'side'),
-        slowFrappeStep('side', 'front', 'side'),
+        createPreparationStep(stand.first),
+        ...[createSlowFrappeStep('side', 'front', 'front'), createSlowFrappeStep('front', 'front', 'front')].map(
+          turnHeadRight,
+        ),
+        createSlowFrappeStep('front', 'front', 'side'),
+        createSlowFrappeStep('side', 'back', 'side'),
+        createSlowFrappeStep('side', 'back', 'back'),
+        createSlowFrappeStep('back', 'back', 'back'),
+        createSlowFrappeStep('back', 'back', 'side'),
+        createSlowFrappeStep('side', 'front', 'side'),
 
         link(4, [at(2, firstArmsSide)]),
-        tenduStep(firstArmsSide, 'side', 4),
-        plieWithArmStep(firstArmsSide, 8),
-        riseWithArmStep(stand.first, 8),
+        createTenduStep(firstArmsSide, 'side', 4),
+        createPlieWithArmStep(firstArmsSide, 8),
+        createRiseWithArmStep(stand.first, 8),
       ]),
     },
   },
@@ -268,30 +199,32 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 47,
       ...chainSteps(stand.fifth, [
-        preparationStep(stand.fifth),
-        ...[frappeStep('front', 'front'), frappeStep('front', 'front'), frappeStep('front', 'front')].map(
-          turnHeadRight,
-        ),
+        createPreparationStep(stand.fifth),
+        ...[
+          createFrappeStep('front', 'front'),
+          createFrappeStep('front', 'front'),
+          createFrappeStep('front', 'front'),
+        ].map(turnHeadRight),
         link(2),
-        frappeStep('side', 'front'),
-        frappeStep('side', 'back'),
-        frappeStep('side', 'front'),
+        createFrappeStep('side', 'front'),
+        createFrappeStep('side', 'back'),
+        createFrappeStep('side', 'front'),
         link(2),
-        frappeStep('back', 'back'),
-        frappeStep('back', 'back'),
-        frappeStep('back', 'back'),
+        createFrappeStep('back', 'back'),
+        createFrappeStep('back', 'back'),
+        createFrappeStep('back', 'back'),
         link(2),
 
-        doubleFrappeStep('side', 'front'),
-        doubleFrappeStep('side', 'back'),
-        withPortDeBras(petitBattementStep(6), [arm.side, arm.low, arm.front, arm.overhead]),
+        createDoubleFrappeStep('side', 'front'),
+        createDoubleFrappeStep('side', 'back'),
+        withPortDeBras(createPetitBattementStep(6), [arm.side, arm.low, arm.front, arm.overhead]),
         link(4, [
           through(0.8, applyArms(beatOpening, arm.highSide)),
           at(2, createTendu(fifthArmsSide, 'side')),
           at(4, fifthArmsSide),
         ]),
-        plieWithArmStep(fifthArmsSide, 4),
-        sousSusStep(stand.fifth, 8),
+        createPlieWithArmStep(fifthArmsSide, 4),
+        createSousSusStep(stand.fifth, 8),
       ]),
     },
     easierVariant: {
@@ -382,7 +315,7 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 56,
-        en: 'Close in front, and a good plié.',
+        en: 'Close in front, and an easy plié.',
         nl: 'Sluit voor, en een rustige plié.',
         ru: 'Закройте вперёд, и спокойное плие.',
       },
@@ -399,27 +332,29 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 22.5,
       ...chainSteps(stand.fifth, [
-        preparationStep(stand.fifth),
+        createPreparationStep(stand.fifth),
         ...[
-          ...[frappeStep('front', 'front'), frappeStep('front', 'front'), doubleFrappeStep('front', 'front')].map(
-            turnHeadRight,
-          ),
-          frappeStep('side', 'front'),
-          frappeStep('side', 'back'),
-          doubleFrappeStep('side', 'back'),
-          frappeStep('back', 'back'),
-          frappeStep('back', 'back'),
-          doubleFrappeStep('back', 'back'),
-          doubleFrappeStep('side', 'front'),
-          doubleFrappeStep('side', 'back'),
-          withPortDeBras(petitBattementStep(12), [arm.side, arm.low, arm.front]),
+          ...[
+            createFrappeStep('front', 'front'),
+            createFrappeStep('front', 'front'),
+            createDoubleFrappeStep('front', 'front'),
+          ].map(turnHeadRight),
+          createFrappeStep('side', 'front'),
+          createFrappeStep('side', 'back'),
+          createDoubleFrappeStep('side', 'back'),
+          createFrappeStep('back', 'back'),
+          createFrappeStep('back', 'back'),
+          createDoubleFrappeStep('back', 'back'),
+          createDoubleFrappeStep('side', 'front'),
+          createDoubleFrappeStep('side', 'back'),
+          withPortDeBras(createPetitBattementStep(12), [arm.side, arm.low, arm.front]),
         ].map((original) => withPose(original, releve)),
         step('retire', 8, [
           at(2, applyRise(createRetire(fifthArmsFront, 'front'))),
           at(4, { ...applyRise(createRetire(fifthArmsOverhead, 'front')), offBarre: true }),
         ]),
         link(4, [through(2, applyRise(createAtAnkle('front'))), at(3.5, fifthArmsSide)]),
-        demiPlieStep(stand.fifth, 4),
+        createDemiPlieStep(stand.fifth, 4),
       ]),
     },
     easierVariant: {

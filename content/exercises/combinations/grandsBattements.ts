@@ -25,17 +25,17 @@ import {
   firstAllonge,
   firstHeadRight,
   getDiagonalView,
-  plieWithArmStep,
-  relevePasseStep,
-  riseStep,
-  sousSusStep,
-  tenduStep,
+  createPlieWithArmStep,
+  createRelevePasseStep,
+  createRiseStep,
+  createSousSusStep,
+  createTenduStep,
 } from './barreSteps';
 
 const fifthBehindArabesqueArm: Pose = { ...fifthBehindArmsSide, rightArm: fifthArabesqueArm.rightArm };
 
 /** Four counts: a throw, a controlled descent and a closing. In the last count the arm and head move to `end`. */
-function battementStep(closed: Pose, direction: LegDirection, lift: number, end = closed): Step {
+function createBattementStep(closed: Pose, direction: LegDirection, lift: number, end = closed): Step {
   const tendu = createTendu(closed, direction);
   return step('grand-battement', 4, [
     through(0.4, tendu),
@@ -47,7 +47,7 @@ function battementStep(closed: Pose, direction: LegDirection, lift: number, end 
 }
 
 /** Four counts: two throws, with the toes touching the floor between them. */
-function battementPointeStep(closed: Pose, direction: LegDirection, lift: number, end: Pose): Step {
+function createBattementPointeStep(closed: Pose, direction: LegDirection, lift: number, end: Pose): Step {
   const [tendu, thrown] = [createTendu(closed, direction), createExtension(closed, direction, lift)];
   return step('grand-battement', 4, [
     through(0.5, tendu),
@@ -60,7 +60,7 @@ function battementPointeStep(closed: Pose, direction: LegDirection, lift: number
 }
 
 /** Four counts: the foot passes the knee and unfolds in one throw. */
-function battementDeveloppeStep(open: Pose, direction: LegDirection, lift: number, end: Pose): Step {
+function createBattementDeveloppeStep(open: Pose, direction: LegDirection, lift: number, end: Pose): Step {
   return step('developpe', 4, [
     at(1, createRetire(open, direction)),
     at(2, createExtension(open, direction, lift)),
@@ -70,7 +70,7 @@ function battementDeveloppeStep(open: Pose, direction: LegDirection, lift: numbe
 }
 
 /** Sixteen counts from fifth: seven swings through first, starting and ending in front, and a closing. */
-function createBalancoire(): Step {
+function createBalancoireStep(): Step {
   const swings = Array.from({ length: 6 }, (_, index) => [
     through(2 * index + 2, passingFirst),
     at(2 * index + 3, index % 2 === 0 ? balancoireBack : balancoireFront),
@@ -142,14 +142,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       alternateView: PROFILE_VIEW,
       poster: 13,
       ...chainSteps(firstArmsSide, [
-        tenduStep(firstHeadRight, 'front', 4),
-        battementStep(firstHeadRight, 'front', 58, firstArmsSide),
-        tenduStep(firstArmsSide, 'side', 4),
-        battementStep(firstArmsSide, 'side', 58, firstAllonge),
-        tenduStep(firstAllonge, 'back', 4),
-        battementStep(firstAllonge, 'back', 48, firstArmsSide),
-        plieWithArmStep(firstArmsSide, 4),
-        riseStep(firstArmsSide, 4),
+        createTenduStep(firstHeadRight, 'front', 4),
+        createBattementStep(firstHeadRight, 'front', 58, firstArmsSide),
+        createTenduStep(firstArmsSide, 'side', 4),
+        createBattementStep(firstArmsSide, 'side', 58, firstAllonge),
+        createTenduStep(firstAllonge, 'back', 4),
+        createBattementStep(firstAllonge, 'back', 48, firstArmsSide),
+        createPlieWithArmStep(firstArmsSide, 4),
+        createRiseStep(firstArmsSide, 4),
       ]),
     },
   },
@@ -212,15 +212,15 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       alternateView: PROFILE_VIEW,
       poster: 17,
       ...chainSteps(fifthArmsSide, [
-        battementStep(fifthArmsSide, 'front', 86, fifthOverheadHeadRight),
-        battementPointeStep(fifthOverheadHeadRight, 'front', 86, fifthArmsSide),
-        battementStep(fifthArmsSide, 'side', 86),
-        battementPointeStep(fifthArmsSide, 'side', 86, fifthBehindArabesqueArm),
-        battementStep(fifthBehindArabesqueArm, 'back', 68),
-        battementPointeStep(fifthBehindArabesqueArm, 'back', 68, fifthBehindArmsSide),
-        relevePasseStep('front'),
+        createBattementStep(fifthArmsSide, 'front', 86, fifthOverheadHeadRight),
+        createBattementPointeStep(fifthOverheadHeadRight, 'front', 86, fifthArmsSide),
+        createBattementStep(fifthArmsSide, 'side', 86),
+        createBattementPointeStep(fifthArmsSide, 'side', 86, fifthBehindArabesqueArm),
+        createBattementStep(fifthBehindArabesqueArm, 'back', 68),
+        createBattementPointeStep(fifthBehindArabesqueArm, 'back', 68, fifthBehindArmsSide),
+        createRelevePasseStep('front'),
         link(1, [at(1, fifthArmsSide)]),
-        plieWithArmStep(fifthArmsSide, 3),
+        createPlieWithArmStep(fifthArmsSide, 3),
       ]),
     },
     easierVariant: {
@@ -334,18 +334,18 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 25,
       ...chainOnDiagonal(fifthArmsSide, [
-        battementStep(fifthArmsSide, 'front', 104, fifthOverheadHeadRight),
-        battementDeveloppeStep(fifthOverheadHeadRight, 'front', 110, fifthArmsSide),
-        battementStep(fifthArmsSide, 'side', 100),
-        battementDeveloppeStep(fifthArmsSide, 'side', 100, fifthBehindArabesqueArm),
-        battementStep(fifthBehindArabesqueArm, 'back', 86),
-        battementDeveloppeStep(fifthBehindArabesqueArm, 'back', 88, mirror(fifthArmsOverhead)),
-        battementStep(mirror(fifthArmsOverhead), 'side', 112),
-        battementStep(fifthArmsOverhead, 'side', 112, fifthArmsSide),
+        createBattementStep(fifthArmsSide, 'front', 104, fifthOverheadHeadRight),
+        createBattementDeveloppeStep(fifthOverheadHeadRight, 'front', 110, fifthArmsSide),
+        createBattementStep(fifthArmsSide, 'side', 100),
+        createBattementDeveloppeStep(fifthArmsSide, 'side', 100, fifthBehindArabesqueArm),
+        createBattementStep(fifthBehindArabesqueArm, 'back', 86),
+        createBattementDeveloppeStep(fifthBehindArabesqueArm, 'back', 88, mirror(fifthArmsOverhead)),
+        createBattementStep(mirror(fifthArmsOverhead), 'side', 112),
+        createBattementStep(fifthArmsOverhead, 'side', 112, fifthArmsSide),
 
-        createBalancoire(),
-        plieWithArmStep(fifthArmsSide, 8),
-        sousSusStep(fifthArmsSide, 8),
+        createBalancoireStep(),
+        createPlieWithArmStep(fifthArmsSide, 8),
+        createSousSusStep(fifthArmsSide, 8),
       ]),
     },
     easierVariant: {

@@ -1,64 +1,18 @@
 import type { ExerciseEntry } from '../../entry';
+import { arm, at, chainSteps, grandPlieInSecond, link, stand, step, through } from '../../poses';
+import { applyArms, createTendu, fifthArmsSide, firstArmsSide, secondArmsSide } from '../barre/poses';
 import {
-  arm,
-  at,
-  chainSteps,
-  grandPlie,
-  grandPlieInSecond,
-  link,
-  spine,
-  stand,
-  step,
-  through,
-  type Pose,
-  type Step,
-} from '../../poses';
-import {
-  applyArms,
-  applyPlie,
-  createTendu,
-  fifthArmsSide,
-  firstArmsSide,
-  headRight,
-  headToHands,
-  secondArmsSide,
-} from '../barre/poses';
-import {
-  backBendStep,
-  demiPlieStep,
+  createBackBendStep,
+  createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
-  forwardBendStep,
-  plieWithArmStep,
-  positionChangeStep,
-  riseStep,
-  riseWithArmStep,
-  sousSusStep,
+  createForwardBendStep,
+  createPlieWithArmStep,
+  createPositionChangeStep,
+  createRiseStep,
+  createRiseWithArmStep,
+  createSousSusStep,
 } from './barreSteps';
-
-const fourthArmsSide = applyArms(stand.fourth, arm.side);
-
-/** Fifth is nearest to the chair, so any deeper her elbow would meet it. */
-const grandPlieInFifth = { plie: 104, rise: 0.4 };
-
-function grandPlieStep(closed: Pose, counts: number, depth: Partial<Pose> = grandPlie): Step {
-  return step('grand-plie', counts, [
-    through(counts * 0.25, { ...applyPlie(applyArms(closed, arm.allongeLow)), ...headRight }),
-    at(counts * 0.5, { ...applyArms(closed, arm.low), ...depth, ...headToHands }),
-    through(counts * 0.75, applyPlie(applyArms(closed, arm.front))),
-    at(counts, closed),
-  ]);
-}
-
-/** Towards the chair, under the free arm. */
-function sideBendStep(closed: Pose, counts: number): Step {
-  const overhead = applyArms(closed, arm.overhead);
-  return step('cambre', counts, [
-    through(counts * 0.22, applyArms(closed, arm.highSide)),
-    at(counts * 0.5, { ...overhead, ...spine({ right: -32 }), head: { right: -8, turn: -20 } }),
-    through(counts * 0.8, applyArms(closed, arm.highSide)),
-    at(counts, closed),
-  ]);
-}
+import { createGrandPlieStep, createSideBendStep, fourthArmsSide, grandPlieInFifth } from './plieSteps';
 
 export const PLIE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -142,21 +96,21 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 26,
       ...chainSteps(firstArmsSide, [
-        demiPlieStep(firstArmsSide, 4),
-        demiPlieStep(firstArmsSide, 4),
-        plieWithArmStep(firstArmsSide, 8),
-        riseStep(firstArmsSide, 4),
-        positionChangeStep('side', secondArmsSide, 4),
+        createDemiPlieStep(firstArmsSide, 4),
+        createDemiPlieStep(firstArmsSide, 4),
+        createPlieWithArmStep(firstArmsSide, 8),
+        createRiseStep(firstArmsSide, 4),
+        createPositionChangeStep('side', secondArmsSide, 4),
 
-        demiPlieStep(secondArmsSide, 4),
-        demiPlieStep(secondArmsSide, 4),
-        plieWithArmStep(secondArmsSide, 8),
-        riseStep(secondArmsSide, 4),
-        positionChangeStep('side', firstArmsSide, 4),
+        createDemiPlieStep(secondArmsSide, 4),
+        createDemiPlieStep(secondArmsSide, 4),
+        createPlieWithArmStep(secondArmsSide, 8),
+        createRiseStep(secondArmsSide, 4),
+        createPositionChangeStep('side', firstArmsSide, 4),
 
-        plieWithArmStep(applyArms(stand.first, arm.overhead), 6),
+        createPlieWithArmStep(applyArms(stand.first, arm.overhead), 6),
         link(2, [through(1, applyArms(stand.first, arm.highSide)), at(2, firstArmsSide)]),
-        riseWithArmStep(firstArmsSide, 8),
+        createRiseWithArmStep(firstArmsSide, 8),
       ]),
     },
     easierVariant: {
@@ -261,22 +215,22 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 18,
       ...chainSteps(firstArmsSide, [
-        demiPlieStep(firstArmsSide, 2),
-        demiPlieStep(firstArmsSide, 2),
-        grandPlieStep(firstArmsSide, 4),
-        forwardBendStep(firstArmsSide, 3),
-        positionChangeStep('side', secondArmsSide, 1),
+        createDemiPlieStep(firstArmsSide, 2),
+        createDemiPlieStep(firstArmsSide, 2),
+        createGrandPlieStep(firstArmsSide, 4),
+        createForwardBendStep(firstArmsSide, 3),
+        createPositionChangeStep('side', secondArmsSide, 1),
 
-        demiPlieStep(secondArmsSide, 2),
-        demiPlieStep(secondArmsSide, 2),
-        grandPlieStep(secondArmsSide, 4, grandPlieInSecond),
-        sideBendStep(secondArmsSide, 3),
-        positionChangeStep('side', fifthArmsSide, 1),
+        createDemiPlieStep(secondArmsSide, 2),
+        createDemiPlieStep(secondArmsSide, 2),
+        createGrandPlieStep(secondArmsSide, 4, grandPlieInSecond),
+        createSideBendStep(secondArmsSide, 3),
+        createPositionChangeStep('side', fifthArmsSide, 1),
 
-        demiPlieStep(fifthArmsSide, 2),
-        plieWithArmStep(fifthArmsSide, 2),
-        riseWithArmStep(fifthArmsSide, 3),
-        positionChangeStep('side', firstArmsSide, 1),
+        createDemiPlieStep(fifthArmsSide, 2),
+        createPlieWithArmStep(fifthArmsSide, 2),
+        createRiseWithArmStep(fifthArmsSide, 3),
+        createPositionChangeStep('side', firstArmsSide, 1),
       ]),
     },
     easierVariant: {
@@ -403,26 +357,26 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 27,
       ...chainSteps(firstArmsSide, [
-        grandPlieStep(firstArmsSide, 8),
-        forwardBendStep(firstArmsSide, 6),
-        positionChangeStep('side', secondArmsSide, 2),
+        createGrandPlieStep(firstArmsSide, 8),
+        createForwardBendStep(firstArmsSide, 6),
+        createPositionChangeStep('side', secondArmsSide, 2),
 
-        grandPlieStep(secondArmsSide, 8, grandPlieInSecond),
-        sideBendStep(secondArmsSide, 6),
+        createGrandPlieStep(secondArmsSide, 8, grandPlieInSecond),
+        createSideBendStep(secondArmsSide, 6),
         step('tendu', 2, [
           through(0.7, createTendu(firstArmsSide, 'side')),
           at(1.35, createTendu(firstArmsSide, 'front')),
           at(2, fourthArmsSide),
         ]),
 
-        demiPlieStep(fourthArmsSide, 4),
-        plieWithArmStep(fourthArmsSide, 4),
-        backBendStep(fourthArmsSide, 6),
-        positionChangeStep('front', fifthArmsSide, 2),
+        createDemiPlieStep(fourthArmsSide, 4),
+        createPlieWithArmStep(fourthArmsSide, 4),
+        createBackBendStep(fourthArmsSide, 6),
+        createPositionChangeStep('front', fifthArmsSide, 2),
 
-        grandPlieStep(fifthArmsSide, 8, grandPlieInFifth),
-        sousSusStep(fifthArmsSide, 6, { offBarre: true }),
-        positionChangeStep('side', firstArmsSide, 2),
+        createGrandPlieStep(fifthArmsSide, 8, grandPlieInFifth),
+        createSousSusStep(fifthArmsSide, 6, { offBarre: true }),
+        createPositionChangeStep('side', firstArmsSide, 2),
       ]),
     },
     easierVariant: {

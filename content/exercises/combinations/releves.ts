@@ -14,20 +14,20 @@ import {
   secondArmsSide,
 } from '../barre/poses';
 import {
-  closingStep,
+  createClosingStep,
   EACH_SIDE_AT_BARRE,
-  plieWithArmStep,
-  positionChangeStep,
-  relevePasseStep,
+  createPlieWithArmStep,
+  createPositionChangeStep,
+  createRelevePasseStep,
   retireBalanceStep,
-  riseStep,
-  riseWithArmStep,
-  sousSusStep,
-  tenduStep,
+  createRiseStep,
+  createRiseWithArmStep,
+  createSousSusStep,
+  createTenduStep,
 } from './barreSteps';
 
 /** Four counts: plié, relevé, plié and stretch. */
-function releveStep(raised: Pose, closed: Pose): Step {
+function createReleveStep(raised: Pose, closed: Pose): Step {
   return step('releve', 4, [
     at(1.25, applyPlie(applyArms(closed, arm.low))),
     at(2, applyRise(raised), { hold: 0.5 }),
@@ -37,12 +37,12 @@ function releveStep(raised: Pose, closed: Pose): Step {
 }
 
 /** Four counts: a plié and a relevé on the left leg, with the right leg held as in `held`. */
-function singleLegReleveStep(held: Pose): Step {
+function createSingleLegReleveStep(held: Pose): Step {
   return step('releve', 4, [at(1.5, { ...held, plie: 45 }), at(2.5, applyRise(held))]);
 }
 
 /** Four counts: both feet spring out to second and close in `end`, with the other foot in front. */
-function echappeStep(end: Pose): Step {
+function createEchappeStep(end: Pose): Step {
   return step('echappe-releve', 4, [
     at(1.25, applyPlie(applyArms(mirror(end), arm.front))),
     at(2, applyRise(secondArmsSide), { hold: 0.5, slides: ['rightLeg', 'leftLeg'] }),
@@ -51,38 +51,41 @@ function echappeStep(end: Pose): Step {
   ]);
 }
 
-const twoEchappes = [echappeStep(fifthBehindArmsSide), echappeStep(fifthArmsSide)];
+const twoEchappes = [createEchappeStep(fifthBehindArmsSide), createEchappeStep(fifthArmsSide)];
 /** Replaces `twoEchappes` where the feet may not spring. */
-const twoTendus = [tenduStep(fifthArmsSide, 'side', 4, fifthBehindArmsSide), tenduStep(fifthArmsSide, 'side', 4)];
+const twoTendus = [
+  createTenduStep(fifthArmsSide, 'side', 4, fifthBehindArmsSide),
+  createTenduStep(fifthArmsSide, 'side', 4),
+];
 
 function chainIntermediateReleves(footChanges: Step[]) {
   return chainSteps(fifthArmsSide, [
-    releveStep(fifthArmsFront, fifthArmsSide),
-    releveStep(fifthArmsFront, fifthArmsSide),
+    createReleveStep(fifthArmsFront, fifthArmsSide),
+    createReleveStep(fifthArmsFront, fifthArmsSide),
     ...footChanges,
-    relevePasseStep('back'),
-    relevePasseStep('front'),
-    sousSusStep(fifthArmsSide, 8, { offBarre: true }),
+    createRelevePasseStep('back'),
+    createRelevePasseStep('front'),
+    createSousSusStep(fifthArmsSide, 8, { offBarre: true }),
   ]);
 }
 
 function chainAdvancedReleves(footChanges: Step[]) {
-  const atAnkle = singleLegReleveStep(createCouDePied(fifthArmsFront, 'front'));
-  const atSide = singleLegReleveStep(createExtension(fifthArmsSide, 'side', 56));
+  const atAnkle = createSingleLegReleveStep(createCouDePied(fifthArmsFront, 'front'));
+  const atSide = createSingleLegReleveStep(createExtension(fifthArmsSide, 'side', 56));
   return chainSteps(fifthArmsSide, [
     ...footChanges,
-    relevePasseStep('back'),
-    relevePasseStep('front'),
+    createRelevePasseStep('back'),
+    createRelevePasseStep('front'),
     atAnkle,
     atAnkle,
     atSide,
     atSide,
 
-    closingStep(fifthArmsSide, 'side', 4),
-    plieWithArmStep(fifthArmsSide, 4),
-    sousSusStep(fifthArmsSide, 8),
+    createClosingStep(fifthArmsSide, 'side', 4),
+    createPlieWithArmStep(fifthArmsSide, 4),
+    createSousSusStep(fifthArmsSide, 8),
     ...footChanges.slice(0, 1),
-    relevePasseStep('front'),
+    createRelevePasseStep('front'),
     retireBalanceStep,
   ]);
 }
@@ -160,18 +163,18 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'feet',
       poster: 18,
       ...chainSteps(firstArmsSide, [
-        riseStep(firstArmsSide, 2),
-        riseStep(firstArmsSide, 2),
-        releveStep(firstArmsFront, firstArmsSide),
-        positionChangeStep('side', secondArmsSide, 4),
+        createRiseStep(firstArmsSide, 2),
+        createRiseStep(firstArmsSide, 2),
+        createReleveStep(firstArmsFront, firstArmsSide),
+        createPositionChangeStep('side', secondArmsSide, 4),
 
-        riseStep(secondArmsSide, 2),
-        riseStep(secondArmsSide, 2),
-        riseWithArmStep(secondArmsSide, 4),
-        positionChangeStep('side', firstArmsSide, 4),
+        createRiseStep(secondArmsSide, 2),
+        createRiseStep(secondArmsSide, 2),
+        createRiseWithArmStep(secondArmsSide, 4),
+        createPositionChangeStep('side', firstArmsSide, 4),
 
-        releveStep(firstArmsFront, firstArmsSide),
-        plieWithArmStep(firstArmsSide, 4),
+        createReleveStep(firstArmsFront, firstArmsSide),
+        createPlieWithArmStep(firstArmsSide, 4),
       ]),
     },
   },

@@ -1,131 +1,28 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, step, through, withCounts, withPortDeBras, type Pose, type Step } from '../../poses';
+import { arm, chainSteps, withPortDeBras } from '../../poses';
+import { BENT_KNEE_VIEW, firstArmsSide, PROFILE_VIEW, rondBackArc, rondFrontArc } from '../barre/poses';
 import {
-  applyArms,
-  applyPlie,
-  BENT_KNEE_VIEW,
-  createExtension,
-  createTendu,
-  firstArmsFront,
-  firstArmsSide,
-  headToHands,
-  passingFirst,
-  PROFILE_VIEW,
-  rondAtCalf,
-  rondBackArc,
-  rondExtended,
-  rondFrontArc,
-} from '../barre/poses';
-import {
-  backBendStep,
+  createBackBendStep,
   BEGINNER_VIEW,
-  chainOnDiagonal,
   EACH_SIDE_AT_BARRE,
-  firstAllonge,
-  firstHeadRight,
-  forwardBendStep,
+  createForwardBendStep,
   getDiagonalView,
   LOW_LEG_VIEW,
-  plieWithArmStep,
-  riseStep,
-  riseWithArmStep,
+  createPlieWithArmStep,
+  createRiseStep,
+  createRiseWithArmStep,
 } from './barreSteps';
-
-/** Where the half circle starts and ends. */
-interface Rotation {
-  from: 'front' | 'back';
-  to: 'front' | 'back';
-}
-
-const EN_DEHORS: Rotation = { from: 'front', to: 'back' };
-const EN_DEDANS: Rotation = { from: 'back', to: 'front' };
-/** The arm and head that accompany a raised leg. */
-const RAISED_LEG_POSES = { front: firstHeadRight, back: firstAllonge };
-
-/** Four counts, with a stop at each point of the half circle. */
-function markedRondStep({ from, to }: Rotation): Step {
-  return step('rond-de-jambe', 4, [
-    at(0.75, createTendu(firstArmsSide, from), { hold: 0.25 }),
-    at(1.75, createTendu(firstArmsSide, 'side'), { hold: 0.25 }),
-    at(2.75, createTendu(firstArmsSide, to), { hold: 0.25 }),
-    at(3.75, firstArmsSide),
-  ]);
-}
-
-/** With `end` as `passingFirst`, the foot brushes on into the next step. */
-function rondStep({ from, to }: Rotation, counts: number, end = firstArmsSide): Step {
-  return step('rond-de-jambe', counts, [
-    at(counts * 0.25, createTendu(firstArmsSide, from)),
-    through(counts * 0.5, createTendu(firstArmsSide, 'side')),
-    at(counts * 0.75, createTendu(firstArmsSide, to)),
-    end === passingFirst ? through(counts, end) : at(counts, end),
-  ]);
-}
-
-/** The supporting knee bends as the foot slides out, and stretches as the half circle ends. */
-function rondInPlieStep({ from, to }: Rotation, counts: number): Step {
-  const rond = step('rond-de-jambe', 4, [
-    through(0.6, { ...applyArms(firstArmsSide, arm.low), plie: 30 }),
-    at(1.4, { ...applyPlie(createTendu(firstArmsFront, from)), ...headToHands }),
-    through(2.4, applyPlie(createTendu(firstArmsSide, 'side'))),
-    at(3.4, createTendu(firstArmsSide, to)),
-    through(4, passingFirst),
-  ]);
-  return withCounts(rond, counts);
-}
-
-/** Four counts, with the leg `lift` degrees from the vertical. */
-function raisedRondStep(termId: 'rond-de-jambe' | 'grand-rond-de-jambe', { from, to }: Rotation, lift: number): Step {
-  return step(termId, 4, [
-    through(0.4, createTendu(RAISED_LEG_POSES[from], from)),
-    at(1, createExtension(RAISED_LEG_POSES[from], from, lift)),
-    at(2, createExtension(firstArmsSide, 'side', lift)),
-    at(3, createExtension(RAISED_LEG_POSES[to], to, lift)),
-    through(3.6, createTendu(firstArmsSide, to)),
-    at(4, firstArmsSide),
-  ]);
-}
-
-/** Four counts: the leg lifts to the side, the foot draws two ovals, and the leg closes. */
-function rondEnLAirStep(inwardArc: Pose, outwardArc: Pose): Step {
-  const tendu = createTendu(firstArmsSide, 'side');
-  return step('rond-de-jambe-en-l-air', 4, [
-    through(0.45, tendu),
-    at(1, rondExtended),
-    ...[1, 2].flatMap((count) => [
-      through(count + 0.25, inwardArc),
-      at(count + 0.45, rondAtCalf),
-      through(count + 0.65, outwardArc),
-      at(count + 1, rondExtended),
-    ]),
-    through(3.55, tendu),
-    at(4, firstArmsSide),
-  ]);
-}
-
-const lowSideLift = step('releve-lent', 4, [
-  through(0.6, createTendu(firstArmsSide, 'side')),
-  at(1.5, createExtension(firstArmsSide, 'side', 42), { hold: 1 }),
-  through(3.4, createTendu(firstArmsSide, 'side')),
-  at(4, firstArmsSide),
-]);
-
-/** The easier variant replaces the two steps with the leg at the side. */
-function chainAdvancedRonds(sideStepEnDehors: Step, sideStepEnDedans: Step) {
-  const createHalf = (rotation: Rotation, sideStep: Step) => [
-    rondInPlieStep(rotation, 2),
-    rondStep(rotation, 1, passingFirst),
-    rondStep(rotation, 1),
-    sideStep,
-    raisedRondStep('grand-rond-de-jambe', rotation, 86),
-  ];
-  return chainOnDiagonal(firstArmsSide, [
-    ...createHalf(EN_DEHORS, sideStepEnDehors),
-    forwardBendStep(firstArmsSide, 4),
-    ...createHalf(EN_DEDANS, sideStepEnDedans),
-    backBendStep(firstArmsSide, 4),
-  ]);
-}
+import {
+  chainAdvancedRonds,
+  createMarkedRondStep,
+  createRaisedRondStep,
+  createRondEnLAirStep,
+  createRondInPlieStep,
+  createRondStep,
+  EN_DEDANS,
+  EN_DEHORS,
+  lowSideLift,
+} from './rondDeJambeSteps';
 
 export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -197,15 +94,15 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 3,
       ...chainSteps(firstArmsSide, [
-        markedRondStep(EN_DEHORS),
-        rondStep(EN_DEHORS, 4),
-        rondStep(EN_DEHORS, 4),
-        plieWithArmStep(firstArmsSide, 4),
+        createMarkedRondStep(EN_DEHORS),
+        createRondStep(EN_DEHORS, 4),
+        createRondStep(EN_DEHORS, 4),
+        createPlieWithArmStep(firstArmsSide, 4),
 
-        markedRondStep(EN_DEDANS),
-        rondStep(EN_DEDANS, 4),
-        withPortDeBras(rondStep(EN_DEDANS, 4), [arm.side, arm.side, arm.lowSide]),
-        riseWithArmStep(firstArmsSide, 4),
+        createMarkedRondStep(EN_DEDANS),
+        createRondStep(EN_DEDANS, 4),
+        withPortDeBras(createRondStep(EN_DEDANS, 4), [arm.side, arm.side, arm.lowSide]),
+        createRiseWithArmStep(firstArmsSide, 4),
       ]),
     },
   },
@@ -290,17 +187,17 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 1.4,
       ...chainSteps(firstArmsSide, [
-        rondInPlieStep(EN_DEHORS, 4),
-        rondStep(EN_DEHORS, 2, passingFirst),
-        rondStep(EN_DEHORS, 2, passingFirst),
-        raisedRondStep('rond-de-jambe', EN_DEHORS, 48),
-        forwardBendStep(firstArmsSide, 4),
+        createRondInPlieStep(EN_DEHORS, 4),
+        createRondStep(EN_DEHORS, 2, 'brush'),
+        createRondStep(EN_DEHORS, 2, 'brush'),
+        createRaisedRondStep('rond-de-jambe', EN_DEHORS, 48),
+        createForwardBendStep(firstArmsSide, 4),
 
-        rondInPlieStep(EN_DEDANS, 4),
-        rondStep(EN_DEDANS, 2),
-        riseStep(firstArmsSide, 2),
-        raisedRondStep('rond-de-jambe', EN_DEDANS, 48),
-        backBendStep(firstArmsSide, 4),
+        createRondInPlieStep(EN_DEDANS, 4),
+        createRondStep(EN_DEDANS, 2),
+        createRiseStep(firstArmsSide, 2),
+        createRaisedRondStep('rond-de-jambe', EN_DEDANS, 48),
+        createBackBendStep(firstArmsSide, 4),
       ]),
     },
     easierVariant: {
@@ -417,7 +314,10 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       view: getDiagonalView(LOW_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 11,
-      ...chainAdvancedRonds(rondEnLAirStep(rondBackArc, rondFrontArc), rondEnLAirStep(rondFrontArc, rondBackArc)),
+      ...chainAdvancedRonds(
+        createRondEnLAirStep(rondBackArc, rondFrontArc),
+        createRondEnLAirStep(rondFrontArc, rondBackArc),
+      ),
     },
     easierVariant: {
       cautions: [],
@@ -452,7 +352,12 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
           ru: 'Снова невысокий подъём в сторону.',
         },
         'same',
-        'same',
+        {
+          count: 28,
+          en: 'Grow taller, and look up under your hand.',
+          nl: 'Word langer en kijk omhoog naar je hand.',
+          ru: 'Вытянитесь и посмотрите вверх, на кисть.',
+        },
       ],
     },
   },

@@ -32,22 +32,22 @@ import {
 } from '../barre/poses';
 import {
   BEGINNER_VIEW,
-  demiPlieStep,
+  createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
   fifthBehindAllonge,
   fifthHeadRight,
   firstAllonge,
   firstHeadRight,
   LOW_LEG_VIEW,
-  plieWithArmStep,
+  createPlieWithArmStep,
   retireBalanceStep,
-  riseWithArmStep,
-  sousSusStep,
-  tenduStep,
+  createRiseWithArmStep,
+  createSousSusStep,
+  createTenduStep,
 } from './barreSteps';
 
 /** Four counts: a tendu that closes into a demi-plié in `end`, and stretches. */
-function tenduToPlieStep(closed: Pose, direction: LegDirection, end = closed): Step {
+function createTenduToPlieStep(closed: Pose, direction: LegDirection, end = closed): Step {
   return step('tendu', 4, [
     at(1, createTendu(closed, direction), { hold: 0.25 }),
     through(2.1, { ...end, plie: 18 }),
@@ -57,7 +57,7 @@ function tenduToPlieStep(closed: Pose, direction: LegDirection, end = closed): S
 }
 
 /** Eight counts: a tendu to the side, `inSecond` on both feet, and another tendu that closes in `end`. */
-function tenduThroughSecondStep(inSecond: Pose, end: Pose): Step {
+function createTenduThroughSecondStep(inSecond: Pose, end: Pose): Step {
   const tendu = createTendu(fifthArmsSide, 'side');
   return step('tendu', 8, [
     at(1, tendu, { hold: 0.25 }),
@@ -74,7 +74,7 @@ function createSlowAndQuickTendus(closed: Pose, direction: LegDirection, end = c
   const quickTendus = [end, closed, end].map((position) =>
     step('tendu', 1, [at(0.5, createTendu(closed, direction)), at(1, position)]),
   );
-  return [tenduStep(closed, direction, 2, end), tenduStep(closed, direction, 2), ...quickTendus];
+  return [createTenduStep(closed, direction, 2, end), createTenduStep(closed, direction, 2), ...quickTendus];
 }
 
 const pasDeCheval = step('pas-de-cheval', 4, [
@@ -138,17 +138,17 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 10,
       ...chainSteps(firstArmsSide, [
-        tenduStep(firstHeadRight, 'front', 4),
-        plieWithArmStep(firstArmsSide, 4),
+        createTenduStep(firstHeadRight, 'front', 4),
+        createPlieWithArmStep(firstArmsSide, 4),
 
-        tenduStep(firstArmsSide, 'side', 4),
-        tenduStep(firstArmsSide, 'side', 2),
-        tenduStep(firstArmsSide, 'side', 2),
+        createTenduStep(firstArmsSide, 'side', 4),
+        createTenduStep(firstArmsSide, 'side', 2),
+        createTenduStep(firstArmsSide, 'side', 2),
 
-        tenduStep(firstAllonge, 'back', 4),
-        demiPlieStep(stand.first, 4),
+        createTenduStep(firstAllonge, 'back', 4),
+        createDemiPlieStep(stand.first, 4),
 
-        riseWithArmStep(firstArmsSide, 8),
+        createRiseWithArmStep(firstArmsSide, 8),
       ]),
     },
   },
@@ -233,28 +233,28 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 17,
       ...chainSteps(fifthArmsSide, [
-        withPortDeBras(tenduStep(fifthHeadRight, 'front', 2), [arm.side, arm.overhead]),
-        tenduStep(fifthOverheadHeadRight, 'front', 2),
-        tenduToPlieStep(fifthOverheadHeadRight, 'front', fifthArmsSide),
+        withPortDeBras(createTenduStep(fifthHeadRight, 'front', 2), [arm.side, arm.overhead]),
+        createTenduStep(fifthOverheadHeadRight, 'front', 2),
+        createTenduToPlieStep(fifthOverheadHeadRight, 'front', fifthArmsSide),
 
-        tenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
-        tenduStep(fifthArmsSide, 'side', 2),
-        tenduToPlieStep(fifthBehindArmsSide, 'side'),
+        createTenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
+        createTenduStep(fifthArmsSide, 'side', 2),
+        createTenduToPlieStep(fifthBehindArmsSide, 'side'),
 
-        tenduStep(fifthBehindAllonge, 'back', 2),
-        tenduStep(fifthBehindAllonge, 'back', 2),
-        tenduToPlieStep(fifthBehindAllonge, 'back', fifthBehindArmsSide),
+        createTenduStep(fifthBehindAllonge, 'back', 2),
+        createTenduStep(fifthBehindAllonge, 'back', 2),
+        createTenduToPlieStep(fifthBehindAllonge, 'back', fifthBehindArmsSide),
 
-        tenduStep(fifthArmsSide, 'side', 2),
-        tenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
-        tenduToPlieStep(fifthArmsSide, 'side', fifthArmsLowSide),
+        createTenduStep(fifthArmsSide, 'side', 2),
+        createTenduStep(fifthArmsSide, 'side', 2, fifthBehindArmsSide),
+        createTenduToPlieStep(fifthArmsSide, 'side', fifthArmsLowSide),
 
         pasDeCheval,
         pasDeCheval,
 
-        tenduThroughSecondStep(applyPlie(secondArmsSide), fifthBehindArmsSide),
-        tenduThroughSecondStep(applyRise(secondArmsSide), fifthArmsSide),
-        sousSusStep(fifthArmsSide, 8),
+        createTenduThroughSecondStep(applyPlie(secondArmsSide), fifthBehindArmsSide),
+        createTenduThroughSecondStep(applyRise(secondArmsSide), fifthArmsSide),
+        createSousSusStep(fifthArmsSide, 8),
       ]),
     },
     easierVariant: {
@@ -364,8 +364,8 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
         link(1, [at(1, fifthArmsSide)]),
         ...createSlowAndQuickTendus(fifthArmsSide, 'side', fifthBehindArmsSide),
         link(1),
-        withCounts(tenduThroughSecondStep(secondArmsSide, fifthBehindArmsSide), 4),
-        plieWithArmStep(fifthBehindAllonge, 4),
+        withCounts(createTenduThroughSecondStep(secondArmsSide, fifthBehindArmsSide), 4),
+        createPlieWithArmStep(fifthBehindAllonge, 4),
 
         ...createSlowAndQuickTendus(fifthBehindAllonge, 'back'),
         link(1, [at(1, mirror(fifthArmsOverhead))]),
