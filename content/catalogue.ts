@@ -9,7 +9,7 @@ import type { LessonMistake } from './lesson';
 import { formatPianoId, getCoverId, getTermPictureId, getVariantMediaIds } from './mediaIds';
 import { MUSIC_STYLES } from './music';
 import { PROGRAMME_ENTRIES } from './programmes';
-import type { ProgrammeEntry } from './programmes/entry';
+import type { GoalEntry, ProgrammeEntry, SpecialEntry } from './programmes/entry';
 import { choosePieces } from './repertoire';
 import { TERM_ENTRIES } from './terms';
 import { computeTimeline, type Timeline } from './timeline';
@@ -19,10 +19,11 @@ const RANK_STEP = 10;
 
 /** Everything in content/, in the form that the admin API takes. */
 export function buildStarterCatalogue(): AuthoredCatalogue {
-  const pieces = choosePieces(EXERCISE_ENTRIES, PROGRAMME_ENTRIES);
+  const programmes = PROGRAMME_ENTRIES.map((entry, index) => buildProgramme(entry, (index + 1) * RANK_STEP));
+  const pieces = choosePieces(EXERCISE_ENTRIES, programmes);
   return {
     exercises: EXERCISE_ENTRIES.map((entry) => buildExercise(entry, pieces.get(entry.id))),
-    programmes: PROGRAMME_ENTRIES.map((entry, index) => buildProgramme(entry, (index + 1) * RANK_STEP)),
+    programmes,
     terms: TERM_ENTRIES.map((entry, index) => buildTerm(entry, (index + 1) * RANK_STEP)),
   };
 }
@@ -64,20 +65,46 @@ function formatMistake({ say, correction }: LessonMistake): Translations {
   return { en: `${say.en} ${correction.en}`, nl: `${say.nl} ${correction.nl}`, ru: `${say.ru} ${correction.ru}` };
 }
 
-function buildProgramme({ coverExerciseId, coverStyle, ...entry }: ProgrammeEntry, rank: number): AuthoredProgramme {
+function buildProgramme(entry: ProgrammeEntry, rank: number): AuthoredProgramme {
+  const { id, kind, title, description, level, minutesPerDay, isFree = false } = entry;
   return {
-    interest: null,
-    split: null,
-    timeOfDay: null,
-    isFree: false,
-    daysPerWeek: 7,
-    nextProgrammeId: null,
-    dayTitles: [],
-    ...entry,
-    coverId: getCoverId(entry.id),
-    days: entry.plan.length,
+    id,
+    kind,
+    title,
+    description,
+    level,
+    minutesPerDay,
+    isFree,
+    ...(kind === 'goal' ? buildGoalFields(entry) : buildSpecialFields(entry)),
+    coverId: getCoverId(id),
     rank,
     published: true,
+  };
+}
+
+function buildGoalFields({ days, interest = null, split = null, daysPerWeek = 7, nextProgrammeId = null }: GoalEntry) {
+  return {
+    days: days.length,
+    plan: days.map(({ exerciseIds }) => exerciseIds),
+    dayTitles: days.map(({ title }) => title),
+    interest,
+    split,
+    daysPerWeek,
+    nextProgrammeId,
+    timeOfDay: null,
+  };
+}
+
+function buildSpecialFields({ exerciseIds, timeOfDay = null }: SpecialEntry) {
+  return {
+    days: 1,
+    plan: [exerciseIds],
+    dayTitles: [],
+    interest: null,
+    split: null,
+    daysPerWeek: 7,
+    nextProgrammeId: null,
+    timeOfDay,
   };
 }
 

@@ -1,13 +1,13 @@
+import type { AuthoredProgramme } from '../src/domain/catalogue/programme';
 import { colourGraph } from './colouring';
 import type { ExerciseEntry } from './entry';
 import { MUSIC_STYLES } from './music';
-import type { ProgrammeEntry } from './programmes/entry';
 
 /** The cost of two exercises sharing a piece. `anyPair` spreads the pieces evenly, which serves custom classes. */
 const REPEAT_COSTS = { anyPair: 1, sameClass: 100, consecutive: 100_000 };
 
 /** Assigns each exercise a piece, by its number within the style, so that classes repeat as few pieces as possible. */
-export function choosePieces(exercises: ExerciseEntry[], programmes: ProgrammeEntry[]): Map<string, number> {
+export function choosePieces(exercises: ExerciseEntry[], programmes: AuthoredProgramme[]): Map<string, number> {
   const classCosts = sumClassCosts(programmes.flatMap(({ plan }) => plan));
   const getCost = (firstId: string, secondId: string) =>
     REPEAT_COSTS.anyPair + (classCosts.get(firstId)?.get(secondId) ?? 0);

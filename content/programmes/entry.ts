@@ -11,14 +11,29 @@ export interface CoverStyle {
   palette: RoomPaletteId;
 }
 
-/** A goal or special. Its rank is its place in the list, and its length is that of its plan. */
-export interface ProgrammeEntry
-  extends
-    Pick<AuthoredProgramme, 'id' | 'kind' | 'level' | 'minutesPerDay' | 'plan'>,
-    Partial<Pick<AuthoredProgramme, 'interest' | 'split' | 'timeOfDay' | 'isFree'>> {
+interface BaseEntry
+  extends Pick<AuthoredProgramme, 'id' | 'level' | 'minutesPerDay'>, Partial<Pick<AuthoredProgramme, 'isFree'>> {
   title: Translations;
   description: Translations;
-  /** The exercise whose finest moment is the cover picture. */
+  /** The exercise whose poster pose is on the cover. */
   coverExerciseId: string;
   coverStyle: CoverStyle;
 }
+
+interface DayEntry {
+  title: Translations;
+  exerciseIds: string[];
+}
+
+export interface GoalEntry
+  extends BaseEntry, Partial<Pick<AuthoredProgramme, 'interest' | 'split' | 'daysPerWeek' | 'nextProgrammeId'>> {
+  kind: 'goal';
+  days: DayEntry[];
+}
+
+export interface SpecialEntry extends BaseEntry, Partial<Pick<AuthoredProgramme, 'timeOfDay'>> {
+  kind: 'special';
+  exerciseIds: string[];
+}
+
+export type ProgrammeEntry = GoalEntry | SpecialEntry;

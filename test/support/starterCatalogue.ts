@@ -18,6 +18,9 @@ export function getDays(programme) {
 
 export const allDays = [...catalogue.goals, ...catalogue.specials].flatMap(getDays);
 
+/** Labels each of `days` that satisfies `predicate`, so that a failure names it. */
+export const findDays = (days, predicate) => days.filter(predicate).map(({ label }) => label);
+
 /** Labels each exercise of `days` that satisfies `predicate(exercise, index, day)`, so that a failure names it. */
 export function findExercises(days, predicate) {
   return days.flatMap((day) =>

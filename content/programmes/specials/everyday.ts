@@ -1,6 +1,6 @@
-import type { ProgrammeEntry } from '../entry';
+import type { SpecialEntry } from '../entry';
 
-export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
+export const EVERYDAY_SPECIALS: SpecialEntry[] = [
   {
     id: 'morning-5',
     kind: 'special',
@@ -16,16 +16,14 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
       nl: 'Word wakker terwijl de koffie doorloopt. Je stapt, reikt, draait en maakt je eerste pliés: alles staand, zonder diepe buigingen voor een rug die nog stijf is. Het mag in pyjama.',
       ru: 'Проснитесь, пока закипает чайник. Шаги, потягивания, повороты и плие: всё стоя и без глубоких наклонов, ведь спина ещё не разогрелась. Можно прямо в пижаме.',
     },
-    plan: [
-      [
-        'marching-on-the-spot',
-        'backward-shoulder-rolls',
-        'climb-the-ladder',
-        'loose-waist-twists',
-        'demi-plie-in-first',
-        'wrist-hold-side-stretch',
-        'three-closing-breaths',
-      ],
+    exerciseIds: [
+      'marching-on-the-spot',
+      'backward-shoulder-rolls',
+      'climb-the-ladder',
+      'loose-waist-twists',
+      'demi-plie-in-first',
+      'wrist-hold-side-stretch',
+      'three-closing-breaths',
     ],
   },
   {
@@ -43,16 +41,14 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
       nl: 'Vijf minuten staan voor een nek, borst en heupen die te lang hebben gezeten. Zonder mat, zonder zweet en zonder omkleden.',
       ru: 'Пять минут на ногах для шеи, плеч и бёдер, уставших от сидения. Коврик не нужен, переодеваться тоже не придётся.',
     },
-    plan: [
-      [
-        'backward-shoulder-rolls',
-        'pedalling-feet',
-        'head-turns-and-inclines',
-        'round-and-open',
-        'elbows-back-chest-stretch',
-        'standing-hip-flexor-stretch',
-        'three-closing-breaths',
-      ],
+    exerciseIds: [
+      'backward-shoulder-rolls',
+      'pedalling-feet',
+      'head-turns-and-inclines',
+      'round-and-open',
+      'elbows-back-chest-stretch',
+      'standing-hip-flexor-stretch',
+      'three-closing-breaths',
     ],
   },
   {
@@ -69,18 +65,16 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
       nl: 'Tien kalme minuten, helemaal in bed. Bij zachte pianomuziek ontspan je je nek, rug en benen, en je eindigt met rustig ademen. Daarna hoeft alleen het licht nog uit.',
       ru: 'Десять неспешных минут прямо в постели. Под тихое фортепиано вы расслабите шею, спину и ноги и закончите спокойным дыханием. Останется только погасить свет.',
     },
-    plan: [
-      [
-        'long-yawn-in-bed',
-        'head-rolls-in-bed',
-        'knee-sways-in-bed',
-        'knee-hug-in-bed',
-        'tired-legs-in-bed',
-        'butterfly-in-bed',
-        'crescent-in-bed',
-        'sleepy-twist-in-bed',
-        'breathing-into-sleep',
-      ],
+    exerciseIds: [
+      'long-yawn-in-bed',
+      'head-rolls-in-bed',
+      'knee-sways-in-bed',
+      'knee-hug-in-bed',
+      'tired-legs-in-bed',
+      'butterfly-in-bed',
+      'crescent-in-bed',
+      'sleepy-twist-in-bed',
+      'breathing-into-sleep',
     ],
   },
   {
@@ -96,26 +90,24 @@ export const EVERYDAY_SPECIALS: ProgrammeEntry[] = [
       nl: 'Een kleine les voor de ruimte naast het bed, om de reis uit je lijf te krijgen. Je hoeft niet op het tapijt te liggen en de gasten onder je horen geen sprongen.',
       ru: 'Небольшой урок, чтобы размяться после дороги. Хватит места возле кровати: на ковёр ложиться не нужно, а прыжков, которые слышат соседи, здесь нет.',
     },
-    plan: [
-      [
-        'marching-on-the-spot',
-        'backward-shoulder-rolls',
-        'standing-hip-circles',
-        'pedalling-feet',
-        'demi-plie-with-port-de-bras',
-        'tendu-closing-in-plie',
-        'first-fondu',
-        'slow-rises-in-first',
-        'low-retire',
-        'standing-archer',
-        'climbing-arm-beats',
-        'standing-contraction',
-        'standing-roll-down',
-        'standing-calf-stretch',
-        'standing-hip-flexor-stretch',
-        'wrist-hold-side-stretch',
-        'three-closing-breaths',
-      ],
+    exerciseIds: [
+      'marching-on-the-spot',
+      'backward-shoulder-rolls',
+      'standing-hip-circles',
+      'pedalling-feet',
+      'demi-plie-with-port-de-bras',
+      'tendu-closing-in-plie',
+      'first-fondu',
+      'slow-rises-in-first',
+      'low-retire',
+      'standing-archer',
+      'climbing-arm-beats',
+      'standing-contraction',
+      'standing-roll-down',
+      'standing-calf-stretch',
+      'standing-hip-flexor-stretch',
+      'wrist-hold-side-stretch',
+      'three-closing-breaths',
     ],
   },
 ];
