@@ -1,4 +1,4 @@
-import { arabesqueATerre, fifthCroise } from '../exercises/centre/poses';
+import { arabesqueATerre, fifthCroise, walkingStride } from '../exercises/centre/poses';
 import type { Manner } from '../movement/movement';
 import {
   arm,
@@ -72,12 +72,10 @@ export function createTempsLieSide(closing: Pose): Step {
 /** On the right leg, with the left pointed behind and the left arm overhead. */
 export const croiseDerriere: Pose = { ...mirror(arabesqueATerre), ...croise, ...arms(arm.side, arm.overhead) };
 
-const stride: Pose = { ...legs(leg.standing(0.01, 0.19), leg.standing(0.01, -0.19)), ...arms(arm.lowSide), plie: 14 };
-
 /** From and to `fifthCroise`. */
 export const tempsLieForward = step('temps-lie', 4, [
   at(1, { ...fifthCroise, rightLeg: leg.tendu('front'), ...arms(arm.lowSide) }),
-  through(1.8, { ...stride, ...croise, ...fondu, ...arms(arm.front), head: gaze.hands }),
+  through(1.8, { ...walkingStride, ...croise, ...fondu, ...arms(arm.front), head: gaze.hands }),
   at(2.6, croiseDerriere, { hold: 0.4 }),
   at(4, { ...fifthCroise, ...arms(arm.side) }),
 ]);
@@ -88,7 +86,7 @@ export function createWalk(direction: 'front' | 'back'): Step {
   return step('ballet-walk', 1, [
     through(0.22, { ...createRightLegPose(leg.couDePied('side')), ...arms(arm.lowSide) }),
     at(0.5, { ...createRightLegPose(leg.tendu(direction)), ...arms(arm.lowSide) }),
-    through(0.78, isForward ? stride : mirror(stride)),
+    through(0.78, isForward ? walkingStride : mirror(walkingStride)),
     through(1, { ...createLeftLegPose(leg.tendu(isForward ? 'back' : 'front')), ...arms(arm.lowSide) }),
   ]);
 }

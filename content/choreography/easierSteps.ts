@@ -36,6 +36,7 @@ import {
 import {
   createPenche,
   createPromenade,
+  croiseArabesqueArms,
   PIROUETTE_FACING,
   PROFILE_FACING,
   SISSONNE_FACING,
@@ -125,7 +126,7 @@ export const EASIER_STEPS: StepSet = {
   sissonnesForwardAndBack: withFacing(SISSONNE_FACING, [
     link(4, [
       at(1, fourthOnDemiPointe, { steps: ['rightLeg'] }),
-      at(2, { ...plieRightFront, ...arms(arm.allongeFront, arm.allongeBack) }, { slides: ['leftLeg'] }),
+      at(2, { ...plieRightFront, ...croiseArabesqueArms }, { slides: ['leftLeg'] }),
       at(3, fourthOnDemiPointe, { steps: ['leftLeg'] }),
       at(4, { ...plieRightFront, ...arms(arm.side, arm.front) }, { slides: ['rightLeg'] }),
     ]),

@@ -51,13 +51,15 @@ export const SISSONNE_FACING = -35;
 const SHORT_STEPS = { stanceScale: 0.6 };
 
 const firstOnDemiPointe: Pose = { ...legs({ ...leg.standing(0.01), turnout: 40 }), ...releve, ...arms(arm.front) };
+/** The far arm leads, since the near one would cross her throat as the camera sees it. */
+export const croiseArabesqueArms = arms(arm.allongeSide, arm.allongeFront);
 const piqueTurn = withCounts(turnStep.piqueTurn, 3);
 export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
 export const profileAttitude: Pose = {
   ...createArabesquePose(62, PROFILE_FACING),
   head: gaze.left,
   leftLeg: { ...leg.attitude('back', 76), toward: 166, knee: 81, turnout: 58 },
-  ...arms(arm.side, arm.overhead),
+  ...arms(arm.overhead, arm.allongeBack),
 };
 const deepPenche: Pose = {
   ...createArabesquePose(120, PROFILE_FACING),
@@ -87,7 +89,10 @@ export const STANDARD_STEPS = {
   pasDeChatChange: jumpStep.pasDeChatChange,
   sissonneSide: jumpStep.sissonneSide,
   /** 4 counts in croisé, from and to `plieRightFront`. */
-  sissonnesForwardAndBack: withFacing(SISSONNE_FACING, [jumpStep.sissonneForward, jumpStep.sissonneBack]),
+  sissonnesForwardAndBack: withFacing(SISSONNE_FACING, [
+    withPose(jumpStep.sissonneForward, croiseArabesqueArms),
+    jumpStep.sissonneBack,
+  ]),
   /** 6 counts, from fifth to an arabesque in fondu on the right leg. */
   grandJete: [
     ...withFacing(PROFILE_FACING, [mirrorStep(createReachPreparation('front', 2)), jumpStep.grandJete]),

@@ -1,4 +1,4 @@
-import { arm, arms, leg, legs, lie, spine, type Leg, type Pose } from '../../poses';
+import { arm, arms, leg, legs, lie, spine, stand, type Leg, type Pose } from '../../poses';
 
 /** `leg.hooked` without a pinned sole, so that the foot stays on the floor on its way to or from `leg.long`. */
 export const slidingLeg: Leg = { ...leg.hooked, lift: 48, knee: 98, point: 0.6, floor: 'foot' };
@@ -19,4 +19,15 @@ export const supineKneesRight: Pose = {
   ),
   pelvis: { turn: 12 },
   ...spine({ turn: -12 }),
+};
+
+export const footBehind: Pose = { ...stand.first, ...arms(arm.side), leftLeg: leg.tendu(205), head: {} };
+/** The plié is shallow, so that the crossed position needs no `knees` caution. */
+export const curtsy: Pose = {
+  ...stand.first,
+  plie: 38,
+  leftLeg: { ...leg.tendu(215), lift: 14, knee: 52, turnout: 30 },
+  ...arms(arm.allongeLow),
+  pelvis: { forward: 10 },
+  head: { forward: 22 },
 };

@@ -1,18 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
 import type { Movement } from '../../movement/movement';
 import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
+import { curtsy, footBehind } from './poses';
 
 const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
-const footBehind: Pose = { ...firstArmsSide, leftLeg: leg.tendu(205), head: {} };
-/** The plié is shallow, so that the crossed position needs no `knees` caution. */
-const curtsy: Pose = {
-  ...stand.first,
-  plie: 38,
-  leftLeg: { ...leg.tendu(215), lift: 14, knee: 52, turnout: 30 },
-  ...arms(arm.allongeLow),
-  pelvis: { forward: 10 },
-  head: { forward: 22 },
-};
 
 const rightArmFirst: Pose = { ...stand.first, rightArm: arm.front };
 const rightArmSecond: Pose = { ...stand.first, rightArm: arm.side, head: { turn: 32 } };

@@ -1,13 +1,5 @@
-import { arm, arms, at, createLeftLegPose, leg, stand, step, through, type Pose } from '../../poses';
-
-const footBehind = createLeftLegPose(leg.tendu(205));
-const curtsy: Pose = {
-  ...createLeftLegPose({ ...leg.tendu(215), lift: 14, knee: 52, turnout: 30 }),
-  ...arms(arm.allongeLow),
-  plie: 38,
-  pelvis: { forward: 10 },
-  head: { forward: 22 },
-};
+import { arm, arms, at, leg, stand, step, through } from '../../poses';
+import { curtsy, footBehind } from '../coolDown/poses';
 
 /** Four bars, from a closed position. She ends on the right leg with the arms open. */
 export const stepAndCurtsy = step('reverence', 4, [
