@@ -20,7 +20,14 @@ describe('computeCourseTotals', () => {
     expect(totals.durationSec).toBe(620);
   });
 
-  it('counts only the steps that were done in the enrollment', () => {
+  it('counts each lesson that was done in the enrollment once', () => {
     expect(totals.stepCount).toBe(1);
+  });
+
+  it('does not count a step that was only used in a drill', () => {
+    const published = createBalletCatalogue();
+    published.exercises.find(({ id }) => id === 'step-1').termIds = ['tendu'];
+    const drillLog = createLog({ enrollmentId: 'current', exerciseIds: ['step-1'] });
+    expect(computeCourseTotals([drillLog], 'current', createCatalogue(published)).stepCount).toBe(0);
   });
 });

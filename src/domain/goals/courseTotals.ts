@@ -1,14 +1,14 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import { totalSeconds } from '../catalogue/exercise';
-import { getStepProgress, isStepMet } from '../progress/steps';
-import type { SessionLog } from '../records/sessionLog';
+import { listTaughtSteps } from '../progress/steps';
+import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
 export interface CourseTotals {
   /** Completed classes, including repeated days. */
   classCount: number;
   /** Includes classes that fell short. */
   durationSec: number;
-  /** The steps that were taught or practised. */
+  /** The steps whose lesson was done. */
   stepCount: number;
 }
 
@@ -18,9 +18,10 @@ export function computeCourseTotals(
   catalogue: Catalogue,
 ): CourseTotals {
   const courseLogs = logs.filter((log) => log.enrollmentId === enrollmentId);
+  const doneExercises = catalogue.getExercises([...new Set(courseLogs.flatMap(getDoneExerciseIds))]);
   return {
     classCount: courseLogs.filter((log) => log.completed).length,
     durationSec: totalSeconds(courseLogs),
-    stepCount: getStepProgress(courseLogs, catalogue).filter(isStepMet).length,
+    stepCount: listTaughtSteps(doneExercises, catalogue).length,
   };
 }
