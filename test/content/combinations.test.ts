@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { createDemiPlieStep, createRiseStep, createTenduStep } from '../../content/exercises/combinations/barreSteps';
+import {
+  createDemiPlieStep,
+  createRiseStep,
+  createTenduStep,
+} from '../../content/exercises/combinations/barre/barreSteps';
 import { arm, arms, at, chainSteps, link, mirrorStep, stand, step, withPose } from '../../content/poses';
 import { estimateSpeechSec } from '../../content/speech';
 import { computeTimeline } from '../../content/timeline';

@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { at, chainSteps, link, mirror, step, through, type Pose, type Step } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { at, chainSteps, link, mirror, step, through, type Pose, type Step } from '../../../poses';
 import {
   balancoireBack,
   balancoireFront,
@@ -17,7 +17,7 @@ import {
   passingFirst,
   PROFILE_VIEW,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   chainOnDiagonal,

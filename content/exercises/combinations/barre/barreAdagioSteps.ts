@@ -1,4 +1,4 @@
-import { arm, at, link, stand, step, through, type Pose, type Step } from '../../poses';
+import { arm, at, link, stand, step, through, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   applyRise,
@@ -22,7 +22,7 @@ import {
   unfoldingBack,
   unfoldingFront,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   createBackBendStep,
   chainOnDiagonal,

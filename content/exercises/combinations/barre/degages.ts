@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { at, chainSteps, link, mirrorStep, step, through, type Pose, type Step } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { at, chainSteps, link, mirrorStep, step, through, type Pose, type Step } from '../../../poses';
 import {
   BENT_KNEE_VIEW,
   createDegage,
@@ -9,7 +9,7 @@ import {
   firstArmsSide,
   passingFirst,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   createDemiPlieStep,

@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, mirror, step, type Pose, type Step } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { arm, at, chainSteps, mirror, step, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   applyPlie,
@@ -12,7 +12,7 @@ import {
   firstArmsFront,
   firstArmsSide,
   secondArmsSide,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   createClosingStep,
   EACH_SIDE_AT_BARRE,

@@ -1,4 +1,4 @@
-import { arm, at, step, through, withCounts, type Pose, type Step } from '../../poses';
+import { arm, at, step, through, withCounts, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   applyPlie,
@@ -10,7 +10,7 @@ import {
   passingFirst,
   rondAtCalf,
   rondExtended,
-} from '../barre/poses';
+} from '../../barre/poses';
 import { createBackBendStep, chainOnDiagonal, firstAllonge, firstHeadRight, createForwardBendStep } from './barreSteps';
 
 /** Where the half circle starts and ends. */

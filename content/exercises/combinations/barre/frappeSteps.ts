@@ -1,4 +1,4 @@
-import { arm, at, step, through, withPose, type Pose, type Step } from '../../poses';
+import { arm, at, step, through, withPose, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   createBeatOpening,
@@ -9,7 +9,7 @@ import {
   headRight,
   headToHands,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import { type FootPlacement } from './barreSteps';
 
 export const beatOpening = createBeatOpening(fifthArmsSide);

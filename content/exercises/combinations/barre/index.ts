@@ -1,4 +1,4 @@
-import type { ExerciseEntry } from '../../entry';
+import type { ExerciseEntry } from '../../../entry';
 import { BARRE_ADAGIO_COMBINATIONS } from './barreAdagios';
 import { DEGAGE_COMBINATIONS } from './degages';
 import { FONDU_COMBINATIONS } from './fondus';

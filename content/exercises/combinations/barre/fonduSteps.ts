@@ -1,4 +1,4 @@
-import { arm, at, leg, stand, step, through, type Leg, type Pose, type Step } from '../../poses';
+import { arm, at, leg, stand, step, through, type Leg, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   applyPlie,
@@ -17,7 +17,7 @@ import {
   firstArmsSide,
   headToHands,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import { chainOnDiagonal, createClosingThroughFirstStep, fifthHeadRight, type FootPlacement } from './barreSteps';
 
 /** The working leg halfway between the ankle and its extension. */

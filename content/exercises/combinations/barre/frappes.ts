@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../../poses';
 import {
   applyArms,
   applyRise,
@@ -10,7 +10,7 @@ import {
   fifthArmsOverhead,
   fifthArmsSide,
   firstArmsSide,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   createDemiPlieStep,

@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, stand, step } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { arm, at, chainSteps, stand, step } from '../../../poses';
 import {
   applyArms,
   BENT_KNEE_VIEW,
@@ -9,7 +9,7 @@ import {
   firstArmsSide,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   EACH_SIDE_AT_BARRE,

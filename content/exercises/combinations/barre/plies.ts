@@ -1,6 +1,6 @@
-import type { ExerciseEntry } from '../../entry';
-import { arm, at, chainSteps, grandPlieInSecond, link, stand, step, through } from '../../poses';
-import { applyArms, createTendu, fifthArmsSide, firstArmsSide, secondArmsSide } from '../barre/poses';
+import type { ExerciseEntry } from '../../../entry';
+import { arm, at, chainSteps, grandPlieInSecond, link, stand, step, through } from '../../../poses';
+import { applyArms, createTendu, fifthArmsSide, firstArmsSide, secondArmsSide } from '../../barre/poses';
 import {
   createBackBendStep,
   createDemiPlieStep,

@@ -1,5 +1,5 @@
-import { arm, at, grandPlie, spine, stand, step, through, type Pose, type Step } from '../../poses';
-import { applyArms, applyPlie, headRight, headToHands } from '../barre/poses';
+import { arm, at, grandPlie, spine, stand, step, through, type Pose, type Step } from '../../../poses';
+import { applyArms, applyPlie, headRight, headToHands } from '../../barre/poses';
 
 export const fourthArmsSide = applyArms(stand.fourth, arm.side);
 

@@ -11,7 +11,7 @@ import {
   withPose,
   type Pose,
   type Step,
-} from '../../poses';
+} from '../../../poses';
 import {
   applyArms,
   applyPlie,
@@ -32,7 +32,7 @@ import {
   headToHands,
   passingFirst,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 
 /*
  * The steps that several barre sections share. The right leg and arm work, and the left hand holds the chair.

@@ -1,6 +1,6 @@
-import type { ExerciseEntry } from '../../entry';
-import { arm, chainSteps, withPortDeBras } from '../../poses';
-import { BENT_KNEE_VIEW, firstArmsSide, PROFILE_VIEW, rondBackArc, rondFrontArc } from '../barre/poses';
+import type { ExerciseEntry } from '../../../entry';
+import { arm, chainSteps, withPortDeBras } from '../../../poses';
+import { BENT_KNEE_VIEW, firstArmsSide, PROFILE_VIEW, rondBackArc, rondFrontArc } from '../../barre/poses';
 import {
   createBackBendStep,
   BEGINNER_VIEW,

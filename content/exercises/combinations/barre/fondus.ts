@@ -1,5 +1,5 @@
-import type { ExerciseEntry } from '../../entry';
-import { chainSteps, link, withCounts } from '../../poses';
+import type { ExerciseEntry } from '../../../entry';
+import { chainSteps, link, withCounts } from '../../../poses';
 import {
   applyRise,
   BENT_KNEE_VIEW,
@@ -10,7 +10,7 @@ import {
   firstArmsSide,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   createClosingStep,

@@ -1,4 +1,4 @@
-import type { ExerciseEntry } from '../../entry';
+import type { ExerciseEntry } from '../../../entry';
 import {
   arm,
   at,
@@ -14,7 +14,7 @@ import {
   withPortDeBras,
   type Pose,
   type Step,
-} from '../../poses';
+} from '../../../poses';
 import {
   applyPlie,
   applyRise,
@@ -29,7 +29,7 @@ import {
   firstArmsSide,
   secondArmsSide,
   type LegDirection,
-} from '../barre/poses';
+} from '../../barre/poses';
 import {
   BEGINNER_VIEW,
   createDemiPlieStep,
