@@ -88,8 +88,9 @@ export const turnStep = {
     ]),
   /** En dedans, travelling right. It starts and ends in `createReach('side')`. */
   piqueTurn: step('pique-turn', 4, [
-    through(0.8, { ...createTransfer('demiPointe', 0.4), head: gaze.right }),
-    through(1.35, piqueRetire, { turn: 70 }),
+    // The rotation begins during the step, so that she spots where she travels instead of the front.
+    through(0.8, { ...createTransfer('demiPointe', 0.4), head: gaze.right }, { turn: 1 }),
+    through(1.35, piqueRetire, { turn: 69 }),
     through(2.6, { ...piqueRetire, head: gaze.right }, { turn: 290 }),
     through(3.3, { ...stand.sousSus, rise: 0.6, plie: 15, ...arms(arm.front), head: gaze.right }),
     at(4, sideReach),

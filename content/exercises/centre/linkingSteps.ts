@@ -34,6 +34,16 @@ function createBalanceKeys(reach: Pose, balances: Step[]): Movement['keys'] {
   return [through(0, reach), ...chainSteps(reach, balances).keys.slice(1, -1)];
 }
 
+/** With the right foot and then the left. `behind` is the first step, with the right foot behind. */
+function createPasDeBourreeKeys(behind: Pose): Movement['keys'] {
+  return alternating(4, [
+    at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.right }),
+    at(1, { ...behind, ...arms(arm.lowSide) }),
+    at(2, { ...narrowSecondOnDemiPointe, ...legs(leg.standing(0.13)), rise: 0.8 }, { steps: ['leftLeg'] }),
+    at(3, { ...stand.third, ...fondu }, { steps: ['rightLeg'] }),
+  ]);
+}
+
 const sideBalances = [linkingStep.balanceSide, mirrorStep(linkingStep.balanceSide)];
 const forwardAndBackBalances = [linkingStep.balanceForward, mirrorStep(linkingStep.balanceBack)];
 
@@ -83,16 +93,11 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       poster: 1,
       alternateView: 'back',
       start: { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) },
-      keys: alternating(4, [
-        at(0, { ...createRightLegPose(leg.tendu('side')), plie: 35, ...arms(arm.allongeLow), head: gaze.right }),
-        at(1, { ...mirror(crossedOnDemiPointe), ...arms(arm.lowSide) }),
-        at(2, { ...narrowSecondOnDemiPointe, ...legs(leg.standing(0.13)), rise: 0.8 }, { steps: ['leftLeg'] }),
-        at(3, { ...stand.third, ...fondu }, { steps: ['rightLeg'] }),
-      ]),
+      keys: createPasDeBourreeKeys(mirror(crossedOnDemiPointe)),
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxRise: 0 },
+      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 30, maxRise: 0 },
       setup: 'same',
       cues: [
         'same',

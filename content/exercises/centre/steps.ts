@@ -57,6 +57,13 @@ export function withToesOnFloor(standard: Step): Step {
 /** Aimed slightly forward, since narrowing the turnout for the turns moves her back. */
 export const doubleChaines = withPose(turnStep.chaines(2), { facing: -1.5 });
 
+const singleChaines = turnStep.chaines(1);
+/** One turn for a low rise, on which the heels of `singleChaines` would overlap. */
+export const lowChaines: Step = {
+  ...singleChaines,
+  keys: singleChaines.keys.map((key) => (key.turn ? { ...key, pose: { ...key.pose, ...createClosedLegs(40) } } : key)),
+};
+
 /** In metres. */
 const BOURREE_STEP_LENGTH = 0.1;
 const BOURREE_COUNTS = 4;

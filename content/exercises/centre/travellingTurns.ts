@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, fondu, leg, legs, link, through, turnStep, withCounts } from '../../poses';
 import { createCrossingKeys } from './phrases';
-import { doubleChaines } from './steps';
+import { doubleChaines, lowChaines } from './steps';
 
 const piqueTurn = withCounts(turnStep.piqueTurn, 2.5);
 /** Diagonally forward, which recovers the ground that the two coupés lose. */
@@ -59,7 +59,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['balance'],
       movement: {
-        keys: createCrossingKeys([withCounts(turnStep.chaines(1), 6)]),
+        keys: createCrossingKeys([withCounts(lowChaines, 6)]),
         maxPlie: 30,
         maxRise: 0.35,
         maxLegHeight: 'floor',

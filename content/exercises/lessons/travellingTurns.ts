@@ -1,37 +1,11 @@
 import type { ExerciseEntry } from '../../entry';
-import {
-  arm,
-  arms,
-  at,
-  createLeftLegPose,
-  fondu,
-  leg,
-  legs,
-  link,
-  mirror,
-  through,
-  turnStep,
-  type Step,
-} from '../../poses';
+import { arm, arms, at, createLeftLegPose, fondu, leg, legs, link, mirror, through, turnStep } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 import { createCrossingKeys } from '../centre/phrases';
-import { createClosedLegs, turnPreparation } from '../centre/poses';
-import { doubleChaines } from '../centre/steps';
+import { turnPreparation } from '../centre/poses';
+import { doubleChaines, lowChaines } from '../centre/steps';
 
 const FLOOR_VIEW = { yaw: 0, pitch: 12 };
-
-const singleChaines = turnStep.chaines(1);
-/** On a low rise, the heels of `singleChaines` would overlap. */
-const lowChaines: Step = {
-  ...singleChaines,
-  keys: singleChaines.keys.map((key) => (key.turn ? { ...key, pose: { ...key.pose, ...createClosedLegs(40) } } : key)),
-};
-
-/** The rotation begins during the step, so that she spots where she travels instead of the front. */
-const piqueTurn: Step = {
-  ...turnStep.piqueTurn,
-  keys: turnStep.piqueTurn.keys.map((key, index) => (index === 0 ? { ...key, pose: { ...key.pose, facing: 1 } } : key)),
-};
 
 /** Slightly forward, which recovers the ground that the coupé loses. */
 const stepOut = link(2, [
@@ -276,7 +250,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       view: 'front',
       poster: 3.6,
-      keys: createCrossingKeys([piqueTurn, stepOut]),
+      keys: createCrossingKeys([turnStep.piqueTurn, stepOut]),
     },
     easierVariant: {
       cautions: ['balance'],
