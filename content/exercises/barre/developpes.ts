@@ -3,6 +3,7 @@ import type { Key } from '../../movement/movement';
 import { arm, at, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
+  ATTITUDE_TURNOUT_VIEW,
   ATTITUDE_VIEW,
   BENT_KNEE_VIEW,
   createAttitude,
@@ -95,7 +96,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
         at(0, stand.fifth, { hold: 0.5 }),
         through(2, createCouDePied(stand.fifth, 'front')),
         through(4, createRetire({ ...fifthArmsFront, ...headToHands }, 'front')),
-        through(6, createAttitude(applyArms(stand.fifth, arm.offered), 'side', 86)),
+        through(6, createAttitude(applyArms(stand.fifth, arm.offered), 'side', 78)),
         at(8, createExtension(fifthArmsSide, 'side', 80), { hold: 2.5 }),
         at(14, createTendu(applyArms(stand.fifth, arm.allongeSide), 'side')),
       ],
@@ -253,7 +254,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: ATTITUDE_VIEW,
-      alternateView: LIFTED_LEG_VIEW,
+      alternateView: ATTITUDE_TURNOUT_VIEW,
       poster: 12,
       keys: createAttitudeKeys(
         createProfileAttitudeFront(firstArmsFront),

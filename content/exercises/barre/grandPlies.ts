@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Barre } from '../../movement/barre';
 import { arm, at, grandPlie, grandPlieInSecond, leg, legs, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
@@ -15,6 +16,9 @@ import {
   PROFILE_VIEW,
   secondArmsSide,
 } from './poses';
+
+/** Further out than the automatic placement, so that the left knee and elbow have room in a grand plié. */
+const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.54, forward: 0.2, facing: -90 } };
 
 const wideSecond: Pose = { ...secondArmsSide, ...legs(leg.standing(0.29)) };
 const fourthArmsSide = applyArms(stand.fourth, arm.side);
@@ -68,7 +72,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      barre: 'oneHand',
+      barre: GRAND_PLIE_BARRE,
       view: 'front',
       alternateView: 'otherSide',
       poster: 3.4,
@@ -159,7 +163,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     movement: {
       counts: 12,
       repeats: 3,
-      barre: 'oneHand',
+      barre: GRAND_PLIE_BARRE,
       view: 'front',
       alternateView: 'otherSide',
       poster: 8,
@@ -257,7 +261,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      barre: 'oneHand',
+      barre: GRAND_PLIE_BARRE,
       view: 'front',
       alternateView: 'otherSide',
       poster: 9.5,
@@ -358,7 +362,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: { yaw: -41, pitch: 6 },
-      alternateView: 'otherSide',
+      alternateView: 'front',
       poster: 12,
       keys: [
         at(0, fourthArmsSide),
@@ -385,7 +389,6 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         maxPlie: 32,
         stanceScale: 0.75,
         view: PROFILE_VIEW,
-        alternateView: 'front',
         keys: [
           at(0, stand.fourth),
           at(4, { ...applyPlie(stand.fourth), ...headToHands }),

@@ -210,7 +210,7 @@ export const PLIES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -15 },
+      view: 'front',
       alternateView: { yaw: -70, pitch: 4 },
       poster: 6,
       keys: [

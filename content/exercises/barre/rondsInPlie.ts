@@ -157,7 +157,7 @@ export const RONDS_IN_PLIE: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      barre: 'oneHand',
+      barre: { grip: 'oneHand', chair: { right: -0.52, forward: 0.32, facing: -90 } },
       view: LIFTED_LEG_VIEW,
       alternateView: PROFILE_VIEW,
       poster: 2,

@@ -14,7 +14,7 @@ import {
 } from './poses';
 
 const leftTenduBack = mirror(createTendu(fifthLeftArmForward, 'back'));
-const fourthPlieArmsFront = applyPlie(applyArms(stand.fourth, arm.front));
+const fourthPlie = applyPlie(stand.fourth);
 
 export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
   {
@@ -75,11 +75,11 @@ export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
       keys: [
         at(0, stand.fifth),
         at(1, createTendu(stand.fifth, 'front'), { hold: 0.5 }),
-        at(3, fourthPlieArmsFront),
-        at(4.5, applyRise(applyArms(stand.fourth, arm.overhead)), { hold: 1 }),
-        at(7, fourthPlieArmsFront),
+        at(3, fourthPlie),
+        at(4.5, applyRise(applyArms(stand.fourth, arm.front)), { hold: 1 }),
+        at(7, fourthPlie),
         at(8.5, leftTenduBack, { hold: 1.5 }),
-        at(11.5, fourthPlieArmsFront),
+        at(11.5, fourthPlie),
         at(13, createTendu(applyArms(stand.fifth, arm.offered), 'front'), { hold: 1 }),
         at(15, stand.fifth, { hold: 1 }),
       ],

@@ -52,7 +52,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
         ru: 'Подтянитесь на опорной ноге, чтобы закрывать с прямым коленом.',
       },
       {
-        en: 'The left foot goes behind first. Touch the same spot at the side each time.',
+        en: 'Left foot: behind, then in front. Touch the same spot at the side each time.',
         nl: 'Links sluit eerst achter. Raak opzij steeds dezelfde plek.',
         ru: 'Левая сначала закрывается назад. Носок всякий раз приходит в одну точку.',
       },

@@ -76,7 +76,7 @@ export const ADAGIOS: ExerciseEntry[] = [
         at(0, fifthCroise),
         through(1.5, { ...fifthCroise, rightLeg: leg.couDePied() }),
         through(3, { ...fifthCroise, rightLeg: leg.retire(), ...arms(arm.front), head: gaze.hands }),
-        through(4.5, { ...fifthCroise, rightLeg: leg.attitude('front', 78), ...arms(arm.front) }),
+        through(4.5, { ...fifthCroise, rightLeg: leg.attitude('front', 72), ...arms(arm.front) }),
         at(6, { ...fifthCroise, rightLeg: leg.extended('front', 72), ...arms(arm.side, arm.overhead) }, { hold: 1 }),
         at(10, createRightLegPose(leg.extended('side', 72)), { hold: 1.5 }),
         at(14, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
@@ -85,7 +85,7 @@ export const ADAGIOS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: 'oneHand',
+        barre: { grip: 'oneHand', chair: { right: -0.52, forward: 0, facing: -90 } },
         maxLegHeight: 40,
         maxRetire: 0.3,
         maxTurnout: 45,
@@ -165,7 +165,7 @@ export const ADAGIOS: ExerciseEntry[] = [
         through(4, { ...fifthRightBehind, rightLeg: leg.retire('back'), ...arms(arm.front) }),
         through(6, {
           ...stand.arabesque(65),
-          rightLeg: { ...leg.attitude('back', 72), knee: 55 },
+          rightLeg: { ...leg.attitude('back', 68), knee: 38 },
           ...arms(arm.offered),
         }),
         at(8, stand.arabesque(70), { hold: 3 }),

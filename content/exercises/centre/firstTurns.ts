@@ -104,8 +104,8 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       setup: 'same',
       cues: [
         {
-          en: 'Turn to the right in two small steps, and leave your eyes on the spot. Stay. Now step back.',
-          nl: 'Draai in twee stapjes naar rechts en blijf naar je punt kijken. Blijf even. En stap terug.',
+          en: 'Turn to the right in two small steps, and leave your eyes on the spot. Stay. Now turn back.',
+          nl: 'Draai in twee stapjes naar rechts en blijf naar je punt kijken. Blijf even. En draai terug.',
           ru: 'Двумя шагами повернитесь вправо, оставив взгляд на точке. Задержитесь. И вернитесь обратно.',
         },
         'same',

@@ -241,7 +241,15 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'bothHands', maxPlie: 32, maxRise: 0.4, maxRetire: 0.06, view: 'back', alternateView: 'feet' },
+      movement: {
+        barre: 'bothHands',
+        maxPlie: 32,
+        maxRise: 0.4,
+        maxRetire: 0.06,
+        closeIn: 'third',
+        view: 'back',
+        alternateView: 'feet',
+      },
       setup: {
         en: 'Both hands on a chair or wall. Stand on the left leg, right foot behind the ankle.',
         nl: 'Beide handen op een stoel of tegen de muur. Sta op links, rechtervoet achter je enkel.',
@@ -305,7 +313,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 33 },
+      view: { yaw: 55 },
       alternateView: { yaw: 150 },
       poster: 0.7,
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
@@ -321,6 +329,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         maxLegHeight: 'floor',
         stanceScale: 0.75,
         closeIn: 'third',
+        trunkScale: 0.3,
         everyPose: handsOnHips,
         view: 'side',
       },

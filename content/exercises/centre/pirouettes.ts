@@ -286,7 +286,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       poster: 2.25,
       keys: [
         at(0, createLeftLegPose(leg.tendu('side'))),
-        at(0.9, { ...lungePreparation, facing: -36, head: { turn: 34 } }, { hold: 0.35 }),
+        at(0.9, { ...lungePreparation, facing: -36 }, { hold: 0.35 }),
         through(
           1.55,
           { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },

@@ -75,9 +75,10 @@ export function createBourree(closed: Pose, pairCount: number): Step {
     stance: stance && { ...stance, out: stance.out + BOURREE_STEP_LENGTH / 2 },
   });
   const open = { ...closed, ...legs(widen(closed.rightLeg), widen(closed.leftLeg)) };
+  // `steps` would lift each knee as in a walk.
   const keys = Array.from({ length: pairCount }, (_, index) => [
-    through(index + 0.5, open, { steps: ['rightLeg'] }),
-    through(index + 1, closed, { steps: ['leftLeg'] }),
+    through(index + 0.5, open, { slides: ['rightLeg'] }),
+    through(index + 1, closed, { slides: ['leftLeg'] }),
   ]);
   return withCounts(step('bourree', pairCount, keys.flat()), BOURREE_COUNTS);
 }

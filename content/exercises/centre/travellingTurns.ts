@@ -1,13 +1,17 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import { arm, arms, fondu, leg, legs, link, through, turnStep, withCounts } from '../../poses';
 import { createCrossingKeys } from './phrases';
 import { doubleChaines, lowChaines } from './steps';
 
 const piqueTurn = withCounts(turnStep.piqueTurn, 2.5);
-/** Diagonally forward, which recovers the ground that the two coupés lose. */
-const stepOut = link(1, [
-  through(1, { ...legs(leg.standing(0.17, 0.08), leg.standing(0.17, -0.08)), ...fondu, ...arms(arm.side) }),
-]);
+
+/** Two turns each way. The step out advances by `stepForward` metres, which cancels the drift of the two coupés. */
+function createPiqueTurnKeys(stepForward: number): Movement['keys'] {
+  const openLegs = legs(leg.standing(0.17, stepForward / 2), leg.standing(0.17, -stepForward / 2));
+  const stepOut = link(1, [through(1, { ...openLegs, ...fondu, ...arms(arm.side) })]);
+  return createCrossingKeys([piqueTurn, piqueTurn, stepOut]);
+}
 
 export const TRAVELLING_TURNS: ExerciseEntry[] = [
   {
@@ -121,11 +125,20 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'back',
       poster: 2.6,
-      keys: createCrossingKeys([piqueTurn, piqueTurn, stepOut]),
+      keys: createPiqueTurnKeys(0.16),
     },
     easierVariant: {
       cautions: ['balance'],
-      movement: { turnScale: 0, maxPlie: 30, maxRise: 0.4, maxRetire: 0.06, maxLegHeight: 'floor' },
+      movement: {
+        keys: createPiqueTurnKeys(0.2),
+        poster: 2.6,
+        turnScale: 0,
+        maxPlie: 30,
+        maxRise: 0.4,
+        maxRetire: 0.06,
+        closeIn: 'third',
+        maxLegHeight: 'floor',
+      },
       setup: 'same',
       cues: [
         {

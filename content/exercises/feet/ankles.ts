@@ -400,7 +400,7 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: 'otherSide',
-      alternateView: { yaw: -100, pitch: 42 },
+      alternateView: { yaw: -118, pitch: 10 },
       poster: 3,
       keys: [
         at(0, thighHeld),

@@ -90,7 +90,7 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: 'diagonal',
+      view: { yaw: 55 },
       alternateView: 'front',
       poster: 2,
       keys: [
@@ -106,8 +106,8 @@ export const BALANCES: ExerciseEntry[] = [
       movement: {
         barre: 'oneHand',
         everyPose: legs(leg.standingParallel(0.07, 0.125), leg.standingParallel(0.07, -0.125)),
-        view: { yaw: 28, pitch: 10 },
-        alternateView: 'otherSide',
+        view: { yaw: 8, pitch: 20 },
+        alternateView: { yaw: -80, closeUp: 'feet' },
       },
       setup: {
         en: "Left hand on a chair or wall. Right foot a step ahead, with a hand's width between the feet.",

@@ -25,7 +25,7 @@ const instepPressed: Pose = {
 
 const kneelingOnToes: Pose = {
   ...kneel.tall,
-  ...legs({ ...leg.kneeling, knee: 104, point: -0.5, toes: -1 }),
+  ...legs({ ...leg.kneeling, knee: 102, point: -1, toes: -1 }),
   ...arms(arm.onHip),
 };
 const sittingOnToes: Pose = {

@@ -352,7 +352,7 @@ export const RELEVES: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'feet',
       poster: 10,
-      keys: createHeelLiftKeys(deepSecondPlie, { heel: 52, knee: 92 }),
+      keys: createHeelLiftKeys(deepSecondPlie, { heel: 52, knee: 87 }),
     },
     easierVariant: {
       cautions: [],

@@ -289,7 +289,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 28 },
+      view: 'diagonal',
       alternateView: 'side',
       poster: 1.55,
       keys: chainSteps(stand.fifth, [jumpStep.sissonneForward, jumpStep.sissonneBack].flatMap(createSissonnePhrase))
