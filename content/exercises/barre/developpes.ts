@@ -3,7 +3,7 @@ import type { Key } from '../../movement/movement';
 import { arm, at, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
-  ATTITUDE_TURNOUT_VIEW,
+  ATTITUDE_REAR_VIEW,
   ATTITUDE_VIEW,
   BENT_KNEE_VIEW,
   createAttitude,
@@ -254,7 +254,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: ATTITUDE_VIEW,
-      alternateView: ATTITUDE_TURNOUT_VIEW,
+      alternateView: ATTITUDE_REAR_VIEW,
       poster: 12,
       keys: createAttitudeKeys(
         createProfileAttitudeFront(firstArmsFront),

@@ -3,7 +3,7 @@ import type { Key } from '../../movement/movement';
 import { arm, arms, at, through, type Pose } from '../../poses';
 import {
   applyArms,
-  ATTITUDE_TURNOUT_VIEW,
+  ATTITUDE_REAR_VIEW,
   ATTITUDE_VIEW,
   balancoireBack,
   balancoireFront,
@@ -179,7 +179,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: ATTITUDE_VIEW,
-      alternateView: ATTITUDE_TURNOUT_VIEW,
+      alternateView: ATTITUDE_REAR_VIEW,
       poster: 1,
       keys: createSwingKeys(createProfileAttitudeFront(firstArmsFront), createProfileAttitudeBack(firstArmsFront)),
     },

@@ -360,7 +360,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       twoSided: true,
-      barre: 'oneHand',
+      barre: GRAND_PLIE_BARRE,
       view: { yaw: -41, pitch: 6 },
       alternateView: 'front',
       poster: 12,

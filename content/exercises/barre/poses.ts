@@ -21,8 +21,8 @@ export const LIFTED_LEG_VIEW = { yaw: -41, pitch: 4 };
 export const FRONT_AND_BACK_VIEW = { yaw: -54, pitch: 4 };
 /** Close enough to profile, and low enough, to show the knee bend of an attitude both in front and behind. */
 export const ATTITUDE_VIEW = { yaw: -78, pitch: 2 };
-/** Shows the turnout of an attitude. From `LIFTED_LEG_VIEW`, a front attitude looks straight. */
-export const ATTITUDE_TURNOUT_VIEW = { yaw: -18, pitch: 4 };
+/** The second angle of an attitude. From nearer the front, a front one looks straight or a back one hides its shin. */
+export const ATTITUDE_REAR_VIEW = { yaw: -112, pitch: 8 };
 /** Shows the true height of a leg to the front or back, and a step forward. */
 export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
 

@@ -131,7 +131,6 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       cautions: ['balance'],
       movement: {
         keys: createPiqueTurnKeys(0.2),
-        poster: 2.6,
         turnScale: 0,
         maxPlie: 30,
         maxRise: 0.4,
