@@ -82,17 +82,6 @@ export function getStage(view: View, { stages }: Framing): Stage {
   return stage;
 }
 
-/** Whether all of the shot's subject is visible: the dancer with her chair, or the part that a close-up frames. */
-export function isInFrame({ skeleton, view }: Shot, framing: Framing): boolean {
-  const { projection, pixelsPerMetre } = getStage(view, framing).camera;
-  return getSubject(view)
-    .getSpheres(skeleton)
-    .every(({ center, radius }) => {
-      const { x, y } = center.clone().applyMatrix4(projection);
-      return Math.min(x, y, framing.width - x, framing.height - y) >= radius * pixelsPerMetre;
-    });
-}
-
 /** Enough of a performance's shots to frame all of it. */
 export function sampleShots({ passages, poster }: Performance): Shot[] {
   const frames = [...new Set(passages)].flatMap(({ frames: frameCount, frameAt }) =>

@@ -32,7 +32,7 @@ export async function renderVoice(script: Script): Promise<Uint8Array> {
   return encodeMp3(track, engine.sampleRate, BIT_RATES.voice);
 }
 
-export async function loadEngine(language: Language): Promise<SpeechEngine> {
+async function loadEngine(language: Language): Promise<SpeechEngine> {
   return (await (language === 'en' ? import('./flite') : import('./espeak'))).engine;
 }
 

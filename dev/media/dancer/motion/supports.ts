@@ -4,10 +4,10 @@ import { getJointOffset, computeCentroid, findContact, keepOneTrunkAnchor, type 
 import { getRootPosition, type Posture } from '../solver/posture';
 
 /** A contact that moves further than this, in metres, is lifted. */
-export const MIN_STEP_DISTANCE = 0.04;
+const MIN_STEP_DISTANCE = 0.04;
 
 /** Returns each contact that both postures have, as a pair of its two states. */
-export function getSharedContacts(from: Posture, to: Posture): [Contact, Contact][] {
+function getSharedContacts(from: Posture, to: Posture): [Contact, Contact][] {
   return to.contacts.flatMap((after): [Contact, Contact][] => {
     const before = findContact(from.contacts, after);
     return before ? [[before, after]] : [];
@@ -15,7 +15,7 @@ export function getSharedContacts(from: Posture, to: Posture): [Contact, Contact
 }
 
 /** Returns 0 for a foot that only pivots on its ball or heel. */
-export function getContactDisplacement(before: Contact, after: Contact): number {
+function getContactDisplacement(before: Contact, after: Contact): number {
   if (!before.anchor || !after.anchor) return 0;
   const displacement = after.anchor.clone().sub(before.anchor);
   const anchorDistance = displacement.length();
