@@ -9,9 +9,9 @@ const spinalFlexion: Pose = {
 };
 const spinalExtension: Pose = {
   ...kneel.allFours,
-  pelvis: { forward: 16 },
-  ...spine({ forward: -34 }),
-  head: { forward: -36 },
+  pelvis: { forward: 20 },
+  ...spine({ forward: -42 }),
+  head: { forward: -42 },
 };
 
 const birdDog: Pose = { ...kneel.allFours, rightArm: arm.up, leftLeg: { lift: 0, point: 1 } };
@@ -280,8 +280,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 45, pitch: 18 },
-      alternateView: { yaw: -62, pitch: 16 },
+      view: { yaw: 14, pitch: 18 },
+      alternateView: { yaw: 58, pitch: 16 },
       poster: 1,
       keys: [
         at(0, weightOnLeftHand),

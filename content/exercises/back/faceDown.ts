@@ -19,7 +19,7 @@ const diagonalLift: Pose = {
 
 const littleSwan: Pose = { ...lie.chestLifted(32), ...arms(arm.straight([0.25, -1, -0.6], [0, 0, 1])) };
 
-const sphinx: Pose = { ...lie.sphinx, head: { forward: -24 } };
+const sphinx: Pose = { ...lie.sphinx, head: { forward: -32 } };
 const sphinxSunk: Pose = {
   ...lie.sphinx,
   ...arms({ ...arm.forearmDown, shrug: 1, shoulderForward: -1 }),

@@ -80,9 +80,9 @@ export const POSTURE: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Let yourself slouch. Now grow: knees, hips, ribs, head, and draw a thread up from your crown.',
-        nl: 'Zak maar eens in. Groei nu: knieën, bekken, ribben, hoofd, en trek een draadje uit je kruin.',
-        ru: 'Ссутультесь. Теперь выпрямляйтесь: колени, таз, рёбра, голова, и потяните нить от макушки.',
+        en: 'Let yourself slouch. Now grow: knees, hips, ribs, head. One hand pulls a thread up from your crown.',
+        nl: 'Zak maar eens in. Groei nu: knieën, bekken, ribben, hoofd. Je hand trekt een draadje uit je kruin.',
+        ru: 'Ссутультесь. Теперь выпрямляйтесь: колени, таз, рёбра, голова. Рука тянет нить от макушки.',
       },
       {
         en: 'Sink and grow again, until your ears are over your shoulders.',

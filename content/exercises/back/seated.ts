@@ -35,7 +35,7 @@ const softSawStart: Pose = {
   ...straddleArmsWide,
   ...legs({ ...softKneeSit.rightLeg, lift: 99, knee: 24, toward: 24, turnout: 24 }),
 };
-const softSawTwist: Pose = { ...softSawStart, ...spine({ turn: 24 }) };
+const softSawTwist: Pose = { ...softSawStart, ...spine({ turn: 24 }), head: { turn: 35 } };
 const softSawReach: Pose = {
   ...softSawStart,
   pelvis: { forward: 21 },
@@ -239,7 +239,8 @@ export const SEATED: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 0, pitch: 36 },
+        view: { yaw: 50, pitch: 18 },
+        alternateView: { yaw: 0, pitch: 30 },
         keys: alternating(8, [
           through(0, softSawStart),
           at(1.75, softSawTwist),

@@ -278,7 +278,13 @@ export const STANDING_SPINE: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       position: 'seated',
-      movement: { everyPose: seatedOnChair, trunkScale: 0.53 },
+      movement: {
+        everyPose: seatedOnChair,
+        keys: [
+          at(0, headSupported, { hold: 1 }),
+          at(3.5, { ...headSupported, upperBack: { forward: -19 }, head: { forward: -14 } }, { hold: 2 }),
+        ],
+      },
       setup: {
         en: 'Sit on the front of a chair and cradle your head in your hands.',
         nl: 'Zit voor op een stoel en leg je achterhoofd in je handen.',

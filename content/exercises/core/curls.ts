@@ -75,7 +75,7 @@ export const CURLS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 54, pitch: 24 },
+      view: { yaw: 122, pitch: 26 },
       alternateView: { yaw: 90, pitch: 8 },
       poster: 1.25,
       keys: [
@@ -88,7 +88,6 @@ export const CURLS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 50, pitch: 34 },
         keys: [
           at(0, { ...handsBehindHead, rightArm: arm.overhead }),
           at(1.25, { ...smallCurl, rightArm: arm.front }),
@@ -160,8 +159,8 @@ export const CURLS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 52, pitch: 32 },
-      alternateView: { yaw: 95, pitch: 8 },
+      view: { yaw: 72, pitch: 32 },
+      alternateView: { yaw: 160, pitch: 24 },
       poster: 2,
       keys: alternating(4, [at(0, handsBehindHead), at(2, diagonalCurl, { hold: 0.5 })]),
     },

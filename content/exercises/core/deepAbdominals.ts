@@ -69,7 +69,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 45, pitch: 30 },
+      view: { yaw: 150, pitch: 16 },
       alternateView: { yaw: 90, pitch: 6 },
       poster: 1.5,
       keys: [at(0, armsRounded), at(1.5, armsOpen), at(3.75, armsRounded, { hold: 0.25 })],
@@ -282,7 +282,7 @@ export const DEEP_ABDOMINALS: ExerciseEntry[] = [
       counts: 12,
       repeats: 4,
       view: 'side',
-      alternateView: OVERHEAD_VIEW,
+      alternateView: { yaw: 125, pitch: 24 },
       poster: 3,
       keys: alternating(6, [at(0, tabletopArmsUp), at(2.5, oppositeLimbsExtended, { hold: 1 })]),
     },

@@ -82,7 +82,7 @@ export const OBLIQUES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 40, pitch: 60 },
+      view: { yaw: 135, pitch: 14 },
       alternateView: { yaw: 176, pitch: 16 },
       poster: 1,
       keys: alternating(2, [at(0, tabletopArmsWide), at(1, kneesTipped)]),

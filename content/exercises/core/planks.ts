@@ -170,7 +170,7 @@ export const PLANKS: ExerciseEntry[] = [
       counts: 16,
       repeats: 4,
       view: 'side',
-      alternateView: { yaw: 56, pitch: 38 },
+      alternateView: { yaw: -50, pitch: 18 },
       poster: 4,
       keys: [
         at(0, toesTucked),

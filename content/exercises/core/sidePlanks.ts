@@ -12,7 +12,7 @@ const sideHipDown: Pose = {
 const sideWaistLowered: Pose = { ...sideHipDown, rightArm: arm.side };
 const sideWaistLifted: Pose = {
   ...sideHipDown,
-  rightLeg: { ...sideHipDown.rightLeg, lift: 17 },
+  rightLeg: { ...sideHipDown.rightLeg, lift: 23 },
   rightArm: arm.overhead,
   pelvis: { right: 38 },
   lowerBack: {},
@@ -68,7 +68,7 @@ export const SIDE_PLANKS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: { yaw: 66, pitch: 27 },
-      alternateView: OVERHEAD_VIEW,
+      alternateView: { yaw: 44, pitch: 3 },
       poster: 3,
       keys: [at(0, sideWaistLowered), at(3, { ...plank.sideOnKnee, rightArm: arm.overhead }, { hold: 2 })],
     },

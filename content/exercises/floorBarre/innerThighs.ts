@@ -158,7 +158,7 @@ export const INNER_THIGHS: ExerciseEntry[] = [
       counts: 8,
       repeats: 6,
       view: { yaw: 135, pitch: 8 },
-      alternateView: { yaw: 176, pitch: 50 },
+      alternateView: { yaw: 168, pitch: 14 },
       poster: 4,
       keys: [at(0, createSupinePose(createTabletopLeg(-3))), at(4, kneesApart, { hold: 1 })],
     },

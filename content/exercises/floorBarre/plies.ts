@@ -4,13 +4,13 @@ import { createLeg, createSupinePose, VIEW_FROM_HEAD } from '../../poses/floorWo
 import { supineCouDePied, supineFirst, supineRetire } from './poses';
 
 const flexedFirst = createSupinePose(createLeg({ point: -0.8, floor: 'foot' }));
-const flexedHalfPlie = createSupinePose(createLeg({ abduction: -3, knee: 48, point: -0.8, floor: 'foot' }));
-const flexedPlie = createSupinePose(createLeg({ abduction: -3, knee: 95, point: -0.8, floor: 'foot' }));
+const flexedHalfPlie = createSupinePose(createLeg({ abduction: -1.5, knee: 48, point: -0.8, floor: 'foot' }));
+const flexedPlie = createSupinePose(createLeg({ abduction: -0.5, knee: 95, point: -0.8, floor: 'foot' }));
 const verticalFirst = createSupinePose(createLeg({ flexion: 85, point: -0.8 }));
 const verticalHalfPlie = createSupinePose(
   createLeg({ flexion: 82, abduction: -2, knee: 50, turnout: 54, point: -0.9 }),
 );
-const verticalPlie = createSupinePose(createLeg({ flexion: 76, abduction: -1, knee: 100, turnout: 58, point: -1 }));
+const verticalPlie = createSupinePose(createLeg({ flexion: 76, abduction: -3, knee: 100, turnout: 58, point: -1 }));
 const verticalReleve = createSupinePose(createLeg({ flexion: 85 }));
 
 /** The legs are less turned out and never quite straight, with the hands behind the thighs. */

@@ -67,8 +67,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 52, pitch: 46 },
-      alternateView: { yaw: -168, pitch: 10 },
+      view: { yaw: -160, pitch: 6 },
+      alternateView: 'otherSide',
       poster: 0.5,
       keys: [
         through(0, createCirclePose(78, 10)),
@@ -125,8 +125,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 22, pitch: 46 },
-      alternateView: VIEW_FROM_HEAD,
+      view: VIEW_FROM_HEAD,
+      alternateView: { yaw: 80, pitch: 30 },
       poster: 2.75,
       keys: [
         at(0, spreadArms(supineFirst)),
@@ -140,7 +140,6 @@ export const RONDS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 50, pitch: 40 },
         keys: [
           at(0, spreadArms(createBracedSupinePose(createLeg({ abduction: 2, turnout: 40, floor: 'foot' })))),
           through(
@@ -224,7 +223,7 @@ export const RONDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 80, pitch: 42 },
+      view: { yaw: 128, pitch: 24 },
       alternateView: { yaw: -165, pitch: 20 },
       poster: 5,
       keys: [

@@ -5,7 +5,6 @@ import { createFigureFourLeg, handOnThigh } from './poses';
 const wideHalfKneel: Pose = {
   ...kneel.half,
   rightLeg: { lift: 78, toward: 24, turnout: 20, knee: 44, floor: 'sole' },
-  rightArm: arm.on('thigh'),
 };
 const lizard: Pose = {
   ...kneel.lunge(44),

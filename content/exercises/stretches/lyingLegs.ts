@@ -331,7 +331,11 @@ export const LYING_LEGS: ExerciseEntry[] = [
         },
         'same',
         'same',
-        'same',
+        {
+          en: 'Close the legs with your hands, and let the feet drop.',
+          nl: 'Sluit je benen met je handen en laat je voeten zakken.',
+          ru: 'Руками сведите ноги и опустите стопы.',
+        },
       ],
     },
   },
@@ -401,7 +405,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
       movement: {
         keys: [
           at(0, thighHeldOverLongLeg),
-          at(7, { ...thighHeldOverLongLeg, rightLeg: { lift: 96, knee: 20, point: 0.8 } }, { hold: 21 }),
+          at(7, { ...thighHeldOverLongLeg, rightLeg: { lift: 98, knee: 36, point: 0.8 } }, { hold: 21 }),
         ],
       },
       setup: {

@@ -39,7 +39,7 @@ const pike: Pose = {
 };
 
 const bentKnees = createSoftStraddle(0, 50);
-const bentKneesArmsFirst: Pose = { ...bentKnees, ...arms(arm.front) };
+const bentKneesArmsFirst: Pose = { ...bentKnees, ...arms({ ...arm.front, reach: [0, -0.12, 1] }) };
 const bentKneesHinge: Pose = {
   ...bentKnees,
   ...arms(arm.on('leg')),

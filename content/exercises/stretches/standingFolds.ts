@@ -267,10 +267,15 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
     movement: {
       counts: 32,
       repeats: 1,
-      view: { yaw: 50, pitch: 6 },
-      alternateView: { yaw: 90, pitch: 6 },
+      view: { yaw: 38, pitch: 6 },
+      alternateView: 'side',
       poster: 12,
-      keys: [at(0, wideStance), through(3, wideFlatBack), at(6, wideFold, { hold: 20 }), through(29, wideFlatBack)],
+      keys: [
+        at(0, wideStance),
+        through(3, wideFlatBack),
+        at(6, wideFold, { hold: 20 }),
+        through(29, { ...wideFlatBack, plie: 32 }),
+      ],
     },
     easierVariant: {
       cautions: [],
@@ -278,7 +283,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
         barre: 'bothHandsOnSeat',
         stanceScale: 0.85,
         view: { yaw: 68, pitch: 8 },
-        alternateView: { yaw: 100, pitch: 8 },
+        alternateView: { yaw: 112, pitch: 30 },
         start: wideStance,
         keys: [at(0, { ...wideFoldAtChair, plie: 34, pelvis: { forward: 72 } }), at(6, wideFoldAtChair, { hold: 20 })],
       },

@@ -14,7 +14,7 @@ const armAcrossChest: Pose = {
   ...stand.parallel,
   ...arms(
     { ...arm.straight([-1, -0.04, 0.42], [0, 0, -1]), shoulderForward: 0.8 },
-    { ...arm.bent([-0.45, -0.5, 0.8], [0.4, 1, 0.05], [0, 0, -1]), fingers: 1.5 },
+    { ...arm.bent([-0.15, -0.65, 0.8], [0.22, 1, 0], [0, 0, -1]), shoulderForward: 0.6, fingers: 1.5 },
   ),
   head: { turn: 25 },
 };
@@ -134,7 +134,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'front',
-      alternateView: { yaw: -20, closeUp: 'upperBody' },
+      alternateView: { yaw: 28, closeUp: 'upperBody' },
       poster: 4,
       keys: [
         at(0, stand.parallel),
