@@ -1,8 +1,7 @@
-import * as v from 'valibot';
-import { LanguageSchema, localize, type Language } from '../language';
-import { ExerciseSchema, type AuthoredExercise } from './exercise';
-import { ProgrammeDaySchema, ProgrammeSchema, type AuthoredProgramme } from './programme';
-import { TermSchema, type AuthoredTerm } from './term';
+import { localize, type Language } from '../language';
+import type { AuthoredExercise, Exercise } from './exercise';
+import type { AuthoredProgramme, Programme, ProgrammeDay } from './programme';
+import type { AuthoredTerm, Term } from './term';
 
 export interface AuthoredCatalogue {
   exercises: AuthoredExercise[];
@@ -11,14 +10,13 @@ export interface AuthoredCatalogue {
 }
 
 /** The published catalogue in one language: the body of `GET /catalogue`. */
-export const EditionSchema = v.object({
-  language: LanguageSchema,
-  exercises: v.array(ExerciseSchema),
-  programmes: v.array(ProgrammeSchema),
-  days: v.array(ProgrammeDaySchema),
-  terms: v.optional(v.array(TermSchema), []),
-});
-export type Edition = v.InferOutput<typeof EditionSchema>;
+export interface Edition {
+  language: Language;
+  exercises: Exercise[];
+  programmes: Programme[];
+  days: ProgrammeDay[];
+  terms: Term[];
+}
 
 function localizeScript({ setup, cues }: Pick<AuthoredExercise, 'setup' | 'cues'>, language: Language) {
   return {

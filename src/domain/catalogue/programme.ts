@@ -65,3 +65,4 @@ export const ProgrammeDaySchema = v.object({
   title: v.optional(v.nullable(localizedText(80)), null),
   exerciseIds: ExerciseIdsSchema,
 });
+export type ProgrammeDay = v.InferOutput<typeof ProgrammeDaySchema>;
