@@ -18,6 +18,7 @@ const handOnChest: Pose = { ...lie.kneesBent, ...arms(arm.on('chest'), arm.on('b
 const lateralFlexion: Pose = {
   ...armsOverhead,
   ...legs({ ...leg.long, lift: 14, toward: 90 }, { ...leg.long, lift: 17, toward: -90 }),
+  ...arms({ ...arm.restingOverhead, reach: [0.05, 1, -0.1] }),
   ...spine({ right: 26 }),
 };
 
@@ -223,8 +224,8 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -36, pitch: 56 },
-      alternateView: { yaw: 80, pitch: 34 },
+      view: { yaw: 90, pitch: 58 },
+      alternateView: { yaw: 120, pitch: 30 },
       poster: 14,
       keys: [
         at(0, armsWide),

@@ -201,7 +201,7 @@ export const RECOVERY: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 104, pitch: 20 },
+      view: { yaw: 130, pitch: 24 },
       alternateView: { yaw: 180, pitch: 22 },
       poster: 0,
       keys: alternating(4, [through(0, kneesHugged), at(2, kneesHuggedRight)]),

@@ -99,8 +99,8 @@ export const REVERENCES: ExerciseEntry[] = [
       poster: 5,
       keys: alternating(8, [
         at(0, stand.first),
-        through(1, { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.front) }),
-        through(2, { ...stand.second, plie: 25, ...arms(arm.offered) }),
+        through(1, { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) }),
+        through(2, { ...stand.second, plie: 25, ...arms(arm.side) }),
         at(3, footBehind),
         at(4.5, curtsy, { hold: 0.5 }),
         at(6.5, footBehind),

@@ -413,6 +413,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
       movement: {
         ...chainSteps(stand.third, [createSteppedEchappe(stand.third), createSteppedEchappe(mirror(stand.third))]),
         maxPlie: 32,
+        stanceScale: 0.7,
         poster: 3,
       },
       setup: {

@@ -255,7 +255,7 @@ export const FIRST_TURN_LESSONS: ExerciseEntry[] = [
       ru: 'Разучите ритм и руки на приставных шагах, без поворота.',
     },
     music: { style: 'tango', bpm: 80 },
-    movement: { counts: 16, repeats: 2, view: 'front', poster: 1.35, keys: threeStepTurnKeys },
+    movement: { counts: 16, repeats: 2, view: 'front', poster: 1, keys: threeStepTurnKeys },
     easierVariant: {
       cautions: [],
       movement: { keys: threeSideStepKeys, poster: 5 },

@@ -119,7 +119,7 @@ export const FRAPPE_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       barre: 'oneHand',
       view: 'front',
-      poster: 2.85,
+      poster: 2,
       keys: [
         at(0, tenduSide),
         through(0.6, beatOpening),

@@ -1,12 +1,34 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, demiPlie, jumpStep, legs, releve, stand, withPose, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  demiPlie,
+  jumpStep,
+  leg,
+  legs,
+  releve,
+  stand,
+  withPose,
+  type Pose,
+  type Step,
+} from '../../poses';
 import { PROFILE_VIEW } from '../barre/poses';
 import { steppedEchappeKeys } from '../jumps/easierSteps';
 import { createSideToSideKeys, firstHandsOnHips, firstInAir, plieHandsOnHips } from '../jumps/poses';
 import { KNEE_VIEW, ROLLED_KNEE_VIEW } from './views';
 
+/** A second position that is narrow enough for the knees to reach the toes in a beginner's demi-plié. */
+const narrowSecondLeg = leg.standing(0.15);
+const narrowEchappe: Step = {
+  ...jumpStep.echappe,
+  keys: jumpStep.echappe.keys.map((key) =>
+    key.count === 1 ? { ...key, pose: { ...key.pose, ...legs(narrowSecondLeg) } } : key,
+  ),
+};
 const rolledKneesInSecond: Pose = {
-  ...legs({ ...stand.second.rightLeg, kneeIn: 52, ankleOut: -10 }),
+  ...legs({ ...narrowSecondLeg, kneeIn: 52, ankleOut: -10 }),
   ...demiPlie,
   ...arms(arm.side),
   head: {},
@@ -321,7 +343,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, everyPose: { head: {} }, poster: 2, keys: steppedEchappeKeys },
+      movement: { maxPlie: 32, stanceScale: 0.65, everyPose: { head: {} }, poster: 2, keys: steppedEchappeKeys },
       setup: {
         en: 'First position, arms low, with room for a step each way.',
         nl: 'Eerste positie, armen laag, met ruimte voor een stap opzij.',
@@ -384,7 +406,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
       repeats: 2,
       view: 'front',
       poster: 2.5,
-      keys: createSideToSideKeys(withPose(jumpStep.echappe, { head: {} }), stand.fifth),
+      keys: createSideToSideKeys(withPose(narrowEchappe, { head: {} }), stand.fifth),
     },
   },
 ];

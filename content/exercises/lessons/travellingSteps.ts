@@ -243,7 +243,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
           {
             count: 5.5,
             say: {
-              en: 'Lower the heel quietly. The left foot is free to go back.',
+              en: 'Lower the heel quietly. Now you can return to the left.',
               nl: 'Laat je hiel stil zakken. Links is vrij om terug te gaan.',
               ru: 'Тихо опустите пятку. Левая свободна для шага обратно.',
             },

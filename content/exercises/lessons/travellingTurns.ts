@@ -199,14 +199,14 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
           head: gaze.right,
         },
         say: {
-          en: 'Do not let the standing knee give way in your hurry to get round.',
-          nl: 'Laat je standknie niet inzakken in je haast om rond te komen.',
-          ru: 'Не подгибайте опорное колено, торопясь повернуться.',
+          en: 'Do not let the standing knee give way as you step onto that leg.',
+          nl: 'Laat je standknie niet inzakken als je op dat been stapt.',
+          ru: 'Не подгибайте опорное колено, когда встаёте на ногу.',
         },
         correction: {
-          en: 'Arrive on a straight leg first. The turn comes after that.',
-          nl: 'Kom eerst aan op een gestrekt been. De draai komt daarna.',
-          ru: 'Сначала встаньте на прямую ногу. Поворот будет потом.',
+          en: 'Arrive on a straight leg, with your body right above it.',
+          nl: 'Kom aan op een gestrekt been, met je romp er recht boven.',
+          ru: 'Встаньте на прямую ногу, корпус держите точно над ней.',
         },
       },
       practice: {

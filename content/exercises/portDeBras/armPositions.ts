@@ -6,8 +6,8 @@ import {
   firstArmsSide,
   firstDemiSeconde,
   ROUNDED_ARMS_VIEW,
-  UPPER_BODY_DIAGONAL_VIEW,
   UPPER_BODY_PROFILE_VIEW,
+  UPPER_BODY_REAR_VIEW,
 } from './poses';
 
 const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
@@ -172,16 +172,16 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -12, pitch: 2 },
+      view: { yaw: 24, pitch: 2 },
       alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
         at(0, thirdLeftHandOnHip),
         at(2, { ...thirdLeftHandOnHip, rightArm: arm.front, head: gaze.hands }),
         through(4, { ...thirdLeftHandOnHip, rightArm: arm.overhead, head: { forward: -16, turn: 10 } }),
-        through(5, { ...thirdLeftHandOnHip, rightArm: arm.highSide, head: { turn: 44, forward: -14 } }),
-        through(6, { ...thirdLeftHandOnHip, rightArm: arm.side, head: { turn: 58 } }),
-        through(7, { ...thirdLeftHandOnHip, rightArm: arm.allongeLow, head: { turn: 44, forward: 14 } }),
+        through(5, { ...thirdLeftHandOnHip, rightArm: arm.highSide, head: { turn: 34, forward: -14 } }),
+        through(6, { ...thirdLeftHandOnHip, rightArm: arm.side, head: { turn: 48 } }),
+        through(7, { ...thirdLeftHandOnHip, rightArm: arm.allongeLow, head: { turn: 34, forward: 14 } }),
       ],
     },
   },
@@ -203,9 +203,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Dip and sway right, rounding the left arm in front. Dip, sway left, and change arms.',
-        nl: 'Veer door en wieg naar rechts, linkerarm rond voor. Veer, wieg naar links en wissel.',
-        ru: 'Через плие качнитесь вправо, левая рука перед собой. Затем влево, и смените руки.',
+        en: 'Dip and sway right, rounding the right arm in front. Dip, sway left, and change arms.',
+        nl: 'Veer door en wieg naar rechts, rechterarm rond voor. Veer, wieg naar links en wissel.',
+        ru: 'Через плие качнитесь вправо, правая рука перед собой. Затем влево, и смените руки.',
       },
       {
         en: 'The front hand stops opposite your breastbone. Do not let it cross.',
@@ -228,18 +228,18 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 6,
       view: 'front',
-      alternateView: UPPER_BODY_DIAGONAL_VIEW,
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 1,
       start: swayStance,
       keys: alternating(2, [
         through(0, { ...swayStance, plie: 30 }),
         at(1, {
           ...swayStance,
-          leftArm: arm.frontCentred,
+          ...arms(arm.frontCentred, { ...arm.side, reach: [1, -0.3, 0.05] }),
           weightOnRight: 0.88,
-          lowerBack: { right: 4 },
-          upperBack: { right: 8, turn: 15, forward: -4 },
-          head: { turn: 18, right: 4 },
+          lowerBack: { right: 3, turn: 6 },
+          upperBack: { right: 5, turn: 19, forward: -4 },
+          head: { turn: 8, right: 4 },
         }),
       ]),
     },

@@ -341,6 +341,7 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
+        view: { yaw: 0, closeUp: 'upperBody' },
         keys: [
           at(0, secondDemiSeconde),
           at(1, {

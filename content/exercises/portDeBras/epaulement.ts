@@ -1,14 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, mirror, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import {
-  firstArmsFront,
-  firstArmsSide,
-  firstDemiSeconde,
-  openFourthLegs,
-  UPPER_BODY_DIAGONAL_VIEW,
-  UPPER_BODY_REAR_VIEW,
-} from './poses';
+import { firstArmsFront, firstArmsSide, firstDemiSeconde, openFourthLegs, UPPER_BODY_REAR_VIEW } from './poses';
 
 const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 const leftTenduBack: Pose = { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), ...arms(arm.front) };
@@ -36,6 +29,8 @@ const lowDiagonal: Pose = {
   ...stand.first,
   ...arms({ ...arm.allongeSide, reach: [1, 0.35, 0.2] }, { ...arm.allongeSide, reach: [1, -0.45, 0.15] }),
 };
+const gazeAtHighHand = { ...gaze.upRight, turn: 48 };
+const gazeAtLowHand = { ...gaze.downLeft, turn: -42 };
 
 export const EPAULEMENT: ExerciseEntry[] = [
   {
@@ -206,24 +201,29 @@ export const EPAULEMENT: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: 'front',
-      alternateView: UPPER_BODY_DIAGONAL_VIEW,
+      view: { yaw: -18, pitch: 2 },
+      alternateView: UPPER_BODY_REAR_VIEW,
       poster: 6.75,
       start: firstArmsFront,
       keys: alternating(4, [
         at(0, { ...firstArmsFront, plie: 45, head: { forward: 10 } }),
         at(
           1.25,
-          { ...stand.first, ...arms(arm.allongeHigh, arm.allongeLow), upperBack: { forward: -6 }, head: gaze.upRight },
+          {
+            ...stand.first,
+            ...arms(arm.allongeHigh, arm.allongeLow),
+            upperBack: { forward: -6 },
+            head: gazeAtHighHand,
+          },
           { hold: 0.5 },
         ),
         at(
           2.5,
           {
             ...stand.first,
-            ...arms(arm.allongeHigh, { ...arm.allongeLow, reach: [1, -0.6, 0.15] }),
+            ...arms({ ...arm.allongeHigh, reach: [1, 0.6, 0.15] }, { ...arm.allongeLow, reach: [1, -0.6, 0.15] }),
             upperBack: { right: -16, turn: -12 },
-            head: gaze.downLeft,
+            head: gazeAtLowHand,
           },
           { hold: 0.5 },
         ),
@@ -234,8 +234,8 @@ export const EPAULEMENT: ExerciseEntry[] = [
       movement: {
         keys: alternating(4, [
           at(0, { ...firstArmsFront, head: { forward: 6 } }),
-          at(1.25, { ...lowDiagonal, head: gaze.upRight }, { hold: 0.5 }),
-          at(2.5, { ...lowDiagonal, head: gaze.downLeft }, { hold: 0.5 }),
+          at(1.25, { ...lowDiagonal, head: gazeAtHighHand }, { hold: 0.5 }),
+          at(2.5, { ...lowDiagonal, head: gazeAtLowHand }, { hold: 0.5 }),
         ]),
       },
       setup: 'same',
@@ -298,7 +298,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: { yaw: 68 },
-      alternateView: { yaw: 30 },
+      alternateView: { yaw: -82 },
       poster: 8,
       keys: [
         at(0, leftTenduBack),

@@ -228,21 +228,25 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 26, pitch: 14 },
+      view: { yaw: 20, pitch: 14 },
       alternateView: { yaw: 85 },
       poster: 6,
       keys: alternating(8, [
         at(0, plank.onKnees),
         at(2, { ...plank.onKnees, ...legs({ ...plank.onKnees.rightLeg, knee: 26 }), ...arms(pushUpArm) }),
         at(4, plank.onKnees),
-        at(5.75, { ...plank.onKnees, rightArm: { ...arm.allongeSide, inRoom: true }, head: gaze.right }, { hold: 0.5 }),
+        at(
+          5.75,
+          { ...plank.onKnees, rightArm: { ...arm.allongeSide, reach: [1, 0.14, 0.1], inRoom: true }, head: gaze.right },
+          { hold: 0.5 },
+        ),
       ]),
     },
     easierVariant: {
       cautions: [],
       position: 'lying',
       movement: {
-        view: { yaw: 145, pitch: 26 },
+        view: { yaw: 160, pitch: 22 },
         alternateView: 'side',
         keys: alternating(8, [
           at(0, supinePress),

@@ -222,8 +222,8 @@ export const HANDS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 3,
-      view: { yaw: 0, closeUp: 'upperBody' },
-      alternateView: 'diagonal',
+      view: { yaw: 20, closeUp: 'upperBody' },
+      alternateView: { yaw: 55 },
       poster: 1,
       keys: [
         at(0, stand.third),
@@ -232,7 +232,7 @@ export const HANDS: ExerciseEntry[] = [
           2,
           {
             ...stand.third,
-            ...arms({ ...arm.offered, reach: [0.9, -0.3, 1] }, arm.lowSide),
+            ...arms({ ...arm.offered, reach: [0.55, -0.3, 1] }, arm.lowSide),
             head: { turn: 25, right: 6 },
           },
           { hold: 0.5 },

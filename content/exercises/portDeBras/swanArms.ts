@@ -328,7 +328,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -38, pitch: 2 },
+      view: { yaw: -52, pitch: 2 },
       alternateView: { yaw: -85 },
       poster: 5.5,
       keys: [

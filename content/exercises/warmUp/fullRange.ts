@@ -38,6 +38,8 @@ const kneeDrive: Pose = { ...stand.parallel, ...releve, rightLeg: leg.kneeUp(98)
 const secondArmsOverhead: Pose = { ...stand.second, ...arms(arm.overhead) };
 const sideTilt: Pose = { ...secondArmsOverhead, plie: 34, pelvis: { forward: 8 }, ...spine({ right: 48 }) };
 const lowSweep: Pose = { ...secondArmsOverhead, plie: 78, pelvis: { forward: 58 }, ...spine({ forward: 52 }) };
+const smallSideTilt: Pose = { ...secondArmsOverhead, plie: 20, ...spine({ right: 19 }) };
+const smallBow: Pose = { ...secondArmsOverhead, plie: 30, pelvis: { forward: 22 }, head: { forward: -8 } };
 
 export const FULL_RANGE: ExerciseEntry[] = [
   {
@@ -282,7 +284,15 @@ export const FULL_RANGE: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { trunkScale: 0.33, maxPlie: 30, everyPose: arms(arm.onHip) },
+      movement: {
+        everyPose: arms(arm.onHip),
+        keys: [
+          at(0, secondArmsOverhead),
+          through(1, smallSideTilt),
+          through(2, smallBow),
+          through(3, mirror(smallSideTilt)),
+        ],
+      },
       setup: {
         en: 'Second position, hands on your waist.',
         nl: 'Tweede positie, handen in je zij.',

@@ -8,8 +8,8 @@ const swayRight: Pose = {
   ...swayCentre,
   plie: 0,
   leftLeg: leg.tendu('side'),
-  ...arms(arm.allongeSide, arm.frontCentred),
-  ...spine({ right: 8, turn: 16 }),
+  ...arms({ ...arm.allongeSide, reach: [1, 0.25, 0.35] }, { ...arm.allongeFront, reach: [-0.5, -0.2, 1], bend: 24 }),
+  ...spine({ right: 5, turn: 24 }),
 };
 
 /** `right` and `forward` give the direction of the pelvis's shift, each from -1 to 1. */
@@ -263,8 +263,8 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 11,
-      view: 'front',
-      alternateView: { yaw: 50 },
+      view: { yaw: 22 },
+      alternateView: { yaw: 65 },
       poster: 2.25,
       keys: alternating(4, [
         at(0, parallelHandsOnHips, { hold: 0.25 }),

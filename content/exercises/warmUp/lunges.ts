@@ -10,14 +10,14 @@ const sideLungeReach: Pose = {
   head: { forward: -18, turn: -10 },
   ...arms(arm.allongeBack, arm.on('knee', 'right')),
 };
-const narrowStraddle: Pose = { ...legs({ ...leg.standing(0.32), turnout: 38 }), ...arms(arm.wide) };
+const narrowStraddle: Pose = { ...legs({ ...leg.standing(0.28), turnout: 42 }), ...arms(arm.wide) };
 const shallowSideLunge: Pose = {
   ...legs({ ...narrowStraddle.rightLeg, knee: 33 }, { ...narrowStraddle.leftLeg, knee: 0 }),
   weightOnRight: 0.62,
-  pelvis: { forward: 32, turn: 12 },
-  ...spine({ turn: 24, right: 6 }),
+  pelvis: { forward: 22 },
+  ...spine({ right: 6 }),
   head: { forward: -14 },
-  ...arms(arm.allongeSide, arm.on('thigh', 'right')),
+  ...arms(arm.on('thigh'), arm.allongeSide),
 };
 
 const wideTurnedOut: Pose = { ...legs({ ...leg.standing(0.26), turnout: 32 }), ...arms(arm.lowSide), plie: 14 };
@@ -103,9 +103,9 @@ export const LUNGES: ExerciseEntry[] = [
       },
       cues: [
         {
-          en: 'Soften the right knee and bring the left hand to that thigh. Come up, and go to the left.',
-          nl: 'Buig je rechterknie licht, linkerhand naar dat bovenbeen. Kom terug en ga naar links.',
-          ru: 'Чуть согните правое колено, левую ладонь на правое бедро. Выпрямитесь и уйдите влево.',
+          en: 'Soften the right knee and rest the right hand on that thigh. Come up, and go to the left.',
+          nl: 'Buig je rechterknie licht, rechterhand op dat bovenbeen. Kom terug en ga naar links.',
+          ru: 'Чуть согните правое колено, правую ладонь на бедро. Выпрямитесь и уйдите влево.',
         },
         'same',
         'same',
@@ -166,9 +166,10 @@ export const LUNGES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 28 },
-        alternateView: 'side',
+        view: { yaw: 52 },
+        alternateView: 'front',
         keys: alternating(4, [through(0, wideTurnedOut), at(2, tappedBehind)]),
+        maxTurnout: 10,
       },
       setup: 'same',
       cues: [

@@ -7,8 +7,8 @@ const kneeHug: Pose = {
   ...arms(arm.on('knee', 'right')),
   tuck: 6,
 };
-const rightKneeLifted: Pose = { ...stand.parallel, rightLeg: leg.kneeUp(88), rightArm: arm.on('thigh', 'right') };
-const leftKneeLifted: Pose = { ...stand.parallel, leftLeg: leg.kneeUp(88), rightArm: arm.on('thigh', 'left') };
+const rightKneeLifted: Pose = { ...stand.parallel, rightLeg: leg.kneeUp(92), rightArm: arm.on('knee', 'right') };
+const leftKneeLifted: Pose = { ...stand.parallel, leftLeg: leg.kneeUp(92), rightArm: arm.on('knee', 'left') };
 
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.up) };
 const swingFront: Pose = {
@@ -271,7 +271,7 @@ export const SWINGS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { trunkScale: 0.25, maxPlie: 32 },
+      movement: { trunkScale: 0.25, maxPlie: 32, everyPose: { head: { forward: -12 } } },
       setup: 'same',
       cues: [
         {
