@@ -79,14 +79,24 @@ const partOne: Choreography = {
     },
     {
       call: {
-        en: 'Sissonne to each side, échappé, sous-sus.',
-        nl: 'Sissonne naar elke kant, échappé, sous-sus.',
-        ru: 'Сиссон в обе стороны, эшаппе, су-сю.',
+        en: 'Sissonne right and left, échappé, sous-sus.',
+        nl: 'Sissonne rechts en links, échappé, sous-sus.',
+        ru: 'Сиссон вправо и влево, эшаппе, су-сю.',
+        secondSide: {
+          en: 'Sissonne left and right, échappé, sous-sus.',
+          nl: 'Sissonne links en rechts, échappé, sous-sus.',
+          ru: 'Сиссон влево и вправо, эшаппе, су-сю.',
+        },
       },
       easierCall: {
-        en: 'A step to each side, out and in, and rise.',
-        nl: 'Een stap naar elke kant, uit en in, omhoog.',
-        ru: 'Шаг в каждую сторону, открыть, закрыть, подъём.',
+        en: 'Glide right and left. Step out, close behind, rise.',
+        nl: 'Glij rechts en links. Stap uit, sluit achter, omhoog.',
+        ru: 'Скользите вправо, влево. Шаг вбок, закройте назад, вверх.',
+        secondSide: {
+          en: 'Glide left and right. Step out, close behind, rise.',
+          nl: 'Glij links en rechts. Stap uit, sluit achter, omhoog.',
+          ru: 'Скользите влево, вправо. Шаг вбок, закройте назад, вверх.',
+        },
       },
       getSteps: ({ sissonneSide, echappe }) => [
         createPreparatoryPlie(stand.fifth, 1),
@@ -194,14 +204,14 @@ const partTwo: Choreography = {
     },
     {
       call: {
-        en: 'Grand jeté right, pas de bourrée, and burst open.',
-        nl: 'Grand jeté rechts, pas de bourrée, en spat open.',
-        ru: 'Гран жете вправо, па де бурре — и залп.',
+        en: 'To the right: step, grand jeté, pas de bourrée, burst open.',
+        nl: 'Naar rechts: stap, grand jeté, pas de bourrée, spat open.',
+        ru: 'Вправо: шаг, гран жете, па де бурре — и залп.',
       },
       easierCall: {
-        en: 'Chassé right, pas de bourrée, and burst open.',
-        nl: 'Chassé rechts, pas de bourrée, en spat open.',
-        ru: 'Шассе вправо, па де бурре — и залп.',
+        en: 'Chassé right, point behind, pas de bourrée, burst open.',
+        nl: 'Chassé rechts, punt achter, pas de bourrée, spat open.',
+        ru: 'Шассе вправо, носок назад, па де бурре — и залп.',
       },
       getSteps: ({ grandJete }) => [...grandJete, withEnding(linkingStep.pasDeBourree, finalPose)],
     },

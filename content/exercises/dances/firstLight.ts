@@ -148,7 +148,7 @@ const partOne: Choreography = {
     {
       call: {
         en: 'Face front. Plié, rise with the arms high, and open.',
-        nl: 'Naar voren. Plié, omhoog met hoge armen, en open.',
+        nl: 'Kijk naar voren. Plié, omhoog met hoge armen, en open.',
         ru: 'Лицом вперёд. Плие, на полупальцы, руки вверх.',
       },
       getSteps: () => [riseWithPortDeBras],
@@ -216,7 +216,7 @@ const partTwo: Choreography = {
     {
       call: {
         en: 'Face the left corner. Walk back: right, left, right.',
-        nl: 'Naar de linkerhoek. Achteruit: rechts, links, rechts.',
+        nl: 'Kijk naar de linkerhoek. Achteruit: rechts, links, rechts.',
         ru: 'Лицом в левый угол. Шаги назад: правой, левой, правой.',
       },
       getSteps: () =>

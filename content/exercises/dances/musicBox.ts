@@ -95,9 +95,14 @@ const partOne: Choreography = {
     },
     {
       call: {
-        en: 'Sous-sus. Détourné to the back, and to the front.',
-        nl: 'Sous-sus. Détourné naar achteren, en naar voren.',
-        ru: 'Су-сю. Детурне назад и обратно.',
+        en: 'Sous-sus. Détourné to the right, and back again.',
+        nl: 'Sous-sus. Détourné naar rechts, en weer terug.',
+        ru: 'Су-сю. Детурне вправо и обратно.',
+        secondSide: {
+          en: 'Sous-sus. Détourné to the left, and back again.',
+          nl: 'Sous-sus. Détourné naar links, en weer terug.',
+          ru: 'Су-сю. Детурне влево и обратно.',
+        },
       },
       easierCall: {
         en: 'Rise, look over your shoulder, and look front.',

@@ -115,9 +115,9 @@ const partOne: Choreography = {
     },
     {
       call: {
-        en: 'Pounce: pas de chat. Sous-sus, and look back.',
-        nl: 'Sla toe: pas de chat. Sous-sus, en kijk om.',
-        ru: 'Бросок: па де ша. Су-сю, и оглянитесь.',
+        en: 'Pounce: pas de chat, close behind. Sous-sus, look back.',
+        nl: 'Sla toe: pas de chat, sluit achter. Sous-sus, kijk om.',
+        ru: 'Бросок: па де ша, закройте назад. Су-сю, оглянитесь.',
       },
       easierCall: {
         en: 'Step across, close behind. Rise, and look back.',
@@ -199,14 +199,14 @@ const partTwo: Choreography = {
     },
     {
       call: {
-        en: 'Pas de chat right. Point behind, tail in the air.',
-        nl: 'Pas de chat rechts. Punt achter, staart omhoog.',
-        ru: 'Па де ша вправо. Носок назад, хвост трубой.',
+        en: 'Pas de chat right, close behind. Point back, tail up.',
+        nl: 'Pas de chat rechts, sluit achter. Punt achter, staart op.',
+        ru: 'Па де ша вправо, левую назад. На носок её, хвост трубой.',
       },
       easierCall: {
-        en: 'Step right and close. Point behind, tail in the air.',
-        nl: 'Stap rechts en sluit. Punt achter, staart omhoog.',
-        ru: 'Шаг вправо, закройте. Носок назад, хвост трубой.',
+        en: 'Step right, close behind. Point back, tail up.',
+        nl: 'Stap rechts, sluit achter. Punt achter, staart op.',
+        ru: 'Шаг вправо, левую назад. На носок её, хвост трубой.',
       },
       getSteps: ({ pasDeChatChange }) => [
         createPreparatoryPlie(fifthRightBehind, 2),

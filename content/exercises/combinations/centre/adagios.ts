@@ -147,9 +147,14 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Face front. Same foot: temps lié side, close in front.',
-          nl: 'Naar voren. Zelfde voet: temps lié opzij, sluit voor.',
-          ru: 'Анфас. С той же ноги тан лие вбок, закройте вперёд.',
+          en: 'Face front. Temps lié right, and close the left in front.',
+          nl: 'Kijk naar voren. Temps lié naar rechts, links sluit voor.',
+          ru: 'Лицом вперёд. Тан лие вправо, левую закройте вперёд.',
+          secondSide: {
+            en: 'Face front. Temps lié left, and close the right in front.',
+            nl: 'Kijk naar voren. Temps lié naar links, rechts sluit voor.',
+            ru: 'Лицом вперёд. Тан лие влево, правую закройте вперёд.',
+          },
         },
         getSteps: () => [toSlowStepInThird(createTempsLieSide(fifthRightBehind))],
       },
@@ -236,17 +241,22 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Turn side on, unfold to arabesque, and fondu.',
-          nl: 'Draai zijwaarts, vouw open tot arabesque, en fondu.',
-          ru: 'Повернитесь боком, раскройте в арабеск, и фондю.',
+          en: 'Turn to face left. Unfold to arabesque, and fondu.',
+          nl: 'Draai naar links. Vouw open tot arabesque, en fondu.',
+          ru: 'Повернитесь влево. Раскройте в арабеск, и фондю.',
+          secondSide: {
+            en: 'Turn to face right. Unfold to arabesque, and fondu.',
+            nl: 'Draai naar rechts. Vouw open tot arabesque, en fondu.',
+            ru: 'Повернитесь вправо. Раскройте в арабеск, и фондю.',
+          },
         },
         getSteps: () => developpeToArabesque,
       },
       {
         call: {
-          en: 'Pas de bourrée, sous-sus, and be still.',
-          nl: 'Pas de bourrée, sous-sus, en sta stil.',
-          ru: 'Па де бурре, су-сю — и замрите.',
+          en: 'Pas de bourrée, sous-sus with the arms up, and lower.',
+          nl: 'Pas de bourrée, sous-sus met hoge armen, en zak.',
+          ru: 'Па де бурре, су-сю, руки вверх — и опуститесь.',
         },
         getSteps: () => pasDeBourreeAndBalance.map(mirrorStep),
       },
@@ -369,9 +379,9 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Pas de bourrée, and finish in sous-sus.',
-          nl: 'Pas de bourrée, en eindig in sous-sus.',
-          ru: 'Па де бурре, и закончите в су-сю.',
+          en: 'Pas de bourrée, sous-sus, and come down slowly.',
+          nl: 'Pas de bourrée, sous-sus, en kom langzaam neer.',
+          ru: 'Па де бурре, су-сю, и медленно опуститесь.',
         },
         getSteps: () => pasDeBourreeAndBalance,
       },

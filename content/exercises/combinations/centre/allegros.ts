@@ -55,14 +55,14 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Two échappés: out, in, out, in.',
-          nl: 'Twee échappés: uit, in, uit, in.',
-          ru: 'Два эшаппе: врозь, вместе, врозь, вместе.',
+          en: 'Plié, and two échappés: out, in, out, in.',
+          nl: 'Plié, en twee échappés: uit, in, uit, in.',
+          ru: 'Плие и два эшаппе: врозь, вместе, врозь, вместе.',
         },
         easierCall: {
-          en: 'Step out and in, with each foot.',
-          nl: 'Stap uit en in, met elke voet.',
-          ru: 'Шаг вбок и обратно, каждой ногой.',
+          en: 'Plié, then step out and in with each foot.',
+          nl: 'Plié, stap dan uit en in met elke voet.',
+          ru: 'Плие, затем шаг вбок и обратно каждой ногой.',
         },
         getSteps: ({ echappeFromFirst }) => [
           createPreparatoryPlie(stand.first, 2),
@@ -92,9 +92,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Three changements, and open the arms.',
-          nl: 'Drie changements, en open je armen.',
-          ru: 'Три шанжмана, и раскройте руки.',
+          en: 'Plié, three changements, and open the arms.',
+          nl: 'Plié, drie changements, en open je armen.',
+          ru: 'Плие, три шанжмана, и раскройте руки.',
         },
         easierCall: {
           en: 'Plié, tendu, close behind, and open the arms.',
@@ -171,9 +171,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
           ru: 'Ассамбле с каждой ноги, затем эшаппе.',
         },
         easierCall: {
-          en: 'Brush and rise with each foot. Step out and in.',
-          nl: 'Veeg en omhoog met elke voet. Stap uit en in.',
-          ru: 'Носок и подъём с каждой ноги. Шаг вбок и обратно.',
+          en: 'Brush and rise with each foot. Step out, close behind.',
+          nl: 'Veeg en omhoog met elke voet. Stap uit, sluit achter.',
+          ru: 'Носок и подъём с каждой ноги. Шаг вбок, закройте назад.',
         },
         getSteps: ({ assemble, echappe }) => [
           createPreparatoryPlie(fifthRightBehind, 1),
@@ -190,9 +190,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
           ru: 'Три шанжмана, эшаппе, су-сю.',
         },
         easierCall: {
-          en: 'Tendu, close behind. Step out and in, and rise.',
-          nl: 'Tendu, sluit achter. Stap uit en in, en omhoog.',
-          ru: 'Тандю, закройте назад. Шаг вбок, обратно и вверх.',
+          en: 'Tendu, close behind. Other foot out, behind, and rise.',
+          nl: 'Tendu, sluit achter. Andere voet uit, achter, omhoog.',
+          ru: 'Тандю, закройте назад. Другой вбок, назад — и вверх.',
         },
         getSteps: ({ threeChangements, echappe }) => [
           createPreparatoryPlie(stand.fifth, 1),
@@ -268,9 +268,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
           ru: 'Тан леве, ассамбле, два антраша.',
         },
         easierCall: {
-          en: 'Brush, close in front, and rise twice.',
-          nl: 'Veeg, sluit voor, en twee keer omhoog.',
-          ru: 'Носок, закройте вперёд и два подъёма.',
+          en: 'Stretch and bend. Brush, close in front, rise twice.',
+          nl: 'Strek en buig. Veeg, sluit voor, twee keer omhoog.',
+          ru: 'Выпрямитесь, плие. Носок, закройте вперёд, два подъёма.',
         },
         getSteps: ({ tempsLeve, assemble, twoEntrechats }) => [
           mirrorStep(tempsLeve),
@@ -282,14 +282,24 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Sissonne forward, back and to the side.',
-          nl: 'Sissonne voor, achter en opzij.',
-          ru: 'Сиссон вперёд, назад и в сторону.',
+          en: 'Sissonne forward and back in croisé, then to the left.',
+          nl: 'Sissonne voor en achter in croisé, dan naar links.',
+          ru: 'Сиссон вперёд и назад на круазе, затем влево.',
+          secondSide: {
+            en: 'Sissonne forward and back in croisé, then to the right.',
+            nl: 'Sissonne voor en achter in croisé, dan naar rechts.',
+            ru: 'Сиссон вперёд и назад на круазе, затем вправо.',
+          },
         },
         easierCall: {
-          en: 'Step and close: forward, back and side.',
-          nl: 'Stap en sluit: voor, achter en opzij.',
-          ru: 'Приставной шаг: вперёд, назад и вбок.',
+          en: 'Step and close: forward, back and to the left.',
+          nl: 'Stap en sluit: voor, achter en naar links.',
+          ru: 'Приставной шаг: вперёд, назад и влево.',
+          secondSide: {
+            en: 'Step and close: forward, back and to the right.',
+            nl: 'Stap en sluit: voor, achter en naar rechts.',
+            ru: 'Приставной шаг: вперёд, назад и вправо.',
+          },
         },
         getSteps: ({ sissonnesForwardAndBack, sissonneSide }) => [
           createPreparatoryPlie(stand.fifth, 1),
@@ -300,14 +310,14 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'A pas de chat each way, and sous-sus.',
-          nl: 'Pas de chat naar elke kant, en sous-sus.',
-          ru: 'Па де ша в обе стороны и су-сю.',
+          en: 'Back foot: pas de chat each way, closing behind. Sous-sus.',
+          nl: 'Achterste voet: twee pas de chat, sluit achter. Sous-sus.',
+          ru: 'С задней: па де ша в обе стороны, закрывая назад. Су-сю.',
         },
         easierCall: {
-          en: 'Glide once each way, and rise.',
-          nl: 'Glij naar elke kant, en omhoog.',
-          ru: 'Скользите в обе стороны, и подъём.',
+          en: 'Back foot: glide each way, closing behind. Then rise.',
+          nl: 'Achterste voet: glij heen en terug, sluit achter. Omhoog.',
+          ru: 'С задней: скользите в обе стороны, закрывая назад. Подъём.',
         },
         getSteps: ({ pasDeChatChange }) => [
           createPreparatoryPlie(stand.fifth, 1),

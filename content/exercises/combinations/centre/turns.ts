@@ -84,14 +84,14 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Three-step turn, back to where you began.',
-          nl: 'Draai in drie passen terug naar je begin.',
-          ru: 'Поворот в три шага обратно, на своё место.',
+          en: 'Three-step turn back to your place. Close behind.',
+          nl: 'Draai in drie passen terug naar je plek. Sluit achter.',
+          ru: 'Поворот в три шага на своё место. Закройте назад.',
         },
         easierCall: {
-          en: 'Side, together, side, back to where you began.',
-          nl: 'Zij, sluit, zij, terug naar je begin.',
-          ru: 'Шаг, приставить, шаг — на своё место.',
+          en: 'Side, together, side, to your place. Close behind.',
+          nl: 'Zij, sluit, zij, terug naar je plek. Sluit achter.',
+          ru: 'Шаг, приставить, шаг — на своё место. Закройте назад.',
         },
         getSteps: ({ threeStepTurn }) => [mirrorStep(threeStepTurn), moveTo(fifthRightBehind, 2)],
       },
@@ -126,14 +126,14 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
     phrases: [
       {
         call: {
-          en: 'Tendu, plié, relevé in retiré. Close behind.',
-          nl: 'Tendu, plié, relevé in retiré. Sluit achter.',
-          ru: 'Тандю, плие, релеве в ретире. Закройте назад.',
+          en: 'Tendu side, plié, relevé in retiré. Close behind.',
+          nl: 'Tendu opzij, plié, relevé in retiré. Sluit achter.',
+          ru: 'Тандю вбок, плие, релеве в ретире. Закройте назад.',
         },
         easierCall: {
-          en: 'Tendu, plié, balance with the toes down. Close behind.',
-          nl: 'Tendu, plié, balans met je tenen neer. Sluit achter.',
-          ru: 'Тандю, плие, равновесие, носок на полу. Закройте назад.',
+          en: 'Tendu side, plié, balance, toes down. Close behind.',
+          nl: 'Tendu opzij, plié, balans, tenen neer. Sluit achter.',
+          ru: 'Тандю вбок, плие, баланс носком в пол. Закройте назад.',
         },
         getSteps: ({ releveInRetire }) => [tenduToSide, releveInRetire, moveTo(fifthRightBehind, 2)],
       },
@@ -153,9 +153,9 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Tendu, plié, and this time turn.',
-          nl: 'Tendu, plié, en nu draai je.',
-          ru: 'Тандю, плие — и теперь пируэт.',
+          en: 'Tendu, plié, and now turn en dehors. Close behind.',
+          nl: 'Tendu, plié, en draai nu en dehors. Sluit achter.',
+          ru: 'Тандю, плие — и пируэт ан деор. Закройте назад.',
         },
         easierCall: {
           en: 'Tendu, plié, and balance again, taller.',

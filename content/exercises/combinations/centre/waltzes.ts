@@ -209,17 +209,17 @@ export const CENTRE_WALTZES: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Chassé to arabesque, and pas de bourrée.',
-          nl: 'Chassé naar arabesque, en pas de bourrée.',
-          ru: 'Шассе в арабеск и па де бурре.',
+          en: 'Front foot: chassé to arabesque, and pas de bourrée.',
+          nl: 'Voorste voet: chassé naar arabesque, en pas de bourrée.',
+          ru: 'С передней ноги: шассе в арабеск и па де бурре.',
         },
         getSteps: ({ chasseArabesque }) => toWaltzTime(chasseArabesque).map(mirrorStep),
       },
       {
         call: {
-          en: 'Back foot out, and a slow soutenu.',
-          nl: 'Achterste voet uit, en een trage soutenu.',
-          ru: 'Задняя нога в сторону, и медленное сутеню.',
+          en: 'Back foot out, cross it in front, and a slow soutenu.',
+          nl: 'Achterste voet uit, kruis voor, en een trage soutenu.',
+          ru: 'Задняя нога в сторону, закройте вперёд — и сутеню.',
         },
         easierCall: {
           en: 'Back foot out, draw it in, and a low rise.',
@@ -326,9 +326,9 @@ export const CENTRE_WALTZES: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Piqué arabesque. Hold it. Pas de bourrée.',
-          nl: 'Piqué arabesque. Houd vast. Pas de bourrée.',
-          ru: 'Пике в арабеск. Держите. Па де бурре.',
+          en: 'Front foot: piqué arabesque. Hold. Pas de bourrée.',
+          nl: 'Voorste voet: piqué arabesque. Blijf. Pas de bourrée.',
+          ru: 'С передней: пике в арабеск. Держите. Па де бурре.',
         },
         easierCall: {
           en: 'Chassé, arabesque on the floor, pas de bourrée.',
