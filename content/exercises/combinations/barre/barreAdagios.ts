@@ -19,6 +19,7 @@ import {
   lowArabesqueArmOverhead,
   createPlieWithArmStep,
   createRiseWithArmStep,
+  withAllongeArm,
 } from './barreSteps';
 import {
   arabesque,
@@ -205,7 +206,7 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainIntermediateAdagio(lowArabesqueArmOverhead),
+        ...withAllongeArm(chainIntermediateAdagio(lowArabesqueArmOverhead)),
         closeIn: 'third',
         maxRetire: 0.35,
         maxLegHeight: 38,
@@ -236,9 +237,9 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
         },
         {
           count: 48,
-          en: 'Arm forward. Lower, and brush through to close.',
-          nl: 'Arm naar voren. Zak, veeg door en sluit.',
-          ru: 'Руку вперёд. Ногу опустите, проведите и закройте.',
+          en: 'Open the arm. Lower, and brush through to close.',
+          nl: 'Open je arm. Laat je been zakken, veeg door en sluit.',
+          ru: 'Откройте руку. Ногу опустите, проведите и закройте.',
         },
         {
           count: 56,
@@ -301,9 +302,9 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 32,
-        en: 'Lengthen, lower, and close in front.',
-        nl: 'Strek uit, laat zakken en sluit voor.',
-        ru: 'Вытяните, опустите и закройте вперёд.',
+        en: 'Lengthen, lower, brush through and close in front.',
+        nl: 'Strek uit, laat zakken, veeg door en sluit voor.',
+        ru: 'Вытяните, опустите, проведите вперёд и закройте.',
       },
       {
         count: 40,
@@ -340,9 +341,11 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainAdvancedAdagio(
-          step('arabesque', 8, [at(2, createTendu(fifthArabesqueArm, 'back'), { hold: 3.5 }), at(8, arabesque)]),
-          lowArabesqueArmOverhead,
+        ...withAllongeArm(
+          chainAdvancedAdagio(
+            step('arabesque', 8, [at(2, createTendu(fifthArabesqueArm, 'back'), { hold: 3.5 }), at(8, arabesque)]),
+            lowArabesqueArmOverhead,
+          ),
         ),
         closeIn: 'third',
         maxPlie: 28,

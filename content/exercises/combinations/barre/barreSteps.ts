@@ -22,6 +22,7 @@ import {
   createLowRetire,
   createRetire,
   createTendu,
+  fifthArabesqueArm,
   fifthArmsFront,
   fifthArmsOverhead,
   fifthArmsSide,
@@ -76,6 +77,15 @@ export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide
 
 /** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */
 export const lowArabesqueArmOverhead = createExtension(fifthOverheadHeadRight, 'back', 40);
+
+/** Opens each arabesque arm of `chain` to the side. From an easier variant's camera it would look folded across the chest. */
+export function withAllongeArm(chain: ReturnType<typeof chainSteps>): ReturnType<typeof chainSteps> {
+  const [startKey, ...keys] = chain.keys;
+  const openedKeys = keys.map((key) =>
+    key.pose.rightArm === fifthArabesqueArm.rightArm ? { ...key, pose: { ...key.pose, ...allongeSide } } : key,
+  );
+  return { ...chain, keys: [startKey, ...openedKeys] };
+}
 
 export function createTenduStep(closed: Pose, direction: LegDirection, counts: number, end = closed): Step {
   const demiTendu = createDemiTendu(closed, direction);

@@ -347,9 +347,9 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 40,
-        en: 'Four to the side, and a slow plié.',
-        nl: 'Vier opzij, en een langzame plié.',
-        ru: 'Четыре в сторону, и медленное плие.',
+        en: 'Outside leg: four to the side, changing. A slow plié.',
+        nl: 'Buitenbeen: vier opzij, met wissel. Langzame plié.',
+        ru: 'Внешней ногой четыре в сторону, со сменой. Плие.',
       },
       {
         count: 48,

@@ -25,6 +25,7 @@ import {
   createRiseStep,
   createRiseWithArmStep,
   createTenduStep,
+  withAllongeArm,
 } from './barreSteps';
 import {
   carryToSide,
@@ -314,7 +315,7 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainAdvancedFondus(lowArabesqueArmOverhead),
+        ...withAllongeArm(chainAdvancedFondus(lowArabesqueArmOverhead)),
         maxPlie: 28,
         maxRise: 0,
         maxRetire: 0.3,
@@ -347,9 +348,9 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
         },
         {
           count: 56,
-          en: 'Reach the arm forward. Brush through, and close.',
-          nl: 'Reik met je arm naar voren. Veeg door, en sluit.',
-          ru: 'Руку вперёд. Проведите ногу по полу и закройте.',
+          en: 'Open the arm. Brush through, and close.',
+          nl: 'Open je arm. Veeg door, en sluit.',
+          ru: 'Откройте руку. Проведите ногу по полу и закройте.',
         },
       ],
     },

@@ -1,7 +1,6 @@
 import type { ExerciseEntry } from '../../../entry';
 import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../../poses';
 import {
-  applyArms,
   applyRise,
   BENT_KNEE_VIEW,
   createRetire,
@@ -175,9 +174,9 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 40,
-        en: 'Petits battements, as the arm travels up.',
-        nl: 'Petits battements, terwijl je arm omhooggaat.',
-        ru: 'Пти батман, рука плывёт наверх.',
+        en: 'Petits battements. The arm goes down, forward and open.',
+        nl: 'Petits battements. Je arm gaat omlaag, voor en open.',
+        ru: 'Пти батман. Рука вниз, вперёд и в сторону.',
       },
       {
         count: 48,
@@ -217,12 +216,8 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
 
         createDoubleFrappeStep('side', 'front'),
         createDoubleFrappeStep('side', 'back'),
-        withPortDeBras(createPetitBattementStep(6), [arm.side, arm.low, arm.front, arm.overhead]),
-        link(4, [
-          through(0.8, applyArms(beatOpening, arm.highSide)),
-          at(2, createTendu(fifthArmsSide, 'side')),
-          at(4, fifthArmsSide),
-        ]),
+        withPortDeBras(createPetitBattementStep(6), [arm.side, arm.low, arm.front, arm.side]),
+        link(4, [through(0.8, beatOpening), at(2, createTendu(fifthArmsSide, 'side')), at(4, fifthArmsSide)]),
         createPlieWithArmStep(fifthArmsSide, 4),
         createSousSusStep(stand.fifth, 8),
       ]),

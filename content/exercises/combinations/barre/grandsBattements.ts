@@ -7,7 +7,6 @@ import {
   createExtension,
   createRetire,
   createTendu,
-  fifthArabesqueArm,
   fifthArmsOverhead,
   fifthArmsSide,
   fifthBehindArmsSide,
@@ -22,6 +21,7 @@ import {
   BEGINNER_VIEW,
   chainOnDiagonal,
   EACH_SIDE_AT_BARRE,
+  fifthBehindAllonge,
   firstAllonge,
   firstHeadRight,
   getDiagonalView,
@@ -31,8 +31,6 @@ import {
   createSousSusStep,
   createTenduStep,
 } from './barreSteps';
-
-const fifthBehindArabesqueArm: Pose = { ...fifthBehindArmsSide, rightArm: fifthArabesqueArm.rightArm };
 
 /** Four counts: a throw, a controlled descent and a closing. In the last count the arm and head move to `end`. */
 function createBattementStep(closed: Pose, direction: LegDirection, lift: number, end = closed): Step {
@@ -215,9 +213,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         createBattementStep(fifthArmsSide, 'front', 86, fifthOverheadHeadRight),
         createBattementPointeStep(fifthOverheadHeadRight, 'front', 86, fifthArmsSide),
         createBattementStep(fifthArmsSide, 'side', 86),
-        createBattementPointeStep(fifthArmsSide, 'side', 86, fifthBehindArabesqueArm),
-        createBattementStep(fifthBehindArabesqueArm, 'back', 68),
-        createBattementPointeStep(fifthBehindArabesqueArm, 'back', 68, fifthBehindArmsSide),
+        createBattementPointeStep(fifthArmsSide, 'side', 86, fifthBehindAllonge),
+        createBattementStep(fifthBehindAllonge, 'back', 68),
+        createBattementPointeStep(fifthBehindAllonge, 'back', 68, fifthBehindArmsSide),
         createRelevePasseStep('front'),
         link(1, [at(1, fifthArmsSide)]),
         createPlieWithArmStep(fifthArmsSide, 3),
@@ -337,9 +335,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         createBattementStep(fifthArmsSide, 'front', 104, fifthOverheadHeadRight),
         createBattementDeveloppeStep(fifthOverheadHeadRight, 'front', 110, fifthArmsSide),
         createBattementStep(fifthArmsSide, 'side', 100),
-        createBattementDeveloppeStep(fifthArmsSide, 'side', 100, fifthBehindArabesqueArm),
-        createBattementStep(fifthBehindArabesqueArm, 'back', 86),
-        createBattementDeveloppeStep(fifthBehindArabesqueArm, 'back', 88, mirror(fifthArmsOverhead)),
+        createBattementDeveloppeStep(fifthArmsSide, 'side', 100, fifthBehindAllonge),
+        createBattementStep(fifthBehindAllonge, 'back', 86),
+        createBattementDeveloppeStep(fifthBehindAllonge, 'back', 88, mirror(fifthArmsOverhead)),
         createBattementStep(mirror(fifthArmsOverhead), 'side', 112),
         createBattementStep(fifthArmsOverhead, 'side', 112, fifthArmsSide),
 
