@@ -105,7 +105,7 @@ export function createWaltzSteps(direction: 'front' | 'back'): Step[] {
   return [
     createReachPreparation(direction, 1),
     waltzStep,
-    withEnding(mirrorStep(waltzStep), { ...stand.first, ...fondu, ...arms(arm.offered) }),
+    withEnding(mirrorStep(waltzStep), { ...stand.first, ...fondu, ...arms(arm.side) }),
   ];
 }
 

@@ -25,27 +25,23 @@ import {
   type Step,
 } from '../poses';
 import { gaze } from '../poses/epaulement';
-import {
-  createArabesquePose,
-  createChasseArabesque,
-  createPreparatoryPlie,
-  createSousSus,
-  moveTo,
-  tenduToFront,
-} from './basicSteps';
+import { createArabesquePose, createChasseArabesque, createPreparatoryPlie, createSousSus, moveTo } from './basicSteps';
 import {
   createPenche,
   createPromenade,
   croiseArabesqueArms,
-  PIROUETTE_FACING,
+  croiseTendu,
   PROFILE_FACING,
   SISSONNE_FACING,
+  toCroisePirouette,
   type StepSet,
 } from './standardSteps';
 import { extractStep, withFacing, withTransforms } from './stepModifiers';
 
 /** In degrees. Both corners together stay within the quarter turn that needs no `balance` caution. */
 const CORNER_FACING = 42;
+/** `sideStep` is narrow enough to turn in, so without this the variant's side steps would hardly travel. */
+const WIDE_STEPS = { stanceScale: 1.6 };
 
 const thirdArms = { ...arms(arm.frontCentred, arm.side), head: gaze.right };
 const brush: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide), head: gaze.right };
@@ -85,7 +81,8 @@ function createSideSteps(pairCounts: number): Step[] {
     at(pairCounts / 2, { ...sideStep, head: gaze.right }, { steps: ['rightLeg'] }),
     at(pairCounts, { ...stand.first, ...arms(arm.front), rise: 0.3, head: gaze.right }, { steps: ['leftLeg'] }),
   ]);
-  return [moveTo(turnPreparation), pair, pair];
+  const widePair = withTransforms(pair, WIDE_STEPS);
+  return [moveTo(turnPreparation), widePair, widePair];
 }
 
 function withFlatFoot(original: Step): Step {
@@ -98,9 +95,7 @@ const sideStepsToFifth = [
   moveTo({ ...stand.fifth, ...arms(arm.side) }, 1, { slides: ['rightLeg'] }),
 ];
 const balanceFromFifth = withFlatFoot(turnStep.pirouetteFromFifth(0));
-const balanceFromFourth = withPose(withFlatFoot(turnStep.pirouetteFromFourth(0)), {
-  facing: PIROUETTE_FACING.enDehors,
-});
+const balanceFromFourth = toCroisePirouette(withFlatFoot(turnStep.pirouetteFromFourth(0)), 'enDehors');
 
 /** Each has the counts of its standard step and joins the same neighbours. None jumps or spins. */
 export const EASIER_STEPS: StepSet = {
@@ -139,7 +134,7 @@ export const EASIER_STEPS: StepSet = {
   penche: createPenche(slightPenche),
   bourrees: createBourree({ ...stand.first, ...bourreeCarriage, ...releve }, 4),
 
-  threeStepTurn: extractStep('three-step-turn', threeSideStepKeys, -1, 5),
+  threeStepTurn: withTransforms(extractStep('three-step-turn', threeSideStepKeys, -1, 5), WIDE_STEPS),
   twoDetournes: [
     createPreparatoryPlie(stand.fifth, 1),
     createSousSus(arms(arm.front), 1),
@@ -165,7 +160,7 @@ export const EASIER_STEPS: StepSet = {
   pirouetteFromFifth: balanceFromFifth,
   pirouetteFromFourth: balanceFromFourth,
   doublePirouette: withCounts(balanceFromFourth, 5),
-  pirouetteEnDedans: withFacing(PIROUETTE_FACING.enDedans, [tenduToFront, withFlatFoot(turnStep.pirouetteEnDedans(0))]),
+  pirouetteEnDedans: [croiseTendu, toCroisePirouette(withFlatFoot(turnStep.pirouetteEnDedans(0)), 'enDedans')],
   twoPiqueTurns: sideStepsToFifth,
   chaines: sideStepsToFifth,
 };

@@ -18,6 +18,7 @@ import {
   linkingStep,
   mirror,
   mirrorStep,
+  plieRightBehind,
   plieRightFront,
   releve,
   stand,
@@ -44,7 +45,7 @@ import { extractStep, withEnding, withFacing, withTransforms } from './stepModif
 /** In degrees. Nearly in profile, the front camera sees the whole line of an arabesque or a forward step. */
 export const PROFILE_FACING = 72;
 /** In degrees. Turned this far, the preparation of a pirouette reads as an open stance from the front. */
-export const PIROUETTE_FACING = { enDehors: 24, enDedans: -45 };
+const PIROUETTE_FACING = { enDehors: 24, enDedans: -45 };
 /** In degrees: towards the corner that is croisé with the right foot in front. */
 export const SISSONNE_FACING = -35;
 /** Keeps a travelling turn within the floor. */
@@ -53,13 +54,24 @@ const SHORT_STEPS = { stanceScale: 0.6 };
 const firstOnDemiPointe: Pose = { ...legs({ ...leg.standing(0.01), turnout: 40 }), ...releve, ...arms(arm.front) };
 /** The far arm leads, since the near one would cross her throat as the camera sees it. */
 export const croiseArabesqueArms = arms(arm.allongeSide, arm.allongeFront);
+const profileReach = withArmsFront(createReachPreparation('front', 2));
 const piqueTurn = withCounts(turnStep.piqueTurn, 3);
+export const croiseTendu = withPose(tenduToFront, { facing: PIROUETTE_FACING.enDedans });
 export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
 export const profileAttitude: Pose = {
   ...createArabesquePose(62, PROFILE_FACING),
   head: gaze.left,
   leftLeg: { ...leg.attitude('back', 76), toward: 166, knee: 81, turnout: 58 },
   ...arms(arm.overhead, arm.allongeBack),
+};
+/** With first arabesque arms, since in profile her body hides an arm that is held to the far side. */
+const profileGrandJete: Step = {
+  ...jumpStep.grandJete,
+  keys: jumpStep.grandJete.keys.map((key) =>
+    key.pose.leftArm === arm.allongeFront
+      ? { ...key, pose: { ...key.pose, ...arms(arm.allongeFront, arm.allongeBack) } }
+      : key,
+  ),
 };
 const deepPenche: Pose = {
   ...createArabesquePose(120, PROFILE_FACING),
@@ -94,16 +106,13 @@ export const STANDARD_STEPS = {
     jumpStep.sissonneBack,
   ]),
   /** 6 counts, from fifth to an arabesque in fondu on the right leg. */
-  grandJete: [
-    ...withFacing(PROFILE_FACING, [mirrorStep(createReachPreparation('front', 2)), jumpStep.grandJete]),
-    link(1),
-  ],
+  grandJete: [...withFacing(PROFILE_FACING, [mirrorStep(profileReach), profileGrandJete]), link(1)],
 
   chasseArabesque: createChasseArabesque(PROFILE_FACING),
   /** 8 counts, from fifth to `plieRightBehind`. It ends with a pas de bourrée. */
   piqueArabesque: [
     ...withFacing(PROFILE_FACING, [
-      createReachPreparation('front', 2),
+      profileReach,
       step('pique', 4, [
         through(0.7, { ...createTransfer('demiPointe', 0, 0.58), ...arms(arm.front) }),
         at(1.6, { ...profileArabesque, ...releve }, { hold: 1.2 }),
@@ -142,16 +151,16 @@ export const STANDARD_STEPS = {
         ...createRightLegPose(leg.couDePied('back')),
         ...fondu,
       }),
-    ]),
-    moveTo(fifthRightBehind),
+    ]).map(withArmsFront),
+    moveTo({ ...fifthRightBehind, ...arms(arm.side) }),
   ],
   releveInRetire: turnStep.pirouetteFromFifth(0),
   pirouetteFromFifth: turnStep.pirouetteFromFifth(),
-  pirouetteFromFourth: withPose(turnStep.pirouetteFromFourth(), { facing: PIROUETTE_FACING.enDehors }),
+  pirouetteFromFourth: toCroisePirouette(turnStep.pirouetteFromFourth(), 'enDehors'),
   /** 5 counts, from fourth. */
-  doublePirouette: withCounts(withPose(turnStep.pirouetteFromFourth(720), { facing: PIROUETTE_FACING.enDehors }), 5),
+  doublePirouette: withCounts(toCroisePirouette(turnStep.pirouetteFromFourth(720), 'enDehors'), 5),
   /** 5 counts, from fifth to `plieRightBehind`. */
-  pirouetteEnDedans: withFacing(PIROUETTE_FACING.enDedans, [tenduToFront, turnStep.pirouetteEnDedans()]),
+  pirouetteEnDedans: [croiseTendu, toCroisePirouette(turnStep.pirouetteEnDedans(), 'enDedans')],
   /** 8 counts, from a closed position to fifth. */
   twoPiqueTurns: [
     moveTo(createReach('side')),
@@ -168,6 +177,17 @@ export const STANDARD_STEPS = {
 } satisfies Record<string, Step | Step[]>;
 
 export type StepSet = typeof STANDARD_STEPS;
+
+/** For a step in profile, where arms held to the sides would point at the camera. */
+function withArmsFront(original: Step): Step {
+  return withPose(original, arms(arm.front));
+}
+
+/** Turns `pirouette` to its corner, and opens the arms fully at the end, since a half-open one would point at the camera. */
+export function toCroisePirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
+  const ending = { ...plieRightBehind, ...arms(arm.side), head: {} };
+  return withPose(withEnding(pirouette, ending), { facing: PIROUETTE_FACING[direction] });
+}
 
 /** 7 counts, from and to `profileArabesque`. */
 export function createPenche(tilted: Pose): Step {

@@ -31,7 +31,7 @@ import {
 import { bourreeCarriage, fifthCroise } from '../centre/poses';
 import { stepAndCurtsy } from './steps';
 
-const cambreLeft: Pose = { ...stand.fifth, ...arms(arm.overhead, arm.lowSide), ...spine({ right: -24 }) };
+const cambreLeft: Pose = { ...stand.fifth, ...arms(arm.overhead, arm.lowSide), ...spine({ right: -19 }) };
 
 const cambresAndHandOnHeart = step('cambre', 4, [
   at(1, cambreLeft),

@@ -40,7 +40,7 @@ const pasDeCheval = step('pas-de-cheval', 3, [
 ]);
 
 const sideCambre = step('cambre', 5, [
-  at(2, { ...fifthRightBehind, ...arms(arm.overhead, arm.low), ...spine({ right: -24 }) }, { hold: 1 }),
+  at(2, { ...fifthRightBehind, ...arms(arm.overhead, arm.low), ...spine({ right: -19 }) }, { hold: 1 }),
   at(5, { ...fifthRightBehind, ...arms(arm.side) }),
 ]);
 

@@ -7,5 +7,5 @@ export const stepAndCurtsy = step('reverence', 4, [
   through(1, { ...stand.second, plie: 25, ...arms(arm.offered) }),
   at(1.8, footBehind),
   at(2.7, curtsy, { hold: 0.3 }),
-  at(4, { ...footBehind, ...arms(arm.offered) }),
+  at(4, { ...footBehind, ...arms(arm.lowSide), head: {} }),
 ]);

@@ -61,6 +61,11 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
           nl: 'Plié, sous-sus, en zoek je punt.',
           ru: 'Плие, су-сю, и найдите свою точку.',
         },
+        easierCall: {
+          en: 'Soften, rise a little, and find your spot.',
+          nl: 'Veer in, kom iets omhoog, en zoek je punt.',
+          ru: 'Чуть присядьте, приподнимитесь и найдите свою точку.',
+        },
         getSteps: () =>
           [
             createPreparatoryPlie(stand.fifth, 2),
@@ -208,9 +213,14 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
     phrases: [
       {
         call: {
-          en: 'Front foot: tombé, pas de bourrée, double en dehors.',
-          nl: 'Voorste voet: tombé, pas de bourrée, dubbel en dehors.',
-          ru: 'С передней: томбе, па де бурре, двойной ан деор.',
+          en: 'Tombé right, pas de bourrée, fourth, double en dehors.',
+          nl: 'Tombé rechts, pas de bourrée, vierde, dubbel en dehors.',
+          ru: 'Томбе вправо, па де бурре, четвёртая, двойной ан деор.',
+          secondSide: {
+            en: 'Tombé left, pas de bourrée, fourth, double en dehors.',
+            nl: 'Tombé links, pas de bourrée, vierde, dubbel en dehors.',
+            ru: 'Томбе влево, па де бурре, четвёртая, двойной ан деор.',
+          },
         },
         easierCall: {
           en: 'Front foot: tombé, pas de bourrée, fourth, balance.',

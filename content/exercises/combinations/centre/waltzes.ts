@@ -150,9 +150,9 @@ export const CENTRE_WALTZES: ExerciseEntry[] = [
       ru: 'Правая нога впереди, руки внизу. Оставьте по метру с каждой стороны.',
     },
     easier: {
-      en: 'Stay facing the front: side steps for the waltz turn, a low rise for the soutenu, and toes on the floor.',
-      nl: 'Blijf naar voren kijken: zijpassen voor de walsdraai, een lage élevé voor de soutenu, tenen op de vloer.',
-      ru: 'Оставайтесь лицом вперёд: приставные шаги и невысокий подъём вместо поворотов, носки на полу.',
+      en: 'Leave out the turns: side steps for the waltz turn, a low rise for the soutenu, and toes on the floor.',
+      nl: 'Laat de draaien weg: zijpassen voor de walsdraai, een lage élevé voor de soutenu, tenen op de vloer.',
+      ru: 'Делайте приставные шаги и невысокий подъём вместо поворотов, носки на полу.',
     },
     music: { style: 'waltz', bpm: 120 },
     twoSided: true,
