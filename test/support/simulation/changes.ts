@@ -11,11 +11,11 @@ export function trackChange(world, device, marker) {
   world.changes.push({ marker, device, app: device.app, uid: device.getUid(), isDurable: false, wasRolledBack: false });
 }
 
-/** A change is durable, and a sign-in counts, from the moment that it would survive a kill. */
+/** A change is durable, and an account's claim on it counts, from the moment that it would survive a kill. */
 export function updateChanges(world) {
   for (const change of world.changes) {
     const session = JSON.parse(change.device.phone.storage.values.get('aplomb/1/device/session') ?? '{}');
-    change.uid ??= session.account?.uid;
+    change.uid ??= session.guestClaimedBy;
     change.isDurable ||= change.device.app === change.app && isStored(change.device, change);
   }
 }
