@@ -79,7 +79,7 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
 
   return (
     <Screen footer={footer}>
-      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} compact={splitToCheck !== null} />
+      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} />
       <SaveFailedNotice />
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
       {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
@@ -87,8 +87,8 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
       {goal && log?.completed && plan.dayIndex !== null && (
         <GoalDayCard programme={goal} dayIndex={plan.dayIndex} log={log} />
       )}
-      {outcome.durationSec > 0 && <FeedbackCard plan={plan} attemptId={attempt.id} />}
       {log && splitToCheck && <SplitsCheckCard split={splitToCheck} log={log} />}
+      {outcome.durationSec > 0 && <FeedbackCard plan={plan} attemptId={attempt.id} />}
       {log && <NewMilestones logId={log.id} />}
       {goal && log?.finished && <WhatNextCard finished={goal} />}
     </Screen>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, useTheme } from '../../context/ThemeContext';
 import { LargeTitle, TopBar, type LargeTitleProps, type TopBarProps } from './ScreenHeader';
+import { ScrollContainer } from './ScrollIntoView';
 import { MaxTextScaleContext } from './Text';
 
 /** The footer stays in view, so at full scale it would leave a small phone no room for the content. */
@@ -93,7 +94,7 @@ function Scrolling({ onRefresh, children }: ScrollingProps) {
   );
 
   return (
-    <ScrollView
+    <ScrollContainer
       // A keyboard can then scroll a page that has no controls.
       tabIndex={0}
       style={styles.scroll}
@@ -102,7 +103,7 @@ function Scrolling({ onRefresh, children }: ScrollingProps) {
       contentContainerStyle={styles.grow}
     >
       {children}
-    </ScrollView>
+    </ScrollContainer>
   );
 }
 

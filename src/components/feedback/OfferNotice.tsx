@@ -9,6 +9,7 @@ import { useLanguage } from '../../i18n/I18nProvider';
 import { applyAdjustment } from '../../state/actions/feedback';
 import { useAppDispatch } from '../../state/hooks';
 import { Notice } from '../common/Notice';
+import { ScrollIntoView } from '../common/ScrollIntoView';
 
 interface OfferNoticeProps {
   plan: ClassPlan;
@@ -17,7 +18,15 @@ interface OfferNoticeProps {
   fallbackMessage: string;
 }
 
-export function OfferNotice({ plan, offer, fallbackMessage }: OfferNoticeProps) {
+export function OfferNotice(props: OfferNoticeProps) {
+  return (
+    <ScrollIntoView>
+      <OfferContent {...props} />
+    </ScrollIntoView>
+  );
+}
+
+function OfferContent({ plan, offer, fallbackMessage }: OfferNoticeProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();

@@ -12,9 +12,8 @@ import { Text } from '../common/Text';
 import { useIsShortWindow } from '../common/windowLayout';
 import { Petals } from './Petals';
 
-/** The picture's maximum height, as a fraction of the window's. */
-const HEIGHT_RATIO = 0.33;
-const COMPACT_HEIGHT_RATIO = 0.18;
+/** The picture's maximum height, as a fraction of the window's. It leaves the first question or offer in view. */
+const HEIGHT_RATIO = 0.18;
 const MEDAL_SIZE = 56;
 
 export type Verdict = 'finished' | 'completed' | 'short' | 'undone';
@@ -22,15 +21,13 @@ export type Verdict = 'finished' | 'completed' | 'short' | 'undone';
 interface SummaryHeroProps {
   plan: ClassPlan;
   verdict: Verdict;
-  /** Shrinks the picture to bring an action below it into view. */
-  compact: boolean;
 }
 
-export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
+export function SummaryHero({ plan, verdict }: SummaryHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getClassTitle = useClassTitle();
-  const maxHeight = useWindowDimensions().height * (compact ? COMPACT_HEIGHT_RATIO : HEIGHT_RATIO);
+  const maxHeight = useWindowDimensions().height * HEIGHT_RATIO;
   const celebrated = verdict === 'finished' || verdict === 'completed';
   const isShortWindow = useIsShortWindow();
   const hasPicture = celebrated && !isShortWindow;
@@ -42,7 +39,7 @@ export function SummaryHero({ plan, verdict, compact }: SummaryHeroProps) {
             <Image source={arabesque} style={styles.image} />
             <Petals fall={maxHeight} />
           </View>
-          <View style={[styles.medal, compact && styles.compactMedal]}>
+          <View style={styles.medal}>
             <Icon name={verdict === 'finished' ? 'ribbon' : 'checkmark'} size="lg" color="onAccent" />
           </View>
         </>
@@ -65,7 +62,7 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
   medal: {
     width: MEDAL_SIZE,
     height: MEDAL_SIZE,
-    marginTop: -space.xl,
+    marginTop: -space.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -73,6 +70,4 @@ const useStyles = makeStyles(({ colors, space, radius }) => ({
     borderColor: colors.page,
     backgroundColor: colors.accent,
   },
-  // The full overlap would cover the dancer's feet in the smaller picture.
-  compactMedal: { marginTop: -space.md },
 }));
