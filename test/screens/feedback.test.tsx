@@ -61,3 +61,14 @@ it('adds the painful area to the existing go-easy choices', async () => {
   await tap('Yes, go easy');
   expect((await readState(selectPreferences)).goEasyOn).toEqual(['knees', 'wrists']);
 });
+
+it('lets Settings undo an accepted offer of easier versions', async () => {
+  const readState = await openSummary();
+  await tap('Too hard', 'radio');
+  await tap('Use easier versions');
+  await tap('Done');
+  await tap('Settings');
+  await tap('Easier versions');
+  await tap(/Start with easier versions/, 'switch');
+  expect(await readState(selectPreferences)).toMatchObject({ startEasier: false });
+});

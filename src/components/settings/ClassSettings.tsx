@@ -7,7 +7,6 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPreferences } from '../../state/selectors/learner';
 import { GoEasyRow } from '../classes/GoEasyRow';
 import { HiddenLink } from '../classes/HiddenLink';
-import { StartEasierRow } from '../classes/StartEasierRow';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { ChoiceRow } from './ChoiceRow';
@@ -39,7 +38,6 @@ export function ClassSettings() {
       />
       <ListRow icon="musical-notes-outline" title={t('sound.title')} onPress={() => navigation.navigate('Sound')} />
       <GoEasyRow />
-      <StartEasierRow />
       <HiddenLink />
     </ListGroup>
   );

@@ -4,6 +4,7 @@ export const goEasy = defineStrings({
   en: {
     title: 'Go easy on…',
     explanation: 'Choose anything that needs care. Classes use easier versions or gentler exercises, and still count.',
+    easierVersions: 'Easier versions',
     startEasier: 'Start with easier versions',
     startEasierHint: 'An exercise that you switch yourself keeps your choice.',
     nothing: 'Nothing chosen',
@@ -21,6 +22,7 @@ export const goEasy = defineStrings({
     title: 'Rustig aan met…',
     explanation:
       'Kies wat je wilt ontzien. Je krijgt dan lichtere versies of mildere oefeningen, en de les telt gewoon mee.',
+    easierVersions: 'Lichtere versies',
     startEasier: 'Begin met lichtere versies',
     startEasierHint: 'Wissel je zelf bij een oefening, dan blijft die keuze staan.',
     nothing: 'Niets gekozen',
@@ -38,6 +40,7 @@ export const goEasy = defineStrings({
     title: 'Что поберечь',
     explanation:
       'Отметьте, где нужна осторожность. Такие упражнения станут проще или заменятся щадящими, а занятие будет засчитано.',
+    easierVersions: 'Варианты попроще',
     startEasier: 'Начинать с вариантов попроще',
     startEasierHint: 'Если вы сами переключите упражнение, ваш выбор сохранится.',
     nothing: 'Ничего не выбрано',
