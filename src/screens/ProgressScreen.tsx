@@ -24,18 +24,16 @@ export function ProgressScreen() {
   return (
     <Screen title={t('common.tabs.Progress')} onRefresh={refresh}>
       <HistoryGate>
-        {hasLogs ? (
+        {hasLogs ? <TotalsCard /> : <FirstClassCard />}
+        <StepsSection />
+        {hasLogs && (
           // The key resets the selected day, month and week when the date changes.
           <Fragment key={today}>
-            <TotalsCard />
             <CalendarCard />
             <WeeklyMinutesSection />
           </Fragment>
-        ) : (
-          <FirstClassCard />
         )}
         <WeeklyTargetCard />
-        <StepsSection />
         <BodyPartsSection />
         <SplitsSection />
         <MilestonesSection />

@@ -4,6 +4,7 @@ import { HistoryGate } from '../components/account/HistoryGate';
 import { Screen } from '../components/common/Screen';
 import { GlossaryPlaceholder } from '../components/glossary/GlossaryPlaceholder';
 import { TermGrid } from '../components/glossary/TermGrid';
+import { StepsProgress } from '../components/steps/StepsProgress';
 import { StepStatus } from '../components/steps/StepStatus';
 import type { Term } from '../domain/catalogue/term';
 import { listSteps } from '../domain/progress/steps';
@@ -38,7 +39,7 @@ export function StepsScreen({ navigation, route }: ScreenProps<'Steps'>) {
           isGrouped
           renderNote={renderStatus}
           onSelect={({ id }) => navigation.push('Step', { termId: id })}
-          header={null}
+          header={termIds ? null : <StepsProgress steps={progress} />}
           empty={<GlossaryPlaceholder />}
         />
       </HistoryGate>

@@ -23,7 +23,7 @@ const expectButton = (name) => expect(screen.getByRole('button', { name })).toBe
 describe('Your steps', () => {
   it('shows the status of each step', async () => {
     await openSteps();
-    const expected = { plie: 'Learned', tendu: 'Practised 2 times', saute: 'Not met yet' };
+    const expected = { plie: 'Learned', tendu: 'Practised 2×', saute: 'Not met yet' };
     for (const [termId, status] of Object.entries(expected)) {
       expect(within(screen.getByRole('button', { name: `Name of ${termId}` })).getByText(status)).toBeOnTheScreen();
     }

@@ -8,7 +8,9 @@ import { useAppSelector } from '../../state/hooks';
 import { selectIsHistoryLoaded } from '../../state/selectors/sync';
 import { Notice } from '../common/Notice';
 
-const MAX_NAME_COUNT = 5;
+const MAX_NAME_COUNT = 6;
+/** Below `MAX_NAME_COUNT`, so a truncated list never ends in "and 1 more". */
+const TRUNCATED_NAME_COUNT = 5;
 
 /** Names the steps in `exercises` that the learner has not met, and offers the lessons that are not among them. */
 export function NewStepsNotice({ exercises }: { exercises: readonly Exercise[] }) {
@@ -16,10 +18,11 @@ export function NewStepsNotice({ exercises }: { exercises: readonly Exercise[] }
   const navigation = useAppNavigation();
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const newSteps = findNewSteps(exercises, useStepProgress());
-  const names = useStepNames(newSteps.slice(0, MAX_NAME_COUNT).map(({ term }) => term));
+  const nameCount = newSteps.length > MAX_NAME_COUNT ? TRUNCATED_NAME_COUNT : newSteps.length;
+  const names = useStepNames(newSteps.slice(0, nameCount).map(({ term }) => term));
   if (!isHistoryLoaded || newSteps.length === 0) return null;
 
-  const omittedCount = newSteps.length - MAX_NAME_COUNT;
+  const omittedCount = newSteps.length - nameCount;
   const untaughtTermIds = newSteps
     .filter(({ lesson }) => !exercises.some(({ id }) => id === lesson.id))
     .map(({ term }) => term.id);

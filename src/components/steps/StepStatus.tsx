@@ -6,7 +6,7 @@ export function StepStatus({ step }: { step: StepProgress }) {
   const { t } = useTranslation();
   return (
     <Text preset="caption" color={isStepMet(step) ? 'success' : 'muted'}>
-      {t(`steps.status.${step.status}`, { count: step.practiceCount })}
+      {t(`steps.status.${step.status}`, { practiceCount: step.practiceCount })}
     </Text>
   );
 }

@@ -7,11 +7,10 @@ export const steps = defineStrings({
     status: {
       notMet: 'Not met yet',
       learned: 'Learned',
-      practised_one: 'Practised {{count}} time',
-      practised_other: 'Practised {{count}} times',
+      practised: 'Practised {{practiceCount}}×',
     },
     mistake: 'The mistake to avoid',
-    prerequisites: 'Learn these first',
+    prerequisites: 'Builds on',
     exercises: 'Lesson and exercises',
     startLesson: 'Start the lesson',
     new: {
@@ -27,11 +26,10 @@ export const steps = defineStrings({
     status: {
       notMet: 'Nog niet gehad',
       learned: 'Geleerd',
-      practised_one: '{{count}} keer geoefend',
-      practised_other: '{{count}} keer geoefend',
+      practised: '{{practiceCount}}× geoefend',
     },
     mistake: 'Vermijd deze fout',
-    prerequisites: 'Leer deze eerst',
+    prerequisites: 'Bouwt voort op',
     exercises: 'Uitleg en oefeningen',
     startLesson: 'Start de uitleg',
     new: {
@@ -47,13 +45,10 @@ export const steps = defineStrings({
     status: {
       notMet: 'Ещё впереди',
       learned: 'Разучено',
-      practised_one: 'Выполнено {{count}} раз',
-      practised_few: 'Выполнено {{count}} раза',
-      practised_many: 'Выполнено {{count}} раз',
-      practised_other: 'Выполнено {{count}} раза',
+      practised: 'Повторов: {{practiceCount}}',
     },
     mistake: 'Частая ошибка',
-    prerequisites: 'Сначала разучите',
+    prerequisites: 'В основе движения',
     exercises: 'Урок и упражнения',
     startLesson: 'Начать урок',
     new: {

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { isStepMet, type StepProgress } from '../../domain/progress/steps';
+import { ProgressBar } from '../common/ProgressBar';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+
+/** How many of `steps` are learned or practised, as text and as a bar. */
+export function StepsProgress({ steps }: { steps: readonly StepProgress[] }) {
+  const { t } = useTranslation();
+  const metCount = steps.filter(isStepMet).length;
+  if (steps.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Text preset="caption" color="muted">
+        {t('steps.metCount', { met: metCount, total: steps.length })}
+      </Text>
+      <ProgressBar value={metCount / steps.length} label={t('steps.title')} tone="success" />
+    </Column>
+  );
+}
