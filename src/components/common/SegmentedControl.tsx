@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> extends SingleChoiceProps<Value> {
-  /** Wraps a longer list of options into even rows. */
+  /** Wraps a longer list of options into aligned columns. */
   maxColumnCount?: number;
 }
 
@@ -19,7 +19,9 @@ export function SegmentedControl<Value>({
   maxColumnCount,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const columnStyle: ViewStyle | undefined = maxColumnCount ? { flexBasis: `${100 / maxColumnCount}%` } : undefined;
+  const columnStyle: ViewStyle | undefined = maxColumnCount
+    ? { flexGrow: 0, flexBasis: `${100 / maxColumnCount}%` }
+    : undefined;
 
   function selectValue(nextValue: Value) {
     haptics.select();
