@@ -21,9 +21,9 @@ test('at 200% text and 320 pt, the longest Russian title wraps and the player st
   await emulateFontScale(page, 2);
   await seedEnrollment(page, 'splits-14', { language: 'ru' });
   await page.goto('/');
-  await expect(page.getByText('Начать урок'), 'The font scale is emulated').toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Начать занятие'), 'The font scale is emulated').toHaveCSS('font-size', '32px');
 
-  await clickButton(page, 'Начать урок');
+  await clickButton(page, 'Начать занятие');
 
   const heading = page.getByRole('heading', { name: title.ru });
   const pauseButton = page.getByRole('button', { name: 'Пауза' });

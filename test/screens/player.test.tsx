@@ -51,7 +51,7 @@ describe('the player', () => {
 
   test('shows the title, current cue, next exercise and time left', async () => {
     await advancePlayback(await startClass(), 18.5);
-    ['Title of step-2', 'Cue of step-2', 'Next: Title of step-3'].forEach(expectText);
+    ['Title of step-2', 'Cue of step-2', 'Next · Title of step-3'].forEach(expectText);
     expectTimeLeft('0:02');
   });
 

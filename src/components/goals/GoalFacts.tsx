@@ -5,14 +5,9 @@ import { Facts } from '../common/Facts';
 
 export function GoalFacts({ goal }: { goal: Programme }) {
   const { t } = useTranslation();
-  return (
-    <Facts
-      of={[
-        t('common.days', { count: goal.days }),
-        t('goals.perDay', { minutes: goal.minutesPerDay }),
-        ...(isDailyGoal(goal) ? [] : [t('goals.perWeek', { count: goal.daysPerWeek })]),
-        t(`common.levels.${goal.level}`),
-      ]}
-    />
-  );
+  const { days: count, minutesPerDay: minutes } = goal;
+  const scheduleFacts = isDailyGoal(goal)
+    ? [t('common.days', { count }), t('goals.perDay', { minutes })]
+    : [t('goals.classes', { count, minutes }), t('goals.perWeek', { classCount: goal.daysPerWeek })];
+  return <Facts of={[...scheduleFacts, t(`common.levels.${goal.level}`)]} />;
 }

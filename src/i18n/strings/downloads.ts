@@ -152,7 +152,7 @@ export const downloads = defineStrings({
     percent: '{{percent}}%',
     unfinished: 'Загружено не всё',
     unnamedClass: 'Сохранённое занятие',
-    kinds: { goal: 'Цель', special: 'Урок', savedClass: 'Моё занятие', exercise: 'Упражнение' },
+    kinds: { goal: 'Цель', special: 'Готовое занятие', savedClass: 'Моё занятие', exercise: 'Упражнение' },
     megabytes: '{{size}}\u00A0МБ',
     gigabytes: '{{size}}\u00A0ГБ',
     total: '{{size}} на устройстве',

@@ -42,7 +42,7 @@ export const interruption = defineStrings({
     counted: 'Занятие уже засчитано',
     position: 'Упражнение {{number}} из {{total}}',
     resume: 'Продолжить',
-    resumeToday: 'Продолжить урок',
+    resumeToday: 'Продолжить занятие',
     end: 'Закончить',
     showSummary: 'Посмотреть итоги',
     willResume: 'Вы уже начали это занятие. Оно продолжится с того же места.',

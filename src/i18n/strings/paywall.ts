@@ -129,7 +129,7 @@ export const paywall = defineStrings({
     headline: 'Вся студия у\u00A0вас дома',
     benefits: {
       goals: 'Все цели целиком',
-      specials: 'Все готовые уроки',
+      specials: 'Все готовые занятия',
       library: 'Весь каталог',
       downloads: 'Любое занятие без интернета',
     },

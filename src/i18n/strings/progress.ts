@@ -273,7 +273,7 @@ export const progress = defineStrings({
       nothingYet: 'Сегодня занятий ещё не было.',
     },
     pastClass: {
-      sources: { goal: 'Программа', special: 'Урок', custom: 'Ваше занятие', single: 'Одно упражнение' },
+      sources: { goal: 'Программа', special: 'Готовое занятие', custom: 'Ваше занятие', single: 'Одно упражнение' },
       repeat: 'Повторить: {{title}}',
       incomplete: 'Не завершено',
       gone: 'Этого занятия больше нет в каталоге. Минуты засчитаны.',

@@ -16,10 +16,10 @@ export const specials = defineStrings({
     emptyMessage: 'Tot die tijd kun je zelf een les samenstellen.',
   },
   ru: {
-    title: 'Готовые уроки',
+    title: 'Готовые занятия',
     intro: 'Занятия на любой день. Нажмите, чтобы начать.',
     details: 'Подробнее: {{title}}',
-    empty: 'Готовых уроков пока нет',
+    empty: 'Готовых занятий пока нет',
     emptyMessage: 'А пока можно собрать своё занятие.',
   },
 });

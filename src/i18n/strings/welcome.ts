@@ -6,8 +6,8 @@ export const welcome = defineStrings({
     language: 'Language',
     level: 'Your level',
     levelHints: {
-      beginner: 'New to ballet, or back after many years.',
-      intermediate: 'You know your plié from your tendu.',
+      beginner: 'New to ballet, or starting again from scratch.',
+      intermediate: 'You’ve danced before and remember the basics.',
       advanced: 'You take class often and want a challenge.',
     },
     interest: 'What would you like to work on?',
@@ -30,8 +30,8 @@ export const welcome = defineStrings({
     language: 'Taal',
     level: 'Je niveau',
     levelHints: {
-      beginner: 'Je begint net, of hebt jaren niet gedanst.',
-      intermediate: 'Plié en tendu ken je al.',
+      beginner: 'Je begint net, of wilt weer van voren af aan.',
+      intermediate: 'Je hebt eerder gedanst en kent de basis nog.',
       advanced: 'Je neemt vaak les en zoekt uitdaging.',
     },
     interest: 'Waar wil je aan werken?',
@@ -55,8 +55,8 @@ export const welcome = defineStrings({
     language: 'Язык',
     level: 'Ваш уровень',
     levelHints: {
-      beginner: 'Вы начинаете с нуля или после долгого перерыва.',
-      intermediate: 'Плие и тандю вам уже знакомы.',
+      beginner: 'Вы новичок или хотите начать заново.',
+      intermediate: 'Вы уже занимались и помните основы.',
       advanced: 'Вы занимаетесь регулярно и хотите большего.',
     },
     interest: 'Над чем хотите поработать?',
