@@ -29,7 +29,7 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
     cautions: [],
-    title: { en: 'Lesson: relevé lent', nl: 'Les: relevé lent', ru: 'Урок: релеве лян' },
+    title: { en: 'Lesson: relevé lent', nl: 'Uitleg: relevé lent', ru: 'Урок: релеве лян' },
     termIds: ['releve-lent', 'tendu', 'first-position'],
     setup: {
       en: 'Left hand on a chair or wall, and the feet in first.',
@@ -150,7 +150,7 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
     cautions: [],
-    title: { en: 'Lesson: développé', nl: 'Les: développé', ru: 'Урок: девлоппе' },
+    title: { en: 'Lesson: développé', nl: 'Uitleg: développé', ru: 'Урок: девлоппе' },
     termIds: ['developpe', 'retire', 'tendu', 'first-position'],
     setup: {
       en: 'First position, left hand on a chair or wall, right arm out.',
@@ -274,7 +274,7 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'core'],
     cautions: [],
-    title: { en: 'Lesson: enveloppé', nl: 'Les: enveloppé', ru: 'Урок: анвелоппе' },
+    title: { en: 'Lesson: enveloppé', nl: 'Uitleg: enveloppé', ru: 'Урок: анвелоппе' },
     termIds: ['enveloppe', 'releve-lent', 'retire', 'first-position'],
     setup: {
       en: 'Stand in first, left hand on a chair or wall. Open the right arm.',

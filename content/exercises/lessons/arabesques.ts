@@ -63,7 +63,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['back', 'legs', 'hips'],
     cautions: ['back'],
-    title: { en: 'Lesson: arabesque', nl: 'Les: arabesque', ru: 'Урок: арабеск' },
+    title: { en: 'Lesson: arabesque', nl: 'Uitleg: arabesque', ru: 'Урок: арабеск' },
     termIds: ['arabesque', 'tendu', 'first-position'],
     setup: {
       en: 'First position, left hand on a chair or wall, and room behind you.',
@@ -200,7 +200,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'back', 'legs'],
     cautions: ['hips', 'back'],
-    title: { en: 'Lesson: attitude', nl: 'Les: attitude', ru: 'Урок: аттитюд' },
+    title: { en: 'Lesson: attitude', nl: 'Uitleg: attitude', ru: 'Урок: аттитюд' },
     termIds: ['attitude', 'tendu', 'first-position'],
     setup: {
       en: 'Heels together in first, left hand on a chair or wall.',
@@ -324,7 +324,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['back', 'legs', 'hips'],
     cautions: ['hips', 'back'],
-    title: { en: 'Lesson: penché', nl: 'Les: penché', ru: 'Урок: панше' },
+    title: { en: 'Lesson: penché', nl: 'Uitleg: penché', ru: 'Урок: панше' },
     termIds: ['penche', 'arabesque'],
     setup: {
       en: 'Left hand on a chair or wall, right foot pointed behind.',

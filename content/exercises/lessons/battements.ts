@@ -28,7 +28,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: dégagé', nl: 'Les: dégagé', ru: 'Урок: батман жете' },
+    title: { en: 'Lesson: dégagé', nl: 'Uitleg: dégagé', ru: 'Урок: батман жете' },
     termIds: ['degage', 'tendu', 'first-position'],
     setup: {
       en: 'Feet in first, and your left hand on a chair or wall.',
@@ -151,7 +151,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: en cloche', nl: 'Les: en cloche', ru: 'Урок: ан клош' },
+    title: { en: 'Lesson: en cloche', nl: 'Uitleg: en cloche', ru: 'Урок: ан клош' },
     termIds: ['en-cloche', 'degage', 'first-position'],
     setup: {
       en: 'Left hand on a chair or wall. Point the right foot behind you.',
@@ -279,7 +279,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: [],
-    title: { en: 'Lesson: grand battement', nl: 'Les: grand battement', ru: 'Урок: гран батман' },
+    title: { en: 'Lesson: grand battement', nl: 'Uitleg: grand battement', ru: 'Урок: гран батман' },
     termIds: ['grand-battement', 'tendu', 'first-position'],
     setup: {
       en: 'First position, left hand on a chair or wall, and room in front of you.',

@@ -44,7 +44,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: soubresaut', nl: 'Les: soubresaut', ru: 'Урок: субресо' },
+    title: { en: 'Lesson: soubresaut', nl: 'Uitleg: soubresaut', ru: 'Урок: субресо' },
     termIds: ['soubresaut', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Cross the right foot in front, in fifth, or only halfway, in third.',
@@ -227,7 +227,7 @@ export const CHANGEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: changement', nl: 'Les: changement', ru: 'Урок: шанжман' },
+    title: { en: 'Lesson: changement', nl: 'Uitleg: changement', ru: 'Урок: шанжман' },
     termIds: ['changement', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Stand in fifth or third, right foot in front, arms low and round.',

@@ -79,7 +79,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: pas de bourrée', nl: 'Les: pas de bourrée', ru: 'Урок: па де бурре' },
+    title: { en: 'Lesson: pas de bourrée', nl: 'Uitleg: pas de bourrée', ru: 'Урок: па де бурре' },
     termIds: ['pas-de-bourree', 'demi-pointe', 'third-position'],
     setup: {
       en: 'Weight on the left leg, right foot pointed to the side.',
@@ -192,7 +192,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['balance'],
-    title: { en: 'Lesson: bourrées', nl: 'Les: bourrées', ru: 'Урок: сюиви' },
+    title: { en: 'Lesson: bourrées', nl: 'Uitleg: bourrées', ru: 'Урок: сюиви' },
     termIds: ['bourree', 'sous-sus', 'tendu', 'fifth-position', 'demi-pointe'],
     setup: {
       en: 'Fifth, right foot in front, with room to your right.',
@@ -305,7 +305,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['knees'],
-    title: { en: 'Lesson: échappé relevé', nl: 'Les: échappé relevé', ru: 'Урок: эшаппе релеве' },
+    title: { en: 'Lesson: échappé relevé', nl: 'Uitleg: échappé relevé', ru: 'Урок: эшаппе релеве' },
     termIds: ['echappe-releve', 'demi-plie', 'fifth-position', 'second-position', 'demi-pointe'],
     setup: {
       en: 'Fifth, right foot in front, left hand on a chair or wall.',

@@ -20,7 +20,7 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: entrechat quatre', nl: 'Les: entrechat quatre', ru: 'Урок: антраша катр' },
+    title: { en: 'Lesson: entrechat quatre', nl: 'Uitleg: entrechat quatre', ru: 'Урок: антраша катр' },
     termIds: ['entrechat', 'batterie', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'A well-crossed fifth, right foot in front, arms low.',

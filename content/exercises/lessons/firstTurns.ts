@@ -30,7 +30,7 @@ export const FIRST_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['core', 'back', 'feet'],
     cautions: ['balance'],
-    title: { en: 'Lesson: spotting', nl: 'Les: spotten', ru: 'Урок: как держать точку' },
+    title: { en: 'Lesson: spotting', nl: 'Uitleg: spotten', ru: 'Урок: как держать точку' },
     termIds: ['spotting'],
     setup: {
       en: 'Stand with your feet together and your hands on your hips.',
@@ -166,7 +166,7 @@ export const FIRST_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'core', 'feet'],
     cautions: ['balance'],
-    title: { en: 'Lesson: three-step turn', nl: 'Les: draai in drie passen', ru: 'Урок: поворот в три шага' },
+    title: { en: 'Lesson: three-step turn', nl: 'Uitleg: draai in drie passen', ru: 'Урок: поворот в три шага' },
     termIds: ['three-step-turn', 'spotting'],
     setup: {
       en: 'Point the right foot, with three steps of room on that side.',

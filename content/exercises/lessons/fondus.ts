@@ -32,7 +32,7 @@ export const FONDU_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'hips'],
     cautions: [],
-    title: { en: 'Lesson: cou-de-pied', nl: 'Les: cou-de-pied', ru: 'Урок: ку-де-пье' },
+    title: { en: 'Lesson: cou-de-pied', nl: 'Uitleg: cou-de-pied', ru: 'Урок: ку-де-пье' },
     termIds: ['cou-de-pied', 'pointed-foot', 'first-position'],
     setup: {
       en: 'Take first position, left hand on a chair or wall.',
@@ -144,7 +144,7 @@ export const FONDU_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['knees'],
-    title: { en: 'Lesson: coupé', nl: 'Les: coupé', ru: 'Урок: купе' },
+    title: { en: 'Lesson: coupé', nl: 'Uitleg: coupé', ru: 'Урок: купе' },
     termIds: ['coupe', 'cou-de-pied', 'demi-plie', 'third-position'],
     setup: {
       en: 'Left hand on a chair or wall. Right heel at the middle of the left foot.',
@@ -274,7 +274,7 @@ export const FONDU_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['knees'],
-    title: { en: 'Lesson: fondu', nl: 'Les: fondu', ru: 'Урок: фондю' },
+    title: { en: 'Lesson: fondu', nl: 'Uitleg: fondu', ru: 'Урок: фондю' },
     termIds: ['fondu', 'cou-de-pied', 'standing-leg'],
     setup: {
       en: 'Left hand on a chair or wall. Point the right foot to the side.',

@@ -17,7 +17,7 @@ export const FRAPPE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: [],
-    title: { en: 'Lesson: frappé', nl: 'Les: frappé', ru: 'Урок: фраппе' },
+    title: { en: 'Lesson: frappé', nl: 'Uitleg: frappé', ru: 'Урок: фраппе' },
     termIds: ['frappe', 'cou-de-pied'],
     setup: {
       en: 'Left hand on a chair or wall, right foot in a tendu to the side.',
@@ -137,7 +137,7 @@ export const FRAPPE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: [],
-    title: { en: 'Lesson: petit battement', nl: 'Les: petit battement', ru: 'Урок: пти батман' },
+    title: { en: 'Lesson: petit battement', nl: 'Uitleg: petit battement', ru: 'Урок: пти батман' },
     termIds: ['petit-battement', 'cou-de-pied', 'first-position'],
     setup: {
       en: 'Begin in first, with the left hand on a chair or wall.',

@@ -52,7 +52,7 @@ export const GLIDING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'feet'],
     cautions: ['knees'],
-    title: { en: 'Lesson: temps lié', nl: 'Les: temps lié', ru: 'Урок: тан лие' },
+    title: { en: 'Lesson: temps lié', nl: 'Uitleg: temps lié', ru: 'Урок: тан лие' },
     termIds: ['temps-lie', 'tendu', 'demi-plie', 'first-position', 'second-position'],
     setup: {
       en: 'First position, with a step of room to your right.',
@@ -180,7 +180,7 @@ export const GLIDING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'hips'],
     cautions: ['knees'],
-    title: { en: 'Lesson: chassé', nl: 'Les: chassé', ru: 'Урок: шассе' },
+    title: { en: 'Lesson: chassé', nl: 'Uitleg: chassé', ru: 'Урок: шассе' },
     termIds: ['chasse', 'demi-plie', 'fifth-position', 'second-position'],
     setup: {
       en: 'Fifth position, right foot in front, arms low.',
@@ -302,7 +302,7 @@ export const GLIDING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'arms'],
     cautions: ['knees'],
-    title: { en: 'Lesson: pas de basque', nl: 'Les: pas de basque', ru: 'Урок: па де баск' },
+    title: { en: 'Lesson: pas de basque', nl: 'Uitleg: pas de basque', ru: 'Урок: па де баск' },
     termIds: ['pas-de-basque', 'demi-plie', 'croise', 'fifth-position'],
     setup: {
       en: 'Face the left corner in fifth, right foot in front.',

@@ -17,7 +17,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: glissade', nl: 'Les: glissade', ru: 'Урок: глиссад' },
+    title: { en: 'Lesson: glissade', nl: 'Uitleg: glissade', ru: 'Урок: глиссад' },
     termIds: ['glissade', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot behind. Leave a long step free to your right.',
@@ -186,7 +186,7 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: assemblé', nl: 'Les: assemblé', ru: 'Урок: ассамбле' },
+    title: { en: 'Lesson: assemblé', nl: 'Uitleg: assemblé', ru: 'Урок: ассамбле' },
     termIds: ['assemble', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth position, with the right foot behind and the arms low.',

@@ -36,7 +36,7 @@ export const HOP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: spring points', nl: 'Les: spring points', ru: 'Урок: перескоки с носком в пол' },
+    title: { en: 'Lesson: spring points', nl: 'Uitleg: spring points', ru: 'Урок: перескоки с носком в пол' },
     termIds: ['spring-points', 'demi-plie', 'first-position'],
     setup: {
       en: 'Heels together in first, hands on your hips.',
@@ -198,7 +198,7 @@ export const HOP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: temps levé', nl: 'Les: temps levé', ru: 'Урок: тан леве' },
+    title: { en: 'Lesson: temps levé', nl: 'Uitleg: temps levé', ru: 'Урок: тан леве' },
     termIds: ['temps-leve', 'cou-de-pied'],
     setup: {
       en: 'Stand in first. Put your hands on your hips, to feel them stay level.',

@@ -95,7 +95,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: jeté', nl: 'Les: jeté', ru: 'Урок: прыжок жете' },
+    title: { en: 'Lesson: jeté', nl: 'Uitleg: jeté', ru: 'Урок: прыжок жете' },
     termIds: ['jete', 'cou-de-pied', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Stand in fifth, right foot behind, as for an assemblé.',
@@ -277,7 +277,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: a small grand jeté', nl: 'Les: een kleine grand jeté', ru: 'Урок: невысокое гран жете' },
+    title: { en: 'Lesson: a small grand jeté', nl: 'Uitleg: een kleine grand jeté', ru: 'Урок: невысокое гран жете' },
     termIds: ['grand-jete', 'arabesque'],
     setup: {
       en: 'Clear two metres ahead of you. Point the left foot in front, arms low.',

@@ -31,7 +31,7 @@ export const PIROUETTE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'core', 'feet'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: pirouette', nl: 'Les: pirouette', ru: 'Урок: пируэт' },
+    title: { en: 'Lesson: pirouette', nl: 'Uitleg: pirouette', ru: 'Урок: пируэт' },
     termIds: ['pirouette', 'releve', 'retire', 'spotting', 'tendu', 'en-dehors', 'fifth-position'],
     setup: {
       en: 'Fifth, right foot and right arm in front, left arm wide.',

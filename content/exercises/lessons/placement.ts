@@ -48,7 +48,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
     bodyParts: ['back', 'core'],
     cautions: [],
     isFree: true,
-    title: { en: 'Lesson: ballet stance', nl: 'Les: basishouding', ru: 'Урок: постановка корпуса' },
+    title: { en: 'Lesson: ballet stance', nl: 'Uitleg: basishouding', ru: 'Урок: постановка корпуса' },
     termIds: ['stance', 'parallel', 'aplomb', 'arms-low'],
     setup: {
       en: 'Stand with your feet under your hips, toes forward.',
@@ -183,7 +183,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
     bodyParts: ['hips', 'legs'],
     cautions: [],
     isFree: true,
-    title: { en: 'Lesson: turnout', nl: 'Les: uitdraai', ru: 'Урок: выворотность' },
+    title: { en: 'Lesson: turnout', nl: 'Uitleg: uitdraai', ru: 'Урок: выворотность' },
     termIds: ['turnout', 'first-position', 'second-position'],
     setup: {
       en: 'Feet together, toes forward. Left hand on a chair or wall.',
@@ -304,7 +304,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['back', 'arms'],
     cautions: ['back'],
-    title: { en: 'Lesson: cambré', nl: 'Les: cambré', ru: 'Урок: камбре' },
+    title: { en: 'Lesson: cambré', nl: 'Uitleg: cambré', ru: 'Урок: камбре' },
     termIds: ['cambre', 'first-position', 'arms-overhead'],
     setup: {
       en: 'Heels together, left hand on a chair or wall, right arm out.',

@@ -19,7 +19,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
     bodyParts: ['legs', 'hips'],
     cautions: [],
     isFree: true,
-    title: { en: 'Lesson: demi-plié', nl: 'Les: demi-plié', ru: 'Урок: деми-плие' },
+    title: { en: 'Lesson: demi-plié', nl: 'Uitleg: demi-plié', ru: 'Урок: деми-плие' },
     termIds: ['demi-plie', 'first-position', 'turnout'],
     setup: {
       en: 'Heels together in first position, left hand on a chair or wall.',
@@ -142,7 +142,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['knees'],
-    title: { en: 'Lesson: grand plié', nl: 'Les: grand plié', ru: 'Урок: гран плие' },
+    title: { en: 'Lesson: grand plié', nl: 'Uitleg: grand plié', ru: 'Урок: гран плие' },
     termIds: ['grand-plie', 'demi-plie', 'first-position'],
     setup: {
       en: 'First position. Rest your left hand on a chair or wall.',
@@ -328,7 +328,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: tendu', nl: 'Les: tendu', ru: 'Урок: батман тандю' },
+    title: { en: 'Lesson: tendu', nl: 'Uitleg: tendu', ru: 'Урок: батман тандю' },
     termIds: ['tendu', 'first-position', 'standing-leg'],
     setup: {
       en: 'First position, left hand on a chair or wall.',

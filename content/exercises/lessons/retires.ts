@@ -17,7 +17,7 @@ export const RETIRE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: retiré', nl: 'Les: retiré', ru: 'Урок: ретире' },
+    title: { en: 'Lesson: retiré', nl: 'Uitleg: retiré', ru: 'Урок: ретире' },
     termIds: ['retire', 'cou-de-pied', 'first-position'],
     setup: {
       en: 'Stand tall in first, left hand on a chair or wall.',
@@ -137,7 +137,7 @@ export const RETIRE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: passé', nl: 'Les: passé', ru: 'Урок: пассе' },
+    title: { en: 'Lesson: passé', nl: 'Uitleg: passé', ru: 'Урок: пассе' },
     termIds: ['passe', 'retire', 'third-position'],
     setup: {
       en: 'Third position, right foot in front. Left hand on a chair or wall.',

@@ -26,7 +26,7 @@ export const RISE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: rise', nl: 'Les: élevé', ru: 'Урок: элеве' },
+    title: { en: 'Lesson: rise', nl: 'Uitleg: élevé', ru: 'Урок: элеве' },
     termIds: ['rise', 'demi-pointe', 'first-position'],
     setup: {
       en: 'Heels together, toes apart. Left hand on a chair or wall.',
@@ -142,7 +142,7 @@ export const RISE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['knees'],
-    title: { en: 'Lesson: relevé', nl: 'Les: relevé', ru: 'Урок: релеве' },
+    title: { en: 'Lesson: relevé', nl: 'Uitleg: relevé', ru: 'Урок: релеве' },
     termIds: ['releve', 'demi-plie', 'demi-pointe', 'first-position'],
     setup: {
       en: 'Stand in first, with your left hand on a chair or wall.',
@@ -266,7 +266,7 @@ export const RISE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs'],
     cautions: ['knees'],
-    title: { en: 'Lesson: sous-sus', nl: 'Les: sous-sus', ru: 'Урок: су-сю' },
+    title: { en: 'Lesson: sous-sus', nl: 'Uitleg: sous-sus', ru: 'Урок: су-сю' },
     termIds: ['sous-sus', 'demi-plie', 'demi-pointe', 'fifth-position'],
     setup: {
       en: 'Left hand on a chair or wall. Fifth position: right heel by the left toes.',

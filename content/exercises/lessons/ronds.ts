@@ -33,7 +33,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs'],
     cautions: [],
-    title: { en: 'Lesson: rond de jambe', nl: 'Les: rond de jambe', ru: 'Урок: ронд де жамб' },
+    title: { en: 'Lesson: rond de jambe', nl: 'Uitleg: rond de jambe', ru: 'Урок: ронд де жамб' },
     termIds: ['rond-de-jambe', 'tendu', 'en-dehors', 'en-dedans', 'first-position'],
     setup: {
       en: 'First position, with the left hand on a chair or wall.',
@@ -162,7 +162,11 @@ export const ROND_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['knees', 'hips'],
-    title: { en: "Lesson: rond de jambe en l'air", nl: "Les: rond de jambe en l'air", ru: 'Урок: ронд де жамб ан лер' },
+    title: {
+      en: "Lesson: rond de jambe en l'air",
+      nl: "Uitleg: rond de jambe en l'air",
+      ru: 'Урок: ронд де жамб ан лер',
+    },
     termIds: ['rond-de-jambe-en-l-air', 'releve-lent', 'en-l-air', 'en-dehors'],
     setup: {
       en: 'Left hand on a chair or wall, right toes out to the side.',
@@ -299,7 +303,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs', 'core'],
     cautions: ['hips', 'back'],
-    title: { en: 'Lesson: grand rond de jambe', nl: 'Les: grand rond de jambe', ru: 'Урок: гран ронд де жамб' },
+    title: { en: 'Lesson: grand rond de jambe', nl: 'Uitleg: grand rond de jambe', ru: 'Урок: гран ронд де жамб' },
     termIds: ['grand-rond-de-jambe', 'releve-lent', 'en-dehors', 'first-position'],
     setup: {
       en: 'Feet in first, left hand on a chair or wall.',

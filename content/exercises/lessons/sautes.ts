@@ -43,7 +43,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: sauté', nl: 'Les: sauté', ru: 'Урок: соте' },
+    title: { en: 'Lesson: sauté', nl: 'Uitleg: sauté', ru: 'Урок: соте' },
     termIds: ['saute', 'demi-plie', 'first-position'],
     setup: {
       en: 'First position, hands on your hips, on a floor that does not slip.',
@@ -246,7 +246,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees'],
-    title: { en: 'Lesson: échappé sauté', nl: 'Les: échappé sauté', ru: 'Урок: прыжок эшаппе' },
+    title: { en: 'Lesson: échappé sauté', nl: 'Uitleg: échappé sauté', ru: 'Урок: прыжок эшаппе' },
     termIds: ['echappe', 'demi-plie', 'fifth-position', 'second-position'],
     setup: {
       en: 'Fifth position: right heel by the left toes. Or cross less, in third.',

@@ -30,7 +30,7 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: sissonne', nl: 'Les: sissonne', ru: 'Урок: сиссон' },
+    title: { en: 'Lesson: sissonne', nl: 'Uitleg: sissonne', ru: 'Урок: сиссон' },
     termIds: ['sissonne', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Fifth position, right foot in front, with room to your right.',
@@ -210,7 +210,7 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: pas de chat', nl: 'Les: pas de chat', ru: 'Урок: па де ша' },
+    title: { en: 'Lesson: pas de chat', nl: 'Uitleg: pas de chat', ru: 'Урок: па де ша' },
     termIds: ['pas-de-chat', 'retire', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Stand in fifth, right foot behind. You will travel to the right first.',

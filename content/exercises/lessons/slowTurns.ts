@@ -27,7 +27,7 @@ export const SLOW_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'back', 'core', 'feet'],
     cautions: ['balance', 'back'],
-    title: { en: 'Lesson: promenade', nl: 'Les: promenade', ru: 'Урок: тур лян' },
+    title: { en: 'Lesson: promenade', nl: 'Uitleg: promenade', ru: 'Урок: тур лян' },
     termIds: ['promenade', 'arabesque', 'standing-leg'],
     setup: {
       en: 'Point the right foot behind you, and reach the left arm forward.',
@@ -126,7 +126,7 @@ export const SLOW_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['hips', 'legs', 'back', 'core'],
     cautions: ['balance', 'hips', 'back'],
-    title: { en: 'Lesson: fouetté', nl: 'Les: fouetté', ru: 'Урок: фуэте' },
+    title: { en: 'Lesson: fouetté', nl: 'Uitleg: fouetté', ru: 'Урок: фуэте' },
     termIds: ['fouette', 'arabesque', 'a-la-seconde'],
     setup: {
       en: 'Face the right wall, and point the right foot towards it.',

@@ -83,7 +83,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'core', 'hips'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: tombé', nl: 'Les: tombé', ru: 'Урок: томбе' },
+    title: { en: 'Lesson: tombé', nl: 'Uitleg: tombé', ru: 'Урок: томбе' },
     termIds: ['tombe', 'fondu', 'first-position'],
     setup: {
       en: 'First position, with a long step of room ahead of you.',
@@ -206,7 +206,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: piqué', nl: 'Les: piqué', ru: 'Урок: пике' },
+    title: { en: 'Lesson: piqué', nl: 'Uitleg: piqué', ru: 'Урок: пике' },
     termIds: ['pique', 'fondu', 'cou-de-pied', 'demi-pointe'],
     setup: {
       en: 'Stand on the left leg, arms wide, right foot pointed to the side.',
@@ -340,7 +340,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['jumps', 'knees', 'balance'],
-    title: { en: 'Lesson: polka', nl: 'Les: polka', ru: 'Урок: полька' },
+    title: { en: 'Lesson: polka', nl: 'Uitleg: polka', ru: 'Урок: полька' },
     termIds: ['polka', 'first-position'],
     setup: {
       en: 'First position, hands on hips, with room to your right.',

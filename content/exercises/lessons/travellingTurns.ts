@@ -22,7 +22,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'core', 'legs'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: chaînés', nl: 'Les: chaînés', ru: 'Урок: шене' },
+    title: { en: 'Lesson: chaînés', nl: 'Uitleg: chaînés', ru: 'Урок: шене' },
     termIds: ['chaines', 'spotting', 'demi-pointe'],
     setup: {
       en: 'Point the right foot side, with two metres free that way.',
@@ -144,7 +144,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: piqué turn', nl: 'Les: piqué-draai', ru: 'Урок: тур пике' },
+    title: { en: 'Lesson: piqué turn', nl: 'Uitleg: piqué-draai', ru: 'Урок: тур пике' },
     termIds: ['pique-turn', 'pique', 'retire', 'spotting', 'en-dedans'],
     setup: {
       en: 'Right foot pointed side, right arm rounded. Look to the right.',

@@ -62,7 +62,7 @@ export const TURN_ON_TWO_FEET_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['feet', 'legs', 'core'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: détourné', nl: 'Les: détourné', ru: 'Урок: детурне' },
+    title: { en: 'Lesson: détourné', nl: 'Uitleg: détourné', ru: 'Урок: детурне' },
     termIds: ['detourne', 'sous-sus', 'spotting', 'demi-plie', 'fifth-position'],
     setup: {
       en: 'Take fifth position, with the right foot in front.',
@@ -247,7 +247,7 @@ export const TURN_ON_TWO_FEET_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: soutenu', nl: 'Les: soutenu', ru: 'Урок: сутеню' },
+    title: { en: 'Lesson: soutenu', nl: 'Uitleg: soutenu', ru: 'Урок: сутеню' },
     termIds: ['soutenu', 'sous-sus', 'spotting', 'tendu', 'fifth-position'],
     setup: {
       en: 'Right foot in front in fifth, with room for your arms.',

@@ -98,7 +98,7 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: waltz step', nl: 'Les: walspas', ru: 'Урок: вальсовый шаг' },
+    title: { en: 'Lesson: waltz step', nl: 'Uitleg: walspas', ru: 'Урок: вальсовый шаг' },
     termIds: ['waltz-step', 'demi-pointe', 'first-position'],
     setup: {
       en: 'Heels together, with three steps of room ahead of you.',
@@ -212,7 +212,7 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'arms'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: balancé', nl: 'Les: balancé', ru: 'Урок: балансе' },
+    title: { en: 'Lesson: balancé', nl: 'Uitleg: balancé', ru: 'Урок: балансе' },
     termIds: ['balance', 'demi-pointe', 'arms-side'],
     setup: {
       en: 'Open your arms and point the right foot to the side.',
@@ -333,7 +333,7 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'feet', 'core'],
     cautions: ['balance', 'knees'],
-    title: { en: 'Lesson: waltz turn', nl: 'Les: walsdraai', ru: 'Урок: вальсовый поворот' },
+    title: { en: 'Lesson: waltz turn', nl: 'Uitleg: walsdraai', ru: 'Урок: вальсовый поворот' },
     termIds: ['waltz-turn', 'waltz-step', 'spotting', 'demi-pointe'],
     setup: {
       en: 'First position, with two long steps of room ahead.',

@@ -37,7 +37,7 @@ export const feedback = defineStrings({
     replies: {
       tooEasyOnce: 'Goed om te weten. Is je volgende les ook te makkelijk, dan stellen we een stap hoger voor.',
       hardest: 'Je zit op het hoogste niveau. Stel een langere les samen voor meer uitdaging.',
-      easiest: 'Je hebt al de lichtste versies. Probeer Langzaam tijdens de les, en rust uit wanneer je wilt.',
+      easiest: 'Je hebt al de lichtste versies. Probeer Rustig tijdens de les, en rust uit wanneer je wilt.',
       hideExercise: 'Kwam het door één oefening? Verberg die in de bibliotheek, dan slaan je lessen haar over.',
     },
     pain: {

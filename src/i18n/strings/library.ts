@@ -40,7 +40,7 @@ export const library = defineStrings({
     searchHint: 'Plié, spagaat, rug…',
     clearSearch: 'Zoekopdracht wissen',
     approximateMatch: 'Niet precies gevonden. Dit komt het dichtst in de buurt.',
-    kinds: { drill: 'Losse oefening', lesson: 'Les', combination: 'Combinatie', dance: 'Dans' },
+    kinds: { drill: 'Losse oefening', lesson: 'Uitleg', combination: 'Combinatie', dance: 'Dans' },
     filters: {
       title: 'Filters',
       kind: 'Soort',
