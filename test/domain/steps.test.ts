@@ -59,11 +59,15 @@ describe('the new steps of a class', () => {
   const exercises = catalogue.getExercises(['tendus', 'tendu-with-plie', 'saute-lesson']);
 
   test('are listed once each, in order of appearance', () => {
-    expect(getTermIds(findNewSteps(exercises, getProgress()))).toEqual(['tendu', 'plie', 'saute']);
+    expect(getTermIds(findNewSteps(exercises, getProgress(), 'beginner'))).toEqual(['tendu', 'plie', 'saute']);
   });
 
   test('exclude those that were learned or practised', () => {
     const progress = getProgress({ exerciseIds: ['plie-lesson', 'tendus'] });
-    expect(getTermIds(findNewSteps(exercises, progress))).toEqual(['saute']);
+    expect(getTermIds(findNewSteps(exercises, progress, 'beginner'))).toEqual(['saute']);
+  });
+
+  test('exclude those whose lesson is below the level of the learner', () => {
+    expect(findNewSteps(exercises, getProgress(), 'intermediate')).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useStepNames } from '../../hooks/progress/useStepNames';
 import { useStepProgress } from '../../hooks/progress/useStepProgress';
 import { useAppSelector } from '../../state/hooks';
+import { selectPreferences } from '../../state/selectors/learner';
 import { selectIsHistoryLoaded } from '../../state/selectors/sync';
 import { Notice } from '../common/Notice';
 
@@ -17,7 +18,8 @@ export function NewStepsNotice({ exercises }: { exercises: readonly Exercise[] }
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
-  const newSteps = findNewSteps(exercises, useStepProgress());
+  const { level } = useAppSelector(selectPreferences);
+  const newSteps = findNewSteps(exercises, useStepProgress(), level);
   const nameCount = newSteps.length > MAX_NAME_COUNT ? TRUNCATED_NAME_COUNT : newSteps.length;
   const names = useStepNames(newSteps.slice(0, nameCount).map(({ term }) => term));
   if (!isHistoryLoaded || newSteps.length === 0) return null;

@@ -1,6 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
 import type { Term } from '../catalogue/term';
+import { LEVELS, type Level } from '../catalogue/vocabulary';
 import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
 /** A glossary term with a published lesson. */
@@ -73,9 +74,18 @@ export function addStepProgress(first: readonly StepProgress[], second: readonly
 
 export const isStepMet = ({ status }: StepProgress) => status !== 'notMet';
 
-/** The steps that `exercises` teach or use and that the learner has not met, in order of appearance. */
-export function findNewSteps(exercises: readonly Exercise[], progress: readonly StepProgress[]): StepProgress[] {
-  const unmetSteps = progress.filter((step) => !isStepMet(step));
+/**
+ * The steps that `exercises` teach or use and that the learner has not met, in order of appearance. A step whose lesson
+ * is below `learnerLevel` is assumed to be known.
+ */
+export function findNewSteps(
+  exercises: readonly Exercise[],
+  progress: readonly StepProgress[],
+  learnerLevel: Level,
+): StepProgress[] {
+  const unmetSteps = progress.filter(
+    (step) => !isStepMet(step) && LEVELS.indexOf(step.lesson.level) >= LEVELS.indexOf(learnerLevel),
+  );
   const appearances = exercises.flatMap((exercise) =>
     unmetSteps.filter(
       ({ term, lesson }) => lesson.id === exercise.id || getPractisedTermIds(exercise).includes(term.id),
