@@ -64,7 +64,7 @@ describe('Goal detail', () => {
   it('says before tomorrow’s class that it will not count today', async () => {
     await openGoalDetail({ daysDone: 4, daysAgo: 0 });
     await tap(/Day 5 is waiting for you tomorrow/);
-    expect(screen.getByText('Today this class won’t move your goal on')).toBeOnTheScreen();
+    expect(screen.getByText('This won’t advance your goal today')).toBeOnTheScreen();
   });
 
   it('asks before a completed goal is begun again', async () => {

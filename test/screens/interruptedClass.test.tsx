@@ -46,7 +46,7 @@ describe('an interrupted class that does not count yet', () => {
 
   it('says that it will not advance a goal that was restarted', async () => {
     await openAppAfterKill(3, restartGoal('splits'));
-    ['Today this class won’t move your goal on', 'Day 1 is ready for you today.'].forEach(expectText);
+    ['This won’t advance your goal today', 'Day 1 is ready for you today.'].forEach(expectText);
   });
 });
 

@@ -77,7 +77,7 @@ describe('the player', () => {
     const published = createCatalogue(({ voiceTrackIds: { en } }) => ({ voiceTrackIds: { en } }));
     await startClass({ published, language: 'nl' });
     expect(getPlayingUris()).toContain('stream://voice-step-1-en');
-    ['Title of step-1 (nl)', 'Set-up of step-1 (nl)', 'Hierna: Title of step-2 (nl)'].forEach(expectText);
+    ['Title of step-1 (nl)', 'Set-up of step-1 (nl)', 'Hierna · Title of step-2 (nl)'].forEach(expectText);
   });
 
   test('runs on captions, the countdown and the phone’s voice where there is no media store', async () => {

@@ -8,11 +8,14 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { TermPicture } from './TermPicture';
 
+/** Limits the picture when large text leaves the grid one column. */
+const MAX_PICTURE_WIDTH = 180;
+
 export function TermTile({ term, note, onPress }: { term: Term; note?: ReactNode; onPress: () => void }) {
   const language = useLanguage();
   return (
     <Touchable onPress={onPress} style={styles.tile}>
-      <TermPicture term={term} />
+      <TermPicture term={term} style={styles.picture} />
       <View>
         <Text preset="label">{localize(term.name, language)}</Text>
         {language === 'ru' && term.french !== '' && (
@@ -26,4 +29,7 @@ export function TermTile({ term, note, onPress }: { term: Term; note?: ReactNode
   );
 }
 
-const styles = StyleSheet.create({ tile: { gap: space.sm, borderRadius: radius.sm, outlineOffset: space.xxs } });
+const styles = StyleSheet.create({
+  tile: { gap: space.sm, borderRadius: radius.sm, outlineOffset: space.xxs },
+  picture: { maxWidth: MAX_PICTURE_WIDTH },
+});

@@ -41,7 +41,7 @@ export function WeeklyTargetCard() {
             </Text>
             <Text preset="heading">
               {completedDays > targetDays
-                ? t('common.days', { count: completedDays })
+                ? t('progress.target.daysThisWeek', { days: t('common.days', { count: completedDays }) })
                 : t('progress.target.days', { done: completedDays, count: targetDays })}
             </Text>
           </Column>

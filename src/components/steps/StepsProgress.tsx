@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { isStepMet, type StepProgress } from '../../domain/progress/steps';
+import { space } from '../../theme/tokens';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -10,7 +12,7 @@ export function StepsProgress({ steps }: { steps: readonly StepProgress[] }) {
   const metCount = steps.filter(isStepMet).length;
   if (steps.length === 0) return null;
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.container}>
       <Text preset="caption" color="muted">
         {t('steps.metCount', { met: metCount, total: steps.length })}
       </Text>
@@ -18,3 +20,5 @@ export function StepsProgress({ steps }: { steps: readonly StepProgress[] }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ container: { paddingBottom: space.md } });

@@ -29,7 +29,7 @@ export const goals = defineStrings({
     start: 'Start programme',
     startToday: 'Start today',
     again: { action: 'Do it again', title: 'Do this goal again?' },
-    practiceOnly: 'Today this class won’t move your goal on',
+    practiceOnly: 'This won’t advance your goal today',
     countsWhilePaused: 'This goal is paused. The day still counts, and the goal stays paused.',
     nextStep: {
       notStarted: 'Start the programme to tick off its days.',

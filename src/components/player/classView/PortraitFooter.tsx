@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   controls: { width: '100%', maxWidth: 440, paddingHorizontal: space.sm, paddingBottom: space.sm },
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   volumeRow: { paddingHorizontal: space.sm, marginTop: -space.xs, marginBottom: -space.sm },
-  nextBesideVolume: { flex: 1.3, textAlign: 'right' },
+  nextBesideVolume: { flex: 1.6, textAlign: 'right' },
 });
