@@ -10,10 +10,10 @@ import {
   createRightLegPose,
   createTransfer,
   fifthRightBehind,
+  firstOnDemiPointe,
   fondu,
   jumpStep,
   leg,
-  legs,
   link,
   linkingStep,
   mirror,
@@ -51,7 +51,6 @@ export const SISSONNE_FACING = -35;
 /** Keeps a travelling turn within the floor. */
 const SHORT_STEPS = { stanceScale: 0.6 };
 
-const firstOnDemiPointe: Pose = { ...legs({ ...leg.standing(0.01), turnout: 40 }), ...releve, ...arms(arm.front) };
 /** The far arm leads, since the near one would cross her throat as the camera sees it. */
 export const croiseArabesqueArms = arms(arm.allongeSide, arm.allongeFront);
 const profileReach = withArmsFront(createReachPreparation('front', 2));

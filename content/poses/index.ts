@@ -20,4 +20,4 @@ export { lie } from './lying';
 export { getArmAlong, withPortDeBras } from './portDeBras';
 export { air, demiPlie, grandPlie, grandPlieInSecond, releve, stand } from './standing';
 export { spine } from './trunk';
-export { fourthPreparation, lungePreparation, retireOnDemiPointe, turnStep } from './turns';
+export { firstOnDemiPointe, fourthPreparation, lungePreparation, retireOnDemiPointe, turnStep } from './turns';

@@ -52,7 +52,11 @@ function createEnDehors(plie: Pose, degrees: number): Step {
 }
 
 const sideReach: Pose = { ...createReach('side'), ...preparation, head: gaze.right };
-const firstOnDemiPointe: Pose = { ...legs({ ...leg.standing(0.01), turnout: 40 }), ...releve, ...arms(arm.front) };
+export const firstOnDemiPointe: Pose = {
+  ...legs({ ...leg.standing(0.01), turnout: 40 }),
+  ...releve,
+  ...arms(arm.front),
+};
 const piqueRetire: Pose = { ...createLeftLegPose(leg.retire('back')), ...releve, ...arms(arm.front) };
 
 /** Each turns to the right. `degrees` is 360 for a single pirouette, and 0 for its relevé without the turn. */

@@ -56,13 +56,8 @@ export const fifthArmsSide = applyArms(stand.fifth, arm.side);
 export const fifthArmsOverhead = applyArms(stand.fifth, arm.overhead);
 /** At the barre, the arm and head that accompany the right leg to the front. */
 export const fifthOverheadHeadRight: Pose = { ...fifthArmsOverhead, ...headRight };
-/** In the centre, the arms and head that accompany the right leg to the front. */
-export const fifthLeftArmOverhead: Pose = { ...applyArms(stand.fifth, arm.side, arm.overhead), ...headLeft };
-/** The same arms, with the head turned for a camera on her right. */
-export const croiseLeftArmOverhead: Pose = { ...fifthLeftArmOverhead, ...headRight };
 /** Arabesque arms, which accompany a leg to the back. */
 export const fifthLeftArmForward = applyArms(stand.fifth, arm.allongeSide, arm.allongeFront);
-export const fifthRightArmForward = applyArms(stand.fifth, arm.allongeFront, arm.allongeSide);
 /** The arabesque arm at the barre: the right hand is in line with the breastbone, and so clear of the face. */
 export const fifthArabesqueArm = applyArms(stand.fifth, { ...arm.allongeFront, reach: [-0.2, 0.05, 1] }, arm.side);
 export const firstArabesqueArm = applyArms(stand.first, fifthArabesqueArm.rightArm, arm.side);
