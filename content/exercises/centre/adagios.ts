@@ -9,6 +9,7 @@ import {
   mirror,
   stand,
   through,
+  type Leg,
   type Pose,
 } from '../../poses';
 import { croise, gaze } from '../../poses/epaulement';
@@ -20,6 +21,7 @@ const attitudeCroisee: Pose = {
   leftLeg: { ...leg.attitude('back', 88), toward: 188, knee: 72, turnout: 63 },
   ...arms(arm.side, arm.overhead),
 };
+const halfUnfoldedLeg: Leg = { lift: 50, toward: 22, knee: 52, turnout: 35, point: 1 };
 
 export const ADAGIOS: ExerciseEntry[] = [
   {
@@ -60,9 +62,9 @@ export const ADAGIOS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Hold a chair, and unfold the leg just above the floor.',
-      nl: 'Houd een stoel vast en ontvouw je been vlak boven de vloer.',
-      ru: 'Держитесь за стул и раскрывайте ногу невысоко над полом.',
+      en: 'Face the front, hold a chair, and keep the leg low.',
+      nl: 'Sta recht naar voren, pak een stoel vast en houd je been laag.',
+      ru: 'Встаньте анфас, держитесь за стул и раскрывайте ногу невысоко.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -85,26 +87,36 @@ export const ADAGIOS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: { grip: 'oneHand', chair: { right: -0.52, forward: 0, facing: -90 } },
-        maxLegHeight: 40,
-        maxRetire: 0.3,
-        maxTurnout: 45,
-        closeIn: 'third',
+        barre: 'oneHand',
+        view: { yaw: 30, pitch: 4 },
         alternateView: 'otherDiagonal',
+        keys: [
+          at(0, stand.third),
+          through(1.5, { ...stand.third, rightLeg: leg.couDePied() }),
+          through(3, { ...stand.third, rightLeg: leg.lowRetire(), head: {} }),
+          through(4.5, { ...stand.third, rightLeg: halfUnfoldedLeg, ...arms(arm.lowSide), head: {} }),
+          at(6, { ...stand.third, rightLeg: leg.extended('front', 45), ...arms(arm.side), head: {} }, { hold: 1 }),
+          at(10, { ...stand.third, rightLeg: leg.extended('side', 42), ...arms(arm.side) }, { hold: 1.5 }),
+          at(14, { ...stand.third, rightLeg: leg.tendu('side'), ...arms(arm.allongeSide) }),
+        ],
       },
       setup: {
-        en: 'Left hand on a chair or wall. Face the left corner in third, right foot in front.',
-        nl: 'Linkerhand op een stoel of aan de muur. Sta in de derde naar de linkerhoek, rechts voor.',
-        ru: 'Левая рука на стуле или стене. Третья позиция, корпус в левый угол, правая впереди.',
+        en: 'Left hand on a chair or wall. Face the front in third, right foot in front.',
+        nl: 'Linkerhand op een stoel of aan de muur. Sta in de derde recht naar voren, rechts voor.',
+        ru: 'Левая рука на стуле или стене. Третья позиция анфас, правая нога впереди.',
       },
       cues: [
         {
-          en: 'Draw the right foot up the shin and unfold it low in front. Face me and carry the leg to the side. Lower, and close.',
-          nl: 'Rechtervoet langs je scheen omhoog, ontvouw laag naar voren. Draai naar mij, been opzij. Laat zakken en sluit.',
-          ru: 'Правый носок к голени, раскройте ногу невысоко вперёд. Повернитесь анфас, нога в сторону. Опустите и закройте.',
+          en: 'Draw the right foot up the shin and unfold it low in front. Carry the leg to the side. Lower, and close.',
+          nl: 'Rechtervoet langs je scheen omhoog, ontvouw laag naar voren. Breng je been opzij. Laat zakken en sluit.',
+          ru: 'Правый носок к голени, раскройте ногу невысоко вперёд. Отведите её в сторону. Опустите и закройте.',
         },
         'same',
-        'same',
+        {
+          en: 'Unfold the left leg low in front, then open it like a door.',
+          nl: 'Ontvouw je linkerbeen laag naar voren en open het als een deur.',
+          ru: 'Раскройте левую ногу невысоко вперёд и отведите её в сторону.',
+        },
         'same',
       ],
     },

@@ -221,9 +221,9 @@ export const FIRST_TURNS: ExerciseEntry[] = [
         ru: 'Руки открыли, собрали, открыли. Смотрите, куда идёте, а не под ноги.',
       },
       {
-        en: 'It is only walking along a line, and you are already turning.',
-        nl: 'Je loopt gewoon over een lijn, en kijk: je draait.',
-        ru: 'Вы просто шагаете по прямой, а получается вращение.',
+        en: 'Just walk along a line, heels slightly lifted, and you are turning.',
+        nl: 'Je loopt over een lijn, hielen iets van de vloer, en kijk: je draait.',
+        ru: 'Вы шагаете по прямой на низких полупальцах, а выходит вращение.',
       },
     ],
     easier: {

@@ -5,6 +5,10 @@ import { curtsy, footBehind } from './poses';
 
 const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
 
+/** In degrees. Turned this far, the standing leg does not hide the back leg from the front camera. */
+const CURTSY_FACING = -20;
+const croiseFootBehind: Pose = { ...footBehind, facing: CURTSY_FACING, head: { turn: -CURTSY_FACING } };
+
 const rightArmFirst: Pose = { ...stand.first, rightArm: arm.front };
 const rightArmSecond: Pose = { ...stand.first, rightArm: arm.side, head: { turn: 32 } };
 const handOnHeart: Pose = { ...stand.first, ...arms(arm.on('chest'), arm.lowSide) };
@@ -95,15 +99,15 @@ export const REVERENCES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       view: 'front',
-      alternateView: { yaw: 55 },
+      alternateView: 'back',
       poster: 5,
       keys: alternating(8, [
         at(0, stand.first),
         through(1, { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) }),
         through(2, { ...stand.second, plie: 25, ...arms(arm.side) }),
-        at(3, footBehind),
-        at(4.5, curtsy, { hold: 0.5 }),
-        at(6.5, footBehind),
+        at(3, croiseFootBehind),
+        at(4.5, { ...curtsy, facing: CURTSY_FACING }, { hold: 0.5 }),
+        at(6.5, croiseFootBehind),
       ]),
     },
   },

@@ -157,7 +157,7 @@ export const ANKLES: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       view: { yaw: -62, pitch: 14 },
-      alternateView: 'feet',
+      alternateView: { yaw: 6, pitch: 52, closeUp: 'feet' },
       poster: 2,
       start: sit.onForearms,
       keys: [

@@ -237,11 +237,11 @@ export const ARABESQUES: ExerciseEntry[] = [
       alternateView: { yaw: 88, pitch: 6 },
       poster: 1,
       start: proneFirst,
-      keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(16))],
+      keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(6))],
     },
     easierVariant: {
       cautions: [],
-      movement: { slowdown: 2, keys: [at(0, proneFirst), at(1, createPronePose(14))] },
+      movement: { slowdown: 2, keys: [at(0, proneFirst), at(1, createPronePose(9))] },
       setup: 'same',
       cues: [
         {

@@ -15,9 +15,9 @@ const spotHold: LessonHold = {
 const firstStepHold: LessonHold = {
   count: 1,
   say: {
-    en: 'One: step to the right, open your arms, and look that way.',
-    nl: 'Eén: stap naar rechts, open je armen en kijk die kant op.',
-    ru: 'Раз: шаг вправо. Раскройте руки и смотрите туда же.',
+    en: 'One: step right, heels just lifted. Open your arms, look right.',
+    nl: 'Eén: stap en kijk naar rechts, hielen iets op, armen open.',
+    ru: 'Раз: шаг и взгляд вправо, пятки приподняты, руки раскрыты.',
   },
 };
 

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, demiPlie, leg, legs, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, demiPlie, leg, legs, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
 import {
   firstArmsFront,
@@ -12,7 +12,17 @@ import {
 
 const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
 
-const swayStance: Pose = { ...legs({ ...leg.standing(0.18), turnout: 25 }), ...arms(arm.side) };
+const swayStance: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.side) };
+/** Higher than `arm.front`, with a lower elbow that offsets the lean of the trunk. */
+const breastboneArm: Arm = { ...arm.front, reach: [0, -0.17, 1], bend: 52, elbow: [1, -0.4, 0], wrist: 22 };
+const swayRight: Pose = {
+  ...swayStance,
+  leftLeg: leg.tendu('side'),
+  ...arms({ ...arm.side, reach: [1, 0, 0.22] }, breastboneArm),
+  lowerBack: { right: 3, turn: 2 },
+  upperBack: { right: 5, turn: 6 },
+  head: { turn: 24, right: 6 },
+};
 
 export const ARM_POSITIONS: ExerciseEntry[] = [
   {
@@ -172,7 +182,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 24, pitch: 2 },
+      view: ROUNDED_ARMS_VIEW,
       alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
@@ -203,9 +213,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Dip and sway right, rounding the right arm in front. Dip, sway left, and change arms.',
-        nl: 'Veer door en wieg naar rechts, rechterarm rond voor. Veer, wieg naar links en wissel.',
-        ru: 'Через плие качнитесь вправо, правая рука перед собой. Затем влево, и смените руки.',
+        en: 'Dip and sway right, rounding the left arm in front. Dip, sway left, and change arms.',
+        nl: 'Veer door en wieg naar rechts, linkerarm rond voor. Veer, wieg naar links en wissel.',
+        ru: 'Через плие качнитесь вправо, левая рука перед собой. Затем влево, и смените руки.',
       },
       {
         en: 'The front hand stops opposite your breastbone. Do not let it cross.',
@@ -213,9 +223,9 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
         ru: 'Кисть останавливается напротив середины груди, не дальше.',
       },
       {
-        en: 'Let the waltz carry you from side to side.',
-        nl: 'Laat je door de wals heen en weer wiegen.',
-        ru: 'Пусть вальс сам качает вас из стороны в сторону.',
+        en: 'Point the free foot, and let the waltz carry you.',
+        nl: 'Strek je vrije voet en laat de wals je wiegen.',
+        ru: 'Свободная нога на носке. Пусть вальс сам вас качает.',
       },
     ],
     easier: {
@@ -227,21 +237,11 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: 'front',
-      alternateView: UPPER_BODY_REAR_VIEW,
+      view: { yaw: 0, pitch: 10 },
+      alternateView: { yaw: -42, pitch: 12 },
       poster: 1,
       start: swayStance,
-      keys: alternating(2, [
-        through(0, { ...swayStance, plie: 30 }),
-        at(1, {
-          ...swayStance,
-          ...arms(arm.frontCentred, { ...arm.side, reach: [1, -0.3, 0.05] }),
-          weightOnRight: 0.88,
-          lowerBack: { right: 3, turn: 6 },
-          upperBack: { right: 5, turn: 19, forward: -4 },
-          head: { turn: 8, right: 4 },
-        }),
-      ]),
+      keys: alternating(2, [through(0, { ...swayStance, plie: 38, head: {} }), at(1, swayRight)]),
     },
   },
   {

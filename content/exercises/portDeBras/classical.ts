@@ -290,7 +290,11 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { view: { yaw: 36, pitch: 2 }, alternateView: 'otherSide', keys: createSpiralKeys(stand.first, 22) },
+      movement: {
+        view: { yaw: -60, pitch: 2 },
+        alternateView: { yaw: 58, closeUp: 'upperBody' },
+        keys: createSpiralKeys(stand.first, 22),
+      },
       setup: {
         en: 'Face the front, heels together, arms low.',
         nl: 'Recht naar voren, hielen bij elkaar, armen laag.',

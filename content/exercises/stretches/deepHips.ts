@@ -24,12 +24,18 @@ const lizardPassing: Pose = {
 
 const createWideStride = (frontKnee: number, backHeel: number): Pose => ({
   ...legs(
-    { ...leg.standingParallel(0.26, 0.42), turnout: 20, knee: frontKnee },
-    { ...leg.standingParallel(0.16, -0.42), heel: backHeel },
+    { ...leg.standingParallel(0.22, 0.34), turnout: 20, knee: frontKnee },
+    { ...leg.standingParallel(0.12, -0.42), heel: backHeel },
   ),
   ...arms(arm.onHip),
 });
-const lizardAtChair: Pose = { ...createWideStride(33, 42), pelvis: { forward: 66 }, head: { forward: -14 } };
+/** A front knee of 35° is the most that needs no `knees` caution. */
+const lizardAtChair: Pose = {
+  ...createWideStride(35, 32),
+  pelvis: { forward: 14 },
+  upperBack: { forward: -8 },
+  head: { forward: -6 },
+};
 
 const pigeonOnForearms: Pose = {
   ...kneel.pigeon,
@@ -81,9 +87,9 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay on your feet in a shallow lunge, with your hands resting on a chair seat.',
-      nl: 'Blijf staan in een ondiepe uitvalspas, je handen losjes op een stoelzitting.',
-      ru: 'Останьтесь на ногах в неглубоком выпаде, ладони на сиденье стула.',
+      en: 'Stay on your feet in a shallow lunge, with your hands on the back of a chair.',
+      nl: 'Blijf staan in een ondiepe uitvalspas, je handen op een stoelleuning.',
+      ru: 'Останьтесь на ногах в неглубоком выпаде, руки на спинке стула.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -104,20 +110,21 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       cautions: ['hips'],
       position: 'standing',
       movement: {
-        barre: 'bothHandsOnSeat',
-        alternateView: 'side',
-        keys: [at(0, createWideStride(4, 28)), at(5, lizardAtChair, { hold: 15 })],
+        barre: { grip: 'bothHands', chair: { right: 0.04, forward: 0.52, facing: 0 } },
+        view: { yaw: -90, pitch: 4 },
+        alternateView: { yaw: 165, pitch: 14 },
+        keys: [at(0, { ...createWideStride(0, 32), pelvis: { forward: 8 } }), at(5, lizardAtChair, { hold: 15 })],
       },
       setup: {
-        en: 'Face a chair seat, right foot by its corner, left foot far behind.',
-        nl: 'Sta voor een stoelzitting, rechts bij de hoek, links ver achter.',
-        ru: 'Лицом к сиденью стула: правая стопа у его угла, левая сзади.',
+        en: 'Hands on a chair or wall, feet wide, left foot far behind.',
+        nl: 'Handen op een stoel of aan de muur, sta breed, links ver achter.',
+        ru: 'Руки на стуле или стене, стопы широко, левая далеко сзади.',
       },
       cues: [
         {
-          en: 'Soften the front knee, rest your hands on the seat and let your hips sink.',
-          nl: 'Buig je voorste knie licht, leg je handen op de zitting en laat je heupen zakken.',
-          ru: 'Чуть согните переднее колено, положите ладони на сиденье и опустите таз.',
+          en: 'Bend the front knee a little, ease your hips forward and lift your chest.',
+          nl: 'Buig je voorste knie licht, breng je heupen naar voren en til je borst op.',
+          ru: 'Чуть согните переднее колено, подайте таз вперёд и поднимите грудь.',
         },
         {
           en: 'Your legs carry you, and the back one stays long.',
@@ -125,9 +132,9 @@ export const DEEP_HIPS: ExerciseEntry[] = [
           ru: 'Вес остаётся на ногах, задняя нога прямая.',
         },
         {
-          en: 'Left foot by the chair. Hands down, and reach your breastbone ahead.',
-          nl: 'Linkervoet bij de stoel. Handen neer en je borstbeen naar voren.',
-          ru: 'Теперь у стула левая стопа. Опустите ладони и тянитесь грудью вперёд.',
+          en: 'Left foot in front. Hips forward, breastbone up.',
+          nl: 'Linkervoet voor. Heupen naar voren, borstbeen omhoog.',
+          ru: 'Теперь впереди левая стопа. Таз вперёд, грудью тянитесь вверх.',
         },
         'same',
       ],
