@@ -255,9 +255,9 @@ export const FIRST_TURNS: ExerciseEntry[] = [
         },
         'same',
         {
-          en: 'These are the rhythm and the arms of the turn. The rest can wait.',
-          nl: 'Dit zijn het ritme en de armen van de draai. De rest komt later.',
-          ru: 'Это ритм и руки будущего поворота. Остальное подождёт.',
+          en: 'Heels just off the floor. This is the rhythm, and the turn can wait.',
+          nl: 'Hielen iets van de vloer. Dit is het ritme, de draai komt later.',
+          ru: 'Пятки чуть приподняты. Ритм уже есть, а поворот подождёт.',
         },
       ],
     },

@@ -1,14 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, demiPlie, leg, legs, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import {
-  firstArmsFront,
-  firstArmsSide,
-  firstDemiSeconde,
-  ROUNDED_ARMS_VIEW,
-  UPPER_BODY_PROFILE_VIEW,
-  UPPER_BODY_REAR_VIEW,
-} from './poses';
+import { firstArmsFront, firstArmsSide, firstDemiSeconde, ROUNDED_ARMS_VIEW, UPPER_BODY_PROFILE_VIEW } from './poses';
 
 const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
 
