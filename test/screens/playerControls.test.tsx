@@ -16,7 +16,6 @@ import { createVariantDevice, getPlayingVideoIds, startClassOn, startVariantClas
 const SWITCH_SEC = 2.5;
 
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-const getSwitch = (name) => screen.getByRole('switch', { name });
 
 async function switchRendition(phone, name) {
   await tap(name, 'switch');
@@ -30,7 +29,7 @@ async function setOnline(phone, isOnline) {
 
 async function changeSetting(name, isOn) {
   await tap('Sound and screen');
-  fireEvent(getSwitch(name), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await act(flushPromises);
 }
 
@@ -73,7 +72,7 @@ describe('Easier', () => {
       await startVariantClass({ media, actions: [setPreferences({ startEasier: true })] }),
       'Easier',
     );
-    expect(getSwitch('Easier')).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Easier' })).toBeChecked();
   });
 
   test('warns for a few seconds when it is turned off against a go-easy choice', async () => {

@@ -19,7 +19,7 @@ test('every kind of record reaches the same account on another device, and no ot
 }) => {
   const records = createRecordOfEachKind();
   const stranger = await server.learner();
-  expect(Object.keys(records)).toEqual(RECORD_KINDS);
+  expect(new Set(Object.keys(records))).toEqual(new Set(RECORD_KINDS));
 
   const { cursor } = await learner.sync({ ...records, uid: stranger.uid, userId: stranger.uid });
 
