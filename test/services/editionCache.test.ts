@@ -71,6 +71,13 @@ test('another version of the app gets the edition without its ETag', async () =>
   expect(await createCache(await createStorageWith(tagged), '2.1.0').load()).toEqual({ ...tagged, etag: null });
 });
 
+test('another version of the app skips the stored items that it cannot parse', async () => {
+  const tagged = createTaggedEdition(5);
+  tagged.edition.exercises[0].cautions = ['neck'];
+  const { edition } = await createCache(await createStorageWith(tagged), '2.1.0').load();
+  expect(edition.exercises).toEqual(tagged.edition.exercises.slice(1));
+});
+
 test('an edition in format 1 loads without its ETag', async () => {
   const header = { ...format1Device['aplomb/1/device/catalogue'], etag: '"current"' };
   const entries = Object.entries({ ...format1Device, 'aplomb/1/device/catalogue': header });

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import type { Edition } from '../../domain/catalogue/edition';
 import { KnownEditionSchema } from '../../domain/catalogue/knownEdition';
+import { LanguageSchema } from '../../domain/language';
 import type { TaggedEdition } from '../api';
 import { getDeviceKey, parseStored, type KeyValueStorage } from '../storage';
 
@@ -16,6 +18,9 @@ const HeaderSchema = v.object({
   chunkKeys: v.array(v.string()),
 });
 type Header = v.InferOutput<typeof HeaderSchema>;
+
+/** An edition that this version validated on arrival. Validating it again would cost several times its JSON parse. */
+const ValidatedEditionSchema = v.custom<Edition>((input) => v.is(v.object({ language: LanguageSchema }), input));
 
 async function readHeader(storage: KeyValueStorage): Promise<Header | undefined> {
   return parseStored(HeaderSchema, await storage.getItem(HEADER_KEY));
@@ -55,7 +60,9 @@ export async function readEdition(storage: KeyValueStorage, appVersion: string):
   const header = await readHeader(storage);
   if (!header) return undefined;
   const chunks = await storage.multiGet(header.chunkKeys);
-  const edition = parseStored(KnownEditionSchema, chunks.map(([, chunk]) => chunk).join(''));
+  const isSameVersion = header.appVersion === appVersion;
+  const json = chunks.map(([, chunk]) => chunk).join('');
+  const edition = parseStored(isSameVersion ? ValidatedEditionSchema : KnownEditionSchema, json);
   // Another version of the app may have skipped items or fields, so its ETag must not get a 304.
-  return edition && { edition, etag: header.appVersion === appVersion ? header.etag : null };
+  return edition && { edition, etag: isSameVersion ? header.etag : null };
 }
