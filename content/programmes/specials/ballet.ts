@@ -8,7 +8,7 @@ export const BALLET_SPECIALS: SpecialEntry[] = [
     minutesPerDay: 25,
     coverExerciseId: 'balance-de-cote',
     coverStyle: { dancerId: 'mature', room: 'barreStudio', palette: 'dawn' },
-    title: { en: 'Beginners’ ballet class', nl: 'Balletles voor beginners', ru: 'Урок балета для начинающих' },
+    title: { en: 'Beginners’ ballet class', nl: 'Balletles voor beginners', ru: 'Балет для начинающих' },
     description: {
       en: 'A whole class in the order that studios teach it: warm-up, short combinations at the barre, an adagio, a waltz, a few small springs and a révérence. The legs stay low and the tempo is gentle. Keep a chair beside you.',
       nl: 'Een hele les in de volgorde van de balletschool: opwarmen, korte combinaties aan de barre, een adagio, een wals, een paar sprongetjes en een révérence. De benen blijven laag en het tempo is rustig. Zet een stoel naast je.',
@@ -84,7 +84,7 @@ export const BALLET_SPECIALS: SpecialEntry[] = [
     minutesPerDay: 45,
     coverExerciseId: 'soutenu-en-tournant',
     coverStyle: { dancerId: 'young', room: 'barreStudio', palette: 'day' },
-    title: { en: 'Intermediate class', nl: 'Les voor halfgevorderden', ru: 'Урок для продолжающих' },
+    title: { en: 'Intermediate class', nl: 'Les voor halfgevorderden', ru: 'Класс для продолжающих' },
     description: {
       en: 'A barre of combinations, then adagio, a waltz, turns up to a single pirouette, and small jumps with glissade and assemblé. For when half an hour at the barre leaves you wanting to dance. Clear two metres by two of floor that is not slippery.',
       nl: 'Een barre van combinaties, daarna adagio, een wals, draaien tot en met een enkele pirouette, en kleine sprongen met glissade en assemblé. Voor als je na een half uur barre nog wilt dansen. Maak twee bij twee meter vrij op een vloer die niet glad is.',
@@ -137,7 +137,7 @@ export const BALLET_SPECIALS: SpecialEntry[] = [
     minutesPerDay: 60,
     coverExerciseId: 'attitude-croisee',
     coverStyle: { dancerId: 'young', room: 'barreStudio', palette: 'golden' },
-    title: { en: 'Advanced class', nl: 'Les voor gevorderden', ru: 'Урок для продвинутых' },
+    title: { en: 'Advanced class', nl: 'Les voor gevorderden', ru: 'Класс для продвинутых' },
     description: {
       en: 'A full barre of combinations with work on demi-pointe, then grand adagio, a waltz, pirouettes, petit allegro and a supported split. For dancers with some years of classes behind them. You need a clear floor that is not slippery.',
       nl: 'Een volledige barre van combinaties met werk op halve teen, daarna groot adagio, een wals, pirouettes, petit allegro en een spagaat met steun. Voor wie al een paar jaar les heeft. Je hebt een vrije vloer nodig die niet glad is.',

@@ -84,7 +84,7 @@ export const EVERYDAY_SPECIALS: SpecialEntry[] = [
     minutesPerDay: 15,
     coverExerciseId: 'demi-plie-with-port-de-bras',
     coverStyle: { dancerId: 'mature', room: 'hotelRoom', palette: 'golden' },
-    title: { en: 'Hotel room class', nl: 'Les op je hotelkamer', ru: 'Урок в номере отеля' },
+    title: { en: 'Hotel room class', nl: 'Les op je hotelkamer', ru: 'Занятие в номере отеля' },
     description: {
       en: 'A small class for the space beside the bed, to undo a day of travel. No lying on the carpet, and no jumps for the guests below to hear.',
       nl: 'Een kleine les voor de ruimte naast het bed, om de reis uit je lijf te krijgen. Je hoeft niet op het tapijt te liggen en de gasten onder je horen geen sprongen.',
