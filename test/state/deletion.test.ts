@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { MINUTE_MS } from '../../src/domain/days';
-import { deleteAccount, signIn } from '../../src/state/actions/account';
+import { deleteAccount, signIn, signOut } from '../../src/state/actions/account';
 import { beginAttempt, endAttempt, saveAttempt } from '../../src/state/actions/attempts';
 import { requestDownload } from '../../src/state/actions/downloads';
 import { saveRecords } from '../../src/state/actions/records';
@@ -82,6 +82,15 @@ test('a deletion that the API reports erases unsynced records too', async () => 
   interruptClass(app);
   await app.phone.server.deleteAccount('learner');
   await dispatchAndWait(app, saveRecords('favouriteExercises', { id: 'step-1' }));
+  expect(listLearnerKeys(app.phone)).toEqual([]);
+});
+
+test('a deletion that the API reports during a sign-out erases unsynced records too', async () => {
+  const app = await launchWithData();
+  vi.spyOn(app.phone, 'network').mockResolvedValueOnce(undefined);
+  await dispatchAndWait(app, saveRecords('favouriteExercises', { id: 'step-1' }));
+  await app.phone.server.deleteAccount('learner');
+  await dispatchAndWait(app, signOut());
   expect(listLearnerKeys(app.phone)).toEqual([]);
 });
 

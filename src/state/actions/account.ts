@@ -1,11 +1,18 @@
-import { hasErrorCode, type ApiFailure } from '../../services/apiResult';
+import { ApiRequestError, hasErrorCode, type ApiFailure } from '../../services/apiResult';
 import type { SignInResult } from '../../services/auth/AuthService';
 import { selectIsClassPlaying } from '../selectors/deviceStatus';
 import { selectActiveEnrollment } from '../selectors/goals';
 import { selectLanguage, selectUid } from '../selectors/learner';
 import { selectPendingRecords } from '../selectors/sync';
 import { healthChanged } from '../slices/health';
-import { deletionRequested, deviceReset, erasureStarted, signedIn, signedOut } from '../slices/session';
+import {
+  accountConfirmed,
+  deletionRequested,
+  deviceReset,
+  erasureStarted,
+  signedIn,
+  signedOut,
+} from '../slices/session';
 import { settingsChanged } from '../slices/settings';
 import type { AppThunk } from '../types';
 import { endInterruptedAttempt } from './attempts';
@@ -32,9 +39,11 @@ export function signIn(): AppThunk<Promise<SignInResult>> {
  * stays signed in, if the device cannot save it.
  */
 export function signOut(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { sync }) => {
+  return async (dispatch, getState) => {
+    const uid = selectUid(getState());
     dispatch(endInterruptedAttempt());
-    if (selectPendingRecords(getState()).length > 0) await Promise.allSettled([sync()]);
+    if (uid !== null && selectPendingRecords(getState()).length > 0)
+      await Promise.allSettled([dispatch(syncAccount(uid))]);
     return dispatch(endSession());
   };
 }
@@ -52,6 +61,19 @@ export function deleteAccount(): AppThunk<Promise<boolean>> {
     if (!result.ok && !hasErrorCode(result.failure, 'account-deleted')) return false;
     if (selectUid(getState()) === uid) await dispatch(completeDeletion(uid));
     return true;
+  };
+}
+
+/** Syncs, and passes a failed request to `handleApiFailure` before it rejects. */
+export function syncAccount(uid: string): AppThunk<Promise<void>> {
+  return async (dispatch, _, { clock, sync }) => {
+    try {
+      await sync();
+      dispatch(accountConfirmed(clock.now()));
+    } catch (error) {
+      if (error instanceof ApiRequestError) await dispatch(handleApiFailure(uid, error.failure));
+      throw error;
+    }
   };
 }
 
