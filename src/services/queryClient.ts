@@ -20,6 +20,16 @@ function isRetryable(error: Error): boolean {
   return isServerError && getRetryAfterMs(error) <= MAX_RETRY_DELAY_MS;
 }
 
+interface QueryWithError {
+  state: Pick<QueryState, 'status' | 'error' | 'errorUpdatedAt'>;
+}
+
+/** False until the Retry-After of the query's error has elapsed. react-query sets `errorUpdatedAt` from `Date.now`. */
+export function canAutoRefetch({ state }: QueryWithError): boolean {
+  const retryAfterMs = getRetryAfterMs(state.error);
+  return retryAfterMs === 0 || Date.now() >= state.errorUpdatedAt + retryAfterMs;
+}
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -42,9 +52,9 @@ export function createQueryClient(): QueryClient {
 
 export const AUTO_REFETCH_OPTIONS = {
   refetchOnMount: true,
-  refetchOnWindowFocus: true,
-  refetchOnReconnect: 'always',
+  refetchOnWindowFocus: canAutoRefetch,
+  refetchOnReconnect: (query: QueryWithError) => canAutoRefetch(query) && ('always' as const),
   // No event reports that the server is back, or that a Wi-Fi network has gained internet access.
-  refetchInterval: ({ state }: { state: Pick<QueryState, 'status' | 'error'> }) =>
+  refetchInterval: ({ state }: QueryWithError) =>
     state.status === 'error' && Math.max(MIN_POLL_INTERVAL_MS, getRetryAfterMs(state.error)),
 } as const;

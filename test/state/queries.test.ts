@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { chooseLanguage } from '../../src/state/actions/records';
+import { chooseLanguage, saveRecords } from '../../src/state/actions/records';
 import { selectLanguage } from '../../src/state/selectors/learner';
 import { selectPendingRecords } from '../../src/state/selectors/sync';
 import { createFakeDevice, flushPromises } from '../support/fakeDevice';
@@ -45,6 +45,25 @@ describe.each(['getCatalogue', 'getEntitlement', 'sync'])('%s', (method) => {
     phone.setOnline(true);
     await flushPromises();
     expect(request).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe.each([
+  ['a return to the app', ({ phone }) => [false, true].forEach((inForeground) => phone.setForeground(inForeground))],
+  ['a reconnection', ({ phone }) => [false, true].forEach((online) => phone.setOnline(online))],
+  ['a new record', (app) => app.dispatch(saveRecords('favouriteExercises', { id: 'step-1' }))],
+])('after a Retry-After of 120 s, %s', (_, triggerSync) => {
+  test.each([
+    { elapsedSec: 60, expected: 1 },
+    { elapsedSec: 120, expected: 2 },
+  ])('at $elapsedSec s brings the sync requests to $expected', async ({ elapsedSec, expected }) => {
+    const phone = createFakeDevice();
+    const request = vi.spyOn(phone.server, 'sync').mockResolvedValueOnce(createFailure('unavailable', 120_000));
+    const app = await launchSignedIn(phone);
+    vi.setSystemTime(Date.now() + elapsedSec * 1000);
+    triggerSync(app);
+    await flushPromises();
+    expect(request).toHaveBeenCalledTimes(expected);
   });
 });
 

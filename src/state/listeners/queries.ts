@@ -1,5 +1,5 @@
 import { QueryObserver, type QueryKey, type QueryObserverOptions } from '@tanstack/react-query';
-import { AUTO_REFETCH_OPTIONS } from '../../services/queryClient';
+import { AUTO_REFETCH_OPTIONS, canAutoRefetch } from '../../services/queryClient';
 import { getAccountQueryKey } from '../../services/serverData';
 import { invalidateReceipts } from '../actions/subscription';
 import { createReceiptQuery, createSyncQuery } from '../queries';
@@ -48,7 +48,10 @@ export function startQueryInvalidation(startListening: StartListening): AppThunk
     startListening({
       predicate: (action, state, previousState) =>
         recordsWritten.match(action) || (selectIsClassPlaying(previousState) && !selectIsClassPlaying(state)),
-      effect: () => queryClient.invalidateQueries(createSyncQuery(selectUid(getState()), dispatch)),
+      effect() {
+        const { queryKey } = createSyncQuery(selectUid(getState()), dispatch);
+        return queryClient.invalidateQueries({ queryKey, predicate: canAutoRefetch });
+      },
     });
 
     startListening({
