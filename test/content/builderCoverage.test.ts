@@ -71,6 +71,10 @@ describe.each([
     expect(getMaxDeviationSec(buildFreeClasses(), minutes)).toBeLessThanOrEqual(TOLERANCE_SEC);
   });
 
+  test('has a stretch', () => {
+    for (const { exercises } of buildFreeClasses()) expect(exercises.map(({ phase }) => phase)).toContain('stretch');
+  });
+
   test('relaxes neither level nor focus', () => {
     for (const built of buildFreeClasses()) expect(built).toMatchObject({ hasHarderWork: false, hasOtherWork: false });
   });
