@@ -15,7 +15,7 @@ const PreferencesSchema = v.object({
   interest: v.optional(v.nullable(v.picklist(INTERESTS)), null),
   goEasyOn: v.optional(v.pipe(v.array(v.picklist(CONCERNS)), v.maxLength(CONCERNS.length)), []),
   startEasier: v.optional(v.boolean(), false),
-  /** The last class that the learner rated, if she found it too easy. */
+  /** The id of the last rated attempt, or null unless it was rated too easy. */
   tooEasyAttemptId: v.optional(v.nullable(IdSchema), null),
   restSec: v.optional(v.picklist(REST_SECONDS), 0),
   weeklyTargetDays: v.optional(createIntegerSchema(1, 7), 3),

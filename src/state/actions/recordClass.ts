@@ -5,7 +5,7 @@ import { deviceStatusChanged } from '../slices/deviceStatus';
 import type { AppThunk } from '../types';
 import { saveAttempt, stopAttempt } from './attempts';
 
-/** The most of an exercise that a crash can lose. */
+/** The maximum playback time that a crash can lose. */
 const SAVE_INTERVAL_SEC = 3;
 
 function shouldSave(state: PlaybackState, savedState: PlaybackState): boolean {

@@ -28,10 +28,10 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
     };
 
     // If the files cannot be listed, the index stays as it is until the next launch.
-    const launchCheck = dispatch(reconcileDownloads(media)).catch(() => undefined);
+    const reconciliation = dispatch(reconcileDownloads(media)).catch(() => undefined);
 
     const processQueue = serializeCalls(async () => {
-      await launchCheck;
+      await reconciliation;
       for (;;) {
         await dispatch(deleteUnreferencedFiles(media));
         const [job] = selectPendingJobs(getState());

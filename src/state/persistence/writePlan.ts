@@ -14,10 +14,10 @@ export type StorageEntry = [key: string, value: unknown];
 
 /** Every stored value, in three groups that are written in this order. */
 interface WritePlan {
-  /** What the learner has done that exists nowhere else. */
+  /** Values that exist only on this device. */
   unsyncedWork: StorageEntry[];
   deviceValues: StorageEntry[];
-  /** What the server can send again. */
+  /** Values that can be fetched from the server again. */
   syncedHistory: StorageEntry[];
 }
 

@@ -8,12 +8,12 @@ export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
 const VolumeSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(1));
 
-/** What suits this device rather than the learner, and so is not synced. */
+/** Settings that apply to this device only, and are not synced. */
 export const SettingsSchema = v.object({
   welcomed: v.optional(v.boolean(), false),
   /** Makes Welcome confirm the deletion that reset this device. */
   accountDeleted: v.optional(v.boolean(), false),
-  /** The last language chosen here, which outlasts a sign-out. */
+  /** The last language chosen on this device. A sign-out does not clear it. */
   language: v.nullish(LanguageSchema, null),
   theme: v.optional(v.picklist(THEME_PREFERENCES), 'system'),
   musicVolume: v.optional(VolumeSchema, 0.7),
