@@ -7,10 +7,15 @@ import { clickButton, expect, test } from './support/test';
 
 const LANDSCAPE = { viewport: { width: 844, height: 390 }, insets: { top: 0, right: 59, bottom: 21, left: 59 } };
 const MAX_DRIFT_SEC = 0.08;
+/** The media host serves a guest only the files that are free in the published fixture. */
+const EASIER_VIDEO_ID = 'video-march-2';
 
 /** The exercise is also lengthened, so that it outlasts the test. */
 function addVariant(exercise) {
-  const easierVariant = createAuthoredVariant(exercise.id, { voiceTrackIds: exercise.voiceTrackIds });
+  const easierVariant = createAuthoredVariant(exercise.id, {
+    videoId: EASIER_VIDEO_ID,
+    voiceTrackIds: exercise.voiceTrackIds,
+  });
   return { ...exercise, durationSec: 40, easierVariant };
 }
 
@@ -36,7 +41,7 @@ test('Easier shows the other video at the same position', async ({ page }) => {
 
   await page.getByRole('switch', { name: 'Easier' }).click();
 
-  await expect.poll(async () => (await getVisibleVideo(page)).src).toContain('video-easier-march-1');
+  await expect.poll(async () => (await getVisibleVideo(page)).src).toContain(EASIER_VIDEO_ID);
   expect(Math.abs((await getVisibleVideo(page)).positionSec - positionSec)).toBeLessThan(MAX_DRIFT_SEC);
 });
 
