@@ -51,6 +51,7 @@ const kneelingCambre: Pose = {
 const hingeAtChair: Pose = { ...stand.parallel, plie: 8, pelvis: { forward: 42 } };
 const standingBirdDog: Pose = {
   ...hingeAtChair,
+  pelvis: { forward: 37 },
   offBarre: 'right',
   rightArm: arm.up,
   leftLeg: { lift: 40, toward: 180, point: 1 },
@@ -213,7 +214,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
       cautions: [],
       position: 'standing',
       movement: {
-        barre: 'bothHands',
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.6, facing: 0 } },
         alternateView: { yaw: -65, pitch: 14 },
         keys: alternating(8, [at(0, hingeAtChair, { hold: 0.5 }), at(3, standingBirdDog, { hold: 2.5 })]),
       },

@@ -249,13 +249,13 @@ export const FACE_DOWN: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift your arms and chest. Pull the elbows to your ribs, reach out again, and rest.',
+        en: 'Lift your arms and chest. Pull the elbows towards your ribs, reach out again, and rest.',
         nl: 'Til je armen en borst op. Trek je ellebogen naar je ribben, strek weer uit en rust.',
         ru: 'Поднимите руки и грудь. Подтяните локти к рёбрам, снова вытянитесь и лягте.',
       },
       {
-        en: 'The hands stay as high as the elbows.',
-        nl: 'Je handen blijven even hoog als je ellebogen.',
+        en: 'Do not let the hands drop below the elbows.',
+        nl: 'Laat je handen niet onder je ellebogen zakken.',
         ru: 'Кисти не опускаются ниже локтей.',
       },
       {
@@ -294,7 +294,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
       setup: 'same',
       cues: [
         {
-          en: 'Stay down. Slide the elbows along the floor to your ribs, and reach out again.',
+          en: 'Stay down. Slide the elbows along the floor towards your ribs, and reach out again.',
           nl: 'Blijf liggen. Schuif je ellebogen over de vloer naar je ribben, en strek weer uit.',
           ru: 'Не поднимаясь, подтяните локти по полу к рёбрам и снова вытяните руки.',
         },

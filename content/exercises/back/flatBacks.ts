@@ -140,7 +140,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       alternateView: 'side',
       poster: 4,
       keys: [
-        at(0, stand.parallel),
+        at(0, { ...stand.parallel, plie: 14 }),
         at(2, hingeArmsDown),
         at(4, hingeArmsWide),
         at(6, hingeArmsDown),

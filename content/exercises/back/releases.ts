@@ -302,9 +302,9 @@ export const RELEASES: ExerciseEntry[] = [
           ru: 'Подтяните оба колена к груди и обхватите бёдра сзади.',
         },
         {
-          en: 'The shins hang loose, and your head is heavy on the mat.',
-          nl: 'Je onderbenen hangen los en je hoofd ligt zwaar op de mat.',
-          ru: 'Голени свободно висят, голова тяжело лежит на коврике.',
+          en: 'Your feet relax, and your head is heavy on the mat.',
+          nl: 'Je voeten ontspannen en je hoofd ligt zwaar op de mat.',
+          ru: 'Стопы расслаблены, голова тяжело лежит на коврике.',
         },
         'same',
         {

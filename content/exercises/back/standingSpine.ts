@@ -31,7 +31,13 @@ const halfRolled: Pose = {
   upperBack: { forward: 36 },
   head: { forward: 28 },
 };
-const rolledDown: Pose = { ...stand.hangingOver, plie: 34, pelvis: { forward: 62 }, ...spine({ forward: 72 }) };
+const rolledDown: Pose = {
+  ...stand.hangingOver,
+  plie: 34,
+  pelvis: { forward: 62 },
+  ...spine({ forward: 72 }),
+  head: { forward: 36 },
+};
 
 const headSupported: Pose = { ...stand.first, ...arms(arm.behindHead) };
 

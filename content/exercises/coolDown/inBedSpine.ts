@@ -24,6 +24,7 @@ const lateralFlexion: Pose = {
 
 const armsWide: Pose = { ...lie.kneesBent, ...arms(arm.restingWide) };
 const kneesLifted: Pose = { ...armsWide, ...legs({ lift: 80, knee: 105, point: 0.5 }) };
+const fullTwist: Pose = { ...lie.twisted, rightLeg: leg.bent([-1, -0.3, -0.16], [0.1, -1, -0.16]), head: { turn: 40 } };
 const halfTwist: Pose = { ...mirror(supineKneesRight), head: { turn: 36 } };
 
 export const IN_BED_SPINE: ExerciseEntry[] = [
@@ -227,12 +228,7 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
       view: { yaw: 90, pitch: 58 },
       alternateView: { yaw: 120, pitch: 30 },
       poster: 14,
-      keys: [
-        at(0, armsWide),
-        through(2, kneesLifted),
-        at(6, { ...lie.twisted, head: { turn: 40 } }, { hold: 21 }),
-        through(30, kneesLifted),
-      ],
+      keys: [at(0, armsWide), through(2, kneesLifted), at(6, fullTwist, { hold: 21 }), through(30, kneesLifted)],
     },
     easierVariant: {
       cautions: [],

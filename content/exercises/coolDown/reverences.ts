@@ -99,7 +99,7 @@ export const REVERENCES: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       view: 'front',
-      alternateView: 'back',
+      alternateView: { yaw: 70 },
       poster: 5,
       keys: alternating(8, [
         at(0, stand.first),

@@ -110,10 +110,10 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       cautions: ['hips'],
       position: 'standing',
       movement: {
-        barre: { grip: 'bothHands', chair: { right: 0.04, forward: 0.52, facing: 0 } },
+        barre: { grip: 'bothHands', chair: { right: 0.04, forward: 0.57, facing: 0 } },
         view: { yaw: -90, pitch: 4 },
         alternateView: { yaw: 165, pitch: 14 },
-        keys: [at(0, { ...createWideStride(0, 32), pelvis: { forward: 8 } }), at(5, lizardAtChair, { hold: 15 })],
+        keys: [at(0, { ...createWideStride(0, 32), pelvis: { forward: 16 } }), at(5, lizardAtChair, { hold: 15 })],
       },
       setup: {
         en: 'Hands on a chair or wall, feet wide, left foot far behind.',

@@ -326,7 +326,11 @@ export const FRONT_SPLIT: ExerciseEntry[] = [
           nl: 'Houd je vast, schuif je linkervoet ver terug en til je borst op.',
           ru: 'Держась за опору, уведите левую стопу далеко назад и поднимите грудь.',
         },
-        'same',
+        {
+          en: 'The back heel stays lifted. Square hips matter more than length.',
+          nl: 'Je achterste hiel blijft omhoog. Rechte heupen gaan vóór lengte.',
+          ru: 'Задняя пятка приподнята. Ровный таз важнее длины шага.',
+        },
         {
           en: 'One more breath. Press into the front foot and draw the back leg in.',
           nl: 'Adem nog één keer uit. Duw op je voorste voet en haal je been bij.',

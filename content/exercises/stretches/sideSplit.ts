@@ -15,8 +15,8 @@ const abductedLeg: Leg = { lift: 88, toward: 60, turnout: 60, point: 0.3, floor:
 const halfFrog: Pose = { ...kneel.allFours, rightLeg: abductedLeg, head: { forward: -24 } };
 const halfFrogHipsBack: Pose = {
   ...kneel.allFours,
-  ...legs({ ...abductedLeg, lift: 108, toward: 66 }, { ...leg.underHip, lift: 130, knee: 132 }),
-  ...arms(arm.propped('palm', [0.05, -1, 0.75])),
+  ...legs({ ...abductedLeg, lift: 112, toward: 70 }, { ...leg.underHip, lift: 138, knee: 140 }),
+  ...arms(arm.propped('palm', [0.05, -1, 0.92])),
   head: { forward: -24 },
 };
 

@@ -10,7 +10,8 @@ const pyramid: Pose = {
   ...longStance,
   ...arms(arm.on('leg', 'right')),
   pelvis: { forward: 98 },
-  ...spine({ forward: 28 }),
+  ...spine({ forward: 34 }),
+  head: { forward: 24 },
 };
 const halfPyramid: Pose = {
   ...longStance,
@@ -36,8 +37,9 @@ const wideFlatBack: Pose = { ...wideStance, plie: 14, pelvis: { forward: 62 }, .
 const wideFold: Pose = {
   ...wideStance,
   ...arms(arm.fingertipsDown),
-  pelvis: { forward: 102 },
-  ...spine({ forward: 26 }),
+  pelvis: { forward: 100 },
+  ...spine({ forward: 36 }),
+  head: { forward: 34 },
 };
 
 const forwardFold: Pose = {
@@ -46,6 +48,7 @@ const forwardFold: Pose = {
   ...arms(arm.fingertipsDown),
   pelvis: { forward: 110 },
   ...spine({ forward: 34 }),
+  head: { forward: 16 },
 };
 const standingSplit: Pose = { ...forwardFold, rightLeg: { lift: 142, toward: 180, point: 1 } };
 

@@ -219,10 +219,8 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: { grip: 'oneHand', hand: 'right' },
-
+        barre: { grip: 'oneHand', hand: 'right', chair: { right: 0.56, forward: 0.15, facing: 90 } },
         maxPlie: 32,
-
         trunkScale: 0.6,
       },
       setup: {

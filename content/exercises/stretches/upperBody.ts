@@ -113,9 +113,9 @@ export const UPPER_BODY: ExerciseEntry[] = [
         ru: 'Посмотрите вправо и опустите правое плечо.',
       },
       {
-        en: 'Left arm across. Press above the elbow, never on the joint.',
-        nl: 'Nu je linkerarm. Druk tegen je bovenarm, niet op je elleboog.',
-        ru: 'Теперь левая рука. Нажимайте выше локтя, а не на сустав.',
+        en: 'Left arm across. Keep it long, and draw it in gently.',
+        nl: 'Nu je linkerarm. Houd hem lang en trek hem zacht naar je toe.',
+        ru: 'Теперь левая рука. Не сгибайте её и прижимайте мягко.',
       },
       {
         en: 'Your shoulders have earned this.',
