@@ -1,19 +1,35 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, legs, lie, sit, spine, through, type Pose } from '../../poses';
+import { arm, arms, at, leg, legs, lie, sit, through, type Arm, type Pose } from '../../poses';
 import { createCurlPose, createRollBackPose } from '../../poses/floorWork';
 
 const legsLong = legs({ ...leg.along(), point: 1 });
+/** `arm.front` with the shoulder blades spread, aimed in the room so that it stays level as the chest curls. */
+const armReachingForward: Arm = { ...arm.front, reach: [-0.03, 0.03, 1], inRoom: true, shoulderForward: 0.8 };
 const sittingTall = createRollBackPose(5);
 const halfRollBack: Pose = {
-  ...createRollBackPose(72),
-  lowerBack: { forward: 30 },
-  upperBack: { forward: 36 },
-  head: { forward: 16 },
+  ...createRollBackPose(75),
+  ...arms(armReachingForward),
+  lowerBack: { forward: 34 },
+  upperBack: { forward: 40 },
+  head: { forward: 26 },
 };
 const tallHoldingThighs: Pose = { ...sittingTall, ...arms(arm.on('backOfThigh')) };
-const smallRollBack: Pose = { ...createRollBackPose(45), lowerBack: { forward: 21 }, upperBack: { forward: 8 } };
+const smallRollBack: Pose = {
+  ...createRollBackPose(36),
+  ...arms(armReachingForward),
+  lowerBack: { forward: 9 },
+  upperBack: { forward: 20.5 },
+  head: { forward: 30 },
+};
 const longCurl: Pose = { ...createCurlPose({ ...leg.long, point: 1 }), ...arms(arm.front) };
-const longRollBack: Pose = { ...createRollBackPose(58), ...legsLong, ...spine({ forward: 52 }) };
+const longRollBack: Pose = {
+  ...createRollBackPose(66),
+  ...legsLong,
+  ...arms(armReachingForward),
+  lowerBack: { forward: 38 },
+  upperBack: { forward: 44 },
+  head: { forward: 26 },
+};
 
 export const ROLL_BACKS: ExerciseEntry[] = [
   {
@@ -146,7 +162,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 5,
-      view: { yaw: 58, pitch: 5 },
+      view: { yaw: 66, pitch: 5 },
       alternateView: { yaw: 20, pitch: 24 },
       poster: 4,
       keys: [

@@ -6,6 +6,11 @@ import { holdingThighs } from './poses';
 const shinLevel: Leg = { lift: 142, knee: 58, point: 1 };
 const legUnfolded: Leg = { ...shinLevel, knee: 0, turnout: 25 };
 const teaserCurl: Pose = { ...createCurlPose(createLeg({ flexion: 34 })), ...arms(arm.front) };
+const teaserRoll: Pose = {
+  ...createSeatBalancePose({ ...arm.front, reach: [-0.03, 0.2, 1] }, createLeg({ flexion: 136 })),
+  pelvis: { forward: -80 },
+  ...spine({ forward: 68 }),
+};
 const onForearms: Pose = {
   ...sit.onForearms,
   ...legs({ lift: 140, toward: 2, knee: 104, floor: 'sole' }),
@@ -229,9 +234,10 @@ export const SEAT_BALANCES: ExerciseEntry[] = [
       keys: [
         at(0, { ...lie.onBack, ...legs(createLeg({ flexion: 45 })), ...arms(arm.overhead) }),
         through(0.7, teaserCurl),
-        through(1.4, createSeatBalancePose(arm.front, createLeg({ flexion: 136 }))),
+        through(1.25, teaserRoll),
         at(2, createSeatBalancePose(arm.overhead, createLeg({ flexion: 136 })), { hold: 0.4 }),
-        through(3.3, teaserCurl),
+        through(2.95, teaserRoll),
+        through(3.4, teaserCurl),
       ],
     },
     easierVariant: {

@@ -32,7 +32,7 @@ const facingChair: Pose = { ...stand.first, head: {} };
 const lowPenche: Pose = {
   ...stand.first,
   rightLeg: leg.extended('back', 48),
-  pelvis: { forward: 36 },
+  pelvis: { forward: 30 },
   ...spine({ forward: -14 }),
   head: { forward: -14 },
 };
@@ -407,7 +407,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       cautions: ['back'],
       position: 'standing',
       movement: {
-        barre: 'bothHands',
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.46, facing: 0 } },
         alternateView: { yaw: -125 },
         keys: [
           at(0, facingChair),

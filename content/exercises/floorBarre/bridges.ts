@@ -3,6 +3,13 @@ import { at, leg, legs, lie, mirror, through, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
 const heelsNearSeat: Pose = { ...lie.kneesBent, ...legs({ ...leg.hooked, lift: 62, knee: 130 }) };
+const halfRolledBridge: Pose = {
+  ...lie.bridge,
+  ...legs({ ...leg.hooked, lift: 36, knee: 103 }),
+  tuck: 24,
+  upperBack: { forward: 6 },
+  head: { forward: 16 },
+};
 const highBridge: Pose = { ...lie.bridge, ...legs({ ...leg.hooked, lift: 0, knee: 115 }) };
 const bridgeOnDemiPointe: Pose = { ...highBridge, ...legs({ ...highBridge.rightLeg, heel: 52 }) };
 const bridgeKneeUp: Pose = { ...lie.bridge, rightLeg: { ...leg.tabletop, lift: 72, point: 1 } };
@@ -59,7 +66,9 @@ export const BRIDGES: ExerciseEntry[] = [
       keys: [
         at(0, lie.kneesBent),
         through(1, { ...lie.kneesBent, tuck: 12 }),
+        through(2, halfRolledBridge),
         at(3, lie.bridge, { hold: 2 }),
+        through(6, halfRolledBridge),
         through(7, { ...lie.kneesBent, tuck: 12 }),
       ],
     },

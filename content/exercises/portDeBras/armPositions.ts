@@ -175,7 +175,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: ROUNDED_ARMS_VIEW,
+      view: { yaw: 16 },
       alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
@@ -255,7 +255,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Breathe in and lift the arms sideways until they meet overhead. Bring them down in front as the knees bend.',
+        en: 'Breathe in and lift the arms sideways and round them overhead. Bring them down in front as the knees bend.',
         nl: 'Adem in en til je armen zijwaarts op tot boven je hoofd. Breng ze voorlangs omlaag en buig je knieën.',
         ru: 'На вдохе поднимите руки через стороны и округлите над головой. Опускайте их перед собой, сгибая колени.',
       },

@@ -137,8 +137,8 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Slide into a deep lunge and bow. Come up onto the back foot. Circle left, back and right, then step forward into the pose.',
-        nl: 'Glijd in een diepe uitval en buig. Kom op je achterste voet. Cirkel links, achter, rechts, en stap naar voren in de pose.',
+        en: 'Slide into a long lunge and bow. Come up onto the back foot. Circle left, back and right, then step forward into the pose.',
+        nl: 'Glijd in een lange uitval en buig. Kom op je achterste voet. Cirkel links, achter, rechts, en stap naar voren in de pose.',
         ru: 'Растяжка на плие с наклоном. Перейдите на левую ногу. Корпус влево, назад и вправо, затем шаг вперёд в позу.',
       },
       {

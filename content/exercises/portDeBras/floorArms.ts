@@ -376,9 +376,9 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Lift the wings high. Sit back on your heel and fold, wrists crossed over the leg. Rise, and let the wings fall.',
+        en: 'Lift the wings high. Sink towards your heel and fold, wrists crossed over the leg. Rise, and let the wings fall.',
         nl: 'Til je vleugels hoog. Zak naar je hiel en buig voorover, polsen gekruist. Kom omhoog en laat je vleugels dalen.',
-        ru: 'Поднимите крылья. Сядьте на пятку и склонитесь, скрестив запястья. Поднимитесь и опустите крылья.',
+        ru: 'Поднимите крылья. Опуститесь к пятке и склонитесь, скрестив запястья. Поднимитесь и опустите крылья.',
       },
       {
         en: 'Brake with the thigh, so you never drop onto the heel.',

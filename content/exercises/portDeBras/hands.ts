@@ -31,9 +31,9 @@ export const HANDS: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Make fists. Stretch the fingers long. Now soften them, and turn the palms towards you.',
-        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en draai je handpalmen naar je toe.',
-        ru: 'Сожмите кулаки. Вытяните пальцы. Смягчите их и поверните ладони к себе.',
+        en: 'Make fists. Stretch the fingers long. Now soften them, and turn the palms inwards.',
+        nl: 'Maak vuisten. Strek je vingers. Laat ze zacht worden en draai je handpalmen naar elkaar.',
+        ru: 'Сожмите кулаки. Вытяните пальцы. Смягчите их и поверните ладони внутрь.',
       },
       {
         en: 'The thumb rests towards the middle finger instead of sticking out.',
