@@ -82,9 +82,9 @@ export const DEGAGES: ExerciseEntry[] = [
       cues: [
         'same',
         {
-          en: 'Two fingers of air under the toes will do.',
-          nl: 'Twee vingers ruimte onder je tenen is al genoeg.',
-          ru: 'Хватит просвета в два пальца между носком и полом.',
+          en: 'A little air under the toes will do.',
+          nl: 'Een beetje ruimte onder je tenen is al genoeg.',
+          ru: 'Хватит небольшого просвета между носком и полом.',
         },
         'same',
         'same',

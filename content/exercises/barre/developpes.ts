@@ -227,9 +227,9 @@ export const DEVELOPPES: ExerciseEntry[] = [
         ru: 'Правая на носок вперёд, поднимите её, сгибая колено, опустите и закройте. Затем то же назад, вытягивая руку.',
       },
       {
-        en: 'Behind you, the knee lifts and the chest lifts with it.',
-        nl: 'Achter gaat je knie omhoog, en je borstbeen gaat mee.',
-        ru: 'Сзади колено стремится вверх, а спина остаётся подтянутой.',
+        en: 'Behind you, lift the knee. Tip forward a little, chest open.',
+        nl: 'Til achter je knie op. Hel iets voorover, borst open.',
+        ru: 'Сзади колено вверх. Корпус чуть вперёд, грудь раскрыта.',
       },
       {
         en: 'Now the left leg. In front, turn the knee out and lift the heel. Close, and then lift it behind.',

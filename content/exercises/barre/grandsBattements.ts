@@ -127,9 +127,9 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         ru: 'Левая взлетает, плечи ровные. Не отклоняйтесь от ноги.',
       },
       {
-        en: 'Rest in the plié, then go again with fresh energy.',
-        nl: 'Rust uit in de plié en ga dan weer met nieuwe energie.',
-        ru: 'Отдохните в плие, и снова бросок с новой силой.',
+        en: 'Breathe out in the plié, then go again with fresh energy.',
+        nl: 'Adem uit in de plié en ga dan weer met nieuwe energie.',
+        ru: 'Выдохните в плие, и снова бросок с новой силой.',
       },
     ],
     easier: {

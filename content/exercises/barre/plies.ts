@@ -130,7 +130,7 @@ export const PLIES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 4,
-      barre: 'oneHand',
+      barre: { grip: 'oneHand', chair: { right: -0.51, forward: 0.2, facing: -90 } },
       view: 'front',
       alternateView: 'otherSide',
       poster: 1.4,

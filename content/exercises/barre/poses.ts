@@ -25,6 +25,8 @@ export const ATTITUDE_VIEW = { yaw: -78, pitch: 2 };
 export const ATTITUDE_REAR_VIEW = { yaw: -112, pitch: 8 };
 /** Shows the true height of a leg to the front or back, and a step forward. */
 export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
+/** Shows whether a beating foot is in front of the supporting ankle or behind it. */
+export const BEAT_VIEW = { yaw: -55, pitch: 8, closeUp: 'feet' } as const;
 
 export function applyArms(pose: Pose, rightArm: Arm, leftArm?: Arm): Pose {
   return { ...pose, ...arms(rightArm, leftArm) };
@@ -127,6 +129,16 @@ export function createCouDePied(base: Pose, direction: LegDirection): Pose {
 /** The thigh stays as in cou-de-pied, and the knee opens just enough for the foot to pass the supporting ankle. */
 export function createBeatOpening(base: Pose): Pose {
   return { ...base, rightLeg: { ...leg.extended(64, 41), knee: 54 } };
+}
+
+/** Halfway through a beat: the toes pass about 10 cm from the supporting ankle. */
+export function createSmallBeatOpening(base: Pose): Pose {
+  return { ...base, rightLeg: { ...leg.extended(66, 38), knee: 69, turnout: 62 } };
+}
+
+/** Cou-de-pied at the back, crossed far enough to put the heel behind the supporting leg. */
+export function createBeatBehind(base: Pose): Pose {
+  return { ...base, rightLeg: { ...leg.extended(72, 33), knee: 75, turnout: 63 } };
 }
 
 export function createLowRetire(base: Pose, direction: LegDirection): Pose {

@@ -205,9 +205,9 @@ export const RETIRES_AND_LIFTS: ExerciseEntry[] = [
         ru: 'Стопа уходит вперёд, а колено не опускается.',
       },
       {
-        en: 'Left toes up, and unfold with the heel leading. The arm opens too.',
-        nl: 'Linkertenen omhoog en ontvouw, je hiel voorop. Je arm opent mee.',
-        ru: 'Левый носок вверх, раскрывайте ногу, подавая пятку вперёд. Рука открывается вместе с ней.',
+        en: 'Left toes up, and unfold with the heel leading. The arm opens a little.',
+        nl: 'Linkertenen omhoog en ontvouw, je hiel voorop. Je arm opent een beetje.',
+        ru: 'Левый носок вверх, раскрывайте ногу, подавая пятку вперёд. Рука слегка приоткрывается.',
       },
       {
         en: 'Low and well placed is beautiful. Height comes later.',

@@ -257,9 +257,9 @@ export const RONDS_EN_L_AIR: ExerciseEntry[] = [
         ru: 'Колено вытягивается на взлёте. Вершина дуги сбоку.',
       },
       {
-        en: 'Throw the left. The hip moves freely, and the back stays still.',
-        nl: 'Gooi met links. Je heup beweegt vrij, je rug blijft stil.',
-        ru: 'Бросок левой. Нога в суставе свободна, спина спокойна.',
+        en: 'Throw the left. The hip moves freely, and the back stays long.',
+        nl: 'Gooi met links. Je heup beweegt vrij, je rug blijft lang.',
+        ru: 'Бросок левой. Нога в суставе свободна, спина вытянута.',
       },
       {
         en: 'Paint a big rainbow, and finish it without a sound.',

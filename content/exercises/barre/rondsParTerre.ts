@@ -134,7 +134,7 @@ export const RONDS_PAR_TERRE: ExerciseEntry[] = [
         ru: 'Не срезайте дугу, когда ведёте ногу назад.',
       },
       {
-        en: 'Now the left: front, side, back. Let the heel come down in first.',
+        en: 'Now the left: front, side, back. Lower the heel as you close.',
         nl: 'Nu links: voor, opzij, achter. Zet in de eerste je hiel neer.',
         ru: 'Теперь левая: вперёд, в сторону, назад. В первой позиции опускайте пятку.',
       },

@@ -394,9 +394,9 @@ export const BALANCES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Rise, and float the right leg to the side. Sink slowly on the left, then close.',
-        nl: 'Kom omhoog en til je rechterbeen opzij. Zak traag op links en sluit.',
-        ru: 'Поднимитесь и отведите правую в сторону. Медленно опуститесь на левой и закройте.',
+        en: 'Rise, and float the right leg to the side. Lower the left heel slowly, and close.',
+        nl: 'Kom omhoog en til je rechterbeen opzij. Linkerhiel traag omlaag, en sluit.',
+        ru: 'Поднимитесь и отведите правую в сторону. Медленно опустите левую пятку и закройте.',
       },
       {
         en: 'Resist all the way, most of all in the last centimetre.',

@@ -165,7 +165,14 @@ export const FOOTWORK: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'oneHand', maxPlie: 32, maxRise: 0.45, maxRetire: 0.45, closeIn: 'third', slowdown: 2 },
+      movement: {
+        barre: { grip: 'oneHand', hand: 'left', chair: { right: -0.47, forward: 0.14, facing: -90 } },
+        maxPlie: 32,
+        maxRise: 0.45,
+        maxRetire: 0.45,
+        closeIn: 'third',
+        slowdown: 2,
+      },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall.',
         nl: 'Derde positie, rechts voor, linkerhand aan stoel of muur.',
@@ -324,7 +331,7 @@ export const FOOTWORK: ExerciseEntry[] = [
       counts: 2,
       repeats: 6,
       twoSided: true,
-      barre: 'oneHand',
+      barre: { grip: 'oneHand', chair: { right: -0.5, forward: 0.5, facing: -90 } },
       view: 'otherSide',
       alternateView: { yaw: -48 },
       poster: 1,

@@ -90,7 +90,7 @@ export const RELEVES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      barre: 'oneHand',
+      barre: { grip: 'oneHand', chair: { right: -0.5, forward: 0.22, facing: -90 } },
       view: 'front',
       alternateView: 'feet',
       poster: 4,
