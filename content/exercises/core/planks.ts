@@ -29,8 +29,8 @@ const forearmPlankTendu: Pose = {
 const plankRetire: Pose = { ...plank.onHands, rightLeg: { ...leg.retire('side'), toward: 56, turnout: 56 } };
 const plankArabesque: Pose = { ...plank.onHands, rightLeg: createLeg({ flexion: -34, abduction: 1 }) };
 /** The poses at a chair have no `stance`, because the solver would then bring her weight back over her feet. */
-const inclinedLeg: Leg = { lift: 50, toward: 180, floor: 'sole', heel: 42 };
-const inclinedPlank: Pose = { ...legs(inclinedLeg), ...arms(arm.forward), pelvis: { forward: 52 }, head: {} };
+const inclinedLeg: Leg = { lift: 49, toward: 180, floor: 'sole', heel: 42 };
+const inclinedPlank: Pose = { ...legs(inclinedLeg), ...arms(arm.forward), pelvis: { forward: 50 }, head: {} };
 const hingeAtChair: Pose = {
   ...inclinedPlank,
   ...legs({ lift: 8, knee: 24, floor: 'sole' }),

@@ -175,7 +175,7 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 16 },
+      view: { yaw: 30 },
       alternateView: UPPER_BODY_PROFILE_VIEW,
       poster: 4,
       keys: [
