@@ -1,11 +1,11 @@
 import type { ExerciseEntry } from '../../entry';
 import { at, leg, through, type Pose } from '../../poses';
-import { createBeatOpening, createCouDePied, createTendu, firstHandsOnHips } from '../barre/poses';
+import { createSmallBeatOpening, createCouDePied, createTendu, firstHandsOnHips } from '../barre/poses';
 
 const tenduSide = createTendu(firstHandsOnHips, 'side');
 const couDePiedFront = createCouDePied(firstHandsOnHips, 'front');
 const couDePiedBack = createCouDePied(firstHandsOnHips, 'back');
-const beatOpening = createBeatOpening(firstHandsOnHips);
+const beatOpening = createSmallBeatOpening(firstHandsOnHips);
 const smallOpening: Pose = { ...beatOpening, rightLeg: { ...beatOpening.rightLeg, knee: 68 } };
 
 export const FRAPPE_LESSONS: ExerciseEntry[] = [

@@ -1,7 +1,7 @@
 import { arm, at, step, through, withPose, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
-  createBeatOpening,
+  createSmallBeatOpening,
   createCouDePied,
   createDegage,
   createTendu,
@@ -12,7 +12,7 @@ import {
 } from '../../barre/poses';
 import { type FootPlacement } from './barreSteps';
 
-export const beatOpening = createBeatOpening(fifthArmsSide);
+export const beatOpening = createSmallBeatOpening(fifthArmsSide);
 
 export function createAtAnkle(placement: FootPlacement): Pose {
   return createCouDePied(fifthArmsSide, placement);
