@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../../entry';
+import type { Barre } from '../../../movement/barre';
 import { arm, at, chainSteps, grandPlieInSecond, link, stand, step, through } from '../../../poses';
 import { applyArms, createTendu, fifthArmsSide, firstArmsSide, secondArmsSide } from '../../barre/poses';
 import {
@@ -13,6 +14,9 @@ import {
   createSousSusStep,
 } from './barreSteps';
 import { createGrandPlieStep, createSideBendStep, fourthArmsSide, grandPlieInFifth } from './plieSteps';
+
+/** The furthest placement that she reaches from second position. It clears the left knee and elbow in a grand plié. */
+const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.45, forward: 0.24, facing: -90 } };
 
 export const PLIE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -211,6 +215,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 90 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: GRAND_PLIE_BARRE,
       view: { yaw: -31, pitch: 5 },
       alternateView: 'otherSide',
       poster: 18,
@@ -352,7 +357,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      barre: { grip: 'oneHand', chair: { right: -0.45, forward: 0.24, facing: -90 } },
+      barre: GRAND_PLIE_BARRE,
       view: { yaw: -30, pitch: 7 },
       alternateView: 'otherSide',
       poster: 27,
