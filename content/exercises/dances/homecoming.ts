@@ -161,9 +161,9 @@ const partTwo: Choreography = {
   title: { en: 'Homecoming, part 2', nl: 'Thuiskomst, deel 2', ru: '«Возвращение», часть 2' },
   termIds: ['balance', 'waltz-turn', 'tendu', 'pirouette', 'cambre', 'reverence'],
   setup: {
-    en: 'Your body remembers, and the turns come back. Right foot in front, with room to your right.',
-    nl: 'Je lichaam weet het nog: de draaien komen terug. Rechtervoet voor, met rechts ruimte.',
-    ru: 'Тело помнит, и вращения возвращаются. Правая нога впереди, справа есть место.',
+    en: 'Your body remembers, and the steps come back. Right foot in front, with room to your right.',
+    nl: 'Je lichaam weet het nog: de passen komen terug. Rechtervoet voor, met rechts ruimte.',
+    ru: 'Тело помнит, и движения возвращаются. Правая нога впереди, справа есть место.',
   },
   easier: {
     en: 'Take side steps for the waltz turns, and a flat-footed balance for each pirouette.',

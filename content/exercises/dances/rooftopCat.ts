@@ -71,9 +71,9 @@ const partOne: Choreography = {
   phrases: [
     {
       call: {
-        en: 'Paw the floor with the left foot. Stretch over it.',
-        nl: 'Krab met links over de vloer. Rek naar die kant.',
-        ru: 'Царапните пол левой лапкой. Потянитесь к ней.',
+        en: 'Paw with the left foot, close, and bend that way.',
+        nl: 'Krab met links, sluit, en buig naar die kant toe.',
+        ru: 'Царапните пол левой, закройте. Наклон влево.',
         secondSide: {
           en: 'Now the right paw, and stretch.',
           nl: 'Nu je rechterpoot, en rek je uit.',

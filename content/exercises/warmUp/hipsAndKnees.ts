@@ -63,7 +63,7 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Dip through both knees and rise onto the left leg. Dip, and back to the right.',
+        en: 'Dip through both knees and sway onto the left leg. Dip, and back to the right.',
         nl: 'Zak door beide knieën en kom op je linkerbeen. Zak, en terug naar rechts.',
         ru: 'Мягко присядьте и перейдите на левую ногу. Присядьте и снова на правую.',
       },
