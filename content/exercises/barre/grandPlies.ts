@@ -18,7 +18,7 @@ import {
 } from './poses';
 
 /** Further out than the automatic placement, so that the left knee and elbow have room in a grand plié. */
-const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.54, forward: 0.2, facing: -90 } };
+export const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.54, forward: 0.2, facing: -90 } };
 
 const wideSecond: Pose = { ...secondArmsSide, ...legs(leg.standing(0.29)) };
 const fourthArmsSide = applyArms(stand.fourth, arm.side);

@@ -88,8 +88,8 @@ export const ADAGIOS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
-        view: { yaw: 30, pitch: 4 },
-        alternateView: 'otherDiagonal',
+        view: { yaw: -32, pitch: 4 },
+        alternateView: 'front',
         keys: [
           at(0, stand.third),
           through(1.5, { ...stand.third, rightLeg: leg.couDePied() }),

@@ -59,6 +59,7 @@ export const BRUSHED_JUMPS: ExerciseEntry[] = [
         slowdown: 2,
         view: 'back',
         alternateView: 'feet',
+        stanceScale: 0.6,
         keys: steppedGlissadeKeys,
       },
       setup: {

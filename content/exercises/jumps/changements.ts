@@ -291,9 +291,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
           ru: 'Правая в сторону и назад, в сторону и вперёд. Вверх и вниз. Затем левая: вперёд и назад.',
         },
         {
-          en: 'Open only a little, and let the inner thigh bring the leg back.',
-          nl: 'Open maar een stukje en sluit vanuit de binnenkant van je been.',
-          ru: 'Открывайте ногу чуть-чуть, а возвращайте внутренней стороной бедра.',
+          en: 'Slide out lightly, and let the inner thigh bring the leg back.',
+          nl: 'Schuif licht uit en sluit vanuit de binnenkant van je been.',
+          ru: 'Отводите ногу легко, а возвращайте внутренней стороной бедра.',
         },
         {
           en: 'In the air, this same pattern becomes an entrechat.',

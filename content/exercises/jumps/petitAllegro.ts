@@ -394,6 +394,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
         barre: 'bothHands',
         maxPlie: 32,
         maxRise: 0.4,
+        stanceScale: 0.6,
         view: 'back',
         alternateView: 'feet',
         poster: 1,

@@ -36,7 +36,7 @@ export const springPoint: Pose = {
   ...firstHandsOnHips,
   plie: 42,
   rightLeg: leg.tendu(12),
-  head: { right: 8, forward: 5 },
+  head: { right: 16, forward: 10 },
 };
 export const secondOnDemiPointe: Pose = {
   ...legs(leg.standing(0.17)),

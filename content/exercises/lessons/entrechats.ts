@@ -135,9 +135,9 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
           ru: 'Открыли, назад, открыли, вперёд. Вверх, и вниз.',
         },
         {
-          en: 'Open only a little, and close from the thigh. And up.',
-          nl: 'Open maar een beetje en sluit vanuit je bovenbeen. En op.',
-          ru: 'Открывайте чуть-чуть, закрывайте от бедра. И вверх.',
+          en: 'Slide out lightly, and close from the thigh. And up.',
+          nl: 'Schuif licht uit en sluit vanuit je bovenbeen. En op.',
+          ru: 'Открывайте легко, закрывайте от бедра. И вверх.',
         },
       ],
       lesson: {
@@ -154,9 +154,9 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
             {
               count: 1,
               say: {
-                en: 'Open the right foot a little to the side.',
-                nl: 'Open je rechtervoet een beetje opzij.',
-                ru: 'Чуть откройте правую ногу в сторону.',
+                en: 'Slide the right foot out to the side.',
+                nl: 'Schuif je rechtervoet rustig opzij.',
+                ru: 'Мягко отведите правую ногу в сторону.',
               },
             },
             {

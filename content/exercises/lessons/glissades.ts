@@ -114,7 +114,15 @@ export const GLISSADE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'bothHands', view: 'back', maxPlie: 32, maxRise: 0.45, poster: 2, keys: steppedGlissadeKeys },
+      movement: {
+        barre: 'bothHands',
+        view: 'back',
+        maxPlie: 32,
+        maxRise: 0.45,
+        stanceScale: 0.6,
+        poster: 2,
+        keys: steppedGlissadeKeys,
+      },
       setup: {
         en: 'First position, facing a chair or wall, with both hands resting on it.',
         nl: 'Eerste positie voor een stoel of muur, met beide handen erop.',

@@ -1,5 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { at, grandPlie, legs, stand, through, type Pose } from '../../poses';
+import { GRAND_PLIE_BARRE } from '../barre/grandPlies';
 import { applyPlie, createDemiTendu, createTendu, firstHandsOnHips, PROFILE_VIEW } from '../barre/poses';
 import { KNEE_VIEW, ROLLED_KNEE_VIEW } from './views';
 
@@ -314,7 +315,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 2,
-      barre: 'oneHand',
+      barre: GRAND_PLIE_BARRE,
       view: 'front',
       poster: 2,
       keys: [at(0, firstHandsOnHips), through(1, firstPlie), at(2, firstGrandPlie), through(3, firstPlie)],

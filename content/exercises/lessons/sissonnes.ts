@@ -312,6 +312,7 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
         view: 'back',
         maxPlie: 32,
         maxRise: 0.4,
+        stanceScale: 0.6,
         poster: 1,
         keys: alternating(4, [
           at(0, stand.first),

@@ -321,7 +321,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
         maxPlie: 32,
         maxRise: 0.4,
         maxLegHeight: 'floor',
-        stanceScale: 0.7,
+        stanceScale: 0.35,
         view: 'back',
       },
       setup: {

@@ -148,9 +148,9 @@ export const TURN_ON_TWO_FEET_LESSONS: ExerciseEntry[] = [
         ru: 'Влево. До конца на высоких полупальцах.',
       },
       {
-        en: 'And right. Your eyes arrive first.',
-        nl: 'En rechtsom. Je blik is er het eerst.',
-        ru: 'И вправо. Взгляд приходит первым.',
+        en: 'And right, with your chin level.',
+        nl: 'En rechtsom, met je kin recht.',
+        ru: 'И вправо, не опуская подбородка.',
       },
     ],
     easier: {
