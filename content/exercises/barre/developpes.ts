@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import type { Key } from '../../movement/movement';
-import { arm, at, stand, through, type Pose } from '../../poses';
+import { arm, at, leg, stand, through, type Pose } from '../../poses';
 import {
   applyArms,
   ATTITUDE_REAR_VIEW,
@@ -10,8 +10,6 @@ import {
   createCouDePied,
   createExtension,
   createLowAttitudeBack,
-  createLowAttitudeFront,
-  createProfileAttitudeBack,
   createProfileAttitudeFront,
   createRetire,
   createTendu,
@@ -25,6 +23,14 @@ import {
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
 } from './poses';
+
+/** The thigh is turned out far enough to keep the shin level. */
+const levelAttitudeBack: Pose = {
+  ...createAttitude(firstArabesqueArm, 'back', 58),
+  rightLeg: { ...leg.extended(160, 56), knee: 70, turnout: 57 },
+};
+/** The thigh is turned out far enough to lift the heel, so the shin slopes forward and across. */
+const lowAttitudeFront: Pose = { ...firstArmsFront, rightLeg: { ...leg.extended(16, 58), knee: 62, turnout: 68 } };
 
 /** Sixteen counts from first position: the leg lifts from a tendu to `front`, closes, and does the same to `back`. */
 function createAttitudeKeys(front: Pose, back: Pose): [Key, ...Key[]] {
@@ -256,15 +262,13 @@ export const DEVELOPPES: ExerciseEntry[] = [
       view: ATTITUDE_VIEW,
       alternateView: ATTITUDE_REAR_VIEW,
       poster: 12,
-      keys: createAttitudeKeys(
-        createProfileAttitudeFront(firstArmsFront),
-        createProfileAttitudeBack(firstArabesqueArm),
-      ),
+      keys: createAttitudeKeys(createProfileAttitudeFront(firstArmsFront), levelAttitudeBack),
     },
     easierVariant: {
       cautions: [],
       movement: {
-        keys: createAttitudeKeys(createLowAttitudeFront(firstArmsFront), createLowAttitudeBack(firstArabesqueArm)),
+        alternateView: 'front',
+        keys: createAttitudeKeys(lowAttitudeFront, createLowAttitudeBack(firstArabesqueArm)),
       },
       setup: 'same',
       cues: [

@@ -15,6 +15,8 @@ import {
 
 const leftTenduBack = mirror(createTendu(fifthLeftArmForward, 'back'));
 const fourthPlie = applyPlie(stand.fourth);
+/** For keys on even counts, which are the downbeats in 2/4 because key counts start at 0. */
+const ACCENTED_CLOSE = { sharp: true, hold: 0.5 } as const;
 
 export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
   {
@@ -158,21 +160,21 @@ export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
       barre: 'oneHand',
       view: STRAIGHT_LEG_VIEW,
       alternateView: 'otherSide',
-      poster: 5,
+      poster: 5.25,
       keys: [
-        at(0, fifthArmsSide),
-        at(1, createTendu(fifthArmsSide, 'front')),
-        at(2, fifthArmsSide),
-        at(3, createTendu(fifthArmsSide, 'front')),
-        at(4, fifthArmsSide),
-        at(5, mirror(createTendu(fifthArmsSide, 'back'))),
-        at(6, fifthArmsSide),
-        at(7, mirror(createTendu(fifthArmsSide, 'back'))),
-        at(8, fifthArmsSide),
-        at(9, createTendu(fifthArmsSide, 'side')),
-        at(10, fifthBehindArmsSide),
-        at(11, createTendu(fifthArmsSide, 'side')),
-        at(12, fifthArmsSide),
+        at(0, fifthArmsSide, { hold: 0.5 }),
+        at(1.25, createTendu(fifthArmsSide, 'front')),
+        at(2, fifthArmsSide, ACCENTED_CLOSE),
+        at(3.25, createTendu(fifthArmsSide, 'front')),
+        at(4, fifthArmsSide, ACCENTED_CLOSE),
+        at(5.25, mirror(createTendu(fifthArmsSide, 'back'))),
+        at(6, fifthArmsSide, ACCENTED_CLOSE),
+        at(7.25, mirror(createTendu(fifthArmsSide, 'back'))),
+        at(8, fifthArmsSide, ACCENTED_CLOSE),
+        at(9.25, createTendu(fifthArmsSide, 'side')),
+        at(10, fifthBehindArmsSide, ACCENTED_CLOSE),
+        at(11.25, createTendu(fifthArmsSide, 'side')),
+        at(12, fifthArmsSide, ACCENTED_CLOSE),
         at(14, applyPlie(fifthArmsLowSide)),
       ],
     },

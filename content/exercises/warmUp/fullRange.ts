@@ -25,14 +25,23 @@ const frontKick: Pose = {
 };
 const lowKickLeg: Leg = { lift: 48, knee: 12, point: -0.6 };
 
-const reverseLunge: Pose = {
+const reachBack: Pose = {
   ...stand.parallel,
-  plie: 74,
+  plie: 50,
   rightLeg: { lift: 42, toward: 180, knee: 16, point: 0.1, toes: -1, floor: 'foot' },
   ...arms(oppositionArms.leftArm, oppositionArms.rightArm),
-  pelvis: { forward: 34 },
+  pelvis: { forward: 38 },
   head: { forward: -16 },
 };
+/** The back foot bears weight, which keeps the front knee over its foot. */
+const reverseLunge: Pose = {
+  ...reachBack,
+  leftLeg: { ...stand.parallel.leftLeg, knee: 66 },
+  rightLeg: { ...leg.standingParallel(0.09, -0.78), knee: 40, isKneeFree: true, heel: 55 },
+  weightOnRight: 0.3,
+  pelvis: { forward: 24 },
+};
+const kneePassing: Pose = { ...stand.parallel, plie: 6, rightLeg: leg.kneeUp(55), pelvis: { forward: 6 } };
 const kneeDrive: Pose = { ...stand.parallel, ...releve, rightLeg: leg.kneeUp(98), ...oppositionArms };
 
 const secondArmsOverhead: Pose = { ...stand.second, ...arms(arm.overhead) };
@@ -153,9 +162,9 @@ export const FULL_RANGE: ExerciseEntry[] = [
         ru: 'Выпад правой назад, затем колено вверх и подъём на полупальцы.',
       },
       {
-        en: 'Your weight stays over the front foot all the way.',
-        nl: 'Je gewicht blijft steeds boven je voorste voet.',
-        ru: 'Вес всё время над передней стопой.',
+        en: 'Keep most of your weight on the front foot.',
+        nl: 'Houd je gewicht vooral op je voorste voet.',
+        ru: 'Вес в основном на передней ноге.',
       },
       {
         en: 'Left leg back, and up. Pump the arms like a runner.',
@@ -180,12 +189,15 @@ export const FULL_RANGE: ExerciseEntry[] = [
       twoSided: true,
       view: { yaw: -70, pitch: 5 },
       alternateView: { yaw: -20 },
-      poster: 4,
+      poster: 5,
       keys: [
         at(0, stand.parallel),
-        at(2, reverseLunge, { hold: 0.5 }),
-        at(4, kneeDrive, { hold: 1.5 }),
-        at(7, stand.parallel, { hold: 1 }),
+        through(1.25, reachBack),
+        at(2, reverseLunge),
+        through(2.75, reachBack),
+        through(4, kneePassing),
+        at(5, kneeDrive, { hold: 1 }),
+        at(7.5, stand.parallel, { hold: 0.5 }),
       ],
     },
     easierVariant: {
@@ -197,9 +209,9 @@ export const FULL_RANGE: ExerciseEntry[] = [
           at(
             2,
             {
-              ...reverseLunge,
+              ...reachBack,
               plie: 32,
-              rightLeg: { ...reverseLunge.rightLeg, lift: 26, knee: 8 },
+              rightLeg: { ...reachBack.rightLeg, lift: 26, knee: 8 },
               pelvis: { forward: 14 },
               head: { forward: -6 },
             },

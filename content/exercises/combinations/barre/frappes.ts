@@ -2,6 +2,7 @@ import type { ExerciseEntry } from '../../../entry';
 import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../../poses';
 import {
   applyRise,
+  BEAT_VIEW,
   BENT_KNEE_VIEW,
   createRetire,
   createTendu,
@@ -324,7 +325,7 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
     movement: {
       ...EACH_SIDE_AT_BARRE,
       view: LOW_LEG_VIEW,
-      alternateView: 'otherSide',
+      alternateView: BEAT_VIEW,
       poster: 22.5,
       ...chainSteps(stand.fifth, [
         createPreparationStep(stand.fifth),
