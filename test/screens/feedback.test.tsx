@@ -1,8 +1,9 @@
 import { expect, it } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { rateClass } from '../../src/state/actions/feedback';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { selectPreferences, selectVariantChoices } from '../../src/state/selectors/learner';
+import { flushPromises } from '../support/fakeDevice';
 import { openClass, playExercises } from '../support/playClass';
 import { createReturningDevice, openApp, tap, withStore } from './support/openApp';
 
@@ -69,6 +70,7 @@ it('lets Settings undo an accepted offer of easier versions', async () => {
   await tap('Done');
   await tap('Settings');
   await tap('Easier versions');
-  await tap(/Start with easier versions/, 'switch');
+  fireEvent(await screen.findByLabelText('Start with easier versions'), 'valueChange', false);
+  await act(flushPromises);
   expect(await readState(selectPreferences)).toMatchObject({ startEasier: false });
 });
