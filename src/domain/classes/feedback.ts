@@ -3,6 +3,7 @@ import { resolveVariant, type VariantReason } from '../adaptation/resolveVariant
 import type { Programme } from '../catalogue/programme';
 import type { Variant } from '../catalogue/variant';
 import { LEVELS, type Concern, type Level } from '../catalogue/vocabulary';
+import { listSuccessors } from '../goals/goalOrder';
 import type { ClassPlan } from './request';
 
 export const RATINGS = ['tooEasy', 'justRight', 'tooHard', 'pain'] as const;
@@ -49,9 +50,9 @@ export function getEasierOffer(plan: ClassPlan, context: AdaptationContext): Fee
 export function getHarderOffer(plan: ClassPlan, context: AdaptationContext): FeedbackOffer | null {
   if (context.startEasier || prefersVariant(plan, 'easier', context)) return { type: 'variant', variant: 'standard' };
   const { goals } = context.catalogue;
-  const nextProgrammeId = goals.find(({ id }) => id === plan.programmeId)?.nextProgrammeId;
-  const programme = goals.find(({ id }) => id === nextProgrammeId);
-  return programme ? { type: 'course', programme } : createLevelOffer(context.level, 1);
+  const goal = goals.find(({ id }) => id === plan.programmeId);
+  const nextGoal = goal && listSuccessors(goal, goals)[0];
+  return nextGoal ? { type: 'course', programme: nextGoal } : createLevelOffer(context.level, 1);
 }
 
 export function getPainOffer(area: PainArea, { concerns }: AdaptationContext): FeedbackOffer | null {
