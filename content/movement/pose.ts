@@ -122,6 +122,8 @@ export interface Pose {
   head?: Bend;
   /** Where she looks, from the direction of her face. */
   eyes?: Omit<Bend, 'right'>;
+  /** Her eyes close halfway into this pose, and open halfway into the next pose that omits it. */
+  hasClosedEyes?: boolean;
 }
 
 /** Returns undefined unless exactly one leg has a stance. */

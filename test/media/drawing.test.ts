@@ -163,6 +163,24 @@ describe.each(['young', 'mature'])('the %s dancer', (dancerId) => {
     expect(screenRight.x).toBeGreaterThan(screenLeft.x);
   });
 
+  describe('with hasClosedEyes', () => {
+    const renderFace = (pose) => renderCloseUp(createShot(solve(pose)), standing.head.position, 1500);
+    const isAtEyeLevel = ({ x, y }) => Math.abs(x - CENTRE.x) < 75 && Math.abs(y - CENTRE.y) < 25;
+    const countScleraPixels = (picture) =>
+      findPixels(picture, (pixel) => toChannels(pixel)[2] > 190).filter(isAtEyeLevel).length;
+
+    it('shows no sclera', () => {
+      expect(countScleraPixels(renderFace(stand.first))).toBeGreaterThan(50);
+      expect(countScleraPixels(renderFace({ ...stand.first, hasClosedEyes: true }))).toBe(0);
+    });
+
+    it('leaves no trace in the next frame', () => {
+      const before = renderFace(stand.first);
+      renderFace({ ...stand.first, hasClosedEyes: true });
+      expect(countDifferences(before.data, renderFace(stand.first).data)).toBe(0);
+    });
+  });
+
   it('tilts her hip band with her pelvis', () => {
     const bandColour = new Color(palette.hipBand);
     const skeleton = solve({ ...stand.wide, ...arms(arm.overhead), pelvis: { right: 12 } });

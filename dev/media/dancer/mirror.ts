@@ -12,6 +12,7 @@ export function mirrorSkeleton({
   arms,
   breath,
   gaze,
+  hasClosedEyes,
   chair,
 }: Skeleton): Skeleton {
   return {
@@ -24,6 +25,7 @@ export function mirrorSkeleton({
     arms: { left: mirrorArm(arms.right), right: mirrorArm(arms.left) },
     breath,
     gaze: gaze && mirrorVector(gaze),
+    hasClosedEyes,
     chair: chair && mirrorBone(chair),
   };
 }

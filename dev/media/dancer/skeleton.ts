@@ -59,6 +59,7 @@ export interface Skeleton {
   breath: number;
   /** The direction of the eyes as a unit vector in the head's frame. Defaults to +z. */
   gaze?: Vector3;
+  hasClosedEyes?: boolean;
   chair?: Chair;
 }
 

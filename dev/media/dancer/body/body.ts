@@ -72,12 +72,13 @@ function computeForwardKinematics(angles: Angles) {
     Math.PI / 2 + read(angles, eyes.forward),
     read(angles, eyes.turn),
   );
-  return { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, legs, arms };
+  const hasClosedEyes = read(angles, eyes.closure) > 0.5;
+  return { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, hasClosedEyes, legs, arms };
 }
 
 /** She is the learner's mirror, so the limbs that the voice calls right are her own left. */
 export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): Skeleton {
-  const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, legs, arms } = body;
+  const { pelvis, sacrum, loins, waist, ribs, blades, chest, neck, head, gaze, hasClosedEyes, legs, arms } = body;
   return {
     pelvis,
     spine: [pelvis, sacrum, loins, waist, ribs, blades, chest],
@@ -88,6 +89,7 @@ export function createSkeleton({ body, chair }: { body: Body; chair?: Chair }): 
     arms: { left: arms.right, right: arms.left },
     breath: 0,
     gaze,
+    hasClosedEyes,
     chair,
   };
 }

@@ -24,7 +24,7 @@ export const JOINTS = {
   lowerBack: allocateBend(),
   upperBack: allocateBend(),
   head: allocateBend(),
-  eyes: { forward: allocateIndex(), turn: allocateIndex() },
+  eyes: { forward: allocateIndex(), turn: allocateIndex(), closure: allocateIndex() },
   legs: mapSides(() => ({
     ...allocateBall(),
     knee: allocateIndex(),

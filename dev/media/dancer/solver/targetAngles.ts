@@ -48,6 +48,7 @@ export function computeTargetAngles(pose: Pose, level: Level, facing: number, ti
   for (const name of ['pelvis', 'lowerBack', 'upperBack', 'head'] as const) setBend(angles, JOINTS[name], pose[name]);
   angles[JOINTS.eyes.forward] = radians(pose.eyes?.forward);
   angles[JOINTS.eyes.turn] = radians(pose.eyes?.turn);
+  angles[JOINTS.eyes.closure] = pose.hasClosedEyes ? 1 : 0;
   add(angles, JOINTS.pelvis.forward, -radians(pose.tuck));
   add(angles, JOINTS.lowerBack.forward, radians(pose.tuck));
 

@@ -38,7 +38,7 @@ function createRig(appearance: Appearance, resolution: number): Rig {
   }));
 
   return (skeleton, camera) => {
-    const { pelvis, chest, head, gaze, legs, arms, chair } = skeleton;
+    const { pelvis, chest, legs, arms, chair } = skeleton;
     const getMidfoot = ({ foot, toes }: LegBones) => foot.position.clone().lerp(toes.position, 0.5);
     return [
       ...limbs.flatMap(({ side, poseArm, poseLeg, poseFoot }) => {
@@ -54,7 +54,7 @@ function createRig(appearance: Appearance, resolution: number): Rig {
           poseFoot(leg, dimming.foot),
         ];
       }),
-      ...poseHead(head, gaze),
+      ...poseHead(skeleton),
       poseTorso(skeleton),
       ...(chair ? poseChair(chair) : []),
     ];

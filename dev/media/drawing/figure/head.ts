@@ -1,9 +1,8 @@
-import type { Vector3 } from 'three';
-import type { Bone } from '../../dancer/skeleton';
+import type { Skeleton } from '../../dancer/skeleton';
 import type { Appearance } from './appearance';
 import { createChildBone, createRotation, SIDES, translateBone } from './bones';
 import { type BuildSection, getSections } from './build';
-import { createGazeSetter } from './eyes';
+import { createEyePainter } from './eyes';
 import { paintFace, sculptFace } from './face';
 import { createBun, paintHair, sculptHair } from './hair';
 import { createLoft, type LoftShape } from './loft';
@@ -55,9 +54,9 @@ export function createHead(appearance: Appearance, resolution: number) {
       paintHair(brush, appearance);
     },
   );
-  const setGaze = createGazeSetter(face, palette);
+  const paintEyes = createEyePainter(face, palette);
   // `createLoft` must find the eyes painted, or it fills their faces with a solid colour.
-  setGaze();
+  paintEyes({});
   const skullShape: LoftShape = {
     sections: getSections(SKULL_SECTIONS, fullness),
     ringsPerSection: 2,
@@ -95,10 +94,10 @@ export function createHead(appearance: Appearance, resolution: number) {
     ]),
   ];
 
-  return (head: Bone, gaze: Vector3 | undefined): PosedMesh[] => {
-    setGaze(gaze);
+  return (skeleton: Skeleton): PosedMesh[] => {
+    paintEyes(skeleton);
     return parts.map(({ mesh, offset, rotation }) => {
-      const bone = createChildBone(head, offset, rotation);
+      const bone = createChildBone(skeleton.head, offset, rotation);
       return { mesh, getRingPose: (y) => translateBone(bone, y) };
     });
   };
