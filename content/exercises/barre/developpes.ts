@@ -10,6 +10,7 @@ import {
   createCouDePied,
   createExtension,
   createLowAttitudeBack,
+  createProfileAttitudeBack,
   createProfileAttitudeFront,
   createRetire,
   createTendu,
@@ -24,11 +25,6 @@ import {
   PROFILE_VIEW,
 } from './poses';
 
-/** The thigh is turned out far enough to keep the shin level. */
-const levelAttitudeBack: Pose = {
-  ...createAttitude(firstArabesqueArm, 'back', 58),
-  rightLeg: { ...leg.extended(160, 56), knee: 70, turnout: 57 },
-};
 /** The thigh is turned out far enough to lift the heel, so the shin slopes forward and across. */
 const lowAttitudeFront: Pose = { ...firstArmsFront, rightLeg: { ...leg.extended(16, 58), knee: 62, turnout: 68 } };
 
@@ -262,7 +258,10 @@ export const DEVELOPPES: ExerciseEntry[] = [
       view: ATTITUDE_VIEW,
       alternateView: ATTITUDE_REAR_VIEW,
       poster: 12,
-      keys: createAttitudeKeys(createProfileAttitudeFront(firstArmsFront), levelAttitudeBack),
+      keys: createAttitudeKeys(
+        createProfileAttitudeFront(firstArmsFront),
+        createProfileAttitudeBack(firstArabesqueArm),
+      ),
     },
     easierVariant: {
       cautions: [],

@@ -4,6 +4,7 @@ import {
   applyArms,
   applyPlie,
   applyRise,
+  ATTITUDE_REAR_VIEW,
   BENT_KNEE_VIEW,
   createBeatOpening,
   createCouDePied,
@@ -356,7 +357,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: LIFTED_LEG_VIEW,
-      alternateView: PROFILE_VIEW,
+      alternateView: ATTITUDE_REAR_VIEW,
       poster: 11,
       keys: [
         at(0, stand.fifth),

@@ -20,9 +20,9 @@ export const LIFTED_LEG_VIEW = { yaw: -41, pitch: 4 };
 /** For work with no leg or arm to the side, which would point at the camera. */
 export const FRONT_AND_BACK_VIEW = { yaw: -54, pitch: 4 };
 /** Close enough to profile, and low enough, to show the knee bend of an attitude both in front and behind. */
-export const ATTITUDE_VIEW = { yaw: -78, pitch: 2 };
+export const ATTITUDE_VIEW = { yaw: -90, pitch: 4 };
 /** The second angle of an attitude. From nearer the front, a front one looks straight or a back one hides its shin. */
-export const ATTITUDE_REAR_VIEW = { yaw: -112, pitch: 8 };
+export const ATTITUDE_REAR_VIEW = { yaw: -122, pitch: 8 };
 /** Shows the true height of a leg to the front or back, and a step forward. */
 export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
 /** Shows whether a beating foot is in front of the supporting ankle or behind it. */
@@ -107,9 +107,9 @@ export function createProfileAttitudeFront(base: Pose): Pose {
   return { ...base, rightLeg: { ...leg.extended(15, 100), knee: 84, turnout: 66 } };
 }
 
-/** A back attitude for `ATTITUDE_VIEW`: the thigh is nearly horizontal and the foot is a little above the knee. */
+/** A back attitude for `ATTITUDE_VIEW`: the thigh is turned out far enough to keep the shin level with the knee. */
 export function createProfileAttitudeBack(base: Pose): Pose {
-  return { ...base, ...getTrunkAngles('back', 70), rightLeg: { ...leg.extended(158, 84), knee: 80, turnout: 50 } };
+  return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(165, 56), knee: 79, turnout: 68 } };
 }
 
 /** A front attitude for `ATTITUDE_VIEW` with the foot at shin height. */
