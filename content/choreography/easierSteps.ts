@@ -33,7 +33,7 @@ import {
   croiseTendu,
   PROFILE_FACING,
   SISSONNE_FACING,
-  toCroisePirouette,
+  toDiagonalPirouette,
   type StepSet,
 } from './standardSteps';
 import { extractStep, withFacing, withTransforms } from './stepModifiers';
@@ -95,7 +95,7 @@ const sideStepsToFifth = [
   moveTo({ ...stand.fifth, ...arms(arm.side) }, 1, { slides: ['rightLeg'] }),
 ];
 const balanceFromFifth = withFlatFoot(turnStep.pirouetteFromFifth(0));
-const balanceFromFourth = toCroisePirouette(withFlatFoot(turnStep.pirouetteFromFourth(0)), 'enDehors');
+const balanceFromFourth = toDiagonalPirouette(withFlatFoot(turnStep.pirouetteFromFourth(0)), 'enDehors');
 
 /** Each has the counts of its standard step and joins the same neighbours. None jumps or spins. */
 export const EASIER_STEPS: StepSet = {
@@ -160,7 +160,7 @@ export const EASIER_STEPS: StepSet = {
   pirouetteFromFifth: balanceFromFifth,
   pirouetteFromFourth: balanceFromFourth,
   doublePirouette: withCounts(balanceFromFourth, 5),
-  pirouetteEnDedans: [croiseTendu, toCroisePirouette(withFlatFoot(turnStep.pirouetteEnDedans(0)), 'enDedans')],
+  pirouetteEnDedans: [croiseTendu, toDiagonalPirouette(withFlatFoot(turnStep.pirouetteEnDedans(0)), 'enDedans')],
   twoPiqueTurns: sideStepsToFifth,
   chaines: sideStepsToFifth,
 };

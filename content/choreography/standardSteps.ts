@@ -44,8 +44,11 @@ import { extractStep, withEnding, withFacing, withTransforms } from './stepModif
 
 /** In degrees. Nearly in profile, the front camera sees the whole line of an arabesque or a forward step. */
 export const PROFILE_FACING = 72;
-/** In degrees. Turned this far, the preparation of a pirouette reads as an open stance from the front. */
-const PIROUETTE_FACING = { enDehors: 24, enDedans: -45 };
+/**
+ * In degrees. Turned this far, the preparation of a pirouette reads as an open stance from the front. En dehors it is
+ * effacé, because a plié in fourth croisé shows crossed shins.
+ */
+const PIROUETTE_FACING = { enDehors: -26, enDedans: -45 };
 /** In degrees: towards the corner that is croisé with the right foot in front. */
 export const SISSONNE_FACING = -35;
 /** Keeps a travelling turn within the floor. */
@@ -155,11 +158,11 @@ export const STANDARD_STEPS = {
   ],
   releveInRetire: turnStep.pirouetteFromFifth(0),
   pirouetteFromFifth: turnStep.pirouetteFromFifth(),
-  pirouetteFromFourth: toCroisePirouette(turnStep.pirouetteFromFourth(), 'enDehors'),
+  pirouetteFromFourth: toDiagonalPirouette(turnStep.pirouetteFromFourth(), 'enDehors'),
   /** 5 counts, from fourth. */
-  doublePirouette: withCounts(toCroisePirouette(turnStep.pirouetteFromFourth(720), 'enDehors'), 5),
+  doublePirouette: withCounts(toDiagonalPirouette(turnStep.pirouetteFromFourth(720), 'enDehors'), 5),
   /** 5 counts, from fifth to `plieRightBehind`. */
-  pirouetteEnDedans: [croiseTendu, toCroisePirouette(turnStep.pirouetteEnDedans(), 'enDedans')],
+  pirouetteEnDedans: [croiseTendu, toDiagonalPirouette(turnStep.pirouetteEnDedans(), 'enDedans')],
   /** 8 counts, from a closed position to fifth. */
   twoPiqueTurns: [
     moveTo(createReach('side')),
@@ -183,7 +186,7 @@ function withArmsFront(original: Step): Step {
 }
 
 /** Turns `pirouette` to its corner, and opens the arms fully at the end, since a half-open one would point at the camera. */
-export function toCroisePirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
+export function toDiagonalPirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
   const ending = { ...plieRightBehind, ...arms(arm.side), head: {} };
   return withPose(withEnding(pirouette, ending), { facing: PIROUETTE_FACING[direction] });
 }

@@ -45,7 +45,7 @@ export interface Leg {
   kneeIn?: number;
   /** With `sole`, to show the mistake: how far the foot rolls onto its little toe. */
   ankleOut?: number;
-  /** The toes touch the other leg, at a height from 0 (its ankle) to 1 (its knee). */
+  /** The toes touch the other leg, at a height from 0 (its ankle) to 1 (its knee). Low at the back, the heel does. */
   toeAt?: { height: number; place: 'front' | 'side' | 'back' };
 }
 

@@ -20,7 +20,7 @@ const finish = { ...arms(arm.offered), head: {} };
 export const retireOnDemiPointe: Pose = { ...stand.fifth, ...releve, rightLeg: leg.retire(), ...arms(arm.front) };
 /** For a pirouette en dehors to the right: the right foot is behind. */
 export const fourthPreparation: Pose = {
-  ...legs(leg.standing(-0.04, -0.19), leg.standing(-0.04, 0.19)),
+  ...legs(leg.standing(0.01, -0.2), leg.standing(0.01, 0.2)),
   ...demiPlie,
   ...preparation,
   weightOnRight: 0.42,

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 import { MathUtils, Vector3 } from 'three';
 import { describe, expect, test } from 'vitest';
+import { STANDARD_STEPS } from '../../content/choreography/standardSteps';
 import { arm, arms, at, chainSteps, leg, legs, stand, turnStep } from '../../content/poses';
+import { toWorldPoint } from '../../dev/media/dancer/body/geometry';
+import { HAND, HEEL } from '../../dev/media/dancer/body/surface';
 import { solveDance } from '../../dev/media/dancer/dance';
 import { createEntry } from '../support/entries';
 
@@ -44,6 +47,49 @@ test.each([
   const pose = { ...stand.parallel, ...legs({ ...stand.parallel.rightLeg, ankleOut: 30 }), rise: 1 };
   const { foot, toes } = solveBody(pose).legs[side];
   expect((foot.position.x - toes.position.x) * sign).toBeGreaterThan(0.04);
+});
+
+test.each([0, 45])(
+  'sur le cou-de-pied behind, the heel touches the back of the lower shin in a plié of %i°',
+  (plie) => {
+    const { right, left } = solveBody({ ...first, rightLeg: leg.couDePied('back'), plie }).legs;
+    const heel = toWorldPoint(right.foot, 0, -HEEL.down, -HEEL.back);
+    const offset = heel.sub(left.foot.position.clone().lerp(left.shin.position, 0.43));
+    expect(offset.length()).toBeLessThan(0.075);
+    expect(offset.z).toBeLessThan(-Math.abs(offset.x));
+  },
+);
+
+test('the shins do not cross in the preparation of a choreographed pirouette from fourth', () => {
+  const [{ pose }] = STANDARD_STEPS.pirouetteFromFourth.keys;
+  const { right, left } = solveBody(pose, 'intermediate').legs;
+  expect(right.shin.position.x).toBeGreaterThan(left.shin.position.x);
+  expect(right.foot.position.x).toBeGreaterThan(left.foot.position.x);
+});
+
+describe('an arm rounded in front', () => {
+  const BODICE_HALF_WIDTH = 0.13;
+  /** In metres from her midline, towards the arm's own side. */
+  function getFingertipOffset(side, fields, view = 'front') {
+    const { body } = solveDance(createEntry({ view, keys: [at(0, { ...first, ...fields })] })).phrase(0);
+    const { x } = toWorldPoint(body.arms[side].hand, 0, -HAND.length, 0).sub(body.chest.position);
+    return side === 'right' ? x : -x;
+  }
+
+  test.each([
+    ['right', arms(arm.front, arm.side)],
+    ['left', arms(arm.side, arm.front)],
+  ])('clears the bodice from the front when it is the %s arm alone', (side, fields) => {
+    expect(getFingertipOffset(side, fields)).toBeGreaterThan(BODICE_HALF_WIDTH);
+  });
+
+  test('stays at the midline when both arms make a ring', () => {
+    expect(getFingertipOffset('right', arms(arm.front))).toBeLessThan(0.05);
+  });
+
+  test('stays at the midline for a diagonal camera', () => {
+    expect(getFingertipOffset('right', arms(arm.front, arm.side), 'diagonal')).toBeLessThan(0.05);
+  });
 });
 
 describe('the gaze', () => {

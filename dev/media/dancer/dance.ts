@@ -5,6 +5,7 @@ import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { listLegViews } from './chair/cameras';
 import { stageChair } from './chair/staging';
 import { applySupport, resolveSupport } from './chair/support';
+import { openSingleFrontArm } from './motion/frontArm';
 import { applyGaze } from './motion/gaze';
 import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
@@ -30,10 +31,9 @@ export function solveDance(entry: ExerciseEntry): Dance {
   const { level, position, phase } = entry;
   const timeline = computeTimeline(entry);
   const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement);
-  const movement = applyGaze(
-    support ? applySupport(entry.movement, support, level) : entry.movement,
-    timeline.countSec,
-  );
+  const view = resolveEntryView(entry);
+  const supported = support ? applySupport(entry.movement, support, level) : entry.movement;
+  const movement = openSingleFrontArm(applyGaze(supported, timeline.countSec), view.yaw);
   const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
 
   const unstaged = solveKeyframes(movement, level, timeline.countSec);
@@ -54,7 +54,7 @@ export function solveDance(entry: ExerciseEntry): Dance {
     entry,
     timeline,
     sequence,
-    view: resolveEntryView(entry),
+    view,
     scenery: movement.scenery ?? (phase === 'inBed' ? 'bed' : floor),
     phrase: createMotion(sequence.keyframes),
     approach: entering?.[0] &&

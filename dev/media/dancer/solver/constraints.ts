@@ -4,16 +4,17 @@ import { computeBody, type Body, type Link } from '../body/body';
 import { OTHER_SIDE, radians, SIDES, SIGN, toWorldDirection, toWorldPoint, X, Y, Z } from '../body/geometry';
 import { add, createJointArray, JOINTS, read, type Angles } from '../body/joints';
 import { computeCentreOfMass } from '../body/mass';
-import { findLowest, getUndersides, type Part } from '../body/surface';
+import { findLowest, getUndersides, HEEL, type Part } from '../body/surface';
 import { PROPORTIONS } from '../skeleton';
 import { findContact, getJointOffset, getPlantRotation, type Contact } from './contacts';
 import { setFootRotation, setHandRotation } from './extremities';
 import type { Balance } from './footing';
 import { solveAngles, type Residual } from './leastSquares';
 
-/** The toes of one leg on the other's shin. */
-export interface ToeTouch {
+/** The foot of one leg on the other's shin. */
+export interface FootTouch {
   side: Side;
+  part: 'toes' | 'heel';
   /** The distance down the other shin from its knee. */
   down: number;
   /** From the axis of that shin, in the pelvis's frame. */
@@ -23,7 +24,7 @@ export interface ToeTouch {
 
 export interface Constraints {
   contacts: Contact[];
-  toeTouches?: ToeTouch[];
+  footTouches?: FootTouch[];
   balance?: Balance;
   /** Parts that may penetrate the floor, because the caller lifts them afterwards. */
   exempt?: Part[];
@@ -60,13 +61,13 @@ export function solveConstraints(
 
 function computeResiduals(
   angles: Angles,
-  { contacts, toeTouches = [], balance, exempt = [] }: Constraints,
+  { contacts, footTouches = [], balance, exempt = [] }: Constraints,
 ): Residual[] {
   const body = computeBody(angles);
   return [
     ...computeFloorResiduals(body, contacts, exempt),
     ...contacts.flatMap((contact) => computeContactResiduals(body, contact)),
-    ...toeTouches.flatMap((touch) => computeToeResiduals(body, touch)),
+    ...footTouches.flatMap((touch) => computeFootTouchResiduals(body, touch)),
     ...(balance ? computeBalanceResiduals(body, balance) : []),
     ...computeRangeResiduals(angles),
   ];
@@ -104,14 +105,16 @@ function computeContactResiduals(body: Body, { getLink, plant, anchor }: Contact
   return [...residuals, computeKneeLineResidual(body, plant.side, kneeDirection)];
 }
 
-function computeToeResiduals(body: Body, { side, down, offset, turnout }: ToeTouch): Residual[] {
-  const { toes } = body.legs[side];
-  const tip = toWorldPoint(toes, 0, 0, PROPORTIONS.toes);
+function computeFootTouchResiduals(body: Body, { side, part, down, offset, turnout }: FootTouch): Residual[] {
+  const { foot, toes } = body.legs[side];
+  const link = part === 'heel' ? foot : toes;
+  const point =
+    part === 'heel' ? toWorldPoint(foot, 0, -HEEL.down, -HEEL.back) : toWorldPoint(toes, 0, 0, PROPORTIONS.toes);
   const target = toWorldPoint(body.legs[OTHER_SIDE[side]].shin, 0, -down, 0).add(toWorldDirection(body.pelvis, offset));
   const residuals = [X, Y, Z].map((axis) => ({
-    error: tip.dot(axis) - target.dot(axis),
+    error: point.dot(axis) - target.dot(axis),
     tolerance: TOLERANCE.contact,
-    gradient: restrictToLeg(computeGradient(toes, tip, axis), side),
+    gradient: restrictToLeg(computeGradient(link, point, axis), side),
   }));
   const kneeDirection = toWorldDirection(body.pelvis, Z.clone().applyAxisAngle(Y, SIGN[side] * turnout));
   return [...residuals, computeKneeLineResidual(body, side, kneeDirection)];

@@ -9,7 +9,7 @@ import { findLowest, getUndersides } from '../body/surface';
 import type { ChairGrips } from '../chair/grips';
 import { PROPORTIONS, type Chair } from '../skeleton';
 import { getCompliance } from './compliance';
-import { solveConstraints, type Constraints, type ToeTouch } from './constraints';
+import { solveConstraints, type Constraints, type FootTouch } from './constraints';
 import { createContacts, getContactPoint, type Contact } from './contacts';
 import { computeBalance, computeFooting, type Footing } from './footing';
 import { applyGrip, createGrip, type Grip } from './holds';
@@ -32,6 +32,12 @@ const MAX_TILT_PASSES = 5;
 const TILT_TOLERANCE = 0.01;
 /** From the axis of the supporting shin to the toes, in metres outward and forward. */
 const TOE_OFFSETS = { front: [0.01, 0.055], side: [0.05, 0.015], back: [0.01, -0.06] } as const;
+/** Up to this `toeAt.height`, a foot behind is sur le cou-de-pied: the heel touches the leg instead of the toes. */
+const MAX_COU_DE_PIED_HEIGHT = 0.2;
+/** As `TOE_OFFSETS`, to the centre of that heel. */
+const HEEL_OFFSET = [0.042, -0.054] as const;
+/** In metres along the supporting shin. */
+const HEEL_ABOVE_TOES = 0.16;
 
 /** `balanceOffset` moves her off balance, as when she pushes into a travelling jump. */
 export function solvePosture(key: Key, level: Level, previous?: Posture, balanceOffset = new Vector3()): Posture {
@@ -42,7 +48,7 @@ export function solvePosture(key: Key, level: Level, previous?: Posture, balance
   const compliance = getCompliance(pose);
   const balance = computeBalance(pose, footing);
   balance?.point.add(balanceOffset);
-  const constraints = { contacts: footing.contacts, toeTouches: getToeTouches(pose, level), balance };
+  const constraints = { contacts: footing.contacts, footTouches: getFootTouches(pose, level), balance };
   const position = balance?.point ?? (previous ? getRootPosition(previous) : new Vector3());
   const { targetAngles, angles } = solveSupports(pose, level, { position, facing }, compliance, constraints);
   const grips = mapSides((side) => solveHold(angles, pose, side));
@@ -75,13 +81,15 @@ function solveSupports(
   }
 }
 
-function getToeTouches(pose: Pose, level: Level): ToeTouch[] {
+function getFootTouches(pose: Pose, level: Level): FootTouch[] {
   return SIDES.flatMap((side) => {
     const leg = pose[`${side}Leg`];
     if (!leg.toeAt) return [];
-    const [out, forward] = TOE_OFFSETS[leg.toeAt.place];
-    const down = MathUtils.lerp(PROPORTIONS.shin, 0, leg.toeAt.height);
-    return { side, down, offset: new Vector3(SIGN[side] * out, 0, forward), turnout: getTurnout(leg, level) };
+    const { height, place } = leg.toeAt;
+    const part = place === 'back' && height <= MAX_COU_DE_PIED_HEIGHT ? 'heel' : 'toes';
+    const [out, forward] = part === 'heel' ? HEEL_OFFSET : TOE_OFFSETS[place];
+    const down = MathUtils.lerp(PROPORTIONS.shin, 0, height) - (part === 'heel' ? HEEL_ABOVE_TOES : 0);
+    return { side, part, down, offset: new Vector3(SIGN[side] * out, 0, forward), turnout: getTurnout(leg, level) };
   });
 }
 
