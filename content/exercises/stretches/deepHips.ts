@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, leg, legs, sit, spine, through, type Pose } from '../../poses';
+import { arm, arms, at, kneel, leg, lie, sit, spine, through, type Pose } from '../../poses';
 import { createFigureFourLeg, handOnThigh } from './poses';
 
 const wideHalfKneel: Pose = {
@@ -22,19 +22,15 @@ const lizardPassing: Pose = {
   pelvis: { forward: 22 },
 };
 
-const createWideStride = (frontKnee: number, backHeel: number): Pose => ({
-  ...legs(
-    { ...leg.standingParallel(0.22, 0.34), turnout: 20, knee: frontKnee },
-    { ...leg.standingParallel(0.12, -0.42), heel: backHeel },
-  ),
-  ...arms(arm.onHip),
-});
-/** A front knee of 35° is the most that needs no `knees` caution. */
-const lizardAtChair: Pose = {
-  ...createWideStride(35, 32),
-  pelvis: { forward: 14 },
-  upperBack: { forward: -8 },
-  head: { forward: -6 },
+const supineKneeHeld: Pose = {
+  ...lie.onBack,
+  rightLeg: { lift: 88, knee: 100, point: 0.3 },
+  ...arms(arm.on('backOfThigh'), arm.restingBeside),
+};
+/** The lizard's legs, face up: the right knee is beside the ribs with the shin upright. */
+const supineLizard: Pose = {
+  ...supineKneeHeld,
+  rightLeg: { ...leg.bent([0.4, 0.5, 0.76], [0.05, -0.5, 0.86]), point: -0.2 },
 };
 
 const pigeonOnForearms: Pose = {
@@ -87,9 +83,9 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay on your feet in a shallow lunge, with your hands on the back of a chair.',
-      nl: 'Blijf staan in een ondiepe uitvalspas, je handen op een stoelleuning.',
-      ru: 'Останьтесь на ногах в неглубоком выпаде, руки на спинке стула.',
+      en: 'Lie on your back and draw one knee towards your armpit, with the other leg long.',
+      nl: 'Ga op je rug liggen en trek één knie naar je oksel. Je andere been blijft lang.',
+      ru: 'Лёжа на спине, подтяните колено к подмышке, другая нога прямая.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
@@ -108,33 +104,32 @@ export const DEEP_HIPS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: ['hips'],
-      position: 'standing',
+      position: 'lying',
       movement: {
-        barre: { grip: 'bothHands', chair: { right: 0.04, forward: 0.57, facing: 0 } },
-        view: { yaw: -90, pitch: 4 },
-        alternateView: { yaw: 165, pitch: 14 },
-        keys: [at(0, { ...createWideStride(0, 32), pelvis: { forward: 16 } }), at(5, lizardAtChair, { hold: 15 })],
+        view: { yaw: -80, pitch: 16 },
+        alternateView: { yaw: 60, pitch: 40 },
+        keys: [at(0, supineKneeHeld), at(5, supineLizard, { hold: 15 })],
       },
       setup: {
-        en: 'Hands on a chair or wall, feet wide, left foot far behind.',
-        nl: 'Handen op een stoel of aan de muur, sta breed, links ver achter.',
-        ru: 'Руки на стуле или стене, стопы широко, левая далеко сзади.',
+        en: 'On your back, left leg long. Hold behind the right thigh.',
+        nl: 'Op je rug, linkerbeen lang. Pak je rechterbovenbeen vast.',
+        ru: 'Лягте на спину, левая нога прямая. Возьмитесь под правое бедро.',
       },
       cues: [
         {
-          en: 'Bend the front knee a little, ease your hips forward and lift your chest.',
-          nl: 'Buig je voorste knie licht, breng je heupen naar voren en til je borst op.',
-          ru: 'Чуть согните переднее колено, подайте таз вперёд и поднимите грудь.',
+          en: 'Draw the right knee towards your armpit, and raise that foot.',
+          nl: 'Trek je rechterknie naar je oksel en breng die voet omhoog.',
+          ru: 'Подтяните правое колено к подмышке и поднимите стопу.',
         },
         {
-          en: 'Your legs carry you, and the back one stays long.',
-          nl: 'Je benen dragen je, en het achterste blijft lang.',
-          ru: 'Вес остаётся на ногах, задняя нога прямая.',
+          en: 'The long leg stays heavy on the floor.',
+          nl: 'Je lange been blijft zwaar op de vloer liggen.',
+          ru: 'Прямая нога спокойно лежит на полу.',
         },
         {
-          en: 'Left foot in front. Hips forward, breastbone up.',
-          nl: 'Linkervoet voor. Heupen naar voren, borstbeen omhoog.',
-          ru: 'Теперь впереди левая стопа. Таз вперёд, грудью тянитесь вверх.',
+          en: 'Now the left knee comes in, just outside your ribs.',
+          nl: 'Nu komt je linkerknie naar je toe, net naast je ribben.',
+          ru: 'Теперь подтяните левое колено, чуть в сторону от рёбер.',
         },
         'same',
       ],
@@ -186,7 +181,7 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 28, pitch: 24 },
+      view: { yaw: 48, pitch: 24 },
       alternateView: { yaw: -100, pitch: 14 },
       poster: 0,
       keys: [at(0, kneel.pigeon, { hold: 1 }), at(3.5, pigeonOnForearms, { hold: 10.5 })],
@@ -195,11 +190,11 @@ export const DEEP_HIPS: ExerciseEntry[] = [
       cautions: ['hips'],
       position: 'seated',
       movement: {
-        view: { yaw: 22, pitch: 20 },
+        view: { yaw: 36, pitch: 18 },
         alternateView: { yaw: 80, pitch: 10 },
         keys: [
           at(0, chairFigureFour, { hold: 1 }),
-          at(3.5, { ...chairFigureFour, pelvis: { forward: 24 } }, { hold: 10.5 }),
+          at(3.5, { ...chairFigureFour, pelvis: { forward: 30 }, head: { forward: -10 } }, { hold: 10.5 }),
         ],
       },
       setup: {

@@ -1,9 +1,13 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, kneel, spine, through, type Pose } from '../../poses';
+import { arm, arms, at, kneel, leg, legs, spine, through, type Pose } from '../../poses';
 import { BOTH_ARMS } from '../../poses/limbs';
 import { createStride, SQUARE_HIPS_VIEW } from './poses';
 
-const flatSplit = kneel.split(178);
+const flatSplit: Pose = {
+  ...kneel.split(178),
+  ...legs({ lift: 88, point: 1, floor: 'foot' }, { ...leg.kneeling, lift: 88, toward: 180, knee: 4 }),
+  ...arms(arm.propped('fingertips', [0.85, -1, 0.05])),
+};
 const splitFold: Pose = {
   ...flatSplit,
   ...arms({ ...arm.propped('palm', [0.3, -1, 1.9]), bend: 30, elbow: [1, -0.5, -0.3] }),

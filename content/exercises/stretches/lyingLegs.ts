@@ -38,7 +38,11 @@ const tabletopHeld: Pose = {
   ...arms(arm.on('backOfThigh')),
 };
 const legsVertical: Pose = { ...tabletopHeld, ...legs({ lift: 96, point: 1 }) };
-const supineStraddle: Pose = { ...tabletopHeld, ...legs({ lift: 98, toward: 60, turnout: 60, point: 1 }) };
+const supineStraddle: Pose = {
+  ...tabletopHeld,
+  ...legs({ lift: 98, toward: 60, turnout: 80, point: 1 }),
+  ...arms(arm.on('thigh')),
+};
 
 const kneeToChest: Pose = {
   ...lie.onBack,
@@ -56,6 +60,7 @@ const softLegsVertical: Pose = { ...tabletopHeld, ...legs({ lift: 104, knee: 45,
 const softSupineStraddle: Pose = {
   ...tabletopHeld,
   ...legs(createLeg({ flexion: 84, abduction: 24, turnout: 50, knee: 50, point: 0.5 })),
+  ...arms(arm.on('thigh')),
 };
 const thighHeldOverLongLeg: Pose = { ...thighHeld, leftLeg: leg.long };
 
@@ -159,7 +164,7 @@ export const LYING_LEGS: ExerciseEntry[] = [
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 150, pitch: 30 },
+      view: { yaw: -144, pitch: 28 },
       alternateView: { yaw: -95, pitch: 28 },
       poster: 0,
       keys: [at(0, figureFourStart), at(2, figureFourLifted, { hold: 8.5 })],
@@ -167,8 +172,9 @@ export const LYING_LEGS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['hips'],
       movement: {
+        alternateView: { yaw: 48, pitch: 42 },
         poster: 5,
-        keys: [at(0, createFigureFourPose(0.28)), at(2, createFigureFourPose(0.12), { hold: 8.5 })],
+        keys: [at(0, createFigureFourPose(0.3)), at(2, createFigureFourPose(0.06), { hold: 8.5 })],
       },
       setup: 'same',
       cues: [

@@ -71,7 +71,7 @@ export function createFigureFourLeg(supportLift: number, kneeHeight: number): Le
 
 /** Shows whether the hips are square in a lunge or a front split. */
 export const SQUARE_HIPS_VIEW = { yaw: 35, pitch: 16 };
-/** Shows both legs of a seated straddle of about 90°, from high enough not to look between them. */
-export const STRADDLE_VIEW = { yaw: 22, pitch: 36 };
+/** For a forward lean in a seated straddle of up to 90°: the main camera shows the lean, and the second the V. */
+export const STRADDLE_HINGE_VIEWS = { view: { yaw: 76, pitch: 28 }, alternateView: { yaw: 0, pitch: 42 } };
 /** On her back with the legs open in the air: both cameras are towards her head. */
 export const SUPINE_STRADDLE_VIEWS = { view: { yaw: 158, pitch: 22 }, alternateView: { yaw: 125, pitch: 8 } };

@@ -17,7 +17,7 @@ const softKneesHinge: Pose = {
 
 const oneLegLong: Pose = {
   ...sit.oneLegFolded,
-  leftLeg: { ...leg.bent([0.74, 0.12, 0.66], [-0.97, -0.22, 0.06]), floor: 'foot' },
+  leftLeg: { ...leg.bent([0.77, 0.14, 0.62], [-0.97, -0.22, 0.04]), point: 0.3, floor: 'foot' },
   ...arms(arm.on('thigh', 'right')),
 };
 const oneLegHinge: Pose = {

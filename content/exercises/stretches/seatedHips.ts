@@ -1,12 +1,29 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, legs, sit, spine, type Pose } from '../../poses';
+import { arm, arms, at, legs, sit, spine, type Arm, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 import { fingertipsBehind } from './poses';
 
-const upright: Pose = { ...sit.butterfly, ...arms(arm.on('shin')) };
+/** Holds the ankle from above. `arm.on('ankle')` takes its outer side, which is on the floor here. */
+const handOverAnkle: Arm = {
+  reach: [-0.07, -0.36, 0.15],
+  bend: 72,
+  elbow: [1, 0, -0.3],
+  palm: [0, -1, -0.3],
+  wrist: -25,
+  fingers: 1.8,
+  inRoom: true,
+};
+const handOverShin: Arm = {
+  ...handOverAnkle,
+  reach: [0.12, -0.33, 0.25],
+  bend: 58,
+  elbow: [0.6, -0.5, -1],
+  fingers: 1,
+};
+const upright: Pose = { ...sit.butterfly, ...arms(handOverShin) };
 const leaning: Pose = {
   ...sit.butterfly,
-  ...arms(arm.on('ankle')),
+  ...arms(handOverAnkle),
   pelvis: { forward: 24 },
   ...spine({ forward: 6 }),
   head: { forward: -14 },
@@ -17,7 +34,7 @@ const diamond: Pose = {
   ...legs(createLeg({ flexion: 86, turnout: 58, knee: 96, point: 0.4, floor: 'foot' })),
   ...arms(fingertipsBehind),
 };
-const diamondLeaning: Pose = { ...diamond, pelvis: { forward: 16 }, head: { forward: -8 } };
+const diamondLeaning: Pose = { ...diamond, pelvis: { forward: 20 }, head: { forward: -8 } };
 
 export const SEATED_HIPS: ExerciseEntry[] = [
   {
@@ -66,7 +83,7 @@ export const SEATED_HIPS: ExerciseEntry[] = [
     movement: {
       counts: 20,
       repeats: 1,
-      view: { yaw: 20, pitch: 24 },
+      view: { yaw: 28, pitch: 22 },
       alternateView: { yaw: 75, pitch: 14 },
       poster: 4,
       keys: [at(0, upright), at(2, leaning, { hold: 8 }), at(11.5, upright), at(13, leaning, { hold: 5.75 })],
@@ -74,7 +91,7 @@ export const SEATED_HIPS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['hips'],
       movement: {
-        view: { yaw: 16, pitch: 28 },
+        view: { yaw: 22, pitch: 26 },
         keys: [
           at(0, diamond),
           at(2, diamondLeaning, { hold: 8 }),

@@ -1,15 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
+import type { LegHold } from '../../movement/pose';
 import { arm, arms, at, kneel, leg, legs, lie, sit, spine, type Leg, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 import { ALL_LIMBS } from '../../poses/limbs';
-import {
-  createGlidingArm,
-  createSoftStraddle,
-  fingertipsBehind,
-  handOnThigh,
-  STRADDLE_VIEW,
-  SUPINE_STRADDLE_VIEWS,
-} from './poses';
+import { createGlidingArm, createSoftStraddle, fingertipsBehind, handOnThigh, SUPINE_STRADDLE_VIEWS } from './poses';
 
 const abductedLeg: Leg = { lift: 88, toward: 60, turnout: 60, point: 0.3, floor: 'foot' };
 const halfFrog: Pose = { ...kneel.allFours, rightLeg: abductedLeg, head: { forward: -24 } };
@@ -22,7 +16,7 @@ const halfFrogHipsBack: Pose = {
 
 const narrowFrog: Pose = {
   ...kneel.allFours,
-  ...legs({ ...leg.bent([0.5, 0, 0.87], [0, -1, 0]), point: 0.3, floor: 'shin' }),
+  ...legs({ ...leg.bent([0.5, 0, 0.87], [0, -1, 0]), point: 1, floor: 'shin' }),
 };
 const wideFrog: Pose = {
   ...kneel.allFours,
@@ -63,27 +57,31 @@ const halfStraddle: Pose = {
   ...sit.long,
   ...legs(
     { ...leg.along(52), point: -0.2 },
-    createLeg({ flexion: 86, turnout: 45, knee: 100, point: 0.4, floor: 'foot' }),
+    createLeg({ flexion: 86, turnout: 66, knee: 116, point: 0.4, floor: 'foot' }),
   ),
   ...arms(handOnThigh),
 };
 const halfStraddleHinge: Pose = {
   ...halfStraddle,
-  ...arms(createGlidingArm(0.7), arm.on('shin')),
-  pelvis: { forward: 22 },
+  ...arms(createGlidingArm(0.9), arm.on('knee')),
+  pelvis: { forward: 28 },
   ...spine({ forward: 8 }),
   head: { forward: -8 },
 };
 
-const createSupineHold = (legShape: Leg): Pose => ({
+/** `hold` is the part of the thigh that faces outwards: its back in parallel, and its front once the legs roll open. */
+const createSupineHold = (legShape: Leg, hold: LegHold): Pose => ({
   ...lie.onBack,
   ...legs(legShape),
-  ...arms(arm.on('backOfThigh')),
+  ...arms(arm.on(hold)),
 });
-const createSupineFrog = (turnout: number): Pose =>
-  createSupineHold(createLeg({ flexion: 54, turnout, knee: 108, point: 0.6 }));
-const createSupineSideSplit = (abduction: number): Pose =>
-  createSupineHold(createLeg({ flexion: 92, abduction, turnout: 15, knee: 12 }));
+const supineFrogClosed = createSupineHold(createLeg({ flexion: 54, turnout: 0, knee: 108, point: 0.6 }), 'backOfThigh');
+const supineFrogOpen = createSupineHold(createLeg({ flexion: 54, turnout: 62, knee: 108, point: 0.6 }), 'thigh');
+const supineLegsVertical = createSupineHold(
+  createLeg({ flexion: 92, abduction: 0, turnout: 15, knee: 12 }),
+  'backOfThigh',
+);
+const supineSideSplit = createSupineHold(createLeg({ flexion: 92, abduction: 45, turnout: 40, knee: 12 }), 'thigh');
 
 const createSeatedSideSplit = (angle: number): Pose => ({
   ...createSoftStraddle(angle, 12),
@@ -137,7 +135,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -45, pitch: 20 },
+      view: { yaw: -36, pitch: 22 },
       alternateView: { yaw: 35, pitch: 36 },
       poster: 10,
       keys: [at(0, halfFrog), at(4, halfFrogHipsBack, { hold: 17 })],
@@ -146,8 +144,8 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       cautions: ['hips'],
       position: 'seated',
       movement: {
-        view: { yaw: 10, pitch: 34 },
-        alternateView: { yaw: 72, pitch: 18 },
+        view: { yaw: 26, pitch: 32 },
+        alternateView: { yaw: 80, pitch: 24 },
         keys: [at(0, halfStraddle), at(4, halfStraddleHinge, { hold: 17 })],
       },
       setup: {
@@ -230,7 +228,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       position: 'lying',
       movement: {
         ...SUPINE_STRADDLE_VIEWS,
-        keys: [at(0, createSupineFrog(0)), at(6, createSupineFrog(62), { hold: 27 })],
+        keys: [at(0, supineFrogClosed), at(6, supineFrogOpen, { hold: 27 })],
       },
       setup: {
         en: 'Lie on your back, knees over your hips, hands on the outer thighs.',
@@ -306,7 +304,8 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       cautions: ['hips'],
       position: 'seated',
       movement: {
-        view: STRADDLE_VIEW,
+        view: { yaw: 6, pitch: 36 },
+        alternateView: { yaw: 78, pitch: 26 },
         keys: [at(0, createSeatedSideSplit(30)), at(3.5, createSeatedSideSplit(96), { hold: 9.5 })],
       },
       setup: {
@@ -391,8 +390,8 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       position: 'lying',
       movement: {
         ...SUPINE_STRADDLE_VIEWS,
-        start: createSupineFrog(0),
-        keys: [at(0, createSupineSideSplit(2)), at(8, createSupineSideSplit(47), { hold: 25 })],
+        start: supineFrogClosed,
+        keys: [at(0, supineLegsVertical), at(8, supineSideSplit, { hold: 25 })],
       },
       setup: {
         en: 'Lie on your back, hold your outer thighs and raise both legs.',

@@ -10,10 +10,10 @@ const halfSplitFlatBack: Pose = {
   head: { forward: -18 },
 };
 
-const standingHalfSplitStart = createHeelForwardPose(0.45);
+const standingHalfSplitStart = createHeelForwardPose(0.55);
 const standingHalfSplit: Pose = {
   ...standingHalfSplitStart,
-  leftArm: arm.on('thigh'),
+  leftArm: arm.on('thigh', 'right'),
   pelvis: { forward: 42 },
   head: { forward: -8 },
 };

@@ -13,6 +13,7 @@ const pyramid: Pose = {
   ...spine({ forward: 34 }),
   head: { forward: 24 },
 };
+const pyramidPassing: Pose = { ...pyramid, pelvis: { forward: 58 }, ...spine({ forward: 6 }) };
 const halfPyramid: Pose = {
   ...longStance,
   leftArm: arm.on('thigh', 'right'),
@@ -50,21 +51,21 @@ const forwardFold: Pose = {
   ...spine({ forward: 34 }),
   head: { forward: 16 },
 };
-const standingSplit: Pose = { ...forwardFold, rightLeg: { lift: 142, toward: 180, point: 1 } };
+const standingSplit: Pose = { ...forwardFold, rightLeg: { lift: 162, toward: 180, point: 1 } };
 
 /** To spread into a standing pose: the hinge that brings her hands to a chair seat. */
 const hingeToSeat = { plie: 14, pelvis: { forward: 78 }, head: { forward: -8 } } satisfies Partial<Pose>;
 
-const wideFoldAtChair: Pose = { ...wideStance, ...hingeToSeat };
+const wideFoldAtChair: Pose = { ...wideStance, ...hingeToSeat, plie: 6 };
 
 const narrowTriangleStance: Pose = {
-  ...legs(leg.standing(0.3), leg.standingParallel(0.3)),
+  ...legs(leg.standing(0.38), leg.standingParallel(0.38)),
   ...arms(arm.wide, arm.onHip),
 };
 const highTriangle: Pose = {
   ...narrowTriangleStance,
   rightArm: arm.on('thigh'),
-  pelvis: { right: 18 },
+  pelvis: { right: 21 },
   ...spine({ right: 16 }),
 };
 
@@ -120,7 +121,12 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       view: 'side',
       alternateView: SQUARE_HIPS_VIEW,
       poster: 6,
-      keys: [at(0, longStance), at(2.5, pyramid, { hold: 7.5 })],
+      keys: [
+        at(0, longStance),
+        through(1.25, pyramidPassing),
+        at(2.5, pyramid, { hold: 7.5 }),
+        through(11, pyramidPassing),
+      ],
     },
     easierVariant: {
       cautions: [],

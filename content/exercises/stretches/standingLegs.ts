@@ -20,14 +20,14 @@ const hamstringHinge: Pose = {
 const splitStance = createStride(0.72, 26, 12);
 const hipExtension: Pose = {
   ...legs(
-    { ...leg.standingParallel(0.09, 0.36), knee: 48 },
-    { ...leg.standingParallel(0.09, -0.36), heel: 42, knee: 16 },
+    { ...leg.standingParallel(0.09, 0.36), knee: 54 },
+    { ...leg.standingParallel(0.09, -0.36), heel: 50, knee: 32 },
   ),
   ...arms(arm.onHip, arm.up),
   tuck: 6,
 };
 
-const wideLeg: Leg = { ...leg.standingParallel(0.38), turnout: 34 };
+const wideLeg: Leg = { ...leg.standingParallel(0.42), turnout: 34 };
 const wideStance: Pose = { ...legs(wideLeg), ...arms(arm.onHip) };
 const shallowSideLunge: Pose = {
   ...legs({ ...wideLeg, knee: 66 }, wideLeg),
@@ -44,7 +44,6 @@ const wideHinge: Pose = {
   head: { forward: -6 },
 };
 
-const oneArmSide: Pose = { ...stand.together, ...arms(arm.hanging, arm.lowSide) };
 const heelToSeat: Pose = {
   ...stand.together,
   rightLeg: { lift: 2, toward: 180, knee: 150, point: 0.8 },
@@ -70,9 +69,9 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     title: { en: 'Standing hamstring stretch', nl: 'Staande hamstringrek', ru: 'Наклон к прямой ноге' },
     aliases: ['back of the thigh', 'hamstrings rekken', 'задняя поверхность бедра'],
     setup: {
-      en: 'Soften your knees and put the right heel forward, toes up.',
-      nl: 'Buig je knieën licht en zet je rechterhiel voor, tenen omhoog.',
-      ru: 'Чуть присядьте и поставьте правую ногу вперёд на пятку.',
+      en: 'Soften the left knee and put the right heel forward, toes up.',
+      nl: 'Buig je linkerknie licht en zet je rechterhiel voor, tenen omhoog.',
+      ru: 'Чуть согните левое колено, правую ногу вперёд на пятку.',
     },
     cues: [
       {
@@ -106,7 +105,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       counts: 16,
       repeats: 1,
       twoSided: true,
-      view: 'side',
+      view: 'otherSide',
       alternateView: SQUARE_HIPS_VIEW,
       poster: 8,
       keys: [at(0, heelForward), at(3, hamstringHinge, { hold: 11 })],
@@ -219,9 +218,8 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: { grip: 'oneHand', hand: 'right', chair: { right: 0.56, forward: 0.15, facing: 90 } },
-        maxPlie: 32,
-        trunkScale: 0.6,
+        barre: { grip: 'oneHand', hand: 'right', chair: { right: 0.57, forward: 0.14, facing: 90 } },
+        maxPlie: 34,
       },
       setup: {
         en: 'Stand wide, right hand on a chair or a wall.',
@@ -336,7 +334,7 @@ export const STANDING_LEGS: ExerciseEntry[] = [
       alternateView: { yaw: -35, pitch: 6 },
       poster: 10,
       keys: [
-        at(0, oneArmSide),
+        at(0, stand.together),
         through(2, { ...heelToSeat, rightLeg: { lift: 10, knee: 85, point: 0.8 }, rightArm: arm.hanging }),
         at(4, heelToSeat, { hold: 16 }),
       ],

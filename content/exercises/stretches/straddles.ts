@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, sit, spine, type Pose } from '../../poses';
-import { createGlidingArm, createSoftStraddle, handOnThigh, STRADDLE_VIEW } from './poses';
+import { createGlidingArm, createSoftStraddle, handOnThigh, STRADDLE_HINGE_VIEWS } from './poses';
 
 const narrowStraddle: Pose = { ...sit.straddle(88), ...arms(handOnThigh) };
 const narrowStraddleHinge: Pose = {
@@ -43,15 +43,15 @@ const softStraddleArmSide: Pose = { ...softStraddle, leftArm: arm.side };
 const softStraddleSideBend: Pose = {
   ...softStraddle,
   leftArm: arm.overhead,
-  pelvis: { right: 4 },
+  pelvis: { right: 7 },
   ...spine({ right: 19 }),
 };
-const softStraddleHinge: Pose = { ...softStraddle, ...arms(arm.on('leg')), pelvis: { forward: 22 } };
+const softStraddleHinge: Pose = { ...softStraddle, ...arms(arm.on('leg')), pelvis: { forward: 27 } };
 const softPancake: Pose = {
   ...softStraddle,
-  ...arms(createGlidingArm(0.8)),
-  pelvis: { forward: 24 },
-  ...spine({ forward: 8 }),
+  ...arms(createGlidingArm(0.9)),
+  pelvis: { forward: 27 },
+  ...spine({ forward: 4 }),
   head: { forward: -8 },
 };
 
@@ -96,8 +96,7 @@ export const STRADDLES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: STRADDLE_VIEW,
-      alternateView: { yaw: 80, pitch: 14 },
+      ...STRADDLE_HINGE_VIEWS,
       poster: 8,
       keys: [at(0, narrowStraddle), at(2.5, narrowStraddleHinge, { hold: 11.5 })],
     },
@@ -106,7 +105,7 @@ export const STRADDLES: ExerciseEntry[] = [
       movement: {
         keys: [
           at(0, softNarrowStraddle),
-          at(2.5, { ...softNarrowStraddle, ...arms(arm.on('leg')), pelvis: { forward: 14 } }, { hold: 11.5 }),
+          at(2.5, { ...softNarrowStraddle, ...arms(arm.on('leg')), pelvis: { forward: 19 } }, { hold: 11.5 }),
         ],
       },
       setup: {
@@ -171,14 +170,17 @@ export const STRADDLES: ExerciseEntry[] = [
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: { yaw: 0, pitch: 28 },
-      alternateView: { yaw: 50, pitch: 22 },
+      view: { yaw: 0, pitch: 32 },
+      alternateView: { yaw: 34, pitch: 26 },
       poster: 6,
       keys: [at(0, straddleArmsSide), at(2.5, straddleSideBend, { hold: 7.5 })],
     },
     easierVariant: {
       cautions: ['hips'],
-      movement: { keys: [at(0, softStraddleArmSide), at(2.5, softStraddleSideBend, { hold: 7.5 })] },
+      movement: {
+        alternateView: { yaw: 72, pitch: 24 },
+        keys: [at(0, softStraddleArmSide), at(2.5, softStraddleSideBend, { hold: 7.5 })],
+      },
       setup: {
         en: 'Sit in an easy V, knees soft, with the left arm out to the side.',
         nl: 'Zit in een ruime V met zachte knieën, je linkerarm opzij.',
@@ -245,8 +247,8 @@ export const STRADDLES: ExerciseEntry[] = [
     movement: {
       counts: 48,
       repeats: 1,
-      view: { yaw: 40, pitch: 24 },
-      alternateView: { yaw: 88, pitch: 12 },
+      view: { yaw: 40, pitch: 26 },
+      alternateView: { yaw: 92, pitch: 26 },
       poster: 10,
       keys: [
         at(0, wideStraddle),
@@ -258,12 +260,12 @@ export const STRADDLES: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['hips'],
       movement: {
-        view: STRADDLE_VIEW,
+        ...STRADDLE_HINGE_VIEWS,
         keys: [
           at(0, softStraddle),
           at(5, softStraddleHinge, { hold: 20 }),
           at(28.5, softStraddle),
-          at(32, { ...softStraddleHinge, pelvis: { forward: 26 } }, { hold: 13 }),
+          at(32, { ...softStraddleHinge, pelvis: { forward: 34 } }, { hold: 13 }),
         ],
       },
       setup: {
@@ -329,13 +331,13 @@ export const STRADDLES: ExerciseEntry[] = [
       counts: 20,
       repeats: 1,
       view: { yaw: 42, pitch: 24 },
-      alternateView: { yaw: 88, pitch: 14 },
+      alternateView: { yaw: 100, pitch: 26 },
       poster: 10,
       keys: [at(0, fullStraddle), at(4, pancake, { hold: 13 })],
     },
     easierVariant: {
       cautions: ['hips'],
-      movement: { view: STRADDLE_VIEW, keys: [at(0, softStraddle), at(4, softPancake, { hold: 13 })] },
+      movement: { ...STRADDLE_HINGE_VIEWS, keys: [at(0, softStraddle), at(4, softPancake, { hold: 13 })] },
       setup: {
         en: 'Take a comfortable straddle, with the knees slightly bent.',
         nl: 'Spreid je benen zo ver als prettig is, knieën licht gebogen.',

@@ -1,7 +1,10 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, spine, stand, through, type Arm, type Pose } from '../../poses';
 
-const handsOnSacrum: Pose = { ...stand.parallel, ...arms(arm.on('lowerBack')) };
+const handsOnSacrum: Pose = {
+  ...stand.parallel,
+  ...arms({ ...arm.on('lowerBack'), elbow: [1, 0, -0.1], shoulderForward: 0.3 }),
+};
 const elbowsRetracted: Pose = {
   ...stand.parallel,
   ...arms({ ...arm.on('lowerBack'), elbow: [0.35, 0, -1], shoulderForward: -1, shrug: -0.3 }),
@@ -76,7 +79,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: 68, pitch: 5 },
+      view: 'side',
       alternateView: { yaw: 172, closeUp: 'upperBody' },
       poster: 4,
       keys: [
