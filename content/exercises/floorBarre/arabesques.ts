@@ -1,5 +1,19 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, kneel, leg, legs, lie, spine, stand, through, type Pose } from '../../poses';
+import {
+  alternating,
+  arm,
+  arms,
+  at,
+  kneel,
+  leg,
+  legs,
+  lie,
+  spine,
+  stand,
+  through,
+  type Arm,
+  type Pose,
+} from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
 const proneFirst = createPronePose(-1);
@@ -11,12 +25,12 @@ const kneelingTendu: Pose = {
 const kneelingArabesque: Pose = { ...kneel.allFours, rightLeg: createLeg({ flexion: -4, abduction: 0, turnout: 45 }) };
 const lowAttitude: Pose = {
   ...kneel.allFours,
-  rightLeg: createLeg({ flexion: 12, abduction: -8, knee: 68, turnout: 62 }),
+  rightLeg: createLeg({ flexion: 12, abduction: -8, knee: 82, turnout: 62 }),
 };
 const highAttitude: Pose = {
   ...kneel.allFours,
   tuck: -12,
-  rightLeg: createLeg({ flexion: -36, abduction: -8, knee: 68, turnout: 74 }),
+  rightLeg: createLeg({ flexion: -36, abduction: -8, knee: 82, turnout: 74 }),
 };
 const onForearms: Pose = {
   ...kneel.allFours,
@@ -26,14 +40,23 @@ const onForearms: Pose = {
 };
 const kneeTucked: Pose = { ...onForearms, rightLeg: { lift: 112, toward: 6, knee: 135, point: 1 } };
 const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ flexion: -62, abduction: 4 }) };
-const proneArmReaching: Pose = { ...proneFirst, leftArm: arm.resting([0.2, 1, 0.1], [0, 0, 1]) };
+const handUnderForehead: Arm = {
+  ...arm.bent([0.5, 0.85, 0.28], [-1, 0.12, 0.03], [0, 0, 1]),
+  floor: 'resting',
+  fingers: 0,
+};
+const proneArmReaching: Pose = {
+  ...proneFirst,
+  ...arms(handUnderForehead, arm.resting([0.2, 1, 0.1], [0, 0, 1])),
+  head: { forward: 10 },
+};
 const proneAttitude: Pose = { ...proneFirst, rightLeg: { lift: 6, toward: 90, turnout: 25, knee: 75, point: 1 } };
 const facingChair: Pose = { ...stand.first, head: {} };
 const lowPenche: Pose = {
   ...stand.first,
-  rightLeg: leg.extended('back', 48),
-  pelvis: { forward: 30 },
-  ...spine({ forward: -14 }),
+  rightLeg: leg.extended('back', 54),
+  pelvis: { forward: 44 },
+  ...spine({ forward: -10 }),
   head: { forward: -14 },
 };
 
@@ -407,7 +430,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       cautions: ['back'],
       position: 'standing',
       movement: {
-        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.46, facing: 0 } },
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.47, facing: 0 } },
         alternateView: { yaw: -125 },
         keys: [
           at(0, facingChair),

@@ -115,8 +115,8 @@ export const EXTENSIONS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 142, pitch: 40 },
-      alternateView: { yaw: 70, pitch: 24 },
+      view: 'above',
+      alternateView: VIEW_FROM_HEAD,
       poster: 1.25,
       keys: [
         at(0, supineFirst),
@@ -127,7 +127,7 @@ export const EXTENSIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { legScale: 0.55, maxRetire: 0.5, maxTurnout: 40, view: 'above', alternateView: VIEW_FROM_HEAD },
+      movement: { legScale: 0.55, maxRetire: 0.5, maxTurnout: 40 },
       setup: 'same',
       cues: [
         {

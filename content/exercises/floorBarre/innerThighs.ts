@@ -31,7 +31,7 @@ function createStraddlePose(abduction: number, point = 1): Pose {
 /** `createStraddlePose` with soft knees and the hands supporting the thighs. */
 function createSupportedStraddlePose(abduction: number, point = 1): Pose {
   const raisedLeg = createLeg({ flexion: 80, abduction, turnout: 25, knee: 22, point });
-  return { ...createSupinePose(raisedLeg), ...arms(arm.on('backOfThigh')) };
+  return { ...createSupinePose(raisedLeg), ...arms(arm.on('thigh')) };
 }
 
 export const INNER_THIGHS: ExerciseEntry[] = [

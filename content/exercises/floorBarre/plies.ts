@@ -8,14 +8,14 @@ const flexedHalfPlie = createSupinePose(createLeg({ abduction: -1.5, knee: 48, p
 const flexedPlie = createSupinePose(createLeg({ abduction: -0.5, knee: 95, point: -0.8, floor: 'foot' }));
 const verticalFirst = createSupinePose(createLeg({ flexion: 85, point: -0.8 }));
 const verticalHalfPlie = createSupinePose(
-  createLeg({ flexion: 82, abduction: -2, knee: 50, turnout: 54, point: -0.9 }),
+  createLeg({ flexion: 82, abduction: -3, knee: 50, turnout: 54, point: -0.9 }),
 );
 const verticalPlie = createSupinePose(createLeg({ flexion: 76, abduction: -3, knee: 100, turnout: 58, point: -1 }));
 const verticalReleve = createSupinePose(createLeg({ flexion: 85 }));
 
 /** The legs are less turned out and never quite straight, with the hands behind the thighs. */
 function createSupportedPliePose(knee: number, point = -0.8): Pose {
-  const raisedLeg = createLeg({ flexion: 84 - knee / 5, abduction: -2, turnout: 40, knee, point });
+  const raisedLeg = createLeg({ flexion: 84 - knee / 5, abduction: -3, turnout: 40, knee, point });
   return { ...createSupinePose(raisedLeg), ...arms(arm.on('backOfThigh')) };
 }
 

@@ -125,8 +125,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: VIEW_FROM_HEAD,
-      alternateView: { yaw: 80, pitch: 30 },
+      view: { yaw: 38, pitch: 36 },
+      alternateView: VIEW_FROM_HEAD,
       poster: 2.75,
       keys: [
         at(0, spreadArms(supineFirst)),
@@ -140,6 +140,8 @@ export const RONDS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
+        view: { yaw: 136, pitch: 18 },
+        alternateView: { yaw: -70, pitch: 30 },
         keys: [
           at(0, spreadArms(createBracedSupinePose(createLeg({ abduction: 2, turnout: 40, floor: 'foot' })))),
           through(
@@ -223,13 +225,13 @@ export const RONDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 128, pitch: 24 },
-      alternateView: { yaw: -165, pitch: 20 },
+      view: { yaw: 90, pitch: 42 },
+      alternateView: { yaw: 152, pitch: 30 },
       poster: 5,
       keys: [
         at(0, lie.onSide),
         through(2, createSideLyingPose(createLeg({ flexion: 78, abduction: 6 }))),
-        through(3.75, createSideLyingPose({ lift: 92, toward: 76, turnout: 80, point: 1 })),
+        through(3.75, createSideLyingPose({ lift: 88, toward: 84, turnout: 80, point: 1 })),
         through(5, createSideLyingPose({ lift: 62, toward: 125, turnout: 55, point: 1 })),
         through(6.25, createSideLyingPose(createLeg({ flexion: -36, abduction: 6, turnout: 35 }))),
       ],

@@ -1,14 +1,25 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, at, leg, lie, through, type Pose } from '../../poses';
+import { arm, arms, at, leg, lie, through, type Arm, type Pose } from '../../poses';
 import { createLeg, OVERHEAD_VIEW } from '../../poses/floorWork';
 import { createBracedSideLyingPose, createSideLyingPose } from './poses';
+
+/** Points towards her head as well as forward, so that a camera in front of her shows the bent elbow. */
+const diagonalForearm: Arm = {
+  ...lie.onElbow.leftArm,
+  ...arm.bent([0, -1, -0.15], [0.7, -0.04, -0.75], [0, -1, 0]),
+  fingers: 0,
+};
 
 function createLiftPose(lift: number, point: number): Pose {
   return createSideLyingPose({ lift, toward: 85, turnout: 40, point });
 }
 
 function createBattementPose(lift: number): Pose {
-  return { ...lie.onElbow, rightArm: arm.overhead, rightLeg: { lift, toward: 78, turnout: 70, point: 1 } };
+  return {
+    ...lie.onElbow,
+    ...arms(arm.overhead, diagonalForearm),
+    rightLeg: { lift, toward: 78, turnout: 70, point: 1 },
+  };
 }
 
 function createLowBattementPose(lift: number): Pose {

@@ -201,8 +201,8 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 5,
-      view: 'front',
-      alternateView: { yaw: 90, pitch: 10 },
+      view: { yaw: 0, pitch: 16 },
+      alternateView: { yaw: 84, pitch: 20 },
       poster: 2,
       keys: alternating(4, [
         at(0, seatedStraddle),
@@ -212,10 +212,11 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 0, pitch: 24 },
+        view: { yaw: 68, pitch: 22 },
+        alternateView: { yaw: 0, pitch: 28 },
         keys: alternating(4, [
           at(0, narrowStraddle),
-          at(1.25, { ...narrowStraddle, rightLeg: { lift: 102, toward: 26, turnout: 36, point: 1 } }, { hold: 0.75 }),
+          at(1.25, { ...narrowStraddle, rightLeg: { lift: 104, toward: 26, turnout: 36, point: 1 } }, { hold: 0.75 }),
         ]),
       },
       setup: {

@@ -61,8 +61,8 @@ export const TURNOUT: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 6,
-      view: { yaw: 160, pitch: 26 },
-      alternateView: { yaw: 110, pitch: 16 },
+      view: { yaw: 165, pitch: 34 },
+      alternateView: { yaw: 45, pitch: 36 },
       poster: 1,
       keys: alternating(2, [at(0, kneesUp), at(1, kneeOpen)]),
     },
@@ -168,7 +168,7 @@ export const TURNOUT: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: { yaw: -160, pitch: 34 },
+      view: { yaw: 168, pitch: 30 },
       alternateView: 'otherSide',
       poster: 4,
       keys: [
