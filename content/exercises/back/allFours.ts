@@ -57,7 +57,11 @@ const standingBirdDog: Pose = {
   leftLeg: { lift: 40, toward: 180, point: 1 },
 };
 
-const seatedNeedleStart: Pose = { ...sit.onChair, ...arms(arm.on('knee')), pelvis: { forward: 20 } };
+const seatedNeedleStart: Pose = {
+  ...sit.onChair,
+  ...arms({ ...arm.on('knee'), elbow: [1, 0.2, 0] }),
+  pelvis: { forward: 20 },
+};
 const seatedNeedleOpen: Pose = {
   ...seatedNeedleStart,
   ...spine({ turn: 24 }),
@@ -71,7 +75,7 @@ const seatedNeedlePassing: Pose = {
 const seatedNeedleUnder: Pose = {
   ...seatedNeedleStart,
   ...spine({ forward: 10, turn: -24 }),
-  rightArm: { ...arm.bent([-0.5, -0.7, 0.55], [-1, -0.15, 0.1], [0, 1, 0]), shoulderForward: 1 },
+  rightArm: { ...arm.bent([-0.75, -0.65, 0.5], [-1, -0.45, 0.05], [0, 1, 0]), shoulderForward: 1 },
 };
 
 const seatedArmLow: Pose = { ...kneelingArmsLow, ...seatedOnChair, rightArm: sit.onChair.rightArm };
@@ -281,8 +285,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 14, pitch: 18 },
-      alternateView: { yaw: 58, pitch: 16 },
+      view: { yaw: 32, pitch: 14 },
+      alternateView: { yaw: 72, pitch: 12 },
       poster: 1,
       keys: [
         at(0, weightOnLeftHand),
@@ -297,8 +301,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
-        view: { yaw: -24, pitch: 10 },
-        alternateView: { yaw: 45, pitch: 10 },
+        view: { yaw: 26, pitch: 10 },
+        alternateView: { yaw: -24, pitch: 10 },
         keys: [
           at(0, seatedNeedleStart),
           at(1.1, seatedNeedleOpen, { hold: 0.25 }),
@@ -378,8 +382,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 66, pitch: 8 },
-      alternateView: { yaw: 20, pitch: 8 },
+      view: { yaw: 46, pitch: 8 },
+      alternateView: 'side',
       poster: 8,
       keys: [
         at(0, kneelingArmsLow),

@@ -13,8 +13,8 @@ import {
 
 const diagonalLift: Pose = {
   ...lie.chestLifted(14),
-  ...arms(arm.straight([0.2, 1, 0], [0, 0, 1]), { ...proneArmsOverhead.leftArm, reach: [0.25, 1, 0.45] }),
-  leftLeg: { lift: 8, toward: 180, point: 1 },
+  ...arms(arm.straight([0.2, 1, -0.14], [0, 0, 1]), { ...proneArmsOverhead.leftArm, reach: [0.25, 1, 0.45] }),
+  leftLeg: { lift: 11, toward: 180, point: 1 },
 };
 
 const littleSwan: Pose = { ...lie.chestLifted(32), ...arms(arm.straight([0.25, -1, -0.6], [0, 0, 1])) };
@@ -157,7 +157,7 @@ export const FACE_DOWN: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 5,
-      view: 'side',
+      view: { yaw: 84, pitch: 4 },
       alternateView: PRONE_DIAGONAL_VIEW,
       poster: 2,
       keys: alternating(4, [at(0, proneArmsOverhead, { hold: 0.25 }), at(1.5, diagonalLift, { hold: 1.25 })]),

@@ -21,8 +21,8 @@ const toeBehind: Pose = {
 const singleLegHinge: Pose = {
   ...toeBehind,
   plie: 8,
-  rightLeg: { lift: 84, toward: 180, point: 1 },
-  pelvis: { forward: 80 },
+  rightLeg: { lift: 88, toward: 180, point: 1 },
+  pelvis: { forward: 85 },
   ...arms(wideArmsSide.rightArm),
 };
 
@@ -211,8 +211,8 @@ export const FLAT_BACKS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 24, pitch: 8 },
-      alternateView: { yaw: 72, pitch: 8 },
+      view: { yaw: 40, pitch: 8 },
+      alternateView: 'side',
       poster: 5.5,
       keys: [
         at(0, wideArmsSide, { hold: 0.5 }),
@@ -298,8 +298,8 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -62, pitch: 8 },
-      alternateView: { yaw: -25, pitch: 10 },
+      view: { yaw: -50, pitch: 16 },
+      alternateView: { yaw: -86, pitch: 4 },
       poster: 8,
       keys: [
         at(0, toeBehind, { hold: 0.5 }),
@@ -313,6 +313,7 @@ export const FLAT_BACKS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
+        alternateView: { yaw: -15, pitch: 10 },
         keys: [
           at(0, toeBehind, { hold: 0.5 }),
           at(4, halfHingeAtChair, { hold: 0.5 }),

@@ -1,23 +1,23 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, legs, lie, plank, sit, spine, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, lie, plank, sit, spine, through, type Pose } from '../../poses';
 
 const softKneeSit: Pose = {
   ...sit.long,
   ...legs({ lift: 108, toward: 8, knee: 44, point: -0.3, floor: 'foot' }),
   ...arms(arm.on('knee')),
 };
-const seatedSlump: Pose = { ...softKneeSit, pelvis: { forward: -38 }, ...spine({ forward: 62 }) };
+const seatedSlump: Pose = { ...softKneeSit, pelvis: { forward: -52 }, ...spine({ forward: 70 }) };
 
 const seatedArmsOverhead: Pose = { ...sit.long, ...arms(arm.overhead) };
 const seatedArmsWide: Pose = { ...sit.long, ...arms(arm.wide) };
 
-const straddleArmsWide: Pose = { ...sit.straddle(56), ...arms(arm.wide) };
+const straddleArmsWide: Pose = { ...sit.long, ...legs({ ...leg.along(24), point: -0.6 }), ...arms(arm.wide) };
 const sawTwist: Pose = { ...straddleArmsWide, ...spine({ turn: 50 }) };
 const sawReach: Pose = {
   ...sawTwist,
-  pelvis: { forward: 36 },
+  pelvis: { forward: 42 },
   ...spine({ forward: 30, right: 20, turn: 48 }),
-  ...arms(arm.allongeBack, { ...arm.straight([-0.95, -0.4, 1], [0, -1, 0]), inRoom: true }),
+  ...arms(arm.allongeBack, { ...arm.straight([-0.7, -0.22, 1], [0, -1, 0]), inRoom: true }),
 };
 
 const reverseTable: Pose = { ...plank.reverseTable, ...arms({ ...arm.palmDown, fingersToward: 45 }) };
@@ -226,8 +226,8 @@ export const SEATED: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 0, pitch: 30 },
-      alternateView: { yaw: 62, pitch: 20 },
+      view: { yaw: 64, pitch: 28 },
+      alternateView: { yaw: 0, pitch: 30 },
       poster: 4,
       keys: alternating(8, [
         through(0, straddleArmsWide),
@@ -239,8 +239,7 @@ export const SEATED: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 50, pitch: 18 },
-        alternateView: { yaw: 0, pitch: 30 },
+        view: { yaw: 50, pitch: 30 },
         keys: alternating(8, [
           through(0, softSawStart),
           at(1.75, softSawTwist),

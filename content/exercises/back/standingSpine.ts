@@ -69,14 +69,14 @@ const handsOnThighs: Pose = { ...stand.parallel, ...arms(arm.on('leg')) };
 const supportedNod: Pose = { ...chinLowered, ...arms(arm.on('leg')), upperBack: { forward: 14 } };
 const supportedCurl: Pose = {
   ...handsOnThighs,
-  plie: 30,
-  pelvis: { forward: 15 },
+  plie: 34,
+  pelvis: { forward: 17 },
   lowerBack: { forward: 8 },
   upperBack: { forward: 21 },
   head: { forward: 28 },
 };
-const smallDive: Pose = { ...handsOnThighs, plie: 12, pelvis: { forward: 32 }, ...spine({ forward: -14 }) };
-const smallRise: Pose = { ...waveRise, ...arms(arm.on('leg')), plie: 26, pelvis: { forward: -10 } };
+const smallDive: Pose = { ...handsOnThighs, plie: 12, pelvis: { forward: 35 }, ...spine({ forward: -19 }) };
+const smallRise: Pose = { ...waveRise, ...arms(arm.on('leg')), plie: 34, pelvis: { forward: -14 } };
 
 export const STANDING_SPINE: ExerciseEntry[] = [
   {

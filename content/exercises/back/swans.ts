@@ -20,13 +20,18 @@ const swimmingStroke: Pose = {
   ...legs({ lift: 6, toward: 180, point: 1 }, { lift: 22, toward: 180, point: 1 }),
 };
 
+const legsTogether = legs({ ...lie.onFront.rightLeg, lift: 3, toward: -90 });
+
 /** `arm.overhead` moved back in line with the ears, so that it does not cover the face. */
 const armOverCrown: Arm = { ...arm.overhead, reach: [0.12, 1, -0.05] };
 const createHighLiftPose = (armShape: Arm): Pose => ({
   ...lie.chestLifted(54),
+  ...legsTogether,
   ...arms(armShape),
   pelvis: { forward: -5 },
 });
+
+const proneLegsTogether: Pose = { ...proneArmsOverhead, ...legsTogether };
 
 const fish: Pose = {
   ...lie.chestLifted(50),
@@ -40,8 +45,8 @@ const forearmsAhead = createPronePose({
   fingers: 0,
 });
 const oneLegLifted: Pose = { ...lie.onFront, rightLeg: { lift: 13, toward: 180, point: 1 } };
-const armsHoveringWide = createPronePose(armWide);
-const armsHoveringBack = createPronePose(arm.straight([0.35, -1, -0.15], [0, 0, 1]));
+const armsHoveringWide = createPronePose({ ...armWide, reach: [1, 0, -0.25] });
+const armsHoveringBack = createPronePose(arm.straight([0.45, -1, -0.28], [0, 0, 1]));
 
 export const SWANS: ExerciseEntry[] = [
   {
@@ -248,20 +253,21 @@ export const SWANS: ExerciseEntry[] = [
       alternateView: { yaw: 88, pitch: 12 },
       poster: 3,
       keys: [
-        at(0, proneArmsOverhead, { hold: 0.5 }),
+        at(0, proneLegsTogether, { hold: 0.5 }),
         at(3, createHighLiftPose(armOverCrown)),
         through(5, createHighLiftPose(armWide)),
         at(7, createHighLiftPose(arm.straight([0.35, -1, -0.5], [0, 0, 1])), { hold: 0.5 }),
         through(9.5, createHighLiftPose(armWide)),
         at(11.5, createHighLiftPose(armOverCrown)),
-        at(14, proneArmsOverhead, { hold: 2 }),
+        at(14, proneLegsTogether, { hold: 2 }),
       ],
     },
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 78, pitch: 50 },
-        alternateView: { yaw: 30, pitch: 14 },
+        view: { yaw: 42, pitch: 22 },
+        alternateView: { yaw: 84, pitch: 56 },
+        everyPose: legsTogether,
         keys: [
           at(0, proneArmsWide, { hold: 0.5 }),
           at(3, armsHoveringWide),
@@ -339,7 +345,7 @@ export const SWANS: ExerciseEntry[] = [
       view: { yaw: 48, pitch: 18 },
       alternateView: { yaw: 88, pitch: 10 },
       poster: 4,
-      keys: alternating(8, [at(0, proneArmsOverhead, { hold: 1 }), at(3, fish, { hold: 3 })]),
+      keys: alternating(8, [at(0, proneLegsTogether, { hold: 1 }), at(3, fish, { hold: 3 })]),
     },
     easierVariant: {
       cautions: [],
