@@ -159,7 +159,7 @@ export const CURLS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: { yaw: 72, pitch: 32 },
+      view: { yaw: 112, pitch: 16 },
       alternateView: { yaw: 160, pitch: 24 },
       poster: 2,
       keys: alternating(4, [at(0, handsBehindHead), at(2, diagonalCurl, { hold: 0.5 })]),

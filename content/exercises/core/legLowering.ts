@@ -7,8 +7,8 @@ const scissors: Pose = {
   ...arms(arm.behindHead),
 };
 const smallScissors = createSupinePose(
-  createLeg({ flexion: 90, abduction: 1, turnout: 35, knee: 16 }),
-  createLeg({ flexion: 56, abduction: 1, turnout: 35, knee: 16 }),
+  createLeg({ flexion: 84, abduction: 1, turnout: 25, knee: 36 }),
+  createLeg({ flexion: 48, abduction: 1, turnout: 25, knee: 36 }),
 );
 const kneesToChest: Pose = { ...createCurlPose({ lift: 112, knee: 118, point: 1 }), ...arms(arm.on('shin')) };
 const legsExtended = createCurlPose(createLeg({ flexion: 18 }));
@@ -328,9 +328,9 @@ export const LEG_LOWERING: ExerciseEntry[] = [
       poster: 1,
       keys: alternating(4, [
         at(0, createCorkscrewPose(90, 0)),
-        through(1.1, createCorkscrewPose(70, 26)),
-        through(2, createCorkscrewPose(38, 0)),
-        through(2.9, createCorkscrewPose(70, -26)),
+        through(1.1, createCorkscrewPose(62, 28)),
+        through(2, createCorkscrewPose(30, 0)),
+        through(2.9, createCorkscrewPose(62, -28)),
       ]),
     },
     easierVariant: {

@@ -21,14 +21,14 @@ const reclinedTwist: Pose = {
   rightArm: { ...arm.side, reach: [1, 0, 0.35] },
   lowerBack: { ...reclined.lowerBack, turn: 10 },
   upperBack: { ...reclined.upperBack, turn: 22 },
-  head: { forward: 10, turn: 18 },
+  head: { forward: 10, turn: 34 },
 };
 const supportedTwist: Pose = {
   ...holdingThighs,
   rightArm: reclinedTwist.rightArm,
   lowerBack: { ...holdingThighs.lowerBack, turn: 7 },
   upperBack: { ...holdingThighs.upperBack, turn: 15 },
-  head: { turn: 18 },
+  head: { turn: 44 },
 };
 
 /** The hip joints are apart, so the top leg lifts less to stay against the bottom one. */

@@ -258,7 +258,7 @@ export const PLANKS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 5,
-      view: { yaw: 70, pitch: 52 },
+      view: { yaw: 74, pitch: 36 },
       alternateView: { yaw: 90, pitch: 4 },
       poster: 6,
       start: kneePlank,

@@ -1,8 +1,9 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, leg, legs, lie, sit, through, type Arm, type Pose } from '../../poses';
+import { arm, arms, at, leg, legs, lie, sit, through, type Arm, type Leg, type Pose } from '../../poses';
 import { createCurlPose, createRollBackPose } from '../../poses/floorWork';
 
-const legsLong = legs({ ...leg.along(), point: 1 });
+const legsLong = legs({ ...leg.along(-3), point: 1 });
+const adductedLeg: Leg = { ...leg.long, lift: 3, toward: -90, point: 1 };
 /** `arm.front` with the shoulder blades spread, aimed in the room so that it stays level as the chest curls. */
 const armReachingForward: Arm = { ...arm.front, reach: [-0.03, 0.03, 1], inRoom: true, shoulderForward: 0.8 };
 const sittingTall = createRollBackPose(5);
@@ -15,13 +16,13 @@ const halfRollBack: Pose = {
 };
 const tallHoldingThighs: Pose = { ...sittingTall, ...arms(arm.on('backOfThigh')) };
 const smallRollBack: Pose = {
-  ...createRollBackPose(36),
+  ...createRollBackPose(42),
   ...arms(armReachingForward),
-  lowerBack: { forward: 9 },
-  upperBack: { forward: 20.5 },
+  lowerBack: { forward: 12 },
+  upperBack: { forward: 17.5 },
   head: { forward: 30 },
 };
-const longCurl: Pose = { ...createCurlPose({ ...leg.long, point: 1 }), ...arms(arm.front) };
+const longCurl: Pose = { ...createCurlPose(adductedLeg), ...arms(arm.front) };
 const longRollBack: Pose = {
   ...createRollBackPose(66),
   ...legsLong,
@@ -166,7 +167,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       alternateView: { yaw: 20, pitch: 24 },
       poster: 4,
       keys: [
-        at(0, { ...lie.onBack, ...legs({ ...leg.long, point: 1 }), ...arms(arm.overhead) }),
+        at(0, { ...lie.onBack, ...legs(adductedLeg), ...arms(arm.overhead) }),
         through(2.5, longCurl),
         through(4, longRollBack),
         at(6.5, { ...sit.long, ...legsLong, ...arms(arm.overhead) }),
@@ -179,7 +180,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
-        view: { yaw: 74, pitch: 5 },
+        view: { yaw: 58, pitch: 5 },
         poster: 10,
         keys: [
           at(0, sittingTall),

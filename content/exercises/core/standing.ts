@@ -1,28 +1,29 @@
 import type { ExerciseEntry } from '../../entry';
-import { alternating, arm, arms, at, leg, spine, stand, through, type Pose } from '../../poses';
+import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
 
 const tallArmsOpen: Pose = { ...stand.parallel, ...arms(arm.side) };
 const contraction: Pose = {
   ...stand.parallel,
   ...arms({ ...arm.front, reach: [-0.03, 0.15, 1] }),
   plie: 44,
-  tuck: 24,
-  lowerBack: { forward: 8 },
-  upperBack: { forward: 14 },
-  head: { forward: -6 },
+  tuck: 28,
+  lowerBack: { forward: 10 },
+  upperBack: { forward: 22 },
+  head: { forward: -4 },
 };
+const sweepStance = legs({ ...leg.standing(0.26), turnout: 28 });
 const highDiagonal: Pose = {
-  ...stand.wide,
+  ...sweepStance,
   ...arms({ ...arm.overhead, reach: [0.45, 1, 0.15], bend: 36 }, { ...arm.overhead, reach: [-0.05, 1, 0.05] }),
   ...spine({ right: 16, turn: 22 }),
   head: { forward: -14, turn: 14 },
   weightOnRight: 0.6,
 };
-const midDiagonal: Pose = { ...stand.wide, ...arms(arm.front), plie: 12 };
+const midDiagonal: Pose = { ...sweepStance, ...arms(arm.front), plie: 20 };
 const lowDiagonal: Pose = {
-  ...stand.wide,
+  ...sweepStance,
   ...arms({ ...arm.low, reach: [-0.45, -1, 0.9], bend: 28 }, { ...arm.low, reach: [0.5, -1, 0.6], bend: 28 }),
-  plie: 24,
+  plie: 38,
   ...spine({ forward: 16, turn: -34 }),
   weightOnRight: 0.45,
 };
@@ -128,7 +129,7 @@ export const STANDING: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 7,
-      view: 'diagonal',
+      view: { yaw: 56 },
       alternateView: { yaw: 90 },
       poster: 4,
       keys: [at(0, tallArmsOpen), at(3.5, contraction, { hold: 1.5 })],
@@ -412,12 +413,13 @@ export const STANDING: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
+        view: 'otherDiagonal',
         start: feetTogether,
         keys: [
           at(0, kneeRaisedLow),
           at(4, createForwardHingePose(30), { hold: 1 }),
           at(8.5, kneeRaisedLow),
-          at(12, createBackwardHingePose(8), { hold: 1 }),
+          at(12, createBackwardHingePose(11), { hold: 1 }),
         ],
       },
       setup: {
