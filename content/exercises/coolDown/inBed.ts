@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, through, type Pose } from '../../poses';
 import { OVERHEAD_VIEW } from '../../poses/floorWork';
-import { handsOnBelly, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
+import { handsOnBelly, kneesTogether, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
 
 const kneeToChest: Pose = {
   ...lie.kneesBent,
@@ -17,6 +17,7 @@ const thighHeld: Pose = {
 const raisedLegFlexed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 38, point: -0.8 } };
 const raisedLegRelaxed: Pose = { ...thighHeld, rightLeg: { lift: 100, knee: 42, point: 0.7 } };
 
+const butterflyClosed: Pose = { ...handsOnBelly, ...kneesTogether };
 const supineButterfly: Pose = {
   ...handsOnBelly,
   ...legs({ ...leg.bent([0.68, -0.66, 0.3], [-0.72, -0.6, -0.34]), point: 0.4, floor: 'foot' }),
@@ -73,8 +74,8 @@ export const IN_BED: ExerciseEntry[] = [
       counts: 12,
       repeats: 1,
       twoSided: true,
-      view: 'side',
-      alternateView: OVERHEAD_VIEW,
+      view: 'otherSide',
+      alternateView: { ...OVERHEAD_VIEW, yaw: -90 },
       poster: 5,
       keys: [at(0, lie.kneesBent), at(2, kneeToChest, { hold: 8 })],
     },
@@ -171,8 +172,8 @@ export const IN_BED: ExerciseEntry[] = [
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: 'side',
-      alternateView: { yaw: 115, pitch: 34 },
+      view: 'otherSide',
+      alternateView: { yaw: -115, pitch: 34 },
       poster: 6,
       keys: [
         at(0, thighHeld),
@@ -234,17 +235,17 @@ export const IN_BED: ExerciseEntry[] = [
       view: { yaw: 76, pitch: 58 },
       alternateView: { yaw: 88, pitch: 16 },
       poster: 8,
-      keys: [at(0, handsOnBelly), at(3, supineButterfly, { hold: 13 }), at(19, handsOnBelly, { hold: 1 })],
+      keys: [at(0, butterflyClosed), at(3, supineButterfly, { hold: 13 }), at(19, butterflyClosed, { hold: 1 })],
     },
     easierVariant: {
       cautions: [],
       movement: {
         keys: [
-          at(0, handsOnBelly),
+          at(0, butterflyClosed),
           through(0.5, { ...handsOnBelly, ...legs(slidingLeg) }),
           at(3, longDiamond, { hold: 13 }),
           through(18.5, { ...handsOnBelly, ...legs(slidingLeg) }),
-          at(19, handsOnBelly, { hold: 1 }),
+          at(19, butterflyClosed, { hold: 1 }),
         ],
       },
       setup: 'same',

@@ -1,7 +1,7 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, lie, mirror, spine, through, type Pose } from '../../poses';
 import { OVERHEAD_VIEW } from '../../poses/floorWork';
-import { handsOnBelly, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
+import { handsOnBelly, kneesTogether, slidingLeg, supineKneesRight, supineKneesUp } from './poses';
 
 const armsVertical: Pose = { ...lie.onBack, ...arms(arm.forward) };
 const armsOverhead: Pose = { ...lie.onBack, ...arms(arm.restingOverhead) };
@@ -13,7 +13,11 @@ const fullExtension: Pose = {
 
 const legsLong: Pose = { ...handsOnBelly, ...legs(leg.long) };
 const handsOnRibs: Pose = { ...lie.kneesBent, ...arms(arm.on('ribs')) };
-const handOnChest: Pose = { ...lie.kneesBent, ...arms(arm.on('chest'), arm.on('belly')) };
+const handOnChest: Pose = {
+  ...lie.kneesBent,
+  ...arms({ ...arm.on('chest'), elbow: [1, -0.8, -0.4] }, arm.on('belly')),
+  hasClosedEyes: true,
+};
 
 const lateralFlexion: Pose = {
   ...armsOverhead,
@@ -22,8 +26,8 @@ const lateralFlexion: Pose = {
   ...spine({ right: 26 }),
 };
 
-const armsWide: Pose = { ...lie.kneesBent, ...arms(arm.restingWide) };
-const kneesLifted: Pose = { ...armsWide, ...legs({ lift: 80, knee: 105, point: 0.5 }) };
+const armsWide: Pose = { ...lie.kneesBent, ...kneesTogether, ...arms(arm.restingWide) };
+const kneesLifted: Pose = { ...armsWide, ...legs({ lift: 80, toward: -3, knee: 105, point: 0.5 }) };
 const fullTwist: Pose = { ...lie.twisted, rightLeg: leg.bent([-1, -0.3, -0.16], [0.1, -1, -0.16]), head: { turn: 40 } };
 const halfTwist: Pose = { ...mirror(supineKneesRight), head: { turn: 36 } };
 
@@ -312,15 +316,15 @@ export const IN_BED_SPINE: ExerciseEntry[] = [
     movement: {
       counts: 32,
       repeats: 1,
-      view: { yaw: 36, pitch: 54 },
-      alternateView: { yaw: 80, pitch: 18 },
+      view: { yaw: -70, pitch: 54 },
+      alternateView: { yaw: -86, pitch: 14 },
       poster: 14,
       keys: [
         at(0, handsOnRibs, { hold: 8.25 }),
         at(9.75, handOnChest, { hold: 14.75 }),
         through(25, { ...handOnChest, ...legs(slidingLeg) }),
         at(26.5, { ...handOnChest, ...legs(leg.long) }),
-        at(28, lie.onBack, { hold: 4 }),
+        at(28, { ...lie.onBack, hasClosedEyes: true }, { hold: 4 }),
       ],
     },
   },

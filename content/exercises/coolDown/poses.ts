@@ -3,6 +3,8 @@ import { arm, arms, leg, legs, lie, spine, stand, type Leg, type Pose } from '..
 /** `leg.hooked` without a pinned sole, so that the foot stays on the floor on its way to or from `leg.long`. */
 export const slidingLeg: Leg = { ...leg.hooked, lift: 48, knee: 98, point: 0.6, floor: 'foot' };
 
+export const kneesTogether = legs({ ...leg.hooked, toward: -3 });
+
 export const handsOnBelly: Pose = { ...lie.kneesBent, ...arms(arm.on('belly')) };
 
 /** The soles are not pinned, so that the feet can roll onto their edges in `supineKneesRight`. */

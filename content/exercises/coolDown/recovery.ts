@@ -40,8 +40,10 @@ const kneesHuggedRight: Pose = {
   head: { turn: 12 },
 };
 
+const restKneesBent: Pose = { ...lie.kneesBent, hasClosedEyes: true };
+const restLegsLong: Pose = { ...lie.onBack, hasClosedEyes: true };
 const supineRest: Pose = {
-  ...lie.onBack,
+  ...restLegsLong,
   ...legs({ ...leg.long, lift: 8, toward: 90, turnout: 30 }),
   ...arms(arm.resting([0.65, -1, -0.1], [0, 0, 1])),
 };
@@ -201,7 +203,7 @@ export const RECOVERY: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 130, pitch: 24 },
+      view: { yaw: 140, pitch: 16 },
       alternateView: { yaw: 180, pitch: 22 },
       poster: 0,
       keys: alternating(4, [through(0, kneesHugged), at(2, kneesHuggedRight)]),
@@ -256,14 +258,14 @@ export const RECOVERY: ExerciseEntry[] = [
       alternateView: { yaw: 90, pitch: 8 },
       poster: 20,
       keys: [
-        at(0, lie.kneesBent),
-        through(0.75, { ...lie.kneesBent, rightLeg: slidingLeg }),
-        at(3, { ...lie.kneesBent, rightLeg: leg.long }),
-        through(3.75, { ...lie.onBack, leftLeg: slidingLeg }),
-        at(6, lie.onBack),
+        at(0, restKneesBent),
+        through(0.75, { ...restKneesBent, rightLeg: slidingLeg }),
+        at(3, { ...restKneesBent, rightLeg: leg.long }),
+        through(3.75, { ...restLegsLong, leftLeg: slidingLeg }),
+        at(6, restLegsLong),
         at(9, supineRest, { hold: 41 }),
-        through(53, { ...lie.onBack, ...legs(slidingLeg) }),
-        at(54, lie.kneesBent, { hold: 2 }),
+        through(53, { ...restLegsLong, ...legs(slidingLeg) }),
+        at(54, restKneesBent, { hold: 2 }),
       ],
     },
   },

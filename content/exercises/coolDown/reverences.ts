@@ -213,7 +213,7 @@ export const REVERENCES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: -28, pitch: 2 },
+      view: { yaw: -46, pitch: 2 },
       alternateView: 'otherSide',
       poster: 5.25,
       keys: createGrandeReverenceKeys(deepCurtsy),
