@@ -7,13 +7,13 @@ const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
 
 const swayStance: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.side) };
 /** Higher than `arm.front`, with a lower elbow that offsets the lean of the trunk. */
-const breastboneArm: Arm = { ...arm.front, reach: [0, -0.17, 1], bend: 52, elbow: [1, -0.4, 0], wrist: 22 };
+const breastboneArm: Arm = { ...arm.front, reach: [-0.06, -0.22, 1], bend: 68, elbow: [1, -0.25, 0], wrist: 18 };
 const swayRight: Pose = {
   ...swayStance,
   leftLeg: leg.tendu('side'),
   ...arms({ ...arm.side, reach: [1, 0, 0.22] }, breastboneArm),
-  lowerBack: { right: 3, turn: 2 },
-  upperBack: { right: 5, turn: 6 },
+  lowerBack: { right: 3 },
+  upperBack: { right: 5 },
   head: { turn: 24, right: 6 },
 };
 

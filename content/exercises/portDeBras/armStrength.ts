@@ -346,8 +346,9 @@ export const ARM_STRENGTH: ExerciseEntry[] = [
           at(0, secondDemiSeconde),
           at(1, {
             ...stand.second,
-            ...arms({ ...rotatedInwards, reach: [1, -1.1, 0.1], elbow: [1, 1, -0.7] }),
-            upperBack: { forward: 6 },
+            ...arms({ ...rotatedInwards, reach: [0.75, -1.1, 0.2], bend: 42, elbow: [1, 1, 0], shoulderForward: 0.8 }),
+            upperBack: { forward: 12 },
+            head: { forward: 10 },
           }),
           through(2, secondDemiSeconde),
           at(

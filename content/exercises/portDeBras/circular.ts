@@ -2,7 +2,7 @@ import type { ExerciseEntry } from '../../entry';
 import type { Movement } from '../../movement/movement';
 import { arm, arms, at, leg, legs, spine, stand, through, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { cambreBack, CROISE_VIEW, fifthCroise, openFourthLegs } from './poses';
+import { cambreBack, fifthCroise, openFourthLegs } from './poses';
 
 /** The arms and trunk at three points of a circle that goes to the left first. */
 const circle = {
@@ -82,7 +82,7 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: CROISE_VIEW,
+      view: { yaw: 0, pitch: 2 },
       alternateView: { yaw: -45 },
       poster: 3.5,
       keys: createCircleKeys(fifthCroise),
@@ -90,9 +90,9 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: -15 },
+        view: { yaw: -26 },
         alternateView: 'otherSide',
-        trunkScale: 0.4,
+        trunkScale: 0.43,
         keys: createCircleKeys(stand.second),
       },
       setup: {
@@ -176,10 +176,10 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
         at(3, {
           ...grandPose,
           leftLeg: { ...leg.tendu('back'), lift: 50 },
-          rightArm: { ...arm.side, reach: [1, 0.1, 0] },
+          ...arms({ ...arm.side, reach: [1, 0, -0.1] }, { ...arm.overhead, reach: [0.05, 0.8, 0.75] }),
           plie: 88,
-          pelvis: { forward: 48 },
-          ...spine({ forward: 10 }),
+          pelvis: { forward: 56 },
+          ...spine({ forward: 24 }),
         }),
         through(5, { ...wideFourth, ...arms(arm.front), plie: 30, pelvis: { forward: 12 }, head: gaze.hands }),
         through(6.5, { ...rightTenduFront, ...arms(arm.front), head: gaze.hands }),
@@ -193,6 +193,8 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['balance'],
       movement: {
+        view: { yaw: 56, pitch: 6 },
+        alternateView: { yaw: 15 },
         trunkScale: 0.45,
         keys: [
           at(0, shortStride),

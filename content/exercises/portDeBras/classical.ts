@@ -24,7 +24,7 @@ function createSpiralKeys(stance: Pose, twist: number): Movement['keys'] {
         ...stance,
         ...arms(spiralFrontArm, spiralBackArm),
         ...spine({ turn: -twist }),
-        head: { turn: twist + 15, right: 5, forward: -4 },
+        head: { turn: twist + 28, right: 5, forward: -4 },
       },
       { hold: 2.5 },
     ),
@@ -291,8 +291,8 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: -60, pitch: 2 },
-        alternateView: { yaw: 58, closeUp: 'upperBody' },
+        view: { yaw: 44, pitch: 2 },
+        alternateView: { yaw: -66, closeUp: 'upperBody' },
         keys: createSpiralKeys(stand.first, 22),
       },
       setup: {

@@ -5,6 +5,8 @@ import { firstArmsFront, firstArmsSide, firstDemiSeconde, openFourthLegs, UPPER_
 
 const firstHandsOnHips: Pose = { ...stand.first, ...arms(arm.onHip) };
 const leftTenduBack: Pose = { ...mirror(stand.arabesque(25)), leftLeg: leg.tendu('back'), ...arms(arm.front) };
+/** Further back than `arm.allongeBack`, so that the trunk does not hide it in profile. */
+const arabesqueBackArm: Arm = { ...arm.allongeBack, reach: [0.7, -0.24, -0.7] };
 const allongeAtEyeLevel: Arm = { ...arm.allongeFront, reach: [0.12, 0.55, 1] };
 const roundedBehindWaist: Arm = arm.bent([0.85, -1, -0.35], [-1, -0.55, -0.45], [0, 0, -1]);
 const roundedAcrossWaist: Arm = { ...arm.bent([0.95, -1, 0.45], [-1, -0.3, 0.55], [0, 0, -1]), wrist: 25 };
@@ -297,19 +299,19 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 68 },
-      alternateView: { yaw: -82 },
+      view: { yaw: 70 },
+      alternateView: { yaw: -78 },
       poster: 8,
       keys: [
         at(0, leftTenduBack),
-        at(2, { ...leftTenduBack, ...arms(arm.allongeFront, arm.allongeBack) }, { hold: 1 }),
+        at(2, { ...leftTenduBack, ...arms(arm.allongeFront, arabesqueBackArm) }, { hold: 1 }),
         at(
           5,
           {
             ...leftTenduBack,
-            ...arms(arm.allongeBack, arm.allongeFront),
-            upperBack: { turn: 14, forward: -4 },
-            head: { turn: -48, right: -6 },
+            ...arms(arabesqueBackArm, arm.allongeFront),
+            upperBack: { turn: 20, forward: -4 },
+            head: { turn: -46, right: -6 },
           },
           { hold: 1 },
         ),

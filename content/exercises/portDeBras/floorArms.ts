@@ -228,7 +228,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 20, pitch: 14 },
+      view: { yaw: 46, pitch: 12 },
       alternateView: { yaw: 85 },
       poster: 6,
       keys: alternating(8, [
@@ -246,7 +246,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       cautions: [],
       position: 'lying',
       movement: {
-        view: { yaw: 160, pitch: 22 },
+        view: { yaw: 138, pitch: 14 },
         alternateView: 'side',
         keys: alternating(8, [
           at(0, supinePress),
@@ -330,7 +330,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       keys: alternating(8, [
         at(0, seatedOnHands),
         through(1.5, { ...seatedOnHands, rightArm: arm.front }),
-        at(3.5, { ...plank.reverseTable, rightArm: armToCeiling, head: { forward: 8 } }, { hold: 1 }),
+        at(3.5, { ...plank.reverseTable, rightArm: armToCeiling }, { hold: 1 }),
         through(6.5, { ...seatedOnHands, rightArm: arm.front }),
       ]),
     },
@@ -424,6 +424,8 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
+        view: { yaw: -48, pitch: 14 },
+        alternateView: { yaw: -88 },
         keys: [
           at(0, seatedSwan),
           through(1.5, { ...seatedSwan, ...arms(createRisingSwanArm(0)) }),

@@ -1,13 +1,15 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, stand, through, type Arm, type Pose } from '../../poses';
 import { gaze } from '../../poses/epaulement';
-import { firstArmsSide, firstDemiSeconde, UPPER_BODY_DIAGONAL_VIEW } from './poses';
+import { firstDemiSeconde, UPPER_BODY_DIAGONAL_VIEW } from './poses';
 
 /** The hand is beside her face, so that a close-up of both hands frames her head too. */
 const raisedHand: Arm = { ...arm.bent([0.16, -0.32, 0.85], [0.02, 1, 0.1], [-0.25, 0, 1]), fingers: 0 };
 const softHand: Arm = { ...raisedHand, wrist: 4, fingers: 1.1 };
 const wristFlexedFront: Arm = { reach: [0.15, -0.2, 1], bend: 28, elbow: [1, -0.4, 0], palm: [0, -1, 0], wrist: 55 };
 const wristExtendedFront: Arm = { ...wristFlexedFront, bend: 40, elbow: [0.6, -1, 0], wrist: -55, fingers: 0.4 };
+/** `arm.side` with a deeper curve, so that it differs from `arm.allongeSide` when seen from the front. */
+const armRoundedSide: Arm = { ...arm.side, reach: [1, -0.22, 0.36], bend: 36, elbow: [0.2, 0.35, -1], wrist: 20 };
 const mimeHandHigh: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.2], bend: 44 };
 const mimeHandLow: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.34], bend: 76 };
 const mimeHandForward: Arm = { ...arm.overhead, reach: [-0.12, 1, 0.44], bend: 50 };
@@ -174,7 +176,7 @@ export const HANDS: ExerciseEntry[] = [
       keys: [
         at(0, firstDemiSeconde),
         at(1, { ...stand.first, ...arms(arm.allongeLow), head: gaze.downRight }),
-        at(2, firstArmsSide),
+        at(2, { ...stand.first, ...arms(armRoundedSide), head: {} }),
         at(3, { ...stand.first, ...arms(arm.allongeSide), head: gaze.left }),
         at(4.25, { ...stand.first, ...arms(arm.overhead) }),
         at(5, { ...stand.first, ...arms(arm.allongeHigh), head: gaze.upRight }, { hold: 0.75 }),
