@@ -1,15 +1,18 @@
-import type { ExerciseEntry } from '../../entry';
+import type { ExerciseEntry, Translations } from '../../entry';
+import type { LessonHold } from '../../lesson';
+import type { Movement } from '../../movement/movement';
 import { at, leg, through, type Pose } from '../../poses';
 import {
   createCouDePied,
   createExtension,
+  createLowRetire,
   createRetire,
   createTendu,
   firstArmsSide,
   firstHandsOnHips,
-  FRONT_AND_BACK_VIEW,
   PROFILE_VIEW,
 } from '../barre/poses';
+import { PROFILE_BARRE } from './views';
 
 const tenduFront = createTendu(firstHandsOnHips, 'front');
 const tenduSide = createTendu(firstArmsSide, 'side');
@@ -18,6 +21,50 @@ const couDePied = createCouDePied(firstArmsSide, 'front');
 /** The right leg half unfolded to the side, with its thigh at `lift` degrees. */
 function createHalfExtension(lift: number): Pose {
   return { ...firstArmsSide, rightLeg: leg.attitude(70, lift) };
+}
+
+/** The right leg rises to `lift` degrees at the side, and folds to `folded`. */
+function createEnveloppeKeys(lift: number, folded: Pose): Movement['keys'] {
+  return [
+    at(0, firstArmsSide),
+    through(1, tenduSide),
+    at(2.75, createExtension(firstArmsSide, 'side', lift), { hold: 0.5 }),
+    through(4.25, createHalfExtension(lift + 2)),
+    at(5.5, folded),
+    through(7.1, couDePied),
+  ];
+}
+
+/** `arrivalText` says where the toes meet the standing leg. */
+function createEnveloppeHolds(arrivalText: Translations): LessonHold[] {
+  return [
+    {
+      count: 2.75,
+      say: {
+        en: 'Slide the right leg to the side, and lift it straight.',
+        nl: 'Schuif je rechterbeen opzij en til het gestrekt op.',
+        ru: 'Выведите правую ногу в сторону и поднимите её прямой.',
+      },
+    },
+    {
+      count: 4.25,
+      say: {
+        en: 'Keep the knee up, and fold the lower leg in.',
+        nl: 'Houd je knie hoog en vouw je onderbeen in.',
+        ru: 'Удерживая колено, сгибайте ногу к себе.',
+      },
+    },
+    { count: 5.5, say: arrivalText },
+    {
+      count: 8,
+      guides: [],
+      say: {
+        en: 'Only now does the thigh lower, as the foot slides down.',
+        nl: 'Nu pas zakt je bovenbeen, terwijl je voet omlaag glijdt.',
+        ru: 'Лишь теперь бедро опускается, и стопа скользит вниз.',
+      },
+    },
+  ];
 }
 
 export const ADAGIO_LESSONS: ExerciseEntry[] = [
@@ -131,8 +178,8 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
-      view: FRONT_AND_BACK_VIEW,
+      barre: PROFILE_BARRE,
+      view: { yaw: -76, pitch: 3 },
       poster: 3.5,
       keys: [
         at(0, firstHandsOnHips),
@@ -291,41 +338,11 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
       },
       breakdown: {
         guides: ['legLine'],
-        holds: [
-          {
-            count: 2.75,
-            say: {
-              en: 'Slide the right leg to the side, and lift it straight.',
-              nl: 'Schuif je rechterbeen opzij en til het gestrekt op.',
-              ru: 'Выведите правую ногу в сторону и поднимите её прямой.',
-            },
-          },
-          {
-            count: 4.25,
-            say: {
-              en: 'Keep the knee up, and fold the lower leg in.',
-              nl: 'Houd je knie hoog en vouw je onderbeen in.',
-              ru: 'Удерживая колено, сгибайте ногу к себе.',
-            },
-          },
-          {
-            count: 5.5,
-            say: {
-              en: 'The toes arrive at the standing knee, in retiré.',
-              nl: 'Je tenen komen bij de knie van je standbeen, in retiré.',
-              ru: 'Носок приходит к опорному колену, в ретире.',
-            },
-          },
-          {
-            count: 8,
-            guides: [],
-            say: {
-              en: 'Only now does the thigh lower, as the foot slides down.',
-              nl: 'Nu pas zakt je bovenbeen, terwijl je voet omlaag glijdt.',
-              ru: 'Лишь теперь бедро опускается, и стопа скользит вниз.',
-            },
-          },
-        ],
+        holds: createEnveloppeHolds({
+          en: 'The toes arrive at the standing knee, in retiré.',
+          nl: 'Je tenen komen bij de knie van je standbeen, in retiré.',
+          ru: 'Носок приходит к опорному колену, в ретире.',
+        }),
       },
       mistake: {
         count: 4.25,
@@ -369,6 +386,31 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
       nl: 'Til je been laag op en vouw het in naar je scheen.',
       ru: 'Поднимайте ногу невысоко и приводите носок к голени.',
     },
+    easierVariant: {
+      cautions: [],
+      movement: { keys: createEnveloppeKeys(50, createLowRetire(firstArmsSide, 'side')) },
+      setup: 'same',
+      cues: [
+        'same',
+        {
+          en: 'Fold to the shin, and slide down.',
+          nl: 'Vouw naar je scheen, en glijd omlaag.',
+          ru: 'Сгибаем к голени, и скользим вниз.',
+        },
+        'same',
+        'same',
+      ],
+      lesson: {
+        breakdown: {
+          holds: createEnveloppeHolds({
+            en: 'The toes arrive halfway up the standing shin.',
+            nl: 'Je tenen komen halverwege je scheenbeen.',
+            ru: 'Носок приходит к середине опорной голени.',
+          }),
+        },
+        mistake: { pose: { ...firstArmsSide, rightLeg: { ...leg.extended(60, 22), knee: 44, point: 0.2 } } },
+      },
+    },
     music: { style: 'adagio', bpm: 60 },
     movement: {
       counts: 8,
@@ -376,14 +418,7 @@ export const ADAGIO_LESSONS: ExerciseEntry[] = [
       barre: 'oneHand',
       view: 'front',
       poster: 4.25,
-      keys: [
-        at(0, firstArmsSide),
-        through(1, tenduSide),
-        at(2.75, createExtension(firstArmsSide, 'side', 66), { hold: 0.5 }),
-        through(4.25, createHalfExtension(68)),
-        at(5.5, createRetire(firstArmsSide, 'side')),
-        through(7.1, couDePied),
-      ],
+      keys: createEnveloppeKeys(66, createRetire(firstArmsSide, 'side')),
     },
   },
 ];

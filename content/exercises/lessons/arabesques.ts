@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Barre } from '../../movement/barre';
 import type { Movement } from '../../movement/movement';
 import { at, leg, through, type Pose } from '../../poses';
 import {
@@ -15,6 +16,11 @@ import {
 } from '../barre/poses';
 
 const tenduBack = createTendu(firstArabesqueArm, 'back');
+
+/** Far enough forward to show the hand on it, and far enough back to leave the front foot against the wall. */
+const ATTITUDE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.48, forward: 0.2, facing: -78 } };
+/** Just behind profile, which lengthens the shin and keeps the chair clear of it. */
+const BACK_ATTITUDE_VIEW = { yaw: -100, pitch: 4 };
 
 function createArabesque(lift: number): Pose {
   return createExtension(firstArabesqueArm, 'back', lift);
@@ -237,6 +243,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 5.75,
+            view: BACK_ATTITUDE_VIEW,
             say: {
               en: 'Lift it behind as for an arabesque, and bend the knee without lowering it.',
               nl: 'Til het achter op als voor een arabesque, en buig je knie zonder te zakken.',
@@ -247,7 +254,8 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       },
       mistake: {
         count: 5.75,
-        pose: { ...createArabesque(30), rightLeg: { ...leg.extended('back', 24), knee: 112, turnout: 0 } },
+        pose: { ...createArabesque(20), rightLeg: { ...leg.extended('back', 14), knee: 118, turnout: 0 } },
+        view: BACK_ATTITUDE_VIEW,
         guides: ['legLine'],
         say: {
           en: 'Do not let the knee hang and fold up tight.',
@@ -287,9 +295,9 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Make both shapes low, with the foot no higher than the knee.',
+      en: 'Make both shapes low, with the foot no higher than your standing knee.',
       nl: 'Maak beide houdingen laag, met je voet niet boven kniehoogte.',
-      ru: 'Делайте обе позы низко: стопа не выше колена.',
+      ru: 'Делайте обе позы низко: стопа не выше опорного колена.',
     },
     easierVariant: {
       cautions: [],
@@ -307,7 +315,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
+      barre: ATTITUDE_BARRE,
       view: ATTITUDE_VIEW,
       poster: 5.75,
       keys: createAttitudeKeys(

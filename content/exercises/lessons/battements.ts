@@ -8,16 +8,18 @@ import {
   firstHandsOnHips,
   PROFILE_VIEW,
 } from '../barre/poses';
+import { PROFILE_BARRE } from './views';
 
 const tenduSide = createTendu(firstHandsOnHips, 'side');
 const tenduFront = createTendu(firstHandsOnHips, 'front');
-const degageFront = createDegage(firstHandsOnHips, 'front');
-const degageBack = createDegage(firstHandsOnHips, 'back');
+/** Higher than `createDegage`, so that the toes are visibly off the floor in profile. */
+const degageFront = createExtension(firstHandsOnHips, 'front', 43);
+const degageBack = createExtension(firstHandsOnHips, 'back', 40);
 /** The heels meet, but the right foot takes no weight, so the pelvis does not sway. */
 const brushingFirst: Pose = { ...firstHandsOnHips, rightLeg: { lift: 2.3, toward: -90, turnout: 'ballet' } };
 
 /** Nearly in profile, which shows a swing to the front or back and still shows the turnout. */
-const SWING_VIEW = { yaw: -72, pitch: 3 };
+const SWING_VIEW = { yaw: -80, pitch: 3 };
 
 export const BATTEMENT_LESSONS: ExerciseEntry[] = [
   {
@@ -211,7 +213,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
         count: 4,
         pose: {
           ...firstHandsOnHips,
-          rightLeg: leg.extended('back', 42),
+          rightLeg: leg.extended('back', 54),
           pelvis: { forward: 30 },
           lowerBack: { forward: -2 },
         },
@@ -256,7 +258,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
+      barre: PROFILE_BARRE,
       view: SWING_VIEW,
       poster: 2,
       keys: [
@@ -379,7 +381,7 @@ export const BATTEMENT_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
+      barre: PROFILE_BARRE,
       view: SWING_VIEW,
       poster: 2,
       keys: [

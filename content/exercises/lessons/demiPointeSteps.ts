@@ -46,7 +46,7 @@ const lowRiseInThird: Pose = {
   ...stand.third,
   ...legs(leg.standing(-0.04, 0.05), leg.standing(-0.04, -0.05)),
   ...bourreeCarriage,
-  rise: 0.48,
+  rise: 0.36,
 };
 
 /** With the right foot and then the left. `behind` is the first step, with the right foot behind. */
@@ -159,7 +159,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 30, maxRise: 0 },
+      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 34, maxRise: 0 },
       setup: {
         en: 'Point the right foot to the side. We step on flat feet.',
         nl: 'Strek je rechtervoet opzij. We stappen op de hele voet.',
@@ -422,14 +422,21 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
         ru: 'Третья позиция, правая впереди, левая рука на стуле или стене.',
       },
       lesson: {
+        watch: {
+          say: {
+            en: 'Échappé means escaped. We step one foot out of a closed position, rise, and bring it home again.',
+            nl: 'Échappé betekent ontsnapt. We stappen met één voet uit, komen omhoog en sluiten weer.',
+            ru: 'Эшаппе значит ускользнувший. Мы шагаем в сторону, поднимаемся и снова закрываем ногу.',
+          },
+        },
         breakdown: {
           holds: [
             {
               count: 2,
               say: {
-                en: 'Bend a little, and step the right foot out to second.',
-                nl: 'Buig een beetje en stap met rechts naar de tweede.',
-                ru: 'Чуть присядьте и шагните правой во вторую позицию.',
+                en: 'From a small plié, step the right foot out to second.',
+                nl: 'Stap uit een kleine plié met rechts naar de tweede.',
+                ru: 'Из неглубокого плие шагните правой во вторую позицию.',
               },
             },
             {

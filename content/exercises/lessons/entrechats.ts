@@ -119,7 +119,7 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainSteps(stand.third, [createStandingBeats(stand.third)]),
-        maxRise: 0.7,
+        maxRise: 0.48,
         maxPlie: 32,
         poster: 1,
       },

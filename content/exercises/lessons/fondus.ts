@@ -7,8 +7,8 @@ const couDePiedFront = createCouDePied(firstHandsOnHips, 'front');
 const tenduSide = createTendu(firstHandsOnHips, 'side');
 
 const third = applyArms(stand.third, arm.onHip);
-const coupeOnLeft: Pose = { ...createCouDePied(third, 'front'), ...fondu };
-const coupeOnRight: Pose = { ...third, leftLeg: leg.couDePied('back'), ...fondu };
+const coupeOnLeft: Pose = { ...createCouDePied(third, 'front'), ...demiPlie };
+const coupeOnRight: Pose = { ...third, leftLeg: leg.couDePied('back'), ...demiPlie };
 const coupeTransfer: Pose = { ...third, rise: 0.5 };
 
 /** `plie` is the deepest bend of the standing knee, in degrees. */
@@ -241,11 +241,11 @@ export const FONDU_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 20, maxRise: 0.35 },
+      movement: { maxPlie: 32, maxRise: 0.35 },
       setup: {
-        en: 'Left hand on a chair or wall, right foot in front. Keep the bends tiny.',
-        nl: 'Linkerhand op een stoel of aan de muur, rechtervoet voor. Buig maar heel licht.',
-        ru: 'Левая рука на стуле или стене, правая стопа впереди. Приседайте едва-едва.',
+        en: 'Left hand on a chair or wall, right foot in front. Keep the bends small.',
+        nl: 'Linkerhand op een stoel of aan de muur, rechtervoet voor. Buig maar een beetje.',
+        ru: 'Левая рука на стуле или стене, правая стопа впереди. Приседайте неглубоко.',
       },
       cues: ['same', 'same', 'same', 'same'],
     },
@@ -372,7 +372,7 @@ export const FONDU_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: createFonduKeys(32) },
+      movement: { keys: createFonduKeys(34) },
       setup: {
         en: 'Left hand on a chair or wall, right foot pointed to the side. The bend stays small.',
         nl: 'Linkerhand op een stoel of aan de muur, rechtervoet gestrekt opzij. De buiging blijft klein.',

@@ -17,7 +17,7 @@ import {
 import { PROFILE_VIEW } from '../barre/poses';
 import { steppedSpringPointKeys } from '../jumps/easierSteps';
 import { firstHandsOnHips, springPoint, springPointKeys } from '../jumps/poses';
-import { KNEE_VIEW } from './views';
+import { KNEE_VIEW, PROFILE_BARRE } from './views';
 
 const hopCarriage: Partial<Pose> = { ...arms(arm.onHip), upperBack: {}, head: {} };
 const hopPlie: Pose = {
@@ -132,7 +132,7 @@ export const HOP_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'oneHand', maxPlie: 32, keys: steppedSpringPointKeys },
+      movement: { barre: PROFILE_BARRE, maxPlie: 32, keys: steppedSpringPointKeys },
       setup: {
         en: 'Heels together in first, left hand on a chair or wall.',
         nl: 'Hielen samen in de eerste, linkerhand op een stoel of aan de muur.',

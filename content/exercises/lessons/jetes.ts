@@ -8,6 +8,7 @@ import {
   createLeftLegPose,
   createReach,
   createRightLegPose,
+  createTransfer,
   demiPlie,
   fifthRightBehind,
   fondu,
@@ -43,7 +44,7 @@ const steppedJete = step('jete', 3, [
   at(3, jeteFondu),
 ]);
 
-const leapArms = arms(arm.allongeSide, arm.allongeFront);
+const leapArms = arms(arm.allongeBack, arm.allongeFront);
 const lowArms = arms(arm.low);
 const leapStart: Pose = { ...createLeftLegPose(leg.tendu('front')), ...lowArms };
 const lowArabesque: Pose = { ...mirror(stand.arabesque(24)), ...legs(leg.standing(0), leg.tendu('back')), ...leapArms };
@@ -54,6 +55,17 @@ const collapsedTrunk: Partial<Pose> = {
   head: { forward: 12 },
 };
 const leapPreparation = link(1, [at(1, { ...mirror(createReach('front')), ...lowArms })]);
+/** Lower than `jumpStep.grandJete`, with a shorter flight, to suit a floor at home. It covers 1.1 m. */
+const lowLeap = step('grand-jete', 3, [
+  through(0.8, { ...mirror(createTransfer('plie', 0, 0.36)), ...lowArms }),
+  through(1.4, { ...createReach('front'), ...demiPlie, ...arms(arm.front) }),
+  at(1.75, { ...mirror(stand.arabesque(42)), rightLeg: leg.extended('front', 46), ...leapArms }),
+  at(
+    2.15,
+    { ...mirror(stand.arabesque(50)), rightLeg: leg.standing(0), ...demiPlie, ...leapArms },
+    { travel: { forward: 0.74 } },
+  ),
+]);
 const steppedLeap = step('grand-jete', 4, [
   through(0.8, mirror(createStride(0.4))),
   at(1.8, { ...createRightLegPose(leg.tendu('front')), ...fondu, ...arms(arm.front) }),
@@ -252,7 +264,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
             },
           ],
         },
-        mistake: { count: 3.8, pose: { ...jeteFondu, plie: 32, leftLeg: danglingLeg }, view: 'side' },
+        mistake: { count: 3.8, pose: { ...jeteFondu, plie: 32, leftLeg: danglingLeg }, view: { yaw: 158 } },
       },
     },
     music: { style: 'polka', bpm: 80 },
@@ -287,15 +299,15 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     lesson: {
       watch: {
         say: {
-          en: 'Grand jeté means a big throw: a leap from one leg to the other. Yours can be much lower, as if over a puddle. Then we walk back.',
-          nl: 'Grand jeté is een grote worp: een sprong van het ene been op het andere. Jij mag veel lager, als over een plas. Dan lopen we terug.',
-          ru: 'Гран жете значит большой бросок: прыжок с ноги на ногу. Ваш может быть куда ниже, как через лужу. Потом шагаем назад.',
+          en: 'Grand jeté means a big throw: a leap from one leg to the other. We keep it low, as if over a puddle. Then we walk back.',
+          nl: 'Grand jeté is een grote worp: een sprong van het ene been op het andere. We houden hem laag, als over een plas. Dan lopen we terug.',
+          ru: 'Гран жете значит большой бросок: прыжок с ноги на ногу. Мы прыгаем невысоко, как через лужу. Потом шагаем назад.',
         },
       },
       breakdown: {
         holds: [
           {
-            count: 2.35,
+            count: 2.4,
             guides: ['legLine'],
             say: {
               en: 'Step into a plié on the left, and brush the right leg forward.',
@@ -304,7 +316,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
             },
           },
           {
-            count: 2.85,
+            count: 2.75,
             guides: ['legLine'],
             say: {
               en: 'Push off, and stretch both legs. The left arm reaches ahead.',
@@ -313,7 +325,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
             },
           },
           {
-            count: 3.4,
+            count: 3.15,
             say: {
               en: 'Land in plié on the right, with the back leg still lifted.',
               nl: 'Land in plié op rechts, met je achterste been nog in de lucht.',
@@ -323,7 +335,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
         ],
       },
       mistake: {
-        count: 3.4,
+        count: 3.15,
         pose: { ...lowArabesque, ...demiPlie, ...collapsedTrunk, leftLeg: leg.extended('back', 44) },
         say: {
           en: 'Do not let your chest dive towards the floor as you arrive.',
@@ -428,9 +440,9 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 2,
-      view: 'side',
-      poster: 2.85,
-      keys: createLeapKeys([leapPreparation, jumpStep.grandJete], 1.1),
+      view: 'otherSide',
+      poster: 2.75,
+      keys: createLeapKeys([leapPreparation, lowLeap], 1.1),
     },
   },
 ];

@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import { arm, arms, at, legs, spine, stand, through, type Pose } from '../../poses';
 import { applyArms, createDemiTendu, firstArmsSide, firstHandsOnHips } from '../barre/poses';
 
@@ -28,6 +29,15 @@ const backCambre: Pose = {
   upperBack: { forward: -30 },
   head: { forward: 4, turn: 40 },
 };
+/** The spine bends just under 20° in these two, and the head and arm continue its curve. */
+const lowSideCambre: Pose = {
+  ...armOverhead,
+  rightArm: { ...arm.overhead, reach: [-0.1, 1, 0.2] },
+  lowerBack: { right: -10 },
+  upperBack: { right: -9 },
+  head: { right: -14 },
+};
+const lowBackCambre: Pose = { ...backCambre, upperBack: { forward: -13 }, head: { forward: -10, turn: 40 } };
 const collapsedCambre: Pose = {
   ...armOverhead,
   plie: 26,
@@ -37,6 +47,17 @@ const collapsedCambre: Pose = {
 };
 /** As near profile as the raised arm allows without hiding her face. */
 const BACK_BEND_VIEW = { yaw: -58, pitch: 2 };
+
+function createCambreKeys(side: Pose, back: Pose): Movement['keys'] {
+  return [
+    at(0, firstArmsSide),
+    at(1, armOverhead),
+    at(2.5, side, { hold: 0.25 }),
+    at(4, armOverhead),
+    at(5.5, back, { hold: 0.25 }),
+    through(7, armOverhead),
+  ];
+}
 
 export const PLACEMENT_LESSONS: ExerciseEntry[] = [
   {
@@ -403,7 +424,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { trunkScale: 0.52 },
+      movement: { keys: createCambreKeys(lowSideCambre, lowBackCambre) },
       setup: {
         en: 'Left hand on a chair or wall. Your bends will be small.',
         nl: 'Linkerhand op een stoel of aan de muur. Je buigt maar een beetje.',
@@ -419,7 +440,6 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
         'same',
         'same',
       ],
-      lesson: { mistake: { pose: collapsedCambre } },
     },
     music: { style: 'waltz', bpm: 144 },
     movement: {
@@ -428,14 +448,7 @@ export const PLACEMENT_LESSONS: ExerciseEntry[] = [
       barre: 'oneHand',
       view: { yaw: -35 },
       poster: 2.5,
-      keys: [
-        at(0, firstArmsSide),
-        at(1, armOverhead),
-        at(2.5, { ...armOverhead, ...spine({ right: -33 }) }, { hold: 0.25 }),
-        at(4, armOverhead),
-        at(5.5, backCambre, { hold: 0.25 }),
-        through(7, armOverhead),
-      ],
+      keys: createCambreKeys({ ...armOverhead, ...spine({ right: -33 }) }, backCambre),
     },
   },
 ];

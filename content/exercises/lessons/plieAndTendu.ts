@@ -116,7 +116,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32 },
+      movement: { maxPlie: 36 },
       setup: {
         en: 'First position, left hand on a chair or wall. A small bend is enough.',
         nl: 'Eerste positie, linkerhand op een stoel of aan de muur. Een beetje buigen is genoeg.',

@@ -1,7 +1,15 @@
 import type { ExerciseEntry } from '../../entry';
 import type { Movement } from '../../movement/movement';
 import { at, leg, through, type Leg, type Pose } from '../../poses';
-import { createExtension, createTendu, firstHandsOnHips, LIFTED_LEG_VIEW, STRAIGHT_LEG_VIEW } from '../barre/poses';
+import {
+  createExtension,
+  createTendu,
+  firstHandsOnHips,
+  LIFTED_LEG_VIEW,
+  PROFILE_VIEW,
+  STRAIGHT_LEG_VIEW,
+} from '../barre/poses';
+import { PROFILE_BARRE } from './views';
 
 const tenduFront = createTendu(firstHandsOnHips, 'front');
 const tenduSide = createTendu(firstHandsOnHips, 'side');
@@ -9,6 +17,8 @@ const tenduBack = createTendu(firstHandsOnHips, 'back');
 
 /** High enough to show a curve that the foot draws in a horizontal plane. */
 const CIRCLE_VIEW = { yaw: -40, pitch: 24 };
+/** Shows the height of a leg to the back, and the chest above it. */
+const BACK_LEG_VIEW = { yaw: -64, pitch: 4 };
 
 /** One oval en dehors with the thigh at `lift` degrees. The right leg passes through `backArc`, `folded` and `frontArc`. */
 function createOvalKeys(lift: number, backArc: Leg, folded: Leg, frontArc: Leg): Movement['keys'] {
@@ -322,6 +332,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
         holds: [
           {
             count: 2,
+            view: PROFILE_VIEW,
             say: {
               en: 'Lift the right leg in front, turned out.',
               nl: 'Til je rechterbeen uitgedraaid voor je op.',
@@ -330,8 +341,8 @@ export const ROND_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 3.75,
-            view: 'front',
-            guides: ['legLine'],
+            view: { yaw: -8, pitch: 20 },
+            guides: ['footPath'],
             say: {
               en: 'Carry it to the side, with the knee facing up.',
               nl: 'Draag het naar opzij, met je knie naar boven.',
@@ -340,8 +351,8 @@ export const ROND_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 5.5,
-            view: CIRCLE_VIEW,
-            guides: ['footPath'],
+            view: BACK_LEG_VIEW,
+            guides: ['legLine'],
             say: {
               en: 'As it goes behind, the pelvis tips a little. Chest up.',
               nl: 'Naar achteren kantelt je bekken iets mee. Borst hoog.',
@@ -358,7 +369,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
           pelvis: { forward: 42 },
           upperBack: { forward: 8 },
         },
-        view: { yaw: -64, pitch: 4 },
+        view: BACK_LEG_VIEW,
         guides: ['legLine'],
         say: {
           en: 'At the back, do not let the leg turn in and the chest fall.',
@@ -425,7 +436,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
+      barre: PROFILE_BARRE,
       view: LIFTED_LEG_VIEW,
       poster: 4.6,
       keys: [

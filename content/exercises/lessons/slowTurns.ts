@@ -74,6 +74,7 @@ export const SLOW_TURN_LESSONS: ExerciseEntry[] = [
       mistake: {
         count: 2,
         pose: { ...lowArabesque, ...twistedShoulders },
+        view: { yaw: -40, pitch: 8 },
         say: {
           en: 'Do not steer with your shoulders. The pose twists apart.',
           nl: 'Stuur niet met je schouders. Dan draait je pose uit elkaar.',

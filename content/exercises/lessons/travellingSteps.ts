@@ -70,8 +70,8 @@ const hoppedPolkas = createPolkasEachWay(
   { ...firstHandsOnHips, ...legs(leg.couDePied('side'), verticalLeg) },
   polkaLanding,
 );
-const softTendu: Pose = { ...tenduSide, ...handsOnHips, plie: 26 };
-const steppedPolkas = createPolkasEachWay(softTendu, { ...tenduSide, rise: 0.3 }, softTendu);
+const softTendu: Pose = { ...tenduSide, ...handsOnHips, plie: 32 };
+const steppedPolkas = createPolkasEachWay(softTendu, { ...tenduSide, rise: 0.45 }, softTendu);
 const danglingLeg: Leg = { lift: 52, toward: 76, knee: 52, turnout: 45, point: -0.6 };
 
 export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
@@ -330,6 +330,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
         ru: 'Обе руки на стуле или стене, правая нога в стороне на носке.',
       },
       cues: ['same', 'same', 'same', 'same'],
+      lesson: { mistake: { pose: { ...pique, plie: 58, rise: 0.3, pelvis: { forward: 10 } } } },
     },
   },
   {
@@ -420,7 +421,7 @@ export const TRAVELLING_STEP_LESSONS: ExerciseEntry[] = [
     music: { style: 'polka', bpm: 96 },
     movement: { ...chainSteps(firstHandsOnHips, hoppedPolkas), repeats: 2, view: 'front', poster: 2.55 },
     easierVariant: {
-      cautions: [],
+      cautions: ['balance'],
       movement: { ...chainSteps(firstHandsOnHips, steppedPolkas), maxRise: 0.45 },
       setup: 'same',
       lesson: {

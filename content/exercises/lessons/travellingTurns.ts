@@ -124,7 +124,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
       cautions: ['balance'],
       movement: {
         keys: createCrossingKeys([lowChaines, link(2, [at(1.5, mirror(turnPreparation))])]),
-        maxPlie: 30,
+        maxPlie: 34,
         maxRise: 0.35,
         maxLegHeight: 'floor',
       },
@@ -254,7 +254,7 @@ export const TRAVELLING_TURN_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: ['balance'],
-      movement: { turnScale: 0, maxPlie: 30, maxRise: 0.4, maxRetire: 0.06, maxLegHeight: 'floor' },
+      movement: { turnScale: 0, maxPlie: 34, maxRise: 0.4, maxRetire: 0.06, maxLegHeight: 'floor' },
       setup: 'same',
       lesson: {
         watch: {

@@ -341,9 +341,9 @@ export const TURN_ON_TWO_FEET_LESSONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close in first, and walk round in little steps with low heels.',
-      nl: 'Sluit in de eerste en loop in kleine pasjes rond, met lage hielen.',
-      ru: 'Закройте ногу в первую позицию и обойдите круг шажками, невысоко подняв пятки.',
+      en: 'Bring the feet together, and walk round in little steps with low heels.',
+      nl: 'Zet je voeten naast elkaar en loop in kleine pasjes rond, met lage hielen.',
+      ru: 'Поставьте стопы рядом и обойдите круг шажками, невысоко подняв пятки.',
     },
     music: { style: 'adagio', bpm: 72 },
     movement: {
