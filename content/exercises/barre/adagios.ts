@@ -93,7 +93,7 @@ export const ADAGIOS: ExerciseEntry[] = [
         through(1, createCouDePied(stand.fifth, 'front')),
         through(2.5, createRetire(fifthArmsFront, 'front')),
         through(3.75, unfoldingFront),
-        at(5, createExtension(fifthOverheadHeadRight, 'front', 98), { hold: 1.5 }),
+        at(5, createExtension(fifthOverheadHeadRight, 'front', 108), { hold: 1.5 }),
         through(8.75, createTendu(fifthArmsSide, 'front')),
         at(10, stand.fifth),
         through(11, createCouDePied(stand.fifth, 'front')),

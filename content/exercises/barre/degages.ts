@@ -15,6 +15,9 @@ import {
 } from './poses';
 
 const passingFirstHandsOnHips = applyArms(passingFirst, arm.onHip);
+/** Higher than a single dégagé, so that the swing to the back differs visibly from the opening tendu. */
+const clocheBack = createExtension(firstHandsOnHips, 'back', 41);
+const clocheFront = createExtension(firstHandsOnHips, 'front', 43);
 
 export const DEGAGES: ExerciseEntry[] = [
   {
@@ -77,7 +80,7 @@ export const DEGAGES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxLegHeight: 34, maxTurnout: 35 },
+      movement: { maxLegHeight: 35, maxTurnout: 35 },
       setup: 'same',
       cues: [
         'same',
@@ -242,7 +245,7 @@ export const DEGAGES: ExerciseEntry[] = [
           at(0, firstHandsOnHips, { hold: 0.5 }),
           at(2, createExtension(firstHandsOnHips, 'front', 36), { hold: 2 }),
           at(6, firstHandsOnHips, { hold: 2.5 }),
-          at(10, createExtension(firstHandsOnHips, 'back', 31), { hold: 2 }),
+          at(10, createExtension(firstHandsOnHips, 'back', 33), { hold: 2 }),
           at(14, firstHandsOnHips, { hold: 2 }),
         ],
       },
@@ -410,17 +413,17 @@ export const DEGAGES: ExerciseEntry[] = [
       keys: [
         at(0, createTendu(firstHandsOnHips, 'back')),
         through(1, passingFirstHandsOnHips),
-        at(2, createDegage(firstHandsOnHips, 'front')),
+        at(2, clocheFront),
         through(3, passingFirstHandsOnHips),
-        at(4, createDegage(firstHandsOnHips, 'back')),
+        at(4, clocheBack),
         through(5, passingFirstHandsOnHips),
-        at(6, createDegage(firstHandsOnHips, 'front'), { hold: 2 }),
+        at(6, clocheFront, { hold: 2 }),
         through(9, passingFirstHandsOnHips),
-        at(10, createDegage(firstHandsOnHips, 'back')),
+        at(10, clocheBack),
         through(11, passingFirstHandsOnHips),
-        at(12, createDegage(firstHandsOnHips, 'front')),
+        at(12, clocheFront),
         through(13, passingFirstHandsOnHips),
-        at(14, createDegage(firstHandsOnHips, 'back'), { hold: 1 }),
+        at(14, clocheBack, { hold: 1 }),
       ],
     },
     easierVariant: {

@@ -14,6 +14,7 @@ import {
   fifthBehindArmsLowSide,
   fifthBehindArmsSide,
   headRight,
+  SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
@@ -147,9 +148,9 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Work from third, keep the leg lower and leave out the plié.',
-      nl: 'Werk vanuit de derde, houd je been lager en laat de plié weg.',
-      ru: 'Работайте из третьей позиции, бросайте ниже и обойдитесь без плие.',
+      en: 'Work from third, and leave out the plié.',
+      nl: 'Werk vanuit de derde en laat de plié weg.',
+      ru: 'Работайте из третьей позиции и обойдитесь без плие.',
     },
     music: { style: 'polka', bpm: 120 },
     movement: {
@@ -175,7 +176,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxLegHeight: 35, everyPose: { plie: 0 } },
+      movement: { closeIn: 'third', everyPose: { plie: 0 } },
       setup: {
         en: 'Third, right foot in front. Left hand on a chair or wall, and open the right arm.',
         nl: 'Rechts voor in de derde. Linkerhand aan stoel of muur, en open je rechterarm.',
@@ -325,9 +326,9 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
     },
     cues: [
       {
-        en: 'Four to the side, closing back, front, back, front into plié. Spring up with the leg out, hold, and close in front.',
-        nl: 'Vier opzij, sluit achter, voor, achter, voor in plié. Veer op met je been opzij, blijf en sluit voor.',
-        ru: 'Четыре в сторону, закрывая назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, постойте, закройте вперёд.',
+        en: 'Four to the side, closing back, front, back, front into plié. Spring up with the leg out, hold, and close in plié.',
+        nl: 'Vier opzij, sluit achter, voor, achter, voor in plié. Veer op met je been opzij, blijf en sluit in plié.',
+        ru: 'Четыре в сторону, закрывая назад, вперёд, назад, вперёд в плие. Релеве с ногой в сторону, постойте, закройте в плие.',
       },
       {
         en: 'The faster you go, the lower the leg.',
@@ -378,7 +379,7 @@ export const DEGAGES_FROM_FIFTH: ExerciseEntry[] = [
       cautions: [],
       movement: {
         closeIn: 'third',
-        maxPlie: 30,
+        maxPlie: SHALLOW_PLIE,
         keys: [
           at(0, fifthArmsLowSide),
           at(2, createExtension(fifthArmsLowSide, 'side', 34)),

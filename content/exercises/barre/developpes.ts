@@ -177,7 +177,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
       keys: [
         at(0, stand.fifth),
         through(1.25, createTendu(fifthArmsLowSide, 'front')),
-        at(3, createExtension(fifthArmsSide, 'front', 70), { hold: 0.5 }),
+        at(3, createExtension(fifthArmsSide, 'front', 78), { hold: 0.5 }),
         at(5.5, createRetire(fifthArmsFront, 'side')),
         through(7, createCouDePied(stand.fifth, 'back')),
         at(8, fifthBehind),
@@ -189,7 +189,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxRetire: 0.35, maxLegHeight: 40, view: BENT_KNEE_VIEW },
+      movement: { closeIn: 'third', maxRetire: 0.45, maxLegHeight: 44, view: BENT_KNEE_VIEW },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall. This is a développé in reverse.',
         nl: 'Derde, rechts voor, linkerhand aan stoel of muur. Dit is een omgekeerde développé.',

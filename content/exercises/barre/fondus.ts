@@ -17,6 +17,7 @@ import {
   headRight,
   headToHands,
   PROFILE_VIEW,
+  SHALLOW_PLIE,
 } from './poses';
 
 const thirdArmsSide = applyArms(stand.third, arm.side);
@@ -70,20 +71,20 @@ export const FONDUS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -10, pitch: 4 },
+      view: { yaw: -20, pitch: 4 },
       alternateView: 'otherSide',
       poster: 4,
       keys: [
         at(0, firstHandsOnHips, { hold: 0.25 }),
         at(1.5, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
-        at(4, { ...createCouDePied(firstHandsOnHips, 'front'), plie: 50 }),
+        at(4, createFondu(firstHandsOnHips, 'front')),
         at(6, createCouDePied(firstHandsOnHips, 'front'), { hold: 0.5 }),
         at(7.5, firstHandsOnHips, { hold: 0.5 }),
       ],
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30 },
+      movement: { maxPlie: SHALLOW_PLIE },
       setup: 'same',
       cues: [
         {
@@ -158,7 +159,7 @@ export const FONDUS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32 },
+      movement: { maxPlie: SHALLOW_PLIE },
       setup: 'same',
       cues: [
         {
@@ -220,7 +221,7 @@ export const FONDUS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: EN_CROIX_VIEW,
+      view: { yaw: -33, pitch: 12 },
       alternateView: 'otherSide',
       poster: 2,
       keys: [
@@ -238,7 +239,7 @@ export const FONDUS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, slowdown: 2 },
+      movement: { maxPlie: SHALLOW_PLIE, slowdown: 2 },
       setup: 'same',
       cues: [
         {
@@ -339,7 +340,7 @@ export const FONDUS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxLegHeight: 'floor', closeIn: 'third', view: EN_CROIX_VIEW },
+      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 'floor', closeIn: 'third', view: EN_CROIX_VIEW },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall. You open to the floor.',
         nl: 'Derde, rechts voor, linkerhand aan stoel of muur. Je opent naar de vloer.',

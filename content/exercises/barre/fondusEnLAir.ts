@@ -4,7 +4,7 @@ import {
   applyArms,
   applyPlie,
   applyRise,
-  ATTITUDE_REAR_VIEW,
+  ATTITUDE_VIEW,
   BENT_KNEE_VIEW,
   createBeatOpening,
   createCouDePied,
@@ -14,7 +14,7 @@ import {
   createLowAttitudeBack,
   createLowAttitudeFront,
   createLowRetire,
-  createProfileAttitudeBack,
+  createOpenAttitudeBack,
   createProfileAttitudeFront,
   createTendu,
   fifthArabesqueArm,
@@ -22,10 +22,12 @@ import {
   fifthArmsLowSide,
   fifthArmsSide,
   fifthOverheadHeadRight,
+  FRONT_AND_BACK_VIEW,
   headToHands,
   LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
@@ -86,8 +88,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       barre: 'oneHand',
-      view: 'front',
-      alternateView: 'otherSide',
+      view: { yaw: -14, pitch: 4 },
+      alternateView: FRONT_AND_BACK_VIEW,
       poster: 3,
       keys: [
         at(0, createTendu(fifthArmsSide, 'side')),
@@ -101,7 +103,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxRise: 0 },
+      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0 },
       setup: 'same',
       cues: [
         {
@@ -184,7 +186,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxLegHeight: 'floor', stanceScale: 0.75, closeIn: 'third' },
+      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 'floor', stanceScale: 0.75, closeIn: 'third' },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall.',
         nl: 'Derde, rechts voor, linkerhand op een stoel of aan de muur.',
@@ -282,7 +284,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxRise: 0, maxLegHeight: 42, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0, maxLegHeight: 42, closeIn: 'third', view: BENT_KNEE_VIEW },
       setup: {
         en: 'Third, right foot in front. Rest the left hand on a chair or wall.',
         nl: 'Derde, rechts voor. Laat je linkerhand op een stoel of muur rusten.',
@@ -356,8 +358,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: LIFTED_LEG_VIEW,
-      alternateView: ATTITUDE_REAR_VIEW,
+      view: { yaw: -48, pitch: 2 },
+      alternateView: ATTITUDE_VIEW,
       poster: 11,
       keys: [
         at(0, stand.fifth),
@@ -367,7 +369,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         through(7, createLowRetire(fifthArmsLowSide, 'side')),
         at(8, createFondu(stand.fifth, 'back')),
         through(9, { ...createLowRetire(fifthArmsFront, 'back'), plie: 42 }),
-        at(10.5, createProfileAttitudeBack(fifthOverheadHeadRight), { hold: 1.5 }),
+        at(10.5, createOpenAttitudeBack(fifthOverheadHeadRight), { hold: 1.5 }),
         through(13.5, createTendu(fifthArmsSide, 'back')),
         through(14.25, passingFirst),
         at(15, createTendu(fifthArmsLowSide, 'front')),
@@ -376,7 +378,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 30,
+        maxPlie: SHALLOW_PLIE,
         closeIn: 'third',
         view: PROFILE_VIEW,
         alternateView: STRAIGHT_LEG_VIEW,

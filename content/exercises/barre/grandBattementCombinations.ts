@@ -108,7 +108,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxLegHeight: 45, everyPose: { ...arms(arm.onHip), head: {} } },
+      movement: { closeIn: 'third', maxLegHeight: 50, everyPose: { ...arms(arm.onHip), head: {} } },
       setup: {
         en: 'Third position, right foot in front. Left hand on a chair or wall, right hand on your hip.',
         nl: 'Derde positie, rechts voor. Linkerhand aan stoel of muur, rechterhand in je zij.',
@@ -340,7 +340,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       repeats: 4,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -46, pitch: 3 },
+      view: { yaw: -56, pitch: 3 },
       alternateView: PROFILE_VIEW,
       poster: 3,
       keys: [

@@ -15,6 +15,7 @@ import {
   headToHands,
   PROFILE_VIEW,
   secondArmsSide,
+  SHALLOW_PLIE,
 } from './poses';
 
 /** Further out than the automatic placement, so that the left knee and elbow have room in a grand plié. */
@@ -91,7 +92,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
         keys: [
           at(0, wideSecond),
           through(2, { ...applyArms(wideSecond, arm.allongeLow), plie: 22, ...headRight }),
-          at(4, { ...applyArms(wideSecond, arm.low), plie: 32 }),
+          at(4, { ...applyArms(wideSecond, arm.low), plie: SHALLOW_PLIE }),
           through(5.5, { ...applyArms(wideSecond, arm.front), plie: 24, ...headToHands }),
           through(6.75, { ...applyArms(wideSecond, arm.overhead), plie: 10 }),
         ],
@@ -179,7 +180,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        maxPlie: SHALLOW_PLIE,
         keys: [
           at(0, firstArmsSide),
           at(2, applyPlie(firstArmsLowSide)),
@@ -278,7 +279,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        maxPlie: SHALLOW_PLIE,
         closeIn: 'third',
         keys: [
           at(0, fifthArmsSide),
@@ -386,7 +387,7 @@ export const GRAND_PLIES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        maxPlie: SHALLOW_PLIE,
         stanceScale: 0.75,
         view: PROFILE_VIEW,
         keys: [

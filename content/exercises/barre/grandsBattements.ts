@@ -10,6 +10,8 @@ import {
   firstArabesqueArm,
   firstArmsLowSide,
   firstArmsSide,
+  FRONT_AND_BACK_VIEW,
+  HALF_DEMI_PLIE,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
 } from './poses';
@@ -64,7 +66,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       barre: 'oneHand',
-      view: LIFTED_LEG_VIEW,
+      view: FRONT_AND_BACK_VIEW,
       alternateView: PROFILE_VIEW,
       poster: 1,
       keys: [
@@ -77,7 +79,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxLegHeight: 44, everyPose: arms(arm.onHip) },
+      movement: { maxLegHeight: 46, everyPose: arms(arm.onHip) },
       setup: {
         en: 'First position, left hand on a chair or wall, right on your hip. Keep space ahead.',
         nl: 'Eerste positie, linkerhand aan stoel of muur, rechts in je zij. Houd ruimte voor je.',
@@ -158,7 +160,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxLegHeight: 43, maxPlie: 32 },
+      movement: { maxLegHeight: 43, maxPlie: HALF_DEMI_PLIE },
       setup: 'same',
       cues: [
         {
@@ -233,7 +235,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'bothHands', maxLegHeight: 36, alternateView: 'feet' },
+      movement: { barre: 'bothHands', maxLegHeight: 40, alternateView: 'feet' },
       setup: {
         en: 'First position, facing a chair or a wall, with both hands on it. Check behind you.',
         nl: 'Eerste positie, beide handen voor je op een stoel of tegen de muur. Kijk even achter je.',
@@ -317,7 +319,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
         through(6.1, createTendu(fifthArmsSide, 'side')),
         at(7, fifthBehindArmsSide, { hold: 1 }),
         through(8.4, createTendu(fifthArmsSide, 'back')),
-        at(9, createExtension(fifthArmsSide, 'back', 68)),
+        at(9, createExtension(fifthArmsSide, 'back', 78)),
         through(10.1, createTendu(fifthArmsSide, 'back')),
         at(11, fifthBehindArmsSide, { hold: 1 }),
         through(12.4, createTendu(fifthArmsSide, 'side')),
@@ -328,7 +330,7 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxLegHeight: 43 },
+      movement: { closeIn: 'third', maxLegHeight: 46 },
       setup: {
         en: 'Third, right foot in front. Left hand on a chair or wall, right arm wide.',
         nl: 'Derde, rechts voor. Linkerhand aan stoel of muur, rechterarm opzij.',

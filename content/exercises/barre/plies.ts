@@ -6,9 +6,11 @@ import {
   firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
+  HALF_DEMI_PLIE,
   headRight,
   headToHands,
   secondArmsSide,
+  SHALLOW_PLIE,
 } from './poses';
 
 const thirdArmsSide: Pose = { ...applyArms(stand.third, arm.side), ...headRight };
@@ -70,7 +72,7 @@ export const PLIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30 },
+      movement: { maxPlie: HALF_DEMI_PLIE },
       setup: 'same',
       cues: [
         {
@@ -143,7 +145,7 @@ export const PLIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, stanceScale: 0.75 },
+      movement: { maxPlie: SHALLOW_PLIE, stanceScale: 0.75 },
       setup: {
         en: 'Feet under your hips, toes out. Left hand on a chair or wall, right arm wide.',
         nl: 'Voeten op heupbreedte, tenen naar buiten. Linkerhand aan stoel of muur, rechterarm opzij.',
@@ -223,7 +225,7 @@ export const PLIES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        maxPlie: HALF_DEMI_PLIE,
         keys: [
           at(0, stand.first),
           at(2, { ...applyPlie(firstArmsFront), ...headToHands }),
@@ -290,9 +292,9 @@ export const PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Turn the feet out less, and keep the bend shallow.',
-      nl: 'Draai je voeten minder uit en buig maar een beetje.',
-      ru: 'Меньше разворачивайте стопы и приседайте неглубоко.',
+      en: 'Keep the bend shallow.',
+      nl: 'Buig maar een beetje.',
+      ru: 'Приседайте неглубоко.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -311,7 +313,7 @@ export const PLIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxTurnout: 38 },
+      movement: { maxPlie: SHALLOW_PLIE },
       setup: 'same',
       cues: [
         {
@@ -403,7 +405,7 @@ export const PLIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxTurnout: 38, stanceScale: 0.75, trunkScale: 0.5, view: { yaw: -5, pitch: 14 } },
+      movement: { maxPlie: SHALLOW_PLIE, stanceScale: 0.75, trunkScale: 0.56, view: { yaw: -12, pitch: 14 } },
       setup: 'same',
       cues: [
         {

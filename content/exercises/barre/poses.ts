@@ -1,3 +1,4 @@
+import type { Barre } from '../../movement/barre';
 import { arm, arms, demiPlie, leg, mirror, releve, stand, type Arm, type Pose } from '../../poses';
 
 export type LegDirection = 'front' | 'side' | 'back';
@@ -8,6 +9,11 @@ const TENDU_LIFT = 24;
 const DEGAGE_LIFT = { front: 39, side: 38, back: 34 };
 /** Above this `lift`, in degrees, a leg raised to the side tilts the pelvis. */
 const LEVEL_PELVIS_MAX_LIFT = 60;
+
+/** In degrees: the deepest plié without the `knees` caution. A smaller one is hard to see on the mature dancer. */
+export const SHALLOW_PLIE = 35;
+/** In degrees: about half the descent of a demi-plié, for the variant of an entry that has no `knees` caution. */
+export const HALF_DEMI_PLIE = 38;
 
 /** From above the working side, so that the supporting leg hides no direction and the floor shows the depth. */
 export const EN_CROIX_VIEW = { yaw: -26, pitch: 14 };
@@ -27,6 +33,9 @@ export const ATTITUDE_REAR_VIEW = { yaw: -122, pitch: 8 };
 export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
 /** Shows whether a beating foot is in front of the supporting ankle or behind it. */
 export const BEAT_VIEW = { yaw: -55, pitch: 8, closeUp: 'feet' } as const;
+
+/** Within reach from second position, and further from first position than the automatic placement. */
+export const SECOND_POSITION_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.41, forward: 0.08, facing: -90 } };
 
 export function applyArms(pose: Pose, rightArm: Arm, leftArm?: Arm): Pose {
   return { ...pose, ...arms(rightArm, leftArm) };
@@ -112,6 +121,11 @@ export function createProfileAttitudeBack(base: Pose): Pose {
   return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(165, 56), knee: 79, turnout: 68 } };
 }
 
+/** A back attitude for a diagonal camera. The wider knee keeps the level shin from hiding behind the thigh. */
+export function createOpenAttitudeBack(base: Pose): Pose {
+  return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(143, 60), knee: 58, turnout: 31 } };
+}
+
 /** A front attitude for `ATTITUDE_VIEW` with the foot at shin height. */
 export function createLowAttitudeFront(base: Pose): Pose {
   return { ...base, rightLeg: { ...leg.extended(12, 56), knee: 62, turnout: 55 } };
@@ -174,7 +188,7 @@ export const rondFrontArc = createRondEnLAir(66, 108);
 export const unfoldingFront: Pose = { ...fifthArmsFront, rightLeg: { ...leg.extended(20, 96), knee: 52, turnout: 58 } };
 export const unfoldingBack: Pose = {
   ...createExtension(fifthArmsFront, 'back', 74),
-  rightLeg: { ...leg.extended(160, 76), knee: 48, turnout: 42 },
+  rightLeg: { ...leg.extended(162, 76), knee: 34, turnout: 52 },
 };
 
 export const balancoireFront: Pose = {

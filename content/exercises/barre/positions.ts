@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, at, stand } from '../../poses';
-import { applyArms, createDemiTendu, createTendu, firstHandsOnHips } from './poses';
+import { applyArms, createDemiTendu, createTendu, firstHandsOnHips, SECOND_POSITION_BARRE } from './poses';
 
 const parallelHandsOnHips = applyArms(stand.together, arm.onHip);
 
@@ -53,7 +53,7 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      barre: 'oneHand',
+      barre: SECOND_POSITION_BARRE,
       view: { yaw: 0, pitch: 10 },
       alternateView: 'feet',
       poster: 6,
@@ -147,9 +147,9 @@ export const POSITIONS_OF_THE_FEET: ExerciseEntry[] = [
       counts: 32,
       repeats: 1,
       twoSided: true,
-      barre: 'oneHand',
+      barre: SECOND_POSITION_BARRE,
       view: { yaw: -14, pitch: 25 },
-      alternateView: { yaw: -6, pitch: 24, closeUp: 'feet' },
+      alternateView: { yaw: 0, pitch: 32, closeUp: 'feet' },
       poster: 19,
       keys: [
         at(0, firstHandsOnHips),

@@ -11,6 +11,7 @@ import {
   LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
@@ -84,7 +85,7 @@ export const RONDS_IN_PLIE: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, slowdown: 2 },
+      movement: { maxPlie: SHALLOW_PLIE, slowdown: 2 },
       setup: 'same',
       cues: [
         {
@@ -185,7 +186,7 @@ export const RONDS_IN_PLIE: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 30,
+        maxPlie: SHALLOW_PLIE,
         keys: [
           at(0, firstArmsSide),
           through(1, applyPlie(createTendu(firstArmsLowSide, 'front'))),

@@ -7,6 +7,8 @@ import {
   firstArmsFront,
   firstArmsLowSide,
   firstArmsSide,
+  HALF_DEMI_PLIE,
+  SECOND_POSITION_BARRE,
   secondArmsSide,
   STRAIGHT_LEG_VIEW,
 } from './poses';
@@ -161,8 +163,8 @@ export const TENDU_PATTERNS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 34,
-        view: { yaw: -15, pitch: 14 },
+        maxPlie: HALF_DEMI_PLIE,
+        view: { yaw: -20, pitch: 14 },
         keys: [
           at(0, stand.first, { hold: 0.5 }),
           at(2, createTendu(firstArmsFront, 'front'), { hold: 0.5 }),
@@ -247,7 +249,7 @@ export const TENDU_PATTERNS: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      barre: 'oneHand',
+      barre: SECOND_POSITION_BARRE,
       view: 'front',
       alternateView: 'feet',
       poster: 3,

@@ -10,6 +10,7 @@ import {
   fifthBehindArmsSide,
   fifthLeftArmForward,
   PROFILE_VIEW,
+  SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
@@ -88,7 +89,7 @@ export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxRise: 0, closeIn: 'third' },
+      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0, closeIn: 'third' },
       setup: {
         en: 'Third, right foot front, left hand on a chair or wall. Leave a step free ahead.',
         nl: 'Derde, rechts voor, linkerhand aan stoel of muur. Houd een stap ruimte voor je.',
@@ -158,7 +159,7 @@ export const TENDUS_CHANGING_LEGS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       barre: 'oneHand',
-      view: STRAIGHT_LEG_VIEW,
+      view: { yaw: -43, pitch: 12 },
       alternateView: 'otherSide',
       poster: 5.25,
       keys: [

@@ -15,6 +15,7 @@ import {
   fifthOverheadHeadRight,
   headLeft,
   headRight,
+  SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
@@ -87,7 +88,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxPlie: 32, slowdown: 2 },
+      movement: { closeIn: 'third', maxPlie: SHALLOW_PLIE, slowdown: 2 },
       setup: {
         en: 'Third position, right foot in front. Rest the left hand on a chair or wall.',
         nl: 'Derde positie, rechtervoet voor. Leg je linkerhand op een stoel of tegen de muur.',
@@ -261,7 +262,7 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxRise: 0, closeIn: 'third' },
+      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0, closeIn: 'third' },
       setup: {
         en: 'Third, right foot in front. Hold a chair or wall with the left hand, the right arm low.',
         nl: 'Derde, rechts voor. Je linkerhand aan een stoel of de muur, je rechterarm laag.',
