@@ -23,7 +23,7 @@ const frontKick: Pose = {
   ...spine({ turn: 14 }),
   head: { turn: -12 },
 };
-const lowKickLeg: Leg = { lift: 48, knee: 12, point: -0.6 };
+const lowKickLeg: Leg = { lift: 56, knee: 10, point: -0.6 };
 
 const reachBack: Pose = {
   ...stand.parallel,
@@ -47,8 +47,8 @@ const kneeDrive: Pose = { ...stand.parallel, ...releve, rightLeg: leg.kneeUp(98)
 const secondArmsOverhead: Pose = { ...stand.second, ...arms(arm.overhead) };
 const sideTilt: Pose = { ...secondArmsOverhead, plie: 34, pelvis: { forward: 8 }, ...spine({ right: 48 }) };
 const lowSweep: Pose = { ...secondArmsOverhead, plie: 78, pelvis: { forward: 58 }, ...spine({ forward: 52 }) };
-const smallSideTilt: Pose = { ...secondArmsOverhead, plie: 20, ...spine({ right: 19 }) };
-const smallBow: Pose = { ...secondArmsOverhead, plie: 30, pelvis: { forward: 22 }, head: { forward: -8 } };
+const smallSideTilt: Pose = { ...secondArmsOverhead, plie: 24, pelvis: { right: 6 }, ...spine({ right: 19 }) };
+const smallBow: Pose = { ...secondArmsOverhead, plie: 34, pelvis: { forward: 28 }, head: { forward: -8 } };
 
 export const FULL_RANGE: ExerciseEntry[] = [
   {
@@ -62,9 +62,9 @@ export const FULL_RANGE: ExerciseEntry[] = [
     aliases: ['straight-leg march', 'high kicks', 'махи прямой ногой'],
     termIds: ['flex'],
     setup: {
-      en: 'Feet parallel, arms wide. Keep the first kicks low.',
-      nl: 'Voeten parallel, armen opzij. Houd de eerste zwaaien laag.',
-      ru: 'Стопы параллельно, руки в стороны. Первые махи невысокие.',
+      en: 'Feet parallel, arms wide, with room in front.',
+      nl: 'Voeten parallel, armen opzij, met ruimte voor je.',
+      ru: 'Стопы параллельно, руки в стороны, впереди свободно.',
     },
     cues: [
       {
@@ -106,7 +106,7 @@ export const FULL_RANGE: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: { grip: 'oneHand', hand: 'left' },
-        view: { yaw: -62 },
+        view: { yaw: -72 },
         alternateView: { yaw: -20 },
         keys: [
           at(0, stand.parallel, { hold: 0.5 }),
@@ -210,7 +210,7 @@ export const FULL_RANGE: ExerciseEntry[] = [
             2,
             {
               ...reachBack,
-              plie: 32,
+              plie: 35,
               rightLeg: { ...reachBack.rightLeg, lift: 26, knee: 8 },
               pelvis: { forward: 14 },
               head: { forward: -6 },

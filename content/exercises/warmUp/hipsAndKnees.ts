@@ -3,7 +3,7 @@ import { alternating, arm, arms, at, leg, legs, spine, stand, through, type Leg,
 import { parallelHandsOnHips } from './poses';
 
 /** The turnout is moderate, so that the bend needs no `knees` caution. */
-const swayCentre: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.low), plie: 40 };
+const swayCentre: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.low), plie: 50 };
 const swayRight: Pose = {
   ...swayCentre,
   plie: 0,
@@ -35,8 +35,8 @@ const halfSquat: Pose = {
 };
 const overheadReach: Pose = { ...stand.parallel, ...arms(arm.up) };
 
-const kneeFront: Pose = { ...parallelHandsOnHips, rightLeg: leg.kneeUp(72) };
-const kneeSide: Pose = { ...parallelHandsOnHips, rightLeg: { ...leg.kneeUp(68), toward: 68, turnout: 60 } };
+const kneeFront: Pose = { ...parallelHandsOnHips, rightLeg: leg.kneeUp(84) };
+const kneeSide: Pose = { ...parallelHandsOnHips, rightLeg: { ...leg.kneeUp(76), toward: 68, turnout: 60 } };
 const bentLegOnToes: Leg = { lift: 36, knee: 42, point: 1, floor: 'foot' };
 
 const parallelArmsSide: Pose = { ...stand.parallel, ...arms(arm.allongeSide) };

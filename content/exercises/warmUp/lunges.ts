@@ -10,12 +10,12 @@ const sideLungeReach: Pose = {
   head: { forward: -18, turn: -10 },
   ...arms(arm.allongeBack, arm.on('knee', 'right')),
 };
-const narrowStraddle: Pose = { ...legs({ ...leg.standing(0.28), turnout: 42 }), ...arms(arm.wide) };
+const narrowStraddle: Pose = { ...legs({ ...leg.standing(0.34), turnout: 45 }), ...arms(arm.wide) };
 const shallowSideLunge: Pose = {
-  ...legs({ ...narrowStraddle.rightLeg, knee: 33 }, { ...narrowStraddle.leftLeg, knee: 0 }),
-  weightOnRight: 0.62,
-  pelvis: { forward: 22 },
-  ...spine({ right: 6 }),
+  ...legs({ ...narrowStraddle.rightLeg, knee: 35 }, { ...narrowStraddle.leftLeg, knee: 0 }),
+  weightOnRight: 0.66,
+  pelvis: { forward: 25 },
+  ...spine({ right: 10 }),
   head: { forward: -14 },
   ...arms(arm.on('thigh'), arm.allongeSide),
 };
@@ -28,7 +28,7 @@ const armsSweptRight = arms(arm.allongeSide, {
 const crossedBehind: Pose = {
   ...wideTurnedOut,
   plie: 62,
-  leftLeg: { lift: 40, toward: 238, knee: 12, turnout: 10, point: 0.5, toes: -0.7, floor: 'foot' },
+  leftLeg: { lift: 42, toward: 226, knee: 12, turnout: 10, point: 0.5, toes: -0.7, floor: 'foot' },
   ...armsSweptRight,
   pelvis: { forward: 24 },
   ...spine({ turn: 18 }),
@@ -36,7 +36,7 @@ const crossedBehind: Pose = {
 };
 const tappedBehind: Pose = {
   ...crossedBehind,
-  plie: 32,
+  plie: 35,
   leftLeg: { ...crossedBehind.leftLeg, lift: 22, toward: 170 },
   pelvis: { forward: 12 },
   head: { forward: -6, turn: 8 },
@@ -158,15 +158,15 @@ export const LUNGES: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 10,
-      view: 'front',
-      alternateView: 'back',
+      view: { yaw: 0, pitch: 12 },
+      alternateView: { yaw: 60 },
       poster: 2,
       keys: alternating(4, [through(0, wideTurnedOut), at(2, crossedBehind)]),
     },
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 52 },
+        view: { yaw: 58 },
         alternateView: 'front',
         keys: alternating(4, [through(0, wideTurnedOut), at(2, tappedBehind)]),
         maxTurnout: 10,

@@ -24,7 +24,7 @@ const elbowsBack: Pose = { ...stand.parallel, ...arms(arm.bent([0.25, -1, -0.75]
 const wideKneesSoft: Pose = { ...legs(leg.standingParallel(0.18)), ...arms(arm.forward), plie: 26 };
 const heelToSeat: Pose = {
   ...elbowsBack,
-  ...legs({ lift: 10, toward: 150, knee: 105, point: 0.7 }, leg.standingParallel(0.18)),
+  ...legs({ lift: 10, toward: 150, knee: 124, point: 0.7 }, leg.standingParallel(0.18)),
   plie: 8,
 };
 
@@ -33,7 +33,8 @@ const toeBehind: Pose = {
   plie: 44,
   rightLeg: { lift: 32, toward: 180, floor: 'foot', point: 0.4, toes: -0.8 },
   ...arms(arm.up),
-  pelvis: { forward: 14 },
+  pelvis: { forward: 24 },
+  head: { forward: -8 },
 };
 
 /** `rightKnee` must give both legs the same height at `leftHeel`, or the pelvis leaves the middle of the stance. */
@@ -100,8 +101,8 @@ export const MARCHES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 22,
-      view: 'diagonal',
-      alternateView: { yaw: 88 },
+      view: { yaw: 74, pitch: 4 },
+      alternateView: { yaw: 25 },
       poster: 1,
       keys: alternating(2, [at(0, stand.parallel), at(1, marching)]),
     },

@@ -38,7 +38,7 @@ const hamstringHinge: Pose = {
 const scoopLow: Pose = {
   ...hamstringHinge,
   pelvis: { forward: 62 },
-  ...arms({ ...arm.straight([0.12, -1, 0.25], [-1, 0, 0]), inRoom: true }),
+  ...arms({ ...arm.straight([0.2, -1, 0], [-1, 0, 0]), inRoom: true }),
 };
 
 const armsWide: Pose = { ...stand.parallel, ...arms(arm.wide) };
@@ -107,8 +107,8 @@ export const SWINGS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: { grip: 'oneHand', hand: 'left' },
-        view: { yaw: -60 },
-        alternateView: { yaw: -18 },
+        view: { yaw: 38 },
+        alternateView: { yaw: -10 },
         keys: [
           at(0, stand.parallel),
           through(1.4, rightKneeLifted),
@@ -180,7 +180,7 @@ export const SWINGS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 4,
-      view: { yaw: 65, pitch: 5 },
+      view: { yaw: 76, pitch: 5 },
       alternateView: { yaw: 25 },
       poster: 1.6,
       keys: alternating(4, [
@@ -193,7 +193,7 @@ export const SWINGS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { trunkScale: 0.38, maxPlie: 34 },
+      movement: { trunkScale: 0.38, maxPlie: 40, everyPose: { head: { forward: -10 } } },
       setup: 'same',
       cues: [
         {
