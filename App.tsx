@@ -55,7 +55,7 @@ function StartupFailure({ onRestart }: { onRestart: () => void }) {
 
   return (
     <ThemeProvider preference="system">
-      <I18nProvider language={device.language()} region={device.getRegion()}>
+      <I18nProvider language={device.getLanguage()} region={device.getRegion()}>
         <CrashScreen onRestart={onRestart} />
       </I18nProvider>
     </ThemeProvider>

@@ -1,4 +1,4 @@
-import { secondsPerCount, type AuthoredExercise } from '../src/domain/catalogue/exercise';
+import { getSecondsPerCount, type AuthoredExercise } from '../src/domain/catalogue/exercise';
 import { listVariants } from './easierVariant';
 import type { Cue, ExerciseEntry, Translations } from './entry';
 import { getMinExplanationSec, scheduleLesson, type LessonSegment } from './lesson';
@@ -68,7 +68,7 @@ export function isPinned({ count }: Cue): boolean {
 function computeCounts(standard: ExerciseEntry) {
   const { music, movement } = standard;
   const { metre } = MUSIC_STYLES[music.style];
-  const countSec = secondsPerCount({ metre, tempoBpm: music.bpm });
+  const countSec = getSecondsPerCount({ metre, tempoBpm: music.bpm });
   const phraseCounts = metre === '3/4' ? 4 : 8;
   const variants = listVariants(standard);
   const toCounts = (getSec: (variant: ExerciseEntry) => number, multiple: number) =>

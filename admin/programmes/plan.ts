@@ -1,8 +1,8 @@
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
 import type { DraftIndex } from '../draftIndex';
 
 export function getTotalSeconds(ids: readonly string[], exercisesById: DraftIndex['exercisesById']): number {
-  return totalSeconds(ids.flatMap((id) => exercisesById.get(id) ?? []));
+  return sumDurationSec(ids.flatMap((id) => exercisesById.get(id) ?? []));
 }
 
 export function moveElement<Element>(list: readonly Element[], fromIndex: number, toIndex: number): Element[] {

@@ -4,9 +4,9 @@ import type { Backend } from './backend';
 import { handleError } from './http/handleError';
 import { ApiError } from './ApiError';
 import { createTimeoutMiddleware } from './http/timeout';
-import { adminRoutes } from './routes/admin';
-import { catalogueRoutes } from './routes/catalogue';
-import { learnerRoutes } from './routes/learner';
+import { createAdminRouter } from './routes/admin';
+import { createCatalogueRouter } from './routes/catalogue';
+import { createLearnerRouter } from './routes/learner';
 
 const PREFLIGHT_CACHE_SEC = 24 * 60 * 60;
 
@@ -23,8 +23,8 @@ export function createApi(backend: Backend) {
         next();
       })
       .use(createTimeoutMiddleware(({ path }) => backend.timeoutsMs[path.startsWith('/admin') ? 'admin' : 'learner']))
-      .use(catalogueRoutes(backend), learnerRoutes(backend))
-      .use('/admin', adminRoutes(backend))
+      .use(createCatalogueRouter(backend), createLearnerRouter(backend))
+      .use('/admin', createAdminRouter(backend))
       .use(() => {
         throw new ApiError('not-found', 'There is no such route.');
       })

@@ -13,7 +13,7 @@ export interface Backend extends Adapters {
   timeoutsMs: { learner: number; admin: number };
 }
 
-/** Who is calling, by their verified token alone. */
+/** The identity in a request's verified ID token. */
 export interface Caller {
   uid: string;
   authProviderId: string;

@@ -47,7 +47,7 @@ export interface MediaHost {
   hasMedia(mediaId: string, options: { token: string; signal: AbortSignal }): Promise<boolean>;
 }
 
-/** What an entry hands in. Without a verifier every receipt is refused, and without a sender no mail is sent. */
+/** Supplied by an entry point. Without `verifier` every receipt is refused, and without `mail` no mail is sent. */
 export interface Adapters {
   verifier: PurchaseVerifier | null;
   mail: MailSender | null;

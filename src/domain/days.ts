@@ -5,17 +5,17 @@ export const MINUTE_MS = 60 * 1000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Days since 1970. Dates are compared in UTC, where no day is 23 or 25 hours long. */
-export function dayNumber(date: LocalDate): number {
+export function toEpochDay(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
-export function daysBetween(from: LocalDate, to: LocalDate): number {
-  return dayNumber(to) - dayNumber(from);
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return toEpochDay(to) - toEpochDay(from);
 }
 
 /** A flight west can leave a record dated tomorrow. Only a wrong clock explains a later `date`. */
 export function isFutureDate(date: LocalDate, today: LocalDate): boolean {
-  return daysBetween(today, date) > 1;
+  return countDaysBetween(today, date) > 1;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {
@@ -55,13 +55,13 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** The date and the HH:mm that a clock in the named zone shows. Hermes' own zone goes stale when a phone travels. */
-export function wallClock(atMs: number, timeZone: string): { date: LocalDate; time: string } {
-  const shown = moment.utc(getFormatter(timeZone).format(atMs), 'DD/MM/YYYY HH:mm');
-  return { date: shown.format(moment.HTML5_FMT.DATE), time: shown.format(moment.HTML5_FMT.TIME) };
+export function getWallClock(atMs: number, timeZone: string): { date: LocalDate; time: string } {
+  const localTime = moment.utc(getFormatter(timeZone).format(atMs), 'DD/MM/YYYY HH:mm');
+  return { date: localTime.format(moment.HTML5_FMT.DATE), time: localTime.format(moment.HTML5_FMT.TIME) };
 }
 
 /** The offset of `timeZone` at `timestamp`, positive east of Greenwich. */
 export function getUtcOffsetMinutes(timestamp: number, timeZone: string): number {
-  const { date, time } = wallClock(timestamp, timeZone);
+  const { date, time } = getWallClock(timestamp, timeZone);
   return Date.parse(`${date}T${time}:00Z`) / MINUTE_MS - Math.floor(timestamp / MINUTE_MS);
 }

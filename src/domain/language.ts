@@ -16,12 +16,14 @@ export interface LocalizedText {
   ru?: string;
 }
 
-export function perLanguage<Schema extends v.GenericSchema<string>>(schema: Schema) {
+export function createPerLanguageSchema<Schema extends v.GenericSchema<string>>(schema: Schema) {
   return v.object({ en: schema, nl: v.optional(schema), ru: v.optional(schema) });
 }
 
-export function localizedText(maxLength: number) {
-  return perLanguage(v.pipe(v.string(), v.trim(), v.maxLength(maxLength, `Use at most ${maxLength} characters`)));
+export function createLocalizedTextSchema(maxLength: number) {
+  return createPerLanguageSchema(
+    v.pipe(v.string(), v.trim(), v.maxLength(maxLength, `Use at most ${maxLength} characters`)),
+  );
 }
 
 export function localize(text: LocalizedText, language: Language): string {

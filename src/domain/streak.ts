@@ -1,4 +1,4 @@
-import { dayNumber } from './days';
+import { toEpochDay } from './days';
 import type { SessionLog } from './records/sessionLog';
 import type { LocalDate } from './values';
 
@@ -10,8 +10,8 @@ export interface Streak {
 
 /** A streak lives until the end of the day after its last completed class. */
 export function streakOf(logs: readonly Pick<SessionLog, 'localDate' | 'completed'>[], today: LocalDate): Streak {
-  const trained = new Set(logs.filter((log) => log.completed).map((log) => dayNumber(log.localDate)));
-  const todayNumber = dayNumber(today);
+  const trained = new Set(logs.filter((log) => log.completed).map((log) => toEpochDay(log.localDate)));
+  const todayNumber = toEpochDay(today);
   const streak = { current: 0, best: 0, trainedToday: trained.has(todayNumber) };
   for (const first of trained) {
     if (trained.has(first - 1)) continue;

@@ -12,7 +12,7 @@ export interface Plan {
   welcomePrice: string | null;
 }
 
-/** The store's proof of a subscription. Only the server can tell what it is worth. */
+/** The store's proof of a subscription. Only the server can verify it. */
 export interface StorePurchase {
   receipt: string;
 }

@@ -6,12 +6,12 @@ import { findSupportedLanguage, type Language } from '../domain/language';
 import type { Region } from '../domain/region';
 import { getRegion } from './region';
 
-/** What the phone tells the app. Each `on…` method returns a function that stops listening. */
+/** The device's settings and events. Each `on…` method returns the unsubscribe function. */
 export interface Device {
-  /** The first of the phone's preferred languages that the app speaks, or English. */
-  language(): Language;
+  /** The first of the device's preferred languages that the app supports, or English. */
+  getLanguage(): Language;
   getRegion(): Region;
-  newId(): string;
+  createId(): string;
   onConnectionChange(listener: (connected: boolean) => void): () => void;
   onForegroundChange(listener: (inForeground: boolean) => void): () => void;
 }
@@ -20,9 +20,9 @@ export function createDevice(): Device {
   // NetInfo would otherwise poll a third party's server. The app's own requests show whether the internet works.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
-    language: () => findSupportedLanguage(getLocales().map((locale) => locale.languageTag)) ?? 'en',
+    getLanguage: () => findSupportedLanguage(getLocales().map((locale) => locale.languageTag)) ?? 'en',
     getRegion,
-    newId: randomUUID,
+    createId: randomUUID,
     onConnectionChange: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
     onForegroundChange(listener) {
       const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));

@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
-import { wallClock } from '../../src/domain/days';
+import { getWallClock } from '../../src/domain/days';
 import { CATALOGUE } from './support/catalogue';
 import { PHONE } from './support/chromium';
 import { signInThrough } from './support/device';
 import { seedEnrollment } from './support/seedStorage';
 import { clickButton, expect, test } from './support/test';
 
-const getToday = () => wallClock(Date.now(), PHONE.timezoneId).date;
+const getToday = () => getWallClock(Date.now(), PHONE.timezoneId).date;
 const readLocalStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
 async function deleteAccount(page) {

@@ -1,9 +1,9 @@
-import { addDays, wallClock } from '../../src/domain/days';
+import { addDays, getWallClock } from '../../src/domain/days';
 import { CATALOGUE } from './support/catalogue';
 import { PHONE } from './support/chromium';
 import { expect, test } from './support/test';
 
-const getToday = () => wallClock(Date.now(), PHONE.timezoneId).date;
+const getToday = () => getWallClock(Date.now(), PHONE.timezoneId).date;
 
 test('continuing with Google brings an account’s progress to that browser and to no other', async ({
   device,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
 import { getSection } from '../../src/domain/classes/sections';
 import { listSuccessors } from '../../src/domain/goals/goalOrder';
 import { authoredCatalogue, catalogue, findDays, findExercises, getDays } from '../support/starterCatalogue';
@@ -129,7 +129,7 @@ describe('the full classes', () => {
     'advanced-class',
   ])('of %s spend at least half their time in combinations', (programmeId) => {
     const hasTooFewCombinations = ({ exercises }) =>
-      totalSeconds(exercises.filter(({ kind }) => kind === 'combination')) < totalSeconds(exercises) / 2;
+      sumDurationSec(exercises.filter(({ kind }) => kind === 'combination')) < sumDurationSec(exercises) / 2;
     expect(findDays(getDays(catalogue.getProgramme(programmeId)), hasTooFewCombinations)).toEqual([]);
   });
 

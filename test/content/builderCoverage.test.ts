@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildClass } from '../../src/domain/builder/buildClass';
 import { CLASS_MINUTES, CLASS_TYPES, createDefaultChoice } from '../../src/domain/builder/choice';
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
 import { FOCUSES, LEVELS, PHASES } from '../../src/domain/catalogue/vocabulary';
 import { createBuildOptions } from '../support/largeCatalogue';
 import { catalogue } from '../support/starterCatalogue';
@@ -16,7 +16,7 @@ function buildWithEachSeed(choice, options = {}) {
 }
 
 function getMaxDeviationSec(classes, minutes) {
-  return Math.max(...classes.map(({ exercises }) => Math.abs(totalSeconds(exercises) - minutes * 60)));
+  return Math.max(...classes.map(({ exercises }) => Math.abs(sumDurationSec(exercises) - minutes * 60)));
 }
 
 const WORKOUTS_AND_BALLET_TYPES = [

@@ -3,7 +3,7 @@ import { EXERCISE_ENTRIES } from '../../content/exercises';
 import { parsePianoId } from '../../content/mediaIds';
 import { PROGRAMME_ENTRIES } from '../../content/programmes';
 import { canOpenClass, sortInTeachingOrder } from '../../src/domain/builder/teachingOrder';
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
 import { INTERESTS } from '../../src/domain/catalogue/programme';
 import { LEVELS } from '../../src/domain/catalogue/vocabulary';
 import { isOnFloor, needsWarmMuscles } from '../../src/domain/classes/sections';
@@ -94,7 +94,7 @@ describe('every programme day', () => {
 
   test('has a duration that rounds to minutesPerDay', () => {
     for (const { exercises, programme, label } of allDays) {
-      expect.soft(Math.round(totalSeconds(exercises) / 60), label).toBe(programme.minutesPerDay);
+      expect.soft(Math.round(sumDurationSec(exercises) / 60), label).toBe(programme.minutesPerDay);
     }
   });
 
@@ -118,7 +118,7 @@ describe('every programme day', () => {
 
   test('starts no deep stretch, jump or grand battement in its first 180 s', () => {
     const startsTooEarly = (exercise, index, { exercises }) =>
-      needsWarmMuscles(exercise) && totalSeconds(exercises.slice(0, index)) < 180;
+      needsWarmMuscles(exercise) && sumDurationSec(exercises.slice(0, index)) < 180;
     expect(findExercises(allDays, startsTooEarly)).toEqual([]);
   });
 
@@ -193,7 +193,7 @@ describe('the splits goals', () => {
 
   test('open each day with at least 60 s of warm-up', () => {
     const days = splitGoals.flatMap(getDays);
-    expect(findDays(days, ({ exercises }) => totalSeconds(exercises.filter(canOpenClass)) < 60)).toEqual([]);
+    expect(findDays(days, ({ exercises }) => sumDurationSec(exercises.filter(canOpenClass)) < 60)).toEqual([]);
   });
 
   test.each([

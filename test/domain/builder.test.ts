@@ -5,7 +5,7 @@ import { buildClass } from '../../src/domain/builder/buildClass';
 import { improvesOn } from '../../src/domain/builder/builtClass';
 import { CLASS_MINUTES, CLASS_TYPES, createDefaultChoice } from '../../src/domain/builder/choice';
 import { indexEdition } from '../../src/domain/catalogue/catalogue';
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
 import { applyVariant, getVariantKey } from '../../src/domain/catalogue/variant';
 import { BODY_PARTS, FOCUSES, LEVELS, PHASES } from '../../src/domain/catalogue/vocabulary';
 import { getClassDurationSec } from '../../src/domain/classes/plan';
@@ -221,7 +221,7 @@ describe('with any catalogue', () => {
     for (const { built, restSec } of samples) {
       const index = getPhases(built).indexOf('deepStretch');
       if (index >= 0)
-        expect(totalSeconds(built.exercises.slice(0, index)) + index * restSec).toBeGreaterThanOrEqual(180);
+        expect(sumDurationSec(built.exercises.slice(0, index)) + index * restSec).toBeGreaterThanOrEqual(180);
     }
   });
 
@@ -322,7 +322,7 @@ describe('a splits finish', () => {
   });
 
   it('fits within the chosen minutes', () => {
-    expect(totalSeconds(buildWithSplits().exercises)).toBe(600);
+    expect(sumDurationSec(buildWithSplits().exercises)).toBe(600);
   });
 
   it('is reported as missing if the learner goes easy on the split', () => {

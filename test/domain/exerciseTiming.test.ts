@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { secondsPerCount } from '../../src/domain/catalogue/exercise';
+import { getSecondsPerCount } from '../../src/domain/catalogue/exercise';
 import { getCount, getSegment } from '../../src/domain/player/counts';
 import {
   findPhrase,
@@ -141,7 +141,7 @@ describe('phrases', () => {
     const timing = fc.record({ tempoBpm: fc.integer({ min: 30, max: 240 }), metre: fc.constantFrom('4/4', '3/4') });
     fc.assert(
       fc.property(timing, (music) => {
-        const toPublishedSec = (counts) => Math.round(counts * secondsPerCount(music) * 100) / 100;
+        const toPublishedSec = (counts) => Math.round(counts * getSecondsPerCount(music) * 100) / 100;
         const exercise = { ...tendu, ...music, sides: [{ fromSec: toPublishedSec(12), toSec: toPublishedSec(44) }] };
         const range = getMovementRange(exercise);
         let positionSec = range.fromSec;

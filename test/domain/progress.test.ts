@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import moment from 'moment';
 import { describe, expect, it } from 'vitest';
-import { totalSeconds } from '../../src/domain/catalogue/exercise';
-import { addDays, dayNumber, getMonthStart } from '../../src/domain/days';
+import { sumDurationSec } from '../../src/domain/catalogue/exercise';
+import { addDays, toEpochDay, getMonthStart } from '../../src/domain/days';
 import { sumLogsByBodyPart } from '../../src/domain/progress/bodyParts';
 import { getEarnedMilestones, getMilestones, getNextMilestone } from '../../src/domain/progress/milestones';
 import { groupLogsByDay } from '../../src/domain/progress/trainingDays';
@@ -48,7 +48,7 @@ describe('weeks and months', () => {
     fc.assert(
       fc.property(dateArbitrary, fc.nat(6), (date, firstWeekday) => {
         const increment =
-          getWeekNumber(dayNumber(date), firstWeekday) - getWeekNumber(dayNumber(date) - 1, firstWeekday);
+          getWeekNumber(toEpochDay(date), firstWeekday) - getWeekNumber(toEpochDay(date) - 1, firstWeekday);
         expect(increment).toBe(getWeekStart(date, firstWeekday) === date ? 1 : 0);
       }),
     );
@@ -70,7 +70,7 @@ describe('groupLogsByDay', () => {
   });
 
   it('preserves the total duration, incomplete classes included', () => {
-    fc.assert(fc.property(logsArbitrary, (logs) => totalSeconds(groupLogsByDay(logs)) === totalSeconds(logs)));
+    fc.assert(fc.property(logsArbitrary, (logs) => sumDurationSec(groupLogsByDay(logs)) === sumDurationSec(logs)));
   });
 
   it('does not depend on the order of the logs', () => {
@@ -187,7 +187,7 @@ describe('sumLogsByBodyPart', () => {
     fc.assert(
       fc.property(logsArbitrary, (logs) => {
         const attributedSec = Object.values(sumLogsByBodyPart(logs, fullCatalogue)).reduce((a, b) => a + b);
-        expect(Math.round(attributedSec)).toBeLessThanOrEqual(totalSeconds(logs));
+        expect(Math.round(attributedSec)).toBeLessThanOrEqual(sumDurationSec(logs));
       }),
     );
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addDays, DAY_MS, wallClock } from '../../src/domain/days';
+import { addDays, DAY_MS, getWallClock } from '../../src/domain/days';
 import { DEFAULT_REMINDER, getReminderWeekdays, planReminders } from '../../src/domain/reminders/plan';
 import { getZonedTimestamp } from '../../src/domain/reminders/zonedTime';
 
@@ -28,7 +28,7 @@ function createInputsArbitrary(firstMinute = 0) {
       doneDayOffsets: fc.subarray([-1, 0, 1]),
     })
     .map(({ now, timeZone, localTime, doneDayOffsets }) => {
-      const completedOn = doneDayOffsets.map((offset) => addDays(wallClock(now, timeZone).date, offset));
+      const completedOn = doneDayOffsets.map((offset) => addDays(getWallClock(now, timeZone).date, offset));
       const goal = { status: 'active', isLocked: false, programme: { daysPerWeek: 7 } };
       return { goal, enrollments: [{ completedOn }], reminder: { localTime, enabled: true }, now, timeZone };
     });
@@ -66,14 +66,14 @@ describe('planReminders', () => {
     assertForAnyInputs((inputs) => {
       for (const { at, date, slot } of planReminders(inputs)) {
         const time = slot === 'daily' ? inputs.reminder.localTime : '20:00';
-        expect(wallClock(at, inputs.timeZone)).toEqual({ date, time });
+        expect(getWallClock(at, inputs.timeZone)).toEqual({ date, time });
       }
     }, inputsOutsideDstGaps);
   });
 
   test('skips every date on which the goal advanced', () => {
     assertForAnyInputs((inputs) => {
-      const dates = planReminders(inputs).map(({ at }) => wallClock(at, inputs.timeZone).date);
+      const dates = planReminders(inputs).map(({ at }) => getWallClock(at, inputs.timeZone).date);
       for (const doneDate of inputs.enrollments[0].completedOn) expect(dates).not.toContain(doneDate);
     });
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, daysBetween, wallClock } from '../../src/domain/days';
+import { addDays, countDaysBetween, getWallClock } from '../../src/domain/days';
 import { streakOf } from '../../src/domain/streak';
 import { createLog } from '../support/builders';
 
@@ -31,7 +31,7 @@ test('a flight west into yesterday keeps the streak', () => {
 test('adding days and counting them agree across leap days and clock changes', () => {
   fc.assert(
     fc.property(fc.integer({ min: -4000, max: 4000 }), (days) => {
-      expect(daysBetween(TODAY, addDays(TODAY, days))).toBe(days);
+      expect(countDaysBetween(TODAY, addDays(TODAY, days))).toBe(days);
     }),
   );
 });
@@ -42,5 +42,5 @@ test.each([
   ['2027-01-02T03:00:00Z', 'America/New_York', '2027-01-01', '22:00'],
   ['2027-01-01T18:15:00Z', 'Asia/Kathmandu', '2027-01-02', '00:00'],
 ])('at %s a clock in %s shows %s %s', (instant, zone, date, time) => {
-  expect(wallClock(Date.parse(instant), zone)).toEqual({ date, time });
+  expect(getWallClock(Date.parse(instant), zone)).toEqual({ date, time });
 });

@@ -103,7 +103,7 @@ test('a language chosen during the first catalogue request gets its own edition'
 test('a change of the device’s language applies on return to the foreground', async () => {
   const app = await launchApp();
   app.phone.setForeground(false);
-  app.services.device.language = () => 'nl';
+  app.services.device.getLanguage = () => 'nl';
   app.phone.setForeground(true);
   expect(app.select(selectLanguage)).toBe('nl');
 });

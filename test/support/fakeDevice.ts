@@ -103,9 +103,9 @@ export function createFakeDevice({
   };
 
   const device = {
-    language: () => language,
+    getLanguage: () => language,
     getRegion: () => region,
-    newId: server.newId,
+    createId: server.newId,
     onConnectionChange(listener) {
       listener(phone.online);
       return connection.on(listener);

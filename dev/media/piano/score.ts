@@ -1,5 +1,5 @@
 import { MUSIC_STYLES, type MusicStyle } from '../../../content/music';
-import { secondsPerCount } from '../../../src/domain/catalogue/exercise';
+import { getSecondsPerCount } from '../../../src/domain/catalogue/exercise';
 import { parsePhrase, TICKS_PER_BEAT, type Phrase } from './notation';
 import { ADAGIOS } from './pieces/adagios';
 import { JIGS } from './pieces/jigs';
@@ -44,7 +44,7 @@ export function getScore(style: MusicStyle, pieceNumber: number): Score {
   if (!piece) throw new Error(`There is no ${style} number ${pieceNumber}`);
   const { metre } = MUSIC_STYLES[style];
   const beatsPerBar = parseInt(metre);
-  const beatsPerCount = secondsPerCount({ metre, tempoBpm: 60 });
+  const beatsPerCount = getSecondsPerCount({ metre, tempoBpm: 60 });
   return {
     ...piece,
     ...articulation,

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../../../src/domain/catalogue/catalogue';
-import { totalSeconds } from '../../../src/domain/catalogue/exercise';
+import { sumDurationSec } from '../../../src/domain/catalogue/exercise';
 import type { Programme } from '../../../src/domain/catalogue/programme';
 import { addDays } from '../../../src/domain/days';
 import type { RecordKind, RecordOf } from '../../../src/domain/records/kinds';
@@ -42,7 +42,7 @@ function createLogFromAttempt(
     enrollmentId: isGoal ? enrollmentIdOf(programme) : null,
     startedAt: new Date(`${localDate}T${isGoal ? '08:05' : '19:30'}`).toISOString(),
     localDate,
-    durationSec: totalSeconds(exercises),
+    durationSec: sumDurationSec(exercises),
     exerciseIds: exercises.map(({ id }) => id),
     exercisesDone: exercises.length,
     completed: true,

@@ -5,16 +5,16 @@ import { LanguageSchema } from '../../../src/domain/language';
 import { RECORD_KINDS } from '../../../src/domain/records/kinds';
 import { SubscriptionSchema } from '../ports';
 
-// Stored format 1. A field that is added later needs a default, so that these documents still open.
+// A field that is added to a released schema needs a default, so that the stored documents still parse.
 // Records and items are stored as JSON text, since Firestore holds no list of lists and would index every field.
 
-const MIRRORED = { language: LanguageSchema, level: v.picklist(LEVELS) };
+const PROFILE_PREFERENCE_ENTRIES = { language: LanguageSchema, level: v.picklist(LEVELS) };
 
 export const UserSchema = v.object({
   authProviderId: v.string(),
   email: v.nullable(v.string()),
   displayName: v.nullable(v.string()),
-  ...MIRRORED,
+  ...PROFILE_PREFERENCE_ENTRIES,
   createdAt: v.string(),
   /** The revision of the record that was written last. */
   revision: v.number(),
@@ -23,7 +23,7 @@ export const UserSchema = v.object({
   /** By record kind. */
   usage: v.optional(v.record(v.string(), v.object({ recordCount: v.number(), byteCount: v.number() })), {}),
   /** Language and level as the preference records have them. They differ from the above after a direct write. */
-  synced: v.object(MIRRORED),
+  synced: v.object(PROFILE_PREFERENCE_ENTRIES),
 });
 export type User = v.InferOutput<typeof UserSchema>;
 
@@ -57,7 +57,7 @@ export const RoleSchema = v.object({ editor: v.boolean() });
 export const DeletionSchema = v.object({
   requestedAt: v.number(),
   finished: v.boolean(),
-  /** Where to confirm it. Null once that is done. */
+  /** The recipient of the confirmation mail. Null once the deletion has finished. */
   email: v.nullable(v.string()),
   language: LanguageSchema,
 });
@@ -77,7 +77,7 @@ export const StoredPublicationSchema = v.object({
   ...PublicationSchema.entries,
   /** The publication whose chunks hold the content: its own, unless it is a rollback. */
   snapshot: PublicationNumberSchema,
-  /** Enough to tell a finished goal without opening the snapshot. */
+  /** Each goal's day count, so that `GET /me` does not read the snapshot. */
   goals: v.array(v.object({ id: v.string(), days: v.number() })),
 });
 export type StoredPublication = v.InferOutput<typeof StoredPublicationSchema>;

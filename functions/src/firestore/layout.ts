@@ -3,7 +3,9 @@ import * as v from 'valibot';
 import type { ItemKind } from '../../../src/domain/admin/item';
 import * as documents from './documents';
 
-function checkedBy<Value extends DocumentData>(schema: v.GenericSchema<unknown, Value>): FirestoreDataConverter<Value> {
+function createConverter<Value extends DocumentData>(
+  schema: v.GenericSchema<unknown, Value>,
+): FirestoreDataConverter<Value> {
   return { toFirestore: (value: DocumentData) => value, fromFirestore: (stored) => v.parse(schema, stored.data()) };
 }
 
@@ -13,40 +15,40 @@ const DRAFT_COLLECTIONS: Record<ItemKind, string> = {
   terms: 'draftTerms',
 };
 
-export const users = (db: Firestore) => db.collection('users').withConverter(checkedBy(documents.UserSchema));
+export const users = (db: Firestore) => db.collection('users').withConverter(createConverter(documents.UserSchema));
 
 export const records = (db: Firestore, uid: string) =>
-  users(db).doc(uid).collection('records').withConverter(checkedBy(documents.StoredRecordSchema));
+  users(db).doc(uid).collection('records').withConverter(createConverter(documents.StoredRecordSchema));
 
 export const goalProgress = (db: Firestore, uid: string) =>
-  users(db).doc(uid).collection('goalProgress').withConverter(checkedBy(documents.GoalProgressSchema));
+  users(db).doc(uid).collection('goalProgress').withConverter(createConverter(documents.GoalProgressSchema));
 
 export const entitlements = (db: Firestore) =>
-  db.collection('entitlements').withConverter(checkedBy(documents.AccountPurchasesSchema));
+  db.collection('entitlements').withConverter(createConverter(documents.AccountPurchasesSchema));
 
 export const subscriptionClaims = (db: Firestore) =>
-  db.collection('subscriptionClaims').withConverter(checkedBy(documents.ClaimSchema));
+  db.collection('subscriptionClaims').withConverter(createConverter(documents.ClaimSchema));
 
-export const roles = (db: Firestore) => db.collection('roles').withConverter(checkedBy(documents.RoleSchema));
+export const roles = (db: Firestore) => db.collection('roles').withConverter(createConverter(documents.RoleSchema));
 
 export const deletions = (db: Firestore) =>
-  db.collection('deletions').withConverter(checkedBy(documents.DeletionSchema));
+  db.collection('deletions').withConverter(createConverter(documents.DeletionSchema));
 
 export const drafts = (db: Firestore, kind: ItemKind) =>
-  db.collection(DRAFT_COLLECTIONS[kind]).withConverter(checkedBy(documents.StoredDraftSchema));
+  db.collection(DRAFT_COLLECTIONS[kind]).withConverter(createConverter(documents.StoredDraftSchema));
 
 export const publications = (db: Firestore) =>
-  db.collection('publications').withConverter(checkedBy(documents.StoredPublicationSchema));
+  db.collection('publications').withConverter(createConverter(documents.StoredPublicationSchema));
 
 export const chunks = (db: Firestore, publication: number) =>
-  publications(db).doc(String(publication)).collection('chunks').withConverter(checkedBy(documents.ChunkSchema));
+  publications(db).doc(String(publication)).collection('chunks').withConverter(createConverter(documents.ChunkSchema));
 
 export const livePointer = (db: Firestore) =>
-  db.doc('catalogue/live').withConverter(checkedBy(documents.StoredPublicationSchema));
+  db.doc('catalogue/live').withConverter(createConverter(documents.StoredPublicationSchema));
 
 /** Format 1's record of the last import. The next import replaces it with `lastImportChunks`. */
 export const lastImport = (db: Firestore) =>
-  db.doc('catalogue/lastImport').withConverter(checkedBy(documents.LastImportSchema));
+  db.doc('catalogue/lastImport').withConverter(createConverter(documents.LastImportSchema));
 
 export const lastImportChunks = (db: Firestore) =>
-  lastImport(db).collection('chunks').withConverter(checkedBy(documents.ChunkSchema));
+  lastImport(db).collection('chunks').withConverter(createConverter(documents.ChunkSchema));

@@ -57,7 +57,7 @@ async function sendLargeJson(response: Response, body: unknown): Promise<void> {
   sendPacked(response.req, response, await pack('json', JSON.stringify(body)));
 }
 
-export function adminRoutes(backend: Backend) {
+export function createAdminRouter(backend: Backend) {
   const { db } = backend;
   const store = createCatalogueStore(backend);
   const router = Router().use(async (request, response: EditorResponse, next) => {

@@ -8,7 +8,7 @@ import { sendPacked } from '../http/packed';
 
 const QuerySchema = v.object({ language: v.optional(LanguageSchema, 'en') });
 
-export function catalogueRoutes({ db }: Backend) {
+export function createCatalogueRouter({ db }: Backend) {
   const cache = createEditionCache(db);
   return Router()
     .get('/catalogue', async (request, response) => {

@@ -32,7 +32,7 @@ const ProfileChangeSchema = v.object({
 
 const DeletionQuerySchema = v.object({ language: v.optional(LanguageSchema) });
 
-export function learnerRoutes(backend: Backend) {
+export function createLearnerRouter(backend: Backend) {
   const getBillingContext = async (request: Request) =>
     createBillingContext(backend, await authenticate(backend, request));
 

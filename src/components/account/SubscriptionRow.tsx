@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
-import { wallClock } from '../../domain/days';
+import { getWallClock } from '../../domain/days';
 import { isRenewalDue } from '../../domain/entitlement';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useEntitlement, usePremiumAccess } from '../../hooks/subscription/useEntitlement';
@@ -43,6 +43,6 @@ function useStatusText(): string {
   if (suspension) return t(`account.subscription.status.${suspension}`);
   if (isPurchasePending) return t('account.subscription.status.pending');
   if (access === 'locked' && !billing) return t('account.subscription.status.unavailable');
-  const date = expiresAt ? formats.date(wallClock(Date.parse(expiresAt), timeZone).date) : '';
+  const date = expiresAt ? formats.date(getWallClock(Date.parse(expiresAt), timeZone).date) : '';
   return t(`account.subscription.status.${status}`, { date });
 }

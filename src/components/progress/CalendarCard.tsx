@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { totalSeconds } from '../../domain/catalogue/exercise';
+import { sumDurationSec } from '../../domain/catalogue/exercise';
 import { getMonthStart } from '../../domain/days';
 import { getDaysInRange, getHistoryRange } from '../../domain/progress/trainingDays';
 import type { LocalDate } from '../../domain/values';
@@ -29,7 +29,7 @@ export function CalendarCard() {
   const nextMonthStart = getMonthStart(monthStart, 1);
   const days = getDaysInRange(allDays, monthStart, nextMonthStart);
   const classCount = days.flatMap((day) => day.logs).length;
-  const totals = [t('progress.calendar.classes', { count: classCount }), formats.duration(totalSeconds(days))];
+  const totals = [t('progress.calendar.classes', { count: classCount }), formats.duration(sumDurationSec(days))];
   const selectedDate = tappedDate ?? (monthOffset === 0 ? today : days.at(-1)?.date);
 
   function changeMonth(offset: number) {

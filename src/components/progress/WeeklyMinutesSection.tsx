@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { totalSeconds } from '../../domain/catalogue/exercise';
+import { sumDurationSec } from '../../domain/catalogue/exercise';
 import { addDays } from '../../domain/days';
 import { getDaysInRange, getHistoryRange } from '../../domain/progress/trainingDays';
 import { DAYS_PER_WEEK, getWeekDates, getWeekStart } from '../../domain/progress/weeks';
@@ -46,7 +46,7 @@ export function WeeklyMinutesSection() {
           <PeriodPager
             period="week"
             title={getTitle()}
-            subtitle={days.length > 0 ? formats.duration(totalSeconds(days)) : t('progress.noClasses')}
+            subtitle={days.length > 0 ? formats.duration(sumDurationSec(days)) : t('progress.noClasses')}
             hasPrevious={firstDate < weekStart}
             hasNext={lastDate >= nextWeekStart}
             onPage={(offset) => setWeekOffset(weekOffset + offset)}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { daysBetween } from '../../domain/days';
+import { countDaysBetween } from '../../domain/days';
 import { getCurrentDayMinutes } from '../../domain/reminders/currentDay';
 import { planReminders, type ReminderSettings } from '../../domain/reminders/plan';
 import { usePlanningContext } from '../../hooks/classes/useClassPlan';
@@ -40,7 +40,7 @@ export function NextReminder({ reminder }: { reminder: ReminderSettings }) {
     return <Notice tone="premium" message={t('reminders.locked', { day: goal.enrollment.currentDay })} />;
   if (!next) return null;
 
-  const relativeDayKey = RELATIVE_DAY_KEYS[daysBetween(today, next.date)];
+  const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, next.date)];
   const minutes = getCurrentDayMinutes(goal, context, restSec);
   return (
     <ListGroup title={t('reminders.next')}>

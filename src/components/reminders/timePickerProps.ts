@@ -1,4 +1,4 @@
-import { wallClock } from '../../domain/days';
+import { getWallClock } from '../../domain/days';
 
 export interface TimePickerProps {
   /** HH:mm. */
@@ -13,6 +13,6 @@ export function getNativePickerProps({ value, onChange }: TimePickerProps) {
     mode: 'time' as const,
     timeZoneName: 'UTC',
     value: new Date(`2000-01-01T${value}:00Z`),
-    onValueChange: (_event: unknown, date: Date) => onChange(wallClock(date.getTime(), 'UTC').time),
+    onValueChange: (_event: unknown, date: Date) => onChange(getWallClock(date.getTime(), 'UTC').time),
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Polygon } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
-import { daysBetween } from '../../domain/days';
+import { countDaysBetween } from '../../domain/days';
 import { getAxisMaxMm } from '../../domain/splits/lengths';
 import type { GapPoint, GapSeries } from '../../domain/splits/gaps';
 import type { LocalDate } from '../../domain/values';
@@ -37,12 +37,12 @@ export function GapChart({ series, checkCount, firstDate, lastDate }: GapChartPr
   const unit = useAppSelector(selectLengthUnit);
   const gapsMm = series.flatMap(({ points }) => points.map((point) => point.gapMm));
   const axisMaxMm = getAxisMaxMm(Math.max(...gapsMm), unit);
-  const dayCount = daysBetween(firstDate, lastDate);
+  const dayCount = countDaysBetween(firstDate, lastDate);
   const dateStyle = dayCount < DAYS_PER_YEAR ? 'short' : 'medium';
   const label = t('tracker.chart', { count: checkCount, from: formats.date(firstDate), to: formats.date(lastDate) });
 
   const projectPoint = ({ date, gapMm }: GapPoint) => ({
-    x: INSET + (daysBetween(firstDate, date) / dayCount) * (WIDTH - 2 * INSET),
+    x: INSET + (countDaysBetween(firstDate, date) / dayCount) * (WIDTH - 2 * INSET),
     y: FLOOR_Y - (gapMm / axisMaxMm) * (FLOOR_Y - INSET),
   });
 

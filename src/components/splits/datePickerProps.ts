@@ -1,4 +1,4 @@
-import { wallClock } from '../../domain/days';
+import { getWallClock } from '../../domain/days';
 import type { LocalDate } from '../../domain/values';
 
 export interface DatePickerProps {
@@ -20,6 +20,6 @@ export function getNativePickerProps({ value, minDate, maxDate, onChange }: Date
     value: toUtcNoon(value),
     minimumDate: toUtcNoon(minDate),
     maximumDate: toUtcNoon(maxDate),
-    onValueChange: (_event: unknown, date: Date) => onChange(wallClock(date.getTime(), 'UTC').date),
+    onValueChange: (_event: unknown, date: Date) => onChange(getWallClock(date.getTime(), 'UTC').date),
   };
 }

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { AuthoredCatalogue } from '../catalogue/edition';
-import { totalSeconds } from '../catalogue/exercise';
+import { sumDurationSec } from '../catalogue/exercise';
 import { toDraftCatalogue, type ItemIndex } from './item';
 
 const METADATA_KEYS = new Set(['key', 'dayKeys', 'translatedFrom']);
@@ -31,7 +31,7 @@ export function computeMinutesPerDay(
   plan: readonly string[][],
   exercisesById: ReadonlyMap<string, { durationSec: number }>,
 ): number {
-  const seconds = totalSeconds(plan.flat().flatMap((id) => exercisesById.get(id) ?? []));
+  const seconds = sumDurationSec(plan.flat().flatMap((id) => exercisesById.get(id) ?? []));
   return v.parse(MinutesPerDaySchema, Math.round(seconds / Math.max(1, plan.length) / 60));
 }
 

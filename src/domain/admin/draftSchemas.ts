@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { AuthoredExerciseSchema } from '../catalogue/exercise';
 import { AuthoredProgrammeSchema } from '../catalogue/programme';
 import { AuthoredTermSchema } from '../catalogue/term';
-import { LANGUAGES, perLanguage, type LocalizedText, type localizedText } from '../language';
+import { LANGUAGES, createPerLanguageSchema, type LocalizedText, type createLocalizedTextSchema } from '../language';
 import { IdSchema, createIntegerSchema } from '../values';
 import type { Item, ItemKind } from './item';
 
@@ -19,7 +19,7 @@ const [{ item: CueSchema }, { requirement: MAX_CUES }] = exercise.cues.pipe;
 export { CueSchema, MAX_CUES };
 export const DayTitleSchema = programme.dayTitles.wrapped.pipe[0].item;
 
-export type TextSchema = ReturnType<typeof localizedText>;
+export type TextSchema = ReturnType<typeof createLocalizedTextSchema>;
 
 export interface DraftText extends LocalizedText {
   /** The English that a translation was made from. It is stored only while it differs from `en`. */
@@ -67,7 +67,7 @@ const DraftVariantSchema = v.object({
   videoId: MediaIdSchema,
   posterId: MediaIdSchema,
   voiceTrackIds: v.pipe(
-    perLanguage(MediaIdSchema),
+    createPerLanguageSchema(MediaIdSchema),
     v.transform((ids): LocalizedText => dropBlankTranslations(ids)),
   ),
 });

@@ -1,7 +1,7 @@
 import { canPlayExercise } from '../access';
 import type { AdaptationContext } from '../adaptation/context';
 import { isExerciseAvailable, isExerciseSuitable } from '../adaptation/suitability';
-import { totalSeconds, type Exercise } from '../catalogue/exercise';
+import { sumDurationSec, type Exercise } from '../catalogue/exercise';
 import { LEVELS } from '../catalogue/vocabulary';
 import { isInterchangeable } from '../classes/sections';
 import { createBalletTemplate } from './balletTemplate';
@@ -55,12 +55,12 @@ export function buildClass(choice: ClassChoice, options: BuildOptions): BuiltCla
   function fillBody(ending: Exercise[]) {
     const hasSplit = ending.some(isDeepStretch);
     const bodyPool = pool.filter((exercise) => !ending.includes(exercise) && !(hasSplit && isDeepStretch(exercise)));
-    const targetSec = Math.max(0, ranking.targetSec - totalSeconds(ending) - ending.length * restSec);
+    const targetSec = Math.max(0, ranking.targetSec - sumDurationSec(ending) - ending.length * restSec);
     return { ...fillFromPool(bodyPool, templates, { ...ranking, targetSec, restSec }), ending };
   }
 
   const withEnding = fillBody([...splitsFinish, ...reverence]);
-  const canUseEnding = withEnding.ending.length === 0 || totalSeconds(withEnding.exercises) >= MIN_WARM_UP_SEC;
+  const canUseEnding = withEnding.ending.length === 0 || sumDurationSec(withEnding.exercises) >= MIN_WARM_UP_SEC;
   const { exercises: body, ending, isFilled } = canUseEnding ? withEnding : fillBody([]);
 
   const [opening, ...others] = body;

@@ -1,4 +1,4 @@
-import { totalSeconds, type Exercise } from '../catalogue/exercise';
+import { sumDurationSec, type Exercise } from '../catalogue/exercise';
 import { LEVELS, type Level } from '../catalogue/vocabulary';
 import { getSection, type Section } from '../classes/sections';
 import type { ClassChoice } from './choice';
@@ -23,9 +23,9 @@ export interface BuiltClass extends FillResult {
 /** The level of `exercises`, up to `maxLevel`. */
 export function computeClassLevel(exercises: readonly Exercise[], maxLevel: Level): Level {
   const graded = exercises.filter((exercise) => GRADED_SECTIONS.includes(getSection(exercise)));
-  const minSec = totalSeconds(graded) * MIN_LEVEL_SHARE;
+  const minSec = sumDurationSec(graded) * MIN_LEVEL_SHARE;
   const reachesLevel = (_: Level, levelIndex: number) =>
-    totalSeconds(graded.filter(({ level }) => LEVELS.indexOf(level) >= levelIndex)) >= minSec;
+    sumDurationSec(graded.filter(({ level }) => LEVELS.indexOf(level) >= levelIndex)) >= minSec;
   return (
     LEVELS.slice(0, LEVELS.indexOf(maxLevel) + 1)
       .filter(reachesLevel)

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { localizedText, perLanguage } from '../language';
+import { createLocalizedTextSchema, createPerLanguageSchema } from '../language';
 import { AliasesSchema, IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 import { BODY_PARTS, CAUTIONS, EXERCISE_KINDS, LEVELS, METRES, PHASES, POSITIONS } from './vocabulary';
 
@@ -19,7 +19,7 @@ function createVariantSchema<Text extends v.GenericSchema>(longText: Text) {
     /** The same performance from a second camera. */
     alternateVideoId: OptionalIdSchema,
     posterId: IdSchema,
-    voiceTrackIds: perLanguage(IdSchema),
+    voiceTrackIds: createPerLanguageSchema(IdSchema),
   });
 }
 
@@ -29,7 +29,7 @@ function createExerciseSchema<Text extends v.GenericSchema>(longText: Text) {
   return v.object({
     id: IdSchema,
     kind: v.optional(v.picklist(EXERCISE_KINDS), 'drill'),
-    title: localizedText(80),
+    title: createLocalizedTextSchema(80),
     /** Other names and spellings, for search. */
     aliases: AliasesSchema,
     /** The glossary terms that the exercise uses. */
@@ -58,7 +58,7 @@ function createExerciseSchema<Text extends v.GenericSchema>(longText: Text) {
 }
 
 /** An exercise as editors publish it, with every text in every language. */
-export const AuthoredExerciseSchema = createExerciseSchema(localizedText(400));
+export const AuthoredExerciseSchema = createExerciseSchema(createLocalizedTextSchema(400));
 export type AuthoredExercise = v.InferOutput<typeof AuthoredExerciseSchema>;
 
 /** An exercise as the app receives it: titles in every language, longer text in one. */
@@ -67,10 +67,10 @@ export type Exercise = v.InferOutput<typeof ExerciseSchema>;
 export type ExerciseVariant = NonNullable<Exercise['easierVariant']>;
 
 /** Dancers count a waltz by the bar and everything else by the beat. */
-export function secondsPerCount({ metre, tempoBpm }: Pick<Exercise, 'metre' | 'tempoBpm'>): number {
+export function getSecondsPerCount({ metre, tempoBpm }: Pick<Exercise, 'metre' | 'tempoBpm'>): number {
   return ((metre === '3/4' ? 3 : 1) * 60) / tempoBpm;
 }
 
-export function totalSeconds(items: readonly { durationSec: number }[]): number {
+export function sumDurationSec(items: readonly { durationSec: number }[]): number {
   return items.reduce((sum, item) => sum + item.durationSec, 0);
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { localizedText } from '../language';
+import { createLocalizedTextSchema } from '../language';
 import { IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 import { LEVELS, SPLITS } from './vocabulary';
 
@@ -12,18 +12,18 @@ export const ExerciseIdsSchema = v.pipe(
   v.maxLength(MAX_CLASS_EXERCISES, `A class holds at most ${MAX_CLASS_EXERCISES} exercises`),
 );
 
-/** What a newcomer may say they came for. */
+/** The interests that a new learner chooses from. */
 export const INTERESTS = ['splits', 'posture', 'flexibility', 'ballet', 'strength'] as const;
 export type Interest = (typeof INTERESTS)[number];
 
 export const TIMES_OF_DAY = ['morning', 'daytime', 'evening'] as const;
 export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 
-function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
+function createProgrammeEntries<Text extends v.GenericSchema>(longText: Text) {
   return {
     id: IdSchema,
     kind: v.picklist(['goal', 'special']),
-    title: localizedText(80),
+    title: createLocalizedTextSchema(80),
     description: longText,
     coverId: IdSchema,
     level: v.picklist(LEVELS),
@@ -35,11 +35,11 @@ function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
     nextProgrammeId: OptionalIdSchema,
     /** Lists show lower ranks first. */
     rank: createIntegerSchema(0, 9999),
-    /** The interest that this goal answers. */
+    /** The interest for which this goal is proposed. */
     interest: v.nullable(v.picklist(INTERESTS)),
     /** The split that this goal works towards, which the learner is invited to measure. */
     split: v.nullable(v.picklist(SPLITS)),
-    /** When this special is worth suggesting. */
+    /** The time of day at which this special is suggested. */
     timeOfDay: v.nullable(v.picklist(TIMES_OF_DAY)),
     isFree: v.boolean(),
     published: v.boolean(),
@@ -48,21 +48,21 @@ function programmeEntries<Text extends v.GenericSchema>(longText: Text) {
 
 /** A programme as editors publish it. `plan` holds each day's exercises, day 1 first. */
 export const AuthoredProgrammeSchema = v.object({
-  ...programmeEntries(localizedText(800)),
+  ...createProgrammeEntries(createLocalizedTextSchema(800)),
   plan: v.pipe(v.array(ExerciseIdsSchema), v.maxLength(MAX_PROGRAMME_DAYS)),
   /** Indexed like `plan`. A missing or empty entry is an untitled day. */
-  dayTitles: v.optional(v.pipe(v.array(localizedText(80)), v.maxLength(MAX_PROGRAMME_DAYS)), []),
+  dayTitles: v.optional(v.pipe(v.array(createLocalizedTextSchema(80)), v.maxLength(MAX_PROGRAMME_DAYS)), []),
 });
 export type AuthoredProgramme = v.InferOutput<typeof AuthoredProgrammeSchema>;
 
-export const ProgrammeSchema = v.object(programmeEntries(v.string()));
+export const ProgrammeSchema = v.object(createProgrammeEntries(v.string()));
 export type Programme = v.InferOutput<typeof ProgrammeSchema>;
 
 export const ProgrammeDaySchema = v.object({
   programmeId: IdSchema,
   dayIndex: DayIndexSchema,
   /** Null for an untitled day. */
-  title: v.optional(v.nullable(localizedText(80)), null),
+  title: v.optional(v.nullable(createLocalizedTextSchema(80)), null),
   exerciseIds: ExerciseIdsSchema,
 });
 export type ProgrammeDay = v.InferOutput<typeof ProgrammeDaySchema>;

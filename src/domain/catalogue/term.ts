@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { localizedText } from '../language';
+import { createLocalizedTextSchema } from '../language';
 import { AliasesSchema, IdSchema, OptionalIdSchema, createIntegerSchema } from '../values';
 
 /** The glossary's sections, in teaching order. */
@@ -9,7 +9,7 @@ export type TermSection = (typeof TERM_SECTIONS)[number];
 function createTermSchema<Text extends v.GenericSchema>(longText: Text) {
   return v.object({
     id: IdSchema,
-    name: localizedText(80),
+    name: createLocalizedTextSchema(80),
     /** Other names and spellings, for search. */
     aliases: AliasesSchema,
     /** The French name, or an empty string for a term that has none. */
@@ -29,7 +29,7 @@ function createTermSchema<Text extends v.GenericSchema>(longText: Text) {
 }
 
 /** A glossary term as editors publish it, with every text in every language. */
-export const AuthoredTermSchema = createTermSchema(localizedText(400));
+export const AuthoredTermSchema = createTermSchema(createLocalizedTextSchema(400));
 export type AuthoredTerm = v.InferOutput<typeof AuthoredTermSchema>;
 
 /** A glossary term as the app receives it: names in every language, longer text in one. */

@@ -21,7 +21,7 @@ const CONCERN_BY_PAIN_AREA: Record<PainArea, Concern | null> = {
   other: null,
 };
 
-/** A change of the learner's preferences, which is applied only if she accepts it. */
+/** A change of the learner's preferences, which is applied only if they accept it. */
 export type Adjustment =
   { type: 'variant'; variant: Variant } | { type: 'level'; level: Level } | { type: 'goEasy'; concern: Concern };
 

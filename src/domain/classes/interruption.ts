@@ -1,4 +1,4 @@
-import { getUtcOffsetMinutes, MINUTE_MS, wallClock } from '../days';
+import { getUtcOffsetMinutes, MINUTE_MS, getWallClock } from '../days';
 import type { LocalDate } from '../values';
 import { computeOutcome, isDone, type AttemptProgress, type ClassAttempt } from './attempt';
 
@@ -8,7 +8,7 @@ const MAX_PAUSE_MS = 60 * MINUTE_MS;
 export function getStartFields(now: number, timeZone: string) {
   return {
     startedAt: new Date(now).toISOString(),
-    localDate: wallClock(now, timeZone).date,
+    localDate: getWallClock(now, timeZone).date,
     utcOffsetMinutes: getUtcOffsetMinutes(now, timeZone),
   };
 }
@@ -33,7 +33,7 @@ export function applyProgress(
   const previous = computeOutcome(attempt.steps);
   if (computeOutcome(steps).durationSec === previous.durationSec) return updated;
 
-  const takesNewDate = !previous.completed && isAttemptExpired(attempt, wallClock(now, timeZone).date, now);
+  const takesNewDate = !previous.completed && isAttemptExpired(attempt, getWallClock(now, timeZone).date, now);
   return { ...updated, ...(takesNewDate && getStartFields(now, timeZone)), savedAt: now };
 }
 

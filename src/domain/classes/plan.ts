@@ -3,7 +3,7 @@ import { adaptClass, createSlot, type Slot } from '../adaptation/adaptClass';
 import type { AdaptationContext, VariantContext } from '../adaptation/context';
 import { resolveVariant } from '../adaptation/resolveVariant';
 import type { Catalogue } from '../catalogue/catalogue';
-import { totalSeconds, type Exercise } from '../catalogue/exercise';
+import { sumDurationSec, type Exercise } from '../catalogue/exercise';
 import { isLive, type Enrollment } from '../goals/enrollment';
 import type { ClassIdentity, ClassPlan, ClassRequest } from './request';
 
@@ -103,5 +103,5 @@ export function shouldAnnounceChanges({ slots, removedCount }: PlannedClass): bo
 
 /** Includes a rest of `restSec` between each two exercises. */
 export function getClassDurationSec(exercises: readonly Pick<Exercise, 'durationSec'>[], restSec: number): number {
-  return totalSeconds(exercises) + Math.max(0, exercises.length - 1) * restSec;
+  return sumDurationSec(exercises) + Math.max(0, exercises.length - 1) * restSec;
 }

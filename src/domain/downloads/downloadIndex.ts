@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { perLanguage } from '../language';
+import { createPerLanguageSchema } from '../language';
 import { IdSchema, InstantSchema, createIntegerSchema } from '../values';
 import { ExerciseMediaSchema, type ExerciseMedia } from './exerciseMedia';
 
@@ -12,7 +12,7 @@ export type DownloadTarget = v.InferOutput<typeof DownloadTargetSchema>;
 const DownloadSchema = v.object({
   target: DownloadTargetSchema,
   /** Names the download after its target is unpublished. Null for a saved class, whose name is private to its account. */
-  title: v.nullable(perLanguage(v.string())),
+  title: v.nullable(createPerLanguageSchema(v.string())),
   coverId: v.nullable(IdSchema),
   /** The `getVariantKey` of each stored exercise. */
   exerciseIds: v.array(v.string()),

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import { totalSeconds } from '../catalogue/exercise';
+import { sumDurationSec } from '../catalogue/exercise';
 import { listTaughtSteps } from '../progress/steps';
 import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
@@ -21,7 +21,7 @@ export function computeCourseTotals(
   const doneExercises = catalogue.getExercises([...new Set(courseLogs.flatMap(getDoneExerciseIds))]);
   return {
     classCount: courseLogs.filter((log) => log.completed).length,
-    durationSec: totalSeconds(courseLogs),
+    durationSec: sumDurationSec(courseLogs),
     stepCount: listTaughtSteps(doneExercises, catalogue).length,
   };
 }

@@ -1,7 +1,7 @@
 import { canPlayDay } from '../access';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Programme } from '../catalogue/programme';
-import { addDays, daysBetween, isFutureDate } from '../days';
+import { addDays, countDaysBetween, isFutureDate } from '../days';
 import type { ActiveGoal } from '../records/goalRecords';
 import type { LocalDate } from '../values';
 import { findEnrollment, findLatestEnrollment, isLive, wouldAdvance, type Enrollment } from './enrollment';
@@ -42,8 +42,8 @@ export interface GoalContext {
 function countIdleDays({ since }: ActiveGoal, { completedOn }: Enrollment, today: LocalDate): number {
   const lastCompletedOn = completedOn.filter((date) => !isFutureDate(date, today)).at(-1);
   return Math.min(
-    lastCompletedOn ? daysBetween(lastCompletedOn, today) - 1 : Infinity,
-    isFutureDate(since, today) ? Infinity : daysBetween(since, today),
+    lastCompletedOn ? countDaysBetween(lastCompletedOn, today) - 1 : Infinity,
+    isFutureDate(since, today) ? Infinity : countDaysBetween(since, today),
   );
 }
 

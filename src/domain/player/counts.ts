@@ -1,4 +1,4 @@
-import { secondsPerCount, type Exercise } from '../catalogue/exercise';
+import { getSecondsPerCount, type Exercise } from '../catalogue/exercise';
 
 export const COUNTS_PER_PHRASE = 8;
 /** A teacher counts "five, six, seven, eight" into each side. */
@@ -26,6 +26,6 @@ export function hasCounts({ kind, sides }: ExerciseTiming): boolean {
 export function getCount(exercise: ExerciseTiming, positionSec: number): number | null {
   const side = exercise.sides.find(({ toSec }) => positionSec < toSec);
   if (!side || !hasCounts(exercise)) return null;
-  const countIndex = Math.floor((positionSec - side.fromSec) / secondsPerCount(exercise) + EPSILON);
+  const countIndex = Math.floor((positionSec - side.fromSec) / getSecondsPerCount(exercise) + EPSILON);
   return countIndex < -LEAD_IN_COUNTS ? null : ((countIndex + COUNTS_PER_PHRASE) % COUNTS_PER_PHRASE) + 1;
 }

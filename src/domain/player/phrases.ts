@@ -1,4 +1,4 @@
-import { secondsPerCount, type Exercise } from '../catalogue/exercise';
+import { getSecondsPerCount, type Exercise } from '../catalogue/exercise';
 import { COUNTS_PER_PHRASE, hasCounts, type ExerciseTiming } from './counts';
 import type { TimeRange } from './playbackState';
 
@@ -52,7 +52,7 @@ function splitByCues(side: TimeRange, sideIndex: number, cues: Exercise['cues'])
 export function listPhrases(exercise: ExerciseTiming & Pick<Exercise, 'cues'>): Phrase[] {
   return listSides(exercise).flatMap((side, sideIndex) =>
     hasCounts(exercise)
-      ? splitByCounts(side, sideIndex, secondsPerCount(exercise))
+      ? splitByCounts(side, sideIndex, getSecondsPerCount(exercise))
       : splitByCues(side, sideIndex, exercise.cues),
   );
 }

@@ -1,5 +1,5 @@
 import type { Catalogue } from '../catalogue/catalogue';
-import { totalSeconds, type Exercise } from '../catalogue/exercise';
+import { sumDurationSec, type Exercise } from '../catalogue/exercise';
 import { BODY_PARTS, type BodyPart } from '../catalogue/vocabulary';
 import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
@@ -30,7 +30,7 @@ export function sumLogsByBodyPart(logs: readonly SessionLog[], catalogue: Catalo
   for (const log of logs) {
     const exercises = catalogue.getExercises(getPlayedExerciseIds(log));
     if (exercises.length === 0) continue;
-    const playedRatio = Math.min(1, log.durationSec / totalSeconds(exercises));
+    const playedRatio = Math.min(1, log.durationSec / sumDurationSec(exercises));
     const plannedSeconds = sumExercisesByBodyPart(exercises);
     for (const bodyPart of BODY_PARTS) seconds[bodyPart] += plannedSeconds[bodyPart] * playedRatio;
   }

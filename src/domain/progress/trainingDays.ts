@@ -1,4 +1,4 @@
-import { dayNumber } from '../days';
+import { toEpochDay } from '../days';
 import type { SessionLog } from '../records/sessionLog';
 import type { LocalDate } from '../values';
 import { getWeekNumber } from './weeks';
@@ -30,7 +30,7 @@ export function groupLogsByDay(logs: readonly SessionLog[]): TrainingDay[] {
   for (const log of [...logs].sort(compareLogs)) {
     let day = days.at(-1);
     if (day?.date !== log.localDate) {
-      const epochDay = dayNumber(log.localDate);
+      const epochDay = toEpochDay(log.localDate);
       const weekNumber = getWeekNumber(epochDay, MILESTONE_FIRST_WEEKDAY);
       day = { date: log.localDate, epochDay, weekNumber, logs: [], durationSec: 0, completed: false };
       days.push(day);

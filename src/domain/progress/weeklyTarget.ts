@@ -1,4 +1,4 @@
-import { dayNumber } from '../days';
+import { toEpochDay } from '../days';
 import type { TargetChange } from '../records/personalRecords';
 import type { LocalDate } from '../values';
 import type { TrainingDay } from './trainingDays';
@@ -33,11 +33,11 @@ export function getWeeklyTarget(
 
   // A week needs the lowest target that has applied during or since it, so no change of the target can revoke it.
   function isWeekEarned(weekNumber: number): boolean {
-    const laterChanges = changes.filter(({ id }) => getWeekNumber(dayNumber(id), firstWeekday) >= weekNumber);
+    const laterChanges = changes.filter(({ id }) => getWeekNumber(toEpochDay(id), firstWeekday) >= weekNumber);
     return getDayCount(weekNumber) >= Math.min(targetDays, ...laterChanges.map(({ previousDays }) => previousDays));
   }
 
-  const currentWeek = getWeekNumber(dayNumber(today), firstWeekday);
+  const currentWeek = getWeekNumber(toEpochDay(today), firstWeekday);
   const completedDays = getDayCount(currentWeek);
   let pastWeekCount = 0;
   while (isWeekEarned(currentWeek - pastWeekCount - 1)) pastWeekCount++;

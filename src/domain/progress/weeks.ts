@@ -1,4 +1,4 @@
-import { addDays, dayNumber } from '../days';
+import { addDays, toEpochDay } from '../days';
 import type { LocalDate } from '../values';
 
 export const DAYS_PER_WEEK = 7;
@@ -12,7 +12,7 @@ export function getWeekNumber(epochDay: number, firstWeekday: number): number {
 }
 
 export function getWeekday(date: LocalDate): number {
-  return (dayNumber(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+  return (toEpochDay(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
 }
 
 export function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {

@@ -1,5 +1,5 @@
 import type { Programme } from '../catalogue/programme';
-import { addDays, MINUTE_MS, wallClock } from '../days';
+import { addDays, MINUTE_MS, getWallClock } from '../days';
 import type { Enrollment } from '../goals/enrollment';
 import type { CurrentGoal } from '../goals/goalStatus';
 import { isDailyGoal } from '../goals/weeklyPace';
@@ -86,7 +86,7 @@ export function planReminders({
       at: getZonedTimestamp(date, time, timeZone),
     }));
 
-  const today = wallClock(now, timeZone).date;
+  const today = getWallClock(now, timeZone).date;
   const weekdays = getReminderWeekdays(reminder, goal.programme);
   const doneDates = new Set(enrollments.flatMap(({ completedOn }) => completedOn));
   const quietUntil = isClassPlaying ? now + CLASS_QUIET_PERIOD_MS : now;

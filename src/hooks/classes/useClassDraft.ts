@@ -45,7 +45,7 @@ export function useClassDraft(origin: Routes['ClassEditor']): DraftEditor {
 
   const [initial] = useState((): ClassDraft => {
     if ('exerciseIds' in origin)
-      return { id: device.newId(), name: origin.name, entries: origin.exerciseIds.map(createEntry) };
+      return { id: device.createId(), name: origin.name, entries: origin.exerciseIds.map(createEntry) };
     const { name = '', exerciseIds = [] } = savedClasses.find(({ id }) => id === origin.classId) ?? {};
     return { id: origin.classId, name, entries: exerciseIds.map(createEntry) };
   });

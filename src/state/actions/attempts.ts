@@ -40,7 +40,7 @@ export function beginAttempt({
     dispatch(endInterruptedAttempt());
     dispatch(readClock());
     const attempt = {
-      id: device.newId(),
+      id: device.createId(),
       source,
       programmeId,
       dayIndex,

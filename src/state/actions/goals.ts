@@ -33,7 +33,7 @@ export function startGoal(programmeId: string): AppThunk {
 /** Begins again on day 1. The logs of earlier enrollments stay. */
 export function restartGoal(programmeId: string): AppThunk {
   return (dispatch, getState, { device }) => {
-    const enrollment = { id: device.newId(), programmeId, startedAt: dispatch(readClock()), closed: false };
+    const enrollment = { id: device.createId(), programmeId, startedAt: dispatch(readClock()), closed: false };
     dispatch(saveRecords('enrollments', ...getClosedEnrollments(getState(), programmeId), enrollment));
     dispatch(setActiveGoal(programmeId));
   };

@@ -10,7 +10,7 @@ const CLOCK_TICK_MS = 30_000;
 export function watchDeviceStatus(): AppThunk<(() => void)[]> {
   return (dispatch, _, { api, clock, device }) => {
     dispatch(readClock());
-    dispatch(deviceStatusChanged({ deviceLanguage: device.language(), region: device.getRegion() }));
+    dispatch(deviceStatusChanged({ deviceLanguage: device.getLanguage(), region: device.getRegion() }));
     return [
       clock.every(CLOCK_TICK_MS, () => dispatch(readClock())),
       api.onReachability((serverReachable) => dispatch(deviceStatusChanged({ serverReachable }))),
@@ -21,7 +21,9 @@ export function watchDeviceStatus(): AppThunk<(() => void)[]> {
       device.onForegroundChange((inForeground) => {
         dispatch(readClock());
         // Android does not restart the app when its language or region is changed in the system settings.
-        dispatch(deviceStatusChanged({ inForeground, deviceLanguage: device.language(), region: device.getRegion() }));
+        dispatch(
+          deviceStatusChanged({ inForeground, deviceLanguage: device.getLanguage(), region: device.getRegion() }),
+        );
         focusManager.setFocused(inForeground);
       }),
     ];

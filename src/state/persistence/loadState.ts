@@ -41,7 +41,7 @@ export async function loadState({ storage, device }: Pick<Services, 'storage' | 
 
   const learnerValues = [...snapshot].filter(([key]) => isLearnerKey(key));
   for (const [owner, values] of groupBy(learnerValues, ([key]) => getKeyOwner(key))) {
-    const parsed = parseLearner(owner, values, () => device.newId());
+    const parsed = parseLearner(owner, values, () => device.createId());
     state.learners[owner] = parsed.learner;
     damagedKeys.push(...parsed.damagedKeys);
   }

@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { wallClock } from '../../domain/days';
+import { getWallClock } from '../../domain/days';
 import type { RootState } from '../rootReducer';
 
 export const selectNow = (state: RootState) => state.deviceStatus.now;
@@ -11,5 +11,5 @@ export const selectIsClassPlaying = (state: RootState) => state.deviceStatus.isC
 export const selectOnline = ({ deviceStatus }: RootState) => deviceStatus.connected && deviceStatus.serverReachable;
 
 // The default memoizer would cache a result for every clock tick.
-export const selectWallClock = createSelector([selectNow, selectTimeZone], wallClock, { memoize: lruMemoize });
+export const selectWallClock = createSelector([selectNow, selectTimeZone], getWallClock, { memoize: lruMemoize });
 export const selectToday = (state: RootState) => selectWallClock(state).date;

@@ -1,7 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { Catalogue } from '../../domain/catalogue/catalogue';
-import { totalSeconds } from '../../domain/catalogue/exercise';
-import { addDays, dayNumber, isFutureDate } from '../../domain/days';
+import { sumDurationSec } from '../../domain/catalogue/exercise';
+import { addDays, toEpochDay, isFutureDate } from '../../domain/days';
 import { BODY_PART_PERIOD_DAYS, sumLogsByBodyPart } from '../../domain/progress/bodyParts';
 import { getMilestones } from '../../domain/progress/milestones';
 import { suggestClass } from '../../domain/progress/suggestion';
@@ -24,7 +24,7 @@ export const selectTrainingDays = createSelector([selectLogsByMonth], (logsByMon
     .flatMap(([, logs]) => groupMonthByDay(logs)),
 );
 
-export const selectTotalSeconds = createSelector([selectTrainingDays], totalSeconds);
+export const selectTotalSeconds = createSelector([selectTrainingDays], sumDurationSec);
 export const selectMilestones = createSelector([selectTrainingDays], getMilestones);
 
 export const selectWeeklyTarget = createSelector(
@@ -75,7 +75,7 @@ export const selectSuggestion = createSelector(
       restSec,
       recentIds,
       excludedProgrammeIds: todayLogs.flatMap((log) => log.programmeId ?? []),
-      seed: dayNumber(today),
+      seed: toEpochDay(today),
     }),
 );
 

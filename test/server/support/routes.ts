@@ -1,5 +1,5 @@
-import { adminRoutes } from '../../../functions/src/routes/admin';
-import { learnerRoutes } from '../../../functions/src/routes/learner';
+import { createAdminRouter } from '../../../functions/src/routes/admin';
+import { createLearnerRouter } from '../../../functions/src/routes/learner';
 
 /** Read from the routers, so that a new route is tested without being listed. */
 function listRoutes(router, prefix = '') {
@@ -11,5 +11,5 @@ function listRoutes(router, prefix = '') {
   );
 }
 
-export const LEARNER_ROUTES = listRoutes(learnerRoutes({}));
-export const ADMIN_ROUTES = listRoutes(adminRoutes({}), '/admin');
+export const LEARNER_ROUTES = listRoutes(createLearnerRouter({}));
+export const ADMIN_ROUTES = listRoutes(createAdminRouter({}), '/admin');
