@@ -12,7 +12,7 @@ const createLongSitPose = (foot: Leg): Pose => ({ ...sit.long, ...legs({ ...leg.
 /** From `seated`, flexes the feet, turns the legs out by `turnout` degrees and points. */
 function createTurnoutKeys(seated: Pose, turnout: number): Movement['keys'] {
   const createKey = (count: number, foot: Leg) =>
-    at(count, { ...seated, ...legs({ ...seated.rightLeg, ...foot }) }, { hold: 0.75 });
+    at(count, { ...seated, ...legs({ ...seated.rightLeg, toward: -2, ...foot }) }, { hold: 0.75 });
   return [
     createKey(0, { point: 1 }),
     createKey(2, { point: -1 }),
@@ -44,7 +44,7 @@ const thighHeld: Pose = {
   ...arms(arm.on('backOfThigh', 'right')),
   rightLeg: { lift: 104, knee: 100, point: 1 },
 };
-const createHeldLegPose = (knee: number, point: number, toes = point): Pose => ({
+const createHeldLegPose = (knee: number, point: number, toes?: number): Pose => ({
   ...thighHeld,
   rightLeg: { ...thighHeld.rightLeg, knee, point, toes },
 });
@@ -217,7 +217,7 @@ export const ANKLES: ExerciseEntry[] = [
       view: 'side',
       alternateView: 'feet',
       poster: 0,
-      start: lie.tabletop,
+      start: { ...lie.onBack, ...legs({ lift: 92, knee: 36, point: 0.4 }) },
       keys: alternating(2, [at(0, rightFootPointed, { hold: 0.5 })]),
     },
   },

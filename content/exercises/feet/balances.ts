@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, arms, at, leg, legs, releve, stand, type Pose } from '../../poses';
-import { parallelFlat } from './poses';
+import { parallelFlat, rightBallOfFoot } from './poses';
 
 const tandemStance: Pose = {
   ...legs(leg.standingParallel(0.01, 0.125), leg.standingParallel(0.01, -0.125)),
@@ -192,7 +192,7 @@ export const BALANCES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'oneHand', maxLegHeight: 48 },
+      movement: { barre: 'oneHand', maxLegHeight: 48, view: { yaw: -40, pitch: 5 } },
       setup: {
         en: 'Parallel feet, left hand on a chair or wall, right arm open.',
         nl: 'Voeten parallel, linkerhand op een stoel of aan de muur, rechterarm open.',
@@ -261,10 +261,10 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -50, pitch: 8 },
+      view: { yaw: -44, pitch: 9 },
       alternateView: 'front',
       poster: 6,
-      start: parallelFlat,
+      start: rightBallOfFoot,
       keys: [
         at(0, oneLegStand),
         at(2, createReachPose(0, 4)),

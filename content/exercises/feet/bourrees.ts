@@ -77,13 +77,13 @@ export const BOURREES: ExerciseEntry[] = [
       counts: 16,
       repeats: 4,
       view: 'front',
-      alternateView: 'back',
+      alternateView: 'feet',
       poster: 3.5,
       keys: bourreeInFifth.keys,
     },
     easierVariant: {
-      cautions: [],
-      movement: { keys: alternating(8, bourreeInFirst.keys), alternateView: 'feet' },
+      cautions: ['balance'],
+      movement: { keys: alternating(8, bourreeInFirst.keys) },
       setup: {
         en: 'Heels together, toes apart, with a metre free on your right.',
         nl: 'Hielen tegen elkaar, tenen naar buiten, met rechts een meter ruimte.',

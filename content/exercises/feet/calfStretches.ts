@@ -13,14 +13,17 @@ const calfLunge: Pose = {
 
 const splitStance: Pose = {
   ...parallelFlat,
-  ...legs(leg.standingParallel(0.08, -0.15), leg.standingParallel(0.08, 0.15)),
+  ...legs(leg.standingParallel(0.08, -0.13), leg.standingParallel(0.08, 0.13)),
 };
 
-const instepTucked: Pose = { ...parallelFlat, rightLeg: { lift: 12, toward: 180, knee: 36, point: 1, floor: 'foot' } };
+const instepTucked: Pose = {
+  ...parallelFlat,
+  rightLeg: { lift: 6, toward: 180, knee: 44, point: 1, toes: 1.6, floor: 'foot' },
+};
 const instepPressed: Pose = {
   ...instepTucked,
   plie: 48,
-  rightLeg: { ...instepTucked.rightLeg, lift: 6, knee: 64, point: 1.1, toes: 1.4 },
+  rightLeg: { ...instepTucked.rightLeg, lift: 6, knee: 64, point: 1.2, toes: 2 },
 };
 
 const kneelingOnToes: Pose = {
@@ -161,7 +164,7 @@ export const CALF_STRETCHES: ExerciseEntry[] = [
       poster: 4,
       keys: [
         at(0, splitStance),
-        at(1.5, { ...splitStance, plie: 46, weightOnRight: 0.55, pelvis: { forward: 8 } }, { hold: 5.5 }),
+        at(1.5, { ...splitStance, plie: 52, weightOnRight: 0.75, pelvis: { forward: 8 } }, { hold: 5.5 }),
       ],
     },
   },

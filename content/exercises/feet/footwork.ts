@@ -332,15 +332,15 @@ export const FOOTWORK: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       barre: { grip: 'oneHand', chair: { right: -0.5, forward: 0.5, facing: -90 } },
-      view: 'otherSide',
-      alternateView: { yaw: -48 },
+      view: { yaw: -66 },
+      alternateView: { yaw: -50, closeUp: 'feet' },
       poster: 1,
       start: tenduBack,
       keys: [at(0, arabesqueFondu, { hold: 0.1 }), at(0.6, { ...arabesqueFondu, ...releve }, { hold: 0.65 })],
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxRise: 0.48, maxLegHeight: 38, slowdown: 2 },
+      movement: { maxPlie: 32, maxRise: 0.48, maxLegHeight: 42, slowdown: 2 },
       setup: 'same',
       cues: [
         {

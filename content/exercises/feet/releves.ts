@@ -25,8 +25,8 @@ const firstPlie: Pose = { ...stand.first, ...demiPlie, ...arms(arm.lowSide) };
 const sousSusArmsOverhead: Pose = { ...stand.sousSus, ...arms(arm.overhead) };
 const sousSusArmsSide: Pose = { ...stand.sousSus, ...arms(arm.side) };
 
-const deepSecondPlie: Pose = { ...legs(leg.standing(0.3)), ...arms(arm.side), plie: 76 };
-const shallowSecondPlie: Pose = { ...secondArmsSide, plie: 24 };
+const deepSecondPlie: Pose = { ...legs(leg.standing(0.27)), ...arms(arm.side), plie: 76 };
+const shallowSecondPlie: Pose = { ...secondArmsSide, plie: 27 };
 
 /** From `plie`, lifts the right heel, the left and then both. `lift` is the heel and knee angle of a lifted leg. */
 function createHeelLiftKeys(plie: Pose, lift: Pick<Leg, 'heel' | 'knee'>): Movement['keys'] {
@@ -270,6 +270,8 @@ export const RELEVES: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainSteps(stand.third, [createSteppedEchappe(stand.third), createSteppedEchappe(mirror(stand.third))]),
+        stanceScale: 0.8,
+        view: { yaw: -12 },
         maxPlie: 32,
         poster: 3,
       },
@@ -295,9 +297,9 @@ export const RELEVES: ExerciseEntry[] = [
           ru: 'Наверху оба колена полностью вытянуты.',
         },
         {
-          en: 'Wide and tall: that is the picture of an échappé.',
-          nl: 'Breed en lang: zo ziet een échappé eruit.',
-          ru: 'Широко и высоко: вот так и выглядит эшаппе.',
+          en: 'Open and tall: that is the picture of an échappé.',
+          nl: 'Open en lang: zo ziet een échappé eruit.',
+          ru: 'Ноги врозь, сами тянетесь вверх: так выглядит эшаппе.',
         },
       ],
     },
@@ -348,15 +350,18 @@ export const RELEVES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      barre: 'oneHand',
-      view: 'front',
+      barre: { grip: 'oneHand', chair: { right: -0.53, forward: 0.2, facing: -90 } },
+      view: { yaw: -18 },
       alternateView: 'feet',
       poster: 10,
       keys: createHeelLiftKeys(deepSecondPlie, { heel: 52, knee: 87 }),
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: createHeelLiftKeys(shallowSecondPlie, { heel: 24, knee: 34 }) },
+      movement: {
+        keys: createHeelLiftKeys(shallowSecondPlie, { heel: 22, knee: 35 }),
+        view: 'front',
+      },
       setup: {
         en: 'Easy second, left hand on a chair or wall.',
         nl: 'Smalle tweede, hand aan stoel of muur.',

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { alternating, arm, arms, at, leg, legs, releve, stand, through, type Pose } from '../../poses';
-import { parallelFlat } from './poses';
+import { parallelFlat, rightBallOfFoot } from './poses';
 
 const toesLifted: Pose = {
   ...parallelFlat,
@@ -9,11 +9,6 @@ const toesLifted: Pose = {
 };
 
 const weightOnLeft: Pose = { ...parallelFlat, weightOnRight: 0.1 };
-/** The foot bears no weight: pinned as a `sole`, its rising heel would push the pelvis off the standing leg. */
-const onBallOfFoot: Pose = {
-  ...parallelFlat,
-  rightLeg: { lift: 40, toward: 8, knee: 58, point: 0.5, toes: -1, floor: 'foot' },
-};
 const onTipsOfToes: Pose = { ...parallelFlat, rightLeg: { lift: 50, toward: 6, knee: 68, point: 1, floor: 'foot' } };
 
 const firstHalfRise: Pose = { ...stand.first, rise: 0.5, ...arms(arm.front) };
@@ -25,7 +20,7 @@ const secondHalfRise: Pose = { ...stand.second, rise: 0.5, ...arms(arm.allongeSi
 
 const parallelArmsLow: Pose = { ...legs(leg.standingParallel(0.06)), ...arms(arm.allongeLow) };
 const parallelOnDemiPointe: Pose = { ...parallelArmsLow, rise: 0.85 };
-const tiptoeStep: Pose = { ...parallelOnDemiPointe, rightLeg: { lift: 34, knee: 66, point: 1 } };
+const tiptoeStep: Pose = { ...parallelOnDemiPointe, rightLeg: { lift: 46, knee: 64, point: 1 } };
 
 export const RISES: ExerciseEntry[] = [
   {
@@ -82,9 +77,9 @@ export const RISES: ExerciseEntry[] = [
       poster: 4,
       keys: [
         at(0, weightOnLeft, { hold: 0.75 }),
-        at(2, onBallOfFoot, { hold: 0.75 }),
+        at(2, rightBallOfFoot, { hold: 0.75 }),
         at(4, onTipsOfToes, { hold: 0.75 }),
-        at(6, onBallOfFoot, { hold: 0.75 }),
+        at(6, rightBallOfFoot, { hold: 0.75 }),
       ],
     },
   },
@@ -318,7 +313,7 @@ export const RISES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { barre: 'oneHand', maxRise: 0.4 },
+      movement: { barre: 'oneHand', maxRise: 0.4, view: { yaw: -42 } },
       setup: {
         en: 'Feet close together, left hand on a chair or wall.',
         nl: 'Voeten dicht bij elkaar, linkerhand op een stoel of aan de muur.',
