@@ -6,7 +6,6 @@ import {
   createCouDePied,
   createExtension,
   createLowRetire,
-  createProfileAttitudeBack,
   createRetire,
   createTendu,
   fifthArabesqueArm,
@@ -73,10 +72,9 @@ function createDeveloppeStep(open: Pose, direction: LegDirection, lift: number):
 const closingFromRetire = link(3, [through(1.75, createCouDePied(fifthArmsSide, 'front')), at(3, stand.fifth)]);
 
 export const arabesque = createExtension(fifthArabesqueArm, 'back', 86);
-export const attitude = createProfileAttitudeBack(fifthOverheadHeadRight);
 export const penche: Pose = {
-  ...createExtension(applyArms(stand.fifth, { ...arm.allongeFront, reach: [-0.1, 0.35, 1] }), 'back', 114),
-  pelvis: { forward: 78 },
+  ...createExtension(applyArms(stand.fifth, { ...arm.allongeFront, reach: [-0.1, 0.35, 1] }), 'back', 123),
+  pelvis: { forward: 84 },
   lowerBack: { forward: -22 },
   upperBack: { forward: -14 },
   head: { forward: -20 },

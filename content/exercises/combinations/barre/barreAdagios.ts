@@ -11,8 +11,11 @@ import {
   PROFILE_VIEW,
 } from '../../barre/poses';
 import {
+  attitudeArmOverhead,
   BEGINNER_VIEW,
   EACH_SIDE_AT_BARRE,
+  DIAGONAL_BARRE,
+  SHALLOW_PLIE,
   firstAllonge,
   firstHeadRight,
   getDiagonalView,
@@ -23,7 +26,6 @@ import {
 } from './barreSteps';
 import {
   arabesque,
-  attitude,
   chainAdvancedAdagio,
   chainIntermediateAdagio,
   createLowRetireStep,
@@ -198,10 +200,11 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: DIAGONAL_BARRE,
       view: getDiagonalView(LIFTED_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 4.5,
-      ...chainIntermediateAdagio(attitude),
+      ...chainIntermediateAdagio(attitudeArmOverhead),
     },
     easierVariant: {
       cautions: [],
@@ -333,10 +336,11 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: DIAGONAL_BARRE,
       view: getDiagonalView(LIFTED_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 20,
-      ...chainAdvancedAdagio(step('penche', 8, [at(3.5, penche, { hold: 1 }), at(8, arabesque)]), attitude),
+      ...chainAdvancedAdagio(step('penche', 8, [at(3.5, penche, { hold: 1 }), at(8, arabesque)]), attitudeArmOverhead),
     },
     easierVariant: {
       cautions: [],
@@ -348,13 +352,11 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
           ),
         ),
         closeIn: 'third',
-        maxPlie: 28,
+        maxPlie: SHALLOW_PLIE,
         maxRise: 0,
         maxRetire: 0.35,
         maxLegHeight: 43,
-        everyPose: { facing: 0 },
-        view: BENT_KNEE_VIEW,
-        alternateView: PROFILE_VIEW,
+        view: getDiagonalView(BENT_KNEE_VIEW),
       },
       setup: {
         en: 'Third, right foot front, left hand on a chair or wall. The leg stays low.',
@@ -376,7 +378,12 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
           nl: 'Houd je been daar en til je arm op.',
           ru: 'Ногу оставьте, руку поднимите.',
         },
-        'same',
+        {
+          count: 32,
+          en: 'Open the arm. Lower, and brush through to close.',
+          nl: 'Open je arm. Laat je been zakken, veeg door en sluit.',
+          ru: 'Откройте руку. Ногу опустите, проведите и закройте.',
+        },
         'same',
         {
           count: 48,

@@ -1,7 +1,9 @@
+import type { Barre } from '../../../movement/barre';
 import {
   arm,
   at,
   chainSteps,
+  leg,
   link,
   mirror,
   stand,
@@ -46,6 +48,17 @@ export type FootPlacement = 'front' | 'back';
 /** To spread into a movement. */
 export const EACH_SIDE_AT_BARRE = { repeats: 1, twoSided: true, barre: 'oneHand' } as const;
 
+/** The furthest placement that she reaches from second position. It clears the left knee and elbow in a grand plié. */
+export const SECOND_POSITION_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.45, forward: 0.24, facing: -90 } };
+/** Near enough for a rise in second position, which lifts the shoulder away from the rail. */
+export const RISE_IN_SECOND_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.42, forward: 0.24, facing: -90 } };
+
+/**
+ * In degrees: the deepest `maxPlie` that drops the `knees` caution. On both feet it shows only from near the front, so
+ * a variant that is filmed at an angle, for its leg to the front and back, leaves such pliés out.
+ */
+export const SHALLOW_PLIE = 34;
+
 /** Shows a low leg in all three directions, and both knees of a demi-plié above beginner level. */
 export const LOW_LEG_VIEW = { yaw: -35, pitch: 7 };
 /** The least frontal camera that shows both knees of a demi-plié at a beginner's turnout. */
@@ -53,6 +66,12 @@ export const BEGINNER_VIEW = { yaw: -26, pitch: 10 };
 
 /** In degrees. Legs at hip height in front and behind span over 2 m, which a 2 × 2 m floor has only on its diagonal. */
 const DIAGONAL_FACING = -45;
+
+/** Turned with the dancer of `chainOnDiagonal`. Automatic placement is square to the room, in the path of a front leg. */
+export const DIAGONAL_BARRE: Barre = {
+  grip: 'oneHand',
+  chair: { right: -0.52, forward: -0.19, facing: DIAGONAL_FACING - 90 },
+};
 
 /** `chainSteps` with the dancer facing a corner. */
 export function chainOnDiagonal(startPose: Pose, steps: Step[]) {
@@ -74,6 +93,12 @@ export const fifthHeadRight: Pose = { ...fifthArmsSide, ...headRight };
 const allongeSide = { rightArm: arm.allongeSide, head: { turn: 28, forward: 7, right: -7 } };
 export const firstAllonge: Pose = { ...firstArmsSide, ...allongeSide };
 export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide };
+
+/** Longer than a profile attitude, whose shin would hide behind the thigh from `LIFTED_LEG_VIEW`. */
+export const attitudeArmOverhead: Pose = {
+  ...createExtension(fifthOverheadHeadRight, 'back', 60),
+  rightLeg: { ...leg.extended(148, 62), knee: 68, turnout: 35 },
+};
 
 /** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */
 export const lowArabesqueArmOverhead = createExtension(fifthOverheadHeadRight, 'back', 40);
@@ -173,6 +198,10 @@ export function createRelevePasseStep(placement: FootPlacement): Step {
     at(3.5, applyPlie(end)),
   ]);
 }
+
+/** Eight counts from and to fifth with the right foot in front. */
+export const twoRelevePasses = [createRelevePasseStep('back'), createRelevePasseStep('front')];
+export const twoFlatPasses = twoRelevePasses.map((passe) => withPose(passe, { rise: 0 }));
 
 /** Eight counts from and to fifth with the right foot in front: a relevé in retiré, held without the chair. */
 export const retireBalanceStep = step('retire', 8, [

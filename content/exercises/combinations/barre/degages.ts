@@ -20,9 +20,10 @@ import {
   firstHeadRight,
   LOW_LEG_VIEW,
   createPlieWithArmStep,
-  createRelevePasseStep,
   createSousSusStep,
   createTenduStep,
+  twoFlatPasses,
+  twoRelevePasses,
 } from './barreSteps';
 
 /** Four counts: the foot brushes out, holds, and returns through a tendu. */
@@ -92,6 +93,43 @@ const quickSidePair = [
   createQuickDegageStep(fifthBehindArmsSide, 'side'),
   createQuickDegageStep(fifthArmsSide, 'side'),
 ];
+
+const slowSidePair = [createSlowDegageStep(fifthBehindArmsSide, 'side'), createSlowDegageStep(fifthArmsSide, 'side')];
+const sidePair = [createDegageStep(fifthBehindArmsSide, 'side'), createDegageStep(fifthArmsSide, 'side')];
+
+/** One slow dégagé replaces each pair of the intermediate combination. */
+const easierIntermediateDegages = chainSteps(fifthArmsSide, [
+  createSlowDegageStep(fifthHeadRight, 'front'),
+  createPiqueStep(fifthHeadRight, 'front'),
+  createSlowDegageStep(fifthArmsSide, 'side'),
+  createPiqueStep(fifthBehindArmsSide, 'side'),
+  createSlowDegageStep(fifthBehindAllonge, 'back'),
+  createPiqueStep(fifthBehindAllonge, 'back'),
+  createSlowDegageStep(fifthBehindArmsSide, 'side'),
+  createPiqueStep(fifthArmsSide, 'side'),
+
+  createClocheStep(1, 2),
+  createPlieWithArmStep(fifthArmsSide, 8),
+  ...slowSidePair,
+  createSousSusStep(fifthArmsSide, 8),
+]);
+
+/** The advanced combination without its one-count dégagés and swings. */
+const easierAdvancedDegages = chainSteps(fifthArmsSide, [
+  createSlowDegageStep(fifthHeadRight, 'front'),
+  createPiqueStep(fifthBehindArmsSide, 'front', ['side', 'back']),
+  createSlowDegageStep(fifthBehindArmsSide, 'back'),
+  createPiqueStep(fifthArmsSide, 'back', ['side', 'front']),
+  ...slowSidePair,
+  createClocheStep(1, 2),
+
+  createSlowDegageStep(fifthHeadRight, 'front'),
+  mirrorStep(createSlowDegageStep(fifthBehindArmsSide, 'back')),
+  ...sidePair,
+  createPlieWithArmStep(fifthArmsSide, 4),
+  ...twoFlatPasses,
+  createSousSusStep(fifthArmsSide, 8),
+]);
 
 export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -232,9 +270,9 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close in third with less turnout, and keep the pliés small.',
-      nl: 'Sluit in de derde met minder uitdraai en houd de pliés klein.',
-      ru: 'Закрывайте в третью, меньше разворачивайте стопы и приседайте неглубоко.',
+      en: 'Take one slow dégagé for every two, close in third, and leave out the pliés.',
+      nl: 'Doe één langzame dégagé in plaats van twee, sluit in de derde en sla de pliés over.',
+      ru: 'Одно медленное дегаже вместо двух, из третьей позиции и без плие.',
     },
     music: { style: 'jig', bpm: 90 },
     movement: {
@@ -247,8 +285,7 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
         createDegageStep(fifthHeadRight, 'front'),
         createPiqueStep(fifthHeadRight, 'front'),
 
-        createDegageStep(fifthBehindArmsSide, 'side'),
-        createDegageStep(fifthArmsSide, 'side'),
+        ...sidePair,
         createPiqueStep(fifthBehindArmsSide, 'side'),
 
         createDegageStep(fifthBehindAllonge, 'back'),
@@ -262,35 +299,53 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
         createClocheStep(1, 2),
         createPlieWithArmStep(fifthArmsSide, 8),
 
-        createDegageStep(fifthBehindArmsSide, 'side'),
-        createDegageStep(fifthArmsSide, 'side'),
-        createDegageStep(fifthBehindArmsSide, 'side'),
-        createDegageStep(fifthArmsSide, 'side'),
+        ...sidePair,
+        ...sidePair,
 
         createSousSusStep(fifthArmsSide, 8),
       ]),
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 24, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: { ...easierIntermediateDegages, maxPlie: 0, closeIn: 'third', view: BENT_KNEE_VIEW },
       setup: {
         en: 'Right foot in front in third, left hand light on a chair or wall.',
         nl: 'Rechts voor in de derde, linkerhand licht op een stoel of muur.',
         ru: 'Правая впереди в третьей, левая рука легко лежит на стуле или стене.',
       },
       cues: [
-        'same',
-        'same',
-        'same',
-        'same',
+        {
+          count: 0,
+          en: 'One slow dégagé front. On the second, tap twice.',
+          nl: 'Eén langzame dégagé voor. Tik bij de tweede twee keer.',
+          ru: 'Медленное дегаже вперёд. На втором два касания.',
+        },
+        {
+          count: 8,
+          en: 'The same to the side. Finish behind.',
+          nl: 'Hetzelfde opzij. Eindig achter.',
+          ru: 'То же в сторону. В конце закройте назад.',
+        },
         'same',
         'same',
         'same',
         {
+          count: 40,
+          en: 'Stand tall. The arm goes down, forward and open.',
+          nl: 'Sta lang. Je arm gaat omlaag, naar voren en open.',
+          ru: 'Стойте прямо. Рука вниз, вперёд и в сторону.',
+        },
+        {
+          count: 48,
+          en: 'Two slow ones to the side, changing feet.',
+          nl: 'Twee langzame opzij, met voetwissel.',
+          ru: 'Два медленных в сторону, со сменой ног.',
+        },
+        {
           count: 56,
-          en: 'Soften the knees, rise, and be still.',
-          nl: 'Buig licht, kom omhoog en sta stil.',
-          ru: 'Смягчите колени, на полупальцы, и замрите.',
+          en: 'Rise with the arm high, and be still.',
+          nl: 'Kom omhoog met je arm hoog, en sta stil.',
+          ru: 'На полупальцы, рука наверх, и замрите.',
         },
       ],
     },
@@ -365,9 +420,9 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Work from third, keep the pliés small and the standing heel down, and hold on throughout.',
-      nl: 'Werk vanuit de derde, houd de pliés klein en je standhiel laag, en blijf vasthouden.',
-      ru: 'Третья позиция, маленькие плие, опорная пятка на полу, рука всё время на опоре.',
+      en: 'Take fewer, slower dégagés from third and low passés on a flat foot. Leave out the pliés, and hold on.',
+      nl: 'Doe minder en langzamere dégagés vanuit de derde, en lage passés op platte voet. Sla de pliés over en houd vast.',
+      ru: 'Дегаже реже и медленнее, из третьей позиции. Пассе низкие, на всей стопе. Без плие, рука на опоре.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
@@ -396,8 +451,7 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
         ...quickSidePair,
         createPlieWithArmStep(fifthArmsSide, 4),
 
-        createRelevePasseStep('back'),
-        createRelevePasseStep('front'),
+        ...twoRelevePasses,
 
         createSousSusStep(fifthArmsSide, 8, { offBarre: true }),
       ]),
@@ -405,11 +459,10 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 24,
-        maxRise: 0,
+        ...easierAdvancedDegages,
+        maxPlie: 0,
         maxRetire: 0.4,
         closeIn: 'third',
-        everyPose: { offBarre: undefined },
         view: BENT_KNEE_VIEW,
       },
       setup: {
@@ -418,12 +471,42 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Третья, правая впереди, вес ближе к носкам. Левая рука на стуле или стене.',
       },
       cues: [
-        'same',
-        'same',
-        'same',
-        'same',
-        'same',
-        'same',
+        {
+          count: 0,
+          en: 'One front. Then brush, tap side, tap back, close.',
+          nl: 'Eén voor. Dan uit, tik opzij, tik achter, sluit.',
+          ru: 'Одно вперёд. Бросок, точка сбоку, сзади, закрыть.',
+        },
+        {
+          count: 8,
+          en: 'One back, and tap round to the front.',
+          nl: 'Eén achter, en tik rond naar voren.',
+          ru: 'Одно назад, и точками по кругу вперёд.',
+        },
+        {
+          count: 16,
+          en: 'Two slow ones to the side, changing.',
+          nl: 'Twee langzame opzij, met wissel.',
+          ru: 'Два медленных в сторону, со сменой.',
+        },
+        {
+          count: 24,
+          en: 'Three slow swings en cloche, and close in front.',
+          nl: 'Drie rustige zwaaien en cloche, en sluit voor.',
+          ru: 'Три спокойных маха, и закройте вперёд.',
+        },
+        {
+          count: 32,
+          en: 'One front, then one back with the inside leg.',
+          nl: 'Eén voor, dan één achter met je binnenste been.',
+          ru: 'Одно вперёд, затем другой ногой одно назад.',
+        },
+        {
+          count: 40,
+          en: 'Outside leg: two to the side, changing. Circle the arm.',
+          nl: 'Buitenste been: twee opzij, met wissel. Cirkel je arm.',
+          ru: 'Первой ногой два в сторону, со сменой. Круг рукой.',
+        },
         {
           count: 48,
           en: 'A low passé to the back, and to the front.',
@@ -432,9 +515,9 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
         },
         {
           count: 56,
-          en: 'Stretch the knees, and lift the arm overhead.',
-          nl: 'Strek je knieën en til je arm boven je hoofd.',
-          ru: 'Выпрямите колени и поднимите руку над головой.',
+          en: 'Rise on both feet, and keep holding on.',
+          nl: 'Omhoog op twee voeten, en blijf vasthouden.',
+          ru: 'На полупальцы, рука остаётся на опоре.',
         },
       ],
     },

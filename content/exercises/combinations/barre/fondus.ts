@@ -4,7 +4,6 @@ import {
   applyRise,
   BENT_KNEE_VIEW,
   createExtension,
-  createProfileAttitudeBack,
   fifthArmsSide,
   fifthOverheadHeadRight,
   firstArmsSide,
@@ -12,9 +11,12 @@ import {
   PROFILE_VIEW,
 } from '../../barre/poses';
 import {
+  attitudeArmOverhead,
   BEGINNER_VIEW,
   createClosingStep,
   EACH_SIDE_AT_BARRE,
+  DIAGONAL_BARRE,
+  SHALLOW_PLIE,
   fifthBehindAllonge,
   fifthHeadRight,
   firstAllonge,
@@ -212,7 +214,7 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxRise: 0, maxLegHeight: 41, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0, maxLegHeight: 38, closeIn: 'third', view: BENT_KNEE_VIEW },
       setup: {
         en: 'Third with the right foot in front, and the left hand on a chair or wall.',
         nl: 'De derde met je rechtervoet voor, en je linkerhand op een stoel of muur.',
@@ -307,16 +309,17 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'tango', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: DIAGONAL_BARRE,
       view: getDiagonalView(LIFTED_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 23.8,
-      ...chainAdvancedFondus(applyRise(createProfileAttitudeBack(fifthOverheadHeadRight))),
+      ...chainAdvancedFondus(applyRise(attitudeArmOverhead)),
     },
     easierVariant: {
       cautions: [],
       movement: {
         ...withAllongeArm(chainAdvancedFondus(lowArabesqueArmOverhead)),
-        maxPlie: 28,
+        maxPlie: SHALLOW_PLIE,
         maxRise: 0,
         maxRetire: 0.3,
         maxLegHeight: 43,

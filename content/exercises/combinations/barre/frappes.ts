@@ -1,5 +1,17 @@
 import type { ExerciseEntry } from '../../../entry';
-import { arm, at, chainSteps, link, releve, stand, step, through, withPortDeBras, withPose } from '../../../poses';
+import {
+  arm,
+  at,
+  chainSteps,
+  link,
+  releve,
+  stand,
+  step,
+  through,
+  withPortDeBras,
+  withPose,
+  type Step,
+} from '../../../poses';
 import {
   applyRise,
   BEAT_VIEW,
@@ -31,6 +43,31 @@ import {
   createSlowFrappeStep,
   turnHeadRight,
 } from './frappeSteps';
+
+/** `sideFrappes` take eight counts, and `beatCount` is the number of petits battements. */
+function chainIntermediateFrappes(sideFrappes: Step[], beatCount: number) {
+  return chainSteps(stand.fifth, [
+    createPreparationStep(stand.fifth),
+    ...[createFrappeStep('front', 'front'), createFrappeStep('front', 'front'), createFrappeStep('front', 'front')].map(
+      turnHeadRight,
+    ),
+    link(2),
+    createFrappeStep('side', 'front'),
+    createFrappeStep('side', 'back'),
+    createFrappeStep('side', 'front'),
+    link(2),
+    createFrappeStep('back', 'back'),
+    createFrappeStep('back', 'back'),
+    createFrappeStep('back', 'back'),
+    link(2),
+
+    ...sideFrappes,
+    withPortDeBras(createPetitBattementStep(beatCount), [arm.side, arm.low, arm.front, arm.side]),
+    link(4, [through(0.8, beatOpening), at(2, createTendu(fifthArmsSide, 'side')), at(4, fifthArmsSide)]),
+    createPlieWithArmStep(fifthArmsSide, 4),
+    createSousSusStep(stand.fifth, 8),
+  ]);
+}
 
 export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -188,9 +225,9 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       { count: 56, en: 'Sous-sus to finish.', nl: 'Sous-sus tot slot.', ru: 'И в конце су-сю.' },
     ],
     easier: {
-      en: 'Start from third with less turnout, and end with small pliés and a plain rise.',
-      nl: 'Begin in de derde met minder uitdraai, en eindig met kleine pliés en een gewone élevé.',
-      ru: 'Начните из третьей позиции, разворот поменьше. В конце маленькие плие и простой подъём.',
+      en: 'Start from third, take slow singles for the doubles, beat more slowly, and leave out the pliés.',
+      nl: 'Begin in de derde, doe langzame enkele frappés voor de dubbele, sla rustiger en laat de pliés weg.',
+      ru: 'Третья позиция, медленные одинарные фраппе вместо двойных, удары реже, без плие.',
     },
     music: { style: 'march', bpm: 90 },
     movement: {
@@ -198,34 +235,19 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       view: LOW_LEG_VIEW,
       alternateView: 'otherSide',
       poster: 47,
-      ...chainSteps(stand.fifth, [
-        createPreparationStep(stand.fifth),
-        ...[
-          createFrappeStep('front', 'front'),
-          createFrappeStep('front', 'front'),
-          createFrappeStep('front', 'front'),
-        ].map(turnHeadRight),
-        link(2),
-        createFrappeStep('side', 'front'),
-        createFrappeStep('side', 'back'),
-        createFrappeStep('side', 'front'),
-        link(2),
-        createFrappeStep('back', 'back'),
-        createFrappeStep('back', 'back'),
-        createFrappeStep('back', 'back'),
-        link(2),
-
-        createDoubleFrappeStep('side', 'front'),
-        createDoubleFrappeStep('side', 'back'),
-        withPortDeBras(createPetitBattementStep(6), [arm.side, arm.low, arm.front, arm.side]),
-        link(4, [through(0.8, beatOpening), at(2, createTendu(fifthArmsSide, 'side')), at(4, fifthArmsSide)]),
-        createPlieWithArmStep(fifthArmsSide, 4),
-        createSousSusStep(stand.fifth, 8),
-      ]),
+      ...chainIntermediateFrappes([createDoubleFrappeStep('side', 'front'), createDoubleFrappeStep('side', 'back')], 6),
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 24, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: {
+        ...chainIntermediateFrappes(
+          [createSlowFrappeStep('back', 'back', 'side'), createSlowFrappeStep('side', 'front', 'side')],
+          4,
+        ),
+        maxPlie: 0,
+        closeIn: 'third',
+        view: BENT_KNEE_VIEW,
+      },
       setup: {
         en: 'Third, right foot in front, arm low. Left hand on a chair or wall.',
         nl: 'Derde, rechts voor, arm laag. Linkerhand op een stoel of muur.',
@@ -236,14 +258,24 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
         'same',
         'same',
         'same',
-        'same',
-        'same',
+        {
+          count: 32,
+          en: 'Two slow singles to the side, toes to the floor.',
+          nl: 'Twee langzame enkele opzij, tenen op de vloer.',
+          ru: 'Два медленных в сторону, носком в пол.',
+        },
         'same',
         {
+          count: 48,
+          en: 'Open to the side, close in front, and circle the arm.',
+          nl: 'Open opzij, sluit voor en cirkel je arm.',
+          ru: 'Откройте в сторону, закройте вперёд. Круг рукой.',
+        },
+        {
           count: 56,
-          en: 'A little plié and a rise to finish.',
-          nl: 'Een kleine plié en omhoog tot slot.',
-          ru: 'В конце маленькое плие и на полупальцы.',
+          en: 'A rise on both feet to finish.',
+          nl: 'Tot slot omhoog op twee voeten.',
+          ru: 'В конце подъём на полупальцы.',
         },
       ],
     },
@@ -317,9 +349,9 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the standing heel down, and hold on in a low retiré.',
-      nl: 'Houd je standhiel op de vloer en blijf vasthouden in een lage retiré.',
-      ru: 'Опорная пятка на полу, ретире низкое, рука остаётся на опоре.',
+      en: 'Keep the standing heel down, hold on in a low retiré, and leave out the plié.',
+      nl: 'Houd je standhiel op de vloer, blijf vasthouden in een lage retiré en sla de plié over.',
+      ru: 'Опорная пятка на полу, ретире низкое и с опорой, без плие.',
     },
     music: { style: 'jig', bpm: 96 },
     movement: {
@@ -356,7 +388,7 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 24,
+        maxPlie: 0,
         maxRise: 0,
         maxRetire: 0.45,
         closeIn: 'third',
@@ -386,7 +418,12 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
           nl: 'Voet langs je scheen, arm hoog. Blijf vasthouden.',
           ru: 'Стопу к голени, руку вверх. Держитесь за опору.',
         },
-        'same',
+        {
+          count: 56,
+          en: 'Close in front, and lower the arm.',
+          nl: 'Sluit voor en laat je arm zakken.',
+          ru: 'Закройте вперёд и опустите руку.',
+        },
       ],
     },
   },

@@ -21,6 +21,7 @@ import {
   BEGINNER_VIEW,
   chainOnDiagonal,
   EACH_SIDE_AT_BARRE,
+  DIAGONAL_BARRE,
   fifthBehindAllonge,
   firstAllonge,
   firstHeadRight,
@@ -136,7 +137,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'march', bpm: 72 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      view: BEGINNER_VIEW,
+      view: { ...BEGINNER_VIEW, pitch: 2 },
       alternateView: PROFILE_VIEW,
       poster: 13,
       ...chainSteps(firstArmsSide, [
@@ -199,9 +200,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Throw low from third, and take the passé on a flat foot from a small plié.',
-      nl: 'Gooi laag vanuit de derde en doe de passé op platte voet, uit een kleine plié.',
-      ru: 'Невысокие броски из третьей, пассе на всей стопе и из маленького плие.',
+      en: 'Throw low from third, take the passé on a flat foot, and leave out the pliés.',
+      nl: 'Gooi laag vanuit de derde, doe de passé op platte voet en sla de pliés over.',
+      ru: 'Невысокие броски из третьей позиции, пассе на всей стопе, без плие.',
     },
     music: { style: 'mazurka', bpm: 160 },
     movement: {
@@ -226,7 +227,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       movement: {
         closeIn: 'third',
         maxLegHeight: 43,
-        maxPlie: 24,
+        maxPlie: 0,
         maxRise: 0,
         maxRetire: 0.35,
         view: BENT_KNEE_VIEW,
@@ -248,9 +249,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         'same',
         {
           count: 24,
-          en: 'A low passé to the front, and a calm plié.',
-          nl: 'Een lage passé naar voren, en een rustige plié.',
-          ru: 'Низкое пассе вперёд, и спокойное плие.',
+          en: 'A low passé to the front, and circle the arm.',
+          nl: 'Een lage passé naar voren, en cirkel je arm.',
+          ru: 'Низкое пассе вперёд, и круг рукой.',
         },
       ],
     },
@@ -321,13 +322,14 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep every throw and swing low, work from third, and make the pliés small.',
-      nl: 'Houd elke worp en zwaai laag, werk vanuit de derde en maak de pliés klein.',
-      ru: 'Все броски и махи невысокие, позиция третья, плие маленькие.',
+      en: 'Keep every throw and swing low, work from third, and leave out the pliés.',
+      nl: 'Houd elke worp en zwaai laag, werk vanuit de derde en sla de pliés over.',
+      ru: 'Все броски и махи невысокие, из третьей позиции и без плие.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: DIAGONAL_BARRE,
       view: getDiagonalView(LIFTED_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 25,
@@ -351,7 +353,7 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       movement: {
         closeIn: 'third',
         maxLegHeight: 43,
-        maxPlie: 24,
+        maxPlie: 0,
         maxRetire: 0.35,
         view: getDiagonalView(BENT_KNEE_VIEW),
       },
@@ -372,7 +374,12 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
         'same',
         'same',
         'same',
-        'same',
+        {
+          count: 48,
+          en: 'Circle the arm slowly. Get your breath back.',
+          nl: 'Cirkel rustig je arm. Kom op adem.',
+          ru: 'Медленный круг рукой. Восстановите дыхание.',
+        },
         {
           count: 56,
           en: 'Rise on both feet, and finish tall.',

@@ -1,11 +1,13 @@
 import type { ExerciseEntry } from '../../../entry';
-import type { Barre } from '../../../movement/barre';
 import { arm, at, chainSteps, grandPlieInSecond, link, stand, step, through } from '../../../poses';
 import { applyArms, createTendu, fifthArmsSide, firstArmsSide, secondArmsSide } from '../../barre/poses';
 import {
   createBackBendStep,
   createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
+  RISE_IN_SECOND_BARRE,
+  SECOND_POSITION_BARRE,
+  SHALLOW_PLIE,
   createForwardBendStep,
   createPlieWithArmStep,
   createPositionChangeStep,
@@ -14,9 +16,6 @@ import {
   createSousSusStep,
 } from './barreSteps';
 import { createGrandPlieStep, createSideBendStep, fourthArmsSide, grandPlieInFifth } from './plieSteps';
-
-/** The furthest placement that she reaches from second position. It clears the left knee and elbow in a grand plié. */
-const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.45, forward: 0.24, facing: -90 } };
 
 export const PLIE_COMBINATIONS: ExerciseEntry[] = [
   {
@@ -96,6 +95,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: RISE_IN_SECOND_BARRE,
       view: 'front',
       alternateView: 'otherSide',
       poster: 26,
@@ -119,7 +119,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, stanceScale: 0.8 },
+      movement: { maxPlie: SHALLOW_PLIE, stanceScale: 0.8 },
       setup: 'same',
       cues: [
         {
@@ -215,7 +215,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 90 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      barre: GRAND_PLIE_BARRE,
+      barre: SECOND_POSITION_BARRE,
       view: { yaw: -31, pitch: 5 },
       alternateView: 'otherSide',
       poster: 18,
@@ -240,7 +240,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, trunkScale: 0.5, closeIn: 'third', view: { yaw: -10, pitch: 5 } },
+      movement: { maxPlie: SHALLOW_PLIE, trunkScale: 0.5, closeIn: 'third', view: { yaw: -15, pitch: 5 } },
       setup: 'same',
       cues: [
         'same',
@@ -357,7 +357,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      barre: GRAND_PLIE_BARRE,
+      barre: SECOND_POSITION_BARRE,
       view: { yaw: -30, pitch: 7 },
       alternateView: 'otherSide',
       poster: 27,
@@ -387,12 +387,12 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 30,
+        maxPlie: SHALLOW_PLIE,
         trunkScale: 0.45,
         stanceScale: 0.8,
         closeIn: 'third',
         everyPose: { offBarre: undefined },
-        view: { yaw: -10, pitch: 10 },
+        view: { yaw: -15, pitch: 10 },
       },
       setup: 'same',
       cues: [

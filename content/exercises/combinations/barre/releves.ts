@@ -16,6 +16,8 @@ import {
 import {
   createClosingStep,
   EACH_SIDE_AT_BARRE,
+  RISE_IN_SECOND_BARRE,
+  SHALLOW_PLIE,
   createPlieWithArmStep,
   createPositionChangeStep,
   createRelevePasseStep,
@@ -24,6 +26,8 @@ import {
   createRiseWithArmStep,
   createSousSusStep,
   createTenduStep,
+  twoFlatPasses,
+  twoRelevePasses,
 } from './barreSteps';
 
 /** Four counts: plié, relevé, plié and stretch. */
@@ -58,13 +62,12 @@ const twoTendus = [
   createTenduStep(fifthArmsSide, 'side', 4),
 ];
 
-function chainIntermediateReleves(footChanges: Step[]) {
+function chainIntermediateReleves(footChanges: Step[], passes: Step[]) {
   return chainSteps(fifthArmsSide, [
     createReleveStep(fifthArmsFront, fifthArmsSide),
     createReleveStep(fifthArmsFront, fifthArmsSide),
     ...footChanges,
-    createRelevePasseStep('back'),
-    createRelevePasseStep('front'),
+    ...passes,
     createSousSusStep(fifthArmsSide, 8, { offBarre: true }),
   ]);
 }
@@ -74,8 +77,7 @@ function chainAdvancedReleves(footChanges: Step[]) {
   const atSide = createSingleLegReleveStep(createExtension(fifthArmsSide, 'side', 56));
   return chainSteps(fifthArmsSide, [
     ...footChanges,
-    createRelevePasseStep('back'),
-    createRelevePasseStep('front'),
+    ...twoRelevePasses,
     atAnkle,
     atAnkle,
     atSide,
@@ -159,6 +161,7 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 144 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: RISE_IN_SECOND_BARRE,
       view: { yaw: -12 },
       alternateView: 'feet',
       poster: 18,
@@ -219,9 +222,9 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rise only a little from third, point to the side in place of each échappé, and keep holding on.',
-      nl: 'Kom vanuit de derde maar iets omhoog, doe een tendu opzij voor elke échappé en blijf vasthouden.',
-      ru: 'Невысокие подъёмы из третьей, тандю в сторону вместо эшаппе, рука остаётся на опоре.',
+      en: 'Rise less high from third, take tendus for the échappés and a flat foot for the passés, and keep holding on.',
+      nl: 'Kom vanuit de derde minder hoog, doe tendu’s voor de échappés en de passés op platte voet, en blijf vasthouden.',
+      ru: 'Невысокие подъёмы из третьей, тандю вместо эшаппе, пассе на всей стопе, рука остаётся на опоре.',
     },
     music: { style: 'mazurka', bpm: 160 },
     movement: {
@@ -229,14 +232,14 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       view: { yaw: -10 },
       alternateView: 'otherSide',
       poster: 10,
-      ...chainIntermediateReleves(twoEchappes),
+      ...chainIntermediateReleves(twoEchappes, twoRelevePasses),
     },
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainIntermediateReleves(twoTendus),
-        maxPlie: 30,
-        maxRise: 0.45,
+        ...chainIntermediateReleves(twoTendus, twoFlatPasses),
+        maxPlie: SHALLOW_PLIE,
+        maxRise: 0.7,
         maxRetire: 0.45,
         closeIn: 'third',
         everyPose: { offBarre: undefined },
@@ -334,7 +337,7 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lift the heels less than halfway from small pliés, take tendus for the échappés, and keep holding on.',
+      en: 'Lift the heels only halfway from small pliés, take tendus for the échappés, and keep holding on.',
       nl: 'Til je hielen vanuit kleine pliés maar iets op, doe tendu’s voor de échappés en blijf vasthouden.',
       ru: 'Маленькие плие и низкие полупальцы, тандю вместо эшаппе, рука остаётся на опоре.',
     },
@@ -350,8 +353,8 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainAdvancedReleves(twoTendus),
-        maxPlie: 28,
-        maxRise: 0.4,
+        maxPlie: SHALLOW_PLIE,
+        maxRise: 0.48,
         maxRetire: 0.45,
         maxLegHeight: 42,
         closeIn: 'third',

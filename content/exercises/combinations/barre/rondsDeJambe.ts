@@ -5,6 +5,8 @@ import {
   createBackBendStep,
   BEGINNER_VIEW,
   EACH_SIDE_AT_BARRE,
+  DIAGONAL_BARRE,
+  SHALLOW_PLIE,
   createForwardBendStep,
   getDiagonalView,
   LOW_LEG_VIEW,
@@ -176,9 +178,9 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Barely bend the standing knee, skim the floor with the lifted foot, and keep both bends small.',
-      nl: 'Buig je standbeen nauwelijks, houd je voet vlak boven de vloer en maak beide buigingen klein.',
-      ru: 'Едва сгибайте опорное колено, ведите стопу над самым полом, оба наклона небольшие.',
+      en: 'Bend the standing knee only a little, skim the floor with the lifted foot, and keep both bends small.',
+      nl: 'Buig je standbeen maar licht, houd je voet vlak boven de vloer en maak beide buigingen klein.',
+      ru: 'Лишь слегка сгибайте опорное колено, ведите стопу над самым полом, оба наклона небольшие.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {
@@ -202,7 +204,7 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, maxLegHeight: 37, trunkScale: 0.48, view: BENT_KNEE_VIEW },
+      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 37, trunkScale: 0.48, view: BENT_KNEE_VIEW },
       setup: 'same',
       cues: [
         'same',
@@ -311,6 +313,7 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 96 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
+      barre: DIAGONAL_BARRE,
       view: getDiagonalView(LOW_LEG_VIEW),
       alternateView: getDiagonalView(PROFILE_VIEW),
       poster: 11,
@@ -323,7 +326,7 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainAdvancedRonds(lowSideLift, lowSideLift),
-        maxPlie: 30,
+        maxPlie: SHALLOW_PLIE,
         maxLegHeight: 37,
         trunkScale: 0.48,
         view: getDiagonalView(BENT_KNEE_VIEW),
@@ -351,12 +354,17 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
           nl: 'Til je been weer laag opzij.',
           ru: 'Снова невысокий подъём в сторону.',
         },
-        'same',
+        {
+          count: 24,
+          en: 'Just off the floor again: back, side, front.',
+          nl: 'Weer vlak boven de vloer: achter, opzij, voor.',
+          ru: 'Снова над полом: назад, в сторону, вперёд.',
+        },
         {
           count: 28,
-          en: 'Grow taller, and look up under your hand.',
-          nl: 'Word langer en kijk omhoog naar je hand.',
-          ru: 'Вытянитесь и посмотрите вверх, на кисть.',
+          en: 'Grow taller, arm overhead, and lift the chest.',
+          nl: 'Groei, arm boven je hoofd, en til je borst op.',
+          ru: 'Вытянитесь, рука наверх, грудь приподнята.',
         },
       ],
     },

@@ -4,6 +4,7 @@ import {
   at,
   chainSteps,
   leg,
+  legs,
   link,
   mirror,
   mirrorStep,
@@ -27,7 +28,6 @@ import {
   fifthBehindArmsSide,
   fifthOverheadHeadRight,
   firstArmsSide,
-  secondArmsSide,
   type LegDirection,
 } from '../../barre/poses';
 import {
@@ -46,6 +46,9 @@ import {
   createTenduStep,
 } from './barreSteps';
 
+/** From a wider second she would reach the chair only if it crowded her in fifth. */
+const narrowSecond: Pose = { ...fifthArmsSide, ...legs(leg.standing(0.17)) };
+
 /** Four counts: a tendu that closes into a demi-plié in `end`, and stretches. */
 function createTenduToPlieStep(closed: Pose, direction: LegDirection, end = closed): Step {
   return step('tendu', 4, [
@@ -61,9 +64,9 @@ function createTenduThroughSecondStep(inSecond: Pose, end: Pose): Step {
   const tendu = createTendu(fifthArmsSide, 'side');
   return step('tendu', 8, [
     at(1, tendu, { hold: 0.25 }),
-    through(2.5, secondArmsSide),
+    through(2.5, narrowSecond),
     at(4, inSecond),
-    through(5.5, secondArmsSide),
+    through(5.5, narrowSecond),
     at(6.5, tendu, { hold: 0.25 }),
     at(8, end),
   ]);
@@ -75,6 +78,32 @@ function createSlowAndQuickTendus(closed: Pose, direction: LegDirection, end = c
     step('tendu', 1, [at(0.5, createTendu(closed, direction)), at(1, position)]),
   );
   return [createTenduStep(closed, direction, 2, end), createTenduStep(closed, direction, 2), ...quickTendus];
+}
+
+/** Replaces `createSlowAndQuickTendus` in an easier variant: three tendus of two counts, and a pause. */
+function createSlowTendus(closed: Pose, direction: LegDirection, end = closed): Step[] {
+  return [...[end, closed, end].map((position) => createTenduStep(closed, direction, 2, position)), link(1)];
+}
+
+function chainAdvancedTendus(createTendus: typeof createSlowAndQuickTendus) {
+  return chainSteps(fifthArmsSide, [
+    ...createTendus(fifthHeadRight, 'front'),
+    link(1, [at(1, fifthArmsOverhead)]),
+    ...createTendus(mirror(fifthArmsOverhead), 'back').map(mirrorStep),
+    link(1, [at(1, fifthArmsSide)]),
+    ...createTendus(fifthArmsSide, 'side', fifthBehindArmsSide),
+    link(1),
+    withCounts(createTenduThroughSecondStep(narrowSecond, fifthBehindArmsSide), 4),
+    createPlieWithArmStep(fifthBehindAllonge, 4),
+
+    ...createTendus(fifthBehindAllonge, 'back'),
+    link(1, [at(1, mirror(fifthArmsOverhead))]),
+    ...createTendus(fifthArmsOverhead, 'front').map(mirrorStep),
+    link(1, [at(1, fifthBehindArmsSide)]),
+    ...createTendus(fifthBehindArmsSide, 'side', fifthArmsSide),
+    link(1),
+    retireBalanceStep,
+  ]);
 }
 
 const pasDeCheval = step('pas-de-cheval', 4, [
@@ -186,9 +215,9 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 16,
-        en: 'The same to the back. The toes lead out.',
-        nl: 'Hetzelfde naar achter. Je tenen gaan voorop.',
-        ru: 'То же назад. Начинает носок.',
+        en: 'Three to the back, the last to plié.',
+        nl: 'Drie naar achter, de laatste naar plié.',
+        ru: 'Три назад, последнее в плие.',
       },
       {
         count: 24,
@@ -222,9 +251,9 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Work from third position, with shallow pliés.',
-      nl: 'Werk vanuit de derde positie, met ondiepe pliés.',
-      ru: 'Работайте из третьей позиции, плие неглубокие.',
+      en: 'Work from third position, and leave out the pliés.',
+      nl: 'Werk vanuit de derde positie en sla de pliés over.',
+      ru: 'Работайте из третьей позиции, без плие.',
     },
     music: { style: 'tango', bpm: 80 },
     movement: {
@@ -252,32 +281,57 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
         pasDeCheval,
         pasDeCheval,
 
-        createTenduThroughSecondStep(applyPlie(secondArmsSide), fifthBehindArmsSide),
-        createTenduThroughSecondStep(applyRise(secondArmsSide), fifthArmsSide),
+        createTenduThroughSecondStep(applyPlie(narrowSecond), fifthBehindArmsSide),
+        createTenduThroughSecondStep(applyRise(narrowSecond), fifthArmsSide),
         createSousSusStep(fifthArmsSide, 8),
       ]),
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 24, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: { maxPlie: 0, closeIn: 'third', view: BENT_KNEE_VIEW },
       setup: {
         en: 'Third position, right foot in front, left hand on a chair or wall.',
         nl: 'Derde positie, rechtervoet voor, linkerhand op een stoel of muur.',
         ru: 'Третья позиция, правая нога впереди, левая рука на стуле или стене.',
       },
       cues: [
+        {
+          count: 0,
+          en: 'Arm up. Three tendus to the front.',
+          nl: 'Arm omhoog. Drie tendu’s naar voren.',
+          ru: 'Рука наверх. Три тандю вперёд.',
+        },
+        {
+          count: 8,
+          en: 'To the side: close back, front, and back.',
+          nl: 'Opzij: sluit achter, voor en achter.',
+          ru: 'В сторону: закройте назад, вперёд и назад.',
+        },
+        {
+          count: 16,
+          en: 'Three to the back. The toes lead out.',
+          nl: 'Drie naar achter. Je tenen gaan voorop.',
+          ru: 'Три назад. Начинает носок.',
+        },
+        {
+          count: 24,
+          en: 'Side again: front, back, and front.',
+          nl: 'Weer opzij: voor, achter en voor.',
+          ru: 'Снова в сторону: вперёд, назад и вперёд.',
+        },
         'same',
-        'same',
-        'same',
-        'same',
-        'same',
-        'same',
+        {
+          count: 40,
+          en: 'Tendu side, heel down, point, close back.',
+          nl: 'Tendu opzij, hiel neer, strek, sluit achter.',
+          ru: 'В сторону, пятку на пол, на носок, закройте назад.',
+        },
         'same',
         {
           count: 56,
-          en: 'A small plié, and rise with the arm high.',
-          nl: 'Kleine plié, en omhoog met je arm hoog.',
-          ru: 'Небольшое плие, и на полупальцы, рука наверх.',
+          en: 'Rise on both feet, with the arm high.',
+          nl: 'Omhoog op twee voeten, met je arm hoog.',
+          ru: 'На полупальцы, рука наверх.',
         },
       ],
     },
@@ -347,9 +401,9 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Close in third, bend only a little, and finish in a low retiré on a flat foot, holding on.',
-      nl: 'Sluit in de derde, buig maar licht en eindig met steun in een lage retiré op platte voet.',
-      ru: 'Закрывайте в третью, приседайте неглубоко, в конце низкое ретире на всей стопе, с опорой.',
+      en: 'Leave out the pliés and quick tendus, close in third, and hold on in a low retiré on a flat foot.',
+      nl: 'Sla de pliés en snelle tendu’s over, sluit in de derde en houd vast in een lage retiré op platte voet.',
+      ru: 'Без плие и быстрых тандю, из третьей позиции. В конце низкое ретире на всей стопе, с опорой.',
     },
     music: { style: 'march', bpm: 80 },
     movement: {
@@ -357,29 +411,13 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       view: LOW_LEG_VIEW,
       alternateView: 'otherSide',
       poster: 1,
-      ...chainSteps(fifthArmsSide, [
-        ...createSlowAndQuickTendus(fifthHeadRight, 'front'),
-        link(1, [at(1, fifthArmsOverhead)]),
-        ...createSlowAndQuickTendus(mirror(fifthArmsOverhead), 'back').map(mirrorStep),
-        link(1, [at(1, fifthArmsSide)]),
-        ...createSlowAndQuickTendus(fifthArmsSide, 'side', fifthBehindArmsSide),
-        link(1),
-        withCounts(createTenduThroughSecondStep(secondArmsSide, fifthBehindArmsSide), 4),
-        createPlieWithArmStep(fifthBehindAllonge, 4),
-
-        ...createSlowAndQuickTendus(fifthBehindAllonge, 'back'),
-        link(1, [at(1, mirror(fifthArmsOverhead))]),
-        ...createSlowAndQuickTendus(fifthArmsOverhead, 'front').map(mirrorStep),
-        link(1, [at(1, fifthBehindArmsSide)]),
-        ...createSlowAndQuickTendus(fifthBehindArmsSide, 'side', fifthArmsSide),
-        link(1),
-        retireBalanceStep,
-      ]),
+      ...chainAdvancedTendus(createSlowAndQuickTendus),
     },
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 24,
+        ...chainAdvancedTendus(createSlowTendus),
+        maxPlie: 0,
         maxRise: 0,
         maxRetire: 0.4,
         closeIn: 'third',
@@ -392,18 +430,28 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
         ru: 'Левая рука на стуле или стене. Удобная третья, правая впереди.',
       },
       cues: [
+        {
+          count: 0,
+          en: 'Three slow tendus to the front.',
+          nl: 'Drie langzame tendu’s naar voren.',
+          ru: 'Три медленных тандю вперёд.',
+        },
         'same',
         'same',
-        'same',
-        'same',
+        {
+          count: 24,
+          en: 'Tendu, heel down, point, close behind. Circle the arm.',
+          nl: 'Tendu, hiel neer, strek, sluit achter. Cirkel je arm.',
+          ru: 'Тандю, пятку вниз, носок, закройте назад. Круг рукой.',
+        },
         'same',
         'same',
         'same',
         {
           count: 56,
-          en: 'Plié, then a low retiré with the arm up.',
-          nl: 'Plié, dan een lage retiré met je arm hoog.',
-          ru: 'Плие, затем низкое ретире, рука вверх.',
+          en: 'Draw up to a low retiré, with the arm overhead.',
+          nl: 'Naar een lage retiré, met je arm boven je hoofd.',
+          ru: 'Низкое ретире, рука над головой.',
         },
       ],
     },
