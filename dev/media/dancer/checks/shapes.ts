@@ -6,7 +6,7 @@ import { SIDES, toWorldPoint } from '../body/geometry';
 export type Shape = Vector3[];
 
 /** In metres. */
-const SAME_SHAPE_TOLERANCE = 0.025;
+export const SAME_SHAPE_TOLERANCE = 0.025;
 
 /** The points lie beyond the toes, fingers and nose, so that a small rotation of those parts counts. */
 export function computeShape({ pelvis, chest, head, legs, arms }: Body, isMirrored = false): Shape {

@@ -4,7 +4,6 @@ import type { Lesson } from '../../../../content/lesson';
 import type { Language } from '../../../../src/domain/language';
 import { computeClipFraming, sampleShots } from '../../drawing/framing';
 import { isChoreography } from '../checks/choreography';
-import { computeShape, isSameShape } from '../checks/shapes';
 import { solveDance, type Dance } from '../dance';
 import { createLessonScenes } from '../lesson/scenes';
 import { createPerformance } from '../perform';
@@ -12,7 +11,7 @@ import type { CameraAngle, Shot, View } from '../performance';
 import { createShotFactory } from '../shots';
 import { getAngleView } from '../views';
 import { createClipCell, createCroppedCells, type Cell } from './cells';
-import { listMoments, thinPassingMoments, type Moment } from './moments';
+import { listMoments, rankDistinctMoments, thinPassingMoments, type Moment } from './moments';
 import { SHEET_WIDTH, sumSizes, type Block } from './sheet';
 
 export interface SheetOptions {
@@ -23,6 +22,8 @@ export interface SheetOptions {
 }
 
 const TEXT_SEPARATOR = ' • ';
+/** With fewer, the second camera also shows the passing keys. */
+const MIN_DISTINCT_STOPS = 3;
 
 /** The words and pictures of both variants of `entry`. */
 export function createExerciseBlocks(entry: ExerciseEntry, options: SheetOptions): Block[] {
@@ -95,21 +96,15 @@ function createCallBlocks(dance: Dance, { zoom, language, showsPassingKeys }: Sh
   ];
 }
 
-/** The distinct poses from the second camera, thinned to one row. */
+/** The distinct poses from the second camera: as many of the most dissimilar as fit one row. */
 function createAlternateBlocks(dance: Dance, { zoom }: SheetOptions): Block[] {
   if (!dance.entry.movement.alternateView) return [];
   const keys = listKeyMoments(dance);
-  const stops = keys.filter(({ kind }) => kind === 'stop');
-  const poses = (stops.length > 1 ? stops : keys).map((moment) => ({
-    ...moment,
-    shape: computeShape(moment.instant.body),
-  }));
-  const distinct = poses.filter((pose) => poses.find(({ shape }) => isSameShape(shape, pose.shape)) === pose);
-  const allCells = createCells(dance, distinct, 'alternate', zoom);
-  let cells = allCells;
-  for (let stride = 2; countRows(cells) > 1 && cells.length > 1; stride++) {
-    cells = allCells.filter((_, index) => index % stride === 0);
-  }
+  const stops = rankDistinctMoments(keys.filter(({ kind }) => kind === 'stop'));
+  const ranked = stops.length >= MIN_DISTINCT_STOPS ? stops : rankDistinctMoments(keys);
+  const rankedCells = createCells(dance, ranked, 'alternate', zoom);
+  const fittingCells = rankedCells.filter((_, rank) => rank === 0 || countRows(rankedCells.slice(0, rank + 1)) === 1);
+  const cells = keys.flatMap((moment) => fittingCells[ranked.indexOf(moment)] ?? []);
   return [{ caption: `Second: ${formatView(getAngleView(dance.entry, 'alternate'))}`, cells }];
 }
 

@@ -1,4 +1,5 @@
 import { isAirborne, roundCount } from '../../../../content/movement/movement';
+import { computeShape, getShapeDistance, SAME_SHAPE_TOLERANCE } from '../checks/shapes';
 import type { Dance } from '../dance';
 import type { Instant } from '../motion/motion';
 
@@ -15,8 +16,6 @@ export interface Moment {
 const MIN_LABELLED_TRAVEL = 0.25;
 /** In degrees. The keys at the ends of a longer turn do not show it, so its midpoint counts as a passing key. */
 const MAX_UNSHOWN_TURN = 180;
-/** The stops on either side of a single passing key imply it. */
-const MIN_PASSING_STRIDE = 2;
 const MAX_PASSING_KEYS_PER_RUN = 4;
 
 /** The approach, the keys and the midpoints between keys, in order. */
@@ -54,9 +53,23 @@ export function thinPassingMoments(moments: Moment[]): Moment[] {
     const previousStop = stopIndices.findLast((stopIndex) => stopIndex <= index) ?? -1;
     const nextStop = stopIndices.find((stopIndex) => stopIndex > index) ?? moments.length;
     const runLength = nextStop - previousStop - 1;
-    const stride = Math.max(MIN_PASSING_STRIDE, Math.ceil(runLength / MAX_PASSING_KEYS_PER_RUN));
+    const stride = Math.max(1, Math.ceil(runLength / MAX_PASSING_KEYS_PER_RUN));
     return (index - previousStop) % stride === 0;
   });
+}
+
+/** Returns the first of `moments`, then repeatedly the one whose pose is furthest from those chosen. Omits duplicates. */
+export function rankDistinctMoments(moments: Moment[]): Moment[] {
+  let remaining = moments.map((moment) => ({ moment, shape: computeShape(moment.instant.body), distance: Infinity }));
+  const ranked: Moment[] = [];
+  while (remaining.length > 0) {
+    const furthest = remaining.reduce((best, pose) => (pose.distance > best.distance ? pose : best));
+    ranked.push(furthest.moment);
+    remaining = remaining
+      .map((pose) => ({ ...pose, distance: Math.min(pose.distance, getShapeDistance(pose.shape, furthest.shape)) }))
+      .filter(({ distance }) => distance >= SAME_SHAPE_TOLERANCE);
+  }
+  return ranked;
 }
 
 function formatTravel(start: Instant, current: Instant): string {
