@@ -12,7 +12,7 @@ const onBack: Pose = {
 const kneesBent: Pose = { ...onBack, ...legs(leg.hooked) };
 
 const underForehead: Arm = {
-  ...arm.bent([0.75, 0.7, 0.28], [-1, 0.35, 0.03], [0, 0, 1]),
+  ...arm.bent([0.5, 0.85, 0.28], [-1, 0.12, 0.03], [0, 0, 1]),
   floor: 'resting',
   fingers: 0,
 };
@@ -21,13 +21,14 @@ const onFront: Pose = {
   on: ['hips', 'shoulders'],
   ...legs({ ...leg.long, point: 1 }),
   ...arms(underForehead),
-  head: { forward: -8 },
+  head: { forward: 10 },
 };
 const arched = (lower: number, upper: number): Pose => ({
   ...onFront,
   on: ['hips'],
   lowerBack: { forward: -lower },
   upperBack: { forward: -upper },
+  head: { forward: -8 },
 });
 
 const underHead: Arm = { reach: [0.06, 1, 0.12], bend: 8, palm: [-1, 0, 0], floor: 'resting', fingers: 0.5 };
@@ -83,6 +84,7 @@ export const lie = {
   onFrontPalmsDown: {
     ...onFront,
     ...arms({ ...arm.propped('palm', [0.9, -1, -0.2]), bend: 148, elbow: [0.3, 0.7, -1] }),
+    head: { forward: -8 },
   },
   /** On her front, with the chest raised this far by the back alone. */
   chestLifted: (angle: number): Pose => ({

@@ -6,6 +6,7 @@ import { armWide, createPronePose, lowSphinx, PRONE_DIAGONAL_VIEW, proneArmsOver
 const swanPrepared: Pose = {
   ...lie.onFront,
   ...arms({ ...arm.propped('palm', [0.7, -0.6, 0.8]), bend: 125, elbow: [0.6, 0.1, -1] }),
+  head: { forward: -8 },
 };
 const swanRaised: Pose = {
   ...lie.cobra,
