@@ -9,6 +9,8 @@ export interface ChairPlacement {
   forward: number;
   /** Where the seat points from the rail, in degrees: 0 forward, 90 right, -90 left. */
   facing: number;
+  /** In metres. Defaults to the height that suits her shoulders. */
+  railHeight?: number;
 }
 
 export interface BarreOptions {

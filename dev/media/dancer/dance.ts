@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../../content/entry';
-import type { Movement } from '../../../content/movement/movement';
+import { roundCount, type Movement } from '../../../content/movement/movement';
 import { computeTimeline, type Timeline } from '../../../content/timeline';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { listLegViews } from './chair/cameras';
@@ -10,7 +10,7 @@ import { applyGaze } from './motion/gaze';
 import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
 import type { Scenery, View } from './performance';
-import type { Posture } from './solver/posture';
+import { solvePosture, type Posture } from './solver/posture';
 import { resolveEntryView } from './views';
 
 /** The first side of an exercise, solved. */
@@ -38,7 +38,12 @@ export function solveDance(entry: ExerciseEntry): Dance {
 
   const unstaged = solveKeyframes(movement, level, timeline.countSec);
   const transitions = solveTransitions(movement, level, unstaged);
-  const addChair = stageChair([unstaged.keyframes, ...transitions], support, listLegViews(entry, timeline));
+  const mistakes = support ? solveMistakeTransitions(entry, unstaged) : [];
+  const addChair = stageChair(
+    [unstaged.keyframes, ...transitions, ...mistakes],
+    support,
+    listLegViews(entry, timeline),
+  );
   const stageKeyframes = (keyframes: Keyframe[]) =>
     keyframes.map((keyframe) => ({ ...keyframe, posture: addChair(keyframe.posture) }));
 
@@ -69,6 +74,14 @@ function solveTransitions({ start }: Movement, level: Level, { first, last }: Ke
     createTransition(solveStartPosture(start, level, first), first),
     createTransition(last, solveStartPosture(start, level, last)),
   ];
+}
+
+/** Returns the keyframes into a lesson's wrong pose, which the chair has to suit too, or nothing without a lesson. */
+function solveMistakeTransitions({ lesson, level }: ExerciseEntry, { keyframes }: KeyframeSequence): Keyframe[][] {
+  if (!lesson) return [];
+  const { count, pose } = lesson.mistake;
+  const correct = keyframes.find(({ posture }) => roundCount(posture.key.count) === roundCount(count))?.posture;
+  return correct ? [createTransition(correct, solvePosture({ count, pose }, level, correct))] : [];
 }
 
 function createTransition(from: Posture, to: Posture): Keyframe[] {

@@ -47,6 +47,20 @@ const RAIL_RAISE = radians(14);
 const MAX_RAIL_SKEW = radians(32);
 const MAX_SEAT_RAISE = radians(70);
 const ADJUSTMENT_STEP_COUNT = 16;
+/**
+ * In metres. The reach below which a single hand slides forward along the rail: `level` when the shoulder is at most
+ * `drop.min` above the rail, where a bent elbow would fold, and `standing` from `drop.max`, where it hangs at her side.
+ */
+const MIN_REACH = { level: 0.465, standing: 0.36, drop: { min: 0.1, max: 0.3 } };
+/** In metres. The hand does not slide for a smaller gain in reach. */
+const MIN_SLIDE_GAIN = 0.02;
+/** In metres. An elbow stays `aboveGrip`, clear of the rail, or when the shoulder is too low for that, `belowShoulder`. */
+const ELBOW_LIMIT = { aboveGrip: 0.045, belowShoulder: 0.02 };
+/**
+ * An arm that lies along the rail, skewed from its fingers, would lift its elbow across the rail and wring the wrist. It
+ * may hang up to `sag` metres further below the shoulder.
+ */
+const SKEWED_ARM = { minSkew: radians(10), maxSkew: radians(35), sag: 0.3 };
 const FINGER_CURL = { rail: 3, seat: 0 };
 
 /** Returns the grip on `surface` that is nearest to `target`, with the fingers pointing along `heading` if they can. */
@@ -87,9 +101,37 @@ export function adjustGrip(chair: Chair, grip: ChairGrip, shoulder: Vector3): Ch
       : { ...grip, raise: MAX_SEAT_RAISE };
   for (let step = 0; step < ADJUSTMENT_STEP_COUNT; step++) {
     const adjusted = interpolateGrip(grip, nearest, step / ADJUSTMENT_STEP_COUNT);
-    if (getGripHand(adjusted).position.distanceTo(shoulder) <= MAX_REACH) return adjusted;
+    if (getReach(adjusted, shoulder) <= MAX_REACH) return adjusted;
   }
   return nearest;
+}
+
+/** Returns the distance from `shoulder` to the wrist of a hand on `grip`. */
+export function getReach(grip: ChairGrip, shoulder: Vector3): number {
+  return getGripHand(grip).position.distanceTo(shoulder);
+}
+
+/** Returns by how many metres `grip` on the rail is too near to `shoulder` for the arm to stay a soft curve. */
+export function getReachDeficit(grip: ChairGrip, shoulder: Vector3): number {
+  const { level, standing, drop } = MIN_REACH;
+  const minReach = MathUtils.lerp(level, standing, MathUtils.smoothstep(shoulder.y - grip.point.y, drop.min, drop.max));
+  return Math.max(0, minReach - getReach(grip, shoulder));
+}
+
+/** Returns `grip` at the end of the rail that is forward for a dancer with `facing`, in radians. */
+export function getForwardGrip(chair: Chair, grip: ChairGrip, facing: number): ChairGrip {
+  const target = new Vector3(0, 0, width).applyAxisAngle(Y, facing).add(grip.point);
+  return findNearestGrip(chair, 'rail', target, grip.heading);
+}
+
+/** Returns `grip`, slid towards `limit` as far as keeps the elbow from folding. */
+export function slideGrip(grip: ChairGrip, limit: ChairGrip, shoulder: Vector3): ChairGrip {
+  if (getReachDeficit(grip, shoulder) - getReachDeficit(limit, shoulder) < MIN_SLIDE_GAIN) return grip;
+  for (let step = 1; step < ADJUSTMENT_STEP_COUNT; step++) {
+    const slid = interpolateGrip(grip, limit, step / ADJUSTMENT_STEP_COUNT);
+    if (getReachDeficit(slid, shoulder) === 0) return slid;
+  }
+  return limit;
 }
 
 export function interpolateGrip(from: ChairGrip, to: ChairGrip, progress: number): ChairGrip {
@@ -100,23 +142,29 @@ export function interpolateGrip(from: ChairGrip, to: ChairGrip, progress: number
   };
 }
 
-/** Sets the arm joints in `angles` that put each hand on its grip, with the elbow hanging down and a little back. */
+/** Sets the arm joints in `angles` that put each hand on its grip, with the elbow down and back but not under the rail. */
 export function applyChairGrips(angles: Angles, grips: ChairGrips): void {
   const hands = SIDES.flatMap((side) => {
     const grip = grips[side];
-    return grip ? { side, surface: grip.surface, ...getGripHand(grip) } : [];
+    return grip ? { side, grip, ...getGripHand(grip) } : [];
   });
   if (hands.length === 0) return;
   const body = computeBody(angles);
-  for (const { side, position } of hands) {
+  for (const { side, grip, position } of hands) {
     const elbow = new Vector3(SIGN[side] * 0.35, -1, -0.6).applyAxisAngle(Y, read(angles, JOINTS.root.facing));
-    reachWrist(angles, body, side, position, elbow);
+    reachWrist(angles, body, side, position, elbow, getMinElbowHeight(grip, body.arms[side].upperArm.position));
   }
   const reachingBody = computeBody(angles);
-  for (const { side, surface, rotation } of hands) {
+  for (const { side, grip, rotation } of hands) {
     setHandRotation(angles, reachingBody, side, rotation);
-    angles[JOINTS.arms[side].fingers] = FINGER_CURL[surface];
+    angles[JOINTS.arms[side].fingers] = FINGER_CURL[grip.surface];
   }
+}
+
+function getMinElbowHeight({ point, heading }: ChairGrip, shoulder: Vector3): number {
+  const skew = Math.abs(wrapAngle(getHeading(point.clone().sub(shoulder)) - heading, 0));
+  const sag = SKEWED_ARM.sag * MathUtils.smoothstep(skew, SKEWED_ARM.minSkew, SKEWED_ARM.maxSkew);
+  return Math.min(point.y + ELBOW_LIMIT.aboveGrip, shoulder.y - ELBOW_LIMIT.belowShoulder - sag);
 }
 
 export function isHoldingChair({ chairGrips }: { chairGrips: ChairGrips }): boolean {

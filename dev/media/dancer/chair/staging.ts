@@ -5,9 +5,9 @@ import type { Keyframe } from '../motion/keyframes';
 import { createMotion } from '../motion/motion';
 import type { View } from '../performance';
 import type { Posture } from '../solver/posture';
-import { adjustGrip, applyChairGrips } from './grips';
+import { adjustGrip, applyChairGrips, getForwardGrip, slideGrip } from './grips';
 import { placeChair, placeChairUnder, type PlacedChair, type PlacementInput } from './placement';
-import { getHoldingHands, type Support } from './support';
+import { getHoldingHands, isBesideRail, type Support } from './support';
 
 /** Spheres of one region within a cell of this size, in metres, count as one. */
 const CELL_SIZE = 0.02;
@@ -24,8 +24,9 @@ export function stageChair(
   views: View[],
 ): (posture: Posture) => Posture {
   if (support) {
-    const placed = placeChair({ support, views, ...sampleMovement(keyframeLists, support) });
-    return memoize((posture) => holdChair(posture, placed, support));
+    const input = { support, views, ...sampleMovement(keyframeLists, support) };
+    const placed = placeChair(input);
+    return memoize((posture) => holdChair(posture, placed, input));
   }
   const seated = keyframeLists.flat().find(({ posture }) => posture.key.pose.onChair);
   const chair = seated && placeChairUnder(seated.posture);
@@ -77,12 +78,15 @@ function deduplicateSpheres(spheres: BodySphere[]): BodySphere[] {
   return [...new Map(spheres.map((sphere) => [getCell(sphere), sphere])).values()];
 }
 
-function holdChair(posture: Posture, { chair, grips }: PlacedChair, support: Support): Posture {
+function holdChair(posture: Posture, { chair, grips }: PlacedChair, { support, facing }: PlacementInput): Posture {
   const { arms } = computeBody(posture.angles);
   const hands = getHoldingHands(support, posture.key.pose);
   const chairGrips = mapSides((side) => {
     const grip = grips[side];
-    return grip && hands.includes(side) ? adjustGrip(chair, grip, arms[side].upperArm.position) : undefined;
+    if (!grip || !hands.includes(side)) return undefined;
+    const shoulder = arms[side].upperArm.position;
+    const slid = isBesideRail(support) ? slideGrip(grip, getForwardGrip(chair, grip, facing), shoulder) : grip;
+    return adjustGrip(chair, slid, shoulder);
   });
   const angles = [...posture.angles];
   applyChairGrips(angles, chairGrips);

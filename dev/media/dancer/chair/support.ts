@@ -41,6 +41,11 @@ function getDefaultHand({ keys, view }: Movement): Side {
   return rightExcess > 0 || (rightExcess === 0 && isCameraOnLeft) ? 'right' : 'left';
 }
 
+/** Whether she stands beside the chair with one hand on its rail, as at a barre. */
+export function isBesideRail({ hands, surface }: Support): boolean {
+  return hands.length === 1 && surface === 'rail';
+}
+
 /** Returns the hands that are on the chair in `pose`. */
 export function getHoldingHands({ hands }: Support, { offBarre }: Pose): Side[] {
   return hands.filter((side) => offBarre !== true && offBarre !== side);

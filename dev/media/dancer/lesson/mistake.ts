@@ -42,5 +42,9 @@ function fixChairPlacement(movement: Movement, { chair, origin }: Posture): Barr
   const seatDirection = toWorldDirection(chair, Z);
   const facing = MathUtils.radToDeg(Math.atan2(seatDirection.x, seatDirection.z));
   const [hand] = resolveSupport(barre, movement).hands;
-  return { grip: getBarreGrip(barre), hand, chair: { right: position.x, forward: position.z, facing } };
+  return {
+    grip: getBarreGrip(barre),
+    hand,
+    chair: { right: position.x, forward: position.z, facing, railHeight: chair.position.y },
+  };
 }

@@ -117,15 +117,25 @@ export function getPalmPosition(body: Body, side: Side): Vector3 {
   return toWorldPoint(body.arms[side].hand, 0, -WRIST_TO_PALM, 0);
 }
 
-/** Moves the wrist to `target` by shoulder and elbow alone. `elbow` is the elbow's direction in the room. */
-export function reachWrist(angles: Angles, body: Body, side: Side, target: Vector3, elbow: Vector3 | undefined): void {
+/**
+ * Moves the wrist to `target` by shoulder and elbow alone. `elbow` is the elbow's direction in the room, which gives way
+ * to `minElbowHeight`.
+ */
+export function reachWrist(
+  angles: Angles,
+  body: Body,
+  side: Side,
+  target: Vector3,
+  elbow: Vector3 | undefined,
+  minElbowHeight = MIN_HEIGHT,
+): void {
   const { upperArm, forearm } = PROPORTIONS;
   const shoulder = body.arms[side].upperArm.position;
   const reach = target.clone().sub(shoulder);
   const cosine = (reach.lengthSq() - upperArm ** 2 - forearm ** 2) / (2 * upperArm * forearm);
   const bend = Math.acos(MathUtils.clamp(cosine, ELBOW_COSINE.min, ELBOW_COSINE.max));
   angles[JOINTS.arms[side].elbow] = bend;
-  aimArm(angles, body, side, reach, elbow && raiseElbowAboveFloor(elbow, reach, bend, shoulder.y));
+  aimArm(angles, body, side, reach, elbow && raiseElbow(elbow, reach, bend, shoulder.y - minElbowHeight));
 }
 
 /** Moves the palm to `grip` without changing the wrist's angles. */
@@ -140,13 +150,13 @@ export function reachGrip(angles: Angles, side: Side, grip: Grip, elbow: Vector3
   }
 }
 
-/** Rotates the direction `elbow` about `reach`, just far enough to keep the elbow at `MIN_HEIGHT`. */
-function raiseElbowAboveFloor(elbow: Vector3, reach: Vector3, bend: number, shoulderHeight: number): Vector3 {
+/** Rotates the direction `elbow` about `reach`, just far enough to keep the elbow within `maxDrop` metres below the shoulder. */
+function raiseElbow(elbow: Vector3, reach: Vector3, bend: number, maxDrop: number): Vector3 {
   const { upperArm, forearm } = PROPORTIONS;
   const axis = reach.clone().normalize();
   const offAxisAngle = Math.atan2(forearm * Math.sin(bend), upperArm + forearm * Math.cos(bend));
   const direction = elbow.clone().projectOnPlane(axis).normalize();
-  const minY = ((MIN_HEIGHT - shoulderHeight) / upperArm - axis.y * Math.cos(offAxisAngle)) / Math.sin(offAxisAngle);
+  const minY = (-maxDrop / upperArm - axis.y * Math.cos(offAxisAngle)) / Math.sin(offAxisAngle);
   if (direction.y >= minY) return elbow;
   const up = Y.clone().projectOnPlane(axis).normalize();
   const upComponent = Math.min(1, minY / up.y);
