@@ -21,7 +21,8 @@ const attitudeCroisee: Pose = {
   leftLeg: { ...leg.attitude('back', 88), toward: 188, knee: 72, turnout: 63 },
   ...arms(arm.side, arm.overhead),
 };
-const halfUnfoldedLeg: Leg = { lift: 50, toward: 22, knee: 52, turnout: 35, point: 1 };
+const thirdRightBehind = mirror(stand.third);
+const halfUnfoldedLeg: Leg = { lift: 56, toward: 16, knee: 48, turnout: 35, point: 1 };
 
 export const ADAGIOS: ExerciseEntry[] = [
   {
@@ -80,7 +81,7 @@ export const ADAGIOS: ExerciseEntry[] = [
         through(3, { ...fifthCroise, rightLeg: leg.retire(), ...arms(arm.front), head: gaze.hands }),
         through(4.5, { ...fifthCroise, rightLeg: leg.attitude('front', 72), ...arms(arm.front) }),
         at(6, { ...fifthCroise, rightLeg: leg.extended('front', 72), ...arms(arm.side, arm.overhead) }, { hold: 1 }),
-        at(10, createRightLegPose(leg.extended('side', 72)), { hold: 1.5 }),
+        at(10, { ...createRightLegPose(leg.extended('side', 72)), head: {} }, { hold: 1.5 }),
         at(14, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
       ],
     },
@@ -95,8 +96,8 @@ export const ADAGIOS: ExerciseEntry[] = [
           through(1.5, { ...stand.third, rightLeg: leg.couDePied() }),
           through(3, { ...stand.third, rightLeg: leg.lowRetire(), head: {} }),
           through(4.5, { ...stand.third, rightLeg: halfUnfoldedLeg, ...arms(arm.lowSide), head: {} }),
-          at(6, { ...stand.third, rightLeg: leg.extended('front', 45), ...arms(arm.side), head: {} }, { hold: 1 }),
-          at(10, { ...stand.third, rightLeg: leg.extended('side', 42), ...arms(arm.side) }, { hold: 1.5 }),
+          at(6, { ...stand.third, rightLeg: leg.extended('front', 50), ...arms(arm.side), head: {} }, { hold: 1 }),
+          at(10, { ...stand.third, rightLeg: leg.extended('side', 48), ...arms(arm.side), head: {} }, { hold: 1.5 }),
           at(14, { ...stand.third, rightLeg: leg.tendu('side'), ...arms(arm.allongeSide) }),
         ],
       },
@@ -168,36 +169,41 @@ export const ADAGIOS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -40 },
-      alternateView: 'otherSide',
+      view: { yaw: -94 },
+      alternateView: { yaw: -25 },
       poster: 8,
       keys: [
         at(0, fifthRightBehind, { hold: 1 }),
         through(2, { ...fifthRightBehind, rightLeg: leg.couDePied('back') }),
         through(4, { ...fifthRightBehind, rightLeg: leg.retire('back'), ...arms(arm.front) }),
         through(6, {
-          ...stand.arabesque(65),
-          rightLeg: { ...leg.attitude('back', 68), knee: 38 },
-          ...arms(arm.offered),
+          ...stand.arabesque(58),
+          rightLeg: { ...leg.extended(160, 58), knee: 58, turnout: 62 },
+          ...arms(arm.front),
         }),
-        at(8, stand.arabesque(70), { hold: 3 }),
+        at(8, stand.arabesque(75), { hold: 3 }),
         at(14, { ...stand.arabesque(25), rightLeg: leg.tendu('back') }),
       ],
     },
     easierVariant: {
       cautions: [],
       movement: {
-        barre: 'oneHand',
-        maxLegHeight: 43,
-        maxRetire: 0.4,
-        closeIn: 'third',
-        view: { yaw: -85 },
-        alternateView: { yaw: -15 },
+        barre: 'bothHands',
+        view: { yaw: -115 },
+        alternateView: { yaw: -165 },
+        keys: [
+          at(0, thirdRightBehind, { hold: 1 }),
+          through(2, { ...thirdRightBehind, rightLeg: leg.couDePied('back') }),
+          at(4, { ...thirdRightBehind, rightLeg: leg.lowRetire('back') }),
+          through(6, { ...stand.arabesque(30), rightLeg: { ...leg.extended(150, 26), knee: 40, turnout: 45 } }),
+          at(8, stand.arabesque(43), { hold: 3 }),
+          at(14, arabesqueATerre),
+        ],
       },
       setup: {
-        en: 'Third, right foot behind. Left hand on a chair or wall.',
-        nl: 'Derde, rechts achter. Linkerhand aan stoel of muur.',
-        ru: 'Третья позиция, правая сзади. Левая рука на стуле или стене.',
+        en: 'Third, right foot behind. Hands on a chair or wall.',
+        nl: 'Derde, rechts achter. Handen aan stoel of muur.',
+        ru: 'Третья позиция, правая сзади. Руки на стуле или стене.',
       },
       cues: [
         {
@@ -267,7 +273,7 @@ export const ADAGIOS: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       view: 'front',
-      alternateView: { yaw: -45 },
+      alternateView: { yaw: -49 },
       poster: 7,
       keys: [
         at(0, fifthCroise),
@@ -292,8 +298,8 @@ export const ADAGIOS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: { grip: 'oneHand', hand: 'left' },
-        maxLegHeight: 36,
-        maxRetire: 0.3,
+        maxLegHeight: 43,
+        maxRetire: 0.4,
         maxPlie: 0,
         closeIn: 'third',
         view: { yaw: -15 },

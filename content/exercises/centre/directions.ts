@@ -258,7 +258,7 @@ export const DIRECTIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: ['balance'],
-      movement: { maxPlie: 30, maxRise: 0, maxLegHeight: 'floor', closeIn: 'third' },
+      movement: { maxPlie: 33, maxRise: 0, maxLegHeight: 'floor', closeIn: 'third' },
       setup: {
         en: 'Right foot in front in third, with a metre of room to your right.',
         nl: 'Derde positie, rechts voor, met rechts van je een meter ruimte.',

@@ -23,7 +23,7 @@ import { walkedTurnPose } from './poses';
 import { createWalkedQuarterTurn, repeatToEachWall } from './steps';
 
 const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...arms(arm.lowSide) };
-const firstPlie: Pose = { ...stand.first, plie: 35 };
+const firstPlie: Pose = { ...stand.first, plie: 48 };
 
 const swivelledQuarterWithTendu = step('tendu', 4, [
   through(0.75, { ...tenduSide, rightLeg: leg.demiTendu('side'), rise: 0.25 }, { turn: 45 }),
@@ -39,7 +39,7 @@ const walkedQuarterWithTendu = [
 const walkedSoutenu = [
   step('tendu', 2, [at(1, { ...tenduSide, ...fondu, ...arms(arm.side), head: gaze.right }), at(2, walkedTurnPose)]),
   ...repeatToEachWall([mirrorStep(createWalkedQuarterTurn(walkedTurnPose, 0.625))]),
-  link(1, [at(0.75, { ...stand.first, ...arms(arm.side) })]),
+  link(1, [at(0.75, { ...stand.first, ...arms(arm.side), head: {} })]),
 ];
 
 export const FIRST_TURNS: ExerciseEntry[] = [

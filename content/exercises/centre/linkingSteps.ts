@@ -97,7 +97,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 30, maxRise: 0 },
+      movement: { keys: createPasDeBourreeKeys(mirror(stand.third)), maxPlie: 33, maxRise: 0 },
       setup: 'same',
       cues: [
         'same',
@@ -162,7 +162,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       movement: {
         keys: createBalanceKeys(createReach('side'), sideBalances.map(withToesOnFloor)),
         start: createRightLegPose(leg.tendu('side')),
-        maxPlie: 30,
+        maxPlie: 33,
         maxRise: 0.48,
         maxLegHeight: 'floor',
         stanceScale: 0.75,
@@ -313,7 +313,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       counts: 2,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 55 },
+      view: { yaw: 42 },
       alternateView: { yaw: 150 },
       poster: 0.7,
       start: { ...createRightLegPose(leg.tendu('front')), rightArm: arm.front },
@@ -324,7 +324,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       movement: {
         keys: createBalanceKeys(createReach('front'), forwardAndBackBalances.map(withToesOnFloor)),
         start: createRightLegPose(leg.tendu('front')),
-        maxPlie: 30,
+        maxPlie: 33,
         maxRise: 0.48,
         maxLegHeight: 'floor',
         stanceScale: 0.75,

@@ -1,4 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Movement } from '../../movement/movement';
 import {
   arm,
   arms,
@@ -39,6 +40,22 @@ const pirouetteFromFifth = [
   turnStep.pirouetteFromFifth(),
   step('tendu', 3, [at(1.25, tenduSide), at(2.5, fifthPreparation)]),
 ];
+
+/** `lungeFacing` is in degrees to the right of the front. */
+function createEnDedansKeys(lungeFacing: number): Movement['keys'] {
+  return [
+    at(0, createLeftLegPose(leg.tendu('side'))),
+    at(0.9, { ...lungePreparation, facing: lungeFacing }, { hold: 0.35 }),
+    through(
+      1.55,
+      { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },
+      { turn: 30 },
+    ),
+    at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
+    at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
+    at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
+  ];
+}
 
 export const PIROUETTES: ExerciseEntry[] = [
   {
@@ -109,18 +126,17 @@ export const PIROUETTES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...chainSteps(fifthArmsFront, [
-          step('tendu', 2.5, [at(2, { ...tenduBack, rightArm: arm.front })]),
-          ...halfTurnFromLunge,
-        ]),
+        ...chainSteps(fifthArmsFront, [step('tendu', 2.5, [at(2, tenduBack)]), ...halfTurnFromLunge]),
         ...supportedBalance,
-        view: 'otherSide',
-        alternateView: 'front',
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.43, facing: 0 } },
+        stanceScale: 0.75,
+        view: { yaw: -100 },
+        alternateView: { yaw: -165 },
       },
       setup: {
-        en: 'Right foot behind in third, left hand on a chair or wall.',
-        nl: 'Derde positie, rechts achter, linkerhand op een stoel of aan de muur.',
-        ru: 'Третья позиция, правая сзади. Левая рука на стуле или стене.',
+        en: 'Right foot behind in third, both hands on a chair or wall.',
+        nl: 'Rechts achter in de derde, beide handen aan stoel of muur.',
+        ru: 'Третья позиция, правая сзади. Руки на стуле или стене.',
       },
       cues: [
         {
@@ -204,7 +220,7 @@ export const PIROUETTES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { ...supportedBalance, alternateView: 'otherSide' },
+      movement: { ...supportedBalance, everyPose: { head: {} }, alternateView: 'otherSide' },
       setup: {
         en: 'Third, right foot in front. Left hand on a chair or wall, right arm rounded.',
         nl: 'Derde, rechts voor. Linkerhand aan een stoel of muur, rechterarm rond.',
@@ -284,27 +300,16 @@ export const PIROUETTES: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'back',
       poster: 2.25,
-      keys: [
-        at(0, createLeftLegPose(leg.tendu('side'))),
-        at(0.9, { ...lungePreparation, facing: -36 }, { hold: 0.35 }),
-        through(
-          1.55,
-          { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },
-          { turn: 30 },
-        ),
-        at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
-        at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
-        at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
-      ],
+      keys: createEnDedansKeys(-36),
     },
     easierVariant: {
       cautions: [],
       movement: {
         ...supportedBalance,
-        stanceScale: 0.85,
-        everyPose: { facing: 0, head: {} },
-        view: { yaw: -15 },
-        alternateView: 'side',
+        stanceScale: 0.9,
+        keys: createEnDedansKeys(42),
+        everyPose: { head: {} },
+        alternateView: { yaw: 40 },
       },
       setup: {
         en: 'Right hand on a chair or wall. Stand on the right leg, left foot pointed to the side.',

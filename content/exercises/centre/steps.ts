@@ -41,10 +41,12 @@ const ballOfFootBehind: Leg = {
   floor: 'foot',
 };
 
-/** The same step, pushed off from a flat foot and with the back foot on its ball instead of at the ankle. */
+const ballOfFootBeside: Leg = { ...ballOfFootBehind, lift: 27, toward: 58, knee: 56, point: 0.9, toes: -0.6 };
+
+/** The same step, pushed off from a flat foot and with the working foot on its ball instead of on the standing leg. */
 export function withToesOnFloor(standard: Step): Step {
   const lowerLeg = (original: Leg): Leg => {
-    if (original.toeAt) return ballOfFootBehind;
+    if (original.toeAt) return original.toeAt.place === 'back' ? ballOfFootBehind : ballOfFootBeside;
     return original.isKneeFree ? { ...original, heel: 0 } : original;
   };
   const keys = standard.keys.map(({ pose, ...key }) => ({

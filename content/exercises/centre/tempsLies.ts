@@ -90,7 +90,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, stanceScale: 0.75 },
+      movement: { maxPlie: 33, stanceScale: 0.75 },
       setup: 'same',
       cues: [
         {
@@ -335,7 +335,7 @@ export const TEMPS_LIES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 30, closeIn: 'third', everyPose: handsOnHips },
+      movement: { maxPlie: 33, closeIn: 'third', everyPose: handsOnHips },
       setup: {
         en: 'Face the left corner in third, right foot in front, hands on your hips.',
         nl: 'Sta in de derde naar de linkerhoek, rechts voor, handen in je zij.',

@@ -64,7 +64,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       cautions: ['balance'],
       movement: {
         keys: createCrossingKeys([withCounts(lowChaines, 6)]),
-        maxPlie: 30,
+        maxPlie: 33,
         maxRise: 0.35,
         maxLegHeight: 'floor',
         poster: 5.5,
@@ -132,7 +132,7 @@ export const TRAVELLING_TURNS: ExerciseEntry[] = [
       movement: {
         keys: createPiqueTurnKeys(0.2),
         turnScale: 0,
-        maxPlie: 30,
+        maxPlie: 33,
         maxRise: 0.4,
         maxRetire: 0.06,
         closeIn: 'third',
