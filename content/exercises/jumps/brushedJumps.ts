@@ -158,9 +158,9 @@ export const BRUSHED_JUMPS: ExerciseEntry[] = [
           ru: 'Оставайтесь над опорной ногой: вторая сама приходит к ней.',
         },
         {
-          en: 'The legs meet at the top. That is what assemblé means.',
-          nl: 'Je benen komen boven samen. Dat betekent assemblé.',
-          ru: 'Ноги собираются наверху. Это и значит «ассамбле».',
+          en: 'One leg joins the other. That is what assemblé means.',
+          nl: 'Het ene been komt bij het andere. Dat betekent assemblé.',
+          ru: 'Одна нога приходит к другой. Это и значит «ассамбле».',
         },
       ],
     },

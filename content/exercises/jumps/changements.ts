@@ -147,9 +147,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stay on the spot, and rise in third without leaving the floor.',
-      nl: 'Blijf op je plaats en kom in de derde omhoog, zonder los te komen.',
-      ru: 'Оставайтесь на месте и поднимайтесь на полупальцы в третьей позиции.',
+      en: 'Hold a chair, and rise in third without leaving the floor.',
+      nl: 'Houd een stoel vast en kom in de derde omhoog, zonder los te komen.',
+      ru: 'Держитесь за стул и поднимайтесь на полупальцы в третьей позиции.',
     },
     music: { style: 'polka', bpm: 90 },
     movement: {
@@ -174,7 +174,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        barre: 'oneHand',
+        maxPlie: 33,
+        alternateView: 'feet',
         view: { yaw: -12 },
         poster: 2,
         keys: [
@@ -187,20 +189,20 @@ export const CHANGEMENTS: ExerciseEntry[] = [
         ],
       },
       setup: {
-        en: 'A snug third position, right foot in front, arms low.',
-        nl: 'Een gesloten derde positie, rechts voor, armen laag.',
-        ru: 'Плотная третья позиция, правая впереди, руки внизу.',
+        en: 'A snug third, right foot in front. Left hand on a chair or wall.',
+        nl: 'Derde positie, rechts voor. Linkerhand aan stoel of muur.',
+        ru: 'Третья позиция, правая впереди. Левая рука на стуле или стене.',
       },
       cues: [
         {
-          en: 'Bend, and rise with the arms in front. Bend, and rise with the arms wide. Bend and stretch.',
-          nl: 'Buig, en omhoog met je armen voor. Buig, en omhoog met je armen wijd. Buig en strek.',
-          ru: 'Плие, вверх, руки перед собой. Плие, вверх, руки в стороны. Плие, и выпрямитесь.',
+          en: 'Bend, and rise with the arm in front. Bend, and rise with the arm wide. Bend and stretch.',
+          nl: 'Buig, en omhoog met je arm voor. Buig, en omhoog met je arm wijd. Buig en strek.',
+          ru: 'Плие, вверх, рука перед собой. Плие, вверх, рука в сторону. Плие, и выпрямитесь.',
         },
         {
-          en: 'The legs hug each other on the way up.',
-          nl: 'Je benen blijven dicht bij elkaar.',
-          ru: 'Поднимаясь, держите ноги вместе.',
+          en: 'Pull both knees straight on the way up.',
+          nl: 'Strek beide knieën terwijl je omhoogkomt.',
+          ru: 'Поднимаясь, вытягивайте оба колена.',
         },
         {
           en: 'Left foot in front. Both heels lift and lower as one.',
@@ -248,9 +250,9 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Mark the beat with one foot along the floor, and rise instead of jumping.',
-      nl: 'Kruis met één voet over de vloer en kom omhoog in plaats van te springen.',
-      ru: 'Наметьте заноску одной ногой по полу, а вместо прыжка поднимитесь на полупальцы.',
+      en: 'Mark the beat with one foot along the floor, and rise a little instead of jumping.',
+      nl: 'Kruis met één voet over de vloer en kom een beetje omhoog in plaats van te springen.',
+      ru: 'Наметьте заноску одной ногой по полу, а вместо прыжка чуть приподнимитесь.',
     },
     music: { style: 'polka', bpm: 80 },
     movement: {
@@ -275,7 +277,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
           createStandingBeats(stand.third),
           mirrorStep(createStandingBeats(mirror(stand.third))),
         ]),
-        maxRise: 0.7,
+        maxRise: 0.48,
         maxPlie: 32,
         poster: 1,
       },

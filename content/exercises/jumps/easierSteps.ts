@@ -44,8 +44,8 @@ export function createStandingBeats(closed: Pose): Step {
 
 export const steppedEchappeKeys = alternating(4, [
   at(0, stand.first),
-  at(1, { ...stand.second, ...arms(arm.front) }, { steps: ['rightLeg'] }),
-  at(2, { ...stand.second, ...demiPlie, ...arms(arm.side) }),
+  at(1, { ...stand.second, ...arms(arm.lowSide), head: {} }, { steps: ['rightLeg'] }),
+  at(2, { ...stand.second, ...demiPlie, ...arms(arm.side), head: {} }),
   at(3, stand.first, { steps: ['rightLeg'] }),
 ]);
 

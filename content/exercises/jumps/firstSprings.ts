@@ -138,9 +138,9 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Bend a little and rise twice, without leaving the floor.',
-      nl: 'Buig licht en kom twee keer op je tenen, zonder los te komen.',
-      ru: 'Дважды поднимитесь из неглубокого плие на полупальцы, не отрываясь от пола.',
+      en: 'Hold a chair, bend a little and rise twice, without leaving the floor.',
+      nl: 'Houd een stoel vast, buig licht en kom twee keer op je tenen, zonder los te komen.',
+      ru: 'Держитесь за стул и дважды поднимитесь из неглубокого плие на полупальцы.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
@@ -162,7 +162,9 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: 32,
+        barre: 'oneHand',
+        maxPlie: 33,
+        alternateView: 'feet',
         poster: 2,
         keys: [
           at(0, secondStand),
@@ -174,7 +176,11 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
           at(6.5, secondStand, { hold: 1.5 }),
         ],
       },
-      setup: 'same',
+      setup: {
+        en: 'Feet apart and turned out, left hand on a chair or wall.',
+        nl: 'Voeten uit elkaar, linkerhand aan stoel of muur.',
+        ru: 'Ноги врозь, левая рука на стуле или стене.',
+      },
       cues: [
         {
           en: 'Bend and rise, bend and rise, and bend. Stretch the knees and breathe.',
@@ -244,7 +250,7 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
-        maxPlie: 32,
+        maxPlie: 33,
         keys: steppedSpringPointKeys,
       },
       setup: {

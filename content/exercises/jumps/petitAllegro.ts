@@ -46,8 +46,8 @@ function createSissonnePhrase(sissonne: Step): Step[] {
 
 const emboiteMarch: Pose = {
   ...firstHandsOnHips,
-  rightLeg: { ...leg.extended(40, 52), knee: 66, turnout: 60 },
-  plie: 24,
+  rightLeg: { ...leg.extended(36, 60), knee: 68, turnout: 66 },
+  plie: 32,
 };
 
 const jeteFondu: Pose = { ...createLeftLegPose(leg.couDePied('back')), ...fondu };

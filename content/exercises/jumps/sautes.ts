@@ -37,9 +37,9 @@ export const SAUTES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Rise onto the balls of the feet instead of jumping.',
-      nl: 'Kom op de bal van je voeten in plaats van te springen.',
-      ru: 'Вместо прыжка поднимайтесь на полупальцы.',
+      en: 'Hold a chair, and rise onto the balls of the feet instead of jumping.',
+      nl: 'Houd een stoel vast en kom op de bal van je voeten in plaats van te springen.',
+      ru: 'Держитесь за стул и вместо прыжка поднимайтесь на полупальцы.',
     },
     music: { style: 'polka', bpm: 96 },
     movement: {
@@ -58,8 +58,12 @@ export const SAUTES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { riseForJump: true, maxPlie: 32, slowdown: 2 },
-      setup: 'same',
+      movement: { barre: 'oneHand', riseForJump: true, maxPlie: 33, slowdown: 2, alternateView: 'feet' },
+      setup: {
+        en: 'Heels together, toes apart, left hand on a chair or wall.',
+        nl: 'Hielen tegen elkaar, linkerhand aan stoel of muur.',
+        ru: 'Пятки вместе, левая рука на стуле или стене.',
+      },
       cues: [
         {
           en: 'A small bend, rise, lower into the bend, and stretch.',
