@@ -122,7 +122,7 @@ export function createBalancePreparation(closed: Pose): Step {
 export const sideBalances = [linkingStep.balanceSide, mirrorStep(linkingStep.balanceSide)];
 
 /** Three bars towards the right corner, from a closed position to `createReach('front')`. */
-export const forwardAndBackBalances = withFacing(35, [
+export const forwardAndBackBalances = withFacing(42, [
   createReachPreparation('front', 1),
   linkingStep.balanceForward,
   mirrorStep(linkingStep.balanceBack),

@@ -35,8 +35,8 @@ export interface Choreography
 type DanceFields = Pick<Choreography, 'id' | 'phase' | 'title' | 'setup' | 'easier' | 'poster'>;
 
 const EASIER_TRANSFORMS: PoseTransforms = {
-  maxPlie: 30,
-  maxRise: 0.45,
+  maxPlie: 32,
+  maxRise: 0.48,
   maxLegHeight: 'floor',
   closeIn: 'third',
   stanceScale: 0.8,

@@ -25,15 +25,20 @@ import {
   type Step,
 } from '../poses';
 import { gaze } from '../poses/epaulement';
-import { createArabesquePose, createChasseArabesque, createPreparatoryPlie, createSousSus, moveTo } from './basicSteps';
+import {
+  createArabesquePose,
+  createChasseArabesque,
+  createPreparatoryPlie,
+  createSousSus,
+  moveTo,
+  tenduToFront,
+} from './basicSteps';
 import {
   createPenche,
   createPromenade,
   croiseArabesqueArms,
-  croiseTendu,
   PROFILE_FACING,
   SISSONNE_FACING,
-  toDiagonalPirouette,
   type StepSet,
 } from './standardSteps';
 import { extractStep, withFacing, withTransforms } from './stepModifiers';
@@ -42,6 +47,8 @@ import { extractStep, withFacing, withTransforms } from './stepModifiers';
 const CORNER_FACING = 42;
 /** `sideStep` is narrow enough to turn in, so without this the variant's side steps would hardly travel. */
 const WIDE_STEPS = { stanceScale: 1.6 };
+/** Cancels the variant's narrowing, under which a fourth would look closed from the front. */
+const FULL_STANCE = { stanceScale: 1.25 };
 
 const thirdArms = { ...arms(arm.frontCentred, arm.side), head: gaze.right };
 const brush: Pose = { ...plieRightBehind, rightLeg: leg.tendu('side'), ...arms(arm.lowSide), head: gaze.right };
@@ -51,9 +58,9 @@ const fourthOnDemiPointe: Pose = {
   ...arms(arm.front),
 };
 const slightPenche: Pose = {
-  ...createArabesquePose(36, PROFILE_FACING),
-  pelvis: { forward: 28 },
-  lowerBack: { forward: -4 },
+  ...createArabesquePose(43, PROFILE_FACING),
+  pelvis: { forward: 32 },
+  lowerBack: { forward: -5 },
   head: gaze.up,
 };
 
@@ -72,7 +79,7 @@ function createStepOut(closing: Pose): Step {
 /** The right foot slides out and takes her weight, and the left follows into `closing`. */
 function createGlide(closing: Pose): Step {
   const open = { ...secondOnDemiPointe, ...legs(leg.standing(0.17, -0.06), leg.standing(0.17, 0.06)) };
-  return link(2, [through(0.65, brush), at(1.25, open), at(2, closing, { slides: ['leftLeg'] })]);
+  return link(2, [at(0.65, brush), at(1.25, open), at(2, closing, { slides: ['leftLeg'] })]);
 }
 
 /** A count to point the right foot, and then side and together twice, each in `pairCounts`. */
@@ -89,13 +96,23 @@ function withFlatFoot(original: Step): Step {
   return withTransforms(original, { maxRise: 0 });
 }
 
+/**
+ * Makes `pirouette` a flat-footed balance whose preparation alone faces `facing`. The open corner shows the bend of the
+ * front knee, and the front shows the working knee.
+ */
+function toBalanceFromCorner(pirouette: Step, facing: number): Step {
+  const balance = withTransforms(withFlatFoot(pirouette), FULL_STANCE);
+  const keys = balance.keys.map((key, index) => (index === 0 ? { ...key, pose: { ...key.pose, facing } } : key));
+  return { ...balance, keys };
+}
+
 const chasseArabesque = createChasseArabesque(CORNER_FACING);
 const sideStepsToFifth = [
   ...createSideSteps(3),
   moveTo({ ...stand.fifth, ...arms(arm.side) }, 1, { slides: ['rightLeg'] }),
 ];
 const balanceFromFifth = withFlatFoot(turnStep.pirouetteFromFifth(0));
-const balanceFromFourth = toDiagonalPirouette(withFlatFoot(turnStep.pirouetteFromFourth(0)), 'enDehors');
+const balanceFromFourth = toBalanceFromCorner(turnStep.pirouetteFromFourth(0), -CORNER_FACING);
 
 /** Each has the counts of its standard step and joins the same neighbours. None jumps or spins. */
 export const EASIER_STEPS: StepSet = {
@@ -120,10 +137,12 @@ export const EASIER_STEPS: StepSet = {
   sissonneSide: withPose(createGlide(plieRightBehind), thirdArms),
   sissonnesForwardAndBack: withFacing(SISSONNE_FACING, [
     link(4, [
-      at(1, fourthOnDemiPointe, { steps: ['rightLeg'] }),
-      at(2, { ...plieRightFront, ...croiseArabesqueArms }, { slides: ['leftLeg'] }),
-      at(3, fourthOnDemiPointe, { steps: ['leftLeg'] }),
-      at(4, { ...plieRightFront, ...arms(arm.side, arm.front) }, { slides: ['rightLeg'] }),
+      through(0.7, fourthOnDemiPointe, { steps: ['rightLeg'] }),
+      at(1.3, { ...plieRightFront, leftLeg: leg.tendu('back'), pelvis: { forward: 8 }, ...croiseArabesqueArms }),
+      at(2, { ...plieRightFront, ...croiseArabesqueArms }),
+      through(2.7, fourthOnDemiPointe, { steps: ['leftLeg'] }),
+      at(3.3, { ...plieRightFront, rightLeg: leg.tendu('front'), ...arms(arm.side, arm.front) }),
+      at(4, { ...plieRightFront, ...arms(arm.side, arm.front) }),
     ]),
   ]),
   grandJete: chasseArabesque.filter(({ termId }) => termId !== 'pas-de-bourree'),
@@ -160,7 +179,10 @@ export const EASIER_STEPS: StepSet = {
   pirouetteFromFifth: balanceFromFifth,
   pirouetteFromFourth: balanceFromFourth,
   doublePirouette: withCounts(balanceFromFourth, 5),
-  pirouetteEnDedans: [croiseTendu, toDiagonalPirouette(withFlatFoot(turnStep.pirouetteEnDedans(0)), 'enDedans')],
+  pirouetteEnDedans: [
+    withPose(tenduToFront, { facing: CORNER_FACING }),
+    toBalanceFromCorner(turnStep.pirouetteEnDedans(0), CORNER_FACING),
+  ],
   twoPiqueTurns: sideStepsToFifth,
   chaines: sideStepsToFifth,
 };

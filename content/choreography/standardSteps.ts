@@ -44,13 +44,15 @@ import { extractStep, withEnding, withFacing, withTransforms } from './stepModif
 
 /** In degrees. Nearly in profile, the front camera sees the whole line of an arabesque or a forward step. */
 export const PROFILE_FACING = 72;
+/** In degrees. Any nearer to profile, the raised arm of an attitude would hide her face. */
+const ATTITUDE_FACING = 60;
 /**
  * In degrees. Turned this far, the preparation of a pirouette reads as an open stance from the front. En dehors it is
  * effacé, because a plié in fourth croisé shows crossed shins.
  */
 const PIROUETTE_FACING = { enDehors: -26, enDedans: -45 };
 /** In degrees: towards the corner that is croisé with the right foot in front. */
-export const SISSONNE_FACING = -35;
+export const SISSONNE_FACING = -38;
 /** Keeps a travelling turn within the floor. */
 const SHORT_STEPS = { stanceScale: 0.6 };
 
@@ -58,13 +60,13 @@ const SHORT_STEPS = { stanceScale: 0.6 };
 export const croiseArabesqueArms = arms(arm.allongeSide, arm.allongeFront);
 const profileReach = withArmsFront(createReachPreparation('front', 2));
 const piqueTurn = withCounts(turnStep.piqueTurn, 3);
-export const croiseTendu = withPose(tenduToFront, { facing: PIROUETTE_FACING.enDedans });
+const croiseTendu = withPose(tenduToFront, { facing: PIROUETTE_FACING.enDedans });
 export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
 export const profileAttitude: Pose = {
-  ...createArabesquePose(62, PROFILE_FACING),
+  ...createArabesquePose(66, ATTITUDE_FACING),
   head: gaze.left,
-  leftLeg: { ...leg.attitude('back', 76), toward: 166, knee: 81, turnout: 58 },
-  ...arms(arm.overhead, arm.allongeBack),
+  leftLeg: { ...leg.attitude('back', 78), toward: 164, knee: 72, turnout: 46 },
+  ...arms(arm.side, arm.overhead),
 };
 /** With first arabesque arms, since in profile her body hides an arm that is held to the far side. */
 const profileGrandJete: Step = {
@@ -186,7 +188,7 @@ function withArmsFront(original: Step): Step {
 }
 
 /** Turns `pirouette` to its corner, and opens the arms fully at the end, since a half-open one would point at the camera. */
-export function toDiagonalPirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
+function toDiagonalPirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
   const ending = { ...plieRightBehind, ...arms(arm.side), head: {} };
   return withPose(withEnding(pirouette, ending), { facing: PIROUETTE_FACING[direction] });
 }

@@ -113,9 +113,9 @@ const partOne: Choreography = {
         ru: 'Глиссад, жете, тан леве, ассамбле.',
       },
       easierCall: {
-        en: 'Glide, brush and step, then brush and close.',
-        nl: 'Glij, veeg en stap, dan veeg en sluit.',
-        ru: 'Скользите, носок и шаг, носок и закрыть.',
+        en: 'Glide. Brush, step, stretch, bend. Brush and rise.',
+        nl: 'Glij. Veeg, stap, strek, buig. Veeg en omhoog.',
+        ru: 'Скользите. Носок, шаг, вверх, плие. Носок, подъём.',
       },
       getSteps: ({ glissade, jete, tempsLeve, assemble }) => [
         moveTo(plieRightBehind, 1, { slides: ['leftLeg'] }),

@@ -29,7 +29,7 @@ import { gaze } from '../../poses/epaulement';
 import { stepAndCurtsy } from './steps';
 
 /** In degrees. Both parts travel along the diagonal to the front left corner. */
-const DIAGONAL_FACING = -35;
+const DIAGONAL_FACING = -40;
 
 const armsLowSide: Pose = { ...stand.first, ...arms(arm.lowSide) };
 

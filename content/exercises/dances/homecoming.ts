@@ -108,6 +108,11 @@ const partOne: Choreography = {
         nl: 'Chassé rechts, lange arabesque, pas de bourrée.',
         ru: 'Шассе вправо, долгий арабеск, па де бурре.',
       },
+      easierCall: {
+        en: 'Chassé right, arabesque on the floor, pas de bourrée.',
+        nl: 'Chassé rechts, arabesque op de vloer, pas de bourrée.',
+        ru: 'Шассе вправо, арабеск носком в пол, па де бурре.',
+      },
       getSteps: ({ chasseArabesque }) => toWaltzTime(chasseArabesque),
     },
     {

@@ -1,6 +1,6 @@
 import { createPreparatoryPlie, createSousSus, moveTo } from '../../choreography/basicSteps';
 import { createDanceEntries, type Choreography } from '../../choreography/choreography';
-import { arm, arms, at, link, mirrorStep, plieRightFront, releve, stand, step, through } from '../../poses';
+import { arm, arms, at, link, mirrorStep, plieRightFront, releve, stand, step, through, type Pose } from '../../poses';
 import { bourreeCarriage } from '../centre/poses';
 import { firstPlie } from '../jumps/poses';
 
@@ -12,6 +12,15 @@ const clockworkPortDeBras = step('port-de-bras', 8, [
   at(7, { ...stand.fifth, head: {} }),
 ]);
 
+/** Towards a corner, since a forward bend does not show from the front. */
+const bow: Pose = {
+  ...stand.first,
+  ...arms(arm.allongeLow),
+  facing: -42,
+  pelvis: { forward: 30 },
+  head: { forward: 14 },
+};
+
 const releveAndBow = [
   step('releve', 4, [
     at(1, firstPlie),
@@ -19,10 +28,7 @@ const releveAndBow = [
     at(2, { ...stand.first, ...releve, ...arms(arm.overhead) }, { hold: 1 }),
     at(4, { ...firstPlie, ...arms(arm.side) }),
   ]),
-  link(4, [
-    at(1, { ...stand.first, ...arms(arm.lowSide), head: { right: 14 } }, { hold: 0.5 }),
-    at(3.5, { ...stand.first, ...arms(arm.lowSide), pelvis: { forward: 20 }, head: { forward: 14, right: 18 } }),
-  ]),
+  link(4, [at(1, { ...stand.first, ...arms(arm.lowSide), head: { right: 14 } }, { hold: 0.5 }), at(3.5, bow)]),
 ];
 
 const partOne: Choreography = {
@@ -70,6 +76,16 @@ const partOne: Choreography = {
           en: 'Chassé left to arabesque. Pas de bourrée.',
           nl: 'Chassé links naar arabesque. Pas de bourrée.',
           ru: 'Шассе влево в арабеск. Па де бурре.',
+        },
+      },
+      easierCall: {
+        en: 'Chassé right, point behind. Pas de bourrée.',
+        nl: 'Chassé rechts, punt achter. Pas de bourrée.',
+        ru: 'Шассе вправо, носок назад. Па де бурре.',
+        secondSide: {
+          en: 'Chassé left, point behind. Pas de bourrée.',
+          nl: 'Chassé links, punt achter. Pas de bourrée.',
+          ru: 'Шассе влево, носок назад. Па де бурре.',
         },
       },
       getSteps: ({ chasseArabesque }) => chasseArabesque,
@@ -182,9 +198,9 @@ const partTwo: Choreography = {
         ru: 'Последнее релеве. Завод кончается — поклон.',
       },
       easierCall: {
-        en: 'One last low rise. The music stops, and you bow.',
-        nl: 'Nog één keer omhoog. De muziek stopt, en je buigt.',
-        ru: 'Последний подъём. Музыка стихает — поклон.',
+        en: 'One last low rise. The spring runs down, and you bow.',
+        nl: 'Nog één keer omhoog. De veer loopt af, en je buigt.',
+        ru: 'Последний подъём. Завод кончается — поклон.',
       },
       getSteps: () => releveAndBow,
     },

@@ -27,7 +27,7 @@ import {
 import { gaze } from '../../poses/epaulement';
 
 /** In degrees. */
-const PROWL_FACING = 25;
+const PROWL_FACING = 32;
 
 const watchingFoot: Pose = { ...fifthRightBehind, ...arms(arm.allongeLow), head: gaze.downLeft };
 
@@ -75,9 +75,9 @@ const partOne: Choreography = {
         nl: 'Krab met links, sluit, en buig naar die kant toe.',
         ru: 'Царапните пол левой, закройте. Наклон влево.',
         secondSide: {
-          en: 'Now the right paw, and stretch.',
-          nl: 'Nu je rechterpoot, en rek je uit.',
-          ru: 'Теперь правая лапка, и потянитесь.',
+          en: 'Now the right paw, close, and bend that way.',
+nl: 'Nu je rechterpoot, sluit, en buig die kant op.',
+ru: 'Теперь правая лапка, закройте. Наклон вправо.',
         },
       },
       getSteps: () => [pasDeCheval, sideCambre],
@@ -120,7 +120,7 @@ const partOne: Choreography = {
         ru: 'Бросок: па де ша, закройте назад. Су-сю, оглянитесь.',
       },
       easierCall: {
-        en: 'Step across, close behind. Rise, and look back.',
+        en: 'Step sideways, close behind. Rise, and look back.',
         nl: 'Stap opzij, sluit achter. Omhoog, en kijk om.',
         ru: 'Шаг вбок, закройте назад. Поднимитесь и оглянитесь.',
       },
@@ -199,14 +199,14 @@ const partTwo: Choreography = {
     },
     {
       call: {
-        en: 'Pas de chat right, close behind. Point back, tail up.',
-        nl: 'Pas de chat rechts, sluit achter. Punt achter, staart op.',
-        ru: 'Па де ша вправо, левую назад. На носок её, хвост трубой.',
+        en: 'Pas de chat right, close behind. Point back, left arm up.',
+        nl: 'Pas de chat rechts, sluit achter. Punt achter, arm op.',
+        ru: 'Па де ша вправо, левую назад. На носок её, руку вверх.',
       },
       easierCall: {
-        en: 'Step right, close behind. Point back, tail up.',
-        nl: 'Stap rechts, sluit achter. Punt achter, staart op.',
-        ru: 'Шаг вправо, левую назад. На носок её, хвост трубой.',
+        en: 'Step right, close behind. Point back, left arm up.',
+        nl: 'Stap rechts, sluit achter. Punt achter, arm op.',
+        ru: 'Шаг вправо, левую назад. На носок её, руку вверх.',
       },
       getSteps: ({ pasDeChatChange }) => [
         createPreparatoryPlie(fifthRightBehind, 2),

@@ -35,10 +35,12 @@ import {
 import { croise, gaze } from '../../../poses/epaulement';
 import { arabesqueATerre, fifthCroise } from '../../centre/poses';
 
-const LOW_LEGS: PoseTransforms = { maxLegHeight: 36, maxRetire: 0.3, maxTurnout: 45 };
+const LOW_LEGS: PoseTransforms = { maxLegHeight: 43, maxRetire: 0.5 };
 
 const thirdCroise: Pose = { ...stand.third, ...croise };
 const croiseArms = arms(arm.side, arm.overhead);
+/** To spread into a working leg. Facing a corner, a knee with a beginner's turnout would point at the camera. */
+const openHip = { turnout: 72 };
 const facingLeft = { facing: -PROFILE_FACING };
 
 function toSlowStepInThird(original: Step): Step {
@@ -48,9 +50,9 @@ function toSlowStepInThird(original: Step): Step {
 /** 6 counts, from `fifthCroise`. The leg stays at `lift` degrees. */
 function createDeveloppeCroise(lift: number): Step {
   return step('developpe', 6, [
-    through(1, { ...fifthCroise, rightLeg: leg.couDePied() }),
-    at(2.2, { ...fifthCroise, rightLeg: leg.retire(), ...arms(arm.front), head: gaze.hands }),
-    through(3.4, { ...fifthCroise, rightLeg: leg.attitude('front', lift + 6), ...arms(arm.front) }),
+    through(1, { ...fifthCroise, rightLeg: { ...leg.couDePied(), ...openHip } }),
+    at(2.2, { ...fifthCroise, rightLeg: { ...leg.retire(), ...openHip }, ...arms(arm.front), head: gaze.hands }),
+    through(3.4, { ...fifthCroise, rightLeg: { ...leg.attitude('front', lift + 6), ...openHip }, ...arms(arm.front) }),
     at(4.8, { ...fifthCroise, rightLeg: leg.extended('front', lift), ...croiseArms }),
   ]);
 }
@@ -59,7 +61,7 @@ const developpeToSide = step('developpe', 8, [
   through(1, { ...stand.fifth, rightLeg: leg.couDePied() }),
   at(2.2, { ...stand.fifth, rightLeg: leg.retire('side'), ...arms(arm.front) }),
   through(3.4, { ...createRightLegPose(leg.attitude('side', 78)), ...arms(arm.offered) }),
-  at(4.8, createRightLegPose(leg.extended('side', 72)), { hold: 0.8 }),
+  at(4.8, { ...createRightLegPose(leg.extended('side', 72)), head: {} }, { hold: 0.8 }),
   through(7, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
   at(8, fifthRightBehind),
 ]);
@@ -67,7 +69,7 @@ const developpeToSide = step('developpe', 8, [
 const developpeToArabesque = [
   step('developpe', 6, [
     through(1, { ...fifthRightBehind, rightLeg: leg.couDePied('back'), facing: -10 }),
-    at(2.2, { ...fifthRightBehind, rightLeg: leg.retire('back'), ...arms(arm.front), facing: -20 }),
+    at(2.2, { ...fifthRightBehind, rightLeg: { ...leg.retire('back'), ...openHip }, ...arms(arm.front), facing: -20 }),
     through(3.4, {
       ...stand.arabesque(65),
       rightLeg: { ...leg.attitude('back', 72), knee: 55 },
@@ -89,7 +91,7 @@ const grandPlieCroise = step('grand-plie', 8, [
 ]);
 
 const grandRondDeJambe = step('grand-rond-de-jambe', 8, [
-  at(2, createRightLegPose(leg.extended('side', 88))),
+  at(2, { ...createRightLegPose(leg.extended('side', 88)), head: {} }),
   at(4.5, { ...stand.arabesque(80), ...facingLeft }, { hold: 0.5 }),
   through(6.7, { ...arabesqueATerre, facing: -PROFILE_FACING / 3 }),
   at(8, { ...stand.first, ...arms(arm.lowSide) }),
@@ -199,9 +201,9 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
       ru: 'Пятая позиция круазе, лицом в левый угол, правая впереди.',
     },
     easier: {
-      en: 'From third, unfold each leg from the shin to just above the floor.',
-      nl: 'Vouw vanuit de derde je been open vanaf je scheen, tot net boven de vloer.',
-      ru: 'Из третьей позиции раскрывайте ногу от голени, невысоко над полом.',
+      en: 'From third, draw the foot only to the shin, and unfold the leg low.',
+      nl: 'Trek je voet vanuit de derde alleen tot je scheen op, en ontvouw je been laag.',
+      ru: 'Из третьей позиции поднимайте стопу только до голени и вынимайте ногу невысоко.',
     },
     easierVariant: {
       cautions: ['balance'],
@@ -353,7 +355,7 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
           ru: 'Шассе на эту же ногу. Арабеск, затем аттитюд.',
         },
         getSteps: () => [
-          createChasseToArabesque(PROFILE_FACING),
+          withTransforms(createChasseToArabesque(PROFILE_FACING), { stanceScale: 0.75 }),
           step('arabesque', 4, [at(2, profileArabesque)]),
           step('attitude', 3, [at(2, profileAttitude)]),
         ],

@@ -128,9 +128,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
       ru: 'Правая нога сзади, руки внизу. Начинает задняя нога.',
     },
     easier: {
-      en: 'Slide the feet along the floor in the same rhythm, with a low rise for each spring.',
-      nl: 'Schuif je voeten in hetzelfde ritme over de vloer, met een lage élevé voor elke sprong.',
-      ru: 'Скользите стопами по полу в том же ритме, а вместо прыжка чуть приподнимайтесь.',
+      en: 'Keep the rhythm, with slides, steps and low rises in place of the jumps.',
+      nl: 'Houd het ritme aan, met glijpassen, stappen en lage élevés in plaats van sprongen.',
+      ru: 'Держите тот же ритм, а вместо прыжков скользите, шагайте и чуть приподнимайтесь.',
     },
     music: { style: 'jig', bpm: 80 },
     twoSided: true,
@@ -249,9 +249,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
           ru: 'Глиссад, жете, тан леве и жете.',
         },
         easierCall: {
-          en: 'Glide. Brush and step, twice.',
-          nl: 'Glij. Veeg en stap, twee keer.',
-          ru: 'Скользите. Носок и шаг, дважды.',
+          en: 'Glide. Brush, step, stretch, bend. Brush, step.',
+          nl: 'Glij. Veeg, stap, strek, buig. Veeg, stap.',
+          ru: 'Скользите. Носок, шаг, вверх, плие. Носок, шаг.',
         },
         getSteps: ({ glissade, jete, tempsLeve }) => [
           createPreparatoryPlie(fifthRightBehind, 1),
@@ -268,9 +268,9 @@ export const CENTRE_ALLEGROS: ExerciseEntry[] = [
           ru: 'Тан леве, ассамбле, два антраша.',
         },
         easierCall: {
-          en: 'Stretch and bend. Brush, close in front, rise twice.',
-          nl: 'Strek en buig. Veeg, sluit voor, twee keer omhoog.',
-          ru: 'Выпрямитесь, плие. Носок, закройте вперёд, два подъёма.',
+          en: 'Stretch, bend. Brush and rise, then rise again.',
+          nl: 'Strek, buig. Veeg en omhoog, en weer omhoog.',
+          ru: 'Выпрямитесь, плие. Носок, подъём, ещё подъём.',
         },
         getSteps: ({ tempsLeve, assemble, twoEntrechats }) => [
           mirrorStep(tempsLeve),

@@ -163,9 +163,9 @@ export const CENTRE_TURNS: ExerciseEntry[] = [
           ru: 'Тандю, плие — и пируэт ан деор. Закройте назад.',
         },
         easierCall: {
-          en: 'Tendu, plié, and balance again, taller.',
-          nl: 'Tendu, plié, en weer balans, nog langer.',
-          ru: 'Тандю, плие, снова равновесие. Растите вверх.',
+          en: 'Tendu, plié, and the same balance. Close behind.',
+          nl: 'Tendu, plié, en dezelfde balans. Sluit achter.',
+          ru: 'Тандю, плие, снова равновесие. Закройте назад.',
         },
         getSteps: ({ pirouetteFromFifth }) => [tenduToSide, pirouetteFromFifth, moveTo(fifthRightBehind, 2)],
       },

@@ -31,7 +31,7 @@ import {
 import { fifthCroise } from '../../centre/poses';
 
 /** In degrees. */
-const CORNER_FACING = 35;
+const CORNER_FACING = 44;
 
 const armsLowSide: Pose = { ...stand.first, ...arms(arm.lowSide) };
 
@@ -212,6 +212,11 @@ export const CENTRE_WALTZES: ExerciseEntry[] = [
           en: 'Front foot: chassé to arabesque, and pas de bourrée.',
           nl: 'Voorste voet: chassé naar arabesque, en pas de bourrée.',
           ru: 'С передней ноги: шассе в арабеск и па де бурре.',
+        },
+        easierCall: {
+          en: 'Front foot: chassé, point behind, and pas de bourrée.',
+          nl: 'Voorste voet: chassé, punt achter, en pas de bourrée.',
+          ru: 'С передней ноги: шассе, носок назад, па де бурре.',
         },
         getSteps: ({ chasseArabesque }) => toWaltzTime(chasseArabesque).map(mirrorStep),
       },
