@@ -56,6 +56,18 @@ describe('before the account’s history has arrived', () => {
     await tap('Export anyway');
     expect(shareAsync).toHaveBeenCalledTimes(1);
   });
+
+  test('Export keeps its sheet open until the share sheet has closed', async () => {
+    let closeShareSheet;
+    shareAsync.mockReturnValueOnce(new Promise((resolve) => (closeShareSheet = resolve)));
+    await openSignedIn(createFailure('unavailable'));
+    await tap('Settings');
+    await tap(/Export my data/);
+    await tap('Export anyway');
+    expect(screen.getByText(/may be missing from the file/)).toBeOnTheScreen();
+    await act(async () => closeShareSheet());
+    await waitFor(() => expect(screen.queryByText(/may be missing from the file/)).toBeNull());
+  });
 });
 
 describe('an unsynced class', () => {

@@ -25,9 +25,9 @@ export function ExportRow() {
     },
   });
 
+  // iOS presents the share sheet from the open Modal, and would dismiss it together with that Modal.
   function sharePartialExport() {
-    if (creation.data) sharing.mutate(creation.data);
-    creation.reset();
+    if (creation.data) sharing.mutate(creation.data, { onSettled: () => creation.reset() });
   }
 
   return (
@@ -47,6 +47,7 @@ export function ExportRow() {
         message={t('account.export.partial.message')}
         confirmLabel={t('account.export.partial.confirm')}
         onConfirm={sharePartialExport}
+        busy={sharing.isPending}
       />
     </>
   );
