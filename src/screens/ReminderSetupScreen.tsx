@@ -74,7 +74,9 @@ function ReminderForm({ afterEnrolling }: { afterEnrolling: boolean }) {
   const isDirty =
     draft.enabled !== saved.enabled || draft.localTime !== saved.localTime || !isEqual(draft.weekdays, saved.weekdays);
 
-  usePreventRemove(isDirty && saveStatus === 'idle', ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && saveStatus !== 'saving' && saveStatus !== 'saved', ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   // Going back waits for the render in which `usePreventRemove` is disabled.
   useEffect(() => {

@@ -96,6 +96,14 @@ describe('reminder setup', () => {
     expect(screen.getByText(/this device couldn’t schedule it/)).toBeOnTheScreen();
   });
 
+  it('asks about a change made after a failure to schedule', async () => {
+    await startProgramme({ ...createFakePush(), schedule: () => Promise.reject(new Error('Scheduling failed')) });
+    await tap('Save');
+    await pickTime('18:45');
+    await tap('Close');
+    expect(screen.getByRole('button', { name: 'Save and close' })).toBeOnTheScreen();
+  });
+
   it('says that reminders are unavailable without a PushService', async () => {
     await startProgramme(undefined);
     expect(screen.getByText('Reminders aren’t available')).toBeOnTheScreen();
