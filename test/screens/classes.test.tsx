@@ -1,6 +1,6 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { MAX_SAVED_CLASSES } from '../../src/domain/classes/saved';
 import { saveRecords, setPreferences } from '../../src/state/actions/records';
 import { selectSavedClasses } from '../../src/state/selectors/learner';
@@ -135,6 +135,26 @@ describe('the builder', () => {
     await openBuiltClass({ preferences: { level: 'advanced' } });
     expect(screen.getByText(/^Too few exercises match.* We lowered the level to Beginner/)).toBeOnTheScreen();
     expect(screen.queryByText('Advanced')).toBeNull();
+  });
+
+  it('requests a splits finish when its switch is on', async () => {
+    await open({ subscribed: true });
+    await tap(/Build a session/);
+    fireEvent(screen.getByLabelText('Finish with the splits'), 'valueChange', true);
+    await tap('Build my class');
+    // The catalogue has no split, so the request shows as a shortfall.
+    expect(screen.getByText(/The class has no splits finish/)).toBeOnTheScreen();
+  });
+
+  it('turns the splits finish off for a class that is too short to warm up', async () => {
+    await open();
+    await tap(/Build a session/);
+    fireEvent(screen.getByLabelText('Finish with the splits'), 'valueChange', true);
+    await tap('5', 'radio');
+    expect(screen.getByLabelText('Finish with the splits')).toHaveProp(
+      Platform.OS === 'android' ? 'on' : 'value',
+      false,
+    );
   });
 
   it('builds the chosen type of ballet class', async () => {
