@@ -37,5 +37,5 @@ export function getFreeMediaIds({ exercises, goals, specials, terms, getDayExerc
 
 /** Fills in the placeholders `{id}` and `{token}`. Both values are URL-safe. */
 export function formatMediaUrl(urlTemplate: string, mediaId: string, token: string): string {
-  return urlTemplate.replace('{id}', mediaId).replace('{token}', token);
+  return urlTemplate.replaceAll('{id}', mediaId).replaceAll('{token}', token);
 }

@@ -6,7 +6,7 @@ import { applyVariant, VARIANTS } from '../../src/domain/catalogue/variant';
 import { planClass } from '../../src/domain/classes/plan';
 import { planRemainder } from '../../src/domain/classes/remainder';
 import { getExerciseMedia } from '../../src/domain/downloads/exerciseMedia';
-import { getFreeMediaIds } from '../../src/domain/mediaAccess';
+import { formatMediaUrl, getFreeMediaIds } from '../../src/domain/mediaAccess';
 import { createInitialProgress } from '../../src/domain/player/playbackState';
 import { anyAdaptationContext, anyExerciseId, anyExercises } from '../support/anyExercises';
 import {
@@ -96,5 +96,11 @@ test('the remainder of a free day that was begun with Premium is locked if it ne
       fc.pre(remainder.status === 'ready');
       expect(listProtectedIds(remainder, context)).toEqual([]);
     }),
+  );
+});
+
+test('a media URL has every occurrence of a placeholder filled in', () => {
+  expect(formatMediaUrl('https://media.test/{id}/{id}?token={token}', 'plie', 'jwt')).toBe(
+    'https://media.test/plie/plie?token=jwt',
   );
 });
