@@ -1,6 +1,7 @@
 import { canPlayDay, canPlayExercise } from './access';
 import type { Catalogue } from './catalogue/catalogue';
 import type { Exercise } from './catalogue/exercise';
+import { listDayIndexes } from './catalogue/programme';
 import { getVariantFields, VARIANTS } from './catalogue/variant';
 import { MINUTE_MS } from './days';
 
@@ -22,7 +23,7 @@ function listTrackIds(exercise: Exercise): string[] {
 export function getFreeMediaIds({ exercises, goals, specials, terms, getDayExercises }: Catalogue): Set<string> {
   const programmes = [...goals, ...specials];
   const freeClassExercises = programmes.flatMap((programme) =>
-    Array.from({ length: programme.days }, (_, index) => index + 1)
+    listDayIndexes(programme)
       .filter((dayIndex) => canPlayDay(programme, dayIndex, false))
       .flatMap((dayIndex) => getDayExercises(programme.id, dayIndex)),
   );

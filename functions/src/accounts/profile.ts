@@ -1,6 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { deriveEnrollments } from '../../../src/domain/goals/enrollment';
 import type { RecordKind, RecordOf } from '../../../src/domain/records/kinds';
+import { isTombstone } from '../../../src/domain/records/mutableRecord';
 import type { Backend, Caller } from '../backend';
 import type { User } from '../firestore/documents';
 import { livePointer, records } from '../firestore/layout';
@@ -15,7 +16,7 @@ async function readLiveRecords<Kind extends RecordKind>(
   kind: Kind,
 ): Promise<RecordOf<Kind>[]> {
   const { docs } = await records(db, uid).where('kind', '==', kind).get();
-  return docs.map((document) => parseStoredRecord(document.data()).record).filter((record) => !('deletedAt' in record));
+  return docs.map((document) => parseStoredRecord(document.data()).record).filter((record) => !isTombstone(record));
 }
 
 async function readEnrollments(db: Firestore, uid: string) {

@@ -1,8 +1,8 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
-import type { Programme } from '../catalogue/programme';
+import { listDayIndexes, type Programme } from '../catalogue/programme';
 import { VARIANTS } from '../catalogue/variant';
-import { LEVELS, type Concern } from '../catalogue/vocabulary';
+import { compareLevels, type Concern } from '../catalogue/vocabulary';
 import { getRaisedConcerns } from './concerns';
 
 /** With a larger share of its exercises swapped, a goal no longer matches its description. */
@@ -16,9 +16,7 @@ export interface GoalConflict {
 
 /** The share of the slots of `goal` in which every variant raises one of `concerns`. */
 function computeSwappedShare(goal: Programme, concerns: readonly Concern[], catalogue: Catalogue): number {
-  const exercises = Array.from({ length: goal.days }, (_, index) =>
-    catalogue.getDayExercises(goal.id, index + 1),
-  ).flat();
+  const exercises = listDayIndexes(goal).flatMap((dayIndex) => catalogue.getDayExercises(goal.id, dayIndex));
   const needsSwap = (exercise: Exercise) =>
     VARIANTS.every((variant) => getRaisedConcerns(exercise, variant, concerns).length > 0);
   return exercises.filter(needsSwap).length / Math.max(1, exercises.length);
@@ -41,7 +39,7 @@ export function findGoalConflict(
   const conflictingConcerns = getConflictingConcerns(goal, concerns, catalogue);
   if (conflictingConcerns.length === 0) return null;
   const [best] = catalogue.goals
-    .filter((candidate) => LEVELS.indexOf(candidate.level) <= LEVELS.indexOf(goal.level))
+    .filter((candidate) => compareLevels(candidate.level, goal.level) <= 0)
     .filter((candidate) => getConflictingConcerns(candidate, concerns, catalogue).length === 0)
     .map((candidate) => ({ candidate, swappedShare: computeSwappedShare(candidate, concerns, catalogue) }))
     .sort((a, b) => a.swappedShare - b.swappedShare);

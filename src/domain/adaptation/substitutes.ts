@@ -1,7 +1,7 @@
 import { canPlayExercise } from '../access';
 import type { Exercise } from '../catalogue/exercise';
 import { getVariantFields, type Variant } from '../catalogue/variant';
-import { BODY_PARTS, LEVELS, type Caution } from '../catalogue/vocabulary';
+import { BODY_PARTS, compareLevels, LEVELS, type Caution } from '../catalogue/vocabulary';
 import { getSection, isInterchangeable, isOnFloor, needsWarmMuscles } from '../classes/sections';
 import type { AdaptationContext } from './context';
 import { resolveVariant } from './resolveVariant';
@@ -84,12 +84,11 @@ function getCandidates(context: AdaptationContext): Candidate[] {
   const cached = candidatesByContext.get(context);
   if (cached) return cached;
 
-  const maxLevelIndex = LEVELS.indexOf(context.level);
   const candidates = context.catalogue.exercises
     .filter(
       (exercise) =>
         isInterchangeable(exercise) &&
-        LEVELS.indexOf(exercise.level) <= maxLevelIndex &&
+        compareLevels(exercise.level, context.level) <= 0 &&
         canPlayExercise(exercise, context.premium) &&
         isExerciseSuitable(exercise, context),
     )

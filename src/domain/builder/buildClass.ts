@@ -2,7 +2,7 @@ import { canPlayExercise } from '../access';
 import type { AdaptationContext } from '../adaptation/context';
 import { isExerciseAvailable, isExerciseSuitable } from '../adaptation/suitability';
 import { sumDurationSec, type Exercise } from '../catalogue/exercise';
-import { LEVELS } from '../catalogue/vocabulary';
+import { compareLevels } from '../catalogue/vocabulary';
 import { isInterchangeable } from '../classes/sections';
 import { createBalletTemplate } from './balletTemplate';
 import { computeClassLevel, type BuiltClass } from './builtClass';
@@ -48,7 +48,7 @@ export function buildClass(choice: ClassChoice, options: BuildOptions): BuiltCla
   );
 
   // The ending is selected first, and the body fills the time that it leaves.
-  const poolWithinLevel = pool.filter((exercise) => getLevelOffset(exercise, ranking) <= 0);
+  const poolWithinLevel = pool.filter((exercise) => compareLevels(exercise.level, level) <= 0);
   const splitsFinish = hasSplitsFinish(choice) ? selectSplitsFinish(poolWithinLevel, catalogue, ranking) : [];
   const reverence = choice.type === 'workout' ? [] : selectReverence(poolWithinLevel, ranking);
 
@@ -69,17 +69,13 @@ export function buildClass(choice: ClassChoice, options: BuildOptions): BuiltCla
     exercises: sortInTeachingOrder([...body, ...ending], options),
     isFilled,
     level: computeClassLevel(body, level),
-    hasHarderWork: body.some((exercise) => getLevelOffset(exercise, ranking) > 0),
+    hasHarderWork: body.some((exercise) => compareLevels(exercise.level, level) > 0),
     hasOtherWork: !mainWork.every(templates.requested.matches),
     isSplitMissing: hasSplitsFinish(choice) && !ending.some(isDeepStretch),
   };
 }
 
 const isDeepStretch = ({ phase }: Exercise) => phase === 'deepStretch';
-
-function getLevelOffset(exercise: Exercise, { level }: RankingOptions): number {
-  return LEVELS.indexOf(exercise.level) - LEVELS.indexOf(level);
-}
 
 function createTemplates(choice: ClassChoice): Templates {
   return choice.type === 'workout'
@@ -93,8 +89,8 @@ function fillFromPool(
   { requested, fallback }: Templates,
   options: RankingOptions & { restSec: number },
 ): FillResult {
-  const withinLevel = pool.filter((exercise) => getLevelOffset(exercise, options) <= 0);
-  const oneLevelUp = pool.filter((exercise) => getLevelOffset(exercise, options) === 1);
+  const withinLevel = pool.filter((exercise) => compareLevels(exercise.level, options.level) <= 0);
+  const oneLevelUp = pool.filter((exercise) => compareLevels(exercise.level, options.level) === 1);
   const isRequested = (exercise: Exercise) => requested.matches(exercise) || canOpenClass(exercise);
   const isFallback = (exercise: Exercise) => !isRequested(exercise) && fallback.matches(exercise);
   const stages = [

@@ -1,5 +1,5 @@
 import { sumDurationSec, type Exercise } from '../catalogue/exercise';
-import { LEVELS, type Level } from '../catalogue/vocabulary';
+import { compareLevels, LEVELS, type Level } from '../catalogue/vocabulary';
 import { getSection, type Section } from '../classes/sections';
 import type { ClassChoice } from './choice';
 import type { FillResult } from './fillDuration';
@@ -24,13 +24,9 @@ export interface BuiltClass extends FillResult {
 export function computeClassLevel(exercises: readonly Exercise[], maxLevel: Level): Level {
   const graded = exercises.filter((exercise) => GRADED_SECTIONS.includes(getSection(exercise)));
   const minSec = sumDurationSec(graded) * MIN_LEVEL_SHARE;
-  const reachesLevel = (_: Level, levelIndex: number) =>
-    sumDurationSec(graded.filter(({ level }) => LEVELS.indexOf(level) >= levelIndex)) >= minSec;
-  return (
-    LEVELS.slice(0, LEVELS.indexOf(maxLevel) + 1)
-      .filter(reachesLevel)
-      .at(-1) ?? maxLevel
-  );
+  const reachesLevel = (minLevel: Level) =>
+    sumDurationSec(graded.filter(({ level }) => compareLevels(level, minLevel) >= 0)) >= minSec;
+  return LEVELS.findLast((level) => compareLevels(level, maxLevel) <= 0 && reachesLevel(level)) ?? maxLevel;
 }
 
 export function matchesChoice(built: BuiltClass, { level }: ClassChoice): boolean {
@@ -44,7 +40,7 @@ export function improvesOn(candidate: BuiltClass, built: BuiltClass): boolean {
   return (
     candidate.isFilled &&
     (!built.isFilled ||
-      LEVELS.indexOf(candidate.level) > LEVELS.indexOf(built.level) ||
+      compareLevels(candidate.level, built.level) > 0 ||
       (built.isSplitMissing && !candidate.isSplitMissing))
   );
 }

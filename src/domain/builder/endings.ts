@@ -1,5 +1,6 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
+import { listDayIndexes } from '../catalogue/programme';
 import { LEVELS } from '../catalogue/vocabulary';
 import { groupBy } from '../groupBy';
 import { computeBasePenalty, type RankingOptions } from './rankExercises';
@@ -27,7 +28,7 @@ export function selectReverence(pool: readonly Exercise[], options: RankingOptio
 function listSplitsFinishes(catalogue: Catalogue): SplitsFinish[] {
   return catalogue.goals
     .filter(({ split }) => split === 'front')
-    .flatMap((goal) => Array.from({ length: goal.days }, (_, index) => catalogue.getDayExercises(goal.id, index + 1)))
+    .flatMap((goal) => listDayIndexes(goal).map((dayIndex) => catalogue.getDayExercises(goal.id, dayIndex)))
     .flatMap((exercises) => {
       const split = exercises.filter(({ phase }) => phase === 'deepStretch').at(-1);
       if (!split) return [];

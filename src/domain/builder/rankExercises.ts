@@ -1,5 +1,5 @@
 import type { Exercise } from '../catalogue/exercise';
-import { LEVELS, type Level } from '../catalogue/vocabulary';
+import { compareLevels, type Level } from '../catalogue/vocabulary';
 import { getSection } from '../classes/sections';
 import { groupBy } from '../groupBy';
 import type { ClassTemplate } from './classTemplate';
@@ -43,7 +43,7 @@ const getExercise = ({ exercise }: { exercise: Exercise }) => exercise;
 const comparePenalties = (a: { penalty: number }, b: { penalty: number }) => a.penalty - b.penalty;
 
 export function computeBasePenalty(exercise: Exercise, { level, recentIds, random }: RankingOptions): number {
-  const levelDistance = Math.abs(LEVELS.indexOf(level) - LEVELS.indexOf(exercise.level));
+  const levelDistance = Math.abs(compareLevels(exercise.level, level));
   return random() + levelDistance * PENALTIES.perLevelAway + (recentIds.has(exercise.id) ? PENALTIES.recent : 0);
 }
 

@@ -2,7 +2,7 @@ import type { VariantContext } from '../adaptation/context';
 import { resolveVariant } from '../adaptation/resolveVariant';
 import type { Exercise } from '../catalogue/exercise';
 import { getVariantFields } from '../catalogue/variant';
-import { EXERCISE_KINDS, LEVELS, PHASES, POSITIONS } from '../catalogue/vocabulary';
+import { compareLevels, EXERCISE_KINDS, PHASES, POSITIONS } from '../catalogue/vocabulary';
 import { isOnFloor } from '../classes/sections';
 
 const FLOOR_PHASE_INDEX = PHASES.indexOf('floor');
@@ -22,7 +22,7 @@ function compareStanding({ exercise: a }: Entry, { exercise: b }: Entry): number
   return (
     PHASES.indexOf(a.phase) - PHASES.indexOf(b.phase) ||
     EXERCISE_KINDS.indexOf(a.kind) - EXERCISE_KINDS.indexOf(b.kind) ||
-    LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level)
+    compareLevels(a.level, b.level)
   );
 }
 

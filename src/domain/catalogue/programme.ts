@@ -58,6 +58,11 @@ export type AuthoredProgramme = v.InferOutput<typeof AuthoredProgrammeSchema>;
 export const ProgrammeSchema = v.object(createProgrammeEntries(v.string()));
 export type Programme = v.InferOutput<typeof ProgrammeSchema>;
 
+/** From 1 to `days`. */
+export function listDayIndexes({ days }: Pick<Programme, 'days'>): number[] {
+  return Array.from({ length: days }, (_, index) => index + 1);
+}
+
 export const ProgrammeDaySchema = v.object({
   programmeId: IdSchema,
   dayIndex: DayIndexSchema,

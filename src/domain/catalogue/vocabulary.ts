@@ -2,6 +2,11 @@
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];
 
+/** The number of levels by which `a` is harder than `b`. Negative if it is easier. */
+export function compareLevels(a: Level, b: Level): number {
+  return LEVELS.indexOf(a) - LEVELS.indexOf(b);
+}
+
 export const BODY_PARTS = ['legs', 'hips', 'back', 'arms', 'core', 'feet'] as const;
 export type BodyPart = (typeof BODY_PARTS)[number];
 

@@ -1,5 +1,6 @@
 import type { Slot } from '../adaptation/adaptClass';
 import type { Exercise } from '../catalogue/exercise';
+import { listDayIndexes } from '../catalogue/programme';
 import { applyVariant, getVariantKey } from '../catalogue/variant';
 import { planClass, type PlanningContext } from '../classes/plan';
 import type { ClassRequest } from '../classes/request';
@@ -68,10 +69,6 @@ function resolveTarget(
   const requests: ClassRequest[] =
     kind === 'special'
       ? [{ source: 'special', programmeId: id }]
-      : Array.from({ length: programme.days }, (_, index) => ({
-          source: 'goal',
-          programmeId: id,
-          dayIndex: index + 1,
-        }));
+      : listDayIndexes(programme).map((dayIndex) => ({ source: 'goal', programmeId: id, dayIndex }));
   return { title: programme.title, coverId: programme.coverId, requests };
 }

@@ -1,6 +1,6 @@
 import { canPlayDay } from '../access';
 import type { Catalogue } from '../catalogue/catalogue';
-import type { Programme } from '../catalogue/programme';
+import { listDayIndexes, type Programme } from '../catalogue/programme';
 import type { Term } from '../catalogue/term';
 import { groupBy } from '../groupBy';
 import { listTaughtSteps } from '../progress/steps';
@@ -47,8 +47,8 @@ export function getDayStatus(goal: GoalStatus, dayIndex: number): DayStatus {
 
 export function listGoalDays(goal: GoalStatus, catalogue: Catalogue, premium: boolean): GoalDay[] {
   const { programme } = goal;
-  const stepsByDay = Array.from({ length: programme.days }, (_, index) =>
-    listTaughtSteps(catalogue.getDayExercises(programme.id, index + 1), catalogue).map(({ term }) => term),
+  const stepsByDay = listDayIndexes(programme).map((dayIndex) =>
+    listTaughtSteps(catalogue.getDayExercises(programme.id, dayIndex), catalogue).map(({ term }) => term),
   );
   return stepsByDay.map((steps, index) => {
     const dayIndex = index + 1;

@@ -1,5 +1,5 @@
 import { INTERESTS, type Interest, type Programme } from '../catalogue/programme';
-import { LEVELS } from '../catalogue/vocabulary';
+import { compareLevels } from '../catalogue/vocabulary';
 import { groupBy } from '../groupBy';
 
 export interface GoalGroup {
@@ -17,7 +17,7 @@ export function listSuccessors(goal: Programme, goals: readonly Programme[]): Pr
 
 /** Sorts by level, except that no goal comes before one that leads to it. Ties keep their order. */
 export function sortGoals(goals: readonly Programme[]): Programme[] {
-  const goalsByLevel = [...goals].sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level));
+  const goalsByLevel = [...goals].sort((a, b) => compareLevels(a.level, b.level));
   const visited = new Set<Programme>();
   function visitGoal(goal: Programme): Programme[] {
     if (visited.has(goal)) return [];

@@ -1,5 +1,5 @@
 import type { Programme, TimeOfDay } from '../catalogue/programme';
-import { LEVELS } from '../catalogue/vocabulary';
+import { compareLevels } from '../catalogue/vocabulary';
 import type { Preferences } from '../records/preferences';
 import { findEnrollment, findLatestEnrollment, type Enrollment } from './enrollment';
 import { listSuccessors, sortGoals } from './goalOrder';
@@ -21,15 +21,14 @@ export function proposeGoals(
   const lastCompletedId = findLatestEnrollment(enrollments.filter(({ state }) => state === 'completed'))?.programmeId;
   const currentPath = goals.filter(({ id }) => id === lastCompletedId).flatMap((goal) => listSuccessors(goal, goals));
   const nextIds = goals.filter(isCompleted).map(({ nextProgrammeId }) => nextProgrammeId);
-  const getLevelOffset = (goal: Programme) => LEVELS.indexOf(goal.level) - LEVELS.indexOf(level);
 
   // In order of precedence. The higher score wins.
   const scorers: ((goal: Programme) => number)[] = [
     (goal) => Number(currentPath.includes(goal)),
     (goal) => Number(interest !== null && goal.interest === interest),
     (goal) => Number(nextIds.includes(goal.id) || getState(goal) === 'paused'),
-    (goal) => Number(getLevelOffset(goal) <= 0),
-    (goal) => -Math.abs(getLevelOffset(goal)),
+    (goal) => Number(compareLevels(goal.level, level) <= 0),
+    (goal) => -Math.abs(compareLevels(goal.level, level)),
   ];
   return sortGoals(goals)
     .filter(isCandidate)

@@ -1,7 +1,7 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Exercise } from '../catalogue/exercise';
 import type { Term } from '../catalogue/term';
-import { LEVELS, type Level } from '../catalogue/vocabulary';
+import { compareLevels, type Level } from '../catalogue/vocabulary';
 import { getDoneExerciseIds, type SessionLog } from '../records/sessionLog';
 
 /** A glossary term with a published lesson. */
@@ -83,9 +83,7 @@ export function findNewSteps(
   progress: readonly StepProgress[],
   learnerLevel: Level,
 ): StepProgress[] {
-  const unmetSteps = progress.filter(
-    (step) => !isStepMet(step) && LEVELS.indexOf(step.lesson.level) >= LEVELS.indexOf(learnerLevel),
-  );
+  const unmetSteps = progress.filter((step) => !isStepMet(step) && compareLevels(step.lesson.level, learnerLevel) >= 0);
   const appearances = exercises.flatMap((exercise) =>
     unmetSteps.filter(
       ({ term, lesson }) => lesson.id === exercise.id || getPractisedTermIds(exercise).includes(term.id),

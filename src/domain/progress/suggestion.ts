@@ -3,7 +3,7 @@ import { buildClass } from '../builder/buildClass';
 import { createDefaultChoice } from '../builder/choice';
 import type { Exercise } from '../catalogue/exercise';
 import type { Programme, TimeOfDay } from '../catalogue/programme';
-import { BODY_PARTS, LEVELS, type BodyPart, type Concern, type Focus } from '../catalogue/vocabulary';
+import { BODY_PARTS, compareLevels, type BodyPart, type Concern, type Focus } from '../catalogue/vocabulary';
 import { planClass, type PlanningContext } from '../classes/plan';
 import type { SecondsByBodyPart } from './bodyParts';
 
@@ -57,7 +57,7 @@ function getNeglectedParts({ concerns, recentSeconds }: SuggestionInput): BodyPa
 function getPlayableSpecials(input: SuggestionInput): Candidate[] {
   return input.catalogue.specials
     .filter(({ id, timeOfDay }) => timeOfDay === input.timeOfDay && !input.excludedProgrammeIds.includes(id))
-    .filter(({ level }) => LEVELS.indexOf(level) <= LEVELS.indexOf(input.level))
+    .filter(({ level }) => compareLevels(level, input.level) <= 0)
     .flatMap((special) => {
       const planned = planClass({ source: 'special', programmeId: special.id }, input);
       return planned.status === 'ready' ? [{ special, exercises: planned.plan.exercises }] : [];

@@ -17,6 +17,8 @@ export type MutableRecord = v.InferOutput<typeof MutableRecordSchema>;
 
 export type WithoutVersion<Value> = Omit<Value, 'updatedAt' | 'deletedAt' | 'fieldUpdatedAt'> & { id: string };
 
+export const isTombstone = (record: object) => 'deletedAt' in record;
+
 export function omitVersion({
   updatedAt,
   deletedAt,

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { RECORD_KINDS, type LearnerRecord, type RecordKind, type RecordOf } from '../records/kinds';
+import { isTombstone } from '../records/mutableRecord';
 import {
   applyGuestPolicy,
   getPartitionName,
@@ -45,7 +46,7 @@ export function listLiveRecords<Kind extends RecordKind>(partitions: Replica['pa
   return Object.values<RecordPartition>(partitions ?? {})
     .flatMap((partition) => Object.values(partition))
     .map(({ record }) => record)
-    .filter((record) => !('deletedAt' in record));
+    .filter((record) => !isTombstone(record));
 }
 
 export function findEntry(replica: Replica, tagged: TaggedRecord): RecordEntry | undefined {
@@ -80,7 +81,7 @@ export function deleteEntry(replica: Replica, tagged: TaggedRecord): void {
 /** Safe to repeat after a kill. A guest's tombstones are skipped, so they delete nothing from the account. */
 export function mergeGuestRecords(replica: Replica, guest: Replica, signedInAt: number): void {
   for (const guestEntry of listEntries(guest)) {
-    if ('deletedAt' in guestEntry.record) continue;
+    if (isTombstone(guestEntry.record)) continue;
     const stored = findEntry(replica, guestEntry)?.record;
     upsertRecord(replica, mergeRecords(stored, applyGuestPolicy(guestEntry, signedInAt)), 'pending');
   }

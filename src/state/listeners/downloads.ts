@@ -8,7 +8,7 @@ import { selectDownloadJob, selectDownloads, selectPendingJobs } from '../select
 import { selectInForeground, selectOnline } from '../selectors/deviceStatus';
 import { interruptedJobsResumed, jobFailed, jobQueued } from '../slices/downloadJobs';
 import type { AppThunk, StartListening } from '../types';
-import { createChangePredicate } from './createChangePredicate';
+import { createBecomesTruePredicate, createChangePredicate } from './predicates';
 
 const canTransfer = (state: RootState) => selectOnline(state) && selectInForeground(state);
 
@@ -54,7 +54,7 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
 
     // A phone also cuts the transfers of an app in the background.
     startListening({
-      predicate: (_, state, previousState) => canTransfer(state) && !canTransfer(previousState),
+      predicate: createBecomesTruePredicate(canTransfer),
       effect: () => void dispatch(interruptedJobsResumed()),
     });
 

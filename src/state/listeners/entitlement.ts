@@ -1,4 +1,5 @@
 import { matchQuery } from '@tanstack/react-query';
+import { MINUTE_MS } from '../../domain/days';
 import { isSubscribed } from '../../domain/entitlement';
 import { readClock } from '../actions/clock';
 import { renewMediaToken } from '../actions/mediaToken';
@@ -6,10 +7,10 @@ import { selectNow } from '../selectors/deviceStatus';
 import { selectUid } from '../selectors/learner';
 import { latestSeenAtChanged, pendingPurchaseCleared } from '../slices/session';
 import type { AppThunk, StartListening } from '../types';
-import { createChangePredicate } from './createChangePredicate';
+import { createChangePredicate } from './predicates';
 
 /** Each change of `session.latestSeenAt` is a write to storage. */
-const LATEST_SEEN_STEP_MS = 10 * 60 * 1000;
+const LATEST_SEEN_STEP_MS = 10 * MINUTE_MS;
 
 /**
  * Keeps what access depends on current and saved: the entitlement, `session.latestSeenAt` and the media token. Returns

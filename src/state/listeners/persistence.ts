@@ -1,6 +1,6 @@
 import { selectInForeground, selectNow } from '../selectors/deviceStatus';
 import type { StartListening } from '../types';
-import { createChangePredicate } from './createChangePredicate';
+import { createBecomesTruePredicate, createChangePredicate } from './predicates';
 
 export function startAutoSave(startListening: StartListening): void {
   startListening({
@@ -17,7 +17,7 @@ export function startAutoSave(startListening: StartListening): void {
 
   // The learner may have left the app to free up space.
   startListening({
-    predicate: (_, state, previousState) => selectInForeground(state) && !selectInForeground(previousState),
+    predicate: createBecomesTruePredicate(selectInForeground),
     effect: (_, { extra }) => extra.serverData.editionCache.retrySave(),
   });
 }

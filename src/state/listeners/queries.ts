@@ -9,7 +9,7 @@ import { selectLanguage, selectUid } from '../selectors/learner';
 import { selectIsVerificationDue } from '../selectors/subscription';
 import { recordsWritten } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
-import { createChangePredicate } from './createChangePredicate';
+import { createChangePredicate } from './predicates';
 
 /** Keeps the API's queries active while the store is open, whichever screen shows. Returns the unsubscribe functions. */
 export function observeQueries(startListening: StartListening): AppThunk<(() => void)[]> {

@@ -21,7 +21,7 @@ import {
 } from '../selectors/deviceStatus';
 import { syncResponseReceived } from '../slices/learners';
 import type { AppThunk, StartListening } from '../types';
-import { createChangePredicate } from './createChangePredicate';
+import { createBecomesTruePredicate, createChangePredicate } from './predicates';
 
 const selectIsReminderEnabled = (state: RootState) => selectReminder(state)?.enabled ?? false;
 
@@ -51,7 +51,7 @@ export function startReminderScheduler(startListening: StartListening): AppThunk
     });
 
     startListening({
-      predicate: (_action, state, previousState) => selectInForeground(state) && !selectInForeground(previousState),
+      predicate: createBecomesTruePredicate(selectInForeground),
       effect: () => dispatch(readNotificationPermission()),
     });
     // A reminder that was enabled on another device, or before a reinstall, bypasses the screen that requests this.

@@ -10,7 +10,7 @@ import { getWeeklyTarget } from '../../domain/progress/weeklyTarget';
 import { getMeasuredSplit } from '../../domain/splits/gaps';
 import { timeOfDayAt } from '../../domain/timeOfDay';
 import type { RootState } from '../rootReducer';
-import { selectPlanningContext, selectRecentExerciseIds } from './classes';
+import { selectPlanningContext, selectRecentExerciseIds, selectRestSec } from './classes';
 import { selectLogs, selectLogsByMonth, selectMeasurements, selectPreferences, selectTargetChanges } from './learner';
 import { selectFirstWeekday, selectToday, selectWallClock } from './deviceStatus';
 
@@ -60,18 +60,17 @@ export const selectSuggestion = createSelector(
   [
     selectPlanningContext,
     selectSecondsByBodyPart,
-    selectPreferences,
+    selectRestSec,
     selectRecentExerciseIds,
     selectLogsCompletedToday,
     selectToday,
     (state: RootState) => timeOfDayAt(selectWallClock(state).time),
   ],
-  (context, recentSeconds, { level, restSec }, recentIds, todayLogs, today, timeOfDay) =>
+  (context, recentSeconds, restSec, recentIds, todayLogs, today, timeOfDay) =>
     suggestClass({
       ...context,
       recentSeconds,
       timeOfDay,
-      level,
       restSec,
       recentIds,
       excludedProgrammeIds: todayLogs.flatMap((log) => log.programmeId ?? []),
