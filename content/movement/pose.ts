@@ -69,6 +69,8 @@ export interface Arm {
   palm?: Direction;
   /** A shape of the classical port de bras, into which her gaze follows the hand. */
   isClassical?: boolean;
+  /** Rounded in front on its own, it stays at her midline instead of opening for the camera. */
+  staysCentred?: boolean;
   /** The arm flows through this shape even in a key where the rest of her stops. */
   isPassing?: boolean;
   /** Takes the directions from the room instead: up is the ceiling, however she leans or lies. */

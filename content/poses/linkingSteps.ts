@@ -73,8 +73,9 @@ function createTombe(right: number, forward: number, trailing: Direction): Step 
 
 /** The arms, trunk and head of a balancé, to spread into a pose. */
 export const leanRight = {
-  ...arms(arm.side, arm.frontCentred),
-  upperBack: { right: 12, turn: 14 },
+  // The rounded arm sweeps across until its hand is clear of the bodice.
+  ...arms(arm.side, { ...arm.front, reach: [-0.3, -0.3, 1], bend: 48, elbow: [1, -0.3, 0.3] }),
+  upperBack: { right: 12, turn: 16 },
   head: { turn: 18, right: 6 },
 };
 export const leanForward = {

@@ -17,6 +17,7 @@ import {
 } from '../../content/poses';
 import { createSkeleton } from '../../dev/media/dancer/body/body';
 import { createPenetrationTest } from '../../dev/media/dancer/chair/bounds';
+import { advanceGrip } from '../../dev/media/dancer/chair/grips';
 import { solveDance } from '../../dev/media/dancer/dance';
 import { mirrorSkeleton } from '../../dev/media/dancer/mirror';
 import { CHAIR_DIMENSIONS } from '../../dev/media/dancer/skeleton';
@@ -68,6 +69,13 @@ describe('a hand on the rail', () => {
     test('keeps the elbow within 5 cm below the shoulder or the rail', () => {
       expect(Math.min(upperArm.position.y, chair.position.y) - forearm.position.y).toBeLessThan(0.05);
     });
+  });
+
+  test('moves ahead of her from behind her shoulder', () => {
+    const { body, chair, chairGrips } = solveDance(createBarreEntry(tendu)).phrase(0);
+    const shoulder = body.arms.left.upperArm.position;
+    const behind = { ...chairGrips.left, point: chairGrips.left.point.clone().setZ(shoulder.z - 0.1) };
+    expect(advanceGrip(chair, behind, body, 'left', 0).point.z - shoulder.z).toBeCloseTo(0.2, 1);
   });
 
   test('takes its written shape in a pose with offBarre', () => {

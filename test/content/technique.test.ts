@@ -70,8 +70,8 @@ test('the shins do not cross in the preparation of a choreographed pirouette fro
 describe('an arm rounded in front', () => {
   const BODICE_HALF_WIDTH = 0.13;
   /** In metres from her midline, towards the arm's own side. */
-  function getFingertipOffset(side, fields, view = 'front') {
-    const { body } = solveDance(createEntry({ view, keys: [at(0, { ...first, ...fields })] })).phrase(0);
+  function getFingertipOffset(side, fields, cameras = { view: 'front' }) {
+    const { body } = solveDance(createEntry({ ...cameras, keys: [at(0, { ...first, ...fields })] })).phrase(0);
     const { x } = toWorldPoint(body.arms[side].hand, 0, -HAND.length, 0).sub(body.chest.position);
     return side === 'right' ? x : -x;
   }
@@ -83,12 +83,21 @@ describe('an arm rounded in front', () => {
     expect(getFingertipOffset(side, fields)).toBeGreaterThan(BODICE_HALF_WIDTH);
   });
 
+  test('clears the bodice for a second camera in front when the main one is in profile', () => {
+    const cameras = { view: 'side', alternateView: 'front' };
+    expect(getFingertipOffset('right', arms(arm.front, arm.side), cameras)).toBeGreaterThan(BODICE_HALF_WIDTH);
+  });
+
+  test('stays at the midline with staysCentred', () => {
+    expect(getFingertipOffset('right', arms({ ...arm.front, staysCentred: true }, arm.side))).toBeLessThan(0.05);
+  });
+
   test('stays at the midline when both arms make a ring', () => {
     expect(getFingertipOffset('right', arms(arm.front))).toBeLessThan(0.05);
   });
 
   test('stays at the midline for a diagonal camera', () => {
-    expect(getFingertipOffset('right', arms(arm.front, arm.side), 'diagonal')).toBeLessThan(0.05);
+    expect(getFingertipOffset('right', arms(arm.front, arm.side), { view: 'diagonal' })).toBeLessThan(0.05);
   });
 });
 

@@ -7,7 +7,14 @@ const thirdLeftHandOnHip: Pose = { ...stand.third, leftArm: arm.onHip };
 
 const swayStance: Pose = { ...legs({ ...leg.standing(0.24), turnout: 26 }), ...arms(arm.side) };
 /** Higher than `arm.front`, with a lower elbow that offsets the lean of the trunk. */
-const breastboneArm: Arm = { ...arm.front, reach: [-0.06, -0.22, 1], bend: 68, elbow: [1, -0.25, 0], wrist: 18 };
+const breastboneArm: Arm = {
+  ...arm.front,
+  reach: [-0.06, -0.22, 1],
+  bend: 68,
+  elbow: [1, -0.25, 0],
+  wrist: 18,
+  staysCentred: true,
+};
 const swayRight: Pose = {
   ...swayStance,
   leftLeg: leg.tendu('side'),

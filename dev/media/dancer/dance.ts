@@ -11,7 +11,7 @@ import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence
 import { createMotion, type Motion } from './motion/motion';
 import type { Scenery, View } from './performance';
 import { solvePosture, type Posture } from './solver/posture';
-import { resolveEntryView } from './views';
+import { getAngleView, resolveEntryView } from './views';
 
 /** The first side of an exercise, solved. */
 export interface Dance {
@@ -33,7 +33,11 @@ export function solveDance(entry: ExerciseEntry): Dance {
   const support = entry.movement.barre && resolveSupport(entry.movement.barre, entry.movement);
   const view = resolveEntryView(entry);
   const supported = support ? applySupport(entry.movement, support, level) : entry.movement;
-  const movement = openSingleFrontArm(applyGaze(supported, timeline.countSec), view.yaw);
+  const movement = openSingleFrontArm(
+    applyGaze(supported, timeline.countSec),
+    view.yaw,
+    getAngleView(entry, 'alternate').yaw,
+  );
   const isOffFloor = position === 'standing' || movement.keys.some(({ pose }) => pose.onChair);
 
   const unstaged = solveKeyframes(movement, level, timeline.countSec);

@@ -1,6 +1,6 @@
 import { MathUtils, Vector3 } from 'three';
 import type { Side } from '../../../../content/movement/pose';
-import { computeBody } from '../body/body';
+import { computeBody, type Body } from '../body/body';
 import {
   getHeading,
   radians,
@@ -51,16 +51,18 @@ const ADJUSTMENT_STEP_COUNT = 16;
  * In metres. The reach below which a single hand slides forward along the rail: `level` when the shoulder is at most
  * `drop.min` above the rail, where a bent elbow would fold, and `standing` from `drop.max`, where it hangs at her side.
  */
-const MIN_REACH = { level: 0.465, standing: 0.36, drop: { min: 0.1, max: 0.3 } };
+const MIN_REACH = { level: 0.465, standing: 0.4, drop: { min: 0.1, max: 0.3 } };
+/** How far a single hand is ahead of its shoulder, in metres. Bent beyond `maxLean`, she may leave it behind. */
+const HAND_LEAD = { min: 0.03, preferred: 0.2, maxLean: radians(30) };
 /** In metres. The hand does not slide for a smaller gain in reach. */
 const MIN_SLIDE_GAIN = 0.02;
 /** In metres. An elbow stays `aboveGrip`, clear of the rail, or when the shoulder is too low for that, `belowShoulder`. */
 const ELBOW_LIMIT = { aboveGrip: 0.045, belowShoulder: 0.02 };
 /**
- * An arm that lies along the rail, skewed from its fingers, would lift its elbow across the rail and wring the wrist. It
- * may hang up to `sag` metres further below the shoulder.
+ * In a deep plié, an arm that lies along the rail, skewed from its fingers, would lift its elbow through the rail. It may
+ * hang up to `maxSag` metres further below the shoulder. In a bend of `maxLean` or more the elbow passes above the rail.
  */
-const SKEWED_ARM = { minSkew: radians(10), maxSkew: radians(35), sag: 0.3 };
+const SKEWED_ARM = { minSkew: radians(10), maxSkew: radians(35), maxLean: radians(45), maxSag: 0.3 };
 const FINGER_CURL = { rail: 3, seat: 0 };
 
 /** Returns the grip on `surface` that is nearest to `target`, with the fingers pointing along `heading` if they can. */
@@ -124,6 +126,19 @@ export function getForwardGrip(chair: Chair, grip: ChairGrip, facing: number): C
   return findNearestGrip(chair, 'rail', target, grip.heading);
 }
 
+/** Returns `grip`, or a grip ahead of her if she is upright and has stepped past it along `facing`, in radians. */
+export function advanceGrip(chair: Chair, grip: ChairGrip, body: Body, side: Side, facing: number): ChairGrip {
+  const shoulder = body.arms[side].upperArm.position;
+  const forward = Z.clone().applyAxisAngle(Y, facing);
+  if (grip.point.clone().sub(shoulder).dot(forward) >= HAND_LEAD.min || getLean(body) > HAND_LEAD.maxLean) return grip;
+  return findNearestGrip(chair, 'rail', forward.multiplyScalar(HAND_LEAD.preferred).add(shoulder), grip.heading);
+}
+
+/** Returns the angle of her chest from the vertical, in radians. */
+function getLean({ chest }: Body): number {
+  return toWorldDirection(chest, Y).angleTo(Y);
+}
+
 /** Returns `grip`, slid towards `limit` as far as keeps the elbow from folding. */
 export function slideGrip(grip: ChairGrip, limit: ChairGrip, shoulder: Vector3): ChairGrip {
   if (getReachDeficit(grip, shoulder) - getReachDeficit(limit, shoulder) < MIN_SLIDE_GAIN) return grip;
@@ -152,7 +167,7 @@ export function applyChairGrips(angles: Angles, grips: ChairGrips): void {
   const body = computeBody(angles);
   for (const { side, grip, position } of hands) {
     const elbow = new Vector3(SIGN[side] * 0.35, -1, -0.6).applyAxisAngle(Y, read(angles, JOINTS.root.facing));
-    reachWrist(angles, body, side, position, elbow, getMinElbowHeight(grip, body.arms[side].upperArm.position));
+    reachWrist(angles, body, side, position, elbow, getMinElbowHeight(grip, body, side));
   }
   const reachingBody = computeBody(angles);
   for (const { side, grip, rotation } of hands) {
@@ -161,9 +176,12 @@ export function applyChairGrips(angles: Angles, grips: ChairGrips): void {
   }
 }
 
-function getMinElbowHeight({ point, heading }: ChairGrip, shoulder: Vector3): number {
+function getMinElbowHeight({ point, heading }: ChairGrip, body: Body, side: Side): number {
+  const shoulder = body.arms[side].upperArm.position;
+  const lean = getLean(body);
   const skew = Math.abs(wrapAngle(getHeading(point.clone().sub(shoulder)) - heading, 0));
-  const sag = SKEWED_ARM.sag * MathUtils.smoothstep(skew, SKEWED_ARM.minSkew, SKEWED_ARM.maxSkew);
+  const { minSkew, maxSkew, maxLean, maxSag } = SKEWED_ARM;
+  const sag = maxSag * MathUtils.smoothstep(skew, minSkew, maxSkew) * (1 - MathUtils.smoothstep(lean, 0, maxLean));
   return Math.min(point.y + ELBOW_LIMIT.aboveGrip, shoulder.y - ELBOW_LIMIT.belowShoulder - sag);
 }
 

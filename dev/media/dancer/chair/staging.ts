@@ -5,7 +5,7 @@ import type { Keyframe } from '../motion/keyframes';
 import { createMotion } from '../motion/motion';
 import type { View } from '../performance';
 import type { Posture } from '../solver/posture';
-import { adjustGrip, applyChairGrips, getForwardGrip, slideGrip } from './grips';
+import { adjustGrip, advanceGrip, applyChairGrips, getForwardGrip, slideGrip } from './grips';
 import { placeChair, placeChairUnder, type PlacedChair, type PlacementInput } from './placement';
 import { getHoldingHands, isBesideRail, type Support } from './support';
 
@@ -79,14 +79,15 @@ function deduplicateSpheres(spheres: BodySphere[]): BodySphere[] {
 }
 
 function holdChair(posture: Posture, { chair, grips }: PlacedChair, { support, facing }: PlacementInput): Posture {
-  const { arms } = computeBody(posture.angles);
+  const body = computeBody(posture.angles);
   const hands = getHoldingHands(support, posture.key.pose);
   const chairGrips = mapSides((side) => {
     const grip = grips[side];
     if (!grip || !hands.includes(side)) return undefined;
-    const shoulder = arms[side].upperArm.position;
-    const slid = isBesideRail(support) ? slideGrip(grip, getForwardGrip(chair, grip, facing), shoulder) : grip;
-    return adjustGrip(chair, slid, shoulder);
+    const shoulder = body.arms[side].upperArm.position;
+    if (!isBesideRail(support)) return adjustGrip(chair, grip, shoulder);
+    const advanced = advanceGrip(chair, grip, body, side, facing);
+    return adjustGrip(chair, slideGrip(advanced, getForwardGrip(chair, grip, facing), shoulder), shoulder);
   });
   const angles = [...posture.angles];
   applyChairGrips(angles, chairGrips);

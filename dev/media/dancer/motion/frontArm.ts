@@ -10,7 +10,9 @@ import { OTHER_SIDE, radians, SIGN, wrapAngle, Y } from '../body/geometry';
 /** An arm in front clears the bodice when the camera sees it turned this far towards its own side. */
 const CLEAR_YAW = 18;
 /** An arm that the camera sees turned further inwards than this reads as reaching across her, and is left as written. */
-const MIN_YAW = -10;
+const MIN_YAW = -12;
+/** From this yaw a camera sees her in profile, and cannot tell how far the arm is opened. */
+const MIN_PROFILE_YAW = 60;
 /** A rounder elbow would bring the fingers back over the bodice. `lift` is added to `reach`, to keep them off the hip. */
 const OPENED_SHAPE = { bend: 46, wrist: 12, lift: 0.07 };
 const MIN_ROUNDED_BEND = 35;
@@ -18,10 +20,12 @@ const MIN_ROUNDED_BEND = 35;
 const FRONT_DISTANCE = { min: 8, max: 35 };
 
 /**
- * Opens an arm that is rounded in front on its own until the main camera, at `cameraYaw`, sees its hand beside the
- * bodice. Over the bodice it would read as a hand on the belly. Two such arms read as a ring, and are left as written.
+ * Opens an arm that is rounded in front on its own until the camera sees its hand beside the bodice. Over the bodice it
+ * would read as a hand on the belly. Two such arms read as a ring, and are left as written. The camera is the main one
+ * unless that sees her in profile.
  */
-export function openSingleFrontArm(movement: Movement, cameraYaw: number): Movement {
+export function openSingleFrontArm(movement: Movement, mainYaw: number, alternateYaw: number): Movement {
+  const cameraYaw = Math.abs(mainYaw) < MIN_PROFILE_YAW ? mainYaw : alternateYaw;
   const { keys, start } = movement;
   const getTotalTurn = (index: number) => keys.slice(1, index + 1).reduce((sum, { turn = 0 }) => sum + turn, 0);
   return {
@@ -39,7 +43,9 @@ function openPose(pose: Pose, cameraYaw: number): Pose {
     const shape = pose[`${side}Arm`];
     const yaw = SIGN[side] * chestYaw;
     const weight = getFrontWeight(shape) - getFrontWeight(pose[`${OTHER_SIDE[side]}Arm`]);
-    return weight > 0 && yaw >= MIN_YAW && yaw < CLEAR_YAW ? openArm(shape, CLEAR_YAW - yaw, weight) : shape;
+    return !shape.staysCentred && weight > 0 && yaw >= MIN_YAW && yaw < CLEAR_YAW
+      ? openArm(shape, CLEAR_YAW - yaw, weight)
+      : shape;
   };
   return { ...pose, rightArm: getArm('right'), leftArm: getArm('left') };
 }
