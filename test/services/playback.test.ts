@@ -139,6 +139,18 @@ describe('a video that fails', () => {
     expect(getPlaybackStatus(getState())).toBe('playing');
   });
 
+  test('is reported if its player cannot be created', async () => {
+    const { outputs, dispatch, getState } = await startPlayback();
+    outputs.openVideo = () => {
+      throw new Error('No decoder is available');
+    };
+    dispatch('skip');
+    await flushPromises();
+    dispatch('skip');
+    await flushPromises();
+    expect([getState().stepIndex, getPlaybackStatus(getState())]).toEqual([2, 'failed']);
+  });
+
   test('goes on from where it broke off', async () => {
     const { outputs, advance } = await startPlayback();
     await advance(20);

@@ -62,15 +62,16 @@ export class TrackLoader {
 
   private async openSource({ type, mediaId }: TrackSource, signal: AbortSignal): Promise<void> {
     const { media, openTrack, loop, onInterrupted } = this.options;
-    const request = type === 'download' ? media.localPath(mediaId) : media.getStreamUrl(mediaId, signal);
-    const uri = await request.catch(() => null);
-    if (signal.aborted) return;
-
-    if (uri) {
-      const track = openTrack(uri, { loop, onInterrupted, onStatusChange: this.handleStatusChange });
-      this.synchronizer = new TrackSynchronizer(track, loop);
+    try {
+      const uri = await (type === 'download' ? media.localPath(mediaId) : media.getStreamUrl(mediaId, signal));
+      if (uri && !signal.aborted) {
+        const track = openTrack(uri, { loop, onInterrupted, onStatusChange: this.handleStatusChange });
+        this.synchronizer = new TrackSynchronizer(track, loop);
+      }
+    } catch {
+      // `synchronizer` stays undefined, so `handleStatusChange` loads the next source.
     }
-    this.handleStatusChange();
+    if (!signal.aborted) this.handleStatusChange();
   }
 
   private readonly handleStatusChange = (): void => {
