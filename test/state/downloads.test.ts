@@ -181,6 +181,20 @@ describe('an interrupted job', () => {
     expect(listOfflineIds(app)).toHaveLength(5);
   });
 
+  test('finishes when its transfer fails only after the return to the foreground', async () => {
+    const { app, media, phone } = await setUpApp();
+    let endTransfer;
+    media.failAt('video-step-2', new Promise((resolve) => (endTransfer = resolve)));
+    await dispatchAndWait(app, requestDownload(SPECIAL));
+    phone.setForeground(false);
+    phone.setForeground(true);
+    await flushPromises();
+    media.clearFaults();
+    endTransfer('connection');
+    await flushPromises();
+    expect(listOfflineIds(app)).toHaveLength(5);
+  });
+
   test('is not resumed after a full disk', async () => {
     const { app, media, phone } = await setUpApp();
     media.failAt('video-step-1', 'diskFull');

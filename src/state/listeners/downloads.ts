@@ -30,13 +30,15 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
     // If the files cannot be listed, the index stays as it is until the next launch.
     const reconciliation = dispatch(reconcileDownloads(media)).catch(() => undefined);
 
+    let currentJob: Promise<void> | undefined;
     const processQueue = serializeCalls(async () => {
       await reconciliation;
       for (;;) {
         await dispatch(deleteUnreferencedFiles(media));
         const [job] = selectPendingJobs(getState());
         if (!job) return;
-        await runJob(job.target);
+        currentJob = runJob(job.target);
+        await currentJob;
       }
     });
 
@@ -52,10 +54,14 @@ export function startDownloadQueue(startListening: StartListening): AppThunk {
       },
     });
 
-    // A phone also cuts the transfers of an app in the background.
+    // A phone also cuts the transfers of an app in the background, and may report that only after the app returns.
     startListening({
       predicate: createBecomesTruePredicate(canTransfer),
-      effect: () => void dispatch(interruptedJobsResumed()),
+      async effect() {
+        dispatch(interruptedJobsResumed());
+        await currentJob;
+        if (canTransfer(getState())) dispatch(interruptedJobsResumed());
+      },
     });
 
     void processQueue();
