@@ -14,12 +14,15 @@ import { localize } from '../domain/language';
 import { useMark, useMarkedExercises } from '../hooks/library/useMark';
 import { useLanguage } from '../i18n/I18nProvider';
 import { showToast } from '../services/toast';
+import { useAppSelector } from '../state/hooks';
+import { selectIsHistoryLoaded } from '../state/selectors/sync';
 
 export function HiddenExercisesScreen() {
   const { t } = useTranslation();
   const hidden = useMarkedExercises('hiddenExercises');
+  const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   return (
-    <Screen exit="back" title={t('classes.hidden.title')} scroll={hidden.length === 0}>
+    <Screen exit="back" title={t('classes.hidden.title')} scroll={hidden.length === 0 || !isHistoryLoaded}>
       <CatalogueGate>
         <HistoryGate>
           {hidden.length === 0 ? (
