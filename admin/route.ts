@@ -1,5 +1,5 @@
-import { useSyncExternalStore } from 'react';
 import { ITEM_KINDS } from '../src/domain/admin/item';
+import { useLocationHash } from './useLocationHash';
 
 export const SECTIONS = [...ITEM_KINDS, 'spreadsheet', 'publish', 'history'] as const;
 export type Section = (typeof SECTIONS)[number];
@@ -30,12 +30,7 @@ export function buildHref(section: Section, ...rest: (string | number)[]): strin
   return ['#', section, ...rest].join('/');
 }
 
-function subscribe(onChange: () => void) {
-  addEventListener('hashchange', onChange);
-  return () => removeEventListener('hashchange', onChange);
-}
-
 export function useRoute(): Route {
-  const [, name, id, detail] = useSyncExternalStore(subscribe, () => location.hash).split('/');
+  const [, name, id, detail] = useLocationHash().split('/');
   return { section: SECTIONS.find((section) => section === name) ?? 'exercises', id, detail };
 }

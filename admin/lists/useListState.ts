@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ItemKind } from '../../src/domain/admin/item';
 
-export interface ListState {
+interface ListState {
   searchText: string;
   /** The selected option by filter label. */
   filters: Record<string, string | null>;

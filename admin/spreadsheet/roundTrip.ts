@@ -7,7 +7,7 @@ import { groupBy } from '../../src/domain/groupBy';
 import type { AdminClient } from '../client';
 import { readSheets, writeTable, type FileFormat } from './files';
 
-export interface ImportPreview extends ImportPlan {
+interface ImportPreview extends ImportPlan {
   /** The draft that the file was compared with. */
   entries: DraftEntry[];
 }

@@ -3,7 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import { getWallClock } from '../../domain/days';
 import { isRenewalDue } from '../../domain/entitlement';
 import { useAppNavigation } from '../../hooks/common/useAppNavigation';
-import { useEntitlement, usePremiumAccess } from '../../hooks/subscription/useEntitlement';
+import { useEntitlement, useHasPremium, usePremiumAccess } from '../../hooks/subscription/useEntitlement';
 import { useFormats } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectNow, selectTimeZone } from '../../state/selectors/deviceStatus';
@@ -14,7 +14,7 @@ export function SubscriptionRow() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { planId } = useEntitlement();
-  const hasPremium = usePremiumAccess() === 'open';
+  const hasPremium = useHasPremium();
   const statusText = useStatusText();
   return (
     <ListRow

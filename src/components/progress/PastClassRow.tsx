@@ -12,6 +12,7 @@ import { joinFacts } from '../../i18n/joinFacts';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
 import { space } from '../../theme/tokens';
+import { getCoverExercise } from '../classes/coverExercise';
 import { Badge } from '../common/Badge';
 import { ExercisePicture } from '../common/ExercisePicture';
 import { IconButton } from '../common/IconButton';
@@ -41,10 +42,9 @@ export function PastClassRow({ log, isEditing }: { log: SessionLog; isEditing: b
     pastClass.repeatRequest?.source === 'custom'
       ? { ...pastClass.repeatRequest, name: savedName }
       : pastClass.repeatRequest;
-  // Most classes open alike, so the middle exercise identifies a class best.
-  const middleExercise = exercises[Math.floor(exercises.length / 2)];
+  const coverExercise = getCoverExercise(exercises);
   const programme = log.programmeId === null ? undefined : catalogue.getProgramme(log.programmeId);
-  const titles = (log.source === 'single' ? middleExercise : programme)?.title;
+  const titles = (log.source === 'single' ? coverExercise : programme)?.title;
   const title = titles ? localize(titles, language) : (savedName ?? t(`progress.pastClass.sources.${log.source}`));
   const goalDay = log.dayIndex === null ? [] : [t('common.day', { day: log.dayIndex })];
 
@@ -54,8 +54,8 @@ export function PastClassRow({ log, isEditing }: { log: SessionLog; isEditing: b
         title={title}
         subtitle={joinFacts([...goalDay, formats.time(getLocalStartTime(log)), formats.duration(log.durationSec)])}
         leading={
-          middleExercise ? (
-            <ExercisePicture exercise={middleExercise} size={PICTURE_SIZE} />
+          coverExercise ? (
+            <ExercisePicture exercise={coverExercise} size={PICTURE_SIZE} />
           ) : (
             <IconChip icon="musical-notes-outline" tone="muted" size="lg" />
           )

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../hooks/common/useAppNavigation';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useAppSelector } from '../../state/hooks';
 import { selectSavedClasses } from '../../state/selectors/learner';
+import { getCoverExercise } from '../classes/coverExercise';
 import { VariantPicture } from '../classes/VariantPicture';
 import { Button } from '../common/Button';
 import { ListGroup } from '../common/ListGroup';
@@ -50,15 +51,14 @@ function MyClassRow({ saved }: { saved: SavedClass }) {
   const { exerciseIds } = saved;
   const planned = useClassPlan(useMemo(() => ({ source: 'custom', exerciseIds }), [exerciseIds]));
   const exercises = planned.status === 'gone' ? [] : planned.plan.exercises;
-  // Most classes open alike, so the middle tells them apart best.
-  const middleExercise = exercises[Math.floor(exercises.length / 2)];
+  const coverExercise = getCoverExercise(exercises);
   return (
     <ListRow
       title={saved.name}
       subtitle={formatLength(exercises)}
       note={<DownloadBadge target={{ kind: 'savedClass', id: saved.id }} />}
       icon="albums-outline"
-      leading={middleExercise && <VariantPicture exercise={middleExercise} size={THUMBNAIL_SIZE} />}
+      leading={coverExercise && <VariantPicture exercise={coverExercise} size={THUMBNAIL_SIZE} />}
       onPress={() => navigation.navigate('SavedClass', { classId: saved.id })}
     />
   );
