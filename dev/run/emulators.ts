@@ -14,11 +14,11 @@ export const EMULATOR_PORTS = [
 ];
 
 /** Without it, Google's libraries look for a cloud metadata server. */
-const NOT_IN_THE_CLOUD = { METADATA_SERVER_DETECTION: 'none' };
+const NO_METADATA_SERVER_ENV = { METADATA_SERVER_DETECTION: 'none' };
 
 /** Points the Admin SDK at the emulators. */
 export const EMULATOR_ENV = {
-  ...NOT_IN_THE_CLOUD,
+  ...NO_METADATA_SERVER_ENV,
   GCLOUD_PROJECT: PROJECT_ID,
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${PORTS.auth}`,
   FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${PORTS.firestore}`,
@@ -28,11 +28,16 @@ export const EMULATOR_ENV = {
  * Keeps the CLI off the network and away from the developer's own login: it gets settings of its own, in which the
  * message of the day was just fetched, and may not ask npm for newer versions.
  */
-async function offlineCliEnv(configHome: string) {
-  const folder = path.join(configHome, 'configstore');
-  await mkdir(folder, { recursive: true });
-  await writeFile(path.join(folder, 'firebase-tools.json'), JSON.stringify({ motd: { fetched: Date.now() } }));
-  return { ...NOT_IN_THE_CLOUD, XDG_CONFIG_HOME: configHome, NO_UPDATE_NOTIFIER: '1', npm_config_offline: 'true' };
+async function createOfflineCliEnv(configHome: string) {
+  const configDirectory = path.join(configHome, 'configstore');
+  await mkdir(configDirectory, { recursive: true });
+  await writeFile(path.join(configDirectory, 'firebase-tools.json'), JSON.stringify({ motd: { fetched: Date.now() } }));
+  return {
+    ...NO_METADATA_SERVER_ENV,
+    XDG_CONFIG_HOME: configHome,
+    NO_UPDATE_NOTIFIER: '1',
+    npm_config_offline: 'true',
+  };
 }
 
 /** The default of 10 seconds is too short on a machine that is also bundling the app. */
@@ -51,7 +56,7 @@ export async function startEmulators(run: Run, dataDir: string): Promise<void> {
       '--export-on-exit',
     ],
     cwd: dataDir,
-    env: { ...(await offlineCliEnv(path.join(dataDir, 'cli'))), FUNCTIONS_DISCOVERY_TIMEOUT },
+    env: { ...(await createOfflineCliEnv(path.join(dataDir, 'cli'))), FUNCTIONS_DISCOVERY_TIMEOUT },
     logFile: path.join(dataDir, 'emulators.log'),
     readyText: 'All emulators ready',
   });

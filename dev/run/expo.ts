@@ -22,7 +22,7 @@ export function startExpo(run: Run, dataDir: string, host: string): Promise<void
   });
 }
 
-/** Asks for the web bundle as a browser would, so that the first visit does not wait for it. Says whether it built. */
+/** Requests the web bundle, so that the first visit does not wait for it. Resolves to whether it built. */
 export async function buildWebBundle(): Promise<boolean> {
   const expo = axios.create({ baseURL: LOCAL.app, responseType: 'text', validateStatus: null });
   const script = /<script src="([^"]+)"/.exec((await expo.get<string>('/')).data)?.[1];

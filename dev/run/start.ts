@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { buildStarterCatalogue } from '../../content/catalogue';
 import { LOCAL, LOOPBACK, PORTS } from '../addresses';
 import { runCommand } from './command';
-import { lanAddress, openPort } from './lan';
+import { getLanAddress, forwardPort } from './lan';
 import { inRoot } from './paths';
 import { BACKEND_CHECKS, createPortCheck, assertPrerequisites } from './prerequisites';
 import { startDevStack } from './stack';
@@ -29,7 +29,7 @@ function printAddresses(host: string) {
 await runCommand(
   async (run) => {
     const { values: flags } = parseArgs({ options: FLAGS });
-    const host = flags.lan ? (flags.host ?? lanAddress()) : LOOPBACK;
+    const host = flags.lan ? (flags.host ?? getLanAddress()) : LOOPBACK;
     await assertPrerequisites([...BACKEND_CHECKS, createPortCheck(PORTS.app, 'the app')]);
 
     console.log('Starting Aplomb. The first time takes a minute or two.');
@@ -40,7 +40,7 @@ await runCommand(
       onStepDone: (stepName) => console.log(`  ✓ ${stepName} (${Math.round(process.uptime())} s)`),
     });
     if (host !== LOOPBACK) {
-      await Promise.all([PORTS.auth, PORTS.functions, PORTS.standIns].map((port) => openPort(run, host, port)));
+      await Promise.all([PORTS.auth, PORTS.functions, PORTS.standIns].map((port) => forwardPort(run, host, port)));
     }
 
     printAddresses(host);

@@ -9,7 +9,7 @@ export function createControlClient(standInsUrl: string, sandbox: string) {
   const http = axios.create({ baseURL: `${standInsUrl}/control`, params: { sandbox } });
   const parseSubscription = ({ data }: { data: unknown }) => v.parse(SubscriptionSchema, data);
   return {
-    flip: (switches: Partial<Switches>) => http.patch('/switches', switches),
+    setSwitches: (switches: Partial<Switches>) => http.patch('/switches', switches),
     setSubscription: (status: SubscriptionStatus, planId?: PlanId) =>
       http.put('/subscription', { status, planId }).then(parseSubscription),
     renewSubscription: () => http.post('/subscription/renew').then(parseSubscription),

@@ -62,6 +62,6 @@ declare module 'i18next' {
 }
 
 /** Every text of one language, by area. */
-export function stringsIn(language: Language) {
+export function getStrings(language: Language) {
   return Object.fromEntries(Object.entries(areas).map(([area, strings]) => [area, strings[language]]));
 }

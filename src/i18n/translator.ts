@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Language } from '../domain/language';
-import { stringsIn } from './resources';
+import { getStrings } from './resources';
 
 export type Translator = TFunction;
 
@@ -10,7 +10,7 @@ function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { [language]: { translation: stringsIn(language) } },
+    resources: { [language]: { translation: getStrings(language) } },
     initAsync: false,
     // Nothing here is rendered as HTML.
     interpolation: { escapeValue: false },

@@ -24,7 +24,7 @@ export function SafetyNoteScreen({ route }: ScreenProps<'SafetyNote'>) {
   const startClass = useStartClass();
   const firstClass = route.params?.request;
 
-  function begin(request: ClassRequest) {
+  function acceptAndStartClass(request: ClassRequest) {
     dispatch(setPreferences({ safetyNoteRead: true }));
     startClass(request, { replace: true });
   }
@@ -33,7 +33,9 @@ export function SafetyNoteScreen({ route }: ScreenProps<'SafetyNote'>) {
     <Screen
       title={t(firstClass ? 'safety.firstTitle' : 'safety.title')}
       exit="back"
-      footer={firstClass && <Button label={t('safety.begin')} icon="play" onPress={() => begin(firstClass)} />}
+      footer={
+        firstClass && <Button label={t('safety.begin')} icon="play" onPress={() => acceptAndStartClass(firstClass)} />
+      }
     >
       <ListGroup>
         {POINTS.map(({ topic, icon }) => (

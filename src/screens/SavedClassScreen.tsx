@@ -30,7 +30,7 @@ function SavedClassOverview({ saved }: { saved: SavedClass }) {
   const { id, name, exerciseIds } = saved;
   const request = useMemo((): ClassRequest => ({ source: 'custom', name, exerciseIds }), [name, exerciseIds]);
 
-  const swapForGood: SwapHandler = (original, replacement) => {
+  const saveSwap: SwapHandler = (original, replacement) => {
     const swapped = exerciseIds.map((exerciseId) => (exerciseId === original.id ? replacement.id : exerciseId));
     dispatch(saveRecords('savedClasses', { id, name, exerciseIds: swapped }));
   };
@@ -40,7 +40,7 @@ function SavedClassOverview({ saved }: { saved: SavedClass }) {
       request={request}
       overline={t('saved.myClass')}
       actions={<SavedClassActions saved={saved} />}
-      onSwap={swapForGood}
+      onSwap={saveSwap}
     >
       <DownloadCard target={{ kind: 'savedClass', id }} />
     </ClassOverview>

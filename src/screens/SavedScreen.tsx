@@ -29,7 +29,7 @@ export function SavedScreen() {
   const isHistoryLoaded = useAppSelector(selectIsHistoryLoaded);
   const specialIds = useAppSelector(selectFavouriteSpecialIds);
   const favourites = [...specials.filter(({ id }) => specialIds.has(id)), ...useMarkedExercises('favouriteExercises')];
-  const [viewing, setViewing] = useState<Exercise | null>(null);
+  const [selectedExercise, setSelectedExercise] = useState<Exercise | null>(null);
 
   const header = (
     <>
@@ -56,7 +56,7 @@ export function SavedScreen() {
                 <ExerciseRow
                   exercise={item}
                   locked={!canPlayExercise(item, premium)}
-                  onPress={() => setViewing(item)}
+                  onPress={() => setSelectedExercise(item)}
                   accessory={
                     <FavouriteButton kind="favouriteExercises" id={item.id} name={localize(item.title, language)} />
                   }
@@ -66,7 +66,7 @@ export function SavedScreen() {
           />
         </HistoryGate>
       </CatalogueGate>
-      {viewing && <ExerciseSheet exercise={viewing} onClose={() => setViewing(null)} />}
+      {selectedExercise && <ExerciseSheet exercise={selectedExercise} onClose={() => setSelectedExercise(null)} />}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { GoalDayCard } from '../components/summary/GoalDayCard';
 import { NewMilestones } from '../components/summary/NewMilestones';
 import { ShortfallCard } from '../components/summary/ShortfallCard';
 import { SplitsCheckCard } from '../components/summary/SplitsCheckCard';
-import { SummaryHero, type Verdict } from '../components/summary/SummaryHero';
+import { SummaryHero, type SummaryStatus } from '../components/summary/SummaryHero';
 import { WhatNextCard } from '../components/summary/WhatNextCard';
 import { isDone, computeOutcome, type Outcome } from '../domain/classes/attempt';
 import { RESUME_REQUEST } from '../domain/classes/start';
@@ -26,7 +26,7 @@ import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { selectLogs } from '../state/selectors/learner';
 import type { ScreenProps } from '../types/routes';
 
-function getVerdict({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): Verdict {
+function getSummaryStatus({ completed, exercisesDone }: Outcome, log: SessionLog | undefined): SummaryStatus {
   if (completed) return log?.finished ? 'finished' : 'completed';
   return exercisesDone > 0 ? 'short' : 'undone';
 }
@@ -43,13 +43,13 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
   const canFinish = useInterruptedClass()?.attempt.id === attempt.id;
   const offeredRequest = canFinish ? RESUME_REQUEST : nextRequest;
   const splitToCheck = goal && log && isCheckDue(log) ? goal.split : null;
-  const unplayed = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
+  const failedStepCount = attempt.steps.filter((step) => step.failed && !isDone(step)).length;
 
   useEffect(() => {
     if (completed) haptics.success();
   }, [completed]);
 
-  // A class that fell short is logged when the learner leaves in any way but to finish it, which replaces this screen.
+  // Logs an incomplete attempt when the screen is removed. REPLACE is excluded, because resuming the attempt uses it.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', ({ data }) => {
@@ -79,10 +79,12 @@ export function SummaryScreen({ navigation, route }: ScreenProps<'Summary'>) {
 
   return (
     <Screen footer={footer}>
-      <SummaryHero plan={plan} verdict={getVerdict(outcome, log)} />
+      <SummaryHero plan={plan} status={getSummaryStatus(outcome, log)} />
       <SaveFailedNotice />
       {outcome.durationSec > 0 && <FiguresCard outcome={outcome} />}
-      {unplayed > 0 && <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: unplayed })} />}
+      {failedStepCount > 0 && (
+        <Notice icon="videocam-off-outline" message={t('summary.unplayed', { count: failedStepCount })} />
+      )}
       {!completed && <ShortfallCard plan={plan} attempt={attempt} />}
       {goal && log?.completed && plan.dayIndex !== null && (
         <GoalDayCard programme={goal} dayIndex={plan.dayIndex} log={log} />

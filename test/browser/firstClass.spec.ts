@@ -81,7 +81,7 @@ test('the clocks of video, voice and piano all advance', async ({ page }) => {
 });
 
 test('a failed voice stream leaves video and piano playing', async ({ page, control }) => {
-  await control.flip({ brokenVoice: true });
+  await control.setSwitches({ brokenVoice: true });
   await trackMediaElements(page);
   await startSplitsClass(page);
 
@@ -89,11 +89,11 @@ test('a failed voice stream leaves video and piano playing', async ({ page, cont
 });
 
 test('a failed video stream offers to skip the exercise', async ({ page, control }) => {
-  await control.flip({ brokenVideo: true });
+  await control.setSwitches({ brokenVideo: true });
   await startSplitsClass(page);
   await expect(page.getByText('This exercise won’t play')).toBeVisible();
 
-  await control.flip({ brokenVideo: false });
+  await control.setSwitches({ brokenVideo: false });
   await clickButton(page, 'Skip this exercise');
 
   await expect(page.getByRole('heading', { name: 'Demi-plié 9' })).toBeVisible();

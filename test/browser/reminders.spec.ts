@@ -44,7 +44,7 @@ test('acceptance 7: a denied permission shows the notice and the settings button
   control,
 }) => {
   await page.context().grantPermissions(['notifications']);
-  await control.flip({ notificationsDenied: true });
+  await control.setSwitches({ notificationsDenied: true });
   await device.start();
   await startFreeGoal(page);
   await expect(page.getByText('Notifications are turned off')).toBeVisible();

@@ -17,7 +17,7 @@ async function createFixture() {
     billing: launchBilling(url),
     relaunchApp: () => launchBilling(url),
     launchOtherDevice: () => launchBilling(url),
-    setPurchaseOutcome: (purchaseOutcome) => control.flip({ purchaseOutcome }),
+    setPurchaseOutcome: (purchaseOutcome) => control.setSwitches({ purchaseOutcome }),
     approvePendingPurchase: control.approvePendingOrder,
     putOnHold: () => control.setSubscription('onHold'),
     expireAfterPaidTerm: () => control.renewSubscription().then(() => control.setSubscription('expired')),
@@ -49,7 +49,7 @@ test.each([
 test('a device in another sandbox is affected by neither the purchase nor the switches', async () => {
   const { url } = await startStandIns();
   await launchBilling(url).purchase('m1', ACCOUNT_TOKEN);
-  await createControlClient(url, DEFAULT_SANDBOX).flip({ purchaseOutcome: 'failed' });
+  await createControlClient(url, DEFAULT_SANDBOX).setSwitches({ purchaseOutcome: 'failed' });
 
   const { outcome } = await launchBilling(url, { sandbox: 'other' }).purchase('m1', ACCOUNT_TOKEN);
   expect(outcome).toBe('purchased');

@@ -4,7 +4,7 @@ import { startStandIns } from './standIns';
 
 test('a broken voice spares the other tracks and the other sandboxes', async () => {
   const { url, http } = await startStandIns({ listFreeMediaIds: async () => ['voice-en-plie', 'video-plie'] });
-  await createControlClient(url, 'mine').flip({ brokenVoice: true });
+  await createControlClient(url, 'mine').setSwitches({ brokenVoice: true });
 
   const getStatus = async (mediaId, sandbox) => (await http.get(`/media/${mediaId}`, { params: { sandbox } })).status;
   expect(await getStatus('voice-en-plie', 'mine')).toBe(503);

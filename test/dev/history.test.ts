@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { sampleHistory } from '../../dev/run/seed/history';
+import { createSampleHistory } from '../../dev/run/seed/history';
 import { EMPTY_CATALOGUE } from '../../src/domain/catalogue/catalogue';
 import { deriveEnrollments } from '../../src/domain/goals/enrollment';
 import { streakOf } from '../../src/domain/streak';
@@ -8,7 +8,7 @@ import { MAX_SYNC_RECORDS } from '../../src/domain/sync/protocol';
 import { CATALOGUE } from '../browser/support/catalogue';
 
 const TODAY = '2027-04-10';
-const history = sampleHistory(CATALOGUE, TODAY);
+const history = createSampleHistory(CATALOGUE, TODAY);
 
 test('the subscriber’s history is valid, and fits one sync', () => {
   const { records, refused } = validateRecords(history);
@@ -30,5 +30,5 @@ test('the subscriber has finished one goal, is on day 9 of another, and has a st
 });
 
 test('an empty catalogue gives no classes', () => {
-  expect(sampleHistory(EMPTY_CATALOGUE, TODAY)).toMatchObject({ logs: [], enrollments: [], activeGoals: [] });
+  expect(createSampleHistory(EMPTY_CATALOGUE, TODAY)).toMatchObject({ logs: [], enrollments: [], activeGoals: [] });
 });

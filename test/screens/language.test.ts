@@ -1,7 +1,7 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { DEFAULT_REGION } from '../../src/domain/region';
 import { createFormats } from '../../src/i18n/formats';
-import { stringsIn } from '../../src/i18n/resources';
+import { getStrings } from '../../src/i18n/resources';
 import { US_REGION } from '../support/regions';
 
 function flatten(strings, prefix = '') {
@@ -29,8 +29,8 @@ describe('translations', () => {
   });
 
   it.each(['nl', 'ru'])('in %s have the placeholders of the English', (language) => {
-    const english = Object.fromEntries(flatten(stringsIn('en')));
-    const disagreeing = flatten(stringsIn(language)).filter(([key, text]) => {
+    const english = Object.fromEntries(flatten(getStrings('en')));
+    const disagreeing = flatten(getStrings(language)).filter(([key, text]) => {
       const original = english[key] ?? english[key.replace(/_(few|many)$/, '_other')];
       return String(placeholders(text)) !== String(placeholders(original));
     });
@@ -38,7 +38,7 @@ describe('translations', () => {
   });
 
   it('in Russian keep the number in the singular form, which 21 and 31 also take', () => {
-    const russian = Object.fromEntries(flatten(stringsIn('ru')));
+    const russian = Object.fromEntries(flatten(getStrings('ru')));
     const numberless = Object.keys(russian)
       .filter((key) => key.endsWith('_many') && russian[key].includes('{{count'))
       .filter((key) => !russian[key.replace(/many$/, 'one')].includes('{{count'));

@@ -5,7 +5,7 @@ import type { DownloadStorage } from './DownloadStorage';
 /** By the first word of a media id. iOS tells a local file's format from its extension. */
 const EXTENSIONS: Record<string, string> = { video: 'mp4', voice: 'mp3', piano: 'mp3', poster: 'webp', cover: 'webp' };
 
-/** More than any sample clip needs. The systems report a full disk in their own words, and iOS translates them. */
+/** More than any sample clip needs. Error messages cannot identify a full disk, because iOS localizes them. */
 const LOW_SPACE_BYTES = 20_000_000;
 
 const getMediaDirectory = () => new Directory(Paths.document, 'media');

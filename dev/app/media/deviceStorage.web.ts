@@ -6,12 +6,12 @@ const openCache = () => caches.open('aplomb-media');
 const getCacheKey = (mediaId: string) => `/media/${mediaId}`;
 
 export function openDownloadStorage(): DownloadStorage {
-  // Each file gets one object URL, however often it is asked for.
-  const opened = new Map<string, DownloadedFile>();
+  // Each file gets one object URL, however often it is requested.
+  const filesById = new Map<string, DownloadedFile>();
 
-  function open(mediaId: string, blob: Blob): DownloadedFile {
-    const file = opened.get(mediaId) ?? { mediaId, localPath: URL.createObjectURL(blob), bytes: blob.size };
-    opened.set(mediaId, file);
+  function getOrCreateFile(mediaId: string, blob: Blob): DownloadedFile {
+    const file = filesById.get(mediaId) ?? { mediaId, localPath: URL.createObjectURL(blob), bytes: blob.size };
+    filesById.set(mediaId, file);
     return file;
   }
 
@@ -19,7 +19,7 @@ export function openDownloadStorage(): DownloadStorage {
     async find(mediaId) {
       // A page opened by its network address has no Cache Storage, but can still stream.
       const stored = isSecureContext && (await (await openCache()).match(getCacheKey(mediaId)));
-      return stored ? open(mediaId, await stored.blob()) : null;
+      return stored ? getOrCreateFile(mediaId, await stored.blob()) : null;
     },
     async fetch(mediaId, url, { signal, onProgress }) {
       const { data } = await axios.get<Blob>(url, {
@@ -28,7 +28,7 @@ export function openDownloadStorage(): DownloadStorage {
         onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
       });
       await (await openCache()).put(getCacheKey(mediaId), new Response(data));
-      return open(mediaId, data);
+      return getOrCreateFile(mediaId, data);
     },
     async listMediaIds() {
       const requests = await (await openCache()).keys();
@@ -36,9 +36,9 @@ export function openDownloadStorage(): DownloadStorage {
     },
     async remove(mediaId) {
       await (await openCache()).delete(getCacheKey(mediaId));
-      const file = opened.get(mediaId);
+      const file = filesById.get(mediaId);
       if (file) URL.revokeObjectURL(file.localPath);
-      opened.delete(mediaId);
+      filesById.delete(mediaId);
     },
     isDiskFullError: (error) => error instanceof DOMException && error.name === 'QuotaExceededError',
   };

@@ -17,21 +17,16 @@ const DAYS_DONE_OF_ACTIVE_GOAL = 8;
 /** The gap to the floor each fortnight, with a setback after the holiday. */
 const GAPS_MM = [310, 285, 255, 265, 230, 205, 185];
 const STIFFER_SIDE_MM = 25;
-const FORTNIGHT = 14;
+const DAYS_PER_FORTNIGHT = 14;
 
 interface GoalRun {
   goal: Programme;
   dates: LocalDate[];
 }
 
-const enrollmentIdOf = (goal: Programme) => `first-run-${goal.id}`;
+const getEnrollmentId = (goal: Programme) => `first-run-${goal.id}`;
 
-function createLogFromAttempt(
-  catalogue: Catalogue,
-  programme: Programme,
-  dayIndex: number,
-  localDate: LocalDate,
-): SessionLog {
+function createLog(catalogue: Catalogue, programme: Programme, dayIndex: number, localDate: LocalDate): SessionLog {
   const exercises = catalogue.getDayExercises(programme.id, dayIndex);
   const isGoal = programme.kind === 'goal';
   return {
@@ -39,7 +34,7 @@ function createLogFromAttempt(
     source: programme.kind,
     programmeId: programme.id,
     dayIndex: isGoal ? dayIndex : null,
-    enrollmentId: isGoal ? enrollmentIdOf(programme) : null,
+    enrollmentId: isGoal ? getEnrollmentId(programme) : null,
     startedAt: new Date(`${localDate}T${isGoal ? '08:05' : '19:30'}`).toISOString(),
     localDate,
     durationSec: sumDurationSec(exercises),
@@ -52,26 +47,26 @@ function createLogFromAttempt(
 }
 
 /** The catalogue's first goal is under way, and its second was finished at the start. */
-function goalRuns([active, finished]: Programme[], dates: LocalDate[]): GoalRun[] {
+function planGoalRuns([active, finished]: Programme[], dates: LocalDate[]): GoalRun[] {
   if (!active) return [];
   const activeFrom = dates.length - Math.min(DAYS_DONE_OF_ACTIVE_GOAL, active.days - 1);
   const earlier = finished ? [{ goal: finished, dates: dates.slice(0, Math.min(finished.days, activeFrom)) }] : [];
   return [{ goal: active, dates: dates.slice(activeFrom) }, ...earlier];
 }
 
-function splitsChecks(today: LocalDate): Measurement[] {
+function createMeasurements(today: LocalDate): Measurement[] {
   return GAPS_MM.toReversed().map((gapMm, fortnightsAgo) => {
-    const date = addDays(today, -2 - fortnightsAgo * FORTNIGHT);
+    const date = addDays(today, -2 - fortnightsAgo * DAYS_PER_FORTNIGHT);
     return { id: date, updatedAt: Date.parse(date), leftMm: gapMm + STIFFER_SIDE_MM, rightMm: gapMm, sideMm: null };
   });
 }
 
 /** Three months of one learner's records, made of whatever the catalogue holds. */
-export function sampleHistory(catalogue: Catalogue, today: LocalDate) {
+export function createSampleHistory(catalogue: Catalogue, today: LocalDate) {
   const days = [...CLASSES_BY_DAY]
     .map((classes, index) => ({ classes: Number(classes), date: addDays(today, index - CLASSES_BY_DAY.length) }))
     .filter(({ classes }) => classes > 0);
-  const runs = goalRuns(
+  const runs = planGoalRuns(
     catalogue.goals,
     days.map(({ date }) => date),
   );
@@ -80,19 +75,19 @@ export function sampleHistory(catalogue: Catalogue, today: LocalDate) {
   const updatedAt = Date.parse(addDays(today, -1));
 
   const goalLogs = runs.flatMap(({ goal, dates }) =>
-    dates.map((date, index) => createLogFromAttempt(catalogue, goal, index + 1, date)),
+    dates.map((date, index) => createLog(catalogue, goal, index + 1, date)),
   );
   const specialLogs = days
     .filter(({ classes, date }) => classes > 1 || !goalDates.has(date))
     .flatMap(({ date }, index) => {
       const special = specials[index % specials.length];
-      return special ? [createLogFromAttempt(catalogue, special, 1, date)] : [];
+      return special ? [createLog(catalogue, special, 1, date)] : [];
     });
 
   return {
     logs: [...goalLogs, ...specialLogs],
     enrollments: runs.map(({ goal, dates: [startedAt = today] }) => ({
-      id: enrollmentIdOf(goal),
+      id: getEnrollmentId(goal),
       updatedAt,
       programmeId: goal.id,
       startedAt,
@@ -101,7 +96,7 @@ export function sampleHistory(catalogue: Catalogue, today: LocalDate) {
     activeGoals: runs
       .slice(0, 1)
       .map(({ goal, dates: [since = today] }) => ({ id: 'active', updatedAt, programmeId: goal.id, since })),
-    measurements: splitsChecks(today),
+    measurements: createMeasurements(today),
     preferences: [{ id: 'safetyNoteRead', updatedAt, value: true }],
   } satisfies { [Kind in RecordKind]?: RecordOf<Kind>[] };
 }

@@ -6,7 +6,7 @@ import { unwrapResult } from '../../../src/services/apiResult';
 import { createHttpApi } from '../../../src/services/httpApi';
 import { LOCAL } from '../../addresses';
 import { createControlClient } from '../../server/controlClient';
-import { sampleHistory } from './history';
+import { createSampleHistory } from './history';
 import { signInAs } from './signIn';
 
 /** A test account, reached through the same API and client as from the app. */
@@ -14,11 +14,11 @@ export async function openLearner(email: string) {
   const { uid, idToken } = await signInAs(email);
   const api = createHttpApi(LOCAL.api, { idToken: () => Promise.resolve(idToken) });
 
-  /** Sends records, and answers with the first page of all that the account holds. */
+  /** Sends `lists`, and resolves to the first page of the account's records. */
   async function sync(lists: RecordLists = {}) {
-    const reply = unwrapResult(await api.sync(uid, { cursor: 0, ...lists }));
-    if (reply.refused.length > 0) throw new Error(`The API refused records: ${JSON.stringify(reply.refused)}`);
-    return reply;
+    const response = unwrapResult(await api.sync(uid, { cursor: 0, ...lists }));
+    if (response.refused.length > 0) throw new Error(`The API refused records: ${JSON.stringify(response.refused)}`);
+    return response;
   }
 
   return {
@@ -34,7 +34,7 @@ export async function openLearner(email: string) {
 
     /** Gives the account three months of classes, unless it has some or the catalogue is empty. */
     async addHistory(catalogue: Catalogue, today: LocalDate) {
-      const history = sampleHistory(catalogue, today);
+      const history = createSampleHistory(catalogue, today);
       if (history.logs.length > 0 && !(await sync()).logs?.length) await sync(history);
     },
   };

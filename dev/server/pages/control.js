@@ -2,7 +2,7 @@ const byId = (id) => document.getElementById(id);
 const inputs = document.querySelectorAll('input');
 const statusButtons = document.getElementsByName('status');
 
-async function call(method, path, body) {
+async function sendRequest(method, path, body) {
   // The page's own query names the sandbox.
   const response = await fetch(path + location.search, {
     method,
@@ -44,13 +44,13 @@ function showMail(messages) {
   byId('mail').replaceChildren(...(parts.length > 0 ? parts : [element('p', 'Nothing has been sent.')]));
 }
 
-async function refresh(change) {
+async function refreshPage(change) {
   try {
     await change;
-    showSwitches(await call('GET', '/control/switches'));
-    showSubscription(await call('GET', '/control/subscription'));
-    showPendingOrder(await call('GET', '/control/pending-order'));
-    showMail(await call('GET', '/mail'));
+    showSwitches(await sendRequest('GET', '/control/switches'));
+    showSubscription(await sendRequest('GET', '/control/subscription'));
+    showPendingOrder(await sendRequest('GET', '/control/pending-order'));
+    showMail(await sendRequest('GET', '/mail'));
     byId('problem').hidden = true;
   } catch {
     byId('problem').hidden = false;
@@ -59,14 +59,14 @@ async function refresh(change) {
 
 for (const input of inputs) {
   const value = () => (input.type === 'radio' ? input.value : input.checked);
-  input.onchange = () => refresh(call('PATCH', '/control/switches', { [input.name]: value() }));
+  input.onchange = () => refreshPage(sendRequest('PATCH', '/control/switches', { [input.name]: value() }));
 }
 for (const button of statusButtons) {
-  button.onclick = () => refresh(call('PUT', '/control/subscription', { status: button.value }));
+  button.onclick = () => refreshPage(sendRequest('PUT', '/control/subscription', { status: button.value }));
 }
-byId('renew').onclick = () => refresh(call('POST', '/control/subscription/renew'));
-byId('forget').onclick = () => refresh(call('DELETE', '/control/subscription'));
-byId('approve').onclick = () => refresh(call('POST', '/control/pending-order', { isApproved: true }));
-byId('decline').onclick = () => refresh(call('POST', '/control/pending-order', { isApproved: false }));
-window.onfocus = () => refresh();
-await refresh();
+byId('renew').onclick = () => refreshPage(sendRequest('POST', '/control/subscription/renew'));
+byId('forget').onclick = () => refreshPage(sendRequest('DELETE', '/control/subscription'));
+byId('approve').onclick = () => refreshPage(sendRequest('POST', '/control/pending-order', { isApproved: true }));
+byId('decline').onclick = () => refreshPage(sendRequest('POST', '/control/pending-order', { isApproved: false }));
+window.onfocus = () => refreshPage();
+await refreshPage();

@@ -10,13 +10,13 @@ import { MaxTextScaleContext } from './Text';
 /** The footer stays in view, so at full scale it would leave a small phone no room for the content. */
 const MAX_FOOTER_TEXT_SCALE = 1.5;
 
-interface ScrollingProps {
+interface ScrollingContentProps {
   /** Turns on pull to refresh, which spins until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
-interface ScreenProps extends Partial<TopBarProps>, LargeTitleProps, ScrollingProps {
+interface ScreenProps extends Partial<TopBarProps>, LargeTitleProps, ScrollingContentProps {
   /** Stays in view under the content: the screen's main action. */
   footer?: ReactNode;
   /** Turn off for a screen with a list of its own, which then also pads itself. */
@@ -48,12 +48,12 @@ export function Screen({ exit, onExit, footer, scroll = true, onRefresh, childre
           </View>
         )}
         {scroll ? (
-          <Scrolling onRefresh={onRefresh}>
+          <ScrollingContent onRefresh={onRefresh}>
             <View style={[styles.column, styles.content, exit && styles.underTopBar, { marginBottom: contentInset }]}>
               {largeTitle}
               {children}
             </View>
-          </Scrolling>
+          </ScrollingContent>
         ) : (
           <View style={[styles.column, styles.fill]}>
             {largeTitle && <View style={styles.fixedTitle}>{largeTitle}</View>}
@@ -75,7 +75,7 @@ export function Screen({ exit, onExit, footer, scroll = true, onRefresh, childre
   );
 }
 
-function Scrolling({ onRefresh, children }: ScrollingProps) {
+function ScrollingContent({ onRefresh, children }: ScrollingContentProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [refreshing, setRefreshing] = useState(false);

@@ -5,7 +5,7 @@ import { needsPremium } from '../../domain/goals/goalDays';
 import { useHasPremium } from '../../hooks/subscription/useEntitlement';
 import { Badge, LockBadge } from '../common/Badge';
 
-const STATE_LOOKS = {
+const BADGE_PROPS_BY_STATE = {
   active: { icon: 'flag', tone: 'accent' },
   paused: { icon: 'pause', tone: 'muted' },
   completed: { icon: 'ribbon', tone: 'success' },
@@ -17,14 +17,14 @@ export interface GoalProps {
   enrollment: Enrollment | undefined;
 }
 
-/** Where the learner stands with a goal, and what it costs. */
+/** The state of `enrollment`, and whether `goal` needs a subscription. */
 export function GoalBadges({ goal, enrollment }: GoalProps) {
   const { t } = useTranslation();
   const locked = needsPremium(goal, useHasPremium());
   const state = enrollment?.state;
   return (
     <>
-      {state && state !== 'abandoned' && <Badge label={t(`goals.states.${state}`)} {...STATE_LOOKS[state]} />}
+      {state && state !== 'abandoned' && <Badge label={t(`goals.states.${state}`)} {...BADGE_PROPS_BY_STATE[state]} />}
       {locked && !state && <Badge label={t('goals.dayOneFree')} tone="success" />}
       {locked && <LockBadge iconOnly />}
     </>

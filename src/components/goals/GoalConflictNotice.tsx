@@ -10,7 +10,7 @@ import { useAppSelector } from '../../state/hooks';
 import { selectConcerns } from '../../state/selectors/classes';
 import { Notice } from '../common/Notice';
 
-/** Shows only where the goal itself is at odds with what the learner goes easy on, and suggests another. */
+/** Warns if the goal conflicts with the learner's concerns, and links to an alternative if there is one. */
 export function GoalConflictNotice({ goalId }: { goalId: string }) {
   const { t } = useTranslation();
   const language = useLanguage();

@@ -15,14 +15,16 @@ export function GoalControls({ enrollment }: { enrollment: Enrollment }) {
   const canRestart = isLive(enrollment) && enrollment.currentDay > 1;
   if (!canPause && !canRestart) return null;
 
-  function pause() {
+  function handlePause() {
     dispatch(pauseGoal());
     showToast(t('goals.paused'));
   }
 
   return (
     <Row gap="sm" wrap>
-      {canPause && <Button label={t('goals.pause')} icon="pause" variant="secondary" compact grow onPress={pause} />}
+      {canPause && (
+        <Button label={t('goals.pause')} icon="pause" variant="secondary" compact grow onPress={handlePause} />
+      )}
       {canRestart && <RestartGoalButton goalId={enrollment.programmeId} />}
     </Row>
   );

@@ -11,10 +11,10 @@ export function RestartGoalButton({ goalId }: { goalId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const switchWarning = useGoalSwitchWarning(goalId);
-  const [asking, setAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
 
-  function restart() {
-    setAsking(false);
+  function handleConfirm() {
+    setIsConfirming(false);
     dispatch(restartGoal(goalId));
   }
 
@@ -26,15 +26,15 @@ export function RestartGoalButton({ goalId }: { goalId: string }) {
         variant="secondary"
         compact
         grow
-        onPress={() => setAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        visible={asking}
+        visible={isConfirming}
         title={t('goals.restart.title')}
         message={t('goals.restart.message')}
         confirmLabel={t('goals.restart.confirm')}
-        onConfirm={restart}
-        onClose={() => setAsking(false)}
+        onConfirm={handleConfirm}
+        onClose={() => setIsConfirming(false)}
       >
         {switchWarning !== null && <Notice message={switchWarning} />}
       </ConfirmSheet>

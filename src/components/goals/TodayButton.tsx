@@ -11,17 +11,19 @@ import { Button } from '../common/Button';
 export function TodayButton({ goal }: { goal: GoalInProgress }) {
   const { t } = useTranslation();
   const startClass = useStartClass();
-  const unlock = useUnlockGoal(goal);
+  const unlockGoal = useUnlockGoal(goal);
   const day = getTodayDayIndex(goal);
   const request: ClassRequest = { source: 'goal', programmeId: goal.programme.id, dayIndex: day };
   const wouldResume = useWouldResume(request);
   if (goal.isLocked)
-    return <Button label={t('goals.unlock', { day: goal.enrollment.currentDay })} icon="lock-open" onPress={unlock} />;
+    return (
+      <Button label={t('goals.unlock', { day: goal.enrollment.currentDay })} icon="lock-open" onPress={unlockGoal} />
+    );
 
-  const start = () => startClass(request);
+  const startDay = () => startClass(request);
   return goal.daysUntilDue > 0 ? (
-    <Button label={t('goals.repeat', { day })} icon="repeat" variant="secondary" onPress={start} />
+    <Button label={t('goals.repeat', { day })} icon="repeat" variant="secondary" onPress={startDay} />
   ) : (
-    <Button label={t(wouldResume ? 'interruption.resumeToday' : 'goals.startToday')} icon="play" onPress={start} />
+    <Button label={t(wouldResume ? 'interruption.resumeToday' : 'goals.startToday')} icon="play" onPress={startDay} />
   );
 }

@@ -18,13 +18,13 @@ export function LockedDayOffer({ goal }: { goal: GoalInProgress }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const refresh = useRefresh();
-  const unlock = useUnlockGoal(goal);
+  const unlockGoal = useUnlockGoal(goal);
   const unverified = usePremiumAccess() === 'unverified';
   const { programme, enrollment } = goal;
   const day = enrollment.currentDay;
   const action = unverified
     ? { label: t('common.actions.retry'), onPress: () => void refresh() }
-    : { label: t('goals.unlock', { day }), onPress: unlock };
+    : { label: t('goals.unlock', { day }), onPress: unlockGoal };
   return (
     <Card>
       <Row>

@@ -7,9 +7,9 @@ import { SectionHeader } from '../common/SectionHeader';
 import { SpecialCard } from '../specials/SpecialCard';
 
 const TILE_WIDTH = 208;
-/** Leaves the next tile peeking in, however large the text. */
-const MAX_SHARE_OF_SCREEN = 0.8;
-const TILES_IN_VIEW = 3;
+/** Keeps part of the next tile visible at any font scale. */
+const MAX_WINDOW_WIDTH_FRACTION = 0.8;
+const INITIAL_TILE_COUNT = 3;
 
 export function SpecialsRow() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function SpecialsRow() {
   const { width, fontScale } = useWindowDimensions();
   if (specials.length === 0) return null;
 
-  const tile = { width: Math.min(TILE_WIDTH * fontScale, width * MAX_SHARE_OF_SCREEN) };
+  const tile = { width: Math.min(TILE_WIDTH * fontScale, width * MAX_WINDOW_WIDTH_FRACTION) };
   return (
     <>
       <SectionHeader
@@ -28,7 +28,7 @@ export function SpecialsRow() {
       <FlatList
         horizontal
         data={specials}
-        initialNumToRender={TILES_IN_VIEW}
+        initialNumToRender={INITIAL_TILE_COUNT}
         renderItem={({ item }) => (
           <View style={[styles.tile, tile]}>
             <SpecialCard special={item} compact />

@@ -11,7 +11,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Text } from '../common/Text';
 import { CardHeading } from './CardHeading';
 
-const MOST_LISTED = 5;
+const MAX_ROW_COUNT = 5;
 const PICTURE_SIZE = 44;
 
 /** Why a class does not count yet, and what is left of it. */
@@ -21,8 +21,8 @@ export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
   const formats = useFormats();
   const { exercisesDone, exercisesNeeded } = computeOutcome(steps);
   const title = plan.dayIndex ? t('summary.short.goalTitle', { day: plan.dayIndex }) : t('summary.short.title');
-  const left = steps.flatMap((step, index) => (isDone(step) ? [] : (plan.exercises[index] ?? [])));
-  const unlisted = left.length - MOST_LISTED;
+  const remainingExercises = steps.flatMap((step, index) => (isDone(step) ? [] : (plan.exercises[index] ?? [])));
+  const omittedCount = remainingExercises.length - MAX_ROW_COUNT;
   return (
     <>
       <Card>
@@ -34,9 +34,9 @@ export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
       </Card>
       <ListGroup
         title={t('summary.short.left')}
-        footnote={unlisted > 0 ? t('summary.short.more', { unlisted }) : undefined}
+        footnote={omittedCount > 0 ? t('summary.short.more', { unlisted: omittedCount }) : undefined}
       >
-        {left.slice(0, MOST_LISTED).map((exercise, index) => (
+        {remainingExercises.slice(0, MAX_ROW_COUNT).map((exercise, index) => (
           <ListRow
             key={index}
             leading={<ExercisePicture exercise={exercise} size={PICTURE_SIZE} />}

@@ -16,23 +16,23 @@ import { Petals } from './Petals';
 const HEIGHT_RATIO = 0.18;
 const MEDAL_SIZE = 56;
 
-export type Verdict = 'finished' | 'completed' | 'short' | 'undone';
+export type SummaryStatus = 'finished' | 'completed' | 'short' | 'undone';
 
 interface SummaryHeroProps {
   plan: ClassPlan;
-  verdict: Verdict;
+  status: SummaryStatus;
 }
 
-export function SummaryHero({ plan, verdict }: SummaryHeroProps) {
+export function SummaryHero({ plan, status }: SummaryHeroProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getClassTitle = useClassTitle();
   const maxHeight = useWindowDimensions().height * HEIGHT_RATIO;
-  const celebrated = verdict === 'finished' || verdict === 'completed';
+  const isCompleted = status === 'finished' || status === 'completed';
   const isShortWindow = useIsShortWindow();
-  const hasPicture = celebrated && !isShortWindow;
+  const hasPicture = isCompleted && !isShortWindow;
   return (
-    <Column gap="xs" style={[styles.hero, !celebrated && !isShortWindow && styles.plain]}>
+    <Column gap="xs" style={[styles.hero, !isCompleted && !isShortWindow && styles.plain]}>
       {hasPicture && (
         <>
           <View aria-hidden style={[styles.picture, { maxWidth: maxHeight * COVER_ASPECT_RATIO }]}>
@@ -40,12 +40,12 @@ export function SummaryHero({ plan, verdict }: SummaryHeroProps) {
             <Petals fall={maxHeight} />
           </View>
           <View style={styles.medal}>
-            <Icon name={verdict === 'finished' ? 'ribbon' : 'checkmark'} size="lg" color="onAccent" />
+            <Icon name={status === 'finished' ? 'ribbon' : 'checkmark'} size="lg" color="onAccent" />
           </View>
         </>
       )}
       <Text preset="display" role="heading" centered>
-        {t(`summary.headline.${verdict}`)}
+        {t(`summary.headline.${status}`)}
       </Text>
       <Text color="muted" centered>
         {getClassTitle(plan)}

@@ -4,15 +4,15 @@ import { localize } from '../../domain/language';
 import { useLanguage } from '../../i18n/I18nProvider';
 import { useCatalogue } from '../catalogue/useCatalogue';
 
-type Titled = Pick<ClassPlan, 'source' | 'programmeId' | 'name' | 'exercises'>;
+type TitleFields = Pick<ClassPlan, 'source' | 'programmeId' | 'name' | 'exercises'>;
 
 /** Names a class after its programme, its one exercise, or what the learner called it. */
-export function useClassTitle(): (plan: Titled) => string {
+export function useClassTitle(): (plan: TitleFields) => string {
   const { t } = useTranslation();
   const language = useLanguage();
   const catalogue = useCatalogue();
   return ({ source, programmeId, name, exercises }) => {
-    const namesake = source === 'single' ? exercises[0] : programmeId && catalogue.getProgramme(programmeId);
-    return namesake ? localize(namesake.title, language) : (name ?? t('classes.untitled'));
+    const titleSource = source === 'single' ? exercises[0] : programmeId && catalogue.getProgramme(programmeId);
+    return titleSource ? localize(titleSource.title, language) : (name ?? t('classes.untitled'));
   };
 }

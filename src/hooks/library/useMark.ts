@@ -14,7 +14,7 @@ const SELECTORS = {
   hiddenExercises: selectHiddenExerciseIds,
 };
 
-/** Whether a catalogue item is hearted or hidden, and the way to change that. */
+/** Whether the item `id` has a record of `kind`, and a setter that saves or removes it. */
 export function useMark(kind: keyof typeof SELECTORS, id: string): [boolean, (marked: boolean) => void] {
   const dispatch = useAppDispatch();
   return [
@@ -23,7 +23,7 @@ export function useMark(kind: keyof typeof SELECTORS, id: string): [boolean, (ma
   ];
 }
 
-/** The hearted or hidden exercises that are still published, in the catalogue's order. */
+/** The favourite or hidden exercises that are still published, in the catalogue's order. */
 export function useMarkedExercises(kind: 'favouriteExercises' | 'hiddenExercises'): Exercise[] {
   const ids = useAppSelector(SELECTORS[kind]);
   return useCatalogue().exercises.filter(({ id }) => ids.has(id));

@@ -9,8 +9,8 @@ import { selectSavedClasses } from '../../state/selectors/learner';
 import { Button } from '../common/Button';
 import { FavouriteButton } from './FavouriteButton';
 
-/** A special is kept with a heart, and a built class under a name. */
-export function KeepButton({ plan }: { plan: ClassPlan }) {
+/** A favourite toggle for a special, a Save button for a custom class, and nothing for any other source. */
+export function BookmarkButton({ plan }: { plan: ClassPlan }) {
   const getTitle = useClassTitle();
   if (plan.source === 'special' && plan.programmeId)
     return <FavouriteButton kind="favouriteSpecials" id={plan.programmeId} name={getTitle(plan)} />;
