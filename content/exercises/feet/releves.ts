@@ -350,7 +350,7 @@ export const RELEVES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      barre: { grip: 'oneHand', chair: { right: -0.53, forward: 0.2, facing: -90 } },
+      barre: 'oneHand',
       view: { yaw: -18 },
       alternateView: 'feet',
       poster: 10,

@@ -48,8 +48,8 @@ export type FootPlacement = 'front' | 'back';
 /** To spread into a movement. */
 export const EACH_SIDE_AT_BARRE = { repeats: 1, twoSided: true, barre: 'oneHand' } as const;
 
-/** The furthest placement that she reaches from second position. It clears the left knee and elbow in a grand plié. */
-export const SECOND_POSITION_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.45, forward: 0.24, facing: -90 } };
+/** Angled, so that she reaches its rear end from second position and has room at its forward end in a grand plié. */
+export const SECOND_POSITION_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.5, forward: 0.26, facing: -110 } };
 /** Near enough for a rise in second position, which lifts the shoulder away from the rail. */
 export const RISE_IN_SECOND_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.42, forward: 0.24, facing: -90 } };
 
