@@ -4,9 +4,11 @@ import { indexEdition } from '../../src/domain/catalogue/catalogue';
 import { createEdition, type AuthoredCatalogue } from '../../src/domain/catalogue/edition';
 import type { MediaLibrary } from '../media/library';
 import { TEST_ACCOUNTS } from '../server/accounts';
+import { adminApp } from './adminApp';
 import { openMediaLibrary, startBackend } from './backend';
 import type { Run } from './command';
 import { buildWebBundle, startExpo } from './expo';
+import { restoreSessions } from './restoreSessions';
 import { publishAsEditor } from './seed/editor';
 import { openLearner } from './seed/learner';
 
@@ -21,6 +23,7 @@ interface StackOptions {
 async function startSeededBackend(run: Run, mediaRouter: Router, options: StackOptions) {
   const { catalogue, dataDirectory, onStepDone } = options;
   await startBackend(run, dataDirectory, mediaRouter);
+  await restoreSessions(adminApp);
   await publishAsEditor(catalogue);
   const subscriber = await openLearner(TEST_ACCOUNTS.subscriber.email);
   await subscriber.subscribe('subscriber');
