@@ -24,7 +24,7 @@ export function HomeScreen() {
   const refresh = useRefresh();
   const today = useAppSelector(selectToday);
   const online = useAppSelector(selectOnline);
-  const gear = (
+  const settingsButton = (
     <IconButton
       icon="settings-outline"
       label={t('home.settings')}
@@ -33,7 +33,12 @@ export function HomeScreen() {
     />
   );
   return (
-    <Screen overline={formats.date(today, 'full')} title={t('common.appName')} actions={gear} onRefresh={refresh}>
+    <Screen
+      overline={formats.date(today, 'full')}
+      title={t('common.appName')}
+      actions={settingsButton}
+      onRefresh={refresh}
+    >
       <HealthNotices />
       <ResumeClassPrompt />
       <CatalogueGate>

@@ -13,7 +13,7 @@ export function InterruptedClassScreen({ route }: ScreenProps<'InterruptedClass'
   const { request, plan, attempt } = route.params;
   const { t } = useTranslation();
   const startClass = useStartClass();
-  const { completed, exercisesNeeded, exercisesDone } = computeOutcome(attempt.steps);
+  const { completed, remainingCount } = computeOutcome(attempt.steps);
 
   const footer = (
     <>
@@ -37,9 +37,7 @@ export function InterruptedClassScreen({ route }: ScreenProps<'InterruptedClass'
           {t('interruption.conflict.title')}
         </Text>
         <Text color="muted">
-          {completed
-            ? t('interruption.conflict.counted')
-            : t('interruption.short', { count: exercisesNeeded - exercisesDone })}
+          {completed ? t('interruption.conflict.counted') : t('interruption.short', { count: remainingCount })}
         </Text>
       </Column>
       <InterruptedClassCard plan={plan} attempt={attempt} />

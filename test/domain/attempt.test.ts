@@ -30,12 +30,12 @@ describe('computeOutcome', () => {
     const stepArbitrary = fc.record({ step: fc.constantFrom(DONE, SKIPPED, FAILED), isDancedLater: fc.boolean() });
     fc.assert(
       fc.property(fc.array(stepArbitrary, { minLength: 1, maxLength: 30 }), (entries) => {
-        const { exercisesNeeded, exercisesDone } = computeOutcome(entries.map(({ step }) => step));
+        const { remainingCount } = computeOutcome(entries.map(({ step }) => step));
         const addedCount = entries.filter(({ step, isDancedLater }) => isDancedLater && !isDone(step)).length;
         const laterSteps = entries.map(({ step, isDancedLater }) =>
           isDancedLater ? { ...step, playedSec: 60 } : step,
         );
-        expect(computeOutcome(laterSteps).completed).toBe(addedCount >= exercisesNeeded - exercisesDone);
+        expect(computeOutcome(laterSteps).completed).toBe(addedCount >= remainingCount);
       }),
     );
   });

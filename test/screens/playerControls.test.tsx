@@ -94,6 +94,16 @@ describe.each(['Easier', 'Angle'])('offline, %s', (name) => {
   });
 });
 
+test('a notice does not return with its exercise', async () => {
+  const phone = await startVariantClass();
+  await setOnline(phone, false);
+  await tap('Angle, not downloaded', 'switch');
+  await setOnline(phone, true);
+  await tap('Skip exercise');
+  await tap('Previous exercise');
+  expect(screen.queryByText('You’re offline, and that video isn’t downloaded.')).toBeNull();
+});
+
 test('an exercise without a second angle has no Angle switch', async () => {
   await startVariantClass();
   await tap('Skip exercise');

@@ -26,7 +26,7 @@ function ResumeOffer({ plan, attempt }: BegunClass) {
   const dispatch = useAppDispatch();
   const startClass = useStartClass();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { completed, exercisesNeeded, exercisesDone } = computeOutcome(attempt.steps);
+  const { completed, remainingCount } = computeOutcome(attempt.steps);
   const canResume = canContinueAttempt(attempt);
 
   function endClass() {
@@ -57,7 +57,7 @@ function ResumeOffer({ plan, attempt }: BegunClass) {
       <ConfirmSheet
         visible={isConfirming}
         title={t('interruption.confirmEnd.title')}
-        message={t('interruption.short', { count: exercisesNeeded - exercisesDone })}
+        message={t('interruption.short', { count: remainingCount })}
         confirmLabel={t('interruption.confirmEnd.confirm')}
         onConfirm={endClass}
         onClose={() => setIsConfirming(false)}

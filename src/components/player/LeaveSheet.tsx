@@ -15,10 +15,7 @@ interface LeaveSheetProps {
 export function LeaveSheet({ visible, onClose }: LeaveSheetProps) {
   const { t } = useTranslation();
   const controller = usePlaybackController();
-  const remainingCount = usePlaybackState(({ steps }) => {
-    const { exercisesNeeded, exercisesDone } = computeOutcome(steps);
-    return exercisesNeeded - exercisesDone;
-  });
+  const remainingCount = usePlaybackState(({ steps }) => computeOutcome(steps).remainingCount);
 
   function resumeClass() {
     onClose();

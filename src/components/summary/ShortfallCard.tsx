@@ -19,7 +19,7 @@ export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
   const { t } = useTranslation();
   const language = useLanguage();
   const formats = useFormats();
-  const { exercisesDone, exercisesNeeded } = computeOutcome(steps);
+  const { exercisesDone, remainingCount } = computeOutcome(steps);
   const title = plan.dayIndex ? t('summary.short.goalTitle', { day: plan.dayIndex }) : t('summary.short.title');
   const remainingExercises = steps.flatMap((step, index) => (isDone(step) ? [] : (plan.exercises[index] ?? [])));
   const omittedCount = remainingExercises.length - MAX_ROW_COUNT;
@@ -30,7 +30,7 @@ export function ShortfallCard({ plan, attempt: { steps } }: Routes['Summary']) {
           {t('summary.short.progress', { done: exercisesDone, total: steps.length })}
         </CardHeading>
         <ProgressBar value={exercisesDone / steps.length} label={t('player.progress')} />
-        <Text preset="caption">{t('summary.short.reason', { count: exercisesNeeded - exercisesDone })}</Text>
+        <Text preset="caption">{t('summary.short.reason', { count: remainingCount })}</Text>
       </Card>
       <ListGroup
         title={t('summary.short.left')}

@@ -57,20 +57,20 @@ export function isDone({ playedSec, durationSec }: Step): boolean {
 }
 
 export interface Outcome extends Pick<SessionLog, 'durationSec' | 'exercisesDone' | 'completed'> {
-  /** How many done exercises complete the class. It never rises as the class plays. */
-  exercisesNeeded: number;
+  /** How many more done exercises complete the class. It never rises as the class plays. */
+  remainingCount: number;
 }
 
 export function computeOutcome(steps: readonly Step[]): Outcome {
   const exercisesDone = steps.filter(isDone).length;
   const failedCount = steps.filter(({ failed }) => failed).length;
   const getStepCount = (percent: number) => Math.ceil((steps.length * percent) / 100);
-  const exercisesNeeded = Math.max(1, getStepCount(MIN_DANCED_PERCENT), getStepCount(DONE_PERCENT) - failedCount);
+  const requiredCount = Math.max(1, getStepCount(MIN_DANCED_PERCENT), getStepCount(DONE_PERCENT) - failedCount);
   return {
     durationSec: Math.round(steps.reduce((sum, step) => sum + step.spentSec, 0)),
     exercisesDone,
-    exercisesNeeded,
-    completed: exercisesDone >= exercisesNeeded,
+    remainingCount: Math.max(0, requiredCount - exercisesDone),
+    completed: exercisesDone >= requiredCount,
   };
 }
 

@@ -14,11 +14,11 @@ import { PhoneVoiceSwitch } from './PhoneVoiceSwitch';
 import { SettingSwitch } from './SettingSwitch';
 import { VolumeSlider, type Volume } from './VolumeSlider';
 
-export function SoundSettings({ title }: { title?: string }) {
+export function SoundSettings() {
   const { t } = useTranslation();
   const { ownMusic } = useAppSelector(selectSettings);
   return (
-    <ListGroup title={title}>
+    <ListGroup>
       {!ownMusic && <VolumeRow volume="musicVolume" />}
       <VolumeRow volume="voiceVolume" />
       <SettingSwitch setting="ownMusic" hint={t('sound.ownMusicHint')} />
