@@ -10,7 +10,7 @@ import {
   firstArmsLowSide,
   firstArmsSide,
   firstHandsOnHips,
-  FRONT_AND_BACK_VIEW,
+  LIFTED_LEG_VIEW,
   passingFirst,
 } from './poses';
 
@@ -68,8 +68,8 @@ export const DEGAGES: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       barre: 'oneHand',
-      view: FRONT_AND_BACK_VIEW,
-      alternateView: { yaw: -80, pitch: 4, closeUp: 'feet' },
+      view: LIFTED_LEG_VIEW,
+      alternateView: { yaw: 30, pitch: 4, closeUp: 'feet' },
       poster: 4,
       keys: [
         at(0, firstHandsOnHips, { hold: 1 }),
@@ -222,7 +222,7 @@ export const DEGAGES: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: { yaw: -62, pitch: 4 },
-      alternateView: { yaw: -20, pitch: 12 },
+      alternateView: { yaw: -31, pitch: 12 },
       poster: 9.5,
       keys: [
         at(0, firstArmsFront, { hold: 0.25 }),

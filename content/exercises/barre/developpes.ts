@@ -266,7 +266,7 @@ export const DEVELOPPES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        alternateView: 'front',
+        alternateView: BENT_KNEE_VIEW,
         keys: createAttitudeKeys(lowAttitudeFront, createLowAttitudeBack(firstArabesqueArm)),
       },
       setup: 'same',

@@ -88,7 +88,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -14, pitch: 4 },
+      view: { yaw: -6, pitch: 4 },
       alternateView: FRONT_AND_BACK_VIEW,
       poster: 3,
       keys: [
@@ -365,7 +365,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         at(0, stand.fifth),
         at(1.5, { ...createFondu(stand.fifth, 'front'), ...headToHands }),
         through(2.75, { ...createProfileAttitudeFront(fifthArmsFront), plie: 42 }),
-        at(4, createExtension(fifthArmsSide, 'front', 90), { hold: 1.5 }),
+        at(4, createExtension(fifthArmsSide, 'front', 102), { hold: 1.5 }),
         through(7, createLowRetire(fifthArmsLowSide, 'side')),
         at(8, createFondu(stand.fifth, 'back')),
         through(9, { ...createLowRetire(fifthArmsFront, 'back'), plie: 42 }),

@@ -149,7 +149,7 @@ export const FRAPPES: ExerciseEntry[] = [
       twoSided: true,
       barre: 'oneHand',
       view: PROFILE_VIEW,
-      alternateView: { yaw: -15, pitch: 14, closeUp: 'feet' },
+      alternateView: EN_CROIX_VIEW,
       poster: 1.25,
       keys: [
         at(0, firstHandsOnHips),

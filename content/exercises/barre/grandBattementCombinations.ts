@@ -22,9 +22,11 @@ import {
   firstArmsFront,
   firstArmsSide,
   FRONT_AND_BACK_VIEW,
+  FRONT_KICK_VIEW,
   LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  TURNOUT_VIEW,
 } from './poses';
 
 /** Four counts from a tendu behind: swings to `front`, `back` and `front`, each through first position. */
@@ -108,7 +110,13 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { closeIn: 'third', maxLegHeight: 50, everyPose: { ...arms(arm.onHip), head: {} } },
+      movement: {
+        closeIn: 'third',
+        maxLegHeight: 50,
+        everyPose: { ...arms(arm.onHip), head: {} },
+        view: FRONT_KICK_VIEW,
+        alternateView: TURNOUT_VIEW,
+      },
       setup: {
         en: 'Third position, right foot in front. Left hand on a chair or wall, right hand on your hip.',
         nl: 'Derde positie, rechts voor. Linkerhand aan stoel of muur, rechterhand in je zij.',
@@ -274,9 +282,9 @@ export const GRAND_BATTEMENT_COMBINATIONS: ExerciseEntry[] = [
       },
       cues: [
         {
-          en: 'Pick the foot up past the ankle and unfold it low in front. Come down straight and close. Then to the side.',
-          nl: 'Trek je voet op langs je enkel en ontvouw laag naar voren. Gestrekt omlaag en sluit. Dan opzij.',
-          ru: 'Поднимите стопу выше щиколотки и раскройте ногу невысоко вперёд. Опустите прямой и закройте. Затем в сторону.',
+          en: 'Pick the foot up along the shin and unfold it low in front. Come down straight and close. Then to the side.',
+          nl: 'Trek je voet op langs je scheenbeen en ontvouw laag naar voren. Gestrekt omlaag en sluit. Dan opzij.',
+          ru: 'Поднимите стопу вдоль голени и раскройте ногу невысоко вперёд. Опустите прямой и закройте. Затем в сторону.',
         },
         {
           en: 'Do not stop at the shin. It is all one movement.',

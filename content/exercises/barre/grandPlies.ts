@@ -362,8 +362,8 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       barre: GRAND_PLIE_BARRE,
-      view: { yaw: -41, pitch: 6 },
-      alternateView: 'front',
+      view: PROFILE_VIEW,
+      alternateView: { yaw: -6, pitch: 14 },
       poster: 12,
       keys: [
         at(0, fourthArmsSide),
@@ -389,7 +389,6 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       movement: {
         maxPlie: SHALLOW_PLIE,
         stanceScale: 0.75,
-        view: PROFILE_VIEW,
         keys: [
           at(0, stand.fourth),
           at(4, { ...applyPlie(stand.fourth), ...headToHands }),

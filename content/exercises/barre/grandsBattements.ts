@@ -10,10 +10,11 @@ import {
   firstArabesqueArm,
   firstArmsLowSide,
   firstArmsSide,
-  FRONT_AND_BACK_VIEW,
+  FRONT_KICK_VIEW,
   HALF_DEMI_PLIE,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
+  TURNOUT_VIEW,
 } from './poses';
 
 export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
@@ -66,8 +67,8 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       repeats: 6,
       twoSided: true,
       barre: 'oneHand',
-      view: FRONT_AND_BACK_VIEW,
-      alternateView: PROFILE_VIEW,
+      view: FRONT_KICK_VIEW,
+      alternateView: TURNOUT_VIEW,
       poster: 1,
       keys: [
         at(0, firstArmsSide),

@@ -31,6 +31,10 @@ export const ATTITUDE_VIEW = { yaw: -90, pitch: 4 };
 export const ATTITUDE_REAR_VIEW = { yaw: -122, pitch: 8 };
 /** Shows the true height of a leg to the front or back, and a step forward. */
 export const PROFILE_VIEW = { yaw: -88, pitch: 4 };
+/** Close enough to profile that a foot kicked to knee height in front passes beyond the chair. */
+export const FRONT_KICK_VIEW = { yaw: -72, pitch: 4 };
+/** The second angle of a leg to the front: it shows the turnout, and the foot is clear of the chair. */
+export const TURNOUT_VIEW = { yaw: -18, pitch: 8 };
 /** Shows whether a beating foot is in front of the supporting ankle or behind it. */
 export const BEAT_VIEW = { yaw: -55, pitch: 8, closeUp: 'feet' } as const;
 
@@ -121,9 +125,9 @@ export function createProfileAttitudeBack(base: Pose): Pose {
   return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(165, 56), knee: 79, turnout: 68 } };
 }
 
-/** A back attitude for a diagonal camera. The wider knee keeps the level shin from hiding behind the thigh. */
+/** A back attitude for a diagonal camera. The wide knee and rising shin keep the foot from hiding behind the thigh. */
 export function createOpenAttitudeBack(base: Pose): Pose {
-  return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(143, 60), knee: 58, turnout: 31 } };
+  return { ...base, ...getTrunkAngles('back', 72), rightLeg: { ...leg.extended(142, 80), knee: 68, turnout: 30 } };
 }
 
 /** A front attitude for `ATTITUDE_VIEW` with the foot at shin height. */

@@ -2,7 +2,7 @@ import type { ExerciseEntry } from '../../entry';
 import { at, leg, stand, through, type Pose } from '../../poses';
 import { createDemiTendu, createTendu, firstArmsLowSide, firstHandsOnHips, FRONT_AND_BACK_VIEW } from './poses';
 
-const ballOfFootBehind: Pose = { ...stand.first, rightLeg: { ...leg.demiTendu('back'), point: 0.15, turnout: 35 } };
+const ballOfFootBehind: Pose = { ...stand.first, rightLeg: { ...leg.demiTendu('back'), point: 0.5 } };
 
 export const TENDUS: ExerciseEntry[] = [
   {

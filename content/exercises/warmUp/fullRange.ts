@@ -106,8 +106,8 @@ export const FULL_RANGE: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: { grip: 'oneHand', hand: 'left' },
-        view: { yaw: -72 },
-        alternateView: { yaw: -20 },
+        view: { yaw: -62 },
+        alternateView: 'diagonal',
         keys: [
           at(0, stand.parallel, { hold: 0.5 }),
           at(2, { ...stand.parallel, rightLeg: lowKickLeg, rightArm: arm.behind }),
@@ -204,6 +204,8 @@ export const FULL_RANGE: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
+        view: { yaw: -48, pitch: 4 },
+        alternateView: 'otherSide',
         keys: [
           at(0, stand.parallel),
           at(
@@ -217,7 +219,7 @@ export const FULL_RANGE: ExerciseEntry[] = [
             },
             { hold: 0.5 },
           ),
-          at(4, { ...stand.parallel, rightLeg: leg.kneeUp(54), ...oppositionArms }, { hold: 1.5 }),
+          at(4, { ...stand.parallel, rightLeg: leg.kneeUp(55), ...oppositionArms }, { hold: 1.5 }),
           at(7, stand.parallel, { hold: 1 }),
         ],
       },

@@ -360,6 +360,8 @@ export const HIPS_AND_KNEES: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
+        view: { yaw: -46, pitch: 4 },
+        alternateView: 'otherSide',
         slowdown: 2,
         start: parallelHandsOnHips,
         keys: [
