@@ -71,11 +71,11 @@ export const GRANDS_BATTEMENTS: ExerciseEntry[] = [
       alternateView: TURNOUT_VIEW,
       poster: 1,
       keys: [
-        at(0, firstArmsSide),
-        through(0.45, createTendu(firstArmsSide, 'front')),
-        at(1, createExtension(firstArmsSide, 'front', 58)),
-        at(2, createTendu(firstArmsSide, 'front')),
-        at(3, firstArmsSide, { hold: 1 }),
+        at(0, firstArmsLowSide),
+        through(0.45, createTendu(firstArmsLowSide, 'front')),
+        at(1, createExtension(firstArmsLowSide, 'front', 58)),
+        at(2, createTendu(firstArmsLowSide, 'front')),
+        at(3, firstArmsLowSide, { hold: 1 }),
       ],
     },
     easierVariant: {
