@@ -20,6 +20,7 @@ import {
 } from '../../poses';
 import { bourreeCarriage, bourreePose, crossedOnDemiPointe, echappe, quietArms } from '../centre/poses';
 import { createBourree, createBourreeCrossing, createSteppedEchappe } from '../centre/steps';
+import { KNEE_VIEW } from './views';
 
 const tenduSide: Pose = { ...createRightLegPose(leg.tendu('side')), ...quietArms };
 const smallSideStep: Pose = { ...legs(leg.standing(0.13)), ...quietArms, rise: 0.8 };
@@ -34,6 +35,7 @@ const sideAndFrontHolds: LessonHold[] = [
   },
   {
     count: 4,
+    view: KNEE_VIEW,
     say: {
       en: 'Front: close the right foot in front, and bend. Now it is the left foot’s turn.',
       nl: 'Voor: sluit rechts voor en buig. Nu is links aan de beurt.',
@@ -98,7 +100,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
         holds: [
           {
             count: 2,
-            view: 'back',
+            view: 'feet',
             say: {
               en: 'Behind: cross the right foot behind the left, and step up onto demi-pointe.',
               nl: 'Achter: kruis rechts achter links en stap op de halve teen.',
@@ -170,7 +172,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
           holds: [
             {
               count: 2,
-              view: 'back',
+              view: 'feet',
               say: {
                 en: 'Behind: cross the right foot behind the left, and stand on it.',
                 nl: 'Achter: kruis rechts achter links en ga erop staan.',
@@ -341,6 +343,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 5,
+            view: 'feet',
             say: {
               en: 'Slide them back into a plié, with the left foot in front this time.',
               nl: 'Schuif ze terug in een plié, nu met je linkervoet voor.',

@@ -48,6 +48,7 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 1.5,
+            guides: ['legLine'],
             say: {
               en: 'Cross from the thighs, with the right behind. That is the beat.',
               nl: 'Kruis vanuit je bovenbenen, met rechts achter. Dat is de slag.',
@@ -85,9 +86,9 @@ export const ENTRECHAT_LESSONS: ExerciseEntry[] = [
           ru: 'Не сутультесь, чтобы проверить, скрестились ли стопы.',
         },
         correction: {
-          en: 'Look ahead, with quiet shoulders, and feel the thighs meet.',
-          nl: 'Kijk vooruit, schouders rustig, en voel je bovenbenen raken.',
-          ru: 'Смотрите вперёд, опустите плечи и почувствуйте касание бёдер.',
+          en: 'Look ahead, with quiet shoulders and a tall back.',
+          nl: 'Kijk vooruit, met rustige schouders en een lange rug.',
+          ru: 'Смотрите вперёд, опустите плечи и держите спину прямой.',
         },
       },
       practice: {

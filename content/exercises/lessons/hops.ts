@@ -64,6 +64,7 @@ export const HOP_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 3.5,
+            view: 'front',
             say: {
               en: 'Spring again. The feet pass each other underneath you.',
               nl: 'Spring opnieuw. Je voeten passeren elkaar onder je.',

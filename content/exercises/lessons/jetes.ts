@@ -44,7 +44,10 @@ const steppedJete = step('jete', 3, [
   at(3, jeteFondu),
 ]);
 
-const leapArms = arms(arm.allongeBack, arm.allongeFront);
+/** Exact profile. From nearer the front, the turned-out landing knee points at the camera and looks straight. */
+const LEAP_VIEW = { yaw: -90 };
+
+const leapArms = arms({ ...arm.allongeBack, reach: [0.75, -0.2, -0.7] }, arm.allongeFront);
 const lowArms = arms(arm.low);
 const leapStart: Pose = { ...createLeftLegPose(leg.tendu('front')), ...lowArms };
 const lowArabesque: Pose = { ...mirror(stand.arabesque(24)), ...legs(leg.standing(0), leg.tendu('back')), ...leapArms };
@@ -440,7 +443,7 @@ export const JETE_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 2,
-      view: 'otherSide',
+      view: LEAP_VIEW,
       poster: 2.75,
       keys: createLeapKeys([leapPreparation, lowLeap], 1.1),
     },

@@ -86,7 +86,8 @@ export const PIROUETTE_LESSONS: ExerciseEntry[] = [
         count: 3.75,
         pose: {
           ...retireOnDemiPointe,
-          lowerBack: { forward: -12 },
+          pelvis: { forward: -8 },
+          lowerBack: { forward: -14 },
           upperBack: { forward: -12 },
           head: { forward: -8 },
         },

@@ -323,7 +323,6 @@ export const RISE_LESSONS: ExerciseEntry[] = [
         count: 3,
         pose: feetApart,
         view: { yaw: -50, pitch: 10, closeUp: 'feet' },
-        guides: ['legLine'],
         say: {
           en: 'A gap between the feet leaves you swaying.',
           nl: 'Met een gat tussen je voeten blijf je wankelen.',

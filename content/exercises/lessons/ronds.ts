@@ -215,9 +215,9 @@ export const ROND_LESSONS: ExerciseEntry[] = [
             view: { yaw: -14, pitch: 32 },
             guides: ['footPath'],
             say: {
-              en: 'Curve them slightly forward and out, without twisting the knee.',
-              nl: 'Ga met een boogje voorlangs terug, zonder je knie te wringen.',
-              ru: 'Небольшой дугой спереди верните его, не выкручивая колено.',
+              en: 'In at the back, out at the front, without twisting the knee.',
+              nl: 'Achterlangs in, voorlangs uit, zonder je knie te verdraaien.',
+              ru: 'Сзади внутрь, спереди наружу, не скручивая колено.',
             },
           },
           {

@@ -292,6 +292,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
           },
           {
             count: 3,
+            view: 'feet',
             say: {
               en: 'Close on the way down, with the left foot in front.',
               nl: 'Sluit op weg naar beneden, met je linkervoet voor.',
@@ -374,9 +375,9 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
             {
               count: 1,
               say: {
-                en: 'Step the right foot out to second, and lift the arms in front.',
-                nl: 'Stap met rechts naar de tweede en til je armen voor je op.',
-                ru: 'Шагните правой во вторую позицию, руки перед собой.',
+                en: 'Step the right foot out to second, as the arms start to lift.',
+                nl: 'Stap met rechts naar de tweede en til je armen iets op.',
+                ru: 'Шагните правой во вторую позицию, приподняв руки.',
               },
             },
             {

@@ -150,7 +150,8 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
           rise: 0.4,
           pelvis: { forward: 8 },
         },
-        view: { yaw: 20 },
+        view: { yaw: -12 },
+        guides: ['legLine'],
         say: {
           en: 'Do not creep through two and three on bent knees.',
           nl: 'Sluip niet met gebogen knieën door tel twee en drie.',
@@ -265,7 +266,7 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
           weightOnRight: 0.15,
           pelvis: { forward: 10 },
         },
-        view: { yaw: 65 },
+        view: { yaw: -55, pitch: 8, closeUp: 'feet' },
         say: {
           en: 'Do not drop onto the back heel. You get stuck there, and miss the beat.',
           nl: 'Zak niet op je achterste hiel. Dan zit je vast en mis je de tel.',
