@@ -1,19 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import {
-  alternating,
-  arm,
-  arms,
-  at,
-  kneel,
-  leg,
-  legs,
-  lie,
-  spine,
-  stand,
-  through,
-  type Arm,
-  type Pose,
-} from '../../poses';
+import { alternating, arm, arms, at, kneel, leg, legs, lie, spine, stand, through, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 
 const proneFirst = createPronePose(-1);
@@ -40,16 +26,7 @@ const onForearms: Pose = {
 };
 const kneeTucked: Pose = { ...onForearms, rightLeg: { lift: 112, toward: 6, knee: 135, point: 1 } };
 const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ flexion: -62, abduction: 4 }) };
-const handUnderForehead: Arm = {
-  ...arm.bent([0.5, 0.85, 0.28], [-1, 0.12, 0.03], [0, 0, 1]),
-  floor: 'resting',
-  fingers: 0,
-};
-const proneArmReaching: Pose = {
-  ...proneFirst,
-  ...arms(handUnderForehead, arm.resting([0.2, 1, 0.1], [0, 0, 1])),
-  head: { forward: 10 },
-};
+const proneArmReaching: Pose = { ...proneFirst, leftArm: arm.resting([0.2, 1, 0.1], [0, 0, 1]) };
 const proneAttitude: Pose = { ...proneFirst, rightLeg: { lift: 6, toward: 90, turnout: 25, knee: 75, point: 1 } };
 const facingChair: Pose = { ...stand.first, head: {} };
 const lowPenche: Pose = {
@@ -61,7 +38,7 @@ const lowPenche: Pose = {
 };
 
 function createHeelBeatPose(abduction: number): Pose {
-  return { ...lie.onFront, ...legs(createLeg({ flexion: -11, abduction, point: -0.6 })) };
+  return { ...lie.onFront, ...legs(createLeg({ flexion: -16, abduction, point: -0.6 })) };
 }
 
 function createPronePose(abduction: number): Pose {
@@ -260,7 +237,7 @@ export const ARABESQUES: ExerciseEntry[] = [
       alternateView: { yaw: 88, pitch: 6 },
       poster: 1,
       start: proneFirst,
-      keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(6))],
+      keys: [at(0, createHeelBeatPose(-2)), at(1, createHeelBeatPose(8))],
     },
     easierVariant: {
       cautions: [],

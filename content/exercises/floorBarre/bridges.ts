@@ -257,9 +257,9 @@ export const BRIDGES: ExerciseEntry[] = [
     aliases: ['single-leg bridge', 'shoulder bridge', 'мостик на одной ноге'],
     termIds: ['developpe'],
     setup: {
-      en: 'Lie on your back with your knees bent and your feet close together.',
-      nl: 'Ga op je rug liggen, knieën gebogen, voeten dicht bij elkaar.',
-      ru: 'Лягте на спину, колени согнуты, стопы близко друг к другу.',
+      en: 'Lie on your back with your knees bent and your feet flat.',
+      nl: 'Lig op je rug met je knieën gebogen en je voeten plat op de vloer.',
+      ru: 'Лягте на спину, согните колени и поставьте стопы на пол.',
     },
     cues: [
       {

@@ -141,7 +141,7 @@ export const RONDS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         view: { yaw: 136, pitch: 18 },
-        alternateView: { yaw: -70, pitch: 30 },
+        alternateView: { yaw: 178, pitch: 30 },
         keys: [
           at(0, spreadArms(createBracedSupinePose(createLeg({ abduction: 2, turnout: 40, floor: 'foot' })))),
           through(
@@ -225,8 +225,8 @@ export const RONDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 90, pitch: 42 },
-      alternateView: { yaw: 152, pitch: 30 },
+      view: { yaw: 146, pitch: 28 },
+      alternateView: { yaw: 90, pitch: 42 },
       poster: 5,
       keys: [
         at(0, lie.onSide),
@@ -239,6 +239,8 @@ export const RONDS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
+        view: { yaw: 90, pitch: 42 },
+        alternateView: { yaw: 152, pitch: 30 },
         keys: [
           at(0, createBracedSideLyingPose(createLeg({ abduction: -5, turnout: 25 }))),
           through(2, createBracedSideLyingPose(createLeg({ flexion: 42, abduction: 8, turnout: 35 }))),

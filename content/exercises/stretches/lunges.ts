@@ -41,8 +41,8 @@ const backFootHeld: Pose = {
 const standingCrescent: Pose = {
   ...standingLunge,
   leftArm: crescent.leftArm,
-  upperBack: { forward: -10 },
-  head: { forward: -4 },
+  upperBack: crescent.upperBack,
+  head: crescent.head,
 };
 const standingHipsBack: Pose = {
   ...createHeelForwardPose(LUNGE_LENGTH),

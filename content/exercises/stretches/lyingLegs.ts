@@ -14,6 +14,7 @@ const createFigureFourPose = (kneeHeight: number): Pose => ({
   ...lie.kneesBent,
   rightLeg: createFigureFourLeg(leg.hooked.lift, kneeHeight),
 });
+const rightKneeRaised: Pose = { ...lie.kneesBent, rightLeg: { ...leg.tabletop, point: 0 } };
 const figureFourStart: Pose = { ...createFigureFourPose(0.1), ...arms(arm.on('belly')) };
 const figureFourLifted: Pose = {
   ...lie.kneesBent,
@@ -174,14 +175,25 @@ export const LYING_LEGS: ExerciseEntry[] = [
       movement: {
         alternateView: { yaw: 48, pitch: 42 },
         poster: 5,
-        keys: [at(0, createFigureFourPose(0.3)), at(2, createFigureFourPose(0.06), { hold: 8.5 })],
+        keys: [
+          at(0, lie.kneesBent),
+          through(0.6, rightKneeRaised),
+          through(1.3, createFigureFourPose(0.3)),
+          at(2.5, createFigureFourPose(0.06), { hold: 7.5 }),
+          through(10.8, createFigureFourPose(0.3)),
+          through(11.4, rightKneeRaised),
+        ],
       },
-      setup: 'same',
+      setup: {
+        en: 'Lie on your back with your knees bent and both feet down.',
+        nl: 'Lig op je rug met gebogen knieën en beide voeten op de vloer.',
+        ru: 'Лягте на спину, колени согнуты, обе стопы на полу.',
+      },
       cues: [
         {
-          en: 'Leave the left foot down, and let the right knee drift away from you.',
-          nl: 'Laat je linkervoet staan en laat je rechterknie van je af zakken.',
-          ru: 'Левая стопа остаётся на полу. Мягко отпустите правое колено от себя.',
+          en: 'Right ankle on the left thigh. Let that knee drift away from you.',
+          nl: 'Rechterenkel op je linkerdij. Laat die knie van je af zakken.',
+          ru: 'Правую лодыжку на левое бедро. Колено уходит от вас.',
         },
         'same',
         {

@@ -15,8 +15,8 @@ const handOverAnkle: Arm = {
 };
 const handOverShin: Arm = {
   ...handOverAnkle,
-  reach: [0.12, -0.33, 0.25],
-  bend: 58,
+  reach: [0.12, -0.29, 0.26],
+  bend: 68,
   elbow: [0.6, -0.5, -1],
   fingers: 1,
 };

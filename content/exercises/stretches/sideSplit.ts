@@ -77,6 +77,7 @@ const createSupineHold = (legShape: Leg, hold: LegHold): Pose => ({
 });
 const supineFrogClosed = createSupineHold(createLeg({ flexion: 54, turnout: 0, knee: 108, point: 0.6 }), 'backOfThigh');
 const supineFrogOpen = createSupineHold(createLeg({ flexion: 54, turnout: 62, knee: 108, point: 0.6 }), 'thigh');
+const supineTabletop = createSupineHold(leg.tabletop, 'backOfThigh');
 const supineLegsVertical = createSupineHold(
   createLeg({ flexion: 92, abduction: 0, turnout: 15, knee: 12 }),
   'backOfThigh',
@@ -135,8 +136,8 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       counts: 24,
       repeats: 1,
       twoSided: true,
-      view: { yaw: -36, pitch: 22 },
-      alternateView: { yaw: 35, pitch: 36 },
+      view: { yaw: 30, pitch: 38 },
+      alternateView: { yaw: 72, pitch: 14 },
       poster: 10,
       keys: [at(0, halfFrog), at(4, halfFrogHipsBack, { hold: 17 })],
     },
@@ -390,7 +391,7 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
       position: 'lying',
       movement: {
         ...SUPINE_STRADDLE_VIEWS,
-        start: supineFrogClosed,
+        start: supineTabletop,
         keys: [at(0, supineLegsVertical), at(8, supineSideSplit, { hold: 25 })],
       },
       setup: {

@@ -51,6 +51,7 @@ const forwardFold: Pose = {
   ...spine({ forward: 34 }),
   head: { forward: 16 },
 };
+const foldWithLowLeg: Pose = { ...forwardFold, rightLeg: { lift: 42, toward: 180, point: 1 } };
 const standingSplit: Pose = { ...forwardFold, rightLeg: { lift: 162, toward: 180, point: 1 } };
 
 /** To spread into a standing pose: the hinge that brings her hands to a chair seat. */
@@ -291,7 +292,7 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       movement: {
         barre: 'bothHandsOnSeat',
         stanceScale: 0.85,
-        view: { yaw: 68, pitch: 8 },
+        view: { yaw: 56, pitch: 8 },
         alternateView: { yaw: 112, pitch: 30 },
         start: wideStance,
         keys: [at(0, { ...wideFoldAtChair, plie: 34, pelvis: { forward: 72 } }), at(6, wideFoldAtChair, { hold: 20 })],
@@ -370,7 +371,12 @@ export const STANDING_FOLDS: ExerciseEntry[] = [
       view: 'side',
       alternateView: { yaw: -50, pitch: 8 },
       poster: 10,
-      keys: [at(0, forwardFold), at(5, standingSplit, { hold: 14 })],
+      keys: [
+        at(0, forwardFold),
+        through(1.25, foldWithLowLeg),
+        at(5, standingSplit, { hold: 14 }),
+        through(22.75, foldWithLowLeg),
+      ],
     },
     easierVariant: {
       cautions: [],

@@ -218,7 +218,10 @@ export const STANDING_LEGS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        barre: { grip: 'oneHand', hand: 'right', chair: { right: 0.57, forward: 0.14, facing: 90 } },
+        barre: { grip: 'oneHand', hand: 'right', chair: { right: 0.63, forward: 0.06, facing: 90 } },
+        stanceScale: 0.92,
+        view: { yaw: 24, pitch: 6 },
+        alternateView: { yaw: 58, pitch: 8 },
         maxPlie: 34,
       },
       setup: {

@@ -137,7 +137,7 @@ export const UPPER_BODY: ExerciseEntry[] = [
       repeats: 1,
       twoSided: true,
       view: 'front',
-      alternateView: { yaw: 28, closeUp: 'upperBody' },
+      alternateView: { yaw: -18, closeUp: 'upperBody' },
       poster: 4,
       keys: [
         at(0, stand.parallel),
