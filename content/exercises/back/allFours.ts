@@ -60,7 +60,7 @@ const standingBirdDog: Pose = {
 const seatedNeedleStart: Pose = {
   ...sit.onChair,
   ...arms({ ...arm.on('knee'), elbow: [1, 0.2, 0] }),
-  pelvis: { forward: 20 },
+  pelvis: { forward: 24 },
 };
 const seatedNeedleOpen: Pose = {
   ...seatedNeedleStart,
@@ -70,7 +70,7 @@ const seatedNeedleOpen: Pose = {
 };
 const seatedNeedlePassing: Pose = {
   ...seatedNeedleStart,
-  rightArm: arm.bent([0.7, -0.7, 0.3], [-0.3, 0, 1], [-1, 0, 0]),
+  rightArm: arm.bent([0.6, -0.7, 0.5], [-1, -0.1, 0.35], [0, 1, 0]),
 };
 const seatedNeedleUnder: Pose = {
   ...seatedNeedleStart,
@@ -80,7 +80,13 @@ const seatedNeedleUnder: Pose = {
 
 const seatedArmLow: Pose = { ...kneelingArmsLow, ...seatedOnChair, rightArm: sit.onChair.rightArm };
 const seatedArmOverhead: Pose = { ...seatedArmLow, rightArm: arm.overhead };
-const seatedCambre: Pose = { ...seatedArmOverhead, upperBack: { forward: -18 }, head: kneelingCambre.head };
+const seatedCambre: Pose = {
+  ...seatedArmOverhead,
+  rightArm: { ...arm.overhead, reach: [0.09, 1, 0] },
+  pelvis: { forward: -4 },
+  upperBack: { forward: -19 },
+  head: { forward: -16, turn: -12 },
+};
 
 export const ALL_FOURS: ExerciseEntry[] = [
   {
@@ -308,6 +314,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
           at(1.1, seatedNeedleOpen, { hold: 0.25 }),
           through(2, seatedNeedlePassing),
           at(2.7, seatedNeedleUnder, { hold: 0.3 }),
+          through(3.55, seatedNeedlePassing),
         ],
       },
       setup: {
@@ -398,6 +405,8 @@ export const ALL_FOURS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
+        view: { yaw: 62, pitch: 6 },
+        alternateView: { yaw: 20, pitch: 6 },
         keys: [
           at(0, seatedArmLow),
           through(1.5, { ...seatedArmLow, rightArm: arm.front }),

@@ -26,7 +26,11 @@ const createArmSlidePose = (out: number, up: number): Pose => ({
 });
 
 const lowerArmForward = arm.resting([0, 0, 1], [-1, 0, 0]);
-const armsStacked: Pose = { ...lie.onSideKneesBent, ...arms(arm.straight([-0.5, 0, 1], [-1, 0, 0]), lowerArmForward) };
+const armsStacked: Pose = {
+  ...lie.onSideKneesBent,
+  ...arms(arm.straight([-0.5, 0, 1], [-1, 0, 0]), lowerArmForward),
+  head: { right: -28 },
+};
 /** The chest rolls back by `turn` degrees, while the left arm stays where it lies on the floor. */
 function createChestRotationPose(turn: number, rightArm: Arm): Pose {
   const turnRadians = (turn * Math.PI) / 180;
@@ -37,10 +41,13 @@ function createChestRotationPose(turn: number, rightArm: Arm): Pose {
     leftArm: { ...lowerArmForward, reach: [Math.sin(turnRadians), 0, Math.cos(turnRadians)] },
   };
 }
-const halfRotation = createChestRotationPose(20, arm.straight([1, 0, 0.4], [0, 0, 1]));
+const halfRotation: Pose = {
+  ...createChestRotationPose(20, arm.straight([1, 0, 0.4], [0, 0, 1])),
+  head: { turn: 44, right: -20, forward: -10 },
+};
 const fullRotation: Pose = {
   ...createChestRotationPose(48, arm.straight([1, 0, -0.35], [0, 0, 1])),
-  head: { turn: 62 },
+  head: { turn: 62, right: -14, forward: -14 },
 };
 
 const kneesHugged: Pose = {

@@ -40,6 +40,12 @@ const rolledDown: Pose = {
 };
 
 const headSupported: Pose = { ...stand.first, ...arms(arm.behindHead) };
+const noddingElbowsForward: Pose = {
+  ...headSupported,
+  ...arms({ ...arm.behindHead, elbow: [0.4, 0, 1] }),
+  upperBack: { forward: 12 },
+  head: { forward: 12 },
+};
 
 const armsOverhead: Pose = { ...stand.parallel, ...arms(arm.up), upperBack: { forward: -8 } };
 const waveDive: Pose = {
@@ -286,21 +292,23 @@ export const STANDING_SPINE: ExerciseEntry[] = [
       position: 'seated',
       movement: {
         everyPose: seatedOnChair,
+        view: { yaw: 38, pitch: 5 },
+        alternateView: { yaw: 72, pitch: 5 },
         keys: [
-          at(0, headSupported, { hold: 1 }),
+          at(0, noddingElbowsForward, { hold: 1 }),
           at(3.5, { ...headSupported, upperBack: { forward: -19 }, head: { forward: -14 } }, { hold: 2 }),
         ],
       },
       setup: {
-        en: 'Sit on the front of a chair and cradle your head in your hands.',
-        nl: 'Zit voor op een stoel en leg je achterhoofd in je handen.',
-        ru: 'Сядьте на край стула и положите затылок в ладони.',
+        en: 'Sit on a chair, hands behind your head, elbows forward.',
+        nl: 'Zit op een stoel, handen achter je hoofd, ellebogen voor.',
+        ru: 'Сядьте на стул: ладони на затылке, локти вперёд.',
       },
       cues: [
         {
-          en: 'Grow, then lift your gaze and your breastbone a little. Stay, and come upright.',
-          nl: 'Maak je lang en til je blik en je borstbeen iets op. Houd vast, en kom rechtop.',
-          ru: 'Вытянитесь и слегка поднимите взгляд и грудь. Задержитесь и выпрямитесь.',
+          en: 'Open the elbows, and lift your gaze and breastbone. Stay, then close and nod.',
+          nl: 'Open je ellebogen en til je blik en borstbeen op. Blijf, sluit dan en knik.',
+          ru: 'Раскройте локти, поднимите взгляд и грудь. Задержитесь и вернитесь.',
         },
         {
           en: 'Stay on your sitting bones, with no hollow at the waist.',

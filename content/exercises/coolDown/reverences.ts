@@ -6,10 +6,20 @@ import { curtsy, footBehind } from './poses';
 const firstArmsSide: Pose = { ...stand.first, ...arms(arm.side) };
 
 /** In degrees. Turned this far, the standing leg does not hide the back leg from the front camera. */
-const CURTSY_FACING = -20;
-const croiseFootBehind: Pose = { ...footBehind, facing: CURTSY_FACING, head: { turn: -CURTSY_FACING } };
+const CURTSY_FACING = -6;
+const croiseFootBehind: Pose = {
+  ...footBehind,
+  leftLeg: leg.tendu(220),
+  facing: CURTSY_FACING,
+  head: { turn: -CURTSY_FACING },
+};
+const croiseCurtsy: Pose = {
+  ...curtsy,
+  leftLeg: { ...curtsy.leftLeg, toward: 228, lift: 18 },
+  facing: CURTSY_FACING,
+};
 
-const rightArmFirst: Pose = { ...stand.first, rightArm: arm.front };
+const rightArmDemiBras: Pose = { ...stand.first, rightArm: arm.offered };
 const rightArmSecond: Pose = { ...stand.first, rightArm: arm.side, head: { turn: 32 } };
 const handOnHeart: Pose = { ...stand.first, ...arms(arm.on('chest'), arm.lowSide) };
 const bow: Pose = { ...handOnHeart, pelvis: { forward: 16 }, ...spine({ forward: 14 }), head: { forward: 20 } };
@@ -106,7 +116,7 @@ export const REVERENCES: ExerciseEntry[] = [
         through(1, { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.lowSide) }),
         through(2, { ...stand.second, plie: 25, ...arms(arm.side) }),
         at(3, croiseFootBehind),
-        at(4.5, { ...curtsy, facing: CURTSY_FACING }, { hold: 0.5 }),
+        at(4.5, croiseCurtsy, { hold: 0.5 }),
         at(6.5, croiseFootBehind),
       ]),
     },
@@ -152,14 +162,14 @@ export const REVERENCES: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 1,
-      view: { yaw: -22, pitch: 2 },
+      view: 'front',
       alternateView: { yaw: -70 },
       poster: 5.5,
       keys: alternating(8, [
         at(0, stand.first),
-        through(0.75, rightArmFirst),
+        through(0.75, rightArmDemiBras),
         at(1.5, rightArmSecond),
-        through(2.25, { ...firstArmsSide, leftArm: arm.front }),
+        through(2.25, { ...firstArmsSide, leftArm: arm.offered }),
         at(3, { ...firstArmsSide, head: { turn: -32 } }),
         at(4.25, handOnHeart),
         at(5.5, bow, { hold: 0.5 }),

@@ -88,6 +88,8 @@ export const CURLS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
+        view: { yaw: 138, pitch: 30 },
+        alternateView: { yaw: 84, pitch: 8 },
         keys: [
           at(0, { ...handsBehindHead, rightArm: arm.overhead }),
           at(1.25, { ...smallCurl, rightArm: arm.front }),

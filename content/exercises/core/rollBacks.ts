@@ -180,7 +180,6 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
-        view: { yaw: 58, pitch: 5 },
         poster: 10,
         keys: [
           at(0, sittingTall),

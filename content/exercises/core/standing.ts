@@ -56,7 +56,8 @@ const sideCrunch: Pose = {
 };
 const feetTogether: Pose = { ...stand.together, ...arms(arm.front) };
 const kneeRaised: Pose = { ...feetTogether, rightLeg: leg.kneeUp(88) };
-const kneeRaisedLow: Pose = { ...kneeRaised, rightLeg: leg.kneeUp(58) };
+const feetTogetherArmsOpen: Pose = { ...stand.together, ...arms(arm.side) };
+const kneeRaisedLow: Pose = { ...feetTogetherArmsOpen, rightLeg: leg.kneeUp(58) };
 
 /** The trunk and the right leg tip as one line, by `tilt` degrees. */
 function createForwardHingePose(tilt: number): Pose {
@@ -414,7 +415,7 @@ export const STANDING: ExerciseEntry[] = [
       movement: {
         barre: 'oneHand',
         view: 'otherDiagonal',
-        start: feetTogether,
+        start: feetTogetherArmsOpen,
         keys: [
           at(0, kneeRaisedLow),
           at(4, createForwardHingePose(30), { hold: 1 }),
@@ -423,9 +424,9 @@ export const STANDING: ExerciseEntry[] = [
         ],
       },
       setup: {
-        en: 'Feet together, left hand on a chair or wall, right arm rounded in front.',
-        nl: 'Voeten tegen elkaar, linkerhand aan een stoel of muur, rechterarm rond voor.',
-        ru: 'Стопы вместе, левая рука на стуле или стене, правая перед собой.',
+        en: 'Feet together, left hand on a chair or wall, right arm out to the side.',
+        nl: 'Voeten tegen elkaar, linkerhand op een stoel of muur, rechterarm opzij.',
+        ru: 'Стопы вместе, левая рука на стуле или стене, правая в сторону.',
       },
       cues: [
         'same',
