@@ -6,9 +6,6 @@ import {
   ATTITUDE_VIEW,
   createExtension,
   createLowAttitudeBack,
-  createLowAttitudeFront,
-  createProfileAttitudeBack,
-  createProfileAttitudeFront,
   createTendu,
   firstArabesqueArm,
   firstArmsFront,
@@ -16,11 +13,17 @@ import {
 } from '../barre/poses';
 
 const tenduBack = createTendu(firstArabesqueArm, 'back');
+/* The knees are more open than in the drills, so that each shin keeps its length in profile. */
+const attitudeFront: Pose = { ...firstArmsFront, rightLeg: { ...leg.extended(14, 88), knee: 60, turnout: 64 } };
+const lowAttitudeFront: Pose = { ...firstArmsFront, rightLeg: { ...leg.extended(12, 57), knee: 50, turnout: 55 } };
+const attitudeBack: Pose = { ...createArabesque(66), rightLeg: { ...leg.extended(162, 66), knee: 66, turnout: 58 } };
 
 /** Far enough forward to show the hand on it, and far enough back to leave the front foot against the wall. */
-const ATTITUDE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.48, forward: 0.2, facing: -78 } };
-/** Just behind profile, which lengthens the shin and keeps the chair clear of it. */
-const BACK_ATTITUDE_VIEW = { yaw: -100, pitch: 4 };
+const ATTITUDE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.46, forward: 0.28, facing: -78 } };
+/** Behind profile, which shows the back shin at its full length. */
+const BACK_ATTITUDE_VIEW = { yaw: -104, pitch: 6 };
+/** Low and well ahead of her, so that the hand stays clear of her face at full tilt. */
+const PENCHE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.42, forward: 0.48, facing: -90, railHeight: 0.95 } };
 
 function createArabesque(lift: number): Pose {
   return createExtension(firstArabesqueArm, 'back', lift);
@@ -254,8 +257,8 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       },
       mistake: {
         count: 5.75,
-        pose: { ...createArabesque(20), rightLeg: { ...leg.extended('back', 14), knee: 118, turnout: 0 } },
         view: BACK_ATTITUDE_VIEW,
+        pose: { ...createArabesque(20), rightLeg: { ...leg.extended('back', 14), knee: 118, turnout: 0 } },
         guides: ['legLine'],
         say: {
           en: 'Do not let the knee hang and fold up tight.',
@@ -295,14 +298,14 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Make both shapes low, with the foot no higher than your standing knee.',
-      nl: 'Maak beide houdingen laag, met je voet niet boven kniehoogte.',
-      ru: 'Делайте обе позы низко: стопа не выше опорного колена.',
+      en: 'Make both shapes low: the foot at shin height in front, and at about knee height behind.',
+      nl: 'Maak beide vormen laag: je voet voor op scheenhoogte en achter ongeveer op kniehoogte.',
+      ru: 'Делайте обе позы низко: стопа впереди на уровне голени, сзади примерно на уровне колена.',
     },
     easierVariant: {
       cautions: [],
       movement: {
-        keys: createAttitudeKeys(createLowAttitudeFront(firstArmsFront), createLowAttitudeBack(firstArabesqueArm)),
+        keys: createAttitudeKeys(lowAttitudeFront, createLowAttitudeBack(firstArabesqueArm)),
       },
       setup: {
         en: 'First position, left hand on a chair or wall. Keep the leg low.',
@@ -318,10 +321,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       barre: ATTITUDE_BARRE,
       view: ATTITUDE_VIEW,
       poster: 5.75,
-      keys: createAttitudeKeys(
-        createProfileAttitudeFront(firstArmsFront),
-        createProfileAttitudeBack(firstArabesqueArm),
-      ),
+      keys: createAttitudeKeys(attitudeFront, attitudeBack),
     },
   },
   {
@@ -381,8 +381,8 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
         count: 4,
         pose: {
           ...firstArabesqueArm,
-          rightLeg: leg.extended('back', 62),
-          pelvis: { forward: 70 },
+          rightLeg: leg.extended('back', 54),
+          pelvis: { forward: 58 },
           upperBack: { forward: 12 },
           head: { forward: 12 },
         },
@@ -435,7 +435,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { keys: createPencheKeys(35, 20) },
+      movement: { keys: createPencheKeys(41, 18) },
       setup: {
         en: 'Left hand on a chair or wall, right foot behind. The tilt stays small.',
         nl: 'Linkerhand op een stoel of aan de muur, rechts achter. Je kantelt maar licht.',
@@ -458,7 +458,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: 'oneHand',
+      barre: PENCHE_BARRE,
       view: PROFILE_VIEW,
       poster: 4,
       keys: createPencheKeys(78, 42),
