@@ -89,8 +89,8 @@ export const ADAGIOS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
-        view: { yaw: -32, pitch: 4 },
-        alternateView: 'front',
+        view: { yaw: -25, pitch: 8 },
+        alternateView: { yaw: 6 },
         keys: [
           at(0, stand.third),
           through(1.5, { ...stand.third, rightLeg: leg.couDePied() }),

@@ -7,7 +7,6 @@ import {
   createRightLegPose,
   createTransfer,
   demiPlie,
-  fondu,
   leg,
   mirror,
   releve,
@@ -300,21 +299,21 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 4,
       repeats: 3,
       twoSided: true,
-      view: { yaw: 88 },
+      view: { yaw: 93 },
       alternateView: { yaw: 30 },
       poster: 2,
       keys: [
         at(0, { ...createRightLegPose(leg.tendu('front')), ...arms(arm.lowSide) }),
-        at(0.7, { ...createRightLegPose(leg.extended('front', 45)), ...fondu, ...arms(arm.front) }),
+        at(0.7, { ...createRightLegPose(leg.extended('front', 50)), plie: 58, ...arms(arm.front) }),
         through(1, piqueStep),
         at(1.4, { ...mirror(stand.arabesque(72)), ...releve }, { hold: 1.1 }),
         through(3, { ...piqueStep, ...arms(arm.offered) }),
-        at(3.35, { ...createRightLegPose(leg.extended('front', 42)), ...fondu, ...arms(arm.offered) }),
+        at(3.35, { ...createRightLegPose(leg.extended('front', 48)), plie: 58, ...arms(arm.offered) }),
       ],
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, maxRise: 0, maxLegHeight: 'floor', stanceScale: 0.8 },
+      movement: { maxPlie: 32, maxRise: 0, maxTurnout: 28, maxLegHeight: 'floor', stanceScale: 0.8 },
       setup: 'same',
       cues: [
         {

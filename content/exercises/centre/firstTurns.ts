@@ -169,14 +169,19 @@ export const FIRST_TURNS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -12 },
-      alternateView: { yaw: -168 },
+      view: { yaw: -20, pitch: 14 },
+      alternateView: { yaw: -154, pitch: 14 },
       poster: 13.5,
       keys: chainSteps(stand.first, repeatToEachWall([swivelledQuarterWithTendu])).keys,
     },
     easierVariant: {
       cautions: ['balance'],
-      movement: { ...chainSteps(stand.first, repeatToEachWall(walkedQuarterWithTendu)), maxPlie: 32, poster: 28 },
+      movement: {
+        ...chainSteps(stand.first, repeatToEachWall(walkedQuarterWithTendu)),
+        maxPlie: 32,
+        poster: 28,
+        view: { yaw: -10, pitch: 16 },
+      },
       setup: 'same',
       cues: [
         {

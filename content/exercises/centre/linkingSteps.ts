@@ -244,7 +244,7 @@ export const LINKING_STEPS: ExerciseEntry[] = [
       movement: {
         barre: 'bothHands',
         maxPlie: 32,
-        maxRise: 0.4,
+        maxRise: 0.48,
         maxRetire: 0.06,
         closeIn: 'third',
         view: 'back',

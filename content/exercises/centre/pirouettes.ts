@@ -41,21 +41,15 @@ const pirouetteFromFifth = [
   step('tendu', 3, [at(1.25, tenduSide), at(2.5, fifthPreparation)]),
 ];
 
-/** `lungeFacing` is in degrees to the right of the front. */
-function createEnDedansKeys(lungeFacing: number): Movement['keys'] {
-  return [
-    at(0, createLeftLegPose(leg.tendu('side'))),
-    at(0.9, { ...lungePreparation, facing: lungeFacing }, { hold: 0.35 }),
-    through(
-      1.55,
-      { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) },
-      { turn: 30 },
-    ),
-    at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 330, hold: 0.15 }),
-    at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
-    at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
-  ];
-}
+/** The lunge faces the open corner: in croisé, the front knee points at the camera and the shins overlap. */
+const enDedansKeys: Movement['keys'] = [
+  at(0, createLeftLegPose(leg.tendu('side'))),
+  at(0.9, { ...lungePreparation, facing: 42 }, { hold: 0.35 }),
+  through(1.55, { ...mirror(retireOnDemiPointe), leftLeg: leg.lowRetire('side'), ...arms(arm.highSide) }, { turn: 50 }),
+  at(2.2, { ...mirror(retireOnDemiPointe), ...arms(arm.overhead) }, { turn: 310, hold: 0.15 }),
+  at(2.8, { ...mirror(plieRightFront), ...arms(arm.highSide) }),
+  at(3.4, { ...mirror(stand.fifth), ...arms(arm.side) }),
+];
 
 export const PIROUETTES: ExerciseEntry[] = [
   {
@@ -118,7 +112,7 @@ export const PIROUETTES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -35 },
+      view: { yaw: -32, pitch: 15 },
       alternateView: { yaw: -145 },
       poster: 3.5,
       keys: chainSteps(fifthArmsFront, [...halfPirouette, ...halfPirouette]).keys,
@@ -300,14 +294,13 @@ export const PIROUETTES: ExerciseEntry[] = [
       view: 'front',
       alternateView: 'back',
       poster: 2.25,
-      keys: createEnDedansKeys(-36),
+      keys: enDedansKeys,
     },
     easierVariant: {
       cautions: [],
       movement: {
         ...supportedBalance,
         stanceScale: 0.9,
-        keys: createEnDedansKeys(42),
         everyPose: { head: {} },
         alternateView: { yaw: 40 },
       },

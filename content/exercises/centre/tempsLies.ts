@@ -8,6 +8,7 @@ import {
   createRightLegPose,
   demiPlie,
   leg,
+  legs,
   mirror,
   stand,
   through,
@@ -32,6 +33,8 @@ const walkTenduFront: Pose = { ...createRightLegPose(leg.tendu('front')), ...wal
 const walkTenduBack: Pose = { ...createRightLegPose(leg.tendu('back')), ...walkingArms };
 const walkCouDePied: Pose = { ...createLeftLegPose(leg.couDePied('side')), ...walkingArms };
 const croisePlie: Pose = { ...fifthCroise, ...demiPlie };
+/** Long enough to be distinguished from a plié in fifth when seen from the front. */
+const longFourthPlie: Pose = { ...croiseFourthPlie, ...legs(leg.standing(0, 0.27), leg.standing(0, -0.27)) };
 const croiseFonduBack: Pose = { ...croiseFourthPlie, leftLeg: leg.tendu('back'), pelvis: { forward: 10 } };
 const croiseTenduFront: Pose = { ...createRightLegPose(leg.tendu('front')), ...croise };
 
@@ -226,26 +229,33 @@ export const TEMPS_LIES: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 8 },
+      view: { yaw: 5, pitch: 12 },
       alternateView: { yaw: -45 },
       poster: 2.5,
       start: fifthCroise,
       keys: [
         at(0, croisePlie),
         through(0.9, croiseFonduFront),
-        through(1.5, croiseFourthPlie),
+        through(1.5, longFourthPlie),
         at(2.3, { ...croiseTenduBack, leftArm: arm.overhead }, { hold: 0.5 }),
         through(3.4, { ...fifthCroise, ...arms(arm.side) }),
         at(4, croisePlie),
         through(4.9, croiseFonduBack),
-        through(5.5, croiseFourthPlie),
+        through(5.5, longFourthPlie),
         at(6.3, { ...croiseTenduFront, leftArm: arm.overhead, upperBack: { forward: -8 } }, { hold: 0.5 }),
         through(7.4, { ...fifthCroise, ...arms(arm.side) }),
       ],
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: 32, closeIn: 'third', everyPose: handsOnHips, view: { yaw: -45 }, alternateView: 'front' },
+      movement: {
+        maxPlie: 32,
+        closeIn: 'third',
+        stanceScale: 0.75,
+        everyPose: handsOnHips,
+        view: { yaw: -45 },
+        alternateView: 'front',
+      },
       setup: {
         en: 'Third position facing the left corner, right foot in front, hands on your hips.',
         nl: 'Derde positie naar de linkerhoek, rechtervoet voor, handen in je zij.',

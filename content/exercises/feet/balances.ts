@@ -261,7 +261,7 @@ export const BALANCES: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: { yaw: -44, pitch: 9 },
+      view: { yaw: -44, pitch: 17 },
       alternateView: 'front',
       poster: 6,
       start: rightBallOfFoot,

@@ -26,7 +26,7 @@ const sousSusArmsOverhead: Pose = { ...stand.sousSus, ...arms(arm.overhead) };
 const sousSusArmsSide: Pose = { ...stand.sousSus, ...arms(arm.side) };
 
 const deepSecondPlie: Pose = { ...legs(leg.standing(0.27)), ...arms(arm.side), plie: 76 };
-const shallowSecondPlie: Pose = { ...secondArmsSide, plie: 27 };
+const shallowSecondPlie: Pose = { ...secondArmsSide, plie: 24 };
 
 /** From `plie`, lifts the right heel, the left and then both. `lift` is the heel and knee angle of a lifted leg. */
 function createHeelLiftKeys(plie: Pose, lift: Pick<Leg, 'heel' | 'knee'>): Movement['keys'] {
@@ -359,7 +359,7 @@ export const RELEVES: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        keys: createHeelLiftKeys(shallowSecondPlie, { heel: 22, knee: 35 }),
+        keys: createHeelLiftKeys(shallowSecondPlie, { heel: 34, knee: 35 }),
         view: 'front',
       },
       setup: {

@@ -35,9 +35,9 @@ export const RISES: ExerciseEntry[] = [
     aliases: ['foot roll', 'demi-pointe', 'voet afwikkelen', 'перекат через стопу'],
     termIds: ['parallel', 'demi-pointe', 'pointed-foot'],
     setup: {
-      en: 'Parallel feet, weight on the left, left hand on a chair or wall.',
-      nl: 'Voeten parallel, gewicht op links, linkerhand aan een stoel of muur.',
-      ru: 'Стопы параллельно, вес на левой, левая рука на стуле или стене.',
+      en: 'Parallel feet, weight on the left, both hands on a chair or wall.',
+      nl: 'Voeten parallel, gewicht op links, handen aan een stoel of muur.',
+      ru: 'Стопы параллельно, вес на левой, обе руки на стуле или стене.',
     },
     cues: [
       {
@@ -71,8 +71,8 @@ export const RISES: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      barre: 'oneHand',
-      view: 'otherSide',
+      barre: { grip: 'bothHands', chair: { right: 0, forward: 0.45, facing: 0 } },
+      view: { yaw: -90 },
       alternateView: 'feet',
       poster: 4,
       keys: [

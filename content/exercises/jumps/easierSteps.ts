@@ -42,11 +42,13 @@ export function createStandingBeats(closed: Pose): Step {
   ]);
 }
 
+const tenduFromFirst: Pose = { ...stand.first, rightLeg: leg.tendu('side'), ...arms(arm.lowSide), head: {} };
+
 export const steppedEchappeKeys = alternating(4, [
   at(0, stand.first),
-  at(1, { ...stand.second, ...arms(arm.lowSide), head: {} }, { steps: ['rightLeg'] }),
+  at(1, tenduFromFirst),
   at(2, { ...stand.second, ...demiPlie, ...arms(arm.side), head: {} }),
-  at(3, stand.first, { steps: ['rightLeg'] }),
+  at(3, tenduFromFirst),
 ]);
 
 export const steppedGlissadeKeys = alternating(4, [
@@ -66,12 +68,19 @@ export const steppedAssembleKeys = alternating(4, [
   at(3.2, firstPlie),
 ]);
 
-export const steppedSpringPointKeys: Movement['keys'] = [
-  at(0, firstHandsOnHips),
-  at(1, plieHandsOnHips),
-  at(2, springPoint, { hold: 0.5 }),
-  through(3.5, plieHandsOnHips),
-  at(4.5, mirror(springPoint), { hold: 0.5 }),
-  at(6, plieHandsOnHips),
-  at(7, firstHandsOnHips, { hold: 1 }),
-];
+/** Shows `point` and its mirror image from a plié in first, without a spring. */
+function createSteppedPointKeys(point: Pose): Movement['keys'] {
+  return [
+    at(0, firstHandsOnHips),
+    at(1, plieHandsOnHips),
+    at(2, point, { hold: 0.5 }),
+    through(3.5, plieHandsOnHips),
+    at(4.5, mirror(point), { hold: 0.5 }),
+    at(6, plieHandsOnHips),
+    at(7, firstHandsOnHips, { hold: 1 }),
+  ];
+}
+
+export const steppedSpringPointKeys = createSteppedPointKeys(springPoint);
+/** The foot points to the corner, so that a front camera shows it clear of the standing leg. */
+export const steppedDiagonalPointKeys = createSteppedPointKeys({ ...springPoint, rightLeg: leg.tendu(30) });

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { air, arm, arms, at, demiPlie, releve, stand, type Pose } from '../../poses';
-import { steppedSpringPointKeys } from './easierSteps';
+import { steppedDiagonalPointKeys } from './easierSteps';
 import { springPointKeys } from './poses';
 
 const handsOnHips = arms(arm.onHip);
@@ -251,7 +251,9 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       movement: {
         barre: 'oneHand',
         maxPlie: 33,
-        keys: steppedSpringPointKeys,
+        view: { yaw: 0, pitch: 12 },
+        alternateView: 'feet',
+        keys: steppedDiagonalPointKeys,
       },
       setup: {
         en: 'A small first position, with your left hand on a chair or wall.',
@@ -260,9 +262,9 @@ export const FIRST_SPRINGS: ExerciseEntry[] = [
       },
       cues: [
         {
-          en: 'Bend a little. Point the right foot in front and close. Point the left and close. Stretch.',
-          nl: 'Buig licht. Strek rechts naar voren en sluit. Strek links en sluit. En kom omhoog.',
-          ru: 'Маленькое плие. Правая вперёд на носок, закройте. Левая, закройте. Выпрямитесь.',
+          en: 'Bend a little. Point the right foot to the corner and close. Point the left and close. Stretch.',
+          nl: 'Buig een beetje. Strek rechts schuin naar voren en sluit. Strek links en sluit. Kom omhoog.',
+          ru: 'Чуть присядьте. Правую на носок по диагонали и закройте. Левую, и закройте. Выпрямитесь.',
         },
         {
           en: 'The standing knee stays soft, and the front toes only touch.',

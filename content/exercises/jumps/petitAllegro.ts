@@ -300,6 +300,7 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       movement: {
         maxPlie: 32,
         maxRise: 0.45,
+        maxTurnout: 25,
         view: 'side',
         alternateView: 'front',
         poster: 2.5,

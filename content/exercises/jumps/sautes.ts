@@ -151,9 +151,9 @@ export const SAUTES: ExerciseEntry[] = [
       },
       cues: [
         {
-          en: 'Step out with the right foot, bend a little, and close. Then the left.',
-          nl: 'Stap uit met rechts, buig een beetje en sluit. Dan met links.',
-          ru: 'Шаг правой в сторону, неглубокое плие, и закройте. Затем левой.',
+          en: 'Point the right foot out, step into a small bend, point and close. Then the left.',
+          nl: 'Strek rechts opzij, stap in een kleine plié, strek en sluit. Dan links.',
+          ru: 'Правую на носок в сторону, шаг в небольшое плие, на носок и закройте. Теперь левой.',
         },
         {
           en: 'In the wide bend, keep each knee over its foot.',

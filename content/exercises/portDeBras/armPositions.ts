@@ -24,6 +24,9 @@ const swayRight: Pose = {
   head: { turn: 24, right: 6 },
 };
 
+/** Flatter in the hand than `arm.offered`, so that the palm is visible from the front. */
+const palmUpDemiBras: Arm = { ...arm.offered, bend: 42, palm: [-0.1, 1, 0.3], wrist: -18, fingers: 0.4 };
+
 export const ARM_POSITIONS: ExerciseEntry[] = [
   {
     id: 'opening-the-arms',
@@ -124,12 +127,12 @@ export const ARM_POSITIONS: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: 'front',
-      alternateView: UPPER_BODY_PROFILE_VIEW,
+      view: { yaw: 0, pitch: 10, closeUp: 'upperBody' },
+      alternateView: { yaw: -70 },
       poster: 1.5,
       keys: [
         at(0, stand.first),
-        at(1.25, { ...stand.first, ...arms(arm.offered), head: { right: 9, forward: -4 } }, { hold: 0.5 }),
+        at(1.25, { ...stand.first, ...arms(palmUpDemiBras), head: { right: 9, forward: -4 } }, { hold: 0.5 }),
         at(2.75, { ...firstDemiSeconde, head: gaze.downLeft }, { hold: 0.25 }),
       ],
     },

@@ -193,21 +193,21 @@ export const CIRCULAR_PORTS_DE_BRAS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['balance'],
       movement: {
-        view: { yaw: 56, pitch: 6 },
-        alternateView: { yaw: 15 },
-        trunkScale: 0.45,
+        view: { yaw: 18, pitch: 12 },
+        alternateView: { yaw: 80 },
+        trunkScale: 0.56,
         keys: [
           at(0, shortStride),
           at(3, {
             ...shortStride,
             rightLeg: { ...shortStride.rightLeg, knee: 32 },
             weightOnRight: 0.7,
-            pelvis: { forward: 48 },
+            pelvis: { forward: 40 },
             ...spine({ forward: 10 }),
           }),
           through(6, { ...shortStride, ...arms(arm.front), head: gaze.hands }),
           through(8.5, { ...shortStride, ...circle.left }),
-          through(10.5, { ...shortStride, ...circle.back, head: gaze.left }),
+          through(10.5, { ...shortStride, ...arms(arm.overhead), upperBack: { forward: -30 }, head: gaze.upLeft }),
           through(12.5, { ...shortStride, ...circle.right }),
           at(15, shortStride, { hold: 1 }),
         ],

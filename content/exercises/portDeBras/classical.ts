@@ -188,7 +188,11 @@ export const CLASSICAL_PORTS_DE_BRAS: ExerciseEntry[] = [
         }),
         through(6, { ...stand.first, ...arms(arm.overhead), pelvis: { forward: 42 } }),
         through(8, { ...stand.first, ...arms(arm.overhead) }),
-        at(10.5, { ...stand.first, ...arms(arm.overhead), ...cambreBack, head: gaze.left }, { hold: 0.5 }),
+        at(
+          10.5,
+          { ...stand.first, ...arms({ ...arm.overhead, reach: [0.09, 1, 0.55] }), ...cambreBack, head: gaze.left },
+          { hold: 0.5 },
+        ),
         through(13, { ...stand.first, ...arms(arm.highSide), upperBack: { forward: -14 }, head: gaze.left }),
         at(15, firstArmsSide, { hold: 1 }),
       ],

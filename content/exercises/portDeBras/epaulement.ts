@@ -299,7 +299,7 @@ export const EPAULEMENT: ExerciseEntry[] = [
       counts: 12,
       repeats: 2,
       twoSided: true,
-      view: { yaw: 70 },
+      view: { yaw: 62, pitch: 8 },
       alternateView: { yaw: -78 },
       poster: 8,
       keys: [

@@ -228,7 +228,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
     movement: {
       counts: 16,
       repeats: 4,
-      view: { yaw: 46, pitch: 12 },
+      view: { yaw: 40, pitch: 8 },
       alternateView: { yaw: 85 },
       poster: 6,
       keys: alternating(8, [
@@ -237,7 +237,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
         at(4, plank.onKnees),
         at(
           5.75,
-          { ...plank.onKnees, rightArm: { ...arm.allongeSide, reach: [1, 0.14, 0.1], inRoom: true }, head: gaze.right },
+          { ...plank.onKnees, rightArm: { ...arm.allongeSide, reach: [1, 0.4, 0.1], inRoom: true }, head: gaze.right },
           { hold: 0.5 },
         ),
       ]),
@@ -246,7 +246,7 @@ export const FLOOR_ARMS: ExerciseEntry[] = [
       cautions: [],
       position: 'lying',
       movement: {
-        view: { yaw: 138, pitch: 14 },
+        view: { yaw: 172, pitch: 22 },
         alternateView: 'side',
         keys: alternating(8, [
           at(0, supinePress),
