@@ -39,6 +39,7 @@ import {
   croiseArabesqueArms,
   PROFILE_FACING,
   SISSONNE_FACING,
+  STANDARD_STEPS,
   type StepSet,
 } from './standardSteps';
 import { extractStep, withFacing, withTransforms } from './stepModifiers';
@@ -147,6 +148,8 @@ export const EASIER_STEPS: StepSet = {
   ]),
   grandJete: chasseArabesque.filter(({ termId }) => termId !== 'pas-de-bourree'),
 
+  // In croisé, a shallow plié would bend the front knee towards the camera.
+  grandPlie: withPose(STANDARD_STEPS.grandPlie, { facing: 0, head: {} }),
   chasseArabesque,
   piqueArabesque: chasseArabesque,
   promenade: createPromenade(42),
@@ -158,11 +161,7 @@ export const EASIER_STEPS: StepSet = {
     createPreparatoryPlie(stand.fifth, 1),
     createSousSus(arms(arm.front), 1),
     link(4, [
-      at(
-        1.5,
-        { ...stand.sousSus, ...arms(arm.front, arm.side), upperBack: { turn: -15 }, head: { turn: -55 } },
-        { hold: 0.5 },
-      ),
+      at(1.5, { ...stand.sousSus, ...arms(arm.side), upperBack: { turn: -15 }, head: { turn: -55 } }, { hold: 0.5 }),
       at(3.5, { ...stand.sousSus, ...arms(arm.front), head: {} }),
     ]),
     moveTo({ ...plieRightFront, ...arms(arm.lowSide) }),

@@ -1,5 +1,5 @@
 import { createPromenadeKeys, threeStepTurnKeys } from '../exercises/centre/phrases';
-import { bourreePose } from '../exercises/centre/poses';
+import { bourreePose, fifthCroise } from '../exercises/centre/poses';
 import { createBourree, doubleChaines } from '../exercises/centre/steps';
 import { firstPlie } from '../exercises/jumps/poses';
 import {
@@ -9,9 +9,11 @@ import {
   createReach,
   createRightLegPose,
   createTransfer,
+  demiPlie,
   fifthRightBehind,
   firstOnDemiPointe,
   fondu,
+  grandPlie,
   jumpStep,
   leg,
   link,
@@ -37,6 +39,7 @@ import {
   createPreparatoryPlie,
   createReachPreparation,
   createSousSus,
+  levelAttitudeLeg,
   moveTo,
   tenduToFront,
 } from './basicSteps';
@@ -63,9 +66,9 @@ const piqueTurn = withCounts(turnStep.piqueTurn, 3);
 const croiseTendu = withPose(tenduToFront, { facing: PIROUETTE_FACING.enDedans });
 export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
 export const profileAttitude: Pose = {
-  ...createArabesquePose(66, ATTITUDE_FACING),
+  ...createArabesquePose(58, ATTITUDE_FACING),
   head: gaze.left,
-  leftLeg: { ...leg.attitude('back', 78), toward: 164, knee: 72, turnout: 46 },
+  leftLeg: levelAttitudeLeg,
   ...arms(arm.side, arm.overhead),
 };
 /** With first arabesque arms, since in profile her body hides an arm that is held to the far side. */
@@ -112,6 +115,15 @@ export const STANDARD_STEPS = {
   /** 6 counts, from fifth to an arabesque in fondu on the right leg. */
   grandJete: [...withFacing(PROFILE_FACING, [mirrorStep(profileReach), profileGrandJete]), link(1)],
 
+  /** 8 counts, from and to `fifthCroise`. */
+  grandPlie: step('grand-plie', 8, [
+    at(1, { ...fifthCroise, ...arms(arm.allongeLow) }),
+    through(2.5, { ...fifthCroise, ...demiPlie, ...arms(arm.lowSide) }),
+    at(4, { ...fifthCroise, ...grandPlie }),
+    through(5.5, { ...fifthCroise, ...demiPlie, ...arms(arm.front), head: gaze.hands }),
+    at(7, { ...fifthCroise, ...arms(arm.side) }),
+    through(8, { ...fifthCroise, ...arms(arm.lowSide) }),
+  ]),
   chasseArabesque: createChasseArabesque(PROFILE_FACING),
   /** 8 counts, from fifth to `plieRightBehind`. It ends with a pas de bourrée. */
   piqueArabesque: [

@@ -133,8 +133,8 @@ const partOne: Choreography = {
     },
     {
       call: {
-        en: 'Face the left corner. Walk right, left, and close.',
-        nl: 'Draai naar de linkerhoek. Loop rechts, links, sluit.',
+        en: 'Walk to the left corner: right foot, left foot, close.',
+        nl: 'Loop naar de linkerhoek: rechtervoet, linkervoet, sluit.',
         ru: 'Лицом в левый угол. Шаг правой, левой, закройте.',
       },
       getSteps: () =>

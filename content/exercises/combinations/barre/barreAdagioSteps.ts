@@ -1,4 +1,4 @@
-import { arm, at, link, stand, step, through, type Pose, type Step } from '../../../poses';
+import { arm, at, leg, link, stand, step, through, type Pose, type Step } from '../../../poses';
 import {
   applyArms,
   applyRise,
@@ -18,7 +18,6 @@ import {
   firstArmsFront,
   firstArmsSide,
   headToHands,
-  unfoldingBack,
   unfoldingFront,
   type LegDirection,
 } from '../../barre/poses';
@@ -33,7 +32,11 @@ import {
 const UNFOLDING_POSES: Record<LegDirection, Pose> = {
   front: unfoldingFront,
   side: createAttitude(fifthArmsFront, 'side', 86),
-  back: unfoldingBack,
+  // The foot stays below the height of the arabesque that follows.
+  back: {
+    ...createExtension(fifthArmsFront, 'back', 60),
+    rightLeg: { ...leg.extended(158, 62), knee: 34, turnout: 52 },
+  },
 };
 
 /** Four counts from and to first position. */

@@ -299,9 +299,9 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 24,
-        en: 'Bend to attitude, and rise.',
-        nl: 'Buig naar attitude, en kom op halve teen.',
-        ru: 'Согните в аттитюд, и на полупальцы.',
+        en: 'Bend to a lower attitude, and rise.',
+        nl: 'Buig naar een lagere attitude, en op halve teen.',
+        ru: 'Согните в невысокий аттитюд, и на полупальцы.',
       },
       {
         count: 32,

@@ -1,9 +1,9 @@
+import { levelAttitudeLeg } from '../../../choreography/basicSteps';
 import type { Barre } from '../../../movement/barre';
 import {
   arm,
   at,
   chainSteps,
-  leg,
   link,
   mirror,
   stand,
@@ -94,10 +94,9 @@ const allongeSide = { rightArm: arm.allongeSide, head: { turn: 28, forward: 7, r
 export const firstAllonge: Pose = { ...firstArmsSide, ...allongeSide };
 export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide };
 
-/** Longer than a profile attitude, whose shin would hide behind the thigh from `LIFTED_LEG_VIEW`. */
 export const attitudeArmOverhead: Pose = {
-  ...createExtension(fifthOverheadHeadRight, 'back', 60),
-  rightLeg: { ...leg.extended(148, 62), knee: 68, turnout: 35 },
+  ...createExtension(fifthOverheadHeadRight, 'back', 58),
+  rightLeg: levelAttitudeLeg,
 };
 
 /** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */

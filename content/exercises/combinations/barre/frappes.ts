@@ -69,6 +69,35 @@ function chainIntermediateFrappes(sideFrappes: Step[], beatCount: number) {
   ]);
 }
 
+/** `beatCount` is the number of petits battements. */
+function chainAdvancedFrappes(beatCount: number) {
+  return chainSteps(stand.fifth, [
+    createPreparationStep(stand.fifth),
+    ...[
+      ...[
+        createFrappeStep('front', 'front'),
+        createFrappeStep('front', 'front'),
+        createDoubleFrappeStep('front', 'front'),
+      ].map(turnHeadRight),
+      createFrappeStep('side', 'front'),
+      createFrappeStep('side', 'back'),
+      createDoubleFrappeStep('side', 'back'),
+      createFrappeStep('back', 'back'),
+      createFrappeStep('back', 'back'),
+      createDoubleFrappeStep('back', 'back'),
+      createDoubleFrappeStep('side', 'front'),
+      createDoubleFrappeStep('side', 'back'),
+      withPortDeBras(createPetitBattementStep(beatCount), [arm.side, arm.low, arm.front]),
+    ].map((original) => withPose(original, releve)),
+    step('retire', 8, [
+      at(2, applyRise(createRetire(fifthArmsFront, 'front'))),
+      at(4, { ...applyRise(createRetire(fifthArmsOverhead, 'front')), offBarre: true }),
+    ]),
+    link(4, [through(2, applyRise(createAtAnkle('front'))), at(3.5, fifthArmsSide)]),
+    createDemiPlieStep(stand.fifth, 4),
+  ]);
+}
+
 export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
   {
     id: 'frappe-combination-beginner',
@@ -349,9 +378,9 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Keep the standing heel down, hold on in a low retiré, and leave out the plié.',
-      nl: 'Houd je standhiel op de vloer, blijf vasthouden in een lage retiré en sla de plié over.',
-      ru: 'Опорная пятка на полу, ретире низкое и с опорой, без плие.',
+      en: 'Keep the standing heel down, beat slowly, hold on in a low retiré, and leave out the plié.',
+      nl: 'Houd je standhiel op de vloer, sla rustig, blijf vasthouden in een lage retiré en sla de plié over.',
+      ru: 'Опорная пятка на полу, удары реже, ретире низкое и с опорой, без плие.',
     },
     music: { style: 'jig', bpm: 96 },
     movement: {
@@ -359,35 +388,12 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
       view: LOW_LEG_VIEW,
       alternateView: BEAT_VIEW,
       poster: 22.5,
-      ...chainSteps(stand.fifth, [
-        createPreparationStep(stand.fifth),
-        ...[
-          ...[
-            createFrappeStep('front', 'front'),
-            createFrappeStep('front', 'front'),
-            createDoubleFrappeStep('front', 'front'),
-          ].map(turnHeadRight),
-          createFrappeStep('side', 'front'),
-          createFrappeStep('side', 'back'),
-          createDoubleFrappeStep('side', 'back'),
-          createFrappeStep('back', 'back'),
-          createFrappeStep('back', 'back'),
-          createDoubleFrappeStep('back', 'back'),
-          createDoubleFrappeStep('side', 'front'),
-          createDoubleFrappeStep('side', 'back'),
-          withPortDeBras(createPetitBattementStep(12), [arm.side, arm.low, arm.front]),
-        ].map((original) => withPose(original, releve)),
-        step('retire', 8, [
-          at(2, applyRise(createRetire(fifthArmsFront, 'front'))),
-          at(4, { ...applyRise(createRetire(fifthArmsOverhead, 'front')), offBarre: true }),
-        ]),
-        link(4, [through(2, applyRise(createAtAnkle('front'))), at(3.5, fifthArmsSide)]),
-        createDemiPlieStep(stand.fifth, 4),
-      ]),
+      ...chainAdvancedFrappes(12),
     },
     easierVariant: {
       cautions: [],
       movement: {
+        ...chainAdvancedFrappes(4),
         maxPlie: 0,
         maxRise: 0,
         maxRetire: 0.45,
@@ -411,7 +417,12 @@ export const FRAPPE_COMBINATIONS: ExerciseEntry[] = [
         'same',
         'same',
         'same',
-        'same',
+        {
+          count: 40,
+          en: 'Four slow petits battements. The arm comes forward.',
+          nl: 'Vier trage petits battements. Je arm komt naar voren.',
+          ru: 'Четыре медленных пти батман. Рука идёт вперёд.',
+        },
         {
           count: 48,
           en: 'Foot up the shin, arm overhead. Keep holding on.',

@@ -262,7 +262,7 @@ export const TENDU_COMBINATIONS: ExerciseEntry[] = [
       alternateView: 'otherSide',
       poster: 17,
       ...chainSteps(fifthArmsSide, [
-        withPortDeBras(createTenduStep(fifthHeadRight, 'front', 2), [arm.side, arm.overhead]),
+        withPortDeBras(createTenduStep(fifthHeadRight, 'front', 2), [arm.side, arm.highSide, arm.overhead]),
         createTenduStep(fifthOverheadHeadRight, 'front', 2),
         createTenduToPlieStep(fifthOverheadHeadRight, 'front', fifthArmsSide),
 

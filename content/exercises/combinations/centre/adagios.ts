@@ -18,7 +18,6 @@ import {
   demiPlie,
   fifthRightBehind,
   fondu,
-  grandPlie,
   leg,
   link,
   linkingStep,
@@ -71,8 +70,8 @@ const developpeToArabesque = [
     through(1, { ...fifthRightBehind, rightLeg: leg.couDePied('back'), facing: -10 }),
     at(2.2, { ...fifthRightBehind, rightLeg: { ...leg.retire('back'), ...openHip }, ...arms(arm.front), facing: -20 }),
     through(3.4, {
-      ...stand.arabesque(65),
-      rightLeg: { ...leg.attitude('back', 72), knee: 55 },
+      ...stand.arabesque(56),
+      rightLeg: { ...leg.extended(155, 56), knee: 55, turnout: 50 },
       ...arms(arm.offered),
       ...facingLeft,
     }),
@@ -80,15 +79,6 @@ const developpeToArabesque = [
   ]),
   step('fondu', 2, [at(2, { ...stand.arabesque(70), ...fondu, ...facingLeft })]),
 ];
-
-const grandPlieCroise = step('grand-plie', 8, [
-  at(1, { ...fifthCroise, ...arms(arm.allongeLow) }),
-  through(2.5, { ...fifthCroise, ...demiPlie, ...arms(arm.lowSide) }),
-  at(4, { ...fifthCroise, ...grandPlie }),
-  through(5.5, { ...fifthCroise, ...demiPlie, ...arms(arm.front), head: gaze.hands }),
-  at(7, { ...fifthCroise, ...arms(arm.side) }),
-  through(8, { ...fifthCroise, ...arms(arm.lowSide) }),
-]);
 
 const grandRondDeJambe = step('grand-rond-de-jambe', 8, [
   at(2, { ...createRightLegPose(leg.extended('side', 88)), head: {} }),
@@ -321,17 +311,22 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
           ru: 'Вздох руками, и гран плие.',
         },
         easierCall: {
-          en: 'Breathe with the arms, and a small, slow plié.',
-          nl: 'Adem met je armen, en een kleine, trage plié.',
-          ru: 'Вздох руками, и медленное неглубокое плие.',
+          en: 'Face front for a small, slow plié.',
+          nl: 'Draai naar voren voor een kleine, trage plié.',
+          ru: 'Лицом вперёд: медленное неглубокое плие.',
         },
-        getSteps: () => [grandPlieCroise],
+        getSteps: ({ grandPlie }) => [grandPlie],
       },
       {
         call: {
           en: 'Développé devant, and keep it there.',
           nl: 'Développé devant, en houd je been daar.',
           ru: 'Девлоппе вперёд, и держите.',
+        },
+        easierCall: {
+          en: 'Croisé again. A low développé front, and keep it there.',
+          nl: 'Weer croisé. Een lage développé voor, en houd vast.',
+          ru: 'Снова круазе. Невысокое девлоппе вперёд, и держите.',
         },
         getSteps: () => [withCounts(createDeveloppeCroise(88), 8)],
       },
@@ -350,12 +345,12 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
       },
       {
         call: {
-          en: 'Chassé onto that leg. Arabesque, then attitude.',
-          nl: 'Chassé op dat been. Arabesque, dan attitude.',
-          ru: 'Шассе на эту же ногу. Арабеск, затем аттитюд.',
+          en: 'That foot in front, and chassé. Arabesque, attitude.',
+          nl: 'Die voet voor, en chassé. Arabesque, attitude.',
+          ru: 'Эту ногу вперёд, шассе. Арабеск, аттитюд.',
         },
         getSteps: () => [
-          withTransforms(createChasseToArabesque(PROFILE_FACING), { stanceScale: 0.75 }),
+          withTransforms(createChasseToArabesque(PROFILE_FACING), { stanceScale: 0.58 }),
           step('arabesque', 4, [at(2, profileArabesque)]),
           step('attitude', 3, [at(2, profileAttitude)]),
         ],
