@@ -97,7 +97,7 @@ const partOne: Choreography = {
         ru: 'Су-сю и сюиви обратно.',
       },
       easierCall: {
-        en: 'A low rise, and tiny side steps back.',
+        en: 'A low rise, and tiny side steps to your place.',
         nl: 'Hielen iets op, en met zijpasjes terug.',
         ru: 'Низкие полупальцы и мелкие шажки обратно.',
       },

@@ -115,10 +115,10 @@ export function chainIntermediateAdagio(heldPose: Pose) {
 /** The easier variant replaces the penché, in `arabesqueStep`, and the attitude, in `heldPose`. */
 export function chainAdvancedAdagio(arabesqueStep: Step, heldPose: Pose) {
   return chainOnDiagonal(stand.fifth, [
-    createDeveloppeStep(fifthOverheadHeadRight, 'front', 98),
+    createDeveloppeStep(fifthOverheadHeadRight, 'front', 88),
     step('fondu', 3, [
-      at(1.5, { ...createExtension(fifthOverheadHeadRight, 'front', 98), plie: 45 }),
-      at(3, createExtension(fifthOverheadHeadRight, 'front', 98)),
+      at(1.5, { ...createExtension(fifthOverheadHeadRight, 'front', 88), plie: 45 }),
+      at(3, createExtension(fifthOverheadHeadRight, 'front', 88)),
     ]),
     step('grand-rond-de-jambe', 8, [
       at(3, createExtension(applyArms(stand.fifth, arm.highSide), 'side', 96)),

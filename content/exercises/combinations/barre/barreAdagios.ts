@@ -317,9 +317,9 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 48,
-        en: 'Enveloppé, without dropping the knee. Close.',
-        nl: 'Enveloppé, laat je knie niet zakken. Sluit.',
-        ru: 'Анвелоппе, не роняя колена. Закройте.',
+        en: 'Enveloppé: fold the toes in to the knee. Close.',
+        nl: 'Enveloppé: je tenen naar je knie. Sluit.',
+        ru: 'Анвелоппе: носок к колену. Закройте.',
       },
       {
         count: 56,

@@ -59,7 +59,7 @@ function createDeveloppeCroise(lift: number): Step {
 const developpeToSide = step('developpe', 8, [
   through(1, { ...stand.fifth, rightLeg: leg.couDePied() }),
   at(2.2, { ...stand.fifth, rightLeg: leg.retire('side'), ...arms(arm.front) }),
-  through(3.4, { ...createRightLegPose(leg.attitude('side', 78)), ...arms(arm.offered) }),
+  through(3.4, { ...createRightLegPose({ ...leg.attitude('side', 74), knee: 45 }), ...arms(arm.offered) }),
   at(4.8, { ...createRightLegPose(leg.extended('side', 72)), head: {} }, { hold: 0.8 }),
   through(7, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
   at(8, fifthRightBehind),
@@ -71,7 +71,7 @@ const developpeToArabesque = [
     at(2.2, { ...fifthRightBehind, rightLeg: { ...leg.retire('back'), ...openHip }, ...arms(arm.front), facing: -20 }),
     through(3.4, {
       ...stand.arabesque(56),
-      rightLeg: { ...leg.extended(155, 56), knee: 55, turnout: 50 },
+      rightLeg: { ...leg.extended(155, 58), knee: 44, turnout: 50 },
       ...arms(arm.offered),
       ...facingLeft,
     }),
