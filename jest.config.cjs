@@ -18,7 +18,12 @@ const UNTRANSPILED = [
 function projectFor(platform) {
   const babel = [
     'babel-jest',
-    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    {
+      // Loads a package on first use, as Metro's `inlineRequires` does, so unused packages are never transformed.
+      presets: [['babel-preset-expo', { lazyImports: true }]],
+      // Without `engine`, Babel would also compile classes and other syntax that the app ships to Hermes unchanged.
+      caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+    },
   ];
   return {
     displayName: platform,

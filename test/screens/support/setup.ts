@@ -1,6 +1,6 @@
-import { jest } from '@jest/globals';
+import { afterAll, jest } from '@jest/globals';
 import { act, configure } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
+import { NativeModules, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }));
@@ -23,11 +23,24 @@ for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', '
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
 
+// The preset reports version 1000, for which React Navigation uses the deprecated InteractionManager.
+NativeModules.PlatformConstants.getConstants = () => ({ reactNativeVersion: ReactNativeVersion });
+
+// React captures a stack for every element that it creates, and Jest raises this limit to 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 
 // The navigators' transitions, lists and react-query update state from timers that fire after a test's `act` has ended.
 const setRealTimeout = globalThis.setTimeout;
-globalThis.setTimeout = (callback, delayMs, ...args) =>
-  setRealTimeout(() => act(() => void callback(...args)), delayMs);
+const timers = [];
+globalThis.setTimeout = (callback, delayMs, ...args) => {
+  const timer = setRealTimeout(() => act(() => void callback(...args)), delayMs);
+  timers.push(timer);
+  return timer;
+};
+
+// A timer that fired after its test file had ended could not load a lazy import, and would fail the worker's next file.
+afterAll(() => timers.forEach((timer) => clearTimeout(timer)));
 
 configure({ asyncUtilTimeout: 15_000 });
