@@ -1,8 +1,10 @@
 import { defineConfig } from 'vitest/config';
+import { SlowFilesFirstSequencer } from './test/support/SlowFilesFirstSequencer';
 
 export default defineConfig({
   test: {
     setupFiles: ['test/support/seed.ts'],
+    sequence: { sequencer: SlowFilesFirstSequencer },
     silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
@@ -15,7 +17,11 @@ export default defineConfig({
           include: ['test/{domain,state,services,content,media,dev,console,scripts}/**/*.test.ts'],
         },
       },
-      { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false } },
+      {
+        extends: true,
+        // Each test has its own API instance and emulator project, so the files can share their imported modules.
+        test: { name: 'server', include: ['test/server/**/*.test.ts'], fileParallelism: false, isolate: false },
+      },
       { extends: true, test: { name: 'prebuild', include: ['test/release/prebuild.test.ts'] } },
     ],
   },

@@ -6,10 +6,11 @@ import { ROOT } from '../dev/run/paths';
 import { BACKEND_CHECKS, assertPrerequisites } from '../dev/run/prerequisites';
 import { publishAsEditor } from '../dev/run/seed/editor';
 import { FIXTURE } from './browser/support/catalogue';
-import { replaceMediaId, SHARED_VISUAL_IDS } from './browser/support/media';
+import { replaceFixtureVoiceId, replaceMediaId, SHARED_VISUAL_IDS } from './browser/support/media';
 import { clearFirestore } from './stack/firestore';
 import { BROWSER_STACK_CHECKS, startEmptyBackend } from './stack/stack';
 import { ENTRIES, serveWebExport } from './stack/webExport';
+import { HEAP_ENV } from './support/heapEnv';
 
 const USAGE = 'Usage: npm test [-- unit|screens|server|browser [arguments for that test runner]]';
 const [selectedSuite, ...runnerArgs] = process.argv.slice(2);
@@ -18,7 +19,7 @@ const [selectedSuite, ...runnerArgs] = process.argv.slice(2);
 async function runTests(run, runner, args) {
   const { failed } = await execa(runner, [...args, ...runnerArgs], {
     cwd: ROOT,
-    env: EMULATOR_ENV,
+    env: { ...EMULATOR_ENV, ...HEAP_ENV },
     preferLocal: true,
     stdio: 'inherit',
     reject: false,
@@ -34,24 +35,32 @@ async function ensureBackend(run) {
   if (mediaLibrary) return;
   mediaLibrary = openMediaLibrary(run);
   await startEmptyBackend(run, (request, response, next) => {
-    request.url = replaceMediaId(request.url, SHARED_VISUAL_IDS);
+    request.url = replaceFixtureVoiceId(replaceMediaId(request.url, SHARED_VISUAL_IDS));
     mediaLibrary.router(request, response, next);
   });
 }
 
-async function publishFixture(run) {
+async function renderFixtureMedia(run) {
   await ensureBackend(run);
-  await clearFirestore();
-  await publishAsEditor(FIXTURE);
   const musicTrackIds = new Set(FIXTURE.exercises.map((exercise) => exercise.musicTrackId));
   await mediaLibrary.ready([...Object.values(SHARED_VISUAL_IDS), ...musicTrackIds]);
 }
 
-async function serveEntries(run) {
-  for (const entry of Object.values(ENTRIES)) await serveWebExport(run, entry);
+let webExports;
+
+/** Exports and serves the entries in the background, one after the other. Returns a promise for each. */
+function ensureWebExports(run) {
+  if (webExports) return webExports;
+  const dev = serveWebExport(run, ENTRIES.dev);
+  const release = dev.then(() => serveWebExport(run, ENTRIES.release));
+  release.catch(run.fail);
+  webExports = { dev, release };
+  return webExports;
 }
 
 async function runServerSuite(run) {
+  // This suite is serial, so the browser suite's exports can use the other core.
+  if (!selectedSuite) ensureWebExports(run);
   await ensureBackend(run);
   return runTests(run, 'vitest', ['run', '--project=server']);
 }
@@ -74,10 +83,14 @@ async function runBrowserSuite(run) {
   });
   if (listing.failed) throw new CommandError(listing.all);
 
-  await Promise.all([publishFixture(run), serveEntries(run)]);
-  const appPassed = await runPlaywrightProject(run, 'app');
-  // These tests replace the catalogue, so they run last.
+  const { dev, release } = ensureWebExports(run);
+  // Each console test replaces the catalogue, so they are serial. They run first, during the release entry's export.
+  await Promise.all([renderFixtureMedia(run), dev]);
   const consolePassed = await runPlaywrightProject(run, 'console');
+
+  await clearFirestore();
+  await Promise.all([publishAsEditor(FIXTURE), release]);
+  const appPassed = await runPlaywrightProject(run, 'app');
   return appPassed && consolePassed;
 }
 

@@ -6,6 +6,7 @@ import { LOCAL, LOOPBACK, PORTS } from '../../dev/addresses';
 import { CommandError, type Run } from '../../dev/run/command';
 import { EXPO, OFFLINE_EXPO_ENV } from '../../dev/run/expo';
 import { inRoot } from '../../dev/run/paths';
+import { HEAP_ENV } from '../support/heapEnv';
 
 export const ENTRIES = {
   dev: { project: 'dev', port: PORTS.app, env: {} },
@@ -21,7 +22,7 @@ export async function serveWebExport(run: Run, { project, port, env }: (typeof E
   await mkdir(METRO_TMPDIR, { recursive: true });
   const { failed, all } = await execa(EXPO, ['export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`], {
     cwd: inRoot(project),
-    env: { ...OFFLINE_EXPO_ENV, EXPO_NO_DOTENV: '1', TMPDIR: METRO_TMPDIR, ...env },
+    env: { ...OFFLINE_EXPO_ENV, ...HEAP_ENV, EXPO_NO_DOTENV: '1', TMPDIR: METRO_TMPDIR, ...env },
     cancelSignal: run.signal,
     all: true,
     reject: false,
