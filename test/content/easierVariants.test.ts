@@ -144,6 +144,23 @@ describe('the variant checks', () => {
     expect(listProblems(entry)).toEqual([]);
   });
 
+  describe('of a variant that moves the chair', () => {
+    const createBarre = (forward) => ({ grip: 'oneHand', chair: { right: -0.48, forward, facing: -90 } });
+    const createMovedChairEntry = (maxPlie) =>
+      createEntry(
+        { barre: createBarre(0.2), alternateView: 'otherSide', keys: [at(0, first), at(2, bent)] },
+        { setup: chairText, easierVariant: createVariant({ maxPlie, barre: createBarre(0.22) }, { setup: 'same' }) },
+      );
+
+    test('need no chair in the easier text', () => {
+      expect(listProblems(createMovedChairEntry(25))).toEqual([]);
+    });
+
+    test('still require a visible difference', () => {
+      expect(listProblems(createMovedChairEntry(50)).join()).toMatch(/simplify it further/);
+    });
+  });
+
   test.each([
     ['knees', 'a plié that is still deep', createPoseEntry(bent, ['knees'], createVariant({ maxPlie: 40 }))],
     ['balance', 'an unsupported fondu', createPoseEntry(fondu, ['balance'], createVariant({ maxPlie: 20 }))],

@@ -415,6 +415,7 @@ export const DEMI_POINTE_STEP_LESSONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainSteps(stand.third, [createSteppedEchappe(stand.third), createSteppedEchappe(mirror(stand.third))]),
+        barre: { grip: 'oneHand', chair: { right: -0.43, forward: 0.12, facing: -90 } },
         maxPlie: 32,
         stanceScale: 0.7,
         poster: 3,

@@ -1,5 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import type { EasierVariant, ExerciseEntry, Translations } from '../../../../content/entry';
+import { getBarreGrip } from '../../../../content/movement/barre';
 import { isAirborne, type Movement } from '../../../../content/movement/movement';
 import type { Pose } from '../../../../content/movement/pose';
 import { simplifyMovement } from '../../../../content/movement/simplification';
@@ -74,9 +74,11 @@ function findCautionProblems(caution: Caution, standard: SampledDance, easier: S
   );
 }
 
+/** Whether `easier` sits down or takes a grip that `standard` lacks. Moving the chair adds no support. */
 function addsChair(standard: Movement, easier: Movement): boolean {
   const isSeated = ({ keys }: Movement) => keys.some(({ pose }) => pose.onChair);
-  const hasNewGrip = easier.barre !== undefined && !isDeepStrictEqual(easier.barre, standard.barre);
+  const getGrip = ({ barre }: Movement) => barre && getBarreGrip(barre);
+  const hasNewGrip = easier.barre !== undefined && getGrip(easier) !== getGrip(standard);
   return hasNewGrip || (isSeated(easier) && !isSeated(standard));
 }
 
