@@ -10,6 +10,7 @@ import {
   grandPlie,
   grandPlieInSecond,
   leg,
+  legs,
   mirror,
   sit,
   spine,
@@ -29,6 +30,26 @@ const tendu = { ...first, rightLeg: leg.tendu('side') };
 const createBarreEntry = (pose, movement = {}) =>
   createEntry({ barre: 'oneHand', alternateView: undefined, keys: [at(0, first), at(2, pose)], ...movement });
 const getLeftWrist = (dance, sec) => dance.phrase(sec).body.arms.left.hand.position;
+
+describe('a hand on the seat in an inclined plank', () => {
+  function solveRightArm() {
+    const inclinedLeg = { lift: 49, toward: 180, floor: 'sole', heel: 42 };
+    const keys = [at(0, { ...legs(inclinedLeg), ...arms(arm.forward), pelvis: { forward: 50 } })];
+    return solveDance(createEntry({ barre: 'bothHandsOnSeat', view: 'side', keys })).phrase(0).body.arms.right;
+  }
+
+  test('has an elbow bent by less than 15°', () => {
+    const { upperArm, forearm, hand } = solveRightArm();
+    const upperArmDirection = forearm.position.clone().sub(upperArm.position);
+    const forearmDirection = hand.position.clone().sub(forearm.position);
+    expect(MathUtils.radToDeg(upperArmDirection.angleTo(forearmDirection))).toBeLessThan(15);
+  });
+
+  test('is within 10 cm of the point under its shoulder', () => {
+    const { upperArm, hand } = solveRightArm();
+    expect(hand.position.clone().sub(upperArm.position).setY(0).length()).toBeLessThan(0.1);
+  });
+});
 
 describe('a hand on the rail', () => {
   test('does not move in a shallow plié, a rise, a weight change or a slight bend', () => {

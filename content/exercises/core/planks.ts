@@ -39,8 +39,8 @@ const hingeAtChair: Pose = {
 };
 const rightFootBackAtChair: Pose = {
   ...hingeAtChair,
-  ...legs({ ...inclinedLeg, lift: 27, heel: 28 }, { ...hingeAtChair.leftLeg, lift: 19, knee: 26 }),
-  pelvis: { forward: 86 },
+  ...legs({ ...inclinedLeg, lift: 35, heel: 40 }, { ...hingeAtChair.leftLeg, lift: 16, knee: 33 }),
+  pelvis: { forward: 80 },
 };
 const inclinedRetire: Pose = {
   ...inclinedPlank,
@@ -208,9 +208,9 @@ export const PLANKS: ExerciseEntry[] = [
           ru: 'Шаг назад правой, левой: тело в одну наклонную линию. Держите. Шагните обратно.',
         },
         {
-          en: 'Keep your elbows soft and press straight down, so nothing slides.',
-          nl: 'Houd je ellebogen zacht en duw recht omlaag, zodat er niets wegglijdt.',
-          ru: 'Локти мягкие. Давите прямо вниз, чтобы ничего не скользило.',
+          en: 'Arms long, shoulders over your hands. Press straight down, so nothing slides.',
+          nl: 'Armen lang, schouders boven je handen. Duw recht omlaag, dan schuift er niets weg.',
+          ru: 'Руки прямые, плечи над ладонями. Давите вниз, чтобы ничего не скользило.',
         },
         'same',
         'same',
@@ -360,9 +360,9 @@ export const PLANKS: ExerciseEntry[] = [
         },
         'same',
         {
-          en: 'Elbows soft, hands pressing straight down. What a long line.',
-          nl: 'Ellebogen zacht, handen duwen recht omlaag. Wat een lange lijn.',
-          ru: 'Локти мягкие, ладони давят прямо вниз. Какая длинная линия.',
+          en: 'Arms long, shoulders over your hands. Press straight down. What a line.',
+          nl: 'Armen lang, schouders boven je handen. Duw recht omlaag. Wat een lijn.',
+          ru: 'Руки прямые, плечи над ладонями. Давите вниз. Какая длинная линия.',
         },
       ],
     },

@@ -33,8 +33,8 @@ export interface ChairGrip {
 
 export type ChairGrips = Partial<Record<Side, ChairGrip>>;
 
-/** From shoulder to wrist, in metres. The elbow is then bent by about 20°. */
-export const MAX_REACH = 0.49;
+/** From shoulder to wrist, in metres. The elbow is then bent by about 20° on the rail, and 10° on the seat. */
+export const MAX_REACH = { rail: 0.49, seat: 0.496 };
 
 const { width, seatDepth, seatHeight } = CHAIR_DIMENSIONS;
 /** The middle of a hand stays this far inside the ends of the rail and the edges of the seat. */
@@ -46,7 +46,8 @@ const RAIL_RAISE = radians(14);
 /** How far the fingers may point away from square across the rail. */
 const MAX_RAIL_SKEW = radians(32);
 const MAX_SEAT_RAISE = radians(70);
-const ADJUSTMENT_STEP_COUNT = 16;
+/** The seat needs fine steps, because raising the wrist 2 mm too far visibly bends a straight elbow. */
+const ADJUSTMENT_STEP_COUNT = { rail: 16, seat: 140 };
 /**
  * In metres. The reach below which a single hand slides forward along the rail: `level` when the shoulder is at most
  * `drop.min` above the rail, where a bent elbow would fold, and `standing` from `drop.max`, where it hangs at her side.
@@ -101,9 +102,10 @@ export function adjustGrip(chair: Chair, grip: ChairGrip, shoulder: Vector3): Ch
     grip.surface === 'rail'
       ? findNearestGrip(chair, 'rail', shoulder, grip.heading)
       : { ...grip, raise: MAX_SEAT_RAISE };
-  for (let step = 0; step < ADJUSTMENT_STEP_COUNT; step++) {
-    const adjusted = interpolateGrip(grip, nearest, step / ADJUSTMENT_STEP_COUNT);
-    if (getReach(adjusted, shoulder) <= MAX_REACH) return adjusted;
+  const stepCount = ADJUSTMENT_STEP_COUNT[grip.surface];
+  for (let step = 0; step < stepCount; step++) {
+    const adjusted = interpolateGrip(grip, nearest, step / stepCount);
+    if (getReach(adjusted, shoulder) <= MAX_REACH[grip.surface]) return adjusted;
   }
   return nearest;
 }
@@ -142,8 +144,8 @@ function getLean({ chest }: Body): number {
 /** Returns `grip`, slid towards `limit` as far as keeps the elbow from folding. */
 export function slideGrip(grip: ChairGrip, limit: ChairGrip, shoulder: Vector3): ChairGrip {
   if (getReachDeficit(grip, shoulder) - getReachDeficit(limit, shoulder) < MIN_SLIDE_GAIN) return grip;
-  for (let step = 1; step < ADJUSTMENT_STEP_COUNT; step++) {
-    const slid = interpolateGrip(grip, limit, step / ADJUSTMENT_STEP_COUNT);
+  for (let step = 1; step < ADJUSTMENT_STEP_COUNT.rail; step++) {
+    const slid = interpolateGrip(grip, limit, step / ADJUSTMENT_STEP_COUNT.rail);
     if (getReachDeficit(slid, shoulder) === 0) return slid;
   }
   return limit;

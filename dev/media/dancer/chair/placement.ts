@@ -45,7 +45,7 @@ const MAX_LIFTED_RAIL_HEIGHT = 1.06;
 /** From the rail to the hip joints of a dancer who sits on the front half of the seat. */
 const SITTING_DEPTH = 0.27;
 /** From shoulder to wrist, in metres. The elbow is then bent by about 40° on the rail, and nearly straight on the seat. */
-const PREFERRED_REACH = { rail: 0.468, seat: MAX_REACH };
+const PREFERRED_REACH = { rail: 0.468, seat: MAX_REACH.seat };
 
 /** How an arm meets the chair. */
 interface ArmLayout {
@@ -203,13 +203,14 @@ function listCandidates({ support: { hands, surface }, facing }: PlacementInput,
 }
 
 function computeReachCost({ chair, grips }: PlacedChair, { support, shoulders }: PlacementInput): number {
+  const maxReach = MAX_REACH[support.surface];
   const costs = support.hands.flatMap((side) => {
     const grip = grips[side];
-    if (!grip || getMaxReach(grip, shoulders[side]) <= MAX_REACH) return [];
+    if (!grip || getMaxReach(grip, shoulders[side]) <= maxReach) return [];
     return shoulders[side].map(
       (shoulder) =>
-        COST.adjustment * (getMaxReach(grip, [shoulder]) - MAX_REACH) +
-        COST.overreach * Math.max(0, getMaxReach(adjustGrip(chair, grip, shoulder), [shoulder]) - MAX_REACH),
+        COST.adjustment * (getMaxReach(grip, [shoulder]) - maxReach) +
+        COST.overreach * Math.max(0, getMaxReach(adjustGrip(chair, grip, shoulder), [shoulder]) - maxReach),
     );
   });
   return Math.max(0, ...costs);
