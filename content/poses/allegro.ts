@@ -41,11 +41,17 @@ function createGlissade(closing: Pose): Step {
   ]);
 }
 
-function createPasDeChat(closing: Pose): Step {
+/** The left foot passes the knee on the side where it closes. */
+function createPasDeChat(leftFootCloses: 'front' | 'back'): Step {
+  const closing = leftFootCloses === 'front' ? plieRightBehind : plieRightFront;
   return step('pas-de-chat', 2, [
     through(0.55, { ...plieRightBehind, rightLeg: leg.lowRetire('back'), ...pasDeChatCarriage }),
     at(1.05, { ...legs(retireInAir), ...pasDeChatCarriage }),
-    through(1.55, { ...closing, leftLeg: leg.retire(), ...pasDeChatCarriage }, { travel: { right: 0.45 } }),
+    through(
+      1.55,
+      { ...closing, leftLeg: leg.retire(leftFootCloses), ...pasDeChatCarriage },
+      { travel: { right: 0.45 } },
+    ),
     at(2, { ...closing, ...pasDeChatCarriage }),
   ]);
 }
@@ -123,9 +129,9 @@ export const jumpStep = {
     plieRightBehind,
   ),
   /** To the right, from and to `plieRightBehind`. */
-  pasDeChat: createPasDeChat(plieRightBehind),
+  pasDeChat: createPasDeChat('front'),
   /** To the right, from `plieRightBehind` to `plieRightFront`. */
-  pasDeChatChange: createPasDeChat(plieRightFront),
+  pasDeChatChange: createPasDeChat('back'),
   /** A small one, 1.1 m forwards. From the mirrored `createReach('front')` she steps left and lands right in arabesque. */
   grandJete: step('grand-jete', 3, [
     through(0.8, { ...mirror(createTransfer('plie', 0, 0.36)), ...arms(arm.low) }),

@@ -73,9 +73,9 @@ function createTombe(right: number, forward: number, trailing: Direction): Step 
 
 /** The arms, trunk and head of a balancé, to spread into a pose. */
 export const leanRight = {
-  // The rounded arm sweeps across until its hand is clear of the bodice.
-  ...arms(arm.side, { ...arm.front, reach: [-0.3, -0.3, 1], bend: 48, elbow: [1, -0.3, 0.3] }),
-  upperBack: { right: 12, turn: 16 },
+  // The trailing arm is overhead, because in front it would lie across the bodice.
+  ...arms(arm.side, arm.overhead),
+  upperBack: { right: 12, turn: 6 },
   head: { turn: 18, right: 6 },
 };
 export const leanForward = {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { MathUtils, Vector3 } from 'three';
 import { describe, expect, test } from 'vitest';
 import { STANDARD_STEPS } from '../../content/choreography/standardSteps';
-import { arm, arms, at, chainSteps, leg, legs, stand, turnStep } from '../../content/poses';
+import { arm, arms, at, chainSteps, jumpStep, leanRight, leg, legs, stand, turnStep } from '../../content/poses';
 import { toWorldPoint } from '../../dev/media/dancer/body/geometry';
 import { HAND, HEEL } from '../../dev/media/dancer/body/surface';
 import { solveDance } from '../../dev/media/dancer/dance';
@@ -67,6 +67,20 @@ test('the shins do not cross in the preparation of a choreographed pirouette fro
   expect(right.foot.position.x).toBeGreaterThan(left.foot.position.x);
 });
 
+test.each([
+  ['pasDeChat', 'in front of', 1],
+  ['pasDeChatChange', 'behind', -1],
+])('in %s the left foot passes %s the knee, where it closes', (name, _position, sign) => {
+  const { pose } = jumpStep[name].keys.at(-2);
+  const { right, left } = solveBody(pose, 'intermediate').legs;
+  expect((left.toes.position.z - right.shin.position.z) * sign).toBeGreaterThan(0);
+});
+
+test('the trailing hand of a side balancé is above her head', () => {
+  const body = solveBody({ ...first, ...leanRight });
+  expect(body.arms.left.hand.position.y).toBeGreaterThan(body.head.position.y + 0.15);
+});
+
 describe('an arm rounded in front', () => {
   const BODICE_HALF_WIDTH = 0.13;
   /** In metres from her midline, towards the arm's own side. */
@@ -86,6 +100,14 @@ describe('an arm rounded in front', () => {
   test('clears the bodice for a second camera in front when the main one is in profile', () => {
     const cameras = { view: 'side', alternateView: 'front' };
     expect(getFingertipOffset('right', arms(arm.front, arm.side), cameras)).toBeGreaterThan(BODICE_HALF_WIDTH);
+  });
+
+  test.each([-14, -20, -26, -34])('has its fingertips beside the bodice for a camera at yaw %i', (yaw) => {
+    const keys = [at(0, { ...first, ...arms(arm.front, arm.side) })];
+    const { body } = solveDance(createEntry({ view: { yaw }, keys })).phrase(0);
+    const offset = toWorldPoint(body.arms.right.hand, 0, -HAND.length, 0).sub(body.chest.position);
+    const { x: screenOffset } = offset.applyAxisAngle(new Vector3(0, 1, 0), MathUtils.degToRad(yaw));
+    expect(Math.abs(screenOffset)).toBeGreaterThan(BODICE_HALF_WIDTH + 0.05);
   });
 
   test('stays at the midline with staysCentred', () => {

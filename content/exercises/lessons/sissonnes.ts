@@ -257,9 +257,9 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
           {
             count: 3,
             say: {
-              en: 'The left follows, and closes in front.',
-              nl: 'Links volgt en sluit voor.',
-              ru: 'Следом левая закрывается вперёд.',
+              en: 'The left follows, and closes behind.',
+              nl: 'Links volgt en sluit achter.',
+              ru: 'Следом левая закрывается назад.',
             },
           },
         ],

@@ -7,22 +7,24 @@ import { OTHER_SIDE, radians, SIGN, wrapAngle, Y } from '../body/geometry';
 
 /* Angles in this module are degrees. */
 
-/** An arm in front clears the bodice when the camera sees it turned this far towards its own side. */
-const CLEAR_YAW = 18;
-/** An arm that the camera sees turned further inwards than this reads as reaching across her, and is left as written. */
-const MIN_YAW = -12;
+/** An arm in front clears the bodice when the camera sees it at these yaws, positive towards its own side. */
+const CLEAR_YAW = { inward: -42, outward: 18 };
+/** Below this yaw the hand is already beyond the bodice, and the arm is left as written. */
+const MIN_YAW = -35;
+/** Below this yaw the arm turns inwards, because opening it that far would make it a demi-bras. */
+const MIN_OPENING_YAW = -20;
 /** From this yaw a camera sees her in profile, and cannot tell how far the arm is opened. */
 const MIN_PROFILE_YAW = 60;
 /** A rounder elbow would bring the fingers back over the bodice. `lift` is added to `reach`, to keep them off the hip. */
-const OPENED_SHAPE = { bend: 46, wrist: 12, lift: 0.07 };
+const OPENED_SHAPE = { bend: 46, wrist: 12, lift: 0.12 };
 const MIN_ROUNDED_BEND = 35;
 /** The distance from `arm.front` over which a shape stops counting as rounded in front. */
 const FRONT_DISTANCE = { min: 8, max: 35 };
 
 /**
- * Opens an arm that is rounded in front on its own until the camera sees its hand beside the bodice. Over the bodice it
- * would read as a hand on the belly. Two such arms read as a ring, and are left as written. The camera is the main one
- * unless that sees her in profile.
+ * Lengthens and turns an arm that is rounded in front on its own until the camera sees its hand beside the bodice. Over
+ * the bodice it would read as a hand on the belly. Two such arms read as a ring, and are left as written. The camera is
+ * the main one unless that sees her in profile.
  */
 export function openSingleFrontArm(movement: Movement, mainYaw: number, alternateYaw: number): Movement {
   const cameraYaw = Math.abs(mainYaw) < MIN_PROFILE_YAW ? mainYaw : alternateYaw;
@@ -43,9 +45,10 @@ function openPose(pose: Pose, cameraYaw: number): Pose {
     const shape = pose[`${side}Arm`];
     const yaw = SIGN[side] * chestYaw;
     const weight = getFrontWeight(shape) - getFrontWeight(pose[`${OTHER_SIDE[side]}Arm`]);
-    return !shape.staysCentred && weight > 0 && yaw >= MIN_YAW && yaw < CLEAR_YAW
-      ? openArm(shape, CLEAR_YAW - yaw, weight)
-      : shape;
+    const isOverBodice = yaw >= MIN_YAW && yaw < CLEAR_YAW.outward;
+    if (shape.staysCentred || weight <= 0 || !isOverBodice) return shape;
+    const targetYaw = yaw < MIN_OPENING_YAW ? CLEAR_YAW.inward : CLEAR_YAW.outward;
+    return openArm(shape, targetYaw - yaw, weight);
   };
   return { ...pose, rightArm: getArm('right'), leftArm: getArm('left') };
 }
