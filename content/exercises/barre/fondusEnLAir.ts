@@ -31,9 +31,9 @@ import {
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
-const tombeToeContact: Pose = { ...createTendu(applyArms(stand.fifth, arm.offered), 'front'), plie: 14 };
+const tombeToeContact: Pose = { ...createTendu(applyArms(stand.fifth, arm.front), 'front'), plie: 14 };
 const tombeForward: Pose = {
-  ...applyArms(stand.fourth, arm.offered),
+  ...applyArms(stand.fourth, arm.front),
   ...legs({ ...leg.standing(0, 0.27), knee: 62 }, { ...leg.standing(0, -0.27), knee: 0, heel: 25 }),
   pelvis: { forward: 8 },
   weightOnRight: 0.8,
@@ -169,8 +169,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: { grip: 'oneHand', chair: { right: -0.42, forward: 0.38, facing: -90 } },
-      view: PROFILE_VIEW,
-      alternateView: { yaw: -12, pitch: 12 },
+      view: { yaw: -34, pitch: 10 },
+      alternateView: PROFILE_VIEW,
       poster: 8,
       keys: [
         at(0, stand.fifth),
@@ -186,7 +186,14 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 'floor', stanceScale: 0.75, closeIn: 'third' },
+      movement: {
+        maxPlie: SHALLOW_PLIE,
+        maxLegHeight: 'floor',
+        stanceScale: 0.75,
+        closeIn: 'third',
+        view: PROFILE_VIEW,
+        alternateView: { yaw: -12, pitch: 12 },
+      },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall.',
         nl: 'Derde, rechts voor, linkerhand op een stoel of aan de muur.',

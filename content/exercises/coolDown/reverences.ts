@@ -15,7 +15,10 @@ const croiseFootBehind: Pose = {
 };
 const croiseCurtsy: Pose = {
   ...curtsy,
-  leftLeg: { ...curtsy.leftLeg, toward: 228, lift: 18 },
+  leftLeg: { ...curtsy.leftLeg, toward: 228, lift: 24 },
+  pelvis: { forward: 22 },
+  upperBack: { forward: 10 },
+  head: { forward: 14 },
   facing: CURTSY_FACING,
 };
 

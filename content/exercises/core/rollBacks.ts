@@ -22,6 +22,7 @@ const smallRollBack: Pose = {
   upperBack: { forward: 17.5 },
   head: { forward: 30 },
 };
+const curlOverKnees: Pose = { ...smallRollBack, pelvis: { forward: -2 }, head: { forward: 18 } };
 const longCurl: Pose = { ...createCurlPose(adductedLeg), ...arms(arm.front) };
 const longRollBack: Pose = {
   ...createRollBackPose(66),
@@ -184,7 +185,7 @@ export const ROLL_BACKS: ExerciseEntry[] = [
         keys: [
           at(0, sittingTall),
           at(3.5, smallRollBack, { hold: 1 }),
-          through(8, createRollBackPose(8)),
+          at(7.5, curlOverKnees),
           at(10, { ...sittingTall, ...arms(arm.overhead) }),
           at(13, { ...sittingTall, ...arms(arm.side) }),
         ],
@@ -196,9 +197,9 @@ export const ROLL_BACKS: ExerciseEntry[] = [
       },
       cues: [
         {
-          en: 'Roll a little way back, and up again to sit tall. Arms overhead, open, and forward.',
-          nl: 'Rol een stukje terug en weer op tot je rechtop zit. Armen omhoog, open, en naar voren.',
-          ru: 'Немного откатитесь и снова сядьте прямо. Руки вверх, в стороны и вперёд.',
+          en: 'Roll a little way back, then curl towards your knees. Sit tall, arms up, and open.',
+          nl: 'Rol een stukje terug en buig dan naar je knieën. Zit rechtop, armen omhoog, en open.',
+          ru: 'Немного откатитесь и склонитесь к коленям. Сядьте прямо, руки вверх и в стороны.',
         },
         {
           en: 'Both feet stay planted. Breathe out to bring yourself up.',

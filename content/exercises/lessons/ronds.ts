@@ -5,7 +5,7 @@ import {
   createExtension,
   createTendu,
   firstHandsOnHips,
-  LIFTED_LEG_VIEW,
+  FRONT_AND_BACK_VIEW,
   PROFILE_VIEW,
   STRAIGHT_LEG_VIEW,
 } from '../barre/poses';
@@ -437,7 +437,7 @@ export const ROND_LESSONS: ExerciseEntry[] = [
       counts: 8,
       repeats: 2,
       barre: PROFILE_BARRE,
-      view: LIFTED_LEG_VIEW,
+      view: FRONT_AND_BACK_VIEW,
       poster: 4.6,
       keys: [
         at(0, firstHandsOnHips),
