@@ -1,6 +1,5 @@
 import { arabesqueATerre, fifthCroise, walkingStride } from '../exercises/centre/poses';
 import type { Manner } from '../movement/movement';
-import type { Leg } from '../movement/pose';
 import {
   arm,
   arms,
@@ -142,9 +141,6 @@ export function createWaltzTombePasDeBourree(nextPose: Pose): Step[] {
 export function createArabesquePose(lift: number, facing: number): Pose {
   return { ...mirror(stand.arabesque(lift)), facing };
 }
-
-/** A back attitude with the shin level with the knee. With a higher thigh, the knee looks straight from a diagonal. */
-export const levelAttitudeLeg: Leg = { ...leg.extended(141, 58), knee: 63, turnout: 33 };
 
 /** From fifth, she slides to the right and turns to `facing`, with the left foot pointed behind. */
 export function createChasseToArabesque(facing: number): Step {

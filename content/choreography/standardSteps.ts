@@ -39,7 +39,6 @@ import {
   createPreparatoryPlie,
   createReachPreparation,
   createSousSus,
-  levelAttitudeLeg,
   moveTo,
   tenduToFront,
 } from './basicSteps';
@@ -68,7 +67,7 @@ export const profileArabesque = createArabesquePose(78, PROFILE_FACING);
 export const profileAttitude: Pose = {
   ...createArabesquePose(58, ATTITUDE_FACING),
   head: gaze.left,
-  leftLeg: levelAttitudeLeg,
+  leftLeg: leg.levelAttitude,
   ...arms(arm.side, arm.overhead),
 };
 /** With first arabesque arms, since in profile her body hides an arm that is held to the far side. */

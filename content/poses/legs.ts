@@ -61,6 +61,8 @@ export const leg = {
   heelDig: (way: Way): Leg => ({ ...extended(way, 22), floor: 'foot', point: -1 }),
   degage: (way: Way): Leg => extended(way, 36),
   attitude,
+  /** A back attitude with the shin level with the knee. With a higher thigh, the knee looks straight from a diagonal. */
+  levelAttitude: { ...extended(141, 58), knee: 63, turnout: 33 },
   toeAt,
   couDePied: (place: Place = 'front'): Leg => toeAt(0.06, place),
   lowRetire: (place: Place = 'front'): Leg => toeAt(0.5, place),

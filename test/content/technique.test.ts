@@ -76,6 +76,11 @@ test.each([
   expect((left.toes.position.z - right.shin.position.z) * sign).toBeGreaterThan(0);
 });
 
+test('the ankle of a level attitude is within 5 cm of the height of its knee', () => {
+  const { shin, foot } = solveBody({ ...stand.arabesque(58), rightLeg: leg.levelAttitude }, 'advanced').legs.right;
+  expect(Math.abs(foot.position.y - shin.position.y)).toBeLessThan(0.05);
+});
+
 test('the trailing hand of a side balancé is above her head', () => {
   const body = solveBody({ ...first, ...leanRight });
   expect(body.arms.left.hand.position.y).toBeGreaterThan(body.head.position.y + 0.15);

@@ -125,9 +125,9 @@ export function createProfileAttitudeBack(base: Pose): Pose {
   return { ...base, ...getTrunkAngles('back', 58), rightLeg: { ...leg.extended(165, 56), knee: 79, turnout: 68 } };
 }
 
-/** A back attitude for a diagonal camera. The wide knee and rising shin keep the foot from hiding behind the thigh. */
+/** A back attitude for a diagonal camera. The wide knee keeps the foot from hiding behind the thigh. */
 export function createOpenAttitudeBack(base: Pose): Pose {
-  return { ...base, ...getTrunkAngles('back', 72), rightLeg: { ...leg.extended(142, 80), knee: 68, turnout: 30 } };
+  return { ...base, ...getTrunkAngles('back', 58), rightLeg: leg.levelAttitude };
 }
 
 /** A front attitude for `ATTITUDE_VIEW` with the foot at shin height. */

@@ -1,4 +1,3 @@
-import { levelAttitudeLeg } from '../../../choreography/basicSteps';
 import type { Barre } from '../../../movement/barre';
 import {
   arm,
@@ -21,6 +20,7 @@ import {
   createCouDePied,
   createDemiTendu,
   createExtension,
+  createOpenAttitudeBack,
   createLowRetire,
   createRetire,
   createTendu,
@@ -94,10 +94,7 @@ const allongeSide = { rightArm: arm.allongeSide, head: { turn: 28, forward: 7, r
 export const firstAllonge: Pose = { ...firstArmsSide, ...allongeSide };
 export const fifthBehindAllonge: Pose = { ...fifthBehindArmsSide, ...allongeSide };
 
-export const attitudeArmOverhead: Pose = {
-  ...createExtension(fifthOverheadHeadRight, 'back', 58),
-  rightLeg: levelAttitudeLeg,
-};
+export const attitudeArmOverhead = createOpenAttitudeBack(fifthOverheadHeadRight);
 
 /** Replaces an attitude in an easier variant, whose camera would hide the bent knee of a low one. */
 export const lowArabesqueArmOverhead = createExtension(fifthOverheadHeadRight, 'back', 40);
