@@ -27,8 +27,17 @@ const onForearms: Pose = {
 const kneeTucked: Pose = { ...onForearms, rightLeg: { lift: 112, toward: 6, knee: 135, point: 1 } };
 const kneelingPenche: Pose = { ...onForearms, tuck: -16, rightLeg: createLeg({ flexion: -62, abduction: 4 }) };
 const proneArmReaching: Pose = { ...proneFirst, leftArm: arm.resting([0.2, 1, 0.1], [0, 0, 1]) };
-const proneAttitude: Pose = { ...proneFirst, rightLeg: { lift: 6, toward: 90, turnout: 25, knee: 75, point: 1 } };
 const facingChair: Pose = { ...stand.first, head: {} };
+const standingLowAttitude: Pose = {
+  ...facingChair,
+  rightLeg: { ...leg.attitude('back', 20), knee: 58 },
+  pelvis: { forward: 6 },
+};
+const standingHighAttitude: Pose = {
+  ...facingChair,
+  rightLeg: { ...leg.attitude('back', 48), knee: 58 },
+  pelvis: { forward: 22 },
+};
 const lowPenche: Pose = {
   ...stand.first,
   rightLeg: leg.extended('back', 54),
@@ -300,9 +309,9 @@ export const ARABESQUES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Lie on your front and lift the bent leg just off the floor.',
-      nl: 'Ga op je buik liggen en til je gebogen been net van de vloer.',
-      ru: 'Лягте на живот и чуть приподнимайте согнутую ногу над полом.',
+      en: 'Stand with both hands on a chair, and lift the bent leg low behind you.',
+      nl: 'Sta met beide handen op een stoel en til je gebogen been laag achter je op.',
+      ru: 'Встаньте, держась за стул, и невысоко поднимайте согнутую ногу назад.',
     },
     music: { style: 'tango', bpm: 72 },
     movement: {
@@ -317,30 +326,30 @@ export const ARABESQUES: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      position: 'lying',
+      position: 'standing',
       movement: {
-        keys: [
-          at(0, proneAttitude),
-          at(1.5, { ...proneAttitude, rightLeg: { ...proneAttitude.rightLeg, lift: 22, toward: 160 } }, { hold: 1 }),
-        ],
-        start: proneFirst,
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.47, facing: 0 } },
+        view: { yaw: -98 },
+        alternateView: { yaw: -130 },
+        start: facingChair,
+        keys: [at(0, standingLowAttitude), at(1.5, standingHighAttitude, { hold: 1 })],
       },
       setup: {
-        en: 'Lie on your front with your head on your hands.',
-        nl: 'Ga op je buik liggen met je hoofd op je handen.',
-        ru: 'Лягте на живот и положите голову на ладони.',
+        en: 'Face a chair or a wall, with both hands on it.',
+        nl: 'Sta met beide handen op een stoel of muur.',
+        ru: 'Встаньте, положив обе руки на стул или стену.',
       },
       cues: [
         {
-          en: 'Bend the right knee and turn the leg out. Lift the knee a little, and lay it down.',
-          nl: 'Buig je rechterknie en draai je been uit. Til je knie een stukje op en leg hem neer.',
-          ru: 'Согните и разверните правую ногу. Чуть приподнимите колено и положите.',
+          en: 'Right leg behind you, bent and turned out. Lift the knee a little, and lower it.',
+          nl: 'Rechterbeen achter je, gebogen en uitgedraaid. Til je knie iets op en laat hem zakken.',
+          ru: 'Правая нога сзади, согнута и развёрнута. Чуть поднимите колено и опустите.',
         },
         'same',
         {
-          en: 'Lift the left thigh, with both hip bones still on the floor.',
-          nl: 'Til je linkerbovenbeen op. Beide heupbotten blijven liggen.',
-          ru: 'Приподнимайте левое бедро, не отрывая таз от пола.',
+          en: 'Lift the left thigh, with the standing knee straight.',
+          nl: 'Til je linkerbovenbeen op. Je standbeen blijft gestrekt.',
+          ru: 'Поднимайте левое бедро. Опорное колено прямое.',
         },
         'same',
       ],

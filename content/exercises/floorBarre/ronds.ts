@@ -225,7 +225,7 @@ export const RONDS: ExerciseEntry[] = [
       counts: 8,
       repeats: 4,
       twoSided: true,
-      view: { yaw: 146, pitch: 28 },
+      view: { yaw: -158, pitch: 26 },
       alternateView: { yaw: 90, pitch: 42 },
       poster: 5,
       keys: [
@@ -239,8 +239,6 @@ export const RONDS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 90, pitch: 42 },
-        alternateView: { yaw: 152, pitch: 30 },
         keys: [
           at(0, createBracedSideLyingPose(createLeg({ abduction: -5, turnout: 25 }))),
           through(2, createBracedSideLyingPose(createLeg({ flexion: 42, abduction: 8, turnout: 35 }))),

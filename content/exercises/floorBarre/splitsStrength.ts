@@ -212,7 +212,7 @@ export const SPLITS_STRENGTH: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 68, pitch: 22 },
+        view: { yaw: 80, pitch: 4 },
         alternateView: { yaw: 0, pitch: 28 },
         keys: alternating(4, [
           at(0, narrowStraddle),

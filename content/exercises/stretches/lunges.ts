@@ -22,7 +22,7 @@ const runnersLunge: Pose = {
 };
 const hipsBack: Pose = {
   ...kneel.halfSplit,
-  ...legs({ lift: 60, floor: 'sole', heel: -58 }, { ...leg.kneeling, lift: 10, knee: 102 }),
+  ...legs({ lift: 60, floor: 'sole', heel: -76 }, { ...leg.kneeling, lift: 10, knee: 102 }),
 };
 
 const backFootRaised: Pose = {

@@ -243,9 +243,9 @@ export const SIDE_SPLIT: ExerciseEntry[] = [
           ru: 'Не разгибая ног, дайте коленям разойтись и лечь в ладони.',
         },
         {
-          en: 'Your heels stay together, and your back stays heavy on the mat.',
-          nl: 'Je hielen blijven bij elkaar en je rug blijft zwaar op de mat.',
-          ru: 'Пятки остаются вместе, поясница лежит на коврике.',
+          en: 'Your feet stay together, and your back stays heavy on the mat.',
+          nl: 'Je voeten blijven bij elkaar en je rug blijft zwaar op de mat.',
+          ru: 'Стопы остаются вместе, поясница лежит на коврике.',
         },
         'same',
         {

@@ -1,6 +1,6 @@
 import type { ExerciseEntry } from '../../entry';
 import { arm, at, kneel, spine, type Pose } from '../../poses';
-import { createHeelForwardPose, SQUARE_HIPS_VIEW, standingLunge, standingLungeStart } from './poses';
+import { createHeelForwardPose, createStride, SQUARE_HIPS_VIEW, standingLunge } from './poses';
 
 const halfSplitUpright: Pose = { ...kneel.half, rightLeg: kneel.halfSplit.rightLeg };
 const halfSplitFlatBack: Pose = {
@@ -76,17 +76,23 @@ export const SPLIT_PREPARATION: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       position: 'standing',
-      movement: { barre: 'oneHand', keys: [at(0, standingLungeStart), at(4, standingLunge, { hold: 17 })] },
+      movement: {
+        barre: 'oneHand',
+        keys: [
+          at(0, createStride(0.25, 10), { slides: ['leftLeg'] }),
+          at(4, standingLunge, { hold: 17, slides: ['leftLeg'] }),
+        ],
+      },
       setup: {
-        en: 'Right hand on a chair or a wall. Step the left foot well back, heel up.',
-        nl: 'Rechterhand op een stoel of muur. Stap met links ver terug, hiel omhoog.',
-        ru: 'Правая рука на стуле или стене. Левая нога далеко сзади, пятка поднята.',
+        en: 'Right hand on a chair or a wall. Put the left foot a small step behind.',
+        nl: 'Rechterhand op een stoel of muur. Zet je linkervoet een stapje naar achteren.',
+        ru: 'Правая рука на стуле или стене. Левая нога на полшага сзади.',
       },
       cues: [
         {
-          en: 'Soften the front knee, tuck your tailbone under and ease the hips forward.',
-          nl: 'Buig je voorste knie licht, trek je stuitje onder je en breng je heupen naar voren.',
-          ru: 'Чуть согните переднее колено, подкрутите копчик и мягко подайте таз вперёд.',
+          en: 'Slide the left foot well back, soften the front knee and tuck your tailbone under.',
+          nl: 'Schuif links ver naar achteren, buig je voorste knie licht en trek je stuitje in.',
+          ru: 'Скользите левой ногой назад, чуть согните переднее колено и подкрутите копчик.',
         },
         {
           en: 'Squeeze the left buttock, and the front of that hip will stretch.',
