@@ -74,8 +74,13 @@ const seatedNeedlePassing: Pose = {
 };
 const seatedNeedleUnder: Pose = {
   ...seatedNeedleStart,
+  pelvis: { forward: 16 },
   ...spine({ forward: 10, turn: -24 }),
-  rightArm: { ...arm.bent([-0.75, -0.65, 0.5], [-1, -0.45, 0.05], [0, 1, 0]), shoulderForward: 1 },
+  head: { turn: -24, forward: 8 },
+  ...arms(
+    { ...arm.bent([-0.8, -0.65, 0.5], [-1, -0.45, -0.12], [0, 1, 0]), shoulderForward: 1 },
+    { ...arm.on('knee'), elbow: [1, 0.4, 0.4], shoulderForward: 1 },
+  ),
 };
 
 const seatedArmLow: Pose = { ...kneelingArmsLow, ...seatedOnChair, rightArm: sit.onChair.rightArm };
@@ -307,7 +312,7 @@ export const ALL_FOURS: ExerciseEntry[] = [
       cautions: [],
       position: 'seated',
       movement: {
-        view: { yaw: 26, pitch: 10 },
+        view: { yaw: 22, pitch: 10 },
         alternateView: { yaw: -24, pitch: 10 },
         keys: [
           at(0, seatedNeedleStart),

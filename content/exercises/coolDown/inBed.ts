@@ -136,9 +136,9 @@ export const IN_BED: ExerciseEntry[] = [
     title: { en: 'For tired legs', nl: 'Voor vermoeide benen', ru: 'Для уставших ног' },
     aliases: ['ankle pumps', 'leg stretch in bed', 'been omhoog in bed', 'нога вверх в постели'],
     setup: {
-      en: 'Knees bent. Clasp your hands behind the right thigh.',
-      nl: 'Knieën gebogen. Vouw je handen achter je rechterbovenbeen.',
-      ru: 'Колени согнуты. Сцепите руки под правым бедром.',
+      en: 'Knees bent. Hold the right thigh with both hands.',
+      nl: 'Knieën gebogen. Pak je rechterbovenbeen met beide handen vast.',
+      ru: 'Колени согнуты. Обхватите правое бедро руками.',
     },
     cues: [
       {

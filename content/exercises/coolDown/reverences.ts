@@ -44,8 +44,8 @@ const tenduBackAllonge: Pose = {
 const deepCurtsy: Pose = {
   ...stand.first,
   plie: 78,
-  rightLeg: { ...leg.tendu(200), lift: 32, knee: 40, turnout: 30 },
-  ...arms({ ...arm.allongeBack, reach: [0.7, -0.8, -0.4] }),
+  rightLeg: { ...leg.tendu(186), lift: 36, knee: 40, turnout: 30 },
+  ...arms({ ...arm.allongeLow, reach: [1, -0.7, 0] }),
   pelvis: { forward: 26 },
   ...spine({ forward: 10 }),
   head: { forward: 16 },
@@ -53,7 +53,7 @@ const deepCurtsy: Pose = {
 const shallowCurtsy: Pose = {
   ...deepCurtsy,
   plie: 32,
-  rightLeg: { ...leg.demiTendu(195), lift: 14, knee: 34, turnout: 30, point: 0.4 },
+  rightLeg: { ...leg.demiTendu(182), lift: 20, knee: 34, turnout: 30, point: 0.4 },
   pelvis: { forward: 12 },
 };
 
@@ -202,9 +202,9 @@ export const REVERENCES: ExerciseEntry[] = [
         ru: 'Правым носком круг спереди назад, правая рука поднимается.',
       },
       {
-        en: 'Sink and bow, arms back, weight on the front leg. Rise and close.',
-        nl: 'Zak en buig, armen naar achteren, gewicht voor. Kom omhoog en sluit.',
-        ru: 'Присядьте в поклоне, руки назад, вес впереди. И вернитесь в позицию.',
+        en: 'Sink and bow, arms low, weight on the front leg. Rise and close.',
+        nl: 'Zak en buig, armen laag, gewicht voor. Kom omhoog en sluit.',
+        ru: 'Присядьте в поклоне, руки вниз, вес впереди. И вернитесь в позицию.',
       },
       {
         en: 'The left foot draws its circle. Look up to the balcony.',

@@ -336,7 +336,7 @@ export const LEG_LOWERING: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        view: { yaw: 148, pitch: 12 },
+        view: { yaw: 155, pitch: 30 },
         keys: alternating(4, [
           at(0, createCorkscrewPose(58, 0, bentKnees)),
           through(1.1, createCorkscrewPose(42, 26, bentKnees)),

@@ -82,8 +82,8 @@ export const OBLIQUES: ExerciseEntry[] = [
     movement: {
       counts: 4,
       repeats: 5,
-      view: { yaw: 135, pitch: 14 },
-      alternateView: { yaw: 176, pitch: 16 },
+      view: { yaw: 145, pitch: 6 },
+      alternateView: { yaw: 180, pitch: 24 },
       poster: 1,
       keys: alternating(2, [at(0, tabletopArmsWide), at(1, kneesTipped)]),
     },

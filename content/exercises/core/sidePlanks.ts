@@ -152,6 +152,7 @@ export const SIDE_PLANKS: ExerciseEntry[] = [
     easierVariant: {
       cautions: ['knees'],
       movement: {
+        view: { yaw: 55, pitch: 2 },
         start: sideHipDown,
         keys: [
           at(0, plank.sideOnKnee, { hold: 1 }),

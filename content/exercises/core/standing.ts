@@ -56,8 +56,8 @@ const sideCrunch: Pose = {
 };
 const feetTogether: Pose = { ...stand.together, ...arms(arm.front) };
 const kneeRaised: Pose = { ...feetTogether, rightLeg: leg.kneeUp(88) };
-const feetTogetherArmsOpen: Pose = { ...stand.together, ...arms(arm.side) };
-const kneeRaisedLow: Pose = { ...feetTogetherArmsOpen, rightLeg: leg.kneeUp(58) };
+const feetTogetherHandsOnHips: Pose = { ...stand.together, ...arms(arm.onHip) };
+const kneeRaisedLow: Pose = { ...feetTogetherHandsOnHips, rightLeg: leg.kneeUp(58) };
 
 /** The trunk and the right leg tip as one line, by `tilt` degrees. */
 function createForwardHingePose(tilt: number): Pose {
@@ -414,19 +414,19 @@ export const STANDING: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
-        view: 'otherDiagonal',
-        start: feetTogetherArmsOpen,
+        view: { yaw: -56 },
+        start: feetTogetherHandsOnHips,
         keys: [
           at(0, kneeRaisedLow),
-          at(4, createForwardHingePose(30), { hold: 1 }),
+          at(4, { ...createForwardHingePose(40), ...arms(arm.onHip) }, { hold: 1 }),
           at(8.5, kneeRaisedLow),
-          at(12, createBackwardHingePose(11), { hold: 1 }),
+          at(12, { ...createBackwardHingePose(13), ...arms(arm.onHip) }, { hold: 1 }),
         ],
       },
       setup: {
-        en: 'Feet together, left hand on a chair or wall, right arm out to the side.',
-        nl: 'Voeten tegen elkaar, linkerhand op een stoel of muur, rechterarm opzij.',
-        ru: 'Стопы вместе, левая рука на стуле или стене, правая в сторону.',
+        en: 'Feet together, left hand on a chair or wall, right hand on your hip.',
+        nl: 'Voeten tegen elkaar, linkerhand op een stoel of muur, rechterhand op je heup.',
+        ru: 'Стопы вместе, левая рука на стуле или стене, правая на поясе.',
       },
       cues: [
         'same',
