@@ -12,6 +12,7 @@ import {
   firstHandsOnHips,
   LIFTED_LEG_VIEW,
   passingFirst,
+  PROFILE_VIEW,
 } from './poses';
 
 const passingFirstHandsOnHips = applyArms(passingFirst, arm.onHip);
@@ -221,7 +222,7 @@ export const DEGAGES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -62, pitch: 4 },
+      view: PROFILE_VIEW,
       alternateView: { yaw: -31, pitch: 12 },
       poster: 9.5,
       keys: [

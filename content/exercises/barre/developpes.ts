@@ -23,6 +23,7 @@ import {
   headToHands,
   LIFTED_LEG_VIEW,
   PROFILE_VIEW,
+  SEAT_HEIGHT_LEG_VIEW,
 } from './poses';
 
 /** The thigh is turned out far enough to lift the heel, so the shin slopes forward and across. */
@@ -171,13 +172,13 @@ export const DEVELOPPES: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: LIFTED_LEG_VIEW,
+      view: SEAT_HEIGHT_LEG_VIEW,
       alternateView: PROFILE_VIEW,
       poster: 4.4,
       keys: [
         at(0, stand.fifth),
         through(1.25, createTendu(fifthArmsLowSide, 'front')),
-        at(3, createExtension(fifthArmsSide, 'front', 78), { hold: 0.5 }),
+        at(3, createExtension(fifthArmsSide, 'front', 68), { hold: 0.5 }),
         at(5.5, createRetire(fifthArmsFront, 'side')),
         through(7, createCouDePied(stand.fifth, 'back')),
         at(8, fifthBehind),

@@ -8,7 +8,6 @@ import {
   createFondu,
   createHalfFondu,
   createTendu,
-  EN_CROIX_VIEW,
   fifthArmsFront,
   fifthArmsSide,
   firstArmsFront,
@@ -340,7 +339,7 @@ export const FONDUS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 'floor', closeIn: 'third', view: EN_CROIX_VIEW },
+      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 'floor', closeIn: 'third' },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall. You open to the floor.',
         nl: 'Derde, rechts voor, linkerhand aan stoel of muur. Je opent naar de vloer.',

@@ -24,9 +24,9 @@ import {
   fifthOverheadHeadRight,
   FRONT_AND_BACK_VIEW,
   headToHands,
-  LIFTED_LEG_VIEW,
   passingFirst,
   PROFILE_VIEW,
+  SEAT_HEIGHT_LEG_VIEW,
   SHALLOW_PLIE,
   STRAIGHT_LEG_VIEW,
 } from './poses';
@@ -169,8 +169,8 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: { grip: 'oneHand', chair: { right: -0.42, forward: 0.38, facing: -90 } },
-      view: { yaw: -34, pitch: 10 },
-      alternateView: PROFILE_VIEW,
+      view: PROFILE_VIEW,
+      alternateView: { yaw: -12, pitch: 12 },
       poster: 8,
       keys: [
         at(0, stand.fifth),
@@ -191,8 +191,6 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         maxLegHeight: 'floor',
         stanceScale: 0.75,
         closeIn: 'third',
-        view: PROFILE_VIEW,
-        alternateView: { yaw: -12, pitch: 12 },
       },
       setup: {
         en: 'Third, right foot in front, left hand on a chair or wall.',
@@ -275,7 +273,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: LIFTED_LEG_VIEW,
+      view: SEAT_HEIGHT_LEG_VIEW,
       alternateView: PROFILE_VIEW,
       poster: 3.5,
       keys: [
@@ -324,13 +322,13 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
     position: 'standing',
     bodyParts: ['legs', 'hips', 'back'],
     cautions: ['knees', 'hips', 'back'],
-    title: { en: 'Fondu at hip height', nl: 'Fondu op heuphoogte', ru: 'Фондю на 90 градусов' },
+    title: { en: 'Fondu to attitude', nl: 'Fondu naar attitude', ru: 'Фондю в аттитюд' },
     aliases: ['battement fondu développé', 'fondu en attitude', 'батман фондю в аттитюд'],
     termIds: ['fondu', 'attitude', 'cou-de-pied', 'fifth-position'],
     setup: {
-      en: 'Fifth, right foot in front, left hand on a chair or wall. This fondu goes high.',
-      nl: 'Rechts voor in de vijfde, linkerhand aan stoel of muur. Deze fondu gaat hoog.',
-      ru: 'Правая впереди в пятой, левая рука на стуле или стене. Это фондю высокое.',
+      en: 'Fifth, right foot in front, left hand on a chair or wall.',
+      nl: 'Rechts voor in de vijfde, linkerhand aan stoel of muur.',
+      ru: 'Правая впереди в пятой, левая рука на стуле или стене.',
     },
     cues: [
       {
@@ -349,7 +347,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
         ru: 'Левая высоко вперёд, затем аттитюд. Сзади поднимайте не только стопу, но и колено.',
       },
       {
-        en: 'Grow out of the plié into your biggest shape.',
+        en: 'Grow out of the plié into a wide, proud shape.',
         nl: 'Groei vanuit je plié naar een grote pose.',
         ru: 'Вырастайте из плие в большую, широкую позу.',
       },
@@ -365,7 +363,7 @@ export const FONDUS_EN_L_AIR: ExerciseEntry[] = [
       repeats: 2,
       twoSided: true,
       barre: 'oneHand',
-      view: { yaw: -48, pitch: 2 },
+      view: { yaw: -56, pitch: 2 },
       alternateView: ATTITUDE_VIEW,
       poster: 11,
       keys: [

@@ -65,9 +65,9 @@ export const GRAND_PLIES: ExerciseEntry[] = [
       },
     ],
     easier: {
-      en: 'Stand a little narrower and go only a third of the way down.',
-      nl: 'Ga iets smaller staan en zak maar een derde zo diep.',
-      ru: 'Поставьте стопы чуть ближе и опускайтесь лишь на треть.',
+      en: 'Stand a little narrower and keep the bend shallow.',
+      nl: 'Ga iets smaller staan en buig maar ondiep.',
+      ru: 'Поставьте стопы чуть ближе и приседайте неглубоко.',
     },
     music: { style: 'waltz', bpm: 120 },
     movement: {

@@ -21,6 +21,8 @@ export const EN_CROIX_VIEW = { yaw: -26, pitch: 14 };
 export const STRAIGHT_LEG_VIEW = { yaw: -36, pitch: 12 };
 /** Low enough to show a foot off the floor, and frontal enough to show the knee in cou-de-pied or retiré. */
 export const BENT_KNEE_VIEW = { yaw: -30, pitch: 7 };
+/** Frontal enough that a foot held at seat height in front stays clear of the chair. */
+export const SEAT_HEIGHT_LEG_VIEW = { yaw: -25, pitch: 5 };
 /** Shows a leg at 45° or higher in all three directions. */
 export const LIFTED_LEG_VIEW = { yaw: -41, pitch: 4 };
 /** For work with no leg or arm to the side, which would point at the camera. */

@@ -19,7 +19,7 @@ import {
   STRAIGHT_LEG_VIEW,
 } from './poses';
 
-const sousSusArmsFront = applyArms(stand.sousSus, arm.front);
+const sousSusArmsOverhead = applyArms(stand.sousSus, arm.overhead);
 
 export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
   {
@@ -254,10 +254,10 @@ export const TENDUS_FROM_FIFTH: ExerciseEntry[] = [
       keys: [
         at(0, stand.fifth, { hold: 0.5, slides: ['rightLeg'] }),
         at(3, applyPlie(createTendu(fifthArmsLowSide, 'front'))),
-        at(5, sousSusArmsFront, { hold: 1.5 }),
+        at(5, sousSusArmsOverhead, { hold: 1.5 }),
         at(8, stand.fifth, { hold: 0.5, slides: ['rightLeg'] }),
         at(11, applyPlie(createTendu(fifthArmsSide, 'side'))),
-        at(13, sousSusArmsFront, { hold: 1.5 }),
+        at(13, sousSusArmsOverhead, { hold: 1.5 }),
       ],
     },
     easierVariant: {

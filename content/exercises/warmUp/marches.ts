@@ -352,9 +352,9 @@ export const MARCHES: ExerciseEntry[] = [
     title: { en: 'Pedalling feet', nl: 'Trappelen', ru: 'Перекаты с ноги на ногу' },
     aliases: ['prances', 'treading', 'voeten afrollen', 'переминание'],
     setup: {
-      en: 'Feet parallel, hands on your waist, right heel lifted.',
-      nl: 'Voeten parallel, handen in je zij, rechterhiel omhoog.',
-      ru: 'Стопы параллельно, руки на поясе, правая пятка поднята.',
+      en: 'Feet parallel, right heel lifted, hands on your waist or a wall.',
+      nl: 'Voeten parallel, rechterhiel omhoog, handen in je zij of aan de muur.',
+      ru: 'Стопы параллельно, правая пятка поднята, руки на поясе или на стене.',
     },
     cues: [
       {
