@@ -52,8 +52,9 @@ test('a Google account that never used the app is not given an account', async (
 });
 
 test('a retry confirms a deletion whose response was lost', async ({ page, account }) => {
-  await signIn(page, account.email);
+  // A route that is added during the sign-in's redirect can miss the next page's requests.
   await page.route(DELETION_URL, (route) => route.fetch().then(() => route.abort()));
+  await signIn(page, account.email);
   await clickButton(page, 'Delete my account');
   await expect(page.getByRole('alert')).toContainText('We couldn’t confirm the deletion');
   await page.unroute(DELETION_URL);
