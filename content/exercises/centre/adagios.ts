@@ -18,7 +18,7 @@ import { arabesqueATerre, fifthCroise } from './poses';
 const attitudeCroisee: Pose = {
   ...mirror(stand.arabesque(70)),
   ...croise,
-  leftLeg: { ...leg.attitude('back', 88), toward: 188, knee: 72, turnout: 63 },
+  leftLeg: { ...leg.attitude('back', 68), toward: 188, knee: 76, turnout: 70 },
   ...arms(arm.side, arm.overhead),
 };
 const thirdRightBehind = mirror(stand.third);
@@ -272,7 +272,7 @@ export const ADAGIOS: ExerciseEntry[] = [
       counts: 16,
       repeats: 2,
       twoSided: true,
-      view: 'front',
+      view: { yaw: -5 },
       alternateView: { yaw: -49 },
       poster: 7,
       keys: [

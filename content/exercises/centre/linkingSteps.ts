@@ -137,9 +137,9 @@ export const LINKING_STEPS: ExerciseEntry[] = [
         ru: 'Вниз, вверх, вниз. Нога сзади встаёт на полупальцы лишь на миг.',
       },
       {
-        en: 'Lean the way you are going, and let the arms swing along.',
-        nl: 'Buig mee in de richting van je stap en laat je armen meezwieren.',
-        ru: 'Наклоняйтесь в сторону шага, и пусть руки плывут следом.',
+        en: 'Lean the way you are going, with the opposite arm overhead.',
+        nl: 'Buig mee in de richting van je stap, met de andere arm boven je hoofd.',
+        ru: 'Наклоняйтесь в сторону шага, противоположная рука над головой.',
       },
     ],
     easier: {

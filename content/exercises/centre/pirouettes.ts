@@ -122,9 +122,9 @@ export const PIROUETTES: ExerciseEntry[] = [
       movement: {
         ...chainSteps(fifthArmsFront, [step('tendu', 2.5, [at(2, tenduBack)]), ...halfTurnFromLunge]),
         ...supportedBalance,
-        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.43, facing: 0 } },
+        barre: { grip: 'bothHands', chair: { right: 0, forward: 0.46, facing: 0 } },
         stanceScale: 0.75,
-        view: { yaw: -100 },
+        view: { yaw: -90 },
         alternateView: { yaw: -165 },
       },
       setup: {
@@ -207,14 +207,14 @@ export const PIROUETTES: ExerciseEntry[] = [
       counts: 8,
       repeats: 3,
       twoSided: true,
-      view: 'front',
+      view: { yaw: 22 },
       alternateView: 'back',
       poster: 3.75,
       keys: chainSteps(fifthPreparation, pirouetteFromFifth).keys,
     },
     easierVariant: {
       cautions: [],
-      movement: { ...supportedBalance, everyPose: { head: {} }, alternateView: 'otherSide' },
+      movement: { ...supportedBalance, everyPose: { head: {} }, view: 'front', alternateView: 'otherSide' },
       setup: {
         en: 'Third, right foot in front. Left hand on a chair or wall, right arm rounded.',
         nl: 'Derde, rechts voor. Linkerhand aan een stoel of muur, rechterarm rond.',

@@ -17,7 +17,8 @@ function createTurnoutKeys(seated: Pose, turnout: number): Movement['keys'] {
     createKey(0, { point: 1 }),
     createKey(2, { point: -1 }),
     createKey(4, { point: -1, turnout }),
-    createKey(6, { point: 1, turnout }),
+    // The legs part slightly, or the heels would intersect.
+    createKey(6, { point: 1, turnout, toward: 0 }),
   ];
 }
 

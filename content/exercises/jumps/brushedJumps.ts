@@ -138,6 +138,7 @@ export const BRUSHED_JUMPS: ExerciseEntry[] = [
         maxPlie: 32,
         maxRise: 0.48,
         slowdown: 2,
+        alternateView: 'feet',
         poster: 1.5,
         keys: steppedAssembleKeys,
       },

@@ -157,7 +157,7 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       repeats: 3,
       twoSided: true,
       view: { yaw: -30 },
-      alternateView: 'otherSide',
+      alternateView: 'diagonal',
       poster: 1.5,
       keys: [
         at(0, stand.fifth),
@@ -176,8 +176,8 @@ export const CHANGEMENTS: ExerciseEntry[] = [
       movement: {
         barre: 'oneHand',
         maxPlie: 33,
-        alternateView: 'feet',
         view: { yaw: -12 },
+        alternateView: 'otherSide',
         poster: 2,
         keys: [
           at(0, stand.third),

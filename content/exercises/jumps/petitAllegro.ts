@@ -94,8 +94,8 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 6,
-      view: 'front',
-      alternateView: 'otherSide',
+      view: { yaw: -90 },
+      alternateView: 'front',
       poster: 2,
       keys: [
         at(0, { ...stand.fifth, ...arms(arm.onHip) }),
@@ -117,6 +117,8 @@ export const PETIT_ALLEGRO: ExerciseEntry[] = [
       cautions: [],
       movement: {
         barre: 'oneHand',
+        view: 'front',
+        alternateView: 'otherSide',
         poster: 2.25,
         keys: alternating(4, [at(0, firstHandsOnHips, { hold: 0.5 }), at(2, emboiteMarch, { hold: 0.5 })]),
       },

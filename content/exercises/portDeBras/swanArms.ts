@@ -135,7 +135,7 @@ export const SWAN_ARMS: ExerciseEntry[] = [
     phase: 'portDeBras',
     position: 'standing',
     bodyParts: ['arms', 'back', 'feet'],
-    cautions: [],
+    cautions: ['balance'],
     title: { en: 'Swan in flight', nl: 'Vliegende zwaan', ru: 'Полёт лебедя' },
     aliases: ['bras de cygne', 'swan arms', 'zwanenarmen', 'лебединые руки'],
     termIds: ['port-de-bras', 'demi-plie', 'rise', 'first-position'],
