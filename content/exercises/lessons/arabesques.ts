@@ -20,6 +20,8 @@ const attitudeBack: Pose = { ...createArabesque(66), rightLeg: { ...leg.extended
 
 /** Far enough forward to show the hand on it, and far enough back to leave the front foot against the wall. */
 const ATTITUDE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.46, forward: 0.28, facing: -78 } };
+/** Further back than `ATTITUDE_BARRE`, because a low front foot reaches less far. */
+const LOW_ATTITUDE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.48, forward: 0.22, facing: -84 } };
 /** Behind profile, which shows the back shin at its full length. */
 const BACK_ATTITUDE_VIEW = { yaw: -104, pitch: 6 };
 /** Low and well ahead of her, so that the hand stays clear of her face at full tilt. */
@@ -306,6 +308,7 @@ export const ARABESQUE_LESSONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         keys: createAttitudeKeys(lowAttitudeFront, createLowAttitudeBack(firstArabesqueArm)),
+        barre: LOW_ATTITUDE_BARRE,
       },
       setup: {
         en: 'First position, left hand on a chair or wall. Keep the leg low.',

@@ -34,9 +34,9 @@ export const PIROUETTE_LESSONS: ExerciseEntry[] = [
     title: { en: 'Lesson: pirouette', nl: 'Uitleg: pirouette', ru: 'Урок: пируэт' },
     termIds: ['pirouette', 'releve', 'retire', 'spotting', 'tendu', 'en-dehors', 'fifth-position'],
     setup: {
-      en: 'Fifth, right foot and right arm in front, left arm wide.',
-      nl: 'Vijfde, rechtervoet en rechterarm voor, linkerarm opzij.',
-      ru: 'Пятая позиция. Правая нога и рука впереди, левая рука в стороне.',
+      en: 'Fifth, right foot in front. Right arm rounded, left wide.',
+      nl: 'Vijfde, rechtervoet voor. Rechterarm rond, linker opzij.',
+      ru: 'Пятая, правая нога впереди. Правая рука округлена, левая в стороне.',
     },
     lesson: {
       watch: {

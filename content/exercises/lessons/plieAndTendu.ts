@@ -198,7 +198,7 @@ export const PLIE_AND_TENDU_LESSONS: ExerciseEntry[] = [
       mistake: {
         count: 2,
         pose: { ...firstGrandPlie, pelvis: { forward: 30 }, head: { forward: -14 } },
-        view: PROFILE_VIEW,
+        view: { yaw: -76, pitch: 4 },
         guides: ['plumbLine'],
         say: {
           en: 'Do not squat, with the seat out and chest forward.',

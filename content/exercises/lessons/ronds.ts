@@ -1,15 +1,8 @@
 import type { ExerciseEntry } from '../../entry';
+import type { Barre } from '../../movement/barre';
 import type { Movement } from '../../movement/movement';
 import { at, leg, through, type Leg, type Pose } from '../../poses';
-import {
-  createExtension,
-  createTendu,
-  firstHandsOnHips,
-  FRONT_AND_BACK_VIEW,
-  PROFILE_VIEW,
-  STRAIGHT_LEG_VIEW,
-} from '../barre/poses';
-import { PROFILE_BARRE } from './views';
+import { createExtension, createTendu, firstHandsOnHips, PROFILE_VIEW, STRAIGHT_LEG_VIEW } from '../barre/poses';
 
 const tenduFront = createTendu(firstHandsOnHips, 'front');
 const tenduSide = createTendu(firstHandsOnHips, 'side');
@@ -19,6 +12,10 @@ const tenduBack = createTendu(firstHandsOnHips, 'back');
 const CIRCLE_VIEW = { yaw: -40, pitch: 24 };
 /** Shows the height of a leg to the back, and the chest above it. */
 const BACK_LEG_VIEW = { yaw: -64, pitch: 4 };
+/** Frontal enough that the leg does not point at the camera when it is to the side. */
+const GRAND_ROND_VIEW = { yaw: -31, pitch: 5 };
+/** At arm's length and ahead of her, so that the front foot stays clear of it from `GRAND_ROND_VIEW`. */
+const GRAND_ROND_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.56, forward: 0.34, facing: -90 } };
 
 /** One oval en dehors with the thigh at `lift` degrees. The right leg passes through `backArc`, `folded` and `frontArc`. */
 function createOvalKeys(lift: number, backArc: Leg, folded: Leg, frontArc: Leg): Movement['keys'] {
@@ -436,9 +433,9 @@ export const ROND_LESSONS: ExerciseEntry[] = [
     movement: {
       counts: 8,
       repeats: 2,
-      barre: PROFILE_BARRE,
-      view: FRONT_AND_BACK_VIEW,
-      poster: 4.6,
+      barre: GRAND_ROND_BARRE,
+      view: GRAND_ROND_VIEW,
+      poster: 3.75,
       keys: [
         at(0, firstHandsOnHips),
         through(0.7, tenduFront),

@@ -389,7 +389,7 @@ export const SAUTE_LESSONS: ExerciseEntry[] = [
               },
             },
             {
-              count: 3,
+              count: 4,
               say: {
                 en: 'Push off the right foot, and close it in first. The left goes next.',
                 nl: 'Zet af met rechts en sluit in de eerste. Daarna mag links.',

@@ -265,9 +265,9 @@ export const SISSONNE_LESSONS: ExerciseEntry[] = [
         ],
       },
       mistake: {
-        count: 2.55,
-        pose: { ...plieRightBehind, leftLeg: turnedInKnee, ...thirdArms, head: gaze.right },
-        view: { yaw: 18 },
+        count: 1.55,
+        pose: { ...plieRightBehind, rightLeg: turnedInKnee, ...thirdArms, head: gaze.right },
+        view: { yaw: -18 },
         guides: ['legLine'],
         say: {
           en: 'Do not lift the knees in front of you, as if climbing stairs.',

@@ -298,9 +298,9 @@ export const WALTZ_LESSONS: ExerciseEntry[] = [
         ru: 'Вниз, вверх, вниз. Вниз, вверх, вниз. Отдых.',
       },
       {
-        en: 'Four more. This time, let your body lean the way you are going.',
-        nl: 'Nog vier. Laat je lichaam nu meebuigen naar de kant waar je heen gaat.',
-        ru: 'Ещё четыре. Теперь пусть корпус наклоняется туда, куда вы шагаете.',
+        en: 'Four more. Let your body lean the way you are going.',
+        nl: 'Nog vier. Laat je lichaam meebuigen naar de kant waar je heen gaat.',
+        ru: 'Ещё четыре. Пусть корпус наклоняется туда, куда вы шагаете.',
       },
       {
         en: 'Light on the back foot. That is it.',
