@@ -29,6 +29,9 @@ import { withEnding, withFacing } from './stepModifiers';
 
 // These steps have no jump or turn, so the transforms alone give their easier form. Each leads with the right foot.
 
+/** To spread into a working leg. Facing a corner, a knee with a beginner's turnout would point at the camera. */
+export const openHip = { turnout: 72 };
+
 export function moveTo(pose: Pose, counts = 1, manner?: Manner): Step {
   return link(counts, [at(counts, pose, manner)]);
 }

@@ -34,6 +34,7 @@ import {
   tenduToFront,
 } from './basicSteps';
 import {
+  createDeveloppeToArabesque,
   createPenche,
   createPromenade,
   croiseArabesqueArms,
@@ -150,6 +151,10 @@ export const EASIER_STEPS: StepSet = {
 
   // In croisé, a shallow plié would bend the front knee towards the camera.
   grandPlie: withPose(STANDARD_STEPS.grandPlie, { facing: 0, head: {} }),
+  developpeToArabesque: createDeveloppeToArabesque({
+    ...stand.arabesque(34),
+    rightLeg: { ...leg.extended(140, 34), knee: 46, turnout: 60 },
+  }),
   chasseArabesque,
   piqueArabesque: chasseArabesque,
   promenade: createPromenade(42),

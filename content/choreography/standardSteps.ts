@@ -40,6 +40,7 @@ import {
   createReachPreparation,
   createSousSus,
   moveTo,
+  openHip,
   tenduToFront,
 } from './basicSteps';
 import { extractStep, withEnding, withFacing, withTransforms } from './stepModifiers';
@@ -123,6 +124,11 @@ export const STANDARD_STEPS = {
     at(7, { ...fifthCroise, ...arms(arm.side) }),
     through(8, { ...fifthCroise, ...arms(arm.lowSide) }),
   ]),
+  /** 8 counts, from `fifthRightBehind` to an arabesque in fondu on the left leg. */
+  developpeToArabesque: createDeveloppeToArabesque({
+    ...stand.arabesque(56),
+    rightLeg: { ...leg.extended(155, 58), knee: 44, turnout: 50 },
+  }),
   chasseArabesque: createChasseArabesque(PROFILE_FACING),
   /** 8 counts, from fifth to `plieRightBehind`. It ends with a pas de bourrée. */
   piqueArabesque: [
@@ -202,6 +208,25 @@ function withArmsFront(original: Step): Step {
 function toDiagonalPirouette(pirouette: Step, direction: keyof typeof PIROUETTE_FACING): Step {
   const ending = { ...plieRightBehind, ...arms(arm.side), head: {} };
   return withPose(withEnding(pirouette, ending), { facing: PIROUETTE_FACING[direction] });
+}
+
+/** `unfoldingPose` comes between the retiré and the arabesque, so its foot must be no higher than the arabesque's. */
+export function createDeveloppeToArabesque(unfoldingPose: Pose): Step[] {
+  const arabesque = { ...stand.arabesque(70), facing: -PROFILE_FACING };
+  return [
+    step('developpe', 6, [
+      through(1, { ...fifthRightBehind, rightLeg: leg.couDePied('back'), facing: -10 }),
+      at(2.2, {
+        ...fifthRightBehind,
+        rightLeg: { ...leg.retire('back'), ...openHip },
+        ...arms(arm.front),
+        facing: -20,
+      }),
+      through(3.4, { ...unfoldingPose, ...arms(arm.offered), facing: -PROFILE_FACING }),
+      at(4.8, arabesque),
+    ]),
+    step('fondu', 2, [at(2, { ...arabesque, ...fondu })]),
+  ];
 }
 
 /** 7 counts, from and to `profileArabesque`. */

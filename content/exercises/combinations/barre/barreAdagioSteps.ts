@@ -39,6 +39,12 @@ const UNFOLDING_POSES: Record<LegDirection, Pose> = {
   },
 };
 
+/** For the easier variant, whose `maxLegHeight` alone would leave the foot above the arabesque that follows. */
+export const lowUnfoldingBack: Pose = {
+  ...createExtension(fifthArmsFront, 'back', 30),
+  rightLeg: { ...leg.extended(150, 30), knee: 34, turnout: 52 },
+};
+
 /** Four counts from and to first position. */
 export function createReleveLentStep(open: Pose, direction: LegDirection, lift: number): Step {
   return step('releve-lent', 4, [
@@ -61,12 +67,17 @@ export function createLowRetireStep(raised: Pose): Step {
 }
 
 /** Five counts from fifth, ending with the leg held. */
-function createDeveloppeStep(open: Pose, direction: LegDirection, lift: number): Step {
+function createDeveloppeStep(
+  open: Pose,
+  direction: LegDirection,
+  lift: number,
+  unfoldingPose = UNFOLDING_POSES[direction],
+): Step {
   const placement = direction === 'back' ? 'back' : 'front';
   return step('developpe', 5, [
     through(0.9, createCouDePied(stand.fifth, placement)),
     at(2, createRetire({ ...fifthArmsFront, ...headToHands }, placement)),
-    through(3, UNFOLDING_POSES[direction]),
+    through(3, unfoldingPose),
     at(4, createExtension(open, direction, lift)),
   ]);
 }
@@ -83,14 +94,14 @@ export const penche: Pose = {
   head: { forward: -20 },
 };
 
-/** `heldPose` is the attitude, or what replaces it in the easier variant. */
-export function chainIntermediateAdagio(heldPose: Pose) {
+/** The easier variant replaces the attitude, in `heldPose`, and the passing pose of the développé to the back. */
+export function chainIntermediateAdagio(heldPose: Pose, unfoldingBackPose = UNFOLDING_POSES.back) {
   return chainOnDiagonal(stand.fifth, [
     createDeveloppeStep(fifthOverheadHeadRight, 'front', 84),
     createClosingStep(fifthArmsSide, 'front', 3),
     createDeveloppeStep(fifthArmsSide, 'side', 82),
     createClosingStep(fifthBehindArmsSide, 'side', 3),
-    createDeveloppeStep(fifthArabesqueArm, 'back', 74),
+    createDeveloppeStep(fifthArabesqueArm, 'back', 74, unfoldingBackPose),
     createClosingStep(fifthBehindArmsSide, 'back', 3),
     step('passe', 5, [
       through(1, createCouDePied(fifthBehind, 'back')),

@@ -30,6 +30,7 @@ import {
   chainIntermediateAdagio,
   createLowRetireStep,
   createReleveLentStep,
+  lowUnfoldingBack,
   penche,
 } from './barreAdagioSteps';
 
@@ -209,7 +210,7 @@ export const BARRE_ADAGIO_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        ...withAllongeArm(chainIntermediateAdagio(lowArabesqueArmOverhead)),
+        ...withAllongeArm(chainIntermediateAdagio(lowArabesqueArmOverhead, lowUnfoldingBack)),
         closeIn: 'third',
         maxRetire: 0.35,
         maxLegHeight: 38,

@@ -228,9 +228,9 @@ export const DEGAGE_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 8,
-        en: 'The same to the side. Close behind first.',
-        nl: 'Hetzelfde opzij. Sluit eerst achter.',
-        ru: 'То же в сторону. Сначала закройте назад.',
+        en: 'The same to the side. Close back, front, back.',
+        nl: 'Hetzelfde opzij. Sluit achter, voor, achter.',
+        ru: 'То же в сторону. Закройте назад, вперёд, назад.',
       },
       {
         count: 16,

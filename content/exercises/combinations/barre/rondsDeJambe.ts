@@ -61,9 +61,9 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       },
       {
         count: 12,
-        en: 'Demi-plié, and follow your hand with your eyes.',
-        nl: 'Demi-plié, en volg je hand met je ogen.',
-        ru: 'Деми-плие, проводите кисть взглядом.',
+        en: 'Demi-plié. The arm goes down, forward and open.',
+        nl: 'Demi-plié. Je arm gaat omlaag, naar voren en open.',
+        ru: 'Деми-плие. Рука вниз, вперёд и в сторону.',
       },
       {
         count: 16,

@@ -3,6 +3,7 @@ import {
   createPortDeBras,
   createSousSus,
   createTempsLieSide,
+  openHip,
   tempsLieForward,
 } from '../../../choreography/basicSteps';
 import { createCombination } from '../../../choreography/choreography';
@@ -38,8 +39,6 @@ const LOW_LEGS: PoseTransforms = { maxLegHeight: 43, maxRetire: 0.5 };
 
 const thirdCroise: Pose = { ...stand.third, ...croise };
 const croiseArms = arms(arm.side, arm.overhead);
-/** To spread into a working leg. Facing a corner, a knee with a beginner's turnout would point at the camera. */
-const openHip = { turnout: 72 };
 const facingLeft = { facing: -PROFILE_FACING };
 
 function toSlowStepInThird(original: Step): Step {
@@ -64,21 +63,6 @@ const developpeToSide = step('developpe', 8, [
   through(7, { ...createRightLegPose(leg.tendu('side')), ...arms(arm.allongeSide) }),
   at(8, fifthRightBehind),
 ]);
-
-const developpeToArabesque = [
-  step('developpe', 6, [
-    through(1, { ...fifthRightBehind, rightLeg: leg.couDePied('back'), facing: -10 }),
-    at(2.2, { ...fifthRightBehind, rightLeg: { ...leg.retire('back'), ...openHip }, ...arms(arm.front), facing: -20 }),
-    through(3.4, {
-      ...stand.arabesque(56),
-      rightLeg: { ...leg.extended(155, 58), knee: 44, turnout: 50 },
-      ...arms(arm.offered),
-      ...facingLeft,
-    }),
-    at(4.8, { ...stand.arabesque(70), ...facingLeft }),
-  ]),
-  step('fondu', 2, [at(2, { ...stand.arabesque(70), ...fondu, ...facingLeft })]),
-];
 
 const grandRondDeJambe = step('grand-rond-de-jambe', 8, [
   at(2, { ...createRightLegPose(leg.extended('side', 88)), head: {} }),
@@ -242,7 +226,7 @@ export const CENTRE_ADAGIOS: ExerciseEntry[] = [
             ru: 'Повернитесь вправо. Раскройте в арабеск, и фондю.',
           },
         },
-        getSteps: () => developpeToArabesque,
+        getSteps: ({ developpeToArabesque }) => developpeToArabesque,
       },
       {
         call: {
