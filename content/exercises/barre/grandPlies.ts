@@ -23,7 +23,7 @@ export const GRAND_PLIE_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.54,
 
 const wideSecond: Pose = { ...secondArmsSide, ...legs(leg.standing(0.29)) };
 const fourthArmsSide = applyArms(stand.fourth, arm.side);
-const fourthArmsFront = applyArms(stand.fourth, arm.front);
+const fourthArmsFront = applyArms(stand.fourth, { ...arm.front, staysCentred: true });
 const fourthRightArmOverhead = applyArms(stand.fourth, arm.overhead, arm.side);
 
 export const GRAND_PLIES: ExerciseEntry[] = [
