@@ -3,6 +3,7 @@ import { MAX_EXERCISE_SEC, MIN_EXERCISE_SEC } from '../src/domain/catalogue/exer
 import type { Language } from '../src/domain/language';
 import { createIntegerSchema } from '../src/domain/values';
 import type { ExerciseEntry } from './entry';
+import { MEDIA_REVISIONS } from './mediaRevisions';
 import { isMusicStyle, MUSIC_STYLES, type MusicStyle } from './music';
 import type { Timeline } from './timeline';
 
@@ -13,12 +14,16 @@ export const getVoiceId = (exerciseId: string, language: Language) => `voice-${l
 export const getCoverId = (programmeId: string) => `cover-${programmeId}`;
 export const getTermPictureId = (termId: string) => `term-${termId}`;
 
-/** The media of one variant. An easier variant's ids are those of an exercise named `easier-ID`. */
-export function getVariantMediaIds({ id, standard, movement }: ExerciseEntry) {
-  const name = standard ? `easier-${id}` : id;
+export const getVariantName = ({ id, standard }: ExerciseEntry) => (standard ? `easier-${id}` : id);
+
+/** The media of one variant. Its ids are those of an exercise named `getVariantName(entry)`, plus any revision. */
+export function getVariantMediaIds(entry: ExerciseEntry) {
+  const variantName = getVariantName(entry);
+  const revision = MEDIA_REVISIONS[variantName];
+  const name = revision ? `${variantName}-r${revision}` : variantName;
   return {
     videoId: getVideoId(name),
-    alternateVideoId: movement.alternateView ? getVideoId(`alt-${name}`) : null,
+    alternateVideoId: entry.movement.alternateView ? getVideoId(`alt-${name}`) : null,
     posterId: getPosterId(name),
     voiceTrackIds: { en: getVoiceId(name, 'en'), nl: getVoiceId(name, 'nl'), ru: getVoiceId(name, 'ru') },
   };

@@ -1,0 +1,37 @@
+/**
+ * The revision of each variant whose steps or timing changed after its release, by `ID` or `easier-ID`. It becomes part of
+ * the media ids, so that a phone does not play a downloaded clip under captions that contradict it.
+ */
+export const MEDIA_REVISIONS: Record<string, number> = {
+  'balance-de-cote': 2,
+  'ball-point-ball-heel': 2,
+  'easier-adagio-combination-advanced': 2,
+  'easier-attitude-on-all-fours': 2,
+  'easier-balance-de-cote': 2,
+  'easier-degage-combination-advanced': 2,
+  'easier-degage-combination-intermediate': 2,
+  'easier-developpe-to-arabesque': 2,
+  'easier-echappe-lesson': 2,
+  'easier-echappe-saute-changing-feet': 2,
+  'easier-frappe-combination-advanced': 2,
+  'easier-frappe-combination-intermediate': 2,
+  'easier-grand-battement-combination-advanced': 2,
+  'easier-grand-battement-combination-intermediate': 2,
+  'easier-grand-centre-adagio': 2,
+  'easier-half-pirouettes-from-fourth': 2,
+  'easier-lizard-lunge': 2,
+  'easier-low-lunge': 2,
+  'easier-lying-figure-four': 2,
+  'easier-pas-de-chat-lesson': 2,
+  'easier-roll-up-with-port-de-bras': 2,
+  'easier-sautes-in-second': 2,
+  'easier-single-sautes-in-first': 2,
+  'easier-spring-points': 2,
+  'easier-standing-see-saw': 2,
+  'easier-supported-upper-back-arch': 2,
+  'easier-tendu-combination-advanced': 2,
+  'easier-tendu-combination-intermediate': 2,
+  'easier-travelling-soubresauts': 2,
+  'grande-reverence': 2,
+  'pas-de-chat-lesson': 2,
+};
