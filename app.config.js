@@ -26,7 +26,7 @@ export function createAppConfig({ name, scheme, applicationId, assetsPath, extra
     name,
     slug: scheme,
     description: 'Ballet, stretching and the splits at home, for adults',
-    version: '2.0.0',
+    version: '2.0.1',
     // The scheme of Google's OAuth redirect URI is the application id.
     scheme: [scheme, applicationId],
     orientation: 'default',
