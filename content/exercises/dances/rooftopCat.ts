@@ -76,8 +76,8 @@ const partOne: Choreography = {
         ru: 'Царапните пол левой, закройте. Наклон влево.',
         secondSide: {
           en: 'Now the right paw, close, and bend that way.',
-nl: 'Nu je rechterpoot, sluit, en buig die kant op.',
-ru: 'Теперь правая лапка, закройте. Наклон вправо.',
+          nl: 'Nu je rechterpoot, sluit, en buig die kant op.',
+          ru: 'Теперь правая лапка, закройте. Наклон вправо.',
         },
       },
       getSteps: () => [pasDeCheval, sideCambre],

@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../entry';
-import { arm, arms, at, legs, sit, spine, type Arm, type Pose } from '../../poses';
+import { arms, at, legs, sit, spine, type Arm, type Pose } from '../../poses';
 import { createLeg } from '../../poses/floorWork';
 import { fingertipsBehind } from './poses';
 
