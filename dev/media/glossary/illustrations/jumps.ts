@@ -65,7 +65,7 @@ export const JUMPS = {
     elevationMetres: 0.3,
     pose: {
       ...legs({ ...leg.extended(68, 82), knee: 118 }, { ...leg.extended(68, 58), knee: 112 }),
-      ...arms(arm.frontCentred, arm.side),
+      ...arms(arm.side, arm.overhead),
       head: gaze.right,
     },
   },

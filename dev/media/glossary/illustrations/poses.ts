@@ -1,4 +1,4 @@
-import { createAttitude, createTendu, fifthArmsLowSide } from '../../../../content/exercises/barre/poses';
+import { createProfileAttitudeBack, createTendu, fifthArmsLowSide } from '../../../../content/exercises/barre/poses';
 import { arm, arms, leg, legs, spine, stand, type Pose } from '../../../../content/poses';
 import { croise, efface, gaze } from '../../../../content/poses/epaulement';
 import type { Illustration } from '../illustration';
@@ -26,11 +26,11 @@ export const POSES = {
   },
   attitude: {
     pose: {
-      ...createAttitude(stand.fifth, 'back', 82),
+      ...createProfileAttitudeBack(stand.fifth),
       ...arms({ ...arm.overhead, reach: [0.2, 1, -0.25], elbow: [0.6, 0, -1] }, arm.allongeFront),
       head: gaze.right,
     },
-    view: { yaw: -76, pitch: 5 },
+    view: { yaw: -90, pitch: 5 },
   },
   penche: {
     pose: {

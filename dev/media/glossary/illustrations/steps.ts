@@ -60,7 +60,7 @@ export const STEPS = {
     pose: {
       ...legs(leg.standing(0), leg.couDePied('back')),
       plie: 42,
-      ...arms(arm.side, arm.frontCentred),
+      ...arms(arm.side, arm.overhead),
       ...spine({ right: 20 }),
     },
     arrows: [
