@@ -1,5 +1,5 @@
 import type { ExerciseEntry } from '../../../content/entry';
-import { roundCount, type Movement } from '../../../content/movement/movement';
+import type { Movement } from '../../../content/movement/movement';
 import { computeTimeline, type Timeline } from '../../../content/timeline';
 import type { Level } from '../../../src/domain/catalogue/vocabulary';
 import { listLegViews } from './chair/cameras';
@@ -7,7 +7,13 @@ import { stageChair } from './chair/staging';
 import { applySupport, resolveSupport } from './chair/support';
 import { openSingleFrontArm } from './motion/frontArm';
 import { applyGaze } from './motion/gaze';
-import { solveKeyframes, solveStartPosture, type Keyframe, type KeyframeSequence } from './motion/keyframes';
+import {
+  findPosture,
+  solveKeyframes,
+  solveStartPosture,
+  type Keyframe,
+  type KeyframeSequence,
+} from './motion/keyframes';
 import { createMotion, type Motion } from './motion/motion';
 import type { Scenery, View } from './performance';
 import { solvePosture, type Posture } from './solver/posture';
@@ -81,10 +87,10 @@ function solveTransitions({ start }: Movement, level: Level, { first, last }: Ke
 }
 
 /** Returns the keyframes into a lesson's wrong pose, which the chair has to suit too, or nothing without a lesson. */
-function solveMistakeTransitions({ lesson, level }: ExerciseEntry, { keyframes }: KeyframeSequence): Keyframe[][] {
+function solveMistakeTransitions({ lesson, level }: ExerciseEntry, sequence: KeyframeSequence): Keyframe[][] {
   if (!lesson) return [];
   const { count, pose } = lesson.mistake;
-  const correct = keyframes.find(({ posture }) => roundCount(posture.key.count) === roundCount(count))?.posture;
+  const correct = findPosture(sequence, count);
   return correct ? [createTransition(correct, solvePosture({ count, pose }, level, correct))] : [];
 }
 

@@ -13,6 +13,7 @@ import {
   findNearestGrip,
   getForwardGrip,
   getGripHand,
+  getReach,
   getReachDeficit,
   MAX_REACH,
   type ChairGrip,
@@ -209,8 +210,8 @@ function computeReachCost({ chair, grips }: PlacedChair, { support, shoulders }:
     if (!grip || getMaxReach(grip, shoulders[side]) <= maxReach) return [];
     return shoulders[side].map(
       (shoulder) =>
-        COST.adjustment * (getMaxReach(grip, [shoulder]) - maxReach) +
-        COST.overreach * Math.max(0, getMaxReach(adjustGrip(chair, grip, shoulder), [shoulder]) - maxReach),
+        COST.adjustment * (getReach(grip, shoulder) - maxReach) +
+        COST.overreach * Math.max(0, getReach(adjustGrip(chair, grip, shoulder), shoulder) - maxReach),
     );
   });
   return Math.max(0, ...costs);

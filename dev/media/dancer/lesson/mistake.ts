@@ -5,6 +5,7 @@ import { at, roundCount, type Movement } from '../../../../content/movement/move
 import { toWorldDirection, Z } from '../body/geometry';
 import { resolveSupport } from '../chair/support';
 import { solveDance, type Dance } from '../dance';
+import { findPosture } from '../motion/keyframes';
 import type { Motion } from '../motion/motion';
 import type { Posture } from '../solver/posture';
 import { resolveEntryView } from '../views';
@@ -20,7 +21,7 @@ export interface SolvedMistake {
 /** Solves the way from a key of the lesson into `mistake.pose` as a movement of its own. */
 export function solveMistake({ entry, sequence }: Dance, mistake: LessonMistake): SolvedMistake {
   const key = entry.movement.keys.find(({ count }) => roundCount(count) === roundCount(mistake.count));
-  const posture = sequence.keyframes.find((keyframe) => keyframe.posture.key.count === key?.count)?.posture;
+  const posture = findPosture(sequence, mistake.count);
   if (!posture || !key) throw new RangeError(`${entry.id} has no key at mistake.count ${mistake.count}`);
   const movement: Movement = {
     counts: MISTAKE_COUNTS,

@@ -1,5 +1,5 @@
 import { MathUtils, Vector3 } from 'three';
-import type { Key, Movement } from '../../../../content/movement/movement';
+import { roundCount, type Key, type Movement } from '../../../../content/movement/movement';
 import type { Bend, Leg, Pose } from '../../../../content/movement/pose';
 import type { Level } from '../../../../src/domain/catalogue/vocabulary';
 import { FULL_TURN } from '../body/geometry';
@@ -29,6 +29,11 @@ const MAX_ASCENT_SEC: Record<Level, number> = { beginner: 0.16, intermediate: 0.
 const GROUND_TRAVEL_FRACTION = 0.2;
 /** In degrees: she leaves and meets the floor through almost straight knees and the balls of her feet. */
 const PUSH_OFF = { knee: 12, heel: 45 };
+
+/** Returns the posture of the key at `count`, or undefined if no key is there. */
+export function findPosture({ keyframes }: KeyframeSequence, count: number): Posture | undefined {
+  return keyframes.find(({ posture }) => roundCount(posture.key.count) === roundCount(count))?.posture;
+}
 
 export function isAirborne({ contacts }: Posture): boolean {
   return contacts.length === 0;
