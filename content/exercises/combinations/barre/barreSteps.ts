@@ -49,15 +49,15 @@ export type FootPlacement = 'front' | 'back';
 export const EACH_SIDE_AT_BARRE = { repeats: 1, twoSided: true, barre: 'oneHand' } as const;
 
 /** Angled, so that she reaches its rear end from second position and has room at its forward end in a grand plié. */
-export const SECOND_POSITION_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.5, forward: 0.26, facing: -110 } };
+export const ANGLED_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.5, forward: 0.26, facing: -110 } };
 /** Near enough for a rise in second position, which lifts the shoulder away from the rail. */
 export const RISE_IN_SECOND_BARRE: Barre = { grip: 'oneHand', chair: { right: -0.42, forward: 0.24, facing: -90 } };
 
 /**
- * In degrees: the deepest `maxPlie` that drops the `knees` caution. On both feet it shows only from near the front, so
+ * In degrees: a `maxPlie` just within the limit for dropping `knees`. On both feet it shows only from near the front, so
  * a variant that is filmed at an angle, for its leg to the front and back, leaves such pliés out.
  */
-export const SHALLOW_PLIE = 34;
+export const EASIER_COMBINATION_PLIE = 34;
 
 /** Shows a low leg in all three directions, and both knees of a demi-plié above beginner level. */
 export const LOW_LEG_VIEW = { yaw: -35, pitch: 7 };

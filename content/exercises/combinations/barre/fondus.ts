@@ -16,7 +16,7 @@ import {
   createClosingStep,
   EACH_SIDE_AT_BARRE,
   DIAGONAL_BARRE,
-  SHALLOW_PLIE,
+  EASIER_COMBINATION_PLIE,
   fifthBehindAllonge,
   fifthHeadRight,
   firstAllonge,
@@ -214,7 +214,13 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, maxRise: 0, maxLegHeight: 38, closeIn: 'third', view: BENT_KNEE_VIEW },
+      movement: {
+        maxPlie: EASIER_COMBINATION_PLIE,
+        maxRise: 0,
+        maxLegHeight: 38,
+        closeIn: 'third',
+        view: BENT_KNEE_VIEW,
+      },
       setup: {
         en: 'Third with the right foot in front, and the left hand on a chair or wall.',
         nl: 'De derde met je rechtervoet voor, en je linkerhand op een stoel of muur.',
@@ -319,7 +325,7 @@ export const FONDU_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...withAllongeArm(chainAdvancedFondus(lowArabesqueArmOverhead)),
-        maxPlie: SHALLOW_PLIE,
+        maxPlie: EASIER_COMBINATION_PLIE,
         maxRise: 0,
         maxRetire: 0.3,
         maxLegHeight: 43,

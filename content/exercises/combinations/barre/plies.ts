@@ -6,8 +6,8 @@ import {
   createDemiPlieStep,
   EACH_SIDE_AT_BARRE,
   RISE_IN_SECOND_BARRE,
-  SECOND_POSITION_BARRE,
-  SHALLOW_PLIE,
+  ANGLED_BARRE,
+  EASIER_COMBINATION_PLIE,
   createForwardBendStep,
   createPlieWithArmStep,
   createPositionChangeStep,
@@ -119,7 +119,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, stanceScale: 0.8 },
+      movement: { maxPlie: EASIER_COMBINATION_PLIE, stanceScale: 0.8 },
       setup: 'same',
       cues: [
         {
@@ -215,7 +215,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'waltz', bpm: 90 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      barre: SECOND_POSITION_BARRE,
+      barre: ANGLED_BARRE,
       view: { yaw: -31, pitch: 5 },
       alternateView: 'otherSide',
       poster: 18,
@@ -240,7 +240,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, trunkScale: 0.5, closeIn: 'third', view: { yaw: -15, pitch: 5 } },
+      movement: { maxPlie: EASIER_COMBINATION_PLIE, trunkScale: 0.5, closeIn: 'third', view: { yaw: -15, pitch: 5 } },
       setup: 'same',
       cues: [
         'same',
@@ -357,7 +357,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     music: { style: 'adagio', bpm: 60 },
     movement: {
       ...EACH_SIDE_AT_BARRE,
-      barre: SECOND_POSITION_BARRE,
+      barre: ANGLED_BARRE,
       view: { yaw: -30, pitch: 7 },
       alternateView: 'otherSide',
       poster: 27,
@@ -387,7 +387,7 @@ export const PLIE_COMBINATIONS: ExerciseEntry[] = [
     easierVariant: {
       cautions: [],
       movement: {
-        maxPlie: SHALLOW_PLIE,
+        maxPlie: EASIER_COMBINATION_PLIE,
         trunkScale: 0.45,
         stanceScale: 0.8,
         closeIn: 'third',

@@ -17,7 +17,7 @@ import {
   createClosingStep,
   EACH_SIDE_AT_BARRE,
   RISE_IN_SECOND_BARRE,
-  SHALLOW_PLIE,
+  EASIER_COMBINATION_PLIE,
   createPlieWithArmStep,
   createPositionChangeStep,
   createRelevePasseStep,
@@ -238,7 +238,7 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainIntermediateReleves(twoTendus, twoFlatPasses),
-        maxPlie: SHALLOW_PLIE,
+        maxPlie: EASIER_COMBINATION_PLIE,
         maxRise: 0.7,
         maxRetire: 0.45,
         closeIn: 'third',
@@ -353,7 +353,7 @@ export const RELEVE_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainAdvancedReleves(twoTendus),
-        maxPlie: SHALLOW_PLIE,
+        maxPlie: EASIER_COMBINATION_PLIE,
         maxRise: 0.48,
         maxRetire: 0.45,
         maxLegHeight: 42,

@@ -6,7 +6,7 @@ import {
   BEGINNER_VIEW,
   EACH_SIDE_AT_BARRE,
   DIAGONAL_BARRE,
-  SHALLOW_PLIE,
+  EASIER_COMBINATION_PLIE,
   createForwardBendStep,
   getDiagonalView,
   LOW_LEG_VIEW,
@@ -204,7 +204,7 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
     },
     easierVariant: {
       cautions: [],
-      movement: { maxPlie: SHALLOW_PLIE, maxLegHeight: 37, trunkScale: 0.48, view: BENT_KNEE_VIEW },
+      movement: { maxPlie: EASIER_COMBINATION_PLIE, maxLegHeight: 37, trunkScale: 0.48, view: BENT_KNEE_VIEW },
       setup: 'same',
       cues: [
         'same',
@@ -326,7 +326,7 @@ export const ROND_DE_JAMBE_COMBINATIONS: ExerciseEntry[] = [
       cautions: [],
       movement: {
         ...chainAdvancedRonds(lowSideLift, lowSideLift),
-        maxPlie: SHALLOW_PLIE,
+        maxPlie: EASIER_COMBINATION_PLIE,
         maxLegHeight: 37,
         trunkScale: 0.48,
         view: getDiagonalView(BENT_KNEE_VIEW),
